@@ -1,0 +1,2 @@
+export * from './entitlement';
+export * from './openBooks';

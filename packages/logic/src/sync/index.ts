@@ -1,0 +1,13 @@
+export { applyChange } from './applyChange';
+export { BookRoll } from './BookRoll';
+export { checkChange } from './checkChange';
+export { Draft, recordKey, type Write } from './Draft';
+export { draftEdits, libraryOf, stampEdits } from './draftEdits';
+export type { Library, RowUpdate } from './library';
+export { MemoryLibrary } from './MemoryLibrary';
+export { parseChange } from './parseChange';
+export { receiveChange, type Reception } from './receiveChange';
+export { parentIdIn, type RecordSource } from './recordStore';
+export { Refusal, RefusedError } from './Refusal';
+export { replayChanges } from './replayChanges';
+export { latestTime } from './stamps';

@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import { id, instant } from './fields';
+import { ENTITIES, type Entity, type Fields } from './records';
+
+const fieldValues = z.record(z.string(), z.unknown());
+export type FieldValues = z.infer<typeof fieldValues>;
+
+export const changeSchema = z
+  .object({
+    id,
+    entity: z.enum(ENTITIES),
+    entityId: id,
+    at: instant,
+    set: fieldValues.optional(),
+    delete: z.literal(true).optional(),
+    /** The stamp of the text that this edit started from; empty when there was none. */
+    base: z.string().max(100).optional(),
+  })
+  .refine((change) => (change.set === undefined) !== (change.delete === undefined), {
+    message: 'A change holds either "set" or "delete".',
+  });
+export type Change = z.infer<typeof changeSchema>;
+
+/** A change as an action states it, before it has an id and a stamp. */
+export type Edit = {
+  [E in Entity]: { entity: E; entityId: string } & (
+    { set: Partial<Fields<E>>; base?: string } | { delete: true }
+  );
+}[Entity];
+
+export const syncedRecordSchema = z.object({
+  entity: z.enum(ENTITIES),
+  id,
+  deleted: z.literal(true).optional(),
+  fields: fieldValues,
+  stamps: z
+    .record(z.string(), z.string())
+    .describe('The stamp of each field. "*" stands for every field that is not named.'),
+});
+export type SyncedRecord = z.infer<typeof syncedRecordSchema>;
+
+export const REFUSAL_CODES = [
+  'invalid_change',
+  'unknown_record',
+  'unknown_reference',
+  'record_deleted',
+  'book_limit',
+  'book_locked',
+  'library_full',
+] as const;
+export type RefusalCode = (typeof REFUSAL_CODES)[number];
+
+export const changeResultSchema = z.object({
+  id: z.string(),
+  outcome: z.enum(['applied', 'refused']),
+  code: z.enum(REFUSAL_CODES).optional(),
+  message: z.string().optional(),
+});
+export type ChangeResult = z.infer<typeof changeResultSchema>;

@@ -1,0 +1,31 @@
+import type { z } from 'zod';
+
+/** One HTTP operation. The server, the app's client and the OpenAPI document all read it. */
+export interface Endpoint {
+  readonly method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  /** Parameters stand in braces: `/api/circles/{circleId}`. */
+  readonly path: `/api/${string}`;
+  readonly summary: string;
+  readonly access: 'public' | 'reader' | 'staff';
+  readonly params?: z.ZodObject;
+  readonly query?: z.ZodObject;
+  readonly body?: z.ZodType;
+  /** The most bytes that the body may hold, where the default is too small. */
+  readonly maxBytes?: number;
+  /** Without one, success is 204. */
+  readonly reply?: z.ZodType;
+}
+
+type RequestPart = 'params' | 'query' | 'body';
+
+/** What a caller supplies. */
+export type RequestOf<E extends Endpoint> = { [P in RequestPart & keyof E]: z.input<E[P]> };
+
+/** What a handler receives. */
+export type ParsedRequest<E extends Endpoint> = { [P in RequestPart & keyof E]: z.output<E[P]> };
+
+export type ReplyOf<E extends Endpoint> = E extends { reply: z.ZodType }
+  ? z.output<E['reply']>
+  : void;
+
+export const endpoint = <const E extends Endpoint>(definition: E): E => definition;

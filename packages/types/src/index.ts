@@ -1,0 +1,8 @@
+export * from './account';
+export * from './change';
+export * from './endpoint';
+export * from './errors';
+export * as field from './fields';
+export { APP_LANGUAGES, MAX_PAGE, type AppLanguage } from './fields';
+export * from './limits';
+export * from './records';

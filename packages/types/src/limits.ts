@@ -1,0 +1,16 @@
+const MEGABYTE = 1024 * 1024;
+
+export const LIMITS = {
+  booksPerReader: 100_000,
+  freeBooks: 5,
+  trialHours: 168,
+  changesPerPush: 1000,
+  bytesPerPush: 5 * MEGABYTE,
+  imageBytes: 10 * MEGABYTE,
+  imagePixels: 50_000_000,
+  importBytes: 50 * MEGABYTE,
+  fetchedBytes: 5 * MEGABYTE,
+  fetchSeconds: 8,
+  codeTries: 5,
+  codeMinutes: 10,
+} as const;

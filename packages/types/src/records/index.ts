@@ -1,0 +1,48 @@
+import type { z } from 'zod';
+import type { RecordKind } from './kind';
+import { book, bookcase, room, shelf } from './library';
+import { loan } from './loan';
+import { bookmark, earnedDay, goal, pdfPosition, read, readingSession } from './reading';
+import { roomObject } from './roomObject';
+import { wishItem } from './wishItem';
+import { note, quote, review } from './writing';
+
+/** Every kind of record that syncs. A parent stands before its children. */
+export const RECORD_KINDS = {
+  room,
+  bookcase,
+  shelf,
+  book,
+  loan,
+  roomObject,
+  read,
+  readingSession,
+  goal,
+  earnedDay,
+  quote,
+  note,
+  review,
+  bookmark,
+  pdfPosition,
+  wishItem,
+} as const;
+
+export type Entity = keyof typeof RECORD_KINDS;
+export const ENTITIES = Object.keys(RECORD_KINDS) as [Entity, ...Entity[]];
+
+export const kindOf = (entity: Entity): RecordKind => RECORD_KINDS[entity];
+
+export type Fields<E extends Entity> = z.output<(typeof RECORD_KINDS)[E]['schema']>;
+
+/** A record as screens and rules read it. */
+export type Row<E extends Entity> = Readonly<Fields<E> & { id: string }>;
+
+export type Room = Row<'room'>;
+export type Bookcase = Row<'bookcase'>;
+export type Shelf = Row<'shelf'>;
+export type Book = Row<'book'>;
+
+export type { ParentLink, RecordKind } from './kind';
+export { BOOK_STATUSES, type BookStatus } from './library';
+export { ROOM_OBJECT_TYPES, type RoomObjectType } from './roomObject';
+export { TEXT_LIMITS } from './writing';

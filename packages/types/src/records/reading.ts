@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { calendarDate, id, instant, label, page, partialDate } from '../fields';
+import { OF_BOOK, recordKind } from './kind';
+
+const MINUTES_A_DAY = 24 * 60;
+const seconds = z
+  .int()
+  .min(0)
+  .max(7 * MINUTES_A_DAY * 60);
+
+/** One pass through a book. A finished read may have no dates at all. */
+export const read = recordKind(
+  {
+    bookId: id,
+    startedOn: partialDate.nullable(),
+    finishedOn: partialDate.nullable(),
+    finished: z.boolean(),
+    createdAt: instant,
+  },
+  { defaults: { startedOn: null, finishedOn: null, finished: false }, parent: OF_BOOK },
+);
+
+export const readingSession = recordKind(
+  {
+    bookId: id,
+    startedAt: instant,
+    endedAt: instant,
+    /** Minutes east of UTC where the reading happened; with `startedAt` it fixes the local date. */
+    utcOffset: z.int().min(-MINUTES_A_DAY).max(MINUTES_A_DAY),
+    seconds,
+    fromPage: page,
+    toPage: page,
+  },
+  { defaults: { utcOffset: 0, fromPage: 0, toPage: 0 }, parent: OF_BOOK },
+);
+
+/** The daily goal from one day on, under an id derived from that day. */
+export const goal = recordKind(
+  { from: calendarDate, dailyMinutes: z.int().min(0).max(MINUTES_A_DAY) },
+  { defaults: {} },
+);
+
+/** Time read on one day in a book that has since been deleted. */
+export const earnedDay = recordKind({ date: calendarDate, seconds }, { defaults: {} });
+
+export const bookmark = recordKind(
+  { bookId: id, page, label: label(200).nullable() },
+  { defaults: { label: null }, parent: OF_BOOK },
+);
+
+/** Where a book's PDF was left, under an id derived from the book's. */
+export const pdfPosition = recordKind({ bookId: id, page }, { defaults: {}, parent: OF_BOOK });
