@@ -1,0 +1,103 @@
+import type { Edit, Fields, RoomObjectType } from '@rafta/types';
+import { seededRandom, type Random } from './random';
+import { REAL_TITLES, type RealTitle } from './titles';
+
+interface DemoRoom {
+  name: string;
+  /** How many books stand on each shelf of each bookcase. */
+  bookcases: Record<string, number[]>;
+  objects: { type: RoomObjectType; x: number; depth: number }[];
+}
+
+const ROOMS: DemoRoom[] = [
+  {
+    name: 'Salon',
+    bookcases: { 'Pencere yanı': [13, 14, 13, 16], 'Ceviz kitaplık': [14, 16, 12, 14] },
+    objects: [
+      { type: 'fireplace', x: 0.82, depth: 0.85 },
+      { type: 'armchair', x: 0.3, depth: 0.4 },
+      { type: 'cat', x: 0.6, depth: 0.2 },
+      { type: 'plant', x: 0.08, depth: 0.7 },
+    ],
+  },
+  {
+    name: 'Çalışma odası',
+    bookcases: { 'Masa arkası': [13, 13, 14, 13] },
+    objects: [
+      { type: 'clock', x: 0.88, depth: 0.8 },
+      { type: 'armchair', x: 0.62, depth: 0.35 },
+      { type: 'plant', x: 0.14, depth: 0.55 },
+    ],
+  },
+  {
+    name: 'Yatak odası',
+    bookcases: { Başucu: [14, 14] },
+    objects: [
+      { type: 'cat', x: 0.35, depth: 0.3 },
+      { type: 'plant', x: 0.85, depth: 0.6 },
+    ],
+  },
+];
+
+const BEGUN: Record<string, Pick<Fields<'book'>, 'status' | 'currentPage'>> = {
+  'Saatleri Ayarlama Enstitüsü': { status: 'reading', currentPage: 148 },
+  'Puslu Kıtalar Atlası': { status: 'reading', currentPage: 80 },
+  'The Dispossessed': { status: 'reading', currentPage: 291 },
+  Tutunamayanlar: { status: 'paused', currentPage: 212 },
+  Ulysses: { status: 'paused', currentPage: 64 },
+};
+
+const NOTES: Record<string, { text: string; page: number }> = {
+  'Saatleri Ayarlama Enstitüsü': {
+    text: 'Nuri Efendi saatlerden insanlardan söz eder gibi söz ediyor. Kulüpte bunu konuşalım.',
+    page: 34,
+  },
+  'Puslu Kıtalar Atlası': {
+    text: 'Uzun İhsan Efendi dünyayı evinden çıkmadan, düş görerek haritalıyor.',
+    page: 46,
+  },
+  'The Dispossessed': {
+    text: 'The wall from the first page keeps coming back. Which side is inside depends on who looks.',
+    page: 120,
+  },
+};
+
+function readingState(random: Random, { title, pageCount }: RealTitle): Partial<Fields<'book'>> {
+  return BEGUN[title] ?? (random.chance(45) ? { status: 'finished', currentPage: pageCount } : {});
+}
+
+/** Three furnished rooms of real books. The few that do not fit stay Unplaced. */
+export function demoLibrary(): Edit[] {
+  const random = seededRandom(1923);
+  const edits: Edit[] = [];
+  const places: Pick<Fields<'book'>, 'shelfId' | 'shelfOrder'>[] = [];
+
+  ROOMS.forEach((room, roomOrder) => {
+    const roomId = random.id();
+    edits.push({ entity: 'room', entityId: roomId, set: { name: room.name, order: roomOrder } });
+    for (const object of room.objects) {
+      edits.push({ entity: 'roomObject', entityId: random.id(), set: { roomId, ...object } });
+    }
+    Object.entries(room.bookcases).forEach(([name, shelves], order) => {
+      const bookcaseId = random.id();
+      edits.push({ entity: 'bookcase', entityId: bookcaseId, set: { roomId, name, order } });
+      shelves.forEach((books, shelf) => {
+        const shelfId = random.id();
+        edits.push({ entity: 'shelf', entityId: shelfId, set: { bookcaseId, order: shelf } });
+        for (let place = 1; place <= books; place++) {
+          places.push({ shelfId, shelfOrder: place * 65_536 });
+        }
+      });
+    });
+  });
+
+  REAL_TITLES.forEach((work, index) => {
+    const bookId = random.id();
+    const tags = random.chance(12) ? [random.pick(['hediye', 'sahaf', 'kitap kulübü'])] : [];
+    const set = { ...work, tags, ...readingState(random, work), ...places[index] };
+    edits.push({ entity: 'book', entityId: bookId, set });
+    const note = NOTES[work.title];
+    if (note) edits.push({ entity: 'note', entityId: random.id(), set: { bookId, ...note } });
+  });
+  return edits;
+}

@@ -1,0 +1,82 @@
+import { MAX_PAGE, type Book } from '@rafta/types';
+import { compareKeys, sortKey } from '../text';
+
+export const BOOK_SORTS = ['added', 'title', 'author', 'year', 'pages'] as const;
+export type BookSort = (typeof BOOK_SORTS)[number];
+
+interface Keyed {
+  book: Book;
+  key: string;
+}
+
+const LAST = '\uffff';
+const BOOKS_A_STEP = 128;
+const COMPARISONS_A_STEP = 4096;
+
+const rising = (value: number): string => String(value).padStart(String(MAX_PAGE).length, '0');
+const falling = (value: number): string => String(2e15 - value);
+
+/** "Ahmet Hamdi Tanpınar" and "Tanpınar, Ahmet Hamdi" are both filed under T. */
+function surnameFirst(name: string): string {
+  const lastSpace = name.lastIndexOf(' ');
+  if (name.includes(',') || lastSpace < 0) return name;
+  return `${name.slice(lastSpace + 1)} ${name.slice(0, lastSpace)}`;
+}
+
+const thenTitle = (first: string, book: Book): string => `${first}\t${sortKey(book.title)}`;
+
+const KEYS: Record<BookSort, (book: Book) => string> = {
+  added: (book) => falling(Date.parse(book.addedAt)),
+  title: (book) => sortKey(book.title),
+  author: (book) =>
+    thenTitle(book.authors[0] ? sortKey(surnameFirst(book.authors[0])) : LAST, book),
+  year: (book) => thenTitle(book.year === null ? LAST : falling(book.year), book),
+  pages: (book) => thenTitle(book.pageCount === null ? LAST : rising(book.pageCount), book),
+};
+
+function* merge(left: Keyed[], right: Keyed[]): Generator<void, Keyed[]> {
+  const merged: Keyed[] = [];
+  let [l, r] = [0, 0];
+  for (let a = left[l], b = right[r]; a && b; a = left[l], b = right[r]) {
+    if (a.key <= b.key) {
+      merged.push(a);
+      l++;
+    } else {
+      merged.push(b);
+      r++;
+    }
+    if (merged.length % COMPARISONS_A_STEP === 0) yield;
+  }
+  return merged.concat(left.slice(l), right.slice(r));
+}
+
+function* sorted(books: readonly Book[], sort: BookSort): Generator<void, Keyed[]> {
+  if (books.length <= BOOKS_A_STEP) {
+    yield;
+    return books
+      .map((book) => ({ book, key: `${KEYS[sort](book)}\t${book.id}` }))
+      .sort((a, b) => compareKeys(a.key, b.key));
+  }
+  const half = books.length >> 1;
+  return yield* merge(
+    yield* sorted(books.slice(0, half), sort),
+    yield* sorted(books.slice(half), sort),
+  );
+}
+
+export type BookSorter = (books: readonly Book[]) => Generator<void, Book[]>;
+
+/**
+ * Sorts in short steps, between which the screen can be drawn. It remembers its last result, so
+ * after an edit only the books that changed are sorted in.
+ */
+export function createBookSorter(sort: BookSort): BookSorter {
+  let last: Keyed[] = [];
+  return function* (books) {
+    const unsorted = new Set(books);
+    yield;
+    const unchanged = last.filter(({ book }) => unsorted.delete(book));
+    last = yield* merge(unchanged, yield* sorted([...unsorted], sort));
+    return last.map(({ book }) => book);
+  };
+}

@@ -1,0 +1,3 @@
+export * from './fold';
+export * from './sortKey';
+export * from './words';

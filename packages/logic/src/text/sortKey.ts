@@ -1,0 +1,47 @@
+import { fold } from './fold';
+
+// A Turkish letter is written as the letter before it in the alphabet, then a mark above "z".
+const TURKISH_LETTERS: Record<string, string> = {
+  ç: 'c~',
+  Ç: 'c~',
+  ğ: 'g~',
+  Ğ: 'g~',
+  ı: 'h~',
+  I: 'h~',
+  İ: 'i',
+  ö: 'o~',
+  Ö: 'o~',
+  ş: 's~',
+  Ş: 's~',
+  ü: 'u~',
+  Ü: 'u~',
+};
+const LONGEST_NUMBER = 40;
+
+/** Puts a number's length before it, as one character between the space and the letters. */
+const byMagnitude = (_: string, digits: string): string =>
+  String.fromCharCode(0x30 + Math.min(digits.length, LONGEST_NUMBER)) + digits;
+
+/**
+ * Keys compare with `<` in the order of the Turkish alphabet, with numbers in numeric order. On
+ * Hermes each call to a collator leaves JavaScript, which is far too slow for a long list.
+ */
+export function sortKey(text: string): string {
+  const spelled = text
+    .normalize()
+    .replace(/[çÇğĞıIİöÖşŞüÜ~]/g, (letter) => TURKISH_LETTERS[letter] ?? ' ');
+  return fold(spelled)
+    .replace(/[^~\p{L}\p{N}]+/gu, ' ')
+    .replace(/0*(\d+)/g, byMagnitude)
+    .trim();
+}
+
+export const compareKeys = <Key extends string | number>(a: Key, b: Key): number =>
+  a < b ? -1 : a > b ? 1 : 0;
+
+export function sortByText<T>(items: readonly T[], textOf: (item: T) => string): T[] {
+  return items
+    .map((item) => ({ item, key: sortKey(textOf(item)) }))
+    .sort((a, b) => compareKeys(a.key, b.key))
+    .map(({ item }) => item);
+}
