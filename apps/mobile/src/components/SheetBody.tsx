@@ -1,0 +1,91 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ScrollView } from 'react-native-actions-sheet';
+import { presentDialogTitle } from '../device/dialogTitle';
+import { makeStyles, useLayout } from '../theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+/** The most of the window's height that a sheet takes, so that some scrim is left to tap. */
+const TALLEST = 0.86;
+
+export interface SheetBodyProps {
+  /** The reader asked to close it: by its button, the scrim, a swipe, or going back. */
+  onClose: () => void;
+  title?: string;
+  message?: string;
+  /** Stays at the foot while the content scrolls. */
+  footer?: ReactNode;
+  /** Turn off where the content is a list that scrolls by itself. */
+  scroll?: boolean;
+  children?: ReactNode;
+}
+
+export function SheetBody({
+  onClose,
+  title,
+  message,
+  footer,
+  scroll = true,
+  leaving,
+  children,
+}: SheetBodyProps & { leaving: boolean }): ReactElement {
+  const { t } = useTranslation('common');
+  const styles = useStyles();
+  const { gutter, height } = useLayout();
+  const body = useRef<View>(null);
+  const name = title ?? t('options');
+  useEffect(() => {
+    if (body.current) presentDialogTitle(body.current, name);
+  }, [name]);
+
+  const gutters = { paddingHorizontal: gutter };
+  const content = (
+    <>
+      {message ? <Text tone="muted">{message}</Text> : null}
+      {children}
+    </>
+  );
+  return (
+    <View
+      ref={body}
+      aria-hidden={leaving}
+      onAccessibilityEscape={onClose}
+      style={[styles.shrink, leaving && styles.leaving, { maxHeight: height * TALLEST }]}
+    >
+      {title ? (
+        <View style={[styles.top, gutters]}>
+          <Text role="heading" variant="title" numberOfLines={3} style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon={X} label={t('close')} onPress={onClose} style={styles.close} />
+        </View>
+      ) : null}
+      {scroll ? (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, gutters]}
+        >
+          {content}
+        </ScrollView>
+      ) : (
+        <View style={[styles.shrink, styles.content, gutters]}>{content}</View>
+      )}
+      {footer ? <View style={[styles.footer, gutters]}>{footer}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ size, space, type }) => ({
+  shrink: { flexShrink: 1 },
+  // A second tap must not run an action again.
+  leaving: { pointerEvents: 'none' },
+  top: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
+  title: { flex: 1, paddingTop: (size.touch - type.title.lineHeight) / 2 },
+  close: { marginRight: (size.circle - size.touch) / 2 },
+  content: { gap: space.lg, paddingTop: space.sm, paddingBottom: space.lg },
+  footer: { gap: space.sm, paddingTop: space.sm, paddingBottom: space.lg },
+}));

@@ -1,0 +1,48 @@
+import type { ReactElement, Ref } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
+import { makeStyles } from '../theme';
+
+interface Props extends Omit<PressableProps, 'style'> {
+  /** What a screen reader says, where the text inside doesn't say enough. */
+  label?: string;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
+}
+
+/** The base of every control: a role, a full touch target, and pressed and disabled looks. */
+export function Tappable({
+  label,
+  role = 'button',
+  disabled,
+  style,
+  ...rest
+}: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ accent, opacity, size }) => ({
+  // An outline with no width draws nothing on a phone, and colours a browser's focus ring.
+  target: { minWidth: size.touch, minHeight: size.touch, outlineColor: accent.text },
+  pressed: { opacity: opacity.pressed },
+  disabled: { opacity: opacity.disabled },
+}));

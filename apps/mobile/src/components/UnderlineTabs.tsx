@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { makeStyles } from '../theme';
+import type { ChoiceProps } from './choice';
+import { Count } from './Count';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+export function UnderlineTabs<Value extends string>({
+  options,
+  value,
+  onChange,
+  label,
+}: ChoiceProps<Value, { count?: number }>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.rule}>
+      <ScrollView
+        horizontal
+        role="tablist"
+        aria-label={label}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.strip}
+        contentContainerStyle={styles.tabs}
+      >
+        {options.map((option) => {
+          const chosen = option.value === value;
+          return (
+            <Tappable
+              key={option.value}
+              role="tab"
+              aria-selected={chosen}
+              onPress={() => onChange(option.value)}
+              style={[styles.tab, chosen && styles.chosen]}
+            >
+              <Text variant="bodyStrong" tone={chosen ? 'default' : 'muted'}>
+                {option.label}
+              </Text>
+              {option.count !== undefined && (
+                <Count value={option.count} tone={chosen ? 'accent' : 'muted'} />
+              )}
+            </Tappable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ accent, colors, size, space }) => ({
+  rule: { borderBottomWidth: size.border, borderColor: colors.border },
+  strip: { marginBottom: -size.border },
+  tabs: { gap: space.xl },
+  tab: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.inline,
+    borderBottomWidth: size.focusRing,
+    borderColor: colors.clear,
+    outlineOffset: -size.focusRing,
+  },
+  chosen: { borderColor: accent.text },
+}));
