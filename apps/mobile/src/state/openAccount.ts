@@ -1,0 +1,53 @@
+import { createAsyncStorage, type AsyncStorage } from '@react-native-async-storage/async-storage';
+import { lockStore } from '../device/storeLock';
+import { activeReplica, announce, setActiveReplica } from './activeReplica';
+import { watchEntitlement } from './plan';
+import { Replica } from './replica/Replica';
+import { startSync } from './syncStatus';
+
+const storeName = (userId: string): string => `account-${userId}`;
+
+/** One account's own store. It outlives signing out, and goes with `eraseAccount`. */
+export const accountStorage = (userId: string): AsyncStorage =>
+  createAsyncStorage(storeName(userId));
+
+let close: (() => Promise<void>) | undefined;
+
+/** Opens an account's store and starts its sync. Resolves once the shelves can be drawn. */
+export async function openAccount(userId: string): Promise<void> {
+  await closeAccount();
+  const unlock = await lockStore(storeName(userId));
+  const replica = await Replica.open({
+    storage: accountStorage(userId),
+    now: () => Date.now(),
+    onChange: (updates) => {
+      if (activeReplica()) announce(updates);
+    },
+  }).catch((error: unknown) => {
+    unlock();
+    throw error;
+  });
+
+  setActiveReplica(replica);
+  const stopWatching = watchEntitlement();
+  const stopSync = startSync(userId, replica);
+  close = async () => {
+    stopWatching();
+    await stopSync();
+    setActiveReplica(null);
+    await replica.idle();
+    unlock();
+  };
+}
+
+/** Closes the open account's store, and keeps it for the next sign-in. */
+export async function closeAccount(): Promise<void> {
+  const closing = close?.();
+  close = undefined;
+  await closing;
+}
+
+export async function eraseAccount(userId: string): Promise<void> {
+  await closeAccount();
+  await accountStorage(userId).clear();
+}

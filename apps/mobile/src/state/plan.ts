@@ -1,0 +1,68 @@
+import {
+  earliestBooks,
+  entitlementAt,
+  roomForBooks,
+  trialDaysLeft,
+  type Entitlement,
+} from '@rafta/logic/plans';
+import type { Book } from '@rafta/types';
+import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
+import { onForeground } from '../device/foreground';
+import { useCount, useLibraryValue } from './records';
+import { useSession } from './session';
+
+const RECHECK_MS = 30_000;
+
+type Standing = Entitlement & { trialDaysLeft: number };
+type IsLocked = (bookId: string) => boolean;
+
+/** The plan in force, kept up to date as time passes. */
+export const useEntitlement = create<Standing>(() => ({
+  plan: 'free',
+  endsAt: 0,
+  trialDaysLeft: 0,
+}));
+
+export function currentEntitlement(): Standing {
+  const { user } = useSession.getState();
+  if (user) {
+    const now = Date.now();
+    const entitlement = entitlementAt(user, now);
+    const standing = { ...entitlement, trialDaysLeft: trialDaysLeft(entitlement, now) };
+    if (!shallow(standing, useEntitlement.getState())) useEntitlement.setState(standing);
+  }
+  return useEntitlement.getState();
+}
+
+/** Keeps `useEntitlement` current. Returns the way to stop. */
+export function watchEntitlement(): () => void {
+  currentEntitlement();
+  const timer = setInterval(currentEntitlement, RECHECK_MS);
+  const stops = [useSession.subscribe(currentEntitlement), onForeground(currentEntitlement)];
+  return () => {
+    clearInterval(timer);
+    for (const stop of stops) stop();
+  };
+}
+
+const NOTHING_LOCKED: IsLocked = () => false;
+let lastLocks = { books: [] as readonly Book[], open: [] as string[], isLocked: NOTHING_LOCKED };
+
+function locksAmong(books: readonly Book[]): IsLocked {
+  if (books !== lastLocks.books) {
+    const open = earliestBooks(books);
+    lastLocks = shallow(open, lastLocks.open)
+      ? { ...lastLocks, books }
+      : { books, open, isLocked: (bookId) => !open.includes(bookId) };
+  }
+  return lastLocks.isLocked;
+}
+
+export function useIsLocked(): IsLocked {
+  const isFree = useEntitlement(({ plan }) => plan === 'free');
+  return useLibraryValue((library) => (isFree ? locksAmong(library.rows('book')) : NOTHING_LOCKED));
+}
+
+/** How many more books may be added. */
+export const useBookRoom = (): number => roomForBooks(useEntitlement().plan, useCount('book'));

@@ -1,0 +1,92 @@
+import { REFUSAL_CODES } from '@rafta/types';
+import { FIRST_CURSOR } from '@rafta/types/endpoints/sync';
+import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
+import { onForeground } from '../device/foreground';
+import { onReconnect } from '../device/network';
+import { errorMessage } from '../i18n/errors';
+import { activeReplica, onReplicaChange } from './activeReplica';
+import type { Replica } from './replica/Replica';
+import type { RefusedChange, WriteQueue } from './replica/WriteQueue';
+import { useSession } from './session';
+import { SyncRunner, type SyncProgress } from './SyncRunner';
+import { showToast } from './toasts';
+
+/** Lets a burst of edits travel together, and a drop's animation finish first. */
+const SETTLE_MS = 300;
+
+export interface SyncStatus extends SyncProgress {
+  /** How many changes have yet to reach the server. */
+  waiting: number;
+  /** How many the server refused. */
+  refused: number;
+  refusedChanges: readonly RefusedChange[];
+  /** False on a new device until its first pull, when an empty library may not be empty. */
+  hasPulled: boolean;
+}
+
+const AT_REST: SyncStatus = {
+  phase: 'syncing',
+  waiting: 0,
+  refused: 0,
+  refusedChanges: [],
+  hasPulled: false,
+};
+
+export const useSyncStatus = create<SyncStatus>(() => AT_REST);
+
+let runner: SyncRunner | undefined;
+
+/** Resolves once the server has been tried. Never fails: the status tells how it went. */
+export const syncNow = (): Promise<void> => runner?.run() ?? Promise.resolve();
+
+export const syncSoon = (): void => runner?.runIn(SETTLE_MS);
+
+function report(news: Partial<SyncStatus>): void {
+  const status = useSyncStatus.getState();
+  if (!shallow(status, { ...status, ...news })) useSyncStatus.setState(news);
+}
+
+function reportQueue({ queue, cursor }: Replica): void {
+  const shown = useSyncStatus.getState().refusedChanges;
+  const refused = queue.refused();
+  report({
+    waiting: queue.unaccepted - refused.length,
+    refused: refused.length,
+    refusedChanges: shallow(shown, refused) ? shown : refused,
+    hasPulled: cursor !== FIRST_CURSOR,
+  });
+}
+
+/** Keeps the replica in step with the server. Returns the way to stop. */
+export function startSync(userId: string, replica: Replica): () => Promise<void> {
+  const started = (runner = new SyncRunner(userId, replica, report));
+  const run = (): void => void started.run();
+  const stops = [
+    onReplicaChange(() => reportQueue(replica)),
+    onReconnect(run),
+    onForeground(run),
+    useSession.subscribe(syncSoon),
+  ];
+  reportQueue(replica);
+  // An exchange first loads the rest of the store, which must not hold up the first screen.
+  started.runIn(replica.cursor === FIRST_CURSOR ? 0 : SETTLE_MS);
+  return () => {
+    runner = undefined;
+    for (const stop of stops) stop();
+    useSyncStatus.setState(AT_REST, true);
+    return started.stop();
+  };
+}
+
+async function updateQueue(update: (queue: WriteQueue) => Promise<void>): Promise<void> {
+  await activeReplica()
+    ?.updateQueue(update)
+    .catch(() => showToast(errorMessage({ code: 'save_failed' }), { tone: 'danger' }));
+}
+
+export const retryRefused = (): Promise<void> =>
+  updateQueue((queue) => queue.retryRefused(REFUSAL_CODES)).then(syncNow);
+
+export const discardRefused = (changeIds: readonly string[]): Promise<void> =>
+  updateQueue((queue) => queue.discardRefused(new Set(changeIds)));

@@ -1,0 +1,72 @@
+import { BookRoll, Draft, receiveChange, type Reception, type Refusal } from '@rafta/logic/sync';
+import type { Change } from '@rafta/types';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import type { Queries } from '../db/database';
+import { appliedChanges, libraries } from '../db/tables/sync';
+import { earliestBookIds, storeRecords } from './storedRecords';
+import { loadWorkingSet } from './workingSet';
+
+export type Terms = Pick<Reception, 'now' | 'lapsedAt' | 'inGrace'>;
+
+async function lockLibrary(tx: Queries, readerId: string): Promise<typeof libraries.$inferSelect> {
+  const [library] = await tx
+    .insert(libraries)
+    .values({ readerId, sequence: 0, latestStampAt: 0, latestAddedAt: 0, bookCount: 0 })
+    .onConflictDoUpdate({ target: libraries.readerId, set: { sequence: sql`libraries.sequence` } })
+    .returning();
+  if (!library) throw new Error('An upsert returned no row.');
+  return library;
+}
+
+async function alreadyApplied(
+  tx: Queries,
+  readerId: string,
+  changes: readonly Change[],
+): Promise<Set<string>> {
+  const ids = changes.map(({ id }) => id);
+  const rows = await tx
+    .select({ id: appliedChanges.id })
+    .from(appliedChanges)
+    .where(and(eq(appliedChanges.readerId, readerId), inArray(appliedChanges.id, ids)));
+  return new Set(rows.map(({ id }) => id));
+}
+
+/** Applies one reader's changes in order, and gives those that were refused. */
+export async function acceptChanges(
+  tx: Queries,
+  readerId: string,
+  changes: readonly Change[],
+  terms: Terms,
+): Promise<Map<Change, Refusal>> {
+  const { sequence, bookCount, latestStampAt, latestAddedAt } = await lockLibrary(tx, readerId);
+  const appliedBefore = await alreadyApplied(tx, readerId, changes);
+  const fresh = changes.filter(({ id }) => !appliedBefore.has(id));
+  const draft = new Draft(await loadWorkingSet(tx, readerId, fresh));
+  const earliest =
+    terms.lapsedAt === null ? [] : await earliestBookIds(tx, readerId, BookRoll.depthFor(fresh));
+  const books = new BookRoll(bookCount, earliest);
+  const reception: Reception = { ...terms, latestStampAt, latestAddedAt, books };
+
+  const applied = new Set<string>();
+  const refusals = new Map<Change, Refusal>();
+  for (const change of fresh) {
+    const refusal = applied.has(change.id) ? null : receiveChange(draft, change, reception);
+    if (refusal) refusals.set(change, refusal);
+    else applied.add(change.id);
+  }
+  if (applied.size === 0) return refusals;
+
+  const written = [...draft.writes.values()].flatMap(({ record }) => record ?? []);
+  await storeRecords(tx, readerId, written, sequence);
+  await tx.insert(appliedChanges).values([...applied].map((id) => ({ readerId, id })));
+  await tx
+    .update(libraries)
+    .set({
+      sequence: sequence + written.length,
+      bookCount: books.count,
+      latestStampAt: reception.latestStampAt,
+      latestAddedAt: reception.latestAddedAt,
+    })
+    .where(eq(libraries.readerId, readerId));
+  return refusals;
+}

@@ -1,0 +1,91 @@
+import { parentIdIn } from '@rafta/logic/sync';
+import type { Entity, SyncedRecord } from '@rafta/types';
+import { and, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { chunk } from 'es-toolkit';
+import type { Queries } from '../db/database';
+import { records } from '../db/tables/sync';
+
+// Both engines cap the values bound in one statement.
+const ROWS_A_STATEMENT = 250;
+
+async function findAmong(
+  db: Queries,
+  readerId: string,
+  ids: Iterable<string>,
+  matching: (ids: string[]) => SQL | undefined,
+): Promise<SyncedRecord[]> {
+  const found: SyncedRecord[] = [];
+  for (const some of chunk([...new Set(ids)], ROWS_A_STATEMENT)) {
+    const rows = await db
+      .select({ body: records.body })
+      .from(records)
+      .where(and(eq(records.readerId, readerId), matching(some)));
+    for (const { body } of rows) found.push(JSON.parse(body) as SyncedRecord);
+  }
+  return found;
+}
+
+/** A reader's records by id, tombstones included. */
+export const findRecords = (
+  db: Queries,
+  readerId: string,
+  entity: Entity,
+  ids: Iterable<string>,
+): Promise<SyncedRecord[]> =>
+  findAmong(db, readerId, ids, (some) =>
+    and(eq(records.entity, entity), inArray(records.id, some)),
+  );
+
+export const findChildren = (
+  db: Queries,
+  readerId: string,
+  parentIds: Iterable<string>,
+): Promise<SyncedRecord[]> =>
+  findAmong(db, readerId, parentIds, (some) => inArray(records.parentId, some));
+
+export async function earliestBookIds(
+  db: Queries,
+  readerId: string,
+  count: number,
+): Promise<string[]> {
+  const rows = await db
+    .select({ id: records.id })
+    .from(records)
+    .where(and(eq(records.readerId, readerId), isNotNull(records.addedAt)))
+    .orderBy(records.addedAt)
+    .limit(count);
+  return rows.map(({ id }) => id);
+}
+
+/** Stores records under the sequence numbers that follow `lastSequence`. */
+export async function storeRecords(
+  tx: Queries,
+  readerId: string,
+  written: readonly SyncedRecord[],
+  lastSequence: number,
+): Promise<void> {
+  let sequence = lastSequence;
+  for (const some of chunk(written, ROWS_A_STATEMENT)) {
+    const rows = some.map((record) => ({
+      readerId,
+      entity: record.entity,
+      id: record.id,
+      sequence: ++sequence,
+      parentId: parentIdIn(record.entity, record.fields),
+      addedAt: typeof record.fields.addedAt === 'string' ? record.fields.addedAt : null,
+      body: JSON.stringify(record),
+    }));
+    await tx
+      .insert(records)
+      .values(rows)
+      .onConflictDoUpdate({
+        target: [records.readerId, records.entity, records.id],
+        set: {
+          sequence: sql`excluded.sequence`,
+          parentId: sql`excluded.parent_id`,
+          addedAt: sql`excluded.added_at`,
+          body: sql`excluded.body`,
+        },
+      });
+  }
+}

@@ -1,0 +1,130 @@
+import { newId } from '@rafta/logic/ids';
+import { REFUSAL_CODES } from '@rafta/types';
+import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { generateLibrary } from '../../../../dev/demo/generateLibrary';
+import { startServer } from '../../../../dev/harness/startServer';
+import { appliedChanges, libraries, records } from '../../src/server/db/tables/sync';
+import { renewEpoch } from '../../src/server/sync/cursor';
+import { SimulatedDevice } from './simulatedDevice';
+
+let server, phone, tablet, newDevice;
+const [bookId, noteId] = [newId(), newId()];
+const book = (set, entityId = bookId) => ({ entity: 'book', entityId, set });
+const note = (text, entityId = noteId) => ({ entity: 'note', entityId, set: { bookId, text } });
+const all = (device, entity, field) =>
+  device.library
+    .rows(entity)
+    .map((row) => row[field])
+    .sort();
+const syncBoth = async () => {
+  for (const device of [phone, tablet, phone]) await device.sync();
+};
+
+beforeAll(async () => void (server = await startServer()));
+afterAll(() => server.close());
+beforeEach(async () => {
+  const { call } = await server.signIn(`${newId()}@example.com`);
+  newDevice = () => new SimulatedDevice(call).start();
+  [phone, tablet] = [await newDevice(), await newDevice()];
+  await phone.save([book({ title: 'Huzur' }), note('ilk')]);
+  await syncBoth();
+});
+
+test('a text rewritten on two devices keeps both versions; rewriting in turn keeps one', async () => {
+  phone.clockError = 3_600_000;
+  await phone.save([note('ikinci')]);
+  await phone.save([note('üçüncü')]);
+  await syncBoth();
+  expect(all(tablet, 'note', 'text')).toEqual(['üçüncü']);
+
+  await phone.save([note('telefondan')]);
+  await tablet.save([note('tabletten')]);
+  await syncBoth();
+  expect(all(phone, 'note', 'text')).toEqual(['tabletten', 'telefondan']);
+});
+
+test('text for a book deleted elsewhere is listed as refused until it is discarded', async () => {
+  await phone.save([{ entity: 'book', entityId: bookId, delete: true }]);
+  await tablet.save([note('kaybolmasın', newId()), book({ title: 'Sonraki' }, newId())]);
+  await syncBoth();
+  await tablet.start();
+  await tablet.replica.updateQueue((queue) => queue.retryRefused(REFUSAL_CODES));
+  await tablet.sync();
+
+  const [entry] = tablet.replica.queue.refused();
+  expect(entry).toMatchObject({
+    refused: 'record_deleted',
+    change: { set: { text: 'kaybolmasın' } },
+  });
+  expect(all(phone, 'book', 'title')).toEqual(['Sonraki']);
+  expect(all(tablet, 'note', 'text')).toEqual([]);
+  await tablet.replica.updateQueue((queue) => queue.discardRefused(new Set([entry.change.id])));
+  expect((await tablet.start()).replica.queue.unaccepted).toBe(0);
+});
+
+test('edits that cannot all be stored change nothing', async () => {
+  await expect(phone.save([book({ year: 1949 }), book({ title: ' ' })])).rejects.toMatchObject({
+    code: 'invalid_change',
+  });
+  const { setMany } = phone.storage;
+  phone.storage.setMany = () => Promise.reject(new Error('The disk is full.'));
+  await expect(phone.save([book({ year: 1949 })])).rejects.toThrow('full');
+  expect(phone.library.row('book', bookId).year).toBeNull();
+
+  phone.storage.setMany = setMany;
+  await phone.save([book({ year: 1950 })]);
+  expect(phone.replica.queue.pending().map(({ set }) => set)).toEqual([{ year: 1950 }]);
+});
+
+test('devices bring back what they wrote after the backup that the server was restored from', async () => {
+  const { db } = server.context;
+  const tables = [records, libraries, appliedChanges];
+  const backup = await Promise.all(tables.map((table) => db.select().from(table)));
+  const laterId = newId();
+  await phone.save([
+    book({ title: 'Yeni', year: 2001 }, laterId),
+    book({ title: 'Daha yeni' }, laterId),
+  ]);
+  await tablet.save([book({ year: 1949 }), { entity: 'note', entityId: noteId, delete: true }]);
+  await syncBoth();
+  await phone.save([book({ publisher: 'Dergâh' }, laterId)]);
+
+  for (const [index, table] of tables.entries()) {
+    await db.delete(table);
+    await db.insert(table).values(backup[index]);
+  }
+  await renewEpoch(db);
+  await phone.sync(['none', 'lost']);
+  expect(all(await phone.start(), 'book', 'title')).toEqual(['Daha yeni', 'Huzur']);
+  await syncBoth();
+
+  const laptop = await newDevice();
+  await laptop.sync();
+  expect(laptop.library.row('book', laterId)).toMatchObject({
+    title: 'Daha yeni',
+    year: 2001,
+    publisher: 'Dergâh',
+  });
+  expect(laptop.library.row('book', bookId).year).toBe(1949);
+  expect(laptop.library.count('note')).toBe(0);
+  expect(phone.replica.queue.unaccepted + tablet.replica.queue.unaccepted).toBe(0);
+});
+
+test('a large library of long notes fits the storage, and an edit writes little of it', async () => {
+  const longNotes = Array.from({ length: 150 }, () => note('ğ'.repeat(20_000), newId()));
+  await phone.save([...generateLibrary({ books: 2500, seed: 7 }), ...longNotes]);
+  await syncBoth();
+  await tablet.start();
+  expect([tablet.library.count('book'), tablet.library.count('note')]).toEqual([2501, 151]);
+
+  tablet.storage.bytesWritten = 0;
+  await tablet.save([book({ year: 1949 })]);
+  expect(tablet.storage.bytesWritten).toBeLessThan(500);
+  await tablet.sync();
+  expect(tablet.storage.bytesWritten).toBeLessThan(60_000);
+});
+
+test('a store from a newer release is left untouched', async () => {
+  phone.storage.values.set('header', JSON.stringify({ format: 99 }));
+  await expect(phone.start()).rejects.toMatchObject({ code: 'store_too_new' });
+});

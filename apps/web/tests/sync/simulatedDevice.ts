@@ -1,0 +1,105 @@
+import { pullRecords, pushChanges } from '@rafta/types/endpoints/sync';
+import { exchange } from '../../../mobile/src/state/replica/exchange';
+import { Replica } from '../../../mobile/src/state/replica/Replica';
+
+export class Interruption extends Error {}
+
+const ANDROID_VALUE_BYTES = 2_000_000;
+const ANDROID_KEYS_A_CALL = 999;
+
+/** A phone's storage, with Android's limits, that can die before or after any call. */
+export class FragileStorage {
+  values = new Map<string, string>();
+  stepsUntilCrash = Infinity;
+  bytesWritten = 0;
+
+  getAllKeys = () => this.run(() => [...this.values.keys()]);
+
+  getMany = (keys: string[]) =>
+    this.run(
+      () => Object.fromEntries(keys.map((key) => [key, this.values.get(key) ?? null])),
+      keys,
+    );
+
+  removeMany = (keys: string[]) =>
+    this.run(() => keys.forEach((key) => this.values.delete(key)), keys);
+
+  setMany = (entries: Record<string, string>) =>
+    this.run(() => {
+      for (const [key, value] of Object.entries(entries)) {
+        if (Buffer.byteLength(value) > ANDROID_VALUE_BYTES) throw new Error(`${key} is too large`);
+        this.bytesWritten += Buffer.byteLength(value);
+        this.values.set(key, value);
+      }
+    });
+
+  private async run<T>(call: () => T, keys: string[] = []) {
+    if (keys.length > ANDROID_KEYS_A_CALL) throw new Error('Too many keys');
+    if (--this.stepsUntilCrash < 0) throw new Interruption();
+    const result = call();
+    if (--this.stepsUntilCrash < 0) throw new Interruption();
+    return result;
+  }
+}
+
+export const MISHAPS = ['none', 'none', 'none', 'lost', 'replyLost', 'repeated', 'late'] as const;
+
+/** The app's own replica and exchange, on fragile storage and an unreliable line to the server. */
+export class SimulatedDevice {
+  storage = new FragileStorage();
+  replica!: Replica;
+  clockError = 0;
+  /** Requests still on their way, long after the device gave up on them. */
+  stragglers: (() => Promise<unknown>)[] = [];
+
+  constructor(private call) {}
+
+  get library() {
+    return this.replica.library;
+  }
+
+  async start() {
+    this.storage.stepsUntilCrash = Infinity;
+    const now = () => Date.now() + this.clockError;
+    this.replica = await Replica.open({ storage: this.storage, now, onChange: () => undefined });
+    await this.replica.loadRest();
+    return this;
+  }
+
+  /** True if the reader saw it saved. */
+  save(edits) {
+    return this.surviving(() => this.replica.commit(() => edits, null));
+  }
+
+  sync(mishaps: string[] = [], whileWaiting = async () => undefined) {
+    const send = async (request) => {
+      const mishap = mishaps.shift();
+      if (mishap === 'late') this.stragglers.push(request);
+      if (mishap === 'late' || mishap === 'lost') throw new Interruption();
+      if (mishap === 'repeated') await request();
+      const reply = await request();
+      await whileWaiting();
+      if (mishap === 'replyLost' || replica !== this.replica) throw new Interruption();
+      return reply;
+    };
+    const { replica } = this;
+    return this.surviving(() =>
+      exchange(replica, {
+        push: (changes, cursor) =>
+          send(() => this.call(pushChanges, { body: { changes, cursor } })),
+        pull: (cursor) => send(() => this.call(pullRecords, { query: { cursor } })),
+      }),
+    );
+  }
+
+  private async surviving(work) {
+    try {
+      await work();
+      return true;
+    } catch (error) {
+      if (!(error instanceof Interruption)) throw error;
+      if (this.storage.stepsUntilCrash < 0) await this.start();
+      return false;
+    }
+  }
+}
