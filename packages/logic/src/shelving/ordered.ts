@@ -1,0 +1,48 @@
+import type { Book, Bookcase, Room, Shelf } from '@rafta/types';
+import type { Library } from '../sync';
+import { resort, sortedIndex, type Sorting } from './resort';
+
+const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
+
+// Two devices can give out the same order, so ties fall to values that every device shares.
+const byPlace = (a: Book, b: Book): number =>
+  a.shelfOrder - b.shelfOrder || compareText(a.addedAt, b.addedAt) || compareText(a.id, b.id);
+
+const inOrder = <T extends { id: string; order: number }>(rows: readonly T[]): T[] =>
+  rows.slice().sort((a, b) => a.order - b.order || compareText(a.id, b.id));
+
+export const orderedRooms = (library: Library): Room[] => inOrder(library.rows('room'));
+
+export const orderedBookcases = (library: Library, roomId: string): Bookcase[] =>
+  inOrder(library.children('bookcase', roomId));
+
+/** From top to bottom. */
+export const orderedShelves = (library: Library, bookcaseId: string): Shelf[] =>
+  inOrder(library.children('shelf', bookcaseId));
+
+const LONG_SHELF = 200;
+const LONG_SHELVES_KEPT = 32;
+
+const sortedBySource = new WeakMap<readonly Book[], readonly Book[]>();
+/** The last sorting of long shelves, so that moving one book does not sort thousands again. */
+const longShelves = new Map<string | null, Sorting<Book>>();
+
+/** From left to right; `null` is Unplaced. The list keeps its identity until the shelf changes. */
+export function orderedBooks(library: Library, shelfId: string | null): readonly Book[] {
+  const source = library.children('book', shelfId);
+  const known = sortedBySource.get(source);
+  if (known) return known;
+
+  const sorted = resort(source, byPlace, longShelves.get(shelfId));
+  sortedBySource.set(source, sorted);
+  longShelves.delete(shelfId);
+  if (source.length >= LONG_SHELF) {
+    if (longShelves.size >= LONG_SHELVES_KEPT) longShelves.clear();
+    longShelves.set(shelfId, { source, sorted });
+  }
+  return sorted;
+}
+
+/** How many books stand to the left of this one. */
+export const indexOnShelf = (library: Library, book: Book): number =>
+  sortedIndex(orderedBooks(library, book.shelfId), book, byPlace);

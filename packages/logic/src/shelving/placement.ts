@@ -1,0 +1,66 @@
+import type { Book, Edit, Fields } from '@rafta/types';
+import { newId } from '../ids';
+import type { Library } from '../sync';
+import { orderedBooks } from './ordered';
+import { insertionAt } from './sparseOrder';
+
+type BookFields = Partial<Fields<'book'>>;
+
+/** A book about to be added. It gets a new id unless it brings one. */
+export type NewBook = BookFields & { title: string; id?: string };
+
+function shelve(
+  standing: readonly Book[],
+  arrivals: readonly (BookFields & { id: string })[],
+  shelfId: string | null,
+  index = standing.length,
+): Edit[] {
+  // Unplaced is a pile: the latest arrivals lie on top, where the reader will look for them.
+  const at = shelfId === null ? 0 : index;
+  const insertion = insertionAt(standing, (book) => book.shelfOrder, at, arrivals.length);
+  return [
+    ...arrivals.map(({ id, ...fields }, nth): Edit => {
+      // Shelf and order always travel together, so the later of two devices' moves wins whole.
+      const set = { ...fields, shelfId, shelfOrder: insertion.orderAt(nth) };
+      return { entity: 'book', entityId: id, set };
+    }),
+    ...insertion.renumbered.map(({ item, order }): Edit => ({
+      entity: 'book',
+      entityId: item.id,
+      set: { shelfOrder: order },
+    })),
+  ];
+}
+
+/**
+ * Stands books side by side on a shelf, or on top of Unplaced. `index` counts the other books to
+ * their left; without it they go to the end.
+ */
+export function placeBooks(
+  library: Library,
+  bookIds: readonly string[],
+  shelfId: string | null,
+  index?: number,
+): Edit[] {
+  const moving = new Set(
+    bookIds.filter((id) => {
+      const book = library.row('book', id);
+      return book !== undefined && (shelfId !== null || book.shelfId !== null);
+    }),
+  );
+  if (moving.size === 0) return [];
+  const books = orderedBooks(library, shelfId);
+  const standing = shelfId === null ? books : books.filter((book) => !moving.has(book.id));
+  const arrivals = Array.from(moving, (id) => ({ id }));
+  return shelve(standing, arrivals, shelfId, index);
+}
+
+/** Creates books in order at a shelf's end, or on top of Unplaced. The nth edit is the nth draft's. */
+export function addBooks(
+  library: Library,
+  drafts: readonly NewBook[],
+  shelfId: string | null,
+): Edit[] {
+  const arrivals = drafts.map((draft) => ({ ...draft, id: draft.id ?? newId() }));
+  return shelve(orderedBooks(library, shelfId), arrivals, shelfId);
+}

@@ -1,0 +1,51 @@
+import { bindingAt, inkOn } from '@rafta/tokens';
+import type { Book } from '@rafta/types';
+
+export const SPINE_HEIGHT = { min: 98, max: 126 } as const;
+
+/** The thinnest spine still carries a line of 11-point text. */
+const THICKNESS = { min: 20, max: 54 } as const;
+const PAGES_A_POINT = 28;
+export const USUAL_THICKNESS = 29;
+
+const TRIMS = ['plain', 'rules', 'bands', 'foot', 'cap'] as const;
+export type SpineTrim = (typeof TRIMS)[number];
+
+/** How a book looks on a shelf. Sizes are in dp at the bookcase screen's scale. */
+export interface SpineLook {
+  thickness: number;
+  height: number;
+  color: string;
+  /** Reaches 4.5:1 on `color`. */
+  ink: string;
+  trim: SpineTrim;
+}
+
+/** FNV-1a, so that a title looks the same on every device. */
+function seedOf(title: string): number {
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < title.length; index += 1) {
+    hash = Math.imul(hash ^ title.charCodeAt(index), 0x01000193);
+  }
+  return hash >>> 0;
+}
+
+/** The hue, from 0 to 360, of a book that has no cover picture. */
+export const hueOf = (book: Pick<Book, 'title'>): number => bindingAt(seedOf(book.title)).hue;
+
+export function thicknessOf({ pageCount }: Pick<Book, 'pageCount'>): number {
+  if (pageCount === null) return USUAL_THICKNESS;
+  return Math.min(THICKNESS.max, THICKNESS.min + Math.floor(pageCount / PAGES_A_POINT));
+}
+
+export function spineOf(book: Pick<Book, 'title' | 'pageCount' | 'coverColor'>): SpineLook {
+  const seed = seedOf(book.title);
+  const color = book.coverColor ?? bindingAt(seed).color;
+  return {
+    thickness: thicknessOf(book),
+    height: SPINE_HEIGHT.min + ((seed >>> 8) % (SPINE_HEIGHT.max - SPINE_HEIGHT.min + 1)),
+    color,
+    ink: inkOn(color),
+    trim: TRIMS[(seed >>> 20) % TRIMS.length] ?? 'plain',
+  };
+}
