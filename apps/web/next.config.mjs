@@ -1,0 +1,21 @@
+// Plain JavaScript, because the installed server reads it and carries no compiler.
+
+/** @type {import('next').NextConfig} */
+export default {
+  poweredByHeader: false,
+  // `npm test` checks the types once, for the whole workspace.
+  typescript: { ignoreBuildErrors: true },
+  images: { unoptimized: true },
+  // A route is loaded when it is first asked for, which keeps an idle server small.
+  experimental: { preloadEntriesOnStart: false },
+  headers: () => [
+    {
+      source: '/:path*',
+      headers: [
+        { key: 'X-Content-Type-Options', value: 'nosniff' },
+        { key: 'X-Frame-Options', value: 'DENY' },
+        { key: 'Referrer-Policy', value: 'same-origin' },
+      ],
+    },
+  ],
+};

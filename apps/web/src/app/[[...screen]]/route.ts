@@ -1,0 +1,1 @@
+export { serveBrowserApp as GET } from '../../server/browserApp';

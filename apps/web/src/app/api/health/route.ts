@@ -1,0 +1,2 @@
+export { getHealth as GET } from '../../../server/health';
+export * from '../../../server/http/otherMethods';

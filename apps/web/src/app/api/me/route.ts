@@ -1,0 +1,2 @@
+export { getMe as GET, updateMe as PATCH } from '../../../server/account/handlers';
+export * from '../../../server/http/otherMethods';

@@ -1,0 +1,32 @@
+import { fold } from '@rafta/logic/text';
+import * as endpoints from '@rafta/types/endpoints/account';
+import { eq } from 'drizzle-orm';
+import { faultOf } from '../db/faults';
+import { readers } from '../db/tables/account';
+import { handle } from '../http/handle';
+import { HttpError } from '../http/HttpError';
+import { userOf } from './readers';
+import { knownTimeZone } from './timeZone';
+
+export const getMe = handle(endpoints.getMe, ({ context, reader }) =>
+  userOf(reader, context.clock),
+);
+
+export const updateMe = handle(endpoints.updateMe, async ({ context, reader, body }) => {
+  if (Object.keys(body).length === 0) return userOf(reader, context.clock);
+  if (body.timeZone && !knownTimeZone(body.timeZone)) {
+    throw new HttpError('invalid_request', 'body.timeZone: expected a zone like Europe/Istanbul');
+  }
+
+  const [updated] = await context.db
+    .update(readers)
+    .set({ ...body, nicknameKey: body.nickname && fold(body.nickname) })
+    .where(eq(readers.id, reader.id))
+    .returning()
+    .catch((error: unknown) => {
+      if (faultOf(error) !== 'duplicate') throw error;
+      throw new HttpError('nickname_taken', 'Another reader has this nickname.');
+    });
+  if (!updated) throw new HttpError('unauthorized', 'This account has been deleted.');
+  return userOf(updated, context.clock);
+});

@@ -1,0 +1,72 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { eq, lte, sql } from 'drizzle-orm';
+import type { ServerContext } from '../context';
+import type { Queries } from '../db/database';
+import { builtOnce } from '../db/builtOnce';
+import { readers, sessions, type Reader, type Session } from '../db/tables/account';
+import { digest } from '../digest';
+import type { Job } from '../jobs/scheduler';
+import { DAY, instantFrom, type Clock } from '../services/clock';
+
+// Over a year, so that someone who comes back only each December stays signed in.
+const UNUSED_LIFETIME = 400 * DAY;
+const TOKEN_BYTES = 32;
+
+export interface SignedIn {
+  reader: Reader;
+  session: Session;
+}
+
+/** Gives the new session's token, of which only a hash is kept. */
+export async function openSession(tx: Queries, clock: Clock, readerId: string): Promise<string> {
+  const token = randomBytes(TOKEN_BYTES).toString('base64url');
+  await tx.insert(sessions).values({
+    id: randomUUID(),
+    readerId,
+    tokenHash: digest(token),
+    createdAt: instantFrom(clock),
+    expiresAt: instantFrom(clock, UNUSED_LIFETIME),
+  });
+  return token;
+}
+
+const byTokenHash = builtOnce((db) =>
+  db
+    .select({ reader: readers, session: sessions })
+    .from(sessions)
+    .innerJoin(readers, eq(readers.id, sessions.readerId))
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('session_by_token'),
+);
+
+export async function authenticate(
+  { db, clock, log }: ServerContext,
+  token: string,
+): Promise<SignedIn | undefined> {
+  const [found] = await byTokenHash(db).execute({ tokenHash: digest(token) });
+  if (!found) return undefined;
+  const timeLeft = Date.parse(found.session.expiresAt) - clock.now();
+  if (timeLeft <= 0) return undefined;
+
+  // Use extends a session, at one write a day. Reading goes on even when that write cannot.
+  if (timeLeft < UNUSED_LIFETIME - DAY) {
+    await db
+      .update(sessions)
+      .set({ expiresAt: instantFrom(clock, UNUSED_LIFETIME) })
+      .where(eq(sessions.id, found.session.id))
+      .catch((err: unknown) => log.warn({ err }, 'session not extended'));
+  }
+  return found;
+}
+
+export async function closeSession(db: Queries, sessionId: string): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.id, sessionId));
+}
+
+export const forgetExpiredSessions: Job = {
+  name: 'forget-expired-sessions',
+  everyMs: DAY,
+  async run({ db, clock }) {
+    await db.delete(sessions).where(lte(sessions.expiresAt, instantFrom(clock)));
+  },
+};

@@ -1,0 +1,68 @@
+import type { RemoteCallback } from 'drizzle-orm/pg-proxy';
+import pg from 'pg';
+import type { Engine } from './engine';
+import { markFault, type Fault } from './faults';
+
+const CONNECT_TIMEOUT_MS = 10_000;
+
+// Connection, authorisation, missing database, resources, shutdown, system, read-only, closed.
+const UNAVAILABLE_STATES = /^(08|28|3D|53|57|58|25006|55000)/;
+
+function faultIn(error: unknown): Fault | undefined {
+  // Whatever the server itself did not say is a failure to reach it.
+  if (!(error instanceof pg.DatabaseError)) return 'unavailable';
+  if (error.code === '23505') return 'duplicate';
+  if (error.code === '23503') return 'missing_reference';
+  return UNAVAILABLE_STATES.test(error.code ?? '') ? 'unavailable' : undefined;
+}
+
+function rethrow(error: unknown): never {
+  throw markFault(error, faultIn(error));
+}
+
+// A lost connection also fails the query that needs it, which is where it is reported.
+const survive = (): void => undefined;
+
+const runOn =
+  (client: pg.Pool | pg.PoolClient): RemoteCallback =>
+  (text, values, method) =>
+    (method === 'all'
+      ? client.query({ text, values, rowMode: 'array' })
+      : client.query({ text, values })
+    ).catch(rethrow);
+
+export function openPostgres(url: string): Engine {
+  // Counts and sums come back as numbers, as they do from SQLite.
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+  const pool = new pg.Pool({
+    connectionString: url,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    types,
+  });
+  pool.on('error', survive);
+  pool.on('connect', (client) => client.on('error', survive));
+
+  async function transaction<T>(work: (run: RemoteCallback) => Promise<T>): Promise<T> {
+    const client = await pool.connect().catch(rethrow);
+    let broken = false;
+    try {
+      await client.query('begin').catch(rethrow);
+      const result = await work(runOn(client));
+      const { command } = await client.query('commit').catch(rethrow);
+      // After a failed statement, even a caught one, "commit" quietly rolls back.
+      if (command !== 'COMMIT') throw new Error('The transaction was rolled back.');
+      return result;
+    } catch (error) {
+      await client.query('rollback').catch(() => (broken = true));
+      throw error;
+    } finally {
+      client.release(broken);
+    }
+  }
+
+  return { name: 'postgres', run: runOn(pool), transaction, close: () => pool.end() };
+}

@@ -1,0 +1,49 @@
+import { PLANS } from '@rafta/types';
+import { index, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { flag } from '../columns';
+
+export const readers = pgTable('readers', {
+  id: text('id').primaryKey(),
+  email: text('email').unique(),
+  nickname: text('nickname'),
+  /** The folded nickname, so that "Işık" and "ışık" are one. */
+  nicknameKey: text('nickname_key').unique(),
+  acceptsRequests: flag('accepts_requests')
+    .notNull()
+    .$defaultFn(() => false),
+  isStaff: flag('is_staff')
+    .notNull()
+    .$defaultFn(() => false),
+  timeZone: text('time_zone').notNull(),
+  /** What was last granted. The plan in force comes from `entitlementAt`. */
+  plan: text('plan', { enum: PLANS }).notNull(),
+  trialStartedAt: text('trial_started_at').notNull(),
+  planExpiresAt: text('plan_expires_at'),
+  createdAt: text('created_at').notNull(),
+});
+export type Reader = typeof readers.$inferSelect;
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: text('id').primaryKey(),
+    readerId: text('reader_id')
+      .notNull()
+      .references(() => readers.id, { onDelete: 'cascade' }),
+    tokenHash: text('token_hash').notNull().unique(),
+    createdAt: text('created_at').notNull(),
+    expiresAt: text('expires_at').notNull(),
+    /** When this device's queue of changes was seen empty. */
+    drainedAt: text('drained_at'),
+  },
+  (table) => [index('sessions_by_reader').on(table.readerId)],
+);
+export type Session = typeof sessions.$inferSelect;
+
+export const signInCodes = pgTable('sign_in_codes', {
+  emailHash: text('email_hash').primaryKey(),
+  salt: text('salt').notNull(),
+  codeHash: text('code_hash').notNull(),
+  tries: integer('tries').notNull(),
+  expiresAt: text('expires_at').notNull(),
+});

@@ -1,0 +1,30 @@
+import type { Endpoint, ParsedRequest } from '@rafta/types';
+import type { z } from 'zod';
+import { readJson } from './body';
+import { HttpError } from './HttpError';
+
+const DEFAULT_MAX_BYTES = 64 * 1024;
+const ISSUES_SHOWN = 3;
+const MESSAGE_LENGTH = 500;
+
+function parse(part: string, schema: z.ZodType, value: unknown): unknown {
+  const { data, error } = schema.safeParse(value);
+  if (!error) return data;
+  const message = error.issues
+    .slice(0, ISSUES_SHOWN)
+    .map((issue) => `${[part, ...issue.path].join('.')}: ${issue.message}`)
+    .join('; ');
+  throw new HttpError('invalid_request', message.slice(0, MESSAGE_LENGTH));
+}
+
+export async function parseRequest<E extends Endpoint>(
+  { params, query, body, maxBytes = DEFAULT_MAX_BYTES }: E,
+  request: Request,
+  pathParams: Promise<unknown>,
+): Promise<ParsedRequest<E>> {
+  return {
+    params: params && parse('params', params, await pathParams),
+    query: query && parse('query', query, Object.fromEntries(new URL(request.url).searchParams)),
+    body: body && parse('body', body, await readJson(request, maxBytes)),
+  } as ParsedRequest<E>;
+}

@@ -1,0 +1,20 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
+import type { ServerContext } from '../context';
+
+export interface RequestScope {
+  context: ServerContext;
+  /** The client's network address. Only a trusted proxy can speak for it. */
+  address: string;
+}
+
+// Kept on the global object, because the entry that sets it and the routes that read it are
+// bundled apart.
+const shared = globalThis as { raftaRequestScope?: AsyncLocalStorage<RequestScope> };
+export const requestScope = (shared.raftaRequestScope ??= new AsyncLocalStorage<RequestScope>());
+
+/** For handlers and for pages rendered per request. */
+export function currentScope(): RequestScope {
+  const scope = requestScope.getStore();
+  if (!scope) throw new Error('Requests must come through the entry in src/main.ts.');
+  return scope;
+}

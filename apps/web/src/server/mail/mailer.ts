@@ -1,0 +1,33 @@
+import { HttpError } from '../http/HttpError';
+import type { Settings } from '../settings';
+
+const TIMEOUT_MS = 10_000;
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  /** Resolves once the mail server has accepted the mail, or throws `mail_unavailable`. */
+  send(mail: Mail): Promise<void>;
+}
+
+export function createMailer({ RAFTA_SMTP_URL: url, RAFTA_MAIL_FROM: from }: Settings): Mailer {
+  async function send(mail: Mail): Promise<void> {
+    if (!url) throw new HttpError('mail_unavailable', 'This server has no mail server set.');
+    const { createTransport } = await import('nodemailer');
+    try {
+      await createTransport({
+        url,
+        connectionTimeout: TIMEOUT_MS,
+        greetingTimeout: TIMEOUT_MS,
+        socketTimeout: TIMEOUT_MS,
+      }).sendMail({ ...mail, from, headers: { 'Auto-Submitted': 'auto-generated' } });
+    } catch (cause) {
+      throw new HttpError('mail_unavailable', 'The mail could not be sent.', { cause });
+    }
+  }
+  return { send };
+}

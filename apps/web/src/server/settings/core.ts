@@ -1,0 +1,28 @@
+import proxyAddr from 'proxy-addr';
+import { z } from 'zod';
+
+const trustedProxies = z.string().transform((list, check) => {
+  try {
+    return proxyAddr.compile(list.split(/[\s,]+/).filter(Boolean));
+  } catch {
+    check.addIssue('expected addresses or ranges, such as "loopback, 10.0.0.0/8"');
+    return z.NEVER;
+  }
+});
+
+export const coreSettings = {
+  RAFTA_HOST: z.string().default('127.0.0.1'),
+  RAFTA_PORT: z.coerce.number('expected a port number').int().min(0).max(65_535).default(3000),
+  RAFTA_DATA_DIR: z.string().default('.data'),
+  RAFTA_DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'expected postgres://user:password@host/database')
+    .optional(),
+  RAFTA_LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  /** The proxies whose X-Forwarded-For is believed. */
+  RAFTA_TRUSTED_PROXIES: trustedProxies.prefault(''),
+  /** The file of a module whose default export is a `ServiceFactory`. */
+  RAFTA_SERVICES: z.string().optional(),
+  /** The folder of the app's browser build. */
+  RAFTA_APP_DIR: z.string().optional(),
+};

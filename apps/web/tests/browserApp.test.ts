@@ -1,0 +1,50 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+import { afterAll, expect, it } from 'vitest';
+import { temporaryDir } from '../../../dev/paths';
+import { Teardown } from '../../../dev/teardown';
+import { serverForFile } from './support/useServer';
+
+const teardown = new Teardown();
+afterAll(teardown.close);
+const dir = await temporaryDir(teardown);
+mkdirSync(join(dir, 'app/assets'), { recursive: true });
+writeFileSync(join(dir, 'app-private.txt'), 'private');
+writeFileSync(join(dir, 'app/index.html'), 'the app');
+writeFileSync(join(dir, 'app/assets/main-1a2b.js'), 'script');
+writeFileSync(join(dir, 'app/assets/main-1a2b.js.gz'), gzipSync('script'));
+
+const { url } = await serverForFile({ settings: { RAFTA_APP_DIR: join(dir, 'app') } });
+
+it.each(['/', '/index.html', '/books/42?tab=notes'])(
+  'serves the app at %s, never stale',
+  async (path) => {
+    const response = await fetch(url + path);
+    expect(await response.text()).toBe('the app');
+    expect(response.headers.get('content-type')).toBe('text/html');
+    expect(response.headers.get('cache-control')).toBe('no-cache');
+  },
+);
+
+it.each([
+  ['br, gzip', 'gzip'],
+  ['gzip;q=0', null],
+  ['identity', null],
+])('serves a hashed asset for good to a client that accepts %s', async (accepted, encoding) => {
+  const headers = { 'accept-encoding': accepted };
+  const response = await fetch(`${url}/assets/main-1a2b.js`, { headers });
+  expect(await response.text()).toBe('script');
+  expect(response.headers.get('content-encoding')).toBe(encoding);
+  expect(response.headers.get('cache-control')).toContain('immutable');
+});
+
+it.each([
+  '/assets/gone.js',
+  '/assets/..%2f..%2fapp-private.txt',
+  '/..%2fapp-private.txt',
+  '/%00.js',
+  '/%ff.js',
+])('has nothing at %s', async (path) => {
+  expect((await fetch(url + path)).status).toBe(404);
+});

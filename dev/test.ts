@@ -1,0 +1,50 @@
+import { ensureAppBuilt } from './build/app';
+import { ensureServerBuilt } from './build/server';
+import { findChromium } from './chromium';
+import { fromRoot } from './paths';
+import { findPostgres } from './postgres/cluster';
+import { runTool } from './runTool';
+import { installPackage } from './systemPackages';
+
+const NO_POSTGRES = 'PostgreSQL was not found and could not be installed';
+const notes: string[] = [];
+
+async function testRulesAndServer(): Promise<void> {
+  if (!findPostgres()) installPackage('postgresql');
+  if (findPostgres()) return runTool('vitest run');
+  if (process.env.CI) throw new Error(`${NO_POSTGRES}.`);
+  notes.push(`${NO_POSTGRES}, so the server was tested on SQLite alone.`);
+  return runTool('vitest run --project rules --project sqlite');
+}
+
+async function testInBrowser(): Promise<void> {
+  if (!findChromium()) installPackage('chromium');
+  if (!findChromium()) await runTool('playwright install chromium');
+  await Promise.all([ensureAppBuilt(), ensureServerBuilt()]);
+  await runTool('playwright test', { env: { RAFTA_STACK: 'next' } });
+}
+
+const STEPS: Record<string, () => Promise<void>> = {
+  Format: () => runTool('prettier --check --cache --log-level warn .'),
+  Lint: () => runTool('npm run -s lint'),
+  Types: () => runTool('npm run -s typecheck'),
+  'Rules and server': testRulesAndServer,
+  App: () => runTool('jest', { cwd: fromRoot('apps/mobile') }),
+  Browser: testInBrowser,
+};
+
+const outcomes: string[] = [];
+for (const [name, step] of Object.entries(STEPS)) {
+  console.log(`\n── ${name}`);
+  const started = Date.now();
+  const outcome = await step().then(
+    () => 'passed',
+    (error: Error) => {
+      console.error(error.message);
+      process.exitCode = 1;
+      return 'FAILED';
+    },
+  );
+  outcomes.push(`${outcome}  ${name} (${Math.round((Date.now() - started) / 1000)} s)`);
+}
+console.log(['', ...outcomes, ...notes].join('\n'));

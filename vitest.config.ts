@@ -1,0 +1,27 @@
+import { defineConfig } from 'vitest/config';
+
+const patience = { testTimeout: 60_000, hookTimeout: 60_000 };
+const server = { include: ['apps/web/tests/**/*.test.ts'], ...patience };
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'rules',
+          include: ['{packages/*,adapters,dev}/tests/**/*.test.ts'],
+          ...patience,
+        },
+      },
+      { test: { name: 'sqlite', ...server } },
+      {
+        test: {
+          name: 'postgres',
+          ...server,
+          globalSetup: 'apps/web/tests/support/startPostgres.ts',
+          setupFiles: 'apps/web/tests/support/usePostgres.ts',
+        },
+      },
+    ],
+  },
+});
