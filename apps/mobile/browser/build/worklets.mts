@@ -1,0 +1,58 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import type { Plugin } from 'vite';
+
+const require = createRequire(import.meta.url);
+
+const ANIMATED_LIBRARY =
+  /node_modules\/react-native-(reanimated|worklets|gesture-handler|actions-sheet)\/.*\.[jt]sx?$/;
+const OWN_SOURCE = /^(?!.*node_modules).*\.tsx?$/;
+
+/** The directive, or a call whose callbacks the Babel plugin turns into worklets unasked. */
+const HOLDS_WORKLETS =
+  /['"]worklet['"]|\b(useAnimated\w+|useDerivedValue|useFrameCallback|use\w*Gesture|with(Timing|Spring|Decay|Repeat|Callback)|(run|schedule)On(UI|Runtime)\w*)\b|\bGesture\./;
+
+async function compile(code: string, filename: string): Promise<string> {
+  const { transformAsync } = await import('@babel/core');
+  const result = await transformAsync(code, {
+    filename,
+    babelrc: false,
+    configFile: false,
+    envName: 'production',
+    cwd: join(import.meta.dirname, '../..'),
+    parserOpts: { plugins: filename.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'] },
+    plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
+  });
+  return result?.code ?? code;
+}
+
+/**
+ * Reanimated learns what an animation depends on from its Babel plugin, and Vite runs no Babel.
+ * The pass is slow, so each result is kept on disk under a hash of all that went into it.
+ */
+export function worklets(cacheDir: string): Plugin {
+  const { version } = require('react-native-worklets/package.json') as { version: string };
+  return {
+    name: 'rafta:worklets',
+    enforce: 'pre',
+    buildStart(): void {
+      mkdirSync(cacheDir, { recursive: true });
+    },
+    transform: {
+      filter: { id: [ANIMATED_LIBRARY, OWN_SOURCE], code: HOLDS_WORKLETS },
+      async handler(code, id): Promise<{ code: string; map: null }> {
+        const key = createHash('sha1').update([version, id, code].join('\0')).digest('hex');
+        const cached = join(cacheDir, key);
+        if (!existsSync(cached)) {
+          // Renamed into place, so that a build running beside this one never reads half a file.
+          const draft = join(cacheDir, randomUUID());
+          writeFileSync(draft, await compile(code, id));
+          renameSync(draft, cached);
+        }
+        return { code: readFileSync(cached, 'utf8'), map: null };
+      },
+    },
+  };
+}

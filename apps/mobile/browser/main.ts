@@ -1,0 +1,3 @@
+import { runInBrowser } from './runInBrowser';
+
+runInBrowser({});

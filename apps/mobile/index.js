@@ -1,0 +1,3 @@
+import { runOnPhone } from './src/runOnPhone';
+
+runOnPhone({});

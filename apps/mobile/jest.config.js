@@ -1,0 +1,10 @@
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/tests'],
+  resolver: 'react-native-worklets/jest/resolver',
+  transform: { '\\.(m?js|tsx?)$': ['babel-jest', { configFile: `${__dirname}/babel.config.js` }] },
+  // These ship only as ES modules or as uncompiled source.
+  transformIgnorePatterns: [
+    'node_modules/(?!\\.pnpm|@?react-native|@react-navigation|@shopify|@?expo|lucide|uuid)',
+  ],
+};

@@ -1,0 +1,59 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { queryClient } from './api/queries';
+import { Toasts } from './components/Toasts';
+import { onForeground } from './device/foreground';
+import { onReconnect } from './device/network';
+import { services, type Services } from './device/services';
+import { hideSplash } from './device/splash';
+import { DiscardSheet } from './features/forms/DiscardSheet';
+import { ChosenTheme } from './features/settings/ChosenTheme';
+import { AppNavigator } from './navigation/AppNavigator';
+import { CrashScreen } from './screens/CrashScreen';
+import { OpenFailedScreen } from './screens/OpenFailedScreen';
+import { useSession } from './state/session';
+import { useSettings } from './state/settings';
+import { catchUpSession, resumeSession } from './state/signIn';
+
+function App(): ReactElement {
+  const phase = useSession((session) => session.phase);
+  const [crashed, setCrashed] = useState(false);
+  const started = phase !== 'starting';
+  useEffect(() => {
+    if (started) void hideSplash();
+  }, [started]);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <QueryClientProvider client={queryClient}>
+          <ChosenTheme>
+            <ErrorBoundary FallbackComponent={CrashScreen} onReset={() => setCrashed(true)}>
+              {phase === 'failed' && <OpenFailedScreen />}
+              {started && phase !== 'failed' && <AppNavigator ignoreLaunchLink={crashed} />}
+              <DiscardSheet />
+              <Toasts />
+            </ErrorBoundary>
+          </ChosenTheme>
+        </QueryClientProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function catchUp(): void {
+  void catchUpSession();
+  void queryClient.refetchQueries({ type: 'active', stale: true });
+}
+
+/** Starts reading the device's storage at once, and gives the root component. */
+export function createApp(given: Services): ComponentType {
+  Object.assign(services, given);
+  void useSettings.loaded.then(resumeSession);
+  onForeground(catchUp);
+  onReconnect(catchUp);
+  return App;
+}

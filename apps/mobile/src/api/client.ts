@@ -1,0 +1,86 @@
+import {
+  errorReplySchema,
+  type Endpoint,
+  type ErrorCode,
+  type ReplyOf,
+  type RequestOf,
+} from '@rafta/types';
+import axios from 'axios';
+import { serverAddress } from '../device/serverAddress';
+
+const TIMEOUT_MS = 20_000;
+
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
+
+  constructor(
+    /** `offline` where no reply came from our server. */
+    readonly code: ErrorCode | 'offline',
+    message: string,
+    /** When a limit that was reached lifts. */
+    readonly resetsAt?: string,
+  ) {
+    super(message);
+  }
+}
+
+export interface CallOptions {
+  signal?: AbortSignal;
+  timeoutMs?: number;
+  /** Stands in for the signed-in reader's token. */
+  token?: string;
+}
+
+interface Credentials {
+  token: string;
+  onRejected: () => void;
+}
+
+let credentials: Credentials | null = null;
+
+export function setCredentials(next: Credentials | null): void {
+  credentials = next;
+}
+
+const http = axios.create({
+  baseURL: serverAddress,
+  responseType: 'json',
+  // A Wi-Fi sign-in page answers 200 with HTML, which must not pass for a reply.
+  transitional: { silentJSONParsing: false },
+});
+
+function toApiError(error: unknown): ApiError {
+  const reply = errorReplySchema.safeParse(axios.isAxiosError(error) && error.response?.data);
+  if (!reply.success) return new ApiError('offline', 'No reply came from the server.');
+  const { code, message, resetsAt } = reply.data.error;
+  return new ApiError(code as ErrorCode, message, resetsAt);
+}
+
+/** Calls one endpoint of the contract. Whatever goes wrong, it throws an `ApiError`. */
+export async function call<E extends Endpoint>(
+  endpoint: E,
+  request: RequestOf<E>,
+  options: CallOptions = {},
+): Promise<ReplyOf<E>> {
+  const { params, query, body } = request as Partial<Record<string, Record<string, unknown>>>;
+  const token = endpoint.access === 'public' ? undefined : (options.token ?? credentials?.token);
+  try {
+    const response = await http.request({
+      method: endpoint.method,
+      url: endpoint.path.replace(/\{(\w+)\}/g, (_, name: string) =>
+        encodeURIComponent(String(params?.[name])),
+      ),
+      params: query,
+      data: body,
+      headers: token ? { Authorization: `Bearer ${token}` } : {},
+      signal: options.signal,
+      timeout: options.timeoutMs ?? TIMEOUT_MS,
+    });
+    return response.data as ReplyOf<E>;
+  } catch (thrown) {
+    const error = toApiError(thrown);
+    // A late refusal of an earlier token says nothing about the present one.
+    if (error.code === 'unauthorized' && token === credentials?.token) credentials?.onRejected();
+    throw error;
+  }
+}

@@ -1,0 +1,9 @@
+import { AppState } from 'react-native';
+
+/** Calls back whenever the reader returns to the app. Returns the way to stop. */
+export function onForeground(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') listener();
+  });
+  return () => subscription.remove();
+}

@@ -1,0 +1,3 @@
+import BootSplash from 'react-native-bootsplash';
+
+export const hideSplash = (): Promise<void> => BootSplash.hide({ fade: true });

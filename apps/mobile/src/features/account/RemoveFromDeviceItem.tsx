@@ -1,0 +1,35 @@
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Notice } from '../../components/Notice';
+import { SettingsItem } from '../../components/SettingsItem';
+import { showError } from '../../state/showError';
+import { removeFromDevice } from '../../state/signIn';
+import { useSyncStatus } from '../../state/syncStatus';
+
+export function RemoveFromDeviceItem(): ReactElement {
+  const { t } = useTranslation('account', { keyPrefix: 'remove' });
+  const [confirming, setConfirming] = useState(false);
+  const { waiting, refused } = useSyncStatus();
+  const unsynced = waiting + refused;
+  return (
+    <>
+      <SettingsItem icon={Smartphone} label={t('action')} onPress={() => setConfirming(true)} />
+      <ConfirmSheet
+        destructive
+        visible={confirming}
+        title={t('title')}
+        message={t('text')}
+        confirmLabel={t('confirm')}
+        onConfirm={() => removeFromDevice().catch(showError)}
+        onClose={() => setConfirming(false)}
+      >
+        <Notice
+          tone={unsynced > 0 ? 'danger' : 'success'}
+          message={unsynced > 0 ? t('lost', { count: unsynced }) : t('nothingLost')}
+        />
+      </ConfirmSheet>
+    </>
+  );
+}

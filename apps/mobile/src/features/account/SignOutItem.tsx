@@ -1,0 +1,35 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Notice } from '../../components/Notice';
+import { SettingsItem } from '../../components/SettingsItem';
+import { showError } from '../../state/showError';
+import { signOut } from '../../state/signIn';
+import { useSyncStatus } from '../../state/syncStatus';
+
+export function SignOutItem(): ReactElement {
+  const { t } = useTranslation('account', { keyPrefix: 'signOut' });
+  const { waiting } = useSyncStatus();
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <SettingsItem
+        icon={LogOut}
+        tone="danger"
+        label={t('action')}
+        onPress={() => setAsking(true)}
+      />
+      <ConfirmSheet
+        visible={asking}
+        onClose={() => setAsking(false)}
+        title={t('title')}
+        message={t('text')}
+        confirmLabel={t('action')}
+        onConfirm={() => signOut().catch(showError)}
+      >
+        {waiting > 0 && <Notice tone="warning" message={t('waiting', { count: waiting })} />}
+      </ConfirmSheet>
+    </>
+  );
+}

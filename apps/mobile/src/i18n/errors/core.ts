@@ -1,0 +1,31 @@
+export const en = {
+  invalid_request: 'Something in what you entered isn’t valid. Check it and try again.',
+  code_wrong: 'That code isn’t right. Check the e-mail and try again.',
+  code_expired: 'That code is no longer valid. Ask for a new one.',
+  unauthorized: 'Your session has ended. Sign in again to continue.',
+  forbidden: 'Your account isn’t allowed to do this.',
+  not_found: 'This is no longer here.',
+  method_not_allowed: 'The server doesn’t support this. Try updating Rafta.',
+  nickname_taken: 'Another reader has this nickname. Try a different one.',
+  too_large: 'This is too large to send.',
+  rate_limited: 'Too many tries. Wait a little, then try again.',
+  internal: 'Something went wrong. Please try again.',
+  mail_unavailable: 'We couldn’t send the e-mail. Try again in a moment.',
+  storage_unavailable: 'The server can’t save anything right now. Try again in a moment.',
+};
+
+export const tr: typeof en = {
+  invalid_request: 'Girdiğin bilgilerden biri geçerli değil. Kontrol edip yeniden dene.',
+  code_wrong: 'Kod doğru değil. E-postayı kontrol edip yeniden dene.',
+  code_expired: 'Bu kod artık geçerli değil. Yeni bir kod iste.',
+  unauthorized: 'Oturumun sona erdi. Devam etmek için yeniden giriş yap.',
+  forbidden: 'Hesabının bu işlem için izni yok.',
+  not_found: 'Aradığın şey artık burada değil.',
+  method_not_allowed: 'Sunucu bu işlemi desteklemiyor. Rafta’yı güncellemeyi dene.',
+  nickname_taken: 'Bu takma adı başka bir okur kullanıyor. Farklı bir ad dene.',
+  too_large: 'Bu, gönderilemeyecek kadar büyük.',
+  rate_limited: 'Çok fazla deneme yapıldı. Biraz bekleyip yeniden dene.',
+  internal: 'Bir şeyler ters gitti. Lütfen yeniden dene.',
+  mail_unavailable: 'E-postayı gönderemedik. Birazdan yeniden dene.',
+  storage_unavailable: 'Sunucu şu anda kayıt yapamıyor. Birazdan yeniden dene.',
+};

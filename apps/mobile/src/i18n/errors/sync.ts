@@ -1,0 +1,23 @@
+import { LIMITS } from '@rafta/types';
+
+export const en = {
+  invalid_change: 'This change holds a value that can’t be saved.',
+  unknown_record: 'What this change belongs to is not in your library.',
+  unknown_reference: 'The book or place that this belongs to is no longer in your library.',
+  record_deleted: 'This has already been deleted.',
+  book_limit: `The free plan holds ${LIMITS.freeBooks} books. Go Pro to add more.`,
+  book_locked: `Without Pro, only your first ${LIMITS.freeBooks} books can be changed.`,
+  library_full: 'Your library has reached the most books that Rafta can hold.',
+  store_busy: 'Rafta is already open in another tab. Close that tab, then try again.',
+};
+
+export const tr: typeof en = {
+  invalid_change: 'Bu değişiklikte kaydedilemeyen bir değer var.',
+  unknown_record: 'Bu değişikliğin ait olduğu kayıt kütüphanende yok.',
+  unknown_reference: 'Bunun ait olduğu kitap ya da yer artık kütüphanende değil.',
+  record_deleted: 'Bu kayıt daha önce silinmiş.',
+  book_limit: `Ücretsiz planda ${LIMITS.freeBooks} kitaba yer var. Daha fazlası için Pro’ya geç.`,
+  book_locked: `Pro olmadan yalnızca ilk ${LIMITS.freeBooks} kitabını değiştirebilirsin.`,
+  library_full: 'Kütüphanen, Rafta’nın alabileceği en yüksek kitap sayısına ulaştı.',
+  store_busy: 'Rafta başka bir sekmede açık. O sekmeyi kapatıp yeniden dene.',
+};

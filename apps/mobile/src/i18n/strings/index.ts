@@ -1,0 +1,14 @@
+export * as account from './account';
+export * as bookDetail from './bookDetail';
+export * as bookForm from './bookForm';
+export * as books from './books';
+export * as common from './common';
+export * as languages from './languages';
+export * as library from './library';
+export * as plan from './plan';
+export * as rules from './rules';
+export * as settings from './settings';
+export * as shell from './shell';
+export * as signIn from './signIn';
+export * as sync from './sync';
+export * as topics from './topics';

@@ -1,0 +1,79 @@
+import {
+  DefaultTheme,
+  getFocusedRouteNameFromRoute,
+  NavigationContainer,
+  StackActions,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Suspense, useMemo, type ReactElement } from 'react';
+import { enableScreens } from 'react-native-screens';
+import { LoadingScreen } from '../screens/LoadingScreen';
+import { useSession } from '../state/session';
+import { useTheme } from '../theme';
+import { SideTabs } from './SideTabs';
+import { stageOf } from './stages';
+
+// Phones have it on already. In a browser it takes hidden tabs out of layout and of the tab order.
+enableScreens();
+
+const Stack = createNativeStackNavigator();
+
+// A system modal would cover toasts and the rail, so a modal screen only moves like one.
+const RISING = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
+
+function useNavigationTheme(): NavigationTheme {
+  const { scheme, colors, accent } = useTheme();
+  return useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: { ...colors, primary: accent.text, notification: accent.solid },
+    }),
+    [scheme, colors, accent],
+  );
+}
+
+interface Props {
+  /** After a crash: the link may lead straight back to the screen that crashed. */
+  ignoreLaunchLink: boolean;
+}
+
+export function AppNavigator({ ignoreLaunchLink }: Props): ReactElement {
+  const { first, screens, linking } = useSession(stageOf);
+  return (
+    <NavigationContainer
+      key={first}
+      theme={useNavigationTheme()}
+      linking={linking}
+      initialState={ignoreLaunchLink ? { routes: [{ name: first }] } : undefined}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator
+        initialRouteName={first}
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => (
+          <Suspense fallback={<LoadingScreen />}>{children}</Suspense>
+        )}
+        layout={({ state: { routes }, navigation, children }) => (
+          <SideTabs
+            hidden={first !== 'Tabs' || Boolean(screens[routes.at(-1)?.name ?? first]?.immersive)}
+            selected={getFocusedRouteNameFromRoute(routes[0] ?? {}) ?? 'Library'}
+            onSelect={(screen) => navigation.dispatch(StackActions.popTo('Tabs', { screen }))}
+          >
+            {children}
+          </SideTabs>
+        )}
+      >
+        {Object.entries(screens).map(([name, { component, modal }]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={modal ? RISING : undefined}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

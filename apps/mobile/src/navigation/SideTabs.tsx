@@ -1,0 +1,71 @@
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Mark } from '../components/Mark';
+import { Wordmark } from '../components/Wordmark';
+import type { TabName } from '../routes/tabs';
+import { makeStyles, useLayout } from '../theme';
+import { TabButton } from './TabButton';
+import { TABS } from './tabs';
+
+interface Props {
+  hidden: boolean;
+  selected: string;
+  onSelect: (tab: TabName) => void;
+  children: ReactNode;
+}
+
+/** A tablet's rail or sidebar. It stands beside the whole stack, so it stays as one goes deeper. */
+export function SideTabs({ hidden, selected, onSelect, children }: Props): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { sizeClass, navigationWidth } = useLayout();
+  const shown = !hidden && sizeClass !== 'compact';
+  const wide = sizeClass === 'wide';
+  const insetsBeside = useMemo(() => (shown ? { ...insets, left: 0 } : insets), [insets, shown]);
+  const clear = {
+    width: navigationWidth + insets.left,
+    paddingLeft: insets.left,
+    paddingTop: insets.top,
+  };
+
+  return (
+    <View style={styles.row}>
+      {shown && (
+        <View style={[styles.side, clear]}>
+          <ScrollView contentContainerStyle={wide ? styles.sidebar : styles.rail}>
+            <View style={[styles.brand, wide && styles.brandWide]}>
+              <Mark />
+              {wide && <Wordmark variant="title" />}
+            </View>
+            <View role="tablist" style={styles.tabs}>
+              {TABS.map((tab) => (
+                <TabButton
+                  key={tab.name}
+                  tab={tab}
+                  sizeClass={sizeClass}
+                  selected={tab.name === selected}
+                  onPress={() => onSelect(tab.name)}
+                />
+              ))}
+            </View>
+          </ScrollView>
+        </View>
+      )}
+      <View style={styles.content}>
+        <SafeAreaInsetsContext value={insetsBeside}>{children}</SafeAreaInsetsContext>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, size, space }) => ({
+  row: { flex: 1, flexDirection: 'row' },
+  content: { flex: 1 },
+  side: { borderRightWidth: size.border, borderColor: colors.border, backgroundColor: colors.card },
+  rail: { gap: space.lg, paddingHorizontal: space.sm, paddingVertical: space.xl },
+  sidebar: { gap: space.xl, paddingHorizontal: space.md, paddingVertical: space.xl },
+  brand: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
+  brandWide: { justifyContent: 'flex-start', paddingHorizontal: space.xs },
+  tabs: { gap: space.xs },
+}));

@@ -1,0 +1,45 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { makeStyles, useLayout } from '../theme';
+import { TabButton } from './TabButton';
+import { TABS } from './tabs';
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
+  const styles = useStyles();
+  const { sizeClass } = useLayout();
+  if (sizeClass !== 'compact') return null;
+
+  const clear = {
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  return (
+    <View role="tablist" style={[styles.bar, clear]}>
+      {TABS.map((tab, index) => (
+        <TabButton
+          key={tab.name}
+          tab={tab}
+          sizeClass={sizeClass}
+          selected={index === state.index}
+          onPress={() => {
+            // Lists listen for this, to scroll to their top on a second press.
+            const target = state.routes[index]?.key;
+            navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+            navigation.navigate(tab.name);
+          }}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, size }) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: size.border,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,20 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import type { TabRoutes } from '../routes/tabs';
+import { TabBar } from './TabBar';
+import { TABS } from './tabs';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      {TABS.map(({ name, component }) => (
+        <Tabs.Screen key={name} name={name} component={component} />
+      ))}
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,15 @@
+import type { BooksRoutes } from '../../routes/books';
+import { AddBookScreen } from '../../screens/AddBookScreen';
+import { BookScreen } from '../../screens/BookScreen';
+import { BooksScreen } from '../../screens/BooksScreen';
+import { EditBookScreen } from '../../screens/EditBookScreen';
+import { SearchScreen } from '../../screens/SearchScreen';
+import type { ScreenTable } from '../screenTable';
+
+export const booksScreens: ScreenTable<BooksRoutes> = {
+  Books: { component: BooksScreen, path: 'books' },
+  Search: { component: SearchScreen, path: 'search' },
+  Book: { component: BookScreen, path: 'books/:bookId' },
+  EditBook: { component: EditBookScreen, path: 'books/:bookId/edit', modal: true },
+  AddBook: { component: AddBookScreen, path: 'add', modal: true },
+};

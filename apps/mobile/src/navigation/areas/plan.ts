@@ -1,0 +1,7 @@
+import type { PlanRoutes } from '../../routes/plan';
+import { PaywallScreen } from '../../screens/PaywallScreen';
+import type { ScreenTable } from '../screenTable';
+
+export const planScreens: ScreenTable<PlanRoutes> = {
+  Paywall: { component: PaywallScreen, path: 'pro', modal: true },
+};

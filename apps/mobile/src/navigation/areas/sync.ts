@@ -1,0 +1,7 @@
+import type { SyncRoutes } from '../../routes/sync';
+import { SyncScreen } from '../../screens/SyncScreen';
+import type { ScreenTable } from '../screenTable';
+
+export const syncScreens: ScreenTable<SyncRoutes> = {
+  Sync: { component: SyncScreen, path: 'sync' },
+};

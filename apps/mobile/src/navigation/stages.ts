@@ -1,0 +1,37 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import type { ComponentType } from 'react';
+import type { Routes } from '../routes';
+import type { Session } from '../state/session';
+import { readerScreens } from './areas';
+import { signInScreens, signUpScreens } from './areas/signIn';
+import type { ScreenSettings, ScreenTable } from './screenTable';
+import { TabNavigator } from './TabNavigator';
+import { TABS } from './tabs';
+
+/** The screens that can be reached at one point in a reader's way into the app. */
+export interface Stage {
+  first: keyof Routes;
+  screens: Record<string, ScreenSettings & { component: ComponentType }>;
+  linking: LinkingOptions<Routes>;
+}
+
+const TAB_LINKS = { screens: Object.fromEntries(TABS.map(({ name, path }) => [name, path])) };
+
+function stage(first: keyof Routes, table: Partial<ScreenTable<Routes>>): Stage {
+  const screens = table as Stage['screens'];
+  const links = Object.entries(screens).map(
+    ([name, { path, parse }]) => [name, name === 'Tabs' ? TAB_LINKS : { path, parse }] as const,
+  );
+  // The first screen lies under any that a link opens, so there is always a way back.
+  const config = { initialRouteName: first, screens: Object.fromEntries(links) };
+  return { first, screens, linking: { prefixes: ['rafta://'], config } };
+}
+
+const SIGN_IN = stage('Welcome', signInScreens);
+const SIGN_UP = stage('Nickname', signUpScreens);
+const READER = stage('Tabs', { Tabs: { component: TabNavigator, path: '' }, ...readerScreens });
+
+export function stageOf({ phase, user }: Session): Stage {
+  if (phase !== 'ready') return SIGN_IN;
+  return user?.nickname ? READER : SIGN_UP;
+}

@@ -1,0 +1,1 @@
+export type AccountRoutes = { Settings: undefined; CommunityRules: undefined };

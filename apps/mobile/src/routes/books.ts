@@ -1,0 +1,8 @@
+export type BooksRoutes = {
+  Books: undefined;
+  Search: undefined;
+  /** `ask` shows the shelf picker, as for a book that has just been added. */
+  Book: { bookId: string; ask?: 'shelf' };
+  EditBook: { bookId: string };
+  AddBook: { shelfId?: string } | undefined;
+};

@@ -1,0 +1,7 @@
+import type { Routes } from '.';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}

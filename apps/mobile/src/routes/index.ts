@@ -1,0 +1,29 @@
+import {
+  useNavigation as useNearestNavigation,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { AccountRoutes } from './account';
+import type { BooksRoutes } from './books';
+import type { LibraryRoutes } from './library';
+import type { PlanRoutes } from './plan';
+import type { SignInRoutes, SignUpRoutes } from './signIn';
+import type { SyncRoutes } from './sync';
+import type { TabRoutes } from './tabs';
+
+/** The screens that a signed-in reader opens above the tabs. */
+export type ReaderRoutes = AccountRoutes & BooksRoutes & LibraryRoutes & PlanRoutes & SyncRoutes;
+
+export type Routes = ReaderRoutes &
+  SignInRoutes &
+  SignUpRoutes & { Tabs: NavigatorScreenParams<TabRoutes> | undefined };
+
+export type Navigation = NativeStackNavigationProp<Routes>;
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+/** Typed, with the stack's own `push`, `replace` and `popTo`. A tab is `popTo('Tabs', {screen})`. */
+export const useNavigation = (): Navigation => useNearestNavigation<Navigation>();

@@ -1,0 +1,3 @@
+export type TabName = 'Library' | 'Reading' | 'Librarian' | 'Community' | 'Me';
+
+export type TabRoutes = Record<TabName, undefined>;

@@ -1,0 +1,13 @@
+// What Hermes lacks comes first: a standard URL, random values and plural rules.
+import 'expo';
+import 'react-native-get-random-values';
+import 'intl-pluralrules';
+import { AppRegistry } from 'react-native';
+import { name } from '../app.json';
+import { createApp } from './App';
+import type { Services } from './device/services';
+
+export function runOnPhone(services: Services): void {
+  const App = createApp(services);
+  AppRegistry.registerComponent(name, () => App);
+}

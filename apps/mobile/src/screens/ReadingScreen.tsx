@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Header } from '../components/Header';
+import { Screen } from '../components/Screen';
+
+export function ReadingScreen(): ReactElement {
+  const { t } = useTranslation('shell');
+  return <Screen header={<Header title={t('tabs.Reading')} />} />;
+}

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../components/Screen';
+import { TopBar } from '../components/TopBar';
+import { AppearanceGroup } from '../features/settings/AppearanceGroup';
+import { LanguageGroup } from '../features/settings/LanguageGroup';
+import type { ScreenProps } from '../routes';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+  const { t } = useTranslation('settings');
+  return (
+    <Screen header={<TopBar title={t('title')} onBack={navigation.goBack} />}>
+      <AppearanceGroup />
+      <LanguageGroup />
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import Mail from 'lucide-react-native/icons/mail';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Button } from '../components/Button';
+import { Caption } from '../components/Caption';
+import { Notice } from '../components/Notice';
+import { Text } from '../components/Text';
+import { Wordmark } from '../components/Wordmark';
+import { DriftingCovers } from '../features/signIn/DriftingCovers';
+import type { ScreenProps } from '../routes';
+import { useSession } from '../state/session';
+import { makeStyles } from '../theme';
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+  const { t } = useTranslation('signIn');
+  const styles = useStyles();
+  const expired = useSession((session) => session.expired);
+  return (
+    <View style={styles.fill}>
+      <DriftingCovers />
+      <SafeAreaView style={styles.fill}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <View style={styles.group}>
+            <Caption>{t('welcome.caption')}</Caption>
+            <Wordmark />
+            <Text tone="muted">{t('welcome.text')}</Text>
+          </View>
+          <View style={styles.group}>
+            {expired && <Notice tone="warning" message={t('email.expired')} />}
+            <Button
+              icon={Mail}
+              label={t('welcome.start')}
+              onPress={() => navigation.navigate('Email')}
+            />
+          </View>
+        </ScrollView>
+      </SafeAreaView>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ size, space }) => ({
+  fill: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: size.form,
+    gap: space.huge,
+    paddingHorizontal: space.xl,
+    paddingVertical: space.xxl,
+  },
+  group: { gap: space.md },
+}));

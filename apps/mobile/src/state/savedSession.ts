@@ -1,0 +1,39 @@
+import type { User } from '@rafta/types';
+import { readSecret, writeSecret } from '../device/keychain';
+
+export interface SignedIn {
+  token: string;
+  user: User;
+}
+
+/** One keychain item, so that a token is never found beside another reader's details. */
+export interface SavedSession {
+  current: SignedIn | null;
+  /** Tokens signed out of that the server has yet to revoke. */
+  retired: string[];
+}
+
+const NAME = 'session';
+let lastUpdate: Promise<unknown> = Promise.resolve();
+
+export async function readSavedSession(): Promise<SavedSession> {
+  const saved = await readSecret(NAME);
+  return saved ? (JSON.parse(saved) as SavedSession) : { current: null, retired: [] };
+}
+
+/** Updates run one at a time, so that a slow one cannot undo a later one. */
+export function updateSavedSession(
+  change: (saved: SavedSession) => Partial<SavedSession>,
+): Promise<void> {
+  const update = lastUpdate.then(async () => {
+    const saved = await readSavedSession();
+    await writeSecret(NAME, JSON.stringify({ ...saved, ...change(saved) }));
+  });
+  lastUpdate = update.catch(() => undefined);
+  return update;
+}
+
+export const updateSavedUser = (user: User): Promise<void> =>
+  updateSavedSession(({ current }) =>
+    current?.user.id === user.id ? { current: { ...current, user } } : {},
+  );

@@ -1,0 +1,33 @@
+import type { User } from '@rafta/types';
+import { getMe } from '@rafta/types/endpoints/account';
+import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
+import { call } from '../api/client';
+import { updateSavedUser } from './savedSession';
+
+export interface Session {
+  /** `failed`: the keychain or the reader's store would not open. */
+  phase: 'starting' | 'signedOut' | 'ready' | 'failed';
+  user: User | null;
+  failure?: unknown;
+  /** The reader whose token the server stopped accepting. */
+  expired?: User;
+}
+
+export const useSession = create<Session>(() => ({ phase: 'starting', user: null }));
+
+/** Takes the server's latest word on the signed-in reader, and keeps it for starts offline. */
+export async function setUser(user: User): Promise<void> {
+  const current = useSession.getState().user;
+  if (current?.id !== user.id || shallow(current, user)) return;
+  useSession.setState({ user });
+  await updateSavedUser(user);
+}
+
+/** Never fails: without a reply, what was last known stands. */
+export async function refreshUser(): Promise<void> {
+  if (!useSession.getState().user) return;
+  await call(getMe, {})
+    .then(setUser)
+    .catch(() => undefined);
+}

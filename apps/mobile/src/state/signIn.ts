@@ -1,0 +1,81 @@
+import { signOut as revokeToken } from '@rafta/types/endpoints/account';
+import { call, setCredentials } from '../api/client';
+import { queryClient } from '../api/queries';
+import { errorCode } from '../i18n/errors';
+import { closeAccount, eraseAccount, openAccount } from './openAccount';
+import { readSavedSession, updateSavedSession, type SignedIn } from './savedSession';
+import { refreshUser, useSession, type Session } from './session';
+import { showError } from './showError';
+
+async function enter({ token, user }: SignedIn): Promise<void> {
+  setCredentials({ token, onRejected: () => void expire().catch(showError) });
+  useSession.setState({ user });
+  const outcome = await openAccount(user.id).then(
+    (): Partial<Session> => ({ phase: 'ready', expired: undefined }),
+    (failure: unknown): Partial<Session> => ({ phase: 'failed', failure }),
+  );
+  // The server may have refused the token while the store was opening.
+  if (useSession.getState().user) useSession.setState(outcome);
+}
+
+async function leave(expired?: Session['expired']): Promise<void> {
+  setCredentials(null);
+  useSession.setState({ phase: 'signedOut', user: null, expired });
+  queryClient.clear();
+  await closeAccount();
+}
+
+/** The store and its waiting changes stay, for this reader's next sign-in. */
+async function expire(): Promise<void> {
+  await Promise.all([
+    leave(useSession.getState().user ?? undefined),
+    updateSavedSession(() => ({ current: null })),
+  ]);
+}
+
+async function revokeRetiredTokens(): Promise<void> {
+  for (const token of (await readSavedSession()).retired) {
+    await call(revokeToken, {}, { token }).catch((error: unknown) => {
+      if (errorCode(error) !== 'unauthorized') throw error;
+    });
+    await updateSavedSession(({ retired }) => ({ retired: retired.filter((t) => t !== token) }));
+  }
+}
+
+/** Tells the server what it missed, and asks what changed. What fails is tried again next time. */
+export async function catchUpSession(): Promise<void> {
+  await Promise.allSettled([refreshUser(), revokeRetiredTokens()]);
+}
+
+/** Opens the library of whoever was signed in. It waits for no network. */
+export async function resumeSession(): Promise<void> {
+  try {
+    const { current } = await readSavedSession();
+    if (current) await enter(current);
+    else useSession.setState({ phase: 'signedOut' });
+  } catch (failure) {
+    useSession.setState({ phase: 'failed', failure });
+  }
+  void catchUpSession();
+}
+
+export async function beginSession(signedIn: SignedIn): Promise<void> {
+  await updateSavedSession(() => ({ current: signedIn }));
+  await enter(signedIn);
+}
+
+/** Works offline too: the token is kept aside until the server has revoked it. */
+export async function signOut(): Promise<void> {
+  await updateSavedSession(({ current, retired }) => ({
+    current: null,
+    retired: current ? [...retired, current.token] : retired,
+  }));
+  await leave();
+  void catchUpSession();
+}
+
+export async function removeFromDevice(): Promise<void> {
+  const { user } = useSession.getState();
+  await signOut();
+  if (user) await eraseAccount(user.id);
+}

@@ -1,0 +1,4 @@
+import { runOnPhone } from '@rafta/mobile/runOnPhone';
+import { standIns } from './services';
+
+runOnPhone(standIns);

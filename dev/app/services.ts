@@ -1,0 +1,4 @@
+import type { Services } from '@rafta/mobile/device/services';
+
+/** The stand-ins that the app runs with under `npm start` and in browser tests. */
+export const standIns: Services = {};
