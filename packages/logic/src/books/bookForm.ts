@@ -37,10 +37,6 @@ export const bookFormSchema = (currentIsbn = ''): typeof bookFields =>
     when: () => true,
   });
 
-export const pageFormSchema = z.object({
-  page: typed((text) => typedNumber(text) ?? NaN).pipe(shape.currentPage),
-});
-
 export function bookFormValues(book: Partial<BookDetails> = {}): BookFormValues {
   return {
     title: book.title ?? '',

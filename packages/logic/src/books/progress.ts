@@ -1,5 +1,6 @@
-import type { Book, Edit } from '@rafta/types';
+import { field, type Book, type Edit, type Fields } from '@rafta/types';
 import type { Library } from '../sync';
+import { typedNumber } from './typedValues';
 
 /** Whole percent read, or null without a page count. Only the last page gives 100. */
 export function percentRead(book: Pick<Book, 'currentPage' | 'pageCount'>): number | null {
@@ -10,10 +11,20 @@ export function percentRead(book: Pick<Book, 'currentPage' | 'pageCount'>): numb
 export const isPastLastPage = (book: Pick<Book, 'pageCount'>, page: number): boolean =>
   book.pageCount !== null && page > book.pageCount;
 
-/** A page past the end corrects the page count, so ask the reader first. */
-export function turnToPage(library: Library, bookId: string, page: number): Edit[] {
+/** A page number as it was typed, or null for anything else. */
+export const typedPage = (text: string): number | null =>
+  field.page.safeParse(typedNumber(text)).data ?? null;
+
+/** A page past the end raises the page count, to `correctedCount` where the reader gave one. */
+export function turnToPage(
+  library: Library,
+  bookId: string,
+  page: number,
+  correctedCount: number | null = null,
+): Edit[] {
   const book = library.row('book', bookId);
   if (!book || book.currentPage === page) return [];
-  const set = { currentPage: page, ...(isPastLastPage(book, page) && { pageCount: page }) };
+  const set: Partial<Fields<'book'>> = { currentPage: page };
+  if (isPastLastPage(book, page)) set.pageCount = Math.max(page, correctedCount ?? 0);
   return [{ entity: 'book', entityId: bookId, set }];
 }

@@ -1,0 +1,41 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SettingsGroup } from '../../components/SettingsGroup';
+import { SettingsItem } from '../../components/SettingsItem';
+import { ShelfPickerSheet } from '../library/ShelfPickerSheet';
+import { useShelfName } from '../library/useShelfName';
+
+/** A shelf's id, null for Unplaced, or undefined where the reader will be asked after saving. */
+export type Destination = string | null | undefined;
+
+interface Props {
+  value: Destination;
+  onChange: (shelfId: string | null) => void;
+}
+
+export function DestinationRow({ value, onChange }: Props): ReactElement {
+  const { t } = useTranslation('bookForm');
+  const name = useShelfName(value ?? null);
+  const [choosing, setChoosing] = useState(false);
+  return (
+    <>
+      <SettingsGroup>
+        <SettingsItem
+          icon={MapPin}
+          tone={value ? 'accent' : undefined}
+          label={t('add.destination')}
+          description={value === undefined ? t('add.undecided') : name}
+          onPress={() => setChoosing(true)}
+        />
+      </SettingsGroup>
+      <ShelfPickerSheet
+        visible={choosing}
+        onClose={() => setChoosing(false)}
+        title={t('add.destination')}
+        currentShelfId={value}
+        onPick={onChange}
+      />
+    </>
+  );
+}

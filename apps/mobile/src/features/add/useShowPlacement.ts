@@ -1,0 +1,15 @@
+import { locate } from '@rafta/logic/shelving';
+import { useNavigation } from '../../routes';
+import { currentLibrary } from '../../state/records';
+import type { Destination } from './DestinationRow';
+
+/** Leaves the add screen for the new book's spine, or for the question of where it stands. */
+export function useShowPlacement(destination: Destination): (bookId: string) => void {
+  const navigation = useNavigation();
+  return (bookId) => {
+    const place = locate(currentLibrary(), bookId);
+    if (place) navigation.popTo('Bookcase', { bookcaseId: place.bookcase.id, bookId });
+    else if (destination === null) navigation.goBack();
+    else navigation.replace('Book', { bookId, ask: 'shelf' });
+  };
+}

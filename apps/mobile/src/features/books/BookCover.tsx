@@ -1,0 +1,20 @@
+import { hueOf } from '@rafta/logic/shelving';
+import type { Book } from '@rafta/types';
+import type { ComponentProps, ReactElement } from 'react';
+import { Cover } from '../../components/Cover';
+
+interface Props extends Omit<ComponentProps<typeof Cover>, 'title' | 'byline' | 'hue' | 'uri'> {
+  book: Pick<Book, 'title' | 'authors' | 'coverUrl'>;
+}
+
+export function BookCover({ book, ...cover }: Props): ReactElement {
+  return (
+    <Cover
+      title={book.title}
+      byline={book.authors[0]}
+      hue={hueOf(book)}
+      uri={book.coverUrl}
+      {...cover}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import { translucent } from '@rafta/tokens';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import LinearGradient from 'react-native-linear-gradient';
+import { Text } from '../../../components/Text';
+import { makeStyles, useLayout, useTheme } from '../../../theme';
+import { BookCover } from '../BookCover';
+import { StatusPill } from '../StatusPill';
+import type { BookPartProps } from './bookPart';
+
+const LONG_TITLE = 40;
+/** Of the window's height, so that the book's place is in view without scrolling. */
+const COVER_SHARE = 0.42;
+const FADE_STOPS = [0, 0.25, 0.45, 0.8, 1];
+const FADE_STRENGTHS = [0.55, 0, 0.05, 0.85, 1];
+
+/** On a phone the cover fades in behind the title; on a tablet it stands beside it. */
+export function BookHero({ book, locked }: BookPartProps): ReactElement {
+  const { aspect, colors, size } = useTheme();
+  const styles = useStyles();
+  const { gutter, height, sizeClass, width } = useLayout();
+  const words = (
+    <View style={styles.words}>
+      <StatusPill status={book.status} locked={locked} />
+      <Text
+        selectable
+        role="heading"
+        variant={book.title.length > LONG_TITLE ? 'title' : 'hero'}
+        tone={locked ? 'muted' : 'default'}
+      >
+        {book.title}
+      </Text>
+      {book.authors.length > 0 && (
+        <Text variant="mono" tone="muted">
+          {book.authors.join(' · ')}
+        </Text>
+      )}
+    </View>
+  );
+
+  if (sizeClass !== 'compact') {
+    return (
+      <View style={styles.beside}>
+        <BookCover book={book} width={size.coverStrip} dimmed={locked} />
+        {words}
+      </View>
+    );
+  }
+  const coverHeight = Math.round(Math.min(width / aspect.hero, height * COVER_SHARE));
+  return (
+    <View>
+      <View style={[styles.backdrop, { marginHorizontal: -gutter }]}>
+        <BookCover plain book={book} height={coverHeight} dimmed={locked} style={styles.cover} />
+        <LinearGradient
+          colors={FADE_STRENGTHS.map((strength) => translucent(colors.background, strength))}
+          locations={FADE_STOPS}
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
+      {words}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ size, space }) => ({
+  backdrop: { marginTop: -space.sm, marginBottom: -size.heroOverlap },
+  cover: { borderRadius: 0 },
+  beside: { flexDirection: 'row', alignItems: 'flex-end', gap: space.xxl },
+  words: { flexShrink: 1, gap: space.sm },
+}));

@@ -1,0 +1,62 @@
+import { LIMITS } from '@rafta/types';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Lock from 'lucide-react-native/icons/lock';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { useNavigation } from '../../../routes';
+import { makeStyles } from '../../../theme';
+import { saveStatus } from '../saveStatus';
+import type { BookPartProps } from './bookPart';
+import { PageSheet } from './PageSheet';
+import { StatusSheet } from './StatusSheet';
+
+export function BookMainAction({ book, locked }: BookPartProps): ReactElement {
+  const { t } = useTranslation('bookDetail');
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const [sheet, setSheet] = useState<'page' | 'status' | null>(null);
+  const close = (): void => setSheet(null);
+
+  if (locked) {
+    return (
+      <Notice
+        icon={Lock}
+        title={t('locked.title')}
+        message={t('locked.message', { count: LIMITS.freeBooks })}
+        action={{ label: t('locked.action'), onPress: () => navigation.navigate('Paywall') }}
+      />
+    );
+  }
+  const main =
+    book.status === 'reading'
+      ? { icon: Bookmark, label: t('progress.update'), onPress: () => setSheet('page') }
+      : {
+          icon: BookOpen,
+          label: t(`start.${book.status}`),
+          onPress: () => saveStatus(book.id, 'reading'),
+        };
+  return (
+    <View style={styles.row}>
+      <Button {...main} style={styles.main} />
+      <Button
+        variant="muted"
+        icon={ChevronDown}
+        label={t('status')}
+        aria-label={t('changeStatus')}
+        onPress={() => setSheet('status')}
+      />
+      <PageSheet book={book} visible={sheet === 'page'} onClose={close} />
+      <StatusSheet book={book} visible={sheet === 'status'} onClose={close} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  main: { flexGrow: 1 },
+}));

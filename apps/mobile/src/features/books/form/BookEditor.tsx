@@ -1,0 +1,34 @@
+import { bookFormValues, editBook } from '@rafta/logic/books';
+import type { Book } from '@rafta/types';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { Screen } from '../../../components/Screen';
+import { TopBar } from '../../../components/TopBar';
+import { useNavigation } from '../../../routes';
+import { save } from '../../../state/save';
+import { useDiscardGuard } from '../../forms/useDiscardGuard';
+import { BookFields } from './BookFields';
+import { useBookForm } from './useBookForm';
+
+export function BookEditor({ book }: { book: Book }): ReactElement {
+  const { t } = useTranslation(['bookForm', 'common']);
+  const navigation = useNavigation();
+  const [opened] = useState(() => bookFormValues(book));
+  const form = useBookForm(opened);
+  const leave = useDiscardGuard(form.formState.isDirty);
+  const submit = form.handleSubmit(async (details) => {
+    if (await save((library) => editBook(library, book.id, opened, details)))
+      leave(navigation.goBack);
+  });
+  return (
+    <Screen
+      header={<TopBar title={t('editTitle')} onClose={navigation.goBack} />}
+      footer={
+        <Button label={t('common:save')} loading={form.formState.isSubmitting} onPress={submit} />
+      }
+    >
+      <BookFields form={form} bookId={book.id} />
+    </Screen>
+  );
+}

@@ -1,0 +1,13 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { bookFormSchema, type BookDetails, type BookFormValues } from '@rafta/logic/books';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+
+export type BookForm = UseFormReturn<BookFormValues, unknown, BookDetails>;
+
+/** An error's message is the code of the rule that failed; the field puts it into words. */
+export function useBookForm(opened: BookFormValues): BookForm {
+  return useForm({
+    defaultValues: opened,
+    resolver: zodResolver(bookFormSchema(opened.isbn), { error: (issue) => issue.code }),
+  });
+}

@@ -1,0 +1,51 @@
+import type { SearchHit } from '@rafta/logic/search';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../../components/IconButton';
+import { Text } from '../../../components/Text';
+import { useNavigation } from '../../../routes';
+import { useRow } from '../../../state/records';
+import { useLocationText } from '../../library/useLocationText';
+import { useShowOnShelf } from '../../library/useShowOnShelf';
+import { BookRow } from '../BookRow';
+import { Excerpt } from './Excerpt';
+
+/** A shelved book leads to its spine; a note, a quote or an unplaced book to the book's screen. */
+export function SearchHitRow({
+  hit,
+  query,
+}: {
+  hit: SearchHit;
+  query: string;
+}): ReactElement | null {
+  const { t } = useTranslation('books');
+  const navigation = useNavigation();
+  const showOnShelf = useShowOnShelf();
+  const book = useRow('book', hit.bookId);
+  const place = useLocationText(hit.bookId);
+  if (!book) return null;
+  const open = (): void => navigation.navigate('Book', { bookId: book.id });
+  const toSpine = hit.entity === 'book' && book.shelfId !== null;
+  return (
+    <BookRow
+      book={book}
+      onPress={toSpine ? (): void => showOnShelf(book.id) : open}
+      trailing={
+        toSpine && (
+          <IconButton
+            variant="bare"
+            icon={Info}
+            label={t('search.details', { title: book.title })}
+            onPress={open}
+          />
+        )
+      }
+    >
+      {hit.entity !== 'book' && <Excerpt entity={hit.entity} id={hit.id} query={query} />}
+      <Text variant="small" tone={toSpine ? 'accent' : 'muted'}>
+        {place}
+      </Text>
+    </BookRow>
+  );
+}

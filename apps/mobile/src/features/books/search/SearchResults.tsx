@@ -1,0 +1,57 @@
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { memo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/EmptyState';
+import { Meta } from '../../../components/Meta';
+import { useNavigation } from '../../../routes';
+import { BookList } from '../BookList';
+import { BooksSkeleton } from '../BooksSkeleton';
+import { SearchHitRow } from './SearchHitRow';
+import { useLibrarySearch } from './useLibrarySearch';
+
+const HITS_A_PAGE = 50;
+
+export const SearchResults = memo(function SearchResults({
+  query,
+}: {
+  query: string;
+}): ReactElement {
+  const { t } = useTranslation(['books', 'library']);
+  const [reach, setReach] = useState({ query, limit: HITS_A_PAGE });
+  const limit = reach.query === query ? reach.limit : HITS_A_PAGE;
+  const { hits, total, complete } = useLibrarySearch(query, { limit });
+  return (
+    <BookList
+      data={hits}
+      subject={query}
+      keyExtractor={({ entity, id }) => entity + id}
+      getItemType={({ entity }) => entity}
+      renderItem={({ item }) => <SearchHitRow hit={item} query={query} />}
+      onEndReached={() => total > limit && setReach({ query, limit: limit * 2 })}
+      ListHeaderComponent={
+        <Meta aria-live="polite" parts={[total > 0 && t('search.results', { count: total })]} />
+      }
+      ListEmptyComponent={query && !complete ? <BooksSkeleton /> : <NoHits asked={query !== ''} />}
+    />
+  );
+});
+
+function NoHits({ asked }: { asked: boolean }): ReactElement {
+  const { t } = useTranslation(['books', 'library']);
+  const navigation = useNavigation();
+  if (!asked) {
+    return (
+      <EmptyState icon={Search} title={t('search.idleTitle')} message={t('search.idleMessage')} />
+    );
+  }
+  return (
+    <EmptyState
+      icon={SearchX}
+      tone="neutral"
+      title={t('search.noneTitle')}
+      message={t('search.noneMessage')}
+      action={{ label: t('library:addBook'), onPress: () => navigation.navigate('AddBook') }}
+    />
+  );
+}

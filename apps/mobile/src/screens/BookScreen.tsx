@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { BookFigures } from '../features/books/detail/BookFigures';
+import { BookFrame } from '../features/books/detail/BookFrame';
+import { BookHero } from '../features/books/detail/BookHero';
+import { BookMainAction } from '../features/books/detail/BookMainAction';
+import { BookMenu } from '../features/books/detail/BookMenu';
+import { BookPlace } from '../features/books/detail/BookPlace';
+import { BookProgress } from '../features/books/detail/BookProgress';
+import { BookTabs } from '../features/books/detail/BookTabs';
+import { MoveBookSheet } from '../features/books/detail/MoveBookSheet';
+import { MissingBook } from '../features/books/MissingBook';
+import type { ScreenProps } from '../routes';
+import { useIsLocked } from '../state/plan';
+import { useRow } from '../state/records';
+
+export function BookScreen({ navigation, route }: ScreenProps<'Book'>): ReactElement {
+  const { bookId, ask } = route.params;
+  const book = useRow('book', bookId);
+  const locked = useIsLocked()(bookId);
+  if (!book) return <MissingBook />;
+
+  const part = { book, locked };
+  const askShelf = (): void => navigation.setParams({ ask: 'shelf' });
+  return (
+    <BookFrame key={bookId} actions={<BookMenu {...part} onMove={askShelf} />}>
+      <BookHero {...part} />
+      <BookProgress book={book} />
+      <BookMainAction {...part} />
+      <BookFigures book={book} />
+      <BookPlace {...part} onMove={askShelf} />
+      <BookTabs {...part} />
+      <MoveBookSheet
+        book={book}
+        visible={ask === 'shelf'}
+        onClose={() => navigation.setParams({ ask: undefined })}
+      />
+    </BookFrame>
+  );
+}

@@ -1,0 +1,26 @@
+import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../components/Screen';
+import { SearchField } from '../components/SearchField';
+import { TopBar } from '../components/TopBar';
+import { SearchResults } from '../features/books/search/SearchResults';
+import type { ScreenProps } from '../routes';
+
+export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElement {
+  const { t } = useTranslation('books');
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed.trim());
+  return (
+    <Screen
+      scroll={false}
+      width="readable"
+      header={
+        <TopBar onBack={navigation.goBack}>
+          <SearchField autoFocus label={t('search.label')} value={typed} onChangeText={setTyped} />
+        </TopBar>
+      }
+    >
+      <SearchResults query={query} />
+    </Screen>
+  );
+}
