@@ -1,0 +1,81 @@
+import { orderedBooks } from '@rafta/logic/shelving';
+import Inbox from 'lucide-react-native/icons/inbox';
+import LibraryBig from 'lucide-react-native/icons/library-big';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { useIsLocked } from '../../state/plan';
+import { useLibraryValue } from '../../state/records';
+import { useAddBook } from '../add/useAddBook';
+import { BookList } from '../books/BookList';
+import { BookRow } from '../books/BookRow';
+import { MoveActions } from './selection/MoveActions';
+import { SelectingTopBar } from './selection/SelectingTopBar';
+import { useSelection } from './selection/useSelection';
+
+interface Props {
+  /** `null` is Unplaced. */
+  shelfId: string | null;
+  title: string;
+  /** What the shelf belongs to. */
+  within?: string;
+  options?: ReactNode;
+}
+
+/** A whole screen that lists one shelf from left to right. */
+export function ShelfBookList({ shelfId, title, within, options }: Props): ReactElement {
+  const { t } = useTranslation('library');
+  const books = useLibraryValue((library) => orderedBooks(library, shelfId));
+  const isLocked = useIsLocked();
+  const selection = useSelection();
+  const addBook = useAddBook();
+  const add = { label: t('addBook'), onPress: (): void => addBook(shelfId ?? undefined) };
+  const selectAll = (): void =>
+    selection.setIds(new Set(books.map(({ id }) => id).filter((id) => !isLocked(id))));
+
+  const header = (
+    <SelectingTopBar
+      title={title}
+      meta={[t('books', { count: books.length }), within]}
+      selection={selection}
+      hasBooks={books.length > 0}
+      onSelectAll={selectAll}
+    >
+      {options}
+      {books.length > 0 && <IconButton icon={Plus} variant="solid" {...add} />}
+    </SelectingTopBar>
+  );
+  return (
+    <Screen
+      header={header}
+      footer={selection.ids && <MoveActions selection={selection} />}
+      scroll={false}
+    >
+      {books.length > 0 ? (
+        <BookList
+          data={books}
+          extraData={selection.ids}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item: book }) => (
+            <BookRow
+              book={book}
+              selected={selection.ids?.has(book.id)}
+              onPress={() => selection.press(book)}
+              onLongPress={() => selection.toggle(book)}
+            />
+          )}
+        />
+      ) : (
+        <EmptyState
+          icon={shelfId ? LibraryBig : Inbox}
+          title={t(shelfId ? 'empty.shelfTitle' : 'empty.unplacedTitle')}
+          message={t(shelfId ? 'empty.shelf' : 'empty.unplaced')}
+          action={add}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,93 @@
+import { createShelf, orderedBooks, orderedShelves, SHELF_COUNT } from '@rafta/logic/shelving';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import Animated from 'react-native-reanimated';
+import { Button } from '../../../components/Button';
+import { save } from '../../../state/save';
+import { makeStyles } from '../../../theme';
+import { BAY_INSET, measureBoard } from '../drag/boardGeometry';
+import { DragLayer } from '../drag/DragLayer';
+import { useBookDrag } from '../drag/useBookDrag';
+import { useScroller } from '../drag/useScroller';
+import type { Piece } from '../furniture/useFurnitureMenu';
+import type { Selection } from '../selection/useSelection';
+import { useShelving } from '../useShelving';
+import { Carcass } from './Carcass';
+import { DrawnShelf } from './DrawnShelf';
+import { Tray } from './Tray';
+import { useSpineStates } from './useSpineStates';
+
+interface Props {
+  bookcaseId: string;
+  /** A book to scroll to and mark. */
+  soughtId: string | undefined;
+  selection: Selection;
+  width: number;
+  height: number;
+  onMenu: (piece: Piece) => void;
+}
+
+/** A bookcase above the Unplaced tray, with books that can be dragged between them. */
+export function BookcaseBoard(props: Props): ReactElement {
+  const { bookcaseId, soughtId, selection, width, height, onMenu } = props;
+  const { t } = useTranslation('library');
+  const styles = useStyles();
+  const library = useShelving();
+  const shelves = orderedShelves(library, bookcaseId);
+  const shelfCount = library.count('shelf', bookcaseId);
+  const trayIsOpen = library.count('book', null) > 0;
+  const board = useMemo(
+    () => measureBoard({ width, height }, shelfCount, trayIsOpen),
+    [width, height, shelfCount, trayIsOpen],
+  );
+  const topOf = (row: number): number => board.firstShelfTop + row * board.shelfHeight;
+
+  const spines = useSpineStates(selection, soughtId);
+  const marked = spines.markedId ? library.row('book', spines.markedId) : undefined;
+  const markedRow = shelves.findIndex(({ id }) => id === marked?.shelfId);
+  const scroller = useScroller(
+    'y',
+    board.trayTop,
+    markedRow < 0 ? undefined : topOf(markedRow + 0.5),
+  );
+  const { scrollRef, offset, from, to } = scroller;
+  const drag = useBookDrag(board, offset);
+  const shared = { drag, spines, width: width - 2 * BAY_INSET };
+
+  return (
+    <>
+      <Animated.ScrollView ref={scrollRef} showsVerticalScrollIndicator={false}>
+        <Carcass>
+          {shelves.map((shelf, row) => (
+            <DrawnShelf
+              key={shelf.id}
+              {...shared}
+              shelf={shelf}
+              row={row}
+              books={orderedBooks(library, shelf.id)}
+              inView={topOf(row + 1) > from && topOf(row) < to}
+              onMenu={onMenu}
+            />
+          ))}
+          {shelfCount < SHELF_COUNT.max && (
+            <Button
+              compact
+              variant="muted"
+              icon={Plus}
+              label={t('addShelf')}
+              onPress={() => save((current) => createShelf(current, bookcaseId))}
+              style={styles.addShelf}
+            />
+          )}
+        </Carcass>
+      </Animated.ScrollView>
+      <Tray {...shared} books={orderedBooks(library, null)} height={height - board.trayTop} />
+      <DragLayer drag={drag} scroller={scroller} />
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  addShelf: { alignSelf: 'center', marginBottom: space.lg },
+}));

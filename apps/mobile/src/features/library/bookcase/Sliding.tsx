@@ -1,0 +1,29 @@
+import { bookcaseSize, motion } from '@rafta/tokens';
+import type { ReactElement, ReactNode } from 'react';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
+
+interface Props {
+  left: number;
+  inFront?: boolean;
+  children: ReactNode;
+}
+
+/** Stands something on a shelf, and slides it along when its place changes. */
+export function Sliding({ left, inFront, children }: Props): ReactElement {
+  const still = useReducedMotion();
+  const place = { zIndex: inFront ? 1 : 0, transform: [{ translateX: left }] };
+  return (
+    <Animated.View style={[styles.standing, !still && styles.sliding, place]}>
+      {children}
+    </Animated.View>
+  );
+}
+
+const styles = css.create({
+  standing: { position: 'absolute', left: bookcaseSize.endPadding, bottom: bookcaseSize.setback },
+  sliding: {
+    transitionProperty: 'transform',
+    transitionDuration: motion.quick,
+    transitionTimingFunction: 'ease-out',
+  },
+});

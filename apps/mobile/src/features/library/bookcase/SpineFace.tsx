@@ -1,0 +1,81 @@
+import type { SpineLook } from '@rafta/logic/shelving';
+import { bookcaseSize, spineShading, woods } from '@rafta/tokens';
+import type { ReactElement } from 'react';
+import { Text, View } from 'react-native';
+import { makeStyles } from '../../../theme';
+
+const { spineEnd, spineRadius } = bookcaseSize;
+
+/** From this thickness on, a spine has room for two lines. */
+const TWO_LINES = 29;
+
+interface Props {
+  title: string;
+  look: SpineLook;
+  /** Only the place that the book has left. */
+  outline?: boolean;
+}
+
+export function SpineFace({ title, look, outline }: Props): ReactElement {
+  const styles = useStyles();
+  const { thickness, height, color, ink, trim } = look;
+  return (
+    <View
+      style={[
+        styles.spine,
+        { width: thickness, height },
+        outline ? styles.outline : [styles.bound, { backgroundColor: color }],
+      ]}
+    >
+      {!outline && trim !== 'plain' && (
+        <View style={[styles.trim, styles[trim], { borderColor: ink }]} />
+      )}
+      <View style={[styles.label, { width: height - 2 * spineEnd }]}>
+        <Text
+          allowFontScaling={false}
+          numberOfLines={thickness >= TWO_LINES && title.includes(' ') ? 2 : 1}
+          style={[styles.title, !outline && { color: ink }]}
+        >
+          {title}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ fonts, opacity, scheme, size, space, type }) => ({
+  spine: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: size.border,
+    borderTopLeftRadius: spineRadius,
+    borderTopRightRadius: spineRadius,
+  },
+  bound: { boxShadow: spineShading },
+  outline: { borderWidth: size.border, borderColor: woods[scheme].ink },
+  trim: { position: 'absolute', left: 0, right: 0, opacity: opacity.disabled },
+  rules: {
+    top: space.sm,
+    bottom: space.sm,
+    borderTopWidth: size.border,
+    borderBottomWidth: size.border,
+    opacity: opacity.pressed,
+  },
+  bands: {
+    top: space.inline,
+    bottom: space.inline,
+    borderTopWidth: size.track,
+    borderBottomWidth: size.track,
+  },
+  foot: { top: space.inline, bottom: 0, borderTopWidth: size.border, borderBottomWidth: space.sm },
+  cap: { top: 0, bottom: space.inline, borderTopWidth: space.sm, borderBottomWidth: size.border },
+  label: { transform: [{ rotate: '90deg' }] },
+  title: {
+    fontFamily: fonts.display,
+    fontSize: type.tab.fontSize,
+    lineHeight: type.tab.lineHeight - size.border,
+    textAlign: 'center',
+    color: woods[scheme].ink,
+  },
+}));

@@ -1,0 +1,38 @@
+import type { Book } from '@rafta/types';
+import { useCallback, useMemo, useState } from 'react';
+import { useIsLocked } from '../../../state/plan';
+import type { Selection } from '../selection/useSelection';
+import { useLentIds } from '../useLentIds';
+import { useMayMove } from '../useMayMove';
+
+/** What every row needs to draw its spines and answer touches on them. */
+export interface SpineStates {
+  markedId: string | undefined;
+  lentIds: ReadonlySet<string>;
+  selectedIds: ReadonlySet<string> | null;
+  isLocked: (bookId: string) => boolean;
+  onPress: (book: Book) => void;
+  onHold: (book: Book) => boolean;
+}
+
+export function useSpineStates(selection: Selection, soughtId: string | undefined): SpineStates {
+  const { ids: selectedIds, press: onPress } = selection;
+  const lentIds = useLentIds();
+  const isLocked = useIsLocked();
+  const mayMove = useMayMove();
+  // The mark has done its job once the reader starts to arrange books.
+  const [foundId, setFoundId] = useState<string>();
+  const markedId = soughtId === foundId || selectedIds ? undefined : soughtId;
+
+  const onHold = useCallback(
+    (book: Book) => {
+      setFoundId(soughtId);
+      return mayMove(book.id);
+    },
+    [mayMove, soughtId],
+  );
+  return useMemo(
+    () => ({ markedId, lentIds, selectedIds, isLocked, onPress, onHold }),
+    [markedId, lentIds, selectedIds, isLocked, onPress, onHold],
+  );
+}

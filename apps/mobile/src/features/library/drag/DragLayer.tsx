@@ -1,0 +1,97 @@
+import { spineOf } from '@rafta/logic/shelving';
+import { bookcaseSize, liftShadow, motion } from '@rafta/tokens';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  interpolate,
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { useStore } from 'zustand';
+import { SpineFace } from '../bookcase/SpineFace';
+import { BAY_INSET, bayTop } from './boardGeometry';
+import type { Lift } from './dragStore';
+import { EdgeScroll } from './EdgeScroll';
+import type { BookDrag } from './useBookDrag';
+import type { Scroller } from './useScroller';
+
+const { bay, endPadding, setback, spineRadius } = bookcaseSize;
+
+/** Ends before its last, unseen wobble, since no book can be lifted until then. */
+const SPRING_BACK = { ...motion.spring, energyThreshold: 1e-4 };
+
+interface Props {
+  drag: BookDrag;
+  /** The bookcase's own, up and down. */
+  scroller: Scroller;
+}
+
+/** Draws the lifted book above the shelves, which would clip it. */
+export function DragLayer({ drag, scroller }: Props): ReactElement | null {
+  const lift = useStore(drag.store, (state) => state.lift);
+  const landing = useStore(drag.store, (state) => state.landing);
+  if (!lift) return null;
+  return (
+    <>
+      <LiftedBook drag={drag} lift={lift} />
+      {!landing && <EdgeScroll drag={drag} scroller={scroller} />}
+    </>
+  );
+}
+
+function LiftedBook({ drag, lift }: { drag: BookDrag; lift: Lift }): ReactElement {
+  const { store, board, finger, scrollY } = drag;
+  const { book, grip, origin } = lift;
+  const end = useStore(store, (state) => (state.landing ? state.target : null));
+  const { row, left, scrollX } = end ?? origin;
+  /** 0 is in its gap and 1 is under the finger. */
+  const held = useSharedValue(0);
+
+  useEffect(() => {
+    const { land } = store.getState();
+    const landed = (): void => {
+      'worklet';
+      scheduleOnRN(land);
+    };
+    const quickly = { duration: motion.quick };
+    if (!end) held.set(withTiming(1, quickly));
+    else if (end === origin) held.set(withSpring(0, SPRING_BACK, landed));
+    else held.set(withTiming(0, quickly, landed));
+  }, [store, held, end, origin]);
+
+  const placement = useAnimatedStyle(() => {
+    const between = (rest: number, inHand: number): number =>
+      interpolate(held.get(), [0, 1], [rest, inHand]);
+    const { x, y } = finger.get();
+    return {
+      transform: [
+        { translateX: between(BAY_INSET + endPadding + left - scrollX.get(), x - grip.x) },
+        { translateY: between(bayTop(board.get(), row, scrollY.get()), y - grip.y - setback) },
+        { scale: between(1, motion.liftScale) },
+      ],
+    };
+  });
+
+  return (
+    <Animated.View aria-hidden testID="lifted-book" style={[styles.slot, placement]}>
+      <View style={styles.shadow}>
+        <SpineFace title={book.title} look={spineOf(book)} />
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  slot: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    height: bay - setback,
+    justifyContent: 'flex-end',
+    pointerEvents: 'none',
+  },
+  shadow: { borderRadius: spineRadius, boxShadow: liftShadow },
+});

@@ -1,0 +1,33 @@
+import { edgePush } from '@rafta/logic/shelving';
+import { bookcaseSize, motion } from '@rafta/tokens';
+import { scrollTo, useFrameCallback, useSharedValue } from 'react-native-reanimated';
+import { BAY_INSET } from './boardGeometry';
+import type { BookDrag } from './useBookDrag';
+import type { Scroller } from './useScroller';
+
+const { scrollSpeed, scrollZone } = bookcaseSize;
+
+/** A finger that only crosses an edge, as on its way out of the tray, scrolls nothing. */
+const LINGER = motion.hold;
+const LONGEST_FRAME = 50;
+
+/** While mounted, scrolls towards whichever end the finger lingers at. */
+export function EdgeScroll({ drag, scroller }: { drag: BookDrag; scroller: Scroller }): null {
+  const { finger, hoveredRow } = drag;
+  const { axis, length, scrollRef, offset } = scroller;
+  const lingered = useSharedValue(0);
+
+  useFrameCallback(({ timeSincePreviousFrame }) => {
+    const { x, y, hasMoved } = finger.get();
+    const across = axis === 'x';
+    const idle = !hasMoved || hoveredRow.get() === 'tray';
+    const push = idle ? 0 : edgePush(across ? x - BAY_INSET : y, length, scrollZone);
+    const elapsed = Math.min(timeSincePreviousFrame ?? 0, LONGEST_FRAME);
+    lingered.set(push === 0 ? 0 : lingered.get() + elapsed);
+    if (lingered.get() < LINGER) return;
+
+    const next = Math.max(0, offset.get() + push * scrollSpeed * elapsed);
+    scrollTo(scrollRef, across ? next : 0, across ? 0 : next, false);
+  });
+  return null;
+}

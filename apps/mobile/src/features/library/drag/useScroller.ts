@@ -1,0 +1,51 @@
+import { useEffect, useState } from 'react';
+import type Animated from 'react-native-reanimated';
+import {
+  useAnimatedReaction,
+  useAnimatedRef,
+  useScrollOffset,
+  type AnimatedRef,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+/** What is drawn follows the scroll in steps of this length, and runs one step ahead of it. */
+const STEP = 160;
+
+export interface Scroller {
+  axis: 'x' | 'y';
+  /** The length of its window. */
+  length: number;
+  scrollRef: AnimatedRef<Animated.ScrollView>;
+  offset: SharedValue<number>;
+  /** The stretch of content worth drawing. */
+  from: number;
+  to: number;
+}
+
+/** Follows a scroll view, and brings `focus` to the middle of it whenever that is given. */
+export function useScroller(axis: 'x' | 'y', length: number, focus?: number): Scroller {
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const offset = useScrollOffset(scrollRef);
+  const [step, setStep] = useState(0);
+
+  useAnimatedReaction(
+    () => Math.floor(offset.get() / STEP),
+    (now, before) => {
+      if (now !== before) scheduleOnRN(setStep, now);
+    },
+  );
+  useEffect(() => {
+    if (focus === undefined) return;
+    scrollRef.current?.scrollTo({ [axis]: Math.max(0, focus - length / 2), animated: false });
+  }, [scrollRef, axis, focus, length]);
+
+  return {
+    axis,
+    length,
+    scrollRef,
+    offset,
+    from: (step - 1) * STEP,
+    to: (step + 2) * STEP + length,
+  };
+}

@@ -1,0 +1,110 @@
+import {
+  countBooksIn,
+  deleteFurniture,
+  moveFurniture,
+  renameFurniture,
+  siblingsOf,
+  type Furniture,
+} from '@rafta/logic/shelving';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { MenuSheet, type MenuItem } from '../../../components/MenuSheet';
+import { PromptSheet } from '../../../components/PromptSheet';
+import { save } from '../../../state/save';
+import { useShelving } from '../useShelving';
+import { nameProblem } from './nameProblem';
+
+export interface Piece {
+  entity: Furniture;
+  id: string;
+  name: string;
+  onDeleted?: () => void;
+}
+
+type Step = 'menu' | 'rename' | 'delete' | null;
+
+/** Rename, reorder and delete for a room, bookcase or shelf. Render `sheets` once in the screen. */
+export function useFurnitureMenu(): { open: (piece: Piece) => void; sheets: ReactElement | null } {
+  const [piece, setPiece] = useState<Piece | null>(null);
+  const [step, setStep] = useState<Step>(null);
+  const open = useCallback((chosen: Piece) => {
+    setPiece(chosen);
+    setStep('menu');
+  }, []);
+  return { open, sheets: piece && <FurnitureSheets piece={piece} step={step} onStep={setStep} /> };
+}
+
+interface Props {
+  piece: Piece;
+  step: Step;
+  onStep: (step: Step) => void;
+}
+
+function FurnitureSheets({ piece, step, onStep }: Props): ReactElement {
+  const { entity, id, name, onDeleted } = piece;
+  const { t } = useTranslation('library');
+  const { t: common } = useTranslation('common');
+  const library = useShelving();
+  const siblings = siblingsOf(library, entity, id);
+  const index = siblings.findIndex((row) => row.id === id);
+  const count = countBooksIn(library, entity, id);
+  const isShelf = entity === 'shelf';
+  const close = (): void => onStep(null);
+
+  const moveItem = (way: 'earlier' | 'later', to: number, icon: MenuItem['icon']): MenuItem[] => {
+    const onPress = (): unknown => save((current) => moveFurniture(current, entity, id, to));
+    return siblings[to] ? [{ label: t(`${way}.${entity}`), icon, onPress }] : [];
+  };
+  const items: MenuItem[] = [
+    { label: common('rename'), icon: Pencil, onPress: () => onStep('rename') },
+    ...moveItem('earlier', index - 1, entity === 'bookcase' ? ArrowLeft : ArrowUp),
+    ...moveItem('later', index + 1, entity === 'bookcase' ? ArrowRight : ArrowDown),
+    {
+      label: t(`remove.${entity}`),
+      icon: Trash,
+      destructive: true,
+      onPress: () => onStep('delete'),
+    },
+  ];
+
+  async function rename(text: string): Promise<void> {
+    if (await save(() => renameFurniture(entity, id, text))) close();
+  }
+  async function remove(): Promise<void> {
+    if (!(await save(() => deleteFurniture(entity, id)))) return;
+    close();
+    onDeleted?.();
+  }
+
+  return (
+    <>
+      <MenuSheet visible={step === 'menu'} onClose={close} title={name} items={items} />
+      <PromptSheet
+        visible={step === 'rename'}
+        onClose={close}
+        title={common('rename')}
+        label={t(`name.${entity}`)}
+        hint={isShelf ? t('name.shelfHint') : undefined}
+        initialValue={isShelf ? library.row('shelf', id)?.label : name}
+        validate={(text) => (isShelf && !text ? undefined : nameProblem(t, text))}
+        onSubmit={rename}
+      />
+      <ConfirmSheet
+        destructive
+        visible={step === 'delete'}
+        onClose={close}
+        title={t('remove.title', { name })}
+        message={count > 0 ? t('remove.books', { count }) : t('remove.noBooks')}
+        confirmLabel={common('delete')}
+        onConfirm={remove}
+      />
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { orderedBookcases } from '@rafta/logic/shelving';
+import { bookcaseSize } from '@rafta/tokens';
+import LibraryBig from 'lucide-react-native/icons/library-big';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { ContainerRow } from '../../../components/ContainerRow';
+import { EmptyState } from '../../../components/EmptyState';
+import { useNavigation } from '../../../routes';
+import { makeStyles, useLayout, useTheme } from '../../../theme';
+import type { Piece } from '../furniture/useFurnitureMenu';
+import { useNewBookcase } from '../furniture/useNewBookcase';
+import { useShelving } from '../useShelving';
+import { BookcaseMiniature } from './BookcaseMiniature';
+
+interface Props {
+  roomId: string;
+  width: number;
+  onMenu: (piece: Piece) => void;
+}
+
+export function BookcaseGrid({ roomId, width, onMenu }: Props): ReactElement {
+  const { t } = useTranslation('library');
+  const { space } = useTheme();
+  const styles = useStyles();
+  const { gutter } = useLayout();
+  const navigation = useNavigation();
+  const library = useShelving();
+  const { open, sheet } = useNewBookcase(roomId);
+  const bookcases = orderedBookcases(library, roomId);
+  const span = width - 2 * gutter + space.xl;
+  const columns = Math.max(2, Math.floor(span / (bookcaseSize.miniWidth + space.xl)));
+  const create = t('create.bookcase');
+  return (
+    <>
+      <FlatList
+        key={columns}
+        data={bookcases}
+        numColumns={columns}
+        initialNumToRender={3}
+        columnWrapperStyle={styles.row}
+        contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
+        renderItem={({ item: bookcase }) => (
+          <BookcaseMiniature
+            library={library}
+            bookcase={bookcase}
+            width={span / columns - space.xl}
+            onPress={() => navigation.navigate('Bookcase', { bookcaseId: bookcase.id })}
+            onMenu={onMenu}
+          />
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon={LibraryBig}
+            title={t('empty.roomTitle')}
+            message={t('empty.room')}
+            action={{ label: create, onPress: open }}
+          />
+        }
+        ListFooterComponent={
+          bookcases.length > 0 ? (
+            <ContainerRow create icon={Plus} title={create} onPress={open} />
+          ) : null
+        }
+      />
+      {sheet}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  content: { flexGrow: 1, paddingBottom: space.xxl },
+  row: { alignItems: 'flex-end', gap: space.xl, paddingVertical: space.md },
+}));

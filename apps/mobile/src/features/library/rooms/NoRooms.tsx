@@ -1,0 +1,48 @@
+import { bookcaseSize } from '@rafta/tokens';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import LibraryBig from 'lucide-react-native/icons/library-big';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { Skeleton } from '../../../components/Skeleton';
+import { syncNow, useSyncStatus } from '../../../state/syncStatus';
+import { useTheme } from '../../../theme';
+
+/** A new device has no rooms until its first sync, which does not mean that the reader has none. */
+export function NoRooms({ onCreate }: { onCreate: () => void }): ReactElement {
+  const { t } = useTranslation(['library', 'common']);
+  const { radius, space } = useTheme();
+  const phase = useSyncStatus((status) => (status.hasPulled ? 'synced' : status.phase));
+
+  if (phase === 'synced') {
+    return (
+      <EmptyState
+        icon={LibraryBig}
+        title={t('empty.libraryTitle')}
+        message={t('empty.library')}
+        action={{ label: t('empty.firstRoom'), onPress: onCreate }}
+      />
+    );
+  }
+  if (phase === 'syncing') {
+    return (
+      <View role="progressbar" aria-label={t('common:loading')} style={{ gap: space.md }}>
+        <Skeleton height={bookcaseSize.bay} radius={radius.lg} />
+        <Skeleton height={bookcaseSize.bay} radius={radius.lg} />
+      </View>
+    );
+  }
+  return (
+    <EmptyState
+      icon={CloudOff}
+      tone="neutral"
+      title={t('empty.unsyncedTitle')}
+      message={t('empty.unsynced')}
+      action={{ label: t('common:retry'), onPress: syncNow }}
+    >
+      <Button variant="bare" label={t('create.room')} onPress={onCreate} />
+    </EmptyState>
+  );
+}

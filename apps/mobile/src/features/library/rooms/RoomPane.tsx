@@ -1,0 +1,41 @@
+import type { Room } from '@rafta/types';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../../components/Screen';
+import { TopBar } from '../../../components/TopBar';
+import { OptionsButton } from '../furniture/OptionsButton';
+import { useFurnitureMenu } from '../furniture/useFurnitureMenu';
+import { Measured } from '../Measured';
+import { roomCounts } from '../placeNames';
+import { useShelving } from '../useShelving';
+import { BookcaseGrid } from './BookcaseGrid';
+
+interface Props {
+  room: Room;
+  /** Left out where the room stands beside the list of rooms. */
+  onBack?: () => void;
+}
+
+export function RoomPane({ room: { id, name }, onBack }: Props): ReactElement {
+  const { t } = useTranslation('library');
+  const library = useShelving();
+  const menu = useFurnitureMenu();
+  const header = (
+    <TopBar
+      title={name}
+      meta={roomCounts(t, library, id)}
+      onBack={onBack}
+      actions={
+        <OptionsButton piece={{ entity: 'room', id, name, onDeleted: onBack }} onMenu={menu.open} />
+      }
+    />
+  );
+  return (
+    <Screen header={header} scroll={false}>
+      <Measured>
+        {(width) => <BookcaseGrid roomId={id} width={width} onMenu={menu.open} />}
+      </Measured>
+      {menu.sheets}
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import { locate, locateShelf, placeBooks } from '@rafta/logic/shelving';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { PromptSheet } from '../../../components/PromptSheet';
+import { save } from '../../../state/save';
+import { showToast } from '../../../state/toasts';
+import { makeStyles } from '../../../theme';
+import { shelfPath } from '../placeNames';
+import { ShelfPickerSheet } from '../ShelfPickerSheet';
+import { useShelving } from '../useShelving';
+import type { Selection } from './useSelection';
+
+/** Moves the selected books without a drag: to another shelf, or along their own. */
+export function MoveActions({ selection }: { selection: Selection }): ReactElement {
+  const { t } = useTranslation('library');
+  const styles = useStyles();
+  const library = useShelving();
+  const [asking, setAsking] = useState<'shelf' | 'position' | null>(null);
+  const close = (): void => setAsking(null);
+
+  const books = [...(selection.ids ?? [])].flatMap((id) => library.row('book', id) ?? []);
+  const place = books[0] ? locate(library, books[0].id) : null;
+  const together = place && books.every((book) => book.shelfId === place.shelf.id) ? place : null;
+  const lastPosition = together ? library.count('book', together.shelf.id) - books.length + 1 : 1;
+  const range = t('move.positionRange', { max: lastPosition });
+  const isPosition = (text: string): boolean =>
+    /^\d+$/.test(text) && Number(text) >= 1 && Number(text) <= lastPosition;
+
+  async function move(shelfId: string | null, index?: number): Promise<void> {
+    const ids = books.map(({ id }) => id);
+    if (!(await save((current) => placeBooks(current, ids, shelfId, index)))) return;
+    const name = shelfPath(t, locateShelf(library, shelfId));
+    showToast(t('move.done', { count: ids.length, name }), { tone: 'success' });
+    selection.setIds(null);
+  }
+
+  return (
+    <View style={styles.actions}>
+      {lastPosition > 1 && (
+        <Button
+          variant="muted"
+          label={t('move.position')}
+          onPress={() => setAsking('position')}
+          style={styles.action}
+        />
+      )}
+      <Button
+        label={t('move.to')}
+        disabled={books.length === 0}
+        onPress={() => setAsking('shelf')}
+        style={styles.action}
+      />
+      <ShelfPickerSheet visible={asking === 'shelf'} onClose={close} onPick={move} />
+      {together && (
+        <PromptSheet
+          visible={asking === 'position'}
+          onClose={close}
+          title={t('move.positionTitle')}
+          label={t('move.positionLabel')}
+          hint={range}
+          inputMode="numeric"
+          initialValue={String(Math.min(together.position, lastPosition))}
+          submitLabel={t('move.submit')}
+          validate={(text) => (isPosition(text) ? undefined : range)}
+          onSubmit={(text) => move(together.shelf.id, Number(text) - 1)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ size, space }) => ({
+  actions: {
+    width: '100%',
+    maxWidth: size.form,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    gap: space.sm,
+  },
+  action: { flex: 1 },
+}));

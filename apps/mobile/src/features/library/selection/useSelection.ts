@@ -1,0 +1,36 @@
+import type { Book } from '@rafta/types';
+import { useCallback, useState } from 'react';
+import { useNavigation } from '../../../routes';
+import { useMayMove } from '../useMayMove';
+
+export interface Selection {
+  /** In the order that they were picked; `null` while books are not being selected. */
+  ids: ReadonlySet<string> | null;
+  setIds: (ids: ReadonlySet<string> | null) => void;
+  /** A tap on a book opens it, or picks it while selecting. */
+  press: (book: Book) => void;
+  toggle: (book: Book) => void;
+}
+
+export function useSelection(): Selection {
+  const navigation = useNavigation();
+  const mayMove = useMayMove();
+  const [ids, setIds] = useState<ReadonlySet<string> | null>(null);
+  const selecting = ids !== null;
+
+  const toggle = useCallback(
+    ({ id }: Book) => {
+      if (!mayMove(id)) return;
+      setIds((current) => {
+        const next = new Set(current);
+        return next.delete(id) ? next : next.add(id);
+      });
+    },
+    [mayMove],
+  );
+  const press = useCallback(
+    (book: Book) => (selecting ? toggle(book) : navigation.navigate('Book', { bookId: book.id })),
+    [navigation, selecting, toggle],
+  );
+  return { ids, setIds, press, toggle };
+}

@@ -1,0 +1,21 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNavigation } from '../../routes';
+import { useIsLocked } from '../../state/plan';
+import { showToast } from '../../state/toasts';
+
+/** Gives whether a book may be moved, and tells the reader why if it may not. */
+export function useMayMove(): (bookId: string) => boolean {
+  const { t } = useTranslation('library');
+  const navigation = useNavigation();
+  const isLocked = useIsLocked();
+  return useCallback(
+    (bookId) => {
+      if (!isLocked(bookId)) return true;
+      const onPress = (): void => navigation.navigate('Paywall');
+      showToast(t('lockedHint'), { action: { label: t('seePlans'), onPress } });
+      return false;
+    },
+    [isLocked, navigation, t],
+  );
+}
