@@ -8,12 +8,12 @@ export interface CoverColors {
   byline: string;
 }
 
-/** The colours of a cover that has no picture. They are the same in both schemes. */
+/** A cover that has no picture: dark cloth stamped in gilt, the same in both schemes. */
 export function coverColors(hue: number): CoverColors {
   return {
-    top: hsl(hue, 42, 27),
+    top: hsl(hue, 36, 27),
     bottom: hsl(hue + 14, 40, 11),
-    ornament: hsl(hue - 8, 58, 68),
+    ornament: hsl(40, 62, 76),
     title: hsl(hue, 30, 96),
     byline: hsl(hue, 30, 88),
   };

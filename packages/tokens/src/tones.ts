@@ -19,6 +19,8 @@ interface Recipe {
   solid: number;
   dark: number;
   light: number;
+  /** A darkened yellow turns olive, so its text on light surfaces leans towards red. */
+  lightHue?: number;
   takesWhiteText?: boolean;
 }
 
@@ -26,7 +28,7 @@ export const ACCENT_NAMES = ['amber', 'violet', 'rose', 'teal', 'sky', 'lime'] a
 export type AccentName = (typeof ACCENT_NAMES)[number];
 
 const ACCENTS: Record<AccentName, Recipe> = {
-  amber: { hue: 38, saturation: 82, solid: 58, dark: 62, light: 28 },
+  amber: { hue: 38, saturation: 82, solid: 58, dark: 62, light: 32, lightHue: 28 },
   violet: { hue: 263, saturation: 70, solid: 60, dark: 76, light: 48, takesWhiteText: true },
   rose: { hue: 340, saturation: 76, solid: 68, dark: 74, light: 38 },
   teal: { hue: 174, saturation: 62, solid: 46, dark: 54, light: 24 },
@@ -35,7 +37,7 @@ const ACCENTS: Record<AccentName, Recipe> = {
 };
 
 const FIXED = {
-  danger: { hue: 2, saturation: 72, solid: 48, dark: 72, light: 38, takesWhiteText: true },
+  danger: { hue: 358, saturation: 64, solid: 50, dark: 72, light: 38, takesWhiteText: true },
   success: { hue: 150, saturation: 56, solid: 48, dark: 58, light: 25 },
   warning: { hue: 30, saturation: 90, solid: 56, dark: 64, light: 29 },
   want: { hue: 258, saturation: 68, solid: 72, dark: 79, light: 48 },
@@ -50,10 +52,11 @@ function toneOf(recipe: Recipe, scheme: SchemeName): Tone {
   const solid = hsl(recipe.hue, recipe.saturation, recipe.solid);
   // A fill deep enough for white text would make a tint too dark for muted text.
   const wash = recipe.takesWhiteText ? hsl(recipe.hue, recipe.saturation, 68) : solid;
+  const textHue = scheme === 'light' ? (recipe.lightHue ?? recipe.hue) : recipe.hue;
   return {
     solid,
     onSolid: recipe.takesWhiteText ? hsl(0, 0, 100) : hsl(recipe.hue, 40, 7),
-    text: hsl(recipe.hue, recipe.saturation, recipe[scheme]),
+    text: hsl(textHue, recipe.saturation, recipe[scheme]),
     tint: translucent(wash, 0.16),
     line: translucent(wash, 0.35),
   };

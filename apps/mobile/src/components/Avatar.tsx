@@ -23,7 +23,7 @@ export function Avatar({
   };
   return (
     <View aria-hidden style={disc}>
-      <Ornament pick={pick} color={colors.byline} />
+      <Ornament pick={pick} color={colors.ornament} small />
     </View>
   );
 }

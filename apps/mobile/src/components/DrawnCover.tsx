@@ -27,16 +27,17 @@ export const DrawnCover = memo(function DrawnCover({
 }: Props): ReactElement {
   const pick = hashOf(title);
   const colors = coverColors(hue ?? pick % 360);
-  const lettered = !plain && width >= LETTERED_FROM;
-  const fontSize = Math.max(typeScale.meta.fontSize, Math.round(width / 9.5));
+  const small = width < LETTERED_FROM;
+  const lettered = !plain && !small;
+  const fontSize = Math.max(typeScale.meta.fontSize, Math.round(width / 10));
   return (
     <LinearGradient colors={[colors.top, colors.bottom]} style={styles.face}>
       <View
         style={[styles.hinge, { borderColor: colors.ornament, backgroundColor: colors.bottom }]}
       />
-      <View style={styles.emblem}>
+      <View style={[styles.emblem, lettered && styles.underPill]}>
         <View style={StyleSheet.absoluteFill}>
-          <Ornament pick={pick} color={colors.ornament} />
+          <Ornament pick={pick} color={colors.ornament} small={small} />
         </View>
       </View>
       {lettered && (
@@ -74,7 +75,8 @@ const styles = StyleSheet.create({
     borderRightWidth: size.border,
     opacity: 0.25,
   },
-  emblem: { flex: 1, marginLeft: '20%', marginRight: '16%', marginVertical: '10%' },
+  emblem: { flex: 1, marginLeft: '17%', marginRight: '13%' },
+  underPill: { marginTop: '22%', marginBottom: '5%' },
   words: { gap: space.xs, paddingLeft: '11%', paddingRight: '6%', paddingBottom: '9%' },
   title: { fontFamily: fonts.display, letterSpacing: typeScale.heading.letterSpacing },
 });

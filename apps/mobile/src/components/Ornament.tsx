@@ -43,8 +43,15 @@ const MOTIFS = [
   },
 ];
 
+interface Props {
+  pick: number;
+  color: string;
+  /** Thickens the lines, which would vanish at thumbnail size. */
+  small: boolean;
+}
+
 /** One of a set of small emblems, filling its parent. Any whole number picks one. */
-export function Ornament({ pick, color }: { pick: number; color: string }): ReactElement {
+export function Ornament({ pick, color, small }: Props): ReactElement {
   const motif = MOTIFS[pick % MOTIFS.length];
   return (
     <Svg aria-hidden width="100%" height="100%" viewBox="0 0 100 100">
@@ -52,7 +59,7 @@ export function Ornament({ pick, color }: { pick: number; color: string }): Reac
         d={motif?.lines}
         fill="none"
         stroke={color}
-        strokeWidth={1.5}
+        strokeWidth={small ? 3.5 : 1.5}
         strokeOpacity={0.55}
         strokeLinecap="round"
         strokeLinejoin="round"

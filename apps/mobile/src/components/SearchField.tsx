@@ -22,7 +22,7 @@ export function SearchField({ label, ...input }: Props): ReactElement {
       icon={Search}
       autoCapitalize="none"
       autoCorrect={false}
-      enterKeyHint="search"
+      returnKeyType="search"
       trailing={
         input.value !== '' && (
           <IconButton

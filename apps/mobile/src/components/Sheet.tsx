@@ -29,10 +29,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
         key={turn}
         {...shown}
         staying={staying}
-        onGone={() => {
-          endTurn(id);
-          if (!visible) onHidden?.();
-        }}
+        onGone={() => endTurn(id, visible ? undefined : onHidden)}
       />
     </ParentSheet>
   );

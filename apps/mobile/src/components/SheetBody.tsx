@@ -3,7 +3,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ScrollView } from 'react-native-actions-sheet';
-import { presentDialogTitle } from '../device/dialogTitle';
+import { introduceDialog } from '../device/dialog';
 import { makeStyles, useLayout } from '../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -38,7 +38,7 @@ export function SheetBody({
   const body = useRef<View>(null);
   const name = title ?? t('options');
   useEffect(() => {
-    if (body.current) presentDialogTitle(body.current, name);
+    if (body.current) introduceDialog(body.current, name);
   }, [name]);
 
   const gutters = { paddingHorizontal: gutter };
@@ -83,9 +83,9 @@ const useStyles = makeStyles(({ size, space, type }) => ({
   shrink: { flexShrink: 1 },
   // A second tap must not run an action again.
   leaving: { pointerEvents: 'none' },
-  top: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
+  top: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md, paddingBottom: space.xs },
   title: { flex: 1, paddingTop: (size.touch - type.title.lineHeight) / 2 },
   close: { marginRight: (size.circle - size.touch) / 2 },
-  content: { gap: space.lg, paddingTop: space.sm, paddingBottom: space.lg },
+  content: { gap: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
   footer: { gap: space.sm, paddingTop: space.sm, paddingBottom: space.lg },
 }));

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { makeStyles, useTheme } from '../theme';
 import { Button } from './Button';
@@ -21,7 +22,7 @@ interface Props extends SheetFrameProps {
 export function SheetFrame(props: Props): ReactElement {
   const { staying, dirty, onClose, title, footer } = props;
   const { t } = useTranslation('common');
-  const { colors, motion } = useTheme();
+  const { colors } = useTheme();
   const styles = useStyles();
   const sheet = useRef<ActionSheetRef>(null);
   const [asking, setAsking] = useState(false);
@@ -31,6 +32,8 @@ export function SheetFrame(props: Props): ReactElement {
     latest.current = props;
   });
   useEffect(() => {
+    // The library makes room only for a keyboard that it saw open.
+    Keyboard.dismiss();
     if (staying) sheet.current?.show();
     else sheet.current?.hide();
   }, [staying]);
@@ -68,7 +71,7 @@ export function SheetFrame(props: Props): ReactElement {
       }
       ExtraOverlayComponent={staying && <Toasts />}
       onRequestClose={requestClose}
-      onClose={() => setTimeout(() => latest.current.onGone(), motion.handover)}
+      onClose={() => latest.current.onGone()}
     >
       <SheetBody
         {...props}

@@ -28,7 +28,7 @@ export function Skeleton({ width = '100%', height, radius, style }: Props): Reac
     width,
     height: height ?? theme.space.lg,
     borderRadius: radius ?? theme.radius.sm,
-    backgroundColor: theme.colors.muted,
+    backgroundColor: theme.colors.border,
   };
   return <Animated.View aria-hidden style={[block, style, pulse]} />;
 }

@@ -1,6 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import {
   Pressable,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type View,
@@ -15,6 +16,8 @@ interface Props extends Omit<PressableProps, 'style'> {
   ref?: Ref<View>;
 }
 
+type KeyPress = GestureResponderEvent & { key?: string; repeat?: boolean };
+
 /** The base of every control: a role, a full touch target, and pressed and disabled looks. */
 export function Tappable({
   label,
@@ -24,6 +27,14 @@ export function Tappable({
   ...rest
 }: Props): ReactElement {
   const styles = useStyles();
+  // In a browser Pressable answers the space bar only for a button, not for a switch or checkbox.
+  const keys: object = {
+    onKeyDown(event: KeyPress): void {
+      if (event.key !== ' ' || role === 'button' || disabled) return;
+      event.preventDefault();
+      if (!event.repeat) rest.onPress?.(event);
+    },
+  };
   return (
     <Pressable
       role={role}
@@ -35,6 +46,7 @@ export function Tappable({
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
+      {...keys}
       {...rest}
     />
   );

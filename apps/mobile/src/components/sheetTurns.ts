@@ -1,3 +1,4 @@
+import { motion } from '@rafta/tokens';
 import { createContext, useContext, useEffect } from 'react';
 import { create } from 'zustand';
 
@@ -39,8 +40,13 @@ function update(change: (turns: Turns) => Partial<Turns>): void {
   });
 }
 
-export function endTurn(id: string): void {
-  update(({ onScreen }) => ({ onScreen: onScreen.filter((each) => each.id !== id) }));
+/** Gives the system a moment to take the modal down, then lets the next sheet in. */
+export function endTurn(id: string, afterwards?: () => void): void {
+  if (!useTurns.getState().onScreen.some((each) => each.id === id)) return;
+  setTimeout(() => {
+    update(({ onScreen }) => ({ onScreen: onScreen.filter((each) => each.id !== id) }));
+    afterwards?.();
+  }, motion.handover);
 }
 
 /** `turn` is set while the sheet may be on screen, and `staying` until it should slide away. */
