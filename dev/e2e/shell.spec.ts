@@ -14,7 +14,6 @@ test('a link and the chosen settings survive a restart with no network', async (
   await expect(page.locator('html')).toHaveAttribute('lang', 'tr');
   await expect(page.locator('html')).toHaveCSS('color-scheme', 'light');
   await page.getByRole('button', { name: 'Geri' }).click();
-  await page.getByRole('tab', { name: 'Ben' }).click();
   await expect(page.getByText('Deneme, 7 gün kaldı')).toBeVisible();
 
   await device.goOnline();

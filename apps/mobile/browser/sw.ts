@@ -1,34 +1,41 @@
 import { clientsClaim } from 'workbox-core';
-import { createHandlerBoundToURL, precacheAndRoute } from 'workbox-precaching';
+import { createHandlerBoundToURL, precacheAndRoute, type PrecacheEntry } from 'workbox-precaching';
+import { createPartialResponse } from 'workbox-range-requests';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
-import { CacheFirst } from 'workbox-strategies';
 
 declare const self: ServiceWorkerGlobalScope;
 
-const NEEDED_TO_START = /^[^/]+$|\.(js|css|ttf|woff2)$/;
+const NEEDED_TO_START = /^index\.html$|^assets\/(?!.*\.wasm).*\.(js|css|ttf|svg)$/;
 const SERVER_PAGES = /^\/(api|admin|privacy|terms|delete-account|_next)([/?]|$)/;
 const LARGE_ASSETS = 'rafta-large-assets';
 
-const files = self.__WB_MANIFEST.map((file) => (typeof file === 'string' ? { url: file } : file));
+const files = self.__WB_MANIFEST as PrecacheEntry[];
 
-// Recognition data, WebAssembly and sounds: their names hold a hash, and they are fetched later.
-const largeAssets = files
-  .filter(({ url }) => !NEEDED_TO_START.test(url))
-  .map(({ url }) => new URL(url, self.location.href).href);
+/** Recognition data, WebAssembly and sounds are fetched later. Each path has a key per version. */
+const largeAssets = new Map(
+  files
+    .filter(({ url }) => !NEEDED_TO_START.test(url))
+    .map(({ url, revision }) => new URL(`${url}?revision=${revision ?? ''}`, self.location.href))
+    .map(({ pathname, href }) => [pathname, href]),
+);
 
 async function keepLargeAssets(): Promise<void> {
   const cache = await caches.open(LARGE_ASSETS);
-  const kept = (await cache.keys()).map(({ url }) => url);
-  for (const url of kept) if (!largeAssets.includes(url)) await cache.delete(url);
-  for (const url of largeAssets) if (!kept.includes(url)) await cache.add(url);
+  const missing = new Set(largeAssets.values());
+  for (const { url } of await cache.keys()) if (!missing.delete(url)) await cache.delete(url);
+  for (const url of missing) await cache.add(url);
+}
+
+async function largeAsset({ url, request }: { url: URL; request: Request }): Promise<Response> {
+  const kept = await caches.match(largeAssets.get(url.pathname) ?? url, { ignoreVary: true });
+  if (!kept) return fetch(request);
+  // A player asks for a sound piece by piece.
+  return request.headers.has('range') ? createPartialResponse(request, kept) : kept;
 }
 
 clientsClaim();
 precacheAndRoute(files.filter(({ url }) => NEEDED_TO_START.test(url)));
-registerRoute(
-  ({ url }) => largeAssets.includes(url.href),
-  new CacheFirst({ cacheName: LARGE_ASSETS, matchOptions: { ignoreVary: true } }),
-);
+registerRoute(({ url, sameOrigin }) => sameOrigin && largeAssets.has(url.pathname), largeAsset);
 registerRoute(
   new NavigationRoute(createHandlerBoundToURL('index.html'), { denylist: [SERVER_PAGES] }),
 );

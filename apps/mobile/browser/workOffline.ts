@@ -5,7 +5,7 @@ const QUIET_START_MS = 10_000;
 
 /** Lets the app start, and all its parts work, with no network. Browsers allow it over HTTPS. */
 export async function workOffline(): Promise<void> {
-  if (!('serviceWorker' in navigator)) return;
+  if (import.meta.env.DEV || !('serviceWorker' in navigator)) return;
   const worker = new Workbox('/sw.js');
 
   // A new version takes over at the next start, never under a reader who may be typing.

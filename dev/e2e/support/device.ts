@@ -1,5 +1,10 @@
-import type { Browser, BrowserContext, BrowserContextOptions, Page } from '@playwright/test';
-import * as settings from '@rafta/mobile/i18n/strings/settings';
+import {
+  expect,
+  type Browser,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
 import type { SchemeName } from '@rafta/tokens';
 import type { AppLanguage } from '@rafta/types';
 import type { Client } from '../../harness/client';
@@ -54,6 +59,17 @@ async function signedInStorage(server: Client, email: string) {
   return { cookies: [], origins: [{ origin: server.url, localStorage }] };
 }
 
+/** Returns once a restart shows that the choice has reached the disk. */
+async function chooseLightScheme(page: Page): Promise<void> {
+  const choice = page.getByRole('radio', { name: /^(Light|Açık)$/ });
+  await expect(async () => {
+    await page.goto('/settings');
+    const kept = await choice.isChecked();
+    await choice.check();
+    expect(kept).toBe(true);
+  }).toPass({ timeout: 60_000 });
+}
+
 async function storeAppFiles(): Promise<void> {
   const { active } = await navigator.serviceWorker.ready;
   const { port1, port2 } = new MessageChannel();
@@ -79,10 +95,7 @@ export async function createDevice(
   });
   const faults = watchForFaults(context, server.url);
   const page = await context.newPage();
-  if (reader && scheme !== 'dark') {
-    await page.goto('/settings');
-    await page.getByRole('radio', { name: settings[language].scheme[scheme] }).check();
-  }
+  if (reader && scheme === 'light') await chooseLightScheme(page);
   return {
     page,
     context,

@@ -1,8 +1,8 @@
 import { join } from 'node:path';
+import react from '@vitejs/plugin-react';
 import type { UserConfig } from 'vite';
-import { VitePWA } from 'vite-plugin-pwa';
-import { rnw } from 'vite-plugin-rnw';
-import { worklets } from './worklets.mjs';
+import { reactNativeWeb } from './reactNativeWeb.mjs';
+import { serviceWorker } from './serviceWorker.mjs';
 
 const root = join(import.meta.dirname, '..');
 const cacheDir = join(root, '../node_modules/.cache');
@@ -16,28 +16,8 @@ interface BrowserBuild {
 export const browserBuild = ({ entry, outDir }: BrowserBuild): UserConfig => ({
   root,
   cacheDir: join(cacheDir, 'vite'),
-  resolve: {
-    alias: {
-      '/entry': entry,
-      'react-native-linear-gradient': join(root, 'linearGradient.js'),
-    },
-  },
-  plugins: [
-    worklets(join(cacheDir, 'worklets')),
-    rnw(),
-    VitePWA({
-      strategies: 'injectManifest',
-      srcDir: '.',
-      filename: 'sw.ts',
-      injectRegister: false,
-      manifest: false,
-      injectManifest: {
-        globPatterns: ['**/*'],
-        maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
-        rollupFormat: 'iife',
-      },
-    }),
-  ],
+  resolve: { alias: { '/entry': entry } },
+  plugins: [reactNativeWeb(join(cacheDir, 'worklets')), react(), serviceWorker()],
   build: {
     outDir,
     emptyOutDir: true,

@@ -5,7 +5,7 @@ import {
   type ReplyOf,
   type RequestOf,
 } from '@rafta/types';
-import axios from 'axios';
+import axios, { HttpStatusCode } from 'axios';
 import { serverAddress } from '../device/serverAddress';
 
 const TIMEOUT_MS = 20_000;
@@ -50,10 +50,12 @@ const http = axios.create({
 });
 
 function toApiError(error: unknown): ApiError {
-  const reply = errorReplySchema.safeParse(axios.isAxiosError(error) && error.response?.data);
-  if (!reply.success) return new ApiError('offline', 'No reply came from the server.');
-  const { code, message, resetsAt } = reply.data.error;
-  return new ApiError(code as ErrorCode, message, resetsAt);
+  const { data, status = 0 } = (axios.isAxiosError<unknown>(error) && error.response) || {};
+  const refusal = errorReplySchema.safeParse(data).data?.error;
+  if (refusal) return new ApiError(refusal.code as ErrorCode, refusal.message, refusal.resetsAt);
+  if (status < HttpStatusCode.BadRequest) return new ApiError('offline', 'No reply came.');
+  const code = status === HttpStatusCode.PayloadTooLarge ? 'too_large' : 'internal';
+  return new ApiError(code, `A proxy answered ${status}.`);
 }
 
 /** Calls one endpoint of the contract. Whatever goes wrong, it throws an `ApiError`. */

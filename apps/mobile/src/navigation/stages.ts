@@ -1,4 +1,4 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import type { ComponentType } from 'react';
 import type { Routes } from '../routes';
 import type { Session } from '../state/session';
@@ -24,7 +24,18 @@ function stage(first: keyof Routes, table: Partial<ScreenTable<Routes>>): Stage 
   );
   // The first screen lies under any that a link opens, so there is always a way back.
   const config = { initialRouteName: first, screens: Object.fromEntries(links) };
-  return { first, screens, linking: { prefixes: ['rafta://'], config } };
+  const linking: Stage['linking'] = {
+    prefixes: ['rafta://'],
+    config,
+    getStateFromPath(path, options) {
+      const state = getStateFromPath(path, options);
+      const opened = state?.routes[1];
+      const tab = opened && screens[opened.name]?.tab;
+      if (!tab) return state;
+      return { index: 1, routes: [{ name: first, state: { routes: [{ name: tab }] } }, opened] };
+    },
+  };
+  return { first, screens, linking };
 }
 
 const SIGN_IN = stage('Welcome', signInScreens);

@@ -7,7 +7,7 @@ import { Screen } from '../components/Screen';
 import { errorCode, errorMessage } from '../i18n/errors';
 import { useSession } from '../state/session';
 import { showError } from '../state/showError';
-import { resumeSession, signOut } from '../state/signIn';
+import { abandonSession, resumeSession, signOut } from '../state/signIn';
 
 export function OpenFailedScreen(): ReactElement {
   const { t } = useTranslation(['shell', 'common', 'account']);
@@ -22,13 +22,11 @@ export function OpenFailedScreen(): ReactElement {
         message={explained ? errorMessage(failure) : t('openFailed.text')}
         action={{ label: t('common:retry'), onPress: resumeSession }}
       >
-        {user && (
-          <Button
-            variant="bare"
-            label={t('account:signOut.action')}
-            onPress={() => signOut().catch(showError)}
-          />
-        )}
+        <Button
+          variant="bare"
+          label={t('account:signOut.action')}
+          onPress={() => (user ? signOut() : abandonSession()).catch(showError)}
+        />
       </EmptyState>
     </Screen>
   );

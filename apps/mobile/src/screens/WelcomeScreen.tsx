@@ -1,3 +1,4 @@
+import { size } from '@rafta/tokens';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,6 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '../components/Button';
 import { Caption } from '../components/Caption';
+import { Mark } from '../components/Mark';
 import { Notice } from '../components/Notice';
 import { Text } from '../components/Text';
 import { Wordmark } from '../components/Wordmark';
@@ -24,7 +26,10 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <View style={styles.group}>
             <Caption>{t('welcome.caption')}</Caption>
-            <Wordmark />
+            <View style={styles.brand}>
+              <Mark size={size.swatch} />
+              <Wordmark />
+            </View>
             <Text tone="muted">{t('welcome.text')}</Text>
           </View>
           <View style={styles.group}>
@@ -41,7 +46,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   );
 }
 
-const useStyles = makeStyles(({ size, space }) => ({
+const useStyles = makeStyles(({ space }) => ({
   fill: { flex: 1 },
   content: {
     flexGrow: 1,
@@ -53,5 +58,6 @@ const useStyles = makeStyles(({ size, space }) => ({
     paddingHorizontal: space.xl,
     paddingVertical: space.xxl,
   },
+  brand: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   group: { gap: space.md },
 }));

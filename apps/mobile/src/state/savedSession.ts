@@ -7,19 +7,22 @@ export interface SignedIn {
 }
 
 /** One keychain item, so that a token is never found beside another reader's details. */
-export interface SavedSession {
+interface SavedSession {
   current: SignedIn | null;
   /** Tokens signed out of that the server has yet to revoke. */
   retired: string[];
 }
 
 const NAME = 'session';
+const NO_SESSION: SavedSession = { current: null, retired: [] };
 let lastUpdate: Promise<unknown> = Promise.resolve();
 
 export async function readSavedSession(): Promise<SavedSession> {
   const saved = await readSecret(NAME);
-  return saved ? (JSON.parse(saved) as SavedSession) : { current: null, retired: [] };
+  return saved ? (JSON.parse(saved) as SavedSession) : NO_SESSION;
 }
+
+export const resetSavedSession = (): Promise<void> => writeSecret(NAME, JSON.stringify(NO_SESSION));
 
 /** Updates run one at a time, so that a slow one cannot undo a later one. */
 export function updateSavedSession(

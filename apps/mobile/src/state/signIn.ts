@@ -3,7 +3,12 @@ import { call, setCredentials } from '../api/client';
 import { queryClient } from '../api/queries';
 import { errorCode } from '../i18n/errors';
 import { closeAccount, eraseAccount, openAccount } from './openAccount';
-import { readSavedSession, updateSavedSession, type SignedIn } from './savedSession';
+import {
+  readSavedSession,
+  resetSavedSession,
+  updateSavedSession,
+  type SignedIn,
+} from './savedSession';
 import { refreshUser, useSession, type Session } from './session';
 import { showError } from './showError';
 
@@ -72,6 +77,12 @@ export async function signOut(): Promise<void> {
   }));
   await leave();
   void catchUpSession();
+}
+
+/** The way out when the keychain's item can no longer be read, as after Android loses its key. */
+export async function abandonSession(): Promise<void> {
+  await resetSavedSession();
+  await leave();
 }
 
 export async function removeFromDevice(): Promise<void> {

@@ -57,7 +57,7 @@ export function DriftingCovers(): ReactElement {
       </View>
       <LinearGradient
         colors={[translucent(background, 0), background]}
-        locations={[0.35, 0.8]}
+        locations={[0.3, 0.68]}
         style={StyleSheet.absoluteFill}
       />
     </View>

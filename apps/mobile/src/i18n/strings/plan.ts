@@ -59,7 +59,7 @@ export const tr: typeof en = {
     title: `${DAYS} gün ücretsiz Pro`,
     text: `Deneme bitince ücret alınmaz. Pro olmadan, eklediğin ilk ${BOOKS} kitap açık kalır; diğerleri salt okunur olur ve asla silinmez.`,
   },
-  headline: 'Bütün kitaplarına yer var',
+  headline: 'Evindeki her kitaba yetecek kadar yer',
   benefits: {
     books: { title: 'Sınırsız kitap', free: `Ücretsiz planda ilk ${BOOKS} kitabın` },
     room: { title: 'Kütüphanende 3B gezinti', free: 'Ücretsiz planda oda görünümü' },

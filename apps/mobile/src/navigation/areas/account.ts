@@ -4,6 +4,6 @@ import { SettingsScreen } from '../../screens/SettingsScreen';
 import type { ScreenTable } from '../screenTable';
 
 export const accountScreens: ScreenTable<AccountRoutes> = {
-  Settings: { component: SettingsScreen, path: 'settings' },
-  CommunityRules: { component: CommunityRulesScreen, path: 'rules' },
+  Settings: { component: SettingsScreen, path: 'settings', tab: 'Me' },
+  CommunityRules: { component: CommunityRulesScreen, path: 'rules', tab: 'Me' },
 };

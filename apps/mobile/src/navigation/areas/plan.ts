@@ -3,5 +3,5 @@ import { PaywallScreen } from '../../screens/PaywallScreen';
 import type { ScreenTable } from '../screenTable';
 
 export const planScreens: ScreenTable<PlanRoutes> = {
-  Paywall: { component: PaywallScreen, path: 'pro', modal: true },
+  Paywall: { component: PaywallScreen, path: 'pro', tab: 'Me', modal: true },
 };

@@ -3,5 +3,5 @@ import { SyncScreen } from '../../screens/SyncScreen';
 import type { ScreenTable } from '../screenTable';
 
 export const syncScreens: ScreenTable<SyncRoutes> = {
-  Sync: { component: SyncScreen, path: 'sync' },
+  Sync: { component: SyncScreen, path: 'sync', tab: 'Me' },
 };
