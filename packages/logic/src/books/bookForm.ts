@@ -71,7 +71,9 @@ export function editBook(
   saved: BookDetails,
 ): Edit[] {
   const set: Partial<Fields<'book'>> = changedDetails(opened, saved);
-  const currentPage = library.row('book', bookId)?.currentPage ?? 0;
-  if (set.pageCount && currentPage > set.pageCount) set.currentPage = set.pageCount;
+  const book = library.row('book', bookId);
+  if (book && set.pageCount && (book.status === 'finished' || book.currentPage > set.pageCount)) {
+    set.currentPage = set.pageCount;
+  }
   return Object.keys(set).length > 0 ? [{ entity: 'book', entityId: bookId, set }] : [];
 }

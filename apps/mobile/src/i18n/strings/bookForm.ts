@@ -76,7 +76,7 @@ export const tr: typeof en = {
   },
   add: {
     destination: 'Ekleneceği yer',
-    undecided: 'Rafı şimdi ya da kaydettikten sonra seç',
+    undecided: 'Rafı şimdi ya da sonra seçebilirsin',
     another: 'Kaydet, yenisini ekle',
     added: '“{{title}}” eklendi',
     full: 'Ücretsiz plana {{count}} kitap sığar. Pro’da hepsine yer var.',

@@ -37,17 +37,17 @@ function Filters(): ReactElement {
   const values = useFacetValues();
   return (
     <>
+      <Switch
+        label={t('filter.lent')}
+        checked={filter.lent ?? false}
+        onChange={(lent) => change({ filter: { ...filter, lent } })}
+      />
       {FACETS.map(
         (facet) =>
           values[facet].length > 0 && (
             <FacetChips key={facet} facet={facet} values={values[facet]} />
           ),
       )}
-      <Switch
-        label={t('filter.lent')}
-        checked={filter.lent ?? false}
-        onChange={(lent) => change({ filter: { ...filter, lent } })}
-      />
     </>
   );
 }

@@ -11,8 +11,8 @@ import type { BookPartProps } from './bookPart';
 const LONG_TITLE = 40;
 /** Of the window's height, so that the book's place is in view without scrolling. */
 const COVER_SHARE = 0.42;
-const FADE_STOPS = [0, 0.25, 0.45, 0.8, 1];
-const FADE_STRENGTHS = [0.55, 0, 0.05, 0.85, 1];
+const FADE_STOPS = [0.35, 0.6, 0.8, 1];
+const FADE_STRENGTHS = [0, 0.35, 0.85, 1];
 
 /** On a phone the cover fades in behind the title; on a tablet it stands beside it. */
 export function BookHero({ book, locked }: BookPartProps): ReactElement {
@@ -63,8 +63,9 @@ export function BookHero({ book, locked }: BookPartProps): ReactElement {
 }
 
 const useStyles = makeStyles(({ size, space }) => ({
-  backdrop: { marginTop: -space.sm, marginBottom: -size.heroOverlap },
-  cover: { borderRadius: 0 },
+  backdrop: { overflow: 'hidden', marginTop: -space.sm, marginBottom: -size.heroOverlap },
+  // Enlarged, so that the cover's corners and hinge fall outside the screen.
+  cover: { transform: [{ scale: 1.12 }] },
   beside: { flexDirection: 'row', alignItems: 'flex-end', gap: space.xxl },
   words: { flexShrink: 1, gap: space.sm },
 }));

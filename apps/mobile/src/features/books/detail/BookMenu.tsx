@@ -29,7 +29,12 @@ export function BookMenu({
       onPress: () => navigation.navigate('EditBook', { bookId: book.id }),
     },
     { icon: ArrowRightLeft, label: t('library:move.to'), onPress: onMove },
-    { icon: Bookmark, label: t('progress.update'), onPress: () => setSheet('page') },
+    {
+      icon: Bookmark,
+      label: t('progress.update'),
+      disabled: book.status === 'finished',
+      onPress: () => setSheet('page'),
+    },
   ];
   const remove: MenuItem = {
     icon: Trash,

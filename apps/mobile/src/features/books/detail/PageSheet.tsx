@@ -19,6 +19,7 @@ export function PageSheet({ book, visible, onClose }: BookSheetProps): ReactElem
 
   async function turnTo(page: number, pageCount = book.pageCount): Promise<void> {
     if (!(await save((library) => turnToPage(library, book.id, page, pageCount)))) return;
+    if (book.status === 'want' && page > 0) await saveStatus(book.id, 'reading');
     close();
     if (page !== pageCount) return;
     showToast(t('progress.lastPage'), {

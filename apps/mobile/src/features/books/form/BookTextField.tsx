@@ -40,7 +40,7 @@ export function BookTextField({ form, name, next, ...input }: Props): ReactEleme
       autoCapitalize="words"
       autoCorrect={false}
       autoComplete="off"
-      enterKeyHint={next ? 'next' : 'done'}
+      returnKeyType={next ? 'next' : 'done'}
       submitBehavior={next ? 'submit' : 'blurAndSubmit'}
       onSubmitEditing={next && (() => form.setFocus(next))}
       {...input}

@@ -1,11 +1,16 @@
 import type { SearchHit } from '@rafta/logic/search';
+import Inbox from 'lucide-react-native/icons/inbox';
 import Info from 'lucide-react-native/icons/info';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { useNavigation } from '../../../routes';
 import { useRow } from '../../../state/records';
+import { makeStyles, useTheme } from '../../../theme';
 import { useLocationText } from '../../library/useLocationText';
 import { useShowOnShelf } from '../../library/useShowOnShelf';
 import { BookRow } from '../BookRow';
@@ -20,6 +25,8 @@ export function SearchHitRow({
   query: string;
 }): ReactElement | null {
   const { t } = useTranslation('books');
+  const { accent, size } = useTheme();
+  const styles = useStyles();
   const navigation = useNavigation();
   const showOnShelf = useShowOnShelf();
   const book = useRow('book', hit.bookId);
@@ -43,9 +50,17 @@ export function SearchHitRow({
       }
     >
       {hit.entity !== 'book' && <Excerpt entity={hit.entity} id={hit.id} query={query} />}
-      <Text variant="small" tone={toSpine ? 'accent' : 'muted'}>
-        {place}
-      </Text>
+      <View style={styles.place}>
+        <Icon icon={book.shelfId ? MapPin : Inbox} size={size.iconSmall} color={accent.text} />
+        <Text variant="small" style={styles.words}>
+          {place}
+        </Text>
+      </View>
     </BookRow>
   );
 }
+
+const useStyles = makeStyles(({ space }) => ({
+  place: { flexDirection: 'row', gap: space.xs, marginTop: space.xxs },
+  words: { flex: 1 },
+}));

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
 import { Meta } from '../../../components/Meta';
 import { useNavigation } from '../../../routes';
+import { useTheme } from '../../../theme';
 import { BookList } from '../BookList';
 import { BooksSkeleton } from '../BooksSkeleton';
 import { SearchHitRow } from './SearchHitRow';
@@ -18,6 +19,7 @@ export const SearchResults = memo(function SearchResults({
   query: string;
 }): ReactElement {
   const { t } = useTranslation(['books', 'library']);
+  const { space } = useTheme();
   const [reach, setReach] = useState({ query, limit: HITS_A_PAGE });
   const limit = reach.query === query ? reach.limit : HITS_A_PAGE;
   const { hits, total, complete } = useLibrarySearch(query, { limit });
@@ -30,7 +32,11 @@ export const SearchResults = memo(function SearchResults({
       renderItem={({ item }) => <SearchHitRow hit={item} query={query} />}
       onEndReached={() => total > limit && setReach({ query, limit: limit * 2 })}
       ListHeaderComponent={
-        <Meta aria-live="polite" parts={[total > 0 && t('search.results', { count: total })]} />
+        <Meta
+          style={{ marginTop: space.sm }}
+          aria-live="polite"
+          parts={[total > 0 && t('search.results', { count: total })]}
+        />
       }
       ListEmptyComponent={query && !complete ? <BooksSkeleton /> : <NoHits asked={query !== ''} />}
     />
