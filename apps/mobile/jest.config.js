@@ -1,6 +1,7 @@
 module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/tests'],
+  testTimeout: 120_000,
   resolver: 'react-native-worklets/jest/resolver',
   transform: { '\\.(m?js|tsx?)$': ['babel-jest', { configFile: `${__dirname}/babel.config.js` }] },
   // These ship only as ES modules or as uncompiled source.

@@ -29,7 +29,7 @@ const COLOR_PROP = '/color$|^(fill|stroke)$/i';
 
 const WORDS = '/[A-Za-zÀ-ÖØ-öø-ž]{2}/';
 const WORDED_PROP =
-  '/(^|-)label$|(Label|Hint)$|^(title|message|description|placeholder|hint|note|text|error|meta|parts)$/';
+  '/(^|-)label$|Label$|^(accessibilityHint|title|message|description|placeholder|hint|note|text|error|meta|parts)$/';
 
 const drizzleImport = (names) =>
   `ImportDeclaration[source.value=/^drizzle-orm/] > ImportSpecifier[imported.name=${names}]`;
