@@ -116,6 +116,7 @@ export const bookcaseSize = {
   raise: 6,
   addSlotHeight: 96,
   spineRadius: 3,
+  spineLine: 12,
   /** The head and the foot of a spine, which its title leaves to the trim. */
   spineEnd: 12,
   /** How near an edge a dragged book starts to scroll, and the top speed in dp a millisecond. */
@@ -124,6 +125,7 @@ export const bookcaseSize = {
   miniFrame: 5,
   miniWidth: 150,
   choiceWidth: 112,
-  miniScale: 0.21,
+  miniScale: 0.32,
+  choiceScale: 0.22,
   glimpseScale: 0.42,
 } as const;

@@ -3,8 +3,8 @@ import type { Book } from '@rafta/types';
 
 export const SPINE_HEIGHT = { min: 98, max: 126 } as const;
 
-/** The thinnest spine still carries a line of 11-point text. */
-const THICKNESS = { min: 20, max: 54 } as const;
+/** The thinnest spine still carries two lines of 11-point text. */
+const THICKNESS = { covers: 20, min: 26, max: 54 } as const;
 const PAGES_A_POINT = 28;
 export const USUAL_THICKNESS = 29;
 
@@ -35,7 +35,8 @@ export const hueOf = (book: Pick<Book, 'title'>): number => bindingAt(seedOf(boo
 
 export function thicknessOf({ pageCount }: Pick<Book, 'pageCount'>): number {
   if (pageCount === null) return USUAL_THICKNESS;
-  return Math.min(THICKNESS.max, THICKNESS.min + Math.floor(pageCount / PAGES_A_POINT));
+  const thickness = THICKNESS.covers + Math.floor(pageCount / PAGES_A_POINT);
+  return Math.max(THICKNESS.min, Math.min(THICKNESS.max, thickness));
 }
 
 export function spineOf(book: Pick<Book, 'title' | 'pageCount' | 'coverColor'>): SpineLook {

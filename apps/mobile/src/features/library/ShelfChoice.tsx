@@ -35,7 +35,7 @@ export function ShelfChoice({ name, books, current, onPress }: Props): ReactElem
       <MiniShelves
         shelves={[books]}
         width={bookcaseSize.choiceWidth}
-        scale={bookcaseSize.miniScale}
+        scale={bookcaseSize.choiceScale}
       />
     </Tappable>
   );

@@ -24,8 +24,12 @@ export const en = {
   openList: 'Open {{name}}, {{books}}',
   options: 'Options for {{name}}',
   addShelf: 'Add a shelf',
-  trayHint: 'Hold and drag to a shelf',
-  trayEmptyHint: 'Drop a book here',
+  tray: {
+    hint: 'Hold and drag',
+    foldedHint: 'Drop a book here',
+    fold: 'Hide unplaced books',
+    unfold: 'Show unplaced books',
+  },
   lockedHint: 'This book is locked. With Pro you can move it.',
   seePlans: 'See plans',
   empty: {
@@ -120,8 +124,12 @@ export const tr: typeof en = {
   openList: 'Aç: {{name}}, {{books}}',
   options: 'Seçenekler: {{name}}',
   addShelf: 'Raf ekle',
-  trayHint: 'Basılı tut, rafa sürükle',
-  trayEmptyHint: 'Kitabı buraya bırak',
+  tray: {
+    hint: 'Basılı tut, sürükle',
+    foldedHint: 'Buraya bırak',
+    fold: 'Yerleştirilmemiş kitapları gizle',
+    unfold: 'Yerleştirilmemiş kitapları göster',
+  },
   lockedHint: 'Bu kitap kilitli. Pro ile taşıyabilirsin.',
   seePlans: 'Planları gör',
   empty: {

@@ -1,6 +1,7 @@
 import { createShelf, orderedBooks, orderedShelves, SHELF_COUNT } from '@rafta/logic/shelving';
+import { bookcaseSize } from '@rafta/tokens';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useReducer, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated from 'react-native-reanimated';
 import { Button } from '../../../components/Button';
@@ -17,6 +18,9 @@ import { Carcass } from './Carcass';
 import { DrawnShelf } from './DrawnShelf';
 import { Tray } from './Tray';
 import { useSpineStates } from './useSpineStates';
+
+/** On a lower screen, such as a phone on its side, the tray starts folded. */
+const TRAY_FITS = 3 * bookcaseSize.bay;
 
 interface Props {
   bookcaseId: string;
@@ -36,7 +40,8 @@ export function BookcaseBoard(props: Props): ReactElement {
   const library = useShelving();
   const shelves = orderedShelves(library, bookcaseId);
   const shelfCount = library.count('shelf', bookcaseId);
-  const trayIsOpen = library.count('book', null) > 0;
+  const [folded, toggleTray] = useReducer((was) => !was, height < TRAY_FITS);
+  const trayIsOpen = !folded && library.count('book', null) > 0;
   const board = useMemo(
     () => measureBoard({ width, height }, shelfCount, trayIsOpen),
     [width, height, shelfCount, trayIsOpen],
@@ -82,7 +87,13 @@ export function BookcaseBoard(props: Props): ReactElement {
           )}
         </Carcass>
       </Animated.ScrollView>
-      <Tray {...shared} books={orderedBooks(library, null)} height={height - board.trayTop} />
+      <Tray
+        {...shared}
+        books={orderedBooks(library, null)}
+        height={height - board.trayTop}
+        open={trayIsOpen}
+        onToggle={toggleTray}
+      />
       <DragLayer drag={drag} scroller={scroller} />
     </>
   );

@@ -4,10 +4,7 @@ import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import { makeStyles } from '../../../theme';
 
-const { spineEnd, spineRadius } = bookcaseSize;
-
-/** From this thickness on, a spine has room for two lines. */
-const TWO_LINES = 29;
+const { spineEnd, spineLine, spineRadius } = bookcaseSize;
 
 interface Props {
   title: string;
@@ -33,7 +30,7 @@ export function SpineFace({ title, look, outline }: Props): ReactElement {
       <View style={[styles.label, { width: height - 2 * spineEnd }]}>
         <Text
           allowFontScaling={false}
-          numberOfLines={thickness >= TWO_LINES && title.includes(' ') ? 2 : 1}
+          numberOfLines={title.includes(' ') ? 2 : 1}
           style={[styles.title, !outline && { color: ink }]}
         >
           {title}
@@ -74,7 +71,10 @@ const useStyles = makeStyles(({ fonts, opacity, scheme, size, space, type }) => 
   title: {
     fontFamily: fonts.display,
     fontSize: type.tab.fontSize,
-    lineHeight: type.tab.lineHeight - size.border,
+    lineHeight: spineLine,
+    // Room for the marks on İ, Ö and Ş, which lines this tight would cut off.
+    paddingTop: space.xxs,
+    marginTop: -space.xxs,
     textAlign: 'center',
     color: woods[scheme].ink,
   },

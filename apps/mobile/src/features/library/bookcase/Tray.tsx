@@ -1,11 +1,14 @@
-import { TIGHT_TEXT_SCALE } from '@rafta/tokens';
+import { bookcaseSize, TIGHT_TEXT_SCALE } from '@rafta/tokens';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
+import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Count } from '../../../components/Count';
 import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
 import { useNavigation } from '../../../routes';
@@ -15,9 +18,15 @@ import { SpineRow, type RowProps } from './SpineRow';
 
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: TIGHT_TEXT_SCALE };
 
-/** The Unplaced books, under the bookcase. With none it shrinks to a strip that still takes drops. */
-export const Tray = memo(function Tray(props: RowProps & { height: number }): ReactElement {
-  const { height, ...row } = props;
+interface Props extends RowProps {
+  height: number;
+  open: boolean;
+  onToggle: () => void;
+}
+
+/** The Unplaced books, under the bookcase. Folded, it is a strip that still takes drops. */
+export const Tray = memo(function Tray(props: Props): ReactElement {
+  const { height, open, onToggle, ...row } = props;
   const { t } = useTranslation('library');
   const { size } = useTheme();
   const styles = useStyles();
@@ -31,21 +40,35 @@ export const Tray = memo(function Tray(props: RowProps & { height: number }): Re
   return (
     <View style={[styles.tray, { height }]}>
       <View style={[styles.rim, receiving && styles.receiving]} />
-      <Tappable
-        label={t('openList', { name, books: t('books', { count }) })}
-        onPress={() => navigation.navigate('Unplaced')}
-        style={[styles.header, count === 0 && styles.alone]}
-      >
-        <Text variant="bodyStrong" {...ONE_LINE}>
-          {name}
+      <View style={[styles.line, !open && styles.fill]}>
+        <Tappable
+          label={t('openList', { name, books: t('books', { count }) })}
+          onPress={() => navigation.navigate('Unplaced')}
+          style={styles.line}
+        >
+          <Text variant="bodyStrong" {...ONE_LINE}>
+            {name}
+          </Text>
+          <Count value={count} tone={count > 0 ? 'accent' : 'neutral'} />
+          <Icon icon={ChevronRight} size={size.iconSmall} />
+        </Tappable>
+        <Text variant="small" tone="muted" align="right" style={styles.fill} {...ONE_LINE}>
+          {t(open ? 'tray.hint' : 'tray.foldedHint')}
         </Text>
-        <Count value={count} tone={count > 0 ? 'accent' : 'neutral'} />
-        <Text variant="small" tone="muted" align="right" style={styles.hint} {...ONE_LINE}>
-          {t(count > 0 ? 'trayHint' : 'trayEmptyHint')}
-        </Text>
-        <Icon icon={ChevronRight} size={size.iconSmall} />
-      </Tappable>
-      {count > 0 && <SpineRow {...row} row="tray" shelfId={null} name={name} />}
+        {count > 0 && (
+          <IconButton
+            variant="bare"
+            icon={open ? ChevronsDown : ChevronsUp}
+            label={t(open ? 'tray.fold' : 'tray.unfold')}
+            onPress={onToggle}
+            style={styles.toggle}
+          />
+        )}
+      </View>
+      {open && <View style={styles.floor} />}
+      <View style={!open && styles.folded}>
+        <SpineRow {...row} books={open ? row.books : []} row="tray" shelfId={null} name={name} />
+      </View>
     </View>
   );
 });
@@ -64,7 +87,16 @@ const useStyles = makeStyles(({ accent, colors, radius, size, space }) => ({
     backgroundColor: colors.card,
   },
   receiving: { borderStyle: 'dashed', borderColor: accent.text, backgroundColor: accent.tint },
-  header: { flexDirection: 'row', alignItems: 'center', gap: space.inline },
-  alone: { flex: 1 },
-  hint: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.inline },
+  folded: { height: 0, overflow: 'hidden' },
+  fill: { flex: 1 },
+  toggle: { marginLeft: -space.sm, marginRight: -space.md },
+  floor: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: bookcaseSize.margin + bookcaseSize.floor,
+    backgroundColor: colors.border,
+  },
 }));

@@ -12,13 +12,13 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
 import { SpineFace } from '../bookcase/SpineFace';
-import { BAY_INSET, bayTop } from './boardGeometry';
+import { bayTop, FIRST_BOOK_X } from './boardGeometry';
 import type { Lift } from './dragStore';
 import { EdgeScroll } from './EdgeScroll';
 import type { BookDrag } from './useBookDrag';
 import type { Scroller } from './useScroller';
 
-const { bay, endPadding, setback, spineRadius } = bookcaseSize;
+const { bay, setback, spineRadius } = bookcaseSize;
 
 /** Ends before its last, unseen wobble, since no book can be lifted until then. */
 const SPRING_BACK = { ...motion.spring, energyThreshold: 1e-4 };
@@ -68,7 +68,7 @@ function LiftedBook({ drag, lift }: { drag: BookDrag; lift: Lift }): ReactElemen
     const { x, y } = finger.get();
     return {
       transform: [
-        { translateX: between(BAY_INSET + endPadding + left - scrollX.get(), x - grip.x) },
+        { translateX: between(FIRST_BOOK_X + left - scrollX.get(), x - grip.x) },
         { translateY: between(bayTop(board.get(), row, scrollY.get()), y - grip.y - setback) },
         { scale: between(1, motion.liftScale) },
       ],

@@ -1,7 +1,7 @@
 import type { Board, BoardRow } from '@rafta/logic/shelving';
 import { bookcaseSize, size } from '@rafta/tokens';
 
-const { bay, board: boardFront, crown, headroom, margin, side } = bookcaseSize;
+const { bay, board: boardFront, crown, endPadding, headroom, margin, side } = bookcaseSize;
 const TRAY_HEADER = size.touch;
 
 export interface Point {
@@ -11,6 +11,7 @@ export interface Point {
 
 /** From the screen's edge to a shelf's window, which the tray shares. */
 export const BAY_INSET = margin + side;
+export const FIRST_BOOK_X = BAY_INSET + endPadding;
 
 export function measureBoard(
   { width, height }: { width: number; height: number },

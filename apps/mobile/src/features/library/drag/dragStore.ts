@@ -1,18 +1,22 @@
-import { placeBooks, type BoardRow } from '@rafta/logic/shelving';
+import { gapNearest, orderedBooks, placeBooks, type BoardRow } from '@rafta/logic/shelving';
 import type { Book } from '@rafta/types';
 import type { SharedValue } from 'react-native-reanimated';
 import { createStore, type StoreApi } from 'zustand';
 import { haptics } from '../../../device/haptics';
+import { currentLibrary } from '../../../state/records';
 import { save } from '../../../state/save';
-import type { Point } from './boardGeometry';
+import { FIRST_BOOK_X, type Point } from './boardGeometry';
+
+export interface DropRow {
+  row: BoardRow;
+  shelfId: string | null;
+  scrollX: SharedValue<number>;
+}
 
 /** A place between books. */
-export interface Gap {
-  shelfId: string | null;
-  row: BoardRow;
+interface Gap extends DropRow {
   index: number;
   left: number;
-  scrollX: SharedValue<number>;
 }
 
 export interface Lift {
@@ -28,8 +32,11 @@ interface DragState {
   /** The finger has let go, and the book is on its way to `target`. */
   landing: boolean;
   pickUp: (lift: Lift) => void;
-  aim: (target: Gap | null) => void;
-  letGo: (cancelled: boolean) => void;
+  /** Lets a row take drops, until the function that it gives is called. */
+  offer: (row: DropRow) => () => void;
+  /** The finger is at `x` on the board, over `row`. `null` is a miss. */
+  aim: (row: BoardRow | null, x: number, scrolled?: number) => void;
+  letGo: (row: BoardRow | null, x: number) => void;
   land: () => void;
 }
 
@@ -42,25 +49,47 @@ const sameGap = (a: Gap | null, b: Gap | null): boolean =>
 
 export function createDragStore(): DragStore {
   let saving: Promise<unknown> = Promise.resolve();
+  const rows = new Map<BoardRow | null, DropRow>();
+
+  function gapAt(lift: Lift, row: BoardRow | null, x: number, scrolled?: number): Gap | null {
+    const under = rows.get(row);
+    if (!under) return null;
+    if (row === 'tray')
+      return lift.origin.row === row ? lift.origin : { ...under, index: 0, left: 0 };
+    const left = x - FIRST_BOOK_X - lift.grip.x + (scrolled ?? under.scrollX.get());
+    return {
+      ...under,
+      ...gapNearest(orderedBooks(currentLibrary(), under.shelfId), lift.book.id, left),
+    };
+  }
+
   return createStore<DragState>((set, get) => ({
     ...AT_REST,
+    offer(dropRow) {
+      rows.set(dropRow.row, dropRow);
+      return () => void rows.delete(dropRow.row);
+    },
     pickUp(lift) {
       if (get().lift) return;
       haptics.lift();
       set({ lift, target: lift.origin });
     },
-    aim(target) {
+    aim(row, x, scrolled) {
       const state = get();
-      if (!state.lift || state.landing || sameGap(target, state.target)) return;
+      if (!state.lift || state.landing) return;
+      const target = gapAt(state.lift, row, x, scrolled);
+      if (sameGap(target, state.target)) return;
       if (target) haptics.tick();
       set({ target });
     },
-    letGo(cancelled) {
-      const { lift, target, landing } = get();
+    letGo(row, x) {
+      const { lift, landing } = get();
       if (!lift || landing) return;
-      const end = cancelled || !target ? lift.origin : target;
+      // The last aim can be a frame behind a quick finger.
+      const gap = gapAt(lift, row, x);
+      const end = !gap || sameGap(gap, lift.origin) ? lift.origin : gap;
       set({ target: end, landing: true });
-      if (sameGap(end, lift.origin)) return;
+      if (end === lift.origin) return;
       haptics.drop();
       saving = save((library) => placeBooks(library, [lift.book.id], end.shelfId, end.index));
     },

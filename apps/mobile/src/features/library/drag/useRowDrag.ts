@@ -1,25 +1,23 @@
-import { gapNearest, orderedBooks, slotAt, type BoardRow } from '@rafta/logic/shelving';
+import { orderedBooks, rowAt, slotAt } from '@rafta/logic/shelving';
 import { bookcaseSize, motion } from '@rafta/tokens';
 import type { Book } from '@rafta/types';
-import { useCallback, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import {
   usePanGesture,
   type PanGesture,
   type PanGestureConfig,
 } from 'react-native-gesture-handler';
-import { useAnimatedReaction, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { currentLibrary } from '../../../state/records';
 import { BAY_INSET, bayTop } from './boardGeometry';
+import type { DropRow } from './dragStore';
 import type { BookDrag } from './useBookDrag';
 
 const { endPadding } = bookcaseSize;
 const TREMOR = 8;
 
-interface Row {
-  row: BoardRow;
-  shelfId: string | null;
-  scrollX: SharedValue<number>;
+interface Row extends DropRow {
   /** Told of a held book; gives whether it may be lifted. */
   onHold: (book: Book) => boolean;
 }
@@ -29,23 +27,13 @@ export function useRowDrag(drag: BookDrag, { row, shelfId, scrollX, onHold }: Ro
   const { store, board, scrollY, finger, hoveredRow } = drag;
   const boardCorner = useSharedValue({ x: 0, y: 0 });
 
-  const aimAt = useCallback(
-    (x: number) => {
-      const { lift, aim } = store.getState();
-      if (!lift) return;
-      if (shelfId !== null) {
-        const books = orderedBooks(currentLibrary(), shelfId);
-        aim({ shelfId, row, scrollX, ...gapNearest(books, lift.book.id, x - lift.grip.x) });
-      } else if (lift.origin.shelfId === null) aim(lift.origin);
-      else aim({ shelfId, row, scrollX, index: 0, left: 0 });
-    },
-    [store, shelfId, row, scrollX],
-  );
+  const { aim, offer } = store.getState();
 
+  useEffect(() => offer({ row, shelfId, scrollX }), [offer, row, shelfId, scrollX]);
   useAnimatedReaction(
     () => (hoveredRow.get() === row ? Math.round(finger.get().x + scrollX.get()) : null),
-    (x, before) => {
-      if (x !== null && x !== before) scheduleOnRN(aimAt, x - BAY_INSET - endPadding);
+    (along, before) => {
+      if (along !== null && along !== before) scheduleOnRN(aim, row, finger.get().x, scrollX.get());
     },
   );
 
@@ -74,7 +62,8 @@ export function useRowDrag(drag: BookDrag, { row, shelfId, scrollX, onHold }: Ro
       },
       onDeactivate: ({ canceled }) => {
         'worklet';
-        scheduleOnRN(letGo, canceled);
+        const { x, y } = finger.get();
+        scheduleOnRN(letGo, canceled ? null : rowAt(board.get(), scrollY.get(), x, y), x);
       },
     };
   }, [store, board, boardCorner, finger, row, scrollX, scrollY, shelfId, onHold]);

@@ -16,7 +16,7 @@ import { MiniShelves } from './MiniShelves';
 const { miniFrame, miniScale } = bookcaseSize;
 
 /** A taller bookcase is drawn smaller, so that it takes no more height than this many shelves. */
-const TALLEST = 8;
+const TALLEST = 6;
 
 interface Props {
   library: Library;

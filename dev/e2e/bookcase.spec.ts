@@ -1,0 +1,124 @@
+import { randomUUID } from 'node:crypto';
+import {
+  dragSpine,
+  liftSpine,
+  pointIn,
+  pressSpine,
+  shelfOn,
+  spineOf,
+  spinesOn,
+} from './support/bookcase';
+import { expect, test } from './support/fixtures';
+import { furnish, numbered } from './support/furnish';
+
+const DAY = 86_400_000;
+
+test('books are dragged along a shelf, between shelves and to the tray', async ({
+  page,
+  reader,
+}) => {
+  const home = furnish([['Huzur', 'Emma', 'Kar'], ['Dune']]);
+  await reader.seed(home.edits);
+  await page.goto(home.path);
+
+  await dragSpine(spineOf(page, 'Huzur'), spineOf(page, 'Emma'));
+  await expect(spinesOn(page, 'Shelf 1')).toHaveText(['Emma', 'Huzur', 'Kar']);
+
+  await dragSpine(spineOf(page, 'Kar'), spineOf(page, 'Dune'));
+  await expect(spinesOn(page, 'Shelf 2')).toHaveText(['Kar', 'Dune']);
+
+  await dragSpine(spineOf(page, 'Dune'), page.getByRole('button', { name: 'Open Unplaced' }));
+  await expect(spinesOn(page, 'Unplaced')).toHaveText(['Dune']);
+
+  await test.step('a miss puts the book back', async () => {
+    await dragSpine(spineOf(page, 'Emma'), page.getByRole('heading', { name: 'Pencere yanı' }));
+    await expect(spinesOn(page, 'Shelf 1')).toHaveText(['Emma', 'Huzur']);
+  });
+
+  await test.step('a mouse drags too, without opening the book', async () => {
+    await spineOf(page, 'Emma').hover();
+    await page.mouse.down();
+    await expect(page.getByTestId('lifted-book')).toBeVisible();
+    const { x, y } = await pointIn(shelfOn(page, 'Shelf 1'));
+    await page.mouse.move(x, y, { steps: 6 });
+    await page.mouse.up();
+    await expect(page.getByTestId('lifted-book')).toHaveCount(0);
+    await expect(spinesOn(page, 'Shelf 1')).toHaveText(['Huzur', 'Emma']);
+    await expect(page).toHaveURL(home.path);
+  });
+});
+
+test('a long bookcase draws what is in view, and scrolls under a held book', async ({
+  page,
+  reader,
+}) => {
+  const home = furnish([['Huzur'], [], [], [], [], [], [], numbered('Cilt', 400)]);
+  const loan = { bookId: home.idOf('Cilt 301'), borrowerName: 'Komşu', lentAt: '2027-01-05' };
+  await reader.seed([...home.edits, { entity: 'loan', entityId: randomUUID(), set: loan }]);
+  await page.goto(`${home.path}?bookId=${home.idOf('Cilt 300')}`);
+
+  const marked = page.getByTestId('marked-spine');
+  await expect(marked).toHaveText('Cilt 300');
+  await expect(marked).toBeInViewport({ ratio: 0.9 });
+  await expect(page.getByRole('button', { name: 'Cilt 301, lent' })).toBeVisible();
+  expect(await spinesOn(page, 'Shelf 8').count()).toBeLessThan(40);
+
+  const hand = await liftSpine(marked);
+  await hand.moveTo(await pointIn(shelfOn(page, 'Shelf 8'), 0.01));
+  await expect(spineOf(page, 'Cilt 290')).toHaveCount(0);
+  const title = await pointIn(page.getByRole('heading', { name: 'Pencere yanı' }));
+  await hand.moveTo(title);
+  await expect(spineOf(page, 'Huzur')).toBeInViewport({ ratio: 0.99 });
+  await hand.moveTo(await pointIn(shelfOn(page, 'Shelf 1')));
+  await hand.letGo();
+  await expect(spinesOn(page, 'Shelf 1')).toHaveText(['Huzur', 'Cilt 300']);
+});
+
+test('selected books move to a shelf and along it without a drag', async ({ page, reader }) => {
+  const home = furnish([['Huzur', 'Emma'], ['Dune']], ['Kar']);
+  await reader.seed(home.edits);
+  await page.goto(home.path);
+  const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
+
+  await button('Select books').tap();
+  await page.getByRole('checkbox', { name: 'Kar' }).tap();
+  await page.getByRole('checkbox', { name: 'Huzur' }).tap();
+  await button('Move to…').tap();
+  await button(/^Shelf 2/).tap();
+  await expect(spinesOn(page, 'Shelf 2')).toHaveText(['Dune', 'Kar', 'Huzur']);
+
+  await button('Open Shelf 2, 3 books').tap();
+  await button('Select books').tap();
+  await page.getByRole('checkbox', { name: 'Huzur' }).tap();
+  await button('Position…').tap();
+  await page.getByLabel('Counting from the left').fill('4');
+  await button('Move').tap();
+  await expect(page.getByRole('alert').filter({ hasText: 'from 1 to 3' })).toBeVisible();
+  await page.getByLabel('Counting from the left').fill('1');
+  await button('Move').tap();
+  await button('Back').tap();
+  await expect(spinesOn(page, 'Shelf 2')).toHaveText(['Huzur', 'Dune', 'Kar']);
+});
+
+test.describe('after the trial', () => {
+  test.use({ ownServer: true });
+
+  test('the sixth book cannot be lifted, and the first five can', async ({
+    page,
+    reader,
+    server,
+  }) => {
+    const home = furnish([numbered('Cilt', 6), []]);
+    await reader.seed(home.edits);
+    await server.clock.advance(8 * DAY);
+    await page.goto(home.path);
+
+    const hand = await pressSpine(page.getByRole('button', { name: 'Cilt 6, locked' }));
+    await expect(page.getByText('This book is locked.')).toBeVisible();
+    await hand.moveTo(await pointIn(shelfOn(page, 'Shelf 2')));
+    await hand.letGo();
+
+    await dragSpine(spineOf(page, 'Cilt 5'), shelfOn(page, 'Shelf 2'));
+    await expect(spinesOn(page, 'Shelf 2')).toHaveText(['Cilt 5']);
+  });
+});
