@@ -3,6 +3,8 @@
 /** @type {import('next').NextConfig} */
 export default {
   poweredByHeader: false,
+  // The entry compresses, with Brotli too.
+  compress: false,
   // `npm test` checks the types once, for the whole workspace.
   typescript: { ignoreBuildErrors: true },
   images: { unoptimized: true },

@@ -1,9 +1,6 @@
 import { existsSync, readdirSync, statSync } from 'node:fs';
-import { mkdir, mkdtemp, readFile, rename, rm, utimes, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, rename, rm, utimes } from 'node:fs/promises';
 import { join } from 'node:path';
-import { promisify } from 'node:util';
-import { brotliCompress, constants, gzip } from 'node:zlib';
-import { glob } from 'tinyglobby';
 import { fromRoot } from '../paths';
 import { runTool } from '../runTool';
 import { fingerprint } from './fingerprint';
@@ -13,24 +10,13 @@ export const DEV_APP_CONFIG = 'dev/app/vite.config.mts';
 const SOURCES = ['apps/mobile/{src,browser}/**', 'apps/mobile/*.json', 'dev/app/**'];
 const BUILDS = fromRoot('node_modules/.cache/rafta/app');
 const BUILDS_KEPT = 12;
-const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } };
 
-/** Builds the app for the browser, with a compressed copy beside each file that gains from one. */
 export async function buildApp(viteConfig: string, outDir: string): Promise<void> {
   console.error('Building the app…');
   await runTool(`vite build --config ${viteConfig} --outDir "${outDir}"`, {
     env: { NODE_ENV: 'production' },
     quiet: true,
   });
-  const files = await glob('**/*.{html,js,mjs,css,json,svg,ttf,wasm}', {
-    cwd: outDir,
-    absolute: true,
-  });
-  for (const file of files) {
-    const content = await readFile(file);
-    await writeFile(`${file}.br`, await promisify(brotliCompress)(content, BROTLI));
-    await writeFile(`${file}.gz`, await promisify(gzip)(content));
-  }
 }
 
 async function removeOldBuilds(): Promise<void> {

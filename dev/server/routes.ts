@@ -4,6 +4,8 @@ import type { RouteHandler } from '@rafta/web/server/http/handle';
 import { Hono } from 'hono';
 import { findModules } from '../paths';
 
+const HEADERS_THAT_NEXT_DROPS = ['content-encoding', 'content-length'];
+
 export interface RouteFile {
   /** As Next spells it: `/api/circles/[circleId]`. */
   path: string;
@@ -32,9 +34,11 @@ export async function hostRouteFiles(): Promise<Responder> {
   for (const { path, handlers } of await loadRouteFiles()) {
     const pattern = path.replace(/\[\[.*/, '*').replace(/\[(\w+)\]/g, ':$1');
     for (const [method, handler] of Object.entries(handlers)) {
-      router.on(method, pattern, ({ req }) =>
-        handler(req.raw, { params: Promise.resolve(req.param()) }),
-      );
+      router.on(method, pattern, async ({ req }) => {
+        const response = await handler(req.raw, { params: Promise.resolve(req.param()) });
+        for (const name of HEADERS_THAT_NEXT_DROPS) response.headers.delete(name);
+        return response;
+      });
     }
   }
   return getRequestListener(router.fetch, { overrideGlobalObjects: false });

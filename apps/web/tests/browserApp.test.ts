@@ -1,6 +1,5 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { gzipSync } from 'node:zlib';
 import { afterAll, expect, it } from 'vitest';
 import { temporaryDir } from '../../../dev/paths';
 import { Teardown } from '../../../dev/teardown';
@@ -12,8 +11,8 @@ const dir = await temporaryDir(teardown);
 mkdirSync(join(dir, 'app/assets'), { recursive: true });
 writeFileSync(join(dir, 'app-private.txt'), 'private');
 writeFileSync(join(dir, 'app/index.html'), 'the app');
-writeFileSync(join(dir, 'app/assets/main-1a2b.js'), 'script');
-writeFileSync(join(dir, 'app/assets/main-1a2b.js.gz'), gzipSync('script'));
+const script = 'shelve();\n'.repeat(200_000);
+writeFileSync(join(dir, 'app/assets/main-1a2b.js'), script);
 
 const { url } = await serverForFile({ settings: { RAFTA_APP_DIR: join(dir, 'app') } });
 
@@ -28,13 +27,13 @@ it.each(['/', '/index.html', '/books/42?tab=notes'])(
 );
 
 it.each([
-  ['br, gzip', 'gzip'],
-  ['gzip;q=0', null],
+  ['gzip, br', 'br'],
+  ['gzip', 'gzip'],
   ['identity', null],
 ])('serves a hashed asset for good to a client that accepts %s', async (accepted, encoding) => {
   const headers = { 'accept-encoding': accepted };
   const response = await fetch(`${url}/assets/main-1a2b.js`, { headers });
-  expect(await response.text()).toBe('script');
+  expect(await response.text()).toBe(script);
   expect(response.headers.get('content-encoding')).toBe(encoding);
   expect(response.headers.get('cache-control')).toContain('immutable');
 });

@@ -1,5 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import { integer, pgTable, text } from 'drizzle-orm/pg-core';
+import fc from 'fast-check';
 import { beforeEach, expect, it } from 'vitest';
 import { flag, jsonText } from '../src/server/db/columns';
 import { faultOf } from '../src/server/db/faults';
@@ -68,6 +69,29 @@ it('loses no update among transactions that lock a row by updating it', async ()
   expect(await db.select({ count: things.count }).from(things)).toEqual([{ count: 40 }]);
 });
 
+it('keeps exactly the transactions that succeed, each readable as soon as it is answered', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.array(fc.constantFrom('commit', 'throw', 'clash')), async (endings) => {
+      await db.delete(things);
+      const results = await Promise.allSettled(
+        endings.map(async (ending, n) => {
+          const id = `${ending}-${n}`;
+          await db.transaction(async (tx) => {
+            await tx.insert(things).values({ id });
+            if (ending === 'clash') await tx.insert(things).values({ id });
+            if (ending === 'throw') throw new Error(id);
+          });
+          return (await ids()).find((stored) => stored === id);
+        }),
+      );
+      const kept = endings.flatMap((ending, n) => (ending === 'commit' ? `commit-${n}` : []));
+      expect(results.flatMap(({ value }) => value ?? [])).toEqual(kept);
+      expect(await ids()).toEqual(kept.sort());
+    }),
+    { seed: 2, numRuns: 25 },
+  );
+});
+
 it('refuses a query that outlives its transaction', async () => {
   const { tx } = await db.transaction(async (tx) => ({ tx }));
   await expect(tx.insert(things).values({ id: 'late' })).rejects.toThrow();
@@ -91,3 +115,14 @@ it.runIf(db.engine === 'sqlite')(
     expect(await db.execute(sql`pragma synchronous`)).toEqual([{ synchronous: 2 }]);
   },
 );
+
+it.runIf(db.engine === 'sqlite')('confirms no transaction that a full disk undid', async () => {
+  await db.execute(sql`pragma max_page_count = 1`);
+  const rows = [{ id: 'before' }, { id: 'huge', data: 'x'.repeat(1e6) }, { id: 'later' }];
+  const results = await Promise.allSettled(
+    rows.map((row) => db.transaction((tx) => tx.insert(things).values(row)).then(() => row.id)),
+  );
+  await db.execute(sql`pragma max_page_count = 100000`);
+  expect(faultOf(results[1].reason)).toBe('unavailable');
+  expect(await ids()).toEqual(results.flatMap(({ value }) => value ?? []));
+});

@@ -1,59 +1,39 @@
-import { createReadStream, type Stats } from 'node:fs';
+import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { extname, join, resolve, sep } from 'node:path';
 import { unescape } from 'node:querystring';
 import { Readable } from 'node:stream';
 import { lookup } from 'mrmime';
-import { acceptedCompressions } from './http/negotiate';
 import { currentScope } from './http/scope';
 
-const SUFFIXES = { br: '.br', gzip: '.gz', identity: '' } as const;
 const HASHED_ASSETS = '/assets/';
+const READ_BYTES = 512 * 1024;
 
-const fileStats = (file: string): Promise<Stats | undefined> =>
-  stat(file).then(
-    (stats) => (stats.isFile() ? stats : undefined),
-    () => undefined,
-  );
-
-/** Sends the file, or the copy of it that the build compressed. */
-async function send(
-  request: Request,
-  file: string,
-  caching: string,
-): Promise<Response | undefined> {
-  for (const encoding of [...acceptedCompressions(request), 'identity'] as const) {
-    const stored = file + SUFFIXES[encoding];
-    const stats = await fileStats(stored);
-    if (!stats) continue;
-
-    const headers = new Headers({
-      'content-type': lookup(file) ?? 'application/octet-stream',
-      'content-length': String(stats.size),
-      'cache-control': caching,
-      vary: 'accept-encoding',
-    });
-    if (encoding !== 'identity') headers.set('content-encoding', encoding);
-    if (request.method === 'HEAD') return new Response(null, { headers });
-    return new Response(Readable.toWeb(createReadStream(stored)) as ReadableStream, { headers });
-  }
-  return undefined;
+async function send(file: string, caching: string): Promise<Response | undefined> {
+  const stats = await stat(file).catch(() => undefined);
+  if (!stats?.isFile()) return undefined;
+  const content = Readable.toWeb(createReadStream(file, { highWaterMark: READ_BYTES }), {
+    // Without this, a slow client would have the whole file read into memory.
+    strategy: { highWaterMark: 1 },
+  });
+  const type = lookup(file) ?? 'application/octet-stream';
+  return new Response(content as ReadableStream, {
+    headers: { 'content-type': type, 'cache-control': caching },
+  });
 }
 
-async function find(request: Request, root: string): Promise<Response | undefined> {
-  const path = unescape(new URL(request.url).pathname);
+async function find(root: string, path: string): Promise<Response | undefined> {
   const file = join(root, path);
   if (!file.startsWith(root + sep)) return undefined;
-  if (path.startsWith(HASHED_ASSETS)) {
-    return send(request, file, 'public, max-age=31536000, immutable');
-  }
+  if (path.startsWith(HASHED_ASSETS)) return send(file, 'public, max-age=31536000, immutable');
   // A path that names no file is one of the app's screens.
-  return send(request, extname(path) ? file : join(root, 'index.html'), 'no-cache');
+  return send(extname(path) ? file : join(root, 'index.html'), 'no-cache');
 }
 
 /** The app's browser build, at every path that no page or endpoint has taken. */
 export async function serveBrowserApp(request: Request): Promise<Response> {
   const { RAFTA_APP_DIR: dir } = currentScope().context.settings;
-  const found = dir ? await find(request, resolve(dir)) : undefined;
+  const path = unescape(new URL(request.url).pathname);
+  const found = dir ? await find(resolve(dir), path) : undefined;
   return found ?? new Response('Not found', { status: 404 });
 }

@@ -2,13 +2,13 @@ import * as endpoints from '@rafta/types/endpoints/account';
 import { findOrCreateReader, userOf } from '../account/readers';
 import { knownTimeZone } from '../account/timeZone';
 import { handle } from '../http/handle';
-import { preferredLanguage } from '../http/negotiate';
+import { preferredLanguage } from '../http/language';
 import { mailCode, redeemCode } from './codes';
 import { limitCodes, limitGuesses } from './limits';
 import { closeSession, openSession } from './sessions';
 
 export const requestCode = handle(endpoints.requestCode, async (call) => {
-  const { email, language = preferredLanguage(call.request, ['en', 'tr']) } = call.body;
+  const { email, language = preferredLanguage(call.request.headers) } = call.body;
   await limitCodes(call, email);
   await mailCode(call.context, email, language);
 });

@@ -6,6 +6,7 @@ import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import type { Engine } from './engine';
 import { markFault, type Fault } from './faults';
+import { groupCommit } from './groupCommit';
 
 // Bounded by text rather than by count, as a bulk insert's statement is thousands of times larger.
 const CACHED_SQL_CHARACTERS = 250_000;
@@ -59,28 +60,13 @@ export function openSqlite(file: string): Engine {
   const writer = connect(file);
   const reader = connect(file);
 
-  async function transact<T>(work: (run: RemoteCallback) => Promise<T>): Promise<T> {
-    await writer.run('begin immediate', [], 'execute');
-    try {
-      const result = await work(async (...query) => {
-        // SQLite rolls back by itself on a full disk; what follows must not commit alone.
-        if (!writer.handle.inTransaction) throw markFault(undefined, 'unavailable');
-        return writer.run(...query);
-      });
-      await writer.run('commit', [], 'execute');
-      return result;
-    } finally {
-      if (writer.handle.inTransaction) writer.handle.exec('rollback');
-    }
-  }
-
   return {
     name: 'sqlite',
     run: (sql, params, method) =>
       /^\s*select\b/i.test(sql)
         ? reader.run(sql, params, method)
         : inTurn(writer.run, sql, params, method),
-    transaction: (work) => inTurn(() => transact(work)),
+    transaction: groupCommit(writer, inTurn),
     close: () =>
       inTurn(() => {
         reader.handle.close();

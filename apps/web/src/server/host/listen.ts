@@ -4,6 +4,7 @@ import { isIPv6, type AddressInfo } from 'node:net';
 import proxyAddr from 'proxy-addr';
 import type { ServerContext } from '../context';
 import { requestScope } from '../http/scope';
+import { compress } from './compress';
 
 // Longer than the usual proxy's, so that none sends a request down a closing connection.
 const KEEP_ALIVE_MS = 65_000;
@@ -33,7 +34,9 @@ export const withContext =
 
 export async function listen(host: string, port: number, respond: Responder): Promise<Listening> {
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, (request, response) => {
-    respond(request, response).catch(() => response.destroy());
+    compress(request, response, () => {
+      respond(request, response).catch(() => response.destroy());
+    });
   });
   await once(server.listen(port, host), 'listening');
 
