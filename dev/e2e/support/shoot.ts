@@ -10,6 +10,9 @@ import { startStack } from '../../harness/startStack';
 import { createDevice, type DeviceOptions } from './device';
 import { createReader } from './reader';
 
+/** For the first sync, fonts and entrances. */
+const SETTLE_MS = 1500;
+
 const { positionals: paths, values } = parseArgs({
   allowPositionals: true,
   options: {
@@ -30,7 +33,9 @@ try {
   if (who === 'demo') await reader?.seed(demoLibrary());
   const { page, faults } = await createDevice(browser, stack, { ...look, reader } as DeviceOptions);
   for (const path of paths) {
-    await page.goto(path, { waitUntil: 'networkidle' });
+    await page.goto(path);
+    await page.getByRole('button').or(page.getByRole('tab')).first().waitFor();
+    await page.waitForTimeout(SETTLE_MS);
     const name = [...(path.match(/\w+/g) ?? ['start']), look.language, look.scheme, look.size];
     const file = join(out, `${name.join('-')}.png`);
     await page.screenshot({ path: file });

@@ -19,7 +19,7 @@ export const queryClient = new QueryClient({
 });
 
 /** Fetches again whatever is shown from these endpoints. */
-export async function refreshEndpoints(endpoints: readonly Endpoint[]): Promise<void> {
+async function refreshEndpoints(endpoints: readonly Endpoint[]): Promise<void> {
   await Promise.all(
     endpoints.map(({ path }) => queryClient.invalidateQueries({ queryKey: [path] })),
   );

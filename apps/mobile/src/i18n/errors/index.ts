@@ -3,7 +3,7 @@ import { currentLanguage } from '..';
 import * as areas from './areas';
 
 type Areas = typeof areas;
-export type KnownCode = { [Area in keyof Areas]: keyof Areas[Area]['en'] }[keyof Areas];
+type KnownCode = { [Area in keyof Areas]: keyof Areas[Area]['en'] }[keyof Areas];
 
 /** Stops compiling when the contract gains a code that has no text. */
 type Translated<Code extends KnownCode> = Code;
