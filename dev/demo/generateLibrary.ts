@@ -119,6 +119,6 @@ function recordAbout(random: Random, bookId: string, { language, pageCount }: Bo
     return { entity: 'read', entityId, set: { bookId, finishedOn, finished: true, createdAt } };
   }
   const text = madeUpProse(random, language, random.int(8, 50));
-  const entity = random.chance(60) ? 'quote' : 'note';
-  return { entity, entityId, set: { bookId, text, page, createdAt } };
+  const writing = { entityId, set: { bookId, text, page, createdAt } };
+  return random.chance(60) ? { entity: 'quote', ...writing } : { entity: 'note', ...writing };
 }
