@@ -1,4 +1,4 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
@@ -13,8 +13,9 @@ export const fromRoot = (...path: string[]): string => join(ROOT, ...path);
 /** npm runs scripts from the root; a path that a person typed is relative to where they stood. */
 export const fromCaller = (path: string): string => resolve(process.env.INIT_CWD ?? '', path);
 
-export async function temporaryDir(teardown: Teardown): Promise<string> {
-  const dir = await mkdtemp(join(tmpdir(), 'rafta-'));
+export async function temporaryDir(teardown: Teardown, parent = tmpdir()): Promise<string> {
+  await mkdir(parent, { recursive: true });
+  const dir = await mkdtemp(join(parent, 'rafta-'));
   teardown.add(() => rm(dir, { recursive: true, force: true }));
   return dir;
 }

@@ -17,6 +17,7 @@ const post = (body) => ({ method: 'POST', body });
 it.each([
   [404, 'not_found', '/api/nothing/here', {}],
   [404, 'not_found', '/api', post('{}')],
+  [400, 'invalid_request', '/api/%ff', {}],
   [405, 'method_not_allowed', '/api/auth/code', {}],
   [401, 'unauthorized', '/api/me', {}],
   [401, 'unauthorized', '/api/me', { headers: { authorization: 'Bearer made-up' } }],

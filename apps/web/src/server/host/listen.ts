@@ -3,6 +3,8 @@ import { createServer, type IncomingMessage, type ServerResponse } from 'node:ht
 import { isIPv6, type AddressInfo } from 'node:net';
 import proxyAddr from 'proxy-addr';
 import type { ServerContext } from '../context';
+import { HttpError } from '../http/HttpError';
+import { errorReply } from '../http/replies';
 import { requestScope } from '../http/scope';
 import { compress } from './compress';
 
@@ -19,10 +21,27 @@ export interface Listening {
   close(graceMs?: number): Promise<void>;
 }
 
+function hasReadablePath({ url = '' }: IncomingMessage): boolean {
+  try {
+    decodeURIComponent(url.replace(/\?.*/, ''));
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** Next would take such a path for a fault of its own. */
+async function refusePath({ clock }: ServerContext, response: ServerResponse): Promise<void> {
+  const refusal = errorReply(new HttpError('invalid_request', 'The path is not UTF-8.'), clock);
+  response.writeHead(refusal.status, Object.fromEntries(refusal.headers));
+  response.end(await refusal.text());
+}
+
 /** Gives whatever answers a request its context and the client's true address. */
 export const withContext =
   (context: ServerContext, respond: Responder): Responder =>
   async (request, response) => {
+    if (!hasReadablePath(request)) return refusePath(context, response);
     const address = proxyAddr(request, context.settings.RAFTA_TRUSTED_PROXIES);
     try {
       await requestScope.run({ context, address }, respond, request, response);

@@ -27,3 +27,8 @@ export async function readJson(request: Request, maxBytes: number): Promise<unkn
     throw new HttpError('invalid_request', 'The body must be JSON in UTF-8.');
   }
 }
+
+/** Lets the rest of a refused body arrive, as many clients read no reply until they have sent it. */
+export function discardBody(request: Request): void {
+  request.body?.pipeTo(new WritableStream()).catch(() => undefined);
+}

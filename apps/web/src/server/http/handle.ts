@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Endpoint, ParsedRequest, ReplyOf } from '@rafta/types';
 import { authenticate, type SignedIn } from '../auth/sessions';
 import type { ServerContext } from '../context';
+import { discardBody } from './body';
 import { HttpError } from './HttpError';
 import { parseRequest } from './parseRequest';
 import { errorReply, jsonReply } from './replies';
@@ -43,6 +44,7 @@ export function route(
     let failure: unknown;
     const response = await respond(request, params).catch((error: unknown) => {
       failure = error;
+      discardBody(request);
       return errorReply(error, clock);
     });
 

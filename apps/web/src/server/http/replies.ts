@@ -28,8 +28,6 @@ export function errorReply(error: unknown, clock: Clock): Response {
   const json = JSON.stringify({ error: { code, message, resetsAt } } satisfies ErrorReply);
   const headers = headersFor(json);
   if (code === 'unauthorized') headers.set('www-authenticate', 'Bearer');
-  // The rest of the body is never read, so the connection cannot carry another request.
-  if (code === 'too_large') headers.set('connection', 'close');
   if (resetsAt) {
     headers.set('retry-after', String(Math.ceil((Date.parse(resetsAt) - clock.now()) / 1000)));
   }
