@@ -1,10 +1,11 @@
-import { createShelf, orderedBooks, orderedShelves, SHELF_COUNT } from '@rafta/logic/shelving';
+import { createShelf, orderedShelves, SHELF_COUNT } from '@rafta/logic/shelving';
 import { bookcaseSize } from '@rafta/tokens';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useReducer, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated from 'react-native-reanimated';
 import { Button } from '../../../components/Button';
+import { useLibrary, useLibraryValue, useRow } from '../../../state/records';
 import { save } from '../../../state/save';
 import { makeStyles } from '../../../theme';
 import { BAY_INSET, measureBoard } from '../drag/boardGeometry';
@@ -13,7 +14,6 @@ import { useBookDrag } from '../drag/useBookDrag';
 import { useScroller } from '../drag/useScroller';
 import type { Piece } from '../furniture/useFurnitureMenu';
 import type { Selection } from '../selection/useSelection';
-import { useShelving } from '../useShelving';
 import { Carcass } from './Carcass';
 import { DrawnShelf } from './DrawnShelf';
 import { Tray } from './Tray';
@@ -37,11 +37,11 @@ export function BookcaseBoard(props: Props): ReactElement {
   const { bookcaseId, soughtId, selection, width, height, onMenu } = props;
   const { t } = useTranslation('library');
   const styles = useStyles();
-  const library = useShelving();
+  const library = useLibrary('shelf');
   const shelves = orderedShelves(library, bookcaseId);
   const shelfCount = library.count('shelf', bookcaseId);
   const [folded, toggleTray] = useReducer((was) => !was, height < TRAY_FITS);
-  const trayIsOpen = !folded && library.count('book', null) > 0;
+  const trayIsOpen = useLibraryValue((current) => current.count('book', null) > 0) && !folded;
   const board = useMemo(
     () => measureBoard({ width, height }, shelfCount, trayIsOpen),
     [width, height, shelfCount, trayIsOpen],
@@ -49,7 +49,7 @@ export function BookcaseBoard(props: Props): ReactElement {
   const topOf = (row: number): number => board.firstShelfTop + row * board.shelfHeight;
 
   const spines = useSpineStates(selection, soughtId);
-  const marked = spines.markedId ? library.row('book', spines.markedId) : undefined;
+  const marked = useRow('book', spines.markedId);
   const markedRow = shelves.findIndex(({ id }) => id === marked?.shelfId);
   const scroller = useScroller(
     'y',
@@ -70,7 +70,7 @@ export function BookcaseBoard(props: Props): ReactElement {
               {...shared}
               shelf={shelf}
               row={row}
-              books={orderedBooks(library, shelf.id)}
+
               inView={topOf(row + 1) > from && topOf(row) < to}
               onMenu={onMenu}
             />
@@ -89,7 +89,7 @@ export function BookcaseBoard(props: Props): ReactElement {
       </Animated.ScrollView>
       <Tray
         {...shared}
-        books={orderedBooks(library, null)}
+
         height={height - board.trayTop}
         open={trayIsOpen}
         onToggle={toggleTray}

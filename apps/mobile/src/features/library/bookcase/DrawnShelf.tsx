@@ -1,21 +1,19 @@
-import { bookcaseSize, TIGHT_TEXT_SCALE, woods } from '@rafta/tokens';
+import { bookcaseSize, woods } from '@rafta/tokens';
 import type { Shelf } from '@rafta/types';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon } from '../../../components/Icon';
-import { Meta } from '../../../components/Meta';
 import { Tappable } from '../../../components/Tappable';
-import { useNavigation } from '../../../routes';
 import { makeStyles, useTheme } from '../../../theme';
 import { useAddBook } from '../../add/useAddBook';
 import type { Piece } from '../furniture/useFurnitureMenu';
 import { shelfName } from '../placeNames';
-import { SpineRow, type RowProps } from './SpineRow';
+import { BoardFront } from './BoardFront';
+import { SpineRow } from './SpineRow';
+import type { RowProps } from './SpinesInView';
 
 const { addSlotHeight, bay, board, floor, headroom, spineRadius } = bookcaseSize;
 
@@ -42,7 +40,7 @@ export const DrawnShelf = memo(function DrawnShelf(props: Props): ReactElement {
         name={name}
         bookend={<AddSlot shelfId={shelf.id} name={name} />}
       />
-      <BoardFront shelfId={shelf.id} name={name} count={props.books.length} onMenu={onMenu} />
+      <BoardFront shelfId={shelf.id} name={name} onMenu={onMenu} />
     </View>
   );
 });
@@ -65,66 +63,17 @@ const AddSlot = memo(function AddSlot({ shelfId, name }: Named): ReactElement {
   );
 });
 
-const BoardFront = memo(function BoardFront(
-  props: Named & Pick<Props, 'onMenu'> & { count: number },
-): ReactElement {
-  const { shelfId, name, count, onMenu } = props;
-  const { t } = useTranslation('library');
-  const { scheme, size } = useTheme();
-  const styles = useStyles();
-  const navigation = useNavigation();
-  const books = t('books', { count });
-  const { ink } = woods[scheme];
-  return (
-    <View style={styles.front}>
-      <View style={styles.board} />
-      <Tappable
-        label={t('openList', { name, books })}
-        onPress={() => navigation.navigate('Shelf', { shelfId })}
-        style={[styles.onBoard, styles.plate]}
-      >
-        <Meta
-          parts={[name, books]}
-          numberOfLines={1}
-          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
-          style={styles.name}
-        />
-        <Icon icon={ChevronRight} size={size.iconTiny} color={ink} />
-      </Tappable>
-      <Tappable
-        label={t('options', { name })}
-        onPress={() => onMenu({ entity: 'shelf', id: shelfId, name })}
-        style={styles.onBoard}
-      >
-        <Icon icon={Ellipsis} color={ink} />
-      </Tappable>
-    </View>
-  );
-});
-
-const useStyles = makeStyles(({ opacity, scheme, size, space }) => {
+const useStyles = makeStyles(({ opacity, scheme, size }) => {
   const wood = woods[scheme];
-  const across = { position: 'absolute', left: 0, right: 0 } as const;
   return {
     shelf: { height: bay + board + headroom },
-    floor: { ...across, top: bay - floor, height: floor, backgroundColor: wood.floor },
-    front: { flexDirection: 'row' },
-    board: {
-      ...across,
-      height: board,
-      borderTopWidth: size.border,
-      borderColor: wood.edge,
-      backgroundColor: wood.frame,
-      boxShadow: wood.boardShadow,
+    floor: {
+      position: 'absolute',
+      width: '100%',
+      top: bay - floor,
+      height: floor,
+      backgroundColor: wood.floor,
     },
-    onBoard: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      paddingHorizontal: space.md,
-      paddingBottom: headroom,
-    },
-    plate: { flex: 1, gap: space.xs },
-    name: { flexShrink: 1, color: wood.ink },
     add: { height: addSlotHeight, alignItems: 'center', justifyContent: 'center' },
     addOutline: {
       position: 'absolute',

@@ -12,9 +12,11 @@ import { IconButton } from '../../../components/IconButton';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
 import { useNavigation } from '../../../routes';
+import { useCount } from '../../../state/records';
 import { makeStyles, useTheme } from '../../../theme';
 import { BAY_INSET } from '../drag/boardGeometry';
-import { SpineRow, type RowProps } from './SpineRow';
+import { SpineRow } from './SpineRow';
+import type { RowProps } from './SpinesInView';
 
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: TIGHT_TEXT_SCALE };
 
@@ -36,7 +38,7 @@ export const Tray = memo(function Tray(props: Props): ReactElement {
     ({ lift, target }) => target?.row === 'tray' && lift?.origin.row !== 'tray',
   );
   const name = t('unplaced');
-  const count = row.books.length;
+  const count = useCount('book', null);
   return (
     <View style={[styles.tray, { height }]}>
       <View style={[styles.rim, receiving && styles.receiving]} />
@@ -66,9 +68,7 @@ export const Tray = memo(function Tray(props: Props): ReactElement {
         )}
       </View>
       {open && <View style={styles.floor} />}
-      <View style={!open && styles.folded}>
-        <SpineRow {...row} books={open ? row.books : []} row="tray" shelfId={null} name={name} />
-      </View>
+      <SpineRow {...row} row="tray" shelfId={null} name={name} folded={!open} />
     </View>
   );
 });
@@ -88,7 +88,6 @@ const useStyles = makeStyles(({ accent, colors, radius, size, space }) => ({
   },
   receiving: { borderStyle: 'dashed', borderColor: accent.text, backgroundColor: accent.tint },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.inline },
-  folded: { height: 0, overflow: 'hidden' },
   fill: { flex: 1 },
   toggle: { marginLeft: -space.sm, marginRight: -space.md },
   floor: {

@@ -1,6 +1,6 @@
 import { spineOf } from '@rafta/logic/shelving';
 import { bookcaseSize, liftShadow, motion } from '@rafta/tokens';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   interpolate,
@@ -32,19 +32,26 @@ interface Props {
 /** Draws the lifted book above the shelves, which would clip it. */
 export function DragLayer({ drag, scroller }: Props): ReactElement | null {
   const lift = useStore(drag.store, (state) => state.lift);
-  const landing = useStore(drag.store, (state) => state.landing);
   if (!lift) return null;
   return (
     <>
-      <LiftedBook drag={drag} lift={lift} />
-      {!landing && <EdgeScroll drag={drag} scroller={scroller} />}
+      <InHand drag={drag} lift={lift}>
+        <View style={styles.shadow}>
+          <SpineFace title={lift.book.title} look={spineOf(lift.book)} />
+        </View>
+      </InHand>
+      <EdgeScroll drag={drag} scroller={scroller} />
     </>
   );
 }
 
-function LiftedBook({ drag, lift }: { drag: BookDrag; lift: Lift }): ReactElement {
+function InHand({
+  drag,
+  lift,
+  children,
+}: PropsWithChildren<{ drag: BookDrag; lift: Lift }>): ReactElement {
   const { store, board, finger, scrollY } = drag;
-  const { book, grip, origin } = lift;
+  const { grip, origin } = lift;
   const end = useStore(store, (state) => (state.landing ? state.target : null));
   const { row, left, scrollX } = end ?? origin;
   /** 0 is in its gap and 1 is under the finger. */
@@ -77,9 +84,7 @@ function LiftedBook({ drag, lift }: { drag: BookDrag; lift: Lift }): ReactElemen
 
   return (
     <Animated.View aria-hidden testID="lifted-book" style={[styles.slot, placement]}>
-      <View style={styles.shadow}>
-        <SpineFace title={book.title} look={spineOf(book)} />
-      </View>
+      {children}
     </Animated.View>
   );
 }

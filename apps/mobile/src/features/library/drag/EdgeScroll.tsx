@@ -1,6 +1,8 @@
-import { edgePush } from '@rafta/logic/shelving';
+import { edgePush, type BoardRow } from '@rafta/logic/shelving';
 import { bookcaseSize, motion } from '@rafta/tokens';
+import type { ReactElement } from 'react';
 import { scrollTo, useFrameCallback, useSharedValue } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 import { BAY_INSET } from './boardGeometry';
 import type { BookDrag } from './useBookDrag';
 import type { Scroller } from './useScroller';
@@ -11,8 +13,24 @@ const { scrollSpeed, scrollZone } = bookcaseSize;
 const LINGER = motion.hold;
 const LONGEST_FRAME = 50;
 
-/** While mounted, scrolls towards whichever end the finger lingers at. */
-export function EdgeScroll({ drag, scroller }: { drag: BookDrag; scroller: Scroller }): null {
+interface Props {
+  drag: BookDrag;
+  scroller: Scroller;
+  /** Scroll only while the book is over this row. */
+  row?: BoardRow;
+}
+
+/** While a book is held, scrolls towards whichever end the finger lingers at. */
+export function EdgeScroll({ drag, scroller, row }: Props): ReactElement | null {
+  const active = useStore(
+    drag.store,
+    ({ lift, target, landing }) =>
+      lift !== null && !landing && (row === undefined || target?.row === row),
+  );
+  return active ? <EveryFrame drag={drag} scroller={scroller} /> : null;
+}
+
+function EveryFrame({ drag, scroller }: Props): null {
   const { finger, hoveredRow } = drag;
   const { axis, length, scrollRef, offset } = scroller;
   const lingered = useSharedValue(0);

@@ -67,7 +67,11 @@ export function createDragStore(): DragStore {
     ...AT_REST,
     offer(dropRow) {
       rows.set(dropRow.row, dropRow);
-      return () => void rows.delete(dropRow.row);
+      return () => {
+        rows.delete(dropRow.row);
+        // Another device can take a shelf away, and its gesture with it, in the middle of a drag.
+        if (get().lift?.origin.row === dropRow.row) get().letGo(null, 0);
+      };
     },
     pickUp(lift) {
       if (get().lift) return;

@@ -27,7 +27,8 @@ export interface Scroller {
 export function useScroller(axis: 'x' | 'y', length: number, focus?: number): Scroller {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const offset = useScrollOffset(scrollRef);
-  const [step, setStep] = useState(0);
+  // The first drawing stops at the window's edge; the reaction below then fills in what lies ahead.
+  const [step, setStep] = useState(-2);
 
   useAnimatedReaction(
     () => Math.floor(offset.get() / STEP),

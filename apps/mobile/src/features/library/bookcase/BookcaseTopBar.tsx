@@ -1,0 +1,43 @@
+import { countBooksIn } from '@rafta/logic/shelving';
+import type { Bookcase } from '@rafta/types';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../../components/IconButton';
+import { useNavigation } from '../../../routes';
+import { useLibraryValue, useRow } from '../../../state/records';
+import { useAddBook } from '../../add/useAddBook';
+import { OptionsButton } from '../furniture/OptionsButton';
+import type { Piece } from '../furniture/useFurnitureMenu';
+import { SelectingTopBar } from '../selection/SelectingTopBar';
+import type { Selection } from '../selection/useSelection';
+
+interface Props {
+  bookcase: Bookcase;
+  selection: Selection;
+  onMenu: (piece: Piece) => void;
+}
+
+export function BookcaseTopBar({ bookcase, selection, onMenu }: Props): ReactElement {
+  const { id: bookcaseId, name } = bookcase;
+  const { t } = useTranslation('library');
+  const navigation = useNavigation();
+  const addBook = useAddBook();
+  const room = useRow('room', bookcase.roomId);
+  const count = useLibraryValue((library) => countBooksIn(library, 'bookcase', bookcaseId));
+  const anyUnplaced = useLibraryValue((library) => library.count('book', null) > 0);
+  return (
+    <SelectingTopBar
+      title={name}
+      meta={[t('books', { count }), room?.name]}
+      selection={selection}
+      hasBooks={count > 0 || anyUnplaced}
+    >
+      <OptionsButton
+        piece={{ entity: 'bookcase', id: bookcaseId, name, onDeleted: navigation.goBack }}
+        onMenu={onMenu}
+      />
+      <IconButton icon={Plus} variant="solid" label={t('addBook')} onPress={() => addBook()} />
+    </SelectingTopBar>
+  );
+}

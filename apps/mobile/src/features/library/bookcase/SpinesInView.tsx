@@ -1,0 +1,102 @@
+import { layOutShelf, orderedBooks, spineOf } from '@rafta/logic/shelving';
+import { bookcaseSize, size } from '@rafta/tokens';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { useLibraryValue } from '../../../state/records';
+import { makeStyles } from '../../../theme';
+import type { BookDrag } from '../drag/useBookDrag';
+import { Sliding } from './Sliding';
+import { Spine } from './Spine';
+import type { SpineStates } from './useSpineStates';
+
+const { endPadding, spineRadius } = bookcaseSize;
+
+/** What all the rows of a bookcase share. */
+export interface RowProps {
+  width: number;
+  drag: BookDrag;
+  spines: SpineStates;
+}
+
+interface Props extends RowProps {
+  shelfId: string | null;
+  from: number;
+  to: number;
+  markLeft: number | undefined;
+  bookend: ReactNode;
+}
+
+/** It alone follows a row's books and its gap, so that a move draws nothing around it again. */
+export function SpinesInView(props: Props): ReactElement {
+  const { width, drag, spines, shelfId, from, to, markLeft, bookend } = props;
+  const { markedId, lentIds, selectedIds, isLocked, onPress } = spines;
+  const { t } = useTranslation('library');
+  const styles = useStyles();
+  const books = useLibraryValue((library) => orderedBooks(library, shelfId));
+
+  const { lifted, gapIndex, touched } = useStore(
+    drag.store,
+    useShallow(({ lift, target }) => {
+      const aimed = target?.shelfId === shelfId;
+      const isOrigin = lift?.origin.shelfId === shelfId;
+      return {
+        lifted: aimed || isOrigin ? lift?.book : undefined,
+        touched: isOrigin ? lift.origin : undefined,
+        gapIndex: aimed ? target.index : undefined,
+      };
+    }),
+  );
+  const { slots, gapLeft, length } = layOutShelf(books, { from, to, lifted, gapIndex });
+  // A touch ends with the view that it began on, so that spine stays however far the row scrolls.
+  if (lifted && touched && !slots.some(({ book }) => book.id === lifted.id)) {
+    slots.push({ ...touched, book: lifted });
+  }
+  const gap = lifted && spineOf(lifted);
+  // The length is an estimate until the end is drawn, and must not stop short of the mark.
+  const reach =
+    markLeft !== undefined && markLeft > to ? Math.max(length, markLeft + width) : length;
+
+  return (
+    <View style={{ width: reach + size.touch + 2 * endPadding }}>
+      {gap && gapLeft !== undefined && (
+        <Sliding left={gapLeft}>
+          <View testID="gap" style={[styles.gap, { width: gap.thickness, height: gap.height }]} />
+        </Sliding>
+      )}
+      {slots.map(({ book, left }) => {
+        const lent = lentIds.has(book.id);
+        const locked = isLocked(book.id);
+        const inHand = book.id === lifted?.id;
+        const label = [book.title, lent && t('lent'), locked && t('locked')];
+        return (
+          <Spine
+            key={book.id}
+            book={book}
+            label={label.filter(Boolean).join(', ')}
+            left={inHand ? (gapLeft ?? left) : left}
+            lent={lent}
+            locked={locked}
+            marked={book.id === markedId}
+            selected={selectedIds?.has(book.id)}
+            lifted={inHand}
+            onPress={onPress}
+          />
+        );
+      })}
+      {bookend ? <Sliding left={length}>{bookend}</Sliding> : null}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ accent }) => ({
+  gap: {
+    borderRadius: spineRadius,
+    borderWidth: size.focusRing,
+    borderStyle: 'dashed',
+    borderColor: accent.text,
+    backgroundColor: accent.tint,
+  },
+}));
