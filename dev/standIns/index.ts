@@ -7,8 +7,29 @@ import type { Teardown } from '../teardown';
 import { clock } from './clock';
 import { mail } from './mail';
 import type { StandIn } from './standIn';
+import { catalogue } from './catalogue';
+import { shop } from './shop';
+import { model } from './model';
+import { billing } from './billing';
+import { identity } from './identity';
+import { push } from './push';
+import { people } from './people';
+import { readingLife } from './readingLife';
+import { writings } from './writings';
 
-export const STAND_INS: readonly StandIn[] = [mail, clock];
+export const STAND_INS: readonly StandIn[] = [
+  mail,
+  clock,
+  catalogue,
+  shop,
+  model,
+  billing,
+  identity,
+  push,
+  people,
+  readingLife,
+  writings,
+];
 
 export async function startStandIns(
   teardown: Teardown,

@@ -13,6 +13,7 @@ import { useSession } from '../state/session';
 import { useTheme } from '../theme';
 import { SideTabs } from './SideTabs';
 import { stageOf } from './stages';
+import { BackgroundWork } from './BackgroundWork';
 
 // Phones have it on already. In a browser it takes hidden tabs out of layout and of the tab order.
 enableScreens();
@@ -74,6 +75,7 @@ export function AppNavigator({ ignoreLaunchLink }: Props): ReactElement {
           />
         ))}
       </Stack.Navigator>
+      {first === 'Tabs' && <BackgroundWork />}
     </NavigationContainer>
   );
 }

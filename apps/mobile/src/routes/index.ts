@@ -13,9 +13,27 @@ import type { PlanRoutes } from './plan';
 import type { SignInRoutes, SignUpRoutes } from './signIn';
 import type { SyncRoutes } from './sync';
 import type { TabRoutes } from './tabs';
+import type { WishesRoutes } from './wishes';
+import type { ReadingRoutes } from './reading';
+import type { PagesRoutes } from './pages';
+import type { LibrarianRoutes } from './librarian';
+import type { PeopleRoutes } from './people';
+import type { RoomViewRoutes } from './roomView';
+import type { TransferRoutes } from './transfer';
 
 /** The screens that a signed-in reader opens above the tabs. */
-export type ReaderRoutes = AccountRoutes & BooksRoutes & LibraryRoutes & PlanRoutes & SyncRoutes;
+export type ReaderRoutes = AccountRoutes &
+  BooksRoutes &
+  LibraryRoutes &
+  PlanRoutes &
+  TransferRoutes &
+  RoomViewRoutes &
+  PeopleRoutes &
+  LibrarianRoutes &
+  PagesRoutes &
+  ReadingRoutes &
+  WishesRoutes &
+  SyncRoutes;
 
 export type Routes = ReaderRoutes &
   SignInRoutes &

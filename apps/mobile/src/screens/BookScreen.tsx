@@ -12,6 +12,13 @@ import { MissingBook } from '../features/books/MissingBook';
 import type { ScreenProps } from '../routes';
 import { useIsLocked } from '../state/plan';
 import { useRow } from '../state/records';
+import { BookLoan } from '../features/loans/BookLoan';
+import { LendItem } from '../features/loans/LendItem';
+import { AddQuoteItem } from '../features/writing/AddQuoteItem';
+import { PdfItem } from '../features/pdf/PdfItem';
+import { SummaryItem } from '../features/librarian/SummaryItem';
+import { ShowInRoomItem } from '../features/room/ShowInRoomItem';
+import { SettingsGroup } from '../components/SettingsGroup';
 
 export function BookScreen({ navigation, route }: ScreenProps<'Book'>): ReactElement {
   const { bookId, ask } = route.params;
@@ -24,10 +31,18 @@ export function BookScreen({ navigation, route }: ScreenProps<'Book'>): ReactEle
   return (
     <BookFrame key={bookId} actions={<BookMenu {...part} onMove={askShelf} />}>
       <BookHero {...part} />
+      <BookLoan {...part} />
       <BookProgress book={book} />
       <BookMainAction {...part} />
       <BookFigures book={book} />
       <BookPlace {...part} onMove={askShelf} />
+      <SettingsGroup>
+        <AddQuoteItem {...part} />
+        <PdfItem {...part} />
+        <SummaryItem {...part} />
+        <LendItem {...part} />
+        <ShowInRoomItem {...part} />
+      </SettingsGroup>
       <BookTabs {...part} />
       <MoveBookSheet
         book={book}

@@ -12,6 +12,11 @@ import { SignOutItem } from '../features/account/SignOutItem';
 import { PlanItem } from '../features/plan/PlanItem';
 import { SyncRow } from '../features/sync/SyncRow';
 import { useNavigation } from '../routes';
+import { ReadingGroup } from '../features/reading/ReadingGroup';
+import { PeopleGroup } from '../features/community/PeopleGroup';
+import { TransferItems } from '../features/exporting/TransferItems';
+import { AccountItems } from '../features/account/AccountItems';
+import { LegalItems } from '../features/account/LegalItems';
 
 export function MeScreen(): ReactElement {
   const { t } = useTranslation(['account', 'shell', 'settings', 'rules']);
@@ -22,8 +27,11 @@ export function MeScreen(): ReactElement {
       <SettingsGroup title={t('groups.plan')}>
         <PlanItem />
       </SettingsGroup>
+      <ReadingGroup />
+      <PeopleGroup />
       <SettingsGroup title={t('groups.library')}>
         <SyncRow />
+        <TransferItems />
       </SettingsGroup>
       <SettingsGroup title={t('groups.app')}>
         <SettingsItem
@@ -36,8 +44,10 @@ export function MeScreen(): ReactElement {
           label={t('rules:title')}
           onPress={() => navigate('CommunityRules')}
         />
+        <LegalItems />
       </SettingsGroup>
       <SettingsGroup title={t('groups.account')}>
+        <AccountItems />
         <RemoveFromDeviceItem />
         <SignOutItem />
       </SettingsGroup>

@@ -5,6 +5,10 @@ import { TopBar } from '../components/TopBar';
 import { AppearanceGroup } from '../features/settings/AppearanceGroup';
 import { LanguageGroup } from '../features/settings/LanguageGroup';
 import type { ScreenProps } from '../routes';
+import { SoundsGroup } from '../features/sounds/SoundsGroup';
+import { ReminderGroup } from '../features/reading/ReminderGroup';
+import { LockScreenGroup } from '../features/widgets/LockScreenGroup';
+import { RequestsGroup } from '../features/community/RequestsGroup';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation('settings');
@@ -12,6 +16,10 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
     <Screen header={<TopBar title={t('title')} onBack={navigation.goBack} />}>
       <AppearanceGroup />
       <LanguageGroup />
+      <SoundsGroup />
+      <ReminderGroup />
+      <LockScreenGroup />
+      <RequestsGroup />
     </Screen>
   );
 }

@@ -1,9 +1,12 @@
 import { pathToFileURL } from 'node:url';
 import type { Environment } from '../settings';
 import { systemClock, type Clock } from './clock';
+import type { CatalogueServices } from './catalogue';
+import type { LibrarianServices } from './librarian';
+import type { PeopleServices } from './people';
 
 /** What the operator's module may supply. A service without a default is optional. */
-export interface Services {
+export interface Services extends CatalogueServices, LibrarianServices, PeopleServices {
   clock: Clock;
 }
 

@@ -2,11 +2,15 @@ import { z } from 'zod';
 import { accountSettings } from './account';
 import { coreSettings } from './core';
 import { mailSettings } from './mail';
+import { catalogueSettings } from './catalogue';
+import { librarianSettings } from './librarian';
 
 const settingsSchema = z.object({
   ...coreSettings,
   ...mailSettings,
   ...accountSettings,
+  ...librarianSettings,
+  ...catalogueSettings,
 });
 
 export type Settings = z.output<typeof settingsSchema>;

@@ -1,0 +1,1 @@
+export type PushService = Record<never, never>;

@@ -1,0 +1,4 @@
+import type { FC } from 'react';
+import type { BookPartProps } from '../books/detail/bookPart';
+
+export const AddQuoteItem: FC<BookPartProps> = () => null;

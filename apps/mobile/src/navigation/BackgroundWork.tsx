@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { CatalogueWork } from '../features/add/CatalogueWork';
+import { ReadingWork } from '../features/reading/ReadingWork';
+import { PdfCleanup } from '../features/pdf/PdfCleanup';
+import { PlanWork } from '../features/plan/PlanWork';
+import { PeopleWork } from '../features/community/PeopleWork';
+import { WidgetWork } from '../features/widgets/WidgetWork';
+import { ImportCompletion } from '../features/importing/ImportCompletion';
+
+/** What goes on for as long as a reader is signed in, whichever screen is open. */
+export function BackgroundWork(): ReactElement {
+  return (
+    <>
+      <CatalogueWork />
+      <ReadingWork />
+      <PdfCleanup />
+      <PlanWork />
+      <PeopleWork />
+      <WidgetWork />
+      <ImportCompletion />
+    </>
+  );
+}

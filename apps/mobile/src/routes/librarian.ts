@@ -1,0 +1,1 @@
+export type LibrarianRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type PagesRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type PeopleRoutes = Record<never, never>;

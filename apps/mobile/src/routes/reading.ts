@@ -1,0 +1,1 @@
+export type ReadingRoutes = Record<never, never>;

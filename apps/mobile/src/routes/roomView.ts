@@ -1,0 +1,1 @@
+export type RoomViewRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type TransferRoutes = Record<never, never>;

@@ -1,0 +1,1 @@
+export type WishesRoutes = Record<never, never>;

@@ -1,0 +1,3 @@
+import type { Job } from '../jobs/scheduler';
+
+export const catalogueJobs: Job[] = [];

@@ -1,0 +1,1 @@
+export type CatalogueServices = Record<never, never>;

@@ -1,0 +1,1 @@
+export type LibrarianServices = Record<never, never>;

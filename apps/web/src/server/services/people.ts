@@ -1,0 +1,1 @@
+export type PeopleServices = Record<never, never>;

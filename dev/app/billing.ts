@@ -1,0 +1,3 @@
+import type { BillingService } from '@rafta/mobile/device/billing';
+
+export const billing: BillingService = {};

@@ -1,0 +1,3 @@
+import type { PushService } from '@rafta/mobile/device/push';
+
+export const push: PushService = {};

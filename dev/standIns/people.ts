@@ -1,0 +1,3 @@
+import type { StandIn } from './standIn';
+
+export const people: StandIn = {};

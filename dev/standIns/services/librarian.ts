@@ -1,0 +1,3 @@
+import type { ServiceFactory } from '@rafta/web/server/services/index';
+
+export const librarianServices: ServiceFactory = () => ({});

@@ -1,0 +1,1 @@
+export const ACCOUNT_ERRORS = {} as const;

@@ -1,0 +1,1 @@
+export const LIBRARIAN_ERRORS = {} as const;
