@@ -53,10 +53,7 @@ export async function pressSpine(spine: Locator): Promise<Hand> {
     async letGo() {
       await touch('touchEnd');
       await session.detach();
-      // A locator searches the page in script, which a benchmark would count as the app's.
-      await expect
-        .poll(() => page.evaluate(`!document.querySelector('[data-testid=lifted-book]')`))
-        .toBe(true);
+      await expect(page.getByTestId('lifted-book')).toHaveCount(0);
     },
   };
   await touch('touchStart', hand.at);
