@@ -1,1 +1,1 @@
-export type TransferRoutes = Record<never, never>;
+export type TransferRoutes = { Export: undefined };

@@ -1,3 +1,3 @@
-export const en = {};
+export const en = { title: 'Export' };
 
-export const tr: typeof en = {};
+export const tr: typeof en = { title: 'Dışa aktar' };

@@ -1,4 +1,7 @@
+import { lazy } from 'react';
 import type { TransferRoutes } from '../../routes/transfer';
 import type { ScreenTable } from '../screenTable';
 
-export const transferScreens: ScreenTable<TransferRoutes> = {};
+export const transferScreens: ScreenTable<TransferRoutes> = {
+  Export: { component: lazy(() => import('../../screens/ExportScreen')), path: 'export', tab: 'Me' },
+};
