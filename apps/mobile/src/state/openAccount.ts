@@ -1,4 +1,5 @@
 import { createAsyncStorage, type AsyncStorage } from '@react-native-async-storage/async-storage';
+import { eraseKeptFiles } from '../device/keptFiles';
 import { lockStore } from '../device/storeLock';
 import { activeReplica, announce, setActiveReplica } from './activeReplica';
 import { watchEntitlement } from './plan';
@@ -49,5 +50,6 @@ export async function closeAccount(): Promise<void> {
 
 export async function eraseAccount(userId: string): Promise<void> {
   await closeAccount();
+  await eraseKeptFiles(userId);
   await accountStorage(userId).clear();
 }

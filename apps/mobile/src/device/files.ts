@@ -1,0 +1,28 @@
+import { errorCodes, isErrorWithCode, pick, types } from '@react-native-documents/picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import Share from 'react-native-share';
+import type { OutgoingFile, PickedFile } from './fileShapes';
+
+/** Null when the reader backs out. */
+export async function pickFile(kind: 'pdf' | 'any' = 'any'): Promise<PickedFile | null> {
+  try {
+    const [{ name, size, uri }] = await pick({ type: kind === 'pdf' ? types.pdf : types.allFiles });
+    return { name: name ?? '', size: size ?? 0, uri };
+  } catch (error) {
+    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
+    throw error;
+  }
+}
+
+export const readBytes = async (uri: string): Promise<Uint8Array> => new File(uri).bytes();
+
+/** Hands a file to the share sheet. Backing out of the sheet is no error. */
+export async function shareFile({ name, type, bytes }: OutgoingFile): Promise<void> {
+  // The receiving app may read the file long after the sheet closes, so the next share clears it.
+  const outbox = new Directory(Paths.cache, 'outgoing');
+  if (outbox.exists) outbox.delete();
+  outbox.create();
+  const file = new File(outbox, name);
+  file.write(bytes);
+  await Share.open({ url: file.uri, type, failOnCancel: false });
+}

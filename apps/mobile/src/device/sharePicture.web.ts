@@ -1,0 +1,15 @@
+import type { View } from 'react-native';
+import { readBytes, shareFile } from './files';
+
+const PIXELS_A_POINT = 3;
+
+export async function sharePicture(view: View, name: string): Promise<void> {
+  const { default: html2canvas } = await import('html2canvas-pro');
+  const canvas = await html2canvas(view as unknown as HTMLElement, {
+    scale: PIXELS_A_POINT,
+    backgroundColor: null,
+    logging: false,
+  });
+  const bytes = await readBytes(canvas.toDataURL());
+  await shareFile({ name: `${name}.png`, type: 'image/png', bytes });
+}
