@@ -25,23 +25,41 @@ export const readingSession = recordKind(
     bookId: id,
     startedAt: instant,
     endedAt: instant,
-    /** Minutes east of UTC where the reading happened; with `startedAt` it fixes the local date. */
-    utcOffset: z.int().min(-MINUTES_A_DAY).max(MINUTES_A_DAY),
+    /**
+     * Minutes east of UTC where the reading happened; with `startedAt` it fixes the local date.
+     * Without one, the session is read in the device's time zone.
+     */
+    utcOffset: z.int().min(-MINUTES_A_DAY).max(MINUTES_A_DAY).nullable(),
     seconds,
+    /** Each day's share of `seconds`, where pauses keep it from following from the start. */
+    split: z
+      .array(z.strictObject({ date: calendarDate, seconds }))
+      .max(1000)
+      .nullable(),
     fromPage: page,
     toPage: page,
   },
-  { defaults: { utcOffset: 0, fromPage: 0, toPage: 0 }, parent: OF_BOOK },
+  { defaults: { utcOffset: null, split: null, fromPage: 0, toPage: 0 }, parent: OF_BOOK },
 );
 
-/** The daily goal from one day on, under an id derived from that day. */
+/**
+ * The daily goal from one day on, under an id derived from that day. Without `from` it starts on
+ * the day it was written, or covers all earlier days too if it is the reader's first.
+ */
 export const goal = recordKind(
-  { from: calendarDate, dailyMinutes: z.int().min(0).max(MINUTES_A_DAY) },
-  { defaults: {} },
+  {
+    from: calendarDate.nullable(),
+    dailyMinutes: z.int().min(0).max(MINUTES_A_DAY),
+    updatedAt: instant,
+  },
+  { defaults: { from: null } },
 );
 
-/** Time read on one day in a book that has since been deleted. */
-export const earnedDay = recordKind({ date: calendarDate, seconds }, { defaults: {} });
+/** One day's share of a session whose book has since been deleted. */
+export const earnedDay = recordKind(
+  { date: calendarDate, seconds, sessionId: id.nullable() },
+  { defaults: { sessionId: null } },
+);
 
 export const bookmark = recordKind(
   { bookId: id, page, label: label(200).nullable() },

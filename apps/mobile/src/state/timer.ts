@@ -1,0 +1,96 @@
+import { newId } from '@rafta/logic/ids';
+import { paused, resumed, utcOffsetAt, type ReadingTimer } from '@rafta/logic/reading';
+import type { Book } from '@rafta/types';
+import { create } from 'zustand';
+import { deviceTimeZone } from '../device/locale';
+import { accountStorage } from './openAccount';
+import { useSession, type Session } from './session';
+import { showError } from './showError';
+
+const KEY = 'timer';
+
+interface TimerState {
+  timer: ReadingTimer | null;
+  /** Until then, a null `timer` does not mean that none is running. */
+  loaded: boolean;
+}
+
+/** The signed-in account's timer. It changes on start, pause, resume and stop, never on a tick. */
+export const useTimer = create<TimerState>(() => ({ timer: null, loaded: false }));
+
+/** Whose timer this is: null while signed out, and undefined until that is known. */
+let owner: string | null | undefined;
+let lastStep: Promise<void> = Promise.resolve();
+
+function inTurn(step: (userId: string) => Promise<ReadingTimer | null>): Promise<void> {
+  const userId = owner;
+  lastStep = lastStep
+    .then(async () => {
+      if (!userId || userId !== owner) return;
+      const timer = await step(userId);
+      if (userId === owner) useTimer.setState({ timer, loaded: true });
+    })
+    .catch(() => showError({ code: 'save_failed' }));
+  return lastStep;
+}
+
+/** Nothing shows before it is stored, so what the reader sees is what a restart finds. */
+function change(next: (timer: ReadingTimer | null) => ReadingTimer | null): Promise<void> {
+  return inTurn(async (userId) => {
+    const timer = next(useTimer.getState().timer, now);
+    await accountStorage(userId).setItem(KEY, JSON.stringify(timer));
+    return timer;
+  });
+}
+
+/** Leaves a timer that is already there as it is. */
+export const startTimer = (
+  book: Pick<Book, 'id' | 'currentPage'>,
+  now = Date.now(),
+): Promise<void> =>
+  change(
+    (timer) =>
+      timer ?? {
+        sessionId: newId(),
+        bookId: book.id,
+        fromPage: book.currentPage,
+        startedAt: now,
+        utcOffset: utcOffsetAt(now, deviceTimeZone()),
+        stretches: [],
+        runningSince: now,
+      },
+  );
+
+export const pauseTimer = (at = Date.now()): Promise<void> =>
+  change((timer) => timer && paused(timer, at));
+
+export const resumeTimer = (at = Date.now()): Promise<void> =>
+  change((timer) => timer && resumed(timer, at));
+
+export const dropTimer = (): Promise<void> => change(() => null);
+
+/** For code that runs before any screen, as a notification's button does. */
+export function timerLoaded(): Promise<void> {
+  return new Promise((resolve) => {
+    if (useTimer.getState().loaded) return resolve();
+    const stop = useTimer.subscribe(({ loaded }) => {
+      if (!loaded) return;
+      stop();
+      resolve();
+    });
+  });
+}
+
+function followAccount({ phase, user }: Session): void {
+  const userId = user?.id ?? (phase === 'signedOut' ? null : undefined);
+  if (userId === owner) return;
+  owner = userId;
+  useTimer.setState({ timer: null, loaded: userId === null });
+  void inTurn(
+    async (id) =>
+      JSON.parse((await accountStorage(id).getItem(KEY)) ?? 'null') as ReadingTimer | null,
+  );
+}
+
+followAccount(useSession.getState());
+useSession.subscribe(followAccount);

@@ -1,0 +1,64 @@
+import { groupBy, sumBy } from 'es-toolkit';
+import { dateOf, MINUTE_MS } from './days';
+import { splitAtMidnight, type SessionTimes } from './sessionDays';
+
+/** Past this, the timer was probably forgotten, so stopping asks about the length. */
+export const LONG_SESSION_SECONDS = 4 * 60 * 60;
+
+/** Only instants are kept, in epoch milliseconds, so nothing needs to run while it counts. */
+export interface ReadingTimer {
+  /** The id that its session will have, so that saving twice makes one session. */
+  sessionId: string;
+  bookId: string;
+  fromPage: number;
+  startedAt: number;
+  utcOffset: number;
+  /** The stretches that a pause has closed. */
+  stretches: readonly { from: number; to: number }[];
+  /** Null while paused. */
+  runningSince: number | null;
+}
+
+export function paused(timer: ReadingTimer, now: number): ReadingTimer {
+  const { runningSince: from, stretches } = timer;
+  if (from === null) return timer;
+  // The clock may have been set back meanwhile.
+  const stretch = { from, to: Math.max(from, now) };
+  return { ...timer, runningSince: null, stretches: [...stretches, stretch] };
+}
+
+export const resumed = (timer: ReadingTimer, now: number): ReadingTimer =>
+  timer.runningSince === null ? { ...timer, runningSince: now } : timer;
+
+export const timedMs = (timer: ReadingTimer, now: number): number =>
+  sumBy(paused(timer, now).stretches, ({ from, to }) => to - from);
+
+/** One unbroken stretch of reading. */
+export function unbrokenTimes(start: number, utcOffset: number, seconds: number): SessionTimes {
+  return {
+    startedAt: new Date(start).toISOString(),
+    endedAt: new Date(start + seconds * 1000).toISOString(),
+    utcOffset,
+    seconds,
+    split: null,
+  };
+}
+
+export function timesOf(timer: ReadingTimer, now: number): SessionTimes {
+  const { stretches, startedAt, utcOffset } = paused(timer, now);
+  let counted = 0;
+  const shares = stretches.flatMap(({ from, to }) => {
+    const before = Math.floor(counted / 1000);
+    counted += to - from;
+    return splitAtMidnight(from + utcOffset * MINUTE_MS, Math.floor(counted / 1000) - before);
+  });
+  const split = Object.entries(groupBy(shares, ({ day }) => dateOf(day))).map(([date, some]) => ({
+    date,
+    seconds: sumBy(some, ({ seconds }) => seconds),
+  }));
+  return {
+    ...unbrokenTimes(startedAt, utcOffset, Math.floor(counted / 1000)),
+    endedAt: new Date(Math.max(startedAt, stretches.at(-1)?.to ?? 0)).toISOString(),
+    split: stretches.length > 1 && split.length > 1 ? split : null,
+  };
+}
