@@ -37,7 +37,7 @@ function inTurn(step: (userId: string) => Promise<ReadingTimer | null>): Promise
 /** Nothing shows before it is stored, so what the reader sees is what a restart finds. */
 function change(next: (timer: ReadingTimer | null) => ReadingTimer | null): Promise<void> {
   return inTurn(async (userId) => {
-    const timer = next(useTimer.getState().timer, now);
+    const timer = next(useTimer.getState().timer);
     await accountStorage(userId).setItem(KEY, JSON.stringify(timer));
     return timer;
   });
