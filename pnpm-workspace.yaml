@@ -10,5 +10,7 @@ onlyBuiltDependencies:
 
 overrides:
   sax: ^1.4.1
+patchedDependencies:
+  react-native-track-player@4.1.2: patches/react-native-track-player@4.1.2.patch
 
 saveExact: true
