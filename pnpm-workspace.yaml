@@ -11,6 +11,7 @@ onlyBuiltDependencies:
 overrides:
   sax: ^1.4.1
 patchedDependencies:
+  '@react-native-ml-kit/text-recognition@2.0.0': patches/@react-native-ml-kit__text-recognition@2.0.0.patch
   react-native-track-player@4.1.2: patches/react-native-track-player@4.1.2.patch
 
 saveExact: true
