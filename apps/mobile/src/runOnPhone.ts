@@ -6,8 +6,10 @@ import { AppRegistry } from 'react-native';
 import { name } from '../app.json';
 import { createApp } from './App';
 import type { Services } from './device/services';
+import { connectNotifications } from './features/timer/timerNotice';
 
 export function runOnPhone(services: Services): void {
   const App = createApp(services);
+  connectNotifications();
   AppRegistry.registerComponent(name, () => App);
 }

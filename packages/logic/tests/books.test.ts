@@ -4,7 +4,6 @@ import {
   belongingsOf,
   bookFormSchema,
   bookFormValues,
-  changeStatus,
   copiesOf,
   deleteBook,
   editBook,
@@ -16,6 +15,7 @@ import {
   typedList,
 } from '../src/books';
 import { derivedId as id } from '../src/ids';
+import { changeStatus } from '../src/reading';
 import { libraryOf } from '../src/sync';
 
 const put = (entity, name, set) => ({ entity, entityId: id(name), set });
@@ -156,7 +156,7 @@ describe('progress and status', () => {
   it('keeps the page on pausing, ends on finishing and then starts over', () => {
     const library = home();
     const pages = ['paused', 'finished', 'reading'].map((status) => {
-      library.edit(changeStatus(library, id('first'), status, '2027-01-07'));
+      library.edit(changeStatus(library, id('first'), status, { date: '2027-01-07', zone: 'UTC' }));
       return library.row('book', id('first')).currentPage;
     });
     expect(pages).toEqual([120, 436, 0]);

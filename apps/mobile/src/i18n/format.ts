@@ -2,6 +2,7 @@ import type { AppLanguage } from '@rafta/types';
 import dayjs, { type ConfigType } from 'dayjs';
 import 'dayjs/locale/tr';
 import relativeTime from 'dayjs/plugin/relativeTime';
+import { round } from 'es-toolkit';
 import { currentLanguage, i18n } from '.';
 
 // Hermes has no Intl.RelativeTimeFormat or Intl.ListFormat.
@@ -34,4 +35,49 @@ export const formatRelative = (moment: ConfigType): string => localized(moment).
 export function formatList(items: readonly string[]): string {
   if (items.length < 2) return items.join('');
   return i18n.t('shell:list', { first: items.slice(0, -1).join(', '), last: items.at(-1) });
+}
+
+const CALENDAR_PATTERNS = {
+  year: 'YYYY',
+  monthOfYear: 'MMMM YYYY',
+  month: 'MMMM',
+  shortMonth: 'MMM',
+  dayOfMonth: 'D MMM',
+  dayWithWeekday: 'dddd, D MMMM',
+  shortWeekday: 'ddd',
+};
+
+/** One part of a calendar date, such as its month's name. */
+export const formatCalendar = (date: string, part: keyof typeof CALENDAR_PATTERNS): string =>
+  localized(date).format(CALENDAR_PATTERNS[part]);
+
+/** "2014", "March 2014" or "3 March 2014": as much as is known. */
+export function formatPartialDate(date: string): string {
+  if (date.length > 7) return formatDate(date);
+  return formatCalendar(date, date.length === 4 ? 'year' : 'monthOfYear');
+}
+
+/** "45 min" or "1 h 20 min". */
+export function formatTimeSpent(seconds: number): string {
+  const hours = Math.floor(seconds / 3600);
+  const minutes = Math.floor(seconds / 60) % 60;
+  if (seconds > 0 && seconds < 60) return i18n.t('reading:units.seconds', { value: seconds });
+  const parts = [
+    hours > 0 && i18n.t('reading:units.hours', { value: hours }),
+    (minutes > 0 || hours === 0) && i18n.t('reading:units.minutes', { value: minutes }),
+  ];
+  return parts.filter(Boolean).join(' ');
+}
+
+/** "45 min" or "1.3 h", where there is room for one number. */
+export function formatRoughTime(seconds: number): string {
+  if (seconds < 3600) return formatTimeSpent(seconds);
+  return i18n.t('reading:units.hours', { value: round(seconds / 3600, seconds < 360_000 ? 1 : 0) });
+}
+
+/** "04:07" or "1:04:07". */
+export function formatStopwatch(milliseconds: number): string {
+  const hours = Math.floor(milliseconds / 3_600_000);
+  const rest = new Date(milliseconds).toISOString().slice(14, 19);
+  return hours > 0 ? `${hours}:${rest}` : rest;
 }

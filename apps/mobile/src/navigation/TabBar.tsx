@@ -1,37 +1,38 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { TimerBar } from '../features/timer/TimerBar';
 import { makeStyles, useLayout } from '../theme';
 import { TabButton } from './TabButton';
 import { TABS } from './tabs';
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const { sizeClass } = useLayout();
-  if (sizeClass !== 'compact') return null;
+  const sides = { paddingLeft: insets.left, paddingRight: insets.right };
+  const clear = { ...sides, paddingBottom: insets.bottom };
+  if (sizeClass !== 'compact') return <TimerBar style={clear} />;
 
-  const clear = {
-    paddingBottom: insets.bottom,
-    paddingLeft: insets.left,
-    paddingRight: insets.right,
-  };
   return (
-    <View role="tablist" style={[styles.bar, clear]}>
-      {TABS.map((tab, index) => (
-        <TabButton
-          key={tab.name}
-          tab={tab}
-          sizeClass={sizeClass}
-          selected={index === state.index}
-          onPress={() => {
-            // Lists listen for this, to scroll to their top on a second press.
-            const target = state.routes[index]?.key;
-            navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
-            navigation.navigate(tab.name);
-          }}
-        />
-      ))}
-    </View>
+    <>
+      <TimerBar style={sides} />
+      <View role="tablist" style={[styles.bar, clear]}>
+        {TABS.map((tab, index) => (
+          <TabButton
+            key={tab.name}
+            tab={tab}
+            sizeClass={sizeClass}
+            selected={index === state.index}
+            onPress={() => {
+              // Lists listen for this, to scroll to their top on a second press.
+              const target = state.routes[index]?.key;
+              navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+              navigation.navigate(tab.name);
+            }}
+          />
+        ))}
+      </View>
+    </>
   );
 }
 

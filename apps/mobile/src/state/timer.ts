@@ -45,7 +45,7 @@ function change(next: (timer: ReadingTimer | null) => ReadingTimer | null): Prom
 
 /** Leaves a timer that is already there as it is. */
 export const startTimer = (
-  book: Pick<Book, 'id' | 'currentPage'>,
+  book: Pick<Book, 'id' | 'title' | 'currentPage'>,
   now = Date.now(),
 ): Promise<void> =>
   change(
@@ -53,6 +53,7 @@ export const startTimer = (
       timer ?? {
         sessionId: newId(),
         bookId: book.id,
+        title: book.title,
         fromPage: book.currentPage,
         startedAt: now,
         utcOffset: utcOffsetAt(now, deviceTimeZone()),
@@ -61,11 +62,14 @@ export const startTimer = (
       },
   );
 
+export const amendTimer = (amend: (timer: ReadingTimer) => ReadingTimer): Promise<void> =>
+  change((timer) => timer && amend(timer));
+
 export const pauseTimer = (at = Date.now()): Promise<void> =>
-  change((timer) => timer && paused(timer, at));
+  amendTimer((timer) => paused(timer, at));
 
 export const resumeTimer = (at = Date.now()): Promise<void> =>
-  change((timer) => timer && resumed(timer, at));
+  amendTimer((timer) => resumed(timer, at));
 
 export const dropTimer = (): Promise<void> => change(() => null);
 

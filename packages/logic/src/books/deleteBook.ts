@@ -1,4 +1,5 @@
 import type { Edit } from '@rafta/types';
+import { keepEarnedDays } from '../reading/sessionDays';
 import type { Library } from '../sync';
 
 export const BOOK_BELONGINGS = [
@@ -22,6 +23,16 @@ export function belongingsOf(library: Library, bookId: string): Belonging[] {
   );
 }
 
-export function deleteBook(library: Library, bookId: string): Edit[] {
-  return library.row('book', bookId) ? [{ entity: 'book', entityId: bookId, delete: true }] : [];
+/** The days that it earned stay. `zone` places the sessions that name no offset of their own. */
+export function deleteBook(
+  library: Library,
+  bookId: string,
+  zone = new Intl.DateTimeFormat().resolvedOptions().timeZone,
+): Edit[] {
+  if (!library.row('book', bookId)) return [];
+  const sessions = library.children('readingSession', bookId);
+  return [
+    ...sessions.flatMap((session) => keepEarnedDays(session, zone)),
+    { entity: 'book', entityId: bookId, delete: true },
+  ];
 }

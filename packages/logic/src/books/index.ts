@@ -1,5 +1,4 @@
 export * from './bookForm';
-export * from './changeStatus';
 export * from './deleteBook';
 export * from './duplicates';
 export * from './filters';

@@ -10,6 +10,8 @@ export interface ReadingTimer {
   /** The id that its session will have, so that saving twice makes one session. */
   sessionId: string;
   bookId: string;
+  /** For the lock screen before the library is open, and in case the book is deleted meanwhile. */
+  title: string;
   fromPage: number;
   startedAt: number;
   utcOffset: number;

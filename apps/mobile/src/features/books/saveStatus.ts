@@ -1,8 +1,16 @@
-import { changeStatus } from '@rafta/logic/books';
-import type { BookStatus } from '@rafta/types';
-import dayjs from 'dayjs';
+import { changeStatus, undoFinish } from '@rafta/logic/reading';
+import type { BookStatus, Edit } from '@rafta/types';
 import { save } from '../../state/save';
+import { currentToday } from '../../state/today';
+import { showFinished } from '../reading/reads/finishing';
 
-export function saveStatus(bookId: string, status: BookStatus): Promise<boolean> {
-  return save((library) => changeStatus(library, bookId, status, dayjs().format('YYYY-MM-DD')));
+export async function saveStatus(bookId: string, status: BookStatus): Promise<boolean> {
+  let undo: Edit[] = [];
+  const saved = await save((library) => {
+    const edits = changeStatus(library, bookId, status, currentToday());
+    if (status === 'finished') undo = undoFinish(library, edits);
+    return edits;
+  });
+  if (saved && undo.length > 0) showFinished(bookId, undo);
+  return saved;
 }

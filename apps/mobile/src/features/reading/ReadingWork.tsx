@@ -1,3 +1,53 @@
-import type { FC } from 'react';
+import { isTimerSaved } from '@rafta/logic/reading';
+import { useLinkTo } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+import { pathOfLink } from '../../device/localNotice';
+import { useOpenedLink } from '../../state/openedLink';
+import { currentLibrary, useLoaded } from '../../state/records';
+import { dropTimer, useTimer } from '../../state/timer';
+import { watchToday } from '../../state/today';
+import { StopSheet } from '../timer/StopSheet';
+import { useStopping } from '../timer/timing';
+import { endFinishing } from './reads/finishing';
+import { FinishSheets } from './reads/FinishSheets';
+import { watchReminder } from './reminder';
 
-export const ReadingWork: FC = () => null;
+/** The app may have died between storing a timer's session and clearing the timer. */
+function useSavedTimerCleanup(): void {
+  const sessionsLoaded = useLoaded('readingSession', 'earnedDay');
+  const ready = useTimer(({ loaded }) => loaded) && sessionsLoaded;
+  useEffect(() => {
+    const { timer } = useTimer.getState();
+    if (ready && timer && isTimerSaved(currentLibrary(), timer)) void dropTimer();
+  }, [ready]);
+}
+
+function useNotificationLinks(): void {
+  const linkTo = useLinkTo();
+  const { link } = useOpenedLink();
+  useEffect(() => {
+    if (!link) return;
+    useOpenedLink.setState({ link: null });
+    linkTo(pathOfLink(link));
+  }, [link, linkTo]);
+}
+
+/** One reader's open questions are never put to the next. */
+function dropQuestions(): void {
+  useStopping.setState({ stopping: undefined, visible: false });
+  endFinishing();
+}
+
+export function ReadingWork(): ReactElement {
+  useEffect(() => watchToday(), []);
+  useEffect(() => watchReminder(), []);
+  useEffect(() => dropQuestions, []);
+  useSavedTimerCleanup();
+  useNotificationLinks();
+  return (
+    <>
+      <StopSheet />
+      <FinishSheets />
+    </>
+  );
+}

@@ -2,23 +2,29 @@ import { LIMITS } from '@rafta/types';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lock from 'lucide-react-native/icons/lock';
+import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { useNavigation } from '../../../routes';
+import { useTimer } from '../../../state/timer';
 import { makeStyles } from '../../../theme';
+import { useOpenTimer } from '../../timer/useOpenTimer';
 import { saveStatus } from '../saveStatus';
 import type { BookPartProps } from './bookPart';
 import { PageSheet } from './PageSheet';
 import { StatusSheet } from './StatusSheet';
 
 export function BookMainAction({ book, locked }: BookPartProps): ReactElement {
-  const { t } = useTranslation('bookDetail');
+  const { t } = useTranslation(['bookDetail', 'timer']);
   const styles = useStyles();
   const navigation = useNavigation();
+  const openTimer = useOpenTimer();
+  const isTimed = useTimer(({ timer }) => timer?.bookId === book.id);
   const [sheet, setSheet] = useState<'page' | 'status' | null>(null);
   const close = (): void => setSheet(null);
 
@@ -32,7 +38,8 @@ export function BookMainAction({ book, locked }: BookPartProps): ReactElement {
       />
     );
   }
-  const main =
+  const isFinished = book.status === 'finished';
+  const progress =
     book.status === 'reading'
       ? { icon: Bookmark, label: t('progress.update'), onPress: () => setSheet('page') }
       : {
@@ -40,9 +47,26 @@ export function BookMainAction({ book, locked }: BookPartProps): ReactElement {
           label: t(`start.${book.status}`),
           onPress: () => saveStatus(book.id, 'reading'),
         };
+  const main =
+    book.status === 'reading' && book.currentPage === book.pageCount && !isTimed
+      ? {
+          icon: CircleCheck,
+          label: t('progress.finish'),
+          onPress: () => saveStatus(book.id, 'finished'),
+        }
+      : {
+          icon: Timer,
+          label: t(isTimed ? 'timer:open' : 'timer:start'),
+          onPress: () => openTimer(book.id),
+        };
   return (
-    <View style={styles.row}>
-      <Button {...main} style={styles.main} />
+    <View style={styles.actions}>
+      {(!isFinished || isTimed) && <Button {...main} style={styles.main} />}
+      <Button
+        {...progress}
+        variant={isFinished && !isTimed ? 'solid' : 'muted'}
+        style={styles.wide}
+      />
       <Button
         variant="muted"
         icon={ChevronDown}
@@ -57,6 +81,7 @@ export function BookMainAction({ book, locked }: BookPartProps): ReactElement {
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  main: { flexGrow: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  main: { width: '100%' },
+  wide: { flexGrow: 1 },
 }));

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PromptSheet } from '../../../components/PromptSheet';
 import { save } from '../../../state/save';
-import { showToast } from '../../../state/toasts';
+import { offerToFinish } from '../../reading/reads/finishing';
 import { saveStatus } from '../saveStatus';
 import type { BookSheetProps } from './bookPart';
 
@@ -21,10 +21,7 @@ export function PageSheet({ book, visible, onClose }: BookSheetProps): ReactElem
     if (!(await save((library) => turnToPage(library, book.id, page, pageCount)))) return;
     if (book.status === 'want' && page > 0) await saveStatus(book.id, 'reading');
     close();
-    if (page !== pageCount) return;
-    showToast(t('progress.lastPage'), {
-      action: { label: t('progress.finish'), onPress: () => void saveStatus(book.id, 'finished') },
-    });
+    offerToFinish(book.id);
   }
 
   async function submit(text: string): Promise<void> {

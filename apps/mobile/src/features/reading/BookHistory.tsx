@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useLoaded } from '../../state/records';
+import { useTheme } from '../../theme';
+import { BooksSkeleton } from '../books/BooksSkeleton';
+import type { BookPartProps } from '../books/detail/bookPart';
+import { BookPace } from './history/BookPace';
+import { BookSessions } from './history/BookSessions';
+import { BookReads } from './reads/BookReads';
+
+/** A book's pace, reads and sessions. */
+export function BookHistory(part: BookPartProps): ReactElement {
+  const { space } = useTheme();
+  if (!useLoaded('read', 'readingSession')) return <BooksSkeleton />;
+  return (
+    <View style={{ gap: space.xxl }}>
+      <BookPace book={part.book} />
+      <BookReads {...part} />
+      <BookSessions {...part} />
+    </View>
+  );
+}

@@ -1,0 +1,79 @@
+import {
+  dateOf,
+  pagesOf,
+  startDayOf,
+  startTimeOf,
+  type ReadingSession,
+} from '@rafta/logic/reading';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Meta } from '../../../components/Meta';
+import { Tappable } from '../../../components/Tappable';
+import { Text } from '../../../components/Text';
+import { formatCalendar, formatDate, formatTimeSpent } from '../../../i18n/format';
+import { useNavigation } from '../../../routes';
+import { useIsLocked } from '../../../state/plan';
+import { useRow } from '../../../state/records';
+import { useToday } from '../../../state/today';
+import { makeStyles, useTheme } from '../../../theme';
+import { BookCover } from '../../books/BookCover';
+import type { SessionSubject } from './SessionSheet';
+
+interface Props {
+  session: ReadingSession;
+  /** What the list around it has said already. */
+  under?: 'book' | 'day';
+  onEdit: (subject: SessionSubject) => void;
+}
+
+export function SessionRow({ session, under, onEdit }: Props): ReactElement | null {
+  const { t } = useTranslation('reading');
+  const { size } = useTheme();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { zone } = useToday();
+  const book = useRow('book', session.bookId);
+  const locked = useIsLocked()(session.bookId);
+  if (!book) return null;
+
+  const date = dateOf(startDayOf(session, zone));
+  const { fromPage: from, toPage: to } = session;
+  const pages = pagesOf(session);
+  return (
+    <Tappable
+      onPress={() => (locked ? navigation.navigate('Paywall') : onEdit({ book, session }))}
+      style={styles.row}
+    >
+      {under !== 'book' && <BookCover plain book={book} width={size.tileSmall} dimmed={locked} />}
+      <View style={styles.words}>
+        <Text variant="bodyStrong" numberOfLines={1}>
+          {under === 'book' ? formatDate(date) : book.title}
+        </Text>
+        <Meta
+          parts={[
+            under ? startTimeOf(session, zone) : formatCalendar(date, 'dayOfMonth'),
+            from !== to && t('session.range', { from, to }),
+          ]}
+        />
+      </View>
+      <View style={styles.amounts}>
+        <Text variant="number">{formatTimeSpent(session.seconds)}</Text>
+        {pages > 0 && <Meta parts={t('pages', { count: pages })} />}
+      </View>
+    </Tappable>
+  );
+}
+
+const useStyles = makeStyles(({ colors, size, space }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: space.md,
+    gap: space.md,
+    borderColor: colors.border,
+    borderTopWidth: size.border,
+  },
+  words: { flex: 1, gap: space.xxs },
+  amounts: { alignItems: 'flex-end', gap: space.xxs },
+}));

@@ -1,0 +1,120 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { newId } from '@rafta/logic/ids';
+import {
+  deleteSession,
+  saveSession,
+  sessionFormSchema,
+  sessionFormValues,
+  type ReadingSession,
+  type SessionEntry,
+  type SessionProblem,
+  type SessionValues,
+} from '@rafta/logic/reading';
+import type { Book } from '@rafta/types';
+import type { ReactElement } from 'react';
+import { Controller, FormProvider, useForm, type FieldError } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { DateField } from '../../../components/DateField';
+import { Sheet } from '../../../components/Sheet';
+import { TimeField } from '../../../components/TimeField';
+import { useBusy } from '../../../components/useBusy';
+import { formatTimeSpent } from '../../../i18n/format';
+import { save } from '../../../state/save';
+import { useToday } from '../../../state/today';
+import { RemoveButton } from '../RemoveButton';
+import { SideBySide } from '../SideBySide';
+import type { EditorProps } from '../useEditor';
+import { NumberField, PageCountField } from './NumberFields';
+
+export interface SessionSubject {
+  book: Book;
+  /** The session to edit. Without one, a new one is added. */
+  session?: ReadingSession;
+  /** The day of a new one, if not today. */
+  date?: string;
+}
+
+export function SessionSheet({
+  book,
+  session,
+  date,
+  ...sheet
+}: SessionSubject & EditorProps): ReactElement {
+  const { t } = useTranslation(['reading', 'common']);
+  const { date: today, zone } = useToday();
+  const blank = { time: null, minutes: '', toPage: '', pageCount: '' };
+  const fromPage = book.status === 'finished' ? '' : String(book.currentPage);
+  const form = useForm<SessionValues, unknown, SessionEntry>({
+    resolver: (...typed) =>
+      zodResolver(sessionFormSchema(book, { now: Date.now(), zone, before: session }))(...typed),
+    defaultValues: session
+      ? sessionFormValues(session, zone)
+      : { ...blank, date: date ?? today, fromPage },
+  });
+
+  async function saveAndClose(plan: Parameters<typeof save>[0]): Promise<void> {
+    if (await save(plan)) sheet.onClose();
+  }
+  const [busy, submit] = useBusy(
+    form.handleSubmit(({ pageCount, ...entry }) => {
+      const entered = { ...entry, id: session?.id ?? newId(), bookId: book.id };
+      return saveAndClose((library) => saveSession(library, entered, pageCount, zone));
+    }),
+  );
+  const describe = (error?: FieldError): string | undefined =>
+    error && t(`problems.${error.message as SessionProblem}`);
+
+  return (
+    <Sheet
+      {...sheet}
+      dirty={form.formState.isDirty}
+      title={t(session ? 'session.edit' : 'session.add')}
+      message={book.title}
+      footer={<Button label={t('common:save')} loading={busy} onPress={submit} />}
+    >
+      <FormProvider {...form}>
+        <NumberField name="minutes" label={t('session.minutes')} />
+        <SideBySide>
+          <NumberField name="fromPage" label={t('session.fromPage')} />
+          <NumberField name="toPage" label={t('session.toPage')} />
+        </SideBySide>
+        <PageCountField book={book} />
+        <Controller
+          control={form.control}
+          name="date"
+          render={({ field: { value, onChange }, fieldState: { error } }) => (
+            <DateField
+              label={t('session.date')}
+              value={value}
+              max={today}
+              onChange={onChange}
+              error={describe(error)}
+            />
+          )}
+        />
+        <Controller
+          control={form.control}
+          name="time"
+          render={({ field: { value, onChange }, fieldState: { error } }) => (
+            <TimeField
+              label={t('session.time')}
+              placeholder={t('session.optional')}
+              value={value}
+              onChange={onChange}
+              error={describe(error)}
+            />
+          )}
+        />
+      </FormProvider>
+      {session && (
+        <RemoveButton
+          label={t('session.remove')}
+          title={t('session.removeTitle')}
+          message={t('session.removeMessage', { time: formatTimeSpent(session.seconds) })}
+          onConfirm={() => saveAndClose(() => deleteSession(session.id))}
+        />
+      )}
+    </Sheet>
+  );
+}

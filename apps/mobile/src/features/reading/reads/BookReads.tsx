@@ -1,0 +1,63 @@
+import { newId } from '@rafta/logic/ids';
+import { readsOf } from '@rafta/logic/reading';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Section } from '../../../components/Section';
+import { SettingsGroup } from '../../../components/SettingsGroup';
+import { SettingsItem } from '../../../components/SettingsItem';
+import { Text } from '../../../components/Text';
+import type { BookPartProps } from '../../books/detail/bookPart';
+import { useEditor } from '../useEditor';
+import { useReading } from '../useReading';
+import { describeRead } from './describeRead';
+import { ReadSheet, type ReadSubject } from './ReadSheet';
+
+export function BookReads({ book, locked }: BookPartProps): ReactElement | null {
+  const { t } = useTranslation('reading');
+  const { library, today } = useReading();
+  const { subject, opening, sheet, open } = useEditor<ReadSubject>();
+  const reads = readsOf(library, book, today.zone).map((read, index) => ({
+    read,
+    title: t('read.name', { number: index + 1 }),
+    removable: read.finished,
+  }));
+  if (locked && reads.length === 0) return null;
+
+  function add(): void {
+    const read = {
+      id: newId(),
+      bookId: book.id,
+      startedOn: null,
+      finishedOn: null,
+      finished: true,
+    };
+    open({ read, title: t('read.add') });
+  }
+
+  return (
+    <Section
+      title={t('read.list')}
+      action={locked ? undefined : { label: t('read.add'), onPress: add }}
+    >
+      {reads.length === 0 ? (
+        <Text tone="muted">{t('read.none')}</Text>
+      ) : (
+        <SettingsGroup>
+          {reads.reverse().map((each) => (
+            <SettingsItem
+              key={each.read.id}
+              icon={each.read.finished ? CircleCheck : BookOpen}
+              tone={each.read.finished ? 'finished' : 'reading'}
+              label={each.title}
+              description={describeRead(each.read, t)}
+              onPress={locked ? undefined : () => open(each)}
+            />
+          ))}
+        </SettingsGroup>
+      )}
+      {subject && <ReadSheet key={opening} {...subject} {...sheet} />}
+    </Section>
+  );
+}

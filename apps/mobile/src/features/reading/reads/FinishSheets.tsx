@@ -1,0 +1,109 @@
+import { readsOf } from '@rafta/logic/reading';
+import type { Book } from '@rafta/types';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Heart from 'lucide-react-native/icons/heart';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { Meta } from '../../../components/Meta';
+import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
+import { useNavigation } from '../../../routes';
+import { useRow } from '../../../state/records';
+import { save } from '../../../state/save';
+import { makeStyles, useTheme } from '../../../theme';
+import { BookCover } from '../../books/BookCover';
+import { saveStatus } from '../../books/saveStatus';
+import { BookPace } from '../history/BookPace';
+import { SideBySide } from '../SideBySide';
+import { useEditor } from '../useEditor';
+import { useReading } from '../useReading';
+import { describeRead } from './describeRead';
+import { endFinishing, useFinishing } from './finishing';
+import { ReadSheet, type ReadSubject } from './ReadSheet';
+
+/** The end of a book: the offer to mark it finished, then its dates and the way to its review. */
+export function FinishSheets(): ReactElement | null {
+  const { t } = useTranslation(['reading', 'bookDetail', 'common']);
+  const navigation = useNavigation();
+  const { bookId, stage, undo } = useFinishing();
+  const book = useRow('book', bookId);
+  if (!book) return null;
+
+  const review = (): void => {
+    endFinishing();
+    navigation.navigate('Review', { bookId: book.id });
+  };
+  return (
+    <>
+      <ConfirmSheet
+        visible={stage === 'offered'}
+        onClose={endFinishing}
+        title={t('bookDetail:progress.lastPage')}
+        message={book.title}
+        confirmLabel={t('bookDetail:progress.finish')}
+        cancelLabel={t('finish.notYet')}
+        onConfirm={() => saveStatus(book.id, 'finished')}
+      />
+      <Sheet
+        visible={stage === 'done'}
+        onClose={endFinishing}
+        title={t('finish.title')}
+        footer={
+          <>
+            <Button icon={Heart} label={t('finish.review')} onPress={review} />
+            <SideBySide>
+              <Button
+                variant="bare"
+                label={t('common:undo')}
+                onPress={() => save(() => undo).then(endFinishing)}
+              />
+              <Button variant="bare" label={t('common:done')} onPress={endFinishing} />
+            </SideBySide>
+          </>
+        }
+      >
+        <FinishedBook book={book} readId={undo.find(({ entity }) => entity === 'read')?.entityId} />
+        <BookPace book={book} />
+      </Sheet>
+    </>
+  );
+}
+
+function FinishedBook({ book, readId }: { book: Book; readId?: string }): ReactElement {
+  const { t } = useTranslation('reading');
+  const { size } = useTheme();
+  const styles = useStyles();
+  const { library, today } = useReading();
+  const { subject, opening, sheet, open } = useEditor<ReadSubject>();
+  const read = readsOf(library, book, today.zone).findLast(({ id }) => id === (readId ?? id));
+  const title = t('finish.changeDate');
+  return (
+    <View style={styles.book}>
+      <BookCover book={book} width={size.heroOverlap} />
+      <View style={styles.words}>
+        <Text variant="subtitle" numberOfLines={3}>
+          {book.title}
+        </Text>
+        {read && <Meta parts={describeRead(read, t)} tone="finished" />}
+        {read && (
+          <Button
+            compact
+            variant="muted"
+            icon={Calendar}
+            label={title}
+            onPress={() => open({ read, title })}
+          />
+        )}
+      </View>
+      {subject && <ReadSheet key={opening} {...subject} {...sheet} />}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  book: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  words: { flex: 1, alignItems: 'flex-start', gap: space.sm },
+}));

@@ -1,0 +1,57 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { datePartsOf, deleteRead, readFormSchema, saveRead, type Read } from '@rafta/logic/reading';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { Sheet } from '../../../components/Sheet';
+import { useBusy } from '../../../components/useBusy';
+import { save } from '../../../state/save';
+import { useToday } from '../../../state/today';
+import { RemoveButton } from '../RemoveButton';
+import type { EditorProps } from '../useEditor';
+import { PartialDateField } from './PartialDateField';
+
+export interface ReadSubject {
+  read: Read;
+  title: string;
+  removable?: boolean;
+}
+
+export function ReadSheet({ read, removable, ...sheet }: ReadSubject & EditorProps): ReactElement {
+  const { t } = useTranslation(['reading', 'common']);
+  const { date, zone } = useToday();
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(readFormSchema(date)),
+    defaultValues: {
+      startedOn: datePartsOf(read.startedOn, date),
+      finishedOn: datePartsOf(read.finishedOn, date),
+    },
+  });
+  const closeIf = (saved: boolean): void => (saved ? sheet.onClose() : undefined);
+  const [busy, submit] = useBusy(
+    handleSubmit((dates) =>
+      save((library) => saveRead(library, { ...read, ...dates }, zone)).then(closeIf),
+    ),
+  );
+  return (
+    <Sheet
+      {...sheet}
+      dirty={formState.isDirty}
+      footer={<Button label={t('common:save')} loading={busy} onPress={submit} />}
+    >
+      <PartialDateField control={control} name="startedOn" label={t('read.started')} />
+      {read.finished && (
+        <PartialDateField control={control} name="finishedOn" label={t('read.finished')} />
+      )}
+      {removable && (
+        <RemoveButton
+          label={t('read.remove')}
+          title={t('read.removeTitle')}
+          message={t('read.removeMessage')}
+          onConfirm={() => save((library) => deleteRead(library, read)).then(closeIf)}
+        />
+      )}
+    </Sheet>
+  );
+}

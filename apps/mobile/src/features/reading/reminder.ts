@@ -1,0 +1,47 @@
+import { cancelDaily, scheduleDaily } from '../../device/notifications';
+import { onForeground } from '../../device/foreground';
+import { i18n } from '../../i18n';
+import { deviceStore } from '../../state/deviceStore';
+import { useSession } from '../../state/session';
+import { showToast } from '../../state/toasts';
+
+/** Names both the notification and its Android channel. */
+export const REMINDER_ID = 'reminder';
+
+export const useReminder = deviceStore('reminder', { on: false, time: '21:00' });
+
+async function arrange(): Promise<void> {
+  await useReminder.loaded;
+  const { on, time } = useReminder.getState();
+  if (!on || useSession.getState().phase === 'signedOut') return cancelDaily(REMINDER_ID);
+  const t = i18n.getFixedT(null, 'reading', 'reminder');
+  const notice = {
+    id: REMINDER_ID,
+    title: t('noticeTitle'),
+    body: t('noticeBody'),
+    link: 'rafta://reading',
+    channel: { id: REMINDER_ID, name: t('title') },
+  };
+  await scheduleDaily(notice, time);
+}
+
+let lastArrangement = Promise.resolve();
+
+function rearrange(): void {
+  lastArrangement = lastArrangement
+    .then(arrange)
+    .catch(() => showToast(i18n.t('reading:reminder.failed'), { tone: 'danger' }));
+}
+
+/** Keeps the system's schedule in step with the setting, the language and the time zone. */
+export function watchReminder(): () => void {
+  rearrange();
+  i18n.on('languageChanged', rearrange);
+  const stops = [useReminder.subscribe(rearrange), onForeground(rearrange)];
+  return () => {
+    i18n.off('languageChanged', rearrange);
+    for (const stop of stops) stop();
+    // Android also unmounts the app when it is closed, and then the reminder must stay.
+    if (useSession.getState().phase === 'signedOut') rearrange();
+  };
+}

@@ -1,0 +1,22 @@
+import { goalStanding, STREAK_ENTITIES, type GoalStanding, type Today } from '@rafta/logic/reading';
+import type { Library } from '@rafta/logic/sync';
+import { useMemo } from 'react';
+import { useLibrary, useLoaded } from '../../state/records';
+import { useToday } from '../../state/today';
+
+export const READING_ENTITIES = [...STREAK_ENTITIES, 'book', 'read'] as const;
+
+/** What reading figures are worked out from. `library` and `today` can key a memo. */
+export function useReading(): { library: Library; today: Today; loaded: boolean } {
+  return {
+    library: useLibrary(...READING_ENTITIES),
+    today: useToday(),
+    loaded: useLoaded(...READING_ENTITIES),
+  };
+}
+
+export function useGoalStanding(): GoalStanding {
+  const library = useLibrary(...STREAK_ENTITIES);
+  const today = useToday();
+  return useMemo(() => goalStanding(library, today), [library, today]);
+}

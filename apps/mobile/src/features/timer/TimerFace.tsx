@@ -1,0 +1,51 @@
+import type { ReadingTimer } from '@rafta/logic/reading';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Meta } from '../../components/Meta';
+import { Pill } from '../../components/Pill';
+import { Text } from '../../components/Text';
+import { useRow } from '../../state/records';
+import { makeStyles, useLayout } from '../../theme';
+import { BookCover } from '../books/BookCover';
+import { useGoalStanding } from '../reading/useReading';
+import { TimerDigits } from './TimerDigits';
+
+/** The cover's width as a share of the window's height, so that short phones need no scrolling. */
+const COVER_SHARE = 0.19;
+
+export function TimerFace({ timer }: { timer: ReadingTimer }): ReactElement {
+  const { t } = useTranslation(['timer', 'reading']);
+  const styles = useStyles();
+  const { height } = useLayout();
+  const book = useRow('book', timer.bookId);
+  const { minutes, dailyMinutes } = useGoalStanding();
+  const running = timer.runningSince !== null;
+  return (
+    <View style={styles.face}>
+      {book && <BookCover book={book} width={Math.round(height * COVER_SHARE)} />}
+      <View style={styles.group}>
+        <Text variant="title" align="center" numberOfLines={3}>
+          {book?.title ?? timer.title}
+        </Text>
+        <Meta parts={book?.authors ?? []} align="center" numberOfLines={2} />
+      </View>
+      <View style={styles.group}>
+        <TimerDigits timer={timer} variant="colossal" tone={running ? 'default' : 'muted'} />
+        <Pill label={t(running ? 'running' : 'paused')} tone={running ? 'accent' : 'neutral'} />
+      </View>
+      <Meta
+        align="center"
+        parts={[
+          timer.fromPage > 0 && t('fromPage', { page: timer.fromPage }),
+          t('reading:goal.progress', { minutes, goal: dailyMinutes }),
+        ]}
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  face: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.xl },
+  group: { maxWidth: '100%', alignItems: 'center', gap: space.xs },
+}));

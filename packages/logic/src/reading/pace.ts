@@ -1,0 +1,63 @@
+import type { Book } from '@rafta/types';
+import { orderBy, sumBy } from 'es-toolkit';
+import type { Library } from '../sync';
+import { dayOf, type Day } from './days';
+import { pagesOf, startDayOf, type ReadingSession } from './sessionDays';
+import type { Today } from './zone';
+
+const RECENT_DAYS = 14;
+const FARTHEST_DAYS = 2 * 365;
+
+/** Sessions that turned no page, or lasted under a minute, say nothing of speed. */
+export function pagesAnHour(sessions: readonly ReadingSession[]): number | null {
+  const telling = sessions.filter((session) => session.seconds >= 60 && pagesOf(session) > 0);
+  if (telling.length === 0) return null;
+  return (sumBy(telling, pagesOf) * 3600) / sumBy(telling, ({ seconds }) => seconds);
+}
+
+/** From the last two weeks' sessions or, for a book read without the timer, from its start. */
+function pagesADay(library: Library, book: Book, { day, zone }: Today): number {
+  const startedOn = library.children('read', book.id).find(({ finished }) => !finished)?.startedOn;
+  const start = startedOn ? dayOf(startedOn) : -Infinity;
+  const timed = library
+    .children('readingSession', book.id)
+    .map((session) => ({ on: startDayOf(session, zone), pages: pagesOf(session) }))
+    .filter(({ on, pages }) => on >= start && pages > 0);
+  if (timed.length === 0) return start < day ? book.currentPage / (day - start + 1) : 0;
+  const begun = timed.reduce((earliest, { on }) => Math.min(earliest, on), day);
+  const since = Math.max(begun, day - RECENT_DAYS + 1);
+  return sumBy(timed, ({ on, pages }) => (on >= since ? pages : 0)) / (day - since + 1);
+}
+
+export interface Outlook {
+  secondsLeft: number | null;
+  finishDay: Day | null;
+}
+
+/** How much of a book is left at the reader's pace. Either part is null with too little to go on. */
+export function outlookOf(library: Library, book: Book, today: Today): Outlook {
+  const pagesLeft = (book.pageCount ?? 0) - book.currentPage;
+  if (book.status !== 'reading' || pagesLeft <= 0) return { secondsLeft: null, finishDay: null };
+  const speed = pagesAnHour(library.children('readingSession', book.id));
+  const daysLeft = Math.ceil(pagesLeft / pagesADay(library, book, today));
+  return {
+    secondsLeft: speed && Math.round((pagesLeft * 3600) / speed),
+    finishDay: daysLeft <= FARTHEST_DAYS ? today.day + daysLeft : null,
+  };
+}
+
+/** The books being read, with the one last taken up first. */
+export function currentBooks(library: Library): Book[] {
+  const later = (a: string, b: string): string => (a > b ? a : b);
+  const touched = library
+    .rows('book')
+    .filter(({ status }) => status === 'reading')
+    .map((book) => ({
+      book,
+      at: [
+        ...library.children('readingSession', book.id).map(({ endedAt }) => endedAt),
+        ...library.children('read', book.id).map(({ createdAt }) => createdAt),
+      ].reduce(later, ''),
+    }));
+  return orderBy(touched, ['at'], ['desc']).map(({ book }) => book);
+}

@@ -1,0 +1,142 @@
+import { field, type Book } from '@rafta/types';
+import { z } from 'zod';
+import { isPastLastPage } from '../books/progress';
+import { typedNumber } from '../books/typedValues';
+import { dateOf, dayOf, MINUTE_MS } from './days';
+import { startDayOf, startTimeOf, type ReadingSession, type SessionTimes } from './sessionDays';
+import type { TimerEnd } from './sessions';
+import { LONG_SESSION_SECONDS, unbrokenTimes } from './timer';
+import { instantAt, todayAt, utcOffsetAt } from './zone';
+
+/** The messages of these forms' issues. */
+export type SessionProblem = 'page' | 'pageCount' | 'minutes' | 'date' | 'future';
+
+const MINUTES_A_DAY = 24 * 60;
+const EARLIEST_DATE = '1970-01-02';
+
+type Paged = Pick<Book, 'pageCount'>;
+export type EndPageValues = Record<'toPage' | 'pageCount', string>;
+export type StopValues = EndPageValues & { minutes: string };
+export type SessionValues = StopValues & { date: string; time: string | null; fromPage: string };
+export type SessionEntry = Omit<ReadingSession, 'id' | 'bookId'> & Paged;
+
+const page = z
+  .string()
+  .transform(typedNumber)
+  .refine((value) => value === null || field.page.safeParse(value).success, 'page');
+const length = z
+  .string()
+  .transform((text) => typedNumber(text) ?? 0)
+  .refine((minutes) => minutes >= 1 && minutes <= MINUTES_A_DAY, 'minutes');
+
+/** The page count is asked for only when the page is past the book's end. */
+function correctedCount(
+  book: Paged,
+  toPage: number | null,
+  typed: string,
+  context: z.RefinementCtx,
+): number | null {
+  if (toPage === null || !isPastLastPage(book, toPage)) return null;
+  const count = page.safeParse(typed).data ?? 0;
+  if (count < toPage)
+    context.addIssue({ code: 'custom', path: ['pageCount'], message: 'pageCount' });
+  return count;
+}
+
+export const wholeMinutes = (seconds: number): number => Math.max(1, Math.floor(seconds / 60));
+
+export function stopFormSchema(book: Paged, seconds: number): z.ZodType<TimerEnd, StopValues> {
+  const isLong = seconds > LONG_SESSION_SECONDS;
+  return z
+    .object({ toPage: page, pageCount: z.string(), minutes: length })
+    .transform(({ toPage, pageCount, minutes }, context) => ({
+      toPage,
+      pageCount: correctedCount(book, toPage, pageCount, context),
+      minutes: isLong && minutes !== wholeMinutes(seconds) ? minutes : null,
+    }));
+}
+
+export function sessionFormValues(session: ReadingSession, zone: string): SessionValues {
+  return {
+    date: dateOf(startDayOf(session, zone)),
+    time: startTimeOf(session, zone),
+    minutes: String(wholeMinutes(session.seconds)),
+    fromPage: String(session.fromPage),
+    toPage: String(session.toPage),
+    pageCount: '',
+  };
+}
+
+interface Setting {
+  now: number;
+  zone: string;
+  /** The session being edited. */
+  before?: ReadingSession;
+}
+
+/** Without a time, it has just ended, or lies around noon of an earlier day: always within its day. */
+function unstatedStart(date: string, seconds: number, { now, zone }: Setting): number {
+  const midnight = instantAt(dayOf(date), '00:00', zone);
+  const end =
+    date === todayAt(now, zone).date ? now : instantAt(dayOf(date), '12:00', zone) + seconds * 500;
+  return Math.max(midnight, end - seconds * 1000);
+}
+
+/** What the reader left alone stays exact, and a session stays in the zone where it happened. */
+function typedTimes(
+  date: string,
+  time: string | null,
+  minutes: number,
+  setting: Setting,
+): SessionTimes {
+  const { before, zone } = setting;
+  const seconds =
+    before && minutes === wholeMinutes(before.seconds) ? before.seconds : minutes * 60;
+  if (!before || time === null) {
+    const start =
+      time === null ? unstatedStart(date, seconds, setting) : instantAt(dayOf(date), time, zone);
+    return unbrokenTimes(start, utcOffsetAt(start, zone), seconds);
+  }
+  const { startedAt, endedAt, split } = before;
+  const utcOffset = before.utcOffset ?? utcOffsetAt(Date.parse(startedAt), zone);
+  const shown = sessionFormValues(before, zone);
+  if (date === shown.date && time === shown.time && seconds === before.seconds) {
+    return { startedAt, endedAt, utcOffset, seconds, split };
+  }
+  return unbrokenTimes(
+    Date.parse(`${date}T${time}:00Z`) - utcOffset * MINUTE_MS,
+    utcOffset,
+    seconds,
+  );
+}
+
+export function sessionFormSchema(
+  book: Paged,
+  setting: Setting,
+): z.ZodType<SessionEntry, SessionValues> {
+  const today = todayAt(setting.now, setting.zone).date;
+  return z
+    .object({
+      date: z.iso
+        .date('date')
+        .refine((date) => date >= EARLIEST_DATE, 'date')
+        .refine((date) => date <= today, 'future'),
+      time: z.string().nullable(),
+      minutes: length,
+      fromPage: page,
+      toPage: page,
+      pageCount: z.string(),
+    })
+    .transform(({ date, time, minutes, fromPage, toPage, pageCount }, context) => {
+      const times = typedTimes(date, time, minutes, setting);
+      if (Date.parse(times.startedAt) > setting.now) {
+        context.addIssue({ code: 'custom', path: ['time'], message: 'future' });
+      }
+      return {
+        ...times,
+        fromPage: fromPage ?? 0,
+        toPage: toPage ?? fromPage ?? 0,
+        pageCount: correctedCount(book, toPage, pageCount, context),
+      };
+    });
+}

@@ -1,0 +1,88 @@
+import type { Book } from '@rafta/types';
+import { range, sortBy, sumBy } from 'es-toolkit';
+import type { Library } from '../sync';
+import { dateOf, periodOf, type Period } from './days';
+import { readingLog, type LoggedDay, type ReadingLog } from './log';
+import { pagesAnHour } from './pace';
+import { readsOf } from './reads';
+import { pagesOf, startDayOf, type ReadingSession } from './sessionDays';
+
+export interface Finish {
+  book: Book;
+  finishedOn: string;
+  /** The pages of this read that no session accounts for. */
+  untimedPages: number;
+}
+
+export interface Totals {
+  seconds: number;
+  pages: number;
+  daysRead: number;
+  pagesAnHour: number | null;
+  /** One for each read, in order. A read known only to its year is in no month. */
+  finishes: Finish[];
+}
+
+const daysIn = (log: ReadingLog, { first, last }: Period): Readonly<LoggedDay>[] =>
+  range(first, last + 1).flatMap((day) => log.get(day) ?? []);
+
+export const secondsIn = (log: ReadingLog, period: Period): number =>
+  sumBy(daysIn(log, period), ({ seconds }) => seconds);
+
+function finishesOf(library: Library, book: Book, zone: string): Finish[] {
+  const sessions = library.children('readingSession', book.id);
+  const length = book.pageCount ?? 0;
+  let spent = 0;
+  return readsOf(library, book, zone).flatMap(({ finished, finishedOn }) => {
+    if (!finished || !finishedOn) return [];
+    const { last } = periodOf(finishedOn);
+    const timedSoFar = sumBy(sessions, (session) =>
+      startDayOf(session, zone) <= last ? pagesOf(session) : 0,
+    );
+    const timed = Math.max(0, Math.min(length, timedSoFar - spent));
+    spent += timed;
+    return { book, finishedOn, untimedPages: length - timed };
+  });
+}
+
+function finishesIn(
+  library: Library,
+  period: Period,
+  sessions: ReadingSession[],
+  zone: string,
+): Finish[] {
+  const [from, to] = [dateOf(period.first), dateOf(period.last)];
+  function isWithin(date: string): boolean {
+    if (date.length === from.length) return date >= from && date <= to;
+    const { first, last } = periodOf(date);
+    return first >= period.first && last <= period.last;
+  }
+
+  const books = new Set<Book | undefined>();
+  for (const { bookId, finishedOn } of library.rows('read')) {
+    if (finishedOn && isWithin(finishedOn)) books.add(library.row('book', bookId));
+  }
+  for (const { bookId, toPage } of sessions) {
+    const book = library.row('book', bookId);
+    if (book?.pageCount === toPage) books.add(book);
+  }
+  const finishes = [...books].flatMap((book) => (book ? finishesOf(library, book, zone) : []));
+  return sortBy(
+    finishes.filter(({ finishedOn }) => isWithin(finishedOn)),
+    ['finishedOn'],
+  );
+}
+
+/** Timed pages count on their day, and the rest of a book on the day that it was finished. */
+export function totalsIn(library: Library, period: Period, zone: string): Totals {
+  const days = daysIn(readingLog(library, zone), period);
+  const sessions = days.flatMap((day) => day.sessions);
+  const finishes = finishesIn(library, period, sessions, zone);
+  return {
+    seconds: sumBy(days, ({ seconds }) => seconds),
+    pages: sumBy(days, ({ pages }) => pages) + sumBy(finishes, ({ untimedPages }) => untimedPages),
+    daysRead: days.length,
+    pagesAnHour: pagesAnHour(sessions),
+    finishes,
+  };
+}
