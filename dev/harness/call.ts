@@ -1,4 +1,10 @@
-import { errorReplySchema, type Endpoint, type ReplyOf, type RequestOf } from '@rafta/types';
+import {
+  errorReplySchema,
+  imageBytes,
+  type Endpoint,
+  type ReplyOf,
+  type RequestOf,
+} from '@rafta/types';
 
 /** A reply in the API's error shape. */
 export class Refusal extends Error {
@@ -42,12 +48,15 @@ export const callerFor =
     const response = await fetch(url, {
       method: endpoint.method,
       headers: {
-        'content-type': 'application/json',
+        'content-type':
+          endpoint.body === imageBytes ? 'application/octet-stream' : 'application/json',
         ...(token && { authorization: `Bearer ${token}` }),
       },
-      body: JSON.stringify(body),
+      body: body instanceof Uint8Array ? new Uint8Array(body) : JSON.stringify(body),
     });
     if (!response.ok) throw new Refusal(response.status, await response.json());
+    if (endpoint.reply === imageBytes)
+      return Buffer.from(await response.arrayBuffer()) as ReplyOf<E>;
     const reply: unknown = endpoint.reply && (await response.json());
     // Checked but returned as it came, so that a test sees any field that should not be there.
     endpoint.reply?.parse(reply);

@@ -1,4 +1,4 @@
-import { errorReplySchema } from '@rafta/types';
+import { errorReplySchema, imageBytes } from '@rafta/types';
 import { z } from 'zod';
 import { version } from '../../package.json';
 import { fromRoot } from '../paths';
@@ -24,9 +24,10 @@ function schemaOf(schema: z.ZodType, io: Direction): z.core.JSONSchema.JSONSchem
   return converted;
 }
 
-const jsonOf = (schema: z.ZodType, io: Direction): object => ({
-  'application/json': { schema: schemaOf(schema, io) },
-});
+const contentOf = (schema: z.ZodType, io: Direction): object =>
+  schema === imageBytes
+    ? { 'image/*': {} }
+    : { 'application/json': { schema: schemaOf(schema, io) } };
 
 function parametersOf(place: 'path' | 'query', shape: z.ZodObject | undefined): object[] {
   if (!shape) return [];
@@ -47,10 +48,10 @@ function operationOf({ area, name, endpoint }: NamedEndpoint): object {
     summary,
     security: { public: [], reader: [{ token: [] }], staff: [{ token: ['staff'] }] }[access],
     parameters: [...parametersOf('path', params), ...parametersOf('query', query)],
-    requestBody: body && { required: true, content: jsonOf(body, 'input') },
+    requestBody: body && { required: true, content: contentOf(body, 'input') },
     responses: {
       ...(reply
-        ? { 200: { description: 'Success', content: jsonOf(reply, 'output') } }
+        ? { 200: { description: 'Success', content: contentOf(reply, 'output') } }
         : { 204: { description: 'Success' } }),
       default: { $ref: '#/components/responses/Error' },
     },
@@ -66,7 +67,7 @@ export async function describeApi(): Promise<string> {
   const components = {
     securitySchemes: { token: { type: 'http', scheme: 'bearer' } },
     responses: {
-      Error: { description: 'Any failure', content: jsonOf(errorReplySchema, 'output') },
+      Error: { description: 'Any failure', content: contentOf(errorReplySchema, 'output') },
     },
   };
   const document = { openapi: '3.1.0', info: { title: 'Rafta', version }, paths, components };

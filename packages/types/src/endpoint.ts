@@ -1,4 +1,7 @@
-import type { z } from 'zod';
+import { z } from 'zod';
+
+/** A body or reply that travels as a picture's own bytes, not as JSON. */
+export const imageBytes = z.custom<Uint8Array>((value) => value instanceof Uint8Array);
 
 /** One HTTP operation. The server, the app's client and the OpenAPI document all read it. */
 export interface Endpoint {

@@ -1,5 +1,6 @@
 import {
   errorReplySchema,
+  imageBytes,
   type Endpoint,
   type ErrorCode,
   type ReplyOf,
@@ -44,7 +45,6 @@ export function setCredentials(next: Credentials | null): void {
 
 const http = axios.create({
   baseURL: serverAddress,
-  responseType: 'json',
   // A Wi-Fi sign-in page answers 200 with HTML, which must not pass for a reply.
   transitional: { silentJSONParsing: false },
 });
@@ -73,12 +73,19 @@ export async function call<E extends Endpoint>(
         encodeURIComponent(String(params?.[name])),
       ),
       params: query,
-      data: body,
-      headers: token ? { Authorization: `Bearer ${token}` } : {},
+      // Axios sends the whole buffer behind a view, so the bytes get one of their own.
+      data: body instanceof Uint8Array ? new Uint8Array(body).buffer : body,
+      headers: {
+        ...(token && { Authorization: `Bearer ${token}` }),
+        ...(endpoint.body === imageBytes && { 'Content-Type': 'application/octet-stream' }),
+      },
+      responseType: endpoint.reply === imageBytes ? 'arraybuffer' : 'json',
       signal: options.signal,
       timeout: options.timeoutMs ?? TIMEOUT_MS,
     });
-    return response.data as ReplyOf<E>;
+    const reply: unknown =
+      endpoint.reply === imageBytes ? new Uint8Array(response.data) : response.data;
+    return reply as ReplyOf<E>;
   } catch (thrown) {
     const error = toApiError(thrown);
     // A late refusal of an earlier token says nothing about the present one.

@@ -2,19 +2,15 @@ import { hueOf } from '@rafta/logic/shelving';
 import type { Book } from '@rafta/types';
 import type { ComponentProps, ReactElement } from 'react';
 import { Cover } from '../../components/Cover';
+import { useCoverUri } from '../covers/useCoverUri';
 
 interface Props extends Omit<ComponentProps<typeof Cover>, 'title' | 'byline' | 'hue' | 'uri'> {
-  book: Pick<Book, 'title' | 'authors' | 'coverUrl'>;
+  book: Pick<Book, 'title' | 'authors' | 'coverUrl'> & { id?: string };
 }
 
 export function BookCover({ book, ...cover }: Props): ReactElement {
+  const uri = useCoverUri(book);
   return (
-    <Cover
-      title={book.title}
-      byline={book.authors[0]}
-      hue={hueOf(book)}
-      uri={book.coverUrl}
-      {...cover}
-    />
+    <Cover title={book.title} byline={book.authors[0]} hue={hueOf(book)} uri={uri} {...cover} />
   );
 }

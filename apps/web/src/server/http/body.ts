@@ -3,7 +3,7 @@ import { HttpError } from './HttpError';
 const utf8 = new TextDecoder('utf-8', { fatal: true });
 
 /** Stops reading at the first byte past `maxBytes`, whatever the headers promised. */
-async function readBytes(request: Request, maxBytes: number): Promise<Buffer> {
+export async function readBytes(request: Request, maxBytes: number): Promise<Buffer> {
   const tooLarge = (): HttpError =>
     new HttpError('too_large', `The body may hold at most ${maxBytes} bytes.`);
   if (Number(request.headers.get('content-length')) > maxBytes) throw tooLarge();

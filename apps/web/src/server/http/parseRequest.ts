@@ -1,6 +1,6 @@
-import type { Endpoint, ParsedRequest } from '@rafta/types';
+import { imageBytes, type Endpoint, type ParsedRequest } from '@rafta/types';
 import type { z } from 'zod';
-import { readJson } from './body';
+import { readBytes, readJson } from './body';
 import { HttpError } from './HttpError';
 
 const DEFAULT_MAX_BYTES = 64 * 1024;
@@ -22,9 +22,10 @@ export async function parseRequest<E extends Endpoint>(
   request: Request,
   pathParams: Promise<unknown>,
 ): Promise<ParsedRequest<E>> {
+  const readBody = body === imageBytes ? readBytes : readJson;
   return {
     params: params && parse('params', params, await pathParams),
     query: query && parse('query', query, Object.fromEntries(new URL(request.url).searchParams)),
-    body: body && parse('body', body, await readJson(request, maxBytes)),
+    body: body && parse('body', body, await readBody(request, maxBytes)),
   } as ParsedRequest<E>;
 }

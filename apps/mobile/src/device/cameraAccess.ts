@@ -1,0 +1,13 @@
+import { Linking } from 'react-native';
+import { VisionCamera } from 'react-native-vision-camera';
+
+/** Asks only where the reader has not answered yet. */
+export async function askForCamera(): Promise<boolean> {
+  const status = VisionCamera.cameraPermissionStatus;
+  return status === 'not-determined'
+    ? VisionCamera.requestCameraPermission()
+    : status === 'authorized';
+}
+
+/** Null where an app cannot open them. */
+export const openCameraSettings: (() => Promise<void>) | null = () => Linking.openSettings();

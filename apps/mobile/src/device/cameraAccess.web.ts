@@ -1,0 +1,1 @@
+export const openCameraSettings: (() => Promise<void>) | null = null;

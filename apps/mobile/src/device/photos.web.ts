@@ -1,0 +1,36 @@
+import {
+  PHOTO_QUALITY,
+  PHOTO_SIDE,
+  type Photo,
+  type PhotoOutcome,
+  type PhotoSource,
+} from './photoShapes';
+
+async function shrink(file: File): Promise<Photo> {
+  const picture = await createImageBitmap(file);
+  const scale = Math.min(1, PHOTO_SIDE / Math.max(picture.width, picture.height));
+  const [width, height] = [Math.ceil(picture.width * scale), Math.ceil(picture.height * scale)];
+  const canvas = new OffscreenCanvas(width, height);
+  const pen = canvas.getContext('2d') as OffscreenCanvasRenderingContext2D;
+  // JPEG would turn whatever is transparent black, and black print with it.
+  const paper = pen.createImageData(width, height);
+  paper.data.fill(255);
+  pen.putImageData(paper, 0, 0);
+  pen.imageSmoothingQuality = 'high';
+  pen.drawImage(picture, 0, 0, width, height);
+  picture.close();
+  const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: PHOTO_QUALITY });
+  return { uri: URL.createObjectURL(jpeg), width, height };
+}
+
+export function pickPhoto(source: PhotoSource): Promise<PhotoOutcome> {
+  const input = Object.assign(document.createElement('input'), { type: 'file', accept: 'image/*' });
+  if (source === 'camera') input.setAttribute('capture', 'environment');
+  return new Promise((resolve) => {
+    input.oncancel = () => resolve('cancelled');
+    input.onchange = () => {
+      const file = input.files?.[0];
+      resolve(file ? shrink(file).catch(() => 'unreadable' as const) : 'cancelled');
+    };
+  });
+}

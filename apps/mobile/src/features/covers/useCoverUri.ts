@@ -1,0 +1,15 @@
+import { coverIdOf } from '@rafta/types/endpoints/media';
+import { serverAddress } from '../../device/serverAddress';
+import { useWaitingCovers } from './waitingCovers';
+
+/** Where a book's picture is. An address on any other server is ignored: it would learn who looks. */
+export function useCoverUri({
+  id,
+  coverUrl,
+}: {
+  id?: string;
+  coverUrl: string | null;
+}): string | null {
+  const waiting = useWaitingCovers((all) => (id ? all[id]?.uri : undefined));
+  return waiting ?? (coverIdOf(coverUrl) ? serverAddress.replace(/\/$/, '') + coverUrl : null);
+}

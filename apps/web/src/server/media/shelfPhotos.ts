@@ -1,0 +1,54 @@
+import { and, eq, gt, lte, type SQL } from 'drizzle-orm';
+import type { ServerContext } from '../context';
+import { shelfPhotos } from '../db/tables/media';
+import { HttpError } from '../http/HttpError';
+import type { Job } from '../jobs/scheduler';
+import { instantFrom, MINUTE } from '../services/clock';
+import { cleanPicture, newPictureId } from './pictures';
+
+const BOUNDS = { width: 2048, height: 2048 };
+const LIFE_MS = 10 * MINUTE;
+
+const ownPhoto = (readerId: string, id: string): SQL | undefined =>
+  and(eq(shelfPhotos.readerId, readerId), eq(shelfPhotos.id, id));
+
+export async function storeShelfPhoto(
+  { db, clock }: ServerContext,
+  readerId: string,
+  bytes: Uint8Array,
+): Promise<{ id: string; expiresAt: string }> {
+  const jpeg = await cleanPicture(bytes, BOUNDS);
+  const photo = { id: newPictureId(), expiresAt: instantFrom(clock, LIFE_MS) };
+  await db.insert(shelfPhotos).values({ ...photo, readerId, jpeg });
+  return photo;
+}
+
+/** The JPEG. Another reader's photo, like an expired one, is not found. */
+export async function readShelfPhoto(
+  { db, clock }: ServerContext,
+  readerId: string,
+  id: string,
+): Promise<Buffer> {
+  const [photo] = await db
+    .select({ jpeg: shelfPhotos.jpeg })
+    .from(shelfPhotos)
+    .where(and(ownPhoto(readerId, id), gt(shelfPhotos.expiresAt, instantFrom(clock))));
+  if (!photo) throw new HttpError('not_found', 'There is no such photo, or it has expired.');
+  return photo.jpeg;
+}
+
+export async function deleteShelfPhoto(
+  { db }: ServerContext,
+  readerId: string,
+  id: string,
+): Promise<void> {
+  await db.delete(shelfPhotos).where(ownPhoto(readerId, id));
+}
+
+export const forgetShelfPhotos: Job = {
+  name: 'forget-shelf-photos',
+  everyMs: MINUTE,
+  async run({ db, clock }) {
+    await db.delete(shelfPhotos).where(lte(shelfPhotos.expiresAt, instantFrom(clock)));
+  },
+};
