@@ -3,6 +3,7 @@ module.exports = {
   roots: ['<rootDir>/tests'],
   testTimeout: 120_000,
   resolver: 'react-native-worklets/jest/resolver',
+  moduleNameMapper: { '/specs/NativeRaftaSystem$': '<rootDir>/tests/doubles/raftaSystem.ts' },
   transform: { '\\.(m?js|tsx?)$': ['babel-jest', { configFile: `${__dirname}/babel.config.js` }] },
   // These ship only as ES modules or as uncompiled source.
   transformIgnorePatterns: [

@@ -1,0 +1,3 @@
+export * from './dailyQuote';
+export * from './lockScreenTimer';
+export * from './shapes';
