@@ -1,15 +1,15 @@
 // Makes both release bundles and compiles them with Hermes, which needs no phone SDK.
-// It catches imports and syntax that only the browser accepts.
-import { execFileSync } from 'node:child_process';
-import { mkdirSync, statSync } from 'node:fs';
-import { createRequire } from 'node:module';
-import { dirname, join } from 'node:path';
+// It catches imports and syntax that only the browser accepts, and files that must not ship.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
+import { join } from 'node:path';
+import { fromRoot } from './paths';
+import { straysAmong } from './phone/bundle/strays';
+import { fromApp, inPackage, PLATFORMS } from './phone/paths';
 
-const app = join(import.meta.dirname, '../apps/mobile');
-const output = join(app, 'node_modules/.cache/bundles');
-const { resolve } = createRequire(join(app, 'package.json'));
-const inPackage = (name: string, path: string): string =>
-  join(dirname(resolve(`${name}/package.json`)), path);
+const OUTPUT = fromApp('node_modules/.cache/bundles');
 
 const HERMESC: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
@@ -17,33 +17,56 @@ const HERMESC: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'win64-bin/hermesc.exe',
 };
 
-function run(command: string, args: string[]): void {
+const env = {
   // These bundles are only checked, never installed, so any address will do.
-  const env = { RAFTA_SERVER_URL: 'https://rafta.example', ...process.env };
-  execFileSync(command, args, { cwd: app, env, stdio: 'inherit' });
+  RAFTA_SERVER_URL: 'https://rafta.example',
+  RAFTA_TRANSFORMS_DIR: join(OUTPUT, 'transforms'),
+  ...process.env,
+};
+
+async function run(command: string, args: string[]): Promise<void> {
+  const [code] = await once(
+    spawn(command, args, { cwd: fromApp(), env, stdio: 'inherit' }),
+    'exit',
+  );
+  if (code !== 0) throw new Error(`"${[command, ...args].join(' ')}" failed.`);
 }
 
-mkdirSync(output, { recursive: true });
-const asked = process.argv.slice(2);
-
-for (const platform of asked.length > 0 ? asked : ['android', 'ios']) {
-  const script = join(output, `${platform}.js`);
-  const bytecode = join(output, `${platform}.hbc`);
-  run(process.execPath, [
+async function bundle(platform: string, script: string): Promise<void> {
+  await run(process.execPath, [
     inPackage('react-native', 'cli.js'),
     'bundle',
+    `--config=${fromRoot('dev/phone/bundle/metro.config.cjs')}`,
+    // Left alone, Metro uses one of two cores.
+    `--max-workers=${availableParallelism()}`,
     `--platform=${platform}`,
     '--dev=false',
     '--minify=false',
     '--entry-file=index.js',
     `--bundle-output=${script}`,
+    `--sourcemap-output=${script}.map`,
   ]);
-  run(inPackage('hermes-compiler', `hermesc/${HERMESC[process.platform]}`), [
-    '-emit-binary',
-    '-O0',
-    '-w',
-    `-out=${bytecode}`,
-    script,
-  ]);
+  const { sources } = JSON.parse(readFileSync(`${script}.map`, 'utf8')) as { sources: string[] };
+  if (!sources.includes(fromApp('index.js'))) throw new Error('The source map names no app.');
+  const strays = straysAmong(sources);
+  if (strays.length > 0) throw new Error(`The ${platform} bundle holds:\n${strays.join('\n')}`);
+}
+
+async function compile(platform: string, script: string): Promise<void> {
+  const bytecode = join(OUTPUT, `${platform}.hbc`);
+  const hermesc = inPackage('hermes-compiler', `hermesc/${HERMESC[process.platform]}`);
+  await run(hermesc, ['-emit-binary', '-O0', '-w', `-out=${bytecode}`, script]);
   console.log(`${platform}: ${(statSync(bytecode).size / 1e6).toFixed(1)} MB of Hermes bytecode`);
 }
+
+rmSync(OUTPUT, { recursive: true, force: true });
+mkdirSync(OUTPUT, { recursive: true });
+const asked = process.argv.slice(2);
+const compiling: Promise<void>[] = [];
+
+for (const platform of asked.length > 0 ? asked : PLATFORMS) {
+  const script = join(OUTPUT, `${platform}.js`);
+  await bundle(platform, script);
+  compiling.push(compile(platform, script));
+}
+await Promise.all(compiling);

@@ -1,11 +1,16 @@
+// Expo's own fetch needs streams that only Expo's bundler supplies, so the app keeps React Native's.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+const INLINED = ['RAFTA_SERVER_URL', 'EXPO_PUBLIC_USE_RN_FETCH'];
+
 module.exports = (api) => {
   const serverUrl = api.cache.using(() => process.env.RAFTA_SERVER_URL);
-  if (api.env('production') && !serverUrl) {
-    throw new Error('Set RAFTA_SERVER_URL to the address of the server that this release uses.');
+  if (api.env('production') && !serverUrl?.startsWith('https://')) {
+    throw new Error('Set RAFTA_SERVER_URL to the https:// address of this release’s server.');
   }
   return {
     // Expo's preset adds the worklets plugin, and unlike React Native's own it can compile three.
     presets: ['babel-preset-expo'],
-    plugins: [['transform-inline-environment-variables', { include: ['RAFTA_SERVER_URL'] }]],
+    plugins: [['transform-inline-environment-variables', { include: INLINED }]],
   };
 };

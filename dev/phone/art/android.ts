@@ -52,7 +52,10 @@ export async function androidArt(): Promise<Art> {
     [`${RES}/values-night/colors.xml`]: colorResources(widgetColors('dark')),
     // A launcher may mask all but the middle 66 of these 108.
     [`${RES}/drawable/launcher_mark.xml`]: vector(108, 0.46),
-    [`${RES}/drawable/splash_mark.xml`]: vector(SPLASH_CANVAS_DP, SPLASH_MARK_DP / SPLASH_CANVAS_DP),
+    [`${RES}/drawable/splash_mark.xml`]: vector(
+      SPLASH_CANVAS_DP,
+      SPLASH_MARK_DP / SPLASH_CANVAS_DP,
+    ),
     [`${RES}/drawable/ic_notification.xml`]: vector(24, 1, schemes.dark.onScrim),
   };
   for (const [density, pixels] of Object.entries(ICON_PIXELS)) {

@@ -1,0 +1,3 @@
+const appConfig = require('../../../apps/mobile/metro.config');
+
+module.exports = { ...appConfig, transformerPath: require.resolve('./transformOnce.cjs') };
