@@ -1,0 +1,4 @@
+import { useSoundSettings } from './soundSettings';
+import { useSoundscape } from './useSoundscape';
+
+export const useReadingSounds = (): void => useSoundscape(useSoundSettings().whileReading);
