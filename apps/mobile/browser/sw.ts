@@ -7,6 +7,8 @@ declare const self: ServiceWorkerGlobalScope;
 
 const NEEDED_TO_START = /^index\.html$|^assets\/(?!.*\.wasm).*\.(js|css|ttf|svg)$/;
 const SERVER_PAGES = /^\/(api|admin|privacy|terms|delete-account|_next)([/?]|$)/;
+// A PDF's East Asian character maps: a great many files, which few readers need.
+const KEPT_ONCE_USED = /\/cmaps\//;
 const LARGE_ASSETS = 'rafta-large-assets';
 
 const files = self.__WB_MANIFEST as PrecacheEntry[];
@@ -23,11 +25,14 @@ async function keepLargeAssets(): Promise<void> {
   const cache = await caches.open(LARGE_ASSETS);
   const missing = new Set(largeAssets.values());
   for (const { url } of await cache.keys()) if (!missing.delete(url)) await cache.delete(url);
-  for (const url of missing) await cache.add(url);
+  for (const url of missing) if (!KEPT_ONCE_USED.test(url)) await cache.add(url);
 }
 
 async function largeAsset({ url, request }: { url: URL; request: Request }): Promise<Response> {
-  const kept = await caches.match(largeAssets.get(url.pathname) ?? url, { ignoreVary: true });
+  const key = largeAssets.get(url.pathname) ?? url;
+  const cache = await caches.open(LARGE_ASSETS);
+  const find = (): Promise<Response | undefined> => cache.match(key, { ignoreVary: true });
+  const kept = (await find()) ?? (await cache.add(key).then(find, () => undefined));
   if (!kept) return fetch(request);
   // A player asks for a sound piece by piece.
   return request.headers.has('range') ? createPartialResponse(request, kept) : kept;
@@ -46,4 +51,14 @@ self.addEventListener('message', (event) => {
   if (type === 'KEEP_LARGE_ASSETS') {
     event.waitUntil(keepLargeAssets().then(() => event.ports[0]?.postMessage(null)));
   }
+});
+
+async function showScreen(path: string): Promise<void> {
+  const [open] = await self.clients.matchAll({ type: 'window' });
+  await (open ? open.focus().then(() => open.navigate(path)) : self.clients.openWindow(path));
+}
+
+self.addEventListener('notificationclick', (event) => {
+  event.notification.close();
+  event.waitUntil(showScreen((event.notification.data as { path: string }).path));
 });
