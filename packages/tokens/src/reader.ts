@@ -1,3 +1,4 @@
+import { colord } from 'colord';
 import { hsl } from './color';
 
 export const PAGE_TONE_NAMES = ['white', 'sepia', 'dark'] as const;
@@ -8,3 +9,14 @@ export const pageTones: Record<PageToneName, { page: string; ink: string; inkMut
   sepia: { page: '#f3e7cf', ink: hsl(30, 36, 16), inkMuted: hsl(30, 22, 34) },
   dark: { page: hsl(240, 8, 12), ink: hsl(40, 12, 86), inkMuted: hsl(240, 5, 65) },
 };
+
+/** Two ways to bring a white page to each tone: a colour blended over it, or a filter on it. */
+export const pageToning = {
+  white: { blend: 'multiply', wash: pageTones.white.page, filter: 'brightness(1)' },
+  sepia: { blend: 'multiply', wash: pageTones.sepia.page, filter: 'brightness(0.83) sepia(0.43)' },
+  dark: {
+    blend: 'difference',
+    wash: colord(pageTones.dark.page).invert().toHex(),
+    filter: 'invert(0.88) hue-rotate(180deg)',
+  },
+} as const;

@@ -1,0 +1,105 @@
+import { maxBy, median, partition } from 'es-toolkit';
+
+interface Point {
+  x: number;
+  y: number;
+}
+
+/** A run of text as a recogniser found it: where its baseline starts and ends in the picture. */
+export interface FoundLine {
+  text: string;
+  start: Point;
+  end: Point;
+  height: number;
+}
+
+export interface PageLine {
+  text: string;
+  opensParagraph: boolean;
+}
+
+interface Level {
+  text: string;
+  left: number;
+  right: number;
+  y: number;
+}
+
+/** Turns the page until its lines lie level, whether it was held askew or on its side. */
+function levelled(lines: readonly FoundLine[]): Level[] {
+  const run = (axis: keyof Point): number =>
+    lines.reduce((sum, { start, end }) => sum + end[axis] - start[axis], 0);
+  const angle = Math.atan2(run('y'), run('x'));
+  const along = ({ x, y }: Point): number => x * Math.cos(angle) + y * Math.sin(angle);
+  const down = ({ x, y }: Point): number => y * Math.cos(angle) - x * Math.sin(angle);
+  return lines
+    .map(({ text, start, end }) => ({
+      text: text.normalize().replace(/\s+/g, ' ').trim(),
+      left: along(start),
+      right: along(end),
+      y: (down(start) + down(end)) / 2,
+    }))
+    .sort((a, b) => a.y - b.y);
+}
+
+/** Where two columns or facing pages part: more lines stand side by side there than cross it. */
+function gutterOf(lines: Level[], height: number): number | undefined {
+  const candidates = lines.map(({ right: x }) => {
+    const before = lines.filter(({ right }) => right <= x);
+    const after = lines.filter(({ left }) => left > x + height / 2);
+    const paired = after.filter(({ y }) => before.some((line) => Math.abs(line.y - y) < height));
+    const crossing = lines.length - before.length - after.length;
+    return { x, score: paired.length < 2 ? 0 : paired.length - crossing };
+  });
+  const best = maxBy(candidates, ({ score }) => score);
+  return best && best.score > 0 ? best.x : undefined;
+}
+
+function columnsOf(lines: Level[], height: number): Level[][] {
+  const gutter = gutterOf(lines, height);
+  if (gutter === undefined) return lines.length > 0 ? [lines] : [];
+  const heading = lines.findIndex(({ left, right }) => left <= gutter && right > gutter);
+  const parts =
+    heading < 0
+      ? partition(lines, ({ left }) => left <= gutter)
+      : [lines.slice(0, heading), lines.slice(heading, heading + 1), lines.slice(heading + 1)];
+  if (parts.some((part) => part.length === lines.length)) return [lines];
+  return parts.flatMap((part) => columnsOf(part, height));
+}
+
+/** Joins the pieces of each printed line, which a wide space may have parted. */
+function rowsOf(column: Level[], height: number): Level[] {
+  const rows: Level[][] = [];
+  for (const piece of column) {
+    const row = rows.at(-1);
+    if (row?.every(({ y }) => piece.y - y < height / 2)) row.push(piece);
+    else rows.push([piece]);
+  }
+  return rows.map((row) =>
+    row
+      .sort((a, b) => a.left - b.left)
+      .reduce((line, { text, right }) => ({ ...line, right, text: `${line.text} ${text}` })),
+  );
+}
+
+/** A paragraph opens with an indent, after a gap, or after a line that stopped well short. */
+function withParagraphs(rows: Level[], height: number): PageLine[] {
+  const margin = Math.min(...rows.map(({ left }) => left));
+  const width = Math.max(...rows.map(({ right }) => right)) - margin;
+  const leading = median(rows.slice(1).map(({ y }, at) => y - (rows[at]?.y ?? y)));
+  return rows.map(({ text, left, y }, at) => {
+    const above = rows[at - 1];
+    const indented = left - (above?.left ?? margin) > 0.8 * height;
+    const parted = above && (y - above.y > 1.6 * leading || above.right - margin < 0.75 * width);
+    return { text, opensParagraph: indented || Boolean(parted) };
+  });
+}
+
+/** A page's lines as a person would read them, in whatever order they were found. */
+export function readingOrder(found: readonly FoundLine[]): PageLine[] {
+  const lines = found.filter(({ text }) => /[\p{L}\p{N}]/u.test(text));
+  const height = median(lines.map((line) => line.height));
+  return columnsOf(levelled(lines), height).flatMap((column) =>
+    withParagraphs(rowsOf(column, height), height),
+  );
+}

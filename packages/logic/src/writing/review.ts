@@ -1,0 +1,48 @@
+import { TEXT_LIMITS, type Edit, type Row } from '@rafta/types';
+import { pickBy } from 'es-toolkit';
+import { z } from 'zod';
+import { derivedId } from '../ids';
+import type { Library } from '../sync';
+import type { Opening } from './passages';
+import { typedProse } from './prose';
+
+export type ReviewFields = Pick<Row<'review'>, 'feeling' | 'text' | 'stars'>;
+
+export const NO_REVIEW: ReviewFields = { feeling: '', text: '', stars: null };
+
+export const isBlankReview = ({ feeling, text, stars }: ReviewFields): boolean =>
+  feeling === '' && text === '' && stars === null;
+
+export const reviewForm: z.ZodType<ReviewFields, ReviewFields> = z.object({
+  feeling: typedProse(TEXT_LIMITS.feeling),
+  text: typedProse(TEXT_LIMITS.review),
+  stars: z.number().nullable(),
+});
+
+export const reviewIdOf = (library: Library, bookId: string): string =>
+  library.children('review', bookId)[0]?.id ?? derivedId('review', bookId);
+
+export function reviewOf(library: Library, bookId: string): Row<'review'> | undefined {
+  const [review] = library.children('review', bookId);
+  return review && !isBlankReview(review) ? review : undefined;
+}
+
+/** Sends only what the reader changed, or all of it if the review was deleted meanwhile. */
+export function writeReview(
+  library: Library,
+  { bookId, base, original }: Omit<Opening<ReviewFields>, 'spareId'>,
+  fields: ReviewFields,
+  updatedAt: string,
+): Edit[] {
+  const before = reviewOf(library, bookId) ? original : NO_REVIEW;
+  const changed = pickBy(fields, (value, name) => value !== before[name]);
+  if (Object.keys(changed).length === 0) return [];
+  const set = { ...changed, bookId, updatedAt };
+  return [{ entity: 'review', entityId: reviewIdOf(library, bookId), set, base }];
+}
+
+/** A deleted id can never return, and a book's review has only one. So deleting empties it. */
+export const clearReview = (library: Library, bookId: string): Edit[] =>
+  library
+    .children('review', bookId)
+    .map(({ id }) => ({ entity: 'review', entityId: id, set: NO_REVIEW }));
