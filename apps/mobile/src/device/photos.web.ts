@@ -32,5 +32,6 @@ export function pickPhoto(source: PhotoSource): Promise<PhotoOutcome> {
       const file = input.files?.[0];
       resolve(file ? shrink(file).catch(() => 'unreadable' as const) : 'cancelled');
     };
+    input.click();
   });
 }
