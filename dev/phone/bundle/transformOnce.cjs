@@ -4,7 +4,7 @@ const { FileStore, stableHash } = require('metro-cache');
 const worker = require('metro-transform-worker');
 
 /** Everything that Metro or Expo's Babel preset replaces according to the platform. */
-const NAMES_THE_PLATFORM = /Platform|EXPO_OS|APP_MANIFEST/;
+const NAMES_THE_PLATFORM = /Platform\W+(OS|select)\b|EXPO_OS|APP_MANIFEST/;
 
 const store = new FileStore({ root: process.env.RAFTA_TRANSFORMS_DIR });
 

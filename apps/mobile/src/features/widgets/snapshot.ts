@@ -1,0 +1,43 @@
+import { currentBooks, dateOf, goalStanding, type Today } from '@rafta/logic/reading';
+import { hueOf } from '@rafta/logic/shelving';
+import type { Library } from '@rafta/logic/sync';
+import { dailyQuotes, SNAPSHOT_VERSION, type WidgetSnapshot } from '@rafta/logic/widgets';
+import { accentTone, coverColors, type AccentName } from '@rafta/tokens';
+import { pick, range } from 'es-toolkit';
+import { bookCard, goalCard, quoteCard } from './cards';
+
+/** Today and the week ahead. Yesterday too, because travelling west can turn the date back. */
+const DAYS_FROM_TODAY = range(-1, 8);
+
+interface Choices {
+  accent: AccentName;
+  goalOnLockScreen: boolean;
+  /** The book whose timer is running comes before any other. */
+  timedBookId?: string;
+}
+
+export function snapshotOf(
+  library: Library,
+  today: Today,
+  { accent, goalOnLockScreen, timedBookId = '' }: Choices,
+): WidgetSnapshot {
+  const book = library.row('book', timedBookId) ?? currentBooks(library)[0];
+  const quoteOn = dailyQuotes(library, today);
+  return {
+    version: SNAPSHOT_VERSION,
+    accent: { dark: accentTone(accent, 'dark').text, light: accentTone(accent, 'light').text },
+    book: bookCard(book),
+    cover: book ? pick(coverColors(hueOf(book)), ['top', 'bottom', 'ornament']) : null,
+    days: DAYS_FROM_TODAY.map((ahead) => {
+      const day = today.day + ahead;
+      const date = dateOf(day);
+      const quote = quoteOn(day);
+      return {
+        date,
+        goal: goalCard(goalStanding(library, { ...today, day, date })),
+        quote: quoteCard(quote, quote && library.row('book', quote.bookId)),
+      };
+    }),
+    goalOnLockScreen,
+  };
+}
