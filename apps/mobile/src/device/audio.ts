@@ -5,7 +5,6 @@ import TrackPlayer, {
   Event,
   IOSCategoryOptions,
   RepeatMode,
-  type AddTrack,
 } from 'react-native-track-player';
 import { RECORDINGS } from './recordings';
 
@@ -49,7 +48,8 @@ async function change(loop: Loop | null): Promise<void> {
   if (hasPlayer) await TrackPlayer.reset();
   if (!loop) return;
   if (!hasPlayer) await createPlayer();
-  await TrackPlayer.add({ url: RECORDINGS[loop.mix], title: loop.title } as AddTrack);
+  // `add` resolves a bundled asset, although its type admits only an address.
+  await TrackPlayer.add({ url: RECORDINGS[loop.mix] as unknown as string, title: loop.title });
   await TrackPlayer.setRepeatMode(RepeatMode.Track);
   if (loop === wanted) await TrackPlayer.play();
 }

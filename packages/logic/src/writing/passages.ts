@@ -44,13 +44,13 @@ export function writePassage(
   fields: PassageFields,
 ): Edit[] {
   if (id === undefined || !library.row(entity, id)) {
-    return [{ entity, entityId: spareId, set: { bookId, ...fields } }];
+    return [{ entity, entityId: spareId, set: { bookId, ...fields } } as Edit];
   }
   const set = {
     ...(fields.text !== original.text && { text: fields.text }),
     ...(typedPassage(fields).page !== original.page && { page: fields.page }),
   };
-  return Object.keys(set).length > 0 ? [{ entity, entityId: id, set, base }] : [];
+  return Object.keys(set).length > 0 ? [{ entity, entityId: id, set, base } as Edit] : [];
 }
 
 const byAge = (a: Passage, b: Passage): number =>
