@@ -6,3 +6,4 @@ export * as field from './fields';
 export { APP_LANGUAGES, MAX_PAGE, type AppLanguage } from './fields';
 export * from './limits';
 export * from './records';
+export * from './people';

@@ -1,0 +1,4 @@
+export * from './counts';
+export * from './figures';
+export * from './names';
+export * from './notices';

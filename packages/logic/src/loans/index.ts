@@ -1,0 +1,52 @@
+import type { Edit, Fields, Row } from '@rafta/types';
+import dayjs from 'dayjs';
+import type { Library } from '../sync';
+import { compareKeys } from '../text';
+
+export type Loan = Row<'loan'>;
+
+const REMINDER_HOUR = 10;
+
+export const openLoanOf = (library: Library, bookId: string): Loan | undefined =>
+  library.children('loan', bookId).find(({ state }) => state === 'out');
+
+/** Days until a loan is due: 0 on the day, negative once overdue, null with no due date. */
+export const daysUntilDue = ({ dueAt }: Pick<Loan, 'dueAt'>, today: string): number | null =>
+  dueAt === null ? null : (Date.parse(dueAt) - Date.parse(today)) / 86_400_000;
+
+export const isOverdue = (loan: Pick<Loan, 'dueAt'>, today: string): boolean =>
+  (daysUntilDue(loan, today) ?? 0) < 0;
+
+/** Across time zones "today" can precede the day of lending, and a return must not. */
+export const returnedOn = (
+  { lentAt }: Pick<Loan, 'lentAt'>,
+  today: string,
+): Partial<Fields<'loan'>> => ({ state: 'returned', returnedAt: today < lentAt ? lentAt : today });
+
+export const editLoan = (entityId: string, set: Partial<Fields<'loan'>>): Edit => ({
+  entity: 'loan',
+  entityId,
+  set,
+});
+
+/** Open loans with the most pressing first, and past ones with the latest first. */
+export function groupLoans(
+  loans: readonly Loan[],
+  today: string,
+): Record<'overdue' | 'out' | 'returned', Loan[]> {
+  const urgency = ({ dueAt, lentAt }: Loan): string => `${dueAt ?? 'never'}/${lentAt}`;
+  const open = loans
+    .filter(({ state }) => state === 'out')
+    .sort((a, b) => compareKeys(urgency(a), urgency(b)));
+  return {
+    overdue: open.filter((loan) => isOverdue(loan, today)),
+    out: open.filter((loan) => !isOverdue(loan, today)),
+    returned: loans
+      .filter(({ state }) => state === 'returned')
+      .sort((a, b) => compareKeys(b.returnedAt ?? b.lentAt, a.returnedAt ?? a.lentAt)),
+  };
+}
+
+/** When to remind the lender, in epoch milliseconds: the morning of the due day, wherever they are. */
+export const reminderTime = ({ state, remind, dueAt }: Loan): number | null =>
+  state === 'out' && remind && dueAt ? dayjs(dueAt).hour(REMINDER_HOUR).valueOf() : null;
