@@ -1,5 +1,6 @@
 import type { Fields } from '@rafta/types';
 import { uniqBy } from 'es-toolkit';
+import { dateOf, startDayOf, todayAt } from '../reading';
 import { nameKey } from './names';
 
 type NameKind = 'author' | 'topic';
@@ -43,11 +44,13 @@ export const countBook = (book: Fields<'book'>): Count[] =>
   ]);
 
 /** A read counts in the month that it ended, unless it came in with an import. */
-export function countRead({ finishedOn }: Fields<'read'>, book: Fields<'book'>): Count[] {
+export function countRead(
+  { finishedOn }: Fields<'read'>,
+  book: Fields<'book'>,
+  zone: string,
+): Count[] {
   if (!finishedOn || finishedOn.length < MONTH_LENGTH) return [];
-  // Somewhere it is already the day after the import's instant.
-  const importDay = new Date(Date.parse(book.addedAt) + 14 * 3_600_000).toISOString();
-  if (book.sourceKey !== null && finishedOn <= importDay) return [];
+  if (book.sourceKey && finishedOn <= todayAt(Date.parse(book.addedAt), zone).date) return [];
   const key = finishedOn.slice(0, MONTH_LENGTH);
   return positive([
     { kind: 'reads', key, amount: 1 },
@@ -55,9 +58,8 @@ export function countRead({ finishedOn }: Fields<'read'>, book: Fields<'book'>):
   ]);
 }
 
-export function countSession(session: Fields<'readingSession'>): Count[] {
-  const localStart = new Date(Date.parse(session.startedAt) + session.utcOffset * 60_000);
-  const key = localStart.toISOString().slice(0, MONTH_LENGTH);
+export function countSession(session: Fields<'readingSession'>, zone: string): Count[] {
+  const key = dateOf(startDayOf(session, zone)).slice(0, MONTH_LENGTH);
   const seconds = Math.min(session.seconds, LONGEST_SESSION_SECONDS);
   const minutes = Math.round(seconds / 60);
   const pages = Math.min(session.toPage - session.fromPage, minutes * FASTEST_PAGES_A_MINUTE);

@@ -1,18 +1,18 @@
 import type { Edit, Fields, Row } from '@rafta/types';
-import dayjs from 'dayjs';
+import { dayOf, instantAt } from '../reading';
 import type { Library } from '../sync';
 import { compareKeys } from '../text';
 
 export type Loan = Row<'loan'>;
 
-const REMINDER_HOUR = 10;
+export const REMINDER_TIME = '10:00';
 
 export const openLoanOf = (library: Library, bookId: string): Loan | undefined =>
   library.children('loan', bookId).find(({ state }) => state === 'out');
 
 /** Days until a loan is due: 0 on the day, negative once overdue, null with no due date. */
 export const daysUntilDue = ({ dueAt }: Pick<Loan, 'dueAt'>, today: string): number | null =>
-  dueAt === null ? null : (Date.parse(dueAt) - Date.parse(today)) / 86_400_000;
+  dueAt === null ? null : dayOf(dueAt) - dayOf(today);
 
 export const isOverdue = (loan: Pick<Loan, 'dueAt'>, today: string): boolean =>
   (daysUntilDue(loan, today) ?? 0) < 0;
@@ -47,6 +47,6 @@ export function groupLoans(
   };
 }
 
-/** When to remind the lender, in epoch milliseconds: the morning of the due day, wherever they are. */
-export const reminderTime = ({ state, remind, dueAt }: Loan): number | null =>
-  state === 'out' && remind && dueAt ? dayjs(dueAt).hour(REMINDER_HOUR).valueOf() : null;
+/** When to remind the lender, in epoch milliseconds: the morning of the due day. */
+export const reminderTime = ({ state, remind, dueAt }: Loan, zone: string): number | null =>
+  state === 'out' && remind && dueAt ? instantAt(dayOf(dueAt), REMINDER_TIME, zone) : null;

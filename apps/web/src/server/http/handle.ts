@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Endpoint, ParsedRequest, ReplyOf } from '@rafta/types';
 import { authenticate, type SignedIn } from '../auth/sessions';
 import type { ServerContext } from '../context';
+import { isOnDuty, refuseOtherSites, tokenInCookie } from '../moderation/staffAccess';
 import { discardBody } from './body';
 import { HttpError } from './HttpError';
 import { parseRequest } from './parseRequest';
@@ -24,11 +25,14 @@ async function admit(
   request: Request,
 ): Promise<SignedIn | undefined> {
   if (access === 'public') return undefined;
-  const token = /^Bearer +(\S+)$/i.exec(request.headers.get('authorization') ?? '')?.[1];
+  const bearer = /^Bearer +(\S+)$/i.exec(request.headers.get('authorization') ?? '')?.[1];
+  const cookie = !bearer && access === 'staff' && tokenInCookie(request.headers);
+  if (cookie) refuseOtherSites(request.headers);
+  const token = bearer ?? cookie;
   const signedIn = token && (await authenticate(context, token));
   if (!signedIn) throw new HttpError('unauthorized', 'The token is missing, expired or revoked.');
-  if (access === 'staff' && !signedIn.reader.isStaff) {
-    throw new HttpError('forbidden', 'Only staff may do this.');
+  if (access === 'staff' && !isOnDuty(context, signedIn)) {
+    throw new HttpError('forbidden', 'Only staff who signed in lately may do this.');
   }
   return signedIn;
 }

@@ -1,14 +1,28 @@
 import { BookRoll, Draft, receiveChange, type Reception, type Refusal } from '@rafta/logic/sync';
-import type { Change } from '@rafta/types';
+import type { Change, SyncedRecord } from '@rafta/types';
 import { and, eq, inArray, sql } from 'drizzle-orm';
+import { followSharedBooks } from '../circles/sharedBookIndex';
 import type { Queries } from '../db/database';
 import { appliedChanges, libraries } from '../db/tables/sync';
+import { linkedLoans, storeLinks, tellBorrowers } from '../loans/loanLinks';
+import { vetLoans } from '../loans/vetLoans';
 import { earliestBookIds, storeRecords } from './storedRecords';
 import { loadWorkingSet } from './workingSet';
 
-export type Terms = Pick<Reception, 'now' | 'lapsedAt' | 'inGrace'>;
+export interface Terms extends Pick<Reception, 'now' | 'lapsedAt' | 'inGrace'> {
+  /** The server made these changes itself, so they need no vetting. */
+  byServer?: boolean;
+}
 
-async function lockLibrary(tx: Queries, readerId: string): Promise<typeof libraries.$inferSelect> {
+const writtenIn = (draft: Draft): SyncedRecord[] =>
+  [...draft.writes.values()].flatMap(({ record }) => record ?? []);
+
+const isLoan = ({ entity }: SyncedRecord): boolean => entity === 'loan';
+
+export async function lockLibrary(
+  tx: Queries,
+  readerId: string,
+): Promise<typeof libraries.$inferSelect> {
   const [library] = await tx
     .insert(libraries)
     .values({ readerId, sequence: 0, latestStampAt: 0, latestAddedAt: 0, bookCount: 0 })
@@ -41,7 +55,8 @@ export async function acceptChanges(
   const { sequence, bookCount, latestStampAt, latestAddedAt } = await lockLibrary(tx, readerId);
   const appliedBefore = await alreadyApplied(tx, readerId, changes);
   const fresh = changes.filter(({ id }) => !appliedBefore.has(id));
-  const draft = new Draft(await loadWorkingSet(tx, readerId, fresh));
+  const stored = await loadWorkingSet(tx, readerId, fresh);
+  const draft = new Draft(stored);
   const earliest =
     terms.lapsedAt === null ? [] : await earliestBookIds(tx, readerId, BookRoll.depthFor(fresh));
   const books = new BookRoll(bookCount, earliest);
@@ -56,7 +71,11 @@ export async function acceptChanges(
   }
   if (applied.size === 0) return refusals;
 
-  const written = [...draft.writes.values()].flatMap(({ record }) => record ?? []);
+  if (!terms.byServer) {
+    const sent = writtenIn(draft).filter(isLoan);
+    for (const loan of await vetLoans(tx, readerId, stored, sent)) draft.put(loan);
+  }
+  const written = writtenIn(draft);
   await storeRecords(tx, readerId, written, sequence);
   await tx.insert(appliedChanges).values([...applied].map((id) => ({ readerId, id })));
   await tx
@@ -68,5 +87,10 @@ export async function acceptChanges(
       latestAddedAt: reception.latestAddedAt,
     })
     .where(eq(libraries.readerId, readerId));
+
+  await followSharedBooks(tx, readerId, written);
+  const linked = linkedLoans(stored, written.filter(isLoan));
+  await storeLinks(tx, readerId, linked);
+  if (!terms.byServer) await tellBorrowers(tx, readerId, linked, terms.now);
   return refusals;
 }

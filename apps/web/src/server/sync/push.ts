@@ -2,6 +2,7 @@ import { parseChange, Refusal } from '@rafta/logic/sync';
 import type { ChangeResult } from '@rafta/types';
 import { pushChanges } from '@rafta/types/endpoints/sync';
 import { handle } from '../http/handle';
+import { pushSoon } from '../notices/pushNotices';
 import { acceptChanges } from './acceptChanges';
 import { positionOf } from './cursor';
 import { noteEmptyQueue, termsFor } from './grace';
@@ -21,6 +22,7 @@ export const push = handle(pushChanges, async ({ context, reader, session, body 
   const refusals = await db.transaction((tx) =>
     acceptChanges(tx, reader.id, changes, termsFor({ reader, session }, clock.now())),
   );
+  if (changes.some(({ entity }) => entity === 'loan')) pushSoon(context);
   return {
     results: sent.map(({ id, parsed }): ChangeResult => {
       const refusal = parsed instanceof Refusal ? parsed : refusals.get(parsed);

@@ -1,12 +1,12 @@
 import { parentIdIn } from '@rafta/logic/sync';
-import type { Entity, SyncedRecord } from '@rafta/types';
-import { and, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
+import type { Entity, Fields, SyncedRecord } from '@rafta/types';
+import { and, eq, inArray, isNotNull, sql, type Column, type SQL } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 import type { Queries } from '../db/database';
 import { records } from '../db/tables/sync';
 
 // Both engines cap the values bound in one statement.
-const ROWS_A_STATEMENT = 250;
+export const ROWS_A_STATEMENT = 250;
 
 async function findAmong(
   db: Queries,
@@ -36,12 +36,37 @@ export const findRecords = (
     and(eq(records.entity, entity), inArray(records.id, some)),
   );
 
+/** The fields of those that are not deleted, by id. */
+export async function findFields<E extends Entity>(
+  db: Queries,
+  readerId: string,
+  entity: E,
+  ids: Iterable<string>,
+): Promise<Map<string, Fields<E>>> {
+  const live = (await findRecords(db, readerId, entity, ids)).filter(({ deleted }) => !deleted);
+  return new Map(live.map(({ id, fields }) => [id, fields as Fields<E>]));
+}
+
+/** The condition that joins one record, from the table or an alias of it. */
+export const isRecord = (
+  table: Record<'readerId' | 'entity' | 'id', Column>,
+  readerId: Column,
+  entity: Entity,
+  id: Column,
+): SQL | undefined => and(eq(table.readerId, readerId), eq(table.entity, entity), eq(table.id, id));
+
+// As an expression, so that SQLite goes by the parent's index, not through all of that entity.
+const entityUnindexed = sql`${records.entity} || ''`;
+
 export const findChildren = (
   db: Queries,
   readerId: string,
   parentIds: Iterable<string>,
+  only?: Entity,
 ): Promise<SyncedRecord[]> =>
-  findAmong(db, readerId, parentIds, (some) => inArray(records.parentId, some));
+  findAmong(db, readerId, parentIds, (some) =>
+    and(inArray(records.parentId, some), only && eq(entityUnindexed, only)),
+  );
 
 export async function earliestBookIds(
   db: Queries,

@@ -11,8 +11,10 @@ export const syncMigrations: Migration[] = [
         sequence bigint NOT NULL,
         latest_stamp_at bigint NOT NULL,
         latest_added_at bigint NOT NULL,
-        book_count integer NOT NULL
+        book_count integer NOT NULL,
+        counted bigint NOT NULL
       )`,
+      `CREATE INDEX libraries_uncounted ON libraries (reader_id) WHERE sequence > counted`,
       `CREATE TABLE records (
         reader_id text NOT NULL REFERENCES readers (id) ON DELETE CASCADE,
         entity text NOT NULL,

@@ -6,15 +6,23 @@ import { readers } from './account';
 export const syncEpoch = pgTable('sync_epoch', { epoch: text('epoch').primaryKey() });
 
 /** One row a reader. Every write to their records holds its lock. */
-export const libraries = pgTable('libraries', {
-  readerId: text('reader_id')
-    .primaryKey()
-    .references(() => readers.id, { onDelete: 'cascade' }),
-  sequence: bigint('sequence', { mode: 'number' }).notNull(),
-  latestStampAt: bigint('latest_stamp_at', { mode: 'number' }).notNull(),
-  latestAddedAt: bigint('latest_added_at', { mode: 'number' }).notNull(),
-  bookCount: integer('book_count').notNull(),
-});
+export const libraries = pgTable(
+  'libraries',
+  {
+    readerId: text('reader_id')
+      .primaryKey()
+      .references(() => readers.id, { onDelete: 'cascade' }),
+    sequence: bigint('sequence', { mode: 'number' }).notNull(),
+    latestStampAt: bigint('latest_stamp_at', { mode: 'number' }).notNull(),
+    latestAddedAt: bigint('latest_added_at', { mode: 'number' }).notNull(),
+    bookCount: integer('book_count').notNull(),
+    /** The sequence up to which the community's figures have counted this library. */
+    counted: bigint('counted', { mode: 'number' })
+      .notNull()
+      .$defaultFn(() => 0),
+  },
+  (table) => [index('libraries_uncounted').on(table.readerId)],
+);
 
 /** Every kind of synced record. The columns beside `body` exist only to find rows by. */
 export const records = pgTable(

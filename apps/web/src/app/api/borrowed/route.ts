@@ -1,0 +1,2 @@
+export { listBorrowed as GET } from '../../../server/loans/handlers';
+export * from '../../../server/http/otherMethods';

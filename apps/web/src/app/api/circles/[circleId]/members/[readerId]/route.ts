@@ -1,0 +1,2 @@
+export { removeMember as DELETE } from '../../../../../../server/circles/handlers';
+export * from '../../../../../../server/http/otherMethods';

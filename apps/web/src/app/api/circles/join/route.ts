@@ -1,0 +1,2 @@
+export { joinCircle as POST } from '../../../../server/circles/handlers';
+export * from '../../../../server/http/otherMethods';

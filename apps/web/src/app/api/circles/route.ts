@@ -1,0 +1,2 @@
+export { listCircles as GET, createCircle as POST } from '../../../server/circles/handlers';
+export * from '../../../server/http/otherMethods';

@@ -1,0 +1,2 @@
+export { listConnections as GET } from '../../../../server/community/connections';
+export * from '../../../../server/http/otherMethods';

@@ -1,0 +1,2 @@
+export { follow as PUT, unfollow as DELETE } from '../../../../../server/community/follows';
+export * from '../../../../../server/http/otherMethods';

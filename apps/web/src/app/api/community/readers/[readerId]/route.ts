@@ -1,0 +1,2 @@
+export { getProfile as GET } from '../../../../../server/community/readerList';
+export * from '../../../../../server/http/otherMethods';

@@ -1,0 +1,2 @@
+export { getStats as GET } from '../../../../server/community/stats';
+export * from '../../../../server/http/otherMethods';

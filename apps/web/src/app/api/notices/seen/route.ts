@@ -1,0 +1,2 @@
+export { markNoticesSeen as POST } from '../../../../server/notices/inbox';
+export * from '../../../../server/http/otherMethods';

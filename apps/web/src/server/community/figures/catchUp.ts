@@ -1,0 +1,65 @@
+import { and, eq, gt, isNotNull, sql } from 'drizzle-orm';
+import type { ServerContext } from '../../context';
+import { builtOnce } from '../../db/builtOnce';
+import type { Database } from '../../db/database';
+import { readers } from '../../db/tables/account';
+import { libraries } from '../../db/tables/sync';
+import type { Job } from '../../jobs/scheduler';
+import { countSlice } from './countSlice';
+
+const READERS_A_ROUND = 100;
+const SMALL_SERVER_READERS = 500;
+const REQUEST_PATIENCE_MS = 2000;
+const TURN_MS = 5000;
+
+const readersBehind = builtOnce((db) =>
+  db
+    .select({ id: readers.id, timeZone: readers.timeZone })
+    .from(libraries)
+    .innerJoin(readers, eq(readers.id, libraries.readerId))
+    .where(
+      and(
+        gt(libraries.sequence, libraries.counted),
+        gt(libraries.readerId, sql.placeholder('after')),
+        isNotNull(readers.nickname),
+      ),
+    )
+    .orderBy(libraries.readerId)
+    .limit(READERS_A_ROUND)
+    .prepare('readers_behind'),
+);
+
+/** Gives each reader with uncounted changes a slice in turn, until none has any or time is up. */
+async function catchUp(db: Database, forMs: number): Promise<void> {
+  const deadline = performance.now() + forMs;
+  for (let after = ''; ;) {
+    const behind = await readersBehind(db).execute({ after });
+    if (behind.length === 0 && after === '') return;
+    for (const reader of behind) {
+      if (performance.now() > deadline) return;
+      await db.transaction((tx) => countSlice(tx, reader));
+    }
+    after = behind.at(-1)?.id ?? '';
+  }
+}
+
+const readerPastSmall = builtOnce((db) =>
+  db
+    .select({ id: readers.id })
+    .from(readers)
+    .limit(1)
+    .offset(SMALL_SERVER_READERS)
+    .prepare('reader_past_small'),
+);
+
+/** Among few readers a stale figure is noticed, and bringing it up to date costs little. */
+export async function catchUpIfSmall({ db, log }: ServerContext): Promise<void> {
+  if ((await readerPastSmall(db).execute()).length > 0) return;
+  await catchUp(db, REQUEST_PATIENCE_MS).catch((err: unknown) => log.warn({ err }, 'not counted'));
+}
+
+export const countFigures: Job = {
+  name: 'count-figures',
+  everyMs: TURN_MS,
+  run: ({ db }) => catchUp(db, TURN_MS),
+};

@@ -1,0 +1,77 @@
+import { LIFETIME, roundTotal, type Count } from '@rafta/logic/community';
+import { fold } from '@rafta/logic/text';
+import * as endpoints from '@rafta/types/endpoints/community';
+import { and, eq, gt, inArray, ne } from 'drizzle-orm';
+import { contains } from '../db/contains';
+import type { Queries } from '../db/database';
+import { readers } from '../db/tables/account';
+import { readerCounts } from '../db/tables/figures';
+import { handle } from '../http/handle';
+import { catchUpIfSmall } from './figures/catchUp';
+import { followState } from './follows';
+import { findVisible, personOf, refuseSuspended, visibleTo } from './visibility';
+
+const READERS_A_PAGE = 30;
+
+async function totalsOf(
+  db: Queries,
+  readerIds: string[],
+): Promise<(readerId: string) => endpoints.ReaderTotals> {
+  const counts = await db
+    .select()
+    .from(readerCounts)
+    .where(and(inArray(readerCounts.readerId, readerIds), eq(readerCounts.key, LIFETIME)));
+  return (readerId) => {
+    const amount = (kind: Count['kind']): number =>
+      counts.find((count) => count.readerId === readerId && count.kind === kind)?.amount ?? 0;
+    return {
+      books: roundTotal(amount('books')),
+      finished: roundTotal(amount('finished')),
+      hours: roundTotal(amount('seconds') / 3600),
+    };
+  };
+}
+
+export const listReaders = handle(endpoints.listReaders, async ({ context, reader, query }) => {
+  const { db } = context;
+  await refuseSuspended(db, reader);
+  await catchUpIfSmall(context);
+  const wanted = fold(query.q?.trim() ?? '');
+  const found = await db
+    .select({ ...personOf(readers), acceptsRequests: readers.acceptsRequests })
+    .from(readers)
+    .where(
+      and(
+        gt(readers.nicknameKey, query.cursor ?? ''),
+        wanted ? contains(db, readers.nicknameKey, wanted) : undefined,
+        ne(readers.id, reader.id),
+        visibleTo(reader.id, readers.id),
+      ),
+    )
+    .orderBy(readers.nicknameKey)
+    .limit(READERS_A_PAGE + 1);
+
+  const page = found.slice(0, READERS_A_PAGE);
+  const last = found.length > page.length && page.at(-1);
+  const totals = await totalsOf(
+    db,
+    page.map(({ id }) => id),
+  );
+  return {
+    readers: page.map((listed) => ({ ...listed, totals: totals(listed.id) })),
+    next: last ? fold(last.nickname) : null,
+  };
+});
+
+export const getProfile = handle(endpoints.getProfile, async ({ context, reader, params }) => {
+  const { db } = context;
+  await refuseSuspended(db, reader);
+  const shown = await findVisible(db, reader.id, params.readerId);
+  await catchUpIfSmall(context);
+  return {
+    ...shown,
+    totals: (await totalsOf(db, [shown.id]))(shown.id),
+    following: await followState(db, reader.id, shown.id),
+    follower: await followState(db, shown.id, reader.id),
+  };
+});

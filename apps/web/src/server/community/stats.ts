@@ -1,0 +1,48 @@
+import { LIFETIME, type FigureKind } from '@rafta/logic/community';
+import { todayAt } from '@rafta/logic/reading';
+import { PEOPLE_LIMITS } from '@rafta/types';
+import * as endpoints from '@rafta/types/endpoints/community';
+import { and, desc, eq, gte, inArray, notExists, sql } from 'drizzle-orm';
+import type { Queries } from '../db/database';
+import { figures } from '../db/tables/figures';
+import { hiddenNames } from '../db/tables/moderation';
+import { handle } from '../http/handle';
+import { catchUpIfSmall } from './figures/catchUp';
+
+const NAMES_SHOWN = 10;
+
+export const isShown = gte(figures.readers, PEOPLE_LIMITS.group);
+
+export function topNames(db: Queries, kind: 'author' | 'topic'): Promise<endpoints.Ranked[]> {
+  const hidden = db
+    .select({ id: hiddenNames.id })
+    .from(hiddenNames)
+    .where(and(eq(hiddenNames.kind, kind), eq(hiddenNames.key, figures.key)));
+  return db
+    .select({ name: sql<string>`${figures.label}`, readers: figures.readers })
+    .from(figures)
+    .where(and(eq(figures.kind, kind), isShown, notExists(hidden)))
+    .orderBy(desc(figures.readers), figures.key)
+    .limit(NAMES_SHOWN);
+}
+
+export const getStats = handle(endpoints.getStats, async ({ context, reader }) => {
+  const { db, clock } = context;
+  await catchUpIfSmall(context);
+  const month = todayAt(clock.now(), reader.timeZone).date.slice(0, '2027-01'.length);
+  const totals = await db
+    .select({ kind: figures.kind, amount: figures.amount })
+    .from(figures)
+    .where(and(inArray(figures.key, [LIFETIME, month]), isShown));
+  const total = (kind: FigureKind): number | null =>
+    totals.find((figure) => figure.kind === kind)?.amount ?? null;
+  return {
+    readers: total('readers'),
+    month,
+    booksRead: total('reads'),
+    pagesRead: total('pages'),
+    minutesRead: total('minutes'),
+    topAuthors: await topNames(db, 'author'),
+    topTopics: await topNames(db, 'topic'),
+  };
+});
