@@ -43,7 +43,7 @@ const CALENDAR_PATTERNS = {
   month: 'MMMM',
   shortMonth: 'MMM',
   dayOfMonth: 'D MMM',
-  dayWithWeekday: 'dddd, D MMMM',
+  weekday: 'dddd',
   shortWeekday: 'ddd',
 };
 

@@ -22,6 +22,9 @@ export const useTimer = create<TimerState>(() => ({ timer: null, loaded: false }
 let owner: string | null | undefined;
 let lastStep: Promise<void> = Promise.resolve();
 
+const storedTimer = async (userId: string): Promise<ReadingTimer | null> =>
+  JSON.parse((await accountStorage(userId).getItem(KEY)) ?? 'null') as ReadingTimer | null;
+
 function inTurn(step: (userId: string) => Promise<ReadingTimer | null>): Promise<void> {
   const userId = owner;
   lastStep = lastStep
@@ -37,7 +40,7 @@ function inTurn(step: (userId: string) => Promise<ReadingTimer | null>): Promise
 /** Nothing shows before it is stored, so what the reader sees is what a restart finds. */
 function change(next: (timer: ReadingTimer | null) => ReadingTimer | null): Promise<void> {
   return inTurn(async (userId) => {
-    const timer = next(useTimer.getState().timer);
+    const timer = next(await storedTimer(userId));
     await accountStorage(userId).setItem(KEY, JSON.stringify(timer));
     return timer;
   });
@@ -85,15 +88,13 @@ export function timerLoaded(): Promise<void> {
   });
 }
 
-function followAccount({ phase, user }: Session): void {
+function followAccount({ phase, user }: Session, before?: Session): void {
   const userId = user?.id ?? (phase === 'signedOut' ? null : undefined);
-  if (userId === owner) return;
+  // It is read again once the store opens, since another browser tab may have held it until then.
+  if (userId === owner && phase === before?.phase) return;
+  if (userId !== owner) useTimer.setState({ timer: null, loaded: userId === null });
   owner = userId;
-  useTimer.setState({ timer: null, loaded: userId === null });
-  void inTurn(
-    async (id) =>
-      JSON.parse((await accountStorage(id).getItem(KEY)) ?? 'null') as ReadingTimer | null,
-  );
+  void inTurn(storedTimer);
 }
 
 followAccount(useSession.getState());

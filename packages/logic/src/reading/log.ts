@@ -3,6 +3,7 @@ import { dayOf, type Day } from './days';
 import { daySharesOf, pagesOf, type ReadingSession } from './sessionDays';
 
 export interface LoggedDay {
+  day: Day;
   seconds: number;
   pages: number;
   /** Those that began on this day, which is also where their pages count. */
@@ -15,7 +16,7 @@ function buildLog(library: Library, zone: string): ReadingLog {
   const log = new Map<Day, LoggedDay>();
   function credit(day: Day, seconds: number): LoggedDay {
     let logged = log.get(day);
-    if (!logged) log.set(day, (logged = { seconds: 0, pages: 0, sessions: [] }));
+    if (!logged) log.set(day, (logged = { day, seconds: 0, pages: 0, sessions: [] }));
     logged.seconds += seconds;
     return logged;
   }
@@ -44,6 +45,10 @@ export function readingLog(library: Library, zone: string): ReadingLog {
   built.set(sessions, { earned, zone, log });
   return log;
 }
+
+/** Latest first. */
+export const loggedDays = (log: ReadingLog): Readonly<LoggedDay>[] =>
+  [...log.values()].sort((a, b) => b.day - a.day);
 
 export const minutesOn = (log: ReadingLog, day: Day): number =>
   Math.floor((log.get(day)?.seconds ?? 0) / 60);

@@ -6,7 +6,7 @@ import { pagesOf, startDayOf, type ReadingSession } from './sessionDays';
 import type { Today } from './zone';
 
 const RECENT_DAYS = 14;
-const FARTHEST_DAYS = 2 * 365;
+const FARTHEST_DAYS = 360;
 
 /** Sessions that turned no page, or lasted under a minute, say nothing of speed. */
 export function pagesAnHour(sessions: readonly ReadingSession[]): number | null {

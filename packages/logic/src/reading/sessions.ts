@@ -41,7 +41,8 @@ export function endTimer(
       ? timesOf(timer, now)
       : unbrokenTimes(startedAt, utcOffset, end.minutes * 60);
   const book = library.row('book', bookId);
-  if (!book) return keepEarnedDays({ id, ...times }, zone);
+  if (!book || startedAt >= (lockedSince ?? Infinity))
+    return keepEarnedDays({ id, ...times }, zone);
 
   const toPage = end.toPage ?? book.currentPage;
   const mayTurn =

@@ -18,11 +18,11 @@ export interface GoalStanding {
   lastMetDate: string | null;
 }
 
-/** Tells whether a day reached the goal that it had. A goal of nothing still takes a minute. */
+/** Tells whether a day reached the goal that it had. */
 export function metDays(library: Library, zone: string): (day: Day) => boolean {
   const log = readingLog(library, zone);
   const goalOn = goalsOf(library, zone);
-  return (day) => minutesOn(log, day) >= Math.max(1, goalOn(day));
+  return (day) => minutesOn(log, day) >= goalOn(day);
 }
 
 export function goalStanding(library: Library, { day, zone }: Today): GoalStanding {

@@ -7,9 +7,7 @@ export function SideBySide({ children }: { children: ReactNode }): ReactElement 
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      {Children.map(children, (child) => (
-        <View style={styles.share}>{child}</View>
-      ))}
+      {Children.map(children, (child) => child && <View style={styles.share}>{child}</View>)}
     </View>
   );
 }

@@ -1,4 +1,10 @@
-import { goalStanding, STREAK_ENTITIES, type GoalStanding, type Today } from '@rafta/logic/reading';
+import {
+  bestStreak,
+  goalStanding,
+  STREAK_ENTITIES,
+  type GoalStanding,
+  type Today,
+} from '@rafta/logic/reading';
 import type { Library } from '@rafta/logic/sync';
 import { useMemo } from 'react';
 import { useLibrary, useLoaded } from '../../state/records';
@@ -19,4 +25,10 @@ export function useGoalStanding(): GoalStanding {
   const library = useLibrary(...STREAK_ENTITIES);
   const today = useToday();
   return useMemo(() => goalStanding(library, today), [library, today]);
+}
+
+export function useBestStreak(): number {
+  const library = useLibrary(...STREAK_ENTITIES);
+  const { zone } = useToday();
+  return useMemo(() => bestStreak(library, zone), [library, zone]);
 }

@@ -9,8 +9,7 @@ export const en = {
     emptyTitle: 'No sessions yet',
     emptyDay: 'Nothing logged on this day',
     emptyMessage: 'Use the timer as you read, or add the time afterwards.',
-    deletedBook: '{{time}} in books since deleted',
-    carriedOver: 'Continued from the day before',
+    unlisted: 'Includes {{time}} from the night before or from a deleted book.',
   },
   session: {
     list: 'Sessions',
@@ -72,8 +71,7 @@ export const tr: typeof en = {
     emptyTitle: 'Henüz oturum yok',
     emptyDay: 'Bu güne ait kayıt yok',
     emptyMessage: 'Okurken sayacı kullan ya da süreyi sonradan ekle.',
-    deletedBook: 'Silinen kitaplarda {{time}}',
-    carriedOver: 'Önceki günden devam',
+    unlisted: 'Önceki geceden ya da silinmiş bir kitaptan {{time}} dahil.',
   },
   session: {
     list: 'Oturumlar',

@@ -1,0 +1,55 @@
+import { GOAL_MINUTES, setDailyGoal } from '@rafta/logic/reading';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { ChipRow } from '../../components/ChipRow';
+import { Sheet } from '../../components/Sheet';
+import { Stepper } from '../../components/Stepper';
+import { useBusy } from '../../components/useBusy';
+import { formatTimeSpent } from '../../i18n/format';
+import { save } from '../../state/save';
+import { currentToday } from '../../state/today';
+import type { EditorProps } from './useEditor';
+import { useGoalStanding } from './useReading';
+
+const COMMON_GOALS = [10, 15, 20, 30, 45, 60];
+
+export function GoalSheet(sheet: EditorProps): ReactElement {
+  const { t } = useTranslation(['reading', 'common']);
+  const { dailyMinutes } = useGoalStanding();
+  const [chosen, setChosen] = useState<number>();
+  const minutes = chosen ?? dailyMinutes;
+  const { min, max, step } = GOAL_MINUTES;
+  const [busy, submit] = useBusy(async () => {
+    if (await save(() => setDailyGoal(minutes, currentToday()))) sheet.onClose();
+  });
+  return (
+    <Sheet
+      {...sheet}
+      onHidden={() => setChosen(undefined)}
+      title={t('goal.title')}
+      message={t('goal.message')}
+      footer={<Button label={t('common:save')} loading={busy} onPress={submit} />}
+    >
+      <Stepper
+        label={t('goal.field')}
+        value={minutes}
+        onChange={setChosen}
+        min={min}
+        max={max}
+        step={step}
+      />
+      <ChipRow wrap label={t('goal.title')}>
+        {COMMON_GOALS.map((goal) => (
+          <Chip
+            key={goal}
+            label={formatTimeSpent(goal * 60)}
+            selected={goal === minutes}
+            onPress={() => setChosen(goal)}
+          />
+        ))}
+      </ChipRow>
+    </Sheet>
+  );
+}

@@ -1,0 +1,50 @@
+import { currentBooks } from '@rafta/logic/reading';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { Card } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
+import { Section } from '../../../components/Section';
+import { useNavigation } from '../../../routes';
+import { useLayout, useTheme } from '../../../theme';
+import { useReading } from '../useReading';
+import { CurrentBookTile } from './CurrentBookTile';
+
+export function CurrentBooks({ onChoose }: { onChoose: () => void }): ReactElement {
+  const { t } = useTranslation('reading', { keyPrefix: 'current' });
+  const { space } = useTheme();
+  const { columns, gutter } = useLayout();
+  const navigation = useNavigation();
+  const { library } = useReading();
+  const books = useMemo(() => currentBooks(library), [library]);
+
+  if (books.length === 0) {
+    const way =
+      library.count('book') > 0
+        ? { message: t('emptyMessage'), action: { label: t('choose'), onPress: onChoose } }
+        : {
+            message: t('noBooksMessage'),
+            action: { label: t('add'), onPress: () => navigation.navigate('AddBook') },
+          };
+    return (
+      <Card style={{ padding: 0 }}>
+        <EmptyState icon={BookOpen} title={t('emptyTitle')} {...way} />
+      </Card>
+    );
+  }
+  return (
+    <Section title={t('title')}>
+      <FlatList
+        horizontal
+        data={books}
+        initialNumToRender={columns + 1}
+        windowSize={5}
+        renderItem={({ item }) => <CurrentBookTile book={item} />}
+        showsHorizontalScrollIndicator={false}
+        style={{ marginHorizontal: -gutter }}
+        contentContainerStyle={{ gap: space.control, paddingHorizontal: gutter }}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,99 @@
+import {
+  dateOf,
+  metDays,
+  periodBack,
+  readingLog,
+  weekStartOf,
+  type Day,
+} from '@rafta/logic/reading';
+import { TIGHT_TEXT_SCALE } from '@rafta/tokens';
+import { range } from 'es-toolkit';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { Meta } from '../../../components/Meta';
+import { Section } from '../../../components/Section';
+import { Tappable } from '../../../components/Tappable';
+import { formatCalendar, formatDate, formatTimeSpent } from '../../../i18n/format';
+import { useNavigation } from '../../../routes';
+import { makeStyles } from '../../../theme';
+import { useReading } from '../useReading';
+import { DayDisc, DayKey } from './DayDisc';
+import { PeriodSteps } from './PeriodSteps';
+
+export function ReadingCalendar(): ReactElement {
+  const { t } = useTranslation('reading');
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { library, today } = useReading();
+  const [back, setBack] = useState(0);
+  const { first, last } = periodBack('month', back, today);
+  const weeks = range(weekStartOf(first), last + 1, 7).map((start) => range(start, start + 7));
+  const log = readingLog(library, today.zone);
+  const isMet = metDays(library, today.zone);
+
+  function cell(day: Day): ReactElement {
+    if (day < first || day > last) return <View key={day} style={styles.day} />;
+    const date = dateOf(day);
+    const spent = `${formatDate(date)}, ${formatTimeSpent(log.get(day)?.seconds ?? 0)}`;
+    return (
+      <Tappable
+        key={day}
+        label={isMet(day) ? `${spent}, ${t('goal.met')}` : spent}
+        disabled={day > today.day && !log.has(day)}
+        onPress={() => navigation.navigate('ReadingHistory', { date })}
+        style={styles.day}
+      >
+        <DayDisc
+          number={day - first + 1}
+          met={isMet(day)}
+          read={log.has(day)}
+          isToday={day === today.day}
+        />
+      </Tappable>
+    );
+  }
+
+  return (
+    <Section title={t('calendar.title')}>
+      <Card style={styles.card}>
+        <PeriodSteps
+          name={formatCalendar(dateOf(first), 'monthOfYear')}
+          subject={t('calendar.title')}
+          back={back}
+          onChange={setBack}
+        />
+        <View aria-hidden style={styles.week}>
+          {weeks[0]?.map((day) => (
+            <View key={day} style={styles.day}>
+              <Meta
+                parts={formatCalendar(dateOf(day), 'shortWeekday')}
+                maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+              />
+            </View>
+          ))}
+        </View>
+        <View>
+          {weeks.map((days) => (
+            <View key={days[0]} style={styles.week}>
+              {days.map(cell)}
+            </View>
+          ))}
+        </View>
+        <View aria-hidden style={styles.keys}>
+          <DayKey kind="met" label={t('goal.met')} />
+          <DayKey kind="read" label={t('calendar.some')} />
+        </View>
+      </Card>
+    </Section>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  // Seven touch targets fill a small phone's width.
+  card: { gap: space.sm, paddingHorizontal: space.xs, paddingTop: space.xs },
+  week: { flexDirection: 'row' },
+  day: { flex: 1, minWidth: 0, alignItems: 'center', justifyContent: 'center' },
+  keys: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.lg },
+}));

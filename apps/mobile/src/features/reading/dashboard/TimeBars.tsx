@@ -1,0 +1,30 @@
+import { lazy, Suspense, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatTimeSpent } from '../../../i18n/format';
+import { useTheme } from '../../../theme';
+import { Measured } from '../../library/Measured';
+import type { TimeBar } from './BarPlot';
+
+// The chart library is large, and the app's start should not wait for it.
+const BarPlot = lazy(() => import('./BarPlot'));
+
+export function TimeBars({ bars }: { bars: readonly TimeBar[] }): ReactElement {
+  const { size } = useTheme();
+  const spoken = bars.map(({ name, seconds }) => `${name}: ${formatTimeSpent(seconds)}`).join(', ');
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={spoken}
+      style={{ height: size.coverStrip, pointerEvents: 'none' }}
+    >
+      <Measured>
+        {(width, height) => (
+          <Suspense>
+            <BarPlot bars={bars} width={width} height={height} />
+          </Suspense>
+        )}
+      </Measured>
+    </View>
+  );
+}
