@@ -5,6 +5,7 @@ export * from './css';
 export * from './layout';
 export * from './motion';
 export * from './reader';
+export * from './room';
 export * from './schemes';
 export * from './sizes';
 export * from './tones';

@@ -1,0 +1,2 @@
+export * from './glyphSheet';
+export * from './setTitle';
