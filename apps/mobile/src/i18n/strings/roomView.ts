@@ -1,3 +1,65 @@
-export const en = {};
+export const en = {
+  open: 'Step into the room',
+  show: 'Show in the room',
+  showBook: 'Show in the room: {{title}}',
+  dragHint: 'Drag things around. Tap a bookcase to open it.',
+  emptyHint: 'Make it yours: add an armchair, or a cat.',
+  noBookcases: 'No bookcases yet. Add one with the + above.',
+  inRoom: 'In the room',
+  objects: {
+    armchair: 'Armchair',
+    cat: 'Cat',
+    fireplace: 'Fireplace',
+    clock: 'Clock',
+    plant: 'Plant',
+  },
+  spot: '{{across}} from the left, {{back}} of the way back',
+  objectHint: 'Shows buttons that move it',
+  nudge: { left: 'Move left', back: 'Move back', forward: 'Move forward', right: 'Move right' },
+  remove: 'Take out of the room',
+  panLeft: 'Look further left',
+  panRight: 'Look further right',
+  walk: {
+    enter: 'Walk in 3D',
+    leave: 'Leave the 3D room',
+    scene: '{{name}} in 3D',
+    stick: 'Thumb stick for walking',
+    hint: 'Walk with the stick, drag to look around, and tap a book.',
+    openBook: 'Open',
 
-export const tr: typeof en = {};
+    lent: 'Lent out. This is its place.',
+    unsupported:
+      'This device can’t draw the 3D room: it needs WebGL 2. You can still arrange your room here.',
+    failed: 'The 3D room couldn’t be opened. Restart Rafta to try again.',
+  },
+};
+
+export const tr: typeof en = {
+  open: 'Odaya gir',
+  show: 'Odada göster',
+  showBook: 'Odada göster: {{title}}',
+  dragHint: 'Eşyaları sürükle. Açmak için kitaplığa dokun.',
+  emptyHint: 'Odanı döşe: bir koltuk ekle, belki bir de kedi.',
+  noBookcases: 'Henüz kitaplık yok. Yukarıdaki + ile ekle.',
+  inRoom: 'Odadakiler',
+  objects: { armchair: 'Koltuk', cat: 'Kedi', fireplace: 'Şömine', clock: 'Saat', plant: 'Bitki' },
+  spot: 'soldan {{across}}, önden {{back}} uzakta',
+  objectHint: 'Taşıma düğmelerini gösterir',
+  nudge: { left: 'Sola taşı', back: 'Arkaya taşı', forward: 'Öne taşı', right: 'Sağa taşı' },
+  remove: 'Odadan çıkar',
+  panLeft: 'Daha sola bak',
+  panRight: 'Daha sağa bak',
+  walk: {
+    enter: '3 boyutlu gez',
+    leave: '3B odadan çık',
+    scene: '{{name}}, 3B görünüm',
+    stick: 'Yürüme kolu',
+    hint: 'Yön koluyla yürü, sürükleyerek etrafa bak, bir kitaba dokun.',
+    openBook: 'Aç',
+
+    lent: 'Ödünç verildi. Yeri burası.',
+    unsupported:
+      'Bu cihaz 3B odayı çizemiyor; WebGL 2 gerekiyor. Odanı yine de burada düzenleyebilirsin.',
+    failed: '3B oda açılamadı. Yeniden denemek için Rafta’yı kapatıp aç.',
+  },
+};

@@ -1,4 +1,10 @@
 import type { RoomViewRoutes } from '../../routes/roomView';
+import { RoomViewScreen } from '../../screens/RoomViewScreen';
+import { RoomWalkScreen } from '../../screens/RoomWalkScreen';
 import type { ScreenTable } from '../screenTable';
 
-export const roomViewScreens: ScreenTable<RoomViewRoutes> = {};
+export const roomViewScreens: ScreenTable<RoomViewRoutes> = {
+  // As modals they have no swipe back, which would take a drag to the right for leaving.
+  RoomView: { component: RoomViewScreen, path: 'rooms/:roomId/view', modal: true },
+  RoomWalk: { component: RoomWalkScreen, path: 'rooms/:roomId/walk', modal: true, immersive: true },
+};

@@ -1,4 +1,5 @@
 import type { SearchHit } from '@rafta/logic/search';
+import Footprints from 'lucide-react-native/icons/footprints';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Info from 'lucide-react-native/icons/info';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -13,6 +14,7 @@ import { useRow } from '../../../state/records';
 import { makeStyles, useTheme } from '../../../theme';
 import { useLocationText } from '../../library/useLocationText';
 import { useShowOnShelf } from '../../library/useShowOnShelf';
+import { useShowInRoom } from '../../room/useWalkIn';
 import { BookRow } from '../BookRow';
 import { Excerpt } from './Excerpt';
 
@@ -25,10 +27,12 @@ export function SearchHitRow({
   query: string;
 }): ReactElement | null {
   const { t } = useTranslation('books');
+  const { t: roomWords } = useTranslation('roomView');
   const { accent, size } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
   const showOnShelf = useShowOnShelf();
+  const showInRoom = useShowInRoom();
   const book = useRow('book', hit.bookId);
   const place = useLocationText(hit.bookId);
   if (!book) return null;
@@ -40,12 +44,20 @@ export function SearchHitRow({
       onPress={toSpine ? (): void => showOnShelf(book.id) : open}
       trailing={
         toSpine && (
-          <IconButton
-            variant="bare"
-            icon={Info}
-            label={t('search.details', { title: book.title })}
-            onPress={open}
-          />
+          <View style={styles.actions}>
+            <IconButton
+              variant="bare"
+              icon={Footprints}
+              label={roomWords('showBook', { title: book.title })}
+              onPress={() => showInRoom(book.id)}
+            />
+            <IconButton
+              variant="bare"
+              icon={Info}
+              label={t('search.details', { title: book.title })}
+              onPress={open}
+            />
+          </View>
         )
       }
     >
@@ -61,6 +73,7 @@ export function SearchHitRow({
 }
 
 const useStyles = makeStyles(({ space }) => ({
+  actions: { flexDirection: 'row' },
   place: { flexDirection: 'row', gap: space.xs, marginTop: space.xxs },
   words: { flex: 1 },
 }));

@@ -9,6 +9,7 @@ import { ContainerRow } from '../../../components/ContainerRow';
 import { EmptyState } from '../../../components/EmptyState';
 import { useNavigation } from '../../../routes';
 import { makeStyles, useLayout, useTheme } from '../../../theme';
+import { RoomPreview } from '../../room/RoomPreview';
 import type { Piece } from '../furniture/useFurnitureMenu';
 import { useNewBookcase } from '../furniture/useNewBookcase';
 import { useShelving } from '../useShelving';
@@ -50,6 +51,9 @@ export function BookcaseGrid({ roomId, width, onMenu }: Props): ReactElement {
             onMenu={onMenu}
           />
         )}
+        ListHeaderComponent={
+          <RoomPreview key={roomId} roomId={roomId} width={width - 2 * gutter} />
+        }
         ListEmptyComponent={
           <EmptyState
             icon={LibraryBig}

@@ -1,0 +1,70 @@
+import { booksBetween, JOINERY, type PlacedBookcase, type RoomLayout } from '@rafta/logic/room';
+import { lockedBinding } from '@rafta/tokens';
+import { sumBy } from 'es-toolkit';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { G } from 'react-native-svg';
+import { Tappable } from '../../../components/Tappable';
+import { useIsLocked } from '../../../state/plan';
+import {
+  bindingLayers,
+  boardShadows,
+  carcassLayers,
+  CROWN_OVERHANG,
+  inkLayers,
+} from './bookcaseLayers';
+import { Cutout } from './Cutout';
+import { CM, Drawing, Layers, type Frame } from './paint';
+import type { Camera } from './useCamera';
+
+interface Props {
+  camera: Camera;
+  layout: RoomLayout;
+  placed: PlacedBookcase;
+  /** The part of it to draw: all of it, unless it is longer than the view. */
+  from: number;
+  to: number;
+  onOpen?: (bookcaseId: string) => void;
+}
+
+export const BookcaseFront = memo(function BookcaseFront(props: Props): ReactElement {
+  const { camera, layout, placed, from, to, onOpen } = props;
+  const { t } = useTranslation('library');
+  const isLocked = useIsLocked();
+  const books = booksBetween(layout, from, to).map((one) =>
+    isLocked(one.book.id) ? { ...one, look: { ...one.look, ...lockedBinding } } : one,
+  );
+  const { id, name } = placed.bookcase;
+  const count = sumBy(placed.shelves, (shelf) => shelf.books.length);
+  const frame: Frame = [
+    (from - placed.x - CROWN_OVERHANG) * CM,
+    -placed.height * CM,
+    (to - from + 2 * CROWN_OVERHANG) * CM,
+    placed.height * CM,
+  ];
+  const drawing = (
+    <Drawing frame={frame}>
+      <G transform={`translate(${-placed.x * CM} 0)`}>
+        <Layers layers={[...carcassLayers(placed, from, to), ...bindingLayers(books)]} />
+        <Layers layers={inkLayers(books)} opacity={0.62} />
+        <Layers layers={boardShadows(placed)} opacity={0.13} />
+      </G>
+    </Drawing>
+  );
+  return (
+    <Cutout camera={camera} x={placed.x} z={JOINERY.depth} frame={frame} touchable>
+      {onOpen ? (
+        <Tappable
+          label={t('openList', { name, books: t('books', { count }) })}
+          onPress={() => onOpen(id)}
+          style={StyleSheet.absoluteFill}
+        >
+          {drawing}
+        </Tappable>
+      ) : (
+        drawing
+      )}
+    </Cutout>
+  );
+});

@@ -1,0 +1,107 @@
+import { scaleAt } from '@rafta/logic/room';
+import { useCallback, useImperativeHandle, type ReactElement, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { clamp, useSharedValue, withDecay } from 'react-native-reanimated';
+import { useNavigation } from '../../../routes';
+import type { FurnishedRoom } from '../useRoom';
+import { MovableObject } from './MovableObject';
+import { PanButtons } from './PanButtons';
+import { Scenery } from './Scenery';
+import { useCamera, type Camera } from './useCamera';
+
+/** What stands this far from the wall keeps pace with a panning finger. */
+const GRIP_DEPTH = 1;
+
+interface Props {
+  room: FurnishedRoom;
+  width: number;
+  height: number;
+  selectedId: string | undefined;
+  onSelect: (objectId: string) => void;
+  cameraRef: Ref<Camera>;
+}
+
+export function DepthView({
+  room,
+  width,
+  height,
+  selectedId,
+  onSelect,
+  cameraRef,
+}: Props): ReactElement {
+  const navigation = useNavigation();
+  const camera = useCamera(room.layout, width, height);
+  useImperativeHandle(cameraRef, () => camera, [camera]);
+  const { view, x, panned } = camera;
+  const pace = scaleAt(view, GRIP_DEPTH);
+  const wasPan = useSharedValue(false);
+
+  const pan = usePanGesture({
+    onBegin: () => {
+      'worklet';
+      wasPan.set(false);
+      panned.set(x.get());
+    },
+    onUpdate: ({ changeX }) => {
+      'worklet';
+      wasPan.set(true);
+      panned.set(clamp(panned.get() - changeX / pace, view.leftmost, view.rightmost));
+    },
+    onDeactivate: ({ velocityX }) => {
+      'worklet';
+      panned.set(
+        withDecay(
+          {
+            velocity: -velocityX,
+            velocityFactor: 1 / pace,
+            clamp: [view.leftmost, view.rightmost],
+          },
+          () => wasPan.set(false),
+        ),
+      );
+    },
+  });
+  const openBookcase = useCallback(
+    (bookcaseId: string) => {
+      // A mouse that lets go after panning still clicks what is under it.
+      if (!wasPan.get()) navigation.navigate('Bookcase', { bookcaseId });
+    },
+    [navigation, wasPan],
+  );
+
+  const goesOn =
+    room.layout.width * view.scale > width ||
+    room.objects.some(
+      (object) => Math.abs(object.x - view.start) * scaleAt(view, object.z) > width / 2,
+    );
+
+  return (
+    <>
+      <GestureDetector gesture={pan}>
+        <View collapsable={false} testID="depth-view" style={styles.stage}>
+          <Scenery
+            camera={camera}
+            layout={room.layout}
+            light={room.light}
+            onOpenBookcase={openBookcase}
+          />
+          {room.objects.map((object) => (
+            <MovableObject
+              key={object.id}
+              camera={camera}
+              room={room}
+              object={object}
+              roomPan={pan}
+              selected={object.id === selectedId}
+              onSelect={() => onSelect(object.id)}
+            />
+          ))}
+        </View>
+      </GestureDetector>
+      {goesOn && <PanButtons camera={camera} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ stage: { flex: 1, overflow: 'hidden' } });

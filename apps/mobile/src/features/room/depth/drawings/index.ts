@@ -1,0 +1,20 @@
+import type { RoomObjectType } from '@rafta/types';
+import { memo, type ComponentType } from 'react';
+import type { Frame } from '../paint';
+import { Armchair, ARMCHAIR_FRAME } from './Armchair';
+import { Cat, CAT_FRAME } from './Cat';
+import { Clock, CLOCK_FRAME } from './Clock';
+import { Fireplace, FIREPLACE_FRAME } from './Fireplace';
+import type { PictureProps } from './Moving';
+import { Plant, PLANT_FRAME } from './Plant';
+
+export const OBJECT_DRAWINGS: Record<
+  RoomObjectType,
+  { Picture: ComponentType<PictureProps>; frame: Frame }
+> = {
+  armchair: { Picture: memo(Armchair), frame: ARMCHAIR_FRAME },
+  cat: { Picture: memo(Cat), frame: CAT_FRAME },
+  fireplace: { Picture: memo(Fireplace), frame: FIREPLACE_FRAME },
+  clock: { Picture: memo(Clock), frame: CLOCK_FRAME },
+  plant: { Picture: memo(Plant), frame: PLANT_FRAME },
+};

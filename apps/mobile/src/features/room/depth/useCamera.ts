@@ -1,0 +1,49 @@
+import { perspectiveOf, type Perspective, type RoomLayout } from '@rafta/logic/room';
+import { useMemo, useState } from 'react';
+import {
+  clamp,
+  useAnimatedReaction,
+  useDerivedValue,
+  useSharedValue,
+  type DerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+/** How many metres the camera slides before the next stretch of the room is drawn. */
+const STRIDE = 3;
+
+export interface Camera {
+  view: Perspective;
+  x: DerivedValue<number>;
+  /** Where the reader has panned to. `x` is this, kept inside the room. */
+  panned: SharedValue<number>;
+}
+
+export interface Stretch {
+  from: number;
+  to: number;
+}
+
+export function useCamera(layout: RoomLayout, width: number, height: number): Camera {
+  const view = useMemo(
+    () => perspectiveOf({ width: layout.width, height: layout.height }, width, height),
+    [layout.width, layout.height, width, height],
+  );
+  const panned = useSharedValue(view.start);
+  const x = useDerivedValue(() => clamp(panned.get(), view.leftmost, view.rightmost));
+  return useMemo(() => ({ view, x, panned }), [view, x, panned]);
+}
+
+/** The part of the room in view and just beyond. A long room costs no more than a short one. */
+export function useStretch({ view, x }: Camera): Stretch {
+  const [step, setStep] = useState(Math.round(view.start / STRIDE));
+  useAnimatedReaction(
+    () => Math.round(x.get() / STRIDE),
+    (now, before) => {
+      if (now !== before) scheduleOnRN(setStep, now);
+    },
+  );
+  const reach = view.width / view.scale / 2 + STRIDE;
+  return useMemo(() => ({ from: step * STRIDE - reach, to: step * STRIDE + reach }), [step, reach]);
+}

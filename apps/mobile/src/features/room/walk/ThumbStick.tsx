@@ -1,0 +1,84 @@
+import { NO_PUSH, type Push } from '@rafta/logic/room';
+import { roomColors, roomSize, translucent } from '@rafta/tokens';
+import Move from 'lucide-react-native/icons/move';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { Icon } from '../../../components/Icon';
+import { makeStyles } from '../../../theme';
+
+const { knob, stick } = roomSize;
+const THROW = (stick - knob / 2) / 2;
+
+export function ThumbStick({ onPush }: { onPush: (push: Push) => void }): ReactElement {
+  const { t } = useTranslation('roomView');
+  const styles = useStyles();
+  const push = useSharedValue(NO_PUSH);
+  const lean = (to: Push): void => {
+    'worklet';
+    push.set(to);
+    scheduleOnRN(onPush, to);
+  };
+  const pan = usePanGesture({
+    minDistance: 0,
+    onUpdate: ({ x, y }) => {
+      'worklet';
+      const right = x - stick / 2;
+      const ahead = stick / 2 - y;
+      const full = Math.max(THROW, Math.hypot(right, ahead));
+      lean({ ahead: ahead / full, right: right / full, turn: 0 });
+    },
+    onFinalize: () => {
+      'worklet';
+      lean(NO_PUSH);
+    },
+  });
+  const leaning = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: push.get().right * THROW },
+      { translateY: -push.get().ahead * THROW },
+    ],
+  }));
+  return (
+    <GestureDetector gesture={pan}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('walk.stick')}
+        collapsable={false}
+        style={styles.base}
+      >
+        <Animated.View style={[styles.knob, leaning]}>
+          <Icon icon={Move} color={roomColors.walnut.dark} />
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = makeStyles(({ radius, size }) => {
+  const disc = {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  } as const;
+  return {
+    base: {
+      ...disc,
+      width: stick,
+      height: stick,
+      borderWidth: size.border,
+      borderColor: translucent(roomColors.linen.light, 0.35),
+      backgroundColor: translucent(roomColors.shadow, 0.4),
+    },
+    knob: {
+      ...disc,
+      width: knob,
+      height: knob,
+      backgroundColor: translucent(roomColors.linen.light, 0.88),
+    },
+  };
+});

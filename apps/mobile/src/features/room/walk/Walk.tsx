@@ -1,0 +1,53 @@
+import { roomColors } from '@rafta/tokens';
+import { Canvas } from '@react-three/fiber';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MathUtils } from 'three';
+import { Measured } from '../../library/Measured';
+import { useRoomSounds } from '../../sounds/useRoomSounds';
+import { useRoom } from '../useRoom';
+import { LookSurface } from './LookSurface';
+import { Scene } from './scene/Scene';
+import { SIGHT } from './shaders/light';
+import { useWalker, type Target } from './useWalker';
+import { WalkControls } from './WalkControls';
+
+const CAMERA = { fov: 76, near: 0.12, far: SIGHT + 1 };
+const HALF_VIEW = Math.tan(MathUtils.degToRad(CAMERA.fov / 2));
+const HAZE = roomColors.walnut.dark;
+
+/** The entry to all 3D code, which nothing imports except lazily. */
+export default function Walk({ name, target }: { name: string; target: Target }): ReactElement {
+  const { t } = useTranslation('roomView');
+  const room = useRoom(target.roomId);
+  const walking = useWalker(room, target);
+  useRoomSounds(room.objects.map(({ type }) => type));
+  return (
+    <View style={styles.screen}>
+      <View style={styles.picture}>
+        <Canvas flat frameloop="demand" camera={CAMERA}>
+          <color attach="background" args={[HAZE]} />
+          <Scene room={room} walker={walking.walker} onStep={walking.onStep} />
+        </Canvas>
+      </View>
+      <Measured>
+        {(width, height) => (
+          <LookSurface
+            label={t('walk.scene', { name })}
+            width={width}
+            height={height}
+            focalLength={height / 2 / HALF_VIEW}
+            act={walking.act}
+          />
+        )}
+      </Measured>
+      <WalkControls name={name} walking={walking} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: HAZE },
+  picture: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,82 @@
+import { ROOM } from '@rafta/logic/room';
+import { useFrame } from '@react-three/fiber';
+import { useMemo, type ReactElement } from 'react';
+import { BoxGeometry, InstancedMesh, Matrix4, type BufferGeometry, type Material } from 'three';
+import type { FurnishedRoom } from '../../useRoom';
+import {
+  centrepiece,
+  furnishings,
+  lampHalo,
+  lanternHalo,
+  outlook,
+  windowBay,
+} from '../models/fixtures';
+import { SIGHT } from '../shaders/light';
+import type { Materials } from './Materials';
+import { useOwned } from './useOwned';
+
+const MOST_IN_SIGHT = 10;
+/** After all else, so that no wall is shaded only to be covered. */
+const LAST = 1;
+
+interface RepeatedProps {
+  model: BufferGeometry;
+  material: Material;
+  places: readonly number[];
+}
+
+/** One model at each of its places in sight, in one draw call. */
+function Repeated({ model, material, places }: RepeatedProps): ReactElement {
+  useOwned(model);
+  const mesh = useOwned(
+    useMemo(() => new InstancedMesh(model, material, MOST_IN_SIGHT), [model, material]),
+  );
+  useFrame(({ camera }) => {
+    const near = places
+      .filter((x) => Math.abs(x - camera.position.x) < SIGHT + 1)
+      .slice(0, MOST_IN_SIGHT);
+    const matrix = new Matrix4();
+    near.forEach((x, index) => mesh.setMatrixAt(index, matrix.setPosition(x, 0, 0)));
+    mesh.count = near.length;
+    mesh.instanceMatrix.needsUpdate = true;
+  });
+  return <primitive object={mesh} frustumCulled={false} />;
+}
+
+export function Architecture({
+  room,
+  materials,
+}: {
+  room: FurnishedRoom;
+  materials: Materials;
+}): ReactElement {
+  const { width, height, windows, rugs } = room.layout;
+  const bareWall = room.layout.bookcases.length === 0;
+  const [entrance = 0] = rugs;
+  const shell = useOwned(
+    useMemo(
+      () =>
+        new BoxGeometry(width, height, ROOM.depth).translate(width / 2, height / 2, ROOM.depth / 2),
+      [width, height],
+    ),
+  );
+  const hung = useOwned(
+    useMemo(() => furnishings(width, entrance, bareWall), [width, entrance, bareWall]),
+  );
+  const bay = useMemo(() => windowBay(), []);
+  const view = useMemo(() => outlook(room.light), [room.light]);
+  const rug = useMemo(() => centrepiece(height), [height]);
+  const lampGlow = useMemo(() => lampHalo(), []);
+  const lanternGlow = useMemo(() => lanternHalo(height), [height]);
+  return (
+    <>
+      <mesh geometry={shell} material={materials.shell} renderOrder={LAST} />
+      <mesh geometry={hung} material={materials.model} />
+      <Repeated model={bay} material={materials.model} places={windows} />
+      <Repeated model={view} material={materials.model} places={windows} />
+      <Repeated model={rug} material={materials.model} places={rugs} />
+      <Repeated model={lampGlow} material={materials.halo} places={windows} />
+      <Repeated model={lanternGlow} material={materials.halo} places={rugs} />
+    </>
+  );
+}

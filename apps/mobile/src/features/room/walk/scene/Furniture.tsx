@@ -1,0 +1,24 @@
+import { touches, type PlacedObject } from '@rafta/logic/room';
+import { useFrame } from '@react-three/fiber';
+import { useMemo, useRef, type ReactElement } from 'react';
+import type { Material, Mesh } from 'three';
+import { OBJECT_MODELS } from '../models/objects';
+import { useOwned } from './useOwned';
+
+interface Props {
+  object: PlacedObject;
+  minute: number;
+  material: Material;
+}
+
+export function Furniture({ object, minute, material }: Props): ReactElement {
+  const { type, x, z } = object;
+  const time = type === 'clock' ? minute : 0;
+  const model = useOwned(useMemo(() => OBJECT_MODELS[type](time), [type, time]));
+  const mesh = useRef<Mesh>(null);
+  // Only a guided walk can end inside something. It then gives way, to show the book behind it.
+  useFrame(({ camera }) => {
+    if (mesh.current) mesh.current.visible = !touches(camera.position, object);
+  });
+  return <mesh ref={mesh} geometry={model} material={material} position={[x, 0, z]} />;
+}

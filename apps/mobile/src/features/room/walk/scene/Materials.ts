@@ -1,0 +1,102 @@
+import { GLYPH_SHEET, glyphPixels } from '@rafta/logic/lettering';
+import { ROOM, type RoomLayout, type Walker } from '@rafta/logic/room';
+import { range } from 'es-toolkit';
+import {
+  AdditiveBlending,
+  BackSide,
+  Color,
+  DataTexture,
+  DoubleSide,
+  LinearFilter,
+  LinearMipmapLinearFilter,
+  RedFormat,
+  ShaderMaterial,
+  Uniform,
+  Vector3,
+  Vector4,
+} from 'three';
+import type { FurnishedRoom } from '../../useRoom';
+import { BOOKS, LETTERS } from '../shaders/books';
+import { MOST_SHADOWS } from '../shaders/light';
+import { HALO, MODEL, SHELL, TIMBER } from '../shaders/surfaces';
+
+const NOWHERE = -100;
+const SHEER = { transparent: true, depthWrite: false };
+
+function glyphTexture(): DataTexture {
+  const texture = new DataTexture(glyphPixels(), GLYPH_SHEET.width, GLYPH_SHEET.height, RedFormat);
+  texture.generateMipmaps = true;
+  texture.minFilter = LinearMipmapLinearFilter;
+  texture.magFilter = LinearFilter;
+  texture.needsUpdate = true;
+  return texture;
+}
+
+/** The materials that draw the whole room. They share one set of uniforms. */
+export class Materials {
+  private readonly uniforms = {
+    ambient: new Uniform(new Color()),
+    beam: new Uniform(new Color()),
+    brightness: new Uniform(0),
+    room: new Uniform(new Vector3()),
+    rugSpacing: new Uniform(1),
+    windows: new Uniform(new Vector4()),
+    fire: new Uniform(new Vector4()),
+    footprints: new Uniform(range(MOST_SHADOWS).map(() => new Vector4())),
+    pulled: new Uniform(new Vector3()),
+    time: new Uniform(0),
+    sheet: new Uniform(glyphTexture()),
+  };
+
+  readonly shell = new ShaderMaterial({ ...SHELL, uniforms: this.uniforms, side: BackSide });
+  readonly model = new ShaderMaterial({ ...MODEL, uniforms: this.uniforms, side: DoubleSide });
+  readonly halo = new ShaderMaterial({
+    ...HALO,
+    uniforms: this.uniforms,
+    ...SHEER,
+    blending: AdditiveBlending,
+  });
+  readonly timber = new ShaderMaterial({ ...TIMBER, uniforms: this.uniforms });
+  readonly books = new ShaderMaterial({ ...BOOKS, uniforms: this.uniforms });
+  readonly letters = new ShaderMaterial({ ...LETTERS, uniforms: this.uniforms, ...SHEER });
+
+  light({ layout, objects, light }: FurnishedRoom): void {
+    const { ambient, beam, brightness, room, rugSpacing, fire, footprints } = this.uniforms;
+    ambient.value.set(light.ambient);
+    beam.value.set(light.beam);
+    brightness.value = light.brightness;
+    room.value.set(layout.width, layout.height, ROOM.depth);
+    rugSpacing.value = layout.width / layout.rugs.length;
+    const hearth = objects.find(({ type }) => type === 'fireplace');
+    if (hearth) fire.value.set(hearth.x, 0.4, hearth.z + 0.5, 1.3 - 0.6 * light.brightness);
+    else fire.value.set(NOWHERE, 0, 0, 0);
+    footprints.value.forEach((footprint, index) => {
+      const object = objects[index];
+      if (object)
+        footprint.set(object.x, object.z + 0.05, object.bulk.width / 2, object.bulk.depth / 2);
+      else footprint.set(NOWHERE, 0, 0, 0);
+    });
+  }
+
+  follow({ pose, book, pull }: Walker, layout: RoomLayout, flickerSeconds: number): void {
+    const { pulled, time, windows } = this.uniforms;
+    pulled.value.set(book?.x ?? NOWHERE, book?.y ?? NOWHERE, pull);
+    time.value += flickerSeconds;
+    // Two windows to either side light the room. Any others are lost in the haze.
+    const last = layout.windows.findLastIndex((x) => x < pose.x);
+    windows.value.fromArray([-1, 0, 1, 2].map((nth) => layout.windows[last + nth] ?? NOWHERE));
+  }
+
+  dispose(): void {
+    this.uniforms.sheet.value.dispose();
+    for (const material of [
+      this.shell,
+      this.model,
+      this.halo,
+      this.timber,
+      this.books,
+      this.letters,
+    ])
+      material.dispose();
+  }
+}

@@ -1,0 +1,62 @@
+import type { Walker } from '@rafta/logic/room';
+import { useFrame, useThree } from '@react-three/fiber';
+import { memo, useLayoutEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import type { FurnishedRoom } from '../../useRoom';
+import { Architecture } from './Architecture';
+import { Furniture } from './Furniture';
+import { Materials } from './Materials';
+import { Shelving } from './Shelving';
+import { useOwned } from './useOwned';
+
+/** In seconds. The time since the last frame means nothing after a rest or a stall. */
+const FIRST_FRAME = 1 / 60;
+const LONGEST_FRAME = 0.5;
+
+interface Props {
+  room: FurnishedRoom;
+  walker: Walker;
+  /** After each frame, with the book that has just come off its shelf, if any. */
+  onStep: (takenId: string | undefined) => void;
+}
+
+/** Draws on demand: each frame asks for the next only while the walker is still moving. */
+export const Scene = memo(function Scene({ room, walker, onStep }: Props): ReactElement {
+  const invalidate = useThree((state) => state.invalidate);
+  const reduced = useReducedMotion();
+  const materials = useOwned(useMemo(() => new Materials(), []));
+  const wasMoving = useRef(false);
+
+  useLayoutEffect(() => {
+    materials.light(room);
+    invalidate();
+  }, [materials, room, invalidate]);
+
+  // A negative priority runs first, so that the parts below see where the camera now is.
+  useFrame(({ camera }, delta) => {
+    const seconds = wasMoving.current ? Math.min(delta, LONGEST_FRAME) : FIRST_FRAME;
+    const { moving, takenId } = walker.advance(seconds);
+    const { x, y, z, yaw, pitch } = walker.pose;
+    camera.position.set(x, y, z);
+    camera.rotation.set(pitch, yaw, 0, 'YXZ');
+    materials.follow(walker, room.layout, reduced ? 0 : seconds);
+    wasMoving.current = moving;
+    if (moving) invalidate();
+    onStep(takenId);
+  }, -1);
+
+  return (
+    <>
+      <Architecture room={room} materials={materials} />
+      <Shelving layout={room.layout} materials={materials} />
+      {room.objects.map((object) => (
+        <Furniture
+          key={object.id}
+          object={object}
+          minute={room.minute}
+          material={materials.model}
+        />
+      ))}
+    </>
+  );
+});
