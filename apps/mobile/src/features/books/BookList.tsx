@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { Activity, useEffect, useRef, type ReactElement } from 'react';
+import { Activity, useEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { coveredScreensKeepLayout } from '../../device/coveredScreens';
 import { useLayout, useTheme } from '../../theme';
@@ -18,6 +18,13 @@ export function BookList<Item>({ subject, ...props }: Props<Item>): ReactElement
   // With rows that measure zero, a running FlashList would mount every one of them.
   const measurable = useIsFocused() || coveredScreensKeepLayout;
 
+  // A paused FlashList fails on a shorter list, so it keeps its rows until it is running again.
+  const [running, setRunning] = useState(measurable);
+  const lastShown = useRef(props);
+  const shown = measurable && running ? props : lastShown.current;
+  useEffect(() => setRunning(measurable), [measurable]);
+  useEffect(() => void (lastShown.current = shown));
+
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [subject]);
@@ -30,7 +37,7 @@ export function BookList<Item>({ subject, ...props }: Props<Item>): ReactElement
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: space.xxl }}
-        {...props}
+        {...shown}
       />
     </Activity>
   );
