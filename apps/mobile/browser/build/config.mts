@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import react from '@vitejs/plugin-react';
 import type { UserConfig } from 'vite';
+import { engines } from './engines.mjs';
 import { reactNativeWeb } from './reactNativeWeb.mjs';
 import { serviceWorker } from './serviceWorker.mjs';
 
@@ -17,7 +18,7 @@ export const browserBuild = ({ entry, outDir }: BrowserBuild): UserConfig => ({
   root,
   cacheDir: join(cacheDir, 'vite'),
   resolve: { alias: { '/entry': entry } },
-  plugins: [reactNativeWeb(join(cacheDir, 'worklets')), react(), serviceWorker()],
+  plugins: [reactNativeWeb(join(cacheDir, 'worklets')), react(), engines(), serviceWorker()],
   build: {
     outDir,
     emptyOutDir: true,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { CatalogueWork } from '../features/add/CatalogueWork';
 import { ReadingWork } from '../features/reading/ReadingWork';
 import { PdfCleanup } from '../features/pdf/PdfCleanup';
+import { DraftReminder } from '../features/writing/DraftReminder';
 import { PlanWork } from '../features/plan/PlanWork';
 import { PeopleWork } from '../features/community/PeopleWork';
 import { WidgetWork } from '../features/widgets/WidgetWork';
@@ -14,6 +15,7 @@ export function BackgroundWork(): ReactElement {
       <CatalogueWork />
       <ReadingWork />
       <PdfCleanup />
+      <DraftReminder />
       <PlanWork />
       <PeopleWork />
       <WidgetWork />

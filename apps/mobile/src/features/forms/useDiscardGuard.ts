@@ -12,12 +12,18 @@ export const usePendingExit = create<{ exit: (() => void) | null }>(() => ({ exi
  * Asks before a screen with unsaved typing is left, whichever way. After a save, leave through the
  * function that it returns: `leave(navigation.goBack)`.
  */
-export function useDiscardGuard(dirty: boolean): (navigate: () => void) => void {
+export function useDiscardGuard(
+  dirty: boolean,
+  onLeave?: () => unknown,
+): (navigate: () => void) => void {
   const navigation = useNavigation();
   const saved = useRef(false);
 
   usePreventRemove(dirty, ({ data }) => {
-    const exit = (): void => navigation.dispatch(data.action);
+    function exit(): void {
+      onLeave?.();
+      navigation.dispatch(data.action);
+    }
     if (saved.current) return exit();
     Keyboard.dismiss();
     usePendingExit.setState({ exit });

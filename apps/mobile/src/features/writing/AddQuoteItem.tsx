@@ -1,4 +1,12 @@
-import type { FC } from 'react';
+import Quote from 'lucide-react-native/icons/quote';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SettingsItem } from '../../components/SettingsItem';
 import type { BookPartProps } from '../books/detail/bookPart';
+import { useAddPassage } from './useAddPassage';
 
-export const AddQuoteItem: FC<BookPartProps> = () => null;
+export function AddQuoteItem({ book }: BookPartProps): ReactElement {
+  const { t } = useTranslation('writing');
+  const add = useAddPassage('quote');
+  return <SettingsItem icon={Quote} label={t('quote.add')} onPress={() => add(book.id)} />;
+}

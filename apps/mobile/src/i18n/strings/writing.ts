@@ -1,10 +1,10 @@
 export const en = {
   page: 'Page {{page, number}}',
+  pageShort: 'p.\u00a0{{page, number}}',
   pageField: 'Page',
   optional: 'Optional',
+  historyTab: 'History',
   seeAll: 'See all {{count, number}}',
-  edit: 'Edit',
-  openBook: 'Open the book',
   problem: {
     empty: 'Write something first.',
     tooLong: 'Too long to save. Shorten it a little.',
@@ -12,7 +12,6 @@ export const en = {
   },
   draft: {
     restored: 'We kept what you were writing.',
-    startOver: 'Discard this draft',
     waiting: 'You left some writing unsaved.',
     resume: 'Continue',
   },
@@ -24,6 +23,7 @@ export const en = {
   quote: {
     tab: 'Quotes',
     one: 'Quote',
+    all: 'All quotes',
     add: 'Add a quote',
     new: 'New quote',
     editing: 'Edit quote',
@@ -42,6 +42,7 @@ export const en = {
   note: {
     tab: 'Notes',
     one: 'Note',
+    all: 'All notes',
     add: 'Add a note',
     new: 'New note',
     editing: 'Edit note',
@@ -63,16 +64,15 @@ export const en = {
   noMatchMessage: 'Try another word, a title or an author.',
   share: {
     action: 'Share as a picture',
-    confirm: 'Share',
     look: 'Look',
     cover: 'Cover',
+    fileName: 'rafta-quote',
     failed: 'The picture could not be made. Try again.',
   },
   capture: {
     title: 'Quote from a photo',
     startTitle: 'Photograph the page',
     startMessage: 'The text is read on this device. The photo is never sent anywhere.',
-    takePhoto: 'Add a photo',
     type: 'Type it instead',
     reading: 'Reading the page…',
     hint: 'Tap the first and the last line of your quote.',
@@ -82,6 +82,7 @@ export const en = {
     none: 'Clear',
     another: 'Use another photo',
     choose: 'Choose lines',
+    check: 'Check it against the page.',
     use_one: 'Use {{count, number}} line',
     use_other: 'Use {{count, number}} lines',
     blankTitle: 'No text found',
@@ -97,7 +98,8 @@ export const en = {
     emptyTitle: 'How did it make you feel?',
     emptyMessage: 'A word, a few stars or a whole page. Only you can see it.',
     feeling: 'It left me feeling',
-    ownFeeling: 'Or in your own word',
+    otherFeeling: 'Something else',
+    ownFeeling: 'In your own words',
     stars: 'Stars',
     text: 'Your thoughts',
     placeholder: 'What stayed with you?',
@@ -124,11 +126,11 @@ export const en = {
 
 export const tr: typeof en = {
   page: 'Sayfa {{page, number}}',
+  pageShort: 's.\u00a0{{page, number}}',
   pageField: 'Sayfa',
   optional: 'İsteğe bağlı',
+  historyTab: 'Geçmiş',
   seeAll: 'Tümünü gör ({{count, number}})',
-  edit: 'Düzenle',
-  openBook: 'Kitabı aç',
   problem: {
     empty: 'Önce bir şeyler yaz.',
     tooLong: 'Kaydetmek için çok uzun. Biraz kısalt.',
@@ -136,7 +138,6 @@ export const tr: typeof en = {
   },
   draft: {
     restored: 'Yazdıklarını senin için sakladık.',
-    startOver: 'Bu taslağı sil',
     waiting: 'Kaydetmediğin bir yazın var.',
     resume: 'Devam et',
   },
@@ -148,6 +149,7 @@ export const tr: typeof en = {
   quote: {
     tab: 'Alıntılar',
     one: 'Alıntı',
+    all: 'Bütün alıntılar',
     add: 'Alıntı ekle',
     new: 'Yeni alıntı',
     editing: 'Alıntıyı düzenle',
@@ -166,6 +168,7 @@ export const tr: typeof en = {
   note: {
     tab: 'Notlar',
     one: 'Not',
+    all: 'Bütün notlar',
     add: 'Not ekle',
     new: 'Yeni not',
     editing: 'Notu düzenle',
@@ -187,16 +190,15 @@ export const tr: typeof en = {
   noMatchMessage: 'Başka bir sözcük, kitap adı ya da yazar dene.',
   share: {
     action: 'Görsel olarak paylaş',
-    confirm: 'Paylaş',
     look: 'Görünüm',
     cover: 'Kapak',
+    fileName: 'rafta-alinti',
     failed: 'Görsel oluşturulamadı. Yeniden dene.',
   },
   capture: {
     title: 'Fotoğraftan alıntı',
     startTitle: 'Sayfanın fotoğrafını çek',
     startMessage: 'Metin bu cihazda okunur. Fotoğraf hiçbir yere gönderilmez.',
-    takePhoto: 'Fotoğraf ekle',
     type: 'Kendim yazayım',
     reading: 'Sayfa okunuyor…',
     hint: 'Alıntının ilk ve son satırına dokun.',
@@ -206,6 +208,7 @@ export const tr: typeof en = {
     none: 'Temizle',
     another: 'Başka fotoğraf kullan',
     choose: 'Satırları seç',
+    check: 'Sayfayla karşılaştırıp düzeltebilirsin.',
     use_one: '{{count, number}} satırı kullan',
     use_other: '{{count, number}} satırı kullan',
     blankTitle: 'Metin bulunamadı',
@@ -220,8 +223,9 @@ export const tr: typeof en = {
     edit: 'Yorumu düzenle',
     emptyTitle: 'Sana ne hissettirdi?',
     emptyMessage: 'Tek bir sözcük, birkaç yıldız ya da koca bir sayfa. Yalnızca sen görürsün.',
-    feeling: 'Bende bıraktığı his',
-    ownFeeling: 'Ya da kendi sözcüğünle',
+    feeling: 'Kendimi nasıl hissettim',
+    otherFeeling: 'Başka bir şey',
+    ownFeeling: 'Kendi sözcüklerinle',
     stars: 'Yıldız',
     text: 'Düşüncelerin',
     placeholder: 'Aklında ne kaldı?',

@@ -1,9 +1,26 @@
-import { MissingBook } from '../../features/books/MissingBook';
+import { lazy } from 'react';
 import type { PagesRoutes } from '../../routes/pages';
+import { EditPassageScreen } from '../../screens/EditPassageScreen';
+import { PassageScreen } from '../../screens/PassageScreen';
+import { QuoteCaptureScreen } from '../../screens/QuoteCaptureScreen';
+import { QuotesScreen } from '../../screens/QuotesScreen';
+import { ReviewScreen } from '../../screens/ReviewScreen';
 import type { ScreenTable } from '../screenTable';
 
+const PdfScreen = lazy(async () => ({
+  default: (await import('../../screens/PdfScreen')).PdfScreen,
+}));
+
 export const pagesScreens: ScreenTable<PagesRoutes> = {
-  Review: { component: MissingBook, path: 'books/:bookId/review', modal: true },
-  Quotes: { component: MissingBook, path: 'quotes', tab: 'Reading' },
-  Passage: { component: MissingBook, path: 'passages/:entity/:id', tab: 'Reading' },
+  Review: { component: ReviewScreen, path: 'books/:bookId/review', modal: true },
+  Quotes: { component: QuotesScreen, path: 'quotes', tab: 'Reading' },
+  Passage: { component: PassageScreen, path: 'passages/:entity(quote|note)/:id', tab: 'Reading' },
+  EditPassage: {
+    component: EditPassageScreen,
+    path: 'books/:bookId/write/:entity(quote|note)',
+    parse: { page: Number },
+    modal: true,
+  },
+  QuoteCapture: { component: QuoteCaptureScreen, path: 'books/:bookId/capture', modal: true },
+  Pdf: { component: PdfScreen, path: 'books/:bookId/pdf', tab: 'Reading', immersive: true },
 };

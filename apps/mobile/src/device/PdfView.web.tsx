@@ -1,0 +1,58 @@
+import { pageTones } from '@rafta/tokens';
+import type { PDFDocumentProxy } from 'pdfjs-dist';
+import { useEffect, useEffectEvent, useImperativeHandle, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { openPdf } from './browserPdf/openPdf';
+import { PageStrip } from './browserPdf/PageStrip';
+import type { PdfViewProps } from './pdfShapes';
+
+export function PdfView({
+  uri,
+  password,
+  firstPage,
+  ref,
+  ...callbacks
+}: PdfViewProps): ReactElement {
+  const [pdf, setPdf] = useState<PDFDocumentProxy>();
+  const [page, setPage] = useState(firstPage);
+  const [{ width, height }, setRoom] = useState({ width: 0, height: 0 });
+  useImperativeHandle(ref, () => ({ goTo: setPage }), []);
+
+  const opened = useEffectEvent((loaded: PDFDocumentProxy) => {
+    setPdf(loaded);
+    callbacks.onOpen(loaded.numPages);
+  });
+  const failed = useEffectEvent(({ name }: Error) =>
+    callbacks.onFault(name === 'PasswordException' ? 'locked' : 'damaged'),
+  );
+  useEffect(() => {
+    const loading = openPdf(uri, password);
+    loading.promise.then(
+      (loaded) => opened(loaded),
+      (error: Error) => loading.destroyed || failed(error),
+    );
+    return () => void loading.destroy();
+  }, [uri, password]);
+
+  return (
+    <View
+      style={{ flex: 1, backgroundColor: pageTones.white.page }}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
+    >
+      {pdf && width > 0 && (
+        <PageStrip
+          key={width}
+          pdf={pdf}
+          page={Math.min(page, pdf.numPages)}
+          width={width}
+          height={height}
+          onTap={callbacks.onTap}
+          onTurn={(next) => {
+            setPage(next);
+            callbacks.onTurn(next);
+          }}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,22 @@
+import type { FoundLine } from '@rafta/logic/writing';
+import TextRecognition, { type TextLine } from '@react-native-ml-kit/text-recognition';
+import { File } from 'expo-file-system';
+
+/** Corners follow a slanting line and a frame does not. With neither, the given order stands. */
+function placed({ text, cornerPoints, frame }: TextLine, index: number): FoundLine {
+  if (cornerPoints) {
+    const [top, , end, start] = cornerPoints;
+    return { text, start, end, height: Math.hypot(start.x - top.x, start.y - top.y) };
+  }
+  const { left, top, width, height } = frame ?? { left: 0, top: index, width: 1, height: 1 };
+  const y = top + height;
+  return { text, start: { x: left, y }, end: { x: left + width, y }, height };
+}
+
+/** Reads a picture's text on the device. */
+export async function recogniseLines(uri: string): Promise<FoundLine[]> {
+  // ML Kit would download any other address, and on iOS does not check that a file is there.
+  if (!uri.startsWith('file://') || !new File(uri).exists) throw new Error('No such picture.');
+  const { blocks } = await TextRecognition.recognize(uri);
+  return blocks.flatMap(({ lines }) => lines).map(placed);
+}

@@ -1,0 +1,99 @@
+import { typedLine } from '@rafta/logic/books';
+import { listBookmarks, type Bookmark } from '@rafta/logic/pdf';
+import { RECORD_KINDS } from '@rafta/types';
+import BookmarkIcon from 'lucide-react-native/icons/bookmark';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { IconTile } from '../../components/IconTile';
+import { PromptSheet } from '../../components/PromptSheet';
+import { RowText } from '../../components/RowText';
+import { Sheet } from '../../components/Sheet';
+import { Tappable } from '../../components/Tappable';
+import { useChildren } from '../../state/records';
+import { save } from '../../state/save';
+import { makeStyles } from '../../theme';
+import type { PdfSheetProps } from './pdfParts';
+import { removeBookmark } from './removeBookmark';
+
+const NAME_LIMIT = RECORD_KINDS.bookmark.schema.shape.label.unwrap().maxLength ?? Infinity;
+
+export function BookmarksSheet({ book, place, visible, onClose }: PdfSheetProps): ReactElement {
+  const { t } = useTranslation(['pdf', 'writing']);
+  const styles = useStyles();
+  const bookmarks = listBookmarks(useChildren('bookmark', book.id));
+  const [naming, setNaming] = useState<Bookmark>();
+
+  async function rename(entityId: string, name: string): Promise<void> {
+    const set = { label: typedLine(name) || null };
+    if (await save(() => [{ entity: 'bookmark', entityId, set }])) setNaming(undefined);
+  }
+
+  function row(bookmark: Bookmark): ReactElement {
+    const { id, label, page } = bookmark;
+    const where = t('page', { page });
+    return (
+      <View key={id} style={styles.row}>
+        <Tappable
+          style={[styles.row, styles.open]}
+          onPress={() => {
+            onClose();
+            place.goTo(page);
+          }}
+        >
+          <IconTile
+            icon={BookmarkIcon}
+            size="small"
+            tone={page === place.page ? 'accent' : undefined}
+          />
+          <RowText label={label ?? where} description={label ? where : undefined} />
+        </Tappable>
+        <IconButton
+          variant="bare"
+          icon={PenLine}
+          label={t('bookmarks.rename', { page })}
+          onPress={() => setNaming(bookmark)}
+        />
+        <IconButton
+          variant="bare"
+          icon={Trash}
+          label={t('bookmarks.remove', { page })}
+          onPress={() => removeBookmark(bookmark)}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <Sheet visible={visible} onClose={onClose} title={t('bookmarks.title')}>
+      {bookmarks.length > 0 ? (
+        <View>{bookmarks.map(row)}</View>
+      ) : (
+        <EmptyState
+          icon={BookmarkIcon}
+          title={t('bookmarks.emptyTitle')}
+          message={t('bookmarks.emptyMessage')}
+        />
+      )}
+      <PromptSheet
+        visible={naming !== undefined}
+        onClose={() => setNaming(undefined)}
+        title={t('page', { page: naming?.page ?? place.page })}
+        label={t('bookmarks.name')}
+        initialValue={naming?.label ?? ''}
+        limit={NAME_LIMIT}
+        validate={({ length }) => (length > NAME_LIMIT ? t('writing:problem.tooLong') : undefined)}
+        onSubmit={(name) => naming && rename(naming.id, name)}
+      />
+    </Sheet>
+  );
+}
+
+const useStyles = makeStyles(({ size, space }) => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  open: { flex: 1, gap: space.md, minHeight: size.row },
+}));

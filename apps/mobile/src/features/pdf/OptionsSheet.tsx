@@ -1,0 +1,68 @@
+import FileUp from 'lucide-react-native/icons/file-up';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { SettingsGroup } from '../../components/SettingsGroup';
+import { SettingsItem } from '../../components/SettingsItem';
+import { Sheet } from '../../components/Sheet';
+import { useNavigation } from '../../routes';
+import { showError } from '../../state/showError';
+import { SoundChips } from '../sounds/SoundChips';
+import { importPdf, removePdf } from './pdfFiles';
+import type { PdfSheetProps } from './pdfParts';
+import { ToneSwatches } from './ToneSwatches';
+
+export function OptionsSheet({
+  book,
+  place: { page },
+  visible,
+  onClose,
+}: PdfSheetProps): ReactElement {
+  const { t } = useTranslation('pdf');
+  const navigation = useNavigation();
+  const [next, setNext] = useState<'note' | 'replace' | 'remove'>();
+
+  const leaveFor = (choice: typeof next) => (): void => {
+    setNext(choice);
+    onClose();
+  };
+
+  // iOS shows no picker or modal screen while a sheet is still sliding away.
+  function carryOn(): void {
+    if (next === 'remove') return;
+    setNext(undefined);
+    if (next === 'replace') void importPdf(book.id);
+    if (next === 'note')
+      navigation.navigate('EditPassage', { entity: 'note', bookId: book.id, page });
+  }
+
+  return (
+    <>
+      <Sheet visible={visible} onClose={onClose} onHidden={carryOn} title={t('options')}>
+        <ToneSwatches />
+        <SoundChips />
+        <SettingsGroup>
+          <SettingsItem icon={NotebookPen} label={t('note')} onPress={leaveFor('note')} />
+          <SettingsItem icon={FileUp} label={t('chooseAnother')} onPress={leaveFor('replace')} />
+          <SettingsItem
+            icon={Trash}
+            tone="danger"
+            label={t('remove.action')}
+            onPress={leaveFor('remove')}
+          />
+        </SettingsGroup>
+      </Sheet>
+      <ConfirmSheet
+        destructive
+        visible={next === 'remove'}
+        onClose={() => setNext(undefined)}
+        title={t('remove.title')}
+        message={t('remove.message')}
+        confirmLabel={t('remove.action')}
+        onConfirm={() => removePdf(book.id).then(navigation.goBack, showError)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import BookCheck from 'lucide-react-native/icons/book-check';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import { formatPercent } from '../../i18n/format';
+import { makeStyles } from '../../theme';
+import { saveStatus } from '../books/saveStatus';
+import { TimerButton } from '../timer/TimerButton';
+import type { PdfBarProps } from './pdfParts';
+import { Scrubber } from './Scrubber';
+
+export function PdfFoot({ book, place, onShow }: PdfBarProps<'jump'>): ReactElement {
+  const { t } = useTranslation('pdf');
+  const styles = useStyles();
+  const [aimedAt, setAimedAt] = useState<number>();
+  const { pages, goTo } = place;
+  const page = aimedAt ?? place.page;
+  const atEnd = place.page === pages;
+
+  if (pages === 0) return <View style={styles.foot} />;
+  return (
+    <View style={styles.foot}>
+      <View style={styles.row}>
+        <IconButton
+          variant="bare"
+          icon={ChevronLeft}
+          label={t('previous')}
+          disabled={place.page === 1}
+          onPress={() => goTo(page - 1)}
+        />
+        <Scrubber {...place} page={page} onAim={setAimedAt} />
+        {atEnd && book.status !== 'finished' ? (
+          <IconButton
+            variant="solid"
+            icon={BookCheck}
+            label={t('finish')}
+            onPress={() => saveStatus(book.id, 'finished')}
+          />
+        ) : (
+          <IconButton
+            variant="bare"
+            icon={ChevronRight}
+            label={t('next')}
+            disabled={atEnd}
+            onPress={() => goTo(page + 1)}
+          />
+        )}
+      </View>
+      <View style={[styles.row, styles.figures]}>
+        <Tappable
+          accessibilityHint={t('jump.title')}
+          onPress={() => onShow('jump')}
+          style={styles.side}
+        >
+          <Text variant="mono" tone={aimedAt ? 'default' : 'muted'}>
+            {t('pageOf', { page, pages })}
+          </Text>
+        </Tappable>
+        <TimerButton bookId={book.id} suggestedPage={place.page} />
+        <Text variant="mono" tone="muted" align="right" style={styles.side}>
+          {formatPercent(Math.floor((100 * page) / pages) / 100)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ size, space }) => ({
+  foot: {
+    width: '100%',
+    maxWidth: size.readable,
+    minHeight: 2 * size.touch + space.sm,
+    alignSelf: 'center',
+    paddingHorizontal: space.sm,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  figures: { paddingHorizontal: space.lg },
+  side: { flex: 1, justifyContent: 'center' },
+}));

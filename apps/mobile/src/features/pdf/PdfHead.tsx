@@ -1,0 +1,83 @@
+import { listBookmarks, markPage } from '@rafta/logic/pdf';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import List from 'lucide-react-native/icons/list';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { Meta } from '../../components/Meta';
+import { Text } from '../../components/Text';
+import { haptics } from '../../device/haptics';
+import { useNavigation } from '../../routes';
+import { useChildren } from '../../state/records';
+import { save } from '../../state/save';
+import { makeStyles } from '../../theme';
+import type { PdfBarProps } from './pdfParts';
+import { removeBookmark } from './removeBookmark';
+
+export function PdfHead({
+  book,
+  place,
+  onShow,
+}: PdfBarProps<'bookmarks' | 'options'>): ReactElement {
+  const { t } = useTranslation(['pdf', 'common']);
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const mark = listBookmarks(useChildren('bookmark', book.id)).find(
+    ({ page }) => page === place.page,
+  );
+
+  function toggleMark(): unknown {
+    haptics.tick();
+    return mark ? removeBookmark(mark) : save(() => markPage(book.id, place.page));
+  }
+
+  return (
+    <View style={styles.bar}>
+      <IconButton
+        variant="bare"
+        icon={ChevronLeft}
+        label={t('common:back')}
+        onPress={navigation.goBack}
+      />
+      <IconButton
+        variant="bare"
+        icon={List}
+        label={t('bookmarks.title')}
+        onPress={() => onShow('bookmarks')}
+      />
+      <View style={styles.middle}>
+        <Text role="heading" variant="bodyStrong" align="center" numberOfLines={1}>
+          {book.title}
+        </Text>
+        <Meta parts={book.authors} align="center" numberOfLines={1} />
+      </View>
+      <IconButton
+        variant="bare"
+        icon={SlidersHorizontal}
+        label={t('options')}
+        onPress={() => onShow('options')}
+      />
+      <IconButton
+        variant={mark ? 'solid' : 'bare'}
+        icon={mark ? BookmarkCheck : Bookmark}
+        label={t(mark ? 'bookmarks.removeHere' : 'bookmarks.add')}
+        disabled={place.pages === 0}
+        onPress={toggleMark}
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ size, space }) => ({
+  bar: {
+    minHeight: size.topBar,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.sm,
+  },
+  middle: { flex: 1, paddingHorizontal: space.xs },
+}));

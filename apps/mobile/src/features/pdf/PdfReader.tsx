@@ -1,0 +1,48 @@
+import { pageTones } from '@rafta/tokens';
+import type { Book } from '@rafta/types';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import type { PdfViewProps } from '../../device/pdfShapes';
+import { PdfView } from '../../device/PdfView';
+import { useReadingSounds } from '../sounds/useReadingSounds';
+import { BookmarksSheet } from './BookmarksSheet';
+import { JumpSheet } from './JumpSheet';
+import { OptionsSheet } from './OptionsSheet';
+import { PdfFoot } from './PdfFoot';
+import { PdfHead } from './PdfHead';
+import { TonedFrame } from './TonedFrame';
+import { usePdfPlace } from './usePdfPlace';
+
+type Props = Pick<PdfViewProps, 'uri' | 'password' | 'onFault'> & { book: Book };
+
+export function PdfReader({ book, ...file }: Props): ReactElement {
+  const { t } = useTranslation('common');
+  const [place, wiring] = usePdfPlace(book.id);
+  const [barsHidden, setBarsHidden] = useState(false);
+  const [sheet, setSheet] = useState<'options' | 'bookmarks' | 'jump'>();
+  useReadingSounds();
+
+  const parts = { book, place, onClose: () => setSheet(undefined) };
+  return (
+    <>
+      <TonedFrame
+        barsHidden={barsHidden}
+        top={<PdfHead book={book} place={place} onShow={setSheet} />}
+        bottom={<PdfFoot book={book} place={place} onShow={setSheet} />}
+      >
+        <PdfView {...file} {...wiring} onTap={() => setBarsHidden(!barsHidden)} />
+        {place.pages === 0 && (
+          <ActivityIndicator
+            aria-label={t('loading')}
+            color={pageTones.white.inkMuted}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      </TonedFrame>
+      <OptionsSheet {...parts} visible={sheet === 'options'} />
+      <BookmarksSheet {...parts} visible={sheet === 'bookmarks'} />
+      <JumpSheet {...parts} visible={sheet === 'jump'} />
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import type { Book } from '@rafta/types';
+import FileLock from 'lucide-react-native/icons/file-lock';
+import FileSearch from 'lucide-react-native/icons/file-search';
+import FileText from 'lucide-react-native/icons/file-text';
+import FileX from 'lucide-react-native/icons/file-x';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { TopBar } from '../../components/TopBar';
+import { useBusy } from '../../components/useBusy';
+import { useNavigation } from '../../routes';
+import { showError } from '../../state/showError';
+import { useTheme } from '../../theme';
+import { importPdf, removePdf } from './pdfFiles';
+
+const ICONS = { none: FileText, missing: FileSearch, damaged: FileX, locked: FileLock };
+
+interface Props {
+  book: Book;
+  reason: keyof typeof ICONS;
+  /** A better way on than choosing another file. */
+  children?: ReactNode;
+}
+
+export function PdfUnavailable({ book, reason, children }: Props): ReactElement {
+  const { t } = useTranslation('pdf');
+  const { size, space } = useTheme();
+  const navigation = useNavigation();
+  const [busy, choose] = useBusy(() => importPdf(book.id));
+  const hasFile = reason === 'damaged' || reason === 'locked';
+  return (
+    <Screen header={<TopBar title={book.title} onBack={navigation.goBack} />}>
+      <EmptyState
+        icon={ICONS[reason]}
+        tone={reason === 'damaged' ? 'danger' : 'accent'}
+        title={t(`${reason}.title`)}
+        message={t(`${reason}.message`)}
+      >
+        <View style={{ width: '100%', maxWidth: size.message, gap: space.md }}>
+          {children}
+          <Button
+            variant={children ? 'muted' : 'solid'}
+            label={t(hasFile ? 'chooseAnother' : 'choose')}
+            loading={busy}
+            onPress={choose}
+          />
+          {hasFile && (
+            <Button
+              variant="bare"
+              label={t('remove.action')}
+              onPress={() => removePdf(book.id).catch(showError)}
+            />
+          )}
+        </View>
+      </EmptyState>
+    </Screen>
+  );
+}

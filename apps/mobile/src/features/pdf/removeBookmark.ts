@@ -1,0 +1,15 @@
+import { markPage, unmarkPage, type Bookmark } from '@rafta/logic/pdf';
+import { i18n } from '../../i18n';
+import { save } from '../../state/save';
+import { showToast } from '../../state/toasts';
+
+/** One that the reader had named can be brought back. */
+export async function removeBookmark({ bookId, page, label }: Bookmark): Promise<void> {
+  if (!(await save((library) => unmarkPage(library, bookId, page))) || !label) return;
+  showToast(i18n.t('pdf:bookmarks.removed'), {
+    action: {
+      label: i18n.t('common:undo'),
+      onPress: () => void save(() => markPage(bookId, page, label)),
+    },
+  });
+}

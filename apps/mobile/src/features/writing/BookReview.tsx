@@ -1,0 +1,71 @@
+import { clearReview, reviewOf } from '@rafta/logic/writing';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { Meta } from '../../components/Meta';
+import { Skeleton } from '../../components/Skeleton';
+import { Stars } from '../../components/Stars';
+import { Text } from '../../components/Text';
+import { formatDate } from '../../i18n/format';
+import { useNavigation } from '../../routes';
+import { useLibraryValue, useLoaded } from '../../state/records';
+import { makeStyles, useTheme } from '../../theme';
+import type { BookPartProps } from '../books/detail/bookPart';
+import { DeleteWritingSheet } from './DeleteWritingSheet';
+import { Invitation } from './Invitation';
+import { useFeelingName } from './useFeelingName';
+import { useUnlessLocked } from './useUnlessLocked';
+
+export function BookReview({ book, locked }: BookPartProps): ReactElement {
+  const { t } = useTranslation('writing');
+  const { size } = useTheme();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const review = useLibraryValue((library) => reviewOf(library, book.id));
+  const feelingName = useFeelingName();
+  const unlessLocked = useUnlessLocked(locked);
+  const [deleting, setDeleting] = useState(false);
+  const write = unlessLocked(() => navigation.navigate('Review', { bookId: book.id }));
+
+  if (!useLoaded('review')) return <Skeleton height={size.textArea} />;
+  if (!review) {
+    return (
+      <>
+        <Invitation title={t('review.emptyTitle')} message={t('review.emptyMessage')} />
+        <Button variant="muted" icon={PenLine} label={t('review.write')} onPress={write} />
+      </>
+    );
+  }
+  return (
+    <Card>
+      {review.feeling !== '' && <Text variant="title">{feelingName(review.feeling)}</Text>}
+      {review.stars !== null && <Stars value={review.stars} />}
+      {review.text !== '' && <Text selectable>{review.text}</Text>}
+      <View style={styles.foot}>
+        <Meta parts={formatDate(review.updatedAt)} style={styles.date} />
+        <IconButton
+          icon={Trash}
+          label={t('review.remove')}
+          onPress={unlessLocked(() => setDeleting(true))}
+        />
+        <IconButton icon={PenLine} label={t('review.edit')} onPress={write} />
+      </View>
+      <DeleteWritingSheet
+        entity="review"
+        visible={deleting}
+        plan={(library) => clearReview(library, book.id)}
+        onClose={() => setDeleting(false)}
+      />
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  foot: { flexDirection: 'row', alignItems: 'center', margin: -space.xs, marginLeft: 0 },
+  date: { flex: 1 },
+}));

@@ -1,0 +1,35 @@
+import { useEffect } from 'react';
+import { i18n } from '../../i18n';
+import { useNavigation } from '../../routes';
+import { dismissToast, showToast, useToast } from '../../state/toasts';
+import { anyDraft } from './drafts';
+
+let openEditors = 0;
+let reminderId: number | undefined;
+
+/** An open editor needs no reminder. Returns the way to say that it has closed. */
+export function holdDraftReminder(): () => void {
+  openEditors += 1;
+  if (reminderId !== undefined) dismissToast(reminderId);
+  return () => void (openEditors -= 1);
+}
+
+/** At each start, leads back to writing that the app's end cut short. */
+export function DraftReminder(): null {
+  const navigation = useNavigation();
+  useEffect(() => {
+    void anyDraft().then((draft) => {
+      if (!draft || openEditors > 0) return;
+      const { entity, bookId, id } = draft;
+      const onPress = (): void =>
+        entity === 'review'
+          ? navigation.navigate('Review', { bookId })
+          : navigation.navigate('EditPassage', { entity, bookId, ...(id && { id }) });
+      showToast(i18n.t('writing:draft.waiting'), {
+        action: { label: i18n.t('writing:draft.resume'), onPress },
+      });
+      reminderId = useToast.getState().toast?.id;
+    });
+  }, [navigation]);
+  return null;
+}

@@ -1,0 +1,70 @@
+import type { Book } from '@rafta/types';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { TopBar } from '../../components/TopBar';
+import { useBusy } from '../../components/useBusy';
+import { useNavigation } from '../../routes';
+import { useIsLocked } from '../../state/plan';
+import { useRow } from '../../state/records';
+import { BookPickerSheet } from '../books/BookPickerSheet';
+import { MissingBook } from '../books/MissingBook';
+import { PaywallInstead } from '../books/PaywallInstead';
+import { holdDraftReminder } from './DraftReminder';
+
+interface Props {
+  title: string;
+  bookId: string;
+  /** It opens with words already in it, which no lock or deletion may hide. */
+  restored: boolean;
+  /** Leaves out the notice that says so. */
+  quiet?: boolean;
+  /** Gets the book, or the one chosen in its place if it has been deleted meanwhile. */
+  onSave: (book: Book) => Promise<void>;
+  children: ReactNode;
+}
+
+export function EditorFrame({
+  title,
+  bookId,
+  restored,
+  quiet,
+  onSave,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation(['writing', 'common']);
+  const navigation = useNavigation();
+  const book = useRow('book', bookId);
+  const isLocked = useIsLocked();
+  // Once the form has been shown it stays, whatever becomes of the book.
+  const [shown, setShown] = useState(restored);
+  if (!shown && book && !isLocked(bookId)) setShown(true);
+  const [choosing, setChoosing] = useState(false);
+  const [busy, submit] = useBusy(() => (book ? onSave(book) : setChoosing(true)));
+  useEffect(() => holdDraftReminder(), []);
+
+  if (!shown) return book ? <PaywallInstead /> : <MissingBook />;
+  return (
+    <Screen
+      header={<TopBar title={title} meta={book?.title} onClose={navigation.goBack} />}
+      footer={
+        <Button label={t(book ? 'common:save' : 'orphan.action')} loading={busy} onPress={submit} />
+      }
+    >
+      {!book && <Notice tone="warning" message={t('orphan.message')} />}
+      {book && restored && !quiet && <Notice message={t('draft.restored')} />}
+      {children}
+      <BookPickerSheet
+        visible={choosing}
+        offers={({ id }) => !isLocked(id)}
+        onClose={() => setChoosing(false)}
+        onPick={(other) => {
+          setChoosing(false);
+          void onSave(other);
+        }}
+      />
+    </Screen>
+  );
+}

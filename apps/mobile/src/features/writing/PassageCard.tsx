@@ -1,0 +1,59 @@
+import { excerpt } from '@rafta/logic/search';
+import type { Passage, PassageKind } from '@rafta/logic/writing';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Meta } from '../../components/Meta';
+import { Text } from '../../components/Text';
+import { formatDate } from '../../i18n/format';
+import { useNavigation } from '../../routes';
+import { useRow } from '../../state/records';
+import { makeStyles } from '../../theme';
+
+interface Props {
+  entity: PassageKind;
+  passage: Passage;
+  /** Names the book in place of the date. */
+  withBook?: boolean;
+  /** Shows the part that matches. */
+  query?: string;
+}
+
+const MOST_LINES = 6;
+
+export function PassageCard({ entity, passage, withBook, query }: Props): ReactElement {
+  const { t } = useTranslation('writing');
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { id, bookId, page, text, createdAt } = passage;
+  const book = useRow('book', bookId);
+  const parts = query ? excerpt(text, query) : [{ text, matched: false }];
+  return (
+    <Card testID="passage" onPress={() => navigation.push('Passage', { entity, id })}>
+      <View style={entity === 'quote' && styles.quoted}>
+        <Text numberOfLines={MOST_LINES}>
+          {parts.map((part, at) => (
+            <Text key={at} tone={part.matched ? 'accent' : 'default'}>
+              {part.text}
+            </Text>
+          ))}
+        </Text>
+      </View>
+      <View style={styles.source}>
+        <Meta
+          parts={[withBook ? book?.title : formatDate(createdAt)]}
+          numberOfLines={1}
+          style={styles.origin}
+        />
+        {page !== null && <Meta parts={t('page', { page })} />}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ accent, size, space }) => ({
+  quoted: { paddingLeft: space.md, borderLeftWidth: size.focusRing, borderColor: accent.solid },
+  source: { flexDirection: 'row', gap: space.md },
+  origin: { flex: 1 },
+}));

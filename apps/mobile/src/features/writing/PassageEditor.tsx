@@ -1,0 +1,64 @@
+import {
+  passageForm,
+  writePassage,
+  type PassageKind,
+  type TypedPassage,
+} from '@rafta/logic/writing';
+import { TEXT_LIMITS, type Book } from '@rafta/types';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormField } from '../../components/FormField';
+import { save } from '../../state/save';
+import { showToast } from '../../state/toasts';
+import { EditorFrame } from './EditorFrame';
+import { useDraftForm } from './useDraftForm';
+import type { OpenedDraft } from './useOpenedDraft';
+import { useProblemText } from './useProblemText';
+
+const VISIBLE_LINES = 10;
+
+type Props = OpenedDraft<TypedPassage> & { fromPhoto: boolean };
+
+export function PassageEditor({ draft, restored, fromPhoto }: Props): ReactElement {
+  const { t } = useTranslation('writing');
+  const entity = draft.entity as PassageKind;
+  const { form, finish } = useDraftForm(draft, passageForm(entity));
+  const bound = { control: form.control, describeError: useProblemText() };
+
+  const saveIn = ({ id: bookId }: Book): Promise<void> =>
+    form.handleSubmit(async (fields) => {
+      const opening = { ...draft, bookId };
+      if (!(await save((library) => writePassage(library, entity, opening, fields)))) return;
+      await finish();
+      showToast(t(`${entity}.saved`), { tone: 'success' });
+    })();
+
+  return (
+    <EditorFrame
+      title={t(draft.id ? `${entity}.editing` : `${entity}.new`)}
+      bookId={draft.bookId}
+      restored={restored}
+      quiet={fromPhoto}
+      onSave={saveIn}
+    >
+      <FormField
+        {...bound}
+        name="text"
+        multiline
+        numberOfLines={VISIBLE_LINES}
+        autoFocus={draft.values.text === ''}
+        label={t(`${entity}.one`)}
+        placeholder={t(`${entity}.placeholder`)}
+        hint={fromPhoto ? t('capture.check') : undefined}
+        limit={TEXT_LIMITS[entity]}
+      />
+      <FormField
+        {...bound}
+        name="page"
+        inputMode="numeric"
+        label={t('pageField')}
+        placeholder={t('optional')}
+      />
+    </EditorFrame>
+  );
+}

@@ -1,0 +1,92 @@
+import type { Passage, PassageKind } from '@rafta/logic/writing';
+import type { Book, Edit } from '@rafta/types';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import Quote from 'lucide-react-native/icons/quote';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { IconTile } from '../../components/IconTile';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { TopBar } from '../../components/TopBar';
+import { formatDate } from '../../i18n/format';
+import { useNavigation } from '../../routes';
+import { useIsLocked } from '../../state/plan';
+import { useTheme } from '../../theme';
+import { BookRow } from '../books/BookRow';
+import { DeleteWritingSheet } from './DeleteWritingSheet';
+import { ShareQuoteSheet } from './ShareQuoteSheet';
+import { useUnlessLocked } from './useUnlessLocked';
+
+interface Props {
+  entity: PassageKind;
+  passage: Passage;
+  book: Book;
+}
+
+const LONGEST_IN_LARGE_TYPE = 320;
+
+export function PassageView({ entity, passage, book }: Props): ReactElement {
+  const { t } = useTranslation('writing');
+  const { fonts } = useTheme();
+  const navigation = useNavigation();
+  const { id, bookId, page, text } = passage;
+  const unlessLocked = useUnlessLocked(useIsLocked()(bookId));
+  const [sheet, setSheet] = useState<'share' | 'delete'>();
+  const close = (): void => setSheet(undefined);
+  const isQuote = entity === 'quote';
+  const large = isQuote && text.length <= LONGEST_IN_LARGE_TYPE;
+
+  const actions = (
+    <>
+      <IconButton
+        icon={Trash}
+        label={t(`${entity}.remove`)}
+        onPress={unlessLocked(() => setSheet('delete'))}
+      />
+      <IconButton
+        icon={PenLine}
+        label={t(`${entity}.editing`)}
+        onPress={() => navigation.navigate('EditPassage', { entity, id, bookId })}
+      />
+    </>
+  );
+  return (
+    <Screen
+      header={
+        <TopBar
+          title={t(`${entity}.one`)}
+          meta={[page !== null && t('pageShort', { page }), formatDate(passage.createdAt)]}
+          onBack={navigation.goBack}
+          actions={actions}
+        />
+      }
+      footer={
+        isQuote && (
+          <Button icon={Share} label={t('share.action')} onPress={() => setSheet('share')} />
+        )
+      }
+    >
+      {isQuote && <IconTile icon={Quote} tone="accent" />}
+      <Text
+        selectable
+        variant={large ? 'title' : 'input'}
+        style={large && { fontFamily: fonts.displayMedium }}
+      >
+        {text}
+      </Text>
+      <BookRow book={book} onPress={() => navigation.navigate('Book', { bookId }, { pop: true })} />
+      <ShareQuoteSheet quote={passage} book={book} visible={sheet === 'share'} onClose={close} />
+      <DeleteWritingSheet
+        entity={entity}
+        visible={sheet === 'delete'}
+        plan={() => [{ entity, entityId: id, delete: true } as Edit]}
+        onClose={close}
+        onConfirmed={navigation.goBack}
+      />
+    </Screen>
+  );
+}

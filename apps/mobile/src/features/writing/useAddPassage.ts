@@ -1,0 +1,11 @@
+import type { PassageKind } from '@rafta/logic/writing';
+import { useNavigation } from '../../routes';
+
+/** A quote starts from a photo, and a note from the keyboard. */
+export function useAddPassage(entity: PassageKind): (bookId: string) => void {
+  const navigation = useNavigation();
+  return (bookId) =>
+    entity === 'quote'
+      ? navigation.navigate('QuoteCapture', { bookId })
+      : navigation.navigate('EditPassage', { bookId, entity });
+}

@@ -1,0 +1,32 @@
+import { inPageOrder, newestFirst, type Passage, type PassageKind } from '@rafta/logic/writing';
+import { useMemo } from 'react';
+import { useLibraryValue, useLoaded } from '../../state/records';
+import { useLibrarySearch } from '../books/search/useLibrarySearch';
+
+const SEARCHED = { quote: ['quote', 'book'], note: ['note', 'book'] } as const;
+
+export interface Passages {
+  total: number;
+  shown: Passage[];
+  /** Until then, more may turn up. */
+  settled: boolean;
+}
+
+/** One book's passages or everyone's, narrowed by their words or by their book's title and author. */
+export function usePassages(entity: PassageKind, query: string, bookId?: string): Passages {
+  const rows = useLibraryValue((library) =>
+    bookId ? library.children(entity, bookId) : library.rows(entity),
+  );
+  const loaded = useLoaded(entity);
+  const all = useMemo(() => (bookId ? inPageOrder(rows) : newestFirst(rows)), [bookId, rows]);
+  const { hits, complete } = useLibrarySearch(query, {
+    limit: Infinity,
+    entities: SEARCHED[entity],
+  });
+  const shown = useMemo(() => {
+    if (query === '') return all;
+    const found = new Set(hits.map(({ id }) => id));
+    return all.filter((passage) => found.has(passage.id) || (!bookId && found.has(passage.bookId)));
+  }, [all, bookId, hits, query]);
+  return { total: rows.length, shown, settled: query === '' ? loaded : complete };
+}

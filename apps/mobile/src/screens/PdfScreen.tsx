@@ -1,0 +1,28 @@
+import { use, type ReactElement } from 'react';
+import { Screen } from '../components/Screen';
+import { MissingBook } from '../features/books/MissingBook';
+import { PaywallInstead } from '../features/books/PaywallInstead';
+import { usePageTone } from '../features/pdf/pageTone';
+import { PdfDocument } from '../features/pdf/PdfDocument';
+import { usePdfFile } from '../features/pdf/pdfFiles';
+import { PdfUnavailable } from '../features/pdf/PdfUnavailable';
+import type { ScreenProps } from '../routes';
+import { useIsLocked } from '../state/plan';
+import { useCount, useLoaded, useRow } from '../state/records';
+
+export function PdfScreen({ route }: ScreenProps<'Pdf'>): ReactElement {
+  const { bookId } = route.params;
+  const file = usePdfFile(bookId);
+  const book = useRow('book', bookId);
+  const traces = useCount('pdfPosition', bookId) + useCount('bookmark', bookId);
+  const locked = useIsLocked()(bookId);
+  const loaded = useLoaded('pdfPosition', 'bookmark');
+  // No white page may flash at someone reading in the dark.
+  use(usePageTone.loaded);
+
+  if (!book) return <MissingBook />;
+  if (locked) return <PaywallInstead />;
+  if (!file || !loaded) return <Screen />;
+  if (!file.uri) return <PdfUnavailable book={book} reason={traces > 0 ? 'missing' : 'none'} />;
+  return <PdfDocument key={`${file.uri} ${file.revision}`} book={book} uri={file.uri} />;
+}

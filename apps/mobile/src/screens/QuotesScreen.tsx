@@ -1,0 +1,67 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from '../components/IconButton';
+import { Screen } from '../components/Screen';
+import { SearchField } from '../components/SearchField';
+import { Segmented } from '../components/Segmented';
+import { TopBar } from '../components/TopBar';
+import { BookPickerSheet } from '../features/books/BookPickerSheet';
+import { PassageList } from '../features/writing/PassageList';
+import { useAddPassage } from '../features/writing/useAddPassage';
+import { usePassages } from '../features/writing/usePassages';
+import type { ScreenProps } from '../routes';
+import { useRow } from '../state/records';
+import { useLayout, useTheme } from '../theme';
+
+const KINDS = ['quote', 'note'] as const;
+
+export function QuotesScreen({ navigation, route }: ScreenProps<'Quotes'>): ReactElement {
+  const { t } = useTranslation('writing');
+  const { space } = useTheme();
+  const { gutter } = useLayout();
+  const entity = route.params?.entity === 'note' ? 'note' : 'quote';
+  const book = useRow('book', route.params?.bookId);
+  const [typed, setTyped] = useState('');
+  const [choosing, setChoosing] = useState(false);
+  const query = useDeferredValue(typed.trim());
+  const passages = usePassages(entity, query, book?.id);
+  const addTo = useAddPassage(entity);
+  const add = (): void => (book ? addTo(book.id) : setChoosing(true));
+
+  return (
+    <Screen
+      scroll={false}
+      width="readable"
+      header={
+        <TopBar
+          title={book?.title ?? t(`${entity}.tab`)}
+          meta={t(`${entity}.count`, { count: passages.shown.length })}
+          onBack={navigation.goBack}
+          actions={
+            <IconButton variant="solid" icon={Plus} label={t(`${entity}.new`)} onPress={add} />
+          }
+        />
+      }
+    >
+      <View style={{ gap: space.md, paddingHorizontal: gutter, paddingBottom: space.md }}>
+        <Segmented
+          options={KINDS.map((value) => ({ value, label: t(`${value}.tab`) }))}
+          value={entity}
+          onChange={(chosen) => navigation.setParams({ entity: chosen })}
+        />
+        <SearchField label={t(`${entity}.search`)} value={typed} onChangeText={setTyped} />
+      </View>
+      <PassageList {...passages} entity={entity} query={query} withBook={!book} onAdd={add} />
+      <BookPickerSheet
+        visible={choosing}
+        onClose={() => setChoosing(false)}
+        onPick={({ id }) => {
+          setChoosing(false);
+          addTo(id);
+        }}
+      />
+    </Screen>
+  );
+}

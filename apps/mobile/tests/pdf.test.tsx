@@ -1,0 +1,71 @@
+import { libraryOf } from '@rafta/logic/sync';
+import { render } from '@testing-library/react-native';
+import { pickFile } from '../src/device/files';
+import { eraseKeptFiles, keptFileUri, listKeptFiles, readKeptFile } from '../src/device/keptFiles';
+import { PdfView } from '../src/device/PdfView';
+import { importPdf, removeDeletedBooksPdfs } from '../src/features/pdf/pdfFiles';
+import { setActiveReplica } from '../src/state/activeReplica';
+import { useSession } from '../src/state/session';
+import { disk } from './doubles/disk';
+
+const mockNative = { loads: 0, props: undefined, setPage: jest.fn() };
+
+jest.mock('../src/device/files', () => ({ pickFile: jest.fn() }));
+jest.mock('../src/state/session', () => ({ useSession: require('zustand').create(() => ({})) }));
+// Like Android, it loads the document again whenever it is given props.
+jest.mock('react-native-pdf', () => (props) => {
+  Object.assign(mockNative, { props, loads: mockNative.loads + 1 });
+  props.ref.current = mockNative;
+  return null;
+});
+
+test('the view loads once, clamps its page, and reports turns only after loading', () => {
+  const [stale, onTurn, onOpen, onFault] = [jest.fn(), jest.fn(), jest.fn(), jest.fn()];
+  const props = { uri: 'file:///a.pdf', firstPage: 88, onOpen, onFault, onTap: jest.fn() };
+  const { rerender } = render(<PdfView {...props} onTurn={stale} />);
+  mockNative.props.onPageChanged(1, 50);
+  mockNative.props.onLoadComplete(50);
+  rerender(<PdfView {...props} firstPage={49} onTurn={onTurn} />);
+  mockNative.props.onPageChanged(49, 50);
+
+  expect(mockNative.loads).toBe(1);
+  expect(mockNative.setPage.mock.calls).toEqual([[50]]);
+  expect([stale.mock.calls, onTurn.mock.calls, onOpen.mock.calls]).toEqual([[], [[49]], [[50]]]);
+
+  mockNative.props.onError(new Error('Password required or incorrect password.'));
+  mockNative.props.onError(new Error('Load pdf failed. path=/a.pdf'));
+  expect(onFault.mock.calls).toEqual([['locked'], ['damaged']]);
+});
+
+describe('a book’s file', () => {
+  const [kept, deleted, unknown] = [1, 2, 3].map((n) => `00000000-0000-4000-8000-00000000000${n}`);
+  const bytes = Uint8Array.of(1, 2, 3);
+  disk.files.set('/tmp/%100 Türkçe.pdf', bytes).set('content://docs/a%2Fb', bytes);
+  useSession.setState({ user: { id: 'reader' } });
+  beforeEach(() => eraseKeptFiles('reader'));
+
+  function choose(bookId, uri = 'content://docs/a%2Fb') {
+    jest.mocked(pickFile).mockResolvedValue({ uri, name: 'a.pdf', size: 3 });
+    return importPdf(bookId);
+  }
+
+  test('is our own copy, which a failed replacement leaves whole', async () => {
+    expect(await choose(kept)).toBe(true);
+    expect(await choose(kept, 'file:///tmp/%25100%20T%C3%BCrk%C3%A7e.pdf')).toBe(true);
+    expect(await choose(kept, 'file:///tmp/gone.pdf')).toBe(false);
+    expect(await listKeptFiles('reader')).toEqual([`${kept}.pdf`]);
+    expect(await readKeptFile('reader', `${kept}.pdf`)).toEqual(bytes);
+    expect(await keptFileUri('another', `${kept}.pdf`)).toBeNull();
+  });
+
+  test('goes with a deleted book, and stays for one that is only missing', async () => {
+    const library = libraryOf([
+      ...[kept, deleted].map((entityId) => ({ entity: 'book', entityId, set: { title: 'Huzur' } })),
+      { entity: 'book', entityId: deleted, delete: true },
+    ]);
+    setActiveReplica({ library });
+    for (const bookId of [kept, deleted, unknown]) await choose(bookId);
+    await removeDeletedBooksPdfs();
+    expect(await listKeptFiles('reader')).toEqual([`${kept}.pdf`, `${unknown}.pdf`]);
+  });
+});
