@@ -1,7 +1,9 @@
-import type { Edit, Fields, Row } from '@rafta/types';
+import { RECORD_KINDS, type Edit, type Fields, type Row } from '@rafta/types';
+import { uniqBy } from 'es-toolkit';
+import type { z } from 'zod';
 import { dayOf, instantAt } from '../reading';
 import type { Library } from '../sync';
-import { compareKeys } from '../text';
+import { compareKeys, fold } from '../text';
 
 export type Loan = Row<'loan'>;
 
@@ -50,3 +52,29 @@ export function groupLoans(
 /** When to remind the lender, in epoch milliseconds: the morning of the due day. */
 export const reminderTime = ({ state, remind, dueAt }: Loan, zone: string): number | null =>
   state === 'out' && remind && dueAt ? instantAt(dayOf(dueAt), REMINDER_TIME, zone) : null;
+
+/** What the lender fills in. */
+export const loanFormSchema = RECORD_KINDS.loan.schema
+  .omit({ bookId: true, acceptedAt: true, returnedAt: true, state: true })
+  .refine(({ lentAt, dueAt }) => dueAt === null || dueAt >= lentAt, { path: ['dueAt'] });
+export type LoanForm = z.infer<typeof loanFormSchema>;
+
+export type Borrower = Pick<Loan, 'borrowerName' | 'circleId' | 'borrowerUserId'>;
+
+const SUGGESTIONS = 8;
+
+/** Circle members, then whoever borrowed lately, as far as they match what has been typed. */
+export function suggestBorrowers(
+  members: readonly Borrower[],
+  loans: readonly Loan[],
+  typed: string,
+): Borrower[] {
+  const lately = loans
+    .filter(({ borrowerUserId }) => borrowerUserId === null)
+    .sort((a, b) => compareKeys(b.lentAt, a.lentAt))
+    .map(({ borrowerName }) => ({ borrowerName, circleId: null, borrowerUserId: null }));
+  const wanted = fold(typed.trim());
+  return uniqBy([...members, ...lately], ({ borrowerName }) => fold(borrowerName))
+    .filter(({ borrowerName }) => fold(borrowerName).includes(wanted))
+    .slice(0, SUGGESTIONS);
+}

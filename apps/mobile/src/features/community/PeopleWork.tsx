@@ -1,3 +1,10 @@
-import type { FC } from 'react';
+import { useLoanReminders } from '../loans/useLoanReminders';
+import { useNoticeWatch } from './inbox/useNoticeWatch';
+import { usePush } from './inbox/usePush';
 
-export const PeopleWork: FC = () => null;
+export function PeopleWork(): null {
+  useNoticeWatch();
+  usePush();
+  useLoanReminders();
+  return null;
+}

@@ -1,12 +1,21 @@
 import { locate } from '@rafta/logic/shelving';
 import { useTranslation } from 'react-i18next';
+import { useOpenLoan } from '../loans/useOpenLoan';
 import { shelfPath } from './placeNames';
 import { useShelving } from './useShelving';
 
-/** "Salon › Pencere yanı › Raf 2, 14th from the left", or "Unplaced". */
+/** "Salon › Pencere yanı › Raf 2, 14th from the left", or "Unplaced". A lent book says so first. */
 export function useLocationText(bookId: string): string {
+  const { t } = useTranslation('loans');
+  const loan = useOpenLoan(bookId);
+  const place = usePlaceText(bookId);
+  return loan ? `${t('lentTo', { name: loan.borrowerName })} · ${place}` : place;
+}
+
+function usePlaceText(bookId: string): string {
   const { t } = useTranslation('library');
   const place = locate(useShelving(), bookId);
   const path = shelfPath(t, place);
-  return place ? `${path}, ${t('fromLeft', { count: place.position, ordinal: true })}` : path;
+  if (!place) return path;
+  return `${path}, ${t('fromLeft', { count: place.position, ordinal: true })}`;
 }

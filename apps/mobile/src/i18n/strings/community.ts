@@ -54,7 +54,6 @@ export const en = {
     accept: 'Accept',
     decline: 'Decline',
     remove: 'Remove',
-    requested: 'Request sent',
   },
   block: {
     action: 'Block',
@@ -182,7 +181,6 @@ export const tr: typeof en = {
     accept: 'Kabul et',
     decline: 'Reddet',
     remove: 'Çıkar',
-    requested: 'İstek gönderildi',
   },
   block: {
     action: 'Engelle',

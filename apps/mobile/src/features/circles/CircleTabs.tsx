@@ -1,0 +1,48 @@
+import type { Circle } from '@rafta/types/endpoints/circles';
+import LibraryBig from 'lucide-react-native/icons/library-big';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { UnderlineTabs } from '../../components/UnderlineTabs';
+import { useNavigation } from '../../routes';
+import { useTheme } from '../../theme';
+import { Gutters } from '../community/Gutters';
+import { CircleLoans } from './CircleLoans';
+import { CircleMembers } from './CircleMembers';
+import { SharedBookList } from './SharedBookList';
+
+const TABS = ['books', 'loans', 'members'] as const;
+
+export function CircleTabs({ circle }: { circle: Circle }): ReactElement {
+  const { t } = useTranslation('circles');
+  const { navigate } = useNavigation();
+  const { space } = useTheme();
+  const circleId = circle.id;
+  // Alone in a circle, the next thing to do is to invite someone.
+  const [tab, setTab] = useState<(typeof TABS)[number]>(
+    circle.members.length > 1 ? 'books' : 'members',
+  );
+  return (
+    <>
+      <Gutters>
+        <UnderlineTabs
+          value={tab}
+          onChange={setTab}
+          options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+        />
+      </Gutters>
+      {tab === 'books' && <SharedBookList circleId={circleId} />}
+      {tab === 'loans' && <CircleLoans circleId={circleId} />}
+      {tab === 'members' && <CircleMembers circle={circle} />}
+      <Gutters>
+        <Button
+          variant={tab === 'books' ? 'solid' : 'muted'}
+          icon={LibraryBig}
+          label={t('sharing.action')}
+          style={{ marginVertical: space.md }}
+          onPress={() => navigate('CircleSharing', { circleId })}
+        />
+      </Gutters>
+    </>
+  );
+}

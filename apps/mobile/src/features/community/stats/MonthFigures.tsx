@@ -1,0 +1,39 @@
+import { PEOPLE_LIMITS } from '@rafta/types';
+import type { CommunityStats } from '@rafta/types/endpoints/community';
+import dayjs from 'dayjs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/Card';
+import { Figures } from '../../../components/Figures';
+import { Section } from '../../../components/Section';
+import { Text } from '../../../components/Text';
+import { useLanguage } from '../../../i18n';
+import { formatNumber } from '../../../i18n/format';
+
+const shown = (figure: number | null): string =>
+  figure === null ? '—' : formatNumber(Math.round(figure));
+
+export function MonthFigures({ stats }: { stats: CommunityStats }): ReactElement {
+  const { t } = useTranslation('community');
+  const { booksRead, pagesRead, minutesRead } = stats;
+  const month = dayjs(stats.month).locale(useLanguage()).format('MMMM');
+  return (
+    <Section title={t('stats.month', { month })}>
+      <Card>
+        <Figures
+          bare
+          items={[
+            { label: t('stats.books'), value: shown(booksRead) },
+            { label: t('stats.pages'), value: shown(pagesRead) },
+            { label: t('stats.hours'), value: shown(minutesRead && minutesRead / 60) },
+          ]}
+        />
+      </Card>
+      {[booksRead, pagesRead, minutesRead].includes(null) && (
+        <Text variant="small" tone="muted">
+          {t('stats.dash', { count: PEOPLE_LIMITS.group })}
+        </Text>
+      )}
+    </Section>
+  );
+}

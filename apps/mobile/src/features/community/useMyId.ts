@@ -1,0 +1,3 @@
+import { useSession } from '../../state/session';
+
+export const useMyId = (): string => useSession(({ user }) => user?.id ?? '');

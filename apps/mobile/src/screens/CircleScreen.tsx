@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CircleMenu } from '../features/circles/CircleMenu';
+import { CircleTabs } from '../features/circles/CircleTabs';
+import { CircleView } from '../features/circles/CircleView';
+import { useCircleName, useCircles } from '../features/circles/useCircles';
+import { useRefreshOnFocus } from '../features/community/peopleRequests';
+import { PeopleScreen } from '../features/community/PeopleScreen';
+import type { ScreenProps } from '../routes';
+
+export function CircleScreen({ route }: ScreenProps<'Circle'>): ReactElement {
+  const { t } = useTranslation('circles');
+  const { circleId } = route.params;
+  const nameOf = useCircleName();
+  const known = useCircles().data?.circles.find(({ id }) => id === circleId);
+  useRefreshOnFocus();
+  return (
+    <PeopleScreen
+      scroll={false}
+      title={known ? nameOf(known) : t('title')}
+      meta={known && t('members', { count: known.members.length })}
+      actions={known && <CircleMenu circle={known} />}
+    >
+      <CircleView circleId={circleId}>
+        {(circle) => <CircleTabs key={circle.id} circle={circle} />}
+      </CircleView>
+    </PeopleScreen>
+  );
+}
