@@ -28,7 +28,11 @@ export async function startSurroundings(
   const databaseUrl = dataDir ? undefined : await createTestDatabase(teardown);
   dataDir ??= await temporaryDir(teardown);
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
-  const standIns = await startStandIns(teardown, { dataDir, port: port && port + 1 });
+  const standIns = await startStandIns(teardown, {
+    dataDir,
+    databaseUrl: settings?.RAFTA_DATABASE_URL ?? databaseUrl,
+    port: port && port + 1,
+  });
   return {
     mailboxUrl: standIns.mailboxUrl,
     environment: {

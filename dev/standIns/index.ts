@@ -6,7 +6,7 @@ import { LOOPBACK } from '../paths';
 import type { Teardown } from '../teardown';
 import { clock } from './clock';
 import { mail } from './mail';
-import type { StandIn } from './standIn';
+import type { StandIn, StandInHost } from './standIn';
 import { catalogue } from './catalogue';
 import { shop } from './shop';
 import { model } from './model';
@@ -33,7 +33,7 @@ export const STAND_INS: readonly StandIn[] = [
 
 export async function startStandIns(
   teardown: Teardown,
-  { dataDir, port }: { dataDir: string; port: number },
+  { port, ...data }: Pick<StandInHost, 'dataDir' | 'databaseUrl'> & { port: number },
 ): Promise<{ mailboxUrl: string; settings: Environment }> {
   const controls = new Hono();
   const respond = getRequestListener(controls.fetch, { overrideGlobalObjects: false });
@@ -44,7 +44,7 @@ export async function startStandIns(
   );
   teardown.add(() => server.close(0));
 
-  const host = { controls, controlsUrl: server.url, dataDir, teardown };
+  const host = { controls, controlsUrl: server.url, teardown, ...data };
   const settings: Environment = {};
   for (const standIn of STAND_INS) Object.assign(settings, await standIn.start?.(host));
   ready = true;

@@ -8,6 +8,8 @@ export interface StandInHost {
   controls: Hono;
   controlsUrl: string;
   dataDir: string;
+  /** Without one, the database is SQLite in `dataDir`. */
+  databaseUrl?: string;
   teardown: Teardown;
 }
 

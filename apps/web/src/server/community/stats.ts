@@ -9,7 +9,7 @@ import { hiddenNames } from '../db/tables/moderation';
 import { handle } from '../http/handle';
 import { catchUpIfSmall } from './figures/catchUp';
 
-const NAMES_SHOWN = 10;
+const NAMES_SHOWN = 20;
 
 export const isShown = gte(figures.readers, PEOPLE_LIMITS.group);
 

@@ -1,14 +1,12 @@
 import { PEOPLE_LIMITS } from '@rafta/types';
 import type { CommunityStats } from '@rafta/types/endpoints/community';
-import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { Figures } from '../../../components/Figures';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
-import { useLanguage } from '../../../i18n';
-import { formatNumber } from '../../../i18n/format';
+import { formatCalendar, formatNumber } from '../../../i18n/format';
 
 const shown = (figure: number | null): string =>
   figure === null ? '—' : formatNumber(Math.round(figure));
@@ -16,7 +14,7 @@ const shown = (figure: number | null): string =>
 export function MonthFigures({ stats }: { stats: CommunityStats }): ReactElement {
   const { t } = useTranslation('community');
   const { booksRead, pagesRead, minutesRead } = stats;
-  const month = dayjs(stats.month).locale(useLanguage()).format('MMMM');
+  const month = formatCalendar(stats.month, 'month');
   return (
     <Section title={t('stats.month', { month })}>
       <Card>

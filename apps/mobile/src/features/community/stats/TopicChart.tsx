@@ -10,7 +10,6 @@ import { Text } from '../../../components/Text';
 import { makeStyles, useTheme } from '../../../theme';
 import { useTopicName } from './useTopicName';
 
-/** As many topics as there are accent colours to tell them apart by. */
 export function TopicChart({ topics }: { topics: Ranked[] }): ReactElement {
   const { t } = useTranslation('community');
   const { colors, radius, scheme, size, space } = useTheme();

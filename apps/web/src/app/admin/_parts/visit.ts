@@ -1,0 +1,44 @@
+import { field, type AppLanguage } from '@rafta/types';
+import { headers } from 'next/headers';
+import { redirect } from 'next/navigation';
+import { z } from 'zod';
+import type { Database } from '../../../server/db/database';
+import { REPORT_STATES } from '../../../server/db/tables/moderation';
+import { preferredLanguage } from '../../../server/http/language';
+import { currentScope } from '../../../server/http/scope';
+import { moderatorBehind } from '../../../server/moderation/staffAccess';
+import { en, type Words } from './words.en';
+import { tr } from './words.tr';
+
+const querySchema = z.object({
+  page: z.coerce.number().int().min(1).max(1_000_000).catch(1),
+  state: z.enum(REPORT_STATES).optional().catch(undefined),
+  q: field.label(100).optional().catch(undefined),
+});
+
+export interface StaffPageProps {
+  searchParams: Promise<unknown>;
+}
+
+export interface Visit {
+  language: AppLanguage;
+  words: Words;
+  db: Database;
+  moderator: string | null;
+  query: z.infer<typeof querySchema>;
+}
+
+export async function visitorsWords(): Promise<Pick<Visit, 'language' | 'words'>> {
+  const language = preferredLanguage(await headers());
+  return { language, words: { en, tr }[language] };
+}
+
+/** A staff page gets the database only through this, so none can forget to check who is asking. */
+export async function admitModerator({ searchParams }: StaffPageProps): Promise<Visit> {
+  const sent = await headers();
+  const { context } = currentScope();
+  const moderator = await moderatorBehind(context, sent);
+  if (!moderator) redirect('/admin/sign-in');
+  const query = querySchema.parse(await searchParams);
+  return { ...(await visitorsWords()), db: context.db, moderator: moderator.email, query };
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { listAudit } from '../../../server/moderation/lists';
+import { ExpandingRow } from '../_parts/ExpandingRow';
+import { Pager } from '../_parts/Pager';
+import { StaffPage } from '../_parts/StaffPage';
+import { Facts, Table, Tag } from '../_parts/Table';
+import { admitModerator, type StaffPageProps } from '../_parts/visit';
+
+const TINT_OF = {
+  suspend: 'danger',
+  hide: 'danger',
+  restore: 'success',
+  unhide: 'success',
+  dismiss: 'neutral',
+  resolve: 'neutral',
+  grant: 'accent',
+  revoke: 'accent',
+} as const;
+
+export default async function AuditPage(props: StaffPageProps): Promise<ReactNode> {
+  const visit = await admitModerator(props);
+  const { columns, actions, kinds, operator, deleted, empty } = visit.words;
+  const trail = await listAudit(visit.db, visit.query.page);
+
+  return (
+    <StaffPage visit={visit} page="audit">
+      <Table
+        columns={[
+          [columns.time, 'w-48'],
+          [columns.action, 'w-48'],
+          [columns.content],
+          [columns.moderator],
+        ]}
+        empty={empty.audit}
+      >
+        {trail.rows.map(({ entry: { id, at, action, kind, name, note }, moderator }) => {
+          const who = action === 'grant' || action === 'revoke' ? operator : (moderator ?? deleted);
+          const what = name ?? (kind === 'answer' ? kinds.answer : deleted);
+          const tag = <Tag tint={TINT_OF[action]}>{actions[action]}</Tag>;
+          return (
+            <ExpandingRow key={id} at={at} cells={[tag, what, who]}>
+              <Facts
+                facts={[
+                  [kinds[kind], what],
+                  [columns.moderator, who],
+                  [columns.note, note],
+                ]}
+              />
+            </ExpandingRow>
+          );
+        })}
+      </Table>
+      <Pager visit={visit} page={trail} />
+    </StaffPage>
+  );
+}
