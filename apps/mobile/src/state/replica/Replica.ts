@@ -97,6 +97,11 @@ export class Replica {
           ),
         );
       }
+      // With nothing left to send, these records hold all that was laid over them. Letting go of it
+      // page by page spares the end of a large import one long pause.
+      if (this.overlaid.size > 0 && this.queue.unaccepted === this.queue.refused().length) {
+        for (const { entity, id } of records) this.overlaid.delete(recordKey(entity, id));
+      }
       this.options.onChange(this.showConfirmed(records));
       if (!isLast) return [];
       await this.queue.dropAcknowledged();

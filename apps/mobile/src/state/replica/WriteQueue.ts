@@ -15,6 +15,17 @@ interface Entry {
 
 export type RefusedChange = Required<Entry>;
 
+const refusedByBatch = new WeakMap<Entry[], RefusedChange[]>();
+
+/** Asked after every save. A batch is replaced and never changed, so each is searched once. */
+function refusedIn(batch: Entry[]): RefusedChange[] {
+  const refused =
+    refusedByBatch.get(batch) ??
+    batch.filter((entry): entry is RefusedChange => entry.refused !== undefined);
+  refusedByBatch.set(batch, refused);
+  return refused;
+}
+
 /**
  * This device's changes, in order. One stays until a pull has brought back its effect, and a
  * refused one until the reader lets it go.
@@ -23,6 +34,8 @@ export class WriteQueue {
   private batches = new Map<number, Entry[]>();
   /** Kept only in memory: after a restart these are sent again, which does no harm. */
   private readonly acknowledged = new Set<string>();
+  /** Spares each push of a long queue a walk past all that went before it. */
+  private sentBatches = new WeakSet<Entry[]>();
 
   constructor(private readonly storage: KeyValueStorage) {}
 
@@ -32,11 +45,13 @@ export class WriteQueue {
 
   /** The changes whose effect the server's records may not show yet. */
   pending(): Change[] {
-    return this.entries().flatMap(({ change, refused }) => (refused ? [] : change));
+    return [...this.batches.values()]
+      .flat()
+      .flatMap(({ change, refused }) => (refused ? [] : change));
   }
 
   refused(): RefusedChange[] {
-    return this.entries().filter((entry): entry is RefusedChange => entry.refused !== undefined);
+    return [...this.batches.values()].flatMap(refusedIn);
   }
 
   /** How many changes the server has not accepted, refused ones included. */
@@ -47,8 +62,7 @@ export class WriteQueue {
   nextPush(): Change[] {
     const changes: Change[] = [];
     let size = 0;
-    for (const { change, refused } of this.entries()) {
-      if (refused || this.acknowledged.has(change.id)) continue;
+    for (const { change } of this.unsent()) {
       size += JSON.stringify(change).length;
       if (size > PUSH_CHARACTERS || changes.length === LIMITS.changesPerPush) break;
       changes.push(change);
@@ -66,7 +80,8 @@ export class WriteQueue {
         chunks.map(({ json }, index) => [PREFIX + (start + index), json]),
       ),
       confirm: () => {
-        this.batches = new Map([...this.batches, ...added].sort(([a], [b]) => a - b));
+        if (where === 'first') this.batches = new Map([...added, ...this.batches]);
+        else for (const [number, batch] of added) this.batches.set(number, batch);
       },
     };
   }
@@ -86,11 +101,12 @@ export class WriteQueue {
 
   async dropAcknowledged(): Promise<void> {
     await this.rewrite((entry) => (this.acknowledged.has(entry.change.id) ? null : entry));
-    this.acknowledged.clear();
+    this.forgetAcknowledgements();
   }
 
   forgetAcknowledgements(): void {
     this.acknowledged.clear();
+    this.sentBatches = new WeakSet();
   }
 
   retryRefused(reasons: readonly RefusalCode[]): Promise<void> {
@@ -105,8 +121,15 @@ export class WriteQueue {
     );
   }
 
-  private entries(): Entry[] {
-    return [...this.batches.values()].flat();
+  private *unsent(): Generator<Entry> {
+    for (const batch of this.batches.values()) {
+      if (this.sentBatches.has(batch)) continue;
+      const unsent = batch.filter(
+        ({ change, refused }) => !refused && !this.acknowledged.has(change.id),
+      );
+      if (unsent.length === 0) this.sentBatches.add(batch);
+      yield* unsent;
+    }
   }
 
   private async rewrite(replace: (entry: Entry) => Entry | null): Promise<void> {
