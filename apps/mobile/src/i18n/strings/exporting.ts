@@ -1,3 +1,55 @@
-export const en = { title: 'Export' };
+export const en = {
+  title: 'Export',
+  item: 'Export your library',
+  heading: 'Your library is yours',
+  message: 'Take all of it with you whenever you like, on any plan.',
+  figures: { book: 'Books', quote: 'Quotes', note: 'Notes' },
+  group: 'Choose a file',
+  table: 'Book list',
+  tableHint: 'A CSV for Excel, Numbers or Google Sheets, with places, reads and reviews',
+  writings: 'Quotes and notes',
+  writingsHint: 'Markdown, book by book, for any notes app',
+  archive: 'Complete archive',
+  archiveHint: 'Everything, with covers. Restore it under Import, in any account.',
+  note: 'PDFs stay on this device, and aren’t part of the archive.',
+  preparing: 'Preparing your file…',
+  covers: 'Collecting covers: {{done, number}} of {{total, number}}',
+  ready: 'Your file is ready',
+  coversMissing_one:
+    'The archive holds all your records, but {{count, number}} cover couldn’t be included. If you’re offline, export again once you’re connected.',
+  coversMissing_other:
+    'The archive holds all your records, but {{count, number}} covers couldn’t be included. If you’re offline, export again once you’re connected.',
+  notSynced: 'Your library is still reaching this device, so an export made now may lack books.',
+  emptyTitle: 'Nothing to export yet',
+  emptyMessage: 'Once you have books, you can take them with you from here.',
+  names: { table: 'books', writings: 'notes', archive: 'archive' },
+  markdown: { review: 'Review', quotes: 'Quotes', notes: 'Notes', page: 'p. {{page}}' },
+};
 
-export const tr: typeof en = { title: 'Dışa aktar' };
+export const tr: typeof en = {
+  title: 'Dışa aktar',
+  item: 'Kütüphaneni dışa aktar',
+  heading: 'Kütüphanen senin',
+  message: 'Hangi planda olursan ol, dilediğin zaman hepsini yanına alabilirsin.',
+  figures: { book: 'Kitap', quote: 'Alıntı', note: 'Not' },
+  group: 'Bir dosya seç',
+  table: 'Kitap listesi',
+  tableHint: 'Excel, Numbers veya Google E-Tablolar için; yerler, okumalar ve yorumlarla bir CSV',
+  writings: 'Alıntılar ve notlar',
+  writingsHint: 'Not uygulamaları için, kitap kitap Markdown',
+  archive: 'Tam arşiv',
+  archiveHint: 'Kapaklarla birlikte her şey. İçe aktar ekranından dilediğin hesaba geri yüklenir.',
+  note: 'PDF’ler bu cihazda kalır, arşive girmez.',
+  preparing: 'Dosyan hazırlanıyor…',
+  covers: 'Kapaklar toplanıyor: {{done, number}} / {{total, number}}',
+  ready: 'Dosyan hazır',
+  coversMissing_one:
+    'Bütün kayıtların arşivde, ancak {{count, number}} kapak eklenemedi. Çevrimdışıysan bağlanınca yeniden dışa aktar.',
+  coversMissing_other:
+    'Bütün kayıtların arşivde, ancak {{count, number}} kapak eklenemedi. Çevrimdışıysan bağlanınca yeniden dışa aktar.',
+  notSynced: 'Kütüphanen henüz bu cihaza iniyor; şimdi alacağın dosyada kitaplar eksik olabilir.',
+  emptyTitle: 'Henüz aktarılacak bir şey yok',
+  emptyMessage: 'Kitap ekledikten sonra hepsini buradan yanına alabilirsin.',
+  names: { table: 'kitaplar', writings: 'notlar', archive: 'arsiv' },
+  markdown: { review: 'Yorum', quotes: 'Alıntılar', notes: 'Notlar', page: 's. {{page}}' },
+};

@@ -1,3 +1,2 @@
-export const en = {};
-
-export const tr: typeof en = {};
+export { en } from './importing/en';
+export { tr } from './importing/tr';

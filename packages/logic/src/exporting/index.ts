@@ -1,0 +1,2 @@
+export { bookTable } from './bookTable';
+export { writingsMarkdown } from './markdown';

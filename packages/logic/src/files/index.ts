@@ -1,0 +1,4 @@
+export * from './FileError';
+export * from './steps';
+export * from './text';
+export * from './zip';

@@ -1,0 +1,30 @@
+import { typedLine, typedList } from '../../books';
+import type { NameStyle } from '../formats/format';
+
+const BETWEEN_PEOPLE = /[;|\n]| & /;
+const BETWEEN_PEOPLE_IN_WORDS = /[;|\n/]| (?:&|ve|and|-|–) /;
+const SUFFIX = /^(jr|sr|ii|iii|iv|ph\.?d|m\.d)\.?$/i;
+
+/** "Pamuk, Orhan" and "Le Guin, Ursula K." are one person; "Oya Baydar, Melek Ulagay" are two. */
+const looksInverted = (surname: string, name: string): boolean =>
+  !surname.includes(' ') || !name.includes(' ') || / \S\.$/.test(name);
+
+function splitAtCommas(text: string, style: NameStyle): string[] {
+  if (style === 'whole' || !text.includes(',')) return [text];
+  const parts: string[] = [];
+  for (const part of text.split(',').map(typedLine).filter(Boolean)) {
+    parts.push(parts.length > 0 && SUFFIX.test(part) ? `${parts.pop()} ${part}` : part);
+  }
+  const [surname = '', name] = parts;
+  if (style === 'listed' || name === undefined) return parts;
+  const isOnePerson = style === 'inverted' || (parts.length === 2 && looksInverted(surname, name));
+  return isOnePerson ? [`${name} ${surname}`] : parts;
+}
+
+export function readNames(text: string, style: NameStyle): string[] {
+  if (style === 'typed') return typedList(text);
+  return text
+    .split(style === 'any' ? BETWEEN_PEOPLE_IN_WORDS : BETWEEN_PEOPLE)
+    .flatMap((part) => splitAtCommas(typedLine(part), style))
+    .filter(Boolean);
+}

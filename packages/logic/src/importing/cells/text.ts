@@ -1,0 +1,52 @@
+import { decode } from 'html-entities';
+import { fold } from '../../text';
+
+const KEPT_AS_TEXT = /^="([^"]*)"$/;
+const DISARMED_FORMULA = /^'+\s*[=+\-@]/;
+const UNSEEN = /[^\P{Cc}\t\n\v]|[\u00ad\u200b\u200e\u200f\ufeff]|[\ud800-\udfff]/gu;
+const NO_VALUE = /^([-–—?]+|#?n\/a|na|nan|null|none|unknown|yok|bilinmiyor|\[\]|#[A-Z/0]+[!?])$/i;
+
+/** A cell without the wrapping that keeps a spreadsheet from calculating with it. */
+export function bareCell(cell: string): string {
+  const text = cell.replace(UNSEEN, '').trim();
+  if (text[0] === '=') return text.replace(KEPT_AS_TEXT, '$1').trim();
+  return text[0] === "'" && DISARMED_FORMULA.test(text) ? text.slice(1) : text;
+}
+
+/** What people and spreadsheets write where they have nothing to say. */
+export const meansNothing = (text: string): boolean => text.length < 12 && NO_VALUE.test(text);
+
+/** A header or a known word, whatever its case, accents, spaces and punctuation. */
+export const wordKey = (text: string): string =>
+  fold(text.normalize('NFKC')).replace(/[^a-z0-9]/g, '');
+
+/** Looks up what a word means, given each meaning's words with commas between them. */
+export function vocabulary<Meaning extends string>(
+  words: Record<Meaning, string>,
+): (word: string) => Meaning | undefined {
+  const meanings = new Map(
+    Object.entries<string>(words).flatMap(([meaning, list]) =>
+      list.split(',').map((word) => [wordKey(word), meaning as Meaning] as const),
+    ),
+  );
+  return (word) => meanings.get(wordKey(word));
+}
+
+const LINE_TAG = /<br\s*\/?>|<\/(div|li)>/gi;
+const PARAGRAPH_TAG = /<\/(p|blockquote|h[1-6])>/gi;
+// Only tags that editors write, so that "<3" and "<çok güzel>" stay.
+const STYLE_TAG =
+  /<\/?(a|b|i|u|s|p|em|strong|del|div|span|ul|ol|li|img|blockquote|spoiler|h[1-6])(\s+[\w-]+=[^<>]*)?>/gi;
+
+export function withoutHtml(text: string): string {
+  if (!/[<&]/.test(text)) return text;
+  const plain = text.replace(LINE_TAG, '\n').replace(PARAGRAPH_TAG, '\n\n').replace(STYLE_TAG, '');
+  return decode(plain, { scope: 'strict' })
+    .replace(UNSEEN, '')
+    .replace(/\n{3,}/g, '\n\n')
+    .trim();
+}
+
+/** The longest start of a text that fits, without halving a character. */
+export const clip = (text: string, most: number): string =>
+  text.length <= most ? text : text.slice(0, most).replace(/[\ud800-\udbff]$/, '');

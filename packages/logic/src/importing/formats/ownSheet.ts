@@ -1,0 +1,46 @@
+import { mapValues } from 'es-toolkit';
+import type { Format, MatchableField } from './format';
+
+/** The headers that people give their own lists. The table that Rafta exports is one of those. */
+const USUAL_HEADERS: Record<MatchableField, string> = {
+  title:
+    'Title, Book, Books, Book title, Book name, Name, Kitap, Kitaplar, Kitap adı, Kitabın adı, Kitap ismi, Kitap başlığı, Eser, Eser adı, Eserin adı, Başlık, Ad, Adı, İsim',
+  subtitle: 'Subtitle, Alt başlık',
+  authors:
+    'Author, Authors, Author name, Author first name, Writer, Yazar, Yazarı, Yazarlar, Yazar adı, Yazarın adı, Yazar ismi, Yazar adı soyadı, Kitabın yazarı, Müellif',
+  surname: 'Surname, Author surname, Author last name, Soyadı, Yazar soyadı, Yazarın soyadı',
+  translators: 'Translator, Translators, Çevirmen, Çevirmenler, Çeviren, Çeviri, Mütercim',
+  isbn: 'ISBN, ISBN10, ISBN13, ISBN no, ISBN numarası, EAN, Barcode, Barkod, Barkod no',
+  publisher: 'Publisher, Yayınevi, Yayınevi adı, Yayıncı, Yayın, Yayınları',
+  year: 'Year, Published, Year published, Publication year, Publication date, Yıl, Yılı, Basım yılı, Baskı yılı, Yayın yılı, Yayım yılı, Basım tarihi, Yayın tarihi',
+  language: 'Language, Languages, Dil, Dili, Yayın dili',
+  pageCount: 'Pages, Page count, Number of pages, Sayfa, Sayfa sayısı, Sayfa adedi',
+  status:
+    'Status, Read, Read status, Reading status, Durum, Durumu, Okuma durumu, Okunma durumu, Okundu, Okundu mu, Okudum, Okudum mu',
+  currentPage: 'Current page, Kaldığım sayfa, Kalınan sayfa',
+  stars: 'Stars, Rating, My rating, Score, Puan, Puanı, Puanım, Yıldız',
+  startedOn:
+    'Started, Date started, Start date, Başlama, Başlangıç, Başlama tarihi, Başlangıç tarihi',
+  finishedOn:
+    'Finished, Date read, Read date, Date finished, Finish date, End date, Bitiş, Bitiş tarihi, Bitirme tarihi, Okuma tarihi, Okunma tarihi, Okunduğu tarih, Okuduğum tarih, Okuma yılı, Okuduğum yıl',
+  reads: 'Reading history, Dates read, Okuma geçmişi',
+  readCount: 'Read count, Times read, Okuma sayısı',
+  review: 'Review, My review, Yorum, Yorumum, Yorumlar, İnceleme, Değerlendirme',
+  notes: 'Note, Notes, Private notes, Comment, Comments, Not, Notlar, Notlarım, Açıklama',
+  tags: 'Tag, Tags, Genre, Genres, Category, Etiket, Etiketler, Tür, Türü, Kitap türü, Kategori, Konu',
+  room: 'Room, Oda',
+  bookcase: 'Bookcase, Bookshelf, Kitaplık, Dolap, Dolap no',
+  shelf: 'Shelf, Shelf no, Shelf number, Raf, Raf no, Raf numarası',
+  place: 'Location, Konum, Yer, Yeri, Bulunduğu yer',
+  owned: 'Owned, Bende, Bende var, Bende var mı',
+  copies: 'Copies, Quantity, Adet, Kopya, Kopya sayısı',
+};
+
+const headers = mapValues(USUAL_HEADERS, (list) => list.split(', '));
+
+export const OWN_SHEET: Format = { app: null, marks: [], names: 'any', headers };
+
+export const RAFTA_TABLES: readonly Format[] = [
+  ['Reading history', 'Bookcase'],
+  ['Okuma geçmişi', 'Kitaplık'],
+].map((marks) => ({ app: 'Rafta', marks, names: 'typed', headers }));

@@ -1,0 +1,36 @@
+import { memoize } from 'es-toolkit';
+import { wordKey } from '../cells/text';
+import { APP_FORMATS } from './apps';
+import type { Columns, Field, Format } from './format';
+import { OWN_SHEET, RAFTA_TABLES } from './ownSheet';
+
+export interface Layout {
+  format: Format;
+  columns: Columns;
+}
+
+const LONGEST_HEADER = 80;
+const MARKED_FORMATS = [...APP_FORMATS, ...RAFTA_TABLES];
+
+/** "Puan (1–5)" is "Puan", and "Author(s)" is "Author". */
+const headerKey = (header: string): string =>
+  wordKey(header.slice(0, LONGEST_HEADER).replace(/\(.*\)/, ''));
+
+const fieldsByHeader = memoize(
+  ({ headers }: Format): Map<string, Field> =>
+    new Map(
+      Object.entries(headers).flatMap(([field, names]) =>
+        names.map((name) => [headerKey(name), field as Field] as const),
+      ),
+    ),
+);
+
+/** Reads a row as a header: whose it is, and what its columns hold. */
+export function recognize(header: readonly string[]): Layout {
+  const keys = header.map(headerKey);
+  const format =
+    MARKED_FORMATS.find(({ marks }) => marks.every((mark) => keys.includes(headerKey(mark)))) ??
+    OWN_SHEET;
+  const fields = fieldsByHeader(format);
+  return { format, columns: keys.map((key) => fields.get(key) ?? null) };
+}

@@ -1,0 +1,94 @@
+import { typedLine } from '../../books';
+import { readDate, type DateOrder } from '../cells/dates';
+import { readCount } from '../cells/numbers';
+import { bareCell, clip, meansNothing, withoutHtml } from '../cells/text';
+import type { Field, Format } from '../formats/format';
+import type { Problem } from './entry';
+
+/** What holds for every row of one table. */
+export interface Conventions {
+  format: Format;
+  positions: Partial<Record<Field, number[]>>;
+  dateOrder: DateOrder | undefined;
+  ratingScale: number;
+}
+
+const QUOTED_CHARACTERS = 60;
+const NO_TEXTS: readonly string[] = [];
+
+export const isGarbled = (text: string): boolean => text.includes('\ufffd');
+
+/** Reads one row's cells by what they hold, and gathers what was wrong with them. */
+export class RowCells {
+  readonly problems: Problem[] = [];
+
+  constructor(
+    private readonly cells: readonly string[],
+    readonly conventions: Conventions,
+  ) {}
+
+  flag(cause: Problem['cause'], text: string): null {
+    const value = clip(text, QUOTED_CHARACTERS);
+    const isKnown = this.problems.some(
+      (known) => known.cause === cause && (cause === 'garbled' || known.value === value),
+    );
+    if (!isKnown) this.problems.push({ cause, value });
+    return null;
+  }
+
+  /** The text of each filled column that holds this field. */
+  all(field: Field): readonly string[] {
+    const positions = this.conventions.positions[field];
+    if (!positions) return NO_TEXTS;
+    const texts: string[] = [];
+    for (const position of positions) {
+      const cell = this.cells[position];
+      if (!cell) continue;
+      const text = this.conventions.format.html ? withoutHtml(bareCell(cell)) : bareCell(cell);
+      if (isGarbled(text)) this.flag('garbled', text);
+      if (text && (field === 'title' || !meansNothing(text))) texts.push(text);
+    }
+    return texts;
+  }
+
+  first(field: Field): string {
+    return this.all(field)[0] ?? '';
+  }
+
+  /** Text as one line of at most so many characters. */
+  fit(text: string, most: number): string {
+    const line = text && typedLine(text);
+    if (line.length <= most) return line;
+    this.flag('shortened', line);
+    return clip(line, most).trim();
+  }
+
+  /** At most `count` different lines. */
+  fitAll(texts: readonly string[], most: number, count: number): string[] {
+    const lines = texts.map((text) => this.fit(text, most)).filter(Boolean);
+    if (lines.length < 2) return lines;
+    const different = [...new Set(lines)];
+    if (different.length > count) this.flag('shortened', different.join(', '));
+    return different.slice(0, count);
+  }
+
+  /** A whole number up to `most`. Zero means none. */
+  count(field: Field, most: number): number | null {
+    const text = this.first(field);
+    if (!text) return null;
+    const value = readCount(text);
+    return value >= 0 && value <= most ? value || null : this.flag('badNumber', text);
+  }
+
+  date(text: string): string | null {
+    if (/^[-0/.?]*$/.test(text)) return null;
+    const readings = readDate(text);
+    const { dayFirst, monthFirst } = readings;
+    if (dayFirst === null || monthFirst === null || dayFirst === monthFirst) {
+      return dayFirst ?? monthFirst ?? this.flag('badDate', text);
+    }
+    // Wherever dates are written with dots, the day comes first.
+    const order = this.conventions.dateOrder ?? (/^\d+\./.test(text) ? 'dayFirst' : undefined);
+    return order ? readings[order] : this.flag('ambiguousDate', text);
+  }
+}

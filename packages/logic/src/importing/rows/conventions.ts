@@ -1,0 +1,44 @@
+import { stepThrough, type Steps } from '../../files';
+import { ordersProvedBy, type DateOrder } from '../cells/dates';
+import { readRating } from '../cells/numbers';
+import type { Field } from '../formats/format';
+import type { Layout } from '../formats/recognize';
+import type { Grid } from '../table/findHeader';
+import type { Conventions } from './RowCells';
+
+const DATED_FIELDS: Field[] = ['startedOn', 'finishedOn', 'reads', 'stoppedOn', 'addedOn'];
+/** Below this share, ratings above five are slips and not a scale of ten. */
+const SHARE_ABOVE_FIVE = 1 / 3;
+
+/** Settles what no single cell can tell: the order of day and month, and the top of the ratings. */
+export function* conventionsOf(
+  { format, columns }: Layout,
+  rows: Grid,
+  chosenOrder?: DateOrder,
+): Steps<Conventions> {
+  const positions: Conventions['positions'] = {};
+  columns.forEach((field, position) => field && (positions[field] ??= []).push(position));
+  const datePositions = DATED_FIELDS.flatMap((field) => positions[field] ?? []);
+  const ratingPosition = format.app === null ? positions.stars?.[0] : undefined;
+
+  const proved = new Set<DateOrder>();
+  let rated = 0;
+  let aboveFive = 0;
+  yield* stepThrough(rows, (cells) => {
+    for (const position of datePositions) {
+      const cell = cells[position];
+      if (cell) for (const order of ordersProvedBy(cell.trim())) proved.add(order);
+    }
+    const rating = ratingPosition !== undefined && readRating(cells[ratingPosition]?.trim() ?? '');
+    if (!rating || rating.outOf || rating.value === 0) return;
+    rated += 1;
+    if (rating.value > 5 && rating.value <= 10) aboveFive += 1;
+  });
+
+  return {
+    format,
+    positions,
+    dateOrder: chosenOrder ?? (proved.size === 1 ? [...proved][0] : undefined),
+    ratingScale: aboveFive > 1 && aboveFive > rated * SHARE_ABOVE_FIVE ? 10 : 5,
+  };
+}

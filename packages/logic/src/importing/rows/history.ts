@@ -1,0 +1,105 @@
+import type { BookStatus } from '@rafta/types';
+import type { StatedStatus } from '../cells/words';
+import type { Field } from '../formats/format';
+import type { ImportedRead } from './entry';
+import type { RowCells } from './RowCells';
+
+interface History {
+  status: BookStatus;
+  reads: ImportedRead[];
+}
+
+const MOST_READS = 100;
+// The comma in "March 5, 2024" parts nothing.
+const BETWEEN_READS = /[;\n]|,(?= ?\d+[-/.])/;
+const BETWEEN_YEARS = /[;,\n]/;
+const START_TO_FINISH = /[|→–]| - /;
+
+const eachRead = (row: RowCells, field: Field): string[] =>
+  row
+    .all(field)
+    .flatMap((cell) => cell.split(/^\d{4}[^:]*$/.test(cell) ? BETWEEN_YEARS : BETWEEN_READS))
+    .slice(0, MOST_READS)
+    .map((text) => text.trim());
+
+const datesIn = (row: RowCells, field: Field): string[] =>
+  eachRead(row, field)
+    .flatMap((text) => row.date(text) ?? [])
+    .sort();
+
+/** "start → finish", or a finish alone. A finish of "?" is one whose date is unknown. */
+function readSpan(row: RowCells, text: string): ImportedRead[] {
+  const dashParts = /^(\d{4})?-(\d{4})?$/.test(text) || !/\d-\d\d?(-|$)/.test(text);
+  const ends = text.split(START_TO_FINISH.test(text) || !dashParts ? START_TO_FINISH : '-');
+  const [start = '', finish = ''] = (ends.length > 1 ? ends : ['', text]).map((end) => end.trim());
+  const [startedOn, finishedOn] = [row.date(start), row.date(finish)];
+  return startedOn || finish ? [{ startedOn, finishedOn, finished: finish !== '' }] : [];
+}
+
+/** Dates known only to the month or year compare by what both know. */
+const isNoLater = (date: string, other: string): boolean => date.slice(0, other.length) <= other;
+
+function datedReads(row: RowCells, stated: StatedStatus | undefined): ImportedRead[] {
+  const spans = eachRead(row, 'reads').flatMap((text) => readSpan(row, text));
+  if (spans.length > 0) return spans;
+
+  // A finish whose date cannot be read still says that the book was finished.
+  const reads = eachRead(row, 'finishedOn')
+    .filter((text) => /[1-9]/.test(text) || row.date(text))
+    .map((text): ImportedRead => ({ startedOn: null, finishedOn: row.date(text), finished: true }));
+  for (const start of datesIn(row, 'startedOn')) {
+    const ended = reads.find(
+      ({ startedOn, finishedOn }) => !startedOn && isNoLater(start, finishedOn ?? start),
+    );
+    if (ended) ended.startedOn = start;
+    else if (stated === 'finished' && reads.length > 0) row.flag('startAfterFinish', start);
+    else reads.push({ startedOn: start, finishedOn: null, finished: false });
+  }
+  return reads;
+}
+
+const lastDayOf = (read: ImportedRead): string => read.finishedOn ?? read.startedOn ?? '';
+
+function statusFromDates(row: RowCells, reads: ImportedRead[], isRated: boolean): BookStatus {
+  const stoppedOn = datesIn(row, 'stoppedOn').at(-1);
+  if (stoppedOn && reads.every((read) => lastDayOf(read) <= stoppedOn)) return 'paused';
+  if (reads.some(({ finished }) => !finished)) return 'reading';
+  const wasRead = reads.length > 0 || (isRated && row.conventions.format.ratedMeansRead);
+  return wasRead ? 'finished' : 'want';
+}
+
+/** The day on which a book was given up is no finish, unless the file has a column for that day. */
+function abandonLatest(row: RowCells, reads: ImportedRead[]): ImportedRead[] {
+  if (row.conventions.positions.stoppedOn || reads.some(({ finished }) => !finished)) return reads;
+  const earlier = [...reads].sort((a, b) => (lastDayOf(a) < lastDayOf(b) ? -1 : 1));
+  const startedOn = earlier.pop()?.startedOn;
+  return startedOn ? [...earlier, { startedOn, finishedOn: null, finished: false }] : earlier;
+}
+
+const undated = (finished: boolean): ImportedRead => ({
+  startedOn: null,
+  finishedOn: null,
+  finished,
+});
+
+/** A row's status and reads. Reads that the file counts but does not date stay undated. */
+export function readHistory(
+  row: RowCells,
+  stated: StatedStatus | undefined,
+  isRated: boolean,
+): History {
+  const dated = datedReads(row, stated);
+  const reads = stated === 'abandoned' ? abandonLatest(row, dated) : dated;
+  const status =
+    stated === 'abandoned' ? 'paused' : (stated ?? statusFromDates(row, reads, isRated));
+
+  // Apps count a read from its start, so the count includes one that has not ended.
+  const counted = row.count('readCount', MOST_READS) ?? 1;
+  const finishes = status === 'finished' ? counted : counted - 1;
+  if (status === 'finished') for (const read of reads) read.finished = true;
+  for (let known = reads.filter(({ finished }) => finished).length; known < finishes; known++) {
+    reads.unshift(undated(true));
+  }
+  if (status === 'reading' && reads.every(({ finished }) => finished)) reads.push(undated(false));
+  return { status, reads };
+}

@@ -1,0 +1,46 @@
+import { readNames } from '../cells/names';
+import { vocabulary } from '../cells/text';
+import type { RowCells } from './RowCells';
+
+type People = Record<'authors' | 'translators' | 'others', string[]>;
+
+const NAME_CHARACTERS = 200;
+const MOST_NAMES = 50;
+const WITH_ROLE = /^([^(]+)\(([^()]*)\)$/;
+
+const roleNamed = vocabulary({
+  authors: 'author, co-author, joint author, yazar',
+  translators: 'translator, translation, trans, çevirmen, çeviren, çev',
+});
+
+/** A contributor with no stated role is as often a translator as an author, so counts as neither. */
+export function readPeople(row: RowCells): People {
+  const style = row.conventions.format.names;
+  const people: People = { authors: [], translators: [], others: [] };
+  function add(name: string, usualRole: keyof People): void {
+    const [, bareName, roleWord] = WITH_ROLE.exec(name) ?? [];
+    const role = roleWord && roleNamed(roleWord);
+    if (role && bareName) people[role].push(bareName);
+    else people[usualRole].push(name);
+  }
+
+  const surname = row.first('surname');
+  for (const cell of surname ? [`${row.first('authors')} ${surname}`] : row.all('authors')) {
+    for (const name of readNames(cell, style)) add(name, 'authors');
+  }
+  for (const cell of row.all('translators')) {
+    for (const name of readNames(cell, style)) add(name, 'translators');
+  }
+  for (const cell of row.all('contributors')) {
+    const roles = row.first('roles').split('|');
+    readNames(cell, style === 'whole' ? 'listed' : style).forEach((name, index) => {
+      const role = roles[index];
+      add(name, (role && roleNamed(role)) || 'others');
+    });
+  }
+  return {
+    authors: row.fitAll(people.authors, NAME_CHARACTERS, MOST_NAMES),
+    translators: row.fitAll(people.translators, NAME_CHARACTERS, MOST_NAMES),
+    others: people.others,
+  };
+}

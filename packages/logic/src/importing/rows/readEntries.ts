@@ -1,0 +1,73 @@
+import { LIMITS } from '@rafta/types';
+import { FileError, stepThrough, type Steps } from '../../files';
+import type { DateOrder } from '../cells/dates';
+import { readAnswer } from '../cells/words';
+import type { Table } from '../table/findHeader';
+import { conventionsOf } from './conventions';
+import type { Entry, ImportedBook, SkipCause } from './entry';
+import { readBook } from './readBook';
+import { RowCells } from './RowCells';
+
+const MOST_COPIES = 50;
+const TOTAL = /^\s*(grand total|totals?|(genel )?toplam)[\s:\d.,]*(books?|kitap|adet)?\s*$/i;
+
+/** A rule of dashes between two lists is as empty as a blank row. */
+const isFilled = (cell: string): boolean => /[^\s\-–—_=*`.]/.test(cell);
+
+function causeToSkip(
+  row: RowCells,
+  cells: readonly string[],
+  { grid, headerIndex, columns }: Table,
+): SkipCause | undefined {
+  const header = grid[headerIndex];
+  // An unquoted separator has pushed the cells after it into the wrong columns.
+  if (header && cells.slice(header.length).some(isFilled)) return 'extraCells';
+  if (columns.length > 1 && header?.every((name, position) => name === cells[position])) {
+    return 'repeatedHeader';
+  }
+  if (row.all('medium').some((medium) => !/book/i.test(medium))) return 'notABook';
+  if (row.all('deleted').some(readAnswer)) return 'deletedThere';
+  const isTotal =
+    TOTAL.test(cells.find(isFilled)?.slice(0, 40) ?? '') &&
+    !/[^\d\s.,]/.test(row.first('authors') + row.first('status'));
+  return isTotal ? 'totalRow' : undefined;
+}
+
+/** The reads and writing belong to the reader once, however many copies there are. */
+const furtherCopy = (book: ImportedBook): ImportedBook => ({
+  ...book,
+  reads: [],
+  stars: null,
+  review: '',
+  notes: [],
+  asides: { ...book.asides, rating: '' },
+});
+
+/** Accounts for every row under the header that holds anything. */
+export function* readEntries(table: Table, dateOrder?: DateOrder): Steps<Entry[]> {
+  const firstRow = table.headerIndex + 2;
+  const rows = table.grid.slice(firstRow - 1);
+  const refuseAboveLimit = (count: number): void => {
+    if (count > LIMITS.booksPerReader) throw new FileError('file_too_long');
+  };
+  refuseAboveLimit(rows.filter((cells) => cells.some(isFilled)).length);
+  const conventions = yield* conventionsOf(table, rows, dateOrder);
+
+  const entries: Entry[] = [];
+  yield* stepThrough(rows, (cells, index) => {
+    if (!cells.some(isFilled)) return;
+    const row = new RowCells(cells, conventions);
+    const skipped = causeToSkip(row, cells, table);
+    const book = skipped ? null : readBook(row);
+    entries.push({ row: firstRow + index, book, problems: row.problems });
+    if (!book) {
+      row.flag(skipped ?? 'noTitle', row.first('title') || cells.filter(isFilled).join(' · '));
+      return;
+    }
+    for (let copies = row.count('copies', MOST_COPIES) ?? 1; copies > 1; copies--) {
+      entries.push({ row: firstRow + index, book: furtherCopy(book), problems: [] });
+    }
+    refuseAboveLimit(entries.length);
+  });
+  return entries;
+}

@@ -1,0 +1,161 @@
+import { expect, test } from 'vitest';
+import { fixture, preview, textCell, workbook } from './support';
+
+const span = (read) => `${read.startedOn ?? ''}>${read.finished ? (read.finishedOn ?? '?') : ''}`;
+const line = ({ details: { title, authors, isbn, status }, stars, reads }) =>
+  [title, authors.join(' + '), isbn, status, stars, reads.map(span).join(' ')].join('|');
+
+async function read(name, app) {
+  const result = await preview(fixture(name));
+  expect(result.table.format.app).toBe(app);
+  return { ...result, lines: result.books.map(line) };
+}
+
+test('Goodreads', async () => {
+  const { lines, books, problems } = await read('goodreads.csv', 'Goodreads');
+  expect(lines).toEqual([
+    'İnce Memed (İnce Memed, #1)|Yaşar Kemal|9789754180084|finished|5|>? >2024-03-05',
+    '1984|George Orwell|9789750718533|finished|4|>?',
+    'Çalıkuşu|Reşat Nuri Güntekin||want||',
+    'Huzur|Ahmet Hamdi Tanpınar||reading||>',
+    'Tutunamayanlar|Oğuz Atay||want||',
+  ]);
+  expect(books[0]).toMatchObject({
+    details: { publisher: 'Adam', year: 1995, currentPage: 436, tags: ['köy', 'imzalı'] },
+    review: 'Çukurova gözümün önünde.\n\nYine okurum & öneririm <3',
+    notes: ['Dedemden kaldı'],
+    owned: true,
+  });
+  expect(books[1].asides.contributors).toBe('Celâl Üster');
+  expect(books[2].details).toMatchObject({ pageCount: null, tags: [] });
+  expect(books[4].details.tags).toEqual(['sahafta']);
+  expect(problems).toEqual(['5 notAnIsbn', '6 unknownStatus']);
+});
+
+test('StoryGraph', async () => {
+  const { lines, books, problems, freshOwned } = await read('storygraph.csv', 'StoryGraph');
+  expect(lines).toEqual([
+    'Kıyamet Gösterisi|Terry Pratchett + Neil Gaiman|9786053755111|finished|4|2021-01-02>2021-01-09 2023-06-01>2023-06-20',
+    '84, Charing Cross Road|Helene Hanff|9780140143508|finished||>? >2014',
+    'Ulysses|James Joyce||paused||2022-02-10>',
+    'Middlemarch|George Eliot||reading||2024-05-02>',
+  ]);
+  expect(books[0]).toMatchObject({
+    details: { translators: ['Niran Elçi'], tags: ['mizah', 'yaz'] },
+    review: 'Çok güldüm.',
+    asides: { rating: '3.75/5' },
+  });
+  expect(problems).toEqual(['4 notAnIsbn', '5 isbnRounded']);
+  expect(freshOwned).toBe(1);
+});
+
+test('LibraryThing', async () => {
+  const { lines, books, problems } = await read('librarything.tsv', 'LibraryThing');
+  expect(lines).toEqual([
+    'Mülksüzler|Ursula K. Le Guin|9789754180084|finished|5|2007-04-20>2007-05-08',
+    '"Emma" and Other Novels|Jane Austen||finished|3|>?',
+    '"Emma" and Other Novels|Jane Austen||finished||',
+    'Les Misérables|Victor Hugo||reading||>',
+  ]);
+  expect(books[0].details).toMatchObject({
+    translators: ['Levent Mollamustafaoğlu'],
+    publisher: 'Metis',
+    language: 'tr',
+    pageCount: 336,
+    tags: ['ütopya'],
+  });
+  expect(problems).toEqual([]);
+});
+
+test('stray bytes in a column that is not imported raise no question', async () => {
+  const bytes = fixture('librarything.tsv');
+  bytes[bytes.indexOf('Utopias')] = 0xe9;
+  expect(await preview(bytes)).toMatchObject({ garbled: undefined, problems: [] });
+});
+
+test('Calibre', async () => {
+  const { lines, books, problems } = await read('calibre.csv', 'Calibre');
+  expect(lines).toEqual([
+    'Good Omens|Terry Pratchett + Neil Gaiman|9780007487295|want|4|',
+    'Tarifler|||want||',
+  ]);
+  expect(books).toMatchObject([
+    { details: { year: 2006, language: 'en' }, notes: [] },
+    { details: { year: null, language: 'tr' } },
+  ]);
+  expect(problems).toEqual([]);
+});
+
+test('Openreads', async () => {
+  const { lines, books, problems } = await read('openreads.csv', 'Openreads');
+  expect(lines).toEqual([
+    'Aylak Adam|Yusuf Atılgan||finished|5|2020-01-01>2020-01-31 >2022-08-15',
+    'Walden|Henry David Thoreau||paused||2021-12-01>',
+  ]);
+  expect(books[0].details.tags).toEqual(['roman', 'istanbul']);
+  expect(problems).toEqual(['3 deletedThere']);
+});
+
+test('BookWyrm', async () => {
+  const { lines, books } = await read('bookwyrm.csv', 'BookWyrm');
+  expect(lines).toEqual([
+    'The Hobbit|J. R. R. Tolkien|9780007487295|finished|5|2023-01-02>2023-01-20',
+    'Moby-Dick|Herman Melville||paused||2023-03-01>',
+    'Persuasion|Jane Austen||finished||>?',
+  ]);
+  expect(books[0].review).toBe('There and back\n\nStill a joy.');
+});
+
+test('Libib', async () => {
+  const { lines, books, problems } = await read('libib.csv', 'Libib');
+  expect(lines).toEqual([
+    'Kuyucaklı Yusuf|Sabahattin Ali|9789750800016|finished|4|2019-07-01>2019-07-09',
+    'Sinekli Bakkal|Halide Edib Adıvar||want||',
+  ]);
+  expect(books[0].details).toMatchObject({ year: 1999, pageCount: 220 });
+  expect(problems).toEqual(['3 notABook']);
+});
+
+test('Jelu', async () => {
+  expect((await read('jelu.csv', 'Jelu')).lines).toEqual([
+    'Garip|Orhan Veli + Oktay Rifat||reading||2024-09-01>',
+    'Semaver|Sait Faik||finished||>2018-02-03 >2023-04-04',
+    'Devlet Ana|Kemal Tahir||paused||',
+  ]);
+});
+
+test('a Turkish reader’s own sheet', async () => {
+  const { lines, books, problems } = await read('kitaplarim.csv', null);
+  expect(lines).toEqual([
+    'Saatleri Ayarlama Enstitüsü|Ahmet Hamdi Tanpınar|9789754180084|finished|5|>2025-12-31',
+    'Karamazov Kardeşler|Fyodor Dostoyevski||paused||',
+    'Işık Bahçeleri|Amin Maalouf||finished|3|>2024-03-05',
+    'Bir Dönem İki Kadın|Oya Baydar + Melek Ulagay||want||',
+  ]);
+  expect(books[1].details.pageCount).toBe(1025);
+  expect(problems).toEqual([]);
+});
+
+test('an English reader’s own sheet', async () => {
+  const { lines, books } = await read('my-books.csv', null);
+  expect(lines[2]).toBe(
+    'Slaughterhouse-Five, or The Children’s Crusade|Kurt Vonnegut Jr.||reading||>',
+  );
+  expect(books[0].place).toEqual({ room: 'Study', bookcase: 'Oak', shelf: '1' });
+});
+
+test('a workbook opens at its sheet of books, with numbers and dates as they show', async () => {
+  const header = ['KİTAP ADI', 'ISBN', 'Okuma Tarihi'].map((name, n) =>
+    textCell(`${'BCD'[n]}3`, name),
+  );
+  const { books, groups } = await preview(
+    workbook({
+      Özet: `<row r="1">${textCell('A1', 'Bu yılın hedefi')}</row>`,
+      Liste: `<row r="1">${textCell('A1', 'Evdekiler')}</row><row r="3">${header.join('')}</row>
+        <row r="5"><c r="B5"><v>1984</v></c><c r="C5"><v>9.789750718533E12</v></c>
+        <c r="D5" s="1"><v>45356</v></c></row>`,
+    }),
+  );
+  expect(books.map(line)).toEqual(['1984||9789750718533|finished||>2024-03-05']);
+  expect(groups.all[0].row).toBe(5);
+});
