@@ -1,1 +1,1 @@
-export type TransferRoutes = { Export: undefined };
+export type TransferRoutes = { Import: undefined; Export: undefined };

@@ -1,3 +1,19 @@
-import type { FC } from 'react';
+import FileDown from 'lucide-react-native/icons/file-down';
+import FileUp from 'lucide-react-native/icons/file-up';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Divider } from '../../components/Divider';
+import { SettingsItem } from '../../components/SettingsItem';
+import { useNavigation } from '../../routes';
 
-export const TransferItems: FC = () => null;
+export function TransferItems(): ReactElement {
+  const { t } = useTranslation(['importing', 'exporting']);
+  const { navigate } = useNavigation();
+  return (
+    <>
+      <SettingsItem icon={FileDown} label={t('item')} onPress={() => navigate('Import')} />
+      <Divider />
+      <SettingsItem icon={FileUp} label={t('exporting:item')} onPress={() => navigate('Export')} />
+    </>
+  );
+}

@@ -3,5 +3,14 @@ import type { TransferRoutes } from '../../routes/transfer';
 import type { ScreenTable } from '../screenTable';
 
 export const transferScreens: ScreenTable<TransferRoutes> = {
-  Export: { component: lazy(() => import('../../screens/ExportScreen')), path: 'export', tab: 'Me' },
+  Import: {
+    component: lazy(() => import('../../screens/ImportScreen')),
+    path: 'import',
+    tab: 'Me',
+  },
+  Export: {
+    component: lazy(() => import('../../screens/ExportScreen')),
+    path: 'export',
+    tab: 'Me',
+  },
 };

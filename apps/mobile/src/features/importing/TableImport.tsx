@@ -1,0 +1,93 @@
+import { previewTable, type DateOrder, type Sheet, type Table } from '@rafta/logic/importing';
+import type { Library } from '@rafta/logic/sync';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { ColumnMatcher, type Matching } from './columns/ColumnMatcher';
+import { SheetChips } from './columns/SheetChips';
+import { FileRefused } from './FileRefused';
+import { DateQuestion } from './preview/DateQuestion';
+import { EncodingQuestion } from './preview/EncodingQuestion';
+import { TablePreview } from './preview/TablePreview';
+import { ReadingFile } from './ReadingFile';
+import type { ChosenFile, ReadFile } from './useChosenFile';
+import { useWorkedOut } from './useWorkedOut';
+
+interface Props {
+  file: ReadFile;
+  sheets: [Sheet, ...Sheet[]];
+  chosen: ChosenFile;
+}
+
+/** Holds the reader's answers about how a table is to be read, and reads it again after each. */
+export function TableImport({ file, sheets, chosen }: Props): ReactElement {
+  const [sheetName, setSheetName] = useState(sheets[0].name);
+  const [matching, setMatching] = useState<Matching>();
+  const [isMatching, setIsMatching] = useState(false);
+  const [dates, setDates] = useState<{ sample: string; order: DateOrder }>();
+  const sheet = sheets.find(({ name }) => name === sheetName) ?? sheets[0];
+  const table = useMemo((): Table => ({ ...sheet.table, ...matching }), [sheet, matching]);
+  const order = dates?.order;
+  const {
+    value: preview,
+    error,
+    pending,
+  } = useWorkedOut(
+    useCallback((library: Library) => previewTable(library, table, order), [table, order]),
+  );
+
+  if (error) return <FileRefused error={error} chosen={chosen} />;
+  if (!preview) return <ReadingFile onCancel={chosen.close} />;
+
+  const aboutFile = (
+    <>
+      <SheetChips
+        sheets={sheets}
+        chosen={sheet}
+        onChoose={({ name }) => {
+          setSheetName(name);
+          setMatching(undefined);
+          setDates(undefined);
+        }}
+      />
+      <EncodingQuestion file={file} sample={preview.garbled} />
+    </>
+  );
+  if (isMatching || !table.columns.includes('title')) {
+    return (
+      <ColumnMatcher
+        table={table}
+        foundHeaderIndex={sheet.table.headerIndex}
+        onChange={(next) => {
+          setIsMatching(true);
+          setMatching(next);
+        }}
+        onDone={() => setIsMatching(false)}
+        onGiveUp={chosen.close}
+      >
+        {aboutFile}
+      </ColumnMatcher>
+    );
+  }
+
+  const sample = dates?.sample ?? preview.ambiguousDate;
+  const hasOpenQuestion = Boolean(preview.ambiguousDate || (preview.garbled && !file.encoding));
+  return (
+    <TablePreview
+      key={sheet.name}
+      fileName={file.name}
+      table={table}
+      preview={preview}
+      ready={!pending && !hasOpenQuestion}
+      onMatchColumns={() => setIsMatching(true)}
+      onBack={chosen.close}
+    >
+      {aboutFile}
+      {sample ? (
+        <DateQuestion
+          sample={sample}
+          order={order}
+          onChoose={(next) => setDates({ sample, order: next })}
+        />
+      ) : null}
+    </TablePreview>
+  );
+}

@@ -1,0 +1,28 @@
+import { Activity, useEffect, useEffectEvent, type ReactElement } from 'react';
+import { ImportStage } from '../features/importing/ImportStage';
+import { dismissOutcome, useImportJob } from '../features/importing/job/importJob';
+import { JobOutcome } from '../features/importing/job/JobOutcome';
+import { JobProgress } from '../features/importing/job/JobProgress';
+import { useChosenFile } from '../features/importing/useChosenFile';
+
+export default function ImportScreen(): ReactElement {
+  const chosen = useChosenFile();
+  const work = useImportJob((job) => job.work);
+  const outcome = useImportJob((job) => job.outcome);
+  const closeFile = useEffectEvent(chosen.close);
+  useEffect(() => {
+    if (outcome) closeFile();
+  }, [outcome]);
+  useEffect(() => dismissOutcome, []);
+
+  if (outcome) return <JobOutcome outcome={outcome} />;
+  return (
+    <>
+      {work && <JobProgress work={work} />}
+      {/* Kept while the work runs, so that cancelling returns to the reader's choices. */}
+      <Activity mode={work ? 'hidden' : 'visible'}>
+        <ImportStage {...chosen} />
+      </Activity>
+    </>
+  );
+}
