@@ -32,3 +32,5 @@ export const userSchema = z.object({
   createdAt: instant,
 });
 export type User = z.infer<typeof userSchema>;
+
+export const signedInSchema = z.object({ token: z.string(), user: userSchema });

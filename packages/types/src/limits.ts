@@ -14,3 +14,13 @@ export const LIMITS = {
   codeTries: 5,
   codeMinutes: 10,
 } as const;
+
+export const LIBRARIAN_LIMITS = {
+  /** A day's with Pro or the trial, and a month's without. */
+  uses: { day: 30, month: 10 },
+  reads: 40,
+  passages: 20,
+  passageCharacters: 24_000,
+  questionCharacters: 500,
+  seconds: 280,
+} as const;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { CODE_LENGTH, emailSchema, nicknameSchema, userSchema } from '../account';
+import { CODE_LENGTH, emailSchema, nicknameSchema, signedInSchema, userSchema } from '../account';
 import { endpoint } from '../endpoint';
 import { appLanguage, label } from '../fields';
 
@@ -20,8 +20,10 @@ export const verifyCode = endpoint({
     email: emailSchema,
     code: z.string().trim().length(CODE_LENGTH).regex(/^\d+$/),
     timeZone: label(64).optional(),
+    /** From a platform sign-in, which then joins this account. */
+    ticket: label(100).optional(),
   }),
-  reply: z.object({ token: z.string(), user: userSchema }),
+  reply: signedInSchema,
 });
 
 export const signOut = endpoint({
@@ -31,12 +33,31 @@ export const signOut = endpoint({
   access: 'reader',
 });
 
+export const signOutOthers = endpoint({
+  method: 'POST',
+  path: '/api/auth/sign-out-others',
+  summary: 'Revoke every token of the reader except that of this request',
+  access: 'reader',
+  reply: z.object({ signedOut: z.int() }),
+});
+
 export const getMe = endpoint({
   method: 'GET',
   path: '/api/me',
   summary: 'The signed-in reader and their plan',
   access: 'reader',
   reply: userSchema,
+});
+
+export const deleteMe = endpoint({
+  method: 'DELETE',
+  path: '/api/me',
+  summary: 'Delete the account and all that it holds; the reply is the reader as they were',
+  access: 'reader',
+  reply: userSchema.extend({
+    /** Their sign-in with Apple could not be revoked, so they have to remove it there. */
+    stillListedAtApple: z.boolean(),
+  }),
 });
 
 export const updateMe = endpoint({

@@ -1,3 +1,4 @@
+import { openWindows } from '@rafta/logic/quota';
 import { fold } from '@rafta/logic/text';
 import * as endpoints from '@rafta/types/endpoints/account';
 import { eq } from 'drizzle-orm';
@@ -5,6 +6,7 @@ import { faultOf } from '../db/faults';
 import { readers } from '../db/tables/account';
 import { handle } from '../http/handle';
 import { HttpError } from '../http/HttpError';
+import { checkNickname } from '../moderation/checkNames';
 import { userOf } from './readers';
 import { knownTimeZone } from './timeZone';
 
@@ -17,10 +19,15 @@ export const updateMe = handle(endpoints.updateMe, async ({ context, reader, bod
   if (body.timeZone && !knownTimeZone(body.timeZone)) {
     throw new HttpError('invalid_request', 'body.timeZone: expected a zone like Europe/Istanbul');
   }
+  if (body.nickname) await checkNickname(context.db, body.nickname);
 
   const [updated] = await context.db
     .update(readers)
-    .set({ ...body, nicknameKey: body.nickname && fold(body.nickname) })
+    .set({
+      ...body,
+      nicknameKey: body.nickname && fold(body.nickname),
+      quotaWindows: body.timeZone ? openWindows(reader, context.clock.now()) : undefined,
+    })
     .where(eq(readers.id, reader.id))
     .returning()
     .catch((error: unknown) => {

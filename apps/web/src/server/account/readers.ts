@@ -1,15 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { entitlementAt } from '@rafta/logic/plans';
 import type { User } from '@rafta/types';
+import { eq, sql } from 'drizzle-orm';
 import type { Queries } from '../db/database';
 import { readers, type Reader } from '../db/tables/account';
+import { HttpError } from '../http/HttpError';
 import { instantFrom, type Clock } from '../services/clock';
+import { knownTimeZone } from './timeZone';
 
 /** A new reader's trial starts now. One who exists is left as they are. */
 export async function findOrCreateReader(
   tx: Queries,
   clock: Clock,
-  { email, timeZone }: Pick<Reader, 'email' | 'timeZone'>,
+  { email, timeZone }: { email: string | null; timeZone?: string },
 ): Promise<Reader> {
   const now = instantFrom(clock);
   const [reader] = await tx
@@ -17,7 +20,8 @@ export async function findOrCreateReader(
     .values({
       id: randomUUID(),
       email,
-      timeZone,
+      // A phone that reports a zone unknown here must still be able to sign in.
+      timeZone: knownTimeZone(timeZone) ?? 'UTC',
       plan: 'trial',
       trialStartedAt: now,
       createdAt: now,
@@ -25,6 +29,17 @@ export async function findOrCreateReader(
     .onConflictDoUpdate({ target: readers.email, set: { email } })
     .returning();
   if (!reader) throw new Error('An upsert returned no row.');
+  return reader;
+}
+
+/** The reader as they are now. Others who lock them wait until this transaction ends. */
+export async function lockReader(tx: Queries, readerId: string): Promise<Reader> {
+  const [reader] = await tx
+    .update(readers)
+    .set({ plan: sql`${readers.plan}` })
+    .where(eq(readers.id, readerId))
+    .returning();
+  if (!reader) throw new HttpError('unauthorized', 'This account has been deleted.');
   return reader;
 }
 

@@ -1,11 +1,12 @@
 import * as endpoints from '@rafta/types/endpoints/account';
-import { findOrCreateReader, userOf } from '../account/readers';
-import { knownTimeZone } from '../account/timeZone';
+import { findOrCreateReader } from '../account/readers';
 import { handle } from '../http/handle';
 import { preferredLanguage } from '../http/language';
 import { mailCode, redeemCode } from './codes';
+import { attachIdentity } from './identities';
 import { limitCodes, limitGuesses } from './limits';
-import { closeSession, openSession } from './sessions';
+import { closeOtherSessions, closeSession, signInAs } from './sessions';
+import { takeTicket } from './tickets';
 
 export const requestCode = handle(endpoints.requestCode, async (call) => {
   const { email, language = preferredLanguage(call.request.headers) } = call.body;
@@ -16,16 +17,19 @@ export const requestCode = handle(endpoints.requestCode, async (call) => {
 export const verifyCode = handle(endpoints.verifyCode, async (call) => {
   const { context, body } = call;
   await limitGuesses(call);
-  // A phone that reports a zone unknown here must still be able to sign in.
-  const timeZone = knownTimeZone(body.timeZone) ?? 'UTC';
   return redeemCode(context, body, async (tx) => {
-    const reader = await findOrCreateReader(tx, context.clock, { email: body.email, timeZone });
-    return {
-      token: await openSession(tx, context.clock, reader.id),
-      user: userOf(reader, context.clock),
-    };
+    const reader = await findOrCreateReader(tx, context.clock, body);
+    if (body.ticket) {
+      const waiting = await takeTicket(tx, context.clock, ['link', body.ticket, body.email]);
+      if (waiting?.identity) await attachIdentity(tx, reader.id, waiting.identity);
+    }
+    return signInAs(tx, context.clock, reader);
   });
 });
+
+export const signOutOthers = handle(endpoints.signOutOthers, async ({ context, session }) => ({
+  signedOut: await closeOtherSessions(context.db, session),
+}));
 
 export const signOut = handle(endpoints.signOut, ({ context, session }) =>
   closeSession(context.db, session.id),

@@ -1,5 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { eq, lte, sql } from 'drizzle-orm';
+import type { User } from '@rafta/types';
+import { and, eq, lte, ne, sql } from 'drizzle-orm';
+import { userOf } from '../account/readers';
 import type { ServerContext } from '../context';
 import type { Queries } from '../db/database';
 import { builtOnce } from '../db/builtOnce';
@@ -28,6 +30,14 @@ export async function openSession(tx: Queries, clock: Clock, readerId: string): 
     expiresAt: instantFrom(clock, UNUSED_LIFETIME),
   });
   return token;
+}
+
+export async function signInAs(
+  tx: Queries,
+  clock: Clock,
+  reader: Reader,
+): Promise<{ token: string; user: User }> {
+  return { token: await openSession(tx, clock, reader.id), user: userOf(reader, clock) };
 }
 
 const byTokenHash = builtOnce((db) =>
@@ -61,6 +71,15 @@ export async function authenticate(
 
 export async function closeSession(db: Queries, sessionId: string): Promise<void> {
   await db.delete(sessions).where(eq(sessions.id, sessionId));
+}
+
+/** Gives how many there were. */
+export async function closeOtherSessions(db: Queries, kept: Session): Promise<number> {
+  const closed = await db
+    .delete(sessions)
+    .where(and(eq(sessions.readerId, kept.readerId), ne(sessions.id, kept.id)))
+    .returning({ id: sessions.id });
+  return closed.length;
 }
 
 export const forgetExpiredSessions: Job = {

@@ -1,3 +1,19 @@
+import { lte, or } from 'drizzle-orm';
+import { forgetExpiredTickets } from '../auth/tickets';
+import { aiUsage } from '../db/tables/librarian';
 import type { Job } from '../jobs/scheduler';
+import { recheckPurchases } from '../plans/recheck';
+import { DAY, instantFrom } from '../services/clock';
 
-export const librarianJobs: Job[] = [];
+const USES_KEPT = 60 * DAY;
+
+const forgetOldUses: Job = {
+  name: 'forget-old-uses',
+  everyMs: DAY,
+  async run({ db, clock }) {
+    const lapsed = lte(aiUsage.reservedUntil, instantFrom(clock));
+    await db.delete(aiUsage).where(or(lapsed, lte(aiUsage.at, instantFrom(clock, -USES_KEPT))));
+  },
+};
+
+export const librarianJobs: Job[] = [forgetOldUses, forgetExpiredTickets, recheckPurchases];

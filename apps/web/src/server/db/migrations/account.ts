@@ -12,6 +12,7 @@ export const accountMigrations: Migration[] = [
         accepts_requests integer NOT NULL,
         is_staff integer NOT NULL,
         time_zone text NOT NULL,
+        quota_windows text,
         plan text NOT NULL,
         trial_started_at text NOT NULL,
         plan_expires_at text,
@@ -26,6 +27,19 @@ export const accountMigrations: Migration[] = [
         drained_at text
       )`,
       `CREATE INDEX sessions_by_reader ON sessions (reader_id)`,
+      `CREATE TABLE identities (
+        provider text NOT NULL,
+        subject text NOT NULL,
+        reader_id text NOT NULL REFERENCES readers (id) ON DELETE CASCADE,
+        apple_grant text,
+        PRIMARY KEY (provider, subject)
+      )`,
+      `CREATE INDEX identities_by_reader ON identities (reader_id)`,
+      `CREATE TABLE sign_in_tickets (
+        hash text PRIMARY KEY NOT NULL,
+        waiting_identity text,
+        expires_at text NOT NULL
+      )`,
       `CREATE TABLE sign_in_codes (
         email_hash text PRIMARY KEY NOT NULL,
         salt text NOT NULL,

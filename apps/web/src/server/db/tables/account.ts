@@ -1,6 +1,8 @@
+import type { QuotaWindows } from '@rafta/logic/quota';
 import { PLANS } from '@rafta/types';
-import { index, integer, pgTable, text } from 'drizzle-orm/pg-core';
-import { flag } from '../columns';
+import { PROVIDERS } from '@rafta/types/endpoints/platformSignIn';
+import { index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { flag, jsonText } from '../columns';
 
 export const readers = pgTable('readers', {
   id: text('id').primaryKey(),
@@ -15,6 +17,7 @@ export const readers = pgTable('readers', {
     .notNull()
     .$defaultFn(() => false),
   timeZone: text('time_zone').notNull(),
+  quotaWindows: jsonText('quota_windows').$type<QuotaWindows>(),
   /** What was last granted. The plan in force comes from `entitlementAt`. */
   plan: text('plan', { enum: PLANS }).notNull(),
   trialStartedAt: text('trial_started_at').notNull(),
@@ -39,6 +42,35 @@ export const sessions = pgTable(
   (table) => [index('sessions_by_reader').on(table.readerId)],
 );
 export type Session = typeof sessions.$inferSelect;
+
+/** What revokes a sign-in at Apple. */
+export interface AppleGrant {
+  clientId: string;
+  refreshToken: string;
+}
+
+export const identities = pgTable(
+  'identities',
+  {
+    provider: text('provider', { enum: PROVIDERS }).notNull(),
+    subject: text('subject').notNull(),
+    readerId: text('reader_id')
+      .notNull()
+      .references(() => readers.id, { onDelete: 'cascade' }),
+    appleGrant: jsonText('apple_grant').$type<AppleGrant>(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.provider, table.subject] }),
+    index('identities_by_reader').on(table.readerId),
+  ],
+);
+export type Identity = Omit<typeof identities.$inferInsert, 'readerId'>;
+
+export const signInTickets = pgTable('sign_in_tickets', {
+  hash: text('hash').primaryKey(),
+  identity: jsonText('waiting_identity').$type<Identity>(),
+  expiresAt: text('expires_at').notNull(),
+});
 
 export const signInCodes = pgTable('sign_in_codes', {
   emailHash: text('email_hash').primaryKey(),

@@ -1,0 +1,93 @@
+import type { LanguageModel, Prompt } from '@rafta/web/server/services/librarian';
+import { z } from 'zod';
+
+export interface ChatServer {
+  /** The address that `/chat/completions` follows. */
+  url: string;
+  model: string;
+  key?: string;
+  recipient: string;
+  maxTokens: number;
+  reasoningEffort?: string;
+}
+
+const MAX_REPLY_BYTES = 2 * 1024 * 1024;
+
+const choiceSchema = z.object({
+  finish_reason: z.string().nullish(),
+  message: z.object({ content: z.string().nullish() }),
+});
+const completionSchema = z.object({ choices: z.tuple([choiceSchema], z.unknown()) });
+
+/** The log keeps an error's code and never its message, as a server may quote the prompt. */
+const failure = (code: string): Error =>
+  Object.assign(new Error(`The model failed: ${code}`), { code });
+
+function contentOf(material: Prompt['material']): string | object[] {
+  if (typeof material === 'string') return material;
+  const url = `data:image/jpeg;base64,${Buffer.from(material).toString('base64')}`;
+  return [{ type: 'image_url', image_url: { url } }];
+}
+
+/** Reasoning may hold spoilers. Its opening tag is missing where the server's template wrote it. */
+function withoutWrapping(content: string): string {
+  const reply = content.trim();
+  if (reply.startsWith('{')) return reply;
+  return reply
+    .replace(/^[^]*?<\/think>|^<think>[^]*/, '')
+    .trim()
+    .replace(/^```(?:json)?([^]*)```$/, '$1');
+}
+
+function readJson({ body }: Response): Promise<unknown> {
+  let size = 0;
+  const bounded = new TransformStream<Uint8Array, Uint8Array>({
+    transform(chunk, stream) {
+      size += chunk.length;
+      if (size > MAX_REPLY_BYTES) throw failure('reply_too_large');
+      stream.enqueue(chunk);
+    },
+  });
+  return new Response(body?.pipeThrough(bounded)).json();
+}
+
+/** A model behind the chat completions protocol, as llama.cpp, Ollama and vLLM speak it. */
+export const chatCompletions = (server: ChatServer): LanguageModel => ({
+  recipient: server.recipient,
+  async complete({ instructions, material, schema }, signal) {
+    const address = new URL(server.url);
+    const base = address.pathname.replace(/(\/chat\/completions)?\/*$/, '') || '/v1';
+    address.pathname = `${base}/chat/completions`;
+    const response = await fetch(address, {
+      method: 'POST',
+      signal,
+      // The reader agreed to this recipient, and to no other.
+      redirect: 'error',
+      headers: {
+        'content-type': 'application/json',
+        ...(server.key && { authorization: `Bearer ${server.key}` }),
+      },
+      body: JSON.stringify({
+        model: server.model,
+        messages: [
+          { role: 'system', content: instructions },
+          { role: 'user', content: contentOf(material) },
+        ],
+        response_format: { type: 'json_schema', json_schema: { name: 'reply', schema } },
+        max_tokens: server.maxTokens,
+        temperature: 0.3,
+        reasoning_effort: server.reasoningEffort,
+      }),
+    });
+    if (!response.ok) {
+      await response.body?.cancel();
+      throw failure(`status_${response.status}`);
+    }
+
+    const [{ finish_reason, message }] = completionSchema.parse(await readJson(response)).choices;
+    if (finish_reason !== 'stop') throw failure('unfinished');
+    const reply = withoutWrapping(message.content ?? '');
+    if (!reply) throw failure('empty');
+    return reply;
+  },
+});

@@ -1,0 +1,2 @@
+export { getPurchasing as GET, recordPurchase as POST } from '../../../server/plans/handlers';
+export * from '../../../server/http/otherMethods';

@@ -1,0 +1,1 @@
+export { returnPage as POST } from '../../../server/auth/returnPage';

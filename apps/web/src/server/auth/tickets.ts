@@ -1,0 +1,48 @@
+import { and, eq, gt, lte } from 'drizzle-orm';
+import type { Queries } from '../db/database';
+import { signInTickets, type Identity } from '../db/tables/account';
+import { digest } from '../digest';
+import type { Job } from '../jobs/scheduler';
+import { HOUR, instantFrom, MINUTE, type Clock } from '../services/clock';
+
+const LIFETIME = 30 * MINUTE;
+
+/** A nonce that was issued, an ID token that was used, or an identity that waits for a code. */
+type Ticket = ['nonce', string] | ['token', string] | ['link', ticket: string, email: string];
+
+/** Notes a ticket for half an hour. False where it is there already. */
+export async function fileTicket(
+  db: Queries,
+  clock: Clock,
+  ticket: Ticket,
+  identity?: Identity,
+): Promise<boolean> {
+  const filed = await db
+    .insert(signInTickets)
+    .values({ hash: digest(...ticket), identity, expiresAt: instantFrom(clock, LIFETIME) })
+    .onConflictDoNothing()
+    .returning();
+  return filed.length > 0;
+}
+
+/** Of those who race for a ticket, one gets it. */
+export async function takeTicket(
+  db: Queries,
+  clock: Clock,
+  ticket: Ticket,
+): Promise<{ identity: Identity | null } | undefined> {
+  const isLive = gt(signInTickets.expiresAt, instantFrom(clock));
+  const [taken] = await db
+    .delete(signInTickets)
+    .where(and(eq(signInTickets.hash, digest(...ticket)), isLive))
+    .returning();
+  return taken;
+}
+
+export const forgetExpiredTickets: Job = {
+  name: 'forget-expired-tickets',
+  everyMs: HOUR,
+  async run({ db, clock }) {
+    await db.delete(signInTickets).where(lte(signInTickets.expiresAt, instantFrom(clock)));
+  },
+};

@@ -1,0 +1,4 @@
+export * from './choosePassages';
+export * from './citations';
+export * from './matching';
+export * from './reads';

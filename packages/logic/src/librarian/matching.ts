@@ -1,0 +1,56 @@
+import type { Book } from '@rafta/types';
+import type { NamedBook, SightedBook } from '@rafta/types/endpoints/librarian';
+import { foldedWords } from '../text';
+
+const titleKey = (title: string): string =>
+  foldedWords(title)
+    .join(' ')
+    .replace(/^(the|an?) /, '') || title;
+
+/** A spine often shows only a surname, and a catalogue may put it first. */
+function shareAnAuthor(a: NamedBook, b: NamedBook): boolean {
+  const within = (few: string[], many: string[]): boolean =>
+    few.some((word) => word.length > 1) &&
+    few.every((word) => word.length === 1 || many.includes(word));
+  const others = b.authors.map(foldedWords);
+  return a.authors
+    .map(foldedWords)
+    .some((name) => others.some((other) => within(name, other) || within(other, name)));
+}
+
+/**
+ * For each named book, a copy that the reader owns. The title decides alone only where one side
+ * names no author. It yields after every book, so that a large library can be read in slices.
+ */
+export function* findOwned(
+  books: readonly Book[],
+  named: readonly NamedBook[],
+): Generator<void, (Book | undefined)[]> {
+  const namesakes = new Map(named.map(({ title }) => [titleKey(title), [] as Book[]]));
+  for (const book of books) {
+    namesakes.get(titleKey(book.title))?.push(book);
+    yield;
+  }
+  return named.map((wanted) => {
+    const copies = namesakes.get(titleKey(wanted.title)) ?? [];
+    return (
+      copies.find((copy) => shareAnAuthor(copy, wanted)) ??
+      copies.find((copy) => copy.authors.length === 0 || wanted.authors.length === 0)
+    );
+  });
+}
+
+/** The one edition that fits all that a spine shows. Among several, none is sure. */
+export function sureEdition<Edition extends NamedBook & { publisher: string | null }>(
+  spine: SightedBook,
+  editions: readonly Edition[],
+): Edition | undefined {
+  const [imprint] = foldedWords(spine.publisher);
+  const fitting = editions.filter(
+    (edition) =>
+      titleKey(edition.title) === titleKey(spine.title) &&
+      shareAnAuthor(edition, spine) &&
+      (!imprint || foldedWords(edition.publisher ?? '').includes(imprint)),
+  );
+  return fitting.length === 1 ? fitting[0] : undefined;
+}

@@ -1,0 +1,29 @@
+import type { Book } from '@rafta/types';
+import type { NamedBook } from '@rafta/types/endpoints/librarian';
+import type { Library } from '../sync';
+import { compareKeys } from '../text';
+
+export const canSummarize = (book: Book): boolean => book.currentPage > 0;
+
+/** The books read or being read: the latest finished first, and undated ones last. */
+export function booksRead(library: Library): Book[] {
+  const finishedOn = new Map<string, string>();
+  for (const read of library.rows('read')) {
+    const date = read.finishedOn ?? '';
+    if (read.finished && date >= (finishedOn.get(read.bookId) ?? '')) {
+      finishedOn.set(read.bookId, date);
+    }
+  }
+  return library
+    .rows('book')
+    .filter(({ id, status }) => status === 'finished' || status === 'reading' || finishedOn.has(id))
+    .map((book) => ({ book, date: finishedOn.get(book.id) ?? '' }))
+    .sort((a, b) => compareKeys(b.date, a.date))
+    .map(({ book }) => book);
+}
+
+/** All that the librarian is told of a read. */
+export function describeRead(library: Library, book: Book): NamedBook & { stars?: number } {
+  const stars = library.children('review', book.id)[0]?.stars ?? undefined;
+  return { title: book.title, authors: book.authors, stars };
+}
