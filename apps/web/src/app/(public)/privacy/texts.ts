@@ -1,0 +1,61 @@
+import type { AppLanguage } from '@rafta/types';
+import type { ClauseTexts } from '../Clauses';
+
+export const PRIVACY: Record<AppLanguage, (recipient?: string) => ClauseTexts> = {
+  en: (recipient) => ({
+    'In short': [
+      'Your library is private. Rafta has no advertising, analytics or tracking, and you can export or delete everything at any time.',
+    ],
+    'What the server keeps': [
+      'Your account: e-mail address, nickname, time zone, plan, when each device signed in, and store receipts. If you sign in with Apple or Google, also the identifier that they give you, but never your name or photo.',
+      'Your library, so that it reaches your other devices: rooms, shelves, books, covers, reading history, goals, notes, quotes, reviews, bookmarks, loans and wishes. It is not end-to-end encrypted, so whoever runs the server is able to read it.',
+      'Your circles, follows, blocks and reports, and a notification address for each device that accepts them. Your network address is used only to limit abuse, and is stored only as a short-lived hash. Logs hold nothing that you wrote.',
+    ],
+    'What stays on your device': [
+      'PDFs, your settings, and the photos that you take quotes from. Their text is recognised on the device.',
+    ],
+    'The librarian': recipient
+      ? [
+          `The librarian is an AI model: ${recipient}. Before each call you see exactly what will be sent, and nothing is sent unless you agree. It is never told who you are.`,
+          'Rafta keeps the time and kind of each use for 60 days, but not the question or the answer, unless you report that answer. A shelf photo loses its location and camera details, and is deleted after the call. What the model’s provider keeps is governed by its own terms.',
+        ]
+      : ['This server runs without the librarian, so nothing is sent to an AI model.'],
+    'What other readers see': [
+      'Your nickname and rounded totals. Community figures are shown only for groups of at least five readers. A circle sees the books that you share with it and its own loans, and never your notes, quotes or rooms. Moderators see what is reported to them.',
+    ],
+    'Who else is contacted': [
+      'A mail server delivers your sign-in codes. Book searches, including those for titles read from a shelf photo, go from this server to library catalogues without your identity. When you save a wish, this server opens the shop’s page to read its title and price. Payments are handled by your app store; Rafta never sees your card.',
+    ],
+    'Deleting your account': [
+      'Delete it under Me in the app, or on the page linked below. Your data leaves the live database at once, and backups as they are replaced. Someone who lent you a book keeps their own record of the loan, without a link to you.',
+    ],
+  }),
+  tr: (recipient) => ({
+    Kısaca: [
+      'Kütüphanen sana özeldir. Rafta’da reklam, analiz ya da takip yoktur; her şeyi istediğin zaman dışa aktarabilir ya da silebilirsin.',
+    ],
+    'Sunucuda saklananlar': [
+      'Hesabın: e-posta adresin, takma adın, saat dilimin, planın, cihazlarının giriş zamanları ve mağaza makbuzların. Apple ya da Google ile giriş yaparsan sana verdikleri kimlik numarası da saklanır; adın ve fotoğrafın saklanmaz.',
+      'Diğer cihazlarına ulaşabilmesi için kütüphanen: odalar, raflar, kitaplar, kapaklar, okuma geçmişi, hedefler, notlar, alıntılar, yorumlar, yer imleri, ödünçler ve istekler. Bunlar uçtan uca şifreli değildir; sunucuyu işleten okuyabilir.',
+      'Çevrelerin, takiplerin, engellemelerin, şikâyetlerin ve bildirim kabul eden her cihazın bildirim adresi. Ağ adresin yalnızca kötüye kullanımı sınırlamak için, kısa ömürlü bir özet (hash) olarak tutulur. Günlük kayıtlarında yazdığın hiçbir şey yer almaz.',
+    ],
+    'Cihazında kalanlar': [
+      'PDF’ler, ayarların ve alıntı için çektiğin fotoğraflar. Fotoğraftaki metin cihazında tanınır.',
+    ],
+    Kütüphaneci: recipient
+      ? [
+          `Kütüphaneci bir yapay zekâ modelidir: ${recipient}. Her istekten önce neyin gönderileceğini aynen görürsün; onaylamazsan hiçbir şey gönderilmez. Kim olduğun modele söylenmez.`,
+          'Rafta her kullanımın zamanını ve türünü 60 gün saklar; soruyu saklamaz, yanıtı da ancak sen bildirirsen saklar. Raf fotoğrafı konum ve kamera bilgilerinden arındırılır, işlem bitince silinir. Model sağlayıcısının neyi sakladığı kendi koşullarına bağlıdır.',
+        ]
+      : ['Bu sunucu kütüphanecisiz çalışır; hiçbir şey bir yapay zekâ modeline gönderilmez.'],
+    'Diğer okurların gördükleri': [
+      'Takma adın ve yuvarlanmış toplamların. Topluluk sayıları yalnızca en az beş okurluk gruplar için gösterilir. Bir çevre, onunla paylaştığın kitapları ve kendi ödünçlerini görür; notlarını, alıntılarını ve odalarını görmez. Moderatörler kendilerine bildirilenleri görür.',
+    ],
+    'Başka kimlere bağlanılır': [
+      'Giriş kodlarını bir posta sunucusu iletir. Raf fotoğrafından okunan adlar dahil kitap aramaları, kimliğin olmadan bu sunucudan kütüphane kataloglarına gider. Bir istek kaydettiğinde bu sunucu, adı ve fiyatı okumak için mağazanın sayfasını açar. Ödemeleri uygulama mağazan alır; Rafta kartını görmez.',
+    ],
+    'Hesabını silmek': [
+      'Hesabını uygulamadaki Ben sekmesinden ya da aşağıda bağlantısı olan sayfadan silebilirsin. Verilerin canlı veritabanından hemen, yedeklerden ise yedekler yenilendikçe kalkar. Sana kitap ödünç vermiş olan kişide, seninle bağlantısı kaldırılmış kendi ödünç kaydı kalır.',
+    ],
+  }),
+};

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { Clauses } from '../Clauses';
+import { pageLanguage, type PublicPageProps } from '../pageLanguage';
+import { metadataFor, PublicPage } from '../PublicPage';
+import { TERMS } from './texts';
+
+export const generateMetadata = metadataFor('terms');
+
+export default async function TermsPage(props: PublicPageProps): Promise<ReactElement> {
+  const language = await pageLanguage(props);
+  return (
+    <PublicPage page="terms" language={language}>
+      <Clauses texts={TERMS[language]} />
+    </PublicPage>
+  );
+}
