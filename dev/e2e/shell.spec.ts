@@ -26,7 +26,7 @@ test.describe('on a tablet', () => {
   test('the sidebar stays in view on deeper screens and leads back out', async ({ page }) => {
     await page.goto('/me');
     await page.getByRole('button', { name: 'Trial, 7 days left' }).click();
-    await expect(page.getByText('Purchases are unavailable')).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Restore purchases' })).toBeVisible();
     await expect(page).toHaveURL('/pro');
     await expect(page.getByRole('tab', { selected: true })).toHaveText('Me');
 

@@ -1,1 +1,5 @@
-export type AccountRoutes = { Settings: undefined; CommunityRules: undefined };
+export type AccountRoutes = {
+  Settings: undefined;
+  CommunityRules: undefined;
+  DeleteAccount: undefined;
+};

@@ -1,1 +1,6 @@
-export type LibrarianRoutes = Record<never, never>;
+export type LibrarianRoutes = {
+  Recommend: undefined;
+  Summary: { bookId?: string } | undefined;
+  AskNotes: undefined;
+  ShelfPhoto: { shelfId?: string } | undefined;
+};

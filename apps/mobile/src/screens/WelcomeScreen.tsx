@@ -10,7 +10,9 @@ import { Mark } from '../components/Mark';
 import { Notice } from '../components/Notice';
 import { Text } from '../components/Text';
 import { Wordmark } from '../components/Wordmark';
+import { LegalLinks } from '../features/account/LegalLinks';
 import { DriftingCovers } from '../features/signIn/DriftingCovers';
+import { PlatformButtons } from '../features/signIn/PlatformButtons';
 import type { ScreenProps } from '../routes';
 import { useSession } from '../state/session';
 import { makeStyles } from '../theme';
@@ -34,11 +36,13 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           </View>
           <View style={styles.group}>
             {expired && <Notice tone="warning" message={t('email.expired')} />}
+            <PlatformButtons />
             <Button
               icon={Mail}
               label={t('welcome.start')}
               onPress={() => navigation.navigate('Email')}
             />
+            <LegalLinks />
           </View>
         </ScrollView>
       </SafeAreaView>

@@ -1,4 +1,5 @@
-import { signOut as revokeToken } from '@rafta/types/endpoints/account';
+import type { ReplyOf } from '@rafta/types';
+import { deleteMe, signOut as revokeToken } from '@rafta/types/endpoints/account';
 import { call, setCredentials } from '../api/client';
 import { queryClient } from '../api/queries';
 import { errorCode } from '../i18n/errors';
@@ -11,6 +12,11 @@ import {
 } from './savedSession';
 import { refreshUser, useSession, type Session } from './session';
 import { showError } from './showError';
+
+const DELETION_TIMEOUT_MS = 120_000;
+
+/** While it is, a refused token means only that the deletion has gone through. */
+let beingDeleted = false;
 
 async function enter({ token, user }: SignedIn): Promise<void> {
   setCredentials({ token, onRejected: () => void expire().catch(showError) });
@@ -32,6 +38,7 @@ async function leave(expired?: Session['expired']): Promise<void> {
 
 /** The store and its waiting changes stay, for this reader's next sign-in. */
 async function expire(): Promise<void> {
+  if (beingDeleted) return;
   await Promise.all([
     leave(useSession.getState().user ?? undefined),
     updateSavedSession(() => ({ current: null })),
@@ -83,6 +90,18 @@ export async function signOut(): Promise<void> {
 export async function abandonSession(): Promise<void> {
   await resetSavedSession();
   await leave();
+}
+
+/** Deletes the account on the server, and then all that this device holds of it. */
+export async function deleteAccount(): Promise<ReplyOf<typeof deleteMe>> {
+  beingDeleted = true;
+  try {
+    const deleted = await call(deleteMe, {}, { timeoutMs: DELETION_TIMEOUT_MS });
+    await removeFromDevice();
+    return deleted;
+  } finally {
+    beingDeleted = false;
+  }
 }
 
 export async function removeFromDevice(): Promise<void> {

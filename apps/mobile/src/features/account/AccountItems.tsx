@@ -1,3 +1,23 @@
-import type { FC } from 'react';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Divider } from '../../components/Divider';
+import { SettingsItem } from '../../components/SettingsItem';
+import { useNavigation } from '../../routes';
+import { OtherDevicesItem } from './OtherDevicesItem';
 
-export const AccountItems: FC = () => null;
+export function AccountItems(): ReactElement {
+  const { t } = useTranslation('account');
+  const { navigate } = useNavigation();
+  return (
+    <>
+      <OtherDevicesItem />
+      <Divider />
+      <SettingsItem
+        icon={UserRoundX}
+        label={t('deletion.action')}
+        onPress={() => navigate('DeleteAccount')}
+      />
+    </>
+  );
+}

@@ -1,3 +1,22 @@
-import type { FC } from 'react';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Divider } from '../../components/Divider';
+import { SettingsItem } from '../../components/SettingsItem';
+import { openLegalPage } from './legalPages';
 
-export const LegalItems: FC = () => null;
+export function LegalItems(): ReactElement {
+  const { t } = useTranslation('account');
+  return (
+    <>
+      <SettingsItem
+        icon={ShieldCheck}
+        label={t('privacy')}
+        onPress={() => openLegalPage('privacy')}
+      />
+      <Divider />
+      <SettingsItem icon={ScrollText} label={t('terms')} onPress={() => openLegalPage('terms')} />
+    </>
+  );
+}

@@ -1,4 +1,22 @@
-import type { FC } from 'react';
+import { canSummarize } from '@rafta/logic/librarian';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SettingsItem } from '../../components/SettingsItem';
+import { useNavigation } from '../../routes';
 import type { BookPartProps } from '../books/detail/bookPart';
+import { KINDS } from './kinds';
 
-export const SummaryItem: FC<BookPartProps> = () => null;
+export function SummaryItem({ book, locked }: BookPartProps): ReactElement {
+  const { t } = useTranslation('librarian', { keyPrefix: 'summary' });
+  const { navigate } = useNavigation();
+  const started = canSummarize(book);
+  return (
+    <SettingsItem
+      icon={KINDS.summary.icon}
+      label={t('title')}
+      description={started ? undefined : t('needsPage')}
+      disabled={!started}
+      onPress={() => (locked ? navigate('Paywall') : navigate('Summary', { bookId: book.id }))}
+    />
+  );
+}

@@ -11,14 +11,14 @@ const PAUSE_SECONDS = 30;
 
 export function ResendButton({ onSent }: { onSent: () => void }): ReactElement {
   const { t } = useTranslation('signIn');
-  const { email, sentAt } = useMailedCode();
+  const { email, ticket, sentAt } = useMailedCode();
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
     const timer = setInterval(() => setNow(Date.now()), 1000);
     return () => clearInterval(timer);
   }, []);
   const [sending, send] = useBusy(() =>
-    mailCode(email).then(() => {
+    mailCode(email, ticket).then(() => {
       showToast(t('code.resent'), { tone: 'success' });
       onSent();
     }, showError),

@@ -5,16 +5,24 @@ import { currentLanguage } from '../../i18n';
 import { deviceStore } from '../../state/deviceStore';
 import { beginSession } from '../../state/signIn';
 
-/** Kept on the device, because the system may close the app while the reader is in their inbox. */
-export const useMailedCode = deviceStore('mailedCode', { email: '', sentAt: 0 });
+interface MailedCode {
+  email: string;
+  sentAt: number;
+  /** From a platform sign-in that waits for this address to be proved. */
+  ticket?: string;
+}
 
-export async function mailCode(email: string): Promise<void> {
+/** Kept on the device, because the system may close the app while the reader is in their inbox. */
+export const useMailedCode = deviceStore<MailedCode>('mailedCode', { email: '', sentAt: 0 });
+
+export async function mailCode(email: string, ticket?: string): Promise<void> {
   await call(requestCode, { body: { email, language: currentLanguage() } });
-  useMailedCode.setState({ email, sentAt: Date.now() });
+  useMailedCode.setState({ email, ticket, sentAt: Date.now() });
 }
 
 export async function signInWithCode(code: string): Promise<void> {
-  const { email } = useMailedCode.getState();
-  await beginSession(await call(verifyCode, { body: { email, code, timeZone: deviceTimeZone() } }));
-  useMailedCode.setState(useMailedCode.getInitialState());
+  const { email, ticket } = useMailedCode.getState();
+  const body = { email, code, ticket, timeZone: deviceTimeZone() };
+  await beginSession(await call(verifyCode, { body }));
+  useMailedCode.setState(useMailedCode.getInitialState(), true);
 }

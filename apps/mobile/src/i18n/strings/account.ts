@@ -17,6 +17,47 @@ export const en = {
     nothingLost: 'All your changes have synced.',
     confirm: 'Remove and sign out',
   },
+  privacy: 'Privacy policy',
+  terms: 'Terms of use',
+  others: {
+    action: 'Sign out other devices',
+    title: 'Sign out everywhere else?',
+    text: 'Your other devices will ask you to sign in again. Changes waiting on them are kept until then.',
+    confirm: 'Sign them out',
+    done_one: '{{count}} other device signed out',
+    done_other: '{{count}} other devices signed out',
+    none: 'No other device was signed in',
+  },
+  deletion: {
+    action: 'Delete account',
+    first: 'Before you go',
+    export: { title: 'Export your library', text: 'Keep a copy of your books and all you wrote.' },
+    goes: 'What is deleted',
+    library: {
+      title: 'Your whole library',
+      text: 'Rooms, books, covers, notes, quotes, reviews, reading history and wishes.',
+    },
+    people: {
+      title: 'Your place among readers',
+      text: 'Your nickname, follows and circle memberships, and the books you shared.',
+    },
+    device: {
+      title: 'This device’s copy',
+      text: 'Imported PDFs and widgets too. Other devices are signed out; remove the library from them first if you want their copies gone.',
+    },
+    subscription:
+      'Deleting your account doesn’t cancel your subscription. Cancel it in the store, or it will go on renewing.',
+    receipts:
+      'What you bought stays with your store account, and can be restored to a new one here.',
+    start: 'Delete my account',
+    sure: 'Delete your account for good?',
+    final: 'This happens at once and can’t be undone.',
+    counted: { book: 'Books', quote: 'Quotes', note: 'Notes' },
+    confirm: 'Delete everything',
+    done: 'Your account has been deleted',
+    doneButApple:
+      'Your account has been deleted. To finish, remove Rafta under Sign in with Apple in your Apple account.',
+  },
 };
 
 export const tr: typeof en = {
@@ -37,5 +78,49 @@ export const tr: typeof en = {
     lost_other: 'Hesabına ulaşmamış {{count, number}} değişiklik kaybolacak.',
     nothingLost: 'Tüm değişikliklerin eşitlendi.',
     confirm: 'Kaldır ve çıkış yap',
+  },
+  privacy: 'Gizlilik politikası',
+  terms: 'Kullanım koşulları',
+  others: {
+    action: 'Diğer oturumları kapat',
+    title: 'Diğer tüm oturumlar kapatılsın mı?',
+    text: 'Diğer cihazların yeniden giriş ister. Oralarda bekleyen değişiklikler o zamana kadar saklanır.',
+    confirm: 'Oturumları kapat',
+    done_one: '{{count}} cihazın oturumu kapatıldı',
+    done_other: '{{count}} cihazın oturumu kapatıldı',
+    none: 'Açık başka oturum yoktu',
+  },
+  deletion: {
+    action: 'Hesabı sil',
+    first: 'Gitmeden önce',
+    export: {
+      title: 'Kütüphaneni dışa aktar',
+      text: 'Kitaplarının ve yazdıklarının bir kopyası sende kalsın.',
+    },
+    goes: 'Neler silinir',
+    library: {
+      title: 'Bütün kütüphanen',
+      text: 'Odalar, kitaplar, kapaklar, notlar, alıntılar, yorumlar, okuma geçmişi ve istekler.',
+    },
+    people: {
+      title: 'Okurlar arasındaki yerin',
+      text: 'Takma adın, takiplerin, çevre üyeliklerin ve paylaştığın kitaplar.',
+    },
+    device: {
+      title: 'Bu cihazdaki kopya',
+      text: 'Aktardığın PDF’ler ve widget’lar dahil. Diğer cihazlarda oturum kapanır; oradaki kopyalar da gitsin istiyorsan önce kütüphaneni o cihazlardan kaldır.',
+    },
+    subscription:
+      'Hesabını silmek aboneliğini iptal etmez. Mağazadan iptal etmezsen yenilenmeye devam eder.',
+    receipts:
+      'Satın aldıkların mağaza hesabında kalır; yeni bir Rafta hesabına geri yükleyebilirsin.',
+    start: 'Hesabımı sil',
+    sure: 'Hesabın kalıcı olarak silinsin mi?',
+    final: 'Bu işlem hemen uygulanır ve geri alınamaz.',
+    counted: { book: 'Kitap', quote: 'Alıntı', note: 'Not' },
+    confirm: 'Her şeyi sil',
+    done: 'Hesabın silindi',
+    doneButApple:
+      'Hesabın silindi. Son adım olarak Apple hesabındaki Apple ile Giriş Yap listesinden Rafta’yı kaldır.',
   },
 };

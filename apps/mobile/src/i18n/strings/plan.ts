@@ -1,6 +1,7 @@
-import { LIMITS } from '@rafta/types';
+import { LIBRARIAN_LIMITS, LIMITS } from '@rafta/types';
 
 const BOOKS = LIMITS.freeBooks;
+const USES = LIBRARIAN_LIMITS.uses;
 const DAYS = LIMITS.trialHours / 24;
 
 export const en = {
@@ -27,13 +28,43 @@ export const en = {
   benefits: {
     books: { title: 'Unlimited books', free: `Free: your first ${BOOKS} books` },
     room: { title: 'Walk through your library in 3D', free: 'Free: the room view' },
-    librarian: { title: '30 librarian uses a day', free: 'Free: 10 a month' },
+    librarian: { title: `${USES.day} librarian uses a day`, free: `Free: ${USES.month} a month` },
   },
   offers: {
     title: 'Plans',
-    monthly: { title: 'Monthly', terms: 'Renews every month until you cancel' },
-    yearly: { title: 'Yearly', terms: 'Renews every year until you cancel' },
-    lifetime: { title: 'Lifetime', terms: 'One payment that never renews' },
+    monthly: {
+      title: 'Monthly',
+      terms: 'Renews every month until you cancel',
+      buy: 'Subscribe by the month',
+    },
+    yearly: {
+      title: 'Yearly',
+      terms: 'Renews every year until you cancel',
+      buy: 'Subscribe by the year',
+    },
+    lifetime: { title: 'Lifetime', terms: 'One payment that never renews', buy: 'Buy once' },
+  },
+  restore: 'Restore purchases',
+  manage: 'Manage subscription',
+  cancelling: {
+    pro_sub:
+      'Cancel any time in your store account; Pro lasts to the end of the period. Buying Lifetime doesn’t cancel it for you.',
+    pro_life: 'If you also have a subscription, cancel it in your store account.',
+  },
+  outcomes: {
+    purchased: 'Welcome to Pro',
+    restored: 'Your purchase is restored',
+    cancelled: 'Purchase cancelled. Nothing was charged.',
+    pending: 'The store is waiting for payment or approval. Pro opens by itself once it’s through.',
+    nothingToRestore: 'This store account has no active purchase. Your plan is unchanged.',
+  },
+  ending: {
+    title_one: 'Your trial ends within a day',
+    title_other: 'Your trial ends within {{count}} days',
+    locking_one: '{{count, number}} of your books will become read-only.',
+    locking_other: '{{count, number}} of your books will become read-only.',
+    seePlans: 'See the plans',
+    later: 'Not now',
   },
   unavailable: 'Purchases are unavailable in this version of Rafta.',
   neverDeleted: `Without Pro nothing is deleted: books after your first ${BOOKS} can still be found and viewed.`,
@@ -63,13 +94,46 @@ export const tr: typeof en = {
   benefits: {
     books: { title: 'Sınırsız kitap', free: `Ücretsiz planda ilk ${BOOKS} kitabın` },
     room: { title: 'Kütüphanende 3B gezinti', free: 'Ücretsiz planda oda görünümü' },
-    librarian: { title: 'Günde 30 kütüphaneci hakkı', free: 'Ücretsiz planda ayda 10' },
+    librarian: {
+      title: `Günde ${USES.day} kütüphaneci hakkı`,
+      free: `Ücretsiz planda ayda ${USES.month}`,
+    },
   },
   offers: {
     title: 'Planlar',
-    monthly: { title: 'Aylık', terms: 'İptal edene kadar her ay yenilenir' },
-    yearly: { title: 'Yıllık', terms: 'İptal edene kadar her yıl yenilenir' },
-    lifetime: { title: 'Ömür boyu', terms: 'Tek ödeme; hiç yenilenmez' },
+    monthly: { title: 'Aylık', terms: 'İptal edene kadar her ay yenilenir', buy: 'Aylık abone ol' },
+    yearly: {
+      title: 'Yıllık',
+      terms: 'İptal edene kadar her yıl yenilenir',
+      buy: 'Yıllık abone ol',
+    },
+    lifetime: {
+      title: 'Ömür boyu',
+      terms: 'Tek ödeme; hiç yenilenmez',
+      buy: 'Tek seferde satın al',
+    },
+  },
+  restore: 'Satın almaları geri yükle',
+  manage: 'Aboneliği yönet',
+  cancelling: {
+    pro_sub:
+      'Mağaza hesabından istediğin zaman iptal edebilirsin; Pro dönem sonuna kadar sürer. Ömür boyu planı almak aboneliği iptal etmez.',
+    pro_life: 'Ayrıca bir aboneliğin varsa mağaza hesabından iptal et.',
+  },
+  outcomes: {
+    purchased: 'Pro’ya hoş geldin',
+    restored: 'Satın alman geri yüklendi',
+    cancelled: 'Satın almadan vazgeçtin. Ücret alınmadı.',
+    pending: 'Mağaza ödeme ya da onay bekliyor. Tamamlanınca Pro kendiliğinden açılır.',
+    nothingToRestore: 'Bu mağaza hesabında geçerli bir satın alma yok. Planın değişmedi.',
+  },
+  ending: {
+    title_one: 'Denemen bir gün içinde bitiyor',
+    title_other: 'Denemen {{count}} gün içinde bitiyor',
+    locking_one: '{{count, number}} kitabın salt okunur olacak.',
+    locking_other: '{{count, number}} kitabın salt okunur olacak.',
+    seePlans: 'Planları gör',
+    later: 'Şimdi değil',
   },
   unavailable: 'Rafta’nın bu sürümünde satın alma yapılamıyor.',
   neverDeleted: `Pro olmadan da hiçbir şey silinmez: ilk ${BOOKS} kitabından sonrakileri yine bulabilir ve görüntüleyebilirsin.`,

@@ -3,6 +3,8 @@ export const en = {
     caption: 'Your home library',
     text: 'Every book in your home, on its real shelf. Find any of them in a moment, even offline.',
     start: 'Continue with e-mail',
+    apple: 'Continue with Apple',
+    google: 'Continue with Google',
   },
   email: {
     title: 'What’s your e-mail?',
@@ -38,6 +40,8 @@ export const tr: typeof en = {
     caption: 'Evinin kütüphanesi',
     text: 'Evindeki her kitap, gerçekte durduğu rafta. Aradığını çevrimdışıyken bile anında bul.',
     start: 'E-postayla devam et',
+    apple: 'Apple ile devam et',
+    google: 'Google ile devam et',
   },
   email: {
     title: 'E-posta adresin ne?',

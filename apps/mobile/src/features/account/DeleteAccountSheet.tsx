@@ -1,0 +1,33 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Notice } from '../../components/Notice';
+import type { SheetProps } from '../../components/Sheet';
+import { errorMessage } from '../../i18n/errors';
+import { deleteAccount } from '../../state/signIn';
+import { showToast } from '../../state/toasts';
+import { LibraryFigures } from './LibraryFigures';
+
+export function DeleteAccountSheet(sheet: Pick<SheetProps, 'visible' | 'onClose'>): ReactElement {
+  const { t } = useTranslation('account', { keyPrefix: 'deletion' });
+  const [failure, setFailure] = useState<unknown>(null);
+
+  async function confirm(): Promise<void> {
+    const { stillListedAtApple } = await deleteAccount();
+    showToast(t(stillListedAtApple ? 'doneButApple' : 'done'));
+  }
+
+  return (
+    <ConfirmSheet
+      {...sheet}
+      destructive
+      title={t('sure')}
+      message={t('final')}
+      confirmLabel={t('confirm')}
+      onConfirm={() => confirm().catch(setFailure)}
+    >
+      <LibraryFigures />
+      {failure ? <Notice tone="danger" message={errorMessage(failure)} /> : null}
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,49 @@
+import Flag from 'lucide-react-native/icons/flag';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { ReportAnswerSheet } from '../community/ReportAnswerSheet';
+import type { Draft } from './draft';
+import { TaskBar } from './TaskBar';
+import type { Consultation } from './useConsultation';
+
+interface Props<Kind extends Draft['kind']> {
+  consultation: Consultation<Kind>;
+  /** What the answer leads to. Starting again then takes second place. */
+  action?: ReactNode;
+  children: ReactNode;
+}
+
+export function AnswerFrame<Kind extends Draft['kind']>(props: Props<Kind>): ReactElement {
+  const { consultation, action, children } = props;
+  const { kind, exchange, forget } = consultation;
+  const { t } = useTranslation('librarian');
+  const [reporting, setReporting] = useState(false);
+  const again = <Button variant="muted" label={t(`${kind}.again`)} onPress={forget} />;
+  return (
+    <Screen header={<TaskBar kind={kind} />} footer={action ?? again}>
+      {children}
+      {action ? again : null}
+      <View>
+        <Text variant="small" tone="muted" align="center">
+          {t(kind === 'summary' ? 'summary.caution' : 'caution')}
+        </Text>
+        <Button
+          compact
+          variant="bare"
+          icon={Flag}
+          label={t('report')}
+          onPress={() => setReporting(true)}
+        />
+      </View>
+      <ReportAnswerSheet
+        visible={reporting}
+        answer={exchange?.reply.answer ?? ''}
+        onClose={() => setReporting(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import { xor } from 'es-toolkit';
+import Send from 'lucide-react-native/icons/send';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Section } from '../../components/Section';
+import { SettingsGroup } from '../../components/SettingsGroup';
+import { SettingsItem } from '../../components/SettingsItem';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { without, type Draft } from './draft';
+import { DraftItems } from './DraftItems';
+
+interface Props<Shown extends Draft> {
+  /** The sheet is open while there is one. */
+  draft: Shown | null;
+  recipient: string;
+  onAgree: (consented: Shown) => void;
+  onClose: () => void;
+}
+
+export function ConsentSheet<Shown extends Draft>(props: Props<Shown>): ReactElement {
+  const { draft, recipient, onAgree, onClose } = props;
+  const { t } = useTranslation(['librarian', 'common']);
+  const [unticked, setUnticked] = useState<number[]>([]);
+  const consented = draft && without(draft, unticked);
+
+  function close(): void {
+    setUnticked([]);
+    onClose();
+  }
+
+  function agree(): void {
+    close();
+    if (consented) onAgree(consented);
+  }
+
+  return (
+    <Sheet
+      visible={draft !== null}
+      onClose={close}
+      title={t('consent.title')}
+      footer={
+        <>
+          <Button label={t('consent.send')} disabled={!consented} onPress={agree} />
+          <Button variant="bare" label={t('common:cancel')} onPress={close} />
+        </>
+      }
+    >
+      <SettingsGroup title={t('consent.recipient')}>
+        <SettingsItem
+          icon={Send}
+          tone="accent"
+          label={recipient}
+          description={t('consent.through')}
+        />
+      </SettingsGroup>
+      <Section title={t('consent.items')}>
+        {draft && (
+          <DraftItems
+            draft={draft}
+            unticked={unticked}
+            onToggle={(at) => setUnticked(xor(unticked, [at]))}
+          />
+        )}
+      </Section>
+      <Text variant="small" tone="muted">
+        {t('consent.note')}
+      </Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { useNavigation } from '../../routes';
+import { useLoaded } from '../../state/records';
+import { BooksSkeleton } from '../books/BooksSkeleton';
+import { KINDS } from './kinds';
+
+export function NothingToSend({ kind }: { kind: 'recommend' | 'summary' | 'ask' }): ReactElement {
+  const { t } = useTranslation('librarian');
+  const { navigate } = useNavigation();
+  if (!useLoaded('read', 'note', 'quote')) return <BooksSkeleton />;
+  return (
+    <EmptyState
+      icon={KINDS[kind].icon}
+      title={t(`${kind}.emptyTitle`)}
+      message={t(`${kind}.emptyText`)}
+      action={{ label: t('seeBooks'), onPress: () => navigate('Books') }}
+    />
+  );
+}

@@ -1,0 +1,18 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pill } from '../../components/Pill';
+import { Text } from '../../components/Text';
+import { useLocationText } from '../library/useLocationText';
+
+export function OwnedAt({ bookId }: { bookId: string }): ReactElement {
+  const { t } = useTranslation('librarian');
+  return (
+    <>
+      <Pill tone="success" icon={Check} label={t('owned')} />
+      <Text variant="small" tone="muted">
+        {useLocationText(bookId)}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { space } from '@rafta/tokens';
+import type { Quota } from '@rafta/types/endpoints/librarian';
+import Crown from 'lucide-react-native/icons/crown';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ProgressRing } from '../../components/ProgressRing';
+import { RowText } from '../../components/RowText';
+import { Text } from '../../components/Text';
+import { useNavigation } from '../../routes';
+import { nextReset, usesLeft } from './quotaText';
+
+export function QuotaCard({ quota }: { quota: Quota }): ReactElement {
+  const { t } = useTranslation('librarian');
+  const { navigate } = useNavigation();
+  return (
+    <Card>
+      <View style={styles.row}>
+        <ProgressRing value={quota.remaining / quota.limit} label={usesLeft(t, quota)}>
+          <Text variant="title">{quota.remaining}</Text>
+        </ProgressRing>
+        <RowText label={usesLeft(t, quota)} description={nextReset(t, quota)} />
+      </View>
+      {quota.period === 'month' && (
+        <Button
+          compact
+          variant="tinted"
+          icon={Crown}
+          label={t('quota.getMore')}
+          onPress={() => navigate('Paywall')}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+});

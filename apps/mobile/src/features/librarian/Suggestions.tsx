@@ -1,0 +1,31 @@
+import type { Suggestion } from '@rafta/types/endpoints/librarian';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { useNavigation } from '../../routes';
+import { BookHeading } from './BookHeading';
+import { OwnedAt } from './OwnedAt';
+import { useOwnedCopies } from './useOwnedCopies';
+
+export function Suggestions({ suggestions }: { suggestions: Suggestion[] }): ReactElement {
+  const { t } = useTranslation('librarian');
+  const { navigate } = useNavigation();
+  const owned = useOwnedCopies(suggestions);
+  return (
+    <Section title={t('recommend.result')}>
+      {suggestions.map((suggestion, at) => {
+        const copy = owned?.[at];
+        return (
+          <Card key={at} onPress={copy && (() => navigate('Book', { bookId: copy.id }))}>
+            <BookHeading book={copy ?? suggestion}>
+              {copy && <OwnedAt bookId={copy.id} />}
+            </BookHeading>
+            <Text selectable={!copy}>{suggestion.reason}</Text>
+          </Card>
+        );
+      })}
+    </Section>
+  );
+}

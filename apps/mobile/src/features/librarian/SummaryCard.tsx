@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
+import { Meta } from '../../components/Meta';
+import { Text } from '../../components/Text';
+import { BookHeading } from './BookHeading';
+import type { Exchange } from './useConsultation';
+
+interface Props extends Exchange<'summary'> {
+  coverUrl: string | null;
+}
+
+export function SummaryCard({ sent: { book }, reply, coverUrl }: Props): ReactElement {
+  const { t } = useTranslation('librarian');
+  return (
+    <Card>
+      <BookHeading book={{ ...book, coverUrl }}>
+        <Meta
+          tone="accent"
+          parts={[t('upToPage', { page: book.page }), t('summary.approximate')]}
+        />
+      </BookHeading>
+      <Divider />
+      <Text selectable>{reply.answer}</Text>
+    </Card>
+  );
+}

@@ -1,0 +1,15 @@
+import type { LibrarianKind } from '@rafta/types/endpoints/librarian';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TopBar } from '../../components/TopBar';
+import { useNavigation } from '../../routes';
+import { usesLeft } from './quotaText';
+import { useLibrarian } from './useLibrarian';
+
+export function TaskBar({ kind }: { kind: LibrarianKind }): ReactElement {
+  const { t } = useTranslation('librarian');
+  const { goBack } = useNavigation();
+  const { data: status } = useLibrarian();
+  const meta = status?.recipient ? usesLeft(t, status) : undefined;
+  return <TopBar title={t(`${kind}.title`)} meta={meta} onBack={goBack} />;
+}

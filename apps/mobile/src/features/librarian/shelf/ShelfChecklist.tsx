@@ -1,0 +1,85 @@
+import { addBooks, locateShelf, type NewBook } from '@rafta/logic/shelving';
+import type { SightedBook } from '@rafta/types/endpoints/librarian';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Section } from '../../../components/Section';
+import { useBusy } from '../../../components/useBusy';
+import { useNavigation } from '../../../routes';
+import { useBookRoom } from '../../../state/plan';
+import { currentLibrary } from '../../../state/records';
+import { save } from '../../../state/save';
+import { showToast } from '../../../state/toasts';
+import { DestinationRow } from '../../add/DestinationRow';
+import { BooksSkeleton } from '../../books/BooksSkeleton';
+import { useDiscardGuard } from '../../forms/useDiscardGuard';
+import { AnswerFrame } from '../AnswerFrame';
+import type { Consultation } from '../useConsultation';
+import { CorrectionSheet } from './CorrectionSheet';
+import { RoomLeftNotice } from './RoomLeftNotice';
+import { SightingRow } from './SightingRow';
+import { useSightings, type Sighting } from './useSightings';
+
+interface Props {
+  consultation: Consultation<'shelf_photo'>;
+  seen: SightedBook[];
+  shelfId: string | null;
+  onShelf: (shelfId: string | null) => void;
+}
+
+const asNewBook = ({ edition, spine }: Sighting): NewBook =>
+  edition ?? { ...spine, publisher: spine.publisher || null };
+
+export function ShelfChecklist({ consultation, seen, shelfId, onShelf }: Props): ReactElement {
+  const { t } = useTranslation('librarian', { keyPrefix: 'shelf_photo' });
+  const navigation = useNavigation();
+  const sightings = useSightings(seen);
+  const [editing, setEditing] = useState<Sighting>();
+  const books = sightings?.filter(({ ticked }) => ticked).map(asNewBook) ?? [];
+  const count = books.length;
+  const tooMany = count > useBookRoom();
+  const leave = useDiscardGuard(sightings?.some(({ spine }, at) => spine !== seen[at]) ?? false);
+
+  const [adding, add] = useBusy(async () => {
+    const saved = await save((library) =>
+      addBooks(library, books, locateShelf(library, shelfId) && shelfId),
+    );
+    if (!saved) return;
+    showToast(t('added', { count }), { tone: 'success' });
+    const bookcaseId = locateShelf(currentLibrary(), shelfId)?.bookcase.id;
+    leave(() =>
+      bookcaseId ? navigation.replace('Bookcase', { bookcaseId }) : navigation.replace('Unplaced'),
+    );
+    consultation.forget();
+  });
+
+  const action = (
+    <>
+      {tooMany && !adding && <RoomLeftNotice />}
+      <Button
+        label={t('add', { count })}
+        disabled={count === 0 || tooMany}
+        loading={adding}
+        onPress={add}
+      />
+    </>
+  );
+  return (
+    <AnswerFrame consultation={consultation} action={action}>
+      <DestinationRow value={shelfId} onChange={onShelf} />
+      <Section title={t('found', { count: seen.length })}>
+        <View>
+          {sightings?.map((sighting, at) => (
+            <SightingRow key={at} {...sighting} onEdit={() => setEditing(sighting)} />
+          )) ?? <BooksSkeleton />}
+        </View>
+      </Section>
+      <CorrectionSheet
+        spine={editing?.spine}
+        onSave={(corrected) => editing?.correct(corrected)}
+        onClose={() => setEditing(undefined)}
+      />
+    </AnswerFrame>
+  );
+}

@@ -1,0 +1,50 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Divider } from '../../../components/Divider';
+import { IconButton } from '../../../components/IconButton';
+import { Meta } from '../../../components/Meta';
+import { Tappable } from '../../../components/Tappable';
+import { Tick } from '../../../components/Tick';
+import { makeStyles } from '../../../theme';
+import { BookHeading } from '../BookHeading';
+import { OwnedAt } from '../OwnedAt';
+import type { Sighting } from './useSightings';
+
+export function SightingRow(props: Sighting & { onEdit: () => void }): ReactElement {
+  const { spine, ticked, owned, edition, matching, toggle, onEdit } = props;
+  const { t } = useTranslation('librarian', { keyPrefix: 'shelf_photo' });
+  const styles = useStyles();
+  return (
+    <>
+      <View style={styles.line}>
+        <Tappable
+          role="checkbox"
+          aria-checked={ticked}
+          onPress={toggle}
+          style={[styles.line, styles.choice]}
+        >
+          <Tick round checked={ticked} />
+          <BookHeading book={edition ?? spine}>
+            {owned && <OwnedAt bookId={owned.id} />}
+            {edition && <Meta tone="accent" parts={[t('matched'), edition.year]} />}
+            {matching && <Meta parts={t('matching')} />}
+          </BookHeading>
+        </Tappable>
+        <IconButton
+          icon={Pencil}
+          variant="bare"
+          label={t('edit', { title: spine.title })}
+          onPress={onEdit}
+        />
+      </View>
+      <Divider />
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  line: { flexDirection: 'row', alignItems: 'center' },
+  choice: { flex: 1, gap: space.md, paddingVertical: space.md },
+}));

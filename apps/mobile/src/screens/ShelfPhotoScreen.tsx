@@ -1,0 +1,71 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../components/Button';
+import { EmptyState } from '../components/EmptyState';
+import type { Photo } from '../device/photoShapes';
+import { DestinationRow } from '../features/add/DestinationRow';
+import { NoRoomNotice } from '../features/add/NoRoomNotice';
+import { useNeedsPro } from '../features/add/useNeedsPro';
+import { KINDS } from '../features/librarian/kinds';
+import { RequestFrame } from '../features/librarian/RequestFrame';
+import { PhotoPreview } from '../features/librarian/shelf/PhotoPreview';
+import { RoomLeftNotice } from '../features/librarian/shelf/RoomLeftNotice';
+import { ShelfChecklist } from '../features/librarian/shelf/ShelfChecklist';
+import { useConsultation } from '../features/librarian/useConsultation';
+import { usePhotoChooser } from '../features/photos/usePhotoChooser';
+import type { ScreenProps } from '../routes';
+
+export function ShelfPhotoScreen({ route }: ScreenProps<'ShelfPhoto'>): ReactElement {
+  const { t } = useTranslation(['librarian', 'photos']);
+  const consultation = useConsultation('shelf_photo');
+  const [photo, setPhoto] = useState<Photo | null>(null);
+  const [shelfId, setShelfId] = useState(route.params?.shelfId ?? null);
+  const chooser = usePhotoChooser({ title: t('shelf_photo.title'), onPhoto: setPhoto });
+  const needsPro = useNeedsPro();
+
+  const seen = consultation.exchange?.reply.books;
+  if (seen) {
+    return (
+      <ShelfChecklist
+        consultation={consultation}
+        seen={seen}
+        shelfId={shelfId}
+        onShelf={setShelfId}
+      />
+    );
+  }
+
+  const invitation = (
+    <>
+      <RoomLeftNotice />
+      <EmptyState
+        icon={KINDS.shelf_photo.icon}
+        title={t('shelf_photo.emptyTitle')}
+        message={t('shelf_photo.emptyText')}
+        action={{ label: t('photos:camera'), onPress: () => chooser.pick('camera') }}
+      >
+        <Button
+          compact
+          variant="link"
+          label={t('photos:gallery')}
+          onPress={() => chooser.pick('gallery')}
+        />
+      </EmptyState>
+    </>
+  );
+  return (
+    <>
+      <RequestFrame
+        consultation={consultation}
+        draft={photo && { kind: 'shelf_photo', photo }}
+        instead={needsPro ? <NoRoomNotice /> : !photo && invitation}
+      >
+        <RoomLeftNotice />
+        {photo && <PhotoPreview photo={photo} />}
+        <DestinationRow value={shelfId} onChange={setShelfId} />
+        <Button variant="muted" label={t('shelf_photo.change')} onPress={chooser.open} />
+      </RequestFrame>
+      {chooser.sheet}
+    </>
+  );
+}
