@@ -1,7 +1,8 @@
 import { STREAK_ENTITIES } from '@rafta/logic/reading';
+import { withPresses } from '@rafta/logic/widgets';
 import { debounce } from 'es-toolkit';
 import { AppState, Platform } from 'react-native';
-import { readTimerPresses } from '../../device/timerPresses';
+import { readTimerPresses, removeTimerPresses } from '../../device/timerPresses';
 import { showActivity, showSnapshot } from '../../device/widgets';
 import { activeReplica, onReplicaChange } from '../../state/activeReplica';
 import { currentLibrary } from '../../state/records';
@@ -35,11 +36,19 @@ async function updateWidgets(): Promise<void> {
   );
 }
 
+/** A press leaves the inbox only once the stored timer holds it. */
+async function takeInPresses(): Promise<void> {
+  const presses = await readTimerPresses();
+  const isBehind = ({ timer } = useTimer.getState()): boolean =>
+    withPresses(timer, presses) !== timer;
+  if (isBehind()) await amendTimer((timer) => withPresses(timer, presses) ?? timer);
+  if (!isBehind()) await removeTimerPresses(presses);
+}
+
 async function updateActivity(): Promise<void> {
   if (Platform.OS !== 'ios') return;
-  // Any change to the timer first takes in the presses that are waiting.
-  if ((await readTimerPresses()).length > 0) await amendTimer((timer) => timer);
   if (isSignedOut()) return showActivity(null);
+  if (useTimer.getState().loaded) await takeInPresses();
   if (!isLoaded()) return;
   const { timer } = useTimer.getState();
   const { accent } = useSettings.getState();
