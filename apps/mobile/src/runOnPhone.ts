@@ -7,9 +7,11 @@ import { name } from '../app.json';
 import { createApp } from './App';
 import type { Services } from './device/services';
 import { connectNotifications } from './features/timer/timerNotice';
+import { connectWidgets } from './features/widgets/connectWidgets';
 
 export function runOnPhone(services: Services): void {
   const App = createApp(services);
   connectNotifications();
+  connectWidgets();
   AppRegistry.registerComponent(name, () => App);
 }

@@ -20,7 +20,7 @@ function set(fontFamily: string, fontSize: number, lineHeight: number, tracking 
 }
 
 export const typeScale = {
-  colossal: set(fonts.display, 68, 76, -2.4),
+  colossal: set(fonts.display, 68, 76, -0.8),
   giant: set(fonts.display, 48, 56, -1.6),
   hero: set(fonts.display, 34, 40, -0.9),
   display: set(fonts.display, 32, 38, -0.8),

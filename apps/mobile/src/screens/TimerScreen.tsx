@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../components/EmptyState';
 import { Screen } from '../components/Screen';
 import { TopBar } from '../components/TopBar';
+import { ReadingSounds } from '../features/sounds/ReadingSounds';
 import { TimerBookPicker } from '../features/timer/TimerBookPicker';
 import { TimerControls } from '../features/timer/TimerControls';
 import { TimerFace } from '../features/timer/TimerFace';
@@ -39,6 +40,7 @@ export function TimerScreen({ navigation, route }: ScreenProps<'Timer'>): ReactE
       footer={shown && <TimerControls timer={shown} />}
     >
       {shown && <TimerFace timer={shown} />}
+      {shown && <ReadingSounds />}
       {loaded && !shown && (
         <EmptyState
           icon={Timer}

@@ -1,8 +1,10 @@
 import { newId } from '@rafta/logic/ids';
 import { paused, resumed, utcOffsetAt, type ReadingTimer } from '@rafta/logic/reading';
+import { withPresses } from '@rafta/logic/widgets';
 import type { Book } from '@rafta/types';
 import { create } from 'zustand';
 import { deviceTimeZone } from '../device/locale';
+import { readTimerPresses, removeTimerPresses } from '../device/timerPresses';
 import { accountStorage } from './openAccount';
 import { useSession, type Session } from './session';
 import { showError } from './showError';
@@ -40,8 +42,11 @@ function inTurn(step: (userId: string) => Promise<ReadingTimer | null>): Promise
 /** Nothing shows before it is stored, so what the reader sees is what a restart finds. */
 function change(next: (timer: ReadingTimer | null) => ReadingTimer | null): Promise<void> {
   return inTurn(async (userId) => {
-    const timer = next(await storedTimer(userId));
+    // What was pressed on the iOS lock screen while the app slept comes first.
+    const presses = await readTimerPresses();
+    const timer = next(withPresses(await storedTimer(userId), presses));
     await accountStorage(userId).setItem(KEY, JSON.stringify(timer));
+    await removeTimerPresses(presses);
     return timer;
   });
 }

@@ -2,6 +2,7 @@ import { earliestBooks } from '@rafta/logic/plans';
 import {
   endTimer,
   goalStanding,
+  paused,
   timesOf,
   type ReadingTimer,
   type TimerEnd,
@@ -13,7 +14,7 @@ import { formatTimeSpent } from '../../i18n/format';
 import { currentEntitlement } from '../../state/plan';
 import { currentLibrary } from '../../state/records';
 import { save } from '../../state/save';
-import { dropTimer, pauseTimer, resumeTimer, startTimer, useTimer } from '../../state/timer';
+import { amendTimer, dropTimer, resumeTimer, startTimer, useTimer } from '../../state/timer';
 import { showToast } from '../../state/toasts';
 import { currentToday } from '../../state/today';
 import { saveStatus } from '../books/saveStatus';
@@ -39,12 +40,16 @@ export const useStopping = create<{ stopping?: Stopping; visible: boolean; asked
 
 /** Pauses first, so that the time spent answering is not counted, even if the app dies meanwhile. */
 export async function askToStop(request: StopRequest = {}): Promise<void> {
-  const wasRunning = Boolean(useTimer.getState().timer?.runningSince);
-  await pauseTimer();
+  const now = Date.now();
+  let wasRunning = false;
+  await amendTimer((found) => {
+    wasRunning = found.runningSince !== null;
+    return paused(found, now);
+  });
   const { timer } = useTimer.getState();
   const { visible, asked } = useStopping.getState();
   if (!timer || visible) return;
-  const { seconds } = timesOf(timer, Date.now());
+  const { seconds } = timesOf(timer, now);
   useStopping.setState({
     stopping: { ...request, timer, seconds, wasRunning },
     visible: true,

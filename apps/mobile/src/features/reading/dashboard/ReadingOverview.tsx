@@ -34,10 +34,10 @@ export function ReadingOverview({ onChooseBook }: { onChooseBook: () => void }):
           <TodayCard />
           <YearInvitation />
           <PeriodFigures />
-          <WeeklyTrend />
         </View>
         <View style={column}>
           <ReadingCalendar />
+          <WeeklyTrend />
           <RecentSessions />
         </View>
       </View>

@@ -1,11 +1,13 @@
 import { lazy, Suspense, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { formatTimeSpent } from '../../../i18n/format';
 import { useTheme } from '../../../theme';
 import { Measured } from '../../library/Measured';
 import type { TimeBar } from './BarPlot';
 
-// The chart library is large, and the app's start should not wait for it.
+// The chart library is large, and the app's start should not wait for it. If a browser
+// loses its connection before fetching it, the figures still stand.
 const BarPlot = lazy(() => import('./BarPlot'));
 
 export function TimeBars({ bars }: { bars: readonly TimeBar[] }): ReactElement {
@@ -20,9 +22,11 @@ export function TimeBars({ bars }: { bars: readonly TimeBar[] }): ReactElement {
     >
       <Measured>
         {(width, height) => (
-          <Suspense>
-            <BarPlot bars={bars} width={width} height={height} />
-          </Suspense>
+          <ErrorBoundary fallback={null}>
+            <Suspense>
+              <BarPlot bars={bars} width={width} height={height} />
+            </Suspense>
+          </ErrorBoundary>
         )}
       </Measured>
     </View>
