@@ -179,6 +179,6 @@ it.each([
 it('counts what goes with a book, and deletes just that', () => {
   const library = home();
   expect(belongingsOf(library, id('first'))).toEqual([{ entity: 'note', count: 1 }]);
-  library.edit(deleteBook(library, id('first')));
+  library.edit(deleteBook(library, id('first'), 'UTC'));
   expect(['book', 'note', 'loan'].map((entity) => library.count(entity))).toEqual([1, 0, 1]);
 });

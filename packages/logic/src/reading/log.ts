@@ -1,3 +1,5 @@
+import type { Row } from '@rafta/types';
+import { pull } from 'es-toolkit';
 import type { Library } from '../sync';
 import { dayOf, type Day } from './days';
 import { daySharesOf, pagesOf, type ReadingSession } from './sessionDays';
@@ -12,38 +14,84 @@ export interface LoggedDay {
 
 export type ReadingLog = ReadonlyMap<Day, Readonly<LoggedDay>>;
 
-function buildLog(library: Library, zone: string): ReadingLog {
-  const log = new Map<Day, LoggedDay>();
+interface Counted {
+  sessions: readonly ReadingSession[];
+  earned: readonly Row<'earnedDay'>[];
+  zone: string;
+  log: ReadingLog;
+}
+
+const NOTHING: Counted = { sessions: [], earned: [], zone: '', log: new Map() };
+let last = NOTHING;
+
+/** What is left of two lists without their common ends. Unchanged rows keep identity and order. */
+function differing<Item>(
+  before: readonly Item[],
+  after: readonly Item[],
+): [gone: Item[], come: Item[]] {
+  const most = Math.min(before.length, after.length);
+  let head = 0;
+  while (head < most && before[head] === after[head]) head += 1;
+  let tail = 0;
+  while (head + tail < most && before[before.length - 1 - tail] === after[after.length - 1 - tail])
+    tail += 1;
+  return [before.slice(head, before.length - tail), after.slice(head, after.length - tail)];
+}
+
+/** Counts only what differs from `base`, so that saving a session does not recount the others. */
+function recount(base: Counted, { sessions, earned, zone }: Omit<Counted, 'log'>): ReadingLog {
+  const [gone, come] = differing(base.sessions, sessions);
+  if (gone.length + come.length > sessions.length)
+    return recount(NOTHING, { sessions, earned, zone });
+
+  const changed = new Map<Day, LoggedDay>();
   function credit(day: Day, seconds: number): LoggedDay {
-    let logged = log.get(day);
-    if (!logged) log.set(day, (logged = { day, seconds: 0, pages: 0, sessions: [] }));
+    let logged = changed.get(day);
+    if (!logged) {
+      const held = base.log.get(day);
+      logged = { day, seconds: 0, pages: 0, ...held, sessions: held?.sessions.slice() ?? [] };
+      changed.set(day, logged);
+    }
     logged.seconds += seconds;
     return logged;
   }
-
-  for (const session of library.rows('readingSession')) {
-    daySharesOf(session, zone).forEach(({ day, seconds }, index) => {
-      const logged = credit(day, seconds);
-      if (index > 0) return;
-      logged.pages += pagesOf(session);
-      logged.sessions.push(session);
-    });
+  function count(session: ReadingSession, sign: 1 | -1): void {
+    let first: LoggedDay | undefined;
+    for (const { day, seconds } of daySharesOf(session, zone)) {
+      const logged = credit(day, sign * seconds);
+      first ??= logged;
+    }
+    if (!first) return;
+    first.pages += sign * pagesOf(session);
+    if (sign > 0) first.sessions.push(session);
+    else pull(first.sessions, [session]);
   }
-  for (const { date, seconds } of library.rows('earnedDay')) credit(dayOf(date), seconds);
+
+  for (const session of gone) count(session, -1);
+  for (const session of come) count(session, 1);
+  const [lost, won] = differing(base.earned, earned);
+  for (const { date, seconds } of lost) credit(dayOf(date), -seconds);
+  for (const { date, seconds } of won) credit(dayOf(date), seconds);
+
+  const log = new Map(base.log);
+  for (const [day, logged] of changed) {
+    if (logged.seconds > 0 || logged.sessions.length > 0) log.set(day, logged);
+    else log.delete(day);
+  }
   return log;
 }
 
-const built = new WeakMap<object, { earned: object; zone: string; log: ReadingLog }>();
-
 /** What was read on each local day. Screens, widgets and the streak all count from this. */
 export function readingLog(library: Library, zone: string): ReadingLog {
-  const sessions = library.rows('readingSession');
-  const earned = library.rows('earnedDay');
-  const held = built.get(sessions);
-  if (held?.earned === earned && held.zone === zone) return held.log;
-  const log = buildLog(library, zone);
-  built.set(sessions, { earned, zone, log });
-  return log;
+  const rows = {
+    sessions: library.rows('readingSession'),
+    earned: library.rows('earnedDay'),
+    zone,
+  };
+  if (rows.sessions !== last.sessions || rows.earned !== last.earned || zone !== last.zone) {
+    last = { ...rows, log: recount(zone === last.zone ? last : NOTHING, rows) };
+  }
+  return last.log;
 }
 
 /** Latest first. */

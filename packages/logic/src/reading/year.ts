@@ -3,7 +3,7 @@ import { orderBy, sortBy, uniq } from 'es-toolkit';
 import { thicknessOf } from '../shelving/spine';
 import type { Library } from '../sync';
 import { fold } from '../text';
-import { dateOf, periodOf } from './days';
+import { DAY_MS, periodOf } from './days';
 import { readingLog } from './log';
 import { monthsOf } from './spans';
 import { bestStreak } from './streak';
@@ -34,11 +34,14 @@ export const isYearOpen = (year: string, { date }: Today): boolean => date >= `$
 
 /** The years that have a summary to show, latest first. */
 export function summaryYears(library: Library, today: Today): string[] {
-  const dates = [
-    ...[...readingLog(library, today.zone).keys()].map(dateOf),
-    ...library.rows('read').flatMap(({ finished, finishedOn }) => (finished && finishedOn) || []),
-  ];
-  return uniq(dates.map((date) => date.slice(0, 4)))
+  const years = new Set<number>();
+  for (const day of readingLog(library, today.zone).keys())
+    years.add(new Date(day * DAY_MS).getUTCFullYear());
+  for (const { finished, finishedOn } of library.rows('read')) {
+    if (finished && finishedOn) years.add(parseInt(finishedOn, 10));
+  }
+  return [...years]
+    .map(String)
     .filter((year) => isYearOpen(year, today))
     .sort()
     .reverse();
