@@ -1,3 +1,20 @@
+/** These ship only as ES modules or as source. */
+const UNCOMPILED = [
+  '@?expo',
+  '@?react-native',
+  '@exodus',
+  '@invertase',
+  '@react-navigation',
+  '@shopify',
+  'gifted-charts',
+  'lucide',
+  'react-error-boundary',
+  'react-freeze',
+  'saxen',
+  'standard-navigation',
+  'uuid',
+];
+
 module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/tests'],
@@ -8,8 +25,5 @@ module.exports = {
     '\\.(m?js|tsx?)$': ['babel-jest', { configFile: `${__dirname}/babel.config.js` }],
     '\\.mp3$': '@react-native/jest-preset/jest/assetFileTransformer',
   },
-  // These ship only as ES modules or as uncompiled source.
-  transformIgnorePatterns: [
-    'node_modules/(?!\\.pnpm|@?react-native|@react-navigation|@shopify|@?expo|lucide|uuid)',
-  ],
+  transformIgnorePatterns: [`node_modules/(?!\\.pnpm|${UNCOMPILED.join('|')})`],
 };
