@@ -4,6 +4,9 @@ import type { Worker } from 'tesseract.js';
 /** Filled by browser/build/engines.mts. Without these paths the library would go to a CDN. */
 const HOME = '/engines/tesseract';
 
+/** Tells ink from paper patch by patch, so that the shadow by the spine swallows no words. */
+const SAUVOLA = '2';
+
 async function startWorker(): Promise<Worker> {
   const { createWorker, OEM } = await import('tesseract.js');
   return new Promise((resolve, reject) => {
@@ -23,7 +26,11 @@ export async function recogniseLines(uri: string): Promise<FoundLine[]> {
   const { PSM } = await import('tesseract.js');
   const worker = await startWorker();
   try {
-    await worker.setParameters({ tessedit_pageseg_mode: PSM.AUTO, user_defined_dpi: '300' });
+    await worker.setParameters({
+      tessedit_pageseg_mode: PSM.AUTO,
+      user_defined_dpi: '300',
+      thresholding_method: SAUVOLA,
+    });
     const { data } = await worker.recognize(
       uri,
       { rotateAuto: true },

@@ -12,6 +12,7 @@ import { draftQuote } from '../features/writing/capture/draftQuote';
 import { LineChoice } from '../features/writing/capture/LineChoice';
 import { PageBeingRead } from '../features/writing/capture/PageBeingRead';
 import { usePageReading } from '../features/writing/capture/usePageReading';
+import { SourceLine } from '../features/writing/SourceLine';
 import type { ScreenProps } from '../routes';
 import { useIsLocked } from '../state/plan';
 import { useRow } from '../state/records';
@@ -40,10 +41,12 @@ export function QuoteCaptureScreen({
   const header = (
     <TopBar
       title={t('quote.new')}
-      meta={book.title}
+
       onClose={navigation.goBack}
       actions={reading.step === 'choosing' && another}
-    />
+    >
+      <SourceLine>{book.title}</SourceLine>
+    </TopBar>
   );
   return (
     <>

@@ -8,13 +8,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
-import { Meta } from '../../components/Meta';
 import { Text } from '../../components/Text';
 import { haptics } from '../../device/haptics';
 import { useNavigation } from '../../routes';
 import { useChildren } from '../../state/records';
 import { save } from '../../state/save';
 import { makeStyles } from '../../theme';
+import { SourceLine } from '../writing/SourceLine';
 import type { PdfBarProps } from './pdfParts';
 import { removeBookmark } from './removeBookmark';
 
@@ -53,7 +53,9 @@ export function PdfHead({
         <Text role="heading" variant="bodyStrong" align="center" numberOfLines={1}>
           {book.title}
         </Text>
-        <Meta parts={book.authors} align="center" numberOfLines={1} />
+        {book.authors.length > 0 && (
+          <SourceLine align="center">{book.authors.join(', ')}</SourceLine>
+        )}
       </View>
       <IconButton
         variant="bare"

@@ -57,7 +57,7 @@ export const removePdf = (bookId: string): Promise<void> =>
 export async function removeDeletedBooksPdfs(): Promise<void> {
   const [userId, library] = [readerId(), activeReplica()?.library];
   for (const name of await listKeptFiles(userId)) {
-    const bookId = name.endsWith(ENDING) && name.slice(0, -ENDING.length);
+    const bookId = name.includes(ENDING) && name.slice(0, name.indexOf(ENDING));
     if (bookId && library?.record('book', bookId)?.deleted) await deleteKeptFile(userId, name);
   }
 }

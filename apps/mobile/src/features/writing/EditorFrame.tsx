@@ -13,6 +13,7 @@ import { BookPickerSheet } from '../books/BookPickerSheet';
 import { MissingBook } from '../books/MissingBook';
 import { PaywallInstead } from '../books/PaywallInstead';
 import { holdDraftReminder } from './DraftReminder';
+import { SourceLine } from './SourceLine';
 
 interface Props {
   title: string;
@@ -48,7 +49,11 @@ export function EditorFrame({
   if (!shown) return book ? <PaywallInstead /> : <MissingBook />;
   return (
     <Screen
-      header={<TopBar title={title} meta={book?.title} onClose={navigation.goBack} />}
+      header={
+        <TopBar title={title} onClose={navigation.goBack}>
+          {book && <SourceLine>{book.title}</SourceLine>}
+        </TopBar>
+      }
       footer={
         <Button label={t(book ? 'common:save' : 'orphan.action')} loading={busy} onPress={submit} />
       }

@@ -10,6 +10,7 @@ import { formatDate } from '../../i18n/format';
 import { useNavigation } from '../../routes';
 import { useRow } from '../../state/records';
 import { makeStyles } from '../../theme';
+import { SourceLine } from './SourceLine';
 
 interface Props {
   entity: PassageKind;
@@ -41,11 +42,9 @@ export function PassageCard({ entity, passage, withBook, query }: Props): ReactE
         </Text>
       </View>
       <View style={styles.source}>
-        <Meta
-          parts={[withBook ? book?.title : formatDate(createdAt)]}
-          numberOfLines={1}
-          style={styles.origin}
-        />
+        <SourceLine style={styles.origin}>
+          {withBook ? book?.title : formatDate(createdAt)}
+        </SourceLine>
         {page !== null && <Meta parts={t('page', { page })} />}
       </View>
     </Card>
@@ -54,6 +53,6 @@ export function PassageCard({ entity, passage, withBook, query }: Props): ReactE
 
 const useStyles = makeStyles(({ accent, size, space }) => ({
   quoted: { paddingLeft: space.md, borderLeftWidth: size.focusRing, borderColor: accent.solid },
-  source: { flexDirection: 'row', gap: space.md },
+  source: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   origin: { flex: 1 },
 }));

@@ -6,7 +6,6 @@ import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { displayName } from '../../../app.json';
-import { Meta } from '../../components/Meta';
 import { Text } from '../../components/Text';
 import { makeStyles } from '../../theme';
 
@@ -36,6 +35,7 @@ export function QuotePicture({ quote: { text, page }, book, look, ref }: Props):
   const { t } = useTranslation('writing');
   const styles = useStyles();
   const colours = coloursOf(look, book);
+  const byline = [book.authors.join(', '), page !== null && t('pageShort', { page })];
   const [ink, faint] = [{ color: colours.ink }, { color: colours.inkMuted }];
   return (
     <View ref={ref} collapsable={false} style={[styles.picture, { backgroundColor: colours.page }]}>
@@ -52,10 +52,9 @@ export function QuotePicture({ quote: { text, page }, book, look, ref }: Props):
           <Text variant="smallStrong" style={ink}>
             {book.title}
           </Text>
-          <Meta
-            parts={[book.authors.join(', '), page !== null && t('pageShort', { page })]}
-            style={faint}
-          />
+          <Text variant="small" style={faint}>
+            {byline.filter(Boolean).join(' · ')}
+          </Text>
         </View>
         <Text variant="number" style={faint}>
           {displayName}

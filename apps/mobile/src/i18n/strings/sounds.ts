@@ -4,7 +4,7 @@ export const en = {
   roomSoundsHint: 'A cat, a fireplace and a clock',
   music: 'Soft music',
   musicHint: 'A slow piano while you read',
-  note: 'They play while you read, where you can choose among them. A room sounds of what stands in it.',
+  note: 'Choose among them in the PDF reader or on the timer. Your rooms play the sounds of their own objects.',
   failed: 'The sound could not be played.',
   name: { music: 'Music', cat: 'Cat', fireplace: 'Fireplace', clock: 'Clock' },
 };
@@ -15,7 +15,7 @@ export const tr: typeof en = {
   roomSoundsHint: 'Kedi, şömine ve saat',
   music: 'Hafif müzik',
   musicHint: 'Okurken sakin bir piyano',
-  note: 'Okurken çalar; hangilerini duyacağını orada seçersin. Odalarında ise içindeki eşyaların sesi duyulur.',
+  note: 'Hangilerinin çalacağını PDF okurken ya da süre tutarken seçersin. Odalarında ise oradaki eşyaların sesi duyulur.',
   failed: 'Ses çalınamadı.',
   name: { music: 'Müzik', cat: 'Kedi', fireplace: 'Şömine', clock: 'Saat' },
 };

@@ -11,7 +11,13 @@ export function PageBeingRead({ uri }: { uri: string }): ReactElement {
   const styles = useStyles();
   return (
     <>
-      <Image source={{ uri }} alt="" cachePolicy="none" contentFit="contain" style={styles.photo} />
+      <Image
+        source={{ uri }}
+        accessibilityLabel={t('capture.photo')}
+        cachePolicy="none"
+        contentFit="contain"
+        style={styles.photo}
+      />
       <View role="status" style={styles.status}>
         <ActivityIndicator aria-hidden color={accent.text} />
         <Text tone="muted">{t('capture.reading')}</Text>
