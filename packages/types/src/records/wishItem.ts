@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instant, text } from '../fields';
+import { instant, label, text } from '../fields';
 import { recordKind } from './kind';
 
 export const wishItem = recordKind(
@@ -9,7 +9,22 @@ export const wishItem = recordKind(
     price: z.number().min(0).max(1e9).nullable(),
     currency: z.string().regex(/^[A-Z]{3}$/),
     url: text(4000),
+    isbn: label(32).nullable(),
+    /** The shop's page has yet to be read. */
+    unread: z.boolean(),
+    /** What the reader typed, which reading the page leaves alone. */
+    typed: z.array(z.enum(['title', 'store', 'price'])).max(3),
     createdAt: instant,
   },
-  { defaults: { title: '', store: '', price: null, currency: 'TRY' } },
+  {
+    defaults: {
+      title: '',
+      store: '',
+      price: null,
+      currency: 'TRY',
+      isbn: null,
+      unread: false,
+      typed: [],
+    },
+  },
 );

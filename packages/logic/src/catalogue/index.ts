@@ -1,0 +1,3 @@
+export * from './scannedBooks';
+export * from './sightings';
+export * from './topicsOf';

@@ -1,0 +1,46 @@
+import type { Book, Edit } from '@rafta/types';
+import { editionSchema, type Edition } from '@rafta/types/endpoints/catalogue';
+import { pick } from 'es-toolkit';
+import { deleteBook } from '../books';
+import { formatIsbn } from '../isbn';
+import { orderedBooks, placeBooks, type NewBook } from '../shelving';
+import type { Library } from '../sync';
+
+const EDITION_FIELDS = editionSchema.keyof().options;
+
+/** Only the fields known here, since a newer server may send more. */
+export const bookFrom = (edition: Edition): NewBook => pick(edition, EDITION_FIELDS);
+
+/** A scanned book takes its place on the shelf at once, and goes by its number until it has a title. */
+export const untitledBook = (isbn: string): NewBook => ({
+  title: `ISBN ${formatIsbn(isbn)}`,
+  isbn,
+});
+
+export const isUntitled = (book: Book): book is Book & { isbn: string } =>
+  book.isbn !== null && /^ISBN [\dX-]{10,17}$/.test(book.title);
+
+/** Fills what is still empty, so that a late answer never overwrites the reader. */
+export function fillFromEdition(library: Library, bookId: string, edition: Edition): Edit[] {
+  const book = library.row('book', bookId);
+  if (book?.isbn !== edition.isbn) return [];
+  const empty = EDITION_FIELDS.filter((name) => {
+    if (name === 'title') return isUntitled(book);
+    if (name === 'pageCount' && book.currentPage > (edition.pageCount ?? 0)) return false;
+    return !String(book[name] ?? '') && String(edition[name] ?? '');
+  });
+  return empty.length > 0 ? [{ entity: 'book', entityId: bookId, set: pick(edition, empty) }] : [];
+}
+
+/** The scanned book was no second copy: the one already owned takes its place. */
+export function standInPlaceOf(library: Library, scannedId: string, ownedId: string): Edit[] {
+  const scanned = library.row('book', scannedId);
+  if (!scanned) return [];
+  const index = orderedBooks(library, scanned.shelfId)
+    .filter(({ id }) => id !== ownedId)
+    .findIndex(({ id }) => id === scannedId);
+  return [
+    ...placeBooks(library, [ownedId], scanned.shelfId, index),
+    ...deleteBook(library, scannedId),
+  ];
+}

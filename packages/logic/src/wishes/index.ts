@@ -1,0 +1,4 @@
+export * from './links';
+export * from './prices';
+export * from './shares';
+export * from './wishForm';

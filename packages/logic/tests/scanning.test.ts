@@ -1,0 +1,60 @@
+import { expect, it } from 'vitest';
+import {
+  fillFromEdition,
+  newSightings,
+  standInPlaceOf,
+  topicsOf,
+  untitledBook,
+} from '../src/catalogue';
+import { derivedId as id } from '../src/ids';
+import { addBooks, createBookcase, createRoom, orderedBooks } from '../src/shelving';
+import { libraryOf } from '../src/sync';
+
+const isbn = '9789754180084';
+
+it('counts a barcode once for as long as it stays in view', () => {
+  const see = newSightings();
+  const frames = [['A'], [], ['A', 'B'], ['A'], ['A', 'C'], [], [], ['A']];
+  expect(frames.flatMap((codes, second) => see(codes, second * 1000))).toEqual([
+    'A',
+    'B',
+    'C',
+    'A',
+  ]);
+});
+
+it('fills a scanned book without overwriting the reader', () => {
+  const library = libraryOf(
+    addBooks(libraryOf([]), [{ ...untitledBook(isbn), id: id('new'), year: 1955 }], null),
+  );
+  const edition = { isbn, title: 'İnce Memed', authors: ['Yaşar Kemal'], year: 1987 };
+  expect(fillFromEdition(library, id('new'), { ...edition, isbn: '9780765319197' })).toEqual([]);
+  library.edit(fillFromEdition(library, id('new'), edition));
+  expect(library.rows('book')).toMatchObject([{ ...edition, year: 1955 }]);
+  expect(fillFromEdition(library, id('new'), { ...edition, title: 'Başka' })).toEqual([]);
+});
+
+it('stands an owned copy where it was scanned', () => {
+  const library = libraryOf(createRoom(libraryOf([]), { id: id('room'), name: 'Salon' }));
+  library.edit(
+    createBookcase(library, { id: id('case'), roomId: id('room'), name: 'Köşe', shelfCount: 1 }),
+  );
+  const shelfId = library.rows('shelf')[0].id;
+  const named = (...titles) => titles.map((title) => ({ title, id: id(title) }));
+  library.edit([
+    ...addBooks(library, named('owned'), null),
+    ...addBooks(library, named('a', 'scanned', 'c'), shelfId),
+  ]);
+  library.edit(standInPlaceOf(library, id('scanned'), id('owned')));
+  expect(orderedBooks(library, shelfId).map(({ title }) => title)).toEqual(['a', 'owned', 'c']);
+});
+
+it.each([
+  ['Türk romanı', ['fiction']],
+  ['Science fiction, American', ['scienceFiction']],
+  ['ŞİİR -- Tarih ve eleştiri', ['poetry']],
+  ['Çocuk psikolojisi', ['psychology']],
+  ['Çizgi roman', ['comics']],
+  ['Roman law', []],
+  ['Non-fiction', []],
+])('finds the topics of %s', (subject, topics) => expect(topicsOf([subject])).toEqual(topics));
