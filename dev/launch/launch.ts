@@ -28,7 +28,11 @@ function placementFromEnvironment(): Required<Placement> {
     Object.entries(process.env).filter(([name, value]) => name.startsWith('RAFTA_') && value),
   );
   const dataDir = fromCaller(settings.RAFTA_DATA_DIR ?? fromRoot('.data'));
-  return { port: readSettings(settings).RAFTA_PORT, dataDir, settings };
+  return {
+    port: readSettings(settings).RAFTA_PORT,
+    dataDir,
+    settings: { RAFTA_REACH_WEB: '1', ...settings },
+  };
 }
 
 async function run(start: Start, teardown: Teardown): Promise<never> {

@@ -2,7 +2,7 @@ import { cssVariables } from '@rafta/tokens';
 import { html, raw } from 'hono/html';
 import type { Message } from './smtp';
 
-type Html = ReturnType<typeof html>;
+export type Html = ReturnType<typeof html>;
 
 const SHOWN = 50;
 
@@ -15,6 +15,7 @@ const STYLE = `
     background: var(--rafta-color-background); color: var(--rafta-color-text); }
   h1, h2, mark { margin: 0; font-family: var(--rafta-font-display); font-weight: normal; }
   h2 { font-size: 1.1rem; }
+  a { color: var(--rafta-accent-text); }
   small { font-family: var(--rafta-font-mono); color: var(--rafta-color-text-muted); }
   p { margin: var(--rafta-space-sm) 0 0; white-space: pre-line; color: var(--rafta-color-text-muted); }
   article { margin-top: var(--rafta-space-lg); padding: var(--rafta-space-lg);
@@ -52,19 +53,29 @@ const NO_MAIL = html`
   </article>
 `;
 
-export const mailboxPage = (messages: Message[]): Html => html`
+export const devPage = (title: string, body: Html): Html => html`
   <!doctype html>
   <html lang="en">
     <head>
       <meta name="viewport" content="width=device-width, initial-scale=1" />
-      <title>Rafta mailbox</title>
+      <title>${title}</title>
       <link rel="stylesheet" href="/fonts/fonts.css" />
-      ${raw(`<style>${STYLE}</style><script>${REFRESH}</script>`)}
+      ${raw(`<style>${STYLE}</style>`)}
     </head>
     <body>
-      <h1>Mailbox</h1>
-      <small>What Rafta sends stays on this computer</small>
-      <main>${messages.length > 0 ? messages.slice(0, SHOWN).map(letter) : NO_MAIL}</main>
+      ${body}
     </body>
   </html>
 `;
+
+export const mailboxPage = (messages: Message[]): Html =>
+  devPage(
+    'Rafta mailbox',
+    html`
+      <h1>Mailbox</h1>
+      <small>What Rafta sends stays on this computer</small>
+      <p><a href="/samples">Barcodes and shop links to try</a></p>
+      <main>${messages.length > 0 ? messages.slice(0, SHOWN).map(letter) : NO_MAIL}</main>
+      ${raw(`<script>${REFRESH}</script>`)}
+    `,
+  );

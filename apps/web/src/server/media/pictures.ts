@@ -9,17 +9,16 @@ export const PICTURE_ID_LENGTH = 22;
 export const newPictureId = (): string => randomBytes(16).toString('base64url');
 
 const PAPER = { r: 255, g: 255, b: 255 };
-const READERS = ['Jpeg', 'Png', 'Webp', 'Nsgif', 'Heif'].map((name) => `VipsForeignLoad${name}`);
+/** How JPEG, PNG, GIF, WebP and AVIF begin. SVG, which can name other files, never reaches sharp. */
+const PHOTO_FORMATS = /^(\xff\xd8\xff|\x89PNG|GIF8|RIFF.{4}WEBP|\0{3}.ftypavif)/s;
 
 // A large picture takes a few hundred megabytes while it is open.
 const fewAtOnce = pLimit(2);
 
-// An idle server is spared its memory. Formats that can name other files, as SVG can, stay shut.
+// An idle server is spared its memory.
 const loadSharp = once(async () => {
   const { default: sharp } = await import('sharp');
   sharp.cache(false);
-  sharp.block({ operation: ['VipsForeignLoad'] });
-  sharp.unblock({ operation: READERS });
   return sharp;
 });
 
@@ -32,6 +31,8 @@ export function cleanPicture(
   bounds: { width: number; height: number },
 ): Promise<Buffer> {
   return fewAtOnce(async () => {
+    if (!PHOTO_FORMATS.test(String.fromCharCode(...bytes.subarray(0, 12))))
+      throw new Error('Unknown format.');
     const picture = await open(bytes);
     const { width, height } = await picture.metadata();
     if (width * height > LIMITS.imagePixels) {

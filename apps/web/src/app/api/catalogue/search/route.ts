@@ -1,0 +1,2 @@
+export { searchCatalogue as GET } from '../../../../server/catalogue/handlers';
+export * from '../../../../server/http/otherMethods';

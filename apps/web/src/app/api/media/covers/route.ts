@@ -1,0 +1,2 @@
+export { uploadCover as POST } from '../../../../server/media/handlers';
+export * from '../../../../server/http/otherMethods';

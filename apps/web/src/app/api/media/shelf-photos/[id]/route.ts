@@ -1,0 +1,2 @@
+export { getShelfPhoto as GET } from '../../../../../server/media/handlers';
+export * from '../../../../../server/http/otherMethods';

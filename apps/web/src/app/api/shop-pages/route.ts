@@ -1,0 +1,2 @@
+export { readShopPage as POST } from '../../../server/shops/handlers';
+export * from '../../../server/http/otherMethods';

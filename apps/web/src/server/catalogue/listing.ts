@@ -1,0 +1,116 @@
+import { topicsOf } from '@rafta/logic/catalogue';
+import { clip, readLanguage } from '@rafta/logic/importing';
+import { fold, foldedWords } from '@rafta/logic/text';
+import { typedLine } from '@rafta/logic/books';
+import { MAX_PAGE } from '@rafta/types';
+import type { Edition } from '@rafta/types/endpoints/catalogue';
+import { uniq, uniqBy } from 'es-toolkit';
+
+export type Query = { words: string } | { isbn: string };
+
+/** An edition as a source describes it. Its `coverUrl` is still the source's. */
+export interface Listing extends Omit<Edition, 'isbn'> {
+  /** One record may number its hardback, its paperback and its set. The likeliest comes first. */
+  isbns: string[];
+  /** Other titles that should find it, such as the original's. */
+  aliases: string[];
+}
+
+type Maybe<T> = T | null | undefined;
+
+interface Description {
+  title: Maybe<string>;
+  subtitle?: Maybe<string>;
+  /** A volume's number and name. */
+  part?: string;
+  authors?: string[];
+  translators?: string[];
+  isbns?: Maybe<string>[];
+  publisher?: Maybe<string>;
+  year?: Maybe<number>;
+  language?: Maybe<string>;
+  pageCount?: Maybe<number>;
+  subjects?: string[];
+  aliases?: string[];
+  coverUrl?: Maybe<string>;
+}
+
+const UNPRINTED = /(?!\s)[\p{Cc}\p{Cs}]/gu;
+const NAMES_ONLY_A_GENRE =
+  /^\W*(a novel|novel|roman|oyku(ler)?|hikaye(ler)?|siir(ler)?|deneme(ler)?)\W*$/;
+const LONGEST_COVER_URL = 100_000;
+
+const line = (text: Maybe<string>, most: number): string =>
+  text ? clip(typedLine(text.slice(0, 4 * most).replace(UNPRINTED, '')), most).trim() : '';
+
+const distinctNames = (names: string[]): string[] => uniqBy(names, nameKey).slice(0, 50);
+
+const lines = (texts: string[] = []): string[] =>
+  distinctNames(texts.map((text) => line(text, 200)).filter(Boolean));
+
+const within = (value: Maybe<number>, most: number): number | null =>
+  value && Number.isInteger(value) && value > 0 && value <= most ? value : null;
+
+function languageCode(text: string): string | null {
+  // Intl knows the three-letter codes of the languages that the app has no name for.
+  const code =
+    readLanguage(text) ?? (/^[a-z]{3}$/i.test(text) ? Intl.getCanonicalLocales(text)[0] : '');
+  return code?.length === 2 ? code : null;
+}
+
+const isCoverUrl = (url: Maybe<string>): url is string =>
+  !!url &&
+  url.length <= LONGEST_COVER_URL &&
+  /^(https?:|data:image\/)/.test(url) &&
+  URL.canParse(url);
+
+/** Brings whatever a source said within a book's limits. Null without a title. */
+export function toListing(said: Description): Listing | null {
+  const [title = '', subtitle = '', part] = [said.title, said.subtitle, said.part].map((text) =>
+    line(text, 500),
+  );
+  if (!title) return null;
+  const isGenre = NAMES_ONLY_A_GENRE.test(fold(subtitle));
+  const named = subtitle && !isGenre ? `${title}: ${subtitle}` : title;
+  return {
+    title: clip(part ? `${named}. ${part}` : named, 500).trim(),
+    authors: lines(said.authors),
+    translators: lines(said.translators),
+    isbns: uniq(said.isbns?.flatMap((isbn) => isbn || []) ?? []).slice(0, 20),
+    publisher: line(said.publisher, 200) || null,
+    year: within(said.year, 2999),
+    language: languageCode(line(said.language, 40)),
+    pageCount: within(said.pageCount, MAX_PAGE),
+    topics: topicsOf([...(isGenre ? [subtitle] : []), ...(said.subjects ?? [])]),
+    aliases: lines(said.aliases),
+    coverUrl: isCoverUrl(said.coverUrl) ? said.coverUrl : null,
+  };
+}
+
+/** A name or title, whatever its case, accents, spaces and punctuation. */
+export const nameKey = (text: string): string => foldedWords(text).join('');
+
+/** The keys of all that a reader might type to mean exactly this book, or its author. */
+export const exactNames = ({ title, aliases, authors }: Listing): string[] =>
+  uniq([title, title.split(/[:(]/, 1).join(), ...aliases, ...authors])
+    .map(nameKey)
+    .filter(Boolean);
+
+/** A word with a Turkish suffix, as in "İstanbul'un", also stands without it. */
+export function searchWords({
+  title,
+  aliases,
+  authors,
+  translators,
+  publisher,
+}: Listing): string[] {
+  const text = [title, ...aliases, ...authors, ...translators, publisher].join(' ');
+  const stems = text.match(/(?<!\p{L})\p{L}+(?=['’])|(?<=['’])\p{L}{4,}/gu) ?? [];
+  return uniq(foldedWords([text, ...stems].join(' ')));
+}
+
+const TURKISH_PUBLISHER = /^978(975|9944|605|625)/;
+
+/** Turkish publishers print English books too, so the number counts only where no language is given. */
+export const isTurkish = ({ language, isbns }: Listing): boolean =>
+  language ? language === 'tr' : TURKISH_PUBLISHER.test(isbns[0] ?? '');

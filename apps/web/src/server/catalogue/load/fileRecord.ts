@@ -1,0 +1,8 @@
+import type { Listing } from '../listing';
+
+export interface FileRecord {
+  /** Its place in the file, from 1. */
+  record: number;
+  listing: Listing | null;
+  problems: string[];
+}

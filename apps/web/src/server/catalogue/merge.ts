@@ -1,0 +1,47 @@
+import { union } from 'es-toolkit';
+import { nameKey, type Listing } from './listing';
+
+/** What tells editions apart where they have no number. */
+export const imprintKey = ({ title, authors, publisher, year, language }: Listing): string =>
+  [nameKey(title), nameKey(authors[0] ?? ''), nameKey(publisher ?? ''), year, language].join('/');
+
+/** The first one's word stands, and the second fills what it leaves empty. */
+export function filledFrom(first: Listing, second: Listing): Listing {
+  const translators = first.translators.length > 0 ? first.translators : second.translators;
+  const named = first.authors.length > 0 ? first.authors : second.authors;
+  // A source without roles lists the translator among the authors.
+  const authors = named.filter((name, place) => place === 0 || !translators.includes(name));
+  return {
+    title: first.title,
+    authors,
+    translators,
+    isbns: union(first.isbns, second.isbns),
+    publisher: first.publisher ?? second.publisher,
+    year: first.year ?? second.year,
+    language: first.language ?? second.language,
+    pageCount: first.pageCount ?? second.pageCount,
+    topics: union(first.topics, second.topics),
+    aliases: union(first.aliases, [...second.aliases, second.title])
+      .filter((alias) => alias !== first.title)
+      .slice(0, 20),
+    coverUrl: first.coverUrl ?? second.coverUrl,
+  };
+}
+
+/** One listing an edition, in the order in which each was first named. */
+export function mergeListings(listings: readonly Listing[]): Listing[] {
+  const editions: { listing: Listing; imprint: string }[] = [];
+  for (const listing of listings) {
+    const [isbn] = listing.isbns;
+    const imprint = imprintKey(listing);
+    const same = editions.find(({ listing: { isbns }, ...known }) =>
+      // Volumes share their set's number, so it must be the foremost number of one of the two.
+      isbn && isbns[0]
+        ? isbns.includes(isbn) || listing.isbns.includes(isbns[0])
+        : known.imprint === imprint,
+    );
+    if (same) same.listing = filledFrom(same.listing, listing);
+    else editions.push({ listing, imprint });
+  }
+  return editions.map(({ listing }) => listing);
+}

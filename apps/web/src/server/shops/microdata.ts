@@ -1,0 +1,48 @@
+import type { CheerioAPI } from 'cheerio/slim';
+import type { Element } from 'domhandler';
+import { NUMBER_PROPERTIES, PRODUCT_TYPE, type Claim } from './claim';
+import { isFormerPrice } from './shownPrices';
+
+const OFFER_TYPE = /offer|pricespecification/i;
+
+export function microdataClaims($: CheerioAPI): Claim[] {
+  const valueOf = (element: Element): string =>
+    (element.attribs.content ?? element.attribs.value ?? $(element).text()).trim();
+
+  /** An item's own properties and its offers', without those of its author, brand or reviews. */
+  const propertiesIn = (scope: Element): Element[] =>
+    $(scope)
+      .children()
+      .toArray()
+      .flatMap((child) => {
+        const { itemprop, itemscope, itemtype = '' } = child.attribs;
+        if (
+          isFormerPrice(child) ||
+          (itemscope !== undefined && !OFFER_TYPE.test(itemtype + itemprop))
+        )
+          return [];
+        return [...(itemprop ? [child] : []), ...propertiesIn(child)];
+      });
+
+  const scopes = $('[itemtype]').toArray();
+  const products = scopes.filter(({ attribs }) =>
+    attribs.itemtype?.split(' ').some((type) => PRODUCT_TYPE.test(type)),
+  );
+  const offers = scopes.filter(({ attribs }) => OFFER_TYPE.test(attribs.itemtype ?? ''));
+  // A tag closed too early can leave the page's one offer outside its product.
+  return [...products.slice(0, 10), ...(offers.length === 1 ? offers : [])].map((scope) => {
+    const properties = propertiesIn(scope);
+    const property = (name: string): string | undefined =>
+      properties
+        .filter(({ attribs }) => attribs.itemprop?.split(' ').includes(name))
+        .slice(0, 3)
+        .map(valueOf)
+        .find(Boolean);
+    return {
+      title: property('name'),
+      price: property('price') ?? property('lowPrice'),
+      currency: property('priceCurrency'),
+      numbers: NUMBER_PROPERTIES.map(property),
+    };
+  });
+}

@@ -1,0 +1,30 @@
+import { setImmediate as afterOtherWork } from 'node:timers/promises';
+import { load, type CheerioAPI } from 'cheerio/slim';
+import { DomHandler, Parser } from 'htmlparser2';
+
+const DEEPEST = 400;
+const MOST_ELEMENTS = 60_000;
+const PIECE = 16 * 1024;
+
+/** Parses in pieces, so that other requests go on, and stops where no real page would reach. */
+export async function parsePage(html: string): Promise<CheerioAPI> {
+  const tree = new DomHandler();
+  let [depth, elements] = [0, 0];
+  const parser = new Parser({
+    onopentag(name, attributes) {
+      tree.onopentag(name, attributes);
+      if (++depth > DEEPEST || ++elements > MOST_ELEMENTS) parser.pause();
+    },
+    ontext: (text) => tree.ontext(text),
+    onclosetag() {
+      depth -= 1;
+      tree.onclosetag();
+    },
+  });
+  for (let start = 0; start < html.length; start += PIECE) {
+    parser.write(html.slice(start, start + PIECE));
+    await afterOtherWork();
+  }
+  parser.end();
+  return load(tree.root);
+}

@@ -1,0 +1,113 @@
+import { fold } from '@rafta/logic/text';
+import { pricesIn, type Money } from '@rafta/logic/wishes';
+import { isTag, isText, type AnyNode, type Element } from 'domhandler';
+
+export interface ShownPrice extends Money {
+  /** Above zero, it is more likely the product's price than not. */
+  score: number;
+}
+
+const words = (list: string): RegExp => new RegExp(`\\b(${list.replaceAll(' ', '|')})\\b`);
+
+const UNSEEN_TAG = /^(script|style|noscript|template|svg|title|select|textarea)$/;
+const PRICE = /price|fiyat|prc|preis|prix|precio|prezzo/;
+const FORMER = words(
+  'old oldprice was strike\\w* through crossed list listprice rrp msrp compare original previous eski piyasa',
+);
+const CURRENT = words(
+  'our ourprice sale saleprice sales special current final now new deal dealprice discounted buying buybox pay main selected satis indirimli',
+);
+const ELSEWHERE = words(
+  'nav footer aside related similar sims recommend\\w* carousel upsell crosssell sponsored recently minicart comparison benzer',
+);
+const OTHER_SUM = words(
+  'shipping delivery kargo\\w* taksit\\w* installments? month per unit save savings? kazanc\\w* coupon kupon\\w* over uzeri was rrp msrp list liste piyasa',
+);
+
+const LONGEST_PRICE = 32;
+const LONGEST_LINE = 80;
+
+/** An element's tag, id and classes as plain words. */
+const namesOf = ({ name, attribs }: Element): string =>
+  [name, attribs.id, attribs.class, attribs['data-testid'], attribs['data-test-id']]
+    .join(' ')
+    .slice(0, 300)
+    .replace(/([a-z])(?=[A-Z])/g, '$1 ')
+    .toLowerCase()
+    .replace(/[^a-z]+/g, ' ');
+
+export function isFormerPrice(element: Element): boolean {
+  const { name, attribs } = element;
+  if (/^(del|s|strike)$/.test(name) || attribs.style?.includes('line-through')) return true;
+  const names = `${namesOf(element)} ${Object.keys(attribs)
+    .filter((key) => key.includes('strike'))
+    .join(' ')}`;
+  return PRICE.test(names) && FORMER.test(names);
+}
+
+const isHidden = ({ name, attribs }: Element): boolean =>
+  UNSEEN_TAG.test(name) || 'hidden' in attribs || /display: ?none/.test(attribs.style ?? '');
+
+interface Surroundings {
+  /** The names of the nearest elements around. */
+  names: string[];
+  isElsewhere: boolean;
+}
+
+/** Every sum of money that a visitor sees, scored by its names, its label and its place. */
+export function shownPrices(nodes: AnyNode[], heading: Element | undefined): ShownPrice[] {
+  const found: (ShownPrice & { at: number; line: string })[] = [];
+  let [position, headingAt] = [0, 0];
+
+  /** Gives the node's text, cut off once it is too long to be one line. */
+  function visit(node: AnyNode, around: Surroundings): string {
+    if (isText(node)) {
+      position += node.data.trim().length;
+      return node.data;
+    }
+    if (!isTag(node) || isHidden(node) || isFormerPrice(node)) return ' ';
+    if (node === heading) headingAt = position;
+    const own = /^(html|body)$/.test(node.name) ? '' : namesOf(node);
+    const here = {
+      names: [own, ...around.names.slice(0, 2)],
+      isElsewhere: around.isElsewhere || (ELSEWHERE.test(own) && !holdsHeading.has(node)),
+    };
+    const before = found.length;
+    let text = '';
+    for (const child of node.children) {
+      const piece = visit(child, here).replace(/\s+/g, ' ');
+      // Cents are often raised beside the whole number, with no mark between.
+      const isCents = isTag(child) && /^\d\d(?!\d|[.,%])/.test(piece) && /\d$/.test(text);
+      if (text.length <= LONGEST_LINE)
+        text = `${text}${isCents ? ',' : ''}${piece}`.replace('  ', ' ');
+    }
+
+    const money =
+      found.length === before && text.length <= LONGEST_PRICE ? pricesIn(text).at(-1) : undefined;
+    if (money && !here.isElsewhere) {
+      const names = here.names.join(' ');
+      const score =
+        (PRICE.test(names) ? 3 : 0) + (CURRENT.test(names) ? 1 : 0) - (OTHER_SUM.test(own) ? 4 : 0);
+      found.push({ ...money, score, at: position, line: text });
+    }
+    const only = found.length === before + 1 ? found.at(-1) : undefined;
+    if (only && text.length <= LONGEST_LINE && !/\p{L}{4}/u.test(only.line)) only.line = text;
+    return /^(div|p|li|td|tr|br|h\d)$/.test(node.name) ? ` ${text} ` : text;
+  }
+
+  const holdsHeading = new Set<AnyNode>();
+  for (let node: AnyNode | null | undefined = heading; node; node = node.parent)
+    holdsHeading.add(node);
+  for (const node of nodes) visit(node, { names: [], isElsewhere: false });
+
+  return found.map(({ price, currency, score, at, line }) => {
+    const distance = at - headingAt;
+    const place = distance < 0 ? -2.5 + distance / 400 : 1 - distance / 600;
+    const label = fold(line).replace(/(free|ucretsiz) \w+|kargo bedava/g, '');
+    return {
+      price,
+      currency,
+      score: score + place - (OTHER_SUM.test(label) ? 4 : 0) - (heading ? 0 : 1),
+    };
+  });
+}

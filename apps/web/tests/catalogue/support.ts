@@ -1,0 +1,32 @@
+import { searchCatalogue } from '@rafta/types/endpoints/catalogue';
+import { onTestFinished } from 'vitest';
+import { LOOPBACK } from '../../../../dev/paths';
+import { listen } from '../../src/server/host/listen';
+import { newEmail, serverForTest } from '../support/useServer';
+
+/** A listener of the test's own. `respond` gives the body, or nothing if it answers by itself. */
+export async function site(respond) {
+  const requests = [];
+  const { url, close } = await listen(LOOPBACK, 0, async (request, response) => {
+    requests.push(request);
+    const body = await respond(new URL(request.url, url), response, request);
+    if (typeof body === 'string' || Buffer.isBuffer(body)) response.end(body);
+  });
+  onTestFinished(() => close(0));
+  return { url, port: Number(new URL(url).port), requests };
+}
+
+/** A signed-in reader on a server with just these sources. */
+export async function readerWith(sources = [], options = {}) {
+  const server = await serverForTest({
+    settings: { RAFTA_CATALOGUE_SOURCES: JSON.stringify(sources), RAFTA_LOG_LEVEL: 'silent' },
+    ...options,
+  });
+  const reader = await server.signIn(newEmail());
+  const search = (query) => reader.call(searchCatalogue, { query });
+  const titles = async (q) => (await search({ q })).results.map(({ title }) => title);
+  return { server, reader, search, titles };
+}
+
+export const sru = (name, { url }, more = {}) => ({ name, kind: 'sru', url, ...more });
+export const opds = (name, { url }, more = {}) => ({ name, kind: 'opds', url, ...more });

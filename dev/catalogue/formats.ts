@@ -1,0 +1,50 @@
+import { escape } from 'es-toolkit';
+import type { SampleEdition } from './editions';
+
+type Described = Pick<SampleEdition, 'title'> & Partial<SampleEdition>;
+
+/** A MARC record from lines as cataloguers write them: "008 …" or "245 10 $aHuzur /$cTanpınar". */
+export function marcFromLines(lines: string[], leader = '00000nam a2200000 i 4500'): string {
+  const fields = lines.map((line) => {
+    const tag = line.slice(0, 3);
+    if (tag < '010') return `<controlfield tag="${tag}">${line.slice(4)}</controlfield>`;
+    const subfields = line
+      .split('$')
+      .slice(1)
+      .map((part) => `<subfield code="${part[0]}">${escape(part.slice(1))}</subfield>`);
+    return `<datafield tag="${tag}" ind1="${line[4]}" ind2="${line[5]}">${subfields.join('')}</datafield>`;
+  });
+  return `<record xmlns="http://www.loc.gov/MARC21/slim"><leader>${leader}</leader>${fields.join('')}</record>`;
+}
+
+const inverted = (name: string): string => name.replace(/^(.+) (\S+)$/, '$2, $1');
+
+export function marcOf({ title, authors = [], language, year, ...edition }: Described): string {
+  const lines = [
+    `008 ${`200101s${year ?? 'uuuu'}`.padEnd(35)}${language ? { tr: 'tur', en: 'eng' }[language] : 'und'} d`,
+    edition.isbn && `020    $a${edition.isbn}`,
+    ...authors.map((name, place) => `${place === 0 ? 100 : 700} 1  $a${inverted(name)},$4aut`),
+    edition.originalTitle && `246 3  $a${edition.originalTitle}`,
+    `245 10 $a${title} /`,
+    `264  1 $b${edition.publisher ?? '[s.n.]'},`,
+    edition.pageCount && `300    $a${edition.pageCount} sayfa ;$c20 cm`,
+    edition.translator && `700 1  $a${inverted(edition.translator)},$eçeviren.`,
+  ];
+  return marcFromLines(lines.flatMap((line) => line || []));
+}
+
+export const sruReply = (records: string[]): string =>
+  `<?xml version="1.0" encoding="UTF-8"?><zs:searchRetrieveResponse xmlns:zs="http://www.loc.gov/zing/srw/">
+  <zs:numberOfRecords>${records.length}</zs:numberOfRecords><zs:records>
+  ${records.map((record) => `<zs:record><zs:recordData>${record}</zs:recordData></zs:record>`).join('')}
+  </zs:records></zs:searchRetrieveResponse>`;
+
+/** An OPDS 2 feed that searches at its own address, with covers under `covers/`. */
+export const opdsFeed = (editions: Described[]): object => ({
+  metadata: { title: 'Sample catalogue' },
+  links: [{ rel: 'search', type: 'application/opds+json', href: '{?query}', templated: true }],
+  publications: editions.map(({ title, authors, isbn, language, topics }) => ({
+    metadata: { title, author: authors, identifier: `urn:isbn:${isbn}`, language, subject: topics },
+    images: [{ href: `covers/${isbn}` }],
+  })),
+});

@@ -1,0 +1,12 @@
+import { pathToFileURL } from 'node:url';
+import { editionOf } from '@rafta/web/server/catalogue/search';
+import { readFeed } from '@rafta/web/server/catalogue/sources/opds';
+import type { Inspector } from '../inspector';
+
+const opds: Inspector = {
+  read: ({ path, bytes }) => ({
+    results: readFeed({ bytes, url: pathToFileURL(path).href }).listings.map(editionOf),
+  }),
+};
+
+export default opds;

@@ -1,0 +1,10 @@
+import { mergeListings } from '@rafta/web/server/catalogue/merge';
+import { editionOf } from '@rafta/web/server/catalogue/search';
+import { readSruReply } from '@rafta/web/server/catalogue/sources/sru';
+import type { Inspector } from '../inspector';
+
+const sru: Inspector = {
+  read: ({ bytes }) => ({ results: mergeListings(readSruReply({ bytes })).map(editionOf) }),
+};
+
+export default sru;
