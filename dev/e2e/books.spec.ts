@@ -43,6 +43,7 @@ test('a reader adds a second copy, finds its spine, edits it and deletes a book'
 
   await test.step('add, with errors and warnings', async () => {
     await button(page, 'Add a book').tap();
+    await page.getByRole('radio', { name: 'Manual' }).tap();
     await field(page, 'ISBN').fill('978-975-418-008-5');
     await expect(text(page, 'This ISBN doesn’t check out')).toBeVisible();
     await button(page, 'Save').tap();

@@ -8,6 +8,7 @@ async function tap(page: Page, ...names: (string | RegExp)[]) {
 }
 
 async function saveBook(page: Page, title: string) {
+  await page.getByRole('radio', { name: 'Manual' }).tap();
   await page.getByRole('textbox', { name: 'Title' }).fill(title);
   await tap(page, 'Save');
 }

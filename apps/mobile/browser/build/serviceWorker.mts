@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import type { Plugin } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 
@@ -7,13 +9,30 @@ onactivate = async () => {
   for (const page of await clients.matchAll({ type: 'window' })) page.navigate(page.url);
 };`;
 
+const MARK = readFileSync(join(import.meta.dirname, '../../assets/mark.svg'), 'base64');
+
 export const serviceWorker = (): Plugin[] => [
   ...VitePWA({
     strategies: 'injectManifest',
     srcDir: '.',
     filename: 'sw.ts',
     injectRegister: false,
-    manifest: false,
+    // Once installed from the browser, Rafta is offered in the system's share menu.
+    manifest: {
+      name: 'Rafta',
+      short_name: 'Rafta',
+      // The page sets its own, from the reader's theme.
+      theme_color: undefined,
+      background_color: undefined,
+      icons: [{ src: `data:image/svg+xml;base64,${MARK}`, sizes: 'any', type: 'image/svg+xml' }],
+      share_target: {
+        action: '/share',
+        method: 'GET',
+        enctype: 'application/x-www-form-urlencoded',
+        params: { title: 'title', text: 'text', url: 'url' },
+      },
+    },
+    includeManifestIcons: false,
     injectManifest: {
       globPatterns: ['**/*'],
       maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,

@@ -9,5 +9,7 @@ export async function askForCamera(): Promise<boolean> {
     : status === 'authorized';
 }
 
+export const isCameraAllowed = (): boolean => VisionCamera.cameraPermissionStatus === 'authorized';
+
 /** Null where an app cannot open them. */
 export const openCameraSettings: (() => Promise<void>) | null = () => Linking.openSettings();

@@ -1,1 +1,4 @@
-export type WishesRoutes = Record<never, never>;
+export type WishesRoutes = {
+  Wishes: undefined;
+  EditWish: { wishId: string };
+};

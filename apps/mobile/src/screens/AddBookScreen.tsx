@@ -1,33 +1,36 @@
-import { bookFormValues } from '@rafta/logic/books';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '../components/Screen';
-import { TopBar } from '../components/TopBar';
-import { DestinationRow, type Destination } from '../features/add/DestinationRow';
+import { AddHeader } from '../features/add/AddHeader';
 import { ManualActions } from '../features/add/ManualActions';
-import { NoRoomNotice } from '../features/add/NoRoomNotice';
-import { useNeedsPro } from '../features/add/useNeedsPro';
-import { BookFields } from '../features/books/form/BookFields';
-import { useBookForm } from '../features/books/form/useBookForm';
+import { ManualTab } from '../features/add/ManualTab';
+import { SearchTab } from '../features/add/search/SearchTab';
+import { useAdding } from '../features/add/useAdding';
 import { PaywallInstead } from '../features/books/PaywallInstead';
+import { FinishScanning } from '../features/scan/FinishScanning';
+import { ScanTab } from '../features/scan/ScanTab';
 import type { ScreenProps } from '../routes';
 
-export function AddBookScreen({ navigation, route }: ScreenProps<'AddBook'>): ReactElement {
-  const { t } = useTranslation('library');
-  const form = useBookForm(bookFormValues());
-  const [destination, setDestination] = useState<Destination>(route.params?.shelfId);
-  const needsPro = useNeedsPro();
-  const [openedWithoutRoom] = useState(needsPro);
+const TABS = { search: SearchTab, scan: ScanTab, manual: ManualTab };
 
+export function AddBookScreen({ route }: ScreenProps<'AddBook'>): ReactElement {
+  const adding = useAdding(route.params);
+  const [openedWithoutRoom] = useState(adding.needsPro);
   if (openedWithoutRoom) return <PaywallInstead />;
+
+  const Tab = TABS[adding.tab];
+  const footers = {
+    search: null,
+    scan: adding.scannedIds.length > 0 && <FinishScanning adding={adding} />,
+    manual: <ManualActions adding={adding} />,
+  };
   return (
     <Screen
-      header={<TopBar title={t('addBook')} onClose={navigation.goBack} />}
-      footer={<ManualActions form={form} destination={destination} />}
+      header={<AddHeader adding={adding} />}
+      footer={footers[adding.tab]}
+      scroll={adding.tab === 'manual'}
+      width="readable"
     >
-      {needsPro && <NoRoomNotice />}
-      <DestinationRow value={destination} onChange={setDestination} />
-      <BookFields form={form} />
+      <Tab adding={adding} />
     </Screen>
   );
 }

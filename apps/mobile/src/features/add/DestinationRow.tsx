@@ -1,5 +1,5 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SettingsGroup } from '../../components/SettingsGroup';
 import { SettingsItem } from '../../components/SettingsItem';
@@ -12,9 +12,11 @@ export type Destination = string | null | undefined;
 interface Props {
   value: Destination;
   onChange: (shelfId: string | null) => void;
+  /** Further rows of the same group. */
+  children?: ReactNode;
 }
 
-export function DestinationRow({ value, onChange }: Props): ReactElement {
+export function DestinationRow({ value, onChange, children }: Props): ReactElement {
   const { t } = useTranslation('bookForm');
   const name = useShelfName(value ?? null);
   const [choosing, setChoosing] = useState(false);
@@ -28,6 +30,7 @@ export function DestinationRow({ value, onChange }: Props): ReactElement {
           description={value === undefined ? t('add.undecided') : name}
           onPress={() => setChoosing(true)}
         />
+        {children}
       </SettingsGroup>
       <ShelfPickerSheet
         visible={choosing}

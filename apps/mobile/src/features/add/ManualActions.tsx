@@ -1,47 +1,38 @@
 import { bookFormValues } from '@rafta/logic/books';
 import type { ReactElement } from 'react';
-import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { useBusy } from '../../components/useBusy';
 import { useNavigation } from '../../routes';
 import { makeStyles } from '../../theme';
-import type { BookForm } from '../books/form/useBookForm';
-import { useDiscardGuard } from '../forms/useDiscardGuard';
-import type { Destination } from './DestinationRow';
+import { saveCover } from '../covers/saveCover';
 import { saveNewBook } from './saveNewBook';
-import { useNeedsPro } from './useNeedsPro';
-import { useShowPlacement } from './useShowPlacement';
+import type { Adding } from './useAdding';
 
-export function ManualActions({
-  form,
-  destination,
-}: {
-  form: BookForm;
-  destination: Destination;
-}): ReactElement {
+export function ManualActions({ adding }: { adding: Adding }): ReactElement {
+  const { form, destination, cover, needsPro } = adding;
   const { t } = useTranslation(['bookForm', 'common']);
   const styles = useStyles();
   const navigation = useNavigation();
-  const needsPro = useNeedsPro();
-  const leave = useDiscardGuard(useFormState({ control: form.control }).isDirty);
-  const showPlacement = useShowPlacement(destination);
 
   const saveThen = (next: (bookId: string) => void): (() => Promise<unknown>) =>
     form.handleSubmit(async (details) => {
       if (needsPro) return navigation.navigate('Paywall');
       const bookId = await saveNewBook(details, destination ?? null);
-      if (bookId) next(bookId);
+      if (!bookId) return;
+      await saveCover(bookId, cover);
+      next(bookId);
     });
 
   function startNext(): void {
+    adding.set({ cover: undefined, unknownIsbn: undefined });
     form.setFocus('title');
     // The next book on a shelf is usually in the same language.
     form.reset(bookFormValues({ language: form.getValues('language') }), { keepFieldsRef: true });
   }
 
-  const [placing, saveAndPlace] = useBusy(saveThen((bookId) => leave(() => showPlacement(bookId))));
+  const [placing, saveAndPlace] = useBusy(saveThen(adding.leaveToPlace));
   const [continuing, saveAndContinue] = useBusy(saveThen(startNext));
   const busy = placing || continuing;
   return (

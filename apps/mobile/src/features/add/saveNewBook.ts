@@ -1,18 +1,29 @@
 import { newId } from '@rafta/logic/ids';
 import { addBooks, locateShelf, type NewBook } from '@rafta/logic/shelving';
+import type { Edit } from '@rafta/types';
 import { haptics } from '../../device/haptics';
 import { i18n } from '../../i18n';
 import { save } from '../../state/save';
 import { showToast } from '../../state/toasts';
 
 /** Gives the new book's id, or null if it was not saved. A shelf deleted meanwhile is Unplaced. */
-export async function saveNewBook(draft: NewBook, shelfId: string | null): Promise<string | null> {
+export async function shelveNewBook(
+  draft: NewBook,
+  shelfId: string | null,
+  along: Edit[] = [],
+): Promise<string | null> {
   const id = newId();
-  const saved = await save((library) =>
-    addBooks(library, [{ ...draft, id }], locateShelf(library, shelfId) && shelfId),
-  );
-  if (!saved) return null;
-  haptics.success();
-  showToast(i18n.t('bookForm:add.added', { title: draft.title }), { tone: 'success' });
-  return id;
+  const saved = await save((library) => [
+    ...addBooks(library, [{ ...draft, id }], locateShelf(library, shelfId) && shelfId),
+    ...along,
+  ]);
+  if (saved) haptics.success();
+  return saved ? id : null;
 }
+
+/** The same, and says so. */
+export const saveNewBook: typeof shelveNewBook = async (draft, ...rest) => {
+  const id = await shelveNewBook(draft, ...rest);
+  if (id) showToast(i18n.t('bookForm:add.added', { title: draft.title }), { tone: 'success' });
+  return id;
+};

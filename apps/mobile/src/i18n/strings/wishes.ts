@@ -1,3 +1,77 @@
-export const en = {};
+export const en = {
+  title: 'Wish list',
+  invitation: 'What to buy next',
+  count_one: '{{count, number}} wish',
+  count_other: '{{count, number}} wishes',
+  empty: {
+    title: 'Nothing wished for yet',
+    message:
+      'On a shop’s page, tap Share and choose Rafta. The title, store and price are kept here.',
+    paste: 'Paste a link',
+  },
+  new: {
+    title: 'Add a wish',
+    label: 'Link or title',
+    hint: 'From a shop’s link, the title and price fill in by themselves.',
+  },
+  saved: 'Saved to your wish list',
+  deleted: 'Removed from your wish list',
+  untitled: 'Untitled book',
+  reading: 'Reading the shop’s page…',
+  waitingOffline: 'The price will come when you’re online',
+  noPrice: 'No price',
+  owned: 'Already in your library',
+  ownedAt: 'You already own a copy: {{place}}',
+  options: 'Options for {{title}}',
+  open: 'Open in the shop',
+  openFailed: 'No app on this device could open the link.',
+  bought: 'I bought it',
+  boughtHint: 'Moves it to your library',
+  edit: 'Edit wish',
+  gone: 'This wish is no longer on your list',
+  field: { store: 'Store', price: 'Price', currency: 'Currency', url: 'Link' },
+  error: {
+    empty: 'Paste a link or type a title.',
+    price: 'Enter a price, such as 249.90.',
+    url: 'Enter a web link that starts with https:// or http://.',
+  },
+};
 
-export const tr: typeof en = {};
+export const tr: typeof en = {
+  title: 'İstek listesi',
+  invitation: 'Alınacak kitaplar',
+  count_one: '{{count, number}} istek',
+  count_other: '{{count, number}} istek',
+  empty: {
+    title: 'İstek listen henüz boş',
+    message:
+      'Bir mağazanın sayfasında Paylaş’a dokunup Rafta’yı seç. Kitabın adı, mağazası ve fiyatı burada saklanır.',
+    paste: 'Bağlantı yapıştır',
+  },
+  new: {
+    title: 'İstek ekle',
+    label: 'Bağlantı ya da kitap adı',
+    hint: 'Mağaza bağlantısı verirsen ad ve fiyat kendiliğinden dolar.',
+  },
+  saved: 'İstek listene kaydedildi',
+  deleted: 'İstek listenden çıkarıldı',
+  untitled: 'Adsız kitap',
+  reading: 'Mağazanın sayfası okunuyor…',
+  waitingOffline: 'Fiyat, çevrimiçi olunca eklenecek',
+  noPrice: 'Fiyat yok',
+  owned: 'Kütüphanende zaten var',
+  ownedAt: 'Bir nüshası sende var: {{place}}',
+  options: 'Seçenekler: {{title}}',
+  open: 'Mağazada aç',
+  openFailed: 'Bu cihazda bağlantıyı açabilecek bir uygulama yok.',
+  bought: 'Satın aldım',
+  boughtHint: 'Kitap kütüphanene taşınır',
+  edit: 'İsteği düzenle',
+  gone: 'Bu istek artık listende değil',
+  field: { store: 'Mağaza', price: 'Fiyat', currency: 'Para birimi', url: 'Bağlantı' },
+  error: {
+    empty: 'Bir bağlantı yapıştır ya da kitabın adını yaz.',
+    price: 'Bir fiyat yaz, örneğin 249,90.',
+    url: 'https:// ya da http:// ile başlayan bir web bağlantısı yaz.',
+  },
+};

@@ -1,4 +1,9 @@
 import type { WishesRoutes } from '../../routes/wishes';
+import { EditWishScreen } from '../../screens/EditWishScreen';
+import { WishesScreen } from '../../screens/WishesScreen';
 import type { ScreenTable } from '../screenTable';
 
-export const wishesScreens: ScreenTable<WishesRoutes> = {};
+export const wishesScreens: ScreenTable<WishesRoutes> = {
+  Wishes: { component: WishesScreen, path: 'wishes' },
+  EditWish: { component: EditWishScreen, path: 'wishes/:wishId', modal: true },
+};

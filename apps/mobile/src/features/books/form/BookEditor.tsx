@@ -7,6 +7,8 @@ import { Screen } from '../../../components/Screen';
 import { TopBar } from '../../../components/TopBar';
 import { useNavigation } from '../../../routes';
 import { save } from '../../../state/save';
+import { CoverField } from '../../covers/CoverField';
+import { saveCover, type CoverChoice } from '../../covers/saveCover';
 import { useDiscardGuard } from '../../forms/useDiscardGuard';
 import { BookFields } from './BookFields';
 import { useBookForm } from './useBookForm';
@@ -16,10 +18,11 @@ export function BookEditor({ book }: { book: Book }): ReactElement {
   const navigation = useNavigation();
   const [opened] = useState(() => bookFormValues(book));
   const form = useBookForm(opened);
-  const leave = useDiscardGuard(form.formState.isDirty);
+  const [cover, setCover] = useState<CoverChoice>();
+  const leave = useDiscardGuard(form.formState.isDirty || cover !== undefined);
   const submit = form.handleSubmit(async (details) => {
-    if (await save((library) => editBook(library, book.id, opened, details)))
-      leave(navigation.goBack);
+    const saved = await save((library) => editBook(library, book.id, opened, details));
+    if (saved && (await saveCover(book.id, cover))) leave(navigation.goBack);
   });
   return (
     <Screen
@@ -28,7 +31,11 @@ export function BookEditor({ book }: { book: Book }): ReactElement {
         <Button label={t('common:save')} loading={form.formState.isSubmitting} onPress={submit} />
       }
     >
-      <BookFields form={form} bookId={book.id} />
+      <BookFields
+        form={form}
+        bookId={book.id}
+        cover={<CoverField book={book} value={cover} onChange={setCover} />}
+      />
     </Screen>
   );
 }

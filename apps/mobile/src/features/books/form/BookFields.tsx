@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,9 +13,10 @@ interface Props {
   form: BookForm;
   /** The book being edited; a new one has none. */
   bookId?: string;
+  cover: ReactNode;
 }
 
-export function BookFields({ form, bookId }: Props): ReactElement {
+export function BookFields({ form, bookId, cover }: Props): ReactElement {
   const { t } = useTranslation('bookForm');
   const styles = useStyles();
   return (
@@ -48,6 +49,7 @@ export function BookFields({ form, bookId }: Props): ReactElement {
           style={styles.half}
         />
       </View>
+      {cover}
       <Controller
         control={form.control}
         name="language"

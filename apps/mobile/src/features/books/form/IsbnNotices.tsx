@@ -1,11 +1,10 @@
-import { copiesOf } from '@rafta/logic/books';
 import { readIsbn } from '@rafta/logic/isbn';
 import type { Book } from '@rafta/types';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice';
-import { useLibrary } from '../../../state/records';
+import { useOwnedCopy } from '../../add/useOwnedCopy';
 import { useLocationText } from '../../library/useLocationText';
 import type { BookForm } from './useBookForm';
 
@@ -16,11 +15,7 @@ const UNFINISHED = /^97[89]\d{7}$/;
 export function IsbnNotices({ form, bookId }: { form: BookForm; bookId?: string }): ReactElement {
   const { t } = useTranslation('bookForm');
   const typed = useWatch({ control: form.control, name: 'isbn' });
-  const library = useLibrary('book');
-  const copy = useMemo(
-    () => copiesOf(library, typed).find(({ id }) => id !== bookId),
-    [bookId, library, typed],
-  );
+  const copy = useOwnedCopy(typed, bookId);
   const reading = readIsbn(typed);
   return (
     <>

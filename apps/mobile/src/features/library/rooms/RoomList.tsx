@@ -9,6 +9,7 @@ import { Caption } from '../../../components/Caption';
 import { ContainerRow } from '../../../components/ContainerRow';
 import { useNavigation } from '../../../routes';
 import { makeStyles, useLayout } from '../../../theme';
+import { WishListRow } from '../../wishes/WishListRow';
 import { useFurnitureMenu } from '../furniture/useFurnitureMenu';
 import { useNewBookcase } from '../furniture/useNewBookcase';
 import { useShelving } from '../useShelving';
@@ -52,6 +53,7 @@ export function RoomList({ width, selectedId, onOpen }: Props): ReactElement {
           onPress={() => navigation.navigate('Unplaced')}
         />
       )}
+      <WishListRow />
       {rooms.length > 0 && (
         <Caption role="heading" style={styles.caption}>
           {t('roomsCaption')}

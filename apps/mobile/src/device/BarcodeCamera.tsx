@@ -1,0 +1,60 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Camera, useCameraDevice } from 'react-native-vision-camera';
+import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
+import { BOOK_FORMATS, digitsOf } from './barcodes';
+import type { BarcodeCameraProps } from './barcodeShapes';
+import { askForCamera } from './cameraAccess';
+
+/** Some phones cannot focus nearer than 20 cm, and a closer view makes the reader step back. */
+const ZOOM = 1.8;
+/** The list of cameras arrives a moment after the first render. */
+const CAMERA_LIST_MS = 3000;
+const MAIN_LENS = { physicalDevices: ['wide-angle' as const] };
+
+/** Fills its parent. */
+export function BarcodeCamera({
+  active,
+  torch,
+  onCodes,
+  onReady,
+  onTrouble,
+}: BarcodeCameraProps): ReactElement | null {
+  const [allowed, setAllowed] = useState(false);
+  const [started, setStarted] = useState(false);
+  const device = useCameraDevice('back', MAIN_LENS);
+  const scanner = useBarcodeScannerOutput({
+    barcodeFormats: BOOK_FORMATS,
+    onBarcodeScanned: (barcodes) => onCodes(digitsOf(barcodes)),
+    // The next frame is another try.
+    onError: () => undefined,
+  });
+
+  useEffect(() => {
+    void askForCamera().then((granted) => (granted ? setAllowed(true) : onTrouble('denied')));
+  }, [onTrouble]);
+
+  useEffect(() => {
+    if (!allowed) return;
+    if (device) return onReady(device.hasTorch);
+    const timer = setTimeout(() => onTrouble('noCamera'), CAMERA_LIST_MS);
+    return () => clearTimeout(timer);
+  }, [allowed, device, onReady, onTrouble]);
+
+  if (!allowed || !device) return null;
+  // Android rejects a zoom or a light before the session starts, and reports that as an error too.
+  const running = started && active;
+  return (
+    <Camera
+      isActive={active}
+      device={device}
+      outputs={[scanner]}
+      zoom={running ? Math.min(ZOOM, device.maxZoom) : undefined}
+      torchMode={running && device.hasTorch ? (torch ? 'on' : 'off') : undefined}
+      onStarted={() => setStarted(true)}
+      onStopped={() => setStarted(false)}
+      onError={() => started || onTrouble('noCamera')}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

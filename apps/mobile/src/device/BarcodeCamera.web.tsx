@@ -1,0 +1,50 @@
+import { delay } from 'es-toolkit';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { barcodesIn } from './barcodes.web';
+import type { BarcodeCameraProps } from './barcodeShapes';
+
+const BETWEEN_FRAMES_MS = 120;
+const FILL = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' } as const;
+
+async function scan(
+  video: HTMLVideoElement,
+  signal: AbortSignal,
+  report: (codes: string[]) => void,
+): Promise<void> {
+  const stream = await navigator.mediaDevices.getUserMedia({
+    video: { facingMode: 'environment', width: 1280 },
+  });
+  try {
+    signal.throwIfAborted();
+    video.srcObject = stream;
+    await video.play();
+    const { videoWidth: width, videoHeight: height } = video;
+    const pen = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
+    while (pen && stream.active) {
+      pen.drawImage(video, 0, 0, width, height);
+      const codes = await barcodesIn(pen.getImageData(0, 0, width, height));
+      signal.throwIfAborted();
+      report(codes);
+      await delay(BETWEEN_FRAMES_MS, { signal });
+    }
+    throw new Error('The camera has stopped.');
+  } finally {
+    for (const track of stream.getTracks()) track.stop();
+  }
+}
+
+export function BarcodeCamera({ active, onCodes, onTrouble }: BarcodeCameraProps): ReactElement {
+  const video = useRef<HTMLVideoElement>(null);
+  const report = useEffectEvent(onCodes);
+
+  useEffect(() => {
+    if (!active || !video.current) return;
+    const leaving = new AbortController();
+    scan(video.current, leaving.signal, (codes) => report(codes)).catch(({ name }: Error) => {
+      if (!leaving.signal.aborted) onTrouble(name === 'NotAllowedError' ? 'denied' : 'noCamera');
+    });
+    return () => leaving.abort();
+  }, [active, onTrouble]);
+
+  return <video ref={video} aria-hidden muted playsInline style={FILL} />;
+}

@@ -1,0 +1,19 @@
+import { Images } from 'react-native-nitro-image';
+import {
+  createBarcodeScanner,
+  type Barcode,
+  type TargetBarcodeFormat,
+} from 'react-native-vision-camera-barcode-scanner';
+
+/** One array for good: a new one makes the camera configure itself again. */
+export const BOOK_FORMATS: TargetBarcodeFormat[] = ['ean-13', 'upc-a'];
+
+export const digitsOf = (barcodes: Barcode[]): string[] =>
+  barcodes.flatMap(({ rawValue }) => rawValue ?? []);
+
+export async function barcodesInPhoto(uri: string): Promise<string[]> {
+  const photo = await Images.loadFromFileAsync(decodeURIComponent(uri.replace('file://', '')));
+  return digitsOf(
+    await createBarcodeScanner({ barcodeFormats: BOOK_FORMATS }).scanCodesInImageAsync(photo),
+  );
+}

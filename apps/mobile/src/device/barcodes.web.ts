@@ -1,0 +1,17 @@
+import { once } from 'es-toolkit';
+import decoderUrl from 'zxing-wasm/reader/zxing_reader.wasm?url';
+
+const loadDecoder = once(async () => {
+  const zxing = await import('zxing-wasm/reader');
+  // Left alone, it fetches its WebAssembly from a third party.
+  zxing.prepareZXingModule({ overrides: { locateFile: () => decoderUrl } });
+  return zxing;
+});
+
+export async function barcodesIn(picture: Blob | ImageData): Promise<string[]> {
+  const found = await (await loadDecoder()).readBarcodes(picture, { formats: ['EAN13', 'UPCA'] });
+  return found.map(({ text }) => text);
+}
+
+export const barcodesInPhoto = async (uri: string): Promise<string[]> =>
+  barcodesIn(await (await fetch(uri)).blob());

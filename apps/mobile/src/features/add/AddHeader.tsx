@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Segmented } from '../../components/Segmented';
+import { TopBar } from '../../components/TopBar';
+import { useNavigation } from '../../routes';
+import { ADD_TABS } from '../../routes/books';
+import { useLayout, useTheme } from '../../theme';
+import type { Adding } from './useAdding';
+
+export function AddHeader({ adding }: { adding: Adding }): ReactElement {
+  const { t } = useTranslation(['catalogue', 'library']);
+  const navigation = useNavigation();
+  const { gutter } = useLayout();
+  const { space } = useTheme();
+  return (
+    <>
+      <TopBar title={t('library:addBook')} onClose={navigation.goBack} />
+      <View style={{ paddingHorizontal: gutter, paddingBottom: space.xs }}>
+        <Segmented
+          label={t('ways')}
+          options={ADD_TABS.map((value) => ({ value, label: t(`tab.${value}`) }))}
+          value={adding.tab}
+          onChange={(tab) => adding.set({ tab })}
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice';
+import { BookFields } from '../books/form/BookFields';
+import { CoverField } from '../covers/CoverField';
+import { AddTarget } from './AddTarget';
+import type { Adding } from './useAdding';
+
+export function ManualTab({ adding }: { adding: Adding }): ReactElement {
+  const { t } = useTranslation('catalogue');
+  return (
+    <>
+      <AddTarget adding={adding} />
+      {adding.unknownIsbn && <Notice message={t('unknownIsbn')} />}
+      <BookFields
+        form={adding.form}
+        cover={<CoverField value={adding.cover} onChange={(cover) => adding.set({ cover })} />}
+      />
+    </>
+  );
+}

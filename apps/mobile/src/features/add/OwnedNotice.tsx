@@ -1,0 +1,25 @@
+import type { Book } from '@rafta/types';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Action } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { useLocationText } from '../library/useLocationText';
+
+interface Props {
+  copy: Book;
+  tone?: 'success' | 'warning';
+  action?: Action;
+}
+
+/** Says that the reader has this edition, and where it stands. */
+export function OwnedNotice({ copy, tone = 'success', action }: Props): ReactElement {
+  const { t } = useTranslation('catalogue');
+  return (
+    <Notice
+      tone={tone}
+      title={t('owned.title', { title: copy.title })}
+      message={useLocationText(copy.id)}
+      action={action}
+    />
+  );
+}

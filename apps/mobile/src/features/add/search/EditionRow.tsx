@@ -1,0 +1,48 @@
+import type { Edition } from '@rafta/types/endpoints/catalogue';
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Pill } from '../../../components/Pill';
+import { Text } from '../../../components/Text';
+import { useBusy } from '../../../components/useBusy';
+import { useBookNames } from '../../books/useBookNames';
+import { ResultRow } from '../ResultRow';
+import { useOwnedCopy } from '../useOwnedCopy';
+
+interface Props {
+  edition: Edition;
+  onOpen: (edition: Edition) => void;
+  onAdd: (edition: Edition) => Promise<void>;
+}
+
+export function EditionRow({ edition, onOpen, onAdd }: Props): ReactElement {
+  const { t } = useTranslation(['catalogue', 'common']);
+  const names = useBookNames();
+  const owned = useOwnedCopy(edition.isbn);
+  const [, add] = useBusy(() => onAdd(edition));
+  const { title, language, year, publisher } = edition;
+  const trailing = owned ? (
+    <View>
+      <Pill tone="success" icon={Check} label={t('owned.tag')} />
+    </View>
+  ) : (
+    <Button
+      compact
+      variant="tinted"
+      icon={Plus}
+      label={t('common:add')}
+      aria-label={t('add', { title })}
+      onPress={add}
+    />
+  );
+  return (
+    <ResultRow testID="edition" book={edition} onPress={() => onOpen(edition)} trailing={trailing}>
+      <Text variant="small" tone="muted" numberOfLines={1}>
+        {[language && names.languageName(language), year, publisher].filter(Boolean).join(' · ')}
+      </Text>
+    </ResultRow>
+  );
+}

@@ -1,0 +1,48 @@
+import { readIsbn } from '@rafta/logic/isbn';
+import SearchX from 'lucide-react-native/icons/search-x';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { formatList } from '../../../i18n/format';
+import type { Adding } from '../useAdding';
+
+interface Props {
+  asked: string;
+  failedSources: string[];
+  onRetry: () => unknown;
+  adding: Adding;
+}
+
+/** While a source is silent nobody knows that a book is missing, so that case offers another try. */
+export function NothingFound({ asked, failedSources, onRetry, adding }: Props): ReactElement {
+  const { t } = useTranslation(['catalogue', 'scan', 'common']);
+  const reading = readIsbn(asked);
+  const isBarcode = reading.kind === 'otherBarcode';
+  const known = 'isbn' in reading ? { isbn: reading.isbn } : { title: isBarcode ? '' : asked };
+  const byHand = { label: t('byHand'), onPress: () => adding.enterByHand(known) };
+
+  if (failedSources.length === 0 || isBarcode) {
+    return (
+      <EmptyState
+        icon={SearchX}
+        tone="neutral"
+        title={t(isBarcode ? 'scan:notIsbn.title' : 'none.title')}
+        message={t(isBarcode ? 'scan:notIsbn.message' : 'none.message')}
+        action={byHand}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon={TriangleAlert}
+      tone="warning"
+      title={t('unfinished')}
+      message={t('partial', { names: formatList(failedSources) })}
+      action={{ label: t('common:retry'), onPress: onRetry }}
+    >
+      <Button variant="bare" {...byHand} />
+    </EmptyState>
+  );
+}

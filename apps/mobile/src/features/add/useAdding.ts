@@ -1,0 +1,75 @@
+import { bookFormValues } from '@rafta/logic/books';
+import type { NewBook } from '@rafta/logic/shelving';
+import { useState } from 'react';
+import { useNavigation } from '../../routes';
+import { ADD_TABS, type AddTab, type BooksRoutes } from '../../routes/books';
+import { useBookForm, type BookForm } from '../books/form/useBookForm';
+import type { CoverChoice } from '../covers/saveCover';
+import { useDiscardGuard } from '../forms/useDiscardGuard';
+import type { Destination } from './DestinationRow';
+import { saveNewBook } from './saveNewBook';
+import { useNeedsPro } from './useNeedsPro';
+import { useShowPlacement } from './useShowPlacement';
+
+interface Choices {
+  tab: AddTab;
+  destination: Destination;
+  query: string;
+  keepScanning: boolean;
+  /** The books scanned onto shelves since the screen opened, in order. */
+  scannedIds: string[];
+  cover: CoverChoice;
+  /** The number that no catalogue knew, which brought the reader to the form. */
+  unknownIsbn?: string;
+}
+
+/** What the three tabs share, and what outlives a change of tab. */
+export interface Adding extends Choices {
+  form: BookForm;
+  needsPro: boolean;
+  set(change: Partial<Choices> | ((choices: Choices) => Partial<Choices>)): void;
+  /** Adds a found book. With a shelf chosen the reader stays, to add the next. */
+  addFound(book: NewBook): Promise<void>;
+  enterByHand(known: { title?: string; isbn?: string }): void;
+  leaveToPlace(bookId: string): void;
+}
+
+export function useAdding(params: BooksRoutes['AddBook']): Adding {
+  const navigation = useNavigation();
+  const needsPro = useNeedsPro();
+  const form = useBookForm(bookFormValues());
+  const [choices, setChoices] = useState<Choices>({
+    tab: ADD_TABS.find((tab) => tab === params?.tab) ?? 'search',
+    destination: params?.shelfId,
+    query: params?.query ?? '',
+    keepScanning: false,
+    scannedIds: [],
+    cover: undefined,
+  });
+  const isDirty = form.formState.isDirty || choices.cover !== undefined;
+  const leave = useDiscardGuard(isDirty);
+  const showPlacement = useShowPlacement(choices.destination);
+  const set: Adding['set'] = (change) =>
+    setChoices((before) => ({
+      ...before,
+      ...(typeof change === 'function' ? change(before) : change),
+    }));
+
+  return {
+    ...choices,
+    form,
+    needsPro,
+    set,
+    async addFound(book) {
+      if (needsPro) return navigation.navigate('Paywall');
+      const bookId = await saveNewBook(book, choices.destination ?? null);
+      if (bookId && choices.destination === undefined) showPlacement(bookId);
+    },
+    enterByHand(known) {
+      if (!isDirty) form.reset(bookFormValues(known));
+      else if (known.isbn) form.setValue('isbn', known.isbn);
+      set({ tab: 'manual', unknownIsbn: known.isbn });
+    },
+    leaveToPlace: (bookId) => leave(() => showPlacement(bookId)),
+  };
+}

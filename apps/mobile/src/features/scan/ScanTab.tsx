@@ -1,0 +1,87 @@
+import { isUntitled } from '@rafta/logic/catalogue';
+import { normalIsbn } from '@rafta/logic/isbn';
+import { uniq } from 'es-toolkit';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Caption } from '../../components/Caption';
+import { SettingsItem } from '../../components/SettingsItem';
+import { Text } from '../../components/Text';
+import { haptics } from '../../device/haptics';
+import { currentLibrary, useLibrary } from '../../state/records';
+import { AddTarget } from '../add/AddTarget';
+import { ListHead } from '../add/ListHead';
+import type { Adding } from '../add/useAdding';
+import { BookList } from '../books/BookList';
+import { NotAnIsbn } from './NotAnIsbn';
+import { ScannedRow } from './ScannedRow';
+import { Scanner } from './Scanner';
+import { SingleScan } from './SingleScan';
+import { useShelfScan } from './useShelfScan';
+
+const untitledIds = (): string[] =>
+  currentLibrary()
+    .rows('book')
+    .filter(isUntitled)
+    .map(({ id }) => id);
+
+export function ScanTab({ adding }: { adding: Adding }): ReactElement {
+  const { t } = useTranslation('scan');
+  const { keepScanning, scannedIds } = adding;
+  const library = useLibrary('book');
+  const shelve = useShelfScan(adding);
+  /** The last barcode: its ISBN, or null where it is none. */
+  const [last, setLast] = useState<string | null>();
+  const [leftOver] = useState(untitledIds);
+  const books = uniq([...leftOver, ...scannedIds].reverse()).flatMap(
+    (id) => library.row('book', id) ?? [],
+  );
+
+  async function receive(codes: string[]): Promise<void> {
+    // A shop's sticker often sits beside the book's own barcode.
+    const isbns = codes.flatMap((code) => normalIsbn(code) ?? []);
+    if (isbns.length === 0) {
+      haptics.error();
+      return setLast(null);
+    }
+    setLast(keepScanning ? undefined : isbns[0]);
+    if (!keepScanning) return haptics.tick();
+    for (const isbn of isbns) await shelve(isbn);
+  }
+
+  function switchMode(on: boolean): void {
+    setLast(undefined);
+    adding.set({ keepScanning: on });
+  }
+
+  const head = (
+    <ListHead>
+      <AddTarget adding={adding}>
+        <SettingsItem
+          icon={Repeat}
+          label={t(adding.destination ? 'keepOnShelf' : 'keep')}
+          toggle={{ checked: keepScanning, onChange: switchMode }}
+        />
+      </AddTarget>
+      <Scanner mode={keepScanning ? 'shelf' : 'single'} onCodes={receive} />
+      {last === null && <NotAnIsbn adding={adding} />}
+      {last && <SingleScan key={last} isbn={last} adding={adding} />}
+      {last === undefined && books.length === 0 && (
+        <Text variant="small" tone="muted" align="center">
+          {t(keepScanning ? 'hint.shelf' : 'hint.single')}
+        </Text>
+      )}
+      {books.length > 0 && (
+        <Caption role="heading">{t('scanned', { count: books.length })}</Caption>
+      )}
+    </ListHead>
+  );
+  return (
+    <BookList
+      data={books}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <ScannedRow book={item} isNew={scannedIds.includes(item.id)} />}
+      ListHeaderComponent={head}
+    />
+  );
+}

@@ -1,0 +1,184 @@
+import { barcodePng, coverPng } from '../catalogue/pictures';
+import { spinesOn } from './support/bookcase';
+import { attachCamera, choosePicture } from './support/camera';
+import { expect, test } from './support/fixtures';
+import { furnish } from './support/furnish';
+
+const MADONNA = '9789753638029';
+const JANE_EYRE = '9780141441146';
+const FRANKENSTEIN = '9780141439471';
+const UNKNOWN = '9786053755111';
+
+const press = (page, name) => page.getByRole('button', { name, exact: true }).tap();
+const words = (page, text) => page.getByText(text).filter({ visible: true }).first();
+const showsPicture = (page, source) =>
+  expect(page.locator(`img[src*="${source}"]:visible`).first()).not.toHaveJSProperty(
+    'naturalWidth',
+    0,
+  );
+
+test('a search lists the Turkish edition first, and marks it once owned', async ({
+  page,
+  device,
+  reader,
+}) => {
+  await reader.seed(furnish([[]]).edits);
+  await page.goto('/add');
+  await page.getByLabel('Title, author or ISBN').fill('crime and punishment');
+  await expect(page.getByTestId('edition')).toHaveText([
+    /Suç ve Ceza.*Turkish/,
+    /Crime and Punishment.*English/,
+  ]);
+  await showsPicture(page, '/api/media/covers/');
+
+  await press(page, /^Add to/);
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /Shelf 1/ })
+    .tap();
+  await press(page, 'Add Suç ve Ceza');
+  await expect(page.getByTestId('edition').first()).toContainText(/Owned/i);
+  await press(page, /^Suç ve Ceza/);
+  await expect(page.getByRole('dialog')).toContainText('Shelf 1, 1st from the left');
+  await press(page, 'Add another copy');
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await device.goOffline();
+  await page.getByLabel('Title, author or ISBN').fill('huzur');
+  await expect(words(page, 'You’re offline')).toBeVisible();
+});
+
+test('a shelf is scanned in order with no tap between books, offline too', async ({
+  page,
+  device,
+  reader,
+}) => {
+  const home = furnish([[]]);
+  await reader.seed(home.edits);
+  const holdUp = await attachCamera(page);
+  const scanned = page.getByTestId('scanned');
+  await page.goto(home.path);
+  await press(page, 'Add a book to Shelf 1');
+  await press(page, 'Scan a whole shelf');
+
+  for (const [place, isbn] of [MADONNA, UNKNOWN, JANE_EYRE].entries()) {
+    await holdUp(isbn);
+    await expect(scanned).toHaveCount(place + 1);
+  }
+  await expect(scanned).toHaveText([/Jane Eyre.*3rd/i, /Not found.*2nd/i, /Madonna.*1st/i]);
+  await holdUp('8690000000012');
+  await expect(words(page, 'That barcode is not an ISBN')).toBeVisible();
+  await press(page, 'Undo Jane Eyre');
+  await expect(scanned).toHaveCount(2);
+
+  await device.goOffline();
+  await holdUp(FRANKENSTEIN);
+  await expect(scanned.first()).toContainText('when you’re online');
+  await press(page, 'Done');
+  await expect(page).toHaveURL(/bookcases/);
+  await page.reload();
+  await expect(spinesOn(page, 'Shelf 1')).toHaveText([/Madonna/, /978-605/, /978-0-14/]);
+  await device.goOnline();
+  await expect(spinesOn(page, 'Shelf 1')).toHaveText([/Madonna/, /978-605/, /Frankenstein/]);
+});
+
+test('without a camera, a picture or a typed number tells what is owned', async ({
+  page,
+  reader,
+}) => {
+  const home = furnish([['Huzur', 'Eski Kitap']]);
+  await reader.seed([
+    ...home.edits,
+    { entity: 'book', entityId: home.idOf('Eski Kitap'), set: { isbn: '9758364030' } },
+  ]);
+  await page.goto('/add?tab=scan');
+  await expect(words(page, 'or type its number')).toBeVisible();
+  await choosePicture(page, 'Choose a photo', await barcodePng('9799758364038'));
+  await expect(words(page, 'You own “Eski Kitap”')).toBeVisible();
+  await expect(words(page, 'Shelf 1, 2nd from the left')).toBeVisible();
+
+  await press(page, 'Type the ISBN');
+  await page.getByRole('textbox', { name: 'ISBN' }).fill(`${UNKNOWN} 90000`);
+  await press(page, 'Continue');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByRole('radio', { name: 'Manual' })).toBeChecked();
+  await expect(page.getByRole('textbox', { name: 'ISBN' })).toHaveValue(UNKNOWN);
+});
+
+test('a cover photographed offline shows at once, and reaches another device', async ({
+  page,
+  device,
+  reader,
+  newDevice,
+}) => {
+  const home = furnish([['Huzur']]);
+  const book = `/books/${home.idOf('Huzur')}`;
+  await reader.seed(home.edits);
+  await page.goto(`${book}/edit`);
+  await press(page, 'Add a cover photo');
+  await device.goOffline();
+  await choosePicture(page, 'Choose from photos', await coverPng({ title: 'Huzur', authors: [] }));
+  await showsPicture(page, 'blob:');
+  await press(page, 'Save');
+  await expect(page).not.toHaveURL(/edit/);
+  await page.goto(book);
+  await showsPicture(page, 'blob:');
+
+  await device.goOnline();
+  await showsPicture(page, '/api/media/covers/');
+  const other = await newDevice();
+  await expect(async () => {
+    await other.page.goto(book);
+    await showsPicture(other.page, '/api/media/covers/');
+  }).toPass();
+});
+
+test('a shared page becomes a wish, which opens, is edited and is bought', async ({
+  page,
+  device,
+  server,
+}) => {
+  const link = `${server.mailboxUrl}/s/${MADONNA}`;
+  const share = () => page.goto(`/share?${new URLSearchParams({ text: `Şuna bak: ${link}.` })}`);
+  const wish = page.getByTestId('wish');
+  await page.goto('/wishes');
+  await expect(words(page, 'Nothing wished for yet')).toBeVisible();
+  await device.goOffline();
+  await share();
+  await expect(wish).toHaveText([/Şuna bak/]);
+  await page.reload();
+  await device.goOnline();
+  await expect(wish).toHaveText([/Kürk Mantolu Madonna.*Örnek Kitapçı.*₺159.50/]);
+
+  const opening = device.context.waitForEvent('page');
+  await wish.getByRole('link').tap();
+  const shop = await opening;
+  await expect(shop.getByRole('heading')).toHaveText('Kürk Mantolu Madonna');
+  await shop.close();
+  const faults = device.faults.splice(0);
+  expect(faults.filter((fault) => !fault.includes(server.mailboxUrl))).toEqual([]);
+
+  await press(page, /^Options for/);
+  await press(page, 'Edit');
+  await page.getByRole('textbox', { name: 'Price' }).fill('çok');
+  await press(page, 'Save');
+  await expect(words(page, 'Enter a price')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Price' }).fill('1.249,90');
+  await press(page, 'Save');
+  await expect(wish).toHaveText([/₺1,249.90/]);
+
+  await press(page, 'Add a wish');
+  await page.getByRole('textbox', { name: 'Link or title' }).fill(link);
+  await press(page, 'Save');
+  await expect(wish).toHaveText([/₺159.50/]);
+
+  await press(page, /^Options for/);
+  await press(page, 'Delete');
+  await expect(wish).toHaveCount(0);
+  await share();
+  await press(page, 'Options for Kürk Mantolu Madonna');
+  await press(page, /^I bought it/);
+  await expect(words(page, /Sabahattin Ali/i)).toBeVisible();
+  await page.goto('/wishes');
+  await expect(words(page, 'Nothing wished for yet')).toBeVisible();
+});
