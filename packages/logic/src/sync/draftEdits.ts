@@ -6,14 +6,14 @@ import { BookRoll } from './BookRoll';
 import { Draft } from './Draft';
 import { MemoryLibrary } from './MemoryLibrary';
 import type { RowUpdate } from './library';
-import { parseChange } from './parseChange';
+import { parseEdit } from './parseChange';
 import { Refusal, RefusedError } from './Refusal';
 
 /** Turns edits into checked changes, stamped a millisecond apart so that they keep their order. */
 export function stampEdits(edits: readonly Edit[], firstTime: number): Change[] {
   return edits.map((edit, index) => {
     const at = new Date(firstTime + index).toISOString();
-    const change = parseChange({ ...edit, id: newId(), at });
+    const change = parseEdit(edit, newId(), at);
     if (change instanceof Refusal) throw new RefusedError(change);
     return change;
   });

@@ -1,4 +1,4 @@
-import { changeSchema, kindOf, type Change, type FieldValues } from '@rafta/types';
+import { changeSchema, kindOf, type Change, type Edit, type FieldValues } from '@rafta/types';
 import { z } from 'zod';
 import { Refusal } from './Refusal';
 
@@ -11,13 +11,23 @@ function refusalFor(error: z.core.$ZodError, ...prefix: string[]): Refusal {
 /** Checks a change against its entity's schema, and gives it back in its stored form. */
 export function parseChange(input: unknown): Change | Refusal {
   const envelope = changeSchema.safeParse(input);
-  if (!envelope.success) return refusalFor(envelope.error);
-  const change = envelope.data;
+  return envelope.success ? parseFields(envelope.data) : refusalFor(envelope.error);
+}
+
+/** The same for a device's own edit, whose id and time it has just made and need no checking. */
+export function parseEdit(edit: Edit, id: string, at: string): Change | Refusal {
+  const entityId = changeSchema.shape.entityId.safeParse(edit.entityId);
+  if (!entityId.success) return refusalFor(entityId.error, 'entityId');
+  return parseFields({ id, at, ...edit, entityId: entityId.data });
+}
+
+function parseFields(change: Change): Change | Refusal {
   if (!change.set) return change;
 
   const { shape } = kindOf(change.entity).schema;
   const set: FieldValues = {};
-  for (const [field, value] of Object.entries(change.set)) {
+  for (const field of Object.keys(change.set)) {
+    const value = change.set[field];
     if (value === undefined) continue;
     const schema = Object.hasOwn(shape, field) ? shape[field] : undefined;
     if (!schema) return new Refusal('invalid_change', `set.${field.slice(0, 40)}: no such field`);

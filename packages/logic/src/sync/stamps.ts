@@ -2,7 +2,7 @@ import type { Change, SyncedRecord } from '@rafta/types';
 
 /** The stamp of a field that only holds its default, which any change outranks. */
 export const NEVER_SET = '';
-const OTHER_FIELDS = '*';
+export const OTHER_FIELDS = '*';
 
 /** Stamps compare as text: the later instant wins, then the greater change id. */
 export const stampOf = (change: Pick<Change, 'at' | 'id'>): string => `${change.at}/${change.id}`;

@@ -3,6 +3,7 @@ import type { NameStyle } from '../formats/format';
 
 const BETWEEN_PEOPLE = /[;|\n]| & /;
 const BETWEEN_PEOPLE_IN_WORDS = /[;|\n/]| (?:&|ve|and|-|–) /;
+const PLAIN_NAME = /^[\wÀ-ž.]+( [\wÀ-ž.]+){0,5}$/;
 const SUFFIX = /^(jr|sr|ii|iii|iv|ph\.?d|m\.d)\.?$/i;
 
 /** "Pamuk, Orhan" and "Le Guin, Ursula K." are one person; "Oya Baydar, Melek Ulagay" are two. */
@@ -23,8 +24,10 @@ function splitAtCommas(text: string, style: NameStyle): string[] {
 
 export function readNames(text: string, style: NameStyle): string[] {
   if (style === 'typed') return typedList(text);
+  const between = style === 'any' ? BETWEEN_PEOPLE_IN_WORDS : BETWEEN_PEOPLE;
+  if (PLAIN_NAME.test(text) && !between.test(text)) return [text];
   return text
-    .split(style === 'any' ? BETWEEN_PEOPLE_IN_WORDS : BETWEEN_PEOPLE)
+    .split(between)
     .flatMap((part) => splitAtCommas(typedLine(part), style))
     .filter(Boolean);
 }

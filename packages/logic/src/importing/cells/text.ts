@@ -1,7 +1,7 @@
 import { decode } from 'html-entities';
 import { fold } from '../../text';
 
-const KEPT_AS_TEXT = /^="([^"]*)"$/;
+const KEPT_AS_TEXT = /^="[^"]*"$/;
 const DISARMED_FORMULA = /^'+\s*[=+\-@]/;
 const UNSEEN = /[^\P{Cc}\t\n\v]|[\u00ad\u200b\u200e\u200f\ufeff]|[\ud800-\udfff]/gu;
 const NO_VALUE = /^([-–—?]+|#?n\/a|na|nan|null|none|unknown|yok|bilinmiyor|\[\]|#[A-Z/0]+[!?])$/i;
@@ -9,7 +9,7 @@ const NO_VALUE = /^([-–—?]+|#?n\/a|na|nan|null|none|unknown|yok|bilinmiyor|\
 /** A cell without the wrapping that keeps a spreadsheet from calculating with it. */
 export function bareCell(cell: string): string {
   const text = cell.replace(UNSEEN, '').trim();
-  if (text[0] === '=') return text.replace(KEPT_AS_TEXT, '$1').trim();
+  if (KEPT_AS_TEXT.test(text)) return text.slice(2, -1).trim();
   return text[0] === "'" && DISARMED_FORMULA.test(text) ? text.slice(1) : text;
 }
 
@@ -26,10 +26,13 @@ export function vocabulary<Meaning extends string>(
 ): (word: string) => Meaning | undefined {
   const meanings = new Map(
     Object.entries<string>(words).flatMap(([meaning, list]) =>
-      list.split(',').map((word) => [wordKey(word), meaning as Meaning] as const),
+      list
+        .split(', ')
+        .flatMap((word) => [word, word.replaceAll(' ', '-'), wordKey(word)])
+        .map((spelling) => [spelling, meaning as Meaning] as const),
     ),
   );
-  return (word) => meanings.get(wordKey(word));
+  return (word) => meanings.get(word) ?? meanings.get(wordKey(word));
 }
 
 const LINE_TAG = /<br\s*\/?>|<\/(div|li)>/gi;

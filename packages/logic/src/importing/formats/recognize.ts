@@ -10,11 +10,15 @@ export interface Layout {
 }
 
 const LONGEST_HEADER = 80;
-const MARKED_FORMATS = [...APP_FORMATS, ...RAFTA_TABLES];
 
 /** "Puan (1–5)" is "Puan", and "Author(s)" is "Author". */
 const headerKey = (header: string): string =>
   wordKey(header.slice(0, LONGEST_HEADER).replace(/\(.*\)/, ''));
+
+const MARKED_FORMATS = [...APP_FORMATS, ...RAFTA_TABLES].map((format) => ({
+  format,
+  marks: format.marks.map(headerKey),
+}));
 
 const fieldsByHeader = memoize(
   ({ headers }: Format): Map<string, Field> =>
@@ -29,7 +33,7 @@ const fieldsByHeader = memoize(
 export function recognize(header: readonly string[]): Layout {
   const keys = header.map(headerKey);
   const format =
-    MARKED_FORMATS.find(({ marks }) => marks.every((mark) => keys.includes(headerKey(mark)))) ??
+    MARKED_FORMATS.find(({ marks }) => marks.every((mark) => keys.includes(mark)))?.format ??
     OWN_SHEET;
   const fields = fieldsByHeader(format);
   return { format, columns: keys.map((key) => fields.get(key) ?? null) };

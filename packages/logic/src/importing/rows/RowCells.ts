@@ -14,6 +14,8 @@ export interface Conventions {
 }
 
 const QUOTED_CHARACTERS = 60;
+/** Most cells are plain Latin words with single spaces, and this one test spares them all the rest. */
+const UNTIDY = /[^ -%'-;=-~À-ž]|^[ =']| $| {2}/;
 const NO_TEXTS: readonly string[] = [];
 
 export const isGarbled = (text: string): boolean => text.includes('\ufffd');
@@ -44,8 +46,7 @@ export class RowCells {
     for (const position of positions) {
       const cell = this.cells[position];
       if (!cell) continue;
-      const text = this.conventions.format.html ? withoutHtml(bareCell(cell)) : bareCell(cell);
-      if (isGarbled(text)) this.flag('garbled', text);
+      const text = UNTIDY.test(cell) ? this.tidied(cell) : cell;
       if (text && (field === 'title' || !meansNothing(text))) texts.push(text);
     }
     return texts;
@@ -57,7 +58,7 @@ export class RowCells {
 
   /** Text as one line of at most so many characters. */
   fit(text: string, most: number): string {
-    const line = text && typedLine(text);
+    const line = UNTIDY.test(text) ? typedLine(text) : text;
     if (line.length <= most) return line;
     this.flag('shortened', line);
     return clip(line, most).trim();
@@ -90,5 +91,11 @@ export class RowCells {
     // Wherever dates are written with dots, the day comes first.
     const order = this.conventions.dateOrder ?? (/^\d+\./.test(text) ? 'dayFirst' : undefined);
     return order ? readings[order] : this.flag('ambiguousDate', text);
+  }
+
+  private tidied(cell: string): string {
+    const text = this.conventions.format.html ? withoutHtml(bareCell(cell)) : bareCell(cell);
+    if (isGarbled(text)) this.flag('garbled', text);
+    return text;
   }
 }

@@ -15,12 +15,14 @@ const BETWEEN_READS = /[;\n]|,(?= ?\d+[-/.])/;
 const BETWEEN_YEARS = /[;,\n]/;
 const START_TO_FINISH = /[|→–]| - /;
 
-const eachRead = (row: RowCells, field: Field): string[] =>
-  row
-    .all(field)
+function eachRead(row: RowCells, field: Field): readonly string[] {
+  const cells = row.all(field);
+  if (!cells.some((cell) => BETWEEN_YEARS.test(cell))) return cells;
+  return cells
     .flatMap((cell) => cell.split(/^\d{4}[^:]*$/.test(cell) ? BETWEEN_YEARS : BETWEEN_READS))
     .slice(0, MOST_READS)
     .map((text) => text.trim());
+}
 
 const datesIn = (row: RowCells, field: Field): string[] =>
   eachRead(row, field)

@@ -65,9 +65,7 @@ function isCutShort({ grid, headerIndex, columns, format }: Table): boolean {
 
 export function* readDelimited(source: string): Steps<Table> {
   if (NOT_A_TABLE.test(source.slice(0, 1024))) throw new FileError('file_unsupported');
-  const text = source.replace(/\r+\n?/g, (ending) =>
-    ending.endsWith('\n') ? '\n' : '\n'.repeat(ending.length),
-  );
+  const text = source.replace(/\r(\r?\n)?/g, '\n');
   yield;
   const separator = separatorOf(text);
   let grid = yield* splitCells(text, separator, true);

@@ -1,7 +1,9 @@
 import type { Choice, Preview } from '@rafta/logic/importing';
 import { BOOK_STATUSES } from '@rafta/types';
 import { xor } from 'es-toolkit';
+import Check from 'lucide-react-native/icons/check';
 import House from 'lucide-react-native/icons/house';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../../components/Chip';
@@ -32,6 +34,7 @@ export function WhatToBring({ preview, choice, onChange, children }: Props): Rea
               key={status}
               role="checkbox"
               tone={status}
+              icon={choice.statuses.includes(status) ? Check : Plus}
               label={t(`books:status.${status}`)}
               count={freshByStatus[status]}
               selected={choice.statuses.includes(status)}

@@ -31,7 +31,7 @@ export const tr: typeof en = {
     answered: 'Metin kodlaması',
     check: 'Aşağıda ş, ğ, é gibi harfler hâlâ bozuksa bir diğerini dene.',
     'windows-1254': 'Türkçe (Windows)',
-    'windows-1252': 'Batı Avrupa (Windows)',
+    'windows-1252': 'Batı (Windows)',
     'utf-8': 'Olduğu gibi kalsın',
   },
   dates: {
