@@ -54,6 +54,15 @@ test('two headers are enough, and unknown ones wait for the reader', async () =>
   expect(atOnce(previewTable(libraryOf(), matched)).groups.fresh).toHaveLength(1);
 });
 
+test('“Adı” is the book’s name or the author’s, by the columns beside it', async () => {
+  for (const file of ['Adı;Soyadı;Eser\nOğuz;Atay;Günlük', 'Adı;Yazarı\nGünlük;Oğuz Atay']) {
+    expect((await preview(file)).books[0].details).toMatchObject({
+      title: 'Günlük',
+      authors: ['Oğuz Atay'],
+    });
+  }
+});
+
 test('another encoding is named, never guessed', async () => {
   const bytes = Buffer.from('Kitap;Yazar\n\xc7al\xfdku\xfeu;G\xfcntekin', 'latin1');
   expect(await preview(bytes)).toMatchObject({ garbled: '�al�ku�u', problems: ['2 garbled'] });

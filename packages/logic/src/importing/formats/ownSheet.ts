@@ -4,7 +4,7 @@ import type { Format, MatchableField } from './format';
 /** The headers that people give their own lists. The table that Rafta exports is one of those. */
 const USUAL_HEADERS: Record<MatchableField, string> = {
   title:
-    'Title, Book, Books, Book title, Book name, Name, Kitap, Kitaplar, Kitap adı, Kitabın adı, Kitap ismi, Kitap başlığı, Eser, Eser adı, Eserin adı, Başlık, Ad, Adı, İsim',
+    'Title, Book, Books, Book title, Book name, Kitap, Kitaplar, Kitap adı, Kitabın adı, Kitap ismi, Kitap başlığı, Eser, Eser adı, Eserin adı, Başlık',
   subtitle: 'Subtitle, Alt başlık',
   authors:
     'Author, Authors, Author name, Author first name, Writer, Yazar, Yazarı, Yazarlar, Yazar adı, Yazarın adı, Yazar ismi, Yazar adı soyadı, Kitabın yazarı, Müellif',

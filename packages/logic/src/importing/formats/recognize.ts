@@ -29,6 +29,14 @@ const fieldsByHeader = memoize(
     ),
 );
 
+const BARE_NAMES = ['name', 'ad', 'adi', 'isim'];
+
+/** "Name" is the book's, unless another column holds that; beside "Surname" it is the author's. */
+function whoseName(columns: Columns): Field | null {
+  if (!columns.includes('title')) return 'title';
+  return columns.includes('surname') && !columns.includes('authors') ? 'authors' : null;
+}
+
 /** Reads a row as a header: whose it is, and what its columns hold. */
 export function recognize(header: readonly string[]): Layout {
   const keys = header.map(headerKey);
@@ -36,5 +44,8 @@ export function recognize(header: readonly string[]): Layout {
     MARKED_FORMATS.find(({ marks }) => marks.every((mark) => keys.includes(mark)))?.format ??
     OWN_SHEET;
   const fields = fieldsByHeader(format);
-  return { format, columns: keys.map((key) => fields.get(key) ?? null) };
+  const columns = keys.map((key) => fields.get(key) ?? null);
+  const bareName = keys.findIndex((key) => BARE_NAMES.includes(key));
+  if (bareName >= 0) columns[bareName] = whoseName(columns);
+  return { format, columns };
 }
