@@ -1,14 +1,15 @@
 import type { View } from 'react-native';
-import Share from 'react-native-share';
 import { captureRef } from 'react-native-view-shot';
+import { readBytes, shareFile } from './files';
 
 /**
  * Hands a picture of a view to the share sheet. `name` has no ending. Give the view
  * `collapsable={false}` and a background of its own.
  */
 export async function sharePicture(view: View, name: string): Promise<void> {
-  const path = await captureRef(view, { format: 'png', fileName: name });
+  const path = await captureRef(view, { format: 'png' });
   // Android answers with a URI, and iOS with a bare path.
   const url = path.startsWith('file://') ? path : `file://${path}`;
-  await Share.open({ url, type: 'image/png', failOnCancel: false });
+  // The capture may lie in Android's external cache, from which nothing can be shared.
+  await shareFile({ name: `${name}.png`, type: 'image/png', bytes: await readBytes(url) });
 }
