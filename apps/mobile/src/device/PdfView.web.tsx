@@ -2,17 +2,11 @@ import { pageTones } from '@rafta/tokens';
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 import { useEffect, useEffectEvent, useImperativeHandle, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { openPdf } from './browserPdf/openPdf';
 import { PageStrip } from './browserPdf/PageStrip';
 import type { PdfViewProps } from './pdfShapes';
 
-export function PdfView({
-  uri,
-  password,
-  firstPage,
-  ref,
-  ...callbacks
-}: PdfViewProps): ReactElement {
+export function PdfView(props: PdfViewProps): ReactElement {
+  const { uri, password, firstPage, ref, ...callbacks } = props;
   const [pdf, setPdf] = useState<PDFDocumentProxy>();
   const [page, setPage] = useState(firstPage);
   const [{ width, height }, setRoom] = useState({ width: 0, height: 0 });
@@ -26,12 +20,18 @@ export function PdfView({
     callbacks.onFault(name === 'PasswordException' ? 'locked' : 'damaged'),
   );
   useEffect(() => {
-    const loading = openPdf(uri, password);
-    loading.promise.then(
-      (loaded) => opened(loaded),
-      (error: Error) => loading.destroyed || failed(error),
-    );
-    return () => void loading.destroy();
+    let wanted = true;
+    const loading = import('./browserPdf/openPdf').then(({ openPdf }) => openPdf(uri, password));
+    loading
+      .then(({ promise }) => promise)
+      .then(
+        (loaded) => wanted && opened(loaded),
+        (error: Error) => wanted && failed(error),
+      );
+    return () => {
+      wanted = false;
+      loading.then((task) => task.destroy()).catch(() => undefined);
+    };
   }, [uri, password]);
 
   return (

@@ -1,8 +1,7 @@
-import { use, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Screen } from '../components/Screen';
 import { MissingBook } from '../features/books/MissingBook';
 import { PaywallInstead } from '../features/books/PaywallInstead';
-import { usePageTone } from '../features/pdf/pageTone';
 import { PdfDocument } from '../features/pdf/PdfDocument';
 import { usePdfFile } from '../features/pdf/pdfFiles';
 import { PdfUnavailable } from '../features/pdf/PdfUnavailable';
@@ -17,8 +16,6 @@ export function PdfScreen({ route }: ScreenProps<'Pdf'>): ReactElement {
   const traces = useCount('pdfPosition', bookId) + useCount('bookmark', bookId);
   const locked = useIsLocked()(bookId);
   const loaded = useLoaded('pdfPosition', 'bookmark');
-  // No white page may flash at someone reading in the dark.
-  use(usePageTone.loaded);
 
   if (!book) return <MissingBook />;
   if (locked) return <PaywallInstead />;

@@ -1,15 +1,11 @@
-import { lazy } from 'react';
 import type { PagesRoutes } from '../../routes/pages';
 import { EditPassageScreen } from '../../screens/EditPassageScreen';
 import { PassageScreen } from '../../screens/PassageScreen';
+import { PdfScreen } from '../../screens/PdfScreen';
 import { QuoteCaptureScreen } from '../../screens/QuoteCaptureScreen';
 import { QuotesScreen } from '../../screens/QuotesScreen';
 import { ReviewScreen } from '../../screens/ReviewScreen';
 import type { ScreenTable } from '../screenTable';
-
-const PdfScreen = lazy(async () => ({
-  default: (await import('../../screens/PdfScreen')).PdfScreen,
-}));
 
 export const pagesScreens: ScreenTable<PagesRoutes> = {
   Review: { component: ReviewScreen, path: 'books/:bookId/review', modal: true },
