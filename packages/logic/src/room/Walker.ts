@@ -84,7 +84,8 @@ export class Walker {
   }
 
   look(left: number, up: number): void {
-    if (this.route) this.putBack();
+    const turnedAway = Math.cos(this.pose.yaw + left) < Math.SQRT1_2;
+    if (this.route || turnedAway) this.putBack();
     const pitch = clamp(this.pose.pitch + up, -STEEPEST, STEEPEST);
     this.pose = { ...this.pose, yaw: this.pose.yaw + left, pitch };
   }

@@ -1,6 +1,6 @@
 import { roomColors, roomSize, translucent } from '@rafta/tokens';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
@@ -18,15 +18,33 @@ import { useRoom } from './useRoom';
 const ZOOM = 1.3;
 const UNDER_WORDS = [0, 0.7, 0.9].map((alpha) => translucent(roomColors.shadow, alpha));
 
+interface Props {
+  roomId: string;
+  width: number;
+}
+
+function StillRoom({ roomId, width, height }: Props & { height: number }): ReactElement {
+  const room = useRoom(roomId);
+  const camera = useCamera(room.layout, width, height);
+  return (
+    <>
+      <Scenery camera={camera} layout={room.layout} light={room.light} />
+      {room.objects.map((object) => (
+        <FloorObject key={object.id} camera={camera} room={room} object={object} />
+      ))}
+    </>
+  );
+}
+
 /** A glimpse of the room as it is now, which leads into it. */
-export function RoomPreview({ roomId, width }: { roomId: string; width: number }): ReactElement {
+export function RoomPreview({ roomId, width }: Props): ReactElement {
   const { t } = useTranslation('roomView');
   const { accent, size } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
-  const room = useRoom(roomId);
   const height = Math.max(roomSize.preview, width / 2);
-  const camera = useCamera(room.layout, width, height * ZOOM);
+  // The rest of the screen appears first.
+  const drawn = useDeferredValue(true, false);
   return (
     <Tappable onPress={() => navigation.navigate('RoomView', { roomId })} style={styles.card}>
       <View
@@ -37,10 +55,7 @@ export function RoomPreview({ roomId, width }: { roomId: string; width: number }
           { width, height: height * ZOOM, marginVertical: (height * (1 - ZOOM)) / 2 },
         ]}
       >
-        <Scenery camera={camera} layout={room.layout} light={room.light} />
-        {room.objects.map((object) => (
-          <FloorObject key={object.id} camera={camera} room={room} object={object} />
-        ))}
+        {drawn && <StillRoom roomId={roomId} width={width} height={height * ZOOM} />}
       </View>
       <View style={styles.foot}>
         <LinearGradient colors={UNDER_WORDS} style={StyleSheet.absoluteFill} />
@@ -56,7 +71,12 @@ export function RoomPreview({ roomId, width }: { roomId: string; width: number }
 }
 
 const useStyles = makeStyles(({ accent, colors, radius, size, space }) => ({
-  card: { overflow: 'hidden', marginVertical: space.sm, borderRadius: radius.lg },
+  card: {
+    overflow: 'hidden',
+    marginVertical: space.sm,
+    borderRadius: radius.lg,
+    backgroundColor: roomColors.walnut.dark,
+  },
   picture: { overflow: 'hidden', pointerEvents: 'none' },
   foot: {
     position: 'absolute',

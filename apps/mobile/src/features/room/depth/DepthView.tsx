@@ -1,4 +1,5 @@
 import { scaleAt } from '@rafta/logic/room';
+import { motion } from '@rafta/tokens';
 import { useCallback, useImperativeHandle, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
@@ -35,39 +36,36 @@ export function DepthView({
   useImperativeHandle(cameraRef, () => camera, [camera]);
   const { view, x, panned } = camera;
   const pace = scaleAt(view, GRIP_DEPTH);
-  const wasPan = useSharedValue(false);
+  const letGoAt = useSharedValue(-Infinity);
 
   const pan = usePanGesture({
     onBegin: () => {
       'worklet';
-      wasPan.set(false);
       panned.set(x.get());
     },
     onUpdate: ({ changeX }) => {
       'worklet';
-      wasPan.set(true);
       panned.set(clamp(panned.get() - changeX / pace, view.leftmost, view.rightmost));
     },
     onDeactivate: ({ velocityX }) => {
       'worklet';
+      letGoAt.set(Date.now());
       panned.set(
-        withDecay(
-          {
-            velocity: -velocityX,
-            velocityFactor: 1 / pace,
-            clamp: [view.leftmost, view.rightmost],
-          },
-          () => wasPan.set(false),
-        ),
+        withDecay({
+          velocity: -velocityX,
+          velocityFactor: 1 / pace,
+          clamp: [view.leftmost, view.rightmost],
+        }),
       );
     },
   });
   const openBookcase = useCallback(
     (bookcaseId: string) => {
       // A mouse that lets go after panning still clicks what is under it.
-      if (!wasPan.get()) navigation.navigate('Bookcase', { bookcaseId });
+      if (Date.now() - letGoAt.get() > motion.quick)
+        navigation.navigate('Bookcase', { bookcaseId });
     },
-    [navigation, wasPan],
+    [navigation, letGoAt],
   );
 
   const goesOn =

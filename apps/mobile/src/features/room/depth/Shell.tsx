@@ -4,7 +4,7 @@ import { memo, useMemo, type ReactElement } from 'react';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 import { rectangle } from '../art/shapes';
-import { Drawing, Shaded } from './paint';
+import { Drawing, Shaded, tenths } from './paint';
 import { level, surfacesOf, type Face, type Surface } from './surfaces';
 import type { Camera, Stretch } from './useCamera';
 
@@ -24,8 +24,8 @@ const Projected = memo(function Projected({
     for (const face of faces) {
       let command = 'M';
       for (const point of face) {
-        const left = Math.round(10 * screenX(view, at, point[0], point[2])) / 10;
-        d += `${command}${left} ${Math.round(10 * screenY(view, point[1], point[2])) / 10}`;
+        const left = tenths(screenX(view, at, point[0], point[2]));
+        d += `${command}${left} ${tenths(screenY(view, point[1], point[2]))}`;
         command = 'L';
       }
     }

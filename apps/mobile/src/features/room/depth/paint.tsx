@@ -30,11 +30,15 @@ export function Drawing({ frame, children }: { frame: Frame; children: ReactNode
   );
 }
 
+export function tenths(value: number): number {
+  'worklet';
+  return Math.round(10 * value) / 10;
+}
+
 export const pathOf = (...outlines: Outline[]): string =>
   outlines
     .map(
-      (points) =>
-        `M${points.map(([x, y]) => `${(x * CM).toFixed(1)} ${(-y * CM).toFixed(1)}`).join('L')}Z`,
+      (points) => `M${points.map(([x, y]) => `${tenths(x * CM)} ${tenths(-y * CM)}`).join('L')}Z`,
     )
     .join('');
 

@@ -1,5 +1,5 @@
 import { perspectiveOf, type Perspective, type RoomLayout } from '@rafta/logic/room';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import {
   clamp,
   useAnimatedReaction,
@@ -31,6 +31,12 @@ export function useCamera(layout: RoomLayout, width: number, height: number): Ca
     [layout.width, layout.height, width, height],
   );
   const panned = useSharedValue(view.start);
+  const lastStart = useRef(view.start);
+  // Until the reader pans, the view stays composed as the room or the window changes size.
+  useEffect(() => {
+    if (panned.get() === lastStart.current) panned.set(view.start);
+    lastStart.current = view.start;
+  }, [panned, view.start]);
   const x = useDerivedValue(() => clamp(panned.get(), view.leftmost, view.rightmost));
   return useMemo(() => ({ view, x, panned }), [view, x, panned]);
 }

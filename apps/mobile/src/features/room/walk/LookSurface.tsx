@@ -6,6 +6,7 @@ import {
   usePanGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
+import { focalLength } from './lens';
 import type { Walking } from './useWalker';
 
 const TAP_SLOP = 8;
@@ -16,14 +17,13 @@ interface Props {
   label: string;
   width: number;
   height: number;
-  /** From the eye to the screen, in points. */
-  focalLength: number;
   act: Walking['act'];
 }
 
 /** Lies over the picture: a drag looks around, and a tap reaches for a book. */
-export function LookSurface({ label, width, height, focalLength, act }: Props): ReactElement {
-  const turn = LOOK_GAIN / focalLength;
+export function LookSurface({ label, width, height, act }: Props): ReactElement {
+  const focal = focalLength(width, height);
+  const turn = LOOK_GAIN / focal;
   const look = usePanGesture({
     runOnJS: true,
     minDistance: TAP_SLOP,
@@ -34,9 +34,7 @@ export function LookSurface({ label, width, height, focalLength, act }: Props): 
     runOnJS: true,
     maxDistance: TAP_SLOP,
     onActivate: ({ x, y }) =>
-      act((walker) =>
-        walker.tap({ right: (x - width / 2) / focalLength, up: (height / 2 - y) / focalLength }),
-      ),
+      act((walker) => walker.tap({ right: (x - width / 2) / focal, up: (height / 2 - y) / focal })),
   });
   return (
     <GestureDetector gesture={useCompetingGestures(look, reach)}>

@@ -3,7 +3,6 @@ import { Canvas } from '@react-three/fiber';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MathUtils } from 'three';
 import { Measured } from '../../library/Measured';
 import { useRoomSounds } from '../../sounds/useRoomSounds';
 import { useRoom } from '../useRoom';
@@ -13,8 +12,7 @@ import { SIGHT } from './shaders/light';
 import { useWalker, type Target } from './useWalker';
 import { WalkControls } from './WalkControls';
 
-const CAMERA = { fov: 76, near: 0.12, far: SIGHT + 1 };
-const HALF_VIEW = Math.tan(MathUtils.degToRad(CAMERA.fov / 2));
+const CAMERA = { near: 0.12, far: SIGHT + 1 };
 const HAZE = roomColors.walnut.dark;
 
 /** The entry to all 3D code, which nothing imports except lazily. */
@@ -37,7 +35,7 @@ export default function Walk({ name, target }: { name: string; target: Target })
             label={t('walk.scene', { name })}
             width={width}
             height={height}
-            focalLength={height / 2 / HALF_VIEW}
+
             act={walking.act}
           />
         )}

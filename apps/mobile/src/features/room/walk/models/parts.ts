@@ -1,4 +1,3 @@
-import { range } from 'es-toolkit';
 import {
   BoxGeometry,
   BufferAttribute,
@@ -17,7 +16,6 @@ import {
   type BufferGeometry,
   type Vector3Tuple,
 } from 'three';
-import { RoundedBoxGeometry } from 'three/addons/geometries/RoundedBoxGeometry.js';
 import { mergeGeometries } from 'three/addons/utils/BufferGeometryUtils.js';
 import type { Layer, Outline } from '../../art/shapes';
 
@@ -60,7 +58,6 @@ export function part(shape: BufferGeometry, paint: Paint, placing: Placing = {})
     color.toArray(tints, 4 * index);
     tints[4 * index + 3] = placing.glow ?? 0;
   }
-  if (!shape.index) shape.setIndex(range(points.count));
   return placed(
     shape.deleteAttribute('uv').setAttribute('tint', new BufferAttribute(tints, 4)),
     placing,
@@ -79,15 +76,31 @@ export const block = (
   turn?: Vector3Tuple,
 ): Part => part(new BoxGeometry(...size), paint, { at, turn });
 
-export const padded = (
+/** A box with soft edges: a ball whose eighths are drawn apart. */
+export function padded(
   paint: Paint,
   size: Vector3Tuple,
   at: Vector3Tuple,
   turn?: Vector3Tuple,
-): Part => part(new RoundedBoxGeometry(...size, 2, 0.45 * Math.min(...size)), paint, { at, turn });
+): Part {
+  const radius = 0.45 * Math.min(...size);
+  const shape = new SphereGeometry(radius, 20, 11, Math.PI / 20);
+  const points = shape.getAttribute('position');
+  const apart = (value: number, length: number): number =>
+    value + Math.sign(Math.round(1e6 * value)) * (length / 2 - radius);
+  for (let index = 0; index < points.count; index += 1) {
+    points.setXYZ(
+      index,
+      apart(points.getX(index), size[0]),
+      apart(points.getY(index), size[1]),
+      apart(points.getZ(index), size[2]),
+    );
+  }
+  return part(shape, paint, { at, turn });
+}
 
 export function ball(paint: Paint, radii: Vector3Tuple, at: Vector3Tuple, more?: Placing): Part {
-  const rings = Math.max(...radii) > 0.08 ? 12 : 5;
+  const rings = Math.max(...radii) > 0.045 ? 12 : 4;
   return part(new SphereGeometry(1, 2 * rings, rings), paint, { at, scale: radii, ...more });
 }
 

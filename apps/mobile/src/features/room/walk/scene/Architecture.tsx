@@ -1,6 +1,6 @@
-import { ROOM } from '@rafta/logic/room';
+import { ROOM, RUG } from '@rafta/logic/room';
 import { useFrame } from '@react-three/fiber';
-import { useMemo, type ReactElement } from 'react';
+import { useLayoutEffect, useMemo, useRef, type ReactElement } from 'react';
 import { BoxGeometry, InstancedMesh, Matrix4, type BufferGeometry, type Material } from 'three';
 import type { FurnishedRoom } from '../../useRoom';
 import {
@@ -15,7 +15,9 @@ import { SIGHT } from '../shaders/light';
 import type { Materials } from './Materials';
 import { useOwned } from './useOwned';
 
-const MOST_IN_SIGHT = 10;
+/** How many metres the walker goes before the copies in sight are chosen again. */
+const SLACK = 2;
+const MOST_IN_SIGHT = Math.ceil((2 * (SIGHT + SLACK)) / RUG.width);
 /** After all else, so that no wall is shaded only to be covered. */
 const LAST = 1;
 
@@ -31,10 +33,14 @@ function Repeated({ model, material, places }: RepeatedProps): ReactElement {
   const mesh = useOwned(
     useMemo(() => new InstancedMesh(model, material, MOST_IN_SIGHT), [model, material]),
   );
-  useFrame(({ camera }) => {
-    const near = places
-      .filter((x) => Math.abs(x - camera.position.x) < SIGHT + 1)
-      .slice(0, MOST_IN_SIGHT);
+  const placedFrom = useRef(Infinity);
+  useLayoutEffect(() => {
+    placedFrom.current = Infinity;
+  }, [mesh, places]);
+  useFrame(({ camera: { position } }) => {
+    if (Math.abs(position.x - placedFrom.current) < SLACK) return;
+    placedFrom.current = position.x;
+    const near = places.filter((x) => Math.abs(x - position.x) < SIGHT + SLACK);
     const matrix = new Matrix4();
     near.forEach((x, index) => mesh.setMatrixAt(index, matrix.setPosition(x, 0, 0)));
     mesh.count = near.length;

@@ -83,7 +83,7 @@ export class Materials {
     pulled.value.set(book?.x ?? NOWHERE, book?.y ?? NOWHERE, pull);
     time.value += flickerSeconds;
     // Two windows to either side light the room. Any others are lost in the haze.
-    const last = layout.windows.findLastIndex((x) => x < pose.x);
+    const last = layout.windows.filter((x) => x < pose.x).length - 1;
     windows.value.fromArray([-1, 0, 1, 2].map((nth) => layout.windows[last + nth] ?? NOWHERE));
   }
 

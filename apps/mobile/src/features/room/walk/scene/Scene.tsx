@@ -2,7 +2,9 @@ import type { Walker } from '@rafta/logic/room';
 import { useFrame, useThree } from '@react-three/fiber';
 import { memo, useLayoutEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import type { PerspectiveCamera } from 'three';
 import type { FurnishedRoom } from '../../useRoom';
+import { verticalView } from '../lens';
 import { Architecture } from './Architecture';
 import { Furniture } from './Furniture';
 import { Materials } from './Materials';
@@ -23,6 +25,8 @@ interface Props {
 /** Draws on demand: each frame asks for the next only while the walker is still moving. */
 export const Scene = memo(function Scene({ room, walker, onStep }: Props): ReactElement {
   const invalidate = useThree((state) => state.invalidate);
+  const camera = useThree((state) => state.camera as PerspectiveCamera);
+  const { width, height } = useThree((state) => state.size);
   const reduced = useReducedMotion();
   const materials = useOwned(useMemo(() => new Materials(), []));
   const wasMoving = useRef(false);
@@ -32,8 +36,13 @@ export const Scene = memo(function Scene({ room, walker, onStep }: Props): React
     invalidate();
   }, [materials, room, invalidate]);
 
+  useLayoutEffect(() => {
+    camera.fov = verticalView(width, height);
+    camera.updateProjectionMatrix();
+  }, [camera, width, height]);
+
   // A negative priority runs first, so that the parts below see where the camera now is.
-  useFrame(({ camera }, delta) => {
+  useFrame((_, delta) => {
     const seconds = wasMoving.current ? Math.min(delta, LONGEST_FRAME) : FIRST_FRAME;
     const { moving, takenId } = walker.advance(seconds);
     const { x, y, z, yaw, pitch } = walker.pose;

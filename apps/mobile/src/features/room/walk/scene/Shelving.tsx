@@ -16,7 +16,7 @@ function Nearby({ layout, length, reach, material, build }: Recipe): ReactElemen
       [layout, length, reach, material, build],
     ),
   );
-  useFrame(({ camera }) => stretches.follow(camera.position.x));
+  useFrame(({ camera }) => stretches.follow(camera.position));
   return <primitive object={stretches.group} />;
 }
 

@@ -1,4 +1,4 @@
-import { ROOM, type RoomLayout } from '@rafta/logic/room';
+import { JOINERY, ROOM, type FloorPoint, type RoomLayout } from '@rafta/logic/room';
 import { Box3, Group, Mesh, Sphere, Vector3, type BufferGeometry, type Material } from 'three';
 
 export interface Recipe {
@@ -17,8 +17,9 @@ export class Stretches {
 
   constructor(private readonly recipe: Recipe) {}
 
-  follow(x: number): void {
-    const { layout, length, reach } = this.recipe;
+  follow({ x, z }: FloorPoint): void {
+    const { layout, length } = this.recipe;
+    const reach = Math.sqrt(Math.max(0, this.recipe.reach ** 2 - (z - JOINERY.front) ** 2));
     const first = Math.floor(Math.max(0, x - reach) / length);
     const last = Math.floor(Math.min(layout.width, x + reach) / length);
     for (const [index, mesh] of this.built) {
