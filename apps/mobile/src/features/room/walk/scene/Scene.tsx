@@ -57,7 +57,9 @@ export const Scene = memo(function Scene({ room, walker, onStep }: Props): React
   return (
     <>
       <Architecture room={room} materials={materials} />
-      <Shelving layout={room.layout} materials={materials} />
+      <Shelving kind="timber" layout={room.layout} materials={materials} />
+      <Shelving kind="books" layout={room.layout} materials={materials} />
+      <Shelving kind="letters" layout={room.layout} materials={materials} />
       {room.objects.map((object) => (
         <Furniture
           key={object.id}

@@ -1,58 +1,34 @@
 import { booksBetween, type RoomLayout } from '@rafta/logic/room';
 import { useFrame } from '@react-three/fiber';
+import { flow } from 'es-toolkit';
 import { useMemo, type ReactElement } from 'react';
 import { bindingsOf, titlesOf } from '../models/books';
 import { timberBetween } from '../models/timber';
 import { LEGIBLE } from '../shaders/books';
 import { SIGHT } from '../shaders/light';
 import type { Materials } from './Materials';
-import { Stretches, type Recipe } from './Stretches';
+import { Stretches } from './Stretches';
 import { useOwned } from './useOwned';
 
-function Nearby({ layout, length, reach, material, build }: Recipe): ReactElement {
+const KINDS = {
+  timber: { length: SIGHT, reach: SIGHT, build: timberBetween },
+  books: { length: SIGHT / 2, reach: SIGHT, build: flow(booksBetween, bindingsOf) },
+  letters: { length: LEGIBLE / 2, reach: LEGIBLE, build: flow(booksBetween, titlesOf) },
+};
+
+interface Props {
+  kind: keyof typeof KINDS;
+  layout: RoomLayout;
+  materials: Materials;
+}
+
+export function Shelving({ kind, layout, materials }: Props): ReactElement {
   const stretches = useOwned(
     useMemo(
-      () => new Stretches({ layout, length, reach, material, build }),
-      [layout, length, reach, material, build],
+      () => new Stretches({ ...KINDS[kind], layout, material: materials[kind] }),
+      [kind, layout, materials],
     ),
   );
   useFrame(({ camera }) => stretches.follow(camera.position));
   return <primitive object={stretches.group} />;
-}
-
-const bindings: Recipe['build'] = (...stretch) => bindingsOf(booksBetween(...stretch));
-const titles: Recipe['build'] = (...stretch) => titlesOf(booksBetween(...stretch));
-
-export function Shelving({
-  layout,
-  materials,
-}: {
-  layout: RoomLayout;
-  materials: Materials;
-}): ReactElement {
-  return (
-    <>
-      <Nearby
-        layout={layout}
-        length={SIGHT}
-        reach={SIGHT}
-        material={materials.timber}
-        build={timberBetween}
-      />
-      <Nearby
-        layout={layout}
-        length={SIGHT / 2}
-        reach={SIGHT}
-        material={materials.books}
-        build={bindings}
-      />
-      <Nearby
-        layout={layout}
-        length={LEGIBLE / 2}
-        reach={LEGIBLE}
-        material={materials.letters}
-        build={titles}
-      />
-    </>
-  );
 }

@@ -1,7 +1,7 @@
 import { JOINERY, ROOM, type FloorPoint, type RoomLayout } from '@rafta/logic/room';
 import { Box3, Group, Mesh, Sphere, Vector3, type BufferGeometry, type Material } from 'three';
 
-export interface Recipe {
+interface Recipe {
   layout: RoomLayout;
   /** In metres: how long a stretch is, and how near the walker it must come to be built. */
   length: number;

@@ -65,6 +65,8 @@ void main() {
   if (n.z > 0.5) {
     color = mix(cloth, stamp.rgb, 0.42 * rules + 0.5 * stroke * (1.0 - legibility()));
     color *= 1.0 - 0.62 * pow(abs(across) + 0.001, 5.0) + 0.25 * (1.0 - smoothstep(0.0, 0.4, abs(across + 0.55)));
+    vec2 inset = 0.5 * size - abs(middle);
+    color += ${colorVector(roomColors.lamp.base)} * 1.6 * max(focus, 0.0) * (1.0 - smoothstep(0.4, 1.8, min(inset.x, inset.y)));
     facing = normalize(vec3(0.5 * across, 0.0, 1.0));
   } else if (n.y > 0.5 && abs(across) < 0.84 && local.z < 0.97) {
     color = ${colorVector(roomColors.linen.base)} * mix(0.08, 0.75, local.z * local.z);
