@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Skeleton } from '../../../components/Skeleton';
 import { makeStyles, useLayout, useTheme } from '../../../theme';
@@ -16,7 +16,10 @@ export function ReadingOverview({ onChooseBook }: { onChooseBook: () => void }):
   const { aspect, radius, size } = useTheme();
   const styles = useStyles();
   const isWide = useLayout().contentWidth > size.readable;
-  if (!useReading().loaded) {
+  const { loaded } = useReading();
+  // The tap is answered with the books and the goal; what lies below them follows.
+  const isWhole = useDeferredValue(loaded, false);
+  if (!loaded) {
     return (
       <>
         <Skeleton width={size.coverStrip} height={size.coverStrip / aspect.cover} />
@@ -33,12 +36,12 @@ export function ReadingOverview({ onChooseBook }: { onChooseBook: () => void }):
         <View style={column}>
           <TodayCard />
           <YearInvitation />
-          <PeriodFigures />
+          {isWhole && <PeriodFigures />}
         </View>
         <View style={column}>
-          <ReadingCalendar />
-          <WeeklyTrend />
-          <RecentSessions />
+          {isWhole && <ReadingCalendar />}
+          {isWhole && <WeeklyTrend />}
+          {isWhole && <RecentSessions />}
         </View>
       </View>
     </>
