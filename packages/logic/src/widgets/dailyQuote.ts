@@ -1,5 +1,5 @@
 import type { Row } from '@rafta/types';
-import { groupBy, sortBy } from 'es-toolkit';
+import { groupBy, memoize } from 'es-toolkit';
 import { instantAt, type Day, type Today } from '../reading';
 import type { Library } from '../sync';
 
@@ -8,16 +8,16 @@ type QuoteOn = (day: Day) => Quote | undefined;
 
 /** Goes round in the order of the ids, which is a shuffle that every device agrees on. */
 function inTurn(quotes: readonly Quote[]): QuoteOn {
-  // Only the few groups that a day falls in are ever sorted.
-  const groups = sortBy(Object.entries(groupBy(quotes, ({ id }) => id.slice(0, 2))), ['0']);
-  return (day) => {
+  // Grouped by first letter, so that only the group that a day falls in is sorted.
+  const groups = Object.values(groupBy(quotes, ({ id }) => id.charCodeAt(0)));
+  return memoize((day: Day) => {
     let place = day % quotes.length;
-    for (const [, group] of groups) {
-      if (place < group.length) return sortBy(group, ['id'])[place];
+    for (const group of groups) {
+      if (place < group.length) return group.sort((a, b) => (a.id < b.id ? -1 : 1))[place];
       place -= group.length;
     }
     return undefined;
-  };
+  });
 }
 
 const chosen = new WeakMap<object, { dawn: string; quoteOn: QuoteOn }>();

@@ -2,6 +2,7 @@ import { percentRead } from '@rafta/logic/books';
 import type { GoalStanding } from '@rafta/logic/reading';
 import type { WidgetCard } from '@rafta/logic/widgets';
 import type { Book, Row } from '@rafta/types';
+import { memoize } from 'es-toolkit';
 import { i18n } from '../../i18n';
 import { formatPercent } from '../../i18n/format';
 import { capitals, shortened, TITLE_LENGTH } from './words';
@@ -11,8 +12,14 @@ const BLANK = { detail: '', note: '', figure: '', percent: null, link: 'rafta://
 
 const t = i18n.getFixedT(null, 'widgets');
 
+const captionsIn = memoize((_language: string) => ({
+  book: capitals(t('book.caption')),
+  goal: capitals(t('goal.caption')),
+  quote: capitals(t('quote.caption')),
+}));
+
 export function bookCard(book: Book | undefined): WidgetCard {
-  const caption = capitals(t('book.caption'));
+  const caption = captionsIn(i18n.language).book;
   if (!book) return { ...BLANK, caption, headline: t('book.none'), detail: t('book.choose') };
   const { currentPage: page, pageCount } = book;
   const percent = percentRead(book);
@@ -31,7 +38,7 @@ export function goalCard({ minutes, dailyMinutes, met, streakDays }: GoalStandin
   const goal = Math.max(1, dailyMinutes);
   return {
     ...BLANK,
-    caption: capitals(t('goal.caption')),
+    caption: captionsIn(i18n.language).goal,
     headline: t('goal.progress', { minutes, goal }),
     detail: met ? t('goal.met') : t('goal.left', { minutes: goal - minutes }),
     note: streakDays > 0 ? t('goal.streak', { days: streakDays }) : t('goal.noStreak'),
@@ -41,7 +48,7 @@ export function goalCard({ minutes, dailyMinutes, met, streakDays }: GoalStandin
 }
 
 export function quoteCard(quote: Row<'quote'> | undefined, book: Book | undefined): WidgetCard {
-  const card = { ...BLANK, caption: capitals(t('quote.caption')) };
+  const card = { ...BLANK, caption: captionsIn(i18n.language).quote };
   if (!quote || !book) {
     return { ...card, headline: t('quote.none'), detail: t('quote.add'), link: 'rafta://quotes' };
   }

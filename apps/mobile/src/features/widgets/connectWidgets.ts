@@ -36,13 +36,12 @@ async function updateWidgets(): Promise<void> {
   );
 }
 
-/** A press leaves the inbox only once the stored timer holds it. */
+/** Any change to the timer first stores the presses that wait. Those that add nothing just go. */
 async function takeInPresses(): Promise<void> {
   const presses = await readTimerPresses();
-  const isBehind = ({ timer } = useTimer.getState()): boolean =>
-    withPresses(timer, presses) !== timer;
-  if (isBehind()) await amendTimer((timer) => withPresses(timer, presses) ?? timer);
-  if (!isBehind()) await removeTimerPresses(presses);
+  const { timer } = useTimer.getState();
+  if (withPresses(timer, presses) === timer) await removeTimerPresses(presses);
+  else await amendTimer((caughtUp) => caughtUp);
 }
 
 async function updateActivity(): Promise<void> {

@@ -3,7 +3,7 @@ import { hueOf } from '@rafta/logic/shelving';
 import type { Library } from '@rafta/logic/sync';
 import { dailyQuotes, SNAPSHOT_VERSION, type WidgetSnapshot } from '@rafta/logic/widgets';
 import { accentTone, coverColors, type AccentName } from '@rafta/tokens';
-import { pick, range } from 'es-toolkit';
+import { memoize, pick, range } from 'es-toolkit';
 import { bookCard, goalCard, quoteCard } from './cards';
 
 /** Today and the week ahead. Yesterday too, because travelling west can turn the date back. */
@@ -23,6 +23,8 @@ export function snapshotOf(
 ): WidgetSnapshot {
   const book = library.row('book', timedBookId) ?? currentBooks(library)[0];
   const quoteOn = dailyQuotes(library, today);
+  // Most of the days ahead stand alike, and translating is the slowest part of the work.
+  const goalCardOnce = memoize(goalCard, { getCacheKey: (standing) => JSON.stringify(standing) });
   return {
     version: SNAPSHOT_VERSION,
     accent: { dark: accentTone(accent, 'dark').text, light: accentTone(accent, 'light').text },
@@ -34,7 +36,7 @@ export function snapshotOf(
       const quote = quoteOn(day);
       return {
         date,
-        goal: goalCard(goalStanding(library, { ...today, day, date })),
+        goal: goalCardOnce(goalStanding(library, { ...today, day, date })),
         quote: quoteCard(quote, quote && library.row('book', quote.bookId)),
       };
     }),
