@@ -17,6 +17,9 @@ async function testRulesAndServer(): Promise<void> {
   return runTool('vitest run --project rules --project sqlite');
 }
 
+const testApp = (platform: string, only = ''): Promise<void> =>
+  runTool(`jest ${only}`, { cwd: fromRoot('apps/mobile'), env: { RAFTA_PLATFORM: platform } });
+
 async function testInBrowser(): Promise<void> {
   if (!findChromium()) installPackage('chromium');
   if (!findChromium()) await runTool('playwright install chromium');
@@ -29,7 +32,8 @@ const STEPS: Record<string, () => Promise<void>> = {
   Lint: () => runTool('npm run -s lint'),
   Types: () => runTool('npm run -s typecheck'),
   'Rules and server': testRulesAndServer,
-  App: () => runTool('jest', { cwd: fromRoot('apps/mobile') }),
+  'App on iOS': () => testApp('ios'),
+  'App on Android': () => testApp('android', 'tests/phone/'),
   Browser: testInBrowser,
 };
 

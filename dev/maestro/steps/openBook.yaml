@@ -1,0 +1,5 @@
+appId: app.rafta
+---
+- openLink: rafta://books
+- scrollUntilVisible: { element: '.*${TITLE}.*' }
+- tapOn: .*${TITLE}.*

@@ -1,0 +1,4 @@
+appId: app.rafta
+---
+- tapOn: Start timer
+- runFlow: stopTimer.yaml

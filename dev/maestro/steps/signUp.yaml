@@ -1,0 +1,18 @@
+appId: app.rafta
+---
+- evalScript: ${output.nickname = 'okur' + Date.now()}
+- evalScript: ${output.email = output.nickname + '@rafta.test'}
+- launchApp: { clearState: true, clearKeychain: true }
+- tapOn: Continue with e-mail
+- tapOn: E-mail address
+- inputText: ${output.email}
+- tapOn: Send code
+- assertVisible: Check your inbox
+- runScript: readCode.js
+- inputText: ${output.code}
+- tapOn: Nickname
+- inputText: ${output.nickname}
+- scrollUntilVisible: { element: I accept the community rules }
+- tapOn: I accept the community rules
+- tapOn: Open my library
+- assertVisible: Create your first room
