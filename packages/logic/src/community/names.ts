@@ -5,14 +5,14 @@ export const nameKey = (name: string): string => foldedWords(name).sort().join('
 
 // These are part of no harmless word, so they count wherever they stand.
 const OFFENSIVE_ANYWHERE =
-  /fuck|nigger|faggot|asshole|bitch|whore(?!a)|cocksuck|dickhead|bullshit|shithead|porno|pedophil|orospu|siktir|sikeyim|sikerim|amcik|aminako|yarrak|dalyarak|pezevenk|gotveren|kaltak|pedofil|serefsiz/;
+  /fuck|nigger|faggot|asshole|bitch|whore(?!a)|cocksuck|dickhead|bullshit|shithead|porno|pedophil|orospu|^(ha)?siktir|sikeyim|sikerim|amcik|aminako|yarrak|dalyarak|pezevenk|gotveren|kaltak|pedofil|serefsiz/;
 
 // These also stand inside harmless words (Scunthorpe, klasik, Nazife), so they count only alone.
 const OFFENSIVE_WORD =
-  /^(cunts?|shit|sluts?|nigga|rapist|retard|wanker|porn|nazi|hitler|amk|ibne|kahpe|gavat|yavsak|surtuk|sikik|sikis|sikici|yarak)$/;
+  /^(cunts?|shit|sluts?|nigga|rapist|retard|wanker|porn|nazi|hitler|amk|ibne|kahpe|gavat|yavsak|surtuk|yarak)$/;
 
-// Without their accents these are harmless: sık, got, pic.
-const OFFENSIVE_AS_SPELLED = /(^|\P{L})(sik|göt|piç|puşt)($|\P{L})/u;
+// Without their accents these are harmless: sıkıcı, got, pic.
+const OFFENSIVE_AS_SPELLED = /(^|\P{L})(sik|sikik|sikiş|sikici|göt|piç|puşt)($|\P{L})/u;
 
 const STAFF_ANYWHERE =
   /^admin|moderator|moderasyon|administrator|yonetici|^rafta(app|team|ekib|ekip|staff|support|destek|official|resmi|help|yardim)/;

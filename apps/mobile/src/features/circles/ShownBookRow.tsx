@@ -33,7 +33,7 @@ export function ShownBookRow({ book, lines, onPress, children }: Props): ReactEl
             {line}
           </Text>
         ))}
-        {children}
+        {children ? <View style={{ paddingTop: space.xs }}>{children}</View> : null}
       </View>
     </Tappable>
   );

@@ -12,7 +12,8 @@ export function useLocationText(bookId: string): string {
   return loan ? `${t('lentTo', { name: loan.borrowerName })} · ${place}` : place;
 }
 
-function usePlaceText(bookId: string): string {
+/** The place alone, for where the loan has already been shown. */
+export function usePlaceText(bookId: string): string {
   const { t } = useTranslation('library');
   const place = locate(useShelving(), bookId);
   const path = shelfPath(t, place);

@@ -84,7 +84,6 @@ export const en = {
   inbox: {
     title: 'Inbox',
     fresh: 'Inbox, {{count}} new',
-    count: '{{count}} new',
     requests: 'Follow requests',
     recent: 'Recent',
     new: 'New',
@@ -211,7 +210,6 @@ export const tr: typeof en = {
   inbox: {
     title: 'Gelen kutusu',
     fresh: 'Gelen kutusu, {{count}} yeni',
-    count: '{{count}} yeni',
     requests: 'Takip istekleri',
     recent: 'Son gelenler',
     new: 'Yeni',

@@ -7,8 +7,9 @@ import { View } from 'react-native';
 import { ContainerRow } from '../../../components/ContainerRow';
 import { IconButton } from '../../../components/IconButton';
 import { useTheme } from '../../../theme';
-import { useLocationText } from '../../library/useLocationText';
+import { usePlaceText } from '../../library/useLocationText';
 import { useShowOnShelf } from '../../library/useShowOnShelf';
+import { useOpenLoan } from '../../loans/useOpenLoan';
 import type { BookPartProps } from './bookPart';
 
 /** Sits right under the figures, sharing their hairline. */
@@ -17,9 +18,10 @@ export function BookPlace({
   locked,
   onMove,
 }: BookPartProps & { onMove: () => void }): ReactElement {
-  const { t } = useTranslation(['bookDetail', 'library']);
+  const { t } = useTranslation(['bookDetail', 'library', 'loans']);
   const { space } = useTheme();
-  const place = useLocationText(book.id);
+  const place = usePlaceText(book.id);
+  const lent = useOpenLoan(book.id) && t('loans:away');
   const showOnShelf = useShowOnShelf();
   return (
     <View style={{ marginTop: -space.section }}>
@@ -28,7 +30,7 @@ export function BookPlace({
           icon={MapPin}
           tone="accent"
           title={place}
-          meta={t('place.show')}
+          meta={[lent, t('place.show')]}
           onPress={() => showOnShelf(book.id)}
           trailing={
             !locked && (

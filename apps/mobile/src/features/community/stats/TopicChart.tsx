@@ -34,9 +34,9 @@ export function TopicChart({ topics }: { topics: Ranked[] }): ReactElement {
             maxValue={bars[0]?.readers}
             width={width}
             height={size.heroOverlap}
-            barWidth={width / ACCENT_NAMES.length - space.md}
+            barWidth={(width - space.sm) / ACCENT_NAMES.length - space.md}
             spacing={space.md}
-            initialSpacing={space.inline}
+            initialSpacing={0}
             endSpacing={0}
             barBorderTopLeftRadius={radius.xs}
             barBorderTopRightRadius={radius.xs}
@@ -66,7 +66,7 @@ export function TopicChart({ topics }: { topics: Ranked[] }): ReactElement {
 
 const useStyles = makeStyles(({ radius, size, space }) => ({
   chart: { gap: space.sm },
-  plot: { height: size.heroOverlap + space.xxl, overflow: 'hidden', pointerEvents: 'none' },
+  plot: { height: size.heroOverlap + space.xl, overflow: 'hidden', pointerEvents: 'none' },
   topic: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   swatch: { width: size.dot, height: size.dot, borderRadius: radius.round },
   name: { flex: 1 },

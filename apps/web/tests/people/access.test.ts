@@ -1,0 +1,60 @@
+import { listCircles } from '@rafta/types/endpoints/circles';
+import { expect, it } from 'vitest';
+import { loadRouteFiles } from '../../../../dev/server/routes';
+import { GET as refusal } from '../../src/server/http/otherMethods';
+import { unknownPath } from '../../src/server/http/unknownPath';
+import { serverForFile } from '../support/useServer';
+import { ACCESS } from './accessTable';
+import { accessWorld, LENT_TITLE, PRIVATE, SHARED_TITLE } from './accessWorld';
+
+const server = await serverForFile();
+
+const SERVED = new Map(
+  (await loadRouteFiles())
+    .filter(({ path }) => path.startsWith('/api/'))
+    .flatMap(({ path, handlers }) =>
+      Object.entries(handlers)
+        .filter(([, handler]) => handler !== refusal && handler !== unknownPath)
+        .map(([method, { endpoint }]) => [`${method} ${endpoint?.path ?? path}`, endpoint]),
+    ),
+);
+
+function secretsFrom(role, { subject, host, circle, callers }) {
+  const others = [subject, host, ...Object.values(callers)].filter((one) => one !== callers[role]);
+  const identity = ({ id, nickname }) => [id, nickname];
+  return [
+    PRIVATE,
+    circle.inviteCode,
+    ...others.flatMap(({ email }) => email ?? []),
+    ...(role === 'member' ? [] : [SHARED_TITLE, LENT_TITLE]),
+    ...(['blocked', 'suspended', 'noToken'].includes(role) ? identity(subject) : []),
+    ...(role === 'suspended' ? [] : identity(callers.suspended)),
+  ];
+}
+
+it('has a row for every route, and no other', () => {
+  expect(Object.keys(ACCESS).sort()).toEqual([...SERVED.keys()].sort());
+});
+
+it.each(Object.entries(ACCESS))('%s', async (route, [expected, requestIn, shownToMember]) => {
+  const world = await accessWorld(server);
+  const request = { params: world.params, ...(await requestIn?.(world)) };
+
+  const outcomes = [];
+  for (const [role, { call }] of Object.entries(world.callers)) {
+    const [outcome, reply] = await call(SERVED.get(route), request).then(
+      (answer) => ['ok', JSON.stringify(answer ?? null)],
+      (error) => [error.code, error.message],
+    );
+    outcomes.push(outcome);
+    for (const secret of secretsFrom(role, world)) expect(reply, role).not.toContain(secret);
+    if (role === 'member' && shownToMember) expect(reply).toContain(shownToMember(world));
+  }
+  expect(outcomes).toEqual(expected);
+
+  const { subject, lent, params } = world;
+  expect(await subject.fieldsOf(lent)).toMatchObject({ title: LENT_TITLE });
+  expect((await subject.call(listCircles)).circles).toMatchObject([
+    { name: world.circle.name, sharedByMe: { shelf: [params.itemId] } },
+  ]);
+});

@@ -1,0 +1,101 @@
+import { expect, test } from './support/fixtures';
+import { furnish } from './support/furnish';
+
+const tap = (within, name) => within.getByRole('button', { name, exact: true }).tap();
+const shown = (page, text) => page.getByText(text).filter({ visible: true });
+
+test('a book is shared, lent, accepted and returned between two members', async ({
+  page,
+  reader,
+  newReader,
+  newDevice,
+}) => {
+  const home = furnish([['Huzur'], ['Günlük']]);
+  await reader.seed(home.edits);
+  await page.goto('/circles');
+  await tap(page, 'Create a circle');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Perşembe');
+  await tap(page, 'Create');
+  const code = await page.getByTestId('invite-code').innerText();
+  await tap(page, 'Share my books');
+  const shared = page.waitForResponse('**/shares/shelf/*');
+  await page.getByRole('switch', { name: 'Shelf 1' }).tap();
+  await shared;
+
+  const borrower = await newReader();
+  const name = borrower.user.nickname;
+  const { page: theirs } = await newDevice({ reader: borrower, language: 'tr' });
+  await theirs.goto(`/circles?code=${code}`);
+  await tap(theirs, 'Katıl');
+  await expect(theirs.getByRole('button', { name: 'Huzur' })).toBeVisible();
+  await theirs.getByRole('searchbox').fill('gunluk');
+  await expect(theirs.getByText('Eşleşen kitap yok')).toBeVisible();
+
+  await page.goto(`/books/${home.idOf('Huzur')}`);
+  await tap(page, 'Lend');
+  await page.getByRole('radio', { name }).tap();
+  const lent = page.waitForResponse((reply) => reply.request().postData()?.includes(name) ?? false);
+  await tap(page.getByRole('dialog'), 'Lend');
+  await expect(page.getByText('NOT ACCEPTED YET')).toBeVisible();
+  await lent;
+
+  await theirs.goto('/inbox');
+  await theirs.getByRole('button', { name: 'sana “Huzur” kitabını ödünç verdi' }).tap();
+  await tap(theirs, 'Onayla');
+  await tap(theirs, 'Geri ver');
+  await page.reload();
+  await expect(page.getByText('ACCEPTED', { exact: true })).toBeVisible();
+
+  await tap(theirs, 'Geri verdim');
+  await expect(theirs.getByText('Bütün kitaplar evde')).toBeVisible();
+  await page.goto('/loans');
+  await expect(page.getByRole('heading', { name: 'RETURNED' })).toBeVisible();
+  await expect(page.getByText(`Lent to ${name}`)).toBeVisible();
+});
+
+test('a book lent offline to a neighbour keeps its place, falls due, and keeps its history', async ({
+  page,
+  context,
+  device,
+  reader,
+}) => {
+  const home = furnish([['Cemile', 'Huzur', 'Yaban']]);
+  const place = 'Salon › Pencere yanı › Shelf 1, 2nd from the left';
+  await reader.seed(home.edits);
+  await context.grantPermissions(['notifications']);
+  await page.clock.install({ time: '2027-01-05T12:00:00+03:00' });
+  await page.goto(`/books/${home.idOf('Huzur')}`);
+  await expect(shown(page, place)).toBeVisible();
+  await device.goOffline();
+
+  await tap(page, 'Lend');
+  const sheet = page.getByRole('dialog');
+  await tap(sheet, 'Lend');
+  await expect(sheet.getByText('Enter a name')).toBeVisible();
+  await sheet.getByRole('textbox', { name: 'Who is borrowing it?' }).fill('Komşu Deniz');
+  await sheet.getByLabel('Due back', { exact: true }).fill('2027-01-19');
+  await sheet.getByRole('switch', { name: 'Remind me' }).tap();
+  await tap(sheet, 'Lend');
+  await expect(page.getByText('14 DAYS LEFT')).toBeVisible();
+
+  await page.evaluate(() => {
+    ServiceWorkerRegistration.prototype.showNotification = async (title, { body }) => {
+      window.reminders = [...(window.reminders ?? []), `${title}: ${body}`];
+    };
+  });
+  await page.clock.fastForward(15 * 86_400_000);
+  await expect
+    .poll(() => page.evaluate(() => window.reminders))
+    .toContain('Huzur: Due back today from Komşu Deniz.');
+
+  await page.goto(home.path);
+  await expect(page.getByLabel(/Huzur.*lent/i)).toBeVisible();
+  await page.goto('/search');
+  await page.getByRole('searchbox').fill('huzur');
+  await page.getByText(`Lent to Komşu Deniz · ${place}`).tap();
+  await expect(page.getByText('1 DAY LATE')).toBeVisible();
+  await tap(page, 'Mark as returned');
+  await expect(shown(page, place)).toBeVisible();
+  await page.getByRole('button', { name: 'Loan history' }).tap();
+  await expect(page.getByText('5 January 2027 – 20 January 2027')).toBeVisible();
+});
