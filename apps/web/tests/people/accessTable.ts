@@ -62,9 +62,11 @@ export const ACCESS = {
   'GET /api/catalogue/search': [signedIn(ok), () => ({ query: { q: 'huzur' } })],
   'POST /api/shop-pages': [
     signedIn(ok),
-    body({
-      url: 'https://shop.invalid/huzur',
-      html: '<title>Huzur</title><meta property="product:price:amount" content="120">',
+    ({ standInsUrl }) => ({
+      body: {
+        url: `${standInsUrl}/huzur`,
+        html: '<title>Huzur</title><meta property="product:price:amount" content="120">',
+      },
     }),
   ],
   'POST /api/media/covers': [signedIn(ok), body(picture)],

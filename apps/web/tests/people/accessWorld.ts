@@ -61,5 +61,5 @@ export async function accessWorld(server) {
 
   const noToken = { call: callerFor(server.url) };
   const callers = { stranger, member, blocked, suspended, moderator, noToken };
-  return { family, subject, host, circle, lent, params, callers };
+  return { family, subject, host, circle, lent, params, callers, standInsUrl: server.mailboxUrl };
 }

@@ -30,7 +30,11 @@ export function LendSheet({ book, loan, visible, onClose }: Props): ReactElement
     dueAt: loan?.dueAt ?? null,
     remind: loan?.remind ?? false,
   };
-  const form = useForm<LoanForm>({ resolver: zodResolver(loanFormSchema), values: initial });
+  const form = useForm<LoanForm>({
+    resolver: zodResolver(loanFormSchema),
+    values: initial,
+    resetOptions: { keepDirtyValues: true },
+  });
   const { errors, isDirty, isSubmitted } = form.formState;
   const values = form.watch();
 
@@ -61,7 +65,7 @@ export function LendSheet({ book, loan, visible, onClose }: Props): ReactElement
       message={book.title}
       dirty={isDirty}
       onClose={onClose}
-      onHidden={() => form.reset()}
+      onHidden={() => form.reset(initial, { keepDirtyValues: false })}
       footer={
         <BusyButton
           label={t(loan ? 'common:save' : 'form.lend')}

@@ -36,8 +36,9 @@ export function SignInForm({
   const { signIn } = words;
 
   async function advance(form: FormData): Promise<void> {
-    const { email, code } = { ...typed, [step]: String(form.get(step)) };
-    setTyped({ email, code });
+    const filled = { ...typed, [step]: String(form.get(step)) };
+    const { email, code } = filled;
+    setTyped(filled);
     if (step === 'email') {
       if (await send(requestCode, { body: { email, language } })) setStep('code');
     } else if (await send(staffSignIn, { body: { email, code: code.replace(/\s/g, '') } })) {

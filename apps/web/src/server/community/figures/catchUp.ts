@@ -1,7 +1,7 @@
+import { setTimeout as rest } from 'node:timers/promises';
 import { and, eq, gt, isNotNull, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { builtOnce } from '../../db/builtOnce';
-import type { Database } from '../../db/database';
 import { readers } from '../../db/tables/account';
 import { libraries } from '../../db/tables/sync';
 import type { Job } from '../../jobs/scheduler';
@@ -11,6 +11,8 @@ const READERS_A_ROUND = 100;
 const SMALL_SERVER_READERS = 500;
 const REQUEST_PATIENCE_MS = 2000;
 const TURN_MS = 5000;
+/** A request takes several turns of the event loop, and should not wait for a slice in each. */
+const REST_MS = 4;
 
 const readersBehind = builtOnce((db) =>
   db
@@ -30,16 +32,26 @@ const readersBehind = builtOnce((db) =>
 );
 
 /** Gives each reader with uncounted changes a slice in turn, until none has any or time is up. */
-async function catchUp(db: Database, forMs: number): Promise<void> {
+async function catchUp({ db, log }: ServerContext, forMs: number, restMs = 0): Promise<void> {
   const deadline = performance.now() + forMs;
+  let progressed = false;
   for (let after = ''; ;) {
     const behind = await readersBehind(db).execute({ after });
-    if (behind.length === 0 && after === '') return;
     for (const reader of behind) {
       if (performance.now() > deadline) return;
-      await db.transaction((tx) => countSlice(tx, reader));
+      try {
+        await db.transaction((tx) => countSlice(tx, reader));
+        progressed = true;
+      } catch (err) {
+        // One library that cannot be counted must not hold up the rest.
+        log.warn({ err }, 'library not counted');
+      }
+      if (restMs > 0) await rest(restMs);
     }
     after = behind.at(-1)?.id ?? '';
+    if (after !== '') continue;
+    if (!progressed) return;
+    progressed = false;
   }
 }
 
@@ -53,13 +65,13 @@ const readerPastSmall = builtOnce((db) =>
 );
 
 /** Among few readers a stale figure is noticed, and bringing it up to date costs little. */
-export async function catchUpIfSmall({ db, log }: ServerContext): Promise<void> {
-  if ((await readerPastSmall(db).execute()).length > 0) return;
-  await catchUp(db, REQUEST_PATIENCE_MS).catch((err: unknown) => log.warn({ err }, 'not counted'));
+export async function catchUpIfSmall(context: ServerContext): Promise<void> {
+  const [pastSmall] = await readerPastSmall(context.db).execute();
+  if (!pastSmall) await catchUp(context, REQUEST_PATIENCE_MS);
 }
 
 export const countFigures: Job = {
   name: 'count-figures',
   everyMs: TURN_MS,
-  run: ({ db }) => catchUp(db, TURN_MS),
+  run: (context) => catchUp(context, TURN_MS, REST_MS),
 };
