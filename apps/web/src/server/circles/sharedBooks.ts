@@ -6,7 +6,7 @@ import { personOf, refuseSuspended, visibleTo } from '../community/visibility';
 import { contains } from '../db/contains';
 import type { Queries } from '../db/database';
 import { readers } from '../db/tables/account';
-import { sharedBooks } from '../db/tables/circles';
+import { circleMembers, sharedBooks } from '../db/tables/circles';
 import { records } from '../db/tables/sync';
 import { handle } from '../http/handle';
 import { findChildren, isRecord } from '../sync/storedRecords';
@@ -50,10 +50,20 @@ export const listSharedBooks = handle(endpoints.listSharedBooks, async (call) =>
   const matches = wanted.map((word) => contains(db, words, word));
   const skipped = Number(query.cursor ?? 0);
 
+  // Blocks are looked up once a member rather than once a book.
+  const visibleMembers = db
+    .select({ id: circleMembers.readerId })
+    .from(circleMembers)
+    .where(
+      and(
+        inArray(circleMembers.circleId, circleIdsOf(reader.id)),
+        visibleTo(reader.id, circleMembers.readerId),
+      ),
+    );
   const page = db
     .selectDistinct({ sortKey, ownerId, bookId })
     .from(sharedBooks)
-    .where(and(where, ...matches, visibleTo(reader.id, ownerId)))
+    .where(and(where, ...matches, inArray(ownerId, visibleMembers)))
     .orderBy(sortKey, ownerId, bookId)
     .limit(BOOKS_A_PAGE + 1)
     .offset(skipped)

@@ -1,3 +1,4 @@
+import { isTopic } from '@rafta/logic/books';
 import type { Decision, NamedContent } from '@rafta/types/endpoints/moderation';
 import type { ReactNode } from 'react';
 import { topNames } from '../../../server/community/stats';
@@ -50,6 +51,8 @@ export default async function ContentPage(props: StaffPageProps): Promise<ReactN
   const charted: Name[] = [];
   for (const kind of ['author', 'topic'] as const) {
     for (const { name } of await topNames(visit.db, kind)) {
+      // The app's own topics are no reader's words.
+      if (kind === 'topic' && isTopic(name)) continue;
       charted.push({ kind, name, decision: { action: 'hide', content: { kind, name } } });
     }
   }
