@@ -1,3 +1,5 @@
+import { REASON_NAMES } from '@rafta/logic/community';
+
 export const en = {
   tabs: { overview: 'Overview', readers: 'Readers', circles: 'Circles', loans: 'Loans' },
   readers_one: '{{count, number}} reader',
@@ -112,15 +114,7 @@ export const en = {
     tooLong: 'Keep it to {{count, number}} characters.',
     send: 'Send report',
     sent: 'Thank you. A moderator will look at it.',
-    reasons: {
-      offensive: 'Offensive',
-      harassment: 'Harassment',
-      impersonation: 'Impersonation',
-      spam: 'Spam',
-      spoiler: 'Spoiler',
-      wrong: 'Wrong or made up',
-      other: 'Something else',
-    },
+    reasons: REASON_NAMES.en,
   },
 };
 
@@ -238,14 +232,6 @@ export const tr: typeof en = {
     tooLong: 'En çok {{count, number}} karakter yazabilirsin.',
     send: 'Bildirimi gönder',
     sent: 'Teşekkürler. Bir moderatör inceleyecek.',
-    reasons: {
-      offensive: 'Saldırgan içerik',
-      harassment: 'Taciz',
-      impersonation: 'Başkasını taklit',
-      spam: 'Reklam',
-      spoiler: 'Sürprizbozan',
-      wrong: 'Yanlış ya da uydurma',
-      other: 'Başka bir şey',
-    },
+    reasons: REASON_NAMES.tr,
   },
 };

@@ -1,3 +1,5 @@
+import { REASON_NAMES } from '@rafta/logic/community';
+
 export const en = {
   moderation: 'Moderation',
   signOut: 'Sign out',
@@ -49,15 +51,7 @@ export const en = {
     topic: 'Topic',
     answer: 'Librarian',
   },
-  reasons: {
-    offensive: 'Offensive',
-    harassment: 'Harassment',
-    impersonation: 'Impersonation',
-    spam: 'Spam',
-    spoiler: 'Spoiler',
-    wrong: 'Wrong or made up',
-    other: 'Other',
-  },
+  reasons: REASON_NAMES.en,
   actions: {
     dismiss: 'Dismiss',
     resolve: 'Mark as handled',

@@ -1,3 +1,4 @@
+import { REASON_NAMES } from '@rafta/logic/community';
 import type { Words } from './words.en';
 
 export const tr: Words = {
@@ -51,15 +52,7 @@ export const tr: Words = {
     topic: 'Konu',
     answer: 'Kütüphaneci',
   },
-  reasons: {
-    offensive: 'Saldırgan içerik',
-    harassment: 'Taciz',
-    impersonation: 'Başkasını taklit',
-    spam: 'Reklam',
-    spoiler: 'Sürprizbozan',
-    wrong: 'Yanlış ya da uydurma',
-    other: 'Diğer',
-  },
+  reasons: REASON_NAMES.tr,
   actions: {
     dismiss: 'Reddet',
     resolve: 'İncelendi',
