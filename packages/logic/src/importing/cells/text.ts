@@ -2,12 +2,15 @@ import { decode } from 'html-entities';
 import { fold } from '../../text';
 
 const KEPT_AS_TEXT = /^="[^"]*"$/;
+/** Two cells in every Goodreads row, so they skip the cleaning. */
+const WRAPPED_DIGITS = /^="\d*"$/;
 const DISARMED_FORMULA = /^'+\s*[=+\-@]/;
 const UNSEEN = /[^\P{Cc}\t\n\v]|[\u00ad\u200b\u200e\u200f\ufeff]|[\ud800-\udfff]/gu;
 const NO_VALUE = /^([-–—?]+|#?n\/a|na|nan|null|none|unknown|yok|bilinmiyor|\[\]|#[A-Z/0]+[!?])$/i;
 
 /** A cell without the wrapping that keeps a spreadsheet from calculating with it. */
 export function bareCell(cell: string): string {
+  if (WRAPPED_DIGITS.test(cell)) return cell.slice(2, -1);
   const text = cell.replace(UNSEEN, '').trim();
   if (KEPT_AS_TEXT.test(text)) return text.slice(2, -1).trim();
   return text[0] === "'" && DISARMED_FORMULA.test(text) ? text.slice(1) : text;

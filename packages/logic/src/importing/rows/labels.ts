@@ -11,8 +11,10 @@ const TAG_CHARACTERS = 100;
 const MOST_TAGS = 100;
 const OWNED_COLLECTION = /^(your library|owned)$/i;
 
-const listed = (cells: readonly string[]): string[] =>
-  cells.flatMap((cell) => cell.split(/[;|]/.test(cell) ? /[;|]+/ : /[,\n]/));
+function listed(cells: readonly string[]): string[] {
+  if (!cells.some((cell) => /[;|,\n]/.test(cell))) return cells.slice();
+  return cells.flatMap((cell) => cell.split(/[;|]/.test(cell) ? /[;|]+/ : /[,\n]/));
+}
 
 function statusIn(cell: string): StatedStatus | undefined {
   const named = statusNamed(cell);

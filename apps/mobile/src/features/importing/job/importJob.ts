@@ -25,6 +25,7 @@ interface ImportJob {
 const IDLE: ImportJob = { work: null, progress: 0, cancelled: false, outcome: null };
 /** Small enough to be checked within a frame or two, large enough not to wait on the disk. */
 const EDITS_A_SAVE = 250;
+const REPORT_EVERY_MS = 150;
 
 /** Lives outside the screen, so that the work goes on while the reader looks elsewhere. */
 export const useImportJob = create<ImportJob>(() => IDLE);
@@ -33,9 +34,14 @@ export const cancelJob = (): void => useImportJob.setState({ cancelled: true });
 export const dismissOutcome = (): void => useImportJob.setState({ outcome: null });
 export const beginWork = (work: Work): void => useImportJob.setState({ ...IDLE, work });
 
-/** In whole percents, so that the screen is drawn a hundred times at most. */
-export const reportProgress = (fraction: number): void =>
-  useImportJob.setState({ progress: Math.floor(fraction * 100) / 100 });
+let reportedAt = -Infinity;
+
+/** Drawing the ring after every save would take time from the saving. */
+export function reportProgress(progress: number): void {
+  if (performance.now() - reportedAt < REPORT_EVERY_MS) return;
+  reportedAt = performance.now();
+  useImportJob.setState({ progress });
+}
 
 export interface JobTools {
   /** False once the reader has cancelled, or the account that the job began in has closed. */
