@@ -4,7 +4,13 @@ import { barcodesIn } from './barcodes.web';
 import type { BarcodeCameraProps } from './barcodeShapes';
 
 const BETWEEN_FRAMES_MS = 120;
-const FILL = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' } as const;
+const FILL = {
+  position: 'absolute',
+  inset: 0,
+  width: '100%',
+  height: '100%',
+  objectFit: 'cover',
+} as const;
 
 async function scan(
   video: HTMLVideoElement,

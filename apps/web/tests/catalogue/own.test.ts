@@ -43,6 +43,15 @@ Işık Bahçeleri;Amin Maalouf;9,78975E+12;;\r\n;;;;\r\n;Adsız;;;\r\nİnce Meme
   expect(await titles("' & !")).toEqual([]);
 });
 
+it('repairs what it can be sure of, and takes no sum or fence for a book', async () => {
+  const { load, search } = await operator();
+  const csv = '```\nTitle,ISBN,Language,Pages\nHuzur,9.789753638029E+12,tr.,416\nTotal,,,416\n```';
+  expect(await load('a.csv', csv)).toMatchObject({ loaded: 1, skipped: 2 });
+  expect((await search({ q: 'huzur' })).results).toMatchObject([
+    { isbn: '9789753638029', language: 'tr' },
+  ]);
+});
+
 it('streams MARCXML with progress, and finds the exact and the Turkish among many', async () => {
   const { load, reports, titles } = await operator();
   const records = [

@@ -58,6 +58,18 @@ const PAGES = {
     '<h1>Huzur</h1><p>Tükendi</p><p>Kargo 49,90 TL</p>',
     { title: 'Huzur', price: null, currency: 'TRY' },
   ],
+  'a sold-out book above other books': [
+    `<h1>Huzur</h1><ul>${'<li><a href="/kar"><img src="kar.jpg">Kar</a><b class="price">90 TL</b></li>'.repeat(2)}</ul>`,
+    { title: 'Huzur', price: null },
+  ],
+  'markup that still gives the old price': [
+    `${ld(product('Huzur', 99))}<h1>Huzur</h1><p class="price"><s>99 TL</s> <b>79 TL</b></p>`,
+    { price: 79 },
+  ],
+  'an old price in the same line': [
+    '<h1>Huzur</h1><p class="price"><s>99 TL</s> 79 TL</p>',
+    { price: 79 },
+  ],
   'a robot check': ['<title>Just a moment...</title>', { title: '', price: null }],
   'endless nesting': [
     ld(product('Huzur', 5)) + '<div>'.repeat(300_000),

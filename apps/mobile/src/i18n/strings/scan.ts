@@ -4,7 +4,7 @@ export const en = {
   viewfinder: 'Barcode camera',
   hint: {
     single:
-      'Hold the barcode a hand’s length away. In a shop, this tells you whether you own the book.',
+      'The barcode is on the back cover. In a shop, a scan tells you whether you own the book.',
     shelf:
       'Show the books one after another, from left to right. Each takes its place without a tap.',
   },
@@ -48,8 +48,7 @@ export const tr: typeof en = {
   keepOnShelf: 'Bu rafa art arda tara',
   viewfinder: 'Barkod kamerası',
   hint: {
-    single:
-      'Barkodu bir karış uzakta tut. Kitapçıdayken kitabın sende olup olmadığını da böyle öğrenirsin.',
+    single: 'Barkod arka kapaktadır. Kitapçıda okutursan kitabın sende olup olmadığını öğrenirsin.',
     shelf: 'Kitapları soldan sağa, birer birer göster. Dokunmana gerek kalmadan yerlerini alırlar.',
   },
   photo: 'Fotoğraf seç',

@@ -35,7 +35,7 @@ interface Description {
   coverUrl?: Maybe<string>;
 }
 
-const UNPRINTED = /(?!\s)[\p{Cc}\p{Cs}]/gu;
+const UNPRINTED = /\p{Cc}\[[\d;]+m|(?!\s)[\p{Cc}\p{Cs}]/gu;
 const NAMES_ONLY_A_GENRE =
   /^\W*(a novel|novel|roman|oyku(ler)?|hikaye(ler)?|siir(ler)?|deneme(ler)?)\W*$/;
 const LONGEST_COVER_URL = 100_000;
@@ -79,7 +79,7 @@ export function toListing(said: Description): Listing | null {
     isbns: uniq(said.isbns?.flatMap((isbn) => isbn || []) ?? []).slice(0, 20),
     publisher: line(said.publisher, 200) || null,
     year: within(said.year, 2999),
-    language: languageCode(line(said.language, 40)),
+    language: languageCode(line(said.language, 40).normalize('NFKC').replace(/\.$/, '')),
     pageCount: within(said.pageCount, MAX_PAGE),
     topics: topicsOf([...(isGenre ? [subtitle] : []), ...(said.subjects ?? [])]),
     aliases: lines(said.aliases),

@@ -19,7 +19,7 @@ import { jsonLdClaims } from './jsonLd';
 import { microdataClaims } from './microdata';
 import { openGraphClaim } from './openGraph';
 import { parsePage } from './parsePage';
-import { shownPrices, type ShownPrice } from './shownPrices';
+import { likeliestPrice, shownPrices, type ShownPrice } from './shownPrices';
 
 const ERROR_PAGE =
   /^(40[34]|error|hata|forbidden|access denied|robot check|captcha|just a moment|attention required|erişim engellendi|güvenlik (kontrolü|doğrulaması))\W*$|(page|404) not found|(sayfa|ürün) bulunamadı/i;
@@ -73,6 +73,16 @@ function declaredPrice(
   return amount ? { price: amount, currency: sign } : undefined;
 }
 
+/** Markup is believed, unless the page itself strikes that price out. */
+function chosenPrice(declared: Money | undefined, shown: ShownPrice[]): Money | undefined {
+  const visible = likeliestPrice(shown);
+  if (!declared) return visible;
+  const same = shown.filter(({ price, score }) => price === declared.price && score > 0);
+  const isStruckOut = same.length > 0 && same.every(({ isFormer }) => isFormer);
+  if (!isStruckOut) return declared;
+  return visible && visible.price < declared.price ? visible : undefined;
+}
+
 function isbnAmong(numbers: Claim['numbers']): string | undefined {
   // One in eleven ten-digit stock numbers would pass for an ISBN.
   const readings = numbers.flatMap((text) => (text?.startsWith('97') ? readIsbn(text) : []));
@@ -106,12 +116,8 @@ export async function readProduct(html: string, link?: string): Promise<Product>
     return { title: '', store, price: null, currency: DEFAULT_CURRENCY, isbn: null };
 
   const shown = shownPrices($.root().contents().toArray(), heading);
-  const money =
-    ordered.map((claim) => declaredPrice(claim, shown)).find(Boolean) ??
-    maxBy(
-      shown.filter(({ score }) => score > 0),
-      ({ score }) => score,
-    );
+  const [declared] = ordered.flatMap((claim) => declaredPrice(claim, shown) ?? []);
+  const money = chosenPrice(declared, shown);
   $('script, style').empty();
   const printed = PRINTED_ISBN.exec($.text().replace(/\s+/g, ' '))?.[1];
   const isbn = isbnAmong([...ordered.flatMap(({ numbers }) => numbers), printed]) ?? null;

@@ -1,10 +1,12 @@
 import { fold } from '@rafta/logic/text';
 import { pricesIn, type Money } from '@rafta/logic/wishes';
 import { isTag, isText, type AnyNode, type Element } from 'domhandler';
+import { maxBy } from 'es-toolkit';
 
 export interface ShownPrice extends Money {
   /** Above zero, it is more likely the product's price than not. */
   score: number;
+  isFormer: boolean;
 }
 
 const words = (list: string): RegExp => new RegExp(`\\b(${list.replaceAll(' ', '|')})\\b`);
@@ -12,7 +14,7 @@ const words = (list: string): RegExp => new RegExp(`\\b(${list.replaceAll(' ', '
 const UNSEEN_TAG = /^(script|style|noscript|template|svg|title|select|textarea)$/;
 const PRICE = /price|fiyat|prc|preis|prix|precio|prezzo/;
 const FORMER = words(
-  'old oldprice was strike\\w* through crossed list listprice rrp msrp compare original previous eski piyasa',
+  'old oldprice was strike\\w* through crossed barred list listprice rrp msrp compare original previous eski piyasa',
 );
 const CURRENT = words(
   'our ourprice sale saleprice sales special current final now new deal dealprice discounted buying buybox pay main selected satis indirimli',
@@ -26,6 +28,7 @@ const OTHER_SUM = words(
 
 const LONGEST_PRICE = 32;
 const LONGEST_LINE = 80;
+const LONGEST_CARD = 400;
 
 /** An element's tag, id and classes as plain words. */
 const namesOf = ({ name, attribs }: Element): string =>
@@ -52,12 +55,27 @@ interface Surroundings {
   /** The names of the nearest elements around. */
   names: string[];
   isElsewhere: boolean;
+  isFormer: boolean;
 }
+
+const leadsAway = ({ name, attribs }: Element): boolean =>
+  name === 'a' && /^(?!#|javascript)./.test(attribs.href ?? '');
+
+/** One of a row of like elements, as the cards of other products are. */
+const hasTwin = ({ name, attribs, prev, next }: Element): boolean =>
+  [prev, prev?.prev, next, next?.next].some(
+    (other) =>
+      other &&
+      isTag(other) &&
+      other.name === name &&
+      other.attribs.class?.split(' ')[0] === attribs.class?.split(' ')[0] &&
+      !other.attribs.id?.match(/^\D+$/),
+  );
 
 /** Every sum of money that a visitor sees, scored by its names, its label and its place. */
 export function shownPrices(nodes: AnyNode[], heading: Element | undefined): ShownPrice[] {
   const found: (ShownPrice & { at: number; line: string })[] = [];
-  let [position, headingAt] = [0, 0];
+  let [position, headingAt, links, pictures] = [0, 0, 0, 0];
 
   /** Gives the node's text, cut off once it is too long to be one line. */
   function visit(node: AnyNode, around: Surroundings): string {
@@ -65,14 +83,18 @@ export function shownPrices(nodes: AnyNode[], heading: Element | undefined): Sho
       position += node.data.trim().length;
       return node.data;
     }
-    if (!isTag(node) || isHidden(node) || isFormerPrice(node)) return ' ';
+    if (!isTag(node) || isHidden(node)) return ' ';
     if (node === heading) headingAt = position;
     const own = /^(html|body)$/.test(node.name) ? '' : namesOf(node);
     const here = {
+      isFormer: around.isFormer || isFormerPrice(node),
       names: [own, ...around.names.slice(0, 2)],
       isElsewhere: around.isElsewhere || (ELSEWHERE.test(own) && !holdsHeading.has(node)),
     };
     const before = found.length;
+    const start = { position, links, pictures };
+    links += Number(leadsAway(node));
+    pictures += Number(node.name === 'img');
     let text = '';
     for (const child of node.children) {
       const piece = visit(child, here).replace(/\s+/g, ' ');
@@ -82,14 +104,23 @@ export function shownPrices(nodes: AnyNode[], heading: Element | undefined): Sho
         text = `${text}${isCents ? ',' : ''}${piece}`.replace('  ', ' ');
     }
 
-    const money =
-      found.length === before && text.length <= LONGEST_PRICE ? pricesIn(text).at(-1) : undefined;
+    const isInnermost =
+      text.length <= LONGEST_PRICE &&
+      found.slice(before).every(({ isFormer }) => isFormer && !here.isFormer);
+    const money = isInnermost ? pricesIn(text).at(-1) : undefined;
     if (money && !here.isElsewhere) {
       const names = here.names.join(' ');
       const score =
         (PRICE.test(names) ? 3 : 0) + (CURRENT.test(names) ? 1 : 0) - (OTHER_SUM.test(own) ? 4 : 0);
-      found.push({ ...money, score, at: position, line: text });
+      found.push({ ...money, score, isFormer: here.isFormer, at: position, line: text });
     }
+    const isSmallAndLinked =
+      links > start.links && pictures > start.pictures && position - start.position < LONGEST_CARD;
+    const isCard =
+      isSmallAndLinked && !holdsHeading.has(node) && (node.name === 'li' || hasTwin(node));
+    if (isCard) found.length = before;
+    // Their words must not count as part of the element around them.
+    if (isCard || here.isElsewhere || here.isFormer !== around.isFormer) return ' ';
     const only = found.length === before + 1 ? found.at(-1) : undefined;
     if (only && text.length <= LONGEST_LINE && !/\p{L}{4}/u.test(only.line)) only.line = text;
     return /^(div|p|li|td|tr|br|h\d)$/.test(node.name) ? ` ${text} ` : text;
@@ -98,16 +129,22 @@ export function shownPrices(nodes: AnyNode[], heading: Element | undefined): Sho
   const holdsHeading = new Set<AnyNode>();
   for (let node: AnyNode | null | undefined = heading; node; node = node.parent)
     holdsHeading.add(node);
-  for (const node of nodes) visit(node, { names: [], isElsewhere: false });
+  for (const node of nodes) visit(node, { names: [], isElsewhere: false, isFormer: false });
 
-  return found.map(({ price, currency, score, at, line }) => {
+  return found.map(({ score, at, line, ...shown }) => {
     const distance = at - headingAt;
     const place = distance < 0 ? -2.5 + distance / 400 : 1 - distance / 600;
     const label = fold(line).replace(/(free|ucretsiz) \w+|kargo bedava/g, '');
-    return {
-      price,
-      currency,
-      score: score + place - (OTHER_SUM.test(label) ? 4 : 0) - (heading ? 0 : 1),
-    };
+    const wording = (PRICE.test(label) ? 1 : 0) - (OTHER_SUM.test(label) ? 5 : 0);
+    return { ...shown, score: score + place + wording - (heading ? 0 : 1) };
   });
+}
+
+/** A sum that nothing calls a price counts only where it has no rival. */
+export function likeliestPrice(shown: ShownPrice[]): Money | undefined {
+  const likely = shown.filter(({ score, isFormer }) => score > 0 && !isFormer);
+  const best = maxBy(likely, ({ score }) => score);
+  return best && (best.score > 1 || likely.every(({ price }) => price === best.price))
+    ? best
+    : undefined;
 }

@@ -1,4 +1,5 @@
 import { bookFormValues, editBook } from '@rafta/logic/books';
+import { isUntitled } from '@rafta/logic/catalogue';
 import type { Book } from '@rafta/types';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,7 @@ import { useBookForm } from './useBookForm';
 export function BookEditor({ book }: { book: Book }): ReactElement {
   const { t } = useTranslation(['bookForm', 'common']);
   const navigation = useNavigation();
-  const [opened] = useState(() => bookFormValues(book));
+  const [opened] = useState(() => bookFormValues(isUntitled(book) ? { ...book, title: '' } : book));
   const form = useBookForm(opened);
   const [cover, setCover] = useState<CoverChoice>();
   const leave = useDiscardGuard(form.formState.isDirty || cover !== undefined);

@@ -21,7 +21,12 @@ export function BookFields({ form, bookId, cover }: Props): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.fields}>
-      <BookTextField form={form} name="title" next="authors" autoFocus={!bookId} />
+      <BookTextField
+        form={form}
+        name="title"
+        next="authors"
+        autoFocus={!form.formState.defaultValues?.title}
+      />
       <BookTextField form={form} name="authors" next="isbn" hint={t('namesHint')} />
       {/* A number pad has no X, which ends one ISBN-10 in eleven. */}
       <BookTextField

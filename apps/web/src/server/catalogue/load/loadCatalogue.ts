@@ -74,6 +74,9 @@ export async function loadCatalogue(
     bytes.destroy();
   }
   await store();
-  if (progress.loaded === 0) throw new Error('The file holds no books.');
-  return progress;
+  if (progress.loaded > 0) return progress;
+  const [first] = progress.warnings;
+  throw new Error(
+    `The file holds no books.${first ? ` Row ${first.record}: ${first.message}` : ''}`,
+  );
 }

@@ -1,0 +1,27 @@
+import { loadCatalogue } from '@rafta/web/server/catalogue/load/loadCatalogue';
+import { editionOf } from '@rafta/web/server/catalogue/search';
+import { openDatabase } from '@rafta/web/server/db/open';
+import { editions } from '@rafta/web/server/db/tables/catalogue';
+import { readSettings } from '@rafta/web/server/settings/index';
+import { temporaryDir } from '../../paths';
+import { Teardown } from '../../teardown';
+import type { Inspector } from '../inspector';
+
+/** Loads an operator's file into a database that is then thrown away. */
+const catalogue: Inspector = {
+  options: ['encoding'],
+  async read({ path, options }) {
+    const teardown = new Teardown();
+    try {
+      const db = await openDatabase(readSettings({ RAFTA_DATA_DIR: await temporaryDir(teardown) }));
+      teardown.add(db.close);
+      const { warnings } = await loadCatalogue(db, path, () => undefined, options);
+      const rows = await db.select().from(editions).orderBy(editions.key);
+      return { results: rows.map(({ listing }) => editionOf(listing)), warnings };
+    } finally {
+      await teardown.close();
+    }
+  },
+};
+
+export default catalogue;
