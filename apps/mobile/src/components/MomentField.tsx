@@ -6,10 +6,10 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { MomentInput } from '../device/MomentInput';
 import type { MomentInputProps } from '../device/momentInputProps';
 import { makeStyles, useTheme } from '../theme';
+import { FieldFrame } from './FieldFrame';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
 
 export interface MomentFieldProps extends Omit<MomentInputProps, 'mode' | 'children'> {
   /** Shown while there is no value. */
@@ -39,51 +39,43 @@ export function MomentField({
   const { size } = useTheme();
   const styles = useStyles();
   const { label, value } = input;
-  useAnnouncement(error);
   return (
-    <View style={[styles.field, style]}>
-      <Text aria-hidden variant="smallStrong" tone="muted">
-        {label}
-      </Text>
-      <View>
-        <MomentInput {...input}>
-          {(active) => (
-            <View
-              style={[
-                styles.box,
-                onClear && styles.clearable,
-                active && styles.active,
-                Boolean(error) && styles.invalid,
-              ]}
-            >
-              <Icon icon={icon} size={size.iconMedium} />
-              <Text variant="input" tone={value ? 'default' : 'muted'} style={styles.value}>
-                {value ? format(value) : placeholder}
-              </Text>
-            </View>
-          )}
-        </MomentInput>
-        {onClear && value ? (
-          <IconButton
-            icon={X}
-            variant="bare"
-            label={`${t('clear')}: ${label}`}
-            onPress={onClear}
-            style={styles.clear}
-          />
-        ) : null}
-      </View>
-      {error ? (
-        <Text role="alert" variant="mono" tone="danger">
-          {error}
-        </Text>
-      ) : null}
-    </View>
+    <FieldFrame label={label} error={error} style={style}>
+      {() => (
+        <View>
+          <MomentInput {...input}>
+            {(active) => (
+              <View
+                style={[
+                  styles.box,
+                  onClear && styles.clearable,
+                  active && styles.active,
+                  Boolean(error) && styles.invalid,
+                ]}
+              >
+                <Icon icon={icon} size={size.iconMedium} />
+                <Text variant="input" tone={value ? 'default' : 'muted'} style={styles.value}>
+                  {value ? format(value) : placeholder}
+                </Text>
+              </View>
+            )}
+          </MomentInput>
+          {onClear && value ? (
+            <IconButton
+              icon={X}
+              variant="bare"
+              label={`${t('clear')}: ${label}`}
+              onPress={onClear}
+              style={styles.clear}
+            />
+          ) : null}
+        </View>
+      )}
+    </FieldFrame>
   );
 }
 
 const useStyles = makeStyles(({ accent, colors, radius, size, space, tones }) => ({
-  field: { gap: space.inline },
   box: {
     minHeight: size.control,
     flexDirection: 'row',
