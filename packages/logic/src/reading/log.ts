@@ -38,47 +38,65 @@ function differing<Item>(
   return [before.slice(head, before.length - tail), after.slice(head, after.length - tail)];
 }
 
+/** Changes to a log that leave the log itself as it was, since screens still hold it. */
+class Revision {
+  private readonly changed = new Map<Day, LoggedDay>();
+
+  constructor(private readonly base: ReadingLog) {}
+
+  credit(day: Day, seconds: number): LoggedDay {
+    let logged = this.changed.get(day);
+    if (!logged) {
+      const held = this.base.get(day);
+      logged = {
+        day,
+        seconds: held?.seconds ?? 0,
+        pages: held?.pages ?? 0,
+        sessions: held?.sessions.slice() ?? [],
+      };
+      this.changed.set(day, logged);
+    }
+    logged.seconds += seconds;
+    return logged;
+  }
+
+  count(sessions: readonly ReadingSession[], sign: 1 | -1, zone: string): void {
+    for (const session of sessions) {
+      let first: LoggedDay | undefined;
+      for (const { day, seconds } of daySharesOf(session, zone)) {
+        const logged = this.credit(day, sign * seconds);
+        first ??= logged;
+      }
+      if (!first) continue;
+      first.pages += sign * pagesOf(session);
+      if (sign > 0) first.sessions.push(session);
+      else pull(first.sessions, [session]);
+    }
+  }
+
+  finish(): ReadingLog {
+    const log = new Map(this.base);
+    for (const logged of this.changed.values()) {
+      if (logged.seconds > 0 || logged.sessions.length > 0) log.set(logged.day, logged);
+      else log.delete(logged.day);
+    }
+    return log;
+  }
+}
+
 /** Counts only what differs from `base`, so that saving a session does not recount the others. */
 function recount(base: Counted, { sessions, earned, zone }: Omit<Counted, 'log'>): ReadingLog {
   const [gone, come] = differing(base.sessions, sessions);
   if (gone.length + come.length > sessions.length)
     return recount(NOTHING, { sessions, earned, zone });
 
-  const changed = new Map<Day, LoggedDay>();
-  function credit(day: Day, seconds: number): LoggedDay {
-    let logged = changed.get(day);
-    if (!logged) {
-      const held = base.log.get(day);
-      logged = { day, seconds: 0, pages: 0, ...held, sessions: held?.sessions.slice() ?? [] };
-      changed.set(day, logged);
-    }
-    logged.seconds += seconds;
-    return logged;
-  }
-  function count(session: ReadingSession, sign: 1 | -1): void {
-    let first: LoggedDay | undefined;
-    for (const { day, seconds } of daySharesOf(session, zone)) {
-      const logged = credit(day, sign * seconds);
-      first ??= logged;
-    }
-    if (!first) return;
-    first.pages += sign * pagesOf(session);
-    if (sign > 0) first.sessions.push(session);
-    else pull(first.sessions, [session]);
-  }
-
-  for (const session of gone) count(session, -1);
-  for (const session of come) count(session, 1);
   const [lost, won] = differing(base.earned, earned);
-  for (const { date, seconds } of lost) credit(dayOf(date), -seconds);
-  for (const { date, seconds } of won) credit(dayOf(date), seconds);
-
-  const log = new Map(base.log);
-  for (const [day, logged] of changed) {
-    if (logged.seconds > 0 || logged.sessions.length > 0) log.set(day, logged);
-    else log.delete(day);
-  }
-  return log;
+  const revision = new Revision(base.log);
+  revision.count(gone, -1, zone);
+  revision.count(come, 1, zone);
+  for (const { date, seconds } of lost) revision.credit(dayOf(date), -seconds);
+  for (const { date, seconds } of won) revision.credit(dayOf(date), seconds);
+  return revision.finish();
 }
 
 /** What was read on each local day. Screens, widgets and the streak all count from this. */
