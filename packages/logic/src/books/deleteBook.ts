@@ -24,7 +24,11 @@ export function belongingsOf(library: Library, bookId: string): Belonging[] {
 }
 
 /** The days that it earned stay. `zone` places the sessions that name no offset of their own. */
-export function deleteBook(library: Library, bookId: string, zone: string): Edit[] {
+export function deleteBook(
+  library: Library,
+  bookId: string,
+  zone = new Intl.DateTimeFormat().resolvedOptions().timeZone,
+): Edit[] {
   if (!library.row('book', bookId)) return [];
   const sessions = library.children('readingSession', bookId);
   return [
