@@ -1,3 +1,4 @@
+import { json } from 'node:stream/consumers';
 import type { LanguageModel, Prompt } from '@rafta/web/server/services/librarian';
 import { z } from 'zod';
 
@@ -39,16 +40,13 @@ function withoutWrapping(content: string): string {
     .replace(/^```(?:json)?([^]*)```$/, '$1');
 }
 
-function readJson({ body }: Response): Promise<unknown> {
+async function* bounded({ body }: Response): AsyncGenerator<Uint8Array> {
   let size = 0;
-  const bounded = new TransformStream<Uint8Array, Uint8Array>({
-    transform(chunk, stream) {
-      size += chunk.length;
-      if (size > MAX_REPLY_BYTES) throw failure('reply_too_large');
-      stream.enqueue(chunk);
-    },
-  });
-  return new Response(body?.pipeThrough(bounded)).json();
+  for await (const chunk of body ?? []) {
+    size += chunk.length;
+    if (size > MAX_REPLY_BYTES) throw failure('reply_too_large');
+    yield chunk;
+  }
 }
 
 /** A model behind the chat completions protocol, as llama.cpp, Ollama and vLLM speak it. */
@@ -84,8 +82,11 @@ export const chatCompletions = (server: ChatServer): LanguageModel => ({
       throw failure(`status_${response.status}`);
     }
 
-    const [{ finish_reason, message }] = completionSchema.parse(await readJson(response)).choices;
-    if (finish_reason !== 'stop') throw failure('unfinished');
+    const [{ finish_reason, message }] = completionSchema.parse(
+      await json(bounded(response)),
+    ).choices;
+    // Ollama may give no reason. A reply that was cut off then fails as JSON.
+    if ((finish_reason ?? 'stop') !== 'stop') throw failure('unfinished');
     const reply = withoutWrapping(message.content ?? '');
     if (!reply) throw failure('empty');
     return reply;

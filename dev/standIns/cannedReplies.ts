@@ -11,8 +11,8 @@ type Material =
 
 const SPINES: SightedBook[] = [
   { title: 'Kürk Mantolu Madonna', authors: ['Sabahattin Ali'], publisher: '' },
-  { title: 'Aylak Adam', authors: ['Yusuf Atılgan'], publisher: '' },
-  { title: 'Sevgili Arsız Ölüm', authors: ['Latife Tekin'], publisher: '' },
+  { title: 'Kambur', authors: ['Şule Gürbüz'], publisher: '' },
+  { title: 'Gece Dersleri', authors: ['Latife Tekin'], publisher: '' },
   { title: 'Tutunamayanlar', authors: ['Oğuz Atay'], publisher: '' },
   { title: 'Tante Rosa', authors: [], publisher: '' },
 ];
@@ -23,6 +23,12 @@ const SUGGESTED = [
     authors: ['Ahmet Hamdi Tanpınar'],
     en: 'a dry comedy about a country setting its clocks by a new age',
     tr: 'saatini yeni bir çağa ayarlayan bir ülkenin ince alaylı hikâyesi',
+  },
+  {
+    title: 'So Long, See You Tomorrow',
+    authors: ['William Maxwell'],
+    en: 'a short book about what memory owes to a friend',
+    tr: 'belleğin bir dosta olan borcu üzerine kısa bir kitap',
   },
   {
     title: 'Stoner',

@@ -45,12 +45,12 @@ export function AskNotesScreen(): ReactElement {
       instead={written === 0 && <NothingToSend kind="ask" />}
     >
       <Field
-        multiline
+        enterKeyHint="done"
         label={t('question')}
         placeholder={t('example')}
         value={typed}
         onChangeText={setTyped}
-        limit={LIBRARIAN_LIMITS.questionCharacters}
+        limit={tooLong ? LIBRARIAN_LIMITS.questionCharacters : undefined}
         error={tooLong ? t('tooLong') : undefined}
       />
       <PassageChecklist {...choice} hasQuestion={question !== ''} />

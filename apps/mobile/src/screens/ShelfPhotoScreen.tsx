@@ -1,3 +1,4 @@
+import PenLine from 'lucide-react-native/icons/pen-line';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button';
@@ -15,12 +16,23 @@ import { useConsultation } from '../features/librarian/useConsultation';
 import { usePhotoChooser } from '../features/photos/usePhotoChooser';
 import type { ScreenProps } from '../routes';
 
-export function ShelfPhotoScreen({ route }: ScreenProps<'ShelfPhoto'>): ReactElement {
+export function ShelfPhotoScreen({ navigation, route }: ScreenProps<'ShelfPhoto'>): ReactElement {
   const { t } = useTranslation(['librarian', 'photos']);
   const consultation = useConsultation('shelf_photo');
   const [photo, setPhoto] = useState<Photo | null>(null);
   const [shelfId, setShelfId] = useState(route.params?.shelfId ?? null);
-  const chooser = usePhotoChooser({ title: t('shelf_photo.title'), onPhoto: setPhoto });
+  const chooser = usePhotoChooser({
+    title: t('shelf_photo.title'),
+    onPhoto: setPhoto,
+    alternatives: [
+      {
+        label: t('shelf_photo.type'),
+        icon: PenLine,
+        onPress: () =>
+          navigation.navigate('AddBook', { tab: 'manual', shelfId: shelfId ?? undefined }),
+      },
+    ],
+  });
   const needsPro = useNeedsPro();
 
   const seen = consultation.exchange?.reply.books;

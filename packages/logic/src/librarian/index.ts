@@ -1,4 +1,5 @@
 export * from './choosePassages';
 export * from './citations';
 export * from './matching';
+export * from './passages';
 export * from './reads';

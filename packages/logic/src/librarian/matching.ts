@@ -40,6 +40,17 @@ export function* findOwned(
   });
 }
 
+/** Models repeat themselves, and suggest the very books that they were told had been read. */
+export const withoutRepeats = <Named extends NamedBook>(
+  named: readonly Named[],
+  known: readonly NamedBook[],
+): Named[] =>
+  named.filter((book, at) =>
+    [...known, ...named.slice(0, at)].every(
+      ({ title }) => titleKey(title) !== titleKey(book.title),
+    ),
+  );
+
 /** The one edition that fits all that a spine shows. Among several, none is sure. */
 export function sureEdition<Edition extends NamedBook & { publisher: string | null }>(
   spine: SightedBook,

@@ -8,7 +8,7 @@ import { SettingsGroup } from '../../components/SettingsGroup';
 import { SettingsItem } from '../../components/SettingsItem';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { without, type Draft } from './draft';
+import { itemCount, without, type Draft } from './draft';
 import { DraftItems } from './DraftItems';
 
 interface Props<Shown extends Draft> {
@@ -55,7 +55,7 @@ export function ConsentSheet<Shown extends Draft>(props: Props<Shown>): ReactEle
           description={t('consent.through')}
         />
       </SettingsGroup>
-      <Section title={t('consent.items')}>
+      <Section title={t('consent.items', { count: consented ? itemCount(consented) : 0 })}>
         {draft && (
           <DraftItems
             draft={draft}

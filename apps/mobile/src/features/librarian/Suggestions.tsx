@@ -1,6 +1,8 @@
 import type { Suggestion } from '@rafta/types/endpoints/librarian';
+import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
@@ -23,6 +25,15 @@ export function Suggestions({ suggestions }: { suggestions: Suggestion[] }): Rea
               {copy && <OwnedAt bookId={copy.id} />}
             </BookHeading>
             <Text selectable={!copy}>{suggestion.reason}</Text>
+            {owned && !copy && (
+              <Button
+                compact
+                variant="muted"
+                icon={Search}
+                label={t('recommend.find')}
+                onPress={() => navigate('AddBook', { tab: 'search', query: suggestion.title })}
+              />
+            )}
           </Card>
         );
       })}

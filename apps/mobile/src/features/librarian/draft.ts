@@ -13,6 +13,11 @@ export type Draft =
 
 export type DraftOf<Kind extends Draft['kind']> = Extract<Draft, { kind: Kind }>;
 
+export function itemCount(draft: Draft): number {
+  if (draft.kind === 'recommend') return draft.books.length;
+  return draft.kind === 'ask' ? [draft.question, ...draft.passages].length : 1;
+}
+
 /** The draft without the items at those places, or null where none would be left. */
 export function without<Kept extends Draft>(draft: Kept, unticked: readonly number[]): Kept | null {
   const isKept = (_item: unknown, at: number): boolean => !unticked.includes(at);

@@ -6,6 +6,7 @@ import { useEntitlement } from '../../state/plan';
 import { reportTimeZone } from '../account/reportTimeZone';
 import { hasPaid, sendReceipt } from './purchases';
 import { TrialEnding } from './TrialEnding';
+import { useTrialReminder } from './useTrialReminder';
 
 let lastSent: string | undefined;
 
@@ -31,5 +32,6 @@ export function PlanWork(): ReactElement {
     return () => stops.forEach((stop) => stop());
     // When a period runs out, the store may already hold its renewal.
   }, [isFree]);
+  useTrialReminder();
   return <TrialEnding />;
 }

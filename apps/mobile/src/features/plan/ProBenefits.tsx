@@ -19,7 +19,7 @@ export function ProBenefits(): ReactElement {
   const { t } = useTranslation('plan');
   return (
     <View style={styles.list}>
-      <Text variant="display">{t('headline')}</Text>
+      <Text variant="title">{t('headline')}</Text>
       {BENEFITS.map(({ name, icon }) => (
         <View key={name} style={styles.benefit}>
           <IconTile icon={icon} tone="accent" />
@@ -31,6 +31,6 @@ export function ProBenefits(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: space.lg },
+  list: { gap: space.md },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: space.md },
 });

@@ -32,15 +32,14 @@ export async function findOrCreateReader(
   return reader;
 }
 
-/** The reader as they are now. Others who lock them wait until this transaction ends. */
-export async function lockReader(tx: Queries, readerId: string): Promise<Reader> {
+/** Others who lock this reader wait until this transaction ends. */
+export async function lockReader(tx: Queries, readerId: string): Promise<void> {
   const [reader] = await tx
     .update(readers)
     .set({ plan: sql`${readers.plan}` })
     .where(eq(readers.id, readerId))
-    .returning();
+    .returning({ id: readers.id });
   if (!reader) throw new HttpError('unauthorized', 'This account has been deleted.');
-  return reader;
 }
 
 /** A reader as they see themselves, with the plan now in force. */

@@ -30,7 +30,7 @@ export const askLibrarian = handle(endpoints.askLibrarian, async (call) => {
   }
 
   const task = await prepare();
-  return spendUse(context, { readerId: reader.id, kind }, async () => {
+  return spendUse(context, { reader, kind }, async () => {
     await limitRate(context, MODEL_CALLS, reader.id);
     return consult(context, task, { language, signal });
   });

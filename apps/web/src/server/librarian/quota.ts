@@ -9,7 +9,9 @@ import type { Queries } from '../db/database';
 import type { Reader } from '../db/tables/account';
 import { aiUsage } from '../db/tables/librarian';
 import { HttpError } from '../http/HttpError';
-import { instantFrom, MINUTE, type Clock } from '../services/clock';
+import { instantFrom, type Clock } from '../services/clock';
+
+const SETTLING_MS = 30_000;
 
 const allowanceOf = (reader: Reader, now: number): Allowance =>
   allowanceAt(reader, entitlementAt(reader, now).plan, now);
@@ -31,52 +33,50 @@ export async function quotaOf(
 
 function reserveUse(
   { db, clock, settings }: ServerContext,
-  readerId: string,
-  kind: LibrarianKind,
-): Promise<string> {
+  reader: Reader,
+  use: { id: string; kind: LibrarianKind },
+): Promise<Quota> {
   return db.transaction(async (tx) => {
-    const reader = await lockReader(tx, readerId);
+    await lockReader(tx, reader.id);
     const allowance = allowanceOf(reader, clock.now());
-    const { remaining, resetsAt } = await quotaOf(tx, clock, reader, allowance);
+    const quota = await quotaOf(tx, clock, reader, allowance);
+    const { remaining, resetsAt } = quota;
     if (remaining === 0) {
       throw new HttpError('quota_exceeded', `No uses are left until ${resetsAt}.`, { resetsAt });
     }
-    const id = randomUUID();
     await tx.insert(aiUsage).values({
-      id,
-      readerId,
-      kind,
+      ...use,
+      readerId: reader.id,
       at: instantFrom(clock),
       countsIn: allowance.name,
-      reservedUntil: instantFrom(clock, settings.RAFTA_MODEL_SECONDS * 1000 + MINUTE),
+      reservedUntil: instantFrom(clock, settings.RAFTA_MODEL_SECONDS * 1000 + 2 * SETTLING_MS),
     });
-    return id;
+    return { ...quota, remaining: remaining - 1 };
   });
 }
 
-function keepUse({ db, clock }: ServerContext, readerId: string, id: string): Promise<Quota> {
-  return db.transaction(async (tx) => {
-    const reader = await lockReader(tx, readerId);
-    const kept = await tx
-      .update(aiUsage)
-      .set({ reservedUntil: null })
-      .where(and(eq(aiUsage.id, id), gt(aiUsage.reservedUntil, instantFrom(clock))))
-      .returning({ id: aiUsage.id });
-    // A lapsed reservation's place may have gone to another call.
-    if (kept.length === 0) throw new HttpError('librarian_timeout');
-    return quotaOf(tx, clock, reader);
-  });
+/** Too near its end a reservation is given up, as another server may be handing its place on. */
+async function keepUse({ db, clock }: ServerContext, id: string): Promise<void> {
+  const kept = await db
+    .update(aiUsage)
+    .set({ reservedUntil: null })
+    .where(and(eq(aiUsage.id, id), gt(aiUsage.reservedUntil, instantFrom(clock, SETTLING_MS))))
+    .returning({ id: aiUsage.id });
+  if (kept.length === 0) throw new HttpError('librarian_timeout');
 }
 
 /** Holds one of the reader's uses while `work` runs, and spends it only if that succeeds. */
 export async function spendUse<Answer>(
   context: ServerContext,
-  { readerId, kind }: { readerId: string; kind: LibrarianKind },
+  { reader, kind }: { reader: Reader; kind: LibrarianKind },
   work: () => Promise<Answer>,
 ): Promise<Answer & Quota> {
-  const id = await reserveUse(context, readerId, kind);
+  const id = randomUUID();
+  const quota = await reserveUse(context, reader, { id, kind });
   try {
-    return { ...(await work()), ...(await keepUse(context, readerId, id)) };
+    const answer = await work();
+    await keepUse(context, id);
+    return { ...answer, ...quota };
   } catch (error) {
     await context.db.delete(aiUsage).where(eq(aiUsage.id, id));
     throw error;

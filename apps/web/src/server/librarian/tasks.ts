@@ -1,4 +1,4 @@
-import { checkCitations } from '@rafta/logic/librarian';
+import { checkCitations, withoutRepeats } from '@rafta/logic/librarian';
 import { field } from '@rafta/types';
 import {
   sightedBookSchema,
@@ -14,7 +14,8 @@ import type { Prompt } from '../services/librarian';
 /** One job for the model: what to do, with what, and how its reply becomes an answer. */
 export interface Task extends Pick<Prompt, 'material'> {
   brief: string;
-  reply: z.ZodType<LibrarianAnswer>;
+  /** A fixed shape, piped into what this request makes of it. */
+  reply: z.ZodType<LibrarianAnswer> & { in: z.ZodType };
 }
 
 type RequestFor<Kind> = Extract<LibrarianRequest, { kind: Kind }>;
@@ -24,12 +25,7 @@ const prose = field.text(12_000).trim();
 const nameOf = ({ title, authors }: NamedBook): string =>
   authors.length > 0 ? `${title} (${authors.join(', ')})` : title;
 
-const SUGGESTIONS = z
-  .object({ suggestions: z.array(suggestionSchema).max(20) })
-  .transform(({ suggestions }) => ({
-    suggestions,
-    answer: suggestions.map((book) => `${nameOf(book)}: ${book.reason}`).join('\n'),
-  }));
+const SUGGESTIONS = z.object({ suggestions: z.array(suggestionSchema).max(20) });
 
 const recommendTask = ({ books }: RequestFor<'recommend'>): Task => ({
   brief: `The material lists books that the reader has read, some rated from 1 to 5 stars.
@@ -37,7 +33,11 @@ Suggest five other books for them. Name only published books that you are sure e
 published titles, and none from the list. Give each a reason of one or two sentences that ties it
 to books in the list and gives away no plot.`,
   material: JSON.stringify({ books }),
-  reply: SUGGESTIONS,
+  reply: SUGGESTIONS.transform((reply) => {
+    const suggestions = withoutRepeats(reply.suggestions, books);
+    const answer = suggestions.map((book) => `${nameOf(book)}: ${book.reason}`).join('\n');
+    return { suggestions, answer };
+  }),
 });
 
 const SUMMARY = z.object({ known: z.boolean(), summary: prose }).transform(({ known, summary }) => {

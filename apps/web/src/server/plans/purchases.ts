@@ -49,17 +49,22 @@ function nextCheck(clock: Clock, endsAt: string | null): string | null {
 }
 
 /** The best that all of a reader's purchases give. */
-async function grantPlan(tx: Queries, reader: Reader): Promise<Reader> {
+async function grantPlan(tx: Queries, readerId: string): Promise<Reader> {
   const owned = await tx
     .select({ endsAt: purchases.endsAt })
     .from(purchases)
-    .where(eq(purchases.readerId, reader.id));
+    .where(eq(purchases.readerId, readerId));
   const ends = owned.map(({ endsAt }) => endsAt);
   const granted: Pick<Reader, 'plan' | 'planExpiresAt'> = ends.includes(null)
     ? { plan: 'pro_life', planExpiresAt: null }
     : { plan: 'pro_sub', planExpiresAt: ends.sort().at(-1) ?? null };
-  await tx.update(readers).set(granted).where(eq(readers.id, reader.id));
-  return { ...reader, ...granted };
+  const [reader] = await tx
+    .update(readers)
+    .set(granted)
+    .where(eq(readers.id, readerId))
+    .returning();
+  if (!reader) throw new Error('A locked reader has gone.');
+  return reader;
 }
 
 /** The only way in which a plan changes: by what the store says of a receipt. */
@@ -70,7 +75,7 @@ export async function applyReceipt(
   const { db, clock } = context;
   const purchase = await verify(context, receipt);
   return db.transaction(async (tx) => {
-    const reader = await lockReader(tx, readerId);
+    await lockReader(tx, readerId);
     const endsAt = await endOf(tx, instantFrom(clock), purchase);
     const standing = { receipt, endsAt, checkAt: nextCheck(clock, endsAt) };
     const recorded = await tx
@@ -85,6 +90,6 @@ export async function applyReceipt(
     if (recorded.length === 0) {
       throw new HttpError('receipt_taken', 'This purchase serves another account.');
     }
-    return grantPlan(tx, reader);
+    return grantPlan(tx, readerId);
   });
 }

@@ -28,7 +28,7 @@ export function usePassageChoice(question: string): PassageChoice {
   useEffect(() => runInSlices(indexPassages(library), setIndex), [library]);
 
   const asked = useDeferredValue(question);
-  const proposed = useMemo(() => choosePassages(index ?? [], asked), [index, asked]);
+  const proposed = useMemo(() => (index ? choosePassages(index, asked) : []), [index, asked]);
   const decided = [...decisions].flatMap(([id, { kind }]) => ownPassage(library, kind, id) ?? []);
   const listed = uniqBy([...proposed, ...decided], ({ id }) => id);
   return {
