@@ -1,0 +1,126 @@
+import { randomUUID } from 'node:crypto';
+import { deleteMe, getMe, requestCode, updateMe } from '@rafta/types/endpoints/account';
+import { createCircle, joinCircle, listCircles, share } from '@rafta/types/endpoints/circles';
+import { block, follow } from '@rafta/types/endpoints/community';
+import { uploadCover, uploadShelfPhoto } from '@rafta/types/endpoints/media';
+import { decide, fileReport } from '@rafta/types/endpoints/moderation';
+import { registerPush } from '@rafta/types/endpoints/notices';
+import { signInWithPlatform } from '@rafta/types/endpoints/platformSignIn';
+import { recordPurchase } from '@rafta/types/endpoints/purchases';
+import { FIRST_CURSOR, pullRecords } from '@rafta/types/endpoints/sync';
+import { sql } from 'drizzle-orm';
+import { expect, it } from 'vitest';
+import { callerFor } from '../../../dev/harness/call';
+import { pushEdits } from '../../../dev/harness/pushEdits';
+import { readers } from '../src/server/db/tables/account';
+import { digest } from '../src/server/digest';
+import { JOBS } from '../src/server/jobs';
+import { runDueJobs } from '../src/server/jobs/scheduler';
+import { summarize } from './librarian/support';
+import { platformProof } from './support/platformProof';
+import { factsInDatabase } from './support/schemaFacts';
+import { shelfPicture } from './support/shelfPicture';
+import { newEmail, serverForFile } from './support/useServer';
+
+const server = await serverForFile();
+const { db } = server.context;
+
+async function tablesWithColumn(column = '') {
+  const facts = await factsInDatabase(db);
+  const described = facts.filter((fact) => fact.includes(` column ${column}`));
+  return [...new Set(described.map((fact) => fact.split(' ')[0]))];
+}
+
+/** Reads every row of every table that the database itself lists. */
+async function tablesHolding(traces) {
+  const holding = [];
+  for (const table of await tablesWithColumn()) {
+    const rows = JSON.stringify(await db.execute(sql`select * from ${sql.identifier(table)}`));
+    if (traces.some((trace) => rows.includes(trace))) holding.push(table);
+  }
+  return holding;
+}
+
+async function neighbour(nickname) {
+  const reader = await server.signIn(newEmail(), nickname);
+  await reader.call(updateMe, { body: { acceptsRequests: true } });
+  return reader;
+}
+
+/** Does everything that one reader can do to, or with, another. */
+async function dealWith(reader, other) {
+  const { id: readerId, nickname: borrowerName } = other.user;
+  const { id: circleId, inviteCode } = await reader.call(createCircle, {
+    body: { name: 'Komşular' },
+  });
+  await other.call(joinCircle, { body: { code: inviteCode } });
+  const bookId = randomUUID();
+  const loan = { bookId, circleId, borrowerName, borrowerUserId: readerId, lentAt: '2027-01-05' };
+  const finishedOn = new Date().toISOString().slice(0, 10);
+  await pushEdits(reader, [
+    {
+      entity: 'book',
+      entityId: bookId,
+      set: { title: 'Huzur', authors: ['Tanpınar'], isbn: '9789754180084', status: 'finished' },
+    },
+    { entity: 'read', entityId: randomUUID(), set: { bookId, finished: true, finishedOn } },
+    { entity: 'loan', entityId: randomUUID(), set: loan },
+  ]);
+  await reader.call(share, { params: { circleId, kind: 'book', itemId: bookId } });
+  await reader.call(follow, { params: { readerId } });
+  await reader.call(fileReport, {
+    body: { subject: { kind: 'reader', id: readerId }, reason: 'spam' },
+  });
+}
+
+it('leaves a deleted reader’s id and address in no table', async () => {
+  const [leaver, friend, foe] = await Promise.all(['yolcu', 'komşu', 'huysuz'].map(neighbour));
+  const { id, email } = leaver.user;
+  await dealWith(leaver, friend);
+  await dealWith(friend, leaver);
+  await leaver.call(block, { params: { readerId: (await neighbour('geveze')).user.id } });
+  await foe.call(block, { params: { readerId: id } });
+  await summarize(leaver);
+  await leaver.call(recordPurchase, { body: { receipt: 'local:yearly:paid:leaver' } });
+  await leaver.call(uploadCover, { body: await shelfPicture() });
+  await leaver.call(uploadShelfPhoto, { body: await shelfPicture() });
+  const proof = await platformProof(server, 'apple', { email, email_verified: true });
+  await server.call(signInWithPlatform, { body: { ...proof, authorizationCode: 'granted' } });
+  await server.call(requestCode, { body: { email } });
+  await leaver.call(registerPush, { body: { token: `device-of-${id}`, language: 'tr' } });
+  await runDueJobs(server.context, JOBS);
+  await db.update(readers).set({ isStaff: true });
+  await leaver.call(decide, { body: { decision: { action: 'suspend', readerId: foe.user.id } } });
+  await friend.call(decide, {
+    body: { decision: { action: 'suspend', readerId: id }, note: email },
+  });
+
+  // A new table of readers' rows fails here until the reader above has put something in it.
+  const traces = [id, email, digest(email)];
+  expect(await tablesHolding(traces)).toEqual(
+    expect.arrayContaining(await tablesWithColumn('reader_id ')),
+  );
+
+  expect(await leaver.call(deleteMe)).toMatchObject({ id, stillListedAtApple: false });
+  expect(await tablesHolding(traces)).toEqual([]);
+  expect(await server.control('/identity/revoked')).toEqual(['refresh-granted']);
+  await expect(leaver.call(getMe)).rejects.toHaveProperty('status', 401);
+
+  const { records } = await friend.call(pullRecords, { query: { cursor: FIRST_CURSOR } });
+  expect(records.find(({ entity }) => entity === 'loan').fields).toMatchObject({
+    borrowerName: 'yolcu',
+  });
+  expect((await friend.call(listCircles)).circles).toHaveLength(2);
+  const { user: newcomer } = await server.signIn(email, 'yolcu');
+  expect(newcomer.id).not.toBe(id);
+  expect(newcomer.plan).toBe('trial');
+});
+
+it('deletes all the same where Apple’s sign-in cannot be revoked, and says so', async () => {
+  const { token } = await server.call(signInWithPlatform, {
+    body: await platformProof(server, 'apple'),
+  });
+  const deleted = await callerFor(server.url, token)(deleteMe);
+  expect(deleted.stillListedAtApple).toBe(true);
+  expect(await tablesHolding([deleted.id])).toEqual([]);
+});
