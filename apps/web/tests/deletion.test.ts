@@ -88,8 +88,8 @@ it('leaves a deleted reader’s id and address in no table', async () => {
   await server.call(signInWithPlatform, { body: { ...proof, authorizationCode: 'granted' } });
   await server.call(requestCode, { body: { email } });
   await leaver.call(registerPush, { body: { token: `device-of-${id}`, language: 'tr' } });
-  await runDueJobs(server.context, JOBS);
   await db.update(readers).set({ isStaff: true });
+  await runDueJobs(server.context, JOBS);
   await leaver.call(decide, { body: { decision: { action: 'suspend', readerId: foe.user.id } } });
   await friend.call(decide, {
     body: { decision: { action: 'suspend', readerId: id }, note: email },

@@ -22,6 +22,7 @@ export const PRIVACY: Record<AppLanguage, (recipient?: string) => ClauseTexts> =
       : ['This server runs without the librarian, so nothing is sent to an AI model.'],
     'What other readers see': [
       'Your nickname and rounded totals. Community figures are shown only for groups of at least five readers. A circle sees the books that you share with it and its own loans, and never your notes, quotes or rooms. Moderators see what is reported to them.',
+      'When at least five readers own the same ISBN, the printed details that they agree on may join this server’s catalogue, with nothing about who owns it.',
     ],
     'Who else is contacted': [
       'A mail server delivers your sign-in codes. Book searches, including those for titles read from a shelf photo, go from this server to library catalogues without your identity. When you save a wish, this server opens the shop’s page to read its title and price. Payments are handled by your app store; Rafta never sees your card.',
@@ -50,6 +51,7 @@ export const PRIVACY: Record<AppLanguage, (recipient?: string) => ClauseTexts> =
       : ['Bu sunucu kütüphanecisiz çalışır; hiçbir şey bir yapay zekâ modeline gönderilmez.'],
     'Diğer okurların gördükleri': [
       'Takma adın ve yuvarlanmış toplamların. Topluluk sayıları yalnızca en az beş okurluk gruplar için gösterilir. Bir çevre, onunla paylaştığın kitapları ve kendi ödünçlerini görür; notlarını, alıntılarını ve odalarını görmez. Moderatörler kendilerine bildirilenleri görür.',
+      'Aynı ISBN en az beş okurda varsa, üzerinde uzlaştıkları künye bilgileri bu sunucunun kataloğuna eklenebilir; kitabın kimde olduğu gösterilmez.',
     ],
     'Başka kimlere bağlanılır': [
       'Giriş kodlarını bir posta sunucusu iletir. Raf fotoğrafından okunan adlar dahil kitap aramaları, kimliğin olmadan bu sunucudan kütüphane kataloglarına gider. Bir istek kaydettiğinde bu sunucu, adı ve fiyatı okumak için mağazanın sayfasını açar. Ödemeleri uygulama mağazan alır; Rafta kartını görmez.',
