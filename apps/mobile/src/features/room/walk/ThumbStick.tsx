@@ -1,7 +1,7 @@
 import { NO_PUSH, type Push } from '@rafta/logic/room';
 import { roomColors, roomSize, translucent } from '@rafta/tokens';
 import Move from 'lucide-react-native/icons/move';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
@@ -13,7 +13,11 @@ import { makeStyles } from '../../../theme';
 const { knob, stick } = roomSize;
 const THROW = (stick - knob / 2) / 2;
 
-export function ThumbStick({ onPush }: { onPush: (push: Push) => void }): ReactElement {
+export const ThumbStick = memo(function ThumbStick({
+  onPush,
+}: {
+  onPush: (push: Push) => void;
+}): ReactElement {
   const { t } = useTranslation('roomView');
   const styles = useStyles();
   const push = useSharedValue(NO_PUSH);
@@ -57,7 +61,7 @@ export function ThumbStick({ onPush }: { onPush: (push: Push) => void }): ReactE
       </View>
     </GestureDetector>
   );
-}
+});
 
 const useStyles = makeStyles(({ radius, size }) => {
   const disc = {

@@ -1,6 +1,6 @@
 import { roomColors } from '@rafta/tokens';
 import { Canvas } from '@react-three/fiber';
-import type { ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Measured } from '../../library/Measured';
@@ -15,6 +15,18 @@ import { WalkControls } from './WalkControls';
 const CAMERA = { near: 0.12, far: SIGHT + 1 };
 const HAZE = roomColors.walnut.dark;
 
+/** Apart, so that a change of caption does not configure the canvas again. */
+const Picture = memo(function Picture(scene: ComponentProps<typeof Scene>): ReactElement {
+  return (
+    <View style={styles.picture}>
+      <Canvas flat frameloop="demand" camera={CAMERA}>
+        <color attach="background" args={[HAZE]} />
+        <Scene {...scene} />
+      </Canvas>
+    </View>
+  );
+});
+
 /** The entry to all 3D code, which nothing imports except lazily. */
 export default function Walk({ name, target }: { name: string; target: Target }): ReactElement {
   const { t } = useTranslation('roomView');
@@ -23,12 +35,7 @@ export default function Walk({ name, target }: { name: string; target: Target })
   useRoomSounds(room.objects.map(({ type }) => type));
   return (
     <View style={styles.screen}>
-      <View style={styles.picture}>
-        <Canvas flat frameloop="demand" camera={CAMERA}>
-          <color attach="background" args={[HAZE]} />
-          <Scene room={room} walker={walking.walker} onStep={walking.onStep} />
-        </Canvas>
-      </View>
+      <Picture room={room} walker={walking.walker} onStep={walking.onStep} />
       <Measured>
         {(width, height) => (
           <LookSurface

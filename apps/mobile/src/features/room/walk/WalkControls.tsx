@@ -1,6 +1,7 @@
+import type { Push } from '@rafta/logic/room';
 import { locateShelf } from '@rafta/logic/shelving';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,6 +23,7 @@ export function WalkControls({ name, walking }: { name: string; walking: Walking
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
+  const steer = useCallback((push: Push) => act((walker) => walker.steer(push)), [act]);
   const lentIds = useLentIds();
   const shelf = locateShelf(useShelving(), shelfId ?? null);
   return (
@@ -37,7 +39,7 @@ export function WalkControls({ name, walking }: { name: string; walking: Walking
       <View style={styles.foot}>
         {shownId && <ShownBook bookId={shownId} lent={lentIds.has(shownId)} />}
         <View style={styles.row}>
-          <ThumbStick onPush={(push) => act((walker) => walker.steer(push))} />
+          <ThumbStick onPush={steer} />
           {!hasActed && (
             <View style={styles.plate}>
               <Text variant="small">{t('walk.hint')}</Text>

@@ -1,6 +1,6 @@
 import type { Walker } from '@rafta/logic/room';
 import { useFrame, useThree } from '@react-three/fiber';
-import { memo, useLayoutEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useLayoutEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { PerspectiveCamera } from 'three';
 import type { FurnishedRoom } from '../../useRoom';
@@ -23,7 +23,7 @@ interface Props {
 }
 
 /** Draws on demand: each frame asks for the next only while the walker is still moving. */
-export const Scene = memo(function Scene({ room, walker, onStep }: Props): ReactElement {
+export function Scene({ room, walker, onStep }: Props): ReactElement {
   const invalidate = useThree((state) => state.invalidate);
   const camera = useThree((state) => state.camera as PerspectiveCamera);
   const { width, height } = useThree((state) => state.size);
@@ -70,4 +70,4 @@ export const Scene = memo(function Scene({ room, walker, onStep }: Props): React
       ))}
     </>
   );
-});
+}
