@@ -38,6 +38,7 @@ Işık Bahçeleri;Amin Maalouf;9,78975E+12;;\r\n;;;;\r\n;Adsız;;;\r\nİnce Meme
   for (const q of ['efrasiyabin hikayeleri', "EFRÂSİYÂB'IN", 'anar efrasiyab', 'hikaye ihs']) {
     expect(await titles(q)).toEqual(['Efrâsiyâb’ın Hikâyeleri']);
   }
+  expect(await titles('bahçıvan')).toEqual([]);
   expect(await titles('IŞIK')).toEqual(['Işık Bahçeleri']);
   expect(await titles('"ince" (m*')).toEqual(['İnce Memed']);
   expect(await titles("' & !")).toEqual([]);

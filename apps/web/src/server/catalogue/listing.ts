@@ -105,6 +105,7 @@ export function searchWords({
   publisher,
 }: Listing): string[] {
   const text = [title, ...aliases, ...authors, ...translators, publisher].join(' ');
+  if (!/['’]/.test(text)) return uniq(foldedWords(text));
   const stems = text.match(/(?<!\p{L})\p{L}+(?=['’])|(?<=['’])\p{L}{4,}/gu) ?? [];
   return uniq(foldedWords([text, ...stems].join(' ')));
 }

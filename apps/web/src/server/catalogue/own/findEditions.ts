@@ -1,13 +1,16 @@
+import { clip } from '@rafta/logic/importing';
 import { foldedWords } from '@rafta/logic/text';
-import { eq, inArray, or, sql } from 'drizzle-orm';
+import { eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 import type { Database } from '../../db/database';
 import { editions } from '../../db/tables/catalogue';
 import { nameKey, type Query } from '../listing';
+import { relevanceTo } from '../rank';
 import { exactTerm, TURKISH_TERM } from './terms';
 
 const ENOUGH = 40;
 const MOST_WORDS = 12;
+const INDEXED_START = 4;
 
 export type Held = Pick<typeof editions.$inferSelect, 'origin' | 'listing'>;
 
@@ -32,24 +35,39 @@ async function firstIds(db: Database, whole: string[], starts: string[] = []): P
 }
 
 /** Scoring every match of a common word is slow, so closer kinds of match are asked for first. */
-async function idsForWords(db: Database, text: string): Promise<number[]> {
-  const words = uniq(foldedWords(text)).slice(0, MOST_WORDS);
-  // A lone letter is an initial or an unfinished word.
-  const starts = words.filter((word) => word.length > 1);
-  const ids = new Set(await firstIds(db, [exactTerm(nameKey(text))]));
-  if (ids.size < ENOUGH) for (const id of await firstIds(db, words)) ids.add(id);
-  if (ids.size < ENOUGH && starts.length > 0)
-    for (const id of await firstIds(db, [], starts)) ids.add(id);
-  return [...ids];
+async function idsForWords(db: Database, text: string, words: string[]): Promise<number[]> {
+  const exact = await firstIds(db, [exactTerm(nameKey(text))]);
+  if (exact.length >= ENOUGH || words.length === 0) return exact;
+  // Short beginnings have their own index. Where they leave few editions, every match is among those.
+  const rough = await idsWith(
+    db,
+    [],
+    words.map((word) => clip(word, INDEXED_START)),
+  );
+  if (rough.length < ENOUGH) return [...exact, ...rough];
+  const whole = await firstIds(db, words);
+  return [...exact, ...whole, ...(whole.length < ENOUGH ? await firstIds(db, [], words) : [])];
+}
+
+const heldWhere = (db: Database, wanted: SQL): Promise<Held[]> =>
+  db.select({ origin: editions.origin, listing: editions.listing }).from(editions).where(wanted);
+
+async function findByIsbn(db: Database, isbn: string): Promise<Held[]> {
+  const own = await heldWhere(db, eq(editions.key, isbn));
+  return own.length > 0 ? own : heldWhere(db, inArray(editions.id, await idsWith(db, [isbn], [])));
 }
 
 export async function findEditions(db: Database, query: Query): Promise<Held[]> {
-  const wanted =
-    'isbn' in query
-      ? or(eq(editions.key, query.isbn), inArray(editions.id, await idsWith(db, [query.isbn], [])))
-      : inArray(editions.id, await idsForWords(db, query.words));
-  return db
-    .select({ origin: editions.origin, listing: editions.listing })
-    .from(editions)
-    .where(wanted);
+  if ('isbn' in query) return findByIsbn(db, query.isbn);
+  // A lone letter is an initial or an unfinished word, and would match half of the catalogue.
+  const words = uniq(foldedWords(query.words))
+    .filter((word) => word.length > 1)
+    .slice(0, MOST_WORDS);
+  const held = await heldWhere(
+    db,
+    inArray(editions.id, uniq(await idsForWords(db, query.words, words))),
+  );
+  if (held.length >= ENOUGH) return held;
+  const relevanceOf = relevanceTo(words.join(' '));
+  return held.filter(({ listing }) => relevanceOf(listing) > 0);
 }
