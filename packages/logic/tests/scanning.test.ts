@@ -46,7 +46,12 @@ it('stands an owned copy where it was scanned', () => {
     ...addBooks(library, named('a', 'scanned', 'c'), shelfId),
   ]);
   library.edit(standInPlaceOf(library, id('scanned'), id('owned')));
-  expect(orderedBooks(library, shelfId).map(({ title }) => title)).toEqual(['a', 'owned', 'c']);
+  expect(orderedBooks(library, shelfId).map(({ title }) => title)).toEqual([
+    'a',
+    'owned',
+    'scanned',
+    'c',
+  ]);
 });
 
 it.each([

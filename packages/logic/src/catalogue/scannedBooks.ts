@@ -1,7 +1,6 @@
 import type { Book, Edit } from '@rafta/types';
 import { editionSchema, type Edition } from '@rafta/types/endpoints/catalogue';
 import { pick } from 'es-toolkit';
-import { deleteBook } from '../books';
 import { formatIsbn } from '../isbn';
 import { orderedBooks, placeBooks, type NewBook } from '../shelving';
 import type { Library } from '../sync';
@@ -32,15 +31,12 @@ export function fillFromEdition(library: Library, bookId: string, edition: Editi
   return empty.length > 0 ? [{ entity: 'book', entityId: bookId, set: pick(edition, empty) }] : [];
 }
 
-/** The scanned book was no second copy: the one already owned takes its place. */
+/** Where a scan was no second copy, moves the one already owned to the place that it will leave. */
 export function standInPlaceOf(library: Library, scannedId: string, ownedId: string): Edit[] {
   const scanned = library.row('book', scannedId);
   if (!scanned) return [];
   const index = orderedBooks(library, scanned.shelfId)
     .filter(({ id }) => id !== ownedId)
     .findIndex(({ id }) => id === scannedId);
-  return [
-    ...placeBooks(library, [ownedId], scanned.shelfId, index),
-    ...deleteBook(library, scannedId),
-  ];
+  return placeBooks(library, [ownedId], scanned.shelfId, index);
 }

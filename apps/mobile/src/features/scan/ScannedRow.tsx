@@ -52,7 +52,8 @@ export function ScannedRow({ book, isNew }: Props): ReactElement {
             copy={other}
             action={{
               label: t('sameCopy'),
-              onPress: () => save((library) => standInPlaceOf(library, id, other.id)),
+              onPress: async () =>
+                (await save((library) => standInPlaceOf(library, id, other.id))) && removeBook(id),
             }}
           />
         )
