@@ -56,7 +56,10 @@ export default defineConfig(
   { files: ['apps/web/src/**'], rules: { 'rafta/portable-queries': 'error' } },
   { files: ['apps/web/src/server/db/**'], rules: { 'rafta/portable-columns': 'error' } },
   // Metro's configuration is CommonJS, and Metro finds assets by `require`.
-  { files: ['apps/mobile/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  {
+    files: ['apps/mobile/**', '**/*.cjs'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   // Playwright reads a fixture's needs from its first parameter's pattern, even an empty one.
   { files: ['dev/e2e/**'], rules: { 'no-empty-pattern': 'off' } },
 );

@@ -105,6 +105,16 @@ test('a release is bundled only for a server behind HTTPS', () => {
   expect(configure('https://rafta.example')).not.toThrow();
 });
 
+test('of the builder’s environment, only the server’s address enters the app', () => {
+  const source = 'use(process.env.RAFTA_SERVER_URL, process.env.RAFTA_KEY_PASSWORD)';
+  const compiled = node(
+    ['-p', `require('@babel/core').transformSync('${source}', { filename: 'index.js' }).code`],
+    { RAFTA_SERVER_URL: 'https://rafta.example', RAFTA_KEY_PASSWORD: 'secret' },
+  );
+  expect(compiled).toContain('https://rafta.example');
+  expect(compiled).not.toContain('secret');
+});
+
 test('the bundle check picks out stand-ins and browser libraries', () => {
   const strays = [
     'dev/app/billing.ts',

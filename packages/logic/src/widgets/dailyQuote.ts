@@ -1,23 +1,25 @@
 import type { Row } from '@rafta/types';
-import { groupBy, memoize } from 'es-toolkit';
+import { memoize, sumBy } from 'es-toolkit';
 import { instantAt, type Day, type Today } from '../reading';
 import type { Library } from '../sync';
 
 type Quote = Row<'quote'>;
 type QuoteOn = (day: Day) => Quote | undefined;
+/** Ids under the code of their first letter, so that only the group that a day falls in is sorted. */
+type IdGroups = Record<number, string[]>;
 
 /** Goes round in the order of the ids, which is a shuffle that every device agrees on. */
-function inTurn(quotes: readonly Quote[]): QuoteOn {
-  // Grouped by first letter, so that only the group that a day falls in is sorted.
-  const groups = Object.values(groupBy(quotes, ({ id }) => id.charCodeAt(0)));
-  return memoize((day: Day) => {
-    let place = day % quotes.length;
+function inTurn(ids: IdGroups): (day: Day) => string | undefined {
+  const groups = Object.values(ids);
+  const sorted = memoize((group: string[]) => group.sort());
+  return (day) => {
+    let place = day % sumBy(groups, ({ length }) => length);
     for (const group of groups) {
-      if (place < group.length) return group.sort((a, b) => (a.id < b.id ? -1 : 1))[place];
+      if (place < group.length) return sorted(group)[place];
       place -= group.length;
     }
     return undefined;
-  });
+  };
 }
 
 const chosen = new WeakMap<object, { dawn: string; quoteOn: QuoteOn }>();
@@ -29,10 +31,16 @@ export function dailyQuotes(library: Library, today: Today): QuoteOn {
   const held = chosen.get(quotes);
   if (held?.dawn === dawn) return held.quoteOn;
 
-  const older = quotes.filter(({ createdAt }) => createdAt < dawn);
-  const later = inTurn(quotes);
-  const sooner = [0, quotes.length].includes(older.length) ? later : inTurn(older);
-  const quoteOn: QuoteOn = (day) => (day > today.day ? later(day) : sooner(day));
+  const all: IdGroups = {};
+  const older: IdGroups = {};
+  for (const { id, createdAt } of quotes) {
+    const letter = id.charCodeAt(0);
+    (all[letter] ??= []).push(id);
+    if (createdAt < dawn) (older[letter] ??= []).push(id);
+  }
+  const [ofAll, ofOlder] = [inTurn(all), inTurn(older)];
+  const quoteOn: QuoteOn = (day) =>
+    library.row('quote', (day <= today.day ? ofOlder(day) : undefined) ?? ofAll(day) ?? '');
   chosen.set(quotes, { dawn, quoteOn });
   return quoteOn;
 }
