@@ -12,10 +12,10 @@ const quoted = (value: unknown): string => {
 };
 
 /** A made-up library as Goodreads would export it. */
-export function goodreadsExport(books: number): string {
-  const random = seededRandom(21);
+export function goodreadsExport(books: number, seed = 21): string {
+  const random = seededRandom(seed);
   const columns = HEADER.split(',');
-  const rows = generateLibrary({ books, seed: 21 }).flatMap((edit, index) => {
+  const rows = generateLibrary({ books, seed }).flatMap((edit, index) => {
     if (edit.entity !== 'book' || !('set' in edit)) return [];
     const book = edit.set as Partial<Fields<'book'>>;
     const isRead = book.status === 'finished';
