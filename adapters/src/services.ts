@@ -21,7 +21,11 @@ const modelSettings = z.object({
 const services: ServiceFactory = (environment) => {
   if (!environment.RAFTA_MODEL_URL) return {};
   const { data: settings, error } = modelSettings.safeParse(environment);
-  if (!settings) throw new Error(z.prettifyError(error));
+  if (!settings) {
+    throw new Error(
+      error.issues.map((issue) => `${issue.path.join()}: ${issue.message}`).join('; '),
+    );
+  }
 
   const { RAFTA_MODEL_URL: url, RAFTA_MODEL_NAME: model, RAFTA_MODEL_REASONING: effort } = settings;
   return {

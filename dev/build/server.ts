@@ -6,12 +6,12 @@ import { bundleForNode } from './bundleForNode';
 import { fingerprint } from './fingerprint';
 
 const WEB = fromRoot('apps/web');
-const SOURCES = ['apps/web/{src,public}/**', 'apps/web/*.{json,mjs}'];
+const SOURCES = ['apps/web/{src,public}/**', 'apps/web/*.{json,mjs}', 'adapters/src/**'];
 const BUILT_FROM = join(WEB, '.next/built-from');
 
 export const SERVER_ENTRY = join(WEB, 'dist/rafta.js');
 
-/** Builds Next's routes and pages into .next/, and the entry that runs them into dist/. */
+/** Builds Next's routes and pages into .next/, and the command and its services into dist/. */
 export async function ensureServerBuilt(): Promise<void> {
   const sources = fingerprint(SOURCES);
   const isBuilt = existsSync(SERVER_ENTRY) && existsSync(BUILT_FROM);
@@ -25,6 +25,9 @@ export async function ensureServerBuilt(): Promise<void> {
     env: { NODE_ENV: 'production', NEXT_TELEMETRY_DISABLED: '1' },
     quiet: true,
   });
-  await bundleForNode({ rafta: join(WEB, 'src/main.ts') }, dirname(SERVER_ENTRY));
+  await bundleForNode(
+    { rafta: join(WEB, 'src/main.ts'), services: fromRoot('adapters/src/services.ts') },
+    dirname(SERVER_ENTRY),
+  );
   writeFileSync(BUILT_FROM, sources);
 }

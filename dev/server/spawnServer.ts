@@ -28,7 +28,7 @@ export async function spawnServer(
 ): Promise<ServerProcess> {
   const port = await claimPort(Number(environment.RAFTA_PORT ?? 0));
   const inherited = Object.entries(process.env).filter(([name]) => !name.startsWith('RAFTA_'));
-  const child = fork(entry, {
+  const child = fork(entry, ['serve'], {
     env: { ...Object.fromEntries(inherited), ...environment, RAFTA_PORT: String(port) },
     execArgv: ['--import', new URL('stopWithParent.mjs', import.meta.url).href],
   });

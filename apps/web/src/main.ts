@@ -1,15 +1,15 @@
+#!/usr/bin/env node
 import { fileURLToPath } from 'node:url';
-import { serve } from './server/host/serve';
-
-function reasonFor(error: unknown): string {
-  if (error instanceof AggregateError) return reasonFor(error.errors[0]);
-  if (!(error instanceof Error)) return String(error);
-  return error.cause ? reasonFor(error.cause) : error.message;
-}
+import { runCommand } from './server/commands';
+import { reasonFor } from './server/commands/command';
 
 try {
-  // This file is bundled into dist/, beside .next/.
-  await serve(fileURLToPath(new URL('..', import.meta.url)));
+  await runCommand(process.argv.slice(2), {
+    environment: process.env,
+    // This file is bundled into dist/, beside .next/.
+    packageDir: fileURLToPath(new URL('..', import.meta.url)),
+    print: (line) => process.stdout.write(`${line}\n`),
+  });
   process.exit(0);
 } catch (error) {
   process.stderr.write(`rafta: ${reasonFor(error)}\n`);

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import type { Database } from './database';
+import type { Database, Queries } from './database';
 import type { EngineName } from './engine';
 
 export interface Migration {
@@ -11,27 +11,36 @@ export interface Migration {
 
 const MIGRATION_LOCK = 72_382;
 
-/** Applies what is missing in one transaction. Servers that start together take turns. */
-export function migrate(db: Database, migrations: readonly Migration[]): Promise<void> {
-  return db.transaction(async (tx) => {
-    if (db.engine === 'postgres') {
-      await tx.execute(sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`);
-    }
-    await tx.execute(sql`create table if not exists migrations (name text primary key not null)`);
-    const rows = await tx.execute<{ name: string }>(sql`select name from migrations`);
-    const applied = rows.map(({ name }) => name);
+export const statementsOf = ({ statements }: Migration, engine: EngineName): string[] =>
+  Array.isArray(statements) ? statements : statements(engine);
 
-    const unknown = applied.find((name) => !migrations.some((known) => known.name === name));
-    if (unknown) {
-      throw new Error(`The database is from a newer Rafta (it has "${unknown}"). Upgrade first.`);
-    }
-
-    for (const { name, statements } of migrations) {
-      if (applied.includes(name)) continue;
-      for (const statement of Array.isArray(statements) ? statements : statements(db.engine)) {
-        await tx.execute(sql.raw(statement));
-      }
-      await tx.execute(sql`insert into migrations (name) values (${name})`);
-    }
-  });
+/** Those with these names, in their own order. */
+export function knownMigrations(names: string[], migrations: readonly Migration[]): Migration[] {
+  const unknown = names.find((name) => !migrations.some((known) => known.name === name));
+  if (unknown) {
+    throw new Error(`The database is from a newer Rafta (it has "${unknown}"). Upgrade first.`);
+  }
+  return migrations.filter(({ name }) => names.includes(name));
 }
+
+export async function applyMigrations(
+  tx: Queries,
+  engine: EngineName,
+  migrations: readonly Migration[],
+): Promise<void> {
+  if (engine === 'postgres') await tx.execute(sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`);
+  await tx.execute(sql`create table if not exists migrations (name text primary key not null)`);
+  const rows = await tx.execute<{ name: string }>(sql`select name from migrations`);
+  const names = rows.map(({ name }) => name);
+  const applied = knownMigrations(names, migrations);
+
+  for (const migration of migrations) {
+    if (applied.includes(migration)) continue;
+    for (const statement of statementsOf(migration, engine)) await tx.execute(sql.raw(statement));
+    await tx.execute(sql`insert into migrations (name) values (${migration.name})`);
+  }
+}
+
+/** Applies what is missing in one transaction. Servers that start together take turns. */
+export const migrate = (db: Database, migrations: readonly Migration[]): Promise<void> =>
+  db.transaction((tx) => applyMigrations(tx, db.engine, migrations));

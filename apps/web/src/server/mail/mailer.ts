@@ -1,3 +1,4 @@
+import type { Transporter } from 'nodemailer';
 import { HttpError } from '../http/HttpError';
 import type { Settings } from '../settings';
 
@@ -14,17 +15,22 @@ export interface Mailer {
   send(mail: Mail): Promise<void>;
 }
 
+export async function openTransport(url: string): Promise<Transporter> {
+  const { createTransport } = await import('nodemailer');
+  return createTransport({
+    url,
+    connectionTimeout: TIMEOUT_MS,
+    greetingTimeout: TIMEOUT_MS,
+    socketTimeout: TIMEOUT_MS,
+  });
+}
+
 export function createMailer({ RAFTA_SMTP_URL: url, RAFTA_MAIL_FROM: from }: Settings): Mailer {
   async function send(mail: Mail): Promise<void> {
     if (!url) throw new HttpError('mail_unavailable', 'This server has no mail server set.');
-    const { createTransport } = await import('nodemailer');
+    const transport = await openTransport(url);
     try {
-      await createTransport({
-        url,
-        connectionTimeout: TIMEOUT_MS,
-        greetingTimeout: TIMEOUT_MS,
-        socketTimeout: TIMEOUT_MS,
-      }).sendMail({ ...mail, from, headers: { 'Auto-Submitted': 'auto-generated' } });
+      await transport.sendMail({ ...mail, from, headers: { 'Auto-Submitted': 'auto-generated' } });
     } catch (cause) {
       throw new HttpError('mail_unavailable', 'The mail could not be sent.', { cause });
     }

@@ -18,6 +18,15 @@ export const coreSettings = {
     .string()
     .regex(/^postgres(ql)?:\/\//, 'expected postgres://user:password@host/database')
     .optional(),
+  /** `backups` in the data folder, unless given. */
+  RAFTA_BACKUP_DIR: z.string().optional(),
+  /** How long a backup is kept. With 0 the server takes none. */
+  RAFTA_BACKUP_DAYS: z.coerce
+    .number('expected a number of days')
+    .int()
+    .min(0)
+    .max(3650)
+    .default(14),
   RAFTA_LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   /** The proxies whose X-Forwarded-For is believed. */
   RAFTA_TRUSTED_PROXIES: trustedProxies.prefault(''),

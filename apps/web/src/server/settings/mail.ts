@@ -9,3 +9,9 @@ export const mailSettings = {
     .includes('@', 'expected a sender, such as "Rafta <rafta@example.org>"')
     .default('Rafta <rafta@localhost>'),
 };
+
+/** Nobody can sign in without mail, though commands that only touch the database need none. */
+export function requireSmtpUrl({ RAFTA_SMTP_URL: url }: { RAFTA_SMTP_URL?: string }): string {
+  if (url) return url;
+  throw new Error('RAFTA_SMTP_URL: not set; expected smtp:// or smtps://user:password@host:port');
+}

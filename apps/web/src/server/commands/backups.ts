@@ -1,0 +1,32 @@
+import { existsSync } from 'node:fs';
+import { newBackupFile } from '../backup/folder';
+import { verifyBackup } from '../backup/format';
+import { restoreBackup } from '../backup/restoreBackup';
+import { writeBackup } from '../backup/writeBackup';
+import { readers } from '../db/tables/account';
+import { systemClock } from '../services/clock';
+import { readSettings } from '../settings';
+import { databaseName, inContext, type Invocation } from './command';
+
+/** It migrates nothing, so a new release can back up the database of the one before. */
+export async function backUp({ environment, print }: Invocation, file?: string): Promise<void> {
+  const context = { settings: readSettings(environment), clock: systemClock };
+  if (file && existsSync(file)) throw new Error(`${file} already exists. Name a new file.`);
+  file ??= await newBackupFile(context);
+  await writeBackup(context, file);
+  print(file);
+}
+
+export async function restore({ environment, print }: Invocation, file: string): Promise<void> {
+  const header = await verifyBackup(file);
+  await inContext(environment, async (context) => {
+    const [inUse] = await context.db.select({ id: readers.id }).from(readers).limit(1);
+    if (inUse) {
+      const kept = await newBackupFile(context, '-before-restore');
+      if (!existsSync(kept)) await writeBackup(context, kept);
+      print(`Saved the present data as ${kept}`);
+    }
+    await restoreBackup(context.db, file, header);
+    print(`Restored the backup of ${header.takenAt} into ${databaseName(context.settings)}`);
+  });
+}

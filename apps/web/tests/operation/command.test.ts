@@ -1,0 +1,52 @@
+import { expect, it } from 'vitest';
+import manifest from '../../../../package.json';
+import { serverForFile } from '../support/useServer';
+import { rafta, scratchFolder } from './support';
+
+const server = await serverForFile();
+const withSettings = (settings) => ({ environment: { ...server.environment, ...settings } });
+
+it('explains itself', async () => {
+  expect((await rafta(server, '--version')).lines).toEqual([manifest.version]);
+  expect((await rafta(server, '--help')).lines[0]).toContain('catalogue load FILE');
+  expect((await rafta(server, 'restore')).failure).toContain('"rafta restore FILE"');
+  expect((await rafta(server, 'backup', 'a', 'b')).failure).toContain('"rafta backup [FILE]"');
+  expect((await rafta(server, 'start')).failure).toContain('"rafta --help"');
+});
+
+it('names a missing setting in one line', async () => {
+  const noMail = await rafta(withSettings({ RAFTA_SMTP_URL: '' }), 'serve');
+  expect(noMail.failure).toMatch(/^RAFTA_SMTP_URL: .*$/);
+  const noModelName = await rafta(withSettings({ RAFTA_MODEL_NAME: '' }), 'serve');
+  expect(noModelName.failure).toMatch(/^RAFTA_MODEL_NAME: .*$/);
+  const elsewhere = withSettings({ RAFTA_DATA_DIR: await scratchFolder(), RAFTA_DATABASE_URL: '' });
+  expect((await rafta(elsewhere, 'backup')).failure).toMatch(/no database .* RAFTA_DATA_DIR/);
+});
+
+it('adds, lists and removes moderators', async () => {
+  await rafta(server, 'moderator', 'add', 'Staff@example.org');
+  expect((await rafta(server, 'moderator', 'list')).lines).toEqual(['staff@example.org']);
+  expect((await rafta(server, 'moderator', 'remove', 'staf@example.org')).failure).toMatch(/not a/);
+  await rafta(server, 'moderator', 'remove', 'staff@example.org');
+  expect((await rafta(server, 'moderator', 'list')).lines).toEqual([]);
+});
+
+it('checks all that the settings name, and goes on past what fails', async () => {
+  const sound = await rafta(server, 'check');
+  expect(sound.failure, sound.lines.join('\n')).toBeUndefined();
+  expect(sound.lines).toHaveLength(3 + server.context.settings.RAFTA_CATALOGUE_SOURCES.length);
+
+  const url = `${server.mailboxUrl}/nothing-here`;
+  const { lines, failure } = await rafta(
+    withSettings({
+      RAFTA_SMTP_URL: server.environment.RAFTA_SMTP_URL.replace('smtp:', 'smtps:'),
+      RAFTA_CATALOGUE_SOURCES: JSON.stringify([{ name: 'Gone', kind: 'opds', url }]),
+      RAFTA_MODEL_URL: url,
+    }),
+    'check',
+  );
+  expect(failure).toBe('3 of 4 checks failed.');
+  expect(lines.join('\n')).toMatch(
+    /^ok +Database.*\nFAILED +Mail.*\nFAILED +Source "Gone".*\nFAILED +Model.*404/,
+  );
+});

@@ -1,0 +1,37 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { sql } from 'drizzle-orm';
+import { onTestFinished } from 'vitest';
+import { fromRoot } from '../../../../dev/paths';
+import { tablesOf } from '../../src/server/backup/tables';
+import { runCommand } from '../../src/server/commands';
+import { reasonFor } from '../../src/server/commands/command';
+import { MIGRATIONS } from '../../src/server/db/migrations';
+
+/** Runs `rafta ARGS` with a server's settings. */
+export async function rafta({ environment }, ...args: string[]) {
+  const lines: string[] = [];
+  const failure = await runCommand(args, {
+    environment: { ...environment, RAFTA_SERVICES: fromRoot('adapters/src/services.ts') },
+    packageDir: fromRoot('apps/web'),
+    print: (line) => lines.push(line),
+  }).catch(reasonFor);
+  return { lines, failure };
+}
+
+export async function scratchFolder() {
+  const folder = await mkdtemp(join(tmpdir(), 'rafta-'));
+  onTestFinished(() => rm(folder, { recursive: true, force: true }));
+  return folder;
+}
+
+/** Every row of every table, in a fixed order. */
+export async function contentsOf(db) {
+  const contents: Record<string, string[]> = {};
+  for (const table of tablesOf(MIGRATIONS)) {
+    const rows = await db.execute(sql`select * from ${sql.identifier(table)}`);
+    contents[table] = rows.map((row) => JSON.stringify(row)).sort();
+  }
+  return contents;
+}
