@@ -12,4 +12,4 @@ tags: [lapsed]
       - scrollUntilVisible: { element: Report this answer }
 - openLink: rafta://librarian
 - assertVisible: .*No librarian uses left.*
-- assertVisible: .*Back to 10 on .*
+- assertVisible: .*Your uses reset on .*
