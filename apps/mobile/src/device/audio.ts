@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { limitAsync, once } from 'es-toolkit';
 import TrackPlayer, {
   AppKilledPlaybackBehavior,
   Capability,
@@ -16,7 +16,6 @@ export interface Loop {
 
 let hasPlayer = false;
 let wanted: Loop | null = null;
-let lastChange: Promise<unknown> = Promise.resolve();
 
 const answerSystemControls = once(() =>
   TrackPlayer.registerPlaybackService(() => async () => {
@@ -54,10 +53,10 @@ async function change(loop: Loop | null): Promise<void> {
   if (loop === wanted) await TrackPlayer.play();
 }
 
+const changeInTurn = limitAsync(change, 1);
+
 /** Plays one recording over and over, or with null nothing. The first sound creates the player. */
 export function playLoop(loop: Loop | null): Promise<void> {
   wanted = loop;
-  const done = lastChange.then(() => change(loop));
-  lastChange = Promise.allSettled([done]);
-  return done;
+  return changeInTurn(loop);
 }

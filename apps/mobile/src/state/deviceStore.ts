@@ -1,16 +1,16 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { limitAsync } from 'es-toolkit';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 import { showError } from './showError';
 
 const disk = createAsyncStorage('device');
-let lastWrite: Promise<unknown> = Promise.resolve();
 
 // AsyncStorage may reorder writes that overlap.
-function inTurn(write: () => Promise<void>): Promise<unknown> {
-  lastWrite = lastWrite.then(write).catch(() => showError({ code: 'save_failed' }));
-  return lastWrite;
-}
+const inTurn = limitAsync(
+  (write: () => Promise<void>) => write().catch(() => showError({ code: 'save_failed' })),
+  1,
+);
 
 const storage: StateStorage = {
   getItem: (name) => disk.getItem(name),

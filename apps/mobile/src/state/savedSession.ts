@@ -1,4 +1,5 @@
 import type { User } from '@rafta/types';
+import { limitAsync } from 'es-toolkit';
 import { readSecret, writeSecret } from '../device/keychain';
 
 export interface SignedIn {
@@ -15,7 +16,6 @@ interface SavedSession {
 
 const NAME = 'session';
 const NO_SESSION: SavedSession = { current: null, retired: [] };
-let lastUpdate: Promise<unknown> = Promise.resolve();
 
 export async function readSavedSession(): Promise<SavedSession> {
   const saved = await readSecret(NAME);
@@ -25,16 +25,13 @@ export async function readSavedSession(): Promise<SavedSession> {
 export const resetSavedSession = (): Promise<void> => writeSecret(NAME, JSON.stringify(NO_SESSION));
 
 /** Updates run one at a time, so that a slow one cannot undo a later one. */
-export function updateSavedSession(
-  change: (saved: SavedSession) => Partial<SavedSession>,
-): Promise<void> {
-  const update = lastUpdate.then(async () => {
+export const updateSavedSession = limitAsync(
+  async (change: (saved: SavedSession) => Partial<SavedSession>): Promise<void> => {
     const saved = await readSavedSession();
     await writeSecret(NAME, JSON.stringify({ ...saved, ...change(saved) }));
-  });
-  lastUpdate = update.catch(() => undefined);
-  return update;
-}
+  },
+  1,
+);
 
 export const updateSavedUser = (user: User): Promise<void> =>
   updateSavedSession(({ current }) =>

@@ -2,6 +2,7 @@ import { newId } from '@rafta/logic/ids';
 import { paused, resumed, utcOffsetAt, type ReadingTimer } from '@rafta/logic/reading';
 import { withPresses } from '@rafta/logic/widgets';
 import type { Book } from '@rafta/types';
+import { limitAsync } from 'es-toolkit';
 import { create } from 'zustand';
 import { deviceTimeZone } from '../device/locale';
 import { readTimerPresses, removeTimerPresses } from '../device/timerPresses';
@@ -22,22 +23,20 @@ export const useTimer = create<TimerState>(() => ({ timer: null, loaded: false }
 
 /** Whose timer this is: null while signed out, and undefined until that is known. */
 let owner: string | null | undefined;
-let lastStep: Promise<void> = Promise.resolve();
 
 const storedTimer = async (userId: string): Promise<ReadingTimer | null> =>
   JSON.parse((await accountStorage(userId).getItem(KEY)) ?? 'null') as ReadingTimer | null;
 
-function inTurn(step: (userId: string) => Promise<ReadingTimer | null>): Promise<void> {
-  const userId = owner;
-  lastStep = lastStep
-    .then(async () => {
-      if (!userId || userId !== owner) return;
-      const timer = await step(userId);
-      if (userId === owner) useTimer.setState({ timer, loaded: true });
-    })
-    .catch(() => showError({ code: 'save_failed' }));
-  return lastStep;
-}
+type Step = (userId: string) => Promise<ReadingTimer | null>;
+
+const takeStep = limitAsync(async (step: Step, userId: typeof owner): Promise<void> => {
+  if (!userId || userId !== owner) return;
+  const timer = await step(userId);
+  if (userId === owner) useTimer.setState({ timer, loaded: true });
+}, 1);
+
+const inTurn = (step: Step): Promise<void> =>
+  takeStep(step, owner).catch(() => showError({ code: 'save_failed' }));
 
 /** Nothing shows before it is stored, so what the reader sees is what a restart finds. */
 function change(next: (timer: ReadingTimer | null) => ReadingTimer | null): Promise<void> {

@@ -1,3 +1,4 @@
+import { limitAsync } from 'es-toolkit';
 import { cancelDaily, scheduleDaily } from '../../device/notifications';
 import { onForeground } from '../../device/foreground';
 import { i18n } from '../../i18n';
@@ -25,12 +26,10 @@ async function arrange(): Promise<void> {
   await scheduleDaily(notice, time);
 }
 
-let lastArrangement = Promise.resolve();
+const arrangeInTurn = limitAsync(arrange, 1);
 
 function rearrange(): void {
-  lastArrangement = lastArrangement
-    .then(arrange)
-    .catch(() => showToast(i18n.t('reading:reminder.failed'), { tone: 'danger' }));
+  arrangeInTurn().catch(() => showToast(i18n.t('reading:reminder.failed'), { tone: 'danger' }));
 }
 
 /** Keeps the system's schedule in step with the setting, the language and the time zone. */

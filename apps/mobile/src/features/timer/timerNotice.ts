@@ -1,4 +1,5 @@
 import { timedMs, type ReadingTimer } from '@rafta/logic/reading';
+import { limitAsync } from 'es-toolkit';
 import { onForeground } from '../../device/foreground';
 import type { TimerNotice } from '../../device/localNotice';
 import { onNotificationPress } from '../../device/notificationPresses';
@@ -27,18 +28,14 @@ function noticeOf(timer: ReadingTimer): TimerNotice {
   };
 }
 
-let lastPost = Promise.resolve();
+/** One at a time, so that the last state is what stays. */
+const showInTurn = limitAsync(async (): Promise<void> => {
+  const { timer, loaded } = useTimer.getState();
+  if (loaded) await showTimerNotice(timer && noticeOf(timer));
+}, 1);
 
-/** Posts one at a time, so that the last state is what stays. The timer counts without it too. */
-function post(): Promise<void> {
-  lastPost = lastPost
-    .then(async () => {
-      const { timer, loaded } = useTimer.getState();
-      if (loaded) await showTimerNotice(timer && noticeOf(timer));
-    })
-    .catch(() => undefined);
-  return lastPost;
-}
+/** Never fails: the timer counts without its notice too. */
+const post = (): Promise<void> => showInTurn().catch(() => undefined);
 
 /** Call before any screen is drawn: a button on the lock screen may start the app without one. */
 export function connectNotifications(): void {

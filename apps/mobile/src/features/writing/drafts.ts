@@ -1,5 +1,6 @@
 import type { Opening, PassageKind } from '@rafta/logic/writing';
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
+import { limitAsync } from 'es-toolkit';
 import { accountStorage } from '../../state/openAccount';
 import { useSession } from '../../state/session';
 import { showError } from '../../state/showError';
@@ -16,18 +17,17 @@ export type Draft<Values> = Subject & Opening<Values> & { values: Values };
 const PREFIX = 'draft/';
 const draftKey = ({ entity, bookId, id }: Subject): string => `${PREFIX}${entity}/${id ?? bookId}`;
 
-let lastTurn: Promise<unknown> = Promise.resolve();
-
 // AsyncStorage may reorder calls that overlap.
-function inTurn<Result>(
+const oneAtATime = limitAsync(<Result>(work: () => Promise<Result>) => work(), 1);
+
+async function inTurn<Result>(
   work: (storage: AsyncStorage) => Promise<Result>,
 ): Promise<Result | undefined> {
   const { user } = useSession.getState();
-  const done = lastTurn
-    .then(() => (user ? work(accountStorage(user.id)) : undefined))
-    .catch(() => void showError({ code: 'save_failed' }));
-  lastTurn = done;
-  return done;
+  if (!user) return undefined;
+  return oneAtATime(() => work(accountStorage(user.id))).catch(
+    () => void showError({ code: 'save_failed' }),
+  );
 }
 
 async function stored<Value>(storage: AsyncStorage, key?: string): Promise<Value | undefined> {

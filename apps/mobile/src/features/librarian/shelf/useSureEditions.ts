@@ -2,21 +2,19 @@ import { sureEdition } from '@rafta/logic/librarian';
 import { MAX_QUERY_LENGTH, searchCatalogue, type Edition } from '@rafta/types/endpoints/catalogue';
 import type { SightedBook } from '@rafta/types/endpoints/librarian';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
-import { Semaphore } from 'es-toolkit';
+import { limitAsync } from 'es-toolkit';
 import { call } from '../../../api/client';
 
-const searches = new Semaphore(3);
+const SEARCHES_AT_ONCE = 3;
 
-async function lookUp(spine: SightedBook, signal: AbortSignal): Promise<Edition | null> {
-  await searches.acquire();
-  try {
+const lookUp = limitAsync(
+  async (spine: SightedBook, signal: AbortSignal): Promise<Edition | null> => {
     const q = `${spine.title} ${spine.authors[0]}`.slice(0, MAX_QUERY_LENGTH);
     const { results } = await call(searchCatalogue, { query: { q } }, { signal });
     return sureEdition(spine, results) ?? null;
-  } finally {
-    searches.release();
-  }
-}
+  },
+  SEARCHES_AT_ONCE,
+);
 
 /** Looks the wanted books up, a few at a time. One that is not found is added as it was read. */
 export const useSureEditions = (
