@@ -1,5 +1,6 @@
 import { TOPICS } from '@rafta/logic/books';
 import { withCheckDigit } from '@rafta/logic/isbn';
+import { MINUTE_MS } from '@rafta/logic/reading';
 import type { AppLanguage, BookStatus, Edit, Fields } from '@rafta/types';
 import { madeUpName, madeUpProse, madeUpPublisher, madeUpTitle } from './phrases';
 import { seededRandom, type Random } from './random';
@@ -26,7 +27,7 @@ const STATUSES: BookStatus[] = [
 ];
 const ISBN_PREFIXES = { tr: ['97897508', '97897507', '97860509'], en: ['9780141', '9780099'] };
 const SHELVES_A_BOOKCASE = 6;
-const MINUTE = 60_000;
+
 const HISTORY = { end: Date.UTC(2027, 0, 1), minutes: 5 * 365 * 24 * 60 };
 
 /** A made-up library of any size, parents before children. One seed always gives the same edits. */
@@ -98,7 +99,7 @@ function madeUpBook(random: Random): BookFields {
 
 function recordAbout(random: Random, bookId: string, { language, pageCount }: BookFields): Edit {
   const entityId = random.id();
-  const time = HISTORY.end - random.int(120, HISTORY.minutes) * MINUTE;
+  const time = HISTORY.end - random.int(120, HISTORY.minutes) * MINUTE_MS;
   const createdAt = new Date(time).toISOString();
   const page = random.int(1, pageCount);
   if (random.chance(60)) {
@@ -106,7 +107,7 @@ function recordAbout(random: Random, bookId: string, { language, pageCount }: Bo
     const set = {
       bookId,
       startedAt: createdAt,
-      endedAt: new Date(time + minutes * MINUTE).toISOString(),
+      endedAt: new Date(time + minutes * MINUTE_MS).toISOString(),
       utcOffset: 180,
       seconds: minutes * 60,
       fromPage: Math.max(0, page - Math.round(minutes * 0.6)),

@@ -1,4 +1,5 @@
 import { derivedId, newId } from '@rafta/logic/ids';
+import { DAY_MS } from '@rafta/logic/reading';
 import type { Feeling } from '@rafta/logic/writing';
 import type { Edit } from '@rafta/types';
 import { demoLibrary } from '../demo/demoLibrary';
@@ -10,8 +11,6 @@ interface Writings {
   note?: [page: number, text: string][];
   review?: [feeling: Feeling, stars: number, text: string];
 }
-
-const DAY_MS = 86_400_000;
 
 /** By title. The quotes are long in the public domain. */
 const WRITINGS: Record<string, Writings> = {

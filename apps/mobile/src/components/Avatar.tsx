@@ -1,7 +1,7 @@
+import { hashOf } from '@rafta/logic/text';
 import { coverColors, radius, size as sizes } from '@rafta/tokens';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { hashOf } from './hashOf';
 import { Ornament } from './Ornament';
 
 /** An emblem drawn from a seed: the same for the same person, and never a photo. */

@@ -1,8 +1,8 @@
+import { hashOf } from '@rafta/logic/text';
 import { coverColors, fonts, size, space, typeScale } from '@rafta/tokens';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
-import { hashOf } from './hashOf';
 import { Ornament } from './Ornament';
 import { Text } from './Text';
 

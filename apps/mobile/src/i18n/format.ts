@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@rafta/logic/reading';
 import type { AppLanguage } from '@rafta/types';
 import dayjs, { type ConfigType } from 'dayjs';
 import 'dayjs/locale/tr';
@@ -77,7 +78,7 @@ export function formatRoughTime(seconds: number): string {
 
 /** "04:07" or "1:04:07". */
 export function formatStopwatch(milliseconds: number): string {
-  const hours = Math.floor(milliseconds / 3_600_000);
+  const hours = Math.floor(milliseconds / HOUR_MS);
   const rest = new Date(milliseconds).toISOString().slice(14, 19);
   return hours > 0 ? `${hours}:${rest}` : rest;
 }

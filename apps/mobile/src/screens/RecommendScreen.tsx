@@ -1,4 +1,4 @@
-import { booksRead, describeRead } from '@rafta/logic/librarian';
+import { booksRead, ratedBook } from '@rafta/logic/librarian';
 import { LIBRARIAN_LIMITS, type Book } from '@rafta/types';
 import { xor } from 'es-toolkit';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -33,7 +33,7 @@ export function RecommendScreen(): ReactElement {
 
   const books = ticked
     .flatMap((id) => library.row('book', id) ?? [])
-    .map((book) => describeRead(library, book));
+    .map((book) => ratedBook(library, book));
   const shortcut =
     ticked.length > 0
       ? { label: t('common:clear'), onPress: () => setTicked([]) }
@@ -42,7 +42,7 @@ export function RecommendScreen(): ReactElement {
           onPress: () => setTicked(reads.slice(0, LATEST).map(({ id }) => id)),
         };
   function ratingOf(book: Book): string {
-    const { stars } = describeRead(library, book);
+    const { stars } = ratedBook(library, book);
     return stars ? t('stars', { count: stars }) : '';
   }
 

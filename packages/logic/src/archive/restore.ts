@@ -11,6 +11,7 @@ import { stepThrough, type Steps } from '../files';
 import { derivedId } from '../ids';
 import { earliestBooks, roomForBooks } from '../plans';
 import { parentIdIn, type Library, type RecordSource } from '../sync';
+import { compareKeys } from '../text';
 import { mergeRecord } from './mergeRecord';
 import type { Archive } from './readArchive';
 
@@ -129,7 +130,7 @@ class Restorer {
 }
 
 const addedFirst = ([, a]: [string, FieldValues], [, b]: [string, FieldValues]): number =>
-  Number(String(a.addedAt) > String(b.addedAt)) - Number(String(a.addedAt) < String(b.addedAt));
+  compareKeys(String(a.addedAt), String(b.addedAt));
 
 /** What merging an archive into a library would add. Doing it a second time adds nothing. */
 export function* planRestore(target: Target, archive: Archive, plan: Plan): Steps<Restoring> {

@@ -1,4 +1,5 @@
 import type { Book, BookStatus } from '@rafta/types';
+import { lentBookIds, shelvesInRoom } from '../shelving';
 import type { Library } from '../sync';
 
 /** Stands for a room in a filter, to ask for the books that are on no shelf. */
@@ -12,13 +13,6 @@ export interface BookFilter {
   lent?: boolean;
 }
 
-function shelvesIn(library: Library, roomId: string): Set<string> {
-  const bookcases = library.children('bookcase', roomId);
-  return new Set(
-    bookcases.flatMap(({ id }) => library.children('shelf', id).map((shelf) => shelf.id)),
-  );
-}
-
 /** The books that pass every part of the filter, in the order given. */
 export function filterBooks(
   library: Library,
@@ -29,12 +23,11 @@ export function filterBooks(
   if (roomId === NO_ROOM) {
     kept = kept.filter(({ shelfId }) => shelfId === null || !library.row('shelf', shelfId));
   } else if (roomId) {
-    const shelves = shelvesIn(library, roomId);
+    const shelves = new Set(shelvesInRoom(library, roomId).map(({ id }) => id));
     kept = kept.filter(({ shelfId }) => shelfId !== null && shelves.has(shelfId));
   }
   if (lent) {
-    const open = library.rows('loan').filter((loan) => loan.state === 'out');
-    const away = new Set(open.map((loan) => loan.bookId));
+    const away = lentBookIds(library);
     kept = kept.filter((book) => away.has(book.id));
   }
   if (language) kept = kept.filter((book) => book.language === language);

@@ -1,10 +1,10 @@
 import type { AppLanguage, Book, Row } from '@rafta/types';
+import { sortBy } from 'es-toolkit';
 import Papa from 'papaparse';
 import { listText } from '../books';
 import { stepThrough, type Steps } from '../files';
 import { monthNamed } from '../importing/cells/dates';
 import type { Library } from '../sync';
-import { inOrderWritten } from './inOrderWritten';
 import { shelvedBooks, type ShelvedBooks } from './shelvedBooks';
 import { TABLE_WORDS, type TableColumn } from './tableWords';
 
@@ -36,9 +36,9 @@ function valuesOf(
   language: AppLanguage,
 ): Record<TableColumn, Value> {
   const [review] = library.children('review', book.id);
-  const reads = inOrderWritten(library.children('read', book.id));
+  const reads = sortBy(library.children('read', book.id), ['createdAt']);
   const finishes = reads.flatMap((read) => (read.finished && read.finishedOn) || []).sort();
-  const notes = inOrderWritten(library.children('note', book.id));
+  const notes = sortBy(library.children('note', book.id), ['createdAt']);
   return {
     ...book,
     ...place,

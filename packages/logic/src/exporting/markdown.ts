@@ -1,16 +1,13 @@
 import type { Book, Row } from '@rafta/types';
-import { sortBy } from 'es-toolkit';
 import { createBookSorter } from '../books';
 import { stepThrough, type Steps } from '../files';
 import type { Library } from '../sync';
-import { inOrderWritten } from './inOrderWritten';
+import { inPageOrder, type Passage } from '../writing';
 
 interface Words extends Record<'title' | 'review' | 'quotes' | 'notes', string> {
   page: (page: number) => string;
   feeling: (feeling: string) => string;
 }
-
-type Passage = Row<'quote' | 'note'>;
 
 const MARKUP = /[\\`*_[\]<>#|~]|&(?=#?\w+;)/g;
 
@@ -24,9 +21,6 @@ const literal = (text: string): string =>
     .join('\n')
     .replace(/([^\n])\n(?=[^\n])/g, '$1  \n');
 
-const inBookOrder = (passages: readonly Passage[]): Passage[] =>
-  sortBy(inOrderWritten(passages), [({ page }) => page ?? Infinity]);
-
 const section = (heading: string, blocks: string[]): string[] =>
   blocks.length > 0 ? [`### ${heading}`, ...blocks] : [];
 
@@ -39,13 +33,13 @@ function bookBlocks(library: Library, book: Book, words: Words): string[] {
   const withPage = ({ text, page }: Passage): string =>
     literal(text) + (page === null ? '' : `  \n— ${words.page(page)}`);
   const reviews = library.children('review', book.id).flatMap((row) => reviewBlocks(row, words));
-  const quotes = inBookOrder(library.children('quote', book.id)).map((quote) =>
+  const quotes = inPageOrder(library.children('quote', book.id)).map((quote) =>
     withPage(quote).replace(/^/gm, '> '),
   );
   const sections = [
     ...section(words.review, reviews),
     ...section(words.quotes, quotes),
-    ...section(words.notes, inBookOrder(library.children('note', book.id)).map(withPage)),
+    ...section(words.notes, inPageOrder(library.children('note', book.id)).map(withPage)),
   ];
   const byline = book.authors.length > 0 ? [`*${literal(book.authors.join(', '))}*`] : [];
   return sections.length > 0 ? [`## ${literal(book.title)}`, ...byline, ...sections] : [];

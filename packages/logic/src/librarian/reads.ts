@@ -23,7 +23,7 @@ export function booksRead(library: Library): Book[] {
 }
 
 /** All that the librarian is told of a read. */
-export function describeRead(library: Library, book: Book): NamedBook & { stars?: number } {
+export function ratedBook(library: Library, book: Book): NamedBook & { stars?: number } {
   const stars = library.children('review', book.id)[0]?.stars ?? undefined;
   return { title: book.title, authors: book.authors, stars };
 }

@@ -1,6 +1,5 @@
 import { LIMITS, type Plan, type User } from '@rafta/types';
-
-const HOUR = 3_600_000;
+import { HOUR_MS } from '../reading/days';
 
 export type PlanFacts = Pick<User, 'plan' | 'trialStartedAt' | 'planExpiresAt'>;
 
@@ -13,7 +12,7 @@ export interface Entitlement {
 /** The plan in force at `now`. It needs no network, so Pro works offline until its known expiry. */
 export function entitlementAt(facts: PlanFacts, now: number): Entitlement {
   if (facts.plan === 'pro_life') return { plan: 'pro_life', endsAt: Infinity };
-  const trialEnd = Date.parse(facts.trialStartedAt) + LIMITS.trialHours * HOUR;
+  const trialEnd = Date.parse(facts.trialStartedAt) + LIMITS.trialHours * HOUR_MS;
   const paidEnd = facts.planExpiresAt ? Date.parse(facts.planExpiresAt) : 0;
   const endsAt = Math.max(trialEnd, paidEnd);
   // Once the server has said "free", turning the device's clock back changes nothing.
@@ -24,5 +23,5 @@ export function entitlementAt(facts: PlanFacts, now: number): Entitlement {
 /** Days of the trial that remain, rounded up. A slow device clock never shows an eighth day. */
 export function trialDaysLeft({ plan, endsAt }: Entitlement, now: number): number {
   if (plan !== 'trial') return 0;
-  return Math.ceil(Math.min((endsAt - now) / HOUR, LIMITS.trialHours) / 24);
+  return Math.ceil(Math.min((endsAt - now) / HOUR_MS, LIMITS.trialHours) / 24);
 }

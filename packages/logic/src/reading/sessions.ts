@@ -1,6 +1,7 @@
 import type { Book, Edit } from '@rafta/types';
 import { isPastLastPage, turnToPage } from '../books/progress';
 import type { Library } from '../sync';
+import { compareKeys } from '../text';
 import { changeStatus } from './changeStatus';
 import { dateOf } from './days';
 import { keepEarnedDays, startDayOf, type ReadingSession } from './sessionDays';
@@ -91,4 +92,4 @@ export const deleteSession = (id: string): Edit[] => [
 ];
 
 export const latestFirst = (sessions: readonly ReadingSession[]): ReadingSession[] =>
-  [...sessions].sort((a, b) => (a.startedAt < b.startedAt ? 1 : -1));
+  [...sessions].sort((a, b) => compareKeys(b.startedAt, a.startedAt));

@@ -4,7 +4,7 @@ import type { Furniture } from './furniture';
 import { orderedBookcases, orderedBooks, orderedShelves } from './ordered';
 
 /** Every shelf of a room, bookcase by bookcase. */
-const shelvesInRoom = (library: Library, roomId: string): Shelf[] =>
+export const shelvesInRoom = (library: Library, roomId: string): Shelf[] =>
   orderedBookcases(library, roomId).flatMap((bookcase) => orderedShelves(library, bookcase.id));
 
 /** How many books a room, bookcase or shelf holds, and so how many its deletion would unplace. */

@@ -1,15 +1,14 @@
 import type { Book, Bookcase, Room, Shelf } from '@rafta/types';
 import type { Library } from '../sync';
+import { compareKeys } from '../text';
 import { resort, sortedIndex, type Sorting } from './resort';
-
-const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
 
 // Two devices can give out the same order, so ties fall to values that every device shares.
 const byPlace = (a: Book, b: Book): number =>
-  a.shelfOrder - b.shelfOrder || compareText(a.addedAt, b.addedAt) || compareText(a.id, b.id);
+  a.shelfOrder - b.shelfOrder || compareKeys(a.addedAt, b.addedAt) || compareKeys(a.id, b.id);
 
 const inOrder = <T extends { id: string; order: number }>(rows: readonly T[]): T[] =>
-  rows.slice().sort((a, b) => a.order - b.order || compareText(a.id, b.id));
+  rows.slice().sort((a, b) => a.order - b.order || compareKeys(a.id, b.id));
 
 export const orderedRooms = (library: Library): Room[] => inOrder(library.rows('room'));
 

@@ -1,5 +1,6 @@
 import { bindingAt, inkOn } from '@rafta/tokens';
 import type { Book } from '@rafta/types';
+import { hashOf } from '../text';
 
 export const SPINE_HEIGHT = { min: 98, max: 126 } as const;
 
@@ -21,17 +22,8 @@ export interface SpineLook {
   trim: SpineTrim;
 }
 
-/** FNV-1a, so that a title looks the same on every device. */
-function seedOf(title: string): number {
-  let hash = 0x811c9dc5;
-  for (let index = 0; index < title.length; index += 1) {
-    hash = Math.imul(hash ^ title.charCodeAt(index), 0x01000193);
-  }
-  return hash >>> 0;
-}
-
 /** The hue, from 0 to 360, of a book that has no cover picture. */
-export const hueOf = (book: Pick<Book, 'title'>): number => bindingAt(seedOf(book.title)).hue;
+export const hueOf = (book: Pick<Book, 'title'>): number => bindingAt(hashOf(book.title)).hue;
 
 export function thicknessOf({ pageCount }: Pick<Book, 'pageCount'>): number {
   if (pageCount === null) return USUAL_THICKNESS;
@@ -40,7 +32,7 @@ export function thicknessOf({ pageCount }: Pick<Book, 'pageCount'>): number {
 }
 
 export function spineOf(book: Pick<Book, 'title' | 'pageCount' | 'coverColor'>): SpineLook {
-  const seed = seedOf(book.title);
+  const seed = hashOf(book.title);
   const color = book.coverColor ?? bindingAt(seed).color;
   return {
     thickness: thicknessOf(book),

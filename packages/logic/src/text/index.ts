@@ -1,3 +1,4 @@
 export * from './fold';
+export * from './hashOf';
 export * from './sortKey';
 export * from './words';

@@ -2,6 +2,7 @@ import { MAX_PAGE, TEXT_LIMITS, type Edit, type Row } from '@rafta/types';
 import { z } from 'zod';
 import { typedNumber } from '../books';
 import type { Library } from '../sync';
+import { compareKeys } from '../text';
 import { typedProse } from './prose';
 
 /** Quotes and notes have one shape, and are both called passages. */
@@ -53,8 +54,7 @@ export function writePassage(
   return Object.keys(set).length > 0 ? [{ entity, entityId: id, set, base } as Edit] : [];
 }
 
-const byAge = (a: Passage, b: Passage): number =>
-  a.createdAt < b.createdAt ? -1 : Number(a.createdAt > b.createdAt);
+const byAge = (a: Passage, b: Passage): number => compareKeys(a.createdAt, b.createdAt);
 
 export const newestFirst = (passages: readonly Passage[]): Passage[] =>
   [...passages].sort((a, b) => byAge(b, a));

@@ -1,11 +1,9 @@
+export { DAY_MS as DAY, HOUR_MS as HOUR, MINUTE_MS as MINUTE } from '@rafta/logic/reading';
+
 export interface Clock {
   /** Epoch milliseconds. */
   now(): number;
 }
-
-export const MINUTE = 60_000;
-export const HOUR = 60 * MINUTE;
-export const DAY = 24 * HOUR;
 
 export const systemClock: Clock = { now: () => Date.now() };
 
