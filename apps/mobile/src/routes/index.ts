@@ -15,11 +15,11 @@ import type { SyncRoutes } from './sync';
 import type { TabRoutes } from './tabs';
 import type { WishesRoutes } from './wishes';
 import type { ReadingRoutes } from './reading';
-import type { PagesRoutes } from './pages';
 import type { LibrarianRoutes } from './librarian';
 import type { PeopleRoutes } from './people';
 import type { RoomViewRoutes } from './roomView';
 import type { TransferRoutes } from './transfer';
+import type { WritingRoutes } from './writing';
 
 /** The screens that a signed-in reader opens above the tabs. */
 export type ReaderRoutes = AccountRoutes &
@@ -30,7 +30,7 @@ export type ReaderRoutes = AccountRoutes &
   RoomViewRoutes &
   PeopleRoutes &
   LibrarianRoutes &
-  PagesRoutes &
+  WritingRoutes &
   ReadingRoutes &
   WishesRoutes &
   SyncRoutes;

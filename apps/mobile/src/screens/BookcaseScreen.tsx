@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import { Measured } from '../components/Measured';
 import { Screen } from '../components/Screen';
 import { BookcaseBoard } from '../features/library/bookcase/BookcaseBoard';
 import { BookcaseTopBar } from '../features/library/bookcase/BookcaseTopBar';
 import { MissingFurniture } from '../features/library/furniture/MissingFurniture';
 import { useFurnitureMenu } from '../features/library/furniture/useFurnitureMenu';
-import { Measured } from '../features/library/Measured';
 import { MoveActions } from '../features/library/selection/MoveActions';
 import { useSelection } from '../features/library/selection/useSelection';
 import type { ScreenProps } from '../routes';

@@ -1,8 +1,8 @@
 import { orderedRooms } from '@rafta/logic/shelving';
 import { useState, type ReactElement } from 'react';
+import { Measured } from '../components/Measured';
 import { Screen } from '../components/Screen';
 import { TwoPane } from '../components/TwoPane';
-import { Measured } from '../features/library/Measured';
 import { LibraryHeader } from '../features/library/rooms/LibraryHeader';
 import { RoomList } from '../features/library/rooms/RoomList';
 import { RoomPane } from '../features/library/rooms/RoomPane';

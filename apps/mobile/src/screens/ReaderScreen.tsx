@@ -10,9 +10,9 @@ import { ProfileCard } from '../features/community/profile/ProfileCard';
 import { SafetyGroup } from '../features/community/profile/SafetyGroup';
 import { RequestsGroup } from '../features/community/RequestsGroup';
 import { UnlessSuspended } from '../features/community/UnlessSuspended';
-import { useMyId } from '../features/community/useMyId';
 import { QueryView } from '../features/network/QueryView';
 import type { ScreenProps } from '../routes';
+import { useMyId } from '../state/session';
 
 export function ReaderScreen({ route }: ScreenProps<'Reader'>): ReactElement {
   const { t } = useTranslation('community');

@@ -9,7 +9,7 @@ import type { Book } from '@rafta/types';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { onForeground } from '../device/foreground';
-import { useCount, useLibraryValue } from './records';
+import { currentLibrary, useCount, useLibraryValue } from './records';
 import { useSession } from './session';
 
 const RECHECK_MS = 30_000;
@@ -58,6 +58,9 @@ function locksAmong(books: readonly Book[]): IsLocked {
   }
   return lastLocks.isLocked;
 }
+
+export const currentLocks = (): IsLocked =>
+  currentEntitlement().plan === 'free' ? locksAmong(currentLibrary().rows('book')) : NOTHING_LOCKED;
 
 export function useIsLocked(): IsLocked {
   const isFree = useEntitlement(({ plan }) => plan === 'free');

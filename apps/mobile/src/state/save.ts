@@ -1,10 +1,9 @@
 import { RefusedError, type Library } from '@rafta/logic/sync';
 import type { Edit } from '@rafta/types';
-import { errorMessage } from '../i18n/errors';
 import { activeReplica } from './activeReplica';
 import { currentEntitlement } from './plan';
+import { showError } from './showError';
 import { syncSoon } from './syncStatus';
-import { showToast } from './toasts';
 
 /**
  * The one way to write. `plan` sees the library as all earlier saves left it, and its edits are
@@ -19,8 +18,7 @@ export async function save(plan: (library: Library) => readonly Edit[]): Promise
     syncSoon();
     return true;
   } catch (error) {
-    const reason = error instanceof RefusedError ? error : { code: 'save_failed' };
-    showToast(errorMessage(reason), { tone: 'danger' });
+    showError(error instanceof RefusedError ? error : { code: 'save_failed' });
     return false;
   }
 }

@@ -16,6 +16,9 @@ export interface Session {
 
 export const useSession = create<Session>(() => ({ phase: 'starting', user: null }));
 
+/** Empty while signed out. */
+export const useMyId = (): string => useSession(({ user }) => user?.id ?? '');
+
 /** Takes the server's latest word on the signed-in reader, and keeps it for starts offline. */
 export async function setUser(user: User): Promise<void> {
   const current = useSession.getState().user;

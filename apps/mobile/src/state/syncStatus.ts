@@ -4,13 +4,12 @@ import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { onForeground } from '../device/foreground';
 import { onReconnect } from '../device/network';
-import { errorMessage } from '../i18n/errors';
 import { activeReplica, onReplicaChange } from './activeReplica';
 import type { Replica } from './replica/Replica';
 import type { RefusedChange, WriteQueue } from './replica/WriteQueue';
 import { useSession } from './session';
+import { showError } from './showError';
 import { SyncRunner, type SyncProgress } from './SyncRunner';
-import { showToast } from './toasts';
 
 /** Lets a burst of edits travel together, and a drop's animation finish first. */
 const SETTLE_MS = 300;
@@ -82,7 +81,7 @@ export function startSync(userId: string, replica: Replica): () => Promise<void>
 async function updateQueue(update: (queue: WriteQueue) => Promise<void>): Promise<void> {
   await activeReplica()
     ?.updateQueue(update)
-    .catch(() => showToast(errorMessage({ code: 'save_failed' }), { tone: 'danger' }));
+    .catch(() => showError({ code: 'save_failed' }));
 }
 
 export const retryRefused = (): Promise<void> =>

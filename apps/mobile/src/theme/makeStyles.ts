@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { StyleSheet } from 'react-native';
 import type { Theme } from './theme';
 import { useTheme } from './useTheme';
@@ -6,17 +7,8 @@ import { useTheme } from './useTheme';
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (theme: Theme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): () => Styles {
-  const built = new Map<Theme, Styles>();
+  const stylesFor = memoize((theme: Theme) => StyleSheet.create<Styles>(build(theme)));
   return function useStyles(): Styles {
     return stylesFor(useTheme());
   };
-
-  function stylesFor(theme: Theme): Styles {
-    let styles = built.get(theme);
-    if (!styles) {
-      styles = StyleSheet.create<Styles>(build(theme));
-      built.set(theme, styles);
-    }
-    return styles;
-  }
 }

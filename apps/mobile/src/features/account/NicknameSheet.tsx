@@ -1,8 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/Notice';
-import { PromptSheet } from '../../components/PromptSheet';
-import { errorMessage } from '../../i18n/errors';
+import { ServerPrompt } from '../network/ServerPrompt';
 import { nicknameProblem, saveNickname } from './nickname';
 
 interface Props {
@@ -13,26 +11,18 @@ interface Props {
 
 export function NicknameSheet({ visible, nickname, onClose }: Props): ReactElement {
   const { t } = useTranslation(['account', 'signIn']);
-  const [failure, setFailure] = useState<unknown>(null);
-
-  function close(): void {
-    setFailure(null);
-    onClose();
-  }
 
   return (
-    <PromptSheet
+    <ServerPrompt
       visible={visible}
-      onClose={close}
+      onClose={onClose}
       title={t('changeNickname')}
       message={t('signIn:nickname.text')}
       label={t('signIn:nickname.label')}
       autoCapitalize="none"
       initialValue={nickname}
       validate={nicknameProblem}
-      onSubmit={(typed) => saveNickname(typed).then(close, setFailure)}
-    >
-      {failure ? <Notice tone="danger" message={errorMessage(failure)} /> : null}
-    </PromptSheet>
+      onSubmit={(typed, onError) => saveNickname(typed).then(onClose, onError)}
+    />
   );
 }

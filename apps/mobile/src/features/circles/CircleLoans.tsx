@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useEndpoint } from '../../api/queries';
 import { EmptyState } from '../../components/EmptyState';
+import { TabPage } from '../../components/TabPage';
 import { useTheme } from '../../theme';
-import { TabPage } from '../community/TabPage';
 import { MemberLoanRow } from '../loans/MemberLoanRow';
 import { QueryView } from '../network/QueryView';
 

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Notice } from '../../components/Notice';
+import { TabPage } from '../../components/TabPage';
+import { useMyId } from '../../state/session';
 import { PersonRow } from '../community/PersonRow';
-import { TabPage } from '../community/TabPage';
-import { useMyId } from '../community/useMyId';
 import { InviteCard } from './InviteCard';
 import { MemberMenu } from './MemberMenu';
 

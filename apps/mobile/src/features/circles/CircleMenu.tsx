@@ -10,9 +10,9 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
 import { MenuSheet, type MenuItem } from '../../components/MenuSheet';
 import { useNavigation } from '../../routes';
+import { useMyId } from '../../state/session';
 import { perform } from '../community/peopleRequests';
 import { ReportSheet } from '../community/ReportSheet';
-import { useMyId } from '../community/useMyId';
 import { CircleNameSheet } from './CircleNameSheet';
 import { useCircleName } from './useCircles';
 

@@ -3,7 +3,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
-import { TabPage } from '../community/TabPage';
+import { TabPage } from '../../components/TabPage';
 import { UnlessSuspended } from '../community/UnlessSuspended';
 import { QueryView } from '../network/QueryView';
 import { useCircles } from './useCircles';

@@ -9,14 +9,14 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { queryClient } from '../../api/queries';
+import { TabPage } from '../../components/TabPage';
 import { useNavigation } from '../../routes';
 import { perform } from '../community/peopleRequests';
-import { TabPage } from '../community/TabPage';
 import { UnlessSuspended } from '../community/UnlessSuspended';
 import { QueryView } from '../network/QueryView';
+import { ServerPrompt } from '../network/ServerPrompt';
 import { CircleList } from './CircleList';
 import { CircleNameSheet } from './CircleNameSheet';
-import { ServerPrompt } from './ServerPrompt';
 import { useCircles } from './useCircles';
 
 /** `code` comes from an invitation, and opens the way to join with it filled in. */

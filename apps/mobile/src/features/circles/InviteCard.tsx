@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Caption } from '../../components/Caption';
 import { Card } from '../../components/Card';
+import { Cluster } from '../../components/Cluster';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Text } from '../../components/Text';
 import { shareText } from '../../device/shareText';
 import { showToast } from '../../state/toasts';
 import { useTheme } from '../../theme';
-import { Cluster } from '../community/Cluster';
 import { perform } from '../community/peopleRequests';
 import { useCircleName } from './useCircles';
 

@@ -7,9 +7,9 @@ import { Divider } from '../../components/Divider';
 import { EmptyState } from '../../components/EmptyState';
 import { Pill } from '../../components/Pill';
 import { useNavigation } from '../../routes';
+import { useMyId } from '../../state/session';
 import { SearchedList } from '../community/SearchedList';
 import { UnlessSuspended } from '../community/UnlessSuspended';
-import { useMyId } from '../community/useMyId';
 import { SharedBookSheet } from './SharedBookSheet';
 import { ShownBookRow } from './ShownBookRow';
 

@@ -11,17 +11,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
+import { BusyButton } from '../../components/BusyButton';
 import { EmptyState } from '../../components/EmptyState';
 import { RowText } from '../../components/RowText';
+import { TabPage } from '../../components/TabPage';
 import { useNavigation } from '../../routes';
 import type { ConnectionKind } from '../../routes/people';
 import { makeStyles } from '../../theme';
 import { BookList } from '../books/BookList';
-import { BusyButton } from './BusyButton';
 import { perform } from './peopleRequests';
 import { PersonRow } from './PersonRow';
 import { ReportBlocked } from './ReportBlocked';
-import { TabPage } from './TabPage';
 
 interface Props {
   kind: ConnectionKind;

@@ -8,8 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { SettingsGroup } from '../../components/SettingsGroup';
 import { SettingsItem } from '../../components/SettingsItem';
 import { useNavigation } from '../../routes';
+import { useMyId } from '../../state/session';
 import { useLentIds } from '../library/useLentIds';
-import { useMyId } from './useMyId';
 
 export function PeopleGroup(): ReactElement {
   const { t } = useTranslation(['community', 'loans']);

@@ -3,9 +3,9 @@ import { acceptFollower, declineFollower } from '@rafta/types/endpoints/communit
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BusyButton } from '../../components/BusyButton';
+import { Cluster } from '../../components/Cluster';
 import { IconButton } from '../../components/IconButton';
-import { BusyButton } from './BusyButton';
-import { Cluster } from './Cluster';
 import { perform } from './peopleRequests';
 
 export function RequestAnswers({ person }: { person: Person }): ReactElement {

@@ -2,11 +2,11 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Pages } from '../../api/pagedQueries';
 import { SearchField } from '../../components/SearchField';
+import { TabPage } from '../../components/TabPage';
 import { useLayout, useTheme } from '../../theme';
 import { BookList } from '../books/BookList';
 import { BooksSkeleton } from '../books/BooksSkeleton';
 import { RequestFailed } from '../network/RequestFailed';
-import { TabPage } from './TabPage';
 
 interface Props<Page, Item> {
   label: string;

@@ -8,8 +8,8 @@ import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
 import { Field } from '../../components/Field';
 import { useRows } from '../../state/records';
+import { useMyId } from '../../state/session';
 import { useCircles } from '../circles/useCircles';
-import { useMyId } from '../community/useMyId';
 
 interface Props {
   value: Borrower;

@@ -3,10 +3,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { Gutters } from '../../components/Gutters';
 import { useIsLocked } from '../../state/plan';
 import { useTheme } from '../../theme';
 import { BookPickerSheet } from '../books/BookPickerSheet';
-import { Gutters } from '../community/Gutters';
 import { useLentIds } from '../library/useLentIds';
 import { LendSheet } from './LendSheet';
 

@@ -5,12 +5,12 @@ import { pickBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { BusyButton } from '../../components/BusyButton';
 import { DateField } from '../../components/DateField';
 import { Sheet } from '../../components/Sheet';
 import { save } from '../../state/save';
 import { useToday } from '../../state/today';
 import type { BookSheetProps } from '../books/detail/bookPart';
-import { BusyButton } from '../community/BusyButton';
 import { BorrowerField } from './BorrowerField';
 import { RemindSwitch } from './RemindSwitch';
 

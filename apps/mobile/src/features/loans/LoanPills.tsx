@@ -1,9 +1,9 @@
 import { daysUntilDue, type Loan } from '@rafta/logic/loans';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Cluster } from '../../components/Cluster';
 import { Pill } from '../../components/Pill';
 import { useToday } from '../../state/today';
-import { Cluster } from '../community/Cluster';
 
 interface Props {
   loan: Pick<Loan, 'dueAt' | 'acceptedAt'>;

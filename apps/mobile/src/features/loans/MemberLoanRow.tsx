@@ -2,17 +2,17 @@ import { answerLoan, type LoanAnswer, type MemberLoan } from '@rafta/types/endpo
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { BusyButton } from '../../components/BusyButton';
 import { Button, type Action } from '../../components/Button';
+import { Cluster } from '../../components/Cluster';
 import { Divider } from '../../components/Divider';
 import { Sheet } from '../../components/Sheet';
 import { formatDate } from '../../i18n/format';
+import { useMyId } from '../../state/session';
 import { useTheme } from '../../theme';
 import { ShownBookRow } from '../circles/ShownBookRow';
-import { BusyButton } from '../community/BusyButton';
-import { Cluster } from '../community/Cluster';
 import { perform } from '../community/peopleRequests';
 import { PersonRow } from '../community/PersonRow';
-import { useMyId } from '../community/useMyId';
 import { LoanPills } from './LoanPills';
 
 /** A loan as the server shows it to the borrower or to the circle. */

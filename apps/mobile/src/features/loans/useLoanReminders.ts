@@ -3,10 +3,9 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { cancelNotification, scheduleNotification } from '../../device/notifications';
 import { currentLibrary, useRows } from '../../state/records';
-import { useSession } from '../../state/session';
+import { useMyId, useSession } from '../../state/session';
 import { showError } from '../../state/showError';
 import { useToday } from '../../state/today';
-import { useMyId } from '../community/useMyId';
 
 export const LOAN_CHANNEL = 'loans';
 

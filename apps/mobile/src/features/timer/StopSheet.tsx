@@ -5,12 +5,12 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { RemoveButton } from '../../components/RemoveButton';
 import { Sheet } from '../../components/Sheet';
 import { useBusy } from '../../components/useBusy';
 import { formatTimeSpent } from '../../i18n/format';
 import { useRow } from '../../state/records';
 import { NumberField, PageCountField } from '../reading/history/NumberFields';
-import { RemoveButton } from '../reading/RemoveButton';
 import { keepTiming, leaveTimer, saveTimer, useStopping, type Stopping } from './timing';
 
 /** Asks for the page, over whichever screen the timer was stopped from. */

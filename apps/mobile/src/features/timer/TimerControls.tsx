@@ -3,7 +3,7 @@ import Square from 'lucide-react-native/icons/square';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { SideBySide } from '../reading/SideBySide';
+import { SideBySide } from '../../components/SideBySide';
 import { askToStop } from './timing';
 import { usePauseAction } from './usePauseAction';
 

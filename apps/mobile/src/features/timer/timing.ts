@@ -1,4 +1,3 @@
-import { earliestBooks } from '@rafta/logic/plans';
 import {
   endTimer,
   goalStanding,
@@ -11,7 +10,7 @@ import { create } from 'zustand';
 import { haptics } from '../../device/haptics';
 import { i18n } from '../../i18n';
 import { formatTimeSpent } from '../../i18n/format';
-import { currentEntitlement } from '../../state/plan';
+import { currentEntitlement, currentLocks } from '../../state/plan';
 import { currentLibrary } from '../../state/records';
 import { save } from '../../state/save';
 import { amendTimer, dropTimer, resumeTimer, startTimer, useTimer } from '../../state/timer';
@@ -89,9 +88,8 @@ export async function saveTimer(stopping: Stopping, end: TimerEnd): Promise<void
   const today = currentToday();
   const isMet = (): boolean => goalStanding(currentLibrary(), today).met;
   const wasMet = isMet();
-  const { plan, endsAt } = currentEntitlement();
-  const isLocked =
-    plan === 'free' && !earliestBooks(currentLibrary().rows('book')).includes(timer.bookId);
+  const { endsAt } = currentEntitlement();
+  const isLocked = currentLocks()(timer.bookId);
   const moment = { now: Date.now(), zone: today.zone, lockedSince: isLocked ? endsAt : null };
   if (!(await save((library) => endTimer(library, timer, end, moment)))) return;
 

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Ornament } from '../../components/Ornament';
+import { SideBySide } from '../../components/SideBySide';
 import { formatNumber } from '../../i18n/format';
 import { makeStyles, useTheme } from '../../theme';
-import { SideBySide } from '../reading/SideBySide';
 import { Fact, Headline } from './CardFigures';
 import { YearCard } from './YearCard';
 

@@ -52,7 +52,6 @@ export const en = {
     start: 'Delete my account',
     sure: 'Delete your account for good?',
     final: 'This happens at once and can’t be undone.',
-    counted: { book: 'Books', quote: 'Quotes', note: 'Notes' },
     confirm: 'Delete everything',
     done: 'Your account has been deleted',
     doneButApple:
@@ -117,7 +116,6 @@ export const tr: typeof en = {
     start: 'Hesabımı sil',
     sure: 'Hesabın kalıcı olarak silinsin mi?',
     final: 'Bu işlem hemen uygulanır ve geri alınamaz.',
-    counted: { book: 'Kitap', quote: 'Alıntı', note: 'Not' },
     confirm: 'Her şeyi sil',
     done: 'Hesabın silindi',
     doneButApple:

@@ -34,7 +34,6 @@ export const en = {
   missing: {
     title: 'This book is no longer here',
     message: 'It may have been deleted on another device.',
-    action: 'Go to your library',
   },
   remove: {
     action: 'Delete book',
@@ -94,7 +93,6 @@ export const tr: typeof en = {
   missing: {
     title: 'Bu kitap artık burada değil',
     message: 'Başka bir cihazda silinmiş olabilir.',
-    action: 'Kütüphanene dön',
   },
   remove: {
     action: 'Kitabı sil',

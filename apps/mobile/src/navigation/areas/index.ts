@@ -7,11 +7,11 @@ import { planScreens } from './plan';
 import { syncScreens } from './sync';
 import { wishesScreens } from './wishes';
 import { readingScreens } from './reading';
-import { pagesScreens } from './pages';
 import { librarianScreens } from './librarian';
 import { peopleScreens } from './people';
 import { roomViewScreens } from './roomView';
 import { transferScreens } from './transfer';
+import { writingScreens } from './writing';
 
 export const readerScreens: ScreenTable<ReaderRoutes> = {
   ...accountScreens,
@@ -20,7 +20,7 @@ export const readerScreens: ScreenTable<ReaderRoutes> = {
   ...planScreens,
   ...wishesScreens,
   ...readingScreens,
-  ...pagesScreens,
+  ...writingScreens,
   ...librarianScreens,
   ...peopleScreens,
   ...roomViewScreens,

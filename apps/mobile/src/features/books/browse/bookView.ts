@@ -1,7 +1,7 @@
 import type { BookFilter, BookSort } from '@rafta/logic/books';
 import type { BookStatus } from '@rafta/types';
 import { deviceStore } from '../../../state/deviceStore';
-import { useSession } from '../../../state/session';
+import { useMyId } from '../../../state/session';
 
 /** How the list of all books is shown. */
 export interface BookView {
@@ -17,7 +17,7 @@ const FIRST_VIEW: BookView = { layout: 'grid', sort: 'added', status: null, filt
 const useLastView = deviceStore('bookView', { readerId: '', view: FIRST_VIEW });
 
 export function useBookView(): [view: BookView, change: (changes: Partial<BookView>) => void] {
-  const readerId = useSession(({ user }) => user?.id ?? '');
+  const readerId = useMyId();
   const view = useLastView((last) => (last.readerId === readerId ? last.view : FIRST_VIEW));
   return [view, (changes) => useLastView.setState({ readerId, view: { ...view, ...changes } })];
 }

@@ -3,10 +3,10 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { BusyButton } from '../../../components/BusyButton';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
 import { useTheme } from '../../../theme';
-import { BusyButton } from '../BusyButton';
 import { perform } from '../peopleRequests';
 import { RequestAnswers } from '../RequestAnswers';
 

@@ -9,7 +9,7 @@ import { Figures } from '../../../components/Figures';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import { formatNumber } from '../../../i18n/format';
-import { useMyId } from '../useMyId';
+import { useMyId } from '../../../state/session';
 
 const TOTALS = ['books', 'finished', 'hours'] as const;
 

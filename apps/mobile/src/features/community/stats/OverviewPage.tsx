@@ -2,8 +2,8 @@ import { ACCENT_NAMES } from '@rafta/tokens';
 import { getStats, type CommunityStats } from '@rafta/types/endpoints/community';
 import type { ReactElement } from 'react';
 import { useEndpoint } from '../../../api/queries';
+import { TabPage } from '../../../components/TabPage';
 import { QueryView } from '../../network/QueryView';
-import { TabPage } from '../TabPage';
 import { Overview } from './Overview';
 import { ReportName } from './ReportName';
 

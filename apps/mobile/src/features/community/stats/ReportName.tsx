@@ -4,8 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { MenuSheet } from '../../../components/MenuSheet';
+import { useBookNames } from '../../books/useBookNames';
 import { ReportSheet } from '../ReportSheet';
-import { useTopicName } from './useTopicName';
 
 interface Props {
   stats: CommunityStats;
@@ -15,7 +15,7 @@ interface Props {
 
 export function ReportName({ stats, offered }: Props): ReactElement {
   const { t } = useTranslation('community');
-  const topicName = useTopicName();
+  const { topicName } = useBookNames();
   const names = [
     ...stats.topAuthors.map(({ name }) => ({ kind: 'author' as const, name, label: name })),
     ...stats.topTopics.map(({ name }) => ({

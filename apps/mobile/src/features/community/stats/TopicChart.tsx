@@ -8,13 +8,13 @@ import { Card } from '../../../components/Card';
 import { Meta } from '../../../components/Meta';
 import { Text } from '../../../components/Text';
 import { makeStyles, useTheme } from '../../../theme';
-import { useTopicName } from './useTopicName';
+import { useBookNames } from '../../books/useBookNames';
 
 export function TopicChart({ topics }: { topics: Ranked[] }): ReactElement {
   const { t } = useTranslation('community');
   const { colors, radius, scheme, size, space } = useTheme();
   const styles = useStyles();
-  const topicName = useTopicName();
+  const { topicName } = useBookNames();
   const [width, setWidth] = useState(0);
   const bars = ACCENT_NAMES.flatMap((accent, rank) => {
     const topic = topics[rank];

@@ -1,11 +1,11 @@
 import type { Room } from '@rafta/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Measured } from '../../../components/Measured';
 import { Screen } from '../../../components/Screen';
 import { TopBar } from '../../../components/TopBar';
 import { OptionsButton } from '../furniture/OptionsButton';
 import { useFurnitureMenu } from '../furniture/useFurnitureMenu';
-import { Measured } from '../Measured';
 import { roomCounts } from '../placeNames';
 import { useShelving } from '../useShelving';
 import { BookcaseGrid } from './BookcaseGrid';

@@ -1,9 +1,9 @@
 import { lazy, Suspense, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
+import { Measured } from '../../../components/Measured';
 import { formatTimeSpent } from '../../../i18n/format';
 import { useTheme } from '../../../theme';
-import { Measured } from '../../library/Measured';
 import type { TimeBar } from './BarPlot';
 
 // The chart library is large, and the app's start should not wait for it. If a browser

@@ -16,14 +16,14 @@ import { Controller, FormProvider, useForm, type FieldError } from 'react-hook-f
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { DateField } from '../../../components/DateField';
+import { RemoveButton } from '../../../components/RemoveButton';
 import { Sheet } from '../../../components/Sheet';
+import { SideBySide } from '../../../components/SideBySide';
 import { TimeField } from '../../../components/TimeField';
 import { useBusy } from '../../../components/useBusy';
 import { formatTimeSpent } from '../../../i18n/format';
 import { save } from '../../../state/save';
 import { useToday } from '../../../state/today';
-import { RemoveButton } from '../RemoveButton';
-import { SideBySide } from '../SideBySide';
 import type { EditorProps } from '../useEditor';
 import { NumberField, PageCountField } from './NumberFields';
 

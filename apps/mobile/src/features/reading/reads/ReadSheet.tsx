@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
+import { RemoveButton } from '../../../components/RemoveButton';
 import { Sheet } from '../../../components/Sheet';
 import { useBusy } from '../../../components/useBusy';
 import { save } from '../../../state/save';
 import { useToday } from '../../../state/today';
-import { RemoveButton } from '../RemoveButton';
 import type { EditorProps } from '../useEditor';
 import { PartialDateField } from './PartialDateField';
 

@@ -3,7 +3,7 @@ import { Canvas } from '@react-three/fiber';
 import { memo, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Measured } from '../../library/Measured';
+import { Measured } from '../../../components/Measured';
 import { useRoomSounds } from '../../sounds/useRoomSounds';
 import { useRoom } from '../useRoom';
 import { LookSurface } from './LookSurface';

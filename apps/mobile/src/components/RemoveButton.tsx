@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Button } from './Button';
+import { ConfirmSheet } from './ConfirmSheet';
 
 interface Props {
   label: string;

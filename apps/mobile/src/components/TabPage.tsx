@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { useLayout, useTheme } from '../../theme';
+import { useLayout, useTheme } from '../theme';
 
 /** The scrolling page under a row of tabs. */
 export function TabPage({ children }: { children: ReactNode }): ReactElement {

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { useBusy } from '../../components/useBusy';
+import { Button } from './Button';
+import { useBusy } from './useBusy';
 
 /** Spins, and ignores further presses, until what it started is over. */
 export function BusyButton({ onPress, ...button }: ComponentProps<typeof Button>): ReactElement {

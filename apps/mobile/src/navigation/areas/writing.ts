@@ -1,4 +1,4 @@
-import type { PagesRoutes } from '../../routes/pages';
+import type { WritingRoutes } from '../../routes/writing';
 import { EditPassageScreen } from '../../screens/EditPassageScreen';
 import { PassageScreen } from '../../screens/PassageScreen';
 import { PdfScreen } from '../../screens/PdfScreen';
@@ -7,7 +7,7 @@ import { QuotesScreen } from '../../screens/QuotesScreen';
 import { ReviewScreen } from '../../screens/ReviewScreen';
 import type { ScreenTable } from '../screenTable';
 
-export const pagesScreens: ScreenTable<PagesRoutes> = {
+export const writingScreens: ScreenTable<WritingRoutes> = {
   Review: { component: ReviewScreen, path: 'books/:bookId/review', modal: true },
   Quotes: { component: QuotesScreen, path: 'quotes', tab: 'Reading' },
   Passage: { component: PassageScreen, path: 'passages/:entity(quote|note)/:id', tab: 'Reading' },

@@ -1,6 +1,6 @@
 import type { PassageKind } from '@rafta/logic/writing';
 
-export type PagesRoutes = {
+export type WritingRoutes = {
   Review: { bookId: string };
   /** All the reader's quotes, or with parameters one book's quotes or notes. */
   Quotes: { bookId?: string; entity?: PassageKind } | undefined;

@@ -1,6 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles } from '../../theme';
+import { makeStyles } from '../theme';
 
 /** Gives each child an equal share of the width. */
 export function SideBySide({ children }: { children: ReactNode }): ReactElement {
