@@ -23,8 +23,15 @@ export function findPostgres(): string | undefined {
   return server && dirname(server);
 }
 
+interface Cluster {
+  url: string;
+  /** `immediate` is a crash: the next start has to recover from the log. */
+  stop(mode: 'fast' | 'immediate'): Promise<void>;
+  start(): Promise<void>;
+}
+
 /** A throwaway cluster on a free port. */
-export const startCluster = (): Promise<Closable<{ url: string }>> =>
+export const startCluster = (): Promise<Closable<Cluster>> =>
   closable(async (teardown) => {
     const programs = findPostgres();
     if (!programs) throw new Error('PostgreSQL is not installed. `npm test` installs it.');
@@ -43,7 +50,16 @@ export const startCluster = (): Promise<Closable<{ url: string }>> =>
     await run('initdb', ...access, '--encoding=UTF8', '--no-locale', '--no-sync');
 
     const port = await getPort({ host: LOOPBACK });
-    await run('pg_ctl', 'start', '--log=log', `--options=-h ${LOOPBACK} -p ${port} -k '' -F`);
-    teardown.add(() => run('pg_ctl', 'stop', '--mode=immediate'));
-    return { url: `postgres://rafta:${password}@${LOOPBACK}:${port}/postgres` };
+    let running = false;
+    async function start(): Promise<void> {
+      await run('pg_ctl', 'start', '--log=log', `--options=-h ${LOOPBACK} -p ${port} -k '' -F`);
+      running = true;
+    }
+    async function stop(mode: string): Promise<void> {
+      if (running) await run('pg_ctl', 'stop', `--mode=${mode}`);
+      running = false;
+    }
+    await start();
+    teardown.add(() => stop('immediate'));
+    return { url: `postgres://rafta:${password}@${LOOPBACK}:${port}/postgres`, start, stop };
   });

@@ -8,7 +8,7 @@ import {
   contentsOf,
   restoringOf,
 } from '../../../../packages/logic/tests/importing/archives';
-import { SimulatedDevice } from './simulatedDevice';
+import { SimulatedDevice } from '../../../../dev/harness/simulatedDevice';
 
 let server;
 beforeAll(async () => void (server = await startServer()));

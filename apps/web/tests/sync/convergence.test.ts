@@ -3,7 +3,7 @@ import { ENTITIES } from '@rafta/types';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startServer } from '../../../../dev/harness/startServer';
-import { MISHAPS, SimulatedDevice } from './simulatedDevice';
+import { MISHAPS, SimulatedDevice } from '../../../../dev/harness/simulatedDevice';
 
 let server;
 beforeAll(async () => void (server = await startServer()));

@@ -5,7 +5,7 @@ import { generateLibrary } from '../../../../dev/demo/generateLibrary';
 import { startServer } from '../../../../dev/harness/startServer';
 import { appliedChanges, libraries, records } from '../../src/server/db/tables/sync';
 import { renewEpoch } from '../../src/server/sync/cursor';
-import { SimulatedDevice } from './simulatedDevice';
+import { SimulatedDevice } from '../../../../dev/harness/simulatedDevice';
 
 let server, phone, tablet, newDevice;
 const [bookId, noteId] = [newId(), newId()];

@@ -1,6 +1,8 @@
+import type { Edit } from '@rafta/types';
 import { pullRecords, pushChanges } from '@rafta/types/endpoints/sync';
-import { exchange } from '../../../mobile/src/state/replica/exchange';
-import { Replica } from '../../../mobile/src/state/replica/Replica';
+import { exchange } from '@rafta/mobile/state/replica/exchange';
+import { Replica } from '@rafta/mobile/state/replica/Replica';
+import type { Caller } from './call';
 
 export class Interruption extends Error {}
 
@@ -8,23 +10,23 @@ const ANDROID_VALUE_BYTES = 2_000_000;
 const ANDROID_KEYS_A_CALL = 999;
 
 /** A phone's storage, with Android's limits, that can die before or after any call. */
-export class FragileStorage {
+class FragileStorage {
   values = new Map<string, string>();
   stepsUntilCrash = Infinity;
   bytesWritten = 0;
 
-  getAllKeys = () => this.run(() => [...this.values.keys()]);
+  getAllKeys = (): Promise<string[]> => this.run(() => [...this.values.keys()]);
 
-  getMany = (keys: string[]) =>
+  getMany = (keys: string[]): Promise<Record<string, string | null>> =>
     this.run(
       () => Object.fromEntries(keys.map((key) => [key, this.values.get(key) ?? null])),
       keys,
     );
 
-  removeMany = (keys: string[]) =>
+  removeMany = (keys: string[]): Promise<void> =>
     this.run(() => keys.forEach((key) => this.values.delete(key)), keys);
 
-  setMany = (entries: Record<string, string>) =>
+  setMany = (entries: Record<string, string>): Promise<void> =>
     this.run(() => {
       for (const [key, value] of Object.entries(entries)) {
         if (Buffer.byteLength(value) > ANDROID_VALUE_BYTES) throw new Error(`${key} is too large`);
@@ -33,7 +35,7 @@ export class FragileStorage {
       }
     });
 
-  private async run<T>(call: () => T, keys: string[] = []) {
+  private async run<T>(call: () => T, keys: string[] = []): Promise<T> {
     if (keys.length > ANDROID_KEYS_A_CALL) throw new Error('Too many keys');
     if (--this.stepsUntilCrash < 0) throw new Interruption();
     const result = call();
@@ -52,33 +54,33 @@ export class SimulatedDevice {
   /** Requests still on their way, long after the device gave up on them. */
   stragglers: (() => Promise<unknown>)[] = [];
 
-  constructor(private call) {}
+  constructor(private call: Caller) {}
 
-  get library() {
+  get library(): Replica['library'] {
     return this.replica.library;
   }
 
-  async start() {
+  async start(): Promise<this> {
     this.storage.stepsUntilCrash = Infinity;
-    const now = () => Date.now() + this.clockError;
+    const now = (): number => Date.now() + this.clockError;
     this.replica = await Replica.open({ storage: this.storage, now, onChange: () => undefined });
     await this.replica.loadRest();
     return this;
   }
 
   /** True if the reader saw it saved. */
-  save(edits) {
+  save(edits: readonly Edit[]): Promise<boolean> {
     return this.surviving(() => this.replica.commit(() => edits, null));
   }
 
-  sync(mishaps: string[] = [], whileWaiting = async () => undefined) {
-    const send = async (request) => {
+  sync(mishaps: string[] = [], whileWaiting?: () => Promise<unknown>): Promise<boolean> {
+    const send = async <T>(request: () => Promise<T>): Promise<T> => {
       const mishap = mishaps.shift();
       if (mishap === 'late') this.stragglers.push(request);
       if (mishap === 'late' || mishap === 'lost') throw new Interruption();
       if (mishap === 'repeated') await request();
       const reply = await request();
-      await whileWaiting();
+      await whileWaiting?.();
       if (mishap === 'replyLost' || replica !== this.replica) throw new Interruption();
       return reply;
     };
@@ -92,7 +94,7 @@ export class SimulatedDevice {
     );
   }
 
-  private async surviving(work) {
+  private async surviving(work: () => Promise<void>): Promise<boolean> {
     try {
       await work();
       return true;
