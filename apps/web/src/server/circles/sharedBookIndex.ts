@@ -1,7 +1,8 @@
 import { foldedWords, sortKey } from '@rafta/logic/text';
 import type { Fields, SyncedRecord } from '@rafta/types';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { chunk, groupBy, uniq } from 'es-toolkit';
+import { builtOnce } from '../db/builtOnce';
 import type { Queries } from '../db/database';
 import { sharedBooks, shares } from '../db/tables/circles';
 import { ROWS_A_STATEMENT } from '../sync/storedRecords';
@@ -43,6 +44,15 @@ export async function relistBooks(
   }
 }
 
+const anyShareOf = builtOnce((db) =>
+  db
+    .select({ kind: shares.kind })
+    .from(shares)
+    .where(eq(shares.ownerId, sql.placeholder('ownerId')))
+    .limit(1)
+    .prepare('any_share_of'),
+);
+
 /** Runs within a push, so a book taken off a shared shelf is private again at once. */
 export async function followSharedBooks(
   tx: Queries,
@@ -51,10 +61,10 @@ export async function followSharedBooks(
 ): Promise<void> {
   const shareable = written.filter(({ entity }) => entity === 'book' || entity === 'shelf');
   if (shareable.length === 0) return;
-  const ofOwner = eq(shares.ownerId, ownerId);
-  const [sharesAny] = await tx.select({ kind: shares.kind }).from(shares).where(ofOwner).limit(1);
+  const [sharesAny] = await anyShareOf(tx).execute({ ownerId });
   if (!sharesAny) return;
 
+  const ofOwner = eq(shares.ownerId, ownerId);
   const goneIds = shareable.filter(({ deleted }) => deleted).map(({ id }) => id);
   for (const ids of chunk(goneIds, ROWS_A_STATEMENT)) {
     await tx.delete(shares).where(and(ofOwner, inArray(shares.itemId, ids)));

@@ -1,8 +1,13 @@
-import { drizzle, type PgRemoteDatabase } from 'drizzle-orm/pg-proxy';
+import { drizzle, type PgRemoteDatabase, type RemoteCallback } from 'drizzle-orm/pg-proxy';
 import type { Engine, EngineName } from './engine';
 
+export type Builders = Omit<PgRemoteDatabase, 'transaction'>;
+
 /** Drizzle's query builders, in or out of a transaction. `execute` gives an array of rows. */
-export type Queries = Omit<PgRemoteDatabase, 'transaction'>;
+export interface Queries extends Builders {
+  /** Where the builders send their statements. */
+  readonly run: RemoteCallback;
+}
 
 export interface Database extends Queries {
   readonly engine: EngineName;
@@ -14,12 +19,14 @@ export interface Database extends Queries {
   close(): Promise<void>;
 }
 
+const queriesOn = (run: RemoteCallback): Queries => Object.assign(drizzle(run), { run });
+
 export function databaseOn(engine: Engine): Database {
   const transaction: Database['transaction'] = (work) =>
     engine.transaction(async (run) => {
       let open = true;
       // A query that outlives its transaction would otherwise land in someone else's.
-      const tx = drizzle((...query) =>
+      const tx = queriesOn((...query) =>
         open ? run(...query) : Promise.reject(new Error('The transaction has ended.')),
       );
       try {
@@ -28,6 +35,6 @@ export function databaseOn(engine: Engine): Database {
         open = false;
       }
     });
-  const queries: Queries = drizzle(engine.run);
+  const queries = queriesOn(engine.run);
   return Object.assign(queries, { engine: engine.name, transaction, close: () => engine.close() });
 }

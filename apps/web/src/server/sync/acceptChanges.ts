@@ -1,11 +1,13 @@
 import { BookRoll, Draft, receiveChange, type Reception, type Refusal } from '@rafta/logic/sync';
 import type { Change, SyncedRecord } from '@rafta/types';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { followSharedBooks } from '../circles/sharedBookIndex';
+import { builtOnce } from '../db/builtOnce';
 import type { Queries } from '../db/database';
-import { appliedChanges, libraries } from '../db/tables/sync';
+import { libraries } from '../db/tables/sync';
 import { linkedLoans, storeLinks, tellBorrowers } from '../loans/loanLinks';
 import { vetLoans } from '../loans/vetLoans';
+import { alreadyApplied, markApplied } from './appliedChanges';
 import { earliestBookIds, storeRecords } from './storedRecords';
 import { loadWorkingSet } from './workingSet';
 
@@ -19,30 +21,41 @@ const writtenIn = (draft: Draft): SyncedRecord[] =>
 
 const isLoan = ({ entity }: SyncedRecord): boolean => entity === 'loan';
 
+const lockedLibrary = builtOnce((db) =>
+  db
+    .insert(libraries)
+    .values({
+      readerId: sql.placeholder('readerId'),
+      sequence: 0,
+      latestStampAt: 0,
+      latestAddedAt: 0,
+      bookCount: 0,
+    })
+    .onConflictDoUpdate({ target: libraries.readerId, set: { sequence: sql`libraries.sequence` } })
+    .returning()
+    .prepare('locked_library'),
+);
+
+const advanceLibrary = builtOnce((db) =>
+  db
+    .update(libraries)
+    .set({
+      sequence: sql`${sql.placeholder('sequence')}`,
+      bookCount: sql`${sql.placeholder('bookCount')}`,
+      latestStampAt: sql`${sql.placeholder('latestStampAt')}`,
+      latestAddedAt: sql`${sql.placeholder('latestAddedAt')}`,
+    })
+    .where(eq(libraries.readerId, sql.placeholder('readerId')))
+    .prepare('advance_library'),
+);
+
 export async function lockLibrary(
   tx: Queries,
   readerId: string,
 ): Promise<typeof libraries.$inferSelect> {
-  const [library] = await tx
-    .insert(libraries)
-    .values({ readerId, sequence: 0, latestStampAt: 0, latestAddedAt: 0, bookCount: 0 })
-    .onConflictDoUpdate({ target: libraries.readerId, set: { sequence: sql`libraries.sequence` } })
-    .returning();
+  const [library] = await lockedLibrary(tx).execute({ readerId });
   if (!library) throw new Error('An upsert returned no row.');
   return library;
-}
-
-async function alreadyApplied(
-  tx: Queries,
-  readerId: string,
-  changes: readonly Change[],
-): Promise<Set<string>> {
-  const ids = changes.map(({ id }) => id);
-  const rows = await tx
-    .select({ id: appliedChanges.id })
-    .from(appliedChanges)
-    .where(and(eq(appliedChanges.readerId, readerId), inArray(appliedChanges.id, ids)));
-  return new Set(rows.map(({ id }) => id));
 }
 
 /** Applies one reader's changes in order, and gives those that were refused. */
@@ -53,7 +66,11 @@ export async function acceptChanges(
   terms: Terms,
 ): Promise<Map<Change, Refusal>> {
   const { sequence, bookCount, latestStampAt, latestAddedAt } = await lockLibrary(tx, readerId);
-  const appliedBefore = await alreadyApplied(tx, readerId, changes);
+  const appliedBefore = await alreadyApplied(
+    tx,
+    readerId,
+    changes.map(({ id }) => id),
+  );
   const fresh = changes.filter(({ id }) => !appliedBefore.has(id));
   const stored = await loadWorkingSet(tx, readerId, fresh);
   const draft = new Draft(stored);
@@ -77,16 +94,14 @@ export async function acceptChanges(
   }
   const written = writtenIn(draft);
   await storeRecords(tx, readerId, written, sequence);
-  await tx.insert(appliedChanges).values([...applied].map((id) => ({ readerId, id })));
-  await tx
-    .update(libraries)
-    .set({
-      sequence: sequence + written.length,
-      bookCount: books.count,
-      latestStampAt: reception.latestStampAt,
-      latestAddedAt: reception.latestAddedAt,
-    })
-    .where(eq(libraries.readerId, readerId));
+  await markApplied(tx, readerId, [...applied]);
+  await advanceLibrary(tx).execute({
+    readerId,
+    sequence: sequence + written.length,
+    bookCount: books.count,
+    latestStampAt: reception.latestStampAt,
+    latestAddedAt: reception.latestAddedAt,
+  });
 
   await followSharedBooks(tx, readerId, written);
   const linked = linkedLoans(stored, written.filter(isLoan));

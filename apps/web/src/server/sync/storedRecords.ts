@@ -1,26 +1,62 @@
 import { parentIdIn } from '@rafta/logic/sync';
 import type { Entity, Fields, SyncedRecord } from '@rafta/types';
-import { and, eq, inArray, isNotNull, sql, type Column, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  inArray,
+  isNotNull,
+  sql,
+  type Column,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
+import { builtForList } from '../db/builtOnce';
 import type { Queries } from '../db/database';
 import { records } from '../db/tables/sync';
 
 // Both engines cap the values bound in one statement.
 export const ROWS_A_STATEMENT = 250;
 
-async function findAmong(
-  db: Queries,
-  readerId: string,
-  ids: Iterable<string>,
-  matching: (ids: string[]) => SQL | undefined,
-): Promise<SyncedRecord[]> {
-  const found: SyncedRecord[] = [];
-  for (const some of chunk([...new Set(ids)], ROWS_A_STATEMENT)) {
-    const rows = await db
+type Finder = ReturnType<typeof builtForList<{ body: string }[]>>;
+
+const finderOf = (matching: (ids: Placeholder[]) => SQL | undefined): Finder =>
+  builtForList((db, items) =>
+    db
       .select({ body: records.body })
       .from(records)
-      .where(and(eq(records.readerId, readerId), matching(some)));
-    for (const { body } of rows) found.push(JSON.parse(body) as SyncedRecord);
+      .where(
+        and(
+          eq(records.readerId, sql.placeholder('readerId')),
+          matching(items.map((item) => item('id'))),
+        ),
+      )
+      .prepare('find_records'),
+  );
+
+// As an expression, so that SQLite goes by the parent's index, not through all of that entity.
+const entityUnindexed = sql`${records.entity} || ''`;
+const wantedEntity = sql.placeholder('entity');
+
+const byId = finderOf((ids) => and(eq(records.entity, wantedEntity), inArray(records.id, ids)));
+const byParent = finderOf((ids) => inArray(records.parentId, ids));
+const byParentAndEntity = finderOf((ids) =>
+  and(inArray(records.parentId, ids), eq(entityUnindexed, wantedEntity)),
+);
+
+async function findAmong(
+  db: Queries,
+  find: Finder,
+  ids: Iterable<string>,
+  wanted: { readerId: string; entity?: Entity },
+): Promise<SyncedRecord[]> {
+  const found: SyncedRecord[] = [];
+  for (const some of chunk(
+    [...new Set(ids)].map((id) => ({ id })),
+    ROWS_A_STATEMENT,
+  )) {
+    for (const { body } of await find(db, some, wanted))
+      found.push(JSON.parse(body) as SyncedRecord);
   }
   return found;
 }
@@ -31,10 +67,7 @@ export const findRecords = (
   readerId: string,
   entity: Entity,
   ids: Iterable<string>,
-): Promise<SyncedRecord[]> =>
-  findAmong(db, readerId, ids, (some) =>
-    and(eq(records.entity, entity), inArray(records.id, some)),
-  );
+): Promise<SyncedRecord[]> => findAmong(db, byId, ids, { readerId, entity });
 
 /** The fields of those that are not deleted, by id. */
 export async function findFields<E extends Entity>(
@@ -55,18 +88,13 @@ export const isRecord = (
   id: Column,
 ): SQL | undefined => and(eq(table.readerId, readerId), eq(table.entity, entity), eq(table.id, id));
 
-// As an expression, so that SQLite goes by the parent's index, not through all of that entity.
-const entityUnindexed = sql`${records.entity} || ''`;
-
 export const findChildren = (
   db: Queries,
   readerId: string,
   parentIds: Iterable<string>,
   only?: Entity,
 ): Promise<SyncedRecord[]> =>
-  findAmong(db, readerId, parentIds, (some) =>
-    and(inArray(records.parentId, some), only && eq(entityUnindexed, only)),
-  );
+  findAmong(db, only ? byParentAndEntity : byParent, parentIds, { readerId, entity: only });
 
 export async function earliestBookIds(
   db: Queries,
@@ -82,6 +110,32 @@ export async function earliestBookIds(
   return rows.map(({ id }) => id);
 }
 
+const upsertRecords = builtForList((db, items) =>
+  db
+    .insert(records)
+    .values(
+      items.map((item) => ({
+        readerId: sql.placeholder('readerId'),
+        entity: item('entity'),
+        id: item('id'),
+        sequence: item('sequence'),
+        parentId: item('parentId'),
+        addedAt: item('addedAt'),
+        body: item('body'),
+      })),
+    )
+    .onConflictDoUpdate({
+      target: [records.readerId, records.entity, records.id],
+      set: {
+        sequence: sql`excluded.sequence`,
+        parentId: sql`excluded.parent_id`,
+        addedAt: sql`excluded.added_at`,
+        body: sql`excluded.body`,
+      },
+    })
+    .prepare('upsert_records'),
+);
+
 /** Stores records under the sequence numbers that follow `lastSequence`. */
 export async function storeRecords(
   tx: Queries,
@@ -92,7 +146,6 @@ export async function storeRecords(
   let sequence = lastSequence;
   for (const some of chunk(written, ROWS_A_STATEMENT)) {
     const rows = some.map((record) => ({
-      readerId,
       entity: record.entity,
       id: record.id,
       sequence: ++sequence,
@@ -100,17 +153,6 @@ export async function storeRecords(
       addedAt: typeof record.fields.addedAt === 'string' ? record.fields.addedAt : null,
       body: JSON.stringify(record),
     }));
-    await tx
-      .insert(records)
-      .values(rows)
-      .onConflictDoUpdate({
-        target: [records.readerId, records.entity, records.id],
-        set: {
-          sequence: sql`excluded.sequence`,
-          parentId: sql`excluded.parent_id`,
-          addedAt: sql`excluded.added_at`,
-          body: sql`excluded.body`,
-        },
-      });
+    await upsertRecords(tx, rows, { readerId });
   }
 }
