@@ -1,5 +1,4 @@
 import { REFUSAL_CODES } from '@rafta/types';
-import { FIRST_CURSOR } from '@rafta/types/endpoints/sync';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { onForeground } from '../device/foreground';
@@ -20,7 +19,7 @@ export interface SyncStatus extends SyncProgress {
   /** How many the server refused. */
   refused: number;
   refusedChanges: readonly RefusedChange[];
-  /** False on a new device until its first pull, when an empty library may not be empty. */
+  /** False on a new device, and between the pages of a pull, when books may be missing. */
   hasPulled: boolean;
 }
 
@@ -46,14 +45,14 @@ function report(news: Partial<SyncStatus>): void {
   if (!shallow(status, { ...status, ...news })) useSyncStatus.setState(news);
 }
 
-function reportQueue({ queue, cursor }: Replica): void {
+function reportQueue({ queue, hasPulled }: Replica): void {
   const shown = useSyncStatus.getState().refusedChanges;
   const refused = queue.refused();
   report({
     waiting: queue.unaccepted - refused.length,
     refused: refused.length,
     refusedChanges: shallow(shown, refused) ? shown : refused,
-    hasPulled: cursor !== FIRST_CURSOR,
+    hasPulled,
   });
 }
 
@@ -69,7 +68,7 @@ export function startSync(userId: string, replica: Replica): () => Promise<void>
   ];
   reportQueue(replica);
   // An exchange first loads the rest of the store, which must not hold up the first screen.
-  started.runIn(replica.cursor === FIRST_CURSOR ? 0 : SETTLE_MS);
+  started.runIn(replica.hasPulled ? SETTLE_MS : 0);
   return () => {
     runner = undefined;
     for (const stop of stops) stop();

@@ -65,6 +65,11 @@ export class Replica {
     return this.header.cursor;
   }
 
+  /** Whether its latest pull ran to the end. */
+  get hasPulled(): boolean {
+    return this.cursor !== FIRST_CURSOR && !this.header.midPull;
+  }
+
   loadRest(): Promise<void> {
     return (this.wholeStore ??= this.load(ENTITIES.filter((entity) => !this.loaded.has(entity))));
   }
@@ -88,10 +93,10 @@ export class Replica {
   /** Takes in one page of a pull. The last page holds the effect of all that was acknowledged. */
   receive(records: readonly SyncedRecord[], cursor: string, isLast: boolean): Promise<void> {
     return this.inTurn(async () => {
-      if (cursor !== this.cursor) {
+      if (cursor !== this.cursor || this.header.midPull) {
         const latestStampAt = Math.max(this.header.latestStampAt, latestTime(records));
         await this.store(
-          stageHeader(this.header, { cursor, latestStampAt }),
+          stageHeader(this.header, { cursor, latestStampAt, midPull: !isLast }),
           ...ENTITIES.map((entity) =>
             this.confirmed[entity].stage(records.filter((record) => record.entity === entity)),
           ),

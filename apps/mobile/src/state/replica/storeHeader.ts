@@ -7,6 +7,8 @@ const STORE_FORMAT = 1;
 export interface StoreHeader {
   format: number;
   cursor: string;
+  /** More pages follow the cursor, so part of the library is missing. */
+  midPull?: boolean;
   /** The latest stamp that this device has made or seen, in epoch milliseconds. */
   latestStampAt: number;
 }
