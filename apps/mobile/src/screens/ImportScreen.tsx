@@ -1,4 +1,4 @@
-import { Activity, useEffect, useEffectEvent, type ReactElement } from 'react';
+import { Activity, useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { ImportStage } from '../features/importing/ImportStage';
 import { dismissOutcome, useImportJob } from '../features/importing/job/importJob';
 import { JobOutcome } from '../features/importing/job/JobOutcome';
@@ -7,7 +7,6 @@ import { useChosenFile } from '../features/importing/useChosenFile';
 
 export default function ImportScreen(): ReactElement {
   const chosen = useChosenFile();
-  const work = useImportJob((job) => job.work);
   const outcome = useImportJob((job) => job.outcome);
   const closeFile = useEffectEvent(chosen.close);
   useEffect(() => {
@@ -17,12 +16,20 @@ export default function ImportScreen(): ReactElement {
 
   if (outcome) return <JobOutcome outcome={outcome} />;
   return (
+    <BehindWork>
+      <ImportStage {...chosen} />
+    </BehindWork>
+  );
+}
+
+/** Its children keep their identity, so React does not draw the hidden preview again and again. */
+function BehindWork({ children }: { children: ReactNode }): ReactElement {
+  const work = useImportJob((job) => job.work);
+  return (
     <>
       {work && <JobProgress work={work} />}
       {/* Kept while the work runs, so that cancelling returns to the reader's choices. */}
-      <Activity mode={work ? 'hidden' : 'visible'}>
-        <ImportStage {...chosen} />
-      </Activity>
+      <Activity mode={work ? 'hidden' : 'visible'}>{children}</Activity>
     </>
   );
 }

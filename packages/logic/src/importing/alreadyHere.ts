@@ -1,4 +1,5 @@
 import type { Book } from '@rafta/types';
+import { memoize } from 'es-toolkit';
 import { stepThrough, type Steps } from '../files';
 import { fold } from '../text';
 import type { Entry } from './rows/entry';
@@ -30,6 +31,7 @@ export function* findAlreadyHere(
 ): Steps<Map<Entry, string>> {
   const found = new Map<Entry, string>();
   const claimed = new Set<Book>();
+  const sourceKeyOf = memoize(fingerprint);
   for (const keyOf of LIKENESSES) {
     if (claimed.size === Math.min(books.length, entries.length)) break;
     const byKey = new Map<string, Book[]>();
@@ -42,7 +44,8 @@ export function* findAlreadyHere(
     });
     yield* stepThrough(entries, (entry) => {
       if (!entry.book || found.has(entry)) return;
-      const { details, sourceKey } = entry.book;
+      const { details } = entry.book;
+      const sourceKey = sourceKeyOf(details);
       const alike = byKey.get(keyOf(details, sourceKey) ?? '') ?? [];
       const book = alike
         .slice(-EDITIONS_COMPARED)

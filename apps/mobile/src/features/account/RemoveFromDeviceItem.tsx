@@ -11,8 +11,6 @@ import { useSyncStatus } from '../../state/syncStatus';
 export function RemoveFromDeviceItem(): ReactElement {
   const { t } = useTranslation('account', { keyPrefix: 'remove' });
   const [confirming, setConfirming] = useState(false);
-  const { waiting, refused } = useSyncStatus();
-  const unsynced = waiting + refused;
   return (
     <>
       <SettingsItem icon={Smartphone} label={t('action')} onPress={() => setConfirming(true)} />
@@ -25,11 +23,19 @@ export function RemoveFromDeviceItem(): ReactElement {
         onConfirm={() => removeFromDevice().catch(showError)}
         onClose={() => setConfirming(false)}
       >
-        <Notice
-          tone={unsynced > 0 ? 'danger' : 'success'}
-          message={unsynced > 0 ? t('lost', { count: unsynced }) : t('nothingLost')}
-        />
+        <WhatIsLost />
       </ConfirmSheet>
     </>
+  );
+}
+
+function WhatIsLost(): ReactElement {
+  const { t } = useTranslation('account', { keyPrefix: 'remove' });
+  const unsynced = useSyncStatus(({ waiting, refused }) => waiting + refused);
+  return (
+    <Notice
+      tone={unsynced > 0 ? 'danger' : 'success'}
+      message={unsynced > 0 ? t('lost', { count: unsynced }) : t('nothingLost')}
+    />
   );
 }

@@ -10,7 +10,6 @@ import { useSyncStatus } from '../../state/syncStatus';
 
 export function SignOutItem(): ReactElement {
   const { t } = useTranslation('account', { keyPrefix: 'signOut' });
-  const { waiting } = useSyncStatus();
   const [asking, setAsking] = useState(false);
   return (
     <>
@@ -28,8 +27,14 @@ export function SignOutItem(): ReactElement {
         confirmLabel={t('action')}
         onConfirm={() => signOut().catch(showError)}
       >
-        {waiting > 0 && <Notice tone="warning" message={t('waiting', { count: waiting })} />}
+        <WaitingChanges />
       </ConfirmSheet>
     </>
   );
+}
+
+function WaitingChanges(): ReactElement | null {
+  const { t } = useTranslation('account');
+  const count = useSyncStatus(({ waiting }) => waiting);
+  return count > 0 ? <Notice tone="warning" message={t('signOut.waiting', { count })} /> : null;
 }

@@ -1,3 +1,5 @@
+import { onNextTurn } from '../../device/nextTurn';
+
 const SLICE_MS = 8;
 
 /**
@@ -8,14 +10,14 @@ export function runInSlices<Result>(
   steps: Iterator<void, Result>,
   onDone: (result: Result) => void,
 ): () => void {
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let cancel: (() => void) | undefined;
   function runSlice(): void {
     const end = performance.now() + SLICE_MS;
     let step = steps.next();
     while (!step.done && performance.now() < end) step = steps.next();
     if (step.done) onDone(step.value);
-    else timer = setTimeout(runSlice, 0);
+    else cancel = onNextTurn(runSlice);
   }
   runSlice();
-  return () => clearTimeout(timer);
+  return () => cancel?.();
 }

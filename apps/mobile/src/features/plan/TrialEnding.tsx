@@ -18,7 +18,6 @@ export function TrialEnding(): ReactElement {
   const { t } = useTranslation('plan');
   const { navigate } = useNavigation();
   const { plan, endsAt, trialDaysLeft } = useEntitlement();
-  const locking = useCount('book') - LIMITS.freeBooks;
   const told = useTold((last) => last.endsAt === endsAt);
   const [loaded, setLoaded] = useState(false);
   useEffect(() => {
@@ -39,7 +38,13 @@ export function TrialEnding(): ReactElement {
         navigate('Paywall');
       }}
     >
-      {locking > 0 && <Notice tone="warning" message={t('ending.locking', { count: locking })} />}
+      <BooksToLock />
     </ConfirmSheet>
   );
+}
+
+function BooksToLock(): ReactElement | null {
+  const { t } = useTranslation('plan');
+  const count = useCount('book') - LIMITS.freeBooks;
+  return count > 0 ? <Notice tone="warning" message={t('ending.locking', { count })} /> : null;
 }

@@ -47,7 +47,6 @@ export type NamedPlace = Record<'room' | 'bookcase' | 'shelf', string>;
 
 export interface ImportedBook {
   details: ImportedDetails;
-  sourceKey: string;
   reads: ImportedRead[];
   stars: number | null;
   review: string;

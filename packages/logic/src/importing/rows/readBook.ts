@@ -3,7 +3,6 @@ import { readIsbnCells } from '../cells/isbnCell';
 import { readLanguage } from '../cells/languages';
 import { readRating, readYear } from '../cells/numbers';
 import type { ImportedBook, ImportedDetails, NamedPlace } from './entry';
-import { fingerprint } from './fingerprint';
 import { readHistory } from './history';
 import { readLabels } from './labels';
 import { readPeople } from './people';
@@ -83,7 +82,6 @@ export function readBook(row: RowCells): ImportedBook | null {
   };
   return {
     details,
-    sourceKey: fingerprint(details),
     reads,
     stars,
     review: row.all('review').join('\n\n'),

@@ -4,6 +4,7 @@ import { insertionAt, orderedBooks } from '../../shelving';
 import type { Library } from '../../sync';
 import { clip } from '../cells/text';
 import type { ImportedBook } from '../rows/entry';
+import { fingerprint } from '../rows/fingerprint';
 import { Furnisher } from './Furnisher';
 import { idsOf, type ImportRun } from './importRun';
 
@@ -45,7 +46,8 @@ export function* importEdits(
       ? furnisher.spotAt(book.place)
       : { shelfOrder: pile.orderAt(nth), edits: [] as Edit[] };
     const bookId = nextId();
-    const { details, sourceKey, stars } = book;
+    const { details, stars } = book;
+    const sourceKey = fingerprint(details);
     edits.push({ entity: 'book', entityId: bookId, set: { ...details, ...spot, sourceKey } });
     for (const read of book.reads) {
       edits.push({ entity: 'read', entityId: nextId(), set: { bookId, ...read } });
