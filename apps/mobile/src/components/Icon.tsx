@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTheme } from '../theme';
 
 interface Props {
@@ -10,7 +10,12 @@ interface Props {
   fill?: string;
 }
 
-export function Icon({ icon: Glyph, size, color, fill = 'none' }: Props): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size,
+  color,
+  fill = 'none',
+}: Props): ReactElement {
   const theme = useTheme();
   return (
     <Glyph
@@ -21,4 +26,4 @@ export function Icon({ icon: Glyph, size, color, fill = 'none' }: Props): ReactE
       strokeWidth={theme.size.iconStroke}
     />
   );
-}
+});

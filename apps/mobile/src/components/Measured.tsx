@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 interface Props {
   children: (width: number, height: number) => ReactNode;
@@ -7,14 +7,19 @@ interface Props {
 
 /** Fills its parent, and draws its content once it knows how large that is. */
 export function Measured({ children }: Props): ReactElement {
-  const [frame, setFrame] = useState<LayoutRectangle>();
+  const [width, setWidth] = useState(0);
+  const [height, setHeight] = useState(0);
   return (
     <View
       style={styles.fill}
-      // A browser reports a covered screen as empty, which must not cost it its scroll position.
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setFrame(layout)}
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A browser reports a covered screen as empty, which must not cost it its scroll position.
+        if (layout.width === 0) return;
+        setWidth(layout.width);
+        setHeight(layout.height);
+      }}
     >
-      {frame && children(frame.width, frame.height)}
+      {width > 0 && children(width, height)}
     </View>
   );
 }

@@ -1,23 +1,18 @@
 import { HOUR_MS } from '@rafta/logic/reading';
-import type { AppLanguage } from '@rafta/types';
 import dayjs, { type ConfigType } from 'dayjs';
 import 'dayjs/locale/tr';
 import relativeTime from 'dayjs/plugin/relativeTime';
 import { round } from 'es-toolkit';
-import { currentLanguage, i18n } from '.';
+import { currentLanguage, i18n, NUMBER_FORMATS } from '.';
 
 // Hermes has no Intl.RelativeTimeFormat or Intl.ListFormat.
 dayjs.extend(relativeTime);
 
-const NUMBERS: Record<AppLanguage, Intl.NumberFormat> = {
-  en: new Intl.NumberFormat('en'),
-  tr: new Intl.NumberFormat('tr'),
-};
-
 const localized = (moment: ConfigType): dayjs.Dayjs => dayjs(moment).locale(currentLanguage());
 
 /** "10,000" or "10.000". Inside a string, write `{{count, number}}`. */
-export const formatNumber = (value: number): string => NUMBERS[currentLanguage()].format(value);
+export const formatNumber = (value: number): string =>
+  NUMBER_FORMATS[currentLanguage()].format(value);
 
 /** 0.42 as "42%" or "%42". */
 export const formatPercent = (fraction: number): string =>

@@ -1,6 +1,7 @@
 import { APP_LANGUAGES, type AppLanguage } from '@rafta/types';
 import i18next from 'i18next';
-import { initReactI18next, useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
+import { initReactI18next } from 'react-i18next';
 import * as areas from './strings';
 
 declare module 'i18next' {
@@ -30,5 +31,21 @@ const asAppLanguage = (language: string): AppLanguage => (language === 'tr' ? 't
 
 export const currentLanguage = (): AppLanguage => asAppLanguage(i18next.language);
 
+export const NUMBER_FORMATS: Record<AppLanguage, Intl.NumberFormat> = {
+  en: new Intl.NumberFormat('en'),
+  tr: new Intl.NumberFormat('tr'),
+};
+
+// The built-in format makes, and keeps, another Intl.NumberFormat for each different number.
+i18next.services.formatter?.add('number', (value: number, language = 'en') =>
+  NUMBER_FORMATS[asAppLanguage(language)].format(value),
+);
+
+function onLanguageChange(listener: () => void): () => void {
+  i18next.on('languageChanged', listener);
+  return () => i18next.off('languageChanged', listener);
+}
+
 /** The app's language; the caller is drawn again when it changes. */
-export const useLanguage = (): AppLanguage => asAppLanguage(useTranslation().i18n.language);
+export const useLanguage = (): AppLanguage =>
+  useSyncExternalStore(onLanguageChange, currentLanguage);

@@ -3,7 +3,7 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Info from 'lucide-react-native/icons/info';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
@@ -18,14 +18,16 @@ import { useShowInRoom } from '../../room/useWalkIn';
 import { BookRow } from '../BookRow';
 import { Excerpt } from './Excerpt';
 
-/** A shelved book leads to its spine; a note, a quote or an unplaced book to the book's screen. */
-export function SearchHitRow({
-  hit,
-  query,
-}: {
-  hit: SearchHit;
+interface Props extends SearchHit {
+  /** What to mark in a note or a quote. */
   query: string;
-}): ReactElement | null {
+}
+
+/** A shelved book leads to its spine; a note, a quote or an unplaced book to the book's screen. */
+export const SearchHitRow = memo(function SearchHitRow({
+  query,
+  ...hit
+}: Props): ReactElement | null {
   const { t } = useTranslation('books');
   const { t: roomWords } = useTranslation('roomView');
   const { accent, size } = useTheme();
@@ -70,7 +72,7 @@ export function SearchHitRow({
       </View>
     </BookRow>
   );
-}
+});
 
 const useStyles = makeStyles(({ space }) => ({
   actions: { flexDirection: 'row' },

@@ -29,7 +29,9 @@ export const SearchResults = memo(function SearchResults({
       subject={query}
       keyExtractor={({ entity, id }) => entity + id}
       getItemType={({ entity }) => entity}
-      renderItem={({ item }) => <SearchHitRow hit={item} query={query} />}
+      renderItem={({ item }) => (
+        <SearchHitRow {...item} query={item.entity === 'book' ? '' : query} />
+      )}
       onEndReached={() => total > limit && setReach({ query, limit: limit * 2 })}
       ListHeaderComponent={
         <Meta

@@ -3,7 +3,7 @@ import type { Ranked } from '@rafta/types/endpoints/community';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BarChart } from 'react-native-gifted-charts';
+import { BarChart } from '../../../components/BarChart';
 import { Card } from '../../../components/Card';
 import { Meta } from '../../../components/Meta';
 import { Text } from '../../../components/Text';

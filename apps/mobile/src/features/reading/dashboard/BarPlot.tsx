@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { BarChart } from 'react-native-gifted-charts';
+import { BarChart } from '../../../components/BarChart';
 import { Meta } from '../../../components/Meta';
 import { formatRoughTime } from '../../../i18n/format';
 import { makeStyles, useTheme } from '../../../theme';
@@ -22,7 +22,7 @@ function ceilingOf(bars: readonly TimeBar[]): number {
   return Math.ceil(most / step) * step;
 }
 
-export default function BarPlot({
+export function BarPlot({
   bars,
   width,
   height,

@@ -3,7 +3,7 @@ import { dateOf, outlookOf } from '@rafta/logic/reading';
 import type { Book } from '@rafta/types';
 import Play from 'lucide-react-native/icons/play';
 import Timer from 'lucide-react-native/icons/timer';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
@@ -14,23 +14,28 @@ import { Text } from '../../../components/Text';
 import { formatCalendar, formatPercent } from '../../../i18n/format';
 import { useNavigation } from '../../../routes';
 import { useIsLocked } from '../../../state/plan';
+import { useLibraryValue } from '../../../state/records';
 import { useTimer } from '../../../state/timer';
+import { useToday } from '../../../state/today';
 import { makeStyles, useTheme } from '../../../theme';
 import { BookCover } from '../../books/BookCover';
 import { useOpenTimer } from '../../timer/useOpenTimer';
-import { useReading } from '../useReading';
 
-export function CurrentBookTile({ book }: { book: Book }): ReactElement {
+export const CurrentBookTile = memo(function CurrentBookTile({
+  book,
+}: {
+  book: Book;
+}): ReactElement {
   const { t } = useTranslation(['reading', 'timer', 'bookDetail']);
   const { size } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
   const openTimer = useOpenTimer();
-  const { library, today } = useReading();
+  const today = useToday();
   const locked = useIsLocked()(book.id);
   const isTimed = useTimer(({ timer }) => timer?.bookId === book.id);
   const percent = percentRead(book);
-  const { finishDay } = outlookOf(library, book, today);
+  const finishDay = useLibraryValue((library) => outlookOf(library, book, today).finishDay);
   return (
     <View style={styles.tile}>
       <Tappable
@@ -65,7 +70,7 @@ export function CurrentBookTile({ book }: { book: Book }): ReactElement {
       />
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ radius, size, space }) => ({
   tile: { width: size.coverStrip },

@@ -14,18 +14,16 @@ import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Meta } from '../../../components/Meta';
 import { Section } from '../../../components/Section';
-import { Tappable } from '../../../components/Tappable';
-import { formatCalendar, formatDate, formatTimeSpent } from '../../../i18n/format';
-import { useNavigation } from '../../../routes';
+import { formatCalendar } from '../../../i18n/format';
 import { makeStyles } from '../../../theme';
 import { useReading } from '../useReading';
-import { DayDisc, DayKey } from './DayDisc';
+import { CalendarDay } from './CalendarDay';
+import { DayKey } from './DayDisc';
 import { PeriodSteps } from './PeriodSteps';
 
 export function ReadingCalendar(): ReactElement {
   const { t } = useTranslation('reading');
   const styles = useStyles();
-  const navigation = useNavigation();
   const { library, today } = useReading();
   const [back, setBack] = useState(0);
   const { first, last } = periodBack('month', back, today);
@@ -35,23 +33,18 @@ export function ReadingCalendar(): ReactElement {
 
   function cell(day: Day): ReactElement {
     if (day < first || day > last) return <View key={day} style={styles.day} />;
-    const date = dateOf(day);
-    const spent = `${formatDate(date)}, ${formatTimeSpent(log.get(day)?.seconds ?? 0)}`;
     return (
-      <Tappable
+      <CalendarDay
         key={day}
-        label={isMet(day) ? `${spent}, ${t('goal.met')}` : spent}
+        date={dateOf(day)}
+        number={day - first + 1}
+        seconds={log.get(day)?.seconds ?? 0}
+        met={isMet(day)}
+        read={log.has(day)}
+        isToday={day === today.day}
         disabled={day > today.day && !log.has(day)}
-        onPress={() => navigation.navigate('ReadingHistory', { date })}
         style={styles.day}
-      >
-        <DayDisc
-          number={day - first + 1}
-          met={isMet(day)}
-          read={log.has(day)}
-          isToday={day === today.day}
-        />
-      </Tappable>
+      />
     );
   }
 

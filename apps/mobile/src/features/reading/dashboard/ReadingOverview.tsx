@@ -1,9 +1,10 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Skeleton } from '../../../components/Skeleton';
+import { useLoaded } from '../../../state/records';
 import { makeStyles, useLayout, useTheme } from '../../../theme';
 import { YearInvitation } from '../../year/YearInvitation';
-import { useReading } from '../useReading';
+import { READING_ENTITIES } from '../useReading';
 import { CurrentBooks } from './CurrentBooks';
 import { PeriodFigures } from './PeriodFigures';
 import { ReadingCalendar } from './ReadingCalendar';
@@ -16,7 +17,7 @@ export function ReadingOverview({ onChooseBook }: { onChooseBook: () => void }):
   const { aspect, radius, size } = useTheme();
   const styles = useStyles();
   const isWide = useLayout().contentWidth > size.readable;
-  const { loaded } = useReading();
+  const loaded = useLoaded(...READING_ENTITIES);
   // The tap is answered with the books and the goal; what lies below them follows.
   const isWhole = useDeferredValue(loaded, false);
   if (!loaded) {

@@ -1,17 +1,19 @@
-import { lazy, Suspense, type ReactElement } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
+import { isEqual } from 'es-toolkit';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Measured } from '../../../components/Measured';
+import { useLanguage } from '../../../i18n';
 import { formatTimeSpent } from '../../../i18n/format';
 import { useTheme } from '../../../theme';
-import type { TimeBar } from './BarPlot';
+import { BarPlot, type TimeBar } from './BarPlot';
 
-// The chart library is large, and the app's start should not wait for it. If a browser
-// loses its connection before fetching it, the figures still stand.
-const BarPlot = lazy(() => import('./BarPlot'));
-
-export function TimeBars({ bars }: { bars: readonly TimeBar[] }): ReactElement {
+export const TimeBars = memo(function TimeBars({
+  bars,
+}: {
+  bars: readonly TimeBar[];
+}): ReactElement {
   const { size } = useTheme();
+  useLanguage();
   const spoken = bars.map(({ name, seconds }) => `${name}: ${formatTimeSpent(seconds)}`).join(', ');
   return (
     <View
@@ -21,14 +23,8 @@ export function TimeBars({ bars }: { bars: readonly TimeBar[] }): ReactElement {
       style={{ height: size.coverStrip, pointerEvents: 'none' }}
     >
       <Measured>
-        {(width, height) => (
-          <ErrorBoundary fallback={null}>
-            <Suspense>
-              <BarPlot bars={bars} width={width} height={height} />
-            </Suspense>
-          </ErrorBoundary>
-        )}
+        {(width, height) => <BarPlot bars={bars} width={width} height={height} />}
       </Measured>
     </View>
   );
-}
+}, isEqual);

@@ -1,0 +1,21 @@
+import { lazy, Suspense, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import type { BarChartPropsType } from 'react-native-gifted-charts';
+
+const Chart = lazy(async () => ({
+  default: (await import('react-native-gifted-charts')).BarChart,
+}));
+
+/**
+ * The chart library is large, and the app's start should not wait for it. If a browser loses its
+ * connection before fetching it, the figures around the chart still stand.
+ */
+export function BarChart(props: BarChartPropsType): ReactElement {
+  return (
+    <ErrorBoundary fallback={null}>
+      <Suspense>
+        <Chart {...props} />
+      </Suspense>
+    </ErrorBoundary>
+  );
+}

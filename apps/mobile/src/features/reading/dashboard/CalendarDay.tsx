@@ -1,0 +1,31 @@
+import { memo, type ComponentProps, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Tappable } from '../../../components/Tappable';
+import { formatDate, formatTimeSpent } from '../../../i18n/format';
+import { useNavigation } from '../../../routes';
+import { DayDisc } from './DayDisc';
+
+interface Props extends ComponentProps<typeof DayDisc> {
+  date: string;
+  seconds: number;
+  disabled: boolean;
+  style: StyleProp<ViewStyle>;
+}
+
+export const CalendarDay = memo(function CalendarDay(props: Props): ReactElement {
+  const { date, seconds, disabled, style, ...disc } = props;
+  const { t } = useTranslation('reading');
+  const navigation = useNavigation();
+  const spent = `${formatDate(date)}, ${formatTimeSpent(seconds)}`;
+  return (
+    <Tappable
+      label={disc.met ? `${spent}, ${t('goal.met')}` : spent}
+      disabled={disabled}
+      onPress={() => navigation.navigate('ReadingHistory', { date })}
+      style={style}
+    >
+      <DayDisc {...disc} />
+    </Tappable>
+  );
+});
