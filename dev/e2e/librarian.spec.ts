@@ -119,6 +119,9 @@ test('suggestions show what is owned, and an answer cites the notes that were se
     /Shelf 1, 2nd from the left.*After Huzur/,
   );
   expect(await materialSent(server)).toEqual({ books: [{ title: 'Huzur', authors: [] }] });
+  await page.getByRole('button', { name: 'Find in the catalogue' }).first().tap();
+  await expect(page.getByLabel('Title, author or ISBN')).toHaveValue('So Long, See You Tomorrow');
+  await tap(page, 'Close');
 
   await tap(page, 'Back');
   await tap(page, 'Ask my notes');

@@ -7,5 +7,5 @@ export type BooksRoutes = {
   /** `ask` shows the shelf picker, as for a book that has just been added. */
   Book: { bookId: string; ask?: 'shelf' };
   EditBook: { bookId: string };
-  AddBook: { shelfId?: string; tab?: AddTab } | undefined;
+  AddBook: { shelfId?: string; tab?: AddTab; query?: string } | undefined;
 };

@@ -41,7 +41,7 @@ export function useAdding(params: BooksRoutes['AddBook']): Adding {
   const [choices, setChoices] = useState<Choices>({
     tab: ADD_TABS.find((tab) => tab === params?.tab) ?? 'search',
     destination: params?.shelfId,
-    query: '',
+    query: params?.query ?? '',
     keepScanning: false,
     scannedIds: [],
     cover: undefined,

@@ -1,3 +1,4 @@
+import { bookFrom } from '@rafta/logic/catalogue';
 import { addBooks, locateShelf, type NewBook } from '@rafta/logic/shelving';
 import type { SightedBook } from '@rafta/types/endpoints/librarian';
 import { useState, type ReactElement } from 'react';
@@ -29,7 +30,7 @@ interface Props {
 }
 
 const asNewBook = ({ edition, spine }: Sighting): NewBook =>
-  edition ?? { ...spine, publisher: spine.publisher || null };
+  edition ? bookFrom(edition) : { ...spine, publisher: spine.publisher || null };
 
 export function ShelfChecklist({ consultation, seen, shelfId, onShelf }: Props): ReactElement {
   const { t } = useTranslation('librarian', { keyPrefix: 'shelf_photo' });
