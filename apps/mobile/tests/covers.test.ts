@@ -1,7 +1,6 @@
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { ApiError } from '../src/api/client';
 import { pickPhoto } from '../src/device/photos';
-import { startErrands } from '../src/features/add/errands';
 import {
   forgetWaitingCovers,
   loadWaitingCovers,
@@ -10,6 +9,7 @@ import {
 } from '../src/features/covers/waitingCovers';
 import { readBytes } from '../src/device/files';
 import { listKeptFiles } from '../src/device/keptFiles';
+import { startErrands } from '../src/state/errands';
 import { useSession } from '../src/state/session';
 
 jest.mock('react-native-image-picker', () => ({

@@ -1,4 +1,4 @@
-import type { Book, Edit } from '@rafta/types';
+import type { Book, Edit, Fields } from '@rafta/types';
 import { editionSchema, type Edition } from '@rafta/types/endpoints/catalogue';
 import { pick } from 'es-toolkit';
 import { formatIsbn } from '../isbn';
@@ -20,15 +20,23 @@ export const isUntitled = (book: Book): book is Book & { isbn: string } =>
   book.isbn !== null && /^ISBN [\dX-]{10,17}$/.test(book.title);
 
 /** Fills what is still empty, so that a late answer never overwrites the reader. */
-export function fillFromEdition(library: Library, bookId: string, edition: Edition): Edit[] {
+export function fillFromEdition(
+  library: Library,
+  bookId: string,
+  edition: Edition,
+  fields: readonly (keyof Edition)[] = EDITION_FIELDS,
+): Edit[] {
   const book = library.row('book', bookId);
   if (book?.isbn !== edition.isbn) return [];
-  const empty = EDITION_FIELDS.filter((name) => {
+  const empty = fields.filter((name) => {
     if (name === 'title') return isUntitled(book);
     if (name === 'pageCount' && book.currentPage > (edition.pageCount ?? 0)) return false;
     return !String(book[name] ?? '') && String(edition[name] ?? '');
   });
-  return empty.length > 0 ? [{ entity: 'book', entityId: bookId, set: pick(edition, empty) }] : [];
+  if (empty.length === 0) return [];
+  const set: Partial<Fields<'book'>> = pick(edition, empty);
+  if (set.pageCount && book.status === 'finished') set.currentPage = set.pageCount;
+  return [{ entity: 'book', entityId: bookId, set }];
 }
 
 /** Where a scan was no second copy, moves the one already owned to the place that it will leave. */

@@ -5,8 +5,8 @@ import { searchCatalogue } from '@rafta/types/endpoints/catalogue';
 import { create } from 'zustand';
 import { ApiError, call } from '../../api/client';
 import { errorCode } from '../../i18n/errors';
+import { errandsFor } from '../../state/errands';
 import { save } from '../../state/save';
-import { errandsFor } from '../add/errands';
 
 /** A library's server takes a second or two, and a reader scans faster than that. */
 const LOOKUPS_AT_ONCE = 3;

@@ -6,11 +6,11 @@ import { onForeground } from '../../device/foreground';
 import { readShares, removeShare } from '../../device/shareInbox';
 import { i18n } from '../../i18n';
 import { errorCode } from '../../i18n/errors';
+import { errandsFor, startErrands, untilStopped } from '../../state/errands';
 import { accountStorage } from '../../state/openAccount';
 import { currentLibrary } from '../../state/records';
 import { save } from '../../state/save';
 import { showToast } from '../../state/toasts';
-import { errandsFor, startErrands, untilStopped } from '../add/errands';
 
 const TRIES_A_SHOP = 3;
 

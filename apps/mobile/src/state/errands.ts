@@ -1,14 +1,21 @@
 import type { Entity, Row } from '@rafta/types';
-import { ApiError } from '../../api/client';
-import { onForeground } from '../../device/foreground';
-import { onReconnect } from '../../device/network';
-import { currentLibrary, onRowUpdates } from '../../state/records';
+import { ApiError } from '../api/client';
+import { onForeground } from '../device/foreground';
+import { onReconnect } from '../device/network';
+import { currentLibrary, onRowUpdates } from './records';
 
 const FIRST_WAIT_MS = 2000;
 const LONGEST_WAIT_MS = 60_000;
 
 /** Does what one record still needs from the server. If it throws, it is tried again later. */
 type Errand = (id: string, failures: number) => Promise<unknown>;
+
+/** For an effect: starts work, and gives the cleanup that aborts its signal. */
+export function whileMounted(start: (signal: AbortSignal) => unknown): () => void {
+  const stopping = new AbortController();
+  start(stopping.signal);
+  return () => stopping.abort();
+}
 
 export function untilStopped(signal: AbortSignal, ...stops: (() => void)[]): void {
   for (const stop of stops) signal.addEventListener('abort', stop);
