@@ -1,17 +1,9 @@
+import { chooseFile } from './fileChooser.web';
 import type { OutgoingFile, PickedFile } from './fileShapes';
 
-export function pickFile(kind: 'pdf' | 'any' = 'any'): Promise<PickedFile | null> {
-  const input = document.createElement('input');
-  input.type = 'file';
-  if (kind === 'pdf') input.accept = 'application/pdf,.pdf';
-  return new Promise((resolve) => {
-    input.oncancel = () => resolve(null);
-    input.onchange = () => {
-      const file = input.files?.[0];
-      resolve(file ? { name: file.name, size: file.size, uri: URL.createObjectURL(file) } : null);
-    };
-    input.click();
-  });
+export async function pickFile(kind: 'pdf' | 'any' = 'any'): Promise<PickedFile | null> {
+  const file = await chooseFile(kind === 'pdf' ? { accept: 'application/pdf,.pdf' } : {});
+  return file && { name: file.name, size: file.size, uri: URL.createObjectURL(file) };
 }
 
 export const readBytes = async (uri: string): Promise<Uint8Array> =>

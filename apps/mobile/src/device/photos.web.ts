@@ -1,3 +1,4 @@
+import { chooseFile } from './fileChooser.web';
 import {
   PHOTO_QUALITY,
   PHOTO_SIDE,
@@ -23,15 +24,10 @@ async function shrink(file: File): Promise<Photo> {
   return { uri: URL.createObjectURL(jpeg), width, height };
 }
 
-export function pickPhoto(source: PhotoSource): Promise<PhotoOutcome> {
-  const input = Object.assign(document.createElement('input'), { type: 'file', accept: 'image/*' });
-  if (source === 'camera') input.setAttribute('capture', 'environment');
-  return new Promise((resolve) => {
-    input.oncancel = () => resolve('cancelled');
-    input.onchange = () => {
-      const file = input.files?.[0];
-      resolve(file ? shrink(file).catch(() => 'unreadable' as const) : 'cancelled');
-    };
-    input.click();
+export async function pickPhoto(source: PhotoSource): Promise<PhotoOutcome> {
+  const file = await chooseFile({
+    accept: 'image/*',
+    ...(source === 'camera' && { capture: 'environment' }),
   });
+  return file ? shrink(file).catch(() => 'unreadable' as const) : 'cancelled';
 }

@@ -5,7 +5,6 @@ import { PdfCleanup } from '../features/pdf/PdfCleanup';
 import { DraftReminder } from '../features/writing/DraftReminder';
 import { PlanWork } from '../features/plan/PlanWork';
 import { PeopleWork } from '../features/community/PeopleWork';
-import { WidgetWork } from '../features/widgets/WidgetWork';
 import { ImportCompletion } from '../features/importing/ImportCompletion';
 
 /** What goes on for as long as a reader is signed in, whichever screen is open. */
@@ -18,7 +17,7 @@ export function BackgroundWork(): ReactElement {
       <DraftReminder />
       <PlanWork />
       <PeopleWork />
-      <WidgetWork />
+
       <ImportCompletion />
     </>
   );

@@ -1,6 +1,6 @@
 import { STREAK_ENTITIES } from '@rafta/logic/reading';
 import { withPresses } from '@rafta/logic/widgets';
-import { debounce } from 'es-toolkit';
+import { debounce, limitAsync } from 'es-toolkit';
 import { AppState, Platform } from 'react-native';
 import { readTimerPresses, removeTimerPresses } from '../../device/timerPresses';
 import { showActivity, showSnapshot } from '../../device/widgets';
@@ -59,11 +59,11 @@ async function updateActivity(): Promise<void> {
  * so that a start that finds nobody also clears what a killed app left behind.
  */
 export function connectWidgets(): void {
-  let lastUpdate: Promise<unknown> = useLockScreenGoal.loaded;
   // What the system refuses, as it does a Live Activity from the background, is tried next time.
-  function update(): void {
-    lastUpdate = lastUpdate.then(() => Promise.allSettled([updateWidgets(), updateActivity()]));
-  }
+  const update = limitAsync(async (): Promise<void> => {
+    await useLockScreenGoal.loaded;
+    await Promise.allSettled([updateWidgets(), updateActivity()]);
+  }, 1);
   const updateSoon = debounce(update, SETTLE_MS);
 
   onReplicaChange(updateSoon);

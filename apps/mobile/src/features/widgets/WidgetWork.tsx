@@ -1,3 +1,0 @@
-import type { FC } from 'react';
-
-export const WidgetWork: FC = () => null;
