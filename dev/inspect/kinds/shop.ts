@@ -1,7 +1,7 @@
-import { markupOf } from '@rafta/web/server/outbound/markupOf';
+import { replyText } from '@rafta/web/server/outbound/replyText';
 import { readProduct } from '@rafta/web/server/shops/readProduct';
 import type { Inspector } from '../inspector';
 
-const shop: Inspector = { read: ({ bytes }) => readProduct(markupOf({ bytes })) };
+const shop: Inspector = { read: ({ bytes }) => readProduct(replyText({ bytes })) };
 
 export default shop;

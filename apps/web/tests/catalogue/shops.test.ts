@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { markupOf } from '../../src/server/outbound/markupOf';
+import { replyText } from '../../src/server/outbound/replyText';
 import { readProduct } from '../../src/server/shops/readProduct';
 
 const ld = (json) =>
@@ -83,5 +83,5 @@ it.each(Object.entries(PAGES))('reads a page with %s', async (_, [html, expected
 
 it('reads a page in the Turkish Windows encoding', async () => {
   const bytes = Buffer.from('<meta charset="windows-1254"><h1>I\xfe\xfdk</h1>', 'latin1');
-  expect((await readProduct(markupOf({ bytes }))).title).toBe('Işık');
+  expect((await readProduct(replyText({ bytes }))).title).toBe('Işık');
 });

@@ -1,12 +1,12 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { CODE_LENGTH, LIMITS, type AppLanguage } from '@rafta/types';
-import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import type { Queries } from '../db/database';
 import { signInCodes } from '../db/tables/account';
 import { digest } from '../digest';
 import { HttpError } from '../http/HttpError';
-import type { Job } from '../jobs/scheduler';
+import { expiryJob } from '../jobs/expiryJob';
 import { HOUR, instantFrom, MINUTE } from '../services/clock';
 import { codeMail } from './codeMail';
 
@@ -68,10 +68,4 @@ export async function redeemCode<T>(
   });
 }
 
-export const forgetExpiredCodes: Job = {
-  name: 'forget-expired-codes',
-  everyMs: HOUR,
-  async run({ db, clock }) {
-    await db.delete(signInCodes).where(lte(signInCodes.expiresAt, instantFrom(clock)));
-  },
-};
+export const forgetExpiredCodes = expiryJob('forget-expired-codes', HOUR, signInCodes.expiresAt);

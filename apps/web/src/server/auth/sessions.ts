@@ -1,13 +1,13 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import type { User } from '@rafta/types';
-import { and, eq, lte, ne, sql } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import { userOf } from '../account/readers';
 import type { ServerContext } from '../context';
 import type { Queries } from '../db/database';
 import { builtOnce } from '../db/builtOnce';
 import { readers, sessions, type Reader, type Session } from '../db/tables/account';
 import { digest } from '../digest';
-import type { Job } from '../jobs/scheduler';
+import { expiryJob } from '../jobs/expiryJob';
 import { DAY, instantFrom, type Clock } from '../services/clock';
 
 // Over a year, so that someone who comes back only each December stays signed in.
@@ -82,10 +82,4 @@ export async function closeOtherSessions(db: Queries, kept: Session): Promise<nu
   return closed.length;
 }
 
-export const forgetExpiredSessions: Job = {
-  name: 'forget-expired-sessions',
-  everyMs: DAY,
-  async run({ db, clock }) {
-    await db.delete(sessions).where(lte(sessions.expiresAt, instantFrom(clock)));
-  },
-};
+export const forgetExpiredSessions = expiryJob('forget-expired-sessions', DAY, sessions.expiresAt);

@@ -1,8 +1,8 @@
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import type { Queries } from '../db/database';
 import { signInTickets, type Identity } from '../db/tables/account';
 import { digest } from '../digest';
-import type { Job } from '../jobs/scheduler';
+import { expiryJob } from '../jobs/expiryJob';
 import { HOUR, instantFrom, MINUTE, type Clock } from '../services/clock';
 
 const LIFETIME = 30 * MINUTE;
@@ -39,10 +39,8 @@ export async function takeTicket(
   return taken;
 }
 
-export const forgetExpiredTickets: Job = {
-  name: 'forget-expired-tickets',
-  everyMs: HOUR,
-  async run({ db, clock }) {
-    await db.delete(signInTickets).where(lte(signInTickets.expiresAt, instantFrom(clock)));
-  },
-};
+export const forgetExpiredTickets = expiryJob(
+  'forget-expired-tickets',
+  HOUR,
+  signInTickets.expiresAt,
+);

@@ -5,7 +5,7 @@ import { handle } from '../http/handle';
 import { HttpError } from '../http/HttpError';
 import { limitRate, type RateLimit } from '../http/rateLimit';
 import { MINUTE } from '../services/clock';
-import { nameKey } from './listing';
+import { matchKey } from './listing';
 import { searchEverywhere } from './search';
 
 // Apart, so that filling in a large import leaves the reader free to search.
@@ -16,7 +16,7 @@ export const searchCatalogue = handle(api.searchCatalogue, async ({ context, rea
   const words = typedLine(query.isbn ?? query.q ?? '');
   const isbn = normalIsbn(words);
   if (query.isbn && !isbn) throw new HttpError('invalid_request', 'query.isbn: not an ISBN');
-  if (!nameKey(words)) return { results: [], failedSources: [] };
+  if (!matchKey(words)) return { results: [], failedSources: [] };
   await limitRate(context, isbn ? LOOKUPS : SEARCHES, reader.id);
   return searchEverywhere(context, isbn ? { isbn } : { words });
 });

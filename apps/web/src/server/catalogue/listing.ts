@@ -43,7 +43,7 @@ const LONGEST_COVER_URL = 100_000;
 const line = (text: Maybe<string>, most: number): string =>
   text ? clip(typedLine(text.slice(0, 4 * most).replace(UNPRINTED, '')), most).trim() : '';
 
-const distinctNames = (names: string[]): string[] => uniqBy(names, nameKey).slice(0, 50);
+const distinctNames = (names: string[]): string[] => uniqBy(names, matchKey).slice(0, 50);
 
 const lines = (texts: string[] = []): string[] =>
   distinctNames(texts.map((text) => line(text, 200)).filter(Boolean));
@@ -88,12 +88,12 @@ export function toListing(said: Description): Listing | null {
 }
 
 /** A name or title, whatever its case, accents, spaces and punctuation. */
-export const nameKey = (text: string): string => foldedWords(text).join('');
+export const matchKey = (text: string): string => foldedWords(text).join('');
 
 /** The keys of all that a reader might type to mean exactly this book, or its author. */
 export const exactNames = ({ title, aliases, authors }: Listing): string[] =>
   uniq([title, title.split(/[:(]/, 1).join(), ...aliases, ...authors])
-    .map(nameKey)
+    .map(matchKey)
     .filter(Boolean);
 
 /** A word with a Turkish suffix, as in "İstanbul'un", also stands without it. */

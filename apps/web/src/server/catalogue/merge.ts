@@ -1,9 +1,11 @@
 import { union } from 'es-toolkit';
-import { nameKey, type Listing } from './listing';
+import { matchKey, type Listing } from './listing';
 
 /** What tells editions apart where they have no number. */
 export const imprintKey = ({ title, authors, publisher, year, language }: Listing): string =>
-  [nameKey(title), nameKey(authors[0] ?? ''), nameKey(publisher ?? ''), year, language].join('/');
+  [matchKey(title), matchKey(authors[0] ?? ''), matchKey(publisher ?? ''), year, language].join(
+    '/',
+  );
 
 /** The first one's word stands, and the second fills what it leaves empty. */
 export function filledFrom(first: Listing, second: Listing): Listing {

@@ -1,12 +1,12 @@
 import { foldedWords } from '@rafta/logic/text';
-import { exactNames, isTurkish, nameKey, searchWords, type Listing } from './listing';
+import { exactNames, isTurkish, matchKey, searchWords, type Listing } from './listing';
 
 const MOST_RESULTS = 40;
 
 /** 3 for the very title or author, 2 for the whole title and more, 1 for every word, else 0. */
 export function relevanceTo(text: string): (listing: Listing) => number {
   const asked = foldedWords(text);
-  const key = nameKey(text);
+  const key = matchKey(text);
   return (listing) => {
     if (exactNames(listing).includes(key)) return 3;
     const words = searchWords(listing);

@@ -3,7 +3,7 @@ import ipaddr from 'ipaddr.js';
 import type { ServerContext } from '../context';
 import { rateLimits } from '../db/tables/core';
 import { digest } from '../digest';
-import type { Job } from '../jobs/scheduler';
+import { expiryJob } from '../jobs/expiryJob';
 import { HOUR, instantFrom } from '../services/clock';
 import { HttpError } from './HttpError';
 
@@ -51,10 +51,4 @@ export function networkOf(address: string): string {
   return ipaddr.process(address).toByteArray().slice(0, 8).join('.');
 }
 
-export const forgetPastLimits: Job = {
-  name: 'forget-past-limits',
-  everyMs: HOUR,
-  async run({ db, clock }) {
-    await db.delete(rateLimits).where(lte(rateLimits.resetsAt, instantFrom(clock)));
-  },
-};
+export const forgetPastLimits = expiryJob('forget-past-limits', HOUR, rateLimits.resetsAt);

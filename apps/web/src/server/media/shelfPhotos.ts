@@ -1,8 +1,8 @@
-import { and, eq, gt, lte, type SQL } from 'drizzle-orm';
+import { and, eq, gt, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import { shelfPhotos } from '../db/tables/media';
 import { HttpError } from '../http/HttpError';
-import type { Job } from '../jobs/scheduler';
+import { expiryJob } from '../jobs/expiryJob';
 import { instantFrom, MINUTE } from '../services/clock';
 import { cleanPicture, newPictureId } from './pictures';
 
@@ -45,10 +45,4 @@ export async function deleteShelfPhoto(
   await db.delete(shelfPhotos).where(ownPhoto(readerId, id));
 }
 
-export const forgetShelfPhotos: Job = {
-  name: 'forget-shelf-photos',
-  everyMs: MINUTE,
-  async run({ db, clock }) {
-    await db.delete(shelfPhotos).where(lte(shelfPhotos.expiresAt, instantFrom(clock)));
-  },
-};
+export const forgetShelfPhotos = expiryJob('forget-shelf-photos', MINUTE, shelfPhotos.expiresAt);

@@ -2,7 +2,7 @@ import * as api from '@rafta/types/endpoints/wishes';
 import { handle } from '../http/handle';
 import { limitRate, type RateLimit } from '../http/rateLimit';
 import { download } from '../outbound/download';
-import { markupOf } from '../outbound/markupOf';
+import { replyText } from '../outbound/replyText';
 import { HOUR } from '../services/clock';
 import { readProduct } from './readProduct';
 
@@ -15,7 +15,7 @@ export const readShopPage = handle(api.readShopPage, async ({ context, reader, b
   if (seen?.price) return seen;
   try {
     const page = await download(context, body.url, { accept: 'text/html, application/xhtml+xml' });
-    const product = await readProduct(markupOf(page), page.url);
+    const product = await readProduct(replyText(page), page.url);
     return seen?.title && !product.price ? seen : product;
   } catch (error) {
     if (seen?.title) return seen;

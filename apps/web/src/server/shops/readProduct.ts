@@ -13,7 +13,7 @@ import type { Product } from '@rafta/types/endpoints/wishes';
 import { load, type CheerioAPI } from 'cheerio/slim';
 import type { Element } from 'domhandler';
 import { maxBy, round, sortBy } from 'es-toolkit';
-import { nameKey } from '../catalogue/listing';
+import { matchKey } from '../catalogue/listing';
 import type { Claim } from './claim';
 import { jsonLdClaims } from './jsonLd';
 import { microdataClaims } from './microdata';
@@ -40,16 +40,16 @@ function headingOf($: CheerioAPI, pageTitle: string): Element | undefined {
   const headings = $('h1')
     .toArray()
     .slice(0, 10)
-    .map((element) => ({ element, key: nameKey($(element).text().trim().slice(0, 300)) }))
+    .map((element) => ({ element, key: matchKey($(element).text().trim().slice(0, 300)) }))
     .filter(({ key }) => key);
-  const repeated = headings.filter(({ key }) => nameKey(pageTitle).includes(key.slice(0, 12)));
+  const repeated = headings.filter(({ key }) => matchKey(pageTitle).includes(key.slice(0, 12)));
   return (maxBy(repeated, ({ key }) => key.length) ?? headings[0])?.element;
 }
 
 function withoutStore(title: string, store: string): string {
-  const storeKey = nameKey(store.split('.', 1).join());
+  const storeKey = matchKey(store.split('.', 1).join());
   const isStore = (part: string): boolean =>
-    storeKey !== '' && nameKey(part).replace(/^www|(com|net)(tr)?$/g, '') === storeKey;
+    storeKey !== '' && matchKey(part).replace(/^www|(com|net)(tr)?$/g, '') === storeKey;
   const [, first = '', rest = ''] = /^(.*?)(?: [|–—-]|:) (.*)$/.exec(title) ?? [];
   const [, start = '', last = ''] = /^(.*)(?: [|–—-]|:) (.*)$/.exec(title) ?? [];
   const own = isStore(first) ? rest : isStore(last) ? start : title;
@@ -103,7 +103,7 @@ export async function readProduct(html: string, link?: string): Promise<Product>
   const heading = headingOf($, `${pageTitle} ${plain(graph.title)}`);
   const headline = plain(heading && $(heading).text().trim());
   const isThePages = ({ title }: Claim): boolean =>
-    nameKey(`${pageTitle} ${headline}`).includes(nameKey(plain(title)).slice(0, 12));
+    matchKey(`${pageTitle} ${headline}`).includes(matchKey(plain(title)).slice(0, 12));
   // Of several products, only one that the page is named after can be trusted.
   const claims = [jsonLdClaims($), microdataClaims($)].flatMap((some) =>
     some.length > 2 ? some.filter(isThePages) : some,

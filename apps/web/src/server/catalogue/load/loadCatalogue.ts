@@ -1,5 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
+import { ReadableStream, TextDecoderStream } from 'node:stream/web';
 import type { Database } from '../../db/database';
 import type { Listing } from '../listing';
 import { storeEditions } from '../own/storeEditions';
@@ -21,10 +22,9 @@ export interface LoadProgress {
 }
 
 async function* decoded(bytes: AsyncIterable<Buffer>, encoding: string): AsyncGenerator<string> {
-  const decoder = new TextDecoder(encoding, { fatal: true });
+  const decoder = new TextDecoderStream(encoding, { fatal: true });
   try {
-    for await (const chunk of bytes) yield decoder.decode(chunk, { stream: true });
-    yield decoder.decode();
+    yield* ReadableStream.from(bytes).pipeThrough(decoder);
   } catch (cause) {
     if (!(cause instanceof TypeError)) throw cause;
     throw new Error(

@@ -4,7 +4,7 @@ import { eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 import type { Database } from '../../db/database';
 import { editions } from '../../db/tables/catalogue';
-import { nameKey, type Query } from '../listing';
+import { matchKey, type Query } from '../listing';
 import { relevanceTo } from '../rank';
 import { exactTerm, TURKISH_TERM } from './terms';
 
@@ -36,7 +36,7 @@ async function firstIds(db: Database, whole: string[], starts: string[] = []): P
 
 /** Scoring every match of a common word is slow, so closer kinds of match are asked for first. */
 async function idsForWords(db: Database, text: string, words: string[]): Promise<number[]> {
-  const exact = await firstIds(db, [exactTerm(nameKey(text))]);
+  const exact = await firstIds(db, [exactTerm(matchKey(text))]);
   if (exact.length >= ENOUGH || words.length === 0) return exact;
   // Short beginnings have their own index. Where they leave few editions, every match is among those.
   const rough = await idsWith(

@@ -7,7 +7,7 @@ import { libraries } from '../../db/tables/sync';
 import type { Job } from '../../jobs/scheduler';
 import { MINUTE } from '../../services/clock';
 import { findRecords } from '../../sync/storedRecords';
-import { nameKey, toListing, type Listing } from '../listing';
+import { matchKey, toListing, type Listing } from '../listing';
 import { booksAfter, type StoredBook } from './booksAfter';
 import { storeEditions } from './storeEditions';
 
@@ -60,7 +60,7 @@ async function agreedListing(
 
 async function learnFrom(db: Database, readerId: string, books: StoredBook[]): Promise<void> {
   const copies = books.flatMap(({ id, fields }) => {
-    const [isbn, titleKey] = [normalIsbn(fields.isbn ?? ''), nameKey(fields.title ?? '')];
+    const [isbn, titleKey] = [normalIsbn(fields.isbn ?? ''), matchKey(fields.title ?? '')];
     // A scanned book goes by its number until it has a title.
     return isbn && titleKey && normalIsbn(titleKey) !== isbn
       ? { readerId, bookId: id, isbn, titleKey }

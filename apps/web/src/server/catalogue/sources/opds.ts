@@ -1,6 +1,6 @@
 import { parseTemplate } from 'url-template';
 import type { Download } from '../../outbound/download';
-import { markupOf } from '../../outbound/markupOf';
+import { replyText } from '../../outbound/replyText';
 import type { OpdsSource } from '../../settings/catalogue';
 import type { Listing, Query } from '../listing';
 import { relevanceTo } from '../rank';
@@ -18,10 +18,10 @@ type SearchUrl = (terms: string) => string;
 const searchUrls = new WeakMap<OpdsSource, SearchUrl>();
 
 export function readFeed(reply: Download): Feed {
-  const isJson = /^\s*\{/.test(reply.bytes.toString('utf8', 0, 100));
-  return isJson
-    ? readJsonFeed(JSON.parse(new TextDecoder().decode(reply.bytes)), reply.url)
-    : readAtomFeed(parseXml(markupOf(reply)), reply.url);
+  const text = replyText(reply);
+  return text.trimStart().startsWith('{')
+    ? readJsonFeed(JSON.parse(text), reply.url)
+    : readAtomFeed(parseXml(text), reply.url);
 }
 
 function templateAmong(links: FeedLink[], base: string): SearchUrl | undefined {
@@ -49,7 +49,7 @@ async function describedSearch(
     links.find((link) => link.type?.includes('opensearchdescription')) ?? {};
   if (!href) return undefined;
   const description = await get(new URL(href, base).href, `${type}, */*;q=0.1`);
-  const urls = nodesAt(parseXml(markupOf(description)), 'Url').map(({ attributes }) => ({
+  const urls = nodesAt(parseXml(replyText(description)), 'Url').map(({ attributes }) => ({
     href: attributes.template,
     type: attributes.type,
   }));

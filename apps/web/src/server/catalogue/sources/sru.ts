@@ -1,6 +1,6 @@
+import { replyText } from '../../outbound/replyText';
 import { isbnSpellings } from './isbnSpellings';
 import type { Download } from '../../outbound/download';
-import { markupOf } from '../../outbound/markupOf';
 import type { SruSource } from '../../settings/catalogue';
 import type { Listing, Query } from '../listing';
 import { readMarc } from '../marc/readMarc';
@@ -41,7 +41,7 @@ const booksAmong = (records: XmlNode[]): Listing[] =>
 
 /** The books in a reply. Throws for an error, which SRU servers send with HTTP 200. */
 export function readSruReply(reply: Omit<Download, 'url'>): Listing[] {
-  const root = parseXml(markupOf(reply));
+  const root = parseXml(replyText(reply));
   if (['record', 'collection'].includes(root.name)) return booksAmong(marcRecordsIn(root));
   if (root.name !== 'searchRetrieveResponse') throw new Error('The reply is not SRU.');
 
