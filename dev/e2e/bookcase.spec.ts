@@ -1,3 +1,4 @@
+import { DAY } from '@rafta/web/server/services/clock';
 import { randomUUID } from 'node:crypto';
 import {
   dragSpine,
@@ -10,8 +11,6 @@ import {
 } from './support/bookcase';
 import { expect, test } from './support/fixtures';
 import { furnish, numbered } from './support/furnish';
-
-const DAY = 86_400_000;
 
 test('books are dragged along a shelf, between shelves and to the tray', async ({
   page,

@@ -1,13 +1,11 @@
+import { DAY } from '@rafta/web/server/services/clock';
 import { randomUUID } from 'node:crypto';
 import { demoLibrary } from '../demo/demoLibrary';
 import { spineOf } from './support/bookcase';
 import { expect, test } from './support/fixtures';
+import { button, shown } from './support/onScreen';
 
-const DAY = 86_400_000;
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-const text = (page, words) => page.getByText(words).filter({ visible: true });
 
 function smallHome(titles = ['Huzur', 'İnce Memed']) {
   const [roomId, bookcaseId, shelfId, ...bookIds] = Array.from({ length: 3 + titles.length }, () =>
@@ -39,15 +37,15 @@ test('a reader adds a second copy, finds its spine, edits it and deletes a book'
 }) => {
   await reader.seed(smallHome().edits);
   await page.goto('/books');
-  await expect(text(page, '2 BOOKS')).toBeVisible();
+  await expect(shown(page, '2 BOOKS')).toBeVisible();
 
   await test.step('add, with errors and warnings', async () => {
     await button(page, 'Add a book').tap();
     await page.getByRole('radio', { name: 'Manual' }).tap();
     await field(page, 'ISBN').fill('978-975-418-008-5');
-    await expect(text(page, 'This ISBN doesn’t check out')).toBeVisible();
+    await expect(shown(page, 'This ISBN doesn’t check out')).toBeVisible();
     await button(page, 'Save').tap();
-    await expect(text(page, 'Enter the book’s title.')).toBeVisible();
+    await expect(shown(page, 'Enter the book’s title.')).toBeVisible();
     await field(page, 'Title').fill('Çalıkuşu');
     await button(page, 'Save and add another').tap();
     await expect(field(page, 'Title')).toHaveValue('');
@@ -56,11 +54,13 @@ test('a reader adds a second copy, finds its spine, edits it and deletes a book'
     await field(page, 'Title').fill('İnce Memed (ciltli)');
     await field(page, 'Authors').fill('Yaşar Kemal');
     await field(page, 'ISBN').fill('978-975-418-008-4');
-    await expect(text(page, 'İnce Memed: Salon › Köşe › Shelf 1, 2nd from the left')).toBeVisible();
+    await expect(
+      shown(page, 'İnce Memed: Salon › Köşe › Shelf 1, 2nd from the left'),
+    ).toBeVisible();
     await button(page, 'Save').tap();
     await page.getByRole('dialog').getByText('Shelf 2').tap();
-    await expect(text(page, 'Salon › Köşe › Shelf 2, 1st from the left')).toBeVisible();
-    await expect(text(page, /^—\s*PROGRESS$/)).toBeVisible();
+    await expect(shown(page, 'Salon › Köşe › Shelf 2, 1st from the left')).toBeVisible();
+    await expect(shown(page, /^—\s*PROGRESS$/)).toBeVisible();
     await button(page, 'Back').tap();
   });
 
@@ -83,7 +83,7 @@ test('a reader adds a second copy, finds its spine, edits it and deletes a book'
     await button(page, 'Save').tap();
     await field(page, 'Pages in the book').fill('436');
     await button(page, 'Save').tap();
-    await expect(text(page, '25%')).toBeVisible();
+    await expect(shown(page, '25%')).toBeVisible();
     await button(page, 'Back').tap();
     await button(page, 'Back').tap();
   });
@@ -93,9 +93,9 @@ test('a reader adds a second copy, finds its spine, edits it and deletes a book'
     await page.getByRole('button', { name: /Ada vapurunda/ }).tap();
     await button(page, 'Book actions').tap();
     await button(page, 'Delete book').tap();
-    await expect(text(page, 'along with 1 note')).toBeVisible();
+    await expect(shown(page, 'along with 1 note')).toBeVisible();
     await button(page, 'Delete book').tap();
-    await expect(text(page, 'Nothing found')).toBeVisible();
+    await expect(shown(page, 'Nothing found')).toBeVisible();
   });
 });
 
@@ -134,7 +134,7 @@ test.describe('after the trial', () => {
     await reader.seed(edits);
     await server.clock.advance(8 * DAY);
     await page.goto(`/books/${bookIds[5]}`);
-    await expect(text(page, 'This book is read-only')).toBeVisible();
+    await expect(shown(page, 'This book is read-only')).toBeVisible();
     await button(page, 'Unlock with Pro').tap();
     await expect(page).toHaveURL(/\/pro$/);
     await button(page, 'Close').tap();
@@ -142,9 +142,9 @@ test.describe('after the trial', () => {
     await expect(button(page, 'Delete book')).toBeVisible();
     await expect(button(page, 'Edit details')).toHaveCount(0);
     await button(page, 'Delete book').tap();
-    await expect(text(page, 'Delete “Amat”?')).toBeVisible();
+    await expect(shown(page, 'Delete “Amat”?')).toBeVisible();
     await button(page, 'Delete book').tap();
-    await expect(text(page, 'Book deleted')).toBeVisible();
+    await expect(shown(page, 'Book deleted')).toBeVisible();
 
     await page.goto('/add');
     await expect(page).toHaveURL(/\/pro$/);

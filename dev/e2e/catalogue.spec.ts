@@ -3,14 +3,14 @@ import { spinesOn } from './support/bookcase';
 import { attachCamera, choosePicture } from './support/camera';
 import { expect, test } from './support/fixtures';
 import { furnish } from './support/furnish';
+import { press, shown } from './support/onScreen';
 
 const MADONNA = '9789753638029';
 const JANE_EYRE = '9780141441146';
 const FRANKENSTEIN = '9780141439471';
 const UNKNOWN = '9786053755111';
 
-const press = (page, name) => page.getByRole('button', { name, exact: true }).tap();
-const words = (page, text) => page.getByText(text).filter({ visible: true }).first();
+const words = (page, text) => shown(page, text).first();
 const showsPicture = (page, source) =>
   expect(page.locator(`img[src*="${source}"]:visible`).first()).not.toHaveJSProperty(
     'naturalWidth',

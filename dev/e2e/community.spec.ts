@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { follow } from '@rafta/types/endpoints/community';
 import { expect, test } from './support/fixtures';
+import { button } from './support/onScreen';
 
-const button = (within, name) => within.getByRole('button', { name, exact: true });
 const tab = (page, name) => page.getByRole('tab', { name });
 
 test('Follow is disabled while requests are off, and a blocked reader vanishes', async ({

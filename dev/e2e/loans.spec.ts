@@ -1,8 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { furnish } from './support/furnish';
-
-const tap = (within, name) => within.getByRole('button', { name, exact: true }).tap();
-const shown = (page, text) => page.getByText(text).filter({ visible: true });
+import { press, shown } from './support/onScreen';
 
 test('a book is shared, lent, accepted and returned between two members', async ({
   page,
@@ -13,11 +11,11 @@ test('a book is shared, lent, accepted and returned between two members', async 
   const home = furnish([['Huzur'], ['Günlük']]);
   await reader.seed(home.edits);
   await page.goto('/circles');
-  await tap(page, 'Create a circle');
+  await press(page, 'Create a circle');
   await page.getByRole('textbox', { name: 'Name' }).fill('Perşembe');
-  await tap(page, 'Create');
+  await press(page, 'Create');
   const code = await page.getByTestId('invite-code').innerText();
-  await tap(page, 'Share my books');
+  await press(page, 'Share my books');
   const shared = page.waitForResponse('**/shares/shelf/*');
   await page.getByRole('switch', { name: 'Shelf 1' }).tap();
   await shared;
@@ -26,27 +24,27 @@ test('a book is shared, lent, accepted and returned between two members', async 
   const name = borrower.user.nickname;
   const { page: theirs } = await newDevice({ reader: borrower, language: 'tr' });
   await theirs.goto(`/circles?code=${code}`);
-  await tap(theirs, 'Katıl');
+  await press(theirs, 'Katıl');
   await expect(theirs.getByRole('button', { name: 'Huzur' })).toBeVisible();
   await theirs.getByRole('searchbox').fill('gunluk');
   await expect(theirs.getByText('Eşleşen kitap yok')).toBeVisible();
 
   await page.goto(`/books/${home.idOf('Huzur')}`);
-  await tap(page, 'Lend');
+  await press(page, 'Lend');
   await page.getByRole('radio', { name }).tap();
   const lent = page.waitForResponse((reply) => reply.request().postData()?.includes(name) ?? false);
-  await tap(page.getByRole('dialog'), 'Lend');
+  await press(page.getByRole('dialog'), 'Lend');
   await expect(page.getByText('NOT ACCEPTED YET')).toBeVisible();
   await lent;
 
   await theirs.goto('/inbox');
   await theirs.getByRole('button', { name: 'sana “Huzur” kitabını ödünç verdi' }).tap();
-  await tap(theirs, 'Onayla');
-  await tap(theirs, 'Geri ver');
+  await press(theirs, 'Onayla');
+  await press(theirs, 'Geri ver');
   await page.reload();
   await expect(page.getByText('ACCEPTED', { exact: true })).toBeVisible();
 
-  await tap(theirs, 'Geri verdim');
+  await press(theirs, 'Geri verdim');
   await expect(theirs.getByText('Bütün kitaplar evde')).toBeVisible();
   await page.goto('/loans');
   await expect(page.getByRole('heading', { name: 'RETURNED' })).toBeVisible();
@@ -68,14 +66,14 @@ test('a book lent offline to a neighbour keeps its place, falls due, and keeps i
   await expect(shown(page, place)).toBeVisible();
   await device.goOffline();
 
-  await tap(page, 'Lend');
+  await press(page, 'Lend');
   const sheet = page.getByRole('dialog');
-  await tap(sheet, 'Lend');
+  await press(sheet, 'Lend');
   await expect(sheet.getByText('Enter a name')).toBeVisible();
   await sheet.getByRole('textbox', { name: 'Who is borrowing it?' }).fill('Komşu Deniz');
   await sheet.getByLabel('Due back', { exact: true }).fill('2027-01-19');
   await sheet.getByRole('switch', { name: 'Remind me' }).tap();
-  await tap(sheet, 'Lend');
+  await press(sheet, 'Lend');
   await expect(page.getByText('14 DAYS LEFT')).toBeVisible();
 
   await page.evaluate(() => {
@@ -91,9 +89,9 @@ test('a book lent offline to a neighbour keeps its place, falls due, and keeps i
   await page.goto('/search');
   await page.getByRole('searchbox').fill('huzur');
   await page.getByText(`Lent to Komşu Deniz · ${place}`).tap();
-  await tap(page, 'Huzur, lent');
+  await press(page, 'Huzur, lent');
   await expect(page.getByText('1 DAY LATE')).toBeVisible();
-  await tap(page, 'Mark as returned');
+  await press(page, 'Mark as returned');
   await expect(shown(page, place)).toBeVisible();
   await page.getByRole('button', { name: 'Loan history' }).tap();
   await expect(page.getByText('5 January 2027 – 20 January 2027')).toBeVisible();

@@ -1,11 +1,12 @@
 import { fileReport } from '@rafta/types/endpoints/moderation';
 import { expect, test } from './support/fixtures';
+import { button } from './support/onScreen';
 
 test.use({ ownServer: { next: true } });
 
 const MARKUP = '<img src=x onerror="console.error(1)"></script><b>kaba</b>';
 const MODERATOR = 'moderator@example.com';
-const click = (within, name) => within.getByRole('button', { name, exact: true }).click();
+const click = (within, name) => button(within, name).click();
 
 test('a report goes from a profile to a suspension and into the audit trail', async ({
   page,

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
+import { button } from './support/onScreen';
 import { giveFile, samplePdf } from './support/samplePdf';
-import { button, onServer, ownBook, returnToApp } from './support/writings';
+import { onServer, ownBook, returnToApp } from './support/writings';
 
 const showsLeaf = (page: Page, number: number) =>
   expect(page.locator('[role=document] [aria-hidden=false] canvas')).toContainText(

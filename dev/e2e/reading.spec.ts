@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import { pullRecords } from '@rafta/types/endpoints/sync';
 import { expect, test } from './support/fixtures';
+import { button, shown } from './support/onScreen';
+import { onServer } from './support/writings';
 
 const [HUZUR, STONER] = [crypto.randomUUID(), crypto.randomUUID()];
 const BOOKS = [
@@ -12,9 +13,8 @@ const BOOKS = [
   { entity: 'book', entityId: STONER, set: { title: 'Stoner' } },
 ];
 
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const field = (scope, name) => scope.getByLabel(name, { exact: true });
-const text = (page, words) => page.getByText(words).filter({ visible: true }).first();
+const text = (page, words) => shown(page, words).first();
 const sheet = (page, name) => page.getByRole('dialog', { name });
 const digits = (page) => page.getByRole('timer');
 
@@ -30,13 +30,6 @@ async function clockAt(page, time) {
   const instant = Date.parse(`2025-${time}+03:00`);
   await page.addInitScript(standAt, instant);
   await page.evaluate(standAt, instant);
-}
-
-async function synced(reader, kind) {
-  const { records } = await reader.call(pullRecords, { query: { cursor: '0' } });
-  return records
-    .filter(({ entity, deleted }) => entity === kind && !deleted)
-    .map(({ fields }) => fields);
 }
 
 test.beforeEach(({ reader }) => reader.seed(BOOKS));
@@ -81,8 +74,8 @@ test('a timer outlives the app, and stopping at page 40 makes a session', async 
   });
 
   await device.goOnline();
-  await expect.poll(() => synced(reader, 'readingSession')).toHaveLength(2);
-  expect(await synced(reader, 'readingSession')).toContainEqual(
+  await expect.poll(() => onServer(reader, 'readingSession')).toHaveLength(2);
+  expect(await onServer(reader, 'readingSession')).toContainEqual(
     expect.objectContaining({ bookId: HUZUR, seconds: 35 * 60, fromPage: 0, toPage: 40 }),
   );
 });

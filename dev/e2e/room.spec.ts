@@ -1,18 +1,17 @@
 import type { Locator, Page } from '@playwright/test';
+import { DAY } from '@rafta/web/server/services/clock';
 import { dragSpine, pressSpine as press, shelfOn, spineOf } from './support/bookcase';
 import { expect, test } from './support/fixtures';
 import { furnish, numbered } from './support/furnish';
+import { button } from './support/onScreen';
 import type { Reader } from './support/reader';
 import { framesDrawnIn, liveContexts, watchGraphics } from './support/room';
 
-const DAY = 86_400_000;
 /** WebGL may be drawn in software, a few frames a second. */
 const WALK = { timeout: 60_000 };
 
 test.use({ size: 'small' });
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const widthOf = async (target: Locator) => (await target.boundingBox())!.width;
 const runningAnimations = (page: Page) =>
   page.getByTestId('depth-view').evaluate((view) => view.getAnimations({ subtree: true }).length);

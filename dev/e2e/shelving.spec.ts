@@ -2,37 +2,34 @@ import type { Page } from '@playwright/test';
 import { dragSpine, liftSpine, pointIn, shelfOn, spineOf, spinesOn } from './support/bookcase';
 import { expect, test } from './support/fixtures';
 import { furnish } from './support/furnish';
-
-async function tap(page: Page, ...names: (string | RegExp)[]) {
-  for (const name of names) await page.getByRole('button', { name, exact: true }).tap();
-}
+import { press } from './support/onScreen';
 
 async function saveBook(page: Page, title: string) {
   await page.getByRole('radio', { name: 'Manual' }).tap();
   await page.getByRole('textbox', { name: 'Title' }).fill(title);
-  await tap(page, 'Save');
+  await press(page, 'Save');
 }
 
 test('a book dragged to shelf 2 of a new bookcase is still there after a restart', async ({
   page,
 }) => {
   await page.goto('/');
-  await tap(page, 'Create your first room');
+  await press(page, 'Create your first room');
   await page.getByLabel('Room name').fill('Salon');
   await page.getByLabel('Bookcase name').fill(' ');
-  await tap(page, 'Decrease: Shelves', 'Decrease: Shelves', 'Create');
+  await press(page, 'Decrease: Shelves', 'Decrease: Shelves', 'Create');
   await expect(page.getByText('Enter a name.')).toBeVisible();
   await page.getByLabel('Bookcase name').fill('Pencere yanı');
-  await tap(page, 'Create');
+  await press(page, 'Create');
   await expect(page.getByRole('group', { name: /^Shelf/ })).toHaveCount(3);
 
-  await tap(page, 'Add a book');
+  await press(page, 'Add a book');
   await saveBook(page, 'Huzur');
   await page
     .getByRole('dialog')
     .getByRole('button', { name: /^Unplaced/ })
     .tap();
-  await tap(page, 'Back');
+  await press(page, 'Back');
   await expect(spinesOn(page, 'Unplaced')).toHaveText(['Huzur']);
 
   const transform = () =>
@@ -72,13 +69,13 @@ test('offline work survives a restart and reaches a second device', async ({
   await expect(spinesOn(page, 'Shelf 1')).toHaveCount(3);
   await device.goOffline();
 
-  await tap(page, 'Add a book to Shelf 1');
+  await press(page, 'Add a book to Shelf 1');
   await saveBook(page, 'İnce Memed');
   await dragSpine(spineOf(page, 'Huzur'), shelfOn(page, 'Shelf 2'));
   await spineOf(page, 'Emma').tap();
-  await tap(page, 'Book actions', 'Delete book');
+  await press(page, 'Book actions', 'Delete book');
   await expect(page.getByText('Delete “Emma”?')).toBeVisible();
-  await tap(page, 'Delete book');
+  await press(page, 'Delete book');
 
   async function expectArranged(screen: Page) {
     await expect(spinesOn(screen, 'Shelf 1')).toHaveText(['Kar', 'İnce Memed']);
@@ -104,19 +101,19 @@ test('furniture is renamed, reordered and deleted, and its books are kept', asyn
 }) => {
   await reader.seed(furnish([['Huzur', 'Emma'], ['Dune']]).edits);
   await page.goto('/');
-  await tap(page, /^Salon/, /^Pencere yanı/, 'Options for Shelf 2', 'Rename');
+  await press(page, /^Salon/, /^Pencere yanı/, 'Options for Shelf 2', 'Rename');
   await page.getByLabel('Shelf name').fill('Bilimkurgu');
-  await tap(page, 'Save', 'Options for Bilimkurgu', 'Move up');
+  await press(page, 'Save', 'Options for Bilimkurgu', 'Move up');
   await expect(spinesOn(page, 'Shelf 2')).toHaveText(['Huzur', 'Emma']);
 
-  await tap(page, 'Options for Shelf 2', 'Delete shelf');
+  await press(page, 'Options for Shelf 2', 'Delete shelf');
   await expect(page.getByText('2 books will go to Unplaced.')).toBeVisible();
-  await tap(page, 'Delete');
+  await press(page, 'Delete');
   await expect(spinesOn(page, 'Unplaced')).toHaveText(['Huzur', 'Emma']);
 
-  await tap(page, 'Back', 'Options for Salon', 'Delete room');
+  await press(page, 'Back', 'Options for Salon', 'Delete room');
   await expect(page.getByText('1 book will go to Unplaced.')).toBeVisible();
-  await tap(page, 'Delete');
+  await press(page, 'Delete');
   await expect(page.getByRole('button', { name: 'Unplaced 3 books' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Create your first room' })).toBeVisible();
 });

@@ -4,9 +4,9 @@ import { getMe, signOut } from '@rafta/types/endpoints/account';
 import { callerFor } from '../harness/call';
 import type { Client } from '../harness/client';
 import { expect, test } from './support/fixtures';
+import { button } from './support/onScreen';
 
-const press = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).last().click();
+const press = (page: Page, name: string) => button(page, name).last().click();
 
 const savedToken = (page: Page): Promise<string> =>
   page.evaluate(() => JSON.parse(localStorage.getItem('rafta.session')!).current.token);

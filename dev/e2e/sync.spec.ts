@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from './support/fixtures';
+import { button } from './support/onScreen';
 
 const bookId = randomUUID();
 const book = { entity: 'book', entityId: bookId, set: { title: 'Huzur' } };
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 test('a change that the server refuses is listed until it is discarded', async ({
   page,

@@ -1,25 +1,20 @@
+import { DAY } from '@rafta/web/server/services/clock';
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { uploadCover } from '@rafta/types/endpoints/media';
-import { pullRecords } from '@rafta/types/endpoints/sync';
 import sharp from 'sharp';
 import { goodreadsExport } from './support/goodreadsExport';
 import { fromRoot } from '../paths';
 import { expect, test } from './support/fixtures';
+import { button } from './support/onScreen';
 import { chooseFile, download } from './support/transfer';
+import { onServer } from './support/writings';
 
-const DAY = 86_400_000;
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const fixture = (name) => readFileSync(fromRoot(`packages/logic/tests/importing/fixtures/${name}`));
 
 async function give(page, content) {
   const file = { name: 'kitaplar.csv', mimeType: 'text/csv', buffer: Buffer.from(content) };
   await (await chooseFile(page)).setFiles(file);
-}
-
-async function onServer(reader, entity) {
-  const { records } = await reader.call(pullRecords, { query: { cursor: '0' } });
-  return records.filter((one) => one.entity === entity && !one.deleted).map(({ fields }) => fields);
 }
 
 test('a sheet from Turkish Excel is asked about, shelved, recognised again and undone', async ({

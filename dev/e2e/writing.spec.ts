@@ -1,7 +1,8 @@
 import type { Browser } from '@playwright/test';
 import { expect, test } from './support/fixtures';
+import { button } from './support/onScreen';
 import { giveFile } from './support/samplePdf';
-import { button, onServer, ownBook, returnToApp } from './support/writings';
+import { onServer, ownBook, returnToApp } from './support/writings';
 
 const PRINTED = `Akşam olunca rıhtımdaki ışıklar birer birer yandı.
 Çocukluğumun geçtiği sokakta, ıhlamur ağaç-

@@ -3,8 +3,7 @@ import type { Entity, Fields } from '@rafta/types';
 import { FIRST_CURSOR, pullRecords } from '@rafta/types/endpoints/sync';
 import type { Reader } from './reader';
 
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
+export { button } from './onScreen';
 
 export async function ownBook(reader: Reader, set: Partial<Fields<'book'>> = {}) {
   const entityId = crypto.randomUUID();
