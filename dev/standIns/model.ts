@@ -3,7 +3,7 @@ import { cannedReply, type ChatRequest } from './cannedReplies';
 import type { StandIn } from './standIn';
 
 /** How to answer one call, in place of the canned reply. */
-export interface Turn {
+interface Turn {
   content?: string | null;
   finishReason?: string | null;
   /** A whole HTTP reply of another shape. */

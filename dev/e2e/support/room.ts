@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-export interface GraphicsLog {
+interface GraphicsLog {
   /** For each frame that drew anything: its draw calls, and its milliseconds of script. */
   frames: { calls: number; ms: number }[];
   contexts: WeakRef<WebGL2RenderingContext>[];

@@ -1,6 +1,6 @@
 import { size } from './sizes';
 
-export const breakpoints = { medium: 600, wide: 900 } as const;
+const breakpoints = { medium: 600, wide: 900 } as const;
 
 export const sizeClasses = {
   compact: { gutter: 20, columns: 2, navigationWidth: 0 },

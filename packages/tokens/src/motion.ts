@@ -1,7 +1,6 @@
 /** Durations are in milliseconds. */
 export const motion = {
   quick: 140,
-  normal: 220,
   /** Between one modal leaving and the next arriving. */
   handover: 50,
   hold: 250,

@@ -1,7 +1,7 @@
 import { GLYPH_SHEET, GLYPHS, type Glyph } from './glyphSheet';
 
 /** A glyph's top left corner, in dp from the middle of its title. */
-export interface SetGlyph {
+interface SetGlyph {
   glyph: Glyph;
   x: number;
   y: number;

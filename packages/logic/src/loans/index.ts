@@ -16,7 +16,7 @@ export const openLoanOf = (library: Library, bookId: string): Loan | undefined =
 export const daysUntilDue = ({ dueAt }: Pick<Loan, 'dueAt'>, today: string): number | null =>
   dueAt === null ? null : dayOf(dueAt) - dayOf(today);
 
-export const isOverdue = (loan: Pick<Loan, 'dueAt'>, today: string): boolean =>
+const isOverdue = (loan: Pick<Loan, 'dueAt'>, today: string): boolean =>
   (daysUntilDue(loan, today) ?? 0) < 0;
 
 /** Across time zones "today" can precede the day of lending, and a return must not. */

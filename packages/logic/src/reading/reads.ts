@@ -19,7 +19,7 @@ export function nextReadId(library: Library, bookId: string, reads: readonly Rea
   }
 }
 
-export function putRead({ id, bookId, startedOn, finishedOn, finished }: Read): Edit {
+function putRead({ id, bookId, startedOn, finishedOn, finished }: Read): Edit {
   return { entity: 'read', entityId: id, set: { bookId, startedOn, finishedOn, finished } };
 }
 

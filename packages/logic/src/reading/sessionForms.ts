@@ -15,7 +15,7 @@ const MINUTES_A_DAY = 24 * 60;
 const EARLIEST_DATE = '1970-01-02';
 
 type Paged = Pick<Book, 'pageCount'>;
-export type EndPageValues = Record<'toPage' | 'pageCount', string>;
+type EndPageValues = Record<'toPage' | 'pageCount', string>;
 export type StopValues = EndPageValues & { minutes: string };
 export type SessionValues = StopValues & { date: string; time: string | null; fromPage: string };
 export type SessionEntry = Omit<ReadingSession, 'id' | 'bookId'> & Paged;

@@ -7,7 +7,7 @@ import { pagesAnHour } from './pace';
 import { readsOf } from './reads';
 import { pagesOf, startDayOf, type ReadingSession } from './sessionDays';
 
-export interface Finish {
+interface Finish {
   book: Book;
   finishedOn: string;
   /** The pages of this read that no session accounts for. */

@@ -24,7 +24,6 @@ export const wishFormSchema = z.object({
     .pipe(shape.url),
 });
 
-export type WishFormValues = z.input<typeof wishFormSchema>;
 export type WishDetails = z.output<typeof wishFormSchema>;
 
 /** Sets only what changed since the form opened, so that a page read meanwhile fills the rest. */

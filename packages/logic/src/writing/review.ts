@@ -10,7 +10,7 @@ export type ReviewFields = Pick<Row<'review'>, 'feeling' | 'text' | 'stars'>;
 
 export const NO_REVIEW: ReviewFields = { feeling: '', text: '', stars: null };
 
-export const isBlankReview = ({ feeling, text, stars }: ReviewFields): boolean =>
+const isBlankReview = ({ feeling, text, stars }: ReviewFields): boolean =>
   feeling === '' && text === '' && stars === null;
 
 export const reviewForm: z.ZodType<ReviewFields, ReviewFields> = z.object({

@@ -24,7 +24,7 @@ export const listBorrowed = endpoint({
   reply: openLoans,
 });
 
-export const LOAN_ANSWERS = ['accept', 'decline', 'return'] as const;
+const LOAN_ANSWERS = ['accept', 'decline', 'return'] as const;
 export type LoanAnswer = (typeof LOAN_ANSWERS)[number];
 
 export const answerLoan = endpoint({

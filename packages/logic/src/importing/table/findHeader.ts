@@ -11,7 +11,7 @@ export interface Table extends Layout {
 
 /** How far down a header may stand, under a title, remarks and empty rows. */
 export const HEADER_DEPTH = 40;
-export const MOST_COLUMNS = 256;
+const MOST_COLUMNS = 256;
 
 export const knownColumns = ({ columns }: Layout): number => columns.filter(Boolean).length;
 
