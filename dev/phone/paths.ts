@@ -3,7 +3,6 @@ import { dirname, join } from 'node:path';
 import { fromRoot } from '../paths';
 
 export const PLATFORMS = ['android', 'ios'] as const;
-export type Platform = (typeof PLATFORMS)[number];
 
 export const fromApp = (...path: string[]): string => fromRoot('apps/mobile', ...path);
 

@@ -34,6 +34,20 @@ it('fills a scanned book without overwriting the reader', () => {
   expect(fillFromEdition(library, id('new'), { ...edition, title: 'Başka' })).toEqual([]);
 });
 
+it('turns a finished book to its last page once that is known, and fills only what is asked', () => {
+  const library = libraryOf(
+    addBooks(
+      libraryOf([]),
+      [{ title: 'İnce Memed', isbn, id: id('read'), status: 'finished' }],
+      null,
+    ),
+  );
+  library.edit(
+    fillFromEdition(library, id('read'), { isbn, pageCount: 436, year: 1987 }, ['pageCount']),
+  );
+  expect(library.rows('book')).toMatchObject([{ pageCount: 436, currentPage: 436, year: null }]);
+});
+
 it('stands an owned copy where it was scanned', () => {
   const library = libraryOf(createRoom(libraryOf([]), { id: id('room'), name: 'Salon' }));
   library.edit(

@@ -42,7 +42,7 @@ export type Bookcase = Row<'bookcase'>;
 export type Shelf = Row<'shelf'>;
 export type Book = Row<'book'>;
 
-export type { ParentLink, RecordKind } from './kind';
+export type { RecordKind } from './kind';
 export { BOOK_STATUSES, type BookStatus } from './library';
 export { ROOM_OBJECT_TYPES, type RoomObjectType } from './roomObject';
 export { TEXT_LIMITS } from './writing';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export interface ParentLink {
+interface ParentLink {
   readonly entity: 'room' | 'bookcase' | 'shelf' | 'book';
   readonly field: string;
   /** What the parent's deletion does: remove this record too, or empty `field`. */
