@@ -47,3 +47,6 @@ export type TypeVariant = keyof typeof typeScale;
 
 /** How far the system's text size may enlarge text that sits in a fixed shape. */
 export const TIGHT_TEXT_SCALE = 1.3;
+
+/** A title that shares its bar with buttons is large already, and would lose its end by growing. */
+export const BAR_TITLE_SCALE = 1;

@@ -4,11 +4,14 @@ import {
   KeyboardAvoidingView,
   ScrollView,
   View,
+  type ScrollViewProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useLayout } from '../theme';
+
+const FRAME_MS = 16;
 
 interface Props {
   /** A Header or TopBar, which stays put while the content scrolls. */
@@ -25,6 +28,7 @@ interface Props {
   bleedTop?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
   scrollRef?: Ref<ScrollView>;
+  onScroll?: ScrollViewProps['onScroll'];
   testID?: string;
   children?: ReactNode;
 }
@@ -38,6 +42,7 @@ export function Screen({
   bleedTop,
   contentStyle,
   scrollRef,
+  onScroll,
   testID,
   children,
 }: Props): ReactElement {
@@ -75,6 +80,8 @@ export function Screen({
         {scroll ? (
           <ScrollView
             ref={scrollRef}
+            onScroll={onScroll}
+            scrollEventThrottle={onScroll && FRAME_MS}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.grow, content]}

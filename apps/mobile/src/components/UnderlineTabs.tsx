@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { makeStyles } from '../theme';
 import type { ChoiceProps } from './choice';
@@ -24,23 +24,25 @@ export function UnderlineTabs<Value extends string>({
         style={styles.strip}
         contentContainerStyle={styles.tabs}
       >
-        {options.map((option) => {
+        {options.map((option, index) => {
           const chosen = option.value === value;
           return (
-            <Tappable
-              key={option.value}
-              role="tab"
-              aria-selected={chosen}
-              onPress={() => onChange(option.value)}
-              style={[styles.tab, chosen && styles.chosen]}
-            >
-              <Text variant="bodyStrong" tone={chosen ? 'default' : 'muted'}>
-                {option.label}
-              </Text>
-              {option.count !== undefined && (
-                <Count value={option.count} tone={chosen ? 'accent' : 'muted'} />
-              )}
-            </Tappable>
+            <Fragment key={option.value}>
+              {index > 0 && <View style={styles.gap} />}
+              <Tappable
+                role="tab"
+                aria-selected={chosen}
+                onPress={() => onChange(option.value)}
+                style={[styles.tab, chosen && styles.chosen]}
+              >
+                <Text variant="bodyStrong" tone={chosen ? 'default' : 'muted'}>
+                  {option.label}
+                </Text>
+                {option.count !== undefined && (
+                  <Count value={option.count} tone={chosen ? 'accent' : 'muted'} />
+                )}
+              </Tappable>
+            </Fragment>
           );
         })}
       </ScrollView>
@@ -51,7 +53,9 @@ export function UnderlineTabs<Value extends string>({
 const useStyles = makeStyles(({ accent, colors, size, space }) => ({
   rule: { borderBottomWidth: size.border, borderColor: colors.border },
   strip: { marginBottom: -size.border },
-  tabs: { gap: space.xl },
+  tabs: { flexGrow: 1 },
+  // Tabs close up before they need to scroll.
+  gap: { flexGrow: 1, minWidth: space.sm, maxWidth: space.xl },
   tab: {
     flexDirection: 'row',
     alignItems: 'center',

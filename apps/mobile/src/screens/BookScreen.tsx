@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { SettingsGroup } from '../components/SettingsGroup';
+import { AboutBook } from '../features/books/detail/AboutBook';
 import { BookFigures } from '../features/books/detail/BookFigures';
 import { BookFrame } from '../features/books/detail/BookFrame';
 import { BookHero } from '../features/books/detail/BookHero';
@@ -18,7 +20,6 @@ import { AddQuoteItem } from '../features/writing/AddQuoteItem';
 import { PdfItem } from '../features/pdf/PdfItem';
 import { SummaryItem } from '../features/librarian/SummaryItem';
 import { ShowInRoomItem } from '../features/room/ShowInRoomItem';
-import { SettingsGroup } from '../components/SettingsGroup';
 
 export function BookScreen({ navigation, route }: ScreenProps<'Book'>): ReactElement {
   const { bookId, ask } = route.params;
@@ -29,7 +30,7 @@ export function BookScreen({ navigation, route }: ScreenProps<'Book'>): ReactEle
   const part = { book, locked };
   const askShelf = (): void => navigation.setParams({ ask: 'shelf' });
   return (
-    <BookFrame key={bookId} actions={<BookMenu {...part} onMove={askShelf} />}>
+    <BookFrame key={bookId} title={book.title} actions={<BookMenu {...part} onMove={askShelf} />}>
       <BookHero {...part} />
       <BookLoan {...part} />
       <BookProgress book={book} />
@@ -44,6 +45,7 @@ export function BookScreen({ navigation, route }: ScreenProps<'Book'>): ReactEle
         <ShowInRoomItem {...part} />
       </SettingsGroup>
       <BookTabs {...part} />
+      <AboutBook {...part} />
       <MoveBookSheet
         book={book}
         visible={ask === 'shelf'}

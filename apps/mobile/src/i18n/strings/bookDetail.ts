@@ -25,7 +25,7 @@ export const en = {
     choose: 'Choose where it stands',
     ask: 'Where does it stand?',
   },
-  about: { tab: 'Details', added: 'Added' },
+  about: { title: 'Details', added: 'Added' },
   locked: {
     title: 'This book is read-only',
     message: 'Without Pro, the first {{count}} books you added stay open. Nothing is deleted.',
@@ -61,7 +61,7 @@ export const tr: typeof en = {
   actions: 'Kitap işlemleri',
   edit: 'Bilgileri düzenle',
   status: 'Durum',
-  changeStatus: 'Durumu değiştir',
+  changeStatus: 'Durum değiştir',
   start: { want: 'Okumaya başla', paused: 'Okumaya devam et', finished: 'Yeniden oku' },
   figures: { progress: 'İlerleme', pages: 'Sayfa', year: 'Yıl', language: 'Dil' },
   progress: {
@@ -84,7 +84,7 @@ export const tr: typeof en = {
     choose: 'Duracağı yeri seç',
     ask: 'Hangi rafta duruyor?',
   },
-  about: { tab: 'Künye', added: 'Eklendi' },
+  about: { title: 'Künye', added: 'Eklendi' },
   locked: {
     title: 'Bu kitap salt okunur',
     message: 'Pro olmadan, eklediğin ilk {{count}} kitap açık kalır. Hiçbir şey silinmez.',
@@ -104,8 +104,8 @@ export const tr: typeof en = {
     quote_other: '{{count, number}} alıntı',
     note_one: '{{count, number}} not',
     note_other: '{{count, number}} not',
-    review_one: '{{count, number}} değerlendirme',
-    review_other: '{{count, number}} değerlendirme',
+    review_one: '{{count, number}} yorum',
+    review_other: '{{count, number}} yorum',
     readingSession_one: '{{count, number}} okuma oturumu',
     readingSession_other: '{{count, number}} okuma oturumu',
     bookmark_one: '{{count, number}} yer imi',

@@ -2,6 +2,7 @@ import { formatIsbn } from '@rafta/logic/isbn';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { formatDate } from '../../../i18n/format';
 import { makeStyles } from '../../../theme';
@@ -22,7 +23,7 @@ export function AboutBook({ book }: BookPartProps): ReactElement {
     [t('bookDetail:about.added'), formatDate(book.addedAt)],
   ].filter(([, value]) => value);
   return (
-    <View style={styles.facts}>
+    <Section title={t('bookDetail:about.title')}>
       {facts.map(([label, value]) => (
         <View key={label} style={styles.fact}>
           <Text tone="muted" style={styles.label}>
@@ -33,12 +34,11 @@ export function AboutBook({ book }: BookPartProps): ReactElement {
           </Text>
         </View>
       ))}
-    </View>
+    </Section>
   );
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  facts: { gap: space.md },
   fact: { flexDirection: 'row', gap: space.md },
   label: { flex: 1 },
   value: { flex: 2 },

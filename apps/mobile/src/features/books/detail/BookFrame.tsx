@@ -1,47 +1,62 @@
-import { translucent } from '@rafta/tokens';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { BAR_TITLE_SCALE, translucent } from '@rafta/tokens';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
 import { TopBar } from '../../../components/TopBar';
 import { useNavigation } from '../../../routes';
 import { makeStyles, useLayout, useTheme } from '../../../theme';
 
 interface Props {
+  title: string;
   actions: ReactNode;
   children: ReactNode;
 }
 
-/** On a phone the buttons float, so that the cover reaches the top edge. */
-export function BookFrame({ actions, children }: Props): ReactElement {
-  const { t } = useTranslation('common');
-  const { colors } = useTheme();
+/** On a phone the bar floats, so that the cover reaches the top edge, and fills in as that leaves. */
+export function BookFrame({ title, actions, children }: Props): ReactElement {
+  const { colors, size } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const floats = useLayout().sizeClass === 'compact';
+  const [scrolled] = useState(() => new Animated.Value(0));
+  const [hasLeftTop, setHasLeftTop] = useState(false);
+  const opacity = scrolled.interpolate({
+    inputRange: [size.topBar / 2, size.topBar * 2],
+    outputRange: [0, 1],
+    extrapolate: 'clamp',
+  });
   return (
     <View style={styles.fill}>
       {floats && (
         <View style={styles.floating}>
-          {/* Keeps the status bar readable over whatever scrolls beneath it. */}
+          <Animated.View style={[StyleSheet.absoluteFill, styles.ground, { opacity }]} />
+          {/* Keeps the status bar readable over the cover. */}
           <LinearGradient
             colors={[colors.background, translucent(colors.background, 0)]}
             style={{ height: top }}
           />
-          <View style={styles.buttons}>
-            <IconButton icon={ChevronLeft} label={t('back')} onPress={navigation.goBack} />
-            <View>{actions}</View>
-          </View>
+          <TopBar onBack={navigation.goBack} actions={actions}>
+            {hasLeftTop && (
+              <Animated.View aria-hidden style={{ opacity }}>
+                <Text variant="subtitle" numberOfLines={1} maxFontSizeMultiplier={BAR_TITLE_SCALE}>
+                  {title}
+                </Text>
+              </Animated.View>
+            )}
+          </TopBar>
         </View>
       )}
       <Screen
         bleedTop={floats}
         header={!floats && <TopBar onBack={navigation.goBack} actions={actions} />}
+        onScroll={({ nativeEvent: { contentOffset } }) => {
+          scrolled.setValue(contentOffset.y);
+          setHasLeftTop(contentOffset.y > 0);
+        }}
       >
         {children}
       </Screen>
@@ -49,14 +64,12 @@ export function BookFrame({ actions, children }: Props): ReactElement {
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = makeStyles(({ colors, size }) => ({
   fill: { flex: 1 },
-  floating: { position: 'absolute', left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
-  buttons: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    paddingTop: space.sm,
-    paddingHorizontal: space.lg,
-    pointerEvents: 'box-none',
+  floating: { position: 'absolute', left: 0, right: 0, zIndex: 1 },
+  ground: {
+    borderBottomWidth: size.border,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
   },
 }));

@@ -73,6 +73,7 @@ export function BookMainAction({ book, locked }: BookPartProps): ReactElement {
         label={t('status')}
         aria-label={t('changeStatus')}
         onPress={() => setSheet('status')}
+        style={styles.wide}
       />
       <PageSheet book={book} visible={sheet === 'page'} onClose={close} />
       <StatusSheet book={book} visible={sheet === 'status'} onClose={close} />

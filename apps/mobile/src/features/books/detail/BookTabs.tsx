@@ -7,7 +7,6 @@ import { useTheme } from '../../../theme';
 import { BookHistory } from '../../reading/BookHistory';
 import { BookNotes, BookQuotes } from '../../writing/BookPassages';
 import { BookReview } from '../../writing/BookReview';
-import { AboutBook } from './AboutBook';
 import type { BookPartProps } from './bookPart';
 
 interface BookTab {
@@ -18,17 +17,16 @@ interface BookTab {
 }
 
 export function BookTabs(part: BookPartProps): ReactElement {
-  const { t } = useTranslation(['bookDetail', 'writing']);
+  const { t } = useTranslation('writing');
   const { space } = useTheme();
-  const [chosen, setChosen] = useState('about');
+  const [chosen, setChosen] = useState('review');
   const quotes = useCount('quote', part.book.id) || undefined;
   const notes = useCount('note', part.book.id) || undefined;
   const tabs: BookTab[] = [
-    { value: 'about', label: t('about.tab'), Panel: AboutBook },
-    { value: 'review', label: t('writing:review.tab'), Panel: BookReview },
-    { value: 'quotes', label: t('writing:quote.tab'), count: quotes, Panel: BookQuotes },
-    { value: 'notes', label: t('writing:note.tab'), count: notes, Panel: BookNotes },
-    { value: 'history', label: t('writing:historyTab'), Panel: BookHistory },
+    { value: 'review', label: t('review.tab'), Panel: BookReview },
+    { value: 'quotes', label: t('quote.tab'), count: quotes, Panel: BookQuotes },
+    { value: 'notes', label: t('note.tab'), count: notes, Panel: BookNotes },
+    { value: 'history', label: t('historyTab'), Panel: BookHistory },
   ];
   return (
     <View style={{ gap: space.lg }}>
