@@ -11,7 +11,7 @@ export function CircleSharingScreen({ route }: ScreenProps<'CircleSharing'>): Re
   const { t } = useTranslation('circles');
   const name = useCircles().data?.circles.find(({ id }) => id === circleId)?.name;
   return (
-    <PeopleScreen scroll={false} title={t('sharing.title')} meta={[name]}>
+    <PeopleScreen scroll={false} title={t('sharing.title')} meta={[{ name }]}>
       <CircleView circleId={circleId}>{(circle) => <Sharing circle={circle} />}</CircleView>
     </PeopleScreen>
   );

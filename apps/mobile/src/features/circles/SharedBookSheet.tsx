@@ -24,7 +24,7 @@ export function SharedBookSheet({ book, onClose }: Props): ReactElement {
         <>
           <Meta
             parts={[
-              book.publisher,
+              { name: book.publisher },
               book.year,
               book.pageCount && t('books.pages', { count: book.pageCount }),
             ]}

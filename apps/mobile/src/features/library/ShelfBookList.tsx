@@ -39,7 +39,7 @@ export function ShelfBookList({ shelfId, title, within, options }: Props): React
   const header = (
     <SelectingTopBar
       title={title}
-      meta={[t('books', { count: books.length }), within]}
+      meta={[t('books', { count: books.length }), { name: within }]}
       selection={selection}
       hasBooks={books.length > 0}
       onSelectAll={selectAll}

@@ -44,7 +44,7 @@ export function TablePreview(props: Props): ReactElement {
   const shownGroup = preview.groups[group].length > 0 ? group : 'all';
   // An app's name keeps its own capitals: Turkish ones would make it "LİBİB".
   const source = table.format.app?.toUpperCase() ?? t('preview.ownSheet');
-  const meta = [source, t('rows', { count: preview.rowCount })];
+  const meta = [{ name: source }, t('rows', { count: preview.rowCount })];
 
   return (
     <Screen

@@ -30,7 +30,7 @@ export function PassageRow({ passage, onPress, checked, leading }: Props): React
       {checked === undefined ? leading : <Tick checked={checked} />}
       <View style={styles.words}>
         <Text numberOfLines={3}>{passage.text}</Text>
-        <Meta parts={passageSource(t, passage)} numberOfLines={2} />
+        <Meta parts={[{ name: passageSource(t, passage) }]} numberOfLines={2} />
       </View>
     </Tappable>
   );

@@ -59,7 +59,7 @@ function NamePlate({
       style={[styles.onBoard, styles.plate]}
     >
       <Meta
-        parts={[name, books]}
+        parts={[{ name }, books]}
         numberOfLines={1}
         maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
         style={styles.name}

@@ -29,7 +29,7 @@ export function BookcaseTopBar({ bookcase, selection, onMenu }: Props): ReactEle
   return (
     <SelectingTopBar
       title={name}
-      meta={[t('books', { count }), room?.name]}
+      meta={[t('books', { count }), { name: room?.name }]}
       selection={selection}
       hasBooks={count > 0 || anyUnplaced}
     >
