@@ -118,7 +118,7 @@ test('a backdated session mends the streak, and can be edited and deleted', asyn
   await clockAt(page, '03-04T10:00');
   await page.goto('/reading');
   await expect(button(page, '2 March 2025, 30 min, Goal met')).toBeVisible();
-  await expect(text(page, 'No streak yet')).toBeVisible();
+  await expect(text(page, 'No streak')).toBeVisible();
 
   await button(page, '3 March 2025, 0 min').tap();
   await button(page, 'Add a session').first().tap();

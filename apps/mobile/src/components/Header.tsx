@@ -1,3 +1,4 @@
+import { BAR_TITLE_SCALE } from '@rafta/tokens';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles, useLayout } from '../theme';
@@ -18,7 +19,13 @@ export function Header({ title, meta, actions }: Props): ReactElement {
   return (
     <View style={[styles.header, { paddingHorizontal: gutter }]}>
       <View style={styles.row}>
-        <Text role="heading" variant="header" numberOfLines={2} style={styles.title}>
+        <Text
+          role="heading"
+          variant="header"
+          numberOfLines={2}
+          maxFontSizeMultiplier={BAR_TITLE_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
         <View style={styles.actions}>{actions}</View>

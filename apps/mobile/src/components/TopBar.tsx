@@ -1,3 +1,4 @@
+import { BAR_TITLE_SCALE, TIGHT_TEXT_SCALE } from '@rafta/tokens';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
@@ -32,11 +33,18 @@ export function TopBar({ title, meta, onBack, onClose, actions, children }: Prop
       {onClose && <IconButton icon={X} label={t('close')} onPress={onClose} style={styles.leave} />}
       <View style={styles.middle}>
         {title ? (
-          <Text role="heading" variant="subtitle" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="subtitle"
+            numberOfLines={2}
+            maxFontSizeMultiplier={BAR_TITLE_SCALE}
+          >
             {title}
           </Text>
         ) : null}
-        {meta ? <Meta parts={meta} numberOfLines={1} /> : null}
+        {meta ? (
+          <Meta parts={meta} numberOfLines={2} maxFontSizeMultiplier={TIGHT_TEXT_SCALE} />
+        ) : null}
         {children}
       </View>
       {actions ? <View style={styles.actions}>{actions}</View> : null}

@@ -5,10 +5,10 @@ import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import type { Photo } from '../device/photoShapes';
 import { DestinationRow } from '../features/add/DestinationRow';
-import { NoRoomNotice } from '../features/add/NoRoomNotice';
 import { useNeedsPro } from '../features/add/useNeedsPro';
 import { KINDS } from '../features/librarian/kinds';
 import { RequestFrame } from '../features/librarian/RequestFrame';
+import { NoRoomForShelf } from '../features/librarian/shelf/NoRoomForShelf';
 import { PhotoPreview } from '../features/librarian/shelf/PhotoPreview';
 import { RoomLeftNotice } from '../features/librarian/shelf/RoomLeftNotice';
 import { ShelfChecklist } from '../features/librarian/shelf/ShelfChecklist';
@@ -70,7 +70,7 @@ export function ShelfPhotoScreen({ navigation, route }: ScreenProps<'ShelfPhoto'
       <RequestFrame
         consultation={consultation}
         draft={photo && { kind: 'shelf_photo', photo }}
-        instead={needsPro ? <NoRoomNotice /> : !photo && invitation}
+        instead={needsPro ? <NoRoomForShelf /> : !photo && invitation}
       >
         <RoomLeftNotice />
         {photo && <PhotoPreview photo={photo} />}

@@ -29,7 +29,7 @@ test(`the shipped entry starts on ${Platform.OS} with only what Hermes has`, asy
 
   await act(() => require('../../src/state/signIn').beginSession(sessionOf('deniz')));
   await settle();
-  expect(screen.getByText('0 BOOKS · 0 ROOMS')).toBeOnTheScreen();
+  expect(screen.getByText('WAITING FOR YOUR BOOKS')).toBeOnTheScreen();
 
   const entityId = require('@rafta/logic/ids').newId();
   const set = { title: 'İnce Memed', status: 'reading' };

@@ -24,12 +24,12 @@ export function ShelfChoice({ name, books, current, onPress }: Props): ReactElem
   const { accent } = useTheme();
   const styles = useStyles();
   return (
-    <Tappable aria-selected={current} onPress={onPress} style={styles.choice}>
+    <Tappable onPress={onPress} style={styles.choice}>
       <View style={styles.words}>
         <Text variant="bodyStrong" tone={current ? 'accent' : 'default'} numberOfLines={2}>
           {name}
         </Text>
-        <Meta parts={t('books', { count: books.length })} />
+        <Meta parts={[t('books', { count: books.length }), current && t('move.chosen')]} />
       </View>
       {current && <Icon icon={Check} color={accent.text} />}
       <MiniShelves

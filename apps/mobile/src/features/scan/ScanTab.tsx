@@ -56,6 +56,9 @@ export function ScanTab({ adding }: { adding: Adding }): ReactElement {
 
   const head = (
     <ListHead>
+      <Scanner mode={keepScanning ? 'shelf' : 'single'} onCodes={receive} />
+      {last === null && <NotAnIsbn adding={adding} />}
+      {last && <SingleScan key={last} isbn={last} adding={adding} />}
       <AddTarget adding={adding}>
         <SettingsItem
           icon={Repeat}
@@ -63,9 +66,6 @@ export function ScanTab({ adding }: { adding: Adding }): ReactElement {
           toggle={{ checked: keepScanning, onChange: switchMode }}
         />
       </AddTarget>
-      <Scanner mode={keepScanning ? 'shelf' : 'single'} onCodes={receive} />
-      {last === null && <NotAnIsbn adding={adding} />}
-      {last && <SingleScan key={last} isbn={last} adding={adding} />}
       {last === undefined && books.length === 0 && (
         <Text variant="small" tone="muted" align="center">
           {t(keepScanning ? 'hint.shelf' : 'hint.single')}

@@ -15,7 +15,7 @@ import { TimerDigits } from './TimerDigits';
 const COVER_SHARE = 0.19;
 
 export function TimerFace({ timer }: { timer: ReadingTimer }): ReactElement {
-  const { t } = useTranslation(['timer', 'reading']);
+  const { t } = useTranslation('timer');
   const styles = useStyles();
   const { height } = useLayout();
   const book = useRow('book', timer.bookId);
@@ -28,7 +28,11 @@ export function TimerFace({ timer }: { timer: ReadingTimer }): ReactElement {
         <Text variant="title" align="center" numberOfLines={3}>
           {book?.title ?? timer.title}
         </Text>
-        <Meta parts={book?.authors ?? []} align="center" numberOfLines={2} />
+        <Meta
+          parts={book?.authors.map((name) => ({ name })) ?? []}
+          align="center"
+          numberOfLines={2}
+        />
       </View>
       <View style={styles.group}>
         <TimerDigits timer={timer} variant="colossal" tone={running ? 'default' : 'muted'} />
@@ -38,7 +42,8 @@ export function TimerFace({ timer }: { timer: ReadingTimer }): ReactElement {
         align="center"
         parts={[
           timer.fromPage > 0 && t('fromPage', { page: timer.fromPage }),
-          t('reading:goal.progress', { minutes, goal: dailyMinutes }),
+          minutes > 0 && t('earlier', { minutes }),
+          t('goal', { minutes: dailyMinutes }),
         ]}
       />
     </View>

@@ -158,7 +158,7 @@ export const tr: typeof en = {
   kinds: { note: 'Not', quote: 'Alıntı' },
   recommend: {
     title: 'Kitap öner',
-    text: 'Okuduklarından yola çıkarak sıradaki kitabın',
+    text: 'Zevkine göre sıradaki kitabını bul',
     lead: 'Önerilerin hangi kitaplardan yola çıkacağını işaretle.',
     list: 'Okudukların',
     tickLatest: 'Son okunanları seç',
@@ -188,7 +188,7 @@ export const tr: typeof en = {
     title: 'Notlarıma sor',
     text: 'Kendi not ve alıntılarından yanıtlar',
     question: 'Soru',
-    example: 'Yalnızlık hakkında ne yazmışım?',
+    example: 'Zaman üzerine ne yazmışım?',
     tooLong: 'Soruyu kısalt',
     list: 'Gönderilecek not ve alıntılar',
     hint: 'Sen yazdıkça soruya uyanlar burada belirir. Arama bu cihazda yapılır.',

@@ -1,5 +1,6 @@
 export const en = {
   title: 'Library',
+  onItsWay: 'Waiting for your books',
   books_one: '{{count, number}} book',
   books_other: '{{count, number}} books',
   rooms_one: '{{count, number}} room',
@@ -31,11 +32,12 @@ export const en = {
     unfold: 'Show unplaced books',
   },
   lockedHint: 'This book is locked. With Pro you can move it.',
-  seePlans: 'See plans',
+  seePlans: 'See the plans',
   empty: {
     libraryTitle: 'Every book, on its real shelf',
     library: 'Start with a room at home and a bookcase in it. Then fill its shelves.',
     firstRoom: 'Create your first room',
+    bringList: 'Import a list of books',
     unsyncedTitle: 'Your library hasn’t arrived yet',
     unsynced: 'It will appear once Rafta can connect. Anything that you add meanwhile is kept.',
     roomTitle: 'No bookcases in this room',
@@ -88,6 +90,7 @@ export const en = {
   },
   move: {
     to: 'Move to…',
+    chosen: 'chosen',
     done_one: '{{count, number}} book moved to {{name}}',
     done_other: '{{count, number}} books moved to {{name}}',
     position: 'Position…',
@@ -100,6 +103,7 @@ export const en = {
 
 export const tr: typeof en = {
   title: 'Kütüphane',
+  onItsWay: 'Kitapların bekleniyor',
   books_one: '{{count, number}} kitap',
   books_other: '{{count, number}} kitap',
   rooms_one: '{{count, number}} oda',
@@ -125,7 +129,7 @@ export const tr: typeof en = {
   options: 'Seçenekler: {{name}}',
   addShelf: 'Raf ekle',
   tray: {
-    hint: 'Basılı tut, sürükle',
+    hint: 'Tut, sürükle',
     foldedHint: 'Buraya bırak',
     fold: 'Yerleştirilmemiş kitapları gizle',
     unfold: 'Yerleştirilmemiş kitapları göster',
@@ -136,6 +140,7 @@ export const tr: typeof en = {
     libraryTitle: 'Her kitap kendi rafında',
     library: 'Evindeki bir oda ve içindeki bir kitaplıkla başla. Sonra raflarını doldur.',
     firstRoom: 'İlk odanı oluştur',
+    bringList: 'Kitap listeni içe aktar',
     unsyncedTitle: 'Kütüphanen henüz gelmedi',
     unsynced: 'Bağlantı kurulunca burada görünecek. Bu arada eklediklerin de saklanır.',
     roomTitle: 'Bu odada kitaplık yok',
@@ -189,6 +194,7 @@ export const tr: typeof en = {
   },
   move: {
     to: 'Şuraya taşı…',
+    chosen: 'seçili',
     done_one: '{{count, number}} kitap taşındı: {{name}}',
     done_other: '{{count, number}} kitap taşındı: {{name}}',
     position: 'Sırası…',

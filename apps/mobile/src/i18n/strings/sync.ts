@@ -92,7 +92,7 @@ export const tr: typeof en = {
     earnedDay: 'Okuma günü',
     quote: 'Alıntı',
     note: 'Not',
-    review: 'Değerlendirme',
+    review: 'Yorum',
     bookmark: 'Yer imi',
     pdfPosition: 'PDF sayfası',
     wishItem: 'İstek',

@@ -12,6 +12,8 @@ export const en = {
   paused: 'Paused',
   pausedAt: 'Paused at {{time}}',
   fromPage: 'From page {{page, number}}',
+  earlier: '{{minutes, number}} min earlier today',
+  goal: 'Goal {{minutes, number}} min',
   pick: 'What are you reading?',
   idle: {
     title: 'No timer is running',
@@ -50,6 +52,8 @@ export const tr: typeof en = {
   paused: 'Duraklatıldı',
   pausedAt: 'Duraklatıldı: {{time}}',
   fromPage: '{{page, number}}. sayfadan',
+  earlier: 'Bugün daha önce {{minutes, number}} dk',
+  goal: 'Hedef {{minutes, number}} dk',
   pick: 'Ne okuyorsun?',
   idle: {
     title: 'Çalışan sayaç yok',

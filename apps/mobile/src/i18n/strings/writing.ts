@@ -150,7 +150,7 @@ export const tr: typeof en = {
   quote: {
     tab: 'Alıntılar',
     one: 'Alıntı',
-    all: 'Bütün alıntılar',
+    all: 'Tüm alıntılar',
     add: 'Alıntı ekle',
     new: 'Yeni alıntı',
     editing: 'Alıntıyı düzenle',
@@ -169,7 +169,7 @@ export const tr: typeof en = {
   note: {
     tab: 'Notlar',
     one: 'Not',
-    all: 'Bütün notlar',
+    all: 'Tüm notlar',
     add: 'Not ekle',
     new: 'Yeni not',
     editing: 'Notu düzenle',
@@ -185,7 +185,7 @@ export const tr: typeof en = {
     removed: 'Not silindi',
     missing: 'Bu not bulunamadı',
   },
-  removeMessage: 'Bütün cihazlarından kaldırılacak. Bu işlem geri alınamaz.',
+  removeMessage: 'Tüm cihazlarından silinecek. Bu işlem geri alınamaz.',
   missingMessage: 'Silinmiş ya da henüz bu cihaza ulaşmamış olabilir.',
   noMatchTitle: 'Eşleşen bir şey yok',
   noMatchMessage: 'Başka bir sözcük, kitap adı ya da yazar dene.',

@@ -40,7 +40,7 @@ export function EditionRow({ edition, onOpen, onAdd }: Props): ReactElement {
   );
   return (
     <ResultRow testID="edition" book={edition} onPress={() => onOpen(edition)} trailing={trailing}>
-      <Text variant="small" tone="muted" numberOfLines={1}>
+      <Text variant="small" tone="muted" numberOfLines={2}>
         {[language && names.languageName(language), year, publisher].filter(Boolean).join(' · ')}
       </Text>
     </ResultRow>

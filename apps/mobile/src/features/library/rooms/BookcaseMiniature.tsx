@@ -46,7 +46,7 @@ export function BookcaseMiniature(props: Props): ReactElement {
         </View>
         <View style={styles.feet} />
         <View style={styles.words}>
-          <Text variant="bodyStrong" numberOfLines={1}>
+          <Text variant="bodyStrong" numberOfLines={2}>
             {name}
           </Text>
           <Meta

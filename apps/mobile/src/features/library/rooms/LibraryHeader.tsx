@@ -6,6 +6,7 @@ import { Header } from '../../../components/Header';
 import { IconButton } from '../../../components/IconButton';
 import { useNavigation } from '../../../routes';
 import { useCount } from '../../../state/records';
+import { useSyncStatus } from '../../../state/syncStatus';
 import { useAddBook } from '../../add/useAddBook';
 import { SyncBadge } from '../../sync/SyncBadge';
 
@@ -13,10 +14,14 @@ export function LibraryHeader(): ReactElement {
   const { t } = useTranslation('library');
   const navigation = useNavigation();
   const addBook = useAddBook();
+  const books = useCount('book');
+  const rooms = useCount('room');
+  // On a new device, "0 books" would read as a lost library.
+  const isKnown = useSyncStatus(({ hasPulled }) => hasPulled) || books + rooms > 0;
   return (
     <Header
       title={t('title')}
-      meta={[t('books', { count: useCount('book') }), t('rooms', { count: useCount('room') })]}
+      meta={isKnown ? [t('books', { count: books }), t('rooms', { count: rooms })] : t('onItsWay')}
       actions={
         <>
           <SyncBadge />

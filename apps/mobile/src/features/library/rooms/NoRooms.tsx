@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Skeleton } from '../../../components/Skeleton';
+import { useNavigation } from '../../../routes';
 import { syncNow, useSyncStatus } from '../../../state/syncStatus';
 import { useTheme } from '../../../theme';
 
@@ -14,6 +15,7 @@ import { useTheme } from '../../../theme';
 export function NoRooms({ onCreate }: { onCreate: () => void }): ReactElement {
   const { t } = useTranslation(['library', 'common']);
   const { radius, space } = useTheme();
+  const navigation = useNavigation();
   const phase = useSyncStatus((status) => (status.hasPulled ? 'synced' : status.phase));
 
   if (phase === 'synced') {
@@ -23,12 +25,23 @@ export function NoRooms({ onCreate }: { onCreate: () => void }): ReactElement {
         title={t('empty.libraryTitle')}
         message={t('empty.library')}
         action={{ label: t('empty.firstRoom'), onPress: onCreate }}
-      />
+      >
+        <Button
+          compact
+          variant="link"
+          label={t('empty.bringList')}
+          onPress={() => navigation.navigate('Import')}
+        />
+      </EmptyState>
     );
   }
   if (phase === 'syncing') {
     return (
-      <View role="progressbar" aria-label={t('common:loading')} style={{ gap: space.md }}>
+      <View
+        role="progressbar"
+        aria-label={t('common:loading')}
+        style={{ gap: space.md, marginTop: space.section }}
+      >
         <Skeleton height={bookcaseSize.bay} radius={radius.lg} />
         <Skeleton height={bookcaseSize.bay} radius={radius.lg} />
       </View>

@@ -133,7 +133,7 @@ export const tr: typeof en = {
     withheld_one: 'Bu kitaplardan {{count, number}} tanesine yer yok.',
     withheld_other: 'Bu kitaplardan {{count, number}} tanesine yer yok.',
     later: 'Pro’ya geçince aynı dosyayı yeniden seç, kalanlar da eklensin.',
-    seePro: 'Pro’ya göz at',
+    seePro: 'Pro’yu incele',
   },
   archive: {
     title: 'Geri yükle',
