@@ -52,8 +52,8 @@ export const tr: typeof en = {
   paused: 'Duraklatıldı',
   pausedAt: 'Duraklatıldı: {{time}}',
   fromPage: '{{page, number}}. sayfadan',
-  earlier: 'Bugün daha önce {{minutes, number}} dk',
-  goal: 'Hedef {{minutes, number}} dk',
+  earlier: 'Bugün daha önce {{minutes, number}}\u00a0dk',
+  goal: 'Hedef {{minutes, number}}\u00a0dk',
   pick: 'Ne okuyorsun?',
   idle: {
     title: 'Çalışan sayaç yok',
