@@ -9,6 +9,7 @@ export interface XmlNode {
 }
 
 const DEEPEST = 64;
+const MOST_ELEMENTS = 150_000;
 
 /**
  * Reads XML piece by piece. An element that `take` accepts is left out of the tree, so a file of
@@ -49,7 +50,11 @@ export function xmlReader(take?: (node: XmlNode) => boolean): {
 
 /** The root element. */
 export function parseXml(text: string): XmlNode {
-  const reader = xmlReader();
+  let elements = 0;
+  const reader = xmlReader(() => {
+    if (++elements > MOST_ELEMENTS) throw new Error('The XML has too many elements.');
+    return false;
+  });
   reader.write(text);
   return reader.end();
 }

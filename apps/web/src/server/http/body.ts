@@ -1,4 +1,5 @@
 import { HttpError } from './HttpError';
+import { refuseCrowdedJson } from './jsonBounds';
 
 const utf8 = new TextDecoder('utf-8', { fatal: true });
 
@@ -21,7 +22,9 @@ export async function readBytes(request: Request, maxBytes: number): Promise<Buf
 
 export async function readJson(request: Request, maxBytes: number): Promise<unknown> {
   try {
-    return JSON.parse(utf8.decode(await readBytes(request, maxBytes)));
+    const bytes = await readBytes(request, maxBytes);
+    refuseCrowdedJson(bytes);
+    return JSON.parse(utf8.decode(bytes));
   } catch (error) {
     if (error instanceof HttpError) throw error;
     throw new HttpError('invalid_request', 'The body must be JSON in UTF-8.');

@@ -9,6 +9,8 @@ const PIECE = 16 * 1024;
 /** Parses in pieces, so that other requests go on, and stops where no real page would reach. */
 export async function parsePage(html: string): Promise<CheerioAPI> {
   const tree = new DomHandler();
+  // One root, since a search compares each root with every other.
+  tree.onopentag('html', {});
   let [depth, elements] = [0, 0];
   const parser = new Parser({
     onopentag(name, attributes) {
