@@ -1,17 +1,22 @@
 import * as endpoints from '@rafta/types/endpoints/account';
 import { findOrCreateReader } from '../account/readers';
 import { handle } from '../http/handle';
+import { HttpError } from '../http/HttpError';
 import { preferredLanguage } from '../http/language';
 import { mailCode, redeemCode } from './codes';
 import { attachIdentity } from './identities';
-import { limitCodes, limitGuesses } from './limits';
+import { limitCodes, limitGuesses, refundCode } from './limits';
 import { closeOtherSessions, closeSession, signInAs } from './sessions';
 import { takeTicket } from './tickets';
 
 export const requestCode = handle(endpoints.requestCode, async (call) => {
   const { email, language = preferredLanguage(call.request.headers) } = call.body;
   await limitCodes(call, email);
-  await mailCode(call.context, email, language);
+  await mailCode(call.context, email, language).catch(async (error: unknown) => {
+    if (error instanceof HttpError && error.code === 'mail_unavailable')
+      await refundCode(call, email);
+    throw error;
+  });
 });
 
 export const verifyCode = handle(endpoints.verifyCode, async (call) => {

@@ -1,5 +1,5 @@
 import { LIMITS } from '@rafta/types';
-import { limitRate, networkOf, type RateLimit } from '../http/rateLimit';
+import { limitRate, networkOf, refundRate, type RateLimit } from '../http/rateLimit';
 import type { RequestScope } from '../http/scope';
 import { DAY, HOUR, MINUTE } from '../services/clock';
 
@@ -15,6 +15,14 @@ export async function limitCodes({ context, address }: RequestScope, email: stri
   await limitRate(context, CODES_IN_A_BURST, network, email);
   await limitRate(context, CODES_IN_A_DAY, network, email);
   await limitRate(context, CODES_TO_AN_INBOX, email);
+}
+
+/** For a code that was never mailed: trying through an outage must not lock a reader out. */
+export async function refundCode({ context, address }: RequestScope, email: string): Promise<void> {
+  const network = networkOf(address);
+  await refundRate(context, CODES_IN_A_BURST, network, email);
+  await refundRate(context, CODES_IN_A_DAY, network, email);
+  await refundRate(context, CODES_TO_AN_INBOX, email);
 }
 
 export function limitGuesses({ context, address }: RequestScope): Promise<void> {

@@ -1,12 +1,16 @@
 import type { RemoteCallback } from 'drizzle-orm/pg-proxy';
 import pg from 'pg';
 import type { Engine } from './engine';
-import { markFault, type Fault } from './faults';
+import { faultOf, markFault, type Fault } from './faults';
 
 const CONNECT_TIMEOUT_MS = 10_000;
+// A peer that vanishes closes no connection. Without a limit on each side, its queries would keep
+// the whole pool, and its transactions their locks, until TCP gave up.
+const SILENCE_MS = 60_000;
+const BEGIN = `begin; set local idle_in_transaction_session_timeout = ${SILENCE_MS}`;
 
-// Connection, authorisation, missing database, resources, shutdown, system, read-only, closed.
-const UNAVAILABLE_STATES = /^(08|28|3D|53|57|58|25006|55000)/;
+// Connection, authorisation, missing database, resources, shutdown, system, read-only, idle, closed.
+const UNAVAILABLE_STATES = /^(08|28|3D|53|57|58|25006|25P03|55000)/;
 
 function faultIn(error: unknown): Fault | undefined {
   // Whatever the server itself did not say is a failure to reach it.
@@ -40,6 +44,7 @@ export function openPostgres(url: string): Engine {
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    query_timeout: SILENCE_MS,
     keepAlive: true,
     types,
   });
@@ -50,14 +55,16 @@ export function openPostgres(url: string): Engine {
     const client = await pool.connect().catch(rethrow);
     let broken = false;
     try {
-      await client.query('begin').catch(rethrow);
+      await client.query(BEGIN).catch(rethrow);
       const result = await work(runOn(client));
       const { command } = await client.query('commit').catch(rethrow);
       // After a failed statement, even a caught one, "commit" quietly rolls back.
       if (command !== 'COMMIT') throw new Error('The transaction was rolled back.');
       return result;
     } catch (error) {
-      await client.query('rollback').catch(() => (broken = true));
+      // Closing the connection rolls back too, without another wait for an answer.
+      broken = faultOf(error) === 'unavailable';
+      if (!broken) await client.query('rollback').catch(() => (broken = true));
       throw error;
     } finally {
       client.release(broken);

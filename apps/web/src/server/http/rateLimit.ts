@@ -1,4 +1,4 @@
-import { eq, lt, lte, or, sql } from 'drizzle-orm';
+import { and, eq, gt, lt, lte, or, sql } from 'drizzle-orm';
 import ipaddr from 'ipaddr.js';
 import type { ServerContext } from '../context';
 import { rateLimits } from '../db/tables/core';
@@ -43,6 +43,18 @@ export async function limitRate(
   throw new HttpError('rate_limited', 'Too many requests. Try again later.', {
     resetsAt: full?.resetsAt,
   });
+}
+
+/** Takes back a use that `limitRate` counted. */
+export async function refundRate(
+  { db }: ServerContext,
+  { name }: RateLimit,
+  ...subject: string[]
+): Promise<void> {
+  await db
+    .update(rateLimits)
+    .set({ used: sql`${rateLimits.used} - 1` })
+    .where(and(eq(rateLimits.key, digest(name, ...subject)), gt(rateLimits.used, 0)));
 }
 
 /** Who a limit by address applies to. One subscriber holds a whole IPv6 /64. */
