@@ -1,6 +1,9 @@
-import { act, renderHook } from '@testing-library/react-native';
+import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { call, setCredentials } from '../src/api/client';
+import { signInWithCode, useMailedCode } from '../src/features/signIn/mailedCode';
 import { openAccount } from '../src/state/openAccount';
+import { readSavedSession } from '../src/state/savedSession';
 import { useSession } from '../src/state/session';
 import { beginSession, resumeSession } from '../src/state/signIn';
 
@@ -19,10 +22,13 @@ jest.mock('react-native-keychain', () => ({
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest'),
 );
-jest.mock('../src/state/openAccount', () => ({ openAccount: jest.fn(async () => {}) }));
+jest.mock('../src/state/openAccount', () => ({
+  openAccount: jest.fn(async () => {}),
+  closeAccount: async () => {},
+}));
 jest.mock('../src/api/client', () => ({
-  setCredentials: () => {},
-  call: () => Promise.reject({ code: 'offline' }),
+  setCredentials: jest.fn(),
+  call: jest.fn(() => Promise.reject({ code: 'offline' })),
 }));
 
 const user = { id: 'reader', nickname: 'kitapkurdu' };
@@ -53,4 +59,16 @@ test('a keychain that cannot be read signs nobody out', async () => {
   expect(await startApp()).toMatchObject({ phase: 'failed' });
   mockKeychain.locked = false;
   expect(await startApp()).toMatchObject({ phase: 'ready', user });
+});
+
+test('a refused reader asks for their former id, and nobody else does', async () => {
+  await beginSession({ token: 'secret', user: { ...user, email: 'okur@example.org' } });
+  jest.mocked(setCredentials).mock.lastCall[0].onRejected();
+  await waitFor(async () => expect((await readSavedSession()).current).toBeNull());
+
+  for (const [email, formerId] of [['okur@example.org', user.id], ['konuk@example.org']]) {
+    useMailedCode.setState({ email });
+    await expect(signInWithCode('123456')).rejects.toEqual({ code: 'offline' });
+    expect(jest.mocked(call).mock.lastCall[1].body).toMatchObject({ email, formerId });
+  }
 });

@@ -12,6 +12,8 @@ interface SavedSession {
   current: SignedIn | null;
   /** Tokens signed out of that the server has yet to revoke. */
   retired: string[];
+  /** Whose token was last refused. Their store is on this device, even if a restore lost them. */
+  former?: Pick<User, 'id' | 'email'>;
 }
 
 const NAME = 'session';

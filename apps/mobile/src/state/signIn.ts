@@ -41,7 +41,9 @@ async function expire(): Promise<void> {
   if (beingDeleted) return;
   await Promise.all([
     leave(useSession.getState().user ?? undefined),
-    updateSavedSession(() => ({ current: null })),
+    updateSavedSession(({ current }) =>
+      current ? { current: null, former: { id: current.user.id, email: current.user.email } } : {},
+    ),
   ]);
 }
 
@@ -72,7 +74,10 @@ export async function resumeSession(): Promise<void> {
 }
 
 export async function beginSession(signedIn: SignedIn): Promise<void> {
-  await updateSavedSession(() => ({ current: signedIn }));
+  await updateSavedSession(({ former }) => ({
+    current: signedIn,
+    former: former?.email === signedIn.user.email ? undefined : former,
+  }));
   await enter(signedIn);
 }
 

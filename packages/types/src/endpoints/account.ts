@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { CODE_LENGTH, emailSchema, nicknameSchema, signedInSchema, userSchema } from '../account';
 import { endpoint } from '../endpoint';
-import { appLanguage, label } from '../fields';
+import { appLanguage, id, label } from '../fields';
 
 export const requestCode = endpoint({
   method: 'POST',
@@ -22,6 +22,11 @@ export const verifyCode = endpoint({
     timeZone: label(64).optional(),
     /** From a platform sign-in, which then joins this account. */
     ticket: label(100).optional(),
+    formerId: id
+      .optional()
+      .describe(
+        'The id that this address had on this device. An account lost in a restore gets it back.',
+      ),
   }),
   reply: signedInSchema,
 });

@@ -3,6 +3,7 @@ import { call } from '../../api/client';
 import { deviceTimeZone } from '../../device/locale';
 import { currentLanguage } from '../../i18n';
 import { deviceStore } from '../../state/deviceStore';
+import { readSavedSession } from '../../state/savedSession';
 import { beginSession } from '../../state/signIn';
 
 interface MailedCode {
@@ -22,7 +23,9 @@ export async function mailCode(email: string, ticket?: string): Promise<void> {
 
 export async function signInWithCode(code: string): Promise<void> {
   const { email, ticket } = useMailedCode.getState();
-  const body = { email, code, ticket, timeZone: deviceTimeZone() };
+  const { former } = await readSavedSession();
+  const formerId = former?.email === email ? former.id : undefined;
+  const body = { email, code, ticket, formerId, timeZone: deviceTimeZone() };
   await beginSession(await call(verifyCode, { body }));
   useMailedCode.setState(useMailedCode.getInitialState(), true);
 }

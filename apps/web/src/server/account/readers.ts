@@ -3,22 +3,33 @@ import { entitlementAt } from '@rafta/logic/plans';
 import type { User } from '@rafta/types';
 import { eq, sql } from 'drizzle-orm';
 import type { Queries } from '../db/database';
-import { readers, type Reader } from '../db/tables/account';
+import { erasedReaders, readers, type Reader } from '../db/tables/account';
+import { digest } from '../digest';
 import { HttpError } from '../http/HttpError';
 import { instantFrom, type Clock } from '../services/clock';
 import { knownTimeZone } from './timeZone';
+
+/** True of an account that a restore lost: it is not here, and nobody deleted it. */
+const isVacant = async (tx: Queries, id: string): Promise<boolean> =>
+  (await tx.select().from(readers).where(eq(readers.id, id))).length === 0 &&
+  (
+    await tx
+      .select()
+      .from(erasedReaders)
+      .where(eq(erasedReaders.idHash, digest(id)))
+  ).length === 0;
 
 /** A new reader's trial starts now. One who exists is left as they are. */
 export async function findOrCreateReader(
   tx: Queries,
   clock: Clock,
-  { email, timeZone }: { email: string | null; timeZone?: string },
+  { email, timeZone, formerId }: { email: string | null; timeZone?: string; formerId?: string },
 ): Promise<Reader> {
   const now = instantFrom(clock);
   const [reader] = await tx
     .insert(readers)
     .values({
-      id: randomUUID(),
+      id: formerId && (await isVacant(tx, formerId)) ? formerId : randomUUID(),
       email,
       // A phone that reports a zone unknown here must still be able to sign in.
       timeZone: knownTimeZone(timeZone) ?? 'UTC',

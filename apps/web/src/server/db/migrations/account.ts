@@ -49,4 +49,8 @@ export const accountMigrations: Migration[] = [
       )`,
     ],
   },
+  {
+    name: 'account-2',
+    statements: [`CREATE TABLE erased_readers (id_hash text PRIMARY KEY NOT NULL)`],
+  },
 ];

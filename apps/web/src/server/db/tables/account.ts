@@ -26,6 +26,9 @@ export const readers = pgTable('readers', {
 });
 export type Reader = typeof readers.$inferSelect;
 
+/** The hash of a deleted account's random id, so that no restore brings the account back. */
+export const erasedReaders = pgTable('erased_readers', { idHash: text('id_hash').primaryKey() });
+
 export const sessions = pgTable(
   'sessions',
   {
