@@ -1,0 +1,26 @@
+import { newId } from '@rafta/logic/ids';
+import { expect, onTestFinished, test } from 'vitest';
+import { pushEdits } from '../../../../dev/harness/pushEdits';
+import { SimulatedDevice } from '../../../../dev/harness/simulatedDevice';
+import { startServer } from '../../../../dev/harness/startServer';
+
+test('a device knows that records are missing until the last page, across a restart', async () => {
+  const server = await startServer();
+  onTestFinished(server.close);
+  const reader = await server.signIn('okur@example.com');
+  const set = { bookId: newId(), text: 'a'.repeat(3000) };
+  await pushEdits(reader, [
+    { entity: 'book', entityId: set.bookId, set: { title: 'Huzur' } },
+    ...Array.from({ length: 260 }, () => ({ entity: 'note' as const, entityId: newId(), set })),
+  ]);
+  const device = await new SimulatedDevice(reader.call).start();
+
+  await device.sync(['none', 'lost']);
+  await device.start();
+  expect(device.library.count('note')).toBeGreaterThan(0);
+  expect(device.replica.hasPulled).toBe(false);
+
+  await device.sync();
+  expect(device.library.count('note')).toBe(260);
+  expect(device.replica.hasPulled).toBe(true);
+});
