@@ -1,11 +1,6 @@
-import {
-  earliestBooks,
-  entitlementAt,
-  roomForBooks,
-  trialDaysLeft,
-  type Entitlement,
-} from '@rafta/logic/plans';
-import type { Book } from '@rafta/types';
+import { entitlementAt, roomForBooks, trialDaysLeft, type Entitlement } from '@rafta/logic/plans';
+import type { Library } from '@rafta/logic/sync';
+import { LIMITS } from '@rafta/types';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { onForeground } from '../device/foreground';
@@ -47,24 +42,22 @@ export function watchEntitlement(): () => void {
 }
 
 const NOTHING_LOCKED: IsLocked = () => false;
-let lastLocks = { books: [] as readonly Book[], open: [] as string[], isLocked: NOTHING_LOCKED };
+let lastLocks = { open: [] as readonly string[], isLocked: NOTHING_LOCKED };
 
-function locksAmong(books: readonly Book[]): IsLocked {
-  if (books !== lastLocks.books) {
-    const open = earliestBooks(books);
-    lastLocks = shallow(open, lastLocks.open)
-      ? { ...lastLocks, books }
-      : { books, open, isLocked: (bookId) => !open.includes(bookId) };
+function locksIn(library: Library): IsLocked {
+  const open = library.firstBooks(LIMITS.freeBooks);
+  if (!shallow(open, lastLocks.open)) {
+    lastLocks = { open, isLocked: (bookId) => !open.includes(bookId) };
   }
   return lastLocks.isLocked;
 }
 
 export const currentLocks = (): IsLocked =>
-  currentEntitlement().plan === 'free' ? locksAmong(currentLibrary().rows('book')) : NOTHING_LOCKED;
+  currentEntitlement().plan === 'free' ? locksIn(currentLibrary()) : NOTHING_LOCKED;
 
 export function useIsLocked(): IsLocked {
   const isFree = useEntitlement(({ plan }) => plan === 'free');
-  return useLibraryValue((library) => (isFree ? locksAmong(library.rows('book')) : NOTHING_LOCKED));
+  return useLibraryValue((library) => (isFree ? locksIn(library) : NOTHING_LOCKED));
 }
 
 /** How many more books may be added. */

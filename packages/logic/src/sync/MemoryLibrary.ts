@@ -1,4 +1,5 @@
 import { ENTITIES, type Entity, type Row, type SyncedRecord } from '@rafta/types';
+import { earliestBooks } from '../plans';
 import type { Write } from './Draft';
 import type { Library, RowUpdate } from './library';
 import type { RecordSource } from './recordStore';
@@ -7,10 +8,14 @@ import { fieldStamp, NEVER_SET } from './stamps';
 
 type Tables = { [E in Entity]: RowTable<E> };
 
+const reordersBooks = (update: RowUpdate): boolean =>
+  update.entity === 'book' && update.before?.addedAt !== update.after?.addedAt;
+
 export class MemoryLibrary implements Library, RecordSource {
   private readonly tables = Object.fromEntries(
     ENTITIES.map((entity) => [entity, new RowTable(entity)]),
   ) as Tables;
+  private readonly firstByCount = new Map<number, readonly string[]>();
 
   row<E extends Entity>(entity: E, id: string): Row<E> | undefined {
     return this.tables[entity].all.byId.get(id);
@@ -27,6 +32,12 @@ export class MemoryLibrary implements Library, RecordSource {
   count(entity: Entity, parentId?: string | null): number {
     const table = this.tables[entity];
     return parentId === undefined ? table.all.byId.size : table.countUnder(parentId);
+  }
+
+  firstBooks(count: number): readonly string[] {
+    const ids = this.firstByCount.get(count) ?? earliestBooks(this.rows('book'), count);
+    this.firstByCount.set(count, ids);
+    return ids;
   }
 
   textStamp(entity: Entity, id: string): string {
@@ -56,6 +67,7 @@ export class MemoryLibrary implements Library, RecordSource {
       const after = this.row(entity, id);
       if (after !== before) updates.push({ entity, before, after } as RowUpdate);
     }
+    if (updates.some(reordersBooks)) this.firstByCount.clear();
     return updates;
   }
 }

@@ -1,6 +1,5 @@
 import { kindOf, type Change, type Edit } from '@rafta/types';
 import { newId } from '../ids';
-import { earliestBooks } from '../plans';
 import { admitChange } from './admitChange';
 import { BookRoll } from './BookRoll';
 import { Draft } from './Draft';
@@ -27,8 +26,7 @@ export function draftEdits(
   lapsedAt: number | null,
 ): { changes: Change[]; draft: Draft } {
   const changes = stampEdits(edits, firstTime);
-  const earliest =
-    lapsedAt === null ? [] : earliestBooks(library.rows('book'), BookRoll.depthFor(changes));
+  const earliest = lapsedAt === null ? [] : [...library.firstBooks(BookRoll.depthFor(changes))];
   const books = new BookRoll(library.count('book'), earliest);
   const draft = new Draft(library);
   for (const change of changes) {

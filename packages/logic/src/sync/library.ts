@@ -11,6 +11,8 @@ export interface Library {
   children<E extends Entity>(entity: E, parentId: string | null): readonly Row<E>[];
   /** How many rows there are, in all or under one parent, without listing them. */
   count(entity: Entity, parentId?: string | null): number;
+  /** The ids of the books that were added first. An edit to a book costs it nothing. */
+  firstBooks(count: number): readonly string[];
   /** The stamp of a note's, quote's or review's text: the `base` of an edit that starts now. */
   textStamp(entity: Entity, id: string): string;
 }
