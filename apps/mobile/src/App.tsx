@@ -17,13 +17,17 @@ import { OpenFailedScreen } from './screens/OpenFailedScreen';
 import { useSession } from './state/session';
 import { useSettings } from './state/settings';
 import { catchUpSession, resumeSession } from './state/signIn';
+import { syncSoon } from './state/syncStatus';
 
 function App(): ReactElement {
   const phase = useSession((session) => session.phase);
   const [crashed, setCrashed] = useState(false);
   const started = phase !== 'starting';
   useEffect(() => {
-    if (started) void hideSplash();
+    if (!started) return;
+    void hideSplash();
+    // Counted from now, the wait before the first sync leaves the first screen time to fill.
+    syncSoon();
   }, [started]);
 
   return (

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 export interface EditorProps {
   visible: boolean;
@@ -23,9 +23,9 @@ export function useEditor<Subject>(): Editor<Subject> {
     subject,
     opening,
     sheet: { visible, onClose: () => setVisible(false) },
-    open: (next) => {
-      setOpened({ subject: next, opening: opening + 1 });
+    open: useCallback((next) => {
+      setOpened((last) => ({ subject: next, opening: last.opening + 1 }));
       setVisible(true);
-    },
+    }, []),
   };
 }

@@ -5,7 +5,7 @@ import {
   startTimeOf,
   type ReadingSession,
 } from '@rafta/logic/reading';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Meta } from '../../../components/Meta';
@@ -27,7 +27,11 @@ interface Props {
   onEdit: (subject: SessionSubject) => void;
 }
 
-export function SessionRow({ session, under, onEdit }: Props): ReactElement | null {
+export const SessionRow = memo(function SessionRow({
+  session,
+  under,
+  onEdit,
+}: Props): ReactElement | null {
   const { t } = useTranslation('reading');
   const { size } = useTheme();
   const styles = useStyles();
@@ -63,7 +67,7 @@ export function SessionRow({ session, under, onEdit }: Props): ReactElement | nu
       </View>
     </Tappable>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, size, space }) => ({
   row: {
