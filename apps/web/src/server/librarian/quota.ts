@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { entitlementAt } from '@rafta/logic/plans';
 import { allowanceAt, type Allowance } from '@rafta/logic/quota';
 import type { LibrarianKind, Quota } from '@rafta/types/endpoints/librarian';
-import { and, count, eq, gt, isNull, or } from 'drizzle-orm';
+import { and, count, eq, gt, isNull, or, sql } from 'drizzle-orm';
 import { lockReader } from '../account/readers';
 import type { ServerContext } from '../context';
+import { builtOnce } from '../db/builtOnce';
 import type { Queries } from '../db/database';
 import type { Reader } from '../db/tables/account';
 import { aiUsage } from '../db/tables/librarian';
@@ -16,6 +17,48 @@ const SETTLING_MS = 30_000;
 const allowanceOf = (reader: Reader, now: number): Allowance =>
   allowanceAt(reader, entitlementAt(reader, now).plan, now);
 
+const countUses = builtOnce((db) =>
+  db
+    .select({ taken: count() })
+    .from(aiUsage)
+    .where(
+      and(
+        eq(aiUsage.readerId, sql.placeholder('readerId')),
+        eq(aiUsage.countsIn, sql.placeholder('name')),
+        or(isNull(aiUsage.reservedUntil), gt(aiUsage.reservedUntil, sql.placeholder('now'))),
+      ),
+    )
+    .prepare('count_uses'),
+);
+
+const addUse = builtOnce((db) =>
+  db
+    .insert(aiUsage)
+    .values({
+      id: sql.placeholder('id'),
+      kind: sql.placeholder('kind'),
+      readerId: sql.placeholder('readerId'),
+      at: sql.placeholder('at'),
+      countsIn: sql.placeholder('countsIn'),
+      reservedUntil: sql.placeholder('reservedUntil'),
+    })
+    .prepare('add_use'),
+);
+
+const settleUse = builtOnce((db) =>
+  db
+    .update(aiUsage)
+    .set({ reservedUntil: null })
+    .where(
+      and(
+        eq(aiUsage.id, sql.placeholder('id')),
+        gt(aiUsage.reservedUntil, sql.placeholder('until')),
+      ),
+    )
+    .returning({ id: aiUsage.id })
+    .prepare('settle_use'),
+);
+
 /** Calls that are still waiting for the model count as used. */
 export async function quotaOf(
   db: Queries,
@@ -23,11 +66,11 @@ export async function quotaOf(
   reader: Reader,
   { name, ...allowance } = allowanceOf(reader, clock.now()),
 ): Promise<Quota> {
-  const counts = or(isNull(aiUsage.reservedUntil), gt(aiUsage.reservedUntil, instantFrom(clock)));
-  const [uses] = await db
-    .select({ taken: count() })
-    .from(aiUsage)
-    .where(and(eq(aiUsage.readerId, reader.id), eq(aiUsage.countsIn, name), counts));
+  const [uses] = await countUses(db).execute({
+    readerId: reader.id,
+    name,
+    now: instantFrom(clock),
+  });
   return { ...allowance, remaining: Math.max(0, allowance.limit - (uses?.taken ?? 0)) };
 }
 
@@ -44,7 +87,7 @@ function reserveUse(
     if (remaining === 0) {
       throw new HttpError('quota_exceeded', `No uses are left until ${resetsAt}.`, { resetsAt });
     }
-    await tx.insert(aiUsage).values({
+    await addUse(tx).execute({
       ...use,
       readerId: reader.id,
       at: instantFrom(clock),
@@ -57,11 +100,7 @@ function reserveUse(
 
 /** Too near its end a reservation is given up, as another server may be handing its place on. */
 async function keepUse({ db, clock }: ServerContext, id: string): Promise<void> {
-  const kept = await db
-    .update(aiUsage)
-    .set({ reservedUntil: null })
-    .where(and(eq(aiUsage.id, id), gt(aiUsage.reservedUntil, instantFrom(clock, SETTLING_MS))))
-    .returning({ id: aiUsage.id });
+  const kept = await settleUse(db).execute({ id, until: instantFrom(clock, SETTLING_MS) });
   if (kept.length === 0) throw new HttpError('librarian_timeout');
 }
 
