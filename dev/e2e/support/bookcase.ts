@@ -10,6 +10,8 @@ export interface Hand {
   moveTo(point: Point): Promise<void>;
   /** Waits until the book has landed. */
   letGo(): Promise<void>;
+  /** Lets go, and does not wait for the book to land. */
+  release(): Promise<void>;
 }
 
 const STEPS = 6;
@@ -50,9 +52,12 @@ export async function pressSpine(spine: Locator): Promise<Hand> {
       }
       hand.at = point;
     },
-    async letGo() {
+    async release() {
       await touch('touchEnd');
       await session.detach();
+    },
+    async letGo() {
+      await hand.release();
       await expect(page.getByTestId('lifted-book')).toHaveCount(0);
     },
   };
