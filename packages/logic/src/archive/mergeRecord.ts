@@ -1,5 +1,13 @@
-import { kindOf, type Edit, type Entity, type FieldValues, type SyncedRecord } from '@rafta/types';
+import {
+  kindOf,
+  type Edit,
+  type Entity,
+  type Fields,
+  type FieldValues,
+  type SyncedRecord,
+} from '@rafta/types';
 import { pick } from 'es-toolkit';
+import { withinPageCount } from '../books';
 import { derivedId } from '../ids';
 import type { RecordSource } from '../sync';
 
@@ -27,7 +35,8 @@ function gapsFilled({ entity, fields }: SyncedRecord, archived: FieldValues): Fi
     isEmpty(fields[name]) &&
     !isEmpty(archived[name]) &&
     (name !== 'pageCount' || Number(archived.pageCount) >= Number(fields.currentPage));
-  return pick(archived, FILLABLE[entity]?.filter(fills) ?? []);
+  const filled = pick(archived, FILLABLE[entity]?.filter(fills) ?? []);
+  return entity === 'book' ? withinPageCount(fields as Fields<'book'>, filled) : filled;
 }
 
 /** Words that the library's version of a text no longer holds come back as a note. */

@@ -1,7 +1,8 @@
-import { RECORD_KINDS, type Edit, type Fields } from '@rafta/types';
+import { RECORD_KINDS, type Edit } from '@rafta/types';
 import { z } from 'zod';
 import { normalIsbn, readIsbn } from '../isbn';
 import type { Library } from '../sync';
+import { withinPageCount } from './progress';
 import { listText, typedLine, typedList, typedNumber } from './typedValues';
 
 const { shape } = RECORD_KINDS.book.schema;
@@ -70,10 +71,8 @@ export function editBook(
   opened: BookFormValues,
   saved: BookDetails,
 ): Edit[] {
-  const set: Partial<Fields<'book'>> = changedDetails(opened, saved);
+  const changed = changedDetails(opened, saved);
   const book = library.row('book', bookId);
-  if (book && set.pageCount && (book.status === 'finished' || book.currentPage > set.pageCount)) {
-    set.currentPage = set.pageCount;
-  }
+  const set = book ? withinPageCount(book, changed) : changed;
   return Object.keys(set).length > 0 ? [{ entity: 'book', entityId: bookId, set }] : [];
 }

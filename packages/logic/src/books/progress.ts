@@ -11,6 +11,16 @@ export function percentRead(book: Pick<Book, 'currentPage' | 'pageCount'>): numb
 export const isPastLastPage = (book: Pick<Book, 'pageCount'>, page: number): boolean =>
   book.pageCount !== null && page > book.pageCount;
 
+/** A new page count also moves a finished book, or one read past it, to the last page. */
+export function withinPageCount(
+  book: Pick<Book, 'status' | 'currentPage'>,
+  set: Partial<Fields<'book'>>,
+): Partial<Fields<'book'>> {
+  const { pageCount } = set;
+  const isAtEnd = pageCount && (book.status === 'finished' || book.currentPage > pageCount);
+  return isAtEnd ? { ...set, currentPage: pageCount } : set;
+}
+
 /** A page number as it was typed, or null for anything else. */
 export const typedPage = (text: string): number | null =>
   field.page.safeParse(typedNumber(text)).data ?? null;

@@ -1,6 +1,7 @@
-import type { Book, Edit, Fields } from '@rafta/types';
+import type { Book, Edit } from '@rafta/types';
 import { editionSchema, type Edition } from '@rafta/types/endpoints/catalogue';
 import { pick } from 'es-toolkit';
+import { withinPageCount } from '../books';
 import { formatIsbn } from '../isbn';
 import { orderedBooks, placeBooks, type NewBook } from '../shelving';
 import type { Library } from '../sync';
@@ -34,8 +35,7 @@ export function fillFromEdition(
     return !String(book[name] ?? '') && String(edition[name] ?? '');
   });
   if (empty.length === 0) return [];
-  const set: Partial<Fields<'book'>> = pick(edition, empty);
-  if (set.pageCount && book.status === 'finished') set.currentPage = set.pageCount;
+  const set = withinPageCount(book, pick(edition, empty));
   return [{ entity: 'book', entityId: bookId, set }];
 }
 

@@ -84,6 +84,13 @@ test('restoring merges: nothing here is erased, and no archived word is lost', a
   expect(library.rows('review')).toMatchObject([{ text: 'Sevdim', stars: 4 }]);
 });
 
+test('a finished book that gets its page count back stands at its last page', async () => {
+  const counted = book('Huzur', { pageCount: 413 });
+  const library = libraryOf([{ ...counted, set: { title: 'Huzur', status: 'finished' } }]);
+  await restore(library, archiveOf(libraryOf([counted])));
+  expect(library.rows('book')).toMatchObject([{ pageCount: 413, currentPage: 413 }]);
+});
+
 test('minutes count once when a deleted book’s sessions return', async () => {
   const read = book('Huzur');
   const times = { startedAt: '2026-05-01T10:00:00Z', endedAt: '2026-05-01T10:30:00Z' };
