@@ -1,13 +1,11 @@
 import { lte, or } from 'drizzle-orm';
-import { forgetExpiredTickets } from '../auth/tickets';
 import { aiUsage } from '../db/tables/librarian';
 import type { Job } from '../jobs/scheduler';
-import { recheckPurchases } from '../plans/recheck';
 import { DAY, instantFrom } from '../services/clock';
 
 const USES_KEPT = 60 * DAY;
 
-const forgetOldUses: Job = {
+export const forgetOldUses: Job = {
   name: 'forget-old-uses',
   everyMs: DAY,
   async run({ db, clock }) {
@@ -15,5 +13,3 @@ const forgetOldUses: Job = {
     await db.delete(aiUsage).where(or(lapsed, lte(aiUsage.at, instantFrom(clock, -USES_KEPT))));
   },
 };
-
-export const librarianJobs: Job[] = [forgetOldUses, forgetExpiredTickets, recheckPurchases];
