@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { LIMITS, type Edit } from '@rafta/types';
 import { pushChanges } from '@rafta/types/endpoints/sync';
@@ -12,10 +13,12 @@ export async function pushEdits(
 ): Promise<void> {
   // Stamps rise strictly and end at about the present.
   lastStamp = Math.max(lastStamp, Date.now() - edits.length);
-  for (let start = 0; start < edits.length; start += LIMITS.changesPerPush) {
-    const changes = edits
-      .slice(start, start + LIMITS.changesPerPush)
-      .map((edit) => ({ ...edit, id: randomUUID(), at: new Date(++lastStamp).toISOString() }));
+  for (const some of chunk(edits, LIMITS.changesPerPush)) {
+    const changes = some.map((edit) => ({
+      ...edit,
+      id: randomUUID(),
+      at: new Date(++lastStamp).toISOString(),
+    }));
     const { results } = await call(pushChanges, { body: { changes } });
     const refused = results.find(({ outcome }) => outcome === 'refused');
     if (refused) throw new Error(`The server refused a change: ${JSON.stringify(refused)}`);

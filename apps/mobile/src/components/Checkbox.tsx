@@ -10,7 +10,6 @@ interface Props {
   checked: boolean;
   onChange: (checked: boolean) => unknown;
   disabled?: boolean;
-  testID?: string;
 }
 
 export function Checkbox({ label, description, checked, onChange, ...rest }: Props): ReactElement {

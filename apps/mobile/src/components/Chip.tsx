@@ -20,7 +20,6 @@ interface Props {
   tone?: ToneName;
   disabled?: boolean;
   'aria-label'?: string;
-  testID?: string;
 }
 
 export function Chip({

@@ -13,7 +13,6 @@ import { Text } from './Text';
 interface Props {
   title: string;
   onPress: () => unknown;
-  onLongPress?: () => void;
   meta?: MetaParts;
   icon?: LucideIcon;
   tone?: ToneName;
@@ -24,7 +23,6 @@ interface Props {
   /** The accent row that ends a list and adds to it. */
   create?: boolean;
   disabled?: boolean;
-  testID?: string;
 }
 
 /** A row for something that holds other things. */

@@ -24,7 +24,6 @@ interface Props {
   /** Makes the whole row a switch. */
   toggle?: { checked: boolean; onChange: (checked: boolean) => unknown };
   disabled?: boolean;
-  testID?: string;
   /** Controls under the row, such as a Segmented. */
   children?: ReactNode;
 }
@@ -81,12 +80,7 @@ function Row({
       {trailing}
     </>
   );
-  if (!onPress)
-    return (
-      <View style={styles.row} testID={control.testID}>
-        {content}
-      </View>
-    );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <Tappable onPress={() => onPress()} style={styles.row} {...control}>
       {content}

@@ -18,8 +18,6 @@ export interface SheetBodyProps {
   message?: string;
   /** Stays at the foot while the content scrolls. */
   footer?: ReactNode;
-  /** Turn off where the content is a list that scrolls by itself. */
-  scroll?: boolean;
   children?: ReactNode;
 }
 
@@ -28,7 +26,6 @@ export function SheetBody({
   title,
   message,
   footer,
-  scroll = true,
   leaving,
   children,
 }: SheetBodyProps & { leaving: boolean }): ReactElement {
@@ -42,12 +39,6 @@ export function SheetBody({
   }, [name]);
 
   const gutters = { paddingHorizontal: gutter };
-  const content = (
-    <>
-      {message ? <Text tone="muted">{message}</Text> : null}
-      {children}
-    </>
-  );
   return (
     <View
       ref={body}
@@ -63,17 +54,14 @@ export function SheetBody({
           <IconButton icon={X} label={t('close')} onPress={onClose} style={styles.close} />
         </View>
       ) : null}
-      {scroll ? (
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, gutters]}
-        >
-          {content}
-        </ScrollView>
-      ) : (
-        <View style={[styles.shrink, styles.content, gutters]}>{content}</View>
-      )}
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, gutters]}
+      >
+        {message ? <Text tone="muted">{message}</Text> : null}
+        {children}
+      </ScrollView>
       {footer ? <View style={[styles.footer, gutters]}>{footer}</View> : null}
     </View>
   );

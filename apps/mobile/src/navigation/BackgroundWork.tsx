@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { CatalogueWork } from '../features/add/CatalogueWork';
+import { NotificationLinks } from '../features/notifications/NotificationLinks';
 import { ReadingWork } from '../features/reading/ReadingWork';
 import { PdfCleanup } from '../features/pdf/PdfCleanup';
 import { DraftReminder } from '../features/writing/DraftReminder';
@@ -13,6 +14,7 @@ export function BackgroundWork(): ReactElement {
     <>
       <CatalogueWork />
       <ReadingWork />
+      <NotificationLinks />
       <PdfCleanup />
       <DraftReminder />
       <PlanWork />

@@ -1,6 +1,5 @@
 import type { Book, Row } from '@rafta/types';
 import { orderBy, sortBy, uniq } from 'es-toolkit';
-import { thicknessOf } from '../shelving/spine';
 import type { Library } from '../sync';
 import { fold } from '../text';
 import { DAY_MS, periodOf } from './days';
@@ -78,19 +77,4 @@ export function yearSummary(library: Library, year: string, zone: string): YearS
     feelings: mostFrequent(reviews.map(({ feeling }) => feeling.trim()).filter(Boolean)),
     quotes: sortBy(quotes, ['createdAt']),
   };
-}
-
-/** Stands books in their order on as many shelves of this width as they need. */
-export function fillShelves(books: readonly Book[], width: number): Book[][] {
-  const shelves: Book[][] = [];
-  let room = 0;
-  for (const book of books) {
-    if (thicknessOf(book) > room) {
-      shelves.push([]);
-      room = width;
-    }
-    shelves.at(-1)?.push(book);
-    room -= thicknessOf(book);
-  }
-  return shelves;
 }

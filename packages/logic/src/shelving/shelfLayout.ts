@@ -79,3 +79,18 @@ export function gapNearest(
   }
   return { index, left };
 }
+
+/** Stands books in their order on as many shelves of this width as they need. */
+export function fillShelves(books: readonly Book[], width: number): Book[][] {
+  const shelves: Book[][] = [];
+  let room = 0;
+  for (const book of books) {
+    if (thicknessOf(book) > room) {
+      shelves.push([]);
+      room = width;
+    }
+    shelves.at(-1)?.push(book);
+    room -= thicknessOf(book);
+  }
+  return shelves;
+}

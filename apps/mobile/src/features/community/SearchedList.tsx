@@ -1,8 +1,9 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Pages } from '../../api/pagedQueries';
 import { SearchField } from '../../components/SearchField';
 import { TabPage } from '../../components/TabPage';
+import { useTypingPause } from '../../components/useTypingPause';
 import { useLayout, useTheme } from '../../theme';
 import { BookList } from '../books/BookList';
 import { BooksSkeleton } from '../books/BooksSkeleton';
@@ -21,7 +22,6 @@ interface Props<Page, Item> {
   empty: ReactElement;
 }
 
-const TYPING_PAUSE_MS = 200;
 const LONGEST_SEARCH = 200;
 
 /** A search field over a list that the server searches and pages. */
@@ -30,10 +30,7 @@ export function SearchedList<Page, Item>(props: Props<Page, Item>): ReactElement
   const { space } = useTheme();
   const { gutter } = useLayout();
   const [typed, setTyped] = useState(searched);
-  useEffect(() => {
-    const pause = setTimeout(() => onSearch(typed.trim()), TYPING_PAUSE_MS);
-    return () => clearTimeout(pause);
-  }, [typed, onSearch]);
+  useTypingPause(typed.trim(), onSearch);
 
   const { data, error, isFetching, isFetchNextPageError, hasNextPage, fetchNextPage } = pages;
   const items = error && !isFetchNextPageError ? [] : (data?.pages.flatMap(itemsOf) ?? []);

@@ -1,8 +1,5 @@
 import { isTimerSaved } from '@rafta/logic/reading';
-import { useLinkTo } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
-import { pathOfLink } from '../../device/localNotice';
-import { useOpenedLink } from '../../state/openedLink';
 import { currentLibrary, useLoaded } from '../../state/records';
 import { dropTimer, useTimer } from '../../state/timer';
 import { watchToday } from '../../state/today';
@@ -22,16 +19,6 @@ function useSavedTimerCleanup(): void {
   }, [ready]);
 }
 
-function useNotificationLinks(): void {
-  const linkTo = useLinkTo();
-  const { link } = useOpenedLink();
-  useEffect(() => {
-    if (!link) return;
-    useOpenedLink.setState({ link: null });
-    linkTo(pathOfLink(link));
-  }, [link, linkTo]);
-}
-
 /** One reader's open questions are never put to the next. */
 function dropQuestions(): void {
   useStopping.setState({ stopping: undefined, visible: false });
@@ -43,7 +30,7 @@ export function ReadingWork(): ReactElement {
   useEffect(() => watchReminder(), []);
   useEffect(() => dropQuestions, []);
   useSavedTimerCleanup();
-  useNotificationLinks();
+
   return (
     <>
       <StopSheet />

@@ -1,5 +1,5 @@
-import { fillShelves, type YearSummary } from '@rafta/logic/reading';
-import { SPINE_HEIGHT, spineOf } from '@rafta/logic/shelving';
+import { type YearSummary } from '@rafta/logic/reading';
+import { fillShelves, SPINE_HEIGHT, spineOf } from '@rafta/logic/shelving';
 import { bookcaseSize, woods } from '@rafta/tokens';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -2,10 +2,10 @@ import { typedLine } from '@rafta/logic/books';
 import type { ReplyOf } from '@rafta/types';
 import { MAX_QUERY_LENGTH, searchCatalogue } from '@rafta/types/endpoints/catalogue';
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useEndpoint } from '../../../api/queries';
+import { useTypingPause } from '../../../components/useTypingPause';
 
-const PAUSE_MS = 350;
 const SHORTEST_QUERY = 2;
 
 interface CatalogueSearch {
@@ -20,12 +20,7 @@ interface CatalogueSearch {
 export function useCatalogueSearch(typed: string): CatalogueSearch {
   const text = typedLine(typed).slice(0, MAX_QUERY_LENGTH);
   const [asked, setAsked] = useState(text);
-  useEffect(() => {
-    const next = (before: string): string =>
-      text.length >= SHORTEST_QUERY || before === text ? text : '';
-    const timer = setTimeout(() => setAsked(next), text ? PAUSE_MS : 0);
-    return () => clearTimeout(timer);
-  }, [text]);
+  useTypingPause(text, () => setAsked(text.length >= SHORTEST_QUERY || asked === text ? text : ''));
   const search = useEndpoint(
     searchCatalogue,
     { query: { q: asked } },
