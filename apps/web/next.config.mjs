@@ -10,14 +10,4 @@ export default {
   images: { unoptimized: true },
   // A route is loaded when it is first asked for, which keeps an idle server small.
   experimental: { preloadEntriesOnStart: false },
-  headers: () => [
-    {
-      source: '/:path*',
-      headers: [
-        { key: 'X-Content-Type-Options', value: 'nosniff' },
-        { key: 'X-Frame-Options', value: 'DENY' },
-        { key: 'Referrer-Policy', value: 'same-origin' },
-      ],
-    },
-  ],
 };

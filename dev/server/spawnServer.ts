@@ -25,10 +25,12 @@ export async function spawnServer(
   teardown: Teardown,
   entry: string,
   environment: Environment,
+  cwd?: string,
 ): Promise<ServerProcess> {
   const port = await claimPort(Number(environment.RAFTA_PORT ?? 0));
   const inherited = Object.entries(process.env).filter(([name]) => !name.startsWith('RAFTA_'));
   const child = fork(entry, ['serve'], {
+    cwd,
     env: { ...Object.fromEntries(inherited), ...environment, RAFTA_PORT: String(port) },
     execArgv: ['--import', new URL('stopWithParent.mjs', import.meta.url).href],
   });

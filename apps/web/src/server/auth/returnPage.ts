@@ -1,6 +1,7 @@
 import { PLATFORM_RETURN } from '@rafta/types/endpoints/platformSignIn';
 import { readBytes } from '../http/body';
 import { route } from '../http/handle';
+import { currentScope } from '../http/scope';
 
 const MAX_BYTES = 32 * 1024;
 
@@ -10,7 +11,8 @@ const HAND_OVER = `new BroadcastChannel('${PLATFORM_RETURN}').postMessage(docume
 export const returnPage = route(PLATFORM_RETURN, async (request) => {
   // Encoded anew, the form holds no character that could end the attribute.
   const reply = new URLSearchParams(String(await readBytes(request, MAX_BYTES))).toString();
-  const body = `<body data-reply="${reply.replaceAll('&', '&amp;')}"><script>${HAND_OVER}</script>`;
+  const script = `<script nonce="${currentScope().nonce}">${HAND_OVER}</script>`;
+  const body = `<body data-reply="${reply.replaceAll('&', '&amp;')}">${script}`;
   return new Response(`<!doctype html><title>Rafta</title>${body}`, {
     headers: { 'content-type': 'text/html; charset=utf-8', 'cache-control': 'no-store' },
   });

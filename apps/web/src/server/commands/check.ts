@@ -1,4 +1,4 @@
-import { askSource } from '../catalogue/sources/askSource';
+import { searchSource } from '../catalogue/sources/askSource';
 import type { ServerContext } from '../context';
 import { readers } from '../db/tables/account';
 import { consult } from '../librarian/consult';
@@ -12,8 +12,7 @@ import { databaseName, inContext, reasonFor, type Invocation } from './command';
 type Trial = [name: string, run: () => Promise<string>];
 
 async function trySource(context: ServerContext, source: Source): Promise<string> {
-  const listings = await askSource(context, source, { words: 'roman' });
-  if (!listings) throw new Error('It gave no usable answer.');
+  const listings = await searchSource(context, source, { words: 'roman' });
   return `results: ${listings.length}`;
 }
 

@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import { constants } from 'node:zlib';
 import compression from 'compression';
@@ -8,8 +9,34 @@ const chunkSize = 64 * 1024;
  * Compression sits in front of Next, which drops a handler's own Content-Encoding. The levels are
  * light: past them, compressing takes longer than sending what it saves.
  */
-export const compress = compression({
+const middleware = compression({
   level: 3,
   chunkSize,
   brotli: { chunkSize, params: { [constants.BROTLI_PARAM_QUALITY]: 3 } },
-}) as (request: IncomingMessage, response: ServerResponse, next: () => void) => void;
+}) as typeof compress;
+
+/**
+ * The middleware moves "drain" listeners to its own stream, where `once` cannot take them off
+ * again, so a long reply would gather one for each chunk.
+ */
+function relayDrains(response: ServerResponse): void {
+  const drains = new EventEmitter();
+  const once = response.once.bind(response);
+  response.on('drain', () => drains.emit('drain'));
+  response.once = (event: string, listener: Parameters<EventEmitter['once']>[1]) => {
+    if (event !== 'drain') return once(event, listener);
+    drains.once(event, listener);
+    return response;
+  };
+}
+
+export function compress(
+  request: IncomingMessage,
+  response: ServerResponse,
+  next: () => void,
+): void {
+  middleware(request, response, () => {
+    relayDrains(response);
+    next();
+  });
+}

@@ -7,6 +7,7 @@ import { HttpError } from '../http/HttpError';
 import { errorReply } from '../http/replies';
 import { requestScope } from '../http/scope';
 import { compress } from './compress';
+import { setSecurityHeaders } from './securityHeaders';
 
 // Longer than the usual proxy's, so that none sends a request down a closing connection.
 const KEEP_ALIVE_MS = 65_000;
@@ -41,10 +42,11 @@ async function refusePath({ clock }: ServerContext, response: ServerResponse): P
 export const withContext =
   (context: ServerContext, respond: Responder): Responder =>
   async (request, response) => {
+    const nonce = setSecurityHeaders(request, response);
     if (!hasReadablePath(request)) return refusePath(context, response);
     const address = proxyAddr(request, context.settings.RAFTA_TRUSTED_PROXIES);
     try {
-      await requestScope.run({ context, address }, respond, request, response);
+      await requestScope.run({ context, address, nonce }, respond, request, response);
     } catch (err) {
       context.log.error({ err }, 'request dropped');
       throw err;

@@ -5,6 +5,8 @@ export interface RequestScope {
   context: ServerContext;
   /** The client's network address. Only a trusted proxy can speak for it. */
   address: string;
+  /** What lets a page's inline script run. */
+  nonce?: string;
 }
 
 // Kept on the global object, because the entry that sets it and the routes that read it are

@@ -14,7 +14,11 @@ const MOST_LISTINGS = 100;
 
 const health = new WeakMap<Source, { failures: number; triedAt: number }>();
 
-async function search(context: ServerContext, source: Source, query: Query): Promise<Listing[]> {
+export async function searchSource(
+  context: ServerContext,
+  source: Source,
+  query: Query,
+): Promise<Listing[]> {
   const signal = AbortSignal.timeout(Math.ceil(source.timeoutSeconds * 1000));
   const get: Get = (url, accept) => download(context, url, { accept, signal, trusted: source });
   const listings = await (source.kind === 'sru'
@@ -41,7 +45,7 @@ export async function askSource(
   if (isFailing && Math.abs(context.clock.now() - state.triedAt) < REST_MS) return null;
 
   state.triedAt = context.clock.now();
-  const answer = search(context, source, query).then(
+  const answer = searchSource(context, source, query).then(
     (listings) => {
       state.failures = 0;
       return listings;
