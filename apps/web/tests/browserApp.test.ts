@@ -1,6 +1,6 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { afterAll, expect, it } from 'vitest';
+import { afterAll, expect, it, onTestFinished, vi } from 'vitest';
 import { temporaryDir } from '../../../dev/paths';
 import { Teardown } from '../../../dev/teardown';
 import { serverForFile } from './support/useServer';
@@ -36,6 +36,16 @@ it.each([
   expect(await response.text()).toBe(script);
   expect(response.headers.get('content-encoding')).toBe(encoding);
   expect(response.headers.get('cache-control')).toContain('immutable');
+});
+
+it('compresses a large asset without piling up listeners', async () => {
+  writeFileSync(join(dir, 'app/assets/engine-3c4d.js'), script.repeat(6));
+  const warned = vi.spyOn(process, 'emitWarning');
+  onTestFinished(() => warned.mockRestore());
+  const headers = { 'accept-encoding': 'br' };
+  const response = await fetch(`${url}/assets/engine-3c4d.js`, { headers });
+  expect((await response.text()).length).toBe(script.length * 6);
+  expect(warned).not.toHaveBeenCalled();
 });
 
 it.each([

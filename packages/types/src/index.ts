@@ -1,4 +1,5 @@
 export * from './account';
+export * from './appVersion';
 export * from './change';
 export * from './endpoint';
 export * from './errors';

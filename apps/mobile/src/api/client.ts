@@ -1,4 +1,5 @@
 import {
+  APP_VERSION_HEADER,
   errorReplySchema,
   imageBytes,
   type Endpoint,
@@ -7,6 +8,7 @@ import {
   type RequestOf,
 } from '@rafta/types';
 import axios, { HttpStatusCode } from 'axios';
+import { version } from '../../package.json';
 import { serverAddress } from '../device/serverAddress';
 
 const TIMEOUT_MS = 20_000;
@@ -45,6 +47,7 @@ export function setCredentials(next: Credentials | null): void {
 
 const http = axios.create({
   baseURL: serverAddress,
+  headers: { [APP_VERSION_HEADER]: version },
   // A Wi-Fi sign-in page answers 200 with HTML, which must not pass for a reply.
   transitional: { silentJSONParsing: false },
 });

@@ -6,6 +6,7 @@ import { TwoPane } from '../components/TwoPane';
 import { LibraryHeader } from '../features/library/rooms/LibraryHeader';
 import { RoomList } from '../features/library/rooms/RoomList';
 import { RoomPane } from '../features/library/rooms/RoomPane';
+import { UpdateNotice } from '../features/sync/UpdateNotice';
 import { useNavigation } from '../routes';
 import { useLibrary } from '../state/records';
 import { useLayout } from '../theme';
@@ -21,6 +22,7 @@ export function LibraryScreen(): ReactElement {
 
   const list = (
     <Screen header={<LibraryHeader />} scroll={false}>
+      <UpdateNotice />
       <Measured>
         {(width) => <RoomList width={width} selectedId={shown?.id} onOpen={open} />}
       </Measured>

@@ -9,6 +9,7 @@ export const CORE_ERRORS = {
   method_not_allowed: 405,
   nickname_taken: 409,
   too_large: 413,
+  app_too_old: 426,
   rate_limited: 429,
   internal: 500,
   mail_unavailable: 503,

@@ -3,6 +3,7 @@ import type { Endpoint, ParsedRequest, ReplyOf } from '@rafta/types';
 import { authenticate, type SignedIn } from '../auth/sessions';
 import type { ServerContext } from '../context';
 import { isOnDuty, refuseOtherSites, tokenInCookie } from '../moderation/staffAccess';
+import { refuseOldApps } from './appVersion';
 import { discardBody } from './body';
 import { HttpError } from './HttpError';
 import { parseRequest } from './parseRequest';
@@ -70,6 +71,7 @@ export function handle<E extends Endpoint>(
 ): RouteHandler & { endpoint: E } {
   const handler = route(endpoint.path, async (request, { params }) => {
     const scope = currentScope();
+    refuseOldApps(scope.context.settings, request.headers);
     const signedIn = await admit(endpoint.access, scope.context, request);
     const parsed = await parseRequest(endpoint, request, params);
     const reply = await work({ ...scope, ...signedIn, ...parsed, request } as Call<E>);

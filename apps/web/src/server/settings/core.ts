@@ -1,3 +1,4 @@
+import { appVersionSchema } from '@rafta/types';
 import proxyAddr from 'proxy-addr';
 import { z } from 'zod';
 
@@ -30,6 +31,8 @@ export const coreSettings = {
   RAFTA_LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   /** The proxies whose X-Forwarded-For is believed. */
   RAFTA_TRUSTED_PROXIES: trustedProxies.prefault(''),
+  /** Older apps are asked to update. Raise the default when a release drops what they need. */
+  RAFTA_OLDEST_APP: appVersionSchema.prefault('0.1.0'),
   /** The file of a module whose default export is a `ServiceFactory`. */
   RAFTA_SERVICES: z.string().optional(),
   /** The folder of the app's browser build. */
