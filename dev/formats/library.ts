@@ -1,0 +1,56 @@
+import { derivedId } from '@rafta/logic/ids';
+import { ENTITIES, type Edit, type Entity, type Fields } from '@rafta/types';
+
+export const idOf = (entity: Entity): string => derivedId(entity, 'kept');
+
+const [roomId, bookId] = [idOf('room'), idOf('book')];
+const day = '2026-03-01';
+
+const FIELDS: { [E in Entity]: Partial<Fields<E>> } = {
+  room: { name: 'Çalışma odası' },
+  bookcase: { roomId, name: 'Pencere yanı' },
+  shelf: { bookcaseId: idOf('bookcase'), label: 'Romanlar' },
+  book: {
+    shelfId: idOf('shelf'),
+    title: 'Huzur',
+    authors: ['Ahmet Hamdi Tanpınar'],
+    isbn: '9789754180084',
+    language: 'tr',
+    pageCount: 391,
+    tags: ['imzalı'],
+    status: 'reading',
+    currentPage: 40,
+  },
+  loan: { bookId, borrowerName: 'Üst komşu', lentAt: day, dueAt: '2026-04-01' },
+  roomObject: { roomId, type: 'cat', x: 0.25 },
+  read: { bookId, startedOn: '2026-02' },
+  readingSession: {
+    bookId,
+    startedAt: `${day}T18:00:00.000Z`,
+    endedAt: `${day}T18:30:00.000Z`,
+    utcOffset: 180,
+    seconds: 1800,
+    toPage: 40,
+  },
+  goal: { from: day, dailyMinutes: 20 },
+  earnedDay: { date: '2026-02-28', seconds: 1500 },
+  quote: { bookId, text: '“Işık” ve ışık,\niki satır 📚', page: 12 },
+  note: { bookId, text: 'İkinci bölümü yeniden oku.' },
+  review: { bookId, stars: 5, text: 'Ağır ağır okunmalı.' },
+  bookmark: { bookId, page: 33, label: 'Vapur' },
+  pdfPosition: { bookId, page: 41 },
+  wishItem: { title: 'Beş Şehir', url: 'https://shop.example/bes-sehir', price: 149.9 },
+};
+
+/** A record that exists once takes its id from what it belongs to. */
+const ONCE_FOR: Partial<Record<Entity, string>> = {
+  review: bookId,
+  pdfPosition: bookId,
+  goal: day,
+};
+
+export const ONE_OF_EACH: Edit[] = ENTITIES.map((entity) => ({
+  entity,
+  entityId: ONCE_FOR[entity] ? derivedId(entity, ONCE_FOR[entity]) : idOf(entity),
+  set: FIELDS[entity],
+}));
