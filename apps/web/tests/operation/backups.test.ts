@@ -119,7 +119,7 @@ it('backs up once a day, and removes only its own old files', async () => {
   }
   expect((await readdir(folder)).sort()).toEqual([
     'rafta-2001-01-01.txt',
-    'rafta-2090-05-02T100000Z.jsonl.gz',
-    'rafta-2090-05-03T100000Z.jsonl.gz',
+    'rafta-2090-05-02T100000.000Z.jsonl.gz',
+    'rafta-2090-05-03T100000.000Z.jsonl.gz',
   ]);
 });

@@ -10,7 +10,9 @@ const EXTENSION = '.jsonl.gz';
 
 /** Undefined for a file that Rafta did not name. */
 const dayOf = (name: string): string | undefined =>
-  /^rafta-(\d{4}-\d\d-\d\d)T\d{6}Z(-before-restore)?\.jsonl\.gz(\..*\.partial)?$/.exec(name)?.[1];
+  /^rafta-(\d{4}-\d\d-\d\d)T[\d.]{10}Z(-before-restore)?\.jsonl\.gz(\..*\.partial)?$/.exec(
+    name,
+  )?.[1];
 
 async function backupFolder(settings: Settings): Promise<string> {
   const folder = resolve(settings.RAFTA_BACKUP_DIR ?? join(settings.RAFTA_DATA_DIR, 'backups'));
@@ -22,7 +24,7 @@ export async function newBackupFile(
   { settings, clock }: Pick<ServerContext, 'settings' | 'clock'>,
   suffix: '' | '-before-restore' = '',
 ): Promise<string> {
-  const time = instantFrom(clock).replace(/:|\.\d+/g, '');
+  const time = instantFrom(clock).replaceAll(':', '');
   return join(await backupFolder(settings), `rafta-${time}${suffix}${EXTENSION}`);
 }
 

@@ -3,8 +3,8 @@ import pg from 'pg';
 import type { Row, Snapshot } from './snapshot';
 
 const CONNECT_TIMEOUT_MS = 10_000;
-// Few, as a row may hold a picture.
-const ROWS_A_FETCH = 200;
+const ROWS_A_FETCH = 500;
+const PICTURES_A_FETCH = 16;
 
 export async function postgresSnapshot(connectionString: string): Promise<Snapshot> {
   const client = new pg.Client({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
@@ -15,11 +15,13 @@ export async function postgresSnapshot(connectionString: string): Promise<Snapsh
 
   async function* rowsOf(table: string): AsyncGenerator<Row> {
     await client.query(`declare all_${table} no scroll cursor for select * from ${table}`);
-    let rows: Row[];
-    do {
-      ({ rows } = await client.query<Row>(`fetch ${ROWS_A_FETCH} from all_${table}`));
+    for (let count = PICTURES_A_FETCH; ;) {
+      const { rows, fields } = await client.query<Row>(`fetch ${count} from all_${table}`);
       yield* rows;
-    } while (rows.length === ROWS_A_FETCH);
+      if (rows.length < count) return;
+      const hasPictures = fields.some(({ dataTypeID }) => dataTypeID === pg.types.builtins.BYTEA);
+      if (!hasPictures) count = ROWS_A_FETCH;
+    }
   }
   return { rowsOf, close: () => client.end() };
 }

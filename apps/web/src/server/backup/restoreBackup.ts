@@ -1,8 +1,10 @@
 import { sql, type SQL, type SQLChunk } from 'drizzle-orm';
-import type { Database, Queries } from '../db/database';
+import type { ServerContext } from '../context';
+import type { Queries } from '../db/database';
 import { applyMigrations, knownMigrations } from '../db/migrate';
 import { MIGRATIONS } from '../db/migrations';
 import { renewEpoch } from '../sync/cursor';
+import { carryOver } from './carryOver';
 import { fromCell, linesOf, type Batch, type Header } from './format';
 import { tablesOf, virtualTablesOf } from './tables';
 
@@ -18,7 +20,12 @@ async function insert(tx: Queries, { table, columns, rows }: Batch): Promise<voi
  * Replaces all that the database holds, in one transaction. The rows go into the tables as they
  * were when the backup was taken, and are then migrated. `verifyBackup` gives the header.
  */
-export async function restoreBackup(db: Database, file: string, header: Header): Promise<void> {
+export async function restoreBackup(
+  { db, clock }: Pick<ServerContext, 'db' | 'clock'>,
+  file: string,
+  header: Header,
+  replacedFile?: string,
+): Promise<void> {
   const taken = knownMigrations(header.migrations, MIGRATIONS);
   const present = [...tablesOf(MIGRATIONS).reverse(), ...virtualTablesOf(MIGRATIONS, db.engine)];
 
@@ -37,6 +44,7 @@ export async function restoreBackup(db: Database, file: string, header: Header):
       );
     }
     await applyMigrations(tx, db.engine, MIGRATIONS);
+    if (replacedFile) await carryOver(tx, replacedFile, clock);
     await renewEpoch(tx);
   });
 }

@@ -3,7 +3,7 @@ import { newBackupFile } from '../backup/folder';
 import { verifyBackup } from '../backup/format';
 import { restoreBackup } from '../backup/restoreBackup';
 import { writeBackup } from '../backup/writeBackup';
-import { readers } from '../db/tables/account';
+import { erasedReaders, readers } from '../db/tables/account';
 import { systemClock } from '../services/clock';
 import { readSettings } from '../settings';
 import { databaseName, inContext, type Invocation } from './command';
@@ -21,12 +21,14 @@ export async function restore({ environment, print }: Invocation, file: string):
   const header = await verifyBackup(file);
   await inContext(environment, async (context) => {
     const [inUse] = await context.db.select({ id: readers.id }).from(readers).limit(1);
-    if (inUse) {
-      const kept = await newBackupFile(context, '-before-restore');
-      if (!existsSync(kept)) await writeBackup(context, kept);
+    const [onceUsed] = await context.db.select().from(erasedReaders).limit(1);
+    let kept: string | undefined;
+    if (inUse ?? onceUsed) {
+      kept = await newBackupFile(context, '-before-restore');
+      await writeBackup(context, kept);
       print(`Saved the present data as ${kept}`);
     }
-    await restoreBackup(context.db, file, header);
+    await restoreBackup(context, file, header, kept);
     print(`Restored the backup of ${header.takenAt} into ${databaseName(context.settings)}`);
   });
 }

@@ -4,6 +4,7 @@ import { isIPv6, type AddressInfo } from 'node:net';
 import proxyAddr from 'proxy-addr';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/HttpError';
+import { refuseMalformed } from '../http/refuseMalformed';
 import { errorReply } from '../http/replies';
 import { requestScope } from '../http/scope';
 import { compress } from './compress';
@@ -59,6 +60,7 @@ export async function listen(host: string, port: number, respond: Responder): Pr
       respond(request, response).catch(() => response.destroy());
     });
   });
+  server.on('clientError', refuseMalformed);
   await once(server.listen(port, host), 'listening');
 
   async function close(graceMs = CLOSING_GRACE_MS): Promise<void> {
