@@ -20,7 +20,7 @@ const pagePolicy = (nonce: string): string =>
     // The reader's own photos and files, and the fonts inside a PDF.
     ...['img', 'media', 'font', 'connect'].map((kind) => `${kind}-src 'self' blob: data:`),
     "object-src 'none'",
-    "base-uri 'none'",
+    "base-uri 'self'",
     "form-action 'self'",
     "frame-ancestors 'none'",
   ].join('; ');
