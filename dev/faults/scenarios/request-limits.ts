@@ -39,9 +39,9 @@ async function pushLimits({ call }: SignedInReader): Promise<void> {
   await refused('too_large', push([newBook({ title: 'a'.repeat(LIMITS.bytesPerPush) })]));
 
   // Within the limit on bytes, and millions of times wrong.
-  const zeros = Array(LIMITS.bytesPerPush / 2 - 1000).fill(0);
-  await refused('invalid_request', push(zeros));
-  await refused('invalid_request', push([newBook({ authors: zeros })]));
+  const blanks = Array(Math.floor(LIMITS.bytesPerPush / 3) - 1000).fill({});
+  await refused('invalid_request', push(blanks));
+  await refused('invalid_request', push([newBook({ authors: blanks })]));
   assert.deepEqual((await call(pullRecords)).records, []);
 }
 
