@@ -23,23 +23,26 @@ const testApp = (platform: string, only = ''): Promise<void> =>
 async function testInBrowser(): Promise<void> {
   if (!findChromium()) installPackage('chromium');
   if (!findChromium()) await runTool('playwright install chromium');
-  await Promise.all([ensureAppBuilt(), ensureServerBuilt()]);
   await runTool('playwright test', { env: { RAFTA_STACK: 'next' } });
 }
 
-const STEPS: Record<string, () => Promise<void>> = {
-  Format: () => runTool('prettier --check --cache --log-level warn .'),
-  Lint: () => runTool('npm run -s lint'),
-  Types: () => runTool('npm run -s typecheck'),
-  'Rules and server': testRulesAndServer,
-  'App on iOS': () => testApp('ios'),
-  'App on Android': () => testApp('android', 'tests/phone/'),
-  Browser: testInBrowser,
-};
+/** The steps of one stage run side by side. Each test runner fills the cores by itself. */
+const STAGES: Record<string, () => Promise<unknown>>[] = [
+  {
+    Format: () => runTool('prettier --check --cache --log-level warn .'),
+    Lint: () => runTool('npm run -s lint'),
+    Types: () => runTool('npm run -s typecheck'),
+  },
+  { 'Rules and server': testRulesAndServer },
+  { 'App on iOS': () => testApp('ios') },
+  {
+    'App on Android': () => testApp('android', 'tests/phone/'),
+    Builds: () => Promise.all([ensureAppBuilt(), ensureServerBuilt()]),
+  },
+  { Browser: testInBrowser },
+];
 
-const outcomes: string[] = [];
-for (const [name, step] of Object.entries(STEPS)) {
-  console.log(`\n── ${name}`);
+async function outcomeOf(name: string, step: () => Promise<unknown>): Promise<string> {
   const started = Date.now();
   const outcome = await step().then(
     () => 'passed',
@@ -49,6 +52,13 @@ for (const [name, step] of Object.entries(STEPS)) {
       return 'FAILED';
     },
   );
-  outcomes.push(`${outcome}  ${name} (${Math.round((Date.now() - started) / 1000)} s)`);
+  return `${outcome}  ${name} (${Math.round((Date.now() - started) / 1000)} s)`;
+}
+
+const outcomes: string[] = [];
+for (const stage of STAGES) {
+  console.log(`\n── ${Object.keys(stage).join(', ')}`);
+  const steps = Object.entries(stage).map(([name, step]) => outcomeOf(name, step));
+  outcomes.push(...(await Promise.all(steps)));
 }
 console.log(['', ...outcomes, ...notes].join('\n'));
