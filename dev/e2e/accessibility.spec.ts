@@ -60,6 +60,8 @@ const SCREENS: Record<string, [words: string | RegExp, ...sheets: RegExp[]]> = {
   'friends-books': ['sahafkedisi'],
   loans: ['sahafkedisi'],
 };
+/** These fetch their charts' code after their words have appeared. */
+const CHARTED = ['reading', 'community'];
 const WAY_IN = ['welcome', 'sign-in', 'sign-in/code', 'sign-in/nickname'];
 const OPEN_PAGES = ['privacy', 'terms', 'delete-account', 'admin/sign-in'];
 const STAFF_PAGES = ['admin', 'admin/readers', 'admin/content', 'admin/audit'];
@@ -96,6 +98,7 @@ for (const look of [
       for (const [path, [words, ...sheets]] of Object.entries(SCREENS)) {
         await page.goto(linkTo(path));
         await seen(page, words);
+        if (CHARTED.includes(path)) await page.waitForLoadState('networkidle');
         await scan(page, `/${path}`);
         for (const button of sheets) {
           await tap(page, button);
