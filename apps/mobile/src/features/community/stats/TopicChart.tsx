@@ -24,7 +24,9 @@ export function TopicChart({ topics }: { topics: Ranked[] }): ReactElement {
   return (
     <Card style={styles.chart}>
       <View
-        aria-hidden
+        accessible
+        role="img"
+        aria-label={t('stats.topics')}
         style={styles.plot}
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       >

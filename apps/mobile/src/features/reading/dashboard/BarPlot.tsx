@@ -39,7 +39,7 @@ export function BarPlot({
   const top = ceilingOf(bars);
   const isPast = !bars.some(({ isCurrent }) => isCurrent);
   return (
-    <View aria-hidden style={{ width, height }}>
+    <View style={{ width, height }}>
       <BarChart
         disableScroll
         disablePress
