@@ -40,15 +40,15 @@ export const SearchResults = memo(function SearchResults({
           parts={[total > 0 && t('search.results', { count: total })]}
         />
       }
-      ListEmptyComponent={query && !complete ? <BooksSkeleton /> : <NoHits asked={query !== ''} />}
+      ListEmptyComponent={query && !complete ? <BooksSkeleton /> : <NoHits query={query} />}
     />
   );
 });
 
-function NoHits({ asked }: { asked: boolean }): ReactElement {
+function NoHits({ query }: { query: string }): ReactElement {
   const { t } = useTranslation(['books', 'library']);
   const navigation = useNavigation();
-  if (!asked) {
+  if (!query) {
     return (
       <EmptyState icon={Search} title={t('search.idleTitle')} message={t('search.idleMessage')} />
     );
@@ -59,7 +59,10 @@ function NoHits({ asked }: { asked: boolean }): ReactElement {
       tone="neutral"
       title={t('search.noneTitle')}
       message={t('search.noneMessage')}
-      action={{ label: t('library:addBook'), onPress: () => navigation.navigate('AddBook') }}
+      action={{
+        label: t('library:addBook'),
+        onPress: () => navigation.navigate('AddBook', { query }),
+      }}
     />
   );
 }
