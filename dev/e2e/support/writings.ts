@@ -3,8 +3,6 @@ import type { Entity, Fields } from '@rafta/types';
 import { FIRST_CURSOR, pullRecords } from '@rafta/types/endpoints/sync';
 import type { Reader } from './reader';
 
-export { button } from './onScreen';
-
 export async function ownBook(reader: Reader, set: Partial<Fields<'book'>> = {}) {
   const entityId = crypto.randomUUID();
   await reader.seed([{ entity: 'book', entityId, set: { title: 'Huzur', ...set } }]);
