@@ -20,7 +20,7 @@ import { idOf } from './library';
 
 async function lendInCircle(lender: SignedInReader, borrower: SignedInReader): Promise<void> {
   const circle = await lender.call(createCircle, { body: { name: 'Komşular' } });
-  await borrower.call(joinCircle, { body: { code: circle.inviteCode } });
+  await borrower.call(joinCircle, { body: { code: circle.inviteCode ?? '' } });
   const [circleId, bookId] = [circle.id, idOf('book')];
   const to = { circleId, borrowerName: 'okur', borrowerUserId: borrower.user.id };
   await pushEdits(lender, [

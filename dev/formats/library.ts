@@ -49,8 +49,8 @@ const ONCE_FOR: Partial<Record<Entity, string>> = {
   goal: day,
 };
 
-export const ONE_OF_EACH: Edit[] = ENTITIES.map((entity) => ({
+export const ONE_OF_EACH = ENTITIES.map((entity) => ({
   entity,
   entityId: ONCE_FOR[entity] ? derivedId(entity, ONCE_FOR[entity]) : idOf(entity),
   set: FIELDS[entity],
-}));
+})) as Edit[];
