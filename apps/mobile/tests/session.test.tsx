@@ -22,6 +22,10 @@ jest.mock('react-native-keychain', () => ({
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest'),
 );
+jest.mock('../src/device/locale', () => ({
+  deviceTimeZone: () => 'Europe/Istanbul',
+  deviceLanguage: () => 'tr',
+}));
 jest.mock('../src/state/openAccount', () => ({
   openAccount: jest.fn(async () => {}),
   closeAccount: async () => {},

@@ -1,7 +1,8 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
 import { LIMITS } from '@rafta/types';
 import { searchCatalogue } from '@rafta/types/endpoints/catalogue';
 import { readShopPage } from '@rafta/types/endpoints/wishes';
-import { withTimeout } from 'es-toolkit';
 import { Refusal } from '../../harness/call';
 import { refused } from '../rig/checks';
 import { MEMORY_CAP, verifyPeakMemory } from '../rig/memoryCap';
@@ -10,6 +11,10 @@ import { startUnrulySite, UNRULY_PATHS } from '../rig/unrulySite';
 import type { Scenario } from '../scenario';
 
 const GIVING_UP_MS = (LIMITS.fetchSeconds + 4) * 1000;
+
+/** Processor time, which a busy machine does not stretch. */
+const secondsWorked = (pid: number): number =>
+  Number(readFileSync(`/proc/${pid}/stat`, 'utf8').split(') ')[1]?.split(' ')[11]) / 100;
 
 const fetchLimits: Scenario = async (teardown) => {
   const origin = await startUnrulySite(teardown);
@@ -38,9 +43,13 @@ const fetchLimits: Scenario = async (teardown) => {
   // Pages within the limit that are nothing but tags may be read or refused, but not fatal.
   for (const tag of ['<br>', '<div>', '<p>1 TL', '<meta name=a content=b>']) {
     const page = ''.padEnd(LIMITS.fetchedBytes - 1000, tag);
-    await withTimeout(read(UNRULY_PATHS.huge, page), GIVING_UP_MS).catch((error: unknown) => {
+    const before = secondsWorked(server.pid());
+    const reading = read(UNRULY_PATHS.huge, page);
+    await reading().catch((error: unknown) => {
       if (!(error instanceof Refusal && error.code === 'page_unreadable')) throw error;
     });
+    const seconds = secondsWorked(server.pid()) - before;
+    assert.ok(seconds < LIMITS.fetchSeconds, `A page of ${tag} took ${seconds} s.`);
   }
   return `huge, packed and stalled replies were given up; ${await verifyPeakMemory(server)}`;
 };
