@@ -5,7 +5,7 @@ export type SkipCause =
   'noTitle' | 'extraCells' | 'notABook' | 'deletedThere' | 'repeatedHeader' | 'totalRow';
 
 /** What was wrong with one cell of a row that still gives a book. */
-export type FlawCause =
+type FlawCause =
   | 'garbled'
   | 'isbnRounded'
   | 'isbnCheckDigit'
