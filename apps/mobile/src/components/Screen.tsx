@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -20,14 +20,11 @@ interface Props {
   footer?: ReactNode;
   /** Turn off where the content is a list that scrolls by itself. */
   scroll?: boolean;
-  /** Gutters and a section's gap between children. On by default where the screen scrolls. */
-  padded?: boolean;
   /** How wide it grows on a tablet: `readable` where the screen scrolls, else `full`. */
   width?: 'form' | 'readable' | 'full';
   /** Lets a picture run under the status bar. */
   bleedTop?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
-  scrollRef?: Ref<ScrollView>;
   onScroll?: ScrollViewProps['onScroll'];
   testID?: string;
   children?: ReactNode;
@@ -37,11 +34,9 @@ export function Screen({
   header,
   footer,
   scroll = true,
-  padded = scroll,
   width = scroll ? 'readable' : 'full',
   bleedTop,
   contentStyle,
-  scrollRef,
   onScroll,
   testID,
   children,
@@ -61,7 +56,7 @@ export function Screen({
   };
   const column = [styles.column, width !== 'full' && styles[width]];
   const gutters = { paddingHorizontal: gutter };
-  const content = [column, padded && [styles.padded, gutters], contentStyle];
+  const content = [column, scroll && [styles.padded, gutters], contentStyle];
 
   return (
     <View
@@ -79,7 +74,6 @@ export function Screen({
         {header ? <View style={column}>{header}</View> : null}
         {scroll ? (
           <ScrollView
-            ref={scrollRef}
             onScroll={onScroll}
             scrollEventThrottle={onScroll && FRAME_MS}
             tabIndex={0}
