@@ -1,4 +1,5 @@
 export * from './changeStatus';
+export * from './currentBooks';
 export * from './days';
 export * from './goals';
 export * from './log';

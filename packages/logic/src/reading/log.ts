@@ -2,6 +2,7 @@ import type { Row } from '@rafta/types';
 import { pull } from 'es-toolkit';
 import type { Library } from '../sync';
 import { dayOf, type Day } from './days';
+import { differing } from './differing';
 import { daySharesOf, pagesOf, type ReadingSession } from './sessionDays';
 
 export interface LoggedDay {
@@ -23,20 +24,6 @@ interface Counted {
 
 const NOTHING: Counted = { sessions: [], earned: [], zone: '', log: new Map() };
 let last = NOTHING;
-
-/** What is left of two lists without their common ends. Unchanged rows keep identity and order. */
-function differing<Item>(
-  before: readonly Item[],
-  after: readonly Item[],
-): [gone: Item[], come: Item[]] {
-  const most = Math.min(before.length, after.length);
-  let head = 0;
-  while (head < most && before[head] === after[head]) head += 1;
-  let tail = 0;
-  while (head + tail < most && before[before.length - 1 - tail] === after[after.length - 1 - tail])
-    tail += 1;
-  return [before.slice(head, before.length - tail), after.slice(head, after.length - tail)];
-}
 
 /** Changes to a log that leave the log itself as it was, since screens still hold it. */
 class Revision {

@@ -1,5 +1,5 @@
 import type { Book } from '@rafta/types';
-import { orderBy, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 import type { Library } from '../sync';
 import { dayOf, type Day } from './days';
 import { pagesOf, startDayOf, type ReadingSession } from './sessionDays';
@@ -44,20 +44,4 @@ export function outlookOf(library: Library, book: Book, today: Today): Outlook {
     secondsLeft: speed && Math.round((pagesLeft * 3600) / speed),
     finishDay: daysLeft <= FARTHEST_DAYS ? today.day + daysLeft : null,
   };
-}
-
-/** The books being read, with the one last taken up first. */
-export function currentBooks(library: Library): Book[] {
-  const later = (a: string, b: string): string => (a > b ? a : b);
-  const touched = library
-    .rows('book')
-    .filter(({ status }) => status === 'reading')
-    .map((book) => ({
-      book,
-      at: [
-        ...library.children('readingSession', book.id).map(({ endedAt }) => endedAt),
-        ...library.children('read', book.id).map(({ createdAt }) => createdAt),
-      ].reduce(later, ''),
-    }));
-  return orderBy(touched, ['at'], ['desc']).map(({ book }) => book);
 }
