@@ -1,5 +1,6 @@
 import { requestCode, verifyCode } from '@rafta/types/endpoints/account';
 import { expect, it } from 'vitest';
+import { batchedRateLimit } from '../src/server/http/batchedRateLimit';
 import { limitRate, networkOf } from '../src/server/http/rateLimit';
 import { HOUR, MINUTE } from '../src/server/services/clock';
 import { newEmail, serverForTest, tally } from './support/useServer';
@@ -79,4 +80,16 @@ it('takes an IPv6 /64, or either spelling of an IPv4 address, as one network', (
   expect(networkOf('2001:db8:0:1::1')).toBe(networkOf('2001:db8:0:1:ffff::2'));
   expect(networkOf('2001:db8:0:1::1')).not.toBe(networkOf('2001:db8:0:2::1'));
   expect(networkOf('::ffff:192.0.2.1')).toBe(networkOf('192.0.2.1'));
+});
+
+it('a batched limit admits exactly its allowance, and lifts with its window', async () => {
+  const server = await serverForTest();
+  const limit = batchedRateLimit({ name: 'batched', max: 100, windowMs: 600_000 });
+  const uses = await Promise.allSettled(
+    Array.from({ length: 130 }, () => limit(server.context, 'a')),
+  );
+  expect(uses.filter(({ status }) => status === 'fulfilled')).toHaveLength(100);
+  await expect(limit(server.context, 'a')).rejects.toMatchObject({ code: 'rate_limited' });
+  await server.clock.advance(600_000);
+  await expect(limit(server.context, 'a')).resolves.toBeUndefined();
 });

@@ -1,0 +1,30 @@
+import { LRUCache } from 'lru-cache';
+import type { ServerContext } from '../context';
+import { limitRate, type RateLimit } from './rateLimit';
+
+const USES_A_BATCH = 50;
+const SUBJECTS_HELD = 10_000;
+
+/** For frequent reads: takes uses from the database a batch at a time, so few wait for the disk. */
+export function batchedRateLimit(
+  limit: RateLimit,
+): (context: ServerContext, subject: string) => Promise<void> {
+  const ofBatches = { ...limit, max: Math.floor(limit.max / USES_A_BATCH) };
+  const batches = new LRUCache<string, { left: number; granted: Promise<void> }>({
+    max: SUBJECTS_HELD,
+  });
+  return async (context, subject) => {
+    let batch = batches.get(subject);
+    if (!batch?.left) {
+      batch = { left: USES_A_BATCH, granted: limitRate(context, ofBatches, subject) };
+      batches.set(subject, batch);
+    }
+    batch.left -= 1;
+    try {
+      await batch.granted;
+    } catch (error) {
+      batch.left = 0;
+      throw error;
+    }
+  };
+}
