@@ -2,7 +2,7 @@ import type { Book, Row } from '@rafta/types';
 import { orderBy, sortBy, uniq } from 'es-toolkit';
 import type { Library } from '../sync';
 import { fold } from '../text';
-import { DAY_MS, periodOf } from './days';
+import { dateOf, periodOf } from './days';
 import { readingLog } from './log';
 import { monthsOf } from './spans';
 import { bestStreak } from './streak';
@@ -34,8 +34,13 @@ export const isYearOpen = (year: string, { date }: Today): boolean => date >= `$
 /** The years that have a summary to show, latest first. */
 export function summaryYears(library: Library, today: Today): string[] {
   const years = new Set<number>();
-  for (const day of readingLog(library, today.zone).keys())
-    years.add(new Date(day * DAY_MS).getUTCFullYear());
+  let yearEnd = -Infinity;
+  for (const day of Int32Array.from(readingLog(library, today.zone).keys()).sort()) {
+    if (day <= yearEnd) continue;
+    const year = dateOf(day).slice(0, 4);
+    years.add(Number(year));
+    yearEnd = periodOf(year).last;
+  }
   for (const { finished, finishedOn } of library.rows('read')) {
     if (finished && finishedOn) years.add(parseInt(finishedOn, 10));
   }
