@@ -3,6 +3,7 @@ export function differing<Item>(
   before: readonly Item[],
   after: readonly Item[],
 ): [gone: Item[], come: Item[]] {
+  if (before === after) return [[], []];
   const most = Math.min(before.length, after.length);
   let head = 0;
   while (head < most && before[head] === after[head]) head += 1;

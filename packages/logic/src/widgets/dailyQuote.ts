@@ -1,6 +1,6 @@
 import type { Row } from '@rafta/types';
-import { memoize, sumBy } from 'es-toolkit';
-import { instantAt, type Day, type Today } from '../reading';
+import { difference, groupBy, mapValues, memoize, sumBy } from 'es-toolkit';
+import { differing, instantAt, type Day, type Today } from '../reading';
 import type { Library } from '../sync';
 
 type Quote = Row<'quote'>;
@@ -22,25 +22,44 @@ function inTurn(ids: IdGroups): (day: Day) => string | undefined {
   };
 }
 
-const chosen = new WeakMap<object, { dawn: string; quoteOn: QuoteOn }>();
+const groupsOf = (quotes: Quote[]): IdGroups =>
+  groupBy(
+    quotes.map(({ id }) => id),
+    (id) => id.charCodeAt(0),
+  );
+
+function revised(groups: IdGroups, gone: Quote[], come: Quote[]): IdGroups {
+  const [leaving, joining] = [groupsOf(gone), groupsOf(come)];
+  const touched = mapValues({ ...leaving, ...joining }, (_, letter) =>
+    difference(groups[letter] ?? [], leaving[letter] ?? []).concat(joining[letter] ?? []),
+  );
+  return { ...groups, ...touched };
+}
+
+interface Grouped {
+  quotes: readonly Quote[];
+  dawn: string;
+  all: IdGroups;
+  older: IdGroups;
+}
+
+const NOTHING: Grouped = { quotes: [], dawn: '', all: {}, older: {} };
+let last = NOTHING;
 
 /** Each quote has its day before any has a second. One saved today joins in from tomorrow. */
 export function dailyQuotes(library: Library, today: Today): QuoteOn {
   const quotes = library.rows('quote');
   const dawn = new Date(instantAt(today.day, '00:00', today.zone)).toISOString();
-  const held = chosen.get(quotes);
-  if (held?.dawn === dawn) return held.quoteOn;
-
-  const all: IdGroups = {};
-  const older: IdGroups = {};
-  for (const { id, createdAt } of quotes) {
-    const letter = id.charCodeAt(0);
-    (all[letter] ??= []).push(id);
-    if (createdAt < dawn) (older[letter] ??= []).push(id);
-  }
-  const [ofAll, ofOlder] = [inTurn(all), inTurn(older)];
-  const quoteOn: QuoteOn = (day) =>
+  const base = last.dawn === dawn ? last : NOTHING;
+  const [gone, come] = differing(base.quotes, quotes);
+  const isOlder = ({ createdAt }: Quote): boolean => createdAt < dawn;
+  last = {
+    quotes,
+    dawn,
+    all: revised(base.all, gone, come),
+    older: revised(base.older, gone.filter(isOlder), come.filter(isOlder)),
+  };
+  const [ofAll, ofOlder] = [inTurn(last.all), inTurn(last.older)];
+  return (day) =>
     library.row('quote', (day <= today.day ? ofOlder(day) : undefined) ?? ofAll(day) ?? '');
-  chosen.set(quotes, { dawn, quoteOn });
-  return quoteOn;
 }
