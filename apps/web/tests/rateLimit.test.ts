@@ -82,13 +82,14 @@ it('takes an IPv6 /64, or either spelling of an IPv4 address, as one network', (
   expect(networkOf('::ffff:192.0.2.1')).toBe(networkOf('192.0.2.1'));
 });
 
-it('a batched limit admits exactly its allowance, and lifts with its window', async () => {
+it('a batched limit admits the first uses of a burst, and lifts with its window', async () => {
   const server = await serverForTest();
   const limit = batchedRateLimit({ name: 'batched', max: 100, windowMs: 600_000 });
-  const uses = await Promise.allSettled(
-    Array.from({ length: 130 }, () => limit(server.context, 'a')),
-  );
-  expect(uses.filter(({ status }) => status === 'fulfilled')).toHaveLength(100);
+  for (const subject of 'abcdefghij') {
+    const burst = Array.from({ length: 230 }, () => limit(server.context, subject));
+    const outcomes = await Promise.all([tally(burst.slice(0, 100)), tally(burst.slice(100))]);
+    expect(outcomes).toEqual([{ ok: 100 }, { rate_limited: 130 }]);
+  }
   await expect(limit(server.context, 'a')).rejects.toMatchObject({ code: 'rate_limited' });
   await server.clock.advance(600_000);
   await expect(limit(server.context, 'a')).resolves.toBeUndefined();

@@ -16,7 +16,9 @@ export function batchedRateLimit(
   return async (context, subject) => {
     let batch = batches.get(subject);
     if (!batch?.left) {
-      batch = { left: USES_A_BATCH, granted: limitRate(context, ofBatches, subject) };
+      const take = (): Promise<void> => limitRate(context, ofBatches, subject);
+      // In turn: asked at once, the database may grant a later batch and refuse an earlier one.
+      batch = { left: USES_A_BATCH, granted: batch ? batch.granted.then(take, take) : take() };
       batches.set(subject, batch);
     }
     batch.left -= 1;
