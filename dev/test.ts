@@ -60,5 +60,7 @@ for (const stage of STAGES) {
   console.log(`\n── ${Object.keys(stage).join(', ')}`);
   const steps = Object.entries(stage).map(([name, step]) => outcomeOf(name, step));
   outcomes.push(...(await Promise.all(steps)));
+  // Stopping here leaves the failure's own report at the end of the output.
+  if (process.exitCode) break;
 }
 console.log(['', ...outcomes, ...notes].join('\n'));
