@@ -11,3 +11,6 @@ export interface ServerContext extends Services {
   log: Logger;
   mailer: Mailer;
 }
+
+/** All that works without the database. */
+export type Setup = Omit<ServerContext, 'db'>;

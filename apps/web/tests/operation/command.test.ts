@@ -42,11 +42,13 @@ it('checks all that the settings name, and goes on past what fails', async () =>
       RAFTA_SMTP_URL: server.environment.RAFTA_SMTP_URL.replace('smtp:', 'smtps:'),
       RAFTA_CATALOGUE_SOURCES: JSON.stringify([{ name: 'Gone', kind: 'opds', url }]),
       RAFTA_MODEL_URL: url,
+      RAFTA_DATABASE_URL: '',
+      RAFTA_DATA_DIR: import.meta.filename,
     }),
     'check',
   );
-  expect(failure).toBe('3 of 4 checks failed.');
+  expect(failure).toBe('4 of 4 checks failed.');
   expect(lines.join('\n')).toMatch(
-    /^ok +Database.*\nFAILED +Mail.*\nFAILED +Source "Gone".*\nFAILED +Model.*404/,
+    /^FAILED +Database.*\nFAILED +Mail.*\nFAILED +Source "Gone".*\nFAILED +Model.*404/,
   );
 });

@@ -1,17 +1,28 @@
 import { searchSource } from '../catalogue/sources/askSource';
-import type { ServerContext } from '../context';
+import type { Setup } from '../context';
+import { openDatabase } from '../db/open';
 import { readers } from '../db/tables/account';
+import { loadSetup } from '../host/openContext';
 import { consult } from '../librarian/consult';
 import { textTask } from '../librarian/tasks';
 import { openTransport } from '../mail/mailer';
 import type { Settings } from '../settings';
 import type { Source } from '../settings/catalogue';
 import { requireSmtpUrl } from '../settings/mail';
-import { databaseName, inContext, reasonFor, type Invocation } from './command';
+import { databaseName, reasonFor, type Invocation } from './command';
 
 type Trial = [name: string, run: () => Promise<string>];
 
-async function trySource(context: ServerContext, source: Source): Promise<string> {
+async function tryDatabase(settings: Settings): Promise<string> {
+  const db = await openDatabase(settings);
+  try {
+    return `${databaseName(settings)}, readers: ${await db.$count(readers)}`;
+  } finally {
+    await db.close();
+  }
+}
+
+async function trySource(context: Setup, source: Source): Promise<string> {
   const listings = await searchSource(context, source, { words: 'roman' });
   return `results: ${listings.length}`;
 }
@@ -22,7 +33,7 @@ async function tryMail(settings: Settings): Promise<string> {
   return `${new URL(url).host}, as ${settings.RAFTA_MAIL_FROM}`;
 }
 
-async function tryModel(context: ServerContext): Promise<string> {
+async function tryModel(context: Setup): Promise<string> {
   if (!context.model) return 'none is set, so the librarian is off';
   const task = textTask({
     kind: 'ask',
@@ -36,10 +47,10 @@ async function tryModel(context: ServerContext): Promise<string> {
   return context.model.recipient;
 }
 
-function trialsFor(context: ServerContext): Trial[] {
-  const { db, settings } = context;
+function trialsFor(context: Setup): Trial[] {
+  const { settings } = context;
   return [
-    ['Database', async () => `${databaseName(settings)}, readers: ${await db.$count(readers)}`],
+    ['Database', () => tryDatabase(settings)],
     ['Mail', () => tryMail(settings)],
     ...settings.RAFTA_CATALOGUE_SOURCES.map((source): Trial => [
       `Source "${source.name}"`,
@@ -49,18 +60,17 @@ function trialsFor(context: ServerContext): Trial[] {
   ];
 }
 
-/** Opens the database, then tries everything else that the settings name. It mails nobody. */
-export const check = ({ environment, print }: Invocation): Promise<void> =>
-  inContext(environment, async (context) => {
-    const trials = trialsFor(context);
-    let failed = 0;
-    for (const [name, run] of trials) {
-      try {
-        print(`ok      ${name}: ${await run()}`);
-      } catch (error) {
-        failed += 1;
-        print(`FAILED  ${name}: ${reasonFor(error)}`);
-      }
+/** Tries everything that the settings name. It mails nobody. */
+export async function check({ environment, print }: Invocation): Promise<void> {
+  const trials = trialsFor(await loadSetup(environment));
+  let failed = 0;
+  for (const [name, run] of trials) {
+    try {
+      print(`ok      ${name}: ${await run()}`);
+    } catch (error) {
+      failed += 1;
+      print(`FAILED  ${name}: ${reasonFor(error)}`);
     }
-    if (failed > 0) throw new Error(`${failed} of ${trials.length} checks failed.`);
-  });
+  }
+  if (failed > 0) throw new Error(`${failed} of ${trials.length} checks failed.`);
+}

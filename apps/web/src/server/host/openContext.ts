@@ -1,15 +1,15 @@
-import type { ServerContext } from '../context';
+import type { ServerContext, Setup } from '../context';
 import { openDatabase } from '../db/open';
 import { createLog } from '../log';
 import { createMailer } from '../mail/mailer';
 import { DEFAULT_SERVICES, importServices, type ServiceFactory } from '../services';
 import { readSettings, type Environment } from '../settings';
 
-/** Checks the settings, loads the services and opens the database. Close it with `db.close()`. */
-export async function openContext(
+/** Checks the settings and loads the services. */
+export async function loadSetup(
   environment: Environment,
   services?: ServiceFactory,
-): Promise<ServerContext> {
+): Promise<Setup> {
   const settings = readSettings(environment);
   const createServices = services ?? (await importServices(settings.RAFTA_SERVICES));
   return {
@@ -18,6 +18,14 @@ export async function openContext(
     settings,
     log: createLog(settings),
     mailer: createMailer(settings),
-    db: await openDatabase(settings),
   };
+}
+
+/** The same, with the database open. Close it with `db.close()`. */
+export async function openContext(
+  environment: Environment,
+  services?: ServiceFactory,
+): Promise<ServerContext> {
+  const setup = await loadSetup(environment, services);
+  return { ...setup, db: await openDatabase(setup.settings) };
 }

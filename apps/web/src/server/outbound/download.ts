@@ -1,7 +1,7 @@
 import { LIMITS } from '@rafta/types';
 import { clamp } from 'es-toolkit';
 import { fetch, type Response } from 'undici';
-import type { ServerContext } from '../context';
+import type { Setup } from '../context';
 import { HttpError } from '../http/HttpError';
 import { HOUR, instantFrom, MINUTE, type Clock } from '../services/clock';
 import { guardedAgents } from './guardedAgent';
@@ -48,7 +48,7 @@ async function bodyOf(response: Response): Promise<Buffer> {
 
 /** Fails with `site_unavailable` where a later try may work, and otherwise with another code. */
 export async function download(
-  { addressRule = publicWeb, clock }: ServerContext,
+  { addressRule = publicWeb, clock }: Setup,
   link: string,
   { accept, trusted, signal = AbortSignal.timeout(LIMITS.fetchSeconds * 1000) }: Options,
 ): Promise<Download> {

@@ -1,5 +1,5 @@
 import { setTimeout as after } from 'node:timers/promises';
-import type { ServerContext } from '../../context';
+import type { Setup } from '../../context';
 import { download } from '../../outbound/download';
 import type { Source } from '../../settings/catalogue';
 import type { Listing, Query } from '../listing';
@@ -15,7 +15,7 @@ const MOST_LISTINGS = 100;
 const health = new WeakMap<Source, { failures: number; triedAt: number }>();
 
 export async function searchSource(
-  context: ServerContext,
+  context: Setup,
   source: Source,
   query: Query,
 ): Promise<Listing[]> {
@@ -35,7 +35,7 @@ export async function searchSource(
  * no search waits long for that try.
  */
 export async function askSource(
-  context: ServerContext,
+  context: Setup,
   source: Source,
   query: Query,
 ): Promise<Listing[] | null> {
