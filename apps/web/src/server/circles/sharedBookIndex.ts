@@ -1,11 +1,11 @@
 import { foldedWords, sortKey } from '@rafta/logic/text';
 import type { Fields, SyncedRecord } from '@rafta/types';
 import { and, eq, inArray, sql } from 'drizzle-orm';
-import { chunk, groupBy, uniq } from 'es-toolkit';
+import { chunk, groupBy, uniq, uniqBy } from 'es-toolkit';
 import { builtOnce } from '../db/builtOnce';
 import type { Queries } from '../db/database';
 import { sharedBooks, shares } from '../db/tables/circles';
-import { ROWS_A_STATEMENT } from '../sync/storedRecords';
+import { findChildren, findRecords, ROWS_A_STATEMENT } from '../sync/storedRecords';
 
 const SORTED_LENGTH = 200;
 
@@ -41,6 +41,24 @@ export async function relistBooks(
   }
   for (const rows of chunk(books.flatMap(listings), ROWS_A_STATEMENT)) {
     await tx.insert(sharedBooks).values(rows);
+  }
+}
+
+/** Builds the whole listing anew from the shares. */
+export async function relistEveryShare(tx: Queries): Promise<void> {
+  await tx.delete(sharedBooks);
+  const byOwner = groupBy(await tx.select().from(shares), ({ ownerId }) => ownerId);
+  for (const [ownerId, chosen] of Object.entries(byOwner)) {
+    const ids = chosen.map(({ itemId }) => itemId);
+    const books = [
+      ...(await findRecords(tx, ownerId, 'book', ids)),
+      ...(await findChildren(tx, ownerId, ids, 'book')),
+    ];
+    await relistBooks(
+      tx,
+      ownerId,
+      uniqBy(books, ({ id }) => id),
+    );
   }
 }
 

@@ -1,9 +1,10 @@
 import * as endpoints from '@rafta/types/endpoints/moderation';
 import { and, eq, type SQL } from 'drizzle-orm';
-import { lockFigures, setCounted } from '../community/figures/storedFigures';
+import { lockFigures } from '../community/figures/storedFigures';
+import { setSuspended } from '../community/suspension';
 import type { Queries } from '../db/database';
 import { readers } from '../db/tables/account';
-import { hiddenNames, reports, suspensions, type ReportState } from '../db/tables/moderation';
+import { hiddenNames, reports, type ReportState } from '../db/tables/moderation';
 import { handle } from '../http/handle';
 import { HttpError } from '../http/HttpError';
 import type { Mail } from '../mail/mailer';
@@ -45,12 +46,8 @@ async function setStanding(
   const outcome = { kind: 'reader', name: reader.nickname, targetId: readerId } as const;
   const suspend = standing === 'suspended';
   if (suspend) await settle(tx, 'reader', readerId);
-  const [changed] = suspend
-    ? await tx.insert(suspensions).values({ readerId }).onConflictDoNothing().returning()
-    : await tx.delete(suspensions).where(eq(suspensions.readerId, readerId)).returning();
-  if (!changed) return outcome;
+  if (!(await setSuspended(tx, readerId, suspend))) return outcome;
 
-  await setCounted(tx, readerId, !suspend);
   await notify(tx, now, { readerId, kind: standing });
   return { ...outcome, mail: standingMail(reader, standing) };
 }
