@@ -13,11 +13,12 @@ const ALLOWANCE = { max: 2000, windowMs: 10 * MINUTE };
 const limitSearches = batchedRateLimit({ name: 'catalogue-searches', ...ALLOWANCE });
 const limitLookups = batchedRateLimit({ name: 'catalogue-lookups', ...ALLOWANCE });
 
-export const searchCatalogue = handle(api.searchCatalogue, async ({ context, reader, query }) => {
+export const searchCatalogue = handle(api.searchCatalogue, async (call) => {
+  const { context, reader, query } = call;
   const words = typedLine(query.isbn ?? query.q ?? '');
   const isbn = normalIsbn(words);
   if (query.isbn && !isbn) throw new HttpError('invalid_request', 'query.isbn: not an ISBN');
   if (!matchKey(words)) return { results: [], failedSources: [] };
   await (isbn ? limitLookups : limitSearches)(context, reader.id);
-  return searchEverywhere(context, isbn ? { isbn } : { words });
+  return searchEverywhere(call, isbn ? { isbn } : { words });
 });

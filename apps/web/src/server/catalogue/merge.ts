@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit';
+import { memoize, union } from 'es-toolkit';
 import { matchKey, type Listing } from './listing';
 
 /** What tells editions apart where they have no number. */
@@ -32,18 +32,18 @@ export function filledFrom(first: Listing, second: Listing): Listing {
 
 /** One listing an edition, in the order in which each was first named. */
 export function mergeListings(listings: readonly Listing[]): Listing[] {
-  const editions: { listing: Listing; imprint: string }[] = [];
+  const imprintOf = memoize(imprintKey);
+  const editions: { listing: Listing; first: Listing }[] = [];
   for (const listing of listings) {
     const [isbn] = listing.isbns;
-    const imprint = imprintKey(listing);
-    const same = editions.find(({ listing: { isbns }, ...known }) =>
+    const same = editions.find(({ listing: { isbns }, first }) =>
       // Volumes share their set's number, so it must be the foremost number of one of the two.
       isbn && isbns[0]
         ? isbns.includes(isbn) || listing.isbns.includes(isbns[0])
-        : known.imprint === imprint,
+        : imprintOf(first) === imprintOf(listing),
     );
     if (same) same.listing = filledFrom(same.listing, listing);
-    else editions.push({ listing, imprint });
+    else editions.push({ listing, first: listing });
   }
   return editions.map(({ listing }) => listing);
 }

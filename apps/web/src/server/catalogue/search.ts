@@ -1,8 +1,8 @@
-import { setTimeout as after } from 'node:timers/promises';
 import type { Edition } from '@rafta/types/endpoints/catalogue';
 import { omit, partition } from 'es-toolkit';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/HttpError';
+import type { RequestScope } from '../http/scope';
 import { adoptCovers } from '../media/covers';
 import type { Listing, Query } from './listing';
 import { filledFrom, mergeListings } from './merge';
@@ -40,16 +40,14 @@ function onlyEdition(listings: Listing[], isbn: string): Listing[] {
   return listings.length > 0 ? [{ ...[...own, ...shared].reduce(filledFrom), isbns: [isbn] }] : [];
 }
 
-/** Runs once the reply is on its way, so that no reader waits for the disk. */
-function keepAfterwards({ db, log }: ServerContext, listings: Listing[]): void {
-  if (listings.length === 0) return;
-  after(1)
-    .then(() => storeEditions(db, 'source', listings))
-    .catch((err: unknown) => log.warn({ err }, 'editions were not kept'));
+function keep({ db, log }: ServerContext, listings: Listing[]): void {
+  storeEditions(db, 'source', listings).catch((err: unknown) =>
+    log.warn({ err }, 'editions were not kept'),
+  );
 }
 
 export async function searchEverywhere(
-  context: ServerContext,
+  { context, afterReply }: RequestScope,
   query: Query,
 ): Promise<{ results: Edition[]; failedSources: string[] }> {
   const finding = findEditions(context.db, query);
@@ -79,7 +77,8 @@ export async function searchEverywhere(
     context,
     found.flatMap(({ coverUrl }) => coverUrl ?? []),
   );
-  keepAfterwards(context, listings);
+  // No reader should wait for the disk.
+  if (listings.length > 0) afterReply(() => keep(context, listings));
   return {
     results: found.map((listing) => ({
       ...editionOf(listing),

@@ -1,12 +1,14 @@
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
+import { finished } from 'node:stream';
 import proxyAddr from 'proxy-addr';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/HttpError';
 import { refuseMalformed } from '../http/refuseMalformed';
 import { errorReply } from '../http/replies';
 import { requestScope } from '../http/scope';
+import { noteRequest } from '../jobs/giveWay';
 import { compress } from './compress';
 import { setSecurityHeaders } from './securityHeaders';
 
@@ -43,11 +45,13 @@ async function refusePath({ clock }: ServerContext, response: ServerResponse): P
 export const withContext =
   (context: ServerContext, respond: Responder): Responder =>
   async (request, response) => {
+    noteRequest();
     const nonce = setSecurityHeaders(request, response);
     if (!hasReadablePath(request)) return refusePath(context, response);
     const address = proxyAddr(request, context.settings.RAFTA_TRUSTED_PROXIES);
+    const afterReply = (work: () => void): void => void finished(response, work);
     try {
-      await requestScope.run({ context, address, nonce }, respond, request, response);
+      await requestScope.run({ context, address, nonce, afterReply }, respond, request, response);
     } catch (err) {
       context.log.error({ err }, 'request dropped');
       throw err;

@@ -7,6 +7,8 @@ export interface RequestScope {
   address: string;
   /** What lets a page's inline script run. */
   nonce?: string;
+  /** Runs work once the reply has left, or the client has. */
+  afterReply(work: () => void): void;
 }
 
 // Kept on the global object, because the entry that sets it and the routes that read it are
