@@ -5,6 +5,7 @@ import { createGzip } from 'node:zlib';
 import type { ServerContext } from '../context';
 import { knownMigrations } from '../db/migrate';
 import { MIGRATIONS } from '../db/migrations';
+import { giveWay } from '../jobs/giveWay';
 import { instantFrom } from '../services/clock';
 import { toCell, type Batch, type Line } from './format';
 import { openSnapshot, type Snapshot } from './snapshot';
@@ -54,6 +55,7 @@ async function* dump(snapshot: Snapshot, takenAt: string): AsyncGenerator<string
     for await (const batch of batchesOf(snapshot, table)) {
       rows += batch.rows.length;
       yield written(batch);
+      await giveWay();
     }
   }
   yield written({ kind: 'end', rows });

@@ -2,6 +2,7 @@ import type { Fields } from '@rafta/types';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Queries } from '../../db/database';
 import { records } from '../../db/tables/sync';
+import { giveWay } from '../../jobs/giveWay';
 
 const BOOKS_A_PAGE = 250;
 
@@ -11,13 +12,14 @@ export interface StoredBook {
   fields: Partial<Fields<'book'>>;
 }
 
-/** The books that a reader wrote or deleted after a point in their sequence, a page at a time. */
+/** For jobs: the books that a reader wrote or deleted after a point in their sequence, in pages. */
 export async function* booksAfter(
   db: Queries,
   readerId: string,
   sequence: number,
 ): AsyncGenerator<StoredBook[]> {
   for (;;) {
+    await giveWay();
     const rows = await db
       .select({ body: records.body, sequence: records.sequence })
       .from(records)

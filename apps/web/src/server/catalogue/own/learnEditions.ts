@@ -1,14 +1,15 @@
 import { normalIsbn } from '@rafta/logic/isbn';
-import { and, countDistinct, eq, gt, gte, inArray, isNull, sql } from 'drizzle-orm';
+import { and, countDistinct, eq, gte, inArray, isNull, sql } from 'drizzle-orm';
 import { countBy, maxBy } from 'es-toolkit';
 import type { Database } from '../../db/database';
 import { copiesRead, editions, ownedCopies } from '../../db/tables/catalogue';
-import { libraries } from '../../db/tables/sync';
+import { giveWay } from '../../jobs/giveWay';
 import type { Job } from '../../jobs/scheduler';
 import { MINUTE } from '../../services/clock';
 import { findRecords } from '../../sync/storedRecords';
 import { matchKey, toListing, type Listing } from '../listing';
 import { booksAfter, type StoredBook } from './booksAfter';
+import { changedLibraries } from './changedLibraries';
 import { storeEditions } from './storeEditions';
 
 const READERS_NEEDED = 5;
@@ -90,6 +91,7 @@ async function learnFrom(db: Database, readerId: string, books: StoredBook[]): P
     .groupBy(ownedCopies.isbn, ownedCopies.titleKey)
     .having(gte(countDistinct(ownedCopies.readerId), READERS_NEEDED));
   for (const edition of agreed) {
+    await giveWay();
     const listing = await agreedListing(db, edition);
     if (listing) await storeEditions(db, 'readers', [listing]);
   }
@@ -100,20 +102,15 @@ export const learnEditions: Job = {
   name: 'learn-editions',
   everyMs: 5 * MINUTE,
   async run({ db }) {
-    const read = sql<number>`coalesce(${copiesRead.sequence}, 0)`;
-    const changed = await db
-      .select({ readerId: libraries.readerId, sequence: libraries.sequence, read })
-      .from(libraries)
-      .leftJoin(copiesRead, eq(copiesRead.readerId, libraries.readerId))
-      .where(gt(libraries.sequence, read))
-      .limit(LIBRARIES_A_TURN);
-    for (const { readerId, sequence, read } of changed) {
+    let learnt = 0;
+    for await (const { readerId, sequence, read } of changedLibraries(db)) {
       for await (const books of booksAfter(db, readerId, read))
         await learnFrom(db, readerId, books);
       await db
         .insert(copiesRead)
         .values({ readerId, sequence })
         .onConflictDoUpdate({ target: copiesRead.readerId, set: { sequence } });
+      if (++learnt === LIBRARIES_A_TURN) return;
     }
   },
 };

@@ -1,9 +1,9 @@
-import { setTimeout as rest } from 'node:timers/promises';
 import { and, eq, gt, isNotNull, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { builtOnce } from '../../db/builtOnce';
 import { readers } from '../../db/tables/account';
 import { libraries } from '../../db/tables/sync';
+import { giveWay } from '../../jobs/giveWay';
 import type { Job } from '../../jobs/scheduler';
 import { countSlice } from './countSlice';
 
@@ -11,8 +11,6 @@ const READERS_A_ROUND = 100;
 const SMALL_SERVER_READERS = 500;
 const REQUEST_PATIENCE_MS = 2000;
 const TURN_MS = 5000;
-/** A request takes several turns of the event loop, and should not wait for a slice in each. */
-const REST_MS = 4;
 
 const readersBehind = builtOnce((db) =>
   db
@@ -32,7 +30,11 @@ const readersBehind = builtOnce((db) =>
 );
 
 /** Gives each reader with uncounted changes a slice in turn, until none has any or time is up. */
-async function catchUp({ db, log }: ServerContext, forMs: number, restMs = 0): Promise<void> {
+async function catchUp(
+  { db, log }: ServerContext,
+  forMs: number,
+  betweenSlices?: () => Promise<void>,
+): Promise<void> {
   const deadline = performance.now() + forMs;
   let progressed = false;
   for (let after = ''; ;) {
@@ -46,7 +48,7 @@ async function catchUp({ db, log }: ServerContext, forMs: number, restMs = 0): P
         // One library that cannot be counted must not hold up the rest.
         log.warn({ err }, 'library not counted');
       }
-      if (restMs > 0) await rest(restMs);
+      await betweenSlices?.();
     }
     after = behind.at(-1)?.id ?? '';
     if (after !== '') continue;
@@ -73,5 +75,5 @@ export async function catchUpIfSmall(context: ServerContext): Promise<void> {
 export const countFigures: Job = {
   name: 'count-figures',
   everyMs: TURN_MS,
-  run: (context) => catchUp(context, TURN_MS, REST_MS),
+  run: (context) => catchUp(context, TURN_MS, giveWay),
 };
