@@ -1,11 +1,10 @@
-import { existsSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { readSettings } from '@rafta/web/server/settings/index';
 import type { Client } from '../harness/client';
 import { fromCaller, fromRoot } from '../paths';
 import type { Placement } from '../server/surroundings';
 import { Teardown } from '../teardown';
-import { DEMO_EMAIL, seedDemo } from './seedDemo';
+import { DEMO_EMAIL } from './seedDemo';
+import { seedDemoOnce } from './seedDemoOnce';
 
 const PARENT_CHECK_MS = 250;
 
@@ -37,13 +36,8 @@ function placementFromEnvironment(): Required<Placement> {
 
 async function run(start: Start, teardown: Teardown): Promise<never> {
   const placement = placementFromEnvironment();
+  await seedDemoOnce(placement);
   const rafta = await start(placement, teardown);
-
-  const seeded = join(placement.dataDir, 'demo-seeded');
-  if (!existsSync(seeded)) {
-    await seedDemo(rafta);
-    writeFileSync(seeded, '');
-  }
 
   console.log(`
   Rafta     ${rafta.url}
