@@ -62,6 +62,8 @@ test.describe('a fresh install', () => {
     await press(page, 'Open my library');
 
     await expect(page.getByText('Create your first room').first()).toBeVisible();
+    await page.goBack();
+    await expect(page).toHaveURL('/');
     await page.getByRole('tab', { name: 'Me' }).click();
     await expect(page.getByText('Trial, 7 days left')).toBeVisible();
     await expect(page.getByText(`Işık ${code}`)).toBeVisible();

@@ -29,7 +29,9 @@ function stage(first: keyof Routes, table: Partial<ScreenTable<Routes>>): Stage 
     config,
     getStateFromPath(path, options) {
       const state = getStateFromPath(path, options);
-      const opened = state?.routes[1];
+      // A browser's history still holds the addresses from before a sign-in or a sign-out.
+      if (!state) return isLinkOfAnyStage(path) ? { routes: [{ name: first }] } : undefined;
+      const opened = state.routes[1];
       const tab = opened && screens[opened.name]?.tab;
       if (!tab) return state;
       return { index: 1, routes: [{ name: first, state: { routes: [{ name: tab }] } }, opened] };
@@ -41,6 +43,9 @@ function stage(first: keyof Routes, table: Partial<ScreenTable<Routes>>): Stage 
 const SIGN_IN = stage('Welcome', signInScreens);
 const SIGN_UP = stage('Nickname', signUpScreens);
 const READER = stage('Tabs', { Tabs: { component: TabNavigator, path: '' }, ...readerScreens });
+
+const isLinkOfAnyStage = (path: string): boolean =>
+  [SIGN_IN, SIGN_UP, READER].some(({ linking }) => getStateFromPath(path, linking.config));
 
 export function stageOf({ phase, user }: Session): Stage {
   if (phase !== 'ready') return SIGN_IN;
