@@ -1,6 +1,8 @@
 import { lazy, Suspense, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { View } from 'react-native';
 import type { BarChartPropsType } from 'react-native-gifted-charts';
+import { inert } from '../device/inert';
 
 const Chart = lazy(async () => ({
   default: (await import('react-native-gifted-charts')).BarChart,
@@ -14,7 +16,10 @@ export function BarChart(props: BarChartPropsType): ReactElement {
   return (
     <ErrorBoundary fallback={null}>
       <Suspense>
-        <Chart {...props} />
+        {/* The library lays a button under its bars, even with presses turned off. */}
+        <View {...inert}>
+          <Chart {...props} />
+        </View>
       </Suspense>
     </ErrorBoundary>
   );

@@ -1,0 +1,1 @@
+export const inert: object = { inert: true };
