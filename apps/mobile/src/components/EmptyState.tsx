@@ -32,7 +32,7 @@ export function EmptyState({
     <View style={styles.state}>
       <IconTile icon={icon} size="large" tone={tone} />
       <View style={styles.words}>
-        <Text role="heading" variant="subtitle" align="center">
+        <Text role="heading" aria-level={2} variant="subtitle" align="center">
           {title}
         </Text>
         {message ? (

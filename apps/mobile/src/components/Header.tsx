@@ -21,6 +21,7 @@ export function Header({ title, meta, actions }: Props): ReactElement {
       <View style={styles.row}>
         <Text
           role="heading"
+          aria-level={1}
           variant="header"
           numberOfLines={2}
           maxFontSizeMultiplier={BAR_TITLE_SCALE}

@@ -19,7 +19,7 @@ export function Section({ title, action, style, children }: Props): ReactElement
   return (
     <View style={[styles.section, style]}>
       <View style={styles.top}>
-        <Caption role="heading" style={styles.caption}>
+        <Caption role="heading" aria-level={2} style={styles.caption}>
           {title}
         </Caption>
         {action && (

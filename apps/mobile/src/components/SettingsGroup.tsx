@@ -15,7 +15,11 @@ export function SettingsGroup({ title, note, children }: Props): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.group}>
-      {title ? <Caption role="heading">{title}</Caption> : null}
+      {title ? (
+        <Caption role="heading" aria-level={2}>
+          {title}
+        </Caption>
+      ) : null}
       <View style={styles.frame}>
         <View style={styles.rows}>
           {Children.map(children, (row) => row && <View style={styles.row}>{row}</View>)}

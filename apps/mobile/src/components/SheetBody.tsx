@@ -48,7 +48,13 @@ export function SheetBody({
     >
       {title ? (
         <View style={[styles.top, gutters]}>
-          <Text role="heading" variant="title" numberOfLines={3} style={styles.title}>
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="title"
+            numberOfLines={3}
+            style={styles.title}
+          >
             {title}
           </Text>
           <IconButton icon={X} label={t('close')} onPress={onClose} style={styles.close} />

@@ -35,6 +35,7 @@ export function TopBar({ title, meta, onBack, onClose, actions, children }: Prop
         {title ? (
           <Text
             role="heading"
+            aria-level={1}
             variant="subtitle"
             numberOfLines={2}
             maxFontSizeMultiplier={BAR_TITLE_SCALE}

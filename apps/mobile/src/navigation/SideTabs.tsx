@@ -32,7 +32,7 @@ export function SideTabs({ hidden, selected, onSelect, children }: Props): React
   return (
     <View style={styles.row}>
       {shown && (
-        <View style={[styles.side, clear]}>
+        <View role="navigation" style={[styles.side, clear]}>
           <ScrollView contentContainerStyle={wide ? styles.sidebar : styles.rail}>
             <View style={[styles.brand, wide && styles.brandWide]}>
               <Mark />
@@ -52,7 +52,7 @@ export function SideTabs({ hidden, selected, onSelect, children }: Props): React
           </ScrollView>
         </View>
       )}
-      <View style={styles.content}>
+      <View role="main" style={styles.content}>
         <SafeAreaInsetsContext value={insetsBeside}>{children}</SafeAreaInsetsContext>
       </View>
     </View>

@@ -28,7 +28,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <View style={styles.group}>
             <Caption>{t('welcome.caption')}</Caption>
-            <View style={styles.brand}>
+            <View accessible role="heading" aria-level={1} style={styles.brand}>
               <Mark size={size.swatch} />
               <Wordmark />
             </View>

@@ -41,7 +41,9 @@ export function Sharing({ circle }: { circle: Circle }): ReactElement {
             <Notice message={t('sharing.text')} />
             <ShelfSharing circle={circle} />
             <View>
-              <Caption role="heading">{t('sharing.books')}</Caption>
+              <Caption role="heading" aria-level={2}>
+                {t('sharing.books')}
+              </Caption>
               <ContainerRow
                 create
                 icon={Plus}

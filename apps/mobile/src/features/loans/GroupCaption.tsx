@@ -11,6 +11,7 @@ export function GroupCaption({ group }: { group: LoanGroup }): ReactElement {
   return (
     <Caption
       role="heading"
+      aria-level={2}
       tone={group === 'overdue' ? 'danger' : 'muted'}
       style={{ paddingTop: space.section }}
     >

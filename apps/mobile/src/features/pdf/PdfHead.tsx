@@ -50,7 +50,7 @@ export function PdfHead({
         onPress={() => onShow('bookmarks')}
       />
       <View style={styles.middle}>
-        <Text role="heading" variant="bodyStrong" align="center" numberOfLines={1}>
+        <Text role="heading" aria-level={1} variant="bodyStrong" align="center" numberOfLines={1}>
           {book.title}
         </Text>
         {book.authors.length > 0 && (

@@ -72,7 +72,9 @@ export function ScanTab({ adding }: { adding: Adding }): ReactElement {
         </Text>
       )}
       {books.length > 0 && (
-        <Caption role="heading">{t('scanned', { count: books.length })}</Caption>
+        <Caption role="heading" aria-level={2}>
+          {t('scanned', { count: books.length })}
+        </Caption>
       )}
     </ListHead>
   );

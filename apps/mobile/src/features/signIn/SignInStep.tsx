@@ -17,7 +17,7 @@ export function SignInStep({ title, text, onBack, footer, children }: Props): Re
   return (
     <Screen width="form" header={<TopBar onBack={onBack} />} footer={footer}>
       <View style={styles.words}>
-        <Text role="heading" variant="display">
+        <Text role="heading" aria-level={1} variant="display">
           {title}
         </Text>
         <Text tone="muted">{text}</Text>

@@ -48,7 +48,7 @@ export function YearCard({ kind, year, action, children }: Props): ReactElement 
           style={[styles.picture, { backgroundColor: bottom }]}
         >
           <LinearGradient colors={[top, bottom]} style={StyleSheet.absoluteFill} />
-          <Caption role="heading" tone="default" style={styles.caption}>
+          <Caption role="heading" aria-level={2} tone="default" style={styles.caption}>
             {card}
           </Caption>
           <View style={styles.body}>{children}</View>

@@ -25,6 +25,7 @@ export function BookHero({ book, locked }: BookPartProps): ReactElement {
       <Text
         selectable
         role="heading"
+        aria-level={1}
         variant={book.title.length > LONG_TITLE ? 'title' : 'hero'}
         tone={locked ? 'muted' : 'default'}
       >

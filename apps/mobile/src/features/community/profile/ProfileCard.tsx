@@ -23,7 +23,7 @@ export function ProfileCard({ profile }: { profile: Profile }): ReactElement {
       <View style={styles.identity}>
         <Avatar seed={profile.id} size={size.avatarLarge} />
         <View style={styles.name}>
-          <Text role="heading" variant="title">
+          <Text role="heading" aria-level={2} variant="title">
             {profile.nickname}
           </Text>
           {isMe && <Pill tone="accent" label={t('you')} />}

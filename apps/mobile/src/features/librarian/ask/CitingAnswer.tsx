@@ -20,7 +20,7 @@ export function CitingAnswer({ sent, reply }: Exchange<'ask'>): ReactElement {
 
   return (
     <>
-      <Text role="heading" variant="title">
+      <Text role="heading" aria-level={2} variant="title">
         {sent.question}
       </Text>
       <Text selectable>

@@ -55,7 +55,7 @@ export function RoomList({ width, selectedId, onOpen }: Props): ReactElement {
       )}
       <WishListRow />
       {rooms.length > 0 && (
-        <Caption role="heading" style={styles.caption}>
+        <Caption role="heading" aria-level={2} style={styles.caption}>
           {t('roomsCaption')}
         </Caption>
       )}

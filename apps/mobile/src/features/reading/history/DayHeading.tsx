@@ -21,7 +21,7 @@ export function DayHeading({ logged }: { logged: LoggedDay }): ReactElement {
   return (
     <View style={styles.heading}>
       <View style={styles.line}>
-        <Caption role="heading" style={styles.date}>
+        <Caption role="heading" aria-level={2} style={styles.date}>
           {`${formatDate(date)} · ${formatCalendar(date, 'shortWeekday')}`}
         </Caption>
         <Pill

@@ -31,7 +31,13 @@ export function WalkControls({ name, walking }: { name: string; walking: Walking
       <View style={styles.row}>
         <IconButton icon={X} label={t('walk.leave')} onPress={navigation.goBack} />
         <View style={styles.plate}>
-          <Text role="heading" variant="smallStrong" numberOfLines={1} ellipsizeMode="head">
+          <Text
+            role="heading"
+            aria-level={1}
+            variant="smallStrong"
+            numberOfLines={1}
+            ellipsizeMode="head"
+          >
             {shelf ? shelfPath(places, shelf) : name}
           </Text>
         </View>
