@@ -10,18 +10,19 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useLayout } from '../theme';
+import { useColumn, type ColumnWidth } from './useColumn';
 
 const FRAME_MS = 16;
 
 interface Props {
   /** A Header or TopBar, which stays put while the content scrolls. */
   header?: ReactNode;
-  /** Stays at the foot, above the keyboard. */
+  /** Stays in view, above the keyboard: at the foot, or on a tablet right under a short page. */
   footer?: ReactNode;
   /** Turn off where the content is a list that scrolls by itself. */
   scroll?: boolean;
-  /** How wide it grows on a tablet: `readable` where the screen scrolls, else `full`. */
-  width?: 'form' | 'readable' | 'full';
+  /** How wide its content grows on a tablet: `readable` where the screen scrolls, else `full`. */
+  width?: ColumnWidth;
   /** Lets a picture run under the status bar. */
   bleedTop?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
@@ -54,7 +55,8 @@ export function Screen({
     paddingLeft: inTabs && sizeClass !== 'compact' ? 0 : insets.left,
     paddingRight: insets.right,
   };
-  const column = [styles.column, width !== 'full' && styles[width]];
+  const column = useColumn(width);
+  const hugs = sizeClass !== 'compact' && scroll && Boolean(footer);
   const gutters = { paddingHorizontal: gutter };
   const content = [column, scroll && [styles.padded, gutters], contentStyle];
 
@@ -71,33 +73,35 @@ export function Screen({
         keyboardVerticalOffset={windowOffset}
         style={styles.fill}
       >
-        {header ? <View style={column}>{header}</View> : null}
-        {scroll ? (
-          <ScrollView
-            onScroll={onScroll}
-            scrollEventThrottle={onScroll && FRAME_MS}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.grow, content]}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[styles.fill, content]}>{children}</View>
-        )}
-        {footer ? <View style={[column, styles.footer, gutters]}>{footer}</View> : null}
+        {header}
+        <View style={[styles.fill, hugs && width === 'form' && styles.centred]}>
+          {scroll ? (
+            <ScrollView
+              onScroll={onScroll}
+              scrollEventThrottle={onScroll && FRAME_MS}
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              style={hugs && styles.hugging}
+              contentContainerStyle={[styles.grow, content]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.fill, content]}>{children}</View>
+          )}
+          {footer ? <View style={[column, styles.footer, gutters]}>{footer}</View> : null}
+        </View>
       </KeyboardAvoidingView>
     </View>
   );
 }
 
-const useStyles = makeStyles(({ colors, size, space }) => ({
+const useStyles = makeStyles(({ colors, space }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
-  column: { width: '100%', alignSelf: 'center' },
-  form: { maxWidth: size.form },
-  readable: { maxWidth: size.readable },
+  hugging: { flexGrow: 0 },
+  centred: { justifyContent: 'center' },
   padded: { gap: space.section, paddingTop: space.sm, paddingBottom: space.xxl },
   footer: { gap: space.sm, paddingTop: space.md, paddingBottom: space.lg },
 }));

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Column, Columns } from '../components/Columns';
 import { SettingsGroup } from '../components/SettingsGroup';
 import { AboutBook } from '../features/books/detail/AboutBook';
 import { BookFigures } from '../features/books/detail/BookFigures';
@@ -32,20 +33,26 @@ export function BookScreen({ navigation, route }: ScreenProps<'Book'>): ReactEle
   return (
     <BookFrame key={bookId} title={book.title} actions={<BookMenu {...part} onMove={askShelf} />}>
       <BookHero {...part} />
-      <BookLoan {...part} />
-      <BookProgress book={book} />
-      <BookMainAction {...part} />
-      <BookFigures book={book} />
-      <BookPlace {...part} onMove={askShelf} />
-      <SettingsGroup>
-        <AddQuoteItem {...part} />
-        <PdfItem {...part} />
-        <SummaryItem {...part} />
-        <LendItem {...part} />
-        <ShowInRoomItem {...part} />
-      </SettingsGroup>
-      <BookTabs {...part} />
-      <AboutBook {...part} />
+      <Columns>
+        <Column>
+          <BookLoan {...part} />
+          <BookProgress book={book} />
+          <BookMainAction {...part} />
+          <BookFigures book={book} />
+          <BookPlace {...part} onMove={askShelf} />
+          <SettingsGroup>
+            <AddQuoteItem {...part} />
+            <PdfItem {...part} />
+            <SummaryItem {...part} />
+            <LendItem {...part} />
+            <ShowInRoomItem {...part} />
+          </SettingsGroup>
+        </Column>
+        <Column>
+          <BookTabs {...part} />
+          <AboutBook {...part} />
+        </Column>
+      </Columns>
       <MoveBookSheet
         book={book}
         visible={ask === 'shelf'}

@@ -17,6 +17,7 @@ export function CircleScreen({ route }: ScreenProps<'Circle'>): ReactElement {
   return (
     <PeopleScreen
       scroll={false}
+      width="full"
       title={known ? nameOf(known) : t('title')}
       meta={known && t('members', { count: known.members.length })}
       actions={known && <CircleMenu circle={known} />}

@@ -43,7 +43,7 @@ export function CommunityScreen(): ReactElement {
     />
   );
   return (
-    <Screen scroll={false} width="readable" header={header}>
+    <Screen scroll={false} header={header}>
       <Gutters>
         <UnderlineTabs
           options={PAGE_NAMES.map((value) => ({ value, label: t(`tabs.${value}`) }))}

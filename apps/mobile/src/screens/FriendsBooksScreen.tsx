@@ -6,7 +6,7 @@ import { PeopleScreen } from '../features/community/PeopleScreen';
 export function FriendsBooksScreen(): ReactElement {
   const { t } = useTranslation('circles');
   return (
-    <PeopleScreen scroll={false} title={t('books.friends')}>
+    <PeopleScreen scroll={false} width="full" title={t('books.friends')}>
       <SharedBookList />
     </PeopleScreen>
   );

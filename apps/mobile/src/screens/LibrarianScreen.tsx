@@ -12,7 +12,7 @@ import { WhenAvailable } from '../features/librarian/WhenAvailable';
 export function LibrarianScreen(): ReactElement {
   const { t } = useTranslation(['librarian', 'shell']);
   return (
-    <Screen header={<Header title={t('shell:tabs.Librarian')} />}>
+    <Screen width="full" header={<Header title={t('shell:tabs.Librarian')} />}>
       <WhenAvailable librarian={useLibrarian()}>
         {(quota) => (
           <>

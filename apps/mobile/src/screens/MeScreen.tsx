@@ -2,6 +2,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Column, Columns } from '../components/Columns';
 import { Header } from '../components/Header';
 import { Screen } from '../components/Screen';
 import { SettingsGroup } from '../components/SettingsGroup';
@@ -22,35 +23,41 @@ export function MeScreen(): ReactElement {
   const { t } = useTranslation(['account', 'shell', 'settings', 'rules']);
   const { navigate } = useNavigation();
   return (
-    <Screen header={<Header title={t('shell:tabs.Me')} />}>
+    <Screen width="full" header={<Header title={t('shell:tabs.Me')} />}>
       <AccountCard />
-      <SettingsGroup title={t('groups.plan')}>
-        <PlanItem />
-      </SettingsGroup>
-      <ReadingGroup />
-      <PeopleGroup />
-      <SettingsGroup title={t('groups.library')}>
-        <SyncRow />
-        <TransferItems />
-      </SettingsGroup>
-      <SettingsGroup title={t('groups.app')}>
-        <SettingsItem
-          icon={Settings}
-          label={t('settings:title')}
-          onPress={() => navigate('Settings')}
-        />
-        <SettingsItem
-          icon={Scale}
-          label={t('rules:title')}
-          onPress={() => navigate('CommunityRules')}
-        />
-        <LegalItems />
-      </SettingsGroup>
-      <SettingsGroup title={t('groups.account')}>
-        <AccountItems />
-        <RemoveFromDeviceItem />
-        <SignOutItem />
-      </SettingsGroup>
+      <Columns>
+        <Column>
+          <SettingsGroup title={t('groups.plan')}>
+            <PlanItem />
+          </SettingsGroup>
+          <ReadingGroup />
+          <PeopleGroup />
+        </Column>
+        <Column>
+          <SettingsGroup title={t('groups.library')}>
+            <SyncRow />
+            <TransferItems />
+          </SettingsGroup>
+          <SettingsGroup title={t('groups.app')}>
+            <SettingsItem
+              icon={Settings}
+              label={t('settings:title')}
+              onPress={() => navigate('Settings')}
+            />
+            <SettingsItem
+              icon={Scale}
+              label={t('rules:title')}
+              onPress={() => navigate('CommunityRules')}
+            />
+            <LegalItems />
+          </SettingsGroup>
+          <SettingsGroup title={t('groups.account')}>
+            <AccountItems />
+            <RemoveFromDeviceItem />
+            <SignOutItem />
+          </SettingsGroup>
+        </Column>
+      </Columns>
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
+import { space } from '@rafta/tokens';
 import Plus from 'lucide-react-native/icons/plus';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
 import { SearchField } from '../components/SearchField';
@@ -13,14 +14,13 @@ import { useAddPassage } from '../features/writing/useAddPassage';
 import { usePassages } from '../features/writing/usePassages';
 import type { ScreenProps } from '../routes';
 import { useRow } from '../state/records';
-import { useLayout, useTheme } from '../theme';
+import { useLayout } from '../theme';
 
 const KINDS = ['quote', 'note'] as const;
 
 export function QuotesScreen({ navigation, route }: ScreenProps<'Quotes'>): ReactElement {
   const { t } = useTranslation('writing');
-  const { space } = useTheme();
-  const { gutter } = useLayout();
+  const { fitsTwoColumns, gutter } = useLayout();
   const entity = route.params?.entity === 'note' ? 'note' : 'quote';
   const book = useRow('book', route.params?.bookId);
   const [typed, setTyped] = useState('');
@@ -33,7 +33,6 @@ export function QuotesScreen({ navigation, route }: ScreenProps<'Quotes'>): Reac
   return (
     <Screen
       scroll={false}
-      width="readable"
       header={
         <TopBar
           title={book?.title ?? t(`${entity}.tab`)}
@@ -45,13 +44,23 @@ export function QuotesScreen({ navigation, route }: ScreenProps<'Quotes'>): Reac
         />
       }
     >
-      <View style={{ gap: space.md, paddingHorizontal: gutter, paddingBottom: space.md }}>
-        <Segmented
-          options={KINDS.map((value) => ({ value, label: t(`${value}.tab`) }))}
-          value={entity}
-          onChange={(chosen) => navigation.setParams({ entity: chosen })}
-        />
-        <SearchField label={t(`${entity}.search`)} value={typed} onChangeText={setTyped} />
+      <View
+        style={[
+          styles.filters,
+          fitsTwoColumns && styles.row,
+          { paddingHorizontal: gutter, columnGap: gutter },
+        ]}
+      >
+        <View style={fitsTwoColumns && styles.share}>
+          <Segmented
+            options={KINDS.map((value) => ({ value, label: t(`${value}.tab`) }))}
+            value={entity}
+            onChange={(chosen) => navigation.setParams({ entity: chosen })}
+          />
+        </View>
+        <View style={fitsTwoColumns && styles.share}>
+          <SearchField label={t(`${entity}.search`)} value={typed} onChangeText={setTyped} />
+        </View>
       </View>
       <PassageList {...passages} entity={entity} query={query} withBook={!book} onAdd={add} />
       <BookPickerSheet
@@ -65,3 +74,9 @@ export function QuotesScreen({ navigation, route }: ScreenProps<'Quotes'>): Reac
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  filters: { rowGap: space.md, paddingBottom: space.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  share: { flex: 1 },
+});

@@ -6,7 +6,7 @@ import { ReaderList } from '../features/community/ReaderList';
 export function ReadersScreen(): ReactElement {
   const { t } = useTranslation('community');
   return (
-    <PeopleScreen scroll={false} title={t('tabs.readers')}>
+    <PeopleScreen scroll={false} width="full" title={t('tabs.readers')}>
       <ReaderList />
     </PeopleScreen>
   );

@@ -13,7 +13,6 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElemen
   return (
     <Screen
       scroll={false}
-      width="readable"
       header={
         <TopBar onBack={navigation.goBack}>
           <SearchField autoFocus label={t('search.label')} value={typed} onChangeText={setTyped} />

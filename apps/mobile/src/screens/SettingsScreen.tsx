@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Column, Columns } from '../components/Columns';
 import { Screen } from '../components/Screen';
 import { TopBar } from '../components/TopBar';
 import { AppearanceGroup } from '../features/settings/AppearanceGroup';
@@ -13,13 +14,19 @@ import { RequestsGroup } from '../features/community/RequestsGroup';
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation('settings');
   return (
-    <Screen header={<TopBar title={t('title')} onBack={navigation.goBack} />}>
-      <AppearanceGroup />
-      <LanguageGroup />
-      <SoundsGroup />
-      <ReminderGroup />
-      <LockScreenGroup />
-      <RequestsGroup />
+    <Screen width="full" header={<TopBar title={t('title')} onBack={navigation.goBack} />}>
+      <Columns>
+        <Column>
+          <AppearanceGroup />
+          <LanguageGroup />
+        </Column>
+        <Column>
+          <SoundsGroup />
+          <ReminderGroup />
+          <LockScreenGroup />
+          <RequestsGroup />
+        </Column>
+      </Columns>
     </Screen>
   );
 }

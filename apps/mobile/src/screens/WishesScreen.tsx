@@ -7,8 +7,8 @@ import { EmptyState } from '../components/EmptyState';
 import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
 import { TopBar } from '../components/TopBar';
-import { BookList } from '../features/books/BookList';
 import { BooksSkeleton } from '../features/books/BooksSkeleton';
+import { SpreadList } from '../features/books/SpreadList';
 import { NewWishSheet } from '../features/wishes/NewWishSheet';
 import { WishMenu } from '../features/wishes/WishMenu';
 import { WishRow } from '../features/wishes/WishRow';
@@ -43,11 +43,11 @@ export function WishesScreen({ navigation }: ScreenProps<'Wishes'>): ReactElemen
   );
   return (
     <>
-      <Screen header={header} scroll={loaded && wishes.length === 0} width="readable">
+      <Screen header={header} scroll={loaded && wishes.length === 0}>
         {loaded && wishes.length === 0 ? (
           empty
         ) : (
-          <BookList
+          <SpreadList
             subject={wishes[0]?.id}
             data={wishes}
             keyExtractor={({ id }) => id}

@@ -1,4 +1,4 @@
-import { sizeClasses, sizeClassOf, type SizeClass } from '@rafta/tokens';
+import { size, sizeClasses, sizeClassOf, type SizeClass } from '@rafta/tokens';
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
@@ -11,6 +11,8 @@ interface Layout {
   navigationWidth: number;
   /** What the rail or sidebar leaves of the window, gutters included. */
   contentWidth: number;
+  /** Each half of the content would be as wide as a phone's. */
+  fitsTwoColumns: boolean;
   width: number;
   height: number;
 }
@@ -20,10 +22,12 @@ export function useLayout(): Layout {
   return useMemo(() => {
     const sizeClass = sizeClassOf(width);
     const measures = sizeClasses[sizeClass];
+    const contentWidth = width - measures.navigationWidth;
     return {
       ...measures,
       sizeClass,
-      contentWidth: width - measures.navigationWidth,
+      contentWidth,
+      fitsTwoColumns: contentWidth > size.readable,
       width,
       height,
     };

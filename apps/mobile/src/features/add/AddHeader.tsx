@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Segmented } from '../../components/Segmented';
 import { TopBar } from '../../components/TopBar';
+import { useColumn } from '../../components/useColumn';
 import { useNavigation } from '../../routes';
 import { ADD_TABS } from '../../routes/books';
 import { useLayout, useTheme } from '../../theme';
@@ -13,10 +14,11 @@ export function AddHeader({ adding }: { adding: Adding }): ReactElement {
   const navigation = useNavigation();
   const { gutter } = useLayout();
   const { space } = useTheme();
+  const column = useColumn('readable');
   return (
     <>
       <TopBar title={t('library:addBook')} onClose={navigation.goBack} />
-      <View style={{ paddingHorizontal: gutter, paddingBottom: space.xs }}>
+      <View style={[column, { paddingHorizontal: gutter, paddingBottom: space.xs }]}>
         <Segmented
           label={t('ways')}
           options={ADD_TABS.map((value) => ({ value, label: t(`tab.${value}`) }))}

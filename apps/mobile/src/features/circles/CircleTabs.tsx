@@ -2,11 +2,10 @@ import type { Circle } from '@rafta/types/endpoints/circles';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { Gutters } from '../../components/Gutters';
+import { ListAction } from '../../components/ListAction';
 import { UnderlineTabs } from '../../components/UnderlineTabs';
 import { useNavigation } from '../../routes';
-import { useTheme } from '../../theme';
 import { CircleLoans } from './CircleLoans';
 import { CircleMembers } from './CircleMembers';
 import { SharedBookList } from './SharedBookList';
@@ -16,7 +15,6 @@ const TABS = ['books', 'loans', 'members'] as const;
 export function CircleTabs({ circle }: { circle: Circle }): ReactElement {
   const { t } = useTranslation('circles');
   const { navigate } = useNavigation();
-  const { space } = useTheme();
   const circleId = circle.id;
   // Alone in a circle, the next thing to do is to invite someone.
   const [tab, setTab] = useState<(typeof TABS)[number]>(
@@ -34,15 +32,12 @@ export function CircleTabs({ circle }: { circle: Circle }): ReactElement {
       {tab === 'books' && <SharedBookList circleId={circleId} />}
       {tab === 'loans' && <CircleLoans circleId={circleId} />}
       {tab === 'members' && <CircleMembers circle={circle} />}
-      <Gutters>
-        <Button
-          variant={tab === 'books' ? 'solid' : 'muted'}
-          icon={LibraryBig}
-          label={t('sharing.action')}
-          style={{ marginVertical: space.md }}
-          onPress={() => navigate('CircleSharing', { circleId })}
-        />
-      </Gutters>
+      <ListAction
+        variant={tab === 'books' ? 'solid' : 'muted'}
+        icon={LibraryBig}
+        label={t('sharing.action')}
+        onPress={() => navigate('CircleSharing', { circleId })}
+      />
     </>
   );
 }

@@ -5,7 +5,7 @@ import { useNavigation } from '../../routes';
 import { RulesButton } from './RulesButton';
 
 type Props = Pick<ComponentProps<typeof TopBar>, 'title' | 'meta' | 'actions'> &
-  Pick<ComponentProps<typeof Screen>, 'scroll' | 'footer' | 'children'>;
+  Pick<ComponentProps<typeof Screen>, 'scroll' | 'width' | 'footer' | 'children'>;
 
 /** A screen on which other readers appear, so the community rules are always in its bar. */
 export function PeopleScreen({ title, meta, actions, ...screen }: Props): ReactElement {

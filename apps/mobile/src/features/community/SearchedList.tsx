@@ -5,8 +5,8 @@ import { SearchField } from '../../components/SearchField';
 import { TabPage } from '../../components/TabPage';
 import { useTypingPause } from '../../components/useTypingPause';
 import { useLayout, useTheme } from '../../theme';
-import { BookList } from '../books/BookList';
 import { BooksSkeleton } from '../books/BooksSkeleton';
+import { SpreadList } from '../books/SpreadList';
 import { RequestFailed } from '../network/RequestFailed';
 
 interface Props<Page, Item> {
@@ -52,7 +52,7 @@ export function SearchedList<Page, Item>(props: Props<Page, Item>): ReactElement
       {items.length === 0 ? (
         <TabPage>{failure || (awaited ? <BooksSkeleton /> : empty)}</TabPage>
       ) : (
-        <BookList
+        <SpreadList
           data={items}
           subject={searched}
           keyExtractor={keyOf}

@@ -10,8 +10,8 @@ import { Screen } from '../../components/Screen';
 import { useIsLocked } from '../../state/plan';
 import { useLibraryValue } from '../../state/records';
 import { useAddBook } from '../add/useAddBook';
-import { BookList } from '../books/BookList';
 import { BookRow } from '../books/BookRow';
+import { SpreadList } from '../books/SpreadList';
 import { MoveActions } from './selection/MoveActions';
 import { SelectingTopBar } from './selection/SelectingTopBar';
 import { useSelection } from './selection/useSelection';
@@ -55,7 +55,7 @@ export function ShelfBookList({ shelfId, title, within, options }: Props): React
       scroll={false}
     >
       {books.length > 0 ? (
-        <BookList
+        <SpreadList
           data={books}
           extraData={selection.ids}
           keyExtractor={({ id }) => id}

@@ -2,10 +2,8 @@ import type { Book } from '@rafta/types';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Gutters } from '../../components/Gutters';
+import { ListAction } from '../../components/ListAction';
 import { useIsLocked } from '../../state/plan';
-import { useTheme } from '../../theme';
 import { BookPickerSheet } from '../books/BookPickerSheet';
 import { useLentIds } from '../library/useLentIds';
 import { LendSheet } from './LendSheet';
@@ -13,20 +11,14 @@ import { LendSheet } from './LendSheet';
 /** Picks a book, then lends it. */
 export function LendAnyBook(): ReactElement {
   const { t } = useTranslation('loans');
-  const { space } = useTheme();
   const lentIds = useLentIds();
   const isLocked = useIsLocked();
   const [step, setStep] = useState<'pick' | 'lend'>();
   const [book, setBook] = useState<Book>();
   const close = (): void => setStep(undefined);
   return (
-    <Gutters>
-      <Button
-        icon={Plus}
-        label={t('form.lendBook')}
-        style={{ marginVertical: space.md }}
-        onPress={() => setStep('pick')}
-      />
+    <>
+      <ListAction icon={Plus} label={t('form.lendBook')} onPress={() => setStep('pick')} />
       <BookPickerSheet
         visible={step === 'pick'}
         offers={({ id }) => !lentIds.has(id) && !isLocked(id)}
@@ -37,6 +29,6 @@ export function LendAnyBook(): ReactElement {
         }}
       />
       {book && <LendSheet book={book} visible={step === 'lend'} onClose={close} />}
-    </Gutters>
+    </>
   );
 }

@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { Skeleton } from '../../components/Skeleton';
 import { useTheme } from '../../theme';
-import { BookList } from '../books/BookList';
+import { SpreadList } from '../books/SpreadList';
 import { PassageCard } from './PassageCard';
 import type { Passages } from './usePassages';
 
@@ -47,7 +47,8 @@ export function PassageList(props: Props): ReactElement {
   const { entity, query, shown, withBook } = props;
   const { space } = useTheme();
   return (
-    <BookList
+    <SpreadList
+      masonry
       subject={entity + query}
       data={shown}
       keyExtractor={({ id }) => id}

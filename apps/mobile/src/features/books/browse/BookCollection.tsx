@@ -6,6 +6,7 @@ import type { Selection } from '../../library/selection/useSelection';
 import { BookList } from '../BookList';
 import { BookRow, type BookItemProps } from '../BookRow';
 import { BooksSkeleton } from '../BooksSkeleton';
+import { SpreadList } from '../SpreadList';
 import { BookTile } from './BookTile';
 import { useBookView } from './bookView';
 import { NoBooks } from './NoBooks';
@@ -33,8 +34,9 @@ export function BookCollection({ books, selection }: Props): ReactElement {
     onPress: () => selection.press(book),
     onLongPress: () => selection.toggle(book),
   });
+  const List = inGrid ? BookList : SpreadList;
   return (
-    <BookList
+    <List
       key={view.layout}
       data={books}
       subject={JSON.stringify(view)}

@@ -29,6 +29,17 @@ export function BookFrame({ title, actions, children }: Props): ReactElement {
     outputRange: [0, 1],
     extrapolate: 'clamp',
   });
+  const bar = (
+    <TopBar onBack={navigation.goBack} actions={actions}>
+      {hasLeftTop && (
+        <Animated.View aria-hidden style={{ opacity }}>
+          <Text variant="subtitle" numberOfLines={1} maxFontSizeMultiplier={BAR_TITLE_SCALE}>
+            {title}
+          </Text>
+        </Animated.View>
+      )}
+    </TopBar>
+  );
   return (
     <View style={styles.fill}>
       {floats && (
@@ -39,20 +50,13 @@ export function BookFrame({ title, actions, children }: Props): ReactElement {
             colors={[colors.background, translucent(colors.background, 0)]}
             style={{ height: top }}
           />
-          <TopBar onBack={navigation.goBack} actions={actions}>
-            {hasLeftTop && (
-              <Animated.View aria-hidden style={{ opacity }}>
-                <Text variant="subtitle" numberOfLines={1} maxFontSizeMultiplier={BAR_TITLE_SCALE}>
-                  {title}
-                </Text>
-              </Animated.View>
-            )}
-          </TopBar>
+          {bar}
         </View>
       )}
       <Screen
+        width="full"
         bleedTop={floats}
-        header={!floats && <TopBar onBack={navigation.goBack} actions={actions} />}
+        header={!floats && bar}
         onScroll={({ nativeEvent: { contentOffset } }) => {
           scrolled.setValue(contentOffset.y);
           setHasLeftTop(contentOffset.y > 0);

@@ -3,6 +3,7 @@ import type { CommunityStats } from '@rafta/types/endpoints/community';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Column, Columns } from '../../../components/Columns';
 import { EmptyState } from '../../../components/EmptyState';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
@@ -29,16 +30,22 @@ export function Overview({ stats }: { stats: CommunityStats }): ReactElement {
   return (
     <>
       <MonthFigures stats={stats} />
-      {stats.topAuthors.length > 0 && (
-        <Section title={t('stats.authors')}>
-          <AuthorChart authors={stats.topAuthors} />
-        </Section>
-      )}
-      {stats.topTopics.length > 0 && (
-        <Section title={t('stats.topics')}>
-          <TopicChart topics={stats.topTopics} />
-        </Section>
-      )}
+      <Columns>
+        {stats.topAuthors.length > 0 && (
+          <Column>
+            <Section title={t('stats.authors')}>
+              <AuthorChart authors={stats.topAuthors} />
+            </Section>
+          </Column>
+        )}
+        {stats.topTopics.length > 0 && (
+          <Column>
+            <Section title={t('stats.topics')}>
+              <TopicChart topics={stats.topTopics} />
+            </Section>
+          </Column>
+        )}
+      </Columns>
       <Text variant="small" tone="muted">
         {t('stats.note', { count })}
       </Text>

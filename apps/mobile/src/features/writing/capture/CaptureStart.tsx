@@ -34,7 +34,7 @@ export function CaptureStart({ header, step, onPhoto, onType }: Props): ReactEle
     </>
   );
   return (
-    <Screen header={header} footer={ways}>
+    <Screen width="form" header={header} footer={ways}>
       <EmptyState
         icon={ScanText}
         tone={TONES[step]}
