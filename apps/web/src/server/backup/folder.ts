@@ -40,7 +40,12 @@ export const dailyBackup = (stopping?: AbortSignal): Job => ({
     const names = await readdir(folder);
     if (!names.some((name) => dayOf(name) === daysAgo(0) && name.endsWith(`Z${EXTENSION}`))) {
       const file = await newBackupFile(context);
-      await writeBackup(context, file, stopping);
+      try {
+        await writeBackup(context, file, stopping);
+      } catch (error) {
+        if (stopping?.aborted) return log.info('backup interrupted');
+        throw error;
+      }
       log.info({ file }, 'backed up');
     }
 

@@ -1,5 +1,6 @@
 import type { Person } from '@rafta/types';
 import { and, eq, isNotNull, sql, type Column, type SQL } from 'drizzle-orm';
+import { builtOnce } from '../db/builtOnce';
 import type { Queries } from '../db/database';
 import { readers, type Reader } from '../db/tables/account';
 import { suspensions } from '../db/tables/moderation';
@@ -38,10 +39,16 @@ export async function findVisible(
   return found;
 }
 
-export async function isSuspended(db: Queries, readerId: string): Promise<boolean> {
-  const found = await db.select().from(suspensions).where(eq(suspensions.readerId, readerId));
-  return found.length > 0;
-}
+const suspensionOf = builtOnce((db) =>
+  db
+    .select()
+    .from(suspensions)
+    .where(eq(suspensions.readerId, sql.placeholder('readerId')))
+    .prepare('suspension_of'),
+);
+
+export const isSuspended = async (db: Queries, readerId: string): Promise<boolean> =>
+  (await suspensionOf(db).execute({ readerId })).length > 0;
 
 export async function refuseSuspended(db: Queries, reader: Reader): Promise<void> {
   if (await isSuspended(db, reader.id)) {
