@@ -1,6 +1,8 @@
 // Expo's own fetch needs streams that only Expo's bundler supplies, so the app keeps React Native's.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
+const reactCompiler = require('./react-compiler.json');
+
 const INLINED = ['RAFTA_SERVER_URL', 'EXPO_PUBLIC_USE_RN_FETCH'];
 
 module.exports = (api) => {
@@ -11,6 +13,9 @@ module.exports = (api) => {
   return {
     // Expo's preset adds the worklets plugin, and unlike React Native's own it can compile three.
     presets: ['babel-preset-expo'],
-    plugins: [['transform-inline-environment-variables', { include: INLINED }]],
+    plugins: [
+      ['babel-plugin-react-compiler', reactCompiler],
+      ['transform-inline-environment-variables', { include: INLINED }],
+    ],
   };
 };

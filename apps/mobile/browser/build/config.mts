@@ -18,7 +18,7 @@ export const browserBuild = ({ entry, outDir }: BrowserBuild): UserConfig => ({
   root,
   cacheDir: join(cacheDir, 'vite'),
   resolve: { alias: { '/entry': entry } },
-  plugins: [reactNativeWeb(join(cacheDir, 'worklets')), react(), engines(), serviceWorker()],
+  plugins: [reactNativeWeb(join(cacheDir, 'babel')), react(), engines(), serviceWorker()],
   build: {
     outDir,
     emptyOutDir: true,

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import type { Plugin, UserConfig } from 'vite';
-import { worklets } from './worklets.mjs';
+import { babel } from './babel.mjs';
 
 const extensions = ['.web', ''].flatMap((twin) =>
   ['.tsx', '.ts', '.mjs', '.js', '.json'].map((kind) => twin + kind),
@@ -37,10 +37,10 @@ export function reactNativeWeb(cacheDir: string): Plugin[] {
           ...leniency,
           resolve: { extensions },
           transform: { define },
-          plugins: [worklets(cacheDir)],
+          plugins: [babel(cacheDir)],
         },
       },
     };
   };
-  return [{ name: 'rafta:react-native-web', config }, worklets(cacheDir)];
+  return [{ name: 'rafta:react-native-web', config }, babel(cacheDir)];
 }

@@ -14,7 +14,23 @@ const OWN_SOURCE = /^(?!.*node_modules).*\.tsx?$/;
 const HOLDS_WORKLETS =
   /['"]worklet['"]|\b(useAnimated\w+|useDerivedValue|useFrameCallback|use\w*Gesture|with(Timing|Spring|Decay|Repeat|Callback)|(run|schedule)On(UI|Runtime)\w*)\b|\bGesture\./;
 
-async function compile(code: string, filename: string): Promise<string> {
+const PLUGINS = [
+  {
+    name: 'babel-plugin-react-compiler',
+    options: require('../../react-compiler.json') as object,
+    neededBy: /'use memo'/,
+  },
+  {
+    name: 'react-native-worklets/plugin',
+    options: { omitNativeOnlyData: true },
+    neededBy: HOLDS_WORKLETS,
+  },
+].map((plugin) => ({
+  ...plugin,
+  version: (require(`${plugin.name.split('/')[0]}/package.json`) as { version: string }).version,
+}));
+
+async function compile(code: string, filename: string, plugins: typeof PLUGINS): Promise<string> {
   const { transformAsync } = await import('@babel/core');
   const result = await transformAsync(code, {
     filename,
@@ -23,32 +39,34 @@ async function compile(code: string, filename: string): Promise<string> {
     envName: 'production',
     cwd: join(import.meta.dirname, '../..'),
     parserOpts: { plugins: filename.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'] },
-    plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
+    plugins: plugins.map(({ name, options }) => [name, options]),
   });
   return result?.code ?? code;
 }
 
 /**
- * Reanimated learns what an animation depends on from its Babel plugin, and Vite runs no Babel.
+ * Reanimated and the React Compiler work through Babel plugins, and Vite runs no Babel.
  * The pass is slow, so each result is kept on disk under a hash of all that went into it.
  */
-export function worklets(cacheDir: string): Plugin {
-  const { version } = require('react-native-worklets/package.json') as { version: string };
+export function babel(cacheDir: string): Plugin {
   return {
-    name: 'rafta:worklets',
+    name: 'rafta:babel',
     enforce: 'pre',
     buildStart(): void {
       mkdirSync(cacheDir, { recursive: true });
     },
     transform: {
-      filter: { id: [ANIMATED_LIBRARY, OWN_SOURCE], code: HOLDS_WORKLETS },
+      filter: { id: [ANIMATED_LIBRARY, OWN_SOURCE], code: PLUGINS.map(({ neededBy }) => neededBy) },
       async handler(code, id): Promise<{ code: string; map: null }> {
-        const key = createHash('sha1').update([version, id, code].join('\0')).digest('hex');
+        const plugins = PLUGINS.filter(({ neededBy }) => neededBy.test(code));
+        const key = createHash('sha1')
+          .update(JSON.stringify([plugins, id, code]))
+          .digest('hex');
         const cached = join(cacheDir, key);
         if (!existsSync(cached)) {
           // Renamed into place, so that a build running beside this one never reads half a file.
           const draft = join(cacheDir, randomUUID());
-          writeFileSync(draft, await compile(code, id));
+          writeFileSync(draft, await compile(code, id, plugins));
           renameSync(draft, cached);
         }
         return { code: readFileSync(cached, 'utf8'), map: null };
