@@ -1,8 +1,7 @@
 import { MemoryLibrary, type Library, type RowUpdate } from '@rafta/logic/sync';
 import type { Entity, Row } from '@rafta/types';
-import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useSyncExternalStore } from 'react';
 import { activeReplica, onReplicaChange } from './activeReplica';
+import { useValueInSight } from './useValueInSight';
 
 const SIGNED_OUT = new MemoryLibrary();
 const memory = (): MemoryLibrary => activeReplica()?.library ?? SIGNED_OUT;
@@ -14,27 +13,9 @@ export const onRowUpdates = (listener: (updates: RowUpdate[]) => void): (() => v
     if (updates.length > 0) listener(updates);
   });
 
-/**
- * A value read from the library, which must keep its identity while nothing changes. A screen that
- * is out of sight catches up when it returns, so it costs an edit nothing.
- */
-export function useLibraryValue<Value>(read: (library: Library) => Value): Value {
-  const navigation = useContext(NavigationContext);
-  const subscribe = useCallback(
-    (notify: () => void) => {
-      const stopFocus = navigation?.addListener('focus', notify);
-      const stopChanges = onReplicaChange(() => {
-        if (navigation?.isFocused() ?? true) notify();
-      });
-      return () => {
-        stopFocus?.();
-        stopChanges();
-      };
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => read(memory()));
-}
+/** A value read from the library, which must keep its identity while nothing changes. */
+export const useLibraryValue = <Value>(read: (library: Library) => Value): Value =>
+  useValueInSight(onReplicaChange, () => read(memory()));
 
 export const useRow = <E extends Entity>(entity: E, id?: string | null): Row<E> | undefined =>
   useLibraryValue((library) => (id ? library.row(entity, id) : undefined));

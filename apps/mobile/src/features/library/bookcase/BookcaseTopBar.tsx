@@ -19,6 +19,7 @@ interface Props {
 }
 
 export function BookcaseTopBar({ bookcase, selection, onMenu }: Props): ReactElement {
+  'use memo';
   const { id: bookcaseId, name } = bookcase;
   const { t } = useTranslation('library');
   const navigation = useNavigation();

@@ -29,8 +29,12 @@ export const DrawnShelf = memo(function DrawnShelf(props: Props): ReactElement {
   const { t } = useTranslation('library');
   const styles = useStyles();
   const name = shelfName(t, shelf, props.row + 1);
-  const holdsTouch = useStore(props.drag.store, ({ lift }) => lift?.origin.shelfId === shelf.id);
-  if (!inView && !holdsTouch) return <View style={styles.shelf} />;
+  // A shelf that is scrolled away stays while it holds the touch.
+  const drawn = useStore(
+    props.drag.store,
+    ({ lift }) => inView || lift?.origin.shelfId === shelf.id,
+  );
+  if (!drawn) return <View style={styles.shelf} />;
   return (
     <View style={styles.shelf}>
       <View style={styles.floor} />

@@ -28,6 +28,7 @@ interface Props extends RowProps {
 
 /** The Unplaced books, under the bookcase. Folded, it is a strip that still takes drops. */
 export const Tray = memo(function Tray(props: Props): ReactElement {
+  'use memo';
   const { height, open, onToggle, ...row } = props;
   const { t } = useTranslation('library');
   const { size } = useTheme();

@@ -1,4 +1,4 @@
-import { spineOf } from '@rafta/logic/shelving';
+import { spineOf, type BoardRow } from '@rafta/logic/shelving';
 import { bookcaseSize, liftShadow, motion } from '@rafta/tokens';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +13,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
 import { SpineFace } from '../bookcase/SpineFace';
 import { bayTop, FIRST_BOOK_X } from './boardGeometry';
-import type { Lift } from './dragStore';
+import type { DragState, Lift } from './dragStore';
 import { EdgeScroll } from './EdgeScroll';
 import type { BookDrag } from './useBookDrag';
 import type { Scroller } from './useScroller';
@@ -52,8 +52,9 @@ function InHand({
 }: PropsWithChildren<{ drag: BookDrag; lift: Lift }>): ReactElement {
   const { store, board, finger, scrollY } = drag;
   const { grip, origin } = lift;
-  const end = useStore(store, (state) => (state.landing ? state.target : null));
-  const { row, left, scrollX } = end ?? origin;
+  const { row, left, scrollX } = origin;
+  /** The gap that it was dropped into, as it lies on the board. */
+  const dropped = useSharedValue<{ row: BoardRow; left: number } | null>(null);
   /** 0 is in its gap and 1 is under the finger. */
   const held = useSharedValue(0);
 
@@ -64,19 +65,27 @@ function InHand({
       scheduleOnRN(land);
     };
     const quickly = { duration: motion.quick };
-    if (!end) held.set(withTiming(1, quickly));
-    else if (end === origin) held.set(withSpring(0, SPRING_BACK, landed));
-    else held.set(withTiming(0, quickly, landed));
-  }, [store, held, end, origin]);
+    function follow({ landing, target }: DragState): void {
+      if (!landing || !target) return;
+      if (target === origin) return held.set(withSpring(0, SPRING_BACK, landed));
+      dropped.set({ row: target.row, left: target.left - target.scrollX.get() });
+      held.set(withTiming(0, quickly, landed));
+    }
+    held.set(withTiming(1, quickly));
+    // A quick finger can be gone before this is first drawn.
+    follow(store.getState());
+    return store.subscribe(follow);
+  }, [store, held, dropped, origin]);
 
   const placement = useAnimatedStyle(() => {
     const between = (rest: number, inHand: number): number =>
       interpolate(held.get(), [0, 1], [rest, inHand]);
     const { x, y } = finger.get();
+    const gap = dropped.get() ?? { row, left: left - scrollX.get() };
     return {
       transform: [
-        { translateX: between(FIRST_BOOK_X + left - scrollX.get(), x - grip.x) },
-        { translateY: between(bayTop(board.get(), row, scrollY.get()), y - grip.y - setback) },
+        { translateX: between(FIRST_BOOK_X + gap.left, x - grip.x) },
+        { translateY: between(bayTop(board.get(), gap.row, scrollY.get()), y - grip.y - setback) },
         { scale: between(1, motion.liftScale) },
       ],
     };

@@ -26,11 +26,13 @@ export interface Lift {
   grip: Point;
 }
 
-interface DragState {
+export interface DragState {
   lift: Lift | null;
   target: Gap | null;
   /** The finger has let go, and the book is on its way to `target`. */
   landing: boolean;
+  /** The two rows as they were at the drop. Their gap shows its outcome until the book lands. */
+  frozenRows: ReadonlyMap<string | null, readonly Book[]> | null;
   pickUp: (lift: Lift) => void;
   /** Lets a row take drops, until the function that it gives is called. */
   offer: (row: DropRow) => () => void;
@@ -42,7 +44,7 @@ interface DragState {
 
 export type DragStore = StoreApi<DragState>;
 
-const AT_REST = { lift: null, target: null, landing: false };
+const AT_REST = { lift: null, target: null, landing: false, frozenRows: null };
 
 const sameGap = (a: Gap | null, b: Gap | null): boolean =>
   a?.shelfId === b?.shelfId && a?.index === b?.index;
@@ -92,7 +94,10 @@ export function createDragStore(): DragStore {
       // The last aim can be a frame behind a quick finger.
       const gap = gapAt(lift, row, x);
       const end = !gap || sameGap(gap, lift.origin) ? lift.origin : gap;
-      set({ target: end, landing: true });
+      const frozenRows = new Map(
+        [lift.origin, end].map(({ shelfId }) => [shelfId, orderedBooks(currentLibrary(), shelfId)]),
+      );
+      set({ target: end, landing: true, frozenRows });
       if (end === lift.origin) return;
       haptics.drop();
       saving = save((library) => placeBooks(library, [lift.book.id], end.shelfId, end.index));
