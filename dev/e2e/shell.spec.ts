@@ -1,5 +1,7 @@
 import { getMe } from '@rafta/types/endpoints/account';
+import { SIZES } from './support/device';
 import { expect, test } from './support/fixtures';
+import { button, press } from './support/onScreen';
 
 test('a link and the chosen settings survive a restart with no network', async ({
   page,
@@ -35,6 +37,20 @@ test.describe('on a tablet', () => {
     await page.getByRole('tab', { name: 'Reading' }).click();
     await expect(page).toHaveURL('/reading');
     await expect(page.getByRole('button', { name: 'Back' })).toBeHidden();
+  });
+
+  test('an open sheet stays whole, with what was typed, when the tablet turns', async ({
+    page,
+  }) => {
+    await page.setViewportSize(SIZES.tablet);
+    await page.goto('/');
+    await press(page, 'Create your first room');
+    await page.getByLabel('Room name').fill('Attic');
+    await button(page, 'Create').tap({ trial: true });
+
+    await page.setViewportSize(SIZES.wide);
+    await expect(button(page, 'Create')).toBeInViewport({ ratio: 1 });
+    await expect(page.getByLabel('Room name')).toHaveValue('Attic');
   });
 });
 

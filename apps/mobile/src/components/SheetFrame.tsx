@@ -1,12 +1,13 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { makeStyles, useTheme } from '../theme';
 import { Button } from './Button';
 import { SheetBody, type SheetBodyProps } from './SheetBody';
 import { Text } from './Text';
 import { Toasts } from './Toasts';
+import { useSheetRefit } from './useSheetRefit';
 
 export interface SheetFrameProps extends SheetBodyProps {
   /** It holds unsaved typing, so closing asks first. */
@@ -26,6 +27,7 @@ export function SheetFrame(props: Props): ReactElement {
   const styles = useStyles();
   const sheet = useRef<ActionSheetRef>(null);
   const [asking, setAsking] = useState(false);
+  const { onScrimLayout, extraHeight } = useSheetRefit();
   // The library's swipe gesture keeps the handlers of its first render.
   const latest = useRef(props);
   useEffect(() => {
@@ -66,9 +68,12 @@ export function SheetFrame(props: Props): ReactElement {
       defaultOverlayOpacity={1}
       containerStyle={styles.sheet}
       indicatorStyle={styles.handle}
-      backdropProps={
-        title ? { 'aria-hidden': true, tabIndex: -1 } : { role: 'button', 'aria-label': t('close') }
-      }
+      backdropProps={{
+        onLayout: onScrimLayout,
+        ...(title
+          ? { 'aria-hidden': true, tabIndex: -1 }
+          : { role: 'button', 'aria-label': t('close') }),
+      }}
       ExtraOverlayComponent={staying && <Toasts />}
       onRequestClose={requestClose}
       onClose={() => latest.current.onGone()}
@@ -79,6 +84,7 @@ export function SheetFrame(props: Props): ReactElement {
         onClose={requestClose}
         footer={asking && dirty ? question : footer}
       />
+      <View style={{ height: extraHeight }} />
     </ActionSheet>
   );
 }
