@@ -12,7 +12,7 @@ import { useScreenInFront } from '../../components/useScreenInFront';
 import { BarcodeCamera } from '../../device/BarcodeCamera';
 import type { CameraTrouble } from '../../device/barcodeShapes';
 import { isCameraAllowed, openCameraSettings } from '../../device/cameraAccess';
-import { makeStyles } from '../../theme';
+import { makeStyles, useLayout } from '../../theme';
 import { ButtonRow } from './ButtonRow';
 
 interface Props {
@@ -24,6 +24,7 @@ interface Props {
 export function Viewfinder({ onFrame, otherWays }: Props): ReactElement {
   const { t } = useTranslation(['scan', 'photos', 'common']);
   const styles = useStyles();
+  const isTablet = useLayout().sizeClass !== 'compact';
   const inFront = useScreenInFront();
   const [awake, setAwake] = useState(true);
   const [trouble, setTrouble] = useState<CameraTrouble>();
@@ -62,7 +63,11 @@ export function Viewfinder({ onFrame, otherWays }: Props): ReactElement {
     );
   }
   return (
-    <View role="group" aria-label={t('viewfinder')} style={styles.picture}>
+    <View
+      role="group"
+      aria-label={t('viewfinder')}
+      style={[styles.picture, isTablet && styles.tall]}
+    >
       {inFront && (
         <BarcodeCamera
           active={awake}
@@ -98,6 +103,7 @@ const useStyles = makeStyles(({ accent, colors, radius, size, space }) => ({
     borderRadius: radius.lg,
     backgroundColor: colors.muted,
   },
+  tall: { paddingVertical: 2 * space.huge },
   guide: {
     width: '60%',
     maxWidth: size.message,

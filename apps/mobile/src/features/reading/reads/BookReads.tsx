@@ -20,7 +20,7 @@ export function BookReads({ book, locked }: BookPartProps): ReactElement | null 
   const { subject, opening, sheet, open } = useEditor<ReadSubject>();
   const reads = readsOf(library, book, today.zone).map((read, index) => ({
     read,
-    title: t('read.name', { number: index + 1 }),
+    title: t('read.name', { count: index + 1, ordinal: true }),
     removable: read.finished,
   }));
   if (locked && reads.length === 0) return null;
