@@ -1,14 +1,11 @@
 // A browser holds chained timers back by 4 ms each, and by a second in a hidden tab.
+const { port1, port2 } = new MessageChannel();
+const waiting: { work?: () => void }[] = [];
+port1.onmessage = (): void => waiting.shift()?.work?.();
+
 export function onNextTurn(work: () => void): () => void {
-  const { port1, port2 } = new MessageChannel();
-  function close(): void {
-    port1.onmessage = null;
-    port1.close();
-  }
-  port1.onmessage = (): void => {
-    close();
-    work();
-  };
+  const turn: { work?: () => void } = { work };
+  waiting.push(turn);
   port2.postMessage(null);
-  return close;
+  return () => void (turn.work = undefined);
 }

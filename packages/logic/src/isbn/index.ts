@@ -17,7 +17,8 @@ const WITH_ADD_ON = /^(\d{13})(?:\d{2}|\d{5})$/;
 
 /** Completes the first twelve digits of an EAN-13 barcode. */
 export function withCheckDigit(twelve: string): string {
-  const sum = [...twelve].reduce((total, digit, at) => total + Number(digit) * (at % 2 ? 3 : 1), 0);
+  let sum = 0;
+  for (let at = 0; at < twelve.length; at++) sum += Number(twelve[at]) * (at % 2 ? 3 : 1);
   return twelve + ((10 - (sum % 10)) % 10);
 }
 

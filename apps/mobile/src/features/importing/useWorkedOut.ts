@@ -1,6 +1,6 @@
 import type { Steps } from '@rafta/logic/files';
 import type { MemoryLibrary } from '@rafta/logic/sync';
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { inSlices } from '../transfer/inSlices';
 import { wholeLibrary } from '../transfer/wholeLibrary';
 
@@ -23,7 +23,8 @@ export function useWorkedOut<Value>(work: Work<Value>): WorkedOut<Value> {
     wholeLibrary()
       .then((library) => inSlices(work(library), stopping.signal))
       .then(
-        (value) => setSettled({ work, value }),
+        // As a transition, the result is drawn in slices too.
+        (value) => startTransition(() => setSettled({ work, value })),
         (error: unknown) => stopping.signal.aborted || setSettled({ work, error }),
       );
     return () => stopping.abort();

@@ -2,9 +2,18 @@ import { typedNumber } from '../../books';
 
 const UNIT = /\s?(s|sf|syf|sayfa|p|pp|pages?|adet|kez|times)\.?$/i;
 
+/** A loop, since it runs on every cell and a pattern costs several times as much. */
+export function isDigits(text: string): boolean {
+  for (let at = 0; at < text.length; at++) {
+    const code = text.charCodeAt(at);
+    if (code < 0x30 || code > 0x39) return false;
+  }
+  return text !== '';
+}
+
 /** "1.024", "320 sayfa" or "320,00". NaN for anything else. */
 export function readCount(text: string): number {
-  if (/^\d+$/.test(text)) return Number(text);
+  if (isDigits(text)) return Number(text);
   return typedNumber(text.replace(UNIT, '').replace(/[.,]0{1,2}$/, '')) ?? NaN;
 }
 
@@ -28,6 +37,7 @@ const SCORE =
 
 /** "4,5", "8/10", "4 yıldız" or "★★★★☆". */
 export function readRating(text: string): Rating | null {
+  if (isDigits(text)) return { value: Number(text) };
   const [, score, outOf] = SCORE.exec(text.normalize('NFKC')) ?? [];
   if (score) return { value: Number(score.replace(',', '.')), outOf: Number(outOf) || undefined };
   const isDrawn = /^[☆\s]*$/.test(text.replace(STAR, '').replaceAll('\ufe0f', ''));

@@ -1,6 +1,6 @@
 import { typedLine } from '../../books';
 import { readDate, type DateOrder } from '../cells/dates';
-import { readCount } from '../cells/numbers';
+import { isDigits, readCount } from '../cells/numbers';
 import { bareCell, clip, meansNothing, withoutHtml } from '../cells/text';
 import type { Field, Format } from '../formats/format';
 import type { Problem } from './entry';
@@ -8,7 +8,7 @@ import type { Problem } from './entry';
 /** What holds for every row of one table. */
 export interface Conventions {
   format: Format;
-  positions: Partial<Record<Field, number[]>>;
+  positions: ReadonlyMap<Field, readonly number[]>;
   dateOrder: DateOrder | undefined;
   ratingScale: number;
 }
@@ -16,6 +16,7 @@ export interface Conventions {
 const QUOTED_CHARACTERS = 60;
 /** Most cells are plain Latin words with single spaces, and this one test spares them all the rest. */
 const UNTIDY = /[^ -%'-;=-~À-ž]|^[ =']| $| {2}/;
+const LONGEST_LINE = 200;
 const NO_TEXTS: readonly string[] = [];
 
 export const isGarbled = (text: string): boolean => text.includes('\ufffd');
@@ -40,20 +41,20 @@ export class RowCells {
 
   /** The text of each filled column that holds this field. */
   all(field: Field): readonly string[] {
-    const positions = this.conventions.positions[field];
+    const positions = this.conventions.positions.get(field);
     if (!positions) return NO_TEXTS;
-    const texts: string[] = [];
+    let texts = NO_TEXTS;
     for (const position of positions) {
-      const cell = this.cells[position];
-      if (!cell) continue;
-      const text = UNTIDY.test(cell) ? this.tidied(cell) : cell;
-      if (text && (field === 'title' || !meansNothing(text))) texts.push(text);
+      const text = this.textAt(position, field);
+      if (text) texts = texts === NO_TEXTS ? [text] : [...texts, text];
     }
     return texts;
   }
 
   first(field: Field): string {
-    return this.all(field)[0] ?? '';
+    const positions = this.conventions.positions.get(field);
+    if (!positions) return '';
+    return positions.length > 1 ? (this.all(field)[0] ?? '') : this.textAt(positions[0], field);
   }
 
   /** Text as one line of at most so many characters. */
@@ -66,9 +67,10 @@ export class RowCells {
 
   /** At most `count` different lines. */
   fitAll(texts: readonly string[], most: number, count: number): string[] {
-    const lines = texts.map((text) => this.fit(text, most)).filter(Boolean);
-    if (lines.length < 2) return lines;
-    const different = [...new Set(lines)];
+    if (texts.length === 0) return [];
+    const lines = texts.map((text) => this.fit(text, most));
+    if (lines.length === 1 && lines[0]) return lines;
+    const different = [...new Set(lines)].filter(Boolean);
     if (different.length > count) this.flag('shortened', different.join(', '));
     return different.slice(0, count);
   }
@@ -91,6 +93,14 @@ export class RowCells {
     // Wherever dates are written with dots, the day comes first.
     const order = this.conventions.dateOrder ?? (/^\d+\./.test(text) ? 'dayFirst' : undefined);
     return order ? readings[order] : this.flag('ambiguousDate', text);
+  }
+
+  private textAt(position = 0, field: Field): string {
+    const cell = this.cells[position];
+    if (!cell) return '';
+    if (isDigits(cell)) return cell;
+    const text = cell.length > LONGEST_LINE || UNTIDY.test(cell) ? this.tidied(cell) : cell;
+    return text && field !== 'title' && meansNothing(text) ? '' : text;
   }
 
   private tidied(cell: string): string {

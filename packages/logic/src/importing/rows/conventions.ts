@@ -16,10 +16,12 @@ export function* conventionsOf(
   rows: Grid,
   chosenOrder?: DateOrder,
 ): Steps<Conventions> {
-  const positions: Conventions['positions'] = {};
-  columns.forEach((field, position) => field && (positions[field] ??= []).push(position));
-  const datePositions = DATED_FIELDS.flatMap((field) => positions[field] ?? []);
-  const ratingPosition = format.app === null ? positions.stars?.[0] : undefined;
+  const positions = new Map<Field, number[]>();
+  columns.forEach(
+    (field, at) => field && positions.set(field, [...(positions.get(field) ?? []), at]),
+  );
+  const datePositions = DATED_FIELDS.flatMap((field) => positions.get(field) ?? []);
+  const ratingPosition = format.app === null ? positions.get('stars')?.[0] : undefined;
 
   const proved = new Set<DateOrder>();
   let rated = 0;

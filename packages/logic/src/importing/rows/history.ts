@@ -24,10 +24,10 @@ function eachRead(row: RowCells, field: Field): readonly string[] {
     .map((text) => text.trim());
 }
 
-const datesIn = (row: RowCells, field: Field): string[] =>
-  eachRead(row, field)
-    .flatMap((text) => row.date(text) ?? [])
-    .sort();
+function datesIn(row: RowCells, field: Field): readonly string[] {
+  const texts = eachRead(row, field);
+  return texts.length === 0 ? texts : texts.flatMap((text) => row.date(text) ?? []).sort();
+}
 
 /** "start → finish", or a finish alone. A finish of "?" is one whose date is unknown. */
 function readSpan(row: RowCells, text: string): ImportedRead[] {
@@ -42,7 +42,8 @@ function readSpan(row: RowCells, text: string): ImportedRead[] {
 const isNoLater = (date: string, other: string): boolean => date.slice(0, other.length) <= other;
 
 function datedReads(row: RowCells, stated: StatedStatus | undefined): ImportedRead[] {
-  const spans = eachRead(row, 'reads').flatMap((text) => readSpan(row, text));
+  const spans: ImportedRead[] = [];
+  for (const text of eachRead(row, 'reads')) spans.push(...readSpan(row, text));
   if (spans.length > 0) return spans;
 
   // A finish whose date cannot be read still says that the book was finished.
@@ -72,7 +73,8 @@ function statusFromDates(row: RowCells, reads: ImportedRead[], isRated: boolean)
 
 /** The day on which a book was given up is no finish, unless the file has a column for that day. */
 function abandonLatest(row: RowCells, reads: ImportedRead[]): ImportedRead[] {
-  if (row.conventions.positions.stoppedOn || reads.some(({ finished }) => !finished)) return reads;
+  if (row.conventions.positions.has('stoppedOn') || reads.some(({ finished }) => !finished))
+    return reads;
   const earlier = [...reads].sort((a, b) => (lastDayOf(a) < lastDayOf(b) ? -1 : 1));
   const startedOn = earlier.pop()?.startedOn;
   return startedOn ? [...earlier, { startedOn, finishedOn: null, finished: false }] : earlier;

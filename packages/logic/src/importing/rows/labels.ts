@@ -12,8 +12,13 @@ const MOST_TAGS = 100;
 const OWNED_COLLECTION = /^(your library|owned)$/i;
 
 function listed(cells: readonly string[]): string[] {
-  if (!cells.some((cell) => /[;|,\n]/.test(cell))) return cells.slice();
-  return cells.flatMap((cell) => cell.split(/[;|]/.test(cell) ? /[;|]+/ : /[,\n]/));
+  const names: string[] = [];
+  for (const cell of cells) {
+    if (!/[;|,\n]/.test(cell)) names.push(cell);
+    else
+      for (const name of cell.split(/[;|]/.test(cell) ? /[;|]+/ : /[,\n]/)) names.push(name.trim());
+  }
+  return names;
 }
 
 function statusIn(cell: string): StatedStatus | undefined {
@@ -37,7 +42,7 @@ export function readLabels(row: RowCells): Labels {
   for (const name of listed(row.all('collections'))) {
     const status = statusNamed(name);
     if (status) stated ??= status;
-    else if (OWNED_COLLECTION.test(name.trim())) owned = true;
+    else if (OWNED_COLLECTION.test(name)) owned = true;
     else tags.push(name);
   }
   return { stated, owned, tags: row.fitAll(tags, TAG_CHARACTERS, MOST_TAGS) };

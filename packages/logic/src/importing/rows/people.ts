@@ -18,9 +18,9 @@ export function readPeople(row: RowCells): People {
   const style = row.conventions.format.names;
   const people: People = { authors: [], translators: [], others: [] };
   function add(name: string, usualRole: keyof People): void {
-    const [, bareName, roleWord] = WITH_ROLE.exec(name) ?? [];
-    const role = roleWord && roleNamed(roleWord);
-    if (role && bareName) people[role].push(bareName);
+    const parts = name.endsWith(')') ? WITH_ROLE.exec(name) : null;
+    const role = parts?.[2] && roleNamed(parts[2]);
+    if (role && parts[1]) people[role].push(parts[1]);
     else people[usualRole].push(name);
   }
 

@@ -18,7 +18,7 @@ function isbnOf(row: RowCells): string | null {
 }
 
 function publisherOf(row: RowCells): string | null {
-  const name = row.first('publisher') || (/^[^(,]*/.exec(row.first('publication'))?.[0] ?? '');
+  const name = row.first('publisher') || row.first('publication').replace(/[(,][^]*/, '');
   return row.fit(name, MOST_CHARACTERS.publisher) || null;
 }
 

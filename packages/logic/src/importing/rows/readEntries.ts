@@ -14,22 +14,33 @@ const TOTAL = /^\s*(grand total|totals?|(genel )?toplam)[\s:\d.,]*(books?|kitap|
 /** A rule of dashes between two lists is as empty as a blank row. */
 const isFilled = (cell: string): boolean => /[^\s\-–—_=*`.]/.test(cell);
 
+interface FilledRow {
+  number: number;
+  cells: readonly string[];
+  /** Its first filled cell. */
+  lead: string;
+}
+
+function refuseAboveLimit(count: number): void {
+  if (count > LIMITS.booksPerReader) throw new FileError('file_too_long');
+}
+
 function causeToSkip(
   row: RowCells,
-  cells: readonly string[],
+  { cells, lead }: FilledRow,
   { grid, headerIndex, columns }: Table,
 ): SkipCause | undefined {
   const header = grid[headerIndex];
   // An unquoted separator has pushed the cells after it into the wrong columns.
-  if (header && cells.slice(header.length).some(isFilled)) return 'extraCells';
+  if (header && cells.length > header.length && cells.slice(header.length).some(isFilled))
+    return 'extraCells';
   if (columns.length > 1 && header?.every((name, position) => name === cells[position])) {
     return 'repeatedHeader';
   }
   if (row.all('medium').some((medium) => !/book/i.test(medium))) return 'notABook';
   if (row.all('deleted').some(readAnswer)) return 'deletedThere';
   const isTotal =
-    TOTAL.test(cells.find(isFilled)?.slice(0, 40) ?? '') &&
-    !/[^\d\s.,]/.test(row.first('authors') + row.first('status'));
+    TOTAL.test(lead.slice(0, 40)) && !/[^\d\s.,]/.test(row.first('authors') + row.first('status'));
   return isTotal ? 'totalRow' : undefined;
 }
 
@@ -45,27 +56,31 @@ const furtherCopy = (book: ImportedBook): ImportedBook => ({
 
 /** Accounts for every row under the header that holds anything. */
 export function* readEntries(table: Table, dateOrder?: DateOrder): Steps<Entry[]> {
-  const firstRow = table.headerIndex + 2;
-  const rows = table.grid.slice(firstRow - 1);
-  const refuseAboveLimit = (count: number): void => {
-    if (count > LIMITS.booksPerReader) throw new FileError('file_too_long');
-  };
-  refuseAboveLimit(rows.filter((cells) => cells.some(isFilled)).length);
-  const conventions = yield* conventionsOf(table, rows, dateOrder);
+  const rows: FilledRow[] = [];
+  yield* stepThrough(table.grid, (cells, index) => {
+    if (index <= table.headerIndex) return;
+    const lead = cells.find(isFilled);
+    if (lead) refuseAboveLimit(rows.push({ number: index + 1, cells, lead }));
+  });
+  const conventions = yield* conventionsOf(
+    table,
+    rows.map(({ cells }) => cells),
+    dateOrder,
+  );
 
   const entries: Entry[] = [];
-  yield* stepThrough(rows, (cells, index) => {
-    if (!cells.some(isFilled)) return;
+  yield* stepThrough(rows, (filled) => {
+    const { number, cells } = filled;
     const row = new RowCells(cells, conventions);
-    const skipped = causeToSkip(row, cells, table);
+    const skipped = causeToSkip(row, filled, table);
     const book = skipped ? null : readBook(row);
-    entries.push({ row: firstRow + index, book, problems: row.problems });
+    entries.push({ row: number, book, problems: row.problems });
     if (!book) {
       row.flag(skipped ?? 'noTitle', row.first('title') || cells.filter(isFilled).join(' · '));
       return;
     }
     for (let copies = row.count('copies', MOST_COPIES) ?? 1; copies > 1; copies--) {
-      entries.push({ row: firstRow + index, book: furtherCopy(book), problems: [] });
+      entries.push({ row: number, book: furtherCopy(book), problems: [] });
     }
     refuseAboveLimit(entries.length);
   });
