@@ -6,13 +6,11 @@ import { seededRandom } from '../../demo/random';
 const HEADER =
   'Book Id,Title,Author,Author l-f,Additional Authors,ISBN,ISBN13,My Rating,Average Rating,Publisher,Binding,Number of Pages,Year Published,Original Publication Year,Date Read,Date Added,Bookshelves,Bookshelves with positions,Exclusive Shelf,My Review,Spoiler,Private Notes,Read Count,Owned Copies';
 
-const quoted = (value: unknown): string => {
-  const text = String(value ?? '');
-  return /[",\n]/.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
-};
+const quoted = (text: string): string =>
+  /[",\n]/.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
 
-/** A made-up library as Goodreads would export it. */
-export function goodreadsExport(books: number, seed = 21): string {
+/** A made-up library in Goodreads' columns, under their header. */
+export function goodreadsRows(books: number, seed: number): string[][] {
   const random = seededRandom(seed);
   const columns = HEADER.split(',');
   const rows = generateLibrary({ books, seed }).flatMap((edit, index) => {
@@ -42,7 +40,12 @@ export function goodreadsExport(books: number, seed = 21): string {
       'Read Count': Number(isRead),
       'Owned Copies': 0,
     };
-    return columns.map((name) => quoted(cells[name])).join();
+    return [columns.map((name) => String(cells[name] ?? ''))];
   });
-  return [HEADER, ...rows, ''].join('\n');
+  return [columns, ...rows];
 }
+
+export const goodreadsExport = (books: number, seed = 21): string =>
+  goodreadsRows(books, seed)
+    .map((cells) => `${cells.map(quoted).join()}\n`)
+    .join('');

@@ -4,6 +4,7 @@ export interface PickedFile {
   /** In bytes, or 0 where its provider does not say. */
   size: number;
   uri: string;
+  read: () => Promise<Uint8Array>;
 }
 
 export interface OutgoingFile {

@@ -7,7 +7,7 @@ import type { OutgoingFile, PickedFile } from './fileShapes';
 export async function pickFile(kind: 'pdf' | 'any' = 'any'): Promise<PickedFile | null> {
   try {
     const [{ name, size, uri }] = await pick({ type: kind === 'pdf' ? types.pdf : types.allFiles });
-    return { name: name ?? '', size: size ?? 0, uri };
+    return { name: name ?? '', size: size ?? 0, uri, read: () => readBytes(uri) };
   } catch (error) {
     if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
     throw error;

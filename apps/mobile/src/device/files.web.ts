@@ -3,7 +3,9 @@ import type { OutgoingFile, PickedFile } from './fileShapes';
 
 export async function pickFile(kind: 'pdf' | 'any' = 'any'): Promise<PickedFile | null> {
   const file = await chooseFile(kind === 'pdf' ? { accept: 'application/pdf,.pdf' } : {});
-  return file && { name: file.name, size: file.size, uri: URL.createObjectURL(file) };
+  if (!file) return null;
+  const read = async (): Promise<Uint8Array> => new Uint8Array(await file.arrayBuffer());
+  return { name: file.name, size: file.size, uri: URL.createObjectURL(file), read };
 }
 
 export const readBytes = async (uri: string): Promise<Uint8Array> =>

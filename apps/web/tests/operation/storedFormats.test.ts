@@ -73,6 +73,6 @@ describe.each(readdirSync(FIXTURES))('what release %s stored', (release) => {
     expectRows(device, { ...expected.shown, book });
     await device.sync();
     expect(device.replica.queue.unaccepted).toBe(0);
-    expect((await openFile(read('archive.zip'), atOnce)).archive.covers.size).toBe(1);
+    expect(atOnce(openFile(read('archive.zip'))).archive.covers.size).toBe(1);
   });
 });

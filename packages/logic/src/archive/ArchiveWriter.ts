@@ -1,6 +1,6 @@
 import { ENTITIES, LIMITS } from '@rafta/types';
 import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
-import { encodeText, MOST_ZIP_ENTRIES, type Steps } from '../files';
+import { encodeText, joinBytes, MOST_ZIP_ENTRIES, type Steps } from '../files';
 import type { Library } from '../sync';
 import { ARCHIVE_LIMITS, FORMAT_NAME, FORMAT_VERSION, MANIFEST, type Manifest } from './format';
 
@@ -53,13 +53,7 @@ export class ArchiveWriter {
 
   finish(): Uint8Array {
     this.zip.end();
-    const bytes = new Uint8Array(this.size);
-    let offset = 0;
-    for (const chunk of this.chunks.splice(0)) {
-      bytes.set(chunk, offset);
-      offset += chunk.length;
-    }
-    return bytes;
+    return joinBytes(this.chunks.splice(0));
   }
 
   private add(entry: ZipDeflate | ZipPassThrough, bytes: Uint8Array): void {

@@ -25,7 +25,7 @@ export interface Archive {
 
 const recordList = z.array(z.looseObject({ id: field.id }));
 
-export const isArchive = (zip: ZipReader): boolean => zip.sizes.has(MANIFEST);
+export const isArchive = (zip: ZipReader): boolean => zip.has(MANIFEST);
 
 function sound<Value>(schema: z.ZodType<Value>, input: unknown): Value {
   const result = schema.safeParse(input);
@@ -33,9 +33,9 @@ function sound<Value>(schema: z.ZodType<Value>, input: unknown): Value {
   return result.data;
 }
 
-function readJson(zip: ZipReader, name: string): unknown {
+function* readJson(zip: ZipReader, name: string): Steps<unknown> {
   if (zip.sizeOf([name]) > ARCHIVE_LIMITS.entryBytes) throw new FileError('archive_too_large');
-  const text = decodeText(zip.unpack([name])[name] ?? new Uint8Array());
+  const text = decodeText(yield* zip.read(name));
   try {
     return JSON.parse(text);
   } catch {
@@ -43,8 +43,8 @@ function readJson(zip: ZipReader, name: string): unknown {
   }
 }
 
-function readManifest(zip: ZipReader): Manifest {
-  const json = readJson(zip, MANIFEST);
+function* readManifest(zip: ZipReader): Steps<Manifest> {
+  const json = yield* readJson(zip, MANIFEST);
   if (sound(versionSchema, json).version > FORMAT_VERSION) throw new FileError('archive_too_new');
   const manifest = sound(manifestSchema, json);
   if ((manifest.counts.book ?? 0) > LIMITS.booksPerReader) throw new FileError('file_too_long');
@@ -53,7 +53,7 @@ function readManifest(zip: ZipReader): Manifest {
 
 /** The entries that match, each with what the pattern captures of its name. */
 const entriesLike = (zip: ZipReader, pattern: RegExp): [key: string, name: string][] =>
-  [...zip.sizes.keys()].flatMap((name) => {
+  zip.names.flatMap((name) => {
     const key = pattern.exec(name)?.[1];
     return key ? [[key, name]] : [];
   });
@@ -68,7 +68,7 @@ function checkSizes(zip: ZipReader, records: string[], covers: string[]): void {
 }
 
 export function* readArchive(zip: ZipReader): Steps<Archive> {
-  const { exportedAt, counts } = readManifest(zip);
+  const { exportedAt, counts } = yield* readManifest(zip);
   const parts = entriesLike(zip, RECORDS_ENTRY);
   const covers = new Map(entriesLike(zip, COVER_ENTRY));
   const partNames = parts.map(([, name]) => name);
@@ -79,7 +79,7 @@ export function* readArchive(zip: ZipReader): Steps<Archive> {
     const { schema, defaults, parent } = kindOf(entity);
     const byId = (records[entity] = new Map<string, FieldValues>());
     for (const [, name] of parts.filter(([key]) => key === entity)) {
-      yield* stepThrough(sound(recordList, readJson(zip, name)), ({ id, ...stored }) => {
+      yield* stepThrough(sound(recordList, yield* readJson(zip, name)), ({ id, ...stored }) => {
         // A field that was added since the archive was made takes its default.
         const fields = sound(schema, { ...defaults, ...stored });
         const parentId = parentIdIn(entity, fields);
@@ -92,5 +92,7 @@ export function* readArchive(zip: ZipReader): Steps<Archive> {
     }
     if (byId.size !== (counts[entity] ?? 0)) throw new FileError('file_cut_short');
   }
+  // Only for their checksums: a damaged cover must show before anything is saved.
+  for (const name of covers.values()) yield* zip.unpack(name);
   return { exportedAt, records, covers, zip };
 }

@@ -1,3 +1,4 @@
+export * from './bytes';
 export * from './FileError';
 export * from './steps';
 export * from './text';

@@ -1,8 +1,6 @@
 /** Long work that yields every few milliseconds, so that a screen can draw in between. */
 export type Steps<Result> = Generator<void, Result>;
 
-export type RunSteps = <Result>(steps: Steps<Result>) => Result | Promise<Result>;
-
 export function atOnce<Result>(steps: Steps<Result>): Result {
   let step = steps.next();
   while (!step.done) step = steps.next();

@@ -1,41 +1,96 @@
-import { unzipSync, type UnzipFileFilter, type Unzipped } from 'fflate';
+import CRC32 from 'crc-32';
+import { Inflate } from 'fflate';
+import { joinBytes, piecesOf } from './bytes';
 import { FileError } from './FileError';
+import type { Steps } from './steps';
+import { zipEntries, type ZipEntry } from './zipDirectory';
 
 export const MOST_ZIP_ENTRIES = 30_000;
+
+/** These can unpack to a thousand times as many. */
+const PACKED_BYTES_A_STEP = 4 * 1024;
+const BYTES_A_STEP = 32 * 1024;
+/** Lists of books swell five to thirty times. Any small entry may swell more. */
+const MOST_SWELLING = 200;
+const SMALL_ENTRY_BYTES = 2 * 1024 * 1024;
+/** The inflater holds back at most one block of 64 KB. */
+const HELD_BACK_BYTES = 128 * 1024;
 
 export const isZip = (bytes: Uint8Array): boolean =>
   [0x50, 0x4b, 0x03, 0x04].every((byte, index) => bytes[index] === byte);
 
+function* inflated({ packed, size }: ZipEntry): Generator<Uint8Array, void> {
+  let output: Uint8Array = new Uint8Array();
+  const inflater = new Inflate((bytes) => (output = bytes));
+  let taken = 0;
+  let given = 0;
+  for (const piece of piecesOf(packed, PACKED_BYTES_A_STEP)) {
+    taken += piece.length;
+    try {
+      inflater.push(piece, taken === packed.length);
+    } catch {
+      throw new FileError('file_cut_short');
+    }
+    given += output.length;
+    const isPadded = taken > 2 * given + HELD_BACK_BYTES;
+    if (given > size || isPadded) throw new FileError('file_cut_short');
+    if (given > MOST_SWELLING * taken + SMALL_ENTRY_BYTES) throw new FileError('file_too_large');
+    yield output;
+  }
+}
+
 /** A zip file whose entries are unpacked only when asked for, and never past their listed sizes. */
 export class ZipReader {
-  /** Each entry's unpacked size, by its name. */
-  readonly sizes = new Map<string, number>();
+  private constructor(private readonly entries: ReadonlyMap<string, ZipEntry>) {}
 
-  constructor(private readonly bytes: Uint8Array) {
-    this.unzip(({ name, size, originalSize }) => {
-      // Packing never swells data much, so such an entry understates what it unpacks to.
-      const isUnderstated = size > 1.2 * originalSize + 256;
-      if (isUnderstated || this.sizes.has(name)) throw new FileError('file_cut_short');
-      if (this.sizes.size === MOST_ZIP_ENTRIES) throw new FileError('file_unsupported');
-      this.sizes.set(name, Math.max(size, originalSize));
-      return false;
-    });
+  static *open(bytes: Uint8Array): Steps<ZipReader> {
+    const entries = new Map<string, ZipEntry>();
+    let packedBytes = 0;
+    for (const entry of zipEntries(bytes)) {
+      packedBytes += entry.packed.length;
+      const overlaps = packedBytes > bytes.length;
+      if (overlaps || entries.has(entry.name)) throw new FileError('file_cut_short');
+      if (entries.size === MOST_ZIP_ENTRIES) throw new FileError('file_unsupported');
+      entries.set(entry.name, entry);
+      yield;
+    }
+    return new ZipReader(entries);
+  }
+
+  get names(): string[] {
+    return [...this.entries.keys()];
+  }
+
+  has(name: string): boolean {
+    return this.entries.has(name);
   }
 
   sizeOf(names: readonly string[]): number {
-    return names.reduce((sum, name) => sum + (this.sizes.get(name) ?? 0), 0);
+    return names.reduce((sum, name) => sum + (this.entries.get(name)?.size ?? 0), 0);
   }
 
-  unpack(names: readonly string[]): Unzipped {
-    const wanted = new Set(names);
-    return this.unzip(({ name }) => wanted.has(name));
-  }
-
-  private unzip(filter: UnzipFileFilter): Unzipped {
-    try {
-      return unzipSync(this.bytes, { filter });
-    } catch (error) {
-      throw error instanceof FileError ? error : new FileError('file_cut_short');
+  /** Hands over an entry piece by piece. Damage may show only after the last, as a `FileError`. */
+  *unpack(name: string, take?: (piece: Uint8Array) => void): Steps<void> {
+    const entry = this.entries.get(name);
+    if (!entry) throw new FileError('file_cut_short');
+    let size = 0;
+    let checksum = 0;
+    for (const bytes of entry.isDeflated ? inflated(entry) : [entry.packed]) {
+      size += bytes.length;
+      for (const piece of piecesOf(bytes, BYTES_A_STEP)) {
+        checksum = CRC32.buf(piece, checksum);
+        take?.(piece);
+        yield;
+      }
     }
+    if (size !== entry.size || checksum >>> 0 !== entry.checksum) {
+      throw new FileError('file_cut_short');
+    }
+  }
+
+  *read(name: string): Steps<Uint8Array> {
+    const pieces: Uint8Array[] = [];
+    yield* this.unpack(name, (piece) => pieces.push(piece));
+    return joinBytes(pieces);
   }
 }

@@ -8,7 +8,7 @@ export { importEdits } from './saving/importEdits';
 export { newImportRun, type ImportRun } from './saving/importRun';
 export { undoImport } from './saving/undoImport';
 export type { Table } from './table/findHeader';
-export type { Sheet } from './table/workbook';
+export type { Sheet } from './workbook/readWorkbook';
 
 // The operator's catalogue loader reads its cells by the same rules.
 export { readIsbnCells } from './cells/isbnCell';

@@ -1,8 +1,8 @@
 import { LIMITS } from '@rafta/types';
 import { ARCHIVE_LIMITS, isArchive, readArchive, type Archive } from '../archive';
-import { decodeText, FileError, isZip, ZipReader, type RunSteps } from '../files';
+import { FileError, isZip, readText, ZipReader, type Steps } from '../files';
 import { readDelimited } from './table/delimited';
-import { isWorkbook, readWorkbook, type Sheet } from './table/workbook';
+import { isWorkbook, readWorkbook, type Sheet } from './workbook/readWorkbook';
 
 export type OpenedFile = { archive: Archive } | { sheets: [Sheet, ...Sheet[]] };
 
@@ -19,19 +19,15 @@ function hasRows({ table: { grid, headerIndex, columns } }: Sheet): boolean {
 }
 
 /** Tells by its content what a file is, and reads it. Throws a `FileError`. */
-export async function openFile(
-  bytes: Uint8Array,
-  run: RunSteps,
-  encoding?: string,
-): Promise<OpenedFile> {
-  const zip = isZip(bytes) ? new ZipReader(bytes) : null;
-  if (zip && isArchive(zip)) return { archive: await run(readArchive(zip)) };
+export function* openFile(bytes: Uint8Array, encoding?: string): Steps<OpenedFile> {
+  const zip = isZip(bytes) ? yield* ZipReader.open(bytes) : null;
+  if (zip && isArchive(zip)) return { archive: yield* readArchive(zip) };
   if (zip && !isWorkbook(zip)) throw new FileError('file_unsupported');
   if (bytes.length > LIMITS.importBytes) throw new FileError('file_too_large');
 
   const sheets = zip
-    ? await readWorkbook(zip)
-    : [{ name: '', table: await run(readDelimited(decodeText(bytes, encoding))) }];
+    ? yield* readWorkbook(zip)
+    : [{ name: '', table: yield* readDelimited(yield* readText(bytes, encoding)) }];
   const [first, ...others] = sheets.filter(hasRows);
   if (!first) throw new FileError('file_empty');
   return { sheets: [first, ...others] };

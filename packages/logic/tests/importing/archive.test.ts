@@ -153,6 +153,15 @@ function understated(zip) {
   return bytes;
 }
 
+/** An uncompressed archive with a cover, in which the last such text starts with another letter. */
+function misspelt(text) {
+  const held = book('Huzur');
+  const packed = archiveOf(libraryOf([held]), { [held.entityId]: strToU8('picture') });
+  const bytes = Buffer.from(zipSync(unzipSync(packed), { level: 0 }));
+  bytes.write('X', bytes.lastIndexOf(text));
+  return bytes;
+}
+
 const BOOKS = 'records/book/1.json';
 const swollen = () => altered(BOOKS, (json) => json.padEnd(3e6));
 test.each([
@@ -168,6 +177,9 @@ test.each([
     () => altered('rafta.json', (json) => json.replace(': 1,', ': 99,')),
     'archive_too_new',
   ],
+  ['with one letter changed', () => misspelt('Huzur'), 'file_cut_short'],
+  ['with a damaged cover', () => misspelt('picture'), 'file_cut_short'],
+  ['with a cover’s name damaged', () => misspelt('covers/'), 'file_cut_short'],
   ['that unpacks to too much', swollen, 'archive_too_large'],
   ['that understates its size', () => understated(swollen()), 'file_cut_short'],
 ])('an archive %s is refused whole', async (_, bytes, code) => {

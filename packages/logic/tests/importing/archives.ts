@@ -13,7 +13,7 @@ export function archiveOf(library, covers = {}) {
 }
 
 export async function restoringOf(library, bytes, plan = 'trial') {
-  const { archive } = await openFile(bytes, atOnce);
+  const { archive } = atOnce(openFile(bytes));
   return atOnce(planRestore(library, archive, plan));
 }
 

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { fixture, preview, textCell, workbook } from './support';
+import { fixture, preview } from './support';
+import { textCell, workbook } from './workbooks';
 
 const span = (read) => `${read.startedOn ?? ''}>${read.finished ? (read.finishedOn ?? '?') : ''}`;
 const line = ({ details: { title, authors, isbn, status }, stars, reads }) =>

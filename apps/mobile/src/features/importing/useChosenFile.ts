@@ -1,6 +1,6 @@
 import { checkFileSize, openFile, type OpenedFile } from '@rafta/logic/importing';
 import { useState } from 'react';
-import { pickFile, readBytes } from '../../device/files';
+import { pickFile } from '../../device/files';
 import { inSlices } from '../transfer/inSlices';
 import { useLatestTask } from '../transfer/useLatestTask';
 
@@ -38,7 +38,7 @@ export function useChosenFile(): ChosenFile {
   ): Promise<void> {
     const signal = task.start();
     try {
-      const content = await openFile(await bytes, (steps) => inSlices(steps, signal), encoding);
+      const content = await inSlices(openFile(await bytes, encoding), signal);
       const readAs = (other: Encoding): void => void read(name, bytes, other);
       if (!signal.aborted) setStage({ step: 'read', file: { name, content, encoding, readAs } });
     } catch (error) {
@@ -52,7 +52,7 @@ export function useChosenFile(): ChosenFile {
       if (!picked) return;
       checkFileSize(picked);
       setStage({ step: 'reading' });
-      await read(picked.name, readBytes(picked.uri));
+      await read(picked.name, picked.read());
     } catch (error) {
       setStage({ step: 'failed', error });
     }

@@ -56,13 +56,16 @@ function dateInWords(text: string): string | null {
   return second ? dateOf(fullYear(second), month, Number(first)) : null;
 }
 
+/** The date that a spreadsheet means by a count of days. */
+export const numberedDay = (days: number): string =>
+  new Date(Date.UTC(1899, 11, 30 + Math.floor(days))).toISOString().slice(0, 10);
+
 function unmistakableDate(text: string): string | null {
   const [, year, month = 0, day = 0] = YEAR_FIRST.exec(text) ?? RUN_TOGETHER.exec(text) ?? [];
   if (year) return dateOf(Number(year), Number(month), Number(day));
   const monthly = MONTH_AND_YEAR.exec(text);
   if (monthly) return dateOf(Number(monthly[2]), Number(monthly[1]));
-  if (!DAY_NUMBER.test(text)) return dateInWords(text);
-  return new Date(Date.UTC(1899, 11, 30 + parseInt(text, 10))).toISOString().slice(0, 10);
+  return DAY_NUMBER.test(text) ? numberedDay(parseInt(text, 10)) : dateInWords(text);
 }
 
 /** Reads the calendar date as it is written: a time and a zone after it move nothing. */

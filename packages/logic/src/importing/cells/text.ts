@@ -5,8 +5,12 @@ const KEPT_AS_TEXT = /^="[^"]*"$/;
 /** Two cells in every Goodreads row, so they skip the cleaning. */
 const WRAPPED_DIGITS = /^="\d*"$/;
 const DISARMED_FORMULA = /^'+\s*[=+\-@]/;
-const UNSEEN = /[^\P{Cc}\t\n\v]|[\u00ad\u200b\u200e\u200f\ufeff]|[\ud800-\udfff]/gu;
+/** Control characters, soft hyphens, zero-width spaces, direction marks and halves of a character. */
+const UNSEEN =
+  /[^\t\n\v -~\xa0-\xac\xae-\u200a\u200c-\u200d\u2010-\ud7ff\ue000-\ufefe\uff00-\u{10ffff}]/gu;
 const NO_VALUE = /^([-–—?]+|#?n\/a|na|nan|null|none|unknown|yok|bilinmiyor|\[\]|#[A-Z/0]+[!?])$/i;
+
+export const withPlainLineEnds = (text: string): string => text.replace(/\r(\r?\n)?/g, '\n');
 
 /** A cell without the wrapping that keeps a spreadsheet from calculating with it. */
 export function bareCell(cell: string): string {
@@ -47,10 +51,10 @@ const STYLE_TAG =
 export function withoutHtml(text: string): string {
   if (!/[<&]/.test(text)) return text;
   const plain = text.replace(LINE_TAG, '\n').replace(PARAGRAPH_TAG, '\n\n').replace(STYLE_TAG, '');
-  return decode(plain, { scope: 'strict' })
-    .replace(UNSEEN, '')
-    .replace(/\n{3,}/g, '\n\n')
-    .trim();
+  const decoded = plain.includes('&')
+    ? decode(plain, { scope: 'strict' }).replace(UNSEEN, '')
+    : plain;
+  return decoded.replace(/\n{3,}/g, '\n\n').trim();
 }
 
 /** The longest start of a text that fits, without halving a character. */

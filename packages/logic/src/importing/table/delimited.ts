@@ -2,6 +2,7 @@ import { LIMITS } from '@rafta/types';
 import { maxBy } from 'es-toolkit';
 import Papa from 'papaparse';
 import { FileError, type Steps } from '../../files';
+import { withPlainLineEnds } from '../cells/text';
 import { findHeader, HEADER_DEPTH, knownColumns, type Grid, type Table } from './findHeader';
 
 const SEPARATORS = [',', ';', '\t', '|'] as const;
@@ -65,7 +66,7 @@ function isCutShort({ grid, headerIndex, columns, format }: Table): boolean {
 
 export function* readDelimited(source: string): Steps<Table> {
   if (NOT_A_TABLE.test(source.slice(0, 1024))) throw new FileError('file_unsupported');
-  const text = source.replace(/\r(\r?\n)?/g, '\n');
+  const text = withPlainLineEnds(source);
   yield;
   const separator = separatorOf(text);
   let grid = yield* splitCells(text, separator, true);

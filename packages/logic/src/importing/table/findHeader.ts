@@ -11,7 +11,7 @@ export interface Table extends Layout {
 
 /** How far down a header may stand, under a title, remarks and empty rows. */
 export const HEADER_DEPTH = 40;
-const MOST_COLUMNS = 256;
+export const MOST_COLUMNS = 256;
 
 export const knownColumns = ({ columns }: Layout): number => columns.filter(Boolean).length;
 
@@ -30,7 +30,9 @@ export function findHeader(grid: Grid): Table {
     headerIndex,
     ...recognize(top[headerIndex] ?? []),
   });
+  const likeliest = tableFrom(firstWide);
+  if (likeliest.format.app) return likeliest;
   // One familiar word among the books, such as "Okundu", makes no header.
   const named = top.map((_, index) => tableFrom(index)).filter((table) => knownColumns(table) > 1);
-  return maxBy(named, knownColumns) ?? tableFrom(firstWide);
+  return maxBy(named, knownColumns) ?? likeliest;
 }

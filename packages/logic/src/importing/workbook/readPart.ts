@@ -1,0 +1,62 @@
+/// <reference types="./saxen.d.ts" />
+import { decode } from 'html-entities';
+import { Parser } from 'saxen';
+import { FileError, pieceDecoder, type Steps, type ZipReader } from '../../files';
+
+export type Attributes = Record<string, string | undefined>;
+
+export interface PartVisitor {
+  /** Attributes are parsed only when asked for, and their values are still escaped. */
+  open?: (name: string, attributes: () => Attributes) => void;
+  close?: (name: string) => void;
+  /** A run of a cell's or a shared string's value. */
+  text?: (text: string) => void;
+}
+
+const DEEPEST = 64;
+/** A cell holds 32,767 characters, so a megabyte without a tag is no workbook's. */
+const MOST_BYTES_BETWEEN_TAGS = 1024 * 1024;
+
+/** Besides XML's entities, Excel writes control characters as `_x000D_`. */
+export function unescaped(text: string): string {
+  if (!/&|_x/.test(text)) return text;
+  return decode(text, { level: 'xml', scope: 'strict' }).replace(/_x([\da-f]{4})_/gi, (_, code) =>
+    String.fromCharCode(parseInt(code, 16)),
+  );
+}
+
+function refuse(): never {
+  throw new FileError('file_cut_short');
+}
+
+/** Walks one of a workbook's XML files as it is unpacked. Elements' names lose their prefixes. */
+export function* readPart(zip: ZipReader, path: string, visitor: PartVisitor): Steps<void> {
+  const within: string[] = [];
+  let isValue = false;
+  let bytesSinceTag = 0;
+  const parser = new Parser()
+    .on('openTag', (tag, attributes) => {
+      const name = tag.slice(tag.indexOf(':') + 1);
+      // `rPh` holds a pronunciation.
+      isValue = name === 'v' || (name === 't' && within.at(-1) !== 'rPh');
+      bytesSinceTag = 0;
+      if (within.push(name) > DEEPEST) refuse();
+      visitor.open?.(name, attributes);
+    })
+    .on('closeTag', () => {
+      const name = within.pop() ?? '';
+      isValue = false;
+      visitor.close?.(name);
+    })
+    .on('text', (text) => isValue && visitor.text?.(unescaped(text)))
+    .on('cdata', (text) => isValue && visitor.text?.(text))
+    .on('error', refuse);
+
+  const textOf = pieceDecoder();
+  yield* zip.unpack(path, (piece) => {
+    bytesSinceTag += piece.length;
+    if (bytesSinceTag > MOST_BYTES_BETWEEN_TAGS) refuse();
+    parser.write(textOf(piece));
+  });
+  parser.end();
+}
