@@ -55,6 +55,7 @@ export function ResultRow({
 
 const useStyles = makeStyles(({ colors, size, space }) => ({
   result: {
+    flexGrow: 1,
     gap: space.sm,
     paddingVertical: space.md,
     borderBottomWidth: size.border,

@@ -58,6 +58,7 @@ export function BookRow({ book, selected, trailing, children, ...control }: Prop
 
 const useStyles = makeStyles(({ colors, size, space }) => ({
   row: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,

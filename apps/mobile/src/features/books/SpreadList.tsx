@@ -10,12 +10,14 @@ export function SpreadList<Item>(props: ComponentProps<typeof BookList<Item>>): 
   if (sizeClass !== 'wide') return <BookList {...props} />;
 
   const halfGutters = { paddingHorizontal: gutter / 2 };
+  // Neighbours grow to one height, so that their hairlines meet.
+  const cell = { ...halfGutters, flexGrow: 1 };
   return (
     <BookList
       {...props}
       numColumns={2}
       contentContainerStyle={{ ...halfGutters, paddingBottom: space.xxl }}
-      renderItem={(row) => <View style={halfGutters}>{props.renderItem?.(row)}</View>}
+      renderItem={(row) => <View style={cell}>{props.renderItem?.(row)}</View>}
     />
   );
 }

@@ -2,6 +2,7 @@ import { listSharedBooks, type SharedBook } from '@rafta/types/endpoints/circles
 import BookSearch from 'lucide-react-native/icons/book-search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { usePagedEndpoint } from '../../api/pagedQueries';
 import { Divider } from '../../components/Divider';
 import { EmptyState } from '../../components/EmptyState';
@@ -32,7 +33,7 @@ export function SharedBookList({ circleId }: { circleId?: string }): ReactElemen
     const isMine = book.owner.id === myId;
     const owner = isMine ? t('books.mine') : t('books.from', { name: book.owner.nickname });
     return (
-      <>
+      <View style={{ flexGrow: 1, justifyContent: 'space-between' }}>
         <ShownBookRow
           book={book}
           lines={[book.authors.join(', '), owner]}
@@ -41,7 +42,7 @@ export function SharedBookList({ circleId }: { circleId?: string }): ReactElemen
           {book.lent && <Pill tone="warning" label={t('books.lent')} />}
         </ShownBookRow>
         <Divider />
-      </>
+      </View>
     );
   }
 

@@ -10,14 +10,16 @@ import { ProgressRing } from '../../components/ProgressRing';
 import { RowText } from '../../components/RowText';
 import { Text } from '../../components/Text';
 import { useNavigation } from '../../routes';
+import { useLayout } from '../../theme';
 import { nextReset, usesLeft } from './quotaText';
 
 export function QuotaCard({ quota }: { quota: Quota }): ReactElement {
   const { t } = useTranslation('librarian');
   const { navigate } = useNavigation();
+  const { fitsTwoColumns } = useLayout();
   return (
-    <Card>
-      <View style={styles.row}>
+    <Card style={fitsTwoColumns && styles.row}>
+      <View style={[styles.row, fitsTwoColumns && styles.fill]}>
         <ProgressRing value={quota.remaining / quota.limit} label={usesLeft(t, quota)}>
           <Text variant="title">{quota.remaining}</Text>
         </ProgressRing>
@@ -38,4 +40,5 @@ export function QuotaCard({ quota }: { quota: Quota }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  fill: { flex: 1 },
 });

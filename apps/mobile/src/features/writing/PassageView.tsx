@@ -6,6 +6,7 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
@@ -78,7 +79,12 @@ export function PassageView({ entity, passage, book }: Props): ReactElement {
       >
         {text}
       </Text>
-      <BookRow book={book} onPress={() => navigation.navigate('Book', { bookId }, { pop: true })} />
+      <View>
+        <BookRow
+          book={book}
+          onPress={() => navigation.navigate('Book', { bookId }, { pop: true })}
+        />
+      </View>
       <ShareQuoteSheet quote={passage} book={book} visible={sheet === 'share'} onClose={close} />
       <DeleteWritingSheet
         entity={entity}
