@@ -70,10 +70,18 @@ const STAFF_PAGES = ['admin', 'admin/readers', 'admin/content', 'admin/audit'];
 async function scan(page: Page, name: string) {
   // Legacy mode runs every rule, and only saves opening a second page to join the results of frames.
   const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
-  const findings = (await axe.analyze()).violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
+  const findings = (await axe.analyze()).violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`),
+  );
   expect.soft(findings, name).toEqual([]);
+}
+
+async function expectChartsTakeNoFocus(page: Page) {
+  await page.waitForLoadState('networkidle');
+  for (const part of await page.getByRole('img').locator('[tabindex]').all()) {
+    await part.focus();
+    await expect.soft(part).not.toBeFocused();
+  }
 }
 
 test.describe.configure({ timeout: 720_000 });
@@ -90,7 +98,7 @@ for (const look of [
   test.describe(Object.values(look).join(', '), () => {
     test.use({ ...look, ownServer: true });
 
-    test('no screen of the app has a serious finding', async ({ server, newDevice }) => {
+    test('no screen of the app has a finding', async ({ server, newDevice }) => {
       await seedDemo(server);
       const linkTo = await demoLinks(await server.signIn(DEMO_EMAIL));
       const { page } = await newDevice({ reader: { email: DEMO_EMAIL }, reducedMotion: 'reduce' });
@@ -98,7 +106,7 @@ for (const look of [
       for (const [path, [words, ...sheets]] of Object.entries(SCREENS)) {
         await page.goto(linkTo(path));
         await seen(page, words);
-        if (CHARTED.includes(path)) await page.waitForLoadState('networkidle');
+        if (CHARTED.includes(path)) await expectChartsTakeNoFocus(page);
         await scan(page, `/${path}`);
         for (const button of sheets) {
           await tap(page, button);
@@ -137,7 +145,7 @@ for (const look of [
 test.describe('the site', () => {
   test.use({ ownServer: { next: true } });
 
-  test('no legal or staff page has a serious finding', async ({ server, newDevice }) => {
+  test('no legal or staff page has a finding', async ({ server, newDevice }) => {
     await seedDemo(server);
     await server.control('/moderators', { email: MODERATOR });
     const { page } = await newDevice({ reader: null, size: 'wide', isMobile: false });

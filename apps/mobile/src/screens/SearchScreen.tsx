@@ -1,7 +1,9 @@
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Screen } from '../components/Screen';
 import { SearchField } from '../components/SearchField';
+import { Text } from '../components/Text';
 import { TopBar } from '../components/TopBar';
 import { SearchResults } from '../features/books/search/SearchResults';
 import type { ScreenProps } from '../routes';
@@ -15,6 +17,9 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElemen
       scroll={false}
       header={
         <TopBar onBack={navigation.goBack}>
+          <Text role="heading" aria-level={1} style={styles.spokenOnly}>
+            {t('search.label')}
+          </Text>
           <SearchField autoFocus label={t('search.label')} value={typed} onChangeText={setTyped} />
         </TopBar>
       }
@@ -23,3 +28,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElemen
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  spokenOnly: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
+});
