@@ -75,7 +75,8 @@ export function YearCard({ kind, year, action, children }: Props): ReactElement 
 
 const useStyles = makeStyles(({ radius, size, space }) => ({
   card: {
-    width: size.message,
+    // Two fit side by side on an upright tablet.
+    width: size.message - space.sm,
     flexGrow: 1,
     maxWidth: size.form,
     overflow: 'hidden',

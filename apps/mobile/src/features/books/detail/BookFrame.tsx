@@ -17,15 +17,19 @@ interface Props {
 
 /** On a phone the bar floats, so that the cover reaches the top edge, and fills in as that leaves. */
 export function BookFrame({ title, actions, children }: Props): ReactElement {
-  const { colors, size } = useTheme();
+  const { aspect, colors, size } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const floats = useLayout().sizeClass === 'compact';
   const [scrolled] = useState(() => new Animated.Value(0));
   const [hasLeftTop, setHasLeftTop] = useState(false);
+  // On a tablet the title stands at the cover's foot, and the bar takes it over as it leaves.
+  const coverFoot = size.coverStrip / aspect.cover;
   const opacity = scrolled.interpolate({
-    inputRange: [size.topBar / 2, size.topBar * 2],
+    inputRange: floats
+      ? [size.topBar / 2, size.topBar * 2]
+      : [coverFoot - size.topBar, coverFoot - size.topBar / 2],
     outputRange: [0, 1],
     extrapolate: 'clamp',
   });
