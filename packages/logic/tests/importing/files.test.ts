@@ -103,6 +103,8 @@ test.each([
   ["'9789754180084", '9789754180084', []],
   ['9789754180085', '9789754180085', ['2 isbnCheckDigit']],
   ['140143506', null, ['2 notAnIsbn']],
+  ['9,789754180084E+12', '9789754180084', []],
+  ['9,789750000000E+12', null, ['2 isbnRounded']],
   ['9,78975E+12', null, ['2 isbnRounded']],
   ['9789750000000', null, ['2 isbnRounded']],
 ])('the ISBN cell %s gives %s', async (cell, isbn, problems) => {

@@ -5,6 +5,8 @@ export type IsbnFinding =
 
 /** A spreadsheet took it for a number and kept its first digits: 9,78975E+12 or 9789750000000. */
 const ROUNDED = /^\d[.,]\d+E\+?\d+$|^97[89]\d{3}0{7}$/i;
+/** 9.789753638029E+12 still has all thirteen digits. */
+const WHOLE_WITH_EXPONENT = /^(9)[.,](\d{12})E\+?12$/i;
 const BETWEEN_NUMBERS = /[;|/\n]|,(?=\s*[\dX-]{9})/;
 const WRAPPING = /[.,]0{1,2}$|[[\]'"=,]/g;
 
@@ -39,6 +41,8 @@ const isSound = (text: string): boolean =>
 export function readIsbnCells(cells: readonly string[]): IsbnFinding | undefined {
   const sound = cells.find(isSound);
   if (sound) return { isbn: sound };
-  const findings = cells.flatMap((cell) => cell.split(BETWEEN_NUMBERS, 10)).map(examine);
+  const findings = cells
+    .flatMap((cell) => cell.replace(WHOLE_WITH_EXPONENT, '$1$2').split(BETWEEN_NUMBERS, 10))
+    .map(examine);
   return findings.find(({ fault }) => !fault) ?? findings.find(({ isbn }) => isbn) ?? findings[0];
 }

@@ -1,9 +1,11 @@
+import { partition } from 'es-toolkit';
 import { typedLine, typedList } from '../../books';
 import type { NameStyle } from '../formats/format';
 
 const BETWEEN_PEOPLE = /[;|\n]| & /;
 const BETWEEN_PEOPLE_IN_WORDS = /[;|\n/]| (?:&|ve|and|-|–) /;
 const PLAIN_NAME = /^[\wÀ-ž.]+( [\wÀ-ž.]+){0,5}$/;
+const LIFE_YEARS = /^\d{3,4}\??[-–](\d{3,4}\??)?\.?$/;
 const SUFFIX = /^(jr|sr|ii|iii|iv|ph\.?d|m\.d)\.?$/i;
 
 /** "Pamuk, Orhan" and "Le Guin, Ursula K." are one person; "Oya Baydar, Melek Ulagay" are two. */
@@ -13,13 +15,16 @@ const looksInverted = (surname: string, name: string): boolean =>
 function splitAtCommas(text: string, style: NameStyle): string[] {
   if (style === 'whole' || !text.includes(',')) return [text];
   const parts: string[] = [];
-  for (const part of text.split(',').map(typedLine).filter(Boolean)) {
+  for (const part of text.split(',').map(typedLine)) {
+    if (!part || (parts.length > 0 && LIFE_YEARS.test(part))) continue;
     parts.push(parts.length > 0 && SUFFIX.test(part) ? `${parts.pop()} ${part}` : part);
   }
-  const [surname = '', name] = parts;
+  const [surname = '', name, ...titles] = parts;
   if (style === 'listed' || name === undefined) return parts;
   const isOnePerson = style === 'inverted' || (parts.length === 2 && looksInverted(surname, name));
-  return isOnePerson ? [`${name} ${surname}`] : parts;
+  if (!isOnePerson) return parts;
+  const [suffixes, given] = partition(name.split(' '), (word) => SUFFIX.test(word));
+  return [[[...given, surname, ...suffixes].join(' '), ...titles].join(', ')];
 }
 
 export function readNames(text: string, style: NameStyle): string[] {

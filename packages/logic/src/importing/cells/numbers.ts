@@ -31,15 +31,24 @@ export interface Rating {
   outOf?: number;
 }
 
-const STAR = /[★⭐*]/g;
-const SCORE =
-  /^(\d+(?:[.,]\d+)?) ?(?:(?:\/|out of|of) ?(5|10|100))? ?(?:stars?|y[ıi]ld[ıi]z|puan)?$/i;
+/** "/10", "out of 5", "(1–10)" or "10 üzerinden", in a rating or in the header above it. */
+export const STATED_SCALE =
+  /(?:\/|\b(?:out )?of|\(|(?:\(| )[01] ?[-–]) ?(5|100?)\b\)?|\b(5|100?) [üu]zer[iİ]nden/i;
 
-/** "4,5", "8/10", "4 yıldız" or "★★★★☆". */
+export function scaleIn(text: string): number | undefined {
+  const stated = STATED_SCALE.exec(text);
+  return stated ? Number(stated[1] ?? stated[2]) : undefined;
+}
+
+const STAR = /[★⭐*]/g;
+const SCORE = /^\s*(\d+(?:[.,]\d+)?)\s*(?:stars?|y[ıi]ld[ıi]z|puan|[★⭐*]\ufe0f?)?$/i;
+
+/** "4,5", "8/10", "4 yıldız" or "★★★½☆". */
 export function readRating(text: string): Rating | null {
   if (isDigits(text)) return { value: Number(text) };
-  const [, score, outOf] = SCORE.exec(text.normalize('NFKC')) ?? [];
-  if (score) return { value: Number(score.replace(',', '.')), outOf: Number(outOf) || undefined };
-  const isDrawn = /^[☆\s]*$/.test(text.replace(STAR, '').replaceAll('\ufe0f', ''));
-  return isDrawn ? { value: text.match(STAR)?.length ?? 0, outOf: 5 } : null;
+  const plain = text.replace(/(\d) ?½/, '$1.5').normalize('NFKC');
+  const score = SCORE.exec(plain.replace(STATED_SCALE, ''))?.[1];
+  if (score) return { value: Number(score.replace(',', '.')), outOf: scaleIn(plain) };
+  if (!/^[★⭐*☆½\s]*$/.test(text.replaceAll('\ufe0f', ''))) return null;
+  return { value: (text.match(STAR)?.length ?? 0) + (text.includes('½') ? 0.5 : 0), outOf: 5 };
 }

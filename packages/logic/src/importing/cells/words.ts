@@ -5,11 +5,11 @@ import { vocabulary } from './text';
 export type StatedStatus = BookStatus | 'abandoned';
 
 export const statusNamed = vocabulary<StatedStatus>({
-  want: 'to read, want, want to read, unread, not read, not begun, not started, planned, plan to read, TBR, okunacak, okunacaklar, okunmadı, okumadım, okuyacağım, okunmamış, başlanmadı, sırada',
+  want: 'to read, to be read, want, want to read, unread, not read, not begun, not started, planned, plan to read, TBR, okunacak, okunacaklar, okunmadı, okumadım, okuyacağım, okunmamış, başlanmadı, sırada',
   reading:
-    'reading, currently reading, in progress, started, okunuyor, okuyorum, şu an okuyorum, başladım, başlandı, devam ediyor',
+    'reading, currently reading, rereading, in progress, started, okunuyor, okunmakta, okuyorum, şu an okuyorum, başladım, başlandı, devam ediyor',
   finished:
-    'read, finished, completed, done, read but unowned, okundu, okudum, okunmuş, okunan, bitti, bitirdim, bitirildi, tamamlandı',
+    'read, finished, complete, completed, done, read but unowned, okundu, okudum, okunmuş, okunan, bitti, bitirdim, bitirildi, tamamlandı',
   paused: 'paused, on hold, ara verildi, ara verdim, duraklatıldı, beklemede',
   abandoned:
     'abandoned, did not finish, DNF, dropped, stopped, stopped reading, unfinished, gave up, yarım, yarım kaldı, yarıda kaldı, yarım bıraktım, yarıda bıraktım, yarım bırakıldı, bıraktım, bırakıldı',

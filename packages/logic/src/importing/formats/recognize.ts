@@ -1,4 +1,5 @@
 import { memoize } from 'es-toolkit';
+import { STATED_SCALE } from '../cells/numbers';
 import { wordKey } from '../cells/text';
 import { APP_FORMATS } from './apps';
 import type { Columns, Field, Format } from './format';
@@ -11,9 +12,14 @@ export interface Layout {
 
 const LONGEST_HEADER = 80;
 
-/** "Puan (1–5)" is "Puan", and "Author(s)" is "Author". */
+/** "Puan (1–5)" and "Puan /5" are "Puan", and "Author(s)" is "Author". */
 const headerKey = (header: string): string =>
-  wordKey(header.slice(0, LONGEST_HEADER).replace(/\(.*\)/, ''));
+  wordKey(
+    header
+      .slice(0, LONGEST_HEADER)
+      .replace(/\(.*\)/, '')
+      .replace(STATED_SCALE, ''),
+  );
 
 const MARKED_FORMATS = [...APP_FORMATS, ...RAFTA_TABLES].map((format) => ({
   format,

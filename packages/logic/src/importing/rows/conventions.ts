@@ -1,9 +1,8 @@
 import { stepThrough, type Steps } from '../../files';
 import { ordersProvedBy, type DateOrder } from '../cells/dates';
-import { readRating } from '../cells/numbers';
+import { readRating, scaleIn } from '../cells/numbers';
 import type { Field } from '../formats/format';
-import type { Layout } from '../formats/recognize';
-import type { Grid } from '../table/findHeader';
+import type { Grid, Table } from '../table/findHeader';
 import type { Conventions } from './RowCells';
 
 const DATED_FIELDS: Field[] = ['startedOn', 'finishedOn', 'reads', 'stoppedOn', 'addedOn'];
@@ -12,7 +11,7 @@ const SHARE_ABOVE_FIVE = 1 / 3;
 
 /** Settles what no single cell can tell: the order of day and month, and the top of the ratings. */
 export function* conventionsOf(
-  { format, columns }: Layout,
+  { format, columns, grid, headerIndex }: Table,
   rows: Grid,
   chosenOrder?: DateOrder,
 ): Steps<Conventions> {
@@ -37,10 +36,12 @@ export function* conventionsOf(
     if (rating.value > 5 && rating.value <= 10) aboveFive += 1;
   });
 
+  const ratingHeader = grid[headerIndex]?.[ratingPosition ?? -1] ?? '';
+  const looksOutOfTen = aboveFive > 1 && aboveFive > rated * SHARE_ABOVE_FIVE;
   return {
     format,
     positions,
     dateOrder: chosenOrder ?? (proved.size === 1 ? [...proved][0] : undefined),
-    ratingScale: aboveFive > 1 && aboveFive > rated * SHARE_ABOVE_FIVE ? 10 : 5,
+    ratingScale: scaleIn(ratingHeader) ?? (looksOutOfTen ? 10 : 5),
   };
 }

@@ -1,5 +1,5 @@
 import type { BookStatus } from '@rafta/types';
-import type { StatedStatus } from '../cells/words';
+import { statusNamed, type StatedStatus } from '../cells/words';
 import type { Field } from '../formats/format';
 import type { ImportedRead } from './entry';
 import type { RowCells } from './RowCells';
@@ -41,15 +41,27 @@ function readSpan(row: RowCells, text: string): ImportedRead[] {
 /** Dates known only to the month or year compare by what both know. */
 const isNoLater = (date: string, other: string): boolean => date.slice(0, other.length) <= other;
 
-function datedReads(row: RowCells, stated: StatedStatus | undefined): ImportedRead[] {
+/** A column of dates read may hold a start as well. */
+function readFinish(row: RowCells, text: string): ImportedRead {
+  const ends = text.split(START_TO_FINISH);
+  const isSpan = ends.length === 2 && /\d{4}|\d[/.]\d+[/.]\d/.test(ends[0] ?? '');
+  const span = isSpan ? readSpan(row, text)[0] : undefined;
+  return span ?? { startedOn: null, finishedOn: row.date(text), finished: true };
+}
+
+function datedReads(
+  row: RowCells,
+  finishes: readonly string[],
+  stated: StatedStatus | undefined,
+): ImportedRead[] {
   const spans: ImportedRead[] = [];
   for (const text of eachRead(row, 'reads')) spans.push(...readSpan(row, text));
   if (spans.length > 0) return spans;
 
   // A finish whose date cannot be read still says that the book was finished.
-  const reads = eachRead(row, 'finishedOn')
+  const reads = finishes
     .filter((text) => /[1-9]/.test(text) || row.date(text))
-    .map((text): ImportedRead => ({ startedOn: null, finishedOn: row.date(text), finished: true }));
+    .map((text) => readFinish(row, text));
   for (const start of datesIn(row, 'startedOn')) {
     const ended = reads.find(
       ({ startedOn, finishedOn }) => !startedOn && isNoLater(start, finishedOn ?? start),
@@ -89,10 +101,14 @@ const undated = (finished: boolean): ImportedRead => ({
 /** A row's status and reads. Reads that the file counts but does not date stay undated. */
 export function readHistory(
   row: RowCells,
-  stated: StatedStatus | undefined,
+  labelled: StatedStatus | undefined,
   isRated: boolean,
 ): History {
-  const dated = datedReads(row, stated);
+  const ends = eachRead(row, 'finishedOn');
+  // People write "DNF" or "devam ediyor" where the date would go.
+  const remark = ends[0] && !/\d/.test(ends[0]) ? statusNamed(ends[0]) : undefined;
+  const stated = labelled ?? remark;
+  const dated = datedReads(row, remark ? ends.slice(1) : ends, stated);
   const reads = stated === 'abandoned' ? abandonLatest(row, dated) : dated;
   const status =
     stated === 'abandoned' ? 'paused' : (stated ?? statusFromDates(row, reads, isRated));

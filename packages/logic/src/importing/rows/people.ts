@@ -7,6 +7,9 @@ type People = Record<'authors' | 'translators' | 'others', string[]>;
 const NAME_CHARACTERS = 200;
 const MOST_NAMES = 50;
 const WITH_ROLE = /^([^(]+)\(([^()]*)\)$/;
+/** "Victor Hugo (çev. Volkan Yalçıntoklu)" or "Homer, translated by Emily Wilson". */
+const TRANSLATED_BY =
+  /[(,;/] ?(?:(?:çev|trans)[.:]:?|çev[iİ]ren:?|translated by) ?([^()]{3,200})\)?$/i;
 
 const roleNamed = vocabulary({
   authors: 'author, co-author, joint author, yazar',
@@ -26,7 +29,9 @@ export function readPeople(row: RowCells): People {
 
   const surname = row.first('surname');
   for (const cell of surname ? [`${row.first('authors')} ${surname}`] : row.all('authors')) {
-    for (const name of readNames(cell, style)) add(name, 'authors');
+    const credit = TRANSLATED_BY.exec(cell);
+    for (const name of readNames(cell.slice(0, credit?.index), style)) add(name, 'authors');
+    if (credit?.[1]) people.translators.push(...readNames(credit[1], style));
   }
   for (const cell of row.all('translators')) {
     for (const name of readNames(cell, style)) add(name, 'translators');

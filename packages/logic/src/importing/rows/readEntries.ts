@@ -14,6 +14,11 @@ const TOTAL = /^\s*(grand total|totals?|(genel )?toplam)[\s:\d.,]*(books?|kitap|
 /** A rule of dashes between two lists is as empty as a blank row. */
 const isFilled = (cell: string): boolean => /[^\s\-–—_=*`.]/.test(cell);
 
+const DITTO = /^\s*(["“”„〃]|''|\/\/)\s*$/;
+
+const withoutDittos = (cells: readonly string[], above: readonly string[] = []): string[] =>
+  cells.map((cell, position) => (DITTO.test(cell) ? (above[position] ?? '') : cell));
+
 interface FilledRow {
   number: number;
   cells: readonly string[];
@@ -57,8 +62,9 @@ const furtherCopy = (book: ImportedBook): ImportedBook => ({
 /** Accounts for every row under the header that holds anything. */
 export function* readEntries(table: Table, dateOrder?: DateOrder): Steps<Entry[]> {
   const rows: FilledRow[] = [];
-  yield* stepThrough(table.grid, (cells, index) => {
+  yield* stepThrough(table.grid, (written, index) => {
     if (index <= table.headerIndex) return;
+    const cells = table.format.app ? written : withoutDittos(written, rows.at(-1)?.cells);
     const lead = cells.find(isFilled);
     if (lead) refuseAboveLimit(rows.push({ number: index + 1, cells, lead }));
   });

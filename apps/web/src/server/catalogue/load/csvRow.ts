@@ -21,9 +21,6 @@ const catalogueColumn = vocabulary({
 
 const SUM_ROW = /^(grand |genel )?(total|toplam):?$/i;
 
-/** A spreadsheet's 9.789753638029E+12 still has all thirteen digits. */
-const writtenOut = (number: string): string => number.replace(/^(9)[.,](\d{12})E\+?12$/i, '$1$2');
-
 type Column = Field | 'cover' | 'alias';
 
 /** Reads the rows under one header. An empty row, or the header again, is null. */
@@ -57,7 +54,7 @@ export function rowReader({
         .filter((cell) => cell && (column === 'title' || !meansNothing(cell)));
     const first = (column: Column): string => all(column)[0] ?? '';
     const authors = first('surname') ? [`${first('authors')} ${first('surname')}`] : all('authors');
-    const number = readIsbnCells(all('isbn').map(writtenOut));
+    const number = readIsbnCells(all('isbn'));
     const isRemark = SUM_ROW.test(first('title')) || !/[\p{L}\p{N}]/u.test(first('title'));
     if (isRemark && !number?.isbn && authors.length === 0)
       return { listing: null, problems: ['It is not a book.'] };

@@ -1,0 +1,68 @@
+import Papa from 'papaparse';
+import { expect, test } from 'vitest';
+import { preview } from './support';
+
+async function bookWith(cells) {
+  const { books, problems } = await preview(Papa.unparse([{ Title: 'A', ...cells }]));
+  expect(problems).toEqual([]);
+  return books[0];
+}
+
+test.each([
+  'KİTABIN ADI;YAZARIN ADI SOYADI;SAYFA SAY.;Başladığım Tarih;Bitirdiğim Tarih;Puan 10 üzerinden',
+  'Book Title,Author(s),# of Pages,Date Started,Date Completed,Rating /5',
+])('the header %s is known', async (header) => {
+  const { table } = await preview(`${header}\nA`);
+  expect(table.columns.join(' ')).toBe('title authors pageCount startedOn finishedOn stars');
+});
+
+test.each([
+  ['Puanım (10)', '4', 2],
+  ['Rating (1-10)', '4', 2],
+  ['PUAN (10 ÜZERİNDEN)', '4', 2],
+  ['Score out of 100', '80', 4],
+  ['Rating /10', '4/5', 4],
+  ['Puan', '10 üzerinden 6', 3],
+  ['Rating', '3 out of 5 stars', 3],
+  ['Rating', '3.5 ⭐️', 4],
+  ['Rating', '3½', 4],
+  ['Rating', '★★½☆☆', 3],
+])('under %s, %s is %i stars', async (header, cell, stars) => {
+  expect((await bookWith({ [header]: cell })).stars).toBe(stars);
+});
+
+test.each([
+  ['King, Martin Luther, Jr.', ['Martin Luther King Jr.'], []],
+  ['Eliot, George, 1819-1880', ['George Eliot'], []],
+  ['Victor Hugo (çev. Volkan Yalçıntoklu)', ['Victor Hugo'], ['Volkan Yalçıntoklu']],
+  ['Homer, translated by Emily Wilson', ['Homer'], ['Emily Wilson']],
+  ['Homeros; Azra Erhat (çev.)', ['Homeros'], ['Azra Erhat']],
+])('the author %s', async (Author, authors, translators) => {
+  expect((await bookWith({ Author })).details).toMatchObject({ authors, translators });
+});
+
+test('an inverted name keeps what follows it', async () => {
+  const { details } = await bookWith({
+    'Primary Author': 'Doyle, Arthur Conan, Sir',
+    Collections: '',
+  });
+  expect(details.authors).toEqual(['Arthur Conan Doyle, Sir']);
+});
+
+test.each([
+  ['', '12.03.2022 - 04.04.2022', 'finished', '2022-04-04'],
+  ['12.03.2022', '4 - 4 - 2022', 'finished', '2022-04-04'],
+  ['12.03.2022', 'Nisan - 2022', 'finished', '2022-04'],
+  ['12.03.2022', 'devam ediyor', 'reading', null],
+  ['12.03.2022', 'DNF', 'paused', null],
+])('a start of “%s” and a finish of “%s”', async (Started, Finished, status, finishedOn) => {
+  expect(await bookWith({ Started, Finished })).toMatchObject({
+    details: { status },
+    reads: [{ startedOn: '2022-03-12', finishedOn }],
+  });
+});
+
+test('a ditto mark repeats the cell above it', async () => {
+  const { books } = await preview('Kitap;Yazar\nHuzur;Tanpınar\nBeş Şehir;""""\n\nMahur Beste;〃');
+  expect(books.flatMap(({ details }) => details.authors)).toEqual(Array(3).fill('Tanpınar'));
+});
