@@ -19,6 +19,9 @@ const HELD_BACK_BYTES = 128 * 1024;
 export const isZip = (bytes: Uint8Array): boolean =>
   [0x50, 0x4b, 0x03, 0x04].every((byte, index) => bytes[index] === byte);
 
+/** A workbook may refer to its parts in another letter case. */
+const keyOf = (name: string): string => name.toLowerCase();
+
 function* inflated({ packed, size }: ZipEntry): Generator<Uint8Array, void> {
   let output: Uint8Array = new Uint8Array();
   const inflater = new Inflate((bytes) => (output = bytes));
@@ -49,29 +52,29 @@ export class ZipReader {
     for (const entry of zipEntries(bytes)) {
       packedBytes += entry.packed.length;
       const overlaps = packedBytes > bytes.length;
-      if (overlaps || entries.has(entry.name)) throw new FileError('file_cut_short');
+      if (overlaps || entries.has(keyOf(entry.name))) throw new FileError('file_cut_short');
       if (entries.size === MOST_ZIP_ENTRIES) throw new FileError('file_unsupported');
-      entries.set(entry.name, entry);
+      entries.set(keyOf(entry.name), entry);
       yield;
     }
     return new ZipReader(entries);
   }
 
   get names(): string[] {
-    return [...this.entries.keys()];
+    return [...this.entries.values()].map(({ name }) => name);
   }
 
   has(name: string): boolean {
-    return this.entries.has(name);
+    return this.entries.has(keyOf(name));
   }
 
   sizeOf(names: readonly string[]): number {
-    return names.reduce((sum, name) => sum + (this.entries.get(name)?.size ?? 0), 0);
+    return names.reduce((sum, name) => sum + (this.entries.get(keyOf(name))?.size ?? 0), 0);
   }
 
   /** Hands over an entry piece by piece. Damage may show only after the last, as a `FileError`. */
   *unpack(name: string, take?: (piece: Uint8Array) => void): Steps<void> {
-    const entry = this.entries.get(name);
+    const entry = this.entries.get(keyOf(name));
     if (!entry) throw new FileError('file_cut_short');
     let size = 0;
     let checksum = 0;

@@ -78,7 +78,7 @@ export function* zipEntries(bytes: Uint8Array): Generator<ZipEntry, void> {
     const isPossible = method === STORED ? size === packedSize : size <= DEFLATE_RATIO * packedSize;
     if (!isPossible) throw new FileError('file_cut_short');
     yield {
-      name,
+      name: name.replaceAll('\\', '/'),
       isDeflated: method === DEFLATED,
       packed: span(header + 30 + nameAgain.length + numberAt(header + 28, 2), packedSize),
       size,

@@ -1,4 +1,4 @@
-import { escape, mapValues, range } from 'es-toolkit';
+import { escape, mapKeys, mapValues, range } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { atOnce } from '../../src/files';
@@ -20,6 +20,8 @@ test.each([
   ['a number', '<c><v>4.4000000000000004</v></c>', {}, '4.4'],
   ['a formula', '<c t="str"><f>A1&amp;B1</f><v>Huzur</v></c>', {}, 'Huzur'],
   ['a failed formula', '<c t="e"><f>1/0</f><v>#DIV/0!</v></c>', {}, ''],
+  ['another program’s data', '<c><v>1</v><extLst><v>9</v></extLst></c>', {}, '1'],
+  ['its value twice', '<c t="inlineStr"><v>1.0</v><is><t>1.</t></is></c>', {}, '1.'],
   ['a ticked box', '<c t="b"><v>1</v></c>', {}, 'true'],
   ['a late evening', '<c s="1"><v>45356.99</v></c>', {}, '2024-03-05'],
   ['an old Mac’s date', '<c s="1"><v>43894</v></c>', { settings: 'date1904="1"' }, '2024-03-05'],
@@ -62,6 +64,12 @@ test('elements may have a prefix', () => {
   const parts = workbookParts({ A: textRows(LIST) });
   const prefixed = mapValues(parts, (xml) => xml.replace(/<\/?/g, '$&x:'));
   expect(gridOf(zipped(prefixed))).toEqual(gridOf(zipped(parts)));
+});
+
+test('parts may be named in capitals and with backslashes', () => {
+  const parts = workbookParts({ A: textRows(LIST) });
+  const renamed = mapKeys(parts, (_, name) => name.toUpperCase().replaceAll('/', '\\'));
+  expect(gridOf(zipped(renamed))).toEqual(gridOf(zipped(parts)));
 });
 
 test('a cell merged down belongs to each book beside it, and makes no book twice', async () => {

@@ -25,6 +25,9 @@ export function unescaped(text: string): string {
   );
 }
 
+/** A pronunciation, or another program's own data. */
+const isAside = (name: string): boolean => name === 'rPh' || name === 'extLst';
+
 function refuse(): never {
   throw new FileError('file_cut_short');
 }
@@ -32,21 +35,23 @@ function refuse(): never {
 /** Walks one of a workbook's XML files as it is unpacked. Elements' names lose their prefixes. */
 export function* readPart(zip: ZipReader, path: string, visitor: PartVisitor): Steps<void> {
   const within: string[] = [];
+  let asides = 0;
   let isValue = false;
   let bytesSinceTag = 0;
   const parser = new Parser()
     .on('openTag', (tag, attributes) => {
       const name = tag.slice(tag.indexOf(':') + 1);
-      // `rPh` holds a pronunciation.
-      isValue = name === 'v' || (name === 't' && within.at(-1) !== 'rPh');
+      if (isAside(name)) asides += 1;
+      isValue = asides === 0 && (name === 'v' || name === 't');
       bytesSinceTag = 0;
       if (within.push(name) > DEEPEST) refuse();
-      visitor.open?.(name, attributes);
+      if (asides === 0) visitor.open?.(name, attributes);
     })
     .on('closeTag', () => {
       const name = within.pop() ?? '';
       isValue = false;
-      visitor.close?.(name);
+      if (asides === 0) visitor.close?.(name);
+      else if (isAside(name)) asides -= 1;
     })
     .on('text', (text) => isValue && visitor.text?.(unescaped(text)))
     .on('cdata', (text) => isValue && visitor.text?.(text))

@@ -78,6 +78,7 @@ export function* readSheet(
         column = cell.r ? columnOf(cell.r) : column + 1;
         value = '';
       } else if (name === 'row') startRow(attributes());
+      else if (name === 'is') value = '';
       else if (name === 'mergeCell') merged.push(attributes().ref ?? '');
     },
     text: (run) => (value += run),
