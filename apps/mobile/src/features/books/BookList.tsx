@@ -33,6 +33,7 @@ export function BookList<Item>({ subject, ...props }: Props<Item>): ReactElement
     <Activity mode={measurable ? 'visible' : 'hidden'}>
       <FlashList
         ref={list}
+        testID="book-list"
         onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
