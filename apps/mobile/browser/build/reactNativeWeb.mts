@@ -25,7 +25,7 @@ export function reactNativeWeb(cacheDir: string): Plugin[] {
         extensions,
         alias: {
           'react-native': 'react-native-web',
-          'react-native-linear-gradient': join(import.meta.dirname, '../linearGradient.js'),
+          'react-native-linear-gradient': join(import.meta.dirname, '../LinearGradient.tsx'),
         },
       },
       build: {
