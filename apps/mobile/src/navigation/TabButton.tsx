@@ -35,7 +35,7 @@ export function TabButton({ tab, sizeClass, selected, onPress }: Props): ReactEl
           numberOfLines={1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
-          style={{ color }}
+          tone={selected ? 'accent' : 'muted'}
         >
           {label}
         </Text>

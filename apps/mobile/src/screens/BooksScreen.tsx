@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Deferred } from '../components/Deferred';
 import { Screen } from '../components/Screen';
 import { ActiveFilters } from '../features/books/browse/ActiveFilters';
 import { BookCollection } from '../features/books/browse/BookCollection';
@@ -17,17 +18,19 @@ export function BooksScreen(): ReactElement {
   return (
     <Screen
       scroll={false}
-      header={<BooksTopBar books={shown?.books ?? []} selection={selection} />}
+      header={<BooksTopBar books={shown?.books} selection={selection} />}
       footer={selection.ids && <MoveActions selection={selection} />}
     >
-      {hasBooks && (
-        <>
-          <StatusChips shown={shown} />
-          <ActiveFilters />
-          <ViewControls count={shown?.books.length ?? 0} />
-        </>
-      )}
-      <BookCollection books={shown?.books} selection={selection} />
+      <Deferred>
+        {hasBooks && (
+          <>
+            <StatusChips shown={shown} />
+            <ActiveFilters />
+            <ViewControls count={shown?.books.length ?? 0} />
+          </>
+        )}
+        <BookCollection books={shown?.books} selection={selection} />
+      </Deferred>
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import Play from 'lucide-react-native/icons/play';
 import Quote from 'lucide-react-native/icons/quote';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Deferred } from '../components/Deferred';
 import { Header } from '../components/Header';
 import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
@@ -43,7 +44,9 @@ export function ReadingScreen(): ReactElement {
         />
       }
     >
-      <ReadingOverview onChooseBook={pick} />
+      <Deferred>
+        <ReadingOverview onChooseBook={pick} />
+      </Deferred>
       <TimerBookPicker visible={picking} onClose={() => setPicking(false)} />
     </Screen>
   );

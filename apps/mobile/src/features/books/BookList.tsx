@@ -5,6 +5,9 @@ import { Keyboard } from 'react-native';
 import { coveredScreensKeepLayout } from '../../device/coveredScreens';
 import { useLayout, useTheme } from '../../theme';
 
+/** FlashList's own choice on a phone. In a browser it would draw twice as far. */
+const DRAW_AHEAD = 250;
+
 interface Props<Item> extends FlashListProps<Item> {
   /** What is being listed, such as a query. When it changes the list returns to its top. */
   subject?: string;
@@ -34,6 +37,7 @@ export function BookList<Item>({ subject, ...props }: Props<Item>): ReactElement
       <FlashList
         ref={list}
         testID="book-list"
+        drawDistance={DRAW_AHEAD}
         onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}

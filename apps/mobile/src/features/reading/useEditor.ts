@@ -15,6 +15,7 @@ interface Editor<Subject> {
 }
 
 export function useEditor<Subject>(): Editor<Subject> {
+  'use memo';
   const [{ subject, opening }, setOpened] = useState<{ subject?: Subject; opening: number }>({
     opening: 0,
   });

@@ -12,8 +12,13 @@ import { useToday } from '../../state/today';
 
 export const READING_ENTITIES = [...STREAK_ENTITIES, 'book', 'read'] as const;
 
-/** What reading figures are worked out from. `library` and `today` can key a memo. */
-export function useReading(): { library: Library; today: Today; loaded: boolean } {
+/** What reading figures are worked out from. Both can key a memo. */
+export interface Reading {
+  library: Library;
+  today: Today;
+}
+
+export function useReading(): Reading & { loaded: boolean } {
   return {
     library: useLibrary(...READING_ENTITIES),
     today: useToday(),

@@ -1,9 +1,10 @@
 import { roomColors, roomSize, translucent } from '@rafta/tokens';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
+import { Deferred } from '../../components/Deferred';
 import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
@@ -43,8 +44,6 @@ export function RoomPreview({ roomId, width }: Props): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const height = Math.max(roomSize.preview, width / 2);
-  // The rest of the screen appears first.
-  const drawn = useDeferredValue(true, false);
   return (
     <Tappable onPress={() => navigation.navigate('RoomView', { roomId })} style={styles.card}>
       <View
@@ -55,7 +54,9 @@ export function RoomPreview({ roomId, width }: Props): ReactElement {
           { width, height: height * ZOOM, marginVertical: (height * (1 - ZOOM)) / 2 },
         ]}
       >
-        {drawn && <StillRoom roomId={roomId} width={width} height={height * ZOOM} />}
+        <Deferred>
+          <StillRoom roomId={roomId} width={width} height={height * ZOOM} />
+        </Deferred>
       </View>
       <View style={styles.foot}>
         <LinearGradient colors={UNDER_WORDS} style={StyleSheet.absoluteFill} />

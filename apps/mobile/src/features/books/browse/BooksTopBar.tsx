@@ -15,7 +15,8 @@ export function BooksTopBar({
   books,
   selection,
 }: {
-  books: readonly Book[];
+  /** Undefined while they are first being sorted. */
+  books: readonly Book[] | undefined;
   selection: Selection;
 }): ReactElement {
   const { t } = useTranslation('library');
@@ -28,9 +29,9 @@ export function BooksTopBar({
       title={t('allBooks')}
       meta={t('books', { count })}
       selection={selection}
-      hasBooks={books.length > 0}
+      hasBooks={(books?.length ?? count) > 0}
       onSelectAll={() =>
-        selection.setIds(new Set(books.flatMap(({ id }) => (isLocked(id) ? [] : id))))
+        selection.setIds(new Set(books?.flatMap(({ id }) => (isLocked(id) ? [] : id))))
       }
     >
       <IconButton icon={Search} label={t('search')} onPress={() => navigation.navigate('Search')} />

@@ -1,6 +1,7 @@
 import { createBookSorter, filterBooks, groupByStatus, type BookSort } from '@rafta/logic/books';
 import type { Book, BookStatus } from '@rafta/types';
 import { useLayoutEffect, useMemo, useState } from 'react';
+import { useDrawnOnce } from '../../../components/Deferred';
 import { useLibrary, useRows } from '../../../state/records';
 import { runInSlices } from '../runInSlices';
 import { useBookView } from './bookView';
@@ -18,7 +19,11 @@ function useSortedBooks(sort: BookSort): readonly Book[] | null {
   const rows = useRows('book');
   const sorter = useMemo(() => createBookSorter(sort), [sort]);
   const [sorted, setSorted] = useState<readonly Book[] | null>(null);
-  useLayoutEffect(() => runInSlices(sorter(rows), setSorted), [rows, sorter]);
+  const drawn = useDrawnOnce();
+  useLayoutEffect(
+    () => (drawn ? runInSlices(sorter(rows), setSorted) : undefined),
+    [drawn, rows, sorter],
+  );
   return sorted;
 }
 

@@ -39,7 +39,7 @@ export function CurrentBooks({ onChoose }: { onChoose: () => void }): ReactEleme
         horizontal
         data={books}
         initialNumToRender={columns + 1}
-        windowSize={5}
+        windowSize={3}
         renderItem={({ item }) => <CurrentBookTile book={item} />}
         showsHorizontalScrollIndicator={false}
         style={{ marginHorizontal: -gutter }}

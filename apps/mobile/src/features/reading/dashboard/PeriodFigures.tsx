@@ -9,7 +9,7 @@ import {
   totalsIn,
   type Span,
 } from '@rafta/logic/reading';
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
@@ -18,7 +18,7 @@ import { Section } from '../../../components/Section';
 import { Segmented } from '../../../components/Segmented';
 import { formatCalendar, formatNumber, formatRoughTime } from '../../../i18n/format';
 import { makeStyles } from '../../../theme';
-import { useReading } from '../useReading';
+import type { Reading } from '../useReading';
 import { PeriodSteps } from './PeriodSteps';
 import { TimeBars } from './TimeBars';
 
@@ -35,10 +35,12 @@ const TICKS: Record<Span, (date: string, index: number) => string | undefined> =
   year: (date) => formatCalendar(date, 'month')[0],
 };
 
-export function PeriodFigures(): ReactElement {
+export const PeriodFigures = memo(function PeriodFigures({
+  library,
+  today,
+}: Reading): ReactElement {
   const { t } = useTranslation('reading', { keyPrefix: 'figures' });
   const styles = useStyles();
-  const { library, today } = useReading();
   const [{ span, back }, setShown] = useState({ span: 'week' as Span, back: 0 });
   const period = useMemo(() => periodBack(span, back, today), [span, back, today]);
   const totals = useMemo(() => totalsIn(library, period, today.zone), [library, period, today]);
@@ -84,7 +86,7 @@ export function PeriodFigures(): ReactElement {
       </Card>
     </Section>
   );
-}
+});
 
 const useStyles = makeStyles(({ space }) => ({
   card: { gap: space.sm, paddingHorizontal: space.xs, paddingTop: space.xs },

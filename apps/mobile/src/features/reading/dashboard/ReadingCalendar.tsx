@@ -8,7 +8,7 @@ import {
 } from '@rafta/logic/reading';
 import { TIGHT_TEXT_SCALE } from '@rafta/tokens';
 import { range } from 'es-toolkit';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
@@ -16,15 +16,17 @@ import { Meta } from '../../../components/Meta';
 import { Section } from '../../../components/Section';
 import { formatCalendar } from '../../../i18n/format';
 import { makeStyles } from '../../../theme';
-import { useReading } from '../useReading';
+import type { Reading } from '../useReading';
 import { CalendarDay } from './CalendarDay';
 import { DayKey } from './DayDisc';
 import { PeriodSteps } from './PeriodSteps';
 
-export function ReadingCalendar(): ReactElement {
+export const ReadingCalendar = memo(function ReadingCalendar({
+  library,
+  today,
+}: Reading): ReactElement {
   const { t } = useTranslation('reading');
   const styles = useStyles();
-  const { library, today } = useReading();
   const [back, setBack] = useState(0);
   const { first, last } = periodBack('month', back, today);
   const weeks = range(weekStartOf(first), last + 1, 7).map((start) => range(start, start + 7));
@@ -81,7 +83,7 @@ export function ReadingCalendar(): ReactElement {
       </Card>
     </Section>
   );
-}
+});
 
 const useStyles = makeStyles(({ space }) => ({
   // Seven touch targets fill a small phone's width.

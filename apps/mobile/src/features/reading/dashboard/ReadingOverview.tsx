@@ -1,10 +1,10 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { Deferred } from '../../../components/Deferred';
 import { Skeleton } from '../../../components/Skeleton';
-import { useLoaded } from '../../../state/records';
 import { makeStyles, useLayout, useTheme } from '../../../theme';
 import { YearInvitation } from '../../year/YearInvitation';
-import { READING_ENTITIES } from '../useReading';
+import { useReading } from '../useReading';
 import { CurrentBooks } from './CurrentBooks';
 import { PeriodFigures } from './PeriodFigures';
 import { ReadingCalendar } from './ReadingCalendar';
@@ -17,9 +17,9 @@ export function ReadingOverview({ onChooseBook }: { onChooseBook: () => void }):
   const { aspect, radius, size } = useTheme();
   const styles = useStyles();
   const isWide = useLayout().contentWidth > size.readable;
-  const loaded = useLoaded(...READING_ENTITIES);
-  // The tap is answered with the books and the goal; what lies below them follows.
-  const isWhole = useDeferredValue(loaded, false);
+  const { library, today, loaded } = useReading();
+  // A save shows first in the goal and the sessions. The charts and the calendar follow.
+  const figures = { library: useDeferredValue(library), today };
   if (!loaded) {
     return (
       <>
@@ -37,12 +37,16 @@ export function ReadingOverview({ onChooseBook }: { onChooseBook: () => void }):
         <View style={column}>
           <TodayCard />
           <YearInvitation />
-          {isWhole && <PeriodFigures />}
+          <Deferred>
+            <PeriodFigures {...figures} />
+          </Deferred>
         </View>
         <View style={column}>
-          {isWhole && <ReadingCalendar />}
-          {isWhole && <WeeklyTrend />}
-          {isWhole && <RecentSessions />}
+          <Deferred>
+            <ReadingCalendar {...figures} />
+            <WeeklyTrend {...figures} />
+            <RecentSessions />
+          </Deferred>
         </View>
       </View>
     </>

@@ -1,6 +1,6 @@
 import { dateOf, periodBack, readingLog, secondsIn } from '@rafta/logic/reading';
 import { dropWhile, meanBy, rangeRight } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
@@ -8,15 +8,17 @@ import { Meta } from '../../../components/Meta';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { formatCalendar, formatTimeSpent } from '../../../i18n/format';
-import { useReading } from '../useReading';
+import type { Reading } from '../useReading';
 import { TimeBars } from './TimeBars';
 
 const WEEKS = 12;
 
 /** Appears once there is a whole week to compare with. */
-export function WeeklyTrend(): ReactElement | null {
+export const WeeklyTrend = memo(function WeeklyTrend({
+  library,
+  today,
+}: Reading): ReactElement | null {
   const { t } = useTranslation('reading');
-  const { library, today } = useReading();
   const log = readingLog(library, today.zone);
   const bars = rangeRight(WEEKS).map((back) => {
     const week = periodBack('week', back, today);
@@ -44,4 +46,4 @@ export function WeeklyTrend(): ReactElement | null {
       </Card>
     </Section>
   );
-}
+});

@@ -14,13 +14,12 @@ import type { Book } from '@rafta/types';
 import type { ReactElement } from 'react';
 import { Controller, FormProvider, useForm, type FieldError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
+import { BusyButton } from '../../../components/BusyButton';
 import { DateField } from '../../../components/DateField';
 import { RemoveButton } from '../../../components/RemoveButton';
 import { Sheet } from '../../../components/Sheet';
 import { SideBySide } from '../../../components/SideBySide';
 import { TimeField } from '../../../components/TimeField';
-import { useBusy } from '../../../components/useBusy';
 import { formatTimeSpent } from '../../../i18n/format';
 import { save } from '../../../state/save';
 import { useToday } from '../../../state/today';
@@ -56,12 +55,10 @@ export function SessionSheet({
   async function saveAndClose(plan: Parameters<typeof save>[0]): Promise<void> {
     if (await save(plan)) sheet.onClose();
   }
-  const [busy, submit] = useBusy(
-    form.handleSubmit(({ pageCount, ...entry }) => {
-      const entered = { ...entry, id: session?.id ?? newId(), bookId: book.id };
-      return saveAndClose((library) => saveSession(library, entered, pageCount, zone));
-    }),
-  );
+  const submit = form.handleSubmit(({ pageCount, ...entry }) => {
+    const entered = { ...entry, id: session?.id ?? newId(), bookId: book.id };
+    return saveAndClose((library) => saveSession(library, entered, pageCount, zone));
+  });
   const describe = (error?: FieldError): string | undefined =>
     error && t(`problems.${error.message as SessionProblem}`);
 
@@ -71,7 +68,7 @@ export function SessionSheet({
       dirty={form.formState.isDirty}
       title={t(session ? 'session.edit' : 'session.add')}
       message={book.title}
-      footer={<Button label={t('common:save')} loading={busy} onPress={submit} />}
+      footer={<BusyButton label={t('common:save')} onPress={submit} />}
     >
       <FormProvider {...form}>
         <NumberField name="minutes" label={t('session.minutes')} />

@@ -6,6 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Deferred } from '../../../components/Deferred';
 import { Icon } from '../../../components/Icon';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
@@ -39,7 +40,9 @@ export function ObjectTiles({ room, onAdd }: Props): ReactElement {
             style={[styles.tile, present && styles.present]}
           >
             <View style={styles.picture}>
-              <Picture minute={room.minute} still />
+              <Deferred>
+                <Picture minute={room.minute} still />
+              </Deferred>
             </View>
             <Text
               variant="tab"
