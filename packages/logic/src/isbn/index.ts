@@ -13,14 +13,17 @@ const LABEL = /ISBN(?:[\s-]?1[03](?=[\s:]))?/;
 const REMARK = /\([^()]*\)/g;
 // Spaces, every dash, and the invisible marks that come along when a shop's page is copied.
 const SEPARATORS = /[\s.:\-\u00ad\u200b-\u2015\u202a-\u202e\u2212]/g;
+const CODE_OF_ZERO = 0x30;
 const WITH_ADD_ON = /^(\d{13})(?:\d{2}|\d{5})$/;
 
-/** Completes the first twelve digits of an EAN-13 barcode. */
-export function withCheckDigit(twelve: string): string {
+/** The digit that must follow the first twelve of an EAN-13 barcode. */
+export function checkDigitOf(digits: string): number {
   let sum = 0;
-  for (let at = 0; at < twelve.length; at++) sum += Number(twelve[at]) * (at % 2 ? 3 : 1);
-  return twelve + ((10 - (sum % 10)) % 10);
+  for (let at = 0; at < 12; at++) sum += (digits.charCodeAt(at) - CODE_OF_ZERO) * (at % 2 ? 3 : 1);
+  return (10 - (sum % 10)) % 10;
 }
+
+export const withCheckDigit = (twelve: string): string => twelve + checkDigitOf(twelve);
 
 /** A whole or partly typed number without its label, remarks and separators. */
 export const bareIsbn = (text: string): string =>

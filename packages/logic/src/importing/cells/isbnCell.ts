@@ -1,4 +1,4 @@
-import { bareIsbn, readIsbn, withCheckDigit } from '../../isbn';
+import { bareIsbn, checkDigitOf, readIsbn } from '../../isbn';
 
 export type IsbnFinding =
   { isbn: string; fault?: 'isbnCheckDigit' } | { isbn: null; fault: 'isbnRounded' | 'notAnIsbn' };
@@ -35,10 +35,11 @@ function examine(text: string): IsbnFinding {
 }
 
 const isSound = (text: string): boolean =>
-  /^978\d{10}$/.test(text) && withCheckDigit(text.slice(0, 12)) === text && !ROUNDED.test(text);
+  /^978\d{3}(?!0{7})\d{7}$/.test(text) && checkDigitOf(text) === Number(text[12]);
 
 /** The best number among a row's ISBN cells. */
 export function readIsbnCells(cells: readonly string[]): IsbnFinding | undefined {
+  if (cells.length === 0) return undefined;
   const sound = cells.find(isSound);
   if (sound) return { isbn: sound };
   const findings = cells

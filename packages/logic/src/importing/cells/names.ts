@@ -4,7 +4,7 @@ import type { NameStyle } from '../formats/format';
 
 const BETWEEN_PEOPLE = /[;|\n]| & /;
 const BETWEEN_PEOPLE_IN_WORDS = /[;|\n/]| (?:&|ve|and|-|–) /;
-const PLAIN_NAME = /^[\wÀ-ž.]+( [\wÀ-ž.]+){0,5}$/;
+const PLAIN_NAME = /^[\wÀ-ž.'’-]+( [\wÀ-ž.'’-]+){0,5}$/;
 const LIFE_YEARS = /^\d{3,4}\??[-–](\d{3,4}\??)?\.?$/;
 const SUFFIX = /^(jr|sr|ii|iii|iv|ph\.?d|m\.d)\.?$/i;
 

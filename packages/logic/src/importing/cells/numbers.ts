@@ -19,7 +19,7 @@ export function readCount(text: string): number {
 
 /** The year in "1999", "c1999" or a whole date. Null for Calibre's stand-in, the year 0101. */
 export function readYear(text: string): number | null {
-  if (/^0(10[01]|000)\b|^0$/.test(text)) return null;
+  if (text[0] === '0' && /^0(10[01]|000)\b|^0$/.test(text)) return null;
   const whole = readCount(text);
   if (whole >= -3000 && whole < 2100) return whole;
   return Number(/(?:^|\D)(1\d{3}|20\d\d)(?!\d)/.exec(text)?.[1]);

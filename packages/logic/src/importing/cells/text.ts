@@ -2,8 +2,6 @@ import { decode } from 'html-entities';
 import { fold } from '../../text';
 
 const KEPT_AS_TEXT = /^="[^"]*"$/;
-/** Two cells in every Goodreads row, so they skip the cleaning. */
-const WRAPPED_DIGITS = /^="\d*"$/;
 const DISARMED_FORMULA = /^'+\s*[=+\-@]/;
 /** Control characters, soft hyphens, zero-width spaces, direction marks and halves of a character. */
 const UNSEEN =
@@ -14,7 +12,6 @@ export const withPlainLineEnds = (text: string): string => text.replace(/\r(\r?\
 
 /** A cell without the wrapping that keeps a spreadsheet from calculating with it. */
 export function bareCell(cell: string): string {
-  if (WRAPPED_DIGITS.test(cell)) return cell.slice(2, -1);
   const text = cell.replace(UNSEEN, '').trim();
   if (KEPT_AS_TEXT.test(text)) return text.slice(2, -1).trim();
   return text[0] === "'" && DISARMED_FORMULA.test(text) ? text.slice(1) : text;

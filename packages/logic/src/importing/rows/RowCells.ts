@@ -2,6 +2,7 @@ import { typedLine } from '../../books';
 import { readDate, type DateOrder } from '../cells/dates';
 import { isDigits, readCount } from '../cells/numbers';
 import { bareCell, clip, meansNothing, withoutHtml } from '../cells/text';
+import type { StatedStatus } from '../cells/words';
 import type { Field, Format } from '../formats/format';
 import type { Problem } from './entry';
 
@@ -11,12 +12,17 @@ export interface Conventions {
   positions: ReadonlyMap<Field, readonly number[]>;
   dateOrder: DateOrder | undefined;
   ratingScale: number;
+  /** Remembers its answers, since a few shelves' names recur in every row. */
+  statusNamed: (word: string) => StatedStatus | undefined;
 }
 
 const QUOTED_CHARACTERS = 60;
 /** Most cells are plain Latin words with single spaces, and this one test spares them all the rest. */
-const UNTIDY = /[^ -%'-;=-~À-ž]|^[ =']| $| {2}/;
+const UNTIDY = /[^ -%'-;=-~À-ž’]|^[ =']| $| {2}/;
+/** Longer text is prose, which is seldom spared anything. */
 const LONGEST_LINE = 200;
+/** Two cells in every Goodreads row. */
+const WRAPPED_DIGITS = /^="\d*"$/;
 const NO_TEXTS: readonly string[] = [];
 
 export const isGarbled = (text: string): boolean => text.includes('\ufffd');
@@ -99,6 +105,7 @@ export class RowCells {
     const cell = this.cells[position];
     if (!cell) return '';
     if (isDigits(cell)) return cell;
+    if (cell[0] === '=' && WRAPPED_DIGITS.test(cell)) return cell.slice(2, -1);
     const text = cell.length > LONGEST_LINE || UNTIDY.test(cell) ? this.tidied(cell) : cell;
     return text && field !== 'title' && meansNothing(text) ? '' : text;
   }

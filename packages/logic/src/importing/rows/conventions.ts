@@ -1,6 +1,8 @@
+import { memoize } from 'es-toolkit';
 import { stepThrough, type Steps } from '../../files';
 import { ordersProvedBy, type DateOrder } from '../cells/dates';
 import { readRating, scaleIn } from '../cells/numbers';
+import { statusNamed } from '../cells/words';
 import type { Field } from '../formats/format';
 import type { Grid, Table } from '../table/findHeader';
 import type { Conventions } from './RowCells';
@@ -43,5 +45,6 @@ export function* conventionsOf(
     positions,
     dateOrder: chosenOrder ?? (proved.size === 1 ? [...proved][0] : undefined),
     ratingScale: scaleIn(ratingHeader) ?? (looksOutOfTen ? 10 : 5),
+    statusNamed: memoize(statusNamed),
   };
 }

@@ -40,7 +40,7 @@ export function readLabels(row: RowCells): Labels {
     tags.push(cell);
   }
   for (const name of listed(row.all('collections'))) {
-    const status = statusNamed(name);
+    const status = row.conventions.statusNamed(name);
     if (status) stated ??= status;
     else if (OWNED_COLLECTION.test(name)) owned = true;
     else tags.push(name);
