@@ -4,11 +4,11 @@ export const motion = {
   /** Between one modal leaving and the next arriving. */
   handover: 50,
   hold: 250,
+  springBack: 350,
   pulse: 700,
   toast: 3000,
   toastWithAction: 6000,
   /** A long message stays for as long as it takes to read. */
   toastPerLetter: 60,
   liftScale: 1.05,
-  spring: { damping: 26, stiffness: 320, mass: 1 },
 } as const;

@@ -1,27 +1,17 @@
-import { spineOf, type BoardRow } from '@rafta/logic/shelving';
+import { spineOf } from '@rafta/logic/shelving';
 import { bookcaseSize, liftShadow, motion } from '@rafta/tokens';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  interpolate,
-  useAnimatedStyle,
-  useSharedValue,
-  withSpring,
-  withTiming,
-} from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { SpineFace } from '../bookcase/SpineFace';
-import { bayTop, FIRST_BOOK_X } from './boardGeometry';
-import type { DragState, Lift } from './dragStore';
+import type { Lift } from './dragStore';
 import { EdgeScroll } from './EdgeScroll';
+import { Landing } from './Landing';
 import type { BookDrag } from './useBookDrag';
 import type { Scroller } from './useScroller';
 
-const { bay, setback, spineRadius } = bookcaseSize;
-
-/** Ends before its last, unseen wobble, since no book can be lifted until then. */
-const SPRING_BACK = { ...motion.spring, energyThreshold: 1e-4 };
+const { setback, spineRadius } = bookcaseSize;
 
 interface Props {
   drag: BookDrag;
@@ -36,9 +26,11 @@ export function DragLayer({ drag, scroller }: Props): ReactElement | null {
   return (
     <>
       <InHand drag={drag} lift={lift}>
-        <View style={styles.shadow}>
-          <SpineFace title={lift.book.title} look={spineOf(lift.book)} />
-        </View>
+        <Landing drag={drag}>
+          <View style={styles.shadow}>
+            <SpineFace title={lift.book.title} look={spineOf(lift.book)} />
+          </View>
+        </Landing>
       </InHand>
       <EdgeScroll drag={drag} scroller={scroller} />
     </>
@@ -46,50 +38,20 @@ export function DragLayer({ drag, scroller }: Props): ReactElement | null {
 }
 
 function InHand({
-  drag,
-  lift,
+  drag: { finger },
+  lift: { grip },
   children,
 }: PropsWithChildren<{ drag: BookDrag; lift: Lift }>): ReactElement {
-  const { store, board, finger, scrollY } = drag;
-  const { grip, origin } = lift;
-  const { row, left, scrollX } = origin;
-  /** The gap that it was dropped into, as it lies on the board. */
-  const dropped = useSharedValue<{ row: BoardRow; left: number } | null>(null);
-  /** 0 is in its gap and 1 is under the finger. */
-  const held = useSharedValue(0);
+  const raised = useSharedValue(0);
+  useEffect(() => raised.set(withTiming(1, { duration: motion.quick })), [raised]);
 
-  useEffect(() => {
-    const { land } = store.getState();
-    const landed = (): void => {
-      'worklet';
-      scheduleOnRN(land);
-    };
-    const quickly = { duration: motion.quick };
-    function follow({ landing, target }: DragState): void {
-      if (!landing || !target) return;
-      if (target === origin) return held.set(withSpring(0, SPRING_BACK, landed));
-      dropped.set({ row: target.row, left: target.left - target.scrollX.get() });
-      held.set(withTiming(0, quickly, landed));
-    }
-    held.set(withTiming(1, quickly));
-    // A quick finger can be gone before this is first drawn.
-    follow(store.getState());
-    return store.subscribe(follow);
-  }, [store, held, dropped, origin]);
-
-  const placement = useAnimatedStyle(() => {
-    const between = (rest: number, inHand: number): number =>
-      interpolate(held.get(), [0, 1], [rest, inHand]);
-    const { x, y } = finger.get();
-    const gap = dropped.get() ?? { row, left: left - scrollX.get() };
-    return {
-      transform: [
-        { translateX: between(FIRST_BOOK_X + gap.left, x - grip.x) },
-        { translateY: between(bayTop(board.get(), gap.row, scrollY.get()), y - grip.y - setback) },
-        { scale: between(1, motion.liftScale) },
-      ],
-    };
-  });
+  const placement = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: finger.get().x - grip.x },
+      { translateY: finger.get().y - grip.y - raised.get() * setback },
+      { scale: 1 + raised.get() * (motion.liftScale - 1) },
+    ],
+  }));
 
   return (
     <Animated.View aria-hidden testID="lifted-book" style={[styles.slot, placement]}>
@@ -99,13 +61,6 @@ function InHand({
 }
 
 const styles = StyleSheet.create({
-  slot: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    height: bay - setback,
-    justifyContent: 'flex-end',
-    pointerEvents: 'none',
-  },
+  slot: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
   shadow: { borderRadius: spineRadius, boxShadow: liftShadow },
 });

@@ -26,7 +26,7 @@ export interface Lift {
   grip: Point;
 }
 
-export interface DragState {
+interface DragState {
   lift: Lift | null;
   target: Gap | null;
   /** The finger has let go, and the book is on its way to `target`. */

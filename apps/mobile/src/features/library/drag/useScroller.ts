@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useCallback, useEffect, useState } from 'react';
 import type Animated from 'react-native-reanimated';
 import {
   useAnimatedReaction,
@@ -29,11 +29,13 @@ export function useScroller(axis: 'x' | 'y', length: number, focus?: number): Sc
   const offset = useScrollOffset(scrollRef);
   // The first drawing stops at the window's edge; the reaction below then fills in what lies ahead.
   const [step, setStep] = useState(-2);
+  const fillAhead = useCallback((first: number) => startTransition(() => setStep(first)), []);
 
   useAnimatedReaction(
     () => Math.floor(offset.get() / STEP),
     (now, before) => {
-      if (now !== before) scheduleOnRN(setStep, now);
+      if (before === null) scheduleOnRN(fillAhead, now);
+      else if (now !== before) scheduleOnRN(setStep, now);
     },
   );
   useEffect(() => {

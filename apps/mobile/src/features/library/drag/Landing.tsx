@@ -1,0 +1,80 @@
+import { bookcaseSize, motion } from '@rafta/tokens';
+import { useCallback, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import Animated, {
+  css,
+  cubicBezier,
+  useAnimatedReaction,
+  useReducedMotion,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { bayTop, FIRST_BOOK_X, type Point } from './boardGeometry';
+import type { BookDrag } from './useBookDrag';
+
+const { bay, setback } = bookcaseSize;
+const { liftScale } = motion;
+
+const DROP = { duration: motion.quick, easing: 'ease-out' } as const;
+const SPRING_BACK = { duration: motion.springBack, easing: cubicBezier(0.3, 1.3, 0.6, 1) };
+
+/** How far the book has to go, once the finger has let go. */
+type Flight = Point & { missed: boolean };
+
+function useFlight({ store, board, finger, scrollY }: BookDrag): Flight | undefined {
+  const [flight, setFlight] = useState<Flight>();
+  const follow = useCallback(() => {
+    const { lift, target, landing } = store.getState();
+    if (!lift || !target || !landing) return;
+    const { x, y } = finger.get();
+    setFlight({
+      x: FIRST_BOOK_X + target.left - target.scrollX.get() - (x - lift.grip.x),
+      y: bayTop(board.get(), target.row, scrollY.get()) - (y - lift.grip.y - setback),
+      missed: target === lift.origin,
+    });
+  }, [store, board, finger, scrollY]);
+
+  useEffect(() => {
+    // A quick finger can be gone before the book is first drawn.
+    follow();
+    return store.subscribe(follow);
+  }, [store, follow]);
+  // The tray opens for its first book and folds after its last, which can move the gap.
+  useAnimatedReaction(
+    () => board.get().trayTop - scrollY.get(),
+    (now, before) => {
+      if (before !== null && now !== before) scheduleOnRN(follow);
+    },
+  );
+  return flight;
+}
+
+/** Carries the book from the hand to its gap by a transition, whose frames run no script. */
+export function Landing({ drag, children }: PropsWithChildren<{ drag: BookDrag }>): ReactElement {
+  const flight = useFlight(drag);
+  const { duration, easing } = flight?.missed ? SPRING_BACK : DROP;
+  const transitionDuration = useReducedMotion() ? 0 : duration;
+
+  // Reanimated reports the end of a transition only in a browser.
+  useEffect(() => {
+    if (!flight) return;
+    const timer = setTimeout(drag.store.getState().land, transitionDuration);
+    return () => clearTimeout(timer);
+  }, [drag, flight, transitionDuration]);
+
+  // It lies inside the hand's enlargement, which it undoes.
+  const transform = [
+    { translateX: (flight?.x ?? 0) / liftScale },
+    { translateY: (flight?.y ?? 0) / liftScale },
+    { scale: flight ? 1 / liftScale : 1 },
+  ];
+  return (
+    <Animated.View
+      style={[styles.slot, { transform, transitionDuration, transitionTimingFunction: easing }]}
+    >
+      {children}
+    </Animated.View>
+  );
+}
+
+const styles = css.create({
+  slot: { height: bay - setback, justifyContent: 'flex-end', transitionProperty: 'transform' },
+});
