@@ -1,6 +1,6 @@
 import { roomColors, roomSize, translucent } from '@rafta/tokens';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
@@ -25,7 +25,8 @@ interface Props {
 }
 
 function StillRoom({ roomId, width, height }: Props & { height: number }): ReactElement {
-  const room = useRoom(roomId);
+  // A reader who comes back from moving books gets the screen first, and then the new picture.
+  const room = useDeferredValue(useRoom(roomId));
   const camera = useCamera(room.layout, width, height);
   return (
     <>

@@ -1,8 +1,9 @@
 import { layOutShelf, SPINE_HEIGHT, spineOf } from '@rafta/logic/shelving';
 import { bookcaseSize, woods } from '@rafta/tokens';
 import type { Book } from '@rafta/types';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
+import { shallow } from 'zustand/shallow';
 import { useTheme } from '../../../theme';
 import { useLentIds } from '../useLentIds';
 
@@ -27,8 +28,18 @@ interface Props {
   scale: number;
 }
 
+const holdsSameBooks = (before: Props, after: Props): boolean =>
+  before.width === after.width &&
+  before.scale === after.scale &&
+  before.shelves.length === after.shelves.length &&
+  before.shelves.every((books, row) => shallow(books, after.shelves[row]));
+
 /** Real spines in miniature, as one path a colour however many books there are. */
-export function MiniShelves({ shelves, width, scale }: Props): ReactElement {
+export const MiniShelves = memo(function MiniShelves({
+  shelves,
+  width,
+  scale,
+}: Props): ReactElement {
   const { opacity, scheme } = useTheme();
   const lentIds = useLentIds();
   const length = width / scale;
@@ -67,4 +78,4 @@ export function MiniShelves({ shelves, width, scale }: Props): ReactElement {
       ))}
     </Svg>
   );
-}
+}, holdsSameBooks);
