@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
-import { preview } from './support';
+import { libraryOf } from '../../src/sync';
+import { importInto, preview } from './support';
 
 async function bookWith(cells) {
   const { books, problems } = await preview(Papa.unparse([{ Title: 'A', ...cells }]));
@@ -18,6 +19,7 @@ test.each([
 
 test.each([
   ['Puanım (10)', '4', 2],
+  ['Puan （10）', '4', 2],
   ['Rating (1-10)', '4', 2],
   ['PUAN (10 ÜZERİNDEN)', '4', 2],
   ['Score out of 100', '80', 4],
@@ -35,6 +37,7 @@ test.each([
   ['King, Martin Luther, Jr.', ['Martin Luther King Jr.'], []],
   ['Eliot, George, 1819-1880', ['George Eliot'], []],
   ['Victor Hugo (çev. Volkan Yalçıntoklu)', ['Victor Hugo'], ['Volkan Yalçıntoklu']],
+  ['Homeros (çev. Azra Erhat)'.normalize('NFD'), ['Homeros'], ['Azra Erhat']],
   ['Homer, translated by Emily Wilson', ['Homer'], ['Emily Wilson']],
   ['Homeros; Azra Erhat (çev.)', ['Homeros'], ['Azra Erhat']],
 ])('the author %s', async (Author, authors, translators) => {
@@ -60,6 +63,17 @@ test.each([
     details: { status },
     reads: [{ startedOn: '2022-03-12', finishedOn }],
   });
+});
+
+test('a sum is no book, wherever its figures stand', async () => {
+  const { problems } = await preview('Sayfa;Kitap;Yazar\n416;Huzur;Tanpınar\n1.416;TOPLAM;');
+  expect(problems).toEqual(['3 totalRow']);
+});
+
+test('a room is made once, however its name is typed', async () => {
+  const library = libraryOf();
+  await importInto(library, 'Kitap;Oda\nA;Salon\nB;SALON.\nC;Ｓalon');
+  expect(library.rows('room')).toMatchObject([{ name: 'Salon' }]);
 });
 
 test('a ditto mark repeats the cell above it', async () => {

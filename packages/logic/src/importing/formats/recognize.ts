@@ -17,6 +17,7 @@ const headerKey = (header: string): string =>
   wordKey(
     header
       .slice(0, LONGEST_HEADER)
+      .normalize('NFKC')
       .replace(/\(.*\)/, '')
       .replace(STATED_SCALE, ''),
   );

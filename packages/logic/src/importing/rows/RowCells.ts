@@ -19,7 +19,7 @@ export interface Conventions {
 const QUOTED_CHARACTERS = 60;
 /** Most cells are plain Latin words with single spaces, and this one test spares them all the rest. */
 const UNTIDY = /[^ -%'-;=-~À-ž’]|^[ =']| $| {2}/;
-/** Longer text is prose, which is seldom spared anything. */
+/** Longer text is prose, which seldom passes that test. */
 const LONGEST_LINE = 200;
 /** Two cells in every Goodreads row. */
 const WRAPPED_DIGITS = /^="\d*"$/;

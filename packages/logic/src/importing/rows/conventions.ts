@@ -44,7 +44,7 @@ export function* conventionsOf(
     format,
     positions,
     dateOrder: chosenOrder ?? (proved.size === 1 ? [...proved][0] : undefined),
-    ratingScale: scaleIn(ratingHeader) ?? (looksOutOfTen ? 10 : 5),
+    ratingScale: scaleIn(ratingHeader.normalize('NFKC')) ?? (looksOutOfTen ? 10 : 5),
     statusNamed: memoize(statusNamed),
   };
 }

@@ -29,8 +29,9 @@ export function readPeople(row: RowCells): People {
 
   const surname = row.first('surname');
   for (const cell of surname ? [`${row.first('authors')} ${surname}`] : row.all('authors')) {
-    const credit = TRANSLATED_BY.exec(cell);
-    for (const name of readNames(cell.slice(0, credit?.index), style)) add(name, 'authors');
+    const credit = /[(,;/]/.test(cell) ? TRANSLATED_BY.exec(cell.normalize()) : null;
+    const authors = credit ? credit.input.slice(0, credit.index) : cell;
+    for (const name of readNames(authors, style)) add(name, 'authors');
     if (credit?.[1]) people.translators.push(...readNames(credit[1], style));
   }
   for (const cell of row.all('translators')) {

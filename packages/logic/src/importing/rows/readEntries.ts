@@ -14,6 +14,8 @@ const TOTAL = /^\s*(grand total|totals?|(genel )?toplam)[\s:\d.,]*(books?|kitap|
 /** A rule of dashes between two lists is as empty as a blank row. */
 const isFilled = (cell: string): boolean => /[^\s\-–—_=*`.]/.test(cell);
 
+const hasWords = (cell: string): boolean => /[^\d\s,\-–—_=*`.]/.test(cell);
+
 const DITTO = /^\s*(["“”„〃]|''|\/\/)\s*$/;
 
 const withoutDittos = (cells: readonly string[], above: readonly string[] = []): string[] =>
@@ -22,8 +24,6 @@ const withoutDittos = (cells: readonly string[], above: readonly string[] = []):
 interface FilledRow {
   number: number;
   cells: readonly string[];
-  /** Its first filled cell. */
-  lead: string;
 }
 
 function refuseAboveLimit(count: number): void {
@@ -32,7 +32,7 @@ function refuseAboveLimit(count: number): void {
 
 function causeToSkip(
   row: RowCells,
-  { cells, lead }: FilledRow,
+  cells: readonly string[],
   { grid, headerIndex, columns }: Table,
 ): SkipCause | undefined {
   const header = grid[headerIndex];
@@ -45,7 +45,8 @@ function causeToSkip(
   if (row.all('medium').some((medium) => !/book/i.test(medium))) return 'notABook';
   if (row.all('deleted').some(readAnswer)) return 'deletedThere';
   const isTotal =
-    TOTAL.test(lead.slice(0, 40)) && !/[^\d\s.,]/.test(row.first('authors') + row.first('status'));
+    TOTAL.test(cells.find(hasWords)?.slice(0, 40) ?? '') &&
+    !/[^\d\s.,]/.test(row.first('authors') + row.first('status'));
   return isTotal ? 'totalRow' : undefined;
 }
 
@@ -65,8 +66,7 @@ export function* readEntries(table: Table, dateOrder?: DateOrder): Steps<Entry[]
   yield* stepThrough(table.grid, (written, index) => {
     if (index <= table.headerIndex) return;
     const cells = table.format.app ? written : withoutDittos(written, rows.at(-1)?.cells);
-    const lead = cells.find(isFilled);
-    if (lead) refuseAboveLimit(rows.push({ number: index + 1, cells, lead }));
+    if (cells.some(isFilled)) refuseAboveLimit(rows.push({ number: index + 1, cells }));
   });
   const conventions = yield* conventionsOf(
     table,
@@ -75,10 +75,9 @@ export function* readEntries(table: Table, dateOrder?: DateOrder): Steps<Entry[]
   );
 
   const entries: Entry[] = [];
-  yield* stepThrough(rows, (filled) => {
-    const { number, cells } = filled;
+  yield* stepThrough(rows, ({ number, cells }) => {
     const row = new RowCells(cells, conventions);
-    const skipped = causeToSkip(row, filled, table);
+    const skipped = causeToSkip(row, cells, table);
     const book = skipped ? null : readBook(row);
     entries.push({ row: number, book, problems: row.problems });
     if (!book) {

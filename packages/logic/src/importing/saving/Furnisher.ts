@@ -22,6 +22,9 @@ interface Pieces {
 /** "2", "Raf 2", "2. raf" and "2nd shelf" all mean the second from the top. */
 const NUMBERED_SHELF = /^(?:raf|shelf)?[ -]?(\d+)(?:[.,]0*|st|nd|rd|th)? ?(?:raf|shelf)?$/;
 
+/** "SALON" and "Salon." are one room. */
+const keyOf = (name: string): string => fold(name.normalize('NFKC')).replace(/\.$/, '');
+
 /** Finds the shelves that a file names, and makes the rooms, bookcases and shelves that are missing. */
 export class Furnisher {
   private readonly inside = new Map<string, Pieces>();
@@ -48,8 +51,8 @@ export class Furnisher {
 
   private shelf(bookcaseId: string, name: string): string {
     const { ids, byName } = this.pieces('shelf', bookcaseId);
-    const position = Number(NUMBERED_SHELF.exec(fold(name))?.[1]);
-    const isPosition = position >= 1 && position <= SHELF_COUNT.max && !byName.has(fold(name));
+    const position = Number(NUMBERED_SHELF.exec(keyOf(name))?.[1]);
+    const isPosition = position >= 1 && position <= SHELF_COUNT.max && !byName.has(keyOf(name));
     if (!isPosition) return this.named('shelf', bookcaseId, name);
     while (ids.length < position - 1) this.make('shelf', bookcaseId, '');
     return ids[position - 1] ?? this.make('shelf', bookcaseId, '');
@@ -57,7 +60,7 @@ export class Furnisher {
 
   private named(entity: Furniture, parentId: string, name: string): string {
     return (
-      this.pieces(entity, parentId).byName.get(fold(name)) ?? this.make(entity, parentId, name)
+      this.pieces(entity, parentId).byName.get(keyOf(name)) ?? this.make(entity, parentId, name)
     );
   }
 
@@ -66,7 +69,7 @@ export class Furnisher {
     const entityId = this.nextId();
     const order = (pieces.lastOrder += ORDER_STEP);
     pieces.ids.push(entityId);
-    pieces.byName.set(fold(name), entityId);
+    pieces.byName.set(keyOf(name), entityId);
     const set = {
       room: { name, order },
       bookcase: { roomId: parentId, name, order },
@@ -82,7 +85,7 @@ export class Furnisher {
       const rows = this.standing(entity, parentId);
       pieces = {
         ids: rows.map(({ id }) => id),
-        byName: new Map(rows.map(({ id, name }) => [fold(name), id])),
+        byName: new Map(rows.map(({ id, name }) => [keyOf(name), id])),
         lastOrder: rows.at(-1)?.order ?? 0,
       };
       this.inside.set(parentId, pieces);
