@@ -35,6 +35,7 @@ test.each([
 
 test.each([
   ['King, Martin Luther, Jr.', ['Martin Luther King Jr.'], []],
+  ['by Jane Austen', ['Jane Austen'], []],
   ['Eliot, George, 1819-1880', ['George Eliot'], []],
   ['Victor Hugo (çev. Volkan Yalçıntoklu)', ['Victor Hugo'], ['Volkan Yalçıntoklu']],
   ['Homeros (çev. Azra Erhat)'.normalize('NFD'), ['Homeros'], ['Azra Erhat']],

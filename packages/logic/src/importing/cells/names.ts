@@ -27,8 +27,9 @@ function splitAtCommas(text: string, style: NameStyle): string[] {
   return [[[...given, surname, ...suffixes].join(' '), ...titles].join(', ')];
 }
 
-export function readNames(text: string, style: NameStyle): string[] {
-  if (style === 'typed') return typedList(text);
+export function readNames(cell: string, style: NameStyle): string[] {
+  if (style === 'typed') return typedList(cell);
+  const text = style === 'any' ? cell.replace(/^by /i, '') : cell;
   const between = style === 'any' ? BETWEEN_PEOPLE_IN_WORDS : BETWEEN_PEOPLE;
   if (PLAIN_NAME.test(text) && !between.test(text)) return [text];
   return text
