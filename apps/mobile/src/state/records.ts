@@ -13,9 +13,23 @@ export const onRowUpdates = (listener: (updates: RowUpdate[]) => void): (() => v
     if (updates.length > 0) listener(updates);
   });
 
+let heldRedraws: Set<() => void> | undefined;
+
+/** Until the function that it gives is called, changes are saved but screens are not told of them. */
+export function holdRedraws(): () => void {
+  const held = (heldRedraws ??= new Set());
+  return () => {
+    heldRedraws = undefined;
+    for (const redraw of held) redraw();
+  };
+}
+
+const onChangeToDraw = (redraw: () => void): (() => void) =>
+  onReplicaChange(() => (heldRedraws ? heldRedraws.add(redraw) : redraw()));
+
 /** A value read from the library, which must keep its identity while nothing changes. */
 export const useLibraryValue = <Value>(read: (library: Library) => Value): Value =>
-  useValueInSight(onReplicaChange, () => read(memory()));
+  useValueInSight(onChangeToDraw, () => read(memory()));
 
 export const useRow = <E extends Entity>(entity: E, id?: string | null): Row<E> | undefined =>
   useLibraryValue((library) => (id ? library.row(entity, id) : undefined));

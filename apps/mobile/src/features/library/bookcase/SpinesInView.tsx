@@ -35,9 +35,7 @@ export function SpinesInView(props: Props): ReactElement {
   const { markedId, lentIds, selectedIds, isLocked, onPress } = spines;
   const { t } = useTranslation('library');
   const styles = useStyles();
-  const books = useLibraryValue(
-    (library) => drag.store.getState().frozenRows?.get(shelfId) ?? orderedBooks(library, shelfId),
-  );
+  const books = useLibraryValue((library) => orderedBooks(library, shelfId));
 
   const { lifted, gapIndex, touched } = useStore(
     drag.store,

@@ -1,6 +1,6 @@
 import { edgePush, type BoardRow } from '@rafta/logic/shelving';
 import { bookcaseSize, motion } from '@rafta/tokens';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { scrollTo, useFrameCallback, useSharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { BAY_INSET } from './boardGeometry';
@@ -24,18 +24,17 @@ interface Props {
 export function EdgeScroll({ drag, scroller, row }: Props): ReactElement | null {
   const active = useStore(
     drag.store,
-    ({ lift, target, landing }) =>
-      lift !== null && !landing && (row === undefined || target?.row === row),
+    ({ lift, target }) => lift !== null && (row === undefined || target?.row === row),
   );
   return active ? <EveryFrame drag={drag} scroller={scroller} /> : null;
 }
 
 function EveryFrame({ drag, scroller }: Props): null {
-  const { finger, hoveredRow } = drag;
+  const { store, finger, hoveredRow } = drag;
   const { axis, length, scrollRef, offset } = scroller;
   const lingered = useSharedValue(0);
 
-  useFrameCallback(({ timeSincePreviousFrame }) => {
+  const { setActive } = useFrameCallback(({ timeSincePreviousFrame }) => {
     const { x, y, hasMoved } = finger.get();
     const across = axis === 'x';
     const idle = !hasMoved || hoveredRow.get() === 'tray';
@@ -47,5 +46,12 @@ function EveryFrame({ drag, scroller }: Props): null {
     const next = Math.max(0, offset.get() + push * scrollSpeed * elapsed);
     scrollTo(scrollRef, across ? next : 0, across ? 0 : next, false);
   });
+  useEffect(() => {
+    function stopOnceDropped(): void {
+      if (store.getState().landing) setActive(false);
+    }
+    stopOnceDropped();
+    return store.subscribe(stopOnceDropped);
+  }, [store, setActive]);
   return null;
 }

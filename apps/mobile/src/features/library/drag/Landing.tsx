@@ -1,12 +1,12 @@
 import { bookcaseSize, motion } from '@rafta/tokens';
-import { useCallback, useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
-import Animated, {
-  css,
-  cubicBezier,
-  useAnimatedReaction,
-  useReducedMotion,
-} from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import {
+  startTransition,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import Animated, { css, cubicBezier, useReducedMotion } from 'react-native-reanimated';
 import { bayTop, FIRST_BOOK_X, type Point } from './boardGeometry';
 import type { BookDrag } from './useBookDrag';
 
@@ -21,29 +21,23 @@ type Flight = Point & { missed: boolean };
 
 function useFlight({ store, board, finger, scrollY }: BookDrag): Flight | undefined {
   const [flight, setFlight] = useState<Flight>();
-  const follow = useCallback(() => {
-    const { lift, target, landing } = store.getState();
-    if (!lift || !target || !landing) return;
-    const { x, y } = finger.get();
-    setFlight({
-      x: FIRST_BOOK_X + target.left - target.scrollX.get() - (x - lift.grip.x),
-      y: bayTop(board.get(), target.row, scrollY.get()) - (y - lift.grip.y - setback),
-      missed: target === lift.origin,
-    });
-  }, [store, board, finger, scrollY]);
-
   useEffect(() => {
+    function follow(): void {
+      const { lift, target, landing } = store.getState();
+      if (!lift || !target || !landing) return;
+      const { x, y } = finger.get();
+      const way = {
+        x: FIRST_BOOK_X + target.left - target.scrollX.get() - (x - lift.grip.x),
+        y: bayTop(board.get(), target.row, scrollY.get()) - (y - lift.grip.y - setback),
+        missed: target === lift.origin,
+      };
+      // The rest of the touch's events go first: each would have to lay the page out again.
+      startTransition(() => setFlight(way));
+    }
     // A quick finger can be gone before the book is first drawn.
     follow();
     return store.subscribe(follow);
-  }, [store, follow]);
-  // The tray opens for its first book and folds after its last, which can move the gap.
-  useAnimatedReaction(
-    () => board.get().trayTop - scrollY.get(),
-    (now, before) => {
-      if (before !== null && now !== before) scheduleOnRN(follow);
-    },
-  );
+  }, [store, board, finger, scrollY]);
   return flight;
 }
 

@@ -3,7 +3,7 @@ import type { Book } from '@rafta/types';
 import type { SharedValue } from 'react-native-reanimated';
 import { createStore, type StoreApi } from 'zustand';
 import { haptics } from '../../../device/haptics';
-import { currentLibrary } from '../../../state/records';
+import { currentLibrary, holdRedraws } from '../../../state/records';
 import { save } from '../../../state/save';
 import { FIRST_BOOK_X, type Point } from './boardGeometry';
 
@@ -31,8 +31,6 @@ interface DragState {
   target: Gap | null;
   /** The finger has let go, and the book is on its way to `target`. */
   landing: boolean;
-  /** The two rows as they were at the drop. Their gap shows its outcome until the book lands. */
-  frozenRows: ReadonlyMap<string | null, readonly Book[]> | null;
   pickUp: (lift: Lift) => void;
   /** Lets a row take drops, until the function that it gives is called. */
   offer: (row: DropRow) => () => void;
@@ -44,13 +42,14 @@ interface DragState {
 
 export type DragStore = StoreApi<DragState>;
 
-const AT_REST = { lift: null, target: null, landing: false, frozenRows: null };
+const AT_REST = { lift: null, target: null, landing: false };
 
 const sameGap = (a: Gap | null, b: Gap | null): boolean =>
   a?.shelfId === b?.shelfId && a?.index === b?.index;
 
 export function createDragStore(): DragStore {
   let saving: Promise<unknown> = Promise.resolve();
+  let showDrop: (() => void) | undefined;
   const rows = new Map<BoardRow | null, DropRow>();
 
   function gapAt(lift: Lift, row: BoardRow | null, x: number, scrolled?: number): Gap | null {
@@ -94,16 +93,19 @@ export function createDragStore(): DragStore {
       // The last aim can be a frame behind a quick finger.
       const gap = gapAt(lift, row, x);
       const end = !gap || sameGap(gap, lift.origin) ? lift.origin : gap;
-      const frozenRows = new Map(
-        [lift.origin, end].map(({ shelfId }) => [shelfId, orderedBooks(currentLibrary(), shelfId)]),
-      );
-      set({ target: end, landing: true, frozenRows });
+      set({ target: end, landing: true });
       if (end === lift.origin) return;
       haptics.drop();
+      // The gap shows the outcome already, so rows and counts are drawn once, as the book lands.
+      showDrop = holdRedraws();
       saving = save((library) => placeBooks(library, [lift.book.id], end.shelfId, end.index));
     },
     land() {
-      void saving.then(() => set(AT_REST));
+      void saving.then(() => {
+        showDrop?.();
+        showDrop = undefined;
+        set(AT_REST);
+      });
     },
   }));
 }

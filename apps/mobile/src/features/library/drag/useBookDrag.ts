@@ -28,7 +28,7 @@ export interface BookDrag {
 
 export function useBookDrag(measured: Board, scrollY: SharedValue<number>): BookDrag {
   const [store] = useState(createDragStore);
-  const { aim } = store.getState();
+  const { aim, land } = store.getState();
   const board = useDerivedValue(() => measured);
   const finger = useSharedValue<Finger>({ x: -1, y: -1, hasMoved: false });
   const hoveredRow = useDerivedValue(() =>
@@ -42,6 +42,8 @@ export function useBookDrag(measured: Board, scrollY: SharedValue<number>): Book
     },
   );
   useEffect(() => lockScrollWhile(() => store.getState().lift !== null), [store]);
+  // Leaving in the middle of a landing ends it.
+  useEffect(() => land, [land]);
 
   return useMemo(
     () => ({ store, board, scrollY, finger, hoveredRow }),
