@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Column, Columns } from '../components/Columns';
+import { Deferred } from '../components/Deferred';
 import { SettingsGroup } from '../components/SettingsGroup';
 import { AboutBook } from '../features/books/detail/AboutBook';
 import { BookFigures } from '../features/books/detail/BookFigures';
@@ -40,17 +41,21 @@ export function BookScreen({ navigation, route }: ScreenProps<'Book'>): ReactEle
           <BookMainAction {...part} />
           <BookFigures book={book} />
           <BookPlace {...part} onMove={askShelf} />
-          <SettingsGroup>
-            <AddQuoteItem {...part} />
-            <PdfItem {...part} />
-            <SummaryItem {...part} />
-            <LendItem {...part} />
-            <ShowInRoomItem {...part} />
-          </SettingsGroup>
+          <Deferred>
+            <SettingsGroup>
+              <AddQuoteItem {...part} />
+              <PdfItem {...part} />
+              <SummaryItem {...part} />
+              <LendItem {...part} />
+              <ShowInRoomItem {...part} />
+            </SettingsGroup>
+          </Deferred>
         </Column>
         <Column>
-          <BookTabs {...part} />
-          <AboutBook {...part} />
+          <Deferred>
+            <BookTabs {...part} />
+            <AboutBook {...part} />
+          </Deferred>
         </Column>
       </Columns>
       <MoveBookSheet

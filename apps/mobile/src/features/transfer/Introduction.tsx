@@ -7,7 +7,7 @@ export function Introduction({ title, message }: { title: string; message: strin
   const styles = useStyles();
   return (
     <View style={styles.words}>
-      <Text role="heading" variant="title">
+      <Text role="heading" aria-level={2} variant="title">
         {title}
       </Text>
       <Text tone="muted">{message}</Text>

@@ -22,7 +22,7 @@ export function JobProgress({ work }: { work: Work }): ReactElement {
       contentStyle={styles.middle}
     >
       <Ring label={t(`job.${work}`)} />
-      <Text role="heading" variant="subtitle" align="center">
+      <Text role="heading" aria-level={2} variant="subtitle" align="center">
         {t(`job.${work}`)}
       </Text>
       {work !== 'undoing' && cancel}

@@ -70,7 +70,6 @@ export function BookcaseBoard(props: Props): ReactElement {
               {...shared}
               shelf={shelf}
               row={row}
-
               inView={topOf(row + 1) > from && topOf(row) < to}
               onMenu={onMenu}
             />
@@ -87,13 +86,7 @@ export function BookcaseBoard(props: Props): ReactElement {
           )}
         </Carcass>
       </Animated.ScrollView>
-      <Tray
-        {...shared}
-
-        height={height - board.trayTop}
-        open={trayIsOpen}
-        onToggle={toggleTray}
-      />
+      <Tray {...shared} height={height - board.trayTop} open={trayIsOpen} onToggle={toggleTray} />
       <DragLayer drag={drag} scroller={scroller} />
     </>
   );

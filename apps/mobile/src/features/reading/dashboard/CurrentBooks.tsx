@@ -14,7 +14,8 @@ import { CurrentBookTile } from './CurrentBookTile';
 export function CurrentBooks({ onChoose }: { onChoose: () => void }): ReactElement {
   const { t } = useTranslation('reading', { keyPrefix: 'current' });
   const { space } = useTheme();
-  const { columns, gutter } = useLayout();
+  const { columns, fitsTwoColumns, gutter } = useLayout();
+  const overhang = fitsTwoColumns ? 0 : gutter;
   const navigation = useNavigation();
   const { library } = useReading();
   const books = useMemo(() => currentBooks(library), [library]);
@@ -42,8 +43,8 @@ export function CurrentBooks({ onChoose }: { onChoose: () => void }): ReactEleme
         windowSize={3}
         renderItem={({ item }) => <CurrentBookTile book={item} />}
         showsHorizontalScrollIndicator={false}
-        style={{ marginHorizontal: -gutter }}
-        contentContainerStyle={{ gap: space.control, paddingHorizontal: gutter }}
+        style={{ marginHorizontal: -overhang }}
+        contentContainerStyle={{ gap: space.control, paddingHorizontal: overhang }}
       />
     </Section>
   );

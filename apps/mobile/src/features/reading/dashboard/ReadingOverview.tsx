@@ -1,8 +1,8 @@
 import { useDeferredValue, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Column, Columns } from '../../../components/Columns';
 import { Deferred } from '../../../components/Deferred';
 import { Skeleton } from '../../../components/Skeleton';
-import { makeStyles, useLayout, useTheme } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { YearInvitation } from '../../year/YearInvitation';
 import { useReading } from '../useReading';
 import { CurrentBooks } from './CurrentBooks';
@@ -15,8 +15,6 @@ import { WeeklyTrend } from './WeeklyTrend';
 /** The Reading tab's sections: in one column, or in two where there is room. */
 export function ReadingOverview({ onChooseBook }: { onChooseBook: () => void }): ReactElement {
   const { aspect, radius, size } = useTheme();
-  const styles = useStyles();
-  const isWide = useLayout().contentWidth > size.readable;
   const { library, today, loaded } = useReading();
   // A save shows first in the goal and the sessions. The charts and the calendar follow.
   const figures = { library: useDeferredValue(library), today };
@@ -29,32 +27,23 @@ export function ReadingOverview({ onChooseBook }: { onChooseBook: () => void }):
       </>
     );
   }
-  const column = [styles.column, isWide && styles.half];
   return (
-    <>
-      <CurrentBooks onChoose={onChooseBook} />
-      <View style={isWide ? styles.columns : styles.column}>
-        <View style={column}>
-          <TodayCard />
-          <YearInvitation />
-          <Deferred>
-            <PeriodFigures {...figures} />
-          </Deferred>
-        </View>
-        <View style={column}>
-          <Deferred>
-            <ReadingCalendar {...figures} />
-            <WeeklyTrend {...figures} />
-            <RecentSessions />
-          </Deferred>
-        </View>
-      </View>
-    </>
+    <Columns>
+      <Column>
+        <CurrentBooks onChoose={onChooseBook} />
+        <TodayCard />
+        <YearInvitation />
+        <Deferred>
+          <PeriodFigures {...figures} />
+        </Deferred>
+      </Column>
+      <Column>
+        <Deferred>
+          <ReadingCalendar {...figures} />
+          <WeeklyTrend {...figures} />
+          <RecentSessions />
+        </Deferred>
+      </Column>
+    </Columns>
   );
 }
-
-const useStyles = makeStyles(({ space }) => ({
-  columns: { flexDirection: 'row', gap: space.lg },
-  column: { gap: space.section },
-  half: { flex: 1 },
-}));
