@@ -16,7 +16,14 @@ import {
   share,
   unshare,
 } from '@rafta/types/endpoints/circles';
-import { block, follow, getProfile, getStats, unfollow } from '@rafta/types/endpoints/community';
+import {
+  block,
+  follow,
+  getProfile,
+  getStats,
+  listReaders,
+  unfollow,
+} from '@rafta/types/endpoints/community';
 import { coverIdOf, getCover, uploadCover } from '@rafta/types/endpoints/media';
 import { expect, it } from 'vitest';
 import { setStaffRole } from '../../src/server/moderation/staffRole';
@@ -66,6 +73,8 @@ it('keeps later accounts, sign-ins, covers and blocks, and revives no account or
   expect(await newPhone.call(getMe)).toMatchObject({ id: robbed.id });
   expect(await codeOf(renamed.call(getProfile, about(robbed)))).toBe('not_found');
   expect(await newcomer.call(getMe)).toMatchObject(newcomer.person);
+  const { readers } = await newcomer.call(listReaders, { query: { q: 'umta' } });
+  expect(readers).toMatchObject([{ nickname: 'Mümtaz' }]);
   expect(await codeOf(server.call(getCover, { params: { id: coverIdOf(coverUrl) } }))).toBe('ok');
 });
 

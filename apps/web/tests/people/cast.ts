@@ -6,6 +6,7 @@ import { fold } from '@rafta/logic/text';
 import { eq } from 'drizzle-orm';
 import { callerFor } from '../../../../dev/harness/call';
 import { pushEdits } from '../../../../dev/harness/pushEdits';
+import { indexNickname } from '../../src/server/account/nicknameIndex';
 import { findOrCreateReader } from '../../src/server/account/readers';
 import { openSession } from '../../src/server/auth/sessions';
 import { readers } from '../../src/server/db/tables/account';
@@ -30,6 +31,7 @@ export async function newReader(server, nickname = `okur-${randomUUID().slice(0,
     const { id } = await findOrCreateReader(tx, clock, { email, timeZone: 'Europe/Istanbul' });
     const nicknameKey = nickname && fold(nickname);
     await tx.update(readers).set({ nickname, nicknameKey }).where(eq(readers.id, id));
+    await indexNickname(tx, id, nicknameKey);
     return { id, token: await openSession(tx, clock, id) };
   });
   const call = callerFor(server.url, token);

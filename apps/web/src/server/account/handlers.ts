@@ -7,6 +7,7 @@ import { readers } from '../db/tables/account';
 import { handle } from '../http/handle';
 import { HttpError } from '../http/HttpError';
 import { checkNickname } from '../moderation/checkNames';
+import { indexNickname } from './nicknameIndex';
 import { userOf } from './readers';
 import { knownTimeZone } from './timeZone';
 
@@ -21,15 +22,20 @@ export const updateMe = handle(endpoints.updateMe, async ({ context, reader, bod
   }
   if (body.nickname) await checkNickname(context.db, body.nickname);
 
-  const [updated] = await context.db
-    .update(readers)
-    .set({
-      ...body,
-      nicknameKey: body.nickname && fold(body.nickname),
-      quotaWindows: body.timeZone ? openWindows(reader, context.clock.now()) : undefined,
+  const updated = await context.db
+    .transaction(async (tx) => {
+      const [row] = await tx
+        .update(readers)
+        .set({
+          ...body,
+          nicknameKey: body.nickname && fold(body.nickname),
+          quotaWindows: body.timeZone ? openWindows(reader, context.clock.now()) : undefined,
+        })
+        .where(eq(readers.id, reader.id))
+        .returning();
+      if (row && body.nickname) await indexNickname(tx, row.id, row.nicknameKey);
+      return row;
     })
-    .where(eq(readers.id, reader.id))
-    .returning()
     .catch((error: unknown) => {
       if (faultOf(error) !== 'duplicate') throw error;
       throw new HttpError('nickname_taken', 'Another reader has this nickname.');

@@ -1,4 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
+import { indexNickname } from '../account/nicknameIndex';
 import { lockCircles } from '../circles/lockCircles';
 import { dropMember } from '../circles/membership';
 import { relistEveryShare } from '../circles/sharedBookIndex';
@@ -16,8 +17,11 @@ async function resumeReaders(tx: Queries, present: PresentRows): Promise<void> {
   const suspended = new Set(present.suspensions.map((row) => row.reader_id));
   for (const { id, nickname, nickname_key: key } of present.readers) {
     if (!held.has(String(id))) continue;
-    await tx.execute(sql`update readers set nickname = ${nickname}, nickname_key = ${key}
-      where id = ${id} and not exists (select 1 from readers where nickname_key = ${key})`);
+    const [named] = await tx.execute<{ nickname_key: string | null }>(sql`update readers
+      set nickname = ${nickname}, nickname_key = ${key}
+      where id = ${id} and not exists (select 1 from readers where nickname_key = ${key})
+      returning nickname_key`);
+    await indexNickname(tx, String(id), named?.nickname_key ?? null);
     await setSuspended(tx, String(id), suspended.has(id));
   }
 }

@@ -1,17 +1,14 @@
 import { LIFETIME, roundTotal, type Count } from '@rafta/logic/community';
 import { fold } from '@rafta/logic/text';
 import * as endpoints from '@rafta/types/endpoints/community';
-import { and, eq, gt, inArray, ne } from 'drizzle-orm';
-import { contains } from '../db/contains';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { Queries } from '../db/database';
-import { readers } from '../db/tables/account';
 import { readerCounts } from '../db/tables/figures';
 import { handle } from '../http/handle';
 import { catchUpIfSmall } from './figures/catchUp';
+import { findReaders } from './findReaders';
 import { followState } from './follows';
-import { findVisible, personOf, refuseSuspended, visibleTo } from './visibility';
-
-const READERS_A_PAGE = 30;
+import { findVisible, refuseSuspended } from './visibility';
 
 async function totalsOf(
   db: Queries,
@@ -37,29 +34,14 @@ export const listReaders = handle(endpoints.listReaders, async ({ context, reade
   await refuseSuspended(db, reader);
   await catchUpIfSmall(context);
   const wanted = fold(query.q?.trim() ?? '');
-  const found = await db
-    .select({ ...personOf(readers), acceptsRequests: readers.acceptsRequests })
-    .from(readers)
-    .where(
-      and(
-        gt(readers.nicknameKey, query.cursor ?? ''),
-        wanted ? contains(db, readers.nicknameKey, wanted) : undefined,
-        ne(readers.id, reader.id),
-        visibleTo(reader.id, readers.id),
-      ),
-    )
-    .orderBy(readers.nicknameKey)
-    .limit(READERS_A_PAGE + 1);
-
-  const page = found.slice(0, READERS_A_PAGE);
-  const last = found.length > page.length && page.at(-1);
+  const { page, next } = await findReaders(db, reader.id, wanted, query.cursor);
   const totals = await totalsOf(
     db,
     page.map(({ id }) => id),
   );
   return {
     readers: page.map((listed) => ({ ...listed, totals: totals(listed.id) })),
-    next: last ? fold(last.nickname) : null,
+    next,
   };
 });
 

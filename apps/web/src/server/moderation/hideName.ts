@@ -3,6 +3,7 @@ import { nameKey } from '@rafta/logic/community';
 import { fold } from '@rafta/logic/text';
 import type { NamedContent } from '@rafta/types/endpoints/moderation';
 import { eq } from 'drizzle-orm';
+import { indexNickname } from '../account/nicknameIndex';
 import type { Queries } from '../db/database';
 import { readers } from '../db/tables/account';
 import { circles } from '../db/tables/circles';
@@ -27,6 +28,7 @@ async function takeOff(
         .update(readers)
         .set({ nickname, nicknameKey: fold(nickname) })
         .where(bearer);
+      await indexNickname(tx, reader.id, fold(nickname));
       await notify(tx, now, { readerId: reader.id, kind: 'nickname_hidden' });
     }
     return reader?.id;

@@ -1,5 +1,11 @@
 import type { Migration } from '../migrate';
 
+export const INDEX_ALL_NICKNAMES = `INSERT INTO nickname_endings (inside, ending, reader_id)
+  WITH RECURSIVE endings (inside, ending, reader_id) AS (
+    SELECT 0, nickname_key, id FROM readers WHERE nickname_key IS NOT NULL
+    UNION ALL SELECT 1, substr(ending, 2), reader_id FROM endings WHERE length(ending) > 1
+  ) SELECT * FROM endings`;
+
 export const communityMigrations: Migration[] = [
   {
     name: 'community-1',
@@ -72,5 +78,18 @@ export const communityMigrations: Migration[] = [
         `CREATE INDEX figures_by_readers ON figures (kind, readers DESC, key)`,
       ];
     },
+  },
+  {
+    name: 'nicknames-1',
+    statements: (engine) => [
+      `CREATE TABLE nickname_endings (
+        inside integer NOT NULL,
+        ending text ${engine === 'postgres' ? 'COLLATE "C"' : ''} NOT NULL,
+        reader_id text NOT NULL REFERENCES readers (id) ON DELETE CASCADE,
+        PRIMARY KEY (inside, ending, reader_id)
+      ) ${engine === 'sqlite' ? 'WITHOUT ROWID' : ''}`,
+      INDEX_ALL_NICKNAMES,
+      `CREATE INDEX nickname_endings_by_reader ON nickname_endings (reader_id)`,
+    ],
   },
 ];

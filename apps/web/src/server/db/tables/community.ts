@@ -57,3 +57,18 @@ export const pushDevices = pgTable(
   },
   (table) => [index('push_devices_by_session').on(table.sessionId)],
 );
+
+/** Every ending of each folded nickname, since what is inside a name begins one of them. */
+export const nicknameEndings = pgTable(
+  'nickname_endings',
+  {
+    /** False for the whole nickname. */
+    inside: flag('inside').notNull(),
+    ending: text('ending').notNull(),
+    readerId: ofReader(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.inside, table.ending, table.readerId] }),
+    index('nickname_endings_by_reader').on(table.readerId),
+  ],
+);
