@@ -14,8 +14,7 @@ import { CurrentBookTile } from './CurrentBookTile';
 export function CurrentBooks({ onChoose }: { onChoose: () => void }): ReactElement {
   const { t } = useTranslation('reading', { keyPrefix: 'current' });
   const { space } = useTheme();
-  const { columns, fitsTwoColumns, gutter } = useLayout();
-  const overhang = fitsTwoColumns ? 0 : gutter;
+  const { columns, gutter } = useLayout();
   const navigation = useNavigation();
   const { library } = useReading();
   const books = useMemo(() => currentBooks(library), [library]);
@@ -43,8 +42,8 @@ export function CurrentBooks({ onChoose }: { onChoose: () => void }): ReactEleme
         windowSize={3}
         renderItem={({ item }) => <CurrentBookTile book={item} />}
         showsHorizontalScrollIndicator={false}
-        style={{ marginHorizontal: -overhang }}
-        contentContainerStyle={{ gap: space.control, paddingHorizontal: overhang }}
+        style={{ marginHorizontal: -gutter }}
+        contentContainerStyle={{ gap: space.control, paddingHorizontal: gutter }}
       />
     </Section>
   );

@@ -28,22 +28,24 @@ export function ReadingOverview({ onChooseBook }: { onChooseBook: () => void }):
     );
   }
   return (
-    <Columns>
-      <Column>
-        <CurrentBooks onChoose={onChooseBook} />
-        <TodayCard />
-        <YearInvitation />
-        <Deferred>
-          <PeriodFigures {...figures} />
-        </Deferred>
-      </Column>
-      <Column>
-        <Deferred>
-          <ReadingCalendar {...figures} />
-          <WeeklyTrend {...figures} />
-          <RecentSessions />
-        </Deferred>
-      </Column>
-    </Columns>
+    <>
+      <CurrentBooks onChoose={onChooseBook} />
+      <Columns>
+        <Column>
+          <TodayCard />
+          <YearInvitation />
+          <Deferred>
+            <PeriodFigures {...figures} />
+          </Deferred>
+        </Column>
+        <Column>
+          <Deferred>
+            <ReadingCalendar {...figures} />
+            <WeeklyTrend {...figures} />
+            <RecentSessions />
+          </Deferred>
+        </Column>
+      </Columns>
+    </>
   );
 }
