@@ -5,6 +5,8 @@ const server = { include: ['apps/web/tests/**/*.test.ts'], ...patience };
 
 export default defineConfig({
   test: {
+    // By default one core is left idle, which on two doubles the time.
+    maxWorkers: '100%',
     projects: [
       {
         test: {
