@@ -63,6 +63,8 @@ test.describe('a fresh install', () => {
 
     await expect(page.getByText('Create your first room').first()).toBeVisible();
     await page.goBack();
+    await expect(page).toHaveURL('about:blank');
+    await page.goForward();
     await expect(page).toHaveURL('/');
     await page.getByRole('tab', { name: 'Me' }).click();
     await expect(page.getByText('Trial, 7 days left')).toBeVisible();

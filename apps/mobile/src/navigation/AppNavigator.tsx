@@ -8,6 +8,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Suspense, useMemo, type ReactElement } from 'react';
 import { enableScreens } from 'react-native-screens';
+import { useFreshHistory } from '../device/freshHistory';
 import { LoadingScreen } from '../screens/LoadingScreen';
 import { useSession } from '../state/session';
 import { useTheme } from '../theme';
@@ -40,12 +41,14 @@ interface Props {
   ignoreLaunchLink: boolean;
 }
 
-export function AppNavigator({ ignoreLaunchLink }: Props): ReactElement {
+export function AppNavigator({ ignoreLaunchLink }: Props): ReactElement | null {
   const { first, screens, linking } = useSession(stageOf);
+  const theme = useNavigationTheme();
+  if (!useFreshHistory(first)) return null;
   return (
     <NavigationContainer
       key={first}
-      theme={useNavigationTheme()}
+      theme={theme}
       linking={linking}
       initialState={ignoreLaunchLink ? { routes: [{ name: first }] } : undefined}
       documentTitle={{ enabled: false }}
