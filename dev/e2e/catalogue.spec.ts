@@ -82,6 +82,15 @@ test('a shelf is scanned in order with no tap between books, offline too', async
   await expect(spinesOn(page, 'Shelf 1')).toHaveText([/Madonna/, /978-605/, /978-0-14/]);
   await device.goOnline();
   await expect(spinesOn(page, 'Shelf 1')).toHaveText([/Madonna/, /978-605/, /Frankenstein/]);
+
+  await press(page, 'Add a book to Shelf 1');
+  await press(page, 'Scan a whole shelf');
+  await expect(page.getByRole('heading', { level: 2 })).toHaveText(/1 earlier scan has no title/i);
+  await words(page, 'Tap to give it a title').tap();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Köy Günlüğü');
+  await press(page, 'Save');
+  await expect(words(page, 'Show the books one after another')).toBeVisible();
+  await expect(scanned).toHaveCount(0);
 });
 
 test('without a camera, a picture or a typed number tells what is owned', async ({

@@ -1,6 +1,7 @@
 import { isUntitled } from '@rafta/logic/catalogue';
 import { normalIsbn } from '@rafta/logic/isbn';
-import { uniq } from 'es-toolkit';
+import type { Book } from '@rafta/types';
+import { difference } from 'es-toolkit';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { SettingsItem } from '../../components/SettingsItem';
 import { Text } from '../../components/Text';
 import { haptics } from '../../device/haptics';
 import { currentLibrary, useLibrary } from '../../state/records';
+import { useTheme } from '../../theme';
 import { AddTarget } from '../add/AddTarget';
 import { ListHead } from '../add/ListHead';
 import type { Adding } from '../add/useAdding';
@@ -19,6 +21,9 @@ import { Scanner } from './Scanner';
 import { SingleScan } from './SingleScan';
 import { useShelfScan } from './useShelfScan';
 
+/** The books of this visit, then earlier scans for as long as they lack a title. */
+const GROUPS = ['scanned', 'untitled'] as const;
+
 const untitledIds = (): string[] =>
   currentLibrary()
     .rows('book')
@@ -27,14 +32,21 @@ const untitledIds = (): string[] =>
 
 export function ScanTab({ adding }: { adding: Adding }): ReactElement {
   const { t } = useTranslation('scan');
+  const { space } = useTheme();
   const { keepScanning, scannedIds } = adding;
   const library = useLibrary('book');
   const shelve = useShelfScan(adding);
   /** The last barcode: its ISBN, or null where it is none. */
   const [last, setLast] = useState<string | null>();
   const [leftOver] = useState(untitledIds);
-  const books = uniq([...leftOver, ...scannedIds].reverse()).flatMap(
-    (id) => library.row('book', id) ?? [],
+  const latestFirst = (ids: readonly string[]): Book[] =>
+    ids.flatMap((id) => library.row('book', id) ?? []).reverse();
+  const groups = {
+    scanned: latestFirst(scannedIds),
+    untitled: latestFirst(difference(leftOver, scannedIds)).filter(isUntitled),
+  };
+  const items = GROUPS.flatMap((group) =>
+    groups[group].length > 0 ? [group, ...groups[group]] : [],
   );
 
   async function receive(codes: string[]): Promise<void> {
@@ -66,23 +78,27 @@ export function ScanTab({ adding }: { adding: Adding }): ReactElement {
           toggle={{ checked: keepScanning, onChange: switchMode }}
         />
       </AddTarget>
-      {last === undefined && books.length === 0 && (
+      {last === undefined && groups.scanned.length === 0 && (
         <Text variant="small" tone="muted" align="center">
           {t(keepScanning ? 'hint.shelf' : 'hint.single')}
         </Text>
-      )}
-      {books.length > 0 && (
-        <Caption role="heading" aria-level={2}>
-          {t('scanned', { count: books.length })}
-        </Caption>
       )}
     </ListHead>
   );
   return (
     <BookList
-      data={books}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <ScannedRow book={item} isNew={scannedIds.includes(item.id)} />}
+      data={items}
+      keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
+      getItemType={(item) => typeof item}
+      renderItem={({ item }) =>
+        typeof item === 'string' ? (
+          <Caption role="heading" aria-level={2} style={{ paddingTop: space.md }}>
+            {t(item, { count: groups[item].length })}
+          </Caption>
+        ) : (
+          <ScannedRow book={item} isNew={scannedIds.includes(item.id)} />
+        )
+      }
       ListHeaderComponent={head}
     />
   );
