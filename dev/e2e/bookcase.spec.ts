@@ -1,3 +1,4 @@
+import { SPINE_HEIGHT } from '@rafta/logic/shelving';
 import { DAY } from '@rafta/web/server/services/clock';
 import { randomUUID } from 'node:crypto';
 import {
@@ -71,6 +72,22 @@ test('a long bookcase draws what is in view, and scrolls under a held book', asy
   await hand.moveTo(await pointIn(shelfOn(page, 'Shelf 1')));
   await hand.letGo();
   await expect(spinesOn(page, 'Shelf 1')).toHaveText(['Huzur', 'Cilt 300']);
+});
+
+test.describe('on a tablet', () => {
+  test.use({ size: 'tablet' });
+
+  test('larger books are found and dragged just as exactly', async ({ page, reader }) => {
+    const home = furnish([[], [], [], numbered('Cilt', 60), ['Huzur', 'Emma', 'Kar', 'Dune']]);
+    await reader.seed(home.edits);
+    await page.goto(`${home.path}?bookId=${home.idOf('Cilt 40')}`);
+
+    const marked = page.getByTestId('marked-spine');
+    await expect(marked).toBeInViewport({ ratio: 0.9 });
+    expect((await marked.boundingBox())?.height).toBeGreaterThan(SPINE_HEIGHT.max);
+    await dragSpine(marked, spineOf(page, 'Dune'));
+    await expect(spinesOn(page, 'Shelf 5')).toHaveText(['Huzur', 'Emma', 'Kar', 'Cilt 40', 'Dune']);
+  });
 });
 
 test('selected books move to a shelf and along it without a drag', async ({ page, reader }) => {

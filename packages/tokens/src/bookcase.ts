@@ -122,6 +122,9 @@ export const bookcaseSize = {
   /** How near an edge a dragged book starts to scroll, and the top speed in dp a millisecond. */
   scrollZone: 56,
   scrollSpeed: 0.8,
+  /** On a tablet, books grow with the window from this height, up to the largest scale. */
+  growsFrom: 600,
+  largestScale: 1.5,
   miniFrame: 5,
   miniWidth: 150,
   choiceWidth: 112,

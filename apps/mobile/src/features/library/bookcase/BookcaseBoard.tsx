@@ -7,8 +7,8 @@ import Animated from 'react-native-reanimated';
 import { Button } from '../../../components/Button';
 import { useLibrary, useLibraryValue, useRow } from '../../../state/records';
 import { save } from '../../../state/save';
-import { makeStyles } from '../../../theme';
-import { BAY_INSET, measureBoard } from '../drag/boardGeometry';
+import { makeStyles, useLayout } from '../../../theme';
+import { BAY_INSET, bookScaleIn, measureBoard } from '../drag/boardGeometry';
 import { DragLayer } from '../drag/DragLayer';
 import { useBookDrag } from '../drag/useBookDrag';
 import { useScroller } from '../drag/useScroller';
@@ -42,9 +42,10 @@ export function BookcaseBoard(props: Props): ReactElement {
   const shelfCount = library.count('shelf', bookcaseId);
   const [folded, toggleTray] = useReducer((was) => !was, height < TRAY_FITS);
   const trayIsOpen = useLibraryValue((current) => current.count('book', null) > 0) && !folded;
+  const scale = bookScaleIn(useLayout());
   const board = useMemo(
-    () => measureBoard({ width, height }, shelfCount, trayIsOpen),
-    [width, height, shelfCount, trayIsOpen],
+    () => measureBoard({ width, height }, scale, shelfCount, trayIsOpen),
+    [width, height, scale, shelfCount, trayIsOpen],
   );
   const topOf = (row: number): number => board.firstShelfTop + row * board.shelfHeight;
 
@@ -58,7 +59,7 @@ export function BookcaseBoard(props: Props): ReactElement {
   );
   const { scrollRef, offset, from, to } = scroller;
   const drag = useBookDrag(board, offset);
-  const shared = { drag, spines, width: width - 2 * BAY_INSET };
+  const shared = { drag, spines, scale, width: width - 2 * BAY_INSET };
 
   return (
     <>

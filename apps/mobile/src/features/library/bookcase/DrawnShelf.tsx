@@ -9,13 +9,14 @@ import { Icon } from '../../../components/Icon';
 import { Tappable } from '../../../components/Tappable';
 import { makeStyles, useTheme } from '../../../theme';
 import { useAddBook } from '../../add/useAddBook';
+import { shelfHeightAt } from '../drag/boardGeometry';
 import type { Piece } from '../furniture/useFurnitureMenu';
 import { shelfName } from '../placeNames';
 import { BoardFront } from './BoardFront';
 import { SpineRow } from './SpineRow';
 import type { RowProps } from './SpinesInView';
 
-const { addSlotHeight, bay, board, floor, headroom, spineRadius } = bookcaseSize;
+const { addSlotHeight, board, floor, headroom, spineRadius } = bookcaseSize;
 
 interface Props extends RowProps {
   shelf: Shelf;
@@ -34,33 +35,39 @@ export const DrawnShelf = memo(function DrawnShelf(props: Props): ReactElement {
     props.drag.store,
     ({ lift }) => inView || lift?.origin.shelfId === shelf.id,
   );
-  if (!drawn) return <View style={styles.shelf} />;
+  const height = shelfHeightAt(props.scale);
+  if (!drawn) return <View style={{ height }} />;
   return (
-    <View style={styles.shelf}>
+    <View style={{ height }}>
       <View style={styles.floor} />
       <SpineRow
         {...rowProps}
         shelfId={shelf.id}
         name={name}
-        bookend={<AddSlot shelfId={shelf.id} name={name} />}
+        bookend={<AddSlot shelfId={shelf.id} name={name} height={addSlotHeight * props.scale} />}
       />
       <BoardFront shelfId={shelf.id} name={name} onMenu={onMenu} />
     </View>
   );
 });
 
-interface Named {
+interface SlotProps {
   shelfId: string;
   name: string;
+  height: number;
 }
 
-const AddSlot = memo(function AddSlot({ shelfId, name }: Named): ReactElement {
+const AddSlot = memo(function AddSlot({ shelfId, name, height }: SlotProps): ReactElement {
   const { t } = useTranslation('library');
   const { scheme, size } = useTheme();
   const styles = useStyles();
   const addBook = useAddBook();
   return (
-    <Tappable label={t('addBookTo', { name })} onPress={() => addBook(shelfId)} style={styles.add}>
+    <Tappable
+      label={t('addBookTo', { name })}
+      onPress={() => addBook(shelfId)}
+      style={[styles.add, { height }]}
+    >
       <View style={styles.addOutline} />
       <Icon icon={Plus} size={size.iconMedium} color={woods[scheme].ink} />
     </Tappable>
@@ -70,19 +77,18 @@ const AddSlot = memo(function AddSlot({ shelfId, name }: Named): ReactElement {
 const useStyles = makeStyles(({ opacity, scheme, size }) => {
   const wood = woods[scheme];
   return {
-    shelf: { height: bay + board + headroom },
     floor: {
       position: 'absolute',
       width: '100%',
-      top: bay - floor,
+      bottom: board + headroom,
       height: floor,
       backgroundColor: wood.floor,
     },
-    add: { height: addSlotHeight, alignItems: 'center', justifyContent: 'center' },
+    add: { alignItems: 'center', justifyContent: 'center' },
     addOutline: {
       position: 'absolute',
       width: size.circle,
-      height: addSlotHeight,
+      height: '100%',
       borderRadius: spineRadius,
       borderWidth: size.border,
       borderStyle: 'dashed',

@@ -12,6 +12,7 @@ interface Props {
   book: Book;
   label: string;
   left: number;
+  scale: number;
   lent: boolean;
   locked: boolean;
   marked: boolean;
@@ -23,7 +24,7 @@ interface Props {
 }
 
 export const Spine = memo(function Spine(props: Props): ReactElement {
-  const { book, label, left, lent, locked, marked, selected, lifted, onPress } = props;
+  const { book, label, left, scale, lent, locked, marked, selected, lifted, onPress } = props;
   const styles = useStyles();
   const look = { ...spineOf(book), ...(locked && lockedBinding) };
   const standsOut = marked || selected === true;
@@ -41,7 +42,7 @@ export const Spine = memo(function Spine(props: Props): ReactElement {
           lifted && styles.hidden,
         ]}
       >
-        <SpineFace title={book.title} look={look} outline={lent} />
+        <SpineFace title={book.title} look={look} scale={scale} outline={lent} />
         {selected && (
           <View style={styles.tick}>
             <Tick checked round />

@@ -1,37 +1,46 @@
 import type { SpineLook } from '@rafta/logic/shelving';
-import { bookcaseSize, spineShading, woods } from '@rafta/tokens';
+import { bookcaseSize, space, spineShading, typeScale, woods } from '@rafta/tokens';
 import type { ReactElement } from 'react';
-import { Text, View } from 'react-native';
+import { Text, View, type TextStyle } from 'react-native';
 import { makeStyles } from '../../../theme';
 
 const { spineEnd, spineLine, spineRadius } = bookcaseSize;
 
+const letteringAt = (scale: number): TextStyle => ({
+  fontSize: typeScale.tab.fontSize * scale,
+  lineHeight: spineLine * scale,
+  // Room for the marks on İ, Ö and Ş, which lines this tight would cut off.
+  paddingTop: space.xxs * scale,
+  marginTop: -space.xxs * scale,
+});
+
 interface Props {
   title: string;
   look: SpineLook;
+  scale?: number;
   /** Only the place that the book has left. */
   outline?: boolean;
 }
 
-export function SpineFace({ title, look, outline }: Props): ReactElement {
+export function SpineFace({ title, look, scale = 1, outline }: Props): ReactElement {
   const styles = useStyles();
   const { thickness, height, color, ink, trim } = look;
   return (
     <View
       style={[
         styles.spine,
-        { width: thickness, height },
+        { width: thickness * scale, height: height * scale },
         outline ? styles.outline : [styles.bound, { backgroundColor: color }],
       ]}
     >
       {!outline && trim !== 'plain' && (
         <View style={[styles.trim, styles[trim], { borderColor: ink }]} />
       )}
-      <View style={[styles.label, { width: height - 2 * spineEnd }]}>
+      <View style={[styles.label, { width: (height - 2 * spineEnd) * scale }]}>
         <Text
           allowFontScaling={false}
           numberOfLines={title.includes(' ') ? 2 : 1}
-          style={[styles.title, !outline && { color: ink }]}
+          style={[styles.title, !outline && { color: ink }, scale !== 1 && letteringAt(scale)]}
         >
           {title}
         </Text>
@@ -40,7 +49,7 @@ export function SpineFace({ title, look, outline }: Props): ReactElement {
   );
 }
 
-const useStyles = makeStyles(({ fonts, opacity, scheme, size, space, type }) => ({
+const useStyles = makeStyles(({ fonts, opacity, scheme, size }) => ({
   spine: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -70,11 +79,7 @@ const useStyles = makeStyles(({ fonts, opacity, scheme, size, space, type }) => 
   label: { transform: [{ rotate: '90deg' }] },
   title: {
     fontFamily: fonts.display,
-    fontSize: type.tab.fontSize,
-    lineHeight: spineLine,
-    // Room for the marks on İ, Ö and Ş, which lines this tight would cut off.
-    paddingTop: space.xxs,
-    marginTop: -space.xxs,
+    ...letteringAt(1),
     textAlign: 'center',
     color: woods[scheme].ink,
   },

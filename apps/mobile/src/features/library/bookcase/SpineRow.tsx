@@ -7,7 +7,7 @@ import {
 } from '@rafta/logic/shelving';
 import { bookcaseSize } from '@rafta/tokens';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useLibraryValue } from '../../../state/records';
@@ -29,24 +29,23 @@ interface Props extends RowProps {
 /** The books of one shelf, or of the tray, which scroll sideways and can be lifted. */
 export const SpineRow = memo(function SpineRow(props: Props): ReactElement {
   const { row, name, folded, bookend, ...content } = props;
-  const { width, drag, spines, shelfId } = content;
+  const { width, scale, drag, spines, shelfId } = content;
   const { markedId, onHold } = spines;
 
   const markLeft = useLibraryValue((library) => {
     const book = markedId ? library.row('book', markedId) : undefined;
     if (book?.shelfId !== shelfId) return undefined;
-    return (
-      lengthOfFirst(orderedBooks(library, shelfId), indexOnShelf(library, book)) +
-      thicknessOf(book) / 2
-    );
+    const before = lengthOfFirst(orderedBooks(library, shelfId), indexOnShelf(library, book));
+    return (before + thicknessOf(book) / 2) * scale;
   });
   const scroller = useScroller('x', width, markLeft);
   const { scrollRef, offset, from, to } = scroller;
-  const gesture = useRowDrag(drag, { row, shelfId, scrollX: offset, onHold });
+  const gesture = useRowDrag(drag, { row, shelfId, scrollX: offset, scale, onHold });
+  const bay = !folded && { height: bookcaseSize.bay * scale };
 
   return (
     <GestureDetector gesture={gesture} touchAction="manipulation">
-      <View role="group" aria-label={name} collapsable={false} style={!folded && styles.bay}>
+      <View role="group" aria-label={name} collapsable={false} style={bay}>
         <Animated.ScrollView ref={scrollRef} horizontal showsHorizontalScrollIndicator={false}>
           {!folded && (
             <SpinesInView {...content} from={from} to={to} markLeft={markLeft} bookend={bookend} />
@@ -57,5 +56,3 @@ export const SpineRow = memo(function SpineRow(props: Props): ReactElement {
     </GestureDetector>
   );
 });
-
-const styles = StyleSheet.create({ bay: { height: bookcaseSize.bay } });

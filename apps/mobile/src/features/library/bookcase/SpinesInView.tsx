@@ -17,6 +17,8 @@ const { endPadding, spineRadius } = bookcaseSize;
 /** What all the rows of a bookcase share. */
 export interface RowProps {
   width: number;
+  /** How much larger than on a phone the books are drawn. */
+  scale: number;
   drag: BookDrag;
   spines: SpineStates;
 }
@@ -31,7 +33,7 @@ interface Props extends RowProps {
 
 /** It alone follows a row's books and its gap, so that a move draws nothing around it again. */
 export function SpinesInView(props: Props): ReactElement {
-  const { width, drag, spines, shelfId, from, to, markLeft, bookend } = props;
+  const { width, scale, drag, spines, shelfId, from, to, markLeft, bookend } = props;
   const { markedId, lentIds, selectedIds, isLocked, onPress } = spines;
   const { t } = useTranslation('library');
   const styles = useStyles();
@@ -49,21 +51,25 @@ export function SpinesInView(props: Props): ReactElement {
       };
     }),
   );
-  const { slots, gapLeft, length } = layOutShelf(books, { from, to, lifted, gapIndex });
+  const view = { from: from / scale, to: to / scale, lifted, gapIndex };
+  const { slots, gapLeft, length } = layOutShelf(books, view);
   // A touch ends with the view that it began on, so that spine stays however far the row scrolls.
   if (lifted && touched && !slots.some(({ book }) => book.id === lifted.id)) {
     slots.push({ ...touched, book: lifted });
   }
   const gap = lifted && spineOf(lifted);
+  const end = length * scale;
   // The length is an estimate until the end is drawn, and must not stop short of the mark.
-  const reach =
-    markLeft !== undefined && markLeft > to ? Math.max(length, markLeft + width) : length;
+  const reach = markLeft !== undefined && markLeft > to ? Math.max(end, markLeft + width) : end;
 
   return (
     <View style={{ width: reach + size.touch + 2 * endPadding }}>
       {gap && gapLeft !== undefined && (
-        <Sliding left={gapLeft}>
-          <View testID="gap" style={[styles.gap, { width: gap.thickness, height: gap.height }]} />
+        <Sliding left={gapLeft * scale}>
+          <View
+            testID="gap"
+            style={[styles.gap, { width: gap.thickness * scale, height: gap.height * scale }]}
+          />
         </Sliding>
       )}
       {slots.map(({ book, left }) => {
@@ -76,7 +82,8 @@ export function SpinesInView(props: Props): ReactElement {
             key={book.id}
             book={book}
             label={label.filter(Boolean).join(', ')}
-            left={inHand ? (gapLeft ?? left) : left}
+            left={(inHand ? (gapLeft ?? left) : left) * scale}
+            scale={scale}
             lent={lent}
             locked={locked}
             marked={book.id === markedId}
@@ -86,7 +93,7 @@ export function SpinesInView(props: Props): ReactElement {
           />
         );
       })}
-      {bookend ? <Sliding left={length}>{bookend}</Sliding> : null}
+      {bookend ? <Sliding left={end}>{bookend}</Sliding> : null}
     </View>
   );
 }

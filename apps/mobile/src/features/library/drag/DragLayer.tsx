@@ -23,12 +23,13 @@ interface Props {
 export function DragLayer({ drag, scroller }: Props): ReactElement | null {
   const lift = useStore(drag.store, (state) => state.lift);
   if (!lift) return null;
+  const { scale } = lift.origin;
   return (
     <>
       <InHand drag={drag} lift={lift}>
-        <Landing drag={drag}>
+        <Landing drag={drag} scale={scale}>
           <View style={styles.shadow}>
-            <SpineFace title={lift.book.title} look={spineOf(lift.book)} />
+            <SpineFace title={lift.book.title} look={spineOf(lift.book)} scale={scale} />
           </View>
         </Landing>
       </InHand>

@@ -27,7 +27,7 @@ function useFlight({ store, board, finger, scrollY }: BookDrag): Flight | undefi
       if (!lift || !target || !landing) return;
       const { x, y } = finger.get();
       const way = {
-        x: FIRST_BOOK_X + target.left - target.scrollX.get() - (x - lift.grip.x),
+        x: FIRST_BOOK_X + target.left * target.scale - target.scrollX.get() - (x - lift.grip.x),
         y: bayTop(board.get(), target.row, scrollY.get()) - (y - lift.grip.y - setback),
         missed: target === lift.origin,
       };
@@ -41,8 +41,13 @@ function useFlight({ store, board, finger, scrollY }: BookDrag): Flight | undefi
   return flight;
 }
 
+interface Props {
+  drag: BookDrag;
+  scale: number;
+}
+
 /** Carries the book from the hand to its gap by a transition, whose frames run no script. */
-export function Landing({ drag, children }: PropsWithChildren<{ drag: BookDrag }>): ReactElement {
+export function Landing({ drag, scale, children }: PropsWithChildren<Props>): ReactElement {
   const flight = useFlight(drag);
   const { duration, easing } = flight?.missed ? SPRING_BACK : DROP;
   const transitionDuration = useReducedMotion() ? 0 : duration;
@@ -62,7 +67,11 @@ export function Landing({ drag, children }: PropsWithChildren<{ drag: BookDrag }
   ];
   return (
     <Animated.View
-      style={[styles.slot, { transform, transitionDuration, transitionTimingFunction: easing }]}
+      style={[
+        styles.slot,
+        { height: bay * scale - setback },
+        { transform, transitionDuration, transitionTimingFunction: easing },
+      ]}
     >
       {children}
     </Animated.View>
@@ -70,5 +79,5 @@ export function Landing({ drag, children }: PropsWithChildren<{ drag: BookDrag }
 }
 
 const styles = css.create({
-  slot: { height: bay - setback, justifyContent: 'flex-end', transitionProperty: 'transform' },
+  slot: { justifyContent: 'flex-end', transitionProperty: 'transform' },
 });

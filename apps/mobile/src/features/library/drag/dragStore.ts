@@ -11,11 +11,13 @@ export interface DropRow {
   row: BoardRow;
   shelfId: string | null;
   scrollX: SharedValue<number>;
+  scale: number;
 }
 
 /** A place between books. */
 interface Gap extends DropRow {
   index: number;
+  /** Along the shelf, unscaled. */
   left: number;
 }
 
@@ -60,7 +62,11 @@ export function createDragStore(): DragStore {
     const left = x - FIRST_BOOK_X - lift.grip.x + (scrolled ?? under.scrollX.get());
     return {
       ...under,
-      ...gapNearest(orderedBooks(currentLibrary(), under.shelfId), lift.book.id, left),
+      ...gapNearest(
+        orderedBooks(currentLibrary(), under.shelfId),
+        lift.book.id,
+        left / under.scale,
+      ),
     };
   }
 

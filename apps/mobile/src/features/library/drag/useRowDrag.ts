@@ -23,13 +23,14 @@ interface Row extends DropRow {
 }
 
 /** Makes one row a place to lift books from and to aim them at. */
-export function useRowDrag(drag: BookDrag, { row, shelfId, scrollX, onHold }: Row): PanGesture {
+export function useRowDrag(drag: BookDrag, dropRow: Row): PanGesture {
+  const { row, shelfId, scrollX, scale, onHold } = dropRow;
   const { store, board, scrollY, finger, hoveredRow } = drag;
   const boardCorner = useSharedValue({ x: 0, y: 0 });
 
   const { aim, offer } = store.getState();
 
-  useEffect(() => offer({ row, shelfId, scrollX }), [offer, row, shelfId, scrollX]);
+  useEffect(() => offer({ row, shelfId, scrollX, scale }), [offer, row, shelfId, scrollX, scale]);
   useAnimatedReaction(
     () => (hoveredRow.get() === row ? Math.round(finger.get().x + scrollX.get()) : null),
     (along, before) => {
@@ -40,10 +41,11 @@ export function useRowDrag(drag: BookDrag, { row, shelfId, scrollX, onHold }: Ro
   const config = useMemo((): PanGestureConfig => {
     const { pickUp, letGo } = store.getState();
     const liftAt = (x: number, y: number): void => {
-      const slot = slotAt(orderedBooks(currentLibrary(), shelfId), x);
+      const slot = slotAt(orderedBooks(currentLibrary(), shelfId), x / scale);
       if (!slot || !onHold(slot.book)) return;
       const { book, index, left } = slot;
-      pickUp({ book, origin: { shelfId, row, scrollX, index, left }, grip: { x: x - left, y } });
+      const origin = { shelfId, row, scrollX, scale, index, left };
+      pickUp({ book, origin, grip: { x: x - left * scale, y } });
     };
     return {
       activateAfterLongPress: motion.hold,
@@ -66,7 +68,7 @@ export function useRowDrag(drag: BookDrag, { row, shelfId, scrollX, onHold }: Ro
         scheduleOnRN(letGo, canceled ? null : rowAt(board.get(), scrollY.get(), x, y), x);
       },
     };
-  }, [store, board, boardCorner, finger, row, scrollX, scrollY, shelfId, onHold]);
+  }, [store, board, boardCorner, finger, row, scale, scrollX, scrollY, shelfId, onHold]);
 
   return usePanGesture(config);
 }
