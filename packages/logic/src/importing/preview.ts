@@ -4,6 +4,7 @@ import type { Library } from '../sync';
 import { findAlreadyHere } from './alreadyHere';
 import type { DateOrder } from './cells/dates';
 import type { Entry, ImportedBook } from './rows/entry';
+import { isHeading } from './rows/headings';
 import { readEntries } from './rows/readEntries';
 import { isGarbled } from './rows/RowCells';
 import type { Table } from './table/findHeader';
@@ -11,7 +12,7 @@ import type { Table } from './table/findHeader';
 /** What importing a table would do, row by row. */
 export interface Preview {
   rowCount: number;
-  /** An entry with a problem may also be fresh or here. One that is neither gives no book. */
+  /** An entry with a problem may also be fresh or here. One that is neither is skipped. */
   groups: Record<'all' | 'fresh' | 'here' | 'problems', Entry[]>;
   /** The id of the book that an entry already is. */
   alreadyHere: Map<Entry, string>;
@@ -46,7 +47,7 @@ export function* previewTable(library: Library, table: Table, order?: DateOrder)
       if (cause === 'garbled' || cause === 'ambiguousDate') preview[cause] ??= value;
     }
     if (alreadyHere.has(entry)) groups.here.push(entry);
-    else if (book) {
+    else if (book && !isHeading(entry)) {
       groups.fresh.push(entry);
       freshByStatus[book.details.status] = (freshByStatus[book.details.status] ?? 0) + 1;
       if (book.owned) preview.freshOwned += 1;
@@ -73,7 +74,7 @@ export function isChosen({ alreadyHere }: Preview, choice: Choice, entry: Entry)
   if (!book) return false;
   const isWanted =
     choice.statuses.includes(book.details.status) && (book.owned || !choice.ownedOnly);
-  return choice.byRow.get(row) ?? (isWanted && !alreadyHere.has(entry));
+  return choice.byRow.get(row) ?? (isWanted && !alreadyHere.has(entry) && !isHeading(entry));
 }
 
 export function chosenBooks(preview: Preview, choice: Choice): ImportedBook[] {

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
+import { chosenBooks, EVERYTHING_NEW } from '../../src/importing';
 import { libraryOf } from '../../src/sync';
 import { importInto, preview } from './support';
 
@@ -69,6 +70,39 @@ test.each([
 test('a sum is no book, wherever its figures stand', async () => {
   const { problems } = await preview('Sayfa;Kitap;Yazar\n416;Huzur;Tanpınar\n1.416;TOPLAM;');
   expect(problems).toEqual(['3 totalRow']);
+});
+
+test('months and years between the books are headings, which can still be ticked', async () => {
+  const result = await preview('Kitap;Yazar\n2024\nOCAK;\nHuzur;\nŞubat 2024:\nEylül;Mehmet Rauf');
+  const titlesOf = (books) => books.map(({ details }) => details.title);
+  expect(result.problems).toEqual(['2 heading', '3 heading', '5 heading']);
+  expect(result.groups.fresh).toHaveLength(2);
+  expect(titlesOf(result.books)).toEqual(['Huzur', 'Eylül']);
+  const ticked = { ...EVERYTHING_NEW, byRow: new Map([[3, true]]) };
+  expect(titlesOf(chosenBooks(result, ticked))).toEqual(['OCAK', 'Huzur', 'Eylül']);
+});
+
+test('a lone title that names a month is a book', async () => {
+  expect((await bookWith({ Title: 'Eylül', Author: '' })).details.title).toBe('Eylül');
+});
+
+test.each([
+  ['King, Stephen, Straub, Peter', 4, ['2 ambiguousNames']],
+  ['King, Stephen; Straub, Peter', 2, []],
+  ['Erich Gamma, Richard Helm, Ralph Johnson, John Vlissides', 4, []],
+])('“%s” gives %i authors', async (Author, count, expected) => {
+  const { books, problems } = await preview(Papa.unparse([{ Title: 'A', Author }]));
+  expect([books[0].details.authors.length, problems]).toEqual([count, expected]);
+});
+
+test.each([
+  ['3.82E+02', 382, []],
+  ['9,60E+01', 96, []],
+  ['1.02E+03', null, ['2 badNumber']],
+  ['3.825E+02', null, ['2 badNumber']],
+])('%s pages', async (Pages, pageCount, expected) => {
+  const { books, problems } = await preview(Papa.unparse([{ Title: 'A', Pages }]));
+  expect([books[0].details.pageCount, problems]).toEqual([pageCount, expected]);
 });
 
 test('a room is made once, however its name is typed', async () => {

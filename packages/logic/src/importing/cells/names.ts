@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { chunk, partition } from 'es-toolkit';
 import { typedLine, typedList } from '../../books';
 import type { NameStyle } from '../formats/format';
 
@@ -11,6 +11,14 @@ const SUFFIX = /^(jr|sr|ii|iii|iv|ph\.?d|m\.d)\.?$/i;
 /** "Pamuk, Orhan" and "Le Guin, Ursula K." are one person; "Oya Baydar, Melek Ulagay" are two. */
 const looksInverted = (surname: string, name: string): boolean =>
   !surname.includes(' ') || !name.includes(' ') || / \S\.$/.test(name);
+
+/** "King, Stephen, Straub, Peter" are two people, and "Gamma, Helm, Johnson, Vlissides" four. */
+export function mayBeInvertedPairs(cell: string): boolean {
+  if (BETWEEN_PEOPLE_IN_WORDS.test(cell)) return false;
+  return chunk(cell.split(',').map(typedLine), 2).every(
+    ([surname, name]) => surname && name && looksInverted(surname, name),
+  );
+}
 
 function splitAtCommas(text: string, style: NameStyle): string[] {
   if (style === 'whole' || !text.includes(',')) return [text];

@@ -2,6 +2,8 @@ import { typedNumber } from '../../books';
 
 const UNIT = /\s?(s|sf|syf|sayfa|p|pp|pages?|adet|kez|times)\.?$/i;
 
+const WITH_EXPONENT = /^([1-9])[.,](\d+)E\+?(\d+)$/i;
+
 /** A loop, since it runs on every cell and a pattern costs several times as much. */
 export function isDigits(text: string): boolean {
   for (let at = 0; at < text.length; at++) {
@@ -11,9 +13,14 @@ export function isDigits(text: string): boolean {
   return text !== '';
 }
 
+const wholeOrNaN = (value: number): number => (Number.isInteger(value) ? value : NaN);
+
 /** "1.024", "320 sayfa" or "320,00". NaN for anything else. */
 export function readCount(text: string): number {
   if (isDigits(text)) return Number(text);
+  const [, first, rest = '', exponent] = WITH_EXPONENT.exec(text) ?? [];
+  // 3.82E+02 has all its digits, and 1.02E+03 has lost one.
+  if (rest.length >= Number(exponent)) return wholeOrNaN(Number(`${first}.${rest}e${exponent}`));
   return typedNumber(text.replace(UNIT, '').replace(/[.,]0{1,2}$/, '')) ?? NaN;
 }
 

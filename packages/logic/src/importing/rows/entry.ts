@@ -6,7 +6,9 @@ export type SkipCause =
 
 /** What was wrong with one cell of a row that still gives a book. */
 type FlawCause =
+  | 'heading'
   | 'garbled'
+  | 'ambiguousNames'
   | 'isbnRounded'
   | 'isbnCheckDigit'
   | 'notAnIsbn'

@@ -1,4 +1,4 @@
-import { readNames } from '../cells/names';
+import { mayBeInvertedPairs, readNames } from '../cells/names';
 import { vocabulary } from '../cells/text';
 import type { RowCells } from './RowCells';
 
@@ -31,7 +31,11 @@ export function readPeople(row: RowCells): People {
   for (const cell of surname ? [`${row.first('authors')} ${surname}`] : row.all('authors')) {
     const credit = /[(,;/]/.test(cell) ? TRANSLATED_BY.exec(cell.normalize()) : null;
     const authors = credit ? credit.input.slice(0, credit.index) : cell;
-    for (const name of readNames(authors, style)) add(name, 'authors');
+    const names = readNames(authors, style);
+    for (const name of names) add(name, 'authors');
+    if (names.length >= 4 && style === 'any' && mayBeInvertedPairs(authors)) {
+      row.flag('ambiguousNames', authors);
+    }
     if (credit?.[1]) people.translators.push(...readNames(credit[1], style));
   }
   for (const cell of row.all('translators')) {

@@ -5,6 +5,7 @@ import { readAnswer } from '../cells/words';
 import type { Table } from '../table/findHeader';
 import { conventionsOf } from './conventions';
 import type { Entry, ImportedBook, SkipCause } from './entry';
+import { flagHeadings, namesPeriod } from './headings';
 import { readBook } from './readBook';
 import { RowCells } from './RowCells';
 
@@ -75,19 +76,24 @@ export function* readEntries(table: Table, dateOrder?: DateOrder): Steps<Entry[]
   );
 
   const entries: Entry[] = [];
+  const periods: Entry[] = [];
   yield* stepThrough(rows, ({ number, cells }) => {
     const row = new RowCells(cells, conventions);
     const skipped = causeToSkip(row, cells, table);
     const book = skipped ? null : readBook(row);
-    entries.push({ row: number, book, problems: row.problems });
+    const entry = { row: number, book, problems: row.problems };
+    entries.push(entry);
     if (!book) {
       row.flag(skipped ?? 'noTitle', row.first('title') || cells.filter(isFilled).join(' · '));
       return;
     }
+    const isAlone = book.details.authors.length === 0 && cells.filter(isFilled).length === 1;
+    if (isAlone && namesPeriod(book.details.title)) periods.push(entry);
     for (let copies = row.count('copies', MOST_COPIES) ?? 1; copies > 1; copies--) {
       entries.push({ row: number, book: furtherCopy(book), problems: [] });
     }
     refuseAboveLimit(entries.length);
   });
+  flagHeadings(periods);
   return entries;
 }

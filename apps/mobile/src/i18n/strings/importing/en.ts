@@ -109,6 +109,9 @@ export const en = {
     deletedThere: '“{{value}}” was deleted in the other app.',
     repeatedHeader: 'This row repeats the header.',
     totalRow: 'This row is a total.',
+    heading: '“{{value}}” looks like a heading. Tick it if it’s a book.',
+    ambiguousNames:
+      'Each part of “{{value}}” is kept as an author. If these are surnames and names, put a semicolon between the people.',
     garbled: 'Letters in “{{value}}” can’t be read, because the file is in another text encoding.',
     isbnRounded: 'A spreadsheet rounded the ISBN to {{value}}, so it’s left out.',
     isbnCheckDigit: 'The ISBN {{value}} has a wrong digit. It’s kept as written.',

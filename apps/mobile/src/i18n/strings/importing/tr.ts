@@ -111,6 +111,9 @@ export const tr: typeof en = {
     deletedThere: '“{{value}}” öteki uygulamada silinmiş.',
     repeatedHeader: 'Bu satır başlığın tekrarı.',
     totalRow: 'Bu bir toplam satırı.',
+    heading: '“{{value}}” bir ara başlığa benziyor. Kitapsa işaretle.',
+    ambiguousNames:
+      '“{{value}}” içindeki her ad ayrı bir yazar sayılacak. Bunlar soyadı ve ad ise kişilerin arasına noktalı virgül koy.',
     garbled: 'Dosyanın metin kodlaması farklı olduğu için bazı harfler okunamıyor: “{{value}}”.',
     isbnRounded: 'Tablo programı ISBN’yi {{value}} diye yuvarlamış; ISBN boş kalacak.',
     isbnCheckDigit: '{{value}} numaralı ISBN’nin bir rakamı hatalı. Yazıldığı gibi kalacak.',
