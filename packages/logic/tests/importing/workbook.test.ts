@@ -66,6 +66,42 @@ test('elements may have a prefix', () => {
   expect(gridOf(zipped(prefixed))).toEqual(gridOf(zipped(parts)));
 });
 
+test('cells in their usual spelling read as they do in any other', () => {
+  const endings = fc.constantFrom(
+    '/>',
+    ' s="1"/>',
+    '><v>-4.5E+2</v></c>',
+    ' s="1" t="n"><v>45356</v></c>',
+    ' t="s"><v>0</v></c>',
+    ' s="0" t="s"><v>1</v></c>',
+    ' t="s" s="0"><v>2</v></c>\n',
+    ' t="b"><v>1</v></c>',
+    ' t="str"><f>A1</f><v>a&amp;b</v></c>',
+    ' t="inlineStr"><is><t>İ&lt;_x000D_\n</t></is></c>',
+  );
+  const rows = fc
+    .sample(fc.array(endings, { maxLength: 6 }), { seed: 4, numRuns: 2000 })
+    .map((cells, row) => cells.map((ending, at) => `<c r="${'ABDEFH'[at]}${row + 1}"${ending}`))
+    .map((cells) => `<row>${cells.join('')}<c><v>7</v></c></row>`);
+  const strings =
+    '<si><t>Ş&amp;</t></si><si><t xml:space="preserve"> a\r\n</t></si><si><r><t>b</t></r></si>';
+  const parts = workbookParts({ A: rows.join('') }, { strings });
+  const spaced = mapValues(parts, (xml) => xml.replace(/<(c|si)\b/g, '$& '));
+  expect(gridOf(zipped(parts))).toEqual(gridOf(zipped(spaced)));
+});
+
+test.each([
+  ['<!--', '-->'],
+  ['<![CDATA[', ']]>'],
+  ['<?note ', '?>'],
+  ['<extLst>', '</extLst>'],
+])('what looks like a cell within %s is none, wherever two pieces meet', (start, end) => {
+  for (const padding of range(32_730, 32_745)) {
+    const rows = `${' '.repeat(padding)}<row>${start}${textCell('B1', 'x')}${end}${textCell('A1', 'a')}</row>`;
+    expect(gridOf(zipped(workbookParts({ A: rows }), { level: 0 }))).toEqual([['a']]);
+  }
+});
+
 test('parts may be named in capitals and with backslashes', () => {
   const parts = workbookParts({ A: textRows(LIST) });
   const renamed = mapKeys(parts, (_, name) => name.toUpperCase().replaceAll('/', '\\'));

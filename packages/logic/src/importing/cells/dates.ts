@@ -57,8 +57,10 @@ function dateInWords(text: string): string | null {
 }
 
 /** The date that a spreadsheet means by a count of days. */
-export const numberedDay = (days: number): string =>
-  new Date(Date.UTC(1899, 11, 30 + Math.floor(days))).toISOString().slice(0, 10);
+export function numberedDay(days: number): string {
+  const date = new Date(Date.UTC(1899, 11, 30 + Math.floor(days)));
+  return `${date.getUTCFullYear()}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`;
+}
 
 function unmistakableDate(text: string): string | null {
   const [, year, month = 0, day = 0] = YEAR_FIRST.exec(text) ?? RUN_TOGETHER.exec(text) ?? [];

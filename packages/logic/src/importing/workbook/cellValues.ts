@@ -20,6 +20,7 @@ const FORMAT_LITERAL = /"[^"]*"|\[[^\]]*\]|[\\_*]./g;
 const LONGEST_FORMAT = 255;
 const DAYS_1900_TO_1904 = 1462;
 const LAST_DAY_OF_9999 = 2_958_465;
+const USUAL_STRING = /<si><t(?: xml:space="preserve")?>([^<]*)<\/t><\/si>/g;
 
 function precisionOf(format = ''): Precision | undefined {
   const codes = format.slice(0, LONGEST_FORMAT).replace(FORMAT_LITERAL, '');
@@ -52,6 +53,10 @@ export function* readStrings(zip: ZipReader, path: string): Steps<string[]> {
       if (name !== 'si') return;
       strings.push(withPlainLineEnds(runs));
       runs = '';
+    },
+    usual: {
+      spelling: USUAL_STRING,
+      take: (match) => strings.push(withPlainLineEnds(unescaped(match[1] ?? ''))),
     },
   });
   return strings;

@@ -11,11 +11,18 @@ export interface PartVisitor {
   close?: (name: string) => void;
   /** A run of a cell's or a shared string's value. */
   text?: (text: string) => void;
+  /**
+   * A whole element as spreadsheets usually spell it. Matching one costs a fifth of parsing it.
+   * Any may still come through the hooks above instead.
+   */
+  usual?: { spelling: RegExp; take: (match: RegExpExecArray) => void };
 }
 
 const DEEPEST = 64;
 /** A cell holds 32,767 characters, so a megabyte without a tag is no workbook's. */
-const MOST_BYTES_BETWEEN_TAGS = 1024 * 1024;
+const MOST_BETWEEN_TAGS = 1024 * 1024;
+/** In a comment, CDATA or an instruction, text can look like an element. */
+const QUOTING = /<!|<\?(?!xml )/;
 
 /** Besides XML's entities, Excel writes control characters as `_x000D_`. */
 export function unescaped(text: string): string {
@@ -37,19 +44,20 @@ export function* readPart(zip: ZipReader, path: string, visitor: PartVisitor): S
   const within: string[] = [];
   let asides = 0;
   let isValue = false;
-  let bytesSinceTag = 0;
+  let sinceTag = 0;
   const parser = new Parser()
     .on('openTag', (tag, attributes) => {
       const name = tag.slice(tag.indexOf(':') + 1);
       if (isAside(name)) asides += 1;
       isValue = asides === 0 && (name === 'v' || name === 't');
-      bytesSinceTag = 0;
+      sinceTag = 0;
       if (within.push(name) > DEEPEST) refuse();
       if (asides === 0) visitor.open?.(name, attributes);
     })
     .on('closeTag', () => {
       const name = within.pop() ?? '';
       isValue = false;
+      sinceTag = 0;
       if (asides === 0) visitor.close?.(name);
       else if (isAside(name)) asides -= 1;
     })
@@ -57,11 +65,29 @@ export function* readPart(zip: ZipReader, path: string, visitor: PartVisitor): S
     .on('cdata', (text) => isValue && visitor.text?.(text))
     .on('error', refuse);
 
+  function parse(xml: string): void {
+    sinceTag += xml.length;
+    if (sinceTag > MOST_BETWEEN_TAGS) refuse();
+    parser.write(xml);
+  }
+
   const textOf = pieceDecoder();
+  let { usual } = visitor;
+  let lastCharacter = '';
   yield* zip.unpack(path, (piece) => {
-    bytesSinceTag += piece.length;
-    if (bytesSinceTag > MOST_BYTES_BETWEEN_TAGS) refuse();
-    parser.write(textOf(piece));
+    const xml = textOf(piece);
+    if (QUOTING.test(lastCharacter + xml)) usual = undefined;
+    if (!usual) return parse(xml);
+    lastCharacter = xml.slice(-1);
+    let done = 0;
+    for (const match of xml.matchAll(usual.spelling)) {
+      if (match.index > done) parse(xml.slice(done, match.index));
+      done = match.index;
+      if (sinceTag > 0 || asides > 0) continue;
+      usual.take(match);
+      done += match[0].length;
+    }
+    parse(xml.slice(done));
   });
   parser.end();
 }

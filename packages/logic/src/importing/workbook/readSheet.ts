@@ -1,10 +1,13 @@
 import { FileError, type Steps, type ZipReader } from '../../files';
 import { findHeader, HEADER_DEPTH, MOST_COLUMNS, type Table } from '../table/findHeader';
 import { cellText, type Lookups } from './cellValues';
-import { readPart, type Attributes } from './readPart';
+import { readPart, unescaped, type Attributes } from './readPart';
 
 const SHEET_HEIGHT = 2 ** 20;
 const MERGED_ROWS_A_STEP = 1000;
+/** Gives a cell's column, style and type, then its number or its text. */
+const USUAL_CELL =
+  /<c r="([A-Z]+)\d+"(?: s="(\d+)")?(?: t="(\w+)")?(?:><v>([-+.\dEe]*)<\/v><\/c>|\/>|><is><t>([^<]*)<\/t><\/is><\/c>)/g;
 /** Stands for every row that the file leaves out, and is never written to. */
 const NO_CELLS: string[] = [];
 
@@ -71,20 +74,35 @@ export function* readSheet(
     column = -1;
   }
 
+  function startCell(attributes: Attributes): void {
+    cell = attributes;
+    column = cell.r ? columnOf(cell.r) : column + 1;
+    value = '';
+  }
+
+  function endCell(): void {
+    if (value) put(cells, column, cellText(cell, value, lookups), spend);
+  }
+
   yield* readPart(zip, path, {
     open(name, attributes) {
-      if (name === 'c') {
-        cell = attributes();
-        column = cell.r ? columnOf(cell.r) : column + 1;
-        value = '';
-      } else if (name === 'row') startRow(attributes());
+      if (name === 'c') startCell(attributes());
+      else if (name === 'row') startRow(attributes());
       else if (name === 'is') value = '';
       else if (name === 'mergeCell') merged.push(attributes().ref ?? '');
     },
     text: (run) => (value += run),
     close(name) {
-      if (name === 'c' && value) put(cells, column, cellText(cell, value, lookups), spend);
+      if (name === 'c') endCell();
       else if (name === 'row') width = Math.max(width, cells.length);
+    },
+    usual: {
+      spelling: USUAL_CELL,
+      take(match) {
+        startCell({ r: match[1], s: match[2], t: match[3] });
+        value = match[4] ?? unescaped(match[5] ?? '');
+        endCell();
+      },
     },
   });
 
