@@ -75,18 +75,18 @@ test('cells in their usual spelling read as they do in any other', () => {
     ' t="s"><v>0</v></c>',
     ' s="0" t="s"><v>1</v></c>',
     ' t="s" s="0"><v>2</v></c>\n',
-    ' t="b"><v>1</v></c>',
+    ' t="b"><f t="shared" si="0"/><v>1</v></c>',
     ' t="str"><f>A1</f><v>a&amp;b</v></c>',
     ' t="inlineStr"><is><t>İ&lt;_x000D_\n</t></is></c>',
   );
   const rows = fc
     .sample(fc.array(endings, { maxLength: 6 }), { seed: 4, numRuns: 2000 })
     .map((cells, row) => cells.map((ending, at) => `<c r="${'ABDEFH'[at]}${row + 1}"${ending}`))
-    .map((cells) => `<row>${cells.join('')}<c><v>7</v></c></row>`);
+    .map((cells, row) => `<row r="${2 * row + 1}" ht="9">${cells.join('')}<c><v>7</v></c></row>`);
   const strings =
     '<si><t>Ş&amp;</t></si><si><t xml:space="preserve"> a\r\n</t></si><si><r><t>b</t></r></si>';
   const parts = workbookParts({ A: rows.join('') }, { strings });
-  const spaced = mapValues(parts, (xml) => xml.replace(/<(c|si)\b/g, '$& '));
+  const spaced = mapValues(parts, (xml) => xml.replace(/<(c|si|row)\b/g, '$& '));
   expect(gridOf(zipped(parts))).toEqual(gridOf(zipped(spaced)));
 });
 

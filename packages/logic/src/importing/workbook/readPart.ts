@@ -12,8 +12,8 @@ export interface PartVisitor {
   /** A run of a cell's or a shared string's value. */
   text?: (text: string) => void;
   /**
-   * A whole element as spreadsheets usually spell it. Matching one costs a fifth of parsing it.
-   * Any may still come through the hooks above instead.
+   * Markup as spreadsheets usually spell it, which is far quicker to match than to parse. It must
+   * leave the same elements open, and may still come through the hooks above instead.
    */
   usual?: { spelling: RegExp; take: (match: RegExpExecArray) => void };
 }
@@ -26,7 +26,7 @@ const QUOTING = /<!|<\?(?!xml )/;
 
 /** Besides XML's entities, Excel writes control characters as `_x000D_`. */
 export function unescaped(text: string): string {
-  if (!/&|_x/.test(text)) return text;
+  if (!text.includes('&') && !text.includes('_x')) return text;
   return decode(text, { level: 'xml', scope: 'strict' }).replace(/_x([\da-f]{4})_/gi, (_, code) =>
     String.fromCharCode(parseInt(code, 16)),
   );
@@ -79,8 +79,9 @@ export function* readPart(zip: ZipReader, path: string, visitor: PartVisitor): S
     if (QUOTING.test(lastCharacter + xml)) usual = undefined;
     if (!usual) return parse(xml);
     lastCharacter = xml.slice(-1);
+    const spelling = new RegExp(usual.spelling);
     let done = 0;
-    for (const match of xml.matchAll(usual.spelling)) {
+    for (let match; (match = spelling.exec(xml));) {
       if (match.index > done) parse(xml.slice(done, match.index));
       done = match.index;
       if (sinceTag > 0 || asides > 0) continue;

@@ -5,11 +5,18 @@ import { readPart, unescaped, type Attributes } from './readPart';
 
 const SHEET_HEIGHT = 2 ** 20;
 const MERGED_ROWS_A_STEP = 1000;
-/** Gives a cell's column, style and type, then its number or its text. */
-const USUAL_CELL =
-  /<c r="([A-Z]+)\d+"(?: s="(\d+)")?(?: t="(\w+)")?(?:><v>([-+.\dEe]*)<\/v><\/c>|\/>|><is><t>([^<]*)<\/t><\/is><\/c>)/g;
 /** Stands for every row that the file leaves out, and is never written to. */
 const NO_CELLS: string[] = [];
+
+const ATTRIBUTES = /(?: [\w:]+="[^"<]*")*/.source;
+const CELL_START = /<c r="([A-Z]+)\d+"(?: s="(\d+)")?(?: t="(\w+)")?/.source;
+const CELL_VALUE = `>(?:<f${ATTRIBUTES}(?:/>|>[^<]*</f>))?<v>([^<]*)</v></c>`;
+const CELL_TEXT = '><is><t>([^<]*)</t></is></c>';
+/** Gives a cell's column, style, type, and value or text; or else the next row's number. */
+const USUAL_SPELLING = new RegExp(
+  `${CELL_START}(?:${CELL_VALUE}|${CELL_TEXT}|/>)|</row><row r="([0-9]+)"${ATTRIBUTES}>`,
+  'g',
+);
 
 /** Counts the rows and cells that are about to be made, empty ones too, and throws past the limit. */
 export type Spend = (cells: number) => void;
@@ -58,7 +65,6 @@ export function* readSheet(
 ): Steps<Table> {
   const grid: string[][] = [];
   const merged: string[] = [];
-  let width = 0;
   let cells: string[] = [];
   let cell: Attributes = {};
   let column = -1;
@@ -92,21 +98,20 @@ export function* readSheet(
       else if (name === 'mergeCell') merged.push(attributes().ref ?? '');
     },
     text: (run) => (value += run),
-    close(name) {
-      if (name === 'c') endCell();
-      else if (name === 'row') width = Math.max(width, cells.length);
-    },
+    close: (name) => name === 'c' && endCell(),
     usual: {
-      spelling: USUAL_CELL,
+      spelling: USUAL_SPELLING,
       take(match) {
+        if (match[6]) return startRow({ r: match[6] });
         startCell({ r: match[1], s: match[2], t: match[3] });
-        value = match[4] ?? unescaped(match[5] ?? '');
+        value = unescaped(match[4] ?? match[5] ?? '');
         endCell();
       },
     },
   });
 
   // A column with no header is still a column, and not a sign of a stray separator.
+  const width = grid.reduce((widest, row) => Math.max(widest, row.length), 0);
   grid.slice(0, HEADER_DEPTH).forEach((row, index) => {
     if (row.length > 0) grid[index] = Array.from({ length: width }, (_, at) => row[at] ?? '');
   });
