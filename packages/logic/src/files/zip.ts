@@ -1,5 +1,6 @@
 import CRC32 from 'crc-32';
-import { Inflate } from 'fflate';
+// fflate, which writes our zips, takes nearly twice as long to inflate in pieces.
+import { Inflate } from 'pako';
 import { joinBytes, piecesOf } from './bytes';
 import { FileError } from './FileError';
 import type { Steps } from './steps';
@@ -13,8 +14,8 @@ const BYTES_A_STEP = 32 * 1024;
 /** Lists of books swell five to thirty times. Any small entry may swell more. */
 const MOST_SWELLING = 200;
 const SMALL_ENTRY_BYTES = 2 * 1024 * 1024;
-/** The inflater holds back at most one block of 64 KB. */
-const HELD_BACK_BYTES = 128 * 1024;
+/** The inflater holds back what does not fill a step. */
+const HELD_BACK_BYTES = 4 * BYTES_A_STEP;
 
 export const isZip = (bytes: Uint8Array): boolean =>
   [0x50, 0x4b, 0x03, 0x04].every((byte, index) => bytes[index] === byte);
@@ -23,22 +24,21 @@ export const isZip = (bytes: Uint8Array): boolean =>
 const keyOf = (name: string): string => name.toLowerCase();
 
 function* inflated({ packed, size }: ZipEntry): Generator<Uint8Array, void> {
-  let output: Uint8Array = new Uint8Array();
-  const inflater = new Inflate((bytes) => (output = bytes));
+  const output: Uint8Array[] = [];
   let taken = 0;
   let given = 0;
+  const inflater = new Inflate({ raw: true, chunkSize: BYTES_A_STEP });
+  inflater.onData = (bytes): void => {
+    output.push(bytes);
+    given += bytes.length;
+  };
   for (const piece of piecesOf(packed, PACKED_BYTES_A_STEP)) {
     taken += piece.length;
-    try {
-      inflater.push(piece, taken === packed.length);
-    } catch {
-      throw new FileError('file_cut_short');
-    }
-    given += output.length;
+    const isSound = inflater.push(piece, taken === packed.length);
     const isPadded = taken > 2 * given + HELD_BACK_BYTES;
-    if (given > size || isPadded) throw new FileError('file_cut_short');
+    if (!isSound || given > size || isPadded) throw new FileError('file_cut_short');
     if (given > MOST_SWELLING * taken + SMALL_ENTRY_BYTES) throw new FileError('file_too_large');
-    yield output;
+    yield* output.splice(0);
   }
 }
 
@@ -78,13 +78,11 @@ export class ZipReader {
     if (!entry) throw new FileError('file_cut_short');
     let size = 0;
     let checksum = 0;
-    for (const bytes of entry.isDeflated ? inflated(entry) : [entry.packed]) {
-      size += bytes.length;
-      for (const piece of piecesOf(bytes, BYTES_A_STEP)) {
-        checksum = CRC32.buf(piece, checksum);
-        take?.(piece);
-        yield;
-      }
+    for (const piece of entry.isDeflated ? inflated(entry) : piecesOf(entry.packed, BYTES_A_STEP)) {
+      size += piece.length;
+      checksum = CRC32.buf(piece, checksum);
+      take?.(piece);
+      yield;
     }
     if (size !== entry.size || checksum >>> 0 !== entry.checksum) {
       throw new FileError('file_cut_short');

@@ -21,9 +21,6 @@ import { PreviewFigures } from './PreviewFigures';
 import { RowGroupChips, type RowGroup } from './RowGroupChips';
 import { WhatToBring } from './WhatToBring';
 
-/** Three rows beyond each edge. They hold no pictures, so there is nothing to load ahead. */
-const DRAW_DISTANCE = 250;
-
 interface Props {
   fileName: string;
   table: Table;
@@ -59,7 +56,6 @@ export function TablePreview(props: Props): ReactElement {
       <BookList
         data={preview.groups[shownGroup]}
         extraData={choice}
-        drawDistance={DRAW_DISTANCE}
         ListHeaderComponent={
           <View style={styles.summary}>
             <PreviewFigures preview={preview} />
