@@ -1,6 +1,7 @@
 import type { Book } from '@rafta/types';
 import { difference } from 'es-toolkit';
 import type { Library } from '../sync';
+import { compareKeys } from '../text';
 import { differing } from './differing';
 
 let last: { books: readonly Book[]; beingRead: Book[] } = { books: [], beingRead: [] };
@@ -24,12 +25,10 @@ function lastTakenUp(library: Library, bookId: string): string {
   return at;
 }
 
-const earlierFirst = (a: string, b: string): number => (a < b ? -1 : Number(a > b));
-
 /** The books being read, with the one last taken up first. */
 export function currentBooks(library: Library): Book[] {
   return beingRead(library.rows('book'))
     .map((book) => ({ book, at: lastTakenUp(library, book.id) }))
-    .sort((a, b) => earlierFirst(b.at, a.at) || earlierFirst(a.book.addedAt, b.book.addedAt))
+    .sort((a, b) => compareKeys(b.at, a.at) || compareKeys(a.book.addedAt, b.book.addedAt))
     .map(({ book }) => book);
 }

@@ -1,6 +1,7 @@
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const MINUTES_A_DAY = 24 * 60;
 
 /** A calendar day, counted from 1 January 1970. No clock change makes one longer or shorter. */
 export type Day = number;

@@ -3,7 +3,7 @@ import { pull } from 'es-toolkit';
 import type { Library } from '../sync';
 import { dayOf, type Day } from './days';
 import { differing } from './differing';
-import { daySharesOf, pagesOf, type ReadingSession } from './sessionDays';
+import { daySharesOf, onlyDayOf, pagesOf, type ReadingSession } from './sessionDays';
 
 export interface LoggedDay {
   day: Day;
@@ -13,6 +13,7 @@ export interface LoggedDay {
   sessions: ReadingSession[];
 }
 
+/** Latest first. */
 export type ReadingLog = ReadonlyMap<Day, Readonly<LoggedDay>>;
 
 interface Counted {
@@ -47,26 +48,30 @@ class Revision {
     return logged;
   }
 
-  count(sessions: readonly ReadingSession[], sign: 1 | -1, zone: string): void {
-    for (const session of sessions) {
-      let first: LoggedDay | undefined;
-      for (const { day, seconds } of daySharesOf(session, zone)) {
-        const logged = this.credit(day, sign * seconds);
-        first ??= logged;
-      }
-      if (!first) continue;
-      first.pages += sign * pagesOf(session);
-      if (sign > 0) first.sessions.push(session);
-      else pull(first.sessions, [session]);
-    }
+  private creditShares(session: ReadingSession, sign: 1 | -1, zone: string): LoggedDay[] {
+    return daySharesOf(session, zone).map(({ day, seconds }) => this.credit(day, sign * seconds));
+  }
+
+  count(session: ReadingSession, sign: 1 | -1, zone: string): void {
+    const only = onlyDayOf(session, zone);
+    const first =
+      only === null
+        ? this.creditShares(session, sign, zone)[0]
+        : this.credit(only, sign * session.seconds);
+    if (!first) return;
+    first.pages += sign * pagesOf(session);
+    if (sign > 0) first.sessions.push(session);
+    else pull(first.sessions, [session]);
   }
 
   finish(): ReadingLog {
-    const log = new Map(this.base);
-    for (const logged of this.changed.values()) {
-      if (logged.seconds > 0 || logged.sessions.length > 0) log.set(logged.day, logged);
-      else log.delete(logged.day);
-    }
+    const log = new Map<Day, Readonly<LoggedDay>>();
+    // A typed array sorts without calling back into script.
+    const days = new Int32Array([...this.base.keys(), ...this.changed.keys()]).sort().reverse();
+    days.forEach((day) => {
+      const logged = this.changed.get(day) ?? this.base.get(day);
+      if (logged && (logged.seconds > 0 || logged.sessions.length > 0)) log.set(day, logged);
+    });
     return log;
   }
 }
@@ -79,8 +84,8 @@ function recount(base: Counted, { sessions, earned, zone }: Omit<Counted, 'log'>
 
   const [lost, won] = differing(base.earned, earned);
   const revision = new Revision(base.log);
-  revision.count(gone, -1, zone);
-  revision.count(come, 1, zone);
+  gone.forEach((session) => revision.count(session, -1, zone));
+  come.forEach((session) => revision.count(session, 1, zone));
   for (const { date, seconds } of lost) revision.credit(dayOf(date), -seconds);
   for (const { date, seconds } of won) revision.credit(dayOf(date), seconds);
   return revision.finish();
@@ -100,8 +105,7 @@ export function readingLog(library: Library, zone: string): ReadingLog {
 }
 
 /** Latest first. */
-export const loggedDays = (log: ReadingLog): Readonly<LoggedDay>[] =>
-  [...log.values()].sort((a, b) => b.day - a.day);
+export const loggedDays = (log: ReadingLog): Readonly<LoggedDay>[] => [...log.values()];
 
 export const minutesOn = (log: ReadingLog, day: Day): number =>
   Math.floor((log.get(day)?.seconds ?? 0) / 60);

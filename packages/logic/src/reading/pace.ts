@@ -10,9 +10,14 @@ const FARTHEST_DAYS = 360;
 
 /** Sessions that turned no page, or lasted under a minute, say nothing of speed. */
 export function pagesAnHour(sessions: readonly ReadingSession[]): number | null {
-  const telling = sessions.filter((session) => session.seconds >= 60 && pagesOf(session) > 0);
-  if (telling.length === 0) return null;
-  return (sumBy(telling, pagesOf) * 3600) / sumBy(telling, ({ seconds }) => seconds);
+  let [pages, seconds] = [0, 0];
+  for (const session of sessions) {
+    const turned = pagesOf(session);
+    if (turned === 0 || session.seconds < 60) continue;
+    pages += turned;
+    seconds += session.seconds;
+  }
+  return seconds > 0 ? (pages * 3600) / seconds : null;
 }
 
 /** From the last two weeks' sessions or, for a book read without the timer, from its start. */

@@ -1,7 +1,8 @@
 import type { Edit, Row } from '@rafta/types';
 import { sumBy } from 'es-toolkit';
 import { derivedId } from '../ids';
-import { dateOf, DAY_MS, dayOf, MINUTE_MS, type Day } from './days';
+import { dateOf, DAY_MS, dayOf, MINUTE_MS, MINUTES_A_DAY, type Day } from './days';
+import { minuteOf } from './storedDates';
 import { utcOffsetAt } from './zone';
 
 export type ReadingSession = Row<'readingSession'>;
@@ -16,18 +17,27 @@ export interface DayShare {
 export const pagesOf = ({ fromPage, toPage }: ReadingSession): number =>
   toPage > fromPage ? toPage - fromPage : 0;
 
-/** What the reader's clock showed at the start, as milliseconds to be read in UTC. */
-function wallStart({ startedAt, utcOffset }: SessionTimes, zone: string): number {
-  const instant = Date.parse(startedAt);
-  return instant + (utcOffset ?? utcOffsetAt(instant, zone)) * MINUTE_MS;
+/** The minute that the reader's clock showed at the start, counted as if it were in UTC. */
+function wallMinute({ startedAt, utcOffset }: SessionTimes, zone: string): number {
+  const minute = minuteOf(startedAt);
+  return minute + (utcOffset ?? utcOffsetAt(minute * MINUTE_MS, zone));
 }
 
 export const startDayOf = (session: SessionTimes, zone: string): Day =>
-  Math.floor(wallStart(session, zone) / DAY_MS);
+  Math.floor(wallMinute(session, zone) / MINUTES_A_DAY);
 
 /** "21:00", as the clock showed where it happened. */
 export const startTimeOf = (session: SessionTimes, zone: string): string =>
-  new Date(wallStart(session, zone)).toISOString().slice(11, 16);
+  new Date(wallMinute(session, zone) * MINUTE_MS).toISOString().slice(11, 16);
+
+/** The one day of a session that plainly has no other, as most have. Otherwise null. */
+export function onlyDayOf(session: SessionTimes, zone: string): Day | null {
+  if (session.split) return null;
+  const minute = wallMinute(session, zone);
+  const day = Math.floor(minute / MINUTES_A_DAY);
+  const wholeMinutesLeft = (day + 1) * MINUTES_A_DAY - minute - 1;
+  return session.seconds <= wholeMinutesLeft * 60 ? day : null;
+}
 
 export function splitAtMidnight(wall: number, seconds: number): DayShare[] {
   let day = Math.floor(wall / DAY_MS);
@@ -41,12 +51,13 @@ export function splitAtMidnight(wall: number, seconds: number): DayShare[] {
 }
 
 export function daySharesOf(session: SessionTimes, zone: string): DayShare[] {
-  const { split, seconds } = session;
+  const { split, seconds, startedAt } = session;
   // A client that knows nothing of `split` may have changed the length since.
   if (split && sumBy(split, (share) => share.seconds) === seconds) {
     return split.map((share) => ({ day: dayOf(share.date), seconds: share.seconds }));
   }
-  return splitAtMidnight(wallStart(session, zone), seconds);
+  const second = Number(startedAt.slice(17, 19));
+  return splitAtMidnight(wallMinute(session, zone) * MINUTE_MS + second * 1000, seconds);
 }
 
 /** Keeps a session's time without its book. The ids are derived, so doing it twice adds nothing. */

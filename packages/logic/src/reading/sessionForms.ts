@@ -2,7 +2,7 @@ import { field, type Book } from '@rafta/types';
 import { z } from 'zod';
 import { isPastLastPage } from '../books/progress';
 import { typedNumber } from '../books/typedValues';
-import { dateOf, dayOf, MINUTE_MS } from './days';
+import { dateOf, dayOf, MINUTE_MS, MINUTES_A_DAY } from './days';
 import { startDayOf, startTimeOf, type ReadingSession, type SessionTimes } from './sessionDays';
 import type { TimerEnd } from './sessions';
 import { LONG_SESSION_SECONDS, unbrokenTimes } from './timer';
@@ -11,7 +11,6 @@ import { instantAt, todayAt, utcOffsetAt } from './zone';
 /** The messages of these forms' issues. */
 export type SessionProblem = 'page' | 'pageCount' | 'minutes' | 'date' | 'future';
 
-const MINUTES_A_DAY = 24 * 60;
 const EARLIEST_DATE = '1970-01-02';
 
 type Paged = Pick<Book, 'pageCount'>;

@@ -43,13 +43,12 @@ const ALWAYS: Period = { first: -Infinity, last: Infinity };
 
 export function bestStreak(library: Library, zone: string, { first, last } = ALWAYS): number {
   const isMet = metDays(library, zone);
-  const counts = (day: Day): boolean => day >= first && day <= last && isMet(day);
-  let best = 0;
-  for (const start of readingLog(library, zone).keys()) {
-    if (counts(start - 1)) continue;
-    let length = 0;
-    while (counts(start + length)) length += 1;
+  let [best, length, since] = [0, 0, Infinity];
+  readingLog(library, zone).forEach(({ day }) => {
+    if (day < first || day > last || !isMet(day)) return;
+    length = day === since - 1 ? length + 1 : 1;
+    since = day;
     best = Math.max(best, length);
-  }
+  });
   return best;
 }

@@ -1,6 +1,7 @@
 import type { Book } from '@rafta/types';
-import { range, sortBy, sumBy } from 'es-toolkit';
+import { flatMap, range, sumBy } from 'es-toolkit';
 import type { Library } from '../sync';
+import { compareKeys } from '../text';
 import { dateOf, periodOf, type Period } from './days';
 import { readingLog, type LoggedDay, type ReadingLog } from './log';
 import { pagesAnHour } from './pace';
@@ -59,24 +60,23 @@ function finishesIn(
   }
 
   const books = new Set<Book | undefined>();
-  for (const { bookId, finishedOn } of library.rows('read')) {
+  library.rows('read').forEach(({ bookId, finishedOn }) => {
     if (finishedOn && isWithin(finishedOn)) books.add(library.row('book', bookId));
-  }
-  for (const { bookId, toPage } of sessions) {
+  });
+  sessions.forEach(({ bookId, toPage }) => {
     const book = library.row('book', bookId);
     if (book?.pageCount === toPage) books.add(book);
-  }
-  const finishes = [...books].flatMap((book) => (book ? finishesOf(library, book, zone) : []));
-  return sortBy(
-    finishes.filter(({ finishedOn }) => isWithin(finishedOn)),
-    ['finishedOn'],
-  );
+  });
+  return [...books]
+    .flatMap((book) => (book ? finishesOf(library, book, zone) : []))
+    .filter(({ finishedOn }) => isWithin(finishedOn))
+    .sort((a, b) => compareKeys(a.finishedOn, b.finishedOn));
 }
 
 /** Timed pages count on their day, and the rest of a book on the day that it was finished. */
 export function totalsIn(library: Library, period: Period, zone: string): Totals {
   const days = daysIn(readingLog(library, zone), period);
-  const sessions = days.flatMap((day) => day.sessions);
+  const sessions = flatMap(days, (day) => day.sessions);
   const finishes = finishesIn(library, period, sessions, zone);
   return {
     seconds: sumBy(days, ({ seconds }) => seconds),

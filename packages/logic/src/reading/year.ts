@@ -1,10 +1,11 @@
 import type { Book, Row } from '@rafta/types';
-import { orderBy, sortBy, uniq } from 'es-toolkit';
+import { orderBy, uniq } from 'es-toolkit';
 import type { Library } from '../sync';
-import { fold } from '../text';
-import { dateOf, periodOf } from './days';
+import { compareKeys, fold } from '../text';
+import { dateOf, dayOf, periodOf } from './days';
 import { readingLog } from './log';
 import { monthsOf } from './spans';
+import { yearOf } from './storedDates';
 import { bestStreak } from './streak';
 import { secondsIn, totalsIn, type Totals } from './totals';
 import { instantAt, type Today } from './zone';
@@ -34,16 +35,16 @@ export const isYearOpen = (year: string, { date }: Today): boolean => date >= `$
 /** The years that have a summary to show, latest first. */
 export function summaryYears(library: Library, today: Today): string[] {
   const years = new Set<number>();
-  let yearEnd = -Infinity;
-  for (const day of Int32Array.from(readingLog(library, today.zone).keys()).sort()) {
-    if (day <= yearEnd) continue;
+  let yearStart = Infinity;
+  readingLog(library, today.zone).forEach(({ day }) => {
+    if (day >= yearStart) return;
     const year = dateOf(day).slice(0, 4);
     years.add(Number(year));
-    yearEnd = periodOf(year).last;
-  }
-  for (const { finished, finishedOn } of library.rows('read')) {
-    if (finished && finishedOn) years.add(parseInt(finishedOn, 10));
-  }
+    yearStart = dayOf(year);
+  });
+  library.rows('read').forEach(({ finished, finishedOn }) => {
+    if (finished && finishedOn) years.add(yearOf(finishedOn));
+  });
   return [...years]
     .map(String)
     .filter((year) => isYearOpen(year, today))
@@ -80,6 +81,6 @@ export function yearSummary(library: Library, year: string, zone: string): YearS
     bestStreak: bestStreak(library, zone, period),
     authors: mostFrequent(books.flatMap(({ authors }) => authors)),
     feelings: mostFrequent(reviews.map(({ feeling }) => feeling.trim()).filter(Boolean)),
-    quotes: sortBy(quotes, ['createdAt']),
+    quotes: quotes.sort((a, b) => compareKeys(a.createdAt, b.createdAt)),
   };
 }
