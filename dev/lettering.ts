@@ -1,6 +1,6 @@
 // Draws the letters of the 3D room's spines onto one sheet. Run it again after changing the fonts.
 import { writeFileSync } from 'node:fs';
-import { deflateRawSync } from 'node:zlib';
+import { packInk } from '@rafta/logic/lettering';
 import { fonts } from '@rafta/tokens';
 import { range } from 'es-toolkit';
 import opentype from 'opentype.js';
@@ -13,8 +13,6 @@ const EM = 44;
 const WIDTH = 1024;
 /** Keeps neighbours from bleeding in when the sheet is drawn small. */
 const MARGIN = 3;
-/** Sixteen greys are as smooth to the eye as 256, and a third of the size. */
-const GREY_STEP = 17;
 
 /** Latin with its first extension, Romanian's commas, Cyrillic and punctuation. */
 const BLOCKS = [
@@ -53,7 +51,5 @@ for (const code of BLOCKS.flatMap(([from, to]) => range(from, to))) {
 
 const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${height}">${outlines.join('')}</svg>`;
 const ink = await sharp(Buffer.from(svg)).extractChannel('alpha').raw().toBuffer();
-const greys = ink.map((value) => Math.round(value / GREY_STEP) * GREY_STEP);
-const pixels = deflateRawSync(greys, { level: 9 }).toString('base64');
-const json = JSON.stringify({ em: EM, width: WIDTH, height, glyphs, pixels });
+const json = JSON.stringify({ em: EM, width: WIDTH, height, glyphs, pixels: packInk(ink) });
 writeFileSync(SHEET, await format(json, { parser: 'json' }));

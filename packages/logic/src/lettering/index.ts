@@ -1,2 +1,3 @@
 export * from './glyphSheet';
+export * from './inkRuns';
 export * from './setTitle';
