@@ -1,6 +1,7 @@
 import { roomColors } from '@rafta/tokens';
 import { diamond, layer } from '../../art/shapes';
-import { ball, bothSides, flat, joined, padded, placed, turned, type Part } from './parts';
+import { bothSides, joined, placed, type Part } from './parts';
+import { ball, flat, padded, turned } from './solids';
 
 const { brass, linen, madder, saffron, velvet, walnut } = roomColors;
 const CLOTH: [string, string] = [velvet.dark, velvet.base];
@@ -33,26 +34,27 @@ const back = (): Part =>
   );
 
 export const armchair = (): Part =>
-  joined(
-    padded(CLOTH, [0.84, 0.17, 0.74], [0, 0.27, 0.02]),
-    padded(SHEEN, [0.64, 0.16, 0.64], [0, 0.42, 0.1]),
-    placed(back(), { at: [0, 0.34, -0.24], turn: [-0.14, 0, 0] }),
-    placed(cushion(), { at: [-0.08, 0.65, -0.08], turn: [-0.35, 0.15, 0.14] }),
-    bothSides((side) => [
-      padded(CLOTH, [0.13, 0.4, 0.7], [side * 0.385, 0.4, 0.05]),
-      padded(SHEEN, [0.2, 0.18, 0.7], [side * 0.4, 0.6, 0.07]),
-      ball(brass.base, [0.018, 0.018, 0.008], [side * 0.4, 0.6, 0.42]),
-      ...[-0.27, 0.32].map((z) =>
-        turned(
-          [brass.dark, walnut.base],
-          [
-            [0.016, 0],
-            [0.036, 0.21],
-          ],
-          { at: [side * 0.35, 0, z] },
+  placed(
+    joined(
+      padded(CLOTH, [0.84, 0.17, 0.74], [0, 0.27, 0.02]),
+      padded(SHEEN, [0.64, 0.16, 0.64], [0, 0.42, 0.1]),
+      placed(back(), { at: [0, 0.34, -0.24], turn: [-0.14, 0, 0] }),
+      placed(cushion(), { at: [-0.08, 0.65, -0.08], turn: [-0.35, 0.15, 0.14] }),
+      bothSides((side) => [
+        padded(CLOTH, [0.13, 0.4, 0.7], [side * 0.385, 0.4, 0.05]),
+        padded(SHEEN, [0.2, 0.18, 0.7], [side * 0.4, 0.6, 0.07]),
+        ball(brass.base, [0.018, 0.018, 0.008], [side * 0.4, 0.6, 0.42]),
+        ...[-0.27, 0.32].map((z) =>
+          turned(
+            [brass.dark, walnut.base],
+            [
+              [0.016, 0],
+              [0.036, 0.21],
+            ],
+            { at: [side * 0.35, 0, z] },
+          ),
         ),
-      ),
-    ]),
-  )
-    .scale(0.94, 0.96, 0.9)
-    .rotateY(0.3);
+      ]),
+    ),
+    { turn: [0, 0.3, 0], scale: [0.94, 0.96, 0.9] },
+  );

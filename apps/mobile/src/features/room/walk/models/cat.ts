@@ -1,6 +1,7 @@
 import { roomColors } from '@rafta/tokens';
 import { SphereGeometry } from 'three';
-import { ball, bothSides, cord, joined, part, placed, turned, type Part } from './parts';
+import { bothSides, joined, part, placed, type Part } from './parts';
+import { ball, cord, turned } from './solids';
 
 const { blush, ginger, linen, velvet, walnut } = roomColors;
 const FUR: [string, string] = [ginger.dark, ginger.light];

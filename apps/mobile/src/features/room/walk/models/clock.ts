@@ -2,7 +2,8 @@ import { roomColors } from '@rafta/tokens';
 import { CylinderGeometry } from 'three';
 import { dial } from '../../art/dial';
 import { arch, layer, rectangle } from '../../art/shapes';
-import { ball, block, bothSides, cord, flat, joined, part, placed, type Part } from './parts';
+import { bothSides, joined, part, placed, type Part } from './parts';
+import { ball, block, cord, flat } from './solids';
 
 const { brass, clay, shadow, walnut } = roomColors;
 

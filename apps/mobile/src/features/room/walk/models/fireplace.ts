@@ -2,7 +2,8 @@ import { roomColors } from '@rafta/tokens';
 import type { Vector3Tuple } from 'three';
 import type { Outline } from '../../art/shapes';
 import { HEARTH_TILES } from '../../art/tiles';
-import { ball, block, bothSides, cord, flat, joined, placed, turned, type Part } from './parts';
+import { bothSides, joined, placed, type Part } from './parts';
+import { ball, block, cord, flat, turned } from './solids';
 
 const { brass, clay, flame, indigo, leaf, linen, madder, shadow, walnut } = roomColors;
 const TONGUE: Outline = [
@@ -30,7 +31,7 @@ const INNER: Vector3Tuple[] = [
 const tongue = (paint: [string, string], [x, size, z]: Vector3Tuple): Part =>
   turned(paint, TONGUE, { at: [x, 0.12, z], scale: [size, size, size / 2], glow: 2 });
 
-const candle = (x: number, height: number): Part =>
+const candle = (height: number): Part =>
   joined(
     turned(brass.base, [
       [0.04, 0],
@@ -52,7 +53,7 @@ const candle = (x: number, height: number): Part =>
       scale: [0.06, 0.07, 0.06],
       glow: 1,
     }),
-  ).translate(x, MANTEL, 0.05);
+  );
 
 const tulips = (): Part =>
   joined(
@@ -69,7 +70,7 @@ const tulips = (): Part =>
       cord(leaf.base, 0.004, [0, 0.12, 0], [x / 3, 0.2, 0], [x, 0.3 - Math.abs(x) / 2, 0]),
       ball(madder.light, [0.02, 0.03, 0.02], [x, 0.32 - Math.abs(x) / 2, 0]),
     ]),
-  ).translate(0.4, MANTEL, 0.04);
+  );
 
 export const fireplace = (): Part =>
   joined(
@@ -94,9 +95,9 @@ export const fireplace = (): Part =>
     block(walnut.base, [1.24, 0.05, 0.5], [0, MANTEL - 0.025, 0.02]),
     OUTER.map((place) => tongue([flame.base, flame.dark], place)),
     INNER.map((place) => tongue([flame.light, flame.base], place)),
-    candle(-0.44, 0.2),
-    candle(-0.34, 0.14),
+    placed(candle(0.2), { at: [-0.44, MANTEL, 0.05] }),
+    placed(candle(0.14), { at: [-0.34, MANTEL, 0.05] }),
     block(madder.base, [0.25, 0.04, 0.17], [0.02, MANTEL + 0.02, 0.06]),
     block(indigo.light, [0.2, 0.035, 0.15], [0.03, MANTEL + 0.058, 0.06], [0, 0.2, 0]),
-    tulips(),
+    placed(tulips(), { at: [0.4, MANTEL, 0.04] }),
   );

@@ -6,18 +6,8 @@ import { KILIM } from '../../art/kilim';
 import { PAINTING_SPOT, PAINTINGS } from '../../art/paintings';
 import { diamond, dome, layer } from '../../art/shapes';
 import { windowView } from '../../art/windowView';
-import {
-  ball,
-  block,
-  bothSides,
-  cord,
-  flat,
-  joined,
-  part,
-  placed,
-  turned,
-  type Part,
-} from './parts';
+import { bothSides, joined, part, placed, type Part } from './parts';
+import { ball, block, cord, flat, turned } from './solids';
 
 const { brass, lamp, linen, madder, panel, velvet } = roomColors;
 const { sill, spring } = WINDOW;
@@ -70,7 +60,7 @@ const floorLamp = (): Part =>
       ],
       { at: [0, LAMP.y, 0], glow: 1 },
     ),
-  ).translate(LAMP.offset, 0, LAMP.z);
+  );
 
 /** A window's frame and curtains, and the lamp beside it. */
 export const windowBay = (): Part =>
@@ -92,25 +82,29 @@ export const windowBay = (): Part =>
       ball(brass.base, [0.078, 0.022, 0.05], [side * 0.685, TIE + 0.04, 0.13]),
       curtain(side),
     ]),
-    floorLamp(),
+    placed(floorLamp(), { at: [LAMP.offset, 0, LAMP.z] }),
   );
 
 export const outlook = (light: Daylight): Part =>
-  joined(
-    part(new PlaneGeometry(WINDOW.width, spring - sill - 0.2), [light.low, light.top], {
-      at: [0, (spring + sill + 0.2) / 2, 0],
-      glow: 1,
-    }),
-    flat([layer(light.top, dome(0, spring, HALF)), ...windowView(light)], 1),
-  ).translate(0, 0, 0.004);
+  placed(
+    joined(
+      part(new PlaneGeometry(WINDOW.width, spring - sill - 0.2), [light.low, light.top], {
+        at: [0, (spring + sill + 0.2) / 2, 0],
+        glow: 1,
+      }),
+      flat([layer(light.top, dome(0, spring, HALF)), ...windowView(light)], 1),
+    ),
+    { at: [0, 0, 0.004] },
+  );
+
+const pane = (color: string): Part =>
+  placed(flat([layer(color, diamond(0, 0, 0.036, 0.055))], 1), { at: [0, 0, 0.159] });
 
 const lantern = (): Part =>
   joined(
     ball([lamp.light, lamp.dark], [0.16, 0.14, 0.16], [0, 0, 0], { glow: 1 }),
     range(12).map((nth) =>
-      flat([layer(nth % 2 ? madder.light : velvet.light, diamond(0, 0, 0.036, 0.055))], 1)
-        .translate(0, 0, 0.159)
-        .rotateY((nth * Math.PI) / 6),
+      placed(pane(nth % 2 ? madder.light : velvet.light), { turn: [0, (nth * Math.PI) / 6, 0] }),
     ),
     turned(brass.dark, [
       [0.09, 0.115],
@@ -140,7 +134,7 @@ export const lanternHalo = (ceiling: number): Part => halo([0, ceiling - LANTERN
 const pictures = (): Part =>
   joined(
     bothSides((side) => [
-      flat(PAINTINGS.tulips).translate(side * PAINTING_SPOT.aside, PAINTING_SPOT.y, 0.02),
+      placed(flat(PAINTINGS.tulips), { at: [side * PAINTING_SPOT.aside, PAINTING_SPOT.y, 0.02] }),
     ]),
   );
 
@@ -159,7 +153,7 @@ const door = (): Part =>
 /** What hangs on the walls, and the door that the reader came in by. */
 export const furnishings = (width: number, entrance: number, bareWall: boolean): Part =>
   joined(
-    bareWall ? pictures().translate(width / 2, 0, 0) : [],
+    bareWall ? placed(pictures(), { at: [width / 2, 0, 0] }) : [],
     placed(flat(PAINTINGS.tulips), {
       at: [0.02, PAINTING_SPOT.y, PAINTING_SPOT.z],
       turn: [0, Math.PI / 2, 0],

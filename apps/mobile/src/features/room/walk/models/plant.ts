@@ -1,7 +1,8 @@
 import { roomColors } from '@rafta/tokens';
 import { range } from 'es-toolkit';
 import { layer, type Outline } from '../../art/shapes';
-import { bothSides, cord, flat, joined, placed, turned, type Part } from './parts';
+import { bothSides, joined, placed, type Part } from './parts';
+import { cord, flat, turned } from './solids';
 
 const { clay, leaf, walnut } = roomColors;
 const LEAVES = 13;
@@ -33,7 +34,7 @@ function frond(nth: number): Part {
   return joined(
     cord(leaf.dark, 0.008, [0, 0.3, 0.02], [0, 0.8 * up, out / 3], [0, up, out]),
     placed(blade, { at: [0, up, out], turn: [0.3 + 0.85 * age, 0, 0] }),
-  ).rotateY(nth * GOLDEN_ANGLE);
+  );
 }
 
 export const plant = (): Part =>
@@ -53,5 +54,5 @@ export const plant = (): Part =>
       [0.18, 0.325],
       [0, 0.335],
     ]),
-    range(LEAVES).map(frond),
+    range(LEAVES).map((nth) => placed(frond(nth), { turn: [0, nth * GOLDEN_ANGLE, 0] })),
   );

@@ -11,6 +11,7 @@ import {
   outlook,
   windowBay,
 } from '../models/fixtures';
+import { geometryOf } from '../models/geometryOf';
 import { SIGHT } from '../shaders/light';
 import type { Materials } from './Materials';
 import { useOwned } from './useOwned';
@@ -67,13 +68,13 @@ export function Architecture({
     ),
   );
   const hung = useOwned(
-    useMemo(() => furnishings(width, entrance, bareWall), [width, entrance, bareWall]),
+    useMemo(() => geometryOf(furnishings(width, entrance, bareWall)), [width, entrance, bareWall]),
   );
-  const bay = useMemo(() => windowBay(), []);
-  const view = useMemo(() => outlook(room.light), [room.light]);
-  const rug = useMemo(() => centrepiece(height), [height]);
-  const lampGlow = useMemo(() => lampHalo(), []);
-  const lanternGlow = useMemo(() => lanternHalo(height), [height]);
+  const bay = useMemo(() => geometryOf(windowBay()), []);
+  const view = useMemo(() => geometryOf(outlook(room.light)), [room.light]);
+  const rug = useMemo(() => geometryOf(centrepiece(height)), [height]);
+  const lampGlow = useMemo(() => geometryOf(lampHalo()), []);
+  const lanternGlow = useMemo(() => geometryOf(lanternHalo(height)), [height]);
   return (
     <>
       <mesh geometry={shell} material={materials.shell} renderOrder={LAST} />

@@ -2,6 +2,7 @@ import { touches, type PlacedObject } from '@rafta/logic/room';
 import { useFrame } from '@react-three/fiber';
 import { useMemo, useRef, type ReactElement } from 'react';
 import type { Material, Mesh } from 'three';
+import { geometryOf } from '../models/geometryOf';
 import { OBJECT_MODELS } from '../models/objects';
 import { useOwned } from './useOwned';
 
@@ -14,7 +15,7 @@ interface Props {
 export function Furniture({ object, minute, material }: Props): ReactElement {
   const { type, x, z } = object;
   const time = type === 'clock' ? minute : 0;
-  const model = useOwned(useMemo(() => OBJECT_MODELS[type](time), [type, time]));
+  const model = useOwned(useMemo(() => geometryOf(OBJECT_MODELS[type](time)), [type, time]));
   const mesh = useRef<Mesh>(null);
   // Only a guided walk can end inside something. It then gives way, to show the book behind it.
   useFrame(({ camera }) => {
