@@ -1,15 +1,8 @@
 import { SPINE_HEIGHT } from '@rafta/logic/shelving';
 import { DAY } from '@rafta/web/server/services/clock';
 import { randomUUID } from 'node:crypto';
-import {
-  dragSpine,
-  liftSpine,
-  pointIn,
-  pressSpine,
-  shelfOn,
-  spineOf,
-  spinesOn,
-} from './support/bookcase';
+import { dragSpine, liftSpine, pressSpine, shelfOn, spineOf, spinesOn } from './support/bookcase';
+import { pointIn } from './support/finger';
 import { expect, test } from './support/fixtures';
 import { furnish, numbered } from './support/furnish';
 

@@ -1,5 +1,6 @@
 import { getMe } from '@rafta/types/endpoints/account';
 import { SIZES } from './support/device';
+import { pointIn, putFinger } from './support/finger';
 import { expect, test } from './support/fixtures';
 import { button, press } from './support/onScreen';
 
@@ -20,6 +21,16 @@ test('a link and the chosen settings survive a restart with no network', async (
 
   await device.goOnline();
   expect((await page.goto('/api/health'))?.fromServiceWorker()).toBe(false);
+});
+
+test('a control looks pressed with no delay', async ({ page }) => {
+  await page.clock.install();
+  await page.goto('/');
+  const tab = page.getByRole('tab', { name: 'Reading' });
+  await tab.waitFor();
+  await page.clock.pauseAt(Date.now() + 3_600_000);
+  await putFinger(page, await pointIn(tab));
+  await expect(tab).not.toHaveCSS('opacity', '1');
 });
 
 test.describe('on a tablet', () => {

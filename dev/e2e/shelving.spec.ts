@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { dragSpine, liftSpine, pointIn, shelfOn, spineOf, spinesOn } from './support/bookcase';
+import { dragSpine, liftSpine, shelfOn, spineOf, spinesOn } from './support/bookcase';
+import { pointIn } from './support/finger';
 import { expect, test } from './support/fixtures';
 import { furnish } from './support/furnish';
 import { press } from './support/onScreen';

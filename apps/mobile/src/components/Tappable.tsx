@@ -7,6 +7,7 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
+import { promptPress } from '../device/promptPress';
 import { makeStyles } from '../theme';
 
 interface Props extends Omit<PressableProps, 'style'> {
@@ -46,6 +47,7 @@ export function Tappable({
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
+      {...promptPress}
       {...keys}
       {...rest}
     />
