@@ -1,5 +1,5 @@
 import type { Book } from '@rafta/types';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout, useTheme } from '../../../theme';
 import type { Selection } from '../../library/selection/useSelection';
@@ -22,7 +22,8 @@ export function BookCollection({ books, selection }: Props): ReactElement {
   const { columns, contentWidth, gutter } = useLayout();
   const insets = useSafeAreaInsets();
   const [view] = useBookView();
-  const inGrid = view.layout === 'grid';
+  const layout = useDeferredValue(view.layout);
+  const inGrid = layout === 'grid';
   // Each tile is centred in its cell, which leaves half of the gap on either side.
   const margin = inGrid ? gutter - space.sm / 2 : gutter;
   const tileWidth =
@@ -37,7 +38,7 @@ export function BookCollection({ books, selection }: Props): ReactElement {
   const List = inGrid ? BookList : SpreadList;
   return (
     <List
-      key={view.layout}
+      key={layout}
       data={books}
       subject={JSON.stringify(view)}
       numColumns={inGrid ? columns : 1}

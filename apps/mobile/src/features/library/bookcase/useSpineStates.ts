@@ -1,9 +1,11 @@
 import type { Book } from '@rafta/types';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useIsLocked } from '../../../state/plan';
 import type { Selection } from '../selection/useSelection';
 import { useLentIds } from '../useLentIds';
 import { useMayMove } from '../useMayMove';
+
+const NONE: ReadonlySet<string> = new Set();
 
 /** What every row needs to draw its spines and answer touches on them. */
 export interface SpineStates {
@@ -16,7 +18,8 @@ export interface SpineStates {
 }
 
 export function useSpineStates(selection: Selection, soughtId: string | undefined): SpineStates {
-  const { ids: selectedIds, press: onPress } = selection;
+  const { ids, press: onPress } = selection;
+  const selectedIds = useDeferredValue(ids !== null) ? (ids ?? NONE) : null;
   const lentIds = useLentIds();
   const isLocked = useIsLocked();
   const mayMove = useMayMove();

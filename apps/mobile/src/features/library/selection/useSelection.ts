@@ -1,5 +1,5 @@
 import type { Book } from '@rafta/types';
-import { useCallback, useState } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { useNavigation } from '../../../routes';
 import { useMayMove } from '../useMayMove';
 
@@ -16,7 +16,9 @@ export function useSelection(): Selection {
   const navigation = useNavigation();
   const mayMove = useMayMove();
   const [ids, setIds] = useState<ReadonlySet<string> | null>(null);
-  const selecting = ids !== null;
+  // Keeps `press` the same, so that starting to select need not draw every book again at once.
+  const selecting = useRef(false);
+  useLayoutEffect(() => void (selecting.current = ids !== null));
 
   const toggle = useCallback(
     ({ id }: Book) => {
@@ -29,8 +31,9 @@ export function useSelection(): Selection {
     [mayMove],
   );
   const press = useCallback(
-    (book: Book) => (selecting ? toggle(book) : navigation.navigate('Book', { bookId: book.id })),
-    [navigation, selecting, toggle],
+    (book: Book) =>
+      selecting.current ? toggle(book) : navigation.navigate('Book', { bookId: book.id }),
+    [navigation, toggle],
   );
   return { ids, setIds, press, toggle };
 }
