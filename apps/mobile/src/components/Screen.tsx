@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useLayout } from '../theme';
+import { HasArrived } from './Arrival';
 import { useColumn, type ColumnWidth } from './useColumn';
 
 const FRAME_MS = 16;
@@ -55,6 +56,7 @@ export function Screen({
     paddingLeft: inTabs && sizeClass !== 'compact' ? 0 : insets.left,
     paddingRight: insets.right,
   };
+  const isWhole = useContext(HasArrived) || !header;
   const column = useColumn(width);
   const hugs = sizeClass !== 'compact' && scroll && Boolean(footer);
   const gutters = { paddingHorizontal: gutter };
@@ -74,23 +76,25 @@ export function Screen({
         style={styles.fill}
       >
         {header}
-        <View style={[styles.fill, hugs && width === 'form' && styles.centred]}>
-          {scroll ? (
-            <ScrollView
-              onScroll={onScroll}
-              scrollEventThrottle={onScroll && FRAME_MS}
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              style={hugs && styles.hugging}
-              contentContainerStyle={[styles.grow, content]}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={[styles.fill, content]}>{children}</View>
-          )}
-          {footer ? <View style={[column, styles.footer, gutters]}>{footer}</View> : null}
-        </View>
+        {isWhole && (
+          <View style={[styles.fill, hugs && width === 'form' && styles.centred]}>
+            {scroll ? (
+              <ScrollView
+                onScroll={onScroll}
+                scrollEventThrottle={onScroll && FRAME_MS}
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                style={hugs && styles.hugging}
+                contentContainerStyle={[styles.grow, content]}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={[styles.fill, content]}>{children}</View>
+            )}
+            {footer ? <View style={[column, styles.footer, gutters]}>{footer}</View> : null}
+          </View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );

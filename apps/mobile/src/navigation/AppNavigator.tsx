@@ -8,6 +8,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Suspense, useMemo, type ReactElement } from 'react';
 import { enableScreens } from 'react-native-screens';
+import { Arrival } from '../components/Arrival';
 import { useFreshHistory } from '../device/freshHistory';
 import { LoadingScreen } from '../screens/LoadingScreen';
 import { useSession } from '../state/session';
@@ -56,8 +57,15 @@ export function AppNavigator({ ignoreLaunchLink }: Props): ReactElement | null {
       <Stack.Navigator
         initialRouteName={first}
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => (
-          <Suspense fallback={<LoadingScreen />}>{children}</Suspense>
+        screenLayout={({ route, children }) => (
+          <Suspense fallback={<LoadingScreen />}>
+            {/* Forms come whole, as a browser opens its keyboard only during the tap. */}
+            {first !== 'Tabs' || screens[route.name]?.modal ? (
+              children
+            ) : (
+              <Arrival>{children}</Arrival>
+            )}
+          </Suspense>
         )}
         layout={({ state: { routes }, navigation, children }) => (
           <SideTabs

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { Arrival } from '../components/Arrival';
 import type { TabRoutes } from '../routes/tabs';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
@@ -10,6 +11,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <Arrival>{children}</Arrival>}
       tabBar={(props) => <TabBar {...props} />}
     >
       {TABS.map(({ name, component }) => (

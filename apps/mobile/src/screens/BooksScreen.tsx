@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { Deferred } from '../components/Deferred';
 import { Screen } from '../components/Screen';
 import { ActiveFilters } from '../features/books/browse/ActiveFilters';
 import { BookCollection } from '../features/books/browse/BookCollection';
@@ -21,16 +20,14 @@ export function BooksScreen(): ReactElement {
       header={<BooksTopBar books={shown?.books} selection={selection} />}
       footer={selection.ids && <MoveActions selection={selection} />}
     >
-      <Deferred>
-        {hasBooks && (
-          <>
-            <StatusChips shown={shown} />
-            <ActiveFilters />
-            <ViewControls count={shown?.books.length ?? 0} />
-          </>
-        )}
-        <BookCollection books={shown?.books} selection={selection} />
-      </Deferred>
+      {hasBooks && (
+        <>
+          <StatusChips shown={shown} />
+          <ActiveFilters />
+          <ViewControls count={shown?.books.length ?? 0} />
+        </>
+      )}
+      <BookCollection books={shown?.books} selection={selection} />
     </Screen>
   );
 }

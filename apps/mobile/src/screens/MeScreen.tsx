@@ -3,7 +3,6 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Columns } from '../components/Columns';
-import { Deferred } from '../components/Deferred';
 import { Header } from '../components/Header';
 import { Screen } from '../components/Screen';
 import { SettingsGroup } from '../components/SettingsGroup';
@@ -26,41 +25,39 @@ export function MeScreen(): ReactElement {
   return (
     <Screen width="full" header={<Header title={t('shell:tabs.Me')} />}>
       <AccountCard />
-      <Deferred>
-        <Columns>
-          <Column>
-            <SettingsGroup title={t('groups.plan')}>
-              <PlanItem />
-            </SettingsGroup>
-            <ReadingGroup />
-            <PeopleGroup />
-          </Column>
-          <Column>
-            <SettingsGroup title={t('groups.library')}>
-              <SyncRow />
-              <TransferItems />
-            </SettingsGroup>
-            <SettingsGroup title={t('groups.app')}>
-              <SettingsItem
-                icon={Settings}
-                label={t('settings:title')}
-                onPress={() => navigate('Settings')}
-              />
-              <SettingsItem
-                icon={Scale}
-                label={t('rules:title')}
-                onPress={() => navigate('CommunityRules')}
-              />
-              <LegalItems />
-            </SettingsGroup>
-            <SettingsGroup title={t('groups.account')}>
-              <AccountItems />
-              <RemoveFromDeviceItem />
-              <SignOutItem />
-            </SettingsGroup>
-          </Column>
-        </Columns>
-      </Deferred>
+      <Columns>
+        <Column>
+          <SettingsGroup title={t('groups.plan')}>
+            <PlanItem />
+          </SettingsGroup>
+          <ReadingGroup />
+          <PeopleGroup />
+        </Column>
+        <Column>
+          <SettingsGroup title={t('groups.library')}>
+            <SyncRow />
+            <TransferItems />
+          </SettingsGroup>
+          <SettingsGroup title={t('groups.app')}>
+            <SettingsItem
+              icon={Settings}
+              label={t('settings:title')}
+              onPress={() => navigate('Settings')}
+            />
+            <SettingsItem
+              icon={Scale}
+              label={t('rules:title')}
+              onPress={() => navigate('CommunityRules')}
+            />
+            <LegalItems />
+          </SettingsGroup>
+          <SettingsGroup title={t('groups.account')}>
+            <AccountItems />
+            <RemoveFromDeviceItem />
+            <SignOutItem />
+          </SettingsGroup>
+        </Column>
+      </Columns>
     </Screen>
   );
 }

@@ -3,7 +3,6 @@ import Play from 'lucide-react-native/icons/play';
 import Quote from 'lucide-react-native/icons/quote';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Deferred } from '../components/Deferred';
 import { Header } from '../components/Header';
 import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
@@ -44,9 +43,7 @@ export function ReadingScreen(): ReactElement {
         />
       }
     >
-      <Deferred>
-        <ReadingOverview onChooseBook={pick} />
-      </Deferred>
+      <ReadingOverview onChooseBook={pick} />
       <TimerBookPicker visible={picking} onClose={() => setPicking(false)} />
     </Screen>
   );
