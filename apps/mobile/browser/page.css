@@ -13,3 +13,9 @@ body,
   display: flex;
   -webkit-font-smoothing: antialiased;
 }
+
+/* As on a phone: in a row, text and icons shrink only if told to, and then even within a long word. */
+:where([dir='auto'], svg) {
+  flex-shrink: 0;
+  min-width: 0;
+}
