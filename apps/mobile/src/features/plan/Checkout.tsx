@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
 import { errorMessage } from '../../i18n/errors';
 import type { Shop } from './useShop';
 
@@ -16,10 +17,17 @@ export function Checkout({ products, chosen, order }: Shop): ReactElement | null
 
   const restoring = order.isPending && order.variables === 'restore';
   const buying = order.isPending && !restoring;
+  const price = products.data.find(({ id }) => id === chosen)?.price;
   return (
     <>
       {order.isError && <Notice tone="danger" message={errorMessage(order.error)} />}
       {order.isSuccess && <Notice message={t(`outcomes.${order.data}`)} />}
+      {/* On a small phone the plans lie below the fold, and the button must not stand without its price. */}
+      {chosen && price && (
+        <Text variant="number" align="center">
+          {t(`offers.${chosen}.price`, { price })}
+        </Text>
+      )}
       {chosen && (
         <Button
           label={t(`offers.${chosen}.buy`)}

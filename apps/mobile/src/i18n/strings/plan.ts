@@ -15,7 +15,7 @@ export const en = {
     pro_life: 'Pro for life',
   },
   summary: {
-    free: `Your first ${BOOKS} books are open. The rest are kept, read-only.`,
+    free: `Your first ${BOOKS} books are open. Any others are kept, read-only.`,
     trial: `Nothing is charged when it ends. Your first ${BOOKS} books stay open.`,
     pro_sub: 'Active until {{date}}.',
     pro_life: 'Yours for good, with nothing to renew.',
@@ -35,14 +35,21 @@ export const en = {
     monthly: {
       title: 'Monthly',
       terms: 'Renews every month until you cancel',
+      price: '{{price}} a month',
       buy: 'Subscribe by the month',
     },
     yearly: {
       title: 'Yearly',
       terms: 'Renews every year until you cancel',
+      price: '{{price}} a year',
       buy: 'Subscribe by the year',
     },
-    lifetime: { title: 'Lifetime', terms: 'One payment that never renews', buy: 'Buy once' },
+    lifetime: {
+      title: 'Lifetime',
+      terms: 'One payment that never renews',
+      price: '{{price}} for life',
+      buy: 'Buy once',
+    },
   },
   restore: 'Restore purchases',
   manage: 'Manage subscription',
@@ -81,7 +88,7 @@ export const tr: typeof en = {
     pro_life: 'Ömür boyu Pro',
   },
   summary: {
-    free: `İlk ${BOOKS} kitabın açık. Diğerleri salt okunur olarak saklanıyor.`,
+    free: `İlk ${BOOKS} kitabın açık. Fazlası salt okunur olarak saklanır.`,
     trial: `Bitince ücret alınmaz. İlk ${BOOKS} kitabın açık kalır.`,
     pro_sub: '{{date}} tarihine kadar geçerli.',
     pro_life: 'Hep senin; yenilemen gerekmez.',
@@ -92,24 +99,31 @@ export const tr: typeof en = {
   },
   headline: 'Evindeki her kitaba yetecek kadar yer',
   benefits: {
-    books: { title: 'Sınırsız kitap', free: `Ücretsiz planda ilk ${BOOKS} kitabın` },
+    books: { title: 'Sınırsız kitap', free: `Ücretsiz planda ilk ${BOOKS} kitap` },
     room: { title: 'Kütüphanende 3B gezinti', free: 'Ücretsiz planda oda görünümü' },
     librarian: {
       title: `Günde ${USES.day} kütüphaneci hakkı`,
-      free: `Ücretsiz planda ayda ${USES.month}`,
+      free: `Ücretsiz planda ayda ${USES.month} hak`,
     },
   },
   offers: {
     title: 'Planlar',
-    monthly: { title: 'Aylık', terms: 'İptal edene kadar her ay yenilenir', buy: 'Aylık abone ol' },
+    monthly: {
+      title: 'Aylık',
+      terms: 'İptal edene kadar her ay yenilenir',
+      price: 'Ayda {{price}}',
+      buy: 'Aylık abone ol',
+    },
     yearly: {
       title: 'Yıllık',
       terms: 'İptal edene kadar her yıl yenilenir',
+      price: 'Yılda {{price}}',
       buy: 'Yıllık abone ol',
     },
     lifetime: {
       title: 'Ömür boyu',
       terms: 'Tek ödeme; hiç yenilenmez',
+      price: 'Ömür boyu {{price}}',
       buy: 'Tek seferde satın al',
     },
   },
