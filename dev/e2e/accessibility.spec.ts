@@ -27,7 +27,7 @@ const SCREENS: Record<string, [words: string | RegExp, ...sheets: RegExp[]]> = {
   books: ['Küçük Kara Balık'],
   search: [/Where is that book|O kitap neredeydi/],
   add: [/Find your edition|Elindeki baskıyı bul/],
-  'books/:bookId': ['Pencere yanı', /^(Move to|Şuraya taşı)/, /^(Lend|Ödünç ver)/],
+  'books/:bookId': ['Pencere yanı', /^(Move to|Rafa taşı)/, /^(Lend|Ödünç ver)/],
   'books/:bookId/edit': ['ISBN'],
   'books/:bookId/review': [BOOK],
   'books/:bookId/write/:entity(quote|note)': [BOOK],

@@ -38,7 +38,7 @@ const CALENDAR_PATTERNS = {
   monthOfYear: 'MMMM YYYY',
   month: 'MMMM',
   shortMonth: 'MMM',
-  dayOfMonth: 'D MMM',
+  dayOfMonth: 'D\u00a0MMM',
   weekday: 'dddd',
   shortWeekday: 'ddd',
 };

@@ -1,3 +1,4 @@
+import { shorten } from '@rafta/logic/text';
 import { APP_LANGUAGES, type AppLanguage } from '@rafta/types';
 import i18next from 'i18next';
 import { useSyncExternalStore } from 'react';
@@ -40,6 +41,11 @@ export const NUMBER_FORMATS: Record<AppLanguage, Intl.NumberFormat> = {
 i18next.services.formatter?.add('number', (value: number, language = 'en') =>
   NUMBER_FORMATS[asAppLanguage(language)].format(value),
 );
+
+const QUOTED_LENGTH = 32;
+
+// A Turkish sentence ends in its verb, which a long title would push out of sight.
+i18next.services.formatter?.add('short', (name?: string) => shorten(name ?? '', QUOTED_LENGTH));
 
 function onLanguageChange(listener: () => void): () => void {
   i18next.on('languageChanged', listener);

@@ -1,4 +1,5 @@
 export * from './fold';
 export * from './hashOf';
+export * from './shorten';
 export * from './sortKey';
 export * from './words';

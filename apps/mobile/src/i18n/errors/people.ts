@@ -23,7 +23,7 @@ export const tr: typeof en = {
   nickname_required: 'Önce bir takma ad seç.',
   suspended: 'Takma adın toplulukta ve çevrelerde askıya alındı. Kütüphanen olduğu gibi duruyor.',
   requests_off: 'Bu okur takip isteği almıyor.',
-  invite_unknown: 'Bu koda sahip bir çevre yok. Kodu kontrol et ya da güncelini iste.',
+  invite_unknown: 'Bu kodla bir çevre bulunamadı. Kodu kontrol et ya da güncelini iste.',
   circle_full: `Bu çevre dolu: ${membersPerCircle} üyesi var.`,
   too_many_circles: `En çok ${circlesPerReader} çevrede olabilirsin. Önce birinden ayrıl.`,
   too_many_shares: 'Burada daha fazla kitabı tek tek paylaşamazsın. Bunun yerine raf paylaş.',

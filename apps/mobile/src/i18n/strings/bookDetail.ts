@@ -37,7 +37,7 @@ export const en = {
   },
   remove: {
     action: 'Delete book',
-    title: 'Delete “{{title}}”?',
+    title: 'Delete “{{title, short}}”?',
     alone: 'It will be deleted from all your devices. This can’t be undone.',
     together:
       'It will be deleted from all your devices, along with {{things}}. This can’t be undone.',
@@ -61,7 +61,7 @@ export const tr: typeof en = {
   actions: 'Kitap işlemleri',
   edit: 'Bilgileri düzenle',
   status: 'Durum',
-  changeStatus: 'Durum değiştir',
+  changeStatus: 'Durumu değiştir',
   start: { want: 'Okumaya başla', paused: 'Okumaya devam et', finished: 'Yeniden oku' },
   figures: { progress: 'İlerleme', pages: 'Sayfa', year: 'Yıl', language: 'Dil' },
   progress: {
@@ -76,8 +76,8 @@ export const tr: typeof en = {
       'Bu kitap {{pages, number}} sayfa olarak kayıtlı, sen ise {{page, number}} yazdın.',
     pageCount: 'Kitabın sayfa sayısı',
     tooFew: 'En az {{page, number}} olmalı.',
-    lastPage: 'Son sayfaya geldin.',
-    finish: 'Okundu yap',
+    lastPage: 'Son sayfaya geldin',
+    finish: 'Okundu olarak işaretle',
   },
   place: {
     show: 'Rafında göster',
@@ -96,7 +96,7 @@ export const tr: typeof en = {
   },
   remove: {
     action: 'Kitabı sil',
-    title: '“{{title}}” silinsin mi?',
+    title: '“{{title, short}}” silinsin mi?',
     alone: 'Tüm cihazlarından silinecek. Bu işlem geri alınamaz.',
     together: '{{things}} ile birlikte tüm cihazlarından silinecek. Bu işlem geri alınamaz.',
     done: 'Kitap silindi',
@@ -108,8 +108,8 @@ export const tr: typeof en = {
     review_other: '{{count, number}} yorum',
     readingSession_one: '{{count, number}} okuma oturumu',
     readingSession_other: '{{count, number}} okuma oturumu',
-    bookmark_one: '{{count, number}} yer imi',
-    bookmark_other: '{{count, number}} yer imi',
+    bookmark_one: '{{count, number}} ayraç',
+    bookmark_other: '{{count, number}} ayraç',
     loan_one: '{{count, number}} ödünç kaydı',
     loan_other: '{{count, number}} ödünç kaydı',
   },

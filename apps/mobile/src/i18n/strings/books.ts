@@ -95,7 +95,7 @@ export const tr: typeof en = {
     idleMessage:
       'Kitap adı, yazar, çevirmen, etiket, ISBN, not ve alıntılarda ara. Çevrimdışıyken de çalışır.',
     noneTitle: 'Sonuç yok',
-    noneMessage: 'Yazımı kontrol et ya da daha az kelimeyle dene.',
+    noneMessage: 'Yazımı kontrol et ya da daha az sözcükle dene.',
     results_one: '{{count, number}} sonuç',
     results_other: '{{count, number}} sonuç',
     quote: 'Alıntı',

@@ -30,7 +30,7 @@ export const en = {
     add: 'Add a cover photo',
     change: 'Change the cover',
     remove: 'Remove the cover',
-    refused: 'The cover of “{{title}}” wasn’t saved. {{reason}}',
+    refused: 'The cover of “{{title, short}}” wasn’t saved. {{reason}}',
   },
 };
 
@@ -65,6 +65,6 @@ export const tr: typeof en = {
     add: 'Kapak fotoğrafı ekle',
     change: 'Kapağı değiştir',
     remove: 'Kapağı kaldır',
-    refused: '“{{title}}” kitabının kapağı kaydedilemedi. {{reason}}',
+    refused: '“{{title, short}}” kitabının kapağı kaydedilemedi. {{reason}}',
   },
 };

@@ -150,7 +150,7 @@ export const tr: typeof en = {
     mine: 'Senin',
     pages_one: '{{count, number}} sayfa',
     pages_other: '{{count, number}} sayfa',
-    ask: 'Ödünç almak için {{name}} ile konuş. Kitabı verdiğinde ödünçlerinde görünür.',
+    ask: 'Ödünç almak için {{name}} ile konuş. Ödünç verdiğini kaydedince kitap, Ödünçler’de görünür.',
     out: 'Bu kitap şu anda ödünçte.',
     emptyTitle: 'Henüz paylaşılan kitap yok',
     emptyText: 'Üyeler paylaştıkça kitaplar burada görünür.',

@@ -32,7 +32,7 @@ export const tr: typeof en = {
   heading: 'Kütüphanen senin',
   message: 'Hangi planda olursan ol, dilediğin zaman hepsini yanına alabilirsin.',
   figures: { book: 'Kitap', quote: 'Alıntı', note: 'Not' },
-  group: 'Neyi alacaksın',
+  group: 'Ne aktarılsın?',
   table: 'Kitap listesi',
   tableHint: 'Excel, Numbers veya Google E-Tablolar için; yerler, okumalar ve yorumlarla bir CSV',
   writings: 'Alıntılar ve notlar',

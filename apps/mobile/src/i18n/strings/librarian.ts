@@ -172,7 +172,7 @@ export const tr: typeof en = {
   },
   summary: {
     title: 'Buraya kadar özet',
-    text: 'Sürprizi kaçmadan kaldığın yeri hatırla',
+    text: 'Sürprizi bozmadan kaldığın yeri hatırla',
     lead: 'Bir kitap seç. Özet, geldiğin sayfada durur.',
     list: 'Başladığın kitaplar',
     emptyTitle: 'Başladığın bir kitap yok',

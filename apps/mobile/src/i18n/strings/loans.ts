@@ -105,7 +105,7 @@ export const tr: typeof en = {
     lendBook: 'Kitap ödünç ver',
     edit: 'Ödüncü düzenle',
     who: 'Kim ödünç alıyor?',
-    anyone: 'Herhangi bir ad olur. Rafta kullanması gerekmez.',
+    anyone: 'Herhangi bir ad olur. Rafta’yı kullanması gerekmez.',
     member: 'Bu kaydı görür; onaylayabilir ve geri verdiğini işaretleyebilir.',
     needsName: 'En çok {{count}} karakterlik bir ad yaz.',
     lentAt: 'Verildiği gün',

@@ -120,7 +120,7 @@ export const tr: typeof en = {
   problems: {
     page: 'Bir sayfa numarası yaz, örneğin 120.',
     pageCount: 'Kitabın gerçek sayfa sayısını yaz ya da sayfayı düzelt.',
-    minutes: '1 ile 1.440 arasında tam dakika yaz.',
+    minutes: '1 ile 1.440 arasında bir tam sayı yaz.',
     date: 'Tarihi kontrol et.',
     future: 'Bu zaman henüz gelmedi.',
     year: 'Bir yıl yaz, örneğin 2014.',

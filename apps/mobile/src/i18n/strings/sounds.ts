@@ -14,7 +14,7 @@ export const tr: typeof en = {
   roomSounds: 'Oda sesleri',
   roomSoundsHint: 'Kedi, şömine ve saat',
   music: 'Hafif müzik',
-  musicHint: 'Okurken sakin bir piyano',
+  musicHint: 'Okurken sakin bir piyano ezgisi',
   note: 'Hangilerinin çalacağını PDF okurken ya da süre tutarken seçersin. Odalarında ise oradaki eşyaların sesi duyulur.',
   failed: 'Ses çalınamadı.',
   name: { music: 'Müzik', cat: 'Kedi', fireplace: 'Şömine', clock: 'Saat' },

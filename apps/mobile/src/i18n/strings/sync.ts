@@ -93,7 +93,7 @@ export const tr: typeof en = {
     quote: 'Alıntı',
     note: 'Not',
     review: 'Yorum',
-    bookmark: 'Yer imi',
+    bookmark: 'Ayraç',
     pdfPosition: 'PDF sayfası',
     wishItem: 'İstek',
   },

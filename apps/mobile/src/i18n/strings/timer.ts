@@ -22,11 +22,11 @@ export const en = {
   },
   busy: {
     title: 'Another timer is running',
-    message: 'Save your time with “{{title}}” first. The new timer starts right after.',
+    message: 'Save your time with “{{title, short}}” first. The new timer starts right after.',
   },
   end: {
     title: 'Where did you stop?',
-    summary: '{{time}} with “{{title}}”',
+    summary: '{{time}} with “{{title, short}}”',
     long: 'The timer ran for {{time}}. If you forgot to stop it, correct the length here.',
     bookGone: 'This book has been deleted. The time still counts toward your goal.',
     save: 'Save session',
@@ -62,18 +62,18 @@ export const tr: typeof en = {
   },
   busy: {
     title: 'Başka bir sayaç açık',
-    message: 'Önce “{{title}}” ile geçen süreyi kaydet. Yeni sayaç hemen ardından başlar.',
+    message: 'Önce “{{title, short}}” ile geçen süreyi kaydet. Yeni sayaç hemen ardından başlar.',
   },
   end: {
     title: 'Nerede kaldın?',
-    summary: '“{{title}}” ile {{time}}',
+    summary: '“{{title, short}}” ile {{time}}',
     long: 'Sayaç {{time}} çalıştı. Durdurmayı unuttuysan süreyi buradan düzelt.',
     bookGone: 'Bu kitap silinmiş. Süre yine de hedefine sayılır.',
     save: 'Oturumu kaydet',
     saved: '{{time}} kaydedildi',
     savedAndMet: '{{time}} kaydedildi. Bugünkü hedef tamam!',
     discard: 'Oturumu sil',
-    discardTitle: '{{time}} okuma silinsin mi?',
+    discardTitle: '{{time}} süren oturum silinsin mi?',
     discardMessage: 'Hedefine sayılmaz ve geçmişinde görünmez.',
   },
 };

@@ -18,7 +18,7 @@ export const en = {
   orphan: {
     message: 'This book is no longer in your library. Choose another to keep what you wrote.',
     action: 'Choose a book',
-    keptAsNote: 'Saved as a note in “{{title}}”',
+    keptAsNote: 'Saved as a note in “{{title, short}}”',
   },
   quote: {
     tab: 'Quotes',
@@ -145,7 +145,7 @@ export const tr: typeof en = {
   orphan: {
     message: 'Bu kitap artık kütüphanende değil. Yazdıklarını saklamak için başka bir kitap seç.',
     action: 'Kitap seç',
-    keptAsNote: '“{{title}}” kitabına not olarak kaydedildi',
+    keptAsNote: '“{{title, short}}” kitabına not olarak kaydedildi',
   },
   quote: {
     tab: 'Alıntılar',

@@ -40,7 +40,7 @@ export const tr: typeof en = {
   title: 'Okuma yılı',
   mine: '{{year}} okuma yılım',
   ready: '{{year}} okuma yılın',
-  readyMessage: 'Kitapların, saatlerin ve yazarların paylaşmaya hazır.',
+  readyMessage: 'Kitapların, saatlerin ve yazarların paylaşılmaya hazır.',
   opens: '1 Aralık’ta açılır',
   closedTitle: '{{year}} hâlâ yazılıyor',
   closedMessage: 'Özeti 1 Aralık’ta açılır. Her oturum ve biten her kitap içinde yer alır.',
