@@ -18,7 +18,7 @@ export function BarChart(props: BarChartPropsType): ReactElement {
       <Suspense>
         {/* The library lays a button under its bars, even with presses turned off. */}
         <View {...inert}>
-          <Chart {...props} />
+          <Chart allowFontScaling={false} {...props} />
         </View>
       </Suspense>
     </ErrorBoundary>

@@ -1,3 +1,4 @@
+import { TIGHT_TEXT_SCALE } from '@rafta/tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -16,6 +17,8 @@ export interface Action {
 interface Props extends Action {
   variant?: ControlVariant;
   compact?: boolean;
+  /** It has only half a row, where the largest text would break inside a word. */
+  half?: boolean;
   /** Shows a spinner and ignores presses. */
   loading?: boolean;
   disabled?: boolean;
@@ -30,6 +33,7 @@ export function Button({
   icon,
   variant = 'solid',
   compact,
+  half,
   loading,
   style,
   ...rest
@@ -51,6 +55,7 @@ export function Button({
         <Text
           variant={compact ? 'smallStrong' : 'button'}
           align="center"
+          maxFontSizeMultiplier={half ? TIGHT_TEXT_SCALE : undefined}
           style={[styles.label, { color }]}
         >
           {label}

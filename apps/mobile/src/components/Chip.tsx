@@ -49,6 +49,12 @@ export function Chip({
         <Text variant="smallStrong" tone={shown} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
+        {/* Or "Bookcase 1" with 2 would read as twelve. */}
+        {count !== undefined && /\d$/.test(label) && (
+          <Text variant="meta" tone={shown}>
+            ·
+          </Text>
+        )}
         {count !== undefined && <Count value={count} tone={shown} />}
       </View>
     </Tappable>

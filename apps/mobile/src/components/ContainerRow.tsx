@@ -22,6 +22,8 @@ interface Props {
   trailing?: ReactNode;
   /** The accent row that ends a list and adds to it. */
   create?: boolean;
+  /** For a title whose end matters most, and so is never cut short. */
+  wholeTitle?: boolean;
   disabled?: boolean;
 }
 
@@ -35,6 +37,7 @@ export function ContainerRow({
   leading,
   trailing,
   create,
+  wholeTitle,
   ...control
 }: Props): ReactElement {
   const { size } = useTheme();
@@ -44,7 +47,11 @@ export function ContainerRow({
       <Tappable onPress={() => onPress()} style={styles.control} {...control}>
         {leading ?? (icon && <IconTile icon={icon} tone={create ? 'accent' : tone} />)}
         <View style={styles.words}>
-          <Text variant="bodyStrong" tone={create ? 'accent' : 'default'} numberOfLines={2}>
+          <Text
+            variant="bodyStrong"
+            tone={create ? 'accent' : 'default'}
+            numberOfLines={wholeTitle ? undefined : 2}
+          >
             {title}
           </Text>
           {meta ? <Meta parts={meta} numberOfLines={2} /> : null}

@@ -1,9 +1,12 @@
-import { TIGHT_TEXT_SCALE } from '@rafta/tokens';
+import { BAR_TITLE_SCALE, TIGHT_TEXT_SCALE } from '@rafta/tokens';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../theme';
 import { Meta } from './Meta';
 import { Text } from './Text';
+
+/** The most characters that fit a third of a small phone in the larger type. */
+const SHORT_VALUE = 7;
 
 interface Props {
   items: readonly { label: string; value: string | number }[];
@@ -14,14 +17,15 @@ interface Props {
 /** Up to four figures across, between hairlines. */
 export function Figures({ items, bare }: Props): ReactElement {
   const styles = useStyles();
+  const crowded = items.length > 3 || items.some(({ value }) => String(value).length > SHORT_VALUE);
   return (
     <View style={[styles.row, !bare && styles.ruled]}>
       {items.map(({ label, value }, index) => (
         <View key={label} accessible style={[styles.figure, index > 0 && styles.divided]}>
           <Text
-            variant={items.length > 3 ? 'heading' : 'title'}
+            variant={crowded ? 'heading' : 'title'}
             align="center"
-            maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+            maxFontSizeMultiplier={crowded ? TIGHT_TEXT_SCALE : BAR_TITLE_SCALE}
           >
             {value}
           </Text>

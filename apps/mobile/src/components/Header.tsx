@@ -1,4 +1,4 @@
-import { BAR_TITLE_SCALE } from '@rafta/tokens';
+import { BAR_TITLE_SCALE, TIGHT_TEXT_SCALE } from '@rafta/tokens';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles, useLayout } from '../theme';
@@ -31,7 +31,7 @@ export function Header({ title, meta, actions }: Props): ReactElement {
         </Text>
         <View style={styles.actions}>{actions}</View>
       </View>
-      {meta ? <Meta parts={meta} /> : null}
+      {meta ? <Meta parts={meta} maxFontSizeMultiplier={TIGHT_TEXT_SCALE} /> : null}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { TIGHT_TEXT_SCALE } from '@rafta/tokens';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -53,6 +54,7 @@ export function SheetBody({
             aria-level={2}
             variant="title"
             numberOfLines={3}
+            maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
             style={styles.title}
           >
             {title}

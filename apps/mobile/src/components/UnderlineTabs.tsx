@@ -1,4 +1,5 @@
-import { Fragment, type ReactElement } from 'react';
+import { TIGHT_TEXT_SCALE } from '@rafta/tokens';
+import { Fragment, useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { makeStyles } from '../theme';
 import type { ChoiceProps } from './choice';
@@ -13,9 +14,18 @@ export function UnderlineTabs<Value extends string>({
   label,
 }: ChoiceProps<Value, { count?: number }>): ReactElement {
   const styles = useStyles();
+  const strip = useRef<ScrollView>(null);
+
+  /** Large text can push the tabs at either end partly out of view. */
+  function choose(next: Value, index: number): void {
+    onChange(next);
+    if (index < options.length / 2) strip.current?.scrollTo({ x: 0 });
+    else strip.current?.scrollToEnd();
+  }
   return (
     <View style={styles.rule}>
       <ScrollView
+        ref={strip}
         horizontal
         role="tablist"
         aria-label={label}
@@ -32,10 +42,14 @@ export function UnderlineTabs<Value extends string>({
               <Tappable
                 role="tab"
                 aria-selected={chosen}
-                onPress={() => onChange(option.value)}
+                onPress={() => choose(option.value, index)}
                 style={[styles.tab, chosen && styles.chosen]}
               >
-                <Text variant="bodyStrong" tone={chosen ? 'default' : 'muted'}>
+                <Text
+                  variant="bodyStrong"
+                  tone={chosen ? 'default' : 'muted'}
+                  maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+                >
                   {option.label}
                 </Text>
                 {option.count !== undefined && (

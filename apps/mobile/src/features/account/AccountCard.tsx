@@ -1,4 +1,4 @@
-import { size, space } from '@rafta/tokens';
+import { size, space, TIGHT_TEXT_SCALE } from '@rafta/tokens';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +19,9 @@ export function AccountCard(): ReactElement | null {
     <Card style={styles.card}>
       <Avatar seed={user.id} size={size.swatch} />
       <View style={styles.words}>
-        <Text variant="heading">{user.nickname}</Text>
+        <Text variant="heading" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
+          {user.nickname}
+        </Text>
         {user.email ? (
           <Text variant="small" tone="muted" numberOfLines={1} ellipsizeMode="middle">
             {user.email}

@@ -1,4 +1,4 @@
-import { space } from '@rafta/tokens';
+import { space, TIGHT_TEXT_SCALE } from '@rafta/tokens';
 import { LIBRARIAN_KINDS } from '@rafta/types/endpoints/librarian';
 import { chunk } from 'es-toolkit';
 import type { ReactElement } from 'react';
@@ -22,8 +22,10 @@ export function ActionGrid(): ReactElement {
             <Card key={kind} style={styles.action} onPress={() => navigate(KINDS[kind].route)}>
               <IconTile icon={KINDS[kind].icon} tone="accent" />
               <View style={styles.words}>
-                <Text variant="heading">{t(`${kind}.title`)}</Text>
-                <Text variant="small" tone="muted">
+                <Text variant="heading" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
+                  {t(`${kind}.title`)}
+                </Text>
+                <Text variant="small" tone="muted" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
                   {t(`${kind}.text`)}
                 </Text>
               </View>

@@ -1,4 +1,4 @@
-import { size, space } from '@rafta/tokens';
+import { size, space, TIGHT_TEXT_SCALE } from '@rafta/tokens';
 import type { NamedBook } from '@rafta/types/endpoints/librarian';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -22,7 +22,9 @@ export function BookHeading({ book, children }: Props): ReactElement {
       />
       <View style={styles.words}>
         <View>
-          <Text variant="heading">{book.title}</Text>
+          <Text variant="heading" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
+            {book.title}
+          </Text>
           {book.authors.length > 0 && (
             <Text variant="small" tone="muted">
               {book.authors.join(', ')}

@@ -1,4 +1,5 @@
 import { listBookmarks, markPage } from '@rafta/logic/pdf';
+import { TIGHT_TEXT_SCALE } from '@rafta/tokens';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -50,7 +51,14 @@ export function PdfHead({
         onPress={() => onShow('bookmarks')}
       />
       <View style={styles.middle}>
-        <Text role="heading" aria-level={1} variant="bodyStrong" align="center" numberOfLines={1}>
+        <Text
+          role="heading"
+          aria-level={1}
+          variant="bodyStrong"
+          align="center"
+          numberOfLines={1}
+          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+        >
           {book.title}
         </Text>
         {book.authors.length > 0 && (

@@ -11,8 +11,8 @@ export function TimerControls({ timer }: { timer: ReadingTimer }): ReactElement 
   const { t } = useTranslation('timer');
   return (
     <SideBySide>
-      <Button variant="muted" {...usePauseAction(timer)} />
-      <Button icon={Square} label={t('stop')} onPress={askToStop} />
+      <Button half variant="muted" {...usePauseAction(timer)} />
+      <Button half icon={Square} label={t('stop')} onPress={askToStop} />
     </SideBySide>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReadingTimer } from '@rafta/logic/reading';
+import { BAR_TITLE_SCALE } from '@rafta/tokens';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -25,13 +26,18 @@ export function TimerFace({ timer }: { timer: ReadingTimer }): ReactElement {
     <View style={styles.face}>
       {book && <BookCover book={book} width={Math.round(height * COVER_SHARE)} />}
       <View style={styles.group}>
-        <Text variant="title" align="center" numberOfLines={3}>
+        <Text
+          variant="title"
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={BAR_TITLE_SCALE}
+        >
           {book?.title ?? timer.title}
         </Text>
         <Meta
           parts={book?.authors.map((name) => ({ name })) ?? []}
           align="center"
-          numberOfLines={2}
+          numberOfLines={1}
         />
       </View>
       <View style={styles.group}>

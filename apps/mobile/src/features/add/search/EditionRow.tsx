@@ -3,7 +3,6 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
@@ -24,11 +23,7 @@ export function EditionRow({ edition, onOpen, onAdd }: Props): ReactElement {
   const owned = useOwnedCopy(edition.isbn);
   const [, add] = useBusy(() => onAdd(edition));
   const { title, language, year, publisher } = edition;
-  const trailing = owned ? (
-    <View>
-      <Pill tone="success" icon={Check} label={t('owned.tag')} />
-    </View>
-  ) : (
+  const trailing = !owned && (
     <Button
       compact
       variant="tinted"
@@ -40,9 +35,10 @@ export function EditionRow({ edition, onOpen, onAdd }: Props): ReactElement {
   );
   return (
     <ResultRow testID="edition" book={edition} onPress={() => onOpen(edition)} trailing={trailing}>
-      <Text variant="small" tone="muted" numberOfLines={2}>
+      <Text variant="small" tone="muted">
         {[language && names.languageName(language), year, publisher].filter(Boolean).join(' · ')}
       </Text>
+      {owned && <Pill tone="success" icon={Check} label={t('owned.tag')} />}
     </ResultRow>
   );
 }

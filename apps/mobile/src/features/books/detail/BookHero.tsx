@@ -1,4 +1,4 @@
-import { translucent } from '@rafta/tokens';
+import { BAR_TITLE_SCALE, TIGHT_TEXT_SCALE, translucent } from '@rafta/tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
@@ -8,7 +8,8 @@ import { BookCover } from '../BookCover';
 import { StatusPill } from '../StatusPill';
 import type { BookPartProps } from './bookPart';
 
-const LONG_TITLE = 40;
+/** Too long for the largest type, or with a word that it would break on a small phone. */
+const LONG_TITLE = /.{41}|\S{18}/;
 /** Of the window's height, so that the book's place is in view without scrolling. */
 const COVER_SHARE = 0.42;
 const FADE_STOPS = [0.35, 0.6, 0.8, 1];
@@ -19,6 +20,7 @@ export function BookHero({ book, locked }: BookPartProps): ReactElement {
   const { aspect, colors, size } = useTheme();
   const styles = useStyles();
   const { gutter, height, sizeClass, width } = useLayout();
+  const isLong = LONG_TITLE.test(book.title);
   const words = (
     <View style={styles.words}>
       <StatusPill status={book.status} locked={locked} />
@@ -26,7 +28,8 @@ export function BookHero({ book, locked }: BookPartProps): ReactElement {
         selectable
         role="heading"
         aria-level={1}
-        variant={book.title.length > LONG_TITLE ? 'title' : 'hero'}
+        variant={isLong ? 'title' : 'hero'}
+        maxFontSizeMultiplier={isLong ? TIGHT_TEXT_SCALE : BAR_TITLE_SCALE}
         tone={locked ? 'muted' : 'default'}
       >
         {book.title}

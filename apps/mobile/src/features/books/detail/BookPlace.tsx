@@ -27,6 +27,7 @@ export function BookPlace({
     <View style={{ marginTop: -space.section }}>
       {book.shelfId ? (
         <ContainerRow
+          wholeTitle
           icon={MapPin}
           tone="accent"
           title={place}

@@ -1,4 +1,4 @@
-import { size, space } from '@rafta/tokens';
+import { BAR_TITLE_SCALE, size, space } from '@rafta/tokens';
 import type { Profile } from '@rafta/types/endpoints/community';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +23,12 @@ export function ProfileCard({ profile }: { profile: Profile }): ReactElement {
       <View style={styles.identity}>
         <Avatar seed={profile.id} size={size.avatarLarge} />
         <View style={styles.name}>
-          <Text role="heading" aria-level={2} variant="title">
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="title"
+            maxFontSizeMultiplier={BAR_TITLE_SCALE}
+          >
             {profile.nickname}
           </Text>
           {isMe && <Pill tone="accent" label={t('you')} />}

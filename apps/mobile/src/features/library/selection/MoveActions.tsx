@@ -40,6 +40,7 @@ export function MoveActions({ selection }: { selection: Selection }): ReactEleme
     <View style={styles.actions}>
       {lastPosition > 1 && (
         <Button
+          half
           variant="muted"
           label={t('move.position')}
           onPress={() => setAsking('position')}
@@ -47,6 +48,7 @@ export function MoveActions({ selection }: { selection: Selection }): ReactEleme
         />
       )}
       <Button
+        half
         label={t('move.to')}
         disabled={books.length === 0}
         onPress={() => setAsking('shelf')}

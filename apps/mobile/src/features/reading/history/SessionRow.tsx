@@ -5,6 +5,7 @@ import {
   startTimeOf,
   type ReadingSession,
 } from '@rafta/logic/reading';
+import { TIGHT_TEXT_SCALE } from '@rafta/tokens';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -59,11 +60,14 @@ export const SessionRow = memo(function SessionRow({
             under ? startTimeOf(session, zone) : formatCalendar(date, 'dayOfMonth'),
             from !== to && t('session.range', { from, to }),
           ]}
+          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
         />
       </View>
       <View style={styles.amounts}>
         <Text variant="number">{formatTimeSpent(session.seconds)}</Text>
-        {pages > 0 && <Meta parts={t('pages', { count: pages })} />}
+        {pages > 0 && (
+          <Meta parts={t('pages', { count: pages })} maxFontSizeMultiplier={TIGHT_TEXT_SCALE} />
+        )}
       </View>
     </Tappable>
   );
