@@ -34,30 +34,32 @@ export function BookScreen({ navigation, route }: ScreenProps<'Book'>): ReactEle
   return (
     <BookFrame key={bookId} title={book.title} actions={<BookMenu {...part} onMove={askShelf} />}>
       <BookHero {...part} />
-      <Columns>
-        <Column>
-          <BookLoan {...part} />
-          <BookProgress book={book} />
-          <BookMainAction {...part} />
-          <BookFigures book={book} />
-          <BookPlace {...part} onMove={askShelf} />
-          <Deferred>
-            <SettingsGroup>
-              <AddQuoteItem {...part} />
-              <PdfItem {...part} />
-              <SummaryItem {...part} />
-              <LendItem {...part} />
-              <ShowInRoomItem {...part} />
-            </SettingsGroup>
-          </Deferred>
-        </Column>
-        <Column>
-          <Deferred>
-            <BookTabs {...part} />
-            <AboutBook {...part} />
-          </Deferred>
-        </Column>
-      </Columns>
+      <Deferred>
+        <Columns>
+          <Column>
+            <BookLoan {...part} />
+            <BookProgress book={book} />
+            <BookMainAction {...part} />
+            <BookFigures book={book} />
+            <BookPlace {...part} onMove={askShelf} />
+            <Deferred>
+              <SettingsGroup>
+                <AddQuoteItem {...part} />
+                <PdfItem {...part} />
+                <SummaryItem {...part} />
+                <LendItem {...part} />
+                <ShowInRoomItem {...part} />
+              </SettingsGroup>
+            </Deferred>
+          </Column>
+          <Column>
+            <Deferred>
+              <BookTabs {...part} />
+              <AboutBook {...part} />
+            </Deferred>
+          </Column>
+        </Columns>
+      </Deferred>
       <MoveBookSheet
         book={book}
         visible={ask === 'shelf'}
