@@ -1,5 +1,5 @@
+import { editionOf } from '@rafta/web/server/catalogue/listing';
 import { loadCatalogue } from '@rafta/web/server/catalogue/load/loadCatalogue';
-import { editionOf } from '@rafta/web/server/catalogue/search';
 import { openDatabase } from '@rafta/web/server/db/open';
 import { editions } from '@rafta/web/server/db/tables/catalogue';
 import { readSettings } from '@rafta/web/server/settings/index';

@@ -1,5 +1,5 @@
 import { pathToFileURL } from 'node:url';
-import { editionOf } from '@rafta/web/server/catalogue/search';
+import { editionOf } from '@rafta/web/server/catalogue/listing';
 import { readFeed } from '@rafta/web/server/catalogue/sources/opds';
 import type { Inspector } from '../inspector';
 

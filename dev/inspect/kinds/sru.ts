@@ -1,5 +1,5 @@
+import { editionOf } from '@rafta/web/server/catalogue/listing';
 import { mergeListings } from '@rafta/web/server/catalogue/merge';
-import { editionOf } from '@rafta/web/server/catalogue/search';
 import { readSruReply } from '@rafta/web/server/catalogue/sources/sru';
 import type { Inspector } from '../inspector';
 

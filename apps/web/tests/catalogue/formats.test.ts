@@ -3,8 +3,8 @@ import { escape } from 'es-toolkit';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { marcFromLines, sruReply } from '../../../../dev/catalogue/formats';
+import { editionOf } from '../../src/server/catalogue/listing';
 import { mergeListings } from '../../src/server/catalogue/merge';
-import { editionOf } from '../../src/server/catalogue/search';
 import { readFeed } from '../../src/server/catalogue/sources/opds';
 import { readSruReply } from '../../src/server/catalogue/sources/sru';
 

@@ -4,7 +4,7 @@ import { fold, foldedWords } from '@rafta/logic/text';
 import { typedLine } from '@rafta/logic/books';
 import { MAX_PAGE } from '@rafta/types';
 import type { Edition } from '@rafta/types/endpoints/catalogue';
-import { uniq, uniqBy } from 'es-toolkit';
+import { compact, uniq, uniqBy } from 'es-toolkit';
 
 export type Query = { words: string } | { isbn: string };
 
@@ -43,7 +43,8 @@ const LONGEST_COVER_URL = 100_000;
 const line = (text: Maybe<string>, most: number): string =>
   text ? clip(typedLine(text.slice(0, 4 * most).replace(UNPRINTED, '')), most).trim() : '';
 
-const distinctNames = (names: string[]): string[] => uniqBy(names, matchKey).slice(0, 50);
+const distinctNames = (names: string[]): string[] =>
+  names.length < 2 ? names : uniqBy(names, matchKey).slice(0, 50);
 
 const lines = (texts: string[] = []): string[] =>
   distinctNames(texts.map((text) => line(text, 200)).filter(Boolean));
@@ -76,7 +77,7 @@ export function toListing(said: Description): Listing | null {
     title: clip(part ? `${named}. ${part}` : named, 500).trim(),
     authors: lines(said.authors),
     translators: lines(said.translators),
-    isbns: uniq(said.isbns?.flatMap((isbn) => isbn || []) ?? []).slice(0, 20),
+    isbns: uniq(compact(said.isbns ?? [])).slice(0, 20),
     publisher: line(said.publisher, 200) || null,
     year: within(said.year, 2999),
     language: languageCode(line(said.language, 40).normalize('NFKC').replace(/\.$/, '')),
@@ -86,6 +87,20 @@ export function toListing(said: Description): Listing | null {
     coverUrl: isCoverUrl(said.coverUrl) ? said.coverUrl : null,
   };
 }
+
+/** What a reader is told of it. */
+export const editionOf = (listing: Listing): Edition => ({
+  title: listing.title,
+  authors: listing.authors,
+  translators: listing.translators,
+  isbn: listing.isbns[0] ?? null,
+  publisher: listing.publisher,
+  year: listing.year,
+  language: listing.language,
+  pageCount: listing.pageCount,
+  topics: listing.topics,
+  coverUrl: listing.coverUrl,
+});
 
 /** A name or title, whatever its case, accents, spaces and punctuation. */
 export const matchKey = (text: string): string => foldedWords(text).join('');

@@ -3,8 +3,10 @@ import { exactNames, isTurkish, matchKey, searchWords, type Listing } from './li
 
 const MOST_RESULTS = 40;
 
+type Relevance = (listing: Listing) => number;
+
 /** 3 for the very title or author, 2 for the whole title and more, 1 for every word, else 0. */
-export function relevanceTo(text: string): (listing: Listing) => number {
+export function relevanceTo(text: string): Relevance {
   const asked = foldedWords(text);
   const key = matchKey(text);
   return (listing) => {
@@ -19,8 +21,7 @@ const detailsOf = ({ isbns, coverUrl, pageCount, publisher }: Listing): number =
   [isbns[0], coverUrl, pageCount, publisher].filter(Boolean).length;
 
 /** The closest editions. Of those that hold every word, the Turkish ones come first. */
-export function rankListings(listings: readonly Listing[], text: string): Listing[] {
-  const relevanceOf = relevanceTo(text);
+export function rankListings(listings: readonly Listing[], relevanceOf: Relevance): Listing[] {
   return listings
     .map((listing) => ({
       listing,

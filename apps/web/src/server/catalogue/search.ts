@@ -1,14 +1,15 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Edition } from '@rafta/types/endpoints/catalogue';
-import { omit, partition } from 'es-toolkit';
+import { memoize, partition } from 'es-toolkit';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/HttpError';
 import type { RequestScope } from '../http/scope';
 import { adoptCovers } from '../media/covers';
-import type { Listing, Query } from './listing';
+import { editionOf, type Listing, type Query } from './listing';
 import { filledFrom, mergeListings } from './merge';
-import { findEditions } from './own/findEditions';
+import { findEditions, type Held } from './own/findEditions';
 import { storeEditions } from './own/storeEditions';
-import { rankListings } from './rank';
+import { rankListings, relevanceTo } from './rank';
 import { askSource } from './sources/askSource';
 
 interface Answers {
@@ -16,10 +17,10 @@ interface Answers {
   failedSources: string[];
 }
 
-export const editionOf = (listing: Listing): Edition => ({
-  ...omit(listing, ['isbns', 'aliases']),
-  isbn: listing.isbns[0] ?? null,
-});
+interface Outcome {
+  found: Listing[];
+  answers: Answers;
+}
 
 async function askSources(context: ServerContext, query: Query): Promise<Answers> {
   const sources = context.settings.RAFTA_CATALOGUE_SOURCES;
@@ -28,6 +29,16 @@ async function askSources(context: ServerContext, query: Query): Promise<Answers
     listings: mergeListings(answers.flatMap((listings) => listings ?? [])),
     failedSources: sources.filter((_, place) => !answers[place]).map(({ name }) => name),
   };
+}
+
+/** The operator's word comes first, then what the sources say now, then what was kept. */
+function mostTrustedFirst(held: Held[], { listings }: Answers): Listing[] {
+  const [loaded, kept] = partition(held, ({ origin }) => origin === 'operator');
+  return [
+    ...loaded.map(({ listing }) => listing),
+    ...listings,
+    ...kept.map(({ listing }) => listing),
+  ];
 }
 
 /** Nothing that a source could add is worth a scanning reader's wait. */
@@ -40,6 +51,29 @@ function onlyEdition(listings: Listing[], isbn: string): Listing[] {
   return listings.length > 0 ? [{ ...[...own, ...shared].reduce(filledFrom), isbns: [isbn] }] : [];
 }
 
+async function findByIsbn(context: ServerContext, isbn: string): Promise<Outcome> {
+  const held = await findEditions(context.db, { isbn });
+  const answers = held.some(({ listing }) => isComplete(listing))
+    ? { listings: [], failedSources: [] }
+    : await askSources(context, { isbn });
+  return { found: onlyEdition(mostTrustedFirst(held, answers), isbn), answers };
+}
+
+/** The server's own editions are found and weighed while the sources are at work. */
+async function findByWords(context: ServerContext, words: string): Promise<Outcome> {
+  const relevanceOf = memoize(relevanceTo(words));
+  async function weighOwn(): Promise<Held[]> {
+    // SQLite holds the thread, so the requests to the sources must leave first.
+    await nextTurn();
+    const own = await findEditions(context.db, { words });
+    for (const { listing } of own) relevanceOf(listing);
+    return own;
+  }
+  const [answers, held] = await Promise.all([askSources(context, { words }), weighOwn()]);
+  const merged = mergeListings(mostTrustedFirst(held, answers));
+  return { found: rankListings(merged, relevanceOf), answers };
+}
+
 function keep({ db, log }: ServerContext, listings: Listing[]): void {
   storeEditions(db, 'source', listings).catch((err: unknown) =>
     log.warn({ err }, 'editions were not kept'),
@@ -50,21 +84,10 @@ export async function searchEverywhere(
   { context, afterReply }: RequestScope,
   query: Query,
 ): Promise<{ results: Edition[]; failedSources: string[] }> {
-  const finding = findEditions(context.db, query);
-  const isSettled = 'isbn' in query && (await finding).some(({ listing }) => isComplete(listing));
-  const [held, { listings, failedSources }] = await Promise.all([
-    finding,
-    isSettled ? { listings: [], failedSources: [] } : askSources(context, query),
-  ]);
-
-  const [loaded, kept] = partition(held, ({ origin }) => origin === 'operator');
-  const all = [
-    ...loaded.map(({ listing }) => listing),
-    ...listings,
-    ...kept.map(({ listing }) => listing),
-  ];
-  const found =
-    'isbn' in query ? onlyEdition(all, query.isbn) : rankListings(mergeListings(all), query.words);
+  const { found, answers } = await ('isbn' in query
+    ? findByIsbn(context, query.isbn)
+    : findByWords(context, query.words));
+  const { listings, failedSources } = answers;
   const sourceCount = context.settings.RAFTA_CATALOGUE_SOURCES.length;
   if (found.length === 0 && sourceCount > 0 && failedSources.length === sourceCount) {
     throw new HttpError(

@@ -60,12 +60,11 @@ export function parseXml(text: string): XmlNode {
 }
 
 /** The elements at the end of a path of names. */
-export const nodesAt = (node: XmlNode, ...path: string[]): XmlNode[] =>
-  path.reduce(
-    (nodes, name) =>
-      nodes.flatMap(({ children }) => children.filter((child) => child.name === name)),
-    [node],
-  );
+export function nodesAt(node: XmlNode, ...[name, ...rest]: string[]): XmlNode[] {
+  if (name === undefined) return [node];
+  const named = node.children.filter((child) => child.name === name);
+  return rest.length === 0 ? named : named.flatMap((child) => nodesAt(child, ...rest));
+}
 
 const textOf = ({ text, children }: XmlNode): string =>
   [text, ...children.map(textOf)].join(' ').trim();

@@ -4,12 +4,16 @@ export const fieldsOf = (record: XmlNode, ...tags: string[]): XmlNode[] =>
   record.children.filter(({ attributes }) => tags.includes(attributes.tag ?? ''));
 
 /** The subfields that have one of these codes, in the record's order. */
-export const subfields = (fields: XmlNode[], codes: string): string[] =>
-  fields.flatMap(({ children }) =>
-    children.flatMap(({ attributes: { code }, text }) =>
-      code && text && codes.includes(code) ? text.slice(0, 2000) : [],
-    ),
-  );
+export function subfields(fields: XmlNode[], codes: string): string[] {
+  const texts: string[] = [];
+  for (const { children } of fields) {
+    for (const { attributes, text } of children) {
+      if (text && attributes.code && codes.includes(attributes.code))
+        texts.push(text.slice(0, 2000));
+    }
+  }
+  return texts;
+}
 
 const NON_SORT_MARKS = /[\u0098\u009c]|<<|>>/g;
 const ENDS_IN_ABBREVIATION =
@@ -17,6 +21,7 @@ const ENDS_IN_ABBREVIATION =
 
 /** Without the marks that cataloguers put between subfields. The dot of an initial stays. */
 export function unpunctuated(text = ''): string {
+  if (!text) return '';
   const bare = text
     .replace(NON_SORT_MARKS, '')
     .replace(/\s+/g, ' ')

@@ -45,8 +45,10 @@ export function readMarc(record: XmlNode): Listing | null {
     ...fieldsOf(record, '264').filter(({ attributes }) => attributes.ind2 === '1'),
     ...fieldsOf(record, '260'),
   ];
+  const { authors, translators } = peopleIn(record);
   return toListing({
-    ...peopleIn(record),
+    authors,
+    translators,
     title: unpunctuated(main),
     subtitle: isParallel ? null : unpunctuated(subtitle),
     part: subfields(title, 'np').map(unpunctuated).join(', '),
