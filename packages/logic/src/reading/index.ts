@@ -14,5 +14,6 @@ export * from './spans';
 export * from './streak';
 export * from './timer';
 export * from './totals';
+export { wholeMinutes } from './typedTimes';
 export * from './year';
 export * from './zone';

@@ -2,11 +2,12 @@ import { field, type Book } from '@rafta/types';
 import { z } from 'zod';
 import { isPastLastPage } from '../books/progress';
 import { typedNumber } from '../books/typedValues';
-import { dateOf, dayOf, MINUTE_MS, MINUTES_A_DAY } from './days';
-import { startDayOf, startTimeOf, type ReadingSession, type SessionTimes } from './sessionDays';
+import { dateOf, MINUTES_A_DAY } from './days';
+import { startDayOf, startTimeOf, type ReadingSession } from './sessionDays';
 import type { TimerEnd } from './sessions';
-import { LONG_SESSION_SECONDS, unbrokenTimes } from './timer';
-import { instantAt, todayAt, utcOffsetAt } from './zone';
+import { LONG_SESSION_SECONDS } from './timer';
+import { typedTimes, wholeMinutes, type Setting } from './typedTimes';
+import { todayAt } from './zone';
 
 /** The messages of these forms' issues. */
 export type SessionProblem = 'page' | 'pageCount' | 'minutes' | 'date' | 'future';
@@ -42,8 +43,6 @@ function correctedCount(
   return count;
 }
 
-export const wholeMinutes = (seconds: number): number => Math.max(1, Math.floor(seconds / 60));
-
 export function stopFormSchema(book: Paged, seconds: number): z.ZodType<TimerEnd, StopValues> {
   const isLong = seconds > LONG_SESSION_SECONDS;
   return z
@@ -64,49 +63,6 @@ export function sessionFormValues(session: ReadingSession, zone: string): Sessio
     toPage: String(session.toPage),
     pageCount: '',
   };
-}
-
-interface Setting {
-  now: number;
-  zone: string;
-  /** The session being edited. */
-  before?: ReadingSession;
-}
-
-/** Without a time, it has just ended, or lies around noon of an earlier day: always within its day. */
-function unstatedStart(date: string, seconds: number, { now, zone }: Setting): number {
-  const midnight = instantAt(dayOf(date), '00:00', zone);
-  const end =
-    date === todayAt(now, zone).date ? now : instantAt(dayOf(date), '12:00', zone) + seconds * 500;
-  return Math.max(midnight, end - seconds * 1000);
-}
-
-/** What the reader left alone stays exact, and a session stays in the zone where it happened. */
-function typedTimes(
-  date: string,
-  time: string | null,
-  minutes: number,
-  setting: Setting,
-): SessionTimes {
-  const { before, zone } = setting;
-  const seconds =
-    before && minutes === wholeMinutes(before.seconds) ? before.seconds : minutes * 60;
-  if (!before || time === null) {
-    const start =
-      time === null ? unstatedStart(date, seconds, setting) : instantAt(dayOf(date), time, zone);
-    return unbrokenTimes(start, utcOffsetAt(start, zone), seconds);
-  }
-  const { startedAt, endedAt, split } = before;
-  const utcOffset = before.utcOffset ?? utcOffsetAt(Date.parse(startedAt), zone);
-  const shown = sessionFormValues(before, zone);
-  if (date === shown.date && time === shown.time && seconds === before.seconds) {
-    return { startedAt, endedAt, utcOffset, seconds, split };
-  }
-  return unbrokenTimes(
-    Date.parse(`${date}T${time}:00Z`) - utcOffset * MINUTE_MS,
-    utcOffset,
-    seconds,
-  );
 }
 
 export function sessionFormSchema(

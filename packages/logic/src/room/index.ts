@@ -1,3 +1,4 @@
+export * from './arranging';
 export * from './books';
 export * from './daylight';
 export * from './layout';
