@@ -61,7 +61,7 @@ export const tr: typeof en = {
   actions: 'Kitap işlemleri',
   edit: 'Bilgileri düzenle',
   status: 'Durum',
-  changeStatus: 'Durumu değiştir',
+  changeStatus: 'Durum değiştir',
   start: { want: 'Okumaya başla', paused: 'Okumaya devam et', finished: 'Yeniden oku' },
   figures: { progress: 'İlerleme', pages: 'Sayfa', year: 'Yıl', language: 'Dil' },
   progress: {
