@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs';
 import { expect, it } from 'vitest';
 import manifest from '../../../../package.json';
 import { serverForFile } from '../support/useServer';
@@ -21,6 +22,12 @@ it('names a missing setting in one line', async () => {
   expect(noModelName.failure).toMatch(/^RAFTA_MODEL_NAME: .*$/);
   const elsewhere = withSettings({ RAFTA_DATA_DIR: await scratchFolder(), RAFTA_DATABASE_URL: '' });
   expect((await rafta(elsewhere, 'backup')).failure).toMatch(/no database .* RAFTA_DATA_DIR/);
+});
+
+it('keeps a new database from the computer’s other users', async () => {
+  const folder = await scratchFolder();
+  await rafta(withSettings({ RAFTA_DATA_DIR: folder, RAFTA_DATABASE_URL: '' }), 'check');
+  expect(statSync(`${folder}/rafta.db`).mode & 0o777).toBe(0o600);
 });
 
 it('adds, lists and removes moderators', async () => {

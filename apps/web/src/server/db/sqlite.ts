@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { accessSync, appendFileSync, constants, existsSync, mkdirSync } from 'node:fs';
 import { dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import type { RemoteCallback } from 'drizzle-orm/pg-proxy';
@@ -51,12 +51,20 @@ function connect(file: string): { handle: Sqlite.Database; run: RemoteCallback }
   return { handle, run };
 }
 
+/** SQLite would let every user read a new file, and would not name one that it may not use. */
+function prepareFile(file: string): void {
+  mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
+  // Closing a file that SQLite has open would drop its locks.
+  if (!existsSync(file)) appendFileSync(file, '', { mode: 0o600 });
+  accessSync(file, constants.R_OK | constants.W_OK);
+}
+
 // One queue for the process: waiting on SQLite's own lock would block the thread that holds it.
 const inTurn = pLimit(1);
 
 /** Writes take turns on one connection. Reads use another, so they see only what is committed. */
 export function openSqlite(file: string): Engine {
-  mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
+  prepareFile(file);
   const writer = connect(file);
   const reader = connect(file);
 
