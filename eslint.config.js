@@ -54,7 +54,7 @@ export default defineConfig(
     rules: { 'rafta/device-libraries': 'error', 'rafta/no-untranslated-text': 'error' },
   },
   { files: ['apps/web/src/**'], rules: { 'rafta/portable-queries': 'error' } },
-  { files: ['apps/web/src/server/db/**'], rules: { 'rafta/portable-columns': 'error' } },
+  { files: ['apps/web/src/server/platform/db/**'], rules: { 'rafta/portable-columns': 'error' } },
   // Metro's configuration is CommonJS, and Metro finds assets by `require`.
   {
     files: ['apps/mobile/**', '**/*.cjs'],

@@ -1,7 +1,12 @@
+import { join } from 'node:path';
 import { defineConfig } from 'vitest/config';
 
-const patience = { testTimeout: 60_000, hookTimeout: 60_000 };
-const server = { include: ['apps/web/tests/**/*.test.ts'], ...patience };
+const common = {
+  testTimeout: 60_000,
+  hookTimeout: 60_000,
+  alias: { '@': join(import.meta.dirname, 'apps/mobile/src') },
+};
+const server = { include: ['apps/web/tests/**/*.test.ts'], ...common };
 
 export default defineConfig({
   test: {
@@ -12,7 +17,7 @@ export default defineConfig({
         test: {
           name: 'rules',
           include: ['{packages/*,adapters,dev}/tests/**/*.test.ts'],
-          ...patience,
+          ...common,
         },
       },
       { test: { name: 'sqlite', ...server } },

@@ -1,6 +1,6 @@
 // The app with hot reload, in front of the quick host. Restart it after changing the server.
-import { JOBS } from '@rafta/web/server/jobs/index';
-import { startScheduler } from '@rafta/web/server/jobs/scheduler';
+import { JOBS } from '@rafta/web/server/platform/jobs/index';
+import { startScheduler } from '@rafta/web/server/platform/jobs/scheduler';
 import { createServer } from 'vite';
 import { DEV_APP_CONFIG } from './build/app';
 import { startServer } from './harness/startServer';

@@ -20,7 +20,10 @@ module.exports = {
   roots: ['<rootDir>/tests'],
   testTimeout: 120_000,
   resolver: '<rootDir>/tests/phone/resolver.js',
-  moduleNameMapper: { '/specs/NativeRaftaSystem$': '<rootDir>/tests/doubles/raftaSystem.ts' },
+  moduleNameMapper: {
+    '/specs/NativeRaftaSystem$': '<rootDir>/tests/doubles/raftaSystem.ts',
+    '^@/(.*)$': '<rootDir>/src/$1',
+  },
   transform: {
     '\\.(m?js|tsx?)$': ['babel-jest', { configFile: `${__dirname}/babel.config.js` }],
     '\\.mp3$': '@react-native/jest-preset/jest/assetFileTransformer',

@@ -13,7 +13,7 @@ module.exports = mergeConfig(getDefaultConfig(__dirname), {
     resolveRequest: (context, name, platform) =>
       context.resolveRequest(
         name === 'three' ? { ...context, isESMImport: true } : context,
-        name,
+        name.startsWith('@/') ? join(__dirname, 'src', name.slice(2)) : name,
         platform,
       ),
   },

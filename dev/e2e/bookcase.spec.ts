@@ -1,5 +1,5 @@
 import { SPINE_HEIGHT } from '@rafta/logic/shelving';
-import { DAY } from '@rafta/web/server/services/clock';
+import { DAY } from '@rafta/web/server/platform/services/clock';
 import { randomUUID } from 'node:crypto';
 import { dragSpine, liftSpine, pressSpine, shelfOn, spineOf, spinesOn } from './support/bookcase';
 import { pointIn } from './support/finger';

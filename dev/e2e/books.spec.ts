@@ -1,4 +1,4 @@
-import { DAY } from '@rafta/web/server/services/clock';
+import { DAY } from '@rafta/web/server/platform/services/clock';
 import { randomUUID } from 'node:crypto';
 import { demoLibrary } from '../demo/demoLibrary';
 import { spineOf } from './support/bookcase';

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { getMe } from '@rafta/types/endpoints/account';
 import { FIRST_CURSOR, pullRecords } from '@rafta/types/endpoints/sync';
-import { DAY } from '@rafta/web/server/services/clock';
+import { DAY } from '@rafta/web/server/platform/services/clock';
 import type { Client } from '../harness/client';
 import { expect, test } from './support/fixtures';
 import { furnish, numbered } from './support/furnish';

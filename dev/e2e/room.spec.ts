@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { DAY } from '@rafta/web/server/services/clock';
+import { DAY } from '@rafta/web/server/platform/services/clock';
 import { dragSpine, pressSpine as press, shelfOn, spineOf } from './support/bookcase';
 import { expect, test } from './support/fixtures';
 import { furnish, numbered } from './support/furnish';

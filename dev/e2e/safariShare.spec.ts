@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
-import { readProduct } from '@rafta/web/server/shops/readProduct';
+import { readProduct } from '@rafta/web/server/modules/shops/readProduct';
 import { fromApp } from '../phone/paths';
 
 const SCRIPT = readFileSync(fromApp('ios/RaftaShare/ProductPage.js'), 'utf8');

@@ -1,4 +1,4 @@
-import { DAY } from '@rafta/web/server/services/clock';
+import { DAY } from '@rafta/web/server/platform/services/clock';
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { uploadCover } from '@rafta/types/endpoints/media';

@@ -1,7 +1,7 @@
-import type { ServerContext } from '@rafta/web/server/context';
+import type { ServerContext } from '@rafta/web/server/platform/context';
 import { listen, withContext } from '@rafta/web/server/host/listen';
 import { openContext } from '@rafta/web/server/host/openContext';
-import type { Services } from '@rafta/web/server/services/index';
+import type { Services } from '@rafta/web/server/platform/services/index';
 import { hostRouteFiles } from '../server/routes';
 import { startSurroundings, type Placement, type Surroundings } from '../server/surroundings';
 import standInServices from '../standIns/services';

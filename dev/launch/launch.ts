@@ -1,4 +1,4 @@
-import { readSettings } from '@rafta/web/server/settings/index';
+import { readSettings } from '@rafta/web/server/platform/settings/index';
 import type { Client } from '../harness/client';
 import { fromCaller, fromRoot } from '../paths';
 import type { Placement } from '../server/surroundings';

@@ -1,6 +1,6 @@
 import { getRequestListener } from '@hono/node-server';
 import type { Responder } from '@rafta/web/server/host/listen';
-import type { RouteHandler } from '@rafta/web/server/http/handle';
+import type { RouteHandler } from '@rafta/web/server/platform/http/handle';
 import { Hono } from 'hono';
 import { findModules } from '../paths';
 

@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { setTimeout as pause } from 'node:timers/promises';
-import type { Environment } from '@rafta/web/server/settings/index';
+import type { Environment } from '@rafta/web/server/platform/settings/index';
 import getPort from 'get-port';
 import { LOOPBACK } from '../paths';
 import type { Teardown } from '../teardown';

@@ -1,5 +1,5 @@
 import { mkdir } from 'node:fs/promises';
-import type { Environment } from '@rafta/web/server/settings/index';
+import type { Environment } from '@rafta/web/server/platform/settings/index';
 import { LOOPBACK, temporaryDir } from '../paths';
 import { createTestDatabase } from '../postgres/testDatabase';
 import { startStandIns } from '../standIns';

@@ -1,6 +1,6 @@
 import { getRequestListener } from '@hono/node-server';
 import { listen } from '@rafta/web/server/host/listen';
-import type { Environment } from '@rafta/web/server/settings/index';
+import type { Environment } from '@rafta/web/server/platform/settings/index';
 import { Hono } from 'hono';
 import { LOOPBACK } from '../paths';
 import type { Teardown } from '../teardown';

@@ -1,7 +1,7 @@
-import { openDatabase } from '@rafta/web/server/db/open';
-import { setStaffRole } from '@rafta/web/server/moderation/staffRole';
-import { systemClock } from '@rafta/web/server/services/clock';
-import { readSettings } from '@rafta/web/server/settings/index';
+import { openDatabase } from '@rafta/web/server/platform/db/open';
+import { setStaffRole } from '@rafta/web/server/modules/moderation/staffRole';
+import { systemClock } from '@rafta/web/server/platform/services/clock';
+import { readSettings } from '@rafta/web/server/platform/settings/index';
 import { seedCommunity } from './demoCommunity';
 import type { StandIn } from './standIn';
 

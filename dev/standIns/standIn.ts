@@ -1,4 +1,4 @@
-import type { Environment } from '@rafta/web/server/settings/index';
+import type { Environment } from '@rafta/web/server/platform/settings/index';
 import type { Hono } from 'hono';
 import type { Client, SignedInReader } from '../harness/client';
 import type { Teardown } from '../teardown';

@@ -13,7 +13,7 @@ async function brokenRules(filePath: string, code: string) {
 const FEATURE = 'apps/mobile/src/features/shelf/Part.tsx';
 const DEVICE = 'apps/mobile/src/device/part.ts';
 const SERVER = 'apps/web/src/server/shelf/part.ts';
-const TABLE = 'apps/web/src/server/db/tables/part.ts';
+const TABLE = 'apps/web/src/server/platform/db/tables/part.ts';
 const LOGIC = 'packages/logic/src/shelf/part.ts';
 
 type Sample = [file: string, code: string];
@@ -41,7 +41,7 @@ const RULES: Record<string, { refuses: Sample[]; allows: Sample[] }> = {
       [FEATURE, "import '../../App';"],
       [DEVICE, "export * from '../state/session';"],
       [SERVER, "await import('../../app/layout');"],
-      [LOGIC, "import '@rafta/web/server/log';"],
+      [LOGIC, "import '@rafta/web/server/platform/log';"],
     ],
     allows: [[FEATURE, "import '../../state/session'; import '../books/BookRow'; import 'apps';"]],
   },

@@ -3,21 +3,21 @@ import { useEffect, useState, type ComponentType, type ReactElement } from 'reac
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { queryClient } from './api/queries';
-import { Toasts } from './components/Toasts';
-import { onForeground } from './device/foreground';
-import { onReconnect } from './device/network';
-import { services, type Services } from './device/services';
-import { hideSplash } from './device/splash';
-import { DiscardSheet } from './features/forms/DiscardSheet';
-import { ChosenTheme } from './features/settings/ChosenTheme';
-import { AppNavigator } from './navigation/AppNavigator';
-import { CrashScreen } from './screens/CrashScreen';
-import { OpenFailedScreen } from './screens/OpenFailedScreen';
-import { useSession } from './state/session';
-import { useSettings } from './state/settings';
-import { catchUpSession, resumeSession } from './state/signIn';
-import { syncSoon } from './state/syncStatus';
+import { queryClient } from '@/api/queries';
+import { Toasts } from '@/components/feedback/Toasts';
+import { onForeground } from '@/device/foreground';
+import { onReconnect } from '@/device/network';
+import { services, type Services } from '@/device/services';
+import { hideSplash } from '@/device/splash';
+import { DiscardSheet } from '@/components/sheets/DiscardSheet';
+import { ChosenTheme } from '@/features/account/settings/ChosenTheme';
+import { AppNavigator } from '@/navigation/AppNavigator';
+import { CrashScreen } from '@/screens/shell/CrashScreen';
+import { OpenFailedScreen } from '@/screens/shell/OpenFailedScreen';
+import { useSession } from '@/state/session';
+import { useSettings } from '@/state/settings';
+import { catchUpSession, resumeSession } from '@/state/signIn';
+import { syncSoon } from '@/state/syncStatus';
 
 function App(): ReactElement {
   const phase = useSession((session) => session.phase);

@@ -5,9 +5,9 @@ import 'intl-pluralrules';
 import { AppRegistry } from 'react-native';
 import { name } from '../app.json';
 import { createApp } from './App';
-import type { Services } from './device/services';
-import { connectNotifications } from './features/timer/timerNotice';
-import { connectWidgets } from './features/widgets/connectWidgets';
+import type { Services } from '@/device/services';
+import { connectNotifications } from '@/features/reading/timer/timerNotice';
+import { connectWidgets } from '@/features/reading/widgets/connectWidgets';
 
 export function runOnPhone(services: Services): void {
   const App = createApp(services);

@@ -1,6 +1,6 @@
 const mockPlayer = { setups: 0, inBackground: false, queue: [], playing: false, repeat: 'off' };
 
-jest.mock('../src/device/recordings', () => ({ RECORDINGS: { cat: 1, music: 2, music_cat: 3 } }));
+jest.mock('@/device/recordings', () => ({ RECORDINGS: { cat: 1, music: 2, music_cat: 3 } }));
 jest.mock('react-native-track-player', () => {
   const whenReady = (act) => async (value) => {
     if (mockPlayer.setups === 0) throw new Error('player_not_initialized');
@@ -29,7 +29,7 @@ jest.mock('react-native-track-player', () => {
 });
 
 test('the player is made once, by the first sound, and ends on the last choice', async () => {
-  const { playLoop } = require('../src/device/audio');
+  const { playLoop } = require('@/device/audio');
   const play = (mix) => playLoop({ mix, title: mix });
   await playLoop(null);
   expect(mockPlayer.setups).toBe(0);

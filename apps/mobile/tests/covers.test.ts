@@ -1,16 +1,16 @@
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
-import { ApiError } from '../src/api/client';
-import { pickPhoto } from '../src/device/photos';
+import { ApiError } from '@/api/client';
+import { pickPhoto } from '@/device/photos';
 import {
   forgetWaitingCovers,
   loadWaitingCovers,
   queueCover,
   useWaitingCovers,
-} from '../src/features/covers/waitingCovers';
-import { readBytes } from '../src/device/files';
-import { listKeptFiles } from '../src/device/keptFiles';
-import { startErrands } from '../src/state/errands';
-import { useSession } from '../src/state/session';
+} from '@/entities/cover/waitingCovers';
+import { readBytes } from '@/device/files';
+import { listKeptFiles } from '@/device/keptFiles';
+import { startErrands } from '@/state/errands';
+import { useSession } from '@/state/session';
 
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
@@ -25,7 +25,7 @@ jest.mock('@react-native-community/netinfo', () => ({
 }));
 jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('react-native-share', () => ({}));
-jest.mock('../src/state/savedSession', () => ({}));
+jest.mock('@/state/savedSession', () => ({}));
 
 afterEach(() => jest.useRealTimers());
 

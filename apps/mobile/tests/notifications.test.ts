@@ -8,11 +8,11 @@ const mockPhone = {
 
 jest.mock('@react-native-async-storage/async-storage', () => mockPhone.disk);
 jest.mock('react-native-localize', () => ({ getTimeZone: () => mockPhone.zone }));
-jest.mock('../src/state/openAccount', () => ({
+jest.mock('@/state/openAccount', () => ({
   accountStorage: mockPhone.disk.createAsyncStorage,
 }));
-jest.mock('../src/state/savedSession', () => ({}));
-jest.mock('../src/api/client', () => ({}));
+jest.mock('@/state/savedSession', () => ({}));
+jest.mock('@/api/client', () => ({}));
 
 const [PRESS, ACTION_PRESS] = [1, 2];
 const DAILY = 1;

@@ -1,17 +1,17 @@
 import { libraryOf } from '@rafta/logic/sync';
 import { render } from '@testing-library/react-native';
-import { pickFile } from '../src/device/files';
-import { eraseKeptFiles, keptFileUri, listKeptFiles, readKeptFile } from '../src/device/keptFiles';
-import { PdfView } from '../src/device/PdfView';
-import { importPdf, removeDeletedBooksPdfs } from '../src/features/pdf/pdfFiles';
-import { setActiveReplica } from '../src/state/activeReplica';
-import { useSession } from '../src/state/session';
+import { pickFile } from '@/device/files';
+import { eraseKeptFiles, keptFileUri, listKeptFiles, readKeptFile } from '@/device/keptFiles';
+import { PdfView } from '@/device/PdfView';
+import { importPdf, removeDeletedBooksPdfs } from '@/features/pdf/pdfFiles';
+import { setActiveReplica } from '@/state/activeReplica';
+import { useSession } from '@/state/session';
 import { disk } from './doubles/disk';
 
 const mockNative = { loads: 0, props: undefined, setPage: jest.fn() };
 
-jest.mock('../src/device/files', () => ({ pickFile: jest.fn() }));
-jest.mock('../src/state/session', () => ({ useSession: require('zustand').create(() => ({})) }));
+jest.mock('@/device/files', () => ({ pickFile: jest.fn() }));
+jest.mock('@/state/session', () => ({ useSession: require('zustand').create(() => ({})) }));
 // Like Android, it loads the document again whenever it is given props.
 jest.mock('react-native-pdf', () => (props) => {
   Object.assign(mockNative, { props, loads: mockNative.loads + 1 });

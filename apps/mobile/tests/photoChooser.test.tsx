@@ -2,8 +2,8 @@ import 'react-native-gesture-handler/jestSetup';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
-import { Button } from '../src/components/Button';
-import { usePhotoChooser } from '../src/features/photos/usePhotoChooser';
+import { Button } from '@/components/controls/Button';
+import { usePhotoChooser } from '@/entities/photo/usePhotoChooser';
 import { Phone } from './components/Phone';
 
 jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));

@@ -1,7 +1,7 @@
 import { appleAuth } from '@invertase/react-native-apple-authentication';
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
 import { Platform } from 'react-native';
-import { platformSignIn } from '../src/device/platformSignIn';
+import { platformSignIn } from '@/device/platformSignIn';
 
 jest.mock('@invertase/react-native-apple-authentication', () => ({
   appleAuth: {

@@ -4,7 +4,7 @@ import { getMe } from '@rafta/types/endpoints/account';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import { QueryView } from '../src/features/network/QueryView';
+import { QueryView } from '@/entities/request/QueryView';
 
 const PATIENCE = { timeout: 20_000 };
 
@@ -21,8 +21,8 @@ test('a query says why it has no reply, and a retry draws the reply', async () =
   });
   await once(server.listen(0, '127.0.0.1').unref(), 'listening');
   const serverAddress = `http://127.0.0.1:${server.address().port}`;
-  jest.doMock('../src/device/serverAddress', () => ({ serverAddress }));
-  const { queryClient, useEndpoint } = require('../src/api/queries');
+  jest.doMock('@/device/serverAddress', () => ({ serverAddress }));
+  const { queryClient, useEndpoint } = require('@/api/queries');
 
   const Nickname = () => (
     <QueryView query={useEndpoint(getMe, {}, { gcTime: 0 })} loading={<Text>…</Text>}>

@@ -1,11 +1,11 @@
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { call, setCredentials } from '../src/api/client';
-import { signInWithCode, useMailedCode } from '../src/features/signIn/mailedCode';
-import { openAccount } from '../src/state/openAccount';
-import { readSavedSession } from '../src/state/savedSession';
-import { useSession } from '../src/state/session';
-import { beginSession, resumeSession } from '../src/state/signIn';
+import { call, setCredentials } from '@/api/client';
+import { signInWithCode, useMailedCode } from '@/features/account/signIn/mailedCode';
+import { openAccount } from '@/state/openAccount';
+import { readSavedSession } from '@/state/savedSession';
+import { useSession } from '@/state/session';
+import { beginSession, resumeSession } from '@/state/signIn';
 
 const mockKeychain = { items: new Map<string, string>(), locked: false };
 
@@ -22,15 +22,15 @@ jest.mock('react-native-keychain', () => ({
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest'),
 );
-jest.mock('../src/device/locale', () => ({
+jest.mock('@/device/locale', () => ({
   deviceTimeZone: () => 'Europe/Istanbul',
   deviceLanguage: () => 'tr',
 }));
-jest.mock('../src/state/openAccount', () => ({
+jest.mock('@/state/openAccount', () => ({
   openAccount: jest.fn(async () => {}),
   closeAccount: async () => {},
 }));
-jest.mock('../src/api/client', () => ({
+jest.mock('@/api/client', () => ({
   setCredentials: jest.fn(),
   call: jest.fn(() => Promise.reject({ code: 'offline' })),
 }));

@@ -1,6 +1,6 @@
 import { readingOrder } from '@rafta/logic/writing';
 import TextRecognition from '@react-native-ml-kit/text-recognition';
-import { recogniseLines } from '../src/device/textRecognition';
+import { recogniseLines } from '@/device/textRecognition';
 import { disk } from './doubles/disk';
 
 jest.mock('@react-native-ml-kit/text-recognition', () => ({ recognize: jest.fn() }));

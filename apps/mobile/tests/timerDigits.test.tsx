@@ -1,5 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { TimerDigits } from '../src/features/timer/TimerDigits';
+import { TimerDigits } from '@/features/reading/timer/TimerDigits';
 
 test('a tick draws only the digits, which are right even after the app has slept', async () => {
   jest.useFakeTimers();

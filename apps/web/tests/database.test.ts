@@ -2,8 +2,8 @@ import { eq, sql } from 'drizzle-orm';
 import { integer, pgTable, text } from 'drizzle-orm/pg-core';
 import fc from 'fast-check';
 import { beforeEach, expect, it } from 'vitest';
-import { flag, jsonText } from '../src/server/db/columns';
-import { faultOf } from '../src/server/db/faults';
+import { flag, jsonText } from '../src/server/platform/db/columns';
+import { faultOf } from '../src/server/platform/db/faults';
 import { serverForFile } from './support/useServer';
 
 const { db } = (await serverForFile()).context;

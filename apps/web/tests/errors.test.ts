@@ -4,10 +4,10 @@ import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { administer } from '../../../dev/postgres/testDatabase';
-import { readers } from '../src/server/db/tables/account';
-import { handle } from '../src/server/http/handle';
-import { requestScope } from '../src/server/http/scope';
-import { createLog } from '../src/server/log';
+import { readers } from '../src/server/platform/db/tables/account';
+import { handle } from '../src/server/platform/http/handle';
+import { requestScope } from '../src/server/platform/http/scope';
+import { createLog } from '../src/server/platform/log';
 import { newEmail, onPostgres, serverForFile, serverForTest } from './support/useServer';
 
 const server = await serverForFile();

@@ -1,10 +1,10 @@
 import { getMe, requestCode } from '@rafta/types/endpoints/account';
 import { expect, it, vi } from 'vitest';
-import { sessions, signInCodes } from '../src/server/db/tables/account';
-import { rateLimits } from '../src/server/db/tables/core';
-import { JOBS } from '../src/server/jobs';
-import { runDueJobs, startScheduler } from '../src/server/jobs/scheduler';
-import { DAY, HOUR } from '../src/server/services/clock';
+import { sessions, signInCodes } from '../src/server/platform/db/tables/account';
+import { rateLimits } from '../src/server/platform/db/tables/core';
+import { JOBS } from '../src/server/platform/jobs';
+import { runDueJobs, startScheduler } from '../src/server/platform/jobs/scheduler';
+import { DAY, HOUR } from '../src/server/platform/services/clock';
 import { newEmail, serverForTest } from './support/useServer';
 
 it('gives each turn of a job to one of two servers', async () => {

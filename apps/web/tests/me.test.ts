@@ -1,6 +1,6 @@
 import { getMe, updateMe } from '@rafta/types/endpoints/account';
 import { expect, it } from 'vitest';
-import { HOUR } from '../src/server/services/clock';
+import { HOUR } from '../src/server/platform/services/clock';
 import { newEmail, serverForFile, tally } from './support/useServer';
 
 const server = await serverForFile();

@@ -4,8 +4,8 @@ import { expect, it, onTestFinished } from 'vitest';
 import { findModules } from '../../../dev/paths';
 import { startSurroundings } from '../../../dev/server/surroundings';
 import { Teardown } from '../../../dev/teardown';
-import { migrate } from '../src/server/db/migrate';
-import { MIGRATIONS } from '../src/server/db/migrations';
+import { migrate } from '../src/server/platform/db/migrate';
+import { MIGRATIONS } from '../src/server/platform/db/migrations';
 import { factsInDatabase } from './support/schemaFacts';
 import { serverForTest } from './support/useServer';
 
@@ -29,7 +29,7 @@ function factsDeclaredBy(table) {
 }
 
 it('builds exactly the columns, indexes and references that the table files declare', async () => {
-  const files = await findModules('apps/web/src/server/db/tables');
+  const files = await findModules('apps/web/src/server/platform/db/tables');
   const modules = await Promise.all([...files.values()].map((load) => load()));
   const tables = modules.flatMap(Object.values).filter((value) => is(value, PgTable));
   const { context } = await serverForTest();

@@ -3,9 +3,9 @@ import { sql } from 'drizzle-orm';
 import { expect, it, onTestFinished } from 'vitest';
 import { relayTo } from '../../../dev/faults/rig/relay';
 import { Teardown } from '../../../dev/teardown';
-import { databaseOn } from '../src/server/db/database';
-import { faultOf } from '../src/server/db/faults';
-import { openPostgres } from '../src/server/db/postgres';
+import { databaseOn } from '../src/server/platform/db/database';
+import { faultOf } from '../src/server/platform/db/faults';
+import { openPostgres } from '../src/server/platform/db/postgres';
 import { codeOf } from './people/cast';
 import { newEmail, onPostgres, serverForFile, serverForTest } from './support/useServer';
 

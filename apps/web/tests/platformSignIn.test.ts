@@ -6,7 +6,7 @@ import {
   signInWithPlatform,
 } from '@rafta/types/endpoints/platformSignIn';
 import { expect, it } from 'vitest';
-import { MINUTE } from '../src/server/services/clock';
+import { MINUTE } from '../src/server/platform/services/clock';
 import { platformProof } from './support/platformProof';
 import { newEmail, serverForFile, serverForTest, tally } from './support/useServer';
 

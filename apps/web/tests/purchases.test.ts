@@ -3,8 +3,8 @@ import { deleteMe, getMe, updateMe, verifyCode, requestCode } from '@rafta/types
 import { getPurchasing, recordPurchase } from '@rafta/types/endpoints/purchases';
 import { pushChanges } from '@rafta/types/endpoints/sync';
 import { expect, it } from 'vitest';
-import { recheckPurchases } from '../src/server/plans/recheck';
-import { DAY } from '../src/server/services/clock';
+import { recheckPurchases } from '../src/server/modules/plans/recheck';
+import { DAY } from '../src/server/platform/services/clock';
 import { newEmail, serverForFile, serverForTest, tally } from './support/useServer';
 
 const server = await serverForFile({ settings: { RAFTA_LOG_LEVEL: 'silent' } });

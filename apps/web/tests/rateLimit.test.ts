@@ -1,8 +1,8 @@
 import { requestCode, verifyCode } from '@rafta/types/endpoints/account';
 import { expect, it } from 'vitest';
-import { batchedRateLimit } from '../src/server/http/batchedRateLimit';
-import { limitRate, networkOf } from '../src/server/http/rateLimit';
-import { HOUR, MINUTE } from '../src/server/services/clock';
+import { batchedRateLimit } from '../src/server/platform/http/batchedRateLimit';
+import { limitRate, networkOf } from '../src/server/platform/http/rateLimit';
+import { HOUR, MINUTE } from '../src/server/platform/services/clock';
 import { newEmail, serverForTest, tally } from './support/useServer';
 
 async function askVia(server, forwardedFor, email = newEmail()) {

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { readSettings } from '../src/server/settings';
+import { readSettings } from '../src/server/platform/settings';
 
 it('listens on loopback and trusts no proxy unless told otherwise', () => {
   const settings = readSettings({ RAFTA_PORT: '', RAFTA_DATABASE_URL: '' });

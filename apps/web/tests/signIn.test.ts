@@ -1,9 +1,9 @@
 import { getMe, requestCode, signOut, verifyCode } from '@rafta/types/endpoints/account';
 import { describe, expect, it } from 'vitest';
-import { sessions, signInCodes } from '../src/server/db/tables/account';
-import { rateLimits } from '../src/server/db/tables/core';
-import { createMailer } from '../src/server/mail/mailer';
-import { DAY, MINUTE } from '../src/server/services/clock';
+import { sessions, signInCodes } from '../src/server/platform/db/tables/account';
+import { rateLimits } from '../src/server/platform/db/tables/core';
+import { createMailer } from '../src/server/platform/mail/mailer';
+import { DAY, MINUTE } from '../src/server/platform/services/clock';
 import { startSmtp } from '../../../dev/mailbox/smtp';
 import { Teardown } from '../../../dev/teardown';
 import { newEmail, serverForFile, serverForTest, tally } from './support/useServer';

@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import type { Environment } from '@rafta/web/server/settings/index';
+import type { Environment } from '@rafta/web/server/platform/settings/index';
 import { clearLockedPorts } from 'get-port';
 import { bundleForNode } from '../../build/bundleForNode';
 import { SERVER_ENTRY } from '../../build/server';

@@ -1,8 +1,8 @@
-import { editionOf } from '@rafta/web/server/catalogue/listing';
-import { loadCatalogue } from '@rafta/web/server/catalogue/load/loadCatalogue';
-import { openDatabase } from '@rafta/web/server/db/open';
-import { editions } from '@rafta/web/server/db/tables/catalogue';
-import { readSettings } from '@rafta/web/server/settings/index';
+import { editionOf } from '@rafta/web/server/modules/catalogue/listing';
+import { loadCatalogue } from '@rafta/web/server/modules/catalogue/load/loadCatalogue';
+import { openDatabase } from '@rafta/web/server/platform/db/open';
+import { editions } from '@rafta/web/server/platform/db/tables/catalogue';
+import { readSettings } from '@rafta/web/server/platform/settings/index';
 import { temporaryDir } from '../../paths';
 import { Teardown } from '../../teardown';
 import type { Inspector } from '../inspector';

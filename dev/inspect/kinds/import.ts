@@ -10,7 +10,7 @@ import {
   type Table,
 } from '@rafta/logic/importing';
 import { libraryOf } from '@rafta/logic/sync';
-import { en } from '@rafta/mobile/i18n/strings/importing';
+import { en } from '@rafta/mobile/features/transfer/strings/importing';
 import { z } from 'zod';
 import type { Inspector } from '../inspector';
 

@@ -1,6 +1,6 @@
 import { pathToFileURL } from 'node:url';
-import { editionOf } from '@rafta/web/server/catalogue/listing';
-import { readFeed } from '@rafta/web/server/catalogue/sources/opds';
+import { editionOf } from '@rafta/web/server/modules/catalogue/listing';
+import { readFeed } from '@rafta/web/server/modules/catalogue/sources/opds';
 import type { Inspector } from '../inspector';
 
 const opds: Inspector = {

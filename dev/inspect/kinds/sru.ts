@@ -1,6 +1,6 @@
-import { editionOf } from '@rafta/web/server/catalogue/listing';
-import { mergeListings } from '@rafta/web/server/catalogue/merge';
-import { readSruReply } from '@rafta/web/server/catalogue/sources/sru';
+import { editionOf } from '@rafta/web/server/modules/catalogue/listing';
+import { mergeListings } from '@rafta/web/server/modules/catalogue/merge';
+import { readSruReply } from '@rafta/web/server/modules/catalogue/sources/sru';
 import type { Inspector } from '../inspector';
 
 const sru: Inspector = {

@@ -1,5 +1,5 @@
-import { publicWeb } from '@rafta/web/server/outbound/publicWeb';
-import type { ServiceFactory } from '@rafta/web/server/services/index';
+import { publicWeb } from '@rafta/web/server/platform/outbound/publicWeb';
+import type { ServiceFactory } from '@rafta/web/server/platform/services/index';
 
 /** Admits the local shop. Only a server launched for a person reaches the public web as well. */
 export const catalogueServices: ServiceFactory = ({ RAFTA_LOCAL_SHOP, RAFTA_REACH_WEB }) => ({

@@ -1,4 +1,4 @@
-import type { ServiceFactory } from '@rafta/web/server/services/index';
+import type { ServiceFactory } from '@rafta/web/server/platform/services/index';
 import { movedClock } from './clock';
 import { catalogueServices } from './catalogue';
 import { librarianServices } from './librarian';

@@ -1,6 +1,9 @@
 import adapters from '@rafta/adapters/services';
-import type { ServiceFactory } from '@rafta/web/server/services/index';
-import type { PurchaseVerifier, VerifiedPurchase } from '@rafta/web/server/services/librarian';
+import type { ServiceFactory } from '@rafta/web/server/platform/services/index';
+import type {
+  PurchaseVerifier,
+  VerifiedPurchase,
+} from '@rafta/web/server/platform/services/librarian';
 
 const localVerifier = (storeUrl: string): PurchaseVerifier => ({
   async verify(receipt, signal) {

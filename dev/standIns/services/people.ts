@@ -1,4 +1,4 @@
-import type { ServiceFactory } from '@rafta/web/server/services/index';
+import type { ServiceFactory } from '@rafta/web/server/platform/services/index';
 
 export const peopleServices: ServiceFactory = ({ RAFTA_PUSH_URL: url = '' }) => ({
   pushSender: {

@@ -111,13 +111,13 @@ describe('keys and types', () => {
 
   test('Settings asks about the channel that the goal is posted to', () => {
     expect(found(read(`${KOTLIN}/widgets/GoalNotification.kt`), /CHANNEL = "(.*)"/g)).toEqual(
-      found(read('src/features/widgets/lockScreenGoal.ts'), /CHANNEL = '(.*)'/g),
+      found(read('src/features/reading/widgets/lockScreenGoal.ts'), /CHANNEL = '(.*)'/g),
     );
   });
 });
 
 test('every link from outside the app leads to a screen', () => {
-  const links = [...SOURCES, ...filesOf('src/features/widgets/*')].flatMap((file) =>
+  const links = [...SOURCES, ...filesOf('src/features/reading/widgets/*')].flatMap((file) =>
     found(read(file), /["'`](rafta:\/\/[^"'`]+)/g),
   );
   expect(links).toContain('rafta://timer');

@@ -17,7 +17,7 @@ interface BrowserBuild {
 export const browserBuild = ({ entry, outDir }: BrowserBuild): UserConfig => ({
   root,
   cacheDir: join(cacheDir, 'vite'),
-  resolve: { alias: { '/entry': entry } },
+  resolve: { alias: { '/entry': entry, '@': join(root, '../src') } },
   plugins: [reactNativeWeb(join(cacheDir, 'babel')), react(), engines(), serviceWorker()],
   build: {
     outDir,

@@ -9,7 +9,7 @@ import {
 } from '@rafta/types';
 import axios, { HttpStatusCode } from 'axios';
 import { version } from '../../package.json';
-import { serverAddress } from '../device/serverAddress';
+import { serverAddress } from '@/device/serverAddress';
 
 const TIMEOUT_MS = 20_000;
 

@@ -2,8 +2,8 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import dayjs from 'dayjs';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform, Pressable } from 'react-native';
-import { useLanguage } from '../i18n';
-import { useTheme } from '../theme';
+import { useLanguage } from '@/i18n';
+import { useTheme } from '@/theme';
 import type { MomentInputProps } from './momentInputProps';
 
 /** The system's picker: a dialog on Android, and a wheel under the field on iOS. */

@@ -8,11 +8,11 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Suspense, useMemo, type ReactElement } from 'react';
 import { enableScreens } from 'react-native-screens';
-import { Arrival } from '../components/Arrival';
-import { useFreshHistory } from '../device/freshHistory';
-import { LoadingScreen } from '../screens/LoadingScreen';
-import { useSession } from '../state/session';
-import { useTheme } from '../theme';
+import { Arrival } from '@/components/layout/Arrival';
+import { useFreshHistory } from '@/device/freshHistory';
+import { LoadingScreen } from '@/screens/shell/LoadingScreen';
+import { useSession } from '@/state/session';
+import { useTheme } from '@/theme';
 import { SideTabs } from './SideTabs';
 import { stageOf } from './stages';
 import { BackgroundWork } from './BackgroundWork';

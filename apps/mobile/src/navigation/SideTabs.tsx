@@ -1,10 +1,10 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Mark } from '../components/Mark';
-import { Wordmark } from '../components/Wordmark';
-import type { TabName } from '../routes/tabs';
-import { makeStyles, useLayout } from '../theme';
+import { Mark } from '@/components/text/Mark';
+import { Wordmark } from '@/components/text/Wordmark';
+import type { TabName } from '@/routes/tabs';
+import { makeStyles, useLayout } from '@/theme';
 import { TabButton } from './TabButton';
 import { TABS } from './tabs';
 

@@ -1,8 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { TimerBar } from '../features/timer/TimerBar';
-import { makeStyles, useLayout } from '../theme';
+import { TimerBar } from '@/features/reading/timer/TimerBar';
+import { makeStyles, useLayout } from '@/theme';
 import { TabButton } from './TabButton';
 import { TABS } from './tabs';
 

@@ -1,10 +1,10 @@
 import { TIGHT_TEXT_SCALE, type SizeClass } from '@rafta/tokens';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon } from '../components/Icon';
-import { Tappable } from '../components/Tappable';
-import { Text } from '../components/Text';
-import { makeStyles, useTheme } from '../theme';
+import { Icon } from '@/components/text/Icon';
+import { Tappable } from '@/components/controls/Tappable';
+import { Text } from '@/components/text/Text';
+import { makeStyles, useTheme } from '@/theme';
 import type { Tab } from './tabs';
 
 interface Props {

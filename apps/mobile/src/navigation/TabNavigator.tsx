@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { Arrival } from '../components/Arrival';
-import type { TabRoutes } from '../routes/tabs';
+import { Arrival } from '@/components/layout/Arrival';
+import type { TabRoutes } from '@/routes/tabs';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
 

@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
-import type { Routes, ScreenProps } from '../routes';
-import type { TabName } from '../routes/tabs';
+import type { Routes, ScreenProps } from '@/routes';
+import type { TabName } from '@/routes/tabs';
 
 export interface ScreenSettings {
   /** Follows `rafta://` or the site's address: `rooms/:roomId`. Other parameters go in the query. */

@@ -1,7 +1,7 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import type { ComponentType } from 'react';
-import type { Routes } from '../routes';
-import type { Session } from '../state/session';
+import type { Routes } from '@/routes';
+import type { Session } from '@/state/session';
 import { readerScreens } from './areas';
 import { signInScreens, signUpScreens } from './areas/signIn';
 import type { ScreenSettings, ScreenTable } from './screenTable';

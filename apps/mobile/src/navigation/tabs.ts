@@ -5,12 +5,12 @@ import LibraryBig from 'lucide-react-native/icons/library-big';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Users from 'lucide-react-native/icons/users';
 import type { ComponentType } from 'react';
-import type { TabName } from '../routes/tabs';
-import { CommunityScreen } from '../screens/CommunityScreen';
-import { LibrarianScreen } from '../screens/LibrarianScreen';
-import { LibraryScreen } from '../screens/LibraryScreen';
-import { MeScreen } from '../screens/MeScreen';
-import { ReadingScreen } from '../screens/ReadingScreen';
+import type { TabName } from '@/routes/tabs';
+import { CommunityScreen } from '@/screens/people/CommunityScreen';
+import { LibrarianScreen } from '@/screens/librarian/LibrarianScreen';
+import { LibraryScreen } from '@/screens/library/LibraryScreen';
+import { MeScreen } from '@/screens/account/MeScreen';
+import { ReadingScreen } from '@/screens/reading/ReadingScreen';
 
 export interface Tab {
   name: TabName;

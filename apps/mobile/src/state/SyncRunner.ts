@@ -1,6 +1,6 @@
 import type { RefusalCode } from '@rafta/types';
 import { pullRecords, pushChanges } from '@rafta/types/endpoints/sync';
-import { ApiError, call } from '../api/client';
+import { ApiError, call } from '@/api/client';
 import { currentEntitlement } from './plan';
 import { exchange } from './replica/exchange';
 import type { Replica } from './replica/Replica';

@@ -1,7 +1,7 @@
 import type { Entity, Row } from '@rafta/types';
-import { ApiError } from '../api/client';
-import { onForeground } from '../device/foreground';
-import { onReconnect } from '../device/network';
+import { ApiError } from '@/api/client';
+import { onForeground } from '@/device/foreground';
+import { onReconnect } from '@/device/network';
 import { currentLibrary, onRowUpdates } from './records';
 
 const FIRST_WAIT_MS = 2000;

@@ -1,6 +1,6 @@
 import { createAsyncStorage, type AsyncStorage } from '@react-native-async-storage/async-storage';
-import { eraseKeptFiles } from '../device/keptFiles';
-import { lockStore } from '../device/storeLock';
+import { eraseKeptFiles } from '@/device/keptFiles';
+import { lockStore } from '@/device/storeLock';
 import { activeReplica, announce, setActiveReplica } from './activeReplica';
 import { watchEntitlement } from './plan';
 import { Replica } from './replica/Replica';

@@ -3,7 +3,7 @@ import type { Library } from '@rafta/logic/sync';
 import { LIMITS } from '@rafta/types';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
-import { onForeground } from '../device/foreground';
+import { onForeground } from '@/device/foreground';
 import { currentLibrary, useCount, useLibraryValue } from './records';
 import { useSession } from './session';
 

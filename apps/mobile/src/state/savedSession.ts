@@ -1,6 +1,6 @@
 import type { User } from '@rafta/types';
 import { limitAsync } from 'es-toolkit';
-import { readSecret, writeSecret } from '../device/keychain';
+import { readSecret, writeSecret } from '@/device/keychain';
 
 export interface SignedIn {
   token: string;

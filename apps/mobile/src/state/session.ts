@@ -2,7 +2,7 @@ import type { User } from '@rafta/types';
 import { getMe } from '@rafta/types/endpoints/account';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
-import { call } from '../api/client';
+import { call } from '@/api/client';
 import { updateSavedUser } from './savedSession';
 
 export interface Session {

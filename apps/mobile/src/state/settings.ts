@@ -1,7 +1,7 @@
 import type { AccentName, SchemeName } from '@rafta/tokens';
 import type { AppLanguage } from '@rafta/types';
-import { deviceLanguage } from '../device/locale';
-import { i18n } from '../i18n';
+import { deviceLanguage } from '@/device/locale';
+import { i18n } from '@/i18n';
 import { deviceStore } from './deviceStore';
 
 interface Settings {

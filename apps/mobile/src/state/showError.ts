@@ -1,4 +1,4 @@
-import { errorMessage } from '../i18n/errors';
+import { errorMessage } from '@/i18n/errors';
 import { showToast } from './toasts';
 
 export const showError = (error: unknown): void =>

@@ -1,8 +1,8 @@
 import type { ReplyOf } from '@rafta/types';
 import { deleteMe, signOut as revokeToken } from '@rafta/types/endpoints/account';
-import { call, setCredentials } from '../api/client';
-import { queryClient } from '../api/queries';
-import { errorCode } from '../i18n/errors';
+import { call, setCredentials } from '@/api/client';
+import { queryClient } from '@/api/queries';
+import { errorCode } from '@/i18n/errors';
 import { closeAccount, eraseAccount, openAccount } from './openAccount';
 import {
   readSavedSession,

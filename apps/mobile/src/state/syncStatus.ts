@@ -1,8 +1,8 @@
 import { REFUSAL_CODES } from '@rafta/types';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
-import { onForeground } from '../device/foreground';
-import { onReconnect } from '../device/network';
+import { onForeground } from '@/device/foreground';
+import { onReconnect } from '@/device/network';
 import { activeReplica, onReplicaChange } from './activeReplica';
 import type { Replica } from './replica/Replica';
 import type { RefusedChange, WriteQueue } from './replica/WriteQueue';

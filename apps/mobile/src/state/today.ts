@@ -1,8 +1,8 @@
 import { instantAt, todayAt, type Today } from '@rafta/logic/reading';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
-import { onForeground } from '../device/foreground';
-import { deviceTimeZone } from '../device/locale';
+import { onForeground } from '@/device/foreground';
+import { deviceTimeZone } from '@/device/locale';
 
 const readClock = (): Today => todayAt(Date.now(), deviceTimeZone());
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import '../../src/i18n';
+import '@/i18n';
 
 const metrics = {
   frame: { x: 0, y: 0, width: 390, height: 844 },

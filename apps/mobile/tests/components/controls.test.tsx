@@ -1,11 +1,11 @@
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Field } from '../../src/components/Field';
-import { Meta } from '../../src/components/Meta';
-import { ProgressBar } from '../../src/components/ProgressBar';
-import { Stars } from '../../src/components/Stars';
-import { Stepper } from '../../src/components/Stepper';
-import { i18n } from '../../src/i18n';
+import { Field } from '@/components/forms/Field';
+import { Meta } from '@/components/text/Meta';
+import { ProgressBar } from '@/components/display/ProgressBar';
+import { Stars } from '@/components/controls/Stars';
+import { Stepper } from '@/components/controls/Stepper';
+import { i18n } from '@/i18n';
 
 jest.setTimeout(60_000);
 

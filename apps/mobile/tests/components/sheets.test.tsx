@@ -1,11 +1,11 @@
 import 'react-native-gesture-handler/jestSetup';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
-import { ConfirmSheet } from '../../src/components/ConfirmSheet';
-import { PromptSheet } from '../../src/components/PromptSheet';
-import { Sheet } from '../../src/components/Sheet';
-import { Toasts } from '../../src/components/Toasts';
-import { showToast } from '../../src/state/toasts';
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
+import { PromptSheet } from '@/components/sheets/PromptSheet';
+import { Sheet } from '@/components/sheets/Sheet';
+import { Toasts } from '@/components/feedback/Toasts';
+import { showToast } from '@/state/toasts';
 import { Phone } from './Phone';
 
 jest.useFakeTimers();

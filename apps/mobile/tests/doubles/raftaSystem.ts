@@ -1,6 +1,6 @@
 import { Buffer } from 'node:buffer';
 import { activityState, widgetSnapshot } from '@rafta/logic/widgets';
-import type { Spec } from '../../src/device/specs/NativeRaftaSystem';
+import type { Spec } from '@/device/specs/NativeRaftaSystem';
 
 const ACTIVITY_BYTES = 4096;
 

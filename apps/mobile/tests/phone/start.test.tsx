@@ -27,13 +27,13 @@ test(`the shipped entry starts on ${Platform.OS} with only what Hermes has`, asy
   expect(NativeModules.RNBootSplash.hide).toHaveBeenCalled();
   expect(screen.getByRole('button', { name: /e-mail/i })).toBeOnTheScreen();
 
-  await act(() => require('../../src/state/signIn').beginSession(sessionOf('deniz')));
+  await act(() => require('@/state/signIn').beginSession(sessionOf('deniz')));
   await settle();
   expect(screen.getByText('WAITING FOR YOUR BOOKS')).toBeOnTheScreen();
 
   const entityId = require('@rafta/logic/ids').newId();
   const set = { title: 'İnce Memed', status: 'reading' };
-  await act(() => require('../../src/state/save').save(() => [{ entity: 'book', entityId, set }]));
+  await act(() => require('@/state/save').save(() => [{ entity: 'book', entityId, set }]));
   await settle();
   expect(screen.getByText('1 BOOK · 0 ROOMS')).toBeOnTheScreen();
   expect(system.snapshot.book.headline).toBe('İnce Memed');

@@ -48,7 +48,7 @@ async function launch(time, wait = settle) {
   jest.setSystemTime(at(time));
   const modules = ['signIn', 'save', 'settings', 'timer'];
   app = Object.assign({}, ...modules.map((name) => require(`../../src/state/${name}`)));
-  require('../../src/features/widgets/connectWidgets').connectWidgets();
+  require('@/features/reading/widgets/connectWidgets').connectWidgets();
   await app.resumeSession();
   await wait();
 }
@@ -176,7 +176,7 @@ test('shares wait, in order, through signing out and a killed app until each is 
   for (const share of shares) system.shares.set(share.id, share);
   await app.signOut();
   await launch('08T09:00');
-  const { readShares, removeShare } = require('../../src/device/shareInbox');
+  const { readShares, removeShare } = require('@/device/shareInbox');
   expect(await readShares()).toEqual(shares);
   await removeShare(shares[0].id);
   expect(await readShares()).toEqual([shares[1]]);

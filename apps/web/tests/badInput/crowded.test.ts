@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@rafta/types';
 import { pushChanges } from '@rafta/types/endpoints/sync';
 import { expect, it } from 'vitest';
-import { parseXml } from '../../src/server/catalogue/xml';
-import { refuseCrowdedJson } from '../../src/server/http/jsonBounds';
-import { parsePage } from '../../src/server/shops/parsePage';
+import { parseXml } from '../../src/server/modules/catalogue/xml';
+import { refuseCrowdedJson } from '../../src/server/platform/http/jsonBounds';
+import { parsePage } from '../../src/server/modules/shops/parsePage';
 import { newReader, record } from '../people/cast';
 import { serverForTest } from '../support/useServer';
 

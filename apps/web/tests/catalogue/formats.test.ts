@@ -3,10 +3,10 @@ import { escape } from 'es-toolkit';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { marcFromLines, sruReply } from '../../../../dev/catalogue/formats';
-import { editionOf } from '../../src/server/catalogue/listing';
-import { mergeListings } from '../../src/server/catalogue/merge';
-import { readFeed } from '../../src/server/catalogue/sources/opds';
-import { readSruReply } from '../../src/server/catalogue/sources/sru';
+import { editionOf } from '../../src/server/modules/catalogue/listing';
+import { mergeListings } from '../../src/server/modules/catalogue/merge';
+import { readFeed } from '../../src/server/modules/catalogue/sources/opds';
+import { readSruReply } from '../../src/server/modules/catalogue/sources/sru';
 
 const read = (...records) => readSruReply({ bytes: Buffer.from(sruReply(records)) });
 const book = (...lines) => read(marcFromLines([...lines, '245 10 $aHuzur']))[0];

@@ -2,7 +2,7 @@ import { coverIdOf, keepCover } from '@rafta/types/endpoints/media';
 import { readShopPage } from '@rafta/types/endpoints/wishes';
 import { expect, it } from 'vitest';
 import { LOOPBACK } from '../../../../dev/paths';
-import { publicWeb } from '../../src/server/outbound/publicWeb';
+import { publicWeb } from '../../src/server/platform/outbound/publicWeb';
 import { opds, readerWith, site } from './support';
 
 // These are only ever judged as text. Every connection in this file is to its own listeners.

@@ -12,10 +12,10 @@ import sharp from 'sharp';
 import { expect, it } from 'vitest';
 import { opdsFeed } from '../../../../dev/catalogue/formats';
 import { pushEdits } from '../../../../dev/harness/pushEdits';
-import { shelfPhotos } from '../../src/server/db/tables/media';
-import { forgetUnusedCovers } from '../../src/server/media/forgetUnusedCovers';
-import { forgetShelfPhotos } from '../../src/server/media/shelfPhotos';
-import { DAY, MINUTE } from '../../src/server/services/clock';
+import { shelfPhotos } from '../../src/server/platform/db/tables/media';
+import { forgetUnusedCovers } from '../../src/server/modules/media/forgetUnusedCovers';
+import { forgetShelfPhotos } from '../../src/server/modules/media/shelfPhotos';
+import { DAY, MINUTE } from '../../src/server/platform/services/clock';
 import { newEmail } from '../support/useServer';
 import { opds, readerWith, site } from './support';
 

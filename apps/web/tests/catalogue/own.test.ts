@@ -4,8 +4,8 @@ import { join } from 'node:path';
 import { expect, it } from 'vitest';
 import { marcOf } from '../../../../dev/catalogue/formats';
 import { pushEdits } from '../../../../dev/harness/pushEdits';
-import { loadCatalogue } from '../../src/server/catalogue/load/loadCatalogue';
-import { learnEditions } from '../../src/server/catalogue/own/learnEditions';
+import { loadCatalogue } from '../../src/server/modules/catalogue/load/loadCatalogue';
+import { learnEditions } from '../../src/server/modules/catalogue/own/learnEditions';
 import { newEmail } from '../support/useServer';
 import { readerWith } from './support';
 

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { replyText } from '../../src/server/outbound/replyText';
-import { readProduct } from '../../src/server/shops/readProduct';
+import { replyText } from '../../src/server/platform/outbound/replyText';
+import { readProduct } from '../../src/server/modules/shops/readProduct';
 
 const ld = (json) =>
   `<script type="application/ld+json">${typeof json === 'string' ? json : JSON.stringify(json)}</script>`;

@@ -2,7 +2,7 @@ import { gzipSync } from 'node:zlib';
 import { LIMITS } from '@rafta/types';
 import { describe, expect, it } from 'vitest';
 import { marcOf, opdsFeed, sruReply } from '../../../../dev/catalogue/formats';
-import { readSettings } from '../../src/server/settings';
+import { readSettings } from '../../src/server/platform/settings';
 import { opds, readerWith, site, sru } from './support';
 
 const ENGLISH = {

@@ -1,6 +1,6 @@
 import { askLibrarian, getLibrarian } from '@rafta/types/endpoints/librarian';
 import { expect, it } from 'vitest';
-import { createLog } from '../../src/server/log';
+import { createLog } from '../../src/server/platform/log';
 import { newEmail, serverForFile, serverForTest } from '../support/useServer';
 import {
   eventually,

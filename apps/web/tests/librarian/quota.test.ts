@@ -2,8 +2,8 @@ import { updateMe } from '@rafta/types/endpoints/account';
 import { getLibrarian } from '@rafta/types/endpoints/librarian';
 import { expect, it } from 'vitest';
 import { callerFor } from '../../../../dev/harness/call';
-import { forgetOldUses } from '../../src/server/librarian/forgetOldUses';
-import { DAY, MINUTE } from '../../src/server/services/clock';
+import { forgetOldUses } from '../../src/server/modules/librarian/forgetOldUses';
+import { DAY, MINUTE } from '../../src/server/platform/services/clock';
 import { newEmail, serverForFile, serverForTest, tally } from '../support/useServer';
 import { remainingFor, summarize, untilWaiting, usesOf } from './support';
 

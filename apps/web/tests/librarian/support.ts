@@ -1,7 +1,7 @@
 import { askLibrarian, getLibrarian } from '@rafta/types/endpoints/librarian';
 import { eq } from 'drizzle-orm';
 import { expect } from 'vitest';
-import { aiUsage } from '../../src/server/db/tables/librarian';
+import { aiUsage } from '../../src/server/platform/db/tables/librarian';
 
 export const HUZUR = { title: 'Huzur', authors: ['Ahmet Hamdi Tanpınar'], page: 80 };
 export const SUMMARY = { kind: 'summary', consent: true, book: HUZUR };

@@ -8,7 +8,7 @@ import { mapValues, sortBy } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 import { SimulatedDevice } from '../../../../dev/harness/simulatedDevice';
 import { restoringOf } from '../../../../packages/logic/tests/importing/archives';
-import { findEditions } from '../../src/server/catalogue/own/findEditions';
+import { findEditions } from '../../src/server/modules/catalogue/own/findEditions';
 import { factsInDatabase } from '../support/schemaFacts';
 import { newEmail, onPostgres, serverForTest } from '../support/useServer';
 import { contentsOf, rafta, scratchFolder } from './support';

@@ -4,10 +4,10 @@ import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { onTestFinished } from 'vitest';
 import { fromRoot } from '../../../../dev/paths';
-import { tablesOf } from '../../src/server/backup/tables';
-import { runCommand } from '../../src/server/commands';
-import { reasonFor } from '../../src/server/commands/command';
-import { MIGRATIONS } from '../../src/server/db/migrations';
+import { tablesOf } from '../../src/server/modules/backup/tables';
+import { runCommand } from '../../src/server/host/commands';
+import { reasonFor } from '../../src/server/host/commands/command';
+import { MIGRATIONS } from '../../src/server/platform/db/migrations';
 
 /** Runs `rafta ARGS` with a server's settings. */
 export async function rafta({ environment }, ...args: string[]) {

@@ -3,7 +3,7 @@ import { updateMe } from '@rafta/types/endpoints/account';
 import { share } from '@rafta/types/endpoints/circles';
 import { block, follow } from '@rafta/types/endpoints/community';
 import { callerFor } from '../../../../dev/harness/call';
-import { suspensions } from '../../src/server/db/tables/moderation';
+import { suspensions } from '../../src/server/platform/db/tables/moderation';
 import { about, circleOf, loanTo, newModerator, newReader, record } from './cast';
 
 /** Every text of the subject's that is theirs alone holds this. */

@@ -5,9 +5,9 @@ import { pushChanges } from '@rafta/types/endpoints/sync';
 import { gt } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { countFigures } from '../../src/server/community/figures/catchUp';
-import { countedRecords, figures, readerCounts } from '../../src/server/db/tables/figures';
-import { libraries } from '../../src/server/db/tables/sync';
+import { countFigures } from '../../src/server/modules/community/figures/catchUp';
+import { countedRecords, figures, readerCounts } from '../../src/server/platform/db/tables/figures';
+import { libraries } from '../../src/server/platform/db/tables/sync';
 import { serverForTest } from '../support/useServer';
 import { about, edit, newModerator, newReader, newReaders, record, removal } from './cast';
 

@@ -2,7 +2,7 @@ import { signOut, updateMe } from '@rafta/types/endpoints/account';
 import * as community from '@rafta/types/endpoints/community';
 import { listNotices, markNoticesSeen, registerPush } from '@rafta/types/endpoints/notices';
 import { expect, it } from 'vitest';
-import { pushDevices } from '../../src/server/db/tables/community';
+import { pushDevices } from '../../src/server/platform/db/tables/community';
 import { serverForFile, serverForTest } from '../support/useServer';
 import { about, codeOf, newReader, newReaders } from './cast';
 

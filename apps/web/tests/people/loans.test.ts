@@ -3,7 +3,7 @@ import { block } from '@rafta/types/endpoints/community';
 import { answerLoan, listBorrowed, listCircleLoans } from '@rafta/types/endpoints/loans';
 import { listNotices, registerPush } from '@rafta/types/endpoints/notices';
 import { expect, it } from 'vitest';
-import { DAY } from '../../src/server/services/clock';
+import { DAY } from '../../src/server/platform/services/clock';
 import { serverForFile } from '../support/useServer';
 import { about, circleOf, codeOf, edit, loanTo, newReaders, record, removal } from './cast';
 

@@ -5,8 +5,8 @@ import { sql } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { INDEX_ALL_NICKNAMES } from '../../src/server/db/migrations/community';
-import { nicknameEndings } from '../../src/server/db/tables/community';
+import { INDEX_ALL_NICKNAMES } from '../../src/server/platform/db/migrations/community';
+import { nicknameEndings } from '../../src/server/platform/db/tables/community';
 import { serverForTest } from '../support/useServer';
 import { newModerator, newReader } from './cast';
 

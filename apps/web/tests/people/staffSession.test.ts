@@ -2,8 +2,8 @@ import { requestCode } from '@rafta/types/endpoints/account';
 import { STAFF_HEADER } from '@rafta/types/endpoints/moderation';
 import { listNotices } from '@rafta/types/endpoints/notices';
 import { expect, it } from 'vitest';
-import { setStaffRole } from '../../src/server/moderation/staffRole';
-import { HOUR } from '../../src/server/services/clock';
+import { setStaffRole } from '../../src/server/modules/moderation/staffRole';
+import { HOUR } from '../../src/server/platform/services/clock';
 import { newEmail, serverForFile } from '../support/useServer';
 import { newReader } from './cast';
 

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import type { Database } from '../../src/server/db/database';
+import type { Database } from '../../src/server/platform/db/database';
 
 // Virtual and shadow tables belong to full-text search, which no table file can declare.
 const SQLITE_TABLES = `(select name from pragma_table_list

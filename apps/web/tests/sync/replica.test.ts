@@ -3,8 +3,8 @@ import { REFUSAL_CODES } from '@rafta/types';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { generateLibrary } from '../../../../dev/demo/generateLibrary';
 import { startServer } from '../../../../dev/harness/startServer';
-import { appliedChanges, libraries, records } from '../../src/server/db/tables/sync';
-import { renewEpoch } from '../../src/server/sync/cursor';
+import { appliedChanges, libraries, records } from '../../src/server/platform/db/tables/sync';
+import { renewEpoch } from '../../src/server/modules/sync/cursor';
 import { SimulatedDevice } from '../../../../dev/harness/simulatedDevice';
 
 let server, phone, tablet, newDevice;

@@ -3,11 +3,11 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '../../components/Avatar';
-import { Card } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
-import { Text } from '../../components/Text';
-import { useSession } from '../../state/session';
+import { Avatar } from '@/components/display/Avatar';
+import { Card } from '@/components/layout/Card';
+import { IconButton } from '@/components/controls/IconButton';
+import { Text } from '@/components/text/Text';
+import { useSession } from '@/state/session';
 import { NicknameSheet } from './NicknameSheet';
 
 export function AccountCard(): ReactElement | null {

@@ -1,9 +1,9 @@
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Divider } from '../../components/Divider';
-import { SettingsItem } from '../../components/SettingsItem';
-import { useNavigation } from '../../routes';
+import { Divider } from '@/components/layout/Divider';
+import { SettingsItem } from '@/components/lists/SettingsItem';
+import { useNavigation } from '@/routes';
 import { OtherDevicesItem } from './OtherDevicesItem';
 
 export function AccountItems(): ReactElement {

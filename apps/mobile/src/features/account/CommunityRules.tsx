@@ -5,8 +5,8 @@ import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SettingsGroup } from '../../components/SettingsGroup';
-import { SettingsItem } from '../../components/SettingsItem';
+import { SettingsGroup } from '@/components/lists/SettingsGroup';
+import { SettingsItem } from '@/components/lists/SettingsItem';
 
 const RULES = [
   ['respect', HeartHandshake],

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { Notice } from '../../components/Notice';
-import type { SheetProps } from '../../components/Sheet';
-import { errorMessage } from '../../i18n/errors';
-import { deleteAccount } from '../../state/signIn';
-import { showToast } from '../../state/toasts';
-import { LibraryFigures } from '../exporting/LibraryFigures';
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
+import { Notice } from '@/components/feedback/Notice';
+import type { SheetProps } from '@/components/sheets/Sheet';
+import { errorMessage } from '@/i18n/errors';
+import { deleteAccount } from '@/state/signIn';
+import { showToast } from '@/state/toasts';
+import { LibraryFigures } from '@/features/transfer/exporting/LibraryFigures';
 
 export function DeleteAccountSheet(sheet: Pick<SheetProps, 'visible' | 'onClose'>): ReactElement {
   const { t } = useTranslation('account', { keyPrefix: 'deletion' });

@@ -2,8 +2,8 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Divider } from '../../components/Divider';
-import { SettingsItem } from '../../components/SettingsItem';
+import { Divider } from '@/components/layout/Divider';
+import { SettingsItem } from '@/components/lists/SettingsItem';
 import { openLegalPage } from './legalPages';
 
 export function LegalItems(): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
+import { Button } from '@/components/controls/Button';
 import { LEGAL_PAGES, openLegalPage } from './legalPages';
 
 export function LegalLinks(): ReactElement {

@@ -2,11 +2,11 @@ import { signOutOthers } from '@rafta/types/endpoints/account';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { call } from '../../api/client';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { SettingsItem } from '../../components/SettingsItem';
-import { showError } from '../../state/showError';
-import { showToast } from '../../state/toasts';
+import { call } from '@/api/client';
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
+import { SettingsItem } from '@/components/lists/SettingsItem';
+import { showError } from '@/state/showError';
+import { showToast } from '@/state/toasts';
 
 export function OtherDevicesItem(): ReactElement {
   const { t } = useTranslation('account', { keyPrefix: 'others' });

@@ -1,12 +1,12 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { Notice } from '../../components/Notice';
-import { SettingsItem } from '../../components/SettingsItem';
-import { showError } from '../../state/showError';
-import { signOut } from '../../state/signIn';
-import { useSyncStatus } from '../../state/syncStatus';
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
+import { Notice } from '@/components/feedback/Notice';
+import { SettingsItem } from '@/components/lists/SettingsItem';
+import { showError } from '@/state/showError';
+import { signOut } from '@/state/signIn';
+import { useSyncStatus } from '@/state/syncStatus';
 
 export function SignOutItem(): ReactElement {
   const { t } = useTranslation('account', { keyPrefix: 'signOut' });

@@ -1,7 +1,7 @@
 import { Linking } from 'react-native';
-import { serverAddress } from '../../device/serverAddress';
-import { currentLanguage } from '../../i18n';
-import { showError } from '../../state/showError';
+import { serverAddress } from '@/device/serverAddress';
+import { currentLanguage } from '@/i18n';
+import { showError } from '@/state/showError';
 
 export const LEGAL_PAGES = ['privacy', 'terms'] as const;
 

@@ -1,8 +1,8 @@
 import { NICKNAME_LENGTH, nicknameSchema } from '@rafta/types';
 import { updateMe } from '@rafta/types/endpoints/account';
-import { call } from '../../api/client';
-import { i18n } from '../../i18n';
-import { setUser } from '../../state/session';
+import { call } from '@/api/client';
+import { i18n } from '@/i18n';
+import { setUser } from '@/state/session';
 
 /** What is wrong with a typed nickname, in the reader's words. */
 export function nicknameProblem(typed: string): string | undefined {

@@ -1,7 +1,7 @@
 import { updateMe } from '@rafta/types/endpoints/account';
-import { call } from '../../api/client';
-import { deviceTimeZone } from '../../device/locale';
-import { setUser, useSession } from '../../state/session';
+import { call } from '@/api/client';
+import { deviceTimeZone } from '@/device/locale';
+import { setUser, useSession } from '@/state/session';
 
 /** The librarian's days and months follow the account's zone, which follows the reader. */
 export async function reportTimeZone(): Promise<void> {

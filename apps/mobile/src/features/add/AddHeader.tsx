@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Segmented } from '../../components/Segmented';
-import { TopBar } from '../../components/TopBar';
-import { useColumn } from '../../components/useColumn';
-import { useNavigation } from '../../routes';
-import { ADD_TABS } from '../../routes/books';
-import { useLayout, useTheme } from '../../theme';
+import { Segmented } from '@/components/controls/Segmented';
+import { TopBar } from '@/components/layout/TopBar';
+import { useColumn } from '@/components/layout/useColumn';
+import { useNavigation } from '@/routes';
+import { ADD_TABS } from '@/routes/books';
+import { useLayout, useTheme } from '@/theme';
 import type { Adding } from './useAdding';
 
 export function AddHeader({ adding }: { adding: Adding }): ReactElement {

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { DestinationRow } from './DestinationRow';
+import { DestinationRow } from '@/entities/shelf/DestinationRow';
 import { NoRoomNotice } from './NoRoomNotice';
 import type { Adding } from './useAdding';
 

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
-import { whileMounted } from '../../state/errands';
-import { useIsLocked } from '../../state/plan';
-import { useLoaded } from '../../state/records';
-import { useMyId } from '../../state/session';
-import { sendCovers } from '../covers/sendCovers';
-import { forgetWaitingCovers, loadWaitingCovers } from '../covers/waitingCovers';
-import { lookUpScans } from '../scan/lookUpScans';
-import { receiveWishes } from '../wishes/receiveWishes';
+import { whileMounted } from '@/state/errands';
+import { useIsLocked } from '@/state/plan';
+import { useLoaded } from '@/state/records';
+import { useMyId } from '@/state/session';
+import { sendCovers } from '@/entities/cover/sendCovers';
+import { forgetWaitingCovers, loadWaitingCovers } from '@/entities/cover/waitingCovers';
+import { lookUpScans } from './scan/lookUpScans';
+import { receiveWishes } from './wishes/receiveWishes';
 
 /** Finishes the scans, covers and shares that wait for the server. */
 export function CatalogueWork(): null {

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useTheme } from '../../theme';
+import { useTheme } from '@/theme';
 
 /** The controls and notices above a tab's rows. */
 export function ListHead({ children }: { children: ReactNode }): ReactElement {

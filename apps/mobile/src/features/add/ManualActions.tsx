@@ -2,11 +2,11 @@ import { bookFormValues } from '@rafta/logic/books';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { useBusy } from '../../components/useBusy';
-import { useNavigation } from '../../routes';
-import { makeStyles } from '../../theme';
-import { saveCover } from '../covers/saveCover';
+import { Button } from '@/components/controls/Button';
+import { useBusy } from '@/components/controls/useBusy';
+import { useNavigation } from '@/routes';
+import { makeStyles } from '@/theme';
+import { saveCover } from '@/entities/cover/saveCover';
 import { saveNewBook } from './saveNewBook';
 import type { Adding } from './useAdding';
 

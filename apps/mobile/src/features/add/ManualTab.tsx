@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/Notice';
-import { BookFields } from '../books/form/BookFields';
-import { CoverField } from '../covers/CoverField';
+import { Notice } from '@/components/feedback/Notice';
+import { BookFields } from '@/entities/book/form/BookFields';
+import { CoverField } from '@/entities/cover/CoverField';
 import { AddTarget } from './AddTarget';
 import type { Adding } from './useAdding';
 

@@ -1,9 +1,9 @@
 import type { Book } from '@rafta/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Action } from '../../components/Button';
-import { Notice } from '../../components/Notice';
-import { useLocationText } from '../library/useLocationText';
+import type { Action } from '@/components/controls/Button';
+import { Notice } from '@/components/feedback/Notice';
+import { useLocationText } from '@/entities/shelf/useLocationText';
 
 interface Props {
   copy: Book;

@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Tappable } from '../../components/Tappable';
-import { Text } from '../../components/Text';
-import { makeStyles, useTheme } from '../../theme';
-import { BookCover } from '../books/BookCover';
+import { Tappable } from '@/components/controls/Tappable';
+import { Text } from '@/components/text/Text';
+import { makeStyles, useTheme } from '@/theme';
+import { BookCover } from '@/entities/book/BookCover';
 
 interface Props {
   book: ComponentProps<typeof BookCover>['book'];

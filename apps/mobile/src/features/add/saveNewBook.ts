@@ -1,10 +1,10 @@
 import { newId } from '@rafta/logic/ids';
 import { addBooks, locateShelf, type NewBook } from '@rafta/logic/shelving';
 import type { Edit } from '@rafta/types';
-import { haptics } from '../../device/haptics';
-import { i18n } from '../../i18n';
-import { save } from '../../state/save';
-import { showToast } from '../../state/toasts';
+import { haptics } from '@/device/haptics';
+import { i18n } from '@/i18n';
+import { save } from '@/state/save';
+import { showToast } from '@/state/toasts';
 
 /** Gives the new book's id, or null if it was not saved. A shelf deleted meanwhile is Unplaced. */
 export async function shelveNewBook(

@@ -1,14 +1,14 @@
 import { bookFormValues } from '@rafta/logic/books';
 import type { NewBook } from '@rafta/logic/shelving';
 import { useState } from 'react';
-import { useNavigation } from '../../routes';
-import { ADD_TABS, type AddTab, type BooksRoutes } from '../../routes/books';
-import { useBookForm, type BookForm } from '../books/form/useBookForm';
-import type { CoverChoice } from '../covers/saveCover';
-import { useDiscardGuard } from '../forms/useDiscardGuard';
-import type { Destination } from './DestinationRow';
+import { useNavigation } from '@/routes';
+import { ADD_TABS, type AddTab, type BooksRoutes } from '@/routes/books';
+import { useBookForm, type BookForm } from '@/entities/book/form/useBookForm';
+import type { CoverChoice } from '@/entities/cover/saveCover';
+import { useDiscardGuard } from '@/components/sheets/useDiscardGuard';
+import type { Destination } from '@/entities/shelf/DestinationRow';
 import { saveNewBook } from './saveNewBook';
-import { useNeedsPro } from './useNeedsPro';
+import { useNeedsPro } from '@/entities/book/useNeedsPro';
 import { useShowPlacement } from './useShowPlacement';
 
 interface Choices {

@@ -1,7 +1,7 @@
 import { locate } from '@rafta/logic/shelving';
-import { useNavigation } from '../../routes';
-import { currentLibrary } from '../../state/records';
-import type { Destination } from './DestinationRow';
+import { useNavigation } from '@/routes';
+import { currentLibrary } from '@/state/records';
+import type { Destination } from '@/entities/shelf/DestinationRow';
 
 /** Leaves the add screen for the new book's spine, or for the question of where it stands. */
 export function useShowPlacement(destination: Destination): (bookId: string) => void {

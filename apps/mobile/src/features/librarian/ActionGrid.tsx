@@ -4,11 +4,11 @@ import { chunk } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card';
-import { IconTile } from '../../components/IconTile';
-import { Section } from '../../components/Section';
-import { Text } from '../../components/Text';
-import { useNavigation } from '../../routes';
+import { Card } from '@/components/layout/Card';
+import { IconTile } from '@/components/text/IconTile';
+import { Section } from '@/components/layout/Section';
+import { Text } from '@/components/text/Text';
+import { useNavigation } from '@/routes';
 import { KINDS } from './kinds';
 
 export function ActionGrid(): ReactElement {

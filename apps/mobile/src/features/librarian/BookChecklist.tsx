@@ -2,12 +2,12 @@ import type { Book } from '@rafta/types';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Meta } from '../../components/Meta';
-import { SearchField } from '../../components/SearchField';
-import { Text } from '../../components/Text';
-import { BookRow } from '../books/BookRow';
-import { useLibrarySearch } from '../books/search/useLibrarySearch';
+import { Button } from '@/components/controls/Button';
+import { Meta } from '@/components/text/Meta';
+import { SearchField } from '@/components/forms/SearchField';
+import { Text } from '@/components/text/Text';
+import { BookRow } from '@/entities/book/BookRow';
+import { useLibrarySearch } from '@/entities/search/useLibrarySearch';
 
 interface Props {
   books: readonly Book[];

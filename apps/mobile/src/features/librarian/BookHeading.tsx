@@ -2,8 +2,8 @@ import { size, space, TIGHT_TEXT_SCALE } from '@rafta/tokens';
 import type { NamedBook } from '@rafta/types/endpoints/librarian';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../components/Text';
-import { BookCover } from '../books/BookCover';
+import { Text } from '@/components/text/Text';
+import { BookCover } from '@/entities/book/BookCover';
 
 interface Props {
   book: NamedBook & { coverUrl?: string | null };

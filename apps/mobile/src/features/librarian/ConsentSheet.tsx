@@ -2,12 +2,12 @@ import { xor } from 'es-toolkit';
 import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Section } from '../../components/Section';
-import { SettingsGroup } from '../../components/SettingsGroup';
-import { SettingsItem } from '../../components/SettingsItem';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
+import { Button } from '@/components/controls/Button';
+import { Section } from '@/components/layout/Section';
+import { SettingsGroup } from '@/components/lists/SettingsGroup';
+import { SettingsItem } from '@/components/lists/SettingsItem';
+import { Sheet } from '@/components/sheets/Sheet';
+import { Text } from '@/components/text/Text';
 import { itemCount, without, type Draft } from './draft';
 import { DraftItems } from './DraftItems';
 

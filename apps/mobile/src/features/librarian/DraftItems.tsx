@@ -1,10 +1,10 @@
 import { compact } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Checkbox } from '../../components/Checkbox';
-import { SettingsGroup } from '../../components/SettingsGroup';
-import { SettingsItem } from '../../components/SettingsItem';
-import { Text } from '../../components/Text';
+import { Checkbox } from '@/components/controls/Checkbox';
+import { SettingsGroup } from '@/components/lists/SettingsGroup';
+import { SettingsItem } from '@/components/lists/SettingsItem';
+import { Text } from '@/components/text/Text';
 import { passageSource } from './ask/passageSource';
 import type { Draft } from './draft';
 import { KINDS } from './kinds';

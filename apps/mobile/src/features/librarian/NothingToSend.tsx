@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
-import { useNavigation } from '../../routes';
-import { useLoaded } from '../../state/records';
-import { BooksSkeleton } from '../books/BooksSkeleton';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { useNavigation } from '@/routes';
+import { useLoaded } from '@/state/records';
+import { BooksSkeleton } from '@/entities/book/BooksSkeleton';
 import { KINDS } from './kinds';
 
 export function NothingToSend({ kind }: { kind: 'recommend' | 'summary' | 'ask' }): ReactElement {

@@ -4,13 +4,13 @@ import Crown from 'lucide-react-native/icons/crown';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { ProgressRing } from '../../components/ProgressRing';
-import { RowText } from '../../components/RowText';
-import { Text } from '../../components/Text';
-import { useNavigation } from '../../routes';
-import { useLayout } from '../../theme';
+import { Button } from '@/components/controls/Button';
+import { Card } from '@/components/layout/Card';
+import { ProgressRing } from '@/components/display/ProgressRing';
+import { RowText } from '@/components/text/RowText';
+import { Text } from '@/components/text/Text';
+import { useNavigation } from '@/routes';
+import { useLayout } from '@/theme';
 import { nextReset, usesLeft } from './quotaText';
 
 export function QuotaCard({ quota }: { quota: Quota }): ReactElement {

@@ -2,9 +2,9 @@ import type { Quota } from '@rafta/types/endpoints/librarian';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/Notice';
-import { useAnnouncement } from '../../components/useAnnouncement';
-import { useNavigation } from '../../routes';
+import { Notice } from '@/components/feedback/Notice';
+import { useAnnouncement } from '@/components/feedback/useAnnouncement';
+import { useNavigation } from '@/routes';
 import { nextReset } from './quotaText';
 
 export function QuotaSpent({ quota }: { quota: Quota }): ReactElement {

@@ -1,9 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
-import { errorMessage } from '../../i18n/errors';
+import { Button } from '@/components/controls/Button';
+import { Notice } from '@/components/feedback/Notice';
+import { Screen } from '@/components/layout/Screen';
+import { errorMessage } from '@/i18n/errors';
 import { ConsentSheet } from './ConsentSheet';
 import type { Draft, DraftOf } from './draft';
 import { QuotaSpent } from './QuotaSpent';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
-import { Divider } from '../../components/Divider';
-import { Meta } from '../../components/Meta';
-import { Text } from '../../components/Text';
+import { Card } from '@/components/layout/Card';
+import { Divider } from '@/components/layout/Divider';
+import { Meta } from '@/components/text/Meta';
+import { Text } from '@/components/text/Text';
 import { BookHeading } from './BookHeading';
 import type { Exchange } from './useConsultation';
 

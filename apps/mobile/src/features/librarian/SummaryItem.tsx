@@ -1,9 +1,9 @@
 import { canSummarize } from '@rafta/logic/librarian';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SettingsItem } from '../../components/SettingsItem';
-import { useNavigation } from '../../routes';
-import type { BookPartProps } from '../books/detail/bookPart';
+import { SettingsItem } from '@/components/lists/SettingsItem';
+import { useNavigation } from '@/routes';
+import type { BookPartProps } from '@/entities/book/bookPart';
 import { KINDS } from './kinds';
 
 export function SummaryItem({ book, locked }: BookPartProps): ReactElement {

@@ -1,8 +1,8 @@
 import type { LibrarianKind } from '@rafta/types/endpoints/librarian';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TopBar } from '../../components/TopBar';
-import { useNavigation } from '../../routes';
+import { TopBar } from '@/components/layout/TopBar';
+import { useNavigation } from '@/routes';
 import { usesLeft } from './quotaText';
 import { useLibrarian } from './useLibrarian';
 

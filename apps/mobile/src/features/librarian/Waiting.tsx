@@ -2,9 +2,9 @@ import type { LibrarianKind } from '@rafta/types/endpoints/librarian';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { EmptyState } from '../../components/EmptyState';
-import { useAnnouncement } from '../../components/useAnnouncement';
-import { useTheme } from '../../theme';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { useAnnouncement } from '@/components/feedback/useAnnouncement';
+import { useTheme } from '@/theme';
 import { KINDS } from './kinds';
 
 export function Waiting({ kind }: { kind: LibrarianKind }): ReactElement {

@@ -1,9 +1,9 @@
 import { LIBRARIAN_LIMITS } from '@rafta/types';
 import { askLibrarian, type LibrarianAnswer } from '@rafta/types/endpoints/librarian';
 import { uploadShelfPhoto } from '@rafta/types/endpoints/media';
-import { call } from '../../api/client';
-import { readBytes } from '../../device/files';
-import { currentLanguage } from '../../i18n';
+import { call } from '@/api/client';
+import { readBytes } from '@/device/files';
+import { currentLanguage } from '@/i18n';
 import type { Draft } from './draft';
 
 /** Longer than the server ever waits, so that no answer is paid for and then missed. */

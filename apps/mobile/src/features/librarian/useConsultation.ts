@@ -1,8 +1,8 @@
 import type { LibrarianAnswer } from '@rafta/types/endpoints/librarian';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { queryClient } from '../../api/queries';
-import { haptics } from '../../device/haptics';
+import { queryClient } from '@/api/queries';
+import { haptics } from '@/device/haptics';
 import type { Draft, DraftOf } from './draft';
 import { sendDraft } from './sendDraft';
 import { refreshLibrarian } from './useLibrarian';

@@ -1,9 +1,9 @@
 import type { ReplyOf } from '@rafta/types';
 import { getLibrarian } from '@rafta/types/endpoints/librarian';
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ApiError } from '../../api/client';
-import { queryClient, useEndpoint } from '../../api/queries';
-import { useScreenInFront } from '../../components/useScreenInFront';
+import type { ApiError } from '@/api/client';
+import { queryClient, useEndpoint } from '@/api/queries';
+import { useScreenInFront } from '@/components/layout/useScreenInFront';
 
 export type LibrarianStatus = ReplyOf<typeof getLibrarian>;
 

@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNavigation } from '../../routes';
-import { useIsLocked } from '../../state/plan';
-import { showToast } from '../../state/toasts';
+import { useNavigation } from '@/routes';
+import { useIsLocked } from '@/state/plan';
+import { showToast } from '@/state/toasts';
 
 /** Gives whether a book may be moved, and tells the reader why if it may not. */
 export function useMayMove(): (bookId: string) => boolean {

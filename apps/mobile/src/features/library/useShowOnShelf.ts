@@ -1,7 +1,7 @@
 import { locate } from '@rafta/logic/shelving';
 import { useCallback } from 'react';
-import { useNavigation } from '../../routes';
-import { currentLibrary } from '../../state/records';
+import { useNavigation } from '@/routes';
+import { currentLibrary } from '@/state/records';
 
 /** Opens a book's bookcase with its spine marked, or Unplaced if it has no shelf. */
 export function useShowOnShelf(): (bookId: string) => void {

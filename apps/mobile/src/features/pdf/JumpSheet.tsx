@@ -2,7 +2,7 @@ import { typedNumber } from '@rafta/logic/books';
 import { inRange } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PromptSheet } from '../../components/PromptSheet';
+import { PromptSheet } from '@/components/sheets/PromptSheet';
 import type { PdfSheetProps } from './pdfParts';
 
 const pageIn = (text: string): number => typedNumber(text) ?? NaN;

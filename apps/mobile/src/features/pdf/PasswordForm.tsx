@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Field } from '../../components/Field';
+import { Button } from '@/components/controls/Button';
+import { Field } from '@/components/forms/Field';
 
 interface Props {
   /** The last password was wrong. */

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { onRowUpdates } from '../../state/records';
+import { onRowUpdates } from '@/state/records';
 import { removeDeletedBooksPdfs } from './pdfFiles';
 
 /** Removes a book's PDF when the book is deleted, here or on another device. */

@@ -1,6 +1,6 @@
 import type { Book } from '@rafta/types';
 import { useState, type ReactElement } from 'react';
-import type { PdfFault } from '../../device/pdfShapes';
+import type { PdfFault } from '@/device/pdfShapes';
 import { PasswordForm } from './PasswordForm';
 import { PdfReader } from './PdfReader';
 import { PdfUnavailable } from './PdfUnavailable';

@@ -3,12 +3,12 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { SettingsItem } from '../../components/SettingsItem';
-import { useBusy } from '../../components/useBusy';
-import { useNavigation } from '../../routes';
-import { useLibraryValue } from '../../state/records';
-import { useTheme } from '../../theme';
-import type { BookPartProps } from '../books/detail/bookPart';
+import { SettingsItem } from '@/components/lists/SettingsItem';
+import { useBusy } from '@/components/controls/useBusy';
+import { useNavigation } from '@/routes';
+import { useLibraryValue } from '@/state/records';
+import { useTheme } from '@/theme';
+import type { BookPartProps } from '@/entities/book/bookPart';
 import { importPdf, usePdfFile } from './pdfFiles';
 
 export function PdfItem({ book: { id: bookId }, locked }: BookPartProps): ReactElement {

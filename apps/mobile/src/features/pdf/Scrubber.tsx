@@ -3,7 +3,7 @@ import { clamp } from 'es-toolkit';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type GestureResponderEvent } from 'react-native';
-import { makeStyles } from '../../theme';
+import { makeStyles } from '@/theme';
 import { usePageTone } from './pageTone';
 import type { PdfPlace } from './usePdfPlace';
 

@@ -3,11 +3,11 @@ import CaseSensitive from 'lucide-react-native/icons/case-sensitive';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Section } from '../../components/Section';
-import { Tappable } from '../../components/Tappable';
-import { Text } from '../../components/Text';
-import { makeStyles, useTheme } from '../../theme';
+import { Icon } from '@/components/text/Icon';
+import { Section } from '@/components/layout/Section';
+import { Tappable } from '@/components/controls/Tappable';
+import { Text } from '@/components/text/Text';
+import { makeStyles, useTheme } from '@/theme';
 import { usePageTone } from './pageTone';
 
 export function ToneSwatches(): ReactElement {

@@ -2,10 +2,10 @@ import { pageTones } from '@rafta/tokens';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StatusBar, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { useScreenInFront } from '../../components/useScreenInFront';
-import { PageTone } from '../../device/PageTone';
-import { useSettings } from '../../state/settings';
-import { ThemeProvider, useTheme } from '../../theme';
+import { useScreenInFront } from '@/components/layout/useScreenInFront';
+import { PageTone } from '@/device/PageTone';
+import { useSettings } from '@/state/settings';
+import { ThemeProvider, useTheme } from '@/theme';
 import { usePageTone } from './pageTone';
 
 interface Props {

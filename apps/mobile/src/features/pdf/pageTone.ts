@@ -1,4 +1,4 @@
 import type { PageToneName } from '@rafta/tokens';
-import { deviceStore } from '../../state/deviceStore';
+import { deviceStore } from '@/state/deviceStore';
 
 export const usePageTone = deviceStore<{ tone: PageToneName }>('pageTone', { tone: 'white' });

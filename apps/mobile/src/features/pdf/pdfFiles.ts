@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { create } from 'zustand';
-import { pickFile } from '../../device/files';
-import { deleteKeptFile, keepFile, keptFileUri, listKeptFiles } from '../../device/keptFiles';
-import { i18n } from '../../i18n';
-import { activeReplica } from '../../state/activeReplica';
-import { useSession } from '../../state/session';
-import { showToast } from '../../state/toasts';
+import { pickFile } from '@/device/files';
+import { deleteKeptFile, keepFile, keptFileUri, listKeptFiles } from '@/device/keptFiles';
+import { i18n } from '@/i18n';
+import { activeReplica } from '@/state/activeReplica';
+import { useSession } from '@/state/session';
+import { showToast } from '@/state/toasts';
 
 const ENDING = '.pdf';
 const readerId = (): string => useSession.getState().user?.id ?? '';

@@ -1,5 +1,5 @@
 import type { Book } from '@rafta/types';
-import type { BookSheetProps } from '../books/detail/bookPart';
+import type { BookSheetProps } from '@/entities/book/bookPart';
 import type { PdfPlace } from './usePdfPlace';
 
 export interface PdfBarProps<SheetName> {

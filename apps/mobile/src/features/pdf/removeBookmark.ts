@@ -1,7 +1,7 @@
 import { markPage, unmarkPage, type Bookmark } from '@rafta/logic/pdf';
-import { i18n } from '../../i18n';
-import { save } from '../../state/save';
-import { showToast } from '../../state/toasts';
+import { i18n } from '@/i18n';
+import { save } from '@/state/save';
+import { showToast } from '@/state/toasts';
 
 /** One that the reader had named can be brought back. */
 export async function removeBookmark({ bookId, page, label }: Bookmark): Promise<void> {

@@ -1,9 +1,9 @@
 import { keepPdfPage, savedPdfPage } from '@rafta/logic/pdf';
 import { clamp } from 'es-toolkit';
 import { useEffect, useRef, useState } from 'react';
-import type { PdfHandle, PdfViewProps } from '../../device/pdfShapes';
-import { useLibraryValue } from '../../state/records';
-import { save } from '../../state/save';
+import type { PdfHandle, PdfViewProps } from '@/device/pdfShapes';
+import { useLibraryValue } from '@/state/records';
+import { save } from '@/state/save';
 
 export interface PdfPlace {
   page: number;

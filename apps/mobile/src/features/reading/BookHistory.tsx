@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useLoaded } from '../../state/records';
-import { useTheme } from '../../theme';
-import { BooksSkeleton } from '../books/BooksSkeleton';
-import type { BookPartProps } from '../books/detail/bookPart';
+import { useLoaded } from '@/state/records';
+import { useTheme } from '@/theme';
+import { BooksSkeleton } from '@/entities/book/BooksSkeleton';
+import type { BookPartProps } from '@/entities/book/bookPart';
 import { BookPace } from './history/BookPace';
 import { BookSessions } from './history/BookSessions';
 import { BookReads } from './reads/BookReads';

@@ -1,15 +1,15 @@
 import { GOAL_MINUTES, setDailyGoal } from '@rafta/logic/reading';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
-import { ChipRow } from '../../components/ChipRow';
-import { Sheet } from '../../components/Sheet';
-import { Stepper } from '../../components/Stepper';
-import { useBusy } from '../../components/useBusy';
-import { formatTimeSpent } from '../../i18n/format';
-import { save } from '../../state/save';
-import { currentToday } from '../../state/today';
+import { Button } from '@/components/controls/Button';
+import { Chip } from '@/components/controls/Chip';
+import { ChipRow } from '@/components/controls/ChipRow';
+import { Sheet } from '@/components/sheets/Sheet';
+import { Stepper } from '@/components/controls/Stepper';
+import { useBusy } from '@/components/controls/useBusy';
+import { formatTimeSpent } from '@/i18n/format';
+import { save } from '@/state/save';
+import { currentToday } from '@/state/today';
 import type { EditorProps } from './useEditor';
 import { useGoalStanding } from './useReading';
 

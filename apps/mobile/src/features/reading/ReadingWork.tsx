@@ -1,10 +1,10 @@
 import { isTimerSaved } from '@rafta/logic/reading';
 import { useEffect, type ReactElement } from 'react';
-import { currentLibrary, useLoaded } from '../../state/records';
-import { dropTimer, useTimer } from '../../state/timer';
-import { watchToday } from '../../state/today';
-import { StopSheet } from '../timer/StopSheet';
-import { useStopping } from '../timer/timing';
+import { currentLibrary, useLoaded } from '@/state/records';
+import { dropTimer, useTimer } from '@/state/timer';
+import { watchToday } from '@/state/today';
+import { StopSheet } from './timer/StopSheet';
+import { useStopping } from './timer/timing';
 import { endFinishing } from './reads/finishing';
 import { FinishSheets } from './reads/FinishSheets';
 import { watchReminder } from './reminder';

@@ -1,12 +1,12 @@
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/Notice';
-import { SettingsGroup } from '../../components/SettingsGroup';
-import { SettingsItem } from '../../components/SettingsItem';
-import { TimeField } from '../../components/TimeField';
-import { notifiesWhileClosed, openNotificationSettings } from '../../device/notifications';
-import { useNotifyingSwitch } from '../notifications/useNotifyingSwitch';
+import { Notice } from '@/components/feedback/Notice';
+import { SettingsGroup } from '@/components/lists/SettingsGroup';
+import { SettingsItem } from '@/components/lists/SettingsItem';
+import { TimeField } from '@/components/forms/TimeField';
+import { notifiesWhileClosed, openNotificationSettings } from '@/device/notifications';
+import { useNotifyingSwitch } from '@/entities/notification/useNotifyingSwitch';
 import { REMINDER_ID, useReminder } from './reminder';
 
 export function ReminderGroup({ untitled }: { untitled?: boolean }): ReactElement {

@@ -1,10 +1,10 @@
 import { limitAsync } from 'es-toolkit';
-import { cancelDaily, scheduleDaily } from '../../device/notifications';
-import { onForeground } from '../../device/foreground';
-import { i18n } from '../../i18n';
-import { deviceStore } from '../../state/deviceStore';
-import { useSession } from '../../state/session';
-import { showToast } from '../../state/toasts';
+import { cancelDaily, scheduleDaily } from '@/device/notifications';
+import { onForeground } from '@/device/foreground';
+import { i18n } from '@/i18n';
+import { deviceStore } from '@/state/deviceStore';
+import { useSession } from '@/state/session';
+import { showToast } from '@/state/toasts';
 
 /** Names both the notification and its Android channel. */
 export const REMINDER_ID = 'reminder';

@@ -7,8 +7,8 @@ import {
 } from '@rafta/logic/reading';
 import type { Library } from '@rafta/logic/sync';
 import { useMemo } from 'react';
-import { useLibrary, useLoaded } from '../../state/records';
-import { useToday } from '../../state/today';
+import { useLibrary, useLoaded } from '@/state/records';
+import { useToday } from '@/state/today';
 
 export const READING_ENTITIES = [...STREAK_ENTITIES, 'book', 'read'] as const;
 

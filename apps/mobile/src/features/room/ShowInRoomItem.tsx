@@ -1,8 +1,8 @@
 import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SettingsItem } from '../../components/SettingsItem';
-import type { BookPartProps } from '../books/detail/bookPart';
+import { SettingsItem } from '@/components/lists/SettingsItem';
+import type { BookPartProps } from '@/entities/book/bookPart';
 import { useShowInRoom } from './useWalkIn';
 
 export function ShowInRoomItem({ book }: BookPartProps): ReactElement | null {

@@ -8,7 +8,7 @@ import {
 } from '@rafta/logic/room';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
-import { useChildren, useLibrary } from '../../state/records';
+import { useChildren, useLibrary } from '@/state/records';
 
 const CLOCK_CHECK_MS = 1000;
 

@@ -1,8 +1,8 @@
 import { locate } from '@rafta/logic/shelving';
-import { useNavigation } from '../../routes';
-import type { RoomViewRoutes } from '../../routes/roomView';
-import { currentEntitlement } from '../../state/plan';
-import { currentLibrary } from '../../state/records';
+import { useNavigation } from '@/routes';
+import type { RoomViewRoutes } from '@/routes/roomView';
+import { currentEntitlement } from '@/state/plan';
+import { currentLibrary } from '@/state/records';
 
 /** Opens the 3D room, or the paywall for a free reader. */
 export function useWalkIn(): (target: RoomViewRoutes['RoomWalk']) => void {

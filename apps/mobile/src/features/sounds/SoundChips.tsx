@@ -6,9 +6,9 @@ import Flame from 'lucide-react-native/icons/flame';
 import Music from 'lucide-react-native/icons/music';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../components/Chip';
-import { ChipRow } from '../../components/ChipRow';
-import { Section } from '../../components/Section';
+import { Chip } from '@/components/controls/Chip';
+import { ChipRow } from '@/components/controls/ChipRow';
+import { Section } from '@/components/layout/Section';
 import { useSoundSettings } from './soundSettings';
 
 const ICONS = { music: Music, cat: Cat, fireplace: Flame, clock: Clock };

@@ -2,8 +2,8 @@ import Flame from 'lucide-react-native/icons/flame';
 import Music from 'lucide-react-native/icons/music';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SettingsGroup } from '../../components/SettingsGroup';
-import { SettingsItem } from '../../components/SettingsItem';
+import { SettingsGroup } from '@/components/lists/SettingsGroup';
+import { SettingsItem } from '@/components/lists/SettingsItem';
 import { useSoundSettings } from './soundSettings';
 
 export function SoundsGroup(): ReactElement {

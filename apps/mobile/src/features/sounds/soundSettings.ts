@@ -1,5 +1,5 @@
 import type { Sound, SoundSwitches } from '@rafta/logic/sounds';
-import { deviceStore } from '../../state/deviceStore';
+import { deviceStore } from '@/state/deviceStore';
 
 export const useSoundSettings = deviceStore<SoundSwitches & { whileReading: Sound[] }>('sounds', {
   soundsOn: false,

@@ -1,9 +1,9 @@
 import { allowedSounds, mixName, type Sound } from '@rafta/logic/sounds';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useScreenInFront } from '../../components/useScreenInFront';
-import { playLoop, type Loop } from '../../device/audio';
-import { showToast } from '../../state/toasts';
+import { useScreenInFront } from '@/components/layout/useScreenInFront';
+import { playLoop, type Loop } from '@/device/audio';
+import { showToast } from '@/state/toasts';
 import { useSoundSettings } from './soundSettings';
 
 let latest: Loop | undefined;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from '../../components/Text';
-import { makeStyles } from '../../theme';
+import { Text } from '@/components/text/Text';
+import { makeStyles } from '@/theme';
 
 export function Introduction({ title, message }: { title: string; message: string }): ReactElement {
   const styles = useStyles();

@@ -1,5 +1,5 @@
 import type { Steps } from '@rafta/logic/files';
-import { runInSlices } from '../books/runInSlices';
+import { runInSlices } from '@/lib/runInSlices';
 
 /** Runs long work between frames. Once `signal` aborts, the work stops and the promise rejects. */
 export function inSlices<Result>(steps: Steps<Result>, signal?: AbortSignal): Promise<Result> {

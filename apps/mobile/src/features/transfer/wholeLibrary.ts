@@ -1,5 +1,5 @@
 import type { MemoryLibrary } from '@rafta/logic/sync';
-import { activeReplica } from '../../state/activeReplica';
+import { activeReplica } from '@/state/activeReplica';
 
 /** The library once every kind of record has loaded, with what it remembers of deleted ones. */
 export async function wholeLibrary(): Promise<MemoryLibrary> {

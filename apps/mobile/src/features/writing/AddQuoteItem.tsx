@@ -1,8 +1,8 @@
 import Quote from 'lucide-react-native/icons/quote';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SettingsItem } from '../../components/SettingsItem';
-import type { BookPartProps } from '../books/detail/bookPart';
+import { SettingsItem } from '@/components/lists/SettingsItem';
+import type { BookPartProps } from '@/entities/book/bookPart';
 import { useAddPassage } from './useAddPassage';
 
 export function AddQuoteItem({ book }: BookPartProps): ReactElement {

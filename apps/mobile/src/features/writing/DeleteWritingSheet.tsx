@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { save } from '../../state/save';
-import { showToast } from '../../state/toasts';
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
+import { save } from '@/state/save';
+import { showToast } from '@/state/toasts';
 import type { Subject } from './drafts';
 
 interface Props extends Pick<Subject, 'entity'> {

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { i18n } from '../../i18n';
-import { useNavigation } from '../../routes';
-import { dismissToast, showToast, useToast } from '../../state/toasts';
+import { i18n } from '@/i18n';
+import { useNavigation } from '@/routes';
+import { dismissToast, showToast, useToast } from '@/state/toasts';
 import { anyDraft } from './drafts';
 
 let openEditors = 0;

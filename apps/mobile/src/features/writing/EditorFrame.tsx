@@ -1,17 +1,17 @@
 import type { Book } from '@rafta/types';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
-import { TopBar } from '../../components/TopBar';
-import { useBusy } from '../../components/useBusy';
-import { useNavigation } from '../../routes';
-import { useIsLocked } from '../../state/plan';
-import { useRow } from '../../state/records';
-import { BookPickerSheet } from '../books/BookPickerSheet';
-import { MissingBook } from '../books/MissingBook';
-import { PaywallInstead } from '../books/PaywallInstead';
+import { Button } from '@/components/controls/Button';
+import { Notice } from '@/components/feedback/Notice';
+import { Screen } from '@/components/layout/Screen';
+import { TopBar } from '@/components/layout/TopBar';
+import { useBusy } from '@/components/controls/useBusy';
+import { useNavigation } from '@/routes';
+import { useIsLocked } from '@/state/plan';
+import { useRow } from '@/state/records';
+import { BookPickerSheet } from '@/entities/book/BookPickerSheet';
+import { MissingBook } from '@/entities/book/MissingBook';
+import { PaywallInstead } from '@/entities/book/PaywallInstead';
 import { holdDraftReminder } from './DraftReminder';
 import { SourceLine } from './SourceLine';
 

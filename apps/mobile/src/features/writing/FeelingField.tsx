@@ -2,10 +2,10 @@ import { FEELINGS, isFeeling } from '@rafta/logic/writing';
 import { TEXT_LIMITS } from '@rafta/types';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../components/Chip';
-import { ChipRow } from '../../components/ChipRow';
-import { Field } from '../../components/Field';
-import { Section } from '../../components/Section';
+import { Chip } from '@/components/controls/Chip';
+import { ChipRow } from '@/components/controls/ChipRow';
+import { Field } from '@/components/forms/Field';
+import { Section } from '@/components/layout/Section';
 
 interface Props {
   value: string;

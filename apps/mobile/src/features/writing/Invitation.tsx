@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from '../../components/Text';
-import { useTheme } from '../../theme';
+import { Text } from '@/components/text/Text';
+import { useTheme } from '@/theme';
 
 /** What a tab of the book's screen says before anything has been written in it. */
 export function Invitation({ title, message }: { title: string; message: string }): ReactElement {

@@ -3,13 +3,13 @@ import type { Passage, PassageKind } from '@rafta/logic/writing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card } from '../../components/Card';
-import { Meta } from '../../components/Meta';
-import { Text } from '../../components/Text';
-import { formatDate } from '../../i18n/format';
-import { useNavigation } from '../../routes';
-import { useRow } from '../../state/records';
-import { makeStyles } from '../../theme';
+import { Card } from '@/components/layout/Card';
+import { Meta } from '@/components/text/Meta';
+import { Text } from '@/components/text/Text';
+import { formatDate } from '@/i18n/format';
+import { useNavigation } from '@/routes';
+import { useRow } from '@/state/records';
+import { makeStyles } from '@/theme';
 import { SourceLine } from './SourceLine';
 
 interface Props {

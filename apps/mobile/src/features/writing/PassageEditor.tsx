@@ -7,9 +7,9 @@ import {
 import { TEXT_LIMITS, type Book } from '@rafta/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormField } from '../../components/FormField';
-import { save } from '../../state/save';
-import { showToast } from '../../state/toasts';
+import { FormField } from '@/components/forms/FormField';
+import { save } from '@/state/save';
+import { showToast } from '@/state/toasts';
 import { EditorFrame } from './EditorFrame';
 import { useDraftForm } from './useDraftForm';
 import type { OpenedDraft } from './useOpenedDraft';

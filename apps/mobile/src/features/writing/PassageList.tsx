@@ -5,10 +5,10 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EmptyState } from '../../components/EmptyState';
-import { Skeleton } from '../../components/Skeleton';
-import { useTheme } from '../../theme';
-import { SpreadList } from '../books/SpreadList';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Skeleton } from '@/components/feedback/Skeleton';
+import { useTheme } from '@/theme';
+import { SpreadList } from '@/components/lists/SpreadList';
 import { PassageCard } from './PassageCard';
 import type { Passages } from './usePassages';
 

@@ -6,8 +6,8 @@ import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { displayName } from '../../../app.json';
-import { Text } from '../../components/Text';
-import { makeStyles } from '../../theme';
+import { Text } from '@/components/text/Text';
+import { makeStyles } from '@/theme';
 
 export type QuoteLook = PageToneName | 'cover';
 

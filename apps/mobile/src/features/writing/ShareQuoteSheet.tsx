@@ -4,14 +4,14 @@ import Share from 'lucide-react-native/icons/share';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Segmented } from '../../components/Segmented';
-import { Sheet } from '../../components/Sheet';
-import { useBusy } from '../../components/useBusy';
-import { sharePicture } from '../../device/sharePicture';
-import { showToast } from '../../state/toasts';
-import { makeStyles } from '../../theme';
-import type { BookSheetProps } from '../books/detail/bookPart';
+import { Button } from '@/components/controls/Button';
+import { Segmented } from '@/components/controls/Segmented';
+import { Sheet } from '@/components/sheets/Sheet';
+import { useBusy } from '@/components/controls/useBusy';
+import { sharePicture } from '@/device/sharePicture';
+import { showToast } from '@/state/toasts';
+import { makeStyles } from '@/theme';
+import type { BookSheetProps } from '@/entities/book/bookPart';
 import { QuotePicture, type QuoteLook } from './QuotePicture';
 
 export function ShareQuoteSheet({

@@ -1,6 +1,6 @@
 import { TIGHT_TEXT_SCALE } from '@rafta/tokens';
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from '../../components/Text';
+import { Text, type TextProps } from '@/components/text/Text';
 
 /** A title or an author, as written. Turkish capitals would turn "Pride" into "PRİDE". */
 export const SourceLine = (props: TextProps): ReactElement => (

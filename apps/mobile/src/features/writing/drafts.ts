@@ -1,9 +1,9 @@
 import type { Opening, PassageKind } from '@rafta/logic/writing';
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import { limitAsync } from 'es-toolkit';
-import { accountStorage } from '../../state/openAccount';
-import { useSession } from '../../state/session';
-import { showError } from '../../state/showError';
+import { accountStorage } from '@/state/openAccount';
+import { useSession } from '@/state/session';
+import { showError } from '@/state/showError';
 
 /** What is being written. A new passage, and any review, has no `id`. */
 export interface Subject {

@@ -9,8 +9,8 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { useNavigation } from '../../routes';
-import { useDiscardGuard } from '../forms/useDiscardGuard';
+import { useNavigation } from '@/routes';
+import { useDiscardGuard } from '@/components/sheets/useDiscardGuard';
 import { dropDraft, keepDraft, type Draft } from './drafts';
 
 interface DraftForm<Values extends FieldValues, Fields> {

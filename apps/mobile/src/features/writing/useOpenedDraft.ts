@@ -2,8 +2,8 @@ import { newId } from '@rafta/logic/ids';
 import type { Library } from '@rafta/logic/sync';
 import { reviewIdOf } from '@rafta/logic/writing';
 import { useEffect, useState } from 'react';
-import { activeReplica } from '../../state/activeReplica';
-import { currentLibrary } from '../../state/records';
+import { activeReplica } from '@/state/activeReplica';
+import { currentLibrary } from '@/state/records';
 import { readDraft, type Draft, type Subject } from './drafts';
 
 export interface OpenedDraft<Values> {

@@ -1,7 +1,7 @@
 import { inPageOrder, newestFirst, type Passage, type PassageKind } from '@rafta/logic/writing';
 import { useMemo } from 'react';
-import { useLibraryValue, useLoaded } from '../../state/records';
-import { useLibrarySearch } from '../books/search/useLibrarySearch';
+import { useLibraryValue, useLoaded } from '@/state/records';
+import { useLibrarySearch } from '@/entities/search/useLibrarySearch';
 
 const SEARCHED = { quote: ['quote', 'book'], note: ['note', 'book'] } as const;
 

@@ -1,7 +1,7 @@
-import type { AccountRoutes } from '../../routes/account';
-import { CommunityRulesScreen } from '../../screens/CommunityRulesScreen';
-import { DeleteAccountScreen } from '../../screens/DeleteAccountScreen';
-import { SettingsScreen } from '../../screens/SettingsScreen';
+import type { AccountRoutes } from '@/routes/account';
+import { CommunityRulesScreen } from '@/screens/account/CommunityRulesScreen';
+import { DeleteAccountScreen } from '@/screens/account/DeleteAccountScreen';
+import { SettingsScreen } from '@/screens/account/SettingsScreen';
 import type { ScreenTable } from '../screenTable';
 
 export const accountScreens: ScreenTable<AccountRoutes> = {

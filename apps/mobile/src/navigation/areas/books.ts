@@ -1,9 +1,9 @@
-import type { BooksRoutes } from '../../routes/books';
-import { AddBookScreen } from '../../screens/AddBookScreen';
-import { BookScreen } from '../../screens/BookScreen';
-import { BooksScreen } from '../../screens/BooksScreen';
-import { EditBookScreen } from '../../screens/EditBookScreen';
-import { SearchScreen } from '../../screens/SearchScreen';
+import type { BooksRoutes } from '@/routes/books';
+import { AddBookScreen } from '@/screens/add/AddBookScreen';
+import { BookScreen } from '@/screens/library/BookScreen';
+import { BooksScreen } from '@/screens/library/BooksScreen';
+import { EditBookScreen } from '@/screens/library/EditBookScreen';
+import { SearchScreen } from '@/screens/library/SearchScreen';
 import type { ScreenTable } from '../screenTable';
 
 export const booksScreens: ScreenTable<BooksRoutes> = {

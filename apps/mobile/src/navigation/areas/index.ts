@@ -1,4 +1,4 @@
-import type { ReaderRoutes } from '../../routes';
+import type { ReaderRoutes } from '@/routes';
 import type { ScreenTable } from '../screenTable';
 import { accountScreens } from './account';
 import { booksScreens } from './books';

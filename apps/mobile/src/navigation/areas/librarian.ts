@@ -1,8 +1,8 @@
-import type { LibrarianRoutes } from '../../routes/librarian';
-import { AskNotesScreen } from '../../screens/AskNotesScreen';
-import { RecommendScreen } from '../../screens/RecommendScreen';
-import { ShelfPhotoScreen } from '../../screens/ShelfPhotoScreen';
-import { SummaryScreen } from '../../screens/SummaryScreen';
+import type { LibrarianRoutes } from '@/routes/librarian';
+import { AskNotesScreen } from '@/screens/librarian/AskNotesScreen';
+import { RecommendScreen } from '@/screens/librarian/RecommendScreen';
+import { ShelfPhotoScreen } from '@/screens/librarian/ShelfPhotoScreen';
+import { SummaryScreen } from '@/screens/librarian/SummaryScreen';
 import type { ScreenTable } from '../screenTable';
 
 export const librarianScreens: ScreenTable<LibrarianRoutes> = {

@@ -1,8 +1,8 @@
-import type { LibraryRoutes } from '../../routes/library';
-import { BookcaseScreen } from '../../screens/BookcaseScreen';
-import { RoomScreen } from '../../screens/RoomScreen';
-import { ShelfScreen } from '../../screens/ShelfScreen';
-import { UnplacedScreen } from '../../screens/UnplacedScreen';
+import type { LibraryRoutes } from '@/routes/library';
+import { BookcaseScreen } from '@/screens/library/BookcaseScreen';
+import { RoomScreen } from '@/screens/library/RoomScreen';
+import { ShelfScreen } from '@/screens/library/ShelfScreen';
+import { UnplacedScreen } from '@/screens/library/UnplacedScreen';
 import type { ScreenTable } from '../screenTable';
 
 export const libraryScreens: ScreenTable<LibraryRoutes> = {

@@ -1,13 +1,13 @@
-import type { PeopleRoutes } from '../../routes/people';
-import { CircleScreen } from '../../screens/CircleScreen';
-import { CircleSharingScreen } from '../../screens/CircleSharingScreen';
-import { CirclesScreen } from '../../screens/CirclesScreen';
-import { ConnectionsScreen } from '../../screens/ConnectionsScreen';
-import { FriendsBooksScreen } from '../../screens/FriendsBooksScreen';
-import { InboxScreen } from '../../screens/InboxScreen';
-import { LoansScreen } from '../../screens/LoansScreen';
-import { ReaderScreen } from '../../screens/ReaderScreen';
-import { ReadersScreen } from '../../screens/ReadersScreen';
+import type { PeopleRoutes } from '@/routes/people';
+import { CircleScreen } from '@/screens/people/CircleScreen';
+import { CircleSharingScreen } from '@/screens/people/CircleSharingScreen';
+import { CirclesScreen } from '@/screens/people/CirclesScreen';
+import { ConnectionsScreen } from '@/screens/people/ConnectionsScreen';
+import { FriendsBooksScreen } from '@/screens/people/FriendsBooksScreen';
+import { InboxScreen } from '@/screens/people/InboxScreen';
+import { LoansScreen } from '@/screens/people/LoansScreen';
+import { ReaderScreen } from '@/screens/people/ReaderScreen';
+import { ReadersScreen } from '@/screens/people/ReadersScreen';
 import type { ScreenTable } from '../screenTable';
 
 const tab = 'Community';

@@ -1,5 +1,5 @@
-import type { PlanRoutes } from '../../routes/plan';
-import { PaywallScreen } from '../../screens/PaywallScreen';
+import type { PlanRoutes } from '@/routes/plan';
+import { PaywallScreen } from '@/screens/account/PaywallScreen';
 import type { ScreenTable } from '../screenTable';
 
 export const planScreens: ScreenTable<PlanRoutes> = {

@@ -1,7 +1,7 @@
-import type { ReadingRoutes } from '../../routes/reading';
-import { ReadingHistoryScreen } from '../../screens/ReadingHistoryScreen';
-import { TimerScreen } from '../../screens/TimerScreen';
-import { YearInReadingScreen } from '../../screens/YearInReadingScreen';
+import type { ReadingRoutes } from '@/routes/reading';
+import { ReadingHistoryScreen } from '@/screens/reading/ReadingHistoryScreen';
+import { TimerScreen } from '@/screens/reading/TimerScreen';
+import { YearInReadingScreen } from '@/screens/reading/YearInReadingScreen';
 import type { ScreenTable } from '../screenTable';
 
 export const readingScreens: ScreenTable<ReadingRoutes> = {

@@ -1,6 +1,6 @@
-import type { RoomViewRoutes } from '../../routes/roomView';
-import { RoomViewScreen } from '../../screens/RoomViewScreen';
-import { RoomWalkScreen } from '../../screens/RoomWalkScreen';
+import type { RoomViewRoutes } from '@/routes/roomView';
+import { RoomViewScreen } from '@/screens/room/RoomViewScreen';
+import { RoomWalkScreen } from '@/screens/room/RoomWalkScreen';
 import type { ScreenTable } from '../screenTable';
 
 export const roomViewScreens: ScreenTable<RoomViewRoutes> = {

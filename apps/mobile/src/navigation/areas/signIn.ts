@@ -1,8 +1,8 @@
-import type { SignInRoutes, SignUpRoutes } from '../../routes/signIn';
-import { CodeScreen } from '../../screens/CodeScreen';
-import { EmailScreen } from '../../screens/EmailScreen';
-import { NicknameScreen } from '../../screens/NicknameScreen';
-import { WelcomeScreen } from '../../screens/WelcomeScreen';
+import type { SignInRoutes, SignUpRoutes } from '@/routes/signIn';
+import { CodeScreen } from '@/screens/account/CodeScreen';
+import { EmailScreen } from '@/screens/account/EmailScreen';
+import { NicknameScreen } from '@/screens/account/NicknameScreen';
+import { WelcomeScreen } from '@/screens/account/WelcomeScreen';
 import type { ScreenTable } from '../screenTable';
 
 export const signInScreens: ScreenTable<SignInRoutes> = {

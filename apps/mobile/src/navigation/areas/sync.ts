@@ -1,5 +1,5 @@
-import type { SyncRoutes } from '../../routes/sync';
-import { SyncScreen } from '../../screens/SyncScreen';
+import type { SyncRoutes } from '@/routes/sync';
+import { SyncScreen } from '@/screens/account/SyncScreen';
 import type { ScreenTable } from '../screenTable';
 
 export const syncScreens: ScreenTable<SyncRoutes> = {

@@ -1,6 +1,6 @@
-import type { WishesRoutes } from '../../routes/wishes';
-import { EditWishScreen } from '../../screens/EditWishScreen';
-import { WishesScreen } from '../../screens/WishesScreen';
+import type { WishesRoutes } from '@/routes/wishes';
+import { EditWishScreen } from '@/screens/add/EditWishScreen';
+import { WishesScreen } from '@/screens/add/WishesScreen';
 import type { ScreenTable } from '../screenTable';
 
 export const wishesScreens: ScreenTable<WishesRoutes> = {

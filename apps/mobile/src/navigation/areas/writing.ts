@@ -1,10 +1,10 @@
-import type { WritingRoutes } from '../../routes/writing';
-import { EditPassageScreen } from '../../screens/EditPassageScreen';
-import { PassageScreen } from '../../screens/PassageScreen';
-import { PdfScreen } from '../../screens/PdfScreen';
-import { QuoteCaptureScreen } from '../../screens/QuoteCaptureScreen';
-import { QuotesScreen } from '../../screens/QuotesScreen';
-import { ReviewScreen } from '../../screens/ReviewScreen';
+import type { WritingRoutes } from '@/routes/writing';
+import { EditPassageScreen } from '@/screens/writing/EditPassageScreen';
+import { PassageScreen } from '@/screens/writing/PassageScreen';
+import { PdfScreen } from '@/screens/pdf/PdfScreen';
+import { QuoteCaptureScreen } from '@/screens/writing/QuoteCaptureScreen';
+import { QuotesScreen } from '@/screens/writing/QuotesScreen';
+import { ReviewScreen } from '@/screens/writing/ReviewScreen';
 import type { ScreenTable } from '../screenTable';
 
 export const writingScreens: ScreenTable<WritingRoutes> = {

@@ -1,7 +1,7 @@
 import type { AppLanguage } from '@rafta/types';
 import type { Metadata } from 'next';
 import type { ReactElement, ReactNode } from 'react';
-import { currentScope } from '../../server/http/scope';
+import { currentScope } from '../../server/platform/http/scope';
 import { pageLanguage, type PublicPageProps } from './pageLanguage';
 
 const TITLES = {

@@ -1,6 +1,6 @@
 import { field, type AppLanguage } from '@rafta/types';
 import { headers } from 'next/headers';
-import { preferredLanguage } from '../../server/http/language';
+import { preferredLanguage } from '../../server/platform/http/language';
 
 export interface PublicPageProps {
   searchParams: Promise<{ lang?: string | string[] }>;

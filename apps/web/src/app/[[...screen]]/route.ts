@@ -1,1 +1,1 @@
-export { serveBrowserApp as GET } from '../../server/browserApp';
+export { serveBrowserApp as GET } from '../../server/host/browserApp';

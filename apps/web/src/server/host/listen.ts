@@ -3,12 +3,12 @@ import { createServer, type IncomingMessage, type ServerResponse } from 'node:ht
 import { isIPv6, type AddressInfo } from 'node:net';
 import { finished } from 'node:stream';
 import proxyAddr from 'proxy-addr';
-import type { ServerContext } from '../context';
-import { HttpError } from '../http/HttpError';
-import { refuseMalformed } from '../http/refuseMalformed';
-import { errorReply } from '../http/replies';
-import { requestScope } from '../http/scope';
-import { noteRequest } from '../jobs/giveWay';
+import type { ServerContext } from '../platform/context';
+import { HttpError } from '../platform/http/HttpError';
+import { refuseMalformed } from '../platform/http/refuseMalformed';
+import { errorReply } from '../platform/http/replies';
+import { requestScope } from '../platform/http/scope';
+import { noteRequest } from '../platform/jobs/giveWay';
 import { compress } from './compress';
 import { setSecurityHeaders } from './securityHeaders';
 

@@ -1,9 +1,9 @@
-import type { ServerContext, Setup } from '../context';
-import { openDatabase } from '../db/open';
-import { createLog } from '../log';
-import { createMailer } from '../mail/mailer';
-import { DEFAULT_SERVICES, importServices, type ServiceFactory } from '../services';
-import { readSettings, type Environment } from '../settings';
+import type { ServerContext, Setup } from '../platform/context';
+import { openDatabase } from '../platform/db/open';
+import { createLog } from '../platform/log';
+import { createMailer } from '../platform/mail/mailer';
+import { DEFAULT_SERVICES, importServices, type ServiceFactory } from '../platform/services';
+import { readSettings, type Environment } from '../platform/settings';
 
 /** Checks the settings and loads the services. */
 export async function loadSetup(

@@ -1,9 +1,9 @@
 import { setFlagsFromString } from 'node:v8';
-import { dailyBackup } from '../backup/folder';
-import { JOBS } from '../jobs';
-import { startScheduler } from '../jobs/scheduler';
-import { readSettings, type Environment } from '../settings';
-import { requireSmtpUrl } from '../settings/mail';
+import { dailyBackup } from '../modules/backup/folder';
+import { JOBS } from '../platform/jobs';
+import { startScheduler } from '../platform/jobs/scheduler';
+import { readSettings, type Environment } from '../platform/settings';
+import { requireSmtpUrl } from '../platform/settings/mail';
 import { listen, withContext, type Responder } from './listen';
 import { openContext } from './openContext';
 

@@ -3,13 +3,13 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { Pill } from '../../../components/Pill';
-import { Text } from '../../../components/Text';
-import { useBusy } from '../../../components/useBusy';
-import { useBookNames } from '../../books/useBookNames';
+import { Button } from '@/components/controls/Button';
+import { Pill } from '@/components/display/Pill';
+import { Text } from '@/components/text/Text';
+import { useBusy } from '@/components/controls/useBusy';
+import { useBookNames } from '@/entities/book/useBookNames';
 import { ResultRow } from '../ResultRow';
-import { useOwnedCopy } from '../useOwnedCopy';
+import { useOwnedCopy } from '@/entities/book/useOwnedCopy';
 
 interface Props {
   edition: Edition;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/Notice';
-import { formatList } from '../../../i18n/format';
+import { Notice } from '@/components/feedback/Notice';
+import { formatList } from '@/i18n/format';
 
 export function FailedSources({
   names,

@@ -3,8 +3,8 @@ import type { ReplyOf } from '@rafta/types';
 import { MAX_QUERY_LENGTH, searchCatalogue } from '@rafta/types/endpoints/catalogue';
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useEndpoint } from '../../../api/queries';
-import { useTypingPause } from '../../../components/useTypingPause';
+import { useEndpoint } from '@/api/queries';
+import { useTypingPause } from '@/components/forms/useTypingPause';
 
 const SHORTEST_QUERY = 2;
 

@@ -1,10 +1,10 @@
 import { splitAtCitations } from '@rafta/logic/librarian';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pill } from '../../../components/Pill';
-import { Section } from '../../../components/Section';
-import { Text } from '../../../components/Text';
-import { useNavigation } from '../../../routes';
+import { Pill } from '@/components/display/Pill';
+import { Section } from '@/components/layout/Section';
+import { Text } from '@/components/text/Text';
+import { useNavigation } from '@/routes';
 import type { Exchange } from '../useConsultation';
 import { PassageRow } from './PassageRow';
 

@@ -1,10 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { Section } from '../../../components/Section';
-import { Sheet } from '../../../components/Sheet';
-import { Text } from '../../../components/Text';
+import { Button } from '@/components/controls/Button';
+import { Section } from '@/components/layout/Section';
+import { Sheet } from '@/components/sheets/Sheet';
+import { Text } from '@/components/text/Text';
 import { PassageRow } from './PassageRow';
 import { PassageSearch } from './PassageSearch';
 import type { PassageChoice } from './usePassageChoice';

@@ -2,11 +2,11 @@ import type { Passage } from '@rafta/types/endpoints/librarian';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Meta } from '../../../components/Meta';
-import { Tappable } from '../../../components/Tappable';
-import { Text } from '../../../components/Text';
-import { Tick } from '../../../components/Tick';
-import { makeStyles } from '../../../theme';
+import { Meta } from '@/components/text/Meta';
+import { Tappable } from '@/components/controls/Tappable';
+import { Text } from '@/components/text/Text';
+import { Tick } from '@/components/controls/Tick';
+import { makeStyles } from '@/theme';
 import { passageSource } from './passageSource';
 
 interface Props {

@@ -1,10 +1,10 @@
 import { latestPassages, ownPassage, type OwnPassage } from '@rafta/logic/librarian';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SearchField } from '../../../components/SearchField';
-import { Text } from '../../../components/Text';
-import { useLibrary } from '../../../state/records';
-import { useLibrarySearch } from '../../books/search/useLibrarySearch';
+import { SearchField } from '@/components/forms/SearchField';
+import { Text } from '@/components/text/Text';
+import { useLibrary } from '@/state/records';
+import { useLibrarySearch } from '@/entities/search/useLibrarySearch';
 import { PassageRow } from './PassageRow';
 
 const WRITINGS = { limit: 20, entities: ['note', 'quote'] } as const;

@@ -7,8 +7,8 @@ import {
 } from '@rafta/logic/librarian';
 import { uniqBy } from 'es-toolkit';
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
-import { useLibrary } from '../../../state/records';
-import { runInSlices } from '../../books/runInSlices';
+import { useLibrary } from '@/state/records';
+import { runInSlices } from '@/lib/runInSlices';
 
 export interface PassageChoice {
   /** False until every note has been read. */

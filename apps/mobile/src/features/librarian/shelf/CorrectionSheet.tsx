@@ -2,9 +2,9 @@ import { listText, typedLine, typedList } from '@rafta/logic/books';
 import { sightedBookSchema, type SightedBook } from '@rafta/types/endpoints/librarian';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { Field } from '../../../components/Field';
-import { Sheet } from '../../../components/Sheet';
+import { Button } from '@/components/controls/Button';
+import { Field } from '@/components/forms/Field';
+import { Sheet } from '@/components/sheets/Sheet';
 
 interface Props {
   /** The sheet is open while there is one. */

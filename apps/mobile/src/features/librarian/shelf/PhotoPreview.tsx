@@ -1,8 +1,8 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Photo } from '../../../device/photoShapes';
-import { makeStyles } from '../../../theme';
+import type { Photo } from '@/device/photoShapes';
+import { makeStyles } from '@/theme';
 
 /** The whole picture, never cropped, since all of it will be sent. */
 export function PhotoPreview({ photo }: { photo: Photo }): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/Notice';
-import { useNavigation } from '../../../routes';
-import { useBookRoom, useEntitlement } from '../../../state/plan';
+import { Notice } from '@/components/feedback/Notice';
+import { useNavigation } from '@/routes';
+import { useBookRoom, useEntitlement } from '@/state/plan';
 
 export function RoomLeftNotice(): ReactElement | null {
   const { t } = useTranslation('librarian', { keyPrefix: 'shelf_photo' });

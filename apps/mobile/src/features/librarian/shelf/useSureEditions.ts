@@ -3,7 +3,7 @@ import { MAX_QUERY_LENGTH, searchCatalogue, type Edition } from '@rafta/types/en
 import type { SightedBook } from '@rafta/types/endpoints/librarian';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { limitAsync } from 'es-toolkit';
-import { call } from '../../../api/client';
+import { call } from '@/api/client';
 
 const SEARCHES_AT_ONCE = 3;
 

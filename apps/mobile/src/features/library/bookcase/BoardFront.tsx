@@ -4,12 +4,12 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon } from '../../../components/Icon';
-import { Meta } from '../../../components/Meta';
-import { Tappable } from '../../../components/Tappable';
-import { useNavigation } from '../../../routes';
-import { useCount } from '../../../state/records';
-import { makeStyles, useTheme } from '../../../theme';
+import { Icon } from '@/components/text/Icon';
+import { Meta } from '@/components/text/Meta';
+import { Tappable } from '@/components/controls/Tappable';
+import { useNavigation } from '@/routes';
+import { useCount } from '@/state/records';
+import { makeStyles, useTheme } from '@/theme';
 import type { Piece } from '../furniture/useFurnitureMenu';
 
 const { board, headroom } = bookcaseSize;

@@ -1,7 +1,7 @@
 import { bookcaseSize, woods } from '@rafta/tokens';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { makeStyles } from '../../../theme';
+import { makeStyles } from '@/theme';
 
 const { crown, headroom, margin, side } = bookcaseSize;
 

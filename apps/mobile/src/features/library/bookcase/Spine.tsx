@@ -3,11 +3,11 @@ import { bookcaseSize, lockedBinding } from '@rafta/tokens';
 import type { Book } from '@rafta/types';
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { Tick } from '../../../components/Tick';
-import { promptPress } from '../../../device/promptPress';
-import { makeStyles } from '../../../theme';
+import { Tick } from '@/components/controls/Tick';
+import { promptPress } from '@/device/promptPress';
+import { makeStyles } from '@/theme';
 import { Sliding } from './Sliding';
-import { SpineFace } from './SpineFace';
+import { SpineFace } from '@/entities/shelf/SpineFace';
 
 interface Props {
   book: Book;

@@ -10,7 +10,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { useLibraryValue } from '../../../state/records';
+import { useLibraryValue } from '@/state/records';
 import { EdgeScroll } from '../drag/EdgeScroll';
 import { useRowDrag } from '../drag/useRowDrag';
 import { useScroller } from '../drag/useScroller';

@@ -1,8 +1,8 @@
 import type { Book } from '@rafta/types';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
-import { useIsLocked } from '../../../state/plan';
+import { useIsLocked } from '@/state/plan';
 import type { Selection } from '../selection/useSelection';
-import { useLentIds } from '../useLentIds';
+import { useLentIds } from '@/entities/loan/useLentIds';
 import { useMayMove } from '../useMayMove';
 
 const NONE: ReadonlySet<string> = new Set();

@@ -4,7 +4,7 @@ import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useStore } from 'zustand';
-import { SpineFace } from '../bookcase/SpineFace';
+import { SpineFace } from '@/entities/shelf/SpineFace';
 import type { Lift } from './dragStore';
 import { EdgeScroll } from './EdgeScroll';
 import { Landing } from './Landing';

@@ -2,9 +2,9 @@ import { gapNearest, orderedBooks, placeBooks, type BoardRow } from '@rafta/logi
 import type { Book } from '@rafta/types';
 import type { SharedValue } from 'react-native-reanimated';
 import { createStore, type StoreApi } from 'zustand';
-import { haptics } from '../../../device/haptics';
-import { currentLibrary, holdRedraws } from '../../../state/records';
-import { save } from '../../../state/save';
+import { haptics } from '@/device/haptics';
+import { currentLibrary, holdRedraws } from '@/state/records';
+import { save } from '@/state/save';
 import { FIRST_BOOK_X, type Point } from './boardGeometry';
 
 export interface DropRow {

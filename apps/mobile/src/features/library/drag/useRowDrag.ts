@@ -9,7 +9,7 @@ import {
 } from 'react-native-gesture-handler';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { currentLibrary } from '../../../state/records';
+import { currentLibrary } from '@/state/records';
 import { BAY_INSET, bayTop } from './boardGeometry';
 import type { DropRow } from './dragStore';
 import type { BookDrag } from './useBookDrag';

@@ -1,7 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../../components/IconButton';
+import { IconButton } from '@/components/controls/IconButton';
 import type { Piece } from './useFurnitureMenu';
 
 interface Props extends Pick<ComponentProps<typeof IconButton>, 'variant' | 'style'> {

@@ -14,12 +14,12 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { MenuSheet, type MenuItem } from '../../../components/MenuSheet';
-import { PromptSheet } from '../../../components/PromptSheet';
-import { save } from '../../../state/save';
-import { useShelving } from '../useShelving';
-import { nameProblem } from './nameProblem';
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
+import { MenuSheet, type MenuItem } from '@/components/sheets/MenuSheet';
+import { PromptSheet } from '@/components/sheets/PromptSheet';
+import { save } from '@/state/save';
+import { useShelving } from '@/entities/shelf/useShelving';
+import { nameProblem } from '@/entities/shelf/nameProblem';
 
 export interface Piece {
   entity: Furniture;

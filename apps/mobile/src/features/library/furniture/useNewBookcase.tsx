@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useNavigation } from '../../../routes';
-import { NewBookcaseSheet } from './NewBookcaseSheet';
+import { useNavigation } from '@/routes';
+import { NewBookcaseSheet } from '@/entities/shelf/NewBookcaseSheet';
 
 /** Asks for a bookcase, in a new room unless one is given, and then opens it. */
 export function useNewBookcase(roomId?: string): { open: () => void; sheet: ReactElement } {

@@ -5,14 +5,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { ContainerRow } from '../../../components/ContainerRow';
-import { EmptyState } from '../../../components/EmptyState';
-import { useNavigation } from '../../../routes';
-import { makeStyles, useLayout, useTheme } from '../../../theme';
-import { RoomPreview } from '../../room/RoomPreview';
+import { ContainerRow } from '@/components/lists/ContainerRow';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { useNavigation } from '@/routes';
+import { makeStyles, useLayout, useTheme } from '@/theme';
+import { RoomPreview } from '@/features/room/RoomPreview';
 import type { Piece } from '../furniture/useFurnitureMenu';
 import { useNewBookcase } from '../furniture/useNewBookcase';
-import { useShelving } from '../useShelving';
+import { useShelving } from '@/entities/shelf/useShelving';
 import { BookcaseMiniature } from './BookcaseMiniature';
 
 interface Props {

@@ -2,13 +2,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Header } from '../../../components/Header';
-import { IconButton } from '../../../components/IconButton';
-import { useNavigation } from '../../../routes';
-import { useCount } from '../../../state/records';
-import { useSyncStatus } from '../../../state/syncStatus';
-import { useAddBook } from '../../add/useAddBook';
-import { SyncBadge } from '../../sync/SyncBadge';
+import { Header } from '@/components/layout/Header';
+import { IconButton } from '@/components/controls/IconButton';
+import { useNavigation } from '@/routes';
+import { useCount } from '@/state/records';
+import { useSyncStatus } from '@/state/syncStatus';
+import { useAddBook } from '@/entities/book/useAddBook';
+import { SyncBadge } from '@/features/account/sync/SyncBadge';
 
 export function LibraryHeader(): ReactElement {
   const { t } = useTranslation('library');

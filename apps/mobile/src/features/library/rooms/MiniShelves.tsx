@@ -4,8 +4,8 @@ import type { Book } from '@rafta/types';
 import { memo, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { shallow } from 'zustand/shallow';
-import { useTheme } from '../../../theme';
-import { useLentIds } from '../useLentIds';
+import { useTheme } from '@/theme';
+import { useLentIds } from '@/entities/loan/useLentIds';
 
 const { board, endPadding, headroom, spineEnd } = bookcaseSize;
 

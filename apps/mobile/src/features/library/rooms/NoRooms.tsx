@@ -4,12 +4,12 @@ import LibraryBig from 'lucide-react-native/icons/library-big';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
-import { Skeleton } from '../../../components/Skeleton';
-import { useNavigation } from '../../../routes';
-import { syncNow, useSyncStatus } from '../../../state/syncStatus';
-import { useTheme } from '../../../theme';
+import { Button } from '@/components/controls/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Skeleton } from '@/components/feedback/Skeleton';
+import { useNavigation } from '@/routes';
+import { syncNow, useSyncStatus } from '@/state/syncStatus';
+import { useTheme } from '@/theme';
 
 /** A new device has no rooms until its first sync, which does not mean that the reader has none. */
 export function NoRooms({ onCreate }: { onCreate: () => void }): ReactElement {

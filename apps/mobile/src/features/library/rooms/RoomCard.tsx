@@ -5,13 +5,13 @@ import type { Room } from '@rafta/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card } from '../../../components/Card';
-import { Meta } from '../../../components/Meta';
-import { Text } from '../../../components/Text';
-import { makeStyles, useTheme } from '../../../theme';
+import { Card } from '@/components/layout/Card';
+import { Meta } from '@/components/text/Meta';
+import { Text } from '@/components/text/Text';
+import { makeStyles, useTheme } from '@/theme';
 import { OptionsButton } from '../furniture/OptionsButton';
 import type { Piece } from '../furniture/useFurnitureMenu';
-import { roomCounts } from '../placeNames';
+import { roomCounts } from '@/entities/shelf/placeNames';
 import { MiniShelves } from './MiniShelves';
 
 /** Enough of the thinnest books to fill the widest card. */

@@ -1,13 +1,13 @@
 import type { Room } from '@rafta/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Measured } from '../../../components/Measured';
-import { Screen } from '../../../components/Screen';
-import { TopBar } from '../../../components/TopBar';
+import { Measured } from '@/components/layout/Measured';
+import { Screen } from '@/components/layout/Screen';
+import { TopBar } from '@/components/layout/TopBar';
 import { OptionsButton } from '../furniture/OptionsButton';
 import { useFurnitureMenu } from '../furniture/useFurnitureMenu';
-import { roomCounts } from '../placeNames';
-import { useShelving } from '../useShelving';
+import { roomCounts } from '@/entities/shelf/placeNames';
+import { useShelving } from '@/entities/shelf/useShelving';
 import { BookcaseGrid } from './BookcaseGrid';
 
 interface Props {

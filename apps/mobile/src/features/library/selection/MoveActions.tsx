@@ -2,14 +2,14 @@ import { locate, locateShelf, placeBooks } from '@rafta/logic/shelving';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { PromptSheet } from '../../../components/PromptSheet';
-import { save } from '../../../state/save';
-import { showToast } from '../../../state/toasts';
-import { makeStyles } from '../../../theme';
-import { shelfPath } from '../placeNames';
-import { ShelfPickerSheet } from '../ShelfPickerSheet';
-import { useShelving } from '../useShelving';
+import { Button } from '@/components/controls/Button';
+import { PromptSheet } from '@/components/sheets/PromptSheet';
+import { save } from '@/state/save';
+import { showToast } from '@/state/toasts';
+import { makeStyles } from '@/theme';
+import { shelfPath } from '@/entities/shelf/placeNames';
+import { ShelfPickerSheet } from '@/entities/shelf/ShelfPickerSheet';
+import { useShelving } from '@/entities/shelf/useShelving';
 import type { Selection } from './useSelection';
 
 /** Moves the selected books without a drag: to another shelf, or along their own. */

@@ -1,11 +1,11 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { IconButton } from '../../../components/IconButton';
-import type { MetaParts } from '../../../components/Meta';
-import { TopBar } from '../../../components/TopBar';
-import { useNavigation } from '../../../routes';
+import { Button } from '@/components/controls/Button';
+import { IconButton } from '@/components/controls/IconButton';
+import type { MetaParts } from '@/components/text/Meta';
+import { TopBar } from '@/components/layout/TopBar';
+import { useNavigation } from '@/routes';
 import type { Selection } from './useSelection';
 
 interface Props {

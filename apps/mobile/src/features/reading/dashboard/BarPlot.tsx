@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { BarChart } from '../../../components/BarChart';
-import { Meta } from '../../../components/Meta';
-import { formatRoughTime } from '../../../i18n/format';
-import { makeStyles, useTheme } from '../../../theme';
+import { BarChart } from '@/components/display/BarChart';
+import { Meta } from '@/components/text/Meta';
+import { formatRoughTime } from '@/i18n/format';
+import { makeStyles, useTheme } from '@/theme';
 
 export interface TimeBar {
   name: string;

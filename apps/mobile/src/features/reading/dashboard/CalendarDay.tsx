@@ -1,9 +1,9 @@
 import { memo, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { Tappable } from '../../../components/Tappable';
-import { formatDate, formatTimeSpent } from '../../../i18n/format';
-import { useNavigation } from '../../../routes';
+import { Tappable } from '@/components/controls/Tappable';
+import { formatDate, formatTimeSpent } from '@/i18n/format';
+import { useNavigation } from '@/routes';
 import { DayDisc } from './DayDisc';
 
 interface Props extends ComponentProps<typeof DayDisc> {

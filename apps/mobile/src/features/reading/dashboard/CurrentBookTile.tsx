@@ -6,20 +6,20 @@ import Timer from 'lucide-react-native/icons/timer';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton } from '../../../components/IconButton';
-import { Meta } from '../../../components/Meta';
-import { ProgressBar } from '../../../components/ProgressBar';
-import { Tappable } from '../../../components/Tappable';
-import { Text } from '../../../components/Text';
-import { formatCalendar, formatPercent } from '../../../i18n/format';
-import { useNavigation } from '../../../routes';
-import { useIsLocked } from '../../../state/plan';
-import { useLibraryValue } from '../../../state/records';
-import { useTimer } from '../../../state/timer';
-import { useToday } from '../../../state/today';
-import { makeStyles, useTheme } from '../../../theme';
-import { BookCover } from '../../books/BookCover';
-import { useOpenTimer } from '../../timer/useOpenTimer';
+import { IconButton } from '@/components/controls/IconButton';
+import { Meta } from '@/components/text/Meta';
+import { ProgressBar } from '@/components/display/ProgressBar';
+import { Tappable } from '@/components/controls/Tappable';
+import { Text } from '@/components/text/Text';
+import { formatCalendar, formatPercent } from '@/i18n/format';
+import { useNavigation } from '@/routes';
+import { useIsLocked } from '@/state/plan';
+import { useLibraryValue } from '@/state/records';
+import { useTimer } from '@/state/timer';
+import { useToday } from '@/state/today';
+import { makeStyles, useTheme } from '@/theme';
+import { BookCover } from '@/entities/book/BookCover';
+import { useOpenTimer } from '../timer/useOpenTimer';
 
 export const CurrentBookTile = memo(function CurrentBookTile({
   book,

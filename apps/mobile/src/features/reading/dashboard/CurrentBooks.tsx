@@ -3,11 +3,11 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { Card } from '../../../components/Card';
-import { EmptyState } from '../../../components/EmptyState';
-import { Section } from '../../../components/Section';
-import { useNavigation } from '../../../routes';
-import { useLayout, useTheme } from '../../../theme';
+import { Card } from '@/components/layout/Card';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Section } from '@/components/layout/Section';
+import { useNavigation } from '@/routes';
+import { useLayout, useTheme } from '@/theme';
 import { useReading } from '../useReading';
 import { CurrentBookTile } from './CurrentBookTile';
 

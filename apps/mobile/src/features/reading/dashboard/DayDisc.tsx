@@ -1,8 +1,8 @@
 import { TIGHT_TEXT_SCALE } from '@rafta/tokens';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from '../../../components/Text';
-import { makeStyles, useTheme } from '../../../theme';
+import { Text } from '@/components/text/Text';
+import { makeStyles, useTheme } from '@/theme';
 
 interface Props {
   number: number;

@@ -12,12 +12,12 @@ import {
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card } from '../../../components/Card';
-import { Figures } from '../../../components/Figures';
-import { Section } from '../../../components/Section';
-import { Segmented } from '../../../components/Segmented';
-import { formatCalendar, formatNumber, formatRoughTime } from '../../../i18n/format';
-import { makeStyles } from '../../../theme';
+import { Card } from '@/components/layout/Card';
+import { Figures } from '@/components/display/Figures';
+import { Section } from '@/components/layout/Section';
+import { Segmented } from '@/components/controls/Segmented';
+import { formatCalendar, formatNumber, formatRoughTime } from '@/i18n/format';
+import { makeStyles } from '@/theme';
 import type { Reading } from '../useReading';
 import { PeriodSteps } from './PeriodSteps';
 import { TimeBars } from './TimeBars';

@@ -3,8 +3,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../components/IconButton';
-import { Text } from '../../../components/Text';
+import { IconButton } from '@/components/controls/IconButton';
+import { Text } from '@/components/text/Text';
 
 interface Props {
   name: string;

@@ -1,9 +1,9 @@
 import { useDeferredValue, type ReactElement } from 'react';
-import { Column, Columns } from '../../../components/Columns';
-import { Deferred } from '../../../components/Deferred';
-import { Skeleton } from '../../../components/Skeleton';
-import { useTheme } from '../../../theme';
-import { YearInvitation } from '../../year/YearInvitation';
+import { Column, Columns } from '@/components/layout/Columns';
+import { Deferred } from '@/components/layout/Deferred';
+import { Skeleton } from '@/components/feedback/Skeleton';
+import { useTheme } from '@/theme';
+import { YearInvitation } from '../year/YearInvitation';
 import { useReading } from '../useReading';
 import { CurrentBooks } from './CurrentBooks';
 import { PeriodFigures } from './PeriodFigures';

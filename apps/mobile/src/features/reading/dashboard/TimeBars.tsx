@@ -1,10 +1,10 @@
 import { isEqual } from 'es-toolkit';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Measured } from '../../../components/Measured';
-import { useLanguage } from '../../../i18n';
-import { formatTimeSpent } from '../../../i18n/format';
-import { useTheme } from '../../../theme';
+import { Measured } from '@/components/layout/Measured';
+import { useLanguage } from '@/i18n';
+import { formatTimeSpent } from '@/i18n/format';
+import { useTheme } from '@/theme';
 import { BarPlot, type TimeBar } from './BarPlot';
 
 export const TimeBars = memo(function TimeBars({

@@ -2,12 +2,12 @@ import Flame from 'lucide-react-native/icons/flame';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
-import { ProgressRing } from '../../../components/ProgressRing';
-import { Section } from '../../../components/Section';
-import { Text } from '../../../components/Text';
-import { makeStyles, useTheme } from '../../../theme';
+import { Card } from '@/components/layout/Card';
+import { Icon } from '@/components/text/Icon';
+import { ProgressRing } from '@/components/display/ProgressRing';
+import { Section } from '@/components/layout/Section';
+import { Text } from '@/components/text/Text';
+import { makeStyles, useTheme } from '@/theme';
 import { GoalSheet } from '../GoalSheet';
 import { useBestStreak, useGoalStanding } from '../useReading';
 

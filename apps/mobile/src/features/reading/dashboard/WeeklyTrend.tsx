@@ -3,11 +3,11 @@ import { dropWhile, meanBy, rangeRight } from 'es-toolkit';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card } from '../../../components/Card';
-import { Meta } from '../../../components/Meta';
-import { Section } from '../../../components/Section';
-import { Text } from '../../../components/Text';
-import { formatCalendar, formatTimeSpent } from '../../../i18n/format';
+import { Card } from '@/components/layout/Card';
+import { Meta } from '@/components/text/Meta';
+import { Section } from '@/components/layout/Section';
+import { Text } from '@/components/text/Text';
+import { formatCalendar, formatTimeSpent } from '@/i18n/format';
 import type { Reading } from '../useReading';
 import { TimeBars } from './TimeBars';
 

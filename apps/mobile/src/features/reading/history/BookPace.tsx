@@ -3,10 +3,10 @@ import type { Book } from '@rafta/types';
 import { sumBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/Card';
-import { Figures } from '../../../components/Figures';
-import { Text } from '../../../components/Text';
-import { formatDate, formatNumber, formatRoughTime } from '../../../i18n/format';
+import { Card } from '@/components/layout/Card';
+import { Figures } from '@/components/display/Figures';
+import { Text } from '@/components/text/Text';
+import { formatDate, formatNumber, formatRoughTime } from '@/i18n/format';
 import { useReading } from '../useReading';
 
 /** The time that a book has taken and, while it is being read, what is left of it. */

@@ -4,11 +4,11 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Caption } from '../../../components/Caption';
-import { Pill } from '../../../components/Pill';
-import { Text } from '../../../components/Text';
-import { formatCalendar, formatDate, formatTimeSpent } from '../../../i18n/format';
-import { makeStyles } from '../../../theme';
+import { Caption } from '@/components/text/Caption';
+import { Pill } from '@/components/display/Pill';
+import { Text } from '@/components/text/Text';
+import { formatCalendar, formatDate, formatTimeSpent } from '@/i18n/format';
+import { makeStyles } from '@/theme';
 import { useReading } from '../useReading';
 
 export function DayHeading({ logged }: { logged: LoggedDay }): ReactElement {

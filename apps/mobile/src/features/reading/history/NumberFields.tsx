@@ -4,8 +4,8 @@ import type { Book } from '@rafta/types';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { FieldProps } from '../../../components/Field';
-import { FormField } from '../../../components/FormField';
+import type { FieldProps } from '@/components/forms/Field';
+import { FormField } from '@/components/forms/FormField';
 
 interface Props extends Pick<FieldProps, 'label' | 'hint' | 'autoFocus' | 'onSubmitEditing'> {
   name: 'minutes' | 'fromPage' | 'toPage' | 'pageCount';

@@ -2,10 +2,10 @@ import { dayOf, latestFirst, loggedDays, readingLog } from '@rafta/logic/reading
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Action } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
-import { BookList } from '../../books/BookList';
-import { BooksSkeleton } from '../../books/BooksSkeleton';
+import type { Action } from '@/components/controls/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { BookList } from '@/components/lists/BookList';
+import { BooksSkeleton } from '@/entities/book/BooksSkeleton';
 import { useReading } from '../useReading';
 import { DayHeading } from './DayHeading';
 import { SessionRow } from './SessionRow';

@@ -9,16 +9,16 @@ import { TIGHT_TEXT_SCALE } from '@rafta/tokens';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Meta } from '../../../components/Meta';
-import { Tappable } from '../../../components/Tappable';
-import { Text } from '../../../components/Text';
-import { formatCalendar, formatDate, formatTimeSpent } from '../../../i18n/format';
-import { useNavigation } from '../../../routes';
-import { useIsLocked } from '../../../state/plan';
-import { useRow } from '../../../state/records';
-import { useToday } from '../../../state/today';
-import { makeStyles, useTheme } from '../../../theme';
-import { BookCover } from '../../books/BookCover';
+import { Meta } from '@/components/text/Meta';
+import { Tappable } from '@/components/controls/Tappable';
+import { Text } from '@/components/text/Text';
+import { formatCalendar, formatDate, formatTimeSpent } from '@/i18n/format';
+import { useNavigation } from '@/routes';
+import { useIsLocked } from '@/state/plan';
+import { useRow } from '@/state/records';
+import { useToday } from '@/state/today';
+import { makeStyles, useTheme } from '@/theme';
+import { BookCover } from '@/entities/book/BookCover';
 import type { SessionSubject } from './SessionSheet';
 
 interface Props {

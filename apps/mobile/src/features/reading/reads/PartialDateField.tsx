@@ -10,14 +10,14 @@ import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../../components/Chip';
-import { ChipRow } from '../../../components/ChipRow';
-import { DateField } from '../../../components/DateField';
-import { Field } from '../../../components/Field';
-import { Section } from '../../../components/Section';
-import { Segmented } from '../../../components/Segmented';
-import { formatCalendar } from '../../../i18n/format';
-import { useToday } from '../../../state/today';
+import { Chip } from '@/components/controls/Chip';
+import { ChipRow } from '@/components/controls/ChipRow';
+import { DateField } from '@/components/forms/DateField';
+import { Field } from '@/components/forms/Field';
+import { Section } from '@/components/layout/Section';
+import { Segmented } from '@/components/controls/Segmented';
+import { formatCalendar } from '@/i18n/format';
+import { useToday } from '@/state/today';
 
 const MONTHS = range(1, 13).map((month) => String(month).padStart(2, '0'));
 

@@ -3,12 +3,12 @@ import { datePartsOf, deleteRead, readFormSchema, saveRead, type Read } from '@r
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { RemoveButton } from '../../../components/RemoveButton';
-import { Sheet } from '../../../components/Sheet';
-import { useBusy } from '../../../components/useBusy';
-import { save } from '../../../state/save';
-import { useToday } from '../../../state/today';
+import { Button } from '@/components/controls/Button';
+import { RemoveButton } from '@/components/controls/RemoveButton';
+import { Sheet } from '@/components/sheets/Sheet';
+import { useBusy } from '@/components/controls/useBusy';
+import { save } from '@/state/save';
+import { useToday } from '@/state/today';
 import type { EditorProps } from '../useEditor';
 import { PartialDateField } from './PartialDateField';
 

@@ -1,6 +1,6 @@
 import type { Read } from '@rafta/logic/reading';
 import type { TFunction } from 'i18next';
-import { formatPartialDate } from '../../../i18n/format';
+import { formatPartialDate } from '@/i18n/format';
 
 /** A read's dates in a line, as far as they are known. */
 export function describeRead(

@@ -1,7 +1,7 @@
 import type { Edit } from '@rafta/types';
 import { create } from 'zustand';
-import { haptics } from '../../../device/haptics';
-import { currentLibrary } from '../../../state/records';
+import { haptics } from '@/device/haptics';
+import { currentLibrary } from '@/state/records';
 
 interface Finishing {
   bookId: string | null;

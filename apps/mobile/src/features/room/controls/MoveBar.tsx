@@ -5,11 +5,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton } from '../../../components/IconButton';
-import { Meta } from '../../../components/Meta';
-import { useAnnouncement } from '../../../components/useAnnouncement';
-import { save } from '../../../state/save';
-import { makeStyles } from '../../../theme';
+import { IconButton } from '@/components/controls/IconButton';
+import { Meta } from '@/components/text/Meta';
+import { useAnnouncement } from '@/components/feedback/useAnnouncement';
+import { save } from '@/state/save';
+import { makeStyles } from '@/theme';
 import { describeSpot, NUDGE_ICONS } from './nudges';
 
 interface Props {

@@ -6,12 +6,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Deferred } from '../../../components/Deferred';
-import { Icon } from '../../../components/Icon';
-import { Tappable } from '../../../components/Tappable';
-import { Text } from '../../../components/Text';
-import { save } from '../../../state/save';
-import { makeStyles, useTheme } from '../../../theme';
+import { Deferred } from '@/components/layout/Deferred';
+import { Icon } from '@/components/text/Icon';
+import { Tappable } from '@/components/controls/Tappable';
+import { Text } from '@/components/text/Text';
+import { save } from '@/state/save';
+import { makeStyles, useTheme } from '@/theme';
 import { OBJECT_DRAWINGS } from '../depth/drawings';
 import type { FurnishedRoom } from '../useRoom';
 

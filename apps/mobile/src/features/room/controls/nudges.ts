@@ -5,7 +5,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { formatPercent } from '../../../i18n/format';
+import { formatPercent } from '@/i18n/format';
 
 export const NUDGE_ICONS: [Nudge, LucideIcon][] = [
   ['left', ArrowLeft],

@@ -5,8 +5,8 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { G } from 'react-native-svg';
-import { Tappable } from '../../../components/Tappable';
-import { useIsLocked } from '../../../state/plan';
+import { Tappable } from '@/components/controls/Tappable';
+import { useIsLocked } from '@/state/plan';
 import {
   bindingLayers,
   boardShadows,

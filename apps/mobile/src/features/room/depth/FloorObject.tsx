@@ -18,7 +18,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { Ellipse } from 'react-native-svg';
-import { useTheme } from '../../../theme';
+import { useTheme } from '@/theme';
 import type { FurnishedRoom } from '../useRoom';
 import { orderAt } from './Cutout';
 import { OBJECT_DRAWINGS } from './drawings';

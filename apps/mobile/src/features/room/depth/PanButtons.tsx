@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { clamp, useAnimatedReaction, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { IconButton } from '../../../components/IconButton';
+import { IconButton } from '@/components/controls/IconButton';
 import type { Camera } from './useCamera';
 
 /** Show that a long room goes on, and pan it for those who cannot swipe. */

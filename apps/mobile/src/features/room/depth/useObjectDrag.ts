@@ -13,8 +13,8 @@ import { useEffect } from 'react';
 import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
 import { useFrameCallback, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { haptics } from '../../../device/haptics';
-import { save } from '../../../state/save';
+import { haptics } from '@/device/haptics';
+import { save } from '@/state/save';
 import type { Camera } from './useCamera';
 
 /** In metres a millisecond. */

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { Text } from '../../../components/Text';
-import { useAnnouncement } from '../../../components/useAnnouncement';
-import { useNavigation } from '../../../routes';
-import { useRow } from '../../../state/records';
-import { makeStyles, useTheme } from '../../../theme';
-import { BookCover } from '../../books/BookCover';
+import { Button } from '@/components/controls/Button';
+import { Card } from '@/components/layout/Card';
+import { Text } from '@/components/text/Text';
+import { useAnnouncement } from '@/components/feedback/useAnnouncement';
+import { useNavigation } from '@/routes';
+import { useRow } from '@/state/records';
+import { makeStyles, useTheme } from '@/theme';
+import { BookCover } from '@/entities/book/BookCover';
 
 /** Names the book that the reader has been walked to. */
 export function ShownBook({

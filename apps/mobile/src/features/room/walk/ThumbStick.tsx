@@ -7,8 +7,8 @@ import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { Icon } from '../../../components/Icon';
-import { makeStyles } from '../../../theme';
+import { Icon } from '@/components/text/Icon';
+import { makeStyles } from '@/theme';
 
 const { knob, stick } = roomSize;
 const THROW = (stick - knob / 2) / 2;

@@ -3,9 +3,9 @@ import { useFocusEffect } from '@react-navigation/native';
 import { invalidate } from '@react-three/fiber';
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { watchHeldKeys } from '../../../device/heldKeys';
-import { useNavigation } from '../../../routes';
-import type { RoomViewRoutes } from '../../../routes/roomView';
+import { watchHeldKeys } from '@/device/heldKeys';
+import { useNavigation } from '@/routes';
+import type { RoomViewRoutes } from '@/routes/roomView';
 import type { FurnishedRoom } from '../useRoom';
 
 export type Target = RoomViewRoutes['RoomWalk'];

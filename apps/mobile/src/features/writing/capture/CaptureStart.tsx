@@ -4,10 +4,10 @@ import Keyboard from 'lucide-react-native/icons/keyboard';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
-import { Screen } from '../../../components/Screen';
-import type { PhotoSource } from '../../../device/photoShapes';
+import { Button } from '@/components/controls/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Screen } from '@/components/layout/Screen';
+import type { PhotoSource } from '@/device/photoShapes';
 
 const TONES = { start: 'accent', blank: 'warning', failed: 'danger' } as const;
 

@@ -2,12 +2,12 @@ import { joinLines, tapLine, type PageLine } from '@rafta/logic/writing';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { Screen } from '../../../components/Screen';
-import { Tappable } from '../../../components/Tappable';
-import { Text } from '../../../components/Text';
-import { useBusy } from '../../../components/useBusy';
-import { makeStyles } from '../../../theme';
+import { Button } from '@/components/controls/Button';
+import { Screen } from '@/components/layout/Screen';
+import { Tappable } from '@/components/controls/Tappable';
+import { Text } from '@/components/text/Text';
+import { useBusy } from '@/components/controls/useBusy';
+import { makeStyles } from '@/theme';
 
 interface Props {
   header: ReactElement;

@@ -2,8 +2,8 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { Text } from '../../../components/Text';
-import { makeStyles, useTheme } from '../../../theme';
+import { Text } from '@/components/text/Text';
+import { makeStyles, useTheme } from '@/theme';
 
 export function PageBeingRead({ uri }: { uri: string }): ReactElement {
   const { t } = useTranslation('writing');

@@ -1,6 +1,6 @@
 import { readingOrder, type PageLine } from '@rafta/logic/writing';
 import { useRef, useState } from 'react';
-import { recogniseLines } from '../../../device/textRecognition';
+import { recogniseLines } from '@/device/textRecognition';
 
 export type PageReading =
   | { step: 'start' | 'blank' | 'failed' }

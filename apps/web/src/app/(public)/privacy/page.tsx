@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { currentScope } from '../../../server/http/scope';
+import { currentScope } from '../../../server/platform/http/scope';
 import { Clauses } from '../Clauses';
 import { pageLanguage, type PublicPageProps } from '../pageLanguage';
 import { metadataFor, PublicPage } from '../PublicPage';

@@ -2,11 +2,11 @@ import { field, type AppLanguage } from '@rafta/types';
 import { headers } from 'next/headers';
 import { redirect } from 'next/navigation';
 import { z } from 'zod';
-import type { Database } from '../../../server/db/database';
-import { REPORT_STATES } from '../../../server/db/tables/moderation';
-import { preferredLanguage } from '../../../server/http/language';
-import { currentScope } from '../../../server/http/scope';
-import { moderatorBehind } from '../../../server/moderation/staffAccess';
+import type { Database } from '../../../server/platform/db/database';
+import { REPORT_STATES } from '../../../server/platform/db/tables/moderation';
+import { preferredLanguage } from '../../../server/platform/http/language';
+import { currentScope } from '../../../server/platform/http/scope';
+import { moderatorBehind } from '../../../server/modules/moderation/staffAccess';
 import { en, type Words } from './words.en';
 import { tr } from './words.tr';
 

@@ -1,2 +1,2 @@
-export { listBorrowed as GET } from '../../../server/loans/handlers';
-export * from '../../../server/http/otherMethods';
+export { listBorrowed as GET } from '../../../server/modules/loans/handlers';
+export * from '../../../server/platform/http/otherMethods';

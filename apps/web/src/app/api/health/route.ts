@@ -1,2 +1,2 @@
-export { getHealth as GET } from '../../../server/health';
-export * from '../../../server/http/otherMethods';
+export { getHealth as GET } from '../../../server/host/health';
+export * from '../../../server/platform/http/otherMethods';

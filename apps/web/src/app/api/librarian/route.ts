@@ -1,2 +1,5 @@
-export { getLibrarian as GET, askLibrarian as POST } from '../../../server/librarian/handlers';
-export * from '../../../server/http/otherMethods';
+export {
+  getLibrarian as GET,
+  askLibrarian as POST,
+} from '../../../server/modules/librarian/handlers';
+export * from '../../../server/platform/http/otherMethods';

@@ -1,2 +1,2 @@
-export { listNotices as GET } from '../../../server/notices/inbox';
-export * from '../../../server/http/otherMethods';
+export { listNotices as GET } from '../../../server/modules/notices/inbox';
+export * from '../../../server/platform/http/otherMethods';

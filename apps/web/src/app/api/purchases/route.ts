@@ -1,2 +1,5 @@
-export { getPurchasing as GET, recordPurchase as POST } from '../../../server/plans/handlers';
-export * from '../../../server/http/otherMethods';
+export {
+  getPurchasing as GET,
+  recordPurchase as POST,
+} from '../../../server/modules/plans/handlers';
+export * from '../../../server/platform/http/otherMethods';

@@ -1,2 +1,2 @@
-export { registerPush as PUT } from '../../../server/notices/pushNotices';
-export * from '../../../server/http/otherMethods';
+export { registerPush as PUT } from '../../../server/modules/notices/pushNotices';
+export * from '../../../server/platform/http/otherMethods';

@@ -1,2 +1,2 @@
-export { fileReport as POST } from '../../../server/moderation/fileReport';
-export * from '../../../server/http/otherMethods';
+export { fileReport as POST } from '../../../server/modules/moderation/fileReport';
+export * from '../../../server/platform/http/otherMethods';

@@ -1,2 +1,2 @@
-export { readShopPage as POST } from '../../../server/shops/handlers';
-export * from '../../../server/http/otherMethods';
+export { readShopPage as POST } from '../../../server/modules/shops/handlers';
+export * from '../../../server/platform/http/otherMethods';

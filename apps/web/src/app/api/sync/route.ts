@@ -1,3 +1,3 @@
-export { pull as GET } from '../../../server/sync/pull';
-export { push as POST } from '../../../server/sync/push';
-export * from '../../../server/http/otherMethods';
+export { pull as GET } from '../../../server/modules/sync/pull';
+export { push as POST } from '../../../server/modules/sync/push';
+export * from '../../../server/platform/http/otherMethods';

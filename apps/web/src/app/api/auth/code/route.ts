@@ -1,2 +1,2 @@
-export { requestCode as POST } from '../../../../server/auth/handlers';
-export * from '../../../../server/http/otherMethods';
+export { requestCode as POST } from '../../../../server/modules/auth/handlers';
+export * from '../../../../server/platform/http/otherMethods';

@@ -1,2 +1,2 @@
-export { issueNonce as POST } from '../../../../server/auth/platformHandlers';
-export * from '../../../../server/http/otherMethods';
+export { issueNonce as POST } from '../../../../server/modules/auth/platformHandlers';
+export * from '../../../../server/platform/http/otherMethods';

@@ -1,5 +1,5 @@
 export {
   listProviders as GET,
   signInWithPlatform as POST,
-} from '../../../../server/auth/platformHandlers';
-export * from '../../../../server/http/otherMethods';
+} from '../../../../server/modules/auth/platformHandlers';
+export * from '../../../../server/platform/http/otherMethods';

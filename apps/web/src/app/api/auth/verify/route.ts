@@ -1,2 +1,2 @@
-export { verifyCode as POST } from '../../../../server/auth/handlers';
-export * from '../../../../server/http/otherMethods';
+export { verifyCode as POST } from '../../../../server/modules/auth/handlers';
+export * from '../../../../server/platform/http/otherMethods';

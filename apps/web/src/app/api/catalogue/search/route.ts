@@ -1,2 +1,2 @@
-export { searchCatalogue as GET } from '../../../../server/catalogue/handlers';
-export * from '../../../../server/http/otherMethods';
+export { searchCatalogue as GET } from '../../../../server/modules/catalogue/handlers';
+export * from '../../../../server/platform/http/otherMethods';

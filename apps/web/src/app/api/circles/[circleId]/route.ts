@@ -1,2 +1,2 @@
-export { updateCircle as PATCH } from '../../../../server/circles/handlers';
-export * from '../../../../server/http/otherMethods';
+export { updateCircle as PATCH } from '../../../../server/modules/circles/handlers';
+export * from '../../../../server/platform/http/otherMethods';

@@ -1,2 +1,2 @@
-export { listSharedBooks as GET } from '../../../../server/circles/sharedBooks';
-export * from '../../../../server/http/otherMethods';
+export { listSharedBooks as GET } from '../../../../server/modules/circles/sharedBooks';
+export * from '../../../../server/platform/http/otherMethods';

@@ -1,2 +1,2 @@
-export { listConnections as GET } from '../../../../server/community/connections';
-export * from '../../../../server/http/otherMethods';
+export { listConnections as GET } from '../../../../server/modules/community/connections';
+export * from '../../../../server/platform/http/otherMethods';

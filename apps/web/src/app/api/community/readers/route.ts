@@ -1,2 +1,2 @@
-export { listReaders as GET } from '../../../../server/community/readerList';
-export * from '../../../../server/http/otherMethods';
+export { listReaders as GET } from '../../../../server/modules/community/readerList';
+export * from '../../../../server/platform/http/otherMethods';

@@ -1,2 +1,2 @@
-export { getStats as GET } from '../../../../server/community/stats';
-export * from '../../../../server/http/otherMethods';
+export { getStats as GET } from '../../../../server/modules/community/stats';
+export * from '../../../../server/platform/http/otherMethods';

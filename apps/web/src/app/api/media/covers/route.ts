@@ -1,2 +1,2 @@
-export { uploadCover as POST } from '../../../../server/media/handlers';
-export * from '../../../../server/http/otherMethods';
+export { uploadCover as POST } from '../../../../server/modules/media/handlers';
+export * from '../../../../server/platform/http/otherMethods';

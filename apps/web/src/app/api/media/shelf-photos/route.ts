@@ -1,2 +1,2 @@
-export { uploadShelfPhoto as POST } from '../../../../server/media/handlers';
-export * from '../../../../server/http/otherMethods';
+export { uploadShelfPhoto as POST } from '../../../../server/modules/media/handlers';
+export * from '../../../../server/platform/http/otherMethods';

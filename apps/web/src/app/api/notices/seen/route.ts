@@ -1,2 +1,2 @@
-export { markNoticesSeen as POST } from '../../../../server/notices/inbox';
-export * from '../../../../server/http/otherMethods';
+export { markNoticesSeen as POST } from '../../../../server/modules/notices/inbox';
+export * from '../../../../server/platform/http/otherMethods';

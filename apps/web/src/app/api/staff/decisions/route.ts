@@ -1,2 +1,2 @@
-export { decide as POST } from '../../../../server/moderation/decide';
-export * from '../../../../server/http/otherMethods';
+export { decide as POST } from '../../../../server/modules/moderation/decide';
+export * from '../../../../server/platform/http/otherMethods';

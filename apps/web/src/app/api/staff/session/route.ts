@@ -1,5 +1,5 @@
 export {
   staffSignIn as POST,
   staffSignOut as DELETE,
-} from '../../../../server/moderation/staffSession';
-export * from '../../../../server/http/otherMethods';
+} from '../../../../server/modules/moderation/staffSession';
+export * from '../../../../server/platform/http/otherMethods';

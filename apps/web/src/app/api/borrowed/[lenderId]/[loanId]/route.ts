@@ -1,2 +1,2 @@
-export { answerLoan as POST } from '../../../../../server/loans/handlers';
-export * from '../../../../../server/http/otherMethods';
+export { answerLoan as POST } from '../../../../../server/modules/loans/handlers';
+export * from '../../../../../server/platform/http/otherMethods';

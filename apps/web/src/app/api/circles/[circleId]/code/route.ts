@@ -1,2 +1,2 @@
-export { replaceInviteCode as POST } from '../../../../../server/circles/handlers';
-export * from '../../../../../server/http/otherMethods';
+export { replaceInviteCode as POST } from '../../../../../server/modules/circles/handlers';
+export * from '../../../../../server/platform/http/otherMethods';

@@ -1,2 +1,2 @@
-export { listCircleLoans as GET } from '../../../../../server/loans/handlers';
-export * from '../../../../../server/http/otherMethods';
+export { listCircleLoans as GET } from '../../../../../server/modules/loans/handlers';
+export * from '../../../../../server/platform/http/otherMethods';

@@ -1,2 +1,2 @@
-export { block as PUT, unblock as DELETE } from '../../../../../server/community/blocks';
-export * from '../../../../../server/http/otherMethods';
+export { block as PUT, unblock as DELETE } from '../../../../../server/modules/community/blocks';
+export * from '../../../../../server/platform/http/otherMethods';

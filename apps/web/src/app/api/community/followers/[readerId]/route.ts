@@ -1,5 +1,5 @@
 export {
   acceptFollower as PUT,
   declineFollower as DELETE,
-} from '../../../../../server/community/follows';
-export * from '../../../../../server/http/otherMethods';
+} from '../../../../../server/modules/community/follows';
+export * from '../../../../../server/platform/http/otherMethods';

@@ -1,2 +1,2 @@
-export { follow as PUT, unfollow as DELETE } from '../../../../../server/community/follows';
-export * from '../../../../../server/http/otherMethods';
+export { follow as PUT, unfollow as DELETE } from '../../../../../server/modules/community/follows';
+export * from '../../../../../server/platform/http/otherMethods';

@@ -1,2 +1,2 @@
-export { getProfile as GET } from '../../../../../server/community/readerList';
-export * from '../../../../../server/http/otherMethods';
+export { getProfile as GET } from '../../../../../server/modules/community/readerList';
+export * from '../../../../../server/platform/http/otherMethods';

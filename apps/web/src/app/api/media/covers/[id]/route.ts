@@ -1,2 +1,2 @@
-export { getCover as GET, keepCover as PUT } from '../../../../../server/media/handlers';
-export * from '../../../../../server/http/otherMethods';
+export { getCover as GET, keepCover as PUT } from '../../../../../server/modules/media/handlers';
+export * from '../../../../../server/platform/http/otherMethods';

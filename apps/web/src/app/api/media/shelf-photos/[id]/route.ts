@@ -1,2 +1,2 @@
-export { getShelfPhoto as GET } from '../../../../../server/media/handlers';
-export * from '../../../../../server/http/otherMethods';
+export { getShelfPhoto as GET } from '../../../../../server/modules/media/handlers';
+export * from '../../../../../server/platform/http/otherMethods';

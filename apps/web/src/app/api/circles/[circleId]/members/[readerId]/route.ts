@@ -1,2 +1,2 @@
-export { removeMember as DELETE } from '../../../../../../server/circles/handlers';
-export * from '../../../../../../server/http/otherMethods';
+export { removeMember as DELETE } from '../../../../../../server/modules/circles/handlers';
+export * from '../../../../../../server/platform/http/otherMethods';

@@ -1,2 +1,5 @@
-export { share as PUT, unshare as DELETE } from '../../../../../../../server/circles/sharing';
-export * from '../../../../../../../server/http/otherMethods';
+export {
+  share as PUT,
+  unshare as DELETE,
+} from '../../../../../../../server/modules/circles/sharing';
+export * from '../../../../../../../server/platform/http/otherMethods';

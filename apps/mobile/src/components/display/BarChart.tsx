@@ -1,0 +1,26 @@
+import { lazy, Suspense, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { View } from 'react-native';
+import type { BarChartPropsType } from 'react-native-gifted-charts';
+import { inert } from '@/device/inert';
+
+const Chart = lazy(async () => ({
+  default: (await import('react-native-gifted-charts')).BarChart,
+}));
+
+/**
+ * The chart library is large, and the app's start should not wait for it. If a browser loses its
+ * connection before fetching it, the figures around the chart still stand.
+ */
+export function BarChart(props: BarChartPropsType): ReactElement {
+  return (
+    <ErrorBoundary fallback={null}>
+      <Suspense>
+        {/* The library lays a button under its bars, even with presses turned off. */}
+        <View {...inert}>
+          <Chart allowFontScaling={false} {...props} />
+        </View>
+      </Suspense>
+    </ErrorBoundary>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from './EmptyState';
+import { Screen } from '../layout/Screen';
+import { TopBar } from '../layout/TopBar';
+import { useNavigation } from '@/routes';
+
+type Props = Pick<ComponentProps<typeof EmptyState>, 'icon' | 'title' | 'message'>;
+
+/** Takes the place of a screen whose subject has been deleted, perhaps on another device. */
+export function Missing(words: Props): ReactElement {
+  const { t } = useTranslation('library');
+  const navigation = useNavigation();
+  const toLibrary = (): void => navigation.popTo('Tabs', { screen: 'Library' });
+  return (
+    <Screen header={<TopBar onBack={navigation.goBack} />}>
+      <EmptyState
+        {...words}
+        tone="neutral"
+        action={{ label: t('empty.toLibrary'), onPress: toLibrary }}
+      />
+    </Screen>
+  );
+}

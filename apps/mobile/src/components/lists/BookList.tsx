@@ -1,0 +1,49 @@
+import { useIsFocused } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { Activity, useEffect, useRef, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import { coveredScreensKeepLayout } from '@/device/coveredScreens';
+import { useLayout, useTheme } from '@/theme';
+
+/** FlashList's own choice on a phone. In a browser it would draw twice as far. */
+const DRAW_AHEAD = 250;
+
+interface Props<Item> extends FlashListProps<Item> {
+  /** What is being listed, such as a query. When it changes the list returns to its top. */
+  subject?: string;
+}
+
+/** A list that fills a screen, however many books it holds. */
+export function BookList<Item>({ subject, ...props }: Props<Item>): ReactElement {
+  const { gutter } = useLayout();
+  const { space } = useTheme();
+  const list = useRef<FlashListRef<Item>>(null);
+  // With rows that measure zero, a running FlashList would mount every one of them.
+  const measurable = useIsFocused() || coveredScreensKeepLayout;
+
+  // A paused FlashList fails on a shorter list, so it keeps its rows until it is running again.
+  const [running, setRunning] = useState(measurable);
+  const lastShown = useRef(props);
+  const shown = measurable && running ? props : lastShown.current;
+  useEffect(() => setRunning(measurable), [measurable]);
+  useEffect(() => void (lastShown.current = shown));
+
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [subject]);
+
+  return (
+    <Activity mode={measurable ? 'visible' : 'hidden'}>
+      <FlashList
+        ref={list}
+        testID="book-list"
+        drawDistance={DRAW_AHEAD}
+        onScrollBeginDrag={Keyboard.dismiss}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: space.xxl }}
+        {...shown}
+      />
+    </Activity>
+  );
+}

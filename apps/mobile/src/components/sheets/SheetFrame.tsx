@@ -1,0 +1,109 @@
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
+import { makeStyles, useTheme } from '@/theme';
+import { Button } from '../controls/Button';
+import { SheetBody, type SheetBodyProps } from './SheetBody';
+import { Text } from '../text/Text';
+import { Toasts } from '../feedback/Toasts';
+import { useSheetRefit } from './useSheetRefit';
+
+export interface SheetFrameProps extends SheetBodyProps {
+  /** It holds unsaved typing, so closing asks first. */
+  dirty?: boolean;
+}
+
+interface Props extends SheetFrameProps {
+  staying: boolean;
+  onGone: () => void;
+}
+
+/** One showing of a Sheet, from sliding in to being gone. */
+export function SheetFrame(props: Props): ReactElement {
+  const { staying, dirty, onClose, title, footer } = props;
+  const { t } = useTranslation('common');
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const sheet = useRef<ActionSheetRef>(null);
+  const [asking, setAsking] = useState(false);
+  const { onScrimLayout, extraHeight } = useSheetRefit();
+  // The library's swipe gesture keeps the handlers of its first render.
+  const latest = useRef(props);
+  useEffect(() => {
+    latest.current = props;
+  });
+  useEffect(() => {
+    // The library makes room only for a keyboard that it saw open.
+    Keyboard.dismiss();
+    if (staying) sheet.current?.show();
+    else sheet.current?.hide();
+  }, [staying]);
+
+  /** Always refuses the library: only the caller's `visible` closes the sheet. */
+  function requestClose(): boolean {
+    if (!latest.current.staying) return false;
+    if (latest.current.dirty) setAsking(true);
+    else latest.current.onClose();
+    return false;
+  }
+
+  const question = (
+    <>
+      <Text role="alert" variant="bodyStrong" align="center" style={styles.question}>
+        {t('unsaved')}
+      </Text>
+      <Button label={t('keepEditing')} variant="muted" onPress={() => setAsking(false)} />
+      <Button label={t('discard')} variant="danger" onPress={onClose} />
+    </>
+  );
+
+  return (
+    <ActionSheet
+      ref={sheet}
+      gestureEnabled
+      disableElevation
+      overdrawEnabled={false}
+      overlayColor={colors.scrim}
+      defaultOverlayOpacity={1}
+      containerStyle={styles.sheet}
+      indicatorStyle={styles.handle}
+      backdropProps={{
+        onLayout: onScrimLayout,
+        ...(title
+          ? { 'aria-hidden': true, tabIndex: -1 }
+          : { role: 'button', 'aria-label': t('close') }),
+      }}
+      ExtraOverlayComponent={staying && <Toasts />}
+      onRequestClose={requestClose}
+      onClose={() => latest.current.onGone()}
+    >
+      <SheetBody
+        {...props}
+        leaving={!staying}
+        onClose={requestClose}
+        footer={asking && dirty ? question : footer}
+      />
+      <View style={{ height: extraHeight }} />
+    </ActionSheet>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+  sheet: {
+    maxWidth: size.sheet,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    borderWidth: size.border,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  handle: {
+    width: size.handleWidth,
+    height: size.handleHeight,
+    marginVertical: space.sm,
+    backgroundColor: colors.outline,
+  },
+  question: { marginBottom: space.xs },
+}));

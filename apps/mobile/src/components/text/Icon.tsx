@@ -1,0 +1,29 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { memo, type ReactElement } from 'react';
+import { useTheme } from '@/theme';
+
+interface Props {
+  icon: LucideIcon;
+  size?: number;
+  /** Muted text unless given. */
+  color?: string;
+  fill?: string;
+}
+
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size,
+  color,
+  fill = 'none',
+}: Props): ReactElement {
+  const theme = useTheme();
+  return (
+    <Glyph
+      aria-hidden
+      size={size ?? theme.size.icon}
+      color={color ?? theme.colors.textMuted}
+      fill={fill}
+      strokeWidth={theme.size.iconStroke}
+    />
+  );
+});

@@ -1,0 +1,9 @@
+import { useEffect } from 'react';
+import { useNavigation } from '@/routes';
+
+/** Stands in for a screen that the plan does not allow, however that screen was reached. */
+export function PaywallInstead(): null {
+  const navigation = useNavigation();
+  useEffect(() => navigation.replace('Paywall'), [navigation]);
+  return null;
+}

@@ -1,0 +1,8 @@
+import { deleteBook } from '@rafta/logic/books';
+import { save } from '@/state/save';
+import { currentToday } from '@/state/today';
+
+/** The one way in which a book leaves the library, with all that belongs to it. */
+export function removeBook(bookId: string): Promise<boolean> {
+  return save((library) => deleteBook(library, bookId, currentToday().zone));
+}

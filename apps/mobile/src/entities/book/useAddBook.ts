@@ -1,0 +1,14 @@
+import { useCallback } from 'react';
+import { useNavigation } from '@/routes';
+import { useNeedsPro } from './useNeedsPro';
+
+/** Opens Add book, or the paywall where the plan has no room for another. */
+export function useAddBook(): (shelfId?: string) => void {
+  const navigation = useNavigation();
+  const needsPro = useNeedsPro();
+  return useCallback(
+    (shelfId) =>
+      needsPro ? navigation.navigate('Paywall') : navigation.navigate('AddBook', { shelfId }),
+    [navigation, needsPro],
+  );
+}

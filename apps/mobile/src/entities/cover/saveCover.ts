@@ -1,0 +1,24 @@
+import type { Fields } from '@rafta/types';
+import { save } from '@/state/save';
+import { showError } from '@/state/showError';
+import { dropWaitingCover, queueCover } from './waitingCovers';
+
+export const NO_COVER: Pick<Fields<'book'>, 'coverUrl' | 'coverColor'> = {
+  coverUrl: null,
+  coverColor: null,
+};
+
+/** What a form holds: a new photo's file, null for no cover, or undefined for no change. */
+export type CoverChoice = string | null | undefined;
+
+/** False, after telling the reader, if it could not be saved. */
+export async function saveCover(bookId: string, choice: CoverChoice): Promise<boolean> {
+  if (choice === undefined) return true;
+  try {
+    await (choice === null ? dropWaitingCover(bookId) : queueCover(bookId, choice));
+  } catch {
+    showError({ code: 'save_failed' });
+    return false;
+  }
+  return choice !== null || save(() => [{ entity: 'book', entityId: bookId, set: NO_COVER }]);
+}

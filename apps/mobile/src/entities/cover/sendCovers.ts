@@ -1,0 +1,95 @@
+import type { Book } from '@rafta/types';
+import { coverIdOf, keepCover, uploadCover } from '@rafta/types/endpoints/media';
+import { Image } from 'expo-image';
+import { call } from '@/api/client';
+import { readKeptFile } from '@/device/keptFiles';
+import { i18n } from '@/i18n';
+import { errorCode, errorMessage } from '@/i18n/errors';
+import { errandsFor, startErrands, untilStopped } from '@/state/errands';
+import { currentLibrary } from '@/state/records';
+import { save } from '@/state/save';
+import { showToast } from '@/state/toasts';
+import { activeReplica } from '@/state/activeReplica';
+import { NO_COVER } from './saveCover';
+import { onOurServer } from './useCoverUri';
+import { dropWaitingCover, onWaitingCover, useWaitingCovers } from './waitingCovers';
+
+const UPLOAD_MS = 120_000;
+
+/** No later try would fare better. */
+const isHopeless = (error: unknown): boolean =>
+  [
+    'invalid_image',
+    'image_too_large',
+    'too_large',
+    'not_found',
+    'page_unreadable',
+    'link_refused',
+  ].includes(errorCode(error));
+
+const setCoverIf = (
+  isWanted: (book: Book) => boolean,
+  bookId: string,
+  set: typeof NO_COVER,
+): Promise<boolean> =>
+  save((library) => {
+    const book = library.row('book', bookId);
+    return book && isWanted(book) ? [{ entity: 'book', entityId: bookId, set }] : [];
+  });
+
+async function upload(signal: AbortSignal, userId: string, bookId: string): Promise<void> {
+  const waiting = useWaitingCovers.getState()[bookId];
+  const body = waiting && (await readKeptFile(userId, waiting.name));
+  // While an account closes its books are out of sight, which is not the same as deleted.
+  if (!waiting || signal.aborted || !activeReplica()) return;
+  if (!body || !currentLibrary().row('book', bookId)) return dropWaitingCover(bookId);
+
+  const isLatest = (): boolean => useWaitingCovers.getState()[bookId] === waiting;
+  try {
+    const { coverUrl, coverColor } = await call(
+      uploadCover,
+      { body },
+      { signal, timeoutMs: UPLOAD_MS },
+    );
+    // The file goes only once the device has the server's copy to show offline.
+    await Image.prefetch(onOurServer(coverUrl), 'disk');
+    if (signal.aborted || !(await setCoverIf(isLatest, bookId, { coverUrl, coverColor }))) return;
+  } catch (error) {
+    if (!isHopeless(error)) throw error;
+    const title = currentLibrary().row('book', bookId)?.title;
+    showToast(i18n.t('catalogue:cover.refused', { title, reason: errorMessage(error) }), {
+      tone: 'danger',
+    });
+  }
+  if (isLatest()) await dropWaitingCover(bookId);
+}
+
+async function keepSourceCover(signal: AbortSignal, { id, coverUrl }: Book): Promise<void> {
+  const isUnchanged = (book: Book): boolean => book.coverUrl === coverUrl;
+  try {
+    const kept = await call(keepCover, { params: { id: coverIdOf(coverUrl) ?? '' } }, { signal });
+    await setCoverIf(isUnchanged, id, { coverUrl, coverColor: kept.coverColor });
+    await Image.prefetch(onOurServer(kept.coverUrl), 'disk');
+  } catch (error) {
+    if (!isHopeless(error)) throw error;
+    await setCoverIf(isUnchanged, id, NO_COVER);
+  }
+}
+
+/** Sends the reader's own pictures, and has the server fetch those from catalogues. Both give a spine its colour. */
+export function sendCovers(
+  signal: AbortSignal,
+  userId: string,
+  isLocked: (bookId: string) => boolean,
+): void {
+  const add = startErrands(
+    signal,
+    async (bookId) => isLocked(bookId) || upload(signal, userId, bookId),
+  );
+  for (const bookId of Object.keys(useWaitingCovers.getState())) add(bookId);
+  untilStopped(signal, onWaitingCover(add));
+
+  const lacksColor = (book: Book): boolean =>
+    !book.coverColor && coverIdOf(book.coverUrl) !== undefined && !isLocked(book.id);
+  errandsFor(signal, 'book', lacksColor, (book) => keepSourceCover(signal, book));
+}

@@ -1,0 +1,58 @@
+import { create } from 'zustand';
+import { deleteKeptFile, keepFile, keptFileUri, listKeptFiles } from '@/device/keptFiles';
+import { useSession } from '@/state/session';
+
+// The files are the queue: `<book id>.<when it was taken>.cover`, in the account's own folder.
+const FILE_NAME = /^([^.]+)\.(\d+)\.cover$/;
+
+interface WaitingCover {
+  name: string;
+  takenAt: number;
+  uri: string;
+}
+
+const listeners = new Set<(bookId: string) => void>();
+
+/** The open account's pictures that have yet to reach the server, by book. */
+export const useWaitingCovers = create<Record<string, WaitingCover | undefined>>(() => ({}));
+
+/** Tells which book has gained a picture, so that nobody compares thousands to find out. */
+export function onWaitingCover(listener: (bookId: string) => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+async function takeIn(userId: string, name: string): Promise<void> {
+  const [, bookId, taken] = FILE_NAME.exec(name) ?? [];
+  const uri = bookId && (await keptFileUri(userId, name));
+  if (!uri || useSession.getState().user?.id !== userId) return;
+  const [held, takenAt] = [useWaitingCovers.getState()[bookId], Number(taken)];
+  if (held && held.takenAt > takenAt) return deleteKeptFile(userId, name);
+  useWaitingCovers.setState({ [bookId]: { name, takenAt, uri } });
+  for (const listener of listeners) listener(bookId);
+  if (held && held.takenAt < takenAt) await deleteKeptFile(userId, held.name);
+}
+
+export async function loadWaitingCovers(userId: string): Promise<void> {
+  for (const name of await listKeptFiles(userId)) await takeIn(userId, name);
+}
+
+/** The files stay for the account's next sign-in. */
+export const forgetWaitingCovers = (): void => useWaitingCovers.setState({}, true);
+
+/** Gives a saved book a picture, from bytes or a file. It shows at once, and is sent when it can be. */
+export async function queueCover(bookId: string, picture: Uint8Array | string): Promise<void> {
+  const userId = useSession.getState().user?.id;
+  if (!userId) throw new Error('No account is open.');
+  const takenAt = Math.max(Date.now(), (useWaitingCovers.getState()[bookId]?.takenAt ?? 0) + 1);
+  const name = `${bookId}.${takenAt}.cover`;
+  await keepFile(userId, name, picture);
+  await takeIn(userId, name);
+}
+
+export async function dropWaitingCover(bookId: string): Promise<void> {
+  const [userId, cover] = [useSession.getState().user?.id, useWaitingCovers.getState()[bookId]];
+  if (!userId || !cover) return;
+  useWaitingCovers.setState({ [bookId]: undefined });
+  await deleteKeptFile(userId, cover.name);
+}

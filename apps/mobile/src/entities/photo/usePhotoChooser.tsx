@@ -1,0 +1,64 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import Settings from 'lucide-react-native/icons/settings';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MenuSheet, type MenuItem } from '@/components/sheets/MenuSheet';
+import { openCameraSettings } from '@/device/cameraAccess';
+import { pickPhoto } from '@/device/photos';
+import type { Photo, PhotoSource } from '@/device/photoShapes';
+import { showError } from '@/state/showError';
+
+interface Options {
+  title: string;
+  onPhoto: (photo: Photo) => unknown;
+  /** Other ways to do the job, such as typing. They follow the gallery. */
+  alternatives?: readonly MenuItem[];
+}
+
+interface PhotoChooser {
+  /** Offers the camera and the gallery. */
+  open: () => void;
+  /** Goes straight to one of them. Where the camera can't be used, the sheet offers the rest. */
+  pick: (source: PhotoSource) => Promise<void>;
+  sheet: ReactElement;
+}
+
+export function usePhotoChooser({ title, onPhoto, alternatives = [] }: Options): PhotoChooser {
+  const { t } = useTranslation('photos');
+  const [shown, setShown] = useState<'choice' | 'denied' | 'noCamera'>();
+  // iOS shows no picker while a sheet is still leaving.
+  const chosen = useRef<PhotoSource>(undefined);
+
+  async function pick(source: PhotoSource): Promise<void> {
+    const outcome = await pickPhoto(source);
+    if (typeof outcome === 'object') await onPhoto(outcome);
+    else if (outcome === 'unreadable') showError({ code: 'invalid_image' });
+    else if (outcome !== 'cancelled') setShown(outcome);
+  }
+
+  const items: MenuItem[] = [
+    { label: t('gallery'), icon: Images, onPress: () => (chosen.current = 'gallery') },
+    ...alternatives,
+  ];
+  if (shown === 'choice') {
+    items.unshift({ label: t('camera'), icon: Camera, onPress: () => (chosen.current = 'camera') });
+  } else if (shown === 'denied' && openCameraSettings) {
+    items.push({ label: t('settings'), icon: Settings, onPress: openCameraSettings });
+  }
+
+  const sheet = (
+    <MenuSheet
+      visible={shown !== undefined}
+      title={title}
+      message={shown && shown !== 'choice' ? t(shown) : undefined}
+      items={items}
+      onClose={() => setShown(undefined)}
+      onHidden={() => {
+        if (chosen.current) void pick(chosen.current);
+        chosen.current = undefined;
+      }}
+    />
+  );
+  return { open: () => setShown('choice'), pick, sheet };
+}

@@ -1,0 +1,86 @@
+import type { SpineLook } from '@rafta/logic/shelving';
+import { bookcaseSize, space, spineShading, typeScale, woods } from '@rafta/tokens';
+import type { ReactElement } from 'react';
+import { Text, View, type TextStyle } from 'react-native';
+import { makeStyles } from '@/theme';
+
+const { spineEnd, spineLine, spineRadius } = bookcaseSize;
+
+const letteringAt = (scale: number): TextStyle => ({
+  fontSize: typeScale.tab.fontSize * scale,
+  lineHeight: spineLine * scale,
+  // Room for the marks on İ, Ö and Ş, which lines this tight would cut off.
+  paddingTop: space.xxs * scale,
+  marginTop: -space.xxs * scale,
+});
+
+interface Props {
+  title: string;
+  look: SpineLook;
+  scale?: number;
+  /** Only the place that the book has left. */
+  outline?: boolean;
+}
+
+export function SpineFace({ title, look, scale = 1, outline }: Props): ReactElement {
+  const styles = useStyles();
+  const { thickness, height, color, ink, trim } = look;
+  return (
+    <View
+      style={[
+        styles.spine,
+        { width: thickness * scale, height: height * scale },
+        outline ? styles.outline : [styles.bound, { backgroundColor: color }],
+      ]}
+    >
+      {!outline && trim !== 'plain' && (
+        <View style={[styles.trim, styles[trim], { borderColor: ink }]} />
+      )}
+      <View style={[styles.label, { width: (height - 2 * spineEnd) * scale }]}>
+        <Text
+          allowFontScaling={false}
+          numberOfLines={title.includes(' ') ? 2 : 1}
+          style={[styles.title, !outline && { color: ink }, scale !== 1 && letteringAt(scale)]}
+        >
+          {title}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ fonts, opacity, scheme, size }) => ({
+  spine: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: size.border,
+    borderTopLeftRadius: spineRadius,
+    borderTopRightRadius: spineRadius,
+  },
+  bound: { boxShadow: spineShading },
+  outline: { borderWidth: size.border, borderColor: woods[scheme].ink },
+  trim: { position: 'absolute', left: 0, right: 0, opacity: opacity.disabled },
+  rules: {
+    top: space.sm,
+    bottom: space.sm,
+    borderTopWidth: size.border,
+    borderBottomWidth: size.border,
+    opacity: opacity.pressed,
+  },
+  bands: {
+    top: space.inline,
+    bottom: space.inline,
+    borderTopWidth: size.track,
+    borderBottomWidth: size.track,
+  },
+  foot: { top: space.inline, bottom: 0, borderTopWidth: size.border, borderBottomWidth: space.sm },
+  cap: { top: 0, bottom: space.inline, borderTopWidth: space.sm, borderBottomWidth: size.border },
+  label: { transform: [{ rotate: '90deg' }] },
+  title: {
+    fontFamily: fonts.display,
+    ...letteringAt(1),
+    textAlign: 'center',
+    color: woods[scheme].ink,
+  },
+}));

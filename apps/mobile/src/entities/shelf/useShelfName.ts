@@ -1,0 +1,10 @@
+import { locateShelf } from '@rafta/logic/shelving';
+import { useTranslation } from 'react-i18next';
+import { useLibrary } from '@/state/records';
+import { shelfPath } from './placeNames';
+
+/** A shelf with its room and bookcase, or "Unplaced". */
+export function useShelfName(shelfId: string | null): string {
+  const { t } = useTranslation('library');
+  return shelfPath(t, locateShelf(useLibrary('room', 'bookcase', 'shelf'), shelfId));
+}

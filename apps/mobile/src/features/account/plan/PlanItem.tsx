@@ -1,0 +1,23 @@
+import Crown from 'lucide-react-native/icons/crown';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SettingsItem } from '@/components/lists/SettingsItem';
+import { formatDate } from '@/i18n/format';
+import { useNavigation } from '@/routes';
+import { useEntitlement } from '@/state/plan';
+import { usePlanName } from './usePlanName';
+
+export function PlanItem(): ReactElement {
+  const { t } = useTranslation('plan');
+  const { navigate } = useNavigation();
+  const { plan, endsAt } = useEntitlement();
+  return (
+    <SettingsItem
+      icon={Crown}
+      tone={plan === 'free' ? 'neutral' : 'accent'}
+      label={usePlanName()}
+      description={t(`summary.${plan}`, { date: formatDate(endsAt) })}
+      onPress={() => navigate('Paywall')}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { LIMITS } from '@rafta/types';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
+import { Notice } from '@/components/feedback/Notice';
+import { useNavigation } from '@/routes';
+import { deviceStore } from '@/state/deviceStore';
+import { useEntitlement } from '@/state/plan';
+import { useCount } from '@/state/records';
+
+const DAYS_OF_NOTICE = 2;
+
+/** Which trial the reader was last told about, by when it ends. */
+const useTold = deviceStore('trialNotice', { endsAt: 0 });
+
+/** Says once, while there is still time, what the end of the trial will lock. */
+export function TrialEnding(): ReactElement {
+  const { t } = useTranslation('plan');
+  const { navigate } = useNavigation();
+  const { plan, endsAt, trialDaysLeft } = useEntitlement();
+  const told = useTold((last) => last.endsAt === endsAt);
+  const [loaded, setLoaded] = useState(false);
+  useEffect(() => {
+    void useTold.loaded.then(() => setLoaded(true));
+  }, []);
+
+  const close = (): void => void useTold.setState({ endsAt });
+  return (
+    <ConfirmSheet
+      visible={loaded && !told && plan === 'trial' && trialDaysLeft <= DAYS_OF_NOTICE}
+      onClose={close}
+      title={t('ending.title', { count: trialDaysLeft })}
+      message={t('trialTerms.text')}
+      confirmLabel={t('ending.seePlans')}
+      cancelLabel={t('ending.later')}
+      onConfirm={() => {
+        close();
+        navigate('Paywall');
+      }}
+    >
+      <BooksToLock />
+    </ConfirmSheet>
+  );
+}
+
+function BooksToLock(): ReactElement | null {
+  const { t } = useTranslation('plan');
+  const count = useCount('book') - LIMITS.freeBooks;
+  return count > 0 ? <Notice tone="warning" message={t('ending.locking', { count })} /> : null;
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/controls/Button';
+import { Card } from '@/components/layout/Card';
+import { IconTile } from '@/components/text/IconTile';
+import { Meta } from '@/components/text/Meta';
+import { Text } from '@/components/text/Text';
+import { errorMessage } from '@/i18n/errors';
+import { formatRelative } from '@/i18n/format';
+import { syncNow, useSyncStatus } from '@/state/syncStatus';
+import { makeStyles } from '@/theme';
+import { useSyncSummary } from './useSyncSummary';
+
+export function SyncCard(): ReactElement {
+  const { t } = useTranslation('sync');
+  const styles = useStyles();
+  const { icon, tone, label, state } = useSyncSummary();
+  const { phase, failure, waiting, refused, syncedAt, hasPulled } = useSyncStatus();
+  const sentences = [
+    state === 'synced' && t('allSynced'),
+    state === 'syncing' && !hasPulled && t('fetching'),
+    phase === 'offline' && hasPulled && t('worksOffline'),
+    (phase === 'failed' || (phase === 'offline' && !hasPulled)) && errorMessage(failure),
+    waiting > 0 && t('waiting', { count: waiting }),
+    refused > 0 && t('refusedCount', { count: refused }),
+  ];
+  return (
+    <Card>
+      <View style={styles.heading}>
+        <IconTile icon={icon} tone={tone} />
+        <View style={styles.words}>
+          <Text variant="subtitle">{label}</Text>
+          {syncedAt !== undefined && (
+            <Meta parts={[t('lastSynced', { when: formatRelative(syncedAt) })]} />
+          )}
+        </View>
+      </View>
+      <Text tone="muted">{sentences.filter(Boolean).join(' ')}</Text>
+      <Button variant="muted" label={t('syncNow')} onPress={syncNow} />
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1, gap: space.xxs },
+}));

@@ -1,0 +1,38 @@
+import type { ToneName } from '@rafta/tokens';
+import type { LucideIcon } from 'lucide-react-native';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { useTranslation } from 'react-i18next';
+import { useSyncStatus, type SyncStatus } from '@/state/syncStatus';
+import { useValueInSight } from '@/state/useValueInSight';
+
+type State = SyncStatus['phase'] | 'refused';
+
+interface Look {
+  icon: LucideIcon;
+  tone: ToneName;
+}
+
+const LOOKS: Record<State, Look> = {
+  synced: { icon: CloudCheck, tone: 'success' },
+  syncing: { icon: CloudUpload, tone: 'neutral' },
+  offline: { icon: CloudOff, tone: 'neutral' },
+  failed: { icon: CloudAlert, tone: 'danger' },
+  refused: { icon: CloudAlert, tone: 'warning' },
+};
+
+function stateOf({ phase, waiting, refused, hasPulled }: SyncStatus): State {
+  if (refused > 0) return 'refused';
+  if (phase === 'offline' || phase === 'failed') return phase;
+  // A routine look for news is not worth showing.
+  return waiting > 0 || !hasPulled ? 'syncing' : 'synced';
+}
+
+/** The state of sync in one word and one icon. */
+export function useSyncSummary(): Look & { state: State; label: string } {
+  const { t } = useTranslation('sync');
+  const state = useValueInSight(useSyncStatus.subscribe, () => stateOf(useSyncStatus.getState()));
+  return { ...LOOKS[state], state, label: t(`state.${state}`) };
+}

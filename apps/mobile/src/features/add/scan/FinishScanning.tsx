@@ -1,0 +1,41 @@
+import { placeBooks } from '@rafta/logic/shelving';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/controls/Button';
+import { useAnnouncement } from '@/components/feedback/useAnnouncement';
+import { useLibrary } from '@/state/records';
+import { save } from '@/state/save';
+import type { Adding } from '../useAdding';
+import { useShowPlacement } from '../useShowPlacement';
+import { ShelfPickerSheet } from '@/entities/shelf/ShelfPickerSheet';
+
+/** Shows the scanned books on their shelf, after asking which it is if none was chosen. */
+export function FinishScanning({ adding }: { adding: Adding }): ReactElement {
+  const { t } = useTranslation(['scan', 'common']);
+  const library = useLibrary('book');
+  const showPlacement = useShowPlacement(null);
+  const [asking, setAsking] = useState(false);
+  const ids = adding.scannedIds.filter((id) => library.row('book', id));
+  const lastId = ids.at(-1) ?? '';
+  useAnnouncement(library.row('book', lastId)?.title);
+
+  async function place(shelfId: string | null): Promise<void> {
+    if (await save((latest) => placeBooks(latest, ids, shelfId))) showPlacement(lastId);
+  }
+  return (
+    <>
+      <Button
+        label={t('common:done')}
+        onPress={() =>
+          lastId && adding.destination === undefined ? setAsking(true) : showPlacement(lastId)
+        }
+      />
+      <ShelfPickerSheet
+        visible={asking}
+        onClose={() => setAsking(false)}
+        title={t('whichShelf')}
+        onPick={place}
+      />
+    </>
+  );
+}

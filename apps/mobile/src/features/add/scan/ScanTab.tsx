@@ -1,0 +1,105 @@
+import { isUntitled } from '@rafta/logic/catalogue';
+import { normalIsbn } from '@rafta/logic/isbn';
+import type { Book } from '@rafta/types';
+import { difference } from 'es-toolkit';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Caption } from '@/components/text/Caption';
+import { SettingsItem } from '@/components/lists/SettingsItem';
+import { Text } from '@/components/text/Text';
+import { haptics } from '@/device/haptics';
+import { currentLibrary, useLibrary } from '@/state/records';
+import { useTheme } from '@/theme';
+import { AddTarget } from '../AddTarget';
+import { ListHead } from '../ListHead';
+import type { Adding } from '../useAdding';
+import { BookList } from '@/components/lists/BookList';
+import { NotAnIsbn } from './NotAnIsbn';
+import { ScannedRow } from './ScannedRow';
+import { Scanner } from './Scanner';
+import { SingleScan } from './SingleScan';
+import { useShelfScan } from './useShelfScan';
+
+/** The books of this visit, then earlier scans for as long as they lack a title. */
+const GROUPS = ['scanned', 'untitled'] as const;
+
+const untitledIds = (): string[] =>
+  currentLibrary()
+    .rows('book')
+    .filter(isUntitled)
+    .map(({ id }) => id);
+
+export function ScanTab({ adding }: { adding: Adding }): ReactElement {
+  const { t } = useTranslation('scan');
+  const { space } = useTheme();
+  const { keepScanning, scannedIds } = adding;
+  const library = useLibrary('book');
+  const shelve = useShelfScan(adding);
+  /** The last barcode: its ISBN, or null where it is none. */
+  const [last, setLast] = useState<string | null>();
+  const [leftOver] = useState(untitledIds);
+  const latestFirst = (ids: readonly string[]): Book[] =>
+    ids.flatMap((id) => library.row('book', id) ?? []).reverse();
+  const groups = {
+    scanned: latestFirst(scannedIds),
+    untitled: latestFirst(difference(leftOver, scannedIds)).filter(isUntitled),
+  };
+  const items = GROUPS.flatMap((group) =>
+    groups[group].length > 0 ? [group, ...groups[group]] : [],
+  );
+
+  async function receive(codes: string[]): Promise<void> {
+    // A shop's sticker often sits beside the book's own barcode.
+    const isbns = codes.flatMap((code) => normalIsbn(code) ?? []);
+    if (isbns.length === 0) {
+      haptics.error();
+      return setLast(null);
+    }
+    setLast(keepScanning ? undefined : isbns[0]);
+    if (!keepScanning) return haptics.tick();
+    for (const isbn of isbns) await shelve(isbn);
+  }
+
+  function switchMode(on: boolean): void {
+    setLast(undefined);
+    adding.set({ keepScanning: on });
+  }
+
+  const head = (
+    <ListHead>
+      <Scanner mode={keepScanning ? 'shelf' : 'single'} onCodes={receive} />
+      {last === null && <NotAnIsbn adding={adding} />}
+      {last && <SingleScan key={last} isbn={last} adding={adding} />}
+      <AddTarget adding={adding}>
+        <SettingsItem
+          icon={Repeat}
+          label={t(adding.destination ? 'keepOnShelf' : 'keep')}
+          toggle={{ checked: keepScanning, onChange: switchMode }}
+        />
+      </AddTarget>
+      {last === undefined && groups.scanned.length === 0 && (
+        <Text variant="small" tone="muted" align="center">
+          {t(keepScanning ? 'hint.shelf' : 'hint.single')}
+        </Text>
+      )}
+    </ListHead>
+  );
+  return (
+    <BookList
+      data={items}
+      keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
+      getItemType={(item) => typeof item}
+      renderItem={({ item }) =>
+        typeof item === 'string' ? (
+          <Caption role="heading" aria-level={2} style={{ paddingTop: space.md }}>
+            {t(item, { count: groups[item].length })}
+          </Caption>
+        ) : (
+          <ScannedRow book={item} isNew={scannedIds.includes(item.id)} />
+        )
+      }
+      ListHeaderComponent={head}
+    />
+  );
+}

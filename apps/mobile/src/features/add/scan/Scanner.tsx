@@ -1,0 +1,75 @@
+import { newSightings } from '@rafta/logic/catalogue';
+import { normalIsbn, readIsbn } from '@rafta/logic/isbn';
+import Images from 'lucide-react-native/icons/images';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PromptSheet } from '@/components/sheets/PromptSheet';
+import { barcodesInPhoto } from '@/device/barcodes';
+import { showToast } from '@/state/toasts';
+import { usePhotoChooser } from '@/entities/photo/usePhotoChooser';
+import { Viewfinder } from './Viewfinder';
+
+interface Props {
+  /** A barcode that stays in view counts once in each mode. */
+  mode: 'single' | 'shelf';
+  onCodes: (codes: string[]) => unknown;
+}
+
+/** Gives barcodes from the camera, from a photo or from the keyboard. */
+export function Scanner({ mode, onCodes }: Props): ReactElement {
+  const { t } = useTranslation(['scan', 'bookForm', 'common']);
+  const [sightings] = useState(() => ({ single: newSightings(), shelf: newSightings() }));
+  const [typing, setTyping] = useState(false);
+  const [doubted, setDoubted] = useState<string>();
+
+  const { pick } = usePhotoChooser({
+    title: t('photo'),
+    async onPhoto({ uri }) {
+      const codes = await barcodesInPhoto(uri).catch(() => []);
+      return codes.length > 0 ? onCodes(codes) : showToast(t('noBarcode'), { tone: 'warning' });
+    },
+  });
+
+  function onFrame(inView: string[]): void {
+    const books = inView.filter(normalIsbn);
+    const codes = sightings[mode](inView, Date.now()).filter(
+      (code) => books.length === 0 || books.includes(code),
+    );
+    if (codes.length > 0 && !typing) onCodes(codes);
+  }
+
+  /** Some books are printed with a wrong check digit, so the same number passes the second time. */
+  function problemWith(text: string): string | undefined {
+    const { kind } = readIsbn(text);
+    if (kind === 'malformed') return t('bookForm:error.isbn');
+    setDoubted(text);
+    return kind === 'doubtful' && text !== doubted ? t('doubtful') : undefined;
+  }
+
+  return (
+    <>
+      <Viewfinder
+        onFrame={onFrame}
+        otherWays={[
+          { label: t('photo'), icon: Images, onPress: () => pick('gallery') },
+          { label: t('type'), icon: Keyboard, onPress: () => setTyping(true) },
+        ]}
+      />
+      <PromptSheet
+        visible={typing}
+        onClose={() => setTyping(false)}
+        title={t('type')}
+        label={t('bookForm:field.isbn')}
+        hint={t('typeHint')}
+        autoCapitalize="characters"
+        submitLabel={t('common:continue')}
+        validate={problemWith}
+        onSubmit={(text) => {
+          setTyping(false);
+          return onCodes([text]);
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import { newId } from '@rafta/logic/ids';
+import { wishEdit, type Wish } from '@rafta/logic/wishes';
+import { RECORD_KINDS, type Edit } from '@rafta/types';
+import { pick } from 'es-toolkit';
+import BookCheck from 'lucide-react-native/icons/book-check';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MenuSheet, type MenuItem } from '@/components/sheets/MenuSheet';
+import { useNavigation } from '@/routes';
+import { save } from '@/state/save';
+import { showToast } from '@/state/toasts';
+import { saveNewBook } from '../saveNewBook';
+import { useNeedsPro } from '@/entities/book/useNeedsPro';
+import { useOwnedCopy } from '@/entities/book/useOwnedCopy';
+import { useLocationText } from '@/entities/shelf/useLocationText';
+import { lookUp } from '../scan/lookUpScans';
+import { shopOpener } from './openShop';
+
+const removal = ({ id }: Wish): Edit => ({ entity: 'wishItem', entityId: id, delete: true });
+
+export function WishMenu({
+  wish,
+  onClose,
+}: {
+  wish: Wish | undefined;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation(['wishes', 'common']);
+  const navigation = useNavigation();
+  const needsPro = useNeedsPro();
+  const owned = useOwnedCopy(wish?.isbn ?? null);
+  const place = useLocationText(owned?.id ?? '');
+  const title = wish?.title || t('untitled');
+
+  async function own(bought: Wish): Promise<void> {
+    if (needsPro) return navigation.navigate('Paywall');
+    const bookId = await saveNewBook({ title, isbn: bought.isbn }, null, [removal(bought)]);
+    if (!bookId) return;
+    navigation.navigate('Book', { bookId, ask: 'shelf' });
+    // The book is whole without its details, so a failed lookup is not worth a message.
+    if (bought.isbn) await lookUp(bookId, bought.isbn).catch(() => undefined);
+  }
+
+  async function remove(gone: Wish): Promise<void> {
+    if (!(await save(() => [removal(gone)]))) return;
+    const restored = wishEdit(newId(), pick(gone, RECORD_KINDS.wishItem.schema.keyof().options));
+    showToast(t('deleted'), {
+      action: { label: t('common:undo'), onPress: () => void save(() => [restored]) },
+    });
+  }
+
+  function itemsFor(chosen: Wish): MenuItem[] {
+    const open = shopOpener(chosen);
+    return [
+      ...(open ? [{ label: t('open'), icon: ExternalLink, onPress: open }] : []),
+      {
+        label: t('bought'),
+        description: owned ? t('ownedAt', { place }) : t('boughtHint'),
+        icon: BookCheck,
+        onPress: () => own(chosen),
+      },
+      {
+        label: t('common:edit'),
+        icon: Pencil,
+        onPress: () => navigation.navigate('EditWish', { wishId: chosen.id }),
+      },
+      { label: t('common:delete'), icon: Trash, destructive: true, onPress: () => remove(chosen) },
+    ];
+  }
+  return (
+    <MenuSheet
+      visible={wish !== undefined}
+      onClose={onClose}
+      title={title}
+      items={wish ? itemsFor(wish) : []}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import type { Wish } from '@rafta/logic/wishes';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/controls/IconButton';
+import { Text } from '@/components/text/Text';
+import { useLanguage } from '@/i18n';
+import { useSyncStatus } from '@/state/syncStatus';
+import { ResultRow } from '../ResultRow';
+import { useOwnedCopy } from '@/entities/book/useOwnedCopy';
+import { formatPrice } from './formatPrice';
+import { shopOpener } from './openShop';
+
+export function WishRow({ wish, onMenu }: { wish: Wish; onMenu: () => void }): ReactElement {
+  const { t } = useTranslation('wishes');
+  const language = useLanguage();
+  const isOffline = useSyncStatus(({ phase }) => phase === 'offline');
+  const owned = useOwnedCopy(wish.isbn);
+  const open = shopOpener(wish);
+  const title = wish.title || t('untitled');
+  const waiting = isOffline ? 'waitingOffline' : 'reading';
+  return (
+    <ResultRow
+      testID="wish"
+      role={open ? 'link' : 'button'}
+      book={{ title, authors: wish.store ? [wish.store] : [], coverUrl: null }}
+      onPress={open ?? onMenu}
+      trailing={
+        <IconButton
+          icon={Ellipsis}
+          variant="bare"
+          label={t('options', { title })}
+          onPress={onMenu}
+        />
+      }
+    >
+      {wish.price === null ? (
+        <Text variant="small" tone="muted">
+          {t(wish.unread ? waiting : 'noPrice')}
+        </Text>
+      ) : (
+        <Text variant="heading" tone="accent">
+          {formatPrice(wish.price, wish.currency, language)}
+        </Text>
+      )}
+      {owned && (
+        <Text variant="small" tone="warning">
+          {t('owned')}
+        </Text>
+      )}
+    </ResultRow>
+  );
+}

@@ -1,0 +1,63 @@
+import { fillWish, wishFromShare, type Shared, type Wish } from '@rafta/logic/wishes';
+import type { Edit } from '@rafta/types';
+import { readShopPage } from '@rafta/types/endpoints/wishes';
+import { call } from '@/api/client';
+import { onForeground } from '@/device/foreground';
+import { readShares, removeShare } from '@/device/shareInbox';
+import { i18n } from '@/i18n';
+import { errorCode } from '@/i18n/errors';
+import { errandsFor, startErrands, untilStopped } from '@/state/errands';
+import { accountStorage } from '@/state/openAccount';
+import { currentLibrary } from '@/state/records';
+import { save } from '@/state/save';
+import { showToast } from '@/state/toasts';
+
+const TRIES_A_SHOP = 3;
+
+const markupKey = (wishId: string): string => `shared-page/${wishId}`;
+
+/** False, after telling the reader, if the share could not be saved. */
+export async function saveShare(share: Shared, first?: (edit: Edit) => unknown): Promise<boolean> {
+  const edit = wishFromShare(currentLibrary(), share);
+  if (!edit) return true;
+  await first?.(edit);
+  const saved = await save(() => [edit]);
+  if (saved) showToast(i18n.t('wishes:saved'), { tone: 'success' });
+  return saved;
+}
+
+/** Moves shares from the device's inbox to this account's list, and has their pages read. */
+export function receiveWishes(signal: AbortSignal, userId: string): void {
+  const storage = accountStorage(userId);
+
+  const drain = startErrands(signal, async () => {
+    for (const { html, ...share } of await readShares()) {
+      if (signal.aborted) return;
+      const saved = await saveShare(
+        share,
+        ({ entityId }) => html && storage.setItem(markupKey(entityId), html),
+      );
+      if (saved) await removeShare(share.id);
+    }
+  });
+  drain('inbox');
+  untilStopped(
+    signal,
+    onForeground(() => drain('inbox')),
+  );
+
+  async function readPage(wish: Wish, failures: number): Promise<void> {
+    const html = (await storage.getItem(markupKey(wish.id))) ?? undefined;
+    const page = await call(readShopPage, { body: { url: wish.url, html } }, { signal }).catch(
+      (error: unknown) => {
+        const code = errorCode(error);
+        const isDown = code === 'site_unavailable' && failures + 1 >= TRIES_A_SHOP;
+        if (isDown || code === 'link_refused' || code === 'page_unreadable') return null;
+        throw error;
+      },
+    );
+    if (await save((library) => fillWish(library, wish, page)))
+      await storage.removeItem(markupKey(wish.id));
+  }
+  errandsFor(signal, 'wishItem', ({ unread }) => unread, readPage);
+}

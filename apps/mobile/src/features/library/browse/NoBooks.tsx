@@ -1,0 +1,30 @@
+import LibraryBig from 'lucide-react-native/icons/library-big';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { useCount } from '@/state/records';
+import { useAddBook } from '@/entities/book/useAddBook';
+import { useBookView } from './bookView';
+
+export function NoBooks(): ReactElement {
+  const { t } = useTranslation(['books', 'library']);
+  const [, change] = useBookView();
+  const addBook = useAddBook();
+  return useCount('book') === 0 ? (
+    <EmptyState
+      icon={LibraryBig}
+      title={t('browse.emptyTitle')}
+      message={t('browse.emptyMessage')}
+      action={{ label: t('library:addBook'), onPress: () => addBook() }}
+    />
+  ) : (
+    <EmptyState
+      icon={SearchX}
+      tone="neutral"
+      title={t('browse.noneTitle')}
+      message={t('browse.noneMessage')}
+      action={{ label: t('browse.showAll'), onPress: () => change({ status: null, filter: {} }) }}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { BOOK_STATUSES } from '@rafta/types';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '@/components/controls/Chip';
+import { ChipRow } from '@/components/controls/ChipRow';
+import { useBookView } from './bookView';
+import type { ShownBooks } from './useShownBooks';
+
+export function StatusChips({ shown }: { shown: ShownBooks | null }): ReactElement {
+  const { t } = useTranslation('books');
+  const [view, change] = useBookView();
+  return (
+    <ChipRow label={t('browse.status')}>
+      <Chip
+        label={t('browse.all')}
+        count={shown?.filtered.length}
+        selected={view.status === null}
+        onPress={() => change({ status: null })}
+      />
+      {BOOK_STATUSES.map((status) => (
+        <Chip
+          key={status}
+          label={t(`status.${status}`)}
+          count={shown?.byStatus[status].length}
+          tone={status}
+          selected={view.status === status}
+          onPress={() => change({ status })}
+        />
+      ))}
+    </ChipRow>
+  );
+}

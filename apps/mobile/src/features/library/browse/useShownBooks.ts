@@ -1,0 +1,40 @@
+import { createBookSorter, filterBooks, groupByStatus, type BookSort } from '@rafta/logic/books';
+import type { Book, BookStatus } from '@rafta/types';
+import { useLayoutEffect, useMemo, useState } from 'react';
+import { useDrawnOnce } from '@/components/layout/Deferred';
+import { useLibrary, useRows } from '@/state/records';
+import { runInSlices } from '@/lib/runInSlices';
+import { useBookView } from './bookView';
+
+export interface ShownBooks {
+  /** What the list holds. */
+  books: readonly Book[];
+  /** What passes the filters, whatever its status. */
+  filtered: readonly Book[];
+  byStatus: Record<BookStatus, Book[]>;
+}
+
+/** While a large library is being sorted, the order before stays on screen. */
+function useSortedBooks(sort: BookSort): readonly Book[] | null {
+  const rows = useRows('book');
+  const sorter = useMemo(() => createBookSorter(sort), [sort]);
+  const [sorted, setSorted] = useState<readonly Book[] | null>(null);
+  const drawn = useDrawnOnce();
+  useLayoutEffect(
+    () => (drawn ? runInSlices(sorter(rows), setSorted) : undefined),
+    [drawn, rows, sorter],
+  );
+  return sorted;
+}
+
+/** Null until the books have been sorted once. */
+export function useShownBooks(): ShownBooks | null {
+  const [{ sort, status, filter }] = useBookView();
+  const library = useLibrary('bookcase', 'shelf', 'loan');
+  const sorted = useSortedBooks(sort);
+  const groups = useMemo(() => {
+    const filtered = sorted && filterBooks(library, sorted, filter);
+    return filtered && { filtered, byStatus: groupByStatus(filtered) };
+  }, [filter, library, sorted]);
+  return groups && { ...groups, books: status ? groups.byStatus[status] : groups.filtered };
+}

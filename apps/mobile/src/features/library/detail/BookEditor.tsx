@@ -1,0 +1,42 @@
+import { bookFormValues, editBook } from '@rafta/logic/books';
+import { isUntitled } from '@rafta/logic/catalogue';
+import type { Book } from '@rafta/types';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/controls/Button';
+import { Screen } from '@/components/layout/Screen';
+import { TopBar } from '@/components/layout/TopBar';
+import { useNavigation } from '@/routes';
+import { save } from '@/state/save';
+import { CoverField } from '@/entities/cover/CoverField';
+import { saveCover, type CoverChoice } from '@/entities/cover/saveCover';
+import { useDiscardGuard } from '@/components/sheets/useDiscardGuard';
+import { BookFields } from '@/entities/book/form/BookFields';
+import { useBookForm } from '@/entities/book/form/useBookForm';
+
+export function BookEditor({ book }: { book: Book }): ReactElement {
+  const { t } = useTranslation(['bookForm', 'common']);
+  const navigation = useNavigation();
+  const [opened] = useState(() => bookFormValues(isUntitled(book) ? { ...book, title: '' } : book));
+  const form = useBookForm(opened);
+  const [cover, setCover] = useState<CoverChoice>();
+  const leave = useDiscardGuard(form.formState.isDirty || cover !== undefined);
+  const submit = form.handleSubmit(async (details) => {
+    const saved = await save((library) => editBook(library, book.id, opened, details));
+    if (saved && (await saveCover(book.id, cover))) leave(navigation.goBack);
+  });
+  return (
+    <Screen
+      header={<TopBar title={t('editTitle')} onClose={navigation.goBack} />}
+      footer={
+        <Button label={t('common:save')} loading={form.formState.isSubmitting} onPress={submit} />
+      }
+    >
+      <BookFields
+        form={form}
+        bookId={book.id}
+        cover={<CoverField book={book} value={cover} onChange={setCover} />}
+      />
+    </Screen>
+  );
+}

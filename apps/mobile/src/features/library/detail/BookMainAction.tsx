@@ -1,0 +1,88 @@
+import { LIMITS } from '@rafta/types';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Lock from 'lucide-react-native/icons/lock';
+import Timer from 'lucide-react-native/icons/timer';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/controls/Button';
+import { Notice } from '@/components/feedback/Notice';
+import { useNavigation } from '@/routes';
+import { useTimer } from '@/state/timer';
+import { makeStyles } from '@/theme';
+import { useOpenTimer } from '@/features/reading/timer/useOpenTimer';
+import { saveStatus } from '@/entities/book/saveStatus';
+import type { BookPartProps } from '@/entities/book/bookPart';
+import { PageSheet } from './PageSheet';
+import { StatusSheet } from './StatusSheet';
+
+export function BookMainAction({ book, locked }: BookPartProps): ReactElement {
+  const { t } = useTranslation(['bookDetail', 'timer']);
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const openTimer = useOpenTimer();
+  const isTimed = useTimer(({ timer }) => timer?.bookId === book.id);
+  const [sheet, setSheet] = useState<'page' | 'status' | null>(null);
+  const close = (): void => setSheet(null);
+
+  if (locked) {
+    return (
+      <Notice
+        icon={Lock}
+        title={t('locked.title')}
+        message={t('locked.message', { count: LIMITS.freeBooks })}
+        action={{ label: t('locked.action'), onPress: () => navigation.navigate('Paywall') }}
+      />
+    );
+  }
+  const isFinished = book.status === 'finished';
+  const progress =
+    book.status === 'reading'
+      ? { icon: Bookmark, label: t('progress.update'), onPress: () => setSheet('page') }
+      : {
+          icon: BookOpen,
+          label: t(`start.${book.status}`),
+          onPress: () => saveStatus(book.id, 'reading'),
+        };
+  const main =
+    book.status === 'reading' && book.currentPage === book.pageCount && !isTimed
+      ? {
+          icon: CircleCheck,
+          label: t('progress.finish'),
+          onPress: () => saveStatus(book.id, 'finished'),
+        }
+      : {
+          icon: Timer,
+          label: t(isTimed ? 'timer:open' : 'timer:start'),
+          onPress: () => openTimer(book.id),
+        };
+  return (
+    <View style={styles.actions}>
+      {(!isFinished || isTimed) && <Button {...main} style={styles.main} />}
+      <Button
+        {...progress}
+        variant={isFinished && !isTimed ? 'solid' : 'muted'}
+        style={styles.wide}
+      />
+      <Button
+        variant="muted"
+        icon={ChevronDown}
+        label={t('status')}
+        aria-label={t('changeStatus')}
+        onPress={() => setSheet('status')}
+        style={styles.wide}
+      />
+      <PageSheet book={book} visible={sheet === 'page'} onClose={close} />
+      <StatusSheet book={book} visible={sheet === 'status'} onClose={close} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  main: { width: '100%' },
+  wide: { flexGrow: 1 },
+}));

@@ -1,0 +1,58 @@
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/controls/IconButton';
+import { MenuSheet, type MenuItem } from '@/components/sheets/MenuSheet';
+import { useNavigation } from '@/routes';
+import type { BookPartProps } from '@/entities/book/bookPart';
+import { DeleteBookSheet } from './DeleteBookSheet';
+import { PageSheet } from './PageSheet';
+
+export function BookMenu({
+  book,
+  locked,
+  onMove,
+}: BookPartProps & { onMove: () => void }): ReactElement {
+  const { t } = useTranslation(['bookDetail', 'library']);
+  const navigation = useNavigation();
+  const [sheet, setSheet] = useState<'menu' | 'page' | 'delete' | null>(null);
+  const close = (): void => setSheet(null);
+
+  const changes: MenuItem[] = [
+    {
+      icon: Pencil,
+      label: t('edit'),
+      onPress: () => navigation.navigate('EditBook', { bookId: book.id }),
+    },
+    { icon: ArrowRightLeft, label: t('library:move.to'), onPress: onMove },
+    {
+      icon: Bookmark,
+      label: t('progress.update'),
+      disabled: book.status === 'finished',
+      onPress: () => setSheet('page'),
+    },
+  ];
+  const remove: MenuItem = {
+    icon: Trash,
+    label: t('remove.action'),
+    destructive: true,
+    onPress: () => setSheet('delete'),
+  };
+  return (
+    <>
+      <IconButton icon={Ellipsis} label={t('actions')} onPress={() => setSheet('menu')} />
+      <MenuSheet
+        visible={sheet === 'menu'}
+        onClose={close}
+        title={book.title}
+        items={locked ? [remove] : [...changes, remove]}
+      />
+      <PageSheet book={book} visible={sheet === 'page'} onClose={close} />
+      <DeleteBookSheet book={book} visible={sheet === 'delete'} onClose={close} />
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { belongingsOf, BOOK_BELONGINGS } from '@rafta/logic/books';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
+import { formatList } from '@/i18n/format';
+import { useNavigation } from '@/routes';
+import { useLibrary, useLoaded } from '@/state/records';
+import { showToast } from '@/state/toasts';
+import { removeBook } from '@/entities/book/removeBook';
+import type { BookSheetProps } from '@/entities/book/bookPart';
+
+export function DeleteBookSheet({ book, visible, onClose }: BookSheetProps): ReactElement {
+  const { t } = useTranslation('bookDetail');
+  const navigation = useNavigation();
+  const library = useLibrary(...BOOK_BELONGINGS);
+  const counted = useLoaded(...BOOK_BELONGINGS);
+  const things = formatList(
+    belongingsOf(library, book.id).map(({ entity, count }) => t(`remove.${entity}`, { count })),
+  );
+
+  async function confirm(): Promise<void> {
+    // Leaving first spares the reader a glimpse of the screen without its book.
+    onClose();
+    navigation.goBack();
+    if (await removeBook(book.id)) showToast(t('remove.done'));
+  }
+
+  return (
+    <ConfirmSheet
+      destructive
+      visible={visible && counted}
+      onClose={onClose}
+      title={t('remove.title', { title: book.title })}
+      message={things ? t('remove.together', { things }) : t('remove.alone')}
+      confirmLabel={t('remove.action')}
+      onConfirm={confirm}
+    />
+  );
+}

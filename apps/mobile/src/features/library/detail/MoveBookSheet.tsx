@@ -1,0 +1,20 @@
+import { placeBooks } from '@rafta/logic/shelving';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { save } from '@/state/save';
+import { ShelfPickerSheet } from '@/entities/shelf/ShelfPickerSheet';
+import type { BookSheetProps } from '@/entities/book/bookPart';
+
+export function MoveBookSheet({ book, ...sheet }: BookSheetProps): ReactElement {
+  const { t } = useTranslation('bookDetail');
+  return (
+    <ShelfPickerSheet
+      {...sheet}
+      title={book.shelfId ? undefined : t('place.ask')}
+      currentShelfId={book.shelfId}
+      onPick={(shelfId) =>
+        shelfId !== book.shelfId && save((library) => placeBooks(library, [book.id], shelfId))
+      }
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import type { SearchHit } from '@rafta/logic/search';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Inbox from 'lucide-react-native/icons/inbox';
+import Info from 'lucide-react-native/icons/info';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '@/components/text/Icon';
+import { IconButton } from '@/components/controls/IconButton';
+import { Text } from '@/components/text/Text';
+import { useNavigation } from '@/routes';
+import { useRow } from '@/state/records';
+import { makeStyles, useTheme } from '@/theme';
+import { useLocationText } from '@/entities/shelf/useLocationText';
+import { useShowOnShelf } from '../useShowOnShelf';
+import { useShowInRoom } from '@/features/room/useWalkIn';
+import { BookRow } from '@/entities/book/BookRow';
+import { Excerpt } from './Excerpt';
+
+interface Props extends SearchHit {
+  /** What to mark in a note or a quote. */
+  query: string;
+}
+
+/** A shelved book leads to its spine; a note, a quote or an unplaced book to the book's screen. */
+export const SearchHitRow = memo(function SearchHitRow({
+  query,
+  ...hit
+}: Props): ReactElement | null {
+  const { t } = useTranslation('books');
+  const { t: roomWords } = useTranslation('roomView');
+  const { accent, size } = useTheme();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const showOnShelf = useShowOnShelf();
+  const showInRoom = useShowInRoom();
+  const book = useRow('book', hit.bookId);
+  const place = useLocationText(hit.bookId);
+  if (!book) return null;
+  const open = (): void => navigation.navigate('Book', { bookId: book.id });
+  const toSpine = hit.entity === 'book' && book.shelfId !== null;
+  return (
+    <BookRow
+      book={book}
+      onPress={toSpine ? (): void => showOnShelf(book.id) : open}
+      trailing={
+        toSpine && (
+          <View style={styles.actions}>
+            <IconButton
+              variant="bare"
+              icon={Footprints}
+              label={roomWords('showBook', { title: book.title })}
+              onPress={() => showInRoom(book.id)}
+            />
+            <IconButton
+              variant="bare"
+              icon={Info}
+              label={t('search.details', { title: book.title })}
+              onPress={open}
+            />
+          </View>
+        )
+      }
+    >
+      {hit.entity !== 'book' && <Excerpt entity={hit.entity} id={hit.id} query={query} />}
+      <View style={styles.place}>
+        <Icon icon={book.shelfId ? MapPin : Inbox} size={size.iconSmall} color={accent.text} />
+        <Text variant="small" style={styles.words}>
+          {place}
+        </Text>
+      </View>
+    </BookRow>
+  );
+});
+
+const useStyles = makeStyles(({ space }) => ({
+  actions: { flexDirection: 'row' },
+  place: { flexDirection: 'row', gap: space.xs, marginTop: space.xxs },
+  words: { flex: 1 },
+}));

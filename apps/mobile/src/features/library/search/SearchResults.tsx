@@ -1,0 +1,68 @@
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { memo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Meta } from '@/components/text/Meta';
+import { useNavigation } from '@/routes';
+import { useTheme } from '@/theme';
+import { BookList } from '@/components/lists/BookList';
+import { BooksSkeleton } from '@/entities/book/BooksSkeleton';
+import { SearchHitRow } from './SearchHitRow';
+import { useLibrarySearch } from '@/entities/search/useLibrarySearch';
+
+const HITS_A_PAGE = 50;
+
+export const SearchResults = memo(function SearchResults({
+  query,
+}: {
+  query: string;
+}): ReactElement {
+  const { t } = useTranslation(['books', 'library']);
+  const { space } = useTheme();
+  const [reach, setReach] = useState({ query, limit: HITS_A_PAGE });
+  const limit = reach.query === query ? reach.limit : HITS_A_PAGE;
+  const { hits, total, complete } = useLibrarySearch(query, { limit });
+  return (
+    <BookList
+      data={hits}
+      subject={query}
+      keyExtractor={({ entity, id }) => entity + id}
+      getItemType={({ entity }) => entity}
+      renderItem={({ item }) => (
+        <SearchHitRow {...item} query={item.entity === 'book' ? '' : query} />
+      )}
+      onEndReached={() => total > limit && setReach({ query, limit: limit * 2 })}
+      ListHeaderComponent={
+        <Meta
+          style={{ marginTop: space.sm }}
+          aria-live="polite"
+          parts={[total > 0 && t('search.results', { count: total })]}
+        />
+      }
+      ListEmptyComponent={query && !complete ? <BooksSkeleton /> : <NoHits query={query} />}
+    />
+  );
+});
+
+function NoHits({ query }: { query: string }): ReactElement {
+  const { t } = useTranslation(['books', 'library']);
+  const navigation = useNavigation();
+  if (!query) {
+    return (
+      <EmptyState icon={Search} title={t('search.idleTitle')} message={t('search.idleMessage')} />
+    );
+  }
+  return (
+    <EmptyState
+      icon={SearchX}
+      tone="neutral"
+      title={t('search.noneTitle')}
+      message={t('search.noneMessage')}
+      action={{
+        label: t('library:addBook'),
+        onPress: () => navigation.navigate('AddBook', { query }),
+      }}
+    />
+  );
+}

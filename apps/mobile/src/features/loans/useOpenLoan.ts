@@ -1,5 +1,0 @@
-import { openLoanOf, type Loan } from '@rafta/logic/loans';
-import { useLibraryValue } from '../../state/records';
-
-export const useOpenLoan = (bookId: string): Loan | undefined =>
-  useLibraryValue((library) => openLoanOf(library, bookId));

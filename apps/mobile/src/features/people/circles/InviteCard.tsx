@@ -1,0 +1,62 @@
+import { replaceInviteCode, type Circle } from '@rafta/types/endpoints/circles';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/controls/Button';
+import { Caption } from '@/components/text/Caption';
+import { Card } from '@/components/layout/Card';
+import { Cluster } from '@/components/layout/Cluster';
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
+import { Text } from '@/components/text/Text';
+import { shareText } from '@/device/shareText';
+import { showToast } from '@/state/toasts';
+import { useTheme } from '@/theme';
+import { perform } from '../community/peopleRequests';
+import { useCircleName } from './useCircles';
+
+export function InviteCard({ circle, code }: { circle: Circle; code: string }): ReactElement {
+  const { t } = useTranslation('circles');
+  const { space } = useTheme();
+  const name = useCircleName()(circle);
+  const [replacing, setReplacing] = useState(false);
+  const close = (): void => setReplacing(false);
+
+  const invite = (): Promise<unknown> =>
+    shareText(t('invite.message', { name, code, link: `rafta://circles?code=${code}` })).then(
+      (outcome) => outcome === 'copied' && showToast(t('invite.copied')),
+      () => showToast(t('invite.failed'), { tone: 'warning' }),
+    );
+
+  return (
+    <Card style={{ gap: space.sm }}>
+      <Caption>{t('invite.title')}</Caption>
+      <Text selectable variant="display" testID="invite-code" style={{ letterSpacing: space.xs }}>
+        {code}
+      </Text>
+      <Text variant="small" tone="muted">
+        {t('invite.text')}
+      </Text>
+      <Cluster>
+        <Button compact icon={Share2} label={t('invite.send')} onPress={invite} />
+        <Button
+          compact
+          variant="muted"
+          icon={RefreshCw}
+          label={t('invite.replace')}
+          onPress={() => setReplacing(true)}
+        />
+      </Cluster>
+      <ConfirmSheet
+        visible={replacing}
+        title={t('invite.replaceTitle')}
+        message={t('invite.replaceText')}
+        confirmLabel={t('invite.replace')}
+        onClose={close}
+        onConfirm={() =>
+          perform(replaceInviteCode, { params: { circleId: circle.id } }, { onDone: close })
+        }
+      />
+    </Card>
+  );
+}

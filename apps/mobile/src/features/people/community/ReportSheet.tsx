@@ -1,0 +1,93 @@
+import { PEOPLE_LIMITS } from '@rafta/types';
+import {
+  fileReport,
+  type ReportKind,
+  type ReportReason,
+  type ReportSubject,
+} from '@rafta/types/endpoints/moderation';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpointMutation } from '@/api/queries';
+import { Button } from '@/components/controls/Button';
+import { Chip } from '@/components/controls/Chip';
+import { ChipRow } from '@/components/controls/ChipRow';
+import { Field } from '@/components/forms/Field';
+import { Notice } from '@/components/feedback/Notice';
+import { Section } from '@/components/layout/Section';
+import { Sheet, type SheetProps } from '@/components/sheets/Sheet';
+import { errorMessage } from '@/i18n/errors';
+import { showToast } from '@/state/toasts';
+
+interface Props extends Pick<SheetProps, 'visible' | 'onClose' | 'title' | 'message'> {
+  subject: ReportSubject;
+}
+
+const OF_A_NAME = ['offensive', 'spam', 'other'] as const;
+const REASONS: Record<ReportKind, readonly ReportReason[]> = {
+  reader: ['offensive', 'harassment', 'impersonation', 'spam', 'other'],
+  circle: OF_A_NAME,
+  author: OF_A_NAME,
+  topic: OF_A_NAME,
+  answer: ['offensive', 'spoiler', 'wrong', 'other'],
+};
+
+interface Draft {
+  reason?: ReportReason;
+  text?: string;
+  tried?: boolean;
+}
+
+export function ReportSheet({ subject, message, ...sheet }: Props): ReactElement {
+  const { t } = useTranslation('community');
+  const [{ reason, text = '', tried }, setDraft] = useState<Draft>({});
+  const change = (next: Draft): void => setDraft((draft) => ({ ...draft, ...next }));
+  const report = useEndpointMutation(fileReport, {
+    onSuccess() {
+      sheet.onClose();
+      showToast(t('report.sent'), { tone: 'success' });
+    },
+  });
+  const limit = PEOPLE_LIMITS.reportText;
+  const tooLong = text.length > limit;
+
+  function send(): void {
+    change({ tried: true });
+    if (reason && !tooLong) report.mutate({ body: { subject, reason, text } });
+  }
+
+  return (
+    <Sheet
+      {...sheet}
+      message={message ?? t('report.text')}
+      dirty={text.trim() !== ''}
+      onHidden={() => {
+        setDraft({});
+        report.reset();
+      }}
+      footer={<Button label={t('report.send')} loading={report.isPending} onPress={send} />}
+    >
+      <Section title={t('report.reason')}>
+        <ChipRow wrap label={t('report.reason')}>
+          {REASONS[subject.kind].map((each) => (
+            <Chip
+              key={each}
+              label={t(`report.reasons.${each}`)}
+              selected={each === reason}
+              onPress={() => change({ reason: each })}
+            />
+          ))}
+        </ChipRow>
+      </Section>
+      {tried && !reason && <Notice tone="danger" message={t('report.needsReason')} />}
+      {report.isError && <Notice tone="danger" message={errorMessage(report.error)} />}
+      <Field
+        multiline
+        label={t('report.details')}
+        limit={limit}
+        value={text}
+        error={tooLong ? t('report.tooLong', { count: limit }) : undefined}
+        onChangeText={(typed) => change({ text: typed })}
+      />
+    </Sheet>
+  );
+}

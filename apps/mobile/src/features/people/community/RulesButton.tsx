@@ -1,0 +1,11 @@
+import Scale from 'lucide-react-native/icons/scale';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/controls/IconButton';
+import { useNavigation } from '@/routes';
+
+export function RulesButton(): ReactElement {
+  const { t } = useTranslation('rules');
+  const { navigate } = useNavigation();
+  return <IconButton icon={Scale} label={t('title')} onPress={() => navigate('CommunityRules')} />;
+}

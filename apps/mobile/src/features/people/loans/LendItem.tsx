@@ -1,0 +1,49 @@
+import HandHelping from 'lucide-react-native/icons/hand-helping';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Divider } from '@/components/layout/Divider';
+import { SettingsItem } from '@/components/lists/SettingsItem';
+import { formatNumber } from '@/i18n/format';
+import { useNavigation } from '@/routes';
+import { useCount } from '@/state/records';
+import type { BookPartProps } from '@/entities/book/bookPart';
+import { ShareBookItem } from '../circles/ShareBookItem';
+import { LendSheet } from './LendSheet';
+import { useOpenLoan } from '@/entities/loan/useOpenLoan';
+
+/** The rows of a book's screen that concern other people. */
+export function LendItem({ book, locked }: BookPartProps): ReactElement {
+  const { t } = useTranslation('loans');
+  const { navigate, push } = useNavigation();
+  const isOut = useOpenLoan(book.id) !== undefined;
+  const pastLoans = useCount('loan', book.id) - Number(isOut);
+  const [lending, setLending] = useState(false);
+  return (
+    <>
+      {!isOut && (
+        <>
+          <SettingsItem
+            icon={HandHelping}
+            label={t('form.lend')}
+            onPress={() => (locked ? navigate('Paywall') : setLending(true))}
+          />
+          <Divider />
+        </>
+      )}
+      {pastLoans > 0 && (
+        <>
+          <SettingsItem
+            icon={ScrollText}
+            label={t('history')}
+            value={formatNumber(pastLoans)}
+            onPress={() => push('Loans', { bookId: book.id })}
+          />
+          <Divider />
+        </>
+      )}
+      <ShareBookItem book={book} />
+      <LendSheet book={book} visible={lending} onClose={() => setLending(false)} />
+    </>
+  );
+}

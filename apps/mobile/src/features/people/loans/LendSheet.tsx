@@ -1,0 +1,98 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { newId } from '@rafta/logic/ids';
+import { editLoan, loanFormSchema, type Loan, type LoanForm } from '@rafta/logic/loans';
+import { pickBy } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { BusyButton } from '@/components/controls/BusyButton';
+import { DateField } from '@/components/forms/DateField';
+import { Sheet } from '@/components/sheets/Sheet';
+import { save } from '@/state/save';
+import { useToday } from '@/state/today';
+import type { BookSheetProps } from '@/entities/book/bookPart';
+import { BorrowerField } from './BorrowerField';
+import { RemindSwitch } from './RemindSwitch';
+
+interface Props extends BookSheetProps {
+  /** The loan to change. Without one, the book is lent anew. */
+  loan?: Loan;
+}
+
+export function LendSheet({ book, loan, visible, onClose }: Props): ReactElement {
+  const { t } = useTranslation(['loans', 'common']);
+  const today = useToday().date;
+  const initial: LoanForm = {
+    borrowerName: loan?.borrowerName ?? '',
+    borrowerUserId: loan?.borrowerUserId ?? null,
+    circleId: loan?.circleId ?? null,
+    lentAt: loan?.lentAt ?? today,
+    dueAt: loan?.dueAt ?? null,
+    remind: loan?.remind ?? false,
+  };
+  const form = useForm<LoanForm>({
+    resolver: zodResolver(loanFormSchema),
+    values: initial,
+    resetOptions: { keepDirtyValues: true },
+  });
+  const { errors, isDirty, isSubmitted } = form.formState;
+  const values = form.watch();
+
+  function change(fields: Partial<LoanForm>): void {
+    for (const [name, value] of Object.entries(fields)) {
+      form.setValue(name as keyof LoanForm, value, {
+        shouldDirty: true,
+        shouldValidate: isSubmitted,
+      });
+    }
+  }
+
+  async function store(filled: LoanForm): Promise<void> {
+    // Only what was changed, so that another device's edit of the rest survives.
+    const edit = loan
+      ? editLoan(
+          loan.id,
+          pickBy(filled, (value, name) => value !== initial[name]),
+        )
+      : editLoan(newId(), { ...filled, bookId: book.id });
+    if (await save(() => [edit])) onClose();
+  }
+
+  return (
+    <Sheet
+      visible={visible}
+      title={t(loan ? 'form.edit' : 'form.lend')}
+      message={book.title}
+      dirty={isDirty}
+      onClose={onClose}
+      onHidden={() => form.reset(initial, { keepDirtyValues: false })}
+      footer={
+        <BusyButton
+          label={t(loan ? 'common:save' : 'form.lend')}
+          onPress={form.handleSubmit(store)}
+        />
+      }
+    >
+      <BorrowerField value={values} invalid={Boolean(errors.borrowerName)} onChange={change} />
+      <DateField
+        label={t('form.lentAt')}
+        value={values.lentAt}
+        max={today}
+        error={errors.lentAt && t('form.badDate')}
+        onChange={(lentAt) => change({ lentAt })}
+      />
+      <DateField
+        label={t('form.dueAt')}
+        placeholder={t('form.noDueDate')}
+        value={values.dueAt}
+        min={values.lentAt}
+        error={errors.dueAt && t('form.dueTooEarly')}
+        onChange={(dueAt) => change({ dueAt })}
+        onClear={() => change({ dueAt: null, remind: false })}
+      />
+      {values.dueAt && (
+        <RemindSwitch checked={values.remind} onChange={(remind) => change({ remind })} />
+      )}
+    </Sheet>
+  );
+}

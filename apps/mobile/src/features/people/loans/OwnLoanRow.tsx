@@ -1,0 +1,37 @@
+import type { Loan } from '@rafta/logic/loans';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Divider } from '@/components/layout/Divider';
+import { formatDate } from '@/i18n/format';
+import { useRow } from '@/state/records';
+import { ShownBookRow } from '../circles/ShownBookRow';
+import { LoanPills } from './LoanPills';
+
+export function OwnLoanRow({
+  loan,
+  onPress,
+}: {
+  loan: Loan;
+  onPress: () => void;
+}): ReactElement | null {
+  const { t } = useTranslation('loans');
+  const book = useRow('book', loan.bookId);
+  if (!book) return null;
+  const { state, borrowerName, borrowerUserId, lentAt, returnedAt } = loan;
+  const when =
+    state === 'out'
+      ? t('since', { date: formatDate(lentAt) })
+      : [lentAt, returnedAt].flatMap((date) => (date ? formatDate(date) : [])).join(' – ');
+  return (
+    <>
+      <ShownBookRow
+        book={book}
+        lines={[t('lentTo', { name: borrowerName }), when]}
+        onPress={onPress}
+      >
+        {state === 'out' && <LoanPills loan={loan} toMember={borrowerUserId !== null} />}
+      </ShownBookRow>
+      <Divider />
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import Archive from 'lucide-react-native/icons/archive';
+import Quote from 'lucide-react-native/icons/quote';
+import Table from 'lucide-react-native/icons/table';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { Button } from '@/components/controls/Button';
+import { Meta } from '@/components/text/Meta';
+import { Notice } from '@/components/feedback/Notice';
+import { ProgressBar } from '@/components/display/ProgressBar';
+import { SettingsGroup } from '@/components/lists/SettingsGroup';
+import { SettingsItem } from '@/components/lists/SettingsItem';
+import { useCount } from '@/state/records';
+import { useTheme } from '@/theme';
+import { EXPORT_FILES, useExport } from './useExport';
+
+const CHOICES = [
+  { kind: 'archive', icon: Archive },
+  { kind: 'table', icon: Table },
+  { kind: 'writings', icon: Quote },
+] as const;
+
+export function ExportChoices(): ReactElement {
+  const { t } = useTranslation(['exporting', 'common']);
+  const { accent } = useTheme();
+  const { making, missingCovers, make, cancel } = useExport();
+  const hasContent = {
+    archive: true,
+    table: useCount('book') > 0,
+    writings: useCount('quote') + useCount('note') + useCount('review') > 0,
+  };
+  const covers = making?.covers;
+  const status = covers ? t('covers', covers) : t('preparing');
+
+  return (
+    <>
+      <SettingsGroup title={t('group')} note={t('note')}>
+        {CHOICES.map(({ kind, icon }) => (
+          <SettingsItem
+            key={kind}
+            icon={icon}
+            tone={kind === 'archive' ? 'accent' : undefined}
+            label={t(kind)}
+            description={making?.kind === kind ? status : t(`${kind}Hint`)}
+            trailing={
+              making?.kind === kind ? (
+                <ActivityIndicator aria-hidden color={accent.text} />
+              ) : (
+                <Meta parts={EXPORT_FILES[kind].extension.toUpperCase()} />
+              )
+            }
+            disabled={making !== null || !hasContent[kind]}
+            onPress={making?.kind === kind ? undefined : () => make(kind)}
+          >
+            {making?.kind === kind && covers && (
+              <>
+                <ProgressBar value={covers.done / covers.total} label={status} />
+                <Button compact variant="muted" label={t('common:cancel')} onPress={cancel} />
+              </>
+            )}
+          </SettingsItem>
+        ))}
+      </SettingsGroup>
+      {missingCovers > 0 && (
+        <Notice tone="warning" message={t('coversMissing', { count: missingCovers })} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { ArchiveWriter } from '@rafta/logic/archive';
+import type { Library } from '@rafta/logic/sync';
+import type { Book } from '@rafta/types';
+import { coverIdOf, getCover } from '@rafta/types/endpoints/media';
+import { chunk } from 'es-toolkit';
+import { call } from '@/api/client';
+import { readBytes } from '@/device/files';
+import { errorCode } from '@/i18n/errors';
+import { useWaitingCovers } from '@/entities/cover/waitingCovers';
+import { inSlices } from '../inSlices';
+
+const COVERS_AT_A_TIME = 6;
+
+/** A picture that is still waiting to be sent is the newer one. */
+function pictureOf({ id, coverUrl }: Book, signal: AbortSignal): Promise<Uint8Array> {
+  const waiting = useWaitingCovers.getState()[id];
+  if (waiting) return readBytes(waiting.uri);
+  return call(getCover, { params: { id: coverIdOf(coverUrl) ?? '' } }, { signal });
+}
+
+/** Records need no network. A cover that cannot be fetched is counted, and costs nothing else. */
+export async function buildArchive(
+  library: Library,
+  signal: AbortSignal,
+  onCovers: (done: number, total: number) => void,
+): Promise<{ bytes: Uint8Array; missingCovers: number }> {
+  const waiting = useWaitingCovers.getState();
+  const covered = library
+    .rows('book')
+    .filter(({ id, coverUrl }) => waiting[id] ?? coverIdOf(coverUrl));
+  const writer = new ArchiveWriter();
+  await inSlices(writer.addRecords(library, new Date().toISOString()), signal);
+
+  let added = 0;
+  for (const books of chunk(covered, COVERS_AT_A_TIME)) {
+    onCovers(added, covered.length);
+    const results = await Promise.allSettled(
+      books.map(async (book) => {
+        if (writer.addCover(book.id, await pictureOf(book, signal))) added += 1;
+      }),
+    );
+    const isOffline = results.every(
+      (result) => result.status === 'rejected' && errorCode(result.reason) === 'offline',
+    );
+    if (isOffline || signal.aborted) break;
+  }
+  return { bytes: writer.finish(), missingCovers: covered.length - added };
+}

@@ -1,0 +1,86 @@
+import { bookTable, writingsMarkdown } from '@rafta/logic/exporting';
+import { encodeText, type Steps } from '@rafta/logic/files';
+import type { Library } from '@rafta/logic/sync';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shareFile } from '@/device/files';
+import { useLanguage } from '@/i18n';
+import { showError } from '@/state/showError';
+import { showToast } from '@/state/toasts';
+import { currentToday } from '@/state/today';
+import { inSlices } from '../inSlices';
+import { useLatestTask } from '../useLatestTask';
+import { wholeLibrary } from '../wholeLibrary';
+import { useFeelingName } from '@/features/writing/useFeelingName';
+import { buildArchive } from './buildArchive';
+
+export const EXPORT_FILES = {
+  table: { extension: 'csv', type: 'text/csv' },
+  writings: { extension: 'md', type: 'text/markdown' },
+  archive: { extension: 'zip', type: 'application/zip' },
+};
+export type ExportKind = keyof typeof EXPORT_FILES;
+
+export interface Exporter {
+  making: { kind: ExportKind; covers?: { done: number; total: number } } | null;
+  /** Of the latest archive. */
+  missingCovers: number;
+  make: (kind: ExportKind) => Promise<void>;
+  cancel: () => void;
+}
+
+export function useExport(): Exporter {
+  const { t } = useTranslation('exporting');
+  const language = useLanguage();
+  const feeling = useFeelingName();
+  const task = useLatestTask();
+  const [making, setMaking] = useState<Exporter['making']>(null);
+  const [missingCovers, setMissingCovers] = useState(0);
+
+  const markdownOf = (library: Library): Steps<string> =>
+    writingsMarkdown(library, {
+      title: t('writings'),
+      review: t('markdown.review'),
+      quotes: t('markdown.quotes'),
+      notes: t('markdown.notes'),
+      page: (page) => t('markdown.page', { page }),
+      feeling,
+    });
+
+  async function bytesOf(kind: ExportKind, signal: AbortSignal): Promise<Uint8Array> {
+    const library = await wholeLibrary();
+    if (kind !== 'archive') {
+      const text = kind === 'table' ? bookTable(library, language) : markdownOf(library);
+      return encodeText(await inSlices(text, signal));
+    }
+    const archive = await buildArchive(library, signal, (done, total) =>
+      setMaking({ kind, covers: { done, total } }),
+    );
+    if (!signal.aborted) setMissingCovers(archive.missingCovers);
+    return archive.bytes;
+  }
+
+  async function make(kind: ExportKind): Promise<void> {
+    const signal = task.start();
+    const { extension, type } = EXPORT_FILES[kind];
+    const name = `rafta-${t(`names.${kind}`)}-${currentToday().date}.${extension}`;
+    setMaking({ kind });
+    try {
+      const bytes = await bytesOf(kind, signal);
+      if (signal.aborted) return;
+      showToast(t('ready'), { tone: 'success' });
+      await shareFile({ name, type, bytes });
+    } catch {
+      if (signal.aborted) return;
+      showError({ code: 'export_failed' });
+    }
+    setMaking(null);
+  }
+
+  function cancel(): void {
+    task.cancel();
+    setMaking(null);
+  }
+
+  return { making, missingCovers, make, cancel };
+}

@@ -1,0 +1,96 @@
+import { planRestore, type Archive, type Restoring } from '@rafta/logic/archive';
+import type { MemoryLibrary } from '@rafta/logic/sync';
+import type { Entity } from '@rafta/types';
+import { sum, sumBy } from 'es-toolkit';
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/controls/Button';
+import { Notice } from '@/components/feedback/Notice';
+import { Screen } from '@/components/layout/Screen';
+import { SettingsGroup } from '@/components/lists/SettingsGroup';
+import { SettingsItem } from '@/components/lists/SettingsItem';
+import { TopBar } from '@/components/layout/TopBar';
+import { formatDateTime, formatNumber } from '@/i18n/format';
+import { useEntitlement } from '@/state/plan';
+import { Introduction } from '../Introduction';
+import { restoreArchive } from './job/restoreArchive';
+import { PlanNotice } from './PlanNotice';
+import { ReadingFile } from './ReadingFile';
+import { useWorkedOut } from './useWorkedOut';
+
+const KINDS = [
+  ['book', ['book']],
+  ['furniture', ['room', 'bookcase', 'shelf']],
+  ['writing', ['quote', 'note', 'review']],
+  ['reading', ['read', 'readingSession']],
+  ['loan', ['loan']],
+  ['wishItem', ['wishItem']],
+] as const;
+
+interface Gain {
+  kind: (typeof KINDS)[number][0] | 'covers' | 'other';
+  count: number;
+}
+
+function gainsOf({ added, completed, covers }: Restoring): Gain[] {
+  const named = KINDS.map(([kind, entities]) => ({
+    kind,
+    count: sumBy<Entity>(entities, (entity) => added[entity] ?? 0),
+  }));
+  const other = completed + sum(Object.values(added)) - sumBy(named, ({ count }) => count);
+  const gains: Gain[] = [
+    ...named,
+    { kind: 'covers', count: covers.length },
+    { kind: 'other', count: other },
+  ];
+  return gains.filter(({ count }) => count > 0);
+}
+
+export function ArchivePreview({
+  archive,
+  onBack,
+}: {
+  archive: Archive;
+  onBack: () => void;
+}): ReactElement {
+  const { t } = useTranslation('importing');
+  const { plan } = useEntitlement();
+  const { value: restoring } = useWorkedOut(
+    useCallback((library: MemoryLibrary) => planRestore(library, archive, plan), [archive, plan]),
+  );
+  if (!restoring) return <ReadingFile onCancel={onBack} />;
+
+  const gains = gainsOf(restoring);
+  return (
+    <Screen
+      header={<TopBar title={t('archive.title')} onBack={onBack} />}
+      footer={
+        <Button
+          label={t('archive.confirm')}
+          disabled={gains.length === 0}
+          onPress={() => restoreArchive(archive)}
+        />
+      }
+    >
+      <Introduction
+        title={t('archive.heading')}
+        message={t('archive.made', { date: formatDateTime(archive.exportedAt) })}
+      />
+      <PlanNotice arriving={restoring.added.book ?? 0} withheld={restoring.booksWithheld} />
+      {gains.length > 0 && (
+        <SettingsGroup title={t('archive.adds')} note={t('archive.merges')}>
+          {gains.map(({ kind, count }) => (
+            <SettingsItem
+              key={kind}
+              label={t(`archive.kinds.${kind}`)}
+              value={formatNumber(count)}
+            />
+          ))}
+        </SettingsGroup>
+      )}
+      {gains.length + restoring.booksWithheld === 0 && (
+        <Notice tone="success" message={t('archive.complete')} />
+      )}
+    </Screen>
+  );
+}

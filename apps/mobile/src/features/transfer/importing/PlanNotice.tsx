@@ -1,0 +1,40 @@
+import { LIMITS } from '@rafta/types';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/feedback/Notice';
+import { useNavigation } from '@/routes';
+import { useEntitlement } from '@/state/plan';
+import { useCount } from '@/state/records';
+
+interface Props {
+  arriving: number;
+  /** Books of the file that there is no room for. */
+  withheld: number;
+}
+
+/** States the five-book rule wherever it will touch the books that are about to arrive. */
+export function PlanNotice({ arriving, withheld }: Props): ReactElement | null {
+  const { t } = useTranslation('importing');
+  const { navigate } = useNavigation();
+  const { plan } = useEntitlement();
+  const owned = useCount('book');
+  const limit = LIMITS.freeBooks;
+  const leftOver = t('plan.withheld', { count: withheld });
+
+  if (withheld > 0 && plan === 'free') {
+    return (
+      <Notice
+        tone="warning"
+        title={t('plan.freeTitle', { limit })}
+        message={`${leftOver} ${t('plan.later')}`}
+        action={{ label: t('plan.seePro'), onPress: () => navigate('Paywall') }}
+      />
+    );
+  }
+  if (withheld > 0) {
+    const title = t('plan.fullTitle', { limit: LIMITS.booksPerReader });
+    return <Notice tone="warning" title={title} message={leftOver} />;
+  }
+  if (plan !== 'trial' || arriving === 0 || owned + arriving <= limit) return null;
+  return <Notice title={t('plan.trialTitle')} message={t('plan.trial', { limit })} />;
+}

@@ -1,0 +1,33 @@
+import dayjs from 'dayjs';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SettingsGroup } from '@/components/lists/SettingsGroup';
+import { SettingsItem } from '@/components/lists/SettingsItem';
+import { formatDateTime } from '@/i18n/format';
+import { useRows } from '@/state/records';
+import { useRecentImports } from '../recentImports';
+import { UndoSheet } from './UndoSheet';
+
+/** The latest import can be undone for a day. After that its books are simply the reader's. */
+export function LastImport(): ReactElement | null {
+  const { t } = useTranslation('importing');
+  const [asking, setAsking] = useState(false);
+  const run = useRecentImports(({ runs }) => runs.at(-1));
+  const books = useRows('book');
+  if (!run || run.undone || dayjs().diff(run.startedAt, 'day') > 0) return null;
+  if (!books.some(({ id }) => id.startsWith(run.idPrefix))) return null;
+  return (
+    <>
+      <SettingsGroup title={t('undo.group')}>
+        <SettingsItem
+          icon={Undo2}
+          label={t('undo.action')}
+          description={formatDateTime(run.startedAt)}
+          onPress={() => setAsking(true)}
+        />
+      </SettingsGroup>
+      <UndoSheet run={run} visible={asking} onClose={() => setAsking(false)} />
+    </>
+  );
+}

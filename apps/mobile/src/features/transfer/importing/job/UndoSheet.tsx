@@ -1,0 +1,41 @@
+import { undoImport, type ImportRun } from '@rafta/logic/importing';
+import type { Library } from '@rafta/logic/sync';
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
+import { Notice } from '@/components/feedback/Notice';
+import { useWorkedOut } from '../useWorkedOut';
+import { undoRun } from './importBooks';
+
+interface Props {
+  run: ImportRun;
+  visible: boolean;
+  onClose: () => void;
+}
+
+export function UndoSheet({ run, ...sheet }: Props): ReactElement | null {
+  const { t } = useTranslation('importing');
+  const { idPrefix, startedAt } = run;
+  const { value: undoing } = useWorkedOut(
+    useCallback(
+      (library: Library) => undoImport(library, { idPrefix, startedAt }),
+      [idPrefix, startedAt],
+    ),
+  );
+  if (!undoing) return null;
+  return (
+    <ConfirmSheet
+      {...sheet}
+      destructive
+      title={t('undo.title', { count: undoing.books })}
+      message={t('undo.message')}
+      confirmLabel={t('undo.confirm')}
+      onConfirm={() => {
+        sheet.onClose();
+        void undoRun(run);
+      }}
+    >
+      {undoing.keptBooks > 0 && <Notice message={t('undo.kept', { count: undoing.keptBooks })} />}
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,44 @@
+import {
+  importEdits,
+  newImportRun,
+  undoImport,
+  type ImportedBook,
+  type ImportRun,
+} from '@rafta/logic/importing';
+import { haptics } from '@/device/haptics';
+import { i18n } from '@/i18n';
+import { showToast } from '@/state/toasts';
+import { inSlices } from '../../inSlices';
+import { wholeLibrary } from '../../wholeLibrary';
+import { rememberImport, updateImport } from '../recentImports';
+import { beginWork, runJob, useImportJob, type JobTools } from './importJob';
+
+async function takeBack(run: ImportRun, { saveAll }: JobTools): Promise<null> {
+  beginWork('undoing');
+  const { edits } = await inSlices(undoImport(await wholeLibrary(), run));
+  const oneByOne = edits.map((edit) => [edit]);
+  if (await saveAll(oneByOne, edits.length)) {
+    updateImport(run, { undone: true });
+    showToast(i18n.t('importing:undo.done'));
+  }
+  return null;
+}
+
+export const undoRun = (run: ImportRun): Promise<void> =>
+  runJob('undoing', (tools) => takeBack(run, tools));
+
+/** Cancelling takes back what had been saved. */
+export const importBooks = (books: readonly ImportedBook[]): Promise<void> =>
+  runJob('importing', async (tools) => {
+    const run = newImportRun(new Date());
+    // Remembered first, so that an import cut off by the app closing can still be undone.
+    await rememberImport(run);
+    const words = i18n.t('importing:words', { returnObjects: true });
+    const edits = importEdits(await wholeLibrary(), books, run, words);
+    if (!(await tools.saveAll(edits, books.length))) {
+      return useImportJob.getState().cancelled ? takeBack(run, tools) : { kind: 'stopped', run };
+    }
+    haptics.success();
+    const hasUnplaced = books.some(({ place }) => !place);
+    return { kind: 'imported', run, count: books.length, hasUnplaced };
+  });

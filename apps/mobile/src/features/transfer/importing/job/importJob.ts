@@ -1,0 +1,89 @@
+import type { ImportRun } from '@rafta/logic/importing';
+import type { Edit } from '@rafta/types';
+import { create } from 'zustand';
+import { askBeforeClosing } from '@/device/leaving';
+import { activeReplica } from '@/state/activeReplica';
+import { save } from '@/state/save';
+import { useSession } from '@/state/session';
+import { showError } from '@/state/showError';
+
+export type Work = 'importing' | 'restoring' | 'covers' | 'undoing';
+
+export type Outcome =
+  | { kind: 'imported'; run: ImportRun; count: number; hasUnplaced: boolean }
+  | { kind: 'restored' }
+  | { kind: 'stopped'; run?: ImportRun };
+
+interface ImportJob {
+  work: Work | null;
+  /** From 0 to 1. */
+  progress: number;
+  cancelled: boolean;
+  outcome: Outcome | null;
+}
+
+const IDLE: ImportJob = { work: null, progress: 0, cancelled: false, outcome: null };
+/** Small enough to be checked within a frame or two, large enough not to wait on the disk. */
+const EDITS_A_SAVE = 250;
+const REPORT_EVERY_MS = 150;
+
+/** Lives outside the screen, so that the work goes on while the reader looks elsewhere. */
+export const useImportJob = create<ImportJob>(() => IDLE);
+
+export const cancelJob = (): void => useImportJob.setState({ cancelled: true });
+export const dismissOutcome = (): void => useImportJob.setState({ outcome: null });
+export const beginWork = (work: Work): void => useImportJob.setState({ ...IDLE, work });
+
+let reportedAt = -Infinity;
+
+/** Drawing the ring after every save would take time from the saving. */
+export function reportProgress(progress: number): void {
+  if (performance.now() - reportedAt < REPORT_EVERY_MS) return;
+  reportedAt = performance.now();
+  useImportJob.setState({ progress });
+}
+
+export interface JobTools {
+  /** False once the reader has cancelled, or the account that the job began in has closed. */
+  mayGoOn: () => boolean;
+  /** Saves groups of edits, many at a time and never part of one. False if it stopped early. */
+  saveAll: (groups: Iterable<readonly Edit[]>, total: number) => Promise<boolean>;
+}
+
+function toolsFor(mayGoOn: () => boolean): JobTools {
+  async function saveAll(groups: Iterable<readonly Edit[]>, total: number): Promise<boolean> {
+    const edits: Edit[] = [];
+    const flush = async (): Promise<boolean> => mayGoOn() && save(() => edits.splice(0));
+    let done = 0;
+    for (const group of groups) {
+      edits.push(...group);
+      done += 1;
+      if (edits.length < EDITS_A_SAVE) continue;
+      if (!(await flush())) return false;
+      reportProgress(done / total);
+    }
+    return flush();
+  }
+  return { mayGoOn, saveAll };
+}
+
+export async function runJob(
+  work: Work,
+  task: (tools: JobTools) => Promise<Outcome | null>,
+): Promise<void> {
+  if (useImportJob.getState().work) return;
+  const replica = activeReplica();
+  const inSameAccount = (): boolean => activeReplica() === replica;
+  const allowClosing = askBeforeClosing();
+  beginWork(work);
+  let outcome: Outcome | null = { kind: 'stopped' };
+  try {
+    outcome = await task(toolsFor(() => inSameAccount() && !useImportJob.getState().cancelled));
+  } catch (error) {
+    showError(error);
+  }
+  allowClosing?.();
+  useImportJob.setState({ ...IDLE, outcome: inSameAccount() ? outcome : null });
+}
+
+useSession.subscribe(({ user }) => user ?? dismissOutcome());

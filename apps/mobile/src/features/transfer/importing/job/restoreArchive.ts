@@ -1,0 +1,26 @@
+import { planRestore, type Archive } from '@rafta/logic/archive';
+import { haptics } from '@/device/haptics';
+import { currentEntitlement } from '@/state/plan';
+import { queueCover, useWaitingCovers } from '@/entities/cover/waitingCovers';
+import { inSlices } from '../../inSlices';
+import { wholeLibrary } from '../../wholeLibrary';
+import { beginWork, reportProgress, runJob } from './importJob';
+
+/** Plans afresh, since a sync may have changed the library while the reader looked at the preview. */
+export const restoreArchive = (archive: Archive): Promise<void> =>
+  runJob('restoring', async ({ saveAll, mayGoOn }) => {
+    const { plan } = currentEntitlement();
+    const { groups, covers } = await inSlices(planRestore(await wholeLibrary(), archive, plan));
+    if (!(await saveAll(groups, groups.length))) return { kind: 'stopped' };
+
+    const lacking = covers.filter(({ bookId }) => !useWaitingCovers.getState()[bookId]);
+    if (lacking.length > 0) beginWork('covers');
+    for (const [index, { bookId, name }] of lacking.entries()) {
+      const picture = await inSlices(archive.zip.read(name));
+      if (!mayGoOn()) return { kind: 'stopped' };
+      await queueCover(bookId, picture);
+      reportProgress((index + 1) / lacking.length);
+    }
+    haptics.success();
+    return { kind: 'restored' };
+  });

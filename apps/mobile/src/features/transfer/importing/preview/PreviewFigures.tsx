@@ -1,0 +1,20 @@
+import type { Preview } from '@rafta/logic/importing';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Figures } from '@/components/display/Figures';
+import { formatNumber } from '@/i18n/format';
+
+export function PreviewFigures({ preview }: { preview: Preview }): ReactElement {
+  const { t } = useTranslation('importing');
+  const { all, fresh, here } = preview.groups;
+  const skipped = all.length - fresh.length - here.length;
+  return (
+    <Figures
+      items={[
+        { label: t('preview.fresh'), value: formatNumber(fresh.length) },
+        { label: t('preview.here'), value: formatNumber(here.length) },
+        { label: t('preview.skipped'), value: formatNumber(skipped) },
+      ]}
+    />
+  );
+}

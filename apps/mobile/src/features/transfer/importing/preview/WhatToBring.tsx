@@ -1,0 +1,62 @@
+import type { Choice, Preview } from '@rafta/logic/importing';
+import { BOOK_STATUSES } from '@rafta/types';
+import { xor } from 'es-toolkit';
+import Check from 'lucide-react-native/icons/check';
+import House from 'lucide-react-native/icons/house';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '@/components/controls/Chip';
+import { ChipRow } from '@/components/controls/ChipRow';
+import { Section } from '@/components/layout/Section';
+import { SettingsGroup } from '@/components/lists/SettingsGroup';
+import { SettingsItem } from '@/components/lists/SettingsItem';
+
+interface Props {
+  preview: Preview;
+  choice: Choice;
+  onChange: (choice: Choice) => void;
+  /** One more row for its group. */
+  children: ReactNode;
+}
+
+/** Other apps also list wishes and borrowed books, which a home's catalogue may leave out. */
+export function WhatToBring({ preview, choice, onChange, children }: Props): ReactElement {
+  const { t } = useTranslation(['importing', 'books']);
+  const { freshByStatus, freshOwned, groups } = preview;
+  const statuses = BOOK_STATUSES.filter((status) => freshByStatus[status]);
+  return (
+    <Section title={t('preview.bring')}>
+      {statuses.length > 0 && (
+        <ChipRow wrap label={t('books:browse.status')}>
+          {statuses.map((status) => (
+            <Chip
+              key={status}
+              role="checkbox"
+              tone={status}
+              icon={choice.statuses.includes(status) ? Check : Plus}
+              label={t(`books:status.${status}`)}
+              count={freshByStatus[status]}
+              selected={choice.statuses.includes(status)}
+              onPress={() => onChange({ ...choice, statuses: xor(choice.statuses, [status]) })}
+            />
+          ))}
+        </ChipRow>
+      )}
+      <SettingsGroup>
+        {freshOwned > 0 && freshOwned < groups.fresh.length && (
+          <SettingsItem
+            icon={House}
+            label={t('preview.ownedOnly')}
+            description={t('preview.owned', { count: freshOwned })}
+            toggle={{
+              checked: choice.ownedOnly,
+              onChange: (ownedOnly) => onChange({ ...choice, ownedOnly }),
+            }}
+          />
+        )}
+        {children}
+      </SettingsGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,67 @@
+import { checkFileSize, openFile, type OpenedFile } from '@rafta/logic/importing';
+import { useState } from 'react';
+import { pickFile } from '@/device/files';
+import { inSlices } from '../inSlices';
+import { useLatestTask } from '../useLatestTask';
+
+export const ENCODINGS = ['windows-1254', 'windows-1252', 'utf-8'] as const;
+export type Encoding = (typeof ENCODINGS)[number];
+
+export interface ReadFile {
+  name: string;
+  content: OpenedFile;
+  /** Set once the reader has picked one. */
+  encoding?: Encoding;
+  readAs: (encoding: Encoding) => void;
+}
+
+export type FileStage =
+  | { step: 'none' }
+  | { step: 'reading' }
+  | { step: 'failed'; error: unknown }
+  | { step: 'read'; file: ReadFile };
+
+export interface ChosenFile {
+  stage: FileStage;
+  choose: () => Promise<void>;
+  close: () => void;
+}
+
+export function useChosenFile(): ChosenFile {
+  const [stage, setStage] = useState<FileStage>({ step: 'none' });
+  const task = useLatestTask();
+
+  async function read(
+    name: string,
+    bytes: Promise<Uint8Array>,
+    encoding?: Encoding,
+  ): Promise<void> {
+    const signal = task.start();
+    try {
+      const content = await inSlices(openFile(await bytes, encoding), signal);
+      const readAs = (other: Encoding): void => void read(name, bytes, other);
+      if (!signal.aborted) setStage({ step: 'read', file: { name, content, encoding, readAs } });
+    } catch (error) {
+      if (!signal.aborted) setStage({ step: 'failed', error });
+    }
+  }
+
+  async function choose(): Promise<void> {
+    try {
+      const picked = await pickFile();
+      if (!picked) return;
+      checkFileSize(picked);
+      setStage({ step: 'reading' });
+      await read(picked.name, picked.read());
+    } catch (error) {
+      setStage({ step: 'failed', error });
+    }
+  }
+
+  function close(): void {
+    task.cancel();
+    setStage({ step: 'none' });
+  }
+
+  return { stage, choose, close };
+}

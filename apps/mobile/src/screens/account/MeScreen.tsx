@@ -1,0 +1,63 @@
+import Scale from 'lucide-react-native/icons/scale';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, Columns } from '@/components/layout/Columns';
+import { Header } from '@/components/layout/Header';
+import { Screen } from '@/components/layout/Screen';
+import { SettingsGroup } from '@/components/lists/SettingsGroup';
+import { SettingsItem } from '@/components/lists/SettingsItem';
+import { AccountCard } from '@/features/account/AccountCard';
+import { RemoveFromDeviceItem } from '@/features/account/RemoveFromDeviceItem';
+import { SignOutItem } from '@/features/account/SignOutItem';
+import { PlanItem } from '@/features/account/plan/PlanItem';
+import { SyncRow } from '@/features/account/sync/SyncRow';
+import { useNavigation } from '@/routes';
+import { ReadingGroup } from '@/features/reading/ReadingGroup';
+import { PeopleGroup } from '@/features/people/community/PeopleGroup';
+import { TransferItems } from '@/features/transfer/exporting/TransferItems';
+import { AccountItems } from '@/features/account/AccountItems';
+import { LegalItems } from '@/features/account/LegalItems';
+
+export function MeScreen(): ReactElement {
+  const { t } = useTranslation(['account', 'shell', 'settings', 'rules']);
+  const { navigate } = useNavigation();
+  return (
+    <Screen width="full" header={<Header title={t('shell:tabs.Me')} />}>
+      <AccountCard />
+      <Columns>
+        <Column>
+          <SettingsGroup title={t('groups.plan')}>
+            <PlanItem />
+          </SettingsGroup>
+          <ReadingGroup />
+          <PeopleGroup />
+        </Column>
+        <Column>
+          <SettingsGroup title={t('groups.library')}>
+            <SyncRow />
+            <TransferItems />
+          </SettingsGroup>
+          <SettingsGroup title={t('groups.app')}>
+            <SettingsItem
+              icon={Settings}
+              label={t('settings:title')}
+              onPress={() => navigate('Settings')}
+            />
+            <SettingsItem
+              icon={Scale}
+              label={t('rules:title')}
+              onPress={() => navigate('CommunityRules')}
+            />
+            <LegalItems />
+          </SettingsGroup>
+          <SettingsGroup title={t('groups.account')}>
+            <AccountItems />
+            <RemoveFromDeviceItem />
+            <SignOutItem />
+          </SettingsGroup>
+        </Column>
+      </Columns>
+    </Screen>
+  );
+}

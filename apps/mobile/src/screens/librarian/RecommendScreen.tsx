@@ -1,0 +1,67 @@
+import { booksRead, ratedBook } from '@rafta/logic/librarian';
+import { LIBRARIAN_LIMITS, type Book } from '@rafta/types';
+import { xor } from 'es-toolkit';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Section } from '@/components/layout/Section';
+import { Text } from '@/components/text/Text';
+import { AnswerFrame } from '@/features/librarian/AnswerFrame';
+import { BookChecklist } from '@/features/librarian/BookChecklist';
+import { NothingToSend } from '@/features/librarian/NothingToSend';
+import { RequestFrame } from '@/features/librarian/RequestFrame';
+import { Suggestions } from '@/features/librarian/Suggestions';
+import { useConsultation } from '@/features/librarian/useConsultation';
+import { useLibrary } from '@/state/records';
+
+const LATEST = 10;
+
+export function RecommendScreen(): ReactElement {
+  const { t } = useTranslation(['librarian', 'common']);
+  const consultation = useConsultation('recommend');
+  const library = useLibrary('book', 'read', 'review');
+  const reads = useMemo(() => booksRead(library), [library]);
+  const [ticked, setTicked] = useState<string[]>([]);
+
+  const suggestions = consultation.exchange?.reply.suggestions;
+  if (suggestions) {
+    return (
+      <AnswerFrame consultation={consultation}>
+        <Suggestions suggestions={suggestions} />
+      </AnswerFrame>
+    );
+  }
+
+  const books = ticked
+    .flatMap((id) => library.row('book', id) ?? [])
+    .map((book) => ratedBook(library, book));
+  const shortcut =
+    ticked.length > 0
+      ? { label: t('common:clear'), onPress: () => setTicked([]) }
+      : {
+          label: t('recommend.tickLatest'),
+          onPress: () => setTicked(reads.slice(0, LATEST).map(({ id }) => id)),
+        };
+  function ratingOf(book: Book): string {
+    const { stars } = ratedBook(library, book);
+    return stars ? t('stars', { count: stars }) : '';
+  }
+
+  return (
+    <RequestFrame
+      consultation={consultation}
+      draft={books.length > 0 ? { kind: 'recommend', books } : null}
+      problem={books.length > LIBRARIAN_LIMITS.reads ? t('recommend.tooMany') : undefined}
+      instead={reads.length === 0 && <NothingToSend kind="recommend" />}
+    >
+      <Text tone="muted">{t('recommend.lead')}</Text>
+      <Section title={t('recommend.list')} action={shortcut}>
+        <BookChecklist
+          books={reads}
+          ticked={ticked}
+          onToggle={(id) => setTicked(xor(ticked, [id]))}
+          detailOf={ratingOf}
+        />
+      </Section>
+    </RequestFrame>
+  );
+}

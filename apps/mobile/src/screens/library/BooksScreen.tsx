@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { Screen } from '@/components/layout/Screen';
+import { ActiveFilters } from '@/features/library/browse/ActiveFilters';
+import { BookCollection } from '@/features/library/browse/BookCollection';
+import { BooksTopBar } from '@/features/library/browse/BooksTopBar';
+import { StatusChips } from '@/features/library/browse/StatusChips';
+import { useShownBooks } from '@/features/library/browse/useShownBooks';
+import { ViewControls } from '@/features/library/browse/ViewControls';
+import { MoveActions } from '@/features/library/selection/MoveActions';
+import { useSelection } from '@/features/library/selection/useSelection';
+import { useCount } from '@/state/records';
+
+export function BooksScreen(): ReactElement {
+  const shown = useShownBooks();
+  const selection = useSelection();
+  const hasBooks = useCount('book') > 0;
+  return (
+    <Screen
+      scroll={false}
+      header={<BooksTopBar books={shown?.books} selection={selection} />}
+      footer={selection.ids && <MoveActions selection={selection} />}
+    >
+      {hasBooks && (
+        <>
+          <StatusChips shown={shown} />
+          <ActiveFilters />
+          <ViewControls count={shown?.books.length ?? 0} />
+        </>
+      )}
+      <BookCollection books={shown?.books} selection={selection} />
+    </Screen>
+  );
+}

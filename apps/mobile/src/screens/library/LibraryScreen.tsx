@@ -1,0 +1,36 @@
+import { orderedRooms } from '@rafta/logic/shelving';
+import { useState, type ReactElement } from 'react';
+import { Measured } from '@/components/layout/Measured';
+import { Screen } from '@/components/layout/Screen';
+import { TwoPane } from '@/components/layout/TwoPane';
+import { LibraryHeader } from '@/features/library/rooms/LibraryHeader';
+import { RoomList } from '@/features/library/rooms/RoomList';
+import { RoomPane } from '@/features/library/rooms/RoomPane';
+import { UpdateNotice } from '@/features/account/sync/UpdateNotice';
+import { useNavigation } from '@/routes';
+import { useLibrary } from '@/state/records';
+import { useLayout } from '@/theme';
+
+export function LibraryScreen(): ReactElement {
+  const navigation = useNavigation();
+  const rooms = orderedRooms(useLibrary('room'));
+  const isWide = useLayout().sizeClass === 'wide';
+  const [chosenId, setChosenId] = useState<string>();
+  const shown = isWide ? (rooms.find(({ id }) => id === chosenId) ?? rooms[0]) : undefined;
+  const open = (roomId: string): void =>
+    isWide ? setChosenId(roomId) : navigation.navigate('Room', { roomId });
+
+  const list = (
+    <Screen header={<LibraryHeader />} scroll={false}>
+      <UpdateNotice />
+      <Measured>
+        {(width) => <RoomList width={width} selectedId={shown?.id} onOpen={open} />}
+      </Measured>
+    </Screen>
+  );
+  return shown ? (
+    <TwoPane primary={list} secondary={<RoomPane key={shown.id} room={shown} />} />
+  ) : (
+    list
+  );
+}

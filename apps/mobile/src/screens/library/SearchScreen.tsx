@@ -1,0 +1,34 @@
+import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Screen } from '@/components/layout/Screen';
+import { SearchField } from '@/components/forms/SearchField';
+import { Text } from '@/components/text/Text';
+import { TopBar } from '@/components/layout/TopBar';
+import { SearchResults } from '@/features/library/search/SearchResults';
+import type { ScreenProps } from '@/routes';
+
+export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElement {
+  const { t } = useTranslation('books');
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed.trim());
+  return (
+    <Screen
+      scroll={false}
+      header={
+        <TopBar onBack={navigation.goBack}>
+          <Text role="heading" aria-level={1} style={styles.spokenOnly}>
+            {t('search.label')}
+          </Text>
+          <SearchField autoFocus label={t('search.label')} value={typed} onChangeText={setTyped} />
+        </TopBar>
+      }
+    >
+      <SearchResults query={query} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  spokenOnly: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
+});

@@ -1,0 +1,32 @@
+import { locateShelf } from '@rafta/logic/shelving';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MissingFurniture } from '@/features/library/furniture/MissingFurniture';
+import { OptionsButton } from '@/features/library/furniture/OptionsButton';
+import { useFurnitureMenu, type Piece } from '@/features/library/furniture/useFurnitureMenu';
+import { shelfName } from '@/entities/shelf/placeNames';
+import { ShelfBookList } from '@/features/library/ShelfBookList';
+import type { ScreenProps } from '@/routes';
+import { useLibrary } from '@/state/records';
+
+export function ShelfScreen({ route, navigation }: ScreenProps<'Shelf'>): ReactElement {
+  const { shelfId } = route.params;
+  const { t } = useTranslation('library');
+  const place = locateShelf(useLibrary('room', 'bookcase', 'shelf'), shelfId);
+  const menu = useFurnitureMenu();
+  if (!place) return <MissingFurniture />;
+
+  const name = shelfName(t, place.shelf, place.shelfNumber);
+  const piece: Piece = { entity: 'shelf', id: shelfId, name, onDeleted: navigation.goBack };
+  return (
+    <>
+      <ShelfBookList
+        shelfId={shelfId}
+        title={name}
+        within={place.bookcase.name}
+        options={<OptionsButton piece={piece} onMenu={menu.open} />}
+      />
+      {menu.sheets}
+    </>
+  );
+}

@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ShelfBookList } from '@/features/library/ShelfBookList';
+
+export function UnplacedScreen(): ReactElement {
+  const { t } = useTranslation('library');
+  return <ShelfBookList shelfId={null} title={t('unplaced')} />;
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { Screen } from '@/components/layout/Screen';
+import { MissingBook } from '@/entities/book/MissingBook';
+import { PaywallInstead } from '@/entities/book/PaywallInstead';
+import { PdfDocument } from '@/features/pdf/PdfDocument';
+import { usePdfFile } from '@/features/pdf/pdfFiles';
+import { PdfUnavailable } from '@/features/pdf/PdfUnavailable';
+import type { ScreenProps } from '@/routes';
+import { useIsLocked } from '@/state/plan';
+import { useCount, useLoaded, useRow } from '@/state/records';
+
+export function PdfScreen({ route }: ScreenProps<'Pdf'>): ReactElement {
+  const { bookId } = route.params;
+  const file = usePdfFile(bookId);
+  const book = useRow('book', bookId);
+  const traces = useCount('pdfPosition', bookId) + useCount('bookmark', bookId);
+  const locked = useIsLocked()(bookId);
+  const loaded = useLoaded('pdfPosition', 'bookmark');
+
+  if (!book) return <MissingBook />;
+  if (locked) return <PaywallInstead />;
+  if (!file || !loaded) return <Screen />;
+  if (!file.uri) return <PdfUnavailable book={book} reason={traces > 0 ? 'missing' : 'none'} />;
+  return <PdfDocument key={`${file.uri} ${file.revision}`} book={book} uri={file.uri} />;
+}

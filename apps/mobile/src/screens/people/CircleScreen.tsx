@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CircleMenu } from '@/features/people/circles/CircleMenu';
+import { CircleTabs } from '@/features/people/circles/CircleTabs';
+import { CircleView } from '@/features/people/circles/CircleView';
+import { useCircleName, useCircles } from '@/features/people/circles/useCircles';
+import { useRefreshOnFocus } from '@/features/people/community/peopleRequests';
+import { PeopleScreen } from '@/features/people/community/PeopleScreen';
+import type { ScreenProps } from '@/routes';
+
+export function CircleScreen({ route }: ScreenProps<'Circle'>): ReactElement {
+  const { t } = useTranslation('circles');
+  const { circleId } = route.params;
+  const nameOf = useCircleName();
+  const known = useCircles().data?.circles.find(({ id }) => id === circleId);
+  useRefreshOnFocus();
+  return (
+    <PeopleScreen
+      scroll={false}
+      width="full"
+      title={known ? nameOf(known) : t('title')}
+      meta={known && t('members', { count: known.members.length })}
+      actions={known && <CircleMenu circle={known} />}
+    >
+      <CircleView circleId={circleId}>
+        {(circle) => <CircleTabs key={circle.id} circle={circle} />}
+      </CircleView>
+    </PeopleScreen>
+  );
+}

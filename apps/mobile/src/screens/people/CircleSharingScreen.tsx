@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CircleView } from '@/features/people/circles/CircleView';
+import { Sharing } from '@/features/people/circles/Sharing';
+import { useCircles } from '@/features/people/circles/useCircles';
+import { PeopleScreen } from '@/features/people/community/PeopleScreen';
+import type { ScreenProps } from '@/routes';
+
+export function CircleSharingScreen({ route }: ScreenProps<'CircleSharing'>): ReactElement {
+  const { circleId } = route.params;
+  const { t } = useTranslation('circles');
+  const name = useCircles().data?.circles.find(({ id }) => id === circleId)?.name;
+  return (
+    <PeopleScreen scroll={false} title={t('sharing.title')} meta={[{ name }]}>
+      <CircleView circleId={circleId}>{(circle) => <Sharing circle={circle} />}</CircleView>
+    </PeopleScreen>
+  );
+}

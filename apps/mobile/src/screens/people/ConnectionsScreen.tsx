@@ -1,0 +1,44 @@
+import { listConnections } from '@rafta/types/endpoints/community';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpoint } from '@/api/queries';
+import { Gutters } from '@/components/layout/Gutters';
+import { UnderlineTabs } from '@/components/controls/UnderlineTabs';
+import { BooksSkeleton } from '@/entities/book/BooksSkeleton';
+import { ConnectionList } from '@/features/people/community/ConnectionList';
+import { PeopleScreen } from '@/features/people/community/PeopleScreen';
+import { QueryView } from '@/entities/request/QueryView';
+import type { ScreenProps } from '@/routes';
+
+const KINDS = ['followers', 'following', 'blocked'] as const;
+
+export function ConnectionsScreen({ navigation, route }: ScreenProps<'Connections'>): ReactElement {
+  const { t } = useTranslation('community');
+  const kind = KINDS.find((each) => each === route.params?.show) ?? 'followers';
+  const query = useEndpoint(listConnections, {}, { staleTime: 0 });
+  return (
+    <PeopleScreen scroll={false} title={t('connections.title')}>
+      <Gutters>
+        <UnderlineTabs
+          value={kind}
+          onChange={(show) => navigation.setParams({ show })}
+          options={KINDS.map((value) => ({
+            value,
+            label: t(`connections.${value}`),
+            count: query.data?.[value].length,
+          }))}
+        />
+      </Gutters>
+      <QueryView
+        query={query}
+        loading={
+          <Gutters>
+            <BooksSkeleton />
+          </Gutters>
+        }
+      >
+        {(connections) => <ConnectionList kind={kind} connections={connections} />}
+      </QueryView>
+    </PeopleScreen>
+  );
+}

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PeopleScreen } from '@/features/people/community/PeopleScreen';
+import { LoanList } from '@/features/people/loans/LoanList';
+import type { ScreenProps } from '@/routes';
+
+export function LoansScreen({ route }: ScreenProps<'Loans'>): ReactElement {
+  const { t } = useTranslation('loans');
+  const bookId = route.params?.bookId;
+  return (
+    <PeopleScreen scroll={false} title={t(bookId ? 'history' : 'title')}>
+      <LoanList bookId={bookId} />
+    </PeopleScreen>
+  );
+}

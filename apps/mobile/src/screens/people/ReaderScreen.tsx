@@ -1,0 +1,47 @@
+import { getProfile } from '@rafta/types/endpoints/community';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEndpoint } from '@/api/queries';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { PeopleScreen } from '@/features/people/community/PeopleScreen';
+import { FollowControls } from '@/features/people/community/profile/FollowControls';
+import { ProfileCard } from '@/features/people/community/profile/ProfileCard';
+import { SafetyGroup } from '@/features/people/community/profile/SafetyGroup';
+import { RequestsGroup } from '@/features/people/community/RequestsGroup';
+import { UnlessSuspended } from '@/features/people/community/UnlessSuspended';
+import { QueryView } from '@/entities/request/QueryView';
+import type { ScreenProps } from '@/routes';
+import { useMyId } from '@/state/session';
+
+export function ReaderScreen({ route }: ScreenProps<'Reader'>): ReactElement {
+  const { t } = useTranslation('community');
+  const { readerId } = route.params;
+  const isMe = readerId === useMyId();
+  const query = useEndpoint(getProfile, { params: { readerId } }, { staleTime: 0 });
+  const gone = query.error?.code === 'not_found' || query.error?.code === 'invalid_request';
+  return (
+    <PeopleScreen title={t(isMe ? 'profile.mine' : 'profile.title')}>
+      {gone ? (
+        <EmptyState
+          icon={UserX}
+          tone="neutral"
+          title={t('profile.goneTitle')}
+          message={t('profile.goneText')}
+        />
+      ) : (
+        <UnlessSuspended>
+          <QueryView query={query}>
+            {(profile) => (
+              <>
+                <ProfileCard profile={profile} />
+                {isMe ? <RequestsGroup /> : <FollowControls profile={profile} />}
+              </>
+            )}
+          </QueryView>
+          {query.data && !isMe && <SafetyGroup person={query.data} />}
+        </UnlessSuspended>
+      )}
+    </PeopleScreen>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '@/components/controls/Chip';
+import { ChipRow } from '@/components/controls/ChipRow';
+import { Screen } from '@/components/layout/Screen';
+import { TopBar } from '@/components/layout/TopBar';
+import { useSummaryYears } from '@/features/reading/year/useSummaryYears';
+import { YearCards } from '@/features/reading/year/YearCards';
+import type { ScreenProps } from '@/routes';
+import { useToday } from '@/state/today';
+
+export function YearInReadingScreen({
+  navigation,
+  route,
+}: ScreenProps<'YearInReading'>): ReactElement {
+  const { t } = useTranslation('year');
+  const years = useSummaryYears();
+  const thisYear = useToday().date.slice(0, 4);
+  const year = route.params?.year?.match(/^(19|20)\d\d$/)?.[0] ?? years[0] ?? thisYear;
+  return (
+    <Screen
+      width="full"
+      header={<TopBar title={t('title')} meta={year} onBack={navigation.goBack} />}
+    >
+      {years.some((other) => other !== year) && (
+        <ChipRow bleed label={t('title')}>
+          {years.map((each) => (
+            <Chip
+              key={each}
+              label={each}
+              selected={each === year}
+              onPress={() => navigation.setParams({ year: each })}
+            />
+          ))}
+        </ChipRow>
+      )}
+      <YearCards key={year} year={year} />
+    </Screen>
+  );
+}

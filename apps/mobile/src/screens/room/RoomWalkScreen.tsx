@@ -1,0 +1,41 @@
+import { lazy, useCallback, useEffect, useState, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { canDraw3D } from '@/device/graphics';
+import { PaywallInstead } from '@/entities/book/PaywallInstead';
+import { MissingFurniture } from '@/features/library/furniture/MissingFurniture';
+import type { ScreenProps } from '@/routes';
+import type { RoomViewRoutes } from '@/routes/roomView';
+import { useEntitlement } from '@/state/plan';
+import { useRow } from '@/state/records';
+import { LoadingScreen } from '@/screens/shell/LoadingScreen';
+
+const Walk = lazy(() => import('@/features/room/walk/Walk'));
+
+/** Loads the 3D code only for a reader and a device that can use it. */
+export function RoomWalkScreen({ navigation, route }: ScreenProps<'RoomWalk'>): ReactElement {
+  const { roomId } = route.params;
+  const room = useRow('room', roomId);
+  const isFree = useEntitlement(({ plan }) => plan === 'free');
+  const [supported, setSupported] = useState<boolean>();
+  const toDepthView = useCallback(
+    (notice: RoomViewRoutes['RoomView']['notice']) =>
+      navigation.popTo('RoomView', { roomId, notice }),
+    [navigation, roomId],
+  );
+
+  useEffect(() => {
+    canDraw3D().then(setSupported, () => setSupported(false));
+  }, []);
+  useEffect(() => {
+    if (supported === false && !isFree) toDepthView('unsupported');
+  }, [supported, isFree, toDepthView]);
+
+  if (isFree) return <PaywallInstead />;
+  if (!room) return <MissingFurniture />;
+  if (!supported) return <LoadingScreen />;
+  return (
+    <ErrorBoundary fallback={<LoadingScreen />} onError={() => toDepthView('failed')}>
+      <Walk key={roomId} name={room.name} target={route.params} />
+    </ErrorBoundary>
+  );
+}

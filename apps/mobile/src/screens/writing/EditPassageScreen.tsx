@@ -1,0 +1,14 @@
+import { typedPassage } from '@rafta/logic/writing';
+import type { ReactElement } from 'react';
+import { Screen } from '@/components/layout/Screen';
+import { PassageEditor } from '@/features/writing/PassageEditor';
+import { useOpenedDraft } from '@/features/writing/useOpenedDraft';
+import type { ScreenProps } from '@/routes';
+
+export function EditPassageScreen({ route }: ScreenProps<'EditPassage'>): ReactElement {
+  const { entity, bookId, id, page = null, from } = route.params;
+  const opened = useOpenedDraft({ entity, bookId, id }, (library) =>
+    typedPassage(id ? library.row(entity, id) : { text: '', page }),
+  );
+  return opened ? <PassageEditor {...opened} fromPhoto={from === 'photo'} /> : <Screen />;
+}

@@ -1,0 +1,65 @@
+import Camera from 'lucide-react-native/icons/camera';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/controls/IconButton';
+import { Screen } from '@/components/layout/Screen';
+import { TopBar } from '@/components/layout/TopBar';
+import { MissingBook } from '@/entities/book/MissingBook';
+import { PaywallInstead } from '@/entities/book/PaywallInstead';
+import { usePhotoChooser } from '@/entities/photo/usePhotoChooser';
+import { CaptureStart } from '@/features/writing/capture/CaptureStart';
+import { draftQuote } from '@/features/writing/capture/draftQuote';
+import { LineChoice } from '@/features/writing/capture/LineChoice';
+import { PageBeingRead } from '@/features/writing/capture/PageBeingRead';
+import { usePageReading } from '@/features/writing/capture/usePageReading';
+import { SourceLine } from '@/features/writing/SourceLine';
+import type { ScreenProps } from '@/routes';
+import { useIsLocked } from '@/state/plan';
+import { useRow } from '@/state/records';
+
+export function QuoteCaptureScreen({
+  navigation,
+  route,
+}: ScreenProps<'QuoteCapture'>): ReactElement {
+  const { t } = useTranslation('writing');
+  const { bookId } = route.params;
+  const [reading, read] = usePageReading();
+  const photos = usePhotoChooser({ title: t('capture.title'), onPhoto: ({ uri }) => read(uri) });
+  const locked = useIsLocked()(bookId);
+  const book = useRow('book', bookId);
+  if (!book) return <MissingBook />;
+  if (locked) return <PaywallInstead />;
+
+  const newQuote = { entity: 'quote', bookId } as const;
+  const type = (): void => navigation.replace('EditPassage', newQuote);
+  async function correct(text: string): Promise<void> {
+    await draftQuote(bookId, text);
+    navigation.replace('EditPassage', { ...newQuote, from: 'photo' });
+  }
+
+  const another = <IconButton icon={Camera} label={t('capture.another')} onPress={photos.open} />;
+  const header = (
+    <TopBar
+      title={t('quote.new')}
+
+      onClose={navigation.goBack}
+      actions={reading.step === 'choosing' && another}
+    >
+      <SourceLine>{book.title}</SourceLine>
+    </TopBar>
+  );
+  return (
+    <>
+      {reading.step === 'choosing' ? (
+        <LineChoice header={header} lines={reading.lines} onChosen={correct} />
+      ) : reading.step === 'reading' ? (
+        <Screen header={header}>
+          <PageBeingRead uri={reading.uri} />
+        </Screen>
+      ) : (
+        <CaptureStart header={header} step={reading.step} onPhoto={photos.pick} onType={type} />
+      )}
+      {photos.sheet}
+    </>
+  );
+}

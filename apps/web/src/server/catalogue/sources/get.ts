@@ -1,4 +1,0 @@
-import type { Download } from '../../outbound/download';
-
-/** Downloads from one source, with its login and within its deadline. */
-export type Get = (url: string, accept: string) => Promise<Download>;

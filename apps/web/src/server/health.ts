@@ -1,8 +1,0 @@
-import * as endpoints from '@rafta/types/endpoints/health';
-import { jobs } from './db/tables/core';
-import { handle } from './http/handle';
-
-export const getHealth = handle(endpoints.getHealth, async ({ context }) => {
-  await context.db.select().from(jobs).limit(1);
-  return { status: 'ok' as const };
-});

@@ -1,0 +1,105 @@
+import { join } from 'node:path';
+import { parseArgs } from 'node:util';
+import { pickBy } from 'es-toolkit';
+import manifest from '../../../../package.json';
+import { serve } from '../serve';
+import type { Invocation } from './command';
+
+interface Command {
+  /** Its words, then its argument in capitals, in brackets if it may be left out. */
+  usage: string;
+  does: string;
+  run(invocation: Invocation, argument: string, encoding?: string): Promise<void>;
+}
+
+// Each is loaded when it runs, which keeps the others' libraries out of the server's memory.
+const COMMANDS: Command[] = [
+  {
+    usage: 'serve',
+    does: 'Serve the API, the staff pages and the app',
+    run: ({ packageDir, environment }) => serve(packageDir, environment),
+  },
+  {
+    usage: 'check',
+    does: 'Try the database, mail, catalogue sources and model',
+    run: async (call) => (await import('./check')).check(call),
+  },
+  {
+    usage: 'backup [FILE]',
+    does: 'Back up the database, even while it is in use',
+    run: async (call, file) => (await import('./backups')).backUp(call, file || undefined),
+  },
+  {
+    usage: 'restore FILE',
+    does: 'Replace all data with a backup',
+    run: async (call, file) => (await import('./backups')).restore(call, file),
+  },
+  {
+    usage: 'moderator add EMAIL',
+    does: 'Let that person into the staff pages',
+    run: async (call, email) => (await import('./moderators')).setModerator(call, email, true),
+  },
+  {
+    usage: 'moderator remove EMAIL',
+    does: 'Take the role away',
+    run: async (call, email) => (await import('./moderators')).setModerator(call, email, false),
+  },
+  {
+    usage: 'moderator list',
+    does: 'List the moderators',
+    run: async (call) => (await import('./moderators')).listModerators(call),
+  },
+  {
+    usage: 'catalogue load FILE',
+    does: 'Add the editions in a CSV or MARCXML file',
+    run: async (...call) => (await import('./catalogue')).loadEditions(...call),
+  },
+];
+
+const HELP = `Usage: rafta COMMAND
+
+${COMMANDS.map(({ usage, does }) => `  ${usage.padEnd(24)}${does}`).join('\n')}
+
+  --encoding LABEL        The encoding of a catalogue file, if it is not UTF-8
+  -h, --help              Show this text
+  -v, --version           Show the version
+
+Settings are RAFTA_* environment variables: see docs/deploy.md.`;
+
+const OPTIONS = {
+  encoding: { type: 'string' },
+  help: { type: 'boolean', short: 'h' },
+  version: { type: 'boolean', short: 'v' },
+} as const;
+
+const wordsOf = ({ usage }: Command): string[] => usage.match(/[a-z]+/g) ?? [];
+
+function fits(command: Command, given: string[]): boolean {
+  const parts = command.usage.split(' ');
+  return (
+    wordsOf(command).every((word, at) => given[at] === word) &&
+    given.length <= parts.length &&
+    given.length >= parts.filter((part) => !part.startsWith('[')).length
+  );
+}
+
+export async function runCommand(args: string[], invocation: Invocation): Promise<void> {
+  const { values, positionals } = parseArgs({ args, options: OPTIONS, allowPositionals: true });
+  if (values.version) return invocation.print(manifest.version);
+  if (values.help || positionals.length === 0) return invocation.print(HELP);
+
+  const command = COMMANDS.find((known) => fits(known, positionals));
+  if (!command) {
+    const meant = COMMANDS.filter((known) => wordsOf(known)[0] === positionals[0]);
+    const usage = meant.map((known) => `"rafta ${known.usage}"`).join(' or ') || '"rafta --help"';
+    throw new Error(`"${positionals.join(' ')}" is not a whole command. Try ${usage}.`);
+  }
+
+  const environment = {
+    RAFTA_APP_DIR: join(invocation.packageDir, 'dist/app'),
+    RAFTA_SERVICES: join(invocation.packageDir, 'dist/services.js'),
+    ...pickBy(invocation.environment, Boolean),
+  };
+  const argument = positionals[wordsOf(command).length] ?? '';
+  await command.run({ ...invocation, environment }, argument, values.encoding);
+}

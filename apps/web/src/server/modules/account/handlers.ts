@@ -1,0 +1,45 @@
+import { openWindows } from '@rafta/logic/quota';
+import { fold } from '@rafta/logic/text';
+import * as endpoints from '@rafta/types/endpoints/account';
+import { eq } from 'drizzle-orm';
+import { faultOf } from '../../platform/db/faults';
+import { readers } from '../../platform/db/tables/account';
+import { handle } from '../../platform/http/handle';
+import { HttpError } from '../../platform/http/HttpError';
+import { checkNickname } from '../moderation/checkNames';
+import { indexNickname } from './nicknameIndex';
+import { userOf } from './readers';
+import { knownTimeZone } from './timeZone';
+
+export const getMe = handle(endpoints.getMe, ({ context, reader }) =>
+  userOf(reader, context.clock),
+);
+
+export const updateMe = handle(endpoints.updateMe, async ({ context, reader, body }) => {
+  if (Object.keys(body).length === 0) return userOf(reader, context.clock);
+  if (body.timeZone && !knownTimeZone(body.timeZone)) {
+    throw new HttpError('invalid_request', 'body.timeZone: expected a zone like Europe/Istanbul');
+  }
+  if (body.nickname) await checkNickname(context.db, body.nickname);
+
+  const updated = await context.db
+    .transaction(async (tx) => {
+      const [row] = await tx
+        .update(readers)
+        .set({
+          ...body,
+          nicknameKey: body.nickname && fold(body.nickname),
+          quotaWindows: body.timeZone ? openWindows(reader, context.clock.now()) : undefined,
+        })
+        .where(eq(readers.id, reader.id))
+        .returning();
+      if (row && body.nickname) await indexNickname(tx, row.id, row.nicknameKey);
+      return row;
+    })
+    .catch((error: unknown) => {
+      if (faultOf(error) !== 'duplicate') throw error;
+      throw new HttpError('nickname_taken', 'Another reader has this nickname.');
+    });
+  if (!updated) throw new HttpError('unauthorized', 'This account has been deleted.');
+  return userOf(updated, context.clock);
+});

@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+import { entitlementAt } from '@rafta/logic/plans';
+import type { User } from '@rafta/types';
+import { eq, sql } from 'drizzle-orm';
+import type { Queries } from '../../platform/db/database';
+import { erasedReaders, readers, type Reader } from '../../platform/db/tables/account';
+import { digest } from '../../platform/digest';
+import { HttpError } from '../../platform/http/HttpError';
+import { instantFrom, type Clock } from '../../platform/services/clock';
+import { knownTimeZone } from './timeZone';
+
+/** True of an account that a restore lost: it is not here, and nobody deleted it. */
+const isVacant = async (tx: Queries, id: string): Promise<boolean> =>
+  (await tx.select().from(readers).where(eq(readers.id, id))).length === 0 &&
+  (
+    await tx
+      .select()
+      .from(erasedReaders)
+      .where(eq(erasedReaders.idHash, digest(id)))
+  ).length === 0;
+
+/** A new reader's trial starts now. One who exists is left as they are. */
+export async function findOrCreateReader(
+  tx: Queries,
+  clock: Clock,
+  { email, timeZone, formerId }: { email: string | null; timeZone?: string; formerId?: string },
+): Promise<Reader> {
+  const now = instantFrom(clock);
+  const [reader] = await tx
+    .insert(readers)
+    .values({
+      id: formerId && (await isVacant(tx, formerId)) ? formerId : randomUUID(),
+      email,
+      // A phone that reports a zone unknown here must still be able to sign in.
+      timeZone: knownTimeZone(timeZone) ?? 'UTC',
+      plan: 'trial',
+      trialStartedAt: now,
+      createdAt: now,
+    })
+    .onConflictDoUpdate({ target: readers.email, set: { email } })
+    .returning();
+  if (!reader) throw new Error('An upsert returned no row.');
+  return reader;
+}
+
+/** Others who lock this reader wait until this transaction ends. */
+export async function lockReader(tx: Queries, readerId: string): Promise<void> {
+  const [reader] = await tx
+    .update(readers)
+    .set({ plan: sql`${readers.plan}` })
+    .where(eq(readers.id, readerId))
+    .returning({ id: readers.id });
+  if (!reader) throw new HttpError('unauthorized', 'This account has been deleted.');
+}
+
+/** A reader as they see themselves, with the plan now in force. */
+export const userOf = (reader: Reader, clock: Clock): User => ({
+  id: reader.id,
+  email: reader.email,
+  nickname: reader.nickname,
+  acceptsRequests: reader.acceptsRequests,
+  timeZone: reader.timeZone,
+  plan: entitlementAt(reader, clock.now()).plan,
+  trialStartedAt: reader.trialStartedAt,
+  planExpiresAt: reader.planExpiresAt,
+  createdAt: reader.createdAt,
+});

@@ -1,0 +1,71 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { CODE_LENGTH, LIMITS, type AppLanguage } from '@rafta/types';
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import type { ServerContext } from '../../platform/context';
+import type { Queries } from '../../platform/db/database';
+import { signInCodes } from '../../platform/db/tables/account';
+import { digest } from '../../platform/digest';
+import { HttpError } from '../../platform/http/HttpError';
+import { expiryJob } from '../../platform/jobs/expiryJob';
+import { HOUR, instantFrom, MINUTE } from '../../platform/services/clock';
+import { codeMail } from './codeMail';
+
+const expired = (): HttpError =>
+  new HttpError('code_expired', 'This code can no longer be used. Ask for a new one.');
+
+/** Never looks at accounts, so neither the reply nor its timing shows who has one. */
+export async function mailCode(
+  { db, clock, mailer }: ServerContext,
+  email: string,
+  language: AppLanguage,
+): Promise<void> {
+  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  // Sent first, so that a mail that fails leaves the previous code working.
+  await mailer.send(codeMail(email, code, language));
+
+  const salt = randomUUID();
+  const fresh = {
+    salt,
+    codeHash: digest(salt, email, code),
+    tries: 0,
+    expiresAt: instantFrom(clock, LIMITS.codeMinutes * MINUTE),
+  };
+  await db
+    .insert(signInCodes)
+    .values({ emailHash: digest(email), ...fresh })
+    .onConflictDoUpdate({ target: signInCodes.emailHash, set: fresh });
+}
+
+/** Spends a right code on `work`, in one transaction, so that a failure leaves the code usable. */
+export async function redeemCode<T>(
+  { db, clock }: ServerContext,
+  { email, code }: { email: string; code: string },
+  work: (tx: Queries) => Promise<T>,
+): Promise<T> {
+  const ofEmail = eq(signInCodes.emailHash, digest(email));
+  const isLive = and(
+    lt(signInCodes.tries, LIMITS.codeTries),
+    gt(signInCodes.expiresAt, instantFrom(clock)),
+  );
+  // The try is counted before the code is compared, so parallel guesses gain nothing.
+  const [live] = await db
+    .update(signInCodes)
+    .set({ tries: sql`${signInCodes.tries} + 1` })
+    .where(and(ofEmail, isLive))
+    .returning();
+  if (!live) throw expired();
+  if (live.codeHash !== digest(live.salt, email, code)) {
+    throw new HttpError('code_wrong', 'This is not the code that was mailed last.');
+  }
+
+  return db.transaction(async (tx) => {
+    const spent = await tx
+      .delete(signInCodes)
+      .where(and(ofEmail, eq(signInCodes.codeHash, live.codeHash)))
+      .returning();
+    if (spent.length === 0) throw expired();
+    return work(tx);
+  });
+}
+
+export const forgetExpiredCodes = expiryJob('forget-expired-codes', HOUR, signInCodes.expiresAt);

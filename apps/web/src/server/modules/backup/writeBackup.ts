@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import { open, rename, rm } from 'node:fs/promises';
+import { pipeline } from 'node:stream/promises';
+import { createGzip } from 'node:zlib';
+import type { ServerContext } from '../../platform/context';
+import { knownMigrations } from '../../platform/db/migrate';
+import { MIGRATIONS } from '../../platform/db/migrations';
+import { giveWay } from '../../platform/jobs/giveWay';
+import { instantFrom } from '../../platform/services/clock';
+import { toCell, type Batch, type Line } from './format';
+import { openSnapshot, type Snapshot } from './snapshot';
+import { tablesOf } from './tables';
+
+// Small, so that requests are answered between batches and each is restored by one statement.
+const BATCH_ROWS = 500;
+const BATCH_BYTES = 256 * 1024;
+
+/** Readers are told that these are deleted after the librarian has seen them. */
+const PRIVATE_TABLE = 'shelf_photos';
+/** PostgreSQL computes it. */
+const GENERATED_COLUMN = 'lexemes';
+
+const sizeOf = (value: unknown): number =>
+  typeof value === 'string' || Buffer.isBuffer(value) ? value.length : 0;
+
+async function* batchesOf(snapshot: Snapshot, table: string): AsyncGenerator<Batch> {
+  let batch: Batch | undefined;
+  let bytes = 0;
+  for await (const row of snapshot.rowsOf(table)) {
+    batch ??= {
+      kind: 'rows',
+      table,
+      columns: Object.keys(row).filter((name) => name !== GENERATED_COLUMN),
+      rows: [],
+    };
+    for (const name of batch.columns) bytes += sizeOf(row[name]);
+    batch.rows.push(batch.columns.map((name) => toCell(row[name])));
+    if (batch.rows.length < BATCH_ROWS && bytes < BATCH_BYTES) continue;
+    yield batch;
+    batch = undefined;
+    bytes = 0;
+  }
+  if (batch) yield batch;
+}
+
+async function* dump(snapshot: Snapshot, takenAt: string): AsyncGenerator<string> {
+  const written = (line: Line): string => `${JSON.stringify(line)}\n`;
+  const migrations: string[] = [];
+  for await (const { name } of snapshot.rowsOf('migrations')) migrations.push(String(name));
+  yield written({ kind: 'rafta-backup', takenAt, migrations });
+
+  let rows = 0;
+  for (const table of tablesOf(knownMigrations(migrations, MIGRATIONS))) {
+    if (table === PRIVATE_TABLE) continue;
+    for await (const batch of batchesOf(snapshot, table)) {
+      rows += batch.rows.length;
+      yield written(batch);
+      await giveWay();
+    }
+  }
+  yield written({ kind: 'end', rows });
+}
+
+/** Copies a database that is in use. The file has its name only once all of it is on disk. */
+export async function writeBackup(
+  { settings, clock }: Pick<ServerContext, 'settings' | 'clock'>,
+  file: string,
+  signal?: AbortSignal,
+): Promise<void> {
+  const partial = `${file}.${randomUUID()}.partial`;
+  const snapshot = await openSnapshot(settings);
+  const lines = dump(snapshot, instantFrom(clock));
+  try {
+    const output = (await open(partial, 'wx', 0o600)).createWriteStream({ flush: true });
+    await pipeline(lines, createGzip({ level: 3 }), output, { signal });
+    await rename(partial, file);
+  } finally {
+    await rm(partial, { force: true });
+    await lines.return(undefined);
+    await snapshot.close();
+  }
+}

@@ -1,0 +1,74 @@
+import { countBook, countRead, countSession, type Count } from '@rafta/logic/community';
+import { recordKey } from '@rafta/logic/sync';
+import type { Fields, SyncedRecord } from '@rafta/types';
+import { and, eq, inArray } from 'drizzle-orm';
+import { isEqual } from 'es-toolkit';
+import type { Queries } from '../../../platform/db/database';
+import type { Reader } from '../../../platform/db/tables/account';
+import { countedRecords } from '../../../platform/db/tables/figures';
+import { findFields } from '../../sync/storedRecords';
+
+export type CountedReader = Pick<Reader, 'id' | 'timeZone'>;
+
+export interface Recount {
+  record: SyncedRecord;
+  recordKey: string;
+  before: Count[];
+  after: Count[];
+}
+
+/** What each record added when it was last counted, and what it adds now. */
+export async function recount(
+  tx: Queries,
+  { id: readerId, timeZone }: CountedReader,
+  records: readonly SyncedRecord[],
+): Promise<Recount[]> {
+  if (records.length === 0) return [];
+  const keyOf = ({ entity, id }: SyncedRecord): string => recordKey(entity, id);
+  const stored = await tx
+    .select({ key: countedRecords.recordKey, counts: countedRecords.counts })
+    .from(countedRecords)
+    .where(
+      and(
+        eq(countedRecords.readerId, readerId),
+        inArray(countedRecords.recordKey, records.map(keyOf)),
+      ),
+    );
+  const before = new Map(stored.map(({ key, counts }) => [key, counts]));
+  const reads = records.filter(({ entity, deleted }) => entity === 'read' && !deleted);
+  const bookIds = reads.map(({ fields }) => String(fields.bookId));
+  const books = await findFields(tx, readerId, 'book', bookIds);
+
+  function countsOf({ entity, deleted, fields }: SyncedRecord): Count[] {
+    if (deleted) return [];
+    if (entity === 'book') return countBook(fields as Fields<'book'>);
+    if (entity === 'readingSession') return countSession(fields as Fields<typeof entity>, timeZone);
+    const book = entity === 'read' && books.get(String(fields.bookId));
+    return book ? countRead(fields as Fields<'read'>, book, timeZone) : [];
+  }
+
+  return records.map((record) => ({
+    record,
+    recordKey: keyOf(record),
+    before: before.get(keyOf(record)) ?? [],
+    after: countsOf(record),
+  }));
+}
+
+export async function storeRecounts(
+  tx: Queries,
+  readerId: string,
+  recounts: readonly Recount[],
+): Promise<void> {
+  const changed = recounts.filter(({ before, after }) => !isEqual(before, after));
+  const stale = changed.filter(({ before }) => before.length > 0).map((each) => each.recordKey);
+  const fresh = changed
+    .filter(({ after }) => after.length > 0)
+    .map((each) => ({ readerId, recordKey: each.recordKey, counts: each.after }));
+  if (stale.length > 0) {
+    await tx
+      .delete(countedRecords)
+      .where(and(eq(countedRecords.readerId, readerId), inArray(countedRecords.recordKey, stale)));
+  }
+  if (fresh.length > 0) await tx.insert(countedRecords).values(fresh);
+}

@@ -1,0 +1,75 @@
+import type { RecordSource } from '@rafta/logic/sync';
+import type { SyncedRecord } from '@rafta/types';
+import { and, eq, inArray } from 'drizzle-orm';
+import { chunk } from 'es-toolkit';
+import type { Queries } from '../../platform/db/database';
+import { loanLinks } from '../../platform/db/tables/circles';
+import { notify, type News } from '../notices/notify';
+import { findFields, ROWS_A_STATEMENT } from '../sync/storedRecords';
+import { loanIn, sameLink, type LoanFields } from './vetLoans';
+
+interface LinkedLoan {
+  loanId: string;
+  before: LoanFields | undefined;
+  after: LoanFields | undefined;
+}
+
+/** Those of the written loans that name a member, or did. */
+export const linkedLoans = (stored: RecordSource, loans: readonly SyncedRecord[]): LinkedLoan[] =>
+  loans
+    .map((record) => ({
+      loanId: record.id,
+      before: loanIn(stored.record('loan', record.id)),
+      after: loanIn(record),
+    }))
+    .filter(({ before, after }) => before?.borrowerUserId || after?.borrowerUserId);
+
+export async function storeLinks(
+  tx: Queries,
+  lenderId: string,
+  loans: LinkedLoan[],
+): Promise<void> {
+  for (const some of chunk(loans, ROWS_A_STATEMENT)) {
+    const ids = some.map(({ loanId }) => loanId);
+    await tx
+      .delete(loanLinks)
+      .where(and(eq(loanLinks.lenderId, lenderId), inArray(loanLinks.loanId, ids)));
+    const links = some.flatMap(({ loanId, after }) => {
+      if (!after?.circleId || !after.borrowerUserId) return [];
+      const { circleId, borrowerUserId: borrowerId, bookId, state } = after;
+      return { lenderId, loanId, circleId, borrowerId, bookId, isOut: state === 'out' };
+    });
+    if (links.length > 0) await tx.insert(loanLinks).values(links);
+  }
+}
+
+function eventIn({ before, after }: LinkedLoan): News['kind'] | undefined {
+  const wasOut = before?.state === 'out' && sameLink(before, after);
+  if (after?.state === 'out') return wasOut ? undefined : 'loan_offered';
+  return wasOut ? 'loan_returned' : undefined;
+}
+
+export async function tellBorrowers(
+  tx: Queries,
+  fromId: string,
+  loans: LinkedLoan[],
+  now: number,
+): Promise<void> {
+  const events = loans.flatMap((loan) => {
+    const kind = eventIn(loan);
+    const { borrowerUserId: readerId, bookId = '' } = loan.after ?? {};
+    return kind && readerId ? { kind, readerId, bookId } : [];
+  });
+  const books = await findFields(
+    tx,
+    fromId,
+    'book',
+    events.map(({ bookId }) => bookId),
+  );
+  const news = events.map(({ bookId, ...event }) => ({
+    ...event,
+    fromId,
+    bookTitle: books.get(bookId)?.title,
+  }));
+  await notify(tx, now, ...news);
+}

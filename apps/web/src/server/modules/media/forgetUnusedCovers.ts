@@ -1,0 +1,49 @@
+import { coverUrlOf } from '@rafta/types/endpoints/media';
+import { inArray, lte } from 'drizzle-orm';
+import { groupBy, partition } from 'es-toolkit';
+import { booksAfter } from '../catalogue/own/booksAfter';
+import type { Queries } from '../../platform/db/database';
+import { covers } from '../../platform/db/tables/media';
+import type { Job } from '../../platform/jobs/scheduler';
+import { HOUR, instantFrom } from '../../platform/services/clock';
+import { REVIEW_AFTER_MS } from './covers';
+
+const COVERS_A_TURN = 2000;
+
+async function coversInUse(db: Queries, readerId: string): Promise<Set<unknown>> {
+  const used = new Set<unknown>();
+  for await (const books of booksAfter(db, readerId, 0)) {
+    for (const { fields } of books) used.add(fields.coverUrl);
+  }
+  return used;
+}
+
+/** Removes readers' pictures that no book of theirs has, and sources' pictures that no book took. */
+export const forgetUnusedCovers: Job = {
+  name: 'forget-unused-covers',
+  everyMs: HOUR,
+  async run({ db, clock }) {
+    const due = await db
+      .select({ id: covers.id, readerId: covers.readerId })
+      .from(covers)
+      .where(lte(covers.reviewAt, instantFrom(clock)))
+      .limit(COVERS_A_TURN);
+    for (const [readerId, rows] of Object.entries(groupBy(due, (row) => row.readerId ?? ''))) {
+      const ids = rows.map(({ id }) => id);
+      if (!readerId) {
+        await db
+          .update(covers)
+          .set({ jpeg: null, color: null, reviewAt: null })
+          .where(inArray(covers.id, ids));
+        continue;
+      }
+      const inUse = await coversInUse(db, readerId);
+      const [used, unused] = partition(ids, (id) => inUse.has(coverUrlOf(id)));
+      await db.delete(covers).where(inArray(covers.id, unused));
+      await db
+        .update(covers)
+        .set({ reviewAt: instantFrom(clock, REVIEW_AFTER_MS) })
+        .where(inArray(covers.id, used));
+    }
+  },
+};

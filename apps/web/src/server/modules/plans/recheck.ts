@@ -1,0 +1,40 @@
+import { eq, lte } from 'drizzle-orm';
+import pLimit from 'p-limit';
+import { purchases } from '../../platform/db/tables/purchases';
+import type { Job } from '../../platform/jobs/scheduler';
+import { HOUR, instantFrom, MINUTE } from '../../platform/services/clock';
+import { applyReceipt } from './purchases';
+
+const CHECKS_A_TURN = 100;
+const CHECKS_AT_ONCE = 10;
+
+/** Finds renewals and refunds, whether or not the reader opens the app. */
+export const recheckPurchases: Job = {
+  name: 'recheck-purchases',
+  everyMs: MINUTE,
+  async run(context) {
+    const { db, clock, log, purchaseVerifier } = context;
+    if (!purchaseVerifier) return;
+    const due = await db
+      .select()
+      .from(purchases)
+      .where(lte(purchases.checkAt, instantFrom(clock)))
+      .orderBy(purchases.checkAt)
+      .limit(CHECKS_A_TURN);
+
+    async function check(purchase: (typeof due)[number]): Promise<void> {
+      try {
+        await applyReceipt(context, purchase);
+      } catch (err) {
+        // Without the store's word, what was last known stands.
+        log.warn({ err }, 'purchase not checked');
+        await db
+          .update(purchases)
+          .set({ checkAt: instantFrom(clock, HOUR) })
+          .where(eq(purchases.id, purchase.id));
+      }
+    }
+    const inTurn = pLimit(CHECKS_AT_ONCE);
+    await Promise.all(due.map((purchase) => inTurn(check, purchase)));
+  },
+};

@@ -1,0 +1,26 @@
+import { entitlementAt } from '@rafta/logic/plans';
+import { eq } from 'drizzle-orm';
+import type { SignedIn } from '../auth/sessions';
+import type { ServerContext } from '../../platform/context';
+import { sessions } from '../../platform/db/tables/account';
+import { instantFrom } from '../../platform/services/clock';
+import type { Terms } from './acceptChanges';
+
+/**
+ * Work done with Pro is accepted after Pro has lapsed, from a device signed in before the lapse,
+ * until that device's queue has once been empty.
+ */
+export function termsFor({ reader, session }: SignedIn, now: number): Terms {
+  const { plan, endsAt } = entitlementAt(reader, now);
+  if (plan !== 'free') return { now, lapsedAt: null, inGrace: false };
+  const lastKnownEmpty = Date.parse(session.drainedAt ?? session.createdAt);
+  return { now, lapsedAt: endsAt, inGrace: lastKnownEmpty < endsAt };
+}
+
+export async function noteEmptyQueue(context: ServerContext, signedIn: SignedIn): Promise<void> {
+  if (!termsFor(signedIn, context.clock.now()).inGrace) return;
+  await context.db
+    .update(sessions)
+    .set({ drainedAt: instantFrom(context.clock) })
+    .where(eq(sessions.id, signedIn.session.id));
+}

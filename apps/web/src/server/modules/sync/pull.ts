@@ -1,0 +1,48 @@
+import { pullRecords } from '@rafta/types/endpoints/sync';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import { builtOnce } from '../../platform/db/builtOnce';
+import { records } from '../../platform/db/tables/sync';
+import { handle } from '../../platform/http/handle';
+import { jsonReply } from '../../platform/http/replies';
+import { cursorAt, positionOf } from './cursor';
+import { noteEmptyQueue } from './grace';
+
+const ROWS_A_READ = 250;
+const PAGE_CHARACTERS = 750_000;
+
+const recordsAfter = builtOnce((db) =>
+  db
+    .select({ sequence: records.sequence, body: records.body })
+    .from(records)
+    .where(
+      and(
+        eq(records.readerId, sql.placeholder('readerId')),
+        gt(records.sequence, sql.placeholder('sequence')),
+      ),
+    )
+    .orderBy(records.sequence)
+    .limit(ROWS_A_READ)
+    .prepare('records_after'),
+);
+
+export const pull = handle(pullRecords, async ({ context, reader, session, query, request }) => {
+  const position = await positionOf(context.db, reader.id, query.cursor);
+  // A device pulls only once its queue is empty; a reset fills that queue again.
+  if (!position.reset) await noteEmptyQueue(context, { reader, session });
+
+  const bodies: string[] = [];
+  let { sequence } = position;
+  let more = true;
+  for (let size = 0; more && size < PAGE_CHARACTERS;) {
+    const rows = await recordsAfter(context.db).execute({ readerId: reader.id, sequence });
+    for (const row of rows) {
+      bodies.push(row.body);
+      size += row.body.length;
+      sequence = row.sequence;
+    }
+    more = rows.length === ROWS_A_READ;
+  }
+
+  const rest = { cursor: cursorAt({ ...position, sequence }), more, reset: position.reset };
+  return jsonReply(request, `{"records":[${bodies.join()}],${JSON.stringify(rest).slice(1)}`);
+});

@@ -1,0 +1,32 @@
+import { parseChange, Refusal } from '@rafta/logic/sync';
+import type { ChangeResult } from '@rafta/types';
+import { pushChanges } from '@rafta/types/endpoints/sync';
+import { handle } from '../../platform/http/handle';
+import { pushSoon } from '../notices/pushNotices';
+import { acceptChanges } from './acceptChanges';
+import { positionOf } from './cursor';
+import { noteEmptyQueue, termsFor } from './grace';
+
+export const push = handle(pushChanges, async ({ context, reader, session, body }) => {
+  const { db, clock } = context;
+  if (body.cursor && (await positionOf(db, reader.id, body.cursor)).reset) {
+    return { results: [], reset: true as const };
+  }
+  if (body.changes.length === 0) {
+    await noteEmptyQueue(context, { reader, session });
+    return { results: [] };
+  }
+
+  const sent = body.changes.map((input) => ({ id: input.id, parsed: parseChange(input) }));
+  const changes = sent.flatMap(({ parsed }) => (parsed instanceof Refusal ? [] : parsed));
+  const refusals = await db.transaction((tx) =>
+    acceptChanges(tx, reader.id, changes, termsFor({ reader, session }, clock.now())),
+  );
+  if (changes.some(({ entity }) => entity === 'loan')) pushSoon(context);
+  return {
+    results: sent.map(({ id, parsed }): ChangeResult => {
+      const refusal = parsed instanceof Refusal ? parsed : refusals.get(parsed);
+      return refusal ? { id, outcome: 'refused', ...refusal } : { id, outcome: 'applied' };
+    }),
+  };
+});
