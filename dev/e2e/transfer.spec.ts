@@ -10,7 +10,7 @@ import { button } from './support/onScreen';
 import { chooseFile, download } from './support/transfer';
 import { onServer } from './support/writings';
 
-const fixture = (name) => readFileSync(fromRoot(`packages/logic/tests/importing/fixtures/${name}`));
+const fixture = (name) => readFileSync(fromRoot(`packages/formats/tests/fixtures/${name}`));
 
 async function give(page, content) {
   const file = { name: 'kitaplar.csv', mimeType: 'text/csv', buffer: Buffer.from(content) };

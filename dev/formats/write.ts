@@ -2,8 +2,8 @@
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { ArchiveWriter } from '@rafta/logic/archive';
-import { atOnce } from '@rafta/logic/files';
+import { ArchiveWriter } from '@rafta/formats/archive';
+import { atOnce } from '@rafta/formats/files';
 import { newId } from '@rafta/logic/ids';
 import { ENTITIES, type Edit } from '@rafta/types';
 import { uploadCover } from '@rafta/types/endpoints/media';

@@ -1,4 +1,4 @@
-import { atOnce } from '@rafta/logic/files';
+import { atOnce } from '@rafta/formats/files';
 import {
   chosenBooks,
   EVERYTHING_NEW,
@@ -8,7 +8,7 @@ import {
   type Preview,
   type Problem,
   type Table,
-} from '@rafta/logic/importing';
+} from '@rafta/formats/importing';
 import { libraryOf } from '@rafta/logic/sync';
 import { en } from '@rafta/mobile/features/transfer/strings/importing';
 import { z } from 'zod';

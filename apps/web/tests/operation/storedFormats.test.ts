@@ -1,13 +1,13 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
-import { atOnce } from '@rafta/logic/files';
-import { openFile } from '@rafta/logic/importing';
+import { atOnce } from '@rafta/formats/files';
+import { openFile } from '@rafta/formats/importing';
 import { listCircles } from '@rafta/types/endpoints/circles';
 import { mapValues, sortBy } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 import { SimulatedDevice } from '../../../../dev/harness/simulatedDevice';
-import { restoringOf } from '../../../../packages/logic/tests/importing/archives';
+import { restoringOf } from '../../../../packages/formats/tests/archives';
 import { findEditions } from '../../src/server/modules/catalogue/own/findEditions';
 import { factsInDatabase } from '../support/schemaFacts';
 import { newEmail, onPostgres, serverForTest } from '../support/useServer';

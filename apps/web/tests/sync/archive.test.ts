@@ -7,7 +7,7 @@ import {
   archiveOf,
   contentsOf,
   restoringOf,
-} from '../../../../packages/logic/tests/importing/archives';
+} from '../../../../packages/formats/tests/archives';
 import { SimulatedDevice } from '../../../../dev/harness/simulatedDevice';
 
 let server;

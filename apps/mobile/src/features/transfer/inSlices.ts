@@ -1,4 +1,4 @@
-import type { Steps } from '@rafta/logic/files';
+import type { Steps } from '@rafta/formats/files';
 import { runInSlices } from '@/lib/runInSlices';
 
 /** Runs long work between frames. Once `signal` aborts, the work stops and the promise rejects. */

@@ -1,4 +1,4 @@
-import { ArchiveWriter } from '@rafta/logic/archive';
+import { ArchiveWriter } from '@rafta/formats/archive';
 import type { Library } from '@rafta/logic/sync';
 import type { Book } from '@rafta/types';
 import { coverIdOf, getCover } from '@rafta/types/endpoints/media';

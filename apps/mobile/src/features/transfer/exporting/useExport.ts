@@ -1,5 +1,5 @@
-import { bookTable, writingsMarkdown } from '@rafta/logic/exporting';
-import { encodeText, type Steps } from '@rafta/logic/files';
+import { bookTable, writingsMarkdown } from '@rafta/formats/exporting';
+import { encodeText, type Steps } from '@rafta/formats/files';
 import type { Library } from '@rafta/logic/sync';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { planRestore, type Archive, type Restoring } from '@rafta/logic/archive';
+import { planRestore, type Archive, type Restoring } from '@rafta/formats/archive';
 import type { MemoryLibrary } from '@rafta/logic/sync';
 import type { Entity } from '@rafta/types';
 import { sum, sumBy } from 'es-toolkit';

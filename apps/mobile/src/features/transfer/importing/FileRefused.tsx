@@ -1,4 +1,4 @@
-import { FileError } from '@rafta/logic/files';
+import { FileError } from '@rafta/formats/files';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

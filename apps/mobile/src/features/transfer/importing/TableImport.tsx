@@ -1,4 +1,4 @@
-import { previewTable, type DateOrder, type Sheet, type Table } from '@rafta/logic/importing';
+import { previewTable, type DateOrder, type Sheet, type Table } from '@rafta/formats/importing';
 import type { Library } from '@rafta/logic/sync';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { ColumnMatcher, type Matching } from './columns/ColumnMatcher';

@@ -1,4 +1,4 @@
-import type { ImportRun } from '@rafta/logic/importing';
+import type { ImportRun } from '@rafta/formats/importing';
 import { deviceStore } from '@/state/deviceStore';
 
 export interface RecentImport extends ImportRun {

@@ -1,4 +1,4 @@
-import { checkFileSize, openFile, type OpenedFile } from '@rafta/logic/importing';
+import { checkFileSize, openFile, type OpenedFile } from '@rafta/formats/importing';
 import { useState } from 'react';
 import { pickFile } from '@/device/files';
 import { inSlices } from '../inSlices';

@@ -1,4 +1,4 @@
-import type { Steps } from '@rafta/logic/files';
+import type { Steps } from '@rafta/formats/files';
 import type { MemoryLibrary } from '@rafta/logic/sync';
 import { startTransition, useEffect, useState } from 'react';
 import { inSlices } from '../inSlices';

@@ -1,5 +1,5 @@
 import { topicsOf } from '@rafta/logic/catalogue';
-import { clip, readLanguage } from '@rafta/logic/importing';
+import { clip, readLanguage } from '@rafta/formats/importing';
 import { fold, foldedWords } from '@rafta/logic/text';
 import { typedLine } from '@rafta/logic/books';
 import { MAX_PAGE } from '@rafta/types';

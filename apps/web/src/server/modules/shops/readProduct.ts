@@ -1,5 +1,5 @@
 import { typedLine } from '@rafta/logic/books';
-import { clip } from '@rafta/logic/importing';
+import { clip } from '@rafta/formats/importing';
 import { readIsbn } from '@rafta/logic/isbn';
 import {
   currencyOf,

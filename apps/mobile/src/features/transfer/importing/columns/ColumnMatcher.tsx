@@ -5,7 +5,7 @@ import {
   type ColumnDescription,
   type Field,
   type Table,
-} from '@rafta/logic/importing';
+} from '@rafta/formats/importing';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';

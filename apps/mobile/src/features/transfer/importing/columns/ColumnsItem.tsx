@@ -1,4 +1,4 @@
-import { describeColumns, type Table } from '@rafta/logic/importing';
+import { describeColumns, type Table } from '@rafta/formats/importing';
 import Columns3 from 'lucide-react-native/icons/columns-3';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import type { Sheet } from '@rafta/logic/importing';
+import type { Sheet } from '@rafta/formats/importing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/controls/Chip';

@@ -1,4 +1,4 @@
-import { undoImport, type ImportRun } from '@rafta/logic/importing';
+import { undoImport, type ImportRun } from '@rafta/formats/importing';
 import type { Library } from '@rafta/logic/sync';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -4,7 +4,7 @@ import {
   undoImport,
   type ImportedBook,
   type ImportRun,
-} from '@rafta/logic/importing';
+} from '@rafta/formats/importing';
 import { haptics } from '@/device/haptics';
 import { i18n } from '@/i18n';
 import { showToast } from '@/state/toasts';

@@ -1,4 +1,4 @@
-import type { ImportRun } from '@rafta/logic/importing';
+import type { ImportRun } from '@rafta/formats/importing';
 import type { Edit } from '@rafta/types';
 import { create } from 'zustand';
 import { askBeforeClosing } from '@/device/leaving';

@@ -1,4 +1,4 @@
-import { planRestore, type Archive } from '@rafta/logic/archive';
+import { planRestore, type Archive } from '@rafta/formats/archive';
 import { haptics } from '@/device/haptics';
 import { currentEntitlement } from '@/state/plan';
 import { queueCover, useWaitingCovers } from '@/entities/cover/waitingCovers';

@@ -1,4 +1,4 @@
-import { readDate, type DateOrder } from '@rafta/logic/importing';
+import { readDate, type DateOrder } from '@rafta/formats/importing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDate } from '@/i18n/format';

@@ -1,4 +1,4 @@
-import type { Entry } from '@rafta/logic/importing';
+import type { Entry } from '@rafta/formats/importing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

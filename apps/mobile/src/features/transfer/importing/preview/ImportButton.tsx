@@ -1,4 +1,4 @@
-import type { ImportedBook } from '@rafta/logic/importing';
+import type { ImportedBook } from '@rafta/formats/importing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';

@@ -1,4 +1,4 @@
-import type { Preview } from '@rafta/logic/importing';
+import type { Preview } from '@rafta/formats/importing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/controls/Chip';

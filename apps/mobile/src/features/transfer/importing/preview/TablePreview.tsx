@@ -4,7 +4,7 @@ import {
   isChosen,
   type Preview,
   type Table,
-} from '@rafta/logic/importing';
+} from '@rafta/formats/importing';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,4 +1,4 @@
-import type { Choice, Preview } from '@rafta/logic/importing';
+import type { Choice, Preview } from '@rafta/formats/importing';
 import { BOOK_STATUSES } from '@rafta/types';
 import { xor } from 'es-toolkit';
 import Check from 'lucide-react-native/icons/check';

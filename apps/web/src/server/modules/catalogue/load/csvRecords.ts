@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { findHeader, HEADER_DEPTH, separatorOf } from '@rafta/logic/importing';
+import { findHeader, HEADER_DEPTH, separatorOf } from '@rafta/formats/importing';
 import { parse } from 'csv-parse';
 import { rowReader } from './csvRow';
 import type { FileRecord } from './fileRecord';

@@ -8,7 +8,7 @@ import {
   vocabulary,
   type Field,
   type Table,
-} from '@rafta/logic/importing';
+} from '@rafta/formats/importing';
 import { toListing } from '../listing';
 import type { FileRecord } from './fileRecord';
 

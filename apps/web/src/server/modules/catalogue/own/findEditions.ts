@@ -1,4 +1,4 @@
-import { clip } from '@rafta/logic/importing';
+import { clip } from '@rafta/formats/importing';
 import { foldedWords } from '@rafta/logic/text';
 import { eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';

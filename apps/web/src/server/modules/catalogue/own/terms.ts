@@ -1,4 +1,4 @@
-import { clip } from '@rafta/logic/importing';
+import { clip } from '@rafta/formats/importing';
 import { exactNames, isTurkish, searchWords, type Listing } from '../listing';
 
 // Folding leaves no "ç" or "ğ" in a word, so no word can be taken for one of these marks.

@@ -1,4 +1,4 @@
-import { readYear } from '@rafta/logic/importing';
+import { readYear } from '@rafta/formats/importing';
 import { toListing, type Listing } from '../listing';
 import { spokenName } from '../marc/people';
 import { nodesAt, textsAt, type XmlNode } from '../xml';

@@ -1,4 +1,4 @@
-import { readYear } from '@rafta/logic/importing';
+import { readYear } from '@rafta/formats/importing';
 import { isPlainObject, maxBy } from 'es-toolkit';
 import { textsIn, valuesAt } from '../looseJson';
 import { toListing, type Listing } from '../listing';

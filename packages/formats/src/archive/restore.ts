@@ -1,0 +1,144 @@
+import {
+  ENTITIES,
+  kindOf,
+  type Edit,
+  type Entity,
+  type FieldValues,
+  type Plan,
+} from '@rafta/types';
+import { groupBy } from 'es-toolkit';
+import { stepThrough, type Steps } from '../files';
+import { derivedId } from '@rafta/logic/ids';
+import { earliestBooks, roomForBooks } from '@rafta/logic/plans';
+import { parentIdIn, type Library, type RecordSource } from '@rafta/logic/sync';
+import { compareKeys } from '@rafta/logic/text';
+import { mergeRecord } from './mergeRecord';
+import type { Archive } from './readArchive';
+
+export interface Restoring {
+  /** In order. The edits of one group are saved together. */
+  groups: Edit[][];
+  /** How many records of each kind the library gains. */
+  added: Partial<Record<Entity, number>>;
+  /** How many records that are already here gain something. */
+  completed: number;
+  /** Books that the plan has no room for, or has locked. */
+  booksWithheld: number;
+  /** The pictures to give to books once they are saved, with their names in the zip. */
+  covers: { bookId: string; name: string }[];
+}
+
+type Target = Library & RecordSource;
+
+const ONE_A_BOOK: readonly Entity[] = ['review', 'pdfPosition'];
+
+/** Ties to other readers belong to the account that made them. The borrower's name stays. */
+const UNLINKED: Partial<Record<Entity, FieldValues>> = {
+  loan: { circleId: null, borrowerUserId: null, acceptedAt: null },
+};
+
+/** A deleted id never returns, so each has one successor. Gives the line up to a usable id. */
+function lineOf(target: Target, entity: Entity, id: string): string[] {
+  const isDeleted = target.record(entity, id)?.deleted;
+  return isDeleted ? [id, ...lineOf(target, entity, derivedId('restored', id))] : [id];
+}
+
+class Restorer {
+  readonly result: Restoring = {
+    groups: [],
+    added: {},
+    completed: 0,
+    booksWithheld: 0,
+    covers: [],
+  };
+  /** The id in the library of each archived record that may be written to. */
+  private readonly ids = new Map<string, string>();
+  private readonly created = new Set<unknown>();
+  private readonly openBooks: string[] | null;
+  private readonly earnedBySession: Partial<Record<string, { id: string }[]>>;
+  private room: number;
+
+  constructor(
+    private readonly target: Target,
+    private readonly archive: Archive,
+    plan: Plan,
+  ) {
+    this.room = roomForBooks(plan, target.count('book'));
+    this.openBooks = plan === 'free' ? earliestBooks(target.rows('book')) : null;
+    this.earnedBySession = groupBy(target.rows('earnedDay'), (day) => day.sessionId ?? '');
+  }
+
+  take(entity: Entity, archivedId: string, archived: FieldValues): void {
+    const fields = { ...archived, ...UNLINKED[entity] };
+    const { parent } = kindOf(entity);
+    if (parent) {
+      fields[parent.field] = this.ids.get(`${parent.entity}/${parentIdIn(entity, fields)}`) ?? null;
+      if (fields[parent.field] === null && parent.onDelete === 'cascade') return;
+    }
+    const line = lineOf(this.target, entity, this.firstId(entity, archivedId, archived, fields));
+    const id = line.at(-1) ?? archivedId;
+    const held = this.target.record(entity, id);
+    if (entity === 'earnedDay' && (line.length > 1 || this.hasSession(fields.sessionId))) return;
+    if (entity === 'book' && !this.admitBook(archivedId, id, fields)) return;
+    this.ids.set(`${entity}/${archivedId}`, id);
+
+    if (held) {
+      const edits = mergeRecord(this.target, held, fields, (other) => this.created.has(other));
+      if (edits.length === 0) return;
+      this.result.completed += 1;
+      this.result.groups.push(edits);
+    } else {
+      this.created.add(id);
+      this.result.added[entity] = (this.result.added[entity] ?? 0) + 1;
+      const replaced = entity === 'readingSession' ? this.withoutEarnedDays(line) : [];
+      this.result.groups.push([{ entity, entityId: id, set: fields } as Edit, ...replaced]);
+    }
+  }
+
+  /** A book's one review or PDF position follows the book's id, on every device alike. */
+  private firstId(entity: Entity, id: string, archived: FieldValues, fields: FieldValues): string {
+    if (!ONE_A_BOOK.includes(entity)) return id;
+    const bookId = String(fields.bookId);
+    const heldId = this.target.children(entity, bookId)[0]?.id;
+    return heldId ?? (bookId === archived.bookId ? id : derivedId(entity, bookId));
+  }
+
+  private admitBook(archivedId: string, id: string, fields: FieldValues): boolean {
+    const held = this.target.row('book', id);
+    const isAllowed = held ? (this.openBooks?.includes(id) ?? true) : this.room-- > 0;
+    if (!isAllowed) this.result.booksWithheld += 1;
+    const name = this.archive.covers.get(archivedId);
+    if (isAllowed && name && !held?.coverUrl) {
+      // The old address lasts only as long as the account that it belongs to.
+      fields.coverUrl = null;
+      this.result.covers.push({ bookId: id, name });
+    }
+    return isAllowed;
+  }
+
+  private hasSession(sessionId: unknown): boolean {
+    const line = lineOf(this.target, 'readingSession', String(sessionId));
+    return line.some((id) => this.target.row('readingSession', id));
+  }
+
+  /** Earned days stand in for a deleted session, and would count its minutes twice. */
+  private withoutEarnedDays(sessionIds: string[]): Edit[] {
+    return sessionIds
+      .flatMap((id) => this.earnedBySession[id] ?? [])
+      .map(({ id }) => ({ entity: 'earnedDay', entityId: id, delete: true }));
+  }
+}
+
+const addedFirst = ([, a]: [string, FieldValues], [, b]: [string, FieldValues]): number =>
+  compareKeys(String(a.addedAt), String(b.addedAt));
+
+/** What merging an archive into a library would add. Doing it a second time adds nothing. */
+export function* planRestore(target: Target, archive: Archive, plan: Plan): Steps<Restoring> {
+  const restorer = new Restorer(target, archive, plan);
+  for (const entity of ENTITIES) {
+    const records = [...archive.records[entity]];
+    if (entity === 'book') records.sort(addedFirst);
+    yield* stepThrough(records, ([id, fields]) => restorer.take(entity, id, fields));
+  }
+  return restorer.result;
+}

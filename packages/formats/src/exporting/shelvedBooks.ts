@@ -1,0 +1,27 @@
+import type { Book } from '@rafta/types';
+import {
+  orderedBookcases,
+  orderedBooks,
+  orderedRooms,
+  orderedShelves,
+} from '@rafta/logic/shelving';
+import type { Library } from '@rafta/logic/sync';
+
+export interface ShelvedBooks {
+  place: Record<'room' | 'bookcase' | 'shelf', string | number>;
+  books: readonly Book[];
+}
+
+/** Every shelf as one would walk the home, and Unplaced last. */
+export function shelvedBooks(library: Library): ShelvedBooks[] {
+  const shelves = orderedRooms(library).flatMap((room) =>
+    orderedBookcases(library, room.id).flatMap((bookcase) =>
+      orderedShelves(library, bookcase.id).map((shelf, index) => ({
+        place: { room: room.name, bookcase: bookcase.name, shelf: shelf.label || index + 1 },
+        books: orderedBooks(library, shelf.id),
+      })),
+    ),
+  );
+  const nowhere = { room: '', bookcase: '', shelf: '' };
+  return [...shelves, { place: nowhere, books: orderedBooks(library, null) }];
+}

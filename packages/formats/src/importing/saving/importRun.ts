@@ -1,0 +1,20 @@
+import { newId } from '@rafta/logic/ids';
+
+/** All that must be remembered of an import: the ids of the records that it made start alike. */
+export interface ImportRun {
+  idPrefix: string;
+  startedAt: string;
+}
+
+const SERIAL_DIGITS = 8;
+
+export const newImportRun = (now: Date): ImportRun => ({
+  idPrefix: newId().slice(0, -SERIAL_DIGITS),
+  startedAt: now.toISOString(),
+});
+
+/** Gives out the run's ids, which sort in the order given. */
+export function idsOf({ idPrefix }: ImportRun): () => string {
+  let serial = 0;
+  return () => idPrefix + (serial++).toString(16).padStart(SERIAL_DIGITS, '0');
+}

@@ -1,0 +1,187 @@
+import { ENTITIES, kindOf } from '@rafta/types';
+import fc from 'fast-check';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { expect, test } from 'vitest';
+import { derivedId, newId } from '@rafta/logic/ids';
+import { libraryOf } from '@rafta/logic/sync';
+import { anyLibrary, archiveOf, contentsOf, restoringOf } from './archives';
+import { fixture } from './support';
+
+async function restore(library, bytes, plan) {
+  const restoring = await restoringOf(library, bytes, plan);
+  library.edit(restoring.groups.flat());
+  return restoring;
+}
+
+const book = (title, set) => ({ entity: 'book', entityId: newId(), set: { title, ...set } });
+const about = ({ entityId: bookId }, entity, set, entityId = newId()) => ({
+  entity,
+  entityId,
+  set: { bookId, ...set },
+});
+const deletion = ({ entity, entityId }) => ({ entity, entityId, delete: true });
+const titles = (library) => library.rows('book').map(({ title }) => title);
+
+test('the made-up libraries hold every kind of record', () => {
+  const made = fc.sample(anyLibrary, { seed: 9, numRuns: 20 }).flat();
+  expect(new Set(made.map(({ entity }) => entity))).toEqual(new Set(ENTITIES));
+});
+
+test('an archive restores to the same library, and a second time adds nothing', async () => {
+  await fc.assert(
+    fc.asyncProperty(anyLibrary, async (edits) => {
+      const [original, copy] = [libraryOf(edits), libraryOf()];
+      await restore(copy, archiveOf(original));
+      expect(contentsOf(copy)).toEqual(contentsOf(original));
+      expect((await restore(copy, archiveOf(original))).groups).toEqual([]);
+    }),
+    { seed: 9, numRuns: 40 },
+  );
+});
+
+test('what was deleted comes back, however often, with derived ids still derived', async () => {
+  await fc.assert(
+    fc.asyncProperty(anyLibrary, fc.infiniteStream(fc.boolean()), async (edits, coin) => {
+      const library = libraryOf(edits);
+      const bytes = archiveOf(library);
+      const census = () => [library.count('book', null), ...ENTITIES.map((e) => library.count(e))];
+      const before = census();
+      for (let round = 0; round < 3; round++) {
+        for (const entity of ['note', 'book', 'shelf', 'room', 'wishItem']) {
+          const doomed = library.rows(entity).filter(() => coin.next().value);
+          library.edit(doomed.map(({ id }) => deletion({ entity, entityId: id })));
+        }
+        await restore(library, bytes);
+        expect(census()).toEqual(before);
+        expect((await restore(library, bytes)).groups).toEqual([]);
+      }
+      for (const entity of ['review', 'pdfPosition', 'goal']) {
+        for (const row of library.rows(entity)) {
+          expect(row.id).toBe(derivedId(entity, kindOf(entity).parent ? row.bookId : row.from));
+        }
+      }
+    }),
+    { seed: 9, numRuns: 25 },
+  );
+});
+
+test('restoring merges: nothing here is erased, and no archived word is lost', async () => {
+  const [a, b, c] = [book('A'), book('B', { publisher: 'Can' }), book('C')];
+  const note = about(b, 'note', { text: 'İlk hâli' });
+  const review = about(b, 'review', { text: 'Sevdim', stars: 4 });
+  const bytes = archiveOf(libraryOf([b, c, note, review]));
+  const library = libraryOf([a, b, note, review]);
+  library.edit([
+    { ...b, set: { title: 'B, düzeltilmiş', publisher: null } },
+    { ...note, set: { text: 'Son hâli' } },
+    { ...review, set: { text: '', stars: null } },
+  ]);
+  await restore(library, bytes);
+  await restore(library, bytes);
+  expect(titles(library)).toEqual(['A', 'B, düzeltilmiş', 'C']);
+  expect(library.row('book', b.entityId).publisher).toBe('Can');
+  expect(library.rows('note').map(({ text }) => text)).toEqual(['Son hâli', 'İlk hâli']);
+  expect(library.rows('review')).toMatchObject([{ text: 'Sevdim', stars: 4 }]);
+});
+
+test('a finished book that gets its page count back stands at its last page', async () => {
+  const counted = book('Huzur', { pageCount: 413 });
+  const library = libraryOf([{ ...counted, set: { title: 'Huzur', status: 'finished' } }]);
+  await restore(library, archiveOf(libraryOf([counted])));
+  expect(library.rows('book')).toMatchObject([{ pageCount: 413, currentPage: 413 }]);
+});
+
+test('minutes count once when a deleted book’s sessions return', async () => {
+  const read = book('Huzur');
+  const times = { startedAt: '2026-05-01T10:00:00Z', endedAt: '2026-05-01T10:30:00Z' };
+  const session = about(read, 'readingSession', { ...times, seconds: 1800 });
+  const library = libraryOf([read, session]);
+  const withBook = archiveOf(library);
+  const set = { date: '2026-05-01', seconds: 1800, sessionId: session.entityId };
+  library.edit([{ entity: 'earnedDay', entityId: newId(), set }, deletion(read)]);
+  const withoutBook = archiveOf(library);
+  for (const target of [library, libraryOf()]) {
+    await restore(target, withBook);
+    await restore(target, withoutBook);
+    expect([target.count('readingSession'), target.count('earnedDay')]).toEqual([1, 0]);
+  }
+});
+
+test('a free reader gets the earliest books that fit, and the rest with Pro', async () => {
+  const books = [...'ABCDEFG'].map((title) => book(title));
+  const notes = books.map((one) => about(one, 'note', { text: 'Not' }));
+  const bytes = archiveOf(libraryOf([...books, ...notes]));
+  const library = libraryOf([book('Mine')]);
+  expect((await restore(library, bytes, 'free')).booksWithheld).toBe(3);
+  expect([titles(library).join(''), library.count('note')]).toEqual(['MineABCD', 4]);
+  await restore(library, bytes);
+  expect([library.count('book'), library.count('note')]).toEqual([8, 7]);
+});
+
+test('covers travel as pictures, and a loan keeps its borrower’s name but not the link', async () => {
+  const lent = book('Huzur', { coverUrl: '/api/media/old' });
+  const links = { circleId: newId(), borrowerUserId: newId() };
+  const loan = about(lent, 'loan', { borrowerName: 'deniz', lentAt: '2026-01-05', ...links });
+  const picture = Uint8Array.of(1, 2, 3);
+  const library = libraryOf();
+  const bytes = archiveOf(libraryOf([lent, loan]), { [lent.entityId]: picture });
+  const { covers } = await restore(library, bytes);
+  expect(unzipSync(bytes)[covers[0].name]).toEqual(picture);
+  expect(library.row('book', covers[0].bookId).coverUrl).toBeNull();
+  expect(library.rows('loan')).toMatchObject([{ borrowerName: 'deniz', borrowerUserId: null }]);
+});
+
+test('an archive of version 1 opens with all that it held', async () => {
+  const library = libraryOf();
+  const bytes = fixture('version-1.zip');
+  await restore(library, bytes);
+  const { counts } = JSON.parse(strFromU8(unzipSync(bytes)['rafta.json']));
+  expect(Object.keys(counts)).toHaveLength(16);
+  for (const [entity, count] of Object.entries(counts)) expect(library.count(entity)).toBe(count);
+});
+
+const sound = archiveOf(libraryOf([book('Huzur')]));
+function altered(name, alter) {
+  const entries = unzipSync(sound);
+  return zipSync({ ...entries, [name]: strToU8(alter(strFromU8(entries[name]))) });
+}
+
+/** Makes the zip's last entry claim to unpack to ten bytes. */
+function understated(zip) {
+  const bytes = Buffer.from(zip);
+  bytes.writeUInt32LE(10, bytes.lastIndexOf('PK\x01\x02') + 24);
+  return bytes;
+}
+
+/** An uncompressed archive with a cover, in which the last such text starts with another letter. */
+function misspelt(text) {
+  const held = book('Huzur');
+  const packed = archiveOf(libraryOf([held]), { [held.entityId]: strToU8('picture') });
+  const bytes = Buffer.from(zipSync(unzipSync(packed), { level: 0 }));
+  bytes.write('X', bytes.lastIndexOf(text));
+  return bytes;
+}
+
+const BOOKS = 'records/book/1.json';
+const swollen = () => altered(BOOKS, (json) => json.padEnd(3e6));
+test.each([
+  ['cut short', () => sound.subarray(0, sound.length - 30), 'file_cut_short'],
+  ['missing records', () => altered(BOOKS, () => '[]'), 'file_cut_short'],
+  [
+    'with a broken record',
+    () => altered(BOOKS, (json) => json.replace('Huzur', '')),
+    'file_cut_short',
+  ],
+  [
+    'from a later version',
+    () => altered('rafta.json', (json) => json.replace(': 1,', ': 99,')),
+    'archive_too_new',
+  ],
+  ['with one letter changed', () => misspelt('Huzur'), 'file_cut_short'],
+  ['with a damaged cover', () => misspelt('picture'), 'file_cut_short'],
+  ['with a cover’s name damaged', () => misspelt('covers/'), 'file_cut_short'],
+  ['that unpacks to too much', swollen, 'archive_too_large'],
+  ['that understates its size', () => understated(swollen()), 'file_cut_short'],
+])('an archive %s is refused whole', async (_, bytes, code) => {
+  await expect(restoringOf(libraryOf(), bytes())).rejects.toMatchObject({ code });
+});

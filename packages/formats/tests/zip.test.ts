@@ -1,0 +1,55 @@
+import { deflateRawSync } from 'node:zlib';
+import fc from 'fast-check';
+import { strToU8, zipSync } from 'fflate';
+import { expect, test } from 'vitest';
+import { atOnce, ZipReader } from '../src/files';
+
+const open = (bytes) => atOnce(ZipReader.open(bytes));
+const directoryOf = (bytes) => bytes.lastIndexOf('PK\x01\x02');
+
+/** A zip whose one entry holds these bytes as its deflate stream, and claims this size. */
+function claiming(size, packed) {
+  const bytes = Buffer.from(zipSync({ a: packed }, { level: 0 }));
+  for (const method of [8, directoryOf(bytes) + 10]) bytes.writeUInt16LE(8, method);
+  bytes.writeUInt32LE(size, directoryOf(bytes) + 24);
+  return bytes;
+}
+
+test('every entry comes out as it went in', () => {
+  const entries = fc.dictionary(
+    fc.constantFrom('a', 'ş/ı.xml', 'b c'),
+    fc.uint8Array({ maxLength: 9000, size: 'max' }),
+    { minKeys: 1 },
+  );
+  fc.assert(
+    fc.property(entries, fc.constantFrom(0, 1, 9), (files, level) => {
+      const zip = open(zipSync(files, { level, comment: 'not', extra: { 7: strToU8('x') } }));
+      expect(zip.names.map((name) => [name, atOnce(zip.read(name)).join()])).toEqual(
+        Object.entries(files).map(([name, bytes]) => [name, bytes.join()]),
+      );
+    }),
+    { seed: 9, numRuns: 20 },
+  );
+});
+
+test('sizes may stand in the Zip64 field', () => {
+  const sizes = new Uint8Array(BigUint64Array.of(5n, 5n).buffer);
+  const bytes = Buffer.from(zipSync({ a: strToU8('Huzur') }, { level: 0, extra: { 7: sizes } }));
+  bytes.writeUInt16LE(1, directoryOf(bytes) + 47);
+  bytes.fill(0xff, directoryOf(bytes) + 20, directoryOf(bytes) + 28);
+  expect(atOnce(open(bytes).read('a'))).toEqual(strToU8('Huzur'));
+});
+
+const swelling = deflateRawSync(new Uint8Array(2e7));
+test.each([
+  ['understates its size', claiming(1e5, swelling), 'damaged'],
+  ['swells a thousandfold', claiming(2e7, swelling), 'unpacks to more'],
+  [
+    'runs on after its end',
+    claiming(1e6, Buffer.concat([deflateRawSync(''), Buffer.alloc(1e6)])),
+    'damaged',
+  ],
+])('an entry that %s is refused at the first step', (_, bytes, message) => {
+  const unpacking = open(bytes).unpack('a');
+  expect(() => unpacking.next()).toThrow(message);
+});
