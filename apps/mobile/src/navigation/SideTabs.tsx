@@ -3,10 +3,9 @@ import { ScrollView, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Mark } from '@/components/text/Mark';
 import { Wordmark } from '@/components/text/Wordmark';
-import type { TabName } from '@/routes/tabs';
 import { makeStyles, useLayout } from '@/theme';
 import { TabButton } from './TabButton';
-import { TABS } from './tabs';
+import { TABS, type TabName } from './tabs';
 
 interface Props {
   hidden: boolean;

@@ -1,9 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { Arrival } from '@/components/layout/Arrival';
-import type { TabRoutes } from '@/routes/tabs';
 import { TabBar } from './TabBar';
-import { TABS } from './tabs';
+import { TABS, type TabRoutes } from './tabs';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 

@@ -1,6 +1,5 @@
-import type { ComponentType } from 'react';
-import type { Routes, ScreenProps } from '@/routes';
-import type { TabName } from '@/routes/tabs';
+import { lazy, type ComponentType, type FunctionComponent } from 'react';
+import type { TabName } from './tabs';
 
 export interface ScreenSettings {
   /** Follows `rafta://` or the site's address: `rooms/:roomId`. Other parameters go in the query. */
@@ -15,9 +14,21 @@ export interface ScreenSettings {
   immersive?: boolean;
 }
 
-export type ScreenTable<AreaRoutes> = {
-  [Name in keyof AreaRoutes & keyof Routes]: ScreenSettings & {
-    /** Wrap a heavy screen in React's `lazy`, and its code loads on entry. */
-    component: ComponentType<ScreenProps<Name>>;
-  };
+export type ScreenTable = Record<string, ScreenSettings & { component: FunctionComponent<never> }>;
+
+/** The parameters that each screen of a table declares in its `ScreenProps`. */
+export type ParamList<Table extends ScreenTable> = {
+  [Name in keyof Table]: Parameters<Table[Name]['component']> extends [
+    { route: { params: infer Params } },
+  ]
+    ? Params
+    : undefined;
 };
+
+/** A screen whose code loads when it is first opened. */
+export function lazyScreen<Module, Name extends keyof Module>(
+  load: () => Promise<Module>,
+  name: Name,
+): Module[Name] {
+  return lazy(async () => ({ default: (await load())[name] as ComponentType })) as Module[Name];
+}

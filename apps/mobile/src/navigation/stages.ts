@@ -1,12 +1,26 @@
-import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import {
+  getStateFromPath,
+  type LinkingOptions,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
 import type { ComponentType } from 'react';
-import type { Routes } from '@/routes';
+import type { Routes } from '@/lib/navigation';
 import type { Session } from '@/state/session';
 import { readerScreens } from './areas';
-import { signInScreens, signUpScreens } from './areas/signIn';
-import type { ScreenSettings, ScreenTable } from './screenTable';
+import { signInScreens, signUpScreens } from './areas/account';
+import type { ParamList, ScreenSettings, ScreenTable } from './screenTable';
 import { TabNavigator } from './TabNavigator';
-import { TABS } from './tabs';
+import { TABS, type TabRoutes } from './tabs';
+
+type Screens = typeof signInScreens & typeof signUpScreens & typeof readerScreens;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends ParamList<Screens> {
+      Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+    }
+  }
+}
 
 /** The screens that can be reached at one point in a reader's way into the app. */
 export interface Stage {
@@ -17,7 +31,7 @@ export interface Stage {
 
 const TAB_LINKS = { screens: Object.fromEntries(TABS.map(({ name, path }) => [name, path])) };
 
-function stage(first: keyof Routes, table: Partial<ScreenTable<Routes>>): Stage {
+function stage(first: keyof Routes, table: ScreenTable): Stage {
   const screens = table as Stage['screens'];
   const links = Object.entries(screens).map(
     ([name, { path, parse }]) => [name, name === 'Tabs' ? TAB_LINKS : { path, parse }] as const,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from './EmptyState';
 import { Screen } from '../layout/Screen';
 import { TopBar } from '../layout/TopBar';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 
 type Props = Pick<ComponentProps<typeof EmptyState>, 'icon' | 'title' | 'message'>;
 

@@ -1,9 +1,8 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 import { askBeforeClosing } from '@/device/leaving';
-import { useNavigation } from '@/routes';
 
 /** Holds the interrupted way out while DiscardSheet asks about it. */
 export const usePendingExit = create<{ exit: (() => void) | null }>(() => ({ exit: null }));

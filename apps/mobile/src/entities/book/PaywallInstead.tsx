@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 
 /** Stands in for a screen that the plan does not allow, however that screen was reached. */
 export function PaywallInstead(): null {

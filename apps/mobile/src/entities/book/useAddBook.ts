@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useNeedsPro } from './useNeedsPro';
 
 /** Opens Add book, or the paywall where the plan has no room for another. */

@@ -4,10 +4,9 @@ import { View } from 'react-native';
 import { Segmented } from '@/components/controls/Segmented';
 import { TopBar } from '@/components/layout/TopBar';
 import { useColumn } from '@/components/layout/useColumn';
-import { useNavigation } from '@/routes';
-import { ADD_TABS } from '@/routes/books';
+import { useNavigation } from '@/lib/navigation';
 import { useLayout, useTheme } from '@/theme';
-import type { Adding } from './useAdding';
+import { ADD_TABS, type Adding } from './useAdding';
 
 export function AddHeader({ adding }: { adding: Adding }): ReactElement {
   const { t } = useTranslation(['catalogue', 'library']);

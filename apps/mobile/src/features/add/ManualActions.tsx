@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/controls/Button';
 import { useBusy } from '@/components/controls/useBusy';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { makeStyles } from '@/theme';
 import { saveCover } from '@/entities/cover/saveCover';
 import { saveNewBook } from './saveNewBook';

@@ -2,7 +2,7 @@ import { LIMITS } from '@rafta/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/feedback/Notice';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 
 /** Shown once the last free place is taken, before the reader types another book in vain. */
 export function NoRoomNotice(): ReactElement {

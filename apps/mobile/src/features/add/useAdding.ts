@@ -1,8 +1,7 @@
 import { bookFormValues } from '@rafta/logic/books';
 import type { NewBook } from '@rafta/logic/shelving';
 import { useState } from 'react';
-import { useNavigation } from '@/routes';
-import { ADD_TABS, type AddTab, type BooksRoutes } from '@/routes/books';
+import { useNavigation } from '@/lib/navigation';
 import { useBookForm, type BookForm } from '@/entities/book/form/useBookForm';
 import type { CoverChoice } from '@/entities/cover/saveCover';
 import { useDiscardGuard } from '@/components/sheets/useDiscardGuard';
@@ -10,6 +9,15 @@ import type { Destination } from '@/entities/shelf/DestinationRow';
 import { saveNewBook } from './saveNewBook';
 import { useNeedsPro } from '@/entities/book/useNeedsPro';
 import { useShowPlacement } from './useShowPlacement';
+
+export const ADD_TABS = ['search', 'scan', 'manual'] as const;
+type AddTab = (typeof ADD_TABS)[number];
+
+export interface AddOptions {
+  shelfId?: string;
+  tab?: AddTab;
+  query?: string;
+}
 
 interface Choices {
   tab: AddTab;
@@ -34,7 +42,7 @@ export interface Adding extends Choices {
   leaveToPlace(bookId: string): void;
 }
 
-export function useAdding(params: BooksRoutes['AddBook']): Adding {
+export function useAdding(params: AddOptions | undefined): Adding {
   const navigation = useNavigation();
   const needsPro = useNeedsPro();
   const form = useBookForm(bookFormValues());

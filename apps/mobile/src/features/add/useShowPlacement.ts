@@ -1,5 +1,5 @@
 import { locate } from '@rafta/logic/shelving';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { currentLibrary } from '@/state/records';
 import type { Destination } from '@/entities/shelf/DestinationRow';
 

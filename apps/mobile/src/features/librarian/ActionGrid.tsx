@@ -8,7 +8,7 @@ import { Card } from '@/components/layout/Card';
 import { IconTile } from '@/components/text/IconTile';
 import { Section } from '@/components/layout/Section';
 import { Text } from '@/components/text/Text';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { KINDS } from './kinds';
 
 export function ActionGrid(): ReactElement {

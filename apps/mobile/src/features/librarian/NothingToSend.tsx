@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useLoaded } from '@/state/records';
 import { BooksSkeleton } from '@/entities/book/BooksSkeleton';
 import { KINDS } from './kinds';

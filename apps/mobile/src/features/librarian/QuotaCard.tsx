@@ -9,7 +9,7 @@ import { Card } from '@/components/layout/Card';
 import { ProgressRing } from '@/components/display/ProgressRing';
 import { RowText } from '@/components/text/RowText';
 import { Text } from '@/components/text/Text';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useLayout } from '@/theme';
 import { nextReset, usesLeft } from './quotaText';
 

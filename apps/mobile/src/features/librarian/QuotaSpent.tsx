@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/feedback/Notice';
 import { useAnnouncement } from '@/components/feedback/useAnnouncement';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { nextReset } from './quotaText';
 
 export function QuotaSpent({ quota }: { quota: Quota }): ReactElement {

@@ -6,7 +6,7 @@ import { Button } from '@/components/controls/Button';
 import { Card } from '@/components/layout/Card';
 import { Section } from '@/components/layout/Section';
 import { Text } from '@/components/text/Text';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { BookHeading } from './BookHeading';
 import { OwnedAt } from './OwnedAt';
 import { useOwnedCopies } from './useOwnedCopies';

@@ -2,7 +2,7 @@ import { canSummarize } from '@rafta/logic/librarian';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SettingsItem } from '@/components/lists/SettingsItem';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import type { BookPartProps } from '@/entities/book/bookPart';
 import { KINDS } from './kinds';
 

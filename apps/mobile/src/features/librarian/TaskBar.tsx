@@ -2,7 +2,7 @@ import type { LibrarianKind } from '@rafta/types/endpoints/librarian';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TopBar } from '@/components/layout/TopBar';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { usesLeft } from './quotaText';
 import { useLibrarian } from './useLibrarian';
 

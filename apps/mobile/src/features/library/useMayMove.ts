@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useIsLocked } from '@/state/plan';
 import { showToast } from '@/state/toasts';
 

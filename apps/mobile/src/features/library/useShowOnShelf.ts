@@ -1,6 +1,6 @@
 import { locate } from '@rafta/logic/shelving';
 import { useCallback } from 'react';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { currentLibrary } from '@/state/records';
 
 /** Opens a book's bookcase with its spine marked, or Unplaced if it has no shelf. */

@@ -7,7 +7,7 @@ import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { SettingsGroup } from '@/components/lists/SettingsGroup';
 import { SettingsItem } from '@/components/lists/SettingsItem';
 import { Sheet } from '@/components/sheets/Sheet';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { showError } from '@/state/showError';
 import { SoundChips } from '@/features/sounds/SoundChips';
 import { importPdf, removePdf } from './pdfFiles';

@@ -11,7 +11,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/controls/IconButton';
 import { Text } from '@/components/text/Text';
 import { haptics } from '@/device/haptics';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useChildren } from '@/state/records';
 import { save } from '@/state/save';
 import { makeStyles } from '@/theme';

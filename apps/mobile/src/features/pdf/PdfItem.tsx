@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { SettingsItem } from '@/components/lists/SettingsItem';
 import { useBusy } from '@/components/controls/useBusy';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useLibraryValue } from '@/state/records';
 import { useTheme } from '@/theme';
 import type { BookPartProps } from '@/entities/book/bookPart';

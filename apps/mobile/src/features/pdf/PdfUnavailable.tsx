@@ -11,7 +11,7 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { useBusy } from '@/components/controls/useBusy';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { showError } from '@/state/showError';
 import { useTheme } from '@/theme';
 import { importPdf, removePdf } from './pdfFiles';

@@ -8,7 +8,7 @@ import { SettingsGroup } from '@/components/lists/SettingsGroup';
 import { SettingsItem } from '@/components/lists/SettingsItem';
 import { Sheet } from '@/components/sheets/Sheet';
 import { formatTimeSpent } from '@/i18n/format';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useSummaryYears } from './year/useSummaryYears';
 import { GoalSheet } from './GoalSheet';
 import { useReminder } from './reminder';

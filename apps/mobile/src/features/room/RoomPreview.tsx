@@ -8,7 +8,7 @@ import { Deferred } from '@/components/layout/Deferred';
 import { Icon } from '@/components/text/Icon';
 import { Tappable } from '@/components/controls/Tappable';
 import { Text } from '@/components/text/Text';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { makeStyles, useTheme } from '@/theme';
 import { FloorObject } from './depth/FloorObject';
 import { Scenery } from './depth/Scenery';

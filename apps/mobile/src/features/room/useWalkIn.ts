@@ -1,11 +1,11 @@
 import { locate } from '@rafta/logic/shelving';
-import { useNavigation } from '@/routes';
-import type { RoomViewRoutes } from '@/routes/roomView';
+import { useNavigation } from '@/lib/navigation';
+import type { Routes } from '@/lib/navigation';
 import { currentEntitlement } from '@/state/plan';
 import { currentLibrary } from '@/state/records';
 
 /** Opens the 3D room, or the paywall for a free reader. */
-export function useWalkIn(): (target: RoomViewRoutes['RoomWalk']) => void {
+export function useWalkIn(): (target: Routes['RoomWalk']) => void {
   const navigation = useNavigation();
   return (target) => {
     if (currentEntitlement().plan === 'free') navigation.navigate('Paywall');

@@ -4,7 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
 import { Skeleton } from '@/components/feedback/Skeleton';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useChildren, useLoaded } from '@/state/records';
 import { useTheme } from '@/theme';
 import type { BookPartProps } from '@/entities/book/bookPart';

@@ -12,7 +12,7 @@ import { Skeleton } from '@/components/feedback/Skeleton';
 import { Stars } from '@/components/controls/Stars';
 import { Text } from '@/components/text/Text';
 import { formatDate } from '@/i18n/format';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useLibraryValue, useLoaded } from '@/state/records';
 import { makeStyles, useTheme } from '@/theme';
 import type { BookPartProps } from '@/entities/book/bookPart';

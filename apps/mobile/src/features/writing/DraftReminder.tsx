@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { i18n } from '@/i18n';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { dismissToast, showToast, useToast } from '@/state/toasts';
 import { anyDraft } from './drafts';
 

@@ -6,7 +6,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { useBusy } from '@/components/controls/useBusy';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useIsLocked } from '@/state/plan';
 import { useRow } from '@/state/records';
 import { BookPickerSheet } from '@/entities/book/BookPickerSheet';

@@ -7,7 +7,7 @@ import { Card } from '@/components/layout/Card';
 import { Meta } from '@/components/text/Meta';
 import { Text } from '@/components/text/Text';
 import { formatDate } from '@/i18n/format';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useRow } from '@/state/records';
 import { makeStyles } from '@/theme';
 import { SourceLine } from './SourceLine';

@@ -14,7 +14,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/text/Text';
 import { TopBar } from '@/components/layout/TopBar';
 import { formatDate } from '@/i18n/format';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useIsLocked } from '@/state/plan';
 import { useTheme } from '@/theme';
 import { BookRow } from '@/entities/book/BookRow';

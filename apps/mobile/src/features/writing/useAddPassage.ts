@@ -1,5 +1,5 @@
 import type { PassageKind } from '@rafta/logic/writing';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 
 /** A quote starts from a photo, and a note from the keyboard. */
 export function useAddPassage(entity: PassageKind): (bookId: string) => void {

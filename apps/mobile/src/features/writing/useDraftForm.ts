@@ -9,7 +9,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useDiscardGuard } from '@/components/sheets/useDiscardGuard';
 import { dropDraft, keepDraft, type Draft } from './drafts';
 

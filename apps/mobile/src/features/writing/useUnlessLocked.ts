@@ -1,4 +1,4 @@
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 
 /** Wraps an action on a book, so that a locked one leads to the paywall instead. */
 export function useUnlessLocked(locked: boolean): (action: () => unknown) => () => unknown {

@@ -1,29 +1,24 @@
-import type { ReaderRoutes } from '@/routes';
-import type { ScreenTable } from '../screenTable';
 import { accountScreens } from './account';
-import { booksScreens } from './books';
-import { libraryScreens } from './library';
-import { planScreens } from './plan';
-import { syncScreens } from './sync';
-import { wishesScreens } from './wishes';
-import { readingScreens } from './reading';
+import { addScreens } from './add';
 import { librarianScreens } from './librarian';
+import { libraryScreens } from './library';
+import { pdfScreens } from './pdf';
 import { peopleScreens } from './people';
-import { roomViewScreens } from './roomView';
+import { readingScreens } from './reading';
+import { roomScreens } from './room';
 import { transferScreens } from './transfer';
 import { writingScreens } from './writing';
 
-export const readerScreens: ScreenTable<ReaderRoutes> = {
+/** The screens that a signed-in reader opens above the tabs. */
+export const readerScreens = {
   ...accountScreens,
-  ...booksScreens,
-  ...libraryScreens,
-  ...planScreens,
-  ...wishesScreens,
-  ...readingScreens,
-  ...writingScreens,
+  ...addScreens,
   ...librarianScreens,
+  ...libraryScreens,
+  ...pdfScreens,
   ...peopleScreens,
-  ...roomViewScreens,
+  ...readingScreens,
+  ...roomScreens,
   ...transferScreens,
-  ...syncScreens,
+  ...writingScreens,
 };

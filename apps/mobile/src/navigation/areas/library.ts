@@ -1,13 +1,20 @@
-import type { LibraryRoutes } from '@/routes/library';
+import { BookScreen } from '@/screens/library/BookScreen';
 import { BookcaseScreen } from '@/screens/library/BookcaseScreen';
+import { BooksScreen } from '@/screens/library/BooksScreen';
+import { EditBookScreen } from '@/screens/library/EditBookScreen';
 import { RoomScreen } from '@/screens/library/RoomScreen';
+import { SearchScreen } from '@/screens/library/SearchScreen';
 import { ShelfScreen } from '@/screens/library/ShelfScreen';
 import { UnplacedScreen } from '@/screens/library/UnplacedScreen';
 import type { ScreenTable } from '../screenTable';
 
-export const libraryScreens: ScreenTable<LibraryRoutes> = {
+export const libraryScreens = {
   Room: { component: RoomScreen, path: 'rooms/:roomId' },
   Bookcase: { component: BookcaseScreen, path: 'bookcases/:bookcaseId' },
   Shelf: { component: ShelfScreen, path: 'shelves/:shelfId' },
   Unplaced: { component: UnplacedScreen, path: 'unplaced' },
-};
+  Books: { component: BooksScreen, path: 'books' },
+  Search: { component: SearchScreen, path: 'search' },
+  Book: { component: BookScreen, path: 'books/:bookId' },
+  EditBook: { component: EditBookScreen, path: 'books/:bookId/edit', modal: true },
+} satisfies ScreenTable;

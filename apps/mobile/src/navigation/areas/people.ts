@@ -1,4 +1,3 @@
-import type { PeopleRoutes } from '@/routes/people';
 import { CircleScreen } from '@/screens/people/CircleScreen';
 import { CircleSharingScreen } from '@/screens/people/CircleSharingScreen';
 import { CirclesScreen } from '@/screens/people/CirclesScreen';
@@ -12,7 +11,7 @@ import type { ScreenTable } from '../screenTable';
 
 const tab = 'Community';
 
-export const peopleScreens: ScreenTable<PeopleRoutes> = {
+export const peopleScreens = {
   Readers: { component: ReadersScreen, path: 'readers', tab },
   Reader: { component: ReaderScreen, path: 'readers/:readerId', tab },
   Inbox: { component: InboxScreen, path: 'inbox', tab },
@@ -22,4 +21,4 @@ export const peopleScreens: ScreenTable<PeopleRoutes> = {
   CircleSharing: { component: CircleSharingScreen, path: 'circles/:circleId/sharing', tab },
   FriendsBooks: { component: FriendsBooksScreen, path: 'friends-books', tab },
   Loans: { component: LoansScreen, path: 'loans', tab },
-};
+} satisfies ScreenTable;

@@ -1,16 +1,14 @@
-import { lazy } from 'react';
-import type { TransferRoutes } from '@/routes/transfer';
-import type { ScreenTable } from '../screenTable';
+import { lazyScreen, type ScreenTable } from '../screenTable';
 
-export const transferScreens: ScreenTable<TransferRoutes> = {
+export const transferScreens = {
   Import: {
-    component: lazy(() => import('@/screens/transfer/ImportScreen')),
+    component: lazyScreen(() => import('@/screens/transfer/ImportScreen'), 'ImportScreen'),
     path: 'import',
     tab: 'Me',
   },
   Export: {
-    component: lazy(() => import('@/screens/transfer/ExportScreen')),
+    component: lazyScreen(() => import('@/screens/transfer/ExportScreen'), 'ExportScreen'),
     path: 'export',
     tab: 'Me',
   },
-};
+} satisfies ScreenTable;

@@ -1,13 +1,11 @@
-import type { WritingRoutes } from '@/routes/writing';
 import { EditPassageScreen } from '@/screens/writing/EditPassageScreen';
 import { PassageScreen } from '@/screens/writing/PassageScreen';
-import { PdfScreen } from '@/screens/pdf/PdfScreen';
 import { QuoteCaptureScreen } from '@/screens/writing/QuoteCaptureScreen';
 import { QuotesScreen } from '@/screens/writing/QuotesScreen';
 import { ReviewScreen } from '@/screens/writing/ReviewScreen';
 import type { ScreenTable } from '../screenTable';
 
-export const writingScreens: ScreenTable<WritingRoutes> = {
+export const writingScreens = {
   Review: { component: ReviewScreen, path: 'books/:bookId/review', modal: true },
   Quotes: { component: QuotesScreen, path: 'quotes', tab: 'Reading' },
   Passage: { component: PassageScreen, path: 'passages/:entity(quote|note)/:id', tab: 'Reading' },
@@ -18,5 +16,4 @@ export const writingScreens: ScreenTable<WritingRoutes> = {
     modal: true,
   },
   QuoteCapture: { component: QuoteCaptureScreen, path: 'books/:bookId/capture', modal: true },
-  Pdf: { component: PdfScreen, path: 'books/:bookId/pdf', tab: 'Reading', immersive: true },
-};
+} satisfies ScreenTable;

@@ -9,9 +9,9 @@ import { signInWithCode, useMailedCode } from '@/features/account/signIn/mailedC
 import { ResendButton } from '@/features/account/signIn/ResendButton';
 import { SignInStep } from '@/features/account/signIn/SignInStep';
 import { errorCode, errorMessage } from '@/i18n/errors';
-import type { ScreenProps } from '@/routes';
+import type { ScreenProps } from '@/lib/navigation';
 
-export function CodeScreen({ navigation }: ScreenProps<'Code'>): ReactElement {
+export function CodeScreen({ navigation }: ScreenProps): ReactElement {
   const { t } = useTranslation(['signIn', 'common']);
   const email = useMailedCode((mailed) => mailed.email);
   const [code, setCode] = useState('');

@@ -11,7 +11,7 @@ import { SettingsGroup } from '@/components/lists/SettingsGroup';
 import { SettingsItem } from '@/components/lists/SettingsItem';
 import { TopBar } from '@/components/layout/TopBar';
 import { DeleteAccountSheet } from '@/features/account/DeleteAccountSheet';
-import type { ScreenProps } from '@/routes';
+import type { ScreenProps } from '@/lib/navigation';
 import { useEntitlement } from '@/state/plan';
 
 const LOSSES = [
@@ -20,7 +20,7 @@ const LOSSES = [
   ['device', Smartphone],
 ] as const;
 
-export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactElement {
+export function DeleteAccountScreen({ navigation }: ScreenProps): ReactElement {
   const { t } = useTranslation('account', { keyPrefix: 'deletion' });
   const { plan } = useEntitlement();
   const [confirming, setConfirming] = useState(false);

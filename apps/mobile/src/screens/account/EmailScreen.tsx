@@ -9,10 +9,10 @@ import { useBusy } from '@/components/controls/useBusy';
 import { mailCode, useMailedCode } from '@/features/account/signIn/mailedCode';
 import { SignInStep } from '@/features/account/signIn/SignInStep';
 import { errorMessage } from '@/i18n/errors';
-import type { ScreenProps } from '@/routes';
+import type { ScreenProps } from '@/lib/navigation';
 import { useSession } from '@/state/session';
 
-export function EmailScreen({ navigation }: ScreenProps<'Email'>): ReactElement {
+export function EmailScreen({ navigation }: ScreenProps): ReactElement {
   const { t } = useTranslation('signIn');
   const mailedTo = useMailedCode((mailed) => mailed.email);
   const lastUsed = useSession((session) => session.expired?.email);

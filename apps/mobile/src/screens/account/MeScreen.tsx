@@ -12,7 +12,7 @@ import { RemoveFromDeviceItem } from '@/features/account/RemoveFromDeviceItem';
 import { SignOutItem } from '@/features/account/SignOutItem';
 import { PlanItem } from '@/features/account/plan/PlanItem';
 import { SyncRow } from '@/features/account/sync/SyncRow';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { ReadingGroup } from '@/features/reading/ReadingGroup';
 import { PeopleGroup } from '@/features/people/community/PeopleGroup';
 import { TransferItems } from '@/features/transfer/exporting/TransferItems';

@@ -10,9 +10,9 @@ import { PaidPlan } from '@/features/account/plan/PaidPlan';
 import { ProBenefits } from '@/features/account/plan/ProBenefits';
 import { usePlanName } from '@/features/account/plan/usePlanName';
 import { useShop } from '@/features/account/plan/useShop';
-import type { ScreenProps } from '@/routes';
+import type { ScreenProps } from '@/lib/navigation';
 
-export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElement {
+export function PaywallScreen({ navigation }: ScreenProps): ReactElement {
   const { t } = useTranslation('plan');
   const current = [t('current'), usePlanName()];
   const shop = useShop();

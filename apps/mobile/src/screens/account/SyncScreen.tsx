@@ -4,9 +4,9 @@ import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { RefusedChanges } from '@/features/account/sync/RefusedChanges';
 import { SyncCard } from '@/features/account/sync/SyncCard';
-import type { ScreenProps } from '@/routes';
+import type { ScreenProps } from '@/lib/navigation';
 
-export function SyncScreen({ navigation }: ScreenProps<'Sync'>): ReactElement {
+export function SyncScreen({ navigation }: ScreenProps): ReactElement {
   const { t } = useTranslation('sync');
   return (
     <Screen header={<TopBar title={t('title')} onBack={() => navigation.goBack()} />}>

@@ -13,11 +13,11 @@ import { Wordmark } from '@/components/text/Wordmark';
 import { LegalLinks } from '@/features/account/LegalLinks';
 import { DriftingCovers } from '@/features/account/signIn/DriftingCovers';
 import { PlatformButtons } from '@/features/account/signIn/PlatformButtons';
-import type { ScreenProps } from '@/routes';
+import type { ScreenProps } from '@/lib/navigation';
 import { useSession } from '@/state/session';
 import { makeStyles } from '@/theme';
 
-export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+export function WelcomeScreen({ navigation }: ScreenProps): ReactElement {
   const { t } = useTranslation('signIn');
   const styles = useStyles();
   const expired = useSession((session) => session.expired);

@@ -4,15 +4,15 @@ import { AddHeader } from '@/features/add/AddHeader';
 import { ManualActions } from '@/features/add/ManualActions';
 import { ManualTab } from '@/features/add/ManualTab';
 import { SearchTab } from '@/features/add/search/SearchTab';
-import { useAdding } from '@/features/add/useAdding';
+import { useAdding, type AddOptions } from '@/features/add/useAdding';
 import { PaywallInstead } from '@/entities/book/PaywallInstead';
 import { FinishScanning } from '@/features/add/scan/FinishScanning';
 import { ScanTab } from '@/features/add/scan/ScanTab';
-import type { ScreenProps } from '@/routes';
+import type { ScreenProps } from '@/lib/navigation';
 
 const TABS = { search: SearchTab, scan: ScanTab, manual: ManualTab };
 
-export function AddBookScreen({ route }: ScreenProps<'AddBook'>): ReactElement {
+export function AddBookScreen({ route }: ScreenProps<AddOptions | undefined>): ReactElement {
   const adding = useAdding(route.params);
   const [openedWithoutRoom] = useState(adding.needsPro);
   if (openedWithoutRoom) return <PaywallInstead />;

@@ -6,10 +6,14 @@ import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { BooksSkeleton } from '@/entities/book/BooksSkeleton';
 import { WishEditor } from '@/features/add/wishes/WishEditor';
-import type { ScreenProps } from '@/routes';
+import type { ScreenProps } from '@/lib/navigation';
 import { useLoaded, useRow } from '@/state/records';
 
-export function EditWishScreen({ navigation, route }: ScreenProps<'EditWish'>): ReactElement {
+interface Params {
+  wishId: string;
+}
+
+export function EditWishScreen({ navigation, route }: ScreenProps<Params>): ReactElement {
   const { t } = useTranslation('wishes');
   const loaded = useLoaded('wishItem');
   const wish = useRow('wishItem', route.params.wishId);

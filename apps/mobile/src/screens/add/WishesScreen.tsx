@@ -12,10 +12,10 @@ import { SpreadList } from '@/components/lists/SpreadList';
 import { NewWishSheet } from '@/features/add/wishes/NewWishSheet';
 import { WishMenu } from '@/features/add/wishes/WishMenu';
 import { WishRow } from '@/features/add/wishes/WishRow';
-import type { ScreenProps } from '@/routes';
+import type { ScreenProps } from '@/lib/navigation';
 import { useLoaded, useRow, useRows } from '@/state/records';
 
-export function WishesScreen({ navigation }: ScreenProps<'Wishes'>): ReactElement {
+export function WishesScreen({ navigation }: ScreenProps): ReactElement {
   const { t } = useTranslation('wishes');
   const loaded = useLoaded('wishItem');
   const rows = useRows('wishItem');

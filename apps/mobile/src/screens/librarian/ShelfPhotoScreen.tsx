@@ -14,9 +14,16 @@ import { RoomLeftNotice } from '@/features/librarian/shelf/RoomLeftNotice';
 import { ShelfChecklist } from '@/features/librarian/shelf/ShelfChecklist';
 import { useConsultation } from '@/features/librarian/useConsultation';
 import { usePhotoChooser } from '@/entities/photo/usePhotoChooser';
-import type { ScreenProps } from '@/routes';
+import type { ScreenProps } from '@/lib/navigation';
 
-export function ShelfPhotoScreen({ navigation, route }: ScreenProps<'ShelfPhoto'>): ReactElement {
+interface Params {
+  shelfId?: string;
+}
+
+export function ShelfPhotoScreen({
+  navigation,
+  route,
+}: ScreenProps<Params | undefined>): ReactElement {
   const { t } = useTranslation(['librarian', 'photos']);
   const consultation = useConsultation('shelf_photo');
   const [photo, setPhoto] = useState<Photo | null>(null);

@@ -10,11 +10,18 @@ import { NothingToSend } from '@/features/librarian/NothingToSend';
 import { RequestFrame } from '@/features/librarian/RequestFrame';
 import { SummaryCard } from '@/features/librarian/SummaryCard';
 import { useConsultation } from '@/features/librarian/useConsultation';
-import type { ScreenProps } from '@/routes';
+import type { ScreenProps } from '@/lib/navigation';
 import { useIsLocked } from '@/state/plan';
 import { useRows } from '@/state/records';
 
-export function SummaryScreen({ navigation, route }: ScreenProps<'Summary'>): ReactElement {
+interface Params {
+  bookId?: string;
+}
+
+export function SummaryScreen({
+  navigation,
+  route,
+}: ScreenProps<Params | undefined>): ReactElement {
   const { t } = useTranslation('librarian');
   const books = useRows('book');
   const isLocked = useIsLocked();

@@ -13,7 +13,7 @@ import { BookProgress } from '@/features/library/detail/BookProgress';
 import { BookTabs } from '@/features/library/detail/BookTabs';
 import { MoveBookSheet } from '@/features/library/detail/MoveBookSheet';
 import { MissingBook } from '@/entities/book/MissingBook';
-import type { ScreenProps } from '@/routes';
+import type { ScreenProps } from '@/lib/navigation';
 import { useIsLocked } from '@/state/plan';
 import { useRow } from '@/state/records';
 import { BookLoan } from '@/features/people/loans/BookLoan';
@@ -23,7 +23,13 @@ import { PdfItem } from '@/features/pdf/PdfItem';
 import { SummaryItem } from '@/features/librarian/SummaryItem';
 import { ShowInRoomItem } from '@/features/room/ShowInRoomItem';
 
-export function BookScreen({ navigation, route }: ScreenProps<'Book'>): ReactElement {
+interface Params {
+  bookId: string;
+  /** Shows the shelf picker, as for a book that has just been added. */
+  ask?: 'shelf';
+}
+
+export function BookScreen({ navigation, route }: ScreenProps<Params>): ReactElement {
   const { bookId, ask } = route.params;
   const book = useRow('book', bookId);
   const locked = useIsLocked()(bookId);

@@ -7,10 +7,15 @@ import { MissingFurniture } from '@/features/library/furniture/MissingFurniture'
 import { useFurnitureMenu } from '@/features/library/furniture/useFurnitureMenu';
 import { MoveActions } from '@/features/library/selection/MoveActions';
 import { useSelection } from '@/features/library/selection/useSelection';
-import type { ScreenProps } from '@/routes';
+import type { ScreenProps } from '@/lib/navigation';
 import { useRow } from '@/state/records';
 
-export function BookcaseScreen({ route }: ScreenProps<'Bookcase'>): ReactElement {
+interface Params {
+  bookcaseId: string;
+  bookId?: string;
+}
+
+export function BookcaseScreen({ route }: ScreenProps<Params>): ReactElement {
   const { bookcaseId, bookId } = route.params;
   const bookcase = useRow('bookcase', bookcaseId);
   const selection = useSelection();

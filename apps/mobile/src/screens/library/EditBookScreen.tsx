@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { BookEditor } from '@/features/library/detail/BookEditor';
 import { MissingBook } from '@/entities/book/MissingBook';
 import { PaywallInstead } from '@/entities/book/PaywallInstead';
-import type { ScreenProps } from '@/routes';
+import type { ScreenProps } from '@/lib/navigation';
 import { useIsLocked } from '@/state/plan';
 import { useRow } from '@/state/records';
 
-export function EditBookScreen({ route }: ScreenProps<'EditBook'>): ReactElement {
+export function EditBookScreen({ route }: ScreenProps<{ bookId: string }>): ReactElement {
   const book = useRow('book', route.params.bookId);
   const locked = useIsLocked()(route.params.bookId);
   // A book deleted or locked in mid-edit must not take the reader's typing away with it.

@@ -7,7 +7,7 @@ import { LibraryHeader } from '@/features/library/rooms/LibraryHeader';
 import { RoomList } from '@/features/library/rooms/RoomList';
 import { RoomPane } from '@/features/library/rooms/RoomPane';
 import { UpdateNotice } from '@/features/account/sync/UpdateNotice';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useLibrary } from '@/state/records';
 import { useLayout } from '@/theme';
 

@@ -6,9 +6,9 @@ import { SearchField } from '@/components/forms/SearchField';
 import { Text } from '@/components/text/Text';
 import { TopBar } from '@/components/layout/TopBar';
 import { SearchResults } from '@/features/library/search/SearchResults';
-import type { ScreenProps } from '@/routes';
+import type { ScreenProps } from '@/lib/navigation';
 
-export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElement {
+export function SearchScreen({ navigation }: ScreenProps): ReactElement {
   const { t } = useTranslation('books');
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());

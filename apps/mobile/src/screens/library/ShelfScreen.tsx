@@ -6,10 +6,14 @@ import { OptionsButton } from '@/features/library/furniture/OptionsButton';
 import { useFurnitureMenu, type Piece } from '@/features/library/furniture/useFurnitureMenu';
 import { shelfName } from '@/entities/shelf/placeNames';
 import { ShelfBookList } from '@/features/library/ShelfBookList';
-import type { ScreenProps } from '@/routes';
+import type { ScreenProps } from '@/lib/navigation';
 import { useLibrary } from '@/state/records';
 
-export function ShelfScreen({ route, navigation }: ScreenProps<'Shelf'>): ReactElement {
+interface Params {
+  shelfId: string;
+}
+
+export function ShelfScreen({ route, navigation }: ScreenProps<Params>): ReactElement {
   const { shelfId } = route.params;
   const { t } = useTranslation('library');
   const place = locateShelf(useLibrary('room', 'bookcase', 'shelf'), shelfId);

@@ -5,11 +5,11 @@ import { PaywallInstead } from '@/entities/book/PaywallInstead';
 import { PdfDocument } from '@/features/pdf/PdfDocument';
 import { usePdfFile } from '@/features/pdf/pdfFiles';
 import { PdfUnavailable } from '@/features/pdf/PdfUnavailable';
-import type { ScreenProps } from '@/routes';
+import type { ScreenProps } from '@/lib/navigation';
 import { useIsLocked } from '@/state/plan';
 import { useCount, useLoaded, useRow } from '@/state/records';
 
-export function PdfScreen({ route }: ScreenProps<'Pdf'>): ReactElement {
+export function PdfScreen({ route }: ScreenProps<{ bookId: string }>): ReactElement {
   const { bookId } = route.params;
   const file = usePdfFile(bookId);
   const book = useRow('book', bookId);

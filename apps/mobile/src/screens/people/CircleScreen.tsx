@@ -6,9 +6,9 @@ import { CircleView } from '@/features/people/circles/CircleView';
 import { useCircleName, useCircles } from '@/features/people/circles/useCircles';
 import { useRefreshOnFocus } from '@/features/people/community/peopleRequests';
 import { PeopleScreen } from '@/features/people/community/PeopleScreen';
-import type { ScreenProps } from '@/routes';
+import type { ScreenProps } from '@/lib/navigation';
 
-export function CircleScreen({ route }: ScreenProps<'Circle'>): ReactElement {
+export function CircleScreen({ route }: ScreenProps<{ circleId: string }>): ReactElement {
   const { t } = useTranslation('circles');
   const { circleId } = route.params;
   const nameOf = useCircleName();

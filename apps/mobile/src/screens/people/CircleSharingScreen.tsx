@@ -4,9 +4,9 @@ import { CircleView } from '@/features/people/circles/CircleView';
 import { Sharing } from '@/features/people/circles/Sharing';
 import { useCircles } from '@/features/people/circles/useCircles';
 import { PeopleScreen } from '@/features/people/community/PeopleScreen';
-import type { ScreenProps } from '@/routes';
+import type { ScreenProps } from '@/lib/navigation';
 
-export function CircleSharingScreen({ route }: ScreenProps<'CircleSharing'>): ReactElement {
+export function CircleSharingScreen({ route }: ScreenProps<{ circleId: string }>): ReactElement {
   const { circleId } = route.params;
   const { t } = useTranslation('circles');
   const name = useCircles().data?.circles.find(({ id }) => id === circleId)?.name;

@@ -5,16 +5,25 @@ import { useEndpoint } from '@/api/queries';
 import { Gutters } from '@/components/layout/Gutters';
 import { UnderlineTabs } from '@/components/controls/UnderlineTabs';
 import { BooksSkeleton } from '@/entities/book/BooksSkeleton';
-import { ConnectionList } from '@/features/people/community/ConnectionList';
+import {
+  CONNECTION_KINDS,
+  ConnectionList,
+  type ConnectionKind,
+} from '@/features/people/community/ConnectionList';
 import { PeopleScreen } from '@/features/people/community/PeopleScreen';
 import { QueryView } from '@/entities/request/QueryView';
-import type { ScreenProps } from '@/routes';
+import type { ScreenProps } from '@/lib/navigation';
 
-const KINDS = ['followers', 'following', 'blocked'] as const;
+interface Params {
+  show?: ConnectionKind;
+}
 
-export function ConnectionsScreen({ navigation, route }: ScreenProps<'Connections'>): ReactElement {
+export function ConnectionsScreen({
+  navigation,
+  route,
+}: ScreenProps<Params | undefined>): ReactElement {
   const { t } = useTranslation('community');
-  const kind = KINDS.find((each) => each === route.params?.show) ?? 'followers';
+  const kind = CONNECTION_KINDS.find((each) => each === route.params?.show) ?? 'followers';
   const query = useEndpoint(listConnections, {}, { staleTime: 0 });
   return (
     <PeopleScreen scroll={false} title={t('connections.title')}>
@@ -22,7 +31,7 @@ export function ConnectionsScreen({ navigation, route }: ScreenProps<'Connection
         <UnderlineTabs
           value={kind}
           onChange={(show) => navigation.setParams({ show })}
-          options={KINDS.map((value) => ({
+          options={CONNECTION_KINDS.map((value) => ({
             value,
             label: t(`connections.${value}`),
             count: query.data?.[value].length,

@@ -2,9 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PeopleScreen } from '@/features/people/community/PeopleScreen';
 import { LoanList } from '@/features/people/loans/LoanList';
-import type { ScreenProps } from '@/routes';
+import type { ScreenProps } from '@/lib/navigation';
 
-export function LoansScreen({ route }: ScreenProps<'Loans'>): ReactElement {
+interface Params {
+  /** Shows one book's history. */
+  bookId?: string;
+}
+
+export function LoansScreen({ route }: ScreenProps<Params | undefined>): ReactElement {
   const { t } = useTranslation('loans');
   const bookId = route.params?.bookId;
   return (

@@ -11,10 +11,10 @@ import { SafetyGroup } from '@/features/people/community/profile/SafetyGroup';
 import { RequestsGroup } from '@/features/people/community/RequestsGroup';
 import { UnlessSuspended } from '@/features/people/community/UnlessSuspended';
 import { QueryView } from '@/entities/request/QueryView';
-import type { ScreenProps } from '@/routes';
+import type { ScreenProps } from '@/lib/navigation';
 import { useMyId } from '@/state/session';
 
-export function ReaderScreen({ route }: ScreenProps<'Reader'>): ReactElement {
+export function ReaderScreen({ route }: ScreenProps<{ readerId: string }>): ReactElement {
   const { t } = useTranslation('community');
   const { readerId } = route.params;
   const isMe = readerId === useMyId();

@@ -10,14 +10,19 @@ import { SessionList } from '@/features/reading/history/SessionList';
 import { SessionSheet, type SessionSubject } from '@/features/reading/history/SessionSheet';
 import { useEditor } from '@/features/reading/useEditor';
 import { formatDate } from '@/i18n/format';
-import type { ScreenProps } from '@/routes';
+import type { ScreenProps } from '@/lib/navigation';
 import { useIsLocked } from '@/state/plan';
 import { useCount } from '@/state/records';
+
+interface Params {
+  /** Shows one day's sessions only. */
+  date?: string;
+}
 
 export function ReadingHistoryScreen({
   navigation,
   route,
-}: ScreenProps<'ReadingHistory'>): ReactElement {
+}: ScreenProps<Params | undefined>): ReactElement {
   const { t } = useTranslation('reading');
   const [picking, setPicking] = useState(false);
   const { subject, opening, sheet, open } = useEditor<SessionSubject>();

@@ -9,7 +9,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ReadingOverview } from '@/features/reading/dashboard/ReadingOverview';
 import { TimerBookPicker } from '@/features/reading/timer/TimerBookPicker';
 import { formatCalendar, formatDate } from '@/i18n/format';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useCount } from '@/state/records';
 import { useToday } from '@/state/today';
 

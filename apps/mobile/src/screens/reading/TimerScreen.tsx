@@ -10,10 +10,15 @@ import { TimerBookPicker } from '@/features/reading/timer/TimerBookPicker';
 import { TimerControls } from '@/features/reading/timer/TimerControls';
 import { TimerFace } from '@/features/reading/timer/TimerFace';
 import { askToStop } from '@/features/reading/timer/timing';
-import type { ScreenProps } from '@/routes';
+import type { ScreenProps } from '@/lib/navigation';
 import { useTimer } from '@/state/timer';
 
-export function TimerScreen({ navigation, route }: ScreenProps<'Timer'>): ReactElement {
+interface Params {
+  /** Asks for the page at once, as the lock screen's button does. */
+  stop?: string;
+}
+
+export function TimerScreen({ navigation, route }: ScreenProps<Params | undefined>): ReactElement {
   const { t } = useTranslation('timer');
   const { timer, loaded } = useTimer();
   const inFront = useIsFocused();

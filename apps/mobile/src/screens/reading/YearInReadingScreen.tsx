@@ -6,13 +6,18 @@ import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { useSummaryYears } from '@/features/reading/year/useSummaryYears';
 import { YearCards } from '@/features/reading/year/YearCards';
-import type { ScreenProps } from '@/routes';
+import type { ScreenProps } from '@/lib/navigation';
 import { useToday } from '@/state/today';
+
+interface Params {
+  /** Defaults to the latest year that has a summary. */
+  year?: string;
+}
 
 export function YearInReadingScreen({
   navigation,
   route,
-}: ScreenProps<'YearInReading'>): ReactElement {
+}: ScreenProps<Params | undefined>): ReactElement {
   const { t } = useTranslation('year');
   const years = useSummaryYears();
   const thisYear = useToday().date.slice(0, 4);

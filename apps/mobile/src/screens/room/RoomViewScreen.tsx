@@ -12,10 +12,16 @@ import { useNewBookcase } from '@/features/library/furniture/useNewBookcase';
 import { roomCounts } from '@/entities/shelf/placeNames';
 import { useShelving } from '@/entities/shelf/useShelving';
 import { RoomArranger } from '@/features/room/RoomArranger';
-import type { ScreenProps } from '@/routes';
+import type { ScreenProps } from '@/lib/navigation';
 import { useRow } from '@/state/records';
 
-export function RoomViewScreen({ navigation, route }: ScreenProps<'RoomView'>): ReactElement {
+interface Params {
+  roomId: string;
+  /** Why the reader is here and not in the 3D room. */
+  notice?: 'unsupported' | 'failed';
+}
+
+export function RoomViewScreen({ navigation, route }: ScreenProps<Params>): ReactElement {
   const { roomId, notice } = route.params;
   const { t } = useTranslation('roomView');
   const { t: places } = useTranslation('library');

@@ -3,23 +3,27 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { canDraw3D } from '@/device/graphics';
 import { PaywallInstead } from '@/entities/book/PaywallInstead';
 import { MissingFurniture } from '@/features/library/furniture/MissingFurniture';
-import type { ScreenProps } from '@/routes';
-import type { RoomViewRoutes } from '@/routes/roomView';
+import type { Routes, ScreenProps } from '@/lib/navigation';
 import { useEntitlement } from '@/state/plan';
 import { useRow } from '@/state/records';
 import { LoadingScreen } from '@/screens/shell/LoadingScreen';
 
 const Walk = lazy(() => import('@/features/room/walk/Walk'));
 
+interface Params {
+  roomId: string;
+  /** Walks the reader to this book. */
+  bookId?: string;
+}
+
 /** Loads the 3D code only for a reader and a device that can use it. */
-export function RoomWalkScreen({ navigation, route }: ScreenProps<'RoomWalk'>): ReactElement {
+export function RoomWalkScreen({ navigation, route }: ScreenProps<Params>): ReactElement {
   const { roomId } = route.params;
   const room = useRow('room', roomId);
   const isFree = useEntitlement(({ plan }) => plan === 'free');
   const [supported, setSupported] = useState<boolean>();
   const toDepthView = useCallback(
-    (notice: RoomViewRoutes['RoomView']['notice']) =>
-      navigation.popTo('RoomView', { roomId, notice }),
+    (notice: Routes['RoomView']['notice']) => navigation.popTo('RoomView', { roomId, notice }),
     [navigation, roomId],
   );
 

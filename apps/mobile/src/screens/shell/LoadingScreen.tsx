@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useTheme } from '@/theme';
 
 /** Stands in while a lazy screen's code loads. */

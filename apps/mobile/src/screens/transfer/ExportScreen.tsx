@@ -9,11 +9,11 @@ import { TopBar } from '@/components/layout/TopBar';
 import { ExportChoices } from '@/features/transfer/exporting/ExportChoices';
 import { LibraryFigures } from '@/features/transfer/exporting/LibraryFigures';
 import { Introduction } from '@/features/transfer/Introduction';
-import type { ScreenProps } from '@/routes';
+import type { ScreenProps } from '@/lib/navigation';
 import { useLibraryValue, useLoaded } from '@/state/records';
 import { useSyncStatus } from '@/state/syncStatus';
 
-export default function ExportScreen({ navigation }: ScreenProps<'Export'>): ReactElement {
+export function ExportScreen({ navigation }: ScreenProps): ReactElement {
   const { t } = useTranslation(['exporting', 'importing']);
   const hasPulled = useSyncStatus((status) => status.hasPulled);
   const isLoaded = useLoaded(...ENTITIES);

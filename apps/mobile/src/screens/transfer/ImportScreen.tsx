@@ -5,7 +5,7 @@ import { JobOutcome } from '@/features/transfer/importing/job/JobOutcome';
 import { JobProgress } from '@/features/transfer/importing/job/JobProgress';
 import { useChosenFile } from '@/features/transfer/importing/useChosenFile';
 
-export default function ImportScreen(): ReactElement {
+export function ImportScreen(): ReactElement {
   const chosen = useChosenFile();
   const outcome = useImportJob((job) => job.outcome);
   const closeFile = useEffectEvent(chosen.close);

@@ -1,3 +1,4 @@
+import type { PassageKind } from '@rafta/logic/writing';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,11 +7,16 @@ import { Screen } from '@/components/layout/Screen';
 import { Skeleton } from '@/components/feedback/Skeleton';
 import { TopBar } from '@/components/layout/TopBar';
 import { PassageView } from '@/features/writing/PassageView';
-import type { ScreenProps } from '@/routes';
+import type { ScreenProps } from '@/lib/navigation';
 import { useLoaded, useRow } from '@/state/records';
 import { useTheme } from '@/theme';
 
-export function PassageScreen({ navigation, route }: ScreenProps<'Passage'>): ReactElement {
+interface Params {
+  entity: PassageKind;
+  id: string;
+}
+
+export function PassageScreen({ navigation, route }: ScreenProps<Params>): ReactElement {
   const { t } = useTranslation('writing');
   const { size } = useTheme();
   const { entity, id } = route.params;

@@ -13,14 +13,15 @@ import { LineChoice } from '@/features/writing/capture/LineChoice';
 import { PageBeingRead } from '@/features/writing/capture/PageBeingRead';
 import { usePageReading } from '@/features/writing/capture/usePageReading';
 import { SourceLine } from '@/features/writing/SourceLine';
-import type { ScreenProps } from '@/routes';
+import type { ScreenProps } from '@/lib/navigation';
 import { useIsLocked } from '@/state/plan';
 import { useRow } from '@/state/records';
 
-export function QuoteCaptureScreen({
-  navigation,
-  route,
-}: ScreenProps<'QuoteCapture'>): ReactElement {
+interface Params {
+  bookId: string;
+}
+
+export function QuoteCaptureScreen({ navigation, route }: ScreenProps<Params>): ReactElement {
   const { t } = useTranslation('writing');
   const { bookId } = route.params;
   const [reading, read] = usePageReading();

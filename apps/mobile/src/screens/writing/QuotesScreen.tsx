@@ -1,3 +1,4 @@
+import type { PassageKind } from '@rafta/logic/writing';
 import { space } from '@rafta/tokens';
 import Plus from 'lucide-react-native/icons/plus';
 import { useDeferredValue, useState, type ReactElement } from 'react';
@@ -12,13 +13,19 @@ import { BookPickerSheet } from '@/entities/book/BookPickerSheet';
 import { PassageList } from '@/features/writing/PassageList';
 import { useAddPassage } from '@/features/writing/useAddPassage';
 import { usePassages } from '@/features/writing/usePassages';
-import type { ScreenProps } from '@/routes';
+import type { ScreenProps } from '@/lib/navigation';
 import { useRow } from '@/state/records';
 import { useLayout } from '@/theme';
 
 const KINDS = ['quote', 'note'] as const;
 
-export function QuotesScreen({ navigation, route }: ScreenProps<'Quotes'>): ReactElement {
+interface Params {
+  /** Shows one book's quotes or notes, in place of all the reader's quotes. */
+  bookId?: string;
+  entity?: PassageKind;
+}
+
+export function QuotesScreen({ navigation, route }: ScreenProps<Params | undefined>): ReactElement {
   const { t } = useTranslation('writing');
   const { fitsTwoColumns, gutter } = useLayout();
   const entity = route.params?.entity === 'note' ? 'note' : 'quote';

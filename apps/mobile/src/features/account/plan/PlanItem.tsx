@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SettingsItem } from '@/components/lists/SettingsItem';
 import { formatDate } from '@/i18n/format';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useEntitlement } from '@/state/plan';
 import { usePlanName } from './usePlanName';
 

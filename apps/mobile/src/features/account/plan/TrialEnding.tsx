@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { Notice } from '@/components/feedback/Notice';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { deviceStore } from '@/state/deviceStore';
 import { useEntitlement } from '@/state/plan';
 import { useCount } from '@/state/records';

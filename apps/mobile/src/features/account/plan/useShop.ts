@@ -11,7 +11,7 @@ import { call } from '@/api/client';
 import type { Product } from '@/device/billing';
 import { haptics } from '@/device/haptics';
 import { services } from '@/device/services';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useEntitlement } from '@/state/plan';
 import { showToast } from '@/state/toasts';
 import { buy, restore, storeFailed, type Outcome } from './purchases';

@@ -15,7 +15,7 @@ import { deviceTimeZone } from '@/device/locale';
 import type { PlatformSignIn } from '@/device/platformIdentity';
 import { platformSignIn } from '@/device/platformSignIn';
 import { errorCode, errorMessage } from '@/i18n/errors';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { beginSession } from '@/state/signIn';
 import { useTheme } from '@/theme';
 import { mailCode } from './mailedCode';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SettingsItem } from '@/components/lists/SettingsItem';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useSyncSummary } from './useSyncSummary';
 
 export function SyncRow(): ReactElement {

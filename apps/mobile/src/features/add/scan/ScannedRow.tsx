@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/controls/IconButton';
 import { Meta } from '@/components/text/Meta';
 import { Text } from '@/components/text/Text';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useLibraryValue } from '@/state/records';
 import { save } from '@/state/save';
 import { OwnedNotice } from '../OwnedNotice';

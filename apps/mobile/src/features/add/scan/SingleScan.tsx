@@ -11,7 +11,7 @@ import { Text } from '@/components/text/Text';
 import { useBusy } from '@/components/controls/useBusy';
 import { errorMessage } from '@/i18n/errors';
 import { formatList } from '@/i18n/format';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useTheme } from '@/theme';
 import { OwnedNotice } from '../OwnedNotice';
 import { EditionRow } from '../search/EditionRow';

@@ -2,7 +2,7 @@ import { untitledBook } from '@rafta/logic/catalogue';
 import { roomForBooks } from '@rafta/logic/plans';
 import { useTranslation } from 'react-i18next';
 import { haptics } from '@/device/haptics';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { currentEntitlement } from '@/state/plan';
 import { currentLibrary } from '@/state/records';
 import { showToast } from '@/state/toasts';

@@ -8,7 +8,7 @@ import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Meta } from '@/components/text/Meta';
 import { SearchField } from '@/components/forms/SearchField';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { BookList } from '@/components/lists/BookList';
 import { BooksSkeleton } from '@/entities/book/BooksSkeleton';
 import { QueryView } from '@/entities/request/QueryView';

@@ -10,7 +10,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Segmented } from '@/components/controls/Segmented';
 import { TopBar } from '@/components/layout/TopBar';
 import { useLanguage } from '@/i18n';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { save } from '@/state/save';
 import { useDiscardGuard } from '@/components/sheets/useDiscardGuard';
 import { formatAmount, USUAL_CURRENCIES } from './formatPrice';

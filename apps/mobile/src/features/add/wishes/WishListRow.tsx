@@ -2,7 +2,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContainerRow } from '@/components/lists/ContainerRow';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useCount } from '@/state/records';
 
 export function WishListRow(): ReactElement {

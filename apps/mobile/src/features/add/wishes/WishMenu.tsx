@@ -9,7 +9,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuSheet, type MenuItem } from '@/components/sheets/MenuSheet';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { save } from '@/state/save';
 import { showToast } from '@/state/toasts';
 import { saveNewBook } from '../saveNewBook';

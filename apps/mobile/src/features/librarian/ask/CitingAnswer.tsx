@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pill } from '@/components/display/Pill';
 import { Section } from '@/components/layout/Section';
 import { Text } from '@/components/text/Text';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import type { Exchange } from '../useConsultation';
 import { PassageRow } from './PassageRow';
 

@@ -2,7 +2,7 @@ import { LIMITS } from '@rafta/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { KINDS } from '../kinds';
 
 /** Takes the camera's place, so that no use is spent on books that could not be added. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/feedback/Notice';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useBookRoom, useEntitlement } from '@/state/plan';
 
 export function RoomLeftNotice(): ReactElement | null {

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/controls/Button';
 import { Section } from '@/components/layout/Section';
 import { useBusy } from '@/components/controls/useBusy';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useBookRoom } from '@/state/plan';
 import { currentLibrary } from '@/state/records';
 import { save } from '@/state/save';

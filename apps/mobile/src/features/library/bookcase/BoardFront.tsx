@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/text/Icon';
 import { Meta } from '@/components/text/Meta';
 import { Tappable } from '@/components/controls/Tappable';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useCount } from '@/state/records';
 import { makeStyles, useTheme } from '@/theme';
 import type { Piece } from '../furniture/useFurnitureMenu';

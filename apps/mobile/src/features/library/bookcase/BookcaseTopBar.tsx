@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/controls/IconButton';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useLibraryValue, useRow } from '@/state/records';
 import { useAddBook } from '@/entities/book/useAddBook';
 import { OptionsButton } from '../furniture/OptionsButton';

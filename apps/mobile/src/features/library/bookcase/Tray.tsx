@@ -11,7 +11,7 @@ import { Icon } from '@/components/text/Icon';
 import { IconButton } from '@/components/controls/IconButton';
 import { Tappable } from '@/components/controls/Tappable';
 import { Text } from '@/components/text/Text';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useCount } from '@/state/records';
 import { makeStyles, useTheme } from '@/theme';
 import { BAY_INSET } from '../drag/boardGeometry';

@@ -4,7 +4,7 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/controls/IconButton';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useIsLocked } from '@/state/plan';
 import { useCount } from '@/state/records';
 import { SelectingTopBar } from '../selection/SelectingTopBar';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { save } from '@/state/save';
 import { CoverField } from '@/entities/cover/CoverField';
 import { saveCover, type CoverChoice } from '@/entities/cover/saveCover';

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/text/Text';
 import { TopBar } from '@/components/layout/TopBar';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { makeStyles, useLayout, useTheme } from '@/theme';
 
 interface Props {

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/feedback/Notice';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useTimer } from '@/state/timer';
 import { makeStyles } from '@/theme';
 import { useOpenTimer } from '@/features/reading/timer/useOpenTimer';

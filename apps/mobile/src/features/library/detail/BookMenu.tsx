@@ -7,7 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/controls/IconButton';
 import { MenuSheet, type MenuItem } from '@/components/sheets/MenuSheet';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import type { BookPartProps } from '@/entities/book/bookPart';
 import { DeleteBookSheet } from './DeleteBookSheet';
 import { PageSheet } from './PageSheet';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { formatList } from '@/i18n/format';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useLibrary, useLoaded } from '@/state/records';
 import { showToast } from '@/state/toasts';
 import { removeBook } from '@/entities/book/removeBook';

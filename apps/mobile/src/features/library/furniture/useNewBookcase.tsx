@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { NewBookcaseSheet } from '@/entities/shelf/NewBookcaseSheet';
 
 /** Asks for a bookcase, in a new room unless one is given, and then opens it. */

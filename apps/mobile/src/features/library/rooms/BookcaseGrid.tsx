@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { ContainerRow } from '@/components/lists/ContainerRow';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { makeStyles, useLayout, useTheme } from '@/theme';
 import { RoomPreview } from '@/features/room/RoomPreview';
 import type { Piece } from '../furniture/useFurnitureMenu';

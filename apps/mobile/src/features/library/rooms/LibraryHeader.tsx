@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Header } from '@/components/layout/Header';
 import { IconButton } from '@/components/controls/IconButton';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useCount } from '@/state/records';
 import { useSyncStatus } from '@/state/syncStatus';
 import { useAddBook } from '@/entities/book/useAddBook';

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Skeleton } from '@/components/feedback/Skeleton';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { syncNow, useSyncStatus } from '@/state/syncStatus';
 import { useTheme } from '@/theme';
 

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { Caption } from '@/components/text/Caption';
 import { ContainerRow } from '@/components/lists/ContainerRow';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { makeStyles, useLayout } from '@/theme';
 import { WishListRow } from '@/features/add/wishes/WishListRow';
 import { useFurnitureMenu } from '../furniture/useFurnitureMenu';

@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/text/Icon';
 import { IconButton } from '@/components/controls/IconButton';
 import { Text } from '@/components/text/Text';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useRow } from '@/state/records';
 import { makeStyles, useTheme } from '@/theme';
 import { useLocationText } from '@/entities/shelf/useLocationText';

@@ -4,7 +4,7 @@ import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Meta } from '@/components/text/Meta';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useTheme } from '@/theme';
 import { BookList } from '@/components/lists/BookList';
 import { BooksSkeleton } from '@/entities/book/BooksSkeleton';

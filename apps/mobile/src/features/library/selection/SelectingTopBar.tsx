@@ -5,7 +5,7 @@ import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
 import type { MetaParts } from '@/components/text/Meta';
 import { TopBar } from '@/components/layout/TopBar';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import type { Selection } from './useSelection';
 
 interface Props {

@@ -1,6 +1,6 @@
 import type { Book } from '@rafta/types';
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useMayMove } from '../useMayMove';
 
 export interface Selection {

@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/controls/Button';
 import { ContainerRow } from '@/components/lists/ContainerRow';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useTheme } from '@/theme';
 import { useCircleName } from './useCircles';
 

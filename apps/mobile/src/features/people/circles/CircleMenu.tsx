@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { IconButton } from '@/components/controls/IconButton';
 import { MenuSheet, type MenuItem } from '@/components/sheets/MenuSheet';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useMyId } from '@/state/session';
 import { perform } from '../community/peopleRequests';
 import { ReportSheet } from '../community/ReportSheet';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Gutters } from '@/components/layout/Gutters';
 import { ListAction } from '@/components/lists/ListAction';
 import { UnderlineTabs } from '@/components/controls/UnderlineTabs';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { CircleLoans } from './CircleLoans';
 import { CircleMembers } from './CircleMembers';
 import { SharedBookList } from './SharedBookList';

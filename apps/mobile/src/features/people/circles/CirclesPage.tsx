@@ -10,7 +10,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { queryClient } from '@/api/queries';
 import { TabPage } from '@/components/layout/TabPage';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { perform } from '../community/peopleRequests';
 import { UnlessSuspended } from '../community/UnlessSuspended';
 import { QueryView } from '@/entities/request/QueryView';

@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { SettingsGroup } from '@/components/lists/SettingsGroup';
 import { SettingsItem } from '@/components/lists/SettingsItem';
 import { Sheet } from '@/components/sheets/Sheet';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { UnlessSuspended } from '../community/UnlessSuspended';
 import { QueryView } from '@/entities/request/QueryView';
 import { ShareSwitch } from './ShareSwitch';

@@ -7,7 +7,7 @@ import { usePagedEndpoint } from '@/api/pagedQueries';
 import { Divider } from '@/components/layout/Divider';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Pill } from '@/components/display/Pill';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useMyId } from '@/state/session';
 import { SearchedList } from '../community/SearchedList';
 import { UnlessSuspended } from '../community/UnlessSuspended';

@@ -10,7 +10,7 @@ import { Caption } from '@/components/text/Caption';
 import { ContainerRow } from '@/components/lists/ContainerRow';
 import { IconButton } from '@/components/controls/IconButton';
 import { Notice } from '@/components/feedback/Notice';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useLibrary } from '@/state/records';
 import { useTheme } from '@/theme';
 import { BookList } from '@/components/lists/BookList';

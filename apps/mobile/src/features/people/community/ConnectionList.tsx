@@ -15,13 +15,15 @@ import { BusyButton } from '@/components/controls/BusyButton';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { RowText } from '@/components/text/RowText';
 import { TabPage } from '@/components/layout/TabPage';
-import { useNavigation } from '@/routes';
-import type { ConnectionKind } from '@/routes/people';
+import { useNavigation } from '@/lib/navigation';
 import { makeStyles } from '@/theme';
 import { BookList } from '@/components/lists/BookList';
 import { perform } from './peopleRequests';
 import { PersonRow } from './PersonRow';
 import { ReportBlocked } from './ReportBlocked';
+
+export const CONNECTION_KINDS = ['followers', 'following', 'blocked'] as const;
+export type ConnectionKind = (typeof CONNECTION_KINDS)[number];
 
 interface Props {
   kind: ConnectionKind;

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SettingsGroup } from '@/components/lists/SettingsGroup';
 import { SettingsItem } from '@/components/lists/SettingsItem';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useMyId } from '@/state/session';
 import { useLentIds } from '@/entities/loan/useLentIds';
 

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { RulesButton } from './RulesButton';
 
 type Props = Pick<ComponentProps<typeof TopBar>, 'title' | 'meta' | 'actions'> &

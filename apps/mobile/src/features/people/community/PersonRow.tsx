@@ -2,7 +2,7 @@ import type { Person } from '@rafta/types';
 import type { ComponentProps, ReactElement } from 'react';
 import { Avatar } from '@/components/display/Avatar';
 import { ContainerRow } from '@/components/lists/ContainerRow';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 
 interface Props extends Pick<ComponentProps<typeof ContainerRow>, 'meta' | 'trailing'> {
   person: Person;

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useEndpoint } from '@/api/queries';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { errorMessage } from '@/i18n/errors';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 
 /** Says why a shared place is closed to a suspended reader, where trying again would not help. */
 export function UnlessSuspended({ children }: { children: ReactNode }): ReactNode {

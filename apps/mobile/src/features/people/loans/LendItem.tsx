@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Divider } from '@/components/layout/Divider';
 import { SettingsItem } from '@/components/lists/SettingsItem';
 import { formatNumber } from '@/i18n/format';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useCount } from '@/state/records';
 import type { BookPartProps } from '@/entities/book/bookPart';
 import { ShareBookItem } from '../circles/ShareBookItem';

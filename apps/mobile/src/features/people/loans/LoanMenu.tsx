@@ -8,7 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { MenuSheet, type MenuItem } from '@/components/sheets/MenuSheet';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useIsLocked } from '@/state/plan';
 import { save } from '@/state/save';
 import type { BookSheetProps } from '@/entities/book/bookPart';

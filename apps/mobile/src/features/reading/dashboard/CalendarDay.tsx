@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Tappable } from '@/components/controls/Tappable';
 import { formatDate, formatTimeSpent } from '@/i18n/format';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { DayDisc } from './DayDisc';
 
 interface Props extends ComponentProps<typeof DayDisc> {

@@ -12,7 +12,7 @@ import { ProgressBar } from '@/components/display/ProgressBar';
 import { Tappable } from '@/components/controls/Tappable';
 import { Text } from '@/components/text/Text';
 import { formatCalendar, formatPercent } from '@/i18n/format';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useIsLocked } from '@/state/plan';
 import { useLibraryValue } from '@/state/records';
 import { useTimer } from '@/state/timer';

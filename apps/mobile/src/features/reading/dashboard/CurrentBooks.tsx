@@ -6,7 +6,7 @@ import { FlatList } from 'react-native';
 import { Card } from '@/components/layout/Card';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Section } from '@/components/layout/Section';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useLayout, useTheme } from '@/theme';
 import { useReading } from '../useReading';
 import { CurrentBookTile } from './CurrentBookTile';

@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Section } from '@/components/layout/Section';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { SessionRow } from '../history/SessionRow';
 import { SessionSheet, type SessionSubject } from '../history/SessionSheet';
 import { useEditor } from '../useEditor';

@@ -13,7 +13,7 @@ import { Meta } from '@/components/text/Meta';
 import { Tappable } from '@/components/controls/Tappable';
 import { Text } from '@/components/text/Text';
 import { formatCalendar, formatDate, formatTimeSpent } from '@/i18n/format';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useIsLocked } from '@/state/plan';
 import { useRow } from '@/state/records';
 import { useToday } from '@/state/today';

@@ -11,7 +11,7 @@ import { Meta } from '@/components/text/Meta';
 import { Sheet } from '@/components/sheets/Sheet';
 import { SideBySide } from '@/components/layout/SideBySide';
 import { Text } from '@/components/text/Text';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useRow } from '@/state/records';
 import { save } from '@/state/save';
 import { makeStyles, useTheme } from '@/theme';

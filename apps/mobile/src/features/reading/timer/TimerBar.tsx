@@ -6,7 +6,7 @@ import { IconButton } from '@/components/controls/IconButton';
 import { Meta } from '@/components/text/Meta';
 import { Tappable } from '@/components/controls/Tappable';
 import { Text } from '@/components/text/Text';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useRow } from '@/state/records';
 import { useTimer } from '@/state/timer';
 import { makeStyles, useTheme } from '@/theme';

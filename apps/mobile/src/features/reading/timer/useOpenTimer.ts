@@ -1,4 +1,4 @@
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useIsLocked } from '@/state/plan';
 import { useTimer } from '@/state/timer';
 import { timeBook } from './timing';

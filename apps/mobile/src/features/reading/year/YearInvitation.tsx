@@ -8,7 +8,7 @@ import { Card } from '@/components/layout/Card';
 import { Icon } from '@/components/text/Icon';
 import { IconTile } from '@/components/text/IconTile';
 import { RowText } from '@/components/text/RowText';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useToday } from '@/state/today';
 import { useSummaryYears } from './useSummaryYears';
 

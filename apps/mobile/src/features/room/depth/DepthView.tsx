@@ -4,7 +4,7 @@ import { useCallback, useImperativeHandle, type ReactElement, type Ref } from 'r
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { clamp, useSharedValue, withDecay } from 'react-native-reanimated';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import type { FurnishedRoom } from '../useRoom';
 import { MovableObject } from './MovableObject';
 import { PanButtons } from './PanButtons';

@@ -5,7 +5,7 @@ import { Button } from '@/components/controls/Button';
 import { Card } from '@/components/layout/Card';
 import { Text } from '@/components/text/Text';
 import { useAnnouncement } from '@/components/feedback/useAnnouncement';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useRow } from '@/state/records';
 import { makeStyles, useTheme } from '@/theme';
 import { BookCover } from '@/entities/book/BookCover';

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/controls/IconButton';
 import { Text } from '@/components/text/Text';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { makeStyles } from '@/theme';
 import { shelfPath } from '@/entities/shelf/placeNames';
 import { useLentIds } from '@/entities/loan/useLentIds';

@@ -4,11 +4,11 @@ import { invalidate } from '@react-three/fiber';
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { watchHeldKeys } from '@/device/heldKeys';
-import { useNavigation } from '@/routes';
-import type { RoomViewRoutes } from '@/routes/roomView';
+import { useNavigation } from '@/lib/navigation';
+import type { Routes } from '@/lib/navigation';
 import type { FurnishedRoom } from '../useRoom';
 
-export type Target = RoomViewRoutes['RoomWalk'];
+export type Target = Routes['RoomWalk'];
 
 export interface Walking {
   walker: Walker;

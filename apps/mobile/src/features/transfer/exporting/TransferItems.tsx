@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from '@/components/layout/Divider';
 import { SettingsItem } from '@/components/lists/SettingsItem';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 
 export function TransferItems(): ReactElement {
   const { t } = useTranslation(['importing', 'exporting']);

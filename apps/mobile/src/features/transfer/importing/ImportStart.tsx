@@ -10,7 +10,7 @@ import { Screen } from '@/components/layout/Screen';
 import { SettingsGroup } from '@/components/lists/SettingsGroup';
 import { SettingsItem } from '@/components/lists/SettingsItem';
 import { TopBar } from '@/components/layout/TopBar';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useSyncStatus } from '@/state/syncStatus';
 import { Introduction } from '../Introduction';
 import { LastImport } from './job/LastImport';

@@ -2,7 +2,7 @@ import { LIMITS } from '@rafta/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/feedback/Notice';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useEntitlement } from '@/state/plan';
 import { useCount } from '@/state/records';
 

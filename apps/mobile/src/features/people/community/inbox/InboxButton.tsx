@@ -2,7 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/controls/IconButton';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useUnseenCount } from './useUnseenCount';
 
 export function InboxButton(): ReactElement {

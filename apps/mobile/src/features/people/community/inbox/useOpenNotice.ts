@@ -1,7 +1,7 @@
 import { noticePath } from '@rafta/logic/community';
 import type { InboxNotice } from '@rafta/types/endpoints/notices';
 import { useCallback } from 'react';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 
 const SCREEN_AT: Partial<Record<string, 'Loans' | 'Circles' | 'CommunityRules'>> = {
   loans: 'Loans',

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { SettingsGroup } from '@/components/lists/SettingsGroup';
 import { SettingsItem } from '@/components/lists/SettingsItem';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { showToast } from '@/state/toasts';
 import { perform } from '../peopleRequests';
 import { ReportSheet } from '../ReportSheet';

@@ -7,7 +7,7 @@ import { Column, Columns } from '@/components/layout/Columns';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Section } from '@/components/layout/Section';
 import { Text } from '@/components/text/Text';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { AuthorChart } from './AuthorChart';
 import { MonthFigures } from './MonthFigures';
 import { TopicChart } from './TopicChart';

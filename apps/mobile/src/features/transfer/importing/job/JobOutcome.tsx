@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { useAnnouncement } from '@/components/feedback/useAnnouncement';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { dismissOutcome, type Outcome } from './importJob';
 import { UndoSheet } from './UndoSheet';
 

@@ -6,7 +6,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/text/Text';
 import { TopBar } from '@/components/layout/TopBar';
 import { formatPercent } from '@/i18n/format';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { makeStyles, useTheme } from '@/theme';
 import { cancelJob, useImportJob, type Work } from './importJob';
 

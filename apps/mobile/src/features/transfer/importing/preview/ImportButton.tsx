@@ -2,7 +2,7 @@ import type { ImportedBook } from '@rafta/formats/importing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
-import { useNavigation } from '@/routes';
+import { useNavigation } from '@/lib/navigation';
 import { useNeedsPro } from '@/entities/book/useNeedsPro';
 import { importBooks } from '../job/importBooks';
 

@@ -1,9 +1,10 @@
-import type { WishesRoutes } from '@/routes/wishes';
+import { AddBookScreen } from '@/screens/add/AddBookScreen';
 import { EditWishScreen } from '@/screens/add/EditWishScreen';
 import { WishesScreen } from '@/screens/add/WishesScreen';
 import type { ScreenTable } from '../screenTable';
 
-export const wishesScreens: ScreenTable<WishesRoutes> = {
+export const addScreens = {
+  AddBook: { component: AddBookScreen, path: 'add', modal: true },
   Wishes: { component: WishesScreen, path: 'wishes' },
   EditWish: { component: EditWishScreen, path: 'wishes/:wishId', modal: true },
-};
+} satisfies ScreenTable;

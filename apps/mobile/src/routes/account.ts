@@ -1,5 +1,0 @@
-export type AccountRoutes = {
-  Settings: undefined;
-  CommunityRules: undefined;
-  DeleteAccount: undefined;
-};

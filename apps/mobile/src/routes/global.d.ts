@@ -1,7 +1,0 @@
-import type { Routes } from '.';
-
-declare global {
-  namespace ReactNavigation {
-    interface RootParamList extends Routes {}
-  }
-}

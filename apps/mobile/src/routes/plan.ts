@@ -1,1 +1,0 @@
-export type PlanRoutes = { Paywall: undefined };

@@ -1,1 +1,0 @@
-export type SyncRoutes = { Sync: undefined };

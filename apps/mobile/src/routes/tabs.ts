@@ -1,3 +1,0 @@
-export type TabName = 'Library' | 'Reading' | 'Librarian' | 'Community' | 'Me';
-
-export type TabRoutes = Record<TabName, undefined>;

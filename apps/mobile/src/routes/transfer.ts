@@ -1,1 +1,0 @@
-export type TransferRoutes = { Import: undefined; Export: undefined };

@@ -1,4 +1,0 @@
-export type WishesRoutes = {
-  Wishes: undefined;
-  EditWish: { wishId: string };
-};
