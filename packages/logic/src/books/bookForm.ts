@@ -1,64 +1,58 @@
 import { RECORD_KINDS, type Edit } from '@rafta/types';
+import { isEqual, mapValues, pick } from 'es-toolkit';
 import { z } from 'zod';
-import { normalIsbn, readIsbn } from '../isbn';
+import { readIsbn } from '../isbn';
 import type { Library } from '../sync';
+import {
+  BOOK_FIELD_NAMES,
+  BOOK_FIELDS,
+  fieldText,
+  type BookDetails,
+  type BookFieldName,
+  type BookFieldWith,
+} from './fields';
+import { isPickedType, TEXT_CODECS, type PickedType } from './fieldTypes';
 import { withinPageCount } from './progress';
-import { listText, typedLine, typedList, typedNumber } from './typedValues';
 
-const { shape } = RECORD_KINDS.book.schema;
+export type PickedFieldName = BookFieldWith<{ type: PickedType }>;
+export type TypedFieldName = Exclude<BookFieldName, PickedFieldName>;
 
-const typed = <T>(
-  read: (text: string) => T,
-): z.ZodPipe<z.ZodString, z.ZodTransform<Awaited<T>, string>> => z.string().transform(read);
+/** What the form's inputs hold. */
+export type BookFormValues = Record<TypedFieldName, string> & Pick<BookDetails, PickedFieldName>;
 
-const optionalLine = (text: string): string | null => typedLine(text) || null;
+export const isTypedField = (name: BookFieldName): name is TypedFieldName =>
+  !isPickedType(BOOK_FIELDS[name].type);
 
-const bookFields = z.object({
-  title: typed(typedLine).pipe(shape.title),
-  authors: typed(typedList).pipe(shape.authors),
-  translators: typed(typedList).pipe(shape.translators),
-  isbn: typed((text) => normalIsbn(text) ?? optionalLine(text)).pipe(shape.isbn),
-  publisher: typed(optionalLine).pipe(shape.publisher),
-  year: typed(typedNumber).pipe(shape.year),
-  language: shape.language,
-  pageCount: typed(typedNumber).pipe(shape.pageCount),
-  topics: shape.topics,
-  tags: typed(typedList).pipe(shape.tags),
-});
+const { schema, defaults } = RECORD_KINDS.book;
 
-/** What the reader types. */
-export type BookFormValues = z.input<typeof bookFields>;
-/** The fields of a book that its form sets. */
-export type BookDetails = z.output<typeof bookFields>;
+/** For each field, turns what its input holds into a valid stored value. */
+const INPUT_SCHEMAS = mapValues(BOOK_FIELDS, ({ type }, name): z.ZodType => {
+  const stored: z.ZodType = schema.shape[name];
+  if (isPickedType(type)) return stored;
+  return z
+    .string()
+    .transform((text): unknown => TEXT_CODECS[type].parse(text))
+    .pipe(stored);
+}) as { [Name in BookFieldName]: z.ZodType<BookDetails[Name], BookFormValues[Name]> };
 
-/** The record's own rules, applied to typed text. A number that the book already has may stay. */
-export const bookFormSchema = (currentIsbn = ''): typeof bookFields =>
-  bookFields.refine(({ isbn }) => !isbn || isbn === currentIsbn || 'isbn' in readIsbn(isbn), {
-    path: ['isbn'],
-    when: () => true,
-  });
+/** The record's own rules, applied to the form. A malformed ISBN that the book already has may stay. */
+export const bookFormSchema = (currentIsbn = ''): z.ZodType<BookDetails, BookFormValues> =>
+  z
+    .object(INPUT_SCHEMAS)
+    .refine(({ isbn }) => !isbn || isbn === currentIsbn || 'isbn' in readIsbn(isbn), {
+      path: ['isbn'],
+      when: () => true,
+    });
 
-export function bookFormValues(book: Partial<BookDetails> = {}): BookFormValues {
-  return {
-    title: book.title ?? '',
-    authors: listText(book.authors ?? []),
-    translators: listText(book.translators ?? []),
-    isbn: book.isbn ?? '',
-    publisher: book.publisher ?? '',
-    year: String(book.year ?? ''),
-    language: book.language ?? null,
-    pageCount: String(book.pageCount ?? ''),
-    topics: book.topics ?? [],
-    tags: listText(book.tags ?? []),
-  };
-}
+export const bookFormValues = (book: Partial<BookDetails> = {}): BookFormValues =>
+  mapValues(BOOK_FIELDS, (_, name) =>
+    isTypedField(name) ? fieldText(book, name) : (book[name] ?? defaults[name]),
+  ) as BookFormValues;
 
 function changedDetails(opened: BookFormValues, saved: BookDetails): Partial<BookDetails> {
-  const changed = bookFields.keyof().options.filter((name) => {
-    const before = bookFields.shape[name].safeParse(opened[name]).data;
-    return JSON.stringify(before) !== JSON.stringify(saved[name]);
-  });
-  return Object.fromEntries(changed.map((name) => [name, saved[name]]));
+  const isChanged = (name: BookFieldName): boolean =>
+    !isEqual(INPUT_SCHEMAS[name].safeParse(opened[name]).data, saved[name]);
+  return pick(saved, BOOK_FIELD_NAMES.filter(isChanged));
 }
 
 /**

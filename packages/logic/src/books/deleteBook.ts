@@ -16,14 +16,14 @@ interface Belonging {
   count: number;
 }
 
-/** What would be deleted with a book, for the question that comes first. */
+/** Counts the records that would be deleted with a book, for the confirmation. */
 export function belongingsOf(library: Library, bookId: string): Belonging[] {
   return BOOK_BELONGINGS.map((entity) => ({ entity, count: library.count(entity, bookId) })).filter(
     ({ count }) => count > 0,
   );
 }
 
-/** The days that it earned stay. `zone` places the sessions that name no offset of their own. */
+/** Keeps the streak days that its sessions earned. `zone` is for sessions with no UTC offset. */
 export function deleteBook(
   library: Library,
   bookId: string,

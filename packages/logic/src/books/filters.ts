@@ -2,7 +2,7 @@ import type { Book, BookStatus } from '@rafta/types';
 import { lentBookIds, shelvesInRoom } from '../shelving';
 import type { Library } from '../sync';
 
-/** Stands for a room in a filter, to ask for the books that are on no shelf. */
+/** As a filter's `roomId`, selects the books that are on no shelf. */
 export const NO_ROOM = 'unplaced';
 
 export interface BookFilter {

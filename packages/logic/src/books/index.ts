@@ -1,6 +1,9 @@
 export * from './bookForm';
 export * from './deleteBook';
 export * from './duplicates';
+export * from './fields';
+export type { FieldType, FieldTypeValues, PickedType } from './fieldTypes';
+export * from './fillGaps';
 export * from './filters';
 export * from './progress';
 export * from './sorting';

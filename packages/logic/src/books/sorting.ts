@@ -9,12 +9,12 @@ interface Keyed {
   key: string;
 }
 
-const LAST = '\uffff';
-const BOOKS_A_STEP = 128;
-const COMPARISONS_A_STEP = 4096;
+const SORTS_LAST = '\uffff';
+const BOOKS_PER_STEP = 128;
+const COMPARISONS_PER_STEP = 4096;
 
-const rising = (value: number): string => String(value).padStart(String(MAX_PAGE).length, '0');
-const falling = (value: number): string => String(2e15 - value);
+const ascending = (value: number): string => String(value).padStart(String(MAX_PAGE).length, '0');
+const descending = (value: number): string => String(2e15 - value);
 
 /** "Ahmet Hamdi Tanpınar" and "Tanpınar, Ahmet Hamdi" are both filed under T. */
 function surnameFirst(name: string): string {
@@ -26,12 +26,13 @@ function surnameFirst(name: string): string {
 const thenTitle = (first: string, book: Book): string => `${first}\t${sortKey(book.title)}`;
 
 const KEYS: Record<BookSort, (book: Book) => string> = {
-  added: (book) => falling(Date.parse(book.addedAt)),
+  added: (book) => descending(Date.parse(book.addedAt)),
   title: (book) => sortKey(book.title),
   author: (book) =>
-    thenTitle(book.authors[0] ? sortKey(surnameFirst(book.authors[0])) : LAST, book),
-  year: (book) => thenTitle(book.year === null ? LAST : falling(book.year), book),
-  pages: (book) => thenTitle(book.pageCount === null ? LAST : rising(book.pageCount), book),
+    thenTitle(book.authors[0] ? sortKey(surnameFirst(book.authors[0])) : SORTS_LAST, book),
+  year: (book) => thenTitle(book.year === null ? SORTS_LAST : descending(book.year), book),
+  pages: (book) =>
+    thenTitle(book.pageCount === null ? SORTS_LAST : ascending(book.pageCount), book),
 };
 
 function* merge(left: Keyed[], right: Keyed[]): Generator<void, Keyed[]> {
@@ -45,13 +46,13 @@ function* merge(left: Keyed[], right: Keyed[]): Generator<void, Keyed[]> {
       merged.push(b);
       r++;
     }
-    if (merged.length % COMPARISONS_A_STEP === 0) yield;
+    if (merged.length % COMPARISONS_PER_STEP === 0) yield;
   }
   return merged.concat(left.slice(l), right.slice(r));
 }
 
-function* sorted(books: readonly Book[], sort: BookSort): Generator<void, Keyed[]> {
-  if (books.length <= BOOKS_A_STEP) {
+function* mergeSort(books: readonly Book[], sort: BookSort): Generator<void, Keyed[]> {
+  if (books.length <= BOOKS_PER_STEP) {
     yield;
     return books
       .map((book) => ({ book, key: `${KEYS[sort](book)}\t${book.id}` }))
@@ -59,8 +60,8 @@ function* sorted(books: readonly Book[], sort: BookSort): Generator<void, Keyed[
   }
   const half = books.length >> 1;
   return yield* merge(
-    yield* sorted(books.slice(0, half), sort),
-    yield* sorted(books.slice(half), sort),
+    yield* mergeSort(books.slice(0, half), sort),
+    yield* mergeSort(books.slice(half), sort),
   );
 }
 
@@ -76,7 +77,7 @@ export function createBookSorter(sort: BookSort): BookSorter {
     const unsorted = new Set(books);
     yield;
     const unchanged = last.filter(({ book }) => unsorted.delete(book));
-    last = yield* merge(unchanged, yield* sorted([...unsorted], sort));
+    last = yield* merge(unchanged, yield* mergeSort([...unsorted], sort));
     return last.map(({ book }) => book);
   };
 }

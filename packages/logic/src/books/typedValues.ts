@@ -10,13 +10,13 @@ export function typedNumber(text: string): number | null {
     : NaN;
 }
 
-/** Commas part the names, unless there is a semicolon: "King, Jr.; Coretta Scott" is two. */
+/** Commas separate the names, unless there is a semicolon: "King, Jr.; Coretta Scott" is two. */
 export function typedList(text: string): string[] {
   const names = text.split(text.includes(';') ? /[;\n]/ : /[,\n]/).map(typedLine);
   return [...new Set(names.filter(Boolean))];
 }
 
-/** A list as it stands in a field, so that `typedList` reads it back. */
+/** A list as text that `typedList` reads back. */
 export function listText(names: readonly string[]): string {
   if (!names.some((name) => name.includes(','))) return names.join(', ');
   return names.length === 1 ? `${names[0]};` : names.join('; ');

@@ -1,7 +1,7 @@
 import type { Book, Edit } from '@rafta/types';
 import { editionSchema, type Edition } from '@rafta/types/endpoints/catalogue';
 import { pick } from 'es-toolkit';
-import { withinPageCount } from '../books';
+import { fillGaps } from '../books';
 import { formatIsbn } from '../isbn';
 import { orderedBooks, placeBooks, type NewBook } from '../shelving';
 import type { Library } from '../sync';
@@ -11,7 +11,7 @@ const EDITION_FIELDS = editionSchema.keyof().options;
 /** Only the fields known here, since a newer server may send more. */
 export const bookFrom = (edition: Edition): NewBook => pick(edition, EDITION_FIELDS);
 
-/** A scanned book takes its place on the shelf at once, and goes by its number until it has a title. */
+/** A scanned book is shelved at once, with its ISBN as its title until the catalogue answers. */
 export const untitledBook = (isbn: string): NewBook => ({
   title: `ISBN ${formatIsbn(isbn)}`,
   isbn,
@@ -29,17 +29,11 @@ export function fillFromEdition(
 ): Edit[] {
   const book = library.row('book', bookId);
   if (book?.isbn !== edition.isbn) return [];
-  const empty = fields.filter((name) => {
-    if (name === 'title') return isUntitled(book);
-    if (name === 'pageCount' && book.currentPage > (edition.pageCount ?? 0)) return false;
-    return !String(book[name] ?? '') && String(edition[name] ?? '');
-  });
-  if (empty.length === 0) return [];
-  const set = withinPageCount(book, pick(edition, empty));
-  return [{ entity: 'book', entityId: bookId, set }];
+  const set = fillGaps(isUntitled(book) ? { ...book, title: '' } : book, edition, fields);
+  return Object.keys(set).length > 0 ? [{ entity: 'book', entityId: bookId, set }] : [];
 }
 
-/** Where a scan was no second copy, moves the one already owned to the place that it will leave. */
+/** When a scanned book turns out to be one already owned, moves the owned copy to its position. */
 export function standInPlaceOf(library: Library, scannedId: string, ownedId: string): Edit[] {
   const scanned = library.row('book', scannedId);
   if (!scanned) return [];

@@ -1,4 +1,4 @@
-/** Longer than a camera loses focus for. */
+/** Long enough that a moment out of focus does not count as a new scan. */
 const OUT_OF_VIEW_MS = 2500;
 
 /** A camera reports a barcode in every frame. This passes each on once, when it comes into view. */

@@ -2,7 +2,7 @@ import type { Topic } from '../books';
 import { foldedWords } from '../text';
 
 /** Whole words and phrases of English and Turkish subject headings, folded. */
-const SIGNS: Record<Topic, string> = {
+const KEYWORDS: Record<Topic, string> = {
   fiction: 'fiction, novel, novels, romanlar, romani, romanlari, kurgu, kurmaca',
   classics: 'classics, klasik, klasikler, klasikleri',
   shortStories:
@@ -38,38 +38,38 @@ const SIGNS: Record<Topic, string> = {
 };
 
 /** Phrases whose words would mislead. */
-const NO_SIGN =
+const IGNORED_PHRASES =
   'non fiction, kurgu disi, history and criticism, tarih ve elestiri, language arts, romance languages';
 
 const TOPIC_OF = new Map<string, Topic | null>([
-  ...(Object.entries(SIGNS) as [Topic, string][]).flatMap(([topic, signs]) =>
-    [topic.toLowerCase(), ...signs.split(', ')].map((sign) => [sign, topic] as const),
+  ...(Object.entries(KEYWORDS) as [Topic, string][]).flatMap(([topic, keywords]) =>
+    [topic.toLowerCase(), ...keywords.split(', ')].map((keyword) => [keyword, topic] as const),
   ),
-  ...NO_SIGN.split(', ').map((phrase) => [phrase, null] as const),
+  ...IGNORED_PHRASES.split(', ').map((phrase) => [phrase, null] as const),
   ['tarihi roman', 'fiction'],
 ]);
 
 // The longest come first, so that "science fiction" is not science.
-const ANY_SIGN = new RegExp(
+const ANY_KEYWORD = new RegExp(
   `\\b(${[...TOPIC_OF.keys()].sort((a, b) => b.length - a.length).join('|')})\\b`,
   'g',
 );
 
-/** "Roman law" is no novel, and "çocuk psikolojisi" no children's book. */
+/** These count only as the last word, which rules out "Roman law" and "çocuk psikolojisi". */
 const TOPIC_OF_LAST_WORD = new Map<string | undefined, Topic>([
   ['roman', 'fiction'],
   ['cocuk', 'children'],
 ]);
 
-const MOST_TOPICS = 4;
+const MAX_TOPICS = 4;
 
 /** The app's topics for a source's subject headings. */
 export function topicsOf(subjects: readonly string[]): Topic[] {
   const found = subjects.flatMap((subject) => {
     const words = foldedWords(subject);
-    const signs: string[] = words.join(' ').match(ANY_SIGN) ?? [];
-    if (signs.length === 0) return TOPIC_OF_LAST_WORD.get(words.at(-1)) ?? [];
-    return signs.flatMap((sign) => TOPIC_OF.get(sign) ?? []);
+    const keywords: string[] = words.join(' ').match(ANY_KEYWORD) ?? [];
+    if (keywords.length === 0) return TOPIC_OF_LAST_WORD.get(words.at(-1)) ?? [];
+    return keywords.flatMap((keyword) => TOPIC_OF.get(keyword) ?? []);
   });
-  return [...new Set(found)].slice(0, MOST_TOPICS);
+  return [...new Set(found)].slice(0, MAX_TOPICS);
 }

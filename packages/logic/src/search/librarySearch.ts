@@ -1,7 +1,7 @@
 import type { Book, Row } from '@rafta/types';
 import type { Library, RowUpdate } from '../sync';
 import { foldedWords } from '../text';
-import { bookWords, isbnTerms, WEIGHTS, wordTerms } from './terms';
+import { bookWords, isbnTerms, searchedBookText, wordTerms } from './terms';
 import { WordIndex, type Term } from './wordIndex';
 
 export const SEARCHED_ENTITIES = ['book', 'quote', 'note'] as const;
@@ -26,16 +26,16 @@ export interface SearchResult {
 }
 
 interface Entry extends SearchHit {
-  /** Decides between equal scores: a query says more of a short title than of a long one. */
+  /** Breaks ties between equal scores: the shorter title comes first. */
   brevity: number;
 }
 
 const BREVITY_STEPS = 64;
+/** A match in a quote or note counts for less than one in any field of a book. */
+const PROSE_WEIGHT = 2;
 
 const searchedText = (row: SearchedRow): string =>
-  'text' in row
-    ? row.text
-    : [row.title, row.isbn, row.authors, row.translators, row.tags].join('\n');
+  'text' in row ? row.text : searchedBookText(row);
 
 /** Ranked search over one reader's books, quotes and notes. */
 export class LibrarySearch {
@@ -79,15 +79,15 @@ export class LibrarySearch {
     if (!row) return;
     if ('text' in row) {
       this.entries[number] = { entity, id, bookId: row.bookId, brevity: 0 };
-      this.words.add(number, foldedWords(row.text), WEIGHTS.prose);
+      this.words.add(number, foldedWords(row.text), PROSE_WEIGHT);
     } else {
       const brevity = Math.max(0, BREVITY_STEPS - row.title.length);
       this.entries[number] = { entity, id, bookId: id, brevity };
-      for (const [words, weight] of bookWords(row)) this.words.add(number, words, weight);
+      for (const { words, weight } of bookWords(row)) this.words.add(number, words, weight);
     }
   }
 
-  /** Ranks are few and hits many, so hits are dealt into ranks and never sorted. */
+  /** A bucket sort, since there are many hits and few different ranks. */
   private rank(terms: Term[], { limit, entities }: SearchOptions): SearchResult {
     if (terms.length === 0) return { hits: [], total: 0 };
     const { documents, scores } = this.words.match(terms);

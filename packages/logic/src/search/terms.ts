@@ -1,22 +1,23 @@
 import type { Book } from '@rafta/types';
+import { BOOK_FIELD_NAMES, BOOK_FIELDS, fieldText } from '../books';
 import { bareIsbn, normalIsbn } from '../isbn';
 import { foldedWords } from '../text';
 import type { Term } from './wordIndex';
 
-export const WEIGHTS = {
-  titleStart: 14,
-  title: 12,
-  isbn: 10,
-  author: 10,
-  tag: 7,
-  translator: 6,
-  prose: 2,
-};
+interface WeightedWords {
+  words: string[];
+  weight: number;
+}
 
-const MOST_TERMS = 32;
+const SEARCHED_FIELDS = BOOK_FIELD_NAMES.flatMap((name) => {
+  const { type, search } = BOOK_FIELDS[name];
+  return search ? { name, type, ...search } : [];
+}).sort((a, b) => b.weight - a.weight);
+
+const MAX_TERMS = 32;
 const ISBN_START = /^\d{5,17}[\dX]?$/;
 
-/** ISBNs are filed apart from words, or "9" would find every book. */
+/** The prefix keeps ISBNs apart from words. Without it, "9" would find every book. */
 const isbnWord = (digits: string): string => `#${digits}`;
 
 /** "L'Étranger" is found by "letranger" and by "etranger". */
@@ -26,23 +27,27 @@ function nameWords(text: string): string[] {
 }
 
 /** The words by which a book is found, in groups of one weight. */
-export function bookWords(book: Book): [words: string[], weight: number][] {
-  const title = nameWords(book.title);
-  const isbn = book.isbn && (normalIsbn(book.isbn) ?? bareIsbn(book.isbn));
-  return [
-    [title.slice(0, 1), WEIGHTS.titleStart],
-    [title.slice(1), WEIGHTS.title],
-    [isbn ? [isbnWord(isbn)] : [], WEIGHTS.isbn],
-    [nameWords(book.authors.join(' ')), WEIGHTS.author],
-    [nameWords(book.tags.join(' ')), WEIGHTS.tag],
-    [nameWords(book.translators.join(' ')), WEIGHTS.translator],
-  ];
+export function bookWords(book: Book): WeightedWords[] {
+  const groups: WeightedWords[] = [];
+  SEARCHED_FIELDS.forEach(({ name, type, weight, firstWordWeight }) => {
+    const text = fieldText(book, name);
+    if (!text) return;
+    const words =
+      type === 'isbn' ? [isbnWord(normalIsbn(text) ?? bareIsbn(text))] : nameWords(text);
+    if (firstWordWeight) groups.push({ words: words.splice(0, 1), weight: firstWordWeight });
+    groups.push({ words, weight });
+  });
+  return groups;
 }
 
-export const wordTerms = (query: string): Term[] =>
-  [...new Set(foldedWords(query))].slice(0, MOST_TERMS).map((word) => [word]);
+/** A book needs indexing again only when this changes. */
+export const searchedBookText = (book: Book): string =>
+  SEARCHED_FIELDS.map(({ name }) => fieldText(book, name)).join('\n');
 
-/** The query as the start of an ISBN in either form. No terms, where it cannot be one. */
+export const wordTerms = (query: string): Term[] =>
+  [...new Set(foldedWords(query))].slice(0, MAX_TERMS).map((word) => [word]);
+
+/** The query as the start of an ISBN in either form. Empty if it cannot be one. */
 export function isbnTerms(query: string): Term[] {
   const digits = bareIsbn(query);
   if (!ISBN_START.test(digits)) return [];

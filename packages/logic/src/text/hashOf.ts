@@ -1,4 +1,4 @@
-/** A steady, well-spread number for a text (FNV-1a), to choose what is drawn for it. */
+/** A 32-bit FNV-1a hash, for picking the same colour or shape for a text every time. */
 export function hashOf(text: string): number {
   let hash = 0x811c9dc5;
   for (let index = 0; index < text.length; index += 1) {

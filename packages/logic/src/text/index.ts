@@ -2,4 +2,3 @@ export * from './fold';
 export * from './hashOf';
 export * from './shorten';
 export * from './sortKey';
-export * from './words';

@@ -16,11 +16,11 @@ const TURKISH_LETTERS: Record<string, string> = {
   ü: 'u~',
   Ü: 'u~',
 };
-const LONGEST_NUMBER = 40;
+const MAX_DIGITS = 40;
 
 /** Puts a number's length before it, as one character between the space and the letters. */
-const byMagnitude = (_: string, digits: string): string =>
-  String.fromCharCode(0x30 + Math.min(digits.length, LONGEST_NUMBER)) + digits;
+const withLengthPrefix = (_: string, digits: string): string =>
+  String.fromCharCode(0x30 + Math.min(digits.length, MAX_DIGITS)) + digits;
 
 /**
  * Keys compare with `<` in the order of the Turkish alphabet, with numbers in numeric order. On
@@ -32,7 +32,7 @@ export function sortKey(text: string): string {
     .replace(/[çÇğĞıIİöÖşŞüÜ~]/g, (letter) => TURKISH_LETTERS[letter] ?? ' ');
   return fold(spelled)
     .replace(/[^~\p{L}\p{N}]+/gu, ' ')
-    .replace(/0*(\d+)/g, byMagnitude)
+    .replace(/0*(\d+)/g, withLengthPrefix)
     .trim();
 }
 

@@ -12,8 +12,10 @@ export const en = {
     topics: 'Topics',
     tags: 'Tags',
   },
-  namesHint: 'Put a comma between names.',
-  tagsHint: 'Put a comma between tags. Only you see them.',
+  hint: {
+    authors: 'Put a comma between names.',
+    tags: 'Put a comma between tags. Only you see them.',
+  },
   otherLanguage: 'Other…',
   chooseTopics: 'Choose topics',
   error: {
@@ -21,7 +23,7 @@ export const en = {
     isbn: 'An ISBN has 10 or 13 digits.',
     otherBarcode: 'That barcode is not an ISBN. Look on the copyright page, or leave this empty.',
     year: 'Enter a year, such as 1998.',
-    pageCount: 'Enter a number, such as 320.',
+    count: 'Enter a number, such as 320.',
     tooLong: 'This is too long. Shorten it a little.',
     unsavable: 'This holds a character that can’t be saved.',
   },
@@ -55,8 +57,10 @@ export const tr: typeof en = {
     topics: 'Konular',
     tags: 'Etiketler',
   },
-  namesHint: 'Adları virgülle ayır.',
-  tagsHint: 'Etiketleri virgülle ayır. Onları yalnızca sen görürsün.',
+  hint: {
+    authors: 'Adları virgülle ayır.',
+    tags: 'Etiketleri virgülle ayır. Onları yalnızca sen görürsün.',
+  },
   otherLanguage: 'Diğer…',
   chooseTopics: 'Konu seç',
   error: {
@@ -64,7 +68,7 @@ export const tr: typeof en = {
     isbn: 'ISBN 10 ya da 13 haneli olur.',
     otherBarcode: 'Bu barkod bir ISBN değil. Künye sayfasına bak ya da burayı boş bırak.',
     year: 'Bir yıl yaz, örneğin 1998.',
-    pageCount: 'Bir sayı yaz, örneğin 320.',
+    count: 'Bir sayı yaz, örneğin 320.',
     tooLong: 'Bu çok uzun. Biraz kısalt.',
     unsavable: 'Burada kaydedilemeyen bir karakter var.',
   },

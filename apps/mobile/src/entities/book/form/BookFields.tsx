@@ -1,5 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Controller } from 'react-hook-form';
+import {
+  BOOK_FIELDS,
+  COVER_FORM_LINE,
+  fieldLines,
+  isTypedField,
+  type FieldTypeValues,
+  type PickedFieldName,
+  type PickedType,
+} from '@rafta/logic/books';
+import { partition } from 'es-toolkit';
+import { Fragment, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { makeStyles } from '@/theme';
@@ -7,7 +17,16 @@ import { BookTextField } from './BookTextField';
 import { IsbnNotices } from './IsbnNotices';
 import { LanguageField } from './LanguageField';
 import { TopicsField } from './TopicsField';
-import type { BookForm } from './useBookForm';
+import type { BookForm, PickerProps } from './useBookForm';
+
+const LINES = fieldLines('form');
+const [ABOVE_COVER, BELOW_COVER] = partition(LINES, ({ line }) => line < COVER_FORM_LINE);
+const FOCUS_ORDER = LINES.flatMap(({ names }) => names).filter(isTypedField);
+
+const PICKERS: { [Type in PickedType]: ComponentType<PickerProps<FieldTypeValues[Type]>> } = {
+  language: LanguageField,
+  topics: TopicsField,
+};
 
 interface Props {
   form: BookForm;
@@ -17,62 +36,52 @@ interface Props {
 }
 
 export function BookFields({ form, bookId, cover }: Props): ReactElement {
-  const { t } = useTranslation('bookForm');
   const styles = useStyles();
+
+  function renderLine({ line, names }: (typeof LINES)[number]): ReactNode {
+    const isShared = names.length > 1;
+    const inputs = names.map((name) => (
+      <Fragment key={name}>
+        {isTypedField(name) ? (
+          <BookTextField
+            form={form}
+            name={name}
+            next={FOCUS_ORDER[FOCUS_ORDER.indexOf(name) + 1]}
+            autoFocus={name === 'title' && !form.formState.defaultValues?.title}
+            style={isShared ? styles.share : undefined}
+          />
+        ) : (
+          <PickedField form={form} name={name} />
+        )}
+        {name === 'isbn' && <IsbnNotices form={form} bookId={bookId} />}
+      </Fragment>
+    ));
+    if (!isShared) return inputs;
+    return (
+      <View key={line} style={styles.sharedLine}>
+        {inputs}
+      </View>
+    );
+  }
+
   return (
     <View style={styles.fields}>
-      <BookTextField
-        form={form}
-        name="title"
-        next="authors"
-        autoFocus={!form.formState.defaultValues?.title}
-      />
-      <BookTextField form={form} name="authors" next="isbn" hint={t('namesHint')} />
-      {/* A number pad has no X, which ends one ISBN-10 in eleven. */}
-      <BookTextField
-        form={form}
-        name="isbn"
-        next="publisher"
-        autoCapitalize="characters"
-        keyboardType="numbers-and-punctuation"
-      />
-      <IsbnNotices form={form} bookId={bookId} />
-      <BookTextField form={form} name="publisher" next="year" />
-      <View style={styles.pair}>
-        <BookTextField
-          form={form}
-          name="year"
-          next="pageCount"
-          inputMode="numeric"
-          style={styles.half}
-        />
-        <BookTextField
-          form={form}
-          name="pageCount"
-          next="translators"
-          inputMode="numeric"
-          style={styles.half}
-        />
-      </View>
+      {ABOVE_COVER.map(renderLine)}
       {cover}
-      <Controller
-        control={form.control}
-        name="language"
-        render={({ field }) => <LanguageField value={field.value} onChange={field.onChange} />}
-      />
-      <BookTextField form={form} name="translators" next="tags" />
-      <Controller
-        control={form.control}
-        name="topics"
-        render={({ field }) => <TopicsField value={field.value} onChange={field.onChange} />}
-      />
-      <BookTextField form={form} name="tags" autoCapitalize="none" hint={t('tagsHint')} />
+      {BELOW_COVER.map(renderLine)}
     </View>
   );
 }
 
+function PickedField({ form, name }: { form: BookForm; name: PickedFieldName }): ReactElement {
+  const { t } = useTranslation('bookForm');
+  const { field } = useController({ control: form.control, name });
+  const Picker = PICKERS[BOOK_FIELDS[name].type] as ComponentType<PickerProps<unknown>>;
+  return <Picker label={t(`field.${name}`)} value={field.value} onChange={field.onChange} />;
+}
+
 const useStyles = makeStyles(({ space }) => ({
   fields: { gap: space.lg },
-  pair: { flexDirection: 'row', gap: space.md },
-  half: { flex: 1 },
+  sharedLine: { flexDirection: 'row', gap: space.md },
+  share: { flex: 1 },
 }));

@@ -6,20 +6,20 @@ import { Chip } from '@/components/controls/Chip';
 import { MenuSheet } from '@/components/sheets/MenuSheet';
 import { ChipGroup } from '@/components/controls/ChipGroup';
 import { LANGUAGE_CODES, useBookNames } from '../useBookNames';
+import type { PickerProps } from './useBookForm';
 
-interface Props {
-  value: string | null;
-  onChange: (code: string | null) => void;
-}
-
-export function LanguageField({ value, onChange }: Props): ReactElement {
+export function LanguageField({
+  label,
+  value,
+  onChange,
+}: PickerProps<string | null>): ReactElement {
   const { t } = useTranslation('bookForm');
   const { languageName } = useBookNames();
   const [choosing, setChoosing] = useState(false);
-  const atHand = new Set<string>(value ? [...APP_LANGUAGES, value] : APP_LANGUAGES);
+  const shortlist = new Set<string>(value ? [...APP_LANGUAGES, value] : APP_LANGUAGES);
   return (
-    <ChipGroup label={t('field.language')}>
-      {[...atHand].map((code) => (
+    <ChipGroup label={label}>
+      {[...shortlist].map((code) => (
         <Chip
           key={code}
           label={languageName(code)}
@@ -31,7 +31,7 @@ export function LanguageField({ value, onChange }: Props): ReactElement {
       <MenuSheet
         visible={choosing}
         onClose={() => setChoosing(false)}
-        title={t('field.language')}
+        title={label}
         items={sortByText(LANGUAGE_CODES, languageName).map((code) => ({
           label: languageName(code),
           selected: code === value,

@@ -8,13 +8,9 @@ import { ChipRow } from '@/components/controls/ChipRow';
 import { Sheet } from '@/components/sheets/Sheet';
 import { ChipGroup } from '@/components/controls/ChipGroup';
 import { useBookNames } from '../useBookNames';
+import type { PickerProps } from './useBookForm';
 
-interface Props {
-  value: readonly string[];
-  onChange: (topics: string[]) => void;
-}
-
-export function TopicsField({ value, onChange }: Props): ReactElement {
+export function TopicsField({ label, value, onChange }: PickerProps<string[]>): ReactElement {
   const { t } = useTranslation(['bookForm', 'common']);
   const { topicName } = useBookNames();
   const [choosing, setChoosing] = useState(false);
@@ -35,13 +31,13 @@ export function TopicsField({ value, onChange }: Props): ReactElement {
   }
 
   return (
-    <ChipGroup label={t('field.topics')}>
+    <ChipGroup label={label}>
       {value.map(chipOf)}
       <Chip icon={Plus} label={t('chooseTopics')} onPress={() => setChoosing(true)} />
       <Sheet
         visible={choosing}
         onClose={close}
-        title={t('field.topics')}
+        title={label}
         footer={<Button label={t('common:done')} onPress={close} />}
       >
         <ChipRow wrap>{TOPICS.map(chipOf)}</ChipRow>

@@ -1,3 +1,4 @@
+import { BOOK_FIELDS, fieldLines, type BookFieldName, type FieldType } from '@rafta/logic/books';
 import { formatIsbn } from '@rafta/logic/isbn';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,17 +10,25 @@ import { makeStyles } from '@/theme';
 import { useBookNames } from '@/entities/book/useBookNames';
 import type { BookPartProps } from '@/entities/book/bookPart';
 
+const LISTED_FIELDS = fieldLines('about').flatMap(({ names }) => names);
+
 export function AboutBook({ book }: BookPartProps): ReactElement {
   const { t } = useTranslation(['bookForm', 'bookDetail']);
   const styles = useStyles();
   const { languageName, topicName } = useBookNames();
+  const formats: Partial<Record<FieldType, (value: string) => string>> = {
+    isbn: formatIsbn,
+    language: languageName,
+    topics: topicName,
+  };
+
+  function displayText(name: BookFieldName): string {
+    const format = formats[BOOK_FIELDS[name].type] ?? String;
+    return [book[name] ?? []].flat().map(String).map(format).join(', ');
+  }
+
   const facts = [
-    [t('field.translators'), book.translators.join(', ')],
-    [t('field.publisher'), book.publisher],
-    [t('field.isbn'), book.isbn && formatIsbn(book.isbn)],
-    [t('field.language'), book.language && languageName(book.language)],
-    [t('field.topics'), book.topics.map(topicName).join(', ')],
-    [t('field.tags'), book.tags.join(', ')],
+    ...LISTED_FIELDS.map((name) => [t(`field.${name}`), displayText(name)]),
     [t('bookDetail:about.added'), formatDate(book.addedAt)],
   ].filter(([, value]) => value);
   return (
