@@ -8,7 +8,7 @@ import {
   useWaitingCovers,
 } from '@/entities/cover/waitingCovers';
 import { readBytes } from '@/device/files';
-import { listKeptFiles } from '@/device/keptFiles';
+import { listAccountFiles } from '@/device/accountFiles';
 import { startErrands } from '@/state/errands';
 import { useSession } from '@/state/session';
 
@@ -50,7 +50,7 @@ it('keeps the latest waiting cover for its own account alone', async () => {
   expect(useWaitingCovers.getState()).toEqual({});
   await signIn('ada');
   expect([...(await readBytes(useWaitingCovers.getState().book.uri))]).toEqual([2]);
-  expect(await listKeptFiles('ada')).toHaveLength(1);
+  expect(await listAccountFiles('ada')).toHaveLength(1);
 });
 
 it('rests at a rate limit after 100 of 1,500 covers, and resumes by itself', async () => {

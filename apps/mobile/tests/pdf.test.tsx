@@ -1,7 +1,12 @@
 import { libraryOf } from '@rafta/logic/sync';
 import { render } from '@testing-library/react-native';
 import { pickFile } from '@/device/files';
-import { eraseKeptFiles, keptFileUri, listKeptFiles, readKeptFile } from '@/device/keptFiles';
+import {
+  eraseAccountFiles,
+  accountFileUri,
+  listAccountFiles,
+  readAccountFile,
+} from '@/device/accountFiles';
 import { PdfView } from '@/device/PdfView';
 import { importPdf, removeDeletedBooksPdfs } from '@/features/pdf/pdfFiles';
 import { setActiveReplica } from '@/state/activeReplica';
@@ -20,21 +25,25 @@ jest.mock('react-native-pdf', () => (props) => {
 });
 
 test('the view loads once, clamps its page, and reports turns only after loading', () => {
-  const [stale, onTurn, onOpen, onFault] = [jest.fn(), jest.fn(), jest.fn(), jest.fn()];
-  const props = { uri: 'file:///a.pdf', firstPage: 88, onOpen, onFault, onTap: jest.fn() };
-  const { rerender } = render(<PdfView {...props} onTurn={stale} />);
+  const [stale, onPageChange, onOpen, onError] = [jest.fn(), jest.fn(), jest.fn(), jest.fn()];
+  const props = { uri: 'file:///a.pdf', firstPage: 88, onOpen, onError, onTap: jest.fn() };
+  const { rerender } = render(<PdfView {...props} onPageChange={stale} />);
   mockNative.props.onPageChanged(1, 50);
   mockNative.props.onLoadComplete(50);
-  rerender(<PdfView {...props} firstPage={49} onTurn={onTurn} />);
+  rerender(<PdfView {...props} firstPage={49} onPageChange={onPageChange} />);
   mockNative.props.onPageChanged(49, 50);
 
   expect(mockNative.loads).toBe(1);
   expect(mockNative.setPage.mock.calls).toEqual([[50]]);
-  expect([stale.mock.calls, onTurn.mock.calls, onOpen.mock.calls]).toEqual([[], [[49]], [[50]]]);
+  expect([stale.mock.calls, onPageChange.mock.calls, onOpen.mock.calls]).toEqual([
+    [],
+    [[49]],
+    [[50]],
+  ]);
 
   mockNative.props.onError(new Error('Password required or incorrect password.'));
   mockNative.props.onError(new Error('Load pdf failed. path=/a.pdf'));
-  expect(onFault.mock.calls).toEqual([['locked'], ['damaged']]);
+  expect(onError.mock.calls).toEqual([['locked'], ['damaged']]);
 });
 
 describe('a book’s file', () => {
@@ -42,7 +51,7 @@ describe('a book’s file', () => {
   const bytes = Uint8Array.of(1, 2, 3);
   disk.files.set('/tmp/%100 Türkçe.pdf', bytes).set('content://docs/a%2Fb', bytes);
   useSession.setState({ user: { id: 'reader' } });
-  beforeEach(() => eraseKeptFiles('reader'));
+  beforeEach(() => eraseAccountFiles('reader'));
 
   function choose(bookId, uri = 'content://docs/a%2Fb') {
     jest.mocked(pickFile).mockResolvedValue({ uri, name: 'a.pdf', size: 3 });
@@ -53,9 +62,9 @@ describe('a book’s file', () => {
     expect(await choose(kept)).toBe(true);
     expect(await choose(kept, 'file:///tmp/%25100%20T%C3%BCrk%C3%A7e.pdf')).toBe(true);
     expect(await choose(kept, 'file:///tmp/gone.pdf')).toBe(false);
-    expect(await listKeptFiles('reader')).toEqual([`${kept}.pdf`]);
-    expect(await readKeptFile('reader', `${kept}.pdf`)).toEqual(bytes);
-    expect(await keptFileUri('another', `${kept}.pdf`)).toBeNull();
+    expect(await listAccountFiles('reader')).toEqual([`${kept}.pdf`]);
+    expect(await readAccountFile('reader', `${kept}.pdf`)).toEqual(bytes);
+    expect(await accountFileUri('another', `${kept}.pdf`)).toBeNull();
   });
 
   test('goes with a deleted book, and stays for one that is only missing', async () => {
@@ -66,6 +75,6 @@ describe('a book’s file', () => {
     setActiveReplica({ library });
     for (const bookId of [kept, deleted, unknown]) await choose(bookId);
     await removeDeletedBooksPdfs();
-    expect(await listKeptFiles('reader')).toEqual([`${kept}.pdf`, `${unknown}.pdf`]);
+    expect(await listAccountFiles('reader')).toEqual([`${kept}.pdf`, `${unknown}.pdf`]);
   });
 });

@@ -104,7 +104,7 @@ describe('keys and types', () => {
     ['iOS', [...stamped, ...found(read('ios/RaftaShare/SharedItems.swift'), /entry\["(\w+)"\]/g)]],
     ['Android', found(read(`${KOTLIN}/share/ShareInbox.kt`), /entry\.put\("(\w+)"/g)],
   ])('a share on %s is written as the app reads it', (_, written) => {
-    const [share] = found(read('src/device/incomingShare.ts'), /interface Share \{(.*?)\n\}/gs);
+    const [share] = found(read('src/device/shareInbox.ts'), /interface Share \{(.*?)\n\}/gs);
     expect(written).toEqual(expect.arrayContaining(found(share, /^ {2}(\w+):/gm)));
     expect(found(share, /^ {2}(\w+)\??:/gm)).toEqual(expect.arrayContaining(written));
   });

@@ -3,13 +3,24 @@ import { StyleSheet } from 'react-native';
 import { Camera, useCameraDevice } from 'react-native-vision-camera';
 import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
 import { BOOK_FORMATS, digitsOf } from './barcodes';
-import type { BarcodeCameraProps } from './barcodeShapes';
-import { askForCamera } from './cameraAccess';
+import { requestCameraPermission } from './cameraPermission';
+
+export type CameraError = 'denied' | 'noCamera';
+
+export interface BarcodeCameraProps {
+  /** Off while the app is in the background. */
+  active: boolean;
+  torch: boolean;
+  /** Called for every frame, with the codes in view. */
+  onCodes: (codes: string[]) => void;
+  onReady: (hasTorch: boolean) => void;
+  onError: (trouble: CameraError) => void;
+}
 
 /** Some phones cannot focus nearer than 20 cm, and a closer view makes the reader step back. */
 const ZOOM = 1.8;
 /** The list of cameras arrives a moment after the first render. */
-const CAMERA_LIST_MS = 3000;
+const CAMERA_LIST_TIMEOUT_MS = 3000;
 const MAIN_LENS = { physicalDevices: ['wide-angle' as const] };
 
 /** Fills its parent. */
@@ -18,7 +29,7 @@ export function BarcodeCamera({
   torch,
   onCodes,
   onReady,
-  onTrouble,
+  onError,
 }: BarcodeCameraProps): ReactElement | null {
   const [allowed, setAllowed] = useState(false);
   const [started, setStarted] = useState(false);
@@ -26,20 +37,22 @@ export function BarcodeCamera({
   const scanner = useBarcodeScannerOutput({
     barcodeFormats: BOOK_FORMATS,
     onBarcodeScanned: (barcodes) => onCodes(digitsOf(barcodes)),
-    // The next frame is another try.
+    // A frame that fails to scan needs no report: the next one is tried.
     onError: () => undefined,
   });
 
   useEffect(() => {
-    void askForCamera().then((granted) => (granted ? setAllowed(true) : onTrouble('denied')));
-  }, [onTrouble]);
+    void requestCameraPermission().then((granted) =>
+      granted ? setAllowed(true) : onError('denied'),
+    );
+  }, [onError]);
 
   useEffect(() => {
     if (!allowed) return;
     if (device) return onReady(device.hasTorch);
-    const timer = setTimeout(() => onTrouble('noCamera'), CAMERA_LIST_MS);
+    const timer = setTimeout(() => onError('noCamera'), CAMERA_LIST_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [allowed, device, onReady, onTrouble]);
+  }, [allowed, device, onReady, onError]);
 
   if (!allowed || !device) return null;
   // Android rejects a zoom or a light before the session starts, and reports that as an error too.
@@ -53,7 +66,7 @@ export function BarcodeCamera({
       torchMode={running && device.hasTorch ? (torch ? 'on' : 'off') : undefined}
       onStarted={() => setStarted(true)}
       onStopped={() => setStarted(false)}
-      onError={() => started || onTrouble('noCamera')}
+      onError={() => started || onError('noCamera')}
       style={StyleSheet.absoluteFill}
     />
   );

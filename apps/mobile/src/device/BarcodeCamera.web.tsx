@@ -1,9 +1,9 @@
 import { delay } from 'es-toolkit';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { barcodesIn } from './barcodes.web';
-import type { BarcodeCameraProps } from './barcodeShapes';
+import type { BarcodeCameraProps } from './BarcodeCamera';
 
-const BETWEEN_FRAMES_MS = 120;
+const FRAME_INTERVAL_MS = 120;
 const FILL = {
   position: 'absolute',
   inset: 0,
@@ -25,13 +25,15 @@ async function scan(
     video.srcObject = stream;
     await video.play();
     const { videoWidth: width, videoHeight: height } = video;
-    const pen = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
-    while (pen && stream.active) {
-      pen.drawImage(video, 0, 0, width, height);
-      const codes = await barcodesIn(pen.getImageData(0, 0, width, height));
+    const context = new OffscreenCanvas(width, height).getContext('2d', {
+      willReadFrequently: true,
+    });
+    while (context && stream.active) {
+      context.drawImage(video, 0, 0, width, height);
+      const codes = await barcodesIn(context.getImageData(0, 0, width, height));
       signal.throwIfAborted();
       report(codes);
-      await delay(BETWEEN_FRAMES_MS, { signal });
+      await delay(FRAME_INTERVAL_MS, { signal });
     }
     throw new Error('The camera has stopped.');
   } finally {
@@ -39,18 +41,18 @@ async function scan(
   }
 }
 
-export function BarcodeCamera({ active, onCodes, onTrouble }: BarcodeCameraProps): ReactElement {
+export function BarcodeCamera({ active, onCodes, onError }: BarcodeCameraProps): ReactElement {
   const video = useRef<HTMLVideoElement>(null);
   const report = useEffectEvent(onCodes);
 
   useEffect(() => {
     if (!active || !video.current) return;
-    const leaving = new AbortController();
-    scan(video.current, leaving.signal, (codes) => report(codes)).catch(({ name }: Error) => {
-      if (!leaving.signal.aborted) onTrouble(name === 'NotAllowedError' ? 'denied' : 'noCamera');
+    const controller = new AbortController();
+    scan(video.current, controller.signal, (codes) => report(codes)).catch(({ name }: Error) => {
+      if (!controller.signal.aborted) onError(name === 'NotAllowedError' ? 'denied' : 'noCamera');
     });
-    return () => leaving.abort();
-  }, [active, onTrouble]);
+    return () => controller.abort();
+  }, [active, onError]);
 
   return <video ref={video} aria-hidden muted playsInline style={FILL} />;
 }

@@ -1,7 +1,32 @@
 import { pageTones } from '@rafta/tokens';
-import { useImperativeHandle, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import Pdf, { type PdfRef } from 'react-native-pdf';
-import type { PdfViewProps } from './pdfShapes';
+
+export type PdfError = 'locked' | 'damaged';
+
+export interface PdfHandle {
+  goTo: (page: number) => void;
+}
+
+/** Pages count from 1. The first three are read once: give the view a new key to change them. */
+export interface PdfViewProps {
+  uri: string;
+  password?: string;
+  firstPage: number;
+  onOpen: (pageCount: number) => void;
+  /** Never called before `onOpen`. */
+  onPageChange: (page: number) => void;
+  onError: (fault: PdfError) => void;
+  onTap: () => void;
+  ref?: Ref<PdfHandle>;
+}
 
 const WHOLE_PAGE = 2;
 
@@ -39,10 +64,10 @@ export function PdfView({
         latest.current.onOpen(pageCount);
         if (firstPage > pageCount) view.current?.setPage(pageCount);
       }}
-      onPageChanged={(page) => isOpen.current && latest.current.onTurn(page)}
+      onPageChanged={(page) => isOpen.current && latest.current.onPageChange(page)}
       onPageSingleTap={() => latest.current.onTap()}
       onError={({ message }) =>
-        latest.current.onFault(message.startsWith('Password required') ? 'locked' : 'damaged')
+        latest.current.onError(message.startsWith('Password required') ? 'locked' : 'damaged')
       }
     />
   ));

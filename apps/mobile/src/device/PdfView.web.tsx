@@ -3,13 +3,13 @@ import type { PDFDocumentProxy } from 'pdfjs-dist';
 import { useEffect, useEffectEvent, useImperativeHandle, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { PageStrip } from './browserPdf/PageStrip';
-import type { PdfViewProps } from './pdfShapes';
+import type { PdfViewProps } from './PdfView';
 
 export function PdfView(props: PdfViewProps): ReactElement {
   const { uri, password, firstPage, ref, ...callbacks } = props;
   const [pdf, setPdf] = useState<PDFDocumentProxy>();
   const [page, setPage] = useState(firstPage);
-  const [{ width, height }, setRoom] = useState({ width: 0, height: 0 });
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   useImperativeHandle(ref, () => ({ goTo: setPage }), []);
 
   const opened = useEffectEvent((loaded: PDFDocumentProxy) => {
@@ -17,7 +17,7 @@ export function PdfView(props: PdfViewProps): ReactElement {
     callbacks.onOpen(loaded.numPages);
   });
   const failed = useEffectEvent(({ name }: Error) =>
-    callbacks.onFault(name === 'PasswordException' ? 'locked' : 'damaged'),
+    callbacks.onError(name === 'PasswordException' ? 'locked' : 'damaged'),
   );
   useEffect(() => {
     let wanted = true;
@@ -37,7 +37,7 @@ export function PdfView(props: PdfViewProps): ReactElement {
   return (
     <View
       style={{ flex: 1, backgroundColor: pageTones.white.page }}
-      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
     >
       {pdf && width > 0 && (
         <PageStrip
@@ -47,9 +47,9 @@ export function PdfView(props: PdfViewProps): ReactElement {
           width={width}
           height={height}
           onTap={callbacks.onTap}
-          onTurn={(next) => {
+          onPageChange={(next) => {
             setPage(next);
-            callbacks.onTurn(next);
+            callbacks.onPageChange(next);
           }}
         />
       )}

@@ -15,9 +15,9 @@ export interface Loop {
 }
 
 let hasPlayer = false;
-let wanted: Loop | null = null;
+let requested: Loop | null = null;
 
-const answerSystemControls = once(() =>
+const registerRemoteControls = once(() =>
   TrackPlayer.registerPlaybackService(() => async () => {
     TrackPlayer.addEventListener(Event.RemotePlay, () => void TrackPlayer.play());
     TrackPlayer.addEventListener(Event.RemotePause, () => void TrackPlayer.pause());
@@ -25,10 +25,10 @@ const answerSystemControls = once(() =>
 );
 
 async function createPlayer(): Promise<void> {
-  answerSystemControls();
+  registerRemoteControls();
   await TrackPlayer.setupPlayer({
     autoHandleInterruptions: true,
-    // A fire can crackle under the reader's own music, and the timer keeps the dynamic island.
+    // Plays alongside the reader's own music, and leaves the dynamic island to the timer.
     iosCategoryOptions: [IOSCategoryOptions.MixWithOthers],
   });
   hasPlayer = true;
@@ -43,20 +43,20 @@ async function createPlayer(): Promise<void> {
 }
 
 async function change(loop: Loop | null): Promise<void> {
-  if (loop !== wanted) return;
+  if (loop !== requested) return;
   if (hasPlayer) await TrackPlayer.reset();
   if (!loop) return;
   if (!hasPlayer) await createPlayer();
   // `add` resolves a bundled asset, although its type admits only an address.
   await TrackPlayer.add({ url: RECORDINGS[loop.mix] as unknown as string, title: loop.title });
   await TrackPlayer.setRepeatMode(RepeatMode.Track);
-  if (loop === wanted) await TrackPlayer.play();
+  if (loop === requested) await TrackPlayer.play();
 }
 
-const changeInTurn = limitAsync(change, 1);
+const queueChange = limitAsync(change, 1);
 
-/** Plays one recording over and over, or with null nothing. The first sound creates the player. */
+/** Loops one recording, or stops with null. The player is created on first use. */
 export function playLoop(loop: Loop | null): Promise<void> {
-  wanted = loop;
-  return changeInTurn(loop);
+  requested = loop;
+  return queueChange(loop);
 }

@@ -5,7 +5,7 @@ import {
   type TargetBarcodeFormat,
 } from 'react-native-vision-camera-barcode-scanner';
 
-/** One array for good: a new one makes the camera configure itself again. */
+/** A constant, because a new array makes the camera reconfigure itself. */
 export const BOOK_FORMATS: TargetBarcodeFormat[] = ['ean-13', 'upc-a'];
 
 export const digitsOf = (barcodes: Barcode[]): string[] =>

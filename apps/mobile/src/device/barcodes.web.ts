@@ -3,7 +3,7 @@ import decoderUrl from 'zxing-wasm/reader/zxing_reader.wasm?url';
 
 const loadDecoder = once(async () => {
   const zxing = await import('zxing-wasm/reader');
-  // Left alone, it fetches its WebAssembly from a third party.
+  // By default it fetches its WebAssembly from a third party.
   zxing.prepareZXingModule({ overrides: { locateFile: () => decoderUrl } });
   return zxing;
 });

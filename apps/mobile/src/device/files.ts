@@ -1,7 +1,22 @@
 import { errorCodes, isErrorWithCode, pick, types } from '@react-native-documents/picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import Share from 'react-native-share';
-import type { OutgoingFile, PickedFile } from './fileShapes';
+
+/** A document that the reader chose. Its `uri` is temporary: copy or read it at once. */
+export interface PickedFile {
+  name: string;
+  /** In bytes, or 0 where its provider does not say. */
+  size: number;
+  uri: string;
+  read: () => Promise<Uint8Array>;
+}
+
+export interface OutgoingFile {
+  name: string;
+  /** Its media type. */
+  type: string;
+  bytes: Uint8Array;
+}
 
 /** Null when the reader backs out. */
 export async function pickFile(kind: 'pdf' | 'any' = 'any'): Promise<PickedFile | null> {

@@ -1,12 +1,18 @@
 import type { Notification } from '@notifee/react-native';
 import { escape } from 'es-toolkit';
 import { Platform } from 'react-native';
-import type { LocalNotice } from './localNotice';
+import type { LocalNotification } from './localNotification';
 
 // Android reads a notification's words as HTML.
 const asText = (text: string): string => (Platform.OS === 'android' ? escape(text) : text);
 
-export function notifeeContent({ id, title, body, link, channel }: LocalNotice): Notification {
+export function notifeeContent({
+  id,
+  title,
+  body,
+  link,
+  channel,
+}: LocalNotification): Notification {
   return {
     id,
     title: asText(title),

@@ -7,13 +7,13 @@ import notifee, {
 import { dailyInstants } from '@rafta/logic/reading';
 import { Linking, Platform } from 'react-native';
 import { deviceTimeZone } from './locale';
-import type { LocalNotice } from './localNotice';
+import type { LocalNotification } from './localNotification';
 import { notifeeContent } from './notifeeContent';
 
 /** notifee throws on an instant that has passed by the time it looks. */
 const LEAD_MS = 2000;
 
-/** Null where the app cannot open them, as in a browser. */
+/** Null where the app cannot open the system's settings, as in a browser. */
 export const openNotificationSettings: (() => Promise<void>) | null = () =>
   Platform.OS === 'android' ? notifee.openNotificationSettings() : Linking.openSettings();
 
@@ -32,7 +32,7 @@ export async function askToNotify(channelId?: string): Promise<boolean> {
   return notificationsAllowed(channelId);
 }
 
-async function schedule(notice: LocalNotice, at: number, repeats: boolean): Promise<void> {
+async function schedule(notice: LocalNotification, at: number, repeats: boolean): Promise<void> {
   await notifee.createChannel({ ...notice.channel, sound: 'default' });
   await notifee.createTriggerNotification(
     { ...notifeeContent(notice), ios: { sound: 'default' } },
@@ -47,7 +47,7 @@ async function schedule(notice: LocalNotice, at: number, repeats: boolean): Prom
 }
 
 /** Shows it once, at an instant in epoch milliseconds. One that has passed shows nothing. */
-export async function scheduleNotification(notice: LocalNotice, at: number): Promise<void> {
+export async function scheduleNotification(notice: LocalNotification, at: number): Promise<void> {
   if (at > Date.now()) await schedule(notice, at, false);
 }
 
@@ -59,7 +59,7 @@ const dailyIds = (id: string): string[] =>
   Array.from({ length: Platform.OS === 'android' ? 14 : 1 }, (_, day) => `${id}-${day}`);
 
 /** Shows it each day at "HH:mm". Call again on each return to the app, to follow travel. */
-export async function scheduleDaily(notice: LocalNotice, time: string): Promise<void> {
+export async function scheduleDaily(notice: LocalNotification, time: string): Promise<void> {
   const ids = dailyIds(notice.id);
   const instants = dailyInstants(time, Date.now(), deviceTimeZone(), ids.length);
   for (const [day, id] of ids.entries()) {

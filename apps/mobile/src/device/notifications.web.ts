@@ -1,6 +1,6 @@
 import { dailyInstants, DAY_MS } from '@rafta/logic/reading';
 import { deviceTimeZone } from './locale';
-import { pathOfLink, type LocalNotice } from './localNotice';
+import { pathOfLink, type LocalNotification } from './localNotification';
 
 const waiting = new Map<string, ReturnType<typeof setTimeout>>();
 const supported = 'Notification' in window && 'serviceWorker' in navigator;
@@ -16,7 +16,7 @@ export const notificationsAllowed = (): Promise<boolean> =>
 export const askToNotify = async (): Promise<boolean> =>
   supported && (await Notification.requestPermission()) === 'granted';
 
-async function show({ id, title, body, link }: LocalNotice): Promise<void> {
+async function show({ id, title, body, link }: LocalNotification): Promise<void> {
   if (!(await notificationsAllowed())) return;
   const worker = await navigator.serviceWorker.ready;
   await worker.showNotification(title, { body, tag: id, data: { path: pathOfLink(link) } });
@@ -30,12 +30,12 @@ function waitUntil(id: string, at: number, then: () => void): void {
   waiting.set(id, setTimeout(next, Math.min(left, DAY_MS)));
 }
 
-export function scheduleNotification(notice: LocalNotice, at: number): Promise<void> {
+export function scheduleNotification(notice: LocalNotification, at: number): Promise<void> {
   if (at > Date.now()) waitUntil(notice.id, at, () => void show(notice));
   return Promise.resolve();
 }
 
-export function scheduleDaily(notice: LocalNotice, time: string): Promise<void> {
+export function scheduleDaily(notice: LocalNotification, time: string): Promise<void> {
   function waitForNext(after: number): void {
     const [at = after] = dailyInstants(time, after, deviceTimeZone(), 1);
     waitUntil(notice.id, at, () => {

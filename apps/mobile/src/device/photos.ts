@@ -1,18 +1,18 @@
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
-import { askForCamera } from './cameraAccess';
-import { PHOTO_QUALITY, PHOTO_SIDE, type PhotoOutcome, type PhotoSource } from './photoShapes';
+import { requestCameraPermission } from './cameraPermission';
+import { PHOTO_QUALITY, MAX_PHOTO_SIDE, type PhotoOutcome, type PhotoSource } from './photoTypes';
 
 const OPTIONS = {
   mediaType: 'photo',
-  maxWidth: PHOTO_SIDE,
-  maxHeight: PHOTO_SIDE,
+  maxWidth: MAX_PHOTO_SIDE,
+  maxHeight: MAX_PHOTO_SIDE,
   quality: PHOTO_QUALITY,
   assetRepresentationMode: 'compatible',
 } as const;
 
 export async function pickPhoto(source: PhotoSource): Promise<PhotoOutcome> {
   // The picker neither asks for the camera nor says that it was refused.
-  if (source === 'camera' && !(await askForCamera())) return 'denied';
+  if (source === 'camera' && !(await requestCameraPermission())) return 'denied';
   const launch = source === 'camera' ? launchCamera : launchImageLibrary;
   const { didCancel, errorCode, assets } = await launch(OPTIONS);
   if (didCancel) return 'cancelled';

@@ -1,24 +1,24 @@
-import { chooseFile } from './fileChooser.web';
+import { chooseFile } from './files.web';
 import {
   PHOTO_QUALITY,
-  PHOTO_SIDE,
+  MAX_PHOTO_SIDE,
   type Photo,
   type PhotoOutcome,
   type PhotoSource,
-} from './photoShapes';
+} from './photoTypes';
 
 async function shrink(file: File): Promise<Photo> {
   const picture = await createImageBitmap(file);
-  const scale = Math.min(1, PHOTO_SIDE / Math.max(picture.width, picture.height));
+  const scale = Math.min(1, MAX_PHOTO_SIDE / Math.max(picture.width, picture.height));
   const [width, height] = [Math.ceil(picture.width * scale), Math.ceil(picture.height * scale)];
   const canvas = new OffscreenCanvas(width, height);
-  const pen = canvas.getContext('2d') as OffscreenCanvasRenderingContext2D;
+  const context = canvas.getContext('2d') as OffscreenCanvasRenderingContext2D;
   // JPEG would turn whatever is transparent black, and black print with it.
-  const paper = pen.createImageData(width, height);
-  paper.data.fill(255);
-  pen.putImageData(paper, 0, 0);
-  pen.imageSmoothingQuality = 'high';
-  pen.drawImage(picture, 0, 0, width, height);
+  const white = context.createImageData(width, height);
+  white.data.fill(255);
+  context.putImageData(white, 0, 0);
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(picture, 0, 0, width, height);
   picture.close();
   const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: PHOTO_QUALITY });
   return { uri: URL.createObjectURL(jpeg), width, height };

@@ -1,14 +1,26 @@
 import { appleAuth, AppleButton } from '@invertase/react-native-apple-authentication';
-import { radius, size } from '@rafta/tokens';
-import type { ProviderSetup } from '@rafta/types/endpoints/platformSignIn';
+import { radius, size, type SchemeName } from '@rafta/tokens';
+import type { Nonce, PlatformProof, ProviderSetup } from '@rafta/types/endpoints/platformSignIn';
 import {
   GoogleSignin,
   GoogleSigninButton,
   isErrorWithCode,
 } from '@react-native-google-signin/google-signin';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { Platform } from 'react-native';
-import type { BrandButtonProps, PlatformSignIn } from './platformIdentity';
+
+interface BrandButtonProps {
+  scheme: SchemeName;
+  onPress: () => void;
+}
+
+/** How this device signs in with Apple or with Google. */
+export interface PlatformSignIn {
+  /** Null if the reader backs out. */
+  prove(getNonce: () => Promise<Nonce>): Promise<PlatformProof | null>;
+  /** The provider's own button, where the device has one. */
+  BrandButton?: ComponentType<BrandButtonProps>;
+}
 
 const FULL_WIDTH = { width: '100%', height: size.control } as const;
 

@@ -1,19 +1,19 @@
 import { PLATFORM_RETURN, type ProviderSetup } from '@rafta/types/endpoints/platformSignIn';
-import type { PlatformSignIn } from './platformIdentity';
+import type { PlatformSignIn } from './platformSignIn';
 
-const CLOSED_CHECK_MS = 500;
+const CLOSED_POLL_MS = 500;
 
-const ASKED_FOR = {
+const AUTHORIZE_PARAMS = {
   apple: { response_type: 'code id_token', scope: 'email' },
   google: { response_type: 'id_token', scope: 'openid email', prompt: 'select_account' },
 };
 
 /** The form that the provider posted back, or null once the reader has closed its window. */
-function replyIn(popup: Window, state: string): Promise<URLSearchParams | null> {
+function waitForReply(popup: Window, state: string): Promise<URLSearchParams | null> {
   const channel = new BroadcastChannel(PLATFORM_RETURN);
   let watch: ReturnType<typeof setInterval>;
   return new Promise<URLSearchParams | null>((resolve) => {
-    watch = setInterval(() => popup.closed && resolve(null), CLOSED_CHECK_MS);
+    watch = setInterval(() => popup.closed && resolve(null), CLOSED_POLL_MS);
     channel.onmessage = ({ data }: MessageEvent<string>) => {
       const reply = new URLSearchParams(data);
       if (reply.get('state') === state) resolve(reply);
@@ -38,7 +38,7 @@ export function platformSignIn(setup: ProviderSetup): PlatformSignIn | null {
       try {
         const { nonce, hash } = await getNonce();
         const query = new URLSearchParams({
-          ...ASKED_FOR[provider],
+          ...AUTHORIZE_PARAMS[provider],
           client_id: clientId,
           redirect_uri: redirectUri,
           response_mode: 'form_post',
@@ -46,7 +46,7 @@ export function platformSignIn(setup: ProviderSetup): PlatformSignIn | null {
           state: hash,
         });
         popup.location.href = `${authorizeUrl}?${query}`;
-        const reply = await replyIn(popup, hash);
+        const reply = await waitForReply(popup, hash);
         const idToken = reply?.get('id_token');
         const authorizationCode = reply?.get('code') ?? undefined;
         return idToken ? { provider, idToken, nonce, authorizationCode, redirectUri } : null;

@@ -10,6 +10,6 @@ export interface PushMessage {
 export interface PushService {
   /** This device's token, or null where the reader allows no notifications. */
   register(): Promise<string | null>;
-  /** Returns the way to stop. */
+  /** Returns an unsubscribe function. */
   onMessage(listener: (message: PushMessage) => void): () => void;
 }

@@ -1,7 +1,7 @@
 import type { BillingService } from './billing';
 import type { PushService } from './push';
 
-/** What the entry file supplies, because the app's own source holds only its interface. */
+/** Implementations that the entry file supplies. The app itself holds only their interfaces. */
 export interface Services {
   billing?: BillingService;
   push?: PushService;

@@ -1,6 +1,6 @@
 import { newId } from '@rafta/logic/ids';
 import { createStore, del, set, values } from 'idb-keyval';
-import type { Share } from './incomingShare';
+import type { Share } from './shareInbox';
 
 const inbox = createStore('share-inbox', 'shares');
 

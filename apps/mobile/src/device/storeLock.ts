@@ -1,3 +1,5 @@
-/** Claims a store for this copy of the app, and returns the way to let go. A phone runs only one. */
+/**
+ * Locks a store for this instance of the app, and resolves to the release. A phone runs only one.
+ */
 export const lockStore: (name: string) => Promise<() => void> = () =>
   Promise.resolve(() => undefined);

@@ -2,8 +2,10 @@ import type { FoundLine } from '@rafta/logic/writing';
 import TextRecognition, { type TextLine } from '@react-native-ml-kit/text-recognition';
 import { File } from 'expo-file-system';
 
-/** Corners follow a slanting line and a frame does not. With neither, the given order stands. */
-function placed({ text, cornerPoints, frame }: TextLine, index: number): FoundLine {
+/**
+ * Prefers corner points, which follow a slanted line, to the frame. With neither, keeps the order.
+ */
+function toFoundLine({ text, cornerPoints, frame }: TextLine, index: number): FoundLine {
   if (cornerPoints) {
     const [top, , end, start] = cornerPoints;
     return { text, start, end, height: Math.hypot(start.x - top.x, start.y - top.y) };
@@ -18,5 +20,5 @@ export async function recogniseLines(uri: string): Promise<FoundLine[]> {
   // ML Kit would download any other address, and on iOS does not check that a file is there.
   if (!uri.startsWith('file://') || !new File(uri).exists) throw new Error('No such picture.');
   const { blocks } = await TextRecognition.recognize(uri);
-  return blocks.flatMap(({ lines }) => lines).map(placed);
+  return blocks.flatMap(({ lines }) => lines).map(toFoundLine);
 }

@@ -2,18 +2,18 @@ import type { FoundLine } from '@rafta/logic/writing';
 import type { Worker } from 'tesseract.js';
 
 /** Filled by browser/build/engines.mts. Without these paths the library would go to a CDN. */
-const HOME = '/engines/tesseract';
+const ENGINE_URL = '/engines/tesseract';
 
-/** Tells ink from paper patch by patch, so that the shadow by the spine swallows no words. */
+/** Adaptive thresholding, so that words in the shadow by the spine are not lost. */
 const SAUVOLA = '2';
 
 async function startWorker(): Promise<Worker> {
   const { createWorker, OEM } = await import('tesseract.js');
   return new Promise((resolve, reject) => {
     createWorker('tur+eng', OEM.LSTM_ONLY, {
-      workerPath: `${HOME}/worker.min.js`,
-      corePath: `${HOME}/tesseract-core-simd-lstm.wasm.js`,
-      langPath: HOME,
+      workerPath: `${ENGINE_URL}/worker.min.js`,
+      corePath: `${ENGINE_URL}/tesseract-core-simd-lstm.wasm.js`,
+      langPath: ENGINE_URL,
       workerBlobURL: false,
       cacheMethod: 'none',
       // Language data that fails to load is reported only here.

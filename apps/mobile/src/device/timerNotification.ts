@@ -1,6 +1,12 @@
-import notifee, { AndroidImportance, AndroidVisibility } from '@notifee/react-native';
+import notifee, {
+  AndroidImportance,
+  AndroidVisibility,
+  EventType,
+  type Event,
+  type EventDetail,
+} from '@notifee/react-native';
 import { Platform } from 'react-native';
-import type { TimerNotice } from './localNotice';
+import type { TimerNotification } from './localNotification';
 import { notifeeContent } from './notifeeContent';
 
 // iOS has no ongoing notification; there the Live Activity shows the timer.
@@ -12,7 +18,7 @@ export async function askToShowTimer(): Promise<void> {
 }
 
 /** The system ticks the clock, so no service has to keep the app alive. Null takes it down. */
-export async function showTimerNotice(notice: TimerNotice | null): Promise<void> {
+export async function showTimerNotification(notice: TimerNotification | null): Promise<void> {
   if (Platform.OS !== 'android') return;
   if (!notice) return notifee.cancelNotification(ID);
 
@@ -26,10 +32,10 @@ export async function showTimerNotice(notice: TimerNotice | null): Promise<void>
     badge: false,
     visibility,
   });
-  const { android, data, ...words } = notifeeContent({ ...notice, id: ID });
+  const { android, data, ...content } = notifeeContent({ ...notice, id: ID });
   const links = buttons.flatMap(({ id, link }) => (link ? [[id, link] as const] : []));
   await notifee.displayNotification({
-    ...words,
+    ...content,
     data: { ...data, ...Object.fromEntries(links) },
     android: {
       ...android,
@@ -44,4 +50,30 @@ export async function showTimerNotice(notice: TimerNotice | null): Promise<void>
       })),
     },
   });
+}
+
+interface NotificationPress {
+  /** A button's id, or `default` for the notification itself. */
+  id: string;
+  link?: string;
+}
+
+function pressOf({ notification, pressAction }: EventDetail): NotificationPress {
+  const id = pressAction?.id ?? 'default';
+  const link = notification?.data?.[id];
+  return { id, link: typeof link === 'string' ? link : undefined };
+}
+
+/** Fires in the foreground, in the background and on a cold start. notifee allows one listener. */
+export function onNotificationPress(listener: (press: NotificationPress) => Promise<void>): void {
+  async function handleEvent({ type, detail }: Event): Promise<void> {
+    if (type === EventType.PRESS || type === EventType.ACTION_PRESS)
+      await listener(pressOf(detail));
+  }
+  notifee.onBackgroundEvent(handleEvent);
+  notifee.onForegroundEvent((event) => void handleEvent(event));
+  if (Platform.OS !== 'android') return;
+  void notifee
+    .getInitialNotification()
+    .then((opener) => (opener ? listener(pressOf(opener)) : undefined));
 }

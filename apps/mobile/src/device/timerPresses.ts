@@ -1,7 +1,7 @@
 import type { TimerPress } from '@rafta/logic/widgets';
 import RaftaSystem from './specs/NativeRaftaSystem';
 
-// Neither fails: the timer must work without its lock screen, and a press left behind is harmless.
+// Neither rejects: the timer must work without the lock screen, and a leftover press is harmless.
 
 /** Presses of the Live Activity's pause button that the timer has not stored yet. */
 export const readTimerPresses = (): Promise<TimerPress[]> =>

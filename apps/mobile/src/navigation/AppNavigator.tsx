@@ -8,8 +8,8 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Suspense, useMemo, type ReactElement } from 'react';
 import { enableScreens } from 'react-native-screens';
-import { Arrival } from '@/components/layout/Arrival';
-import { useFreshHistory } from '@/device/freshHistory';
+import { FirstFrameProvider } from '@/components/layout/Deferred';
+import { useHistoryReset } from '@/device/browserTab';
 import { LoadingScreen } from '@/screens/shell/LoadingScreen';
 import { useSession } from '@/state/session';
 import { useTheme } from '@/theme';
@@ -45,7 +45,7 @@ interface Props {
 export function AppNavigator({ ignoreLaunchLink }: Props): ReactElement | null {
   const { first, screens, linking } = useSession(stageOf);
   const theme = useNavigationTheme();
-  if (!useFreshHistory(first)) return null;
+  if (!useHistoryReset(first)) return null;
   return (
     <NavigationContainer
       key={first}
@@ -63,7 +63,7 @@ export function AppNavigator({ ignoreLaunchLink }: Props): ReactElement | null {
             {first !== 'Tabs' || screens[route.name]?.modal ? (
               children
             ) : (
-              <Arrival>{children}</Arrival>
+              <FirstFrameProvider>{children}</FirstFrameProvider>
             )}
           </Suspense>
         )}

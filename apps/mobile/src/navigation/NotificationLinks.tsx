@@ -1,6 +1,6 @@
 import { useLinkTo } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { pathOfLink } from '@/device/localNotice';
+import { pathOfLink } from '@/device/localNotification';
 import { useOpenedLink } from '@/state/openedLink';
 
 /** Opens the screen that a tapped notification leads to. */

@@ -1,8 +1,7 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Mark } from '@/components/text/Mark';
-import { Wordmark } from '@/components/text/Wordmark';
+import { Mark, Wordmark } from '@/components/text/Logo';
 import { makeStyles, useLayout } from '@/theme';
 import { TabButton } from './TabButton';
 import { TABS, type TabName } from './tabs';

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { Arrival } from '@/components/layout/Arrival';
+import { FirstFrameProvider } from '@/components/layout/Deferred';
 import { TabBar } from './TabBar';
 import { TABS, type TabRoutes } from './tabs';
 
@@ -10,7 +10,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <Arrival>{children}</Arrival>}
+      screenLayout={({ children }) => <FirstFrameProvider>{children}</FirstFrameProvider>}
       tabBar={(props) => <TabBar {...props} />}
     >
       {TABS.map(({ name, component }) => (

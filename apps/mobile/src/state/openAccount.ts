@@ -1,5 +1,5 @@
 import { createAsyncStorage, type AsyncStorage } from '@react-native-async-storage/async-storage';
-import { eraseKeptFiles } from '@/device/keptFiles';
+import { eraseAccountFiles } from '@/device/accountFiles';
 import { lockStore } from '@/device/storeLock';
 import { activeReplica, announce, setActiveReplica } from './activeReplica';
 import { watchEntitlement } from './plan';
@@ -50,6 +50,6 @@ export async function closeAccount(): Promise<void> {
 
 export async function eraseAccount(userId: string): Promise<void> {
   await closeAccount();
-  await eraseKeptFiles(userId);
+  await eraseAccountFiles(userId);
   await accountStorage(userId).clear();
 }

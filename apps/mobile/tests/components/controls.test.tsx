@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen, userEvent } from '@testing-library/reac
 import { useState } from 'react';
 import { Field } from '@/components/forms/Field';
 import { Meta } from '@/components/text/Meta';
-import { ProgressBar } from '@/components/display/ProgressBar';
+import { ProgressBar } from '@/components/display/Progress';
 import { Stars } from '@/components/controls/Stars';
 import { Stepper } from '@/components/controls/Stepper';
 import { i18n } from '@/i18n';

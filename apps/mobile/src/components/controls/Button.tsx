@@ -17,7 +17,7 @@ export interface Action {
 interface Props extends Action {
   variant?: ControlVariant;
   compact?: boolean;
-  /** It has only half a row, where the largest text would break inside a word. */
+  /** For a button in half a row. Caps text scaling, so that no word breaks. */
   half?: boolean;
   /** Shows a spinner and ignores presses. */
   loading?: boolean;

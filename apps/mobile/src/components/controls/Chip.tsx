@@ -49,7 +49,7 @@ export function Chip({
         <Text variant="smallStrong" tone={shown} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
-        {/* Or "Bookcase 1" with 2 would read as twelve. */}
+        {/* Without the dot, "Bookcase 1" and a count of 2 would read as twelve. */}
         {count !== undefined && /\d$/.test(label) && (
           <Text variant="meta" tone={shown}>
             ·

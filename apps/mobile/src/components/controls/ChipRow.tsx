@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { makeStyles, useLayout } from '@/theme';
+import { Text } from '../text/Text';
 
 interface Props {
   label?: string;
@@ -32,6 +33,26 @@ export function ChipRow({ label, wrap, bleed, children }: Props): ReactElement {
     >
       {children}
     </ScrollView>
+  );
+}
+
+/** Chips under a field's label. */
+export function ChipGroup({
+  label,
+  children,
+}: {
+  label: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <View>
+      <Text variant="smallStrong" tone="muted">
+        {label}
+      </Text>
+      <ChipRow wrap label={label}>
+        {children}
+      </ChipRow>
+    </View>
   );
 }
 

@@ -3,10 +3,18 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { makeStyles, useTheme } from '@/theme';
-import type { ChoiceProps } from './choice';
 import { Icon } from '../text/Icon';
-import { Tappable } from './Tappable';
 import { Text } from '../text/Text';
+import { Tappable } from './Tappable';
+
+/** The props of a control that picks one of a few options. */
+export interface ChoiceProps<Value extends string, Extra> {
+  options: readonly ({ value: Value; label: string } & Extra)[];
+  value: Value;
+  onChange: (value: Value) => void;
+  /** Names the group for screen readers. */
+  label?: string;
+}
 
 export function Segmented<Value extends string>({
   options,

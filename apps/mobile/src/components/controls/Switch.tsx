@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
-import { makeStyles } from '@/theme';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { makeStyles, useTheme } from '@/theme';
 import { RowText } from '../text/RowText';
-import { SwitchTrack } from './SwitchTrack';
 import { Tappable } from './Tappable';
 
 interface Props {
@@ -41,6 +41,44 @@ export function Switch({
     </Tappable>
   );
 }
+
+/** Only the drawing: the row around it is the control. */
+function SwitchTrack({ checked }: { checked: boolean }): ReactElement {
+  const { motion, size } = useTheme();
+  const styles = useSwitchTrackStyles();
+  const offset = checked ? size.switchWidth - size.switchHeight : 0;
+  const duration = motion.quick;
+  const slide = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(offset, { duration }) }],
+  }));
+  return (
+    <View style={[styles.track, checked && styles.trackOn]}>
+      <Animated.View style={[styles.knob, checked && styles.knobOn, slide]} />
+    </View>
+  );
+}
+
+const useSwitchTrackStyles = makeStyles(({ accent, colors, radius, size, space }) => {
+  const knob = size.switchHeight - 2 * (space.xs + size.border);
+  return {
+    track: {
+      width: size.switchWidth,
+      padding: space.xs,
+      borderRadius: radius.round,
+      borderWidth: size.border,
+      borderColor: colors.border,
+      backgroundColor: colors.muted,
+    },
+    trackOn: { borderColor: accent.solid, backgroundColor: accent.solid },
+    knob: {
+      width: knob,
+      height: knob,
+      borderRadius: radius.round,
+      backgroundColor: colors.outline,
+    },
+    knobOn: { backgroundColor: accent.onSolid },
+  };
+});
 
 const useStyles = makeStyles(({ space }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },

@@ -7,7 +7,7 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
-import { promptPress } from '@/device/promptPress';
+import { instantPressProps } from '@/device/platformViews';
 import { makeStyles } from '@/theme';
 
 interface Props extends Omit<PressableProps, 'style'> {
@@ -47,7 +47,7 @@ export function Tappable({
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
-      {...promptPress}
+      {...instantPressProps}
       {...keys}
       {...rest}
     />

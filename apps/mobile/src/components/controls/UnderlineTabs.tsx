@@ -2,7 +2,7 @@ import { TIGHT_TEXT_SCALE } from '@rafta/tokens';
 import { Fragment, useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { makeStyles } from '@/theme';
-import type { ChoiceProps } from './choice';
+import type { ChoiceProps } from './Segmented';
 import { Count } from '../text/Count';
 import { Tappable } from './Tappable';
 import { Text } from '../text/Text';

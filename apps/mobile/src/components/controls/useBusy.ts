@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-/** Runs a task once at a time, so that a double tap can't save twice. */
+/** Ignores calls while the task is running, so that a double tap cannot save twice. */
 export function useBusy(task: () => unknown): [busy: boolean, run: () => Promise<void>] {
   const [busy, setBusy] = useState(false);
   const running = useRef(false);

@@ -2,7 +2,7 @@ import { lazy, Suspense, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import type { BarChartPropsType } from 'react-native-gifted-charts';
-import { inert } from '@/device/inert';
+import { inert } from '@/device/platformViews';
 
 const Chart = lazy(async () => ({
   default: (await import('react-native-gifted-charts')).BarChart,

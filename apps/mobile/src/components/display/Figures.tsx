@@ -6,7 +6,7 @@ import { Meta } from '../text/Meta';
 import { Text } from '../text/Text';
 
 /** The most characters that fit a third of a small phone in the larger type. */
-const SHORT_VALUE = 7;
+const MAX_LARGE_VALUE_LENGTH = 7;
 
 interface Props {
   items: readonly { label: string; value: string | number }[];
@@ -17,7 +17,8 @@ interface Props {
 /** Up to four figures across, between hairlines. */
 export function Figures({ items, bare }: Props): ReactElement {
   const styles = useStyles();
-  const crowded = items.length > 3 || items.some(({ value }) => String(value).length > SHORT_VALUE);
+  const crowded =
+    items.length > 3 || items.some(({ value }) => String(value).length > MAX_LARGE_VALUE_LENGTH);
   return (
     <View style={[styles.row, !bare && styles.ruled]}>
       {items.map(({ label, value }, index) => (

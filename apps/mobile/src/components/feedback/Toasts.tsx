@@ -1,11 +1,16 @@
 import { useEffect, useId, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { create } from 'zustand';
-import { useToast } from '@/state/toasts';
-import { makeStyles } from '@/theme';
-import { ToastPill } from './ToastPill';
+import { dismissToast, useToast, type Toast } from '@/state/toasts';
+import { makeStyles, useTheme } from '@/theme';
+import { Tappable } from '../controls/Tappable';
+import { Icon } from '../text/Icon';
+import { Text } from '../text/Text';
+import { TONE_ICONS } from './toneIcons';
+import { useAnnouncement } from './useAnnouncement';
 
 const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
 
@@ -37,7 +42,61 @@ export function Toasts(): ReactElement | null {
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+function ToastPill({ toast }: { toast: Toast }): ReactElement {
+  const { id, message, tone = 'neutral', action } = toast;
+  const { motion, size, space, tones } = useTheme();
+  const styles = useStyles();
+  useAnnouncement(message);
+
+  const duration = Math.max(
+    action ? motion.toastWithAction : motion.toast,
+    message.length * motion.toastPerLetter,
+  );
+  useEffect(() => {
+    const timer = setTimeout(() => dismissToast(id), duration);
+    return () => clearTimeout(timer);
+  }, [id, duration]);
+
+  const entry = useSharedValue(0);
+  const drop = space.md;
+  useEffect(() => entry.set(withTiming(1, { duration: motion.quick })), [entry, motion]);
+  const entryStyle = useAnimatedStyle(() => ({
+    opacity: entry.get(),
+    transform: [{ translateY: (entry.get() - 1) * drop }],
+  }));
+
+  return (
+    <View style={action ? styles.withAction : styles.passive}>
+      <Animated.View style={[styles.pill, entryStyle]}>
+        <View>
+          <Icon icon={TONE_ICONS[tone]} size={size.iconMedium} color={tones[tone].text} />
+        </View>
+        <Text
+          role={tone === 'danger' ? 'alert' : 'status'}
+          variant="smallStrong"
+          style={styles.message}
+        >
+          {message}
+        </Text>
+        {action && (
+          <Tappable
+            onPress={() => {
+              dismissToast(id);
+              action.onPress();
+            }}
+            style={styles.action}
+          >
+            <Text variant="smallStrong" tone="accent">
+              {action.label}
+            </Text>
+          </Tappable>
+        )}
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   region: {
     position: 'absolute',
     left: space.lg,
@@ -45,4 +104,23 @@ const useStyles = makeStyles(({ space }) => ({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  withAction: { maxWidth: '100%' },
+  // It covers the top bar, whose buttons should go on working.
+  passive: { maxWidth: '100%', pointerEvents: 'none' },
+  pill: {
+    maxWidth: size.form,
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    marginTop: space.sm,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.sheet,
+    borderWidth: size.border,
+    borderColor: colors.border,
+    backgroundColor: colors.muted,
+    boxShadow: `0 ${space.sm}px ${space.xxl}px ${colors.shadow}`,
+  },
+  message: { flexShrink: 1, paddingVertical: space.md },
+  action: { alignItems: 'center', justifyContent: 'center', marginLeft: space.xs },
 }));

@@ -7,7 +7,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** Sets each Column of sections beside the last where there is room, and else under it. */
+/** Lays its Columns side by side where they fit, and stacks them otherwise. */
 export function Columns({ children }: Props): ReactElement {
   return <View style={useLayout().fitsTwoColumns ? styles.row : styles.stack}>{children}</View>;
 }

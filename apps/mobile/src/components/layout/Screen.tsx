@@ -10,7 +10,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useLayout } from '@/theme';
-import { HasArrived } from './Arrival';
+import { AfterFirstFrameContext } from './Deferred';
 import { useColumn, type ColumnWidth } from './useColumn';
 
 const FRAME_MS = 16;
@@ -56,9 +56,9 @@ export function Screen({
     paddingLeft: inTabs && sizeClass !== 'compact' ? 0 : insets.left,
     paddingRight: insets.right,
   };
-  const isWhole = useContext(HasArrived) || !header;
+  const showsContent = useContext(AfterFirstFrameContext) || !header;
   const column = useColumn(width);
-  const hugs = sizeClass !== 'compact' && scroll && Boolean(footer);
+  const fitsContent = sizeClass !== 'compact' && scroll && Boolean(footer);
   const gutters = { paddingHorizontal: gutter };
   const content = [column, scroll && [styles.padded, gutters], contentStyle];
 
@@ -76,15 +76,15 @@ export function Screen({
         style={styles.fill}
       >
         {header}
-        {isWhole && (
-          <View style={[styles.fill, hugs && width === 'form' && styles.centred]}>
+        {showsContent && (
+          <View style={[styles.fill, fitsContent && width === 'form' && styles.centred]}>
             {scroll ? (
               <ScrollView
                 onScroll={onScroll}
                 scrollEventThrottle={onScroll && FRAME_MS}
                 tabIndex={0}
                 keyboardShouldPersistTaps="handled"
-                style={hugs && styles.hugging}
+                style={fitsContent && styles.fitContent}
                 contentContainerStyle={[styles.grow, content]}
               >
                 {children}
@@ -104,7 +104,7 @@ const useStyles = makeStyles(({ colors, space }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
-  hugging: { flexGrow: 0 },
+  fitContent: { flexGrow: 0 },
   centred: { justifyContent: 'center' },
   padded: { gap: space.section, paddingTop: space.sm, paddingBottom: space.xxl },
   footer: { gap: space.sm, paddingTop: space.md, paddingBottom: space.lg },

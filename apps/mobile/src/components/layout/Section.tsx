@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles } from '@/theme';
 import type { Action } from '../controls/Button';
-import { Caption } from '../text/Caption';
+import { Caption } from '../text/Meta';
 import { Tappable } from '../controls/Tappable';
 import { Text } from '../text/Text';
 

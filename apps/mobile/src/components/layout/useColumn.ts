@@ -4,7 +4,7 @@ import { useLayout } from '@/theme';
 
 export type ColumnWidth = keyof typeof styles;
 
-/** The style of a centred column. Beside a rail, all the room that is left is still readable. */
+/** The style of a centred column. `readable` limits the width only in a wide window. */
 export function useColumn(width: ColumnWidth): ViewStyle {
   const isWide = useLayout().sizeClass === 'wide';
   return styles[width === 'readable' && !isWide ? 'full' : width];

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { Activity, useEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { coveredScreensKeepLayout } from '@/device/coveredScreens';
+import { coveredScreensKeepLayout } from '@/device/platformViews';
 import { useLayout, useTheme } from '@/theme';
 
 /** FlashList's own choice on a phone. In a browser it would draw twice as far. */

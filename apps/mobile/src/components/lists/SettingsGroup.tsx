@@ -1,7 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '@/theme';
-import { Caption } from '../text/Caption';
+import { Caption } from '../text/Meta';
 import { Text } from '../text/Text';
 
 interface Props {

@@ -1,7 +1,7 @@
 import { useId, useState, type ReactElement } from 'react';
 import { SheetFrame, type SheetFrameProps } from './SheetFrame';
-import { endTurn, ParentSheet, useSheetTurn } from './sheetTurns';
-import { useScreenInFront } from '../layout/useScreenInFront';
+import { releaseSlot, ParentSheetContext, useSheetSlot } from './sheetQueue';
+import { useScreenFocused } from '../layout/useScreenFocused';
 
 export interface SheetProps extends SheetFrameProps {
   visible: boolean;
@@ -16,21 +16,21 @@ export interface SheetProps extends SheetFrameProps {
 export function Sheet(props: SheetProps): ReactElement | null {
   const { visible, onHidden } = props;
   const id = useId();
-  const inFront = useScreenInFront();
-  const { turn, staying } = useSheetTurn(id, visible && inFront);
-  // Callers forget their subject as they close, so the sheet slides away with what it last showed.
+  const isFocused = useScreenFocused();
+  const { slot, isOpen } = useSheetSlot(id, visible && isFocused);
+  // Callers clear their state on closing, so the sheet slides away with its last props.
   const [shown, setShown] = useState(props);
   if (visible && shown !== props) setShown(props);
 
-  if (turn === undefined) return null;
+  if (slot === undefined) return null;
   return (
-    <ParentSheet value={id}>
+    <ParentSheetContext value={id}>
       <SheetFrame
-        key={turn}
+        key={slot}
         {...shown}
-        staying={staying}
-        onGone={() => endTurn(id, visible ? undefined : onHidden)}
+        isOpen={isOpen}
+        onClosed={() => releaseSlot(id, visible ? undefined : onHidden)}
       />
-    </ParentSheet>
+    </ParentSheetContext>
   );
 }

@@ -4,13 +4,13 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ScrollView } from 'react-native-actions-sheet';
-import { introduceDialog } from '@/device/dialog';
+import { announceDialog } from '@/device/platformViews';
 import { makeStyles, useLayout } from '@/theme';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../text/Text';
 
-/** The most of the window's height that a sheet takes, so that some scrim is left to tap. */
-const TALLEST = 0.86;
+/** Leaves some of the scrim to tap. */
+const MAX_HEIGHT_RATIO = 0.86;
 
 export interface SheetBodyProps {
   /** The reader asked to close it: by its button, the scrim, a swipe, or going back. */
@@ -27,25 +27,25 @@ export function SheetBody({
   title,
   message,
   footer,
-  leaving,
+  closing,
   children,
-}: SheetBodyProps & { leaving: boolean }): ReactElement {
+}: SheetBodyProps & { closing: boolean }): ReactElement {
   const { t } = useTranslation('common');
   const styles = useStyles();
   const { gutter, height } = useLayout();
   const body = useRef<View>(null);
   const name = title ?? t('options');
   useEffect(() => {
-    if (body.current) introduceDialog(body.current, name);
+    if (body.current) announceDialog(body.current, name);
   }, [name]);
 
   const gutters = { paddingHorizontal: gutter };
   return (
     <View
       ref={body}
-      aria-hidden={leaving}
+      aria-hidden={closing}
       onAccessibilityEscape={onClose}
-      style={[styles.shrink, leaving && styles.leaving, { maxHeight: height * TALLEST }]}
+      style={[styles.shrink, closing && styles.closing, { maxHeight: height * MAX_HEIGHT_RATIO }]}
     >
       {title ? (
         <View style={[styles.top, gutters]}>
@@ -78,7 +78,7 @@ export function SheetBody({
 const useStyles = makeStyles(({ size, space, type }) => ({
   shrink: { flexShrink: 1 },
   // A second tap must not run an action again.
-  leaving: { pointerEvents: 'none' },
+  closing: { pointerEvents: 'none' },
   top: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md, paddingBottom: space.xs },
   title: { flex: 1, paddingTop: (size.touch - type.title.lineHeight) / 2 },
   close: { marginRight: (size.circle - size.touch) / 2 },

@@ -1,13 +1,34 @@
+import { size } from '@rafta/tokens';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, View, type LayoutChangeEvent } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { makeStyles, useTheme } from '@/theme';
 import { Button } from '../controls/Button';
-import { SheetBody, type SheetBodyProps } from './SheetBody';
-import { Text } from '../text/Text';
 import { Toasts } from '../feedback/Toasts';
-import { useSheetRefit } from './useSheetRefit';
+import { Text } from '../text/Text';
+import { SheetBody, type SheetBodyProps } from './SheetBody';
+
+interface Relayout {
+  onScrimLayout: (event: LayoutChangeEvent) => void;
+  extraHeight: number;
+}
+
+/**
+ * The library positions a sheet only when its size changes, and rotating a tablet does not change
+ * it. So the sheet gains or loses a hairline whenever the scrim's height changes.
+ */
+function useRelayoutOnRotate(): Relayout {
+  const scrimHeight = useRef<number>(undefined);
+  const [grown, setGrown] = useState(false);
+  return {
+    extraHeight: grown ? size.border : 0,
+    onScrimLayout({ nativeEvent: { layout } }) {
+      if (layout.height !== (scrimHeight.current ?? layout.height)) setGrown((was) => !was);
+      scrimHeight.current = layout.height;
+    },
+  };
+}
 
 export interface SheetFrameProps extends SheetBodyProps {
   /** It holds unsaved typing, so closing asks first. */
@@ -15,19 +36,19 @@ export interface SheetFrameProps extends SheetBodyProps {
 }
 
 interface Props extends SheetFrameProps {
-  staying: boolean;
-  onGone: () => void;
+  isOpen: boolean;
+  onClosed: () => void;
 }
 
-/** One showing of a Sheet, from sliding in to being gone. */
+/** One presentation of a Sheet, from sliding in to sliding out. */
 export function SheetFrame(props: Props): ReactElement {
-  const { staying, dirty, onClose, title, footer } = props;
+  const { isOpen, dirty, onClose, title, footer } = props;
   const { t } = useTranslation('common');
   const { colors } = useTheme();
   const styles = useStyles();
   const sheet = useRef<ActionSheetRef>(null);
   const [asking, setAsking] = useState(false);
-  const { onScrimLayout, extraHeight } = useSheetRefit();
+  const { onScrimLayout, extraHeight } = useRelayoutOnRotate();
   // The library's swipe gesture keeps the handlers of its first render.
   const latest = useRef(props);
   useEffect(() => {
@@ -36,13 +57,13 @@ export function SheetFrame(props: Props): ReactElement {
   useEffect(() => {
     // The library makes room only for a keyboard that it saw open.
     Keyboard.dismiss();
-    if (staying) sheet.current?.show();
+    if (isOpen) sheet.current?.show();
     else sheet.current?.hide();
-  }, [staying]);
+  }, [isOpen]);
 
-  /** Always refuses the library: only the caller's `visible` closes the sheet. */
+  /** Returns false so that the library never closes the sheet: only `visible` does. */
   function requestClose(): boolean {
-    if (!latest.current.staying) return false;
+    if (!latest.current.isOpen) return false;
     if (latest.current.dirty) setAsking(true);
     else latest.current.onClose();
     return false;
@@ -74,13 +95,13 @@ export function SheetFrame(props: Props): ReactElement {
           ? { 'aria-hidden': true, tabIndex: -1 }
           : { role: 'button', 'aria-label': t('close') }),
       }}
-      ExtraOverlayComponent={staying && <Toasts />}
+      ExtraOverlayComponent={isOpen && <Toasts />}
       onRequestClose={requestClose}
-      onClose={() => latest.current.onGone()}
+      onClose={() => latest.current.onClosed()}
     >
       <SheetBody
         {...props}
-        leaving={!staying}
+        closing={!isOpen}
         onClose={requestClose}
         footer={asking && dirty ? question : footer}
       />

@@ -2,9 +2,9 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
-import { askBeforeClosing } from '@/device/leaving';
+import { confirmBeforeUnload } from '@/device/browserTab';
 
-/** Holds the interrupted way out while DiscardSheet asks about it. */
+/** The navigation that was interrupted, kept while DiscardSheet asks about it. */
 export const usePendingExit = create<{ exit: (() => void) | null }>(() => ({ exit: null }));
 
 /**
@@ -27,7 +27,7 @@ export function useDiscardGuard(
     Keyboard.dismiss();
     usePendingExit.setState({ exit });
   });
-  useEffect(() => (dirty ? askBeforeClosing() : undefined), [dirty]);
+  useEffect(() => (dirty ? confirmBeforeUnload() : undefined), [dirty]);
 
   return (navigate) => {
     saved.current = true;

@@ -16,7 +16,7 @@ interface Props {
   page: number;
   width: number;
   height: number;
-  onTurn: (page: number) => void;
+  onPageChange: (page: number) => void;
   onTap: () => void;
 }
 
@@ -39,7 +39,7 @@ const SLOT: CSSProperties = {
 };
 
 /** All pages side by side, of which only the open one and its neighbours exist. */
-export function PageStrip({ pdf, page, width, height, onTurn, onTap }: Props): ReactElement {
+export function PageStrip({ pdf, page, width, height, onPageChange, onTap }: Props): ReactElement {
   const strip = useRef<HTMLDivElement>(null);
   const pendingTap = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [zoomed, setZoomed] = useState<number>();
@@ -47,7 +47,7 @@ export function PageStrip({ pdf, page, width, height, onTurn, onTap }: Props): R
 
   function turnTo(wanted: number): void {
     const next = clamp(wanted, 1, pdf.numPages);
-    if (next !== page) onTurn(next);
+    if (next !== page) onPageChange(next);
   }
 
   const follow = useEffectEvent(() => {

@@ -7,7 +7,7 @@ import {
 import workerAddress from 'pdfjs-dist/legacy/build/pdf.worker.min.mjs?url';
 
 /** Filled by browser/build/engines.mts. */
-const HOME = `${location.origin}/engines/pdfjs/`;
+const ENGINE_URL = `${location.origin}/engines/pdfjs/`;
 
 GlobalWorkerOptions.workerSrc = workerAddress;
 
@@ -15,10 +15,10 @@ export const openPdf = (url: string, password?: string): PDFDocumentLoadingTask 
   getDocument({
     url,
     password,
-    cMapUrl: `${HOME}cmaps/`,
-    iccUrl: HOME,
-    standardFontDataUrl: HOME,
-    wasmUrl: HOME,
+    cMapUrl: `${ENGINE_URL}cmaps/`,
+    iccUrl: ENGINE_URL,
+    standardFontDataUrl: ENGINE_URL,
+    wasmUrl: ENGINE_URL,
     isEvalSupported: false,
     verbosity: VerbosityLevel.ERRORS,
   });

@@ -2,7 +2,7 @@ import type { Book } from '@rafta/types';
 import { coverIdOf, keepCover, uploadCover } from '@rafta/types/endpoints/media';
 import { Image } from 'expo-image';
 import { call } from '@/api/client';
-import { readKeptFile } from '@/device/keptFiles';
+import { readAccountFile } from '@/device/accountFiles';
 import { i18n } from '@/i18n';
 import { errorCode, errorMessage } from '@/i18n/errors';
 import { errandsFor, startErrands, untilStopped } from '@/state/errands';
@@ -39,7 +39,7 @@ const setCoverIf = (
 
 async function upload(signal: AbortSignal, userId: string, bookId: string): Promise<void> {
   const waiting = useWaitingCovers.getState()[bookId];
-  const body = waiting && (await readKeptFile(userId, waiting.name));
+  const body = waiting && (await readAccountFile(userId, waiting.name));
   // While an account closes its books are out of sight, which is not the same as deleted.
   if (!waiting || signal.aborted || !activeReplica()) return;
   if (!body || !currentLibrary().row('book', bookId)) return dropWaitingCover(bookId);

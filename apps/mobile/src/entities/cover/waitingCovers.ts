@@ -1,5 +1,10 @@
 import { create } from 'zustand';
-import { deleteKeptFile, keepFile, keptFileUri, listKeptFiles } from '@/device/keptFiles';
+import {
+  deleteAccountFile,
+  saveAccountFile,
+  accountFileUri,
+  listAccountFiles,
+} from '@/device/accountFiles';
 import { useSession } from '@/state/session';
 
 // The files are the queue: `<book id>.<when it was taken>.cover`, in the account's own folder.
@@ -24,17 +29,17 @@ export function onWaitingCover(listener: (bookId: string) => void): () => void {
 
 async function takeIn(userId: string, name: string): Promise<void> {
   const [, bookId, taken] = FILE_NAME.exec(name) ?? [];
-  const uri = bookId && (await keptFileUri(userId, name));
+  const uri = bookId && (await accountFileUri(userId, name));
   if (!uri || useSession.getState().user?.id !== userId) return;
   const [held, takenAt] = [useWaitingCovers.getState()[bookId], Number(taken)];
-  if (held && held.takenAt > takenAt) return deleteKeptFile(userId, name);
+  if (held && held.takenAt > takenAt) return deleteAccountFile(userId, name);
   useWaitingCovers.setState({ [bookId]: { name, takenAt, uri } });
   for (const listener of listeners) listener(bookId);
-  if (held && held.takenAt < takenAt) await deleteKeptFile(userId, held.name);
+  if (held && held.takenAt < takenAt) await deleteAccountFile(userId, held.name);
 }
 
 export async function loadWaitingCovers(userId: string): Promise<void> {
-  for (const name of await listKeptFiles(userId)) await takeIn(userId, name);
+  for (const name of await listAccountFiles(userId)) await takeIn(userId, name);
 }
 
 /** The files stay for the account's next sign-in. */
@@ -46,7 +51,7 @@ export async function queueCover(bookId: string, picture: Uint8Array | string): 
   if (!userId) throw new Error('No account is open.');
   const takenAt = Math.max(Date.now(), (useWaitingCovers.getState()[bookId]?.takenAt ?? 0) + 1);
   const name = `${bookId}.${takenAt}.cover`;
-  await keepFile(userId, name, picture);
+  await saveAccountFile(userId, name, picture);
   await takeIn(userId, name);
 }
 
@@ -54,5 +59,5 @@ export async function dropWaitingCover(bookId: string): Promise<void> {
   const [userId, cover] = [useSession.getState().user?.id, useWaitingCovers.getState()[bookId]];
   if (!userId || !cover) return;
   useWaitingCovers.setState({ [bookId]: undefined });
-  await deleteKeptFile(userId, cover.name);
+  await deleteAccountFile(userId, cover.name);
 }

@@ -4,9 +4,9 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuSheet, type MenuItem } from '@/components/sheets/MenuSheet';
-import { openCameraSettings } from '@/device/cameraAccess';
+import { openCameraSettings } from '@/device/cameraPermission';
 import { pickPhoto } from '@/device/photos';
-import type { Photo, PhotoSource } from '@/device/photoShapes';
+import type { Photo, PhotoSource } from '@/device/photoTypes';
 import { showError } from '@/state/showError';
 
 interface Options {

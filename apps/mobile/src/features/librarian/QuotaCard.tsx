@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/controls/Button';
 import { Card } from '@/components/layout/Card';
-import { ProgressRing } from '@/components/display/ProgressRing';
+import { ProgressRing } from '@/components/display/Progress';
 import { RowText } from '@/components/text/RowText';
 import { Text } from '@/components/text/Text';
 import { useNavigation } from '@/lib/navigation';

@@ -1,6 +1,6 @@
 import type { OwnPassage } from '@rafta/logic/librarian';
 import type { LibrarianRequest } from '@rafta/types/endpoints/librarian';
-import type { Photo } from '@/device/photoShapes';
+import type { Photo } from '@/device/photoTypes';
 
 type Unconsented<Kind> = Omit<Extract<LibrarianRequest, { kind: Kind }>, 'consent' | 'language'>;
 

@@ -3,7 +3,7 @@ import { getLibrarian } from '@rafta/types/endpoints/librarian';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ApiError } from '@/api/client';
 import { queryClient, useEndpoint } from '@/api/queries';
-import { useScreenInFront } from '@/components/layout/useScreenInFront';
+import { useScreenFocused } from '@/components/layout/useScreenFocused';
 
 export type LibrarianStatus = ReplyOf<typeof getLibrarian>;
 
@@ -15,7 +15,7 @@ export const useLibrarian = (): UseQueryResult<LibrarianStatus, ApiError> =>
     getLibrarian,
     {},
     {
-      subscribed: useScreenInFront(),
+      subscribed: useScreenFocused(),
       staleTime: 0,
       refetchInterval: ({ state }) => state.data?.remaining === 0 && RESET_CHECK_MS,
     },

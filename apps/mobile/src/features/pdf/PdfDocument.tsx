@@ -1,13 +1,13 @@
 import type { Book } from '@rafta/types';
 import { useState, type ReactElement } from 'react';
-import type { PdfFault } from '@/device/pdfShapes';
+import type { PdfError } from '@/device/PdfView';
 import { PasswordForm } from './PasswordForm';
 import { PdfReader } from './PdfReader';
 import { PdfUnavailable } from './PdfUnavailable';
 
 /** One file: open for reading, or with the reason why it will not open. */
 export function PdfDocument({ book, uri }: { book: Book; uri: string }): ReactElement {
-  const [{ fault, password }, setAttempt] = useState<{ fault?: PdfFault; password?: string }>({});
+  const [{ fault, password }, setAttempt] = useState<{ fault?: PdfError; password?: string }>({});
   if (fault) {
     return (
       <PdfUnavailable book={book} reason={fault}>
@@ -25,7 +25,7 @@ export function PdfDocument({ book, uri }: { book: Book; uri: string }): ReactEl
       book={book}
       uri={uri}
       password={password}
-      onFault={(met) => setAttempt({ fault: met, password })}
+      onError={(met) => setAttempt({ fault: met, password })}
     />
   );
 }

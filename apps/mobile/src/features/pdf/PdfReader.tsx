@@ -3,8 +3,7 @@ import type { Book } from '@rafta/types';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import type { PdfViewProps } from '@/device/pdfShapes';
-import { PdfView } from '@/device/PdfView';
+import { PdfView, type PdfViewProps } from '@/device/PdfView';
 import { useReadingSounds } from '@/features/sounds/useReadingSounds';
 import { BookmarksSheet } from './BookmarksSheet';
 import { JumpSheet } from './JumpSheet';
@@ -14,7 +13,7 @@ import { PdfHead } from './PdfHead';
 import { TonedFrame } from './TonedFrame';
 import { usePdfPlace } from './usePdfPlace';
 
-type Props = Pick<PdfViewProps, 'uri' | 'password' | 'onFault'> & { book: Book };
+type Props = Pick<PdfViewProps, 'uri' | 'password' | 'onError'> & { book: Book };
 
 export function PdfReader({ book, ...file }: Props): ReactElement {
   const { t } = useTranslation('common');

@@ -2,7 +2,7 @@ import { pageTones } from '@rafta/tokens';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StatusBar, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { useScreenInFront } from '@/components/layout/useScreenInFront';
+import { useScreenFocused } from '@/components/layout/useScreenFocused';
 import { PageTone } from '@/device/PageTone';
 import { useSettings } from '@/state/settings';
 import { ThemeProvider, useTheme } from '@/theme';
@@ -24,7 +24,7 @@ export function TonedFrame({ top, bottom, barsHidden, children }: Props): ReactE
   const { tone } = usePageTone();
   const { accent } = useSettings();
   const { scheme } = useTheme();
-  const inFront = useScreenInFront();
+  const inFront = useScreenFocused();
 
   useEffect(() => {
     if (!inFront) return;

@@ -1,7 +1,12 @@
 import { useEffect, useState } from 'react';
 import { create } from 'zustand';
 import { pickFile } from '@/device/files';
-import { deleteKeptFile, keepFile, keptFileUri, listKeptFiles } from '@/device/keptFiles';
+import {
+  deleteAccountFile,
+  saveAccountFile,
+  accountFileUri,
+  listAccountFiles,
+} from '@/device/accountFiles';
 import { i18n } from '@/i18n';
 import { activeReplica } from '@/state/activeReplica';
 import { useSession } from '@/state/session';
@@ -27,7 +32,7 @@ export function usePdfFile(bookId: string): PdfFile | undefined {
   const [file, setFile] = useState<PdfFile>();
   useEffect(() => {
     let wanted = true;
-    void keptFileUri(readerId(), bookId + ENDING)
+    void accountFileUri(readerId(), bookId + ENDING)
       .catch(() => null)
       .then((uri) => wanted && setFile({ uri, revision }));
     return () => void (wanted = false);
@@ -41,7 +46,7 @@ export async function importPdf(bookId: string): Promise<boolean> {
   try {
     const picked = await pickFile('pdf');
     if (!picked) return false;
-    await keepFile(userId, bookId + ENDING, picked.uri);
+    await saveAccountFile(userId, bookId + ENDING, picked.uri);
     announceChange();
     return true;
   } catch {
@@ -51,13 +56,13 @@ export async function importPdf(bookId: string): Promise<boolean> {
 }
 
 export const removePdf = (bookId: string): Promise<void> =>
-  deleteKeptFile(readerId(), bookId + ENDING).then(announceChange);
+  deleteAccountFile(readerId(), bookId + ENDING).then(announceChange);
 
 /** Goes by tombstones: a book that is only missing may be refused for now, or not pulled yet. */
 export async function removeDeletedBooksPdfs(): Promise<void> {
   const [userId, library] = [readerId(), activeReplica()?.library];
-  for (const name of await listKeptFiles(userId)) {
+  for (const name of await listAccountFiles(userId)) {
     const bookId = name.includes(ENDING) && name.slice(0, name.indexOf(ENDING));
-    if (bookId && library?.record('book', bookId)?.deleted) await deleteKeptFile(userId, name);
+    if (bookId && library?.record('book', bookId)?.deleted) await deleteAccountFile(userId, name);
   }
 }

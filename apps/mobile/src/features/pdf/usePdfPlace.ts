@@ -1,7 +1,7 @@
 import { keepPdfPage, savedPdfPage } from '@rafta/logic/pdf';
 import { clamp } from 'es-toolkit';
 import { useEffect, useRef, useState } from 'react';
-import type { PdfHandle, PdfViewProps } from '@/device/pdfShapes';
+import type { PdfHandle, PdfViewProps } from '@/device/PdfView';
 import { useLibraryValue } from '@/state/records';
 import { save } from '@/state/save';
 
@@ -12,7 +12,7 @@ export interface PdfPlace {
   goTo: (page: number) => void;
 }
 
-type Wiring = Pick<PdfViewProps, 'firstPage' | 'onOpen' | 'onTurn' | 'ref'>;
+type Wiring = Pick<PdfViewProps, 'firstPage' | 'onOpen' | 'onPageChange' | 'ref'>;
 
 /** The open page, saved at every turn. Merely opening the file saves nothing. */
 export function usePdfPlace(bookId: string): [PdfPlace, Wiring] {
@@ -29,7 +29,7 @@ export function usePdfPlace(bookId: string): [PdfPlace, Wiring] {
     if (followsSync) view.current?.goTo(page);
   }, [followsSync, page]);
 
-  function onTurn(next: number): void {
+  function onPageChange(next: number): void {
     if (next === page) return;
     setTurnedTo(next);
     void save((library) => keepPdfPage(library, bookId, next));
@@ -39,11 +39,11 @@ export function usePdfPlace(bookId: string): [PdfPlace, Wiring] {
     if (pages === 0) return;
     const next = clamp(wanted, 1, pages);
     view.current?.goTo(next);
-    onTurn(next);
+    onPageChange(next);
   }
 
   return [
     { page, pages, goTo },
-    { firstPage, onOpen: setPages, onTurn, ref: view },
+    { firstPage, onOpen: setPages, onPageChange, ref: view },
   ];
 }

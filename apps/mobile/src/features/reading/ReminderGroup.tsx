@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/feedback/Notice';
 import { SettingsGroup } from '@/components/lists/SettingsGroup';
 import { SettingsItem } from '@/components/lists/SettingsItem';
-import { TimeField } from '@/components/forms/TimeField';
+import { TimeField } from '@/components/forms/DateTimeField';
 import { notifiesWhileClosed, openNotificationSettings } from '@/device/notifications';
 import { useNotifyingSwitch } from '@/entities/notification/useNotifyingSwitch';
 import { REMINDER_ID, useReminder } from './reminder';

@@ -1,7 +1,7 @@
 import { allowedSounds, mixName, type Sound } from '@rafta/logic/sounds';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useScreenInFront } from '@/components/layout/useScreenInFront';
+import { useScreenFocused } from '@/components/layout/useScreenFocused';
 import { playLoop, type Loop } from '@/device/audio';
 import { showToast } from '@/state/toasts';
 import { useSoundSettings } from './soundSettings';
@@ -11,7 +11,7 @@ let latest: Loop | undefined;
 /** Plays those of the sounds that Settings allows, for as long as the screen is in front. */
 export function useSoundscape(wanted: readonly Sound[]): void {
   const { t } = useTranslation('sounds');
-  const inFront = useScreenInFront();
+  const inFront = useScreenFocused();
   const sounds = allowedSounds(useSoundSettings()).filter((sound) => wanted.includes(sound));
   const mix = inFront ? mixName(sounds) : '';
   const title = sounds.map((sound) => t(`name.${sound}`)).join(' · ');

@@ -8,7 +8,7 @@ import { Button } from '@/components/controls/Button';
 import { Segmented } from '@/components/controls/Segmented';
 import { Sheet } from '@/components/sheets/Sheet';
 import { useBusy } from '@/components/controls/useBusy';
-import { sharePicture } from '@/device/sharePicture';
+import { sharePicture } from '@/device/shareSheet';
 import { showToast } from '@/state/toasts';
 import { makeStyles } from '@/theme';
 import type { BookSheetProps } from '@/entities/book/bookPart';

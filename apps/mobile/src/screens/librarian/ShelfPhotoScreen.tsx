@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import type { Photo } from '@/device/photoShapes';
+import type { Photo } from '@/device/photoTypes';
 import { DestinationRow } from '@/entities/shelf/DestinationRow';
 import { useNeedsPro } from '@/entities/book/useNeedsPro';
 import { KINDS } from '@/features/librarian/kinds';

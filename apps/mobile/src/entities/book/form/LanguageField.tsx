@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/controls/Chip';
 import { MenuSheet } from '@/components/sheets/MenuSheet';
-import { ChipGroup } from '@/components/controls/ChipGroup';
+import { ChipGroup } from '@/components/controls/ChipRow';
 import { LANGUAGE_CODES, useBookNames } from '../useBookNames';
 import type { PickerProps } from './useBookForm';
 

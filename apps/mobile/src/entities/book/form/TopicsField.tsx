@@ -4,9 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
 import { Chip } from '@/components/controls/Chip';
-import { ChipRow } from '@/components/controls/ChipRow';
+import { ChipGroup, ChipRow } from '@/components/controls/ChipRow';
 import { Sheet } from '@/components/sheets/Sheet';
-import { ChipGroup } from '@/components/controls/ChipGroup';
 import { useBookNames } from '../useBookNames';
 import type { PickerProps } from './useBookForm';
 

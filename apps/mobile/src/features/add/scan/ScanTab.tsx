@@ -5,7 +5,7 @@ import { difference } from 'es-toolkit';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Caption } from '@/components/text/Caption';
+import { Caption } from '@/components/text/Meta';
 import { SettingsItem } from '@/components/lists/SettingsItem';
 import { Text } from '@/components/text/Text';
 import { haptics } from '@/device/haptics';

@@ -4,14 +4,13 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState, View } from 'react-native';
 import { Button, type Action } from '@/components/controls/Button';
-import { Card } from '@/components/layout/Card';
 import { IconButton } from '@/components/controls/IconButton';
+import { Card } from '@/components/layout/Card';
+import { useScreenFocused } from '@/components/layout/useScreenFocused';
 import { IconTile } from '@/components/text/IconTile';
 import { Text } from '@/components/text/Text';
-import { useScreenInFront } from '@/components/layout/useScreenInFront';
-import { BarcodeCamera } from '@/device/BarcodeCamera';
-import type { CameraTrouble } from '@/device/barcodeShapes';
-import { isCameraAllowed, openCameraSettings } from '@/device/cameraAccess';
+import { BarcodeCamera, type CameraError } from '@/device/BarcodeCamera';
+import { isCameraAllowed, openCameraSettings } from '@/device/cameraPermission';
 import { makeStyles, useLayout } from '@/theme';
 import { ButtonRow } from './ButtonRow';
 
@@ -25,9 +24,9 @@ export function Viewfinder({ onFrame, otherWays }: Props): ReactElement {
   const { t } = useTranslation(['scan', 'photos', 'common']);
   const styles = useStyles();
   const isTablet = useLayout().sizeClass !== 'compact';
-  const inFront = useScreenInFront();
+  const inFront = useScreenFocused();
   const [awake, setAwake] = useState(true);
-  const [trouble, setTrouble] = useState<CameraTrouble>();
+  const [trouble, setTrouble] = useState<CameraError>();
   const [hasTorch, setHasTorch] = useState(false);
   const [torch, setTorch] = useState(false);
 
@@ -74,7 +73,7 @@ export function Viewfinder({ onFrame, otherWays }: Props): ReactElement {
           torch={torch}
           onCodes={onFrame}
           onReady={setHasTorch}
-          onTrouble={setTrouble}
+          onError={setTrouble}
         />
       )}
       <View style={styles.guide} />

@@ -4,7 +4,7 @@ import { MAX_QUERY_LENGTH, searchCatalogue } from '@rafta/types/endpoints/catalo
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useEndpoint } from '@/api/queries';
-import { useTypingPause } from '@/components/forms/useTypingPause';
+import { useDebouncedText } from '@/components/forms/useDebouncedText';
 
 const SHORTEST_QUERY = 2;
 
@@ -20,7 +20,9 @@ interface CatalogueSearch {
 export function useCatalogueSearch(typed: string): CatalogueSearch {
   const text = typedLine(typed).slice(0, MAX_QUERY_LENGTH);
   const [asked, setAsked] = useState(text);
-  useTypingPause(text, () => setAsked(text.length >= SHORTEST_QUERY || asked === text ? text : ''));
+  useDebouncedText(text, () =>
+    setAsked(text.length >= SHORTEST_QUERY || asked === text ? text : ''),
+  );
   const search = useEndpoint(
     searchCatalogue,
     { query: { q: asked } },

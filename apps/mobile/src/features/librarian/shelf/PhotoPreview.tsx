@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Photo } from '@/device/photoShapes';
+import type { Photo } from '@/device/photoTypes';
 import { makeStyles } from '@/theme';
 
 /** The whole picture, never cropped, since all of it will be sent. */

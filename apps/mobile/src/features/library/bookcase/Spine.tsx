@@ -4,7 +4,7 @@ import type { Book } from '@rafta/types';
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Tick } from '@/components/controls/Tick';
-import { promptPress } from '@/device/promptPress';
+import { instantPressProps } from '@/device/platformViews';
 import { makeStyles } from '@/theme';
 import { Sliding } from './Sliding';
 import { SpineFace } from '@/entities/shelf/SpineFace';
@@ -35,7 +35,7 @@ export const Spine = memo(function Spine(props: Props): ReactElement {
         role={selected === undefined ? 'button' : 'checkbox'}
         aria-label={label}
         aria-checked={selected}
-        {...promptPress}
+        {...instantPressProps}
         testID={marked ? 'marked-spine' : 'spine'}
         onPress={() => lifted || onPress(book)}
         style={({ pressed }) => [

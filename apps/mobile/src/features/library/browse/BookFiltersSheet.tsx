@@ -4,7 +4,7 @@ import { Button } from '@/components/controls/Button';
 import { Chip } from '@/components/controls/Chip';
 import { Sheet, type SheetProps } from '@/components/sheets/Sheet';
 import { Switch } from '@/components/controls/Switch';
-import { ChipGroup } from '@/components/controls/ChipGroup';
+import { ChipGroup } from '@/components/controls/ChipRow';
 import { useBookView } from './bookView';
 import { FACETS, useFacetNames, useFacetValues, type Facet } from './useFacets';
 

@@ -1,7 +1,7 @@
 import { createBookSorter, filterBooks, groupByStatus, type BookSort } from '@rafta/logic/books';
 import type { Book, BookStatus } from '@rafta/types';
 import { useLayoutEffect, useMemo, useState } from 'react';
-import { useDrawnOnce } from '@/components/layout/Deferred';
+import { useAfterFirstFrame } from '@/components/layout/Deferred';
 import { useLibrary, useRows } from '@/state/records';
 import { runInSlices } from '@/lib/runInSlices';
 import { useBookView } from './bookView';
@@ -19,7 +19,7 @@ function useSortedBooks(sort: BookSort): readonly Book[] | null {
   const rows = useRows('book');
   const sorter = useMemo(() => createBookSorter(sort), [sort]);
   const [sorted, setSorted] = useState<readonly Book[] | null>(null);
-  const drawn = useDrawnOnce();
+  const drawn = useAfterFirstFrame();
   useLayoutEffect(
     () => (drawn ? runInSlices(sorter(rows), setSorted) : undefined),
     [drawn, rows, sorter],

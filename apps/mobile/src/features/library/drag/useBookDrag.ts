@@ -8,7 +8,7 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { lockScrollWhile } from '@/device/scrollLock';
+import { lockScrollWhile } from '@/device/platformViews';
 import type { Point } from './boardGeometry';
 import { createDragStore, type DragStore } from './dragStore';
 

@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { Caption } from '@/components/text/Caption';
+import { Caption } from '@/components/text/Meta';
 import { ContainerRow } from '@/components/lists/ContainerRow';
 import { useNavigation } from '@/lib/navigation';
 import { makeStyles, useLayout } from '@/theme';

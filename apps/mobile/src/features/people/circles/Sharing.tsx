@@ -6,7 +6,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Caption } from '@/components/text/Caption';
+import { Caption } from '@/components/text/Meta';
 import { ContainerRow } from '@/components/lists/ContainerRow';
 import { IconButton } from '@/components/controls/IconButton';
 import { Notice } from '@/components/feedback/Notice';

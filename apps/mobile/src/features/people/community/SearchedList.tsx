@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { Pages } from '@/api/pagedQueries';
 import { SearchField } from '@/components/forms/SearchField';
 import { TabPage } from '@/components/layout/TabPage';
-import { useTypingPause } from '@/components/forms/useTypingPause';
+import { useDebouncedText } from '@/components/forms/useDebouncedText';
 import { useLayout, useTheme } from '@/theme';
 import { BooksSkeleton } from '@/entities/book/BooksSkeleton';
 import { SpreadList } from '@/components/lists/SpreadList';
@@ -30,7 +30,7 @@ export function SearchedList<Page, Item>(props: Props<Page, Item>): ReactElement
   const { space } = useTheme();
   const { gutter } = useLayout();
   const [typed, setTyped] = useState(searched);
-  useTypingPause(typed.trim(), onSearch);
+  useDebouncedText(typed.trim(), onSearch);
 
   const { data, error, isFetching, isFetchNextPageError, hasNextPage, fetchNextPage } = pages;
   const items = error && !isFetchNextPageError ? [] : (data?.pages.flatMap(itemsOf) ?? []);

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Caption } from '@/components/text/Caption';
+import { Caption } from '@/components/text/Meta';
 import { useTheme } from '@/theme';
 
 export type LoanGroup = 'overdue' | 'out' | 'borrowed' | 'returned';

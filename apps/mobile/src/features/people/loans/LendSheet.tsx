@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BusyButton } from '@/components/controls/BusyButton';
-import { DateField } from '@/components/forms/DateField';
+import { DateField } from '@/components/forms/DateTimeField';
 import { Sheet } from '@/components/sheets/Sheet';
 import { save } from '@/state/save';
 import { useToday } from '@/state/today';

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/controls/IconButton';
 import { Meta } from '@/components/text/Meta';
-import { ProgressBar } from '@/components/display/ProgressBar';
+import { ProgressBar } from '@/components/display/Progress';
 import { Tappable } from '@/components/controls/Tappable';
 import { Text } from '@/components/text/Text';
 import { formatCalendar, formatPercent } from '@/i18n/format';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/layout/Card';
 import { Icon } from '@/components/text/Icon';
-import { ProgressRing } from '@/components/display/ProgressRing';
+import { ProgressRing } from '@/components/display/Progress';
 import { Section } from '@/components/layout/Section';
 import { Text } from '@/components/text/Text';
 import { makeStyles, useTheme } from '@/theme';

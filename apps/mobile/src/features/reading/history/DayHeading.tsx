@@ -4,7 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Caption } from '@/components/text/Caption';
+import { Caption } from '@/components/text/Meta';
 import { Pill } from '@/components/display/Pill';
 import { Text } from '@/components/text/Text';
 import { formatCalendar, formatDate, formatTimeSpent } from '@/i18n/format';

@@ -12,7 +12,7 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/controls/Chip';
 import { ChipRow } from '@/components/controls/ChipRow';
-import { DateField } from '@/components/forms/DateField';
+import { DateField } from '@/components/forms/DateTimeField';
 import { Field } from '@/components/forms/Field';
 import { Section } from '@/components/layout/Section';
 import { Segmented } from '@/components/controls/Segmented';

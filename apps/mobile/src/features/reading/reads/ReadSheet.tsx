@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
-import { RemoveButton } from '@/components/controls/RemoveButton';
+import { RemoveButton } from '@/components/sheets/RemoveButton';
 import { Sheet } from '@/components/sheets/Sheet';
 import { useBusy } from '@/components/controls/useBusy';
 import { save } from '@/state/save';

@@ -5,7 +5,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/feedback/Notice';
-import { RemoveButton } from '@/components/controls/RemoveButton';
+import { RemoveButton } from '@/components/sheets/RemoveButton';
 import { Sheet } from '@/components/sheets/Sheet';
 import { useBusy } from '@/components/controls/useBusy';
 import { formatTimeSpent } from '@/i18n/format';

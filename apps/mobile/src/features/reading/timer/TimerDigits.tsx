@@ -2,7 +2,7 @@ import { timedMs, type ReadingTimer } from '@rafta/logic/reading';
 import { useCallback, useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text, type TextProps } from '@/components/text/Text';
-import { useScreenInFront } from '@/components/layout/useScreenInFront';
+import { useScreenFocused } from '@/components/layout/useScreenFocused';
 import { formatStopwatch } from '@/i18n/format';
 
 interface Props extends Pick<TextProps, 'variant' | 'tone'> {
@@ -11,7 +11,7 @@ interface Props extends Pick<TextProps, 'variant' | 'tone'> {
 
 /** The only part that a tick draws again, and only while it can be seen. */
 export function TimerDigits({ timer, ...look }: Props): ReactElement {
-  const ticking = useScreenInFront() && timer.runningSince !== null;
+  const ticking = useScreenFocused() && timer.runningSince !== null;
   const onEachSecond = useCallback(
     (redraw: () => void) => {
       let timeout: ReturnType<typeof setTimeout> | undefined;

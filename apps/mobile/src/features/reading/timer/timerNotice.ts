@@ -1,15 +1,18 @@
 import { timedMs, type ReadingTimer } from '@rafta/logic/reading';
 import { limitAsync } from 'es-toolkit';
 import { onForeground } from '@/device/foreground';
-import type { TimerNotice } from '@/device/localNotice';
-import { onNotificationPress } from '@/device/notificationPresses';
-import { askToShowTimer, showTimerNotice } from '@/device/timerNotification';
+import type { TimerNotification } from '@/device/localNotification';
+import {
+  askToShowTimer,
+  onNotificationPress,
+  showTimerNotification,
+} from '@/device/timerNotification';
 import { i18n } from '@/i18n';
 import { formatStopwatch } from '@/i18n/format';
 import { useOpenedLink } from '@/state/openedLink';
 import { pauseTimer, resumeTimer, timerLoaded, useTimer } from '@/state/timer';
 
-function noticeOf(timer: ReadingTimer): TimerNotice {
+function noticeOf(timer: ReadingTimer): TimerNotification {
   const t = i18n.getFixedT(null, 'timer');
   const now = Date.now();
   const elapsed = timedMs(timer, now);
@@ -31,7 +34,7 @@ function noticeOf(timer: ReadingTimer): TimerNotice {
 /** One at a time, so that the last state is what stays. */
 const showInTurn = limitAsync(async (): Promise<void> => {
   const { timer, loaded } = useTimer.getState();
-  if (loaded) await showTimerNotice(timer && noticeOf(timer));
+  if (loaded) await showTimerNotification(timer && noticeOf(timer));
 }, 1);
 
 /** Never fails: the timer counts without its notice too. */

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Meta } from '@/components/text/Meta';
-import { ProgressBar } from '@/components/display/ProgressBar';
+import { ProgressBar } from '@/components/display/Progress';
 import { Text } from '@/components/text/Text';
 import { makeStyles } from '@/theme';
 import { YearCard } from './YearCard';

@@ -4,13 +4,11 @@ import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
-import { Caption } from '@/components/text/Caption';
 import { IconButton } from '@/components/controls/IconButton';
-import { Mark } from '@/components/text/Mark';
-import { Meta } from '@/components/text/Meta';
 import { useBusy } from '@/components/controls/useBusy';
-import { Wordmark } from '@/components/text/Wordmark';
-import { sharePicture } from '@/device/sharePicture';
+import { Mark, Wordmark } from '@/components/text/Logo';
+import { Caption, Meta } from '@/components/text/Meta';
+import { sharePicture } from '@/device/shareSheet';
 import { showToast } from '@/state/toasts';
 import { makeStyles, ThemeProvider, useTheme } from '@/theme';
 

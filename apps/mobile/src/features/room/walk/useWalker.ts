@@ -3,7 +3,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { invalidate } from '@react-three/fiber';
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { watchHeldKeys } from '@/device/heldKeys';
+import { onPressedKeysChange } from '@/device/keyboard';
 import { useNavigation } from '@/lib/navigation';
 import type { Routes } from '@/lib/navigation';
 import type { FurnishedRoom } from '../useRoom';
@@ -64,7 +64,7 @@ export function useWalker({ layout, objects }: FurnishedRoom, target: Target): W
   }, [walker, act, layout, objects, target]);
   useFocusEffect(
     useCallback(
-      () => watchHeldKeys((keys) => act(() => walker.steer(pushOf(keys)))),
+      () => onPressedKeysChange((keys) => act(() => walker.steer(pushOf(keys)))),
       [act, walker],
     ),
   );

@@ -7,7 +7,7 @@ import { ActivityIndicator } from 'react-native';
 import { Button } from '@/components/controls/Button';
 import { Meta } from '@/components/text/Meta';
 import { Notice } from '@/components/feedback/Notice';
-import { ProgressBar } from '@/components/display/ProgressBar';
+import { ProgressBar } from '@/components/display/Progress';
 import { SettingsGroup } from '@/components/lists/SettingsGroup';
 import { SettingsItem } from '@/components/lists/SettingsItem';
 import { useCount } from '@/state/records';

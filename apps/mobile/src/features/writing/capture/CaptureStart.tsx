@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Screen } from '@/components/layout/Screen';
-import type { PhotoSource } from '@/device/photoShapes';
+import type { PhotoSource } from '@/device/photoTypes';
 
 const TONES = { start: 'accent', blank: 'warning', failed: 'danger' } as const;
 

@@ -4,7 +4,7 @@ import { useLinkTo } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { call } from '@/api/client';
 import { onForeground } from '@/device/foreground';
-import { pathOfLink } from '@/device/localNotice';
+import { pathOfLink } from '@/device/localNotification';
 import { services } from '@/device/services';
 import { useLanguage } from '@/i18n';
 import { refreshPeople } from '../peopleRequests';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
-import { ProgressRing } from '@/components/display/ProgressRing';
+import { ProgressRing } from '@/components/display/Progress';
 import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/text/Text';
 import { TopBar } from '@/components/layout/TopBar';

@@ -1,7 +1,7 @@
 import type { ImportRun } from '@rafta/formats/importing';
 import type { Edit } from '@rafta/types';
 import { create } from 'zustand';
-import { askBeforeClosing } from '@/device/leaving';
+import { confirmBeforeUnload } from '@/device/browserTab';
 import { activeReplica } from '@/state/activeReplica';
 import { save } from '@/state/save';
 import { useSession } from '@/state/session';
@@ -74,7 +74,7 @@ export async function runJob(
   if (useImportJob.getState().work) return;
   const replica = activeReplica();
   const inSameAccount = (): boolean => activeReplica() === replica;
-  const allowClosing = askBeforeClosing();
+  const allowClosing = confirmBeforeUnload();
   beginWork(work);
   let outcome: Outcome | null = { kind: 'stopped' };
   try {

@@ -1,1 +1,0 @@
-export const inert: object = { inert: true };

@@ -1,2 +1,0 @@
-/** Props that make a Pressable look pressed as soon as it is touched. */
-export const promptPress: object = {};
