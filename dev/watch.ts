@@ -1,5 +1,5 @@
 // The app with hot reload, in front of the quick host. Restart it after changing the server.
-import { JOBS } from '@rafta/web/server/platform/jobs/index';
+import { JOBS } from '@rafta/web/server/host/modules';
 import { startScheduler } from '@rafta/web/server/platform/jobs/scheduler';
 import { createServer } from 'vite';
 import { DEV_APP_CONFIG } from './build/app';

@@ -1,5 +1,5 @@
 import { openDatabase } from '@rafta/web/server/platform/db/open';
-import { setStaffRole } from '@rafta/web/server/modules/moderation/staffRole';
+import { setStaffRole } from '@rafta/web/server/modules/people/moderation/staffRole';
 import { systemClock } from '@rafta/web/server/platform/services/clock';
 import { readSettings } from '@rafta/web/server/platform/settings/index';
 import { seedCommunity } from './demoCommunity';

@@ -14,7 +14,7 @@ import { callerFor } from '../../../dev/harness/call';
 import { pushEdits } from '../../../dev/harness/pushEdits';
 import { readers } from '../src/server/platform/db/tables/account';
 import { digest } from '../src/server/platform/digest';
-import { JOBS } from '../src/server/platform/jobs';
+import { JOBS } from '../src/server/host/modules';
 import { runDueJobs } from '../src/server/platform/jobs/scheduler';
 import { summarize } from './librarian/support';
 import { platformProof } from './support/platformProof';

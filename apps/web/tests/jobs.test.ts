@@ -2,7 +2,7 @@ import { getMe, requestCode } from '@rafta/types/endpoints/account';
 import { expect, it, vi } from 'vitest';
 import { sessions, signInCodes } from '../src/server/platform/db/tables/account';
 import { rateLimits } from '../src/server/platform/db/tables/core';
-import { JOBS } from '../src/server/platform/jobs';
+import { JOBS } from '../src/server/host/modules';
 import { runDueJobs, startScheduler } from '../src/server/platform/jobs/scheduler';
 import { DAY, HOUR } from '../src/server/platform/services/clock';
 import { newEmail, serverForTest } from './support/useServer';

@@ -6,7 +6,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { findEndpoints } from '../../../../dev/openapi/endpoints';
 import { rateLimits } from '../../src/server/platform/db/tables/core';
-import { JOBS } from '../../src/server/platform/jobs';
+import { JOBS } from '../../src/server/host/modules';
 import { accessWorld } from '../people/accessWorld';
 import { shelfPicture } from '../support/shelfPicture';
 import { serverForFile } from '../support/useServer';

@@ -26,7 +26,7 @@ import {
 } from '@rafta/types/endpoints/community';
 import { coverIdOf, getCover, uploadCover } from '@rafta/types/endpoints/media';
 import { expect, it } from 'vitest';
-import { setStaffRole } from '../../src/server/modules/moderation/staffRole';
+import { setStaffRole } from '../../src/server/modules/people/moderation/staffRole';
 import {
   about,
   circleOf,

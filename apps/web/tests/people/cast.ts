@@ -6,11 +6,11 @@ import { fold } from '@rafta/logic/text';
 import { eq } from 'drizzle-orm';
 import { callerFor } from '../../../../dev/harness/call';
 import { pushEdits } from '../../../../dev/harness/pushEdits';
-import { indexNickname } from '../../src/server/modules/account/nicknameIndex';
+import { indexNickname } from '../../src/server/modules/people/names';
 import { findOrCreateReader } from '../../src/server/modules/account/readers';
 import { openSession } from '../../src/server/modules/auth/sessions';
 import { readers } from '../../src/server/platform/db/tables/account';
-import { setStaffRole } from '../../src/server/modules/moderation/staffRole';
+import { setStaffRole } from '../../src/server/modules/people/moderation/staffRole';
 import { newEmail } from '../support/useServer';
 
 export const record = (entity, set, entityId = randomUUID()) => ({ entity, entityId, set });

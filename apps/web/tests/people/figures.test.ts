@@ -5,7 +5,7 @@ import { pushChanges } from '@rafta/types/endpoints/sync';
 import { gt } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { countFigures } from '../../src/server/modules/community/figures/catchUp';
+import { countFigures } from '../../src/server/modules/people/figures/catchUp';
 import { countedRecords, figures, readerCounts } from '../../src/server/platform/db/tables/figures';
 import { libraries } from '../../src/server/platform/db/tables/sync';
 import { serverForTest } from '../support/useServer';

@@ -5,8 +5,12 @@ import { fileReport } from '@rafta/types/endpoints/moderation';
 import { listNotices, registerPush } from '@rafta/types/endpoints/notices';
 import { sql } from 'drizzle-orm';
 import { expect, it } from 'vitest';
-import { listAudit, listHiddenNames, listReports } from '../../src/server/modules/moderation/lists';
-import { mailNewReports } from '../../src/server/modules/moderation/mails';
+import {
+  listAudit,
+  listHiddenNames,
+  listReports,
+} from '../../src/server/modules/people/moderation/lists';
+import { mailNewReports } from '../../src/server/modules/people/moderation/mails';
 import { factsInDatabase } from '../support/schemaFacts';
 import { serverForTest } from '../support/useServer';
 import { about, circleOf, codeOf, loanTo, newModerator, newReaders, record } from './cast';

@@ -2,7 +2,7 @@ import { requestCode } from '@rafta/types/endpoints/account';
 import { STAFF_HEADER } from '@rafta/types/endpoints/moderation';
 import { listNotices } from '@rafta/types/endpoints/notices';
 import { expect, it } from 'vitest';
-import { setStaffRole } from '../../src/server/modules/moderation/staffRole';
+import { setStaffRole } from '../../src/server/modules/people/moderation/staffRole';
 import { HOUR } from '../../src/server/platform/services/clock';
 import { newEmail, serverForFile } from '../support/useServer';
 import { newReader } from './cast';

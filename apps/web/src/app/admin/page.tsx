@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { REPORT_STATES } from '../../server/platform/db/tables/moderation';
-import { countReports, listReports } from '../../server/modules/moderation/lists';
+import { countReports, listReports } from '../../server/modules/people/moderation/lists';
 import { TINTS } from './_parts/looks';
 import { Pager } from './_parts/Pager';
 import { ReportRow } from './_parts/ReportRow';

@@ -8,7 +8,7 @@ import { HttpError } from '../platform/http/HttpError';
 import { refuseMalformed } from '../platform/http/refuseMalformed';
 import { errorReply } from '../platform/http/replies';
 import { requestScope } from '../platform/http/scope';
-import { noteRequest } from '../platform/jobs/giveWay';
+import { noteRequest } from '../platform/jobs/yieldToRequests';
 import { compress } from './compress';
 import { setSecurityHeaders } from './securityHeaders';
 

@@ -4,6 +4,7 @@ import { createLog } from '../platform/log';
 import { createMailer } from '../platform/mail/mailer';
 import { DEFAULT_SERVICES, importServices, type ServiceFactory } from '../platform/services';
 import { readSettings, type Environment } from '../platform/settings';
+import { MODULES } from './modules';
 
 /** Checks the settings and loads the services. */
 export async function loadSetup(
@@ -18,6 +19,7 @@ export async function loadSetup(
     settings,
     log: createLog(settings),
     mailer: createMailer(settings),
+    modules: MODULES,
   };
 }
 

@@ -1,6 +1,6 @@
 import { setFlagsFromString } from 'node:v8';
 import { dailyBackup } from '../modules/backup/folder';
-import { JOBS } from '../platform/jobs';
+import { JOBS } from './modules';
 import { startScheduler } from '../platform/jobs/scheduler';
 import { readSettings, type Environment } from '../platform/settings';
 import { requireSmtpUrl } from '../platform/settings/mail';

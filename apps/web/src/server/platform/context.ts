@@ -1,16 +1,85 @@
+import type { Change, SyncedRecord } from '@rafta/types';
 import type { Logger } from 'pino';
-import type { Database } from './db/database';
-import type { Mailer } from './mail/mailer';
+import type { Database, Queries, Row } from './db/database';
 import type { Services } from './services';
 import type { Settings } from './settings';
 
-/** All that a handler, page or job reaches the world through. Services stand beside the rest. */
+/** What handlers, pages and jobs depend on. The host builds it once. */
 export interface ServerContext extends Services {
   db: Database;
   settings: Settings;
   log: Logger;
   mailer: Mailer;
+  /** Carried here because Next bundles routes apart from the host: they share no module state. */
+  modules: readonly ServerModule[];
 }
 
-/** All that works without the database. */
+/** The context before the database is opened. */
 export type Setup = Omit<ServerContext, 'db'>;
+
+/** The part of the context that is safe to use inside a transaction. */
+export type TransactionContext = Pick<ServerContext, 'clock' | 'modules'>;
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  /** Resolves once the mail server has accepted the mail, or throws `mail_unavailable`. */
+  send(mail: Mail): Promise<void>;
+}
+
+export interface Job {
+  name: string;
+  everyMs: number;
+  run(context: ServerContext): Promise<void>;
+}
+
+/** One reader's records, as a push or the server is writing them. */
+export interface RecordWrite {
+  readerId: string;
+  /** Tombstones included. */
+  records: readonly SyncedRecord[];
+  /** The same record as it was stored before this write. */
+  previous(record: SyncedRecord): SyncedRecord | undefined;
+  /** The server made these changes itself, rather than a device. */
+  byServer: boolean;
+  now: number;
+}
+
+/** How a table's rows are carried from the replaced database into a restored one. */
+export interface CarriedTable {
+  /** The table that each column refers to. A row whose target is gone is skipped. */
+  references?: Record<string, string>;
+  /** A reader column. That reader's current rows replace theirs in the backup. */
+  ownerColumn?: string;
+  /** Columns that overwrite those of the backup's row with the same id. */
+  overwrites?: string[];
+}
+
+export type RowsByTable = Partial<Record<string, Row[]>>;
+
+/** How a module joins in what other modules do. A hook that takes `tx` runs in their transaction. */
+export interface ServerModule {
+  jobs?: readonly Job[];
+
+  /** Gives corrected versions of any of the records, which are stored in their place. */
+  beforeWrite?(tx: Queries, write: RecordWrite): Promise<SyncedRecord[]>;
+  afterWrite?(tx: Queries, write: RecordWrite): Promise<void>;
+  /** Runs once a device's push is committed. */
+  afterPush?(context: ServerContext, changes: readonly Change[]): void;
+
+  /** Throws to refuse the nickname. */
+  onNicknameChange?(tx: Queries, readerId: string, nickname: string): Promise<void>;
+  /** For what the cascade from `readers` does not cover. */
+  beforeAccountDelete?(tx: Queries, readerId: string, context: TransactionContext): Promise<void>;
+
+  /** Tables that no device can send again, so a restore keeps their current rows. */
+  carriedTables?: Record<string, CarriedTable>;
+  /** The tables of the replaced database that `afterRestore` needs. */
+  restoreReads?: readonly string[];
+  /** `replaced` is missing where the backup went into an unused database. */
+  afterRestore?(tx: Queries, context: TransactionContext, replaced?: RowsByTable): Promise<void>;
+}

@@ -1,6 +1,6 @@
 import { pickBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import type { Page } from '../../../server/modules/moderation/lists';
+import type { Page } from '../../../server/modules/people/moderation/lists';
 import { BUTTONS } from './looks';
 import type { Visit } from './visit';
 

@@ -1,6 +1,6 @@
 import type { Decision } from '@rafta/types/endpoints/moderation';
 import type { ReactNode } from 'react';
-import type { QueuedReport } from '../../../server/modules/moderation/lists';
+import type { QueuedReport } from '../../../server/modules/people/moderation/lists';
 import { DecisionButton } from './DecisionButton';
 import { ExpandingRow } from './ExpandingRow';
 import { Facts, Tag } from './Table';

@@ -6,7 +6,7 @@ import type { Database } from '../../../server/platform/db/database';
 import { REPORT_STATES } from '../../../server/platform/db/tables/moderation';
 import { preferredLanguage } from '../../../server/platform/http/language';
 import { currentScope } from '../../../server/platform/http/scope';
-import { moderatorBehind } from '../../../server/modules/moderation/staffAccess';
+import { moderatorBehind } from '../../../server/platform/http/access';
 import { en, type Words } from './words.en';
 import { tr } from './words.tr';
 

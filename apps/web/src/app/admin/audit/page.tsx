@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { listAudit } from '../../../server/modules/moderation/lists';
+import { listAudit } from '../../../server/modules/people/moderation/lists';
 import { ExpandingRow } from '../_parts/ExpandingRow';
 import { Pager } from '../_parts/Pager';
 import { StaffPage } from '../_parts/StaffPage';

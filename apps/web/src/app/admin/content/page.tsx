@@ -1,8 +1,8 @@
 import { isTopic } from '@rafta/logic/books';
 import type { Decision, NamedContent } from '@rafta/types/endpoints/moderation';
 import type { ReactNode } from 'react';
-import { topNames } from '../../../server/modules/community/stats';
-import { listHiddenNames } from '../../../server/modules/moderation/lists';
+import { topNames } from '../../../server/modules/people/community/stats';
+import { listHiddenNames } from '../../../server/modules/people/moderation/lists';
 import { DecisionButton } from '../_parts/DecisionButton';
 import { Pager } from '../_parts/Pager';
 import { StaffPage } from '../_parts/StaffPage';

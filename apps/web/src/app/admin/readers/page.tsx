@@ -1,6 +1,6 @@
 import { Search } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { findReaders } from '../../../server/modules/moderation/lists';
+import { findReaders } from '../../../server/modules/people/moderation/lists';
 import { DecisionButton } from '../_parts/DecisionButton';
 import { BUTTONS, INPUT } from '../_parts/looks';
 import { Pager } from '../_parts/Pager';

@@ -1,2 +1,2 @@
-export { listBorrowed as GET } from '../../../server/modules/loans/handlers';
+export { listBorrowed as GET } from '../../../server/modules/people/loans/handlers';
 export * from '../../../server/platform/http/otherMethods';

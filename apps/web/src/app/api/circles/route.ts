@@ -1,2 +1,5 @@
-export { listCircles as GET, createCircle as POST } from '../../../server/modules/circles/handlers';
+export {
+  listCircles as GET,
+  createCircle as POST,
+} from '../../../server/modules/people/circles/handlers';
 export * from '../../../server/platform/http/otherMethods';

@@ -1,3 +1,3 @@
-export { deleteMe as DELETE } from '../../../server/modules/account/deletion';
+export { deleteMe as DELETE } from '../../../server/modules/auth/deleteAccount';
 export { getMe as GET, updateMe as PATCH } from '../../../server/modules/account/handlers';
 export * from '../../../server/platform/http/otherMethods';

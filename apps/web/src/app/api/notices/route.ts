@@ -1,2 +1,2 @@
-export { listNotices as GET } from '../../../server/modules/notices/inbox';
+export { listNotices as GET } from '../../../server/modules/people/notices/inbox';
 export * from '../../../server/platform/http/otherMethods';

@@ -1,2 +1,2 @@
-export { registerPush as PUT } from '../../../server/modules/notices/pushNotices';
+export { registerPush as PUT } from '../../../server/modules/people/notices/pushNotices';
 export * from '../../../server/platform/http/otherMethods';

@@ -1,2 +1,2 @@
-export { fileReport as POST } from '../../../server/modules/moderation/fileReport';
+export { fileReport as POST } from '../../../server/modules/people/moderation/fileReport';
 export * from '../../../server/platform/http/otherMethods';

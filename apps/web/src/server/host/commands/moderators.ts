@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { readers } from '../../platform/db/tables/account';
-import { setStaffRole } from '../../modules/moderation/staffRole';
+import { setStaffRole } from '../../modules/people/moderation/staffRole';
 import { databaseName, inContext, type Invocation } from './command';
 
 export const setModerator = (

@@ -6,10 +6,7 @@ import { faultOf } from '../../platform/db/faults';
 import { readers } from '../../platform/db/tables/account';
 import { handle } from '../../platform/http/handle';
 import { HttpError } from '../../platform/http/HttpError';
-import { checkNickname } from '../moderation/checkNames';
-import { indexNickname } from './nicknameIndex';
-import { userOf } from './readers';
-import { knownTimeZone } from './timeZone';
+import { knownTimeZone, lockReader, userOf } from './readers';
 
 export const getMe = handle(endpoints.getMe, ({ context, reader }) =>
   userOf(reader, context.clock),
@@ -20,10 +17,15 @@ export const updateMe = handle(endpoints.updateMe, async ({ context, reader, bod
   if (body.timeZone && !knownTimeZone(body.timeZone)) {
     throw new HttpError('invalid_request', 'body.timeZone: expected a zone like Europe/Istanbul');
   }
-  if (body.nickname) await checkNickname(context.db, body.nickname);
 
   const updated = await context.db
     .transaction(async (tx) => {
+      if (body.nickname) {
+        await lockReader(tx, reader.id);
+        for (const { onNicknameChange } of context.modules) {
+          await onNicknameChange?.(tx, reader.id, body.nickname);
+        }
+      }
       const [row] = await tx
         .update(readers)
         .set({
@@ -33,7 +35,6 @@ export const updateMe = handle(endpoints.updateMe, async ({ context, reader, bod
         })
         .where(eq(readers.id, reader.id))
         .returning();
-      if (row && body.nickname) await indexNickname(tx, row.id, row.nicknameKey);
       return row;
     })
     .catch((error: unknown) => {

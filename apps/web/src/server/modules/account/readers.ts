@@ -2,12 +2,22 @@ import { randomUUID } from 'node:crypto';
 import { entitlementAt } from '@rafta/logic/plans';
 import type { User } from '@rafta/types';
 import { eq, sql } from 'drizzle-orm';
+import type { TransactionContext } from '../../platform/context';
 import type { Queries } from '../../platform/db/database';
-import { erasedReaders, readers, type Reader } from '../../platform/db/tables/account';
+import { erasedReaders, readers, signInCodes, type Reader } from '../../platform/db/tables/account';
 import { digest } from '../../platform/digest';
 import { HttpError } from '../../platform/http/HttpError';
 import { instantFrom, type Clock } from '../../platform/services/clock';
-import { knownTimeZone } from './timeZone';
+
+/** The name itself, if dates can be computed in that zone. */
+export function knownTimeZone(timeZone: string | undefined): string | undefined {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return timeZone;
+  } catch {
+    return undefined;
+  }
+}
 
 /** True of an account that a restore lost: it is not here, and nobody deleted it. */
 const isVacant = async (tx: Queries, id: string): Promise<boolean> =>
@@ -65,3 +75,19 @@ export const userOf = (reader: Reader, clock: Clock): User => ({
   planExpiresAt: reader.planExpiresAt,
   createdAt: reader.createdAt,
 });
+
+export async function eraseReader(
+  tx: Queries,
+  { id, email }: Pick<Reader, 'id' | 'email'>,
+  context: TransactionContext,
+): Promise<void> {
+  for (const { beforeAccountDelete } of context.modules)
+    await beforeAccountDelete?.(tx, id, context);
+  if (email) await tx.delete(signInCodes).where(eq(signInCodes.emailHash, digest(email)));
+  // Every other row of theirs goes by cascade.
+  await tx.delete(readers).where(eq(readers.id, id));
+  await tx
+    .insert(erasedReaders)
+    .values({ idHash: digest(id) })
+    .onConflictDoNothing();
+}

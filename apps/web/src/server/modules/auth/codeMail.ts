@@ -1,5 +1,5 @@
 import { LIMITS, type AppLanguage } from '@rafta/types';
-import type { Mail } from '../../platform/mail/mailer';
+import type { Mail } from '../../platform/context';
 
 const WORDING: Record<AppLanguage, Record<'subject' | 'lead' | 'use' | 'unasked', string>> = {
   en: {

@@ -1,7 +1,6 @@
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
-import type { ServerContext } from '../../platform/context';
-import type { Job } from '../../platform/jobs/scheduler';
+import type { ServerContext, Job } from '../../platform/context';
 import { DAY, HOUR, instantFrom } from '../../platform/services/clock';
 import type { Settings } from '../../platform/settings';
 import { writeBackup } from './writeBackup';

@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit';
 import pg from 'pg';
-import type { Row, Snapshot } from './snapshot';
+import type { Row } from '../../platform/db/database';
+import type { Snapshot } from './snapshot';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 const ROWS_A_FETCH = 500;

@@ -3,7 +3,6 @@ import type { ServerContext } from '../../platform/context';
 import type { Queries } from '../../platform/db/database';
 import { applyMigrations, knownMigrations } from '../../platform/db/migrate';
 import { MIGRATIONS } from '../../platform/db/migrations';
-import { renewEpoch } from '../sync/cursor';
 import { carryOver } from './carryOver';
 import { fromCell, linesOf, type Batch, type Header } from './format';
 import { tablesOf, virtualTablesOf } from './tables';
@@ -21,11 +20,12 @@ async function insert(tx: Queries, { table, columns, rows }: Batch): Promise<voi
  * were when the backup was taken, and are then migrated. `verifyBackup` gives the header.
  */
 export async function restoreBackup(
-  { db, clock }: Pick<ServerContext, 'db' | 'clock'>,
+  context: ServerContext,
   file: string,
   header: Header,
   replacedFile?: string,
 ): Promise<void> {
+  const { db, modules } = context;
   const taken = knownMigrations(header.migrations, MIGRATIONS);
   const present = [...tablesOf(MIGRATIONS).reverse(), ...virtualTablesOf(MIGRATIONS, db.engine)];
 
@@ -44,7 +44,7 @@ export async function restoreBackup(
       );
     }
     await applyMigrations(tx, db.engine, MIGRATIONS);
-    if (replacedFile) await carryOver(tx, replacedFile, clock);
-    await renewEpoch(tx);
+    const replaced = replacedFile ? await carryOver(tx, replacedFile, modules) : undefined;
+    for (const { afterRestore } of modules) await afterRestore?.(tx, context, replaced);
   });
 }

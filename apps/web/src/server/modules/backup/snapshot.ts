@@ -1,7 +1,6 @@
+import type { Row } from '../../platform/db/database';
 import { sqliteFile } from '../../platform/db/open';
 import type { Settings } from '../../platform/settings';
-
-export type Row = Record<string, unknown>;
 
 /** The database as it was at one instant, on a connection of its own that blocks no writer. */
 export interface Snapshot {

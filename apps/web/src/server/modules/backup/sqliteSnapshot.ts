@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
-import type { Row, Snapshot } from './snapshot';
+import type { Row } from '../../platform/db/database';
+import type { Snapshot } from './snapshot';
 
 export function sqliteSnapshot(file: string): Snapshot {
   if (!existsSync(file)) throw new Error(`There is no database at ${file}. Set RAFTA_DATA_DIR.`);

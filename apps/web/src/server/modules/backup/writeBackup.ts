@@ -5,7 +5,7 @@ import { createGzip } from 'node:zlib';
 import type { ServerContext } from '../../platform/context';
 import { knownMigrations } from '../../platform/db/migrate';
 import { MIGRATIONS } from '../../platform/db/migrations';
-import { giveWay } from '../../platform/jobs/giveWay';
+import { yieldToRequests } from '../../platform/jobs/yieldToRequests';
 import { instantFrom } from '../../platform/services/clock';
 import { toCell, type Batch, type Line } from './format';
 import { openSnapshot, type Snapshot } from './snapshot';
@@ -55,7 +55,7 @@ async function* dump(snapshot: Snapshot, takenAt: string): AsyncGenerator<string
     for await (const batch of batchesOf(snapshot, table)) {
       rows += batch.rows.length;
       yield written(batch);
-      await giveWay();
+      await yieldToRequests();
     }
   }
   yield written({ kind: 'end', rows });

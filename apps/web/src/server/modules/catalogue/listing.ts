@@ -5,16 +5,11 @@ import { typedLine } from '@rafta/logic/books';
 import { MAX_PAGE } from '@rafta/types';
 import type { Edition } from '@rafta/types/endpoints/catalogue';
 import { compact, uniq, uniqBy } from 'es-toolkit';
+import type { Listing } from '../../platform/db/tables/catalogue';
 
 export type Query = { words: string } | { isbn: string };
 
-/** An edition as a source describes it. Its `coverUrl` is still the source's. */
-export interface Listing extends Omit<Edition, 'isbn'> {
-  /** One record may number its hardback, its paperback and its set. The likeliest comes first. */
-  isbns: string[];
-  /** Other titles that should find it, such as the original's. */
-  aliases: string[];
-}
+export type { Listing };
 
 type Maybe<T> = T | null | undefined;
 

@@ -1,6 +1,6 @@
 import { lte, or } from 'drizzle-orm';
+import type { Job } from '../../platform/context';
 import { aiUsage } from '../../platform/db/tables/librarian';
-import type { Job } from '../../platform/jobs/scheduler';
 import { DAY, instantFrom } from '../../platform/services/clock';
 
 const USES_KEPT = 60 * DAY;

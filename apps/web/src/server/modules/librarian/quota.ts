@@ -5,7 +5,7 @@ import type { LibrarianKind, Quota } from '@rafta/types/endpoints/librarian';
 import { and, count, eq, gt, isNull, or, sql } from 'drizzle-orm';
 import { lockReader } from '../account/readers';
 import type { ServerContext } from '../../platform/context';
-import { builtOnce } from '../../platform/db/builtOnce';
+import { preparedQuery } from '../../platform/db/prepared';
 import type { Queries } from '../../platform/db/database';
 import type { Reader } from '../../platform/db/tables/account';
 import { aiUsage } from '../../platform/db/tables/librarian';
@@ -17,7 +17,7 @@ const SETTLING_MS = 30_000;
 const allowanceOf = (reader: Reader, now: number): Allowance =>
   allowanceAt(reader, entitlementAt(reader, now).plan, now);
 
-const countUses = builtOnce((db) =>
+const countUses = preparedQuery((db) =>
   db
     .select({ taken: count() })
     .from(aiUsage)
@@ -31,7 +31,7 @@ const countUses = builtOnce((db) =>
     .prepare('count_uses'),
 );
 
-const addUse = builtOnce((db) =>
+const addUse = preparedQuery((db) =>
   db
     .insert(aiUsage)
     .values({
@@ -45,7 +45,7 @@ const addUse = builtOnce((db) =>
     .prepare('add_use'),
 );
 
-const settleUse = builtOnce((db) =>
+const settleUse = preparedQuery((db) =>
   db
     .update(aiUsage)
     .set({ reservedUntil: null })

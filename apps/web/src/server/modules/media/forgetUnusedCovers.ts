@@ -1,11 +1,11 @@
 import { coverUrlOf } from '@rafta/types/endpoints/media';
 import { inArray, lte } from 'drizzle-orm';
 import { groupBy, partition } from 'es-toolkit';
-import { booksAfter } from '../catalogue/own/booksAfter';
+import type { Job } from '../../platform/context';
 import type { Queries } from '../../platform/db/database';
 import { covers } from '../../platform/db/tables/media';
-import type { Job } from '../../platform/jobs/scheduler';
 import { HOUR, instantFrom } from '../../platform/services/clock';
+import { booksAfter } from '../sync/booksAfter';
 import { REVIEW_AFTER_MS } from './covers';
 
 const COVERS_A_TURN = 2000;

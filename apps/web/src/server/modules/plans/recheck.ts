@@ -1,7 +1,7 @@
 import { eq, lte } from 'drizzle-orm';
 import pLimit from 'p-limit';
+import type { Job } from '../../platform/context';
 import { purchases } from '../../platform/db/tables/purchases';
-import type { Job } from '../../platform/jobs/scheduler';
 import { HOUR, instantFrom, MINUTE } from '../../platform/services/clock';
 import { applyReceipt } from './purchases';
 

@@ -1,27 +1,23 @@
 import { BookRoll, Draft, receiveChange, type Reception, type Refusal } from '@rafta/logic/sync';
 import type { Change, SyncedRecord } from '@rafta/types';
 import { eq, sql } from 'drizzle-orm';
-import { followSharedBooks } from '../circles/sharedBookIndex';
-import { builtOnce } from '../../platform/db/builtOnce';
+import type { ServerModule, RecordWrite } from '../../platform/context';
 import type { Queries } from '../../platform/db/database';
+import { preparedQuery } from '../../platform/db/prepared';
 import { libraries } from '../../platform/db/tables/sync';
-import { linkedLoans, storeLinks, tellBorrowers } from '../loans/loanLinks';
-import { vetLoans } from '../loans/vetLoans';
 import { alreadyApplied, markApplied } from './appliedChanges';
 import { earliestBookIds, storeRecords } from './storedRecords';
 import { loadWorkingSet } from './workingSet';
 
 export interface Terms extends Pick<Reception, 'now' | 'lapsedAt' | 'inGrace'> {
-  /** The server made these changes itself, so they need no vetting. */
+  /** The server made these changes itself, rather than a device. */
   byServer?: boolean;
 }
 
 const writtenIn = (draft: Draft): SyncedRecord[] =>
   [...draft.writes.values()].flatMap(({ record }) => record ?? []);
 
-const isLoan = ({ entity }: SyncedRecord): boolean => entity === 'loan';
-
-const lockedLibrary = builtOnce((db) =>
+const lockedLibrary = preparedQuery((db) =>
   db
     .insert(libraries)
     .values({
@@ -36,7 +32,7 @@ const lockedLibrary = builtOnce((db) =>
     .prepare('locked_library'),
 );
 
-const advanceLibrary = builtOnce((db) =>
+const advanceLibrary = preparedQuery((db) =>
   db
     .update(libraries)
     .set({
@@ -64,6 +60,7 @@ export async function acceptChanges(
   readerId: string,
   changes: readonly Change[],
   terms: Terms,
+  modules: readonly ServerModule[],
 ): Promise<Map<Change, Refusal>> {
   const { sequence, bookCount, latestStampAt, latestAddedAt } = await lockLibrary(tx, readerId);
   const appliedBefore = await alreadyApplied(
@@ -88,9 +85,15 @@ export async function acceptChanges(
   }
   if (applied.size === 0) return refusals;
 
-  if (!terms.byServer) {
-    const sent = writtenIn(draft).filter(isLoan);
-    for (const loan of await vetLoans(tx, readerId, stored, sent)) draft.put(loan);
+  const write = (): RecordWrite => ({
+    readerId,
+    records: writtenIn(draft),
+    previous: ({ entity, id }) => stored.record(entity, id),
+    byServer: terms.byServer ?? false,
+    now: terms.now,
+  });
+  for (const { beforeWrite } of modules) {
+    if (beforeWrite) for (const corrected of await beforeWrite(tx, write())) draft.put(corrected);
   }
   const written = writtenIn(draft);
   await storeRecords(tx, readerId, written, sequence);
@@ -103,9 +106,6 @@ export async function acceptChanges(
     latestAddedAt: reception.latestAddedAt,
   });
 
-  await followSharedBooks(tx, readerId, written);
-  const linked = linkedLoans(stored, written.filter(isLoan));
-  await storeLinks(tx, readerId, linked);
-  if (!terms.byServer) await tellBorrowers(tx, readerId, linked, terms.now);
+  for (const { afterWrite } of modules) if (afterWrite) await afterWrite(tx, write());
   return refusals;
 }

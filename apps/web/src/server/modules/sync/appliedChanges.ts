@@ -1,11 +1,11 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
-import { builtForList } from '../../platform/db/builtOnce';
+import { preparedListQuery } from '../../platform/db/prepared';
 import type { Queries } from '../../platform/db/database';
 import { appliedChanges } from '../../platform/db/tables/sync';
 
 const reader = sql.placeholder('readerId');
 
-const findApplied = builtForList((db, items) =>
+const findApplied = preparedListQuery((db, items) =>
   db
     .select({ id: appliedChanges.id })
     .from(appliedChanges)
@@ -21,7 +21,7 @@ const findApplied = builtForList((db, items) =>
     .prepare('find_applied'),
 );
 
-const addApplied = builtForList((db, items) =>
+const addApplied = preparedListQuery((db, items) =>
   db
     .insert(appliedChanges)
     .values(items.map((item) => ({ readerId: reader, id: item('id') })))

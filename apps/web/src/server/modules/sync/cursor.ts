@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { FIRST_CURSOR } from '@rafta/types/endpoints/sync';
 import { eq, sql } from 'drizzle-orm';
-import { builtOnce } from '../../platform/db/builtOnce';
+import { preparedQuery } from '../../platform/db/prepared';
 import type { Queries } from '../../platform/db/database';
 import { libraries, syncEpoch } from '../../platform/db/tables/sync';
 import { HttpError } from '../../platform/http/HttpError';
@@ -15,7 +15,7 @@ export interface Position {
 
 export const cursorAt = ({ epoch, sequence }: Position): string => `${epoch}.${sequence}`;
 
-const newestPosition = builtOnce((db) =>
+const newestPosition = preparedQuery((db) =>
   db
     .select({ epoch: syncEpoch.epoch, sequence: libraries.sequence })
     .from(syncEpoch)

@@ -1,8 +1,8 @@
 import { entitlementAt } from '@rafta/logic/plans';
 import { eq } from 'drizzle-orm';
-import type { SignedIn } from '../auth/sessions';
 import type { ServerContext } from '../../platform/context';
 import { sessions } from '../../platform/db/tables/account';
+import type { SignedIn } from '../../platform/http/access';
 import { instantFrom } from '../../platform/services/clock';
 import type { Terms } from './acceptChanges';
 

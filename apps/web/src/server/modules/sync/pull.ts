@@ -1,6 +1,6 @@
 import { pullRecords } from '@rafta/types/endpoints/sync';
 import { and, eq, gt, sql } from 'drizzle-orm';
-import { builtOnce } from '../../platform/db/builtOnce';
+import { preparedQuery } from '../../platform/db/prepared';
 import { records } from '../../platform/db/tables/sync';
 import { handle } from '../../platform/http/handle';
 import { jsonReply } from '../../platform/http/replies';
@@ -10,7 +10,7 @@ import { noteEmptyQueue } from './grace';
 const ROWS_A_READ = 250;
 const PAGE_CHARACTERS = 750_000;
 
-const recordsAfter = builtOnce((db) =>
+const recordsAfter = preparedQuery((db) =>
   db
     .select({ sequence: records.sequence, body: records.body })
     .from(records)

@@ -2,13 +2,12 @@ import { parseChange, Refusal } from '@rafta/logic/sync';
 import type { ChangeResult } from '@rafta/types';
 import { pushChanges } from '@rafta/types/endpoints/sync';
 import { handle } from '../../platform/http/handle';
-import { pushSoon } from '../notices/pushNotices';
 import { acceptChanges } from './acceptChanges';
 import { positionOf } from './cursor';
 import { noteEmptyQueue, termsFor } from './grace';
 
 export const push = handle(pushChanges, async ({ context, reader, session, body }) => {
-  const { db, clock } = context;
+  const { db, clock, modules } = context;
   if (body.cursor && (await positionOf(db, reader.id, body.cursor)).reset) {
     return { results: [], reset: true as const };
   }
@@ -20,9 +19,9 @@ export const push = handle(pushChanges, async ({ context, reader, session, body 
   const sent = body.changes.map((input) => ({ id: input.id, parsed: parseChange(input) }));
   const changes = sent.flatMap(({ parsed }) => (parsed instanceof Refusal ? [] : parsed));
   const refusals = await db.transaction((tx) =>
-    acceptChanges(tx, reader.id, changes, termsFor({ reader, session }, clock.now())),
+    acceptChanges(tx, reader.id, changes, termsFor({ reader, session }, clock.now()), modules),
   );
-  if (changes.some(({ entity }) => entity === 'loan')) pushSoon(context);
+  for (const { afterPush } of modules) afterPush?.(context, changes);
   return {
     results: sent.map(({ id, parsed }): ChangeResult => {
       const refusal = parsed instanceof Refusal ? parsed : refusals.get(parsed);

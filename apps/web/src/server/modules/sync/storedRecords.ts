@@ -11,17 +11,14 @@ import {
   type SQL,
 } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
-import { builtForList } from '../../platform/db/builtOnce';
-import type { Queries } from '../../platform/db/database';
+import { MAX_ROWS_PER_STATEMENT, type Queries } from '../../platform/db/database';
+import { preparedListQuery } from '../../platform/db/prepared';
 import { records } from '../../platform/db/tables/sync';
 
-// Both engines cap the values bound in one statement.
-export const ROWS_A_STATEMENT = 250;
-
-type Finder = ReturnType<typeof builtForList<{ body: string }[]>>;
+type Finder = ReturnType<typeof preparedListQuery<{ body: string }[]>>;
 
 const finderOf = (matching: (ids: Placeholder[]) => SQL | undefined): Finder =>
-  builtForList((db, items) =>
+  preparedListQuery((db, items) =>
     db
       .select({ body: records.body })
       .from(records)
@@ -53,7 +50,7 @@ async function findAmong(
   const found: SyncedRecord[] = [];
   for (const some of chunk(
     [...new Set(ids)].map((id) => ({ id })),
-    ROWS_A_STATEMENT,
+    MAX_ROWS_PER_STATEMENT,
   )) {
     for (const { body } of await find(db, some, wanted))
       found.push(JSON.parse(body) as SyncedRecord);
@@ -110,7 +107,7 @@ export async function earliestBookIds(
   return rows.map(({ id }) => id);
 }
 
-const upsertRecords = builtForList((db, items) =>
+const upsertRecords = preparedListQuery((db, items) =>
   db
     .insert(records)
     .values(
@@ -144,7 +141,7 @@ export async function storeRecords(
   lastSequence: number,
 ): Promise<void> {
   let sequence = lastSequence;
-  for (const some of chunk(written, ROWS_A_STATEMENT)) {
+  for (const some of chunk(written, MAX_ROWS_PER_STATEMENT)) {
     const rows = some.map((record) => ({
       entity: record.entity,
       id: record.id,

@@ -1,6 +1,11 @@
 import { drizzle, type PgRemoteDatabase, type RemoteCallback } from 'drizzle-orm/pg-proxy';
 import type { Engine, EngineName } from './engine';
 
+// Both engines cap the values bound in one statement.
+export const MAX_ROWS_PER_STATEMENT = 250;
+
+export type Row = Record<string, unknown>;
+
 export type Builders = Omit<PgRemoteDatabase, 'transaction'>;
 
 /** Drizzle's query builders, in or out of a transaction. `execute` gives an array of rows. */

@@ -1,11 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Endpoint, ParsedRequest, ReplyOf } from '@rafta/types';
-import { authenticate, type SignedIn } from '../../modules/auth/sessions';
-import type { ServerContext } from '../context';
-import { isOnDuty, refuseOtherSites, tokenInCookie } from '../../modules/moderation/staffAccess';
+import { authorize, type SignedIn } from './access';
 import { refuseOldApps } from './appVersion';
 import { discardBody } from './body';
-import { HttpError } from './HttpError';
 import { parseRequest } from './parseRequest';
 import { errorReply, jsonReply } from './replies';
 import { currentScope, type RequestScope } from './scope';
@@ -19,24 +16,6 @@ export type Call<E extends Endpoint> = RequestScope &
   ParsedRequest<E> & { request: Request } & (E['access'] extends 'public' ? unknown : SignedIn);
 
 type Reply<E extends Endpoint> = ReplyOf<E> | Response;
-
-async function admit(
-  access: Endpoint['access'],
-  context: ServerContext,
-  request: Request,
-): Promise<SignedIn | undefined> {
-  if (access === 'public') return undefined;
-  const bearer = /^Bearer +(\S+)$/i.exec(request.headers.get('authorization') ?? '')?.[1];
-  const cookie = !bearer && access === 'staff' && tokenInCookie(request.headers);
-  if (cookie) refuseOtherSites(request.headers);
-  const token = bearer ?? cookie;
-  const signedIn = token && (await authenticate(context, token));
-  if (!signedIn) throw new HttpError('unauthorized', 'The token is missing, expired or revoked.');
-  if (access === 'staff' && !isOnDuty(context, signedIn)) {
-    throw new HttpError('forbidden', 'Only staff who signed in lately may do this.');
-  }
-  return signedIn;
-}
 
 /** Gives every failure the one error shape, and logs the route's pattern rather than its URL. */
 export function route(
@@ -72,7 +51,7 @@ export function handle<E extends Endpoint>(
   const handler = route(endpoint.path, async (request, { params }) => {
     const scope = currentScope();
     refuseOldApps(scope.context.settings, request.headers);
-    const signedIn = await admit(endpoint.access, scope.context, request);
+    const signedIn = await authorize(endpoint.access, scope.context, request);
     const parsed = await parseRequest(endpoint, request, params);
     const reply = await work({ ...scope, ...signedIn, ...parsed, request } as Call<E>);
     if (reply instanceof Response) return reply;

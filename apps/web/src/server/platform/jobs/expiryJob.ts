@@ -1,7 +1,7 @@
 import { lte } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
+import type { Job } from '../context';
 import { instantFrom } from '../services/clock';
-import type { Job } from './scheduler';
 
 /** Deletes the rows whose instant in this column has passed. */
 export const expiryJob = (name: string, everyMs: number, expiresAt: PgColumn): Job => ({

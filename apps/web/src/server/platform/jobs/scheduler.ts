@@ -1,15 +1,9 @@
 import { lte } from 'drizzle-orm';
-import type { ServerContext } from '../context';
+import type { ServerContext, Job } from '../context';
 import { jobs } from '../db/tables/core';
 import { instantFrom } from '../services/clock';
 
 const TICK_MS = 15_000;
-
-export interface Job {
-  name: string;
-  everyMs: number;
-  run(context: ServerContext): Promise<void>;
-}
 
 /** Moving the due time is one statement, so of several servers exactly one gets each turn. */
 async function claim({ db, clock }: ServerContext, job: Job): Promise<boolean> {

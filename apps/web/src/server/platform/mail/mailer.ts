@@ -1,19 +1,9 @@
 import type { Transporter } from 'nodemailer';
+import type { Mail, Mailer } from '../context';
 import { HttpError } from '../http/HttpError';
 import type { Settings } from '../settings';
 
 const TIMEOUT_MS = 10_000;
-
-export interface Mail {
-  to: string;
-  subject: string;
-  text: string;
-}
-
-export interface Mailer {
-  /** Resolves once the mail server has accepted the mail, or throws `mail_unavailable`. */
-  send(mail: Mail): Promise<void>;
-}
 
 export async function openTransport(url: string): Promise<Transporter> {
   const { createTransport } = await import('nodemailer');

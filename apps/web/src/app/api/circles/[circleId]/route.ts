@@ -1,2 +1,2 @@
-export { updateCircle as PATCH } from '../../../../server/modules/circles/handlers';
+export { updateCircle as PATCH } from '../../../../server/modules/people/circles/handlers';
 export * from '../../../../server/platform/http/otherMethods';

@@ -1,2 +1,2 @@
-export { listSharedBooks as GET } from '../../../../server/modules/circles/sharedBooks';
+export { listSharedBooks as GET } from '../../../../server/modules/people/circles/sharedBooks';
 export * from '../../../../server/platform/http/otherMethods';

@@ -1,2 +1,2 @@
-export { joinCircle as POST } from '../../../../server/modules/circles/handlers';
+export { joinCircle as POST } from '../../../../server/modules/people/circles/handlers';
 export * from '../../../../server/platform/http/otherMethods';

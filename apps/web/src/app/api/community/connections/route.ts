@@ -1,2 +1,2 @@
-export { listConnections as GET } from '../../../../server/modules/community/connections';
+export { listConnections as GET } from '../../../../server/modules/people/community/connections';
 export * from '../../../../server/platform/http/otherMethods';

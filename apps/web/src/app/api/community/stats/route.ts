@@ -1,2 +1,2 @@
-export { getStats as GET } from '../../../../server/modules/community/stats';
+export { getStats as GET } from '../../../../server/modules/people/community/stats';
 export * from '../../../../server/platform/http/otherMethods';

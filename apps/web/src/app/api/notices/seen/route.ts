@@ -1,2 +1,2 @@
-export { markNoticesSeen as POST } from '../../../../server/modules/notices/inbox';
+export { markNoticesSeen as POST } from '../../../../server/modules/people/notices/inbox';
 export * from '../../../../server/platform/http/otherMethods';

@@ -1,2 +1,2 @@
-export { decide as POST } from '../../../../server/modules/moderation/decide';
+export { decide as POST } from '../../../../server/modules/people/moderation/decide';
 export * from '../../../../server/platform/http/otherMethods';

@@ -1,9 +1,9 @@
 import { eq, gt, sql } from 'drizzle-orm';
-import { builtOnce } from '../../../platform/db/builtOnce';
+import { preparedQuery } from '../../../platform/db/prepared';
 import type { Queries } from '../../../platform/db/database';
 import { copiesRead } from '../../../platform/db/tables/catalogue';
 import { libraries } from '../../../platform/db/tables/sync';
-import { giveWay } from '../../../platform/jobs/giveWay';
+import { yieldToRequests } from '../../../platform/jobs/yieldToRequests';
 
 const LIBRARIES_A_PAGE = 500;
 
@@ -14,7 +14,7 @@ interface ChangedLibrary {
   read: number;
 }
 
-const librariesAfter = builtOnce((db) =>
+const librariesAfter = preparedQuery((db) =>
   db
     .select({
       readerId: libraries.readerId,
@@ -32,7 +32,7 @@ const librariesAfter = builtOnce((db) =>
 /** Looks a page at a time, since one query for a few changed among many would hold up requests. */
 export async function* changedLibraries(db: Queries): AsyncGenerator<ChangedLibrary> {
   for (let after: string | undefined = ''; after !== undefined;) {
-    await giveWay();
+    await yieldToRequests();
     const page = await librariesAfter(db).execute({ after });
     after = undefined;
     for (const { readerId, sequence, read } of page) {

@@ -3,12 +3,12 @@ import { and, countDistinct, eq, gte, inArray, isNull, sql } from 'drizzle-orm';
 import { countBy, maxBy } from 'es-toolkit';
 import type { Database } from '../../../platform/db/database';
 import { copiesRead, editions, ownedCopies } from '../../../platform/db/tables/catalogue';
-import { giveWay } from '../../../platform/jobs/giveWay';
-import type { Job } from '../../../platform/jobs/scheduler';
+import { yieldToRequests } from '../../../platform/jobs/yieldToRequests';
+import type { Job } from '../../../platform/context';
 import { MINUTE } from '../../../platform/services/clock';
 import { findRecords } from '../../sync/storedRecords';
 import { matchKey, toListing, type Listing } from '../listing';
-import { booksAfter, type StoredBook } from './booksAfter';
+import { booksAfter, type StoredBook } from '../../sync/booksAfter';
 import { changedLibraries } from './changedLibraries';
 import { storeEditions } from './storeEditions';
 
@@ -91,7 +91,7 @@ async function learnFrom(db: Database, readerId: string, books: StoredBook[]): P
     .groupBy(ownedCopies.isbn, ownedCopies.titleKey)
     .having(gte(countDistinct(ownedCopies.readerId), READERS_NEEDED));
   for (const edition of agreed) {
-    await giveWay();
+    await yieldToRequests();
     const listing = await agreedListing(db, edition);
     if (listing) await storeEditions(db, 'readers', [listing]);
   }

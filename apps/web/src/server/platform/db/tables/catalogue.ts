@@ -1,7 +1,15 @@
+import type { Edition } from '@rafta/types/endpoints/catalogue';
 import { bigint, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
-import type { Listing } from '../../../modules/catalogue/listing';
 import { jsonText } from '../columns';
 import { readers } from './account';
+
+/** An edition as a source describes it. Its `coverUrl` is still the source's. */
+export interface Listing extends Omit<Edition, 'isbn'> {
+  /** One record may number its hardback, its paperback and its set. The likeliest comes first. */
+  isbns: string[];
+  /** Other titles that should find it, such as the original's. */
+  aliases: string[];
+}
 
 /** Rafta's own catalogue. Each engine keeps its own full-text index of `terms`. */
 export const editions = pgTable('editions', {

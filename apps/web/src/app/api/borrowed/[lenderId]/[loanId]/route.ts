@@ -1,2 +1,2 @@
-export { answerLoan as POST } from '../../../../../server/modules/loans/handlers';
+export { answerLoan as POST } from '../../../../../server/modules/people/loans/handlers';
 export * from '../../../../../server/platform/http/otherMethods';

@@ -1,5 +1,5 @@
 export {
   acceptFollower as PUT,
   declineFollower as DELETE,
-} from '../../../../../server/modules/community/follows';
+} from '../../../../../server/modules/people/community/follows';
 export * from '../../../../../server/platform/http/otherMethods';

@@ -1,2 +1,5 @@
-export { follow as PUT, unfollow as DELETE } from '../../../../../server/modules/community/follows';
+export {
+  follow as PUT,
+  unfollow as DELETE,
+} from '../../../../../server/modules/people/community/follows';
 export * from '../../../../../server/platform/http/otherMethods';

@@ -1,2 +1,2 @@
-export { removeMember as DELETE } from '../../../../../../server/modules/circles/handlers';
+export { removeMember as DELETE } from '../../../../../../server/modules/people/circles/handlers';
 export * from '../../../../../../server/platform/http/otherMethods';

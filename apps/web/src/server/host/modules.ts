@@ -1,0 +1,24 @@
+import { accountModule } from '../modules/account';
+import { authModule } from '../modules/auth';
+import { catalogueModule } from '../modules/catalogue';
+import { librarianModule } from '../modules/librarian';
+import { mediaModule } from '../modules/media';
+import { peopleModule } from '../modules/people';
+import { plansModule } from '../modules/plans';
+import { syncModule } from '../modules/sync';
+import type { ServerModule, Job } from '../platform/context';
+import { forgetPastLimits } from '../platform/http/rateLimit';
+
+/** Hooks run in this order, so a module stands after those that it uses. */
+export const MODULES: readonly ServerModule[] = [
+  accountModule,
+  authModule,
+  syncModule,
+  mediaModule,
+  catalogueModule,
+  librarianModule,
+  plansModule,
+  peopleModule,
+];
+
+export const JOBS: readonly Job[] = [forgetPastLimits, ...MODULES.flatMap(({ jobs = [] }) => jobs)];

@@ -1,0 +1,18 @@
+import type { ServerModule } from '../../platform/context';
+import { erasedReaders, readers } from '../../platform/db/tables/account';
+import { digest } from '../../platform/digest';
+import { eraseReader } from './readers';
+
+export const accountModule: ServerModule = {
+  carriedTables: {
+    readers: { overwrites: ['nickname', 'nickname_key', 'accepts_requests', 'is_staff'] },
+    erased_readers: {},
+  },
+  /** Accounts that were deleted since the backup stay deleted. */
+  async afterRestore(tx, context) {
+    const erased = new Set((await tx.select().from(erasedReaders)).map(({ idHash }) => idHash));
+    for (const reader of await tx.select({ id: readers.id, email: readers.email }).from(readers)) {
+      if (erased.has(digest(reader.id))) await eraseReader(tx, reader, context);
+    }
+  },
+};

@@ -1,0 +1,4 @@
+import type { ServerModule } from '../../platform/context';
+import { forgetOldUses } from './forgetOldUses';
+
+export const librarianModule: ServerModule = { jobs: [forgetOldUses] };

@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+import * as endpoints from '@rafta/types/endpoints/circles';
+import { and, eq } from 'drizzle-orm';
+import type { Queries } from '../../../platform/db/database';
+import { circles, type CircleRow } from '../../../platform/db/tables/circles';
+import type { SignedIn } from '../../../platform/http/access';
+import { handle } from '../../../platform/http/handle';
+import { HttpError } from '../../../platform/http/HttpError';
+import { limitRate, networkOf, type RateLimit } from '../../../platform/http/rateLimit';
+import type { RequestScope } from '../../../platform/http/scope';
+import { HOUR, instantFrom } from '../../../platform/services/clock';
+import { findCircle, lockCircle, lockCircles } from '../circleAccess';
+import { checkCircleName } from '../names';
+import { findVisible, refuseSuspended, requireStanding, visibleTo } from '../visibility';
+import { circlesOf, showCircle } from './circlesOf';
+import { newInviteCode } from './membership';
+import * as membership from './membership';
+
+const TRIES_BY_A_READER: RateLimit = { name: 'invite', max: 10, windowMs: HOUR };
+
+type Caller = RequestScope & SignedIn;
+
+/** Runs `work` for a member in good standing, with the circle locked. */
+export const withinCircle = (
+  { context, reader, params }: Caller & { params: { circleId: string } },
+  work: (tx: Queries, circle: CircleRow) => Promise<void>,
+): Promise<void> =>
+  context.db.transaction(async (tx) => {
+    await requireStanding(tx, reader);
+    await work(tx, await lockCircle(tx, reader.id, params.circleId));
+  });
+
+async function enter(tx: Queries, caller: Caller, circle: CircleRow): Promise<endpoints.Circle> {
+  const readerId = caller.reader.id;
+  const joinedAt = instantFrom(caller.context.clock);
+  await membership.addMember(tx, { circleId: circle.id, readerId, joinedAt });
+  return showCircle(tx, readerId, circle);
+}
+
+export const listCircles = handle(endpoints.listCircles, async ({ context: { db }, reader }) => {
+  await refuseSuspended(db, reader);
+  return { circles: await circlesOf(db, reader.id) };
+});
+
+export const createCircle = handle(endpoints.createCircle, (call) =>
+  call.context.db.transaction(async (tx) => {
+    const { name } = call.body;
+    await requireStanding(tx, call.reader);
+    await checkCircleName(tx, name);
+    const circle = { id: randomUUID(), name, ownerId: call.reader.id, inviteCode: newInviteCode() };
+    await tx.insert(circles).values(circle);
+    return enter(tx, call, circle);
+  }),
+);
+
+export const joinCircle = handle(endpoints.joinCircle, async (call) => {
+  const { context, reader, body, address } = call;
+  await requireStanding(context.db, reader);
+  await limitRate(context, TRIES_BY_A_READER, reader.id);
+  const max = context.settings.RAFTA_CODES_PER_HOUR;
+  await limitRate(context, { name: 'invite-network', max, windowMs: HOUR }, networkOf(address));
+
+  return context.db.transaction(async (tx) => {
+    const invited = and(eq(circles.inviteCode, body.code), visibleTo(reader.id, circles.ownerId));
+    const [circle] = await lockCircles(tx, invited);
+    if (!circle) throw new HttpError('invite_unknown', 'No circle has this code.');
+    return enter(tx, call, circle);
+  });
+});
+
+export const updateCircle = handle(endpoints.updateCircle, (call) =>
+  withinCircle(call, async (tx, circle) => {
+    const { name, ownerId } = call.body;
+    membership.requireOwner(circle, call.reader.id);
+    if (name) {
+      await checkCircleName(tx, name);
+      await tx.update(circles).set({ name }).where(eq(circles.id, circle.id));
+    }
+    if (ownerId) {
+      await findVisible(tx, call.reader.id, ownerId);
+      await findCircle(tx, ownerId, circle.id);
+      await membership.handOver(tx, circle.id, ownerId, call.context);
+    }
+  }),
+);
+
+export const replaceInviteCode = handle(endpoints.replaceInviteCode, (call) =>
+  withinCircle(call, (tx, circle) => {
+    membership.requireOwner(circle, call.reader.id);
+    return membership.renewCode(tx, circle.id);
+  }),
+);
+
+export const removeMember = handle(endpoints.removeMember, (call) =>
+  withinCircle(call, async (tx, circle) => {
+    const { readerId } = call.params;
+    if (readerId !== call.reader.id) {
+      membership.requireOwner(circle, call.reader.id);
+      await findCircle(tx, readerId, circle.id);
+      // They know the code, and could walk back in with it.
+      await membership.renewCode(tx, circle.id);
+    }
+    await membership.dropMember(tx, circle, readerId, call.context);
+  }),
+);

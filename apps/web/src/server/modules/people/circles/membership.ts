@@ -1,0 +1,101 @@
+import { randomInt } from 'node:crypto';
+import { PEOPLE_LIMITS } from '@rafta/types';
+import { and, count, desc, eq, not, or, sql, type SQL } from 'drizzle-orm';
+import type { TransactionContext } from '../../../platform/context';
+import type { Queries } from '../../../platform/db/database';
+import {
+  circleMembers,
+  circles,
+  loanLinks,
+  type CircleRow,
+} from '../../../platform/db/tables/circles';
+import { HttpError } from '../../../platform/http/HttpError';
+import { lockCircles } from '../circleAccess';
+import { unlinkLoans } from '../loans/editAsServer';
+import { notSuspended, unblockedWith } from '../visibility';
+
+// Without 0, O, 1, I and L, which are taken for one another.
+const SYMBOLS = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
+
+export const newInviteCode = (): string =>
+  Array.from({ length: PEOPLE_LIMITS.inviteCode }, () => SYMBOLS[randomInt(SYMBOLS.length)]).join(
+    '',
+  );
+
+export function requireOwner(circle: CircleRow, readerId: string): void {
+  if (circle.ownerId !== readerId) throw new HttpError('forbidden', 'Only its owner may do this.');
+}
+
+export async function renewCode(tx: Queries, circleId: string): Promise<void> {
+  await tx.update(circles).set({ inviteCode: newInviteCode() }).where(eq(circles.id, circleId));
+}
+
+export async function addMember(
+  tx: Queries,
+  member: typeof circleMembers.$inferInsert,
+): Promise<void> {
+  await tx.insert(circleMembers).values(member).onConflictDoNothing();
+  const memberships = async (which: SQL): Promise<number> =>
+    (await tx.select({ total: count() }).from(circleMembers).where(which))[0]?.total ?? 0;
+  const { circlesPerReader, membersPerCircle } = PEOPLE_LIMITS;
+  if ((await memberships(eq(circleMembers.readerId, member.readerId))) > circlesPerReader) {
+    throw new HttpError('too_many_circles', `A reader may be in ${circlesPerReader} circles.`);
+  }
+  if ((await memberships(eq(circleMembers.circleId, member.circleId))) > membersPerCircle) {
+    throw new HttpError('circle_full', `A circle holds ${membersPerCircle} readers.`);
+  }
+}
+
+/** An owner who leaves is followed by the longest-standing member; the last one closes the circle. */
+export async function dropMember(
+  tx: Queries,
+  circle: CircleRow,
+  readerId: string,
+  context: TransactionContext,
+): Promise<void> {
+  const theirs = or(eq(loanLinks.lenderId, readerId), eq(loanLinks.borrowerId, readerId));
+  const inCircle = eq(circleMembers.circleId, circle.id);
+  await unlinkLoans(tx, and(eq(loanLinks.circleId, circle.id), theirs), context);
+  await tx.delete(circleMembers).where(and(inCircle, eq(circleMembers.readerId, readerId)));
+  if (circle.ownerId !== readerId) return;
+
+  const [heir] = await tx
+    .select()
+    .from(circleMembers)
+    .where(inCircle)
+    .orderBy(desc(sql`(${notSuspended(circleMembers.readerId)})`), circleMembers.joinedAt)
+    .limit(1);
+  if (!heir) return void (await tx.delete(circles).where(eq(circles.id, circle.id)));
+  await renewCode(tx, circle.id);
+  await handOver(tx, circle.id, heir.readerId, context);
+}
+
+export async function handOver(
+  tx: Queries,
+  circleId: string,
+  ownerId: string,
+  context: TransactionContext,
+): Promise<void> {
+  await tx.update(circles).set({ ownerId }).where(eq(circles.id, circleId));
+  await dropEstranged(tx, ownerId, context);
+}
+
+/** A member hidden from the owner by a block could never be removed, so the block removes them. */
+export async function dropEstranged(
+  tx: Queries,
+  ownerId: string,
+  context: TransactionContext,
+): Promise<void> {
+  for (const circle of await lockCircles(tx, eq(circles.ownerId, ownerId))) {
+    const estranged = await tx
+      .select()
+      .from(circleMembers)
+      .where(
+        and(
+          eq(circleMembers.circleId, circle.id),
+          not(unblockedWith(ownerId, circleMembers.readerId)),
+        ),
+      );
+    for (const { readerId } of estranged) await dropMember(tx, circle, readerId, context);
+  }
+}

@@ -1,0 +1,95 @@
+import { foldedWords, sortKey } from '@rafta/logic/text';
+import type { Fields, SyncedRecord } from '@rafta/types';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { chunk, groupBy, uniq, uniqBy } from 'es-toolkit';
+import { MAX_ROWS_PER_STATEMENT, type Queries } from '../../../platform/db/database';
+import { preparedQuery } from '../../../platform/db/prepared';
+import { sharedBooks, shares } from '../../../platform/db/tables/circles';
+import { findChildren, findRecords } from '../../sync/storedRecords';
+
+const SORTED_LENGTH = 200;
+
+/** Brings the circles' listing of these books into line with what their owner now shares. */
+export async function relistBooks(
+  tx: Queries,
+  ownerId: string,
+  books: readonly SyncedRecord[],
+): Promise<void> {
+  const chosen = await tx.select().from(shares).where(eq(shares.ownerId, ownerId));
+  const sharesOf = groupBy(chosen, ({ kind, itemId }): string => `${kind}/${itemId}`);
+
+  function listings({ id, deleted, fields }: SyncedRecord): (typeof sharedBooks.$inferInsert)[] {
+    if (deleted) return [];
+    const { title, authors, isbn, shelfId } = fields as Fields<'book'>;
+    const covering = [`book/${id}`, `shelf/${shelfId}`].flatMap((key) => sharesOf[key] ?? []);
+    return uniq(covering.map(({ circleId }) => circleId)).map((circleId) => ({
+      ownerId,
+      bookId: id,
+      circleId,
+      sortKey: sortKey([...title].slice(0, SORTED_LENGTH).join('')),
+      words: foldedWords([title, ...authors, isbn].join(' ')).join(' '),
+    }));
+  }
+
+  for (const ids of chunk(
+    books.map(({ id }) => id),
+    MAX_ROWS_PER_STATEMENT,
+  )) {
+    await tx
+      .delete(sharedBooks)
+      .where(and(eq(sharedBooks.ownerId, ownerId), inArray(sharedBooks.bookId, ids)));
+  }
+  for (const rows of chunk(books.flatMap(listings), MAX_ROWS_PER_STATEMENT)) {
+    await tx.insert(sharedBooks).values(rows);
+  }
+}
+
+/** Builds the whole listing anew from the shares. */
+export async function relistEveryShare(tx: Queries): Promise<void> {
+  await tx.delete(sharedBooks);
+  const byOwner = groupBy(await tx.select().from(shares), ({ ownerId }) => ownerId);
+  for (const [ownerId, chosen] of Object.entries(byOwner)) {
+    const ids = chosen.map(({ itemId }) => itemId);
+    const books = [
+      ...(await findRecords(tx, ownerId, 'book', ids)),
+      ...(await findChildren(tx, ownerId, ids, 'book')),
+    ];
+    await relistBooks(
+      tx,
+      ownerId,
+      uniqBy(books, ({ id }) => id),
+    );
+  }
+}
+
+const anyShareOf = preparedQuery((db) =>
+  db
+    .select({ kind: shares.kind })
+    .from(shares)
+    .where(eq(shares.ownerId, sql.placeholder('ownerId')))
+    .limit(1)
+    .prepare('any_share_of'),
+);
+
+/** Runs within a push, so a book taken off a shared shelf is private again at once. */
+export async function followSharedBooks(
+  tx: Queries,
+  ownerId: string,
+  written: readonly SyncedRecord[],
+): Promise<void> {
+  const shareable = written.filter(({ entity }) => entity === 'book' || entity === 'shelf');
+  if (shareable.length === 0) return;
+  const [sharesAny] = await anyShareOf(tx).execute({ ownerId });
+  if (!sharesAny) return;
+
+  const ofOwner = eq(shares.ownerId, ownerId);
+  const goneIds = shareable.filter(({ deleted }) => deleted).map(({ id }) => id);
+  for (const ids of chunk(goneIds, MAX_ROWS_PER_STATEMENT)) {
+    await tx.delete(shares).where(and(ofOwner, inArray(shares.itemId, ids)));
+  }
+  await relistBooks(
+    tx,
+    ownerId,
+    shareable.filter(({ entity }) => entity === 'book'),
+  );
+}

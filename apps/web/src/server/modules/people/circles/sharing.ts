@@ -1,0 +1,39 @@
+import { PEOPLE_LIMITS } from '@rafta/types';
+import * as endpoints from '@rafta/types/endpoints/circles';
+import { and, count, eq } from 'drizzle-orm';
+import { shares } from '../../../platform/db/tables/circles';
+import { handle, type Call } from '../../../platform/http/handle';
+import { HttpError } from '../../../platform/http/HttpError';
+import { lockLibrary } from '../../sync/acceptChanges';
+import { findChildren, findRecords } from '../../sync/storedRecords';
+import { withinCircle } from './handlers';
+import { relistBooks } from './sharedBookIndex';
+
+const setShared = (call: Call<typeof endpoints.share>, shared: boolean): Promise<void> =>
+  withinCircle(call, async (tx) => {
+    const { circleId, kind, itemId } = call.params;
+    const ownerId = call.reader.id;
+    await lockLibrary(tx, ownerId);
+    const item = await findRecords(tx, ownerId, kind, [itemId]);
+    const withCircle = and(eq(shares.ownerId, ownerId), eq(shares.circleId, circleId));
+
+    if (shared) {
+      if (item.every(({ deleted }) => deleted)) {
+        throw new HttpError('not_found', `You have no such ${kind}.`);
+      }
+      await tx.insert(shares).values({ ownerId, circleId, kind, itemId }).onConflictDoNothing();
+      const [held] = await tx.select({ total: count() }).from(shares).where(withCircle);
+      if (held && held.total > PEOPLE_LIMITS.sharesPerCircle)
+        throw new HttpError('too_many_shares');
+    } else {
+      await tx
+        .delete(shares)
+        .where(and(withCircle, eq(shares.kind, kind), eq(shares.itemId, itemId)));
+    }
+    const books = kind === 'book' ? item : await findChildren(tx, ownerId, [itemId], 'book');
+    await relistBooks(tx, ownerId, books);
+  });
+
+export const share = handle(endpoints.share, (call) => setShared(call, true));
+
+export const unshare = handle(endpoints.unshare, (call) => setShared(call, false));

@@ -1,0 +1,88 @@
+import * as endpoints from '@rafta/types/endpoints/community';
+import { and, eq, type SQL } from 'drizzle-orm';
+import type { Queries } from '../../../platform/db/database';
+import { followRequests } from '../../../platform/db/tables/community';
+import { handle } from '../../../platform/http/handle';
+import { HttpError } from '../../../platform/http/HttpError';
+import { limitRate, type RateLimit } from '../../../platform/http/rateLimit';
+import { notify, retractNotices } from '../notices/notify';
+import { pushSoon } from '../notices/pushNotices';
+import { DAY } from '../../../platform/services/clock';
+import { findVisible, requireStanding } from '../visibility';
+
+const REQUESTS: RateLimit = { name: 'follow', max: 100, windowMs: DAY };
+const REQUESTS_TO_ONE: RateLimit = { name: 'follow-one', max: 5, windowMs: 7 * DAY };
+
+export const requestFrom = (fromId: string, toId: string): SQL | undefined =>
+  and(eq(followRequests.fromId, fromId), eq(followRequests.toId, toId));
+
+/** A reader is never told that they were declined. */
+export async function followState(
+  db: Queries,
+  fromId: string,
+  toId: string,
+): Promise<endpoints.Profile['following']> {
+  const [request] = await db.select().from(followRequests).where(requestFrom(fromId, toId));
+  return !request || request.state === 'declined' ? 'none' : request.state;
+}
+
+export const follow = handle(endpoints.follow, async ({ context, reader, params }) => {
+  const { db, clock } = context;
+  await requireStanding(db, reader);
+  const { id: toId, acceptsRequests } = await findVisible(db, reader.id, params.readerId);
+  if (toId === reader.id) throw new HttpError('invalid_request', 'You cannot follow yourself.');
+  if ((await followState(db, reader.id, toId)) !== 'none') return;
+  if (!acceptsRequests) throw new HttpError('requests_off', 'This reader takes no requests.');
+  await limitRate(context, REQUESTS_TO_ONE, reader.id, toId);
+  await limitRate(context, REQUESTS, reader.id);
+
+  await db.transaction(async (tx) => {
+    const [asked] = await tx
+      .insert(followRequests)
+      .values({ fromId: reader.id, toId, state: 'pending' })
+      .onConflictDoUpdate({
+        target: [followRequests.fromId, followRequests.toId],
+        set: { state: 'pending' },
+        setWhere: eq(followRequests.state, 'declined'),
+      })
+      .returning();
+    if (!asked) return;
+    await notify(tx, clock.now(), { readerId: toId, fromId: reader.id, kind: 'follow_requested' });
+  });
+  pushSoon(context);
+});
+
+export const unfollow = handle(endpoints.unfollow, ({ context, reader, params: { readerId } }) =>
+  context.db.transaction(async (tx) => {
+    await tx.delete(followRequests).where(requestFrom(reader.id, readerId));
+    await retractNotices(tx, { readerId, fromId: reader.id, kind: 'follow_requested' });
+  }),
+);
+
+export const acceptFollower = handle(endpoints.acceptFollower, async (call) => {
+  const { context, reader, params } = call;
+  await requireStanding(context.db, reader);
+  await context.db.transaction(async (tx) => {
+    const { id: readerId } = await findVisible(tx, reader.id, params.readerId);
+    const state = await followState(tx, readerId, reader.id);
+    if (state === 'none') throw new HttpError('not_found', 'There is no such request.');
+    if (state === 'accepted') return;
+    await answerRequest(tx, readerId, reader.id, 'accepted');
+    await notify(tx, context.clock.now(), { readerId, fromId: reader.id, kind: 'follow_accepted' });
+  });
+  pushSoon(context);
+});
+
+export const declineFollower = handle(endpoints.declineFollower, ({ context, reader, params }) =>
+  context.db.transaction((tx) => answerRequest(tx, params.readerId, reader.id, 'declined')),
+);
+
+async function answerRequest(
+  tx: Queries,
+  fromId: string,
+  toId: string,
+  state: 'accepted' | 'declined',
+): Promise<void> {
+  await tx.update(followRequests).set({ state }).where(requestFrom(fromId, toId));
+  await retractNotices(tx, { readerId: toId, fromId, kind: 'follow_requested' });
+}

@@ -1,0 +1,81 @@
+import { fold } from '@rafta/logic/text';
+import { eq, inArray } from 'drizzle-orm';
+import type { ServerModule, TransactionContext } from '../../platform/context';
+import type { Queries } from '../../platform/db/database';
+import { circles } from '../../platform/db/tables/circles';
+import { auditEntries } from '../../platform/db/tables/moderation';
+import { circleIdsOf, lockCircles } from './circleAccess';
+import { dropMember } from './circles/membership';
+import { followSharedBooks } from './circles/sharedBookIndex';
+import { countFigures } from './figures/catchUp';
+import { lockFigures, setCounted } from './figures/storedFigures';
+import { updateLoanLinks } from './loans/loanLinks';
+import { vetLoans } from './loans/vetLoans';
+import { mailNewReports } from './moderation/mails';
+import { checkNickname, indexNickname } from './names';
+import { forgetOldNotices } from './notices/notify';
+import { pushNotices, pushSoon } from './notices/pushNotices';
+import { restorePeople } from './restore';
+import { isSuspended } from './visibility';
+
+/** Takes a reader out of what others keep: figures, circles, loans and the audit trail. */
+async function releaseReader(
+  tx: Queries,
+  readerId: string,
+  context: TransactionContext,
+): Promise<void> {
+  await lockFigures(tx);
+  if (!(await isSuspended(tx, readerId))) await setCounted(tx, readerId, false);
+  for (const circle of await lockCircles(tx, inArray(circles.id, circleIdsOf(readerId)))) {
+    await dropMember(tx, circle, readerId, context);
+  }
+  await tx
+    .update(auditEntries)
+    .set({ name: null, note: null })
+    .where(eq(auditEntries.targetId, readerId));
+}
+
+export const peopleModule: ServerModule = {
+  jobs: [pushNotices, forgetOldNotices, mailNewReports, countFigures],
+
+  beforeWrite: vetLoans,
+  async afterWrite(tx, write) {
+    await followSharedBooks(tx, write.readerId, write.records);
+    await updateLoanLinks(tx, write);
+  },
+  afterPush(context, changes) {
+    if (changes.some(({ entity }) => entity === 'loan')) pushSoon(context);
+  },
+
+  async onNicknameChange(tx, readerId, nickname) {
+    await checkNickname(tx, nickname);
+    await indexNickname(tx, readerId, fold(nickname));
+  },
+  beforeAccountDelete: releaseReader,
+
+  carriedTables: {
+    push_devices: { references: { session_id: 'sessions' } },
+    follow_requests: {
+      references: { from_id: 'readers', to_id: 'readers' },
+      ownerColumn: 'from_id',
+    },
+    blocks: {
+      references: { blocker_id: 'readers', blocked_id: 'readers' },
+      ownerColumn: 'blocker_id',
+    },
+    circles: {
+      references: { owner_id: 'readers' },
+      overwrites: ['name', 'owner_id', 'invite_code'],
+    },
+    circle_members: { references: { circle_id: 'circles', reader_id: 'readers' } },
+    shares: { references: { circle_id: 'circles', owner_id: 'readers' }, ownerColumn: 'owner_id' },
+    reports: {
+      references: { reporter_id: 'readers', target_id: 'readers' },
+      overwrites: ['state'],
+    },
+    hidden_names: { references: { target_id: 'readers' } },
+    audit_entries: { references: { moderator_id: 'readers', target_id: 'readers' } },
+  },
+  restoreReads: ['readers', 'circle_members', 'suspensions'],
+  afterRestore: restorePeople,
+};

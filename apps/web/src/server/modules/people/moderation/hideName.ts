@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+import { nameKey } from '@rafta/logic/community';
+import { fold } from '@rafta/logic/text';
+import type { NamedContent } from '@rafta/types/endpoints/moderation';
+import { eq } from 'drizzle-orm';
+import type { Queries } from '../../../platform/db/database';
+import { readers } from '../../../platform/db/tables/account';
+import { circles } from '../../../platform/db/tables/circles';
+import { hiddenNames } from '../../../platform/db/tables/moderation';
+import { indexNickname } from '../names';
+import { notify } from '../notices/notify';
+
+/** Takes a name off its reader or circle, unless it has been changed since. Gives who answers for it. */
+async function takeOff(
+  tx: Queries,
+  content: NamedContent,
+  now: number,
+): Promise<string | undefined> {
+  const isHidden = (name: string | null): boolean => nameKey(name ?? '') === nameKey(content.name);
+
+  if (content.kind === 'reader') {
+    const bearer = eq(readers.id, content.id);
+    const [reader] = await tx.select().from(readers).where(bearer);
+    if (reader && isHidden(reader.nickname)) {
+      // With no nickname at all, the app would stop at sign-up and shut them out of their library.
+      const nickname = `okur-${randomUUID().slice(0, 8)}`;
+      await tx
+        .update(readers)
+        .set({ nickname, nicknameKey: fold(nickname) })
+        .where(bearer);
+      await indexNickname(tx, reader.id, fold(nickname));
+      await notify(tx, now, { readerId: reader.id, kind: 'nickname_hidden' });
+    }
+    return reader?.id;
+  }
+  if (content.kind !== 'circle') return undefined;
+
+  const bearer = eq(circles.id, content.id);
+  const [circle] = await tx.select().from(circles).where(bearer);
+  if (circle && isHidden(circle.name)) {
+    await tx.update(circles).set({ name: null }).where(bearer);
+    await notify(tx, now, { readerId: circle.ownerId, kind: 'circle_hidden' });
+  }
+  return circle?.ownerId;
+}
+
+export async function hideName(
+  tx: Queries,
+  content: NamedContent,
+  now: number,
+): Promise<typeof hiddenNames.$inferInsert> {
+  const { kind, name } = content;
+  const targetId = await takeOff(tx, content, now);
+  const hidden = { id: randomUUID(), kind, key: nameKey(name), name, targetId };
+  await tx.insert(hiddenNames).values(hidden).onConflictDoNothing();
+  return hidden;
+}

@@ -1,0 +1,51 @@
+import { noticeText } from '@rafta/logic/community';
+import { APP_LANGUAGES } from '@rafta/types';
+import { and, count, eq, lte } from 'drizzle-orm';
+import type { Job, Mail } from '../../../platform/context';
+import { readers, type Reader } from '../../../platform/db/tables/account';
+import { reports } from '../../../platform/db/tables/moderation';
+import { instantFrom, MINUTE } from '../../../platform/services/clock';
+
+// The server does not know a reader's language, so these mails are in both. They are plain text,
+// and no reader's words go into a header.
+
+export function standingMail(
+  { email, nickname }: Reader,
+  kind: 'suspended' | 'restored',
+): Mail | undefined {
+  if (!email) return undefined;
+  const notice = { kind, from: null, bookTitle: null };
+  const lines = APP_LANGUAGES.map((language) => noticeText(notice, language));
+  return {
+    to: email,
+    subject: 'Rafta takma adın · Your Rafta nickname',
+    text: [`${nickname ?? email},`, ...lines].join('\n\n'),
+  };
+}
+
+export const mailNewReports: Job = {
+  name: 'mail-new-reports',
+  everyMs: 30 * MINUTE,
+  async run({ db, clock, mailer }) {
+    const isNew = and(
+      eq(reports.state, 'open'),
+      lte(reports.createdAt, instantFrom(clock)),
+      eq(reports.mailed, false),
+    );
+    const [fresh] = await db.select({ total: count() }).from(reports).where(isNew);
+    if (!fresh?.total) return;
+
+    const subject = 'Rafta: yeni bildirimler · new reports';
+    const text = [
+      `/admin sayfasında bekleyen yeni bildirim sayısı: ${fresh.total}`,
+      `New reports waiting at /admin: ${fresh.total}`,
+    ].join('\n\n');
+    const staff = await db.select().from(readers).where(eq(readers.isStaff, true));
+    const mails = staff.flatMap(({ email: to }) => (to ? mailer.send({ to, subject, text }) : []));
+    const results = await Promise.allSettled(mails);
+    if (!results.some(({ status }) => status === 'fulfilled')) {
+      throw new Error('Reports are waiting, and no moderator could be mailed.');
+    }
+    await db.update(reports).set({ mailed: true }).where(isNew);
+  },
+};

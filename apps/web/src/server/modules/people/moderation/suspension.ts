@@ -1,0 +1,17 @@
+import { eq } from 'drizzle-orm';
+import type { Queries } from '../../../platform/db/database';
+import { suspensions } from '../../../platform/db/tables/moderation';
+import { setCounted } from '../figures/storedFigures';
+
+/** Tells whether that changed anything. Hold the figures' lock. */
+export async function setSuspended(
+  tx: Queries,
+  readerId: string,
+  suspended: boolean,
+): Promise<boolean> {
+  const [changed] = suspended
+    ? await tx.insert(suspensions).values({ readerId }).onConflictDoNothing().returning()
+    : await tx.delete(suspensions).where(eq(suspensions.readerId, readerId)).returning();
+  if (changed) await setCounted(tx, readerId, !suspended);
+  return Boolean(changed);
+}

@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import { and, eq, lt } from 'drizzle-orm';
+import type { Job } from '../../../platform/context';
+import type { Queries } from '../../../platform/db/database';
+import { notices } from '../../../platform/db/tables/community';
+import { DAY, HOUR, instantFrom } from '../../../platform/services/clock';
+
+export type News = Pick<typeof notices.$inferInsert, 'readerId' | 'kind' | 'fromId' | 'bookTitle'>;
+
+const KEPT_FOR = 90 * DAY;
+
+/** Puts news in readers' inboxes. Once the transaction is over, `pushSoon` sends it on. */
+export async function notify(tx: Queries, now: number, ...news: News[]): Promise<void> {
+  if (news.length === 0) return;
+  const unsent = { at: new Date(now).toISOString(), seen: false, pushed: false };
+  await tx.insert(notices).values(news.map((each) => ({ ...each, ...unsent, id: randomUUID() })));
+}
+
+export async function retractNotices(
+  tx: Queries,
+  { readerId, fromId, kind }: { readerId: string; fromId: string; kind?: News['kind'] },
+): Promise<void> {
+  await tx
+    .delete(notices)
+    .where(
+      and(
+        eq(notices.readerId, readerId),
+        eq(notices.fromId, fromId),
+        kind && eq(notices.kind, kind),
+      ),
+    );
+}
+
+export const forgetOldNotices: Job = {
+  name: 'forget-old-notices',
+  everyMs: HOUR,
+  async run({ db, clock }) {
+    const isOld = lt(notices.at, instantFrom(clock, -KEPT_FOR));
+    await db.delete(notices).where(and(eq(notices.pushed, true), isOld));
+  },
+};

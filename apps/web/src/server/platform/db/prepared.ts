@@ -1,0 +1,51 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
+import { sql, type Placeholder } from 'drizzle-orm';
+import { drizzle } from 'drizzle-orm/pg-proxy';
+import { once, range } from 'es-toolkit';
+import { LRUCache } from 'lru-cache';
+import type { Builders, Queries } from './database';
+
+type Values = Record<string, unknown>;
+
+interface Prepared<Result> {
+  execute(values?: Values): Promise<Result>;
+}
+
+/** Nearly every list is one item long, a few, or a full chunk. */
+const LENGTHS_KEPT = 8;
+
+// Drizzle ties a prepared query to whatever built it, and each transaction is a new builder.
+const asked = new AsyncLocalStorage<Queries>();
+const builders = drizzle((...query) => (asked.getStore() as Queries).run(...query));
+
+/**
+ * A query that is built once, for any database or transaction: building costs more than running.
+ * A column's `$defaultFn` is called only at that building.
+ */
+export function preparedQuery<Result>(
+  build: (db: Builders) => Prepared<Result>,
+): (db: Queries) => Prepared<Result> {
+  const query = once(() => build(builders));
+  return (db) => ({ execute: (values) => asked.run(db, () => query().execute(values)) });
+}
+
+/** The same for a query on a list, built once for each length. An item names its placeholders. */
+export function preparedListQuery<Result>(
+  build: (db: Builders, items: ((field: string) => Placeholder)[]) => Prepared<Result>,
+): (db: Queries, items: readonly Values[], shared: Values) => Promise<Result> {
+  const itemAt =
+    (index: number) =>
+    (field: string): Placeholder =>
+      sql.placeholder(field + index);
+  const byLength = new LRUCache<number, (db: Queries) => Prepared<Result>>({
+    max: LENGTHS_KEPT,
+    memoMethod: (length) => preparedQuery((db) => build(db, range(length).map(itemAt))),
+  });
+  return (db, items, shared) => {
+    const values = { ...shared };
+    items.forEach((item, index) => {
+      for (const field in item) values[field + index] = item[field];
+    });
+    return byLength.memo(items.length)(db).execute(values);
+  };
+}
