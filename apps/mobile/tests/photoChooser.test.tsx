@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 import { Button } from '@/components/controls/Button';
-import { usePhotoChooser } from '@/entities/photo/usePhotoChooser';
+import { usePhotoChooser } from '@/components/sheets/usePhotoChooser';
 import { Phone } from './components/Phone';
 
 jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));

@@ -4,7 +4,7 @@ import { getMe } from '@rafta/types/endpoints/account';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import { QueryView } from '@/entities/request/QueryView';
+import { QueryView } from '@/components/feedback/QueryView';
 
 const PATIENCE = { timeout: 20_000 };
 

@@ -1,7 +1,7 @@
 import { hueOf } from '@rafta/logic/shelving';
 import type { Book } from '@rafta/types';
 import type { ComponentProps, ReactElement } from 'react';
-import { Cover } from '@/components/display/Cover';
+import { Cover } from '@/entities/cover/Cover';
 import { useCoverUri } from '@/entities/cover/useCoverUri';
 
 interface Props extends Omit<ComponentProps<typeof Cover>, 'title' | 'byline' | 'hue' | 'uri'> {

@@ -2,7 +2,7 @@ import { changeStatus, undoFinish } from '@rafta/logic/reading';
 import type { BookStatus, Edit } from '@rafta/types';
 import { save } from '@/state/save';
 import { currentToday } from '@/state/today';
-import { showFinished } from '@/features/reading/reads/finishing';
+import { showFinished } from './finishing';
 
 export async function saveStatus(bookId: string, status: BookStatus): Promise<boolean> {
   let undo: Edit[] = [];

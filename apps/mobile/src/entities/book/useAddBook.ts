@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useNavigation } from '@/lib/navigation';
-import { useNeedsPro } from './useNeedsPro';
+import { useNeedsPro } from '@/entities/plan/useNeedsPro';
 
 /** Opens Add book, or the paywall where the plan has no room for another. */
 export function useAddBook(): (shelfId?: string) => void {

@@ -4,12 +4,12 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Cover } from '@/components/display/Cover';
+import { Cover } from './Cover';
 import { Icon } from '@/components/text/Icon';
 import { Tappable } from '@/components/controls/Tappable';
 import { Text } from '@/components/text/Text';
 import { makeStyles, useTheme } from '@/theme';
-import { usePhotoChooser } from '@/entities/photo/usePhotoChooser';
+import { usePhotoChooser } from '@/components/sheets/usePhotoChooser';
 import type { CoverChoice } from './saveCover';
 import { useCoverUri } from './useCoverUri';
 

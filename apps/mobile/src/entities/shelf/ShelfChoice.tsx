@@ -9,7 +9,7 @@ import { Meta } from '@/components/text/Meta';
 import { Tappable } from '@/components/controls/Tappable';
 import { Text } from '@/components/text/Text';
 import { makeStyles, useTheme } from '@/theme';
-import { MiniShelves } from '@/features/library/rooms/MiniShelves';
+import { MiniShelves } from './MiniShelves';
 
 interface Props {
   name: string;

@@ -6,7 +6,7 @@ import type { SheetProps } from '@/components/sheets/Sheet';
 import { errorMessage } from '@/i18n/errors';
 import { deleteAccount } from '@/state/signIn';
 import { showToast } from '@/state/toasts';
-import { LibraryFigures } from '@/features/transfer/exporting/LibraryFigures';
+import { LibraryFigures } from '@/entities/book/LibraryFigures';
 
 export function DeleteAccountSheet(sheet: Pick<SheetProps, 'visible' | 'onClose'>): ReactElement {
   const { t } = useTranslation('account', { keyPrefix: 'deletion' });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ServerPrompt } from '@/entities/request/ServerPrompt';
+import { ServerPrompt } from '@/components/sheets/ServerPrompt';
 import { nicknameProblem, saveNickname } from './nickname';
 
 interface Props {

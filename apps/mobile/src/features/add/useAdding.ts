@@ -7,7 +7,7 @@ import type { CoverChoice } from '@/entities/cover/saveCover';
 import { useDiscardGuard } from '@/components/sheets/useDiscardGuard';
 import type { Destination } from '@/entities/shelf/DestinationRow';
 import { saveNewBook } from './saveNewBook';
-import { useNeedsPro } from '@/entities/book/useNeedsPro';
+import { useNeedsPro } from '@/entities/plan/useNeedsPro';
 import { useShowPlacement } from './useShowPlacement';
 
 export const ADD_TABS = ['search', 'scan', 'manual'] as const;

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/controls/Button';
 import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/text/Text';
-import { ReportAnswerSheet } from '@/features/people/community/ReportAnswerSheet';
+import { ReportSheet } from '@/entities/report/ReportSheet';
 import type { Draft } from './draft';
 import { TaskBar } from './TaskBar';
 import type { Consultation } from './useConsultation';
@@ -20,7 +20,7 @@ interface Props<Kind extends Draft['kind']> {
 export function AnswerFrame<Kind extends Draft['kind']>(props: Props<Kind>): ReactElement {
   const { consultation, action, children } = props;
   const { kind, exchange, forget } = consultation;
-  const { t } = useTranslation('librarian');
+  const { t } = useTranslation(['librarian', 'community']);
   const [reporting, setReporting] = useState(false);
   const again = <Button variant="muted" label={t(`${kind}.again`)} onPress={forget} />;
   return (
@@ -39,9 +39,11 @@ export function AnswerFrame<Kind extends Draft['kind']>(props: Props<Kind>): Rea
           onPress={() => setReporting(true)}
         />
       </View>
-      <ReportAnswerSheet
+      <ReportSheet
         visible={reporting}
-        answer={exchange?.reply.answer ?? ''}
+        title={t('community:report.answer')}
+        message={t('community:report.answerText')}
+        subject={{ kind: 'answer', answer: exchange?.reply.answer ?? '' }}
         onClose={() => setReporting(false)}
       />
     </Screen>

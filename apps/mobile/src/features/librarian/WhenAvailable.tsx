@@ -2,7 +2,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { QueryView } from '@/entities/request/QueryView';
+import { QueryView } from '@/components/feedback/QueryView';
 import type { LibrarianStatus, useLibrarian } from './useLibrarian';
 
 interface Props {

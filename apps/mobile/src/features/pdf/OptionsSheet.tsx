@@ -1,7 +1,7 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { SettingsGroup } from '@/components/lists/SettingsGroup';
@@ -9,7 +9,6 @@ import { SettingsItem } from '@/components/lists/SettingsItem';
 import { Sheet } from '@/components/sheets/Sheet';
 import { useNavigation } from '@/lib/navigation';
 import { showError } from '@/state/showError';
-import { SoundChips } from '@/features/sounds/SoundChips';
 import { importPdf, removePdf } from './pdfFiles';
 import type { PdfSheetProps } from './pdfParts';
 import { ToneSwatches } from './ToneSwatches';
@@ -19,7 +18,8 @@ export function OptionsSheet({
   place: { page },
   visible,
   onClose,
-}: PdfSheetProps): ReactElement {
+  children,
+}: PropsWithChildren<PdfSheetProps>): ReactElement {
   const { t } = useTranslation('pdf');
   const navigation = useNavigation();
   const [next, setNext] = useState<'note' | 'replace' | 'remove'>();
@@ -42,7 +42,7 @@ export function OptionsSheet({
     <>
       <Sheet visible={visible} onClose={onClose} onHidden={carryOn} title={t('options')}>
         <ToneSwatches />
-        <SoundChips />
+        {children}
         <SettingsGroup>
           <SettingsItem icon={NotebookPen} label={t('note')} onPress={leaveFor('note')} />
           <SettingsItem icon={FileUp} label={t('chooseAnother')} onPress={leaveFor('replace')} />

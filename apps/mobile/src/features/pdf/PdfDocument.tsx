@@ -1,16 +1,15 @@
-import type { Book } from '@rafta/types';
 import { useState, type ReactElement } from 'react';
 import type { PdfError } from '@/device/PdfView';
 import { PasswordForm } from './PasswordForm';
-import { PdfReader } from './PdfReader';
+import { PdfReader, type PdfReaderProps } from './PdfReader';
 import { PdfUnavailable } from './PdfUnavailable';
 
 /** One file: open for reading, or with the reason why it will not open. */
-export function PdfDocument({ book, uri }: { book: Book; uri: string }): ReactElement {
+export function PdfDocument(reader: PdfReaderProps): ReactElement {
   const [{ fault, password }, setAttempt] = useState<{ fault?: PdfError; password?: string }>({});
   if (fault) {
     return (
-      <PdfUnavailable book={book} reason={fault}>
+      <PdfUnavailable book={reader.book} reason={fault}>
         {fault === 'locked' && (
           <PasswordForm
             refused={password !== undefined}
@@ -22,8 +21,7 @@ export function PdfDocument({ book, uri }: { book: Book; uri: string }): ReactEl
   }
   return (
     <PdfReader
-      book={book}
-      uri={uri}
+      {...reader}
       password={password}
       onError={(met) => setAttempt({ fault: met, password })}
     />

@@ -1,7 +1,7 @@
 import BookCheck from 'lucide-react-native/icons/book-check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState, type ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/controls/IconButton';
@@ -10,11 +10,15 @@ import { Text } from '@/components/text/Text';
 import { formatPercent } from '@/i18n/format';
 import { makeStyles } from '@/theme';
 import { saveStatus } from '@/entities/book/saveStatus';
-import { TimerButton } from '@/features/reading/timer/TimerButton';
 import type { PdfBarProps } from './pdfParts';
 import { Scrubber } from './Scrubber';
 
-export function PdfFoot({ book, place, onShow }: PdfBarProps<'jump'>): ReactElement {
+export function PdfFoot({
+  book,
+  place,
+  onShow,
+  children,
+}: PropsWithChildren<PdfBarProps<'jump'>>): ReactElement {
   const { t } = useTranslation('pdf');
   const styles = useStyles();
   const [aimedAt, setAimedAt] = useState<number>();
@@ -61,7 +65,7 @@ export function PdfFoot({ book, place, onShow }: PdfBarProps<'jump'>): ReactElem
             {t('pageOf', { page, pages })}
           </Text>
         </Tappable>
-        <TimerButton bookId={book.id} suggestedPage={place.page} />
+        {children}
         <Text variant="mono" tone="muted" align="right" style={styles.side}>
           {formatPercent(Math.floor((100 * page) / pages) / 100)}
         </Text>

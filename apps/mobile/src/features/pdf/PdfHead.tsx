@@ -15,7 +15,7 @@ import { useNavigation } from '@/lib/navigation';
 import { useChildren } from '@/state/records';
 import { save } from '@/state/save';
 import { makeStyles } from '@/theme';
-import { SourceLine } from '@/features/writing/SourceLine';
+import { SourceLine } from '@/entities/book/SourceLine';
 import type { PdfBarProps } from './pdfParts';
 import { removeBookmark } from './removeBookmark';
 

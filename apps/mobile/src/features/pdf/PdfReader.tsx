@@ -1,10 +1,9 @@
 import { pageTones } from '@rafta/tokens';
 import type { Book } from '@rafta/types';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { PdfView, type PdfViewProps } from '@/device/PdfView';
-import { useReadingSounds } from '@/features/sounds/useReadingSounds';
 import { BookmarksSheet } from './BookmarksSheet';
 import { JumpSheet } from './JumpSheet';
 import { OptionsSheet } from './OptionsSheet';
@@ -13,14 +12,24 @@ import { PdfHead } from './PdfHead';
 import { TonedFrame } from './TonedFrame';
 import { usePdfPlace } from './usePdfPlace';
 
-type Props = Pick<PdfViewProps, 'uri' | 'password' | 'onError'> & { book: Book };
+export interface PdfReaderProps {
+  book: Book;
+  uri: string;
+  /** Drawn in the middle of the bottom bar. */
+  renderAction: (page: number) => ReactNode;
+  /** Added to the options sheet. */
+  options: ReactNode;
+  /** Mounted only while the file is open for reading. */
+  children: ReactNode;
+}
 
-export function PdfReader({ book, ...file }: Props): ReactElement {
+type Props = PdfReaderProps & Pick<PdfViewProps, 'password' | 'onError'>;
+
+export function PdfReader({ book, renderAction, options, children, ...file }: Props): ReactElement {
   const { t } = useTranslation('common');
   const [place, wiring] = usePdfPlace(book.id);
   const [barsHidden, setBarsHidden] = useState(false);
   const [sheet, setSheet] = useState<'options' | 'bookmarks' | 'jump'>();
-  useReadingSounds();
 
   const parts = { book, place, onClose: () => setSheet(undefined) };
   return (
@@ -28,7 +37,11 @@ export function PdfReader({ book, ...file }: Props): ReactElement {
       <TonedFrame
         barsHidden={barsHidden}
         top={<PdfHead book={book} place={place} onShow={setSheet} />}
-        bottom={<PdfFoot book={book} place={place} onShow={setSheet} />}
+        bottom={
+          <PdfFoot book={book} place={place} onShow={setSheet}>
+            {renderAction(place.page)}
+          </PdfFoot>
+        }
       >
         <PdfView {...file} {...wiring} onTap={() => setBarsHidden(!barsHidden)} />
         {place.pages === 0 && (
@@ -39,9 +52,12 @@ export function PdfReader({ book, ...file }: Props): ReactElement {
           />
         )}
       </TonedFrame>
-      <OptionsSheet {...parts} visible={sheet === 'options'} />
+      <OptionsSheet {...parts} visible={sheet === 'options'}>
+        {options}
+      </OptionsSheet>
       <BookmarksSheet {...parts} visible={sheet === 'bookmarks'} />
       <JumpSheet {...parts} visible={sheet === 'jump'} />
+      {children}
     </>
   );
 }

@@ -5,7 +5,7 @@ import { dropTimer, useTimer } from '@/state/timer';
 import { watchToday } from '@/state/today';
 import { StopSheet } from './timer/StopSheet';
 import { useStopping } from './timer/timing';
-import { endFinishing } from './reads/finishing';
+import { endFinishing } from '@/entities/book/finishing';
 import { FinishSheets } from './reads/FinishSheets';
 import { watchReminder } from './reminder';
 

@@ -6,13 +6,13 @@ import { SettingsGroup } from '@/components/lists/SettingsGroup';
 import { SettingsItem } from '@/components/lists/SettingsItem';
 import { TimeField } from '@/components/forms/DateTimeField';
 import { notifiesWhileClosed, openNotificationSettings } from '@/device/notifications';
-import { useNotifyingSwitch } from '@/entities/notification/useNotifyingSwitch';
+import { useNotificationSwitch } from '@/device/useNotificationSwitch';
 import { REMINDER_ID, useReminder } from './reminder';
 
 export function ReminderGroup({ untitled }: { untitled?: boolean }): ReactElement {
   const { t } = useTranslation('reading', { keyPrefix: 'reminder' });
   const { on, time } = useReminder();
-  const { toggle, denied } = useNotifyingSwitch(REMINDER_ID, on, useReminder.setState);
+  const { toggle, denied } = useNotificationSwitch(REMINDER_ID, on, useReminder.setState);
 
   return (
     <SettingsGroup

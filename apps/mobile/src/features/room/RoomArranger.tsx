@@ -11,7 +11,6 @@ import { Text } from '@/components/text/Text';
 import { useEntitlement } from '@/state/plan';
 import { save } from '@/state/save';
 import { makeStyles } from '@/theme';
-import { useRoomSounds } from '@/features/sounds/useRoomSounds';
 import { MoveBar } from './controls/MoveBar';
 import { ObjectTiles } from './controls/ObjectTiles';
 import { DepthView } from './depth/DepthView';
@@ -31,7 +30,6 @@ export function RoomArranger({ roomId }: { roomId: string }): ReactElement {
   const selected = room.objects.find(({ id }) => id === selectedId);
   const hint = room.objects.length > 0 ? 'dragHint' : 'emptyHint';
   const roomWidth = room.layout.width;
-  useRoomSounds(room.objects.map(({ type }) => type));
 
   const add = (type: RoomObjectType): Promise<boolean> => {
     const middle = camera.current?.x.get() ?? roomWidth / 2;

@@ -18,7 +18,7 @@ import { makeStyles, useTheme } from '@/theme';
 import type { BookPartProps } from '@/entities/book/bookPart';
 import { DeleteWritingSheet } from './DeleteWritingSheet';
 import { Invitation } from './Invitation';
-import { useFeelingName } from './useFeelingName';
+import { useFeelingName } from '@/entities/review/useFeelingName';
 import { useUnlessLocked } from './useUnlessLocked';
 
 export function BookReview({ book, locked }: BookPartProps): ReactElement {

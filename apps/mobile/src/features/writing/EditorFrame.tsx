@@ -11,9 +11,9 @@ import { useIsLocked } from '@/state/plan';
 import { useRow } from '@/state/records';
 import { BookPickerSheet } from '@/entities/book/BookPickerSheet';
 import { MissingBook } from '@/entities/book/MissingBook';
-import { PaywallInstead } from '@/entities/book/PaywallInstead';
+import { PaywallRedirect } from '@/entities/plan/PaywallRedirect';
 import { holdDraftReminder } from './DraftReminder';
-import { SourceLine } from './SourceLine';
+import { SourceLine } from '@/entities/book/SourceLine';
 
 interface Props {
   title: string;
@@ -46,7 +46,7 @@ export function EditorFrame({
   const [busy, submit] = useBusy(() => (book ? onSave(book) : setChoosing(true)));
   useEffect(() => holdDraftReminder(), []);
 
-  if (!shown) return book ? <PaywallInstead /> : <MissingBook />;
+  if (!shown) return book ? <PaywallRedirect /> : <MissingBook />;
   return (
     <Screen
       header={

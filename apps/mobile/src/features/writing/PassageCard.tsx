@@ -10,7 +10,7 @@ import { formatDate } from '@/i18n/format';
 import { useNavigation } from '@/lib/navigation';
 import { useRow } from '@/state/records';
 import { makeStyles } from '@/theme';
-import { SourceLine } from './SourceLine';
+import { SourceLine } from '@/entities/book/SourceLine';
 
 interface Props {
   entity: PassageKind;

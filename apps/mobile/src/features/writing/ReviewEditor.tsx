@@ -11,7 +11,7 @@ import { showToast } from '@/state/toasts';
 import { EditorFrame } from './EditorFrame';
 import { FeelingField } from './FeelingField';
 import { useDraftForm } from './useDraftForm';
-import { useFeelingName } from './useFeelingName';
+import { useFeelingName } from '@/entities/review/useFeelingName';
 import type { OpenedDraft } from './useOpenedDraft';
 import { useProblemText } from './useProblemText';
 

@@ -5,7 +5,7 @@ import { ManualActions } from '@/features/add/ManualActions';
 import { ManualTab } from '@/features/add/ManualTab';
 import { SearchTab } from '@/features/add/search/SearchTab';
 import { useAdding, type AddOptions } from '@/features/add/useAdding';
-import { PaywallInstead } from '@/entities/book/PaywallInstead';
+import { PaywallRedirect } from '@/entities/plan/PaywallRedirect';
 import { FinishScanning } from '@/features/add/scan/FinishScanning';
 import { ScanTab } from '@/features/add/scan/ScanTab';
 import type { ScreenProps } from '@/lib/navigation';
@@ -15,7 +15,7 @@ const TABS = { search: SearchTab, scan: ScanTab, manual: ManualTab };
 export function AddBookScreen({ route }: ScreenProps<AddOptions | undefined>): ReactElement {
   const adding = useAdding(route.params);
   const [openedWithoutRoom] = useState(adding.needsPro);
-  if (openedWithoutRoom) return <PaywallInstead />;
+  if (openedWithoutRoom) return <PaywallRedirect />;
 
   const Tab = TABS[adding.tab];
   const footers = {

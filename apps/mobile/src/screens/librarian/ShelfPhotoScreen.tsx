@@ -5,7 +5,7 @@ import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import type { Photo } from '@/device/photoTypes';
 import { DestinationRow } from '@/entities/shelf/DestinationRow';
-import { useNeedsPro } from '@/entities/book/useNeedsPro';
+import { useNeedsPro } from '@/entities/plan/useNeedsPro';
 import { KINDS } from '@/features/librarian/kinds';
 import { RequestFrame } from '@/features/librarian/RequestFrame';
 import { NoRoomForShelf } from '@/features/librarian/shelf/NoRoomForShelf';
@@ -13,7 +13,7 @@ import { PhotoPreview } from '@/features/librarian/shelf/PhotoPreview';
 import { RoomLeftNotice } from '@/features/librarian/shelf/RoomLeftNotice';
 import { ShelfChecklist } from '@/features/librarian/shelf/ShelfChecklist';
 import { useConsultation } from '@/features/librarian/useConsultation';
-import { usePhotoChooser } from '@/entities/photo/usePhotoChooser';
+import { usePhotoChooser } from '@/components/sheets/usePhotoChooser';
 import type { ScreenProps } from '@/lib/navigation';
 
 interface Params {

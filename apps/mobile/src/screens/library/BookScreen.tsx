@@ -1,4 +1,12 @@
-import type { ReactElement } from 'react';
+import { useState, type ComponentType, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { UnderlineTabs } from '@/components/controls/UnderlineTabs';
+import { useTheme } from '@/theme';
+import { BookHistory } from '@/features/reading/BookHistory';
+import { BookNotes, BookQuotes } from '@/features/writing/BookPassages';
+import { BookReview } from '@/features/writing/BookReview';
+import type { BookPartProps } from '@/entities/book/bookPart';
 import { Column, Columns } from '@/components/layout/Columns';
 import { Deferred } from '@/components/layout/Deferred';
 import { SettingsGroup } from '@/components/lists/SettingsGroup';
@@ -10,18 +18,18 @@ import { BookMainAction } from '@/features/library/detail/BookMainAction';
 import { BookMenu } from '@/features/library/detail/BookMenu';
 import { BookPlace } from '@/features/library/detail/BookPlace';
 import { BookProgress } from '@/features/library/detail/BookProgress';
-import { BookTabs } from '@/features/library/detail/BookTabs';
 import { MoveBookSheet } from '@/features/library/detail/MoveBookSheet';
 import { MissingBook } from '@/entities/book/MissingBook';
 import type { ScreenProps } from '@/lib/navigation';
 import { useIsLocked } from '@/state/plan';
-import { useRow } from '@/state/records';
+import { useCount, useRow } from '@/state/records';
 import { BookLoan } from '@/features/people/loans/BookLoan';
 import { LendItem } from '@/features/people/loans/LendItem';
 import { AddQuoteItem } from '@/features/writing/AddQuoteItem';
 import { PdfItem } from '@/features/pdf/PdfItem';
 import { SummaryItem } from '@/features/librarian/SummaryItem';
-import { ShowInRoomItem } from '@/features/room/ShowInRoomItem';
+import { ShowInRoomItem } from '@/features/room/ShowInRoom';
+import { useTimerAction } from '@/features/reading/timer/useOpenTimer';
 
 interface Params {
   bookId: string;
@@ -33,6 +41,7 @@ export function BookScreen({ navigation, route }: ScreenProps<Params>): ReactEle
   const { bookId, ask } = route.params;
   const book = useRow('book', bookId);
   const locked = useIsLocked()(bookId);
+  const timer = useTimerAction(bookId);
   if (!book) return <MissingBook />;
 
   const part = { book, locked };
@@ -45,7 +54,7 @@ export function BookScreen({ navigation, route }: ScreenProps<Params>): ReactEle
           <Column>
             <BookLoan {...part} />
             <BookProgress book={book} />
-            <BookMainAction {...part} />
+            <BookMainAction {...part} timer={timer} />
             <BookFigures book={book} />
             <BookPlace {...part} onMove={askShelf} />
             <Deferred>
@@ -72,5 +81,32 @@ export function BookScreen({ navigation, route }: ScreenProps<Params>): ReactEle
         onClose={() => navigation.setParams({ ask: undefined })}
       />
     </BookFrame>
+  );
+}
+
+interface BookTab {
+  value: string;
+  label: string;
+  count?: number;
+  Panel: ComponentType<BookPartProps>;
+}
+
+function BookTabs(part: BookPartProps): ReactElement {
+  const { t } = useTranslation('writing');
+  const { space } = useTheme();
+  const [chosen, setChosen] = useState('review');
+  const quotes = useCount('quote', part.book.id) || undefined;
+  const notes = useCount('note', part.book.id) || undefined;
+  const tabs: BookTab[] = [
+    { value: 'review', label: t('review.tab'), Panel: BookReview },
+    { value: 'quotes', label: t('quote.tab'), count: quotes, Panel: BookQuotes },
+    { value: 'notes', label: t('note.tab'), count: notes, Panel: BookNotes },
+    { value: 'history', label: t('historyTab'), Panel: BookHistory },
+  ];
+  return (
+    <View style={{ gap: space.lg }}>
+      <UnderlineTabs options={tabs} value={chosen} onChange={setChosen} />
+      {tabs.map(({ value, Panel }) => value === chosen && <Panel key={value} {...part} />)}
+    </View>
   );
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { BookEditor } from '@/features/library/detail/BookEditor';
 import { MissingBook } from '@/entities/book/MissingBook';
-import { PaywallInstead } from '@/entities/book/PaywallInstead';
+import { PaywallRedirect } from '@/entities/plan/PaywallRedirect';
 import type { ScreenProps } from '@/lib/navigation';
 import { useIsLocked } from '@/state/plan';
 import { useRow } from '@/state/records';
@@ -14,5 +14,5 @@ export function EditBookScreen({ route }: ScreenProps<{ bookId: string }>): Reac
   if (book && !opened) setOpened({ book, locked });
 
   if (!opened) return <MissingBook />;
-  return opened.locked ? <PaywallInstead /> : <BookEditor book={opened.book} />;
+  return opened.locked ? <PaywallRedirect /> : <BookEditor book={opened.book} />;
 }

@@ -10,6 +10,9 @@ import { UpdateNotice } from '@/features/account/sync/UpdateNotice';
 import { useNavigation } from '@/lib/navigation';
 import { useLibrary } from '@/state/records';
 import { useLayout } from '@/theme';
+import { RoomPreview } from '@/features/room/RoomPreview';
+import { SyncBadge } from '@/features/account/sync/SyncBadge';
+import { WishListRow } from '@/features/add/wishes/WishListRow';
 
 export function LibraryScreen(): ReactElement {
   const navigation = useNavigation();
@@ -21,15 +24,22 @@ export function LibraryScreen(): ReactElement {
     isWide ? setChosenId(roomId) : navigation.navigate('Room', { roomId });
 
   const list = (
-    <Screen header={<LibraryHeader />} scroll={false}>
+    <Screen header={<LibraryHeader badge={<SyncBadge />} />} scroll={false}>
       <UpdateNotice />
       <Measured>
-        {(width) => <RoomList width={width} selectedId={shown?.id} onOpen={open} />}
+        {(width) => (
+          <RoomList width={width} selectedId={shown?.id} onOpen={open}>
+            <WishListRow />
+          </RoomList>
+        )}
       </Measured>
     </Screen>
   );
   return shown ? (
-    <TwoPane primary={list} secondary={<RoomPane key={shown.id} room={shown} />} />
+    <TwoPane
+      primary={list}
+      secondary={<RoomPane key={shown.id} room={shown} Preview={RoomPreview} />}
+    />
   ) : (
     list
   );

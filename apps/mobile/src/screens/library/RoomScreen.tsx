@@ -3,6 +3,7 @@ import { MissingFurniture } from '@/features/library/furniture/MissingFurniture'
 import { RoomPane } from '@/features/library/rooms/RoomPane';
 import type { ScreenProps } from '@/lib/navigation';
 import { useRow } from '@/state/records';
+import { RoomPreview } from '@/features/room/RoomPreview';
 
 interface Params {
   roomId: string;
@@ -10,5 +11,9 @@ interface Params {
 
 export function RoomScreen({ route, navigation }: ScreenProps<Params>): ReactElement {
   const room = useRow('room', route.params.roomId);
-  return room ? <RoomPane room={room} onBack={navigation.goBack} /> : <MissingFurniture />;
+  return room ? (
+    <RoomPane room={room} Preview={RoomPreview} onBack={navigation.goBack} />
+  ) : (
+    <MissingFurniture />
+  );
 }

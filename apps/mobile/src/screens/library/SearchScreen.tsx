@@ -7,6 +7,7 @@ import { Text } from '@/components/text/Text';
 import { TopBar } from '@/components/layout/TopBar';
 import { SearchResults } from '@/features/library/search/SearchResults';
 import type { ScreenProps } from '@/lib/navigation';
+import { ShowInRoomButton } from '@/features/room/ShowInRoom';
 
 export function SearchScreen({ navigation }: ScreenProps): ReactElement {
   const { t } = useTranslation('books');
@@ -24,7 +25,7 @@ export function SearchScreen({ navigation }: ScreenProps): ReactElement {
         </TopBar>
       }
     >
-      <SearchResults query={query} />
+      <SearchResults query={query} ShelvedAction={ShowInRoomButton} />
     </Screen>
   );
 }

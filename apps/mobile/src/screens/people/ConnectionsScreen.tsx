@@ -11,7 +11,7 @@ import {
   type ConnectionKind,
 } from '@/features/people/community/ConnectionList';
 import { PeopleScreen } from '@/features/people/community/PeopleScreen';
-import { QueryView } from '@/entities/request/QueryView';
+import { QueryView } from '@/components/feedback/QueryView';
 import type { ScreenProps } from '@/lib/navigation';
 
 interface Params {

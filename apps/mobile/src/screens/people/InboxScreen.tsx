@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useEndpoint } from '@/api/queries';
 import { InboxContents } from '@/features/people/community/inbox/InboxContents';
 import { PeopleScreen } from '@/features/people/community/PeopleScreen';
-import { QueryView } from '@/entities/request/QueryView';
+import { QueryView } from '@/components/feedback/QueryView';
 
 export function InboxScreen(): ReactElement {
   const { t } = useTranslation('community');

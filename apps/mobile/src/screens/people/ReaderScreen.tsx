@@ -10,7 +10,7 @@ import { ProfileCard } from '@/features/people/community/profile/ProfileCard';
 import { SafetyGroup } from '@/features/people/community/profile/SafetyGroup';
 import { RequestsGroup } from '@/features/people/community/RequestsGroup';
 import { UnlessSuspended } from '@/features/people/community/UnlessSuspended';
-import { QueryView } from '@/entities/request/QueryView';
+import { QueryView } from '@/components/feedback/QueryView';
 import type { ScreenProps } from '@/lib/navigation';
 import { useMyId } from '@/state/session';
 

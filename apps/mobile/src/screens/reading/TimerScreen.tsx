@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
-import { ReadingSounds } from '@/features/sounds/ReadingSounds';
+import { ReadingSounds } from '@/features/sounds/players';
+import { SoundChips } from '@/features/sounds/SoundChips';
 import { TimerBookPicker } from '@/features/reading/timer/TimerBookPicker';
 import { TimerControls } from '@/features/reading/timer/TimerControls';
 import { TimerFace } from '@/features/reading/timer/TimerFace';
@@ -45,6 +46,7 @@ export function TimerScreen({ navigation, route }: ScreenProps<Params | undefine
       footer={shown && <TimerControls timer={shown} />}
     >
       {shown && <TimerFace timer={shown} />}
+      {shown && <SoundChips />}
       {shown && <ReadingSounds />}
       {loaded && !shown && (
         <EmptyState

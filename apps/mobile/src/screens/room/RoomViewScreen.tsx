@@ -14,6 +14,7 @@ import { useShelving } from '@/entities/shelf/useShelving';
 import { RoomArranger } from '@/features/room/RoomArranger';
 import type { ScreenProps } from '@/lib/navigation';
 import { useRow } from '@/state/records';
+import { RoomSounds } from '@/features/sounds/players';
 
 interface Params {
   roomId: string;
@@ -50,6 +51,7 @@ export function RoomViewScreen({ navigation, route }: ScreenProps<Params>): Reac
         />
       )}
       <RoomArranger key={roomId} roomId={roomId} />
+      <RoomSounds roomId={roomId} />
       {newBookcase.sheet}
     </Screen>
   );

@@ -1,12 +1,13 @@
 import { lazy, useCallback, useEffect, useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { canDraw3D } from '@/device/graphics';
-import { PaywallInstead } from '@/entities/book/PaywallInstead';
+import { PaywallRedirect } from '@/entities/plan/PaywallRedirect';
 import { MissingFurniture } from '@/features/library/furniture/MissingFurniture';
 import type { Routes, ScreenProps } from '@/lib/navigation';
 import { useEntitlement } from '@/state/plan';
 import { useRow } from '@/state/records';
 import { LoadingScreen } from '@/screens/shell/LoadingScreen';
+import { RoomSounds } from '@/features/sounds/players';
 
 const Walk = lazy(() => import('@/features/room/walk/Walk'));
 
@@ -34,12 +35,13 @@ export function RoomWalkScreen({ navigation, route }: ScreenProps<Params>): Reac
     if (supported === false && !isFree) toDepthView('unsupported');
   }, [supported, isFree, toDepthView]);
 
-  if (isFree) return <PaywallInstead />;
+  if (isFree) return <PaywallRedirect />;
   if (!room) return <MissingFurniture />;
   if (!supported) return <LoadingScreen />;
   return (
     <ErrorBoundary fallback={<LoadingScreen />} onError={() => toDepthView('failed')}>
       <Walk key={roomId} name={room.name} target={route.params} />
+      <RoomSounds roomId={roomId} />
     </ErrorBoundary>
   );
 }

@@ -7,7 +7,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { ExportChoices } from '@/features/transfer/exporting/ExportChoices';
-import { LibraryFigures } from '@/features/transfer/exporting/LibraryFigures';
+import { LibraryFigures } from '@/entities/book/LibraryFigures';
 import { Introduction } from '@/features/transfer/Introduction';
 import type { ScreenProps } from '@/lib/navigation';
 import { useLibraryValue, useLoaded } from '@/state/records';

@@ -5,14 +5,14 @@ import { IconButton } from '@/components/controls/IconButton';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { MissingBook } from '@/entities/book/MissingBook';
-import { PaywallInstead } from '@/entities/book/PaywallInstead';
-import { usePhotoChooser } from '@/entities/photo/usePhotoChooser';
+import { PaywallRedirect } from '@/entities/plan/PaywallRedirect';
+import { usePhotoChooser } from '@/components/sheets/usePhotoChooser';
 import { CaptureStart } from '@/features/writing/capture/CaptureStart';
 import { draftQuote } from '@/features/writing/capture/draftQuote';
 import { LineChoice } from '@/features/writing/capture/LineChoice';
 import { PageBeingRead } from '@/features/writing/capture/PageBeingRead';
 import { usePageReading } from '@/features/writing/capture/usePageReading';
-import { SourceLine } from '@/features/writing/SourceLine';
+import { SourceLine } from '@/entities/book/SourceLine';
 import type { ScreenProps } from '@/lib/navigation';
 import { useIsLocked } from '@/state/plan';
 import { useRow } from '@/state/records';
@@ -29,7 +29,7 @@ export function QuoteCaptureScreen({ navigation, route }: ScreenProps<Params>): 
   const locked = useIsLocked()(bookId);
   const book = useRow('book', bookId);
   if (!book) return <MissingBook />;
-  if (locked) return <PaywallInstead />;
+  if (locked) return <PaywallRedirect />;
 
   const newQuote = { entity: 'quote', bookId } as const;
   const type = (): void => navigation.replace('EditPassage', newQuote);

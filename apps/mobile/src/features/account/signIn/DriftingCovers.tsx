@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
-import { Cover } from '@/components/display/Cover';
+import { Cover } from '@/entities/cover/Cover';
 import { useLayout, useTheme } from '@/theme';
 
 const COLUMNS = [

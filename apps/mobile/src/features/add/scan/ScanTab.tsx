@@ -14,7 +14,7 @@ import { useTheme } from '@/theme';
 import { AddTarget } from '../AddTarget';
 import { ListHead } from '../ListHead';
 import type { Adding } from '../useAdding';
-import { BookList } from '@/components/lists/BookList';
+import { LongList } from '@/components/lists/LongList';
 import { NotAnIsbn } from './NotAnIsbn';
 import { ScannedRow } from './ScannedRow';
 import { Scanner } from './Scanner';
@@ -86,7 +86,7 @@ export function ScanTab({ adding }: { adding: Adding }): ReactElement {
     </ListHead>
   );
   return (
-    <BookList
+    <LongList
       data={items}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
       getItemType={(item) => typeof item}

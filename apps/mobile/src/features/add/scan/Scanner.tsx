@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { PromptSheet } from '@/components/sheets/PromptSheet';
 import { barcodesInPhoto } from '@/device/barcodes';
 import { showToast } from '@/state/toasts';
-import { usePhotoChooser } from '@/entities/photo/usePhotoChooser';
+import { usePhotoChooser } from '@/components/sheets/usePhotoChooser';
 import { Viewfinder } from './Viewfinder';
 
 interface Props {

@@ -9,9 +9,9 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { Meta } from '@/components/text/Meta';
 import { SearchField } from '@/components/forms/SearchField';
 import { useNavigation } from '@/lib/navigation';
-import { BookList } from '@/components/lists/BookList';
+import { LongList } from '@/components/lists/LongList';
 import { BooksSkeleton } from '@/entities/book/BooksSkeleton';
-import { QueryView } from '@/entities/request/QueryView';
+import { QueryView } from '@/components/feedback/QueryView';
 import { AddTarget } from '../AddTarget';
 import { ListHead } from '../ListHead';
 import type { Adding } from '../useAdding';
@@ -85,7 +85,7 @@ export function SearchTab({ adding }: { adding: Adding }): ReactElement {
 
   return (
     <>
-      <BookList
+      <LongList
         subject={asked}
         data={results}
         renderItem={({ item }) => <EditionRow edition={item} onOpen={setOpened} onAdd={add} />}

@@ -13,7 +13,7 @@ import { useNavigation } from '@/lib/navigation';
 import { save } from '@/state/save';
 import { showToast } from '@/state/toasts';
 import { saveNewBook } from '../saveNewBook';
-import { useNeedsPro } from '@/entities/book/useNeedsPro';
+import { useNeedsPro } from '@/entities/plan/useNeedsPro';
 import { useOwnedCopy } from '@/entities/book/useOwnedCopy';
 import { useLocationText } from '@/entities/shelf/useLocationText';
 import { lookUp } from '../scan/lookUpScans';

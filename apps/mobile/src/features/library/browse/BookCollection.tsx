@@ -3,7 +3,7 @@ import { useDeferredValue, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout, useTheme } from '@/theme';
 import type { Selection } from '../selection/useSelection';
-import { BookList } from '@/components/lists/BookList';
+import { LongList } from '@/components/lists/LongList';
 import { BookRow, type BookItemProps } from '@/entities/book/BookRow';
 import { BooksSkeleton } from '@/entities/book/BooksSkeleton';
 import { SpreadList } from '@/components/lists/SpreadList';
@@ -35,7 +35,7 @@ export function BookCollection({ books, selection }: Props): ReactElement {
     onPress: () => selection.press(book),
     onLongPress: () => selection.toggle(book),
   });
-  const List = inGrid ? BookList : SpreadList;
+  const List = inGrid ? LongList : SpreadList;
   return (
     <List
       key={layout}

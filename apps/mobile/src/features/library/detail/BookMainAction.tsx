@@ -11,20 +11,20 @@ import { View } from 'react-native';
 import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/feedback/Notice';
 import { useNavigation } from '@/lib/navigation';
-import { useTimer } from '@/state/timer';
 import { makeStyles } from '@/theme';
-import { useOpenTimer } from '@/features/reading/timer/useOpenTimer';
 import { saveStatus } from '@/entities/book/saveStatus';
 import type { BookPartProps } from '@/entities/book/bookPart';
 import { PageSheet } from './PageSheet';
 import { StatusSheet } from './StatusSheet';
 
-export function BookMainAction({ book, locked }: BookPartProps): ReactElement {
-  const { t } = useTranslation(['bookDetail', 'timer']);
+interface Props extends BookPartProps {
+  timer: { label: string; active: boolean; onPress: () => unknown };
+}
+
+export function BookMainAction({ book, locked, timer }: Props): ReactElement {
+  const { t } = useTranslation('bookDetail');
   const styles = useStyles();
   const navigation = useNavigation();
-  const openTimer = useOpenTimer();
-  const isTimed = useTimer(({ timer }) => timer?.bookId === book.id);
   const [sheet, setSheet] = useState<'page' | 'status' | null>(null);
   const close = (): void => setSheet(null);
 
@@ -48,23 +48,19 @@ export function BookMainAction({ book, locked }: BookPartProps): ReactElement {
           onPress: () => saveStatus(book.id, 'reading'),
         };
   const main =
-    book.status === 'reading' && book.currentPage === book.pageCount && !isTimed
+    book.status === 'reading' && book.currentPage === book.pageCount && !timer.active
       ? {
           icon: CircleCheck,
           label: t('progress.finish'),
           onPress: () => saveStatus(book.id, 'finished'),
         }
-      : {
-          icon: Timer,
-          label: t(isTimed ? 'timer:open' : 'timer:start'),
-          onPress: () => openTimer(book.id),
-        };
+      : { icon: Timer, label: timer.label, onPress: timer.onPress };
   return (
     <View style={styles.actions}>
-      {(!isFinished || isTimed) && <Button {...main} style={styles.main} />}
+      {(!isFinished || timer.active) && <Button {...main} style={styles.main} />}
       <Button
         {...progress}
-        variant={isFinished && !isTimed ? 'solid' : 'muted'}
+        variant={isFinished && !timer.active ? 'solid' : 'muted'}
         style={styles.wide}
       />
       <Button

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PromptSheet } from '@/components/sheets/PromptSheet';
 import { save } from '@/state/save';
-import { offerToFinish } from '@/features/reading/reads/finishing';
+import { offerToFinish } from '@/entities/book/finishing';
 import { saveStatus } from '@/entities/book/saveStatus';
 import type { BookSheetProps } from '@/entities/book/bookPart';
 

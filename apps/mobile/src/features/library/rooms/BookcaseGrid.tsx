@@ -2,26 +2,28 @@ import { orderedBookcases } from '@rafta/logic/shelving';
 import { bookcaseSize } from '@rafta/tokens';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { ContainerRow } from '@/components/lists/ContainerRow';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { useNavigation } from '@/lib/navigation';
 import { makeStyles, useLayout, useTheme } from '@/theme';
-import { RoomPreview } from '@/features/room/RoomPreview';
 import type { Piece } from '../furniture/useFurnitureMenu';
 import { useNewBookcase } from '../furniture/useNewBookcase';
 import { useShelving } from '@/entities/shelf/useShelving';
 import { BookcaseMiniature } from './BookcaseMiniature';
 
+export type RoomPreviewSlot = ComponentType<{ roomId: string; width: number }>;
+
 interface Props {
   roomId: string;
   width: number;
+  Preview: RoomPreviewSlot;
   onMenu: (piece: Piece) => void;
 }
 
-export function BookcaseGrid({ roomId, width, onMenu }: Props): ReactElement {
+export function BookcaseGrid({ roomId, width, Preview, onMenu }: Props): ReactElement {
   const { t } = useTranslation('library');
   const { space } = useTheme();
   const styles = useStyles();
@@ -51,9 +53,7 @@ export function BookcaseGrid({ roomId, width, onMenu }: Props): ReactElement {
             onMenu={onMenu}
           />
         )}
-        ListHeaderComponent={
-          <RoomPreview key={roomId} roomId={roomId} width={width - 2 * gutter} />
-        }
+        ListHeaderComponent={<Preview key={roomId} roomId={roomId} width={width - 2 * gutter} />}
         ListEmptyComponent={
           <EmptyState
             icon={LibraryBig}

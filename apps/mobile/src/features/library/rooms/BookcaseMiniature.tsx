@@ -11,7 +11,7 @@ import { Text } from '@/components/text/Text';
 import { makeStyles } from '@/theme';
 import { OptionsButton } from '../furniture/OptionsButton';
 import type { Piece } from '../furniture/useFurnitureMenu';
-import { MiniShelves } from './MiniShelves';
+import { MiniShelves } from '@/entities/shelf/MiniShelves';
 
 const { miniFrame, miniScale } = bookcaseSize;
 

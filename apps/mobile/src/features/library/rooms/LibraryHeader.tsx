@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Header } from '@/components/layout/Header';
 import { IconButton } from '@/components/controls/IconButton';
@@ -8,9 +8,8 @@ import { useNavigation } from '@/lib/navigation';
 import { useCount } from '@/state/records';
 import { useSyncStatus } from '@/state/syncStatus';
 import { useAddBook } from '@/entities/book/useAddBook';
-import { SyncBadge } from '@/features/account/sync/SyncBadge';
 
-export function LibraryHeader(): ReactElement {
+export function LibraryHeader({ badge }: { badge: ReactNode }): ReactElement {
   const { t } = useTranslation('library');
   const navigation = useNavigation();
   const addBook = useAddBook();
@@ -24,7 +23,7 @@ export function LibraryHeader(): ReactElement {
       meta={isKnown ? [t('books', { count: books }), t('rooms', { count: rooms })] : t('onItsWay')}
       actions={
         <>
-          <SyncBadge />
+          {badge}
           <IconButton
             icon={Search}
             label={t('search')}

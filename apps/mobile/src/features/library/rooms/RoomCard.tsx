@@ -12,7 +12,7 @@ import { makeStyles, useTheme } from '@/theme';
 import { OptionsButton } from '../furniture/OptionsButton';
 import type { Piece } from '../furniture/useFurnitureMenu';
 import { roomCounts } from '@/entities/shelf/placeNames';
-import { MiniShelves } from './MiniShelves';
+import { MiniShelves } from '@/entities/shelf/MiniShelves';
 
 /** Enough of the thinnest books to fill the widest card. */
 const GLIMPSE = 90;

@@ -2,14 +2,13 @@ import { orderedRooms } from '@rafta/logic/shelving';
 import BookCopy from 'lucide-react-native/icons/book-copy';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { Caption } from '@/components/text/Meta';
 import { ContainerRow } from '@/components/lists/ContainerRow';
 import { useNavigation } from '@/lib/navigation';
 import { makeStyles, useLayout } from '@/theme';
-import { WishListRow } from '@/features/add/wishes/WishListRow';
 import { useFurnitureMenu } from '../furniture/useFurnitureMenu';
 import { useNewBookcase } from '../furniture/useNewBookcase';
 import { useShelving } from '@/entities/shelf/useShelving';
@@ -20,9 +19,11 @@ interface Props {
   width: number;
   selectedId: string | undefined;
   onOpen: (roomId: string) => void;
+  /** Further rows, above the rooms. */
+  children: ReactNode;
 }
 
-export function RoomList({ width, selectedId, onOpen }: Props): ReactElement {
+export function RoomList({ width, selectedId, onOpen, children }: Props): ReactElement {
   const { t } = useTranslation('library');
   const styles = useStyles();
   const { gutter } = useLayout();
@@ -53,7 +54,7 @@ export function RoomList({ width, selectedId, onOpen }: Props): ReactElement {
           onPress={() => navigation.navigate('Unplaced')}
         />
       )}
-      <WishListRow />
+      {children}
       {rooms.length > 0 && (
         <Caption role="heading" aria-level={2} style={styles.caption}>
           {t('roomsCaption')}

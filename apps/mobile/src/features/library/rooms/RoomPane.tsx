@@ -8,15 +8,17 @@ import { OptionsButton } from '../furniture/OptionsButton';
 import { useFurnitureMenu } from '../furniture/useFurnitureMenu';
 import { roomCounts } from '@/entities/shelf/placeNames';
 import { useShelving } from '@/entities/shelf/useShelving';
-import { BookcaseGrid } from './BookcaseGrid';
+import { BookcaseGrid, type RoomPreviewSlot } from './BookcaseGrid';
 
 interface Props {
   room: Room;
+  /** Drawn above the bookcases. */
+  Preview: RoomPreviewSlot;
   /** Left out where the room stands beside the list of rooms. */
   onBack?: () => void;
 }
 
-export function RoomPane({ room: { id, name }, onBack }: Props): ReactElement {
+export function RoomPane({ room: { id, name }, Preview, onBack }: Props): ReactElement {
   const { t } = useTranslation('library');
   const library = useShelving();
   const menu = useFurnitureMenu();
@@ -33,7 +35,7 @@ export function RoomPane({ room: { id, name }, onBack }: Props): ReactElement {
   return (
     <Screen header={header} scroll={false}>
       <Measured>
-        {(width) => <BookcaseGrid roomId={id} width={width} onMenu={menu.open} />}
+        {(width) => <BookcaseGrid roomId={id} width={width} Preview={Preview} onMenu={menu.open} />}
       </Measured>
       {menu.sheets}
     </Screen>

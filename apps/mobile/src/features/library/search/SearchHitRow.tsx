@@ -1,9 +1,9 @@
 import type { SearchHit } from '@rafta/logic/search';
-import Footprints from 'lucide-react-native/icons/footprints';
+import type { Book } from '@rafta/types';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Info from 'lucide-react-native/icons/info';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { memo, type ReactElement } from 'react';
+import { memo, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/text/Icon';
@@ -14,11 +14,15 @@ import { useRow } from '@/state/records';
 import { makeStyles, useTheme } from '@/theme';
 import { useLocationText } from '@/entities/shelf/useLocationText';
 import { useShowOnShelf } from '../useShowOnShelf';
-import { useShowInRoom } from '@/features/room/useWalkIn';
 import { BookRow } from '@/entities/book/BookRow';
 import { Excerpt } from './Excerpt';
 
-interface Props extends SearchHit {
+export interface HitSlots {
+  /** A further button for a book that is on a shelf. */
+  ShelvedAction: ComponentType<{ book: Book }>;
+}
+
+interface Props extends SearchHit, HitSlots {
   /** What to mark in a note or a quote. */
   query: string;
 }
@@ -26,15 +30,14 @@ interface Props extends SearchHit {
 /** A shelved book leads to its spine; a note, a quote or an unplaced book to the book's screen. */
 export const SearchHitRow = memo(function SearchHitRow({
   query,
+  ShelvedAction,
   ...hit
 }: Props): ReactElement | null {
   const { t } = useTranslation('books');
-  const { t: roomWords } = useTranslation('roomView');
   const { accent, size } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
   const showOnShelf = useShowOnShelf();
-  const showInRoom = useShowInRoom();
   const book = useRow('book', hit.bookId);
   const place = useLocationText(hit.bookId);
   if (!book) return null;
@@ -47,12 +50,7 @@ export const SearchHitRow = memo(function SearchHitRow({
       trailing={
         toSpine && (
           <View style={styles.actions}>
-            <IconButton
-              variant="bare"
-              icon={Footprints}
-              label={roomWords('showBook', { title: book.title })}
-              onPress={() => showInRoom(book.id)}
-            />
+            <ShelvedAction book={book} />
             <IconButton
               variant="bare"
               icon={Info}

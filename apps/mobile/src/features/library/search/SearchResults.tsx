@@ -6,31 +6,30 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { Meta } from '@/components/text/Meta';
 import { useNavigation } from '@/lib/navigation';
 import { useTheme } from '@/theme';
-import { BookList } from '@/components/lists/BookList';
+import { LongList } from '@/components/lists/LongList';
 import { BooksSkeleton } from '@/entities/book/BooksSkeleton';
-import { SearchHitRow } from './SearchHitRow';
+import { SearchHitRow, type HitSlots } from './SearchHitRow';
 import { useLibrarySearch } from '@/entities/search/useLibrarySearch';
 
-const HITS_A_PAGE = 50;
+const HITS_PER_PAGE = 50;
 
 export const SearchResults = memo(function SearchResults({
   query,
-}: {
-  query: string;
-}): ReactElement {
+  ...slots
+}: HitSlots & { query: string }): ReactElement {
   const { t } = useTranslation(['books', 'library']);
   const { space } = useTheme();
-  const [reach, setReach] = useState({ query, limit: HITS_A_PAGE });
-  const limit = reach.query === query ? reach.limit : HITS_A_PAGE;
+  const [reach, setReach] = useState({ query, limit: HITS_PER_PAGE });
+  const limit = reach.query === query ? reach.limit : HITS_PER_PAGE;
   const { hits, total, complete } = useLibrarySearch(query, { limit });
   return (
-    <BookList
+    <LongList
       data={hits}
       subject={query}
       keyExtractor={({ entity, id }) => entity + id}
       getItemType={({ entity }) => entity}
       renderItem={({ item }) => (
-        <SearchHitRow {...item} query={item.entity === 'book' ? '' : query} />
+        <SearchHitRow {...item} {...slots} query={item.entity === 'book' ? '' : query} />
       )}
       onEndReached={() => total > limit && setReach({ query, limit: limit * 2 })}
       ListHeaderComponent={

@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { TabPage } from '@/components/layout/TabPage';
 import { useTheme } from '@/theme';
 import { MemberLoanRow } from '../loans/MemberLoanRow';
-import { QueryView } from '@/entities/request/QueryView';
+import { QueryView } from '@/components/feedback/QueryView';
 
 export function CircleLoans({ circleId }: { circleId: string }): ReactElement {
   const { t } = useTranslation('loans');

@@ -12,7 +12,7 @@ import { MenuSheet, type MenuItem } from '@/components/sheets/MenuSheet';
 import { useNavigation } from '@/lib/navigation';
 import { useMyId } from '@/state/session';
 import { perform } from '../community/peopleRequests';
-import { ReportSheet } from '../community/ReportSheet';
+import { ReportSheet } from '@/entities/report/ReportSheet';
 import { CircleNameSheet } from './CircleNameSheet';
 import { useCircleName } from './useCircles';
 

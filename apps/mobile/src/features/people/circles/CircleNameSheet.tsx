@@ -2,7 +2,7 @@ import { PEOPLE_LIMITS } from '@rafta/types';
 import { circleNameSchema } from '@rafta/types/endpoints/circles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ServerPrompt, type ServerPromptProps } from '@/entities/request/ServerPrompt';
+import { ServerPrompt, type ServerPromptProps } from '@/components/sheets/ServerPrompt';
 
 export function CircleNameSheet(props: Omit<ServerPromptProps, 'label'>): ReactElement {
   const { t } = useTranslation('circles');

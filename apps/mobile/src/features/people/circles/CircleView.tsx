@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { TabPage } from '@/components/layout/TabPage';
 import { UnlessSuspended } from '../community/UnlessSuspended';
-import { QueryView } from '@/entities/request/QueryView';
+import { QueryView } from '@/components/feedback/QueryView';
 import { useCircles } from './useCircles';
 
 interface Props {

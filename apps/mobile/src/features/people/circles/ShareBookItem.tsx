@@ -9,7 +9,7 @@ import { SettingsItem } from '@/components/lists/SettingsItem';
 import { Sheet } from '@/components/sheets/Sheet';
 import { useNavigation } from '@/lib/navigation';
 import { UnlessSuspended } from '../community/UnlessSuspended';
-import { QueryView } from '@/entities/request/QueryView';
+import { QueryView } from '@/components/feedback/QueryView';
 import { ShareSwitch } from './ShareSwitch';
 import { useCircleName, useCircles } from './useCircles';
 

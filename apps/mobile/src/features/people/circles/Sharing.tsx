@@ -13,7 +13,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { useNavigation } from '@/lib/navigation';
 import { useLibrary } from '@/state/records';
 import { useTheme } from '@/theme';
-import { BookList } from '@/components/lists/BookList';
+import { LongList } from '@/components/lists/LongList';
 import { BookPickerSheet } from '@/entities/book/BookPickerSheet';
 import { BookRow } from '@/entities/book/BookRow';
 import { setShared } from './setShared';
@@ -33,7 +33,7 @@ export function Sharing({ circle }: { circle: Circle }): ReactElement {
 
   return (
     <>
-      <BookList
+      <LongList
         data={sortByText(books, ({ title }) => title)}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={

@@ -17,7 +17,7 @@ import { RowText } from '@/components/text/RowText';
 import { TabPage } from '@/components/layout/TabPage';
 import { useNavigation } from '@/lib/navigation';
 import { makeStyles } from '@/theme';
-import { BookList } from '@/components/lists/BookList';
+import { LongList } from '@/components/lists/LongList';
 import { perform } from './peopleRequests';
 import { PersonRow } from './PersonRow';
 import { ReportBlocked } from './ReportBlocked';
@@ -57,7 +57,7 @@ export function ConnectionList({ kind, connections }: Props): ReactElement {
     );
   }
   return (
-    <BookList
+    <LongList
       data={rows}
       subject={kind}
       keyExtractor={({ person }) => person.id}

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/controls/IconButton';
-import { ReportSheet } from './ReportSheet';
+import { ReportSheet } from '@/entities/report/ReportSheet';
 
 /** Reporting must not need the block to be lifted first. */
 export function ReportBlocked({ person: { id, nickname } }: { person: Person }): ReactElement {

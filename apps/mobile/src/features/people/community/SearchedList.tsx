@@ -7,7 +7,7 @@ import { useDebouncedText } from '@/components/forms/useDebouncedText';
 import { useLayout, useTheme } from '@/theme';
 import { BooksSkeleton } from '@/entities/book/BooksSkeleton';
 import { SpreadList } from '@/components/lists/SpreadList';
-import { RequestFailed } from '@/entities/request/RequestFailed';
+import { RequestFailed } from '@/components/feedback/RequestFailed';
 
 interface Props<Page, Item> {
   label: string;

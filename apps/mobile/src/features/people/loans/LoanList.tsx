@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { TabPage } from '@/components/layout/TabPage';
 import { useLibraryValue, useRow } from '@/state/records';
 import { useToday } from '@/state/today';
-import { BookList } from '@/components/lists/BookList';
+import { LongList } from '@/components/lists/LongList';
 import { BooksSkeleton } from '@/entities/book/BooksSkeleton';
 import { Borrowed } from './Borrowed';
 import { GroupCaption, type LoanGroup } from './GroupCaption';
@@ -41,7 +41,7 @@ export function LoanList({ bookId }: { bookId?: string }): ReactElement {
   return (
     <>
       {items.length > 0 || showsBorrowed ? (
-        <BookList
+        <LongList
           data={items}
           keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
           getItemType={(item) => typeof item}

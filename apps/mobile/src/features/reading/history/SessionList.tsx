@@ -4,7 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Action } from '@/components/controls/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { BookList } from '@/components/lists/BookList';
+import { LongList } from '@/components/lists/LongList';
 import { BooksSkeleton } from '@/entities/book/BooksSkeleton';
 import { useReading } from '../useReading';
 import { DayHeading } from './DayHeading';
@@ -40,7 +40,7 @@ export function SessionList({ date, add, onEdit }: Props): ReactElement {
     );
   }
   return (
-    <BookList
+    <LongList
       data={lines}
       keyExtractor={(line) => ('id' in line ? line.id : String(line.day))}
       getItemType={(line) => ('id' in line ? 'session' : 'day')}

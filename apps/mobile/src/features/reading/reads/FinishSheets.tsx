@@ -21,7 +21,7 @@ import { BookPace } from '../history/BookPace';
 import { useEditor } from '../useEditor';
 import { useReading } from '../useReading';
 import { describeRead } from './describeRead';
-import { endFinishing, useFinishing } from './finishing';
+import { endFinishing, useFinishing } from '@/entities/book/finishing';
 import { ReadSheet, type ReadSubject } from './ReadSheet';
 
 /** The end of a book: the offer to mark it finished, then its dates and the way to its review. */

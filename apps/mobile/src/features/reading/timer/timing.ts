@@ -17,7 +17,7 @@ import { amendTimer, dropTimer, resumeTimer, startTimer, useTimer } from '@/stat
 import { showToast } from '@/state/toasts';
 import { currentToday } from '@/state/today';
 import { saveStatus } from '@/entities/book/saveStatus';
-import { offerToFinish } from '../reads/finishing';
+import { offerToFinish } from '@/entities/book/finishing';
 
 interface StopRequest {
   suggestedPage?: number;

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { useNavigation } from '@/lib/navigation';
 import { useIsLocked } from '@/state/plan';
 import { useTimer } from '@/state/timer';
@@ -12,4 +13,18 @@ export function useOpenTimer(): (bookId: string) => Promise<void> {
     else if (isLocked(bookId)) navigation.navigate('Paywall');
     else if (await timeBook(bookId)) navigation.navigate('Timer');
   };
+}
+
+interface TimerAction {
+  label: string;
+  /** Whether the timer is this book's. */
+  active: boolean;
+  onPress: () => Promise<void>;
+}
+
+export function useTimerAction(bookId: string): TimerAction {
+  const { t } = useTranslation('timer');
+  const openTimer = useOpenTimer();
+  const active = useTimer(({ timer }) => timer?.bookId === bookId);
+  return { label: t(active ? 'open' : 'start'), active, onPress: () => openTimer(bookId) };
 }

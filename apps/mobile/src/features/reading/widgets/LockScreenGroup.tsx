@@ -6,7 +6,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { SettingsGroup } from '@/components/lists/SettingsGroup';
 import { SettingsItem } from '@/components/lists/SettingsItem';
 import { openNotificationSettings } from '@/device/notifications';
-import { useNotifyingSwitch } from '@/entities/notification/useNotifyingSwitch';
+import { useNotificationSwitch } from '@/device/useNotificationSwitch';
 import { GOAL_CHANNEL, useLockScreenGoal } from './lockScreenGoal';
 
 /** iOS has a lock-screen widget instead, which the reader adds from the lock screen itself. */
@@ -17,7 +17,7 @@ export function LockScreenGroup(): ReactElement | null {
 function GoalNotificationGroup(): ReactElement {
   const { t } = useTranslation('widgets', { keyPrefix: 'lockScreen' });
   const { on } = useLockScreenGoal();
-  const { toggle, denied } = useNotifyingSwitch(GOAL_CHANNEL, on, useLockScreenGoal.setState);
+  const { toggle, denied } = useNotificationSwitch(GOAL_CHANNEL, on, useLockScreenGoal.setState);
 
   return (
     <SettingsGroup title={t('title')} note={t('widgets')}>

@@ -10,7 +10,7 @@ import { useLibrary, useLoaded } from '@/state/records';
 import { useToday } from '@/state/today';
 import { makeStyles, useTheme } from '@/theme';
 import { READING_ENTITIES } from '../useReading';
-import { useFeelingName } from '@/features/writing/useFeelingName';
+import { useFeelingName } from '@/entities/review/useFeelingName';
 import { BooksCard } from './BooksCard';
 import { KeptLineCard } from './KeptLineCard';
 import { RankingCard } from './RankingCard';

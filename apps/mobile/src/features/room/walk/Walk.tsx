@@ -4,7 +4,6 @@ import { memo, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Measured } from '@/components/layout/Measured';
-import { useRoomSounds } from '@/features/sounds/useRoomSounds';
 import { useRoom } from '../useRoom';
 import { LookSurface } from './LookSurface';
 import { Scene } from './scene/Scene';
@@ -32,7 +31,6 @@ export default function Walk({ name, target }: { name: string; target: Target })
   const { t } = useTranslation('roomView');
   const room = useRoom(target.roomId);
   const walking = useWalker(room, target);
-  useRoomSounds(room.objects.map(({ type }) => type));
   return (
     <View style={styles.screen}>
       <Picture room={room} walker={walking.walker} onStep={walking.onStep} />

@@ -11,7 +11,7 @@ import { currentToday } from '@/state/today';
 import { inSlices } from '../inSlices';
 import { useLatestTask } from '../useLatestTask';
 import { wholeLibrary } from '../wholeLibrary';
-import { useFeelingName } from '@/features/writing/useFeelingName';
+import { useFeelingName } from '@/entities/review/useFeelingName';
 import { buildArchive } from './buildArchive';
 
 export const EXPORT_FILES = {

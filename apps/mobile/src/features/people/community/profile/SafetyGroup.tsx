@@ -10,7 +10,7 @@ import { SettingsItem } from '@/components/lists/SettingsItem';
 import { useNavigation } from '@/lib/navigation';
 import { showToast } from '@/state/toasts';
 import { perform } from '../peopleRequests';
-import { ReportSheet } from '../ReportSheet';
+import { ReportSheet } from '@/entities/report/ReportSheet';
 
 export function SafetyGroup({ person: { id, nickname: name } }: { person: Person }): ReactElement {
   const { t } = useTranslation('community');

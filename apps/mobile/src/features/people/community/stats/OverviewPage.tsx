@@ -3,7 +3,7 @@ import { getStats, type CommunityStats } from '@rafta/types/endpoints/community'
 import type { ReactElement } from 'react';
 import { useEndpoint } from '@/api/queries';
 import { TabPage } from '@/components/layout/TabPage';
-import { QueryView } from '@/entities/request/QueryView';
+import { QueryView } from '@/components/feedback/QueryView';
 import { Overview } from './Overview';
 import { ReportName } from './ReportName';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
 import { MenuSheet } from '@/components/sheets/MenuSheet';
 import { useBookNames } from '@/entities/book/useBookNames';
-import { ReportSheet } from '../ReportSheet';
+import { ReportSheet } from '@/entities/report/ReportSheet';
 
 interface Props {
   stats: CommunityStats;

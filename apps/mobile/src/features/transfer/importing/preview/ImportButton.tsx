@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
 import { useNavigation } from '@/lib/navigation';
-import { useNeedsPro } from '@/entities/book/useNeedsPro';
+import { useNeedsPro } from '@/entities/plan/useNeedsPro';
 import { importBooks } from '../job/importBooks';
 
 interface Props {

@@ -12,7 +12,7 @@ import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { useBookRoom } from '@/state/plan';
 import { makeStyles } from '@/theme';
-import { BookList } from '@/components/lists/BookList';
+import { LongList } from '@/components/lists/LongList';
 import { ColumnsItem } from '../columns/ColumnsItem';
 import { PlanNotice } from '../PlanNotice';
 import { EntryRow } from './EntryRow';
@@ -53,7 +53,7 @@ export function TablePreview(props: Props): ReactElement {
       header={<TopBar title={fileName} meta={meta} onBack={onBack} />}
       footer={<ImportButton books={wanted} fitting={fitting} ready={ready} />}
     >
-      <BookList
+      <LongList
         data={preview.groups[shownGroup]}
         extraData={choice}
         ListHeaderComponent={

@@ -1,20 +1,20 @@
 import { useEffect, useState } from 'react';
-import { onForeground } from '@/device/foreground';
-import { askToNotify, notificationsAllowed } from '@/device/notifications';
+import { onForeground } from './foreground';
+import { askToNotify, notificationsAllowed } from './notifications';
 
 type SetSwitch = (change: { on: boolean }) => void;
 
-interface NotifyingSwitch {
+interface NotificationSwitch {
   toggle: { checked: boolean; onChange: (checked: boolean) => Promise<void> };
   denied: boolean;
 }
 
 /** The switch of a setting that needs a channel's notifications, and turns on once it has them. */
-export function useNotifyingSwitch(
+export function useNotificationSwitch(
   channelId: string,
   on: boolean,
   set: SetSwitch,
-): NotifyingSwitch {
+): NotificationSwitch {
   const [denied, setDenied] = useState(false);
   const wanted = on || denied;
 

@@ -1,14 +1,14 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from './EmptyState';
-import { Screen } from '../layout/Screen';
-import { TopBar } from '../layout/TopBar';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Screen } from '@/components/layout/Screen';
+import { TopBar } from '@/components/layout/TopBar';
 import { useNavigation } from '@/lib/navigation';
 
 type Props = Pick<ComponentProps<typeof EmptyState>, 'icon' | 'title' | 'message'>;
 
 /** Takes the place of a screen whose subject has been deleted, perhaps on another device. */
-export function Missing(words: Props): ReactElement {
+export function MissingRecord(words: Props): ReactElement {
   const { t } = useTranslation('library');
   const navigation = useNavigation();
   const toLibrary = (): void => navigation.popTo('Tabs', { screen: 'Library' });

@@ -3,8 +3,8 @@ import { coverColors, fonts, size, space, typeScale } from '@rafta/tokens';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
-import { Ornament } from '../text/Ornament';
-import { Text } from '../text/Text';
+import { Ornament } from '@/components/text/Ornament';
+import { Text } from '@/components/text/Text';
 
 /** Below this width no word fits at the smallest type size. */
 const LETTERED_FROM = 84;

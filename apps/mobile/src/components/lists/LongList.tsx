@@ -13,8 +13,8 @@ interface Props<Item> extends FlashListProps<Item> {
   subject?: string;
 }
 
-/** A list that fills a screen, however many books it holds. */
-export function BookList<Item>({ subject, ...props }: Props<Item>): ReactElement {
+/** A list that fills a screen, however many rows it holds. */
+export function LongList<Item>({ subject, ...props }: Props<Item>): ReactElement {
   const { gutter } = useLayout();
   const { space } = useTheme();
   const list = useRef<FlashListRef<Item>>(null);
@@ -36,7 +36,7 @@ export function BookList<Item>({ subject, ...props }: Props<Item>): ReactElement
     <Activity mode={measurable ? 'visible' : 'hidden'}>
       <FlashList
         ref={list}
-        testID="book-list"
+        testID="long-list"
         drawDistance={DRAW_AHEAD}
         onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"

@@ -1,6 +1,6 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
-import { Notice } from '@/components/feedback/Notice';
-import { PromptSheet } from '@/components/sheets/PromptSheet';
+import { Notice } from '../feedback/Notice';
+import { PromptSheet } from './PromptSheet';
 import { errorMessage } from '@/i18n/errors';
 
 export interface ServerPromptProps extends Omit<ComponentProps<typeof PromptSheet>, 'onSubmit'> {

@@ -3,7 +3,7 @@ import Images from 'lucide-react-native/icons/images';
 import Settings from 'lucide-react-native/icons/settings';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MenuSheet, type MenuItem } from '@/components/sheets/MenuSheet';
+import { MenuSheet, type MenuItem } from './MenuSheet';
 import { openCameraSettings } from '@/device/cameraPermission';
 import { pickPhoto } from '@/device/photos';
 import type { Photo, PhotoSource } from '@/device/photoTypes';

@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Skeleton } from '@/components/feedback/Skeleton';
+import { Skeleton } from './Skeleton';
 import { RequestFailed } from './RequestFailed';
 
 interface Props<Reply> {
