@@ -1,6 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import * as areas from '@rafta/mobile/i18n/strings/index';
+import * as shared from '@rafta/mobile/i18n/strings/index';
+import * as areas from '@rafta/mobile/startup/namespaces';
 import { escapeRegExp, flattenObject, mapValues } from 'es-toolkit';
 import { globSync } from 'tinyglobby';
 import { expect, test } from 'vitest';
@@ -11,7 +12,10 @@ import { leadsToScreen } from './sources';
 const FLOWS = fromRoot('dev/maestro');
 
 /** Each English text, with anything in its blanks. One that is all blanks would match every label. */
-const TEXTS = ['Rafta', ...Object.values(flattenObject(mapValues(areas, ({ en }) => en)))]
+const TEXTS = [
+  'Rafta',
+  ...Object.values(flattenObject(mapValues({ ...shared, ...areas }, ({ en }) => en))),
+]
   .map((text) =>
     String(text)
       .replace(/[.?]$/, '')

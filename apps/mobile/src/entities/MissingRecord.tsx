@@ -9,7 +9,7 @@ type Props = Pick<ComponentProps<typeof EmptyState>, 'icon' | 'title' | 'message
 
 /** Takes the place of a screen whose subject has been deleted, perhaps on another device. */
 export function MissingRecord(words: Props): ReactElement {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation('shell');
   const navigation = useNavigation();
   const toLibrary = (): void => navigation.popTo('Tabs', { screen: 'Library' });
   return (
@@ -17,7 +17,7 @@ export function MissingRecord(words: Props): ReactElement {
       <EmptyState
         {...words}
         tone="neutral"
-        action={{ label: t('empty.toLibrary'), onPress: toLibrary }}
+        action={{ label: t('toLibrary'), onPress: toLibrary }}
       />
     </Screen>
   );

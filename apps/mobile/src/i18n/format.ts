@@ -57,10 +57,10 @@ export function formatPartialDate(date: string): string {
 export function formatTimeSpent(seconds: number): string {
   const hours = Math.floor(seconds / 3600);
   const minutes = Math.floor(seconds / 60) % 60;
-  if (seconds > 0 && seconds < 60) return i18n.t('reading:units.seconds', { value: seconds });
+  if (seconds > 0 && seconds < 60) return i18n.t('common:units.seconds', { value: seconds });
   const parts = [
-    hours > 0 && i18n.t('reading:units.hours', { value: hours }),
-    (minutes > 0 || hours === 0) && i18n.t('reading:units.minutes', { value: minutes }),
+    hours > 0 && i18n.t('common:units.hours', { value: hours }),
+    (minutes > 0 || hours === 0) && i18n.t('common:units.minutes', { value: minutes }),
   ];
   return parts.filter(Boolean).join(' ');
 }
@@ -68,7 +68,7 @@ export function formatTimeSpent(seconds: number): string {
 /** "45 min" or "1.3 h", where there is room for one number. */
 export function formatRoughTime(seconds: number): string {
   if (seconds < 3600) return formatTimeSpent(seconds);
-  return i18n.t('reading:units.hours', { value: round(seconds / 3600, seconds < 360_000 ? 1 : 0) });
+  return i18n.t('common:units.hours', { value: round(seconds / 3600, seconds < 360_000 ? 1 : 0) });
 }
 
 /** "04:07" or "1:04:07". */

@@ -3,14 +3,12 @@ import { APP_LANGUAGES, type AppLanguage } from '@rafta/types';
 import i18next from 'i18next';
 import { useSyncExternalStore } from 'react';
 import { initReactI18next } from 'react-i18next';
-import * as areas from './strings';
+import * as shared from './strings';
 
-declare module 'i18next' {
-  interface CustomTypeOptions {
-    defaultNS: 'common';
-    resources: { [Area in keyof typeof areas]: (typeof areas)[Area]['en'] };
-  }
-}
+type Namespaces = Record<string, Record<AppLanguage, object>>;
+
+export type English<All extends Namespaces> = { [Name in keyof All]: All[Name]['en'] };
+export type SharedStrings = typeof shared;
 
 void i18next.use(initReactI18next).init({
   lng: 'en',
@@ -18,13 +16,19 @@ void i18next.use(initReactI18next).init({
   initAsync: false,
   // React Native draws text as text, so escaping would only show entities.
   interpolation: { escapeValue: false },
-  resources: Object.fromEntries(
-    APP_LANGUAGES.map((language) => [
-      language,
-      Object.fromEntries(Object.entries(areas).map(([area, texts]) => [area, texts[language]])),
-    ]),
-  ),
+  resources: {},
 });
+
+/** The entities' and features' strings are added from above, in startup/strings.ts. */
+export function addStrings(namespaces: Namespaces): void {
+  for (const [name, texts] of Object.entries(namespaces)) {
+    for (const language of APP_LANGUAGES) {
+      i18next.addResourceBundle(language, name, texts[language], false, true, { skipCopy: true });
+    }
+  }
+}
+
+addStrings(shared);
 
 export const i18n = i18next;
 

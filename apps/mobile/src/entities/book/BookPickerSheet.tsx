@@ -27,16 +27,16 @@ const BOOKS_ONLY = ['book'] as const;
 
 /** Chooses one of the reader's books. Those being read come first. */
 export function BookPickerSheet({ onPick, offers, title, ...sheet }: Props): ReactElement {
-  const { t } = useTranslation('books');
+  const { t } = useTranslation('book');
   return (
-    <Sheet title={title ?? t('search.pick')} {...sheet}>
+    <Sheet title={title ?? t('pick')} {...sheet}>
       <BookChoices onPick={onPick} offers={offers} />
     </Sheet>
   );
 }
 
 function BookChoices({ onPick, offers }: ChoiceProps): ReactElement {
-  const { t } = useTranslation('books');
+  const { t } = useTranslation(['book', 'common']);
   const library = useLibrary('book');
   const [query, setQuery] = useState('');
   const [shown, setShown] = useState(BOOKS_A_PAGE);
@@ -53,12 +53,12 @@ function BookChoices({ onPick, offers }: ChoiceProps): ReactElement {
       <BooksSkeleton />
     ) : (
       <Text tone="muted" align="center">
-        {t(library.count('book') > 0 ? 'browse.noneTitle' : 'browse.emptyTitle')}
+        {t(library.count('book') > 0 ? 'noMatch' : 'noBooks')}
       </Text>
     );
   return (
     <>
-      <SearchField label={t('search.label')} value={query} onChangeText={setQuery} />
+      <SearchField label={t('search')} value={query} onChangeText={setQuery} />
       <View>
         {offered.length === 0 && nothing}
         {offered.slice(0, shown).map((book) => (
@@ -68,7 +68,7 @@ function BookChoices({ onPick, offers }: ChoiceProps): ReactElement {
       {offered.length > shown && (
         <Button
           variant="bare"
-          label={t('filter.showMore')}
+          label={t('common:showMore')}
           onPress={() => setShown(shown + BOOKS_A_PAGE)}
         />
       )}

@@ -7,7 +7,7 @@ import { useLibrary } from '@/state/records';
 const COUNTED = ['book', 'quote', 'note'] as const;
 
 export function LibraryFigures(): ReactElement {
-  const { t } = useTranslation('exporting');
+  const { t } = useTranslation('book');
   const library = useLibrary(...COUNTED);
   return (
     <Figures

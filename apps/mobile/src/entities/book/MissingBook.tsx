@@ -4,6 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { MissingRecord } from '@/entities/MissingRecord';
 
 export function MissingBook(): ReactElement {
-  const { t } = useTranslation('bookDetail');
+  const { t } = useTranslation('book');
   return <MissingRecord icon={BookX} title={t('missing.title')} message={t('missing.message')} />;
 }

@@ -11,7 +11,7 @@ export function StatusPill({
   status: BookStatus;
   locked?: boolean;
 }): ReactElement {
-  const { t } = useTranslation('books');
+  const { t } = useTranslation('book');
   if (locked) return <Pill label={t('locked')} icon={Lock} />;
   return <Pill label={t(`status.${status}`)} tone={status} />;
 }

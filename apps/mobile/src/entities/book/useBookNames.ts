@@ -1,6 +1,6 @@
 import { isTopic } from '@rafta/logic/books';
 import { useTranslation } from 'react-i18next';
-import { en as languages } from '@/i18n/strings/languages';
+import { en as languages } from '@/entities/strings/languages';
 
 export const LANGUAGE_CODES = Object.keys(languages);
 

@@ -21,19 +21,19 @@ interface Props {
 }
 
 export function CoverField({ book, value, onChange }: Props): ReactElement {
-  const { t } = useTranslation('catalogue');
+  const { t } = useTranslation('cover');
   const { size } = useTheme();
   const styles = useStyles();
   const saved = useCoverUri(book ?? { coverUrl: null });
   const uri = value === undefined ? saved : value;
   const remove = {
-    label: t('cover.remove'),
+    label: t('remove'),
     icon: Trash,
     destructive: true,
     onPress: () => onChange(saved ? null : undefined),
   };
   const chooser = usePhotoChooser({
-    title: t('cover.title'),
+    title: t('title'),
     onPhoto: (photo) => onChange(photo.uri),
     alternatives: uri ? [remove] : [],
   });
@@ -54,7 +54,7 @@ export function CoverField({ book, value, onChange }: Props): ReactElement {
           </View>
         )}
         <Text variant="bodyStrong" tone="accent" style={styles.label}>
-          {t(uri ? 'cover.change' : 'cover.add')}
+          {t(uri ? 'change' : 'add')}
         </Text>
       </Tappable>
       {chooser.sheet}

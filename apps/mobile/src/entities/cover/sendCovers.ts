@@ -57,7 +57,7 @@ async function upload(signal: AbortSignal, userId: string, bookId: string): Prom
   } catch (error) {
     if (!isHopeless(error)) throw error;
     const title = currentLibrary().row('book', bookId)?.title;
-    showToast(i18n.t('catalogue:cover.refused', { title, reason: errorMessage(error) }), {
+    showToast(i18n.t('cover:refused', { title, reason: errorMessage(error) }), {
       tone: 'danger',
     });
   }

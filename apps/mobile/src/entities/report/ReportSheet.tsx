@@ -38,13 +38,13 @@ interface Draft {
 }
 
 export function ReportSheet({ subject, message, ...sheet }: Props): ReactElement {
-  const { t } = useTranslation('community');
+  const { t } = useTranslation('report');
   const [{ reason, text = '', tried }, setDraft] = useState<Draft>({});
   const change = (next: Draft): void => setDraft((draft) => ({ ...draft, ...next }));
   const report = useEndpointMutation(fileReport, {
     onSuccess() {
       sheet.onClose();
-      showToast(t('report.sent'), { tone: 'success' });
+      showToast(t('sent'), { tone: 'success' });
     },
   });
   const limit = PEOPLE_LIMITS.reportText;
@@ -58,34 +58,34 @@ export function ReportSheet({ subject, message, ...sheet }: Props): ReactElement
   return (
     <Sheet
       {...sheet}
-      message={message ?? t('report.text')}
+      message={message ?? t('text')}
       dirty={text.trim() !== ''}
       onHidden={() => {
         setDraft({});
         report.reset();
       }}
-      footer={<Button label={t('report.send')} loading={report.isPending} onPress={send} />}
+      footer={<Button label={t('send')} loading={report.isPending} onPress={send} />}
     >
-      <Section title={t('report.reason')}>
-        <ChipRow wrap label={t('report.reason')}>
+      <Section title={t('reason')}>
+        <ChipRow wrap label={t('reason')}>
           {REASONS[subject.kind].map((each) => (
             <Chip
               key={each}
-              label={t(`report.reasons.${each}`)}
+              label={t(`reasons.${each}`)}
               selected={each === reason}
               onPress={() => change({ reason: each })}
             />
           ))}
         </ChipRow>
       </Section>
-      {tried && !reason && <Notice tone="danger" message={t('report.needsReason')} />}
+      {tried && !reason && <Notice tone="danger" message={t('needsReason')} />}
       {report.isError && <Notice tone="danger" message={errorMessage(report.error)} />}
       <Field
         multiline
-        label={t('report.details')}
+        label={t('details')}
         limit={limit}
         value={text}
-        error={tooLong ? t('report.tooLong', { count: limit }) : undefined}
+        error={tooLong ? t('tooLong', { count: limit }) : undefined}
         onChangeText={(typed) => change({ text: typed })}
       />
     </Sheet>

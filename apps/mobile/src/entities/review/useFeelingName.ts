@@ -3,6 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 /** Names a review's feeling. A word of the reader's own stays as it is. */
 export function useFeelingName(): (feeling: string) => string {
-  const { t } = useTranslation('writing');
-  return (feeling) => (isFeeling(feeling) ? t(`feelings.${feeling}`) : feeling);
+  const { t } = useTranslation('feelings');
+  return (feeling) => (isFeeling(feeling) ? t(feeling) : feeling);
 }

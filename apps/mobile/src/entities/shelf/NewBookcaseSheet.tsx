@@ -33,7 +33,7 @@ interface Draft {
 
 /** Every field comes filled in, so one tap is enough. */
 export function NewBookcaseSheet({ visible, roomId, onClose, onCreated }: Props): ReactElement {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation('shelf');
   const { t: common } = useTranslation('common');
   const rooms = useRows('room');
   const suggestions = USUAL_ROOMS.map((key) => t(`create.${key}`)).filter(

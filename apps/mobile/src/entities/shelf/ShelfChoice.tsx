@@ -20,7 +20,7 @@ interface Props {
 
 /** A shelf to pick, with its first books to know it by. */
 export function ShelfChoice({ name, books, current, onPress }: Props): ReactElement {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation('shelf');
   const { accent } = useTheme();
   const styles = useStyles();
   return (
@@ -29,7 +29,7 @@ export function ShelfChoice({ name, books, current, onPress }: Props): ReactElem
         <Text variant="bodyStrong" tone={current ? 'accent' : 'default'} numberOfLines={2}>
           {name}
         </Text>
-        <Meta parts={[t('books', { count: books.length }), current && t('move.chosen')]} />
+        <Meta parts={[t('books', { count: books.length }), current && t('chosen')]} />
       </View>
       {current && <Icon icon={Check} color={accent.text} />}
       <MiniShelves

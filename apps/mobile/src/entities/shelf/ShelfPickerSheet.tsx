@@ -31,13 +31,13 @@ interface Props {
 
 export function ShelfPickerSheet(props: Props): ReactElement {
   const { visible, onClose, onPick, currentShelfId, title } = props;
-  const { t } = useTranslation('library');
+  const { t } = useTranslation('shelf');
   const pick = (shelfId: string | null): void => {
     onClose();
     onPick(shelfId);
   };
   return (
-    <Sheet visible={visible} onClose={onClose} title={title ?? t('move.to')}>
+    <Sheet visible={visible} onClose={onClose} title={title ?? t('moveTo')}>
       <ShelfChoices currentShelfId={currentShelfId} onPick={pick} />
     </Sheet>
   );
@@ -47,7 +47,7 @@ function ShelfChoices({
   currentShelfId,
   onPick,
 }: Pick<Props, 'currentShelfId' | 'onPick'>): ReactElement {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation('shelf');
   const library = useShelving();
   const current = locateShelf(library, currentShelfId ?? null);
   const [roomId, setRoomId] = useState(current?.room.id);
@@ -92,7 +92,7 @@ function ShelfChoices({
       <ContainerRow
         create
         icon={Plus}
-        title={t(room ? 'create.bookcase' : 'empty.firstRoom')}
+        title={t(room ? 'create.bookcase' : 'firstRoom')}
         onPress={() => setCreating(true)}
       />
       <NewBookcaseSheet

@@ -3,7 +3,7 @@ import type { Library } from '@rafta/logic/sync';
 import type { Shelf } from '@rafta/types';
 import type { TFunction } from 'i18next';
 
-type Translate = TFunction<'library'>;
+type Translate = TFunction<'shelf'>;
 
 export const shelfName = (t: Translate, shelf: Shelf, number: number): string =>
   shelf.label || t('shelfNumber', { number });

@@ -6,7 +6,7 @@ import { useShelving } from './useShelving';
 
 /** "Salon › Pencere yanı › Raf 2, 14th from the left", or "Unplaced". A lent book says so first. */
 export function useLocationText(bookId: string): string {
-  const { t } = useTranslation('loans');
+  const { t } = useTranslation('shelf');
   const loan = useOpenLoan(bookId);
   const place = usePlaceText(bookId);
   return loan ? `${t('lentTo', { name: loan.borrowerName })} · ${place}` : place;
@@ -14,7 +14,7 @@ export function useLocationText(bookId: string): string {
 
 /** The place alone, for where the loan has already been shown. */
 export function usePlaceText(bookId: string): string {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation('shelf');
   const place = locate(useShelving(), bookId);
   const path = shelfPath(t, place);
   if (!place) return path;

@@ -9,14 +9,14 @@ import { useLayout, useTheme } from '@/theme';
 import { ADD_TABS, type Adding } from './useAdding';
 
 export function AddHeader({ adding }: { adding: Adding }): ReactElement {
-  const { t } = useTranslation(['catalogue', 'library']);
+  const { t } = useTranslation(['add', 'book']);
   const navigation = useNavigation();
   const { gutter } = useLayout();
   const { space } = useTheme();
   const column = useColumn('readable');
   return (
     <>
-      <TopBar title={t('library:addBook')} onClose={navigation.goBack} />
+      <TopBar title={t('book:add')} onClose={navigation.goBack} />
       <View style={[column, { paddingHorizontal: gutter, paddingBottom: space.xs }]}>
         <Segmented
           label={t('ways')}

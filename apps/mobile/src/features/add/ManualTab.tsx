@@ -7,7 +7,7 @@ import { AddTarget } from './AddTarget';
 import type { Adding } from './useAdding';
 
 export function ManualTab({ adding }: { adding: Adding }): ReactElement {
-  const { t } = useTranslation('catalogue');
+  const { t } = useTranslation('add');
   return (
     <>
       <AddTarget adding={adding} />

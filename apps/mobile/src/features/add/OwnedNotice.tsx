@@ -13,7 +13,7 @@ interface Props {
 
 /** Says that the reader has this edition, and where it stands. */
 export function OwnedNotice({ copy, tone = 'success', action }: Props): ReactElement {
-  const { t } = useTranslation('catalogue');
+  const { t } = useTranslation('add');
   return (
     <Notice
       tone={tone}

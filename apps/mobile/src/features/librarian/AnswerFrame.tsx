@@ -20,7 +20,7 @@ interface Props<Kind extends Draft['kind']> {
 export function AnswerFrame<Kind extends Draft['kind']>(props: Props<Kind>): ReactElement {
   const { consultation, action, children } = props;
   const { kind, exchange, forget } = consultation;
-  const { t } = useTranslation(['librarian', 'community']);
+  const { t } = useTranslation(['librarian', 'report']);
   const [reporting, setReporting] = useState(false);
   const again = <Button variant="muted" label={t(`${kind}.again`)} onPress={forget} />;
   return (
@@ -41,8 +41,8 @@ export function AnswerFrame<Kind extends Draft['kind']>(props: Props<Kind>): Rea
       </View>
       <ReportSheet
         visible={reporting}
-        title={t('community:report.answer')}
-        message={t('community:report.answerText')}
+        title={t('report:answer')}
+        message={t('report:answerText')}
         subject={{ kind: 'answer', answer: exchange?.reply.answer ?? '' }}
         onClose={() => setReporting(false)}
       />

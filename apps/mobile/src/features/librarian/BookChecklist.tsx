@@ -21,7 +21,7 @@ const EVERY_BOOK = { limit: Infinity, entities: ['book'] } as const;
 
 /** Some of the reader's books to tick. A long list gains a search field. */
 export function BookChecklist({ books, ticked, onToggle, detailOf }: Props): ReactElement {
-  const { t } = useTranslation('books');
+  const { t } = useTranslation(['book', 'common']);
   const [query, setQuery] = useState('');
   const [length, setLength] = useState(AT_A_TIME);
   const { hits } = useLibrarySearch(query, EVERY_BOOK);
@@ -35,7 +35,7 @@ export function BookChecklist({ books, ticked, onToggle, detailOf }: Props): Rea
   return (
     <>
       {books.length > AT_A_TIME && (
-        <SearchField label={t('search.label')} value={query} onChangeText={setQuery} />
+        <SearchField label={t('search')} value={query} onChangeText={setQuery} />
       )}
       <View>
         {listed.map((book) => (
@@ -48,12 +48,12 @@ export function BookChecklist({ books, ticked, onToggle, detailOf }: Props): Rea
             <Meta parts={detailOf(book)} />
           </BookRow>
         ))}
-        {listed.length === 0 && <Text tone="muted">{t('browse.noneTitle')}</Text>}
+        {listed.length === 0 && <Text tone="muted">{t('noMatch')}</Text>}
       </View>
       {listed.length < matching.length && (
         <Button
           variant="bare"
-          label={t('filter.showMore')}
+          label={t('common:showMore')}
           onPress={() => setLength(length + AT_A_TIME)}
         />
       )}

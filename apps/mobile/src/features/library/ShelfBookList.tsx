@@ -27,19 +27,19 @@ interface Props {
 
 /** A whole screen that lists one shelf from left to right. */
 export function ShelfBookList({ shelfId, title, within, options }: Props): ReactElement {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation(['library', 'book', 'shelf']);
   const books = useLibraryValue((library) => orderedBooks(library, shelfId));
   const isLocked = useIsLocked();
   const selection = useSelection();
   const addBook = useAddBook();
-  const add = { label: t('addBook'), onPress: (): void => addBook(shelfId ?? undefined) };
+  const add = { label: t('book:add'), onPress: (): void => addBook(shelfId ?? undefined) };
   const selectAll = (): void =>
     selection.setIds(new Set(books.map(({ id }) => id).filter((id) => !isLocked(id))));
 
   const header = (
     <SelectingTopBar
       title={title}
-      meta={[t('books', { count: books.length }), { name: within }]}
+      meta={[t('shelf:books', { count: books.length }), { name: within }]}
       selection={selection}
       hasBooks={books.length > 0}
       onSelectAll={selectAll}

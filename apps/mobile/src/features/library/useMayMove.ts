@@ -6,14 +6,14 @@ import { showToast } from '@/state/toasts';
 
 /** Gives whether a book may be moved, and tells the reader why if it may not. */
 export function useMayMove(): (bookId: string) => boolean {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation(['shelf', 'library']);
   const navigation = useNavigation();
   const isLocked = useIsLocked();
   return useCallback(
     (bookId) => {
       if (!isLocked(bookId)) return true;
       const onPress = (): void => navigation.navigate('Paywall');
-      showToast(t('lockedHint'), { action: { label: t('seePlans'), onPress } });
+      showToast(t('library:lockedHint'), { action: { label: t('library:seePlans'), onPress } });
       return false;
     },
     [isLocked, navigation, t],

@@ -23,7 +23,7 @@ import { removeBookmark } from './removeBookmark';
 const NAME_LIMIT = RECORD_KINDS.bookmark.schema.shape.label.unwrap().maxLength ?? Infinity;
 
 export function BookmarksSheet({ book, place, visible, onClose }: PdfSheetProps): ReactElement {
-  const { t } = useTranslation(['pdf', 'writing']);
+  const { t } = useTranslation('pdf');
   const styles = useStyles();
   const bookmarks = listBookmarks(useChildren('bookmark', book.id));
   const [naming, setNaming] = useState<Bookmark>();
@@ -86,7 +86,7 @@ export function BookmarksSheet({ book, place, visible, onClose }: PdfSheetProps)
         label={t('bookmarks.name')}
         initialValue={naming?.label ?? ''}
         limit={NAME_LIMIT}
-        validate={({ length }) => (length > NAME_LIMIT ? t('writing:problem.tooLong') : undefined)}
+        validate={({ length }) => (length > NAME_LIMIT ? t('bookmarks.tooLong') : undefined)}
         onSubmit={(name) => naming && rename(naming.id, name)}
       />
     </Sheet>

@@ -11,7 +11,7 @@ import { makeStyles, useTheme } from '@/theme';
 import { usePageTone } from './pageTone';
 
 export function ToneSwatches(): ReactElement {
-  const { t } = useTranslation('pdf');
+  const { t } = useTranslation('common');
   const { size } = useTheme();
   const styles = useStyles();
   const { tone: chosen } = usePageTone();

@@ -20,7 +20,7 @@ import { useWalkIn } from './useWalkIn';
 
 /** The depth view, above the controls that furnish it. */
 export function RoomArranger({ roomId }: { roomId: string }): ReactElement {
-  const { t } = useTranslation('roomView');
+  const { t } = useTranslation('room');
   const styles = useStyles();
   const room = useRoom(roomId);
   const walkIn = useWalkIn();

@@ -40,7 +40,7 @@ function StillRoom({ roomId, width, height }: Props & { height: number }): React
 
 /** A glimpse of the room as it is now, which leads into it. */
 export function RoomPreview({ roomId, width }: Props): ReactElement {
-  const { t } = useTranslation('roomView');
+  const { t } = useTranslation('room');
   const { accent, size } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();

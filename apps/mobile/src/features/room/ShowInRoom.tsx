@@ -7,14 +7,14 @@ import type { BookPartProps } from '@/entities/book/bookPart';
 import { useShowInRoom } from './useWalkIn';
 
 export function ShowInRoomItem({ book }: BookPartProps): ReactElement | null {
-  const { t } = useTranslation('roomView');
+  const { t } = useTranslation('room');
   const showInRoom = useShowInRoom();
   if (book.shelfId === null) return null;
   return <SettingsItem icon={Footprints} label={t('show')} onPress={() => showInRoom(book.id)} />;
 }
 
 export function ShowInRoomButton({ book }: Pick<BookPartProps, 'book'>): ReactElement {
-  const { t } = useTranslation('roomView');
+  const { t } = useTranslation('room');
   const showInRoom = useShowInRoom();
   return (
     <IconButton

@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function FeelingField({ value, error, onChange }: Props): ReactElement {
-  const { t } = useTranslation('writing');
+  const { t } = useTranslation(['writing', 'feelings']);
   const [ownWord, setOwnWord] = useState(isFeeling(value) ? '' : value);
   const [typing, setTyping] = useState(ownWord !== '');
 
@@ -32,7 +32,7 @@ export function FeelingField({ value, error, onChange }: Props): ReactElement {
           return (
             <Chip
               key={feeling}
-              label={t(`feelings.${feeling}`)}
+              label={t(`feelings:${feeling}`)}
               selected={selected}
               onPress={() => choose(selected ? '' : feeling, false)}
             />

@@ -19,7 +19,7 @@ export function ShareQuoteSheet({
   book,
   ...sheet
 }: BookSheetProps & { quote: Passage }): ReactElement {
-  const { t } = useTranslation(['writing', 'pdf', 'common']);
+  const { t } = useTranslation(['writing', 'common']);
   const styles = useStyles();
   const picture = useRef<View>(null);
   const [look, setLook] = useState<QuoteLook>('cover');
@@ -32,7 +32,7 @@ export function ShareQuoteSheet({
   });
   const looks = [
     { value: 'cover' as const, label: t('share.cover') },
-    ...PAGE_TONE_NAMES.map((value) => ({ value, label: t(`pdf:tone.${value}`) })),
+    ...PAGE_TONE_NAMES.map((value) => ({ value, label: t(`common:tone.${value}`) })),
   ];
   return (
     <Sheet

@@ -24,6 +24,13 @@ export const en = {
   unsaved: 'What you typed isn’t saved yet.',
   discard: 'Discard',
   keepEditing: 'Keep editing',
+  showMore: 'Show more',
+  units: {
+    seconds: '{{value, number}} s',
+    minutes: '{{value, number}} min',
+    hours: '{{value, number}} h',
+  },
+  tone: { title: 'Page tone', white: 'White', sepia: 'Sepia', dark: 'Dark' },
 };
 
 export const tr: typeof en = {
@@ -52,4 +59,11 @@ export const tr: typeof en = {
   unsaved: 'Yazdıkların henüz kaydedilmedi.',
   discard: 'Kaydetmeden çık',
   keepEditing: 'Düzenlemeye dön',
+  showMore: 'Daha fazla göster',
+  units: {
+    seconds: '{{value, number}} sn',
+    minutes: '{{value, number}} dk',
+    hours: '{{value, number}} sa',
+  },
+  tone: { title: 'Sayfa tonu', white: 'Beyaz', sepia: 'Sepya', dark: 'Koyu' },
 };

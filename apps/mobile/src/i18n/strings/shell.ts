@@ -23,6 +23,7 @@ export const en = {
     text: 'Rafta couldn’t read this device’s storage. Nothing has been deleted. Free up some space or restart the device, then try again.',
   },
   discardQuestion: 'Discard your changes?',
+  toLibrary: 'Go to Library',
 };
 
 export const tr: typeof en = {
@@ -50,4 +51,5 @@ export const tr: typeof en = {
     text: 'Rafta bu cihazın depolama alanını okuyamadı. Hiçbir şey silinmedi. Biraz yer aç ya da cihazı yeniden başlat, sonra tekrar dene.',
   },
   discardQuestion: 'Kaydetmeden çıkılsın mı?',
+  toLibrary: 'Kütüphaneye git',
 };

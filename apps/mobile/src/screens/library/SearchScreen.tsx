@@ -10,7 +10,7 @@ import type { ScreenProps } from '@/lib/navigation';
 import { ShowInRoomButton } from '@/features/room/ShowInRoom';
 
 export function SearchScreen({ navigation }: ScreenProps): ReactElement {
-  const { t } = useTranslation('books');
+  const { t } = useTranslation('book');
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
   return (
@@ -19,9 +19,9 @@ export function SearchScreen({ navigation }: ScreenProps): ReactElement {
       header={
         <TopBar onBack={navigation.goBack}>
           <Text role="heading" aria-level={1} style={styles.spokenOnly}>
-            {t('search.label')}
+            {t('search')}
           </Text>
-          <SearchField autoFocus label={t('search.label')} value={typed} onChangeText={setTyped} />
+          <SearchField autoFocus label={t('search')} value={typed} onChangeText={setTyped} />
         </TopBar>
       }
     >

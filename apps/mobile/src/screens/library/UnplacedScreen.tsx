@@ -3,6 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ShelfBookList } from '@/features/library/ShelfBookList';
 
 export function UnplacedScreen(): ReactElement {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation('shelf');
   return <ShelfBookList shelfId={null} title={t('unplaced')} />;
 }

@@ -24,8 +24,8 @@ interface Params {
 
 export function RoomViewScreen({ navigation, route }: ScreenProps<Params>): ReactElement {
   const { roomId, notice } = route.params;
-  const { t } = useTranslation('roomView');
-  const { t: places } = useTranslation('library');
+  const { t } = useTranslation('room');
+  const { t: places } = useTranslation('shelf');
   const library = useShelving();
   const room = useRow('room', roomId);
   const newBookcase = useNewBookcase(roomId);

@@ -9,7 +9,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FieldProps } from '@/components/forms/Field';
 import { FormField } from '@/components/forms/FormField';
-import { en } from '@/i18n/strings/bookForm';
+import { en } from '@/entities/strings/bookForm';
 import type { BookForm } from './useBookForm';
 
 type Keyboard = Pick<FieldProps, 'autoCapitalize' | 'inputMode' | 'keyboardType'>;

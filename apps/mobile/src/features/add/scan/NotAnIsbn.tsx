@@ -6,7 +6,7 @@ import type { Adding } from '../useAdding';
 import { ButtonRow } from './ButtonRow';
 
 export function NotAnIsbn({ adding }: { adding: Adding }): ReactElement {
-  const { t } = useTranslation(['scan', 'catalogue']);
+  const { t } = useTranslation(['scan', 'add']);
   return (
     <>
       <Notice tone="warning" title={t('notIsbn.title')} message={t('notIsbn.message')} />
@@ -20,7 +20,7 @@ export function NotAnIsbn({ adding }: { adding: Adding }): ReactElement {
         <Button
           compact
           variant="muted"
-          label={t('catalogue:byHand')}
+          label={t('add:byHand')}
           onPress={() => adding.enterByHand({})}
         />
       </ButtonRow>

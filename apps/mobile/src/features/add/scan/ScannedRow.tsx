@@ -23,7 +23,7 @@ interface Props {
 }
 
 export function ScannedRow({ book, isNew }: Props): ReactElement {
-  const { t } = useTranslation(['scan', 'library']);
+  const { t } = useTranslation(['scan', 'shelf']);
   const navigation = useNavigation();
   const { id, title } = book;
   const lookup = useLookups((all) => all[book.isbn ?? '']) ?? 'looking';
@@ -65,7 +65,7 @@ export function ScannedRow({ book, isNew }: Props): ReactElement {
         </Text>
       )}
       {position !== undefined && (
-        <Meta parts={t('library:fromLeft', { count: position, ordinal: true })} />
+        <Meta parts={t('shelf:fromLeft', { count: position, ordinal: true })} />
       )}
     </ResultRow>
   );

@@ -22,7 +22,7 @@ import { ButtonRow } from './ButtonRow';
 
 /** One book in the hand. Whether it is owned is known at once, also offline in a shop. */
 export function SingleScan({ isbn, adding }: { isbn: string; adding: Adding }): ReactElement {
-  const { t } = useTranslation(['scan', 'catalogue', 'common']);
+  const { t } = useTranslation(['scan', 'add', 'common']);
   const { size } = useTheme();
   const navigation = useNavigation();
   const owned = useOwnedCopy(isbn);
@@ -58,7 +58,7 @@ export function SingleScan({ isbn, adding }: { isbn: string; adding: Adding }): 
           <Text variant="small" tone="muted" align="center">
             {error
               ? errorMessage(error)
-              : t('catalogue:partial', { names: formatList(data?.failedSources ?? []) })}
+              : t('add:partial', { names: formatList(data?.failedSources ?? []) })}
           </Text>
           <ButtonRow>
             <Button compact variant="tinted" label={t('addNow')} onPress={addUntitled} />

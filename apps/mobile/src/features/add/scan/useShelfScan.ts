@@ -12,7 +12,7 @@ import { ownedCopies } from '@/entities/book/useOwnedCopy';
 
 /** Stands each scanned book at the end of the chosen shelf. One that is there already is asked about. */
 export function useShelfScan({ destination = null, set }: Adding): (isbn: string) => Promise<void> {
-  const { t } = useTranslation(['scan', 'catalogue']);
+  const { t } = useTranslation('scan');
   const navigation = useNavigation();
 
   async function shelve(isbn: string): Promise<void> {

@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function EditionRow({ edition, onOpen, onAdd }: Props): ReactElement {
-  const { t } = useTranslation(['catalogue', 'common']);
+  const { t } = useTranslation(['add', 'common']);
   const names = useBookNames();
   const owned = useOwnedCopy(edition.isbn);
   const [, add] = useBusy(() => onAdd(edition));

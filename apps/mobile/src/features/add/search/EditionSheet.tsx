@@ -27,7 +27,7 @@ interface Props {
 
 /** All that tells one edition from the next. */
 export function EditionSheet({ edition, onClose, onAdd }: Props): ReactElement {
-  const { t } = useTranslation(['catalogue', 'wishes']);
+  const { t } = useTranslation(['add', 'wishes']);
   const owned = useOwnedCopy(edition?.isbn ?? null);
   const [, add] = useBusy(() => {
     onClose();
@@ -71,7 +71,7 @@ export function EditionSheet({ edition, onClose, onAdd }: Props): ReactElement {
 }
 
 function EditionFacts({ edition }: { edition: Edition }): ReactElement {
-  const { t } = useTranslation('catalogue');
+  const { t } = useTranslation('add');
   const styles = useStyles();
   const names = useBookNames();
   const { publisher, translators, topics, language, year, pageCount, isbn } = edition;

@@ -10,7 +10,7 @@ export function FailedSources({
   names: string[];
   onRetry: () => unknown;
 }): ReactElement | null {
-  const { t } = useTranslation(['catalogue', 'common']);
+  const { t } = useTranslation(['add', 'common']);
   if (names.length === 0) return null;
   return (
     <Notice

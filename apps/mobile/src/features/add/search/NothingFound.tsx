@@ -17,7 +17,7 @@ interface Props {
 
 /** While a source is silent nobody knows that a book is missing, so that case offers another try. */
 export function NothingFound({ asked, failedSources, onRetry, adding }: Props): ReactElement {
-  const { t } = useTranslation(['catalogue', 'scan', 'common']);
+  const { t } = useTranslation(['add', 'scan', 'common']);
   const reading = readIsbn(asked);
   const isBarcode = reading.kind === 'otherBarcode';
   const known = 'isbn' in reading ? { isbn: reading.isbn } : { title: isBarcode ? '' : asked };

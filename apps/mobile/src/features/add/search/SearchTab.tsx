@@ -22,7 +22,7 @@ import { NothingFound } from './NothingFound';
 import { useCatalogueSearch } from './useCatalogueSearch';
 
 export function SearchTab({ adding }: { adding: Adding }): ReactElement {
-  const { t } = useTranslation('catalogue');
+  const { t } = useTranslation('add');
   const navigation = useNavigation();
   const { asked, search, submit } = useCatalogueSearch(adding.query);
   const [opened, setOpened] = useState<Edition>();

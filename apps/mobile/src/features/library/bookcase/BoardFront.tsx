@@ -48,7 +48,7 @@ function NamePlate({
   name,
   children,
 }: PropsWithChildren<Omit<Props, 'onMenu'>>): ReactElement {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation('shelf');
   const styles = useStyles();
   const navigation = useNavigation();
   const books = t('books', { count: useCount('book', shelfId) });

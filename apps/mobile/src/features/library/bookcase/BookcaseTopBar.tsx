@@ -21,7 +21,7 @@ interface Props {
 export function BookcaseTopBar({ bookcase, selection, onMenu }: Props): ReactElement {
   'use memo';
   const { id: bookcaseId, name } = bookcase;
-  const { t } = useTranslation('library');
+  const { t } = useTranslation(['shelf', 'book']);
   const navigation = useNavigation();
   const addBook = useAddBook();
   const room = useRow('room', bookcase.roomId);
@@ -38,7 +38,7 @@ export function BookcaseTopBar({ bookcase, selection, onMenu }: Props): ReactEle
         piece={{ entity: 'bookcase', id: bookcaseId, name, onDeleted: navigation.goBack }}
         onMenu={onMenu}
       />
-      <IconButton icon={Plus} variant="solid" label={t('addBook')} onPress={() => addBook()} />
+      <IconButton icon={Plus} variant="solid" label={t('book:add')} onPress={() => addBook()} />
     </SelectingTopBar>
   );
 }

@@ -27,7 +27,7 @@ interface Props extends RowProps {
 
 export const DrawnShelf = memo(function DrawnShelf(props: Props): ReactElement {
   const { shelf, inView, onMenu, ...rowProps } = props;
-  const { t } = useTranslation('library');
+  const { t } = useTranslation('shelf');
   const styles = useStyles();
   const name = shelfName(t, shelf, props.row + 1);
   // A shelf that is scrolled away stays while it holds the touch.

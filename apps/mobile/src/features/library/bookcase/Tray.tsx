@@ -30,7 +30,7 @@ interface Props extends RowProps {
 export const Tray = memo(function Tray(props: Props): ReactElement {
   'use memo';
   const { height, open, onToggle, ...row } = props;
-  const { t } = useTranslation('library');
+  const { t } = useTranslation(['library', 'shelf']);
   const { size } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -38,14 +38,14 @@ export const Tray = memo(function Tray(props: Props): ReactElement {
     row.drag.store,
     ({ lift, target }) => target?.row === 'tray' && lift?.origin.row !== 'tray',
   );
-  const name = t('unplaced');
+  const name = t('shelf:unplaced');
   const count = useCount('book', null);
   return (
     <View style={[styles.tray, { height }]}>
       <View style={[styles.rim, receiving && styles.receiving]} />
       <View style={[styles.line, !open && styles.fill]}>
         <Tappable
-          label={t('openList', { name, books: t('books', { count }) })}
+          label={t('shelf:openList', { name, books: t('shelf:books', { count }) })}
           onPress={() => navigation.navigate('Unplaced')}
           style={styles.line}
         >

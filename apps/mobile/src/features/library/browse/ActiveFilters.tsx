@@ -9,7 +9,7 @@ import { FACETS, useFacetNames } from './useFacets';
 
 /** Filters are remembered, so they stay in sight: a book must never just seem to be missing. */
 export function ActiveFilters(): ReactElement | null {
-  const { t } = useTranslation('books');
+  const { t } = useTranslation('browse');
   const [{ filter }, change] = useBookView();
   const names = useFacetNames();
   const active = FACETS.flatMap((facet): [keyof BookFilter, string][] =>

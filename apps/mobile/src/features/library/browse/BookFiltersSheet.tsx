@@ -16,7 +16,7 @@ interface Props extends Pick<SheetProps, 'visible' | 'onClose'> {
 }
 
 export function BookFiltersSheet({ count, ...sheet }: Props): ReactElement {
-  const { t } = useTranslation('books');
+  const { t } = useTranslation('browse');
   const [, change] = useBookView();
   const footer = (
     <>
@@ -32,7 +32,7 @@ export function BookFiltersSheet({ count, ...sheet }: Props): ReactElement {
 }
 
 function Filters(): ReactElement {
-  const { t } = useTranslation('books');
+  const { t } = useTranslation('browse');
   const [{ filter }, change] = useBookView();
   const values = useFacetValues();
   return (
@@ -53,7 +53,7 @@ function Filters(): ReactElement {
 }
 
 function FacetChips({ facet, values }: { facet: Facet; values: string[] }): ReactElement {
-  const { t } = useTranslation('books');
+  const { t } = useTranslation(['browse', 'common']);
   const [{ filter }, change] = useBookView();
   const nameOf = useFacetNames()[facet];
   const [shown, setShown] = useState(CHIPS_AT_FIRST);
@@ -72,7 +72,7 @@ function FacetChips({ facet, values }: { facet: Facet; values: string[] }): Reac
         );
       })}
       {values.length > shown && (
-        <Chip label={t('filter.showMore')} onPress={() => setShown(shown * 2)} />
+        <Chip label={t('common:showMore')} onPress={() => setShown(shown * 2)} />
       )}
     </ChipGroup>
   );

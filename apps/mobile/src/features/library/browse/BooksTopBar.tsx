@@ -19,7 +19,7 @@ export function BooksTopBar({
   books: readonly Book[] | undefined;
   selection: Selection;
 }): ReactElement {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation(['library', 'shelf', 'book']);
   const navigation = useNavigation();
   const addBook = useAddBook();
   const isLocked = useIsLocked();
@@ -27,7 +27,7 @@ export function BooksTopBar({
   return (
     <SelectingTopBar
       title={t('allBooks')}
-      meta={t('books', { count })}
+      meta={t('shelf:books', { count })}
       selection={selection}
       hasBooks={(books?.length ?? count) > 0}
       onSelectAll={() =>
@@ -35,7 +35,7 @@ export function BooksTopBar({
       }
     >
       <IconButton icon={Search} label={t('search')} onPress={() => navigation.navigate('Search')} />
-      <IconButton icon={Plus} variant="solid" label={t('addBook')} onPress={() => addBook()} />
+      <IconButton icon={Plus} variant="solid" label={t('book:add')} onPress={() => addBook()} />
     </SelectingTopBar>
   );
 }

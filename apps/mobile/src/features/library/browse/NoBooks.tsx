@@ -8,23 +8,23 @@ import { useAddBook } from '@/entities/book/useAddBook';
 import { useBookView } from './bookView';
 
 export function NoBooks(): ReactElement {
-  const { t } = useTranslation(['books', 'library']);
+  const { t } = useTranslation(['browse', 'book']);
   const [, change] = useBookView();
   const addBook = useAddBook();
   return useCount('book') === 0 ? (
     <EmptyState
       icon={LibraryBig}
-      title={t('browse.emptyTitle')}
-      message={t('browse.emptyMessage')}
-      action={{ label: t('library:addBook'), onPress: () => addBook() }}
+      title={t('book:noBooks')}
+      message={t('emptyMessage')}
+      action={{ label: t('book:add'), onPress: () => addBook() }}
     />
   ) : (
     <EmptyState
       icon={SearchX}
       tone="neutral"
-      title={t('browse.noneTitle')}
-      message={t('browse.noneMessage')}
-      action={{ label: t('browse.showAll'), onPress: () => change({ status: null, filter: {} }) }}
+      title={t('book:noMatch')}
+      message={t('noneMessage')}
+      action={{ label: t('showAll'), onPress: () => change({ status: null, filter: {} }) }}
     />
   );
 }

@@ -7,12 +7,12 @@ import { useBookView } from './bookView';
 import type { ShownBooks } from './useShownBooks';
 
 export function StatusChips({ shown }: { shown: ShownBooks | null }): ReactElement {
-  const { t } = useTranslation('books');
+  const { t } = useTranslation(['browse', 'book']);
   const [view, change] = useBookView();
   return (
-    <ChipRow label={t('browse.status')}>
+    <ChipRow label={t('book:statusLabel')}>
       <Chip
-        label={t('browse.all')}
+        label={t('all')}
         count={shown?.filtered.length}
         selected={view.status === null}
         onPress={() => change({ status: null })}
@@ -20,7 +20,7 @@ export function StatusChips({ shown }: { shown: ShownBooks | null }): ReactEleme
       {BOOK_STATUSES.map((status) => (
         <Chip
           key={status}
-          label={t(`status.${status}`)}
+          label={t(`book:status.${status}`)}
           count={shown?.byStatus[status].length}
           tone={status}
           selected={view.status === status}

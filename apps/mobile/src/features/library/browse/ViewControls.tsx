@@ -16,7 +16,7 @@ import { BookFiltersSheet } from './BookFiltersSheet';
 import { useBookView } from './bookView';
 
 export function ViewControls({ count }: { count: number }): ReactElement {
-  const { t } = useTranslation('books');
+  const { t } = useTranslation('browse');
   const { size, space } = useTheme();
   const { gutter } = useLayout();
   const styles = useStyles();
@@ -46,7 +46,7 @@ export function ViewControls({ count }: { count: number }): ReactElement {
       <IconButton
         variant="bare"
         icon={inGrid ? List : LayoutGrid}
-        label={t(inGrid ? 'browse.showList' : 'browse.showGrid')}
+        label={t(inGrid ? 'showList' : 'showGrid')}
         onPress={() => change({ layout: inGrid ? 'list' : 'grid' })}
       />
       <MenuSheet

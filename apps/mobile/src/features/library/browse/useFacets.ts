@@ -11,12 +11,12 @@ export type Facet = (typeof FACETS)[number];
 
 /** Puts the value of each kind of filter into words. */
 export function useFacetNames(): Record<Facet, (value: string) => string> {
-  const { t } = useTranslation(['books', 'library']);
+  const { t } = useTranslation(['browse', 'shelf']);
   const { languageName, topicName } = useBookNames();
   const library = useLibrary('room');
   return {
     roomId: (id) =>
-      library.row('room', id)?.name ?? t(id === NO_ROOM ? 'library:unplaced' : 'filter.roomId'),
+      library.row('room', id)?.name ?? t(id === NO_ROOM ? 'shelf:unplaced' : 'filter.roomId'),
     language: languageName,
     topic: topicName,
     tag: String,

@@ -13,7 +13,7 @@ import type { BookPartProps } from '@/entities/book/bookPart';
 const LISTED_FIELDS = fieldLines('about').flatMap(({ names }) => names);
 
 export function AboutBook({ book }: BookPartProps): ReactElement {
-  const { t } = useTranslation(['bookForm', 'bookDetail']);
+  const { t } = useTranslation(['bookForm', 'detail']);
   const styles = useStyles();
   const { languageName, topicName } = useBookNames();
   const formats: Partial<Record<FieldType, (value: string) => string>> = {
@@ -29,10 +29,10 @@ export function AboutBook({ book }: BookPartProps): ReactElement {
 
   const facts = [
     ...LISTED_FIELDS.map((name) => [t(`field.${name}`), displayText(name)]),
-    [t('bookDetail:about.added'), formatDate(book.addedAt)],
+    [t('detail:about.added'), formatDate(book.addedAt)],
   ].filter(([, value]) => value);
   return (
-    <Section title={t('bookDetail:about.title')}>
+    <Section title={t('detail:about.title')}>
       {facts.map(([label, value]) => (
         <View key={label} style={styles.fact}>
           <Text tone="muted" style={styles.label}>

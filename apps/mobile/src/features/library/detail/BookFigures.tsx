@@ -8,7 +8,7 @@ import { formatNumber, formatPercent } from '@/i18n/format';
 const UNKNOWN = '—';
 
 export function BookFigures({ book }: { book: Book }): ReactElement {
-  const { t } = useTranslation('bookDetail');
+  const { t } = useTranslation('detail');
   const percent = percentRead(book);
   return (
     <Figures

@@ -22,7 +22,7 @@ interface Props extends BookPartProps {
 }
 
 export function BookMainAction({ book, locked, timer }: Props): ReactElement {
-  const { t } = useTranslation('bookDetail');
+  const { t } = useTranslation(['detail', 'book']);
   const styles = useStyles();
   const navigation = useNavigation();
   const [sheet, setSheet] = useState<'page' | 'status' | null>(null);
@@ -41,7 +41,7 @@ export function BookMainAction({ book, locked, timer }: Props): ReactElement {
   const isFinished = book.status === 'finished';
   const progress =
     book.status === 'reading'
-      ? { icon: Bookmark, label: t('progress.update'), onPress: () => setSheet('page') }
+      ? { icon: Bookmark, label: t('book:progress.update'), onPress: () => setSheet('page') }
       : {
           icon: BookOpen,
           label: t(`start.${book.status}`),
@@ -51,7 +51,7 @@ export function BookMainAction({ book, locked, timer }: Props): ReactElement {
     book.status === 'reading' && book.currentPage === book.pageCount && !timer.active
       ? {
           icon: CircleCheck,
-          label: t('progress.finish'),
+          label: t('book:progress.finish'),
           onPress: () => saveStatus(book.id, 'finished'),
         }
       : { icon: Timer, label: timer.label, onPress: timer.onPress };

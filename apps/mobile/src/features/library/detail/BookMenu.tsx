@@ -17,7 +17,7 @@ export function BookMenu({
   locked,
   onMove,
 }: BookPartProps & { onMove: () => void }): ReactElement {
-  const { t } = useTranslation(['bookDetail', 'library']);
+  const { t } = useTranslation(['detail', 'shelf', 'book']);
   const navigation = useNavigation();
   const [sheet, setSheet] = useState<'menu' | 'page' | 'delete' | null>(null);
   const close = (): void => setSheet(null);
@@ -28,10 +28,10 @@ export function BookMenu({
       label: t('edit'),
       onPress: () => navigation.navigate('EditBook', { bookId: book.id }),
     },
-    { icon: ArrowRightLeft, label: t('library:move.to'), onPress: onMove },
+    { icon: ArrowRightLeft, label: t('shelf:moveTo'), onPress: onMove },
     {
       icon: Bookmark,
-      label: t('progress.update'),
+      label: t('book:progress.update'),
       disabled: book.status === 'finished',
       onPress: () => setSheet('page'),
     },

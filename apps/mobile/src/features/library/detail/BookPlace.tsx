@@ -18,10 +18,10 @@ export function BookPlace({
   locked,
   onMove,
 }: BookPartProps & { onMove: () => void }): ReactElement {
-  const { t } = useTranslation(['bookDetail', 'library', 'loans']);
+  const { t } = useTranslation(['detail', 'shelf']);
   const { space } = useTheme();
   const place = usePlaceText(book.id);
-  const lent = useOpenLoan(book.id) && t('loans:away');
+  const lent = useOpenLoan(book.id) && t('place.lent');
   const showOnShelf = useShowOnShelf();
   return (
     <View style={{ marginTop: -space.section }}>
@@ -35,7 +35,7 @@ export function BookPlace({
           onPress={() => showOnShelf(book.id)}
           trailing={
             !locked && (
-              <IconButton icon={ArrowRightLeft} label={t('library:move.to')} onPress={onMove} />
+              <IconButton icon={ArrowRightLeft} label={t('shelf:moveTo')} onPress={onMove} />
             )
           }
         />

@@ -7,7 +7,7 @@ import { ProgressBar } from '@/components/display/Progress';
 import { useTheme } from '@/theme';
 
 export function BookProgress({ book }: { book: Book }): ReactElement | null {
-  const { t } = useTranslation('bookDetail');
+  const { t } = useTranslation('book');
   const { space } = useTheme();
   const { currentPage: page, pageCount: pages, status } = book;
   if (page === 0 || status === 'finished') return null;

@@ -10,7 +10,7 @@ import { removeBook } from '@/entities/book/removeBook';
 import type { BookSheetProps } from '@/entities/book/bookPart';
 
 export function DeleteBookSheet({ book, visible, onClose }: BookSheetProps): ReactElement {
-  const { t } = useTranslation('bookDetail');
+  const { t } = useTranslation('detail');
   const navigation = useNavigation();
   const library = useLibrary(...BOOK_BELONGINGS);
   const counted = useLoaded(...BOOK_BELONGINGS);

@@ -6,7 +6,7 @@ import { ShelfPickerSheet } from '@/entities/shelf/ShelfPickerSheet';
 import type { BookSheetProps } from '@/entities/book/bookPart';
 
 export function MoveBookSheet({ book, ...sheet }: BookSheetProps): ReactElement {
-  const { t } = useTranslation('bookDetail');
+  const { t } = useTranslation('detail');
   return (
     <ShelfPickerSheet
       {...sheet}

@@ -9,7 +9,7 @@ import type { BookSheetProps } from '@/entities/book/bookPart';
 
 /** Asks for the current page. One past the end leads on to correcting the page count. */
 export function PageSheet({ book, visible, onClose }: BookSheetProps): ReactElement {
-  const { t } = useTranslation('bookDetail');
+  const { t } = useTranslation('book');
   const [pastEnd, setPastEnd] = useState({ asking: false, page: 0 });
 
   function close(): void {

@@ -12,11 +12,11 @@ import type { BookSheetProps } from '@/entities/book/bookPart';
 const ICONS = { want: ClosedBook, reading: BookOpen, finished: CircleCheck, paused: Pause };
 
 export function StatusSheet({ book, ...sheet }: BookSheetProps): ReactElement {
-  const { t } = useTranslation('books');
+  const { t } = useTranslation('book');
   return (
     <MenuSheet
       {...sheet}
-      title={t('browse.status')}
+      title={t('statusLabel')}
       items={BOOK_STATUSES.map((status) => ({
         label: t(`status.${status}`),
         icon: ICONS[status],

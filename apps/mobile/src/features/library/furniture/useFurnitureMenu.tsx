@@ -49,7 +49,7 @@ interface Props {
 
 function FurnitureSheets({ piece, step, onStep }: Props): ReactElement {
   const { entity, id, name, onDeleted } = piece;
-  const { t } = useTranslation('library');
+  const { t } = useTranslation(['shelf', 'library']);
   const { t: common } = useTranslation('common');
   const library = useShelving();
   const siblings = siblingsOf(library, entity, id);
@@ -60,14 +60,14 @@ function FurnitureSheets({ piece, step, onStep }: Props): ReactElement {
 
   const moveItem = (way: 'earlier' | 'later', to: number, icon: MenuItem['icon']): MenuItem[] => {
     const onPress = (): unknown => save((current) => moveFurniture(current, entity, id, to));
-    return siblings[to] ? [{ label: t(`${way}.${entity}`), icon, onPress }] : [];
+    return siblings[to] ? [{ label: t(`library:${way}.${entity}`), icon, onPress }] : [];
   };
   const items: MenuItem[] = [
     { label: common('rename'), icon: Pencil, onPress: () => onStep('rename') },
     ...moveItem('earlier', index - 1, entity === 'bookcase' ? ArrowLeft : ArrowUp),
     ...moveItem('later', index + 1, entity === 'bookcase' ? ArrowRight : ArrowDown),
     {
-      label: t(`remove.${entity}`),
+      label: t(`library:remove.${entity}`),
       icon: Trash,
       destructive: true,
       onPress: () => onStep('delete'),
@@ -100,8 +100,8 @@ function FurnitureSheets({ piece, step, onStep }: Props): ReactElement {
         destructive
         visible={step === 'delete'}
         onClose={close}
-        title={t('remove.title', { name })}
-        message={count > 0 ? t('remove.books', { count }) : t('remove.noBooks')}
+        title={t('library:remove.title', { name })}
+        message={count > 0 ? t('library:remove.books', { count }) : t('library:remove.noBooks')}
         confirmLabel={common('delete')}
         onConfirm={remove}
       />

@@ -24,7 +24,7 @@ interface Props {
 }
 
 export function BookcaseGrid({ roomId, width, Preview, onMenu }: Props): ReactElement {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation(['library', 'shelf']);
   const { space } = useTheme();
   const styles = useStyles();
   const { gutter } = useLayout();
@@ -34,7 +34,7 @@ export function BookcaseGrid({ roomId, width, Preview, onMenu }: Props): ReactEl
   const bookcases = orderedBookcases(library, roomId);
   const span = width - 2 * gutter + space.xl;
   const columns = Math.max(2, Math.floor(span / (bookcaseSize.miniWidth + space.xl)));
-  const create = t('create.bookcase');
+  const create = t('shelf:create.bookcase');
   return (
     <>
       <FlatList

@@ -28,7 +28,7 @@ interface Props {
 
 export function BookcaseMiniature(props: Props): ReactElement {
   const { library, bookcase, width, onPress, onMenu } = props;
-  const { t } = useTranslation('library');
+  const { t } = useTranslation('shelf');
   const styles = useStyles();
   const { id, name } = bookcase;
   const shelves = orderedShelves(library, id).map((shelf) => orderedBooks(library, shelf.id));

@@ -10,7 +10,7 @@ import { useSyncStatus } from '@/state/syncStatus';
 import { useAddBook } from '@/entities/book/useAddBook';
 
 export function LibraryHeader({ badge }: { badge: ReactNode }): ReactElement {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation(['library', 'shelf', 'book']);
   const navigation = useNavigation();
   const addBook = useAddBook();
   const books = useCount('book');
@@ -20,7 +20,9 @@ export function LibraryHeader({ badge }: { badge: ReactNode }): ReactElement {
   return (
     <Header
       title={t('title')}
-      meta={isKnown ? [t('books', { count: books }), t('rooms', { count: rooms })] : t('onItsWay')}
+      meta={
+        isKnown ? [t('shelf:books', { count: books }), t('rooms', { count: rooms })] : t('onItsWay')
+      }
       actions={
         <>
           {badge}
@@ -29,7 +31,7 @@ export function LibraryHeader({ badge }: { badge: ReactNode }): ReactElement {
             label={t('search')}
             onPress={() => navigation.navigate('Search')}
           />
-          <IconButton icon={Plus} variant="solid" label={t('addBook')} onPress={() => addBook()} />
+          <IconButton icon={Plus} variant="solid" label={t('book:add')} onPress={() => addBook()} />
         </>
       }
     />

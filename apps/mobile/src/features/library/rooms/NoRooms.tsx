@@ -13,7 +13,7 @@ import { useTheme } from '@/theme';
 
 /** A new device has no rooms until its first sync, which does not mean that the reader has none. */
 export function NoRooms({ onCreate }: { onCreate: () => void }): ReactElement {
-  const { t } = useTranslation(['library', 'common']);
+  const { t } = useTranslation(['library', 'common', 'shelf']);
   const { radius, space } = useTheme();
   const navigation = useNavigation();
   const phase = useSyncStatus((status) => (status.hasPulled ? 'synced' : status.phase));
@@ -24,7 +24,7 @@ export function NoRooms({ onCreate }: { onCreate: () => void }): ReactElement {
         icon={LibraryBig}
         title={t('empty.libraryTitle')}
         message={t('empty.library')}
-        action={{ label: t('empty.firstRoom'), onPress: onCreate }}
+        action={{ label: t('shelf:firstRoom'), onPress: onCreate }}
       >
         <Button
           compact
@@ -55,7 +55,7 @@ export function NoRooms({ onCreate }: { onCreate: () => void }): ReactElement {
       message={t('empty.unsynced')}
       action={{ label: t('common:retry'), onPress: syncNow }}
     >
-      <Button variant="bare" label={t('create.room')} onPress={onCreate} />
+      <Button variant="bare" label={t('shelf:create.room')} onPress={onCreate} />
     </EmptyState>
   );
 }

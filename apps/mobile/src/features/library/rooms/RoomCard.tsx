@@ -27,7 +27,7 @@ interface Props {
 }
 
 export function RoomCard({ library, room, width, selected, onPress, onMenu }: Props): ReactElement {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation('shelf');
   const { size, space } = useTheme();
   const styles = useStyles();
   const { id, name } = room;

@@ -24,7 +24,7 @@ interface Props {
 }
 
 export function RoomList({ width, selectedId, onOpen, children }: Props): ReactElement {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation(['library', 'shelf']);
   const styles = useStyles();
   const { gutter } = useLayout();
   const navigation = useNavigation();
@@ -41,7 +41,7 @@ export function RoomList({ width, selectedId, onOpen, children }: Props): ReactE
         <ContainerRow
           icon={BookCopy}
           title={t('allBooks')}
-          meta={t('books', { count: books })}
+          meta={t('shelf:books', { count: books })}
           onPress={() => navigation.navigate('Books')}
         />
       )}
@@ -49,8 +49,8 @@ export function RoomList({ width, selectedId, onOpen, children }: Props): ReactE
         <ContainerRow
           icon={Inbox}
           tone={unplaced > 0 ? 'accent' : undefined}
-          title={t('unplaced')}
-          meta={t('books', { count: unplaced })}
+          title={t('shelf:unplaced')}
+          meta={t('shelf:books', { count: unplaced })}
           onPress={() => navigation.navigate('Unplaced')}
         />
       )}
@@ -84,7 +84,12 @@ export function RoomList({ width, selectedId, onOpen, children }: Props): ReactE
         ListEmptyComponent={<NoRooms onCreate={newRoom.open} />}
         ListFooterComponent={
           rooms.length > 0 ? (
-            <ContainerRow create icon={Plus} title={t('create.room')} onPress={newRoom.open} />
+            <ContainerRow
+              create
+              icon={Plus}
+              title={t('shelf:create.room')}
+              onPress={newRoom.open}
+            />
           ) : null
         }
       />

@@ -19,7 +19,7 @@ interface Props {
 }
 
 export function RoomPane({ room: { id, name }, Preview, onBack }: Props): ReactElement {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation('shelf');
   const library = useShelving();
   const menu = useFurnitureMenu();
   const header = (

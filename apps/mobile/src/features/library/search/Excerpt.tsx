@@ -14,14 +14,14 @@ interface Props {
 }
 
 export function Excerpt({ entity, id, query }: Props): ReactElement | null {
-  const { t } = useTranslation('books');
+  const { t } = useTranslation('search');
   const styles = useStyles();
   const writing = useRow(entity, id);
   if (!writing) return null;
   const { page, text } = writing;
   return (
     <View style={styles.excerpt}>
-      <Meta parts={[t(`search.${entity}`), page !== null && t('search.page', { page })]} />
+      <Meta parts={[t(entity), page !== null && t('page', { page })]} />
       <Text variant="small" numberOfLines={3}>
         {excerpt(text, query).map((part, at) =>
           part.matched ? (

@@ -33,7 +33,7 @@ export const SearchHitRow = memo(function SearchHitRow({
   ShelvedAction,
   ...hit
 }: Props): ReactElement | null {
-  const { t } = useTranslation('books');
+  const { t } = useTranslation('search');
   const { accent, size } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -54,7 +54,7 @@ export const SearchHitRow = memo(function SearchHitRow({
             <IconButton
               variant="bare"
               icon={Info}
-              label={t('search.details', { title: book.title })}
+              label={t('details', { title: book.title })}
               onPress={open}
             />
           </View>

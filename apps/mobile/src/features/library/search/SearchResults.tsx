@@ -17,7 +17,7 @@ export const SearchResults = memo(function SearchResults({
   query,
   ...slots
 }: HitSlots & { query: string }): ReactElement {
-  const { t } = useTranslation(['books', 'library']);
+  const { t } = useTranslation('search');
   const { space } = useTheme();
   const [reach, setReach] = useState({ query, limit: HITS_PER_PAGE });
   const limit = reach.query === query ? reach.limit : HITS_PER_PAGE;
@@ -36,7 +36,7 @@ export const SearchResults = memo(function SearchResults({
         <Meta
           style={{ marginTop: space.sm }}
           aria-live="polite"
-          parts={[total > 0 && t('search.results', { count: total })]}
+          parts={[total > 0 && t('results', { count: total })]}
         />
       }
       ListEmptyComponent={query && !complete ? <BooksSkeleton /> : <NoHits query={query} />}
@@ -45,21 +45,19 @@ export const SearchResults = memo(function SearchResults({
 });
 
 function NoHits({ query }: { query: string }): ReactElement {
-  const { t } = useTranslation(['books', 'library']);
+  const { t } = useTranslation(['search', 'book']);
   const navigation = useNavigation();
   if (!query) {
-    return (
-      <EmptyState icon={Search} title={t('search.idleTitle')} message={t('search.idleMessage')} />
-    );
+    return <EmptyState icon={Search} title={t('idleTitle')} message={t('idleMessage')} />;
   }
   return (
     <EmptyState
       icon={SearchX}
       tone="neutral"
-      title={t('search.noneTitle')}
-      message={t('search.noneMessage')}
+      title={t('noneTitle')}
+      message={t('noneMessage')}
       action={{
-        label: t('library:addBook'),
+        label: t('book:add'),
         onPress: () => navigation.navigate('AddBook', { query }),
       }}
     />

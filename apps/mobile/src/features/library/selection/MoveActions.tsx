@@ -14,7 +14,7 @@ import type { Selection } from './useSelection';
 
 /** Moves the selected books without a drag: to another shelf, or along their own. */
 export function MoveActions({ selection }: { selection: Selection }): ReactElement {
-  const { t } = useTranslation('library');
+  const { t } = useTranslation(['shelf', 'library']);
   const styles = useStyles();
   const library = useShelving();
   const [asking, setAsking] = useState<'shelf' | 'position' | null>(null);
@@ -24,7 +24,7 @@ export function MoveActions({ selection }: { selection: Selection }): ReactEleme
   const place = books[0] ? locate(library, books[0].id) : null;
   const together = place && books.every((book) => book.shelfId === place.shelf.id) ? place : null;
   const lastPosition = together ? library.count('book', together.shelf.id) - books.length + 1 : 1;
-  const range = t('move.positionRange', { max: lastPosition });
+  const range = t('library:move.positionRange', { max: lastPosition });
   const isPosition = (text: string): boolean =>
     /^\d+$/.test(text) && Number(text) >= 1 && Number(text) <= lastPosition;
 
@@ -32,7 +32,7 @@ export function MoveActions({ selection }: { selection: Selection }): ReactEleme
     const ids = books.map(({ id }) => id);
     if (!(await save((current) => placeBooks(current, ids, shelfId, index)))) return;
     const name = shelfPath(t, locateShelf(library, shelfId));
-    showToast(t('move.done', { count: ids.length, name }), { tone: 'success' });
+    showToast(t('library:move.done', { count: ids.length, name }), { tone: 'success' });
     selection.setIds(null);
   }
 
@@ -42,14 +42,14 @@ export function MoveActions({ selection }: { selection: Selection }): ReactEleme
         <Button
           half
           variant="muted"
-          label={t('move.position')}
+          label={t('library:move.position')}
           onPress={() => setAsking('position')}
           style={styles.action}
         />
       )}
       <Button
         half
-        label={t('move.to')}
+        label={t('moveTo')}
         disabled={books.length === 0}
         onPress={() => setAsking('shelf')}
         style={styles.action}
@@ -59,12 +59,12 @@ export function MoveActions({ selection }: { selection: Selection }): ReactEleme
         <PromptSheet
           visible={asking === 'position'}
           onClose={close}
-          title={t('move.positionTitle')}
-          label={t('move.positionLabel')}
+          title={t('library:move.positionTitle')}
+          label={t('library:move.positionLabel')}
           hint={range}
           inputMode="numeric"
           initialValue={String(Math.min(together.position, lastPosition))}
-          submitLabel={t('move.submit')}
+          submitLabel={t('library:move.submit')}
           validate={(text) => (isPosition(text) ? undefined : range)}
           onSubmit={(text) => move(together.shelf.id, Number(text) - 1)}
         />

@@ -31,7 +31,6 @@ export const en = {
     wrong: 'That password did not open it.',
     unlock: 'Unlock',
   },
-  tone: { title: 'Page tone', white: 'White', sepia: 'Sepia', dark: 'Dark' },
   jump: {
     title: 'Go to page',
     field: 'Page',
@@ -39,6 +38,7 @@ export const en = {
     range: 'Enter a page from 1 to {{pages, number}}.',
   },
   bookmarks: {
+    tooLong: 'Too long to save. Shorten it a little.',
     title: 'Bookmarks',
     add: 'Bookmark this page',
     removeHere: 'Remove this bookmark',
@@ -90,7 +90,6 @@ export const tr: typeof en = {
     wrong: 'Bu parola dosyayı açmadı.',
     unlock: 'Kilidi aç',
   },
-  tone: { title: 'Sayfa tonu', white: 'Beyaz', sepia: 'Sepya', dark: 'Koyu' },
   jump: {
     title: 'Sayfaya git',
     field: 'Sayfa',
@@ -98,6 +97,7 @@ export const tr: typeof en = {
     range: '1 ile {{pages, number}} arasında bir sayfa yaz.',
   },
   bookmarks: {
+    tooLong: 'Kaydetmek için çok uzun. Biraz kısalt.',
     title: 'Ayraçlar',
     add: 'Bu sayfaya ayraç koy',
     removeHere: 'Bu ayracı kaldır',

@@ -15,7 +15,7 @@ import { ShareSwitch } from './ShareSwitch';
 /** One bookcase at a time, since a large home has hundreds of shelves. */
 export function ShelfSharing({ circle }: { circle: Circle }): ReactElement {
   const { t } = useTranslation('circles');
-  const { t: tLibrary } = useTranslation('library');
+  const { t: tLibrary } = useTranslation('shelf');
   const library = useShelving();
   const [chosen, setChosen] = useState<{ roomId?: string; bookcaseId?: string }>({});
   const rooms = orderedRooms(library).filter(({ id }) => library.count('bookcase', id) > 0);

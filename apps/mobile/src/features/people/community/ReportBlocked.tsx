@@ -8,9 +8,9 @@ import { ReportSheet } from '@/entities/report/ReportSheet';
 
 /** Reporting must not need the block to be lifted first. */
 export function ReportBlocked({ person: { id, nickname } }: { person: Person }): ReactElement {
-  const { t } = useTranslation('community');
+  const { t } = useTranslation('report');
   const [open, setOpen] = useState(false);
-  const title = t('report.name', { name: nickname });
+  const title = t('name', { name: nickname });
   return (
     <View>
       <IconButton icon={Flag} variant="bare" label={title} onPress={() => setOpen(true)} />

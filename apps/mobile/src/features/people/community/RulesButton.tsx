@@ -5,7 +5,7 @@ import { IconButton } from '@/components/controls/IconButton';
 import { useNavigation } from '@/lib/navigation';
 
 export function RulesButton(): ReactElement {
-  const { t } = useTranslation('rules');
+  const { t } = useTranslation('community');
   const { navigate } = useNavigation();
-  return <IconButton icon={Scale} label={t('title')} onPress={() => navigate('CommunityRules')} />;
+  return <IconButton icon={Scale} label={t('rules')} onPress={() => navigate('CommunityRules')} />;
 }

@@ -9,7 +9,7 @@ import { useNavigation } from '@/lib/navigation';
 
 /** Says why a shared place is closed to a suspended reader, where trying again would not help. */
 export function UnlessSuspended({ children }: { children: ReactNode }): ReactNode {
-  const { t } = useTranslation(['community', 'rules']);
+  const { t } = useTranslation('community');
   const { navigate } = useNavigation();
   if (!useEndpoint(listNotices, {}).data?.suspended) return children;
   return (
@@ -18,7 +18,7 @@ export function UnlessSuspended({ children }: { children: ReactNode }): ReactNod
       tone="warning"
       title={t('suspended')}
       message={errorMessage({ code: 'suspended' })}
-      action={{ label: t('rules:title'), onPress: () => navigate('CommunityRules') }}
+      action={{ label: t('rules'), onPress: () => navigate('CommunityRules') }}
     />
   );
 }

@@ -19,7 +19,7 @@ import { useOpenLoan } from '@/entities/loan/useOpenLoan';
 
 /** Says who has the book, above all else on its screen. */
 export function BookLoan({ book, locked }: BookPartProps): ReactElement | null {
-  const { t } = useTranslation('loans');
+  const { t } = useTranslation(['loans', 'shelf']);
   const { space } = useTheme();
   const loan = useOpenLoan(book.id);
   const [menuOpen, setMenuOpen] = useState(false);
@@ -29,7 +29,7 @@ export function BookLoan({ book, locked }: BookPartProps): ReactElement | null {
       <View style={{ flexDirection: 'row', alignItems: 'center', gap: space.md }}>
         <IconTile icon={HandHelping} tone="warning" />
         <RowText
-          label={t('lentTo', { name: loan.borrowerName })}
+          label={t('shelf:lentTo', { name: loan.borrowerName })}
           description={t('since', { date: formatDate(loan.lentAt) })}
         />
         <IconButton

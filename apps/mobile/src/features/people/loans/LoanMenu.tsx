@@ -22,7 +22,7 @@ interface Props extends BookSheetProps {
 }
 
 export function LoanMenu({ loan, book, visible, inList, onClose }: Props): ReactElement {
-  const { t } = useTranslation(['loans', 'common']);
+  const { t } = useTranslation(['loans', 'common', 'shelf']);
   const { push } = useNavigation();
   const locked = useIsLocked()(book.id);
   const [sheet, setSheet] = useState<'edit' | 'delete'>();
@@ -60,7 +60,7 @@ export function LoanMenu({ loan, book, visible, inList, onClose }: Props): React
       <MenuSheet
         visible={visible}
         title={book.title}
-        message={t('lentTo', { name: loan.borrowerName })}
+        message={t('shelf:lentTo', { name: loan.borrowerName })}
         items={items}
         onClose={onClose}
       />

@@ -14,7 +14,7 @@ export function OwnLoanRow({
   loan: Loan;
   onPress: () => void;
 }): ReactElement | null {
-  const { t } = useTranslation('loans');
+  const { t } = useTranslation(['loans', 'shelf']);
   const book = useRow('book', loan.bookId);
   if (!book) return null;
   const { state, borrowerName, borrowerUserId, lentAt, returnedAt } = loan;
@@ -26,7 +26,7 @@ export function OwnLoanRow({
     <>
       <ShownBookRow
         book={book}
-        lines={[t('lentTo', { name: borrowerName }), when]}
+        lines={[t('shelf:lentTo', { name: borrowerName }), when]}
         onPress={onPress}
       >
         {state === 'out' && <LoanPills loan={loan} toMember={borrowerUserId !== null} />}

@@ -1,5 +1,3 @@
-import { REASON_NAMES } from '@rafta/logic/community';
-
 export const en = {
   tabs: { overview: 'Overview', readers: 'Readers', circles: 'Circles', loans: 'Loans' },
   readers_one: '{{count, number}} reader',
@@ -8,6 +6,7 @@ export const en = {
   you: 'You',
   more: 'Options for {{name}}',
   suspended: 'Your nickname is suspended',
+  rules: 'Community rules',
   stats: {
     month: 'Read together in {{month}}',
     books: 'Books',
@@ -99,23 +98,6 @@ export const en = {
     requestsText: 'Other readers can ask to follow you. They never see your books.',
     reportOrBlock: 'Report or block a reader',
   },
-  report: {
-    action: 'Report',
-    name: 'Report {{name}}',
-    pick: 'What do you want to report?',
-    link: 'Report an author or topic',
-    answer: 'Report this answer',
-    text: 'A moderator will look at it. No other reader learns who reported it.',
-    answerText:
-      'A moderator will read the answer, including any of your notes that it quotes. Nothing else is sent.',
-    reason: 'What is wrong?',
-    needsReason: 'Choose a reason.',
-    details: 'Details (optional)',
-    tooLong: 'Keep it to {{count, number}} characters.',
-    send: 'Send report',
-    sent: 'Thank you. A moderator will look at it.',
-    reasons: REASON_NAMES.en,
-  },
 };
 
 export const tr: typeof en = {
@@ -126,6 +108,7 @@ export const tr: typeof en = {
   you: 'Sen',
   more: '{{name}} için seçenekler',
   suspended: 'Takma adın askıda',
+  rules: 'Topluluk kuralları',
   stats: {
     month: '{{month}} ayında birlikte okuduk',
     books: 'Kitap',
@@ -216,22 +199,5 @@ export const tr: typeof en = {
     requests: 'Takip isteği al',
     requestsText: 'Diğer okurlar seni takip etmek isteyebilir. Kitaplarını göremezler.',
     reportOrBlock: 'Bir okuru bildir ya da engelle',
-  },
-  report: {
-    action: 'Bildir',
-    name: 'Bildir: {{name}}',
-    pick: 'Neyi bildirmek istiyorsun?',
-    link: 'Bir yazarı ya da konuyu bildir',
-    answer: 'Bu yanıtı bildir',
-    text: 'Bir moderatör inceleyecek. Kimin bildirdiğini başka hiçbir okur öğrenmez.',
-    answerText:
-      'Bir moderatör yanıtı, içinde geçen notlarınla birlikte okuyacak. Başka hiçbir şey gönderilmez.',
-    reason: 'Sorun ne?',
-    needsReason: 'Bir neden seç.',
-    details: 'Ayrıntılar (isteğe bağlı)',
-    tooLong: 'En çok {{count, number}} karakter yazabilirsin.',
-    send: 'Bildirimi gönder',
-    sent: 'Teşekkürler. Bir moderatör inceleyecek.',
-    reasons: REASON_NAMES.tr,
   },
 };

@@ -26,7 +26,7 @@ export const CurrentBookTile = memo(function CurrentBookTile({
 }: {
   book: Book;
 }): ReactElement {
-  const { t } = useTranslation(['reading', 'timer', 'bookDetail']);
+  const { t } = useTranslation(['reading', 'timer', 'book']);
   const { size } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -43,7 +43,7 @@ export const CurrentBookTile = memo(function CurrentBookTile({
         style={styles.book}
       >
         <BookCover book={book} width={size.coverStrip} dimmed={locked} />
-        <ProgressBar value={(percent ?? 0) / 100} label={t('bookDetail:progress.label')} />
+        <ProgressBar value={(percent ?? 0) / 100} label={t('book:progress.label')} />
         <View style={styles.words}>
           <Text variant="bodyStrong" numberOfLines={1}>
             {book.title}

@@ -27,7 +27,7 @@ export function NumberField(field: Props): ReactElement {
 
 /** Appears when the page is past the book's end, to correct the count. */
 export function PageCountField({ book }: { book: Book }): ReactElement | null {
-  const { t } = useTranslation('bookDetail');
+  const { t } = useTranslation('book');
   const page = typedPage(useWatch<SessionValues, 'toPage'>({ name: 'toPage' })) ?? 0;
   if (!isPastLastPage(book, page)) return null;
   return (

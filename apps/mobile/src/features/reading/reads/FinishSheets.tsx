@@ -26,7 +26,7 @@ import { ReadSheet, type ReadSubject } from './ReadSheet';
 
 /** The end of a book: the offer to mark it finished, then its dates and the way to its review. */
 export function FinishSheets(): ReactElement | null {
-  const { t } = useTranslation(['reading', 'bookDetail', 'common']);
+  const { t } = useTranslation(['reading', 'common', 'book']);
   const navigation = useNavigation();
   const { bookId, stage, undo } = useFinishing();
   const book = useRow('book', bookId);
@@ -41,9 +41,9 @@ export function FinishSheets(): ReactElement | null {
       <ConfirmSheet
         visible={stage === 'offered'}
         onClose={endFinishing}
-        title={t('bookDetail:progress.lastPage')}
+        title={t('book:progress.lastPage')}
         message={book.title}
-        confirmLabel={t('bookDetail:progress.finish')}
+        confirmLabel={t('book:progress.finish')}
         cancelLabel={t('finish.notYet')}
         onConfirm={() => saveStatus(book.id, 'finished')}
       />

@@ -2,11 +2,6 @@ import * as history from './readingHistory';
 
 export const en = {
   ...history.en,
-  units: {
-    seconds: '{{value, number}} s',
-    minutes: '{{value, number}} min',
-    hours: '{{value, number}} h',
-  },
   pages_one: '{{count, number}} page',
   pages_other: '{{count, number}} pages',
   days_one: '{{count, number}} day',
@@ -76,11 +71,6 @@ export const en = {
 
 export const tr: typeof en = {
   ...history.tr,
-  units: {
-    seconds: '{{value, number}} sn',
-    minutes: '{{value, number}} dk',
-    hours: '{{value, number}} sa',
-  },
   pages_one: '{{count, number}} sayfa',
   pages_other: '{{count, number}} sayfa',
   days_one: '{{count, number}} gün',

@@ -20,7 +20,7 @@ export function StopSheet(): ReactElement | null {
 }
 
 function StopForm({ stopping, visible }: { stopping: Stopping; visible: boolean }): ReactElement {
-  const { t } = useTranslation(['timer', 'reading', 'bookDetail']);
+  const { t } = useTranslation(['timer', 'reading', 'book']);
   const { timer, seconds, suggestedPage, nextBookId } = stopping;
   const book = useRow('book', timer.bookId);
   const form = useForm({
@@ -61,7 +61,7 @@ function StopForm({ stopping, visible }: { stopping: Stopping; visible: boolean 
           <>
             <NumberField
               name="toPage"
-              label={t('bookDetail:progress.field')}
+              label={t('book:progress.field')}
               autoFocus={!isLong}
               onSubmitEditing={() => void submit()}
             />

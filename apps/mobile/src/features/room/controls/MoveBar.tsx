@@ -20,7 +20,7 @@ interface Props {
 
 /** Moves the chosen object step by step, for a screen reader, a keyboard or an unsteady hand. */
 export function MoveBar({ object, roomWidth, onDone }: Props): ReactElement {
-  const { t } = useTranslation('roomView');
+  const { t } = useTranslation('room');
   const { t: common } = useTranslation('common');
   const styles = useStyles();
   const name = t(`objects.${object.type}`);

@@ -22,7 +22,7 @@ interface Props {
 
 /** One tile a kind of object, which puts it in the room or takes it out. */
 export function ObjectTiles({ room, onAdd }: Props): ReactElement {
-  const { t } = useTranslation('roomView');
+  const { t } = useTranslation('room');
   const { accent, size } = useTheme();
   const styles = useStyles();
   return (

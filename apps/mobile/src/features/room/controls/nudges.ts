@@ -14,5 +14,5 @@ export const NUDGE_ICONS: [Nudge, LucideIcon][] = [
   ['right', ArrowRight],
 ];
 
-export const describeSpot = (t: TFunction<'roomView'>, { x, depth }: Spot): string =>
+export const describeSpot = (t: TFunction<'room'>, { x, depth }: Spot): string =>
   t('spot', { across: formatPercent(x), back: formatPercent(depth) });

@@ -30,7 +30,7 @@ interface Props {
 
 export const BookcaseFront = memo(function BookcaseFront(props: Props): ReactElement {
   const { camera, layout, placed, from, to, onOpen } = props;
-  const { t } = useTranslation('library');
+  const { t } = useTranslation('shelf');
   const isLocked = useIsLocked();
   const books = booksBetween(layout, from, to).map((one) =>
     isLocked(one.book.id) ? { ...one, look: { ...one.look, ...lockedBinding } } : one,

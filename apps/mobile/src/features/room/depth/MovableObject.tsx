@@ -17,7 +17,7 @@ interface Props extends FloorObjectProps {
 
 export function MovableObject({ roomPan, selected, onSelect, ...placed }: Props): ReactElement {
   const { camera, object, room } = placed;
-  const { t } = useTranslation('roomView');
+  const { t } = useTranslation('room');
   const { drag, held } = useObjectDrag(camera, object, room.layout.width, roomPan);
   return (
     <FloorObject {...placed} held={held} selected={selected}>

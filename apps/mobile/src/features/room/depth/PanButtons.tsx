@@ -11,7 +11,7 @@ import type { Camera } from './useCamera';
 
 /** Show that a long room goes on, and pan it for those who cannot swipe. */
 export function PanButtons({ camera: { view, x, panned } }: { camera: Camera }): ReactElement {
-  const { t } = useTranslation('roomView');
+  const { t } = useTranslation('room');
   const [endReached, setEndReached] = useState(0);
   useAnimatedReaction(
     () => Number(x.get() >= view.rightmost) - Number(x.get() <= view.leftmost),

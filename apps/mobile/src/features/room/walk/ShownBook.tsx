@@ -18,7 +18,7 @@ export function ShownBook({
   bookId: string;
   lent: boolean;
 }): ReactElement | null {
-  const { t } = useTranslation('roomView');
+  const { t } = useTranslation('room');
   const { size } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();

@@ -18,7 +18,7 @@ export const ThumbStick = memo(function ThumbStick({
 }: {
   onPush: (push: Push) => void;
 }): ReactElement {
-  const { t } = useTranslation('roomView');
+  const { t } = useTranslation('room');
   const styles = useStyles();
   const push = useSharedValue(NO_PUSH);
   const lean = (to: Push): void => {

@@ -28,7 +28,7 @@ const Picture = memo(function Picture(scene: ComponentProps<typeof Scene>): Reac
 
 /** The entry to all 3D code, which nothing imports except lazily. */
 export default function Walk({ name, target }: { name: string; target: Target }): ReactElement {
-  const { t } = useTranslation('roomView');
+  const { t } = useTranslation('room');
   const room = useRoom(target.roomId);
   const walking = useWalker(room, target);
   return (

@@ -18,8 +18,8 @@ import type { Walking } from './useWalker';
 
 export function WalkControls({ name, walking }: { name: string; walking: Walking }): ReactElement {
   const { act, hasActed, shelfId, shownId } = walking;
-  const { t } = useTranslation('roomView');
-  const { t: places } = useTranslation('library');
+  const { t } = useTranslation('room');
+  const { t: places } = useTranslation('shelf');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();

@@ -109,20 +109,6 @@ export const en = {
     removeTitle: 'Delete your review?',
     removed: 'Review deleted',
   },
-  feelings: {
-    moved: 'Moved',
-    inspired: 'Inspired',
-    delighted: 'Delighted',
-    comforted: 'Comforted',
-    gripped: 'Gripped',
-    thoughtful: 'Thoughtful',
-    nostalgic: 'Nostalgic',
-    sad: 'Sad',
-    unsettled: 'Unsettled',
-    angry: 'Angry',
-    confused: 'Confused',
-    bored: 'Bored',
-  },
 };
 
 export const tr: typeof en = {
@@ -235,19 +221,5 @@ export const tr: typeof en = {
     remove: 'Yorumu sil',
     removeTitle: 'Yorumun silinsin mi?',
     removed: 'Yorum silindi',
-  },
-  feelings: {
-    moved: 'Duygulu',
-    inspired: 'İlham dolu',
-    delighted: 'Neşeli',
-    comforted: 'Huzurlu',
-    gripped: 'Heyecanlı',
-    thoughtful: 'Düşünceli',
-    nostalgic: 'Özlem dolu',
-    sad: 'Hüzünlü',
-    unsettled: 'Tedirgin',
-    angry: 'Öfkeli',
-    confused: 'Şaşkın',
-    bored: 'Sıkılmış',
   },
 };

@@ -13,7 +13,7 @@ import { perform } from '../peopleRequests';
 import { ReportSheet } from '@/entities/report/ReportSheet';
 
 export function SafetyGroup({ person: { id, nickname: name } }: { person: Person }): ReactElement {
-  const { t } = useTranslation('community');
+  const { t } = useTranslation(['community', 'report']);
   const { goBack } = useNavigation();
   const [sheet, setSheet] = useState<'report' | 'block'>();
   const close = (): void => setSheet(undefined);
@@ -27,7 +27,7 @@ export function SafetyGroup({ person: { id, nickname: name } }: { person: Person
   return (
     <>
       <SettingsGroup title={t('profile.safety')}>
-        <SettingsItem icon={Flag} label={t('report.action')} onPress={() => setSheet('report')} />
+        <SettingsItem icon={Flag} label={t('report:action')} onPress={() => setSheet('report')} />
         <SettingsItem
           icon={Ban}
           tone="danger"
@@ -37,7 +37,7 @@ export function SafetyGroup({ person: { id, nickname: name } }: { person: Person
       </SettingsGroup>
       <ReportSheet
         visible={sheet === 'report'}
-        title={t('report.name', { name })}
+        title={t('report:name', { name })}
         subject={{ kind: 'reader', id }}
         onClose={close}
       />

@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function ReportName({ stats, offered }: Props): ReactElement {
-  const { t } = useTranslation('community');
+  const { t } = useTranslation('report');
   const { topicName } = useBookNames();
   const names = [
     ...stats.topAuthors.map(({ name }) => ({ kind: 'author' as const, name, label: name })),
@@ -35,13 +35,13 @@ export function ReportName({ stats, offered }: Props): ReactElement {
           compact
           variant="bare"
           icon={Flag}
-          label={t('report.link')}
+          label={t('link')}
           onPress={() => setStep('pick')}
         />
       )}
       <MenuSheet
         visible={step === 'pick'}
-        title={t('report.pick')}
+        title={t('pick')}
         onClose={close}
         items={names.map((name) => ({
           label: name.label,
@@ -54,7 +54,7 @@ export function ReportName({ stats, offered }: Props): ReactElement {
       {picked && (
         <ReportSheet
           visible={step === 'report'}
-          title={t('report.name', { name: picked.label })}
+          title={t('name', { name: picked.label })}
           subject={{ kind: picked.kind, name: picked.name }}
           onClose={close}
         />

@@ -22,20 +22,20 @@ interface Props {
 
 /** Other apps also list wishes and borrowed books, which a home's catalogue may leave out. */
 export function WhatToBring({ preview, choice, onChange, children }: Props): ReactElement {
-  const { t } = useTranslation(['importing', 'books']);
+  const { t } = useTranslation(['importing', 'book']);
   const { freshByStatus, freshOwned, groups } = preview;
   const statuses = BOOK_STATUSES.filter((status) => freshByStatus[status]);
   return (
     <Section title={t('preview.bring')}>
       {statuses.length > 0 && (
-        <ChipRow wrap label={t('books:browse.status')}>
+        <ChipRow wrap label={t('book:statusLabel')}>
           {statuses.map((status) => (
             <Chip
               key={status}
               role="checkbox"
               tone={status}
               icon={choice.statuses.includes(status) ? Check : Plus}
-              label={t(`books:status.${status}`)}
+              label={t(`book:status.${status}`)}
               count={freshByStatus[status]}
               selected={choice.statuses.includes(status)}
               onPress={() => onChange({ ...choice, statuses: xor(choice.statuses, [status]) })}

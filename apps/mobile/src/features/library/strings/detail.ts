@@ -5,22 +5,8 @@ export const en = {
   changeStatus: 'Change status',
   start: { want: 'Start reading', paused: 'Continue reading', finished: 'Read again' },
   figures: { progress: 'Progress', pages: 'Pages', year: 'Year', language: 'Language' },
-  progress: {
-    label: 'Reading progress',
-    onPage: 'Page {{page, number}}',
-    onPageOf: 'Page {{page, number}} of {{pages, number}}',
-    update: 'Update page',
-    field: 'Page you’re on',
-    invalid: 'Enter a page number, such as 120.',
-    pastTitle: 'Correct the page count?',
-    pastMessage:
-      'This book is saved with {{pages, number}} pages, and you entered page {{page, number}}.',
-    pageCount: 'Pages in the book',
-    tooFew: 'Enter {{page, number}} or more.',
-    lastPage: 'That was the last page.',
-    finish: 'Mark as finished',
-  },
   place: {
+    lent: 'Lent out',
     show: 'Show on its shelf',
     choose: 'Choose where it stands',
     ask: 'Where does it stand?',
@@ -30,10 +16,6 @@ export const en = {
     title: 'This book is read-only',
     message: 'Without Pro, the first {{count}} books you added stay open. Nothing is deleted.',
     action: 'Unlock with Pro',
-  },
-  missing: {
-    title: 'This book is no longer here',
-    message: 'It may have been deleted on another device.',
   },
   remove: {
     action: 'Delete book',
@@ -64,22 +46,8 @@ export const tr: typeof en = {
   changeStatus: 'Durum değiştir',
   start: { want: 'Okumaya başla', paused: 'Okumaya devam et', finished: 'Yeniden oku' },
   figures: { progress: 'İlerleme', pages: 'Sayfa', year: 'Yıl', language: 'Dil' },
-  progress: {
-    label: 'Okuma ilerlemesi',
-    onPage: 'Sayfa {{page, number}}',
-    onPageOf: 'Sayfa {{page, number}} / {{pages, number}}',
-    update: 'Sayfayı güncelle',
-    field: 'Kaldığın sayfa',
-    invalid: 'Bir sayfa numarası yaz, örneğin 120.',
-    pastTitle: 'Sayfa sayısı düzeltilsin mi?',
-    pastMessage:
-      'Bu kitap {{pages, number}} sayfa olarak kayıtlı, sen ise {{page, number}} yazdın.',
-    pageCount: 'Kitabın sayfa sayısı',
-    tooFew: 'En az {{page, number}} olmalı.',
-    lastPage: 'Son sayfaya geldin',
-    finish: 'Okundu olarak işaretle',
-  },
   place: {
+    lent: 'Ödünçte',
     show: 'Rafında göster',
     choose: 'Duracağı yeri seç',
     ask: 'Hangi rafta duruyor?',
@@ -89,10 +57,6 @@ export const tr: typeof en = {
     title: 'Bu kitap salt okunur',
     message: 'Pro olmadan, eklediğin ilk {{count}} kitap açık kalır. Hiçbir şey silinmez.',
     action: 'Pro ile kilidi aç',
-  },
-  missing: {
-    title: 'Bu kitap artık burada değil',
-    message: 'Başka bir cihazda silinmiş olabilir.',
   },
   remove: {
     action: 'Kitabı sil',

@@ -25,13 +25,6 @@ export const en = {
   addCopy: 'Add another copy',
   wish: 'Add to wish list',
   owned: { tag: 'Owned', title: 'You own “{{title}}”' },
-  cover: {
-    title: 'Cover',
-    add: 'Add a cover photo',
-    change: 'Change the cover',
-    remove: 'Remove the cover',
-    refused: 'The cover of “{{title, short}}” wasn’t saved. {{reason}}',
-  },
 };
 
 export const tr: typeof en = {
@@ -60,11 +53,4 @@ export const tr: typeof en = {
   addCopy: 'Bir nüsha daha ekle',
   wish: 'İstek listesine ekle',
   owned: { tag: 'Sende var', title: '“{{title}}” sende var' },
-  cover: {
-    title: 'Kapak',
-    add: 'Kapak fotoğrafı ekle',
-    change: 'Kapağı değiştir',
-    remove: 'Kapağı kaldır',
-    refused: '“{{title, short}}” kitabının kapağı kaydedilemedi. {{reason}}',
-  },
 };

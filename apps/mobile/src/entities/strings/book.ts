@@ -1,0 +1,61 @@
+export const en = {
+  add: 'Add a book',
+  locked: 'Locked',
+  statusLabel: 'Reading status',
+  status: { want: 'To read', reading: 'Reading', finished: 'Finished', paused: 'Paused' },
+  pick: 'Choose a book',
+  search: 'Search your library',
+  noMatch: 'No books match',
+  noBooks: 'No books yet',
+  progress: {
+    label: 'Reading progress',
+    onPage: 'Page {{page, number}}',
+    onPageOf: 'Page {{page, number}} of {{pages, number}}',
+    update: 'Update page',
+    field: 'Page you’re on',
+    invalid: 'Enter a page number, such as 120.',
+    pastTitle: 'Correct the page count?',
+    pastMessage:
+      'This book is saved with {{pages, number}} pages, and you entered page {{page, number}}.',
+    pageCount: 'Pages in the book',
+    tooFew: 'Enter {{page, number}} or more.',
+    lastPage: 'That was the last page.',
+    finish: 'Mark as finished',
+  },
+  missing: {
+    title: 'This book is no longer here',
+    message: 'It may have been deleted on another device.',
+  },
+  figures: { book: 'Books', quote: 'Quotes', note: 'Notes' },
+};
+
+export const tr: typeof en = {
+  add: 'Kitap ekle',
+  locked: 'Kilitli',
+  statusLabel: 'Okuma durumu',
+  status: { want: 'Okunacak', reading: 'Okunuyor', finished: 'Okundu', paused: 'Ara verildi' },
+  pick: 'Bir kitap seç',
+  search: 'Kitaplarında ara',
+  noMatch: 'Eşleşen kitap yok',
+  noBooks: 'Henüz kitap yok',
+  progress: {
+    label: 'Okuma ilerlemesi',
+    onPage: 'Sayfa {{page, number}}',
+    onPageOf: 'Sayfa {{page, number}} / {{pages, number}}',
+    update: 'Sayfayı güncelle',
+    field: 'Kaldığın sayfa',
+    invalid: 'Bir sayfa numarası yaz, örneğin 120.',
+    pastTitle: 'Sayfa sayısı düzeltilsin mi?',
+    pastMessage:
+      'Bu kitap {{pages, number}} sayfa olarak kayıtlı, sen ise {{page, number}} yazdın.',
+    pageCount: 'Kitabın sayfa sayısı',
+    tooFew: 'En az {{page, number}} olmalı.',
+    lastPage: 'Son sayfaya geldin',
+    finish: 'Okundu olarak işaretle',
+  },
+  missing: {
+    title: 'Bu kitap artık burada değil',
+    message: 'Başka bir cihazda silinmiş olabilir.',
+  },
+  figures: { book: 'Kitap', quote: 'Alıntı', note: 'Not' },
+};
