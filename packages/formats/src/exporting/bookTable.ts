@@ -1,14 +1,25 @@
 import type { AppLanguage, Book, Row } from '@rafta/types';
 import { sortBy } from 'es-toolkit';
 import Papa from 'papaparse';
-import { listText } from '@rafta/logic/books';
+import {
+  BOOK_FIELDS,
+  bookColumnsWith,
+  fieldText,
+  isBookColumn,
+  type BookColumn,
+} from '@rafta/logic/books';
 import { stepThrough, type Steps } from '../files';
 import { monthNamed } from '../importing/cells/dates';
 import type { Library } from '@rafta/logic/sync';
 import { shelvedBooks, type ShelvedBooks } from './shelvedBooks';
-import { TABLE_WORDS, type TableColumn } from './tableWords';
+import { TABLE_WORDS, type OtherColumn } from './tableWords';
 
 type Value = string | number | null | undefined;
+
+const COLUMNS = bookColumnsWith<OtherColumn>({
+  pageCount: ['room', 'bookcase', 'shelf', 'status', 'currentPage', 'stars', 'finishedOn', 'reads'],
+  tags: ['review', 'notes'],
+});
 
 const BYTE_ORDER_MARK = '\ufeff';
 const FORMULA = /^'*\s*[=+\-@]/;
@@ -29,22 +40,23 @@ function asCell(value: Value): string {
 const spanOf = ({ startedOn, finishedOn, finished }: Row<'read'>): string =>
   `${startedOn ?? '?'} → ${finished ? (finishedOn ?? '?') : ''}`.trim();
 
-function valuesOf(
+function detailOf(book: Book, name: BookColumn): Value {
+  const value = book[name];
+  return typeof value === 'number' ? value : fieldText(book, name);
+}
+
+function otherValuesOf(
   library: Library,
   book: Book,
   place: ShelvedBooks['place'],
   language: AppLanguage,
-): Record<TableColumn, Value> {
+): Record<OtherColumn, Value> {
   const [review] = library.children('review', book.id);
   const reads = sortBy(library.children('read', book.id), ['createdAt']);
   const finishes = reads.flatMap((read) => (read.finished && read.finishedOn) || []).sort();
   const notes = sortBy(library.children('note', book.id), ['createdAt']);
   return {
-    ...book,
     ...place,
-    authors: listText(book.authors),
-    translators: listText(book.translators),
-    tags: listText(book.tags),
     status: TABLE_WORDS[language].statuses[book.status],
     currentPage: book.currentPage || null,
     stars: review?.stars,
@@ -58,14 +70,19 @@ function valuesOf(
 /** One row a book, as CSV that Excel in that language opens with a double click. */
 export function* bookTable(library: Library, language: AppLanguage): Steps<string> {
   const { headers, separator } = TABLE_WORDS[language];
-  const columns = Object.keys(headers) as TableColumn[];
+  const header = COLUMNS.map((name) =>
+    isBookColumn(name) ? BOOK_FIELDS[name].column[language] : headers[name],
+  );
   const line = (cells: string[]): string =>
     `${Papa.unparse([cells], { delimiter: separator })}\r\n`;
-  const lines = [BYTE_ORDER_MARK, line(Object.values(headers))];
+  const lines = [BYTE_ORDER_MARK, line(header)];
   for (const { place, books } of shelvedBooks(library)) {
     yield* stepThrough(books, (book) => {
-      const values = valuesOf(library, book, place, language);
-      lines.push(line(columns.map((column) => asCell(values[column]))));
+      const others = otherValuesOf(library, book, place, language);
+      const values = COLUMNS.map((name) =>
+        isBookColumn(name) ? detailOf(book, name) : others[name],
+      );
+      lines.push(line(values.map(asCell)));
     });
     yield;
   }

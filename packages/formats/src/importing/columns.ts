@@ -1,4 +1,4 @@
-import { typedLine } from '@rafta/logic/books';
+import { BOOK_COLUMNS, BOOK_FIELDS, typedLine, type FieldType } from '@rafta/logic/books';
 import { bareCell, clip } from './cells/text';
 import type { Columns, Field } from './formats/format';
 import type { Table } from './table/findHeader';
@@ -14,8 +14,13 @@ export interface ColumnDescription {
 const ROWS_SAMPLED = 30;
 const EXAMPLES = 2;
 const EXAMPLE_CHARACTERS = 28;
-/** The fields that gather what several columns hold. */
-const GATHERING: readonly Field[] = ['authors', 'translators', 'isbn', 'review', 'notes', 'tags'];
+const MULTI_COLUMN_TYPES: readonly FieldType[] = ['names', 'tags', 'isbn'];
+/** The fields that can be read from several columns at once. */
+const MULTI_COLUMN_FIELDS: readonly Field[] = [
+  ...BOOK_COLUMNS.filter((name) => MULTI_COLUMN_TYPES.includes(BOOK_FIELDS[name].type)),
+  'review',
+  'notes',
+];
 
 function brief(cell: string): string {
   const line = typedLine(bareCell(clip(cell, 4 * EXAMPLE_CHARACTERS)));
@@ -40,7 +45,7 @@ export function describeColumns({ grid, headerIndex, columns }: Table): ColumnDe
 
 /** Gives a column a field, and takes it from any other column where it can have only one. */
 export function withColumn(columns: Columns, position: number, field: Field | null): Columns {
-  const isShared = field === null || GATHERING.includes(field);
+  const isShared = field === null || MULTI_COLUMN_FIELDS.includes(field);
   return columns.map((held, at) => {
     if (at === position) return field;
     return held === field && !isShared ? null : held;

@@ -135,9 +135,15 @@ export const BOOK_FIELDS: { [Name in BookFieldName]: (typeof ROWS)[Name] & BookF
 
 export const BOOK_FIELD_NAMES = Object.keys(ROWS) as BookFieldName[];
 
-export const BOOK_COLUMNS = BOOK_FIELD_NAMES.filter(
-  (name): name is BookColumn => 'column' in ROWS[name],
-);
+export const isBookColumn = (name: string): name is BookColumn =>
+  (ROWS as Partial<Record<string, BookField>>)[name]?.column !== undefined;
+
+export const BOOK_COLUMNS = BOOK_FIELD_NAMES.filter(isBookColumn);
+
+/** `BOOK_COLUMNS`, with other columns inserted after those named. */
+export const bookColumnsWith = <Other>(
+  after: Partial<Record<BookColumn, readonly Other[]>>,
+): (BookColumn | Other)[] => BOOK_COLUMNS.flatMap((name) => [name, ...(after[name] ?? [])]);
 
 /** The fields on each line of the form, or of the book's page, from the top. */
 export function fieldLines(place: 'form' | 'about'): { line: number; names: BookFieldName[] }[] {

@@ -12,6 +12,13 @@ export const en = {
     topics: 'Topics',
     tags: 'Tags',
   },
+  /** Only for fields whose column goes by another name when matching an import. */
+  column: {
+    authors: 'Author',
+    translators: 'Translator',
+    year: 'Year published',
+    pageCount: 'Page count',
+  },
   hint: {
     authors: 'Put a comma between names.',
     tags: 'Put a comma between tags. Only you see them.',
@@ -56,6 +63,12 @@ export const tr: typeof en = {
     pageCount: 'Sayfa sayısı',
     topics: 'Konular',
     tags: 'Etiketler',
+  },
+  column: {
+    authors: 'Yazar',
+    translators: 'Çevirmen',
+    year: 'Basım yılı',
+    pageCount: 'Sayfa sayısı',
   },
   hint: {
     authors: 'Adları virgülle ayır.',

@@ -1,36 +1,30 @@
+import { bookColumnsWith, type BookColumn } from '@rafta/logic/books';
+
+/** What a column can hold besides a book's details, by the detail that it is offered after. */
+const OTHER_FIELDS = {
+  title: ['subtitle'],
+  authors: ['surname'],
+  pageCount: [
+    'status',
+    'currentPage',
+    'stars',
+    'startedOn',
+    'finishedOn',
+    'reads',
+    'readCount',
+    'review',
+    'notes',
+  ],
+  tags: ['room', 'bookcase', 'shelf', 'place', 'owned', 'copies'],
+} as const;
+export type OtherField = (typeof OTHER_FIELDS)[keyof typeof OTHER_FIELDS][number];
+
 /** What a reader can say that a column holds, in the order offered. */
-export const MATCHABLE_FIELDS = [
-  'title',
-  'subtitle',
-  'authors',
-  'surname',
-  'translators',
-  'isbn',
-  'publisher',
-  'year',
-  'language',
-  'pageCount',
-  'status',
-  'currentPage',
-  'stars',
-  'startedOn',
-  'finishedOn',
-  'reads',
-  'readCount',
-  'review',
-  'notes',
-  'tags',
-  'room',
-  'bookcase',
-  'shelf',
-  'place',
-  'owned',
-  'copies',
-] as const;
-export type MatchableField = (typeof MATCHABLE_FIELDS)[number];
+export const MATCHABLE_FIELDS = bookColumnsWith<OtherField>(OTHER_FIELDS);
 
 export type Field =
-  | MatchableField
+  | BookColumn
+  | OtherField
   /** People who may or may not be authors, with their roles in brackets or in a column apart. */
   | 'contributors'
   | 'roles'

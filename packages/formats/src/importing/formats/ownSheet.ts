@@ -1,23 +1,12 @@
-import { mapValues } from 'es-toolkit';
-import type { Format, MatchableField } from './format';
+import { BOOK_COLUMNS, BOOK_FIELDS } from '@rafta/logic/books';
+import { mapValues, pick } from 'es-toolkit';
+import type { Format, OtherField } from './format';
 
 /** The headers that people give their own lists. The table that Rafta exports is one of those. */
-const USUAL_HEADERS: Record<MatchableField, string> = {
-  title:
-    'Title, Book, Books, Book title, Book name, Kitap, Kitaplar, Kitap adı, Kitabın adı, Kitap ismi, Kitabın ismi, Kitap başlığı, Eser, Eser adı, Eser ismi, Eserin adı, Başlık',
+const USUAL_HEADERS: Record<OtherField, string> = {
   subtitle: 'Subtitle, Alt başlık',
-  authors:
-    'Author, Authors, Author name, Author first name, Author first, First name, Writer, Yazar, Yazarı, Yazarlar, Yazar adı, Yazarın adı, Yazar ismi, Yazar adı soyadı, Yazarın adı soyadı, Kitabın yazarı, Müellif',
   surname:
     'Surname, Author surname, Author last name, Author last, Last name, Soyad, Soyadı, Yazar soyadı, Yazarın soyadı',
-  translators:
-    'Translator, Translators, Translated by, Çevirmen, Çevirmeni, Çevirmenler, Çeviren, Çeviri, Mütercim',
-  isbn: 'ISBN, ISBN10, ISBN13, ISBN no, ISBN numarası, EAN, Barcode, Barkod, Barkod no',
-  publisher: 'Publisher, Yayınevi, Yayınevi adı, Yayıncı, Yayın, Yayınları',
-  year: 'Year, Published, Year published, Publication year, Pub year, Date published, Publication date, Yıl, Yılı, Basım yılı, Basım yeri ve yılı, Baskı yılı, Yayın yılı, Yayım yılı, Basım tarihi, Yayın tarihi',
-  language: 'Language, Languages, Dil, Dili, Yayın dili',
-  pageCount:
-    'Pages, Page count, Number of pages, No of pages, # of pages, Total pages, Sayfa, Sayfa sayısı, Sayfa say, Toplam sayfa, Sayfa adedi',
   status:
     'Status, Read, Read status, Reading status, Durum, Durumu, Okuma durumu, Okunma durumu, Okundu, Okundu mu, Okudum, Okudum mu',
   currentPage: 'Current page, Kaldığım sayfa, Kalınan sayfa',
@@ -31,7 +20,6 @@ const USUAL_HEADERS: Record<MatchableField, string> = {
   review:
     'Review, My review, Thoughts, My thoughts, Düşüncelerim, Yorum, Yorumum, Yorumlar, İnceleme, Değerlendirme',
   notes: 'Note, Notes, Private notes, Comment, Comments, Not, Notlar, Notlarım, Açıklama',
-  tags: 'Tag, Tags, Genre, Genres, Category, Etiket, Etiketler, Tür, Türü, Kitap türü, Kategori, Konu',
   room: 'Room, Oda, Oda adı, Hangi oda',
   bookcase: 'Bookcase, Bookshelf, Kitaplık, Kitaplık adı, Kitaplık no, Dolap, Dolap no',
   shelf: 'Shelf, Shelf no, Shelf number, Raf, Raf adı, Raf no, Raf numarası',
@@ -40,7 +28,11 @@ const USUAL_HEADERS: Record<MatchableField, string> = {
   copies: 'Copies, Quantity, Adet, Kopya, Kopya sayısı',
 };
 
-const headers = mapValues(USUAL_HEADERS, (list) => list.split(', '));
+const DETAIL_HEADERS = mapValues(pick(BOOK_FIELDS, BOOK_COLUMNS), ({ column }) =>
+  [column.en, column.tr, column.aliases].filter(Boolean).join(', '),
+);
+
+const headers = mapValues({ ...DETAIL_HEADERS, ...USUAL_HEADERS }, (list) => list.split(', '));
 
 export const OWN_SHEET: Format = { app: null, marks: [], names: 'any', headers };
 

@@ -1,3 +1,4 @@
+import type { BookColumn } from '@rafta/logic/books';
 import type { Fields } from '@rafta/types';
 
 /** Why a row gives no book. */
@@ -29,20 +30,7 @@ export interface Problem {
 
 export type ImportedRead = Pick<Fields<'read'>, 'startedOn' | 'finishedOn' | 'finished'>;
 
-export type ImportedDetails = Pick<
-  Fields<'book'>,
-  | 'title'
-  | 'authors'
-  | 'translators'
-  | 'isbn'
-  | 'publisher'
-  | 'year'
-  | 'language'
-  | 'pageCount'
-  | 'tags'
-  | 'status'
-  | 'currentPage'
->;
+export type ImportedDetails = Pick<Fields<'book'>, BookColumn | 'status' | 'currentPage'>;
 
 /** Any part may be empty. */
 export type NamedPlace = Record<'room' | 'bookcase' | 'shelf', string>;

@@ -1,4 +1,5 @@
 import { readAnswer, statusNamed, type StatedStatus } from '../cells/words';
+import { fitList, splitTags } from './details';
 import type { RowCells } from './RowCells';
 
 interface Labels {
@@ -7,19 +8,7 @@ interface Labels {
   owned: boolean;
 }
 
-const TAG_CHARACTERS = 100;
-const MOST_TAGS = 100;
 const OWNED_COLLECTION = /^(your library|owned)$/i;
-
-function listed(cells: readonly string[]): string[] {
-  const names: string[] = [];
-  for (const cell of cells) {
-    if (!/[;|,\n]/.test(cell)) names.push(cell);
-    else
-      for (const name of cell.split(/[;|]/.test(cell) ? /[;|]+/ : /[,\n]/)) names.push(name.trim());
-  }
-  return names;
-}
 
 function statusIn(cell: string): StatedStatus | undefined {
   const named = statusNamed(cell);
@@ -29,7 +18,7 @@ function statusIn(cell: string): StatedStatus | undefined {
 
 /** A row's status and tags. A status or shelf of the reader's own invention is kept as a tag. */
 export function readLabels(row: RowCells): Labels {
-  const tags = listed(row.all('tags'));
+  const tags = splitTags(row.all('tags'));
   let owned = row.all('owned').some(readAnswer);
   let stated: StatedStatus | undefined;
   for (const cell of row.all('status')) {
@@ -39,11 +28,11 @@ export function readLabels(row: RowCells): Labels {
     row.flag('unknownStatus', cell);
     tags.push(cell);
   }
-  for (const name of listed(row.all('collections'))) {
+  for (const name of splitTags(row.all('collections'))) {
     const status = row.conventions.statusNamed(name);
     if (status) stated ??= status;
     else if (OWNED_COLLECTION.test(name)) owned = true;
     else tags.push(name);
   }
-  return { stated, owned, tags: row.fitAll(tags, TAG_CHARACTERS, MOST_TAGS) };
+  return { stated, owned, tags: fitList(row, 'tags', tags) };
 }

@@ -1,30 +1,37 @@
+import { BOOK_COLUMNS, BOOK_FIELDS, type BookFieldWith } from '@rafta/logic/books';
+import { mapValues, pick } from 'es-toolkit';
 import { mayBeInvertedPairs, readNames } from '../cells/names';
 import { vocabulary } from '../cells/text';
+import { fitList } from './details';
 import type { RowCells } from './RowCells';
 
-type People = Record<'authors' | 'translators' | 'others', string[]>;
+type Role = BookFieldWith<{ column: { roles: string } }>;
 
-const NAME_CHARACTERS = 200;
-const MOST_NAMES = 50;
+interface People {
+  credited: Record<Role, string[]>;
+  /** Contributors whose role no field holds. */
+  others: string[];
+}
+
 const WITH_ROLE = /^([^(]+)\(([^()]*)\)$/;
 /** "Victor Hugo (çev. Volkan Yalçıntoklu)" or "Homer, translated by Emily Wilson". */
 const TRANSLATED_BY =
   /[(,;/] ?(?:(?:çev|trans)[.:]:?|çev[iİ]ren:?|translated by) ?([^()]{3,200})\)?$/i;
 
-const roleNamed = vocabulary({
-  authors: 'author, co-author, joint author, yazar',
-  translators: 'translator, translation, trans, çevirmen, çeviren, çev',
-});
+const ROLES = BOOK_COLUMNS.filter((name): name is Role => 'roles' in BOOK_FIELDS[name].column);
+const ROLE_WORDS = mapValues(pick(BOOK_FIELDS, ROLES), ({ column }) => column.roles);
+const roleNamed = vocabulary(ROLE_WORDS);
 
 /** A contributor with no stated role is as often a translator as an author, so counts as neither. */
 export function readPeople(row: RowCells): People {
   const style = row.conventions.format.names;
-  const people: People = { authors: [], translators: [], others: [] };
-  function add(name: string, usualRole: keyof People): void {
+  const credited = mapValues(ROLE_WORDS, (): string[] => []);
+  const others: string[] = [];
+  function add(name: string, usualRole: Role | undefined): void {
     const parts = name.endsWith(')') ? WITH_ROLE.exec(name) : null;
     const role = parts?.[2] && roleNamed(parts[2]);
-    if (role && parts[1]) people[role].push(parts[1]);
-    else people[usualRole].push(name);
+    if (role && parts[1]) credited[role].push(parts[1]);
+    else (usualRole ? credited[usualRole] : others).push(name);
   }
 
   const surname = row.first('surname');
@@ -36,21 +43,19 @@ export function readPeople(row: RowCells): People {
     if (names.length >= 4 && style === 'any' && mayBeInvertedPairs(authors)) {
       row.flag('ambiguousNames', authors);
     }
-    if (credit?.[1]) people.translators.push(...readNames(credit[1], style));
+    if (credit?.[1]) credited.translators.push(...readNames(credit[1], style));
   }
-  for (const cell of row.all('translators')) {
-    for (const name of readNames(cell, style)) add(name, 'translators');
+  for (const role of ROLES) {
+    if (role === 'authors') continue;
+    for (const cell of row.all(role)) for (const name of readNames(cell, style)) add(name, role);
   }
   for (const cell of row.all('contributors')) {
     const roles = row.first('roles').split('|');
     readNames(cell, style === 'whole' ? 'listed' : style).forEach((name, index) => {
       const role = roles[index];
-      add(name, (role && roleNamed(role)) || 'others');
+      add(name, role ? roleNamed(role) : undefined);
     });
   }
-  return {
-    authors: row.fitAll(people.authors, NAME_CHARACTERS, MOST_NAMES),
-    translators: row.fitAll(people.translators, NAME_CHARACTERS, MOST_NAMES),
-    others: people.others,
-  };
+  for (const role of ROLES) credited[role] = fitList(row, role, credited[role]);
+  return { credited, others };
 }

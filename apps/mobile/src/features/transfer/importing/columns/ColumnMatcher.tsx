@@ -6,6 +6,7 @@ import {
   type Field,
   type Table,
 } from '@rafta/formats/importing';
+import { isBookColumn } from '@rafta/logic/books';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
@@ -16,6 +17,7 @@ import { SettingsGroup } from '@/components/lists/SettingsGroup';
 import { SettingsItem } from '@/components/lists/SettingsItem';
 import { Text } from '@/components/text/Text';
 import { TopBar } from '@/components/layout/TopBar';
+import { en } from '@/i18n/strings/bookForm';
 
 export type Matching = Pick<Table, 'columns' | 'headerIndex'>;
 
@@ -31,15 +33,22 @@ interface Props {
 
 const NO_HEADER = -1;
 
+const hasColumnName = (name: string): name is keyof typeof en.column => name in en.column;
+
 export function ColumnMatcher(props: Props): ReactElement {
   const { table, foundHeaderIndex, onChange, onDone, onGiveUp, children } = props;
-  const { t } = useTranslation(['importing', 'common']);
+  const { t } = useTranslation(['importing', 'bookForm', 'common']);
   const [asked, setAsked] = useState<ColumnDescription>();
   const { columns, headerIndex } = table;
   const hasTitle = columns.includes('title');
   const nameOf = ({ header, position }: ColumnDescription): string =>
     header || t('columns.unnamed', { number: position + 1 });
-  const fieldName = (field: Field | null): string => t(field ? `fields.${field}` : 'columns.none');
+
+  function fieldName(field: Field | null): string {
+    if (!field) return t('columns.none');
+    if (!isBookColumn(field)) return t(`fields.${field}`);
+    return hasColumnName(field) ? t(`bookForm:column.${field}`) : t(`bookForm:field.${field}`);
+  }
 
   return (
     <Screen
