@@ -11,7 +11,7 @@ import { onReconnect } from '@/device/network';
 import { services, type Services } from '@/device/services';
 import { hideSplash } from '@/device/splash';
 import { DiscardSheet } from '@/components/sheets/DiscardSheet';
-import { ChosenTheme } from '@/features/account/settings/ChosenTheme';
+import { AppThemeProvider } from '@/features/account/settings/AppThemeProvider';
 import { AppNavigator } from '@/navigation/AppNavigator';
 import { CrashScreen } from '@/screens/shell/CrashScreen';
 import { OpenFailedScreen } from '@/screens/shell/OpenFailedScreen';
@@ -35,14 +35,14 @@ function App(): ReactElement {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <QueryClientProvider client={queryClient}>
-          <ChosenTheme>
+          <AppThemeProvider>
             <ErrorBoundary FallbackComponent={CrashScreen} onReset={() => setCrashed(true)}>
               {phase === 'failed' && <OpenFailedScreen />}
               {started && phase !== 'failed' && <AppNavigator ignoreLaunchLink={crashed} />}
               <DiscardSheet />
               <Toasts />
             </ErrorBoundary>
-          </ChosenTheme>
+          </AppThemeProvider>
         </QueryClientProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { CatalogueWork } from '@/features/add/CatalogueWork';
 import { NotificationLinks } from './NotificationLinks';
 import { ReadingWork } from '@/features/reading/ReadingWork';
-import { PdfCleanup } from '@/features/pdf/PdfCleanup';
+import { PdfCleanup } from '@/features/pdf/pdfFiles';
 import { DraftReminder } from '@/features/writing/DraftReminder';
-import { PlanWork } from '@/features/account/plan/PlanWork';
-import { PeopleWork } from '@/features/people/community/PeopleWork';
+import { PlanWatcher } from '@/features/account/plan/PlanWatcher';
+import { InboxWatcher } from '@/features/people/inbox/InboxWatcher';
 import { ImportCompletion } from '@/features/transfer/importing/ImportCompletion';
 
 /** What goes on for as long as a reader is signed in, whichever screen is open. */
@@ -17,8 +17,8 @@ export function BackgroundWork(): ReactElement {
       <NotificationLinks />
       <PdfCleanup />
       <DraftReminder />
-      <PlanWork />
-      <PeopleWork />
+      <PlanWatcher />
+      <InboxWatcher />
 
       <ImportCompletion />
     </>

@@ -3,12 +3,13 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { IconButton } from '@/components/controls/IconButton';
 import { Avatar } from '@/components/display/Avatar';
 import { Card } from '@/components/layout/Card';
-import { IconButton } from '@/components/controls/IconButton';
+import { ServerPrompt } from '@/components/sheets/ServerPrompt';
 import { Text } from '@/components/text/Text';
 import { useSession } from '@/state/session';
-import { NicknameSheet } from './NicknameSheet';
+import { nicknameProblem, saveNickname } from './nickname';
 
 export function AccountCard(): ReactElement | null {
   const { t } = useTranslation('account');
@@ -42,3 +43,27 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1 },
 });
+
+interface Props {
+  visible: boolean;
+  nickname: string;
+  onClose: () => void;
+}
+
+function NicknameSheet({ visible, nickname, onClose }: Props): ReactElement {
+  const { t } = useTranslation(['account', 'signIn']);
+
+  return (
+    <ServerPrompt
+      visible={visible}
+      onClose={onClose}
+      title={t('changeNickname')}
+      message={t('signIn:nickname.text')}
+      label={t('signIn:nickname.label')}
+      autoCapitalize="none"
+      initialValue={nickname}
+      validate={nicknameProblem}
+      onSubmit={(typed, onError) => saveNickname(typed).then(onClose, onError)}
+    />
+  );
+}

@@ -1,8 +1,19 @@
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/controls/Button';
-import { LEGAL_PAGES, openLegalPage } from './legalPages';
+import { Divider } from '@/components/layout/Divider';
+import { SettingsItem } from '@/components/lists/SettingsItem';
+import { serverAddress } from '@/device/serverAddress';
+import { currentLanguage } from '@/i18n';
+import { showError } from '@/state/showError';
+
+const LEGAL_PAGES = ['privacy', 'terms'] as const;
+
+const openLegalPage = (page: (typeof LEGAL_PAGES)[number]): Promise<void> =>
+  Linking.openURL(`${serverAddress}/${page}?lang=${currentLanguage()}`).catch(showError);
 
 export function LegalLinks(): ReactElement {
   const { t } = useTranslation('account');
@@ -24,3 +35,18 @@ export function LegalLinks(): ReactElement {
 const styles = StyleSheet.create({
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });
+
+export function LegalItems(): ReactElement {
+  const { t } = useTranslation('account');
+  return (
+    <>
+      <SettingsItem
+        icon={ShieldCheck}
+        label={t('privacy')}
+        onPress={() => openLegalPage('privacy')}
+      />
+      <Divider />
+      <SettingsItem icon={ScrollText} label={t('terms')} onPress={() => openLegalPage('terms')} />
+    </>
+  );
+}

@@ -23,13 +23,13 @@ export function RemoveFromDeviceItem(): ReactElement {
         onConfirm={() => removeFromDevice().catch(showError)}
         onClose={() => setConfirming(false)}
       >
-        <WhatIsLost />
+        <UnsyncedNotice />
       </ConfirmSheet>
     </>
   );
 }
 
-function WhatIsLost(): ReactElement {
+function UnsyncedNotice(): ReactElement {
   const { t } = useTranslation('account', { keyPrefix: 'remove' });
   const unsynced = useSyncStatus(({ waiting, refused }) => waiting + refused);
   return (

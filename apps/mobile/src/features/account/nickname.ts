@@ -1,5 +1,7 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { NICKNAME_LENGTH, nicknameSchema } from '@rafta/types';
 import { updateMe } from '@rafta/types/endpoints/account';
+import { z } from 'zod';
 import { call } from '@/api/client';
 import { i18n } from '@/i18n';
 import { setUser } from '@/state/session';
@@ -16,3 +18,13 @@ export function nicknameProblem(typed: string): string | undefined {
 export async function saveNickname(nickname: string): Promise<void> {
   await setUser(await call(updateMe, { body: { nickname } }));
 }
+
+export const signUpResolver = zodResolver(
+  z.object({
+    nickname: z.string().superRefine((typed, context) => {
+      const problem = nicknameProblem(typed);
+      if (problem) context.addIssue(problem);
+    }),
+    accepted: z.boolean().refine(Boolean, { error: () => i18n.t('signIn:nickname.mustAccept') }),
+  }),
+);

@@ -6,25 +6,25 @@ import { Button } from '@/components/controls/Button';
 import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/text/Text';
 import { ReportSheet } from '@/entities/report/ReportSheet';
-import type { Draft } from './draft';
-import { TaskBar } from './TaskBar';
-import type { Consultation } from './useConsultation';
+import type { Payload } from './payload';
+import { LibrarianTopBar } from './LibrarianTopBar';
+import type { LibrarianCall } from './useLibrarianCall';
 
-interface Props<Kind extends Draft['kind']> {
-  consultation: Consultation<Kind>;
+interface Props<Kind extends Payload['kind']> {
+  librarianCall: LibrarianCall<Kind>;
   /** What the answer leads to. Starting again then takes second place. */
   action?: ReactNode;
   children: ReactNode;
 }
 
-export function AnswerFrame<Kind extends Draft['kind']>(props: Props<Kind>): ReactElement {
-  const { consultation, action, children } = props;
-  const { kind, exchange, forget } = consultation;
+export function AnswerFrame<Kind extends Payload['kind']>(props: Props<Kind>): ReactElement {
+  const { librarianCall, action, children } = props;
+  const { kind, exchange, reset } = librarianCall;
   const { t } = useTranslation(['librarian', 'report']);
   const [reporting, setReporting] = useState(false);
-  const again = <Button variant="muted" label={t(`${kind}.again`)} onPress={forget} />;
+  const again = <Button variant="muted" label={t(`${kind}.again`)} onPress={reset} />;
   return (
-    <Screen header={<TaskBar kind={kind} />} footer={action ?? again}>
+    <Screen header={<LibrarianTopBar kind={kind} />} footer={action ?? again}>
       {children}
       {action ? again : null}
       <View>

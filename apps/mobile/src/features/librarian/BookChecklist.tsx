@@ -16,25 +16,25 @@ interface Props {
   detailOf: (book: Book) => string;
 }
 
-const AT_A_TIME = 15;
-const EVERY_BOOK = { limit: Infinity, entities: ['book'] } as const;
+const PAGE_SIZE = 15;
+const SEARCH_OPTIONS = { limit: Infinity, entities: ['book'] } as const;
 
 /** Some of the reader's books to tick. A long list gains a search field. */
 export function BookChecklist({ books, ticked, onToggle, detailOf }: Props): ReactElement {
   const { t } = useTranslation(['book', 'common']);
   const [query, setQuery] = useState('');
-  const [length, setLength] = useState(AT_A_TIME);
-  const { hits } = useLibrarySearch(query, EVERY_BOOK);
+  const [length, setLength] = useState(PAGE_SIZE);
+  const { hits } = useLibrarySearch(query, SEARCH_OPTIONS);
   const matching = useMemo(() => {
     const found = new Set(hits.map(({ id }) => id));
     return query.trim() ? books.filter(({ id }) => found.has(id)) : books;
   }, [books, hits, query]);
-  // A ticked book stays in sight, however far down it stands.
+  // A ticked book is always listed, even beyond the current page.
   const listed = matching.filter(({ id }, at) => at < length || ticked.includes(id));
 
   return (
     <>
-      {books.length > AT_A_TIME && (
+      {books.length > PAGE_SIZE && (
         <SearchField label={t('search')} value={query} onChangeText={setQuery} />
       )}
       <View>
@@ -54,7 +54,7 @@ export function BookChecklist({ books, ticked, onToggle, detailOf }: Props): Rea
         <Button
           variant="bare"
           label={t('common:showMore')}
-          onPress={() => setLength(length + AT_A_TIME)}
+          onPress={() => setLength(length + PAGE_SIZE)}
         />
       )}
     </>

@@ -1,9 +1,13 @@
 import { size, space, TIGHT_TEXT_SCALE } from '@rafta/tokens';
 import type { NamedBook } from '@rafta/types/endpoints/librarian';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Pill } from '@/components/display/Pill';
 import { Text } from '@/components/text/Text';
 import { BookCover } from '@/entities/book/BookCover';
+import { useLocationText } from '@/entities/shelf/useLocationText';
 
 interface Props {
   book: NamedBook & { coverUrl?: string | null };
@@ -41,3 +45,15 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, gap: space.md },
   words: { flex: 1, justifyContent: 'center', gap: space.xs },
 });
+
+export function OwnedLocation({ bookId }: { bookId: string }): ReactElement {
+  const { t } = useTranslation('librarian');
+  return (
+    <>
+      <Pill tone="success" icon={Check} label={t('owned')} />
+      <Text variant="small" tone="muted">
+        {useLocationText(bookId)}
+      </Text>
+    </>
+  );
+}

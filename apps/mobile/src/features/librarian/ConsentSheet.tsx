@@ -8,22 +8,22 @@ import { SettingsGroup } from '@/components/lists/SettingsGroup';
 import { SettingsItem } from '@/components/lists/SettingsItem';
 import { Sheet } from '@/components/sheets/Sheet';
 import { Text } from '@/components/text/Text';
-import { itemCount, without, type Draft } from './draft';
-import { DraftItems } from './DraftItems';
+import { itemCount, omitItems, type Payload } from './payload';
+import { PayloadItems } from './PayloadItems';
 
-interface Props<Shown extends Draft> {
+interface Props<Shown extends Payload> {
   /** The sheet is open while there is one. */
-  draft: Shown | null;
+  payload: Shown | null;
   recipient: string;
   onAgree: (consented: Shown) => void;
   onClose: () => void;
 }
 
-export function ConsentSheet<Shown extends Draft>(props: Props<Shown>): ReactElement {
-  const { draft, recipient, onAgree, onClose } = props;
+export function ConsentSheet<Shown extends Payload>(props: Props<Shown>): ReactElement {
+  const { payload, recipient, onAgree, onClose } = props;
   const { t } = useTranslation(['librarian', 'common']);
   const [unticked, setUnticked] = useState<number[]>([]);
-  const consented = draft && without(draft, unticked);
+  const consented = payload && omitItems(payload, unticked);
 
   function close(): void {
     setUnticked([]);
@@ -37,7 +37,7 @@ export function ConsentSheet<Shown extends Draft>(props: Props<Shown>): ReactEle
 
   return (
     <Sheet
-      visible={draft !== null}
+      visible={payload !== null}
       onClose={close}
       title={t('consent.title')}
       footer={
@@ -56,9 +56,9 @@ export function ConsentSheet<Shown extends Draft>(props: Props<Shown>): ReactEle
         />
       </SettingsGroup>
       <Section title={t('consent.items', { count: consented ? itemCount(consented) : 0 })}>
-        {draft && (
-          <DraftItems
-            draft={draft}
+        {payload && (
+          <PayloadItems
+            payload={payload}
             unticked={unticked}
             onToggle={(at) => setUnticked(xor(unticked, [at]))}
           />

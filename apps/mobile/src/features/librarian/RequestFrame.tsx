@@ -1,22 +1,27 @@
+import type { LibrarianKind } from '@rafta/types/endpoints/librarian';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 import { Button } from '@/components/controls/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
 import { Notice } from '@/components/feedback/Notice';
+import { useAnnouncement } from '@/components/feedback/useAnnouncement';
 import { Screen } from '@/components/layout/Screen';
 import { errorMessage } from '@/i18n/errors';
+import { useTheme } from '@/theme';
 import { ConsentSheet } from './ConsentSheet';
-import type { Draft, DraftOf } from './draft';
-import { QuotaSpent } from './QuotaSpent';
-import { TaskBar } from './TaskBar';
-import type { Consultation } from './useConsultation';
+import type { Payload, PayloadOf } from './payload';
+import { KINDS } from './kinds';
+import { QuotaSpent } from './QuotaCard';
+import { LibrarianTopBar } from './LibrarianTopBar';
+import type { LibrarianCall } from './useLibrarianCall';
 import { useLibrarian } from './useLibrarian';
-import { Waiting } from './Waiting';
-import { WhenAvailable } from './WhenAvailable';
+import { AvailabilityGate } from './AvailabilityGate';
 
-interface Props<Kind extends Draft['kind']> {
-  consultation: Consultation<Kind>;
-  /** What the form amounts to, once it is complete. */
-  draft: DraftOf<Kind> | null;
+interface Props<Kind extends Payload['kind']> {
+  librarianCall: LibrarianCall<Kind>;
+  /** Null until the form is complete. */
+  payload: PayloadOf<Kind> | null;
   /** Why it cannot be sent as it is. */
   problem?: string;
   /** Takes the place of the form and its button, where there is nothing to send yet. */
@@ -24,46 +29,58 @@ interface Props<Kind extends Draft['kind']> {
   children: ReactNode;
 }
 
-/** Takes a form through consent and waiting. After a failure or a cancel it is as it was left. */
-export function RequestFrame<Kind extends Draft['kind']>(props: Props<Kind>): ReactElement {
-  const { consultation, draft, problem, instead, children } = props;
-  const { kind, waiting, failure } = consultation;
+/** Takes a form through consent and waiting. A failure or a cancel keeps what was entered. */
+export function RequestFrame<Kind extends Payload['kind']>(props: Props<Kind>): ReactElement {
+  const { librarianCall, payload, problem, instead, children } = props;
+  const { kind, waiting, failure } = librarianCall;
   const { t } = useTranslation(['librarian', 'common']);
   const librarian = useLibrarian();
-  const [reviewed, setReviewed] = useState<DraftOf<Kind> | null>(null);
+  const [reviewed, setReviewed] = useState<PayloadOf<Kind> | null>(null);
 
   function footer(): ReactNode {
     if (waiting) {
-      return <Button variant="muted" label={t('common:cancel')} onPress={consultation.cancel} />;
+      return <Button variant="muted" label={t('common:cancel')} onPress={librarianCall.cancel} />;
     }
     if (!librarian.isSuccess || !librarian.data.recipient || instead) return null;
     if (librarian.data.remaining === 0) return <QuotaSpent quota={librarian.data} />;
-    const trouble = problem ?? (failure ? errorMessage(failure) : undefined);
+    const message = problem ?? (failure ? errorMessage(failure) : undefined);
     return (
       <>
-        {trouble ? <Notice tone="danger" message={trouble} /> : null}
+        {message ? <Notice tone="danger" message={message} /> : null}
         <Button
           label={t('review')}
-          disabled={!draft || Boolean(problem)}
-          onPress={() => setReviewed(draft)}
+          disabled={!payload || Boolean(problem)}
+          onPress={() => setReviewed(payload)}
         />
       </>
     );
   }
 
   return (
-    <Screen header={<TaskBar kind={kind} />} footer={footer()}>
+    <Screen header={<LibrarianTopBar kind={kind} />} footer={footer()}>
       {waiting ? (
         <Waiting kind={kind} />
       ) : (
-        <WhenAvailable librarian={librarian}>{() => instead || children}</WhenAvailable>
+        <AvailabilityGate librarian={librarian}>{() => instead || children}</AvailabilityGate>
       )}
       <ConsentSheet
-        draft={reviewed}
+        payload={reviewed}
         recipient={librarian.data?.recipient ?? ''}
         onClose={() => setReviewed(null)}
-        onAgree={(consented) => void consultation.send(consented)}
+        onAgree={(consented) => void librarianCall.send(consented)}
       />
     </Screen>
+  );
+}
+
+function Waiting({ kind }: { kind: LibrarianKind }): ReactElement {
+  const { t } = useTranslation('librarian');
+  const { accent } = useTheme();
+  const doing = t(`${kind}.waiting`);
+  useAnnouncement(doing);
+  return (
+    <EmptyState icon={KINDS[kind].icon} title={doing} message={t('patience')}>
+      <ActivityIndicator aria-label={doing} color={accent.text} />
+    </EmptyState>
   );
 }

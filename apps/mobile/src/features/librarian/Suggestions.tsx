@@ -7,8 +7,7 @@ import { Card } from '@/components/layout/Card';
 import { Section } from '@/components/layout/Section';
 import { Text } from '@/components/text/Text';
 import { useNavigation } from '@/lib/navigation';
-import { BookHeading } from './BookHeading';
-import { OwnedAt } from './OwnedAt';
+import { BookHeading, OwnedLocation } from './BookHeading';
 import { useOwnedCopies } from './useOwnedCopies';
 
 export function Suggestions({ suggestions }: { suggestions: Suggestion[] }): ReactElement {
@@ -22,7 +21,7 @@ export function Suggestions({ suggestions }: { suggestions: Suggestion[] }): Rea
         return (
           <Card key={at} onPress={copy && (() => navigate('Book', { bookId: copy.id }))}>
             <BookHeading book={copy ?? suggestion}>
-              {copy && <OwnedAt bookId={copy.id} />}
+              {copy && <OwnedLocation bookId={copy.id} />}
             </BookHeading>
             <Text selectable={!copy}>{suggestion.reason}</Text>
             {owned && !copy && (

@@ -5,7 +5,7 @@ import { Divider } from '@/components/layout/Divider';
 import { Meta } from '@/components/text/Meta';
 import { Text } from '@/components/text/Text';
 import { BookHeading } from './BookHeading';
-import type { Exchange } from './useConsultation';
+import type { Exchange } from './useLibrarianCall';
 
 interface Props extends Exchange<'summary'> {
   coverUrl: string | null;

@@ -17,12 +17,12 @@ import { Tappable } from '@/components/controls/Tappable';
 import { useChildren } from '@/state/records';
 import { save } from '@/state/save';
 import { makeStyles } from '@/theme';
-import type { PdfSheetProps } from './pdfParts';
+import type { PdfSheetProps } from './usePdfPosition';
 import { removeBookmark } from './removeBookmark';
 
-const NAME_LIMIT = RECORD_KINDS.bookmark.schema.shape.label.unwrap().maxLength ?? Infinity;
+const MAX_NAME_LENGTH = RECORD_KINDS.bookmark.schema.shape.label.unwrap().maxLength ?? Infinity;
 
-export function BookmarksSheet({ book, place, visible, onClose }: PdfSheetProps): ReactElement {
+export function BookmarksSheet({ book, position, visible, onClose }: PdfSheetProps): ReactElement {
   const { t } = useTranslation('pdf');
   const styles = useStyles();
   const bookmarks = listBookmarks(useChildren('bookmark', book.id));
@@ -42,13 +42,13 @@ export function BookmarksSheet({ book, place, visible, onClose }: PdfSheetProps)
           style={[styles.row, styles.open]}
           onPress={() => {
             onClose();
-            place.goTo(page);
+            position.goTo(page);
           }}
         >
           <IconTile
             icon={BookmarkIcon}
             size="small"
-            tone={page === place.page ? 'accent' : undefined}
+            tone={page === position.page ? 'accent' : undefined}
           />
           <RowText label={label ?? where} description={label ? where : undefined} />
         </Tappable>
@@ -82,11 +82,11 @@ export function BookmarksSheet({ book, place, visible, onClose }: PdfSheetProps)
       <PromptSheet
         visible={naming !== undefined}
         onClose={() => setNaming(undefined)}
-        title={t('page', { page: naming?.page ?? place.page })}
+        title={t('page', { page: naming?.page ?? position.page })}
         label={t('bookmarks.name')}
         initialValue={naming?.label ?? ''}
-        limit={NAME_LIMIT}
-        validate={({ length }) => (length > NAME_LIMIT ? t('bookmarks.tooLong') : undefined)}
+        limit={MAX_NAME_LENGTH}
+        validate={({ length }) => (length > MAX_NAME_LENGTH ? t('bookmarks.tooLong') : undefined)}
         onSubmit={(name) => naming && rename(naming.id, name)}
       />
     </Sheet>

@@ -3,12 +3,12 @@ import { inRange } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PromptSheet } from '@/components/sheets/PromptSheet';
-import type { PdfSheetProps } from './pdfParts';
+import type { PdfSheetProps } from './usePdfPosition';
 
-const pageIn = (text: string): number => typedNumber(text) ?? NaN;
+const parsePage = (text: string): number => typedNumber(text) ?? NaN;
 
 export function JumpSheet({
-  place: { page, pages, goTo },
+  position: { page, pages, goTo },
   visible,
   onClose,
 }: PdfSheetProps): ReactElement {
@@ -23,11 +23,11 @@ export function JumpSheet({
       inputMode="numeric"
       initialValue={String(page)}
       validate={(text) =>
-        inRange(pageIn(text), 1, pages + 1) ? undefined : t('jump.range', { pages })
+        inRange(parsePage(text), 1, pages + 1) ? undefined : t('jump.range', { pages })
       }
       onSubmit={(text) => {
         onClose();
-        goTo(pageIn(text));
+        goTo(parsePage(text));
       }}
     />
   );

@@ -10,12 +10,12 @@ import { Sheet } from '@/components/sheets/Sheet';
 import { useNavigation } from '@/lib/navigation';
 import { showError } from '@/state/showError';
 import { importPdf, removePdf } from './pdfFiles';
-import type { PdfSheetProps } from './pdfParts';
+import type { PdfSheetProps } from './usePdfPosition';
 import { ToneSwatches } from './ToneSwatches';
 
 export function OptionsSheet({
   book,
-  place: { page },
+  position: { page },
   visible,
   onClose,
   children,
@@ -24,13 +24,13 @@ export function OptionsSheet({
   const navigation = useNavigation();
   const [next, setNext] = useState<'note' | 'replace' | 'remove'>();
 
-  const leaveFor = (choice: typeof next) => (): void => {
+  const closeThen = (choice: typeof next) => (): void => {
     setNext(choice);
     onClose();
   };
 
   // iOS shows no picker or modal screen while a sheet is still sliding away.
-  function carryOn(): void {
+  function runNext(): void {
     if (next === 'remove') return;
     setNext(undefined);
     if (next === 'replace') void importPdf(book.id);
@@ -40,17 +40,17 @@ export function OptionsSheet({
 
   return (
     <>
-      <Sheet visible={visible} onClose={onClose} onHidden={carryOn} title={t('options')}>
+      <Sheet visible={visible} onClose={onClose} onHidden={runNext} title={t('options')}>
         <ToneSwatches />
         {children}
         <SettingsGroup>
-          <SettingsItem icon={NotebookPen} label={t('note')} onPress={leaveFor('note')} />
-          <SettingsItem icon={FileUp} label={t('chooseAnother')} onPress={leaveFor('replace')} />
+          <SettingsItem icon={NotebookPen} label={t('note')} onPress={closeThen('note')} />
+          <SettingsItem icon={FileUp} label={t('chooseAnother')} onPress={closeThen('replace')} />
           <SettingsItem
             icon={Trash}
             tone="danger"
             label={t('remove.action')}
-            onPress={leaveFor('remove')}
+            onPress={closeThen('remove')}
           />
         </SettingsGroup>
       </Sheet>

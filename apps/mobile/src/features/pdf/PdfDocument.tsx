@@ -1,16 +1,18 @@
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/controls/Button';
+import { Field } from '@/components/forms/Field';
 import type { PdfError } from '@/device/PdfView';
-import { PasswordForm } from './PasswordForm';
 import { PdfReader, type PdfReaderProps } from './PdfReader';
 import { PdfUnavailable } from './PdfUnavailable';
 
 /** One file: open for reading, or with the reason why it will not open. */
 export function PdfDocument(reader: PdfReaderProps): ReactElement {
-  const [{ fault, password }, setAttempt] = useState<{ fault?: PdfError; password?: string }>({});
-  if (fault) {
+  const [{ error, password }, setAttempt] = useState<{ error?: PdfError; password?: string }>({});
+  if (error) {
     return (
-      <PdfUnavailable book={reader.book} reason={fault}>
-        {fault === 'locked' && (
+      <PdfUnavailable book={reader.book} reason={error}>
+        {error === 'locked' && (
           <PasswordForm
             refused={password !== undefined}
             onSubmit={(typed) => setAttempt({ password: typed })}
@@ -23,7 +25,34 @@ export function PdfDocument(reader: PdfReaderProps): ReactElement {
     <PdfReader
       {...reader}
       password={password}
-      onError={(met) => setAttempt({ fault: met, password })}
+      onError={(reason) => setAttempt({ error: reason, password })}
     />
+  );
+}
+
+interface Props {
+  /** The last password was wrong. */
+  refused: boolean;
+  onSubmit: (password: string) => void;
+}
+
+function PasswordForm({ refused, onSubmit }: Props): ReactElement {
+  const { t } = useTranslation('pdf');
+  const [password, setPassword] = useState('');
+  return (
+    <>
+      <Field
+        autoFocus
+        secureTextEntry
+        autoCapitalize="none"
+        autoComplete="off"
+        label={t('locked.password')}
+        value={password}
+        error={refused && password === '' ? t('locked.wrong') : undefined}
+        onChangeText={setPassword}
+        onSubmitEditing={() => onSubmit(password)}
+      />
+      <Button label={t('locked.unlock')} disabled={!password} onPress={() => onSubmit(password)} />
+    </>
   );
 }

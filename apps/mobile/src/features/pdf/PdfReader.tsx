@@ -7,10 +7,10 @@ import { PdfView, type PdfViewProps } from '@/device/PdfView';
 import { BookmarksSheet } from './BookmarksSheet';
 import { JumpSheet } from './JumpSheet';
 import { OptionsSheet } from './OptionsSheet';
-import { PdfFoot } from './PdfFoot';
-import { PdfHead } from './PdfHead';
+import { PdfFooter } from './PdfFooter';
+import { PdfHeader } from './PdfHeader';
 import { TonedFrame } from './TonedFrame';
-import { usePdfPlace } from './usePdfPlace';
+import { usePdfPosition } from './usePdfPosition';
 
 export interface PdfReaderProps {
   book: Book;
@@ -27,24 +27,24 @@ type Props = PdfReaderProps & Pick<PdfViewProps, 'password' | 'onError'>;
 
 export function PdfReader({ book, renderAction, options, children, ...file }: Props): ReactElement {
   const { t } = useTranslation('common');
-  const [place, wiring] = usePdfPlace(book.id);
+  const [position, viewProps] = usePdfPosition(book.id);
   const [barsHidden, setBarsHidden] = useState(false);
   const [sheet, setSheet] = useState<'options' | 'bookmarks' | 'jump'>();
 
-  const parts = { book, place, onClose: () => setSheet(undefined) };
+  const parts = { book, position, onClose: () => setSheet(undefined) };
   return (
     <>
       <TonedFrame
         barsHidden={barsHidden}
-        top={<PdfHead book={book} place={place} onShow={setSheet} />}
+        top={<PdfHeader book={book} position={position} onShow={setSheet} />}
         bottom={
-          <PdfFoot book={book} place={place} onShow={setSheet}>
-            {renderAction(place.page)}
-          </PdfFoot>
+          <PdfFooter book={book} position={position} onShow={setSheet}>
+            {renderAction(position.page)}
+          </PdfFooter>
         }
       >
-        <PdfView {...file} {...wiring} onTap={() => setBarsHidden(!barsHidden)} />
-        {place.pages === 0 && (
+        <PdfView {...file} {...viewProps} onTap={() => setBarsHidden(!barsHidden)} />
+        {position.pages === 0 && (
           <ActivityIndicator
             aria-label={t('loading')}
             color={pageTones.white.inkMuted}

@@ -21,7 +21,7 @@ const ICONS = { none: FileText, missing: FileSearch, damaged: FileX, locked: Fil
 interface Props {
   book: Book;
   reason: keyof typeof ICONS;
-  /** A better way on than choosing another file. */
+  /** The main action, where there is a better one than choosing another file. */
   children?: ReactNode;
 }
 

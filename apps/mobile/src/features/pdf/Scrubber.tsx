@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { View, type GestureResponderEvent } from 'react-native';
 import { makeStyles } from '@/theme';
 import { usePageTone } from './pageTone';
-import type { PdfPlace } from './usePdfPlace';
+import type { PdfPosition } from './usePdfPosition';
 
-interface Props extends PdfPlace {
+interface Props extends PdfPosition {
   /** The page under the finger, and undefined once it lifts. Only then does the page turn. */
-  onAim: (page?: number) => void;
+  onScrub: (page?: number) => void;
 }
 
-export function Scrubber({ page, pages, goTo, onAim }: Props): ReactElement {
+export function Scrubber({ page, pages, goTo, onScrub }: Props): ReactElement {
   const { t } = useTranslation('pdf');
   const styles = useStyles();
   const { ink } = pageTones[usePageTone().tone];
@@ -41,12 +41,12 @@ export function Scrubber({ page, pages, goTo, onAim }: Props): ReactElement {
       onResponderTerminationRequest={() => false}
       onResponderGrant={(event) => {
         leftEdge.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
-        onAim(pageAt(event));
+        onScrub(pageAt(event));
       }}
-      onResponderMove={(event) => onAim(pageAt(event))}
-      onResponderTerminate={() => onAim()}
+      onResponderMove={(event) => onScrub(pageAt(event))}
+      onResponderTerminate={() => onScrub()}
       onResponderRelease={(event) => {
-        onAim();
+        onScrub();
         goTo(pageAt(event));
       }}
     >

@@ -1,22 +1,23 @@
 import { useEffect, useState } from 'react';
 import { create } from 'zustand';
-import { pickFile } from '@/device/files';
 import {
-  deleteAccountFile,
-  saveAccountFile,
   accountFileUri,
+  deleteAccountFile,
   listAccountFiles,
+  saveAccountFile,
 } from '@/device/accountFiles';
+import { pickFile } from '@/device/files';
 import { i18n } from '@/i18n';
 import { activeReplica } from '@/state/activeReplica';
+import { onRowUpdates } from '@/state/records';
 import { useSession } from '@/state/session';
 import { showToast } from '@/state/toasts';
 
-const ENDING = '.pdf';
+const EXTENSION = '.pdf';
 const readerId = (): string => useSession.getState().user?.id ?? '';
 
 const useRevision = create(() => ({ revision: 0 }));
-const announceChange = (): void =>
+const bumpRevision = (): void =>
   useRevision.setState(({ revision }) => ({ revision: revision + 1 }));
 
 interface PdfFile {
@@ -26,13 +27,13 @@ interface PdfFile {
   revision: number;
 }
 
-/** Undefined while the disk is being asked. */
+/** Undefined while loading. */
 export function usePdfFile(bookId: string): PdfFile | undefined {
   const { revision } = useRevision();
   const [file, setFile] = useState<PdfFile>();
   useEffect(() => {
     let wanted = true;
-    void accountFileUri(readerId(), bookId + ENDING)
+    void accountFileUri(readerId(), bookId + EXTENSION)
       .catch(() => null)
       .then((uri) => wanted && setFile({ uri, revision }));
     return () => void (wanted = false);
@@ -46,8 +47,8 @@ export async function importPdf(bookId: string): Promise<boolean> {
   try {
     const picked = await pickFile('pdf');
     if (!picked) return false;
-    await saveAccountFile(userId, bookId + ENDING, picked.uri);
-    announceChange();
+    await saveAccountFile(userId, bookId + EXTENSION, picked.uri);
+    bumpRevision();
     return true;
   } catch {
     showToast(i18n.t('pdf:importFailed'), { tone: 'danger' });
@@ -56,13 +57,26 @@ export async function importPdf(bookId: string): Promise<boolean> {
 }
 
 export const removePdf = (bookId: string): Promise<void> =>
-  deleteAccountFile(readerId(), bookId + ENDING).then(announceChange);
+  deleteAccountFile(readerId(), bookId + EXTENSION).then(bumpRevision);
 
-/** Goes by tombstones: a book that is only missing may be refused for now, or not pulled yet. */
+/** Only a tombstone counts: a book that is merely missing may be refused, or not pulled yet. */
 export async function removeDeletedBooksPdfs(): Promise<void> {
   const [userId, library] = [readerId(), activeReplica()?.library];
   for (const name of await listAccountFiles(userId)) {
-    const bookId = name.includes(ENDING) && name.slice(0, name.indexOf(ENDING));
+    const bookId = name.includes(EXTENSION) && name.slice(0, name.indexOf(EXTENSION));
     if (bookId && library?.record('book', bookId)?.deleted) await deleteAccountFile(userId, name);
   }
+}
+
+/** Removes a book's PDF when the book is deleted, here or on another device. */
+export function PdfCleanup(): null {
+  useEffect(() => {
+    // What cannot be removed now is tried again at the next start.
+    const sweep = (): void => void removeDeletedBooksPdfs().catch(() => undefined);
+    sweep();
+    return onRowUpdates((updates) => {
+      if (updates.some(({ entity, after }) => entity === 'book' && !after)) sweep();
+    });
+  }, []);
+  return null;
 }

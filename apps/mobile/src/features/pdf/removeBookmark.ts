@@ -3,7 +3,7 @@ import { i18n } from '@/i18n';
 import { save } from '@/state/save';
 import { showToast } from '@/state/toasts';
 
-/** One that the reader had named can be brought back. */
+/** Offers undo if the reader had named the bookmark. */
 export async function removeBookmark({ bookId, page, label }: Bookmark): Promise<void> {
   if (!(await save((library) => unmarkPage(library, bookId, page))) || !label) return;
   showToast(i18n.t('pdf:bookmarks.removed'), {

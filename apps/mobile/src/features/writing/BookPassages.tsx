@@ -8,11 +8,11 @@ import { useNavigation } from '@/lib/navigation';
 import { useChildren, useLoaded } from '@/state/records';
 import { useTheme } from '@/theme';
 import type { BookPartProps } from '@/entities/book/bookPart';
-import { Invitation } from './Invitation';
+import { EmptyTab } from './EmptyTab';
 import { PassageCard } from './PassageCard';
-import { useAddPassage } from './useAddPassage';
+import { useAddPassage } from './AddQuoteItem';
 
-const SHOWN = 12;
+const MAX_SHOWN = 12;
 
 function BookPassages({ book, entity }: BookPartProps & { entity: PassageKind }): ReactElement {
   const { t } = useTranslation('writing');
@@ -20,18 +20,18 @@ function BookPassages({ book, entity }: BookPartProps & { entity: PassageKind })
   const navigation = useNavigation();
   const add = useAddPassage(entity);
   const passages = useChildren(entity, book.id);
-  const shown = useMemo(() => inPageOrder(passages).slice(0, SHOWN), [passages]);
+  const shown = useMemo(() => inPageOrder(passages).slice(0, MAX_SHOWN), [passages]);
 
   if (!useLoaded(entity)) return <Skeleton height={size.textArea} />;
   return (
     <>
       {shown.length === 0 && (
-        <Invitation title={t(`${entity}.emptyTitle`)} message={t(`${entity}.emptyMessage`)} />
+        <EmptyTab title={t(`${entity}.emptyTitle`)} message={t(`${entity}.emptyMessage`)} />
       )}
       {shown.map((passage) => (
         <PassageCard key={passage.id} entity={entity} passage={passage} />
       ))}
-      {passages.length > SHOWN && (
+      {passages.length > MAX_SHOWN && (
         <Button
           variant="link"
           label={t('seeAll', { count: passages.length })}

@@ -17,9 +17,9 @@ import { useLibraryValue, useLoaded } from '@/state/records';
 import { makeStyles, useTheme } from '@/theme';
 import type { BookPartProps } from '@/entities/book/bookPart';
 import { DeleteWritingSheet } from './DeleteWritingSheet';
-import { Invitation } from './Invitation';
+import { EmptyTab } from './EmptyTab';
 import { useFeelingName } from '@/entities/review/useFeelingName';
-import { useUnlessLocked } from './useUnlessLocked';
+import { usePaywallGuard } from './usePaywallGuard';
 
 export function BookReview({ book, locked }: BookPartProps): ReactElement {
   const { t } = useTranslation('writing');
@@ -28,15 +28,15 @@ export function BookReview({ book, locked }: BookPartProps): ReactElement {
   const navigation = useNavigation();
   const review = useLibraryValue((library) => reviewOf(library, book.id));
   const feelingName = useFeelingName();
-  const unlessLocked = useUnlessLocked(locked);
+  const guard = usePaywallGuard(locked);
   const [deleting, setDeleting] = useState(false);
-  const write = unlessLocked(() => navigation.navigate('Review', { bookId: book.id }));
+  const write = guard(() => navigation.navigate('Review', { bookId: book.id }));
 
   if (!useLoaded('review')) return <Skeleton height={size.textArea} />;
   if (!review) {
     return (
       <>
-        <Invitation title={t('review.emptyTitle')} message={t('review.emptyMessage')} />
+        <EmptyTab title={t('review.emptyTitle')} message={t('review.emptyMessage')} />
         <Button variant="muted" icon={PenLine} label={t('review.write')} onPress={write} />
       </>
     );
@@ -51,7 +51,7 @@ export function BookReview({ book, locked }: BookPartProps): ReactElement {
         <IconButton
           icon={Trash}
           label={t('review.remove')}
-          onPress={unlessLocked(() => setDeleting(true))}
+          onPress={guard(() => setDeleting(true))}
         />
         <IconButton icon={PenLine} label={t('review.edit')} onPress={write} />
       </View>

@@ -7,14 +7,14 @@ import { anyDraft } from './drafts';
 let openEditors = 0;
 let reminderId: number | undefined;
 
-/** An open editor needs no reminder. Returns the way to say that it has closed. */
-export function holdDraftReminder(): () => void {
+/** An open editor needs no reminder. Returns a function to call when it closes. */
+export function suppressDraftReminder(): () => void {
   openEditors += 1;
   if (reminderId !== undefined) dismissToast(reminderId);
   return () => void (openEditors -= 1);
 }
 
-/** At each start, leads back to writing that the app's end cut short. */
+/** At each start, offers to resume a draft that was unsaved when the app closed. */
 export function DraftReminder(): null {
   const navigation = useNavigation();
   useEffect(() => {

@@ -12,15 +12,15 @@ import { useRow } from '@/state/records';
 import { BookPickerSheet } from '@/entities/book/BookPickerSheet';
 import { MissingBook } from '@/entities/book/MissingBook';
 import { PaywallRedirect } from '@/entities/plan/PaywallRedirect';
-import { holdDraftReminder } from './DraftReminder';
+import { suppressDraftReminder } from './DraftReminder';
 import { SourceLine } from '@/entities/book/SourceLine';
 
 interface Props {
   title: string;
   bookId: string;
-  /** It opens with words already in it, which no lock or deletion may hide. */
+  /** It opens with a stored draft, which is shown even if the book is locked or deleted. */
   restored: boolean;
-  /** Leaves out the notice that says so. */
+  /** Hides the notice that a draft was restored. */
   quiet?: boolean;
   /** Gets the book, or the one chosen in its place if it has been deleted meanwhile. */
   onSave: (book: Book) => Promise<void>;
@@ -44,7 +44,7 @@ export function EditorFrame({
   if (!shown && book && !isLocked(bookId)) setShown(true);
   const [choosing, setChoosing] = useState(false);
   const [busy, submit] = useBusy(() => (book ? onSave(book) : setChoosing(true)));
-  useEffect(() => holdDraftReminder(), []);
+  useEffect(() => suppressDraftReminder(), []);
 
   if (!shown) return book ? <PaywallRedirect /> : <MissingBook />;
   return (

@@ -21,7 +21,7 @@ interface Props {
   query?: string;
 }
 
-const MOST_LINES = 6;
+const MAX_LINES = 6;
 
 export function PassageCard({ entity, passage, withBook, query }: Props): ReactElement {
   const { t } = useTranslation('writing');
@@ -33,7 +33,7 @@ export function PassageCard({ entity, passage, withBook, query }: Props): ReactE
   return (
     <Card testID="passage" onPress={() => navigation.push('Passage', { entity, id })}>
       <View style={entity === 'quote' && styles.quoted}>
-        <Text numberOfLines={MOST_LINES}>
+        <Text numberOfLines={MAX_LINES}>
           {parts.map((part, at) => (
             <Text key={at} tone={part.matched ? 'accent' : 'default'}>
               {part.text}

@@ -11,9 +11,8 @@ import { FormField } from '@/components/forms/FormField';
 import { save } from '@/state/save';
 import { showToast } from '@/state/toasts';
 import { EditorFrame } from './EditorFrame';
-import { useDraftForm } from './useDraftForm';
+import { useDraftForm, useProblemText } from './useDraftForm';
 import type { OpenedDraft } from './useOpenedDraft';
-import { useProblemText } from './useProblemText';
 
 const VISIBLE_LINES = 10;
 

@@ -20,7 +20,7 @@ import { useTheme } from '@/theme';
 import { BookRow } from '@/entities/book/BookRow';
 import { DeleteWritingSheet } from './DeleteWritingSheet';
 import { ShareQuoteSheet } from './ShareQuoteSheet';
-import { useUnlessLocked } from './useUnlessLocked';
+import { usePaywallGuard } from './usePaywallGuard';
 
 interface Props {
   entity: PassageKind;
@@ -28,25 +28,25 @@ interface Props {
   book: Book;
 }
 
-const LONGEST_IN_LARGE_TYPE = 320;
+const MAX_LARGE_QUOTE_LENGTH = 320;
 
 export function PassageView({ entity, passage, book }: Props): ReactElement {
   const { t } = useTranslation('writing');
   const { fonts } = useTheme();
   const navigation = useNavigation();
   const { id, bookId, page, text } = passage;
-  const unlessLocked = useUnlessLocked(useIsLocked()(bookId));
+  const guard = usePaywallGuard(useIsLocked()(bookId));
   const [sheet, setSheet] = useState<'share' | 'delete'>();
   const close = (): void => setSheet(undefined);
   const isQuote = entity === 'quote';
-  const large = isQuote && text.length <= LONGEST_IN_LARGE_TYPE;
+  const large = isQuote && text.length <= MAX_LARGE_QUOTE_LENGTH;
 
   const actions = (
     <>
       <IconButton
         icon={Trash}
         label={t(`${entity}.remove`)}
-        onPress={unlessLocked(() => setSheet('delete'))}
+        onPress={guard(() => setSheet('delete'))}
       />
       <IconButton
         icon={PenLine}

@@ -18,7 +18,7 @@ interface Props {
   ref: Ref<View>;
 }
 
-function coloursOf(look: QuoteLook, book: Book): (typeof pageTones)[PageToneName] {
+function colorsOf(look: QuoteLook, book: Book): (typeof pageTones)[PageToneName] {
   if (look !== 'cover') return pageTones[look];
   const { top, title, ornament } = coverColors(hueOf(book));
   return { page: top, ink: title, inkMuted: ornament };
@@ -34,11 +34,11 @@ function variantFor({ length }: string): TypeVariant {
 export function QuotePicture({ quote: { text, page }, book, look, ref }: Props): ReactElement {
   const { t } = useTranslation('writing');
   const styles = useStyles();
-  const colours = coloursOf(look, book);
+  const colors = colorsOf(look, book);
   const byline = [book.authors.join(', '), page !== null && t('pageShort', { page })];
-  const [ink, faint] = [{ color: colours.ink }, { color: colours.inkMuted }];
+  const [ink, faint] = [{ color: colors.ink }, { color: colors.inkMuted }];
   return (
-    <View ref={ref} collapsable={false} style={[styles.picture, { backgroundColor: colours.page }]}>
+    <View ref={ref} collapsable={false} style={[styles.picture, { backgroundColor: colors.page }]}>
       <View>
         <Text aria-hidden variant="giant" style={[styles.mark, faint]}>
           “

@@ -3,17 +3,16 @@ import { TEXT_LIMITS, type Book, type Edit } from '@rafta/types';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Stars } from '@/components/controls/Stars';
 import { FormField } from '@/components/forms/FormField';
 import { Section } from '@/components/layout/Section';
-import { Stars } from '@/components/controls/Stars';
+import { useFeelingName } from '@/entities/review/useFeelingName';
 import { save } from '@/state/save';
 import { showToast } from '@/state/toasts';
 import { EditorFrame } from './EditorFrame';
 import { FeelingField } from './FeelingField';
-import { useDraftForm } from './useDraftForm';
-import { useFeelingName } from '@/entities/review/useFeelingName';
+import { useDraftForm, useProblemText } from './useDraftForm';
 import type { OpenedDraft } from './useOpenedDraft';
-import { useProblemText } from './useProblemText';
 
 const VISIBLE_LINES = 8;
 

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { WritingProblem } from '@rafta/logic/writing';
 import { isEqual } from 'es-toolkit';
 import { useEffect, useRef } from 'react';
 import {
@@ -8,9 +9,10 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { useNavigation } from '@/lib/navigation';
 import { useDiscardGuard } from '@/components/sheets/useDiscardGuard';
+import { useNavigation } from '@/lib/navigation';
 import { dropDraft, keepDraft, type Draft } from './drafts';
 
 interface DraftForm<Values extends FieldValues, Fields> {
@@ -44,4 +46,9 @@ export function useDraftForm<Values extends FieldValues, Fields>(
   }, [dirty, draft, values]);
 
   return { form, finish: () => drop().then(() => leave(navigation.goBack)) };
+}
+
+export function useProblemText(): (problem: string) => string {
+  const { t } = useTranslation('writing');
+  return (problem) => t(`problem.${problem as WritingProblem}`);
 }

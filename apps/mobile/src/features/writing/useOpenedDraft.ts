@@ -1,19 +1,19 @@
 import { newId } from '@rafta/logic/ids';
 import type { Library } from '@rafta/logic/sync';
-import { reviewIdOf } from '@rafta/logic/writing';
+import { reviewIdOf, typedPassage } from '@rafta/logic/writing';
 import { useEffect, useState } from 'react';
 import { activeReplica } from '@/state/activeReplica';
 import { currentLibrary } from '@/state/records';
-import { readDraft, type Draft, type Subject } from './drafts';
+import { keepDraft, readDraft, type Draft, type Subject } from './drafts';
 
 export interface OpenedDraft<Values> {
   draft: Draft<Values>;
-  /** It was waiting on the disk. */
+  /** It was read from storage. */
   restored: boolean;
 }
 
 /** The draft that was left unsaved, or else a new one that starts from the library as it is now. */
-export async function openDraft<Values>(
+async function openDraft<Values>(
   subject: Subject,
   current: (library: Library) => Values,
 ): Promise<OpenedDraft<Values>> {
@@ -38,4 +38,11 @@ export function useOpenedDraft<Values>(
   const [opened, setOpened] = useState<OpenedDraft<Values>>();
   useEffect(() => void opening.then(setOpened), [opening]);
   return opened;
+}
+
+/** Adds recognised text to the end of the book's quote draft. */
+export async function appendToQuoteDraft(bookId: string, recognised: string): Promise<void> {
+  const { draft } = await openDraft({ entity: 'quote', bookId }, () => typedPassage());
+  const text = [draft.values.text, recognised].filter(Boolean).join('\n\n');
+  await keepDraft({ ...draft, values: { ...draft.values, text } });
 }

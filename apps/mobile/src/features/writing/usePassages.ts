@@ -8,11 +8,11 @@ const SEARCHED = { quote: ['quote', 'book'], note: ['note', 'book'] } as const;
 export interface Passages {
   total: number;
   shown: Passage[];
-  /** Until then, more may turn up. */
+  /** False while more may still load. */
   settled: boolean;
 }
 
-/** One book's passages or everyone's, narrowed by their words or by their book's title and author. */
+/** The passages of one book or of all, filtered by their text or their book's title and author. */
 export function usePassages(entity: PassageKind, query: string, bookId?: string): Passages {
   const rows = useLibraryValue((library) =>
     bookId ? library.children(entity, bookId) : library.rows(entity),

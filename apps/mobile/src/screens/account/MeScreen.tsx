@@ -17,7 +17,7 @@ import { ReadingGroup } from '@/features/reading/ReadingGroup';
 import { PeopleGroup } from '@/features/people/community/PeopleGroup';
 import { TransferItems } from '@/features/transfer/exporting/TransferItems';
 import { AccountItems } from '@/features/account/AccountItems';
-import { LegalItems } from '@/features/account/LegalItems';
+import { LegalItems } from '@/features/account/LegalLinks';
 
 export function MeScreen(): ReactElement {
   const { t } = useTranslation(['account', 'shell', 'settings', 'rules']);

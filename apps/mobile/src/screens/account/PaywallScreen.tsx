@@ -8,14 +8,14 @@ import { Checkout } from '@/features/account/plan/Checkout';
 import { Offers } from '@/features/account/plan/Offers';
 import { PaidPlan } from '@/features/account/plan/PaidPlan';
 import { ProBenefits } from '@/features/account/plan/ProBenefits';
-import { usePlanName } from '@/features/account/plan/usePlanName';
-import { useShop } from '@/features/account/plan/useShop';
+import { usePlanName } from '@/features/account/plan/PlanItem';
+import { usePaywall } from '@/features/account/plan/usePaywall';
 import type { ScreenProps } from '@/lib/navigation';
 
 export function PaywallScreen({ navigation }: ScreenProps): ReactElement {
   const { t } = useTranslation('plan');
   const current = [t('current'), usePlanName()];
-  const shop = useShop();
+  const shop = usePaywall();
   return (
     <Screen
       width="form"

@@ -5,31 +5,31 @@ import { useTranslation } from 'react-i18next';
 import { Field } from '@/components/forms/Field';
 import { useDiscardGuard } from '@/components/sheets/useDiscardGuard';
 import { AnswerFrame } from '@/features/librarian/AnswerFrame';
-import { CitingAnswer } from '@/features/librarian/ask/CitingAnswer';
+import { CitedAnswer } from '@/features/librarian/ask/CitedAnswer';
 import { PassageChecklist } from '@/features/librarian/ask/PassageChecklist';
-import { usePassageChoice } from '@/features/librarian/ask/usePassageChoice';
+import { usePassageSelection } from '@/features/librarian/ask/usePassageSelection';
 import { NothingToSend } from '@/features/librarian/NothingToSend';
 import { RequestFrame } from '@/features/librarian/RequestFrame';
-import { useConsultation } from '@/features/librarian/useConsultation';
+import { useLibrarianCall } from '@/features/librarian/useLibrarianCall';
 import { useCount } from '@/state/records';
 
 export function AskNotesScreen(): ReactElement {
   const { t } = useTranslation('librarian', { keyPrefix: 'ask' });
-  const consultation = useConsultation('ask');
+  const librarianCall = useLibrarianCall('ask');
   const [typed, setTyped] = useState('');
   const question = typed.trim();
-  const choice = usePassageChoice(question);
+  const choice = usePassageSelection(question);
   const written = useCount('note') + useCount('quote');
-  useDiscardGuard(question !== '' && !consultation.exchange);
+  useDiscardGuard(question !== '' && !librarianCall.exchange);
 
-  if (consultation.exchange) {
-    const forget = (): void => {
+  if (librarianCall.exchange) {
+    const reset = (): void => {
       setTyped('');
-      consultation.forget();
+      librarianCall.reset();
     };
     return (
-      <AnswerFrame consultation={{ ...consultation, forget }}>
-        <CitingAnswer {...consultation.exchange} />
+      <AnswerFrame librarianCall={{ ...librarianCall, reset }}>
+        <CitedAnswer {...librarianCall.exchange} />
       </AnswerFrame>
     );
   }
@@ -39,8 +39,8 @@ export function AskNotesScreen(): ReactElement {
   const complete = question !== '' && !tooLong && passages.length > 0;
   return (
     <RequestFrame
-      consultation={consultation}
-      draft={complete ? { kind: 'ask', question, passages } : null}
+      librarianCall={librarianCall}
+      payload={complete ? { kind: 'ask', question, passages } : null}
       problem={passagesFit(passages) ? undefined : t('tooMuch')}
       instead={written === 0 && <NothingToSend kind="ask" />}
     >

@@ -7,13 +7,13 @@ import { Screen } from '@/components/layout/Screen';
 import { ActionGrid } from '@/features/librarian/ActionGrid';
 import { QuotaCard } from '@/features/librarian/QuotaCard';
 import { useLibrarian } from '@/features/librarian/useLibrarian';
-import { WhenAvailable } from '@/features/librarian/WhenAvailable';
+import { AvailabilityGate } from '@/features/librarian/AvailabilityGate';
 
 export function LibrarianScreen(): ReactElement {
   const { t } = useTranslation(['librarian', 'shell']);
   return (
     <Screen width="full" header={<Header title={t('shell:tabs.Librarian')} />}>
-      <WhenAvailable librarian={useLibrarian()}>
+      <AvailabilityGate librarian={useLibrarian()}>
         {(quota) => (
           <>
             <QuotaCard quota={quota} />
@@ -21,7 +21,7 @@ export function LibrarianScreen(): ReactElement {
             <Notice icon={ShieldCheck} message={t('promise')} />
           </>
         )}
-      </WhenAvailable>
+      </AvailabilityGate>
     </Screen>
   );
 }

@@ -10,22 +10,22 @@ import { BookChecklist } from '@/features/librarian/BookChecklist';
 import { NothingToSend } from '@/features/librarian/NothingToSend';
 import { RequestFrame } from '@/features/librarian/RequestFrame';
 import { Suggestions } from '@/features/librarian/Suggestions';
-import { useConsultation } from '@/features/librarian/useConsultation';
+import { useLibrarianCall } from '@/features/librarian/useLibrarianCall';
 import { useLibrary } from '@/state/records';
 
 const LATEST = 10;
 
 export function RecommendScreen(): ReactElement {
   const { t } = useTranslation(['librarian', 'common']);
-  const consultation = useConsultation('recommend');
+  const librarianCall = useLibrarianCall('recommend');
   const library = useLibrary('book', 'read', 'review');
   const reads = useMemo(() => booksRead(library), [library]);
   const [ticked, setTicked] = useState<string[]>([]);
 
-  const suggestions = consultation.exchange?.reply.suggestions;
+  const suggestions = librarianCall.exchange?.reply.suggestions;
   if (suggestions) {
     return (
-      <AnswerFrame consultation={consultation}>
+      <AnswerFrame librarianCall={librarianCall}>
         <Suggestions suggestions={suggestions} />
       </AnswerFrame>
     );
@@ -48,8 +48,8 @@ export function RecommendScreen(): ReactElement {
 
   return (
     <RequestFrame
-      consultation={consultation}
-      draft={books.length > 0 ? { kind: 'recommend', books } : null}
+      librarianCall={librarianCall}
+      payload={books.length > 0 ? { kind: 'recommend', books } : null}
       problem={books.length > LIBRARIAN_LIMITS.reads ? t('recommend.tooMany') : undefined}
       instead={reads.length === 0 && <NothingToSend kind="recommend" />}
     >

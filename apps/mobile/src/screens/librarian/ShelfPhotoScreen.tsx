@@ -3,17 +3,16 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { usePhotoChooser } from '@/components/sheets/usePhotoChooser';
 import type { Photo } from '@/device/photoTypes';
-import { DestinationRow } from '@/entities/shelf/DestinationRow';
 import { useNeedsPro } from '@/entities/plan/useNeedsPro';
+import { DestinationRow } from '@/entities/shelf/DestinationRow';
 import { KINDS } from '@/features/librarian/kinds';
 import { RequestFrame } from '@/features/librarian/RequestFrame';
-import { NoRoomForShelf } from '@/features/librarian/shelf/NoRoomForShelf';
-import { PhotoPreview } from '@/features/librarian/shelf/PhotoPreview';
-import { RoomLeftNotice } from '@/features/librarian/shelf/RoomLeftNotice';
+import { PhotoPreview } from '@/features/librarian/PhotoPreview';
+import { BookLimitReached, BookLimitNotice } from '@/features/librarian/shelf/BookLimit';
 import { ShelfChecklist } from '@/features/librarian/shelf/ShelfChecklist';
-import { useConsultation } from '@/features/librarian/useConsultation';
-import { usePhotoChooser } from '@/components/sheets/usePhotoChooser';
+import { useLibrarianCall } from '@/features/librarian/useLibrarianCall';
 import type { ScreenProps } from '@/lib/navigation';
 
 interface Params {
@@ -25,7 +24,7 @@ export function ShelfPhotoScreen({
   route,
 }: ScreenProps<Params | undefined>): ReactElement {
   const { t } = useTranslation(['librarian', 'photos']);
-  const consultation = useConsultation('shelf_photo');
+  const librarianCall = useLibrarianCall('shelf_photo');
   const [photo, setPhoto] = useState<Photo | null>(null);
   const [shelfId, setShelfId] = useState(route.params?.shelfId ?? null);
   const chooser = usePhotoChooser({
@@ -42,11 +41,11 @@ export function ShelfPhotoScreen({
   });
   const needsPro = useNeedsPro();
 
-  const seen = consultation.exchange?.reply.books;
+  const seen = librarianCall.exchange?.reply.books;
   if (seen) {
     return (
       <ShelfChecklist
-        consultation={consultation}
+        librarianCall={librarianCall}
         seen={seen}
         shelfId={shelfId}
         onShelf={setShelfId}
@@ -56,7 +55,7 @@ export function ShelfPhotoScreen({
 
   const invitation = (
     <>
-      <RoomLeftNotice />
+      <BookLimitNotice />
       <EmptyState
         icon={KINDS.shelf_photo.icon}
         title={t('shelf_photo.emptyTitle')}
@@ -75,11 +74,11 @@ export function ShelfPhotoScreen({
   return (
     <>
       <RequestFrame
-        consultation={consultation}
-        draft={photo && { kind: 'shelf_photo', photo }}
-        instead={needsPro ? <NoRoomForShelf /> : !photo && invitation}
+        librarianCall={librarianCall}
+        payload={photo && { kind: 'shelf_photo', photo }}
+        instead={needsPro ? <BookLimitReached /> : !photo && invitation}
       >
-        <RoomLeftNotice />
+        <BookLimitNotice />
         {photo && <PhotoPreview photo={photo} />}
         <DestinationRow value={shelfId} onChange={setShelfId} />
         <Button variant="muted" label={t('shelf_photo.change')} onPress={chooser.open} />

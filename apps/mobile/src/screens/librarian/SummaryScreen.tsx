@@ -9,7 +9,7 @@ import { BookChecklist } from '@/features/librarian/BookChecklist';
 import { NothingToSend } from '@/features/librarian/NothingToSend';
 import { RequestFrame } from '@/features/librarian/RequestFrame';
 import { SummaryCard } from '@/features/librarian/SummaryCard';
-import { useConsultation } from '@/features/librarian/useConsultation';
+import { useLibrarianCall } from '@/features/librarian/useLibrarianCall';
 import type { ScreenProps } from '@/lib/navigation';
 import { useIsLocked } from '@/state/plan';
 import { useRows } from '@/state/records';
@@ -31,19 +31,19 @@ export function SummaryScreen({
   }, [books, isLocked]);
   const chosen = started.find(({ id }) => id === route.params?.bookId);
   const book = chosen && { title: chosen.title, authors: chosen.authors, page: chosen.currentPage };
-  const consultation = useConsultation('summary', JSON.stringify(book));
+  const librarianCall = useLibrarianCall('summary', JSON.stringify(book));
 
-  if (consultation.exchange) {
+  if (librarianCall.exchange) {
     return (
-      <AnswerFrame consultation={consultation}>
-        <SummaryCard {...consultation.exchange} coverUrl={chosen?.coverUrl ?? null} />
+      <AnswerFrame librarianCall={librarianCall}>
+        <SummaryCard {...librarianCall.exchange} coverUrl={chosen?.coverUrl ?? null} />
       </AnswerFrame>
     );
   }
   return (
     <RequestFrame
-      consultation={consultation}
-      draft={book ? { kind: 'summary', book } : null}
+      librarianCall={librarianCall}
+      payload={book ? { kind: 'summary', book } : null}
       instead={started.length === 0 && <NothingToSend kind="summary" />}
     >
       <Text tone="muted">{t('summary.lead')}</Text>

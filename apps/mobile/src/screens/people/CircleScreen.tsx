@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CircleMenu } from '@/features/people/circles/CircleMenu';
 import { CircleTabs } from '@/features/people/circles/CircleTabs';
-import { CircleView } from '@/features/people/circles/CircleView';
+import { CircleLoader } from '@/features/people/circles/CircleLoader';
 import { useCircleName, useCircles } from '@/features/people/circles/useCircles';
-import { useRefreshOnFocus } from '@/features/people/community/peopleRequests';
-import { PeopleScreen } from '@/features/people/community/PeopleScreen';
+import { useRefreshOnFocus } from '@/features/people/peopleQueries';
+import { PeopleScreen } from '@/features/people/PeopleScreen';
 import type { ScreenProps } from '@/lib/navigation';
 
 export function CircleScreen({ route }: ScreenProps<{ circleId: string }>): ReactElement {
@@ -22,9 +22,9 @@ export function CircleScreen({ route }: ScreenProps<{ circleId: string }>): Reac
       meta={known && t('members', { count: known.members.length })}
       actions={known && <CircleMenu circle={known} />}
     >
-      <CircleView circleId={circleId}>
+      <CircleLoader circleId={circleId}>
         {(circle) => <CircleTabs key={circle.id} circle={circle} />}
-      </CircleView>
+      </CircleLoader>
     </PeopleScreen>
   );
 }

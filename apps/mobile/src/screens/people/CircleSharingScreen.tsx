@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CircleView } from '@/features/people/circles/CircleView';
+import { CircleLoader } from '@/features/people/circles/CircleLoader';
 import { Sharing } from '@/features/people/circles/Sharing';
 import { useCircles } from '@/features/people/circles/useCircles';
-import { PeopleScreen } from '@/features/people/community/PeopleScreen';
+import { PeopleScreen } from '@/features/people/PeopleScreen';
 import type { ScreenProps } from '@/lib/navigation';
 
 export function CircleSharingScreen({ route }: ScreenProps<{ circleId: string }>): ReactElement {
@@ -12,7 +12,7 @@ export function CircleSharingScreen({ route }: ScreenProps<{ circleId: string }>
   const name = useCircles().data?.circles.find(({ id }) => id === circleId)?.name;
   return (
     <PeopleScreen scroll={false} title={t('sharing.title')} meta={[{ name }]}>
-      <CircleView circleId={circleId}>{(circle) => <Sharing circle={circle} />}</CircleView>
+      <CircleLoader circleId={circleId}>{(circle) => <Sharing circle={circle} />}</CircleLoader>
     </PeopleScreen>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CirclesPage } from '@/features/people/circles/CirclesPage';
-import { PeopleScreen } from '@/features/people/community/PeopleScreen';
+import { PeopleScreen } from '@/features/people/PeopleScreen';
 import type { ScreenProps } from '@/lib/navigation';
 
 interface Params {

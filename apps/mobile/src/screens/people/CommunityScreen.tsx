@@ -7,11 +7,11 @@ import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { UnderlineTabs } from '@/components/controls/UnderlineTabs';
 import { CirclesPage } from '@/features/people/circles/CirclesPage';
-import { InboxButton } from '@/features/people/community/inbox/InboxButton';
-import { useRefreshOnFocus } from '@/features/people/community/peopleRequests';
+import { InboxButton } from '@/features/people/inbox/InboxButton';
+import { useRefreshOnFocus } from '@/features/people/peopleQueries';
 import { ReaderList } from '@/features/people/community/ReaderList';
-import { RulesButton } from '@/features/people/community/RulesButton';
-import { OverviewPage } from '@/features/people/community/stats/OverviewPage';
+import { RulesButton } from '@/features/people/PeopleScreen';
+import { OverviewPage } from '@/features/people/stats/OverviewPage';
 import { LoanList } from '@/features/people/loans/LoanList';
 
 const PAGES = {

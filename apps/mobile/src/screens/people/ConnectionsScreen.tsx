@@ -10,7 +10,7 @@ import {
   ConnectionList,
   type ConnectionKind,
 } from '@/features/people/community/ConnectionList';
-import { PeopleScreen } from '@/features/people/community/PeopleScreen';
+import { PeopleScreen } from '@/features/people/PeopleScreen';
 import { QueryView } from '@/components/feedback/QueryView';
 import type { ScreenProps } from '@/lib/navigation';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SharedBookList } from '@/features/people/circles/SharedBookList';
-import { PeopleScreen } from '@/features/people/community/PeopleScreen';
+import { PeopleScreen } from '@/features/people/PeopleScreen';
 
 export function FriendsBooksScreen(): ReactElement {
   const { t } = useTranslation('circles');

@@ -3,8 +3,8 @@ import { listNotices } from '@rafta/types/endpoints/notices';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpoint } from '@/api/queries';
-import { InboxContents } from '@/features/people/community/inbox/InboxContents';
-import { PeopleScreen } from '@/features/people/community/PeopleScreen';
+import { InboxContents } from '@/features/people/inbox/InboxContents';
+import { PeopleScreen } from '@/features/people/PeopleScreen';
 import { QueryView } from '@/components/feedback/QueryView';
 
 export function InboxScreen(): ReactElement {

@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpoint } from '@/api/queries';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { PeopleScreen } from '@/features/people/community/PeopleScreen';
-import { FollowControls } from '@/features/people/community/profile/FollowControls';
-import { ProfileCard } from '@/features/people/community/profile/ProfileCard';
-import { SafetyGroup } from '@/features/people/community/profile/SafetyGroup';
+import { PeopleScreen } from '@/features/people/PeopleScreen';
+import { FollowControls } from '@/features/people/profile/FollowControls';
+import { ProfileCard } from '@/features/people/profile/ProfileCard';
+import { SafetyGroup } from '@/features/people/profile/SafetyGroup';
 import { RequestsGroup } from '@/features/people/community/RequestsGroup';
-import { UnlessSuspended } from '@/features/people/community/UnlessSuspended';
+import { SuspensionGate } from '@/features/people/SuspensionGate';
 import { QueryView } from '@/components/feedback/QueryView';
 import type { ScreenProps } from '@/lib/navigation';
 import { useMyId } from '@/state/session';
@@ -30,7 +30,7 @@ export function ReaderScreen({ route }: ScreenProps<{ readerId: string }>): Reac
           message={t('profile.goneText')}
         />
       ) : (
-        <UnlessSuspended>
+        <SuspensionGate>
           <QueryView query={query}>
             {(profile) => (
               <>
@@ -40,7 +40,7 @@ export function ReaderScreen({ route }: ScreenProps<{ readerId: string }>): Reac
             )}
           </QueryView>
           {query.data && !isMe && <SafetyGroup person={query.data} />}
-        </UnlessSuspended>
+        </SuspensionGate>
       )}
     </PeopleScreen>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PeopleScreen } from '@/features/people/community/PeopleScreen';
+import { PeopleScreen } from '@/features/people/PeopleScreen';
 import { ReaderList } from '@/features/people/community/ReaderList';
 
 export function ReadersScreen(): ReactElement {

@@ -8,10 +8,10 @@ import { MissingBook } from '@/entities/book/MissingBook';
 import { PaywallRedirect } from '@/entities/plan/PaywallRedirect';
 import { usePhotoChooser } from '@/components/sheets/usePhotoChooser';
 import { CaptureStart } from '@/features/writing/capture/CaptureStart';
-import { draftQuote } from '@/features/writing/capture/draftQuote';
-import { LineChoice } from '@/features/writing/capture/LineChoice';
-import { PageBeingRead } from '@/features/writing/capture/PageBeingRead';
-import { usePageReading } from '@/features/writing/capture/usePageReading';
+import { appendToQuoteDraft } from '@/features/writing/useOpenedDraft';
+import { LinePicker } from '@/features/writing/capture/LinePicker';
+import { RecognitionProgress } from '@/features/writing/capture/RecognitionProgress';
+import { useTextRecognition } from '@/features/writing/capture/useTextRecognition';
 import { SourceLine } from '@/entities/book/SourceLine';
 import type { ScreenProps } from '@/lib/navigation';
 import { useIsLocked } from '@/state/plan';
@@ -24,7 +24,7 @@ interface Params {
 export function QuoteCaptureScreen({ navigation, route }: ScreenProps<Params>): ReactElement {
   const { t } = useTranslation('writing');
   const { bookId } = route.params;
-  const [reading, read] = usePageReading();
+  const [reading, read] = useTextRecognition();
   const photos = usePhotoChooser({ title: t('capture.title'), onPhoto: ({ uri }) => read(uri) });
   const locked = useIsLocked()(bookId);
   const book = useRow('book', bookId);
@@ -34,7 +34,7 @@ export function QuoteCaptureScreen({ navigation, route }: ScreenProps<Params>): 
   const newQuote = { entity: 'quote', bookId } as const;
   const type = (): void => navigation.replace('EditPassage', newQuote);
   async function correct(text: string): Promise<void> {
-    await draftQuote(bookId, text);
+    await appendToQuoteDraft(bookId, text);
     navigation.replace('EditPassage', { ...newQuote, from: 'photo' });
   }
 
@@ -52,10 +52,10 @@ export function QuoteCaptureScreen({ navigation, route }: ScreenProps<Params>): 
   return (
     <>
       {reading.step === 'choosing' ? (
-        <LineChoice header={header} lines={reading.lines} onChosen={correct} />
+        <LinePicker header={header} lines={reading.lines} onChosen={correct} />
       ) : reading.step === 'reading' ? (
         <Screen header={header}>
-          <PageBeingRead uri={reading.uri} />
+          <RecognitionProgress uri={reading.uri} />
         </Screen>
       ) : (
         <CaptureStart header={header} step={reading.step} onPhoto={photos.pick} onType={type} />

@@ -11,7 +11,7 @@ import { Segmented } from '@/components/controls/Segmented';
 import { TopBar } from '@/components/layout/TopBar';
 import { BookPickerSheet } from '@/entities/book/BookPickerSheet';
 import { PassageList } from '@/features/writing/PassageList';
-import { useAddPassage } from '@/features/writing/useAddPassage';
+import { useAddPassage } from '@/features/writing/AddQuoteItem';
 import { usePassages } from '@/features/writing/usePassages';
 import type { ScreenProps } from '@/lib/navigation';
 import { useRow } from '@/state/records';

@@ -4,9 +4,9 @@ import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/feedback/Notice';
 import { Text } from '@/components/text/Text';
 import { errorMessage } from '@/i18n/errors';
-import type { Shop } from './useShop';
+import type { PaywallState } from './usePaywall';
 
-export function Checkout({ products, chosen, order }: Shop): ReactElement | null {
+export function Checkout({ products, chosen, order }: PaywallState): ReactElement | null {
   const { t } = useTranslation(['plan', 'common']);
   if (products.isPending) return null;
   if (products.isError && order.isIdle) {

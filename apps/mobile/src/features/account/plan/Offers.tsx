@@ -7,10 +7,10 @@ import { Tappable } from '@/components/controls/Tappable';
 import { Text } from '@/components/text/Text';
 import { Tick } from '@/components/controls/Tick';
 import { makeStyles, useTheme } from '@/theme';
-import type { Shop } from './useShop';
+import type { PaywallState } from './usePaywall';
 
 /** A plan that has no price from the store is described, but cannot be chosen. */
-export function Offers({ products, offered, chosen, choose }: Shop): ReactElement | null {
+export function Offers({ products, offered, chosen, choose }: PaywallState): ReactElement | null {
   const { t } = useTranslation('plan', { keyPrefix: 'offers' });
   const { size } = useTheme();
   const styles = useStyles();

@@ -5,7 +5,13 @@ import { SettingsItem } from '@/components/lists/SettingsItem';
 import { formatDate } from '@/i18n/format';
 import { useNavigation } from '@/lib/navigation';
 import { useEntitlement } from '@/state/plan';
-import { usePlanName } from './usePlanName';
+
+/** "Free", "Pro" or "Trial, 7 days left". */
+export function usePlanName(): string {
+  const { t } = useTranslation('plan');
+  const { plan, trialDaysLeft } = useEntitlement();
+  return t(`name.${plan}`, { count: trialDaysLeft });
+}
 
 export function PlanItem(): ReactElement {
   const { t } = useTranslation('plan');

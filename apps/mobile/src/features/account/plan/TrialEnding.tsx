@@ -8,26 +8,26 @@ import { deviceStore } from '@/state/deviceStore';
 import { useEntitlement } from '@/state/plan';
 import { useCount } from '@/state/records';
 
-const DAYS_OF_NOTICE = 2;
+const WARNING_DAYS = 2;
 
-/** Which trial the reader was last told about, by when it ends. */
-const useTold = deviceStore('trialNotice', { endsAt: 0 });
+/** The end of the trial whose notice the reader last dismissed. */
+const useTrialNotice = deviceStore('trialNotice', { endsAt: 0 });
 
 /** Says once, while there is still time, what the end of the trial will lock. */
 export function TrialEnding(): ReactElement {
   const { t } = useTranslation('plan');
   const { navigate } = useNavigation();
   const { plan, endsAt, trialDaysLeft } = useEntitlement();
-  const told = useTold((last) => last.endsAt === endsAt);
+  const dismissed = useTrialNotice((last) => last.endsAt === endsAt);
   const [loaded, setLoaded] = useState(false);
   useEffect(() => {
-    void useTold.loaded.then(() => setLoaded(true));
+    void useTrialNotice.loaded.then(() => setLoaded(true));
   }, []);
 
-  const close = (): void => void useTold.setState({ endsAt });
+  const close = (): void => void useTrialNotice.setState({ endsAt });
   return (
     <ConfirmSheet
-      visible={loaded && !told && plan === 'trial' && trialDaysLeft <= DAYS_OF_NOTICE}
+      visible={loaded && !dismissed && plan === 'trial' && trialDaysLeft <= WARNING_DAYS}
       onClose={close}
       title={t('ending.title', { count: trialDaysLeft })}
       message={t('trialTerms.text')}

@@ -29,7 +29,7 @@ export async function buy(billing: BillingService, productId: ProductId): Promis
   return 'purchased';
 }
 
-/** Finding nothing takes nothing away: Pro follows the account, not the device's store. */
+/** An empty restore never removes Pro, which follows the account and not the device's store. */
 export async function restore(billing: BillingService): Promise<Outcome> {
   const purchases = await billing.restore().catch(storeFailed);
   const failures: unknown[] = [];

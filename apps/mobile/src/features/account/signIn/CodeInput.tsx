@@ -10,7 +10,7 @@ import { makeStyles } from '@/theme';
 const WHOLE_CODE = new RegExp(`\\b\\d{${CODE_LENGTH}}\\b`);
 
 /** A pasted code may come with spaces in it, or with the sentence around it. */
-const codeIn = (text: string): string =>
+const extractCode = (text: string): string =>
   WHOLE_CODE.exec(text)?.[0] ?? text.replace(/\D/g, '').slice(-CODE_LENGTH);
 
 interface Props {
@@ -29,7 +29,7 @@ export function CodeInput({ value, error, onChange }: Props): ReactElement {
         aria-label={t('code.label')}
         autoFocus
         value={value}
-        onChangeText={(text) => onChange(codeIn(text))}
+        onChangeText={(text) => onChange(extractCode(text))}
         cellCount={CODE_LENGTH}
         maxLength={undefined}
         // Android offers no paste menu while the caret is hidden.

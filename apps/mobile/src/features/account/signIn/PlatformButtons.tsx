@@ -19,8 +19,8 @@ import { beginSession } from '@/state/signIn';
 import { useTheme } from '@/theme';
 import { mailCode } from './mailedCode';
 
-async function signInThrough(way: PlatformSignIn): Promise<'codeMailed' | undefined> {
-  const proof = await way.prove(() => call(issueNonce, {}));
+async function signInWith(method: PlatformSignIn): Promise<'codeMailed' | undefined> {
+  const proof = await method.prove(() => call(issueNonce, {}));
   if (!proof) return;
   const reply = await call(signInWithPlatform, { body: { ...proof, timeZone: deviceTimeZone() } });
   if ('token' in reply) return void (await beginSession(reply));
@@ -35,7 +35,7 @@ export function PlatformButtons(): ReactElement {
   const { navigate } = useNavigation();
   const setups = useEndpoint(listProviders, {}).data?.providers ?? [];
   const { mutate, isPending, variables, error } = useMutation({
-    mutationFn: ({ way }: { provider: Provider; way: PlatformSignIn }) => signInThrough(way),
+    mutationFn: ({ method }: { provider: Provider; method: PlatformSignIn }) => signInWith(method),
     onSuccess: (next) => next && navigate('Code'),
   });
   // The providers' libraries fail with codes of their own.
@@ -46,12 +46,12 @@ export function PlatformButtons(): ReactElement {
       {error && <Notice tone="danger" message={errorMessage(failure)} />}
       {setups.map((setup) => {
         const { provider } = setup;
-        const way = platformSignIn(setup);
-        if (!way) return null;
-        const start = (): void => void (isPending || mutate({ provider, way }));
+        const method = platformSignIn(setup);
+        if (!method) return null;
+        const start = (): void => void (isPending || mutate({ provider, method }));
         const busy = isPending && variables.provider === provider;
-        return way.BrandButton && !busy ? (
-          <way.BrandButton key={provider} scheme={scheme} onPress={start} />
+        return method.BrandButton && !busy ? (
+          <method.BrandButton key={provider} scheme={scheme} onPress={start} />
         ) : (
           <Button
             key={provider}

@@ -7,7 +7,7 @@ import { showToast } from '@/state/toasts';
 import { mailCode, useMailedCode } from './mailedCode';
 
 /** Mail takes a moment, and a new code cancels the one that is on its way. */
-const PAUSE_SECONDS = 30;
+const COOLDOWN_SECONDS = 30;
 
 export function ResendButton({ onSent }: { onSent: () => void }): ReactElement {
   const { t } = useTranslation('signIn');
@@ -24,7 +24,7 @@ export function ResendButton({ onSent }: { onSent: () => void }): ReactElement {
     }, showError),
   );
 
-  const seconds = PAUSE_SECONDS - Math.floor(Math.abs(now - sentAt) / 1000);
+  const seconds = COOLDOWN_SECONDS - Math.floor(Math.abs(now - sentAt) / 1000);
   return (
     <Button
       variant="bare"

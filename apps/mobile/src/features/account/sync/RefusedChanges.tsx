@@ -11,13 +11,13 @@ import { showToast } from '@/state/toasts';
 import { BookPickerSheet } from '@/entities/book/BookPickerSheet';
 import { RefusedChangeCard } from './RefusedChangeCard';
 
-const SHOWN_AT_A_TIME = 25;
+const PAGE_SIZE = 25;
 
 /** The changes that the server refused, each with its reason and a way to keep its text. */
 export function RefusedChanges(): ReactElement {
   const { t } = useTranslation('sync');
   const entries = useSyncStatus(({ refusedChanges }) => refusedChanges);
-  const [shown, setShown] = useState(SHOWN_AT_A_TIME);
+  const [shown, setShown] = useState(PAGE_SIZE);
   const [keeping, setKeeping] = useState<Change>();
   const [discarding, setDiscarding] = useState<string[]>([]);
 
@@ -48,7 +48,7 @@ export function RefusedChanges(): ReactElement {
             <Button
               variant="bare"
               label={t('showMore')}
-              onPress={() => setShown(shown + SHOWN_AT_A_TIME)}
+              onPress={() => setShown(shown + PAGE_SIZE)}
             />
           )}
         </Section>

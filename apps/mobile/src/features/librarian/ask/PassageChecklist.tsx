@@ -1,15 +1,18 @@
+import { latestPassages, ownPassage, type OwnPassage } from '@rafta/logic/librarian';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
+import { SearchField } from '@/components/forms/SearchField';
 import { Section } from '@/components/layout/Section';
 import { Sheet } from '@/components/sheets/Sheet';
 import { Text } from '@/components/text/Text';
+import { useLibrarySearch } from '@/entities/search/useLibrarySearch';
+import { useLibrary } from '@/state/records';
 import { PassageRow } from './PassageRow';
-import { PassageSearch } from './PassageSearch';
-import type { PassageChoice } from './usePassageChoice';
+import type { PassageSelection } from './usePassageSelection';
 
-interface Props extends PassageChoice {
+interface Props extends PassageSelection {
   hasQuestion: boolean;
 }
 
@@ -40,5 +43,28 @@ export function PassageChecklist(props: Props): ReactElement {
         />
       </Sheet>
     </Section>
+  );
+}
+
+const SEARCH_OPTIONS = { limit: 20, entities: ['note', 'quote'] } as const;
+
+/** Finds one note or quote. Until something is typed it lists the latest. */
+function PassageSearch({ onPick }: { onPick: (passage: OwnPassage) => void }): ReactElement {
+  const { t } = useTranslation('librarian', { keyPrefix: 'ask' });
+  const library = useLibrary('book', 'note', 'quote');
+  const [query, setQuery] = useState('');
+  const { hits, complete } = useLibrarySearch(query, SEARCH_OPTIONS);
+  const latest = useMemo(() => latestPassages(library, SEARCH_OPTIONS.limit), [library]);
+  const found = query.trim()
+    ? hits.flatMap(({ entity, id }) => (entity !== 'book' && ownPassage(library, entity, id)) || [])
+    : latest;
+  return (
+    <>
+      <SearchField label={t('search')} value={query} onChangeText={setQuery} />
+      {found.map((passage) => (
+        <PassageRow key={passage.id} passage={passage} onPress={() => onPick(passage)} />
+      ))}
+      {found.length === 0 && complete && <Text tone="muted">{t('noneFound')}</Text>}
+    </>
   );
 }

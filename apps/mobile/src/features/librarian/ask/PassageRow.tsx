@@ -7,7 +7,7 @@ import { Tappable } from '@/components/controls/Tappable';
 import { Text } from '@/components/text/Text';
 import { Tick } from '@/components/controls/Tick';
 import { makeStyles } from '@/theme';
-import { passageSource } from './passageSource';
+import { passageSource } from '../PayloadItems';
 
 interface Props {
   passage: Passage;

@@ -16,31 +16,31 @@ import { DestinationRow } from '@/entities/shelf/DestinationRow';
 import { BooksSkeleton } from '@/entities/book/BooksSkeleton';
 import { useDiscardGuard } from '@/components/sheets/useDiscardGuard';
 import { AnswerFrame } from '../AnswerFrame';
-import type { Consultation } from '../useConsultation';
+import type { LibrarianCall } from '../useLibrarianCall';
 import { CorrectionSheet } from './CorrectionSheet';
-import { RoomLeftNotice } from './RoomLeftNotice';
-import { SightingRow } from './SightingRow';
-import { useSightings, type Sighting } from './useSightings';
+import { BookLimitNotice } from './BookLimit';
+import { DetectedBookRow } from './DetectedBookRow';
+import { useDetectedBooks, type DetectedBook } from './useDetectedBooks';
 
 interface Props {
-  consultation: Consultation<'shelf_photo'>;
+  librarianCall: LibrarianCall<'shelf_photo'>;
   seen: SightedBook[];
   shelfId: string | null;
   onShelf: (shelfId: string | null) => void;
 }
 
-const asNewBook = ({ edition, spine }: Sighting): NewBook =>
+const asNewBook = ({ edition, spine }: DetectedBook): NewBook =>
   edition ? bookFrom(edition) : { ...spine, publisher: spine.publisher || null };
 
-export function ShelfChecklist({ consultation, seen, shelfId, onShelf }: Props): ReactElement {
+export function ShelfChecklist({ librarianCall, seen, shelfId, onShelf }: Props): ReactElement {
   const { t } = useTranslation('librarian', { keyPrefix: 'shelf_photo' });
   const navigation = useNavigation();
-  const sightings = useSightings(seen);
-  const [editing, setEditing] = useState<Sighting>();
-  const books = sightings?.filter(({ ticked }) => ticked).map(asNewBook) ?? [];
+  const detected = useDetectedBooks(seen);
+  const [editing, setEditing] = useState<DetectedBook>();
+  const books = detected?.filter(({ ticked }) => ticked).map(asNewBook) ?? [];
   const count = books.length;
   const tooMany = count > useBookRoom();
-  const leave = useDiscardGuard(sightings?.some(({ spine }, at) => spine !== seen[at]) ?? false);
+  const leave = useDiscardGuard(detected?.some(({ spine }, at) => spine !== seen[at]) ?? false);
 
   const [adding, add] = useBusy(async () => {
     const saved = await save((library) =>
@@ -52,12 +52,12 @@ export function ShelfChecklist({ consultation, seen, shelfId, onShelf }: Props):
     leave(() =>
       bookcaseId ? navigation.replace('Bookcase', { bookcaseId }) : navigation.replace('Unplaced'),
     );
-    consultation.forget();
+    librarianCall.reset();
   });
 
   const action = (
     <>
-      {tooMany && !adding && <RoomLeftNotice />}
+      {tooMany && !adding && <BookLimitNotice />}
       <Button
         label={t('add', { count })}
         disabled={count === 0 || tooMany}
@@ -67,12 +67,12 @@ export function ShelfChecklist({ consultation, seen, shelfId, onShelf }: Props):
     </>
   );
   return (
-    <AnswerFrame consultation={consultation} action={action}>
+    <AnswerFrame librarianCall={librarianCall} action={action}>
       <DestinationRow value={shelfId} onChange={onShelf} />
       <Section title={t('found', { count: seen.length })}>
         <View>
-          {sightings?.map((sighting, at) => (
-            <SightingRow key={at} {...sighting} onEdit={() => setEditing(sighting)} />
+          {detected?.map((book, at) => (
+            <DetectedBookRow key={at} {...book} onEdit={() => setEditing(book)} />
           )) ?? <BooksSkeleton />}
         </View>
       </Section>

@@ -11,7 +11,7 @@ import { IconButton } from '@/components/controls/IconButton';
 import { MenuSheet, type MenuItem } from '@/components/sheets/MenuSheet';
 import { useNavigation } from '@/lib/navigation';
 import { useMyId } from '@/state/session';
-import { perform } from '../community/peopleRequests';
+import { mutatePeople } from '../peopleQueries';
 import { ReportSheet } from '@/entities/report/ReportSheet';
 import { CircleNameSheet } from './CircleNameSheet';
 import { useCircleName } from './useCircles';
@@ -47,7 +47,7 @@ export function CircleMenu({ circle }: { circle: Circle }): ReactElement {
         initialValue={circle.name ?? ''}
         onClose={close}
         onSubmit={(name, onError) =>
-          perform(updateCircle, { params, body: { name } }, { onDone: close, onError })
+          mutatePeople(updateCircle, { params, body: { name } }, { onDone: close, onError })
         }
       />
       <ReportSheet
@@ -63,7 +63,7 @@ export function CircleMenu({ circle }: { circle: Circle }): ReactElement {
         message={`${t('leave.text')} ${succession}`}
         confirmLabel={t('leave.action')}
         onClose={close}
-        onConfirm={() => perform(removeMember, { params }, { onDone: goBack })}
+        onConfirm={() => mutatePeople(removeMember, { params }, { onDone: goBack })}
       />
     </View>
   );

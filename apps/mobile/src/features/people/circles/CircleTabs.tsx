@@ -1,12 +1,20 @@
 import type { Circle } from '@rafta/types/endpoints/circles';
+import { listCircleLoans } from '@rafta/types/endpoints/loans';
+import HandHelping from 'lucide-react-native/icons/hand-helping';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Gutters } from '@/components/layout/Gutters';
-import { ListAction } from '@/components/lists/ListAction';
+import { View } from 'react-native';
+import { useEndpoint } from '@/api/queries';
 import { UnderlineTabs } from '@/components/controls/UnderlineTabs';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { QueryView } from '@/components/feedback/QueryView';
+import { Gutters } from '@/components/layout/Gutters';
+import { TabPage } from '@/components/layout/TabPage';
+import { ListAction } from '@/components/lists/ListAction';
 import { useNavigation } from '@/lib/navigation';
-import { CircleLoans } from './CircleLoans';
+import { useTheme } from '@/theme';
+import { MemberLoanRow } from '../MemberLoanRow';
 import { CircleMembers } from './CircleMembers';
 import { SharedBookList } from './SharedBookList';
 
@@ -39,5 +47,33 @@ export function CircleTabs({ circle }: { circle: Circle }): ReactElement {
         onPress={() => navigate('CircleSharing', { circleId })}
       />
     </>
+  );
+}
+
+function CircleLoans({ circleId }: { circleId: string }): ReactElement {
+  const { t } = useTranslation('loans');
+  const { space } = useTheme();
+  const query = useEndpoint(listCircleLoans, { params: { circleId } }, { staleTime: 0 });
+  return (
+    <TabPage>
+      <QueryView query={query}>
+        {({ loans }) =>
+          loans.length === 0 ? (
+            <EmptyState
+              icon={HandHelping}
+              tone="neutral"
+              title={t('emptyTitle')}
+              message={t('emptyText')}
+            />
+          ) : (
+            <View style={{ marginTop: -space.md }}>
+              {loans.map((loan) => (
+                <MemberLoanRow key={loan.lender.id + loan.id} loan={loan} />
+              ))}
+            </View>
+          )
+        }
+      </QueryView>
+    </TabPage>
   );
 }

@@ -6,20 +6,28 @@ import {
   listCircles,
   type Circle,
 } from '@rafta/types/endpoints/circles';
+import BookSearch from 'lucide-react-native/icons/book-search';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Plus from 'lucide-react-native/icons/plus';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { queryClient } from '@/api/queries';
-import { TabPage } from '@/components/layout/TabPage';
-import { useNavigation } from '@/lib/navigation';
-import { perform } from '../community/peopleRequests';
-import { UnlessSuspended } from '../community/UnlessSuspended';
+import { Button } from '@/components/controls/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryView } from '@/components/feedback/QueryView';
+import { TabPage } from '@/components/layout/TabPage';
+import { ContainerRow } from '@/components/lists/ContainerRow';
 import { ServerPrompt } from '@/components/sheets/ServerPrompt';
-import { CircleList } from './CircleList';
+import { useNavigation } from '@/lib/navigation';
+import { useTheme } from '@/theme';
+import { mutatePeople } from '../peopleQueries';
+import { SuspensionGate } from '../SuspensionGate';
 import { CircleNameSheet } from './CircleNameSheet';
-import { useCircles } from './useCircles';
+import { useCircleName, useCircles } from './useCircles';
 
-/** `code` comes from an invitation, and opens the way to join with it filled in. */
+/** `code` comes from an invitation link, and opens the join sheet with it filled in. */
 export function CirclesPage({ code }: { code?: string }): ReactElement {
   const { t } = useTranslation(['circles', 'common']);
   const { navigate } = useNavigation();
@@ -28,7 +36,7 @@ export function CirclesPage({ code }: { code?: string }): ReactElement {
   const close = (): void => setSheet(undefined);
 
   function onDone(entered: Circle): void {
-    // Its screen reads this list, which would otherwise lack it for a moment.
+    // The circle's screen reads this list, which would lack the circle until the refetch.
     const others = query.data?.circles.filter(({ id }) => id !== entered.id) ?? [];
     queryClient.setQueriesData({ queryKey: [listCircles.path] }, { circles: [...others, entered] });
     close();
@@ -37,7 +45,7 @@ export function CirclesPage({ code }: { code?: string }): ReactElement {
 
   return (
     <TabPage>
-      <UnlessSuspended>
+      <SuspensionGate>
         <QueryView query={query}>
           {({ circles }) => (
             <CircleList
@@ -47,13 +55,15 @@ export function CirclesPage({ code }: { code?: string }): ReactElement {
             />
           )}
         </QueryView>
-      </UnlessSuspended>
+      </SuspensionGate>
       <CircleNameSheet
         visible={sheet === 'create'}
         title={t('create.action')}
         submitLabel={t('common:create')}
         onClose={close}
-        onSubmit={(name, onError) => perform(createCircle, { body: { name } }, { onDone, onError })}
+        onSubmit={(name, onError) =>
+          mutatePeople(createCircle, { body: { name } }, { onDone, onError })
+        }
       />
       <ServerPrompt
         visible={sheet === 'join'}
@@ -69,9 +79,58 @@ export function CirclesPage({ code }: { code?: string }): ReactElement {
         }
         onClose={close}
         onSubmit={(typed, onError) =>
-          perform(joinCircle, { body: { code: typed } }, { onDone, onError })
+          mutatePeople(joinCircle, { body: { code: typed } }, { onDone, onError })
         }
       />
     </TabPage>
+  );
+}
+
+interface Props {
+  circles: Circle[];
+  onCreate: () => void;
+  onJoin: () => void;
+}
+
+function CircleList({ circles, onCreate, onJoin }: Props): ReactElement {
+  const { t } = useTranslation('circles');
+  const { navigate } = useNavigation();
+  const { space } = useTheme();
+  const nameOf = useCircleName();
+  if (circles.length === 0) {
+    return (
+      <EmptyState
+        icon={UsersRound}
+        title={t('emptyTitle')}
+        message={t('emptyText')}
+        action={{ label: t('create.action'), onPress: onCreate }}
+      >
+        <Button variant="bare" label={t('join.action')} onPress={onJoin} />
+      </EmptyState>
+    );
+  }
+  return (
+    <View style={{ marginTop: -space.md }}>
+      <ContainerRow
+        icon={BookSearch}
+        title={t('books.friends')}
+        meta={t('books.across')}
+        onPress={() => navigate('FriendsBooks')}
+      />
+      {circles.map((circle) => (
+        <ContainerRow
+          key={circle.id}
+          icon={UsersRound}
+          title={nameOf(circle)}
+          meta={[
+            t('members', { count: circle.members.length }),
+            circle.role === 'owner' && t('yours'),
+          ]}
+          onPress={() => navigate('Circle', { circleId: circle.id })}
+        />
+      ))}
+      <ContainerRow create icon={Plus} title={t('create.action')} onPress={onCreate} />
+      <ContainerRow create icon={KeyRound} title={t('join.action')} onPress={onJoin} />
+    </View>
   );
 }

@@ -12,7 +12,7 @@ import { Text } from '@/components/text/Text';
 import { shareText } from '@/device/shareSheet';
 import { showToast } from '@/state/toasts';
 import { useTheme } from '@/theme';
-import { perform } from '../community/peopleRequests';
+import { mutatePeople } from '../peopleQueries';
 import { useCircleName } from './useCircles';
 
 export function InviteCard({ circle, code }: { circle: Circle; code: string }): ReactElement {
@@ -54,7 +54,7 @@ export function InviteCard({ circle, code }: { circle: Circle; code: string }): 
         confirmLabel={t('invite.replace')}
         onClose={close}
         onConfirm={() =>
-          perform(replaceInviteCode, { params: { circleId: circle.id } }, { onDone: close })
+          mutatePeople(replaceInviteCode, { params: { circleId: circle.id } }, { onDone: close })
         }
       />
     </Card>

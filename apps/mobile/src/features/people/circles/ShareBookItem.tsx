@@ -8,7 +8,7 @@ import { SettingsGroup } from '@/components/lists/SettingsGroup';
 import { SettingsItem } from '@/components/lists/SettingsItem';
 import { Sheet } from '@/components/sheets/Sheet';
 import { useNavigation } from '@/lib/navigation';
-import { UnlessSuspended } from '../community/UnlessSuspended';
+import { SuspensionGate } from '../SuspensionGate';
 import { QueryView } from '@/components/feedback/QueryView';
 import { ShareSwitch } from './ShareSwitch';
 import { useCircleName, useCircles } from './useCircles';
@@ -21,11 +21,11 @@ export function ShareBookItem({ book }: { book: Book }): ReactElement {
     <>
       <SettingsItem icon={UsersRound} label={t('sharing.item')} onPress={() => setOpen(true)} />
       <Sheet visible={open} title={t('sharing.item')} onClose={() => setOpen(false)}>
-        <UnlessSuspended>
+        <SuspensionGate>
           <QueryView query={query}>
             {({ circles }) => <CircleChoices book={book} circles={circles} />}
           </QueryView>
-        </UnlessSuspended>
+        </SuspensionGate>
       </Sheet>
     </>
   );

@@ -1,8 +1,18 @@
-import type { Circle } from '@rafta/types/endpoints/circles';
+import type { RequestOf } from '@rafta/types';
+import { share, unshare, type Circle } from '@rafta/types/endpoints/circles';
 import type { ReactElement } from 'react';
 import { SettingsItem } from '@/components/lists/SettingsItem';
-import { useServerToggle } from '../community/useServerToggle';
-import { setShared, type SharedItem } from './setShared';
+import { syncNow, useSyncStatus } from '@/state/syncStatus';
+import { mutatePeople } from '../peopleQueries';
+import { useServerToggle } from '../useServerToggle';
+
+type SharedItem = RequestOf<typeof share>['params'];
+
+export async function setShared(params: SharedItem, shared: boolean): Promise<void> {
+  // The server can share only what it has, and the book may have been added a moment ago.
+  if (shared && useSyncStatus.getState().waiting > 0) await syncNow();
+  await mutatePeople(shared ? share : unshare, { params });
+}
 
 interface Props extends Omit<SharedItem, 'circleId'> {
   circle: Circle;

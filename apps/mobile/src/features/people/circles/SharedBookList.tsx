@@ -4,15 +4,18 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePagedEndpoint } from '@/api/pagedQueries';
-import { Divider } from '@/components/layout/Divider';
-import { EmptyState } from '@/components/feedback/EmptyState';
 import { Pill } from '@/components/display/Pill';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Notice } from '@/components/feedback/Notice';
+import { Divider } from '@/components/layout/Divider';
+import { Sheet } from '@/components/sheets/Sheet';
+import { Meta } from '@/components/text/Meta';
 import { useNavigation } from '@/lib/navigation';
 import { useMyId } from '@/state/session';
-import { SearchedList } from '../community/SearchedList';
-import { UnlessSuspended } from '../community/UnlessSuspended';
-import { SharedBookSheet } from './SharedBookSheet';
-import { ShownBookRow } from './ShownBookRow';
+import { PersonRow } from '../PersonRow';
+import { SearchableList } from '../SearchableList';
+import { SuspensionGate } from '../SuspensionGate';
+import { PlainBookRow } from '../PlainBookRow';
 
 const keyOf = ({ owner, id }: SharedBook): string => `${owner.id}/${id}`;
 
@@ -24,37 +27,37 @@ export function SharedBookList({ circleId }: { circleId?: string }): ReactElemen
   const [q, setQ] = useState('');
   const [openKey, setOpenKey] = useState<string>();
   const pages = usePagedEndpoint(listSharedBooks, { circleId, q });
-  // Looked up anew, so that the sheet goes when its owner is blocked.
+  // Looked up on each render, so that the sheet closes when the book's owner is blocked.
   const opened = pages.data?.pages
     .flatMap(({ books }) => books)
     .find((book) => keyOf(book) === openKey);
 
-  function draw(book: SharedBook): ReactElement {
+  function renderItem(book: SharedBook): ReactElement {
     const isMine = book.owner.id === myId;
     const owner = isMine ? t('books.mine') : t('books.from', { name: book.owner.nickname });
     return (
       <View style={{ flexGrow: 1, justifyContent: 'space-between' }}>
-        <ShownBookRow
+        <PlainBookRow
           book={book}
           lines={[book.authors.join(', '), owner]}
           onPress={() => (isMine ? navigate('Book', { bookId: book.id }) : setOpenKey(keyOf(book)))}
         >
           {book.lent && <Pill tone="warning" label={t('books.lent')} />}
-        </ShownBookRow>
+        </PlainBookRow>
         <Divider />
       </View>
     );
   }
 
   return (
-    <UnlessSuspended>
-      <SearchedList
+    <SuspensionGate>
+      <SearchableList
         label={t('books.search')}
         itemsOf={({ books }) => books}
         pages={pages}
         keyOf={keyOf}
-        draw={draw}
-        searched={q}
+        renderItem={renderItem}
+        query={q}
         onSearch={setQ}
         empty={
           <EmptyState
@@ -66,6 +69,39 @@ export function SharedBookList({ circleId }: { circleId?: string }): ReactElemen
         }
       />
       <SharedBookSheet book={opened} onClose={() => setOpenKey(undefined)} />
-    </UnlessSuspended>
+    </SuspensionGate>
+  );
+}
+
+interface Props {
+  book: SharedBook | undefined;
+  onClose: () => void;
+}
+
+function SharedBookSheet({ book, onClose }: Props): ReactElement {
+  const { t } = useTranslation('circles');
+  return (
+    <Sheet
+      visible={Boolean(book)}
+      title={book?.title}
+      message={book?.authors.join(', ')}
+      onClose={onClose}
+    >
+      {book && (
+        <>
+          <Meta
+            parts={[
+              { name: book.publisher },
+              book.year,
+              book.pageCount && t('books.pages', { count: book.pageCount }),
+            ]}
+          />
+          <PersonRow person={book.owner} />
+          <Notice
+            message={book.lent ? t('books.out') : t('books.ask', { name: book.owner.nickname })}
+          />
+        </>
+      )}
+    </Sheet>
   );
 }

@@ -16,7 +16,7 @@ import { useTheme } from '@/theme';
 import { LongList } from '@/components/lists/LongList';
 import { BookPickerSheet } from '@/entities/book/BookPickerSheet';
 import { BookRow } from '@/entities/book/BookRow';
-import { setShared } from './setShared';
+import { setShared } from './ShareSwitch';
 import { ShelfSharing } from './ShelfSharing';
 
 /** All that the reader shares with one circle. */

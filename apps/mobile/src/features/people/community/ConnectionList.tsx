@@ -6,21 +6,23 @@ import {
   unfollow,
 } from '@rafta/types/endpoints/community';
 import Ban from 'lucide-react-native/icons/ban';
+import Flag from 'lucide-react-native/icons/flag';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar } from '@/components/display/Avatar';
 import { BusyButton } from '@/components/controls/BusyButton';
+import { IconButton } from '@/components/controls/IconButton';
+import { Avatar } from '@/components/display/Avatar';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { RowText } from '@/components/text/RowText';
 import { TabPage } from '@/components/layout/TabPage';
+import { LongList } from '@/components/lists/LongList';
+import { RowText } from '@/components/text/RowText';
+import { ReportSheet } from '@/entities/report/ReportSheet';
 import { useNavigation } from '@/lib/navigation';
 import { makeStyles } from '@/theme';
-import { LongList } from '@/components/lists/LongList';
-import { perform } from './peopleRequests';
-import { PersonRow } from './PersonRow';
-import { ReportBlocked } from './ReportBlocked';
+import { mutatePeople } from '../peopleQueries';
+import { PersonRow } from '../PersonRow';
 
 export const CONNECTION_KINDS = ['followers', 'following', 'blocked'] as const;
 export type ConnectionKind = (typeof CONNECTION_KINDS)[number];
@@ -30,7 +32,7 @@ interface Props {
   connections: ReplyOf<typeof listConnections>;
 }
 
-const ENDINGS = {
+const REMOVE_ACTIONS = {
   followers: { label: 'follow.remove', endpoint: declineFollower },
   sent: { label: 'follow.withdraw', endpoint: unfollow },
   following: { label: 'follow.unfollow', endpoint: unfollow },
@@ -71,29 +73,47 @@ function Connection({
   list,
 }: {
   person: Person;
-  list: keyof typeof ENDINGS;
+  list: keyof typeof REMOVE_ACTIONS;
 }): ReactElement {
   const { t } = useTranslation('community');
   const styles = useStyles();
-  const { label, endpoint } = ENDINGS[list];
-  const ending = (
+  const { label, endpoint } = REMOVE_ACTIONS[list];
+  const removeButton = (
     <BusyButton
       key={person.id}
       compact
       variant="muted"
       label={t(label)}
       aria-label={`${t(label)}: ${person.nickname}`}
-      onPress={() => perform(endpoint, { params: { readerId: person.id } })}
+      onPress={() => mutatePeople(endpoint, { params: { readerId: person.id } })}
     />
   );
-  if (list !== 'blocked') return <PersonRow person={person} trailing={ending} />;
+  if (list !== 'blocked') return <PersonRow person={person} trailing={removeButton} />;
   // A blocked reader has no profile to open.
   return (
     <View style={styles.blocked}>
       <Avatar seed={person.id} />
       <RowText label={person.nickname} />
-      <ReportBlocked person={person} />
-      {ending}
+      <ReportButton person={person} />
+      {removeButton}
+    </View>
+  );
+}
+
+/** Reporting must not need the block to be lifted first. */
+function ReportButton({ person: { id, nickname } }: { person: Person }): ReactElement {
+  const { t } = useTranslation('report');
+  const [open, setOpen] = useState(false);
+  const title = t('name', { name: nickname });
+  return (
+    <View>
+      <IconButton icon={Flag} variant="bare" label={title} onPress={() => setOpen(true)} />
+      <ReportSheet
+        visible={open}
+        title={title}
+        subject={{ kind: 'reader', id }}
+        onClose={() => setOpen(false)}
+      />
     </View>
   );
 }

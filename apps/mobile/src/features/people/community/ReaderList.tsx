@@ -4,24 +4,24 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePagedEndpoint } from '@/api/pagedQueries';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { PersonRow } from './PersonRow';
-import { SearchedList } from './SearchedList';
-import { UnlessSuspended } from './UnlessSuspended';
+import { PersonRow } from '../PersonRow';
+import { SearchableList } from '../SearchableList';
+import { SuspensionGate } from '../SuspensionGate';
 
 export function ReaderList(): ReactElement {
   const { t } = useTranslation('community');
   const [q, setQ] = useState('');
   const pages = usePagedEndpoint(listReaders, { q });
   return (
-    <UnlessSuspended>
-      <SearchedList
+    <SuspensionGate>
+      <SearchableList
         label={t('list.search')}
         pages={pages}
-        searched={q}
+        query={q}
         onSearch={setQ}
         itemsOf={(page) => page.readers}
         keyOf={({ id }) => id}
-        draw={({ totals: { books }, acceptsRequests, ...person }) => (
+        renderItem={({ totals: { books }, acceptsRequests, ...person }) => (
           <PersonRow
             person={person}
             meta={[
@@ -39,6 +39,6 @@ export function ReaderList(): ReactElement {
           />
         }
       />
-    </UnlessSuspended>
+    </SuspensionGate>
   );
 }

@@ -7,7 +7,7 @@ import { SettingsGroup } from '@/components/lists/SettingsGroup';
 import { SettingsItem } from '@/components/lists/SettingsItem';
 import { setUser, useSession } from '@/state/session';
 import { showError } from '@/state/showError';
-import { useServerToggle } from './useServerToggle';
+import { useServerToggle } from '../useServerToggle';
 
 export function RequestsGroup(): ReactElement {
   const { t } = useTranslation('community');

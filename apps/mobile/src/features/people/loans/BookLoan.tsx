@@ -5,17 +5,16 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BusyButton } from '@/components/controls/BusyButton';
-import { Card } from '@/components/layout/Card';
 import { IconButton } from '@/components/controls/IconButton';
+import { Card } from '@/components/layout/Card';
 import { IconTile } from '@/components/text/IconTile';
 import { RowText } from '@/components/text/RowText';
+import type { BookPartProps } from '@/entities/book/bookPart';
+import { useOpenLoan } from '@/entities/loan/useOpenLoan';
 import { formatDate } from '@/i18n/format';
 import { useTheme } from '@/theme';
-import type { BookPartProps } from '@/entities/book/bookPart';
-import { LoanMenu } from './LoanMenu';
-import { LoanPills } from './LoanPills';
-import { markReturned } from './markReturned';
-import { useOpenLoan } from '@/entities/loan/useOpenLoan';
+import { LoanMenu, markReturned } from './LoanMenu';
+import { LoanPills } from '../LoanPills';
 
 /** Says who has the book, above all else on its screen. */
 export function BookLoan({ book, locked }: BookPartProps): ReactElement | null {

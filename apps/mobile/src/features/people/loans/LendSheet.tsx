@@ -1,18 +1,27 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { newId } from '@rafta/logic/ids';
-import { editLoan, loanFormSchema, type Loan, type LoanForm } from '@rafta/logic/loans';
+import {
+  editLoan,
+  loanFormSchema,
+  REMINDER_TIME,
+  type Loan,
+  type LoanForm,
+} from '@rafta/logic/loans';
 import { pickBy } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BusyButton } from '@/components/controls/BusyButton';
+import { Switch } from '@/components/controls/Switch';
+import { Notice } from '@/components/feedback/Notice';
 import { DateField } from '@/components/forms/DateTimeField';
 import { Sheet } from '@/components/sheets/Sheet';
+import { askToNotify, openNotificationSettings } from '@/device/notifications';
+import type { BookSheetProps } from '@/entities/book/bookPart';
 import { save } from '@/state/save';
 import { useToday } from '@/state/today';
-import type { BookSheetProps } from '@/entities/book/bookPart';
 import { BorrowerField } from './BorrowerField';
-import { RemindSwitch } from './RemindSwitch';
+import { LOAN_CHANNEL } from './LoanReminders';
 
 interface Props extends BookSheetProps {
   /** The loan to change. Without one, the book is lent anew. */
@@ -94,5 +103,42 @@ export function LendSheet({ book, loan, visible, onClose }: Props): ReactElement
         <RemindSwitch checked={values.remind} onChange={(remind) => change({ remind })} />
       )}
     </Sheet>
+  );
+}
+
+interface RemindSwitchProps {
+  checked: boolean;
+  onChange: (checked: boolean) => void;
+}
+
+function RemindSwitch({ checked, onChange }: RemindSwitchProps): ReactElement {
+  const { t } = useTranslation('loans');
+  const [allowed, setAllowed] = useState(true);
+
+  async function change(remind: boolean): Promise<void> {
+    onChange(remind);
+    if (remind) setAllowed(await askToNotify(LOAN_CHANNEL));
+  }
+
+  return (
+    <>
+      <Switch
+        label={t('form.remind')}
+        description={t('form.remindText', { time: REMINDER_TIME })}
+        checked={checked}
+        onChange={change}
+      />
+      {checked && !allowed && (
+        <Notice
+          tone="warning"
+          message={t('form.remindBlocked')}
+          action={
+            openNotificationSettings
+              ? { label: t('form.openSettings'), onPress: openNotificationSettings }
+              : undefined
+          }
+        />
+      )}
+    </>
   );
 }

@@ -1,19 +1,25 @@
 import { groupLoans, type Loan } from '@rafta/logic/loans';
+import type { ReplyOf } from '@rafta/types';
 import { listBorrowed } from '@rafta/types/endpoints/loans';
+import type { UseQueryResult } from '@tanstack/react-query';
 import HandHelping from 'lucide-react-native/icons/hand-helping';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ApiError } from '@/api/client';
 import { useEndpoint } from '@/api/queries';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { Notice } from '@/components/feedback/Notice';
 import { TabPage } from '@/components/layout/TabPage';
+import { LongList } from '@/components/lists/LongList';
+import { Caption } from '@/components/text/Meta';
+import { BooksSkeleton } from '@/entities/book/BooksSkeleton';
 import { useLibraryValue, useRow } from '@/state/records';
 import { useToday } from '@/state/today';
-import { LongList } from '@/components/lists/LongList';
-import { BooksSkeleton } from '@/entities/book/BooksSkeleton';
-import { Borrowed } from './Borrowed';
-import { GroupCaption, type LoanGroup } from './GroupCaption';
-import { LendAnyBook } from './LendAnyBook';
+import { useTheme } from '@/theme';
+import { LendBookButton } from './LendBookButton';
 import { LoanMenu } from './LoanMenu';
+import { MemberLoanRow } from '../MemberLoanRow';
 import { OwnLoanRow } from './OwnLoanRow';
 
 const OWN_GROUPS = ['overdue', 'out', 'returned'] as const;
@@ -63,7 +69,7 @@ export function LoanList({ bookId }: { bookId?: string }): ReactElement {
           )}
         </TabPage>
       )}
-      {!bookId && <LendAnyBook />}
+      {!bookId && <LendBookButton />}
       {menuLoan && menuBook && (
         <LoanMenu
           inList
@@ -75,5 +81,49 @@ export function LoanList({ bookId }: { bookId?: string }): ReactElement {
         />
       )}
     </>
+  );
+}
+
+/** The only part of the list that needs the network, so it shows its own errors. */
+function Borrowed({
+  query,
+}: {
+  query: UseQueryResult<ReplyOf<typeof listBorrowed>, ApiError>;
+}): ReactElement | null {
+  const { t } = useTranslation(['loans', 'common']);
+  const { space } = useTheme();
+  const { data, error, refetch } = query;
+  if (error?.code === 'suspended' || !(error || data?.loans.length)) return null;
+  return (
+    <View>
+      <GroupCaption group="borrowed" />
+      {error && (
+        <Notice
+          message={t(error.code === 'offline' ? 'borrowedOffline' : 'borrowedFailed')}
+          action={{ label: t('common:retry'), onPress: refetch }}
+          style={{ marginTop: space.md }}
+        />
+      )}
+      {data?.loans.map((loan) => (
+        <MemberLoanRow key={loan.lender.id + loan.id} loan={loan} />
+      ))}
+    </View>
+  );
+}
+
+type LoanGroup = 'overdue' | 'out' | 'borrowed' | 'returned';
+
+function GroupCaption({ group }: { group: LoanGroup }): ReactElement {
+  const { t } = useTranslation('loans');
+  const { space } = useTheme();
+  return (
+    <Caption
+      role="heading"
+      aria-level={2}
+      tone={group === 'overdue' ? 'danger' : 'muted'}
+      style={{ paddingTop: space.section }}
+    >
+      {t(`groups.${group}`)}
+    </Caption>
   );
 }

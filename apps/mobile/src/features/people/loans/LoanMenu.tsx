@@ -1,4 +1,4 @@
-import type { Loan } from '@rafta/logic/loans';
+import { editLoan, returnedOn, type Loan } from '@rafta/logic/loans';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -8,16 +8,28 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { MenuSheet, type MenuItem } from '@/components/sheets/MenuSheet';
+import type { BookSheetProps } from '@/entities/book/bookPart';
+import { i18n } from '@/i18n';
 import { useNavigation } from '@/lib/navigation';
 import { useIsLocked } from '@/state/plan';
 import { save } from '@/state/save';
-import type { BookSheetProps } from '@/entities/book/bookPart';
+import { showToast } from '@/state/toasts';
+import { currentToday } from '@/state/today';
 import { LendSheet } from './LendSheet';
-import { markReturned } from './markReturned';
+
+/** A locked book's loan can be closed but not reopened, so it gets no undo. */
+export async function markReturned(loan: Loan, locked: boolean): Promise<void> {
+  if (!(await save(() => [editLoan(loan.id, returnedOn(loan, currentToday().date))]))) return;
+  const undo = {
+    label: i18n.t('common:undo'),
+    onPress: () => void save(() => [editLoan(loan.id, { state: 'out', returnedAt: null })]),
+  };
+  showToast(i18n.t('loans:returned'), { tone: 'success', action: locked ? undefined : undo });
+}
 
 interface Props extends BookSheetProps {
   loan: Loan;
-  /** Offers the way to the book, where the menu is not on its screen. */
+  /** Adds "Open book", for a menu outside the book's own screen. */
   inList?: boolean;
 }
 

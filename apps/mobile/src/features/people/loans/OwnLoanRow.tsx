@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Divider } from '@/components/layout/Divider';
 import { formatDate } from '@/i18n/format';
 import { useRow } from '@/state/records';
-import { ShownBookRow } from '../circles/ShownBookRow';
-import { LoanPills } from './LoanPills';
+import { PlainBookRow } from '../PlainBookRow';
+import { LoanPills } from '../LoanPills';
 
 export function OwnLoanRow({
   loan,
@@ -24,13 +24,13 @@ export function OwnLoanRow({
       : [lentAt, returnedAt].flatMap((date) => (date ? formatDate(date) : [])).join(' – ');
   return (
     <>
-      <ShownBookRow
+      <PlainBookRow
         book={book}
         lines={[t('shelf:lentTo', { name: borrowerName }), when]}
         onPress={onPress}
       >
         {state === 'out' && <LoanPills loan={loan} toMember={borrowerUserId !== null} />}
-      </ShownBookRow>
+      </PlainBookRow>
       <Divider />
     </>
   );
