@@ -1,13 +1,18 @@
+import {
+  devicePolicies,
+  openReplica,
+  type LibraryReplica,
+  type MemoryLibrary,
+} from '@rafta/logic/sync';
+import { synchronize } from '@rafta/sync';
 import type { Edit } from '@rafta/types';
 import { pullRecords, pushChanges } from '@rafta/types/endpoints/sync';
-import { exchange } from '@rafta/mobile/state/replica/exchange';
-import { Replica } from '@rafta/mobile/state/replica/Replica';
 import type { Caller } from './call';
 
 export class Interruption extends Error {}
 
-const ANDROID_VALUE_BYTES = 2_000_000;
-const ANDROID_KEYS_A_CALL = 999;
+const ANDROID_MAX_VALUE_BYTES = 2_000_000;
+const ANDROID_MAX_KEYS_PER_CALL = 999;
 
 /** A phone's storage, with Android's limits, that can die before or after any call. */
 class FragileStorage {
@@ -29,14 +34,15 @@ class FragileStorage {
   setMany = (entries: Record<string, string>): Promise<void> =>
     this.run(() => {
       for (const [key, value] of Object.entries(entries)) {
-        if (Buffer.byteLength(value) > ANDROID_VALUE_BYTES) throw new Error(`${key} is too large`);
+        if (Buffer.byteLength(value) > ANDROID_MAX_VALUE_BYTES)
+          throw new Error(`${key} is too large`);
         this.bytesWritten += Buffer.byteLength(value);
         this.values.set(key, value);
       }
     });
 
   private async run<T>(call: () => T, keys: string[] = []): Promise<T> {
-    if (keys.length > ANDROID_KEYS_A_CALL) throw new Error('Too many keys');
+    if (keys.length > ANDROID_MAX_KEYS_PER_CALL) throw new Error('Too many keys');
     if (--this.stepsUntilCrash < 0) throw new Interruption();
     const result = call();
     if (--this.stepsUntilCrash < 0) throw new Interruption();
@@ -46,31 +52,31 @@ class FragileStorage {
 
 export const MISHAPS = ['none', 'none', 'none', 'lost', 'replyLost', 'repeated', 'late'] as const;
 
-/** The app's own replica and exchange, on fragile storage and an unreliable line to the server. */
+/** The app's own replica, on storage that can crash and a network that can fail. */
 export class SimulatedDevice {
   storage = new FragileStorage();
-  replica!: Replica;
+  replica!: LibraryReplica;
   clockError = 0;
   /** Requests still on their way, long after the device gave up on them. */
   stragglers: (() => Promise<unknown>)[] = [];
 
   constructor(private call: Caller) {}
 
-  get library(): Replica['library'] {
+  get library(): MemoryLibrary {
     return this.replica.library;
   }
 
   async start(): Promise<this> {
     this.storage.stepsUntilCrash = Infinity;
     const now = (): number => Date.now() + this.clockError;
-    this.replica = await Replica.open({ storage: this.storage, now, onChange: () => undefined });
+    this.replica = await openReplica({ storage: this.storage, now, onChange: () => undefined });
     await this.replica.loadRest();
     return this;
   }
 
   /** True if the reader saw it saved. */
   save(edits: readonly Edit[]): Promise<boolean> {
-    return this.surviving(() => this.replica.commit(() => edits, null));
+    return this.surviving(() => this.replica.commit(() => edits, devicePolicies(null)));
   }
 
   sync(mishaps: string[] = [], whileWaiting?: () => Promise<unknown>): Promise<boolean> {
@@ -86,7 +92,7 @@ export class SimulatedDevice {
     };
     const { replica } = this;
     return this.surviving(() =>
-      exchange(replica, {
+      synchronize(replica, {
         push: (changes, cursor) =>
           send(() => this.call(pushChanges, { body: { changes, cursor } })),
         pull: (cursor) => send(() => this.call(pullRecords, { query: { cursor } })),

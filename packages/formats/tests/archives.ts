@@ -60,7 +60,7 @@ const someOf = (entity) =>
 export const anyLibrary = fc.tuple(...ENTITIES.map(someOf)).map((drawn) => {
   const edits = new Map();
   ENTITIES.forEach((entity, kind) => {
-    const { parent } = kindOf(entity);
+    const [parent] = kindOf(entity).references;
     const parents = [...edits.values()].filter((edit) => edit.entity === parent?.entity);
     if (parent?.onDelete === 'detach') parents.push({ entityId: null });
     if (parent && parents.length === 0) return;

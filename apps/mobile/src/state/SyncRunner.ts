@@ -1,15 +1,14 @@
-import type { RefusalCode } from '@rafta/types';
+import { LIFTED_BY_PRO } from '@rafta/logic/plans';
+import type { LibraryReplica } from '@rafta/logic/sync';
+import { synchronize } from '@rafta/sync';
 import { pullRecords, pushChanges } from '@rafta/types/endpoints/sync';
 import { ApiError, call } from '@/api/client';
 import { currentEntitlement } from './plan';
-import { exchange } from './replica/exchange';
-import type { Replica } from './replica/Replica';
 import { useSession } from './session';
 
 const POLL_MS = 30_000;
 const FIRST_RETRY_MS = 2000;
 const TIMEOUT_MS = 120_000;
-const LIFTED_BY_PRO: readonly RefusalCode[] = ['book_limit', 'book_locked'];
 
 export interface SyncProgress {
   phase: 'syncing' | 'synced' | 'offline' | 'failed';
@@ -18,7 +17,7 @@ export interface SyncProgress {
   syncedAt?: number;
 }
 
-/** Decides when one account's replica meets the server: one exchange at a time, until stopped. */
+/** Decides when one account's replica syncs: one run at a time, until stopped. */
 export class SyncRunner {
   private readonly stopping = new AbortController();
   private running: Promise<void> = Promise.resolve();
@@ -29,11 +28,11 @@ export class SyncRunner {
 
   constructor(
     private readonly userId: string,
-    private readonly replica: Replica,
+    private readonly replica: LibraryReplica,
     private readonly report: (progress: SyncProgress) => void,
   ) {}
 
-  /** Resolves after an exchange that began after this call. Never fails. */
+  /** Resolves after a sync that began after this call. Never fails. */
   run(): Promise<void> {
     this.next ??= this.running.then(() => {
       this.next = undefined;
@@ -58,7 +57,7 @@ export class SyncRunner {
     if (signal.aborted || useSession.getState().user?.id !== this.userId) return;
     // While the network is down, each retry would only make the badge flicker.
     if (this.failures === 0) this.report({ phase: 'syncing' });
-    const progress = await this.meetServer().then(
+    const progress = await this.pushAndPull().then(
       (): SyncProgress => ({ phase: 'synced', syncedAt: Date.now() }),
       (error: unknown): SyncProgress => {
         const code = error instanceof ApiError ? error.code : 'save_failed';
@@ -72,10 +71,10 @@ export class SyncRunner {
     this.runIn(progress.failure ? Math.min(retryMs, POLL_MS) : POLL_MS);
   }
 
-  private async meetServer(): Promise<void> {
+  private async pushAndPull(): Promise<void> {
     await this.retryWhatProAllows();
     const options = { signal: this.stopping.signal, timeoutMs: TIMEOUT_MS };
-    await exchange(this.replica, {
+    await synchronize(this.replica, {
       push: (changes, cursor) => call(pushChanges, { body: { changes, cursor } }, options),
       pull: (cursor) => call(pullRecords, { query: { cursor } }, options),
     });

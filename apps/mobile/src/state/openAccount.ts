@@ -1,9 +1,9 @@
+import { openReplica } from '@rafta/logic/sync';
 import { createAsyncStorage, type AsyncStorage } from '@react-native-async-storage/async-storage';
 import { eraseAccountFiles } from '@/device/accountFiles';
 import { lockStore } from '@/device/storeLock';
-import { activeReplica, announce, setActiveReplica } from './activeReplica';
+import { activeReplica, notifyListeners, setActiveReplica } from './activeReplica';
 import { watchEntitlement } from './plan';
-import { Replica } from './replica/Replica';
 import { startSync } from './syncStatus';
 
 const storeName = (userId: string): string => `account-${userId}`;
@@ -18,11 +18,11 @@ let close: (() => Promise<void>) | undefined;
 export async function openAccount(userId: string): Promise<void> {
   await closeAccount();
   const unlock = await lockStore(storeName(userId));
-  const replica = await Replica.open({
+  const replica = await openReplica({
     storage: accountStorage(userId),
     now: () => Date.now(),
     onChange: (updates) => {
-      if (activeReplica()) announce(updates);
+      if (activeReplica()) notifyListeners(updates);
     },
   }).catch((error: unknown) => {
     unlock();

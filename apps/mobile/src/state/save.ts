@@ -1,4 +1,5 @@
-import { RefusedError, type Library } from '@rafta/logic/sync';
+import { devicePolicies, type Library } from '@rafta/logic/sync';
+import { RefusedError } from '@rafta/sync';
 import type { Edit } from '@rafta/types';
 import { activeReplica } from './activeReplica';
 import { currentEntitlement } from './plan';
@@ -14,7 +15,8 @@ export async function save(plan: (library: Library) => readonly Edit[]): Promise
     const replica = activeReplica();
     if (!replica) throw new Error('No account is open.');
     const entitlement = currentEntitlement();
-    await replica.commit(plan, entitlement.plan === 'free' ? entitlement.endsAt : null);
+    const lapsedAt = entitlement.plan === 'free' ? entitlement.endsAt : null;
+    await replica.commit(plan, devicePolicies(lapsedAt));
     syncSoon();
     return true;
   } catch (error) {

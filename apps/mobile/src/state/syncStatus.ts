@@ -1,17 +1,17 @@
-import { REFUSAL_CODES } from '@rafta/types';
+import type { LibraryReplica, RefusedChange } from '@rafta/logic/sync';
+import type { WriteQueue } from '@rafta/sync';
+import { REFUSAL_CODES, type Entity } from '@rafta/types';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { onForeground } from '@/device/foreground';
 import { onReconnect } from '@/device/network';
 import { activeReplica, onReplicaChange } from './activeReplica';
-import type { Replica } from './replica/Replica';
-import type { RefusedChange, WriteQueue } from './replica/WriteQueue';
 import { useSession } from './session';
 import { showError } from './showError';
 import { SyncRunner, type SyncProgress } from './SyncRunner';
 
 /** Lets a burst of edits travel together, and a drop's animation finish first. */
-const SETTLE_MS = 300;
+const DEBOUNCE_MS = 300;
 
 export interface SyncStatus extends SyncProgress {
   /** How many changes have yet to reach the server. */
@@ -23,7 +23,7 @@ export interface SyncStatus extends SyncProgress {
   hasPulled: boolean;
 }
 
-const AT_REST: SyncStatus = {
+const INITIAL_STATUS: SyncStatus = {
   phase: 'syncing',
   waiting: 0,
   refused: 0,
@@ -31,21 +31,21 @@ const AT_REST: SyncStatus = {
   hasPulled: false,
 };
 
-export const useSyncStatus = create<SyncStatus>(() => AT_REST);
+export const useSyncStatus = create<SyncStatus>(() => INITIAL_STATUS);
 
 let runner: SyncRunner | undefined;
 
 /** Resolves once the server has been tried. Never fails: the status tells how it went. */
 export const syncNow = (): Promise<void> => runner?.run() ?? Promise.resolve();
 
-export const syncSoon = (): void => runner?.runIn(SETTLE_MS);
+export const syncSoon = (): void => runner?.runIn(DEBOUNCE_MS);
 
-function report(news: Partial<SyncStatus>): void {
+function report(changed: Partial<SyncStatus>): void {
   const status = useSyncStatus.getState();
-  if (!shallow(status, { ...status, ...news })) useSyncStatus.setState(news);
+  if (!shallow(status, { ...status, ...changed })) useSyncStatus.setState(changed);
 }
 
-function reportQueue({ queue, hasPulled }: Replica): void {
+function reportQueue({ queue, hasPulled }: LibraryReplica): void {
   const shown = useSyncStatus.getState().refusedChanges;
   const refused = queue.refused();
   report({
@@ -56,8 +56,8 @@ function reportQueue({ queue, hasPulled }: Replica): void {
   });
 }
 
-/** Keeps the replica in step with the server. Returns the way to stop. */
-export function startSync(userId: string, replica: Replica): () => Promise<void> {
+/** Keeps the replica in step with the server. Returns a function that stops it. */
+export function startSync(userId: string, replica: LibraryReplica): () => Promise<void> {
   const started = (runner = new SyncRunner(userId, replica, report));
   const run = (): void => void started.run();
   const stops = [
@@ -67,17 +67,17 @@ export function startSync(userId: string, replica: Replica): () => Promise<void>
     useSession.subscribe(syncSoon),
   ];
   reportQueue(replica);
-  // An exchange first loads the rest of the store, which must not hold up the first screen.
-  started.runIn(replica.hasPulled ? SETTLE_MS : 0);
+  // A sync first loads the rest of the store, which must not hold up the first screen.
+  started.runIn(replica.hasPulled ? DEBOUNCE_MS : 0);
   return () => {
     runner = undefined;
     for (const stop of stops) stop();
-    useSyncStatus.setState(AT_REST, true);
+    useSyncStatus.setState(INITIAL_STATUS, true);
     return started.stop();
   };
 }
 
-async function updateQueue(update: (queue: WriteQueue) => Promise<void>): Promise<void> {
+async function updateQueue(update: (queue: WriteQueue<Entity>) => Promise<void>): Promise<void> {
   await activeReplica()
     ?.updateQueue(update)
     .catch(() => showError({ code: 'save_failed' }));

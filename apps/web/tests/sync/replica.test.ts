@@ -3,7 +3,12 @@ import { REFUSAL_CODES } from '@rafta/types';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { generateLibrary } from '../../../../dev/demo/generateLibrary';
 import { startServer } from '../../../../dev/harness/startServer';
-import { appliedChanges, libraries, records } from '../../src/server/platform/db/tables/sync';
+import {
+  appliedChanges,
+  libraries,
+  recordReferences,
+  records,
+} from '../../src/server/platform/db/tables/sync';
 import { renewEpoch } from '../../src/server/modules/sync/cursor';
 import { SimulatedDevice } from '../../../../dev/harness/simulatedDevice';
 
@@ -78,7 +83,7 @@ test('edits that cannot all be stored change nothing', async () => {
 
 test('devices bring back what they wrote after the backup that the server was restored from', async () => {
   const { db } = server.context;
-  const tables = [records, libraries, appliedChanges];
+  const tables = [records, recordReferences, libraries, appliedChanges];
   const backup = await Promise.all(tables.map((table) => db.select().from(table)));
   const laterId = newId();
   await phone.save([

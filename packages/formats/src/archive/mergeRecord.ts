@@ -1,5 +1,4 @@
 import {
-  kindOf,
   type Edit,
   type Entity,
   type Fields,
@@ -9,7 +8,7 @@ import {
 import { pick } from 'es-toolkit';
 import { withinPageCount } from '@rafta/logic/books';
 import { derivedId } from '@rafta/logic/ids';
-import type { RecordSource } from '@rafta/logic/sync';
+import { SYNC_MODEL, type RecordSource } from '@rafta/logic/sync';
 
 /** The fields in which having no value is a gap, and not a choice as an open loan's return is. */
 const FILLABLE: Partial<Record<Entity, string[]>> = {
@@ -42,7 +41,7 @@ function gapsFilled({ entity, fields }: SyncedRecord, archived: FieldValues): Fi
 /** Words that the library's version of a text no longer holds come back as a note. */
 function lostWords(source: RecordSource, held: SyncedRecord, { text }: FieldValues): Edit[] {
   const heldText = held.fields.text;
-  if (!kindOf(held.entity).prose || typeof text !== 'string') return [];
+  if (!SYNC_MODEL.kinds[held.entity].protectedText || typeof text !== 'string') return [];
   if (!heldText || String(heldText).includes(text)) return [];
   const entityId = derivedId('archivedText', held.id, text);
   const { bookId, page = null } = held.fields;

@@ -1,7 +1,6 @@
 import { ENTITIES, field, kindOf, LIMITS, type Entity, type FieldValues } from '@rafta/types';
 import { z } from 'zod';
 import { decodeText, FileError, stepThrough, type Steps, type ZipReader } from '../files';
-import { parentIdIn } from '@rafta/logic/sync';
 import {
   ARCHIVE_LIMITS,
   COVER_ENTRY,
@@ -76,15 +75,18 @@ export function* readArchive(zip: ZipReader): Steps<Archive> {
 
   const records = {} as Archive['records'];
   for (const entity of ENTITIES) {
-    const { schema, defaults, parent } = kindOf(entity);
+    const { schema, defaults, references } = kindOf(entity);
     const byId = (records[entity] = new Map<string, FieldValues>());
     for (const [, name] of parts.filter(([key]) => key === entity)) {
       yield* stepThrough(sound(recordList, yield* readJson(zip, name)), ({ id, ...stored }) => {
         // A field that was added since the archive was made takes its default.
         const fields = sound(schema, { ...defaults, ...stored });
-        const parentId = parentIdIn(entity, fields);
-        const isOrphan =
-          parent?.onDelete === 'cascade' && !records[parent.entity].has(`${parentId}`);
+        const isOrphan = references.some(
+          (to) =>
+            to.onDelete === 'cascade' &&
+            fields[to.field] !== null &&
+            !records[to.entity].has(String(fields[to.field])),
+        );
         if (isOrphan) throw new FileError('file_cut_short');
         byId.set(id, fields);
       });

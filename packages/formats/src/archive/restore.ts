@@ -10,7 +10,7 @@ import { groupBy } from 'es-toolkit';
 import { stepThrough, type Steps } from '../files';
 import { derivedId } from '@rafta/logic/ids';
 import { earliestBooks, roomForBooks } from '@rafta/logic/plans';
-import { parentIdIn, type Library, type RecordSource } from '@rafta/logic/sync';
+import type { Library, RecordSource } from '@rafta/logic/sync';
 import { compareKeys } from '@rafta/logic/text';
 import { mergeRecord } from './mergeRecord';
 import type { Archive } from './readArchive';
@@ -70,10 +70,10 @@ class Restorer {
 
   take(entity: Entity, archivedId: string, archived: FieldValues): void {
     const fields = { ...archived, ...UNLINKED[entity] };
-    const { parent } = kindOf(entity);
-    if (parent) {
-      fields[parent.field] = this.ids.get(`${parent.entity}/${parentIdIn(entity, fields)}`) ?? null;
-      if (fields[parent.field] === null && parent.onDelete === 'cascade') return;
+    for (const { entity: target, field, onDelete } of kindOf(entity).references) {
+      if (archived[field] === null) continue;
+      fields[field] = this.ids.get(`${target}/${String(archived[field])}`) ?? null;
+      if (fields[field] === null && onDelete === 'cascade') return;
     }
     const line = lineOf(this.target, entity, this.firstId(entity, archivedId, archived, fields));
     const id = line.at(-1) ?? archivedId;

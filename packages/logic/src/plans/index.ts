@@ -1,2 +1,3 @@
+export * from './BookQuota';
 export * from './entitlement';
 export * from './openBooks';

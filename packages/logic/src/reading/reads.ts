@@ -1,8 +1,8 @@
+import { NEVER_SET } from '@rafta/sync';
 import type { Book, Edit, Row } from '@rafta/types';
 import { minBy, sortBy } from 'es-toolkit';
 import { derivedId } from '../ids';
 import type { Library } from '../sync';
-import { NEVER_SET } from '../sync/stamps';
 import { dateOf } from './days';
 import { daySharesOf, pagesOf } from './sessionDays';
 

@@ -1,37 +1,17 @@
-import { ENTITIES, type Entity, type Row, type SyncedRecord } from '@rafta/types';
+import { fieldStamp, MemoryStore, prepareEdits, type Write } from '@rafta/sync';
+import type { Edit, Entity } from '@rafta/types';
+import type { Library, Rows, RowUpdate } from '../library';
 import { earliestBooks } from '../plans';
-import type { Write } from './Draft';
-import type { Library, RowUpdate } from './library';
-import type { RecordSource } from './recordStore';
-import { RowTable } from './RowTable';
-import { fieldStamp, NEVER_SET } from './stamps';
-
-type Tables = { [E in Entity]: RowTable<E> };
+import { devicePolicies, SYNC_MODEL } from './policies';
 
 const reordersBooks = (update: RowUpdate): boolean =>
   update.entity === 'book' && update.before?.addedAt !== update.after?.addedAt;
 
-export class MemoryLibrary implements Library, RecordSource {
-  private readonly tables = Object.fromEntries(
-    ENTITIES.map((entity) => [entity, new RowTable(entity)]),
-  ) as Tables;
+export class MemoryLibrary extends MemoryStore<Rows> implements Library {
   private readonly firstByCount = new Map<number, readonly string[]>();
 
-  row<E extends Entity>(entity: E, id: string): Row<E> | undefined {
-    return this.tables[entity].all.byId.get(id);
-  }
-
-  rows<E extends Entity>(entity: E): readonly Row<E>[] {
-    return this.tables[entity].all.list;
-  }
-
-  children<E extends Entity>(entity: E, parentId: string | null): readonly Row<E>[] {
-    return this.tables[entity].under(parentId);
-  }
-
-  count(entity: Entity, parentId?: string | null): number {
-    const table = this.tables[entity];
-    return parentId === undefined ? table.all.byId.size : table.countUnder(parentId);
+  constructor() {
+    super(SYNC_MODEL);
   }
 
   firstBooks(count: number): readonly string[] {
@@ -41,33 +21,31 @@ export class MemoryLibrary implements Library, RecordSource {
   }
 
   textStamp(entity: Entity, id: string): string {
-    const record = this.record(entity, id);
-    return record ? fieldStamp(record, 'text') : NEVER_SET;
+    return fieldStamp(this.record(entity, id), 'text');
   }
 
-  /** Rises whenever a row of this entity changes. */
-  version(entity: Entity): number {
-    return this.tables[entity].version;
-  }
-
-  record(entity: Entity, id: string): SyncedRecord | undefined {
-    return this.tables[entity].records.get(id);
-  }
-
-  recordsUnder(entity: Entity, parentId: string): SyncedRecord[] {
-    return this.children(entity, parentId).flatMap(({ id }) => this.record(entity, id) ?? []);
-  }
-
-  /** Takes the writes in, and tells which rows they changed. */
-  merge(writes: Iterable<Write>): RowUpdate[] {
-    const updates: RowUpdate[] = [];
-    for (const { entity, id, record } of writes) {
-      const before = this.row(entity, id);
-      this.tables[entity].set(id, record);
-      const after = this.row(entity, id);
-      if (after !== before) updates.push({ entity, before, after } as RowUpdate);
-    }
+  override merge(writes: Iterable<Write<Entity>>): RowUpdate[] {
+    const updates = super.merge(writes);
     if (updates.some(reordersBooks)) this.firstByCount.clear();
     return updates;
   }
+}
+
+class ScratchLibrary extends MemoryLibrary {
+  private nextTime = Date.now();
+
+  /** Applies the edits as a device would. `lapsedAt` is when Pro ended, if it has. */
+  edit(edits: readonly Edit[], lapsedAt: number | null = null): RowUpdate[] {
+    const policies = devicePolicies(lapsedAt)(this, edits);
+    const { overlay } = prepareEdits(SYNC_MODEL, this, edits, this.nextTime, policies);
+    this.nextTime += edits.length;
+    return this.merge(overlay.writes.values());
+  }
+}
+
+/** A library that lives only in memory, for trying edits out. */
+export function libraryOf(edits: readonly Edit[] = []): ScratchLibrary {
+  const library = new ScratchLibrary();
+  library.edit(edits);
+  return library;
 }

@@ -1,13 +1,10 @@
-export { applyChange } from './applyChange';
-export { BookRoll } from './BookRoll';
-export { checkChange } from './checkChange';
-export { Draft, recordKey, type Write } from './Draft';
-export { draftEdits, libraryOf, stampEdits } from './draftEdits';
-export type { Library, RowUpdate } from './library';
-export { MemoryLibrary } from './MemoryLibrary';
-export { parseChange } from './parseChange';
-export { receiveChange, type Reception } from './receiveChange';
-export { parentIdIn, type RecordSource } from './recordStore';
-export { Refusal, RefusedError } from './Refusal';
-export { replayChanges } from './replayChanges';
-export { latestTime } from './stamps';
+import type * as engine from '@rafta/sync';
+import type { Entity } from '@rafta/types';
+
+export type { Library, RowUpdate } from '../library';
+export { libraryOf, MemoryLibrary } from './MemoryLibrary';
+export { openReplica, type LibraryReplica } from './openReplica';
+export { devicePolicies, serverPolicies, stampEdits, SYNC_MODEL } from './policies';
+
+export type RecordSource = engine.RecordSource<Entity>;
+export type RefusedChange = engine.RefusedChange<Entity>;

@@ -17,7 +17,7 @@ import {
   timesOf,
   totalsIn,
 } from '../../src/reading';
-import { draftEdits, libraryOf } from '../../src/sync';
+import { libraryOf } from '../../src/sync';
 import { BOOK, ISTANBUL, minutes, NEW_YORK, on, put, sitting, withBook } from './support';
 
 const at = (time, day = 12) => Date.parse(`2027-01-${day}T${time}+03:00`);
@@ -117,7 +117,7 @@ describe('stopping the timer', () => {
       {},
       at(time),
     );
-    library.merge(draftEdits(library, edits, Date.now() + 1000, at(time)).draft.writes.values());
+    library.edit(edits, at(time));
     expect(minutes(library, ['2027-01-12'])).toEqual([30]);
   });
 

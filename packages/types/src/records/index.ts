@@ -7,7 +7,7 @@ import { roomObject } from './roomObject';
 import { wishItem } from './wishItem';
 import { note, quote, review } from './writing';
 
-/** Every kind of record that syncs. A parent stands before its children. */
+/** Every kind of record that syncs. Each stands after the kinds that it refers to. */
 export const RECORD_KINDS = {
   room,
   bookcase,
@@ -30,7 +30,7 @@ export const RECORD_KINDS = {
 export type Entity = keyof typeof RECORD_KINDS;
 export const ENTITIES = Object.keys(RECORD_KINDS) as [Entity, ...Entity[]];
 
-export const kindOf = (entity: Entity): RecordKind => RECORD_KINDS[entity];
+export const kindOf = (entity: Entity): RecordKind<Entity> => RECORD_KINDS[entity];
 
 export type Fields<E extends Entity> = z.output<(typeof RECORD_KINDS)[E]['schema']>;
 
@@ -42,7 +42,6 @@ export type Bookcase = Row<'bookcase'>;
 export type Shelf = Row<'shelf'>;
 export type Book = Row<'book'>;
 
-export type { RecordKind } from './kind';
 export { BOOK_STATUSES, type BookStatus } from './library';
 export { ROOM_OBJECT_TYPES, type RoomObjectType } from './roomObject';
 export { TEXT_LIMITS } from './writing';

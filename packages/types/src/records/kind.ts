@@ -1,28 +1,40 @@
 import { z } from 'zod';
 
-interface ParentLink {
-  readonly entity: 'room' | 'bookcase' | 'shelf' | 'book';
+/** A field that holds the id of a record of the kind `entity`, or null. */
+export interface Reference<Target extends string> {
   readonly field: string;
-  /** What the parent's deletion does: remove this record too, or empty `field`. */
+  readonly entity: Target;
+  /** What deleting the target does: delete this record too, or empty `field`. */
   readonly onDelete: 'cascade' | 'detach';
+  /** Refuses a change that names a deleted target, so the reader can still recover what it holds. */
+  readonly refuseIfDeleted?: true;
 }
 
-/** All that sync needs to know about one kind of record. */
-export interface RecordKind<Shape extends z.ZodRawShape = z.ZodRawShape> {
+export interface RecordKind<Target extends string, Shape extends z.ZodRawShape = z.ZodRawShape> {
   readonly schema: z.ZodObject<Shape, z.core.$strict>;
   /** What a create may leave out. */
   readonly defaults: Partial<z.output<z.ZodObject<Shape>>>;
-  readonly parent?: ParentLink;
-  /** Its `text` is the reader's own writing, so a concurrent rewrite is kept as a note. */
-  readonly prose?: true;
+  readonly references: readonly Reference<Target>[];
 }
 
-export function recordKind<Shape extends z.ZodRawShape>(
+export function recordKind<Shape extends z.ZodRawShape, const Target extends string = never>(
   shape: Shape,
-  rules: NoInfer<Omit<RecordKind<Shape>, 'schema'>>,
-): RecordKind<Shape> {
-  return { schema: z.strictObject(shape) as RecordKind<Shape>['schema'], ...rules };
+  {
+    defaults,
+    references = [],
+  }: {
+    defaults: NoInfer<RecordKind<Target, Shape>['defaults']>;
+    references?: readonly Reference<Target>[];
+  },
+): RecordKind<Target, Shape> {
+  const schema = z.strictObject(shape) as RecordKind<Target, Shape>['schema'];
+  return { schema, defaults, references };
 }
 
-export const OF_BOOK: ParentLink = { entity: 'book', field: 'bookId', onDelete: 'cascade' };
-export const IN_ROOM: ParentLink = { entity: 'room', field: 'roomId', onDelete: 'cascade' };
+export const OF_BOOK: Reference<'book'> = {
+  field: 'bookId',
+  entity: 'book',
+  onDelete: 'cascade',
+  refuseIfDeleted: true,
+};
+export const IN_ROOM: Reference<'room'> = { field: 'roomId', entity: 'room', onDelete: 'cascade' };

@@ -9,7 +9,7 @@ export const room = recordKind({ name: label(80), order: z.int() }, { defaults: 
 
 export const bookcase = recordKind(
   { roomId: id, name: label(80), order: z.int() },
-  { defaults: { order: 0 }, parent: IN_ROOM },
+  { defaults: { order: 0 }, references: [IN_ROOM] },
 );
 
 /** A shelf with an empty label is called by its position: "Raf 2". */
@@ -17,7 +17,7 @@ export const shelf = recordKind(
   { bookcaseId: id, label: text(80).trim(), order: z.int() },
   {
     defaults: { label: '', order: 0 },
-    parent: { entity: 'bookcase', field: 'bookcaseId', onDelete: 'cascade' },
+    references: [{ entity: 'bookcase', field: 'bookcaseId', onDelete: 'cascade' }],
   },
 );
 
@@ -68,6 +68,6 @@ export const book = recordKind(
       currentPage: 0,
       sourceKey: null,
     },
-    parent: { entity: 'shelf', field: 'shelfId', onDelete: 'detach' },
+    references: [{ entity: 'shelf', field: 'shelfId', onDelete: 'detach' }],
   },
 );

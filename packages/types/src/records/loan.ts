@@ -28,6 +28,6 @@ export const loan = recordKind(
       returnedAt: null,
       state: 'out',
     },
-    parent: OF_BOOK,
+    references: [OF_BOOK],
   },
 );

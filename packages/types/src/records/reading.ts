@@ -2,11 +2,11 @@ import { z } from 'zod';
 import { calendarDate, id, instant, label, page, partialDate } from '../fields';
 import { OF_BOOK, recordKind } from './kind';
 
-const MINUTES_A_DAY = 24 * 60;
+const MINUTES_PER_DAY = 24 * 60;
 const seconds = z
   .int()
   .min(0)
-  .max(7 * MINUTES_A_DAY * 60);
+  .max(7 * MINUTES_PER_DAY * 60);
 
 /** One pass through a book. A finished read may have no dates at all. */
 export const read = recordKind(
@@ -17,7 +17,7 @@ export const read = recordKind(
     finished: z.boolean(),
     createdAt: instant,
   },
-  { defaults: { startedOn: null, finishedOn: null, finished: false }, parent: OF_BOOK },
+  { defaults: { startedOn: null, finishedOn: null, finished: false }, references: [OF_BOOK] },
 );
 
 export const readingSession = recordKind(
@@ -29,7 +29,7 @@ export const readingSession = recordKind(
      * Minutes east of UTC where the reading happened; with `startedAt` it fixes the local date.
      * Without one, the session is read in the device's time zone.
      */
-    utcOffset: z.int().min(-MINUTES_A_DAY).max(MINUTES_A_DAY).nullable(),
+    utcOffset: z.int().min(-MINUTES_PER_DAY).max(MINUTES_PER_DAY).nullable(),
     seconds,
     /** Each day's share of `seconds`, where pauses keep it from following from the start. */
     split: z
@@ -39,7 +39,7 @@ export const readingSession = recordKind(
     fromPage: page,
     toPage: page,
   },
-  { defaults: { utcOffset: null, split: null, fromPage: 0, toPage: 0 }, parent: OF_BOOK },
+  { defaults: { utcOffset: null, split: null, fromPage: 0, toPage: 0 }, references: [OF_BOOK] },
 );
 
 /**
@@ -49,7 +49,7 @@ export const readingSession = recordKind(
 export const goal = recordKind(
   {
     from: calendarDate.nullable(),
-    dailyMinutes: z.int().min(0).max(MINUTES_A_DAY),
+    dailyMinutes: z.int().min(0).max(MINUTES_PER_DAY),
     updatedAt: instant,
   },
   { defaults: { from: null } },
@@ -63,8 +63,11 @@ export const earnedDay = recordKind(
 
 export const bookmark = recordKind(
   { bookId: id, page, label: label(200).nullable() },
-  { defaults: { label: null }, parent: OF_BOOK },
+  { defaults: { label: null }, references: [OF_BOOK] },
 );
 
 /** Where a book's PDF was left, under an id derived from the book's. */
-export const pdfPosition = recordKind({ bookId: id, page }, { defaults: {}, parent: OF_BOOK });
+export const pdfPosition = recordKind(
+  { bookId: id, page },
+  { defaults: {}, references: [OF_BOOK] },
+);

@@ -6,12 +6,12 @@ export const TEXT_LIMITS = { quote: 2000, review: 3000, note: 20_000, feeling: 6
 
 export const quote = recordKind(
   { bookId: id, text: text(TEXT_LIMITS.quote).min(1), page: page.nullable(), createdAt: instant },
-  { defaults: { page: null }, parent: OF_BOOK, prose: true },
+  { defaults: { page: null }, references: [OF_BOOK] },
 );
 
 export const note = recordKind(
   { bookId: id, text: text(TEXT_LIMITS.note).min(1), page: page.nullable(), createdAt: instant },
-  { defaults: { page: null }, parent: OF_BOOK, prose: true },
+  { defaults: { page: null }, references: [OF_BOOK] },
 );
 
 /** One a book, under an id derived from the book's. */
@@ -23,5 +23,5 @@ export const review = recordKind(
     stars: z.int().min(1).max(5).nullable(),
     updatedAt: instant,
   },
-  { defaults: { feeling: '', text: '', stars: null }, parent: OF_BOOK, prose: true },
+  { defaults: { feeling: '', text: '', stars: null }, references: [OF_BOOK] },
 );

@@ -32,7 +32,9 @@ export function* undoImport(library: Library, run: ImportRun): Steps<Undoing> {
   const undoing: Undoing = { edits: [], books: 0, keptBooks: 0 };
   const going = new Set<string>();
   for (const entity of INNERMOST_FIRST) {
-    const contents = ENTITIES.filter((inner) => kindOf(inner).parent?.entity === entity);
+    const contents = ENTITIES.filter((inner) =>
+      kindOf(inner).references.some((to) => to.entity === entity),
+    );
     const goesToo = (inner: Entity, id: string): boolean =>
       entity === 'book' ? isAsImported(library, run, inner, id) : going.has(id);
 

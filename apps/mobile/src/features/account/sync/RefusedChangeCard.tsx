@@ -1,4 +1,4 @@
-import { parentIdIn, type Library } from '@rafta/logic/sync';
+import type { Library, RefusedChange } from '@rafta/logic/sync';
 import type { Change, FieldValues } from '@rafta/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,6 @@ import { Text } from '@/components/text/Text';
 import { errorMessage } from '@/i18n/errors';
 import { formatDateTime } from '@/i18n/format';
 import { useLibraryValue } from '@/state/records';
-import type { RefusedChange } from '@/state/replica/WriteQueue';
 import { makeStyles } from '@/theme';
 
 interface Props extends RefusedChange {
@@ -20,7 +19,7 @@ interface Props extends RefusedChange {
 
 function subjectOf(library: Library, { entity, entityId, set }: Change): string {
   const fields: FieldValues = { ...library.row(entity, entityId), ...set };
-  const book = library.row('book', parentIdIn(entity, fields) ?? '');
+  const book = library.row('book', String(fields.bookId));
   return String(fields.title ?? fields.name ?? book?.title ?? '');
 }
 

@@ -1,21 +1,21 @@
-import { BookRoll, Draft, receiveChange, type Reception, type Refusal } from '@rafta/logic/sync';
-import type { Change, SyncedRecord } from '@rafta/types';
+import { BookQuota, type PlanTerms } from '@rafta/logic/plans';
+import { serverPolicies, SYNC_MODEL } from '@rafta/logic/sync';
+import { admitChange, loadAffectedRecords, Overlay, type Refusal } from '@rafta/sync';
+import type { Change, RefusalCode } from '@rafta/types';
 import { eq, sql } from 'drizzle-orm';
 import type { ServerModule, RecordWrite } from '../../platform/context';
 import type { Queries } from '../../platform/db/database';
 import { preparedQuery } from '../../platform/db/prepared';
 import { libraries } from '../../platform/db/tables/sync';
 import { alreadyApplied, markApplied } from './appliedChanges';
-import { earliestBookIds, storeRecords } from './storedRecords';
-import { loadWorkingSet } from './workingSet';
+import { earliestBookIds, recordLoader, storeRecords } from './storedRecords';
+import { storeReferences } from './storedReferences';
 
-export interface Terms extends Pick<Reception, 'now' | 'lapsedAt' | 'inGrace'> {
+export interface Terms extends PlanTerms {
+  now: number;
   /** The server made these changes itself, rather than a device. */
   byServer?: boolean;
 }
-
-const writtenIn = (draft: Draft): SyncedRecord[] =>
-  [...draft.writes.values()].flatMap(({ record }) => record ?? []);
 
 const lockedLibrary = preparedQuery((db) =>
   db
@@ -61,25 +61,28 @@ export async function acceptChanges(
   changes: readonly Change[],
   terms: Terms,
   modules: readonly ServerModule[],
-): Promise<Map<Change, Refusal>> {
-  const { sequence, bookCount, latestStampAt, latestAddedAt } = await lockLibrary(tx, readerId);
+): Promise<Map<Change, Refusal<RefusalCode>>> {
+  const library = await lockLibrary(tx, readerId);
   const appliedBefore = await alreadyApplied(
     tx,
     readerId,
     changes.map(({ id }) => id),
   );
   const fresh = changes.filter(({ id }) => !appliedBefore.has(id));
-  const stored = await loadWorkingSet(tx, readerId, fresh);
-  const draft = new Draft(stored);
+  const stored = await loadAffectedRecords(SYNC_MODEL, recordLoader(tx, readerId), fresh);
+  const overlay = new Overlay(SYNC_MODEL, stored);
   const earliest =
-    terms.lapsedAt === null ? [] : await earliestBookIds(tx, readerId, BookRoll.depthFor(fresh));
-  const books = new BookRoll(bookCount, earliest);
-  const reception: Reception = { ...terms, latestStampAt, latestAddedAt, books };
+    terms.lapsedAt === null
+      ? []
+      : await earliestBookIds(tx, readerId, BookQuota.earliestNeeded(fresh));
+  const { policies, counters } = serverPolicies(terms, library, earliest);
 
   const applied = new Set<string>();
-  const refusals = new Map<Change, Refusal>();
+  const refusals = new Map<Change, Refusal<RefusalCode>>();
   for (const change of fresh) {
-    const refusal = applied.has(change.id) ? null : receiveChange(draft, change, reception);
+    const refusal = applied.has(change.id)
+      ? null
+      : admitChange(SYNC_MODEL, overlay, change, policies);
     if (refusal) refusals.set(change, refusal);
     else applied.add(change.id);
   }
@@ -87,23 +90,22 @@ export async function acceptChanges(
 
   const write = (): RecordWrite => ({
     readerId,
-    records: writtenIn(draft),
+    records: overlay.written(),
     previous: ({ entity, id }) => stored.record(entity, id),
     byServer: terms.byServer ?? false,
     now: terms.now,
   });
   for (const { beforeWrite } of modules) {
-    if (beforeWrite) for (const corrected of await beforeWrite(tx, write())) draft.put(corrected);
+    if (beforeWrite) for (const corrected of await beforeWrite(tx, write())) overlay.put(corrected);
   }
-  const written = writtenIn(draft);
-  await storeRecords(tx, readerId, written, sequence);
+  const written = overlay.written();
+  await storeRecords(tx, readerId, written, library.sequence);
+  await storeReferences(tx, readerId, written, stored);
   await markApplied(tx, readerId, [...applied]);
   await advanceLibrary(tx).execute({
     readerId,
-    sequence: sequence + written.length,
-    bookCount: books.count,
-    latestStampAt: reception.latestStampAt,
-    latestAddedAt: reception.latestAddedAt,
+    sequence: library.sequence + written.length,
+    ...counters(),
   });
 
   for (const { afterWrite } of modules) if (afterWrite) await afterWrite(tx, write());

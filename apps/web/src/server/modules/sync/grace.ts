@@ -17,7 +17,8 @@ export function termsFor({ reader, session }: SignedIn, now: number): Terms {
   return { now, lapsedAt: endsAt, inGrace: lastKnownEmpty < endsAt };
 }
 
-export async function noteEmptyQueue(context: ServerContext, signedIn: SignedIn): Promise<void> {
+/** Call when the device's queue is known to be empty. */
+export async function endGrace(context: ServerContext, signedIn: SignedIn): Promise<void> {
   if (!termsFor(signedIn, context.clock.now()).inGrace) return;
   await context.db
     .update(sessions)

@@ -5,10 +5,10 @@ import { records } from '../../platform/db/tables/sync';
 import { handle } from '../../platform/http/handle';
 import { jsonReply } from '../../platform/http/replies';
 import { cursorAt, positionOf } from './cursor';
-import { noteEmptyQueue } from './grace';
+import { endGrace } from './grace';
 
-const ROWS_A_READ = 250;
-const PAGE_CHARACTERS = 750_000;
+const ROWS_PER_READ = 250;
+const CHARACTERS_PER_PAGE = 750_000;
 
 const recordsAfter = preparedQuery((db) =>
   db
@@ -21,26 +21,26 @@ const recordsAfter = preparedQuery((db) =>
       ),
     )
     .orderBy(records.sequence)
-    .limit(ROWS_A_READ)
+    .limit(ROWS_PER_READ)
     .prepare('records_after'),
 );
 
 export const pull = handle(pullRecords, async ({ context, reader, session, query, request }) => {
   const position = await positionOf(context.db, reader.id, query.cursor);
   // A device pulls only once its queue is empty; a reset fills that queue again.
-  if (!position.reset) await noteEmptyQueue(context, { reader, session });
+  if (!position.reset) await endGrace(context, { reader, session });
 
   const bodies: string[] = [];
   let { sequence } = position;
   let more = true;
-  for (let size = 0; more && size < PAGE_CHARACTERS;) {
+  for (let size = 0; more && size < CHARACTERS_PER_PAGE;) {
     const rows = await recordsAfter(context.db).execute({ readerId: reader.id, sequence });
     for (const row of rows) {
       bodies.push(row.body);
       size += row.body.length;
       sequence = row.sequence;
     }
-    more = rows.length === ROWS_A_READ;
+    more = rows.length === ROWS_PER_READ;
   }
 
   const rest = { cursor: cursorAt({ ...position, sequence }), more, reset: position.reset };

@@ -1,10 +1,11 @@
-import { parseChange, Refusal } from '@rafta/logic/sync';
+import { SYNC_MODEL } from '@rafta/logic/sync';
+import { parseChange, Refusal } from '@rafta/sync';
 import type { ChangeResult } from '@rafta/types';
 import { pushChanges } from '@rafta/types/endpoints/sync';
 import { handle } from '../../platform/http/handle';
 import { acceptChanges } from './acceptChanges';
 import { positionOf } from './cursor';
-import { noteEmptyQueue, termsFor } from './grace';
+import { endGrace, termsFor } from './grace';
 
 export const push = handle(pushChanges, async ({ context, reader, session, body }) => {
   const { db, clock, modules } = context;
@@ -12,11 +13,14 @@ export const push = handle(pushChanges, async ({ context, reader, session, body 
     return { results: [], reset: true as const };
   }
   if (body.changes.length === 0) {
-    await noteEmptyQueue(context, { reader, session });
+    await endGrace(context, { reader, session });
     return { results: [] };
   }
 
-  const sent = body.changes.map((input) => ({ id: input.id, parsed: parseChange(input) }));
+  const sent = body.changes.map((input) => ({
+    id: input.id,
+    parsed: parseChange(SYNC_MODEL, input),
+  }));
   const changes = sent.flatMap(({ parsed }) => (parsed instanceof Refusal ? [] : parsed));
   const refusals = await db.transaction((tx) =>
     acceptChanges(tx, reader.id, changes, termsFor({ reader, session }, clock.now()), modules),

@@ -1,70 +1,44 @@
-import { parentIdIn } from '@rafta/logic/sync';
+import type { RecordLoader } from '@rafta/sync';
 import type { Entity, Fields, SyncedRecord } from '@rafta/types';
-import {
-  and,
-  eq,
-  inArray,
-  isNotNull,
-  sql,
-  type Column,
-  type Placeholder,
-  type SQL,
-} from 'drizzle-orm';
-import { chunk } from 'es-toolkit';
+import { and, eq, inArray, isNotNull, sql, type Column, type SQL } from 'drizzle-orm';
+import { chunk, groupBy } from 'es-toolkit';
 import { MAX_ROWS_PER_STATEMENT, type Queries } from '../../platform/db/database';
 import { preparedListQuery } from '../../platform/db/prepared';
 import { records } from '../../platform/db/tables/sync';
+import { findReferrers } from './storedReferences';
 
-type Finder = ReturnType<typeof preparedListQuery<{ body: string }[]>>;
-
-const finderOf = (matching: (ids: Placeholder[]) => SQL | undefined): Finder =>
-  preparedListQuery((db, items) =>
-    db
-      .select({ body: records.body })
-      .from(records)
-      .where(
-        and(
-          eq(records.readerId, sql.placeholder('readerId')),
-          matching(items.map((item) => item('id'))),
+const recordsById = preparedListQuery((db, items) =>
+  db
+    .select({ body: records.body })
+    .from(records)
+    .where(
+      and(
+        eq(records.readerId, sql.placeholder('readerId')),
+        eq(records.entity, sql.placeholder('entity')),
+        inArray(
+          records.id,
+          items.map((item) => item('id')),
         ),
-      )
-      .prepare('find_records'),
-  );
-
-// As an expression, so that SQLite goes by the parent's index, not through all of that entity.
-const entityUnindexed = sql`${records.entity} || ''`;
-const wantedEntity = sql.placeholder('entity');
-
-const byId = finderOf((ids) => and(eq(records.entity, wantedEntity), inArray(records.id, ids)));
-const byParent = finderOf((ids) => inArray(records.parentId, ids));
-const byParentAndEntity = finderOf((ids) =>
-  and(inArray(records.parentId, ids), eq(entityUnindexed, wantedEntity)),
+      ),
+    )
+    .prepare('find_records'),
 );
 
-async function findAmong(
-  db: Queries,
-  find: Finder,
-  ids: Iterable<string>,
-  wanted: { readerId: string; entity?: Entity },
-): Promise<SyncedRecord[]> {
-  const found: SyncedRecord[] = [];
-  for (const some of chunk(
-    [...new Set(ids)].map((id) => ({ id })),
-    MAX_ROWS_PER_STATEMENT,
-  )) {
-    for (const { body } of await find(db, some, wanted))
-      found.push(JSON.parse(body) as SyncedRecord);
-  }
-  return found;
-}
-
 /** A reader's records by id, tombstones included. */
-export const findRecords = (
+export async function findRecords(
   db: Queries,
   readerId: string,
   entity: Entity,
   ids: Iterable<string>,
-): Promise<SyncedRecord[]> => findAmong(db, byId, ids, { readerId, entity });
+): Promise<SyncedRecord[]> {
+  const wanted = [...new Set(ids)].map((id) => ({ id }));
+  const found: SyncedRecord[] = [];
+  for (const batch of chunk(wanted, MAX_ROWS_PER_STATEMENT)) {
+    const rows = await recordsById(db, batch, { readerId, entity });
+    for (const { body } of rows) found.push(JSON.parse(body) as SyncedRecord);
+  }
+  return found;
+}
 
 /** The fields of those that are not deleted, by id. */
 export async function findFields<E extends Entity>(
@@ -85,13 +59,26 @@ export const isRecord = (
   id: Column,
 ): SQL | undefined => and(eq(table.readerId, readerId), eq(table.entity, entity), eq(table.id, id));
 
-export const findChildren = (
+/** A reader's records that refer to any of these ids. */
+export async function findChildren(
   db: Queries,
   readerId: string,
-  parentIds: Iterable<string>,
+  targetIds: Iterable<string>,
   only?: Entity,
-): Promise<SyncedRecord[]> =>
-  findAmong(db, only ? byParentAndEntity : byParent, parentIds, { readerId, entity: only });
+): Promise<SyncedRecord[]> {
+  const referrers = await findReferrers(db, readerId, targetIds, only);
+  const found: SyncedRecord[][] = [];
+  for (const [entity, ofKind] of Object.entries(groupBy(referrers, (each) => each.entity))) {
+    const ids = ofKind.map(({ id }) => id);
+    found.push(await findRecords(db, readerId, entity as Entity, ids));
+  }
+  return found.flat();
+}
+
+export const recordLoader = (db: Queries, readerId: string): RecordLoader<Entity> => ({
+  byIds: (entity, ids) => findRecords(db, readerId, entity, ids),
+  referringTo: (targetIds, only) => findChildren(db, readerId, targetIds, only),
+});
 
 export async function earliestBookIds(
   db: Queries,
@@ -116,7 +103,6 @@ const upsertRecords = preparedListQuery((db, items) =>
         entity: item('entity'),
         id: item('id'),
         sequence: item('sequence'),
-        parentId: item('parentId'),
         addedAt: item('addedAt'),
         body: item('body'),
       })),
@@ -125,7 +111,6 @@ const upsertRecords = preparedListQuery((db, items) =>
       target: [records.readerId, records.entity, records.id],
       set: {
         sequence: sql`excluded.sequence`,
-        parentId: sql`excluded.parent_id`,
         addedAt: sql`excluded.added_at`,
         body: sql`excluded.body`,
       },
@@ -141,12 +126,11 @@ export async function storeRecords(
   lastSequence: number,
 ): Promise<void> {
   let sequence = lastSequence;
-  for (const some of chunk(written, MAX_ROWS_PER_STATEMENT)) {
-    const rows = some.map((record) => ({
+  for (const batch of chunk(written, MAX_ROWS_PER_STATEMENT)) {
+    const rows = batch.map((record) => ({
       entity: record.entity,
       id: record.id,
       sequence: ++sequence,
-      parentId: parentIdIn(record.entity, record.fields),
       addedAt: typeof record.fields.addedAt === 'string' ? record.fields.addedAt : null,
       body: JSON.stringify(record),
     }));

@@ -1,5 +1,5 @@
 import { countBook, countRead, countSession, type Count } from '@rafta/logic/community';
-import { recordKey } from '@rafta/logic/sync';
+import { recordKey } from '@rafta/sync';
 import type { Fields, SyncedRecord } from '@rafta/types';
 import { and, eq, inArray } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit';

@@ -35,4 +35,21 @@ export const syncMigrations: Migration[] = [
       )`,
     ],
   },
+  {
+    name: 'sync-2',
+    statements: (engine) => [
+      // The row is all key, which SQLite would otherwise store twice.
+      `CREATE TABLE record_references (
+        reader_id text NOT NULL REFERENCES readers (id) ON DELETE CASCADE,
+        target_id text NOT NULL,
+        entity text NOT NULL,
+        id text NOT NULL,
+        PRIMARY KEY (reader_id, target_id, entity, id)
+      )${engine === 'sqlite' ? ' WITHOUT ROWID' : ''}`,
+      `INSERT INTO record_references (reader_id, target_id, entity, id)
+        SELECT reader_id, parent_id, entity, id FROM records WHERE parent_id IS NOT NULL`,
+      `DROP INDEX records_by_parent`,
+      `ALTER TABLE records DROP COLUMN parent_id`,
+    ],
+  },
 ];

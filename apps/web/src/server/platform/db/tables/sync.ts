@@ -34,7 +34,6 @@ export const records = pgTable(
     entity: text('entity', { enum: ENTITIES }).notNull(),
     id: text('id').notNull(),
     sequence: bigint('sequence', { mode: 'number' }).notNull(),
-    parentId: text('parent_id'),
     /** Set for books that are not deleted. */
     addedAt: text('added_at'),
     /** The record's JSON exactly as a pull sends it, so that a pull parses nothing. */
@@ -43,9 +42,22 @@ export const records = pgTable(
   (table) => [
     primaryKey({ columns: [table.readerId, table.entity, table.id] }),
     index('records_by_sequence').on(table.readerId, table.sequence),
-    index('records_by_parent').on(table.readerId, table.parentId),
     index('records_by_added_at').on(table.readerId, table.addedAt),
   ],
+);
+
+/** An index of `records`: one row for each record that a live record refers to. */
+export const recordReferences = pgTable(
+  'record_references',
+  {
+    readerId: text('reader_id')
+      .notNull()
+      .references(() => readers.id, { onDelete: 'cascade' }),
+    targetId: text('target_id').notNull(),
+    entity: text('entity', { enum: ENTITIES }).notNull(),
+    id: text('id').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.readerId, table.targetId, table.entity, table.id] })],
 );
 
 /** Lets a retried change apply once. */

@@ -1,4 +1,3 @@
-import { FIRST_CURSOR } from '@rafta/types/endpoints/sync';
 import type { KeyValueStorage, StagedWrite } from './storage';
 
 const KEY = 'header';
@@ -7,7 +6,7 @@ const STORE_FORMAT = 1;
 export interface StoreHeader {
   format: number;
   cursor: string;
-  /** More pages follow the cursor, so part of the library is missing. */
+  /** More pages follow the cursor, so some records are missing. */
   midPull?: boolean;
   /** The latest stamp that this device has made or seen, in epoch milliseconds. */
   latestStampAt: number;
@@ -17,9 +16,12 @@ class StoreTooNewError extends Error {
   readonly code = 'store_too_new';
 }
 
-export async function readHeader(storage: KeyValueStorage): Promise<StoreHeader> {
+export async function readHeader(
+  storage: KeyValueStorage,
+  firstCursor: string,
+): Promise<StoreHeader> {
   const stored = (await storage.getMany([KEY]))[KEY];
-  if (!stored) return { format: STORE_FORMAT, cursor: FIRST_CURSOR, latestStampAt: 0 };
+  if (!stored) return { format: STORE_FORMAT, cursor: firstCursor, latestStampAt: 0 };
   const header = JSON.parse(stored) as StoreHeader;
   if (header.format > STORE_FORMAT) throw new StoreTooNewError(`Format ${header.format}`);
   return header;

@@ -1,14 +1,14 @@
-import type { Entity, SyncedRecord } from '@rafta/types';
+import type { SyncedRecord } from '../records/types';
 import { packChunks, readChunks, type KeyValueStorage, type StagedWrite } from './storage';
 
-/** One entity's records as the server last gave them, stored in pages of bounded size. */
-export class RecordPages {
+/** One kind's records as the server last gave them, stored in pages of bounded size. */
+export class RecordPages<E extends string> {
   private readonly prefix: string;
-  private readonly pages = new Map<number, SyncedRecord[]>();
+  private readonly pages = new Map<number, SyncedRecord<E>[]>();
   private readonly pageOf = new Map<string, number>();
   private lastPage = 0;
 
-  constructor(entity: Entity) {
+  constructor(entity: E) {
     this.prefix = `records/${entity}/`;
   }
 
@@ -16,18 +16,18 @@ export class RecordPages {
     this.remember(await readChunks(storage, allKeys, this.prefix));
   }
 
-  get(id: string): SyncedRecord | undefined {
+  get(id: string): SyncedRecord<E> | undefined {
     const page = this.pageOf.get(id);
     return page === undefined ? undefined : this.pages.get(page)?.find((other) => other.id === id);
   }
 
-  all(): SyncedRecord[] {
+  all(): SyncedRecord<E>[] {
     return [...this.pages.values()].flat();
   }
 
   /** A record stays in its page and a new one joins the last; what overflows opens new pages. */
-  stage(records: readonly SyncedRecord[]): StagedWrite {
-    const touched = new Map<number, Map<string, SyncedRecord>>();
+  stage(records: readonly SyncedRecord<E>[]): StagedWrite {
+    const touched = new Map<number, Map<string, SyncedRecord<E>>>();
     for (const record of records) {
       const page = this.pageOf.get(record.id) ?? this.lastPage;
       const content =
@@ -36,7 +36,7 @@ export class RecordPages {
     }
 
     const entries: StagedWrite['entries'] = {};
-    const rewritten = new Map<number, SyncedRecord[]>();
+    const rewritten = new Map<number, SyncedRecord<E>[]>();
     let { lastPage } = this;
     for (const [page, content] of touched) {
       packChunks(content.values()).forEach(({ items, json }, index) => {
@@ -48,7 +48,7 @@ export class RecordPages {
     return { entries, confirm: () => this.remember(rewritten) };
   }
 
-  stageEmptying(): StagedWrite {
+  stageClear(): StagedWrite {
     return {
       entries: Object.fromEntries([...this.pages.keys()].map((page) => [this.prefix + page, '[]'])),
       confirm: () => {
@@ -59,7 +59,7 @@ export class RecordPages {
     };
   }
 
-  private remember(pages: Map<number, SyncedRecord[]>): void {
+  private remember(pages: Map<number, SyncedRecord<E>[]>): void {
     for (const [page, records] of pages) {
       this.pages.set(page, records);
       this.lastPage = Math.max(this.lastPage, page);

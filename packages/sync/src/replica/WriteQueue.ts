@@ -1,57 +1,69 @@
-import { LIMITS, type Change, type ChangeResult, type RefusalCode } from '@rafta/types';
 import { chunk, sumBy } from 'es-toolkit';
+import type { Change } from '../records/types';
 import { packChunks, readChunks, type KeyValueStorage, type StagedWrite } from './storage';
 
 const PREFIX = 'queue/';
 /** A character takes at most three bytes in UTF-8; the fourth is room to spare. */
-const PUSH_CHARACTERS = LIMITS.bytesPerPush / 4;
+const BYTES_PER_CHARACTER = 4;
 /** Older Android versions bind fewer than 1,000 values in one statement. */
-const KEYS_A_REMOVAL = 500;
+const KEYS_PER_REMOVAL = 500;
 
-interface Entry {
-  change: Change;
-  refused?: RefusalCode;
+export interface PushLimits {
+  maxChanges: number;
+  maxBytes: number;
 }
 
-export type RefusedChange = Required<Entry>;
-
-const refusedByBatch = new WeakMap<Entry[], RefusedChange[]>();
-
-/** Asked after every save. A batch is replaced and never changed, so each is searched once. */
-function refusedIn(batch: Entry[]): RefusedChange[] {
-  const refused =
-    refusedByBatch.get(batch) ??
-    batch.filter((entry): entry is RefusedChange => entry.refused !== undefined);
-  refusedByBatch.set(batch, refused);
-  return refused;
+export interface ChangeResult {
+  id: string;
+  outcome: 'applied' | 'refused';
+  code?: string;
 }
+
+interface Entry<E extends string> {
+  change: Change<E>;
+  /** The code that the server refused it with. */
+  refused?: string;
+}
+
+export type RefusedChange<E extends string> = Required<Entry<E>>;
 
 /**
  * This device's changes, in order. One stays until a pull has brought back its effect, and a
- * refused one until the reader lets it go.
+ * refused one until it is discarded.
  */
-export class WriteQueue {
-  private batches = new Map<number, Entry[]>();
+export class WriteQueue<E extends string> {
+  private batches = new Map<number, Entry<E>[]>();
   /** Kept only in memory: after a restart these are sent again, which does no harm. */
   private readonly acknowledged = new Set<string>();
-  /** Spares each push of a long queue a walk past all that went before it. */
-  private sentBatches = new WeakSet<Entry[]>();
+  /** Batches with nothing left to send, which `nextPush` skips. */
+  private sentBatches = new WeakSet<Entry<E>[]>();
+  /** A cache for `refused`, which runs after every save. Batches are replaced, never changed. */
+  private readonly refusedByBatch = new WeakMap<Entry<E>[], RefusedChange<E>[]>();
 
-  constructor(private readonly storage: KeyValueStorage) {}
+  constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly limits: PushLimits,
+  ) {}
 
   async load(allKeys: readonly string[]): Promise<void> {
     this.batches = await readChunks(this.storage, allKeys, PREFIX);
   }
 
   /** The changes whose effect the server's records may not show yet. */
-  pending(): Change[] {
+  pending(): Change<E>[] {
     return [...this.batches.values()]
       .flat()
       .flatMap(({ change, refused }) => (refused ? [] : change));
   }
 
-  refused(): RefusedChange[] {
-    return [...this.batches.values()].flatMap(refusedIn);
+  refused(): RefusedChange<E>[] {
+    return [...this.batches.values()].flatMap((batch) => {
+      const refused =
+        this.refusedByBatch.get(batch) ??
+        batch.filter((entry): entry is RefusedChange<E> => entry.refused !== undefined);
+      this.refusedByBatch.set(batch, refused);
+      return refused;
+    });
   }
 
   /** How many changes the server has not accepted, refused ones included. */
@@ -59,22 +71,22 @@ export class WriteQueue {
     return sumBy([...this.batches.values()], (batch) => batch.length) - this.acknowledged.size;
   }
 
-  nextPush(): Change[] {
-    const changes: Change[] = [];
-    let size = 0;
+  nextPush(): Change<E>[] {
+    const changes: Change<E>[] = [];
+    let bytes = 0;
     for (const { change } of this.unsent()) {
-      size += JSON.stringify(change).length;
-      if (size > PUSH_CHARACTERS || changes.length === LIMITS.changesPerPush) break;
+      bytes += JSON.stringify(change).length * BYTES_PER_CHARACTER;
+      if (bytes > this.limits.maxBytes || changes.length === this.limits.maxChanges) break;
       changes.push(change);
     }
     return changes;
   }
 
-  stage(changes: readonly Change[], where: 'first' | 'last'): StagedWrite {
+  stage(changes: readonly Change<E>[], where: 'first' | 'last'): StagedWrite {
     const chunks = packChunks(changes.map((change) => ({ change })));
     const numbers = [...this.batches.keys()];
     const start = where === 'last' ? (numbers.at(-1) ?? 0) + 1 : (numbers[0] ?? 0) - chunks.length;
-    const added = chunks.map(({ items }, index): [number, Entry[]] => [start + index, items]);
+    const added = chunks.map(({ items }, index): [number, Entry<E>[]] => [start + index, items]);
     return {
       entries: Object.fromEntries(
         chunks.map(({ json }, index) => [PREFIX + (start + index), json]),
@@ -86,8 +98,8 @@ export class WriteQueue {
     };
   }
 
-  async settle(results: readonly ChangeResult[]): Promise<void> {
-    const refusals = new Map<string, RefusalCode>();
+  async recordResults(results: readonly ChangeResult[]): Promise<void> {
+    const refusals = new Map<string, string>();
     for (const { id, outcome, code = 'invalid_change' } of results) {
       if (outcome === 'applied') this.acknowledged.add(id);
       else refusals.set(id, code);
@@ -109,7 +121,7 @@ export class WriteQueue {
     this.sentBatches = new WeakSet();
   }
 
-  retryRefused(reasons: readonly RefusalCode[]): Promise<void> {
+  retryRefused(reasons: readonly string[]): Promise<void> {
     return this.rewrite((entry) =>
       entry.refused && reasons.includes(entry.refused) ? { change: entry.change } : entry,
     );
@@ -121,7 +133,7 @@ export class WriteQueue {
     );
   }
 
-  private *unsent(): Generator<Entry> {
+  private *unsent(): Generator<Entry<E>> {
     for (const batch of this.batches.values()) {
       if (this.sentBatches.has(batch)) continue;
       const unsent = batch.filter(
@@ -132,8 +144,8 @@ export class WriteQueue {
     }
   }
 
-  private async rewrite(replace: (entry: Entry) => Entry | null): Promise<void> {
-    const batches = new Map<number, Entry[]>();
+  private async rewrite(replace: (entry: Entry<E>) => Entry<E> | null): Promise<void> {
+    const batches = new Map<number, Entry<E>[]>();
     const changed: StagedWrite['entries'] = {};
     const emptied: string[] = [];
     for (const [number, before] of this.batches) {
@@ -147,6 +159,6 @@ export class WriteQueue {
     // No call both sets and removes, so batches are emptied atomically and cleared away after.
     if (Object.keys(changed).length > 0) await this.storage.setMany(changed);
     this.batches = batches;
-    for (const keys of chunk(emptied, KEYS_A_REMOVAL)) await this.storage.removeMany(keys);
+    for (const keys of chunk(emptied, KEYS_PER_REMOVAL)) await this.storage.removeMany(keys);
   }
 }

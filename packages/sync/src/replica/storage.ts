@@ -1,4 +1,4 @@
-/** The part of AsyncStorage that the replica uses. Each call is atomic. */
+/** Where a replica is stored, such as AsyncStorage. Each call must be atomic. */
 export interface KeyValueStorage {
   getAllKeys(): Promise<string[]>;
   getMany(keys: string[]): Promise<Record<string, string | null>>;
@@ -13,8 +13,8 @@ export interface StagedWrite {
 }
 
 /** Android cannot read back a value above 2 MB, and an edit rewrites one value, so they stay small. */
-const VALUE_CHARACTERS = 48_000;
-const KEYS_A_READ = 50;
+const CHARACTERS_PER_VALUE = 48_000;
+const KEYS_PER_READ = 50;
 
 export interface Chunk<Item> {
   items: Item[];
@@ -27,7 +27,7 @@ export function packChunks<Item>(items: Iterable<Item>): Chunk<Item>[] {
   for (const item of items) {
     const text = JSON.stringify(item);
     let chunk = chunks.at(-1);
-    if (!chunk || chunk.size > VALUE_CHARACTERS) {
+    if (!chunk || chunk.size > CHARACTERS_PER_VALUE) {
       chunks.push((chunk = { items: [], texts: [], size: 0 }));
     }
     chunk.items.push(item);
@@ -48,10 +48,10 @@ export async function readChunks<Item>(
     .map((key) => Number(key.slice(prefix.length)))
     .sort((a, b) => a - b);
   const chunks = new Map<number, Item[]>();
-  for (let start = 0; start < numbers.length; start += KEYS_A_READ) {
-    const some = numbers.slice(start, start + KEYS_A_READ);
-    const values = await storage.getMany(some.map((number) => prefix + number));
-    for (const number of some) {
+  for (let start = 0; start < numbers.length; start += KEYS_PER_READ) {
+    const batch = numbers.slice(start, start + KEYS_PER_READ);
+    const values = await storage.getMany(batch.map((number) => prefix + number));
+    for (const number of batch) {
       chunks.set(number, JSON.parse(values[prefix + number] ?? '[]') as Item[]);
     }
   }

@@ -1,0 +1,33 @@
+import { Refusal, type AdmissionPolicy, type KindPolicy, type RecordSource } from '@rafta/sync';
+import type { Change, Entity } from '@rafta/types';
+
+/** `addedAt` decides which five books a free reader keeps, so no edit can change it. */
+export const bookPolicy: KindPolicy<Entity> = {
+  createdAtField: 'addedAt',
+  immutableFields: ['addedAt'],
+  replayOrderField: 'addedAt',
+  validate: ({ currentPage, pageCount }) =>
+    typeof pageCount === 'number' && Number(currentPage) > pageCount
+      ? new Refusal('invalid_change', 'currentPage cannot be above pageCount.')
+      : null,
+};
+
+const addsBook = (source: RecordSource<Entity>, { entity, entityId, set }: Change): boolean =>
+  entity === 'book' && set !== undefined && !source.record(entity, entityId);
+
+/** On the server: raises a new book's `addedAt` past all others, so that none can be backdated. */
+export class AddedAtOrder implements AdmissionPolicy<Entity, never> {
+  /** In epoch milliseconds. */
+  constructor(public latestAddedAt: number) {}
+
+  amend(source: RecordSource<Entity>, change: Change): Change {
+    if (!addsBook(source, change)) return change;
+    const claimed = Date.parse(String(change.set?.addedAt ?? change.at));
+    const time = Math.max(Math.min(claimed, Date.parse(change.at)), this.latestAddedAt + 1);
+    return { ...change, set: { ...change.set, addedAt: new Date(time).toISOString() } };
+  }
+
+  onAdmit(source: RecordSource<Entity>, change: Change): void {
+    if (addsBook(source, change)) this.latestAddedAt = Date.parse(String(change.set?.addedAt));
+  }
+}

@@ -1,0 +1,95 @@
+import { Refusal, type AdmissionPolicy, type RecordSource } from '@rafta/sync';
+import { kindOf, LIMITS, type Change, type Entity, type RefusalCode } from '@rafta/types';
+
+type Source = RecordSource<Entity>;
+
+export interface PlanTerms {
+  /** When Pro ended, in epoch milliseconds, or null while it is in force. */
+  lapsedAt: number | null;
+  /** Whether the device may still be delivering work from before the lapse. */
+  inGrace: boolean;
+}
+
+const BOOK_LIMIT = new Refusal('book_limit', 'The free plan holds no more books.');
+const BOOK_LOCKED = new Refusal('book_locked', 'The book is locked on the free plan.');
+const LIBRARY_FULL = new Refusal('library_full', 'The library holds the most books that it can.');
+
+/** Changes refused with these codes are worth sending again once the reader has Pro. */
+export const LIFTED_BY_PRO: readonly RefusalCode[] = [BOOK_LIMIT.code, BOOK_LOCKED.code];
+
+const setsOnly = (change: Change, ...fields: string[]): boolean =>
+  Object.keys(change.set ?? {}).every((field) => fields.includes(field));
+
+/** A locked book's shelf can be renumbered, its loan closed, and a timer that was running saved. */
+function isAllowedWhenLocked(source: Source, change: Change, lapsedAt: number): boolean {
+  const isBeforeLapse = (instant: unknown): boolean => Date.parse(String(instant)) < lapsedAt;
+  switch (change.entity) {
+    case 'loan':
+      return change.set?.state === 'returned' && setsOnly(change, 'state', 'returnedAt');
+    case 'readingSession':
+      return !source.record(change.entity, change.entityId) && isBeforeLapse(change.set?.startedAt);
+    case 'book':
+      if (!setsOnly(change, 'currentPage')) return setsOnly(change, 'shelfOrder');
+      return source
+        .referrers('readingSession', change.entityId)
+        .some(
+          ({ fields }) =>
+            !isBeforeLapse(fields.endedAt) && fields.toPage === change.set?.currentPage,
+        );
+    default:
+      return false;
+  }
+}
+
+/** The book that a change edits, or those that its record refers to before and after it. */
+function affectedBookIds(source: Source, { entity, entityId, set }: Change): string[] {
+  if (entity === 'book') return [entityId];
+  return kindOf(entity)
+    .references.filter((reference) => reference.entity === 'book')
+    .flatMap(({ field }) => [source.record(entity, entityId)?.fields[field], set?.[field]])
+    .filter((id) => typeof id === 'string');
+}
+
+/** The five-book rule, and the most books of any plan, across one batch of changes. */
+export class BookQuota implements AdmissionPolicy<Entity, RefusalCode> {
+  /** How many of the earliest books a batch needs to know: each deletion may open the next. */
+  static earliestNeeded(changes: readonly Pick<Change, 'entity' | 'delete'>[]): number {
+    const deletions = changes.filter((change) => change.entity === 'book' && change.delete);
+    return LIMITS.freeBooks + Math.min(deletions.length, LIMITS.changesPerPush);
+  }
+
+  /** `earliestIds` may be empty while Pro is in force. */
+  constructor(
+    private readonly terms: PlanTerms,
+    public bookCount: number,
+    private earliestIds: string[],
+  ) {}
+
+  check(source: Source, change: Change): Refusal<RefusalCode> | null {
+    if (change.delete) return null;
+    const { lapsedAt, inGrace } = this.terms;
+    const madeWithPro = lapsedAt === null || (inGrace && Date.parse(change.at) < lapsedAt);
+
+    if (change.entity === 'book' && !source.record('book', change.entityId)) {
+      if (this.bookCount >= LIMITS.booksPerReader) return LIBRARY_FULL;
+      return !madeWithPro && this.bookCount >= LIMITS.freeBooks ? BOOK_LIMIT : null;
+    }
+    if (madeWithPro) return null;
+
+    const open = this.earliestIds.slice(0, LIMITS.freeBooks);
+    const isLocked = affectedBookIds(source, change).some((id) => !open.includes(id));
+    return isLocked && !isAllowedWhenLocked(source, change, lapsedAt) ? BOOK_LOCKED : null;
+  }
+
+  onAdmit(source: Source, change: Change): void {
+    if (change.entity !== 'book') return;
+    const current = source.record('book', change.entityId);
+    if (change.delete && current && !current.deleted) {
+      this.bookCount -= 1;
+      this.earliestIds = this.earliestIds.filter((id) => id !== change.entityId);
+    } else if (change.set && !current) {
+      if (this.earliestIds.length === this.bookCount) this.earliestIds.push(change.entityId);
+      this.bookCount += 1;
+    }
+  }
+}

@@ -1,0 +1,21 @@
+import { Replica, type ReplicaOptions } from '@rafta/sync';
+import { LIMITS } from '@rafta/types';
+import { FIRST_CURSOR } from '@rafta/types/endpoints/sync';
+import type { Rows } from '../library';
+import { MemoryLibrary } from './MemoryLibrary';
+import { SYNC_MODEL } from './policies';
+
+export type LibraryReplica = Replica<Rows, MemoryLibrary>;
+
+/** Resolves once the first screen's shelves can be drawn; the other kinds load behind it. */
+export const openReplica = (
+  device: Pick<ReplicaOptions<Rows, MemoryLibrary>, 'storage' | 'now' | 'onChange'>,
+): Promise<LibraryReplica> =>
+  Replica.open<Rows, MemoryLibrary>({
+    ...device,
+    model: SYNC_MODEL,
+    library: new MemoryLibrary(),
+    loadFirst: ['room', 'bookcase', 'shelf', 'book', 'loan'],
+    firstCursor: FIRST_CURSOR,
+    pushLimits: { maxChanges: LIMITS.changesPerPush, maxBytes: LIMITS.bytesPerPush },
+  });

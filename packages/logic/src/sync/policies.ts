@@ -1,0 +1,95 @@
+import {
+  defineModel,
+  FutureStampLimit,
+  stampEdits as stampEditsOf,
+  type AdmissionPolicy,
+  type KindPolicy,
+  type Model,
+} from '@rafta/sync';
+import {
+  changeSchema,
+  field,
+  kindOf,
+  RECORD_KINDS,
+  type Change,
+  type Edit,
+  type Entity,
+  type RefusalCode,
+} from '@rafta/types';
+import { mapValues } from 'es-toolkit';
+import { AddedAtOrder, bookPolicy } from '../books/syncPolicy';
+import { derivedId, newId } from '../ids';
+import type { Library } from '../library';
+import { loanPolicy } from '../loans/syncPolicy';
+import { BookQuota, type PlanTerms } from '../plans';
+import { writingPolicy } from '../writing/syncPolicy';
+
+type Policies = AdmissionPolicy<Entity, RefusalCode>[];
+
+const KIND_POLICIES: Partial<Record<Entity, KindPolicy<Entity>>> = {
+  book: bookPolicy,
+  loan: loanPolicy,
+  quote: writingPolicy,
+  note: writingPolicy,
+  review: writingPolicy,
+};
+
+/** In any kind, fields with these names fill themselves. */
+function automaticTimes(entity: Entity): KindPolicy<Entity> {
+  const { shape } = kindOf(entity).schema;
+  return {
+    ...('createdAt' in shape && { createdAtField: 'createdAt' }),
+    ...('updatedAt' in shape && { updatedAtField: 'updatedAt' }),
+  };
+}
+
+/** Rafta's kinds of record and how they merge, for phone and server alike. */
+export const SYNC_MODEL: Model<Entity> = defineModel<Entity>({
+  kinds: RECORD_KINDS,
+  policies: mapValues(RECORD_KINDS, (_, entity) => ({
+    ...automaticTimes(entity),
+    ...KIND_POLICIES[entity],
+  })),
+  changeSchema,
+  idSchema: field.id,
+  newId,
+  derivedId,
+});
+
+export const stampEdits = (edits: readonly Edit[], firstTime: number): Change[] =>
+  stampEditsOf(SYNC_MODEL, edits, firstTime);
+
+/** What a device holds its own edits to. `lapsedAt` is when Pro ended, or null while in force. */
+export const devicePolicies =
+  (lapsedAt: number | null) =>
+  (library: Library, edits: readonly Pick<Change, 'entity' | 'delete'>[]): Policies => {
+    const earliest = lapsedAt === null ? [] : library.firstBooks(BookQuota.earliestNeeded(edits));
+    return [new BookQuota({ lapsedAt, inGrace: false }, library.count('book'), [...earliest])];
+  };
+
+/** What the server stores for a reader between pushes. Times are epoch milliseconds. */
+interface LibraryCounters {
+  bookCount: number;
+  latestStampAt: number;
+  latestAddedAt: number;
+}
+
+/** What the server holds one push to. `counters` gives their values after the changes so far. */
+export function serverPolicies(
+  terms: PlanTerms & { now: number },
+  stored: LibraryCounters,
+  earliestBookIds: string[],
+): { policies: Policies; counters: () => LibraryCounters } {
+  const stamps = new FutureStampLimit<Entity>(terms.now, stored.latestStampAt);
+  const order = new AddedAtOrder(stored.latestAddedAt);
+  const quota = new BookQuota(terms, stored.bookCount, earliestBookIds);
+  return {
+    // The stamp is corrected first, since the others read it.
+    policies: [stamps, order, quota],
+    counters: () => ({
+      bookCount: quota.bookCount,
+      latestStampAt: stamps.latestStampAt,
+      latestAddedAt: order.latestAddedAt,
+    }),
+  };
+}

@@ -1,0 +1,13 @@
+export { admitChange, FutureStampLimit, type AdmissionPolicy } from './merge/admitChange';
+export { loadAffectedRecords, type RecordLoader } from './merge/loadAffectedRecords';
+export { parseChange } from './merge/parseChange';
+export { prepareEdits, stampEdits } from './merge/prepareEdits';
+export { MemoryStore, type RowReader, type RowUpdate } from './records/MemoryStore';
+export { defineModel, targetIds, type KindPolicy, type Model } from './records/model';
+export { Overlay, recordKey, type Write } from './records/Overlay';
+export { Refusal, RefusedError } from './records/Refusal';
+export { fieldStamp, NEVER_SET } from './records/stamps';
+export type { RecordSource, RecordStore } from './records/types';
+export { Replica, type ReplicaOptions } from './replica/Replica';
+export { synchronize, type SyncTransport } from './replica/synchronize';
+export type { RefusedChange, WriteQueue } from './replica/WriteQueue';

@@ -1,0 +1,88 @@
+import { targetId, type Model } from '../records/model';
+import { Refusal, type RefusalCode } from '../records/Refusal';
+import type { Change, RecordSource, RecordStore } from '../records/types';
+import { applyChange } from './applyChange';
+import { mergeFields } from './mergeFields';
+
+/**
+ * A rule that depends on more than the records, such as a quota. One is made for each batch of
+ * changes, and may keep state across it. Each method sees the records as they are before the change.
+ */
+export interface AdmissionPolicy<E extends string, Code extends string = string> {
+  amend?(source: RecordSource<E>, change: Change<E>): Change<E>;
+  check?(source: RecordSource<E>, change: Change<E>): Refusal<Code> | null;
+  onAdmit?(source: RecordSource<E>, change: Change<E>): void;
+}
+
+const DELETED = new Refusal(
+  'record_deleted',
+  'The record, or one that it belongs to, has been deleted.',
+);
+const UNKNOWN_REFERENCE = new Refusal(
+  'unknown_reference',
+  'The change refers to a record that this account does not have.',
+);
+
+/** Why a well-formed change does not fit the records as they stand, if it doesn't. */
+export function checkChange<E extends string>(
+  model: Model<E>,
+  source: RecordSource<E>,
+  change: Change<E>,
+): Refusal | null {
+  if (change.delete) return null;
+  const current = source.record(change.entity, change.entityId);
+  if (current?.deleted) return DELETED;
+
+  const kind = model.kinds[change.entity];
+  const { fields } = mergeFields(model, current, change);
+  const missing = Object.keys(kind.schema.shape).find((field) => !(field in fields));
+  if (missing) return new Refusal('unknown_record', `A new ${change.entity} needs "${missing}".`);
+  const invalid = kind.validate?.(fields);
+  if (invalid) return invalid;
+
+  for (const { entity, field, refuseIfDeleted } of kind.references) {
+    const id = targetId(change.set, field);
+    if (id === null) continue;
+    const target = source.record(entity, id);
+    if (!target) return UNKNOWN_REFERENCE;
+    if (target.deleted && refuseIfDeleted) return DELETED;
+  }
+  return null;
+}
+
+/** Applies a change if the records and every policy allow it; otherwise says why not. */
+export function admitChange<E extends string, Code extends string>(
+  model: Model<E>,
+  store: RecordStore<E>,
+  sent: Change<E>,
+  policies: readonly AdmissionPolicy<E, Code>[],
+): Refusal<Code | RefusalCode> | null {
+  let change = sent;
+  for (const policy of policies) change = policy.amend?.(store, change) ?? change;
+
+  let refusal: Refusal<Code | RefusalCode> | null = checkChange(model, store, change);
+  for (const policy of policies) refusal ??= policy.check?.(store, change) ?? null;
+  if (refusal) return refusal;
+
+  for (const policy of policies) policy.onAdmit?.(store, change);
+  applyChange(model, store, change);
+  return null;
+}
+
+/** The server's guard against wrong clocks: replaces a time in the future. Epoch milliseconds. */
+export class FutureStampLimit<E extends string> implements AdmissionPolicy<E, never> {
+  constructor(
+    private readonly now: number,
+    public latestStampAt: number,
+  ) {}
+
+  amend(_source: RecordSource<E>, change: Change<E>): Change<E> {
+    // Replacements rise, and never exceed the time sent, so a device's changes keep their order.
+    const time = Math.min(Date.parse(change.at), Math.max(this.now, this.latestStampAt + 1));
+    return { ...change, at: new Date(time).toISOString() };
+  }
+
+  onAdmit(_source: RecordSource<E>, change: Change<E>): void {
+    this.latestStampAt = Math.max(this.latestStampAt, Date.parse(change.at));
+  }
+}

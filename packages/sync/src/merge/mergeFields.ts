@@ -1,0 +1,55 @@
+import type { Model } from '../records/model';
+import { fieldStamp, NEVER_SET, OTHER_FIELDS, packStamps, stampOf } from '../records/stamps';
+import type { Change, FieldValues, SyncedRecord } from '../records/types';
+
+function valuesOf<E extends string>(
+  model: Model<E>,
+  change: Change<E>,
+  isNew: boolean,
+): FieldValues {
+  const { createdAtField, updatedAtField, immutableFields } = model.kinds[change.entity];
+  const values: FieldValues = Object.assign({}, change.set);
+  if (createdAtField && isNew) values[createdAtField] ??= change.at;
+  if (updatedAtField) values[updatedAtField] ??= change.at;
+  if (immutableFields && !isNew) for (const field of immutableFields) delete values[field];
+  return values;
+}
+
+function createRecord<E extends string>(model: Model<E>, change: Change<E>): SyncedRecord<E> {
+  const { defaults, protectedText } = model.kinds[change.entity];
+  const fields = valuesOf(model, change, true);
+  const stamp = stampOf(change);
+  const stamps: Record<string, string> = { [OTHER_FIELDS]: stamp };
+  if (protectedText && protectedText.field in fields) stamps[protectedText.field] = stamp;
+  for (const field in defaults) {
+    if (field in fields) continue;
+    fields[field] = defaults[field];
+    stamps[field] = NEVER_SET;
+  }
+  return { entity: change.entity, id: change.entityId, fields, stamps };
+}
+
+/** The record after a change: field by field, the later stamp wins. */
+export function mergeFields<E extends string>(
+  model: Model<E>,
+  current: SyncedRecord<E> | undefined,
+  change: Change<E>,
+): SyncedRecord<E> {
+  if (!current) return createRecord(model, change);
+  const { defaults, protectedText } = model.kinds[change.entity];
+  const fields: FieldValues = { ...defaults, ...current.fields };
+  const stamps: Record<string, string> = {};
+  for (const field of Object.keys(fields)) {
+    stamps[field] = field in current.fields ? fieldStamp(current, field) : NEVER_SET;
+  }
+
+  const stamp = stampOf(change);
+  for (const [field, value] of Object.entries(valuesOf(model, change, false))) {
+    if (stamp <= (stamps[field] ?? NEVER_SET)) continue;
+    fields[field] = value;
+    stamps[field] = stamp;
+  }
+  // Clients read the protected text's stamp by name, to send it as `base`.
+  const packed = packStamps(stamps, protectedText?.field);
+  return { entity: change.entity, id: change.entityId, fields, stamps: packed };
+}

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import type { Model } from '../records/model';
+import { Refusal } from '../records/Refusal';
+import type { Change, Edit, FieldValues } from '../records/types';
+
+function refusalFor(error: z.core.$ZodError, ...prefix: string[]): Refusal {
+  const [issue] = error.issues;
+  const path = [...prefix, ...(issue?.path ?? [])].join('.') || 'change';
+  return new Refusal('invalid_change', `${path}: ${issue?.message}`);
+}
+
+/** Checks a change against its kind's schema, and gives it back in its stored form. */
+export function parseChange<E extends string>(
+  model: Model<E>,
+  input: unknown,
+): Change<E> | Refusal {
+  const envelope = model.changeSchema.safeParse(input);
+  return envelope.success ? parseFields(model, envelope.data) : refusalFor(envelope.error);
+}
+
+/** The same for a device's own edit, which gets a new id and the time `at`. */
+export function parseEdit<E extends string>(
+  model: Model<E>,
+  edit: Edit<E>,
+  at: string,
+): Change<E> | Refusal {
+  const entityId = model.idSchema.safeParse(edit.entityId);
+  if (!entityId.success) return refusalFor(entityId.error, 'entityId');
+  return parseFields(model, { id: model.newId(), at, ...edit, entityId: entityId.data });
+}
+
+function parseFields<E extends string>(model: Model<E>, change: Change<E>): Change<E> | Refusal {
+  if (!change.set) return change;
+
+  const { shape } = model.kinds[change.entity].schema;
+  const set: FieldValues = {};
+  for (const field of Object.keys(change.set)) {
+    const value = change.set[field];
+    if (value === undefined) continue;
+    const schema = Object.hasOwn(shape, field) ? shape[field] : undefined;
+    if (!schema) return new Refusal('invalid_change', `set.${field.slice(0, 40)}: no such field`);
+    const parsed = z.safeParse(schema, value);
+    if (!parsed.success) return refusalFor(parsed.error, 'set', field);
+    set[field] = parsed.data;
+  }
+  return { ...change, set };
+}

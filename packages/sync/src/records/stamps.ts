@@ -1,0 +1,45 @@
+import type { Change, SyncedRecord } from './types';
+
+/** The stamp of a field that only holds its default, which any change outranks. */
+export const NEVER_SET = '';
+export const OTHER_FIELDS = '*';
+
+/** Stamps compare as text: the later instant wins, then the greater change id. */
+export const stampOf = (change: Pick<Change<string>, 'at' | 'id'>): string =>
+  `${change.at}/${change.id}`;
+
+export function parseStamp(stamp: string): Pick<Change<string>, 'at' | 'id'> {
+  const [at = '', id = ''] = stamp.split('/');
+  return { at, id };
+}
+
+export const fieldStamp = (record: SyncedRecord<string> | undefined, field: string): string =>
+  record?.stamps[field] ?? record?.stamps[OTHER_FIELDS] ?? NEVER_SET;
+
+/** Stores the commonest stamp once, under `*`, which halves a record's size. */
+export function packStamps(
+  byField: Record<string, string>,
+  alwaysNamed?: string,
+): Record<string, string> {
+  const uses = new Map<string, number>();
+  let commonest = NEVER_SET;
+  for (const stamp of Object.values(byField)) {
+    const count = (uses.get(stamp) ?? 0) + 1;
+    if (count > (uses.get(commonest) ?? 0)) commonest = stamp;
+    uses.set(stamp, count);
+  }
+  const packed: Record<string, string> = { [OTHER_FIELDS]: commonest };
+  for (const [field, stamp] of Object.entries(byField)) {
+    if (stamp !== commonest || field === alwaysNamed) packed[field] = stamp;
+  }
+  return packed;
+}
+
+/** When the records were last changed, in epoch milliseconds. */
+export function latestTime(records: readonly SyncedRecord<string>[]): number {
+  let latest = NEVER_SET;
+  for (const { stamps } of records) {
+    for (const stamp of Object.values(stamps)) if (stamp > latest) latest = stamp;
+  }
+  return latest === NEVER_SET ? 0 : Date.parse(parseStamp(latest).at);
+}

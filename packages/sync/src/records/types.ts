@@ -1,0 +1,37 @@
+// Throughout the package, `E` is the union of an app's kinds of record, by name.
+
+export type FieldValues = Record<string, unknown>;
+
+/** Sets some fields of one record, or deletes it. */
+export type Change<E extends string> = {
+  id: string;
+  entity: E;
+  entityId: string;
+  at: string;
+  set?: FieldValues;
+  delete?: true;
+  /** The stamp of the protected text that this edit started from; empty when there was none. */
+  base?: string;
+};
+
+/** A change before it has an id and a time. */
+export type Edit<E extends string> = Omit<Change<E>, 'id' | 'at'>;
+
+export interface SyncedRecord<E extends string> {
+  entity: E;
+  id: string;
+  deleted?: true;
+  fields: FieldValues;
+  stamps: Record<string, string>;
+}
+
+/** The records that a change can see. Deleted ones stay, as tombstones. */
+export interface RecordSource<E extends string> {
+  record(entity: E, id: string): SyncedRecord<E> | undefined;
+  /** The records of one kind that refer to `targetId`, through any of their references. */
+  referrers(entity: E, targetId: string): SyncedRecord<E>[];
+}
+
+export interface RecordStore<E extends string> extends RecordSource<E> {
+  put(record: SyncedRecord<E>): void;
+}
