@@ -6,6 +6,7 @@ import { PdfCleanup } from '@/features/pdf/pdfFiles';
 import { DraftReminder } from '@/features/writing/DraftReminder';
 import { PlanWatcher } from '@/features/account/plan/PlanWatcher';
 import { InboxWatcher } from '@/features/people/inbox/InboxWatcher';
+import { LoanReminders } from '@/features/people/loans/LoanReminders';
 import { ImportCompletion } from '@/features/transfer/importing/ImportCompletion';
 
 /** What goes on for as long as a reader is signed in, whichever screen is open. */
@@ -19,7 +20,7 @@ export function BackgroundWork(): ReactElement {
       <DraftReminder />
       <PlanWatcher />
       <InboxWatcher />
-
+      <LoanReminders />
       <ImportCompletion />
     </>
   );
