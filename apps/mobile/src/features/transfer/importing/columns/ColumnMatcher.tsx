@@ -17,7 +17,7 @@ import { SettingsGroup } from '@/components/lists/SettingsGroup';
 import { SettingsItem } from '@/components/lists/SettingsItem';
 import { Text } from '@/components/text/Text';
 import { TopBar } from '@/components/layout/TopBar';
-import { en } from '@/i18n/strings/bookForm';
+import { en } from '@/entities/strings/bookForm';
 
 export type Matching = Pick<Table, 'columns' | 'headerIndex'>;
 
