@@ -1,6 +1,6 @@
 // Draws the letters of the 3D room's spines onto one sheet. Run it again after changing the fonts.
 import { writeFileSync } from 'node:fs';
-import { packInk } from '@rafta/logic/lettering';
+import { deflateRawSync } from 'node:zlib';
 import { fonts } from '@rafta/tokens';
 import { range } from 'es-toolkit';
 import opentype from 'opentype.js';
@@ -13,6 +13,8 @@ const EM = 44;
 const WIDTH = 1024;
 /** Keeps neighbours from bleeding in when the sheet is drawn small. */
 const MARGIN = 3;
+/** Sixteen greys look as smooth as 256, and compress better. */
+const GREY_STEP = 17;
 
 /** Latin with its first extension, Romanian's commas, Cyrillic and punctuation. */
 const BLOCKS = [
@@ -51,5 +53,7 @@ for (const code of BLOCKS.flatMap(([from, to]) => range(from, to))) {
 
 const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${height}">${outlines.join('')}</svg>`;
 const ink = await sharp(Buffer.from(svg)).extractChannel('alpha').raw().toBuffer();
-const json = JSON.stringify({ em: EM, width: WIDTH, height, glyphs, pixels: packInk(ink) });
+const greys = ink.map((alpha) => Math.round(alpha / GREY_STEP) * GREY_STEP);
+const pixels = deflateRawSync(greys, { level: 9 }).toString('base64');
+const json = JSON.stringify({ em: EM, width: WIDTH, height, glyphs, pixels });
 writeFileSync(SHEET, await format(json, { parser: 'json' }));

@@ -1,5 +1,5 @@
+import { inflateSync, strToU8 } from 'fflate';
 import sheet from './glyphs.json';
-import { unpackInk } from './inkRuns';
 
 /** A letter's cell on the sheet, its offset from the pen and the pen's advance, in pixels. */
 export interface Glyph {
@@ -25,4 +25,4 @@ export const GLYPHS: ReadonlyMap<string, Glyph> = new Map(
 );
 
 /** One byte of ink a pixel, from the top row down. */
-export const glyphPixels = (): Uint8Array => unpackInk(sheet.pixels, sheet.width * sheet.height);
+export const glyphPixels = (): Uint8Array => inflateSync(strToU8(atob(sheet.pixels), true));

@@ -1,3 +1,2 @@
 export * from './glyphSheet';
-export * from './inkRuns';
 export * from './setTitle';

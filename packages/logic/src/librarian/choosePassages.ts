@@ -49,22 +49,17 @@ function score({ passages, words }: PassageIndex, question: string): Float64Arra
 
 /** The few passages that fit a question best, whole, and no more than can be sent. */
 export function choosePassages(index: PassageIndex, question: string): OwnPassage[] {
-  // Scores are few and passages many, so only the scores are sorted.
-  const ranks = new Map<number, OwnPassage[]>();
-  score(index, question).forEach((rank, at) => {
-    const passage = rank > 0 && index.passages[at];
-    if (!passage) return;
-    const peers = ranks.get(rank);
-    if (peers) peers.push(passage);
-    else ranks.set(rank, [passage]);
-  });
-  const order = [...ranks.keys()].sort((a, b) => b - a);
+  const scores = score(index, question);
+  const best = scores.reduce((a, b) => Math.max(a, b), 0);
+  const ranked = index.passages
+    .map((passage, at) => ({ passage, relevance: scores[at] ?? 0 }))
+    .filter(({ relevance }) => relevance > 0 && relevance >= best * WEAKEST)
+    .sort((a, b) => b.relevance - a.relevance);
+
   const chosen: OwnPassage[] = [];
-  for (const rank of order.filter((rank) => rank >= (order[0] ?? 0) * WEAKEST)) {
-    for (const passage of ranks.get(rank) ?? []) {
-      if (passagesFit([...chosen, passage])) chosen.push(passage);
-      if (chosen.length === PROPOSED) return chosen;
-    }
+  for (const { passage } of ranked) {
+    if (passagesFit([...chosen, passage])) chosen.push(passage);
+    if (chosen.length === PROPOSED) break;
   }
   return chosen;
 }

@@ -1,5 +1,6 @@
 import type { Passage } from '@rafta/types/endpoints/librarian';
 import type { Library } from '../sync';
+import { compareKeys } from '../text';
 
 /** A note or quote with where it is kept. The ids never leave the device. */
 export type OwnPassage = Passage & { id: string; bookId: string };
@@ -17,16 +18,9 @@ export function ownPassage(
   return { id, bookId: book.id, kind, bookTitle: book.title, page: row.page, text: row.text };
 }
 
-/** The newest first. Only these few are ever put in order. */
-export function latestPassages(library: Library, count: number): OwnPassage[] {
-  const latest: { kind: Passage['kind']; id: string; createdAt: string }[] = [];
-  for (const kind of PASSAGE_KINDS) {
-    library.rows(kind).forEach(({ id, createdAt }) => {
-      const place = latest.findLastIndex((other) => other.createdAt >= createdAt) + 1;
-      if (place >= count) return;
-      latest.splice(place, 0, { kind, id, createdAt });
-      latest.splice(count);
-    });
-  }
-  return latest.flatMap(({ kind, id }) => ownPassage(library, kind, id) ?? []);
-}
+/** The newest first. */
+export const latestPassages = (library: Library, count: number): OwnPassage[] =>
+  PASSAGE_KINDS.flatMap((kind) => library.rows(kind).map((row) => ({ kind, row })))
+    .sort((a, b) => compareKeys(b.row.createdAt, a.row.createdAt))
+    .slice(0, count)
+    .flatMap(({ kind, row }) => ownPassage(library, kind, row.id) ?? []);

@@ -1,7 +1,6 @@
 export * from './changeStatus';
 export * from './currentBooks';
 export * from './days';
-export * from './differing';
 export * from './goals';
 export * from './log';
 export * from './pace';

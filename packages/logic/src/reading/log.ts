@@ -1,9 +1,9 @@
 import type { Row } from '@rafta/types';
 import { pull } from 'es-toolkit';
+import { diffLists } from '../lists';
 import type { Library } from '../sync';
 import { dayOf, type Day } from './days';
-import { differing } from './differing';
-import { daySharesOf, onlyDayOf, pagesOf, type ReadingSession } from './sessionDays';
+import { daySharesOf, pagesOf, type ReadingSession } from './sessionDays';
 
 export interface LoggedDay {
   day: Day;
@@ -48,16 +48,10 @@ class Revision {
     return logged;
   }
 
-  private creditShares(session: ReadingSession, sign: 1 | -1, zone: string): LoggedDay[] {
-    return daySharesOf(session, zone).map(({ day, seconds }) => this.credit(day, sign * seconds));
-  }
-
   count(session: ReadingSession, sign: 1 | -1, zone: string): void {
-    const only = onlyDayOf(session, zone);
-    const first =
-      only === null
-        ? this.creditShares(session, sign, zone)[0]
-        : this.credit(only, sign * session.seconds);
+    const [first] = daySharesOf(session, zone).map(({ day, seconds }) =>
+      this.credit(day, sign * seconds),
+    );
     if (!first) return;
     first.pages += sign * pagesOf(session);
     if (sign > 0) first.sessions.push(session);
@@ -65,24 +59,20 @@ class Revision {
   }
 
   finish(): ReadingLog {
-    const log = new Map<Day, Readonly<LoggedDay>>();
-    // A typed array sorts without calling back into script.
-    const days = new Int32Array([...this.base.keys(), ...this.changed.keys()]).sort().reverse();
-    days.forEach((day) => {
-      const logged = this.changed.get(day) ?? this.base.get(day);
-      if (logged && (logged.seconds > 0 || logged.sessions.length > 0)) log.set(day, logged);
-    });
-    return log;
+    const days = [...new Map([...this.base, ...this.changed])]
+      .filter(([, { seconds, sessions }]) => seconds > 0 || sessions.length > 0)
+      .sort((a, b) => b[0] - a[0]);
+    return new Map(days);
   }
 }
 
 /** Counts only what differs from `base`, so that saving a session does not recount the others. */
 function recount(base: Counted, { sessions, earned, zone }: Omit<Counted, 'log'>): ReadingLog {
-  const [gone, come] = differing(base.sessions, sessions);
+  const [gone, come] = diffLists(base.sessions, sessions);
   if (gone.length + come.length > sessions.length)
     return recount(NOTHING, { sessions, earned, zone });
 
-  const [lost, won] = differing(base.earned, earned);
+  const [lost, won] = diffLists(base.earned, earned);
   const revision = new Revision(base.log);
   gone.forEach((session) => revision.count(session, -1, zone));
   come.forEach((session) => revision.count(session, 1, zone));

@@ -1,8 +1,7 @@
 import type { Edit, Row } from '@rafta/types';
 import { sumBy } from 'es-toolkit';
 import { derivedId } from '../ids';
-import { dateOf, DAY_MS, dayOf, MINUTE_MS, MINUTES_A_DAY, type Day } from './days';
-import { minuteOf } from './storedDates';
+import { dateOf, DAY_MS, dayOf, MINUTE_MS, type Day } from './days';
 import { utcOffsetAt } from './zone';
 
 export type ReadingSession = Row<'readingSession'>;
@@ -17,31 +16,22 @@ export interface DayShare {
 export const pagesOf = ({ fromPage, toPage }: ReadingSession): number =>
   toPage > fromPage ? toPage - fromPage : 0;
 
-/** The minute that the reader's clock showed at the start, counted as if it were in UTC. */
-function wallMinute({ startedAt, utcOffset }: SessionTimes, zone: string): number {
-  const minute = minuteOf(startedAt);
-  return minute + (utcOffset ?? utcOffsetAt(minute * MINUTE_MS, zone));
+/** The start in local time, as milliseconds that read correctly when taken for UTC. */
+function localStartOf({ startedAt, utcOffset }: SessionTimes, zone: string): number {
+  const start = Date.parse(startedAt);
+  return start + (utcOffset ?? utcOffsetAt(start, zone)) * MINUTE_MS;
 }
 
 export const startDayOf = (session: SessionTimes, zone: string): Day =>
-  Math.floor(wallMinute(session, zone) / MINUTES_A_DAY);
+  Math.floor(localStartOf(session, zone) / DAY_MS);
 
-/** "21:00", as the clock showed where it happened. */
+/** The local time at the start, as "21:00". */
 export const startTimeOf = (session: SessionTimes, zone: string): string =>
-  new Date(wallMinute(session, zone) * MINUTE_MS).toISOString().slice(11, 16);
+  new Date(localStartOf(session, zone)).toISOString().slice(11, 16);
 
-/** The one day of a session that plainly has no other, as most have. Otherwise null. */
-export function onlyDayOf(session: SessionTimes, zone: string): Day | null {
-  if (session.split) return null;
-  const minute = wallMinute(session, zone);
-  const day = Math.floor(minute / MINUTES_A_DAY);
-  const wholeMinutesLeft = (day + 1) * MINUTES_A_DAY - minute - 1;
-  return session.seconds <= wholeMinutesLeft * 60 ? day : null;
-}
-
-export function splitAtMidnight(wall: number, seconds: number): DayShare[] {
-  let day = Math.floor(wall / DAY_MS);
-  const untilMidnight = Math.ceil(((day + 1) * DAY_MS - wall) / 1000);
+export function splitAtMidnight(localStart: number, seconds: number): DayShare[] {
+  let day = Math.floor(localStart / DAY_MS);
+  const untilMidnight = Math.ceil(((day + 1) * DAY_MS - localStart) / 1000);
   if (seconds <= untilMidnight) return [{ day, seconds }];
   const shares = [{ day, seconds: untilMidnight }];
   for (let left = seconds - untilMidnight; left > 0; left -= DAY_MS / 1000) {
@@ -51,13 +41,12 @@ export function splitAtMidnight(wall: number, seconds: number): DayShare[] {
 }
 
 export function daySharesOf(session: SessionTimes, zone: string): DayShare[] {
-  const { split, seconds, startedAt } = session;
+  const { split, seconds } = session;
   // A client that knows nothing of `split` may have changed the length since.
   if (split && sumBy(split, (share) => share.seconds) === seconds) {
     return split.map((share) => ({ day: dayOf(share.date), seconds: share.seconds }));
   }
-  const second = Number(startedAt.slice(17, 19));
-  return splitAtMidnight(wallMinute(session, zone) * MINUTE_MS + second * 1000, seconds);
+  return splitAtMidnight(localStartOf(session, zone), seconds);
 }
 
 /** Keeps a session's time without its book. The ids are derived, so doing it twice adds nothing. */

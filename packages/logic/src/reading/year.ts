@@ -2,10 +2,9 @@ import type { Book, Row } from '@rafta/types';
 import { orderBy, uniq } from 'es-toolkit';
 import type { Library } from '../sync';
 import { compareKeys, fold } from '../text';
-import { dateOf, dayOf, periodOf } from './days';
+import { DAY_MS, periodOf } from './days';
 import { readingLog } from './log';
 import { monthsOf } from './spans';
-import { yearOf } from './storedDates';
 import { bestStreak } from './streak';
 import { secondsIn, totalsIn, type Totals } from './totals';
 import { instantAt, type Today } from './zone';
@@ -34,19 +33,13 @@ export const isYearOpen = (year: string, { date }: Today): boolean => date >= `$
 
 /** The years that have a summary to show, latest first. */
 export function summaryYears(library: Library, today: Today): string[] {
-  const years = new Set<number>();
-  let yearStart = Infinity;
-  readingLog(library, today.zone).forEach(({ day }) => {
-    if (day >= yearStart) return;
-    const year = dateOf(day).slice(0, 4);
-    years.add(Number(year));
-    yearStart = dayOf(year);
-  });
-  library.rows('read').forEach(({ finished, finishedOn }) => {
-    if (finished && finishedOn) years.add(yearOf(finishedOn));
-  });
+  const years = new Set<string>();
+  for (const day of readingLog(library, today.zone).keys())
+    years.add(String(new Date(day * DAY_MS).getUTCFullYear()));
+  for (const { finished, finishedOn } of library.rows('read')) {
+    if (finished && finishedOn) years.add(finishedOn.slice(0, 4));
+  }
   return [...years]
-    .map(String)
     .filter((year) => isYearOpen(year, today))
     .sort()
     .reverse();

@@ -1,7 +1,7 @@
 import type { Book, Bookcase, Room, Shelf } from '@rafta/types';
+import { resort, sortedIndex, type Sorting } from '../lists';
 import type { Library } from '../sync';
 import { compareKeys } from '../text';
-import { resort, sortedIndex, type Sorting } from './resort';
 
 // Two devices can give out the same order, so ties fall to values that every device shares.
 const byPlace = (a: Book, b: Book): number =>

@@ -1,16 +1,27 @@
 import { groupBy, sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { DAY_MS, loggedDays, MINUTE_MS, readingLog, unbrokenTimes } from '../../src/reading';
-import { minuteOf, yearOf } from '../../src/reading/storedDates';
+import {
+  DAY_MS,
+  loggedDays,
+  MINUTE_MS,
+  readingLog,
+  startDayOf,
+  startTimeOf,
+  unbrokenTimes,
+} from '../../src/reading';
 import { BOOK, ISTANBUL, put, withBook } from './support';
 
 it('reads any stored instant as Date does', () => {
   const [min, max] = [new Date('0000-01-01T00:00Z'), new Date('9999-12-31T23:59:59.999Z')];
   fc.assert(
     fc.property(fc.date({ min, max, noInvalidDate: true }), (date) => {
-      expect(yearOf(date.toISOString())).toBe(date.getUTCFullYear());
-      expect(minuteOf(date.toISOString())).toBe(Math.floor(date.getTime() / MINUTE_MS));
+      const session = unbrokenTimes(date.getTime(), 0, 0);
+      expect(startDayOf(session, ISTANBUL)).toBe(Math.floor(date.getTime() / DAY_MS));
+      expect(startTimeOf(session, ISTANBUL).split(':').map(Number)).toEqual([
+        date.getUTCHours(),
+        date.getUTCMinutes(),
+      ]);
     }),
     { seed: 3, numRuns: 2000 },
   );

@@ -1,16 +1,16 @@
 import { GLYPH_SHEET, setTitle } from '@rafta/logic/lettering';
 import type { PlacedBook } from '@rafta/logic/room';
 import { bookcaseSize } from '@rafta/tokens';
-import { PlaneGeometry, type BufferGeometry } from 'three';
+import { Color, PlaneGeometry, type BufferGeometry } from 'three';
 import { titleStroke, TRIM_LINES } from '../../art/spines';
-import { colorOf, instances, unitBox } from './instances';
+import { instances, unitBox } from './instances';
 
 export function bindingsOf(books: readonly PlacedBook[]): BufferGeometry {
   const values: number[] = [];
   for (const book of books) {
     const { x, y, width, height, look } = book;
-    const cloth = colorOf(look.color);
-    const ink = colorOf(look.ink);
+    const cloth = new Color(look.color);
+    const ink = new Color(look.ink);
     values.push(x, y, width, height, cloth.r, cloth.g, cloth.b);
     values.push(ink.r, ink.g, ink.b, titleStroke(book), ...TRIM_LINES[look.trim]);
   }
@@ -22,7 +22,7 @@ export function titlesOf(books: readonly PlacedBook[]): BufferGeometry {
   const { width: across, height: down } = GLYPH_SHEET;
   for (const { book, look, x, y, width, height } of books) {
     const { scale, glyphs } = setTitle(book.title, look.height - 2 * bookcaseSize.spineEnd);
-    const ink = colorOf(look.ink);
+    const ink = new Color(look.ink);
     for (const { glyph, x: left, y: top } of glyphs) {
       values.push(x, y, width, height, ink.r, ink.g, ink.b);
       values.push(left, top, glyph.width * scale, glyph.height * scale);

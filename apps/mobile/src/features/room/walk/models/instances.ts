@@ -1,7 +1,6 @@
 import { sum } from 'es-toolkit';
 import {
   BoxGeometry,
-  Color,
   InstancedBufferGeometry,
   InstancedInterleavedBuffer,
   InterleavedBufferAttribute,
@@ -10,9 +9,6 @@ import {
 
 /** From the origin to (1, 1, 1). */
 export const unitBox = (): BufferGeometry => new BoxGeometry().translate(0.5, 0.5, 0.5);
-
-/** Quicker than three's own reading of CSS colours, which matters for thousands of books. */
-export const colorOf = (hex: string): Color => new Color(Number.parseInt(hex.slice(1), 16));
 
 /** Many copies of a shape in one draw call. `values` holds each copy's attributes, in order. */
 export function instances(

@@ -1,4 +1,16 @@
-import { Euler, Matrix4, Vector3, type BufferGeometry, type Vector3Tuple } from 'three';
+import { range } from 'es-toolkit';
+import {
+  Box3,
+  BufferGeometry,
+  Color,
+  Euler,
+  Float32BufferAttribute,
+  MathUtils,
+  Matrix4,
+  Vector3,
+  type Vector3Tuple,
+} from 'three';
+import { mergeGeometries } from 'three/examples/jsm/utils/BufferGeometryUtils.js';
 
 /** One colour, or one for the foot and one for the top. */
 export type Paint = string | [foot: string, top: string];
@@ -44,3 +56,28 @@ export function placed(pieces: Part, placing: Omit<Placing, 'glow'>): Part {
 export const joined = (...parts: (Part | Part[])[]): Part => parts.flat(2);
 
 export const bothSides = (make: (side: number) => Part[]): Part[] => [-1, 1].flatMap(make);
+
+/** Each vertex's colour, with the glow in place of alpha. */
+function tintOf({ shape, paint, glow }: Piece): Float32BufferAttribute {
+  const [foot, top] = typeof paint === 'string' ? [paint, paint] : paint;
+  const [from, to, color] = [new Color(foot), new Color(top), new Color()];
+  const position = shape.getAttribute('position');
+  const { min, max } = new Box3().setFromArray(position.array);
+  const tints = range(position.count).flatMap((vertex) => {
+    color.lerpColors(from, to, MathUtils.inverseLerp(min.y, max.y, position.getY(vertex)));
+    return [color.r, color.g, color.b, glow];
+  });
+  return new Float32BufferAttribute(tints, 4);
+}
+
+/** Merges a part into one geometry, for one draw call. */
+export const geometryOf = (pieces: Part): BufferGeometry =>
+  mergeGeometries(
+    pieces.map((piece) =>
+      new BufferGeometry()
+        .copy(piece.shape)
+        .deleteAttribute('uv')
+        .setAttribute('tint', tintOf(piece))
+        .applyMatrix4(piece.matrix),
+    ),
+  );

@@ -1,8 +1,6 @@
-import { memoize, once } from 'es-toolkit';
+import { memoize, once, range } from 'es-toolkit';
 import {
   BoxGeometry,
-  BufferAttribute,
-  BufferGeometry,
   CatmullRomCurve3,
   LatheGeometry,
   Shape,
@@ -13,13 +11,12 @@ import {
   Vector3,
   type Vector3Tuple,
 } from 'three';
+import { RoundedBoxGeometry } from 'three/examples/jsm/geometries/RoundedBoxGeometry.js';
 import type { Layer, Outline } from '../../art/shapes';
 import { part, type Paint, type Part, type Placing } from './parts';
 
 const cube = once(() => new BoxGeometry());
 const globe = memoize((rings: number) => new SphereGeometry(1, 2 * rings, rings));
-/** No meridian or ring of it lies between two eighths. */
-const partingGlobe = once(() => new SphereGeometry(1, 20, 11, Math.PI / 20));
 
 export const block = (
   paint: Paint,
@@ -28,23 +25,15 @@ export const block = (
   turn?: Vector3Tuple,
 ): Part => part(cube(), paint, { at, turn, scale: size });
 
-/** A box with soft edges: a ball whose eighths are drawn apart. */
 export function padded(
   paint: Paint,
   size: Vector3Tuple,
   at: Vector3Tuple,
   turn?: Vector3Tuple,
 ): Part {
-  const radius = 0.45 * Math.min(...size);
-  const apart = size.map((length) => length / 2 - radius);
-  const shape = new BufferGeometry().copy(partingGlobe());
-  const points = shape
-    .getAttribute('position')
-    .array.map(
-      (value, index) =>
-        value * radius + Math.sign(Math.round(1e6 * value)) * (apart[index % 3] ?? 0),
-    );
-  return part(shape.setAttribute('position', new BufferAttribute(points, 3)), paint, { at, turn });
+  const shape = new RoundedBoxGeometry(...size, 2, 0.45 * Math.min(...size));
+  // Geometries merge only if all of them are indexed, and this one comes without an index.
+  return part(shape.setIndex(range(shape.getAttribute('position').count)), paint, { at, turn });
 }
 
 export const ball = (paint: Paint, radii: Vector3Tuple, at: Vector3Tuple, more?: Placing): Part =>

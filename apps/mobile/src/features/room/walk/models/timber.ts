@@ -8,8 +8,8 @@ import {
   type RoomLayout,
 } from '@rafta/logic/room';
 import { roomColors } from '@rafta/tokens';
-import type { BufferGeometry, Vector3Tuple } from 'three';
-import { colorOf, instances, unitBox } from './instances';
+import { Color, type BufferGeometry, type Vector3Tuple } from 'three';
+import { instances, unitBox } from './instances';
 
 const { brass, walnut } = roomColors;
 const { board, crown, depth, plinth, side } = JOINERY;
@@ -19,7 +19,7 @@ const KNOB = 0.022;
 export function timberBetween(layout: RoomLayout, from: number, to: number): BufferGeometry {
   const values: number[] = [];
   const add = (color: string, corner: Vector3Tuple, extent: Vector3Tuple): void => {
-    values.push(...corner, ...extent, ...colorOf(color).toArray());
+    values.push(...corner, ...extent, ...new Color(color).toArray());
   };
   /** Cut to the stretch, so that neighbouring stretches meet without overlapping. */
   const plank = (

@@ -11,7 +11,7 @@ import {
   outlook,
   windowBay,
 } from '../models/fixtures';
-import { geometryOf } from '../models/geometryOf';
+import { geometryOf } from '../models/parts';
 import { SIGHT } from '../shaders/light';
 import type { Materials } from './Materials';
 import { useOwned } from './useOwned';

@@ -2,7 +2,7 @@ import { touches, type PlacedObject } from '@rafta/logic/room';
 import { useFrame } from '@react-three/fiber';
 import { useMemo, useRef, type ReactElement } from 'react';
 import type { Material, Mesh } from 'three';
-import { geometryOf } from '../models/geometryOf';
+import { geometryOf } from '../models/parts';
 import { OBJECT_MODELS } from '../models/objects';
 import { useOwned } from './useOwned';
 
