@@ -1,4 +1,4 @@
-// Draws the letters of the 3D room's spines onto one sheet. Run it again after changing the fonts.
+// Draws the glyph atlas of the 3D room's spines. Run it again after changing the fonts.
 import { writeFileSync } from 'node:fs';
 import { deflateRawSync } from 'node:zlib';
 import { fonts } from '@rafta/tokens';
@@ -8,10 +8,10 @@ import { format } from 'prettier';
 import sharp from 'sharp';
 import { fromRoot } from './paths';
 
-const SHEET = fromRoot('packages/logic/src/lettering/glyphs.json');
+const ATLAS = fromRoot('packages/logic/src/room/lettering/glyphs.json');
 const EM = 44;
 const WIDTH = 1024;
-/** Keeps neighbours from bleeding in when the sheet is drawn small. */
+/** Keeps neighbours from bleeding in when the atlas is drawn small. */
 const MARGIN = 3;
 /** Sixteen greys look as smooth as 256, and compress better. */
 const GREY_STEP = 17;
@@ -56,4 +56,4 @@ const ink = await sharp(Buffer.from(svg)).extractChannel('alpha').raw().toBuffer
 const greys = ink.map((alpha) => Math.round(alpha / GREY_STEP) * GREY_STEP);
 const pixels = deflateRawSync(greys, { level: 9 }).toString('base64');
 const json = JSON.stringify({ em: EM, width: WIDTH, height, glyphs, pixels });
-writeFileSync(SHEET, await format(json, { parser: 'json' }));
+writeFileSync(ATLAS, await format(json, { parser: 'json' }));

@@ -1,6 +1,6 @@
 import { TOPICS } from '@rafta/logic/books';
 import { withCheckDigit } from '@rafta/logic/isbn';
-import { MINUTE_MS } from '@rafta/logic/reading';
+import { MINUTE_MS } from '@rafta/logic/dates';
 import type { AppLanguage, BookStatus, Edit, Fields } from '@rafta/types';
 import { madeUpName, madeUpProse, madeUpPublisher, madeUpTitle } from './phrases';
 import { seededRandom, type Random } from './random';

@@ -1,14 +1,6 @@
 import { derivedId } from '@rafta/logic/ids';
-import {
-  dateOf,
-  instantAt,
-  periodBack,
-  setDailyGoal,
-  todayAt,
-  unbrokenTimes,
-  utcOffsetAt,
-  type Day,
-} from '@rafta/logic/reading';
+import { dateOf, instantAt, todayAt, utcOffsetAt, type Day } from '@rafta/logic/dates';
+import { continuousTimes, periodAgo, setDailyGoal } from '@rafta/logic/reading';
 import type { Book, Edit } from '@rafta/types';
 import { sortBy } from 'es-toolkit';
 import { seededRandom } from './random';
@@ -33,12 +25,12 @@ const MINUTES_TODAY = 18;
 export function readingHistory(books: readonly Book[], now: number, zone: string): Edit[] {
   const random = seededRandom(1961);
   const today = todayAt(now, zone);
-  const firstDay = periodBack('year', 1, today).first;
+  const firstDay = periodAgo('year', 1, today).first;
   const edits = setDailyGoal(GOAL, { date: dateOf(firstDay) });
 
   function sit(bookId: string, start: number, minutes: number, toPage: number): number {
     const fromPage = Math.max(0, toPage - Math.round((minutes * random.int(30, 42)) / 60));
-    const times = unbrokenTimes(start, utcOffsetAt(start, zone), minutes * 60);
+    const times = continuousTimes(start, utcOffsetAt(start, zone), minutes * 60);
     edits.push({
       entity: 'readingSession',
       entityId: random.id(),
@@ -95,7 +87,7 @@ export function readingHistory(books: readonly Book[], now: number, zone: string
       const set = { bookId, feeling: random.pick(USUAL_FEELINGS), stars: random.int(3, 5) };
       edits.push({ entity: 'review', entityId: derivedId('review', bookId), set });
     } else {
-      const finishedOn = dateOf(periodBack('year', random.int(2, 4), today).first).slice(0, 4);
+      const finishedOn = dateOf(periodAgo('year', random.int(2, 4), today).first).slice(0, 4);
       edits.push({
         entity: 'read',
         entityId: random.id(),

@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { mixName, SOUNDS, type Sound } from '@rafta/logic/sounds';
+import { mixName, SOUNDS, type Sound } from '@rafta/logic/room';
 
 /** Every combination of at least one sound. */
 export const MIXES = SOUNDS.reduce<Sound[][]>(

@@ -1,5 +1,5 @@
-import { editLoan } from '@rafta/logic/loans';
-import { dateOf, todayAt } from '@rafta/logic/reading';
+import { editLoan } from '@rafta/logic/people';
+import { dateOf, todayAt } from '@rafta/logic/dates';
 import type { Edit, Fields } from '@rafta/types';
 import { updateMe } from '@rafta/types/endpoints/account';
 import { createCircle, joinCircle, share } from '@rafta/types/endpoints/circles';

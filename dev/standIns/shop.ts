@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { wishEdit } from '@rafta/logic/wishes';
+import { wishEdit } from '@rafta/logic/add';
 import { html, raw } from 'hono/html';
 import { PRINTED_EDITIONS, type SampleEdition } from '../catalogue/editions';
 import { barcodePng } from '../catalogue/pictures';

@@ -1,5 +1,5 @@
 import { derivedId, newId } from '@rafta/logic/ids';
-import { DAY_MS } from '@rafta/logic/reading';
+import { DAY_MS } from '@rafta/logic/dates';
 import type { Feeling } from '@rafta/logic/writing';
 import type { Edit } from '@rafta/types';
 import { demoLibrary } from '../demo/demoLibrary';

@@ -1,4 +1,4 @@
-import { activityState, SNAPSHOT_VERSION, timerPress, widgetSnapshot } from '@rafta/logic/widgets';
+import { activityState, SNAPSHOT_VERSION, timerPress, widgetSnapshot } from '@rafta/logic/reading';
 import { mapValues, omit } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { z } from 'zod';

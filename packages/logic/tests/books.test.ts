@@ -1,11 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import {
-  belongingsOf,
   bookFormSchema,
   bookFormValues,
   copiesOf,
-  deleteBook,
   editBook,
   filterBooks,
   listText,
@@ -14,8 +12,8 @@ import {
   turnToPage,
   typedList,
 } from '../src/books';
+import { belongingsOf, changeStatus, deleteBook } from '../src/reading';
 import { derivedId as id } from '../src/ids';
-import { changeStatus } from '../src/reading';
 import { libraryOf } from '../src/sync';
 
 const put = (entity, name, set) => ({ entity, entityId: id(name), set });

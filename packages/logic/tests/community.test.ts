@@ -3,12 +3,12 @@ import { expect, it } from 'vitest';
 import {
   figureChanges,
   isOffensive,
-  MOST_FROM_ONE_READER,
+  MAX_PER_READER,
   nameKey,
   netCounts,
   posesAsStaff,
   roundTotal,
-} from '../src/community';
+} from '../src/people';
 
 const SEEDED = { seed: 6, numRuns: 300 };
 const isRefused = (name) => isOffensive(name) || posesAsStaff(name);
@@ -61,7 +61,7 @@ it('keeps one reader’s share within its cap, and takes it all back when they g
       [...states, []].forEach((after, step) => {
         for (const { kind, amount } of figureChanges(states[step - 1] ?? [], after)) {
           totals.set(kind, (totals.get(kind) ?? 0) + amount);
-          expect(totals.get(kind)).toBeLessThanOrEqual(MOST_FROM_ONE_READER[kind]);
+          expect(totals.get(kind)).toBeLessThanOrEqual(MAX_PER_READER[kind]);
         }
       });
       expect([...totals.values()].filter(Boolean)).toEqual([]);

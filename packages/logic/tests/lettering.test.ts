@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { GLYPH_SHEET, glyphPixels, GLYPHS, setTitle } from '../src/lettering';
+import { GLYPH_ATLAS, glyphPixels, GLYPHS, layOutTitle } from '../src/room/lettering';
 
 test('each Turkish letter has a shape of its own', () => {
   const pixels = glyphPixels();
@@ -8,7 +8,7 @@ test('each Turkish letter has a shape of its own', () => {
   const shapes = letters.map((letter) => {
     const { x, y, width, height } = GLYPHS.get(letter);
     return Array.from({ length: height }, (_, row) => {
-      const start = (y + row) * GLYPH_SHEET.width + x;
+      const start = (y + row) * GLYPH_ATLAS.width + x;
       return pixels.subarray(start, start + width).join();
     }).join();
   });
@@ -24,7 +24,7 @@ test.each([
   ['Ḥikāyet', ['Hikāyet']],
   ['雪国 2', ['·· 2']],
 ])('%s is set as %j', (title, lines) => {
-  expect(setTitle(title, 90).lines).toEqual(lines);
+  expect(layOutTitle(title, 90).lines).toEqual(lines);
 });
 
 test('any title stays on the thinnest spine', () => {
@@ -34,7 +34,7 @@ test('any title stays on the thinnest spine', () => {
   );
   fc.assert(
     fc.property(titles, fc.integer({ min: 74, max: 102 }), (title, length) => {
-      const { glyphs, scale } = setTitle(title, length);
+      const { glyphs, scale } = layOutTitle(title, length);
       for (const { glyph, x, y } of glyphs) {
         expect(Math.abs(x + (glyph.width * scale) / 2)).toBeLessThan(length / 2);
         expect(Math.abs(y + (glyph.height * scale) / 2)).toBeLessThan(13);

@@ -6,7 +6,7 @@ import {
   reminderTime,
   returnedOn,
   suggestBorrowers,
-} from '../src/loans';
+} from '../src/people';
 
 const form = {
   borrowerName: 'Komşu',

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { allowanceAt, openWindows } from '../src/quota';
+import { allowanceAt, openWindows } from '../src/librarian';
 
 const HOUR = 3_600_000;
 const calendarIn = (timeZone) => ({ timeZone, quotaWindows: null });

@@ -13,7 +13,7 @@ import {
   layOutRoom,
   moveObject,
   nudgeObject,
-  OBJECT_BULK,
+  OBJECT_DIMENSIONS,
   perspectiveOf,
   placeObjects,
   placeOfBook,
@@ -114,12 +114,12 @@ describe('objects', () => {
         side,
         (x, depth, width, across, down) => {
           const view = perspectiveOf({ width, height: 3.4 }, across, down);
-          const point = pointOfSpot({ x, depth }, OBJECT_BULK.cat, width);
+          const point = pointOfSpot({ x, depth }, OBJECT_DIMENSIONS.cat, width);
           const camera = Math.min(view.rightmost, Math.max(view.leftmost, point.x));
           const [left, top] = [screenX(view, camera, point.x, point.z), screenY(view, 0, point.z)];
           expect(left > 0 && left < across && top < down).toBe(true);
           const under = floorAt(view, camera, left, top);
-          const spot = spotOfPoint(under.x, under.z, OBJECT_BULK.cat, width);
+          const spot = spotOfPoint(under.x, under.z, OBJECT_DIMENSIONS.cat, width);
           expect([spot.x, spot.depth]).toEqual([expect.closeTo(x, 6), expect.closeTo(depth, 6)]);
         },
       ),
@@ -129,7 +129,7 @@ describe('objects', () => {
 
   test('one dragged above the horizon stops at the bookcases', () => {
     const { x, z } = floorAt(perspectiveOf({ width: 4, height: 3.4 }, 390, 600), 2, -900, -900);
-    expect(spotOfPoint(x, z, OBJECT_BULK.clock, 4)).toEqual({ x: 0, depth: 1 });
+    expect(spotOfPoint(x, z, OBJECT_DIMENSIONS.clock, 4)).toEqual({ x: 0, depth: 1 });
   });
 
   test('each kind is added once, where the reader is looking', () => {

@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { newId } from '../src/ids';
-import { timedMs, todayAt } from '../src/reading';
+import { todayAt } from '../src/dates';
+import { clockOf, dailyQuotes, timedMs, withPresses } from '../src/reading';
 import { libraryOf } from '../src/sync';
-import { clockOf, dailyQuotes, withPresses } from '../src/widgets';
 
 const START = Date.UTC(2027, 0, 7, 17);
 const started = {

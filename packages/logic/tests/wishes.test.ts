@@ -9,7 +9,7 @@ import {
   pricesIn,
   wishFormSchema,
   wishFromShare,
-} from '../src/wishes';
+} from '../src/add';
 
 describe('prices', () => {
   it.each([

@@ -10,7 +10,7 @@ const WHITE = hsl(0, 0, 100);
 const shade = (alpha: number): string => translucent(BLACK, alpha);
 const light = (alpha: number): string => translucent(WHITE, alpha);
 
-export interface Binding {
+interface Binding {
   color: string;
   hue: number;
 }
@@ -38,7 +38,7 @@ const BINDINGS: readonly [Binding, ...Binding[]] = [
 
 export const bindingAt = (seed: number): Binding => BINDINGS[seed % BINDINGS.length] ?? BINDINGS[0];
 
-/** Gilt, ivory and printer's black, then white. Whatever none of them suits, pure black does. */
+/** Tried in order: gilt, ivory, off-black and white. Pure black is the fallback. */
 const INKS = ['#efd9a2', '#f8f1e2', '#231a14', WHITE];
 const inks = new Map<string, string>();
 
@@ -57,7 +57,7 @@ export const lockedBinding = { color: hsl(240, 3, 34), ink: hsl(240, 4, 84) } as
 export const spineShading = `inset 1px 0 0 ${shade(0.28)}, inset 4px 0 3px -1px ${light(0.16)}, inset -4px 0 4px -1px ${shade(0.38)}`;
 export const liftShadow = `0 12px 20px ${shade(0.55)}`;
 
-export interface Wood {
+interface Wood {
   frame: string;
   /** The lit edge of a board. */
   edge: string;
@@ -76,7 +76,7 @@ const shadows = (alpha: number): Pick<Wood, 'boardShadow' | 'sideShadow'> => ({
   sideShadow: `inset 14px 0 14px -10px ${shade(alpha)}, inset -14px 0 14px -10px ${shade(alpha)}`,
 });
 
-/** Walnut by night, oak by day. */
+/** Walnut in the dark scheme, oak in the light one. */
 export const woods: Record<SchemeName, Wood> = {
   dark: {
     frame: hsl(24, 32, 19),
@@ -132,3 +132,22 @@ export const bookcaseSize = {
   choiceScale: 0.22,
   glimpseScale: 0.42,
 } as const;
+
+interface CoverColors {
+  top: string;
+  bottom: string;
+  ornament: string;
+  title: string;
+  byline: string;
+}
+
+/** A cover that has no picture: dark cloth stamped in gilt, the same in both schemes. */
+export function coverColors(hue: number): CoverColors {
+  return {
+    top: hsl(hue, 36, 27),
+    bottom: hsl(hue + 14, 40, 11),
+    ornament: hsl(40, 62, 76),
+    title: hsl(hue, 30, 96),
+    byline: hsl(hue, 30, 88),
+  };
+}

@@ -6,7 +6,7 @@ extend([mix]);
 export const blend = (from: string, to: string, part: number): string =>
   colord(from).mix(to, part).toHex();
 
-export interface Shades {
+interface Shades {
   light: string;
   base: string;
   dark: string;
@@ -14,7 +14,7 @@ export interface Shades {
 
 const shades = (light: string, base: string, dark: string): Shades => ({ light, base, dark });
 
-/** What the room is made of. It is the same in both schemes: only the hour changes it. */
+/** The room's materials. They follow the hour, and not the colour scheme. */
 export const roomColors = {
   plaster: shades('#f0c793', '#dda871', '#a9703f'),
   ceiling: shades('#f3dcb8', '#dcbb8e', '#8f6540'),

@@ -77,3 +77,18 @@ export const size = {
 export const aspect = { cover: 2 / 3, hero: 3 / 4 } as const;
 
 export const opacity = { disabled: 0.45, pressed: 0.65, backdrop: 0.22 } as const;
+
+const breakpoints = { medium: 600, wide: 900 } as const;
+
+export const sizeClasses = {
+  compact: { gutter: 20, columns: 2, navigationWidth: 0 },
+  medium: { gutter: 28, columns: 4, navigationWidth: size.rail },
+  wide: { gutter: 28, columns: 6, navigationWidth: size.sidebar },
+} as const;
+
+export type SizeClass = keyof typeof sizeClasses;
+
+export function sizeClassOf(width: number): SizeClass {
+  if (width >= breakpoints.wide) return 'wide';
+  return width >= breakpoints.medium ? 'medium' : 'compact';
+}

@@ -8,7 +8,7 @@ export const fonts = {
   mono: 'GeistMono-Medium',
 } as const;
 
-export interface TypeStyle {
+interface TypeStyle {
   fontFamily: string;
   fontSize: number;
   lineHeight: number;
@@ -48,5 +48,5 @@ export type TypeVariant = keyof typeof typeScale;
 /** How far the system's text size may enlarge text that sits in a fixed shape. */
 export const TIGHT_TEXT_SCALE = 1.3;
 
-/** A title that shares its bar with buttons is large already, and would lose its end by growing. */
+/** A title beside buttons does not scale with the system's text size, or it would be cut off. */
 export const BAR_TITLE_SCALE = 1;

@@ -1,7 +1,6 @@
 export * from './account';
-export * from './appVersion';
-export * from './change';
 export * from './endpoint';
+export * from './change';
 export * from './errors';
 export * as field from './fields';
 export { APP_LANGUAGES, MAX_PAGE, type AppLanguage } from './fields';

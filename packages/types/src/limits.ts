@@ -16,7 +16,7 @@ export const LIMITS = {
 } as const;
 
 export const LIBRARIAN_LIMITS = {
-  /** A day's with Pro or the trial, and a month's without. */
+  /** Per day with Pro or the trial, and per month otherwise. */
   uses: { day: 30, month: 10 },
   reads: 40,
   passages: 20,

@@ -4,7 +4,7 @@ import notifee, {
   RepeatFrequency,
   TriggerType,
 } from '@notifee/react-native';
-import { dailyInstants } from '@rafta/logic/reading';
+import { dailyInstants } from '@rafta/logic/dates';
 import { Linking, Platform } from 'react-native';
 import { deviceTimeZone } from './locale';
 import type { LocalNotification } from './localNotification';

@@ -1,4 +1,4 @@
-import { dailyInstants, DAY_MS } from '@rafta/logic/reading';
+import { dailyInstants, DAY_MS } from '@rafta/logic/dates';
 import { deviceTimeZone } from './locale';
 import { pathOfLink, type LocalNotification } from './localNotification';
 

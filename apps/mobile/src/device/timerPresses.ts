@@ -1,4 +1,4 @@
-import type { TimerPress } from '@rafta/logic/widgets';
+import type { TimerPress } from '@rafta/logic/reading';
 import RaftaSystem from './specs/NativeRaftaSystem';
 
 // Neither rejects: the timer must work without the lock screen, and a leftover press is harmless.

@@ -1,4 +1,4 @@
-import type { TimerPress } from '@rafta/logic/widgets';
+import type { TimerPress } from '@rafta/logic/reading';
 
 /** A page has no lock screen to be paused from. */
 export const readTimerPresses = (): Promise<TimerPress[]> => Promise.resolve([]);

@@ -1,4 +1,4 @@
-import type { ActivityState, WidgetSnapshot } from '@rafta/logic/widgets';
+import type { ActivityState, WidgetSnapshot } from '@rafta/logic/reading';
 import RaftaSystem from './specs/NativeRaftaSystem';
 
 let written: string | undefined;

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@rafta/logic/reading';
+import { HOUR_MS } from '@rafta/logic/dates';
 import dayjs, { type ConfigType } from 'dayjs';
 import 'dayjs/locale/tr';
 import relativeTime from 'dayjs/plugin/relativeTime';

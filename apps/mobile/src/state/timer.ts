@@ -1,6 +1,6 @@
 import { newId } from '@rafta/logic/ids';
-import { paused, resumed, utcOffsetAt, type ReadingTimer } from '@rafta/logic/reading';
-import { withPresses } from '@rafta/logic/widgets';
+import { utcOffsetAt } from '@rafta/logic/dates';
+import { paused, resumed, withPresses, type ReadingTimer } from '@rafta/logic/reading';
 import type { Book } from '@rafta/types';
 import { limitAsync } from 'es-toolkit';
 import { create } from 'zustand';

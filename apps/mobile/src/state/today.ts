@@ -1,4 +1,4 @@
-import { instantAt, todayAt, type Today } from '@rafta/logic/reading';
+import { instantAt, todayAt, type Today } from '@rafta/logic/dates';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { onForeground } from '@/device/foreground';

@@ -1,5 +1,5 @@
 import { Buffer } from 'node:buffer';
-import { activityState, widgetSnapshot } from '@rafta/logic/widgets';
+import { activityState, widgetSnapshot } from '@rafta/logic/reading';
 import type { Spec } from '@/device/specs/NativeRaftaSystem';
 
 const ACTIVITY_BYTES = 4096;

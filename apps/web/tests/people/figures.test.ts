@@ -1,4 +1,4 @@
-import { MOST_FROM_ONE_READER } from '@rafta/logic/community';
+import { MAX_PER_READER } from '@rafta/logic/people';
 import { updateMe } from '@rafta/types/endpoints/account';
 import { getProfile, getStats } from '@rafta/types/endpoints/community';
 import { pushChanges } from '@rafta/types/endpoints/sync';
@@ -99,9 +99,9 @@ it('leaves imported history out of the month, and caps absurd numbers', async ()
   await boaster.push(tome, ...feats.flat());
   await settle(server);
   expect(await boaster.call(getStats)).toMatchObject({
-    booksRead: month.booksRead + MOST_FROM_ONE_READER.reads,
-    pagesRead: month.pagesRead + MOST_FROM_ONE_READER.pages,
-    minutesRead: month.minutesRead + MOST_FROM_ONE_READER.minutes,
+    booksRead: month.booksRead + MAX_PER_READER.reads,
+    pagesRead: month.pagesRead + MAX_PER_READER.pages,
+    minutesRead: month.minutesRead + MAX_PER_READER.minutes,
   });
 });
 

@@ -1,5 +1,4 @@
 export * from './bookForm';
-export * from './deleteBook';
 export * from './duplicates';
 export * from './fields';
 export type { FieldType, FieldTypeValues, PickedType } from './fieldTypes';

@@ -26,13 +26,13 @@ export function* findOwned(
   books: readonly Book[],
   named: readonly NamedBook[],
 ): Generator<void, (Book | undefined)[]> {
-  const namesakes = new Map(named.map(({ title }) => [titleKey(title), [] as Book[]]));
+  const byTitle = new Map(named.map(({ title }) => [titleKey(title), [] as Book[]]));
   for (const book of books) {
-    namesakes.get(titleKey(book.title))?.push(book);
+    byTitle.get(titleKey(book.title))?.push(book);
     yield;
   }
   return named.map((wanted) => {
-    const copies = namesakes.get(titleKey(wanted.title)) ?? [];
+    const copies = byTitle.get(titleKey(wanted.title)) ?? [];
     return (
       copies.find((copy) => shareAnAuthor(copy, wanted)) ??
       copies.find((copy) => copy.authors.length === 0 || wanted.authors.length === 0)
@@ -51,7 +51,7 @@ export const withoutRepeats = <Named extends NamedBook>(
     ),
   );
 
-/** The one edition that fits all that a spine shows. Among several, none is sure. */
+/** The edition that matches all that a spine shows, if exactly one does. */
 export function sureEdition<Edition extends NamedBook & { publisher: string | null }>(
   spine: SightedBook,
   editions: readonly Edition[],

@@ -22,7 +22,7 @@ export function booksRead(library: Library): Book[] {
     .map(({ book }) => book);
 }
 
-/** All that the librarian is told of a read. */
+/** The only details of a read book that are sent to the librarian. */
 export function ratedBook(library: Library, book: Book): NamedBook & { stars?: number } {
   const stars = library.children('review', book.id)[0]?.stars ?? undefined;
   return { title: book.title, authors: book.authors, stars };

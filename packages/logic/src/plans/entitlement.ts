@@ -1,5 +1,5 @@
 import { LIMITS, type Plan, type User } from '@rafta/types';
-import { HOUR_MS } from '../reading/days';
+import { HOUR_MS } from '../dates';
 
 export type PlanFacts = Pick<User, 'plan' | 'trialStartedAt' | 'planExpiresAt'>;
 

@@ -2,7 +2,7 @@ import type { Row } from '@rafta/types';
 import { pull } from 'es-toolkit';
 import { diffLists } from '../lists';
 import type { Library } from '../sync';
-import { dayOf, type Day } from './days';
+import { dayOf, type Day } from '../dates';
 import { daySharesOf, pagesOf, type ReadingSession } from './sessionDays';
 
 export interface LoggedDay {
@@ -16,31 +16,31 @@ export interface LoggedDay {
 /** Latest first. */
 export type ReadingLog = ReadonlyMap<Day, Readonly<LoggedDay>>;
 
-interface Counted {
+interface LogCache {
   sessions: readonly ReadingSession[];
   earned: readonly Row<'earnedDay'>[];
   zone: string;
   log: ReadingLog;
 }
 
-const NOTHING: Counted = { sessions: [], earned: [], zone: '', log: new Map() };
-let last = NOTHING;
+const EMPTY_CACHE: LogCache = { sessions: [], earned: [], zone: '', log: new Map() };
+let cache = EMPTY_CACHE;
 
-/** Changes to a log that leave the log itself as it was, since screens still hold it. */
-class Revision {
+/** A copy-on-write update, since screens still hold the earlier log. */
+class LogUpdate {
   private readonly changed = new Map<Day, LoggedDay>();
 
   constructor(private readonly base: ReadingLog) {}
 
-  credit(day: Day, seconds: number): LoggedDay {
+  addSeconds(day: Day, seconds: number): LoggedDay {
     let logged = this.changed.get(day);
     if (!logged) {
-      const held = this.base.get(day);
+      const previous = this.base.get(day);
       logged = {
         day,
-        seconds: held?.seconds ?? 0,
-        pages: held?.pages ?? 0,
-        sessions: held?.sessions.slice() ?? [],
+        seconds: previous?.seconds ?? 0,
+        pages: previous?.pages ?? 0,
+        sessions: previous?.sessions.slice() ?? [],
       };
       this.changed.set(day, logged);
     }
@@ -50,7 +50,7 @@ class Revision {
 
   count(session: ReadingSession, sign: 1 | -1, zone: string): void {
     const [first] = daySharesOf(session, zone).map(({ day, seconds }) =>
-      this.credit(day, sign * seconds),
+      this.addSeconds(day, sign * seconds),
     );
     if (!first) return;
     first.pages += sign * pagesOf(session);
@@ -67,18 +67,18 @@ class Revision {
 }
 
 /** Counts only what differs from `base`, so that saving a session does not recount the others. */
-function recount(base: Counted, { sessions, earned, zone }: Omit<Counted, 'log'>): ReadingLog {
-  const [gone, come] = diffLists(base.sessions, sessions);
-  if (gone.length + come.length > sessions.length)
-    return recount(NOTHING, { sessions, earned, zone });
+function recount(base: LogCache, { sessions, earned, zone }: Omit<LogCache, 'log'>): ReadingLog {
+  const [removed, added] = diffLists(base.sessions, sessions);
+  if (removed.length + added.length > sessions.length)
+    return recount(EMPTY_CACHE, { sessions, earned, zone });
 
-  const [lost, won] = diffLists(base.earned, earned);
-  const revision = new Revision(base.log);
-  gone.forEach((session) => revision.count(session, -1, zone));
-  come.forEach((session) => revision.count(session, 1, zone));
-  for (const { date, seconds } of lost) revision.credit(dayOf(date), -seconds);
-  for (const { date, seconds } of won) revision.credit(dayOf(date), seconds);
-  return revision.finish();
+  const [removedDays, addedDays] = diffLists(base.earned, earned);
+  const update = new LogUpdate(base.log);
+  removed.forEach((session) => update.count(session, -1, zone));
+  added.forEach((session) => update.count(session, 1, zone));
+  for (const { date, seconds } of removedDays) update.addSeconds(dayOf(date), -seconds);
+  for (const { date, seconds } of addedDays) update.addSeconds(dayOf(date), seconds);
+  return update.finish();
 }
 
 /** What was read on each local day. Screens, widgets and the streak all count from this. */
@@ -88,10 +88,10 @@ export function readingLog(library: Library, zone: string): ReadingLog {
     earned: library.rows('earnedDay'),
     zone,
   };
-  if (rows.sessions !== last.sessions || rows.earned !== last.earned || zone !== last.zone) {
-    last = { ...rows, log: recount(zone === last.zone ? last : NOTHING, rows) };
+  if (rows.sessions !== cache.sessions || rows.earned !== cache.earned || zone !== cache.zone) {
+    cache = { ...rows, log: recount(zone === cache.zone ? cache : EMPTY_CACHE, rows) };
   }
-  return last.log;
+  return cache.log;
 }
 
 /** Latest first. */

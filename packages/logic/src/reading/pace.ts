@@ -1,15 +1,14 @@
 import type { Book } from '@rafta/types';
 import { sumBy } from 'es-toolkit';
 import type { Library } from '../sync';
-import { dayOf, type Day } from './days';
+import { dayOf, type Day, type Today } from '../dates';
 import { pagesOf, startDayOf, type ReadingSession } from './sessionDays';
-import type { Today } from './zone';
 
 const RECENT_DAYS = 14;
-const FARTHEST_DAYS = 360;
+const MAX_FORECAST_DAYS = 360;
 
 /** Sessions that turned no page, or lasted under a minute, say nothing of speed. */
-export function pagesAnHour(sessions: readonly ReadingSession[]): number | null {
+export function pagesPerHour(sessions: readonly ReadingSession[]): number | null {
   let [pages, seconds] = [0, 0];
   for (const session of sessions) {
     const turned = pagesOf(session);
@@ -21,7 +20,7 @@ export function pagesAnHour(sessions: readonly ReadingSession[]): number | null 
 }
 
 /** From the last two weeks' sessions or, for a book read without the timer, from its start. */
-function pagesADay(library: Library, book: Book, { day, zone }: Today): number {
+function pagesPerDay(library: Library, book: Book, { day, zone }: Today): number {
   const startedOn = library.children('read', book.id).find(({ finished }) => !finished)?.startedOn;
   const start = startedOn ? dayOf(startedOn) : -Infinity;
   const timed = library
@@ -34,19 +33,19 @@ function pagesADay(library: Library, book: Book, { day, zone }: Today): number {
   return sumBy(timed, ({ on, pages }) => (on >= since ? pages : 0)) / (day - since + 1);
 }
 
-export interface Outlook {
+interface Forecast {
   secondsLeft: number | null;
   finishDay: Day | null;
 }
 
 /** How much of a book is left at the reader's pace. Either part is null with too little to go on. */
-export function outlookOf(library: Library, book: Book, today: Today): Outlook {
+export function forecastOf(library: Library, book: Book, today: Today): Forecast {
   const pagesLeft = (book.pageCount ?? 0) - book.currentPage;
   if (book.status !== 'reading' || pagesLeft <= 0) return { secondsLeft: null, finishDay: null };
-  const speed = pagesAnHour(library.children('readingSession', book.id));
-  const daysLeft = Math.ceil(pagesLeft / pagesADay(library, book, today));
+  const speed = pagesPerHour(library.children('readingSession', book.id));
+  const daysLeft = Math.ceil(pagesLeft / pagesPerDay(library, book, today));
   return {
     secondsLeft: speed && Math.round((pagesLeft * 3600) / speed),
-    finishDay: daysLeft <= FARTHEST_DAYS ? today.day + daysLeft : null,
+    finishDay: daysLeft <= MAX_FORECAST_DAYS ? today.day + daysLeft : null,
   };
 }

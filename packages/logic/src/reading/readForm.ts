@@ -1,6 +1,6 @@
 import { field } from '@rafta/types';
 import { z } from 'zod';
-import { dayOf, periodOf } from './days';
+import { dayOf, periodOf } from '../dates';
 import type { ReadDates } from './reads';
 
 export const DATE_PRECISIONS = ['day', 'month', 'year', 'unknown'] as const;

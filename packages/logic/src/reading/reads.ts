@@ -1,16 +1,17 @@
 import { NEVER_SET } from '@rafta/sync';
-import type { Book, Edit, Row } from '@rafta/types';
+import type { Book, BookStatus, Edit, Row } from '@rafta/types';
 import { minBy, sortBy } from 'es-toolkit';
+import { dateOf, type Today } from '../dates';
 import { derivedId } from '../ids';
 import type { Library } from '../sync';
-import { dateOf } from './days';
+import { compareKeys } from '../text';
 import { daySharesOf, pagesOf } from './sessionDays';
 
 export type Read = Omit<Row<'read'>, 'createdAt'>;
 export type ReadDates = Pick<Read, 'startedOn' | 'finishedOn'>;
 
-/** Derived, so that two devices which start or finish the same read while apart make one. */
-export function nextReadId(library: Library, bookId: string, reads: readonly Read[]): string {
+/** Derived, so that two offline devices that start or finish the same read create one record. */
+function nextReadId(library: Library, bookId: string, reads: readonly Read[]): string {
   for (let pass = 1; ; pass++) {
     const id = derivedId('read', bookId, 'pass', String(pass));
     // A deleted record keeps its stamp, and its id cannot be used again.
@@ -51,8 +52,8 @@ export function readsOf(library: Library, book: Book, zone: string): Read[] {
   return [...reads, { ...open, finished: true, finishedOn: lastPageDate(library, book, zone) }];
 }
 
-/** Writes down the read that only the book's status stood for, before that changes. */
-export const keepImpliedReads = (library: Library, reads: readonly Read[]): Edit[] =>
+/** Stores reads that were only implied by the book's status, before that status changes. */
+const keepImpliedReads = (library: Library, reads: readonly Read[]): Edit[] =>
   reads.filter(({ id, finished }) => finished && !library.row('read', id)?.finished).map(putRead);
 
 /** A past read of a book that was waiting to be read makes it a finished one. */
@@ -78,4 +79,76 @@ export function deleteRead(library: Library, { id, bookId }: Read): Edit[] {
     edits.push({ entity: 'book', entityId: bookId, set: { status: 'want', currentPage: 0 } });
   }
   return edits;
+}
+
+/**
+ * Starting a book opens a read, and finishing closes it and turns to the last page. Taking up a
+ * finished book starts a new read from the first page, and keeps the old one.
+ */
+export function changeStatus(
+  library: Library,
+  bookId: string,
+  status: BookStatus,
+  { date, zone }: Omit<Today, 'day'>,
+): Edit[] {
+  const book = library.row('book', bookId);
+  if (!book || book.status === status) return [];
+  const reads = readsOf(library, book, zone);
+  const open = reads.findLast(({ finished }) => !finished);
+  // Pausing a finished book leaves it read to its end.
+  const isPausedAfterFinish = book.status === 'paused' && !open && reads.length > 0;
+  const isAtEnd = book.currentPage === (book.pageCount ?? book.currentPage);
+  const isReadToEnd = book.status === 'finished' || (isPausedAfterFinish && isAtEnd);
+  const read = {
+    entity: 'read',
+    entityId: open?.id ?? nextReadId(library, bookId, reads),
+  } as const;
+  const edits = keepImpliedReads(library, reads);
+  let { currentPage } = book;
+
+  if (status === 'finished') {
+    currentPage = book.pageCount ?? currentPage;
+    if (!isReadToEnd) edits.push({ ...read, set: { bookId, finished: true, finishedOn: date } });
+  } else if (status !== 'paused') {
+    if (isReadToEnd) currentPage = 0;
+    const startedOn = book.status === 'paused' && !isReadToEnd ? null : date;
+    if (status === 'reading' && (!open || (book.status === 'want' && currentPage === 0))) {
+      edits.push({ ...read, set: { bookId, startedOn } });
+    }
+  }
+  const set = { status, ...(currentPage !== book.currentPage && { currentPage }) };
+  return [...edits, { entity: 'book', entityId: bookId, set }];
+}
+
+/** The edits that undo a finish. Pass the library as it is before `finishing` is saved. */
+export function undoFinish(library: Library, finishing: readonly Edit[]): Edit[] {
+  return finishing.map(({ entity, entityId }): Edit => {
+    const book = entity === 'book' && library.row('book', entityId);
+    if (book)
+      return { entity, entityId, set: { status: book.status, currentPage: book.currentPage } };
+    return library.row('read', entityId)
+      ? { entity: 'read', entityId, set: { finished: false, finishedOn: null } }
+      : { entity: 'read', entityId, delete: true };
+  });
+}
+
+function lastActivityAt(library: Library, bookId: string): string {
+  let at = '';
+  for (const { endedAt } of library.children('readingSession', bookId)) {
+    if (endedAt > at) at = endedAt;
+  }
+  for (const { createdAt } of library.children('read', bookId)) {
+    if (createdAt > at) at = createdAt;
+  }
+  return at;
+}
+
+/** The books being read, most recently active first. */
+export function currentBooks(library: Library): Book[] {
+  return library
+    .rows('book')
+    .filter(({ status }) => status === 'reading')
+    .map((book) => ({ book, at: lastActivityAt(library, book.id) }))
+    .sort((a, b) => compareKeys(b.at, a.at) || compareKeys(a.book.addedAt, b.book.addedAt))
+    .map(({ book }) => book);
 }

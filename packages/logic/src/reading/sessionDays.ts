@@ -1,13 +1,12 @@
 import type { Edit, Row } from '@rafta/types';
 import { sumBy } from 'es-toolkit';
 import { derivedId } from '../ids';
-import { dateOf, DAY_MS, dayOf, MINUTE_MS, type Day } from './days';
-import { utcOffsetAt } from './zone';
+import { dateOf, DAY_MS, dayOf, MINUTE_MS, utcOffsetAt, type Day } from '../dates';
 
 export type ReadingSession = Row<'readingSession'>;
 export type SessionTimes = Omit<ReadingSession, 'id' | 'bookId' | 'fromPage' | 'toPage'>;
 
-export interface DayShare {
+interface DayShare {
   day: Day;
   seconds: number;
 }

@@ -2,12 +2,63 @@ import { field, type Book } from '@rafta/types';
 import { z } from 'zod';
 import { isPastLastPage } from '../books/progress';
 import { typedNumber } from '../books/typedValues';
-import { dateOf, MINUTES_A_DAY } from './days';
-import { startDayOf, startTimeOf, type ReadingSession } from './sessionDays';
+import {
+  dateOf,
+  dayOf,
+  instantAt,
+  MINUTE_MS,
+  MINUTES_PER_DAY,
+  todayAt,
+  utcOffsetAt,
+} from '../dates';
+import { startDayOf, startTimeOf, type ReadingSession, type SessionTimes } from './sessionDays';
 import type { TimerEnd } from './sessions';
-import { LONG_SESSION_SECONDS } from './timer';
-import { typedTimes, wholeMinutes, type Setting } from './typedTimes';
-import { todayAt } from './zone';
+import { continuousTimes, LONG_SESSION_SECONDS } from './timer';
+
+export const wholeMinutes = (seconds: number): number => Math.max(1, Math.floor(seconds / 60));
+
+interface SessionContext {
+  now: number;
+  zone: string;
+  /** The session being edited. */
+  before?: ReadingSession;
+}
+
+/** A session with no time typed ends now if it is today's, and is centred on noon otherwise. */
+function defaultStart(date: string, seconds: number, { now, zone }: SessionContext): number {
+  const midnight = instantAt(dayOf(date), '00:00', zone);
+  const end =
+    date === todayAt(now, zone).date ? now : instantAt(dayOf(date), '12:00', zone) + seconds * 500;
+  return Math.max(midnight, end - seconds * 1000);
+}
+
+/** Unedited values keep their seconds, and an edited session keeps its original UTC offset. */
+function typedTimes(
+  date: string,
+  time: string | null,
+  minutes: number,
+  setting: SessionContext,
+): SessionTimes {
+  const { before, zone } = setting;
+  const seconds =
+    before && minutes === wholeMinutes(before.seconds) ? before.seconds : minutes * 60;
+  if (!before || time === null) {
+    const start =
+      time === null ? defaultStart(date, seconds, setting) : instantAt(dayOf(date), time, zone);
+    return continuousTimes(start, utcOffsetAt(start, zone), seconds);
+  }
+  const { startedAt, endedAt, split } = before;
+  const utcOffset = before.utcOffset ?? utcOffsetAt(Date.parse(startedAt), zone);
+  const sameStart = date === dateOf(startDayOf(before, zone)) && time === startTimeOf(before, zone);
+  if (sameStart && seconds === before.seconds) {
+    return { startedAt, endedAt, utcOffset, seconds, split };
+  }
+  return continuousTimes(
+    Date.parse(`${date}T${time}:00Z`) - utcOffset * MINUTE_MS,
+    utcOffset,
+    seconds,
+  );
+}
 
 /** The messages of these forms' issues. */
 export type SessionProblem = 'page' | 'pageCount' | 'minutes' | 'date' | 'future';
@@ -16,7 +67,7 @@ const EARLIEST_DATE = '1970-01-02';
 
 type Paged = Pick<Book, 'pageCount'>;
 type EndPageValues = Record<'toPage' | 'pageCount', string>;
-export type StopValues = EndPageValues & { minutes: string };
+type StopValues = EndPageValues & { minutes: string };
 export type SessionValues = StopValues & { date: string; time: string | null; fromPage: string };
 export type SessionEntry = Omit<ReadingSession, 'id' | 'bookId'> & Paged;
 
@@ -27,7 +78,7 @@ const page = z
 const length = z
   .string()
   .transform((text) => typedNumber(text) ?? 0)
-  .refine((minutes) => minutes >= 1 && minutes <= MINUTES_A_DAY, 'minutes');
+  .refine((minutes) => minutes >= 1 && minutes <= MINUTES_PER_DAY, 'minutes');
 
 /** The page count is asked for only when the page is past the book's end. */
 function correctedCount(
@@ -67,7 +118,7 @@ export function sessionFormValues(session: ReadingSession, zone: string): Sessio
 
 export function sessionFormSchema(
   book: Paged,
-  setting: Setting,
+  setting: SessionContext,
 ): z.ZodType<SessionEntry, SessionValues> {
   const today = todayAt(setting.now, setting.zone).date;
   return z

@@ -2,10 +2,10 @@ import type { Book, Edit } from '@rafta/types';
 import { isPastLastPage, turnToPage } from '../books/progress';
 import type { Library } from '../sync';
 import { compareKeys } from '../text';
-import { changeStatus } from './changeStatus';
-import { dateOf } from './days';
+import { changeStatus } from './reads';
+import { dateOf } from '../dates';
 import { keepEarnedDays, startDayOf, type ReadingSession } from './sessionDays';
-import { timesOf, unbrokenTimes, type ReadingTimer } from './timer';
+import { continuousTimes, timesOf, type ReadingTimer } from './timer';
 
 const putSession = ({ id, ...set }: ReadingSession): Edit => ({
   entity: 'readingSession',
@@ -40,7 +40,7 @@ export function endTimer(
   const times =
     end.minutes === null
       ? timesOf(timer, now)
-      : unbrokenTimes(startedAt, utcOffset, end.minutes * 60);
+      : continuousTimes(startedAt, utcOffset, end.minutes * 60);
   const book = library.row('book', bookId);
   if (!book || startedAt >= (lockedSince ?? Infinity))
     return keepEarnedDays({ id, ...times }, zone);
@@ -56,8 +56,13 @@ export function endTimer(
   ];
 }
 
-/** Only the latest session of the read in hand says where the reader is. */
-function setsPlace(library: Library, book: Book, session: ReadingSession, date: string): boolean {
+/** Only the latest session of the current read sets the book's page. */
+function setsCurrentPage(
+  library: Library,
+  book: Book,
+  session: ReadingSession,
+  date: string,
+): boolean {
   const isLatest = library
     .children('readingSession', book.id)
     .every(({ id, endedAt }) => id === session.id || endedAt <= session.endedAt);
@@ -81,7 +86,7 @@ export function saveSession(
   const date = dateOf(startDayOf(session, zone));
   const edits = [putSession(session)];
   if (pageCount !== null) edits.push({ entity: 'book', entityId: bookId, set: { pageCount } });
-  if (!book || !setsPlace(library, book, session, date)) return edits;
+  if (!book || !setsCurrentPage(library, book, session, date)) return edits;
   if (book.status === 'want')
     edits.push(...changeStatus(library, bookId, 'reading', { date, zone }));
   return [...edits, ...turnToPage(library, bookId, toPage, pageCount)];

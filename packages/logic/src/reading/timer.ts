@@ -1,5 +1,5 @@
 import { groupBy, sumBy } from 'es-toolkit';
-import { dateOf, MINUTE_MS } from './days';
+import { dateOf, MINUTE_MS } from '../dates';
 import { splitAtMidnight, type SessionTimes } from './sessionDays';
 
 /** Past this, the timer was probably forgotten, so stopping asks about the length. */
@@ -15,7 +15,7 @@ export interface ReadingTimer {
   fromPage: number;
   startedAt: number;
   utcOffset: number;
-  /** The stretches that a pause has closed. */
+  /** The intervals timed before each pause. */
   stretches: readonly { from: number; to: number }[];
   /** Null while paused. */
   runningSince: number | null;
@@ -35,8 +35,8 @@ export const resumed = (timer: ReadingTimer, now: number): ReadingTimer =>
 export const timedMs = (timer: ReadingTimer, now: number): number =>
   sumBy(paused(timer, now).stretches, ({ from, to }) => to - from);
 
-/** One unbroken stretch of reading. */
-export function unbrokenTimes(start: number, utcOffset: number, seconds: number): SessionTimes {
+/** The times of a session without pauses. */
+export function continuousTimes(start: number, utcOffset: number, seconds: number): SessionTimes {
   return {
     startedAt: new Date(start).toISOString(),
     endedAt: new Date(start + seconds * 1000).toISOString(),
@@ -59,7 +59,7 @@ export function timesOf(timer: ReadingTimer, now: number): SessionTimes {
     seconds: sumBy(some, ({ seconds }) => seconds),
   }));
   return {
-    ...unbrokenTimes(startedAt, utcOffset, Math.floor(counted / 1000)),
+    ...continuousTimes(startedAt, utcOffset, Math.floor(counted / 1000)),
     endedAt: new Date(Math.max(startedAt, stretches.at(-1)?.to ?? 0)).toISOString(),
     split: stretches.length > 1 && split.length > 1 ? split : null,
   };

@@ -1,12 +1,29 @@
 import type { Book } from '@rafta/types';
 import { flatMap, range, sumBy } from 'es-toolkit';
+import { dateOf, monthAfter, periodOf, weekStartOf, type Period, type Today } from '../dates';
 import type { Library } from '../sync';
 import { compareKeys } from '../text';
-import { dateOf, periodOf, type Period } from './days';
 import { readingLog, type LoggedDay, type ReadingLog } from './log';
-import { pagesAnHour } from './pace';
+import { pagesPerHour } from './pace';
 import { readsOf } from './reads';
 import { pagesOf, startDayOf, type ReadingSession } from './sessionDays';
+
+export const SPANS = ['week', 'month', 'year'] as const;
+export type Span = (typeof SPANS)[number];
+
+/** The week, month or year `back` periods before the present one. */
+export function periodAgo(span: Span, back: number, { day, date }: Today): Period {
+  if (span === 'month') return periodOf(monthAfter(date, -back));
+  if (span === 'year') return periodOf(monthAfter(date, -12 * back).slice(0, 4));
+  const first = weekStartOf(day) - 7 * back;
+  return { first, last: first + 6 };
+}
+
+export const daysOf = ({ first, last }: Period): Period[] =>
+  range(first, last + 1).map((day) => ({ first: day, last: day }));
+
+export const monthsOf = (year: string): Period[] =>
+  range(12).map((month) => periodOf(monthAfter(year, month)));
 
 interface Finish {
   book: Book;
@@ -19,7 +36,7 @@ export interface Totals {
   seconds: number;
   pages: number;
   daysRead: number;
-  pagesAnHour: number | null;
+  pagesPerHour: number | null;
   /** One for each read, in order. A read known only to its year is in no month. */
   finishes: Finish[];
 }
@@ -82,7 +99,7 @@ export function totalsIn(library: Library, period: Period, zone: string): Totals
     seconds: sumBy(days, ({ seconds }) => seconds),
     pages: sumBy(days, ({ pages }) => pages) + sumBy(finishes, ({ untimedPages }) => untimedPages),
     daysRead: days.length,
-    pagesAnHour: pagesAnHour(sessions),
+    pagesPerHour: pagesPerHour(sessions),
     finishes,
   };
 }

@@ -2,14 +2,12 @@ import type { Book, Row } from '@rafta/types';
 import { orderBy, uniq } from 'es-toolkit';
 import type { Library } from '../sync';
 import { compareKeys, fold } from '../text';
-import { DAY_MS, periodOf } from './days';
+import { DAY_MS, instantAt, periodOf, type Today } from '../dates';
 import { readingLog } from './log';
-import { monthsOf } from './spans';
-import { bestStreak } from './streak';
-import { secondsIn, totalsIn, type Totals } from './totals';
-import { instantAt, type Today } from './zone';
+import { monthsOf, secondsIn, totalsIn, type Totals } from './totals';
+import { bestStreak } from './goals';
 
-const RANKED = 5;
+const MAX_RANKED = 5;
 
 export interface Tally {
   name: string;
@@ -53,7 +51,7 @@ function mostFrequent(names: readonly string[]): Tally[] {
     tally.count += 1;
     tallies.set(key, tally);
   }
-  return orderBy([...tallies.values()], ['count'], ['desc']).slice(0, RANKED);
+  return orderBy([...tallies.values()], ['count'], ['desc']).slice(0, MAX_RANKED);
 }
 
 export function yearSummary(library: Library, year: string, zone: string): YearSummary {

@@ -1,8 +1,8 @@
 import type { Book } from '@rafta/types';
 import { layOutShelf, lengthOfFirst, slotAt, spineOf, type SpineLook } from '../shelving';
 import {
+  BOOKCASE,
   bookcasesBetween,
-  JOINERY,
   SPINE_SCALE,
   type PlacedShelf,
   type RoomLayout,
@@ -53,7 +53,7 @@ export function placeOfBook(layout: RoomLayout, bookId: string): PlacedBook | un
 
 export const shelfAt = (layout: RoomLayout, x: number, y: number): PlacedShelf | undefined =>
   bookcasesBetween(layout, x, x)[0]?.shelves.find(
-    (shelf) => y >= shelf.y - JOINERY.board && y < shelf.y + JOINERY.pitch - JOINERY.board,
+    (shelf) => y >= shelf.y - BOOKCASE.board && y < shelf.y + BOOKCASE.pitch - BOOKCASE.board,
   );
 
 export function bookAt(layout: RoomLayout, x: number, y: number): PlacedBook | undefined {

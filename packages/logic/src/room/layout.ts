@@ -22,7 +22,7 @@ export const RUG = { width: 2.5, depth: 2.3, z: 2.55 } as const;
 export const LANTERN = { z: 1.9, drop: 0.62 } as const;
 export const BEAM = { spacing: 1.1, width: 0.13, height: 0.1 } as const;
 
-export const JOINERY = {
+export const BOOKCASE = {
   depth: 0.32,
   side: 0.05,
   board: 0.036,
@@ -73,7 +73,7 @@ export interface RoomLayout {
 }
 
 function baseUnder(shelfCount: number): number {
-  if (shelfCount > 5) return JOINERY.plinth + JOINERY.board;
+  if (shelfCount > 5) return BOOKCASE.plinth + BOOKCASE.board;
   return shelfCount === 5 ? CUPBOARD.low : CUPBOARD.height;
 }
 
@@ -81,21 +81,21 @@ function baseUnder(shelfCount: number): number {
 function placeBookcase(library: Library, bookcase: Bookcase, x: number): PlacedBookcase {
   const rows = orderedShelves(library, bookcase.id);
   const base = baseUnder(rows.length);
-  const inset = JOINERY.side + END_PADDING;
+  const inset = BOOKCASE.side + END_PADDING;
   const shelves = rows.map(({ id }, row) => ({
     id,
     x: x + inset,
-    y: base + (rows.length - 1 - row) * JOINERY.pitch,
+    y: base + (rows.length - 1 - row) * BOOKCASE.pitch,
     books: orderedBooks(library, id),
   }));
   const lengths = shelves.map(({ books }) => lengthOfFirst(books, books.length) * SPINE_SCALE);
   const width = Math.max(MIN_CASE_WIDTH, Math.max(...lengths) + 2 * inset);
-  const height = base + rows.length * JOINERY.pitch - JOINERY.board + JOINERY.crown;
+  const height = base + rows.length * BOOKCASE.pitch - BOOKCASE.board + BOOKCASE.crown;
   const doors = base < CUPBOARD.low ? 0 : Math.round(width / CUPBOARD.door);
   return { bookcase, x, width, height, base, doors, shelves };
 }
 
-function lineWall(
+function layOutWall(
   library: Library,
   roomId: string,
   corner: number,
@@ -121,14 +121,14 @@ function lineWall(
 
 /** Stands a room's bookcases in order along its back wall, which grows to hold them. */
 export function layOutRoom(library: Library, roomId: string): RoomLayout {
-  const tight = lineWall(library, roomId, CORNER);
+  const tight = layOutWall(library, roomId, CORNER);
   const spare = ROOM.minWidth - tight.width;
-  const wall = spare > 0 ? lineWall(library, roomId, CORNER + spare / 2) : tight;
+  const wall = spare > 0 ? layOutWall(library, roomId, CORNER + spare / 2) : tight;
   const rugCount = Math.max(1, Math.round(wall.width / (2 * RUG.width)));
   return {
     ...wall,
     height: wall.bookcases.reduce<number>(
-      (most, { height }) => Math.max(most, height + 0.7),
+      (tallest, { height }) => Math.max(tallest, height + 0.7),
       ROOM.minHeight,
     ),
     rugs: Array.from({ length: rugCount }, (_, nth) => ((nth + 0.5) * wall.width) / rugCount),
@@ -139,8 +139,8 @@ export function layOutRoom(library: Library, roomId: string): RoomLayout {
 export const bookcasesBetween = (layout: RoomLayout, from: number, to: number): PlacedBookcase[] =>
   layout.bookcases.filter(({ x, width }) => x <= to && x + width >= from);
 
-/** The middle of each of so many equal parts of a length, as far as they lie in a stretch. */
-function middlesBetween(
+/** Splits a length into `count` equal parts, and gives the centres between `from` and `to`. */
+function centresBetween(
   start: number,
   length: number,
   count: number,
@@ -154,9 +154,9 @@ function middlesBetween(
 }
 
 export const beamsBetween = ({ width }: RoomLayout, from: number, to: number): number[] =>
-  middlesBetween(0, width, 2 * Math.round(width / BEAM.spacing / 2), from, to);
+  centresBetween(0, width, 2 * Math.round(width / BEAM.spacing / 2), from, to);
 
-export interface Door {
+interface Door {
   x: number;
   y: number;
   width: number;
@@ -164,11 +164,11 @@ export interface Door {
 }
 
 export function doorsBetween(placed: PlacedBookcase, from: number, to: number): Door[] {
-  const { side, plinth, board } = JOINERY;
+  const { side, plinth, board } = BOOKCASE;
   const span = placed.width - side;
   const width = span / placed.doors - side;
   const y = plinth + side;
-  return middlesBetween(placed.x + side / 2, span, placed.doors, from, to).map((middle) => ({
+  return centresBetween(placed.x + side / 2, span, placed.doors, from, to).map((middle) => ({
     x: middle - width / 2,
     y,
     width,

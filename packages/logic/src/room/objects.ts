@@ -1,7 +1,10 @@
-import type { RoomObjectType, Row } from '@rafta/types';
-import { JOINERY, LAMP, type RoomLayout } from './layout';
+import type { Edit, RoomObjectType, Row } from '@rafta/types';
+import { maxBy } from 'es-toolkit';
+import { newId } from '../ids';
+import type { Library } from '../sync';
+import { BOOKCASE, LAMP, type RoomLayout } from './layout';
 
-interface Bulk {
+interface Dimensions {
   width: number;
   depth: number;
   height: number;
@@ -11,7 +14,7 @@ interface Bulk {
 export interface Obstacle {
   x: number;
   z: number;
-  bulk: Bulk;
+  dimensions: Dimensions;
 }
 
 /** As it is stored: fractions of the way from the left wall, and from the front to the back. */
@@ -23,7 +26,7 @@ export interface PlacedObject extends Obstacle {
   spot: Spot;
 }
 
-export const OBJECT_BULK: Record<RoomObjectType, Bulk> = {
+export const OBJECT_DIMENSIONS: Record<RoomObjectType, Dimensions> = {
   armchair: { width: 1, depth: 0.86, height: 1.12 },
   cat: { width: 0.72, depth: 0.56, height: 0.36 },
   fireplace: { width: 1.2, depth: 0.46, height: 1.08 },
@@ -31,28 +34,32 @@ export const OBJECT_BULK: Record<RoomObjectType, Bulk> = {
   plant: { width: 0.7, depth: 0.5, height: 1.4 },
 };
 
-const NEAREST = 3.95;
-const BOOKCASE_CLEARANCE = JOINERY.depth + 0.04;
+const MAX_Z = 3.95;
+const BOOKCASE_CLEARANCE = BOOKCASE.depth + 0.04;
 
-function fraction(value: number): number {
+function clamp01(value: number): number {
   'worklet';
   return Math.min(1, Math.max(0, value));
 }
 
-export function pointOfSpot(spot: Spot, bulk: Bulk, roomWidth: number): { x: number; z: number } {
+export function pointOfSpot(
+  spot: Spot,
+  dimensions: Dimensions,
+  roomWidth: number,
+): { x: number; z: number } {
   'worklet';
   return {
-    x: bulk.width / 2 + spot.x * (roomWidth - bulk.width),
-    z: NEAREST - spot.depth * (NEAREST - BOOKCASE_CLEARANCE - bulk.depth / 2),
+    x: dimensions.width / 2 + spot.x * (roomWidth - dimensions.width),
+    z: MAX_Z - spot.depth * (MAX_Z - BOOKCASE_CLEARANCE - dimensions.depth / 2),
   };
 }
 
 /** The nearest spot to a point, which may lie outside the room. */
-export function spotOfPoint(x: number, z: number, bulk: Bulk, roomWidth: number): Spot {
+export function spotOfPoint(x: number, z: number, dimensions: Dimensions, roomWidth: number): Spot {
   'worklet';
   return {
-    x: fraction((x - bulk.width / 2) / (roomWidth - bulk.width)),
-    depth: fraction((NEAREST - z) / (NEAREST - BOOKCASE_CLEARANCE - bulk.depth / 2)),
+    x: clamp01((x - dimensions.width / 2) / (roomWidth - dimensions.width)),
+    depth: clamp01((MAX_Z - z) / (MAX_Z - BOOKCASE_CLEARANCE - dimensions.depth / 2)),
   };
 }
 
@@ -61,11 +68,76 @@ export const placeObjects = (
   roomWidth: number,
 ): PlacedObject[] =>
   rows.map(({ id, type, x, depth }) => {
-    const bulk = OBJECT_BULK[type];
-    return { id, type, bulk, spot: { x, depth }, ...pointOfSpot({ x, depth }, bulk, roomWidth) };
+    const dimensions = OBJECT_DIMENSIONS[type];
+    return {
+      id,
+      type,
+      dimensions,
+      spot: { x, depth },
+      ...pointOfSpot({ x, depth }, dimensions, roomWidth),
+    };
   });
 
 const LAMP_BULK = { width: LAMP.radius, depth: LAMP.radius, height: LAMP.y };
 
 export const lampsOf = ({ windows }: RoomLayout): Obstacle[] =>
-  windows.map((x) => ({ x: x + LAMP.offset, z: LAMP.z, bulk: LAMP_BULK }));
+  windows.map((x) => ({ x: x + LAMP.offset, z: LAMP.z, dimensions: LAMP_BULK }));
+
+/** Each object's offset from the middle of the view, and its distance from the back wall. */
+const DEFAULT_PLACE: Record<RoomObjectType, [across: number, z: number]> = {
+  armchair: [-0.62, 2.7],
+  cat: [0.45, 3.3],
+  fireplace: [1.15, 1.2],
+  clock: [-1.65, 0.9],
+  plant: [1.15, 2.5],
+};
+const X_OFFSETS = [0, 0.6, -0.6, 1.2, -1.2];
+
+/** Adds an object to the part of the room around `middle`, clear of the others if it can be. */
+export function addObject(
+  library: Library,
+  {
+    roomId,
+    type,
+    roomWidth,
+    middle,
+  }: { roomId: string; type: RoomObjectType; roomWidth: number; middle: number },
+): Edit[] {
+  const others = placeObjects(library.children('roomObject', roomId), roomWidth);
+  if (others.some((other) => other.type === type)) return [];
+  const dimensions = OBJECT_DIMENSIONS[type];
+  const [across, z] = DEFAULT_PLACE[type];
+  const clearance = (spot: Spot): number => {
+    const { x } = pointOfSpot(spot, dimensions, roomWidth);
+    const gaps = others.map(
+      (o) => Math.hypot(o.x - x, o.z - z) - (o.dimensions.width + dimensions.width) / 2,
+    );
+    return Math.min(0, ...gaps);
+  };
+  const spots = X_OFFSETS.map((step) =>
+    spotOfPoint(middle + across - step * Math.sign(across), z, dimensions, roomWidth),
+  );
+  return [
+    { entity: 'roomObject', entityId: newId(), set: { roomId, type, ...maxBy(spots, clearance) } },
+  ];
+}
+
+/** Nothing happens to one that another device has removed meanwhile. */
+export const moveObject = (library: Library, id: string, spot: Spot): Edit[] =>
+  library.row('roomObject', id) ? [{ entity: 'roomObject', entityId: id, set: spot }] : [];
+
+const NUDGES = { left: [-0.3, 0], back: [0, -0.4], forward: [0, 0.4], right: [0.3, 0] } as const;
+export type Nudge = keyof typeof NUDGES;
+
+export function nudgeObject(library: Library, id: string, way: Nudge, roomWidth: number): Edit[] {
+  const row = library.row('roomObject', id);
+  if (!row) return [];
+  const dimensions = OBJECT_DIMENSIONS[row.type];
+  const { x, z } = pointOfSpot(row, dimensions, roomWidth);
+  const [across, out] = NUDGES[way];
+  return moveObject(library, id, spotOfPoint(x + across, z + out, dimensions, roomWidth));
+}
+
+/** Two devices can each have added one of a kind, so there may be several. */
+export const removeObjects = (objects: readonly { id: string }[]): Edit[] =>
+  objects.map(({ id }) => ({ entity: 'roomObject', entityId: id, delete: true }));

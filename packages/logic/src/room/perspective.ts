@@ -5,7 +5,7 @@ import type { RoomLayout } from './layout';
 export interface Perspective {
   width: number;
   height: number;
-  /** Points a metre on the back wall. */
+  /** Points per metre on the back wall. */
   scale: number;
   horizon: number;
   /** The camera's height, and its distance from the back wall. */

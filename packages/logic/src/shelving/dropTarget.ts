@@ -23,7 +23,7 @@ export function rowAt(board: Board, scrollY: number, x: number, y: number): Boar
   return row >= 0 && row < board.shelfCount ? row : null;
 }
 
-/** How hard a finger pushes at either end of a window: from -1 at its start to 1 at its end. */
+/** Auto-scroll strength near the ends of a viewport: from -1 at its start to 1 at its end. */
 export function edgePush(position: number, length: number, zone: number): number {
   'worklet';
   const reach = Math.min(zone, length / 3);

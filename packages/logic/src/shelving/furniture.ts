@@ -1,7 +1,7 @@
-import type { Edit } from '@rafta/types';
+import type { Book, Edit, Shelf } from '@rafta/types';
 import { newId } from '../ids';
 import type { Library } from '../sync';
-import { orderedBookcases, orderedRooms, orderedShelves } from './ordered';
+import { orderedBookcases, orderedBooks, orderedRooms, orderedShelves } from './ordered';
 import { insertionAt, ORDER_STEP } from './sparseOrder';
 
 export type Furniture = 'room' | 'bookcase' | 'shelf';
@@ -17,7 +17,7 @@ const reordered = (entity: Furniture, id: string, order: number): Edit =>
   ({ entity, entityId: id, set: { order } }) as Edit;
 
 /** The order for one piece at `index`, and the edits of any neighbours that make way for it. */
-function makeWay(
+function orderForInsertion(
   entity: Furniture,
   others: readonly Ordered[],
   index = others.length,
@@ -27,7 +27,7 @@ function makeWay(
 }
 
 export function createRoom(library: Library, { id, name }: { id: string; name: string }): Edit[] {
-  const [order, edits] = makeWay('room', orderedRooms(library));
+  const [order, edits] = orderForInsertion('room', orderedRooms(library));
   return [{ entity: 'room', entityId: id, set: { name, order } }, ...edits];
 }
 
@@ -42,7 +42,7 @@ export function createBookcase(
   bookcase: { id: string; roomId: string; name: string; shelfCount: number },
 ): Edit[] {
   const { id, roomId, name, shelfCount } = bookcase;
-  const [order, edits] = makeWay('bookcase', orderedBookcases(library, roomId));
+  const [order, edits] = orderForInsertion('bookcase', orderedBookcases(library, roomId));
   return [
     { entity: 'bookcase', entityId: id, set: { roomId, name, order } },
     ...Array.from({ length: shelfCount }, (_, nth) => newShelf(id, (nth + 1) * ORDER_STEP)),
@@ -52,7 +52,7 @@ export function createBookcase(
 
 /** Adds a shelf at the bottom. */
 export function createShelf(library: Library, bookcaseId: string): Edit[] {
-  const [order, edits] = makeWay('shelf', orderedShelves(library, bookcaseId));
+  const [order, edits] = orderForInsertion('shelf', orderedShelves(library, bookcaseId));
   return [newShelf(bookcaseId, order), ...edits];
 }
 
@@ -75,7 +75,7 @@ export function moveFurniture(
 ): Edit[] {
   const others = siblingsOf(library, entity, id).filter((row) => row.id !== id);
   if (others.length === 0) return [];
-  const [order, edits] = makeWay(entity, others, index);
+  const [order, edits] = orderForInsertion(entity, others, index);
   return [reordered(entity, id, order), ...edits];
 }
 
@@ -87,3 +87,24 @@ export function renameFurniture(entity: Furniture, id: string, name: string): Ed
 export const deleteFurniture = (entity: Furniture, id: string): Edit[] => [
   { entity, entityId: id, delete: true } as Edit,
 ];
+
+/** Every shelf of a room, bookcase by bookcase. */
+export const shelvesInRoom = (library: Library, roomId: string): Shelf[] =>
+  orderedBookcases(library, roomId).flatMap((bookcase) => orderedShelves(library, bookcase.id));
+
+/** How many books a room, bookcase or shelf holds, and so how many its deletion would unplace. */
+export function countBooksIn(library: Library, entity: Furniture, id: string): number {
+  if (entity === 'shelf') return library.count('book', id);
+  const shelves = entity === 'room' ? shelvesInRoom(library, id) : library.children('shelf', id);
+  return shelves.reduce((sum, shelf) => sum + library.count('book', shelf.id), 0);
+}
+
+/** A room's first books, in shelf order. */
+export function firstBooksIn(library: Library, roomId: string, count: number): Book[] {
+  const books: Book[] = [];
+  for (const shelf of shelvesInRoom(library, roomId)) {
+    if (books.length === count) break;
+    books.push(...orderedBooks(library, shelf.id).slice(0, count - books.length));
+  }
+  return books;
+}

@@ -1,4 +1,3 @@
-export * from './contents';
 export * from './dropTarget';
 export * from './furniture';
 export * from './location';

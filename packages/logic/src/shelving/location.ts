@@ -10,7 +10,7 @@ export interface ShelfLocation {
   shelfNumber: number;
 }
 
-export interface BookLocation extends ShelfLocation {
+interface BookLocation extends ShelfLocation {
   /** From the left, starting at 1. */
   position: number;
 }
@@ -32,7 +32,7 @@ export function locate(library: Library, bookId: string): BookLocation | null {
   return book && place ? { ...place, position: indexOnShelf(library, book) + 1 } : null;
 }
 
-/** The books that keep their place but are not in it. */
+/** Books out on loan. They keep their place on the shelf. */
 export function lentBookIds(library: Library): Set<string> {
   const open = library.rows('loan').filter((loan) => loan.state === 'out');
   return new Set(open.map((loan) => loan.bookId));

@@ -19,12 +19,12 @@ export const orderedBookcases = (library: Library, roomId: string): Bookcase[] =
 export const orderedShelves = (library: Library, bookcaseId: string): Shelf[] =>
   inOrder(library.children('shelf', bookcaseId));
 
-const LONG_SHELF = 200;
-const LONG_SHELVES_KEPT = 32;
+const MIN_CACHED_LENGTH = 200;
+const MAX_CACHED_SHELVES = 32;
 
 const sortedBySource = new WeakMap<readonly Book[], readonly Book[]>();
 /** The last sorting of long shelves, so that moving one book does not sort thousands again. */
-const longShelves = new Map<string | null, Sorting<Book>>();
+const sortCache = new Map<string | null, Sorting<Book>>();
 
 /** From left to right; `null` is Unplaced. The list keeps its identity until the shelf changes. */
 export function orderedBooks(library: Library, shelfId: string | null): readonly Book[] {
@@ -32,12 +32,12 @@ export function orderedBooks(library: Library, shelfId: string | null): readonly
   const known = sortedBySource.get(source);
   if (known) return known;
 
-  const sorted = resort(source, byPlace, longShelves.get(shelfId));
+  const sorted = resort(source, byPlace, sortCache.get(shelfId));
   sortedBySource.set(source, sorted);
-  longShelves.delete(shelfId);
-  if (source.length >= LONG_SHELF) {
-    if (longShelves.size >= LONG_SHELVES_KEPT) longShelves.clear();
-    longShelves.set(shelfId, { source, sorted });
+  sortCache.delete(shelfId);
+  if (source.length >= MIN_CACHED_LENGTH) {
+    if (sortCache.size >= MAX_CACHED_SHELVES) sortCache.clear();
+    sortCache.set(shelfId, { source, sorted });
   }
   return sorted;
 }

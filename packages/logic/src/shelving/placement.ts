@@ -55,12 +55,12 @@ export function placeBooks(
   return shelve(standing, arrivals, shelfId, index);
 }
 
-/** Creates books in order at a shelf's end, or on top of Unplaced. The nth edit is the nth draft's. */
+/** Creates books in order at a shelf's end, or on top of Unplaced. The nth edit is the nth book's. */
 export function addBooks(
   library: Library,
-  drafts: readonly NewBook[],
+  books: readonly NewBook[],
   shelfId: string | null,
 ): Edit[] {
-  const arrivals = drafts.map((draft) => ({ ...draft, id: draft.id ?? newId() }));
+  const arrivals = books.map((book) => ({ ...book, id: book.id ?? newId() }));
   return shelve(orderedBooks(library, shelfId), arrivals, shelfId);
 }

@@ -5,24 +5,24 @@ const SPINE_GAP = 1;
 
 const widthOf = (book: Book): number => thicknessOf(book) + SPINE_GAP;
 
-export interface Slot {
+interface Slot {
   book: Book;
   index: number;
   /** From the left edge of the shelf's first book. */
   left: number;
 }
 
-export interface ShelfView {
+interface ShelfView {
   from: number;
   to: number;
-  /** The book in the reader's hand. It takes no room, wherever it came from. */
+  /** The book being dragged. It takes no room, wherever it came from. */
   lifted?: Book | undefined;
   /** How many standing books are left of the gap that opens for the lifted one. */
   gapIndex?: number | undefined;
 }
 
-export interface ShelfLayout {
-  /** The books in view, and the lifted one if the walk passed it. */
+interface ShelfLayout {
+  /** The books in view, and the lifted one unless it is to the right of them. */
   slots: Slot[];
   gapLeft: number | undefined;
   /** Exact once the last book is in view, and an estimate before. */
@@ -80,7 +80,7 @@ export function gapNearest(
   return { index, left };
 }
 
-/** Stands books in their order on as many shelves of this width as they need. */
+/** Wraps books, in order, onto as many shelves of this width as they need. */
 export function fillShelves(books: readonly Book[], width: number): Book[][] {
   const shelves: Book[][] = [];
   let room = 0;

@@ -1,7 +1,7 @@
 export const ORDER_STEP = 1024;
 
 /** Renumbering leaves at least this much between neighbours, so that it is not soon needed again. */
-const ROOMY_STEP = 64;
+const MIN_RENUMBERED_STEP = 64;
 
 interface Spacing {
   first: number;
@@ -15,14 +15,14 @@ function spacingBetween(low: number | undefined, high: number | undefined, count
   return { first: low + step, step };
 }
 
-export interface Insertion<T> {
-  /** The order of the nth newcomer. */
+interface Insertion<T> {
+  /** The order of the nth inserted item. */
   orderAt: (nth: number) => number;
   /** Neighbours that had to make way. Empty unless the gap had run out. */
   renumbered: { item: T; order: number }[];
 }
 
-/** Finds orders for `count` newcomers before `items[index]`, renumbering as few others as it can. */
+/** Finds orders for `count` new items before `items[index]`, renumbering as few others as it can. */
 export function insertionAt<T>(
   items: readonly T[],
   orderOf: (item: T) => number,
@@ -41,7 +41,7 @@ export function insertionAt<T>(
     const size = end - start + count;
     const { first, step } = spacingBetween(bound(start - 1), bound(end), size);
     const exact = [first, step * (size + 1), first + step * size].every(Number.isSafeInteger);
-    if (!exact || step < (reach === 0 ? 1 : ROOMY_STEP)) continue;
+    if (!exact || step < (reach === 0 ? 1 : MIN_RENUMBERED_STEP)) continue;
 
     const before = at - start;
     return {

@@ -6,7 +6,7 @@ export const SPINE_HEIGHT = { min: 98, max: 126 } as const;
 
 /** The thinnest spine still carries two lines of 11-point text. */
 const THICKNESS = { covers: 20, min: 26, max: 54 } as const;
-const PAGES_A_POINT = 28;
+const PAGES_PER_POINT = 28;
 export const USUAL_THICKNESS = 29;
 
 const TRIMS = ['plain', 'rules', 'bands', 'foot', 'cap'] as const;
@@ -27,7 +27,7 @@ export const hueOf = (book: Pick<Book, 'title'>): number => bindingAt(hashOf(boo
 
 export function thicknessOf({ pageCount }: Pick<Book, 'pageCount'>): number {
   if (pageCount === null) return USUAL_THICKNESS;
-  const thickness = THICKNESS.covers + Math.floor(pageCount / PAGES_A_POINT);
+  const thickness = THICKNESS.covers + Math.floor(pageCount / PAGES_PER_POINT);
   return Math.max(THICKNESS.min, Math.min(THICKNESS.max, thickness));
 }
 

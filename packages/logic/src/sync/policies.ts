@@ -20,7 +20,7 @@ import { mapValues } from 'es-toolkit';
 import { AddedAtOrder, bookPolicy } from '../books/syncPolicy';
 import { derivedId, newId } from '../ids';
 import type { Library } from '../library';
-import { loanPolicy } from '../loans/syncPolicy';
+import { loanPolicy } from '../people/loanPolicy';
 import { BookQuota, type PlanTerms } from '../plans';
 import { writingPolicy } from '../writing/syncPolicy';
 

@@ -1,6 +1,3 @@
-export * from './chosenLines';
-export * from './feelings';
+export * from './pageLines';
 export * from './passages';
-export type { WritingProblem } from './prose';
-export * from './readingOrder';
 export * from './review';

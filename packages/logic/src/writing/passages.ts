@@ -3,12 +3,22 @@ import { z } from 'zod';
 import { typedNumber } from '../books';
 import type { Library } from '../sync';
 import { compareKeys } from '../text';
-import { typedProse } from './prose';
+
+export type WritingProblem = 'empty' | 'tooLong' | 'notAPage';
+
+/** Text pasted from a PDF may hold NUL or half a character, which no record can store. */
+const UNSTORABLE = /[\0\ud800-\udfff]/gu;
+
+export const typedProse = (limit: number): z.ZodString =>
+  z
+    .string()
+    .overwrite((text) => text.replace(UNSTORABLE, '').trim())
+    .max(limit, 'tooLong');
 
 /** Quotes and notes have one shape, and are both called passages. */
 export type PassageKind = 'quote' | 'note';
 export type Passage = Row<PassageKind>;
-export type PassageFields = Pick<Passage, 'text' | 'page'>;
+type PassageFields = Pick<Passage, 'text' | 'page'>;
 export type TypedPassage = { text: string; page: string };
 
 export const typedPassage = (passage?: PassageFields): TypedPassage => ({

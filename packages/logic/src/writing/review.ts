@@ -3,8 +3,27 @@ import { pickBy } from 'es-toolkit';
 import { z } from 'zod';
 import { derivedId } from '../ids';
 import type { Library } from '../sync';
-import type { Opening } from './passages';
-import { typedProse } from './prose';
+import { typedProse, type Opening } from './passages';
+
+/** What a review offers. Its `feeling` holds one of these keys, or the reader's own word. */
+export const FEELINGS = [
+  'moved',
+  'inspired',
+  'delighted',
+  'comforted',
+  'gripped',
+  'thoughtful',
+  'nostalgic',
+  'sad',
+  'unsettled',
+  'angry',
+  'confused',
+  'bored',
+] as const;
+
+export type Feeling = (typeof FEELINGS)[number];
+
+export const isFeeling = (word: string): word is Feeling => FEELINGS.includes(word as Feeling);
 
 export type ReviewFields = Pick<Row<'review'>, 'feeling' | 'text' | 'stars'>;
 

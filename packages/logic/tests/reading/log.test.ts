@@ -1,14 +1,13 @@
 import { groupBy, sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { DAY_MS, MINUTE_MS } from '../../src/dates';
 import {
-  DAY_MS,
+  continuousTimes,
   loggedDays,
-  MINUTE_MS,
   readingLog,
   startDayOf,
   startTimeOf,
-  unbrokenTimes,
 } from '../../src/reading';
 import { BOOK, ISTANBUL, put, withBook } from './support';
 
@@ -16,7 +15,7 @@ it('reads any stored instant as Date does', () => {
   const [min, max] = [new Date('0000-01-01T00:00Z'), new Date('9999-12-31T23:59:59.999Z')];
   fc.assert(
     fc.property(fc.date({ min, max, noInvalidDate: true }), (date) => {
-      const session = unbrokenTimes(date.getTime(), 0, 0);
+      const session = continuousTimes(date.getTime(), 0, 0);
       expect(startDayOf(session, ISTANBUL)).toBe(Math.floor(date.getTime() / DAY_MS));
       expect(startTimeOf(session, ISTANBUL).split(':').map(Number)).toEqual([
         date.getUTCHours(),
@@ -50,7 +49,7 @@ it('logs what a second-by-second count gives around midnight, latest day first',
       const library = withBook(
         sittings.map((each) => {
           const start = wallOf(each) - each.utcOffset * MINUTE_MS;
-          const times = unbrokenTimes(start, each.utcOffset, each.seconds);
+          const times = continuousTimes(start, each.utcOffset, each.seconds);
           return put('readingSession', { bookId: BOOK, ...times });
         }),
       );

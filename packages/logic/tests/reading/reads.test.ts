@@ -1,13 +1,12 @@
 import { describe, expect, it } from 'vitest';
+import { periodOf, todayAt } from '../../src/dates';
 import {
   changeStatus,
   datePartsOf,
   deleteRead,
-  periodOf,
   readFormSchema,
   readsOf,
   summaryYears,
-  todayAt,
   totalsIn,
   undoFinish,
   yearSummary,

@@ -1,13 +1,12 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { newId } from '../../src/ids';
+import { dateOf, periodOf } from '../../src/dates';
 import {
-  dateOf,
   daySharesOf,
   endTimer,
-  outlookOf,
+  forecastOf,
   paused,
-  periodOf,
   resumed,
   saveSession,
   sessionFormSchema,
@@ -199,7 +198,7 @@ it('expects a finish from recent pace, and none once the book has lain for weeks
     sitting(at('20:00', day), 30, { fromPage: 20 * turn, toPage: 20 * turn + 20 }),
   );
   const library = withBook(evenings, { status: 'reading', currentPage: 60 });
-  const outlook = (date) => outlookOf(library, library.row('book', BOOK), on(date));
+  const outlook = (date) => forecastOf(library, library.row('book', BOOK), on(date));
   expect(dateOf(outlook('2027-01-12').finishDay)).toBe('2027-01-19');
   expect(outlook('2027-03-01')).toEqual({ secondsLeft: 3.5 * 3600, finishDay: null });
 });

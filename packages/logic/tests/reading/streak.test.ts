@@ -1,19 +1,18 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { deleteBook } from '../../src/books';
 import {
   bestStreak,
-  dailyInstants,
-  goalStanding,
+  deleteBook,
+  goalProgress,
   loggedDays,
   readingLog,
   setDailyGoal,
-  todayAt,
 } from '../../src/reading';
+import { dailyInstants, todayAt } from '../../src/dates';
 import { BERLIN, BOOK, ISTANBUL, minutes, NEW_YORK, on, put, sitting, withBook } from './support';
 
 const streakOn = (library, date, zone = ISTANBUL) =>
-  goalStanding(library, on(date, zone)).streakDays;
+  goalProgress(library, on(date, zone)).streakDays;
 
 describe('a reading day', () => {
   it('stays where the reading happened', () => {
@@ -24,7 +23,7 @@ describe('a reading day', () => {
   it('ends at local midnight', () => {
     const library = withBook([sitting('2027-01-12T23:40+03:00', 45)]);
     expect(minutes(library, ['2027-01-12', '2027-01-13'])).toEqual([20, 25]);
-    expect(goalStanding(library, on('2027-01-13'))).toMatchObject({ minutes: 25, streakDays: 2 });
+    expect(goalProgress(library, on('2027-01-13'))).toMatchObject({ minutes: 25, streakDays: 2 });
   });
 
   it('outlives its book, once, though two devices delete it', () => {
@@ -48,7 +47,7 @@ describe('a reading day', () => {
       }),
       put('goal', { dailyMinutes: 10 }),
     ]);
-    expect(goalStanding(library, on('2020-01-13'))).toMatchObject({ minutes: 10, met: true });
+    expect(goalProgress(library, on('2020-01-13'))).toMatchObject({ minutes: 10, met: true });
   });
 });
 
@@ -108,7 +107,7 @@ describe('the streak', () => {
     ]);
     for (const goal of [60, 5]) {
       library.edit(setDailyGoal(goal, on('2027-01-11')));
-      expect(goalStanding(library, on('2027-01-11'))).toMatchObject({
+      expect(goalProgress(library, on('2027-01-11'))).toMatchObject({
         dailyMinutes: goal,
         streakDays: 1,
       });
@@ -165,7 +164,7 @@ describe('the streak', () => {
           ...read.map(([start, length, where]) => sitting(start, length, { zone: where })),
           ...changes.flatMap(([date, daily]) => setDailyGoal(daily, { date })),
         ]);
-        expect(goalStanding(library, todayAt(now, here)).streakDays).toBe(current);
+        expect(goalProgress(library, todayAt(now, here)).streakDays).toBe(current);
         expect(bestStreak(library, here)).toBe(best);
       }),
       { seed: 4, numRuns: 150 },

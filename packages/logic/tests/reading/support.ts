@@ -1,5 +1,6 @@
 import { derivedId, newId } from '../../src/ids';
-import { dayOf, minutesOn, readingLog, unbrokenTimes, utcOffsetAt } from '../../src/reading';
+import { dayOf, utcOffsetAt } from '../../src/dates';
+import { continuousTimes, minutesOn, readingLog } from '../../src/reading';
 import { libraryOf } from '../../src/sync';
 
 export const ISTANBUL = 'Europe/Istanbul';
@@ -21,7 +22,7 @@ export function sitting(instant, minutes, { zone = ISTANBUL, ...fields } = {}) {
   const start = new Date(instant).getTime();
   return put('readingSession', {
     bookId: BOOK,
-    ...unbrokenTimes(start, utcOffsetAt(start, zone), minutes * 60),
+    ...continuousTimes(start, utcOffsetAt(start, zone), minutes * 60),
     ...fields,
   });
 }

@@ -1,4 +1,4 @@
-import { deleteBook } from '@rafta/logic/books';
+import { deleteBook } from '@rafta/logic/reading';
 import { save } from '@/state/save';
 import { currentToday } from '@/state/today';
 

@@ -1,4 +1,4 @@
-import { openLoanOf, type Loan } from '@rafta/logic/loans';
+import { openLoanOf, type Loan } from '@rafta/logic/people';
 import { useLibraryValue } from '@/state/records';
 
 export const useOpenLoan = (bookId: string): Loan | undefined =>

@@ -1,4 +1,4 @@
-import { REASON_NAMES } from '@rafta/logic/community';
+import { REASON_NAMES } from '@rafta/logic/people';
 
 export const en = {
   action: 'Report',

@@ -1,4 +1,4 @@
-import { daysUntilDue, type Loan } from '@rafta/logic/loans';
+import { daysUntilDue, type Loan } from '@rafta/logic/people';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Cluster } from '@/components/layout/Cluster';

@@ -1,10 +1,5 @@
-import {
-  bestStreak,
-  goalStanding,
-  STREAK_ENTITIES,
-  type GoalStanding,
-  type Today,
-} from '@rafta/logic/reading';
+import type { Today } from '@rafta/logic/dates';
+import { bestStreak, goalProgress, STREAK_ENTITIES, type GoalProgress } from '@rafta/logic/reading';
 import type { Library } from '@rafta/logic/sync';
 import { useMemo } from 'react';
 import { useLibrary, useLoaded } from '@/state/records';
@@ -26,10 +21,10 @@ export function useReading(): Reading & { loaded: boolean } {
   };
 }
 
-export function useGoalStanding(): GoalStanding {
+export function useGoalStanding(): GoalProgress {
   const library = useLibrary(...STREAK_ENTITIES);
   const today = useToday();
-  return useMemo(() => goalStanding(library, today), [library, today]);
+  return useMemo(() => goalProgress(library, today), [library, today]);
 }
 
 export function useBestStreak(): number {

@@ -1,4 +1,4 @@
-import { allowedSounds } from '@rafta/logic/sounds';
+import { allowedSounds } from '@rafta/logic/room';
 import { xor } from 'es-toolkit';
 import Cat from 'lucide-react-native/icons/cat';
 import Clock from 'lucide-react-native/icons/clock';

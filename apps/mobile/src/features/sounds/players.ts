@@ -1,4 +1,4 @@
-import { allowedSounds, mixName, ROOM_SOUNDS, type Sound } from '@rafta/logic/sounds';
+import { allowedSounds, mixName, ROOM_SOUNDS, type Sound } from '@rafta/logic/room';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useScreenFocused } from '@/components/layout/useScreenFocused';

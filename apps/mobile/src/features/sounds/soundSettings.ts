@@ -1,4 +1,4 @@
-import type { Sound, SoundSwitches } from '@rafta/logic/sounds';
+import type { Sound, SoundSwitches } from '@rafta/logic/room';
 import { deviceStore } from '@/state/deviceStore';
 
 export const useSoundSettings = deviceStore<SoundSwitches & { whileReading: Sound[] }>('sounds', {

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@rafta/logic/reading';
+import { DAY_MS } from '@rafta/logic/dates';
 import { updateMe } from '@rafta/types/endpoints/account';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,6 +1,6 @@
 import { newId } from '@rafta/logic/ids';
 import { formatIsbn } from '@rafta/logic/isbn';
-import { wishEdit } from '@rafta/logic/wishes';
+import { wishEdit } from '@rafta/logic/add';
 import type { Edition } from '@rafta/types/endpoints/catalogue';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

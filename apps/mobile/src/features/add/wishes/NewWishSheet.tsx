@@ -1,5 +1,5 @@
 import { newId } from '@rafta/logic/ids';
-import { linkIn } from '@rafta/logic/wishes';
+import { linkIn } from '@rafta/logic/add';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PromptSheet } from '@/components/sheets/PromptSheet';

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { editWish, wishFormSchema, type Wish } from '@rafta/logic/wishes';
+import { editWish, wishFormSchema, type Wish } from '@rafta/logic/add';
 import { uniq } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';

@@ -1,5 +1,5 @@
 import { newId } from '@rafta/logic/ids';
-import { wishEdit, type Wish } from '@rafta/logic/wishes';
+import { wishEdit, type Wish } from '@rafta/logic/add';
 import { RECORD_KINDS, type Edit } from '@rafta/types';
 import { pick } from 'es-toolkit';
 import BookCheck from 'lucide-react-native/icons/book-check';

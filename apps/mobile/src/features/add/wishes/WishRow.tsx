@@ -1,4 +1,4 @@
-import type { Wish } from '@rafta/logic/wishes';
+import type { Wish } from '@rafta/logic/add';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

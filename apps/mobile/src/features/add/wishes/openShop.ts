@@ -1,4 +1,4 @@
-import { isWebLink, type Wish } from '@rafta/logic/wishes';
+import { isWebLink, type Wish } from '@rafta/logic/add';
 import { Linking } from 'react-native';
 import { i18n } from '@/i18n';
 import { showToast } from '@/state/toasts';

@@ -1,4 +1,4 @@
-import { fillWish, wishFromShare, type Shared, type Wish } from '@rafta/logic/wishes';
+import { fillWish, wishFromShare, type Shared, type Wish } from '@rafta/logic/add';
 import type { Edit } from '@rafta/types';
 import { readShopPage } from '@rafta/types/endpoints/wishes';
 import { call } from '@/api/client';

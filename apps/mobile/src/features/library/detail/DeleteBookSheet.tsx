@@ -1,4 +1,4 @@
-import { belongingsOf, BOOK_BELONGINGS } from '@rafta/logic/books';
+import { belongingsOf, BOOK_BELONGINGS } from '@rafta/logic/reading';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';

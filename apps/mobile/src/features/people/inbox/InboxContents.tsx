@@ -1,4 +1,4 @@
-import { noticeText } from '@rafta/logic/community';
+import { noticeText } from '@rafta/logic/people';
 import type { Person } from '@rafta/types';
 import { listNotices, markNoticesSeen, type InboxNotice } from '@rafta/types/endpoints/notices';
 import Bell from 'lucide-react-native/icons/bell';

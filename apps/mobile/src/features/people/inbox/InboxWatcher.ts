@@ -1,4 +1,4 @@
-import { noticeText } from '@rafta/logic/community';
+import { noticeText } from '@rafta/logic/people';
 import type { AppLanguage } from '@rafta/types';
 import { listNotices, registerPush } from '@rafta/types/endpoints/notices';
 import { useLinkTo } from '@react-navigation/native';

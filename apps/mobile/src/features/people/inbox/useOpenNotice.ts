@@ -1,4 +1,4 @@
-import { noticePath } from '@rafta/logic/community';
+import { noticePath } from '@rafta/logic/people';
 import type { InboxNotice } from '@rafta/types/endpoints/notices';
 import { useCallback } from 'react';
 import { useNavigation } from '@/lib/navigation';

@@ -1,4 +1,4 @@
-import { suggestBorrowers, type Borrower } from '@rafta/logic/loans';
+import { suggestBorrowers, type Borrower } from '@rafta/logic/people';
 import { PEOPLE_LIMITS } from '@rafta/types';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';

@@ -6,7 +6,7 @@ import {
   REMINDER_TIME,
   type Loan,
   type LoanForm,
-} from '@rafta/logic/loans';
+} from '@rafta/logic/people';
 import { pickBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';

@@ -1,4 +1,4 @@
-import { groupLoans, type Loan } from '@rafta/logic/loans';
+import { groupLoans, type Loan } from '@rafta/logic/people';
 import type { ReplyOf } from '@rafta/types';
 import { listBorrowed } from '@rafta/types/endpoints/loans';
 import type { UseQueryResult } from '@tanstack/react-query';

@@ -1,4 +1,4 @@
-import { editLoan, returnedOn, type Loan } from '@rafta/logic/loans';
+import { editLoan, returnedOn, type Loan } from '@rafta/logic/people';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import Pencil from 'lucide-react-native/icons/pencil';

@@ -1,4 +1,4 @@
-import { reminderTime, type Loan } from '@rafta/logic/loans';
+import { reminderTime, type Loan } from '@rafta/logic/people';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { cancelNotification, scheduleNotification } from '@/device/notifications';

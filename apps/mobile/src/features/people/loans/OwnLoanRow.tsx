@@ -1,4 +1,4 @@
-import type { Loan } from '@rafta/logic/loans';
+import type { Loan } from '@rafta/logic/people';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from '@/components/layout/Divider';

@@ -1,5 +1,6 @@
 import { percentRead } from '@rafta/logic/books';
-import { dateOf, outlookOf } from '@rafta/logic/reading';
+import { dateOf } from '@rafta/logic/dates';
+import { forecastOf } from '@rafta/logic/reading';
 import type { Book } from '@rafta/types';
 import Play from 'lucide-react-native/icons/play';
 import Timer from 'lucide-react-native/icons/timer';
@@ -35,7 +36,7 @@ export const CurrentBookTile = memo(function CurrentBookTile({
   const locked = useIsLocked()(book.id);
   const isTimed = useTimer(({ timer }) => timer?.bookId === book.id);
   const percent = percentRead(book);
-  const finishDay = useLibraryValue((library) => outlookOf(library, book, today).finishDay);
+  const finishDay = useLibraryValue((library) => forecastOf(library, book, today).finishDay);
   return (
     <View style={styles.tile}>
       <Tappable

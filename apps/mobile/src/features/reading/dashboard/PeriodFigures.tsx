@@ -1,8 +1,8 @@
+import { dateOf } from '@rafta/logic/dates';
 import {
-  dateOf,
   daysOf,
   monthsOf,
-  periodBack,
+  periodAgo,
   readingLog,
   secondsIn,
   SPANS,
@@ -42,7 +42,7 @@ export const PeriodFigures = memo(function PeriodFigures({
   const { t } = useTranslation('reading', { keyPrefix: 'figures' });
   const styles = useStyles();
   const [{ span, back }, setShown] = useState({ span: 'week' as Span, back: 0 });
-  const period = useMemo(() => periodBack(span, back, today), [span, back, today]);
+  const period = useMemo(() => periodAgo(span, back, today), [span, back, today]);
   const totals = useMemo(() => totalsIn(library, period, today.zone), [library, period, today]);
   const log = readingLog(library, today.zone);
   const parts = span === 'year' ? monthsOf(dateOf(period.first)) : daysOf(period);
@@ -76,7 +76,7 @@ export const PeriodFigures = memo(function PeriodFigures({
             { label: t('finished'), value: formatNumber(totals.finishes.length) },
             {
               label: t('pace'),
-              value: totals.pagesAnHour ? formatNumber(Math.round(totals.pagesAnHour)) : '—',
+              value: totals.pagesPerHour ? formatNumber(Math.round(totals.pagesPerHour)) : '—',
             },
           ]}
         />

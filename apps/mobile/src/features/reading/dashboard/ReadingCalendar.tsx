@@ -1,11 +1,5 @@
-import {
-  dateOf,
-  metDays,
-  periodBack,
-  readingLog,
-  weekStartOf,
-  type Day,
-} from '@rafta/logic/reading';
+import { dateOf, weekStartOf, type Day } from '@rafta/logic/dates';
+import { metDays, periodAgo, readingLog } from '@rafta/logic/reading';
 import { TIGHT_TEXT_SCALE } from '@rafta/tokens';
 import { range } from 'es-toolkit';
 import { memo, useState, type ReactElement } from 'react';
@@ -28,7 +22,7 @@ export const ReadingCalendar = memo(function ReadingCalendar({
   const { t } = useTranslation('reading');
   const styles = useStyles();
   const [back, setBack] = useState(0);
-  const { first, last } = periodBack('month', back, today);
+  const { first, last } = periodAgo('month', back, today);
   const weeks = range(weekStartOf(first), last + 1, 7).map((start) => range(start, start + 7));
   const log = readingLog(library, today.zone);
   const isMet = metDays(library, today.zone);

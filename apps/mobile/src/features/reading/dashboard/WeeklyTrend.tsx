@@ -1,4 +1,5 @@
-import { dateOf, periodBack, readingLog, secondsIn } from '@rafta/logic/reading';
+import { dateOf } from '@rafta/logic/dates';
+import { periodAgo, readingLog, secondsIn } from '@rafta/logic/reading';
 import { dropWhile, meanBy, rangeRight } from 'es-toolkit';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +22,7 @@ export const WeeklyTrend = memo(function WeeklyTrend({
   const { t } = useTranslation('reading');
   const log = readingLog(library, today.zone);
   const bars = rangeRight(WEEKS).map((back) => {
-    const week = periodBack('week', back, today);
+    const week = periodAgo('week', back, today);
     const name = formatCalendar(dateOf(week.first), 'dayOfMonth');
     return {
       name,

@@ -1,4 +1,5 @@
-import { dateOf, outlookOf, pagesAnHour } from '@rafta/logic/reading';
+import { dateOf } from '@rafta/logic/dates';
+import { forecastOf, pagesPerHour } from '@rafta/logic/reading';
 import type { Book } from '@rafta/types';
 import { sumBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
@@ -16,8 +17,8 @@ export function BookPace({ book }: { book: Book }): ReactElement | null {
   const sessions = library.children('readingSession', book.id);
   if (sessions.length === 0) return null;
 
-  const pace = pagesAnHour(sessions);
-  const { secondsLeft, finishDay } = outlookOf(library, book, today);
+  const pace = pagesPerHour(sessions);
+  const { secondsLeft, finishDay } = forecastOf(library, book, today);
   const figures = [
     { label: t('figures.time'), value: formatRoughTime(sumBy(sessions, ({ seconds }) => seconds)) },
     { label: t('figures.sessions'), value: formatNumber(sessions.length) },

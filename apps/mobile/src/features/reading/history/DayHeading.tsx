@@ -1,4 +1,5 @@
-import { dateOf, metDays, type LoggedDay } from '@rafta/logic/reading';
+import { dateOf } from '@rafta/logic/dates';
+import { metDays, type LoggedDay } from '@rafta/logic/reading';
 import { sumBy } from 'es-toolkit';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';

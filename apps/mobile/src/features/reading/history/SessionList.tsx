@@ -1,4 +1,5 @@
-import { dayOf, latestFirst, loggedDays, readingLog } from '@rafta/logic/reading';
+import { dayOf } from '@rafta/logic/dates';
+import { latestFirst, loggedDays, readingLog } from '@rafta/logic/reading';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,10 +1,5 @@
-import {
-  dateOf,
-  pagesOf,
-  startDayOf,
-  startTimeOf,
-  type ReadingSession,
-} from '@rafta/logic/reading';
+import { dateOf } from '@rafta/logic/dates';
+import { pagesOf, startDayOf, startTimeOf, type ReadingSession } from '@rafta/logic/reading';
 import { TIGHT_TEXT_SCALE } from '@rafta/tokens';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

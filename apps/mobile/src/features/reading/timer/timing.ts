@@ -1,6 +1,6 @@
 import {
   endTimer,
-  goalStanding,
+  goalProgress,
   paused,
   timesOf,
   type ReadingTimer,
@@ -86,7 +86,7 @@ export async function leaveTimer({ nextBookId }: Stopping): Promise<void> {
 export async function saveTimer(stopping: Stopping, end: TimerEnd): Promise<void> {
   const { timer, seconds } = stopping;
   const today = currentToday();
-  const isMet = (): boolean => goalStanding(currentLibrary(), today).met;
+  const isMet = (): boolean => goalProgress(currentLibrary(), today).met;
   const wasMet = isMet();
   const { endsAt } = currentEntitlement();
   const isLocked = currentLocks()(timer.bookId);

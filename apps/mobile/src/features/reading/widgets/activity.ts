@@ -1,6 +1,6 @@
-import { MINUTE_MS, type ReadingTimer, type Today } from '@rafta/logic/reading';
+import { MINUTE_MS, type Today } from '@rafta/logic/dates';
+import { clockOf, goalBarOf, type ActivityState, type ReadingTimer } from '@rafta/logic/reading';
 import type { Library } from '@rafta/logic/sync';
-import { clockOf, goalBarOf, type ActivityState } from '@rafta/logic/widgets';
 import { accentTone, type AccentName } from '@rafta/tokens';
 import { i18n } from '@/i18n';
 import { capitals, shortened, TITLE_LENGTH } from './words';

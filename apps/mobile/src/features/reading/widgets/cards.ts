@@ -1,6 +1,5 @@
 import { percentRead } from '@rafta/logic/books';
-import type { GoalStanding } from '@rafta/logic/reading';
-import type { WidgetCard } from '@rafta/logic/widgets';
+import type { GoalProgress, WidgetCard } from '@rafta/logic/reading';
 import type { Book, Row } from '@rafta/types';
 import { memoize } from 'es-toolkit';
 import { i18n } from '@/i18n';
@@ -34,7 +33,7 @@ export function bookCard(book: Book | undefined): WidgetCard {
   };
 }
 
-export function goalCard({ minutes, dailyMinutes, met, streakDays }: GoalStanding): WidgetCard {
+export function goalCard({ minutes, dailyMinutes, met, streakDays }: GoalProgress): WidgetCard {
   const goal = Math.max(1, dailyMinutes);
   return {
     ...BLANK,

@@ -1,5 +1,4 @@
-import { STREAK_ENTITIES } from '@rafta/logic/reading';
-import { withPresses } from '@rafta/logic/widgets';
+import { STREAK_ENTITIES, withPresses } from '@rafta/logic/reading';
 import { debounce, limitAsync } from 'es-toolkit';
 import { AppState, Platform } from 'react-native';
 import { readTimerPresses, removeTimerPresses } from '@/device/timerPresses';

@@ -1,7 +1,13 @@
-import { currentBooks, dateOf, goalStanding, type Today } from '@rafta/logic/reading';
+import { dateOf, type Today } from '@rafta/logic/dates';
+import {
+  currentBooks,
+  dailyQuotes,
+  goalProgress,
+  SNAPSHOT_VERSION,
+  type WidgetSnapshot,
+} from '@rafta/logic/reading';
 import { hueOf } from '@rafta/logic/shelving';
 import type { Library } from '@rafta/logic/sync';
-import { dailyQuotes, SNAPSHOT_VERSION, type WidgetSnapshot } from '@rafta/logic/widgets';
 import { accentTone, coverColors, type AccentName } from '@rafta/tokens';
 import { memoize, pick, range } from 'es-toolkit';
 import { bookCard, goalCard, quoteCard } from './cards';
@@ -36,7 +42,7 @@ export function snapshotOf(
       const quote = quoteOn(day);
       return {
         date,
-        goal: goalCardOnce(goalStanding(library, { ...today, day, date })),
+        goal: goalCardOnce(goalProgress(library, { ...today, day, date })),
         quote: quoteCard(quote, quote && library.row('book', quote.bookId)),
       };
     }),

@@ -1,4 +1,5 @@
-import { monthAfter, type YearSummary } from '@rafta/logic/reading';
+import { monthAfter } from '@rafta/logic/dates';
+import type { YearSummary } from '@rafta/logic/reading';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

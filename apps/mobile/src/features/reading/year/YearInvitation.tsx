@@ -1,4 +1,4 @@
-import { monthAfter } from '@rafta/logic/reading';
+import { monthAfter } from '@rafta/logic/dates';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import type { ReactElement } from 'react';

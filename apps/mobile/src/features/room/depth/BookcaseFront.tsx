@@ -1,4 +1,4 @@
-import { booksBetween, JOINERY, type PlacedBookcase, type RoomLayout } from '@rafta/logic/room';
+import { BOOKCASE, booksBetween, type PlacedBookcase, type RoomLayout } from '@rafta/logic/room';
 import { lockedBinding } from '@rafta/tokens';
 import { sumBy } from 'es-toolkit';
 import { memo, type ReactElement } from 'react';
@@ -53,7 +53,7 @@ export const BookcaseFront = memo(function BookcaseFront(props: Props): ReactEle
     </Drawing>
   );
   return (
-    <Cutout camera={camera} x={placed.x} z={JOINERY.depth} frame={frame} touchable>
+    <Cutout camera={camera} x={placed.x} z={BOOKCASE.depth} frame={frame} touchable>
       {onOpen ? (
         <Tappable
           label={t('openList', { name, books: t('books', { count }) })}

@@ -52,16 +52,16 @@ export function FloorObject({
 }: Props): ReactElement {
   const { accent } = useTheme();
   const { view, x: cameraX } = camera;
-  const { bulk, spot, type } = object;
+  const { dimensions, spot, type } = object;
   const { Picture, frame } = OBJECT_DRAWINGS[type];
   const roomWidth = room.layout.width;
   const windowX = minBy(room.layout.windows, (x) => Math.abs(x - object.x)) ?? 0;
   const nearest = scaleAt(view, FLOOR_IN_VIEW);
   const thumb = (size.touch * nearest) / view.scale;
-  const width = Math.max(thumb, bulk.width * nearest);
-  const height = Math.max(thumb, bulk.height * nearest);
+  const width = Math.max(thumb, dimensions.width * nearest);
+  const height = Math.max(thumb, dimensions.height * nearest);
 
-  const point = useDerivedValue(() => pointOfSpot(held?.get() ?? spot, bulk, roomWidth));
+  const point = useDerivedValue(() => pointOfSpot(held?.get() ?? spot, dimensions, roomWidth));
   const standing = useAnimatedStyle(() => {
     const { x, z } = point.get();
     const scale = scaleAt(view, z) / nearest;
@@ -77,7 +77,7 @@ export function FloorObject({
   // The shadow falls away from the window, and lengthens with the distance from it.
   const falling = useAnimatedStyle(() => {
     const { x, z } = point.get();
-    const length = (z / FLOOR_IN_VIEW) * Math.min(1, bulk.height);
+    const length = (z / FLOOR_IN_VIEW) * Math.min(1, dimensions.height);
     return {
       transform: [
         { translateX: clamp((x - windowX) / z, -1, 1) * length * 0.3 * nearest },
@@ -93,7 +93,12 @@ export function FloorObject({
     width: (across * nearest) / CM,
     height: (down * nearest) / CM,
   });
-  const ground: Frame = [-bulk.width * 85, -bulk.depth * 32, bulk.width * 170, bulk.depth * 64];
+  const ground: Frame = [
+    -dimensions.width * 85,
+    -dimensions.depth * 32,
+    dimensions.width * 170,
+    dimensions.depth * 64,
+  ];
   const shadow = <Glow frame={ground} color={roomColors.shadow} strength={0.62} />;
   return (
     <Animated.View style={[styles.object, { width, height }, standing]}>
@@ -116,8 +121,8 @@ export function FloorObject({
           {shadow}
           {selected && (
             <Ellipse
-              rx={bulk.width * 68}
-              ry={bulk.depth * 27}
+              rx={dimensions.width * 68}
+              ry={dimensions.depth * 27}
               fill={accent.tint}
               stroke={accent.solid}
               strokeWidth={size.focusRing}

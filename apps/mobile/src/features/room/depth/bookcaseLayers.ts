@@ -1,6 +1,6 @@
 import {
+  BOOKCASE,
   doorsBetween,
-  JOINERY,
   SPINE_SCALE,
   type PlacedBook,
   type PlacedBookcase,
@@ -11,7 +11,7 @@ import { layer, oval, rectangle, type Layer, type Outline } from '../art/shapes'
 import { titleStroke, TRIM_LINES } from '../art/spines';
 
 const { brass, shadow, walnut } = roomColors;
-const { board, crown, pitch, plinth, side } = JOINERY;
+const { board, crown, pitch, plinth, side } = BOOKCASE;
 export const CROWN_OVERHANG = 0.03;
 
 export function carcassLayers(placed: PlacedBookcase, from: number, to: number): Layer[] {

@@ -1,9 +1,9 @@
 import {
   BEAM,
   beamsBetween,
+  BOOKCASE,
   bookcasesBetween,
   FLOOR_IN_VIEW,
-  JOINERY,
   ROOM,
   RUG,
   type RoomLayout,
@@ -113,7 +113,7 @@ function timbers(layout: RoomLayout, { from, to }: Stretch): Surface[] {
   const flank = rectangle(0, under, FRONT, BEAM.height);
   const contact = (reach: number): Face[] =>
     cases.map(({ x, width }) =>
-      level(0, rectangle(x - reach / 3, 0, width + (2 * reach) / 3, JOINERY.depth + reach)),
+      level(0, rectangle(x - reach / 3, 0, width + (2 * reach) / 3, BOOKCASE.depth + reach)),
     );
   return [
     surface(shadow, contact(0.3), 0.14),
@@ -129,12 +129,12 @@ function timbers(layout: RoomLayout, { from, to }: Stretch): Surface[] {
     surface(
       walnut.dark,
       cases.flatMap(({ x, width, height }) =>
-        [x, x + width].map((side) => sideways(side, rectangle(0, 0, JOINERY.depth, height))),
+        [x, x + width].map((side) => sideways(side, rectangle(0, 0, BOOKCASE.depth, height))),
       ),
     ),
     surface(
       walnut.light,
-      cases.map(({ x, width, height }) => level(height, rectangle(x, 0, width, JOINERY.depth))),
+      cases.map(({ x, width, height }) => level(height, rectangle(x, 0, width, BOOKCASE.depth))),
     ),
   ];
 }

@@ -25,7 +25,7 @@ const SLOP = 4;
 /** Drags an object over the floor on the UI thread, and saves where it is let go. */
 export function useObjectDrag(
   { view, x: cameraX, panned }: Camera,
-  { id, bulk, spot }: PlacedObject,
+  { id, dimensions, spot }: PlacedObject,
   roomWidth: number,
   roomPan: PanGesture,
 ): { drag: PanGesture; held: SharedValue<Spot> } {
@@ -40,7 +40,7 @@ export function useObjectDrag(
     'worklet';
     foot.set({ left, top });
     const { x, z } = floorAt(view, cameraX.get(), left, top);
-    held.set(spotOfPoint(x, z, bulk, roomWidth));
+    held.set(spotOfPoint(x, z, dimensions, roomWidth));
   };
   const edgePan = useFrameCallback(({ timeSincePreviousFrame }) => {
     const { left, top } = foot.get();
@@ -66,7 +66,7 @@ export function useObjectDrag(
     block: roomPan,
     onBegin: ({ absoluteX, absoluteY }) => {
       'worklet';
-      const { x, z } = pointOfSpot(held.get(), bulk, roomWidth);
+      const { x, z } = pointOfSpot(held.get(), dimensions, roomWidth);
       const at = { left: screenX(view, cameraX.get(), x, z), top: screenY(view, 0, z) };
       foot.set(at);
       grip.set({ left: at.left - absoluteX, top: at.top - absoluteY });

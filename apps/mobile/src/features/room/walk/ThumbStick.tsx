@@ -1,4 +1,4 @@
-import { NO_PUSH, type Push } from '@rafta/logic/room';
+import { NO_INPUT, type MoveInput } from '@rafta/logic/room';
 import { roomColors, roomSize, translucent } from '@rafta/tokens';
 import Move from 'lucide-react-native/icons/move';
 import { memo, type ReactElement } from 'react';
@@ -16,12 +16,12 @@ const THROW = (stick - knob / 2) / 2;
 export const ThumbStick = memo(function ThumbStick({
   onPush,
 }: {
-  onPush: (push: Push) => void;
+  onPush: (push: MoveInput) => void;
 }): ReactElement {
   const { t } = useTranslation('room');
   const styles = useStyles();
-  const push = useSharedValue(NO_PUSH);
-  const lean = (to: Push): void => {
+  const push = useSharedValue(NO_INPUT);
+  const lean = (to: MoveInput): void => {
     'worklet';
     push.set(to);
     scheduleOnRN(onPush, to);
@@ -37,7 +37,7 @@ export const ThumbStick = memo(function ThumbStick({
     },
     onFinalize: () => {
       'worklet';
-      lean(NO_PUSH);
+      lean(NO_INPUT);
     },
   });
   const leaning = useAnimatedStyle(() => ({

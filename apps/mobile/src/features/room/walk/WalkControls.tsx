@@ -1,4 +1,4 @@
-import type { Push } from '@rafta/logic/room';
+import type { MoveInput } from '@rafta/logic/room';
 import { locateShelf } from '@rafta/logic/shelving';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, type ReactElement } from 'react';
@@ -23,7 +23,7 @@ export function WalkControls({ name, walking }: { name: string; walking: Walking
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
-  const steer = useCallback((push: Push) => act((walker) => walker.steer(push)), [act]);
+  const steer = useCallback((push: MoveInput) => act((walker) => walker.steer(push)), [act]);
   const lentIds = useLentIds();
   const shelf = locateShelf(useShelving(), shelfId ?? null);
   return (

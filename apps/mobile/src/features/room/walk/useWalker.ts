@@ -1,11 +1,10 @@
-import { placeOfBook, Walker, type Push } from '@rafta/logic/room';
+import { placeOfBook, Walker, type MoveInput } from '@rafta/logic/room';
 import { useFocusEffect } from '@react-navigation/native';
 import { invalidate } from '@react-three/fiber';
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { onPressedKeysChange } from '@/device/keyboard';
-import { useNavigation } from '@/lib/navigation';
-import type { Routes } from '@/lib/navigation';
+import { useNavigation, type Routes } from '@/lib/navigation';
 import type { FurnishedRoom } from '../useRoom';
 
 export type Target = Routes['RoomWalk'];
@@ -20,7 +19,7 @@ export interface Walking {
   hasActed: boolean;
 }
 
-function pushOf(keys: ReadonlySet<string>): Push {
+function pushOf(keys: ReadonlySet<string>): MoveInput {
   const held = (...codes: string[]): number => Number(codes.some((code) => keys.has(code)));
   return {
     ahead: held('KeyW', 'ArrowUp') - held('KeyS', 'ArrowDown'),

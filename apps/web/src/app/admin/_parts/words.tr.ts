@@ -1,4 +1,4 @@
-import { REASON_NAMES } from '@rafta/logic/community';
+import { REASON_NAMES } from '@rafta/logic/people';
 import type { Words } from './words.en';
 
 export const tr: Words = {

@@ -1,4 +1,4 @@
-import { openWindows } from '@rafta/logic/quota';
+import { openWindows } from '@rafta/logic/librarian';
 import { fold } from '@rafta/logic/text';
 import * as endpoints from '@rafta/types/endpoints/account';
 import { eq } from 'drizzle-orm';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { entitlementAt } from '@rafta/logic/plans';
-import { allowanceAt, type Allowance } from '@rafta/logic/quota';
+import { allowanceAt, type Allowance } from '@rafta/logic/librarian';
 import type { LibrarianKind, Quota } from '@rafta/types/endpoints/librarian';
 import { and, count, eq, gt, isNull, or, sql } from 'drizzle-orm';
 import { lockReader } from '../account/readers';

@@ -1,4 +1,4 @@
-import { isOffensive, nameKey, posesAsStaff } from '@rafta/logic/community';
+import { isOffensive, nameKey, posesAsStaff } from '@rafta/logic/people';
 import { and, eq } from 'drizzle-orm';
 import type { Queries } from '../../platform/db/database';
 import { nicknameEndings } from '../../platform/db/tables/community';

@@ -8,7 +8,7 @@ import {
   readAmount,
   storeOf,
   type Money,
-} from '@rafta/logic/wishes';
+} from '@rafta/logic/add';
 import type { Product } from '@rafta/types/endpoints/wishes';
 import { load, type CheerioAPI } from 'cheerio/slim';
 import type { Element } from 'domhandler';

@@ -1,4 +1,4 @@
-export { DAY_MS as DAY, HOUR_MS as HOUR, MINUTE_MS as MINUTE } from '@rafta/logic/reading';
+export { DAY_MS as DAY, HOUR_MS as HOUR, MINUTE_MS as MINUTE } from '@rafta/logic/dates';
 
 export interface Clock {
   /** Epoch milliseconds. */

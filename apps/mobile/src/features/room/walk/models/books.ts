@@ -1,4 +1,4 @@
-import { GLYPH_SHEET, setTitle } from '@rafta/logic/lettering';
+import { GLYPH_ATLAS, layOutTitle } from '@rafta/logic/room/lettering';
 import type { PlacedBook } from '@rafta/logic/room';
 import { bookcaseSize } from '@rafta/tokens';
 import { Color, PlaneGeometry, type BufferGeometry } from 'three';
@@ -19,9 +19,9 @@ export function bindingsOf(books: readonly PlacedBook[]): BufferGeometry {
 
 export function titlesOf(books: readonly PlacedBook[]): BufferGeometry {
   const values: number[] = [];
-  const { width: across, height: down } = GLYPH_SHEET;
+  const { width: across, height: down } = GLYPH_ATLAS;
   for (const { book, look, x, y, width, height } of books) {
-    const { scale, glyphs } = setTitle(book.title, look.height - 2 * bookcaseSize.spineEnd);
+    const { scale, glyphs } = layOutTitle(book.title, look.height - 2 * bookcaseSize.spineEnd);
     const ink = new Color(look.ink);
     for (const { glyph, x: left, y: top } of glyphs) {
       values.push(x, y, width, height, ink.r, ink.g, ink.b);

@@ -1,9 +1,9 @@
 import {
   BEAM,
   beamsBetween,
+  BOOKCASE,
   bookcasesBetween,
   doorsBetween,
-  JOINERY,
   ROOM,
   type RoomLayout,
 } from '@rafta/logic/room';
@@ -12,7 +12,7 @@ import { Color, type BufferGeometry, type Vector3Tuple } from 'three';
 import { instances, unitBox } from './instances';
 
 const { brass, walnut } = roomColors;
-const { board, crown, depth, plinth, side } = JOINERY;
+const { board, crown, depth, plinth, side } = BOOKCASE;
 const KNOB = 0.022;
 
 /** The bookcases and ceiling beams in a stretch of the room. */

@@ -1,4 +1,4 @@
-import { touches, type PlacedObject } from '@rafta/logic/room';
+import { collides, type PlacedObject } from '@rafta/logic/room';
 import { useFrame } from '@react-three/fiber';
 import { useMemo, useRef, type ReactElement } from 'react';
 import type { Material, Mesh } from 'three';
@@ -19,7 +19,7 @@ export function Furniture({ object, minute, material }: Props): ReactElement {
   const mesh = useRef<Mesh>(null);
   // Only a guided walk can end inside something. It then gives way, to show the book behind it.
   useFrame(({ camera }) => {
-    if (mesh.current) mesh.current.visible = !touches(camera.position, object);
+    if (mesh.current) mesh.current.visible = !collides(camera.position, object);
   });
   return <mesh ref={mesh} geometry={model} material={material} position={[x, 0, z]} />;
 }

@@ -1,4 +1,4 @@
-import { GLYPH_SHEET, glyphPixels } from '@rafta/logic/lettering';
+import { GLYPH_ATLAS, glyphPixels } from '@rafta/logic/room/lettering';
 import { ROOM, type RoomLayout, type Walker } from '@rafta/logic/room';
 import { range } from 'es-toolkit';
 import {
@@ -24,7 +24,7 @@ const NOWHERE = -100;
 const SHEER = { transparent: true, depthWrite: false };
 
 function glyphTexture(): DataTexture {
-  const texture = new DataTexture(glyphPixels(), GLYPH_SHEET.width, GLYPH_SHEET.height, RedFormat);
+  const texture = new DataTexture(glyphPixels(), GLYPH_ATLAS.width, GLYPH_ATLAS.height, RedFormat);
   texture.generateMipmaps = true;
   texture.minFilter = LinearMipmapLinearFilter;
   texture.magFilter = LinearFilter;
@@ -73,7 +73,12 @@ export class Materials {
     footprints.value.forEach((footprint, index) => {
       const object = objects[index];
       if (object)
-        footprint.set(object.x, object.z + 0.05, object.bulk.width / 2, object.bulk.depth / 2);
+        footprint.set(
+          object.x,
+          object.z + 0.05,
+          object.dimensions.width / 2,
+          object.dimensions.depth / 2,
+        );
       else footprint.set(NOWHERE, 0, 0, 0);
     });
   }

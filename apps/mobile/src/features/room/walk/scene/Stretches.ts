@@ -1,4 +1,4 @@
-import { JOINERY, ROOM, type FloorPoint, type RoomLayout } from '@rafta/logic/room';
+import { BOOKCASE, ROOM, type FloorPoint, type RoomLayout } from '@rafta/logic/room';
 import { Box3, Group, Mesh, Sphere, Vector3, type BufferGeometry, type Material } from 'three';
 
 interface Recipe {
@@ -19,7 +19,7 @@ export class Stretches {
 
   follow({ x, z }: FloorPoint): void {
     const { layout, length } = this.recipe;
-    const reach = Math.sqrt(Math.max(0, this.recipe.reach ** 2 - (z - JOINERY.front) ** 2));
+    const reach = Math.sqrt(Math.max(0, this.recipe.reach ** 2 - (z - BOOKCASE.front) ** 2));
     const first = Math.floor(Math.max(0, x - reach) / length);
     const last = Math.floor(Math.min(layout.width, x + reach) / length);
     for (const [index, mesh] of this.built) {

@@ -1,4 +1,4 @@
-import { JOINERY, SPINE_SCALE } from '@rafta/logic/room';
+import { BOOKCASE, SPINE_SCALE } from '@rafta/logic/room';
 import { roomColors } from '@rafta/tokens';
 import { colorVector, float, LIGHT } from './light';
 import { PROJECT, WASH } from './surfaces';
@@ -15,7 +15,7 @@ void stand(vec2 corner, vec3 local) {
   float chosen = step(distance(corner, pulled.xy), 0.01);
   float pull = chosen * pulled.z;
   float lifted = min(pull, 1.0);
-  p = vec3(corner, ${float(JOINERY.front)}) + local;
+  p = vec3(corner, ${float(BOOKCASE.front)}) + local;
   p.yz += vec2(0.006 - 0.12 * local.z, 0.12 * local.y) * lifted + vec2(0.0, 0.08 * pull);
   focus = lifted - 0.6 * (1.0 - chosen) * min(pulled.z, 1.0);
   above = local.y;
@@ -44,7 +44,7 @@ void main() {
   n = normal; cloth = binding; lines = trim; stamp = ink;
   size = spine.zw / ${float(SPINE_SCALE)};
   local = vec3(position.xy * size, position.z);
-  stand(spine.xy, vec3(position.xy * spine.zw, (position.z - 1.0) * ${float(JOINERY.bookDepth)}));
+  stand(spine.xy, vec3(position.xy * spine.zw, (position.z - 1.0) * ${float(BOOKCASE.bookDepth)}));
 }`,
   fragmentShader: /* glsl */ `
 varying vec3 n, cloth, local;

@@ -1,4 +1,4 @@
-import { JOINERY, ROOM } from '@rafta/logic/room';
+import { BOOKCASE, ROOM } from '@rafta/logic/room';
 import { roomColors } from '@rafta/tokens';
 import { colorVector, float, LIGHT } from './light';
 
@@ -107,7 +107,7 @@ void main() {
   float edge = 1.0 - smoothstep(0.001, 0.007, min(inset.x, min(inset.y, inset.z)));
   vec2 run = size.y > size.x ? vec2(p.y, p.x + p.z) : vec2(p.x, p.y + p.z);
   float grain = sin(run.y * 420.0 + 3.0 * sin(run.x * 5.0 + run.y * 47.0)) / (1.0 + 900.0 * fwidth(run.y));
-  float depth = mix(0.3, 1.0, smoothstep(0.05, ${float(JOINERY.depth)}, p.z));
+  float depth = mix(0.3, 1.0, smoothstep(0.05, ${float(BOOKCASE.depth)}, p.z));
   gl_FragColor = seen(lit(wood * (1.0 + 0.7 * edge + 0.14 * grain), (lightAt(p, n) + ${WASH}) * depth), p);
 }`,
 };

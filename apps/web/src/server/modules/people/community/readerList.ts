@@ -1,4 +1,4 @@
-import { LIFETIME, roundTotal, type Count } from '@rafta/logic/community';
+import { LIFETIME, roundTotal, type Count } from '@rafta/logic/people';
 import { fold } from '@rafta/logic/text';
 import * as endpoints from '@rafta/types/endpoints/community';
 import { and, eq, inArray } from 'drizzle-orm';

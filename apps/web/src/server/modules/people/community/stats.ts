@@ -1,5 +1,5 @@
-import { LIFETIME, type FigureKind } from '@rafta/logic/community';
-import { todayAt } from '@rafta/logic/reading';
+import { LIFETIME, type FigureKind } from '@rafta/logic/people';
+import { todayAt } from '@rafta/logic/dates';
 import { PEOPLE_LIMITS } from '@rafta/types';
 import * as endpoints from '@rafta/types/endpoints/community';
 import { and, desc, eq, gte, inArray, notExists, sql } from 'drizzle-orm';

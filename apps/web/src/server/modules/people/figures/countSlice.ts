@@ -1,4 +1,4 @@
-import { figureChanges, netCounts, type Count } from '@rafta/logic/community';
+import { figureChanges, netCounts, type Count } from '@rafta/logic/people';
 import type { SyncedRecord } from '@rafta/types';
 import { and, eq, gt, inArray } from 'drizzle-orm';
 import { takeWhile } from 'es-toolkit';

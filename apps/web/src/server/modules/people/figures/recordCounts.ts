@@ -1,4 +1,4 @@
-import { countBook, countRead, countSession, type Count } from '@rafta/logic/community';
+import { countBook, countRead, countSession, type Count } from '@rafta/logic/people';
 import { recordKey } from '@rafta/sync';
 import type { Fields, SyncedRecord } from '@rafta/types';
 import { and, eq, inArray } from 'drizzle-orm';

@@ -1,4 +1,4 @@
-import { figureChanges, type Figure } from '@rafta/logic/community';
+import { figureChanges, type Figure } from '@rafta/logic/people';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 import { MAX_ROWS_PER_STATEMENT, type Queries } from '../../../platform/db/database';

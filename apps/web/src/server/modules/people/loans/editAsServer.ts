@@ -1,4 +1,4 @@
-import { editLoan } from '@rafta/logic/loans';
+import { editLoan } from '@rafta/logic/people';
 import { stampEdits } from '@rafta/logic/sync';
 import { LIMITS, type Edit } from '@rafta/types';
 import type { SQL } from 'drizzle-orm';

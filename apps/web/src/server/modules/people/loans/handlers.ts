@@ -1,5 +1,5 @@
-import { editLoan, returnedOn } from '@rafta/logic/loans';
-import { todayAt } from '@rafta/logic/reading';
+import { editLoan, returnedOn } from '@rafta/logic/people';
+import { todayAt } from '@rafta/logic/dates';
 import * as endpoints from '@rafta/types/endpoints/loans';
 import { and, eq, exists, or } from 'drizzle-orm';
 import { loanLinks, sharedBooks } from '../../../platform/db/tables/circles';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { nameKey } from '@rafta/logic/community';
+import { nameKey } from '@rafta/logic/people';
 import * as endpoints from '@rafta/types/endpoints/moderation';
 import { and, eq, ne } from 'drizzle-orm';
 import type { Queries } from '../../../platform/db/database';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { nameKey } from '@rafta/logic/community';
+import { nameKey } from '@rafta/logic/people';
 import { fold } from '@rafta/logic/text';
 import type { NamedContent } from '@rafta/types/endpoints/moderation';
 import { eq } from 'drizzle-orm';

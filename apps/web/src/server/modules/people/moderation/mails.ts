@@ -1,4 +1,4 @@
-import { noticeText } from '@rafta/logic/community';
+import { noticeText } from '@rafta/logic/people';
 import { APP_LANGUAGES } from '@rafta/types';
 import { and, count, eq, lte } from 'drizzle-orm';
 import type { Job, Mail } from '../../../platform/context';

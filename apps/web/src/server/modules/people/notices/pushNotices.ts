@@ -1,4 +1,4 @@
-import { noticePath, noticeText } from '@rafta/logic/community';
+import { noticePath, noticeText } from '@rafta/logic/people';
 import * as endpoints from '@rafta/types/endpoints/notices';
 import { eq, inArray } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';

@@ -1,4 +1,4 @@
-import type { QuotaWindows } from '@rafta/logic/quota';
+import type { QuotaWindows } from '@rafta/logic/librarian';
 import { PLANS } from '@rafta/types';
 import { PROVIDERS } from '@rafta/types/endpoints/platformSignIn';
 import { index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';

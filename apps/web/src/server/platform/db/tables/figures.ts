@@ -1,4 +1,4 @@
-import type { Count, FigureKind } from '@rafta/logic/community';
+import type { Count, FigureKind } from '@rafta/logic/people';
 import { bigint, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { jsonText } from '../columns';
 import { ofReader } from './ofReader';

@@ -1,0 +1,3 @@
+export * from './links';
+export * from './prices';
+export * from './wishes';

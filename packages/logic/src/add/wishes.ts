@@ -1,0 +1,109 @@
+import { RECORD_KINDS, type Edit, type Fields, type Row } from '@rafta/types';
+import type { Product } from '@rafta/types/endpoints/wishes';
+import { z } from 'zod';
+import { typedLine } from '../books';
+import { derivedId } from '../ids';
+import type { Library } from '../sync';
+import { linkIn, pageKey, storeOf, withoutLink } from './links';
+import { pricesIn, readAmount } from './prices';
+
+export type Wish = Row<'wishItem'>;
+
+export interface Shared {
+  id: string;
+  text: string;
+  url?: string;
+  title?: string;
+  receivedAt: number;
+}
+
+export const wishEdit = (entityId: string, set: Partial<Fields<'wishItem'>>): Edit => ({
+  entity: 'wishItem',
+  entityId,
+  set,
+});
+
+const asTitle = (text = ''): string =>
+  typedLine(withoutLink(text))
+    .slice(0, 500)
+    .replace(/[\0\ud800-\udfff]|[\s:–-]+$/gu, '');
+
+/**
+ * Saves a share as it is, to be read later. A link that is already on the list renews its item,
+ * text without a link becomes a title, and an empty share gives null.
+ */
+export function wishFromShare(library: Library, share: Shared): Edit | null {
+  const url = linkIn(`${share.url ?? ''} ${share.text} ${share.title ?? ''}`) ?? '';
+  const title = asTitle(share.title) || asTitle(share.text);
+  if (!url && !title) return null;
+
+  const createdAt = new Date(share.receivedAt).toISOString();
+  const key = pageKey(url);
+  const known = url && library.rows('wishItem').find((wish) => pageKey(wish.url) === key);
+  if (known)
+    return wishEdit(known.id, {
+      createdAt,
+      unread: true,
+      typed: known.typed.filter((name) => name !== 'price'),
+    });
+  return wishEdit(derivedId('share', share.id), {
+    url,
+    title,
+    store: storeOf(url),
+    unread: url !== '',
+    createdAt,
+  });
+}
+
+/** Fills a wish from its shop page (null if unreadable), keeping the fields that the reader typed. */
+export function fillWish(library: Library, { id, url }: Wish, page: Product | null): Edit[] {
+  const wish = library.row('wishItem', id);
+  if (wish?.url !== url) return [];
+  const isOpen = (name: Wish['typed'][number]): boolean => !wish.typed.includes(name);
+  return [
+    wishEdit(id, {
+      unread: false,
+      ...(page?.title && isOpen('title') && { title: page.title }),
+      ...(page?.store && isOpen('store') && { store: page.store }),
+      ...(page?.price && isOpen('price') && { price: page.price, currency: page.currency }),
+      ...(page?.isbn && { isbn: page.isbn }),
+    }),
+  ];
+}
+
+const { shape } = RECORD_KINDS.wishItem.schema;
+
+function typedPrice(text: string): number | null {
+  const [only, another] = pricesIn(text);
+  if (only && !another) return only.price;
+  return text.trim() ? readAmount(text) : null;
+}
+
+export const wishFormSchema = z.object({
+  title: z.string().transform(typedLine).pipe(shape.title.min(1)),
+  store: z.string().transform(typedLine).pipe(shape.store),
+  price: z.string().transform(typedPrice).pipe(shape.price),
+  currency: shape.currency,
+  url: z
+    .string()
+    .transform((text) => text.trim() && linkIn(text))
+    .pipe(shape.url),
+});
+
+type WishDetails = z.output<typeof wishFormSchema>;
+
+/** Sets only what changed since the form opened, so that a page read meanwhile fills the rest. */
+export function editWish(opened: Wish, saved: WishDetails): Edit[] {
+  const changed = wishFormSchema.keyof().options.filter((name) => saved[name] !== opened[name]);
+  if (changed.length === 0) return [];
+  const typed = changed.flatMap((name) =>
+    name === 'url' ? [] : name === 'currency' ? 'price' : name,
+  );
+  return [
+    wishEdit(opened.id, {
+      ...Object.fromEntries(changed.map((name) => [name, saved[name]])),
+      ...(changed.includes('url') && { unread: saved.url !== '', isbn: null }),
+      typed: [...new Set([...opened.typed, ...typed])],
+    }),
+  ];
+}

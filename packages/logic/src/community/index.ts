@@ -1,5 +1,0 @@
-export * from './counts';
-export * from './figures';
-export * from './names';
-export * from './notices';
-export * from './reasons';

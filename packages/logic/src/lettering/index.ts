@@ -1,2 +1,0 @@
-export * from './glyphSheet';
-export * from './setTitle';

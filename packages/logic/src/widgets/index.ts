@@ -1,3 +1,0 @@
-export * from './dailyQuote';
-export * from './lockScreenTimer';
-export * from './shapes';

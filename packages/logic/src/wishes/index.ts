@@ -1,4 +1,0 @@
-export * from './links';
-export * from './prices';
-export * from './shares';
-export * from './wishForm';
