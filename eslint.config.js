@@ -52,7 +52,11 @@ export default defineConfig(
   },
   {
     files: ['apps/mobile/src/**'],
-    rules: { 'rafta/device-libraries': 'error', 'rafta/no-untranslated-text': 'error' },
+    rules: {
+      'rafta/device-libraries': 'error',
+      'rafta/no-untranslated-text': 'error',
+      'rafta/own-strings': 'error',
+    },
   },
   { files: ['apps/web/src/**'], rules: { 'rafta/portable-queries': 'error' } },
   { files: ['apps/web/src/server/platform/db/**'], rules: { 'rafta/portable-columns': 'error' } },

@@ -1,21 +1,7 @@
-import { posix, relative, sep } from 'node:path';
-
-/** Each app's folders, highest first. A folder imports only from its own row and those below. */
-const LAYERS = {
-  mobile: [
-    ['navigation'],
-    ['screens'],
-    ['features'],
-    ['entities'],
-    ['routes'],
-    ['components'],
-    ['state'],
-    ['api'],
-    ['device'],
-    ['theme', 'i18n', 'lib'],
-  ],
-  web: [['app'], ['server']],
-};
+import { basename, relative, sep } from 'node:path';
+import { globSync } from 'tinyglobby';
+import { layoutProblem, workspaceOf } from './layout.js';
+import { resolveImport } from './resolve.js';
 
 /** These reach the phone's or the browser's own abilities, and most crash on the other. */
 const DEVICE_LIBRARIES = [
@@ -26,46 +12,61 @@ const DEVICE_LIBRARIES = [
   /^(html2canvas-pro|idb-keyval|pdfjs-dist|@?tesseract\.js|zxing-wasm)/,
 ];
 
-const workspaceOf = (path) => /^(dev|adapters|(apps|packages)\/[^/]+)/.exec(path)?.[0];
+/** Each i18next namespace is the file of that name in a `strings` folder. */
+const STRINGS_FILES = new Map(
+  globSync('apps/mobile/src/**/strings/*.ts', { cwd: new URL('../..', import.meta.url) }).map(
+    (file) => [basename(file, '.ts'), file],
+  ),
+);
 
-/** -1 for an app's entry files, which stand above every folder. */
-function layerOf(path) {
-  const [, app, folder] = /^apps\/(\w+)\/src\/([^/]+)/.exec(path) ?? [];
-  return LAYERS[app]?.findIndex((row) => row.includes(folder));
-}
+const fileOf = (context) => relative(context.cwd, context.filename).replaceAll(sep, '/');
 
-function targetOf(file, source) {
-  if (source.startsWith('.')) return posix.join(posix.dirname(file), source);
-  return source
-    .replace(/^(?!@rafta\/)/, 'node_modules/')
-    .replace(/^@rafta\/(mobile|web)/, 'apps/$1/src')
-    .replace(/^@rafta\/(dev|adapters)/, '$1');
-}
-
-/** A rule that asks `objection` about every import, export-from and require. */
-const importRule = (objection) => ({
+/** A rule that asks `problemOf` about every import, export-from and require. */
+const importRule = (problemOf) => ({
   create(context) {
-    const file = relative(context.cwd, context.filename).replaceAll(sep, '/');
+    const file = fileOf(context);
     function check(node) {
       if (typeof node?.value !== 'string') return;
-      const message = objection({ file, source: node.value, target: targetOf(file, node.value) });
+      const source = node.value;
+      const message = problemOf({ file, source, target: resolveImport(file, source) });
       if (message) context.report({ node, message });
     }
     return {
-      'ImportDeclaration, ImportExpression, ExportAllDeclaration, ExportNamedDeclaration': (node) =>
-        check(node.source),
+      'ImportDeclaration, ImportExpression, TSImportType': (node) => check(node.source),
+      'ExportAllDeclaration, ExportNamedDeclaration': (node) => check(node.source),
       'CallExpression[callee.name="require"]': (node) => check(node.arguments[0]),
     };
   },
 });
 
-export const importRules = {
-  'import-direction': importRule(({ file, target }) => {
-    if (target.startsWith('apps/') && workspaceOf(target) !== workspaceOf(file)) {
-      return 'Nothing imports an app. Move what is shared into packages/.';
+/** Naming a namespace counts as importing its file. */
+const ownStrings = {
+  create(context) {
+    function check(node, namespace) {
+      const strings = STRINGS_FILES.get(namespace);
+      if (strings && layoutProblem(fileOf(context), strings)) {
+        context.report({ node, message: 'Use this area’s own strings, or the shared ones below.' });
+      }
     }
-    return layerOf(target) < layerOf(file) && 'Imports run downward: see docs/build.md.';
-  }),
+    function checkNames(node) {
+      for (const name of node?.elements ?? [node]) check(name, name?.value);
+    }
+    const checkKey = (node, key) => check(node, /^(\w+):/.exec(key)?.[1]);
+    const translation = 'CallExpression:matches([callee.name="t"], [callee.property.name="t"])';
+    return {
+      'CallExpression[callee.name="useTranslation"]': (node) => checkNames(node.arguments[0]),
+      'CallExpression[callee.property.name="getFixedT"]': (node) => checkNames(node.arguments[1]),
+      'Property[key.name="ns"], JSXAttribute[name.name="ns"]': (node) => checkNames(node.value),
+      [`${translation} Literal`]: (node) => checkKey(node, node.value),
+      [`${translation} TemplateElement`]: (node) => checkKey(node, node.value.raw),
+    };
+  },
+};
+
+export const importRules = {
+  'import-direction': importRule(({ file, target }) => layoutProblem(file, target)),
+
+  'own-strings': ownStrings,
 
   'no-dev-imports': importRule(
     ({ target }) =>

@@ -1,5 +1,9 @@
+import { spawnSync } from 'node:child_process';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { dirname, join } from 'node:path';
 import { ESLint } from 'eslint';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { ROOT } from '../paths';
 
 const eslint = new ESLint({ cwd: ROOT });
@@ -10,9 +14,12 @@ async function brokenRules(filePath: string, code: string) {
   return result.messages.map(({ ruleId }) => ruleId);
 }
 
-const FEATURE = 'apps/mobile/src/features/shelf/Part.tsx';
+const FEATURE = 'apps/mobile/src/features/library/Part.tsx';
+const SCREEN = 'apps/mobile/src/screens/library/PartScreen.tsx';
+const ENTITY = 'apps/mobile/src/entities/book/Part.tsx';
+const COMPONENT = 'apps/mobile/src/components/lists/Part.tsx';
 const DEVICE = 'apps/mobile/src/device/part.ts';
-const SERVER = 'apps/web/src/server/shelf/part.ts';
+const SERVER = 'apps/web/src/server/modules/shelf/part.ts';
 const TABLE = 'apps/web/src/server/platform/db/tables/part.ts';
 const LOGIC = 'packages/logic/src/shelf/part.ts';
 
@@ -40,10 +47,50 @@ const RULES: Record<string, { refuses: Sample[]; allows: Sample[] }> = {
       [FEATURE, "import '../../screens/MeScreen';"],
       [FEATURE, "import '../../App';"],
       [DEVICE, "export * from '../state/session';"],
-      [SERVER, "await import('../../app/layout');"],
+      [SERVER, "await import('../../../app/layout');"],
+      [FEATURE, "import '@/screens/account/MeScreen';"],
+      [FEATURE, "import '@/features/reading/ReadingWork';"],
+      [FEATURE, "import type { A } from '../reading/ReadingWork';"],
+      [FEATURE, "type A = import('@/features/reading/ReadingWork').A;"],
+      [ENTITY, "import '@/features/library/Part';"],
+      [COMPONENT, "import '@/entities/book/BookRow';"],
+      [COMPONENT, "import type { Book } from '@rafta/types';"],
+      [COMPONENT, "import '@/state/records';"],
+      [COMPONENT, "import '@/lib/navigation';"],
+      ['apps/mobile/src/i18n/part.ts', "export * from '@/features/pdf/strings/pdf';"],
+      ['apps/mobile/src/lib/part.ts', "import '@/device/network';"],
+      [SERVER, "import '../../host/modules';"],
+      [TABLE, "import '../../../modules/sync/push';"],
+      [LOGIC, "import '@rafta/formats/importing';"],
+      ['packages/sync/src/part.ts', "import '@rafta/logic/books';"],
+      ['packages/types/src/part.ts', "import '../../logic/src/books';"],
       [LOGIC, "import '@rafta/web/server/platform/log';"],
     ],
-    allows: [[FEATURE, "import '../../state/session'; import '../books/BookRow'; import 'apps';"]],
+    allows: [
+      [FEATURE, "import '../../state/session'; import '@/entities/book/BookRow'; import 'apps';"],
+      [FEATURE, "import './rooms/RoomList'; import '@/features/library/rooms/RoomList';"],
+      [SCREEN, "import '@/features/library/Part'; import '@/features/reading/Part';"],
+      [COMPONENT, "import '@rafta/tokens'; import '@/state/toasts';"],
+      [SERVER, "import '../sync/push'; import '../../platform/log';"],
+      ['packages/formats/src/part.ts', "import '@rafta/logic/books';"],
+      [LOGIC, "import '@rafta/sync'; import '@rafta/types';"],
+    ],
+  },
+  'rafta/own-strings': {
+    refuses: [
+      [FEATURE, "useTranslation('timer');"],
+      [FEATURE, "useTranslation(['library', 'loans']);"],
+      [FEATURE, "i18n.t(a ? 'library:title' : 'timer:start');"],
+      [FEATURE, 'i18n.t(`pdf:${a}`);'],
+      [FEATURE, "t('start', { ns: 'timer' });"],
+      [FEATURE, "i18n.getFixedT(null, 'timer');"],
+      [ENTITY, "useTranslation('library');"],
+      [COMPONENT, "useTranslation('book');"],
+    ],
+    allows: [
+      [FEATURE, "useTranslation(['library', 'book', 'common'], { keyPrefix: 'timer' });"],
+      [SCREEN, "useTranslation(['library', 'timer']);"],
+    ],
   },
   'rafta/no-dev-imports': {
     refuses: [
@@ -106,5 +153,58 @@ describe.each(Object.entries(RULES))('%s', (rule, { refuses, allows }) => {
   });
   test.each(allows)('allows in %s: %s', async (file, code) => {
     expect(await brokenRules(file, code)).not.toContain(rule);
+  });
+});
+
+describe('circular imports', () => {
+  /** Runs the check on a repository of these files, each with one import. */
+  function check(imports: Record<string, string>) {
+    const cwd = mkdtempSync(join(tmpdir(), 'rafta-cycles-'));
+    onTestFinished(() => rmSync(cwd, { recursive: true }));
+    for (const [file, source] of Object.entries(imports)) {
+      mkdirSync(dirname(join(cwd, file)), { recursive: true });
+      writeFileSync(join(cwd, file), `import type { A } from '${source}';`);
+    }
+    return spawnSync(process.execPath, [join(ROOT, 'dev/lint/cycles.js')], {
+      cwd,
+      encoding: 'utf8',
+    });
+  }
+  const APP = 'apps/mobile/src';
+
+  test.each([
+    [
+      `${APP}/a, ${APP}/b, ${APP}/c`,
+      { [`${APP}/a.ts`]: './b', [`${APP}/b.tsx`]: '@/c', [`${APP}/c.web.ts`]: './a' },
+    ],
+    [
+      `${APP}/a/, ${APP}/b/`,
+      {
+        [`${APP}/a/one.ts`]: '../b',
+        [`${APP}/b/index.ts`]: '@/a/deep/two',
+        [`${APP}/a/deep/two.ts`]: 'react',
+      },
+    ],
+    [
+      'packages/sync/, packages/types/',
+      {
+        'packages/sync/src/index.ts': '@rafta/types',
+        'packages/types/src/index.ts': '@rafta/sync',
+      },
+    ],
+  ])('fail among %s', (members, imports) => {
+    const { status, stderr } = check(imports);
+    expect(stderr).toContain(`Circular imports among ${members}\n`);
+    expect(status).toBe(1);
+  });
+
+  test('are not found where two folders share a third, or a browser twin takes its types', () => {
+    const imports = {
+      [`${APP}/a/one.ts`]: '@/c/three',
+      [`${APP}/b/two.ts`]: '@/c/three',
+      [`${APP}/c/three.ts`]: 'react',
+      [`${APP}/c/three.web.ts`]: './three',
+    };
+    expect(check(imports)).toMatchObject({ status: 0, stderr: '' });
   });
 });
