@@ -1,5 +1,5 @@
 import { json } from 'node:stream/consumers';
-import type { LanguageModel, Prompt } from '@rafta/web/server/platform/services/librarian';
+import type { LanguageModel, Prompt } from '@rafta/web/server/platform/services/index';
 import { z } from 'zod';
 
 export interface ChatServer {

@@ -7,7 +7,7 @@ import { atOnce } from '@rafta/formats/files';
 import { newId } from '@rafta/logic/ids';
 import { ENTITIES, type Edit } from '@rafta/types';
 import { uploadCover } from '@rafta/types/endpoints/media';
-import { tablesOf } from '@rafta/web/server/modules/backup/tables';
+import { tablesOf } from '@rafta/web/server/platform/db/migrate';
 import { writeBackup } from '@rafta/web/server/modules/backup/writeBackup';
 import { MIGRATIONS } from '@rafta/web/server/platform/db/migrations/index';
 import { sql } from 'drizzle-orm';

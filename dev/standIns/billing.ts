@@ -2,7 +2,7 @@ import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { PRODUCT_IDS, type ProductId } from '@rafta/types/endpoints/purchases';
 import { DAY } from '@rafta/web/server/platform/services/clock';
-import type { VerifiedPurchase } from '@rafta/web/server/platform/services/librarian';
+import type { VerifiedPurchase } from '@rafta/web/server/platform/services/index';
 import { serverNow } from './serverNow';
 import type { StandIn } from './standIn';
 

@@ -1,4 +1,4 @@
-import type { Push } from '@rafta/web/server/platform/services/people';
+import type { Push } from '@rafta/web/server/platform/services/index';
 import type { StandIn } from './standIn';
 
 const KEPT = 1000;

@@ -3,10 +3,10 @@ import { sql } from 'drizzle-orm';
 import { expect, it, onTestFinished } from 'vitest';
 import { relayTo } from '../../../dev/faults/rig/relay';
 import { Teardown } from '../../../dev/teardown';
-import { databaseOn } from '../src/server/platform/db/database';
+import { createDatabase } from '../src/server/platform/db/database';
 import { faultOf } from '../src/server/platform/db/faults';
 import { openPostgres } from '../src/server/platform/db/postgres';
-import { codeOf } from './people/cast';
+import { codeOf } from './people/support';
 import { newEmail, onPostgres, serverForFile, serverForTest } from './support/useServer';
 
 const { environment, mailboxUrl, context } = await serverForFile();
@@ -37,7 +37,7 @@ it.runIf(onPostgres)(
   async () => {
     const relay = await relayForTest(environment.RAFTA_DATABASE_URL);
     const url = `${relay.reroute(environment.RAFTA_DATABASE_URL)}?query_timeout=1000`;
-    const db = databaseOn(openPostgres(url));
+    const db = createDatabase(openPostgres(url));
     const cutOff = db.transaction(async (tx) => {
       relay.become('silent');
       await tx.execute(sql`select 1`);

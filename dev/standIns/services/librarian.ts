@@ -1,9 +1,9 @@
 import adapters from '@rafta/adapters/services';
-import type { ServiceFactory } from '@rafta/web/server/platform/services/index';
 import type {
+  ServiceFactory,
   PurchaseVerifier,
   VerifiedPurchase,
-} from '@rafta/web/server/platform/services/librarian';
+} from '@rafta/web/server/platform/services/index';
 
 const localVerifier = (storeUrl: string): PurchaseVerifier => ({
   async verify(receipt, signal) {

@@ -3,9 +3,9 @@ import { LIMITS } from '@rafta/types';
 import { pushChanges } from '@rafta/types/endpoints/sync';
 import { expect, it } from 'vitest';
 import { parseXml } from '../../src/server/modules/catalogue/xml';
-import { refuseCrowdedJson } from '../../src/server/platform/http/jsonBounds';
+import { limitJsonValues } from '../../src/server/platform/http/body';
 import { parsePage } from '../../src/server/modules/shops/parsePage';
-import { newReader, record } from '../people/cast';
+import { newReader, record } from '../people/support';
 import { serverForTest } from '../support/useServer';
 
 it('refuses a body of countless values before it parses them', async () => {
@@ -21,7 +21,7 @@ it('admits the fullest books, and counts nothing inside a text', () => {
   const lists = { authors: names(50), translators: names(50), topics: names(30), tags: names(100) };
   const changes = Array(LIMITS.changesPerPush).fill({ id: randomUUID(), ...record('book', lists) });
   for (const body of [{ changes }, ['\\', '",[{'.repeat(600_000)]]) {
-    expect(() => refuseCrowdedJson(Buffer.from(JSON.stringify(body)))).not.toThrow();
+    expect(() => limitJsonValues(Buffer.from(JSON.stringify(body)))).not.toThrow();
   }
 });
 

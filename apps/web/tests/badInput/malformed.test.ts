@@ -2,7 +2,7 @@ import { connect } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { searchCatalogue } from '@rafta/types/endpoints/catalogue';
 import { expect, it } from 'vitest';
-import { codeOf } from '../people/cast';
+import { codeOf } from '../people/support';
 import { serverForTest } from '../support/useServer';
 
 it('refuses an endless address and broken HTTP in the one error shape', async () => {

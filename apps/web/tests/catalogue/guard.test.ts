@@ -3,7 +3,7 @@ import { readShopPage } from '@rafta/types/endpoints/wishes';
 import { expect, it } from 'vitest';
 import { LOOPBACK } from '../../../../dev/paths';
 import { publicWeb } from '../../src/server/platform/outbound/publicWeb';
-import { opds, readerWith, site } from './support';
+import { opds, findReaderByIdentity, site } from './support';
 
 // These are only ever judged as text. Every connection in this file is to its own listeners.
 const NOT_PUBLIC = `0.0.0.0 10.1.2.3 100.64.0.1 127.0.0.1 127.9.9.9 169.254.1.1 172.16.0.1 192.168.1.1 192.0.2.1
@@ -37,7 +37,9 @@ async function neighbourhood(sources = (_inner) => []) {
     },
     allows: (_address, port) => port === shop.port,
   };
-  const rafta = await readerWith(await Promise.all(sources(inner)), { services: { addressRule } });
+  const rafta = await findReaderByIdentity(await Promise.all(sources(inner)), {
+    services: { addressRule },
+  });
   const read = (url, html?) => rafta.reader.call(readShopPage, { body: { url, html } });
   return {
     ...rafta,
@@ -90,7 +92,7 @@ it('refuses a private address by name, by number and after redirects', async () 
 
 it('refuses loopback where no rule is given', async () => {
   const inner = await site(() => PAGE);
-  const { reader } = await readerWith([], { services: { addressRule: undefined } });
+  const { reader } = await findReaderByIdentity([], { services: { addressRule: undefined } });
   await expect(reader.call(readShopPage, { body: { url: inner.url } })).rejects.toMatchObject(
     REFUSED,
   );

@@ -7,10 +7,10 @@ import { pushEdits } from '../../../../dev/harness/pushEdits';
 import { loadCatalogue } from '../../src/server/modules/catalogue/load/loadCatalogue';
 import { learnEditions } from '../../src/server/modules/catalogue/own/learnEditions';
 import { newEmail } from '../support/useServer';
-import { readerWith } from './support';
+import { findReaderByIdentity } from './support';
 
 async function operator() {
-  const rafta = await readerWith();
+  const rafta = await findReaderByIdentity();
   const { db, settings } = rafta.server.context;
   const reports = [];
   function load(name, content, options?) {
@@ -80,7 +80,7 @@ it('names the cause when a file cannot be read', async () => {
 });
 
 it('learns an edition from five readers who agree, with nothing that only one wrote', async () => {
-  const { server, search } = await readerWith();
+  const { server, search } = await findReaderByIdentity();
   const isbn = '9786053755111';
   async function own(...copies) {
     const reader = await server.signIn(newEmail());

@@ -17,7 +17,7 @@ export async function site(respond) {
 }
 
 /** A signed-in reader on a server with just these sources. */
-export async function readerWith(sources = [], options = {}) {
+export async function findReaderByIdentity(sources = [], options = {}) {
   const server = await serverForTest({
     settings: { RAFTA_CATALOGUE_SOURCES: JSON.stringify(sources), RAFTA_LOG_LEVEL: 'silent' },
     ...options,

@@ -2,7 +2,7 @@ import { expect, it, onTestFinished } from 'vitest';
 import { SAMPLE_EDITIONS } from '../../../../dev/catalogue/editions';
 import { marcOf } from '../../../../dev/catalogue/formats';
 import { hasZebra, startZebra } from '../../../../dev/catalogue/zebra';
-import { readerWith, sru } from './support';
+import { findReaderByIdentity, sru } from './support';
 
 const installed = hasZebra();
 
@@ -21,7 +21,7 @@ it('searches a real SRU server', async ({ skip }) => {
     { version: '1.2', wordIndexes: ['dc.title', 'dc.creator'] },
     { version: '2.0' },
   ]) {
-    const { search, titles } = await readerWith([sru('Zebra', zebra, settings)]);
+    const { search, titles } = await findReaderByIdentity([sru('Zebra', zebra, settings)]);
     expect(await titles('crime and punishment')).toEqual(['Suç ve Ceza', 'Crime and Punishment']);
     expect(await titles('madonna - "sabahattin"')).toEqual(['Kürk Mantolu Madonna']);
     expect(await titles('nasıl yapmalı?')).toEqual(['Nasıl Yapmalı?']);
@@ -45,7 +45,7 @@ it('searches a real SRU server', async ({ skip }) => {
     ]);
   }
 
-  const { search } = await readerWith([
+  const { search } = await findReaderByIdentity([
     sru('Right', zebra),
     sru('Wrong index', zebra, { isbnIndex: 'dc.nothing' }),
     sru('Wrong schema', zebra, { recordSchema: 'nothing' }),

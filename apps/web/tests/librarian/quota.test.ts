@@ -2,7 +2,7 @@ import { updateMe } from '@rafta/types/endpoints/account';
 import { getLibrarian } from '@rafta/types/endpoints/librarian';
 import { expect, it } from 'vitest';
 import { callerFor } from '../../../../dev/harness/call';
-import { forgetOldUses } from '../../src/server/modules/librarian/forgetOldUses';
+import { deleteOldUsage } from '../../src/server/modules/librarian/quota';
 import { DAY, MINUTE } from '../../src/server/platform/services/clock';
 import { newEmail, serverForFile, serverForTest, tally } from '../support/useServer';
 import { remainingFor, summarize, untilWaiting, usesOf } from './support';
@@ -44,7 +44,7 @@ it('gives a free reader 10 a month, whatever they used on trial', async () => {
   await server.clock.set('2031-04-30T21:00:00Z');
   expect(await reader.call(getLibrarian)).toMatchObject({ remaining: 10, period: 'month' });
   await server.clock.advance(60 * DAY);
-  await forgetOldUses.run(server.context);
+  await deleteOldUsage.run(server.context);
   expect(await usesOf(server, reader)).toEqual([]);
 });
 

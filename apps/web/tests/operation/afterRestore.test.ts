@@ -37,7 +37,7 @@ import {
   newReader,
   newReaders,
   record,
-} from '../people/cast';
+} from '../people/support';
 import { shelfPicture } from '../support/shelfPicture';
 import { newEmail, serverForFile, serverForTest } from '../support/useServer';
 import { contentsOf, rafta, scratchFolder } from './support';

@@ -9,7 +9,7 @@ import { demoLibrary } from '../../../../dev/demo/demoLibrary';
 import { pushEdits } from '../../../../dev/harness/pushEdits';
 import { dailyBackup } from '../../src/server/modules/backup/folder';
 import { openSnapshot } from '../../src/server/modules/backup/snapshot';
-import { tablesOf } from '../../src/server/modules/backup/tables';
+import { tablesOf } from '../../src/server/platform/db/migrate';
 import { findEditions } from '../../src/server/modules/catalogue/own/findEditions';
 import { MIGRATIONS } from '../../src/server/platform/db/migrations';
 import { runDueJobs } from '../../src/server/platform/jobs/scheduler';

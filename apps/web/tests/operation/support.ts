@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { onTestFinished } from 'vitest';
 import { fromRoot } from '../../../../dev/paths';
-import { tablesOf } from '../../src/server/modules/backup/tables';
+import { tablesOf } from '../../src/server/platform/db/migrate';
 import { runCommand } from '../../src/server/host/commands';
 import { reasonFor } from '../../src/server/host/commands/command';
 import { MIGRATIONS } from '../../src/server/platform/db/migrations';

@@ -2,7 +2,7 @@ import { listCircles } from '@rafta/types/endpoints/circles';
 import { expect, it } from 'vitest';
 import { loadRouteFiles } from '../../../../dev/server/routes';
 import { GET as refusal } from '../../src/server/platform/http/otherMethods';
-import { unknownPath } from '../../src/server/platform/http/unknownPath';
+import { unknownPath } from '../../src/server/platform/http/handle';
 import { serverForFile } from '../support/useServer';
 import { ACCESS } from './accessTable';
 import { accessWorld, LENT_TITLE, PRIVATE, SHARED_TITLE } from './accessWorld';

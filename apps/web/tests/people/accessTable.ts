@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { coverIdOf, uploadCover, uploadShelfPhoto } from '@rafta/types/endpoints/media';
 import sharp from 'sharp';
 import { LENT_TITLE, SHARED_TITLE } from './accessWorld';
-import { removal } from './cast';
+import { removal } from './support';
 
 const ok = 'ok';
 const gone = 'not_found';

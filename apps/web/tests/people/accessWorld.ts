@@ -4,7 +4,7 @@ import { share } from '@rafta/types/endpoints/circles';
 import { block, follow } from '@rafta/types/endpoints/community';
 import { callerFor } from '../../../../dev/harness/call';
 import { suspensions } from '../../src/server/platform/db/tables/moderation';
-import { about, circleOf, loanTo, newModerator, newReader, record } from './cast';
+import { about, circleOf, loanTo, newModerator, newReader, record } from './support';
 
 /** Every text of the subject's that is theirs alone holds this. */
 export const PRIVATE = 'MAHREM';

@@ -3,7 +3,7 @@ import * as circles from '@rafta/types/endpoints/circles';
 import { block } from '@rafta/types/endpoints/community';
 import { expect, it } from 'vitest';
 import { serverForFile, tally } from '../support/useServer';
-import { about, circleOf, codeOf, edit, newReaders, record, removal } from './cast';
+import { about, circleOf, codeOf, edit, newReaders, record, removal } from './support';
 
 const { createCircle, joinCircle, listCircles, updateCircle, removeMember } = circles;
 const { replaceInviteCode, share, unshare, listSharedBooks } = circles;

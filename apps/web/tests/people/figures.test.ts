@@ -5,11 +5,11 @@ import { pushChanges } from '@rafta/types/endpoints/sync';
 import { gt } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { countFigures } from '../../src/server/modules/people/figures/catchUp';
+import { countFigures } from '../../src/server/modules/people/figures/countJob';
 import { countedRecords, figures, readerCounts } from '../../src/server/platform/db/tables/figures';
 import { libraries } from '../../src/server/platform/db/tables/sync';
 import { serverForTest } from '../support/useServer';
-import { about, edit, newModerator, newReader, newReaders, record, removal } from './cast';
+import { about, edit, newModerator, newReader, newReaders, record, removal } from './support';
 
 async function inJune() {
   const server = await serverForTest();

@@ -4,7 +4,7 @@ import { listNotices, markNoticesSeen, registerPush } from '@rafta/types/endpoin
 import { expect, it } from 'vitest';
 import { pushDevices } from '../../src/server/platform/db/tables/community';
 import { serverForFile, serverForTest } from '../support/useServer';
-import { about, codeOf, newReader, newReaders } from './cast';
+import { about, codeOf, newReader, newReaders } from './support';
 
 const { follow, unfollow, acceptFollower, declineFollower, block, unblock } = community;
 const { getProfile, listConnections, listReaders } = community;

@@ -5,7 +5,7 @@ import { listNotices, registerPush } from '@rafta/types/endpoints/notices';
 import { expect, it } from 'vitest';
 import { DAY } from '../../src/server/platform/services/clock';
 import { serverForFile } from '../support/useServer';
-import { about, circleOf, codeOf, edit, loanTo, newReaders, record, removal } from './cast';
+import { about, circleOf, codeOf, edit, loanTo, newReaders, record, removal } from './support';
 
 const server = await serverForFile();
 const UNLINKED = { circleId: null, borrowerUserId: null, acceptedAt: null, state: 'out' };

@@ -13,7 +13,7 @@ import {
 import { mailNewReports } from '../../src/server/modules/people/moderation/mails';
 import { factsInDatabase } from '../support/schemaFacts';
 import { serverForTest } from '../support/useServer';
-import { about, circleOf, codeOf, loanTo, newModerator, newReaders, record } from './cast';
+import { about, circleOf, codeOf, loanTo, newModerator, newReaders, record } from './support';
 
 async function staffed(readerCount = 2) {
   const server = await serverForTest();

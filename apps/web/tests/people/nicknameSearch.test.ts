@@ -8,7 +8,7 @@ import { expect, it } from 'vitest';
 import { INDEX_ALL_NICKNAMES } from '../../src/server/platform/db/migrations/community';
 import { nicknameEndings } from '../../src/server/platform/db/tables/community';
 import { serverForTest } from '../support/useServer';
-import { newModerator, newReader } from './cast';
+import { newModerator, newReader } from './support';
 
 async function found({ call }, q, cursor?) {
   const { readers, next } = await call(listReaders, { query: { q, cursor } });

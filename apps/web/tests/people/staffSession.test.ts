@@ -5,7 +5,7 @@ import { expect, it } from 'vitest';
 import { setStaffRole } from '../../src/server/modules/people/moderation/staffRole';
 import { HOUR } from '../../src/server/platform/services/clock';
 import { newEmail, serverForFile } from '../support/useServer';
-import { newReader } from './cast';
+import { newReader } from './support';
 
 const server = await serverForFile();
 const OURS = { [STAFF_HEADER]: '1' };
@@ -42,7 +42,7 @@ it('signs in nobody whom the operator has not named', async () => {
 
 it('honours the cookie only from its own pages, and only for staff work', async () => {
   const { email, setCookie, cookie, target, suspend } = await onDuty();
-  expect(setCookie).toMatch(/HttpOnly; SameSite=Strict; Max-Age=43200; Secure/);
+  expect(setCookie).toBe(`${cookie}; Max-Age=43200; Path=/; HttpOnly; Secure; SameSite=Strict`);
   expect(await suspend({})).toBe(403);
   expect(await suspend({ ...OURS, 'sec-fetch-site': 'cross-site' })).toBe(403);
   expect(await suspend({ ...OURS, 'sec-fetch-site': 'same-site' })).toBe(403);

@@ -1,8 +1,19 @@
-import type { AppLanguage } from '@rafta/types';
+import { field, type AppLanguage } from '@rafta/types';
+import { headers } from 'next/headers';
+import { preferredLanguage } from '../../server/platform/http/language';
 import type { Metadata } from 'next';
 import type { ReactElement, ReactNode } from 'react';
 import { currentScope } from '../../server/platform/http/scope';
-import { pageLanguage, type PublicPageProps } from './pageLanguage';
+
+export interface PublicPageProps {
+  searchParams: Promise<{ lang?: string | string[] }>;
+}
+
+/** The link's `lang`, or else the browser's language. */
+export async function pageLanguage({ searchParams }: PublicPageProps): Promise<AppLanguage> {
+  const { lang } = await searchParams;
+  return field.appLanguage.safeParse(lang).data ?? preferredLanguage(await headers());
+}
 
 const TITLES = {
   privacy: { en: 'Privacy policy', tr: 'Gizlilik politikası' },
@@ -71,4 +82,20 @@ export function PublicPage({ page, language, children }: Props): ReactElement {
       </footer>
     </div>
   );
+}
+
+/** Each heading with its paragraphs. */
+export type ClauseTexts = Record<string, string[]>;
+
+export function Clauses({ texts }: { texts: ClauseTexts }): ReactNode {
+  return Object.entries(texts).map(([heading, paragraphs]) => (
+    <section key={heading} className="flex flex-col gap-2">
+      <h2 className="type-subtitle">{heading}</h2>
+      {paragraphs.map((paragraph) => (
+        <p key={paragraph} className="text-text-muted">
+          {paragraph}
+        </p>
+      ))}
+    </section>
+  ));
 }

@@ -1,9 +1,9 @@
 import type { Metadata } from 'next';
 import type { ReactNode } from 'react';
-import { visitorsWords } from './_parts/visit';
+import { requestStrings } from './_parts/staffContext';
 
 export async function generateMetadata(): Promise<Metadata> {
-  return { title: (await visitorsWords()).words.moderation, robots: { index: false } };
+  return { title: (await requestStrings()).strings.moderation, robots: { index: false } };
 }
 
 export default async function StaffLayout({
@@ -11,5 +11,5 @@ export default async function StaffLayout({
 }: {
   children: ReactNode;
 }): Promise<ReactNode> {
-  return <div lang={(await visitorsWords()).language}>{children}</div>;
+  return <div lang={(await requestStrings()).language}>{children}</div>;
 }

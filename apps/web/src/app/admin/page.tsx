@@ -1,23 +1,72 @@
+import type { Decision } from '@rafta/types/endpoints/moderation';
 import type { ReactNode } from 'react';
+import {
+  countReports,
+  listReports,
+  type QueuedReport,
+} from '../../server/modules/people/moderation/lists';
+import { DecisionButton } from './_parts/DecisionButton';
+import { ExpandingRow } from './_parts/ExpandingRow';
+import { Facts, Table, Tag } from './_parts/Table';
+import type { Strings } from './_parts/strings.en';
 import { REPORT_STATES } from '../../server/platform/db/tables/moderation';
-import { countReports, listReports } from '../../server/modules/people/moderation/lists';
-import { TINTS } from './_parts/looks';
+import { TINTS } from './_parts/ui';
 import { Pager } from './_parts/Pager';
-import { ReportRow } from './_parts/ReportRow';
 import { StaffPage } from './_parts/StaffPage';
-import { Table } from './_parts/Table';
-import { admitModerator, type StaffPageProps } from './_parts/visit';
+import { requireModerator, type StaffPageProps } from './_parts/staffContext';
+
+function ReportRow({
+  report,
+  reporter,
+  target,
+  suspendedId,
+  strings,
+}: QueuedReport & { strings: Strings }): ReactNode {
+  const { id: reportId, kind, subject: id, content: name, targetId } = report;
+  const { columns } = strings;
+  const offer = (
+    decision: Decision,
+    subject = kind === 'answer' ? strings.kinds.answer : name,
+  ): ReactNode => <DecisionButton decision={decision} subject={subject} strings={strings} />;
+  const cells = [<Tag key="kind">{strings.kinds[kind]}</Tag>, name, strings.reasons[report.reason]];
+
+  return (
+    <ExpandingRow at={report.createdAt} cells={cells}>
+      <Facts
+        facts={[
+          [columns.content, name],
+          [columns.details, report.text],
+          [columns.target, target && suspendedId ? `${target} (${strings.suspended})` : target],
+          [columns.reporter, reporter],
+        ]}
+      />
+      {report.state === 'open' && (
+        <div className="mt-5 flex gap-2">
+          {offer({ action: 'dismiss', reportId })}
+          {offer(
+            kind === 'answer'
+              ? { action: 'resolve', reportId }
+              : { action: 'hide', content: { kind, id, name } },
+          )}
+          {targetId &&
+            !suspendedId &&
+            offer({ action: 'suspend', readerId: targetId }, target ?? name)}
+        </div>
+      )}
+    </ExpandingRow>
+  );
+}
 
 export default async function ReportsPage(props: StaffPageProps): Promise<ReactNode> {
-  const visit = await admitModerator(props);
-  const { db, words, query } = visit;
+  const staff = await requireModerator(props);
+  const { db, strings, query } = staff;
   const shown = query.state ?? 'open';
   const counts = await countReports(db);
   const page = await listReports(db, shown, query.page);
-  const { time, kind, content, reason } = words.columns;
+  const { time, kind, content, reason } = strings.columns;
 
   return (
-    <StaffPage visit={visit} page="reports">
+    <StaffPage staff={staff} page="reports">
       <div className="flex flex-wrap gap-2">
         {REPORT_STATES.map((state) => (
           <a
@@ -26,19 +75,19 @@ export default async function ReportsPage(props: StaffPageProps): Promise<ReactN
             aria-current={state === shown || undefined}
             className={`type-smallStrong flex min-h-11 items-center gap-2 rounded-full border px-4 ${TINTS[state === shown ? 'accent' : 'neutral']}`}
           >
-            {words.states[state]} <span className="type-meta">{counts[state] ?? 0}</span>
+            {strings.states[state]} <span className="type-meta">{counts[state] ?? 0}</span>
           </a>
         ))}
       </div>
       <Table
         columns={[[time, 'w-48'], [kind, 'w-36'], [content], [reason, 'w-48']]}
-        empty={words.empty.reports}
+        empty={strings.empty.reports}
       >
         {page.rows.map((row) => (
-          <ReportRow key={row.report.id} {...row} words={words} />
+          <ReportRow key={row.report.id} {...row} strings={strings} />
         ))}
       </Table>
-      <Pager visit={visit} page={page} />
+      <Pager staff={staff} page={page} />
     </StaffPage>
   );
 }

@@ -7,12 +7,12 @@ import { lookup } from 'mrmime';
 import { currentScope } from '../platform/http/scope';
 
 const HASHED_ASSETS = '/assets/';
-const READ_BYTES = 512 * 1024;
+const BYTES_PER_READ = 512 * 1024;
 
 async function send(file: string, caching: string): Promise<Response | undefined> {
   const stats = await stat(file).catch(() => undefined);
   if (!stats?.isFile()) return undefined;
-  const content = Readable.toWeb(createReadStream(file, { highWaterMark: READ_BYTES }), {
+  const content = Readable.toWeb(createReadStream(file, { highWaterMark: BYTES_PER_READ }), {
     // Without this, a slow client would have the whole file read into memory.
     strategy: { highWaterMark: 1 },
   });

@@ -1,14 +1,14 @@
 import { once } from 'node:events';
-import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
+import { createServer, STATUS_CODES, type IncomingMessage, type ServerResponse } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
-import { finished } from 'node:stream';
+import { finished, type Duplex } from 'node:stream';
+import { ERROR_STATUS, type ErrorReply } from '@rafta/types';
 import proxyAddr from 'proxy-addr';
 import type { ServerContext } from '../platform/context';
 import { HttpError } from '../platform/http/HttpError';
-import { refuseMalformed } from '../platform/http/refuseMalformed';
 import { errorReply } from '../platform/http/replies';
 import { requestScope } from '../platform/http/scope';
-import { noteRequest } from '../platform/jobs/yieldToRequests';
+import { markRequest } from '../platform/jobs/yieldToRequests';
 import { compress } from './compress';
 import { setSecurityHeaders } from './securityHeaders';
 
@@ -34,18 +34,36 @@ function hasReadablePath({ url = '' }: IncomingMessage): boolean {
   }
 }
 
-/** Next would take such a path for a fault of its own. */
+/** Next would answer such a path with a 500. */
 async function refusePath({ clock }: ServerContext, response: ServerResponse): Promise<void> {
   const refusal = errorReply(new HttpError('invalid_request', 'The path is not UTF-8.'), clock);
   response.writeHead(refusal.status, Object.fromEntries(refusal.headers));
   response.end(await refusal.text());
 }
 
-/** Gives whatever answers a request its context and the client's true address. */
+/** Node's own reply to a request that it cannot parse has no body. */
+function refuseMalformed({ code }: NodeJS.ErrnoException, socket: Duplex): void {
+  if (!socket.writable || !code?.startsWith('HPE_')) return void socket.destroy();
+  const error =
+    code === 'HPE_HEADER_OVERFLOW'
+      ? ({ code: 'too_large', message: 'The address and headers are too long.' } as const)
+      : ({ code: 'invalid_request', message: 'The request is not valid HTTP.' } as const);
+  const body = JSON.stringify({ error } satisfies ErrorReply);
+  const status = ERROR_STATUS[error.code];
+  const head = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+    'content-type: application/json',
+    `content-length: ${body.length}`,
+    'connection: close',
+  ];
+  socket.end([...head, '', body].join('\r\n'), () => socket.destroy());
+}
+
+/** Runs `respond` in a request scope, which holds the context and the client's address. */
 export const withContext =
   (context: ServerContext, respond: Responder): Responder =>
   async (request, response) => {
-    noteRequest();
+    markRequest();
     const nonce = setSecurityHeaders(request, response);
     if (!hasReadablePath(request)) return refusePath(context, response);
     const address = proxyAddr(request, context.settings.RAFTA_TRUSTED_PROXIES);

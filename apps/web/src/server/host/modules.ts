@@ -7,7 +7,7 @@ import { peopleModule } from '../modules/people';
 import { plansModule } from '../modules/plans';
 import { syncModule } from '../modules/sync';
 import type { ServerModule, Job } from '../platform/context';
-import { forgetPastLimits } from '../platform/http/rateLimit';
+import { deleteExpiredRateLimits } from '../platform/http/rateLimit';
 
 /** Hooks run in this order, so a module stands after those that it uses. */
 export const MODULES: readonly ServerModule[] = [
@@ -21,4 +21,7 @@ export const MODULES: readonly ServerModule[] = [
   peopleModule,
 ];
 
-export const JOBS: readonly Job[] = [forgetPastLimits, ...MODULES.flatMap(({ jobs = [] }) => jobs)];
+export const JOBS: readonly Job[] = [
+  deleteExpiredRateLimits,
+  ...MODULES.flatMap(({ jobs = [] }) => jobs),
+];

@@ -3,7 +3,7 @@ import type { IncomingMessage, ServerResponse } from 'node:http';
 
 const POLICY = 'content-security-policy';
 
-const ON_EVERY_REPLY = new Map([
+const BASE_HEADERS = new Map([
   [POLICY, "default-src 'none'; frame-ancestors 'none'"],
   ['x-content-type-options', 'nosniff'],
   // Browsers heed it only over HTTPS.
@@ -30,7 +30,7 @@ export function setSecurityHeaders(
   request: IncomingMessage,
   response: ServerResponse,
 ): string | undefined {
-  response.setHeaders(ON_EVERY_REPLY);
+  response.setHeaders(BASE_HEADERS);
   if (request.url?.startsWith('/api/')) return undefined;
 
   const nonce = randomUUID();

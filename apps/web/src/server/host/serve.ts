@@ -1,10 +1,9 @@
 import { setFlagsFromString } from 'node:v8';
 import { dailyBackup } from '../modules/backup/folder';
-import { JOBS } from './modules';
 import { startScheduler } from '../platform/jobs/scheduler';
-import { readSettings, type Environment } from '../platform/settings';
-import { requireSmtpUrl } from '../platform/settings/mail';
+import { readSettings, requireSmtpUrl, type Environment } from '../platform/settings';
 import { listen, withContext, type Responder } from './listen';
+import { JOBS } from './modules';
 import { openContext } from './openContext';
 
 async function prepareNext(dir: string): Promise<Responder> {

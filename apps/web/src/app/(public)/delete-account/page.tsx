@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { pageLanguage, type PublicPageProps } from '../pageLanguage';
-import { metadataFor, PublicPage } from '../PublicPage';
+import { metadataFor, pageLanguage, PublicPage, type PublicPageProps } from '../PublicPage';
 import { DeletionForm } from './DeletionForm';
 import { DELETION } from './texts';
 

@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
 import { currentScope } from '../../../server/platform/http/scope';
-import { Clauses } from '../Clauses';
-import { pageLanguage, type PublicPageProps } from '../pageLanguage';
-import { metadataFor, PublicPage } from '../PublicPage';
+import {
+  Clauses,
+  metadataFor,
+  pageLanguage,
+  PublicPage,
+  type PublicPageProps,
+} from '../PublicPage';
 import { PRIVACY } from './texts';
 
 export const generateMetadata = metadataFor('privacy');

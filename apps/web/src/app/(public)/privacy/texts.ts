@@ -1,5 +1,5 @@
 import type { AppLanguage } from '@rafta/types';
-import type { ClauseTexts } from '../Clauses';
+import type { ClauseTexts } from '../PublicPage';
 
 export const PRIVACY: Record<AppLanguage, (recipient?: string) => ClauseTexts> = {
   en: (recipient) => ({

@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
-import { Clauses } from '../Clauses';
-import { pageLanguage, type PublicPageProps } from '../pageLanguage';
-import { metadataFor, PublicPage } from '../PublicPage';
+import {
+  Clauses,
+  metadataFor,
+  pageLanguage,
+  PublicPage,
+  type PublicPageProps,
+} from '../PublicPage';
 import { TERMS } from './texts';
 
 export const generateMetadata = metadataFor('terms');

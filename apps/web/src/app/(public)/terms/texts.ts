@@ -1,5 +1,5 @@
 import { LIBRARIAN_LIMITS, LIMITS, type AppLanguage } from '@rafta/types';
-import type { ClauseTexts } from '../Clauses';
+import type { ClauseTexts } from '../PublicPage';
 
 const BOOKS = LIMITS.freeBooks;
 const DAYS = LIMITS.trialHours / 24;

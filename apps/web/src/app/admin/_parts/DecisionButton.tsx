@@ -5,25 +5,24 @@ import { PEOPLE_LIMITS } from '@rafta/types';
 import { decide, type Decision } from '@rafta/types/endpoints/moderation';
 import { useRouter } from 'next/navigation';
 import { useState, type FormEvent, type ReactNode } from 'react';
-import { Failure } from './Failure';
-import { BUTTONS, INPUT, LABEL } from './looks';
+import { BUTTONS, Failure, INPUT, LABEL } from './ui';
 import { useStaffRequest } from './useStaffRequest';
-import type { Words } from './words.en';
+import type { Strings } from './strings.en';
 
 interface Props {
   decision: Decision;
   /** What it is about, for the question's title. */
   subject: string;
-  words: Words;
+  strings: Strings;
 }
 
 /** Says what a decision does, and takes a note, before making it. */
-export function DecisionButton({ decision, subject, words }: Props): ReactNode {
+export function DecisionButton({ decision, subject, strings }: Props): ReactNode {
   const router = useRouter();
-  const { busy, failure, send } = useStaffRequest(words);
+  const { busy, failure, send } = useStaffRequest(strings);
   const [open, setOpen] = useState(false);
   const [note, setNote] = useState('');
-  const label = words.actions[decision.action];
+  const label = strings.actions[decision.action];
   const isSevere = decision.action === 'suspend' || decision.action === 'hide';
 
   async function submit(event: FormEvent): Promise<void> {
@@ -47,10 +46,10 @@ export function DecisionButton({ decision, subject, words }: Props): ReactNode {
                 {label}: <bdi>{subject}</bdi>
               </Dialog.Title>
               <Dialog.Description className="text-text-muted">
-                {words.effects[decision.action]}
+                {strings.effects[decision.action]}
               </Dialog.Description>
               <label className={LABEL}>
-                {words.note}
+                {strings.note}
                 <textarea
                   rows={3}
                   maxLength={PEOPLE_LIMITS.reportText}
@@ -61,7 +60,7 @@ export function DecisionButton({ decision, subject, words }: Props): ReactNode {
               </label>
               <Failure text={failure} />
               <div className="flex justify-end gap-2">
-                <Dialog.Close className={BUTTONS.muted}>{words.cancel}</Dialog.Close>
+                <Dialog.Close className={BUTTONS.muted}>{strings.cancel}</Dialog.Close>
                 <button disabled={busy} className={isSevere ? BUTTONS.danger : BUTTONS.solid}>
                   {label}
                 </button>

@@ -1,14 +1,14 @@
 import { pickBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import type { Page } from '../../../server/modules/people/moderation/lists';
-import { BUTTONS } from './looks';
-import type { Visit } from './visit';
+import { BUTTONS } from './ui';
+import type { StaffContext } from './staffContext';
 
 export function Pager({
-  visit: { query, words },
+  staff: { query, strings },
   page,
 }: {
-  visit: Visit;
+  staff: StaffContext;
   page: Page<unknown>;
 }): ReactNode {
   function link(number: number, label: string): ReactNode {
@@ -21,8 +21,8 @@ export function Pager({
   }
   return (
     <div className="flex justify-end gap-2">
-      {page.number > 1 && link(page.number - 1, words.previous)}
-      {page.more && link(page.number + 1, words.next)}
+      {page.number > 1 && link(page.number - 1, strings.previous)}
+      {page.more && link(page.number + 1, strings.next)}
     </div>
   );
 }

@@ -3,12 +3,12 @@
 import { staffSignOut } from '@rafta/types/endpoints/moderation';
 import { LogOut } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { Failure } from './Failure';
+import { Failure } from './ui';
 import { useStaffRequest } from './useStaffRequest';
-import type { Words } from './words.en';
+import type { Strings } from './strings.en';
 
-export function SignOutButton({ words }: { words: Words }): ReactNode {
-  const { busy, failure, send } = useStaffRequest(words);
+export function SignOutButton({ strings }: { strings: Strings }): ReactNode {
+  const { busy, failure, send } = useStaffRequest(strings);
   // A full load, so that no page stays in the router's cache.
   const signOut = async (): Promise<unknown> =>
     (await send(staffSignOut, {})) && location.replace('/admin/sign-in');
@@ -21,7 +21,7 @@ export function SignOutButton({ words }: { words: Words }): ReactNode {
         className="type-smallStrong flex min-h-11 shrink-0 cursor-pointer items-center gap-2"
       >
         <LogOut aria-hidden className="size-4" />
-        {words.signOut}
+        {strings.signOut}
       </button>
     </>
   );

@@ -1,8 +1,8 @@
 import { ChevronRight, EyeOff, Flag, ScrollText, Users } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { SignOutButton } from './SignOutButton';
-import type { Visit } from './visit';
-import { Wordmark } from './Wordmark';
+import type { StaffContext } from './staffContext';
+import { Wordmark } from './ui';
 
 const PAGES = [
   { name: 'reports', href: '/admin', Icon: Flag },
@@ -12,12 +12,12 @@ const PAGES = [
 ] as const;
 
 interface Props {
-  visit: Visit;
+  staff: StaffContext;
   page: (typeof PAGES)[number]['name'];
   children: ReactNode;
 }
 
-export function StaffPage({ visit: { words, moderator }, page, children }: Props): ReactNode {
+export function StaffPage({ staff: { strings, moderator }, page, children }: Props): ReactNode {
   return (
     <div className="flex min-h-dvh flex-col md:flex-row">
       <aside className="shrink-0 border-border bg-card p-2 max-md:border-b md:w-56 md:border-r">
@@ -25,7 +25,7 @@ export function StaffPage({ visit: { words, moderator }, page, children }: Props
           <Wordmark />
         </div>
         <nav
-          aria-label={words.moderation}
+          aria-label={strings.moderation}
           className="flex gap-0.5 overflow-x-auto md:mt-2 md:flex-col"
         >
           {PAGES.map(({ name, href, Icon }) => (
@@ -36,7 +36,7 @@ export function StaffPage({ visit: { words, moderator }, page, children }: Props
               className="type-bodyStrong flex min-h-11 shrink-0 items-center gap-3 rounded-sm px-3 text-text-muted hover:text-text aria-[current]:bg-accent-tint aria-[current]:text-accent-text"
             >
               <Icon aria-hidden className="size-4" />
-              {words.pages[name]}
+              {strings.pages[name]}
             </a>
           ))}
         </nav>
@@ -44,17 +44,17 @@ export function StaffPage({ visit: { words, moderator }, page, children }: Props
       <div className="min-w-0 flex-1">
         <header className="type-small flex h-14 items-center gap-5 border-b border-border px-6">
           <p className="mr-auto flex items-center gap-2 text-text-muted">
-            {words.moderation}
+            {strings.moderation}
             <ChevronRight aria-hidden className="size-3" />
-            <span className="text-text">{words.pages[page]}</span>
+            <span className="text-text">{strings.pages[page]}</span>
           </p>
           <span className="truncate text-text-muted max-sm:hidden">{moderator}</span>
-          <SignOutButton words={words} />
+          <SignOutButton strings={strings} />
         </header>
         <main className="flex flex-col gap-5 p-6">
           <div>
-            <h1 className="type-display">{words.pages[page]}</h1>
-            <p className="mt-1 text-text-muted">{words.leads[page]}</p>
+            <h1 className="type-display">{strings.pages[page]}</h1>
+            <p className="mt-1 text-text-muted">{strings.leads[page]}</p>
           </div>
           {children}
         </main>

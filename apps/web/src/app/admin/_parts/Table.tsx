@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { CAPTION, TINTS } from './looks';
+import { CAPTION, TINTS } from './ui';
 
 interface Props {
   /** Each column's heading, with a width class where it should not stretch. */

@@ -1,7 +1,7 @@
 import type { Endpoint, ErrorReply, RequestOf } from '@rafta/types';
 import { STAFF_HEADER } from '@rafta/types/endpoints/moderation';
 import { useState } from 'react';
-import type { Words } from './words.en';
+import type { Strings } from './strings.en';
 
 interface StaffRequest {
   busy: boolean;
@@ -16,7 +16,7 @@ async function refusalOf({ path, method }: Endpoint, body: unknown): Promise<str
   return response.ok ? undefined : ((await response.json()) as ErrorReply).error.code;
 }
 
-export function useStaffRequest({ errors }: Words): StaffRequest {
+export function useStaffRequest({ errors }: Strings): StaffRequest {
   const [state, setState] = useState<Omit<StaffRequest, 'send'>>({ busy: false });
   const texts: Partial<Record<string, string>> = errors;
   return {

@@ -4,7 +4,7 @@ import { ExpandingRow } from '../_parts/ExpandingRow';
 import { Pager } from '../_parts/Pager';
 import { StaffPage } from '../_parts/StaffPage';
 import { Facts, Table, Tag } from '../_parts/Table';
-import { admitModerator, type StaffPageProps } from '../_parts/visit';
+import { requireModerator, type StaffPageProps } from '../_parts/staffContext';
 
 const TINT_OF = {
   suspend: 'danger',
@@ -18,12 +18,12 @@ const TINT_OF = {
 } as const;
 
 export default async function AuditPage(props: StaffPageProps): Promise<ReactNode> {
-  const visit = await admitModerator(props);
-  const { columns, actions, kinds, operator, deleted, empty } = visit.words;
-  const trail = await listAudit(visit.db, visit.query.page);
+  const staff = await requireModerator(props);
+  const { columns, actions, kinds, operator, deleted, empty } = staff.strings;
+  const trail = await listAudit(staff.db, staff.query.page);
 
   return (
-    <StaffPage visit={visit} page="audit">
+    <StaffPage staff={staff} page="audit">
       <Table
         columns={[
           [columns.time, 'w-48'],
@@ -50,7 +50,7 @@ export default async function AuditPage(props: StaffPageProps): Promise<ReactNod
           );
         })}
       </Table>
-      <Pager visit={visit} page={trail} />
+      <Pager staff={staff} page={trail} />
     </StaffPage>
   );
 }

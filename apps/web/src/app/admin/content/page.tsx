@@ -7,8 +7,8 @@ import { DecisionButton } from '../_parts/DecisionButton';
 import { Pager } from '../_parts/Pager';
 import { StaffPage } from '../_parts/StaffPage';
 import { Table, Tag } from '../_parts/Table';
-import { admitModerator, type StaffPageProps } from '../_parts/visit';
-import type { Words } from '../_parts/words.en';
+import { requireModerator, type StaffPageProps } from '../_parts/staffContext';
+import type { Strings } from '../_parts/strings.en';
 
 interface Name {
   kind: NamedContent['kind'];
@@ -19,25 +19,25 @@ interface Name {
 function NameTable({
   list,
   names,
-  words,
+  strings,
 }: {
   list: 'charted' | 'hidden';
   names: Name[];
-  words: Words;
+  strings: Strings;
 }): ReactNode {
-  const { kind, content, actions } = words.columns;
+  const { kind, content, actions } = strings.columns;
   return (
     <section className="flex flex-col gap-3">
-      <h2 className="type-heading">{words[list]}</h2>
-      <Table columns={[[kind, 'w-36'], [content], [actions, 'w-48']]} empty={words.empty[list]}>
+      <h2 className="type-heading">{strings[list]}</h2>
+      <Table columns={[[kind, 'w-36'], [content], [actions, 'w-48']]} empty={strings.empty[list]}>
         {names.map((row) => (
           <tr key={row.kind + row.name}>
             <td>
-              <Tag>{words.kinds[row.kind]}</Tag>
+              <Tag>{strings.kinds[row.kind]}</Tag>
             </td>
             <td className="wrap-anywhere">{row.name}</td>
             <td className="py-1.5">
-              <DecisionButton decision={row.decision} subject={row.name} words={words} />
+              <DecisionButton decision={row.decision} subject={row.name} strings={strings} />
             </td>
           </tr>
         ))}
@@ -47,16 +47,16 @@ function NameTable({
 }
 
 export default async function ContentPage(props: StaffPageProps): Promise<ReactNode> {
-  const visit = await admitModerator(props);
+  const staff = await requireModerator(props);
   const charted: Name[] = [];
   for (const kind of ['author', 'topic'] as const) {
-    for (const { name } of await topNames(visit.db, kind)) {
+    for (const { name } of await topNames(staff.db, kind)) {
       // The app's own topics are no reader's words.
       if (kind === 'topic' && isTopic(name)) continue;
       charted.push({ kind, name, decision: { action: 'hide', content: { kind, name } } });
     }
   }
-  const page = await listHiddenNames(visit.db, visit.query.page);
+  const page = await listHiddenNames(staff.db, staff.query.page);
   const hidden = page.rows.map(({ id, kind, name }): Name => ({
     kind,
     name,
@@ -64,10 +64,10 @@ export default async function ContentPage(props: StaffPageProps): Promise<ReactN
   }));
 
   return (
-    <StaffPage visit={visit} page="content">
-      <NameTable list="charted" names={charted} words={visit.words} />
-      <NameTable list="hidden" names={hidden} words={visit.words} />
-      <Pager visit={visit} page={page} />
+    <StaffPage staff={staff} page="content">
+      <NameTable list="charted" names={charted} strings={staff.strings} />
+      <NameTable list="hidden" names={hidden} strings={staff.strings} />
+      <Pager staff={staff} page={page} />
     </StaffPage>
   );
 }

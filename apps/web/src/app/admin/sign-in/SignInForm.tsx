@@ -5,10 +5,9 @@ import { requestCode } from '@rafta/types/endpoints/account';
 import { staffSignIn } from '@rafta/types/endpoints/moderation';
 import { useState, type ReactNode } from 'react';
 import { useFormStatus } from 'react-dom';
-import { Failure } from '../_parts/Failure';
-import { BUTTONS, INPUT, LABEL } from '../_parts/looks';
+import { BUTTONS, Failure, INPUT, LABEL } from '../_parts/ui';
 import { useStaffRequest } from '../_parts/useStaffRequest';
-import type { Words } from '../_parts/words.en';
+import type { Strings } from '../_parts/strings.en';
 
 const FIELDS = {
   email: { type: 'email', autoComplete: 'email' },
@@ -25,15 +24,15 @@ function Submit({ label }: { label: string }): ReactNode {
 
 export function SignInForm({
   language,
-  words,
+  strings,
 }: {
   language: AppLanguage;
-  words: Words;
+  strings: Strings;
 }): ReactNode {
-  const { failure, send } = useStaffRequest(words);
+  const { failure, send } = useStaffRequest(strings);
   const [step, setStep] = useState<keyof typeof FIELDS>('email');
   const [typed, setTyped] = useState({ email: '', code: '' });
-  const { signIn } = words;
+  const { signIn } = strings;
 
   async function advance(form: FormData): Promise<void> {
     const filled = { ...typed, [step]: String(form.get(step)) };

@@ -4,4 +4,4 @@ export {
   unknownPath as PATCH,
   unknownPath as POST,
   unknownPath as PUT,
-} from '../../../server/platform/http/unknownPath';
+} from '../../../server/platform/http/handle';

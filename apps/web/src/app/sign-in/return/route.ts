@@ -1,1 +1,1 @@
-export { returnPage as POST } from '../../../server/modules/auth/returnPage';
+export { returnPage as POST } from '../../../server/modules/auth/platformHandlers';

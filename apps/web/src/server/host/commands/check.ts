@@ -1,19 +1,18 @@
 import { searchSource } from '../../modules/catalogue/sources/askSource';
+import { askModel } from '../../modules/librarian/askModel';
+import { textTask } from '../../modules/librarian/tasks';
 import type { Setup } from '../../platform/context';
 import { openDatabase } from '../../platform/db/open';
 import { readers } from '../../platform/db/tables/account';
-import { loadSetup } from '../openContext';
-import { consult } from '../../modules/librarian/consult';
-import { textTask } from '../../modules/librarian/tasks';
 import { openTransport } from '../../platform/mail/mailer';
-import type { Settings } from '../../platform/settings';
+import { requireSmtpUrl, type Settings } from '../../platform/settings';
 import type { Source } from '../../platform/settings/catalogue';
-import { requireSmtpUrl } from '../../platform/settings/mail';
+import { loadSetup } from '../openContext';
 import { databaseName, reasonFor, type Invocation } from './command';
 
-type Trial = [name: string, run: () => Promise<string>];
+type Check = [name: string, run: () => Promise<string>];
 
-async function tryDatabase(settings: Settings): Promise<string> {
+async function checkDatabase(settings: Settings): Promise<string> {
   const db = await openDatabase(settings);
   try {
     return `${databaseName(settings)}, readers: ${await db.$count(readers)}`;
@@ -22,18 +21,18 @@ async function tryDatabase(settings: Settings): Promise<string> {
   }
 }
 
-async function trySource(context: Setup, source: Source): Promise<string> {
+async function checkSource(context: Setup, source: Source): Promise<string> {
   const listings = await searchSource(context, source, { words: 'roman' });
   return `results: ${listings.length}`;
 }
 
-async function tryMail(settings: Settings): Promise<string> {
+async function checkMail(settings: Settings): Promise<string> {
   const url = requireSmtpUrl(settings);
   await (await openTransport(url)).verify();
   return `${new URL(url).host}, as ${settings.RAFTA_MAIL_FROM}`;
 }
 
-async function tryModel(context: Setup): Promise<string> {
+async function checkModel(context: Setup): Promise<string> {
   if (!context.model) return 'none is set, so the librarian is off';
   const task = textTask({
     kind: 'ask',
@@ -43,28 +42,28 @@ async function tryModel(context: Setup): Promise<string> {
       { kind: 'note', bookTitle: 'Atlas', page: null, text: 'The atlas is on the top shelf.' },
     ],
   });
-  await consult(context, task, { language: 'en', signal: new AbortController().signal });
+  await askModel(context, task, { language: 'en', signal: new AbortController().signal });
   return context.model.recipient;
 }
 
-function trialsFor(context: Setup): Trial[] {
+function checksFor(context: Setup): Check[] {
   const { settings } = context;
   return [
-    ['Database', () => tryDatabase(settings)],
-    ['Mail', () => tryMail(settings)],
-    ...settings.RAFTA_CATALOGUE_SOURCES.map((source): Trial => [
+    ['Database', () => checkDatabase(settings)],
+    ['Mail', () => checkMail(settings)],
+    ...settings.RAFTA_CATALOGUE_SOURCES.map((source): Check => [
       `Source "${source.name}"`,
-      () => trySource(context, source),
+      () => checkSource(context, source),
     ]),
-    ['Model', () => tryModel(context)],
+    ['Model', () => checkModel(context)],
   ];
 }
 
 /** Tries everything that the settings name. It mails nobody. */
 export async function check({ environment, print }: Invocation): Promise<void> {
-  const trials = trialsFor(await loadSetup(environment));
+  const checks = checksFor(await loadSetup(environment));
   let failed = 0;
-  for (const [name, run] of trials) {
+  for (const [name, run] of checks) {
     try {
       print(`ok      ${name}: ${await run()}`);
     } catch (error) {
@@ -72,5 +71,5 @@ export async function check({ environment, print }: Invocation): Promise<void> {
       print(`FAILED  ${name}: ${reasonFor(error)}`);
     }
   }
-  if (failed > 0) throw new Error(`${failed} of ${trials.length} checks failed.`);
+  if (failed > 0) throw new Error(`${failed} of ${checks.length} checks failed.`);
 }

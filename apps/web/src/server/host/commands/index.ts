@@ -8,7 +8,7 @@ import type { Invocation } from './command';
 interface Command {
   /** Its words, then its argument in capitals, in brackets if it may be left out. */
   usage: string;
-  does: string;
+  summary: string;
   run(invocation: Invocation, argument: string, encoding?: string): Promise<void>;
 }
 
@@ -16,49 +16,49 @@ interface Command {
 const COMMANDS: Command[] = [
   {
     usage: 'serve',
-    does: 'Serve the API, the staff pages and the app',
+    summary: 'Serve the API, the staff pages and the app',
     run: ({ packageDir, environment }) => serve(packageDir, environment),
   },
   {
     usage: 'check',
-    does: 'Try the database, mail, catalogue sources and model',
+    summary: 'Try the database, mail, catalogue sources and model',
     run: async (call) => (await import('./check')).check(call),
   },
   {
     usage: 'backup [FILE]',
-    does: 'Back up the database, even while it is in use',
+    summary: 'Back up the database, even while it is in use',
     run: async (call, file) => (await import('./backups')).backUp(call, file || undefined),
   },
   {
     usage: 'restore FILE',
-    does: 'Replace all data with a backup',
+    summary: 'Replace all data with a backup',
     run: async (call, file) => (await import('./backups')).restore(call, file),
   },
   {
     usage: 'moderator add EMAIL',
-    does: 'Let that person into the staff pages',
+    summary: 'Let that person into the staff pages',
     run: async (call, email) => (await import('./moderators')).setModerator(call, email, true),
   },
   {
     usage: 'moderator remove EMAIL',
-    does: 'Take the role away',
+    summary: 'Take the role away',
     run: async (call, email) => (await import('./moderators')).setModerator(call, email, false),
   },
   {
     usage: 'moderator list',
-    does: 'List the moderators',
+    summary: 'List the moderators',
     run: async (call) => (await import('./moderators')).listModerators(call),
   },
   {
     usage: 'catalogue load FILE',
-    does: 'Add the editions in a CSV or MARCXML file',
+    summary: 'Add the editions in a CSV or MARCXML file',
     run: async (...call) => (await import('./catalogue')).loadEditions(...call),
   },
 ];
 
 const HELP = `Usage: rafta COMMAND
 
-${COMMANDS.map(({ usage, does }) => `  ${usage.padEnd(24)}${does}`).join('\n')}
+${COMMANDS.map(({ usage, summary }) => `  ${usage.padEnd(24)}${summary}`).join('\n')}
 
   --encoding LABEL        The encoding of a catalogue file, if it is not UTF-8
   -h, --help              Show this text
@@ -74,7 +74,7 @@ const OPTIONS = {
 
 const wordsOf = ({ usage }: Command): string[] => usage.match(/[a-z]+/g) ?? [];
 
-function fits(command: Command, given: string[]): boolean {
+function matches(command: Command, given: string[]): boolean {
   const parts = command.usage.split(' ');
   return (
     wordsOf(command).every((word, at) => given[at] === word) &&
@@ -88,7 +88,7 @@ export async function runCommand(args: string[], invocation: Invocation): Promis
   if (values.version) return invocation.print(manifest.version);
   if (values.help || positionals.length === 0) return invocation.print(HELP);
 
-  const command = COMMANDS.find((known) => fits(known, positionals));
+  const command = COMMANDS.find((known) => matches(known, positionals));
   if (!command) {
     const meant = COMMANDS.filter((known) => wordsOf(known)[0] === positionals[0]);
     const usage = meant.map((known) => `"rafta ${known.usage}"`).join(' or ') || '"rafta --help"';

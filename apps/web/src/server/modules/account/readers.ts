@@ -20,14 +20,9 @@ export function knownTimeZone(timeZone: string | undefined): string | undefined 
 }
 
 /** True of an account that a restore lost: it is not here, and nobody deleted it. */
-const isVacant = async (tx: Queries, id: string): Promise<boolean> =>
-  (await tx.select().from(readers).where(eq(readers.id, id))).length === 0 &&
-  (
-    await tx
-      .select()
-      .from(erasedReaders)
-      .where(eq(erasedReaders.idHash, digest(id)))
-  ).length === 0;
+const isIdFree = async (tx: Queries, id: string): Promise<boolean> =>
+  (await tx.$count(readers, eq(readers.id, id))) === 0 &&
+  (await tx.$count(erasedReaders, eq(erasedReaders.idHash, digest(id)))) === 0;
 
 /** A new reader's trial starts now. One who exists is left as they are. */
 export async function findOrCreateReader(
@@ -39,7 +34,7 @@ export async function findOrCreateReader(
   const [reader] = await tx
     .insert(readers)
     .values({
-      id: formerId && (await isVacant(tx, formerId)) ? formerId : randomUUID(),
+      id: formerId && (await isIdFree(tx, formerId)) ? formerId : randomUUID(),
       email,
       // A phone that reports a zone unknown here must still be able to sign in.
       timeZone: knownTimeZone(timeZone) ?? 'UTC',

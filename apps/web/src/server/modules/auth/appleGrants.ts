@@ -29,7 +29,7 @@ async function postToApple(
   return response;
 }
 
-/** Trades a sign-in's code for what can later revoke it. Signing in does not depend on this. */
+/** Exchanges the code for a token that can revoke the sign-in. Signing in works without it. */
 export async function obtainAppleGrant(
   context: ServerContext,
   clientId: string,

@@ -1,14 +1,33 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { CODE_LENGTH, LIMITS, type AppLanguage } from '@rafta/types';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
-import type { ServerContext } from '../../platform/context';
+import type { Mail, ServerContext } from '../../platform/context';
 import type { Queries } from '../../platform/db/database';
 import { signInCodes } from '../../platform/db/tables/account';
 import { digest } from '../../platform/digest';
 import { HttpError } from '../../platform/http/HttpError';
-import { expiryJob } from '../../platform/jobs/expiryJob';
+import { expiryJob } from '../../platform/jobs/scheduler';
 import { HOUR, instantFrom, MINUTE } from '../../platform/services/clock';
-import { codeMail } from './codeMail';
+
+const WORDING: Record<AppLanguage, Record<'subject' | 'lead' | 'use' | 'unasked', string>> = {
+  en: {
+    subject: 'Your Rafta sign-in code',
+    lead: 'Enter this code in Rafta to open your library:',
+    use: `It works once, for the next ${LIMITS.codeMinutes} minutes. Don’t share it with anyone.`,
+    unasked: 'If you didn’t ask for it, you can ignore this e-mail.',
+  },
+  tr: {
+    subject: 'Rafta giriş kodun',
+    lead: 'Kütüphaneni açmak için bu kodu Rafta’ya gir:',
+    use: `Bu kod ${LIMITS.codeMinutes} dakika geçerli ve tek kullanımlık. Kimseyle paylaşma.`,
+    unasked: 'Kodu sen istemediysen bu e-postayı yok sayabilirsin.',
+  },
+};
+
+function codeMail(to: string, code: string, language: AppLanguage): Mail {
+  const { subject, lead, use, unasked } = WORDING[language];
+  return { to, subject, text: [lead, code, use, unasked].join('\n\n') };
+}
 
 const expired = (): HttpError =>
   new HttpError('code_expired', 'This code can no longer be used. Ask for a new one.');
@@ -68,4 +87,4 @@ export async function redeemCode<T>(
   });
 }
 
-export const forgetExpiredCodes = expiryJob('forget-expired-codes', HOUR, signInCodes.expiresAt);
+export const deleteExpiredCodes = expiryJob('forget-expired-codes', HOUR, signInCodes.expiresAt);

@@ -7,7 +7,7 @@ import { mailCode, redeemCode } from './codes';
 import { attachIdentity } from './identities';
 import { limitCodes, limitGuesses, refundCode } from './limits';
 import { closeOtherSessions, closeSession, signInAs } from './sessions';
-import { takeTicket } from './tickets';
+import { consumeTicket } from './tickets';
 
 export const requestCode = handle(endpoints.requestCode, async (call) => {
   const { email, language = preferredLanguage(call.request.headers) } = call.body;
@@ -25,7 +25,7 @@ export const verifyCode = handle(endpoints.verifyCode, async (call) => {
   return redeemCode(context, body, async (tx) => {
     const reader = await findOrCreateReader(tx, context.clock, body);
     if (body.ticket) {
-      const waiting = await takeTicket(tx, context.clock, ['link', body.ticket, body.email]);
+      const waiting = await consumeTicket(tx, context.clock, ['link', body.ticket, body.email]);
       if (waiting?.identity) await attachIdentity(tx, reader.id, waiting.identity);
     }
     return signInAs(tx, context.clock, reader);

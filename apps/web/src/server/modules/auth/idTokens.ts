@@ -7,7 +7,7 @@ import { z } from 'zod';
 import type { ServerContext } from '../../platform/context';
 import { HttpError } from '../../platform/http/HttpError';
 import { configuredProviders } from './providers';
-import { fileTicket, takeTicket } from './tickets';
+import { saveTicket, consumeTicket } from './tickets';
 
 const claimsSchema = z.object({
   sub: field.label(255),
@@ -75,11 +75,11 @@ export async function acceptIdToken(context: ServerContext, proof: PlatformProof
 
   if (nonce || provider === 'apple' || OUR_NONCE.test(claims.nonce ?? '')) {
     if (!nonce || claims.nonce !== hashOfNonce(nonce)) throw refused();
-    if (!(await takeTicket(db, clock, ['nonce', nonce]))) throw refused();
+    if (!(await consumeTicket(db, clock, ['nonce', nonce]))) throw refused();
   }
   // One signature can be spelled in several ways, so a token is known by what was signed.
   const signed = idToken.slice(0, idToken.lastIndexOf('.'));
-  if (!(await fileTicket(db, clock, ['token', signed]))) throw refused();
+  if (!(await saveTicket(db, clock, ['token', signed]))) throw refused();
   return claims;
 }
 

@@ -2,7 +2,10 @@ import { and, eq } from 'drizzle-orm';
 import type { Queries } from '../../platform/db/database';
 import { identities, readers, type Identity, type Reader } from '../../platform/db/tables/account';
 
-export async function readerWith(tx: Queries, identity: Identity): Promise<Reader | undefined> {
+export async function findReaderByIdentity(
+  tx: Queries,
+  identity: Identity,
+): Promise<Reader | undefined> {
   const [found] = await tx
     .select({ reader: readers })
     .from(identities)

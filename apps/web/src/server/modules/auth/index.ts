@@ -1,10 +1,10 @@
 import type { ServerModule } from '../../platform/context';
-import { forgetExpiredCodes } from './codes';
-import { forgetExpiredSessions } from './sessions';
-import { forgetExpiredTickets } from './tickets';
+import { deleteExpiredCodes } from './codes';
+import { deleteExpiredSessions } from './sessions';
+import { deleteExpiredTickets } from './tickets';
 
 export const authModule: ServerModule = {
-  jobs: [forgetExpiredCodes, forgetExpiredSessions, forgetExpiredTickets],
+  jobs: [deleteExpiredCodes, deleteExpiredSessions, deleteExpiredTickets],
   carriedTables: {
     sessions: { references: { reader_id: 'readers' }, ownerColumn: 'reader_id' },
     identities: { references: { reader_id: 'readers' } },

@@ -5,7 +5,7 @@ import type { Queries } from '../../platform/db/database';
 import { sessions, type Reader, type Session } from '../../platform/db/tables/account';
 import { digest } from '../../platform/digest';
 import { SESSION_IDLE_MS } from '../../platform/http/access';
-import { expiryJob } from '../../platform/jobs/expiryJob';
+import { expiryJob } from '../../platform/jobs/scheduler';
 import { DAY, instantFrom, type Clock } from '../../platform/services/clock';
 import { userOf } from '../account/readers';
 
@@ -36,7 +36,7 @@ export async function closeSession(db: Queries, sessionId: string): Promise<void
   await db.delete(sessions).where(eq(sessions.id, sessionId));
 }
 
-/** Gives how many there were. */
+/** Returns how many were closed. */
 export async function closeOtherSessions(db: Queries, kept: Session): Promise<number> {
   const closed = await db
     .delete(sessions)
@@ -45,4 +45,4 @@ export async function closeOtherSessions(db: Queries, kept: Session): Promise<nu
   return closed.length;
 }
 
-export const forgetExpiredSessions = expiryJob('forget-expired-sessions', DAY, sessions.expiresAt);
+export const deleteExpiredSessions = expiryJob('forget-expired-sessions', DAY, sessions.expiresAt);

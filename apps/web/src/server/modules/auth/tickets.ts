@@ -2,31 +2,31 @@ import { and, eq, gt } from 'drizzle-orm';
 import type { Queries } from '../../platform/db/database';
 import { signInTickets, type Identity } from '../../platform/db/tables/account';
 import { digest } from '../../platform/digest';
-import { expiryJob } from '../../platform/jobs/expiryJob';
+import { expiryJob } from '../../platform/jobs/scheduler';
 import { HOUR, instantFrom, MINUTE, type Clock } from '../../platform/services/clock';
 
-const LIFETIME = 30 * MINUTE;
+const TICKET_TTL_MS = 30 * MINUTE;
 
 /** A nonce that was issued, an ID token that was used, or an identity that waits for a code. */
 type Ticket = ['nonce', string] | ['token', string] | ['link', ticket: string, email: string];
 
-/** Notes a ticket for half an hour. False where it is there already. */
-export async function fileTicket(
+/** Stores a ticket for half an hour. False if it is stored already. */
+export async function saveTicket(
   db: Queries,
   clock: Clock,
   ticket: Ticket,
   identity?: Identity,
 ): Promise<boolean> {
-  const filed = await db
+  const saved = await db
     .insert(signInTickets)
-    .values({ hash: digest(...ticket), identity, expiresAt: instantFrom(clock, LIFETIME) })
+    .values({ hash: digest(...ticket), identity, expiresAt: instantFrom(clock, TICKET_TTL_MS) })
     .onConflictDoNothing()
     .returning();
-  return filed.length > 0;
+  return saved.length > 0;
 }
 
-/** Of those who race for a ticket, one gets it. */
-export async function takeTicket(
+/** Atomic, so of concurrent callers only one gets the ticket. */
+export async function consumeTicket(
   db: Queries,
   clock: Clock,
   ticket: Ticket,
@@ -39,7 +39,7 @@ export async function takeTicket(
   return taken;
 }
 
-export const forgetExpiredTickets = expiryJob(
+export const deleteExpiredTickets = expiryJob(
   'forget-expired-tickets',
   HOUR,
   signInTickets.expiresAt,

@@ -3,6 +3,7 @@ import { open } from 'node:fs/promises';
 import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import { noop } from 'es-toolkit';
+import split from 'split2';
 import { z } from 'zod';
 
 const cellSchema = z.union([z.string(), z.number(), z.null(), z.object({ base64: z.string() })]);
@@ -34,15 +35,9 @@ export const fromCell = (cell: Cell): unknown =>
   cell && typeof cell === 'object' ? Buffer.from(cell.base64, 'base64') : cell;
 
 export async function* linesOf(file: string): AsyncGenerator<Line> {
-  const text = pipeline((await open(file)).createReadStream(), createGunzip(), noop);
   // Not `readline`, which reads a thousand lines ahead of a slow consumer.
-  let rest = '';
-  for await (const chunk of text.setEncoding('utf8') as AsyncIterable<string>) {
-    const [first = '', ...others] = chunk.split('\n');
-    const lines = [rest + first, ...others];
-    rest = lines.pop() ?? '';
-    for (const line of lines) yield lineSchema.parse(JSON.parse(line));
-  }
+  const lines = pipeline((await open(file)).createReadStream(), createGunzip(), split('\n'), noop);
+  for await (const line of lines as AsyncIterable<string>) yield lineSchema.parse(JSON.parse(line));
 }
 
 /** Reads a backup to its end, and gives its header only if all of it is there. */

@@ -1,18 +1,26 @@
 import { sql, type SQL, type SQLChunk } from 'drizzle-orm';
 import type { ServerContext } from '../../platform/context';
 import type { Queries } from '../../platform/db/database';
-import { applyMigrations, knownMigrations } from '../../platform/db/migrate';
+import {
+  applyMigrations,
+  knownMigrations,
+  tablesOf,
+  virtualTablesOf,
+} from '../../platform/db/migrate';
 import { MIGRATIONS } from '../../platform/db/migrations';
 import { carryOver } from './carryOver';
 import { fromCell, linesOf, type Batch, type Header } from './format';
-import { tablesOf, virtualTablesOf } from './tables';
 
-const listed = (items: SQLChunk[]): SQL => sql.join(items, sql`, `);
+const commaList = (items: SQLChunk[]): SQL => sql.join(items, sql`, `);
 
 async function insert(tx: Queries, { table, columns, rows }: Batch): Promise<void> {
-  const names = listed(columns.map((name) => sql.identifier(name)));
-  const values = rows.map((row) => sql`(${listed(row.map((cell) => sql.param(fromCell(cell))))})`);
-  await tx.execute(sql`insert into ${sql.identifier(table)} (${names}) values ${listed(values)}`);
+  const names = commaList(columns.map((name) => sql.identifier(name)));
+  const values = rows.map(
+    (row) => sql`(${commaList(row.map((cell) => sql.param(fromCell(cell))))})`,
+  );
+  await tx.execute(
+    sql`insert into ${sql.identifier(table)} (${names}) values ${commaList(values)}`,
+  );
 }
 
 /**
@@ -27,10 +35,10 @@ export async function restoreBackup(
 ): Promise<void> {
   const { db, modules } = context;
   const taken = knownMigrations(header.migrations, MIGRATIONS);
-  const present = [...tablesOf(MIGRATIONS).reverse(), ...virtualTablesOf(MIGRATIONS, db.engine)];
+  const tables = [...tablesOf(MIGRATIONS).reverse(), ...virtualTablesOf(MIGRATIONS, db.engine)];
 
   await db.transaction(async (tx) => {
-    for (const table of present) await tx.execute(sql`drop table ${sql.identifier(table)}`);
+    for (const table of tables) await tx.execute(sql`drop table ${sql.identifier(table)}`);
     await tx.execute(sql`delete from migrations`);
     await applyMigrations(tx, db.engine, taken);
     // Migrations put in first rows, which the backup holds too.

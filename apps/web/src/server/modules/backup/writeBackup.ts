@@ -3,20 +3,19 @@ import { open, rename, rm } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import type { ServerContext } from '../../platform/context';
-import { knownMigrations } from '../../platform/db/migrate';
+import { knownMigrations, tablesOf } from '../../platform/db/migrate';
 import { MIGRATIONS } from '../../platform/db/migrations';
 import { yieldToRequests } from '../../platform/jobs/yieldToRequests';
 import { instantFrom } from '../../platform/services/clock';
 import { toCell, type Batch, type Line } from './format';
 import { openSnapshot, type Snapshot } from './snapshot';
-import { tablesOf } from './tables';
 
 // Small, so that requests are answered between batches and each is restored by one statement.
-const BATCH_ROWS = 500;
-const BATCH_BYTES = 256 * 1024;
+const MAX_BATCH_ROWS = 500;
+const MAX_BATCH_BYTES = 256 * 1024;
 
 /** Readers are told that these are deleted after the librarian has seen them. */
-const PRIVATE_TABLE = 'shelf_photos';
+const EXCLUDED_TABLE = 'shelf_photos';
 /** PostgreSQL computes it. */
 const GENERATED_COLUMN = 'lexemes';
 
@@ -35,7 +34,7 @@ async function* batchesOf(snapshot: Snapshot, table: string): AsyncGenerator<Bat
     };
     for (const name of batch.columns) bytes += sizeOf(row[name]);
     batch.rows.push(batch.columns.map((name) => toCell(row[name])));
-    if (batch.rows.length < BATCH_ROWS && bytes < BATCH_BYTES) continue;
+    if (batch.rows.length < MAX_BATCH_ROWS && bytes < MAX_BATCH_BYTES) continue;
     yield batch;
     batch = undefined;
     bytes = 0;
@@ -44,21 +43,21 @@ async function* batchesOf(snapshot: Snapshot, table: string): AsyncGenerator<Bat
 }
 
 async function* dump(snapshot: Snapshot, takenAt: string): AsyncGenerator<string> {
-  const written = (line: Line): string => `${JSON.stringify(line)}\n`;
+  const serialize = (line: Line): string => `${JSON.stringify(line)}\n`;
   const migrations: string[] = [];
   for await (const { name } of snapshot.rowsOf('migrations')) migrations.push(String(name));
-  yield written({ kind: 'rafta-backup', takenAt, migrations });
+  yield serialize({ kind: 'rafta-backup', takenAt, migrations });
 
   let rows = 0;
   for (const table of tablesOf(knownMigrations(migrations, MIGRATIONS))) {
-    if (table === PRIVATE_TABLE) continue;
+    if (table === EXCLUDED_TABLE) continue;
     for await (const batch of batchesOf(snapshot, table)) {
       rows += batch.rows.length;
-      yield written(batch);
+      yield serialize(batch);
       await yieldToRequests();
     }
   }
-  yield written({ kind: 'end', rows });
+  yield serialize({ kind: 'end', rows });
 }
 
 /** Copies a database that is in use. The file has its name only once all of it is on disk. */

@@ -4,7 +4,7 @@ import { preferredLanguage } from '../../platform/http/language';
 import { limitRate, type RateLimit } from '../../platform/http/rateLimit';
 import { deleteShelfPhoto, readShelfPhoto } from '../media/shelfPhotos';
 import { HOUR } from '../../platform/services/clock';
-import { consult } from './consult';
+import { askModel } from './askModel';
 import { quotaOf, spendUse } from './quota';
 import { shelfTask, textTask, type Task } from './tasks';
 
@@ -32,6 +32,6 @@ export const askLibrarian = handle(endpoints.askLibrarian, async (call) => {
   const task = await prepare();
   return spendUse(context, { reader, kind }, async () => {
     await limitRate(context, MODEL_CALLS, reader.id);
-    return consult(context, task, { language, signal });
+    return askModel(context, task, { language, signal });
   });
 });

@@ -1,4 +1,4 @@
 import type { ServerModule } from '../../platform/context';
-import { forgetOldUses } from './forgetOldUses';
+import { deleteOldUsage } from './quota';
 
-export const librarianModule: ServerModule = { jobs: [forgetOldUses] };
+export const librarianModule: ServerModule = { jobs: [deleteOldUsage] };

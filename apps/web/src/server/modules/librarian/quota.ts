@@ -2,17 +2,17 @@ import { randomUUID } from 'node:crypto';
 import { entitlementAt } from '@rafta/logic/plans';
 import { allowanceAt, type Allowance } from '@rafta/logic/librarian';
 import type { LibrarianKind, Quota } from '@rafta/types/endpoints/librarian';
-import { and, count, eq, gt, isNull, or, sql } from 'drizzle-orm';
-import { lockReader } from '../account/readers';
-import type { ServerContext } from '../../platform/context';
-import { preparedQuery } from '../../platform/db/prepared';
+import { and, count, eq, gt, isNull, lte, or, sql } from 'drizzle-orm';
+import type { ServerContext, Job } from '../../platform/context';
 import type { Queries } from '../../platform/db/database';
+import { preparedQuery } from '../../platform/db/prepared';
 import type { Reader } from '../../platform/db/tables/account';
 import { aiUsage } from '../../platform/db/tables/librarian';
 import { HttpError } from '../../platform/http/HttpError';
-import { instantFrom, type Clock } from '../../platform/services/clock';
+import { DAY, instantFrom, type Clock } from '../../platform/services/clock';
+import { lockReader } from '../account/readers';
 
-const SETTLING_MS = 30_000;
+const RESERVATION_MARGIN_MS = 30_000;
 
 const allowanceOf = (reader: Reader, now: number): Allowance =>
   allowanceAt(reader, entitlementAt(reader, now).plan, now);
@@ -45,7 +45,7 @@ const addUse = preparedQuery((db) =>
     .prepare('add_use'),
 );
 
-const settleUse = preparedQuery((db) =>
+const clearReservation = preparedQuery((db) =>
   db
     .update(aiUsage)
     .set({ reservedUntil: null })
@@ -92,15 +92,21 @@ function reserveUse(
       readerId: reader.id,
       at: instantFrom(clock),
       countsIn: allowance.name,
-      reservedUntil: instantFrom(clock, settings.RAFTA_MODEL_SECONDS * 1000 + 2 * SETTLING_MS),
+      reservedUntil: instantFrom(
+        clock,
+        settings.RAFTA_MODEL_SECONDS * 1000 + 2 * RESERVATION_MARGIN_MS,
+      ),
     });
     return { ...quota, remaining: remaining - 1 };
   });
 }
 
-/** Too near its end a reservation is given up, as another server may be handing its place on. */
-async function keepUse({ db, clock }: ServerContext, id: string): Promise<void> {
-  const kept = await settleUse(db).execute({ id, until: instantFrom(clock, SETTLING_MS) });
+/** Fails for a reservation about to expire, as another server may already count it as free. */
+async function confirmUse({ db, clock }: ServerContext, id: string): Promise<void> {
+  const kept = await clearReservation(db).execute({
+    id,
+    until: instantFrom(clock, RESERVATION_MARGIN_MS),
+  });
   if (kept.length === 0) throw new HttpError('librarian_timeout');
 }
 
@@ -114,10 +120,23 @@ export async function spendUse<Answer>(
   const quota = await reserveUse(context, reader, { id, kind });
   try {
     const answer = await work();
-    await keepUse(context, id);
+    await confirmUse(context, id);
     return { ...answer, ...quota };
   } catch (error) {
     await context.db.delete(aiUsage).where(eq(aiUsage.id, id));
     throw error;
   }
 }
+
+const USAGE_RETENTION_MS = 60 * DAY;
+
+export const deleteOldUsage: Job = {
+  name: 'forget-old-uses',
+  everyMs: DAY,
+  async run({ db, clock }) {
+    const lapsed = lte(aiUsage.reservedUntil, instantFrom(clock));
+    await db
+      .delete(aiUsage)
+      .where(or(lapsed, lte(aiUsage.at, instantFrom(clock, -USAGE_RETENTION_MS))));
+  },
+};

@@ -9,11 +9,11 @@ import {
 } from '@rafta/types/endpoints/librarian';
 import { z } from 'zod';
 import { HttpError } from '../../platform/http/HttpError';
-import type { Prompt } from '../../platform/services/librarian';
+import type { Prompt } from '../../platform/services';
 
 /** One job for the model: what to do, with what, and how its reply becomes an answer. */
 export interface Task extends Pick<Prompt, 'material'> {
-  brief: string;
+  instruction: string;
   /** A fixed shape, piped into what this request makes of it. */
   reply: z.ZodType<LibrarianAnswer> & { in: z.ZodType };
 }
@@ -28,7 +28,7 @@ const nameOf = ({ title, authors }: NamedBook): string =>
 const SUGGESTIONS = z.object({ suggestions: z.array(suggestionSchema).max(20) });
 
 const recommendTask = ({ books }: RequestFor<'recommend'>): Task => ({
-  brief: `The material lists books that the reader has read, some rated from 1 to 5 stars.
+  instruction: `The material lists books that the reader has read, some rated from 1 to 5 stars.
 Suggest five other books for them. Name only published books that you are sure exist, under their
 published titles, and none from the list. Give each a reason of one or two sentences that ties it
 to books in the list and gives away no plot.`,
@@ -46,7 +46,7 @@ const SUMMARY = z.object({ known: z.boolean(), summary: prose }).transform(({ kn
 });
 
 const summaryTask = ({ book: { title, authors, page } }: RequestFor<'summary'>): Task => ({
-  brief: `The material gives the title and author of a book. Summarize it up to page ${page}, in at
+  instruction: `The material gives the title and author of a book. Summarize it up to page ${page}, in at
 most 250 words. Say nothing beyond that point: no later event, no ending and no hint of either.
 Pages differ between editions, so when in doubt stop earlier. If you do not know this very book,
 admit it: set "known" to false, leave the summary empty and invent nothing.`,
@@ -57,7 +57,7 @@ admit it: set "known" to false, leave the summary empty and invent nothing.`,
 const CITING_ANSWER = z.object({ answer: prose });
 
 const askTask = ({ question, passages }: RequestFor<'ask'>): Task => ({
-  brief: `The material holds the reader's question, and numbered passages from their own notes and
+  instruction: `The material holds the reader's question, and numbered passages from their own notes and
 quotes. Answer the question from those passages alone, in at most 250 words. After each statement,
 cite the passage that it rests on by its number in square brackets, like [1]. If the passages do
 not answer the question, say so.`,
@@ -74,7 +74,7 @@ const SPINES = z.object({ books: z.array(sightedBookSchema).max(150) }).transfor
 });
 
 export const shelfTask = (photo: Uint8Array): Task => ({
-  brief: `The material is a photo of a bookshelf. List the books whose titles you can read, from
+  instruction: `The material is a photo of a bookshelf. List the books whose titles you can read, from
 left to right, and a pile from top to bottom. Copy each title, author and publisher in the language
 that it is printed in, with ordinary capitals. Leave out an author or publisher that is not shown,
 and any book that you would have to guess. Describe nothing else in the photo.`,

@@ -7,24 +7,24 @@ import { digest } from '../../platform/digest';
 import { HttpError } from '../../platform/http/HttpError';
 import { download } from '../../platform/outbound/download';
 import { DAY, instantFrom } from '../../platform/services/clock';
-import { cleanPicture, measurePicture, newPictureId, PICTURE_ID_LENGTH } from './pictures';
+import { normalizePicture, measurePicture, newPictureId, PICTURE_ID_LENGTH } from './pictures';
 
 export const REVIEW_AFTER_MS = 30 * DAY;
 
-const BOUNDS = { width: 800, height: 1200 };
+const MAX_SIZE = { width: 800, height: 1200 };
 /** Catalogues answer with a single pixel where they have no cover. */
-const SMALLEST_SIDE = 16;
-const INLINE = /^data:[^,]*;base64,/;
+const MIN_SIDE = 16;
+const DATA_URL = /^data:[^,]*;base64,/;
 
 interface Cover {
   jpeg: Buffer;
   color: string;
 }
 
-async function coverFrom(bytes: Uint8Array, smallestSide = 1): Promise<Cover> {
-  const jpeg = await cleanPicture(bytes, BOUNDS);
+async function coverFrom(bytes: Uint8Array, minSide = 1): Promise<Cover> {
+  const jpeg = await normalizePicture(bytes, MAX_SIZE);
   const { color, side } = await measurePicture(jpeg);
-  if (side < smallestSide) throw new HttpError('not_found', 'The source has no such cover.');
+  if (side < minSide) throw new HttpError('not_found', 'The source has no such cover.');
   return { jpeg, color };
 }
 
@@ -57,21 +57,21 @@ export async function adoptCovers(
   return new Map(rows.map(({ id, sourceUrl }) => [sourceUrl, coverUrlOf(id)]));
 }
 
-/** By origin, the latest request to slow down. */
-const pauses = new LRUCache<string, HttpError>({ max: 1000 });
+/** Each origin's latest 429, which is repeated until its Retry-After has passed. */
+const backoffs = new LRUCache<string, HttpError>({ max: 1000 });
 
 async function fetchFromSource(context: ServerContext, url: string): Promise<Buffer> {
-  if (INLINE.test(url)) return Buffer.from(url.replace(INLINE, ''), 'base64');
+  if (DATA_URL.test(url)) return Buffer.from(url.replace(DATA_URL, ''), 'base64');
   const { origin } = new URL(url);
-  const pause = pauses.get(origin);
-  if (pause?.resetsAt && pause.resetsAt > instantFrom(context.clock)) throw pause;
+  const backoff = backoffs.get(origin);
+  if (backoff?.resetsAt && backoff.resetsAt > instantFrom(context.clock)) throw backoff;
   const trusted = context.settings.RAFTA_CATALOGUE_SOURCES.find(
     (source) => new URL(source.url).origin === origin,
   );
   try {
     return (await download(context, url, { accept: 'image/jpeg, image/*', trusted })).bytes;
   } catch (error) {
-    if (error instanceof HttpError && error.resetsAt) pauses.set(origin, error);
+    if (error instanceof HttpError && error.resetsAt) backoffs.set(origin, error);
     throw error;
   }
 }
@@ -82,7 +82,7 @@ export async function readCover(context: ServerContext, id: string): Promise<Cov
   if (row?.jpeg && row.color) return { jpeg: row.jpeg, color: row.color };
   if (!row?.sourceUrl) throw new HttpError('not_found', 'There is no such cover.');
 
-  const cover = await coverFrom(await fetchFromSource(context, row.sourceUrl), SMALLEST_SIDE);
+  const cover = await coverFrom(await fetchFromSource(context, row.sourceUrl), MIN_SIDE);
   await db
     .update(covers)
     .set({ ...cover, reviewAt: instantFrom(clock, REVIEW_AFTER_MS) })
@@ -92,7 +92,7 @@ export async function readCover(context: ServerContext, id: string): Promise<Cov
 }
 
 /** A book has taken this cover, so it must outlive its source. */
-export async function holdCover(context: ServerContext, id: string): Promise<Cover> {
+export async function pinCover(context: ServerContext, id: string): Promise<Cover> {
   const cover = await readCover(context, id);
   await context.db
     .update(covers)

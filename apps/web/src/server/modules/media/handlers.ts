@@ -2,7 +2,7 @@ import * as api from '@rafta/types/endpoints/media';
 import { handle } from '../../platform/http/handle';
 import { limitRate, type RateLimit } from '../../platform/http/rateLimit';
 import { DAY, HOUR } from '../../platform/services/clock';
-import { holdCover, readCover, storeOwnCover } from './covers';
+import { pinCover, readCover, storeOwnCover } from './covers';
 import { readShelfPhoto, storeShelfPhoto } from './shelfPhotos';
 
 const NEW_COVERS: RateLimit = { name: 'covers', max: 5000, windowMs: DAY };
@@ -25,7 +25,7 @@ export const getCover = handle(api.getCover, async ({ context, params }) =>
 
 export const keepCover = handle(api.keepCover, async ({ context, reader, params: { id } }) => {
   await limitRate(context, NEW_COVERS, reader.id, 'from a source');
-  return { coverUrl: api.coverUrlOf(id), coverColor: (await holdCover(context, id)).color };
+  return { coverUrl: api.coverUrlOf(id), coverColor: (await pinCover(context, id)).color };
 });
 
 export const uploadShelfPhoto = handle(api.uploadShelfPhoto, async ({ context, reader, body }) => {

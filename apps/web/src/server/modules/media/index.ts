@@ -1,8 +1,8 @@
 import type { ServerModule } from '../../platform/context';
-import { forgetUnusedCovers } from './forgetUnusedCovers';
-import { forgetShelfPhotos } from './shelfPhotos';
+import { deleteUnusedCovers } from './coverCleanup';
+import { deleteExpiredShelfPhotos } from './shelfPhotos';
 
 export const mediaModule: ServerModule = {
-  jobs: [forgetShelfPhotos, forgetUnusedCovers],
+  jobs: [deleteExpiredShelfPhotos, deleteUnusedCovers],
   carriedTables: { covers: { references: { reader_id: 'readers' } } },
 };

@@ -8,14 +8,14 @@ import { HttpError } from '../../platform/http/HttpError';
 export const PICTURE_ID_LENGTH = 22;
 export const newPictureId = (): string => randomBytes(16).toString('base64url');
 
-const PAPER = { r: 255, g: 255, b: 255 };
+const WHITE = { r: 255, g: 255, b: 255 };
 /** How JPEG, PNG, GIF, WebP and AVIF begin. SVG, which can name other files, never reaches sharp. */
 const PHOTO_FORMATS = /^(\xff\xd8\xff|\x89PNG|GIF8|RIFF.{4}WEBP|\0{3}.ftypavif)/s;
 
 // A large picture takes a few hundred megabytes while it is open.
-const fewAtOnce = pLimit(2);
+const limitConcurrency = pLimit(2);
 
-// An idle server is spared its memory.
+// Loaded on first use, to keep an idle server small.
 const loadSharp = once(async () => {
   const { default: sharp } = await import('sharp');
   sharp.cache(false);
@@ -26,11 +26,11 @@ const open = async (bytes: Uint8Array): Promise<Sharp> =>
   (await loadSharp())(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: false });
 
 /** An upright JPEG within these bounds, with none of the original's metadata. */
-export function cleanPicture(
+export function normalizePicture(
   bytes: Uint8Array,
   bounds: { width: number; height: number },
 ): Promise<Buffer> {
-  return fewAtOnce(async () => {
+  return limitConcurrency(async () => {
     if (!PHOTO_FORMATS.test(String.fromCharCode(...bytes.subarray(0, 12))))
       throw new Error('Unknown format.');
     const picture = await open(bytes);
@@ -40,7 +40,7 @@ export function cleanPicture(
     }
     return picture
       .resize({ ...bounds, fit: 'inside', withoutEnlargement: true })
-      .flatten({ background: PAPER })
+      .flatten({ background: WHITE })
       .jpeg({ quality: 82 })
       .toBuffer();
   }).catch((cause: unknown) => {

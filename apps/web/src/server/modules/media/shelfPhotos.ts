@@ -2,12 +2,12 @@ import { and, eq, gt, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../platform/context';
 import { shelfPhotos } from '../../platform/db/tables/media';
 import { HttpError } from '../../platform/http/HttpError';
-import { expiryJob } from '../../platform/jobs/expiryJob';
+import { expiryJob } from '../../platform/jobs/scheduler';
 import { instantFrom, MINUTE } from '../../platform/services/clock';
-import { cleanPicture, newPictureId } from './pictures';
+import { newPictureId, normalizePicture } from './pictures';
 
-const BOUNDS = { width: 2048, height: 2048 };
-const LIFE_MS = 10 * MINUTE;
+const MAX_SIZE = { width: 2048, height: 2048 };
+const PHOTO_TTL_MS = 10 * MINUTE;
 
 const ownPhoto = (readerId: string, id: string): SQL | undefined =>
   and(eq(shelfPhotos.readerId, readerId), eq(shelfPhotos.id, id));
@@ -17,8 +17,8 @@ export async function storeShelfPhoto(
   readerId: string,
   bytes: Uint8Array,
 ): Promise<{ id: string; expiresAt: string }> {
-  const jpeg = await cleanPicture(bytes, BOUNDS);
-  const photo = { id: newPictureId(), expiresAt: instantFrom(clock, LIFE_MS) };
+  const jpeg = await normalizePicture(bytes, MAX_SIZE);
+  const photo = { id: newPictureId(), expiresAt: instantFrom(clock, PHOTO_TTL_MS) };
   await db.insert(shelfPhotos).values({ ...photo, readerId, jpeg });
   return photo;
 }
@@ -45,4 +45,8 @@ export async function deleteShelfPhoto(
   await db.delete(shelfPhotos).where(ownPhoto(readerId, id));
 }
 
-export const forgetShelfPhotos = expiryJob('forget-shelf-photos', MINUTE, shelfPhotos.expiresAt);
+export const deleteExpiredShelfPhotos = expiryJob(
+  'forget-shelf-photos',
+  MINUTE,
+  shelfPhotos.expiresAt,
+);

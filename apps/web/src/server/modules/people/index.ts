@@ -6,14 +6,14 @@ import { circles } from '../../platform/db/tables/circles';
 import { auditEntries } from '../../platform/db/tables/moderation';
 import { circleIdsOf, lockCircles } from './circleAccess';
 import { dropMember } from './circles/membership';
-import { followSharedBooks } from './circles/sharedBookIndex';
-import { countFigures } from './figures/catchUp';
+import { updateSharedBooks } from './circles/sharedBookIndex';
+import { countFigures } from './figures/countJob';
 import { lockFigures, setCounted } from './figures/storedFigures';
 import { updateLoanLinks } from './loans/loanLinks';
-import { vetLoans } from './loans/vetLoans';
+import { sanitizeLoans } from './loans/sanitizeLoans';
 import { mailNewReports } from './moderation/mails';
 import { checkNickname, indexNickname } from './names';
-import { forgetOldNotices } from './notices/notify';
+import { deleteOldNotices } from './notices/notify';
 import { pushNotices, pushSoon } from './notices/pushNotices';
 import { restorePeople } from './restore';
 import { isSuspended } from './visibility';
@@ -36,11 +36,11 @@ async function releaseReader(
 }
 
 export const peopleModule: ServerModule = {
-  jobs: [pushNotices, forgetOldNotices, mailNewReports, countFigures],
+  jobs: [pushNotices, deleteOldNotices, mailNewReports, countFigures],
 
-  beforeWrite: vetLoans,
+  beforeWrite: sanitizeLoans,
   async afterWrite(tx, write) {
-    await followSharedBooks(tx, write.readerId, write.records);
+    await updateSharedBooks(tx, write.readerId, write.records);
     await updateLoanLinks(tx, write);
   },
   afterPush(context, changes) {

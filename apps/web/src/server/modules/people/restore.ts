@@ -5,7 +5,7 @@ import { readers } from '../../platform/db/tables/account';
 import { circleMembers, circles } from '../../platform/db/tables/circles';
 import { lockCircles } from './circleAccess';
 import { dropMember } from './circles/membership';
-import { relistEveryShare } from './circles/sharedBookIndex';
+import { reindexAllShares } from './circles/sharedBookIndex';
 import { setSuspended } from './moderation/suspension';
 import { indexNickname } from './names';
 
@@ -48,5 +48,5 @@ export async function restorePeople(
   if (!replaced) return;
   await restoreReaders(tx, replaced);
   await dropFormerMembers(tx, replaced, context);
-  await relistEveryShare(tx);
+  await reindexAllShares(tx);
 }

@@ -59,7 +59,7 @@ export async function refuseSuspended(db: Queries, reader: Reader): Promise<void
 }
 
 /** Choosing a nickname accepts the community rules, so it comes before taking part. */
-export async function requireStanding(db: Queries, reader: Reader): Promise<void> {
+export async function requireParticipant(db: Queries, reader: Reader): Promise<void> {
   if (!reader.nickname) throw new HttpError('nickname_required', 'Choose a nickname first.');
   await refuseSuspended(db, reader);
 }

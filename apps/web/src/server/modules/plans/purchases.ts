@@ -1,17 +1,20 @@
 import { field } from '@rafta/types';
+import * as endpoints from '@rafta/types/endpoints/purchases';
 import { eq } from 'drizzle-orm';
-import { lockReader } from '../account/readers';
 import type { ServerContext } from '../../platform/context';
 import type { Queries } from '../../platform/db/database';
 import { readers, type Reader } from '../../platform/db/tables/account';
 import { purchases } from '../../platform/db/tables/purchases';
+import { handle } from '../../platform/http/handle';
 import { HttpError } from '../../platform/http/HttpError';
+import { limitRate, type RateLimit } from '../../platform/http/rateLimit';
+import type { VerifiedPurchase } from '../../platform/services';
 import { DAY, HOUR, instantFrom, type Clock } from '../../platform/services/clock';
-import type { VerifiedPurchase } from '../../platform/services/librarian';
+import { lockReader, userOf } from '../account/readers';
 
 const STORE_TIMEOUT_MS = 15_000;
 /** A store may still collect a failed renewal this long afterwards. */
-const WATCHED_AFTER_END = 60 * DAY;
+const RENEWAL_GRACE_MS = 60 * DAY;
 
 const unconfirmed = (): HttpError =>
   new HttpError('receipt_invalid', 'The store does not confirm this purchase.');
@@ -43,7 +46,7 @@ async function endOf(tx: Queries, now: string, purchase: VerifiedPurchase): Prom
 /** Daily for a refund, at the period's end for a renewal, and hourly while that is only just late. */
 function nextCheck(clock: Clock, endsAt: string | null): string | null {
   const left = endsAt === null ? Infinity : Date.parse(endsAt) - clock.now();
-  if (left < -WATCHED_AFTER_END) return null;
+  if (left < -RENEWAL_GRACE_MS) return null;
   if (left > 0) return instantFrom(clock, Math.min(left, DAY));
   return instantFrom(clock, left > -DAY ? HOUR : DAY);
 }
@@ -77,13 +80,13 @@ export async function applyReceipt(
   return db.transaction(async (tx) => {
     await lockReader(tx, readerId);
     const endsAt = await endOf(tx, instantFrom(clock), purchase);
-    const standing = { receipt, endsAt, checkAt: nextCheck(clock, endsAt) };
+    const status = { receipt, endsAt, checkAt: nextCheck(clock, endsAt) };
     const recorded = await tx
       .insert(purchases)
-      .values({ id: purchase.id, readerId, ...standing })
+      .values({ id: purchase.id, readerId, ...status })
       .onConflictDoUpdate({
         target: purchases.id,
-        set: standing,
+        set: status,
         setWhere: eq(purchases.readerId, readerId),
       })
       .returning({ id: purchases.id });
@@ -93,3 +96,15 @@ export async function applyReceipt(
     return grantPlan(tx, readerId);
   });
 }
+
+const RECEIPTS: RateLimit = { name: 'receipts', max: 120, windowMs: HOUR };
+
+export const getPurchasing = handle(endpoints.getPurchasing, ({ context }) => ({
+  available: Boolean(context.purchaseVerifier),
+}));
+
+export const recordPurchase = handle(endpoints.recordPurchase, async (call) => {
+  const { context, reader, body } = call;
+  await limitRate(context, RECEIPTS, reader.id);
+  return userOf(await applyReceipt(context, { readerId: reader.id, ...body }), context.clock);
+});

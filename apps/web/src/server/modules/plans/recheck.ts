@@ -5,8 +5,8 @@ import { purchases } from '../../platform/db/tables/purchases';
 import { HOUR, instantFrom, MINUTE } from '../../platform/services/clock';
 import { applyReceipt } from './purchases';
 
-const CHECKS_A_TURN = 100;
-const CHECKS_AT_ONCE = 10;
+const CHECKS_PER_RUN = 100;
+const MAX_CONCURRENT_CHECKS = 10;
 
 /** Finds renewals and refunds, whether or not the reader opens the app. */
 export const recheckPurchases: Job = {
@@ -20,13 +20,13 @@ export const recheckPurchases: Job = {
       .from(purchases)
       .where(lte(purchases.checkAt, instantFrom(clock)))
       .orderBy(purchases.checkAt)
-      .limit(CHECKS_A_TURN);
+      .limit(CHECKS_PER_RUN);
 
     async function check(purchase: (typeof due)[number]): Promise<void> {
       try {
         await applyReceipt(context, purchase);
       } catch (err) {
-        // Without the store's word, what was last known stands.
+        // The plan stays as it is until the store answers.
         log.warn({ err }, 'purchase not checked');
         await db
           .update(purchases)
@@ -34,7 +34,7 @@ export const recheckPurchases: Job = {
           .where(eq(purchases.id, purchase.id));
       }
     }
-    const inTurn = pLimit(CHECKS_AT_ONCE);
-    await Promise.all(due.map((purchase) => inTurn(check, purchase)));
+    const limitConcurrency = pLimit(MAX_CONCURRENT_CHECKS);
+    await Promise.all(due.map((purchase) => limitConcurrency(check, purchase)));
   },
 };

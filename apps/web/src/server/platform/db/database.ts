@@ -1,5 +1,15 @@
+import { sql, type Column, type SQL } from 'drizzle-orm';
 import { drizzle, type PgRemoteDatabase, type RemoteCallback } from 'drizzle-orm/pg-proxy';
-import type { Engine, EngineName } from './engine';
+
+export type EngineName = 'sqlite' | 'postgres';
+
+/** What differs between SQLite and PostgreSQL. Everything above it is written once. */
+export interface Engine {
+  name: EngineName;
+  run: RemoteCallback;
+  transaction<T>(work: (run: RemoteCallback) => Promise<T>): Promise<T>;
+  close(): Promise<void>;
+}
 
 // Both engines cap the values bound in one statement.
 export const MAX_ROWS_PER_STATEMENT = 250;
@@ -26,7 +36,7 @@ export interface Database extends Queries {
 
 const queriesOn = (run: RemoteCallback): Queries => Object.assign(drizzle(run), { run });
 
-export function databaseOn(engine: Engine): Database {
+export function createDatabase(engine: Engine): Database {
   const transaction: Database['transaction'] = (work) =>
     engine.transaction(async (run) => {
       let open = true;
@@ -43,3 +53,10 @@ export function databaseOn(engine: Engine): Database {
   const queries = queriesOn(engine.run);
   return Object.assign(queries, { engine: engine.name, transaction, close: () => engine.close() });
 }
+
+/** The position of this exact text in a column, from 1, or 0 if it is absent. */
+export const textPosition = ({ engine }: Database, column: Column, text: string): SQL =>
+  sql`${sql.raw(engine === 'sqlite' ? 'instr' : 'strpos')}(${column}, ${text})`;
+
+export const contains = (db: Database, column: Column, text: string): SQL =>
+  sql`${textPosition(db, column, text)} > 0`;

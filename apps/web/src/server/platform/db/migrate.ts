@@ -1,6 +1,5 @@
 import { sql } from 'drizzle-orm';
-import type { Database, Queries } from './database';
-import type { EngineName } from './engine';
+import type { Database, Queries, EngineName } from './database';
 
 export interface Migration {
   /** Recorded once applied, so a released migration is never renamed or edited. */
@@ -44,3 +43,16 @@ export async function applyMigrations(
 /** Applies what is missing in one transaction. Servers that start together take turns. */
 export const migrate = (db: Database, migrations: readonly Migration[]): Promise<void> =>
   db.transaction((tx) => applyMigrations(tx, db.engine, migrations));
+
+const namedBy = (pattern: RegExp, migrations: readonly Migration[], engine: EngineName): string[] =>
+  migrations
+    .flatMap((migration) => statementsOf(migration, engine))
+    .flatMap((statement) => pattern.exec(statement)?.[1] ?? []);
+
+/** The tables that hold rows of their own, each after those that it refers to. */
+export const tablesOf = (migrations: readonly Migration[]): string[] =>
+  namedBy(/^CREATE TABLE (\w+)/, migrations, 'sqlite');
+
+/** SQLite's full-text indexes, which fill themselves but are dropped as tables. */
+export const virtualTablesOf = (migrations: readonly Migration[], engine: EngineName): string[] =>
+  namedBy(/^CREATE VIRTUAL TABLE (\w+)/, migrations, engine);

@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 import type { Settings } from '../settings';
-import { databaseOn, type Database } from './database';
+import { createDatabase, type Database } from './database';
 import { migrate } from './migrate';
 import { MIGRATIONS } from './migrations';
 
@@ -9,7 +9,7 @@ export const sqliteFile = (settings: Settings): string =>
 
 /** Opens the database that the settings name, loading only its driver, and brings it up to date. */
 export async function openDatabase(settings: Settings): Promise<Database> {
-  const db = databaseOn(
+  const db = createDatabase(
     settings.RAFTA_DATABASE_URL
       ? (await import('./postgres')).openPostgres(settings.RAFTA_DATABASE_URL)
       : (await import('./sqlite')).openSqlite(sqliteFile(settings)),

@@ -1,19 +1,20 @@
 import type { RemoteCallback } from 'drizzle-orm/pg-proxy';
+import { noop } from 'es-toolkit';
 import pg from 'pg';
-import type { Engine } from './engine';
+import type { Engine } from './database';
 import { faultOf, markFault, type Fault } from './faults';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 // A peer that vanishes closes no connection. Without a limit on each side, its queries would keep
 // the whole pool, and its transactions their locks, until TCP gave up.
-const SILENCE_MS = 60_000;
-const BEGIN = `begin; set local idle_in_transaction_session_timeout = ${SILENCE_MS}`;
+const IDLE_TIMEOUT_MS = 60_000;
+const BEGIN = `begin; set local idle_in_transaction_session_timeout = ${IDLE_TIMEOUT_MS}`;
 
 // Connection, authorisation, missing database, resources, shutdown, system, read-only, idle, closed.
 const UNAVAILABLE_STATES = /^(08|28|3D|53|57|58|25006|25P03|55000)/;
 
 function faultIn(error: unknown): Fault | undefined {
-  // Whatever the server itself did not say is a failure to reach it.
+  // An error that did not come from PostgreSQL is a failure to reach it.
   if (!(error instanceof pg.DatabaseError)) return 'unavailable';
   if (error.code === '23505') return 'duplicate';
   if (error.code === '23503') return 'missing_reference';
@@ -23,9 +24,6 @@ function faultIn(error: unknown): Fault | undefined {
 function rethrow(error: unknown): never {
   throw markFault(error, faultIn(error));
 }
-
-// A lost connection also fails the query that needs it, which is where it is reported.
-const survive = (): void => undefined;
 
 const runOn =
   (client: pg.Pool | pg.PoolClient): RemoteCallback =>
@@ -44,12 +42,13 @@ export function openPostgres(url: string): Engine {
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    query_timeout: SILENCE_MS,
+    query_timeout: IDLE_TIMEOUT_MS,
     keepAlive: true,
     types,
   });
-  pool.on('error', survive);
-  pool.on('connect', (client) => client.on('error', survive));
+  // A lost connection also fails the query that needs it, which is where it is reported.
+  pool.on('error', noop);
+  pool.on('connect', (client) => client.on('error', noop));
 
   async function transaction<T>(work: (run: RemoteCallback) => Promise<T>): Promise<T> {
     const client = await pool.connect().catch(rethrow);

@@ -12,11 +12,11 @@ interface Prepared<Result> {
 }
 
 /** Nearly every list is one item long, a few, or a full chunk. */
-const LENGTHS_KEPT = 8;
+const MAX_CACHED_LENGTHS = 8;
 
 // Drizzle ties a prepared query to whatever built it, and each transaction is a new builder.
-const asked = new AsyncLocalStorage<Queries>();
-const builders = drizzle((...query) => (asked.getStore() as Queries).run(...query));
+const currentDb = new AsyncLocalStorage<Queries>();
+const builders = drizzle((...query) => (currentDb.getStore() as Queries).run(...query));
 
 /**
  * A query that is built once, for any database or transaction: building costs more than running.
@@ -26,7 +26,7 @@ export function preparedQuery<Result>(
   build: (db: Builders) => Prepared<Result>,
 ): (db: Queries) => Prepared<Result> {
   const query = once(() => build(builders));
-  return (db) => ({ execute: (values) => asked.run(db, () => query().execute(values)) });
+  return (db) => ({ execute: (values) => currentDb.run(db, () => query().execute(values)) });
 }
 
 /** The same for a query on a list, built once for each length. An item names its placeholders. */
@@ -38,7 +38,7 @@ export function preparedListQuery<Result>(
     (field: string): Placeholder =>
       sql.placeholder(field + index);
   const byLength = new LRUCache<number, (db: Queries) => Prepared<Result>>({
-    max: LENGTHS_KEPT,
+    max: MAX_CACHED_LENGTHS,
     memoMethod: (length) => preparedQuery((db) => build(db, range(length).map(itemAt))),
   });
   return (db, items, shared) => {

@@ -4,18 +4,18 @@ import Sqlite from 'better-sqlite3';
 import type { RemoteCallback } from 'drizzle-orm/pg-proxy';
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
-import type { Engine } from './engine';
+import type { Engine } from './database';
 import { markFault, type Fault } from './faults';
 import { groupCommit } from './groupCommit';
 
 // Bounded by text rather than by count, as a bulk insert's statement is thousands of times larger.
-const CACHED_SQL_CHARACTERS = 250_000;
+const MAX_CACHED_SQL_LENGTH = 250_000;
 
 // Quoted text is matched only so that nothing inside it is rewritten.
-const POSTGRES_SPELLINGS = /'[^']*'|"[^"]*"|\$\d+|(?<=[( ])default(?=[,)])/g;
+const POSTGRES_SYNTAX = /'[^']*'|"[^"]*"|\$\d+|(?<=[( ])default(?=[,)])/g;
 
 const toSqlite = (sql: string): string =>
-  sql.replace(POSTGRES_SPELLINGS, (match) => {
+  sql.replace(POSTGRES_SYNTAX, (match) => {
     if (match === 'default') return 'null';
     return match.startsWith('$') ? '?' : match;
   });
@@ -33,7 +33,7 @@ function connect(file: string): { handle: Sqlite.Database; run: RemoteCallback }
   handle.pragma('synchronous = FULL');
   handle.pragma('foreign_keys = ON');
   const statements = new LRUCache<string, Sqlite.Statement>({
-    maxSize: CACHED_SQL_CHARACTERS,
+    maxSize: MAX_CACHED_SQL_LENGTH,
     sizeCalculation: (_statement, sql) => sql.length,
     memoMethod: (sql) => handle.prepare(toSqlite(sql)),
   });
@@ -51,7 +51,7 @@ function connect(file: string): { handle: Sqlite.Database; run: RemoteCallback }
   return { handle, run };
 }
 
-/** SQLite would let every user read a new file, and would not name one that it may not use. */
+/** SQLite would create the file world-readable, and its permission errors name no file. */
 function prepareFile(file: string): void {
   mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
   // Closing a file that SQLite has open would drop its locks.
@@ -60,7 +60,7 @@ function prepareFile(file: string): void {
 }
 
 // One queue for the process: waiting on SQLite's own lock would block the thread that holds it.
-const inTurn = pLimit(1);
+const writeLock = pLimit(1);
 
 /** Writes take turns on one connection. Reads use another, so they see only what is committed. */
 export function openSqlite(file: string): Engine {
@@ -73,10 +73,10 @@ export function openSqlite(file: string): Engine {
     run: (sql, params, method) =>
       /^\s*select\b/i.test(sql)
         ? reader.run(sql, params, method)
-        : inTurn(writer.run, sql, params, method),
-    transaction: groupCommit(writer, inTurn),
+        : writeLock(writer.run, sql, params, method),
+    transaction: groupCommit(writer, writeLock),
     close: () =>
-      inTurn(() => {
+      writeLock(() => {
         reader.handle.close();
         writer.handle.close();
       }),

@@ -7,9 +7,9 @@ import { readers, sessions, type Reader, type Session } from '../db/tables/accou
 import { digest } from '../digest';
 import { DAY, HOUR, instantFrom } from '../services/clock';
 import { HttpError } from './HttpError';
+import { parseCookie, stringifySetCookie } from 'cookie';
 
 const COOKIE = 'rafta-staff';
-const TOKEN_IN_COOKIES = new RegExp(`(?:^|; *)${COOKIE}=([\\w-]+)`);
 const STAFF_SESSION_MS = 12 * HOUR;
 
 // Over a year, so that someone who comes back only each December stays signed in.
@@ -49,26 +49,23 @@ async function authenticate(
   return found;
 }
 
-/** The Set-Cookie that stores a token, or clears it. */
+/** The reply that stores a moderator's token in a cookie, or clears it. */
 export function staffCookie({ headers }: Request, token = ''): Response {
-  const lifetime = `Max-Age=${token ? STAFF_SESSION_MS / 1000 : 0}`;
-  const secure = headers.get('origin')?.startsWith('http:') ? [] : ['Secure'];
-  const parts = [
-    `${COOKIE}=${token}`,
-    'Path=/',
-    'HttpOnly',
-    'SameSite=Strict',
-    lifetime,
-    ...secure,
-  ];
-  return new Response(null, { status: 204, headers: { 'set-cookie': parts.join('; ') } });
+  const cookie = stringifySetCookie(COOKIE, token, {
+    path: '/',
+    httpOnly: true,
+    sameSite: 'strict',
+    maxAge: token ? STAFF_SESSION_MS / 1000 : 0,
+    secure: !headers.get('origin')?.startsWith('http:'),
+  });
+  return new Response(null, { status: 204, headers: { 'set-cookie': cookie } });
 }
 
 const tokenInCookie = (headers: Headers): string | undefined =>
-  TOKEN_IN_COOKIES.exec(headers.get('cookie') ?? '')?.[1];
+  parseCookie(headers.get('cookie') ?? '')[COOKIE];
 
 /** SameSite lets a sibling subdomain through; a header of our own, which needs CORS, does not. */
-export function refuseOtherSites(headers: Headers): void {
+export function requireSameOrigin(headers: Headers): void {
   const site = headers.get('sec-fetch-site') ?? 'same-origin';
   if (site !== 'same-origin' || !headers.has(STAFF_HEADER)) {
     throw new HttpError('forbidden', `Send this from the staff pages, with ${STAFF_HEADER}.`);
@@ -80,7 +77,7 @@ const hasStaffAccess = ({ clock }: ServerContext, { reader, session }: SignedIn)
   reader.isStaff && clock.now() - Date.parse(session.createdAt) < STAFF_SESSION_MS;
 
 /** Who is looking at a staff page, if they may. */
-export async function moderatorBehind(
+export async function currentModerator(
   context: ServerContext,
   headers: Headers,
 ): Promise<SignedIn['reader'] | undefined> {
@@ -98,7 +95,7 @@ export async function authorize(
   if (access === 'public') return undefined;
   const bearer = /^Bearer +(\S+)$/i.exec(request.headers.get('authorization') ?? '')?.[1];
   const cookie = !bearer && access === 'staff' && tokenInCookie(request.headers);
-  if (cookie) refuseOtherSites(request.headers);
+  if (cookie) requireSameOrigin(request.headers);
   const token = bearer ?? cookie;
   const signedIn = token && (await authenticate(context, token));
   if (!signedIn) throw new HttpError('unauthorized', 'The token is missing, expired or revoked.');

@@ -1,8 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import type { Endpoint, ParsedRequest, ReplyOf } from '@rafta/types';
+import {
+  APP_VERSION_HEADER,
+  appVersionSchema,
+  type Endpoint,
+  type ParsedRequest,
+  type ReplyOf,
+} from '@rafta/types';
+import type { Settings } from '../settings';
 import { authorize, type SignedIn } from './access';
-import { refuseOldApps } from './appVersion';
 import { discardBody } from './body';
+import { HttpError } from './HttpError';
 import { parseRequest } from './parseRequest';
 import { errorReply, jsonReply } from './replies';
 import { currentScope, type RequestScope } from './scope';
@@ -16,6 +23,16 @@ export type Call<E extends Endpoint> = RequestScope &
   ParsedRequest<E> & { request: Request } & (E['access'] extends 'public' ? unknown : SignedIn);
 
 type Reply<E extends Endpoint> = ReplyOf<E> | Response;
+
+/** A client that names no version, such as a script, is never too old. */
+function checkAppVersion({ RAFTA_OLDEST_APP: oldest }: Settings, headers: Headers): void {
+  const named = headers.get(APP_VERSION_HEADER);
+  const version = named ? appVersionSchema.safeParse(named).data : undefined;
+  const lead = version?.map((part, at) => part - (oldest[at] ?? 0)).find(Boolean) ?? 0;
+  if (lead < 0) {
+    throw new HttpError('app_too_old', `This server needs version ${oldest.join('.')} or later.`);
+  }
+}
 
 /** Gives every failure the one error shape, and logs the route's pattern rather than its URL. */
 export function route(
@@ -43,14 +60,14 @@ export function route(
   };
 }
 
-/** The route handler of one endpoint. `work` sees only requests that are admitted and valid. */
+/** The route handler of one endpoint. `work` sees only requests that are authorized and valid. */
 export function handle<E extends Endpoint>(
   endpoint: E,
   work: (call: Call<E>) => Reply<E> | Promise<Reply<E>>,
 ): RouteHandler & { endpoint: E } {
   const handler = route(endpoint.path, async (request, { params }) => {
     const scope = currentScope();
-    refuseOldApps(scope.context.settings, request.headers);
+    checkAppVersion(scope.context.settings, request.headers);
     const signedIn = await authorize(endpoint.access, scope.context, request);
     const parsed = await parseRequest(endpoint, request, params);
     const reply = await work({ ...scope, ...signedIn, ...parsed, request } as Call<E>);
@@ -60,3 +77,7 @@ export function handle<E extends Endpoint>(
   });
   return Object.assign(handler, { endpoint });
 }
+
+export const unknownPath = route('/api/*', async () => {
+  throw new HttpError('not_found', 'There is no such endpoint.');
+});

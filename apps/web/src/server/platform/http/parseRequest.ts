@@ -4,17 +4,17 @@ import { readBytes, readJson } from './body';
 import { HttpError } from './HttpError';
 
 const DEFAULT_MAX_BYTES = 64 * 1024;
-const ISSUES_SHOWN = 3;
-const MESSAGE_LENGTH = 500;
+const MAX_ISSUES = 3;
+const MAX_MESSAGE_LENGTH = 500;
 
 function parse(part: string, schema: z.ZodType, value: unknown): unknown {
   const { data, error } = schema.safeParse(value);
   if (!error) return data;
   const message = error.issues
-    .slice(0, ISSUES_SHOWN)
+    .slice(0, MAX_ISSUES)
     .map((issue) => `${[part, ...issue.path].join('.')}: ${issue.message}`)
     .join('; ');
-  throw new HttpError('invalid_request', message.slice(0, MESSAGE_LENGTH));
+  throw new HttpError('invalid_request', message.slice(0, MAX_MESSAGE_LENGTH));
 }
 
 export async function parseRequest<E extends Endpoint>(

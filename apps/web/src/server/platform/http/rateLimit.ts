@@ -3,7 +3,7 @@ import ipaddr from 'ipaddr.js';
 import type { ServerContext } from '../context';
 import { rateLimits } from '../db/tables/core';
 import { digest } from '../digest';
-import { expiryJob } from '../jobs/expiryJob';
+import { expiryJob } from '../jobs/scheduler';
 import { HOUR, instantFrom } from '../services/clock';
 import { HttpError } from './HttpError';
 
@@ -63,4 +63,4 @@ export function networkOf(address: string): string {
   return ipaddr.process(address).toByteArray().slice(0, 8).join('.');
 }
 
-export const forgetPastLimits = expiryJob('forget-past-limits', HOUR, rateLimits.resetsAt);
+export const deleteExpiredRateLimits = expiryJob('forget-past-limits', HOUR, rateLimits.resetsAt);

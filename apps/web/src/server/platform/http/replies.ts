@@ -3,13 +3,13 @@ import { faultOf } from '../db/faults';
 import type { Clock } from '../services/clock';
 import { HttpError } from './HttpError';
 
-const WORTH_COMPRESSING = 1400;
+const MIN_COMPRESSED_LENGTH = 1400;
 
 // Next streams a reply without its length, so a short one has to say "don't compress" itself.
 const headersFor = (json: string): Headers =>
   new Headers({
     'content-type': 'application/json',
-    'cache-control': json.length < WORTH_COMPRESSING ? 'no-store, no-transform' : 'no-store',
+    'cache-control': json.length < MIN_COMPRESSED_LENGTH ? 'no-store, no-transform' : 'no-store',
   });
 
 /** A reply of JSON that is already text. */

@@ -1,4 +1,5 @@
 import { lte } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { ServerContext, Job } from '../context';
 import { jobs } from '../db/tables/core';
 import { instantFrom } from '../services/clock';
@@ -48,3 +49,12 @@ export function startScheduler(
   }
   return { stop };
 }
+
+/** Deletes the rows whose instant in this column has passed. */
+export const expiryJob = (name: string, everyMs: number, expiresAt: PgColumn): Job => ({
+  name,
+  everyMs,
+  async run({ db, clock }) {
+    await db.delete(expiresAt.table).where(lte(expiresAt, instantFrom(clock)));
+  },
+});

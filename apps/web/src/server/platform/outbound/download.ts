@@ -2,10 +2,10 @@ import { LIMITS } from '@rafta/types';
 import { clamp } from 'es-toolkit';
 import { fetch, type Response } from 'undici';
 import type { Setup } from '../context';
+import { readLimited } from '../http/body';
 import { HttpError } from '../http/HttpError';
 import { HOUR, instantFrom, MINUTE, type Clock } from '../services/clock';
-import { guardedAgents } from './guardedAgent';
-import { publicWeb } from './publicWeb';
+import { guardedAgents, publicWeb } from './publicWeb';
 
 export interface Download {
   /** Where the redirects ended. */
@@ -33,18 +33,8 @@ function refusalOf({ status, headers }: Response, clock: Clock): HttpError {
   });
 }
 
-/** Counts bytes after decompression, and hangs up at the first one past the limit. */
-async function bodyOf(response: Response): Promise<Buffer> {
-  const chunks: Uint8Array[] = [];
-  let room: number = LIMITS.fetchedBytes;
-  for await (const chunk of response.body ?? []) {
-    room -= chunk.length;
-    if (room < 0)
-      throw new HttpError('page_unreadable', `The reply is over ${LIMITS.fetchedBytes} bytes.`);
-    chunks.push(chunk);
-  }
-  return Buffer.concat(chunks);
-}
+const tooLarge = (): HttpError =>
+  new HttpError('page_unreadable', `The reply is over ${LIMITS.fetchedBytes} bytes.`);
 
 /** Fails with `site_unavailable` where a later try may work, and otherwise with another code. */
 export async function download(
@@ -77,7 +67,9 @@ export async function download(
       throw refusalOf(response, clock);
     }
     const charset = /charset="?([\w-]+)/i.exec(response.headers.get('content-type') ?? '')?.[1];
-    return { url: response.url, bytes: await bodyOf(response), charset };
+    // The limit counts bytes after decompression.
+    const bytes = await readLimited(response.body, LIMITS.fetchedBytes, tooLarge);
+    return { url: response.url, bytes, charset };
   } catch (error) {
     const reason = (error instanceof Error && error.cause) || error;
     // The original is left out: it names the reader's link, and would reach the log.

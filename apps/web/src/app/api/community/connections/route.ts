@@ -1,2 +1,2 @@
-export { listConnections as GET } from '../../../../server/modules/people/community/connections';
+export { listConnections as GET } from '../../../../server/modules/people/community/follows';
 export * from '../../../../server/platform/http/otherMethods';

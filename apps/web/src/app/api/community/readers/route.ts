@@ -1,2 +1,2 @@
-export { listReaders as GET } from '../../../../server/modules/people/community/readerList';
+export { listReaders as GET } from '../../../../server/modules/people/community/readers';
 export * from '../../../../server/platform/http/otherMethods';

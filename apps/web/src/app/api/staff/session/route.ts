@@ -1,5 +1,5 @@
 export {
   staffSignIn as POST,
   staffSignOut as DELETE,
-} from '../../../../server/modules/people/moderation/staffSession';
+} from '../../../../server/modules/auth/staffSession';
 export * from '../../../../server/platform/http/otherMethods';

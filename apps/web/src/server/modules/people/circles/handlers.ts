@@ -1,36 +1,88 @@
 import { randomUUID } from 'node:crypto';
+import { sortByText } from '@rafta/logic/text';
+import type { Circle, ShareKind } from '@rafta/types/endpoints/circles';
 import * as endpoints from '@rafta/types/endpoints/circles';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { Queries } from '../../../platform/db/database';
-import { circles, type CircleRow } from '../../../platform/db/tables/circles';
+import { readers } from '../../../platform/db/tables/account';
+import {
+  circleMembers,
+  circles,
+  shares,
+  type CircleRow,
+} from '../../../platform/db/tables/circles';
 import type { SignedIn } from '../../../platform/http/access';
 import { handle } from '../../../platform/http/handle';
 import { HttpError } from '../../../platform/http/HttpError';
 import { limitRate, networkOf, type RateLimit } from '../../../platform/http/rateLimit';
 import type { RequestScope } from '../../../platform/http/scope';
 import { HOUR, instantFrom } from '../../../platform/services/clock';
-import { findCircle, lockCircle, lockCircles } from '../circleAccess';
+import { circleIdsOf, findCircle, lockCircle, lockCircles } from '../circleAccess';
 import { checkCircleName } from '../names';
-import { findVisible, refuseSuspended, requireStanding, visibleTo } from '../visibility';
-import { circlesOf, showCircle } from './circlesOf';
+import {
+  findVisible,
+  personOf,
+  refuseSuspended,
+  requireParticipant,
+  visibleTo,
+} from '../visibility';
 import { newInviteCode } from './membership';
 import * as membership from './membership';
 
-const TRIES_BY_A_READER: RateLimit = { name: 'invite', max: 10, windowMs: HOUR };
+/** A circle as one of its members sees it. */
+async function showCircle(db: Queries, viewerId: string, row: CircleRow): Promise<Circle> {
+  const members = await db
+    .select(personOf(readers))
+    .from(circleMembers)
+    .innerJoin(readers, eq(readers.id, circleMembers.readerId))
+    .where(and(eq(circleMembers.circleId, row.id), visibleTo(viewerId, readers.id)))
+    .orderBy(circleMembers.joinedAt);
+  const mine = await db
+    .select()
+    .from(shares)
+    .where(and(eq(shares.ownerId, viewerId), eq(shares.circleId, row.id)));
+
+  const roleOf = (id: string): Circle['role'] => (id === row.ownerId ? 'owner' : 'member');
+  const shared = (kind: ShareKind): string[] =>
+    mine.filter((share) => share.kind === kind).map(({ itemId }) => itemId);
+  return {
+    id: row.id,
+    name: row.name,
+    inviteCode: viewerId === row.ownerId ? row.inviteCode : null,
+    role: roleOf(viewerId),
+    members: members.map((member) => ({ ...member, role: roleOf(member.id) })),
+    sharedByMe: { book: shared('book'), shelf: shared('shelf') },
+  };
+}
+
+async function circlesOf(db: Queries, readerId: string): Promise<Circle[]> {
+  const rows = await db
+    .select()
+    .from(circles)
+    .where(inArray(circles.id, circleIdsOf(readerId)));
+  const sorted = sortByText(rows, ({ name }) => name ?? '');
+  return Promise.all(sorted.map((row) => showCircle(db, readerId, row)));
+}
+
+const JOIN_TRIES_PER_READER: RateLimit = { name: 'invite', max: 10, windowMs: HOUR };
 
 type Caller = RequestScope & SignedIn;
 
-/** Runs `work` for a member in good standing, with the circle locked. */
+/** Runs `work` for a member who is not suspended, with the circle locked. */
 export const withinCircle = (
   { context, reader, params }: Caller & { params: { circleId: string } },
   work: (tx: Queries, circle: CircleRow) => Promise<void>,
 ): Promise<void> =>
   context.db.transaction(async (tx) => {
-    await requireStanding(tx, reader);
+    await requireParticipant(tx, reader);
     await work(tx, await lockCircle(tx, reader.id, params.circleId));
   });
 
-async function enter(tx: Queries, caller: Caller, circle: CircleRow): Promise<endpoints.Circle> {
+async function addCaller(
+  tx: Queries,
+  caller: Caller,
+  circle: CircleRow,
+): Promise<endpoints.Circle> {
   const readerId = caller.reader.id;
   const joinedAt = instantFrom(caller.context.clock);
   await membership.addMember(tx, { circleId: circle.id, readerId, joinedAt });
@@ -45,18 +97,18 @@ export const listCircles = handle(endpoints.listCircles, async ({ context: { db 
 export const createCircle = handle(endpoints.createCircle, (call) =>
   call.context.db.transaction(async (tx) => {
     const { name } = call.body;
-    await requireStanding(tx, call.reader);
+    await requireParticipant(tx, call.reader);
     await checkCircleName(tx, name);
     const circle = { id: randomUUID(), name, ownerId: call.reader.id, inviteCode: newInviteCode() };
     await tx.insert(circles).values(circle);
-    return enter(tx, call, circle);
+    return addCaller(tx, call, circle);
   }),
 );
 
 export const joinCircle = handle(endpoints.joinCircle, async (call) => {
   const { context, reader, body, address } = call;
-  await requireStanding(context.db, reader);
-  await limitRate(context, TRIES_BY_A_READER, reader.id);
+  await requireParticipant(context.db, reader);
+  await limitRate(context, JOIN_TRIES_PER_READER, reader.id);
   const max = context.settings.RAFTA_CODES_PER_HOUR;
   await limitRate(context, { name: 'invite-network', max, windowMs: HOUR }, networkOf(address));
 
@@ -64,7 +116,7 @@ export const joinCircle = handle(endpoints.joinCircle, async (call) => {
     const invited = and(eq(circles.inviteCode, body.code), visibleTo(reader.id, circles.ownerId));
     const [circle] = await lockCircles(tx, invited);
     if (!circle) throw new HttpError('invite_unknown', 'No circle has this code.');
-    return enter(tx, call, circle);
+    return addCaller(tx, call, circle);
   });
 });
 
@@ -79,7 +131,7 @@ export const updateCircle = handle(endpoints.updateCircle, (call) =>
     if (ownerId) {
       await findVisible(tx, call.reader.id, ownerId);
       await findCircle(tx, ownerId, circle.id);
-      await membership.handOver(tx, circle.id, ownerId, call.context);
+      await membership.transferOwnership(tx, circle.id, ownerId, call.context);
     }
   }),
 );

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { PEOPLE_LIMITS } from '@rafta/types';
-import { and, count, desc, eq, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, not, or, sql } from 'drizzle-orm';
 import type { TransactionContext } from '../../../platform/context';
 import type { Queries } from '../../../platform/db/database';
 import {
@@ -35,13 +35,15 @@ export async function addMember(
   member: typeof circleMembers.$inferInsert,
 ): Promise<void> {
   await tx.insert(circleMembers).values(member).onConflictDoNothing();
-  const memberships = async (which: SQL): Promise<number> =>
-    (await tx.select({ total: count() }).from(circleMembers).where(which))[0]?.total ?? 0;
   const { circlesPerReader, membersPerCircle } = PEOPLE_LIMITS;
-  if ((await memberships(eq(circleMembers.readerId, member.readerId))) > circlesPerReader) {
+  if (
+    (await tx.$count(circleMembers, eq(circleMembers.readerId, member.readerId))) > circlesPerReader
+  ) {
     throw new HttpError('too_many_circles', `A reader may be in ${circlesPerReader} circles.`);
   }
-  if ((await memberships(eq(circleMembers.circleId, member.circleId))) > membersPerCircle) {
+  if (
+    (await tx.$count(circleMembers, eq(circleMembers.circleId, member.circleId))) > membersPerCircle
+  ) {
     throw new HttpError('circle_full', `A circle holds ${membersPerCircle} readers.`);
   }
 }
@@ -59,35 +61,35 @@ export async function dropMember(
   await tx.delete(circleMembers).where(and(inCircle, eq(circleMembers.readerId, readerId)));
   if (circle.ownerId !== readerId) return;
 
-  const [heir] = await tx
+  const [successor] = await tx
     .select()
     .from(circleMembers)
     .where(inCircle)
     .orderBy(desc(sql`(${notSuspended(circleMembers.readerId)})`), circleMembers.joinedAt)
     .limit(1);
-  if (!heir) return void (await tx.delete(circles).where(eq(circles.id, circle.id)));
+  if (!successor) return void (await tx.delete(circles).where(eq(circles.id, circle.id)));
   await renewCode(tx, circle.id);
-  await handOver(tx, circle.id, heir.readerId, context);
+  await transferOwnership(tx, circle.id, successor.readerId, context);
 }
 
-export async function handOver(
+export async function transferOwnership(
   tx: Queries,
   circleId: string,
   ownerId: string,
   context: TransactionContext,
 ): Promise<void> {
   await tx.update(circles).set({ ownerId }).where(eq(circles.id, circleId));
-  await dropEstranged(tx, ownerId, context);
+  await dropBlockedMembers(tx, ownerId, context);
 }
 
 /** A member hidden from the owner by a block could never be removed, so the block removes them. */
-export async function dropEstranged(
+export async function dropBlockedMembers(
   tx: Queries,
   ownerId: string,
   context: TransactionContext,
 ): Promise<void> {
   for (const circle of await lockCircles(tx, eq(circles.ownerId, ownerId))) {
-    const estranged = await tx
+    const blocked = await tx
       .select()
       .from(circleMembers)
       .where(
@@ -96,6 +98,6 @@ export async function dropEstranged(
           not(unblockedWith(ownerId, circleMembers.readerId)),
         ),
       );
-    for (const { readerId } of estranged) await dropMember(tx, circle, readerId, context);
+    for (const { readerId } of blocked) await dropMember(tx, circle, readerId, context);
   }
 }

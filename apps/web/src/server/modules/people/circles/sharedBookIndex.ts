@@ -7,10 +7,10 @@ import { preparedQuery } from '../../../platform/db/prepared';
 import { sharedBooks, shares } from '../../../platform/db/tables/circles';
 import { findChildren, findRecords } from '../../sync/storedRecords';
 
-const SORTED_LENGTH = 200;
+const MAX_SORT_KEY_LENGTH = 200;
 
-/** Brings the circles' listing of these books into line with what their owner now shares. */
-export async function relistBooks(
+/** Updates the index for these books from what their owner now shares. */
+export async function reindexBooks(
   tx: Queries,
   ownerId: string,
   books: readonly SyncedRecord[],
@@ -26,7 +26,7 @@ export async function relistBooks(
       ownerId,
       bookId: id,
       circleId,
-      sortKey: sortKey([...title].slice(0, SORTED_LENGTH).join('')),
+      sortKey: sortKey([...title].slice(0, MAX_SORT_KEY_LENGTH).join('')),
       words: foldedWords([title, ...authors, isbn].join(' ')).join(' '),
     }));
   }
@@ -44,8 +44,8 @@ export async function relistBooks(
   }
 }
 
-/** Builds the whole listing anew from the shares. */
-export async function relistEveryShare(tx: Queries): Promise<void> {
+/** Rebuilds the whole index from the shares. */
+export async function reindexAllShares(tx: Queries): Promise<void> {
   await tx.delete(sharedBooks);
   const byOwner = groupBy(await tx.select().from(shares), ({ ownerId }) => ownerId);
   for (const [ownerId, chosen] of Object.entries(byOwner)) {
@@ -54,7 +54,7 @@ export async function relistEveryShare(tx: Queries): Promise<void> {
       ...(await findRecords(tx, ownerId, 'book', ids)),
       ...(await findChildren(tx, ownerId, ids, 'book')),
     ];
-    await relistBooks(
+    await reindexBooks(
       tx,
       ownerId,
       uniqBy(books, ({ id }) => id),
@@ -72,7 +72,7 @@ const anyShareOf = preparedQuery((db) =>
 );
 
 /** Runs within a push, so a book taken off a shared shelf is private again at once. */
-export async function followSharedBooks(
+export async function updateSharedBooks(
   tx: Queries,
   ownerId: string,
   written: readonly SyncedRecord[],
@@ -87,7 +87,7 @@ export async function followSharedBooks(
   for (const ids of chunk(goneIds, MAX_ROWS_PER_STATEMENT)) {
     await tx.delete(shares).where(and(ofOwner, inArray(shares.itemId, ids)));
   }
-  await relistBooks(
+  await reindexBooks(
     tx,
     ownerId,
     shareable.filter(({ entity }) => entity === 'book'),

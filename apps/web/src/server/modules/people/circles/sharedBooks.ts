@@ -2,8 +2,7 @@ import { foldedWords } from '@rafta/logic/text';
 import * as endpoints from '@rafta/types/endpoints/circles';
 import { and, eq, inArray, ne } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
-import { contains } from '../../../platform/db/contains';
-import type { Queries } from '../../../platform/db/database';
+import { contains, type Queries } from '../../../platform/db/database';
 import { readers } from '../../../platform/db/tables/account';
 import { circleMembers, sharedBooks } from '../../../platform/db/tables/circles';
 import { records } from '../../../platform/db/tables/sync';
@@ -12,8 +11,8 @@ import { findChildren, isRecord } from '../../sync/storedRecords';
 import { circleIdsOf, findCircle } from '../circleAccess';
 import { personOf, refuseSuspended, shownBook, visibleTo } from '../visibility';
 
-const BOOKS_A_PAGE = 40;
-const WORDS_SEARCHED = 8;
+const BOOKS_PER_PAGE = 40;
+const MAX_SEARCH_WORDS = 8;
 
 type Listed = Omit<endpoints.SharedBook, 'lent'>;
 
@@ -45,7 +44,7 @@ export const listSharedBooks = handle(endpoints.listSharedBooks, async (call) =>
   const where = query.circleId
     ? eq(circleId, (await findCircle(db, reader.id, query.circleId)).id)
     : and(inArray(circleId, circleIdsOf(reader.id)), ne(ownerId, reader.id));
-  const wanted = foldedWords(query.q ?? '').slice(0, WORDS_SEARCHED);
+  const wanted = foldedWords(query.q ?? '').slice(0, MAX_SEARCH_WORDS);
   const matches = wanted.map((word) => contains(db, words, word));
   const skipped = Number(query.cursor ?? 0);
 
@@ -64,7 +63,7 @@ export const listSharedBooks = handle(endpoints.listSharedBooks, async (call) =>
     .from(sharedBooks)
     .where(and(where, ...matches, inArray(ownerId, visibleMembers)))
     .orderBy(sortKey, ownerId, bookId)
-    .limit(BOOKS_A_PAGE + 1)
+    .limit(BOOKS_PER_PAGE + 1)
     .offset(skipped)
     .as('page');
   const rows = await db
@@ -75,7 +74,7 @@ export const listSharedBooks = handle(endpoints.listSharedBooks, async (call) =>
     .orderBy(page.sortKey, page.ownerId, page.bookId);
 
   const books = rows
-    .slice(0, BOOKS_A_PAGE)
+    .slice(0, BOOKS_PER_PAGE)
     .map(({ body, ...owner }) => ({ ...shownBook(body), owner }));
   return {
     books: await markLent(db, books),

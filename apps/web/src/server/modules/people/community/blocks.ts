@@ -1,6 +1,6 @@
 import * as endpoints from '@rafta/types/endpoints/community';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
-import { dropEstranged } from '../circles/membership';
+import { dropBlockedMembers } from '../circles/membership';
 import { loanLinks } from '../../../platform/db/tables/circles';
 import { blocks, followRequests } from '../../../platform/db/tables/community';
 import { handle } from '../../../platform/http/handle';
@@ -8,18 +8,18 @@ import { HttpError } from '../../../platform/http/HttpError';
 import { unlinkLoans } from '../loans/editAsServer';
 import { retractNotices } from '../notices/notify';
 import { requestFrom } from './follows';
-import { findVisible, requireStanding } from '../visibility';
+import { findVisible, requireParticipant } from '../visibility';
 
 const blockBy = (blockerId: string, blockedId: string): SQL | undefined =>
   and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId));
 
 export const block = handle(endpoints.block, ({ context, reader, params: { readerId } }) =>
   context.db.transaction(async (tx) => {
-    await requireStanding(tx, reader);
+    await requireParticipant(tx, reader);
     if (readerId === reader.id)
       throw new HttpError('invalid_request', 'You cannot block yourself.');
-    const [standing] = await tx.select().from(blocks).where(blockBy(reader.id, readerId));
-    if (standing) return;
+    const [existing] = await tx.select().from(blocks).where(blockBy(reader.id, readerId));
+    if (existing) return;
     await findVisible(tx, reader.id, readerId);
     await tx
       .insert(blocks)
@@ -32,7 +32,7 @@ export const block = handle(endpoints.block, ({ context, reader, params: { reade
     ] as const) {
       await tx.delete(followRequests).where(requestFrom(one, other));
       await retractNotices(tx, { readerId: one, fromId: other });
-      await dropEstranged(tx, one, context);
+      await dropBlockedMembers(tx, one, context);
     }
     const pair = [reader.id, readerId];
     const between = and(inArray(loanLinks.lenderId, pair), inArray(loanLinks.borrowerId, pair));

@@ -1,17 +1,26 @@
+import type { Person } from '@rafta/types';
 import * as endpoints from '@rafta/types/endpoints/community';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, type Column, type SQL } from 'drizzle-orm';
 import type { Queries } from '../../../platform/db/database';
-import { followRequests } from '../../../platform/db/tables/community';
+import { readers } from '../../../platform/db/tables/account';
+import { blocks, followRequests } from '../../../platform/db/tables/community';
 import { handle } from '../../../platform/http/handle';
 import { HttpError } from '../../../platform/http/HttpError';
 import { limitRate, type RateLimit } from '../../../platform/http/rateLimit';
+import { DAY } from '../../../platform/services/clock';
 import { notify, retractNotices } from '../notices/notify';
 import { pushSoon } from '../notices/pushNotices';
-import { DAY } from '../../../platform/services/clock';
-import { findVisible, requireStanding } from '../visibility';
+import {
+  findVisible,
+  isSuspended,
+  notSuspended,
+  personOf,
+  requireParticipant,
+  visibleTo,
+} from '../visibility';
 
-const REQUESTS: RateLimit = { name: 'follow', max: 100, windowMs: DAY };
-const REQUESTS_TO_ONE: RateLimit = { name: 'follow-one', max: 5, windowMs: 7 * DAY };
+const REQUESTS_PER_DAY: RateLimit = { name: 'follow', max: 100, windowMs: DAY };
+const REQUESTS_PER_TARGET: RateLimit = { name: 'follow-one', max: 5, windowMs: 7 * DAY };
 
 export const requestFrom = (fromId: string, toId: string): SQL | undefined =>
   and(eq(followRequests.fromId, fromId), eq(followRequests.toId, toId));
@@ -28,13 +37,13 @@ export async function followState(
 
 export const follow = handle(endpoints.follow, async ({ context, reader, params }) => {
   const { db, clock } = context;
-  await requireStanding(db, reader);
+  await requireParticipant(db, reader);
   const { id: toId, acceptsRequests } = await findVisible(db, reader.id, params.readerId);
   if (toId === reader.id) throw new HttpError('invalid_request', 'You cannot follow yourself.');
   if ((await followState(db, reader.id, toId)) !== 'none') return;
   if (!acceptsRequests) throw new HttpError('requests_off', 'This reader takes no requests.');
-  await limitRate(context, REQUESTS_TO_ONE, reader.id, toId);
-  await limitRate(context, REQUESTS, reader.id);
+  await limitRate(context, REQUESTS_PER_TARGET, reader.id, toId);
+  await limitRate(context, REQUESTS_PER_DAY, reader.id);
 
   await db.transaction(async (tx) => {
     const [asked] = await tx
@@ -61,7 +70,7 @@ export const unfollow = handle(endpoints.unfollow, ({ context, reader, params: {
 
 export const acceptFollower = handle(endpoints.acceptFollower, async (call) => {
   const { context, reader, params } = call;
-  await requireStanding(context.db, reader);
+  await requireParticipant(context.db, reader);
   await context.db.transaction(async (tx) => {
     const { id: readerId } = await findVisible(tx, reader.id, params.readerId);
     const state = await followState(tx, readerId, reader.id);
@@ -86,3 +95,31 @@ async function answerRequest(
   await tx.update(followRequests).set({ state }).where(requestFrom(fromId, toId));
   await retractNotices(tx, { readerId: toId, fromId, kind: 'follow_requested' });
 }
+
+export const listConnections = handle(endpoints.listConnections, async ({ context, reader }) => {
+  const { db } = context;
+  const { fromId, toId, state } = followRequests;
+  const suspended = await isSuspended(db, reader.id);
+  const find = async (me: Column, them: Column, is: 'pending' | 'accepted'): Promise<Person[]> =>
+    suspended
+      ? []
+      : db
+          .select(personOf(readers))
+          .from(followRequests)
+          .innerJoin(readers, eq(readers.id, them))
+          .where(and(eq(me, reader.id), eq(state, is), visibleTo(reader.id, readers.id)))
+          .orderBy(readers.nicknameKey);
+
+  return {
+    followers: await find(toId, fromId, 'accepted'),
+    following: await find(fromId, toId, 'accepted'),
+    received: await find(toId, fromId, 'pending'),
+    sent: await find(fromId, toId, 'pending'),
+    blocked: await db
+      .select(personOf(readers))
+      .from(blocks)
+      .innerJoin(readers, eq(readers.id, blocks.blockedId))
+      .where(and(eq(blocks.blockerId, reader.id), notSuspended(readers.id)))
+      .orderBy(readers.nicknameKey),
+  };
+});

@@ -8,9 +8,9 @@ import type { Queries } from '../../../platform/db/database';
 import { figures } from '../../../platform/db/tables/figures';
 import { hiddenNames } from '../../../platform/db/tables/moderation';
 import { handle } from '../../../platform/http/handle';
-import { catchUpIfSmall } from '../figures/catchUp';
+import { catchUpIfSmall } from '../figures/countJob';
 
-const NAMES_SHOWN = 20;
+const MAX_TOP_NAMES = 20;
 
 export const isShown = gte(figures.readers, PEOPLE_LIMITS.group);
 
@@ -24,7 +24,7 @@ const topOfKind = preparedQuery((db) => {
     .from(figures)
     .where(and(eq(figures.kind, sql.placeholder('kind')), isShown, notExists(hidden)))
     .orderBy(desc(figures.readers), figures.key)
-    .limit(NAMES_SHOWN)
+    .limit(MAX_TOP_NAMES)
     .prepare('top_names');
 });
 

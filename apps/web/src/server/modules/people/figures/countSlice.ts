@@ -11,8 +11,8 @@ import { recount, storeRecounts, type CountedReader, type Recount } from './reco
 import { addToFigures, lockFigures } from './storedFigures';
 
 // A slice is one transaction, which other writes wait for, so it is kept to a few milliseconds.
-const RECORDS_A_SLICE = 60;
-const COUNTS_A_SLICE = 400;
+const RECORDS_PER_SLICE = 60;
+const COUNTS_PER_SLICE = 400;
 
 async function addToReader(tx: Queries, readerId: string, change: Count[]): Promise<void> {
   if (change.length === 0) return;
@@ -37,7 +37,7 @@ async function readsOfEditedBooks(
     .map(({ record }) => record.id);
   const reads = await findChildren(tx, reader.id, bookIds, 'read');
   const others = reads.filter(({ id }) => !slice.some(({ record }) => record.id === id));
-  return recount(tx, reader, others.slice(0, COUNTS_A_SLICE));
+  return recount(tx, reader, others.slice(0, COUNTS_PER_SLICE));
 }
 
 /** Counts the next few records that a reader has changed since they were last counted. */
@@ -53,13 +53,13 @@ export async function countSlice(tx: Queries, reader: CountedReader): Promise<vo
     .from(records)
     .where(and(eq(records.readerId, reader.id), gt(records.sequence, library?.counted ?? 0)))
     .orderBy(records.sequence)
-    .limit(RECORDS_A_SLICE);
+    .limit(RECORDS_PER_SLICE);
 
   const changed = rows.map(({ body }) => JSON.parse(body) as SyncedRecord);
-  let room = COUNTS_A_SLICE;
+  let budget = COUNTS_PER_SLICE;
   const slice = takeWhile(
     await recount(tx, reader, changed),
-    ({ before, after }) => (room -= before.length + after.length) >= 0,
+    ({ before, after }) => (budget -= before.length + after.length) >= 0,
   );
   const counted = rows[slice.length - 1]?.sequence;
   if (counted === undefined) return;

@@ -7,7 +7,7 @@ import type { TransactionContext } from '../../../platform/context';
 import type { Queries } from '../../../platform/db/database';
 import { loanLinks } from '../../../platform/db/tables/circles';
 import { acceptChanges } from '../../sync/acceptChanges';
-import { UNLINKED } from './vetLoans';
+import { UNLINKED } from './sanitizeLoans';
 
 // A stamp from the future is replaced by one just past all of the lender's, so these edits win.
 const FAR_FUTURE = Date.UTC(9999, 0);

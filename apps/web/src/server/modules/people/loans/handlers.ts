@@ -13,10 +13,10 @@ import { pushSoon } from '../notices/pushNotices';
 import { refuseSuspended } from '../visibility';
 import { editAsServer } from './editAsServer';
 import { openLoans } from './openLoans';
-import { UNLINKED } from './vetLoans';
+import { UNLINKED } from './sanitizeLoans';
 
 const { lenderId, loanId, circleId, borrowerId, bookId } = loanLinks;
-const NEWS = {
+const NOTICE_FOR_ANSWER = {
   accept: 'loan_accepted',
   decline: 'loan_declined',
   return: 'loan_returned',
@@ -78,8 +78,12 @@ export const answerLoan = handle(endpoints.answerLoan, async (call) => {
       return: returnedOn(loan, todayAt(now, reader.timeZone).date),
     }[answer];
     await editAsServer(tx, link.lenderId, [editLoan(loan.id, set)], context);
-    const news = { kind: NEWS[answer], fromId: reader.id, bookTitle: loan.book.title };
-    await notify(tx, now, { ...news, readerId: link.lenderId });
+    const notice = {
+      kind: NOTICE_FOR_ANSWER[answer],
+      fromId: reader.id,
+      bookTitle: loan.book.title,
+    };
+    await notify(tx, now, { ...notice, readerId: link.lenderId });
   });
   pushSoon(context);
 });

@@ -4,8 +4,8 @@ import type { RecordWrite } from '../../../platform/context';
 import { MAX_ROWS_PER_STATEMENT, type Queries } from '../../../platform/db/database';
 import { loanLinks } from '../../../platform/db/tables/circles';
 import { findFields } from '../../sync/storedRecords';
-import { notify, type News } from '../notices/notify';
-import { loanIn, sameLink, type LoanFields } from './vetLoans';
+import { notify, type NewNotice } from '../notices/notify';
+import { loanIn, sameLink, type LoanFields } from './sanitizeLoans';
 
 interface LinkedLoan {
   loanId: string;
@@ -28,13 +28,13 @@ async function storeLinks(tx: Queries, lenderId: string, loans: LinkedLoan[]): P
   }
 }
 
-function eventIn({ before, after }: LinkedLoan): News['kind'] | undefined {
+function eventIn({ before, after }: LinkedLoan): NewNotice['kind'] | undefined {
   const wasOut = before?.state === 'out' && sameLink(before, after);
   if (after?.state === 'out') return wasOut ? undefined : 'loan_offered';
   return wasOut ? 'loan_returned' : undefined;
 }
 
-async function tellBorrowers(
+async function notifyBorrowers(
   tx: Queries,
   fromId: string,
   loans: LinkedLoan[],
@@ -70,5 +70,5 @@ export async function updateLoanLinks(
     .filter(({ before, after }) => before?.borrowerUserId || after?.borrowerUserId);
   if (loans.length === 0) return;
   await storeLinks(tx, readerId, loans);
-  if (!byServer) await tellBorrowers(tx, readerId, loans, now);
+  if (!byServer) await notifyBorrowers(tx, readerId, loans, now);
 }

@@ -8,7 +8,7 @@ import { loanLinks } from '../../../platform/db/tables/circles';
 import { records } from '../../../platform/db/tables/sync';
 import { isRecord } from '../../sync/storedRecords';
 import { personOf, shownBook, visibleTo } from '../visibility';
-import type { LoanFields } from './vetLoans';
+import type { LoanFields } from './sanitizeLoans';
 
 const books = alias(records, 'books');
 const borrowers = alias(readers, 'borrowers');

@@ -5,6 +5,6 @@ import { instantFrom, type Clock } from '../../../platform/services/clock';
 
 export type AuditEntry = Omit<typeof auditEntries.$inferInsert, 'id' | 'at'>;
 
-export async function recordInAudit(tx: Queries, clock: Clock, entry: AuditEntry): Promise<void> {
+export async function addAuditEntry(tx: Queries, clock: Clock, entry: AuditEntry): Promise<void> {
   await tx.insert(auditEntries).values({ ...entry, id: randomUUID(), at: instantFrom(clock) });
 }

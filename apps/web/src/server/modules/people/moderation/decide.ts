@@ -9,9 +9,9 @@ import { HttpError } from '../../../platform/http/HttpError';
 import { lockFigures } from '../figures/storedFigures';
 import { notify } from '../notices/notify';
 import { pushSoon } from '../notices/pushNotices';
-import { recordInAudit, type AuditEntry } from './audit';
+import { addAuditEntry, type AuditEntry } from './audit';
 import { hideName } from './hideName';
-import { standingMail } from './mails';
+import { suspensionMail } from './mails';
 import { setSuspended } from './suspension';
 
 type Outcome = Pick<AuditEntry, 'kind' | 'name' | 'targetId'> & { mail?: Mail };
@@ -32,35 +32,43 @@ const closeReports = (
     .where(and(eq(reports.state, 'open'), ...which))
     .returning();
 
-const settle = (tx: Queries, kind: endpoints.ReportKind, subject: string): Promise<unknown> =>
+const resolveReports = (
+  tx: Queries,
+  kind: endpoints.ReportKind,
+  subject: string,
+): Promise<unknown> =>
   closeReports(tx, 'actioned', eq(reports.kind, kind), eq(reports.subject, subject));
 
-async function setStanding(
+async function changeSuspension(
   tx: Queries,
   readerId: string,
-  standing: 'suspended' | 'restored',
+  status: 'suspended' | 'restored',
   now: number,
 ): Promise<Outcome> {
   await lockFigures(tx);
   const reader = existing(await tx.select().from(readers).where(eq(readers.id, readerId)));
   const outcome = { kind: 'reader', name: reader.nickname, targetId: readerId } as const;
-  const suspend = standing === 'suspended';
-  if (suspend) await settle(tx, 'reader', readerId);
+  const suspend = status === 'suspended';
+  if (suspend) await resolveReports(tx, 'reader', readerId);
   if (!(await setSuspended(tx, readerId, suspend))) return outcome;
 
-  await notify(tx, now, { readerId, kind: standing });
-  return { ...outcome, mail: standingMail(reader, standing) };
+  await notify(tx, now, { readerId, kind: status });
+  return { ...outcome, mail: suspensionMail(reader, status) };
 }
 
-async function carryOut(tx: Queries, decision: endpoints.Decision, now: number): Promise<Outcome> {
+async function applyDecision(
+  tx: Queries,
+  decision: endpoints.Decision,
+  now: number,
+): Promise<Outcome> {
   switch (decision.action) {
     case 'suspend':
-      return setStanding(tx, decision.readerId, 'suspended', now);
+      return changeSuspension(tx, decision.readerId, 'suspended', now);
     case 'restore':
-      return setStanding(tx, decision.readerId, 'restored', now);
+      return changeSuspension(tx, decision.readerId, 'restored', now);
     case 'hide': {
       const { kind, key, name, targetId } = await hideName(tx, decision.content, now);
-      await settle(tx, kind, 'id' in decision.content ? decision.content.id : key);
+      await resolveReports(tx, kind, 'id' in decision.content ? decision.content.id : key);
       return { kind, name, targetId };
     }
     case 'unhide': {
@@ -83,8 +91,8 @@ export const decide = handle(endpoints.decide, async ({ context, reader, body })
   const { db, clock, mailer, log } = context;
   const signed = { action: body.decision.action, moderatorId: reader.id, note: body.note || null };
   const mail = await db.transaction(async (tx) => {
-    const { mail, ...outcome } = await carryOut(tx, body.decision, clock.now());
-    await recordInAudit(tx, clock, { ...outcome, ...signed });
+    const { mail, ...outcome } = await applyDecision(tx, body.decision, clock.now());
+    await addAuditEntry(tx, clock, { ...outcome, ...signed });
     return mail;
   });
   pushSoon(context);

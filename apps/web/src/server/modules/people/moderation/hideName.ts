@@ -10,8 +10,8 @@ import { hiddenNames } from '../../../platform/db/tables/moderation';
 import { indexNickname } from '../names';
 import { notify } from '../notices/notify';
 
-/** Takes a name off its reader or circle, unless it has been changed since. Gives who answers for it. */
-async function takeOff(
+/** Removes a reader's or circle's name, unless it has changed since. Returns its author's id. */
+async function removeName(
   tx: Queries,
   content: NamedContent,
   now: number,
@@ -19,15 +19,15 @@ async function takeOff(
   const isHidden = (name: string | null): boolean => nameKey(name ?? '') === nameKey(content.name);
 
   if (content.kind === 'reader') {
-    const bearer = eq(readers.id, content.id);
-    const [reader] = await tx.select().from(readers).where(bearer);
+    const byId = eq(readers.id, content.id);
+    const [reader] = await tx.select().from(readers).where(byId);
     if (reader && isHidden(reader.nickname)) {
       // With no nickname at all, the app would stop at sign-up and shut them out of their library.
       const nickname = `okur-${randomUUID().slice(0, 8)}`;
       await tx
         .update(readers)
         .set({ nickname, nicknameKey: fold(nickname) })
-        .where(bearer);
+        .where(byId);
       await indexNickname(tx, reader.id, fold(nickname));
       await notify(tx, now, { readerId: reader.id, kind: 'nickname_hidden' });
     }
@@ -35,10 +35,10 @@ async function takeOff(
   }
   if (content.kind !== 'circle') return undefined;
 
-  const bearer = eq(circles.id, content.id);
-  const [circle] = await tx.select().from(circles).where(bearer);
+  const byId = eq(circles.id, content.id);
+  const [circle] = await tx.select().from(circles).where(byId);
   if (circle && isHidden(circle.name)) {
-    await tx.update(circles).set({ name: null }).where(bearer);
+    await tx.update(circles).set({ name: null }).where(byId);
     await notify(tx, now, { readerId: circle.ownerId, kind: 'circle_hidden' });
   }
   return circle?.ownerId;
@@ -50,7 +50,7 @@ export async function hideName(
   now: number,
 ): Promise<typeof hiddenNames.$inferInsert> {
   const { kind, name } = content;
-  const targetId = await takeOff(tx, content, now);
+  const targetId = await removeName(tx, content, now);
   const hidden = { id: randomUUID(), kind, key: nameKey(name), name, targetId };
   await tx.insert(hiddenNames).values(hidden).onConflictDoNothing();
   return hidden;

@@ -1,9 +1,7 @@
 import { fold } from '@rafta/logic/text';
 import { and, asc, count, desc, eq, isNotNull } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { personOf } from '../visibility';
-import { contains } from '../../../platform/db/contains';
-import type { Database, Queries } from '../../../platform/db/database';
+import { contains, type Database, type Queries } from '../../../platform/db/database';
 import { readers } from '../../../platform/db/tables/account';
 import {
   auditEntries,
@@ -12,10 +10,11 @@ import {
   suspensions,
   type ReportState,
 } from '../../../platform/db/tables/moderation';
+import { personOf } from '../visibility';
 
 // What the staff pages show. Readers appear by nickname here too, never by e-mail.
 
-const ROWS_A_PAGE = 50;
+const ROWS_PER_PAGE = 50;
 
 export interface Page<Row> {
   rows: Row[];
@@ -28,8 +27,8 @@ async function pageOf<Row>(
   query: { limit(rows: number): { offset(rows: number): PromiseLike<Row[]> } },
   number: number,
 ): Promise<Page<Row>> {
-  const rows = await query.limit(ROWS_A_PAGE + 1).offset((number - 1) * ROWS_A_PAGE);
-  return { rows: rows.slice(0, ROWS_A_PAGE), number, more: rows.length > ROWS_A_PAGE };
+  const rows = await query.limit(ROWS_PER_PAGE + 1).offset((number - 1) * ROWS_PER_PAGE);
+  return { rows: rows.slice(0, ROWS_PER_PAGE), number, more: rows.length > ROWS_PER_PAGE };
 }
 
 export interface QueuedReport {

@@ -1,6 +1,6 @@
 import { noticeText } from '@rafta/logic/people';
 import { APP_LANGUAGES } from '@rafta/types';
-import { and, count, eq, lte } from 'drizzle-orm';
+import { and, eq, lte } from 'drizzle-orm';
 import type { Job, Mail } from '../../../platform/context';
 import { readers, type Reader } from '../../../platform/db/tables/account';
 import { reports } from '../../../platform/db/tables/moderation';
@@ -9,7 +9,7 @@ import { instantFrom, MINUTE } from '../../../platform/services/clock';
 // The server does not know a reader's language, so these mails are in both. They are plain text,
 // and no reader's words go into a header.
 
-export function standingMail(
+export function suspensionMail(
   { email, nickname }: Reader,
   kind: 'suspended' | 'restored',
 ): Mail | undefined {
@@ -32,13 +32,13 @@ export const mailNewReports: Job = {
       lte(reports.createdAt, instantFrom(clock)),
       eq(reports.mailed, false),
     );
-    const [fresh] = await db.select({ total: count() }).from(reports).where(isNew);
-    if (!fresh?.total) return;
+    const total = await db.$count(reports, isNew);
+    if (total === 0) return;
 
     const subject = 'Rafta: yeni bildirimler · new reports';
     const text = [
-      `/admin sayfasında bekleyen yeni bildirim sayısı: ${fresh.total}`,
-      `New reports waiting at /admin: ${fresh.total}`,
+      `/admin sayfasında bekleyen yeni bildirim sayısı: ${total}`,
+      `New reports waiting at /admin: ${total}`,
     ].join('\n\n');
     const staff = await db.select().from(readers).where(eq(readers.isStaff, true));
     const mails = staff.flatMap(({ email: to }) => (to ? mailer.send({ to, subject, text }) : []));

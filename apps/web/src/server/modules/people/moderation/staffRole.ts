@@ -3,7 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import { findOrCreateReader } from '../../account/readers';
 import type { ServerContext } from '../../../platform/context';
 import { readers } from '../../../platform/db/tables/account';
-import { recordInAudit } from './audit';
+import { addAuditEntry } from './audit';
 
 /**
  * The operator's way, and the only one, to make or unmake a moderator. Granting creates the account
@@ -26,7 +26,7 @@ export async function setStaffRole(
       .returning();
     if (!changed) return false;
     const action = isStaff ? 'grant' : 'revoke';
-    await recordInAudit(tx, clock, { action, kind: 'reader', targetId: changed.id, name: email });
+    await addAuditEntry(tx, clock, { action, kind: 'reader', targetId: changed.id, name: email });
     return true;
   });
 }

@@ -6,7 +6,7 @@ import { readers } from '../../../platform/db/tables/account';
 import { notices } from '../../../platform/db/tables/community';
 import { handle } from '../../../platform/http/handle';
 
-const NOTICES_SHOWN = 50;
+const MAX_NOTICES = 50;
 
 export async function noticesFor(
   db: Queries,
@@ -20,7 +20,7 @@ export async function noticesFor(
     .leftJoin(readers, eq(readers.id, fromId))
     .where(and(eq(notices.readerId, readerId), visibleTo(readerId, fromId), only))
     .orderBy(desc(at))
-    .limit(NOTICES_SHOWN);
+    .limit(MAX_NOTICES);
   return rows.map(({ notice, fromId, nickname }) => ({
     ...notice,
     from: fromId && nickname ? { id: fromId, nickname } : null,

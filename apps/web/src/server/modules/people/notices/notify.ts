@@ -5,12 +5,15 @@ import type { Queries } from '../../../platform/db/database';
 import { notices } from '../../../platform/db/tables/community';
 import { DAY, HOUR, instantFrom } from '../../../platform/services/clock';
 
-export type News = Pick<typeof notices.$inferInsert, 'readerId' | 'kind' | 'fromId' | 'bookTitle'>;
+export type NewNotice = Pick<
+  typeof notices.$inferInsert,
+  'readerId' | 'kind' | 'fromId' | 'bookTitle'
+>;
 
-const KEPT_FOR = 90 * DAY;
+const NOTICE_RETENTION_MS = 90 * DAY;
 
 /** Puts news in readers' inboxes. Once the transaction is over, `pushSoon` sends it on. */
-export async function notify(tx: Queries, now: number, ...news: News[]): Promise<void> {
+export async function notify(tx: Queries, now: number, ...news: NewNotice[]): Promise<void> {
   if (news.length === 0) return;
   const unsent = { at: new Date(now).toISOString(), seen: false, pushed: false };
   await tx.insert(notices).values(news.map((each) => ({ ...each, ...unsent, id: randomUUID() })));
@@ -18,7 +21,7 @@ export async function notify(tx: Queries, now: number, ...news: News[]): Promise
 
 export async function retractNotices(
   tx: Queries,
-  { readerId, fromId, kind }: { readerId: string; fromId: string; kind?: News['kind'] },
+  { readerId, fromId, kind }: { readerId: string; fromId: string; kind?: NewNotice['kind'] },
 ): Promise<void> {
   await tx
     .delete(notices)
@@ -31,11 +34,11 @@ export async function retractNotices(
     );
 }
 
-export const forgetOldNotices: Job = {
+export const deleteOldNotices: Job = {
   name: 'forget-old-notices',
   everyMs: HOUR,
   async run({ db, clock }) {
-    const isOld = lt(notices.at, instantFrom(clock, -KEPT_FOR));
+    const isOld = lt(notices.at, instantFrom(clock, -NOTICE_RETENTION_MS));
     await db.delete(notices).where(and(eq(notices.pushed, true), isOld));
   },
 };

@@ -9,8 +9,8 @@ import { handle } from '../../../platform/http/handle';
 import { MINUTE } from '../../../platform/services/clock';
 import { noticesFor } from './inbox';
 
-/** A pile of books lent at once rings a few times, and the inbox holds the rest. */
-const PUSHES_AT_ONCE = 3;
+/** In one run, so that many books lent at once send few pushes. The inbox holds the rest. */
+const MAX_PUSHES_PER_READER = 3;
 
 export const registerPush = handle(endpoints.registerPush, ({ context, session, body }) =>
   context.db.transaction(async (tx) => {
@@ -59,7 +59,7 @@ export const pushNotices: Job = {
       await pushTo(
         context,
         readerId,
-        theirs.slice(0, PUSHES_AT_ONCE).map(({ id }) => id),
+        theirs.slice(0, MAX_PUSHES_PER_READER).map(({ id }) => id),
       );
     }
   },

@@ -2,6 +2,7 @@ import type { Edition } from '@rafta/types/endpoints/catalogue';
 import { bigint, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { jsonText } from '../columns';
 import { readers } from './account';
+import { ofReader } from './ofReader';
 
 /** An edition as a source describes it. Its `coverUrl` is still the source's. */
 export interface Listing extends Omit<Edition, 'isbn'> {
@@ -25,9 +26,7 @@ export const editions = pgTable('editions', {
 export const ownedCopies = pgTable(
   'owned_copies',
   {
-    readerId: text('reader_id')
-      .notNull()
-      .references(() => readers.id, { onDelete: 'cascade' }),
+    readerId: ofReader(),
     bookId: text('book_id').notNull(),
     isbn: text('isbn').notNull(),
     titleKey: text('title_key').notNull(),

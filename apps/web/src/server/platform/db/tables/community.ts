@@ -58,7 +58,7 @@ export const pushDevices = pgTable(
   (table) => [index('push_devices_by_session').on(table.sessionId)],
 );
 
-/** Every ending of each folded nickname, since what is inside a name begins one of them. */
+/** Every suffix of each folded nickname, so that a substring search is a prefix search. */
 export const nicknameEndings = pgTable(
   'nickname_endings',
   {

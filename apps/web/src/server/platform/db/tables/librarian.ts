@@ -1,15 +1,13 @@
 import { LIBRARIAN_KINDS } from '@rafta/types/endpoints/librarian';
 import { index, pgTable, text } from 'drizzle-orm/pg-core';
-import { readers } from './account';
+import { ofReader } from './ofReader';
 
-/** That the librarian was used, and nothing of what was asked or answered. */
+/** One row for each use of the librarian. Questions and answers are never stored. */
 export const aiUsage = pgTable(
   'ai_usage',
   {
     id: text('id').primaryKey(),
-    readerId: text('reader_id')
-      .notNull()
-      .references(() => readers.id, { onDelete: 'cascade' }),
+    readerId: ofReader(),
     kind: text('kind', { enum: LIBRARIAN_KINDS }).notNull(),
     at: text('at').notNull(),
     /** The day or month that it counts in. */

@@ -1,5 +1,6 @@
 import { customType, index, pgTable, text } from 'drizzle-orm/pg-core';
 import { readers } from './account';
+import { ofReader } from './ofReader';
 
 const bytes = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
@@ -24,9 +25,7 @@ export const covers = pgTable(
 /** A table of their own, so that a backup can leave them out. */
 export const shelfPhotos = pgTable('shelf_photos', {
   id: text('id').primaryKey(),
-  readerId: text('reader_id')
-    .notNull()
-    .references(() => readers.id, { onDelete: 'cascade' }),
+  readerId: ofReader(),
   expiresAt: text('expires_at').notNull(),
   jpeg: bytes('jpeg').notNull(),
 });

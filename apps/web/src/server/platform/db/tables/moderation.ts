@@ -19,7 +19,7 @@ export const reports = pgTable(
   {
     id: text('id').primaryKey(),
     reporterId: ofReader('reporter_id'),
-    /** The reader who answers for it. */
+    /** The reader who is responsible for it. */
     targetId: text('target_id').references(() => readers.id, { onDelete: 'cascade' }),
     kind: text('kind', { enum: REPORT_KINDS }).notNull(),
     /** A reader's or circle's id, a name's key, or an answer's digest. */

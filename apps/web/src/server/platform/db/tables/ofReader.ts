@@ -2,7 +2,7 @@ import type { NotNull } from 'drizzle-orm';
 import { text, type PgTextBuilderInitial } from 'drizzle-orm/pg-core';
 import { readers } from './account';
 
-/** A column that names a reader, and whose row goes when they do. */
+/** A foreign key to a reader, which deletes its row with them. */
 export const ofReader = (
   name = 'reader_id',
 ): NotNull<PgTextBuilderInitial<string, [string, ...string[]]>> =>

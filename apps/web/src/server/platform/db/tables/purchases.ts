@@ -1,14 +1,12 @@
 import { index, pgTable, text } from 'drizzle-orm/pg-core';
-import { readers } from './account';
+import { ofReader } from './ofReader';
 
 /** Keyed by the store's own id, so that one purchase serves one account. */
 export const purchases = pgTable(
   'purchases',
   {
     id: text('id').primaryKey(),
-    readerId: text('reader_id')
-      .notNull()
-      .references(() => readers.id, { onDelete: 'cascade' }),
+    readerId: ofReader(),
     receipt: text('receipt').notNull(),
     /** Null for a lifetime purchase that stands. */
     endsAt: text('ends_at'),

@@ -1,5 +1,5 @@
 export {
   share as PUT,
   unshare as DELETE,
-} from '../../../../../../../server/modules/people/circles/sharing';
+} from '../../../../../../../server/modules/people/circles/shares';
 export * from '../../../../../../../server/platform/http/otherMethods';

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 const BUTTON =
   'type-smallStrong inline-flex min-h-11 cursor-pointer items-center justify-center gap-2 rounded-md border px-4 whitespace-nowrap outline-accent-text hover:opacity-85 disabled:opacity-45';
 
@@ -20,3 +22,21 @@ export const TINTS = {
   danger: 'border-danger-line bg-danger-tint text-danger-text',
   success: 'border-success-line bg-success-tint text-success-text',
 };
+
+export function Wordmark(): ReactNode {
+  return (
+    <p className="type-title">
+      Raf<span className="text-accent-text">ta</span>
+    </p>
+  );
+}
+
+export function Failure({ text }: { text: string | undefined }): ReactNode {
+  return (
+    text && (
+      <p role="alert" className="type-small text-danger-text">
+        {text}
+      </p>
+    )
+  );
+}

@@ -8,7 +8,7 @@ import { HOUR, instantFrom } from '../../platform/services/clock';
 import { booksAfter } from '../sync/booksAfter';
 import { REVIEW_AFTER_MS } from './covers';
 
-const COVERS_A_TURN = 2000;
+const COVERS_PER_RUN = 2000;
 
 async function coversInUse(db: Queries, readerId: string): Promise<Set<unknown>> {
   const used = new Set<unknown>();
@@ -19,7 +19,7 @@ async function coversInUse(db: Queries, readerId: string): Promise<Set<unknown>>
 }
 
 /** Removes readers' pictures that no book of theirs has, and sources' pictures that no book took. */
-export const forgetUnusedCovers: Job = {
+export const deleteUnusedCovers: Job = {
   name: 'forget-unused-covers',
   everyMs: HOUR,
   async run({ db, clock }) {
@@ -27,7 +27,7 @@ export const forgetUnusedCovers: Job = {
       .select({ id: covers.id, readerId: covers.readerId })
       .from(covers)
       .where(lte(covers.reviewAt, instantFrom(clock)))
-      .limit(COVERS_A_TURN);
+      .limit(COVERS_PER_RUN);
     for (const [readerId, rows] of Object.entries(groupBy(due, (row) => row.readerId ?? ''))) {
       const ids = rows.map(({ id }) => id);
       if (!readerId) {

@@ -1,13 +1,13 @@
 import { PEOPLE_LIMITS } from '@rafta/types';
 import * as endpoints from '@rafta/types/endpoints/circles';
-import { and, count, eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { shares } from '../../../platform/db/tables/circles';
 import { handle, type Call } from '../../../platform/http/handle';
 import { HttpError } from '../../../platform/http/HttpError';
 import { lockLibrary } from '../../sync/acceptChanges';
 import { findChildren, findRecords } from '../../sync/storedRecords';
 import { withinCircle } from './handlers';
-import { relistBooks } from './sharedBookIndex';
+import { reindexBooks } from './sharedBookIndex';
 
 const setShared = (call: Call<typeof endpoints.share>, shared: boolean): Promise<void> =>
   withinCircle(call, async (tx) => {
@@ -22,8 +22,7 @@ const setShared = (call: Call<typeof endpoints.share>, shared: boolean): Promise
         throw new HttpError('not_found', `You have no such ${kind}.`);
       }
       await tx.insert(shares).values({ ownerId, circleId, kind, itemId }).onConflictDoNothing();
-      const [held] = await tx.select({ total: count() }).from(shares).where(withCircle);
-      if (held && held.total > PEOPLE_LIMITS.sharesPerCircle)
+      if ((await tx.$count(shares, withCircle)) > PEOPLE_LIMITS.sharesPerCircle)
         throw new HttpError('too_many_shares');
     } else {
       await tx
@@ -31,7 +30,7 @@ const setShared = (call: Call<typeof endpoints.share>, shared: boolean): Promise
         .where(and(withCircle, eq(shares.kind, kind), eq(shares.itemId, itemId)));
     }
     const books = kind === 'book' ? item : await findChildren(tx, ownerId, [itemId], 'book');
-    await relistBooks(tx, ownerId, books);
+    await reindexBooks(tx, ownerId, books);
   });
 
 export const share = handle(endpoints.share, (call) => setShared(call, true));

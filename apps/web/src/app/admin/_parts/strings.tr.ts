@@ -1,7 +1,7 @@
 import { REASON_NAMES } from '@rafta/logic/people';
-import type { Words } from './words.en';
+import type { Strings } from './strings.en';
 
-export const tr: Words = {
+export const tr: Strings = {
   moderation: 'Moderasyon',
   signOut: 'Çıkış yap',
   cancel: 'Vazgeç',

@@ -1,16 +1,16 @@
 import * as endpoints from '@rafta/types/endpoints/moderation';
 import { eq } from 'drizzle-orm';
-import { redeemCode } from '../../auth/codes';
-import { limitGuesses } from '../../auth/limits';
-import { closeSession, openSession } from '../../auth/sessions';
-import { readers } from '../../../platform/db/tables/account';
-import { handle } from '../../../platform/http/handle';
-import { HttpError } from '../../../platform/http/HttpError';
-import { refuseOtherSites, staffCookie } from '../../../platform/http/access';
+import { redeemCode } from './codes';
+import { limitGuesses } from './limits';
+import { closeSession, openSession } from './sessions';
+import { readers } from '../../platform/db/tables/account';
+import { handle } from '../../platform/http/handle';
+import { HttpError } from '../../platform/http/HttpError';
+import { requireSameOrigin, staffCookie } from '../../platform/http/access';
 
 export const staffSignIn = handle(endpoints.staffSignIn, async (call) => {
   const { context, request, body } = call;
-  refuseOtherSites(request.headers);
+  requireSameOrigin(request.headers);
   await limitGuesses(call);
   // The code is checked first, so only an inbox's owner learns whether it is a moderator's.
   const token = await redeemCode(context, body, async (tx) => {

@@ -23,7 +23,7 @@ export const sameLink = (a: LoanFields | undefined, b: LoanFields | undefined): 
  * be named. A link that no longer holds is dropped rather than refused, so that a loan made offline
  * to someone who has since left stays on record under their name.
  */
-export async function vetLoans(
+export async function sanitizeLoans(
   tx: Queries,
   { readerId: lenderId, records, previous, byServer }: RecordWrite,
 ): Promise<SyncedRecord[]> {

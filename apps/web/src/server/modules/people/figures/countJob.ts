@@ -6,10 +6,10 @@ import { libraries } from '../../../platform/db/tables/sync';
 import { yieldToRequests } from '../../../platform/jobs/yieldToRequests';
 import { countSlice } from './countSlice';
 
-const READERS_A_ROUND = 100;
+const READERS_PER_ROUND = 100;
 const SMALL_SERVER_READERS = 500;
-const REQUEST_PATIENCE_MS = 2000;
-const TURN_MS = 5000;
+const MAX_REQUEST_WAIT_MS = 2000;
+const JOB_INTERVAL_MS = 5000;
 
 const readersBehind = preparedQuery((db) =>
   db
@@ -24,7 +24,7 @@ const readersBehind = preparedQuery((db) =>
       ),
     )
     .orderBy(libraries.readerId)
-    .limit(READERS_A_ROUND)
+    .limit(READERS_PER_ROUND)
     .prepare('readers_behind'),
 );
 
@@ -56,7 +56,7 @@ async function catchUp(
   }
 }
 
-const readerPastSmall = preparedQuery((db) =>
+const readerPastLimit = preparedQuery((db) =>
   db
     .select({ id: readers.id })
     .from(readers)
@@ -67,12 +67,12 @@ const readerPastSmall = preparedQuery((db) =>
 
 /** Among few readers a stale figure is noticed, and bringing it up to date costs little. */
 export async function catchUpIfSmall(context: ServerContext): Promise<void> {
-  const [pastSmall] = await readerPastSmall(context.db).execute();
-  if (!pastSmall) await catchUp(context, REQUEST_PATIENCE_MS);
+  const [pastLimit] = await readerPastLimit(context.db).execute();
+  if (!pastLimit) await catchUp(context, MAX_REQUEST_WAIT_MS);
 }
 
 export const countFigures: Job = {
   name: 'count-figures',
-  everyMs: TURN_MS,
-  run: (context) => catchUp(context, TURN_MS, yieldToRequests),
+  everyMs: JOB_INTERVAL_MS,
+  run: (context) => catchUp(context, JOB_INTERVAL_MS, yieldToRequests),
 };
