@@ -4,6 +4,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 import { importRules } from './dev/lint/imports.js';
+import { renderingRules } from './dev/lint/rendering.js';
 import { syntaxRules } from './dev/lint/syntax.js';
 
 const TESTS = ['**/tests/**', '**/*.test.*', 'dev/e2e/**'];
@@ -19,7 +20,10 @@ export default defineConfig(
   {
     linterOptions: { noInlineConfig: true },
     languageOptions: { globals: globals.node },
-    plugins: { rafta: { rules: { ...importRules, ...syntaxRules } }, 'react-hooks': reactHooks },
+    plugins: {
+      rafta: { rules: { ...importRules, ...renderingRules, ...syntaxRules } },
+      'react-hooks': reactHooks,
+    },
     rules: {
       eqeqeq: ['error', 'smart'],
       '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'always' }],
@@ -56,6 +60,20 @@ export default defineConfig(
       'rafta/device-libraries': 'error',
       'rafta/no-untranslated-text': 'error',
       'rafta/own-strings': 'error',
+    },
+  },
+  {
+    files: ['apps/mobile/src/**', 'dev/app/**'],
+    rules: {
+      ...reactHooks.configs.flat.recommended.rules,
+      // What the React Compiler can't compile, which would fail the build.
+      'react-hooks/todo': 'error',
+      'react-hooks/invariant': 'error',
+      'react-hooks/syntax': 'error',
+      'react-hooks/hooks': 'error',
+      // Sheets and lists take a second render on purpose, to follow what a native view has done.
+      'react-hooks/set-state-in-effect': 'off',
+      'rafta/no-outside-reads': 'error',
     },
   },
   { files: ['apps/web/src/**'], rules: { 'rafta/portable-queries': 'error' } },

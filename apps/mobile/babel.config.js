@@ -1,6 +1,8 @@
 // Expo's own fetch needs streams that only Expo's bundler supplies, so the app keeps React Native's.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
+// Shared with the browser build. What the compiler can't compile fails the build, and function
+// outlining is off because it would move callbacks out of worklets, beyond the UI thread's reach.
 const reactCompiler = require('./react-compiler.json');
 
 const INLINED = ['RAFTA_SERVER_URL', 'EXPO_PUBLIC_USE_RN_FETCH'];

@@ -9,7 +9,7 @@ import {
 } from '@/entities/cover/waitingCovers';
 import { readBytes } from '@/device/files';
 import { listAccountFiles } from '@/device/accountFiles';
-import { startErrands } from '@/state/errands';
+import { startRequestQueue } from '@/state/requestQueue';
 import { useSession } from '@/state/session';
 
 jest.mock('react-native-image-picker', () => ({
@@ -58,16 +58,16 @@ it('rests at a rate limit after 100 of 1,500 covers, and resumes by itself', asy
   const liftsAt = Date.now() + 30_000;
   const stopping = new AbortController();
   const fetched = new Set();
-  const errand = jest.fn(async (id) => {
+  const job = jest.fn(async (id) => {
     if (fetched.size === 100 && Date.now() < liftsAt)
       throw new ApiError('site_unavailable', '429', new Date(liftsAt).toISOString());
     fetched.add(id);
   });
-  const add = startErrands(stopping.signal, errand);
+  const add = startRequestQueue(stopping.signal, job);
   for (let book = 0; book < 1500; book++) add(String(book));
 
   await jest.advanceTimersByTimeAsync(29_000);
-  expect(errand).toHaveBeenCalledTimes(101);
+  expect(job).toHaveBeenCalledTimes(101);
   await jest.advanceTimersByTimeAsync(2000);
   stopping.abort();
   add('after signing out');

@@ -8,9 +8,6 @@ const mockPhone = {
 
 jest.mock('@react-native-async-storage/async-storage', () => mockPhone.disk);
 jest.mock('react-native-localize', () => ({ getTimeZone: () => mockPhone.zone }));
-jest.mock('@/state/openAccount', () => ({
-  accountStorage: mockPhone.disk.createAsyncStorage,
-}));
 jest.mock('@/state/savedSession', () => ({}));
 jest.mock('@/api/client', () => ({}));
 
@@ -38,11 +35,12 @@ async function launch(os = 'android', userId = 'reader') {
   const app = Object.assign(
     { press: (type, detail) => tasks['app.notifee.notification-event']()({ type, detail }) },
     ...[
+      'startup/strings',
       'state/session',
       'state/timer',
       'state/openedLink',
       'device/notifications',
-      'features/timer/timerNotice',
+      'features/reading/timer/timerNotice',
       'features/reading/reminder',
     ].map((path) => jest.requireActual(`../src/${path}`)),
   );
@@ -68,7 +66,8 @@ beforeEach(async () => {
   clockAt('20:00');
   system = notificationSystem();
   mockPhone.zone = 'Europe/Berlin';
-  for (const name of ['reader', 'device']) await mockPhone.disk.createAsyncStorage(name).clear();
+  for (const name of ['account-reader', 'device'])
+    await mockPhone.disk.createAsyncStorage(name).clear();
 });
 
 describe('the timer on Android', () => {

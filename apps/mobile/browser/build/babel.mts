@@ -1,11 +1,12 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { join } from 'node:path';
+import { join, relative } from 'node:path';
 import type { Plugin } from 'vite';
 
 const require = createRequire(import.meta.url);
 
+const APP = join(import.meta.dirname, '../..');
 const ANIMATED_LIBRARY =
   /node_modules\/react-native-(reanimated|worklets|gesture-handler|actions-sheet)\/.*\.[jt]sx?$/;
 const OWN_SOURCE = /^(?!.*node_modules).*\.tsx?$/;
@@ -14,16 +15,19 @@ const OWN_SOURCE = /^(?!.*node_modules).*\.tsx?$/;
 const HOLDS_WORKLETS =
   /['"]worklet['"]|\b(useAnimated\w+|useDerivedValue|useFrameCallback|use\w*Gesture|with(Timing|Spring|Decay|Repeat|Callback)|(run|schedule)On(UI|Runtime)\w*)\b|\bGesture\./;
 
+const HOLDS_COMPONENTS_OR_HOOKS = /\buse[A-Z(]|<\/|\/>/;
+
 const PLUGINS = [
   {
     name: 'babel-plugin-react-compiler',
     options: require('../../react-compiler.json') as object,
-    neededBy: /'use memo'/,
+    isNeeded: (code: string, id: string) =>
+      OWN_SOURCE.test(id) && HOLDS_COMPONENTS_OR_HOOKS.test(code),
   },
   {
     name: 'react-native-worklets/plugin',
     options: { omitNativeOnlyData: true },
-    neededBy: HOLDS_WORKLETS,
+    isNeeded: (code: string) => HOLDS_WORKLETS.test(code),
   },
 ].map((plugin) => ({
   ...plugin,
@@ -37,7 +41,7 @@ async function compile(code: string, filename: string, plugins: typeof PLUGINS):
     babelrc: false,
     configFile: false,
     envName: 'production',
-    cwd: join(import.meta.dirname, '../..'),
+    cwd: APP,
     parserOpts: { plugins: filename.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'] },
     plugins: plugins.map(({ name, options }) => [name, options]),
   });
@@ -56,18 +60,22 @@ export function babel(cacheDir: string): Plugin {
       mkdirSync(cacheDir, { recursive: true });
     },
     transform: {
-      filter: { id: [ANIMATED_LIBRARY, OWN_SOURCE], code: PLUGINS.map(({ neededBy }) => neededBy) },
-      async handler(code, id): Promise<{ code: string; map: null }> {
-        const plugins = PLUGINS.filter(({ neededBy }) => neededBy.test(code));
+      filter: {
+        id: [ANIMATED_LIBRARY, OWN_SOURCE],
+        code: [HOLDS_COMPONENTS_OR_HOOKS, HOLDS_WORKLETS],
+      },
+      async handler(code, id): Promise<{ code: string; map: null } | null> {
+        const plugins = PLUGINS.filter(({ isNeeded }) => isNeeded(code, id));
+        if (plugins.length === 0) return null;
         const key = createHash('sha1')
-          .update(JSON.stringify([plugins, id, code]))
+          .update(JSON.stringify([plugins, relative(APP, id), code]))
           .digest('hex');
         const cached = join(cacheDir, key);
         if (!existsSync(cached)) {
           // Renamed into place, so that a build running beside this one never reads half a file.
-          const draft = join(cacheDir, randomUUID());
-          writeFileSync(draft, await compile(code, id, plugins));
-          renameSync(draft, cached);
+          const partial = join(cacheDir, randomUUID());
+          writeFileSync(partial, await compile(code, id, plugins));
+          renameSync(partial, cached);
         }
         return { code: readFileSync(cached, 'utf8'), map: null };
       },

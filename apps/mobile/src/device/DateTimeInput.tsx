@@ -17,6 +17,15 @@ export interface DateTimeInputProps {
   children: (active: boolean) => ReactNode;
 }
 
+interface PickerProps {
+  mode: DateTimeInputProps['mode'];
+  value: Date;
+  timeZoneName?: string;
+  minimumDate?: Date;
+  maximumDate?: Date;
+  onValueChange: (event: unknown, date: Date) => void;
+}
+
 /** The system's picker: a dialog on Android, and a wheel under the field on iOS. */
 export function DateTimeInput({
   mode,
@@ -29,33 +38,40 @@ export function DateTimeInput({
 }: DateTimeInputProps): ReactElement {
   const { scheme } = useTheme();
   const language = useLanguage();
-  const [open, setOpen] = useState(false);
+  const [openedAt, setOpenedAt] = useState<number | null>(null);
+  const open = openedAt !== null;
   const pattern = mode === 'date' ? 'YYYY-MM-DD' : 'HH:mm';
-  const today = dayjs().format(pattern);
-  const shown = value ?? (min && min > today ? min : max && max < today ? max : today);
+
+  function shownAt(now: number): string {
+    const today = dayjs(now).format(pattern);
+    return value ?? (min && min > today ? min : max && max < today ? max : today);
+  }
+
   // A time is picked in UTC and a date at noon, so that no offset can move what was chosen.
-  const picker =
+  const pickerFor = (shown: string): PickerProps =>
     mode === 'time'
       ? {
           mode,
           value: new Date(`2000-01-01T${shown}:00Z`),
           timeZoneName: 'UTC',
-          onValueChange: (_: unknown, date: Date) => onChange(date.toISOString().slice(11, 16)),
+          onValueChange: (_, date) => onChange(date.toISOString().slice(11, 16)),
         }
       : {
           mode,
           value: dayjs(shown).hour(12).toDate(),
           minimumDate: min ? dayjs(min).toDate() : undefined,
           maximumDate: max ? dayjs(max).endOf('day').toDate() : undefined,
-          onValueChange: (_: unknown, date: Date) => onChange(dayjs(date).format(pattern)),
+          onValueChange: (_, date) => onChange(dayjs(date).format(pattern)),
         };
 
-  function press(): void {
+  function press(now: number): void {
     Keyboard.dismiss();
-    if (Platform.OS === 'android') return DateTimePickerAndroid.open({ ...picker, is24Hour: true });
-    // The wheel fires only when turned, so its initial value could not otherwise be chosen.
+    const shown = shownAt(now);
+    if (Platform.OS === 'android')
+      return DateTimePickerAndroid.open({ ...pickerFor(shown), is24Hour: true });
+    // The wheel reports only a turn, so the value that it opens on could not be chosen.
     if (!open && value === null) onChange(shown);
-    setOpen(!open);
+    setOpenedAt(open ? null : now);
   }
 
   return (
@@ -64,12 +80,17 @@ export function DateTimeInput({
         role="button"
         aria-label={label}
         aria-valuetext={value ?? undefined}
-        onPress={press}
+        onPress={() => press(Date.now())}
       >
         {({ pressed }) => children(open || pressed)}
       </Pressable>
       {open && (
-        <DateTimePicker {...picker} display="spinner" locale={language} themeVariant={scheme} />
+        <DateTimePicker
+          {...pickerFor(shownAt(openedAt))}
+          display="spinner"
+          locale={language}
+          themeVariant={scheme}
+        />
       )}
     </>
   );

@@ -1,9 +1,12 @@
 import { pageTones } from '@rafta/tokens';
-import type { PDFDocumentProxy } from 'pdfjs-dist';
+import type { PDFDocumentLoadingTask, PDFDocumentProxy } from 'pdfjs-dist';
 import { useEffect, useEffectEvent, useImperativeHandle, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { PageStrip } from './browserPdf/PageStrip';
 import type { PdfViewProps } from './PdfView';
+
+const load = (uri: string, password?: string): Promise<PDFDocumentLoadingTask> =>
+  import('./browserPdf/openPdf').then(({ openPdf }) => openPdf(uri, password));
 
 export function PdfView(props: PdfViewProps): ReactElement {
   const { uri, password, firstPage, ref, ...callbacks } = props;
@@ -21,7 +24,7 @@ export function PdfView(props: PdfViewProps): ReactElement {
   );
   useEffect(() => {
     let wanted = true;
-    const loading = import('./browserPdf/openPdf').then(({ openPdf }) => openPdf(uri, password));
+    const loading = load(uri, password);
     loading
       .then(({ promise }) => promise)
       .then(

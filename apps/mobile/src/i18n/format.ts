@@ -25,7 +25,8 @@ export const formatDateTime = (moment: ConfigType): string =>
   localized(moment).format('D MMMM YYYY HH:mm');
 
 /** "5 minutes ago", "in 2 days". */
-export const formatRelative = (moment: ConfigType): string => localized(moment).fromNow();
+export const formatRelative = (moment: ConfigType, now: number): string =>
+  localized(moment).from(now);
 
 /** "A, B and C". */
 export function formatList(items: readonly string[]): string {

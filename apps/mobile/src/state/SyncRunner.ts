@@ -3,11 +3,11 @@ import type { LibraryReplica } from '@rafta/logic/sync';
 import { synchronize } from '@rafta/sync';
 import { pullRecords, pushChanges } from '@rafta/types/endpoints/sync';
 import { ApiError, call } from '@/api/client';
+import { createRetryQueue } from '@/lib/retryQueue';
 import { currentEntitlement } from './plan';
 import { useSession } from './session';
 
 const POLL_MS = 30_000;
-const FIRST_RETRY_MS = 2000;
 const TIMEOUT_MS = 120_000;
 
 export interface SyncProgress {
@@ -20,10 +20,14 @@ export interface SyncProgress {
 /** Decides when one account's replica syncs: one run at a time, until stopped. */
 export class SyncRunner {
   private readonly stopping = new AbortController();
+  private readonly queue = createRetryQueue((_, failures) => this.job(failures), {
+    signal: this.stopping.signal,
+    maxDelayMs: POLL_MS,
+  });
+  /** The callers of `run` that wait for the next sync. */
+  private readonly callers: (() => void)[] = [];
   private running: Promise<void> = Promise.resolve();
-  private next: Promise<void> | undefined;
   private timer: ReturnType<typeof setTimeout> | undefined;
-  private failures = 0;
   private retriedForPlanEnding: number | undefined;
 
   constructor(
@@ -34,11 +38,8 @@ export class SyncRunner {
 
   /** Resolves after a sync that began after this call. Never fails. */
   run(): Promise<void> {
-    this.next ??= this.running.then(() => {
-      this.next = undefined;
-      return (this.running = this.attempt());
-    });
-    return this.next;
+    this.queue.add('sync');
+    return new Promise((resolve) => this.callers.push(resolve));
   }
 
   runIn(delayMs: number): void {
@@ -49,14 +50,23 @@ export class SyncRunner {
   async stop(): Promise<void> {
     this.stopping.abort();
     clearTimeout(this.timer);
-    await this.running;
+    for (const resolve of this.callers) resolve();
+    await Promise.allSettled([this.running]);
   }
 
-  private async attempt(): Promise<void> {
+  private job(failures: number): Promise<void> {
+    const callers = this.callers.splice(0);
+    this.running = this.attempt(failures).finally(() => {
+      for (const resolve of callers) resolve();
+    });
+    return this.running;
+  }
+
+  private async attempt(failures: number): Promise<void> {
     const { signal } = this.stopping;
-    if (signal.aborted || useSession.getState().user?.id !== this.userId) return;
+    if (useSession.getState().user?.id !== this.userId) return;
     // While the network is down, each retry would only make the badge flicker.
-    if (this.failures === 0) this.report({ phase: 'syncing' });
+    if (failures === 0) this.report({ phase: 'syncing' });
     const progress = await this.pushAndPull().then(
       (): SyncProgress => ({ phase: 'synced', syncedAt: Date.now() }),
       (error: unknown): SyncProgress => {
@@ -65,10 +75,10 @@ export class SyncRunner {
       },
     );
     if (signal.aborted) return;
-    this.failures = progress.failure ? this.failures + 1 : 0;
     this.report(progress);
-    const retryMs = FIRST_RETRY_MS * 2 ** (this.failures - 1);
-    this.runIn(progress.failure ? Math.min(retryMs, POLL_MS) : POLL_MS);
+    clearTimeout(this.timer);
+    if (progress.failure) throw new Error(`Sync failed: ${progress.failure.code}`);
+    this.runIn(POLL_MS);
   }
 
   private async pushAndPull(): Promise<void> {

@@ -1,22 +1,7 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { limitAsync } from 'es-toolkit';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
-import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 import { showError } from './showError';
-
-const disk = createAsyncStorage('device');
-
-// AsyncStorage may reorder writes that overlap.
-const inTurn = limitAsync(
-  (write: () => Promise<void>) => write().catch(() => showError({ code: 'save_failed' })),
-  1,
-);
-
-const storage: StateStorage = {
-  getItem: (name) => disk.getItem(name),
-  setItem: (name, value) => inTurn(() => disk.setItem(name, value)),
-  removeItem: (name) => inTurn(() => disk.removeItem(name)),
-};
+import { deviceStorage } from './storage';
 
 export type DeviceStore<Values> = UseBoundStore<StoreApi<Values>> & {
   /** Until this resolves, the store holds its defaults. */
@@ -31,7 +16,12 @@ export function deviceStore<Values extends object>(
   const store = create<Values>()(
     persist(() => defaults, {
       name,
-      storage: createJSONStorage(() => storage),
+      storage: {
+        getItem: deviceStorage.read,
+        setItem: (key, value) =>
+          deviceStorage.write(key, value).catch(() => showError({ code: 'save_failed' })),
+        removeItem: (key) => deviceStorage.withStorage((disk) => disk.removeItem(key)),
+      },
       skipHydration: true,
     }),
   );

@@ -1,25 +1,20 @@
 import { openReplica } from '@rafta/logic/sync';
-import { createAsyncStorage, type AsyncStorage } from '@react-native-async-storage/async-storage';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { eraseAccountFiles } from '@/device/accountFiles';
 import { lockStore } from '@/device/storeLock';
 import { activeReplica, notifyListeners, setActiveReplica } from './activeReplica';
 import { watchEntitlement } from './plan';
+import { accountDatabase, accountStorage } from './storage';
 import { startSync } from './syncStatus';
-
-const storeName = (userId: string): string => `account-${userId}`;
-
-/** One account's own store. It outlives signing out, and goes with `eraseAccount`. */
-export const accountStorage = (userId: string): AsyncStorage =>
-  createAsyncStorage(storeName(userId));
 
 let close: (() => Promise<void>) | undefined;
 
 /** Opens an account's store and starts its sync. Resolves once the shelves can be drawn. */
 export async function openAccount(userId: string): Promise<void> {
   await closeAccount();
-  const unlock = await lockStore(storeName(userId));
+  const unlock = await lockStore(accountDatabase(userId));
   const replica = await openReplica({
-    storage: accountStorage(userId),
+    storage: createAsyncStorage(accountDatabase(userId)),
     now: () => Date.now(),
     onChange: (updates) => {
       if (activeReplica()) notifyListeners(updates);
@@ -51,5 +46,5 @@ export async function closeAccount(): Promise<void> {
 export async function eraseAccount(userId: string): Promise<void> {
   await closeAccount();
   await eraseAccountFiles(userId);
-  await accountStorage(userId).clear();
+  await accountStorage(userId).withStorage((disk) => disk.clear());
 }

@@ -1,7 +1,9 @@
 import { MemoryLibrary, type Library, type RowUpdate } from '@rafta/logic/sync';
-import type { Entity, Row } from '@rafta/types';
+import { ENTITIES, type Entity, type Row } from '@rafta/types';
+import { useState } from 'react';
 import { activeReplica, onReplicaChange } from './activeReplica';
-import { useValueInSight } from './useValueInSight';
+import { trackReads } from './trackReads';
+import { useFocusedStore } from './useFocusedStore';
 
 const SIGNED_OUT = new MemoryLibrary();
 const memory = (): MemoryLibrary => activeReplica()?.library ?? SIGNED_OUT;
@@ -15,7 +17,7 @@ export const onRowUpdates = (listener: (updates: RowUpdate[]) => void): (() => v
 
 let heldRedraws: Set<() => void> | undefined;
 
-/** Until the function that it gives is called, changes are saved but screens are not told of them. */
+/** Changes are saved, but screens are not redrawn until the returned function is called. */
 export function holdRedraws(): () => void {
   const held = (heldRedraws ??= new Set());
   return () => {
@@ -24,12 +26,12 @@ export function holdRedraws(): () => void {
   };
 }
 
-const onChangeToDraw = (redraw: () => void): (() => void) =>
+const subscribe = (redraw: () => void): (() => void) =>
   onReplicaChange(() => (heldRedraws ? heldRedraws.add(redraw) : redraw()));
 
-/** A value read from the library, which must keep its identity while nothing changes. */
+/** A selector, run after every change. Its result must keep its identity while nothing changes. */
 export const useLibraryValue = <Value>(read: (library: Library) => Value): Value =>
-  useValueInSight(onChangeToDraw, () => read(memory()));
+  useFocusedStore(subscribe, () => read(memory()));
 
 export const useRow = <E extends Entity>(entity: E, id?: string | null): Row<E> | undefined =>
   useLibraryValue((library) => (id ? library.row(entity, id) : undefined));
@@ -45,21 +47,13 @@ export const useChildren = <E extends Entity>(
 export const useCount = (entity: Entity, parentId?: string | null): number =>
   useLibraryValue((library) => library.count(entity, parentId));
 
-/** Shelves and books are there from the first screen; the other entities follow a moment later. */
-export const useLoaded = (...entities: Entity[]): boolean =>
-  useLibraryValue(() => entities.every((entity) => activeReplica()?.loaded.has(entity)));
-
-const views = new WeakMap<MemoryLibrary, Map<string, { version: number; view: Library }>>();
-
-function viewOf(library: MemoryLibrary, entities: Entity[]): Library {
-  const version = entities.reduce((sum, entity) => sum + library.version(entity), 0);
-  const held = views.get(library)?.get(entities.join());
-  if (held?.version === version) return held.view;
-  const view = Object.create(library) as Library;
-  views.set(library, new Map(views.get(library)).set(entities.join(), { version, view }));
-  return view;
+/** Shelves, books and loans are there from the first screen. The other records follow together. */
+export function useLoaded(): boolean {
+  return useLibraryValue(() => ENTITIES.every((entity) => activeReplica()?.loaded.has(entity)));
 }
 
-/** The library, as a new object whenever one of these entities changes, so it can key a memo. */
-export const useLibrary = (...entities: Entity[]): Library =>
-  useLibraryValue(() => viewOf(memory(), entities));
+/** The library, as a new object whenever a kind of record that was read through it changes. */
+export function useLibrary(): Library {
+  const [viewOf] = useState(trackReads);
+  return useLibraryValue(() => viewOf(memory()));
+}

@@ -1,6 +1,6 @@
 import type { User } from '@rafta/types';
-import { limitAsync } from 'es-toolkit';
 import { readSecret, writeSecret } from '@/device/keychain';
+import { createPersistedStore } from '@/lib/persistedStore';
 
 export interface SignedIn {
   token: string;
@@ -12,28 +12,27 @@ interface SavedSession {
   current: SignedIn | null;
   /** Tokens signed out of that the server has yet to revoke. */
   retired: string[];
-  /** Whose token was last refused. Their store is on this device, even if a restore lost them. */
+  /** The reader whose token was last refused. A restored server may have lost their account. */
   former?: Pick<User, 'id' | 'email'>;
 }
 
-const NAME = 'session';
+const KEY = 'session';
 const NO_SESSION: SavedSession = { current: null, retired: [] };
 
-export async function readSavedSession(): Promise<SavedSession> {
-  const saved = await readSecret(NAME);
-  return saved ? (JSON.parse(saved) as SavedSession) : NO_SESSION;
-}
+const keychain = createPersistedStore({ getItem: readSecret, setItem: writeSecret });
 
-export const resetSavedSession = (): Promise<void> => writeSecret(NAME, JSON.stringify(NO_SESSION));
+export const readSavedSession = async (): Promise<SavedSession> =>
+  (await keychain.read<SavedSession>(KEY)) ?? NO_SESSION;
 
-/** Updates run one at a time, so that a slow one cannot undo a later one. */
-export const updateSavedSession = limitAsync(
-  async (change: (saved: SavedSession) => Partial<SavedSession>): Promise<void> => {
-    const saved = await readSavedSession();
-    await writeSecret(NAME, JSON.stringify({ ...saved, ...change(saved) }));
-  },
-  1,
-);
+export const resetSavedSession = (): Promise<void> => keychain.write(KEY, NO_SESSION);
+
+export const updateSavedSession = (
+  change: (saved: SavedSession) => Partial<SavedSession>,
+): Promise<void> =>
+  keychain.update<SavedSession>(KEY, (stored) => {
+    const saved = stored ?? NO_SESSION;
+    return { ...saved, ...change(saved) };
+  });
 
 export const updateSavedUser = (user: User): Promise<void> =>
   updateSavedSession(({ current }) =>

@@ -19,7 +19,7 @@ export const useSession = create<Session>(() => ({ phase: 'starting', user: null
 /** Empty while signed out. */
 export const useMyId = (): string => useSession(({ user }) => user?.id ?? '');
 
-/** Takes the server's latest word on the signed-in reader, and keeps it for starts offline. */
+/** Updates the signed-in user from a server reply, and saves it for offline starts. */
 export async function setUser(user: User): Promise<void> {
   const current = useSession.getState().user;
   if (current?.id !== user.id || shallow(current, user)) return;
@@ -27,7 +27,7 @@ export async function setUser(user: User): Promise<void> {
   await updateSavedUser(user);
 }
 
-/** Never fails: without a reply, what was last known stands. */
+/** Never fails: without a reply, the saved user stays. */
 export async function refreshUser(): Promise<void> {
   if (!useSession.getState().user) return;
   await call(getMe, {})

@@ -15,11 +15,11 @@ import { showError } from './showError';
 
 const DELETION_TIMEOUT_MS = 120_000;
 
-/** While it is, a refused token means only that the deletion has gone through. */
-let beingDeleted = false;
+/** During a deletion, a refused token means only that the deletion succeeded. */
+let isDeleting = false;
 
-async function enter({ token, user }: SignedIn): Promise<void> {
-  setCredentials({ token, onRejected: () => void expire().catch(showError) });
+async function openSession({ token, user }: SignedIn): Promise<void> {
+  setCredentials({ token, onRejected: () => void expireSession().catch(showError) });
   useSession.setState({ user });
   const outcome = await openAccount(user.id).then(
     (): Partial<Session> => ({ phase: 'ready', expired: undefined }),
@@ -29,7 +29,7 @@ async function enter({ token, user }: SignedIn): Promise<void> {
   if (useSession.getState().user) useSession.setState(outcome);
 }
 
-async function leave(expired?: Session['expired']): Promise<void> {
+async function closeSession(expired?: Session['expired']): Promise<void> {
   setCredentials(null);
   useSession.setState({ phase: 'signedOut', user: null, expired });
   queryClient.clear();
@@ -37,10 +37,10 @@ async function leave(expired?: Session['expired']): Promise<void> {
 }
 
 /** The store and its waiting changes stay, for this reader's next sign-in. */
-async function expire(): Promise<void> {
-  if (beingDeleted) return;
+async function expireSession(): Promise<void> {
+  if (isDeleting) return;
   await Promise.all([
-    leave(useSession.getState().user ?? undefined),
+    closeSession(useSession.getState().user ?? undefined),
     updateSavedSession(({ current }) =>
       current ? { current: null, former: { id: current.user.id, email: current.user.email } } : {},
     ),
@@ -56,7 +56,7 @@ async function revokeRetiredTokens(): Promise<void> {
   }
 }
 
-/** Tells the server what it missed, and asks what changed. What fails is tried again next time. */
+/** Revokes signed-out tokens and refreshes the user. What fails is tried again next time. */
 export async function catchUpSession(): Promise<void> {
   await Promise.allSettled([refreshUser(), revokeRetiredTokens()]);
 }
@@ -65,7 +65,7 @@ export async function catchUpSession(): Promise<void> {
 export async function resumeSession(): Promise<void> {
   try {
     const { current } = await readSavedSession();
-    if (current) await enter(current);
+    if (current) await openSession(current);
     else useSession.setState({ phase: 'signedOut' });
   } catch (failure) {
     useSession.setState({ phase: 'failed', failure });
@@ -78,7 +78,7 @@ export async function beginSession(signedIn: SignedIn): Promise<void> {
     current: signedIn,
     former: former?.email === signedIn.user.email ? undefined : former,
   }));
-  await enter(signedIn);
+  await openSession(signedIn);
 }
 
 /** Works offline too: the token is kept aside until the server has revoked it. */
@@ -87,25 +87,25 @@ export async function signOut(): Promise<void> {
     current: null,
     retired: current ? [...retired, current.token] : retired,
   }));
-  await leave();
+  await closeSession();
   void catchUpSession();
 }
 
 /** The way out when the keychain's item can no longer be read, as after Android loses its key. */
 export async function abandonSession(): Promise<void> {
   await resetSavedSession();
-  await leave();
+  await closeSession();
 }
 
 /** Deletes the account on the server, and then all that this device holds of it. */
 export async function deleteAccount(): Promise<ReplyOf<typeof deleteMe>> {
-  beingDeleted = true;
+  isDeleting = true;
   try {
     const deleted = await call(deleteMe, {}, { timeoutMs: DELETION_TIMEOUT_MS });
     await removeFromDevice();
     return deleted;
   } finally {
-    beingDeleted = false;
+    isDeleting = false;
   }
 }
 

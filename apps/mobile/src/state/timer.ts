@@ -6,9 +6,9 @@ import { limitAsync } from 'es-toolkit';
 import { create } from 'zustand';
 import { deviceTimeZone } from '@/device/locale';
 import { readTimerPresses, removeTimerPresses } from '@/device/timerPresses';
-import { accountStorage } from './openAccount';
 import { useSession, type Session } from './session';
 import { showError } from './showError';
+import { accountStorage } from './storage';
 
 const KEY = 'timer';
 
@@ -24,27 +24,27 @@ export const useTimer = create<TimerState>(() => ({ timer: null, loaded: false }
 /** Whose timer this is: null while signed out, and undefined until that is known. */
 let owner: string | null | undefined;
 
-const storedTimer = async (userId: string): Promise<ReadingTimer | null> =>
-  JSON.parse((await accountStorage(userId).getItem(KEY)) ?? 'null') as ReadingTimer | null;
+const storedTimer = (userId: string): Promise<ReadingTimer | null> =>
+  accountStorage(userId).read(KEY);
 
 type Step = (userId: string) => Promise<ReadingTimer | null>;
 
-const takeStep = limitAsync(async (step: Step, userId: typeof owner): Promise<void> => {
+const runStep = limitAsync(async (step: Step, userId: typeof owner): Promise<void> => {
   if (!userId || userId !== owner) return;
   const timer = await step(userId);
   if (userId === owner) useTimer.setState({ timer, loaded: true });
 }, 1);
 
-const inTurn = (step: Step): Promise<void> =>
-  takeStep(step, owner).catch(() => showError({ code: 'save_failed' }));
+const enqueue = (step: Step): Promise<void> =>
+  runStep(step, owner).catch(() => showError({ code: 'save_failed' }));
 
 /** Nothing shows before it is stored, so what the reader sees is what a restart finds. */
 function change(next: (timer: ReadingTimer | null) => ReadingTimer | null): Promise<void> {
-  return inTurn(async (userId) => {
+  return enqueue(async (userId) => {
     // What was pressed on the iOS lock screen while the app slept comes first.
     const presses = await readTimerPresses();
     const timer = next(withPresses(await storedTimer(userId), presses));
-    await accountStorage(userId).setItem(KEY, JSON.stringify(timer));
+    await accountStorage(userId).write(KEY, timer);
     await removeTimerPresses(presses);
     return timer;
   });
@@ -98,7 +98,7 @@ function followAccount({ phase, user }: Session, before?: Session): void {
   if (userId === owner && phase === before?.phase) return;
   if (userId !== owner) useTimer.setState({ timer: null, loaded: userId === null });
   owner = userId;
-  void inTurn(storedTimer);
+  void enqueue(storedTimer);
 }
 
 followAccount(useSession.getState());

@@ -12,12 +12,12 @@ export interface Toast extends ToastOptions {
 
 export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
-let shown = 0;
+let lastId = 0;
 
 /** Shows a short message in place of any earlier one. */
 export function showToast(message: string, options: ToastOptions = {}): void {
-  shown += 1;
-  useToast.setState({ toast: { ...options, id: shown, message } });
+  lastId += 1;
+  useToast.setState({ toast: { ...options, id: lastId, message } });
 }
 
 export function dismissToast(id: number): void {

@@ -15,16 +15,16 @@ export function currentToday(): Today {
   return useToday.getState();
 }
 
-/** Keeps `useToday` current. Returns the way to stop. */
+/** Keeps `useToday` current. Returns a function that stops it. */
 export function watchToday(): () => void {
   let timeout: ReturnType<typeof setTimeout> | undefined;
-  function look(): void {
+  function refresh(): void {
     const { day, zone } = currentToday();
     clearTimeout(timeout);
-    timeout = setTimeout(look, instantAt(day + 1, '00:00', zone) - Date.now());
+    timeout = setTimeout(refresh, instantAt(day + 1, '00:00', zone) - Date.now());
   }
-  look();
-  const stop = onForeground(look);
+  refresh();
+  const stop = onForeground(refresh);
   return () => {
     clearTimeout(timeout);
     stop();

@@ -9,12 +9,10 @@ export function useBusy(task: () => unknown): [busy: boolean, run: () => Promise
     if (running.current) return;
     running.current = true;
     setBusy(true);
-    try {
-      await task();
-    } finally {
+    await new Promise((resolve) => resolve(task())).finally(() => {
       running.current = false;
       setBusy(false);
-    }
+    });
   }
 
   return [busy, run];

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { omit } from 'es-toolkit';
 import { Activity, useEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { coveredScreensKeepLayout } from '@/device/platformViews';
@@ -14,7 +15,7 @@ interface Props<Item> extends FlashListProps<Item> {
 }
 
 /** A list that fills a screen, however many rows it holds. */
-export function LongList<Item>({ subject, ...props }: Props<Item>): ReactElement {
+export function LongList<Item>(props: Props<Item>): ReactElement {
   const { gutter } = useLayout();
   const { space } = useTheme();
   const list = useRef<FlashListRef<Item>>(null);
@@ -23,14 +24,14 @@ export function LongList<Item>({ subject, ...props }: Props<Item>): ReactElement
 
   // A paused FlashList fails on a shorter list, so it keeps its rows until it is running again.
   const [running, setRunning] = useState(measurable);
-  const lastShown = useRef(props);
-  const shown = measurable && running ? props : lastShown.current;
+  const [lastShown, setLastShown] = useState(props);
+  const shown = measurable && running ? props : lastShown;
+  if (shown !== lastShown) setLastShown(shown);
   useEffect(() => setRunning(measurable), [measurable]);
-  useEffect(() => void (lastShown.current = shown));
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [subject]);
+  }, [props.subject]);
 
   return (
     <Activity mode={measurable ? 'visible' : 'hidden'}>
@@ -42,7 +43,7 @@ export function LongList<Item>({ subject, ...props }: Props<Item>): ReactElement
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: space.xxl }}
-        {...shown}
+        {...omit(shown, ['subject'])}
       />
     </Activity>
   );

@@ -37,15 +37,15 @@ export function usePhotoChooser({ title, onPhoto, alternatives = [] }: Options):
     else if (outcome !== 'cancelled') setShown(outcome);
   }
 
+  const camera = { label: t('camera'), icon: Camera, onPress: () => (chosen.current = 'camera') };
   const items: MenuItem[] = [
+    ...(shown === 'choice' ? [camera] : []),
     { label: t('gallery'), icon: Images, onPress: () => (chosen.current = 'gallery') },
     ...alternatives,
+    ...(shown === 'denied' && openCameraSettings
+      ? [{ label: t('settings'), icon: Settings, onPress: openCameraSettings }]
+      : []),
   ];
-  if (shown === 'choice') {
-    items.unshift({ label: t('camera'), icon: Camera, onPress: () => (chosen.current = 'camera') });
-  } else if (shown === 'denied' && openCameraSettings) {
-    items.push({ label: t('settings'), icon: Settings, onPress: openCameraSettings });
-  }
 
   const sheet = (
     <MenuSheet

@@ -5,7 +5,8 @@ import { call } from '@/api/client';
 import { readAccountFile } from '@/device/accountFiles';
 import { i18n } from '@/i18n';
 import { errorCode, errorMessage } from '@/i18n/errors';
-import { errandsFor, startErrands, untilStopped } from '@/state/errands';
+import { onAbort } from '@/lib/abort';
+import { queueRows, startRequestQueue } from '@/state/requestQueue';
 import { currentLibrary } from '@/state/records';
 import { save } from '@/state/save';
 import { showToast } from '@/state/toasts';
@@ -82,14 +83,14 @@ export function sendCovers(
   userId: string,
   isLocked: (bookId: string) => boolean,
 ): void {
-  const add = startErrands(
+  const add = startRequestQueue(
     signal,
     async (bookId) => isLocked(bookId) || upload(signal, userId, bookId),
   );
   for (const bookId of Object.keys(useWaitingCovers.getState())) add(bookId);
-  untilStopped(signal, onWaitingCover(add));
+  onAbort(signal, onWaitingCover(add));
 
   const lacksColor = (book: Book): boolean =>
     !book.coverColor && coverIdOf(book.coverUrl) !== undefined && !isLocked(book.id);
-  errandsFor(signal, 'book', lacksColor, (book) => keepSourceCover(signal, book));
+  queueRows(signal, 'book', lacksColor, (book) => keepSourceCover(signal, book));
 }

@@ -1,9 +1,9 @@
 import { LibrarySearch } from '@rafta/logic/search';
 import type { RowUpdate } from '@rafta/logic/sync';
 import { createStore } from 'zustand';
+import { scheduleTask } from '@/lib/scheduler';
 import { onReplicaChange } from '@/state/activeReplica';
 import { currentLibrary } from '@/state/records';
-import { runInSlices } from '@/lib/runInSlices';
 
 interface SearchIndex {
   search: LibrarySearch | null;
@@ -22,7 +22,7 @@ export function openSearchIndex(): void {
   const library = currentLibrary();
   const search = new LibrarySearch();
   const jobs: Iterable<void>[] = [];
-  let stopWorking: (() => void) | undefined;
+  const closing = new AbortController();
 
   function* work(): Generator<void, void> {
     let rows = 0;
@@ -41,12 +41,15 @@ export function openSearchIndex(): void {
 
   function queue(job: Iterable<void>): void {
     if (jobs.push(job) > 1) return;
-    stopWorking = runInSlices(work(), () => searchIndex.setState({ complete: true }));
+    scheduleTask(work(), {
+      signal: closing.signal,
+      onDone: () => searchIndex.setState({ complete: true }),
+    });
   }
 
   const stopFollowing = onReplicaChange((updates) => {
     if (currentLibrary() !== library) {
-      stopWorking?.();
+      closing.abort();
       stopFollowing();
       searchIndex.setState(searchIndex.getInitialState());
     } else if (updates.length > 0) {

@@ -43,11 +43,8 @@ export function NewBookcaseSheet({ visible, roomId, onClose, onCreated }: Props)
 
   const [draft, setDraft] = useState<Draft>({});
   const change = (part: Draft): void => setDraft((current) => ({ ...current, ...part }));
-  const {
-    roomName = suggestions[0] ?? '',
-    name = usualName,
-    shelfCount = SHELF_COUNT.usual,
-  } = draft;
+  const roomName = draft.roomName ?? suggestions[0] ?? '';
+  const { name = usualName, shelfCount = SHELF_COUNT.usual } = draft;
   const roomProblem = roomId ? undefined : nameProblem(t, roomName);
   const problem = nameProblem(t, name);
 

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { whileMounted } from '@/state/errands';
+import { withAbortSignal } from '@/lib/abort';
 import { useIsLocked } from '@/state/plan';
 import { useLoaded } from '@/state/records';
 import { useMyId } from '@/state/session';
@@ -21,7 +21,7 @@ export function CatalogueWork(): null {
 
   useEffect(() => {
     if (!userId) return;
-    return whileMounted((signal) => {
+    return withAbortSignal((signal) => {
       lookUpScans(signal, isLocked);
       sendCovers(signal, userId, isLocked);
     });
@@ -29,7 +29,7 @@ export function CatalogueWork(): null {
 
   useEffect(() => {
     if (!userId || !wishesLoaded) return;
-    return whileMounted((signal) => receiveWishes(signal, userId));
+    return withAbortSignal((signal) => receiveWishes(signal, userId));
   }, [userId, wishesLoaded]);
   return null;
 }

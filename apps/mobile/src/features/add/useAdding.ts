@@ -1,6 +1,7 @@
 import { bookFormValues } from '@rafta/logic/books';
 import type { NewBook } from '@rafta/logic/shelving';
 import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useNavigation } from '@/lib/navigation';
 import { useBookForm, type BookForm } from '@/entities/book/form/useBookForm';
 import type { CoverChoice } from '@/entities/cover/saveCover';
@@ -54,7 +55,7 @@ export function useAdding(params: AddOptions | undefined): Adding {
     scannedIds: [],
     cover: undefined,
   });
-  const isDirty = form.formState.isDirty || choices.cover !== undefined;
+  const isDirty = useFormState(form).isDirty || choices.cover !== undefined;
   const leave = useDiscardGuard(isDirty);
   const showPlacement = useShowPlacement(choices.destination);
   const set: Adding['set'] = (change) =>

@@ -5,9 +5,7 @@ import { useMemo } from 'react';
 import { useLibrary, useLoaded } from '@/state/records';
 import { useToday } from '@/state/today';
 
-export const READING_ENTITIES = [...STREAK_ENTITIES, 'book', 'read'] as const;
-
-/** What reading figures are worked out from. Both can key a memo. */
+/** What reading figures are worked out from. */
 export interface Reading {
   library: Library;
   today: Today;

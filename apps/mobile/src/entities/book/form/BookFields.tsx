@@ -9,7 +9,7 @@ import {
 } from '@rafta/logic/books';
 import { partition } from 'es-toolkit';
 import { Fragment, type ComponentType, type ReactElement, type ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { makeStyles } from '@/theme';
@@ -37,6 +37,7 @@ interface Props {
 
 export function BookFields({ form, bookId, cover }: Props): ReactElement {
   const styles = useStyles();
+  const { defaultValues } = useFormState(form);
 
   function renderLine({ line, names }: (typeof LINES)[number]): ReactNode {
     const isShared = names.length > 1;
@@ -47,7 +48,7 @@ export function BookFields({ form, bookId, cover }: Props): ReactElement {
             form={form}
             name={name}
             next={FOCUS_ORDER[FOCUS_ORDER.indexOf(name) + 1]}
-            autoFocus={name === 'title' && !form.formState.defaultValues?.title}
+            autoFocus={name === 'title' && !defaultValues?.title}
             style={isShared ? styles.share : undefined}
           />
         ) : (

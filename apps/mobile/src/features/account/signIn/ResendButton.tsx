@@ -1,7 +1,8 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
 import { useBusy } from '@/components/controls/useBusy';
+import { useNow } from '@/lib/useNow';
 import { showError } from '@/state/showError';
 import { showToast } from '@/state/toasts';
 import { mailCode, useMailedCode } from './mailedCode';
@@ -12,11 +13,7 @@ const COOLDOWN_SECONDS = 30;
 export function ResendButton({ onSent }: { onSent: () => void }): ReactElement {
   const { t } = useTranslation('signIn');
   const { email, ticket, sentAt } = useMailedCode();
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), 1000);
-    return () => clearInterval(timer);
-  }, []);
+  const now = useNow(1000);
   const [sending, send] = useBusy(() =>
     mailCode(email, ticket).then(() => {
       showToast(t('code.resent'), { tone: 'success' });

@@ -8,6 +8,7 @@ import { Meta } from '@/components/text/Meta';
 import { Text } from '@/components/text/Text';
 import { errorMessage } from '@/i18n/errors';
 import { formatRelative } from '@/i18n/format';
+import { useNow } from '@/lib/useNow';
 import { syncNow, useSyncStatus } from '@/state/syncStatus';
 import { makeStyles } from '@/theme';
 import { useSyncSummary } from './useSyncSummary';
@@ -17,6 +18,7 @@ export function SyncCard(): ReactElement {
   const styles = useStyles();
   const { icon, tone, label, state } = useSyncSummary();
   const { phase, failure, waiting, refused, syncedAt, hasPulled } = useSyncStatus();
+  const now = useNow(10_000);
   const sentences = [
     state === 'synced' && t('allSynced'),
     state === 'syncing' && !hasPulled && t('fetching'),
@@ -32,7 +34,9 @@ export function SyncCard(): ReactElement {
         <View style={styles.words}>
           <Text variant="subtitle">{label}</Text>
           {syncedAt !== undefined && (
-            <Meta parts={[t('lastSynced', { when: formatRelative(syncedAt) })]} />
+            <Meta
+              parts={[t('lastSynced', { when: formatRelative(syncedAt, Math.max(now, syncedAt)) })]}
+            />
           )}
         </View>
       </View>

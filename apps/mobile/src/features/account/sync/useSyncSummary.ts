@@ -6,7 +6,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
 import { useSyncStatus, type SyncStatus } from '@/state/syncStatus';
-import { useValueInSight } from '@/state/useValueInSight';
+import { useFocusedStore } from '@/state/useFocusedStore';
 
 type State = SyncStatus['phase'] | 'refused';
 
@@ -33,6 +33,6 @@ function stateOf({ phase, waiting, refused, hasPulled }: SyncStatus): State {
 /** The state of sync in one word and one icon. */
 export function useSyncSummary(): Look & { state: State; label: string } {
   const { t } = useTranslation('sync');
-  const state = useValueInSight(useSyncStatus.subscribe, () => stateOf(useSyncStatus.getState()));
+  const state = useFocusedStore(useSyncStatus.subscribe, () => stateOf(useSyncStatus.getState()));
   return { ...LOOKS[state], state, label: t(`state.${state}`) };
 }

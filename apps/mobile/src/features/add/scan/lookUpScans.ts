@@ -5,7 +5,7 @@ import { searchCatalogue } from '@rafta/types/endpoints/catalogue';
 import { create } from 'zustand';
 import { ApiError, call } from '@/api/client';
 import { errorCode } from '@/i18n/errors';
-import { errandsFor } from '@/state/errands';
+import { queueRows } from '@/state/requestQueue';
 import { save } from '@/state/save';
 
 /** A library's server takes a second or two, and a reader scans faster than that. */
@@ -42,5 +42,5 @@ export function lookUpScans(signal: AbortSignal, isLocked: (bookId: string) => b
       throw error;
     }
   }
-  errandsFor(signal, 'book', waits, findTitle, LOOKUPS_AT_ONCE);
+  queueRows(signal, 'book', waits, findTitle, LOOKUPS_AT_ONCE);
 }

@@ -6,8 +6,9 @@ import { onForeground } from '@/device/foreground';
 import { readShares, removeShare } from '@/device/shareInbox';
 import { i18n } from '@/i18n';
 import { errorCode } from '@/i18n/errors';
-import { errandsFor, startErrands, untilStopped } from '@/state/errands';
-import { accountStorage } from '@/state/openAccount';
+import { onAbort } from '@/lib/abort';
+import { queueRows, startRequestQueue } from '@/state/requestQueue';
+import { accountStorage } from '@/state/storage';
 import { currentLibrary } from '@/state/records';
 import { save } from '@/state/save';
 import { showToast } from '@/state/toasts';
@@ -28,26 +29,26 @@ export async function saveShare(share: Shared, first?: (edit: Edit) => unknown):
 
 /** Moves shares from the device's inbox to this account's list, and has their pages read. */
 export function receiveWishes(signal: AbortSignal, userId: string): void {
-  const storage = accountStorage(userId);
+  const { withStorage } = accountStorage(userId);
 
-  const drain = startErrands(signal, async () => {
+  const drain = startRequestQueue(signal, async () => {
     for (const { html, ...share } of await readShares()) {
       if (signal.aborted) return;
       const saved = await saveShare(
         share,
-        ({ entityId }) => html && storage.setItem(markupKey(entityId), html),
+        ({ entityId }) => html && withStorage((disk) => disk.setItem(markupKey(entityId), html)),
       );
       if (saved) await removeShare(share.id);
     }
   });
   drain('inbox');
-  untilStopped(
+  onAbort(
     signal,
     onForeground(() => drain('inbox')),
   );
 
   async function readPage(wish: Wish, failures: number): Promise<void> {
-    const html = (await storage.getItem(markupKey(wish.id))) ?? undefined;
+    const html = (await withStorage((disk) => disk.getItem(markupKey(wish.id)))) ?? undefined;
     const page = await call(readShopPage, { body: { url: wish.url, html } }, { signal }).catch(
       (error: unknown) => {
         const code = errorCode(error);
@@ -57,7 +58,7 @@ export function receiveWishes(signal: AbortSignal, userId: string): void {
       },
     );
     if (await save((library) => fillWish(library, wish, page)))
-      await storage.removeItem(markupKey(wish.id));
+      await withStorage((disk) => disk.removeItem(markupKey(wish.id)));
   }
-  errandsFor(signal, 'wishItem', ({ unread }) => unread, readPage);
+  queueRows(signal, 'wishItem', ({ unread }) => unread, readPage);
 }

@@ -1,14 +1,8 @@
-import {
-  choosePassages,
-  indexPassages,
-  ownPassage,
-  type OwnPassage,
-  type PassageIndex,
-} from '@rafta/logic/librarian';
+import { choosePassages, indexPassages, ownPassage, type OwnPassage } from '@rafta/logic/librarian';
 import { uniqBy } from 'es-toolkit';
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTask } from '@/lib/scheduler';
 import { useLibrary } from '@/state/records';
-import { runInSlices } from '@/lib/runInSlices';
 
 export interface PassageSelection {
   /** False until every note has been read. */
@@ -23,16 +17,15 @@ type Decisions = ReadonlyMap<string, { kind: OwnPassage['kind']; ticked: boolean
 /** What the device proposes for a question. The reader's own ticks outlast any rewording. */
 export function usePassageSelection(question: string): PassageSelection {
   const library = useLibrary('book', 'note', 'quote');
-  const [index, setIndex] = useState<PassageIndex | null>(null);
+  const index = useTask(() => indexPassages(library)).value;
   const [decisions, setDecisions] = useState<Decisions>(new Map());
-  useEffect(() => runInSlices(indexPassages(library), setIndex), [library]);
 
   const asked = useDeferredValue(question);
   const proposed = useMemo(() => (index ? choosePassages(index, asked) : []), [index, asked]);
   const decided = [...decisions].flatMap(([id, { kind }]) => ownPassage(library, kind, id) ?? []);
   const listed = uniqBy([...proposed, ...decided], ({ id }) => id);
   return {
-    ready: index !== null,
+    ready: index !== undefined,
     listed,
     ticked: listed.filter(({ id }) => decisions.get(id)?.ticked ?? true),
     setTicked: ({ id, kind }, ticked) => setDecisions(new Map(decisions).set(id, { kind, ticked })),

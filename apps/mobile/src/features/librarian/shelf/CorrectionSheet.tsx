@@ -16,7 +16,8 @@ interface Props {
 export function CorrectionSheet({ spine, onSave, onClose }: Props): ReactElement {
   const { t } = useTranslation(['librarian', 'common']);
   const [typed, setTyped] = useState<{ title?: string; authors?: string }>({});
-  const { title = spine?.title ?? '', authors = listText(spine?.authors ?? []) } = typed;
+  const title = typed.title ?? spine?.title ?? '';
+  const authors = typed.authors ?? listText(spine?.authors ?? []);
   const { data: corrected, error } = sightedBookSchema.safeParse({
     ...spine,
     title: typedLine(title),

@@ -1,9 +1,9 @@
 import { createBookSorter, filterBooks, groupByStatus, type BookSort } from '@rafta/logic/books';
 import type { Book, BookStatus } from '@rafta/types';
-import { useLayoutEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useAfterFirstFrame } from '@/components/layout/Deferred';
+import { useTask } from '@/lib/scheduler';
 import { useLibrary, useRows } from '@/state/records';
-import { runInSlices } from '@/lib/runInSlices';
 import { useBookView } from './bookView';
 
 export interface ShownBooks {
@@ -18,13 +18,8 @@ export interface ShownBooks {
 function useSortedBooks(sort: BookSort): readonly Book[] | null {
   const rows = useRows('book');
   const sorter = useMemo(() => createBookSorter(sort), [sort]);
-  const [sorted, setSorted] = useState<readonly Book[] | null>(null);
   const drawn = useAfterFirstFrame();
-  useLayoutEffect(
-    () => (drawn ? runInSlices(sorter(rows), setSorted) : undefined),
-    [drawn, rows, sorter],
-  );
-  return sorted;
+  return useTask(drawn ? () => sorter(rows) : null).value ?? null;
 }
 
 /** Null until the books have been sorted once. */

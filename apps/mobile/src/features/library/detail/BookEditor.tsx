@@ -2,6 +2,7 @@ import { bookFormValues, editBook } from '@rafta/logic/books';
 import { isUntitled } from '@rafta/logic/catalogue';
 import type { Book } from '@rafta/types';
 import { useState, type ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
 import { Screen } from '@/components/layout/Screen';
@@ -19,8 +20,9 @@ export function BookEditor({ book }: { book: Book }): ReactElement {
   const navigation = useNavigation();
   const [opened] = useState(() => bookFormValues(isUntitled(book) ? { ...book, title: '' } : book));
   const form = useBookForm(opened);
+  const { isDirty, isSubmitting } = useFormState(form);
   const [cover, setCover] = useState<CoverChoice>();
-  const leave = useDiscardGuard(form.formState.isDirty || cover !== undefined);
+  const leave = useDiscardGuard(isDirty || cover !== undefined);
   const submit = form.handleSubmit(async (details) => {
     const saved = await save((library) => editBook(library, book.id, opened, details));
     if (saved && (await saveCover(book.id, cover))) leave(navigation.goBack);
@@ -28,9 +30,7 @@ export function BookEditor({ book }: { book: Book }): ReactElement {
   return (
     <Screen
       header={<TopBar title={t('editTitle')} onClose={navigation.goBack} />}
-      footer={
-        <Button label={t('common:save')} loading={form.formState.isSubmitting} onPress={submit} />
-      }
+      footer={<Button label={t('common:save')} loading={isSubmitting} onPress={submit} />}
     >
       <BookFields
         form={form}

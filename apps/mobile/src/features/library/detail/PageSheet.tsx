@@ -17,7 +17,7 @@ export function PageSheet({ book, visible, onClose }: BookSheetProps): ReactElem
     onClose();
   }
 
-  async function turnTo(page: number, pageCount = book.pageCount): Promise<void> {
+  async function turnTo(page: number, pageCount: number | null): Promise<void> {
     if (!(await save((library) => turnToPage(library, book.id, page, pageCount)))) return;
     if (book.status === 'want' && page > 0) await saveStatus(book.id, 'reading');
     close();
@@ -27,7 +27,7 @@ export function PageSheet({ book, visible, onClose }: BookSheetProps): ReactElem
   async function submit(text: string): Promise<void> {
     const page = typedPage(text) ?? 0;
     if (isPastLastPage(book, page)) setPastEnd({ asking: true, page });
-    else await turnTo(page);
+    else await turnTo(page, book.pageCount);
   }
 
   const { asking, page } = pastEnd;

@@ -29,7 +29,7 @@ function useNoticePolling(): void {
   useEffect(() => {
     if (!notices) return;
     const [newest] = notices;
-    latestKnownAt.current ??= newest?.at ?? '';
+    latestKnownAt.current = latestKnownAt.current ?? newest?.at ?? '';
     if (!newest || newest.at <= latestKnownAt.current) return;
     latestKnownAt.current = newest.at;
     void Promise.all([refreshPeople(), syncNow(), refreshUser()]);

@@ -9,7 +9,7 @@ import {
 } from '@rafta/logic/people';
 import { pickBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BusyButton } from '@/components/controls/BusyButton';
 import { Switch } from '@/components/controls/Switch';
@@ -44,8 +44,8 @@ export function LendSheet({ book, loan, visible, onClose }: Props): ReactElement
     values: initial,
     resetOptions: { keepDirtyValues: true },
   });
-  const { errors, isDirty, isSubmitted } = form.formState;
-  const values = form.watch();
+  const { errors, isDirty, isSubmitted } = useFormState(form);
+  const values = useWatch({ control: form.control }) as LoanForm;
 
   function change(fields: Partial<LoanForm>): void {
     for (const [name, value] of Object.entries(fields)) {

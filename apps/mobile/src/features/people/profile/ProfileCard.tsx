@@ -13,11 +13,10 @@ import { useMyId } from '@/state/session';
 
 const TOTALS = ['books', 'finished', 'hours'] as const;
 
-const formatRounded = (total: number): string => (total > 0 ? `${formatNumber(total)}+` : '<5');
-
 export function ProfileCard({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation('community');
   const isMe = profile.id === useMyId();
+  const formatRounded = (total: number): string => (total > 0 ? `${formatNumber(total)}+` : '<5');
   return (
     <Card style={styles.card}>
       <View style={styles.identity}>

@@ -79,13 +79,12 @@ function Overview({ stats }: { stats: CommunityStats }): ReactElement {
   );
 }
 
-const formatFigure = (figure: number | null): string =>
-  figure === null ? '—' : formatNumber(Math.round(figure));
-
 function MonthFigures({ stats }: { stats: CommunityStats }): ReactElement {
   const { t } = useTranslation('community');
   const { booksRead, pagesRead, minutesRead } = stats;
   const month = formatCalendar(stats.month, 'month');
+  const formatFigure = (figure: number | null): string =>
+    figure === null ? '—' : formatNumber(Math.round(figure));
   return (
     <Section title={t('stats.month', { month })}>
       <Card>

@@ -22,19 +22,6 @@ import type { Reading } from '../useReading';
 import { PeriodSteps } from './PeriodSteps';
 import { TimeBars } from './TimeBars';
 
-const NAMES: Record<Span, (first: string, last: string) => string> = {
-  week: (first, last) =>
-    `${formatCalendar(first, 'dayOfMonth')} – ${formatCalendar(last, 'dayOfMonth')}`,
-  month: (first) => formatCalendar(first, 'monthOfYear'),
-  year: (first) => formatCalendar(first, 'year'),
-};
-
-const TICKS: Record<Span, (date: string, index: number) => string | undefined> = {
-  week: (date) => formatCalendar(date, 'shortWeekday'),
-  month: (_, index) => (index % 7 === 0 ? String(index + 1) : undefined),
-  year: (date) => formatCalendar(date, 'month')[0],
-};
-
 export const PeriodFigures = memo(function PeriodFigures({
   library,
   today,
@@ -42,13 +29,27 @@ export const PeriodFigures = memo(function PeriodFigures({
   const { t } = useTranslation('reading', { keyPrefix: 'figures' });
   const styles = useStyles();
   const [{ span, back }, setShown] = useState({ span: 'week' as Span, back: 0 });
+
+  const names: Record<Span, (first: string, last: string) => string> = {
+    week: (first, last) =>
+      `${formatCalendar(first, 'dayOfMonth')} – ${formatCalendar(last, 'dayOfMonth')}`,
+    month: (first) => formatCalendar(first, 'monthOfYear'),
+    year: (first) => formatCalendar(first, 'year'),
+  };
+
+  const ticks: Record<Span, (date: string, index: number) => string | undefined> = {
+    week: (date) => formatCalendar(date, 'shortWeekday'),
+    month: (_, index) => (index % 7 === 0 ? String(index + 1) : undefined),
+    year: (date) => formatCalendar(date, 'month')[0],
+  };
+
   const period = useMemo(() => periodAgo(span, back, today), [span, back, today]);
   const totals = useMemo(() => totalsIn(library, period, today.zone), [library, period, today]);
   const log = readingLog(library, today.zone);
   const parts = span === 'year' ? monthsOf(dateOf(period.first)) : daysOf(period);
   const bars = parts.map((part, index) => ({
     name: formatCalendar(dateOf(part.first), span === 'year' ? 'month' : 'dayOfMonth'),
-    tick: TICKS[span](dateOf(part.first), index),
+    tick: ticks[span](dateOf(part.first), index),
     seconds: secondsIn(log, part),
     isCurrent: part.first <= today.day && today.day <= part.last,
   }));
@@ -63,7 +64,7 @@ export const PeriodFigures = memo(function PeriodFigures({
       />
       <Card style={styles.card}>
         <PeriodSteps
-          name={NAMES[span](dateOf(period.first), dateOf(period.last))}
+          name={names[span](dateOf(period.first), dateOf(period.last))}
           subject={t(span)}
           back={back}
           onChange={(steps) => setShown({ span, back: steps })}

@@ -12,7 +12,7 @@ import {
 } from '@rafta/logic/reading';
 import type { Book } from '@rafta/types';
 import type { ReactElement } from 'react';
-import { Controller, FormProvider, useForm, type FieldError } from 'react-hook-form';
+import { Controller, FormProvider, useForm, useFormState, type FieldError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BusyButton } from '@/components/controls/BusyButton';
 import { RemoveButton } from '@/components/sheets/RemoveButton';
@@ -50,6 +50,7 @@ export function SessionSheet({
       ? sessionFormValues(session, zone)
       : { ...blank, date: date ?? today, fromPage },
   });
+  const { isDirty } = useFormState(form);
 
   async function saveAndClose(plan: Parameters<typeof save>[0]): Promise<void> {
     if (await save(plan)) sheet.onClose();
@@ -64,7 +65,7 @@ export function SessionSheet({
   return (
     <Sheet
       {...sheet}
-      dirty={form.formState.isDirty}
+      dirty={isDirty}
       title={t(session ? 'session.edit' : 'session.add')}
       message={book.title}
       footer={<BusyButton label={t('common:save')} onPress={submit} />}

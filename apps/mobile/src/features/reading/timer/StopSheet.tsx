@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { LONG_SESSION_SECONDS, stopFormSchema, wholeMinutes } from '@rafta/logic/reading';
 import type { ReactElement } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/feedback/Notice';
@@ -31,6 +31,7 @@ function StopForm({ stopping, visible }: { stopping: Stopping; visible: boolean 
       minutes: String(wholeMinutes(seconds)),
     },
   });
+  const { isDirty } = useFormState(form);
   const [busy, submit] = useBusy(form.handleSubmit((end) => saveTimer(stopping, end)));
   const isLong = seconds > LONG_SESSION_SECONDS;
   const words = { time: formatTimeSpent(seconds), title: book?.title ?? timer.title };
@@ -39,7 +40,7 @@ function StopForm({ stopping, visible }: { stopping: Stopping; visible: boolean 
     <Sheet
       visible={visible}
       onClose={() => void keepTiming(stopping)}
-      dirty={form.formState.isDirty}
+      dirty={isDirty}
       title={t(nextBookId ? 'busy.title' : 'end.title')}
       message={t(nextBookId ? 'busy.message' : 'end.summary', words)}
       footer={

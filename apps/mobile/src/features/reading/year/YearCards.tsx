@@ -17,8 +17,6 @@ import { RankingCard } from './RankingCard';
 import { ShelfCard } from './ShelfCard';
 import { TimeCard } from './TimeCard';
 
-const YEAR_ENTITIES = [...READING_ENTITIES, 'review', 'quote'] as const;
-
 export function YearCards({ year }: { year: string }): ReactElement {
   const { t } = useTranslation('year');
   const { radius, size } = useTheme();

@@ -7,7 +7,7 @@ import { call } from '@/api/client';
 import { readBytes } from '@/device/files';
 import { errorCode } from '@/i18n/errors';
 import { useWaitingCovers } from '@/entities/cover/waitingCovers';
-import { inSlices } from '../inSlices';
+import { runTask } from '@/lib/scheduler';
 
 const COVERS_AT_A_TIME = 6;
 
@@ -29,7 +29,7 @@ export async function buildArchive(
     .rows('book')
     .filter(({ id, coverUrl }) => waiting[id] ?? coverIdOf(coverUrl));
   const writer = new ArchiveWriter();
-  await inSlices(writer.addRecords(library, new Date().toISOString()), signal);
+  await runTask(writer.addRecords(library, new Date().toISOString()), signal);
 
   let added = 0;
   for (const books of chunk(covered, COVERS_AT_A_TIME)) {

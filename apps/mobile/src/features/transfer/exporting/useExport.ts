@@ -5,11 +5,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shareFile } from '@/device/files';
 import { useLanguage } from '@/i18n';
+import { useAbortable } from '@/lib/abort';
+import { runTask } from '@/lib/scheduler';
 import { showError } from '@/state/showError';
 import { showToast } from '@/state/toasts';
 import { currentToday } from '@/state/today';
-import { inSlices } from '../inSlices';
-import { useLatestTask } from '../useLatestTask';
 import { wholeLibrary } from '../wholeLibrary';
 import { useFeelingName } from '@/entities/review/useFeelingName';
 import { buildArchive } from './buildArchive';
@@ -33,7 +33,7 @@ export function useExport(): Exporter {
   const { t } = useTranslation('exporting');
   const language = useLanguage();
   const feeling = useFeelingName();
-  const task = useLatestTask();
+  const task = useAbortable();
   const [making, setMaking] = useState<Exporter['making']>(null);
   const [missingCovers, setMissingCovers] = useState(0);
 
@@ -51,7 +51,7 @@ export function useExport(): Exporter {
     const library = await wholeLibrary();
     if (kind !== 'archive') {
       const text = kind === 'table' ? bookTable(library, language) : markdownOf(library);
-      return encodeText(await inSlices(text, signal));
+      return encodeText(await runTask(text, signal));
     }
     const archive = await buildArchive(library, signal, (done, total) =>
       setMaking({ kind, covers: { done, total } }),

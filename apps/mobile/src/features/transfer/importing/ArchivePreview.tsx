@@ -1,8 +1,8 @@
+import { wholeLibrary } from '../wholeLibrary';
 import { planRestore, type Archive, type Restoring } from '@rafta/formats/archive';
-import type { MemoryLibrary } from '@rafta/logic/sync';
 import type { Entity } from '@rafta/types';
 import { sum, sumBy } from 'es-toolkit';
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/feedback/Notice';
@@ -11,12 +11,12 @@ import { SettingsGroup } from '@/components/lists/SettingsGroup';
 import { SettingsItem } from '@/components/lists/SettingsItem';
 import { TopBar } from '@/components/layout/TopBar';
 import { formatDateTime, formatNumber } from '@/i18n/format';
+import { useTask } from '@/lib/scheduler';
 import { useEntitlement } from '@/state/plan';
 import { Introduction } from '../Introduction';
 import { restoreArchive } from './job/restoreArchive';
 import { PlanNotice } from './PlanNotice';
 import { ReadingFile } from './ReadingFile';
-import { useWorkedOut } from './useWorkedOut';
 
 const KINDS = [
   ['book', ['book']],
@@ -55,8 +55,8 @@ export function ArchivePreview({
 }): ReactElement {
   const { t } = useTranslation('importing');
   const { plan } = useEntitlement();
-  const { value: restoring } = useWorkedOut(
-    useCallback((library: MemoryLibrary) => planRestore(library, archive, plan), [archive, plan]),
+  const { value: restoring } = useTask(async () =>
+    planRestore(await wholeLibrary(), archive, plan),
   );
   if (!restoring) return <ReadingFile onCancel={onBack} />;
 

@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
-import { startErrands, whileMounted } from '@/state/errands';
+import { withAbortSignal } from '@/lib/abort';
+import { startRequestQueue } from '@/state/requestQueue';
 import { completeBooks } from './completeBooks';
 import { useImportJob } from './job/importJob';
 import { useRecentImports } from './recentImports';
 
 function completeImports(signal: AbortSignal): void {
-  const complete = startErrands(signal, async () => {
+  const complete = startRequestQueue(signal, async () => {
     await useRecentImports.loaded;
     for (const run of useRecentImports.getState().runs) await completeBooks(run, signal);
   });
@@ -15,6 +16,6 @@ function completeImports(signal: AbortSignal): void {
 /** Fills in imported books from the catalogue, across restarts, outages and rate limits. */
 export function ImportCompletion(): null {
   const isIdle = useImportJob(({ work }) => work === null);
-  useEffect(() => (isIdle ? whileMounted(completeImports) : undefined), [isIdle]);
+  useEffect(() => (isIdle ? withAbortSignal(completeImports) : undefined), [isIdle]);
   return null;
 }

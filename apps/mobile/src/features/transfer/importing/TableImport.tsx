@@ -1,6 +1,7 @@
+import { wholeLibrary } from '../wholeLibrary';
 import { previewTable, type DateOrder, type Sheet, type Table } from '@rafta/formats/importing';
-import type { Library } from '@rafta/logic/sync';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTask } from '@/lib/scheduler';
 import { ColumnMatcher, type Matching } from './columns/ColumnMatcher';
 import { SheetChips } from './columns/SheetChips';
 import { FileRefused } from './FileRefused';
@@ -9,7 +10,6 @@ import { EncodingQuestion } from './preview/EncodingQuestion';
 import { TablePreview } from './preview/TablePreview';
 import { ReadingFile } from './ReadingFile';
 import type { ChosenFile, ReadFile } from './useChosenFile';
-import { useWorkedOut } from './useWorkedOut';
 
 interface Props {
   file: ReadFile;
@@ -30,9 +30,7 @@ export function TableImport({ file, sheets, chosen }: Props): ReactElement {
     value: preview,
     error,
     pending,
-  } = useWorkedOut(
-    useCallback((library: Library) => previewTable(library, table, order), [table, order]),
-  );
+  } = useTask(async () => previewTable(await wholeLibrary(), table, order));
 
   if (error) return <FileRefused error={error} chosen={chosen} />;
   if (!preview) return <ReadingFile onCancel={chosen.close} />;
@@ -48,7 +46,11 @@ export function TableImport({ file, sheets, chosen }: Props): ReactElement {
           setDates(undefined);
         }}
       />
-      <EncodingQuestion file={file} sample={preview.garbled} />
+      <EncodingQuestion
+        file={file}
+        sample={preview.garbled}
+        onAnswer={(encoding) => chosen.readAs(file, encoding)}
+      />
     </>
   );
   if (isMatching || !table.columns.includes('title')) {

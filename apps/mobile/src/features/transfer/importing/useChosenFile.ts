@@ -1,18 +1,18 @@
 import { checkFileSize, openFile, type OpenedFile } from '@rafta/formats/importing';
 import { useState } from 'react';
 import { pickFile } from '@/device/files';
-import { inSlices } from '../inSlices';
-import { useLatestTask } from '../useLatestTask';
+import { useAbortable } from '@/lib/abort';
+import { runTask } from '@/lib/scheduler';
 
 export const ENCODINGS = ['windows-1254', 'windows-1252', 'utf-8'] as const;
 export type Encoding = (typeof ENCODINGS)[number];
 
 export interface ReadFile {
   name: string;
+  bytes: Promise<Uint8Array>;
   content: OpenedFile;
   /** Set once the reader has picked one. */
   encoding?: Encoding;
-  readAs: (encoding: Encoding) => void;
 }
 
 export type FileStage =
@@ -24,12 +24,13 @@ export type FileStage =
 export interface ChosenFile {
   stage: FileStage;
   choose: () => Promise<void>;
+  readAs: (file: ReadFile, encoding: Encoding) => void;
   close: () => void;
 }
 
 export function useChosenFile(): ChosenFile {
   const [stage, setStage] = useState<FileStage>({ step: 'none' });
-  const task = useLatestTask();
+  const task = useAbortable();
 
   async function read(
     name: string,
@@ -38,9 +39,8 @@ export function useChosenFile(): ChosenFile {
   ): Promise<void> {
     const signal = task.start();
     try {
-      const content = await inSlices(openFile(await bytes, encoding), signal);
-      const readAs = (other: Encoding): void => void read(name, bytes, other);
-      if (!signal.aborted) setStage({ step: 'read', file: { name, content, encoding, readAs } });
+      const content = await runTask(openFile(await bytes, encoding), signal);
+      if (!signal.aborted) setStage({ step: 'read', file: { name, bytes, content, encoding } });
     } catch (error) {
       if (!signal.aborted) setStage({ step: 'failed', error });
     }
@@ -63,5 +63,10 @@ export function useChosenFile(): ChosenFile {
     setStage({ step: 'none' });
   }
 
-  return { stage, choose, close };
+  return {
+    stage,
+    choose,
+    readAs: ({ name, bytes }, encoding) => void read(name, bytes, encoding),
+    close,
+  };
 }

@@ -28,6 +28,13 @@ interface RepeatedProps {
   places: readonly number[];
 }
 
+function placeCopies(mesh: InstancedMesh, places: readonly number[]): void {
+  const matrix = new Matrix4();
+  places.forEach((x, index) => mesh.setMatrixAt(index, matrix.setPosition(x, 0, 0)));
+  mesh.count = places.length;
+  mesh.instanceMatrix.needsUpdate = true;
+}
+
 /** One model at each of its places in sight, in one draw call. */
 function Repeated({ model, material, places }: RepeatedProps): ReactElement {
   useOwned(model);
@@ -41,11 +48,10 @@ function Repeated({ model, material, places }: RepeatedProps): ReactElement {
   useFrame(({ camera: { position } }) => {
     if (Math.abs(position.x - placedFrom.current) < SLACK) return;
     placedFrom.current = position.x;
-    const near = places.filter((x) => Math.abs(x - position.x) < SIGHT + SLACK);
-    const matrix = new Matrix4();
-    near.forEach((x, index) => mesh.setMatrixAt(index, matrix.setPosition(x, 0, 0)));
-    mesh.count = near.length;
-    mesh.instanceMatrix.needsUpdate = true;
+    placeCopies(
+      mesh,
+      places.filter((x) => Math.abs(x - position.x) < SIGHT + SLACK),
+    );
   });
   return <primitive object={mesh} frustumCulled={false} />;
 }

@@ -25,7 +25,7 @@ interface Props {
 /** Draws on demand: each frame asks for the next only while the walker is still moving. */
 export function Scene({ room, walker, onStep }: Props): ReactElement {
   const invalidate = useThree((state) => state.invalidate);
-  const camera = useThree((state) => state.camera as PerspectiveCamera);
+  const getThree = useThree((state) => state.get);
   const { width, height } = useThree((state) => state.size);
   const reduced = useReducedMotion();
   const materials = useOwned(useMemo(() => new Materials(), []));
@@ -37,12 +37,13 @@ export function Scene({ room, walker, onStep }: Props): ReactElement {
   }, [materials, room, invalidate]);
 
   useLayoutEffect(() => {
+    const camera = getThree().camera as PerspectiveCamera;
     camera.fov = verticalView(width, height);
     camera.updateProjectionMatrix();
-  }, [camera, width, height]);
+  }, [getThree, width, height]);
 
   // A negative priority runs first, so that the parts below see where the camera now is.
-  useFrame((_, delta) => {
+  useFrame(({ camera }, delta) => {
     const seconds = wasMoving.current ? Math.min(delta, LONGEST_FRAME) : FIRST_FRAME;
     const { moving, takenId } = walker.advance(seconds);
     const { x, y, z, yaw, pitch } = walker.pose;

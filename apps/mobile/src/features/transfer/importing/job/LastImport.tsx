@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { SettingsGroup } from '@/components/lists/SettingsGroup';
 import { SettingsItem } from '@/components/lists/SettingsItem';
 import { formatDateTime } from '@/i18n/format';
+import { useNow } from '@/lib/useNow';
 import { useRows } from '@/state/records';
 import { useRecentImports } from '../recentImports';
 import { UndoSheet } from './UndoSheet';
@@ -15,7 +16,8 @@ export function LastImport(): ReactElement | null {
   const [asking, setAsking] = useState(false);
   const run = useRecentImports(({ runs }) => runs.at(-1));
   const books = useRows('book');
-  if (!run || run.undone || dayjs().diff(run.startedAt, 'day') > 0) return null;
+  const now = useNow(60_000);
+  if (!run || run.undone || dayjs(now).diff(run.startedAt, 'day') > 0) return null;
   if (!books.some(({ id }) => id.startsWith(run.idPrefix))) return null;
   return (
     <>

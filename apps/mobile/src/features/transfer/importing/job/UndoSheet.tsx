@@ -1,10 +1,10 @@
+import { wholeLibrary } from '../../wholeLibrary';
 import { undoImport, type ImportRun } from '@rafta/formats/importing';
-import type { Library } from '@rafta/logic/sync';
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { Notice } from '@/components/feedback/Notice';
-import { useWorkedOut } from '../useWorkedOut';
+import { useTask } from '@/lib/scheduler';
 import { undoRun } from './importBooks';
 
 interface Props {
@@ -16,11 +16,8 @@ interface Props {
 export function UndoSheet({ run, ...sheet }: Props): ReactElement | null {
   const { t } = useTranslation('importing');
   const { idPrefix, startedAt } = run;
-  const { value: undoing } = useWorkedOut(
-    useCallback(
-      (library: Library) => undoImport(library, { idPrefix, startedAt }),
-      [idPrefix, startedAt],
-    ),
+  const { value: undoing } = useTask(async () =>
+    undoImport(await wholeLibrary(), { idPrefix, startedAt }),
   );
   if (!undoing) return null;
   return (

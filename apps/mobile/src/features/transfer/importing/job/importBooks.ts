@@ -7,15 +7,15 @@ import {
 } from '@rafta/formats/importing';
 import { haptics } from '@/device/haptics';
 import { i18n } from '@/i18n';
+import { runTask } from '@/lib/scheduler';
 import { showToast } from '@/state/toasts';
-import { inSlices } from '../../inSlices';
 import { wholeLibrary } from '../../wholeLibrary';
 import { rememberImport, updateImport } from '../recentImports';
 import { beginWork, runJob, useImportJob, type JobTools } from './importJob';
 
 async function takeBack(run: ImportRun, { saveAll }: JobTools): Promise<null> {
   beginWork('undoing');
-  const { edits } = await inSlices(undoImport(await wholeLibrary(), run));
+  const { edits } = await runTask(undoImport(await wholeLibrary(), run));
   const oneByOne = edits.map((edit) => [edit]);
   if (await saveAll(oneByOne, edits.length)) {
     updateImport(run, { undone: true });

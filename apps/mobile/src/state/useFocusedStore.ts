@@ -2,10 +2,10 @@ import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext, useSyncExternalStore } from 'react';
 
 /**
- * Follows an outside value, which must keep its identity while nothing changes. A screen that is
- * out of sight catches up when it returns, so it costs a change nothing.
+ * `useSyncExternalStore` for the focused screen only. A hidden screen is not redrawn by a change,
+ * and catches up when it is focused again.
  */
-export function useValueInSight<Value>(
+export function useFocusedStore<Value>(
   onChange: (listener: () => void) => () => void,
   read: () => Value,
 ): Value {

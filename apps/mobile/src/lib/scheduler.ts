@@ -1,0 +1,89 @@
+import { startTransition, useLayoutEffect, useState } from 'react';
+import { Platform } from 'react-native';
+import { withAbortSignal } from './abort';
+
+const SLICE_MS = 8;
+
+/** Long work, as a generator that yields wherever it may be interrupted. */
+type Task<Result> = Iterator<void, Result>;
+
+/** A browser delays chained timers by 4 ms each, and by a second in a hidden tab; messages it does not. */
+function deferByMessage(): (work: () => void) => void {
+  const { port1, port2 } = new MessageChannel();
+  const waiting: (() => void)[] = [];
+  port1.onmessage = (): void => waiting.shift()?.();
+  return (work) => {
+    waiting.push(work);
+    port2.postMessage(null);
+  };
+}
+
+const defer =
+  Platform.OS === 'web' ? deferByMessage() : (work: () => void): void => void setTimeout(work, 0);
+
+interface TaskOptions<Result> {
+  signal?: AbortSignal;
+  onDone: (result: Result) => void;
+  /** Without it, an error is thrown. */
+  onError?: (error: unknown) => void;
+}
+
+/**
+ * Runs a task half a frame at a time, so that touches and drawing go on. The first slice runs at
+ * once. After `signal` aborts, nothing more runs.
+ */
+export function scheduleTask<Result>(task: Task<Result>, options: TaskOptions<Result>): void {
+  const { signal, onDone, onError } = options;
+  if (signal?.aborted) return;
+  const end = performance.now() + SLICE_MS;
+  try {
+    let step = task.next();
+    while (!step.done && performance.now() < end) step = task.next();
+    if (step.done) onDone(step.value);
+    else defer(() => scheduleTask(task, options));
+  } catch (error) {
+    if (!onError) throw error;
+    onError(error);
+  }
+}
+
+/** `scheduleTask` as a promise, which rejects when `signal` aborts. */
+export function runTask<Result>(task: Task<Result>, signal?: AbortSignal): Promise<Result> {
+  return new Promise((onDone, onError) => {
+    const cancel = (): void => onError(new Error('The task was cancelled.'));
+    if (signal?.aborted) return cancel();
+    signal?.addEventListener('abort', cancel);
+    scheduleTask(task, { signal, onDone, onError });
+  });
+}
+
+type StartTask<Result> = () => Task<Result> | Promise<Task<Result>>;
+
+interface Outcome<Result> {
+  /** While a task is pending, this is still the result of the one before. */
+  value?: Result;
+  error?: unknown;
+}
+
+/** Runs a task, and again whenever `start` changes. One that fits in a slice shows in the same frame. */
+export function useTask<Result>(
+  start: StartTask<Result> | null,
+): Outcome<Result> & { pending: boolean } {
+  const [settled, setSettled] = useState<Outcome<Result> & { start?: StartTask<Result> }>({});
+  useLayoutEffect(() => {
+    if (!start) return undefined;
+    return withAbortSignal((signal) => {
+      const onDone = (value: Result): void => setSettled({ start, value });
+      const onError = (error: unknown): void => {
+        if (!signal.aborted) setSettled({ start, error });
+      };
+      const task = start();
+      if ('next' in task) return scheduleTask(task, { signal, onDone, onError });
+      task
+        .then((ready) => runTask(ready, signal))
+        // As a transition, the result is drawn in slices too.
+        .then((value) => startTransition(() => onDone(value)), onError);
+    });
+  }, [start]);
+  return { value: settled.value, error: settled.error, pending: settled.start !== start };
+}

@@ -1,0 +1,13 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { memoize } from 'es-toolkit';
+import { createPersistedStore } from '@/lib/persistedStore';
+
+export const accountDatabase = (userId: string): string => `account-${userId}`;
+
+/** What belongs to this device, whoever is signed in. */
+export const deviceStorage = createPersistedStore(createAsyncStorage('device'));
+
+/** What one account keeps on this device. It outlives signing out, and goes with `eraseAccount`. */
+export const accountStorage = memoize((userId: string) =>
+  createPersistedStore(createAsyncStorage(accountDatabase(userId))),
+);
