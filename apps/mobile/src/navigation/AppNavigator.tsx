@@ -6,7 +6,7 @@ import {
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Suspense, useMemo, type ReactElement } from 'react';
+import { Suspense, type ReactElement } from 'react';
 import { enableScreens } from 'react-native-screens';
 import { FirstFrameProvider } from '@/components/layout/Deferred';
 import { useHistoryReset } from '@/device/browserTab';
@@ -27,14 +27,11 @@ const RISING = { animation: 'slide_from_bottom', gestureEnabled: false } as cons
 
 function useNavigationTheme(): NavigationTheme {
   const { scheme, colors, accent } = useTheme();
-  return useMemo(
-    () => ({
-      ...DefaultTheme,
-      dark: scheme === 'dark',
-      colors: { ...colors, primary: accent.text, notification: accent.solid },
-    }),
-    [scheme, colors, accent],
-  );
+  return {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: { ...colors, primary: accent.text, notification: accent.solid },
+  };
 }
 
 interface Props {

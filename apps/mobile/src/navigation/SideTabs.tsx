@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Mark, Wordmark } from '@/components/text/Logo';
@@ -20,7 +20,7 @@ export function SideTabs({ hidden, selected, onSelect, children }: Props): React
   const { sizeClass, navigationWidth } = useLayout();
   const shown = !hidden && sizeClass !== 'compact';
   const wide = sizeClass === 'wide';
-  const insetsBeside = useMemo(() => (shown ? { ...insets, left: 0 } : insets), [insets, shown]);
+  const insetsBeside = shown ? { ...insets, left: 0 } : insets;
   const clear = {
     width: navigationWidth + insets.left,
     paddingLeft: insets.left,

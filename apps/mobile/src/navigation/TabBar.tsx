@@ -7,7 +7,6 @@ import { TabButton } from './TabButton';
 import { TABS } from './tabs';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  'use memo';
   const styles = useStyles();
   const { sizeClass } = useLayout();
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };

@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useSyncExternalStore } from 'react';
+import { useContext, useSyncExternalStore } from 'react';
 
 /**
  * `useSyncExternalStore` for the focused screen only. A hidden screen is not redrawn by a change,
@@ -10,18 +10,15 @@ export function useFocusedStore<Value>(
   read: () => Value,
 ): Value {
   const navigation = useContext(NavigationContext);
-  const subscribe = useCallback(
-    (notify: () => void) => {
-      const stopFocus = navigation?.addListener('focus', notify);
-      const stopChanges = onChange(() => {
-        if (navigation?.isFocused() ?? true) notify();
-      });
-      return () => {
-        stopFocus?.();
-        stopChanges();
-      };
-    },
-    [navigation, onChange],
-  );
+  const subscribe = (notify: () => void): (() => void) => {
+    const stopFocus = navigation?.addListener('focus', notify);
+    const stopChanges = onChange(() => {
+      if (navigation?.isFocused() ?? true) notify();
+    });
+    return () => {
+      stopFocus?.();
+      stopChanges();
+    };
+  };
   return useSyncExternalStore(subscribe, read);
 }

@@ -1,5 +1,4 @@
 import { size, sizeClasses, sizeClassOf, type SizeClass } from '@rafta/tokens';
-import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 interface Layout {
@@ -19,17 +18,15 @@ interface Layout {
 
 export function useLayout(): Layout {
   const { width, height } = useWindowDimensions();
-  return useMemo(() => {
-    const sizeClass = sizeClassOf(width);
-    const measures = sizeClasses[sizeClass];
-    const contentWidth = width - measures.navigationWidth;
-    return {
-      ...measures,
-      sizeClass,
-      contentWidth,
-      fitsTwoColumns: contentWidth > size.readable,
-      width,
-      height,
-    };
-  }, [width, height]);
+  const sizeClass = sizeClassOf(width);
+  const measures = sizeClasses[sizeClass];
+  const contentWidth = width - measures.navigationWidth;
+  return {
+    ...measures,
+    sizeClass,
+    contentWidth,
+    fitsTwoColumns: contentWidth > size.readable,
+    width,
+    height,
+  };
 }

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles, useTheme } from '@/theme';
 import { controlColors, type ControlVariant } from './controlColors';
@@ -18,7 +18,7 @@ interface Props {
   testID?: string;
 }
 
-export const IconButton = memo(function IconButton({
+export function IconButton({
   icon,
   onPress,
   variant = 'muted',
@@ -37,7 +37,7 @@ export const IconButton = memo(function IconButton({
       </View>
     </Tappable>
   );
-});
+}
 
 const useStyles = makeStyles(({ accent, radius, size }) => ({
   target: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },

@@ -2,8 +2,9 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/i18n/useFormat';
 import { EmptyState } from './EmptyState';
-import { errorCode, errorMessage } from '@/i18n/errors';
+import { errorCode } from '@/i18n/errors';
 
 interface Props {
   error: unknown;
@@ -12,6 +13,7 @@ interface Props {
 
 export function RequestFailed({ error, onRetry }: Props): ReactElement {
   const { t } = useTranslation(['shell', 'common']);
+  const { errorMessage } = useFormat();
   const offline = errorCode(error) === 'offline';
   return (
     <EmptyState

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { DateTimeInput, type DateTimeInputProps } from '@/device/DateTimeInput';
-import { formatDate } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { makeStyles, useTheme } from '@/theme';
 import { IconButton } from '../controls/IconButton';
 import { Icon } from '../text/Icon';
@@ -79,6 +79,7 @@ export function DateTimeField({
 
 /** A date, as "2027-01-07". Typing can get past `min` and `max`, so check them on saving. */
 export function DateField(props: DateTimeFieldProps): ReactElement {
+  const { formatDate } = useFormat();
   return <DateTimeField mode="date" icon={Calendar} format={formatDate} {...props} />;
 }
 

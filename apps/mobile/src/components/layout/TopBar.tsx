@@ -22,7 +22,6 @@ interface Props {
 
 /** The bar of a screen that was opened from another. It brings its own gutters. */
 export function TopBar({ title, meta, onBack, onClose, actions, children }: Props): ReactElement {
-  'use memo';
   const { t } = useTranslation('common');
   const styles = useStyles();
   const { gutter } = useLayout();

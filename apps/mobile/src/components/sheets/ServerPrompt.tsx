@@ -1,7 +1,7 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useFormat } from '@/i18n/useFormat';
 import { Notice } from '../feedback/Notice';
 import { PromptSheet } from './PromptSheet';
-import { errorMessage } from '@/i18n/errors';
 
 export interface ServerPromptProps extends Omit<ComponentProps<typeof PromptSheet>, 'onSubmit'> {
   onSubmit: (text: string, onError: (error: unknown) => void) => Promise<void>;
@@ -9,6 +9,7 @@ export interface ServerPromptProps extends Omit<ComponentProps<typeof PromptShee
 
 /** A prompt whose text the server may refuse, which it then says under the field. */
 export function ServerPrompt({ onSubmit, ...prompt }: ServerPromptProps): ReactElement {
+  const { errorMessage } = useFormat();
   const [refusal, setRefusal] = useState<unknown>();
   if (refusal && !prompt.visible) setRefusal(undefined);
   return (

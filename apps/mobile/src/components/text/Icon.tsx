@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTheme } from '@/theme';
 
 interface Props {
@@ -10,12 +10,7 @@ interface Props {
   fill?: string;
 }
 
-export const Icon = memo(function Icon({
-  icon: Glyph,
-  size,
-  color,
-  fill = 'none',
-}: Props): ReactElement {
+export function Icon({ icon: Glyph, size, color, fill = 'none' }: Props): ReactElement {
   const theme = useTheme();
   return (
     <Glyph
@@ -26,4 +21,4 @@ export const Icon = memo(function Icon({
       strokeWidth={theme.size.iconStroke}
     />
   );
-});
+}

@@ -1,6 +1,6 @@
 import { TIGHT_TEXT_SCALE, type ToneName, type TypeVariant } from '@rafta/tokens';
 import { mapValues } from 'es-toolkit';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { makeStyles, useTheme } from '@/theme';
 
@@ -12,7 +12,7 @@ export interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-export const Text = memo(function Text({
+export function Text({
   variant = 'body',
   tone = 'default',
   align,
@@ -30,7 +30,7 @@ export const Text = memo(function Text({
       {...rest}
     />
   );
-});
+}
 
 const useStyles = makeStyles(({ type }) => ({ ...type }));
 const useTones = makeStyles(({ colors, tones }) => ({

@@ -37,7 +37,7 @@ export function BookPickerSheet({ onPick, offers, title, ...sheet }: Props): Rea
 
 function BookChoices({ onPick, offers }: ChoiceProps): ReactElement {
   const { t } = useTranslation(['book', 'common']);
-  const library = useLibrary('book');
+  const library = useLibrary();
   const [query, setQuery] = useState('');
   const [shown, setShown] = useState(BOOKS_A_PAGE);
   const { hits, complete } = useLibrarySearch(query, { limit: Infinity, entities: BOOKS_ONLY });

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Figures } from '@/components/display/Figures';
-import { formatNumber } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { useLibrary } from '@/state/records';
 
 const COUNTED = ['book', 'quote', 'note'] as const;
 
 export function LibraryFigures(): ReactElement {
   const { t } = useTranslation('book');
-  const library = useLibrary(...COUNTED);
+  const { formatNumber } = useFormat();
+  const library = useLibrary();
   return (
     <Figures
       items={COUNTED.map((entity) => ({

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { useNavigation } from '@/lib/navigation';
 import { useNeedsPro } from '@/entities/plan/useNeedsPro';
 
@@ -6,9 +5,6 @@ import { useNeedsPro } from '@/entities/plan/useNeedsPro';
 export function useAddBook(): (shelfId?: string) => void {
   const navigation = useNavigation();
   const needsPro = useNeedsPro();
-  return useCallback(
-    (shelfId) =>
-      needsPro ? navigation.navigate('Paywall') : navigation.navigate('AddBook', { shelfId }),
-    [navigation, needsPro],
-  );
+  return (shelfId) =>
+    needsPro ? navigation.navigate('Paywall') : navigation.navigate('AddBook', { shelfId });
 }

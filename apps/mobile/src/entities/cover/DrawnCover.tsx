@@ -1,6 +1,6 @@
 import { hashOf } from '@rafta/logic/text';
 import { coverColors, fonts, size, space, typeScale } from '@rafta/tokens';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
 import { Ornament } from '@/components/text/Ornament';
@@ -18,7 +18,7 @@ interface Props {
 }
 
 /** What a cover shows in place of a picture. */
-export const DrawnCover = memo(function DrawnCover({
+export function DrawnCover({
   title,
   byline,
   hue,
@@ -63,7 +63,7 @@ export const DrawnCover = memo(function DrawnCover({
       )}
     </LinearGradient>
   );
-});
+}
 
 const styles = StyleSheet.create({
   face: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },

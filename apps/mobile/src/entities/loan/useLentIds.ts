@@ -1,8 +1,7 @@
 import { lentBookIds } from '@rafta/logic/shelving';
-import { useMemo } from 'react';
 import { useLibrary } from '@/state/records';
 
 export function useLentIds(): ReadonlySet<string> {
-  const library = useLibrary('loan');
-  return useMemo(() => lentBookIds(library), [library]);
+  const library = useLibrary();
+  return lentBookIds(library);
 }

@@ -15,7 +15,7 @@ import { Field } from '@/components/forms/Field';
 import { Notice } from '@/components/feedback/Notice';
 import { Section } from '@/components/layout/Section';
 import { Sheet, type SheetProps } from '@/components/sheets/Sheet';
-import { errorMessage } from '@/i18n/errors';
+import { useFormat } from '@/i18n/useFormat';
 import { showToast } from '@/state/toasts';
 
 interface Props extends Pick<SheetProps, 'visible' | 'onClose' | 'title' | 'message'> {
@@ -39,6 +39,7 @@ interface Draft {
 
 export function ReportSheet({ subject, message, ...sheet }: Props): ReactElement {
   const { t } = useTranslation('report');
+  const { errorMessage } = useFormat();
   const [{ reason, text = '', tried }, setDraft] = useState<Draft>({});
   const change = (next: Draft): void => setDraft((draft) => ({ ...draft, ...next }));
   const report = useEndpointMutation(fileReport, {

@@ -1,4 +1,4 @@
-import { SEARCHED_ENTITIES, type SearchOptions, type SearchResult } from '@rafta/logic/search';
+import type { SearchOptions, SearchResult } from '@rafta/logic/search';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useLoaded } from '@/state/records';
@@ -15,7 +15,7 @@ export function useLibrarySearch(
     useIsFocused() ? searchIndex.subscribe : holdStill,
     searchIndex.getState,
   );
-  const loaded = useLoaded(...SEARCHED_ENTITIES);
+  const loaded = useLoaded();
   useEffect(() => openSearchIndex(), []);
   const found = useMemo(
     () => index.search?.find(query, { limit, entities }) ?? { hits: [], total: 0 },

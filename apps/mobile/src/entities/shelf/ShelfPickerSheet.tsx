@@ -13,10 +13,10 @@ import { Chip } from '@/components/controls/Chip';
 import { ChipRow } from '@/components/controls/ChipRow';
 import { ContainerRow } from '@/components/lists/ContainerRow';
 import { Sheet } from '@/components/sheets/Sheet';
+import { useLibrary } from '@/state/records';
 import { NewBookcaseSheet } from './NewBookcaseSheet';
 import { shelfName } from './placeNames';
 import { ShelfChoice } from './ShelfChoice';
-import { useShelving } from './useShelving';
 
 interface Props {
   visible: boolean;
@@ -48,7 +48,7 @@ function ShelfChoices({
   onPick,
 }: Pick<Props, 'currentShelfId' | 'onPick'>): ReactElement {
   const { t } = useTranslation('shelf');
-  const library = useShelving();
+  const library = useLibrary();
   const current = locateShelf(library, currentShelfId ?? null);
   const [roomId, setRoomId] = useState(current?.room.id);
   const [bookcaseId, setBookcaseId] = useState(current?.bookcase.id);

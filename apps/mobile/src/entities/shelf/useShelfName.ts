@@ -6,5 +6,5 @@ import { shelfPath } from './placeNames';
 /** A shelf with its room and bookcase, or "Unplaced". */
 export function useShelfName(shelfId: string | null): string {
   const { t } = useTranslation('shelf');
-  return shelfPath(t, locateShelf(useLibrary('room', 'bookcase', 'shelf'), shelfId));
+  return shelfPath(t, locateShelf(useLibrary(), shelfId));
 }

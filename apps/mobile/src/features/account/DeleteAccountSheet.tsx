@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { Notice } from '@/components/feedback/Notice';
 import type { SheetProps } from '@/components/sheets/Sheet';
-import { errorMessage } from '@/i18n/errors';
+import { useFormat } from '@/i18n/useFormat';
 import { deleteAccount } from '@/state/signIn';
 import { showToast } from '@/state/toasts';
 import { LibraryFigures } from '@/entities/book/LibraryFigures';
 
 export function DeleteAccountSheet(sheet: Pick<SheetProps, 'visible' | 'onClose'>): ReactElement {
   const { t } = useTranslation('account', { keyPrefix: 'deletion' });
+  const { errorMessage } = useFormat();
   const [failure, setFailure] = useState<unknown>(null);
 
   async function confirm(): Promise<void> {

@@ -12,7 +12,7 @@ import { receiveWishes } from './wishes/receiveWishes';
 export function CatalogueWork(): null {
   const userId = useMyId();
   const isLocked = useIsLocked();
-  const wishesLoaded = useLoaded('wishItem');
+  const wishesLoaded = useLoaded();
 
   useEffect(() => {
     if (userId) void loadWaitingCovers(userId);

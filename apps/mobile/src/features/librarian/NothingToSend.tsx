@@ -9,7 +9,7 @@ import { KINDS } from './kinds';
 export function NothingToSend({ kind }: { kind: 'recommend' | 'summary' | 'ask' }): ReactElement {
   const { t } = useTranslation('librarian');
   const { navigate } = useNavigation();
-  if (!useLoaded('read', 'note', 'quote')) return <BooksSkeleton />;
+  if (!useLoaded()) return <BooksSkeleton />;
   return (
     <EmptyState
       icon={KINDS[kind].icon}

@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { Notice } from '@/components/feedback/Notice';
 import { useAnnouncement } from '@/components/feedback/useAnnouncement';
 import { Screen } from '@/components/layout/Screen';
-import { errorMessage } from '@/i18n/errors';
+import { useFormat } from '@/i18n/useFormat';
 import { useTheme } from '@/theme';
 import { ConsentSheet } from './ConsentSheet';
 import type { Payload, PayloadOf } from './payload';
@@ -31,6 +31,7 @@ interface Props<Kind extends Payload['kind']> {
 
 /** Takes a form through consent and waiting. A failure or a cancel keeps what was entered. */
 export function RequestFrame<Kind extends Payload['kind']>(props: Props<Kind>): ReactElement {
+  const { errorMessage } = useFormat();
   const { librarianCall, payload, problem, instead, children } = props;
   const { kind, waiting, failure } = librarianCall;
   const { t } = useTranslation(['librarian', 'common']);

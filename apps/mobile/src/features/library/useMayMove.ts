@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigation } from '@/lib/navigation';
 import { useIsLocked } from '@/state/plan';
@@ -9,13 +8,10 @@ export function useMayMove(): (bookId: string) => boolean {
   const { t } = useTranslation(['shelf', 'library']);
   const navigation = useNavigation();
   const isLocked = useIsLocked();
-  return useCallback(
-    (bookId) => {
-      if (!isLocked(bookId)) return true;
-      const onPress = (): void => navigation.navigate('Paywall');
-      showToast(t('library:lockedHint'), { action: { label: t('library:seePlans'), onPress } });
-      return false;
-    },
-    [isLocked, navigation, t],
-  );
+  return (bookId) => {
+    if (!isLocked(bookId)) return true;
+    const onPress = (): void => navigation.navigate('Paywall');
+    showToast(t('library:lockedHint'), { action: { label: t('library:seePlans'), onPress } });
+    return false;
+  };
 }

@@ -1,17 +1,13 @@
 import { locate } from '@rafta/logic/shelving';
-import { useCallback } from 'react';
 import { useNavigation } from '@/lib/navigation';
 import { currentLibrary } from '@/state/records';
 
 /** Opens a book's bookcase with its spine marked, or Unplaced if it has no shelf. */
 export function useShowOnShelf(): (bookId: string) => void {
   const navigation = useNavigation();
-  return useCallback(
-    (bookId) => {
-      const place = locate(currentLibrary(), bookId);
-      if (place) navigation.navigate('Bookcase', { bookcaseId: place.bookcase.id, bookId });
-      else navigation.navigate('Unplaced');
-    },
-    [navigation],
-  );
+  return (bookId) => {
+    const place = locate(currentLibrary(), bookId);
+    if (place) navigation.navigate('Bookcase', { bookcaseId: place.bookcase.id, bookId });
+    else navigation.navigate('Unplaced');
+  };
 }

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/controls/IconButton';
 import { Tappable } from '@/components/controls/Tappable';
 import { Text } from '@/components/text/Text';
-import { formatPercent } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { makeStyles } from '@/theme';
 import { saveStatus } from '@/entities/book/saveStatus';
 import type { PdfBarProps } from './usePdfPosition';
@@ -20,6 +20,7 @@ export function PdfFooter({
   children,
 }: PropsWithChildren<PdfBarProps<'jump'>>): ReactElement {
   const { t } = useTranslation('pdf');
+  const { formatPercent } = useFormat();
   const styles = useStyles();
   const [scrubPage, setScrubPage] = useState<number>();
   const { pages, goTo } = position;

@@ -7,7 +7,7 @@ import { Button, type Action } from '@/components/controls/Button';
 import { Cluster } from '@/components/layout/Cluster';
 import { Divider } from '@/components/layout/Divider';
 import { Sheet } from '@/components/sheets/Sheet';
-import { formatDate } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { useMyId } from '@/state/session';
 import { useTheme } from '@/theme';
 import { PlainBookRow } from './PlainBookRow';
@@ -18,6 +18,7 @@ import { LoanPills } from './LoanPills';
 /** A loan as the server shows it to the borrower or to the circle. */
 export function MemberLoanRow({ loan }: { loan: MemberLoan }): ReactElement {
   const { t } = useTranslation('loans');
+  const { formatDate } = useFormat();
   const [open, setOpen] = useState(false);
   const close = (): void => setOpen(false);
   const { book, lender, borrower, lentAt, dueAt, acceptedAt } = loan;

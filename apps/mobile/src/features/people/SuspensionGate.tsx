@@ -4,12 +4,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndpoint } from '@/api/queries';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { errorMessage } from '@/i18n/errors';
+import { useFormat } from '@/i18n/useFormat';
 import { useNavigation } from '@/lib/navigation';
 
 /** Shows a suspended reader the reason instead of its children, since a retry would not help. */
 export function SuspensionGate({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation('community');
+  const { errorMessage } = useFormat();
   const { navigate } = useNavigation();
   if (!useEndpoint(listNotices, {}).data?.suspended) return children;
   return (

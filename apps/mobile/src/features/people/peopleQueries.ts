@@ -1,6 +1,5 @@
 import type { Endpoint, ReplyOf, RequestOf } from '@rafta/types';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { call } from '@/api/client';
 import { queryClient } from '@/api/queries';
 import { errorCode } from '@/i18n/errors';
@@ -18,12 +17,10 @@ export const refreshPeople = (): Promise<void> =>
 
 /** For a screen that stays mounted while other readers change what it shows. */
 export function useRefreshOnFocus(): void {
-  useFocusEffect(
-    useCallback(() => {
-      const shown = { predicate: isPeopleQuery, type: 'active', stale: true } as const;
-      void queryClient.refetchQueries(shown, { cancelRefetch: false });
-    }, []),
-  );
+  useFocusEffect(() => {
+    const shown = { predicate: isPeopleQuery, type: 'active', stale: true } as const;
+    void queryClient.refetchQueries(shown, { cancelRefetch: false });
+  });
 }
 
 interface Callbacks<E extends Endpoint> {

@@ -11,7 +11,7 @@ import { BookReads } from './reads/BookReads';
 /** A book's pace, reads and sessions. */
 export function BookHistory(part: BookPartProps): ReactElement {
   const { space } = useTheme();
-  if (!useLoaded('read', 'readingSession')) return <BooksSkeleton />;
+  if (!useLoaded()) return <BooksSkeleton />;
   return (
     <View style={{ gap: space.xxl }}>
       <BookPace book={part.book} />

@@ -7,7 +7,7 @@ import { ChipRow } from '@/components/controls/ChipRow';
 import { Sheet } from '@/components/sheets/Sheet';
 import { Stepper } from '@/components/controls/Stepper';
 import { useBusy } from '@/components/controls/useBusy';
-import { formatTimeSpent } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { save } from '@/state/save';
 import { currentToday } from '@/state/today';
 import type { EditorProps } from './useEditor';
@@ -17,6 +17,7 @@ const COMMON_GOALS = [10, 15, 20, 30, 45, 60];
 
 export function GoalSheet(sheet: EditorProps): ReactElement {
   const { t } = useTranslation(['reading', 'common']);
+  const { formatTimeSpent } = useFormat();
   const { dailyMinutes } = useGoalStanding();
   const [chosen, setChosen] = useState<number>();
   const minutes = chosen ?? dailyMinutes;

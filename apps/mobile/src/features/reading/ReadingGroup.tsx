@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { SettingsGroup } from '@/components/lists/SettingsGroup';
 import { SettingsItem } from '@/components/lists/SettingsItem';
 import { Sheet } from '@/components/sheets/Sheet';
-import { formatTimeSpent } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { useNavigation } from '@/lib/navigation';
 import { useSummaryYears } from './year/useSummaryYears';
 import { GoalSheet } from './GoalSheet';
@@ -17,6 +17,7 @@ import { useBestStreak, useGoalStanding } from './useReading';
 
 export function ReadingGroup(): ReactElement {
   const { t } = useTranslation(['reading', 'shell', 'year']);
+  const { formatTimeSpent } = useFormat();
   const navigation = useNavigation();
   const [sheet, setSheet] = useState<'goal' | 'reminder' | null>(null);
   const close = (): void => setSheet(null);

@@ -11,7 +11,7 @@ import { watchReminder } from './reminder';
 
 /** The app may have died between storing a timer's session and clearing the timer. */
 function useSavedTimerCleanup(): void {
-  const sessionsLoaded = useLoaded('readingSession', 'earnedDay');
+  const sessionsLoaded = useLoaded();
   const ready = useTimer(({ loaded }) => loaded) && sessionsLoaded;
   useEffect(() => {
     const { timer } = useTimer.getState();

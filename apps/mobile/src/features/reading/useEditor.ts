@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 export interface EditorProps {
   visible: boolean;
@@ -15,7 +15,6 @@ interface Editor<Subject> {
 }
 
 export function useEditor<Subject>(): Editor<Subject> {
-  'use memo';
   const [{ subject, opening }, setOpened] = useState<{ subject?: Subject; opening: number }>({
     opening: 0,
   });
@@ -24,9 +23,9 @@ export function useEditor<Subject>(): Editor<Subject> {
     subject,
     opening,
     sheet: { visible, onClose: () => setVisible(false) },
-    open: useCallback((next) => {
+    open: (next) => {
       setOpened((last) => ({ subject: next, opening: last.opening + 1 }));
       setVisible(true);
-    }, []),
+    },
   };
 }

@@ -1,7 +1,6 @@
 import type { Today } from '@rafta/logic/dates';
-import { bestStreak, goalProgress, STREAK_ENTITIES, type GoalProgress } from '@rafta/logic/reading';
+import { bestStreak, goalProgress, type GoalProgress } from '@rafta/logic/reading';
 import type { Library } from '@rafta/logic/sync';
-import { useMemo } from 'react';
 import { useLibrary, useLoaded } from '@/state/records';
 import { useToday } from '@/state/today';
 
@@ -13,20 +12,20 @@ export interface Reading {
 
 export function useReading(): Reading & { loaded: boolean } {
   return {
-    library: useLibrary(...READING_ENTITIES),
+    library: useLibrary(),
     today: useToday(),
-    loaded: useLoaded(...READING_ENTITIES),
+    loaded: useLoaded(),
   };
 }
 
 export function useGoalStanding(): GoalProgress {
-  const library = useLibrary(...STREAK_ENTITIES);
+  const library = useLibrary();
   const today = useToday();
-  return useMemo(() => goalProgress(library, today), [library, today]);
+  return goalProgress(library, today);
 }
 
 export function useBestStreak(): number {
-  const library = useLibrary(...STREAK_ENTITIES);
+  const library = useLibrary();
   const { zone } = useToday();
-  return useMemo(() => bestStreak(library, zone), [library, zone]);
+  return bestStreak(library, zone);
 }

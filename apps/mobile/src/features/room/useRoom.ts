@@ -38,11 +38,11 @@ function useMinute(): number {
 
 /** All that either view draws. Each part keeps its identity until it changes. */
 export function useRoom(roomId: string): FurnishedRoom {
-  const library = useLibrary('bookcase', 'shelf', 'book', 'loan');
+  const library = useLibrary();
   const rows = useChildren('roomObject', roomId);
   const minute = useMinute();
   const layout = useMemo(() => layOutRoom(library, roomId), [library, roomId]);
   const objects = useMemo(() => placeObjects(rows, layout.width), [rows, layout.width]);
-  const light = useMemo(() => daylightAt(minute), [minute]);
-  return useMemo(() => ({ layout, objects, minute, light }), [layout, objects, minute, light]);
+  const light = daylightAt(minute);
+  return { layout, objects, minute, light };
 }

@@ -22,7 +22,7 @@ function BookPassages({ book, entity }: BookPartProps & { entity: PassageKind })
   const passages = useChildren(entity, book.id);
   const shown = useMemo(() => inPageOrder(passages).slice(0, MAX_SHOWN), [passages]);
 
-  if (!useLoaded(entity)) return <Skeleton height={size.textArea} />;
+  if (!useLoaded()) return <Skeleton height={size.textArea} />;
   return (
     <>
       {shown.length === 0 && (

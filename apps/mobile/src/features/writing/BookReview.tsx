@@ -11,7 +11,7 @@ import { Meta } from '@/components/text/Meta';
 import { Skeleton } from '@/components/feedback/Skeleton';
 import { Stars } from '@/components/controls/Stars';
 import { Text } from '@/components/text/Text';
-import { formatDate } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { useNavigation } from '@/lib/navigation';
 import { useLibraryValue, useLoaded } from '@/state/records';
 import { makeStyles, useTheme } from '@/theme';
@@ -23,6 +23,7 @@ import { usePaywallGuard } from './usePaywallGuard';
 
 export function BookReview({ book, locked }: BookPartProps): ReactElement {
   const { t } = useTranslation('writing');
+  const { formatDate } = useFormat();
   const { size } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -32,7 +33,7 @@ export function BookReview({ book, locked }: BookPartProps): ReactElement {
   const [deleting, setDeleting] = useState(false);
   const write = guard(() => navigation.navigate('Review', { bookId: book.id }));
 
-  if (!useLoaded('review')) return <Skeleton height={size.textArea} />;
+  if (!useLoaded()) return <Skeleton height={size.textArea} />;
   if (!review) {
     return (
       <>

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/layout/Card';
 import { Meta } from '@/components/text/Meta';
 import { Text } from '@/components/text/Text';
-import { formatDate } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { useNavigation } from '@/lib/navigation';
 import { useRow } from '@/state/records';
 import { makeStyles } from '@/theme';
@@ -25,6 +25,7 @@ const MAX_LINES = 6;
 
 export function PassageCard({ entity, passage, withBook, query }: Props): ReactElement {
   const { t } = useTranslation('writing');
+  const { formatDate } = useFormat();
   const styles = useStyles();
   const navigation = useNavigation();
   const { id, bookId, page, text, createdAt } = passage;

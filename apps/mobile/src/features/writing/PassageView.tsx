@@ -13,7 +13,7 @@ import { IconTile } from '@/components/text/IconTile';
 import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/text/Text';
 import { TopBar } from '@/components/layout/TopBar';
-import { formatDate } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { useNavigation } from '@/lib/navigation';
 import { useIsLocked } from '@/state/plan';
 import { useTheme } from '@/theme';
@@ -32,6 +32,7 @@ const MAX_LARGE_QUOTE_LENGTH = 320;
 
 export function PassageView({ entity, passage, book }: Props): ReactElement {
   const { t } = useTranslation('writing');
+  const { formatDate } = useFormat();
   const { fonts } = useTheme();
   const navigation = useNavigation();
   const { id, bookId, page, text } = passage;

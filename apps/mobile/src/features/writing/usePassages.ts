@@ -17,7 +17,7 @@ export function usePassages(entity: PassageKind, query: string, bookId?: string)
   const rows = useLibraryValue((library) =>
     bookId ? library.children(entity, bookId) : library.rows(entity),
   );
-  const loaded = useLoaded(entity);
+  const loaded = useLoaded();
   const all = useMemo(() => (bookId ? inPageOrder(rows) : newestFirst(rows)), [bookId, rows]);
   const { hits, complete } = useLibrarySearch(query, {
     limit: Infinity,

@@ -8,11 +8,13 @@ import { CodeInput } from '@/features/account/signIn/CodeInput';
 import { signInWithCode, useMailedCode } from '@/features/account/signIn/mailedCode';
 import { ResendButton } from '@/features/account/signIn/ResendButton';
 import { SignInStep } from '@/features/account/signIn/SignInStep';
-import { errorCode, errorMessage } from '@/i18n/errors';
+import { errorCode } from '@/i18n/errors';
+import { useFormat } from '@/i18n/useFormat';
 import type { ScreenProps } from '@/lib/navigation';
 
 export function CodeScreen({ navigation }: ScreenProps): ReactElement {
   const { t } = useTranslation(['signIn', 'common']);
+  const { errorMessage } = useFormat();
   const email = useMailedCode((mailed) => mailed.email);
   const [code, setCode] = useState('');
   const { mutate, reset, isPending, error } = useMutation({

@@ -8,12 +8,13 @@ import { FormField } from '@/components/forms/FormField';
 import { useBusy } from '@/components/controls/useBusy';
 import { mailCode, useMailedCode } from '@/features/account/signIn/mailedCode';
 import { SignInStep } from '@/features/account/signIn/SignInStep';
-import { errorMessage } from '@/i18n/errors';
+import { useFormat } from '@/i18n/useFormat';
 import type { ScreenProps } from '@/lib/navigation';
 import { useSession } from '@/state/session';
 
 export function EmailScreen({ navigation }: ScreenProps): ReactElement {
   const { t } = useTranslation('signIn');
+  const { errorMessage } = useFormat();
   const mailedTo = useMailedCode((mailed) => mailed.email);
   const lastUsed = useSession((session) => session.expired?.email);
   const { control, handleSubmit, setError } = useForm({

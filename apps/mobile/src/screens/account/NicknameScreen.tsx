@@ -9,13 +9,14 @@ import { FormField } from '@/components/forms/FormField';
 import { saveNickname, signUpResolver } from '@/features/account/nickname';
 import { RulesConsent } from '@/features/account/signIn/RulesConsent';
 import { SignInStep } from '@/features/account/signIn/SignInStep';
-import { errorMessage } from '@/i18n/errors';
+import { useFormat } from '@/i18n/useFormat';
 import { useEntitlement } from '@/state/plan';
 import { showError } from '@/state/showError';
 import { signOut } from '@/state/signIn';
 
 export function NicknameScreen(): ReactElement {
   const { t } = useTranslation(['signIn', 'plan']);
+  const { errorMessage } = useFormat();
   const { plan } = useEntitlement();
   const { control, handleSubmit, setError } = useForm({
     resolver: signUpResolver,

@@ -15,7 +15,7 @@ interface Params {
 
 export function EditWishScreen({ navigation, route }: ScreenProps<Params>): ReactElement {
   const { t } = useTranslation('wishes');
-  const loaded = useLoaded('wishItem');
+  const loaded = useLoaded();
   const wish = useRow('wishItem', route.params.wishId);
   if (wish) return <WishEditor wish={wish} />;
   return (

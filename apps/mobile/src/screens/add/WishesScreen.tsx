@@ -17,7 +17,7 @@ import { useLoaded, useRow, useRows } from '@/state/records';
 
 export function WishesScreen({ navigation }: ScreenProps): ReactElement {
   const { t } = useTranslation('wishes');
-  const loaded = useLoaded('wishItem');
+  const loaded = useLoaded();
   const rows = useRows('wishItem');
   const wishes = useMemo(() => orderBy(rows, ['createdAt'], ['desc']), [rows]);
   const [adding, setAdding] = useState(false);

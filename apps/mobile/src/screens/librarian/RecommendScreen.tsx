@@ -1,7 +1,7 @@
 import { booksRead, ratedBook } from '@rafta/logic/librarian';
 import { LIBRARIAN_LIMITS, type Book } from '@rafta/types';
 import { xor } from 'es-toolkit';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/layout/Section';
 import { Text } from '@/components/text/Text';
@@ -18,8 +18,8 @@ const LATEST = 10;
 export function RecommendScreen(): ReactElement {
   const { t } = useTranslation(['librarian', 'common']);
   const librarianCall = useLibrarianCall('recommend');
-  const library = useLibrary('book', 'read', 'review');
-  const reads = useMemo(() => booksRead(library), [library]);
+  const library = useLibrary();
+  const reads = booksRead(library);
   const [ticked, setTicked] = useState<string[]>([]);
 
   const suggestions = librarianCall.exchange?.reply.suggestions;

@@ -16,7 +16,7 @@ import { WishListRow } from '@/features/add/wishes/WishListRow';
 
 export function LibraryScreen(): ReactElement {
   const navigation = useNavigation();
-  const rooms = orderedRooms(useLibrary('room'));
+  const rooms = orderedRooms(useLibrary());
   const isWide = useLayout().sizeClass === 'wide';
   const [chosenId, setChosenId] = useState<string>();
   const shown = isWide ? (rooms.find(({ id }) => id === chosenId) ?? rooms[0]) : undefined;

@@ -16,7 +16,7 @@ interface Params {
 export function ShelfScreen({ route, navigation }: ScreenProps<Params>): ReactElement {
   const { shelfId } = route.params;
   const { t } = useTranslation('shelf');
-  const place = locateShelf(useLibrary('room', 'bookcase', 'shelf'), shelfId);
+  const place = locateShelf(useLibrary(), shelfId);
   const menu = useFurnitureMenu();
   if (!place) return <MissingFurniture />;
 

@@ -18,7 +18,7 @@ export function PdfScreen({ route }: ScreenProps<{ bookId: string }>): ReactElem
   const book = useRow('book', bookId);
   const traces = useCount('pdfPosition', bookId) + useCount('bookmark', bookId);
   const locked = useIsLocked()(bookId);
-  const loaded = useLoaded('pdfPosition', 'bookmark');
+  const loaded = useLoaded();
 
   if (!book) return <MissingBook />;
   if (locked) return <PaywallRedirect />;

@@ -9,7 +9,7 @@ import { BookPickerSheet } from '@/entities/book/BookPickerSheet';
 import { SessionList } from '@/features/reading/history/SessionList';
 import { SessionSheet, type SessionSubject } from '@/features/reading/history/SessionSheet';
 import { useEditor } from '@/features/reading/useEditor';
-import { formatDate } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import type { ScreenProps } from '@/lib/navigation';
 import { useIsLocked } from '@/state/plan';
 import { useCount } from '@/state/records';
@@ -24,6 +24,7 @@ export function ReadingHistoryScreen({
   route,
 }: ScreenProps<Params | undefined>): ReactElement {
   const { t } = useTranslation('reading');
+  const { formatDate } = useFormat();
   const [picking, setPicking] = useState(false);
   const { subject, opening, sheet, open } = useEditor<SessionSubject>();
   const isLocked = useIsLocked();

@@ -8,13 +8,14 @@ import { IconButton } from '@/components/controls/IconButton';
 import { Screen } from '@/components/layout/Screen';
 import { ReadingOverview } from '@/features/reading/dashboard/ReadingOverview';
 import { TimerBookPicker } from '@/features/reading/timer/TimerBookPicker';
-import { formatCalendar, formatDate } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { useNavigation } from '@/lib/navigation';
 import { useCount } from '@/state/records';
 import { useToday } from '@/state/today';
 
 export function ReadingScreen(): ReactElement {
   const { t } = useTranslation(['reading', 'shell', 'timer']);
+  const { formatCalendar, formatDate } = useFormat();
   const { navigate } = useNavigation();
   const { date } = useToday();
   const hasBooks = useCount('book') > 0;

@@ -10,10 +10,9 @@ import { TopBar } from '@/components/layout/TopBar';
 import { MissingFurniture } from '@/features/library/furniture/MissingFurniture';
 import { useNewBookcase } from '@/features/library/furniture/useNewBookcase';
 import { roomCounts } from '@/entities/shelf/placeNames';
-import { useShelving } from '@/entities/shelf/useShelving';
 import { RoomArranger } from '@/features/room/RoomArranger';
 import type { ScreenProps } from '@/lib/navigation';
-import { useRow } from '@/state/records';
+import { useLibrary, useRow } from '@/state/records';
 import { RoomSounds } from '@/features/sounds/players';
 
 interface Params {
@@ -26,7 +25,7 @@ export function RoomViewScreen({ navigation, route }: ScreenProps<Params>): Reac
   const { roomId, notice } = route.params;
   const { t } = useTranslation('room');
   const { t: places } = useTranslation('shelf');
-  const library = useShelving();
+  const library = useLibrary();
   const room = useRow('room', roomId);
   const newBookcase = useNewBookcase(roomId);
   if (!room) return <MissingFurniture />;

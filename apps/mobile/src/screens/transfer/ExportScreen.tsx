@@ -16,7 +16,7 @@ import { useSyncStatus } from '@/state/syncStatus';
 export function ExportScreen({ navigation }: ScreenProps): ReactElement {
   const { t } = useTranslation(['exporting', 'importing']);
   const hasPulled = useSyncStatus((status) => status.hasPulled);
-  const isLoaded = useLoaded(...ENTITIES);
+  const isLoaded = useLoaded();
   const isEmpty = useLibraryValue((library) => !ENTITIES.some((entity) => library.count(entity)));
   return (
     <Screen header={<TopBar title={t('title')} onBack={() => navigation.goBack()} />}>

@@ -22,7 +22,7 @@ export function PassageScreen({ navigation, route }: ScreenProps<Params>): React
   const { entity, id } = route.params;
   const passage = useRow(entity, id);
   const book = useRow('book', passage?.bookId);
-  const loaded = useLoaded(entity);
+  const loaded = useLoaded();
 
   if (passage && book) return <PassageView entity={entity} passage={passage} book={book} />;
   return (

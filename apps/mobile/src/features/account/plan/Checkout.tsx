@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/feedback/Notice';
 import { Text } from '@/components/text/Text';
-import { errorMessage } from '@/i18n/errors';
+import { useFormat } from '@/i18n/useFormat';
 import type { PaywallState } from './usePaywall';
 
 export function Checkout({ products, chosen, order }: PaywallState): ReactElement | null {
   const { t } = useTranslation(['plan', 'common']);
+  const { errorMessage } = useFormat();
   if (products.isPending) return null;
   if (products.isError && order.isIdle) {
     const retry = { label: t('common:retry'), onPress: () => products.refetch() };

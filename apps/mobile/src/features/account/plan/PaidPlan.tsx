@@ -6,12 +6,13 @@ import { Linking } from 'react-native';
 import { SettingsGroup } from '@/components/lists/SettingsGroup';
 import { SettingsItem } from '@/components/lists/SettingsItem';
 import { services } from '@/device/services';
-import { formatDate } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { useEntitlement } from '@/state/plan';
 import { showError } from '@/state/showError';
 
 export function PaidPlan(): ReactElement | null {
   const { t } = useTranslation('plan');
+  const { formatDate } = useFormat();
   const { plan, endsAt } = useEntitlement();
   const manageUrl = services.billing?.manageUrl;
   if (plan !== 'pro_sub' && plan !== 'pro_life') return null;

@@ -2,7 +2,7 @@ import Crown from 'lucide-react-native/icons/crown';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SettingsItem } from '@/components/lists/SettingsItem';
-import { formatDate } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { useNavigation } from '@/lib/navigation';
 import { useEntitlement } from '@/state/plan';
 
@@ -15,6 +15,7 @@ export function usePlanName(): string {
 
 export function PlanItem(): ReactElement {
   const { t } = useTranslation('plan');
+  const { formatDate } = useFormat();
   const { navigate } = useNavigation();
   const { plan, endsAt } = useEntitlement();
   return (

@@ -13,7 +13,8 @@ import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/feedback/Notice';
 import { deviceTimeZone } from '@/device/locale';
 import { platformSignIn, type PlatformSignIn } from '@/device/platformSignIn';
-import { errorCode, errorMessage } from '@/i18n/errors';
+import { errorCode } from '@/i18n/errors';
+import { useFormat } from '@/i18n/useFormat';
 import { useNavigation } from '@/lib/navigation';
 import { beginSession } from '@/state/signIn';
 import { useTheme } from '@/theme';
@@ -31,6 +32,7 @@ async function signInWith(method: PlatformSignIn): Promise<'codeMailed' | undefi
 /** Apple and Google, where the server has set them up for this kind of device. */
 export function PlatformButtons(): ReactElement {
   const { t } = useTranslation('signIn');
+  const { errorMessage } = useFormat();
   const { scheme } = useTheme();
   const { navigate } = useNavigation();
   const setups = useEndpoint(listProviders, {}).data?.providers ?? [];

@@ -7,8 +7,7 @@ import { Button } from '@/components/controls/Button';
 import { Card } from '@/components/layout/Card';
 import { Meta } from '@/components/text/Meta';
 import { Text } from '@/components/text/Text';
-import { errorMessage } from '@/i18n/errors';
-import { formatDateTime } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { useLibraryValue } from '@/state/records';
 import { makeStyles } from '@/theme';
 
@@ -25,6 +24,7 @@ function subjectOf(library: Library, { entity, entityId, set }: Change): string 
 
 export function RefusedChangeCard({ change, refused, onKeep, onDiscard }: Props): ReactElement {
   const { t } = useTranslation('sync');
+  const { errorMessage, formatDateTime } = useFormat();
   const styles = useStyles();
   const subject = useLibraryValue((library) => subjectOf(library, change));
   const text = String(change.set?.text ?? '');

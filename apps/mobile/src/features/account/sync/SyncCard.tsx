@@ -6,8 +6,7 @@ import { Card } from '@/components/layout/Card';
 import { IconTile } from '@/components/text/IconTile';
 import { Meta } from '@/components/text/Meta';
 import { Text } from '@/components/text/Text';
-import { errorMessage } from '@/i18n/errors';
-import { formatRelative } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { useNow } from '@/lib/useNow';
 import { syncNow, useSyncStatus } from '@/state/syncStatus';
 import { makeStyles } from '@/theme';
@@ -15,6 +14,7 @@ import { useSyncSummary } from './useSyncSummary';
 
 export function SyncCard(): ReactElement {
   const { t } = useTranslation('sync');
+  const { errorMessage, formatRelative } = useFormat();
   const styles = useStyles();
   const { icon, tone, label, state } = useSyncSummary();
   const { phase, failure, waiting, refused, syncedAt, hasPulled } = useSyncStatus();

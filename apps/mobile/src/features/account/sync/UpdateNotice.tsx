@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/feedback/Notice';
-import { errorMessage } from '@/i18n/errors';
+import { useFormat } from '@/i18n/useFormat';
 import { useSyncStatus } from '@/state/syncStatus';
 import { useLayout, useTheme } from '@/theme';
 
@@ -9,6 +9,7 @@ const code = 'app_too_old';
 
 export function UpdateNotice(): ReactElement | null {
   const { t } = useTranslation('sync');
+  const { errorMessage } = useFormat();
   const { space } = useTheme();
   const { gutter } = useLayout();
   const isTooOld = useSyncStatus(

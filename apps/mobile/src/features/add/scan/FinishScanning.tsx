@@ -12,7 +12,7 @@ import { ShelfPickerSheet } from '@/entities/shelf/ShelfPickerSheet';
 /** Shows the scanned books on their shelf, after asking which it is if none was chosen. */
 export function FinishScanning({ adding }: { adding: Adding }): ReactElement {
   const { t } = useTranslation(['scan', 'common']);
-  const library = useLibrary('book');
+  const library = useLibrary();
   const showPlacement = useShowPlacement(null);
   const [asking, setAsking] = useState(false);
   const ids = adding.scannedIds.filter((id) => library.row('book', id));

@@ -34,7 +34,7 @@ export function ScanTab({ adding }: { adding: Adding }): ReactElement {
   const { t } = useTranslation('scan');
   const { space } = useTheme();
   const { keepScanning, scannedIds } = adding;
-  const library = useLibrary('book');
+  const library = useLibrary();
   const shelve = useShelfScan(adding);
   /** The last barcode: its ISBN, or null where it is none. */
   const [last, setLast] = useState<string | null>();

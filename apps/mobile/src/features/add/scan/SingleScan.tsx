@@ -9,8 +9,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { Skeleton } from '@/components/feedback/Skeleton';
 import { Text } from '@/components/text/Text';
 import { useBusy } from '@/components/controls/useBusy';
-import { errorMessage } from '@/i18n/errors';
-import { formatList } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { useNavigation } from '@/lib/navigation';
 import { useTheme } from '@/theme';
 import { OwnedNotice } from '../OwnedNotice';
@@ -23,6 +22,7 @@ import { ButtonRow } from './ButtonRow';
 /** One book in the hand. Whether it is owned is known at once, also offline in a shop. */
 export function SingleScan({ isbn, adding }: { isbn: string; adding: Adding }): ReactElement {
   const { t } = useTranslation(['scan', 'add', 'common']);
+  const { errorMessage, formatList } = useFormat();
   const { size } = useTheme();
   const navigation = useNavigation();
   const owned = useOwnedCopy(isbn);

@@ -10,7 +10,7 @@ import { Meta } from '@/components/text/Meta';
 import { Sheet } from '@/components/sheets/Sheet';
 import { Text } from '@/components/text/Text';
 import { useBusy } from '@/components/controls/useBusy';
-import { formatList } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { save } from '@/state/save';
 import { showToast } from '@/state/toasts';
 import { makeStyles } from '@/theme';
@@ -28,6 +28,7 @@ interface Props {
 /** All that tells one edition from the next. */
 export function EditionSheet({ edition, onClose, onAdd }: Props): ReactElement {
   const { t } = useTranslation(['add', 'wishes']);
+  const { formatList } = useFormat();
   const owned = useOwnedCopy(edition?.isbn ?? null);
   const [, add] = useBusy(() => {
     onClose();
@@ -72,6 +73,7 @@ export function EditionSheet({ edition, onClose, onAdd }: Props): ReactElement {
 
 function EditionFacts({ edition }: { edition: Edition }): ReactElement {
   const { t } = useTranslation('add');
+  const { formatList } = useFormat();
   const styles = useStyles();
   const names = useBookNames();
   const { publisher, translators, topics, language, year, pageCount, isbn } = edition;

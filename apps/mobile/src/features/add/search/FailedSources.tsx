@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/feedback/Notice';
-import { formatList } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 
 export function FailedSources({
   names,
@@ -11,6 +11,7 @@ export function FailedSources({
   onRetry: () => unknown;
 }): ReactElement | null {
   const { t } = useTranslation(['add', 'common']);
+  const { formatList } = useFormat();
   if (names.length === 0) return null;
   return (
     <Notice

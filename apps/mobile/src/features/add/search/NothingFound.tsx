@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { formatList } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import type { Adding } from '../useAdding';
 
 interface Props {
@@ -18,6 +18,7 @@ interface Props {
 /** While a source is silent nobody knows that a book is missing, so that case offers another try. */
 export function NothingFound({ asked, failedSources, onRetry, adding }: Props): ReactElement {
   const { t } = useTranslation(['add', 'scan', 'common']);
+  const { formatList } = useFormat();
   const reading = readIsbn(asked);
   const isBarcode = reading.kind === 'otherBarcode';
   const known = 'isbn' in reading ? { isbn: reading.isbn } : { title: isBarcode ? '' : asked };

@@ -51,7 +51,7 @@ const SEARCH_OPTIONS = { limit: 20, entities: ['note', 'quote'] } as const;
 /** Finds one note or quote. Until something is typed it lists the latest. */
 function PassageSearch({ onPick }: { onPick: (passage: OwnPassage) => void }): ReactElement {
   const { t } = useTranslation('librarian', { keyPrefix: 'ask' });
-  const library = useLibrary('book', 'note', 'quote');
+  const library = useLibrary();
   const [query, setQuery] = useState('');
   const { hits, complete } = useLibrarySearch(query, SEARCH_OPTIONS);
   const latest = useMemo(() => latestPassages(library, SEARCH_OPTIONS.limit), [library]);

@@ -16,7 +16,7 @@ type Decisions = ReadonlyMap<string, { kind: OwnPassage['kind']; ticked: boolean
 
 /** What the device proposes for a question. The reader's own ticks outlast any rewording. */
 export function usePassageSelection(question: string): PassageSelection {
-  const library = useLibrary('book', 'note', 'quote');
+  const library = useLibrary();
   const index = useTask(() => indexPassages(library)).value;
   const [decisions, setDecisions] = useState<Decisions>(new Map());
 

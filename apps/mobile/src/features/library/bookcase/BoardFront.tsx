@@ -1,7 +1,7 @@
 import { bookcaseSize, TIGHT_TEXT_SCALE, woods } from '@rafta/tokens';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { memo, type PropsWithChildren, type ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/text/Icon';
@@ -21,7 +21,7 @@ interface Props {
 }
 
 /** The front edge of a shelf, with its name and its options. */
-export const BoardFront = memo(function BoardFront({ shelfId, name, onMenu }: Props): ReactElement {
+export function BoardFront({ shelfId, name, onMenu }: Props): ReactElement {
   const { t } = useTranslation('library');
   const { scheme, size } = useTheme();
   const styles = useStyles();
@@ -41,7 +41,7 @@ export const BoardFront = memo(function BoardFront({ shelfId, name, onMenu }: Pr
       </Tappable>
     </View>
   );
-});
+}
 
 function NamePlate({
   shelfId,

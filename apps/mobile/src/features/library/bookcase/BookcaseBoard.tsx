@@ -37,7 +37,7 @@ export function BookcaseBoard(props: Props): ReactElement {
   const { bookcaseId, soughtId, selection, width, height, onMenu } = props;
   const { t } = useTranslation('library');
   const styles = useStyles();
-  const library = useLibrary('shelf');
+  const library = useLibrary();
   const shelves = orderedShelves(library, bookcaseId);
   const shelfCount = library.count('shelf', bookcaseId);
   const [folded, toggleTray] = useReducer((was) => !was, height < TRAY_FITS);

@@ -19,7 +19,6 @@ interface Props {
 }
 
 export function BookcaseTopBar({ bookcase, selection, onMenu }: Props): ReactElement {
-  'use memo';
   const { id: bookcaseId, name } = bookcase;
   const { t } = useTranslation(['shelf', 'book']);
   const navigation = useNavigation();

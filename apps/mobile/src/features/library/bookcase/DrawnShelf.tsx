@@ -1,7 +1,7 @@
 import { bookcaseSize, woods } from '@rafta/tokens';
 import type { Shelf } from '@rafta/types';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -25,7 +25,7 @@ interface Props extends RowProps {
   onMenu: (piece: Piece) => void;
 }
 
-export const DrawnShelf = memo(function DrawnShelf(props: Props): ReactElement {
+export function DrawnShelf(props: Props): ReactElement {
   const { shelf, inView, onMenu, ...rowProps } = props;
   const { t } = useTranslation('shelf');
   const styles = useStyles();
@@ -49,7 +49,7 @@ export const DrawnShelf = memo(function DrawnShelf(props: Props): ReactElement {
       <BoardFront shelfId={shelf.id} name={name} onMenu={onMenu} />
     </View>
   );
-});
+}
 
 interface SlotProps {
   shelfId: string;
@@ -57,7 +57,7 @@ interface SlotProps {
   height: number;
 }
 
-const AddSlot = memo(function AddSlot({ shelfId, name, height }: SlotProps): ReactElement {
+function AddSlot({ shelfId, name, height }: SlotProps): ReactElement {
   const { t } = useTranslation('library');
   const { scheme, size } = useTheme();
   const styles = useStyles();
@@ -72,7 +72,7 @@ const AddSlot = memo(function AddSlot({ shelfId, name, height }: SlotProps): Rea
       <Icon icon={Plus} size={size.iconMedium} color={woods[scheme].ink} />
     </Tappable>
   );
-});
+}
 
 const useStyles = makeStyles(({ opacity, scheme, size }) => {
   const wood = woods[scheme];

@@ -1,5 +1,5 @@
 import { bookcaseSize, motion } from '@rafta/tokens';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 
 interface Props {
@@ -9,7 +9,7 @@ interface Props {
 }
 
 /** Stands something on a shelf, and slides it along when its place changes. */
-export const Sliding = memo(function Sliding({ left, inFront, children }: Props): ReactElement {
+export function Sliding({ left, inFront, children }: Props): ReactElement {
   const still = useReducedMotion();
   const place = { zIndex: inFront ? 1 : 0, transform: [{ translateX: left }] };
   return (
@@ -17,7 +17,7 @@ export const Sliding = memo(function Sliding({ left, inFront, children }: Props)
       {children}
     </Animated.View>
   );
-});
+}
 
 const styles = css.create({
   standing: { position: 'absolute', left: bookcaseSize.endPadding, bottom: bookcaseSize.setback },

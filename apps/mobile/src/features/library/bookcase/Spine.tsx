@@ -1,7 +1,7 @@
 import { spineOf } from '@rafta/logic/shelving';
 import { bookcaseSize, lockedBinding } from '@rafta/tokens';
 import type { Book } from '@rafta/types';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Tick } from '@/components/controls/Tick';
 import { instantPressProps } from '@/device/platformViews';
@@ -24,7 +24,7 @@ interface Props {
   onPress: (book: Book) => void;
 }
 
-export const Spine = memo(function Spine(props: Props): ReactElement {
+export function Spine(props: Props): ReactElement {
   const { book, label, left, scale, lent, locked, marked, selected, lifted, onPress } = props;
   const styles = useStyles();
   const look = { ...spineOf(book), ...(locked && lockedBinding) };
@@ -53,7 +53,7 @@ export const Spine = memo(function Spine(props: Props): ReactElement {
       </Pressable>
     </Sliding>
   );
-});
+}
 
 const useStyles = makeStyles(({ accent, size, space }) => ({
   raised: { transform: [{ translateY: -bookcaseSize.raise }] },

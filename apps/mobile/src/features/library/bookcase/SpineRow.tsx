@@ -6,7 +6,7 @@ import {
   type BoardRow,
 } from '@rafta/logic/shelving';
 import { bookcaseSize } from '@rafta/tokens';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -27,7 +27,7 @@ interface Props extends RowProps {
 }
 
 /** The books of one shelf, or of the tray, which scroll sideways and can be lifted. */
-export const SpineRow = memo(function SpineRow(props: Props): ReactElement {
+export function SpineRow(props: Props): ReactElement {
   const { row, name, folded, bookend, ...content } = props;
   const { width, scale, drag, spines, shelfId } = content;
   const { markedId, onHold } = spines;
@@ -55,4 +55,4 @@ export const SpineRow = memo(function SpineRow(props: Props): ReactElement {
       </View>
     </GestureDetector>
   );
-});
+}

@@ -2,7 +2,7 @@ import { bookcaseSize, TIGHT_TEXT_SCALE } from '@rafta/tokens';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -27,8 +27,7 @@ interface Props extends RowProps {
 }
 
 /** The Unplaced books, under the bookcase. Folded, it is a strip that still takes drops. */
-export const Tray = memo(function Tray(props: Props): ReactElement {
-  'use memo';
+export function Tray(props: Props): ReactElement {
   const { height, open, onToggle, ...row } = props;
   const { t } = useTranslation(['library', 'shelf']);
   const { size } = useTheme();
@@ -72,7 +71,7 @@ export const Tray = memo(function Tray(props: Props): ReactElement {
       <SpineRow {...row} row="tray" shelfId={null} name={name} folded={!open} />
     </View>
   );
-});
+}
 
 const useStyles = makeStyles(({ accent, colors, radius, size, space }) => ({
   tray: { paddingHorizontal: BAY_INSET, overflow: 'hidden' },

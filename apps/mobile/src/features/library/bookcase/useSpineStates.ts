@@ -1,5 +1,5 @@
 import type { Book } from '@rafta/types';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useIsLocked } from '@/state/plan';
 import type { Selection } from '../selection/useSelection';
 import { useLentIds } from '@/entities/loan/useLentIds';
@@ -27,15 +27,9 @@ export function useSpineStates(selection: Selection, soughtId: string | undefine
   const [foundId, setFoundId] = useState<string>();
   const markedId = soughtId === foundId || selectedIds ? undefined : soughtId;
 
-  const onHold = useCallback(
-    (book: Book) => {
-      setFoundId(soughtId);
-      return mayMove(book.id);
-    },
-    [mayMove, soughtId],
-  );
-  return useMemo(
-    () => ({ markedId, lentIds, selectedIds, isLocked, onPress, onHold }),
-    [markedId, lentIds, selectedIds, isLocked, onPress, onHold],
-  );
+  const onHold = (book: Book): boolean => {
+    setFoundId(soughtId);
+    return mayMove(book.id);
+  };
+  return { markedId, lentIds, selectedIds, isLocked, onPress, onHold };
 }

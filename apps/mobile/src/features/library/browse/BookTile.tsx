@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Tappable } from '@/components/controls/Tappable';
 import { Text } from '@/components/text/Text';
 import { Tick } from '@/components/controls/Tick';
-import { formatPercent } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { useIsLocked } from '@/state/plan';
 import { makeStyles } from '@/theme';
 import { BookCover } from '@/entities/book/BookCover';
@@ -17,6 +17,7 @@ export function BookTile({
   width,
   ...control
 }: BookItemProps & { width: number }): ReactElement {
+  const { formatPercent } = useFormat();
   const styles = useStyles();
   const locked = useIsLocked()(book.id);
   const percent = book.status === 'reading' ? percentRead(book) : null;

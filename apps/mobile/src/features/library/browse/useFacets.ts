@@ -13,7 +13,7 @@ export type Facet = (typeof FACETS)[number];
 export function useFacetNames(): Record<Facet, (value: string) => string> {
   const { t } = useTranslation(['browse', 'shelf']);
   const { languageName, topicName } = useBookNames();
-  const library = useLibrary('room');
+  const library = useLibrary();
   return {
     roomId: (id) =>
       library.row('room', id)?.name ?? t(id === NO_ROOM ? 'shelf:unplaced' : 'filter.roomId'),
@@ -26,7 +26,7 @@ export function useFacetNames(): Record<Facet, (value: string) => string> {
 /** The values that each kind of filter offers, in the order shown. */
 export function useFacetValues(): Record<Facet, string[]> {
   const names = useFacetNames();
-  const library = useLibrary('room');
+  const library = useLibrary();
   const books = useRows('book');
   const { language, topic, tag } = useMemo(() => filterChoices(books), [books]);
   return {

@@ -17,7 +17,7 @@ export interface ShownBooks {
 /** While a large library is being sorted, the order before stays on screen. */
 function useSortedBooks(sort: BookSort): readonly Book[] | null {
   const rows = useRows('book');
-  const sorter = useMemo(() => createBookSorter(sort), [sort]);
+  const sorter = createBookSorter(sort);
   const drawn = useAfterFirstFrame();
   return useTask(drawn ? () => sorter(rows) : null).value ?? null;
 }
@@ -25,7 +25,7 @@ function useSortedBooks(sort: BookSort): readonly Book[] | null {
 /** Null until the books have been sorted once. */
 export function useShownBooks(): ShownBooks | null {
   const [{ sort, status, filter }] = useBookView();
-  const library = useLibrary('bookcase', 'shelf', 'loan');
+  const library = useLibrary();
   const sorted = useSortedBooks(sort);
   const groups = useMemo(() => {
     const filtered = sorted && filterBooks(library, sorted, filter);

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Section } from '@/components/layout/Section';
 import { Text } from '@/components/text/Text';
-import { formatDate } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { makeStyles } from '@/theme';
 import { useBookNames } from '@/entities/book/useBookNames';
 import type { BookPartProps } from '@/entities/book/bookPart';
@@ -14,6 +14,7 @@ const LISTED_FIELDS = fieldLines('about').flatMap(({ names }) => names);
 
 export function AboutBook({ book }: BookPartProps): ReactElement {
   const { t } = useTranslation(['bookForm', 'detail']);
+  const { formatDate } = useFormat();
   const styles = useStyles();
   const { languageName, topicName } = useBookNames();
   const formats: Partial<Record<FieldType, (value: string) => string>> = {

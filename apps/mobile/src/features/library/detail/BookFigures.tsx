@@ -3,12 +3,13 @@ import type { Book } from '@rafta/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Figures } from '@/components/display/Figures';
-import { formatNumber, formatPercent } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 
 const UNKNOWN = '—';
 
 export function BookFigures({ book }: { book: Book }): ReactElement {
   const { t } = useTranslation('detail');
+  const { formatNumber, formatPercent } = useFormat();
   const percent = percentRead(book);
   return (
     <Figures

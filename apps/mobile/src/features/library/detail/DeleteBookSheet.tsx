@@ -1,8 +1,8 @@
-import { belongingsOf, BOOK_BELONGINGS } from '@rafta/logic/reading';
+import { belongingsOf } from '@rafta/logic/reading';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
-import { formatList } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { useNavigation } from '@/lib/navigation';
 import { useLibrary, useLoaded } from '@/state/records';
 import { showToast } from '@/state/toasts';
@@ -11,9 +11,10 @@ import type { BookSheetProps } from '@/entities/book/bookPart';
 
 export function DeleteBookSheet({ book, visible, onClose }: BookSheetProps): ReactElement {
   const { t } = useTranslation('detail');
+  const { formatList } = useFormat();
   const navigation = useNavigation();
-  const library = useLibrary(...BOOK_BELONGINGS);
-  const counted = useLoaded(...BOOK_BELONGINGS);
+  const library = useLibrary();
+  const counted = useLoaded();
   const things = formatList(
     belongingsOf(library, book.id).map(({ entity, count }) => t(`remove.${entity}`, { count })),
   );

@@ -1,5 +1,5 @@
 import { rowAt, type Board, type BoardRow } from '@rafta/logic/shelving';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import {
   useAnimatedReaction,
   useDerivedValue,
@@ -45,8 +45,5 @@ export function useBookDrag(measured: Board, scrollY: SharedValue<number>): Book
   // Leaving in the middle of a landing ends it.
   useEffect(() => land, [land]);
 
-  return useMemo(
-    () => ({ store, board, scrollY, finger, hoveredRow }),
-    [store, board, scrollY, finger, hoveredRow],
-  );
+  return { store, board, scrollY, finger, hoveredRow };
 }

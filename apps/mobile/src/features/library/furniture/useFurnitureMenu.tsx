@@ -12,13 +12,13 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { MenuSheet, type MenuItem } from '@/components/sheets/MenuSheet';
 import { PromptSheet } from '@/components/sheets/PromptSheet';
+import { useLibrary } from '@/state/records';
 import { save } from '@/state/save';
-import { useShelving } from '@/entities/shelf/useShelving';
 import { nameProblem } from '@/entities/shelf/nameProblem';
 
 export interface Piece {
@@ -34,10 +34,10 @@ type Step = 'menu' | 'rename' | 'delete' | null;
 export function useFurnitureMenu(): { open: (piece: Piece) => void; sheets: ReactElement | null } {
   const [piece, setPiece] = useState<Piece | null>(null);
   const [step, setStep] = useState<Step>(null);
-  const open = useCallback((chosen: Piece) => {
+  const open = (chosen: Piece): void => {
     setPiece(chosen);
     setStep('menu');
-  }, []);
+  };
   return { open, sheets: piece && <FurnitureSheets piece={piece} step={step} onStep={setStep} /> };
 }
 
@@ -51,7 +51,7 @@ function FurnitureSheets({ piece, step, onStep }: Props): ReactElement {
   const { entity, id, name, onDeleted } = piece;
   const { t } = useTranslation(['shelf', 'library']);
   const { t: common } = useTranslation('common');
-  const library = useShelving();
+  const library = useLibrary();
   const siblings = siblingsOf(library, entity, id);
   const index = siblings.findIndex((row) => row.id === id);
   const count = countBooksIn(library, entity, id);

@@ -8,10 +8,10 @@ import { FlatList } from 'react-native';
 import { ContainerRow } from '@/components/lists/ContainerRow';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { useNavigation } from '@/lib/navigation';
+import { useLibrary } from '@/state/records';
 import { makeStyles, useLayout, useTheme } from '@/theme';
 import type { Piece } from '../furniture/useFurnitureMenu';
 import { useNewBookcase } from '../furniture/useNewBookcase';
-import { useShelving } from '@/entities/shelf/useShelving';
 import { BookcaseMiniature } from './BookcaseMiniature';
 
 export type RoomPreviewSlot = ComponentType<{ roomId: string; width: number }>;
@@ -29,7 +29,7 @@ export function BookcaseGrid({ roomId, width, Preview, onMenu }: Props): ReactEl
   const styles = useStyles();
   const { gutter } = useLayout();
   const navigation = useNavigation();
-  const library = useShelving();
+  const library = useLibrary();
   const { open, sheet } = useNewBookcase(roomId);
   const bookcases = orderedBookcases(library, roomId);
   const span = width - 2 * gutter + space.xl;

@@ -8,10 +8,10 @@ import { FlatList } from 'react-native';
 import { Caption } from '@/components/text/Meta';
 import { ContainerRow } from '@/components/lists/ContainerRow';
 import { useNavigation } from '@/lib/navigation';
+import { useLibrary } from '@/state/records';
 import { makeStyles, useLayout } from '@/theme';
 import { useFurnitureMenu } from '../furniture/useFurnitureMenu';
 import { useNewBookcase } from '../furniture/useNewBookcase';
-import { useShelving } from '@/entities/shelf/useShelving';
 import { NoRooms } from './NoRooms';
 import { RoomCard } from './RoomCard';
 
@@ -28,7 +28,7 @@ export function RoomList({ width, selectedId, onOpen, children }: Props): ReactE
   const styles = useStyles();
   const { gutter } = useLayout();
   const navigation = useNavigation();
-  const library = useShelving();
+  const library = useLibrary();
   const menu = useFurnitureMenu();
   const newRoom = useNewBookcase();
   const rooms = orderedRooms(library);

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Measured } from '@/components/layout/Measured';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
+import { useLibrary } from '@/state/records';
 import { OptionsButton } from '../furniture/OptionsButton';
 import { useFurnitureMenu } from '../furniture/useFurnitureMenu';
 import { roomCounts } from '@/entities/shelf/placeNames';
-import { useShelving } from '@/entities/shelf/useShelving';
 import { BookcaseGrid, type RoomPreviewSlot } from './BookcaseGrid';
 
 interface Props {
@@ -20,7 +20,7 @@ interface Props {
 
 export function RoomPane({ room: { id, name }, Preview, onBack }: Props): ReactElement {
   const { t } = useTranslation('shelf');
-  const library = useShelving();
+  const library = useLibrary();
   const menu = useFurnitureMenu();
   const header = (
     <TopBar

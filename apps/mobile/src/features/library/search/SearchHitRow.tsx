@@ -3,7 +3,7 @@ import type { Book } from '@rafta/types';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Info from 'lucide-react-native/icons/info';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { memo, type ComponentType, type ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/text/Icon';
@@ -28,11 +28,7 @@ interface Props extends SearchHit, HitSlots {
 }
 
 /** A shelved book leads to its spine; a note, a quote or an unplaced book to the book's screen. */
-export const SearchHitRow = memo(function SearchHitRow({
-  query,
-  ShelvedAction,
-  ...hit
-}: Props): ReactElement | null {
+export function SearchHitRow({ query, ShelvedAction, ...hit }: Props): ReactElement | null {
   const { t } = useTranslation('search');
   const { accent, size } = useTheme();
   const styles = useStyles();
@@ -70,7 +66,7 @@ export const SearchHitRow = memo(function SearchHitRow({
       </View>
     </BookRow>
   );
-});
+}
 
 const useStyles = makeStyles(({ space }) => ({
   actions: { flexDirection: 'row' },

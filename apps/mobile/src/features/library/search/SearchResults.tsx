@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Meta } from '@/components/text/Meta';
@@ -13,10 +13,7 @@ import { useLibrarySearch } from '@/entities/search/useLibrarySearch';
 
 const HITS_PER_PAGE = 50;
 
-export const SearchResults = memo(function SearchResults({
-  query,
-  ...slots
-}: HitSlots & { query: string }): ReactElement {
+export function SearchResults({ query, ...slots }: HitSlots & { query: string }): ReactElement {
   const { t } = useTranslation('search');
   const { space } = useTheme();
   const [reach, setReach] = useState({ query, limit: HITS_PER_PAGE });
@@ -42,7 +39,7 @@ export const SearchResults = memo(function SearchResults({
       ListEmptyComponent={query && !complete ? <BooksSkeleton /> : <NoHits query={query} />}
     />
   );
-});
+}
 
 function NoHits({ query }: { query: string }): ReactElement {
   const { t } = useTranslation(['search', 'book']);

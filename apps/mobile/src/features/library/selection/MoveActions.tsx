@@ -4,19 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/controls/Button';
 import { PromptSheet } from '@/components/sheets/PromptSheet';
+import { useLibrary } from '@/state/records';
 import { save } from '@/state/save';
 import { showToast } from '@/state/toasts';
 import { makeStyles } from '@/theme';
 import { shelfPath } from '@/entities/shelf/placeNames';
 import { ShelfPickerSheet } from '@/entities/shelf/ShelfPickerSheet';
-import { useShelving } from '@/entities/shelf/useShelving';
 import type { Selection } from './useSelection';
 
 /** Moves the selected books without a drag: to another shelf, or along their own. */
 export function MoveActions({ selection }: { selection: Selection }): ReactElement {
   const { t } = useTranslation(['shelf', 'library']);
   const styles = useStyles();
-  const library = useShelving();
+  const library = useLibrary();
   const [asking, setAsking] = useState<'shelf' | 'position' | null>(null);
   const close = (): void => setAsking(null);
 

@@ -20,7 +20,6 @@ interface Props {
 
 /** The bar of a screen whose books can be selected. */
 export function SelectingTopBar(props: Props): ReactElement {
-  'use memo';
   const { selection, hasBooks, onSelectAll, children, ...words } = props;
   const { ids, setIds } = selection;
   const { t } = useTranslation('library');

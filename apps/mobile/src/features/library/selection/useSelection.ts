@@ -1,5 +1,5 @@
 import type { Book } from '@rafta/types';
-import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { useNavigation } from '@/lib/navigation';
 import { useMayMove } from '../useMayMove';
 
@@ -20,20 +20,14 @@ export function useSelection(): Selection {
   const selecting = useRef(false);
   useLayoutEffect(() => void (selecting.current = ids !== null));
 
-  const toggle = useCallback(
-    ({ id }: Book) => {
-      if (!mayMove(id)) return;
-      setIds((current) => {
-        const next = new Set(current);
-        return next.delete(id) ? next : next.add(id);
-      });
-    },
-    [mayMove],
-  );
-  const press = useCallback(
-    (book: Book) =>
-      selecting.current ? toggle(book) : navigation.navigate('Book', { bookId: book.id }),
-    [navigation, toggle],
-  );
+  const toggle = ({ id }: Book): void => {
+    if (!mayMove(id)) return;
+    setIds((current) => {
+      const next = new Set(current);
+      return next.delete(id) ? next : next.add(id);
+    });
+  };
+  const press = (book: Book): void =>
+    selecting.current ? toggle(book) : navigation.navigate('Book', { bookId: book.id });
   return { ids, setIds, press, toggle };
 }

@@ -24,7 +24,7 @@ export function Sharing({ circle }: { circle: Circle }): ReactElement {
   const { t } = useTranslation('circles');
   const { navigate } = useNavigation();
   const { space } = useTheme();
-  const library = useLibrary('book');
+  const library = useLibrary();
   const [picking, setPicking] = useState(false);
   const sharedIds = new Set(circle.sharedByMe.book);
   const books = [...sharedIds].flatMap((id) => library.row('book', id) ?? []);

@@ -9,14 +9,14 @@ import { Section } from '@/components/layout/Section';
 import { SettingsGroup } from '@/components/lists/SettingsGroup';
 import { Text } from '@/components/text/Text';
 import { shelfName } from '@/entities/shelf/placeNames';
-import { useShelving } from '@/entities/shelf/useShelving';
+import { useLibrary } from '@/state/records';
 import { ShareSwitch } from './ShareSwitch';
 
 /** One bookcase at a time, since a large home has hundreds of shelves. */
 export function ShelfSharing({ circle }: { circle: Circle }): ReactElement {
   const { t } = useTranslation('circles');
   const { t: tLibrary } = useTranslation('shelf');
-  const library = useShelving();
+  const library = useLibrary();
   const [chosen, setChosen] = useState<{ roomId?: string; bookcaseId?: string }>({});
   const rooms = orderedRooms(library).filter(({ id }) => library.count('bookcase', id) > 0);
   const roomId = chosen.roomId ?? rooms[0]?.id;

@@ -15,7 +15,7 @@ import { Icon } from '@/components/text/Icon';
 import { Meta } from '@/components/text/Meta';
 import { Text } from '@/components/text/Text';
 import { useLanguage } from '@/i18n';
-import { formatDateTime } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { makeStyles } from '@/theme';
 import { PersonRow } from '../PersonRow';
 import { FollowRequestButtons } from '../FollowRequestButtons';
@@ -82,6 +82,7 @@ export function InboxContents({
 
 function NoticeRow({ notice, fresh }: { notice: InboxNotice; fresh: boolean }): ReactElement {
   const { t } = useTranslation('community');
+  const { formatDateTime } = useFormat();
   const styles = useStyles();
   const open = useOpenNotice();
   return (

@@ -1,6 +1,5 @@
 import { noticePath } from '@rafta/logic/people';
 import type { InboxNotice } from '@rafta/types/endpoints/notices';
-import { useCallback } from 'react';
 import { useNavigation } from '@/lib/navigation';
 
 const SCREEN_BY_PATH: Partial<Record<string, 'Loans' | 'Circles' | 'CommunityRules'>> = {
@@ -11,12 +10,9 @@ const SCREEN_BY_PATH: Partial<Record<string, 'Loans' | 'Circles' | 'CommunityRul
 
 export function useOpenNotice(): (notice: InboxNotice) => void {
   const navigation = useNavigation();
-  return useCallback(
-    (notice) => {
-      const screen = SCREEN_BY_PATH[noticePath(notice)];
-      if (screen) navigation.navigate(screen);
-      else if (notice.from) navigation.navigate('Reader', { readerId: notice.from.id });
-    },
-    [navigation],
-  );
+  return (notice) => {
+    const screen = SCREEN_BY_PATH[noticePath(notice)];
+    if (screen) navigation.navigate(screen);
+    else if (notice.from) navigation.navigate('Reader', { readerId: notice.from.id });
+  };
 }

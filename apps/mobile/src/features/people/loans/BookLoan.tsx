@@ -11,7 +11,7 @@ import { IconTile } from '@/components/text/IconTile';
 import { RowText } from '@/components/text/RowText';
 import type { BookPartProps } from '@/entities/book/bookPart';
 import { useOpenLoan } from '@/entities/loan/useOpenLoan';
-import { formatDate } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { useTheme } from '@/theme';
 import { LoanMenu, markReturned } from './LoanMenu';
 import { LoanPills } from '../LoanPills';
@@ -19,6 +19,7 @@ import { LoanPills } from '../LoanPills';
 /** Says who has the book, above all else on its screen. */
 export function BookLoan({ book, locked }: BookPartProps): ReactElement | null {
   const { t } = useTranslation(['loans', 'shelf']);
+  const { formatDate } = useFormat();
   const { space } = useTheme();
   const loan = useOpenLoan(book.id);
   const [menuOpen, setMenuOpen] = useState(false);

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from '@/components/layout/Divider';
 import { SettingsItem } from '@/components/lists/SettingsItem';
-import { formatNumber } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { useNavigation } from '@/lib/navigation';
 import { useCount } from '@/state/records';
 import type { BookPartProps } from '@/entities/book/bookPart';
@@ -15,6 +15,7 @@ import { useOpenLoan } from '@/entities/loan/useOpenLoan';
 /** The rows of a book's screen that concern other people. */
 export function LendItem({ book, locked }: BookPartProps): ReactElement {
   const { t } = useTranslation('loans');
+  const { formatNumber } = useFormat();
   const { navigate, push } = useNavigation();
   const isOut = useOpenLoan(book.id) !== undefined;
   const pastLoans = useCount('loan', book.id) - Number(isOut);

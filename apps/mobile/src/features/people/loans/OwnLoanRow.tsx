@@ -2,7 +2,7 @@ import type { Loan } from '@rafta/logic/people';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from '@/components/layout/Divider';
-import { formatDate } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { useRow } from '@/state/records';
 import { PlainBookRow } from '../PlainBookRow';
 import { LoanPills } from '../LoanPills';
@@ -15,6 +15,7 @@ export function OwnLoanRow({
   onPress: () => void;
 }): ReactElement | null {
   const { t } = useTranslation(['loans', 'shelf']);
+  const { formatDate } = useFormat();
   const book = useRow('book', loan.bookId);
   if (!book) return null;
   const { state, borrowerName, borrowerUserId, lentAt, returnedAt } = loan;

@@ -8,13 +8,14 @@ import { Card } from '@/components/layout/Card';
 import { Figures } from '@/components/display/Figures';
 import { Pill } from '@/components/display/Pill';
 import { Text } from '@/components/text/Text';
-import { formatNumber } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { useMyId } from '@/state/session';
 
 const TOTALS = ['books', 'finished', 'hours'] as const;
 
 export function ProfileCard({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation('community');
+  const { formatNumber } = useFormat();
   const isMe = profile.id === useMyId();
   const formatRounded = (total: number): string => (total > 0 ? `${formatNumber(total)}+` : '<5');
   return (

@@ -13,7 +13,7 @@ import { Column, Columns } from '@/components/layout/Columns';
 import { Section } from '@/components/layout/Section';
 import { TabPage } from '@/components/layout/TabPage';
 import { Text } from '@/components/text/Text';
-import { formatCalendar, formatNumber } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { useNavigation } from '@/lib/navigation';
 import { AuthorChart } from './AuthorChart';
 import { ReportName } from './ReportName';
@@ -81,6 +81,7 @@ function Overview({ stats }: { stats: CommunityStats }): ReactElement {
 
 function MonthFigures({ stats }: { stats: CommunityStats }): ReactElement {
   const { t } = useTranslation('community');
+  const { formatCalendar, formatNumber } = useFormat();
   const { booksRead, pagesRead, minutesRead } = stats;
   const month = formatCalendar(stats.month, 'month');
   const formatFigure = (figure: number | null): string =>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { BarChart } from '@/components/display/BarChart';
 import { Meta } from '@/components/text/Meta';
-import { formatRoughTime } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { makeStyles, useTheme } from '@/theme';
 
 export interface TimeBar {
@@ -31,6 +31,7 @@ export function BarPlot({
   width: number;
   height: number;
 }): ReactElement {
+  const { formatRoughTime } = useFormat();
   const { accent, colors, radius, size, space } = useTheme();
   const styles = useStyles();
   const plotWidth = width - size.touch;

@@ -1,8 +1,8 @@
-import { memo, type ComponentProps, type ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Tappable } from '@/components/controls/Tappable';
-import { formatDate, formatTimeSpent } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { useNavigation } from '@/lib/navigation';
 import { DayDisc } from './DayDisc';
 
@@ -13,7 +13,8 @@ interface Props extends ComponentProps<typeof DayDisc> {
   style: StyleProp<ViewStyle>;
 }
 
-export const CalendarDay = memo(function CalendarDay(props: Props): ReactElement {
+export function CalendarDay(props: Props): ReactElement {
+  const { formatDate, formatTimeSpent } = useFormat();
   const { date, seconds, disabled, style, ...disc } = props;
   const { t } = useTranslation('reading');
   const navigation = useNavigation();
@@ -28,4 +29,4 @@ export const CalendarDay = memo(function CalendarDay(props: Props): ReactElement
       <DayDisc {...disc} />
     </Tappable>
   );
-});
+}

@@ -4,7 +4,7 @@ import { forecastOf } from '@rafta/logic/reading';
 import type { Book } from '@rafta/types';
 import Play from 'lucide-react-native/icons/play';
 import Timer from 'lucide-react-native/icons/timer';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/controls/IconButton';
@@ -12,7 +12,7 @@ import { Meta } from '@/components/text/Meta';
 import { ProgressBar } from '@/components/display/Progress';
 import { Tappable } from '@/components/controls/Tappable';
 import { Text } from '@/components/text/Text';
-import { formatCalendar, formatPercent } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { useNavigation } from '@/lib/navigation';
 import { useIsLocked } from '@/state/plan';
 import { useLibraryValue } from '@/state/records';
@@ -22,12 +22,9 @@ import { makeStyles, useTheme } from '@/theme';
 import { BookCover } from '@/entities/book/BookCover';
 import { useOpenTimer } from '../timer/useOpenTimer';
 
-export const CurrentBookTile = memo(function CurrentBookTile({
-  book,
-}: {
-  book: Book;
-}): ReactElement {
+export function CurrentBookTile({ book }: { book: Book }): ReactElement {
   const { t } = useTranslation(['reading', 'timer', 'book']);
+  const { formatCalendar, formatPercent } = useFormat();
   const { size } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -71,7 +68,7 @@ export const CurrentBookTile = memo(function CurrentBookTile({
       />
     </View>
   );
-});
+}
 
 const useStyles = makeStyles(({ radius, size, space }) => ({
   tile: { width: size.coverStrip },

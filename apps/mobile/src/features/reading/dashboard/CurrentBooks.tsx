@@ -1,6 +1,6 @@
 import { currentBooks } from '@rafta/logic/reading';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { Card } from '@/components/layout/Card';
@@ -17,7 +17,7 @@ export function CurrentBooks({ onChoose }: { onChoose: () => void }): ReactEleme
   const { columns, gutter } = useLayout();
   const navigation = useNavigation();
   const { library } = useReading();
-  const books = useMemo(() => currentBooks(library), [library]);
+  const books = currentBooks(library);
 
   if (books.length === 0) {
     const way =

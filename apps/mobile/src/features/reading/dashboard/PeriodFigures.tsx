@@ -9,24 +9,22 @@ import {
   totalsIn,
   type Span,
 } from '@rafta/logic/reading';
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/layout/Card';
 import { Figures } from '@/components/display/Figures';
 import { Section } from '@/components/layout/Section';
 import { Segmented } from '@/components/controls/Segmented';
-import { formatCalendar, formatNumber, formatRoughTime } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { makeStyles } from '@/theme';
 import type { Reading } from '../useReading';
 import { PeriodSteps } from './PeriodSteps';
 import { TimeBars } from './TimeBars';
 
-export const PeriodFigures = memo(function PeriodFigures({
-  library,
-  today,
-}: Reading): ReactElement {
+export function PeriodFigures({ library, today }: Reading): ReactElement {
   const { t } = useTranslation('reading', { keyPrefix: 'figures' });
+  const { formatCalendar, formatNumber, formatRoughTime } = useFormat();
   const styles = useStyles();
   const [{ span, back }, setShown] = useState({ span: 'week' as Span, back: 0 });
 
@@ -87,7 +85,7 @@ export const PeriodFigures = memo(function PeriodFigures({
       </Card>
     </Section>
   );
-});
+}
 
 const useStyles = makeStyles(({ space }) => ({
   card: { gap: space.sm, paddingHorizontal: space.xs, paddingTop: space.xs },

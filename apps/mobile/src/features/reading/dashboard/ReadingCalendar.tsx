@@ -2,24 +2,22 @@ import { dateOf, weekStartOf, type Day } from '@rafta/logic/dates';
 import { metDays, periodAgo, readingLog } from '@rafta/logic/reading';
 import { TIGHT_TEXT_SCALE } from '@rafta/tokens';
 import { range } from 'es-toolkit';
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/layout/Card';
 import { Meta } from '@/components/text/Meta';
 import { Section } from '@/components/layout/Section';
-import { formatCalendar } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { makeStyles } from '@/theme';
 import type { Reading } from '../useReading';
 import { CalendarDay } from './CalendarDay';
 import { DayKey } from './DayDisc';
 import { PeriodSteps } from './PeriodSteps';
 
-export const ReadingCalendar = memo(function ReadingCalendar({
-  library,
-  today,
-}: Reading): ReactElement {
+export function ReadingCalendar({ library, today }: Reading): ReactElement {
   const { t } = useTranslation('reading');
+  const { formatCalendar } = useFormat();
   const styles = useStyles();
   const [back, setBack] = useState(0);
   const { first, last } = periodAgo('month', back, today);
@@ -77,7 +75,7 @@ export const ReadingCalendar = memo(function ReadingCalendar({
       </Card>
     </Section>
   );
-});
+}
 
 const useStyles = makeStyles(({ space }) => ({
   // Seven touch targets fill a small phone's width.

@@ -12,7 +12,6 @@ import { useReading } from '../useReading';
 const SHOWN = 4;
 
 export function RecentSessions(): ReactElement | null {
-  'use memo';
   const { t } = useTranslation('reading');
   const navigation = useNavigation();
   const { library, today } = useReading();

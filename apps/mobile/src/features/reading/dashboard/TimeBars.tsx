@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Measured } from '@/components/layout/Measured';
 import { useLanguage } from '@/i18n';
-import { formatTimeSpent } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { useTheme } from '@/theme';
 import { BarPlot, type TimeBar } from './BarPlot';
 
@@ -12,6 +12,7 @@ export const TimeBars = memo(function TimeBars({
 }: {
   bars: readonly TimeBar[];
 }): ReactElement {
+  const { formatTimeSpent } = useFormat();
   const { size } = useTheme();
   useLanguage();
   const spoken = bars.map(({ name, seconds }) => `${name}: ${formatTimeSpent(seconds)}`).join(', ');

@@ -1,25 +1,23 @@
 import { dateOf } from '@rafta/logic/dates';
 import { periodAgo, readingLog, secondsIn } from '@rafta/logic/reading';
 import { dropWhile, meanBy, rangeRight } from 'es-toolkit';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/layout/Card';
 import { Meta } from '@/components/text/Meta';
 import { Section } from '@/components/layout/Section';
 import { Text } from '@/components/text/Text';
-import { formatCalendar, formatTimeSpent } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import type { Reading } from '../useReading';
 import { TimeBars } from './TimeBars';
 
 const WEEKS = 12;
 
 /** Appears once there is a whole week to compare with. */
-export const WeeklyTrend = memo(function WeeklyTrend({
-  library,
-  today,
-}: Reading): ReactElement | null {
+export function WeeklyTrend({ library, today }: Reading): ReactElement | null {
   const { t } = useTranslation('reading');
+  const { formatCalendar, formatTimeSpent } = useFormat();
   const log = readingLog(library, today.zone);
   const bars = rangeRight(WEEKS).map((back) => {
     const week = periodAgo('week', back, today);
@@ -47,4 +45,4 @@ export const WeeklyTrend = memo(function WeeklyTrend({
       </Card>
     </Section>
   );
-});
+}

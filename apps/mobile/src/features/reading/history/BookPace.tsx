@@ -7,12 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/layout/Card';
 import { Figures } from '@/components/display/Figures';
 import { Text } from '@/components/text/Text';
-import { formatDate, formatNumber, formatRoughTime } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { useReading } from '../useReading';
 
 /** The time that a book has taken and, while it is being read, what is left of it. */
 export function BookPace({ book }: { book: Book }): ReactElement | null {
   const { t } = useTranslation('reading');
+  const { formatDate, formatNumber, formatRoughTime } = useFormat();
   const { library, today } = useReading();
   const sessions = library.children('readingSession', book.id);
   if (sessions.length === 0) return null;

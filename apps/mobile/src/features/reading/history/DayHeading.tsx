@@ -8,12 +8,13 @@ import { View } from 'react-native';
 import { Caption } from '@/components/text/Meta';
 import { Pill } from '@/components/display/Pill';
 import { Text } from '@/components/text/Text';
-import { formatCalendar, formatDate, formatTimeSpent } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { makeStyles } from '@/theme';
 import { useReading } from '../useReading';
 
 export function DayHeading({ logged }: { logged: LoggedDay }): ReactElement {
   const { t } = useTranslation('reading');
+  const { formatCalendar, formatDate, formatTimeSpent } = useFormat();
   const styles = useStyles();
   const { library, today } = useReading();
   const date = dateOf(logged.day);

@@ -1,13 +1,13 @@
 import { dateOf } from '@rafta/logic/dates';
 import { pagesOf, startDayOf, startTimeOf, type ReadingSession } from '@rafta/logic/reading';
 import { TIGHT_TEXT_SCALE } from '@rafta/tokens';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Meta } from '@/components/text/Meta';
 import { Tappable } from '@/components/controls/Tappable';
 import { Text } from '@/components/text/Text';
-import { formatCalendar, formatDate, formatTimeSpent } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { useNavigation } from '@/lib/navigation';
 import { useIsLocked } from '@/state/plan';
 import { useRow } from '@/state/records';
@@ -23,12 +23,9 @@ interface Props {
   onEdit: (subject: SessionSubject) => void;
 }
 
-export const SessionRow = memo(function SessionRow({
-  session,
-  under,
-  onEdit,
-}: Props): ReactElement | null {
+export function SessionRow({ session, under, onEdit }: Props): ReactElement | null {
   const { t } = useTranslation('reading');
+  const { formatCalendar, formatDate, formatTimeSpent } = useFormat();
   const { size } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -66,7 +63,7 @@ export const SessionRow = memo(function SessionRow({
       </View>
     </Tappable>
   );
-});
+}
 
 const useStyles = makeStyles(({ colors, size, space }) => ({
   row: {

@@ -19,7 +19,7 @@ import { RemoveButton } from '@/components/sheets/RemoveButton';
 import { DateField, TimeField } from '@/components/forms/DateTimeField';
 import { SideBySide } from '@/components/layout/SideBySide';
 import { Sheet } from '@/components/sheets/Sheet';
-import { formatTimeSpent } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { save } from '@/state/save';
 import { useToday } from '@/state/today';
 import type { EditorProps } from '../useEditor';
@@ -40,6 +40,7 @@ export function SessionSheet({
   ...sheet
 }: SessionSubject & EditorProps): ReactElement {
   const { t } = useTranslation(['reading', 'common']);
+  const { formatTimeSpent } = useFormat();
   const { date: today, zone } = useToday();
   const blank = { time: null, minutes: '', toPage: '', pageCount: '' };
   const fromPage = book.status === 'finished' ? '' : String(book.currentPage);

@@ -16,7 +16,7 @@ import { DateField } from '@/components/forms/DateTimeField';
 import { Field } from '@/components/forms/Field';
 import { Section } from '@/components/layout/Section';
 import { Segmented } from '@/components/controls/Segmented';
-import { formatCalendar } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { useToday } from '@/state/today';
 
 const MONTHS = range(1, 13).map((month) => String(month).padStart(2, '0'));
@@ -30,6 +30,7 @@ interface Props {
 /** A date known to the day, the month, the year or not at all. */
 export function PartialDateField({ control, name, label }: Props): ReactElement {
   const { t } = useTranslation('reading');
+  const { formatCalendar } = useFormat();
   const { date: today } = useToday();
   const { field, fieldState } = useController({ control, name });
   const { precision, year, month, date } = field.value;

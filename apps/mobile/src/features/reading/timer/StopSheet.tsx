@@ -8,7 +8,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { RemoveButton } from '@/components/sheets/RemoveButton';
 import { Sheet } from '@/components/sheets/Sheet';
 import { useBusy } from '@/components/controls/useBusy';
-import { formatTimeSpent } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { useRow } from '@/state/records';
 import { NumberField, PageCountField } from '../history/NumberFields';
 import { keepTiming, leaveTimer, saveTimer, useStopping, type Stopping } from './timing';
@@ -21,6 +21,7 @@ export function StopSheet(): ReactElement | null {
 
 function StopForm({ stopping, visible }: { stopping: Stopping; visible: boolean }): ReactElement {
   const { t } = useTranslation(['timer', 'reading', 'book']);
+  const { formatTimeSpent } = useFormat();
   const { timer, seconds, suggestedPage, nextBookId } = stopping;
   const book = useRow('book', timer.bookId);
   const form = useForm({

@@ -1,5 +1,5 @@
 import { timedMs, type ReadingTimer } from '@rafta/logic/reading';
-import { useCallback, useSyncExternalStore, type ReactElement } from 'react';
+import { useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text, type TextProps } from '@/components/text/Text';
 import { useScreenFocused } from '@/components/layout/useScreenFocused';
@@ -12,18 +12,15 @@ interface Props extends Pick<TextProps, 'variant' | 'tone'> {
 /** The only part that a tick draws again, and only while it can be seen. */
 export function TimerDigits({ timer, ...look }: Props): ReactElement {
   const ticking = useScreenFocused() && timer.runningSince !== null;
-  const onEachSecond = useCallback(
-    (redraw: () => void) => {
-      let timeout: ReturnType<typeof setTimeout> | undefined;
-      function tick(): void {
-        redraw();
-        timeout = setTimeout(tick, 1000 - (timedMs(timer, Date.now()) % 1000));
-      }
-      if (ticking) tick();
-      return () => clearTimeout(timeout);
-    },
-    [timer, ticking],
-  );
+  const onEachSecond = (redraw: () => void): (() => void) => {
+    let timeout: ReturnType<typeof setTimeout> | undefined;
+    function tick(): void {
+      redraw();
+      timeout = setTimeout(tick, 1000 - (timedMs(timer, Date.now()) % 1000));
+    }
+    if (ticking) tick();
+    return () => clearTimeout(timeout);
+  };
   const digits = useSyncExternalStore(onEachSecond, () =>
     formatStopwatch(timedMs(timer, Date.now())),
   );

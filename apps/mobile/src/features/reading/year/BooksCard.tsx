@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Ornament } from '@/components/text/Ornament';
 import { SideBySide } from '@/components/layout/SideBySide';
-import { formatNumber } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { makeStyles, useTheme } from '@/theme';
 import { Fact, Headline } from './CardFigures';
 import { YearCard } from './YearCard';
 
 export function BooksCard({ year, books, finishes, pages }: YearSummary): ReactElement | null {
   const { t } = useTranslation('year');
+  const { formatNumber } = useFormat();
   if (books.length === 0 && pages === 0) return null;
   const longest = maxBy(books, ({ pageCount }) => pageCount ?? 0);
   return (

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Meta } from '@/components/text/Meta';
 import { Text } from '@/components/text/Text';
-import { formatNumber } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { makeStyles } from '@/theme';
 
 export function Headline({ value, words }: { value: number; words: string }): ReactElement {
+  const { formatNumber } = useFormat();
   return (
     <View accessible>
       <Text variant="colossal" tone="accent">

@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Meta } from '@/components/text/Meta';
 import { SideBySide } from '@/components/layout/SideBySide';
-import { formatCalendar, formatNumber } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { makeStyles, useTheme } from '@/theme';
 import { Fact, Headline } from './CardFigures';
 import { YearCard } from './YearCard';
 
 export function TimeCard(summary: YearSummary): ReactElement | null {
   const { t } = useTranslation(['year', 'reading']);
+  const { formatNumber } = useFormat();
   const { year, seconds, daysRead, bestStreak } = summary;
   if (seconds < 60) return null;
   const inHours = seconds >= 2 * 3600;
@@ -29,6 +30,7 @@ export function TimeCard(summary: YearSummary): ReactElement | null {
 }
 
 function Months({ year, secondsByMonth }: YearSummary): ReactElement {
+  const { formatCalendar } = useFormat();
   const { accent, size } = useTheme();
   const styles = useStyles();
   const most = Math.max(...secondsByMonth);

@@ -9,7 +9,6 @@ import { useNavigation } from '@/lib/navigation';
 import { useLibrary, useLoaded } from '@/state/records';
 import { useToday } from '@/state/today';
 import { makeStyles, useTheme } from '@/theme';
-import { READING_ENTITIES } from '../useReading';
 import { useFeelingName } from '@/entities/review/useFeelingName';
 import { BooksCard } from './BooksCard';
 import { KeptLineCard } from './KeptLineCard';
@@ -23,10 +22,10 @@ export function YearCards({ year }: { year: string }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const feelingName = useFeelingName();
-  const library = useLibrary(...YEAR_ENTITIES);
+  const library = useLibrary();
   const today = useToday();
   const summary = useMemo(() => yearSummary(library, year, today.zone), [library, year, today]);
-  if (!useLoaded(...YEAR_ENTITIES)) return <Skeleton height={size.form} radius={radius.sheet} />;
+  if (!useLoaded()) return <Skeleton height={size.form} radius={radius.sheet} />;
 
   const isOpen = isYearOpen(year, today);
   if (!isOpen || (summary.books.length + summary.pages === 0 && summary.seconds < 60)) {

@@ -1,7 +1,7 @@
 import { BOOKCASE, booksBetween, type PlacedBookcase, type RoomLayout } from '@rafta/logic/room';
 import { lockedBinding } from '@rafta/tokens';
 import { sumBy } from 'es-toolkit';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { G } from 'react-native-svg';
@@ -28,7 +28,7 @@ interface Props {
   onOpen?: (bookcaseId: string) => void;
 }
 
-export const BookcaseFront = memo(function BookcaseFront(props: Props): ReactElement {
+export function BookcaseFront(props: Props): ReactElement {
   const { camera, layout, placed, from, to, onOpen } = props;
   const { t } = useTranslation('shelf');
   const isLocked = useIsLocked();
@@ -67,4 +67,4 @@ export const BookcaseFront = memo(function BookcaseFront(props: Props): ReactEle
       )}
     </Cutout>
   );
-});
+}

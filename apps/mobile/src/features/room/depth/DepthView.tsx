@@ -1,6 +1,6 @@
 import { scaleAt } from '@rafta/logic/room';
 import { motion } from '@rafta/tokens';
-import { useCallback, useImperativeHandle, type ReactElement, type Ref } from 'react';
+import { useImperativeHandle, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { clamp, useSharedValue, withDecay } from 'react-native-reanimated';
@@ -59,14 +59,10 @@ export function DepthView({
       );
     },
   });
-  const openBookcase = useCallback(
-    (bookcaseId: string) => {
-      // A mouse that lets go after panning still clicks what is under it.
-      if (Date.now() - letGoAt.get() > motion.quick)
-        navigation.navigate('Bookcase', { bookcaseId });
-    },
-    [navigation, letGoAt],
-  );
+  const openBookcase = (bookcaseId: string): void => {
+    // A mouse that lets go after panning still clicks what is under it.
+    if (Date.now() - letGoAt.get() > motion.quick) navigation.navigate('Bookcase', { bookcaseId });
+  };
 
   const goesOn =
     room.layout.width * view.scale > width ||

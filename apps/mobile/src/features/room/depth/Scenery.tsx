@@ -1,6 +1,6 @@
 import { bookcasesBetween, FLOOR_IN_VIEW, LAMP, LANTERN } from '@rafta/logic/room';
 import { roomColors, translucent } from '@rafta/tokens';
-import { Fragment, memo, useMemo, type ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
 import type { FurnishedRoom } from '../useRoom';
@@ -27,18 +27,10 @@ interface Props extends Pick<FurnishedRoom, 'layout' | 'light'> {
 }
 
 /** Everything in the depth view that the reader cannot move. */
-export const Scenery = memo(function Scenery({
-  camera,
-  layout,
-  light,
-  onOpenBookcase,
-}: Props): ReactElement {
+export function Scenery({ camera, layout, light, onOpenBookcase }: Props): ReactElement {
   const stretch = useStretch(camera);
   const { from, to } = stretch;
-  const windows = useMemo(
-    () => layout.windows.filter((x) => x > from && x < to),
-    [layout, from, to],
-  );
+  const windows = layout.windows.filter((x) => x > from && x < to);
   const night = 1 - light.brightness;
   return (
     <>
@@ -92,7 +84,7 @@ export const Scenery = memo(function Scenery({
         ))}
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   veil: { position: 'absolute', inset: 0, pointerEvents: 'none' },

@@ -1,6 +1,6 @@
 import { screenX, screenY, type Daylight, type RoomLayout } from '@rafta/logic/room';
 import { roomColors } from '@rafta/tokens';
-import { memo, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 import { rectangle } from '../art/shapes';
@@ -11,12 +11,7 @@ import type { Camera, Stretch } from './useCamera';
 const { ceiling, oak, plaster } = roomColors;
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-const Projected = memo(function Projected({
-  camera,
-  color,
-  opacity,
-  faces,
-}: Surface & { camera: Camera }): ReactElement {
+function Projected({ camera, color, opacity, faces }: Surface & { camera: Camera }): ReactElement {
   const { view, x: cameraX } = camera;
   const outline = useAnimatedProps(() => {
     const at = cameraX.get();
@@ -32,7 +27,7 @@ const Projected = memo(function Projected({
     return { d };
   });
   return <AnimatedPath animatedProps={outline} fill={color} fillOpacity={opacity} />;
-});
+}
 
 /** The panes of a window as they fall, slanting, on the floor. */
 const sunPatch = (middle: number): Face[] =>
@@ -54,16 +49,10 @@ interface Props {
 }
 
 /** Floor, walls and ceiling. They are projected anew on the UI thread as the camera slides. */
-export const Shell = memo(function Shell({
-  camera,
-  layout,
-  stretch,
-  windows,
-  light,
-}: Props): ReactElement {
+export function Shell({ camera, layout, stretch, windows, light }: Props): ReactElement {
   const { view } = camera;
   const surfaces = useMemo(() => surfacesOf(layout, stretch), [layout, stretch]);
-  const patches = useMemo(() => windows.flatMap(sunPatch), [windows]);
+  const patches = windows.flatMap(sunPatch);
   const top = screenY(view, layout.height, 0);
   const foot = screenY(view, 0, 0);
   const band = (from: number, to: number): string => `M0 ${from}H${view.width}V${to + 1}H0Z`;
@@ -86,4 +75,4 @@ export const Shell = memo(function Shell({
       />
     </Drawing>
   );
-});
+}

@@ -1,5 +1,5 @@
 import { perspectiveOf, type Perspective, type RoomLayout } from '@rafta/logic/room';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   clamp,
   useAnimatedReaction,
@@ -26,10 +26,7 @@ export interface Stretch {
 }
 
 export function useCamera(layout: RoomLayout, width: number, height: number): Camera {
-  const view = useMemo(
-    () => perspectiveOf({ width: layout.width, height: layout.height }, width, height),
-    [layout.width, layout.height, width, height],
-  );
+  const view = perspectiveOf({ width: layout.width, height: layout.height }, width, height);
   const panned = useSharedValue(view.start);
   const lastStart = useRef(view.start);
   // Until the reader pans, the view stays composed as the room or the window changes size.
@@ -38,7 +35,7 @@ export function useCamera(layout: RoomLayout, width: number, height: number): Ca
     lastStart.current = view.start;
   }, [panned, view.start]);
   const x = useDerivedValue(() => clamp(panned.get(), view.leftmost, view.rightmost));
-  return useMemo(() => ({ view, x, panned }), [view, x, panned]);
+  return { view, x, panned };
 }
 
 /** The part of the room in view and just beyond. A long room costs no more than a short one. */
@@ -51,5 +48,5 @@ export function useStretch({ view, x }: Camera): Stretch {
     },
   );
   const reach = view.width / view.scale / 2 + STRIDE;
-  return useMemo(() => ({ from: step * STRIDE - reach, to: step * STRIDE + reach }), [step, reach]);
+  return { from: step * STRIDE - reach, to: step * STRIDE + reach };
 }

@@ -1,7 +1,7 @@
 import { NO_INPUT, type MoveInput } from '@rafta/logic/room';
 import { roomColors, roomSize, translucent } from '@rafta/tokens';
 import Move from 'lucide-react-native/icons/move';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
@@ -13,11 +13,7 @@ import { makeStyles } from '@/theme';
 const { knob, stick } = roomSize;
 const THROW = (stick - knob / 2) / 2;
 
-export const ThumbStick = memo(function ThumbStick({
-  onPush,
-}: {
-  onPush: (push: MoveInput) => void;
-}): ReactElement {
+export function ThumbStick({ onPush }: { onPush: (push: MoveInput) => void }): ReactElement {
   const { t } = useTranslation('room');
   const styles = useStyles();
   const push = useSharedValue(NO_INPUT);
@@ -61,7 +57,7 @@ export const ThumbStick = memo(function ThumbStick({
       </View>
     </GestureDetector>
   );
-});
+}
 
 const useStyles = makeStyles(({ radius, size }) => {
   const disc = {

@@ -1,6 +1,6 @@
 import { roomColors } from '@rafta/tokens';
 import { Canvas } from '@react-three/fiber';
-import { memo, type ComponentProps, type ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Measured } from '@/components/layout/Measured';
@@ -15,7 +15,7 @@ const CAMERA = { near: 0.12, far: SIGHT + 1 };
 const HAZE = roomColors.walnut.dark;
 
 /** Apart, so that a change of caption does not configure the canvas again. */
-const Picture = memo(function Picture(scene: ComponentProps<typeof Scene>): ReactElement {
+function Picture(scene: ComponentProps<typeof Scene>): ReactElement {
   return (
     <View style={styles.picture}>
       <Canvas flat frameloop="demand" camera={CAMERA}>
@@ -24,7 +24,7 @@ const Picture = memo(function Picture(scene: ComponentProps<typeof Scene>): Reac
       </Canvas>
     </View>
   );
-});
+}
 
 /** The entry to all 3D code, which nothing imports except lazily. */
 export default function Walk({ name, target }: { name: string; target: Target }): ReactElement {

@@ -1,17 +1,17 @@
 import type { MoveInput } from '@rafta/logic/room';
 import { locateShelf } from '@rafta/logic/shelving';
 import X from 'lucide-react-native/icons/x';
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/controls/IconButton';
 import { Text } from '@/components/text/Text';
 import { useNavigation } from '@/lib/navigation';
+import { useLibrary } from '@/state/records';
 import { makeStyles } from '@/theme';
 import { shelfPath } from '@/entities/shelf/placeNames';
 import { useLentIds } from '@/entities/loan/useLentIds';
-import { useShelving } from '@/entities/shelf/useShelving';
 import { ShownBook } from './ShownBook';
 import { ThumbStick } from './ThumbStick';
 import type { Walking } from './useWalker';
@@ -23,9 +23,9 @@ export function WalkControls({ name, walking }: { name: string; walking: Walking
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
-  const steer = useCallback((push: MoveInput) => act((walker) => walker.steer(push)), [act]);
+  const steer = (push: MoveInput): void => act((walker) => walker.steer(push));
   const lentIds = useLentIds();
-  const shelf = locateShelf(useShelving(), shelfId ?? null);
+  const shelf = locateShelf(useLibrary(), shelfId ?? null);
   return (
     <View style={[styles.controls, insets]}>
       <View style={styles.row}>

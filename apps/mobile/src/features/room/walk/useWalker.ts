@@ -45,14 +45,11 @@ export function useWalker({ layout, objects }: FurnishedRoom, target: Target): W
     },
     [walker],
   );
-  const onStep = useCallback<Walking['onStep']>(
-    (takenId) => {
-      setShownId(walker.shownId);
-      setShelfId(walker.facingShelfId);
-      if (takenId) navigation.navigate('Book', { bookId: takenId });
-    },
-    [navigation, walker],
-  );
+  const onStep: Walking['onStep'] = (takenId) => {
+    setShownId(walker.shownId);
+    setShelfId(walker.facingShelfId);
+    if (takenId) navigation.navigate('Book', { bookId: takenId });
+  };
 
   useLayoutEffect(() => {
     walker.enter(layout, objects);
@@ -61,12 +58,7 @@ export function useWalker({ layout, objects }: FurnishedRoom, target: Target): W
     visited.current = target;
     act(() => walker.visit(book));
   }, [walker, act, layout, objects, target]);
-  useFocusEffect(
-    useCallback(
-      () => onPressedKeysChange((keys) => act(() => walker.steer(pushOf(keys)))),
-      [act, walker],
-    ),
-  );
+  useFocusEffect(() => onPressedKeysChange((keys) => act(() => walker.steer(pushOf(keys)))));
 
   return { walker, act, onStep, shownId, shelfId, hasActed };
 }

@@ -1,3 +1,4 @@
+import { useFormat } from '@/i18n/useFormat';
 import { wholeLibrary } from '../wholeLibrary';
 import { planRestore, type Archive, type Restoring } from '@rafta/formats/archive';
 import type { Entity } from '@rafta/types';
@@ -10,7 +11,6 @@ import { Screen } from '@/components/layout/Screen';
 import { SettingsGroup } from '@/components/lists/SettingsGroup';
 import { SettingsItem } from '@/components/lists/SettingsItem';
 import { TopBar } from '@/components/layout/TopBar';
-import { formatDateTime, formatNumber } from '@/i18n/format';
 import { useTask } from '@/lib/scheduler';
 import { useEntitlement } from '@/state/plan';
 import { Introduction } from '../Introduction';
@@ -54,6 +54,7 @@ export function ArchivePreview({
   onBack: () => void;
 }): ReactElement {
   const { t } = useTranslation('importing');
+  const { formatDateTime, formatNumber } = useFormat();
   const { plan } = useEntitlement();
   const { value: restoring } = useTask(async () =>
     planRestore(await wholeLibrary(), archive, plan),

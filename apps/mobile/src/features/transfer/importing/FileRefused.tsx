@@ -7,7 +7,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/text/Text';
 import { TopBar } from '@/components/layout/TopBar';
 import { useAnnouncement } from '@/components/feedback/useAnnouncement';
-import { errorMessage } from '@/i18n/errors';
+import { useFormat } from '@/i18n/useFormat';
 import type { ChosenFile } from './useChosenFile';
 
 export function FileRefused({
@@ -18,6 +18,7 @@ export function FileRefused({
   chosen: ChosenFile;
 }): ReactElement {
   const { t } = useTranslation('importing');
+  const { errorMessage } = useFormat();
   const fault = error instanceof FileError ? error : { code: 'file_unreadable', row: undefined };
   const place = fault.row === undefined ? '' : `${t('row', { row: fault.row })}: `;
   const message = place + errorMessage(fault);

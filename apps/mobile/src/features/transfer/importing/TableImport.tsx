@@ -1,6 +1,6 @@
 import { wholeLibrary } from '../wholeLibrary';
 import { previewTable, type DateOrder, type Sheet, type Table } from '@rafta/formats/importing';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTask } from '@/lib/scheduler';
 import { ColumnMatcher, type Matching } from './columns/ColumnMatcher';
 import { SheetChips } from './columns/SheetChips';
@@ -24,7 +24,7 @@ export function TableImport({ file, sheets, chosen }: Props): ReactElement {
   const [isMatching, setIsMatching] = useState(false);
   const [dates, setDates] = useState<{ sample: string; order: DateOrder }>();
   const sheet = sheets.find(({ name }) => name === sheetName) ?? sheets[0];
-  const table = useMemo((): Table => ({ ...sheet.table, ...matching }), [sheet, matching]);
+  const table: Table = { ...sheet.table, ...matching };
   const order = dates?.order;
   const {
     value: preview,

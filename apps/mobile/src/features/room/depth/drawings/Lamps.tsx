@@ -1,6 +1,6 @@
 import { LAMP, LANTERN } from '@rafta/logic/room';
 import { roomColors } from '@rafta/tokens';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 import { CM, Drawing, Glow, Line, Shaded, type Frame } from '../paint';
 
@@ -24,7 +24,7 @@ export function Lamplight({ night }: Props): ReactElement {
 
 export const FLOOR_LAMP_FRAME: Frame = [-120, -210, 240, 250];
 
-export const FloorLamp = memo(function FloorLamp({ night }: Props): ReactElement {
+export function FloorLamp({ night }: Props): ReactElement {
   const strength = 0.14 + 0.36 * night;
   return (
     <Drawing frame={FLOOR_LAMP_FRAME}>
@@ -48,7 +48,7 @@ export const FloorLamp = memo(function FloorLamp({ night }: Props): ReactElement
       </G>
     </Drawing>
   );
-});
+}
 
 const HALO: Frame = [-90, -90, 180, 180];
 
@@ -60,7 +60,7 @@ export const lanternFrame = (ceiling: number): Frame => [
 ];
 
 /** A globe of mosaic glass. */
-export const Lantern = memo(function Lantern({ night }: Props): ReactElement {
+export function Lantern({ night }: Props): ReactElement {
   const ceiling = -LANTERN.drop * CM;
   return (
     <Drawing frame={HALO}>
@@ -85,4 +85,4 @@ export const Lantern = memo(function Lantern({ night }: Props): ReactElement {
       />
     </Drawing>
   );
-});
+}

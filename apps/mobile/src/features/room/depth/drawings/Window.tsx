@@ -1,6 +1,6 @@
 import { WINDOW, type Daylight } from '@rafta/logic/room';
 import { roomColors } from '@rafta/tokens';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 import { PAINTING_SPOT, PAINTINGS } from '../../art/paintings';
 import { arch } from '../../art/shapes';
@@ -18,7 +18,7 @@ interface Props {
   bareWall: boolean;
 }
 
-export const Window = memo(function Window({ light, bareWall }: Props): ReactElement {
+export function Window({ light, bareWall }: Props): ReactElement {
   return (
     <Drawing frame={WINDOW_FRAME}>
       <Glow frame={WINDOW_FRAME} color={light.beam} strength={0.7 * light.brightness} />
@@ -56,4 +56,4 @@ export const Window = memo(function Window({ light, bareWall }: Props): ReactEle
       </BothSides>
     </Drawing>
   );
-});
+}

@@ -1,5 +1,5 @@
 import type { RoomObjectType } from '@rafta/types';
-import { memo, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
 import type { Frame } from '../paint';
 import { Armchair, ARMCHAIR_FRAME } from './Armchair';
 import { Cat, CAT_FRAME } from './Cat';
@@ -12,9 +12,9 @@ export const OBJECT_DRAWINGS: Record<
   RoomObjectType,
   { Picture: ComponentType<PictureProps>; frame: Frame }
 > = {
-  armchair: { Picture: memo(Armchair), frame: ARMCHAIR_FRAME },
-  cat: { Picture: memo(Cat), frame: CAT_FRAME },
-  fireplace: { Picture: memo(Fireplace), frame: FIREPLACE_FRAME },
-  clock: { Picture: memo(Clock), frame: CLOCK_FRAME },
-  plant: { Picture: memo(Plant), frame: PLANT_FRAME },
+  armchair: { Picture: Armchair, frame: ARMCHAIR_FRAME },
+  cat: { Picture: Cat, frame: CAT_FRAME },
+  fireplace: { Picture: Fireplace, frame: FIREPLACE_FRAME },
+  clock: { Picture: Clock, frame: CLOCK_FRAME },
+  plant: { Picture: Plant, frame: PLANT_FRAME },
 };

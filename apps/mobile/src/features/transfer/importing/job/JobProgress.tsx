@@ -5,7 +5,7 @@ import { ProgressRing } from '@/components/display/Progress';
 import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/text/Text';
 import { TopBar } from '@/components/layout/TopBar';
-import { formatPercent } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { useNavigation } from '@/lib/navigation';
 import { makeStyles, useTheme } from '@/theme';
 import { cancelJob, useImportJob, type Work } from './importJob';
@@ -31,6 +31,7 @@ export function JobProgress({ work }: { work: Work }): ReactElement {
 }
 
 function Ring({ label }: { label: string }): ReactElement {
+  const { formatPercent } = useFormat();
   const { size } = useTheme();
   const progress = useImportJob((job) => job.progress);
   return (

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SettingsGroup } from '@/components/lists/SettingsGroup';
 import { SettingsItem } from '@/components/lists/SettingsItem';
-import { formatDateTime } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { useNow } from '@/lib/useNow';
 import { useRows } from '@/state/records';
 import { useRecentImports } from '../recentImports';
@@ -13,6 +13,7 @@ import { UndoSheet } from './UndoSheet';
 /** The latest import can be undone for a day. After that its books are simply the reader's. */
 export function LastImport(): ReactElement | null {
   const { t } = useTranslation('importing');
+  const { formatDateTime } = useFormat();
   const [asking, setAsking] = useState(false);
   const run = useRecentImports(({ runs }) => runs.at(-1));
   const books = useRows('book');

@@ -1,7 +1,7 @@
 import { readDate, type DateOrder } from '@rafta/formats/importing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatDate } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 import { Question } from './Question';
 
 interface Props {
@@ -15,6 +15,7 @@ const ORDERS: DateOrder[] = ['dayFirst', 'monthFirst'];
 
 export function DateQuestion({ sample, order, onChoose }: Props): ReactElement {
   const { t } = useTranslation('importing');
+  const { formatDate } = useFormat();
   const readings = readDate(sample);
   return (
     <Question

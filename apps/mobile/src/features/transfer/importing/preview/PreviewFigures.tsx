@@ -2,10 +2,11 @@ import type { Preview } from '@rafta/formats/importing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Figures } from '@/components/display/Figures';
-import { formatNumber } from '@/i18n/format';
+import { useFormat } from '@/i18n/useFormat';
 
 export function PreviewFigures({ preview }: { preview: Preview }): ReactElement {
   const { t } = useTranslation('importing');
+  const { formatNumber } = useFormat();
   const { all, fresh, here } = preview.groups;
   const skipped = all.length - fresh.length - here.length;
   return (

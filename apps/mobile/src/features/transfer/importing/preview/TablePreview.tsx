@@ -5,7 +5,7 @@ import {
   type Preview,
   type Table,
 } from '@rafta/formats/importing';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
@@ -39,7 +39,7 @@ export function TablePreview(props: Props): ReactElement {
   const styles = useStyles();
   const [choice, setChoice] = useState(EVERYTHING_NEW);
   const [group, setGroup] = useState<RowGroup>('all');
-  const wanted = useMemo(() => chosenBooks(preview, choice), [preview, choice]);
+  const wanted = chosenBooks(preview, choice);
   const fitting = Math.min(wanted.length, useBookRoom());
   const shownGroup = preview.groups[group].length > 0 ? group : 'all';
   // An app's name keeps its own capitals: Turkish ones would make it "LİBİB".
