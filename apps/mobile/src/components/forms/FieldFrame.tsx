@@ -2,7 +2,7 @@ import { useId, type ReactElement, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles } from '@/theme';
 import { Text } from '../text/Text';
-import { useAnnouncement } from '../feedback/useAnnouncement';
+import { FieldError } from './FieldError';
 
 export interface FieldFrameProps {
   label: string;
@@ -33,7 +33,6 @@ export function FieldFrame({
   const styles = useStyles();
   const noteId = useId();
   const hasNote = Boolean(error || hint || limit);
-  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       <Text aria-hidden variant="smallStrong" tone="muted">
@@ -43,11 +42,7 @@ export function FieldFrame({
       {hasNote && (
         <View id={noteId} style={styles.notes}>
           <View style={styles.message}>
-            {error ? (
-              <Text role="alert" variant="mono" tone="danger">
-                {error}
-              </Text>
-            ) : null}
+            <FieldError error={error} />
             {hint && !error ? (
               <Text variant="small" tone="muted">
                 {hint}

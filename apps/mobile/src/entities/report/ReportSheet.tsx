@@ -22,26 +22,26 @@ interface Props extends Pick<SheetProps, 'visible' | 'onClose' | 'title' | 'mess
   subject: ReportSubject;
 }
 
-const OF_A_NAME = ['offensive', 'spam', 'other'] as const;
+const NAME_REASONS = ['offensive', 'spam', 'other'] as const;
 const REASONS: Record<ReportKind, readonly ReportReason[]> = {
   reader: ['offensive', 'harassment', 'impersonation', 'spam', 'other'],
-  circle: OF_A_NAME,
-  author: OF_A_NAME,
-  topic: OF_A_NAME,
+  circle: NAME_REASONS,
+  author: NAME_REASONS,
+  topic: NAME_REASONS,
   answer: ['offensive', 'spoiler', 'wrong', 'other'],
 };
 
-interface Draft {
+interface ReportForm {
   reason?: ReportReason;
   text?: string;
-  tried?: boolean;
+  submitted?: boolean;
 }
 
 export function ReportSheet({ subject, message, ...sheet }: Props): ReactElement {
   const { t } = useTranslation('report');
   const { errorMessage } = useFormat();
-  const [{ reason, text = '', tried }, setDraft] = useState<Draft>({});
-  const change = (next: Draft): void => setDraft((draft) => ({ ...draft, ...next }));
+  const [{ reason, text = '', submitted }, setForm] = useState<ReportForm>({});
+  const change = (next: ReportForm): void => setForm((form) => ({ ...form, ...next }));
   const report = useEndpointMutation(fileReport, {
     onSuccess() {
       sheet.onClose();
@@ -52,7 +52,7 @@ export function ReportSheet({ subject, message, ...sheet }: Props): ReactElement
   const tooLong = text.length > limit;
 
   function send(): void {
-    change({ tried: true });
+    change({ submitted: true });
     if (reason && !tooLong) report.mutate({ body: { subject, reason, text } });
   }
 
@@ -62,7 +62,7 @@ export function ReportSheet({ subject, message, ...sheet }: Props): ReactElement
       message={message ?? t('text')}
       dirty={text.trim() !== ''}
       onHidden={() => {
-        setDraft({});
+        setForm({});
         report.reset();
       }}
       footer={<Button label={t('send')} loading={report.isPending} onPress={send} />}
@@ -79,7 +79,7 @@ export function ReportSheet({ subject, message, ...sheet }: Props): ReactElement
           ))}
         </ChipRow>
       </Section>
-      {tried && !reason && <Notice tone="danger" message={t('needsReason')} />}
+      {submitted && !reason && <Notice tone="danger" message={t('needsReason')} />}
       {report.isError && <Notice tone="danger" message={errorMessage(report.error)} />}
       <Field
         multiline

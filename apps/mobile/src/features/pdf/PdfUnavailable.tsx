@@ -6,11 +6,11 @@ import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { BusyButton } from '@/components/controls/BusyButton';
 import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
-import { useBusy } from '@/components/controls/useBusy';
 import { useNavigation } from '@/lib/navigation';
 import { showError } from '@/state/showError';
 import { useTheme } from '@/theme';
@@ -29,7 +29,6 @@ export function PdfUnavailable({ book, reason, children }: Props): ReactElement 
   const { t } = useTranslation('pdf');
   const { size, space } = useTheme();
   const navigation = useNavigation();
-  const [busy, choose] = useBusy(() => importPdf(book.id));
   const hasFile = reason === 'damaged' || reason === 'locked';
   return (
     <Screen header={<TopBar title={book.title} onBack={navigation.goBack} />}>
@@ -41,11 +40,9 @@ export function PdfUnavailable({ book, reason, children }: Props): ReactElement 
       >
         <View style={{ width: '100%', maxWidth: size.message, gap: space.md }}>
           {children}
-          <Button
-            variant={children ? 'muted' : 'solid'}
+          <BusyButton variant={children ? 'muted' : 'solid'}
             label={t(hasFile ? 'chooseAnother' : 'choose')}
-            loading={busy}
-            onPress={choose}
+            onPress={() => importPdf(book.id)}
           />
           {hasFile && (
             <Button

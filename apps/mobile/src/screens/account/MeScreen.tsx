@@ -11,7 +11,7 @@ import { AccountCard } from '@/features/account/AccountCard';
 import { RemoveFromDeviceItem } from '@/features/account/RemoveFromDeviceItem';
 import { SignOutItem } from '@/features/account/SignOutItem';
 import { PlanItem } from '@/features/account/plan/PlanItem';
-import { SyncRow } from '@/features/account/sync/SyncRow';
+import { SyncRow } from '@/features/account/sync/SyncSummary';
 import { useNavigation } from '@/lib/navigation';
 import { ReadingGroup } from '@/features/reading/ReadingGroup';
 import { PeopleGroup } from '@/features/people/community/PeopleGroup';

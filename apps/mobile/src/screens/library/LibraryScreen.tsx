@@ -11,7 +11,7 @@ import { useNavigation } from '@/lib/navigation';
 import { useLibrary } from '@/state/records';
 import { useLayout } from '@/theme';
 import { RoomPreview } from '@/features/room/RoomPreview';
-import { SyncBadge } from '@/features/account/sync/SyncBadge';
+import { SyncBadge } from '@/features/account/sync/SyncSummary';
 import { WishListRow } from '@/features/add/wishes/WishListRow';
 
 export function LibraryScreen(): ReactElement {

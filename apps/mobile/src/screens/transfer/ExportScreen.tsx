@@ -8,7 +8,7 @@ import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { ExportChoices } from '@/features/transfer/exporting/ExportChoices';
 import { LibraryFigures } from '@/entities/book/LibraryFigures';
-import { Introduction } from '@/features/transfer/Introduction';
+import { Introduction } from '@/components/text/Introduction';
 import type { ScreenProps } from '@/lib/navigation';
 import { useLibraryValue, useLoaded } from '@/state/records';
 import { useSyncStatus } from '@/state/syncStatus';

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CodeField } from 'react-native-confirmation-code-field';
+import { FieldError } from '@/components/forms/FieldError';
 import { Text } from '@/components/text/Text';
-import { useAnnouncement } from '@/components/feedback/useAnnouncement';
 import { makeStyles } from '@/theme';
 
 const WHOLE_CODE = new RegExp(`\\b\\d{${CODE_LENGTH}}\\b`);
@@ -22,7 +22,6 @@ interface Props {
 export function CodeInput({ value, error, onChange }: Props): ReactElement {
   const { t } = useTranslation('signIn');
   const styles = useStyles();
-  useAnnouncement(error);
   return (
     <View style={styles.spaced}>
       <CodeField
@@ -48,11 +47,7 @@ export function CodeInput({ value, error, onChange }: Props): ReactElement {
           </View>
         )}
       />
-      {error ? (
-        <Text role="alert" variant="mono" tone="danger">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError error={error} />
     </View>
   );
 }

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/controls/Button';
 import { Checkbox } from '@/components/controls/Checkbox';
+import { FieldError } from '@/components/forms/FieldError';
 import { Sheet } from '@/components/sheets/Sheet';
-import { Text } from '@/components/text/Text';
-import { useAnnouncement } from '@/components/feedback/useAnnouncement';
 import { CommunityRules } from '../CommunityRules';
 
 interface Props {
@@ -19,15 +18,10 @@ export function RulesConsent({ accepted, error, onChange }: Props): ReactElement
   const { t } = useTranslation(['signIn', 'rules', 'common']);
   const [reading, setReading] = useState(false);
   const close = (): void => setReading(false);
-  useAnnouncement(error);
   return (
     <View style={styles.consent}>
       <Checkbox label={t('nickname.accept')} checked={accepted} onChange={onChange} />
-      {error ? (
-        <Text role="alert" variant="mono" tone="danger">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError error={error} />
       <Button
         compact
         variant="muted"

@@ -10,7 +10,7 @@ import { useFormat } from '@/i18n/useFormat';
 import { useNow } from '@/lib/useNow';
 import { syncNow, useSyncStatus } from '@/state/syncStatus';
 import { makeStyles } from '@/theme';
-import { useSyncSummary } from './useSyncSummary';
+import { useSyncSummary } from './SyncSummary';
 
 export function SyncCard(): ReactElement {
   const { t } = useTranslation('sync');

@@ -23,13 +23,13 @@ const CHOICES = [
 export function ExportChoices(): ReactElement {
   const { t } = useTranslation(['exporting', 'common']);
   const { accent } = useTheme();
-  const { making, missingCovers, make, cancel } = useExport();
+  const { running, missingCovers, start, cancel } = useExport();
   const hasContent = {
     archive: true,
     table: useCount('book') > 0,
     writings: useCount('quote') + useCount('note') + useCount('review') > 0,
   };
-  const covers = making?.covers;
+  const covers = running?.covers;
   const status = covers ? t('covers', covers) : t('preparing');
 
   return (
@@ -41,18 +41,18 @@ export function ExportChoices(): ReactElement {
             icon={icon}
             tone={kind === 'archive' ? 'accent' : undefined}
             label={t(kind)}
-            description={making?.kind === kind ? status : t(`${kind}Hint`)}
+            description={running?.kind === kind ? status : t(`${kind}Hint`)}
             trailing={
-              making?.kind === kind ? (
+              running?.kind === kind ? (
                 <ActivityIndicator aria-hidden color={accent.text} />
               ) : (
                 <Meta parts={EXPORT_FILES[kind].extension.toUpperCase()} />
               )
             }
-            disabled={making !== null || !hasContent[kind]}
-            onPress={making?.kind === kind ? undefined : () => make(kind)}
+            disabled={running !== null || !hasContent[kind]}
+            onPress={running?.kind === kind ? undefined : () => start(kind)}
           >
-            {making?.kind === kind && covers && (
+            {running?.kind === kind && covers && (
               <>
                 <ProgressBar value={covers.done / covers.total} label={status} />
                 <Button compact variant="muted" label={t('common:cancel')} onPress={cancel} />

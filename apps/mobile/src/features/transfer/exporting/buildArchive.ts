@@ -9,16 +9,16 @@ import { errorCode } from '@/i18n/errors';
 import { useWaitingCovers } from '@/entities/cover/waitingCovers';
 import { runTask } from '@/lib/scheduler';
 
-const COVERS_AT_A_TIME = 6;
+const COVERS_PER_BATCH = 6;
 
-/** A picture that is still waiting to be sent is the newer one. */
-function pictureOf({ id, coverUrl }: Book, signal: AbortSignal): Promise<Uint8Array> {
+/** A cover that is still queued for upload is newer than the server's. */
+function readCover({ id, coverUrl }: Book, signal: AbortSignal): Promise<Uint8Array> {
   const waiting = useWaitingCovers.getState()[id];
   if (waiting) return readBytes(waiting.uri);
   return call(getCover, { params: { id: coverIdOf(coverUrl) ?? '' } }, { signal });
 }
 
-/** Records need no network. A cover that cannot be fetched is counted, and costs nothing else. */
+/** Records need no network. A cover that cannot be fetched is left out and counted. */
 export async function buildArchive(
   library: Library,
   signal: AbortSignal,
@@ -32,11 +32,11 @@ export async function buildArchive(
   await runTask(writer.addRecords(library, new Date().toISOString()), signal);
 
   let added = 0;
-  for (const books of chunk(covered, COVERS_AT_A_TIME)) {
+  for (const books of chunk(covered, COVERS_PER_BATCH)) {
     onCovers(added, covered.length);
     const results = await Promise.allSettled(
       books.map(async (book) => {
-        if (writer.addCover(book.id, await pictureOf(book, signal))) added += 1;
+        if (writer.addCover(book.id, await readCover(book, signal))) added += 1;
       }),
     );
     const isOffline = results.every(

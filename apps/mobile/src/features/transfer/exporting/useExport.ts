@@ -19,13 +19,13 @@ export const EXPORT_FILES = {
   writings: { extension: 'md', type: 'text/markdown' },
   archive: { extension: 'zip', type: 'application/zip' },
 };
-export type ExportKind = keyof typeof EXPORT_FILES;
+type ExportKind = keyof typeof EXPORT_FILES;
 
-export interface Exporter {
-  making: { kind: ExportKind; covers?: { done: number; total: number } } | null;
+interface Exporter {
+  running: { kind: ExportKind; covers?: { done: number; total: number } } | null;
   /** Of the latest archive. */
   missingCovers: number;
-  make: (kind: ExportKind) => Promise<void>;
+  start: (kind: ExportKind) => Promise<void>;
   cancel: () => void;
 }
 
@@ -34,7 +34,7 @@ export function useExport(): Exporter {
   const language = useLanguage();
   const feeling = useFeelingName();
   const task = useAbortable();
-  const [making, setMaking] = useState<Exporter['making']>(null);
+  const [running, setRunning] = useState<Exporter['running']>(null);
   const [missingCovers, setMissingCovers] = useState(0);
 
   const markdownOf = (library: Library): Steps<string> =>
@@ -54,17 +54,17 @@ export function useExport(): Exporter {
       return encodeText(await runTask(text, signal));
     }
     const archive = await buildArchive(library, signal, (done, total) =>
-      setMaking({ kind, covers: { done, total } }),
+      setRunning({ kind, covers: { done, total } }),
     );
     if (!signal.aborted) setMissingCovers(archive.missingCovers);
     return archive.bytes;
   }
 
-  async function make(kind: ExportKind): Promise<void> {
+  async function start(kind: ExportKind): Promise<void> {
     const signal = task.start();
     const { extension, type } = EXPORT_FILES[kind];
     const name = `rafta-${t(`names.${kind}`)}-${currentToday().date}.${extension}`;
-    setMaking({ kind });
+    setRunning({ kind });
     try {
       const bytes = await bytesOf(kind, signal);
       if (signal.aborted) return;
@@ -74,13 +74,13 @@ export function useExport(): Exporter {
       if (signal.aborted) return;
       showError({ code: 'export_failed' });
     }
-    setMaking(null);
+    setRunning(null);
   }
 
   function cancel(): void {
     task.cancel();
-    setMaking(null);
+    setRunning(null);
   }
 
-  return { making, missingCovers, make, cancel };
+  return { running, missingCovers, start, cancel };
 }

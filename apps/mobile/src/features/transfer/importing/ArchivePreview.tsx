@@ -13,9 +13,9 @@ import { SettingsItem } from '@/components/lists/SettingsItem';
 import { TopBar } from '@/components/layout/TopBar';
 import { useTask } from '@/lib/scheduler';
 import { useEntitlement } from '@/state/plan';
-import { Introduction } from '../Introduction';
+import { Introduction } from '@/components/text/Introduction';
 import { restoreArchive } from './job/restoreArchive';
-import { PlanNotice } from './PlanNotice';
+import { PlanNotice } from './preview/PlanNotice';
 import { ReadingFile } from './ReadingFile';
 
 const KINDS = [
@@ -27,23 +27,23 @@ const KINDS = [
   ['wishItem', ['wishItem']],
 ] as const;
 
-interface Gain {
+interface Addition {
   kind: (typeof KINDS)[number][0] | 'covers' | 'other';
   count: number;
 }
 
-function gainsOf({ added, completed, covers }: Restoring): Gain[] {
+function additionsOf({ added, completed, covers }: Restoring): Addition[] {
   const named = KINDS.map(([kind, entities]) => ({
     kind,
     count: sumBy<Entity>(entities, (entity) => added[entity] ?? 0),
   }));
   const other = completed + sum(Object.values(added)) - sumBy(named, ({ count }) => count);
-  const gains: Gain[] = [
+  const additions: Addition[] = [
     ...named,
     { kind: 'covers', count: covers.length },
     { kind: 'other', count: other },
   ];
-  return gains.filter(({ count }) => count > 0);
+  return additions.filter(({ count }) => count > 0);
 }
 
 export function ArchivePreview({
@@ -61,14 +61,14 @@ export function ArchivePreview({
   );
   if (!restoring) return <ReadingFile onCancel={onBack} />;
 
-  const gains = gainsOf(restoring);
+  const additions = additionsOf(restoring);
   return (
     <Screen
       header={<TopBar title={t('archive.title')} onBack={onBack} />}
       footer={
         <Button
           label={t('archive.confirm')}
-          disabled={gains.length === 0}
+          disabled={additions.length === 0}
           onPress={() => restoreArchive(archive)}
         />
       }
@@ -78,9 +78,9 @@ export function ArchivePreview({
         message={t('archive.made', { date: formatDateTime(archive.exportedAt) })}
       />
       <PlanNotice arriving={restoring.added.book ?? 0} withheld={restoring.booksWithheld} />
-      {gains.length > 0 && (
+      {additions.length > 0 && (
         <SettingsGroup title={t('archive.adds')} note={t('archive.merges')}>
-          {gains.map(({ kind, count }) => (
+          {additions.map(({ kind, count }) => (
             <SettingsItem
               key={kind}
               label={t(`archive.kinds.${kind}`)}
@@ -89,7 +89,7 @@ export function ArchivePreview({
           ))}
         </SettingsGroup>
       )}
-      {gains.length + restoring.booksWithheld === 0 && (
+      {additions.length + restoring.booksWithheld === 0 && (
         <Notice tone="success" message={t('archive.complete')} />
       )}
     </Screen>

@@ -1,12 +1,10 @@
-import { wholeLibrary } from '../wholeLibrary';
 import { previewTable, type DateOrder, type Sheet, type Table } from '@rafta/formats/importing';
 import { useState, type ReactElement } from 'react';
 import { useTask } from '@/lib/scheduler';
-import { ColumnMatcher, type Matching } from './columns/ColumnMatcher';
-import { SheetChips } from './columns/SheetChips';
+import { wholeLibrary } from '../wholeLibrary';
+import { ColumnMatcher, type Matching } from './preview/ColumnMatcher';
 import { FileRefused } from './FileRefused';
-import { DateQuestion } from './preview/DateQuestion';
-import { EncodingQuestion } from './preview/EncodingQuestion';
+import { DateQuestion, EncodingQuestion, SheetChips } from './FileQuestions';
 import { TablePreview } from './preview/TablePreview';
 import { ReadingFile } from './ReadingFile';
 import type { ChosenFile, ReadFile } from './useChosenFile';
@@ -35,7 +33,7 @@ export function TableImport({ file, sheets, chosen }: Props): ReactElement {
   if (error) return <FileRefused error={error} chosen={chosen} />;
   if (!preview) return <ReadingFile onCancel={chosen.close} />;
 
-  const aboutFile = (
+  const fileQuestions = (
     <>
       <SheetChips
         sheets={sheets}
@@ -63,9 +61,9 @@ export function TableImport({ file, sheets, chosen }: Props): ReactElement {
           setMatching(next);
         }}
         onDone={() => setIsMatching(false)}
-        onGiveUp={chosen.close}
+        onCancel={chosen.close}
       >
-        {aboutFile}
+        {fileQuestions}
       </ColumnMatcher>
     );
   }
@@ -82,7 +80,7 @@ export function TableImport({ file, sheets, chosen }: Props): ReactElement {
       onMatchColumns={() => setIsMatching(true)}
       onBack={chosen.close}
     >
-      {aboutFile}
+      {fileQuestions}
       {sample ? (
         <DateQuestion
           sample={sample}

@@ -15,7 +15,7 @@ export interface ReadFile {
   encoding?: Encoding;
 }
 
-export type FileStage =
+type FileStage =
   | { step: 'none' }
   | { step: 'reading' }
   | { step: 'failed'; error: unknown }

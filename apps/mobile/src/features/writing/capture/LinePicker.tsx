@@ -2,11 +2,11 @@ import { joinLines, tapLine, type PageLine } from '@rafta/logic/writing';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { BusyButton } from '@/components/controls/BusyButton';
 import { Button } from '@/components/controls/Button';
-import { Screen } from '@/components/layout/Screen';
 import { Tappable } from '@/components/controls/Tappable';
+import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/text/Text';
-import { useBusy } from '@/components/controls/useBusy';
 import { makeStyles } from '@/theme';
 
 interface Props {
@@ -20,14 +20,13 @@ export function LinePicker({ header, lines, onChosen }: Props): ReactElement {
   const { t } = useTranslation('writing');
   const styles = useStyles();
   const [chosen, setChosen] = useState<number[]>([]);
-  const [busy, confirm] = useBusy(() => onChosen(joinLines(lines, chosen)));
   const count = chosen.length;
   const label = count > 0 ? t('capture.use', { count }) : t('capture.choose');
   return (
     <Screen
       header={header}
       contentStyle={styles.content}
-      footer={<Button label={label} disabled={count === 0} loading={busy} onPress={confirm} />}
+      footer={<BusyButton label={label} disabled={count === 0} onPress={() => onChosen(joinLines(lines, chosen))} />}
     >
       <View style={styles.guide}>
         <Text variant="small" tone="muted" style={styles.hint}>

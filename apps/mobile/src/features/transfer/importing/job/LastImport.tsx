@@ -7,10 +7,10 @@ import { SettingsItem } from '@/components/lists/SettingsItem';
 import { useFormat } from '@/i18n/useFormat';
 import { useNow } from '@/lib/useNow';
 import { useRows } from '@/state/records';
-import { useRecentImports } from '../recentImports';
+import { useRecentImports } from './recentImports';
 import { UndoSheet } from './UndoSheet';
 
-/** The latest import can be undone for a day. After that its books are simply the reader's. */
+/** The latest import can be undone for a day. */
 export function LastImport(): ReactElement | null {
   const { t } = useTranslation('importing');
   const { formatDateTime } = useFormat();

@@ -10,10 +10,10 @@ import { i18n } from '@/i18n';
 import { runTask } from '@/lib/scheduler';
 import { showToast } from '@/state/toasts';
 import { wholeLibrary } from '../../wholeLibrary';
-import { rememberImport, updateImport } from '../recentImports';
-import { beginWork, runJob, useImportJob, type JobTools } from './importJob';
+import { rememberImport, updateImport } from './recentImports';
+import { beginWork, runJob, useImportJob, type JobContext } from './importJob';
 
-async function takeBack(run: ImportRun, { saveAll }: JobTools): Promise<null> {
+async function rollBack(run: ImportRun, { saveAll }: JobContext): Promise<null> {
   beginWork('undoing');
   const { edits } = await runTask(undoImport(await wholeLibrary(), run));
   const oneByOne = edits.map((edit) => [edit]);
@@ -25,18 +25,18 @@ async function takeBack(run: ImportRun, { saveAll }: JobTools): Promise<null> {
 }
 
 export const undoRun = (run: ImportRun): Promise<void> =>
-  runJob('undoing', (tools) => takeBack(run, tools));
+  runJob('undoing', (context) => rollBack(run, context));
 
-/** Cancelling takes back what had been saved. */
+/** Cancelling rolls back what had been saved. */
 export const importBooks = (books: readonly ImportedBook[]): Promise<void> =>
-  runJob('importing', async (tools) => {
+  runJob('importing', async (context) => {
     const run = newImportRun(new Date());
     // Remembered first, so that an import cut off by the app closing can still be undone.
     await rememberImport(run);
     const words = i18n.t('importing:words', { returnObjects: true });
     const edits = importEdits(await wholeLibrary(), books, run, words);
-    if (!(await tools.saveAll(edits, books.length))) {
-      return useImportJob.getState().cancelled ? takeBack(run, tools) : { kind: 'stopped', run };
+    if (!(await context.saveAll(edits, books.length))) {
+      return useImportJob.getState().cancelled ? rollBack(run, context) : { kind: 'stopped', run };
     }
     haptics.success();
     const hasUnplaced = books.some(({ place }) => !place);

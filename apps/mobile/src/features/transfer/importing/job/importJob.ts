@@ -24,8 +24,8 @@ interface ImportJob {
 
 const IDLE: ImportJob = { work: null, progress: 0, cancelled: false, outcome: null };
 /** Small enough to be checked within a frame or two, large enough not to wait on the disk. */
-const EDITS_A_SAVE = 250;
-const REPORT_EVERY_MS = 150;
+const EDITS_PER_SAVE = 250;
+const PROGRESS_INTERVAL_MS = 150;
 
 /** Lives outside the screen, so that the work goes on while the reader looks elsewhere. */
 export const useImportJob = create<ImportJob>(() => IDLE);
@@ -38,38 +38,38 @@ let reportedAt = -Infinity;
 
 /** Drawing the ring after every save would take time from the saving. */
 export function reportProgress(progress: number): void {
-  if (performance.now() - reportedAt < REPORT_EVERY_MS) return;
+  if (performance.now() - reportedAt < PROGRESS_INTERVAL_MS) return;
   reportedAt = performance.now();
   useImportJob.setState({ progress });
 }
 
-export interface JobTools {
+export interface JobContext {
   /** False once the reader has cancelled, or the account that the job began in has closed. */
-  mayGoOn: () => boolean;
+  shouldContinue: () => boolean;
   /** Saves groups of edits, many at a time and never part of one. False if it stopped early. */
   saveAll: (groups: Iterable<readonly Edit[]>, total: number) => Promise<boolean>;
 }
 
-function toolsFor(mayGoOn: () => boolean): JobTools {
+function createContext(shouldContinue: () => boolean): JobContext {
   async function saveAll(groups: Iterable<readonly Edit[]>, total: number): Promise<boolean> {
     const edits: Edit[] = [];
-    const flush = async (): Promise<boolean> => mayGoOn() && save(() => edits.splice(0));
+    const flush = async (): Promise<boolean> => shouldContinue() && save(() => edits.splice(0));
     let done = 0;
     for (const group of groups) {
       edits.push(...group);
       done += 1;
-      if (edits.length < EDITS_A_SAVE) continue;
+      if (edits.length < EDITS_PER_SAVE) continue;
       if (!(await flush())) return false;
       reportProgress(done / total);
     }
     return flush();
   }
-  return { mayGoOn, saveAll };
+  return { shouldContinue, saveAll };
 }
 
 export async function runJob(
   work: Work,
-  task: (tools: JobTools) => Promise<Outcome | null>,
+  task: (context: JobContext) => Promise<Outcome | null>,
 ): Promise<void> {
   if (useImportJob.getState().work) return;
   const replica = activeReplica();
@@ -78,7 +78,7 @@ export async function runJob(
   beginWork(work);
   let outcome: Outcome | null = { kind: 'stopped' };
   try {
-    outcome = await task(toolsFor(() => inSameAccount() && !useImportJob.getState().cancelled));
+    outcome = await task(createContext(() => inSameAccount() && !useImportJob.getState().cancelled));
   } catch (error) {
     showError(error);
   }

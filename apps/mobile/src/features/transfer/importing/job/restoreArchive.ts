@@ -8,18 +8,18 @@ import { beginWork, reportProgress, runJob } from './importJob';
 
 /** Plans afresh, since a sync may have changed the library while the reader looked at the preview. */
 export const restoreArchive = (archive: Archive): Promise<void> =>
-  runJob('restoring', async ({ saveAll, mayGoOn }) => {
+  runJob('restoring', async ({ saveAll, shouldContinue }) => {
     const { plan } = currentEntitlement();
     const { groups, covers } = await runTask(planRestore(await wholeLibrary(), archive, plan));
     if (!(await saveAll(groups, groups.length))) return { kind: 'stopped' };
 
-    const lacking = covers.filter(({ bookId }) => !useWaitingCovers.getState()[bookId]);
-    if (lacking.length > 0) beginWork('covers');
-    for (const [index, { bookId, name }] of lacking.entries()) {
+    const incomplete = covers.filter(({ bookId }) => !useWaitingCovers.getState()[bookId]);
+    if (incomplete.length > 0) beginWork('covers');
+    for (const [index, { bookId, name }] of incomplete.entries()) {
       const picture = await runTask(archive.zip.read(name));
-      if (!mayGoOn()) return { kind: 'stopped' };
+      if (!shouldContinue()) return { kind: 'stopped' };
       await queueCover(bookId, picture);
-      reportProgress((index + 1) / lacking.length);
+      reportProgress((index + 1) / incomplete.length);
     }
     haptics.success();
     return { kind: 'restored' };

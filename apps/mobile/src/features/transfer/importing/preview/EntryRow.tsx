@@ -15,13 +15,13 @@ import { useLocationText } from '@/entities/shelf/useLocationText';
 
 interface Props {
   entry: Entry;
-  /** The book of the library that this row already is. */
-  heldBookId: string | undefined;
+  /** The library's book that matches this row. */
+  existingBookId: string | undefined;
   chosen: boolean;
   onChange: (chosen: boolean) => void;
 }
 
-export function EntryRow({ entry, heldBookId, chosen, onChange }: Props): ReactElement {
+export function EntryRow({ entry, existingBookId, chosen, onChange }: Props): ReactElement {
   const { t } = useTranslation('importing');
   const { size, tones } = useTheme();
   const styles = useStyles();
@@ -60,8 +60,8 @@ export function EntryRow({ entry, heldBookId, chosen, onChange }: Props): ReactE
           {title}
         </Text>
         <Detail text={authors.join(', ')} />
-        {heldBookId ? (
-          <HeldAt bookId={heldBookId} />
+        {existingBookId ? (
+          <BookLocation bookId={existingBookId} />
         ) : (
           <Detail
             text={Object.values(book.place ?? {})
@@ -71,7 +71,7 @@ export function EntryRow({ entry, heldBookId, chosen, onChange }: Props): ReactE
         )}
         {problems}
       </View>
-      {heldBookId ? (
+      {existingBookId ? (
         <Pill label={t(chosen ? 'preview.anotherCopy' : 'preview.here')} />
       ) : (
         <StatusPill status={status} />
@@ -88,7 +88,7 @@ function Detail({ text }: { text: string }): ReactElement | null {
   ) : null;
 }
 
-function HeldAt({ bookId }: { bookId: string }): ReactElement {
+function BookLocation({ bookId }: { bookId: string }): ReactElement {
   return <Detail text={useLocationText(bookId)} />;
 }
 

@@ -1,25 +1,23 @@
-import {
-  chosenBooks,
-  EVERYTHING_NEW,
-  isChosen,
-  type Preview,
-  type Table,
-} from '@rafta/formats/importing';
+import { chosenBooks, EVERYTHING_NEW, isChosen, type ImportedBook, type Preview, type Table } from '@rafta/formats/importing';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Button } from '@/components/controls/Button';
+import { Chip } from '@/components/controls/Chip';
+import { ChipRow } from '@/components/controls/ChipRow';
+import { Figures } from '@/components/display/Figures';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
+import { LongList } from '@/components/lists/LongList';
+import { useNeedsPro } from '@/entities/plan/useNeedsPro';
+import { useFormat } from '@/i18n/useFormat';
+import { useNavigation } from '@/lib/navigation';
 import { useBookRoom } from '@/state/plan';
 import { makeStyles } from '@/theme';
-import { LongList } from '@/components/lists/LongList';
-import { ColumnsItem } from '../columns/ColumnsItem';
-import { PlanNotice } from '../PlanNotice';
+import { importBooks } from '../job/importBooks';
+import { PlanNotice } from './PlanNotice';
 import { EntryRow } from './EntryRow';
-import { ImportButton } from './ImportButton';
-import { PreviewFigures } from './PreviewFigures';
-import { RowGroupChips, type RowGroup } from './RowGroupChips';
-import { WhatToBring } from './WhatToBring';
+import { ColumnsItem, ImportOptions } from './ImportOptions';
 
 interface Props {
   fileName: string;
@@ -61,16 +59,16 @@ export function TablePreview(props: Props): ReactElement {
             <PreviewFigures preview={preview} />
             {children}
             <PlanNotice arriving={fitting} withheld={wanted.length - fitting} />
-            <WhatToBring preview={preview} choice={choice} onChange={setChoice}>
+            <ImportOptions preview={preview} choice={choice} onChange={setChoice}>
               <ColumnsItem table={table} onPress={onMatchColumns} />
-            </WhatToBring>
+            </ImportOptions>
             <RowGroupChips preview={preview} group={shownGroup} onChange={setGroup} />
           </View>
         }
         renderItem={({ item }) => (
           <EntryRow
             entry={item}
-            heldBookId={preview.alreadyHere.get(item)}
+            existingBookId={preview.alreadyHere.get(item)}
             chosen={isChosen(preview, choice, item)}
             onChange={(chosen) =>
               setChoice({ ...choice, byRow: new Map(choice.byRow).set(item.row, chosen) })
@@ -79,6 +77,74 @@ export function TablePreview(props: Props): ReactElement {
         )}
       />
     </Screen>
+  );
+}
+
+
+interface ImportButtonProps {
+  books: readonly ImportedBook[];
+  /** How many of them the plan has room for. */
+  fitting: number;
+  ready: boolean;
+}
+
+function ImportButton({ books, fitting, ready }: ImportButtonProps): ReactElement {
+  const { t } = useTranslation('importing');
+  const { navigate } = useNavigation();
+  if (useNeedsPro() && books.length > 0) {
+    return <Button label={t('plan.seePro')} onPress={() => navigate('Paywall')} />;
+  }
+  return (
+    <Button
+      label={fitting > 0 ? t('preview.confirm', { count: fitting }) : t('preview.nothing')}
+      disabled={!ready || fitting === 0}
+      onPress={() => importBooks(books.slice(0, fitting))}
+    />
+  );
+}
+
+
+function PreviewFigures({ preview }: { preview: Preview }): ReactElement {
+  const { t } = useTranslation('importing');
+  const { formatNumber } = useFormat();
+  const { all, fresh, here } = preview.groups;
+  const skipped = all.length - fresh.length - here.length;
+  return (
+    <Figures
+      items={[
+        { label: t('preview.fresh'), value: formatNumber(fresh.length) },
+        { label: t('preview.here'), value: formatNumber(here.length) },
+        { label: t('preview.skipped'), value: formatNumber(skipped) },
+      ]}
+    />
+  );
+}
+
+
+type RowGroup = keyof Preview['groups'];
+
+interface RowGroupChipsProps {
+  preview: Preview;
+  group: RowGroup;
+  onChange: (group: RowGroup) => void;
+}
+
+const GROUPS: RowGroup[] = ['all', 'problems', 'fresh', 'here'];
+
+function RowGroupChips({ preview: { groups }, group, onChange }: RowGroupChipsProps): ReactElement {
+  const { t } = useTranslation('importing');
+  return (
+    <ChipRow bleed label={t('preview.show')}>
+      {GROUPS.filter((name) => groups[name].length > 0).map((name) => (
+        <Chip
+          key={name}
+          label={t(`preview.${name}`)}
+          count={groups[name].length}
+          selected={name === group}
+          onPress={() => onChange(name)}
+        />
+      ))}
+    </ChipRow>
   );
 }
 

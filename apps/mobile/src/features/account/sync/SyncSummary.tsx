@@ -4,7 +4,11 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/controls/IconButton';
+import { SettingsItem } from '@/components/lists/SettingsItem';
+import { useNavigation } from '@/lib/navigation';
 import { useSyncStatus, type SyncStatus } from '@/state/syncStatus';
 import { useFocusedStore } from '@/state/useFocusedStore';
 
@@ -26,7 +30,7 @@ const LOOKS: Record<State, Look> = {
 function stateOf({ phase, waiting, refused, hasPulled }: SyncStatus): State {
   if (refused > 0) return 'refused';
   if (phase === 'offline' || phase === 'failed') return phase;
-  // A routine look for news is not worth showing.
+  // A routine pull is not shown as syncing.
   return waiting > 0 || !hasPulled ? 'syncing' : 'synced';
 }
 
@@ -36,3 +40,33 @@ export function useSyncSummary(): Look & { state: State; label: string } {
   const state = useFocusedStore(useSyncStatus.subscribe, () => stateOf(useSyncStatus.getState()));
   return { ...LOOKS[state], state, label: t(`state.${state}`) };
 }
+
+export function SyncBadge(): ReactElement {
+  const { t } = useTranslation('sync');
+  const navigation = useNavigation();
+  const { icon, label, state } = useSyncSummary();
+  return (
+    <IconButton
+      icon={icon}
+      label={t('badge', { state: label })}
+      badge={state === 'refused' || state === 'failed'}
+      onPress={() => navigation.navigate('Sync')}
+    />
+  );
+}
+
+export function SyncRow(): ReactElement {
+  const { t } = useTranslation('sync');
+  const navigation = useNavigation();
+  const { icon, tone, label } = useSyncSummary();
+  return (
+    <SettingsItem
+      icon={icon}
+      tone={tone}
+      label={t('title')}
+      value={label}
+      onPress={() => navigation.navigate('Sync')}
+    />
+  );
+}
+

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from '@/components/text/Text';
+import { Text } from './Text';
 import { makeStyles } from '@/theme';
 
 export function Introduction({ title, message }: { title: string; message: string }): ReactElement {

@@ -1,7 +1,8 @@
-import type { Choice, Preview } from '@rafta/formats/importing';
+import { describeColumns, type Choice, type Preview, type Table } from '@rafta/formats/importing';
 import { BOOK_STATUSES } from '@rafta/types';
 import { xor } from 'es-toolkit';
 import Check from 'lucide-react-native/icons/check';
+import Columns3 from 'lucide-react-native/icons/columns-3';
 import House from 'lucide-react-native/icons/house';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
@@ -21,7 +22,7 @@ interface Props {
 }
 
 /** Other apps also list wishes and borrowed books, which a home's catalogue may leave out. */
-export function WhatToBring({ preview, choice, onChange, children }: Props): ReactElement {
+export function ImportOptions({ preview, choice, onChange, children }: Props): ReactElement {
   const { t } = useTranslation(['importing', 'book']);
   const { freshByStatus, freshOwned, groups } = preview;
   const statuses = BOOK_STATUSES.filter((status) => freshByStatus[status]);
@@ -60,3 +61,36 @@ export function WhatToBring({ preview, choice, onChange, children }: Props): Rea
     </Section>
   );
 }
+
+const MAX_NAMED_COLUMNS = 4;
+
+/** Says which columns are left behind, so that none is lost unnoticed. */
+export function ColumnsItem({
+  table,
+  onPress,
+}: {
+  table: Table;
+  onPress: () => void;
+}): ReactElement {
+  const { t } = useTranslation('importing');
+  const columns = describeColumns(table);
+  const unused = columns.filter(({ field }) => !field).map(({ header }) => header);
+
+  function summary(): string {
+    if (unused.length === 0) return t('columns.allUsed');
+    if (unused.length <= MAX_NAMED_COLUMNS && unused.every(Boolean)) {
+      return t('columns.unused', { names: unused.join(', ') });
+    }
+    return t('columns.someUsed', { used: columns.length - unused.length, total: columns.length });
+  }
+
+  return (
+    <SettingsItem
+      icon={Columns3}
+      label={t('columns.group')}
+      description={summary()}
+      onPress={onPress}
+    />
+  );
+}
+

@@ -12,7 +12,7 @@ interface Props {
   withheld: number;
 }
 
-/** States the five-book rule wherever it will touch the books that are about to arrive. */
+/** States the five-book rule when it affects the books about to be imported. */
 export function PlanNotice({ arriving, withheld }: Props): ReactElement | null {
   const { t } = useTranslation('importing');
   const { navigate } = useNavigation();

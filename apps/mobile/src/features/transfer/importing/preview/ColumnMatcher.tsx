@@ -27,7 +27,7 @@ interface Props {
   foundHeaderIndex: number;
   onChange: (matching: Matching) => void;
   onDone: () => void;
-  onGiveUp: () => void;
+  onCancel: () => void;
   children: ReactNode;
 }
 
@@ -36,9 +36,9 @@ const NO_HEADER = -1;
 const hasColumnName = (name: string): name is keyof typeof en.column => name in en.column;
 
 export function ColumnMatcher(props: Props): ReactElement {
-  const { table, foundHeaderIndex, onChange, onDone, onGiveUp, children } = props;
+  const { table, foundHeaderIndex, onChange, onDone, onCancel, children } = props;
   const { t } = useTranslation(['importing', 'bookForm', 'common']);
-  const [asked, setAsked] = useState<ColumnDescription>();
+  const [editing, setEditing] = useState<ColumnDescription>();
   const { columns, headerIndex } = table;
   const hasTitle = columns.includes('title');
   const nameOf = ({ header, position }: ColumnDescription): string =>
@@ -52,7 +52,7 @@ export function ColumnMatcher(props: Props): ReactElement {
 
   return (
     <Screen
-      header={<TopBar title={t('columns.title')} onBack={hasTitle ? onDone : onGiveUp} />}
+      header={<TopBar title={t('columns.title')} onBack={hasTitle ? onDone : onCancel} />}
       footer={
         <>
           {!hasTitle && (
@@ -84,20 +84,20 @@ export function ColumnMatcher(props: Props): ReactElement {
                 {fieldName(column.field)}
               </Text>
             }
-            onPress={() => setAsked(column)}
+            onPress={() => setEditing(column)}
           />
         ))}
       </SettingsGroup>
       <MenuSheet
-        visible={asked !== undefined}
-        title={asked && nameOf(asked)}
-        message={asked?.examples}
-        onClose={() => setAsked(undefined)}
+        visible={editing !== undefined}
+        title={editing && nameOf(editing)}
+        message={editing?.examples}
+        onClose={() => setEditing(undefined)}
         items={[null, ...MATCHABLE_FIELDS].map((field) => ({
           label: fieldName(field),
-          selected: field === asked?.field,
+          selected: field === editing?.field,
           onPress: () =>
-            asked && onChange({ headerIndex, columns: withColumn(columns, asked.position, field) }),
+            editing && onChange({ headerIndex, columns: withColumn(columns, editing.position, field) }),
         }))}
       />
     </Screen>

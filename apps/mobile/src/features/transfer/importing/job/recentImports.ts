@@ -7,20 +7,20 @@ export interface RecentImport extends ImportRun {
   undone?: true;
 }
 
-const IMPORTS_KEPT = 30;
+const MAX_RECENT_IMPORTS = 30;
 
-/** Holds no word of the reader's: an import is known only by how its books' ids start. */
+/** Holds none of the reader's text: an import is identified by the prefix of its books' ids. */
 export const useRecentImports = deviceStore('imports', { runs: [] as RecentImport[] });
 
 export async function rememberImport(run: ImportRun): Promise<void> {
   await useRecentImports.loaded;
   useRecentImports.setState(({ runs }) => ({
-    runs: [...runs, { ...run, lookedUpTo: '' }].slice(-IMPORTS_KEPT),
+    runs: [...runs, { ...run, lookedUpTo: '' }].slice(-MAX_RECENT_IMPORTS),
   }));
 }
 
-export function updateImport({ idPrefix }: ImportRun, news: Partial<RecentImport>): void {
+export function updateImport({ idPrefix }: ImportRun, changes: Partial<RecentImport>): void {
   useRecentImports.setState(({ runs }) => ({
-    runs: runs.map((run) => (run.idPrefix === idPrefix ? { ...run, ...news } : run)),
+    runs: runs.map((run) => (run.idPrefix === idPrefix ? { ...run, ...changes } : run)),
   }));
 }
