@@ -48,6 +48,7 @@ async function launch(time, wait = settle) {
   jest.setSystemTime(at(time));
   const modules = ['signIn', 'save', 'settings', 'timer'];
   app = Object.assign({}, ...modules.map((name) => require(`../../src/state/${name}`)));
+  require('@/startup/strings');
   require('@/features/reading/widgets/connectWidgets').connectWidgets();
   await app.resumeSession();
   await wait();

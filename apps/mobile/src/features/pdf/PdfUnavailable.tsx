@@ -40,7 +40,8 @@ export function PdfUnavailable({ book, reason, children }: Props): ReactElement 
       >
         <View style={{ width: '100%', maxWidth: size.message, gap: space.md }}>
           {children}
-          <BusyButton variant={children ? 'muted' : 'solid'}
+          <BusyButton
+            variant={children ? 'muted' : 'solid'}
             label={t(hasFile ? 'chooseAnother' : 'choose')}
             onPress={() => importPdf(book.id)}
           />

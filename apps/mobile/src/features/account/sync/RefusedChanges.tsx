@@ -115,4 +115,3 @@ function RefusedChangeCard({ change, refused, onKeep, onDiscard }: Props): React
 const useStyles = makeStyles(({ space }) => ({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 }));
-

@@ -42,7 +42,6 @@ function Question<Answer extends string>(props: Props<Answer>): ReactElement {
   );
 }
 
-
 interface DateQuestionProps {
   /** A date in the file that is valid both day first and month first. */
   sample: string;
@@ -67,7 +66,6 @@ export function DateQuestion({ sample, order, onChoose }: DateQuestionProps): Re
   );
 }
 
-
 interface EncodingQuestionProps {
   file: ReadFile;
   /** Text of the file with letters that could not be read. */
@@ -75,7 +73,11 @@ interface EncodingQuestionProps {
   onAnswer: (encoding: Encoding) => void;
 }
 
-export function EncodingQuestion({ file, sample, onAnswer }: EncodingQuestionProps): ReactElement | null {
+export function EncodingQuestion({
+  file,
+  sample,
+  onAnswer,
+}: EncodingQuestionProps): ReactElement | null {
   const { t } = useTranslation('importing');
   if (!sample && !file.encoding) return null;
   return (
@@ -88,7 +90,6 @@ export function EncodingQuestion({ file, sample, onAnswer }: EncodingQuestionPro
     />
   );
 }
-
 
 interface SheetChipsProps {
   sheets: readonly Sheet[];

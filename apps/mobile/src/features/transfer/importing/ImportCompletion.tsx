@@ -70,4 +70,3 @@ export function ImportCompletion(): null {
   useEffect(() => (isIdle ? withAbortSignal(completeImports) : undefined), [isIdle]);
   return null;
 }
-

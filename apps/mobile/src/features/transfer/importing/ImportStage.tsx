@@ -65,4 +65,3 @@ function ImportStart({ onChoose }: { onChoose: () => unknown }): ReactElement {
     </Screen>
   );
 }
-

@@ -26,7 +26,13 @@ export function LinePicker({ header, lines, onChosen }: Props): ReactElement {
     <Screen
       header={header}
       contentStyle={styles.content}
-      footer={<BusyButton label={label} disabled={count === 0} onPress={() => onChosen(joinLines(lines, chosen))} />}
+      footer={
+        <BusyButton
+          label={label}
+          disabled={count === 0}
+          onPress={() => onChosen(joinLines(lines, chosen))}
+        />
+      }
     >
       <View style={styles.guide}>
         <Text variant="small" tone="muted" style={styles.hint}>

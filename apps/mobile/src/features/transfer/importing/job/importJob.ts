@@ -78,7 +78,9 @@ export async function runJob(
   beginWork(work);
   let outcome: Outcome | null = { kind: 'stopped' };
   try {
-    outcome = await task(createContext(() => inSameAccount() && !useImportJob.getState().cancelled));
+    outcome = await task(
+      createContext(() => inSameAccount() && !useImportJob.getState().cancelled),
+    );
   } catch (error) {
     showError(error);
   }

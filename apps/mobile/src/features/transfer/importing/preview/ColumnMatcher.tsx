@@ -97,7 +97,8 @@ export function ColumnMatcher(props: Props): ReactElement {
           label: fieldName(field),
           selected: field === editing?.field,
           onPress: () =>
-            editing && onChange({ headerIndex, columns: withColumn(columns, editing.position, field) }),
+            editing &&
+            onChange({ headerIndex, columns: withColumn(columns, editing.position, field) }),
         }))}
       />
     </Screen>

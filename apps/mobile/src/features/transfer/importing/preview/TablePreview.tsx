@@ -1,4 +1,11 @@
-import { chosenBooks, EVERYTHING_NEW, isChosen, type ImportedBook, type Preview, type Table } from '@rafta/formats/importing';
+import {
+  chosenBooks,
+  EVERYTHING_NEW,
+  isChosen,
+  type ImportedBook,
+  type Preview,
+  type Table,
+} from '@rafta/formats/importing';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -80,7 +87,6 @@ export function TablePreview(props: Props): ReactElement {
   );
 }
 
-
 interface ImportButtonProps {
   books: readonly ImportedBook[];
   /** How many of them the plan has room for. */
@@ -103,7 +109,6 @@ function ImportButton({ books, fitting, ready }: ImportButtonProps): ReactElemen
   );
 }
 
-
 function PreviewFigures({ preview }: { preview: Preview }): ReactElement {
   const { t } = useTranslation('importing');
   const { formatNumber } = useFormat();
@@ -119,7 +124,6 @@ function PreviewFigures({ preview }: { preview: Preview }): ReactElement {
     />
   );
 }
-
 
 type RowGroup = keyof Preview['groups'];
 
