@@ -11,14 +11,14 @@ import { useFormat } from '@/i18n/useFormat';
 import { save } from '@/state/save';
 import { currentToday } from '@/state/today';
 import type { EditorProps } from './useEditor';
-import { useGoalStanding } from './useReading';
+import { useGoalProgress } from './useReading';
 
 const COMMON_GOALS = [10, 15, 20, 30, 45, 60];
 
 export function GoalSheet(sheet: EditorProps): ReactElement {
   const { t } = useTranslation(['reading', 'common']);
   const { formatTimeSpent } = useFormat();
-  const { dailyMinutes } = useGoalStanding();
+  const { dailyMinutes } = useGoalProgress();
   const [chosen, setChosen] = useState<number>();
   const minutes = chosen ?? dailyMinutes;
   const { min, max, step } = GOAL_MINUTES;

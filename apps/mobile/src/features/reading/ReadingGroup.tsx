@@ -9,11 +9,10 @@ import { SettingsItem } from '@/components/lists/SettingsItem';
 import { Sheet } from '@/components/sheets/Sheet';
 import { useFormat } from '@/i18n/useFormat';
 import { useNavigation } from '@/lib/navigation';
-import { useSummaryYears } from './year/useSummaryYears';
+import { useBestStreak, useGoalProgress, useSummaryYears } from './useReading';
 import { GoalSheet } from './GoalSheet';
 import { useReminder } from './reminder';
 import { ReminderGroup } from './ReminderGroup';
-import { useBestStreak, useGoalStanding } from './useReading';
 
 export function ReadingGroup(): ReactElement {
   const { t } = useTranslation(['reading', 'shell', 'year']);
@@ -21,7 +20,7 @@ export function ReadingGroup(): ReactElement {
   const navigation = useNavigation();
   const [sheet, setSheet] = useState<'goal' | 'reminder' | null>(null);
   const close = (): void => setSheet(null);
-  const { minutes, dailyMinutes, streakDays } = useGoalStanding();
+  const { minutes, dailyMinutes, streakDays } = useGoalProgress();
   const best = useBestStreak();
   const [year] = useSummaryYears();
   const reminder = useReminder();

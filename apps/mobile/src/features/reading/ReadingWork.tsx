@@ -19,8 +19,8 @@ function useSavedTimerCleanup(): void {
   }, [ready]);
 }
 
-/** One reader's open questions are never put to the next. */
-function dropQuestions(): void {
+/** On signing out, so that the next reader does not see them. */
+function closeSheets(): void {
   useStopping.setState({ stopping: undefined, visible: false });
   endFinishing();
 }
@@ -28,7 +28,7 @@ function dropQuestions(): void {
 export function ReadingWork(): ReactElement {
   useEffect(() => watchToday(), []);
   useEffect(() => watchReminder(), []);
-  useEffect(() => dropQuestions, []);
+  useEffect(() => closeSheets, []);
   useSavedTimerCleanup();
 
   return (

@@ -11,7 +11,7 @@ export const REMINDER_ID = 'reminder';
 
 export const useReminder = deviceStore('reminder', { on: false, time: '21:00' });
 
-async function arrange(): Promise<void> {
+async function schedule(): Promise<void> {
   await useReminder.loaded;
   const { on, time } = useReminder.getState();
   if (!on || useSession.getState().phase === 'signedOut') return cancelDaily(REMINDER_ID);
@@ -26,21 +26,21 @@ async function arrange(): Promise<void> {
   await scheduleDaily(notice, time);
 }
 
-const arrangeInTurn = limitAsync(arrange, 1);
+const scheduleSerially = limitAsync(schedule, 1);
 
-function rearrange(): void {
-  arrangeInTurn().catch(() => showToast(i18n.t('reading:reminder.failed'), { tone: 'danger' }));
+function reschedule(): void {
+  scheduleSerially().catch(() => showToast(i18n.t('reading:reminder.failed'), { tone: 'danger' }));
 }
 
 /** Keeps the system's schedule in step with the setting, the language and the time zone. */
 export function watchReminder(): () => void {
-  rearrange();
-  i18n.on('languageChanged', rearrange);
-  const stops = [useReminder.subscribe(rearrange), onForeground(rearrange)];
+  reschedule();
+  i18n.on('languageChanged', reschedule);
+  const stops = [useReminder.subscribe(reschedule), onForeground(reschedule)];
   return () => {
-    i18n.off('languageChanged', rearrange);
+    i18n.off('languageChanged', reschedule);
     for (const stop of stops) stop();
     // Android also unmounts the app when it is closed, and then the reminder must stay.
-    if (useSession.getState().phase === 'signedOut') rearrange();
+    if (useSession.getState().phase === 'signedOut') reschedule();
   };
 }

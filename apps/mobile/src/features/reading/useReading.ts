@@ -1,5 +1,5 @@
 import type { Today } from '@rafta/logic/dates';
-import { bestStreak, goalProgress, type GoalProgress } from '@rafta/logic/reading';
+import { bestStreak, goalProgress, summaryYears, type GoalProgress } from '@rafta/logic/reading';
 import type { Library } from '@rafta/logic/sync';
 import { useLibrary, useLoaded } from '@/state/records';
 import { useToday } from '@/state/today';
@@ -18,7 +18,7 @@ export function useReading(): Reading & { loaded: boolean } {
   };
 }
 
-export function useGoalStanding(): GoalProgress {
+export function useGoalProgress(): GoalProgress {
   const library = useLibrary();
   const today = useToday();
   return goalProgress(library, today);
@@ -28,4 +28,9 @@ export function useBestStreak(): number {
   const library = useLibrary();
   const { zone } = useToday();
   return bestStreak(library, zone);
+}
+
+export function useSummaryYears(): string[] {
+  const { library, today } = useReading();
+  return summaryYears(library, today);
 }

@@ -38,7 +38,7 @@ function StillRoom({ roomId, width, height }: Props & { height: number }): React
   );
 }
 
-/** A glimpse of the room as it is now, which leads into it. */
+/** A live picture of the room, which opens it. */
 export function RoomPreview({ roomId, width }: Props): ReactElement {
   const { t } = useTranslation('room');
   const { accent, size } = useTheme();

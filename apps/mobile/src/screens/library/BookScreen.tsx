@@ -29,7 +29,7 @@ import { AddQuoteItem } from '@/features/writing/AddQuoteItem';
 import { PdfItem } from '@/features/pdf/PdfItem';
 import { SummaryItem } from '@/features/librarian/SummaryItem';
 import { ShowInRoomItem } from '@/features/room/ShowInRoom';
-import { useTimerAction } from '@/features/reading/timer/useOpenTimer';
+import { useTimerAction } from '@/features/reading/timer/timing';
 
 interface Params {
   bookId: string;

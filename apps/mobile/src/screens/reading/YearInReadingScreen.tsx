@@ -4,7 +4,7 @@ import { Chip } from '@/components/controls/Chip';
 import { ChipRow } from '@/components/controls/ChipRow';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
-import { useSummaryYears } from '@/features/reading/year/useSummaryYears';
+import { useSummaryYears } from '@/features/reading/useReading';
 import { YearCards } from '@/features/reading/year/YearCards';
 import type { ScreenProps } from '@/lib/navigation';
 import { useToday } from '@/state/today';

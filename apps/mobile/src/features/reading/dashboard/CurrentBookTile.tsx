@@ -20,7 +20,7 @@ import { useTimer } from '@/state/timer';
 import { useToday } from '@/state/today';
 import { makeStyles, useTheme } from '@/theme';
 import { BookCover } from '@/entities/book/BookCover';
-import { useOpenTimer } from '../timer/useOpenTimer';
+import { useOpenTimer } from '../timer/timing';
 
 export function CurrentBookTile({ book }: { book: Book }): ReactElement {
   const { t } = useTranslation(['reading', 'timer', 'book']);

@@ -11,8 +11,7 @@ import { Section } from '@/components/layout/Section';
 import { useFormat } from '@/i18n/useFormat';
 import { makeStyles } from '@/theme';
 import type { Reading } from '../useReading';
-import { CalendarDay } from './CalendarDay';
-import { DayKey } from './DayDisc';
+import { CalendarDay, DayKey } from './CalendarDay';
 import { PeriodSteps } from './PeriodSteps';
 
 export function ReadingCalendar({ library, today }: Reading): ReactElement {

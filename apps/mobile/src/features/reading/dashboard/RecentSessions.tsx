@@ -9,7 +9,7 @@ import { SessionSheet, type SessionSubject } from '../history/SessionSheet';
 import { useEditor } from '../useEditor';
 import { useReading } from '../useReading';
 
-const SHOWN = 4;
+const MAX_SHOWN = 4;
 
 export function RecentSessions(): ReactElement | null {
   const { t } = useTranslation('reading');
@@ -21,9 +21,9 @@ export function RecentSessions(): ReactElement | null {
     () =>
       loggedDays(log)
         .filter((logged) => logged.sessions.length > 0)
-        .slice(0, SHOWN)
+        .slice(0, MAX_SHOWN)
         .flatMap((logged) => latestFirst(logged.sessions))
-        .slice(0, SHOWN),
+        .slice(0, MAX_SHOWN),
     [log],
   );
   if (sessions.length === 0) return null;

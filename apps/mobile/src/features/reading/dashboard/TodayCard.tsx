@@ -9,14 +9,14 @@ import { Section } from '@/components/layout/Section';
 import { Text } from '@/components/text/Text';
 import { makeStyles, useTheme } from '@/theme';
 import { GoalSheet } from '../GoalSheet';
-import { useBestStreak, useGoalStanding } from '../useReading';
+import { useBestStreak, useGoalProgress } from '../useReading';
 
 export function TodayCard(): ReactElement {
   const { t } = useTranslation('reading');
   const { size, tones } = useTheme();
   const styles = useStyles();
   const [changing, setChanging] = useState(false);
-  const { minutes, dailyMinutes, met, streakDays } = useGoalStanding();
+  const { minutes, dailyMinutes, met, streakDays } = useGoalProgress();
   const best = useBestStreak();
   const ember = streakDays > 0 ? { color: tones.paused.text, fill: tones.paused.tint } : undefined;
   return (

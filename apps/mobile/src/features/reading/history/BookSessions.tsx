@@ -11,13 +11,13 @@ import { useEditor } from '../useEditor';
 import { SessionRow } from './SessionRow';
 import { SessionSheet, type SessionSubject } from './SessionSheet';
 
-const SESSIONS_A_PAGE = 15;
+const SESSIONS_PER_PAGE = 15;
 
 export function BookSessions({ book, locked }: BookPartProps): ReactElement {
   const { t } = useTranslation('reading');
   const unsorted = useChildren('readingSession', book.id);
   const sessions = useMemo(() => latestFirst(unsorted), [unsorted]);
-  const [shown, setShown] = useState(SESSIONS_A_PAGE);
+  const [shown, setShown] = useState(SESSIONS_PER_PAGE);
   const { subject, opening, sheet, open } = useEditor<SessionSubject>();
   return (
     <Section
@@ -36,7 +36,7 @@ export function BookSessions({ book, locked }: BookPartProps): ReactElement {
         <Button
           variant="bare"
           label={t('history.more')}
-          onPress={() => setShown(shown + SESSIONS_A_PAGE)}
+          onPress={() => setShown(shown + SESSIONS_PER_PAGE)}
         />
       )}
       {subject && <SessionSheet key={opening} {...subject} {...sheet} />}

@@ -18,7 +18,7 @@ import type { SessionSubject } from './SessionSheet';
 
 interface Props {
   session: ReadingSession;
-  /** What the list around it has said already. */
+  /** The list's heading, which the row need not repeat. */
   under?: 'book' | 'day';
   onEdit: (subject: SessionSubject) => void;
 }

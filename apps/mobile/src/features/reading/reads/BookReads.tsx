@@ -11,8 +11,7 @@ import { Text } from '@/components/text/Text';
 import type { BookPartProps } from '@/entities/book/bookPart';
 import { useEditor } from '../useEditor';
 import { useReading } from '../useReading';
-import { describeRead } from './describeRead';
-import { ReadSheet, type ReadSubject } from './ReadSheet';
+import { describeRead, ReadSheet, type ReadSubject } from './ReadSheet';
 
 export function BookReads({ book, locked }: BookPartProps): ReactElement | null {
   const { t } = useTranslation('reading');

@@ -20,9 +20,8 @@ import { saveStatus } from '@/entities/book/saveStatus';
 import { BookPace } from '../history/BookPace';
 import { useEditor } from '../useEditor';
 import { useReading } from '../useReading';
-import { describeRead } from './describeRead';
+import { describeRead, ReadSheet, type ReadSubject } from './ReadSheet';
 import { endFinishing, useFinishing } from '@/entities/book/finishing';
-import { ReadSheet, type ReadSubject } from './ReadSheet';
 
 /** The end of a book: the offer to mark it finished, then its dates and the way to its review. */
 export function FinishSheets(): ReactElement | null {

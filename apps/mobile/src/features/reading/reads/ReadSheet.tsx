@@ -1,16 +1,30 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { datePartsOf, deleteRead, readFormSchema, saveRead, type Read } from '@rafta/logic/reading';
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
+import { useBusy } from '@/components/controls/useBusy';
 import { RemoveButton } from '@/components/sheets/RemoveButton';
 import { Sheet } from '@/components/sheets/Sheet';
-import { useBusy } from '@/components/controls/useBusy';
+import { formatPartialDate } from '@/i18n/format';
 import { save } from '@/state/save';
 import { useToday } from '@/state/today';
 import type { EditorProps } from '../useEditor';
 import { PartialDateField } from './PartialDateField';
+
+/** A read's dates in a line, as far as they are known. */
+export function describeRead(
+  { startedOn, finishedOn, finished }: Read,
+  t: TFunction<'reading'>,
+): string {
+  const start = startedOn && formatPartialDate(startedOn);
+  const end = finishedOn && formatPartialDate(finishedOn);
+  if (!finished) return start ? t('read.since', { date: start }) : t('read.underWay');
+  if (!end) return t('read.undated');
+  return start && start !== end ? `${start} – ${end}` : t('read.finishedOn', { date: end });
+}
 
 export interface ReadSubject {
   read: Read;

@@ -12,8 +12,7 @@ import { useTimer } from '@/state/timer';
 import { makeStyles, useTheme } from '@/theme';
 import { BookCover } from '@/entities/book/BookCover';
 import { TimerDigits } from './TimerDigits';
-import { askToStop } from './timing';
-import { usePauseAction } from './usePauseAction';
+import { askToStop, usePauseAction } from './timing';
 
 /** Keeps a timer within reach at the foot of every tab. */
 export function TimerBar({ style }: { style: StyleProp<ViewStyle> }): ReactElement | null {

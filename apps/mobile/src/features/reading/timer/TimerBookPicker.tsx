@@ -5,7 +5,7 @@ import type { SheetProps } from '@/components/sheets/Sheet';
 import { useIsLocked } from '@/state/plan';
 import { BookPickerSheet } from '@/entities/book/BookPickerSheet';
 import { saveStatus } from '@/entities/book/saveStatus';
-import { useOpenTimer } from './useOpenTimer';
+import { useOpenTimer } from './timing';
 
 /** Chooses a book and starts its timer. Choosing a finished one reads it again. */
 export function TimerBookPicker(sheet: Pick<SheetProps, 'visible' | 'onClose'>): ReactElement {

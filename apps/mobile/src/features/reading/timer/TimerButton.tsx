@@ -10,8 +10,7 @@ import { useIsLocked } from '@/state/plan';
 import { useTimer } from '@/state/timer';
 import { makeStyles, useTheme } from '@/theme';
 import { TimerDigits } from './TimerDigits';
-import { askToStop, timeBook } from './timing';
-import { usePauseAction } from './usePauseAction';
+import { askToStop, timeBook, usePauseAction } from './timing';
 
 interface Props {
   bookId: string;

@@ -4,8 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
 import { SideBySide } from '@/components/layout/SideBySide';
-import { askToStop } from './timing';
-import { usePauseAction } from './usePauseAction';
+import { askToStop, usePauseAction } from './timing';
 
 export function TimerControls({ timer }: { timer: ReadingTimer }): ReactElement {
   const { t } = useTranslation('timer');

@@ -9,7 +9,7 @@ import { Text } from '@/components/text/Text';
 import { useRow } from '@/state/records';
 import { makeStyles, useLayout } from '@/theme';
 import { BookCover } from '@/entities/book/BookCover';
-import { useGoalStanding } from '../useReading';
+import { useGoalProgress } from '../useReading';
 import { TimerDigits } from './TimerDigits';
 
 /** The cover's width as a share of the window's height, so that short phones need no scrolling. */
@@ -20,7 +20,7 @@ export function TimerFace({ timer }: { timer: ReadingTimer }): ReactElement {
   const styles = useStyles();
   const { height } = useLayout();
   const book = useRow('book', timer.bookId);
-  const { minutes, dailyMinutes } = useGoalStanding();
+  const { minutes, dailyMinutes } = useGoalProgress();
   const running = timer.runningSince !== null;
   return (
     <View style={styles.face}>

@@ -32,13 +32,13 @@ function noticeOf(timer: ReadingTimer): TimerNotification {
 }
 
 /** One at a time, so that the last state is what stays. */
-const showInTurn = limitAsync(async (): Promise<void> => {
+const showSerially = limitAsync(async (): Promise<void> => {
   const { timer, loaded } = useTimer.getState();
   if (loaded) await showTimerNotification(timer && noticeOf(timer));
 }, 1);
 
 /** Never fails: the timer counts without its notice too. */
-const post = (): Promise<void> => showInTurn().catch(() => undefined);
+const post = (): Promise<void> => showSerially().catch(() => undefined);
 
 /** Call before any screen is drawn: a button on the lock screen may start the app without one. */
 export function connectNotifications(): void {

@@ -6,18 +6,30 @@ import {
   type ReadingTimer,
   type TimerEnd,
 } from '@rafta/logic/reading';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
+import type { Action } from '@/components/controls/Button';
 import { haptics } from '@/device/haptics';
+import { offerToFinish } from '@/entities/book/finishing';
+import { saveStatus } from '@/entities/book/saveStatus';
 import { i18n } from '@/i18n';
 import { formatTimeSpent } from '@/i18n/format';
-import { currentEntitlement, currentLocks } from '@/state/plan';
+import { useNavigation } from '@/lib/navigation';
+import { currentEntitlement, currentLocks, useIsLocked } from '@/state/plan';
 import { currentLibrary } from '@/state/records';
 import { save } from '@/state/save';
-import { amendTimer, dropTimer, resumeTimer, startTimer, useTimer } from '@/state/timer';
+import {
+  amendTimer,
+  dropTimer,
+  pauseTimer,
+  resumeTimer,
+  startTimer,
+  useTimer,
+} from '@/state/timer';
 import { showToast } from '@/state/toasts';
 import { currentToday } from '@/state/today';
-import { saveStatus } from '@/entities/book/saveStatus';
-import { offerToFinish } from '@/entities/book/finishing';
 
 interface StopRequest {
   suggestedPage?: number;
@@ -31,7 +43,7 @@ export interface Stopping extends StopRequest {
   wasRunning: boolean;
 }
 
-/** The question that ends a timer. `asked` counts the times, so that each starts with a fresh form. */
+/** The stop sheet's state. `asked` counts its openings, so that each starts with a fresh form. */
 export const useStopping = create<{ stopping?: Stopping; visible: boolean; asked: number }>(() => ({
   visible: false,
   asked: 0,
@@ -100,4 +112,37 @@ export async function saveTimer(stopping: Stopping, end: TimerEnd): Promise<void
     tone: 'success',
   });
   if (!isLocked) offerToFinish(timer.bookId);
+}
+
+/** Starts a book's timer, unless it is running already, and shows it. */
+export function useOpenTimer(): (bookId: string) => Promise<void> {
+  const navigation = useNavigation();
+  const isLocked = useIsLocked();
+  return async (bookId) => {
+    if (useTimer.getState().timer?.bookId === bookId) navigation.navigate('Timer');
+    else if (isLocked(bookId)) navigation.navigate('Paywall');
+    else if (await timeBook(bookId)) navigation.navigate('Timer');
+  };
+}
+
+interface TimerAction {
+  label: string;
+  /** Whether the timer is this book's. */
+  active: boolean;
+  onPress: () => Promise<void>;
+}
+
+export function useTimerAction(bookId: string): TimerAction {
+  const { t } = useTranslation('timer');
+  const openTimer = useOpenTimer();
+  const active = useTimer(({ timer }) => timer?.bookId === bookId);
+  return { label: t(active ? 'open' : 'start'), active, onPress: () => openTimer(bookId) };
+}
+
+/** Pauses a running timer, or resumes a paused one. */
+export function usePauseAction(timer: ReadingTimer | null): Required<Action> {
+  const { t } = useTranslation('timer');
+  return timer?.runningSince
+    ? { icon: Pause, label: t('pause'), onPress: () => pauseTimer() }
+    : { icon: Play, label: t('resume'), onPress: () => resumeTimer() };
 }

@@ -9,17 +9,16 @@ import { useSession } from '@/state/session';
 import { useSettings } from '@/state/settings';
 import { amendTimer, useTimer } from '@/state/timer';
 import { currentToday, useToday } from '@/state/today';
-import { activityOf } from './activity';
+import { activityOf, snapshotOf } from './snapshot';
 import { useLockScreenGoal } from './lockScreenGoal';
-import { snapshotOf } from './snapshot';
 
 const SHOWN_ENTITIES = ['book', 'read', 'quote', ...STREAK_ENTITIES] as const;
 /** Keeps the work out of the frame that answers a tap, and lets a burst of changes write once. */
-const SETTLE_MS = 300;
+const DEBOUNCE_MS = 300;
 
 const isSignedOut = (): boolean => useSession.getState().phase === 'signedOut';
 
-/** Until then, what an earlier run left is nearer the truth than half a library. */
+/** Until the library has loaded, the widgets keep their last snapshot. */
 const isLoaded = (): boolean =>
   useTimer.getState().loaded && SHOWN_ENTITIES.every((kind) => activeReplica()?.loaded.has(kind));
 
@@ -35,8 +34,8 @@ async function updateWidgets(): Promise<void> {
   );
 }
 
-/** Any change to the timer first stores the presses that wait. Those that add nothing just go. */
-async function takeInPresses(): Promise<void> {
+/** Any timer update applies pending presses first. Presses that change nothing are removed. */
+async function applyPresses(): Promise<void> {
   const presses = await readTimerPresses();
   const { timer } = useTimer.getState();
   if (withPresses(timer, presses) === timer) await removeTimerPresses(presses);
@@ -46,7 +45,7 @@ async function takeInPresses(): Promise<void> {
 async function updateActivity(): Promise<void> {
   if (Platform.OS !== 'ios') return;
   if (isSignedOut()) return showActivity(null);
-  if (useTimer.getState().loaded) await takeInPresses();
+  if (useTimer.getState().loaded) await applyPresses();
   if (!isLoaded()) return;
   const { timer } = useTimer.getState();
   const { accent } = useSettings.getState();
@@ -63,7 +62,7 @@ export function connectWidgets(): void {
     await useLockScreenGoal.loaded;
     await Promise.allSettled([updateWidgets(), updateActivity()]);
   }, 1);
-  const updateSoon = debounce(update, SETTLE_MS);
+  const updateSoon = debounce(update, DEBOUNCE_MS);
 
   onReplicaChange(updateSoon);
   for (const store of [useSettings, useLockScreenGoal, useToday]) store.subscribe(updateSoon);

@@ -9,14 +9,14 @@ import { makeStyles, useTheme } from '@/theme';
 import { SpineFace } from '@/entities/shelf/SpineFace';
 import { YearCard } from './YearCard';
 
-const MOST_SHELVES = 5;
+const MAX_SHELVES = 5;
 
 export function ShelfCard({ year, books }: YearSummary): ReactElement | null {
   const { t } = useTranslation('year');
   const { size, space } = useTheme();
   const styles = useStyles();
   if (books.length === 0) return null;
-  const shelves = fillShelves(books, size.message - 2 * space.xxl).slice(0, MOST_SHELVES);
+  const shelves = fillShelves(books, size.message - 2 * space.xxl).slice(0, MAX_SHELVES);
   const leftOut = books.length - shelves.flat().length;
   return (
     <YearCard kind="shelf" year={year}>

@@ -33,7 +33,7 @@ function Months({ year, secondsByMonth }: YearSummary): ReactElement {
   const { formatCalendar } = useFormat();
   const { accent, size } = useTheme();
   const styles = useStyles();
-  const most = Math.max(...secondsByMonth);
+  const max = Math.max(...secondsByMonth);
   return (
     <View aria-hidden style={styles.months}>
       {secondsByMonth.map((seconds, month) => (
@@ -41,8 +41,8 @@ function Months({ year, secondsByMonth }: YearSummary): ReactElement {
           <View
             style={[
               styles.bar,
-              { height: (size.ring * seconds) / most },
-              seconds === most && { backgroundColor: accent.solid },
+              { height: (size.ring * seconds) / max },
+              seconds === max && { backgroundColor: accent.solid },
             ]}
           />
           <Meta

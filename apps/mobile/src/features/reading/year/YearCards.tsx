@@ -11,7 +11,7 @@ import { useToday } from '@/state/today';
 import { makeStyles, useTheme } from '@/theme';
 import { useFeelingName } from '@/entities/review/useFeelingName';
 import { BooksCard } from './BooksCard';
-import { KeptLineCard } from './KeptLineCard';
+import { QuoteCard } from './QuoteCard';
 import { RankingCard } from './RankingCard';
 import { ShelfCard } from './ShelfCard';
 import { TimeCard } from './TimeCard';
@@ -48,7 +48,7 @@ export function YearCards({ year }: { year: string }): ReactElement {
       <TimeCard {...summary} />
       <RankingCard kind="authors" year={year} tallies={summary.authors} />
       <RankingCard kind="feelings" year={year} tallies={feelings} />
-      <KeptLineCard {...summary} />
+      <QuoteCard {...summary} />
       <ShelfCard {...summary} />
     </View>
   );

@@ -10,7 +10,7 @@ import { IconTile } from '@/components/text/IconTile';
 import { RowText } from '@/components/text/RowText';
 import { useNavigation } from '@/lib/navigation';
 import { useToday } from '@/state/today';
-import { useSummaryYears } from './useSummaryYears';
+import { useSummaryYears } from '../useReading';
 
 /** Shown in December and January, while the summary is news. */
 export function YearInvitation(): ReactElement | null {

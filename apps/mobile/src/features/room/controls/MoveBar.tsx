@@ -10,7 +10,7 @@ import { Meta } from '@/components/text/Meta';
 import { useAnnouncement } from '@/components/feedback/useAnnouncement';
 import { save } from '@/state/save';
 import { makeStyles } from '@/theme';
-import { describeSpot, NUDGE_ICONS } from './nudges';
+import { describeSpot, NUDGE_ICONS } from '../nudges';
 
 interface Props {
   object: PlacedObject;

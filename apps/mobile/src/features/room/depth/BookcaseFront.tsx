@@ -15,7 +15,7 @@ import {
   inkLayers,
 } from './bookcaseLayers';
 import { Cutout } from './Cutout';
-import { CM, Drawing, Layers, type Frame } from './paint';
+import { CM_PER_METRE, Drawing, Layers, type Frame } from './paint';
 import type { Camera } from './useCamera';
 
 interface Props {
@@ -38,14 +38,14 @@ export function BookcaseFront(props: Props): ReactElement {
   const { id, name } = placed.bookcase;
   const count = sumBy(placed.shelves, (shelf) => shelf.books.length);
   const frame: Frame = [
-    (from - placed.x - CROWN_OVERHANG) * CM,
-    -placed.height * CM,
-    (to - from + 2 * CROWN_OVERHANG) * CM,
-    placed.height * CM,
+    (from - placed.x - CROWN_OVERHANG) * CM_PER_METRE,
+    -placed.height * CM_PER_METRE,
+    (to - from + 2 * CROWN_OVERHANG) * CM_PER_METRE,
+    placed.height * CM_PER_METRE,
   ];
   const drawing = (
     <Drawing frame={frame}>
-      <G transform={`translate(${-placed.x * CM} 0)`}>
+      <G transform={`translate(${-placed.x * CM_PER_METRE} 0)`}>
         <Layers layers={[...carcassLayers(placed, from, to), ...bindingLayers(books)]} />
         <Layers layers={inkLayers(books)} opacity={0.62} />
         <Layers layers={boardShadows(placed)} opacity={0.13} />

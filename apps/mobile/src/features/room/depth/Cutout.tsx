@@ -2,13 +2,13 @@ import { scaleAt, screenX, screenY } from '@rafta/logic/room';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { CM, type Frame } from './paint';
+import { CM_PER_METRE, type Frame } from './paint';
 import type { Camera } from './useCamera';
 
 /** Nearer things lie over further ones. */
-export function orderAt(z: number): number {
+export function zIndexAt(z: number): number {
   'worklet';
-  return Math.round(z * CM);
+  return Math.round(z * CM_PER_METRE);
 }
 
 interface Props {
@@ -20,11 +20,11 @@ interface Props {
   children: ReactNode;
 }
 
-/** Stands a flat drawing on the floor, like scenery on a stage. */
+/** Places a flat drawing upright on the floor, scaled for its depth. */
 export function Cutout({ camera, x, z, frame, touchable, children }: Props): ReactElement {
   const { view, x: cameraX } = camera;
   const [left, top, width, height] = frame;
-  const scale = scaleAt(view, z) / CM;
+  const scale = scaleAt(view, z) / CM_PER_METRE;
   const slide = useAnimatedStyle(() => ({
     transform: [{ translateX: screenX(view, cameraX.get(), x, z) }],
   }));
@@ -33,7 +33,7 @@ export function Cutout({ camera, x, z, frame, touchable, children }: Props): Rea
     top: screenY(view, 0, z) + top * scale,
     width: width * scale,
     height: height * scale,
-    zIndex: orderAt(z),
+    zIndex: zIndexAt(z),
   };
   return (
     <Animated.View style={[styles.cutout, !touchable && styles.scenery, box, slide]}>

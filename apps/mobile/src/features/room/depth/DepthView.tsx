@@ -36,7 +36,7 @@ export function DepthView({
   useImperativeHandle(cameraRef, () => camera, [camera]);
   const { view, x, panned } = camera;
   const pace = scaleAt(view, GRIP_DEPTH);
-  const letGoAt = useSharedValue(-Infinity);
+  const releasedAt = useSharedValue(-Infinity);
 
   const pan = usePanGesture({
     onBegin: () => {
@@ -49,7 +49,7 @@ export function DepthView({
     },
     onDeactivate: ({ velocityX }) => {
       'worklet';
-      letGoAt.set(Date.now());
+      releasedAt.set(Date.now());
       panned.set(
         withDecay({
           velocity: -velocityX,
@@ -61,10 +61,11 @@ export function DepthView({
   });
   const openBookcase = (bookcaseId: string): void => {
     // A mouse that lets go after panning still clicks what is under it.
-    if (Date.now() - letGoAt.get() > motion.quick) navigation.navigate('Bookcase', { bookcaseId });
+    if (Date.now() - releasedAt.get() > motion.quick)
+      navigation.navigate('Bookcase', { bookcaseId });
   };
 
-  const goesOn =
+  const overflows =
     room.layout.width * view.scale > width ||
     room.objects.some(
       (object) => Math.abs(object.x - view.start) * scaleAt(view, object.z) > width / 2,
@@ -93,7 +94,7 @@ export function DepthView({
           ))}
         </View>
       </GestureDetector>
-      {goesOn && <PanButtons camera={camera} />}
+      {overflows && <PanButtons camera={camera} />}
     </>
   );
 }

@@ -20,9 +20,9 @@ import Animated, {
 import { Ellipse } from 'react-native-svg';
 import { useTheme } from '@/theme';
 import type { FurnishedRoom } from '../useRoom';
-import { orderAt } from './Cutout';
+import { zIndexAt } from './Cutout';
 import { OBJECT_DRAWINGS } from './drawings';
-import { CM, Drawing, Glow, type Frame } from './paint';
+import { CM_PER_METRE, Drawing, Glow, type Frame } from './paint';
 import type { Camera } from './useCamera';
 
 const FIRELIGHT: Frame = [-150, -42, 300, 110];
@@ -34,7 +34,7 @@ export interface FloorObjectProps {
 }
 
 interface Props extends FloorObjectProps {
-  /** Where the reader's finger has it. Without this it is a still picture. */
+  /** Its position while being dragged. Without this it is a still picture. */
   held?: SharedValue<Spot>;
   selected?: boolean;
   /** Lies over the drawing, at the object's own size. */
@@ -66,7 +66,7 @@ export function FloorObject({
     const { x, z } = point.get();
     const scale = scaleAt(view, z) / nearest;
     return {
-      zIndex: orderAt(z),
+      zIndex: zIndexAt(z),
       transform: [
         { translateX: screenX(view, cameraX.get(), x, z) - width / 2 },
         { translateY: screenY(view, 0, z) - (height * (1 + scale)) / 2 },
@@ -88,10 +88,10 @@ export function FloorObject({
   });
 
   const boxOf = ([left, top, across, down]: Frame): ViewStyle => ({
-    left: width / 2 + (left * nearest) / CM,
-    top: height + (top * nearest) / CM,
-    width: (across * nearest) / CM,
-    height: (down * nearest) / CM,
+    left: width / 2 + (left * nearest) / CM_PER_METRE,
+    top: height + (top * nearest) / CM_PER_METRE,
+    width: (across * nearest) / CM_PER_METRE,
+    height: (down * nearest) / CM_PER_METRE,
   });
   const ground: Frame = [
     -dimensions.width * 85,

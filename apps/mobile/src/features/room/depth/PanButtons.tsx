@@ -9,7 +9,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { IconButton } from '@/components/controls/IconButton';
 import type { Camera } from './useCamera';
 
-/** Show that a long room goes on, and pan it for those who cannot swipe. */
+/** Show that the room is wider than the screen, and pan it for those who cannot swipe. */
 export function PanButtons({ camera: { view, x, panned } }: { camera: Camera }): ReactElement {
   const { t } = useTranslation('room');
   const [endReached, setEndReached] = useState(0);

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
 import type { FurnishedRoom } from '../useRoom';
 import { BookcaseFront } from './BookcaseFront';
-import { Cutout, orderAt } from './Cutout';
+import { Cutout, zIndexAt } from './Cutout';
 import {
   FLOOR_LAMP_FRAME,
   FloorLamp,
@@ -16,7 +16,7 @@ import {
 } from './drawings/Lamps';
 import { Window, WINDOW_FRAME } from './drawings/Window';
 import { Shell } from './Shell';
-import { useStretch, type Camera } from './useCamera';
+import { useVisibleRange, type Camera } from './useCamera';
 
 const shade = (alpha: number): string => translucent(roomColors.shadow, alpha);
 const CORNERS = [0.42, 0.12, 0.02, 0, 0.03, 0.14, 0.45].map(shade);
@@ -28,13 +28,13 @@ interface Props extends Pick<FurnishedRoom, 'layout' | 'light'> {
 
 /** Everything in the depth view that the reader cannot move. */
 export function Scenery({ camera, layout, light, onOpenBookcase }: Props): ReactElement {
-  const stretch = useStretch(camera);
-  const { from, to } = stretch;
+  const visible = useVisibleRange(camera);
+  const { from, to } = visible;
   const windows = layout.windows.filter((x) => x > from && x < to);
   const night = 1 - light.brightness;
   return (
     <>
-      <Shell camera={camera} layout={layout} stretch={stretch} windows={windows} light={light} />
+      <Shell camera={camera} layout={layout} visible={visible} windows={windows} light={light} />
       <LinearGradient
         colors={[
           0.25 + 0.62 * night,
@@ -88,5 +88,5 @@ export function Scenery({ camera, layout, light, onOpenBookcase }: Props): React
 
 const styles = StyleSheet.create({
   veil: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  corners: { zIndex: orderAt(FLOOR_IN_VIEW) },
+  corners: { zIndex: zIndexAt(FLOOR_IN_VIEW) },
 });

@@ -4,9 +4,9 @@ import { useMemo, type ReactElement } from 'react';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 import { rectangle } from '../art/shapes';
-import { Drawing, Shaded, tenths } from './paint';
+import { Drawing, roundToTenth, Shaded } from './paint';
 import { level, surfacesOf, type Face, type Surface } from './surfaces';
-import type { Camera, Stretch } from './useCamera';
+import type { Camera, VisibleRange } from './useCamera';
 
 const { ceiling, oak, plaster } = roomColors;
 const AnimatedPath = Animated.createAnimatedComponent(Path);
@@ -19,8 +19,8 @@ function Projected({ camera, color, opacity, faces }: Surface & { camera: Camera
     for (const face of faces) {
       let command = 'M';
       for (const point of face) {
-        const left = tenths(screenX(view, at, point[0], point[2]));
-        d += `${command}${left} ${tenths(screenY(view, point[1], point[2]))}`;
+        const left = roundToTenth(screenX(view, at, point[0], point[2]));
+        d += `${command}${left} ${roundToTenth(screenY(view, point[1], point[2]))}`;
         command = 'L';
       }
     }
@@ -43,15 +43,15 @@ const sunPatch = (middle: number): Face[] =>
 interface Props {
   camera: Camera;
   layout: RoomLayout;
-  stretch: Stretch;
+  visible: VisibleRange;
   windows: number[];
   light: Daylight;
 }
 
 /** Floor, walls and ceiling. They are projected anew on the UI thread as the camera slides. */
-export function Shell({ camera, layout, stretch, windows, light }: Props): ReactElement {
+export function Shell({ camera, layout, visible, windows, light }: Props): ReactElement {
   const { view } = camera;
-  const surfaces = useMemo(() => surfacesOf(layout, stretch), [layout, stretch]);
+  const surfaces = useMemo(() => surfacesOf(layout, visible), [layout, visible]);
   const patches = windows.flatMap(sunPatch);
   const top = screenY(view, layout.height, 0);
   const foot = screenY(view, 0, 0);

@@ -12,7 +12,7 @@ import Svg, {
 import type { Layer, Outline } from '../art/shapes';
 
 /** Drawings are in centimetres. The floor is at y = 0, so all that stands on it is negative. */
-export const CM = 100;
+export const CM_PER_METRE = 100;
 export type Frame = readonly [left: number, top: number, width: number, height: number];
 
 /** Fills its parent with a drawing. */
@@ -30,7 +30,7 @@ export function Drawing({ frame, children }: { frame: Frame; children: ReactNode
   );
 }
 
-export function tenths(value: number): number {
+export function roundToTenth(value: number): number {
   'worklet';
   return Math.round(10 * value) / 10;
 }
@@ -38,7 +38,8 @@ export function tenths(value: number): number {
 export const pathOf = (...outlines: Outline[]): string =>
   outlines
     .map(
-      (points) => `M${points.map(([x, y]) => `${tenths(x * CM)} ${tenths(-y * CM)}`).join('L')}Z`,
+      (points) =>
+        `M${points.map(([x, y]) => `${roundToTenth(x * CM_PER_METRE)} ${roundToTenth(-y * CM_PER_METRE)}`).join('L')}Z`,
     )
     .join('');
 

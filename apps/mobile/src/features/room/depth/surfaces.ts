@@ -13,7 +13,7 @@ import { range } from 'es-toolkit';
 import { KILIM } from '../art/kilim';
 import { PAINTING_SPOT, PAINTINGS } from '../art/paintings';
 import { rectangle, type Layer, type Outline } from '../art/shapes';
-import type { Stretch } from './useCamera';
+import type { VisibleRange } from './useCamera';
 
 const { ceiling, oak, panel, plaster, shadow, walnut } = roomColors;
 
@@ -36,11 +36,11 @@ export const level = (y: number, outline: Outline): Face => outline.map(([x, z])
 const facing = (outline: Outline): Face => outline.map(([x, y]) => [x, y, 0]);
 const sideways = (x: number, outline: Outline): Face => outline.map(([z, y]) => [x, y, z]);
 
-const stepsIn = ({ from, to }: Stretch, step: number): number[] =>
+const stepsIn = ({ from, to }: VisibleRange, step: number): number[] =>
   range(Math.floor(from / step), Math.ceil(to / step));
 
-function floorboards(layout: RoomLayout, stretch: Stretch): Surface[] {
-  const columns = stepsIn(stretch, PLANK.width);
+function floorboards(layout: RoomLayout, visible: VisibleRange): Surface[] {
+  const columns = stepsIn(visible, PLANK.width);
   const planks = (shade: number): Face[] =>
     columns.flatMap((column) =>
       range(4)
@@ -54,7 +54,7 @@ function floorboards(layout: RoomLayout, stretch: Stretch): Surface[] {
   const seams = columns.map((column) =>
     level(0, rectangle(column * PLANK.width, 0, 0.008, FLOOR_IN_VIEW)),
   );
-  const rugs = layout.rugs.filter((x) => x > stretch.from && x < stretch.to);
+  const rugs = layout.rugs.filter((x) => x > visible.from && x < visible.to);
   return [
     surface(oak.light, planks(0), 0.26),
     surface(oak.dark, planks(1), 0.2),
@@ -71,7 +71,11 @@ function floorboards(layout: RoomLayout, stretch: Stretch): Surface[] {
 }
 
 /** Panelling and cornice, along any wall. */
-function mouldings(height: number, run: Stretch, onWall: (outline: Outline) => Face[]): Surface[] {
+function mouldings(
+  height: number,
+  run: VisibleRange,
+  onWall: (outline: Outline) => Face[],
+): Surface[] {
   const band = (y: number, tall: number): Face[] =>
     onWall(rectangle(run.from, y, run.to - run.from, tall));
   const panels = stepsIn(run, PANEL.pitch).flatMap((nth) =>
@@ -85,8 +89,8 @@ function mouldings(height: number, run: Stretch, onWall: (outline: Outline) => F
   ];
 }
 
-function sideWalls({ width, height }: RoomLayout, stretch: Stretch): Surface[] {
-  const walls = [0, width].filter((x) => x >= stretch.from && x <= stretch.to);
+function sideWalls({ width, height }: RoomLayout, visible: VisibleRange): Surface[] {
+  const walls = [0, width].filter((x) => x >= visible.from && x <= visible.to);
   const onWalls = (outline: Outline): Face[] => walls.map((x) => sideways(x, outline));
   const whole = onWalls(rectangle(0, 0, FRONT, height));
   const hang = (x: number, painting: Layer[]): Surface[] =>
@@ -106,7 +110,7 @@ function sideWalls({ width, height }: RoomLayout, stretch: Stretch): Surface[] {
   ];
 }
 
-function timbers(layout: RoomLayout, { from, to }: Stretch): Surface[] {
+function timbers(layout: RoomLayout, { from, to }: VisibleRange): Surface[] {
   const under = layout.height - BEAM.height;
   const beams = beamsBetween(layout, from, to).map((x) => x - BEAM.width / 2);
   const cases = bookcasesBetween(layout, from, to);
@@ -139,13 +143,13 @@ function timbers(layout: RoomLayout, { from, to }: Stretch): Surface[] {
   ];
 }
 
-/** All that recedes, from the furthest to the nearest. */
-export function surfacesOf(layout: RoomLayout, inView: Stretch): Surface[] {
-  const stretch = { from: Math.max(0, inView.from), to: Math.min(layout.width, inView.to) };
+/** The surfaces drawn in perspective, from the furthest to the nearest. */
+export function surfacesOf(layout: RoomLayout, inView: VisibleRange): Surface[] {
+  const visible = { from: Math.max(0, inView.from), to: Math.min(layout.width, inView.to) };
   return [
-    ...mouldings(layout.height, stretch, (outline) => [facing(outline)]),
-    ...floorboards(layout, stretch),
-    ...sideWalls(layout, stretch),
-    ...timbers(layout, stretch),
+    ...mouldings(layout.height, visible, (outline) => [facing(outline)]),
+    ...floorboards(layout, visible),
+    ...sideWalls(layout, visible),
+    ...timbers(layout, visible),
   ].filter(({ faces }) => faces.length > 0);
 }

@@ -11,7 +11,7 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 
 /** How many metres the camera slides before the next stretch of the room is drawn. */
-const STRIDE = 3;
+const REDRAW_DISTANCE = 3;
 
 export interface Camera {
   view: Perspective;
@@ -20,7 +20,7 @@ export interface Camera {
   panned: SharedValue<number>;
 }
 
-export interface Stretch {
+export interface VisibleRange {
   from: number;
   to: number;
 }
@@ -39,14 +39,14 @@ export function useCamera(layout: RoomLayout, width: number, height: number): Ca
 }
 
 /** The part of the room in view and just beyond. A long room costs no more than a short one. */
-export function useStretch({ view, x }: Camera): Stretch {
-  const [step, setStep] = useState(Math.round(view.start / STRIDE));
+export function useVisibleRange({ view, x }: Camera): VisibleRange {
+  const [step, setStep] = useState(Math.round(view.start / REDRAW_DISTANCE));
   useAnimatedReaction(
-    () => Math.round(x.get() / STRIDE),
+    () => Math.round(x.get() / REDRAW_DISTANCE),
     (now, before) => {
       if (now !== before) scheduleOnRN(setStep, now);
     },
   );
-  const reach = view.width / view.scale / 2 + STRIDE;
-  return { from: step * STRIDE - reach, to: step * STRIDE + reach };
+  const reach = view.width / view.scale / 2 + REDRAW_DISTANCE;
+  return { from: step * REDRAW_DISTANCE - reach, to: step * REDRAW_DISTANCE + reach };
 }

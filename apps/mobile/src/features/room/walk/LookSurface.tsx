@@ -20,7 +20,7 @@ interface Props {
   act: Walking['act'];
 }
 
-/** Lies over the picture: a drag looks around, and a tap reaches for a book. */
+/** Covers the canvas: a drag looks around, and a tap picks a book. */
 export function LookSurface({ label, width, height, act }: Props): ReactElement {
   const focal = focalLength(width, height);
   const turn = LOOK_GAIN / focal;

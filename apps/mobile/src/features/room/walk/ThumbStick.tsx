@@ -11,16 +11,16 @@ import { Icon } from '@/components/text/Icon';
 import { makeStyles } from '@/theme';
 
 const { knob, stick } = roomSize;
-const THROW = (stick - knob / 2) / 2;
+const MAX_TRAVEL = (stick - knob / 2) / 2;
 
-export function ThumbStick({ onPush }: { onPush: (push: MoveInput) => void }): ReactElement {
+export function ThumbStick({ onMove }: { onMove: (input: MoveInput) => void }): ReactElement {
   const { t } = useTranslation('room');
   const styles = useStyles();
-  const push = useSharedValue(NO_INPUT);
+  const input = useSharedValue(NO_INPUT);
   const lean = (to: MoveInput): void => {
     'worklet';
-    push.set(to);
-    scheduleOnRN(onPush, to);
+    input.set(to);
+    scheduleOnRN(onMove, to);
   };
   const pan = usePanGesture({
     minDistance: 0,
@@ -28,7 +28,7 @@ export function ThumbStick({ onPush }: { onPush: (push: MoveInput) => void }): R
       'worklet';
       const right = x - stick / 2;
       const ahead = stick / 2 - y;
-      const full = Math.max(THROW, Math.hypot(right, ahead));
+      const full = Math.max(MAX_TRAVEL, Math.hypot(right, ahead));
       lean({ ahead: ahead / full, right: right / full, turn: 0 });
     },
     onFinalize: () => {
@@ -38,8 +38,8 @@ export function ThumbStick({ onPush }: { onPush: (push: MoveInput) => void }): R
   });
   const leaning = useAnimatedStyle(() => ({
     transform: [
-      { translateX: push.get().right * THROW },
-      { translateY: -push.get().ahead * THROW },
+      { translateX: input.get().right * MAX_TRAVEL },
+      { translateY: -input.get().ahead * MAX_TRAVEL },
     ],
   }));
   return (

@@ -7,14 +7,14 @@ import { Measured } from '@/components/layout/Measured';
 import { useRoom } from '../useRoom';
 import { LookSurface } from './LookSurface';
 import { Scene } from './scene/Scene';
-import { SIGHT } from './shaders/light';
+import { DRAW_DISTANCE } from './shaders/light';
 import { useWalker, type Target } from './useWalker';
 import { WalkControls } from './WalkControls';
 
-const CAMERA = { near: 0.12, far: SIGHT + 1 };
+const CAMERA = { near: 0.12, far: DRAW_DISTANCE + 1 };
 const HAZE = roomColors.walnut.dark;
 
-/** Apart, so that a change of caption does not configure the canvas again. */
+/** A separate component, so that a change of caption does not reconfigure the canvas. */
 function Picture(scene: ComponentProps<typeof Scene>): ReactElement {
   return (
     <View style={styles.picture}>

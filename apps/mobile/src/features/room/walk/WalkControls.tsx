@@ -23,7 +23,7 @@ export function WalkControls({ name, walking }: { name: string; walking: Walking
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
-  const steer = (push: MoveInput): void => act((walker) => walker.steer(push));
+  const steer = (input: MoveInput): void => act((walker) => walker.steer(input));
   const lentIds = useLentIds();
   const shelf = locateShelf(useLibrary(), shelfId ?? null);
   return (
@@ -45,7 +45,7 @@ export function WalkControls({ name, walking }: { name: string; walking: Walking
       <View style={styles.foot}>
         {shownId && <ShownBook bookId={shownId} lent={lentIds.has(shownId)} />}
         <View style={styles.row}>
-          <ThumbStick onPush={steer} />
+          <ThumbStick onMove={steer} />
           {!hasActed && (
             <View style={styles.plate}>
               <Text variant="small">{t('walk.hint')}</Text>

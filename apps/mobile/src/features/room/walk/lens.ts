@@ -7,5 +7,5 @@ const FIELD_OF_VIEW = 76;
 export const focalLength = (width: number, height: number): number =>
   Math.max(width, height) / 2 / Math.tan(MathUtils.degToRad(FIELD_OF_VIEW / 2));
 
-export const verticalView = (width: number, height: number): number =>
+export const verticalFov = (width: number, height: number): number =>
   MathUtils.radToDeg(2 * Math.atan(height / 2 / focalLength(width, height)));

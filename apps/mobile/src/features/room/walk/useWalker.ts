@@ -11,7 +11,7 @@ export type Target = Routes['RoomWalk'];
 
 export interface Walking {
   walker: Walker;
-  /** Tells the walker something, and draws what comes of it. */
+  /** Runs an action on the walker, and requests a frame. */
   act: (action: (walker: Walker) => void) => void;
   onStep: (takenId: string | undefined) => void;
   shownId: string | undefined;
@@ -19,7 +19,7 @@ export interface Walking {
   hasActed: boolean;
 }
 
-function pushOf(keys: ReadonlySet<string>): MoveInput {
+function inputOf(keys: ReadonlySet<string>): MoveInput {
   const held = (...codes: string[]): number => Number(codes.some((code) => keys.has(code)));
   return {
     ahead: held('KeyW', 'ArrowUp') - held('KeyS', 'ArrowDown'),
@@ -58,7 +58,7 @@ export function useWalker({ layout, objects }: FurnishedRoom, target: Target): W
     visited.current = target;
     act(() => walker.visit(book));
   }, [walker, act, layout, objects, target]);
-  useFocusEffect(() => onPressedKeysChange((keys) => act(() => walker.steer(pushOf(keys)))));
+  useFocusEffect(() => onPressedKeysChange((keys) => act(() => walker.steer(inputOf(keys)))));
 
   return { walker, act, onStep, shownId, shelfId, hasActed };
 }

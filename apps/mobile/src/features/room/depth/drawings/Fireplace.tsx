@@ -18,7 +18,7 @@ const flicker = (...steps: [height: number, lean: number][]): CSSAnimationKeyfra
     ]),
   );
 
-/** Their lengths share no beat, so the fire never quite repeats. */
+/** Their periods differ, so the fire never visibly repeats. */
 const FLAMES = [
   {
     d: 'M-19-12C-26-24-17-28-18-39C-12-35-11-31-10-29C-10-41-1-44-2-57C7-49 9-40 8-32C12-34 14-38 14-43C22-33 25-21 18-12Z',

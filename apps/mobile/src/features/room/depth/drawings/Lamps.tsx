@@ -2,7 +2,7 @@ import { LAMP, LANTERN } from '@rafta/logic/room';
 import { roomColors } from '@rafta/tokens';
 import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
-import { CM, Drawing, Glow, Line, Shaded, type Frame } from '../paint';
+import { CM_PER_METRE, Drawing, Glow, Line, Shaded, type Frame } from '../paint';
 
 const { brass, lamp, madder, velvet } = roomColors;
 
@@ -35,7 +35,7 @@ export function FloorLamp({ night }: Props): ReactElement {
         colors={[brass.light, brass.dark]}
         across
       />
-      <G transform={`translate(0 ${-LAMP.y * CM})`}>
+      <G transform={`translate(0 ${-LAMP.y * CM_PER_METRE})`}>
         <Glow frame={[-55, -52, 110, 110]} color={lamp.base} strength={1.7 * strength} />
         <Line d="M7 14v14" color={brass.light} width={0.8} />
         <Shaded
@@ -54,14 +54,14 @@ const HALO: Frame = [-90, -90, 180, 180];
 
 export const lanternFrame = (ceiling: number): Frame => [
   HALO[0],
-  HALO[1] - (ceiling - LANTERN.drop) * CM,
+  HALO[1] - (ceiling - LANTERN.drop) * CM_PER_METRE,
   HALO[2],
   HALO[3],
 ];
 
 /** A globe of mosaic glass. */
 export function Lantern({ night }: Props): ReactElement {
-  const ceiling = -LANTERN.drop * CM;
+  const ceiling = -LANTERN.drop * CM_PER_METRE;
   return (
     <Drawing frame={HALO}>
       <Glow frame={[-90, -90, 180, 90]} color={lamp.dark} strength={0.1 + 0.35 * night} />

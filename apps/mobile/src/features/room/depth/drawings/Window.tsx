@@ -5,7 +5,17 @@ import { Circle, G, Path } from 'react-native-svg';
 import { PAINTING_SPOT, PAINTINGS } from '../../art/paintings';
 import { arch } from '../../art/shapes';
 import { windowView } from '../../art/windowView';
-import { BothSides, CM, Drawing, Glow, Layers, Line, pathOf, Shaded, type Frame } from '../paint';
+import {
+  BothSides,
+  CM_PER_METRE,
+  Drawing,
+  Glow,
+  Layers,
+  Line,
+  pathOf,
+  Shaded,
+  type Frame,
+} from '../paint';
 
 const { brass, linen, madder, shadow } = roomColors;
 
@@ -36,7 +46,9 @@ export function Window({ light, bareWall }: Props): ReactElement {
       <Line d="M-76-296H76" color={brass.dark} width={2.6} />
       <BothSides>
         {bareWall && (
-          <G transform={`translate(${-PAINTING_SPOT.aside * CM} ${-PAINTING_SPOT.y * CM})`}>
+          <G
+            transform={`translate(${-PAINTING_SPOT.aside * CM_PER_METRE} ${-PAINTING_SPOT.y * CM_PER_METRE})`}
+          >
             <Layers layers={PAINTINGS.tulips} />
           </G>
         )}

@@ -1,27 +1,27 @@
 import { roomColors } from '@rafta/tokens';
 import { diamond, layer } from '../../art/shapes';
-import { bothSides, joined, placed, type Part } from './parts';
-import { ball, flat, padded, turned } from './solids';
+import { bothSides, group, transformed, type Part } from './parts';
+import { decal, ellipsoid, lathe, roundedBox } from './solids';
 
 const { brass, linen, madder, saffron, velvet, walnut } = roomColors;
 const CLOTH: [string, string] = [velvet.dark, velvet.base];
 const SHEEN: [string, string] = [velvet.base, velvet.light];
 
 const cushion = (): Part =>
-  joined(
-    padded([saffron.base, saffron.light], [0.34, 0.32, 0.12], [0, 0, 0]),
-    placed(
-      flat([layer(madder.base, diamond(0, 0, 0.09)), layer(linen.light, diamond(0, 0, 0.04))]),
-      { at: [0, 0, 0.06] },
+  group(
+    roundedBox([saffron.base, saffron.light], [0.34, 0.32, 0.12], [0, 0, 0]),
+    transformed(
+      decal([layer(madder.base, diamond(0, 0, 0.09)), layer(linen.light, diamond(0, 0, 0.04))]),
+      { position: [0, 0, 0.06] },
     ),
   );
 
 const back = (): Part =>
-  joined(
-    padded([velvet.dark, velvet.light], [0.74, 0.76, 0.18], [0, 0.35, 0]),
-    ball(velvet.light, [0.36, 0.15, 0.088], [0, 0.65, 0]),
+  group(
+    roundedBox([velvet.dark, velvet.light], [0.74, 0.76, 0.18], [0, 0.35, 0]),
+    ellipsoid(velvet.light, [0.36, 0.15, 0.088], [0, 0.65, 0]),
     bothSides((side) => [
-      padded(SHEEN, [0.11, 0.52, 0.3], [side * 0.38, 0.48, 0.1], [0, side * 0.3, 0]),
+      roundedBox(SHEEN, [0.11, 0.52, 0.3], [side * 0.38, 0.48, 0.1], [0, side * 0.3, 0]),
       ...(
         [
           [0.16, 0.62],
@@ -29,32 +29,32 @@ const back = (): Part =>
           [0.08, 0.47],
           [0.24, 0.47],
         ] as const
-      ).map(([x, y]) => ball(velvet.dark, [0.016, 0.016, 0.008], [side * x, y, 0.09])),
+      ).map(([x, y]) => ellipsoid(velvet.dark, [0.016, 0.016, 0.008], [side * x, y, 0.09])),
     ]),
   );
 
 export const armchair = (): Part =>
-  placed(
-    joined(
-      padded(CLOTH, [0.84, 0.17, 0.74], [0, 0.27, 0.02]),
-      padded(SHEEN, [0.64, 0.16, 0.64], [0, 0.42, 0.1]),
-      placed(back(), { at: [0, 0.34, -0.24], turn: [-0.14, 0, 0] }),
-      placed(cushion(), { at: [-0.08, 0.65, -0.08], turn: [-0.35, 0.15, 0.14] }),
+  transformed(
+    group(
+      roundedBox(CLOTH, [0.84, 0.17, 0.74], [0, 0.27, 0.02]),
+      roundedBox(SHEEN, [0.64, 0.16, 0.64], [0, 0.42, 0.1]),
+      transformed(back(), { position: [0, 0.34, -0.24], rotation: [-0.14, 0, 0] }),
+      transformed(cushion(), { position: [-0.08, 0.65, -0.08], rotation: [-0.35, 0.15, 0.14] }),
       bothSides((side) => [
-        padded(CLOTH, [0.13, 0.4, 0.7], [side * 0.385, 0.4, 0.05]),
-        padded(SHEEN, [0.2, 0.18, 0.7], [side * 0.4, 0.6, 0.07]),
-        ball(brass.base, [0.018, 0.018, 0.008], [side * 0.4, 0.6, 0.42]),
+        roundedBox(CLOTH, [0.13, 0.4, 0.7], [side * 0.385, 0.4, 0.05]),
+        roundedBox(SHEEN, [0.2, 0.18, 0.7], [side * 0.4, 0.6, 0.07]),
+        ellipsoid(brass.base, [0.018, 0.018, 0.008], [side * 0.4, 0.6, 0.42]),
         ...[-0.27, 0.32].map((z) =>
-          turned(
+          lathe(
             [brass.dark, walnut.base],
             [
               [0.016, 0],
               [0.036, 0.21],
             ],
-            { at: [side * 0.35, 0, z] },
+            { position: [side * 0.35, 0, z] },
           ),
         ),
       ]),
     ),
-    { turn: [0, 0.3, 0], scale: [0.94, 0.96, 0.9] },
+    { rotation: [0, 0.3, 0], scale: [0.94, 0.96, 0.9] },
   );

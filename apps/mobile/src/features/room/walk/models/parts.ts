@@ -26,34 +26,34 @@ export interface Piece {
 /** Placing and joining parts touch no vertex. `geometryOf` then moves each one once. */
 export type Part = readonly Piece[];
 
-export interface Placing {
-  at?: Vector3Tuple;
-  turn?: Vector3Tuple;
+export interface Transform {
+  position?: Vector3Tuple;
+  rotation?: Vector3Tuple;
   scale?: Vector3Tuple;
   /** 1 for what gives off light, and 2 for a flame. */
   glow?: number;
 }
 
-function matrixOf({ at, turn, scale }: Placing): Matrix4 {
+function matrixOf({ position, rotation, scale }: Transform): Matrix4 {
   const matrix = new Matrix4();
-  if (turn) matrix.makeRotationFromEuler(new Euler(...turn, 'YXZ'));
+  if (rotation) matrix.makeRotationFromEuler(new Euler(...rotation, 'YXZ'));
   if (scale) matrix.scale(new Vector3(...scale));
-  return at ? matrix.setPosition(...at) : matrix;
+  return position ? matrix.setPosition(...position) : matrix;
 }
 
-export const part = (shape: BufferGeometry, paint: Paint, placing: Placing = {}): Part => [
-  { shape, paint, glow: placing.glow ?? 0, matrix: matrixOf(placing) },
+export const part = (shape: BufferGeometry, paint: Paint, transform: Transform = {}): Part => [
+  { shape, paint, glow: transform.glow ?? 0, matrix: matrixOf(transform) },
 ];
 
-export function placed(pieces: Part, placing: Omit<Placing, 'glow'>): Part {
-  const matrix = matrixOf(placing);
+export function transformed(pieces: Part, transform: Omit<Transform, 'glow'>): Part {
+  const matrix = matrixOf(transform);
   return pieces.map((piece) => ({
     ...piece,
     matrix: new Matrix4().multiplyMatrices(matrix, piece.matrix),
   }));
 }
 
-export const joined = (...parts: (Part | Part[])[]): Part => parts.flat(2);
+export const group = (...parts: (Part | Part[])[]): Part => parts.flat(2);
 
 export const bothSides = (make: (side: number) => Part[]): Part[] => [-1, 1].flatMap(make);
 

@@ -1,8 +1,8 @@
 import { roomColors } from '@rafta/tokens';
 import { range } from 'es-toolkit';
 import { layer, type Outline } from '../../art/shapes';
-import { bothSides, joined, placed, type Part } from './parts';
-import { cord, flat, turned } from './solids';
+import { bothSides, group, transformed, type Part } from './parts';
+import { decal, lathe, tube } from './solids';
 
 const { clay, leaf, walnut } = roomColors;
 const LEAVES = 13;
@@ -24,22 +24,22 @@ const HALF_LEAF: Outline = [
 function frond(nth: number): Part {
   const age = 1 - nth / LEAVES;
   const [out, up] = [0.04 + 0.15 * age, 1.12 - 0.56 * age];
-  const blade = joined(
+  const blade = group(
     bothSides((side) => [
-      placed(flat([layer((nth + side) % 3 ? leaf.base : leaf.light, HALF_LEAF)]), {
-        turn: [0, Math.PI / 2 + side * 1.3, 0],
+      transformed(decal([layer((nth + side) % 3 ? leaf.base : leaf.light, HALF_LEAF)]), {
+        rotation: [0, Math.PI / 2 + side * 1.3, 0],
       }),
     ]),
   );
-  return joined(
-    cord(leaf.dark, 0.008, [0, 0.3, 0.02], [0, 0.8 * up, out / 3], [0, up, out]),
-    placed(blade, { at: [0, up, out], turn: [0.3 + 0.85 * age, 0, 0] }),
+  return group(
+    tube(leaf.dark, 0.008, [0, 0.3, 0.02], [0, 0.8 * up, out / 3], [0, up, out]),
+    transformed(blade, { position: [0, up, out], rotation: [0.3 + 0.85 * age, 0, 0] }),
   );
 }
 
 export const plant = (): Part =>
-  joined(
-    turned(
+  group(
+    lathe(
       [clay.dark, clay.light],
       [
         [0.13, 0],
@@ -50,9 +50,9 @@ export const plant = (): Part =>
         [0.175, 0.32],
       ],
     ),
-    turned(walnut.dark, [
+    lathe(walnut.dark, [
       [0.18, 0.325],
       [0, 0.335],
     ]),
-    range(LEAVES).map((nth) => placed(frond(nth), { turn: [0, nth * GOLDEN_ANGLE, 0] })),
+    range(LEAVES).map((nth) => transformed(frond(nth), { rotation: [0, nth * GOLDEN_ANGLE, 0] })),
   );

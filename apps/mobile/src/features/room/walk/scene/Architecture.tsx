@@ -4,25 +4,25 @@ import { useLayoutEffect, useMemo, useRef, type ReactElement } from 'react';
 import { BoxGeometry, InstancedMesh, Matrix4, type BufferGeometry, type Material } from 'three';
 import type { FurnishedRoom } from '../../useRoom';
 import {
-  centrepiece,
-  furnishings,
   lampHalo,
   lanternHalo,
-  outlook,
+  rugAndLantern,
+  wallDecor,
   windowBay,
+  windowScenery,
 } from '../models/fixtures';
 import { geometryOf } from '../models/parts';
-import { SIGHT } from '../shaders/light';
+import { DRAW_DISTANCE } from '../shaders/light';
 import type { Materials } from './Materials';
-import { useOwned } from './useOwned';
+import { useDisposable } from './useDisposable';
 
-/** How many metres the walker goes before the copies in sight are chosen again. */
-const SLACK = 2;
-const MOST_IN_SIGHT = Math.ceil((2 * (SIGHT + SLACK)) / RUG.width);
-/** After all else, so that no wall is shaded only to be covered. */
-const LAST = 1;
+/** How many metres the camera moves before the visible instances are chosen again. */
+const REFRESH_DISTANCE = 2;
+const MAX_INSTANCES = Math.ceil((2 * (DRAW_DISTANCE + REFRESH_DISTANCE)) / RUG.width);
+/** The walls are drawn last, so that the depth test skips their hidden pixels. */
+const SHELL_RENDER_ORDER = 1;
 
-interface RepeatedProps {
+interface InstancedProps {
   model: BufferGeometry;
   material: Material;
   places: readonly number[];
@@ -35,22 +35,22 @@ function placeCopies(mesh: InstancedMesh, places: readonly number[]): void {
   mesh.instanceMatrix.needsUpdate = true;
 }
 
-/** One model at each of its places in sight, in one draw call. */
-function Repeated({ model, material, places }: RepeatedProps): ReactElement {
-  useOwned(model);
-  const mesh = useOwned(
-    useMemo(() => new InstancedMesh(model, material, MOST_IN_SIGHT), [model, material]),
+/** One model at each visible place, in one draw call. */
+function Instanced({ model, material, places }: InstancedProps): ReactElement {
+  useDisposable(model);
+  const mesh = useDisposable(
+    useMemo(() => new InstancedMesh(model, material, MAX_INSTANCES), [model, material]),
   );
   const placedFrom = useRef(Infinity);
   useLayoutEffect(() => {
     placedFrom.current = Infinity;
   }, [mesh, places]);
   useFrame(({ camera: { position } }) => {
-    if (Math.abs(position.x - placedFrom.current) < SLACK) return;
+    if (Math.abs(position.x - placedFrom.current) < REFRESH_DISTANCE) return;
     placedFrom.current = position.x;
     placeCopies(
       mesh,
-      places.filter((x) => Math.abs(x - position.x) < SIGHT + SLACK),
+      places.filter((x) => Math.abs(x - position.x) < DRAW_DISTANCE + REFRESH_DISTANCE),
     );
   });
   return <primitive object={mesh} frustumCulled={false} />;
@@ -66,30 +66,30 @@ export function Architecture({
   const { width, height, windows, rugs } = room.layout;
   const bareWall = room.layout.bookcases.length === 0;
   const [entrance = 0] = rugs;
-  const shell = useOwned(
+  const shell = useDisposable(
     useMemo(
       () =>
         new BoxGeometry(width, height, ROOM.depth).translate(width / 2, height / 2, ROOM.depth / 2),
       [width, height],
     ),
   );
-  const hung = useOwned(
-    useMemo(() => geometryOf(furnishings(width, entrance, bareWall)), [width, entrance, bareWall]),
+  const decor = useDisposable(
+    useMemo(() => geometryOf(wallDecor(width, entrance, bareWall)), [width, entrance, bareWall]),
   );
   const bay = useMemo(() => geometryOf(windowBay()), []);
-  const view = useMemo(() => geometryOf(outlook(room.light)), [room.light]);
-  const rug = useMemo(() => geometryOf(centrepiece(height)), [height]);
+  const view = useMemo(() => geometryOf(windowScenery(room.light)), [room.light]);
+  const rug = useMemo(() => geometryOf(rugAndLantern(height)), [height]);
   const lampGlow = useMemo(() => geometryOf(lampHalo()), []);
   const lanternGlow = useMemo(() => geometryOf(lanternHalo(height)), [height]);
   return (
     <>
-      <mesh geometry={shell} material={materials.shell} renderOrder={LAST} />
-      <mesh geometry={hung} material={materials.model} />
-      <Repeated model={bay} material={materials.model} places={windows} />
-      <Repeated model={view} material={materials.model} places={windows} />
-      <Repeated model={rug} material={materials.model} places={rugs} />
-      <Repeated model={lampGlow} material={materials.halo} places={windows} />
-      <Repeated model={lanternGlow} material={materials.halo} places={rugs} />
+      <mesh geometry={shell} material={materials.shell} renderOrder={SHELL_RENDER_ORDER} />
+      <mesh geometry={decor} material={materials.model} />
+      <Instanced model={bay} material={materials.model} places={windows} />
+      <Instanced model={view} material={materials.model} places={windows} />
+      <Instanced model={rug} material={materials.model} places={rugs} />
+      <Instanced model={lampGlow} material={materials.halo} places={windows} />
+      <Instanced model={lanternGlow} material={materials.halo} places={rugs} />
     </>
   );
 }

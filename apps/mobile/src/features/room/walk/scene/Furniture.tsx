@@ -4,7 +4,7 @@ import { useMemo, useRef, type ReactElement } from 'react';
 import type { Material, Mesh } from 'three';
 import { geometryOf } from '../models/parts';
 import { OBJECT_MODELS } from '../models/objects';
-import { useOwned } from './useOwned';
+import { useDisposable } from './useDisposable';
 
 interface Props {
   object: PlacedObject;
@@ -15,9 +15,9 @@ interface Props {
 export function Furniture({ object, minute, material }: Props): ReactElement {
   const { type, x, z } = object;
   const time = type === 'clock' ? minute : 0;
-  const model = useOwned(useMemo(() => geometryOf(OBJECT_MODELS[type](time)), [type, time]));
+  const model = useDisposable(useMemo(() => geometryOf(OBJECT_MODELS[type](time)), [type, time]));
   const mesh = useRef<Mesh>(null);
-  // Only a guided walk can end inside something. It then gives way, to show the book behind it.
+  // A guided walk can end inside an object, which is then hidden to show the book behind it.
   useFrame(({ camera }) => {
     if (mesh.current) mesh.current.visible = !collides(camera.position, object);
   });

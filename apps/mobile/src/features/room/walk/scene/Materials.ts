@@ -17,11 +17,11 @@ import {
 } from 'three';
 import type { FurnishedRoom } from '../../useRoom';
 import { BOOKS, LETTERS } from '../shaders/books';
-import { MOST_SHADOWS } from '../shaders/light';
+import { MAX_SHADOWS } from '../shaders/light';
 import { HALO, MODEL, SHELL, TIMBER } from '../shaders/surfaces';
 
-const NOWHERE = -100;
-const SHEER = { transparent: true, depthWrite: false };
+const OFFSCREEN = -100;
+const TRANSLUCENT = { transparent: true, depthWrite: false };
 
 function glyphTexture(): DataTexture {
   const texture = new DataTexture(glyphPixels(), GLYPH_ATLAS.width, GLYPH_ATLAS.height, RedFormat);
@@ -42,7 +42,7 @@ export class Materials {
     rugSpacing: new Uniform(1),
     windows: new Uniform(new Vector4()),
     fire: new Uniform(new Vector4()),
-    footprints: new Uniform(range(MOST_SHADOWS).map(() => new Vector4())),
+    footprints: new Uniform(range(MAX_SHADOWS).map(() => new Vector4())),
     pulled: new Uniform(new Vector3()),
     time: new Uniform(0),
     sheet: new Uniform(glyphTexture()),
@@ -53,12 +53,12 @@ export class Materials {
   readonly halo = new ShaderMaterial({
     ...HALO,
     uniforms: this.uniforms,
-    ...SHEER,
+    ...TRANSLUCENT,
     blending: AdditiveBlending,
   });
   readonly timber = new ShaderMaterial({ ...TIMBER, uniforms: this.uniforms });
   readonly books = new ShaderMaterial({ ...BOOKS, uniforms: this.uniforms });
-  readonly letters = new ShaderMaterial({ ...LETTERS, uniforms: this.uniforms, ...SHEER });
+  readonly letters = new ShaderMaterial({ ...LETTERS, uniforms: this.uniforms, ...TRANSLUCENT });
 
   light({ layout, objects, light }: FurnishedRoom): void {
     const { ambient, beam, brightness, room, rugSpacing, fire, footprints } = this.uniforms;
@@ -69,7 +69,7 @@ export class Materials {
     rugSpacing.value = layout.width / layout.rugs.length;
     const hearth = objects.find(({ type }) => type === 'fireplace');
     if (hearth) fire.value.set(hearth.x, 0.4, hearth.z + 0.5, 1.3 - 0.6 * light.brightness);
-    else fire.value.set(NOWHERE, 0, 0, 0);
+    else fire.value.set(OFFSCREEN, 0, 0, 0);
     footprints.value.forEach((footprint, index) => {
       const object = objects[index];
       if (object)
@@ -79,17 +79,17 @@ export class Materials {
           object.dimensions.width / 2,
           object.dimensions.depth / 2,
         );
-      else footprint.set(NOWHERE, 0, 0, 0);
+      else footprint.set(OFFSCREEN, 0, 0, 0);
     });
   }
 
   follow({ pose, book, pull }: Walker, layout: RoomLayout, flickerSeconds: number): void {
     const { pulled, time, windows } = this.uniforms;
-    pulled.value.set(book?.x ?? NOWHERE, book?.y ?? NOWHERE, pull);
+    pulled.value.set(book?.x ?? OFFSCREEN, book?.y ?? OFFSCREEN, pull);
     time.value += flickerSeconds;
     // Two windows to either side light the room. Any others are lost in the haze.
     const last = layout.windows.filter((x) => x < pose.x).length - 1;
-    windows.value.fromArray([-1, 0, 1, 2].map((nth) => layout.windows[last + nth] ?? NOWHERE));
+    windows.value.fromArray([-1, 0, 1, 2].map((nth) => layout.windows[last + nth] ?? OFFSCREEN));
   }
 
   dispose(): void {

@@ -4,16 +4,16 @@ import { useLayoutEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { PerspectiveCamera } from 'three';
 import type { FurnishedRoom } from '../../useRoom';
-import { verticalView } from '../lens';
+import { verticalFov } from '../lens';
 import { Architecture } from './Architecture';
 import { Furniture } from './Furniture';
 import { Materials } from './Materials';
 import { Shelving } from './Shelving';
-import { useOwned } from './useOwned';
+import { useDisposable } from './useDisposable';
 
-/** In seconds. The time since the last frame means nothing after a rest or a stall. */
-const FIRST_FRAME = 1 / 60;
-const LONGEST_FRAME = 0.5;
+/** After an idle spell or a stall, the time since the last frame is too long to animate by. */
+const FIRST_FRAME_SECONDS = 1 / 60;
+const MAX_FRAME_SECONDS = 0.5;
 
 interface Props {
   room: FurnishedRoom;
@@ -28,7 +28,7 @@ export function Scene({ room, walker, onStep }: Props): ReactElement {
   const getThree = useThree((state) => state.get);
   const { width, height } = useThree((state) => state.size);
   const reduced = useReducedMotion();
-  const materials = useOwned(useMemo(() => new Materials(), []));
+  const materials = useDisposable(useMemo(() => new Materials(), []));
   const wasMoving = useRef(false);
 
   useLayoutEffect(() => {
@@ -38,13 +38,13 @@ export function Scene({ room, walker, onStep }: Props): ReactElement {
 
   useLayoutEffect(() => {
     const camera = getThree().camera as PerspectiveCamera;
-    camera.fov = verticalView(width, height);
+    camera.fov = verticalFov(width, height);
     camera.updateProjectionMatrix();
   }, [getThree, width, height]);
 
   // A negative priority runs first, so that the parts below see where the camera now is.
   useFrame(({ camera }, delta) => {
-    const seconds = wasMoving.current ? Math.min(delta, LONGEST_FRAME) : FIRST_FRAME;
+    const seconds = wasMoving.current ? Math.min(delta, MAX_FRAME_SECONDS) : FIRST_FRAME_SECONDS;
     const { moving, takenId } = walker.advance(seconds);
     const { x, y, z, yaw, pitch } = walker.pose;
     camera.position.set(x, y, z);

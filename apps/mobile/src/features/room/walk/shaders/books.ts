@@ -4,7 +4,7 @@ import { colorVector, float, LIGHT } from './light';
 import { PROJECT, WASH } from './surfaces';
 
 /** Within this many metres a title is letters, and beyond it a stroke. */
-export const LEGIBLE = 3;
+export const MAX_LEGIBLE_DISTANCE = 3;
 
 /** Tips and draws out the one book whose lower left corner `pulled` names. */
 const PULL = /* glsl */ `
@@ -30,7 +30,7 @@ vec4 shelved(vec3 color, vec3 n) {
   float underBoard = 0.45 * smoothstep(0.15, 0.3, above) * (1.0 - max(focus, 0.0));
   return seen(lit(color, (lightAt(p, n) + ${WASH} * 1.3) * (1.0 - underBoard) * (1.1 + 0.45 * focus)), p);
 }
-float legibility() { return 1.0 - smoothstep(${float(LEGIBLE - 0.6)}, ${float(LEGIBLE)}, distance(p, cameraPosition)); }`;
+float legibility() { return 1.0 - smoothstep(${float(MAX_LEGIBLE_DISTANCE - 0.6)}, ${float(MAX_LEGIBLE_DISTANCE)}, distance(p, cameraPosition)); }`;
 
 export const BOOKS = {
   vertexShader: /* glsl */ `

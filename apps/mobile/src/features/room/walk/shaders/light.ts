@@ -2,9 +2,9 @@ import { LAMP, LANTERN, WINDOW } from '@rafta/logic/room';
 import { roomColors } from '@rafta/tokens';
 import { Color } from 'three';
 
-export const MOST_SHADOWS = 6;
-/** Beyond this many metres a long hall is lost in the dusk, and nothing is built. */
-export const SIGHT = 15;
+export const MAX_SHADOWS = 6;
+/** In metres. Beyond it the fog is opaque, and nothing is built. */
+export const DRAW_DISTANCE = 15;
 
 export const float = (value: number): string => value.toFixed(4);
 export const colorVector = (color: string): string =>
@@ -17,7 +17,7 @@ export const colorVector = (color: string): string =>
 export const LIGHT = /* glsl */ `
 uniform vec3 ambient, beam, room;
 uniform float brightness, rugSpacing;
-uniform vec4 windows, fire, footprints[${MOST_SHADOWS}];
+uniform vec4 windows, fire, footprints[${MAX_SHADOWS}];
 
 float nearer(float a, float b, float x) { return abs(a - x) < abs(b - x) ? a : b; }
 
@@ -39,7 +39,7 @@ float sunPatch(vec3 p, vec3 n, float window) {
 
 float floorShadow(vec3 p) {
   float lit = 1.0;
-  for (int i = 0; i < ${MOST_SHADOWS}; i++) {
+  for (int i = 0; i < ${MAX_SHADOWS}; i++) {
     vec2 outside = abs(p.xz - footprints[i].xy) - footprints[i].zw + 0.24;
     lit *= mix(0.16, 1.0, smoothstep(0.08, 0.56, length(max(outside, 0.0))));
   }
@@ -61,7 +61,7 @@ vec3 lightAt(vec3 p, vec3 n) {
 }
 
 vec4 seen(vec3 color, vec3 p) {
-  float haze = smoothstep(7.0, ${float(SIGHT)}, distance(p, cameraPosition));
+  float haze = smoothstep(7.0, ${float(DRAW_DISTANCE)}, distance(p, cameraPosition));
   return linearToOutputTexel(vec4(mix(color, ${colorVector(roomColors.walnut.dark)}, haze), 1.0));
 }
 

@@ -11,9 +11,9 @@ import { useTheme } from '@/theme';
 import { Fact } from './CardFigures';
 import { YearCard } from './YearCard';
 
-const LARGE_UP_TO = 180;
+const MAX_LARGE_TEXT_LENGTH = 180;
 
-export function KeptLineCard({ year, quotes }: YearSummary): ReactElement | null {
+export function QuoteCard({ year, quotes }: YearSummary): ReactElement | null {
   const { t } = useTranslation('year');
   const [turn, setTurn] = useState(0);
   const quote = quotes[turn % quotes.length];
@@ -35,7 +35,9 @@ export function KeptLineCard({ year, quotes }: YearSummary): ReactElement | null
       }
     >
       <QuoteMark />
-      <Text variant={quote.text.length > LARGE_UP_TO ? 'number' : 'title'}>{quote.text}</Text>
+      <Text variant={quote.text.length > MAX_LARGE_TEXT_LENGTH ? 'number' : 'title'}>
+        {quote.text}
+      </Text>
       {book && <Fact label={book.authors.join(', ')} value={book.title} />}
     </YearCard>
   );
