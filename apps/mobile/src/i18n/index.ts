@@ -46,10 +46,10 @@ i18next.services.formatter?.add('number', (value: number, language = 'en') =>
   NUMBER_FORMATS[asAppLanguage(language)].format(value),
 );
 
-const QUOTED_LENGTH = 32;
+const MAX_QUOTED_LENGTH = 32;
 
 // A Turkish sentence ends in its verb, which a long title would push out of sight.
-i18next.services.formatter?.add('short', (name?: string) => shorten(name ?? '', QUOTED_LENGTH));
+i18next.services.formatter?.add('short', (name?: string) => shorten(name ?? '', MAX_QUOTED_LENGTH));
 
 function onLanguageChange(listener: () => void): () => void {
   i18next.on('languageChanged', listener);

@@ -23,7 +23,7 @@ enableScreens();
 const Stack = createNativeStackNavigator();
 
 // A system modal would cover toasts and the rail, so a modal screen only moves like one.
-const RISING = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
+const MODAL_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
 
 function useNavigationTheme(): NavigationTheme {
   const { scheme, colors, accent } = useTheme();
@@ -56,7 +56,7 @@ export function AppNavigator({ ignoreLaunchLink }: Props): ReactElement | null {
         screenOptions={{ headerShown: false }}
         screenLayout={({ route, children }) => (
           <Suspense fallback={<LoadingScreen />}>
-            {/* Forms come whole, as a browser opens its keyboard only during the tap. */}
+            {/* Forms are not deferred, as a browser opens its keyboard only during the tap. */}
             {first !== 'Tabs' || screens[route.name]?.modal ? (
               children
             ) : (
@@ -79,7 +79,7 @@ export function AppNavigator({ ignoreLaunchLink }: Props): ReactElement | null {
             key={name}
             name={name}
             component={component}
-            options={modal ? RISING : undefined}
+            options={modal ? MODAL_OPTIONS : undefined}
           />
         ))}
       </Stack.Navigator>

@@ -1,13 +1,15 @@
-import type { ReactElement } from 'react';
-import { CatalogueWork } from '@/features/add/CatalogueWork';
-import { NotificationLinks } from './NotificationLinks';
-import { ReadingWork } from '@/features/reading/ReadingWork';
-import { PdfCleanup } from '@/features/pdf/pdfFiles';
-import { DraftReminder } from '@/features/writing/DraftReminder';
+import { useLinkTo } from '@react-navigation/native';
+import { type ReactElement, useEffect } from 'react';
+import { pathOfLink } from '@/device/localNotification';
 import { PlanWatcher } from '@/features/account/plan/PlanWatcher';
+import { CatalogueWork } from '@/features/add/CatalogueWork';
+import { PdfCleanup } from '@/features/pdf/pdfFiles';
 import { InboxWatcher } from '@/features/people/inbox/InboxWatcher';
 import { LoanReminders } from '@/features/people/loans/LoanReminders';
+import { ReadingWork } from '@/features/reading/ReadingWork';
 import { ImportCompletion } from '@/features/transfer/importing/ImportCompletion';
+import { DraftReminder } from '@/features/writing/DraftReminder';
+import { useOpenedLink } from '@/state/openedLink';
 
 /** What goes on for as long as a reader is signed in, whichever screen is open. */
 export function BackgroundWork(): ReactElement {
@@ -24,4 +26,16 @@ export function BackgroundWork(): ReactElement {
       <ImportCompletion />
     </>
   );
+}
+
+/** Opens the screen that a tapped notification leads to. */
+function NotificationLinks(): null {
+  const linkTo = useLinkTo();
+  const { link } = useOpenedLink();
+  useEffect(() => {
+    if (!link) return;
+    useOpenedLink.setState({ link: null });
+    linkTo(pathOfLink(link));
+  }, [link, linkTo]);
+  return null;
 }

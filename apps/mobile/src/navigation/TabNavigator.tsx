@@ -1,7 +1,10 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { FirstFrameProvider } from '@/components/layout/Deferred';
-import { TabBar } from './TabBar';
+import { TimerBar } from '@/features/reading/timer/TimerBar';
+import { makeStyles, useLayout } from '@/theme';
+import { TabButton } from './TabButton';
 import { TABS, type TabRoutes } from './tabs';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -19,3 +22,42 @@ export function TabNavigator(): ReactElement {
     </Tabs.Navigator>
   );
 }
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  const { sizeClass } = useLayout();
+  const sides = { paddingLeft: insets.left, paddingRight: insets.right };
+  const clear = { ...sides, paddingBottom: insets.bottom };
+  if (sizeClass !== 'compact') return <TimerBar style={clear} />;
+
+  return (
+    <>
+      <TimerBar style={sides} />
+      <View role="tablist" style={[styles.bar, clear]}>
+        {TABS.map((tab, index) => (
+          <TabButton
+            key={tab.name}
+            tab={tab}
+            sizeClass={sizeClass}
+            selected={index === state.index}
+            onPress={() => {
+              // Lists listen for this, to scroll to their top on a second press.
+              const target = state.routes[index]?.key;
+              navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+              navigation.navigate(tab.name);
+            }}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors, size }) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: size.border,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
+}));

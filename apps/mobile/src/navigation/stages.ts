@@ -22,7 +22,7 @@ declare global {
   }
 }
 
-/** The screens that can be reached at one point in a reader's way into the app. */
+/** The screens of one state of the session: signed out, signing up or signed in. */
 export interface Stage {
   first: keyof Routes;
   screens: Record<string, ScreenSettings & { component: ComponentType }>;

@@ -22,7 +22,7 @@ interface ChoiceProps {
 type Props = ChoiceProps &
   Pick<SheetProps, 'visible' | 'onClose' | 'onHidden' | 'title' | 'message'>;
 
-const BOOKS_A_PAGE = 20;
+const BOOKS_PER_PAGE = 20;
 const BOOKS_ONLY = ['book'] as const;
 
 /** Chooses one of the reader's books. Those being read come first. */
@@ -39,7 +39,7 @@ function BookChoices({ onPick, offers }: ChoiceProps): ReactElement {
   const { t } = useTranslation(['book', 'common']);
   const library = useLibrary();
   const [query, setQuery] = useState('');
-  const [shown, setShown] = useState(BOOKS_A_PAGE);
+  const [shown, setShown] = useState(BOOKS_PER_PAGE);
   const { hits, complete } = useLibrarySearch(query, { limit: Infinity, entities: BOOKS_ONLY });
   const searching = query.trim() !== '';
   const books = useMemo(() => {
@@ -69,7 +69,7 @@ function BookChoices({ onPick, offers }: ChoiceProps): ReactElement {
         <Button
           variant="bare"
           label={t('common:showMore')}
-          onPress={() => setShown(shown + BOOKS_A_PAGE)}
+          onPress={() => setShown(shown + BOOKS_PER_PAGE)}
         />
       )}
     </>

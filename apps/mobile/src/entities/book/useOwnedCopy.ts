@@ -3,19 +3,19 @@ import { normalIsbn } from '@rafta/logic/isbn';
 import type { Book } from '@rafta/types';
 import { currentLibrary, onRowUpdates, useLibraryValue } from '@/state/records';
 
-/** Every row asks again after every save, so the library is walked only once for each number. */
+/** A cache by ISBN. Every row asks again after each save, which must not scan the library. */
 const idsByIsbn = new Map<string | null, Set<string>>();
 
-const idsBeside = (book: Book | undefined): Set<string> | undefined =>
+const idsWithSameIsbn = (book: Book | undefined): Set<string> | undefined =>
   idsByIsbn.get(normalIsbn(book?.isbn ?? ''));
 
-// Listens from the start, and so hears of a change before any screen does.
+// Subscribed first, so the cache is updated before any screen reads it.
 onRowUpdates((updates) => {
   if (idsByIsbn.size === 0) return;
   for (const { entity, before, after } of updates) {
     if (entity !== 'book' || before?.isbn === after?.isbn) continue;
-    if (before) idsBeside(before)?.delete(before.id);
-    if (after) idsBeside(after)?.add(after.id);
+    if (before) idsWithSameIsbn(before)?.delete(before.id);
+    if (after) idsWithSameIsbn(after)?.add(after.id);
   }
 });
 

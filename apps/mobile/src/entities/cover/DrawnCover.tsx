@@ -7,7 +7,7 @@ import { Ornament } from '@/components/text/Ornament';
 import { Text } from '@/components/text/Text';
 
 /** Below this width no word fits at the smallest type size. */
-const LETTERED_FROM = 84;
+const MIN_LETTERED_WIDTH = 84;
 
 interface Props {
   title: string;
@@ -27,7 +27,7 @@ export function DrawnCover({
 }: Props): ReactElement {
   const pick = hashOf(title);
   const colors = coverColors(hue ?? pick % 360);
-  const small = width < LETTERED_FROM;
+  const small = width < MIN_LETTERED_WIDTH;
   const lettered = !plain && !small;
   const fontSize = Math.max(typeScale.meta.fontSize, Math.round(width / 10));
   return (

@@ -15,10 +15,10 @@ import { NO_COVER } from './saveCover';
 import { onOurServer } from './useCoverUri';
 import { dropWaitingCover, onWaitingCover, useWaitingCovers } from './waitingCovers';
 
-const UPLOAD_MS = 120_000;
+const UPLOAD_TIMEOUT_MS = 120_000;
 
-/** No later try would fare better. */
-const isHopeless = (error: unknown): boolean =>
+/** Whether a retry would fail in the same way. */
+const isPermanentFailure = (error: unknown): boolean =>
   [
     'invalid_image',
     'image_too_large',
@@ -41,7 +41,7 @@ const setCoverIf = (
 async function upload(signal: AbortSignal, userId: string, bookId: string): Promise<void> {
   const waiting = useWaitingCovers.getState()[bookId];
   const body = waiting && (await readAccountFile(userId, waiting.name));
-  // While an account closes its books are out of sight, which is not the same as deleted.
+  // While an account is closing its books are absent, but not deleted.
   if (!waiting || signal.aborted || !activeReplica()) return;
   if (!body || !currentLibrary().row('book', bookId)) return dropWaitingCover(bookId);
 
@@ -50,13 +50,13 @@ async function upload(signal: AbortSignal, userId: string, bookId: string): Prom
     const { coverUrl, coverColor } = await call(
       uploadCover,
       { body },
-      { signal, timeoutMs: UPLOAD_MS },
+      { signal, timeoutMs: UPLOAD_TIMEOUT_MS },
     );
     // The file goes only once the device has the server's copy to show offline.
     await Image.prefetch(onOurServer(coverUrl), 'disk');
     if (signal.aborted || !(await setCoverIf(isLatest, bookId, { coverUrl, coverColor }))) return;
   } catch (error) {
-    if (!isHopeless(error)) throw error;
+    if (!isPermanentFailure(error)) throw error;
     const title = currentLibrary().row('book', bookId)?.title;
     showToast(i18n.t('cover:refused', { title, reason: errorMessage(error) }), {
       tone: 'danger',
@@ -72,7 +72,7 @@ async function keepSourceCover(signal: AbortSignal, { id, coverUrl }: Book): Pro
     await setCoverIf(isUnchanged, id, { coverUrl, coverColor: kept.coverColor });
     await Image.prefetch(onOurServer(kept.coverUrl), 'disk');
   } catch (error) {
-    if (!isHopeless(error)) throw error;
+    if (!isPermanentFailure(error)) throw error;
     await setCoverIf(isUnchanged, id, NO_COVER);
   }
 }

@@ -5,7 +5,7 @@ import { useWaitingCovers } from './waitingCovers';
 export const onOurServer = (coverUrl: string): string =>
   serverAddress.replace(/\/$/, '') + coverUrl;
 
-/** Where a book's picture is. An address on any other server is ignored: it would learn who looks. */
+/** Where a book's picture is. An address on any other server is ignored: fetching it would identify the reader. */
 export function useCoverUri({
   id = '',
   coverUrl,

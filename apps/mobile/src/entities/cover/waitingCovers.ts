@@ -21,13 +21,13 @@ const listeners = new Set<(bookId: string) => void>();
 /** The open account's pictures that have yet to reach the server, by book. */
 export const useWaitingCovers = create<Record<string, WaitingCover | undefined>>(() => ({}));
 
-/** Tells which book has gained a picture, so that nobody compares thousands to find out. */
+/** Reports each newly queued book, so that listeners need not compare the whole queue. */
 export function onWaitingCover(listener: (bookId: string) => void): () => void {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }
 
-async function takeIn(userId: string, name: string): Promise<void> {
+async function registerFile(userId: string, name: string): Promise<void> {
   const [, bookId, taken] = FILE_NAME.exec(name) ?? [];
   const uri = bookId && (await accountFileUri(userId, name));
   if (!uri || useSession.getState().user?.id !== userId) return;
@@ -39,7 +39,7 @@ async function takeIn(userId: string, name: string): Promise<void> {
 }
 
 export async function loadWaitingCovers(userId: string): Promise<void> {
-  for (const name of await listAccountFiles(userId)) await takeIn(userId, name);
+  for (const name of await listAccountFiles(userId)) await registerFile(userId, name);
 }
 
 /** The files stay for the account's next sign-in. */
@@ -52,7 +52,7 @@ export async function queueCover(bookId: string, picture: Uint8Array | string): 
   const takenAt = Math.max(Date.now(), (useWaitingCovers.getState()[bookId]?.takenAt ?? 0) + 1);
   const name = `${bookId}.${takenAt}.cover`;
   await saveAccountFile(userId, name, picture);
-  await takeIn(userId, name);
+  await registerFile(userId, name);
 }
 
 export async function dropWaitingCover(bookId: string): Promise<void> {

@@ -1,10 +1,18 @@
+import { locateShelf } from '@rafta/logic/shelving';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SettingsGroup } from '@/components/lists/SettingsGroup';
 import { SettingsItem } from '@/components/lists/SettingsItem';
+import { useLibrary } from '@/state/records';
 import { ShelfPickerSheet } from './ShelfPickerSheet';
-import { useShelfName } from './useShelfName';
+import { shelfPath } from './placeNames';
+
+/** A shelf with its room and bookcase, or "Unplaced". */
+function useShelfName(shelfId: string | null): string {
+  const { t } = useTranslation('shelf');
+  return shelfPath(t, locateShelf(useLibrary(), shelfId));
+}
 
 /** A shelf's id, null for Unplaced, or undefined where the reader will be asked after saving. */
 export type Destination = string | null | undefined;

@@ -14,7 +14,7 @@ import { useCount, useRows } from '@/state/records';
 import { save } from '@/state/save';
 import { nameProblem } from './nameProblem';
 
-const USUAL_ROOMS = ['living', 'study', 'bedroom', 'hall'] as const;
+const SUGGESTED_ROOMS = ['living', 'study', 'bedroom', 'hall'] as const;
 
 interface Props {
   visible: boolean;
@@ -24,7 +24,7 @@ interface Props {
   onCreated: (bookcaseId: string) => void;
 }
 
-interface Draft {
+interface FormValues {
   roomName?: string;
   name?: string;
   shelfCount?: number;
@@ -36,15 +36,15 @@ export function NewBookcaseSheet({ visible, roomId, onClose, onCreated }: Props)
   const { t } = useTranslation('shelf');
   const { t: common } = useTranslation('common');
   const rooms = useRows('room');
-  const suggestions = USUAL_ROOMS.map((key) => t(`create.${key}`)).filter(
+  const suggestions = SUGGESTED_ROOMS.map((key) => t(`create.${key}`)).filter(
     (suggestion) => !rooms.some((room) => room.name === suggestion),
   );
   const usualName = t('create.bookcaseName', { number: useCount('bookcase', roomId ?? null) + 1 });
 
-  const [draft, setDraft] = useState<Draft>({});
-  const change = (part: Draft): void => setDraft((current) => ({ ...current, ...part }));
-  const roomName = draft.roomName ?? suggestions[0] ?? '';
-  const { name = usualName, shelfCount = SHELF_COUNT.usual } = draft;
+  const [values, setValues] = useState<FormValues>({});
+  const change = (part: FormValues): void => setValues((current) => ({ ...current, ...part }));
+  const roomName = values.roomName ?? suggestions[0] ?? '';
+  const { name = usualName, shelfCount = SHELF_COUNT.usual } = values;
   const roomProblem = roomId ? undefined : nameProblem(t, roomName);
   const problem = nameProblem(t, name);
 
@@ -66,7 +66,7 @@ export function NewBookcaseSheet({ visible, roomId, onClose, onCreated }: Props)
     <Sheet
       visible={visible}
       onClose={onClose}
-      onHidden={() => setDraft({})}
+      onHidden={() => setValues({})}
       title={t(roomId ? 'create.bookcase' : 'create.room')}
       message={roomId ? undefined : t('create.roomMessage')}
       dirty={name !== usualName || ![...suggestions, ''].includes(roomName)}
@@ -77,7 +77,7 @@ export function NewBookcaseSheet({ visible, roomId, onClose, onCreated }: Props)
           <Field
             label={t('name.room')}
             value={roomName}
-            error={draft.submitted && roomProblem}
+            error={values.submitted && roomProblem}
             selectTextOnFocus
             onChangeText={(text) => change({ roomName: text })}
           />
@@ -96,7 +96,7 @@ export function NewBookcaseSheet({ visible, roomId, onClose, onCreated }: Props)
       <Field
         label={t('name.bookcase')}
         value={name}
-        error={draft.submitted && problem}
+        error={values.submitted && problem}
         selectTextOnFocus
         onChangeText={(text) => change({ name: text })}
       />

@@ -18,7 +18,7 @@ interface Props {
   title: string;
   look: SpineLook;
   scale?: number;
-  /** Only the place that the book has left. */
+  /** Draws only a placeholder where the book stood. */
   outline?: boolean;
 }
 

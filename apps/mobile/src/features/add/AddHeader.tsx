@@ -6,9 +6,9 @@ import { TopBar } from '@/components/layout/TopBar';
 import { useColumn } from '@/components/layout/useColumn';
 import { useNavigation } from '@/lib/navigation';
 import { useLayout, useTheme } from '@/theme';
-import { ADD_TABS, type Adding } from './useAdding';
+import { ADD_TABS, type AddFlow } from './useAddFlow';
 
-export function AddHeader({ adding }: { adding: Adding }): ReactElement {
+export function AddHeader({ flow }: { flow: AddFlow }): ReactElement {
   const { t } = useTranslation(['add', 'book']);
   const navigation = useNavigation();
   const { gutter } = useLayout();
@@ -21,8 +21,8 @@ export function AddHeader({ adding }: { adding: Adding }): ReactElement {
         <Segmented
           label={t('ways')}
           options={ADD_TABS.map((value) => ({ value, label: t(`tab.${value}`) }))}
-          value={adding.tab}
-          onChange={(tab) => adding.set({ tab })}
+          value={flow.tab}
+          onChange={(tab) => flow.set({ tab })}
         />
       </View>
     </>

@@ -1,25 +1,41 @@
+import { LIMITS } from '@rafta/types';
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/feedback/Notice';
 import { DestinationRow } from '@/entities/shelf/DestinationRow';
-import { NoRoomNotice } from './NoRoomNotice';
-import type { Adding } from './useAdding';
+import { useNavigation } from '@/lib/navigation';
+import type { AddFlow } from './useAddFlow';
 
 /** Where the next book will go, and whether the plan has room for it. */
 export function AddTarget({
-  adding,
+  flow,
   children,
 }: {
-  adding: Adding;
+  flow: AddFlow;
   children?: ReactNode;
 }): ReactElement {
   return (
     <>
-      {adding.needsPro && <NoRoomNotice />}
+      {flow.needsPro && <BookLimitNotice />}
       <DestinationRow
-        value={adding.destination}
-        onChange={(destination) => adding.set({ destination })}
+        value={flow.destination}
+        onChange={(destination) => flow.set({ destination })}
       >
         {children}
       </DestinationRow>
     </>
+  );
+}
+
+/** Shown once the last free place is taken, before the reader types another book in vain. */
+function BookLimitNotice(): ReactElement {
+  const { t } = useTranslation('bookForm');
+  const navigation = useNavigation();
+  return (
+    <Notice
+      tone="warning"
+      message={t('add.full', { count: LIMITS.freeBooks })}
+      action={{ label: t('add.seePro'), onPress: () => navigation.navigate('Paywall') }}
+    />
   );
 }

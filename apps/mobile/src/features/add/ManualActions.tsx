@@ -8,10 +8,10 @@ import { useNavigation } from '@/lib/navigation';
 import { makeStyles } from '@/theme';
 import { saveCover } from '@/entities/cover/saveCover';
 import { saveNewBook } from './saveNewBook';
-import type { Adding } from './useAdding';
+import type { AddFlow } from './useAddFlow';
 
-export function ManualActions({ adding }: { adding: Adding }): ReactElement {
-  const { form, destination, cover, needsPro } = adding;
+export function ManualActions({ flow }: { flow: AddFlow }): ReactElement {
+  const { form, destination, cover, needsPro } = flow;
   const { t } = useTranslation(['bookForm', 'common']);
   const styles = useStyles();
   const navigation = useNavigation();
@@ -26,13 +26,13 @@ export function ManualActions({ adding }: { adding: Adding }): ReactElement {
     });
 
   function startNext(): void {
-    adding.set({ cover: undefined, unknownIsbn: undefined });
+    flow.set({ cover: undefined, unknownIsbn: undefined });
     form.setFocus('title');
     // The next book on a shelf is usually in the same language.
     form.reset(bookFormValues({ language: form.getValues('language') }), { keepFieldsRef: true });
   }
 
-  const [placing, saveAndPlace] = useBusy(saveThen(adding.leaveToPlace));
+  const [placing, saveAndPlace] = useBusy(saveThen(flow.leaveToPlace));
   const [continuing, saveAndContinue] = useBusy(saveThen(startNext));
   const busy = placing || continuing;
   return (

@@ -4,17 +4,17 @@ import { Notice } from '@/components/feedback/Notice';
 import { BookFields } from '@/entities/book/form/BookFields';
 import { CoverField } from '@/entities/cover/CoverField';
 import { AddTarget } from './AddTarget';
-import type { Adding } from './useAdding';
+import type { AddFlow } from './useAddFlow';
 
-export function ManualTab({ adding }: { adding: Adding }): ReactElement {
+export function ManualTab({ flow }: { flow: AddFlow }): ReactElement {
   const { t } = useTranslation('add');
   return (
     <>
-      <AddTarget adding={adding} />
-      {adding.unknownIsbn && <Notice message={t('unknownIsbn')} />}
+      <AddTarget flow={flow} />
+      {flow.unknownIsbn && <Notice message={t('unknownIsbn')} />}
       <BookFields
-        form={adding.form}
-        cover={<CoverField value={adding.cover} onChange={(cover) => adding.set({ cover })} />}
+        form={flow.form}
+        cover={<CoverField value={flow.cover} onChange={(cover) => flow.set({ cover })} />}
       />
     </>
   );

@@ -8,22 +8,22 @@ import { showToast } from '@/state/toasts';
 
 /** Gives the new book's id, or null if it was not saved. A shelf deleted meanwhile is Unplaced. */
 export async function shelveNewBook(
-  draft: NewBook,
+  newBook: NewBook,
   shelfId: string | null,
   along: Edit[] = [],
 ): Promise<string | null> {
   const id = newId();
   const saved = await save((library) => [
-    ...addBooks(library, [{ ...draft, id }], locateShelf(library, shelfId) && shelfId),
+    ...addBooks(library, [{ ...newBook, id }], locateShelf(library, shelfId) && shelfId),
     ...along,
   ]);
   if (saved) haptics.success();
   return saved ? id : null;
 }
 
-/** The same, and says so. */
-export const saveNewBook: typeof shelveNewBook = async (draft, ...rest) => {
-  const id = await shelveNewBook(draft, ...rest);
-  if (id) showToast(i18n.t('bookForm:add.added', { title: draft.title }), { tone: 'success' });
+/** Saves a new book, and confirms it with a toast. */
+export const saveNewBook: typeof shelveNewBook = async (newBook, ...rest) => {
+  const id = await shelveNewBook(newBook, ...rest);
+  if (id) showToast(i18n.t('bookForm:add.added', { title: newBook.title }), { tone: 'success' });
   return id;
 };

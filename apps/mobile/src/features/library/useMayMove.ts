@@ -3,7 +3,7 @@ import { useNavigation } from '@/lib/navigation';
 import { useIsLocked } from '@/state/plan';
 import { showToast } from '@/state/toasts';
 
-/** Gives whether a book may be moved, and tells the reader why if it may not. */
+/** Checks whether a book may be moved, and tells the reader if it is locked. */
 export function useMayMove(): (bookId: string) => boolean {
   const { t } = useTranslation(['shelf', 'library']);
   const navigation = useNavigation();

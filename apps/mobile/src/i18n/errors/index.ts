@@ -7,7 +7,7 @@ type KnownCode = { [Area in keyof Areas]: keyof Areas[Area]['en'] }[keyof Areas]
 
 /** Stops compiling when the contract gains a code that has no text. */
 type Translated<Code extends KnownCode> = Code;
-const UNEXPLAINED: Translated<ErrorCode | RefusalCode> = 'internal';
+const FALLBACK_CODE: Translated<ErrorCode | RefusalCode> = 'internal';
 
 function textOf(code: string): string | undefined {
   const language = currentLanguage();
@@ -18,7 +18,7 @@ function textOf(code: string): string | undefined {
 /** The `code` of anything thrown or refused. */
 export function errorCode(error: unknown): KnownCode {
   const code = typeof error === 'object' && error && 'code' in error ? String(error.code) : '';
-  return textOf(code) ? (code as KnownCode) : UNEXPLAINED;
+  return textOf(code) ? (code as KnownCode) : FALLBACK_CODE;
 }
 
 /** What to tell the reader about anything thrown or refused, in the app's language. */

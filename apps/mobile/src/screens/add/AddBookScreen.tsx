@@ -4,7 +4,7 @@ import { AddHeader } from '@/features/add/AddHeader';
 import { ManualActions } from '@/features/add/ManualActions';
 import { ManualTab } from '@/features/add/ManualTab';
 import { SearchTab } from '@/features/add/search/SearchTab';
-import { useAdding, type AddOptions } from '@/features/add/useAdding';
+import { useAddFlow, type AddOptions } from '@/features/add/useAddFlow';
 import { PaywallRedirect } from '@/entities/plan/PaywallRedirect';
 import { FinishScanning } from '@/features/add/scan/FinishScanning';
 import { ScanTab } from '@/features/add/scan/ScanTab';
@@ -13,24 +13,24 @@ import type { ScreenProps } from '@/lib/navigation';
 const TABS = { search: SearchTab, scan: ScanTab, manual: ManualTab };
 
 export function AddBookScreen({ route }: ScreenProps<AddOptions | undefined>): ReactElement {
-  const adding = useAdding(route.params);
-  const [openedWithoutRoom] = useState(adding.needsPro);
+  const flow = useAddFlow(route.params);
+  const [openedWithoutRoom] = useState(flow.needsPro);
   if (openedWithoutRoom) return <PaywallRedirect />;
 
-  const Tab = TABS[adding.tab];
+  const Tab = TABS[flow.tab];
   const footers = {
     search: null,
-    scan: adding.scannedIds.length > 0 && <FinishScanning adding={adding} />,
-    manual: <ManualActions adding={adding} />,
+    scan: flow.scannedIds.length > 0 && <FinishScanning flow={flow} />,
+    manual: <ManualActions flow={flow} />,
   };
   return (
     <Screen
-      header={<AddHeader adding={adding} />}
-      footer={footers[adding.tab]}
-      scroll={adding.tab === 'manual'}
+      header={<AddHeader flow={flow} />}
+      footer={footers[flow.tab]}
+      scroll={flow.tab === 'manual'}
       width="readable"
     >
-      <Tab adding={adding} />
+      <Tab flow={flow} />
     </Screen>
   );
 }

@@ -20,7 +20,7 @@ export function WishesScreen({ navigation }: ScreenProps): ReactElement {
   const loaded = useLoaded();
   const rows = useRows('wishItem');
   const wishes = useMemo(() => orderBy(rows, ['createdAt'], ['desc']), [rows]);
-  const [adding, setAdding] = useState(false);
+  const [flow, setAdding] = useState(false);
   const [chosenId, setChosenId] = useState<string>();
   const chosen = useRow('wishItem', chosenId);
   const add = (): void => setAdding(true);
@@ -56,7 +56,7 @@ export function WishesScreen({ navigation }: ScreenProps): ReactElement {
           />
         )}
       </Screen>
-      <NewWishSheet visible={adding} onClose={() => setAdding(false)} />
+      <NewWishSheet visible={flow} onClose={() => setAdding(false)} />
       <WishMenu wish={chosen} onClose={() => setChosenId(undefined)} />
     </>
   );

@@ -13,7 +13,7 @@ import { Suggestions } from '@/features/librarian/Suggestions';
 import { useLibrarianCall } from '@/features/librarian/useLibrarianCall';
 import { useLibrary } from '@/state/records';
 
-const LATEST = 10;
+const MAX_RECENT_READS = 10;
 
 export function RecommendScreen(): ReactElement {
   const { t } = useTranslation(['librarian', 'common']);
@@ -39,7 +39,7 @@ export function RecommendScreen(): ReactElement {
       ? { label: t('common:clear'), onPress: () => setTicked([]) }
       : {
           label: t('recommend.tickLatest'),
-          onPress: () => setTicked(reads.slice(0, LATEST).map(({ id }) => id)),
+          onPress: () => setTicked(reads.slice(0, MAX_RECENT_READS).map(({ id }) => id)),
         };
   function ratingOf(book: Book): string {
     const { stars } = ratedBook(library, book);

@@ -33,7 +33,7 @@ export function BookcaseScreen({ route }: ScreenProps<Params>): ReactElement {
           <BookcaseBoard
             key={bookcaseId}
             bookcaseId={bookcaseId}
-            soughtId={bookId}
+            highlightedId={bookId}
             selection={selection}
             width={width}
             height={height}

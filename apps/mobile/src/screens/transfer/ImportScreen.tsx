@@ -16,14 +16,14 @@ export function ImportScreen(): ReactElement {
 
   if (outcome) return <JobOutcome outcome={outcome} />;
   return (
-    <BehindWork>
+    <WithJobProgress>
       <ImportStage {...chosen} />
-    </BehindWork>
+    </WithJobProgress>
   );
 }
 
 /** Its children keep their identity, so React does not draw the hidden preview again and again. */
-function BehindWork({ children }: { children: ReactNode }): ReactElement {
+function WithJobProgress({ children }: { children: ReactNode }): ReactElement {
   const work = useImportJob((job) => job.work);
   return (
     <>

@@ -5,17 +5,17 @@ import { Button } from '@/components/controls/Button';
 import { useAnnouncement } from '@/components/feedback/useAnnouncement';
 import { useLibrary } from '@/state/records';
 import { save } from '@/state/save';
-import type { Adding } from '../useAdding';
+import type { AddFlow } from '../useAddFlow';
 import { useShowPlacement } from '../useShowPlacement';
 import { ShelfPickerSheet } from '@/entities/shelf/ShelfPickerSheet';
 
 /** Shows the scanned books on their shelf, after asking which it is if none was chosen. */
-export function FinishScanning({ adding }: { adding: Adding }): ReactElement {
+export function FinishScanning({ flow }: { flow: AddFlow }): ReactElement {
   const { t } = useTranslation(['scan', 'common']);
   const library = useLibrary();
   const showPlacement = useShowPlacement(null);
   const [asking, setAsking] = useState(false);
-  const ids = adding.scannedIds.filter((id) => library.row('book', id));
+  const ids = flow.scannedIds.filter((id) => library.row('book', id));
   const lastId = ids.at(-1) ?? '';
   useAnnouncement(library.row('book', lastId)?.title);
 
@@ -27,7 +27,7 @@ export function FinishScanning({ adding }: { adding: Adding }): ReactElement {
       <Button
         label={t('common:done')}
         onPress={() =>
-          lastId && adding.destination === undefined ? setAsking(true) : showPlacement(lastId)
+          lastId && flow.destination === undefined ? setAsking(true) : showPlacement(lastId)
         }
       />
       <ShelfPickerSheet

@@ -5,17 +5,19 @@ import { difference } from 'es-toolkit';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Caption } from '@/components/text/Meta';
+import { Button } from '@/components/controls/Button';
+import { Notice } from '@/components/feedback/Notice';
+import { LongList } from '@/components/lists/LongList';
 import { SettingsItem } from '@/components/lists/SettingsItem';
+import { Caption } from '@/components/text/Meta';
 import { Text } from '@/components/text/Text';
 import { haptics } from '@/device/haptics';
 import { currentLibrary, useLibrary } from '@/state/records';
 import { useTheme } from '@/theme';
 import { AddTarget } from '../AddTarget';
-import { ListHead } from '../ListHead';
-import type { Adding } from '../useAdding';
-import { LongList } from '@/components/lists/LongList';
-import { NotAnIsbn } from './NotAnIsbn';
+import { ListHeader } from '../ListHeader';
+import type { AddFlow } from '../useAddFlow';
+import { ButtonRow } from './ButtonRow';
 import { ScannedRow } from './ScannedRow';
 import { Scanner } from './Scanner';
 import { SingleScan } from './SingleScan';
@@ -30,12 +32,12 @@ const untitledIds = (): string[] =>
     .filter(isUntitled)
     .map(({ id }) => id);
 
-export function ScanTab({ adding }: { adding: Adding }): ReactElement {
+export function ScanTab({ flow }: { flow: AddFlow }): ReactElement {
   const { t } = useTranslation('scan');
   const { space } = useTheme();
-  const { keepScanning, scannedIds } = adding;
+  const { keepScanning, scannedIds } = flow;
   const library = useLibrary();
-  const shelve = useShelfScan(adding);
+  const shelve = useShelfScan(flow);
   /** The last barcode: its ISBN, or null where it is none. */
   const [last, setLast] = useState<string | null>();
   const [leftOver] = useState(untitledIds);
@@ -63,18 +65,18 @@ export function ScanTab({ adding }: { adding: Adding }): ReactElement {
 
   function switchMode(on: boolean): void {
     setLast(undefined);
-    adding.set({ keepScanning: on });
+    flow.set({ keepScanning: on });
   }
 
   const head = (
-    <ListHead>
+    <ListHeader>
       <Scanner mode={keepScanning ? 'shelf' : 'single'} onCodes={receive} />
-      {last === null && <NotAnIsbn adding={adding} />}
-      {last && <SingleScan key={last} isbn={last} adding={adding} />}
-      <AddTarget adding={adding}>
+      {last === null && <NotAnIsbn flow={flow} />}
+      {last && <SingleScan key={last} isbn={last} flow={flow} />}
+      <AddTarget flow={flow}>
         <SettingsItem
           icon={Repeat}
-          label={t(adding.destination ? 'keepOnShelf' : 'keep')}
+          label={t(flow.destination ? 'keepOnShelf' : 'keep')}
           toggle={{ checked: keepScanning, onChange: switchMode }}
         />
       </AddTarget>
@@ -83,7 +85,7 @@ export function ScanTab({ adding }: { adding: Adding }): ReactElement {
           {t(keepScanning ? 'hint.shelf' : 'hint.single')}
         </Text>
       )}
-    </ListHead>
+    </ListHeader>
   );
   return (
     <LongList
@@ -101,5 +103,28 @@ export function ScanTab({ adding }: { adding: Adding }): ReactElement {
       }
       ListHeaderComponent={head}
     />
+  );
+}
+
+function NotAnIsbn({ flow }: { flow: AddFlow }): ReactElement {
+  const { t } = useTranslation(['scan', 'add']);
+  return (
+    <>
+      <Notice tone="warning" title={t('notIsbn.title')} message={t('notIsbn.message')} />
+      <ButtonRow>
+        <Button
+          compact
+          variant="muted"
+          label={t('notIsbn.search')}
+          onPress={() => flow.set({ tab: 'search' })}
+        />
+        <Button
+          compact
+          variant="muted"
+          label={t('add:byHand')}
+          onPress={() => flow.enterByHand({})}
+        />
+      </ButtonRow>
+    </>
   );
 }

@@ -15,12 +15,12 @@ import { useTheme } from '@/theme';
 import { OwnedNotice } from '../OwnedNotice';
 import { EditionRow } from '../search/EditionRow';
 import { EditionSheet } from '../search/EditionSheet';
-import type { Adding } from '../useAdding';
+import type { AddFlow } from '../useAddFlow';
 import { useOwnedCopy } from '@/entities/book/useOwnedCopy';
 import { ButtonRow } from './ButtonRow';
 
-/** One book in the hand. Whether it is owned is known at once, also offline in a shop. */
-export function SingleScan({ isbn, adding }: { isbn: string; adding: Adding }): ReactElement {
+/** The result of scanning one book. Whether the reader owns it shows at once, even offline. */
+export function SingleScan({ isbn, flow }: { isbn: string; flow: AddFlow }): ReactElement {
   const { t } = useTranslation(['scan', 'add', 'common']);
   const { errorMessage, formatList } = useFormat();
   const { size } = useTheme();
@@ -28,12 +28,12 @@ export function SingleScan({ isbn, adding }: { isbn: string; adding: Adding }): 
   const owned = useOwnedCopy(isbn);
   const { data, error, isFetching, refetch } = useEndpoint(searchCatalogue, { query: { isbn } });
   const [opened, setOpened] = useState<Edition>();
-  const [, addUntitled] = useBusy(() => adding.addFound(untitledBook(isbn)));
-  const add = (found: Edition): Promise<void> => adding.addFound(bookFrom(found));
+  const [, addUntitled] = useBusy(() => flow.addFound(untitledBook(isbn)));
+  const add = (found: Edition): Promise<void> => flow.addFound(bookFrom(found));
   const edition = data?.results[0];
   const isUnknown = !isFetching && !error && !edition && data?.failedSources.length === 0;
 
-  const openForm = useEffectEvent(() => owned ?? adding.enterByHand({ isbn }));
+  const openForm = useEffectEvent(() => owned ?? flow.enterByHand({ isbn }));
   useEffect(() => {
     if (isUnknown) openForm();
   }, [isUnknown]);

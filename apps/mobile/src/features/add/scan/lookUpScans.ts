@@ -9,9 +9,9 @@ import { queueRows } from '@/state/requestQueue';
 import { save } from '@/state/save';
 
 /** A library's server takes a second or two, and a reader scans faster than that. */
-const LOOKUPS_AT_ONCE = 3;
+const MAX_CONCURRENT_LOOKUPS = 3;
 
-/** Why a number has no title yet. An unknown one is asked about again at the next start. */
+/** Why an ISBN has no title yet. Unknown ones are looked up again at the next start. */
 export const useLookups = create<Record<string, 'unknown' | 'offline' | 'delayed' | undefined>>(
   () => ({}),
 );
@@ -42,5 +42,5 @@ export function lookUpScans(signal: AbortSignal, isLocked: (bookId: string) => b
       throw error;
     }
   }
-  queueRows(signal, 'book', waits, findTitle, LOOKUPS_AT_ONCE);
+  queueRows(signal, 'book', waits, findTitle, MAX_CONCURRENT_LOOKUPS);
 }

@@ -7,16 +7,19 @@ import { currentEntitlement } from '@/state/plan';
 import { currentLibrary } from '@/state/records';
 import { showToast } from '@/state/toasts';
 import { shelveNewBook } from '../saveNewBook';
-import type { Adding } from '../useAdding';
+import type { AddFlow } from '../useAddFlow';
 import { ownedCopies } from '@/entities/book/useOwnedCopy';
 
 /** Stands each scanned book at the end of the chosen shelf. One that is there already is asked about. */
-export function useShelfScan({ destination = null, set }: Adding): (isbn: string) => Promise<void> {
+export function useShelfScan({
+  destination = null,
+  set,
+}: AddFlow): (isbn: string) => Promise<void> {
   const { t } = useTranslation('scan');
   const navigation = useNavigation();
 
   async function shelve(isbn: string): Promise<void> {
-    // One photo may hold several barcodes, so the room is counted again for each.
+    // One photo may hold several barcodes, so the plan's limit is checked for each.
     const { plan } = currentEntitlement();
     if (plan === 'free' && roomForBooks(plan, currentLibrary().count('book')) === 0)
       return navigation.navigate('Paywall');

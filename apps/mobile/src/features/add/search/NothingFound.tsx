@@ -6,23 +6,23 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { useFormat } from '@/i18n/useFormat';
-import type { Adding } from '../useAdding';
+import type { AddFlow } from '../useAddFlow';
 
 interface Props {
   asked: string;
   failedSources: string[];
   onRetry: () => unknown;
-  adding: Adding;
+  flow: AddFlow;
 }
 
-/** While a source is silent nobody knows that a book is missing, so that case offers another try. */
-export function NothingFound({ asked, failedSources, onRetry, adding }: Props): ReactElement {
+/** If a source did not answer, it may still have the book, so this offers a retry. */
+export function NothingFound({ asked, failedSources, onRetry, flow }: Props): ReactElement {
   const { t } = useTranslation(['add', 'scan', 'common']);
   const { formatList } = useFormat();
   const reading = readIsbn(asked);
   const isBarcode = reading.kind === 'otherBarcode';
   const known = 'isbn' in reading ? { isbn: reading.isbn } : { title: isBarcode ? '' : asked };
-  const byHand = { label: t('byHand'), onPress: () => adding.enterByHand(known) };
+  const byHand = { label: t('byHand'), onPress: () => flow.enterByHand(known) };
 
   if (failedSources.length === 0 || isBarcode) {
     return (

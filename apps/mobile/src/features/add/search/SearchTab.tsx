@@ -6,39 +6,40 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { Meta } from '@/components/text/Meta';
-import { SearchField } from '@/components/forms/SearchField';
-import { useNavigation } from '@/lib/navigation';
-import { LongList } from '@/components/lists/LongList';
-import { BooksSkeleton } from '@/entities/book/BooksSkeleton';
+import { Notice } from '@/components/feedback/Notice';
 import { QueryView } from '@/components/feedback/QueryView';
+import { SearchField } from '@/components/forms/SearchField';
+import { LongList } from '@/components/lists/LongList';
+import { Meta } from '@/components/text/Meta';
+import { BooksSkeleton } from '@/entities/book/BooksSkeleton';
+import { useFormat } from '@/i18n/useFormat';
+import { useNavigation } from '@/lib/navigation';
 import { AddTarget } from '../AddTarget';
-import { ListHead } from '../ListHead';
-import type { Adding } from '../useAdding';
+import { ListHeader } from '../ListHeader';
+import type { AddFlow } from '../useAddFlow';
 import { EditionRow } from './EditionRow';
 import { EditionSheet } from './EditionSheet';
-import { FailedSources } from './FailedSources';
 import { NothingFound } from './NothingFound';
 import { useCatalogueSearch } from './useCatalogueSearch';
 
-export function SearchTab({ adding }: { adding: Adding }): ReactElement {
+export function SearchTab({ flow }: { flow: AddFlow }): ReactElement {
   const { t } = useTranslation('add');
   const navigation = useNavigation();
-  const { asked, search, submit } = useCatalogueSearch(adding.query);
+  const { asked, search, submit } = useCatalogueSearch(flow.query);
   const [opened, setOpened] = useState<Edition>();
   const { results = [], failedSources = [] } = (asked && search.isSuccess && search.data) || {};
-  const add = (edition: Edition): Promise<void> => adding.addFound(bookFrom(edition));
+  const add = (edition: Edition): Promise<void> => flow.addFound(bookFrom(edition));
 
   const head = (
-    <ListHead>
+    <ListHeader>
       <SearchField
-        autoFocus={!adding.query}
+        autoFocus={!flow.query}
         label={t('field')}
-        value={adding.query}
-        onChangeText={(query) => adding.set({ query })}
+        value={flow.query}
+        onChangeText={(query) => flow.set({ query })}
         onSubmitEditing={submit}
       />
-      <AddTarget adding={adding} />
+      <AddTarget flow={flow} />
       {results.length > 0 && (
         <>
           <FailedSources names={failedSources} onRetry={search.refetch} />
@@ -48,7 +49,7 @@ export function SearchTab({ adding }: { adding: Adding }): ReactElement {
           />
         </>
       )}
-    </ListHead>
+    </ListHeader>
   );
   const withoutResults = asked ? (
     <QueryView query={search} loading={<BooksSkeleton />}>
@@ -60,7 +61,7 @@ export function SearchTab({ adding }: { adding: Adding }): ReactElement {
             asked={asked}
             failedSources={failedSources}
             onRetry={search.refetch}
-            adding={adding}
+            flow={flow}
           />
         )
       }
@@ -71,13 +72,13 @@ export function SearchTab({ adding }: { adding: Adding }): ReactElement {
         variant="muted"
         icon={ScanBarcode}
         label={t('start.scan')}
-        onPress={() => adding.set({ tab: 'scan', keepScanning: true })}
+        onPress={() => flow.set({ tab: 'scan', keepScanning: true })}
       />
       <Button
         variant="link"
         label={t('start.photo')}
         onPress={() =>
-          navigation.navigate('ShelfPhoto', { shelfId: adding.destination ?? undefined })
+          navigation.navigate('ShelfPhoto', { shelfId: flow.destination ?? undefined })
         }
       />
     </EmptyState>
@@ -94,5 +95,24 @@ export function SearchTab({ adding }: { adding: Adding }): ReactElement {
       />
       <EditionSheet edition={opened} onClose={() => setOpened(undefined)} onAdd={add} />
     </>
+  );
+}
+
+function FailedSources({
+  names,
+  onRetry,
+}: {
+  names: string[];
+  onRetry: () => unknown;
+}): ReactElement | null {
+  const { t } = useTranslation(['add', 'common']);
+  const { formatList } = useFormat();
+  if (names.length === 0) return null;
+  return (
+    <Notice
+      tone="warning"
+      message={t('partial', { names: formatList(names) })}
+      action={{ label: t('common:retry'), onPress: onRetry }}
+    />
   );
 }

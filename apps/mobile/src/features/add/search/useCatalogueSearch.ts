@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useEndpoint } from '@/api/queries';
 import { useDebouncedText } from '@/components/forms/useDebouncedText';
 
-const SHORTEST_QUERY = 2;
+const MIN_QUERY_LENGTH = 2;
 
 interface CatalogueSearch {
   /** What was last searched for, or nothing. */
@@ -21,7 +21,7 @@ export function useCatalogueSearch(typed: string): CatalogueSearch {
   const text = typedLine(typed).slice(0, MAX_QUERY_LENGTH);
   const [asked, setAsked] = useState(text);
   useDebouncedText(text, () =>
-    setAsked(text.length >= SHORTEST_QUERY || asked === text ? text : ''),
+    setAsked(text.length >= MIN_QUERY_LENGTH || asked === text ? text : ''),
   );
   const search = useEndpoint(
     searchCatalogue,

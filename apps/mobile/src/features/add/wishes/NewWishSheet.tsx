@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { PromptSheet } from '@/components/sheets/PromptSheet';
 import { saveShare } from './receiveWishes';
 
-const MEANT_AS_LINK = /:\/\/|^(javascript|data|tel|mailto):/i;
+const LINK_PATTERN = /:\/\/|^(javascript|data|tel|mailto):/i;
 
 export function NewWishSheet({
   visible,
@@ -18,7 +18,7 @@ export function NewWishSheet({
 
   function problemWith(text: string): string | undefined {
     if (!text) return t('error.empty');
-    return MEANT_AS_LINK.test(text) && !linkIn(text) ? t('error.url') : undefined;
+    return LINK_PATTERN.test(text) && !linkIn(text) ? t('error.url') : undefined;
   }
   return (
     <PromptSheet

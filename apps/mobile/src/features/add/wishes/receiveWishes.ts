@@ -13,7 +13,7 @@ import { currentLibrary } from '@/state/records';
 import { save } from '@/state/save';
 import { showToast } from '@/state/toasts';
 
-const TRIES_A_SHOP = 3;
+const MAX_TRIES_PER_SHOP = 3;
 
 const markupKey = (wishId: string): string => `shared-page/${wishId}`;
 
@@ -52,7 +52,7 @@ export function receiveWishes(signal: AbortSignal, userId: string): void {
     const page = await call(readShopPage, { body: { url: wish.url, html } }, { signal }).catch(
       (error: unknown) => {
         const code = errorCode(error);
-        const isDown = code === 'site_unavailable' && failures + 1 >= TRIES_A_SHOP;
+        const isDown = code === 'site_unavailable' && failures + 1 >= MAX_TRIES_PER_SHOP;
         if (isDown || code === 'link_refused' || code === 'page_unreadable') return null;
         throw error;
       },

@@ -14,18 +14,18 @@ import { useBookDrag } from '../drag/useBookDrag';
 import { useScroller } from '../drag/useScroller';
 import type { Piece } from '../furniture/useFurnitureMenu';
 import type { Selection } from '../selection/useSelection';
-import { Carcass } from './Carcass';
+import { BookcaseFrame } from './BookcaseFrame';
 import { DrawnShelf } from './DrawnShelf';
 import { Tray } from './Tray';
 import { useSpineStates } from './useSpineStates';
 
-/** On a lower screen, such as a phone on its side, the tray starts folded. */
-const TRAY_FITS = 3 * bookcaseSize.bay;
+/** On a shorter screen, such as a phone on its side, the tray starts folded. */
+const MIN_HEIGHT_FOR_TRAY = 3 * bookcaseSize.bay;
 
 interface Props {
   bookcaseId: string;
   /** A book to scroll to and mark. */
-  soughtId: string | undefined;
+  highlightedId: string | undefined;
   selection: Selection;
   width: number;
   height: number;
@@ -34,13 +34,13 @@ interface Props {
 
 /** A bookcase above the Unplaced tray, with books that can be dragged between them. */
 export function BookcaseBoard(props: Props): ReactElement {
-  const { bookcaseId, soughtId, selection, width, height, onMenu } = props;
+  const { bookcaseId, highlightedId, selection, width, height, onMenu } = props;
   const { t } = useTranslation('library');
   const styles = useStyles();
   const library = useLibrary();
   const shelves = orderedShelves(library, bookcaseId);
   const shelfCount = library.count('shelf', bookcaseId);
-  const [folded, toggleTray] = useReducer((was) => !was, height < TRAY_FITS);
+  const [folded, toggleTray] = useReducer((was) => !was, height < MIN_HEIGHT_FOR_TRAY);
   const trayIsOpen = useLibraryValue((current) => current.count('book', null) > 0) && !folded;
   const scale = bookScaleIn(useLayout());
   const board = useMemo(
@@ -49,7 +49,7 @@ export function BookcaseBoard(props: Props): ReactElement {
   );
   const topOf = (row: number): number => board.firstShelfTop + row * board.shelfHeight;
 
-  const spines = useSpineStates(selection, soughtId);
+  const spines = useSpineStates(selection, highlightedId);
   const marked = useRow('book', spines.markedId);
   const markedRow = shelves.findIndex(({ id }) => id === marked?.shelfId);
   const scroller = useScroller(
@@ -64,7 +64,7 @@ export function BookcaseBoard(props: Props): ReactElement {
   return (
     <>
       <Animated.ScrollView ref={scrollRef} showsVerticalScrollIndicator={false}>
-        <Carcass>
+        <BookcaseFrame>
           {shelves.map((shelf, row) => (
             <DrawnShelf
               key={shelf.id}
@@ -85,7 +85,7 @@ export function BookcaseBoard(props: Props): ReactElement {
               style={styles.addShelf}
             />
           )}
-        </Carcass>
+        </BookcaseFrame>
       </Animated.ScrollView>
       <Tray {...shared} height={height - board.trayTop} open={trayIsOpen} onToggle={toggleTray} />
       <DragLayer drag={drag} scroller={scroller} />

@@ -6,7 +6,7 @@ import { Pressable, View } from 'react-native';
 import { Tick } from '@/components/controls/Tick';
 import { instantPressProps } from '@/device/platformViews';
 import { makeStyles } from '@/theme';
-import { Sliding } from './Sliding';
+import { SlidingSlot } from './SlidingSlot';
 import { SpineFace } from '@/entities/shelf/SpineFace';
 
 interface Props {
@@ -30,7 +30,7 @@ export function Spine(props: Props): ReactElement {
   const look = { ...spineOf(book), ...(locked && lockedBinding) };
   const standsOut = marked || selected === true;
   return (
-    <Sliding left={left} inFront={standsOut}>
+    <SlidingSlot left={left} inFront={standsOut}>
       <Pressable
         role={selected === undefined ? 'button' : 'checkbox'}
         aria-label={label}
@@ -51,7 +51,7 @@ export function Spine(props: Props): ReactElement {
           </View>
         )}
       </Pressable>
-    </Sliding>
+    </SlidingSlot>
   );
 }
 

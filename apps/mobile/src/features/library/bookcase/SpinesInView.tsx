@@ -8,7 +8,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { useLibraryValue } from '@/state/records';
 import { makeStyles } from '@/theme';
 import type { BookDrag } from '../drag/useBookDrag';
-import { Sliding } from './Sliding';
+import { SlidingSlot } from './SlidingSlot';
 import { Spine } from './Spine';
 import type { SpineStates } from './useSpineStates';
 
@@ -31,7 +31,7 @@ interface Props extends RowProps {
   bookend: ReactNode;
 }
 
-/** It alone follows a row's books and its gap, so that a move draws nothing around it again. */
+/** The only subscriber to a row's books and gap, so that a move re-renders nothing else. */
 export function SpinesInView(props: Props): ReactElement {
   const { width, scale, drag, spines, shelfId, from, to, markLeft, bookend } = props;
   const { markedId, lentIds, selectedIds, isLocked, onPress } = spines;
@@ -65,12 +65,12 @@ export function SpinesInView(props: Props): ReactElement {
   return (
     <View style={{ width: reach + size.touch + 2 * endPadding }}>
       {gap && gapLeft !== undefined && (
-        <Sliding left={gapLeft * scale}>
+        <SlidingSlot left={gapLeft * scale}>
           <View
             testID="gap"
             style={[styles.gap, { width: gap.thickness * scale, height: gap.height * scale }]}
           />
-        </Sliding>
+        </SlidingSlot>
       )}
       {slots.map(({ book, left }) => {
         const lent = lentIds.has(book.id);
@@ -93,7 +93,7 @@ export function SpinesInView(props: Props): ReactElement {
           />
         );
       })}
-      {bookend ? <Sliding left={end}>{bookend}</Sliding> : null}
+      {bookend ? <SlidingSlot left={end}>{bookend}</SlidingSlot> : null}
     </View>
   );
 }

@@ -17,18 +17,21 @@ export interface SpineStates {
   onHold: (book: Book) => boolean;
 }
 
-export function useSpineStates(selection: Selection, soughtId: string | undefined): SpineStates {
+export function useSpineStates(
+  selection: Selection,
+  highlightedId: string | undefined,
+): SpineStates {
   const { ids, press: onPress } = selection;
   const selectedIds = useDeferredValue(ids !== null) ? (ids ?? NONE) : null;
   const lentIds = useLentIds();
   const isLocked = useIsLocked();
   const mayMove = useMayMove();
-  // The mark has done its job once the reader starts to arrange books.
+  // Clear the highlight once the reader starts to arrange books.
   const [foundId, setFoundId] = useState<string>();
-  const markedId = soughtId === foundId || selectedIds ? undefined : soughtId;
+  const markedId = highlightedId === foundId || selectedIds ? undefined : highlightedId;
 
   const onHold = (book: Book): boolean => {
-    setFoundId(soughtId);
+    setFoundId(highlightedId);
     return mayMove(book.id);
   };
   return { markedId, lentIds, selectedIds, isLocked, onPress, onHold };

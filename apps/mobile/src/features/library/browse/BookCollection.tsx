@@ -1,15 +1,20 @@
 import type { Book } from '@rafta/types';
+import LibraryBig from 'lucide-react-native/icons/library-big';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLayout, useTheme } from '@/theme';
-import type { Selection } from '../selection/useSelection';
+import { EmptyState } from '@/components/feedback/EmptyState';
 import { LongList } from '@/components/lists/LongList';
+import { SpreadList } from '@/components/lists/SpreadList';
 import { BookRow, type BookItemProps } from '@/entities/book/BookRow';
 import { BooksSkeleton } from '@/entities/book/BooksSkeleton';
-import { SpreadList } from '@/components/lists/SpreadList';
+import { useAddBook } from '@/entities/book/useAddBook';
+import { useCount } from '@/state/records';
+import { useLayout, useTheme } from '@/theme';
+import type { Selection } from '../selection/useSelection';
 import { BookTile } from './BookTile';
 import { useBookView } from './bookView';
-import { NoBooks } from './NoBooks';
 
 interface Props {
   /** Undefined while they are first being sorted. */
@@ -52,6 +57,28 @@ export function BookCollection({ books, selection }: Props): ReactElement {
         )
       }
       ListEmptyComponent={books ? NoBooks : BooksSkeleton}
+    />
+  );
+}
+
+function NoBooks(): ReactElement {
+  const { t } = useTranslation(['browse', 'book']);
+  const [, change] = useBookView();
+  const addBook = useAddBook();
+  return useCount('book') === 0 ? (
+    <EmptyState
+      icon={LibraryBig}
+      title={t('book:noBooks')}
+      message={t('emptyMessage')}
+      action={{ label: t('book:add'), onPress: () => addBook() }}
+    />
+  ) : (
+    <EmptyState
+      icon={SearchX}
+      tone="neutral"
+      title={t('book:noMatch')}
+      message={t('noneMessage')}
+      action={{ label: t('showAll'), onPress: () => change({ status: null, filter: {} }) }}
     />
   );
 }

@@ -8,7 +8,7 @@ import { ChipGroup } from '@/components/controls/ChipRow';
 import { useBookView } from './bookView';
 import { FACETS, useFacetNames, useFacetValues, type Facet } from './useFacets';
 
-const CHIPS_AT_FIRST = 30;
+const INITIAL_CHIPS = 30;
 
 interface Props extends Pick<SheetProps, 'visible' | 'onClose'> {
   /** How many books the filters leave. */
@@ -56,7 +56,7 @@ function FacetChips({ facet, values }: { facet: Facet; values: string[] }): Reac
   const { t } = useTranslation(['browse', 'common']);
   const [{ filter }, change] = useBookView();
   const nameOf = useFacetNames()[facet];
-  const [shown, setShown] = useState(CHIPS_AT_FIRST);
+  const [shown, setShown] = useState(INITIAL_CHIPS);
   return (
     <ChipGroup label={t(`filter.${facet}`)}>
       {values.slice(0, shown).map((value) => {

@@ -11,13 +11,13 @@ export interface BookView {
   filter: BookFilter;
 }
 
-const FIRST_VIEW: BookView = { layout: 'grid', sort: 'added', status: null, filter: {} };
+const DEFAULT_VIEW: BookView = { layout: 'grid', sort: 'added', status: null, filter: {} };
 
 // A filter names a reader's own rooms and tags, so the next reader to sign in must not get it.
-const useLastView = deviceStore('bookView', { readerId: '', view: FIRST_VIEW });
+const useLastView = deviceStore('bookView', { readerId: '', view: DEFAULT_VIEW });
 
 export function useBookView(): [view: BookView, change: (changes: Partial<BookView>) => void] {
   const readerId = useMyId();
-  const view = useLastView((last) => (last.readerId === readerId ? last.view : FIRST_VIEW));
+  const view = useLastView((last) => (last.readerId === readerId ? last.view : DEFAULT_VIEW));
   return [view, (changes) => useLastView.setState({ readerId, view: { ...view, ...changes } })];
 }

@@ -10,7 +10,7 @@ import type { BookPartProps } from '@/entities/book/bookPart';
 
 /** Too long for the largest type, or with a word that it would break on a small phone. */
 const LONG_TITLE = /.{41}|\S{18}/;
-/** Of the window's height, so that the book's place is in view without scrolling. */
+/** The cover's share of the window's height. It leaves the book's place in view. */
 const COVER_SHARE = 0.42;
 const FADE_STOPS = [0.35, 0.6, 0.8, 1];
 const FADE_STRENGTHS = [0, 0.35, 0.85, 1];

@@ -1,21 +1,23 @@
-import { LIMITS } from '@rafta/types';
+import { LIMITS, BOOK_STATUSES } from '@rafta/types';
+import ClosedBook from 'lucide-react-native/icons/book';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lock from 'lucide-react-native/icons/lock';
+import Pause from 'lucide-react-native/icons/pause';
 import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/feedback/Notice';
+import { MenuSheet } from '@/components/sheets/MenuSheet';
+import type { BookPartProps, BookSheetProps } from '@/entities/book/bookPart';
+import { saveStatus } from '@/entities/book/saveStatus';
 import { useNavigation } from '@/lib/navigation';
 import { makeStyles } from '@/theme';
-import { saveStatus } from '@/entities/book/saveStatus';
-import type { BookPartProps } from '@/entities/book/bookPart';
 import { PageSheet } from './PageSheet';
-import { StatusSheet } from './StatusSheet';
 
 interface Props extends BookPartProps {
   timer: { label: string; active: boolean; onPress: () => unknown };
@@ -82,3 +84,21 @@ const useStyles = makeStyles(({ space }) => ({
   main: { width: '100%' },
   wide: { flexGrow: 1 },
 }));
+
+const ICONS = { want: ClosedBook, reading: BookOpen, finished: CircleCheck, paused: Pause };
+
+function StatusSheet({ book, ...sheet }: BookSheetProps): ReactElement {
+  const { t } = useTranslation('book');
+  return (
+    <MenuSheet
+      {...sheet}
+      title={t('statusLabel')}
+      items={BOOK_STATUSES.map((status) => ({
+        label: t(`status.${status}`),
+        icon: ICONS[status],
+        selected: status === book.status,
+        onPress: () => saveStatus(book.id, status),
+      }))}
+    />
+  );
+}

@@ -20,7 +20,7 @@ export function DeleteBookSheet({ book, visible, onClose }: BookSheetProps): Rea
   );
 
   async function confirm(): Promise<void> {
-    // Leaving first spares the reader a glimpse of the screen without its book.
+    // Navigate away first, so that the screen is never drawn without its book.
     onClose();
     navigation.goBack();
     if (await removeBook(book.id)) showToast(t('remove.done'));

@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import { SpineFace } from '@/entities/shelf/SpineFace';
 import type { Lift } from './dragStore';
 import { EdgeScroll } from './EdgeScroll';
-import { Landing } from './Landing';
+import { DropAnimation } from './DropAnimation';
 import type { BookDrag } from './useBookDrag';
 import type { Scroller } from './useScroller';
 
@@ -15,7 +15,7 @@ const { setback, spineRadius } = bookcaseSize;
 
 interface Props {
   drag: BookDrag;
-  /** The bookcase's own, up and down. */
+  /** The bookcase's vertical scroller. */
   scroller: Scroller;
 }
 
@@ -26,19 +26,19 @@ export function DragLayer({ drag, scroller }: Props): ReactElement | null {
   const { scale } = lift.origin;
   return (
     <>
-      <InHand drag={drag} lift={lift}>
-        <Landing drag={drag} scale={scale}>
+      <DraggedBook drag={drag} lift={lift}>
+        <DropAnimation drag={drag} scale={scale}>
           <View style={styles.shadow}>
             <SpineFace title={lift.book.title} look={spineOf(lift.book)} scale={scale} />
           </View>
-        </Landing>
-      </InHand>
+        </DropAnimation>
+      </DraggedBook>
       <EdgeScroll drag={drag} scroller={scroller} />
     </>
   );
 }
 
-function InHand({
+function DraggedBook({
   drag: { finger },
   lift: { grip },
   children,

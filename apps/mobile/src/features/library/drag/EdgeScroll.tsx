@@ -10,8 +10,8 @@ import type { Scroller } from './useScroller';
 const { scrollSpeed, scrollZone } = bookcaseSize;
 
 /** A finger that only crosses an edge, as on its way out of the tray, scrolls nothing. */
-const LINGER = motion.hold;
-const LONGEST_FRAME = 50;
+const EDGE_DELAY_MS = motion.hold;
+const MAX_FRAME_MS = 50;
 
 interface Props {
   drag: BookDrag;
@@ -26,10 +26,10 @@ export function EdgeScroll({ drag, scroller, row }: Props): ReactElement | null 
     drag.store,
     ({ lift, target }) => lift !== null && (row === undefined || target?.row === row),
   );
-  return active ? <EveryFrame drag={drag} scroller={scroller} /> : null;
+  return active ? <ScrollLoop drag={drag} scroller={scroller} /> : null;
 }
 
-function EveryFrame({ drag, scroller }: Props): null {
+function ScrollLoop({ drag, scroller }: Props): null {
   const { store, finger, hoveredRow } = drag;
   const { axis, length, scrollRef, offset } = scroller;
   const lingered = useSharedValue(0);
@@ -39,9 +39,9 @@ function EveryFrame({ drag, scroller }: Props): null {
     const across = axis === 'x';
     const idle = !hasMoved || hoveredRow.get() === 'tray';
     const push = idle ? 0 : edgePush(across ? x - BAY_INSET : y, length, scrollZone);
-    const elapsed = Math.min(timeSincePreviousFrame ?? 0, LONGEST_FRAME);
+    const elapsed = Math.min(timeSincePreviousFrame ?? 0, MAX_FRAME_MS);
     lingered.set(push === 0 ? 0 : lingered.get() + elapsed);
-    if (lingered.get() < LINGER) return;
+    if (lingered.get() < EDGE_DELAY_MS) return;
 
     const next = Math.max(0, offset.get() + push * scrollSpeed * elapsed);
     scrollTo(scrollRef, across ? next : 0, across ? 0 : next, false);

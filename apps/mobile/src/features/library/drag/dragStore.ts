@@ -34,7 +34,7 @@ interface DragState {
   /** The finger has let go, and the book is on its way to `target`. */
   landing: boolean;
   pickUp: (lift: Lift) => void;
-  /** Lets a row take drops, until the function that it gives is called. */
+  /** Registers a row as a drop target. Returns a function that unregisters it. */
   offer: (row: DropRow) => () => void;
   /** The finger is at `x` on the board, over `row`. `null` is a miss. */
   aim: (row: BoardRow | null, x: number, scrolled?: number) => void;
@@ -44,7 +44,7 @@ interface DragState {
 
 export type DragStore = StoreApi<DragState>;
 
-const AT_REST = { lift: null, target: null, landing: false };
+const IDLE = { lift: null, target: null, landing: false };
 
 const sameGap = (a: Gap | null, b: Gap | null): boolean =>
   a?.shelfId === b?.shelfId && a?.index === b?.index;
@@ -71,7 +71,7 @@ export function createDragStore(): DragStore {
   }
 
   return createStore<DragState>((set, get) => ({
-    ...AT_REST,
+    ...IDLE,
     offer(dropRow) {
       rows.set(dropRow.row, dropRow);
       return () => {
@@ -96,7 +96,7 @@ export function createDragStore(): DragStore {
     letGo(row, x) {
       const { lift, landing } = get();
       if (!lift || landing) return;
-      // The last aim can be a frame behind a quick finger.
+      // After a quick drag, the last target can be a frame out of date.
       const gap = gapAt(lift, row, x);
       const end = !gap || sameGap(gap, lift.origin) ? lift.origin : gap;
       set({ target: end, landing: true });
@@ -110,7 +110,7 @@ export function createDragStore(): DragStore {
       void saving.then(() => {
         showDrop?.();
         showDrop = undefined;
-        set(AT_REST);
+        set(IDLE);
       });
     },
   }));

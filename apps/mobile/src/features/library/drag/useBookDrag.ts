@@ -13,11 +13,11 @@ import type { Point } from './boardGeometry';
 import { createDragStore, type DragStore } from './dragStore';
 
 export interface Finger extends Point {
-  /** False until it leaves the spot where it lifted the book. */
+  /** False until the finger moves from where it lifted the book. */
   hasMoved: boolean;
 }
 
-/** What changes on every frame is shared with the UI thread; the store changes once a gap. */
+/** Per-frame values live on the UI thread. The store changes only when the target gap does. */
 export interface BookDrag {
   store: DragStore;
   board: DerivedValue<Board>;
@@ -42,7 +42,7 @@ export function useBookDrag(measured: Board, scrollY: SharedValue<number>): Book
     },
   );
   useEffect(() => lockScrollWhile(() => store.getState().lift !== null), [store]);
-  // Leaving in the middle of a landing ends it.
+  // Unmounting during the drop animation completes the drop.
   useEffect(() => land, [land]);
 
   return { store, board, scrollY, finger, hoveredRow };

@@ -15,14 +15,14 @@ import type { DropRow } from './dragStore';
 import type { BookDrag } from './useBookDrag';
 
 const { endPadding } = bookcaseSize;
-const TREMOR = 8;
+const TOUCH_SLOP = 8;
 
 interface Row extends DropRow {
-  /** Told of a held book; gives whether it may be lifted. */
+  /** Called on a long press. Returns whether the book may be lifted. */
   onHold: (book: Book) => boolean;
 }
 
-/** Makes one row a place to lift books from and to aim them at. */
+/** Makes a row both a drag source and a drop target. */
 export function useRowDrag(drag: BookDrag, dropRow: Row): PanGesture {
   const { row, shelfId, scrollX, scale, onHold } = dropRow;
   const { store, board, scrollY, finger, hoveredRow } = drag;
@@ -59,7 +59,8 @@ export function useRowDrag(drag: BookDrag, dropRow: Row): PanGesture {
       onUpdate: ({ absoluteX, absoluteY, translationX, translationY }) => {
         'worklet';
         const corner = boardCorner.get();
-        const hasMoved = finger.get().hasMoved || Math.hypot(translationX, translationY) > TREMOR;
+        const hasMoved =
+          finger.get().hasMoved || Math.hypot(translationX, translationY) > TOUCH_SLOP;
         finger.set({ x: absoluteX - corner.x, y: absoluteY - corner.y, hasMoved });
       },
       onDeactivate: ({ canceled }) => {

@@ -9,16 +9,16 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-/** What is drawn follows the scroll in steps of this length, and runs one step ahead of it. */
+/** The rendered range moves in steps of this length, one step ahead of the scroll. */
 const STEP = 160;
 
 export interface Scroller {
   axis: 'x' | 'y';
-  /** The length of its window. */
+  /** The viewport's length. */
   length: number;
   scrollRef: AnimatedRef<Animated.ScrollView>;
   offset: SharedValue<number>;
-  /** The stretch of content worth drawing. */
+  /** The range of content to render. */
   from: number;
   to: number;
 }
@@ -27,7 +27,7 @@ export interface Scroller {
 export function useScroller(axis: 'x' | 'y', length: number, focus?: number): Scroller {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const offset = useScrollOffset(scrollRef);
-  // The first drawing stops at the window's edge; the reaction below then fills in what lies ahead.
+  // The first render covers only the viewport. The reaction below adds the overscan.
   const [step, setStep] = useState(-2);
   const fillAhead = useCallback((first: number) => startTransition(() => setStep(first)), []);
 

@@ -16,7 +16,7 @@ import { MiniShelves } from '@/entities/shelf/MiniShelves';
 const { miniFrame, miniScale } = bookcaseSize;
 
 /** A taller bookcase is drawn smaller, so that it takes no more height than this many shelves. */
-const TALLEST = 6;
+const MAX_FULL_SIZE_SHELVES = 6;
 
 interface Props {
   library: Library;
@@ -40,7 +40,7 @@ export function BookcaseMiniature(props: Props): ReactElement {
             <MiniShelves
               shelves={shelves.length > 0 ? shelves : [[]]}
               width={width - 2 * miniFrame}
-              scale={miniScale * Math.min(1, TALLEST / shelves.length)}
+              scale={miniScale * Math.min(1, MAX_FULL_SIZE_SHELVES / shelves.length)}
             />
           </View>
         </View>

@@ -15,7 +15,7 @@ import { roomCounts } from '@/entities/shelf/placeNames';
 import { MiniShelves } from '@/entities/shelf/MiniShelves';
 
 /** Enough of the thinnest books to fill the widest card. */
-const GLIMPSE = 90;
+const MAX_PREVIEW_BOOKS = 90;
 
 interface Props {
   library: Library;
@@ -41,7 +41,7 @@ export function RoomCard({ library, room, width, selected, onPress, onMenu }: Pr
           <Meta parts={roomCounts(t, library, id)} />
         </View>
         <MiniShelves
-          shelves={[firstBooksIn(library, id, GLIMPSE)]}
+          shelves={[firstBooksIn(library, id, MAX_PREVIEW_BOOKS)]}
           width={width - 2 * (space.lg + size.border)}
           scale={bookcaseSize.glimpseScale}
         />

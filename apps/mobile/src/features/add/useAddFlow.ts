@@ -28,12 +28,12 @@ interface Choices {
   /** The books scanned onto shelves since the screen opened, in order. */
   scannedIds: string[];
   cover: CoverChoice;
-  /** The number that no catalogue knew, which brought the reader to the form. */
+  /** The ISBN that no catalogue knew, which brought the reader to the form. */
   unknownIsbn?: string;
 }
 
 /** What the three tabs share, and what outlives a change of tab. */
-export interface Adding extends Choices {
+export interface AddFlow extends Choices {
   form: BookForm;
   needsPro: boolean;
   set(change: Partial<Choices> | ((choices: Choices) => Partial<Choices>)): void;
@@ -43,7 +43,7 @@ export interface Adding extends Choices {
   leaveToPlace(bookId: string): void;
 }
 
-export function useAdding(params: AddOptions | undefined): Adding {
+export function useAddFlow(params: AddOptions | undefined): AddFlow {
   const navigation = useNavigation();
   const needsPro = useNeedsPro();
   const form = useBookForm(bookFormValues());
@@ -58,7 +58,7 @@ export function useAdding(params: AddOptions | undefined): Adding {
   const isDirty = useFormState(form).isDirty || choices.cover !== undefined;
   const leave = useDiscardGuard(isDirty);
   const showPlacement = useShowPlacement(choices.destination);
-  const set: Adding['set'] = (change) =>
+  const set: AddFlow['set'] = (change) =>
     setChoices((before) => ({
       ...before,
       ...(typeof change === 'function' ? change(before) : change),

@@ -8,8 +8,8 @@ interface Props {
   children: ReactNode;
 }
 
-/** Stands something on a shelf, and slides it along when its place changes. */
-export function Sliding({ left, inFront, children }: Props): ReactElement {
+/** Positions its child on a shelf, and animates changes of position. */
+export function SlidingSlot({ left, inFront, children }: Props): ReactElement {
   const still = useReducedMotion();
   const place = { zIndex: inFront ? 1 : 0, transform: [{ translateX: left }] };
   return (

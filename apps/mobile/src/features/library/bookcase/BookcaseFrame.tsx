@@ -6,7 +6,7 @@ import { makeStyles } from '@/theme';
 const { crown, headroom, margin, side } = bookcaseSize;
 
 /** The top, sides and back of a bookcase, around its shelves. */
-export function Carcass({ children }: { children: ReactNode }): ReactElement {
+export function BookcaseFrame({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.frame}>

@@ -17,10 +17,10 @@ const DROP = { duration: motion.quick, easing: 'ease-out' } as const;
 const SPRING_BACK = { duration: motion.springBack, easing: cubicBezier(0.3, 1.3, 0.6, 1) };
 
 /** How far the book has to go, once the finger has let go. */
-type Flight = Point & { missed: boolean };
+type DropTransition = Point & { missed: boolean };
 
-function useFlight({ store, board, finger, scrollY }: BookDrag): Flight | undefined {
-  const [flight, setFlight] = useState<Flight>();
+function useDropOffset({ store, board, finger, scrollY }: BookDrag): DropTransition | undefined {
+  const [flight, setFlight] = useState<DropTransition>();
   useEffect(() => {
     function follow(): void {
       const { lift, target, landing } = store.getState();
@@ -31,10 +31,10 @@ function useFlight({ store, board, finger, scrollY }: BookDrag): Flight | undefi
         y: bayTop(board.get(), target.row, scrollY.get()) - (y - lift.grip.y - setback),
         missed: target === lift.origin,
       };
-      // The rest of the touch's events go first: each would have to lay the page out again.
+      // Wait for the touch's remaining events, as each would force another layout.
       startTransition(() => setFlight(way));
     }
-    // A quick finger can be gone before the book is first drawn.
+    // A quick drag can end before the lifted book is first drawn.
     follow();
     return store.subscribe(follow);
   }, [store, board, finger, scrollY]);
@@ -46,9 +46,9 @@ interface Props {
   scale: number;
 }
 
-/** Carries the book from the hand to its gap by a transition, whose frames run no script. */
-export function Landing({ drag, scale, children }: PropsWithChildren<Props>): ReactElement {
-  const flight = useFlight(drag);
+/** Moves a dropped book to its gap. A CSS transition needs no script for its frames. */
+export function DropAnimation({ drag, scale, children }: PropsWithChildren<Props>): ReactElement {
+  const flight = useDropOffset(drag);
   const { duration, easing } = flight?.missed ? SPRING_BACK : DROP;
   const transitionDuration = useReducedMotion() ? 0 : duration;
 
@@ -59,7 +59,7 @@ export function Landing({ drag, scale, children }: PropsWithChildren<Props>): Re
     return () => clearTimeout(timer);
   }, [drag, flight, transitionDuration]);
 
-  // It lies inside the hand's enlargement, which it undoes.
+  // Cancels the scale that the parent gives a lifted book.
   const transform = [
     { translateX: (flight?.x ?? 0) / liftScale },
     { translateY: (flight?.y ?? 0) / liftScale },
