@@ -42,6 +42,23 @@ const RULES: Record<string, { refuses: Sample[]; allows: Sample[] }> = {
     refuses: [[FEATURE, 'function A({ b }) { useEffect(() => b(), []); }']],
     allows: [[FEATURE, 'function A({ b }) { useEffect(() => b(), [b]); }']],
   },
+  'react-hooks/todo': {
+    refuses: [[FEATURE, 'function useA(b) { useEffect(() => { try { b(); } finally { b(); } }); }']],
+    allows: [[FEATURE, 'function useA(b) { useEffect(() => { b().finally(b); }); }']],
+  },
+  'rafta/no-outside-reads': {
+    refuses: [
+      [FEATURE, "function useA() { return currentLibrary().count('book'); }"],
+      [FEATURE, 'function useA(form) { return form.formState.isDirty; }'],
+      [FEATURE, 'function useA() { return dayjs().year(); }'],
+      [FEATURE, "import { formatDate } from '@/i18n/format'; const useA = (b) => b.map((c) => formatDate(c));"],
+      [FEATURE, "function A() { 'use no memo'; }"],
+    ],
+    allows: [
+      [FEATURE, "function useA() { return () => currentLibrary().count('book'); }"],
+      [FEATURE, 'function useA(b) { return useFormat().formatDate(dayjs(b)); }'],
+    ],
+  },
   'rafta/import-direction': {
     refuses: [
       [FEATURE, "import '../../screens/MeScreen';"],

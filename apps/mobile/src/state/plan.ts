@@ -9,28 +9,28 @@ import { useSession } from './session';
 
 const RECHECK_MS = 30_000;
 
-type Standing = Entitlement & { trialDaysLeft: number };
+type PlanStatus = Entitlement & { trialDaysLeft: number };
 type IsLocked = (bookId: string) => boolean;
 
 /** The plan in force, kept up to date as time passes. */
-export const useEntitlement = create<Standing>(() => ({
+export const useEntitlement = create<PlanStatus>(() => ({
   plan: 'free',
   endsAt: 0,
   trialDaysLeft: 0,
 }));
 
-export function currentEntitlement(): Standing {
+export function currentEntitlement(): PlanStatus {
   const { user } = useSession.getState();
   if (user) {
     const now = Date.now();
     const entitlement = entitlementAt(user, now);
-    const standing = { ...entitlement, trialDaysLeft: trialDaysLeft(entitlement, now) };
-    if (!shallow(standing, useEntitlement.getState())) useEntitlement.setState(standing);
+    const status = { ...entitlement, trialDaysLeft: trialDaysLeft(entitlement, now) };
+    if (!shallow(status, useEntitlement.getState())) useEntitlement.setState(status);
   }
   return useEntitlement.getState();
 }
 
-/** Keeps `useEntitlement` current. Returns the way to stop. */
+/** Keeps `useEntitlement` current. Returns a function that stops it. */
 export function watchEntitlement(): () => void {
   currentEntitlement();
   const timer = setInterval(currentEntitlement, RECHECK_MS);

@@ -1,5 +1,3 @@
-export { makeStyles } from './makeStyles';
 export type { Theme } from './theme';
-export { ThemeProvider } from './ThemeProvider';
+export { makeStyles, ThemeProvider, useTheme } from './ThemeProvider';
 export { useLayout } from './useLayout';
-export { useTheme } from './useTheme';
