@@ -41,6 +41,9 @@ export const renderingRules = {
           if (isInRender(node))
             report(node, 'A form changes in place. Use useFormState or useWatch.');
         },
+        'CallExpression[callee.name="useTask"] :function'(node) {
+          report(node, 'A new function restarts the task. Make it with useCallback first.');
+        },
         'ExpressionStatement[directive=/^use (no )?memo$/]'(node) {
           report(node, 'The React Compiler compiles every component and hook.');
         },

@@ -43,7 +43,9 @@ const RULES: Record<string, { refuses: Sample[]; allows: Sample[] }> = {
     allows: [[FEATURE, 'function A({ b }) { useEffect(() => b(), [b]); }']],
   },
   'react-hooks/todo': {
-    refuses: [[FEATURE, 'function useA(b) { useEffect(() => { try { b(); } finally { b(); } }); }']],
+    refuses: [
+      [FEATURE, 'function useA(b) { useEffect(() => { try { b(); } finally { b(); } }); }'],
+    ],
     allows: [[FEATURE, 'function useA(b) { useEffect(() => { b().finally(b); }); }']],
   },
   'rafta/no-outside-reads': {
@@ -51,7 +53,11 @@ const RULES: Record<string, { refuses: Sample[]; allows: Sample[] }> = {
       [FEATURE, "function useA() { return currentLibrary().count('book'); }"],
       [FEATURE, 'function useA(form) { return form.formState.isDirty; }'],
       [FEATURE, 'function useA() { return dayjs().year(); }'],
-      [FEATURE, "import { formatDate } from '@/i18n/format'; const useA = (b) => b.map((c) => formatDate(c));"],
+      [
+        FEATURE,
+        "import { formatDate } from '@/i18n/format'; const useA = (b) => b.map((c) => formatDate(c));",
+      ],
+      [FEATURE, 'function useA(b) { return useTask(() => sort(b)).value ?? null; }'],
       [FEATURE, "function A() { 'use no memo'; }"],
     ],
     allows: [

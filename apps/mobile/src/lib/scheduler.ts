@@ -65,7 +65,10 @@ interface Outcome<Result> {
   error?: unknown;
 }
 
-/** Runs a task, and again whenever `start` changes. One that fits in a slice shows in the same frame. */
+/**
+ * Runs a task, and again whenever `start` changes, so `start` must come from `useCallback`. The
+ * result of a task that fits in one slice shows in the same frame.
+ */
 export function useTask<Result>(
   start: StartTask<Result> | null,
 ): Outcome<Result> & { pending: boolean } {

@@ -1,6 +1,6 @@
 import { choosePassages, indexPassages, ownPassage, type OwnPassage } from '@rafta/logic/librarian';
 import { uniqBy } from 'es-toolkit';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTask } from '@/lib/scheduler';
 import { useLibrary } from '@/state/records';
 
@@ -17,7 +17,8 @@ type Decisions = ReadonlyMap<string, { kind: OwnPassage['kind']; ticked: boolean
 /** What the device proposes for a question. The reader's own ticks outlast any rewording. */
 export function usePassageSelection(question: string): PassageSelection {
   const library = useLibrary();
-  const index = useTask(() => indexPassages(library)).value;
+  const buildIndex = useCallback(() => indexPassages(library), [library]);
+  const index = useTask(buildIndex).value;
   const [decisions, setDecisions] = useState<Decisions>(new Map());
 
   const asked = useDeferredValue(question);

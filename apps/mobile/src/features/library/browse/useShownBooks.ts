@@ -1,6 +1,6 @@
 import { createBookSorter, filterBooks, groupByStatus, type BookSort } from '@rafta/logic/books';
 import type { Book, BookStatus } from '@rafta/types';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useAfterFirstFrame } from '@/components/layout/Deferred';
 import { useTask } from '@/lib/scheduler';
 import { useLibrary, useRows } from '@/state/records';
@@ -19,7 +19,8 @@ function useSortedBooks(sort: BookSort): readonly Book[] | null {
   const rows = useRows('book');
   const sorter = createBookSorter(sort);
   const drawn = useAfterFirstFrame();
-  return useTask(drawn ? () => sorter(rows) : null).value ?? null;
+  const sortRows = useCallback(() => sorter(rows), [sorter, rows]);
+  return useTask(drawn ? sortRows : null).value ?? null;
 }
 
 /** Null until the books have been sorted once. */

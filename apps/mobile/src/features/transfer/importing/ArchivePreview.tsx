@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useFormat } from '@/i18n/useFormat';
 import { wholeLibrary } from '../wholeLibrary';
 import { planRestore, type Archive, type Restoring } from '@rafta/formats/archive';
@@ -56,9 +57,11 @@ export function ArchivePreview({
   const { t } = useTranslation('importing');
   const { formatDateTime, formatNumber } = useFormat();
   const { plan } = useEntitlement();
-  const { value: restoring } = useTask(async () =>
-    planRestore(await wholeLibrary(), archive, plan),
+  const prepare = useCallback(
+    async () => planRestore(await wholeLibrary(), archive, plan),
+    [archive, plan],
   );
+  const { value: restoring } = useTask(prepare);
   if (!restoring) return <ReadingFile onCancel={onBack} />;
 
   const additions = additionsOf(restoring);

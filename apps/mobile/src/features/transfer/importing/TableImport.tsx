@@ -1,5 +1,5 @@
 import { previewTable, type DateOrder, type Sheet, type Table } from '@rafta/formats/importing';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTask } from '@/lib/scheduler';
 import { wholeLibrary } from '../wholeLibrary';
 import { ColumnMatcher, type Matching } from './preview/ColumnMatcher';
@@ -22,13 +22,13 @@ export function TableImport({ file, sheets, chosen }: Props): ReactElement {
   const [isMatching, setIsMatching] = useState(false);
   const [dates, setDates] = useState<{ sample: string; order: DateOrder }>();
   const sheet = sheets.find(({ name }) => name === sheetName) ?? sheets[0];
-  const table: Table = { ...sheet.table, ...matching };
+  const table = useMemo((): Table => ({ ...sheet.table, ...matching }), [sheet, matching]);
   const order = dates?.order;
-  const {
-    value: preview,
-    error,
-    pending,
-  } = useTask(async () => previewTable(await wholeLibrary(), table, order));
+  const buildPreview = useCallback(
+    async () => previewTable(await wholeLibrary(), table, order),
+    [table, order],
+  );
+  const { value: preview, error, pending } = useTask(buildPreview);
 
   if (error) return <FileRefused error={error} chosen={chosen} />;
   if (!preview) return <ReadingFile onCancel={chosen.close} />;

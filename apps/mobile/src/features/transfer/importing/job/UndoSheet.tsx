@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { wholeLibrary } from '../../wholeLibrary';
 import { undoImport, type ImportRun } from '@rafta/formats/importing';
 import type { ReactElement } from 'react';
@@ -16,9 +17,11 @@ interface Props {
 export function UndoSheet({ run, ...sheet }: Props): ReactElement | null {
   const { t } = useTranslation('importing');
   const { idPrefix, startedAt } = run;
-  const { value: undoing } = useTask(async () =>
-    undoImport(await wholeLibrary(), { idPrefix, startedAt }),
+  const prepare = useCallback(
+    async () => undoImport(await wholeLibrary(), { idPrefix, startedAt }),
+    [idPrefix, startedAt],
   );
+  const { value: undoing } = useTask(prepare);
   if (!undoing) return null;
   return (
     <ConfirmSheet
