@@ -3,7 +3,7 @@ import type { Product } from '@rafta/types/endpoints/wishes';
 import { z } from 'zod';
 import { typedLine } from '../books';
 import { derivedId } from '../ids';
-import type { Library } from '../sync';
+import type { Library } from '../library';
 import { linkIn, pageKey, storeOf, withoutLink } from './links';
 import { pricesIn, readAmount } from './prices';
 

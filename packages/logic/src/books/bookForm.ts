@@ -2,7 +2,7 @@ import { RECORD_KINDS, type Edit } from '@rafta/types';
 import { isEqual, mapValues, pick } from 'es-toolkit';
 import { z } from 'zod';
 import { readIsbn } from '../isbn';
-import type { Library } from '../sync';
+import type { Library } from '../library';
 import {
   BOOK_FIELD_NAMES,
   BOOK_FIELDS,

@@ -1,6 +1,6 @@
 import type { Book } from '@rafta/types';
 import { normalIsbn } from '../isbn';
-import type { Library } from '../sync';
+import type { Library } from '../library';
 
 /** The copies that the reader owns of one edition. A title alone never makes a duplicate. */
 export function copiesOf(library: Library, isbn: string): Book[] {

@@ -1,6 +1,6 @@
 import type { Book, BookStatus } from '@rafta/types';
 import { lentBookIds, shelvesInRoom } from '../shelving';
-import type { Library } from '../sync';
+import type { Library } from '../library';
 
 /** As a filter's `roomId`, selects the books that are on no shelf. */
 export const NO_ROOM = 'unplaced';

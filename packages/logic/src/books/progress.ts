@@ -1,5 +1,5 @@
 import { field, type Book, type Edit, type Fields } from '@rafta/types';
-import type { Library } from '../sync';
+import type { Library } from '../library';
 import { typedNumber } from './typedValues';
 
 /** Whole percent read, or null without a page count. Only the last page gives 100. */

@@ -4,7 +4,7 @@ import { pick } from 'es-toolkit';
 import { fillGaps } from '../books';
 import { formatIsbn } from '../isbn';
 import { orderedBooks, placeBooks, type NewBook } from '../shelving';
-import type { Library } from '../sync';
+import type { Library } from '../library';
 
 const EDITION_FIELDS = editionSchema.keyof().options;
 

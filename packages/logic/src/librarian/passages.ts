@@ -1,5 +1,5 @@
 import type { Passage } from '@rafta/types/endpoints/librarian';
-import type { Library } from '../sync';
+import type { Library } from '../library';
 import { compareKeys } from '../text';
 
 /** A note or quote with where it is kept. The ids never leave the device. */

@@ -1,6 +1,6 @@
 import type { Book } from '@rafta/types';
 import type { NamedBook } from '@rafta/types/endpoints/librarian';
-import type { Library } from '../sync';
+import type { Library } from '../library';
 import { compareKeys } from '../text';
 
 export const canSummarize = (book: Book): boolean => book.currentPage > 0;

@@ -1,7 +1,7 @@
 import type { Edit, Row } from '@rafta/types';
 import { uniqBy } from 'es-toolkit';
 import { derivedId, newId } from '../ids';
-import type { Library } from '../sync';
+import type { Library } from '../library';
 
 export type Bookmark = Row<'bookmark'>;
 

@@ -2,7 +2,7 @@ import { RECORD_KINDS, type Edit, type Fields, type Row } from '@rafta/types';
 import { uniqBy } from 'es-toolkit';
 import type { z } from 'zod';
 import { dayOf, instantAt } from '../dates';
-import type { Library } from '../sync';
+import type { Library } from '../library';
 import { compareKeys, fold } from '../text';
 
 export type Loan = Row<'loan'>;

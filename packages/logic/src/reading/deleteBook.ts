@@ -1,6 +1,6 @@
 import type { Edit } from '@rafta/types';
 import { keepEarnedDays } from './sessionDays';
-import type { Library } from '../sync';
+import type { Library } from '../library';
 
 export const BOOK_BELONGINGS = [
   'quote',

@@ -2,7 +2,7 @@ import type { Edit } from '@rafta/types';
 import { sortBy } from 'es-toolkit';
 import { dateOf, dayOf, todayAt, type Day, type Period, type Today } from '../dates';
 import { derivedId } from '../ids';
-import type { Library } from '../sync';
+import type { Library } from '../library';
 import { minutesOn, readingLog } from './log';
 
 export const GOAL_MINUTES = { usual: 20, min: 5, max: 480, step: 5 } as const;

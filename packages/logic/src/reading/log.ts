@@ -1,7 +1,7 @@
 import type { Row } from '@rafta/types';
 import { pull } from 'es-toolkit';
 import { diffLists } from '../lists';
-import type { Library } from '../sync';
+import type { Library } from '../library';
 import { dayOf, type Day } from '../dates';
 import { daySharesOf, pagesOf, type ReadingSession } from './sessionDays';
 

@@ -1,6 +1,6 @@
 import type { Book } from '@rafta/types';
 import { sumBy } from 'es-toolkit';
-import type { Library } from '../sync';
+import type { Library } from '../library';
 import { dayOf, type Day, type Today } from '../dates';
 import { pagesOf, startDayOf, type ReadingSession } from './sessionDays';
 

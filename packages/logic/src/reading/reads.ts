@@ -3,7 +3,7 @@ import type { Book, BookStatus, Edit, Row } from '@rafta/types';
 import { minBy, sortBy } from 'es-toolkit';
 import { dateOf, type Today } from '../dates';
 import { derivedId } from '../ids';
-import type { Library } from '../sync';
+import type { Library } from '../library';
 import { compareKeys } from '../text';
 import { daySharesOf, pagesOf } from './sessionDays';
 

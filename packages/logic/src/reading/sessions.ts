@@ -1,6 +1,6 @@
 import type { Book, Edit } from '@rafta/types';
 import { isPastLastPage, turnToPage } from '../books/progress';
-import type { Library } from '../sync';
+import type { Library } from '../library';
 import { compareKeys } from '../text';
 import { changeStatus } from './reads';
 import { dateOf } from '../dates';

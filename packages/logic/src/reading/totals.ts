@@ -1,7 +1,7 @@
 import type { Book } from '@rafta/types';
 import { flatMap, range, sumBy } from 'es-toolkit';
 import { dateOf, monthAfter, periodOf, weekStartOf, type Period, type Today } from '../dates';
-import type { Library } from '../sync';
+import type { Library } from '../library';
 import { compareKeys } from '../text';
 import { readingLog, type LoggedDay, type ReadingLog } from './log';
 import { pagesPerHour } from './pace';

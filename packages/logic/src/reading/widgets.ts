@@ -1,6 +1,6 @@
 import type { Row } from '@rafta/types';
 import { sortBy } from 'es-toolkit';
-import type { Library } from '../sync';
+import type { Library } from '../library';
 import type { ActivityState, TimerPress } from './widgetSchemas';
 import { instantAt, MINUTE_MS, type Day, type Today } from '../dates';
 import { goalsOf } from './goals';

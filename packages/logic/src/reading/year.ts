@@ -1,6 +1,6 @@
 import type { Book, Row } from '@rafta/types';
 import { orderBy, uniq } from 'es-toolkit';
-import type { Library } from '../sync';
+import type { Library } from '../library';
 import { compareKeys, fold } from '../text';
 import { DAY_MS, instantAt, periodOf, type Today } from '../dates';
 import { readingLog } from './log';

@@ -6,7 +6,7 @@ import {
   orderedBooks,
   orderedShelves,
 } from '../shelving';
-import type { Library } from '../sync';
+import type { Library } from '../library';
 
 // Lengths are metres: x runs along the back wall, y up from the floor, z out from that wall.
 

@@ -1,7 +1,7 @@
 import type { Edit, RoomObjectType, Row } from '@rafta/types';
 import { maxBy } from 'es-toolkit';
 import { newId } from '../ids';
-import type { Library } from '../sync';
+import type { Library } from '../library';
 import { BOOKCASE, LAMP, type RoomLayout } from './layout';
 
 interface Dimensions {

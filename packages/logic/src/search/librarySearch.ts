@@ -1,5 +1,5 @@
 import type { Book, Row } from '@rafta/types';
-import type { Library, RowUpdate } from '../sync';
+import type { Library, RowUpdate } from '../library';
 import { foldedWords } from '../text';
 import { bookWords, isbnTerms, searchedBookText, wordTerms } from './terms';
 import { WordIndex, type Term } from './wordIndex';

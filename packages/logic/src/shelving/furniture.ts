@@ -1,6 +1,6 @@
 import type { Book, Edit, Shelf } from '@rafta/types';
 import { newId } from '../ids';
-import type { Library } from '../sync';
+import type { Library } from '../library';
 import { orderedBookcases, orderedBooks, orderedRooms, orderedShelves } from './ordered';
 import { insertionAt, ORDER_STEP } from './sparseOrder';
 

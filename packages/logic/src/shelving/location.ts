@@ -1,5 +1,5 @@
 import type { Bookcase, Room, Shelf } from '@rafta/types';
-import type { Library } from '../sync';
+import type { Library } from '../library';
 import { indexOnShelf, orderedShelves } from './ordered';
 
 export interface ShelfLocation {

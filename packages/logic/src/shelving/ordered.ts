@@ -1,6 +1,6 @@
 import type { Book, Bookcase, Room, Shelf } from '@rafta/types';
 import { resort, sortedIndex, type Sorting } from '../lists';
-import type { Library } from '../sync';
+import type { Library } from '../library';
 import { compareKeys } from '../text';
 
 // Two devices can give out the same order, so ties fall to values that every device shares.

@@ -1,6 +1,6 @@
 import type { Book, Edit, Fields } from '@rafta/types';
 import { newId } from '../ids';
-import type { Library } from '../sync';
+import type { Library } from '../library';
 import { orderedBooks } from './ordered';
 import { insertionAt } from './sparseOrder';
 

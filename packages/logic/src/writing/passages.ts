@@ -1,7 +1,7 @@
 import { MAX_PAGE, TEXT_LIMITS, type Edit, type Row } from '@rafta/types';
 import { z } from 'zod';
 import { typedNumber } from '../books';
-import type { Library } from '../sync';
+import type { Library } from '../library';
 import { compareKeys } from '../text';
 
 export type WritingProblem = 'empty' | 'tooLong' | 'notAPage';

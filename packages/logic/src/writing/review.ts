@@ -2,7 +2,7 @@ import { TEXT_LIMITS, type Edit, type Row } from '@rafta/types';
 import { pickBy } from 'es-toolkit';
 import { z } from 'zod';
 import { derivedId } from '../ids';
-import type { Library } from '../sync';
+import type { Library } from '../library';
 import { typedProse, type Opening } from './passages';
 
 /** What a review offers. Its `feeling` holds one of these keys, or the reader's own word. */
