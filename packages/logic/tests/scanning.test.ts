@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 import {
   fillFromEdition,
-  newSightings,
-  standInPlaceOf,
+  createBarcodeDebouncer,
+  moveOwnedCopyToScan,
   topicsOf,
   untitledBook,
 } from '../src/catalogue';
@@ -13,7 +13,7 @@ import { libraryOf } from '../src/sync';
 const isbn = '9789754180084';
 
 it('counts a barcode once for as long as it stays in view', () => {
-  const see = newSightings();
+  const see = createBarcodeDebouncer();
   const frames = [['A'], [], ['A', 'B'], ['A'], ['A', 'C'], [], [], ['A']];
   expect(frames.flatMap((codes, second) => see(codes, second * 1000))).toEqual([
     'A',
@@ -59,7 +59,7 @@ it('stands an owned copy where it was scanned', () => {
     ...addBooks(library, named('owned'), null),
     ...addBooks(library, named('a', 'scanned', 'c'), shelfId),
   ]);
-  library.edit(standInPlaceOf(library, id('scanned'), id('owned')));
+  library.edit(moveOwnedCopyToScan(library, id('scanned'), id('owned')));
   expect(orderedBooks(library, shelfId).map(({ title }) => title)).toEqual([
     'a',
     'owned',

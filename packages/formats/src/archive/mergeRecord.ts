@@ -1,41 +1,17 @@
-import {
-  type Edit,
-  type Entity,
-  type Fields,
-  type FieldValues,
-  type SyncedRecord,
-} from '@rafta/types';
+import { type Edit, type Fields, type FieldValues, type SyncedRecord } from '@rafta/types';
 import { pick } from 'es-toolkit';
-import { withinPageCount } from '@rafta/logic/books';
+import { fillGaps, isEmptyValue } from '@rafta/logic/books';
 import { derivedId } from '@rafta/logic/ids';
 import { SYNC_MODEL, type RecordSource } from '@rafta/logic/sync';
 
-/** The fields in which having no value is a gap, and not a choice as an open loan's return is. */
-const FILLABLE: Partial<Record<Entity, string[]>> = {
-  book: [
-    'authors',
-    'translators',
-    'isbn',
-    'publisher',
-    'year',
-    'language',
-    'pageCount',
-    'topics',
-    'tags',
-  ],
-  review: ['feeling', 'text', 'stars'],
-};
+const REVIEW_FIELDS = ['feeling', 'text', 'stars'];
 
-const isEmpty = (value: unknown): boolean =>
-  value === null || value === '' || (Array.isArray(value) && value.length === 0);
-
+/** Only books and reviews have gaps. Elsewhere an empty field has a meaning, as in an open loan. */
 function gapsFilled({ entity, fields }: SyncedRecord, archived: FieldValues): FieldValues {
+  if (entity === 'book') return fillGaps(fields as Fields<'book'>, archived);
   const fills = (name: string): boolean =>
-    isEmpty(fields[name]) &&
-    !isEmpty(archived[name]) &&
-    (name !== 'pageCount' || Number(archived.pageCount) >= Number(fields.currentPage));
-  const filled = pick(archived, FILLABLE[entity]?.filter(fills) ?? []);
-  return entity === 'book' ? withinPageCount(fields as Fields<'book'>, filled) : filled;
+    isEmptyValue(fields[name]) && !isEmptyValue(archived[name]);
+  return entity === 'review' ? pick(archived, REVIEW_FIELDS.filter(fills)) : {};
 }
 
 /** Words that the library's version of a text no longer holds come back as a note. */

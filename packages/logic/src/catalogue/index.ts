@@ -1,3 +1,2 @@
 export * from './scannedBooks';
-export * from './sightings';
 export * from './topicsOf';

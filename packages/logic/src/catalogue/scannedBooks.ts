@@ -34,11 +34,25 @@ export function fillFromEdition(
 }
 
 /** When a scanned book turns out to be one already owned, moves the owned copy to its position. */
-export function standInPlaceOf(library: Library, scannedId: string, ownedId: string): Edit[] {
+export function moveOwnedCopyToScan(library: Library, scannedId: string, ownedId: string): Edit[] {
   const scanned = library.row('book', scannedId);
   if (!scanned) return [];
   const index = orderedBooks(library, scanned.shelfId)
     .filter(({ id }) => id !== ownedId)
     .findIndex(({ id }) => id === scannedId);
   return placeBooks(library, [ownedId], scanned.shelfId, index);
+}
+
+/** Long enough that a moment out of focus does not count as a new scan. */
+const OUT_OF_VIEW_MS = 2500;
+
+/** A camera reports a barcode in every frame. This passes each on once, when it comes into view. */
+export function createBarcodeDebouncer(): (codes: readonly string[], now: number) => string[] {
+  const lastSeen = new Map<string, number>();
+  return (codes, now) =>
+    codes.filter((code) => {
+      const isNew = now - (lastSeen.get(code) ?? -Infinity) > OUT_OF_VIEW_MS;
+      lastSeen.set(code, now);
+      return isNew;
+    });
 }

@@ -1,4 +1,4 @@
-import { isUntitled, standInPlaceOf } from '@rafta/logic/catalogue';
+import { isUntitled, moveOwnedCopyToScan } from '@rafta/logic/catalogue';
 import { locate } from '@rafta/logic/shelving';
 import type { Book } from '@rafta/types';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -53,7 +53,8 @@ export function ScannedRow({ book, isNew }: Props): ReactElement {
             action={{
               label: t('sameCopy'),
               onPress: async () =>
-                (await save((library) => standInPlaceOf(library, id, other.id))) && removeBook(id),
+                (await save((library) => moveOwnedCopyToScan(library, id, other.id))) &&
+                removeBook(id),
             }}
           />
         )

@@ -1,4 +1,4 @@
-import { newSightings } from '@rafta/logic/catalogue';
+import { createBarcodeDebouncer } from '@rafta/logic/catalogue';
 import { normalIsbn, readIsbn } from '@rafta/logic/isbn';
 import Images from 'lucide-react-native/icons/images';
 import Keyboard from 'lucide-react-native/icons/keyboard';
@@ -19,7 +19,10 @@ interface Props {
 /** Gives barcodes from the camera, from a photo or from the keyboard. */
 export function Scanner({ mode, onCodes }: Props): ReactElement {
   const { t } = useTranslation(['scan', 'bookForm', 'common']);
-  const [sightings] = useState(() => ({ single: newSightings(), shelf: newSightings() }));
+  const [sightings] = useState(() => ({
+    single: createBarcodeDebouncer(),
+    shelf: createBarcodeDebouncer(),
+  }));
   const [typing, setTyping] = useState(false);
   const [doubted, setDoubted] = useState<string>();
 
