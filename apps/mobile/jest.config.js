@@ -10,7 +10,6 @@ const UNCOMPILED = [
   'lucide',
   'react-error-boundary',
   'react-freeze',
-  'saxen',
   'standard-navigation',
   'uuid',
 ];

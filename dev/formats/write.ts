@@ -3,7 +3,6 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { ArchiveWriter } from '@rafta/formats/archive';
-import { atOnce } from '@rafta/formats/files';
 import { newId } from '@rafta/logic/ids';
 import { ENTITIES, type Edit } from '@rafta/types';
 import { uploadCover } from '@rafta/types/endpoints/media';
@@ -56,8 +55,8 @@ try {
   const { db, settings } = server.context;
   const writtenAt = new Date().toISOString();
   const archive = new ArchiveWriter();
-  atOnce(archive.addRecords(device.library, writtenAt));
-  archive.addCover(idOf('book'), cover);
+  await archive.addRecords(device.library, writtenAt);
+  await archive.addCover(idOf('book'), cover);
   const copy = join(settings.RAFTA_DATA_DIR, 'copy.db');
   await db.execute(sql`vacuum into ${copy}`);
   const tables: Record<string, number> = {};
@@ -67,7 +66,7 @@ try {
   await writeBackup(server.context, join(folder, 'backup.jsonl.gz'));
   await keep('rafta.db.gz', gzipSync(await readFile(copy)));
   await keep('device.json', Object.fromEntries(device.storage.values));
-  await keep('archive.zip', archive.finish());
+  await keep('archive.zip', await archive.finish());
   await keep('expected.json', { email: EMAIL, writtenAt, tables, synced, shown: rowsOn(device) });
   console.log(`Wrote ${folder}`);
 } finally {

@@ -1,7 +1,8 @@
-// What Hermes lacks comes first: a standard URL, random values and plural rules.
+// What Hermes lacks comes first: a standard URL, random values, plural rules and web streams.
 import 'expo';
 import 'react-native-get-random-values';
 import 'intl-pluralrules';
+import 'web-streams-polyfill/polyfill';
 import { AppRegistry } from 'react-native';
 import { name } from '../app.json';
 import { createApp } from './App';

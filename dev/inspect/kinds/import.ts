@@ -52,9 +52,9 @@ function warningsOf({ grid, headerIndex, columns }: Table, preview: Preview): Wa
 
 const inspector: Inspector = {
   options: ['encoding', 'dates'],
-  read({ bytes, options }) {
+  async read({ bytes, options }) {
     const dateOrder = z.enum(['dayFirst', 'monthFirst']).optional().parse(options.dates);
-    const opened = atOnce(openFile(bytes, options.encoding));
+    const opened = await openFile(bytes, options.encoding);
     if ('archive' in opened) throw new Error('This is an archive: restore it in the app.');
     const [{ table }] = opened.sheets;
     const preview = atOnce(previewTable(libraryOf(), table, dateOrder));

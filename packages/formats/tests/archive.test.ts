@@ -43,7 +43,7 @@ test('what was deleted comes back, however often, with derived ids still derived
   await fc.assert(
     fc.asyncProperty(anyLibrary, fc.infiniteStream(fc.boolean()), async (edits, coin) => {
       const library = libraryOf(edits);
-      const bytes = archiveOf(library);
+      const bytes = await archiveOf(library);
       const census = () => [library.count('book', null), ...ENTITIES.map((e) => library.count(e))];
       const before = census();
       for (let round = 0; round < 3; round++) {
@@ -71,7 +71,7 @@ test('restoring merges: nothing here is erased, and no archived word is lost', a
   const [a, b, c] = [book('A'), book('B', { publisher: 'Can' }), book('C')];
   const note = about(b, 'note', { text: 'İlk hâli' });
   const review = about(b, 'review', { text: 'Sevdim', stars: 4 });
-  const bytes = archiveOf(libraryOf([b, c, note, review]));
+  const bytes = await archiveOf(libraryOf([b, c, note, review]));
   const library = libraryOf([a, b, note, review]);
   library.edit([
     { ...b, set: { title: 'B, düzeltilmiş', publisher: null } },
@@ -98,10 +98,10 @@ test('minutes count once when a deleted book’s sessions return', async () => {
   const times = { startedAt: '2026-05-01T10:00:00Z', endedAt: '2026-05-01T10:30:00Z' };
   const session = about(read, 'readingSession', { ...times, seconds: 1800 });
   const library = libraryOf([read, session]);
-  const withBook = archiveOf(library);
+  const withBook = await archiveOf(library);
   const set = { date: '2026-05-01', seconds: 1800, sessionId: session.entityId };
   library.edit([{ entity: 'earnedDay', entityId: newId(), set }, deletion(read)]);
-  const withoutBook = archiveOf(library);
+  const withoutBook = await archiveOf(library);
   for (const target of [library, libraryOf()]) {
     await restore(target, withBook);
     await restore(target, withoutBook);
@@ -112,7 +112,7 @@ test('minutes count once when a deleted book’s sessions return', async () => {
 test('a free reader gets the earliest books that fit, and the rest with Pro', async () => {
   const books = [...'ABCDEFG'].map((title) => book(title));
   const notes = books.map((one) => about(one, 'note', { text: 'Not' }));
-  const bytes = archiveOf(libraryOf([...books, ...notes]));
+  const bytes = await archiveOf(libraryOf([...books, ...notes]));
   const library = libraryOf([book('Mine')]);
   expect((await restore(library, bytes, 'free')).booksWithheld).toBe(3);
   expect([titles(library).join(''), library.count('note')]).toEqual(['MineABCD', 4]);
@@ -126,7 +126,7 @@ test('covers travel as pictures, and a loan keeps its borrower’s name but not 
   const loan = about(lent, 'loan', { borrowerName: 'deniz', lentAt: '2026-01-05', ...links });
   const picture = Uint8Array.of(1, 2, 3);
   const library = libraryOf();
-  const bytes = archiveOf(libraryOf([lent, loan]), { [lent.entityId]: picture });
+  const bytes = await archiveOf(libraryOf([lent, loan]), { [lent.entityId]: picture });
   const { covers } = await restore(library, bytes);
   expect(unzipSync(bytes)[covers[0].name]).toEqual(picture);
   expect(library.row('book', covers[0].bookId).coverUrl).toBeNull();
@@ -142,7 +142,7 @@ test('an archive of version 1 opens with all that it held', async () => {
   for (const [entity, count] of Object.entries(counts)) expect(library.count(entity)).toBe(count);
 });
 
-const sound = archiveOf(libraryOf([book('Huzur')]));
+const sound = await archiveOf(libraryOf([book('Huzur')]));
 function altered(name, alter) {
   const entries = unzipSync(sound);
   return zipSync({ ...entries, [name]: strToU8(alter(strFromU8(entries[name]))) });
@@ -156,9 +156,9 @@ function understated(zip) {
 }
 
 /** An uncompressed archive with a cover, in which the last such text starts with another letter. */
-function misspelt(text) {
+async function misspelt(text) {
   const held = book('Huzur');
-  const packed = archiveOf(libraryOf([held]), { [held.entityId]: strToU8('picture') });
+  const packed = await archiveOf(libraryOf([held]), { [held.entityId]: strToU8('picture') });
   const bytes = Buffer.from(zipSync(unzipSync(packed), { level: 0 }));
   bytes.write('X', bytes.lastIndexOf(text));
   return bytes;

@@ -5,15 +5,15 @@ import { atOnce } from '../src/files';
 import { derivedId } from '@rafta/logic/ids';
 import { openFile } from '../src/importing';
 
-export function archiveOf(library, covers = {}) {
+export async function archiveOf(library, covers = {}) {
   const writer = new ArchiveWriter();
-  atOnce(writer.addRecords(library, '2027-01-07T18:00:00.000Z'));
-  for (const [bookId, bytes] of Object.entries(covers)) writer.addCover(bookId, bytes);
+  await writer.addRecords(library, '2027-01-07T18:00:00.000Z');
+  for (const [bookId, bytes] of Object.entries(covers)) await writer.addCover(bookId, bytes);
   return writer.finish();
 }
 
 export async function restoringOf(library, bytes, plan = 'trial') {
-  const { archive } = atOnce(openFile(bytes));
+  const { archive } = await openFile(await bytes);
   return atOnce(planRestore(library, archive, plan));
 }
 

@@ -21,7 +21,7 @@ const WORDS = {
 export const fixture = (name) => readFileSync(new URL(`fixtures/${name}`, import.meta.url));
 
 export async function preview(file, { library = libraryOf(), encoding, order } = {}) {
-  const { sheets } = atOnce(openFile(Buffer.from(file), encoding));
+  const { sheets } = await openFile(Buffer.from(file), encoding);
   const { table } = sheets[0];
   const result = atOnce(previewTable(library, table, order));
   const problems = result.groups.problems.flatMap(({ row, problems }) =>

@@ -1,19 +1,24 @@
+import { utils, write } from '@e965/xlsx';
 import { escape, mapKeys, mapValues, range } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { atOnce } from '../src/files';
 import { openFile } from '../src/importing';
 import { preview } from './support';
 import { textCell, textRows, workbook, workbookParts, zipped } from './workbooks';
 
-const gridOf = (bytes) => atOnce(openFile(bytes)).sheets[0].table.grid;
+const gridOf = async (bytes) => (await openFile(bytes)).sheets[0].table.grid;
 
-test('any text survives, wherever the pieces of its file meet', () => {
+test('any text survives, and progress only rises', async () => {
   const text = fc.string({ unit: fc.constantFrom(...'aİş<&"> \n😀'), minLength: 1 });
   const rows = fc.sample(fc.tuple(text, text, text), { seed: 9, numRuns: 3000 });
   const bytes = workbook({ A: textRows(rows.map((texts) => texts.map(escape))) });
-  expect(gridOf(bytes)).toEqual(rows);
-  expect([...openFile(bytes)].length).toBeGreaterThan(20);
+  expect(await gridOf(bytes)).toEqual(rows);
+  const steps = [];
+  await openFile(bytes, undefined, async (progress) => void steps.push(progress));
+  expect(steps.length).toBeGreaterThan(20);
+  const shares = steps.filter(Boolean);
+  expect(shares.length).toBeGreaterThan(2);
+  expect(shares).toEqual(shares.toSorted((a, b) => a - b));
 });
 
 test.each([
@@ -48,9 +53,9 @@ test.each([
     { strings: '<si><t>&#350;_x000D_\n&#128512;&amp;lt;_x005F_x0041_<![CDATA[&amp;]]></t></si>' },
     'Ş\n😀&lt;_x0041_&amp;',
   ],
-])('a cell with %s', (_, cell, options, text) => {
+])('a cell with %s', async (_, cell, options, text) => {
   const rows = `<row>${cell}${textCell('B1', 'next')}</row>`;
-  expect(gridOf(workbook({ A: rows }, options))).toEqual([[text, 'next']]);
+  expect(await gridOf(workbook({ A: rows }, options))).toEqual([[text, 'next']]);
 });
 
 const LIST = [
@@ -60,52 +65,36 @@ const LIST = [
   ['Günlük', 'Oğuz Atay', '', 'imzalı'],
 ];
 
-test('elements may have a prefix', () => {
+test('elements may have a prefix', async () => {
   const parts = workbookParts({ A: textRows(LIST) });
-  const prefixed = mapValues(parts, (xml) => xml.replace(/<\/?/g, '$&x:'));
-  expect(gridOf(zipped(prefixed))).toEqual(gridOf(zipped(parts)));
+  const prefixed = mapValues(parts, (xml, name) => /^xl.*xml$/.test(name) ? xml.replace(/<\/?/g, '$&x:').replace('xmlns=', 'xmlns:x=') : xml);
+  expect(await gridOf(zipped(prefixed))).toEqual(await gridOf(zipped(parts)));
 });
 
-test('cells in their usual spelling read as they do in any other', () => {
-  const endings = fc.constantFrom(
-    '/>',
-    ' s="1"/>',
-    '><v>-4.5E+2</v></c>',
-    ' s="1" t="n"><v>45356</v></c>',
-    ' t="s"><v>0</v></c>',
-    ' s="0" t="s"><v>1</v></c>',
-    ' t="s" s="0"><v>2</v></c>\n',
-    ' t="b"><f t="shared" si="0"/><v>1</v></c>',
-    ' t="str"><f>A1</f><v>a&amp;b</v></c>',
-    ' t="inlineStr"><is><t>İ&lt;_x000D_\n</t></is></c>',
-  );
-  const rows = fc
-    .sample(fc.array(endings, { maxLength: 6 }), { seed: 4, numRuns: 2000 })
-    .map((cells, row) => cells.map((ending, at) => `<c r="${'ABDEFH'[at]}${row + 1}"${ending}`))
-    .map((cells, row) => `<row r="${2 * row + 1}" ht="9">${cells.join('')}<c><v>7</v></c></row>`);
-  const strings =
-    '<si><t>Ş&amp;</t></si><si><t xml:space="preserve"> a\r\n</t></si><si><r><t>b</t></r></si>';
-  const parts = workbookParts({ A: rows.join('') }, { strings });
-  const spaced = mapValues(parts, (xml) => xml.replace(/<(c|si|row)\b/g, '$& '));
-  expect(gridOf(zipped(parts))).toEqual(gridOf(zipped(spaced)));
+test.each(['xlsx', 'xls', 'ods'])('an .%s keeps its text, numbers, dates and merged cells', async (bookType) => {
+  const sheet = utils.aoa_to_sheet([
+    ['Kitap', 'Yazar', 'ISBN', 'Bitiş tarihi'],
+    ['Huzur 😀', 'Tanpınar', 9789753638029, { t: 'n', v: 45356, z: 'yyyy-mm-dd' }],
+    ['Beş Şehir'],
+  ]);
+  sheet['!merges'] = [utils.decode_range('B2:B3')];
+  expect((await gridOf(write(utils.book_new(sheet), { type: 'buffer', bookType }))).slice(1)).toEqual([
+    ['Huzur 😀', 'Tanpınar', '9789753638029', '2024-03-05'],
+    ['Beş Şehir', 'Tanpınar', '', ''],
+  ]);
 });
 
-test.each([
-  ['<!--', '-->'],
-  ['<![CDATA[', ']]>'],
-  ['<?note ', '?>'],
-  ['<extLst>', '</extLst>'],
-])('what looks like a cell within %s is none, wherever two pieces meet', (start, end) => {
-  for (const padding of range(32_730, 32_745)) {
-    const rows = `${' '.repeat(padding)}<row>${start}${textCell('B1', 'x')}${end}${textCell('A1', 'a')}</row>`;
-    expect(gridOf(zipped(workbookParts({ A: rows }), { level: 0 }))).toEqual([['a']]);
-  }
+test('a link over the whole sheet changes nothing', async () => {
+  const parts = workbookParts({ A: textRows(LIST) });
+  const link = '<hyperlinks><hyperlink ref="A1:XFD1048576" location="A1"/></hyperlinks>';
+  const linked = mapValues(parts, (xml) => xml.replace('</worksheet>', `${link}$&`));
+  expect(await gridOf(zipped(linked))).toEqual(await gridOf(zipped(parts)));
 });
 
-test('parts may be named in capitals and with backslashes', () => {
+test('parts may be named in capitals and with backslashes', async () => {
   const parts = workbookParts({ A: textRows(LIST) });
   const renamed = mapKeys(parts, (_, name) => name.toUpperCase().replaceAll('/', '\\'));
-  expect(gridOf(zipped(renamed))).toEqual(gridOf(zipped(parts)));
+  expect(await gridOf(zipped(renamed))).toEqual(await gridOf(zipped(parts)));
 });
 
 test('a cell merged down belongs to each book beside it, and makes no book twice', async () => {
@@ -128,26 +117,35 @@ test('a stray cell in the sheet’s far corner changes nothing', async () => {
   expect((await preview(workbook({ A: textRows(LIST) + corner }))).rowCount).toBe(3);
 });
 
-test.each([0, 6])('at compression %i, any changed byte is refused or harmless', (level) => {
+test.each([0, 6])('at compression %i, any changed byte is refused or harmless', async (level) => {
   const sound = zipped(workbookParts({ A: textRows(LIST) }), { level });
-  const outcomes = [...sound].map((byte, at) => {
+  const attempts = [...sound].map(async (byte, at) => {
     try {
-      return JSON.stringify(gridOf(sound.with(at, byte ^ (1 << (at % 8)))));
+      return JSON.stringify(await gridOf(sound.with(at, byte ^ (1 << (at % 8)))));
     } catch (error) {
       return error.code;
     }
   });
+  const outcomes = await Promise.all(attempts);
   expect(new Set(outcomes.slice('PK34'.length))).toEqual(
-    new Set([JSON.stringify(gridOf(sound)), 'file_cut_short']),
+    new Set([JSON.stringify(await gridOf(sound)), 'file_cut_short']),
   );
 });
 
 test.each([
   ['cut short', () => workbook({ A: '' }).subarray(0, 300), 'file_cut_short'],
-  ['with broken XML', () => workbook({ A: '<row><c></row>' }), 'file_cut_short'],
+  ['with broken XML', () => workbook({ A: '<row><c></row>' }), 'file_empty'],
+  [
+    'that repeats one cell a billion times',
+    () => zipped({
+      mimetype: 'application/vnd.oasis.opendocument.spreadsheet',
+      'content.xml': '<table:table-row table:number-rows-repeated="1000000"><table:table-cell table:number-columns-repeated="1000" office:value-type="float" office:value="1"/></table:table-row>',
+    }),
+    'file_too_large',
+  ],
   [
     'that lacks a text',
-    () => workbook({ A: '<row><c t="s"><v>0</v></c></row>' }),
+    () => workbook({ A: '<row><c t="s"><v>9</v></c></row>' }),
     'file_cut_short',
   ],
   [

@@ -2,9 +2,9 @@ import { deflateRawSync } from 'node:zlib';
 import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
-import { atOnce, ZipReader } from '../src/files';
+import { ZipFile } from '../src/files';
 
-const open = (bytes) => atOnce(ZipReader.open(bytes));
+const open = (bytes) => ZipFile.open(bytes);
 const directoryOf = (bytes) => bytes.lastIndexOf('PK\x01\x02');
 
 /** A zip whose one entry holds these bytes as its deflate stream, and claims this size. */
@@ -15,16 +15,17 @@ function claiming(size, packed) {
   return bytes;
 }
 
-test('every entry comes out as it went in', () => {
+test('every entry comes out as it went in', async () => {
   const entries = fc.dictionary(
     fc.constantFrom('a', 'ş/ı.xml', 'b c'),
     fc.uint8Array({ maxLength: 9000, size: 'max' }),
     { minKeys: 1 },
   );
-  fc.assert(
-    fc.property(entries, fc.constantFrom(0, 1, 9), (files, level) => {
-      const zip = open(zipSync(files, { level, comment: 'not', extra: { 7: strToU8('x') } }));
-      expect(zip.names.map((name) => [name, atOnce(zip.read(name)).join()])).toEqual(
+  await fc.assert(
+    fc.asyncProperty(entries, fc.constantFrom(0, 1, 9), async (files, level) => {
+      const zip = await open(zipSync(files, { level, comment: 'not', extra: { 7: strToU8('x') } }));
+      const read = zip.names.map(async (name) => [name, (await zip.read(name)).join()]);
+expect(await Promise.all(read)).toEqual(
         Object.entries(files).map(([name, bytes]) => [name, bytes.join()]),
       );
     }),
@@ -32,12 +33,12 @@ test('every entry comes out as it went in', () => {
   );
 });
 
-test('sizes may stand in the Zip64 field', () => {
+test('sizes may stand in the Zip64 field', async () => {
   const sizes = new Uint8Array(BigUint64Array.of(5n, 5n).buffer);
   const bytes = Buffer.from(zipSync({ a: strToU8('Huzur') }, { level: 0, extra: { 7: sizes } }));
   bytes.writeUInt16LE(1, directoryOf(bytes) + 47);
   bytes.fill(0xff, directoryOf(bytes) + 20, directoryOf(bytes) + 28);
-  expect(atOnce(open(bytes).read('a'))).toEqual(strToU8('Huzur'));
+  expect(await (await open(bytes)).read('a')).toEqual(strToU8('Huzur'));
 });
 
 const swelling = deflateRawSync(new Uint8Array(2e7));
@@ -49,7 +50,6 @@ test.each([
     claiming(1e6, Buffer.concat([deflateRawSync(''), Buffer.alloc(1e6)])),
     'damaged',
   ],
-])('an entry that %s is refused at the first step', (_, bytes, message) => {
-  const unpacking = open(bytes).unpack('a');
-  expect(() => unpacking.next()).toThrow(message);
+])('an entry that %s is refused', async (_, bytes, message) => {
+  await expect((await open(bytes)).read('a')).rejects.toThrow(message);
 });

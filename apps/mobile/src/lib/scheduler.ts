@@ -57,6 +57,18 @@ export function runTask<Result>(task: Task<Result>, signal?: AbortSignal): Promi
   });
 }
 
+/** For an async task: awaiting the result gives up the thread once per slice, and rejects after an abort. */
+export function createYielder(signal: AbortSignal): () => Promise<void> {
+  let end = performance.now() + SLICE_MS;
+  return async () => {
+    if (performance.now() >= end) {
+      await new Promise<void>(defer);
+      end = performance.now() + SLICE_MS;
+    }
+    if (signal.aborted) throw new Error('The task was cancelled.');
+  };
+}
+
 type StartTask<Result> = () => Task<Result> | Promise<Task<Result>>;
 
 interface Outcome<Result> {

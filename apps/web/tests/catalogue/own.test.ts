@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { expect, it } from 'vitest';
 import { marcOf } from '../../../../dev/catalogue/formats';
 import { pushEdits } from '../../../../dev/harness/pushEdits';
+import { csvRecords } from '../../src/server/modules/catalogue/load/csvRecords';
 import { loadCatalogue } from '../../src/server/modules/catalogue/load/loadCatalogue';
 import { learnEditions } from '../../src/server/modules/catalogue/own/learnEditions';
 import { newEmail } from '../support/useServer';
@@ -51,6 +52,18 @@ it('repairs what it can be sure of, and takes no sum or fence for a book', async
   expect((await search({ q: 'huzur' })).results).toMatchObject([
     { isbn: '9789753638029', language: 'tr' },
   ]);
+});
+
+it('reads the same rows wherever the chunks of a CSV end', async () => {
+  const csv = 'Author,Title\r\nA, "Ev, Bahçe"\r\n\r\nB,"Huzur" Üzerine\rC,"İki\r\n""satır"""\nD,12" Plak';
+  async function* chunks(size) {
+    for (let at = 0; at < csv.length; at += size) yield csv.slice(at, at + size);
+  }
+  for (let size = 1; size <= csv.length; size++) {
+    const rows = [];
+    for await (const { record, listing } of csvRecords(chunks(size))) rows.push(`${record} ${listing.title}`);
+    expect(rows).toEqual(['2 Ev, Bahçe', '4 "Huzur" Üzerine', '5 İki "satır"', '6 12" Plak']);
+  }
 });
 
 it('streams MARCXML with progress, and finds the exact and the Turkish among many', async () => {

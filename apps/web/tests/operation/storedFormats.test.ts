@@ -1,7 +1,6 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
-import { atOnce } from '@rafta/formats/files';
 import { openFile } from '@rafta/formats/importing';
 import { listCircles } from '@rafta/types/endpoints/circles';
 import { mapValues, sortBy } from 'es-toolkit';
@@ -73,6 +72,6 @@ describe.each(readdirSync(FIXTURES))('what release %s stored', (release) => {
     expectRows(device, { ...expected.shown, book });
     await device.sync();
     expect(device.replica.queue.unaccepted).toBe(0);
-    expect(atOnce(openFile(read('archive.zip'))).archive.covers.size).toBe(1);
+    expect((await openFile(read('archive.zip'))).archive.covers.size).toBe(1);
   });
 });

@@ -1,6 +1,6 @@
 import { ENTITIES, field, kindOf, LIMITS, type Entity, type FieldValues } from '@rafta/types';
 import { z } from 'zod';
-import { decodeText, FileError, stepThrough, type Steps, type ZipReader } from '../files';
+import { decodeText, FileError, runSteps, stepThrough, type OnStep, type ZipFile } from '../files';
 import {
   ARCHIVE_LIMITS,
   COVER_ENTRY,
@@ -12,29 +12,29 @@ import {
   type Manifest,
 } from './format';
 
-/** An archive that has been read whole and found sound. */
+/** An archive that has been read whole and verified. */
 export interface Archive {
   exportedAt: string;
   /** Each record's fields, by its id. */
   records: Record<Entity, Map<string, FieldValues>>;
   /** The name in `zip` of each book's cover, by the book's id. */
   covers: Map<string, string>;
-  zip: ZipReader;
+  zip: ZipFile;
 }
 
 const recordList = z.array(z.looseObject({ id: field.id }));
 
-export const isArchive = (zip: ZipReader): boolean => zip.has(MANIFEST);
+export const isArchive = (zip: ZipFile): boolean => zip.has(MANIFEST);
 
-function sound<Value>(schema: z.ZodType<Value>, input: unknown): Value {
+function validated<Value>(schema: z.ZodType<Value>, input: unknown): Value {
   const result = schema.safeParse(input);
   if (!result.success) throw new FileError('file_cut_short');
   return result.data;
 }
 
-function* readJson(zip: ZipReader, name: string): Steps<unknown> {
+async function readJson(zip: ZipFile, name: string): Promise<unknown> {
   if (zip.sizeOf([name]) > ARCHIVE_LIMITS.entryBytes) throw new FileError('archive_too_large');
-  const text = decodeText(yield* zip.read(name));
+  const text = decodeText(await zip.read(name));
   try {
     return JSON.parse(text);
   } catch {
@@ -42,22 +42,22 @@ function* readJson(zip: ZipReader, name: string): Steps<unknown> {
   }
 }
 
-function* readManifest(zip: ZipReader): Steps<Manifest> {
-  const json = yield* readJson(zip, MANIFEST);
-  if (sound(versionSchema, json).version > FORMAT_VERSION) throw new FileError('archive_too_new');
-  const manifest = sound(manifestSchema, json);
+async function readManifest(zip: ZipFile): Promise<Manifest> {
+  const json = await readJson(zip, MANIFEST);
+  if (validated(versionSchema, json).version > FORMAT_VERSION) throw new FileError('archive_too_new');
+  const manifest = validated(manifestSchema, json);
   if ((manifest.counts.book ?? 0) > LIMITS.booksPerReader) throw new FileError('file_too_long');
   return manifest;
 }
 
 /** The entries that match, each with what the pattern captures of its name. */
-const entriesLike = (zip: ZipReader, pattern: RegExp): [key: string, name: string][] =>
+const entriesLike = (zip: ZipFile, pattern: RegExp): [key: string, name: string][] =>
   zip.names.flatMap((name) => {
     const key = pattern.exec(name)?.[1];
     return key ? [[key, name]] : [];
   });
 
-function checkSizes(zip: ZipReader, records: string[], covers: string[]): void {
+function checkSizes(zip: ZipFile, records: string[], covers: string[]): void {
   const isTooLarge =
     records.length > ARCHIVE_LIMITS.recordEntries ||
     zip.sizeOf(records) > ARCHIVE_LIMITS.recordBytes ||
@@ -66,8 +66,8 @@ function checkSizes(zip: ZipReader, records: string[], covers: string[]): void {
   if (isTooLarge) throw new FileError('archive_too_large');
 }
 
-export function* readArchive(zip: ZipReader): Steps<Archive> {
-  const { exportedAt, counts } = yield* readManifest(zip);
+export async function readArchive(zip: ZipFile, onStep?: OnStep): Promise<Archive> {
+  const { exportedAt, counts } = await readManifest(zip);
   const parts = entriesLike(zip, RECORDS_ENTRY);
   const covers = new Map(entriesLike(zip, COVER_ENTRY));
   const partNames = parts.map(([, name]) => name);
@@ -78,9 +78,10 @@ export function* readArchive(zip: ZipReader): Steps<Archive> {
     const { schema, defaults, references } = kindOf(entity);
     const byId = (records[entity] = new Map<string, FieldValues>());
     for (const [, name] of parts.filter(([key]) => key === entity)) {
-      yield* stepThrough(sound(recordList, yield* readJson(zip, name)), ({ id, ...stored }) => {
+      const rows = validated(recordList, await readJson(zip, name));
+const steps = stepThrough(rows, ({ id, ...stored }) => {
         // A field that was added since the archive was made takes its default.
-        const fields = sound(schema, { ...defaults, ...stored });
+        const fields = validated(schema, { ...defaults, ...stored });
         const isOrphan = references.some(
           (to) =>
             to.onDelete === 'cascade' &&
@@ -90,11 +91,14 @@ export function* readArchive(zip: ZipReader): Steps<Archive> {
         if (isOrphan) throw new FileError('file_cut_short');
         byId.set(id, fields);
       });
-      yield;
+      await runSteps(steps, onStep);
     }
     if (byId.size !== (counts[entity] ?? 0)) throw new FileError('file_cut_short');
   }
   // Only for their checksums: a damaged cover must show before anything is saved.
-  for (const name of covers.values()) yield* zip.unpack(name);
+  for (const [index, name] of [...covers.values()].entries()) {
+ await zip.read(name);
+ await onStep?.(index / covers.size);
+}
   return { exportedAt, records, covers, zip };
 }

@@ -1,4 +1,3 @@
-export * from './bytes';
 export * from './FileError';
 export * from './steps';
 export * from './text';

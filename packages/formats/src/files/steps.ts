@@ -1,13 +1,25 @@
 /** Long work that yields every few milliseconds, so that a screen can draw in between. */
 export type Steps<Result> = Generator<void, Result>;
 
+/**
+ * Awaited between the steps of asynchronous work, with the share that is done where it is known.
+ * Rejecting cancels the work.
+ */
+export type OnStep = (progress?: number) => Promise<void>;
+
 export function atOnce<Result>(steps: Steps<Result>): Result {
   let step = steps.next();
   while (!step.done) step = steps.next();
   return step.value;
 }
 
-const ITEMS_A_STEP = 50;
+export async function runSteps<Result>(steps: Steps<Result>, onStep?: OnStep): Promise<Result> {
+  let step = steps.next();
+  for (; !step.done; step = steps.next()) await onStep?.();
+  return step.value;
+}
+
+const ITEMS_PER_STEP = 50;
 
 export function* stepThrough<Item>(
   items: readonly Item[],
@@ -15,6 +27,6 @@ export function* stepThrough<Item>(
 ): Steps<void> {
   for (let index = 0; index < items.length; index++) {
     visit(items[index] as Item, index);
-    if (index % ITEMS_A_STEP === ITEMS_A_STEP - 1) yield;
+    if (index % ITEMS_PER_STEP === ITEMS_PER_STEP - 1) yield;
   }
 }

@@ -7,8 +7,7 @@ export type { Entry, ImportedBook, Problem } from './rows/entry';
 export { importEdits } from './saving/importEdits';
 export { newImportRun, type ImportRun } from './saving/importRun';
 export { undoImport } from './saving/undoImport';
-export type { Table } from './table/findHeader';
-export type { Sheet } from './workbook/readWorkbook';
+export type { Sheet, Table } from './table/findHeader';
 
 // The operator's catalogue loader reads its cells by the same rules.
 export { readIsbnCells } from './cells/isbnCell';
@@ -17,4 +16,4 @@ export { readNames } from './cells/names';
 export { readCount, readYear } from './cells/numbers';
 export { bareCell, clip, meansNothing, vocabulary } from './cells/text';
 export { separatorOf } from './table/delimited';
-export { findHeader, HEADER_DEPTH } from './table/findHeader';
+export { findHeader, MAX_HEADER_ROW } from './table/findHeader';

@@ -1,8 +1,10 @@
 import { LIMITS } from '@rafta/types';
 import { ARCHIVE_LIMITS, isArchive, readArchive, type Archive } from '../archive';
-import { FileError, isZip, readText, ZipReader, type Steps } from '../files';
+import { decodeText, FileError, isZip, readText, runSteps, ZipFile, type OnStep } from '../files';
 import { readDelimited } from './table/delimited';
-import { isWorkbook, readWorkbook, type Sheet } from './workbook/readWorkbook';
+import type { Sheet } from './table/findHeader';
+
+const ODS_TYPE = 'application/vnd.oasis.opendocument.spreadsheet';
 
 export type OpenedFile = { archive: Archive } | { sheets: [Sheet, ...Sheet[]] };
 
@@ -18,16 +20,33 @@ function hasRows({ table: { grid, headerIndex, columns } }: Sheet): boolean {
   return grid.some((cells, index) => index >= first && cells.some((cell) => cell.trim()));
 }
 
-/** Tells by its content what a file is, and reads it. Throws a `FileError`. */
-export function* openFile(bytes: Uint8Array, encoding?: string): Steps<OpenedFile> {
-  const zip = isZip(bytes) ? yield* ZipReader.open(bytes) : null;
-  if (zip && isArchive(zip)) return { archive: yield* readArchive(zip) };
-  if (zip && !isWorkbook(zip)) throw new FileError('file_unsupported');
+const isXls = (bytes: Uint8Array): boolean =>
+  [0xd0, 0xcf, 0x11, 0xe0].every((byte, index) => bytes[index] === byte);
+
+async function isWorkbook(zip: ZipFile): Promise<boolean> {
+  if (zip.names.some((name) => name.toLowerCase() === 'xl/workbook.xml')) return true;
+  return zip.sizeOf(['mimetype']) === ODS_TYPE.length && decodeText(await zip.read('mimetype')) === ODS_TYPE;
+}
+
+/** Tells by its content what a file is, and reads it. Rejects with a `FileError`. */
+export async function openFile(
+  bytes: Uint8Array,
+  encoding?: string,
+  onStep?: OnStep,
+): Promise<OpenedFile> {
+  const zip = isZip(bytes) ? await ZipFile.open(bytes, onStep) : null;
+  if (zip && isArchive(zip)) return { archive: await readArchive(zip, onStep) };
+  if (zip && !(await isWorkbook(zip))) throw new FileError('file_unsupported');
   if (bytes.length > LIMITS.importBytes) throw new FileError('file_too_large');
 
-  const sheets = zip
-    ? yield* readWorkbook(zip)
-    : [{ name: '', table: yield* readDelimited(yield* readText(bytes, encoding)) }];
+  let sheets: Sheet[];
+  if (zip || isXls(bytes)) {
+    const { readWorkbook } = await import('./table/workbook');
+    sheets = await readWorkbook(zip ?? bytes, onStep);
+  } else {
+    const text = await runSteps(readText(bytes, encoding), onStep);
+    sheets = [{ name: '', table: await runSteps(readDelimited(text), onStep) }];
+  }
   const [first, ...others] = sheets.filter(hasRows);
   if (!first) throw new FileError('file_empty');
   return { sheets: [first, ...others] };

@@ -57,7 +57,7 @@ function dateInWords(text: string): string | null {
 }
 
 /** The date that a spreadsheet means by a count of days. */
-export function numberedDay(days: number): string {
+export function serialToDate(days: number): string {
   const date = new Date(Date.UTC(1899, 11, 30 + Math.floor(days)));
   return `${date.getUTCFullYear()}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`;
 }
@@ -67,7 +67,7 @@ function unmistakableDate(text: string): string | null {
   if (year) return dateOf(Number(year), Number(month), Number(day));
   const monthly = MONTH_AND_YEAR.exec(text);
   if (monthly) return dateOf(Number(monthly[2]), Number(monthly[1]));
-  return DAY_NUMBER.test(text) ? numberedDay(parseInt(text, 10)) : dateInWords(text);
+  return DAY_NUMBER.test(text) ? serialToDate(parseInt(text, 10)) : dateInWords(text);
 }
 
 /** Reads the calendar date as it is written: a time and a zone after it move nothing. */

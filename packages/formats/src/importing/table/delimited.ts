@@ -3,7 +3,7 @@ import { maxBy } from 'es-toolkit';
 import Papa from 'papaparse';
 import { FileError, type Steps } from '../../files';
 import { withPlainLineEnds } from '../cells/text';
-import { findHeader, HEADER_DEPTH, knownColumns, type Grid, type Table } from './findHeader';
+import { findHeader, MAX_HEADER_ROW, knownColumns, type Grid, type Table } from './findHeader';
 
 const SEPARATORS = [',', ';', '\t', '|'] as const;
 const CHUNK_CHARACTERS = 64 * 1024;
@@ -17,11 +17,11 @@ const NOT_A_TABLE = /^[^]{0,8}\0|\0[^\0]*\0|^\s*(%PDF|<[!?a-z]|\{|\[\s*[{["])/i;
 export function separatorOf(text: string): string {
   const top = text.slice(0, CHUNK_CHARACTERS);
   return maxBy(SEPARATORS, (delimiter) => {
-    const { data } = Papa.parse<string[]>(top, { delimiter, newline: '\n', preview: HEADER_DEPTH });
+    const { data } = Papa.parse<string[]>(top, { delimiter, newline: '\n', preview: MAX_HEADER_ROW });
     const table = findHeader(data);
     const width = table.columns.length;
     const evenRows = data.filter((row) => row.length === width).length;
-    return (2 * knownColumns(table) + Number(width > 1)) * (HEADER_DEPTH + 1) + evenRows;
+    return (2 * knownColumns(table) + Number(width > 1)) * (MAX_HEADER_ROW + 1) + evenRows;
   });
 }
 

@@ -9,9 +9,14 @@ export interface Table extends Layout {
   headerIndex: number;
 }
 
+export interface Sheet {
+  name: string;
+  table: Table;
+}
+
 /** How far down a header may stand, under a title, remarks and empty rows. */
-export const HEADER_DEPTH = 40;
-export const MOST_COLUMNS = 256;
+export const MAX_HEADER_ROW = 40;
+export const MAX_COLUMNS = 256;
 
 export const knownColumns = ({ columns }: Layout): number => columns.filter(Boolean).length;
 
@@ -19,7 +24,7 @@ const filledCells = (row: readonly string[]): number => row.filter((cell) => cel
 
 /** The header is the row that names most columns or, failing that, the first one of full width. */
 export function findHeader(grid: Grid): Table {
-  const top = grid.slice(0, HEADER_DEPTH).map((row) => row.slice(0, MOST_COLUMNS));
+  const top = grid.slice(0, MAX_HEADER_ROW).map((row) => row.slice(0, MAX_COLUMNS));
   const widest = Math.max(0, ...top.map(filledCells));
   const firstWide = Math.max(
     0,

@@ -7,7 +7,7 @@ import { call } from '@/api/client';
 import { readBytes } from '@/device/files';
 import { errorCode } from '@/i18n/errors';
 import { useWaitingCovers } from '@/entities/cover/waitingCovers';
-import { runTask } from '@/lib/scheduler';
+import { createYielder } from '@/lib/scheduler';
 
 const COVERS_PER_BATCH = 6;
 
@@ -29,14 +29,14 @@ export async function buildArchive(
     .rows('book')
     .filter(({ id, coverUrl }) => waiting[id] ?? coverIdOf(coverUrl));
   const writer = new ArchiveWriter();
-  await runTask(writer.addRecords(library, new Date().toISOString()), signal);
+  await writer.addRecords(library, new Date().toISOString(), createYielder(signal));
 
   let added = 0;
   for (const books of chunk(covered, COVERS_PER_BATCH)) {
     onCovers(added, covered.length);
     const results = await Promise.allSettled(
       books.map(async (book) => {
-        if (writer.addCover(book.id, await readCover(book, signal))) added += 1;
+        if (await writer.addCover(book.id, await readCover(book, signal))) added += 1;
       }),
     );
     const isOffline = results.every(
@@ -44,5 +44,5 @@ export async function buildArchive(
     );
     if (isOffline || signal.aborted) break;
   }
-  return { bytes: writer.finish(), missingCovers: covered.length - added };
+  return { bytes: await writer.finish(), missingCovers: covered.length - added };
 }

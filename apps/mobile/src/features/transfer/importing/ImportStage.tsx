@@ -24,7 +24,7 @@ import type { ChosenFile } from './useChosenFile';
 export function ImportStage(chosen: ChosenFile): ReactElement {
   const { stage, choose, close } = chosen;
   if (stage.step === 'none') return <ImportStart onChoose={choose} />;
-  if (stage.step === 'reading') return <ReadingFile onCancel={close} />;
+  if (stage.step === 'reading') return <ReadingFile progress={stage.progress} onCancel={close} />;
   if (stage.step === 'failed') return <FileRefused error={stage.error} chosen={chosen} />;
   const { file } = stage;
   if ('archive' in file.content) {

@@ -2,7 +2,7 @@ import { checkFileSize, openFile, type OpenedFile } from '@rafta/formats/importi
 import { useState } from 'react';
 import { pickFile } from '@/device/files';
 import { useAbortable } from '@/lib/abort';
-import { runTask } from '@/lib/scheduler';
+import { createYielder } from '@/lib/scheduler';
 
 export const ENCODINGS = ['windows-1254', 'windows-1252', 'utf-8'] as const;
 export type Encoding = (typeof ENCODINGS)[number];
@@ -17,7 +17,7 @@ export interface ReadFile {
 
 type FileStage =
   | { step: 'none' }
-  | { step: 'reading' }
+  | { step: 'reading'; progress?: number }
   | { step: 'failed'; error: unknown }
   | { step: 'read'; file: ReadFile };
 
@@ -38,8 +38,13 @@ export function useChosenFile(): ChosenFile {
     encoding?: Encoding,
   ): Promise<void> {
     const signal = task.start();
+    const yieldToScreen = createYielder(signal);
+    function onStep(progress?: number): Promise<void> {
+      if (progress && !signal.aborted) setStage({ step: 'reading', progress });
+      return yieldToScreen();
+    }
     try {
-      const content = await runTask(openFile(await bytes, encoding), signal);
+      const content = await openFile(await bytes, encoding, onStep);
       if (!signal.aborted) setStage({ step: 'read', file: { name, bytes, content, encoding } });
     } catch (error) {
       if (!signal.aborted) setStage({ step: 'failed', error });

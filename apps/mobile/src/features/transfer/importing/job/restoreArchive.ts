@@ -16,7 +16,7 @@ export const restoreArchive = (archive: Archive): Promise<void> =>
     const incomplete = covers.filter(({ bookId }) => !useWaitingCovers.getState()[bookId]);
     if (incomplete.length > 0) beginWork('covers');
     for (const [index, { bookId, name }] of incomplete.entries()) {
-      const picture = await runTask(archive.zip.read(name));
+      const picture = await archive.zip.read(name);
       if (!shouldContinue()) return { kind: 'stopped' };
       await queueCover(bookId, picture);
       reportProgress((index + 1) / incomplete.length);
