@@ -67,22 +67,29 @@ const LIST = [
 
 test('elements may have a prefix', async () => {
   const parts = workbookParts({ A: textRows(LIST) });
-  const prefixed = mapValues(parts, (xml, name) => /^xl.*xml$/.test(name) ? xml.replace(/<\/?/g, '$&x:').replace('xmlns=', 'xmlns:x=') : xml);
+  const prefixed = mapValues(parts, (xml, name) =>
+    /^xl.*xml$/.test(name) ? xml.replace(/<\/?/g, '$&x:').replace('xmlns=', 'xmlns:x=') : xml,
+  );
   expect(await gridOf(zipped(prefixed))).toEqual(await gridOf(zipped(parts)));
 });
 
-test.each(['xlsx', 'xls', 'ods'])('an .%s keeps its text, numbers, dates and merged cells', async (bookType) => {
-  const sheet = utils.aoa_to_sheet([
-    ['Kitap', 'Yazar', 'ISBN', 'Bitiş tarihi'],
-    ['Huzur 😀', 'Tanpınar', 9789753638029, { t: 'n', v: 45356, z: 'yyyy-mm-dd' }],
-    ['Beş Şehir'],
-  ]);
-  sheet['!merges'] = [utils.decode_range('B2:B3')];
-  expect((await gridOf(write(utils.book_new(sheet), { type: 'buffer', bookType }))).slice(1)).toEqual([
-    ['Huzur 😀', 'Tanpınar', '9789753638029', '2024-03-05'],
-    ['Beş Şehir', 'Tanpınar', '', ''],
-  ]);
-});
+test.each(['xlsx', 'xls', 'ods'])(
+  'an .%s keeps its text, numbers, dates and merged cells',
+  async (bookType) => {
+    const sheet = utils.aoa_to_sheet([
+      ['Kitap', 'Yazar', 'ISBN', 'Bitiş tarihi'],
+      ['Huzur 😀', 'Tanpınar', 9789753638029, { t: 'n', v: 45356, z: 'yyyy-mm-dd' }],
+      ['Beş Şehir'],
+    ]);
+    sheet['!merges'] = [utils.decode_range('B2:B3')];
+    expect(
+      (await gridOf(write(utils.book_new(sheet), { type: 'buffer', bookType }))).slice(1),
+    ).toEqual([
+      ['Huzur 😀', 'Tanpınar', '9789753638029', '2024-03-05'],
+      ['Beş Şehir', 'Tanpınar', '', ''],
+    ]);
+  },
+);
 
 test('a link over the whole sheet changes nothing', async () => {
   const parts = workbookParts({ A: textRows(LIST) });
@@ -137,10 +144,12 @@ test.each([
   ['with broken XML', () => workbook({ A: '<row><c></row>' }), 'file_empty'],
   [
     'that repeats one cell a billion times',
-    () => zipped({
-      mimetype: 'application/vnd.oasis.opendocument.spreadsheet',
-      'content.xml': '<table:table-row table:number-rows-repeated="1000000"><table:table-cell table:number-columns-repeated="1000" office:value-type="float" office:value="1"/></table:table-row>',
-    }),
+    () =>
+      zipped({
+        mimetype: 'application/vnd.oasis.opendocument.spreadsheet',
+        'content.xml':
+          '<table:table-row table:number-rows-repeated="1000000"><table:table-cell table:number-columns-repeated="1000" office:value-type="float" office:value="1"/></table:table-row>',
+      }),
     'file_too_large',
   ],
   [

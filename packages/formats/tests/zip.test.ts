@@ -25,7 +25,7 @@ test('every entry comes out as it went in', async () => {
     fc.asyncProperty(entries, fc.constantFrom(0, 1, 9), async (files, level) => {
       const zip = await open(zipSync(files, { level, comment: 'not', extra: { 7: strToU8('x') } }));
       const read = zip.names.map(async (name) => [name, (await zip.read(name)).join()]);
-expect(await Promise.all(read)).toEqual(
+      expect(await Promise.all(read)).toEqual(
         Object.entries(files).map(([name, bytes]) => [name, bytes.join()]),
       );
     }),

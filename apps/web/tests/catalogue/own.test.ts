@@ -55,13 +55,15 @@ it('repairs what it can be sure of, and takes no sum or fence for a book', async
 });
 
 it('reads the same rows wherever the chunks of a CSV end', async () => {
-  const csv = 'Author,Title\r\nA, "Ev, Bahçe"\r\n\r\nB,"Huzur" Üzerine\rC,"İki\r\n""satır"""\nD,12" Plak';
+  const csv =
+    'Author,Title\r\nA, "Ev, Bahçe"\r\n\r\nB,"Huzur" Üzerine\rC,"İki\r\n""satır"""\nD,12" Plak';
   async function* chunks(size) {
     for (let at = 0; at < csv.length; at += size) yield csv.slice(at, at + size);
   }
   for (let size = 1; size <= csv.length; size++) {
     const rows = [];
-    for await (const { record, listing } of csvRecords(chunks(size))) rows.push(`${record} ${listing.title}`);
+    for await (const { record, listing } of csvRecords(chunks(size)))
+      rows.push(`${record} ${listing.title}`);
     expect(rows).toEqual(['2 Ev, Bahçe', '4 "Huzur" Üzerine', '5 İki "satır"', '6 12" Plak']);
   }
 });

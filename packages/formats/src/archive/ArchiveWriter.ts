@@ -29,7 +29,7 @@ export class ArchiveWriter {
           json += `${json ? ',' : '['}\n${JSON.stringify(rows[next++])}`;
         }
         await this.addText(`records/${entity}/${part}.json`, `${json}\n]\n`);
-await onStep?.();
+        await onStep?.();
       }
     }
   }

@@ -14,8 +14,8 @@ function gapsFilled({ entity, fields }: SyncedRecord, archived: FieldValues): Fi
   return entity === 'review' ? pick(archived, REVIEW_FIELDS.filter(fills)) : {};
 }
 
-/** Words that the library's version of a text no longer holds come back as a note. */
-function lostWords(source: RecordSource, held: SyncedRecord, { text }: FieldValues): Edit[] {
+/** An archived text that has since been rewritten is restored as a note. */
+function lostTextAsNote(source: RecordSource, held: SyncedRecord, { text }: FieldValues): Edit[] {
   const heldText = held.fields.text;
   if (!SYNC_MODEL.kinds[held.entity].protectedText || typeof text !== 'string') return [];
   if (!heldText || String(heldText).includes(text)) return [];
@@ -38,5 +38,8 @@ export function mergeRecord(
     ...(lostItsShelf && pick(archived, ['shelfId', 'shelfOrder'])),
   };
   const filling = { entity: held.entity, entityId: held.id, set } as Edit;
-  return [...(Object.keys(set).length > 0 ? [filling] : []), ...lostWords(source, held, archived)];
+  return [
+    ...(Object.keys(set).length > 0 ? [filling] : []),
+    ...lostTextAsNote(source, held, archived),
+  ];
 }

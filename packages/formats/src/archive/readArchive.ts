@@ -44,7 +44,8 @@ async function readJson(zip: ZipFile, name: string): Promise<unknown> {
 
 async function readManifest(zip: ZipFile): Promise<Manifest> {
   const json = await readJson(zip, MANIFEST);
-  if (validated(versionSchema, json).version > FORMAT_VERSION) throw new FileError('archive_too_new');
+  if (validated(versionSchema, json).version > FORMAT_VERSION)
+    throw new FileError('archive_too_new');
   const manifest = validated(manifestSchema, json);
   if ((manifest.counts.book ?? 0) > LIMITS.booksPerReader) throw new FileError('file_too_long');
   return manifest;
@@ -79,7 +80,7 @@ export async function readArchive(zip: ZipFile, onStep?: OnStep): Promise<Archiv
     const byId = (records[entity] = new Map<string, FieldValues>());
     for (const [, name] of parts.filter(([key]) => key === entity)) {
       const rows = validated(recordList, await readJson(zip, name));
-const steps = stepThrough(rows, ({ id, ...stored }) => {
+      const steps = stepThrough(rows, ({ id, ...stored }) => {
         // A field that was added since the archive was made takes its default.
         const fields = validated(schema, { ...defaults, ...stored });
         const isOrphan = references.some(
@@ -97,8 +98,8 @@ const steps = stepThrough(rows, ({ id, ...stored }) => {
   }
   // Only for their checksums: a damaged cover must show before anything is saved.
   for (const [index, name] of [...covers.values()].entries()) {
- await zip.read(name);
- await onStep?.(index / covers.size);
-}
+    await zip.read(name);
+    await onStep?.(index / covers.size);
+  }
   return { exportedAt, records, covers, zip };
 }

@@ -30,17 +30,17 @@ export interface Restoring {
 
 type Target = Library & RecordSource;
 
-const ONE_A_BOOK: readonly Entity[] = ['review', 'pdfPosition'];
+const ONE_PER_BOOK: readonly Entity[] = ['review', 'pdfPosition'];
 
 /** Ties to other readers belong to the account that made them. The borrower's name stays. */
 const UNLINKED: Partial<Record<Entity, FieldValues>> = {
   loan: { circleId: null, borrowerUserId: null, acceptedAt: null },
 };
 
-/** A deleted id never returns, so each has one successor. Gives the line up to a usable id. */
-function lineOf(target: Target, entity: Entity, id: string): string[] {
+/** A deleted id cannot be reused, so another is derived from it. The last in the chain is usable. */
+function idChainOf(target: Target, entity: Entity, id: string): string[] {
   const isDeleted = target.record(entity, id)?.deleted;
-  return isDeleted ? [id, ...lineOf(target, entity, derivedId('restored', id))] : [id];
+  return isDeleted ? [id, ...idChainOf(target, entity, derivedId('restored', id))] : [id];
 }
 
 class Restorer {
@@ -75,7 +75,7 @@ class Restorer {
       fields[field] = this.ids.get(`${target}/${String(archived[field])}`) ?? null;
       if (fields[field] === null && onDelete === 'cascade') return;
     }
-    const line = lineOf(this.target, entity, this.firstId(entity, archivedId, archived, fields));
+    const line = idChainOf(this.target, entity, this.firstId(entity, archivedId, archived, fields));
     const id = line.at(-1) ?? archivedId;
     const held = this.target.record(entity, id);
     if (entity === 'earnedDay' && (line.length > 1 || this.hasSession(fields.sessionId))) return;
@@ -97,7 +97,7 @@ class Restorer {
 
   /** A book's one review or PDF position follows the book's id, on every device alike. */
   private firstId(entity: Entity, id: string, archived: FieldValues, fields: FieldValues): string {
-    if (!ONE_A_BOOK.includes(entity)) return id;
+    if (!ONE_PER_BOOK.includes(entity)) return id;
     const bookId = String(fields.bookId);
     const heldId = this.target.children(entity, bookId)[0]?.id;
     return heldId ?? (bookId === archived.bookId ? id : derivedId(entity, bookId));
@@ -117,7 +117,7 @@ class Restorer {
   }
 
   private hasSession(sessionId: unknown): boolean {
-    const line = lineOf(this.target, 'readingSession', String(sessionId));
+    const line = idChainOf(this.target, 'readingSession', String(sessionId));
     return line.some((id) => this.target.row('readingSession', id));
   }
 

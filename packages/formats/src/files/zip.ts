@@ -88,7 +88,9 @@ export class ZipFile {
       throw new FileError('file_too_large');
     }
     return entry
-      .getData(new Uint8ArrayWriter(), { onprogress: (done, total) => onStep?.(done / total) })
+      .getData(new Uint8ArrayWriter(), {
+        onprogress: (done, total = entry.compressedSize) => onStep?.(done / total),
+      })
       .catch(refuse);
   }
 }

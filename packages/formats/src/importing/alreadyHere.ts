@@ -8,13 +8,13 @@ import { fingerprint, workOf, type Edition } from './rows/fingerprint';
 type KeyOf = (edition: Edition, sourceKey: string | null) => string | null;
 
 /** From the surest sign that a row and a book are the same copy to the least sure. */
-const LIKENESSES: KeyOf[] = [
+const MATCH_KEYS: KeyOf[] = [
   (edition, sourceKey) => sourceKey ?? fingerprint(edition),
   ({ isbn }) => isbn,
   (edition) => (edition.authors.length > 0 ? workOf(edition) : null),
 ];
 
-const EDITIONS_COMPARED = 20;
+const MAX_EDITIONS_COMPARED = 20;
 
 function mayBeOneEdition(a: Edition, b: Edition): boolean {
   if (a.isbn && b.isbn) return a.isbn === b.isbn;
@@ -22,7 +22,7 @@ function mayBeOneEdition(a: Edition, b: Edition): boolean {
 }
 
 /**
- * The id of the book that each entry already is. A book answers for one entry only, so a file
+ * The id of the existing book that each entry matches. A book matches one entry only, so a file
  * that lists two copies still adds the second.
  */
 export function* findAlreadyHere(
@@ -32,7 +32,7 @@ export function* findAlreadyHere(
   const found = new Map<Entry, string>();
   const claimed = new Set<Book>();
   const sourceKeyOf = memoize(fingerprint);
-  for (const keyOf of LIKENESSES) {
+  for (const keyOf of MATCH_KEYS) {
     if (claimed.size === Math.min(books.length, entries.length)) break;
     const byKey = new Map<string, Book[]>();
     yield* stepThrough(books, (book) => {
@@ -48,7 +48,7 @@ export function* findAlreadyHere(
       const sourceKey = sourceKeyOf(details);
       const alike = byKey.get(keyOf(details, sourceKey) ?? '') ?? [];
       const book = alike
-        .slice(-EDITIONS_COMPARED)
+        .slice(-MAX_EDITIONS_COMPARED)
         .find((other) => other.sourceKey === sourceKey || mayBeOneEdition(other, details));
       if (!book) return;
       alike.splice(alike.lastIndexOf(book), 1);

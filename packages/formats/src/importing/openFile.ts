@@ -25,7 +25,10 @@ const isXls = (bytes: Uint8Array): boolean =>
 
 async function isWorkbook(zip: ZipFile): Promise<boolean> {
   if (zip.names.some((name) => name.toLowerCase() === 'xl/workbook.xml')) return true;
-  return zip.sizeOf(['mimetype']) === ODS_TYPE.length && decodeText(await zip.read('mimetype')) === ODS_TYPE;
+  return (
+    zip.sizeOf(['mimetype']) === ODS_TYPE.length &&
+    decodeText(await zip.read('mimetype')) === ODS_TYPE
+  );
 }
 
 /** Tells by its content what a file is, and reads it. Rejects with a `FileError`. */

@@ -14,7 +14,7 @@ export interface Preview {
   rowCount: number;
   /** An entry with a problem may also be fresh or here. One that is neither is skipped. */
   groups: Record<'all' | 'fresh' | 'here' | 'problems', Entry[]>;
-  /** The id of the book that an entry already is. */
+  /** The id of the existing book that an entry matches. */
   alreadyHere: Map<Entry, string>;
   freshByStatus: Partial<Record<BookStatus, number>>;
   freshOwned: number;
@@ -56,7 +56,7 @@ export function* previewTable(library: Library, table: Table, order?: DateOrder)
   return preview;
 }
 
-/** Which books the reader wants. A row ticked or unticked by hand outranks the rest. */
+/** Which books the reader wants. A row ticked or unticked by hand overrides the filters. */
 export interface Choice {
   statuses: readonly BookStatus[];
   ownedOnly: boolean;

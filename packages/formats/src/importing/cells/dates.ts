@@ -21,7 +21,7 @@ export const monthNamed = vocabulary({
   12: 'December, Dec, Aralık, Ara',
 });
 
-const LONGEST_DATE = 60;
+const MAX_DATE_LENGTH = 60;
 const TIME_OR_BRACKET = /[T ,]+\d{1,2}:\d\d.*$|^[[']|\]$/g;
 const YEAR_FIRST = /^(\d{4})(?:[-/. ](\d{1,2})(?:[-/. ](\d{1,2}))?)?$/;
 const RUN_TOGETHER = /^(\d{4})(\d\d)(\d\d)$/;
@@ -72,7 +72,7 @@ function unmistakableDate(text: string): string | null {
 
 /** Reads the calendar date as it is written: a time and a zone after it move nothing. */
 export function readDate(cell: string): DateReadings {
-  const text = cell.slice(0, LONGEST_DATE).replace(TIME_OR_BRACKET, '').trim();
+  const text = cell.slice(0, MAX_DATE_LENGTH).replace(TIME_OR_BRACKET, '').trim();
   const parts = YEAR_LAST.exec(text);
   if (!parts) {
     const date = unmistakableDate(text);

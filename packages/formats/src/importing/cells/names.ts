@@ -1,10 +1,14 @@
 import { chunk, partition } from 'es-toolkit';
 import { typedLine, typedList } from '@rafta/logic/books';
-import type { NameStyle } from '../formats/format';
+
+/**
+ * How a cell names people: `whole` never splits at a comma, `listed` always does, `inverted` is
+ * "Surname, Name", `typed` is as in the book form, and `any` judges each cell.
+ */
+export type NameStyle = 'whole' | 'listed' | 'inverted' | 'typed' | 'any';
 
 const BETWEEN_PEOPLE = /[;|\n]| & /;
 const BETWEEN_PEOPLE_IN_WORDS = /[;|\n/]| (?:&|ve|and|-|–) /;
-const PLAIN_NAME = /^[\wÀ-ž.'’-]+( [\wÀ-ž.'’-]+){0,5}$/;
 const LIFE_YEARS = /^\d{3,4}\??[-–](\d{3,4}\??)?\.?$/;
 const SUFFIX = /^(jr|sr|ii|iii|iv|ph\.?d|m\.d)\.?$/i;
 
@@ -39,7 +43,6 @@ export function readNames(cell: string, style: NameStyle): string[] {
   if (style === 'typed') return typedList(cell);
   const text = style === 'any' ? cell.replace(/^by /i, '') : cell;
   const between = style === 'any' ? BETWEEN_PEOPLE_IN_WORDS : BETWEEN_PEOPLE;
-  if (PLAIN_NAME.test(text) && !between.test(text)) return [text];
   return text
     .split(between)
     .flatMap((part) => splitAtCommas(typedLine(part), style))

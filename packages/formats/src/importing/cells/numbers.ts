@@ -4,14 +4,7 @@ const UNIT = /\s?(s|sf|syf|sayfa|p|pp|pages?|adet|kez|times)\.?$/i;
 
 const WITH_EXPONENT = /^([1-9])[.,](\d+)E\+?(\d+)$/i;
 
-/** A loop, since it runs on every cell and a pattern costs several times as much. */
-export function isDigits(text: string): boolean {
-  for (let at = 0; at < text.length; at++) {
-    const code = text.charCodeAt(at);
-    if (code < 0x30 || code > 0x39) return false;
-  }
-  return text !== '';
-}
+const isDigits = (text: string): boolean => /^\d+$/.test(text);
 
 const wholeOrNaN = (value: number): number => (Number.isInteger(value) ? value : NaN);
 
@@ -52,7 +45,6 @@ const SCORE = /^\s*(\d+(?:[.,]\d+)?)\s*(?:stars?|y[ıi]ld[ıi]z|puan|[★⭐*]\u
 
 /** "4,5", "8/10", "4 yıldız" or "★★★½☆". */
 export function readRating(text: string): Rating | null {
-  if (isDigits(text)) return { value: Number(text) };
   const plain = text.replace(/(\d) ?½/, '$1.5').normalize('NFKC');
   const score = SCORE.exec(plain.replace(STATED_SCALE, ''))?.[1];
   if (score) return { value: Number(score.replace(',', '.')), outOf: scaleIn(plain) };

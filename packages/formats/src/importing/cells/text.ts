@@ -2,9 +2,9 @@ import { decode } from 'html-entities';
 import { fold } from '@rafta/logic/text';
 
 const KEPT_AS_TEXT = /^="[^"]*"$/;
-const DISARMED_FORMULA = /^'+\s*[=+\-@]/;
+const ESCAPED_FORMULA = /^'+\s*[=+\-@]/;
 /** Control characters, soft hyphens, zero-width spaces, direction marks and halves of a character. */
-const UNSEEN =
+const INVISIBLE =
   /[^\t\n\v -~\xa0-\xac\xae-\u200a\u200c-\u200d\u2010-\ud7ff\ue000-\ufefe\uff00-\u{10ffff}]/gu;
 const NO_VALUE = /^([-–—?]+|#?n\/a|na|nan|null|none|unknown|yok|bilinmiyor|\[\]|#[A-Z/0]+[!?])$/i;
 
@@ -12,9 +12,9 @@ export const withPlainLineEnds = (text: string): string => text.replace(/\r(\r?\
 
 /** A cell without the wrapping that keeps a spreadsheet from calculating with it. */
 export function bareCell(cell: string): string {
-  const text = cell.replace(UNSEEN, '').trim();
+  const text = cell.replace(INVISIBLE, '').trim();
   if (KEPT_AS_TEXT.test(text)) return text.slice(2, -1).trim();
-  return text[0] === "'" && DISARMED_FORMULA.test(text) ? text.slice(1) : text;
+  return text[0] === "'" && ESCAPED_FORMULA.test(text) ? text.slice(1) : text;
 }
 
 /** What people and spreadsheets write where they have nothing to say. */
@@ -49,11 +49,11 @@ export function withoutHtml(text: string): string {
   if (!/[<&]/.test(text)) return text;
   const plain = text.replace(LINE_TAG, '\n').replace(PARAGRAPH_TAG, '\n\n').replace(STYLE_TAG, '');
   const decoded = plain.includes('&')
-    ? decode(plain, { scope: 'strict' }).replace(UNSEEN, '')
+    ? decode(plain, { scope: 'strict' }).replace(INVISIBLE, '')
     : plain;
   return decoded.replace(/\n{3,}/g, '\n\n').trim();
 }
 
 /** The longest start of a text that fits, without halving a character. */
-export const clip = (text: string, most: number): string =>
-  text.length <= most ? text : text.slice(0, most).replace(/[\ud800-\udbff]$/, '');
+export const clip = (text: string, max: number): string =>
+  text.length <= max ? text : text.slice(0, max).replace(/[\ud800-\udbff]$/, '');

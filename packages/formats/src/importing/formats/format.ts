@@ -1,3 +1,4 @@
+import type { NameStyle } from '../cells/names';
 import { bookColumnsWith, type BookColumn } from '@rafta/logic/books';
 
 /** What a column can hold besides a book's details, by the detail that it is offered after. */
@@ -40,12 +41,6 @@ export type Field =
 
 /** What each column of a table holds, from the left. Null is left out. */
 export type Columns = readonly (Field | null)[];
-
-/**
- * How a cell names people: `whole` never splits at a comma, `listed` always does, `inverted` is
- * "Surname, Name", `typed` is as in the book form, and `any` judges each cell.
- */
-export type NameStyle = 'whole' | 'listed' | 'inverted' | 'typed' | 'any';
 
 export interface Format {
   /** The app that writes it. A reader's own sheet has none. */

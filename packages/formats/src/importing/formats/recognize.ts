@@ -10,13 +10,13 @@ export interface Layout {
   columns: Columns;
 }
 
-const LONGEST_HEADER = 80;
+const MAX_HEADER_LENGTH = 80;
 
 /** "Puan (1–5)" and "Puan /5" are "Puan", and "Author(s)" is "Author". */
 const headerKey = (header: string): string =>
   wordKey(
     header
-      .slice(0, LONGEST_HEADER)
+      .slice(0, MAX_HEADER_LENGTH)
       .normalize('NFKC')
       .replace(/\(.*\)/, '')
       .replace(STATED_SCALE, ''),

@@ -1,6 +1,6 @@
 import { typedLine } from '@rafta/logic/books';
 import { readDate, type DateOrder } from '../cells/dates';
-import { isDigits, readCount } from '../cells/numbers';
+import { readCount } from '../cells/numbers';
 import { bareCell, clip, meansNothing, withoutHtml } from '../cells/text';
 import type { StatedStatus } from '../cells/words';
 import type { Field, Format } from '../formats/format';
@@ -16,14 +16,9 @@ export interface Conventions {
   statusNamed: (word: string) => StatedStatus | undefined;
 }
 
-const QUOTED_CHARACTERS = 60;
-/** Most cells are plain Latin words with single spaces, and this one test spares them all the rest. */
+const MAX_QUOTED_LENGTH = 60;
+/** Anything but plain Latin words with single spaces, which need no cleaning. */
 const UNTIDY = /[^ -%'-;=-~À-ž’]|^[ =']| $| {2}/;
-/** Longer text is prose, which seldom passes that test. */
-const LONGEST_LINE = 200;
-/** Two cells in every Goodreads row. */
-const WRAPPED_DIGITS = /^="\d*"$/;
-const NO_TEXTS: readonly string[] = [];
 
 export const isGarbled = (text: string): boolean => text.includes('\ufffd');
 
@@ -37,7 +32,7 @@ export class RowCells {
   ) {}
 
   flag(cause: Problem['cause'], text: string): null {
-    const value = clip(text, QUOTED_CHARACTERS);
+    const value = clip(text, MAX_QUOTED_LENGTH);
     const isKnown = this.problems.some(
       (known) => known.cause === cause && (cause === 'garbled' || known.value === value),
     );
@@ -47,46 +42,38 @@ export class RowCells {
 
   /** The text of each filled column that holds this field. */
   all(field: Field): readonly string[] {
-    const positions = this.conventions.positions.get(field);
-    if (!positions) return NO_TEXTS;
-    let texts = NO_TEXTS;
-    for (const position of positions) {
-      const text = this.textAt(position, field);
-      if (text) texts = texts === NO_TEXTS ? [text] : [...texts, text];
-    }
-    return texts;
+    const positions = this.conventions.positions.get(field) ?? [];
+    return positions.map((position) => this.textAt(position, field)).filter(Boolean);
   }
 
   first(field: Field): string {
-    const positions = this.conventions.positions.get(field);
-    if (!positions) return '';
-    return positions.length > 1 ? (this.all(field)[0] ?? '') : this.textAt(positions[0], field);
+    return this.all(field)[0] ?? '';
   }
 
   /** Text as one line of at most so many characters. */
-  fit(text: string, most: number): string {
+  fit(text: string, max: number): string {
     const line = UNTIDY.test(text) ? typedLine(text) : text;
-    if (line.length <= most) return line;
+    if (line.length <= max) return line;
     this.flag('shortened', line);
-    return clip(line, most).trim();
+    return clip(line, max).trim();
   }
 
   /** At most `count` different lines. */
-  fitAll(texts: readonly string[], most: number, count: number): string[] {
+  fitAll(texts: readonly string[], max: number, count: number): string[] {
     if (texts.length === 0) return [];
-    const lines = texts.map((text) => this.fit(text, most));
+    const lines = texts.map((text) => this.fit(text, max));
     if (lines.length === 1 && lines[0]) return lines;
     const different = [...new Set(lines)].filter(Boolean);
     if (different.length > count) this.flag('shortened', different.join(', '));
     return different.slice(0, count);
   }
 
-  /** A whole number up to `most`. Zero means none. */
-  count(field: Field, most: number): number | null {
+  /** A whole number up to `max`. Zero means none. */
+  count(field: Field, max: number): number | null {
     const text = this.first(field);
     if (!text) return null;
     const value = readCount(text);
-    return value >= 0 && value <= most ? value || null : this.flag('badNumber', text);
+    return value >= 0 && value <= max ? value || null : this.flag('badNumber', text);
   }
 
   date(text: string): string | null {
@@ -101,12 +88,10 @@ export class RowCells {
     return order ? readings[order] : this.flag('ambiguousDate', text);
   }
 
-  private textAt(position = 0, field: Field): string {
+  private textAt(position: number, field: Field): string {
     const cell = this.cells[position];
     if (!cell) return '';
-    if (isDigits(cell)) return cell;
-    if (cell[0] === '=' && WRAPPED_DIGITS.test(cell)) return cell.slice(2, -1);
-    const text = cell.length > LONGEST_LINE || UNTIDY.test(cell) ? this.tidied(cell) : cell;
+    const text = UNTIDY.test(cell) ? this.tidied(cell) : cell;
     return text && field !== 'title' && meansNothing(text) ? '' : text;
   }
 

@@ -9,7 +9,7 @@ export function namesPeriod(title: string): boolean {
   return month === '' || monthNamed(month) !== undefined;
 }
 
-/** Takes the rows that hold only a month or a year. A lone one is a book, as Eylül and March are. */
+/** Rows that hold only a month or a year are headings. A single one is a title, such as "Eylül". */
 export function flagHeadings(candidates: readonly Entry[]): void {
   if (candidates.length < 2) return;
   for (const { book, problems } of candidates) {

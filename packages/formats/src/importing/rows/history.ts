@@ -9,8 +9,8 @@ interface History {
   reads: ImportedRead[];
 }
 
-const MOST_READS = 100;
-// The comma in "March 5, 2024" parts nothing.
+const MAX_READS = 100;
+// The comma in "March 5, 2024" is not a separator.
 const BETWEEN_READS = /[;\n]|,(?= ?\d+[-/.])/;
 const BETWEEN_YEARS = /[;,\n]/;
 const START_TO_FINISH = /[|→–]| - /;
@@ -20,7 +20,7 @@ function eachRead(row: RowCells, field: Field): readonly string[] {
   if (!cells.some((cell) => BETWEEN_YEARS.test(cell))) return cells;
   return cells
     .flatMap((cell) => cell.split(/^\d{4}[^:]*$/.test(cell) ? BETWEEN_YEARS : BETWEEN_READS))
-    .slice(0, MOST_READS)
+    .slice(0, MAX_READS)
     .map((text) => text.trim());
 }
 
@@ -114,7 +114,7 @@ export function readHistory(
     stated === 'abandoned' ? 'paused' : (stated ?? statusFromDates(row, reads, isRated));
 
   // Apps count a read from its start, so the count includes one that has not ended.
-  const counted = row.count('readCount', MOST_READS) ?? 1;
+  const counted = row.count('readCount', MAX_READS) ?? 1;
   const finishes = status === 'finished' ? counted : counted - 1;
   if (status === 'finished') for (const read of reads) read.finished = true;
   for (let known = reads.filter(({ finished }) => finished).length; known < finishes; known++) {

@@ -9,7 +9,7 @@ import { flagHeadings, namesPeriod } from './headings';
 import { readBook } from './readBook';
 import { RowCells } from './RowCells';
 
-const MOST_COPIES = 50;
+const MAX_COPIES = 50;
 const TOTAL = /^\s*(grand total|totals?|(genel )?toplam)[\s:\d.,]*(books?|kitap|adet)?\s*$/i;
 
 /** A rule of dashes between two lists is as empty as a blank row. */
@@ -89,7 +89,7 @@ export function* readEntries(table: Table, dateOrder?: DateOrder): Steps<Entry[]
     }
     const isAlone = book.details.authors.length === 0 && cells.filter(isFilled).length === 1;
     if (isAlone && namesPeriod(book.details.title)) periods.push(entry);
-    for (let copies = row.count('copies', MOST_COPIES) ?? 1; copies > 1; copies--) {
+    for (let copies = row.count('copies', MAX_COPIES) ?? 1; copies > 1; copies--) {
       entries.push({ row: number, book: furtherCopy(book), problems: [] });
     }
     refuseAboveLimit(entries.length);

@@ -5,7 +5,7 @@ import type { Library } from '@rafta/logic/sync';
 import { clip } from '../cells/text';
 import type { ImportedBook } from '../rows/entry';
 import { fingerprint } from '../rows/fingerprint';
-import { Furnisher } from './Furnisher';
+import { ShelfResolver } from './ShelfResolver';
 import { idsOf, type ImportRun } from './importRun';
 
 /** What an import writes of its own, in the reader's language: captions, and names for furniture. */
@@ -13,9 +13,9 @@ export type ImportWords = Record<keyof ImportedBook['asides'] | 'room' | 'bookca
 
 const ASIDES = ['subtitle', 'rating', 'contributors'] as const;
 
-function inNoteLengths(text: string): string[] {
+function splitIntoNotes(text: string): string[] {
   const head = clip(text, TEXT_LIMITS.note);
-  return head ? [head, ...inNoteLengths(text.slice(head.length))] : [];
+  return head ? [head, ...splitIntoNotes(text.slice(head.length))] : [];
 }
 
 /** A review too long for its field is kept whole, as a note. */
@@ -26,7 +26,7 @@ function writingOf(book: ImportedBook, words: ImportWords): { review: string; no
     .join('\n');
   return {
     review: fits ? book.review : '',
-    notes: [fits ? '' : book.review, ...book.notes, asides].flatMap(inNoteLengths),
+    notes: [fits ? '' : book.review, ...book.notes, asides].flatMap(splitIntoNotes),
   };
 }
 
@@ -38,12 +38,12 @@ export function* importEdits(
   words: ImportWords,
 ): Generator<Edit[], void> {
   const nextId = idsOf(run);
-  const furnisher = new Furnisher(library, nextId, words);
+  const shelves = new ShelfResolver(library, nextId, words);
   const pile = insertionAt(orderedBooks(library, null), (book) => book.shelfOrder, 0, books.length);
 
   for (const [nth, book] of books.entries()) {
     const { edits, ...spot } = book.place
-      ? furnisher.spotAt(book.place)
+      ? shelves.spotAt(book.place)
       : { shelfOrder: pile.orderAt(nth), edits: [] as Edit[] };
     const bookId = nextId();
     const { details, stars } = book;

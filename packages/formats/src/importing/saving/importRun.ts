@@ -1,6 +1,6 @@
 import { newId } from '@rafta/logic/ids';
 
-/** All that must be remembered of an import: the ids of the records that it made start alike. */
+/** Enough to undo an import, since the ids of its records share a prefix. */
 export interface ImportRun {
   idPrefix: string;
   startedAt: string;

@@ -27,7 +27,7 @@ function shelvesBelow(library: Library, shelfId: string): string[] {
   return ids.slice(ids.indexOf(shelfId) + 1);
 }
 
-/** Takes back what an import made, except for whatever holds something that came later. */
+/** Deletes what an import made, except records that the reader has since added to. */
 export function* undoImport(library: Library, run: ImportRun): Steps<Undoing> {
   const undoing: Undoing = { edits: [], books: 0, keptBooks: 0 };
   const going = new Set<string>();
@@ -43,7 +43,7 @@ export function* undoImport(library: Library, run: ImportRun): Steps<Undoing> {
       .map(({ id }) => id)
       .filter((id) => id.startsWith(run.idPrefix));
 
-    // Last made, first gone.
+    // Newest first, so that lower shelves are decided before those above them.
     yield* stepThrough(made.sort().reverse(), (id) => {
       if (entity === 'shelf' && !shelvesBelow(library, id).every((below) => going.has(below)))
         return;

@@ -6,18 +6,22 @@ import { withPlainLineEnds } from '../cells/text';
 import { findHeader, MAX_HEADER_ROW, knownColumns, type Grid, type Table } from './findHeader';
 
 const SEPARATORS = [',', ';', '\t', '|'] as const;
-const CHUNK_CHARACTERS = 64 * 1024;
+const CHARACTERS_PER_CHUNK = 64 * 1024;
 /** A row that runs on for a megabyte has lost its end. */
-const CHUNKS_A_ROW = 16;
+const MAX_CHUNKS_PER_ROW = 16;
 /** A spreadsheet's height, since one may be saved with all its empty rows. */
-const MOST_LINES = 11 * LIMITS.booksPerReader;
+const MAX_LINES = 11 * LIMITS.booksPerReader;
 const NOT_A_TABLE = /^[^]{0,8}\0|\0[^\0]*\0|^\s*(%PDF|<[!?a-z]|\{|\[\s*[{["])/i;
 
 /** The right separator reveals a known header, and gives the rows under it the same width. */
 export function separatorOf(text: string): string {
-  const top = text.slice(0, CHUNK_CHARACTERS);
+  const top = text.slice(0, CHARACTERS_PER_CHUNK);
   return maxBy(SEPARATORS, (delimiter) => {
-    const { data } = Papa.parse<string[]>(top, { delimiter, newline: '\n', preview: MAX_HEADER_ROW });
+    const { data } = Papa.parse<string[]>(top, {
+      delimiter,
+      newline: '\n',
+      preview: MAX_HEADER_ROW,
+    });
     const table = findHeader(data);
     const width = table.columns.length;
     const evenRows = data.filter((row) => row.length === width).length;
@@ -34,13 +38,14 @@ function* splitCells(text: string, delimiter: string, quoted: boolean): Steps<Gr
     delimiter,
     newline: '\n',
     fastMode: quoted ? undefined : true,
-    chunkSize: CHUNK_CHARACTERS,
+    chunkSize: CHARACTERS_PER_CHUNK,
     chunk({ data, errors }: Papa.ParseResult<string[]>, parser: Papa.Parser) {
       // The row that a chunk ends in is read again with the next, so its errors don't count yet.
       const badRow = errors.find(({ row = 0 }) => row < data.length)?.row;
       chunksInRow = data.length === 0 ? chunksInRow + 1 : 0;
       if (badRow !== undefined) fault = new FileError('file_stray_quote', grid.length + badRow + 1);
-      if (chunksInRow > CHUNKS_A_ROW) fault = new FileError('file_cut_short', grid.length + 1);
+      if (chunksInRow > MAX_CHUNKS_PER_ROW)
+        fault = new FileError('file_cut_short', grid.length + 1);
       for (const row of data) grid.push(row);
       parser.pause();
       paused.push(parser);
@@ -48,7 +53,7 @@ function* splitCells(text: string, delimiter: string, quoted: boolean): Steps<Gr
     complete: () => undefined,
   });
   while (!fault && paused.length > 0) {
-    if (grid.length > MOST_LINES) throw new FileError('file_too_long');
+    if (grid.length > MAX_LINES) throw new FileError('file_too_long');
     yield;
     paused.pop()?.resume();
   }

@@ -78,7 +78,10 @@ async function verifiedCopy(zip: ZipFile, onStep?: OnStep): Promise<Uint8Array> 
     if (/^content\.xml$/i.test(name) && expandedCells(xml) > MAX_ODS_CELLS) {
       throw new FileError('file_too_large');
     }
-    await copy.add(name, new Uint8ArrayReader(encodeText(xml)), { level: 0, dataDescriptor: false });
+    await copy.add(name, new Uint8ArrayReader(encodeText(xml)), {
+      level: 0,
+      dataDescriptor: false,
+    });
   }
   return copy.close();
 }
@@ -151,7 +154,13 @@ export async function readWorkbook(file: ZipFile | Uint8Array, onStep?: OnStep):
   const bytes = isXls ? file : await verifiedCopy(file, onStep);
   await onStep?.(PROGRESS.unpacked);
   const [, workbook] = attempt(() =>
-    read(bytes, { dense: true, cellNF: true, cellText: false, cellHTML: false, cellFormula: false }),
+    read(bytes, {
+      dense: true,
+      cellNF: true,
+      cellText: false,
+      cellHTML: false,
+      cellFormula: false,
+    }),
   );
   // Old Word files and workbooks with a password start as an .xls does.
   if (!workbook) throw new FileError(isXls ? 'file_unsupported' : 'file_cut_short');

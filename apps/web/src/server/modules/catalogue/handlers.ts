@@ -9,7 +9,7 @@ import { matchKey } from './listing';
 import { searchEverywhere } from './search';
 
 const ALLOWANCE = { max: 2000, windowMs: 10 * MINUTE };
-// Apart, so that filling in a large import leaves the reader free to search.
+// Separate limits, so that filling in a large import leaves the reader free to search.
 const limitSearches = batchedRateLimit({ name: 'catalogue-searches', ...ALLOWANCE });
 const limitLookups = batchedRateLimit({ name: 'catalogue-lookups', ...ALLOWANCE });
 

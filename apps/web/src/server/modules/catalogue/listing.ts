@@ -30,13 +30,13 @@ interface Description {
   coverUrl?: Maybe<string>;
 }
 
-const UNPRINTED = /\p{Cc}\[[\d;]+m|(?!\s)[\p{Cc}\p{Cs}]/gu;
+const CONTROL_CHARACTERS = /\p{Cc}\[[\d;]+m|(?!\s)[\p{Cc}\p{Cs}]/gu;
 const NAMES_ONLY_A_GENRE =
   /^\W*(a novel|novel|roman|oyku(ler)?|hikaye(ler)?|siir(ler)?|deneme(ler)?)\W*$/;
-const LONGEST_COVER_URL = 100_000;
+const MAX_COVER_URL_LENGTH = 100_000;
 
-const line = (text: Maybe<string>, most: number): string =>
-  text ? clip(typedLine(text.slice(0, 4 * most).replace(UNPRINTED, '')), most).trim() : '';
+const line = (text: Maybe<string>, max: number): string =>
+  text ? clip(typedLine(text.slice(0, 4 * max).replace(CONTROL_CHARACTERS, '')), max).trim() : '';
 
 const distinctNames = (names: string[]): string[] =>
   names.length < 2 ? names : uniqBy(names, matchKey).slice(0, 50);
@@ -44,8 +44,8 @@ const distinctNames = (names: string[]): string[] =>
 const lines = (texts: string[] = []): string[] =>
   distinctNames(texts.map((text) => line(text, 200)).filter(Boolean));
 
-const within = (value: Maybe<number>, most: number): number | null =>
-  value && Number.isInteger(value) && value > 0 && value <= most ? value : null;
+const within = (value: Maybe<number>, max: number): number | null =>
+  value && Number.isInteger(value) && value > 0 && value <= max ? value : null;
 
 function languageCode(text: string): string | null {
   // Intl knows the three-letter codes of the languages that the app has no name for.
@@ -56,7 +56,7 @@ function languageCode(text: string): string | null {
 
 const isCoverUrl = (url: Maybe<string>): url is string =>
   !!url &&
-  url.length <= LONGEST_COVER_URL &&
+  url.length <= MAX_COVER_URL_LENGTH &&
   /^(https?:|data:image\/)/.test(url) &&
   URL.canParse(url);
 
@@ -83,7 +83,7 @@ export function toListing(said: Description): Listing | null {
   };
 }
 
-/** What a reader is told of it. */
+/** The listing as the API returns it. */
 export const editionOf = (listing: Listing): Edition => ({
   title: listing.title,
   authors: listing.authors,

@@ -7,7 +7,7 @@ export const imprintKey = ({ title, authors, publisher, year, language }: Listin
     '/',
   );
 
-/** The first one's word stands, and the second fills what it leaves empty. */
+/** The first listing, with its empty fields filled from the second. */
 export function filledFrom(first: Listing, second: Listing): Listing {
   const translators = first.translators.length > 0 ? first.translators : second.translators;
   const named = first.authors.length > 0 ? first.authors : second.authors;
@@ -30,7 +30,7 @@ export function filledFrom(first: Listing, second: Listing): Listing {
   };
 }
 
-/** One listing an edition, in the order in which each was first named. */
+/** One listing per edition, in the order in which each was first named. */
 export function mergeListings(listings: readonly Listing[]): Listing[] {
   const imprintOf = memoize(imprintKey);
   const editions: { listing: Listing; first: Listing }[] = [];

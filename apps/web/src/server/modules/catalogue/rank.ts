@@ -1,7 +1,7 @@
 import { foldedWords } from '@rafta/logic/text';
 import { exactNames, isTurkish, matchKey, searchWords, type Listing } from './listing';
 
-const MOST_RESULTS = 40;
+const MAX_RESULTS = 40;
 
 type Relevance = (listing: Listing) => number;
 
@@ -30,7 +30,7 @@ export function rankListings(listings: readonly Listing[], relevanceOf: Relevanc
       details: detailsOf(listing),
     }))
     .sort((a, b) => b.relevance - a.relevance || b.turkish - a.turkish || b.details - a.details)
-    .slice(0, MOST_RESULTS)
+    .slice(0, MAX_RESULTS)
     .sort((a, b) => Math.sign(b.relevance) - Math.sign(a.relevance) || b.turkish - a.turkish)
     .map(({ listing }) => listing);
 }

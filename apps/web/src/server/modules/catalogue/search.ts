@@ -7,7 +7,7 @@ import type { RequestScope } from '../../platform/http/scope';
 import { adoptCovers } from '../media/covers';
 import { editionOf, type Listing, type Query } from './listing';
 import { filledFrom, mergeListings } from './merge';
-import { findEditions, type Held } from './own/findEditions';
+import { findEditions, type StoredEdition } from './own/findEditions';
 import { storeEditions } from './own/storeEditions';
 import { rankListings, relevanceTo } from './rank';
 import { askSource } from './sources/askSource';
@@ -31,8 +31,8 @@ async function askSources(context: ServerContext, query: Query): Promise<Answers
   };
 }
 
-/** The operator's word comes first, then what the sources say now, then what was kept. */
-function mostTrustedFirst(held: Held[], { listings }: Answers): Listing[] {
+/** The operator's editions, then the sources' fresh answers, then cached ones. */
+function mostTrustedFirst(held: StoredEdition[], { listings }: Answers): Listing[] {
   const [loaded, kept] = partition(held, ({ origin }) => origin === 'operator');
   return [
     ...loaded.map(({ listing }) => listing),
@@ -41,7 +41,7 @@ function mostTrustedFirst(held: Held[], { listings }: Answers): Listing[] {
   ];
 }
 
-/** Nothing that a source could add is worth a scanning reader's wait. */
+/** Complete enough to answer a scan without waiting for the sources. */
 const isComplete = ({ authors, publisher, pageCount, coverUrl }: Listing): boolean =>
   Boolean(authors[0] && publisher && pageCount && coverUrl);
 
@@ -59,17 +59,17 @@ async function findByIsbn(context: ServerContext, isbn: string): Promise<Outcome
   return { found: onlyEdition(mostTrustedFirst(held, answers), isbn), answers };
 }
 
-/** The server's own editions are found and weighed while the sources are at work. */
+/** The server's own editions are found and scored while the sources are at work. */
 async function findByWords(context: ServerContext, words: string): Promise<Outcome> {
   const relevanceOf = memoize(relevanceTo(words));
-  async function weighOwn(): Promise<Held[]> {
+  async function scoreOwn(): Promise<StoredEdition[]> {
     // SQLite holds the thread, so the requests to the sources must leave first.
     await nextTurn();
     const own = await findEditions(context.db, { words });
     for (const { listing } of own) relevanceOf(listing);
     return own;
   }
-  const [answers, held] = await Promise.all([askSources(context, { words }), weighOwn()]);
+  const [answers, held] = await Promise.all([askSources(context, { words }), scoreOwn()]);
   const merged = mergeListings(mostTrustedFirst(held, answers));
   return { found: rankListings(merged, relevanceOf), answers };
 }

@@ -8,8 +8,8 @@ export interface XmlNode {
   text: string;
 }
 
-const DEEPEST = 64;
-const MOST_ELEMENTS = 150_000;
+const MAX_DEPTH = 64;
+const MAX_ELEMENTS = 150_000;
 
 /**
  * Reads XML piece by piece. An element that `take` accepts is left out of the tree, so a file of
@@ -25,7 +25,7 @@ export function xmlReader(take?: (node: XmlNode) => boolean): {
   const parser = new Parser(
     {
       onopentag(name, attributes) {
-        if (ancestors.push(open) > DEEPEST) throw new Error('The XML is nested too deeply.');
+        if (ancestors.push(open) > MAX_DEPTH) throw new Error('The XML is nested too deeply.');
         open = { name: name.slice(name.indexOf(':') + 1), attributes, children: [], text: '' };
       },
       ontext(text) {
@@ -52,7 +52,7 @@ export function xmlReader(take?: (node: XmlNode) => boolean): {
 export function parseXml(text: string): XmlNode {
   let elements = 0;
   const reader = xmlReader(() => {
-    if (++elements > MOST_ELEMENTS) throw new Error('The XML has too many elements.');
+    if (++elements > MAX_ELEMENTS) throw new Error('The XML has too many elements.');
     return false;
   });
   reader.write(text);

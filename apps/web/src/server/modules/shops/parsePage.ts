@@ -2,9 +2,9 @@ import { setImmediate as afterOtherWork } from 'node:timers/promises';
 import { load, type CheerioAPI } from 'cheerio/slim';
 import { DomHandler, Parser } from 'htmlparser2';
 
-const DEEPEST = 400;
-const MOST_ELEMENTS = 60_000;
-const PIECE = 16 * 1024;
+const MAX_DEPTH = 400;
+const MAX_ELEMENTS = 60_000;
+const CHARACTERS_PER_CHUNK = 16 * 1024;
 
 /** Parses in pieces, so that other requests go on, and stops where no real page would reach. */
 export async function parsePage(html: string): Promise<CheerioAPI> {
@@ -15,7 +15,7 @@ export async function parsePage(html: string): Promise<CheerioAPI> {
   const parser = new Parser({
     onopentag(name, attributes) {
       tree.onopentag(name, attributes);
-      if (++depth > DEEPEST || ++elements > MOST_ELEMENTS) parser.pause();
+      if (++depth > MAX_DEPTH || ++elements > MAX_ELEMENTS) parser.pause();
     },
     ontext: (text) => tree.ontext(text),
     onclosetag() {
@@ -23,8 +23,8 @@ export async function parsePage(html: string): Promise<CheerioAPI> {
       tree.onclosetag();
     },
   });
-  for (let start = 0; start < html.length; start += PIECE) {
-    parser.write(html.slice(start, start + PIECE));
+  for (let start = 0; start < html.length; start += CHARACTERS_PER_CHUNK) {
+    parser.write(html.slice(start, start + CHARACTERS_PER_CHUNK));
     await afterOtherWork();
   }
   parser.end();

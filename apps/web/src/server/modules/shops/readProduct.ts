@@ -17,7 +17,6 @@ import { matchKey } from '../catalogue/listing';
 import type { Claim } from './claim';
 import { jsonLdClaims } from './jsonLd';
 import { microdataClaims } from './microdata';
-import { openGraphClaim } from './openGraph';
 import { parsePage } from './parsePage';
 import { likeliestPrice, shownPrices, type ShownPrice } from './shownPrices';
 
@@ -26,14 +25,32 @@ const ERROR_PAGE =
 const PRINTED_ISBN = /(?:ISBN(?:-13)?|Barkod)\D{0,20}(97[89](?:-?\d){10})/i;
 
 /** Shops escape entities in JSON too, and twice in attributes. */
-const plain = (text = '', most = 500): string =>
+const plain = (text = '', max = 500): string =>
   clip(
     typedLine(load(text.slice(0, 2000).replaceAll('<', '&lt;')).text()).replace(
       /[\p{Cc}\p{Cs}]/gu,
       '',
     ),
-    most,
+    max,
   );
+
+function openGraphClaim($: CheerioAPI): Claim & { site?: string; url?: string } {
+  const tags = $('meta[content]')
+    .toArray()
+    .map(({ attribs }) => attribs);
+  const meta = (...names: string[]): string | undefined =>
+    names
+      .map((name) => tags.find((tag) => (tag.property ?? tag.name) === name)?.content?.trim())
+      .find(Boolean);
+  return {
+    title: meta('og:title', 'twitter:title'),
+    price: meta('product:sale_price:amount', 'product:price:amount', 'og:price:amount'),
+    currency: meta('product:sale_price:currency', 'product:price:currency', 'og:price:currency'),
+    numbers: [meta('book:isbn', 'books:isbn', 'og:isbn', 'product:isbn', 'product:ean')],
+    site: meta('og:site_name', 'application-name'),
+    url: meta('og:url'),
+  };
+}
 
 /** The heading that the page's own title repeats, since a logo may be an h1 too. */
 function headingOf($: CheerioAPI, pageTitle: string): Element | undefined {
@@ -73,7 +90,7 @@ function declaredPrice(
   return amount ? { price: amount, currency: sign } : undefined;
 }
 
-/** Markup is believed, unless the page itself strikes that price out. */
+/** The declared price wins, unless the page itself strikes that price out. */
 function chosenPrice(declared: Money | undefined, shown: ShownPrice[]): Money | undefined {
   const visible = likeliestPrice(shown);
   if (!declared) return visible;
@@ -102,13 +119,13 @@ export async function readProduct(html: string, link?: string): Promise<Product>
   const pageTitle = plain($('title').first().text());
   const heading = headingOf($, `${pageTitle} ${plain(graph.title)}`);
   const headline = plain(heading && $(heading).text().trim());
-  const isThePages = ({ title }: Claim): boolean =>
+  const matchesPageTitle = ({ title }: Claim): boolean =>
     matchKey(`${pageTitle} ${headline}`).includes(matchKey(plain(title)).slice(0, 12));
   // Of several products, only one that the page is named after can be trusted.
   const claims = [jsonLdClaims($), microdataClaims($)].flatMap((some) =>
-    some.length > 2 ? some.filter(isThePages) : some,
+    some.length > 2 ? some.filter(matchesPageTitle) : some,
   );
-  const ordered = [...sortBy(claims, [(claim) => Number(!isThePages(claim))]), graph];
+  const ordered = [...sortBy(claims, [(claim) => Number(!matchesPageTitle(claim))]), graph];
 
   const titles = [...ordered.map(({ title }) => plain(title)), headline, pageTitle];
   const title = titles.map((text) => withoutStore(text, store)).find(Boolean) ?? '';

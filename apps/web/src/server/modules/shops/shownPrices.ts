@@ -11,7 +11,7 @@ export interface ShownPrice extends Money {
 
 const words = (list: string): RegExp => new RegExp(`\\b(${list.replaceAll(' ', '|')})\\b`);
 
-const UNSEEN_TAG = /^(script|style|noscript|template|svg|title|select|textarea)$/;
+const HIDDEN_TAG = /^(script|style|noscript|template|svg|title|select|textarea)$/;
 const PRICE = /price|fiyat|prc|preis|prix|precio|prezzo/;
 const FORMER = words(
   'old oldprice was strike\\w* through crossed barred list listprice rrp msrp compare original previous eski piyasa',
@@ -26,9 +26,9 @@ const OTHER_SUM = words(
   'shipping delivery kargo\\w* taksit\\w* installments? month per unit save savings? kazanc\\w* coupon kupon\\w* over uzeri was rrp msrp list liste piyasa',
 );
 
-const LONGEST_PRICE = 32;
-const LONGEST_LINE = 80;
-const LONGEST_CARD = 400;
+const MAX_PRICE_LENGTH = 32;
+const MAX_LINE_LENGTH = 80;
+const MAX_CARD_LENGTH = 400;
 
 /** An element's tag, id and classes as plain words. */
 const namesOf = ({ name, attribs }: Element): string =>
@@ -49,7 +49,7 @@ export function isFormerPrice(element: Element): boolean {
 }
 
 const isHidden = ({ name, attribs }: Element): boolean =>
-  UNSEEN_TAG.test(name) || 'hidden' in attribs || /display: ?none/.test(attribs.style ?? '');
+  HIDDEN_TAG.test(name) || 'hidden' in attribs || /display: ?none/.test(attribs.style ?? '');
 
 interface Surroundings {
   /** The names of the nearest elements around. */
@@ -58,11 +58,11 @@ interface Surroundings {
   isFormer: boolean;
 }
 
-const leadsAway = ({ name, attribs }: Element): boolean =>
+const isOutgoingLink = ({ name, attribs }: Element): boolean =>
   name === 'a' && /^(?!#|javascript)./.test(attribs.href ?? '');
 
 /** One of a row of like elements, as the cards of other products are. */
-const hasTwin = ({ name, attribs, prev, next }: Element): boolean =>
+const hasSimilarSibling = ({ name, attribs, prev, next }: Element): boolean =>
   [prev, prev?.prev, next, next?.next].some(
     (other) =>
       other &&
@@ -93,19 +93,19 @@ export function shownPrices(nodes: AnyNode[], heading: Element | undefined): Sho
     };
     const before = found.length;
     const start = { position, links, pictures };
-    links += Number(leadsAway(node));
+    links += Number(isOutgoingLink(node));
     pictures += Number(node.name === 'img');
     let text = '';
     for (const child of node.children) {
       const piece = visit(child, here).replace(/\s+/g, ' ');
       // Cents are often raised beside the whole number, with no mark between.
       const isCents = isTag(child) && /^\d\d(?!\d|[.,%])/.test(piece) && /\d$/.test(text);
-      if (text.length <= LONGEST_LINE)
+      if (text.length <= MAX_LINE_LENGTH)
         text = `${text}${isCents ? ',' : ''}${piece}`.replace('  ', ' ');
     }
 
     const isInnermost =
-      text.length <= LONGEST_PRICE &&
+      text.length <= MAX_PRICE_LENGTH &&
       found.slice(before).every(({ isFormer }) => isFormer && !here.isFormer);
     const money = isInnermost ? pricesIn(text).at(-1) : undefined;
     if (money && !here.isElsewhere) {
@@ -115,14 +115,18 @@ export function shownPrices(nodes: AnyNode[], heading: Element | undefined): Sho
       found.push({ ...money, score, isFormer: here.isFormer, at: position, line: text });
     }
     const isSmallAndLinked =
-      links > start.links && pictures > start.pictures && position - start.position < LONGEST_CARD;
+      links > start.links &&
+      pictures > start.pictures &&
+      position - start.position < MAX_CARD_LENGTH;
     const isCard =
-      isSmallAndLinked && !holdsHeading.has(node) && (node.name === 'li' || hasTwin(node));
+      isSmallAndLinked &&
+      !holdsHeading.has(node) &&
+      (node.name === 'li' || hasSimilarSibling(node));
     if (isCard) found.length = before;
     // Their words must not count as part of the element around them.
     if (isCard || here.isElsewhere || here.isFormer !== around.isFormer) return ' ';
     const only = found.length === before + 1 ? found.at(-1) : undefined;
-    if (only && text.length <= LONGEST_LINE && !/\p{L}{4}/u.test(only.line)) only.line = text;
+    if (only && text.length <= MAX_LINE_LENGTH && !/\p{L}{4}/u.test(only.line)) only.line = text;
     return /^(div|p|li|td|tr|br|h\d)$/.test(node.name) ? ` ${text} ` : text;
   }
 

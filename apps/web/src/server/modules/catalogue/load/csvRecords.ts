@@ -19,7 +19,7 @@ async function* rowsOf(text: AsyncGenerator<string>): AsyncGenerator<string[]> {
   let delimiter: string | undefined;
   let pending = '';
   let count = 0;
-  for (let isLast = false; !isLast; ) {
+  for (let isLast = false; !isLast;) {
     const chunk = await text.next();
     isLast = chunk.done ?? false;
     // A final \r may be half of a \r\n.

@@ -7,8 +7,8 @@ import { storeEditions } from '../own/storeEditions';
 import { csvRecords } from './csvRecords';
 import { marcRecords } from './marcRecords';
 
-const EDITIONS_A_WRITE = 1000;
-const WARNINGS_KEPT = 100;
+const EDITIONS_PER_BATCH = 1000;
+const MAX_WARNINGS = 100;
 
 export interface LoadProgress {
   bytesRead: number;
@@ -65,10 +65,10 @@ export async function loadCatalogue(
   try {
     for await (const { record, listing, problems } of read(decoded(bytes, encoding))) {
       for (const message of problems) {
-        if (progress.warnings.length < WARNINGS_KEPT) progress.warnings.push({ record, message });
+        if (progress.warnings.length < MAX_WARNINGS) progress.warnings.push({ record, message });
       }
       if (!listing) progress.skipped += 1;
-      else if (batch.push(listing) === EDITIONS_A_WRITE) await store();
+      else if (batch.push(listing) === EDITIONS_PER_BATCH) await store();
     }
   } finally {
     bytes.destroy();

@@ -22,8 +22,8 @@ function roleIn(text: string): Role | undefined {
   return ROLE_WORDS.find(([, pattern]) => pattern.test(words))?.[0];
 }
 
-/** "Surname, Given (fuller form)" as it is spoken. */
-export function spokenName(heading: string): string {
+/** "Surname, Given (fuller form)" as "Given Surname". */
+export function displayName(heading: string): string {
   const [surname, given, ...rest] = unpunctuated(heading.replace(/\([^()]*\)/g, '')).split(',');
   return [given, surname, ...rest]
     .filter((part) => part && !/\d{3}|^ ?(Sir|Mrs?\.?)$/.test(part))
@@ -32,7 +32,7 @@ export function spokenName(heading: string): string {
 
 function nameIn(field: XmlNode): string {
   const [heading = ''] = subfields([field], 'a');
-  return field.attributes.ind1 === '0' ? unpunctuated(heading) : spokenName(heading);
+  return field.attributes.ind1 === '0' ? unpunctuated(heading) : displayName(heading);
 }
 
 /** Where a field gives no role, the title page's own words do: "Dostoyevski ; çev. Mazlum Beyhan". */

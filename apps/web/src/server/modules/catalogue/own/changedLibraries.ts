@@ -5,7 +5,7 @@ import { copiesRead } from '../../../platform/db/tables/catalogue';
 import { libraries } from '../../../platform/db/tables/sync';
 import { yieldToRequests } from '../../../platform/jobs/yieldToRequests';
 
-const LIBRARIES_A_PAGE = 500;
+const LIBRARIES_PER_PAGE = 500;
 
 interface ChangedLibrary {
   readerId: string;
@@ -25,7 +25,7 @@ const librariesAfter = preparedQuery((db) =>
     .leftJoin(copiesRead, eq(copiesRead.readerId, libraries.readerId))
     .where(gt(libraries.readerId, sql.placeholder('after')))
     .orderBy(libraries.readerId)
-    .limit(LIBRARIES_A_PAGE)
+    .limit(LIBRARIES_PER_PAGE)
     .prepare('libraries_after'),
 );
 

@@ -12,18 +12,18 @@ import { booksAfter, type StoredBook } from '../../sync/booksAfter';
 import { changedLibraries } from './changedLibraries';
 import { storeEditions } from './storeEditions';
 
-const READERS_NEEDED = 5;
+const MIN_READERS = 5;
 /** So that nothing which one or two readers typed is shown to the rest. */
-const READERS_FOR_A_DETAIL = 3;
-const READERS_HEARD = 50;
-const LIBRARIES_A_TURN = 500;
+const MIN_READERS_PER_DETAIL = 3;
+const MAX_READERS_SAMPLED = 50;
+const MAX_LIBRARIES_PER_RUN = 500;
 
 type Copy = StoredBook['fields'];
 
-function commonest<Name extends keyof Copy>(
+function mostCommon<Name extends keyof Copy>(
   copies: Copy[],
   name: Name,
-  atLeast = READERS_FOR_A_DETAIL,
+  atLeast = MIN_READERS_PER_DETAIL,
 ): Copy[Name] | undefined {
   const given = copies.map((copy) => copy[name]).filter((value) => String(value ?? ''));
   const votes = countBy(given, String);
@@ -41,21 +41,21 @@ async function agreedListing(
     .from(ownedCopies)
     .where(and(eq(ownedCopies.isbn, isbn), eq(ownedCopies.titleKey, titleKey)))
     .groupBy(ownedCopies.readerId)
-    .limit(READERS_HEARD);
+    .limit(MAX_READERS_SAMPLED);
   const books = await Promise.all(
     owners.map(({ readerId, bookId }) => findRecords(db, readerId, 'book', [bookId])),
   );
   const copies = books.flat().map(({ fields }) => fields as Copy);
   return toListing({
     isbns: [isbn],
-    title: commonest(copies, 'title', 1),
-    authors: commonest(copies, 'authors'),
-    translators: commonest(copies, 'translators'),
-    publisher: commonest(copies, 'publisher'),
-    year: commonest(copies, 'year'),
-    language: commonest(copies, 'language'),
-    pageCount: commonest(copies, 'pageCount'),
-    subjects: commonest(copies, 'topics'),
+    title: mostCommon(copies, 'title', 1),
+    authors: mostCommon(copies, 'authors'),
+    translators: mostCommon(copies, 'translators'),
+    publisher: mostCommon(copies, 'publisher'),
+    year: mostCommon(copies, 'year'),
+    language: mostCommon(copies, 'language'),
+    pageCount: mostCommon(copies, 'pageCount'),
+    subjects: mostCommon(copies, 'topics'),
   });
 }
 
@@ -89,7 +89,7 @@ async function learnFrom(db: Database, readerId: string, books: StoredBook[]): P
       ),
     )
     .groupBy(ownedCopies.isbn, ownedCopies.titleKey)
-    .having(gte(countDistinct(ownedCopies.readerId), READERS_NEEDED));
+    .having(gte(countDistinct(ownedCopies.readerId), MIN_READERS));
   for (const edition of agreed) {
     await yieldToRequests();
     const listing = await agreedListing(db, edition);
@@ -110,7 +110,7 @@ export const learnEditions: Job = {
         .insert(copiesRead)
         .values({ readerId, sequence })
         .onConflictDoUpdate({ target: copiesRead.readerId, set: { sequence } });
-      if (++learnt === LIBRARIES_A_TURN) return;
+      if (++learnt === MAX_LIBRARIES_PER_RUN) return;
     }
   },
 };

@@ -5,24 +5,24 @@ import { editions } from '../../../platform/db/tables/catalogue';
 import { digest } from '../../../platform/digest';
 import type { Listing } from '../listing';
 import { filledFrom, imprintKey } from '../merge';
-import type { Held } from './findEditions';
+import type { StoredEdition } from './findEditions';
 import { termsOf } from './terms';
 
-const TRUST: Record<Held['origin'], number> = { operator: 2, source: 1, readers: 0 };
+const TRUST: Record<StoredEdition['origin'], number> = { operator: 2, source: 1, readers: 0 };
 
 const keyOf = (listing: Listing): string => listing.isbns[0] ?? digest(imprintKey(listing));
 
-function combined(arriving: Held, held: Held | undefined): Held {
+function combined(arriving: StoredEdition, held: StoredEdition | undefined): StoredEdition {
   if (!held) return arriving;
   const [first, second] =
     TRUST[arriving.origin] >= TRUST[held.origin] ? [arriving, held] : [held, arriving];
   return { origin: first.origin, listing: filledFrom(first.listing, second.listing) };
 }
 
-/** Adds editions, or updates them: the more trusted word stands, and the later among equals. */
+/** Upserts editions. The more trusted origin wins, and the newer among equals. */
 export function storeEditions(
   db: Database,
-  origin: Held['origin'],
+  origin: StoredEdition['origin'],
   listings: readonly Listing[],
 ): Promise<void> {
   return db.transaction(async (tx) => {
@@ -31,7 +31,7 @@ export function storeEditions(
       .from(editions)
       .where(inArray(editions.key, listings.map(keyOf)));
     const held = new Map(stored.map(({ key, ...edition }) => [key, edition]));
-    const next = new Map<string, Held>();
+    const next = new Map<string, StoredEdition>();
     for (const listing of listings) {
       const key = keyOf(listing);
       next.set(key, combined({ origin, listing }, next.get(key) ?? held.get(key)));

@@ -7,10 +7,10 @@ import type { Get } from './get';
 import { searchOpds } from './opds';
 import { searchSru } from './sru';
 
-const FAILURES_BORNE = 3;
-const REST_MS = 15_000;
-const PATIENCE_MS = 300;
-const MOST_LISTINGS = 100;
+const MAX_FAILURES = 3;
+const RETRY_AFTER_MS = 15_000;
+const MAX_RETRY_WAIT_MS = 300;
+const MAX_LISTINGS = 100;
 
 const health = new WeakMap<Source, { failures: number; triedAt: number }>();
 
@@ -27,7 +27,7 @@ export async function searchSource(
   // Asked for one number, a source may offer other editions, or other books.
   return listings
     .filter(({ isbns }) => !('isbn' in query) || isbns.includes(query.isbn))
-    .slice(0, MOST_LISTINGS);
+    .slice(0, MAX_LISTINGS);
 }
 
 /**
@@ -41,8 +41,8 @@ export async function askSource(
 ): Promise<Listing[] | null> {
   const state = health.get(source) ?? { failures: 0, triedAt: 0 };
   health.set(source, state);
-  const isFailing = state.failures >= FAILURES_BORNE;
-  if (isFailing && Math.abs(context.clock.now() - state.triedAt) < REST_MS) return null;
+  const isFailing = state.failures >= MAX_FAILURES;
+  if (isFailing && Math.abs(context.clock.now() - state.triedAt) < RETRY_AFTER_MS) return null;
 
   state.triedAt = context.clock.now();
   const answer = searchSource(context, source, query).then(
@@ -58,5 +58,5 @@ export async function askSource(
       return null;
     },
   );
-  return isFailing ? Promise.race([answer, after(PATIENCE_MS, null)]) : answer;
+  return isFailing ? Promise.race([answer, after(MAX_RETRY_WAIT_MS, null)]) : answer;
 }

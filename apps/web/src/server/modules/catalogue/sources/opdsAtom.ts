@@ -1,6 +1,6 @@
 import { readYear } from '@rafta/formats/importing';
 import { toListing, type Listing } from '../listing';
-import { spokenName } from '../marc/people';
+import { displayName } from '../marc/people';
 import { nodesAt, textsAt, type XmlNode } from '../xml';
 import { absoluteUrl, isbnInIdentifier, type Feed } from './opdsFeed';
 
@@ -13,7 +13,7 @@ const linksOf = (node: XmlNode): XmlNode['attributes'][] =>
   nodesAt(node, 'link').map(({ attributes }) => attributes);
 
 const nameOf = (person: XmlNode): string =>
-  textsAt(person, 'name')[0] ?? spokenName(textsAt(person, 'sort_name')[0] ?? '');
+  textsAt(person, 'name')[0] ?? displayName(textsAt(person, 'sort_name')[0] ?? '');
 
 const translates = ({ attributes }: XmlNode): boolean =>
   Object.entries(attributes).some(([name, value]) => name.endsWith('role') && value === 'trl');

@@ -1,5 +1,5 @@
+import { readIsbn, withCheckDigit } from '@rafta/logic/isbn';
 import { replyText } from '../../../platform/outbound/replyText';
-import { isbnSpellings } from './isbnSpellings';
 import type { Download } from '../../../platform/outbound/download';
 import type { SruSource } from '../../../platform/settings/catalogue';
 import type { Listing, Query } from '../listing';
@@ -7,10 +7,18 @@ import { readMarc } from '../marc/readMarc';
 import { nodesAt, parseXml, textsAt, type XmlNode } from '../xml';
 import type { Get } from './get';
 
-const RECORDS_ASKED = 20;
-const MOST_WORDS = 12;
+const RECORDS_PER_REQUEST = 20;
+const MAX_WORDS = 12;
 
 const quoted = (term: string): string => `"${term.replace(/["\\*?^]/g, '\\$&')}"`;
+
+/** Older records have only the ten digits, and older Turkish books may be filed under 979-975. */
+function isbnSpellings(isbn: string): string[] {
+  const reading = readIsbn(isbn);
+  if (reading.kind !== 'valid' || !reading.isbn10) return [isbn];
+  const misfiled = isbn.startsWith('978975') ? [withCheckDigit(`979${isbn.slice(3, 12)}`)] : [];
+  return [isbn, reading.isbn10, ...misfiled];
+}
 
 function cqlOf({ wordIndexes, isbnIndex }: SruSource, query: Query): string {
   if ('isbn' in query)
@@ -21,7 +29,7 @@ function cqlOf({ wordIndexes, isbnIndex }: SruSource, query: Query): string {
   const words = query.words
     .split(' ')
     .filter((word) => /[\p{L}\p{N}]/u.test(word))
-    .slice(0, MOST_WORDS);
+    .slice(0, MAX_WORDS);
   if (wordIndexes.length === 1) return `${wordIndexes[0]} all ${quoted(words.join(' '))}`;
   return words
     .map((word) => `(${wordIndexes.map((index) => `${index}=${quoted(word)}`).join(' or ')})`)
@@ -67,7 +75,7 @@ export async function searchSru(source: SruSource, query: Query, get: Get): Prom
     version,
     ...(version !== '2.0' && { operation: 'searchRetrieve' }),
     query: cqlOf(source, query),
-    maximumRecords: String(RECORDS_ASKED),
+    maximumRecords: String(RECORDS_PER_REQUEST),
     recordSchema,
   };
   for (const [name, value] of Object.entries(parameters)) url.searchParams.set(name, value);

@@ -26,7 +26,7 @@ const NUMBERED_SHELF = /^(?:raf|shelf)?[ -]?(\d+)(?:[.,]0*|st|nd|rd|th)? ?(?:raf
 const keyOf = (name: string): string => fold(name.normalize('NFKC')).replace(/\.$/, '');
 
 /** Finds the shelves that a file names, and makes the rooms, bookcases and shelves that are missing. */
-export class Furnisher {
+export class ShelfResolver {
   private readonly inside = new Map<string, Pieces>();
   private readonly lastOnShelf = new Map<string, number>();
   private readonly edits: Edit[] = [];
