@@ -1,6 +1,7 @@
 import { utils, write } from '@e965/xlsx';
-import { escape, mapKeys, mapValues, range } from 'es-toolkit';
+import { escape, mapKeys, mapValues, omit, range } from 'es-toolkit';
 import fc from 'fast-check';
+import { unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { openFile } from '../src/importing';
 import { preview } from './support';
@@ -91,6 +92,12 @@ test.each(['xlsx', 'xls', 'ods'])(
   },
 );
 
+test('an .ods needs no styles', async () => {
+  const book = utils.book_new(utils.aoa_to_sheet([['Huzur']]));
+  const parts = unzipSync(write(book, { type: 'buffer', bookType: 'ods' }));
+  expect(await gridOf(zipSync(omit(parts, ['styles.xml'])))).toEqual([['Huzur']]);
+});
+
 test('a link over the whole sheet changes nothing', async () => {
   const parts = workbookParts({ A: textRows(LIST) });
   const link = '<hyperlinks><hyperlink ref="A1:XFD1048576" location="A1"/></hyperlinks>';
@@ -124,17 +131,18 @@ test('a stray cell in the sheet’s far corner changes nothing', async () => {
   expect((await preview(workbook({ A: textRows(LIST) + corner }))).rowCount).toBe(3);
 });
 
-test.each([0, 6])('at compression %i, any changed byte is refused or harmless', async (level) => {
+test.each([0, 6])('at compression %i, a changed byte is refused or harmless', async (level) => {
   const sound = zipped(workbookParts({ A: textRows(LIST) }), { level });
-  const attempts = [...sound].map(async (byte, at) => {
+  // zip.test.ts changes every byte of a smaller zip.
+  const attempts = range('PK34'.length, sound.length, 11).map(async (at) => {
     try {
-      return JSON.stringify(await gridOf(sound.with(at, byte ^ (1 << (at % 8)))));
+      return JSON.stringify(await gridOf(sound.with(at, sound[at] ^ (1 << (at % 8)))));
     } catch (error) {
       return error.code;
     }
   });
   const outcomes = await Promise.all(attempts);
-  expect(new Set(outcomes.slice('PK34'.length))).toEqual(
+  expect(new Set(outcomes)).toEqual(
     new Set([JSON.stringify(await gridOf(sound)), 'file_cut_short']),
   );
 });

@@ -41,6 +41,19 @@ test('sizes may stand in the Zip64 field', async () => {
   expect(await (await open(bytes)).read('a')).toEqual(strToU8('Huzur'));
 });
 
+test.each([0, 6])('at compression %i, any changed byte is refused or harmless', async (level) => {
+  const sound = zipSync({ a: strToU8('Huzur'), b: strToU8('Beş Şehir') }, { level });
+  async function contents(bytes) {
+    const zip = await open(bytes);
+    return String([zip.names, await Promise.all(zip.names.map((name) => zip.read(name)))]);
+  }
+  const outcomes = new Set();
+  for (const [at, byte] of sound.entries()) {
+    outcomes.add(await contents(sound.with(at, byte ^ (1 << (at % 8)))).catch(({ code }) => code));
+  }
+  expect(outcomes).toEqual(new Set([await contents(sound), 'file_cut_short']));
+});
+
 const swelling = deflateRawSync(new Uint8Array(2e7));
 test.each([
   ['understates its size', claiming(1e5, swelling), 'damaged'],

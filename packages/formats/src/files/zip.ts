@@ -61,7 +61,7 @@ export class ZipFile {
       const { done, value: entry } = await directory.next().catch(refuse);
       if (done) return new ZipFile(entries);
       const name = entry.filename.replaceAll('\\', '/');
-      if (entries.has(name)) refuse();
+      if (entries.has(name) || (entry.directory && entry.uncompressedSize > 0)) refuse();
       if (entry.directory) continue;
       await checkHeaders(entry);
       entries.set(name, entry);

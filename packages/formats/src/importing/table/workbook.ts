@@ -68,6 +68,8 @@ async function verifiedCopy(zip: ZipFile, onStep?: OnStep): Promise<Uint8Array> 
   const total = zip.sizeOf(names);
   if (total > MAX_UNPACKED_BYTES) throw new FileError('file_too_large');
   const copy = createZipWriter();
+  const add = (name: string, xml: string): Promise<unknown> =>
+    copy.add(name, new Uint8ArrayReader(encodeText(xml)), { level: 0, dataDescriptor: false });
   let done = 0;
   for (const name of names) {
     const bytes = await zip.read(name, async (share = 0) =>
@@ -78,11 +80,10 @@ async function verifiedCopy(zip: ZipFile, onStep?: OnStep): Promise<Uint8Array> 
     if (/^content\.xml$/i.test(name) && expandedCells(xml) > MAX_ODS_CELLS) {
       throw new FileError('file_too_large');
     }
-    await copy.add(name, new Uint8ArrayReader(encodeText(xml)), {
-      level: 0,
-      dataDescriptor: false,
-    });
+    await add(name, xml);
   }
+  // An .ods need not have styles, but SheetJS requires the file.
+  if (!zip.has('styles.xml')) await add('styles.xml', '');
   return copy.close();
 }
 
