@@ -65,6 +65,14 @@ function openSearchIndex(): void {
 
 const skipSubscription = (): (() => void) => noop;
 
+// `search` grows in place, and only the state around it is new each time. Passing that state whole
+// keeps the React Compiler from caching the result by `search` alone.
+const find = (
+  { search }: ReturnType<typeof searchIndex.getState>,
+  query: string,
+  options: SearchOptions,
+): SearchResult => search?.find(query, options) ?? { hits: [], total: 0 };
+
 /** Searches the reader's own records. Until `complete`, more hits may still turn up. */
 export function useLibrarySearch(
   query: string,
@@ -77,7 +85,7 @@ export function useLibrarySearch(
   const loaded = useLoaded();
   useEffect(() => openSearchIndex(), []);
   const found = useMemo(
-    () => index.search?.find(query, { limit, entities }) ?? { hits: [], total: 0 },
+    () => find(index, query, { limit, entities }),
     [entities, index, limit, query],
   );
   return { ...found, complete: loaded && index.complete };
