@@ -1,5 +1,6 @@
 export { admitChange, FutureStampLimit, type AdmissionPolicy } from './merge/admitChange';
 export { loadAffectedRecords, type RecordLoader } from './merge/loadAffectedRecords';
+export { enteredFields } from './merge/mergeFields';
 export { parseChange } from './merge/parseChange';
 export { prepareEdits, stampEdits } from './merge/prepareEdits';
 export { MemoryStore, type RowReader, type RowUpdate } from './records/MemoryStore';

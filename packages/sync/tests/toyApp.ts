@@ -8,7 +8,6 @@ import {
   Overlay,
   parseChange,
   recordKey,
-  Refusal,
   Replica,
   synchronize,
   targetIds,
@@ -32,7 +31,7 @@ export const definition = {
         projectId: id,
         assigneeId: id.nullable(),
         reviewerId: id.nullable(),
-        hours: z.int(),
+        hours: z.int().min(0),
         pinned: z.boolean(),
         openedAt: z.string(),
         touchedAt: z.string(),
@@ -54,7 +53,6 @@ export const definition = {
       createdAtField: 'openedAt',
       updatedAtField: 'touchedAt',
       immutableFields: ['openedAt'],
-      validate: ({ hours }) => (hours < 0 ? new Refusal('invalid_change', 'Negative.') : null),
       // A project has one pinned task at most.
       siblingRule: {
         field: 'projectId',

@@ -15,16 +15,21 @@ export const changeSchema = z
     delete: z.literal(true).optional(),
     /** The stamp of the text that this edit started from; empty when there was none. */
     base: z.string().max(100).optional(),
+    /** Marks housekeeping, and gives the stamp that each field had when the change was made. */
+    seen: z.record(z.string(), z.string().max(200)).optional(),
   })
   .refine((change) => (change.set === undefined) !== (change.delete === undefined), {
     message: 'A change holds either "set" or "delete".',
   });
 export type Change = z.infer<typeof changeSchema>;
 
-/** A change as an action states it, before it has an id and a stamp. */
+/**
+ * A change as an action states it, before it has an id and a stamp. `housekeeping` marks what the
+ * app does unasked, which never beats an edit that the reader made on another device.
+ */
 export type Edit = {
   [E in Entity]: { entity: E; entityId: string } & (
-    { set: Partial<Fields<E>>; base?: string } | { delete: true }
+    { set: Partial<Fields<E>>; base?: string; housekeeping?: true } | { delete: true }
   );
 }[Entity];
 
@@ -32,7 +37,10 @@ export const syncedRecordSchema = z.object({
   entity: z.enum(ENTITIES),
   id,
   deleted: z.literal(true).optional(),
-  fields: fieldValues,
+  fields: fieldValues.describe('A field that is missing has its default.'),
+  entered: fieldValues
+    .optional()
+    .describe('The values that were entered, where a rule across fields put others in "fields".'),
   stamps: z
     .record(z.string(), z.string())
     .describe('The stamp of each field. "*" stands for every field that is not named.'),
@@ -44,6 +52,7 @@ export const REFUSAL_CODES = [
   'unknown_record',
   'unknown_reference',
   'record_deleted',
+  'server_too_old',
   'book_limit',
   'book_locked',
   'library_full',

@@ -60,15 +60,14 @@ export function fillWish(library: Library, { id, url }: Wish, page: Product | nu
   const wish = library.row('wishItem', id);
   if (wish?.url !== url) return [];
   const isOpen = (name: Wish['typed'][number]): boolean => !wish.typed.includes(name);
-  return [
-    wishEdit(id, {
-      unread: false,
-      ...(page?.title && isOpen('title') && { title: page.title }),
-      ...(page?.store && isOpen('store') && { store: page.store }),
-      ...(page?.price && isOpen('price') && { price: page.price, currency: page.currency }),
-      ...(page?.isbn && { isbn: page.isbn }),
-    }),
-  ];
+  const filling = wishEdit(id, {
+    unread: false,
+    ...(page?.title && isOpen('title') && { title: page.title }),
+    ...(page?.store && isOpen('store') && { store: page.store }),
+    ...(page?.price && isOpen('price') && { price: page.price, currency: page.currency }),
+    ...(page?.isbn && { isbn: page.isbn }),
+  });
+  return [{ ...filling, housekeeping: true }];
 }
 
 const { shape } = RECORD_KINDS.wishItem.schema;
@@ -102,6 +101,8 @@ export function editWish(opened: Wish, saved: WishDetails): Edit[] {
   return [
     wishEdit(opened.id, {
       ...Object.fromEntries(changed.map((name) => [name, saved[name]])),
+      // The price was typed beside the currency that the form showed.
+      ...(typed.includes('price') && { price: saved.price, currency: saved.currency }),
       ...(changed.includes('url') && { unread: saved.url !== '', isbn: null }),
       typed: [...new Set([...opened.typed, ...typed])],
     }),

@@ -11,14 +11,16 @@ export function percentRead(book: Pick<Book, 'currentPage' | 'pageCount'>): numb
 export const isPastLastPage = (book: Pick<Book, 'pageCount'>, page: number): boolean =>
   book.pageCount !== null && page > book.pageCount;
 
-/** A new page count also moves a finished book, or one read past it, to the last page. */
+/**
+ * A new page count moves a finished book to the last page. Any other keeps the page that was
+ * entered, which returns if a count below it is corrected.
+ */
 export function withinPageCount(
-  book: Pick<Book, 'status' | 'currentPage'>,
+  book: Pick<Book, 'status'>,
   set: Partial<Fields<'book'>>,
 ): Partial<Fields<'book'>> {
   const { pageCount } = set;
-  const isAtEnd = pageCount && (book.status === 'finished' || book.currentPage > pageCount);
-  return isAtEnd ? { ...set, currentPage: pageCount } : set;
+  return pageCount && book.status === 'finished' ? { ...set, currentPage: pageCount } : set;
 }
 
 /** A page number as it was typed, or null for anything else. */

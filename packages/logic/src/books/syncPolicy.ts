@@ -1,4 +1,4 @@
-import { Refusal, type AdmissionPolicy, type KindPolicy, type RecordSource } from '@rafta/sync';
+import type { AdmissionPolicy, KindPolicy, RecordSource } from '@rafta/sync';
 import type { Change, Entity } from '@rafta/types';
 
 /** `addedAt` decides which five books a free reader keeps, so no edit can change it. */
@@ -6,9 +6,13 @@ export const bookPolicy: KindPolicy<Entity> = {
   createdAtField: 'addedAt',
   immutableFields: ['addedAt'],
   replayOrderField: 'addedAt',
-  validate: ({ currentPage, pageCount }) =>
+  fieldGroups: [
+    ['shelfId', 'shelfOrder'],
+    ['coverUrl', 'coverColor'],
+  ],
+  constrain: ({ currentPage, pageCount }) =>
     typeof pageCount === 'number' && Number(currentPage) > pageCount
-      ? new Refusal('invalid_change', 'currentPage cannot be above pageCount.')
+      ? { currentPage: pageCount }
       : null,
 };
 

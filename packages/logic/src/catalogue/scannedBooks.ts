@@ -30,7 +30,8 @@ export function fillFromEdition(
   const book = library.row('book', bookId);
   if (book?.isbn !== edition.isbn) return [];
   const set = fillGaps(isUntitled(book) ? { ...book, title: '' } : book, edition, fields);
-  return Object.keys(set).length > 0 ? [{ entity: 'book', entityId: bookId, set }] : [];
+  if (Object.keys(set).length === 0) return [];
+  return [{ entity: 'book', entityId: bookId, set, housekeeping: true }];
 }
 
 /** When a scanned book turns out to be one already owned, moves the owned copy to its position. */

@@ -23,7 +23,8 @@ function orderForInsertion(
   index = others.length,
 ): [order: number, edits: Edit[]] {
   const { orderAt, renumbered } = insertionAt(others, (row) => row.order, index, 1);
-  return [orderAt(0), renumbered.map(({ item, order }) => reordered(entity, item.id, order))];
+  const edits = renumbered.map(({ item, order }) => reordered(entity, item.id, order));
+  return [orderAt(0), edits.map((edit) => ({ ...edit, housekeeping: true }))];
 }
 
 export function createRoom(library: Library, { id, name }: { id: string; name: string }): Edit[] {

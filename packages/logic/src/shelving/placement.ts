@@ -20,7 +20,6 @@ function shelve(
   const insertion = insertionAt(standing, (book) => book.shelfOrder, at, arrivals.length);
   return [
     ...arrivals.map(({ id, ...fields }, nth): Edit => {
-      // Shelf and order always travel together, so the later of two devices' moves wins whole.
       const set = { ...fields, shelfId, shelfOrder: insertion.orderAt(nth) };
       return { entity: 'book', entityId: id, set };
     }),
@@ -28,6 +27,7 @@ function shelve(
       entity: 'book',
       entityId: item.id,
       set: { shelfOrder: order },
+      housekeeping: true,
     })),
   ];
 }

@@ -22,6 +22,7 @@ import { derivedId, newId } from '../ids';
 import type { Library } from '../library';
 import { loanPolicy } from '../people/loanPolicy';
 import { BookQuota, type PlanTerms } from '../plans';
+import { readPolicy, sessionPolicy } from '../reading/syncPolicy';
 import { writingPolicy } from '../writing/syncPolicy';
 
 type Policies = AdmissionPolicy<Entity, RefusalCode>[];
@@ -29,9 +30,13 @@ type Policies = AdmissionPolicy<Entity, RefusalCode>[];
 const KIND_POLICIES: Partial<Record<Entity, KindPolicy<Entity>>> = {
   book: bookPolicy,
   loan: loanPolicy,
+  roomObject: { fieldGroups: [['x', 'depth']] },
+  read: readPolicy,
+  readingSession: sessionPolicy,
   quote: writingPolicy,
   note: writingPolicy,
   review: writingPolicy,
+  wishItem: { fieldGroups: [['price', 'currency']] },
 };
 
 /** In any kind, fields with these names fill themselves. */

@@ -37,8 +37,6 @@ export function checkChange<E extends string>(
   const { fields } = mergeFields(model, current, change);
   const missing = Object.keys(kind.schema.shape).find((field) => !(field in fields));
   if (missing) return new Refusal('unknown_record', `A new ${change.entity} needs "${missing}".`);
-  const invalid = kind.validate?.(fields);
-  if (invalid) return invalid;
 
   for (const { entity, field, refuseIfDeleted } of kind.references) {
     const id = targetId(change.set, field);
@@ -57,6 +55,9 @@ export function admitChange<E extends string, Code extends string>(
   sent: Change<E>,
   policies: readonly AdmissionPolicy<E, Code>[],
 ): Refusal<Code | RefusalCode> | null {
+  // Housekeeping holds nothing that a reader could want back.
+  if (sent.seen && store.record(sent.entity, sent.entityId)?.deleted) return null;
+
   let change = sent;
   for (const policy of policies) change = policy.amend?.(store, change) ?? change;
 

@@ -1,6 +1,19 @@
+import { pick } from 'es-toolkit';
 import type { Model } from '../records/model';
 import { fieldStamp, NEVER_SET, OTHER_FIELDS, packStamps, stampOf } from '../records/stamps';
 import type { Change, FieldValues, SyncedRecord } from '../records/types';
+import { housekeepingStamp } from './housekeeping';
+
+/** A record's values as they were entered, before any rule across fields. */
+export const enteredFields = ({ fields, entered }: SyncedRecord<string>): FieldValues =>
+  entered ? { ...fields, ...entered } : fields;
+
+function constrained<E extends string>(model: Model<E>, record: SyncedRecord<E>): SyncedRecord<E> {
+  const { fields } = record;
+  const shown = model.kinds[record.entity].constrain?.(fields);
+  if (!shown) return record;
+  return { ...record, fields: { ...fields, ...shown }, entered: pick(fields, Object.keys(shown)) };
+}
 
 function valuesOf<E extends string>(
   model: Model<E>,
@@ -35,21 +48,21 @@ export function mergeFields<E extends string>(
   current: SyncedRecord<E> | undefined,
   change: Change<E>,
 ): SyncedRecord<E> {
-  if (!current) return createRecord(model, change);
+  if (!current) return constrained(model, createRecord(model, change));
   const { defaults, protectedText } = model.kinds[change.entity];
-  const fields: FieldValues = { ...defaults, ...current.fields };
+  const fields: FieldValues = { ...defaults, ...enteredFields(current) };
   const stamps: Record<string, string> = {};
-  for (const field of Object.keys(fields)) {
-    stamps[field] = field in current.fields ? fieldStamp(current, field) : NEVER_SET;
-  }
+  for (const field of Object.keys(fields)) stamps[field] = fieldStamp(current, field);
 
-  const stamp = stampOf(change);
+  const ownStamp = stampOf(change);
   for (const [field, value] of Object.entries(valuesOf(model, change, false))) {
-    if (stamp <= (stamps[field] ?? NEVER_SET)) continue;
+    const stored = stamps[field] ?? NEVER_SET;
+    const stamp = change.seen ? housekeepingStamp(change, field, stored) : ownStamp;
+    if (stamp === null || stamp <= stored) continue;
     fields[field] = value;
     stamps[field] = stamp;
   }
   // Clients read the protected text's stamp by name, to send it as `base`.
   const packed = packStamps(stamps, protectedText?.field);
-  return { entity: change.entity, id: change.entityId, fields, stamps: packed };
+  return constrained(model, { entity: change.entity, id: change.entityId, fields, stamps: packed });
 }

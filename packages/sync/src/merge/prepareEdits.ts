@@ -2,8 +2,9 @@ import type { Model } from '../records/model';
 import { Overlay } from '../records/Overlay';
 import { Refusal, RefusedError } from '../records/Refusal';
 import { fieldStamp } from '../records/stamps';
-import type { Change, Edit, RecordSource } from '../records/types';
+import type { Change, Edit, RecordSource, SyncedRecord } from '../records/types';
 import { admitChange, type AdmissionPolicy } from './admitChange';
+import { enteredFields } from './mergeFields';
 import { parseEdit } from './parseChange';
 
 /** Turns edits into valid changes, stamped a millisecond apart so that they keep their order. */
@@ -19,6 +20,23 @@ export function stampEdits<E extends string>(
   });
 }
 
+/** Adds to a change what it needs from the record that it was made on. */
+function completeChange<E extends string>(
+  model: Model<E>,
+  { set = {}, seen }: Change<E>,
+  current: SyncedRecord<E>,
+): void {
+  if (seen) {
+    for (const field of Object.keys(set)) seen[field] = fieldStamp(current, field);
+    return;
+  }
+  const { fieldGroups = [], defaults } = model.kinds[current.entity];
+  const entered = enteredFields(current);
+  for (const field of fieldGroups.filter((group) => group.some((name) => name in set)).flat()) {
+    if (!(field in set)) set[field] = field in entered ? entered[field] : defaults[field];
+  }
+}
+
 /** Works out what a device's edits would do, leaving `source` as it is. One refusal stops all. */
 export function prepareEdits<E extends string>(
   model: Model<E>,
@@ -30,6 +48,8 @@ export function prepareEdits<E extends string>(
   const changes = stampEdits(model, edits, firstTime);
   const overlay = new Overlay(model, source);
   for (const change of changes) {
+    const current = overlay.record(change.entity, change.entityId);
+    if (current) completeChange(model, change, current);
     const textField = model.kinds[change.entity].protectedText?.field;
     if (textField && change.set?.[textField] !== undefined) {
       change.base ??= fieldStamp(source.record(change.entity, change.entityId), textField);

@@ -35,7 +35,7 @@ export class MemoryStore<Rows extends RowTypes>
 
   constructor(model: Model<EntityOf<Rows>>) {
     for (const entity of model.entities) {
-      this.tables[entity] = new RowTable(model.kinds[entity].references);
+      this.tables[entity] = new RowTable(model.kinds[entity]);
     }
   }
 

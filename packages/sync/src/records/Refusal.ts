@@ -1,6 +1,6 @@
 /** The engine's own reasons. An admission policy adds others. */
 export type RefusalCode =
-  'invalid_change' | 'unknown_record' | 'unknown_reference' | 'record_deleted';
+  'invalid_change' | 'unknown_record' | 'unknown_reference' | 'record_deleted' | 'server_too_old';
 
 /** Why a change was not applied. */
 export class Refusal<Code extends string = RefusalCode> {

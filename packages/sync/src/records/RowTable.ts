@@ -1,4 +1,5 @@
-import { targetId, type Reference } from './model';
+import { targetId, type RecordKind, type Reference } from './model';
+import { rowReaderFor } from './readRow';
 import type { FieldValues, SyncedRecord } from './types';
 
 const NO_ROWS: readonly never[] = [];
@@ -30,8 +31,13 @@ export class RowTable<E extends string, Row extends FieldValues> {
   /** Rises whenever a row changes. */
   version = 0;
   private readonly byTarget = new Map<string | null, RowGroup<Row>>();
+  private readonly references: readonly Reference<E>[];
+  private readonly readRow: ReturnType<typeof rowReaderFor>;
 
-  constructor(private readonly references: readonly Reference<E>[]) {}
+  constructor(kind: RecordKind<E>) {
+    this.references = kind.references;
+    this.readRow = rowReaderFor(kind);
+  }
 
   referringTo(target: string | null): readonly Row[] {
     return this.byTarget.get(target)?.list ?? NO_ROWS;
@@ -47,9 +53,7 @@ export class RowTable<E extends string, Row extends FieldValues> {
     else this.records.delete(id);
 
     const before = this.all.byId.get(id);
-    const values: FieldValues | undefined =
-      record && !record.deleted ? { id, ...record.fields } : undefined;
-    const after = values as Row | undefined;
+    const after = (record && this.readRow(record)) as Row | undefined;
     if (before === after || (before && after && sameValues(before, after))) return;
 
     const targets = this.targetsOf(after);

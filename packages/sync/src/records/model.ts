@@ -1,5 +1,4 @@
 import type { z } from 'zod';
-import type { Refusal } from './Refusal';
 import type { Change, FieldValues, SyncedRecord } from './types';
 
 /** A field that holds the id of a record of the kind `entity`, or null. */
@@ -41,8 +40,13 @@ export interface KindPolicy<E extends string> {
   };
   /** The field that orders these records when they are sent again to a server that lost them. */
   readonly replayOrderField?: string;
-  /** A rule across one record's fields, as they would be after a change. */
-  validate?(fields: FieldValues): Refusal | null;
+  /** Fields that mean something only together. An edit of one sets all, so they merge as one. */
+  readonly fieldGroups?: readonly (readonly string[])[];
+  /**
+   * A rule across one record's fields. Gives the values to show in place of those that break it.
+   * The entered ones are kept, and show again once they fit.
+   */
+  constrain?(entered: FieldValues): FieldValues | null;
   /** A rule across the records that share the target of the reference `field`. */
   readonly siblingRule?: {
     readonly field: string;

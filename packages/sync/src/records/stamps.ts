@@ -13,8 +13,11 @@ export function parseStamp(stamp: string): Pick<Change<string>, 'at' | 'id'> {
   return { at, id };
 }
 
-export const fieldStamp = (record: SyncedRecord<string> | undefined, field: string): string =>
-  record?.stamps[field] ?? record?.stamps[OTHER_FIELDS] ?? NEVER_SET;
+export function fieldStamp(record: SyncedRecord<string> | undefined, field: string): string {
+  // An older version's record lacks the newer fields, and `*` does not stand for those.
+  if (!record || !(record.deleted || field in record.fields)) return NEVER_SET;
+  return record.stamps[field] ?? record.stamps[OTHER_FIELDS] ?? NEVER_SET;
+}
 
 /** Stores the commonest stamp once, under `*`, which halves a record's size. */
 export function packStamps(

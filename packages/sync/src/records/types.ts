@@ -12,16 +12,23 @@ export type Change<E extends string> = {
   delete?: true;
   /** The stamp of the protected text that this edit started from; empty when there was none. */
   base?: string;
+  /** Marks housekeeping, and gives the stamp that each field had when the change was made. */
+  seen?: Record<string, string>;
 };
 
 /** A change before it has an id and a time. */
-export type Edit<E extends string> = Omit<Change<E>, 'id' | 'at'>;
+export type Edit<E extends string> = Omit<Change<E>, 'id' | 'at' | 'seen'> & {
+  /** The app made this edit unasked, so it yields to any edit that a reader made elsewhere. */
+  housekeeping?: true;
+};
 
 export interface SyncedRecord<E extends string> {
   entity: E;
   id: string;
   deleted?: true;
   fields: FieldValues;
+  /** The values that were entered, where the kind's `constrain` put others in `fields`. */
+  entered?: FieldValues;
   stamps: Record<string, string>;
 }
 

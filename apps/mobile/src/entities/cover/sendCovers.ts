@@ -32,10 +32,11 @@ const setCoverIf = (
   isWanted: (book: Book) => boolean,
   bookId: string,
   set: typeof NO_COVER,
+  origin?: { housekeeping: true },
 ): Promise<boolean> =>
   save((library) => {
     const book = library.row('book', bookId);
-    return book && isWanted(book) ? [{ entity: 'book', entityId: bookId, set }] : [];
+    return book && isWanted(book) ? [{ entity: 'book', entityId: bookId, set, ...origin }] : [];
   });
 
 async function upload(signal: AbortSignal, userId: string, bookId: string): Promise<void> {
@@ -66,14 +67,15 @@ async function upload(signal: AbortSignal, userId: string, bookId: string): Prom
 }
 
 async function keepSourceCover(signal: AbortSignal, { id, coverUrl }: Book): Promise<void> {
-  const isUnchanged = (book: Book): boolean => book.coverUrl === coverUrl;
+  const setIfUnchanged = (cover: typeof NO_COVER): Promise<boolean> =>
+    setCoverIf((book) => book.coverUrl === coverUrl, id, cover, { housekeeping: true });
   try {
     const kept = await call(keepCover, { params: { id: coverIdOf(coverUrl) ?? '' } }, { signal });
-    await setCoverIf(isUnchanged, id, { coverUrl, coverColor: kept.coverColor });
+    await setIfUnchanged({ coverUrl, coverColor: kept.coverColor });
     await Image.prefetch(onOurServer(kept.coverUrl), 'disk');
   } catch (error) {
     if (!isPermanentFailure(error)) throw error;
-    await setCoverIf(isUnchanged, id, NO_COVER);
+    await setIfUnchanged(NO_COVER);
   }
 }
 

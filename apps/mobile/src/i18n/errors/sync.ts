@@ -8,6 +8,7 @@ export const en = {
   book_limit: `The free plan holds ${LIMITS.freeBooks} books. Go Pro to add more.`,
   book_locked: `Without Pro, only your first ${LIMITS.freeBooks} books can be changed.`,
   library_full: 'Your library has reached the most books that Rafta can hold.',
+  server_too_old: 'The server needs an update to store this. It will be sent again by itself.',
   store_busy: 'Rafta is already open in another tab. Close that tab, then try again.',
 };
 
@@ -19,5 +20,7 @@ export const tr: typeof en = {
   book_limit: `Ücretsiz planda ${LIMITS.freeBooks} kitaba yer var. Daha fazlası için Pro’ya geç.`,
   book_locked: `Pro olmadan yalnızca ilk ${LIMITS.freeBooks} kitabını değiştirebilirsin.`,
   library_full: 'Kütüphanen, Rafta’nın alabileceği en yüksek kitap sayısına ulaştı.',
+  server_too_old:
+    'Bunu saklamak için sunucunun güncellenmesi gerekiyor. Kendiliğinden yeniden gönderilecek.',
   store_busy: 'Rafta başka bir sekmede açık. O sekmeyi kapatıp yeniden dene.',
 };

@@ -1,5 +1,5 @@
 import type { RecordLoader } from '@rafta/sync';
-import type { Entity, Fields, SyncedRecord } from '@rafta/types';
+import { kindOf, type Entity, type Fields, type SyncedRecord } from '@rafta/types';
 import { and, eq, inArray, isNotNull, sql, type Column, type SQL } from 'drizzle-orm';
 import { chunk, groupBy } from 'es-toolkit';
 import { MAX_ROWS_PER_STATEMENT, type Queries } from '../../platform/db/database';
@@ -48,7 +48,8 @@ export async function findFields<E extends Entity>(
   ids: Iterable<string>,
 ): Promise<Map<string, Fields<E>>> {
   const live = (await findRecords(db, readerId, entity, ids)).filter(({ deleted }) => !deleted);
-  return new Map(live.map(({ id, fields }) => [id, fields as Fields<E>]));
+  const { defaults } = kindOf(entity);
+  return new Map(live.map(({ id, fields }) => [id, { ...defaults, ...fields } as Fields<E>]));
 }
 
 /** The condition that joins one record, from the table or an alias of it. */

@@ -1,0 +1,33 @@
+// Housekeeping extends the stamp of the edit that it follows: `at/id/round/ownAt/ownId`. So it
+// sorts after that edit and before every later one, whatever the clocks and the order of arrival.
+import { parseStamp, stampOf } from '../records/stamps';
+import type { Change } from '../records/types';
+
+/** Stands for the edit's time where a field held only its default. */
+const START_OF_TIME = new Date(0).toISOString();
+const ROUND_DIGITS = 6;
+
+const roundOf = (stamp: string): number => Number(stamp.split('/')[2] ?? 0);
+
+function withRound(stamp: string, round: number): string {
+  const { at, id } = parseStamp(stamp);
+  return `${at || START_OF_TIME}/${id}/${String(round).padStart(ROUND_DIGITS, '0')}`;
+}
+
+/** The stamp that housekeeping gives a field, or null if it has not seen the field's last edit. */
+export function housekeepingStamp(
+  change: Change<string>,
+  field: string,
+  stored: string,
+): string | null {
+  const seen = change.seen?.[field];
+  // Compared by change id, since the server may have replaced the stamp's time.
+  if (seen === undefined || parseStamp(seen).id !== parseStamp(stored).id) return null;
+  return `${withRound(stored, roundOf(seen) + 1)}/${stampOf(change)}`;
+}
+
+/** The housekeeping that left this stamp, if any did. */
+export function housekeepingIn(stamp: string): { id: string; at: string; seen: string } | null {
+  const [at, id] = stamp.split('/').slice(3);
+  return at && id ? { id, at, seen: withRound(stamp, roundOf(stamp) - 1) } : null;
+}
