@@ -1,13 +1,20 @@
-import type { RowReader, RowUpdate as RowUpdateOf } from '@rafta/sync';
-import type { Entity, Row } from '@rafta/types';
+import {
+  trashEdit,
+  type Model,
+  type RecordSource,
+  type RowReader,
+  type RowUpdate as RowUpdateOf,
+} from '@rafta/sync';
+import type { Edit, Entity, Row } from '@rafta/types';
 
 export type Rows = { [E in Entity]: Row<E> };
 
 /**
  * A reader's records as rules and screens read them. `children` gives a shelf's books or a book's
- * notes; the books under `null` are Unplaced.
+ * notes; the books under `null` are Unplaced. Its rows lack whatever is in the trash.
  */
-export interface Library extends RowReader<Rows> {
+export interface Library extends RowReader<Rows>, RecordSource<Entity> {
+  readonly model: Model<Entity>;
   /** The ids of the books that were added first. Cached until a book is added or deleted. */
   firstBooks(count: number): readonly string[];
   /** The stamp of a note's, quote's or review's text: the `base` of an edit that starts now. */
@@ -15,3 +22,10 @@ export interface Library extends RowReader<Rows> {
 }
 
 export type RowUpdate = RowUpdateOf<Rows>;
+
+/** How the app deletes: the record waits in Recently deleted, with all that belongs to it. */
+export function trash(library: Library, entity: Entity, id: string): Edit[] {
+  const record = library.row(entity, id) && library.record(entity, id);
+  if (!record) return [];
+  return [trashEdit(library.model, library, record, new Date().toISOString()) as Edit];
+}

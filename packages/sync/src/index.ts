@@ -3,12 +3,17 @@ export { loadAffectedRecords, type RecordLoader } from './merge/loadAffectedReco
 export { enteredFields } from './merge/mergeFields';
 export { parseChange } from './merge/parseChange';
 export { prepareEdits, stampEdits } from './merge/prepareEdits';
-export { MemoryStore, type RowReader, type RowUpdate } from './records/MemoryStore';
+export { MemoryStore, type Hidden, type RowReader, type RowUpdate } from './records/MemoryStore';
 export { defineModel, targetIds, type KindPolicy, type Model } from './records/model';
 export { Overlay, recordKey, type Write } from './records/Overlay';
 export { Refusal, RefusedError } from './records/Refusal';
+export { detachedFrom } from './records/RowTable';
 export { fieldStamp, NEVER_SET } from './records/stamps';
+export { isLive, isTrashed, TRASH_FIELDS } from './records/trashFields';
 export type { RecordSource, RecordStore } from './records/types';
 export { Replica, type ReplicaOptions } from './replica/Replica';
 export { synchronize, type SyncTransport } from './replica/synchronize';
 export type { RefusedChange, WriteQueue } from './replica/WriteQueue';
+export { isLiveAfter, purgeEdit, PurgeGuard, restoreEdit, trashEdit } from './trash/edits';
+export { contentsOf, isHidden, loadOwners, ownersOf } from './trash/ownership';
+export { listsSeenChanges, seenChanges, unseenWork } from './trash/unseenWork';

@@ -7,6 +7,7 @@ import {
   MemoryStore,
   Overlay,
   parseChange,
+  PurgeGuard,
   recordKey,
   Replica,
   synchronize,
@@ -16,7 +17,11 @@ import {
 let changesMade = 0;
 const id = z.string();
 const kind = (shape, defaults = {}, references = []) => ({
-  schema: z.object(shape),
+  schema: z.object({
+    ...shape,
+    trashedAt: z.string().nullish(),
+    seenAtTrash: z.string().nullish(),
+  }),
   defaults,
   references,
 });
@@ -123,7 +128,9 @@ export class ToyServer {
     const overlay = new Overlay(model, await loadAffectedRecords(model, loader, changes));
     const stamps = new FutureStampLimit(this.now, this.latestStampAt);
     const results = changes.map((change) => {
-      const refusal = !this.applied.has(change.id) && admitChange(model, overlay, change, [stamps]);
+      const refusal =
+        !this.applied.has(change.id) &&
+        admitChange(model, overlay, change, [stamps, new PurgeGuard(model)]);
       if (refusal) return { id: change.id, outcome: 'refused', code: refusal.code };
       this.applied.add(change.id);
       return { id: change.id, outcome: 'applied' };

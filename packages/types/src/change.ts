@@ -13,7 +13,10 @@ export const changeSchema = z
     at: instant,
     set: fieldValues.optional(),
     delete: z.literal(true).optional(),
-    /** The stamp of the text that this edit started from; empty when there was none. */
+    /**
+     * The stamp of the text that this edit started from; empty when there was none. With `delete`,
+     * a fingerprint of the texts that would go.
+     */
     base: z.string().max(100).optional(),
     /** Marks housekeeping, and gives the stamp that each field had when the change was made. */
     seen: z.record(z.string(), z.string().max(200)).optional(),
@@ -29,7 +32,8 @@ export type Change = z.infer<typeof changeSchema>;
  */
 export type Edit = {
   [E in Entity]: { entity: E; entityId: string } & (
-    { set: Partial<Fields<E>>; base?: string; housekeeping?: true } | { delete: true }
+    | { set: Partial<Fields<E>>; base?: string; housekeeping?: true }
+    | { delete: true; base?: string }
   );
 }[Entity];
 

@@ -12,6 +12,11 @@ function recordingView(source: MemoryLibrary, versions: Map<Entity, number>): Li
     rows: (entity) => read(entity).rows(entity),
     children: (entity, ...parent) => read(entity).children(entity, ...parent),
     count: (entity, ...parent) => read(entity).count(entity, ...parent),
+    hiddenRow: (entity, id) => read(entity).hiddenRow(entity, id),
+    hiddenRows: (entity) => read(entity).hiddenRows(entity),
+    record: (entity, id) => read(entity).record(entity, id),
+    referrers: (entity, id) => read(entity).referrers(entity, id),
+    model: source.model,
     firstBooks: (count) => read('book').firstBooks(count),
     textStamp: (entity, id) => read(entity).textStamp(entity, id),
   };

@@ -1,4 +1,4 @@
-import { fieldStamp, type KindPolicy } from '@rafta/sync';
+import { fieldStamp, isTrashed, type KindPolicy } from '@rafta/sync';
 import type { Entity, FieldValues, SyncedRecord } from '@rafta/types';
 
 const startOf = (loan: SyncedRecord): string =>
@@ -6,7 +6,7 @@ const startOf = (loan: SyncedRecord): string =>
 
 function closeEarlierLoans(loans: SyncedRecord[]): SyncedRecord[] {
   const [latest, ...earlier] = loans
-    .filter(({ fields }) => fields.state === 'out')
+    .filter((loan) => loan.fields.state === 'out' && !isTrashed(loan))
     .sort((a, b) => (startOf(a) < startOf(b) ? 1 : -1));
   return earlier.map((loan) => ({
     ...loan,

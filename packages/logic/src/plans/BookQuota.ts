@@ -1,5 +1,21 @@
-import { Refusal, type AdmissionPolicy, type RecordSource } from '@rafta/sync';
-import { kindOf, LIMITS, type Change, type Entity, type RefusalCode } from '@rafta/types';
+import {
+  isLive,
+  isLiveAfter,
+  isTrashed,
+  Refusal,
+  TRASH_FIELDS,
+  type AdmissionPolicy,
+  type RecordSource,
+} from '@rafta/sync';
+import {
+  kindOf,
+  LIMITS,
+  type Change,
+  type Entity,
+  type RefusalCode,
+  type SyncedRecord,
+} from '@rafta/types';
+import { cameFirst, mayRestoreBook, type Added } from './openBooks';
 
 type Source = RecordSource<Entity>;
 
@@ -50,19 +66,28 @@ function affectedBookIds(source: Source, { entity, entityId, set }: Change): str
     .filter((id) => typeof id === 'string');
 }
 
-/** The five-book rule, and the most books of any plan, across one batch of changes. */
+const addedOf = ({ id, fields }: SyncedRecord): Added => ({ id, addedAt: String(fields.addedAt) });
+
+export type QuotaEdit = Pick<Change, 'entity' | 'delete' | 'set'>;
+
+/**
+ * The five-book rule, and the most books of any plan, across one batch of changes. Books in the
+ * trash count toward neither.
+ */
 export class BookQuota implements AdmissionPolicy<Entity, RefusalCode> {
   /** How many of the earliest books a batch needs to know: each deletion may open the next. */
-  static earliestNeeded(changes: readonly Pick<Change, 'entity' | 'delete'>[]): number {
-    const deletions = changes.filter((change) => change.entity === 'book' && change.delete);
+  static earliestNeeded(changes: readonly QuotaEdit[]): number {
+    const deletions = changes.filter(
+      (change) => change.entity === 'book' && (change.delete || change.set?.trashedAt),
+    );
     return LIMITS.freeBooks + Math.min(deletions.length, LIMITS.changesPerPush);
   }
 
-  /** `earliestIds` may be empty while Pro is in force. */
+  /** `earliest` may be empty while Pro is in force. */
   constructor(
     private readonly terms: PlanTerms,
     public bookCount: number,
-    private earliestIds: string[],
+    private earliest: Added[],
   ) {}
 
   check(source: Source, change: Change): Refusal<RefusalCode> | null {
@@ -70,26 +95,50 @@ export class BookQuota implements AdmissionPolicy<Entity, RefusalCode> {
     const { lapsedAt, inGrace } = this.terms;
     const madeWithPro = lapsedAt === null || (inGrace && Date.parse(change.at) < lapsedAt);
 
-    if (change.entity === 'book' && !source.record('book', change.entityId)) {
-      if (this.bookCount >= LIMITS.booksPerReader) return LIBRARY_FULL;
-      return !madeWithPro && this.bookCount >= LIMITS.freeBooks ? BOOK_LIMIT : null;
+    if (change.entity === 'book') {
+      const book = source.record('book', change.entityId);
+      if (!book || (!isLive(book) && isLiveAfter(book, change))) {
+        if (this.bookCount >= LIMITS.booksPerReader) return LIBRARY_FULL;
+        if (!madeWithPro && !this.hasRoomFor(book, lapsedAt)) return BOOK_LIMIT;
+      }
+      if (!book) return null;
     }
-    if (madeWithPro) return null;
+    if (madeWithPro || setsOnly(change, ...TRASH_FIELDS)) return null;
 
-    const open = this.earliestIds.slice(0, LIMITS.freeBooks);
-    const isLocked = affectedBookIds(source, change).some((id) => !open.includes(id));
+    const isLocked = affectedBookIds(source, change).some((id) => !this.isOpen(source, id));
     return isLocked && !isAllowedWhenLocked(source, change, lapsedAt) ? BOOK_LOCKED : null;
   }
 
   onAdmit(source: Source, change: Change): void {
     if (change.entity !== 'book') return;
-    const current = source.record('book', change.entityId);
-    if (change.delete && current && !current.deleted) {
+    const id = change.entityId;
+    const current = source.record('book', id);
+    if (isLive(current) === isLiveAfter(current, change)) return;
+    if (isLive(current)) {
       this.bookCount -= 1;
-      this.earliestIds = this.earliestIds.filter((id) => id !== change.entityId);
-    } else if (change.set && !current) {
-      if (this.earliestIds.length === this.bookCount) this.earliestIds.push(change.entityId);
-      this.bookCount += 1;
+      this.earliest = this.earliest.filter((book) => book.id !== id);
+      return;
     }
+    const book = current
+      ? addedOf(current)
+      : { id, addedAt: String(change.set?.addedAt ?? change.at) };
+    const place = current ? this.earliest.findIndex((other) => cameFirst(book, other)) : -1;
+    if (place >= 0) this.earliest.splice(place, 0, book);
+    else if (this.earliest.length === this.bookCount) this.earliest.push(book);
+    this.bookCount += 1;
+  }
+
+  private hasRoomFor(trashed: SyncedRecord | undefined, lapsedAt: number): boolean {
+    return trashed
+      ? mayRestoreBook(addedOf(trashed), this.bookCount, lapsedAt)
+      : this.bookCount < LIMITS.freeBooks;
+  }
+
+  /** A trashed book is open if it would be once restored, so another device's work still reaches it. */
+  private isOpen(source: Source, id: string): boolean {
+    const open = this.earliest.slice(0, LIMITS.freeBooks);
+    const book = source.record('book', id);
+    if (!book || !isTrashed(book)) return open.some((other) => other.id === id);
+    return open.filter((other) => cameFirst(other, addedOf(book))).length < LIMITS.freeBooks;
   }
 }

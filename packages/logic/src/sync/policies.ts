@@ -1,6 +1,7 @@
 import {
   defineModel,
   FutureStampLimit,
+  PurgeGuard,
   stampEdits as stampEditsOf,
   type AdmissionPolicy,
   type KindPolicy,
@@ -21,7 +22,7 @@ import { AddedAtOrder, bookPolicy } from '../books/syncPolicy';
 import { derivedId, newId } from '../ids';
 import type { Library } from '../library';
 import { loanPolicy } from '../people/loanPolicy';
-import { BookQuota, type PlanTerms } from '../plans';
+import { BookQuota, type Added, type PlanTerms, type QuotaEdit } from '../plans';
 import { readPolicy, sessionPolicy } from '../reading/syncPolicy';
 import { writingPolicy } from '../writing/syncPolicy';
 
@@ -67,9 +68,10 @@ export const stampEdits = (edits: readonly Edit[], firstTime: number): Change[] 
 /** What a device holds its own edits to. `lapsedAt` is when Pro ended, or null while in force. */
 export const devicePolicies =
   (lapsedAt: number | null) =>
-  (library: Library, edits: readonly Pick<Change, 'entity' | 'delete'>[]): Policies => {
-    const earliest = lapsedAt === null ? [] : library.firstBooks(BookQuota.earliestNeeded(edits));
-    return [new BookQuota({ lapsedAt, inGrace: false }, library.count('book'), [...earliest])];
+  (library: Library, edits: readonly QuotaEdit[]): Policies => {
+    const ids = lapsedAt === null ? [] : library.firstBooks(BookQuota.earliestNeeded(edits));
+    const earliest = ids.flatMap((id) => library.row('book', id) ?? []);
+    return [new BookQuota({ lapsedAt, inGrace: false }, library.count('book'), earliest)];
   };
 
 /** What the server stores for a reader between pushes. Times are epoch milliseconds. */
@@ -83,14 +85,14 @@ interface LibraryCounters {
 export function serverPolicies(
   terms: PlanTerms & { now: number },
   stored: LibraryCounters,
-  earliestBookIds: string[],
+  earliestBooks: Added[],
 ): { policies: Policies; counters: () => LibraryCounters } {
   const stamps = new FutureStampLimit<Entity>(terms.now, stored.latestStampAt);
   const order = new AddedAtOrder(stored.latestAddedAt);
-  const quota = new BookQuota(terms, stored.bookCount, earliestBookIds);
+  const quota = new BookQuota(terms, stored.bookCount, earliestBooks);
   return {
     // The stamp is corrected first, since the others read it.
-    policies: [stamps, order, quota],
+    policies: [stamps, order, new PurgeGuard(SYNC_MODEL), quota],
     counters: () => ({
       bookCount: quota.bookCount,
       latestStampAt: stamps.latestStampAt,

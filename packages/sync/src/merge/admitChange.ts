@@ -1,5 +1,6 @@
 import { targetId, type Model } from '../records/model';
 import { Refusal, type RefusalCode } from '../records/Refusal';
+import { TRASH_FIELDS } from '../records/trashFields';
 import type { Change, RecordSource, RecordStore } from '../records/types';
 import { applyChange } from './applyChange';
 import { mergeFields } from './mergeFields';
@@ -35,7 +36,9 @@ export function checkChange<E extends string>(
 
   const kind = model.kinds[change.entity];
   const { fields } = mergeFields(model, current, change);
-  const missing = Object.keys(kind.schema.shape).find((field) => !(field in fields));
+  const missing = Object.keys(kind.schema.shape).find(
+    (field) => !(field in fields) && !TRASH_FIELDS.includes(field),
+  );
   if (missing) return new Refusal('unknown_record', `A new ${change.entity} needs "${missing}".`);
 
   for (const { entity, field, refuseIfDeleted } of kind.references) {

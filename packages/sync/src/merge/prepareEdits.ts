@@ -2,6 +2,7 @@ import type { Model } from '../records/model';
 import { Overlay } from '../records/Overlay';
 import { Refusal, RefusedError } from '../records/Refusal';
 import { fieldStamp } from '../records/stamps';
+import { isTrashed, TRASH_FIELDS } from '../records/trashFields';
 import type { Change, Edit, RecordSource, SyncedRecord } from '../records/types';
 import { admitChange, type AdmissionPolicy } from './admitChange';
 import { enteredFields } from './mergeFields';
@@ -30,6 +31,8 @@ function completeChange<E extends string>(
     for (const field of Object.keys(set)) seen[field] = fieldStamp(current, field);
     return;
   }
+  // Rules cannot see the trash, so such an edit makes the record again, as under a derived id.
+  if (isTrashed(current) && !TRASH_FIELDS.some((field) => field in set)) set.trashedAt = null;
   const { fieldGroups = [], defaults } = model.kinds[current.entity];
   const entered = enteredFields(current);
   for (const field of fieldGroups.filter((group) => group.some((name) => name in set)).flat()) {

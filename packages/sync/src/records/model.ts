@@ -5,7 +5,10 @@ import type { Change, FieldValues, SyncedRecord } from './types';
 export interface Reference<E extends string> {
   readonly field: string;
   readonly entity: E;
-  /** What deleting the target does: delete this record too, or empty `field`. */
+  /**
+   * What deleting the target does: delete this record too, or empty `field`. Trashing the target
+   * looks the same and changes nothing: this record is hidden, or shows `field` as empty.
+   */
   readonly onDelete: 'cascade' | 'detach';
   /** Refuses a change that names a deleted target. By default, `onDelete` is applied to it. */
   readonly refuseIfDeleted?: true;

@@ -1,5 +1,7 @@
+import { omit } from 'es-toolkit';
 import { z } from 'zod';
 import type { RecordKind } from './model';
+import { TRASH_FIELDS } from './trashFields';
 import type { FieldValues, SyncedRecord } from './types';
 
 /** The values that a field, or each item of a list, is chosen from. */
@@ -22,7 +24,7 @@ export function rowReaderFor({
   schema,
   defaults,
 }: RecordKind<string>): (record: SyncedRecord<string>) => FieldValues | undefined {
-  const columns = Object.entries(schema.shape).map(([name, field]) => ({
+  const columns = Object.entries(omit(schema.shape, TRASH_FIELDS)).map(([name, field]) => ({
     name,
     choices: choicesOf(field),
   }));

@@ -1,10 +1,19 @@
 import { z } from 'zod';
+import { instant, text } from '../fields';
+
+/** Every kind has these. They have no default, so they take no room until a record is trashed. */
+const TRASH_SHAPE = {
+  trashedAt: instant.nullable().optional(),
+  /** The changes in the record and its contents that the deleting device had seen. */
+  seenAtTrash: text(50_000).nullable().optional(),
+};
+type Trashable<Shape extends z.ZodRawShape> = Shape & typeof TRASH_SHAPE;
 
 /** A field that holds the id of a record of the kind `entity`, or null. */
 export interface Reference<Target extends string> {
   readonly field: string;
   readonly entity: Target;
-  /** What deleting the target does: delete this record too, or empty `field`. */
+  /** What trashing or deleting the target does: take this record along, or empty `field`. */
   readonly onDelete: 'cascade' | 'detach';
   /** Refuses a change that names a deleted target, so the reader can still recover what it holds. */
   readonly refuseIfDeleted?: true;
@@ -26,9 +35,9 @@ export function recordKind<Shape extends z.ZodRawShape, const Target extends str
     defaults: NoInfer<RecordKind<Target, Shape>['defaults']>;
     references?: readonly Reference<Target>[];
   },
-): RecordKind<Target, Shape> {
-  const schema = z.strictObject(shape) as RecordKind<Target, Shape>['schema'];
-  return { schema, defaults, references };
+): RecordKind<Target, Trashable<Shape>> {
+  const schema = z.strictObject({ ...shape, ...TRASH_SHAPE });
+  return { schema, defaults, references } as RecordKind<Target, Trashable<Shape>>;
 }
 
 export const OF_BOOK: Reference<'book'> = {

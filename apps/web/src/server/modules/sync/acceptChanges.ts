@@ -8,7 +8,7 @@ import type { Queries } from '../../platform/db/database';
 import { preparedQuery } from '../../platform/db/prepared';
 import { libraries } from '../../platform/db/tables/sync';
 import { alreadyApplied, markApplied } from './appliedChanges';
-import { earliestBookIds, recordLoader, storeRecords } from './storedRecords';
+import { findEarliestBooks, recordLoader, storeRecords } from './storedRecords';
 import { storeReferences } from './storedReferences';
 
 export interface Terms extends PlanTerms {
@@ -74,7 +74,7 @@ export async function acceptChanges(
   const earliest =
     terms.lapsedAt === null
       ? []
-      : await earliestBookIds(tx, readerId, BookQuota.earliestNeeded(fresh));
+      : await findEarliestBooks(tx, readerId, BookQuota.earliestNeeded(fresh));
   const { policies, counters } = serverPolicies(terms, library, earliest);
 
   const applied = new Set<string>();

@@ -1,4 +1,5 @@
-import type { RecordLoader } from '@rafta/sync';
+import type { Added } from '@rafta/logic/plans';
+import { isLive, type RecordLoader } from '@rafta/sync';
 import { kindOf, type Entity, type Fields, type SyncedRecord } from '@rafta/types';
 import { and, eq, inArray, isNotNull, sql, type Column, type SQL } from 'drizzle-orm';
 import { chunk, groupBy } from 'es-toolkit';
@@ -40,14 +41,14 @@ export async function findRecords(
   return found;
 }
 
-/** The fields of those that are not deleted, by id. */
+/** The fields of those that are neither deleted nor trashed, by id. */
 export async function findFields<E extends Entity>(
   db: Queries,
   readerId: string,
   entity: E,
   ids: Iterable<string>,
 ): Promise<Map<string, Fields<E>>> {
-  const live = (await findRecords(db, readerId, entity, ids)).filter(({ deleted }) => !deleted);
+  const live = (await findRecords(db, readerId, entity, ids)).filter(isLive);
   const { defaults } = kindOf(entity);
   return new Map(live.map(({ id, fields }) => [id, { ...defaults, ...fields } as Fields<E>]));
 }
@@ -81,18 +82,17 @@ export const recordLoader = (db: Queries, readerId: string): RecordLoader<Entity
   referringTo: (targetIds, only) => findChildren(db, readerId, targetIds, only),
 });
 
-export async function earliestBookIds(
+export async function findEarliestBooks(
   db: Queries,
   readerId: string,
   count: number,
-): Promise<string[]> {
-  const rows = await db
-    .select({ id: records.id })
+): Promise<Added[]> {
+  return db
+    .select({ id: records.id, addedAt: sql<string>`${records.addedAt}` })
     .from(records)
     .where(and(eq(records.readerId, readerId), isNotNull(records.addedAt)))
     .orderBy(records.addedAt)
     .limit(count);
-  return rows.map(({ id }) => id);
 }
 
 const upsertRecords = preparedListQuery((db, items) =>
@@ -132,7 +132,7 @@ export async function storeRecords(
       entity: record.entity,
       id: record.id,
       sequence: ++sequence,
-      addedAt: typeof record.fields.addedAt === 'string' ? record.fields.addedAt : null,
+      addedAt: record.entity === 'book' && isLive(record) ? String(record.fields.addedAt) : null,
       body: JSON.stringify(record),
     }));
     await upsertRecords(tx, rows, { readerId });

@@ -34,7 +34,7 @@ export const records = pgTable(
     entity: text('entity', { enum: ENTITIES }).notNull(),
     id: text('id').notNull(),
     sequence: bigint('sequence', { mode: 'number' }).notNull(),
-    /** Set for books that are not deleted. */
+    /** Set for books that are neither deleted nor trashed. */
     addedAt: text('added_at'),
     /** The record's JSON exactly as a pull sends it, so that a pull parses nothing. */
     body: text('body').notNull(),

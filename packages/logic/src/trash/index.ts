@@ -1,0 +1,1 @@
+export { trash } from '../library';

@@ -1,0 +1,12 @@
+import type { SyncedRecord } from './types';
+
+/** Every kind has these fields. They have no default, so a record lacks them until it is trashed. */
+export const TRASH_FIELDS: readonly string[] = ['trashedAt', 'seenAtTrash'];
+
+/** Whether the record itself is in the trash. One that only belongs to such a record is not. */
+export const isTrashed = (record: Pick<SyncedRecord<string>, 'fields'> | undefined): boolean =>
+  typeof record?.fields.trashedAt === 'string';
+
+/** Whether the record exists, and is neither deleted nor itself in the trash. */
+export const isLive = (record: SyncedRecord<string> | undefined): boolean =>
+  record !== undefined && !record.deleted && !isTrashed(record);
