@@ -8,7 +8,7 @@ test('an app too old for the server says so, keeps working, and syncs once updat
   const { page } = await newDevice({ serviceWorkers: 'block' });
   await page.route('**/api/**', (route) => {
     const headers = route.request().headers();
-    headers['x-rafta-version'] &&= '0.0.1';
+    headers['x-rafta-version'] &&= '0.1.1';
     return route.continue({ headers });
   });
   await page.goto('/add?tab=manual');

@@ -6,7 +6,7 @@ import { createReader, type Reader } from './reader';
 
 export { expect };
 
-const BUILD_TIMEOUT_MS = 600_000;
+export const BUILD_TIMEOUT_MS = 600_000;
 
 interface Options extends Required<Pick<DeviceOptions, 'language' | 'scheme' | 'size'>> {
   /** Turn off to start as a fresh install. */

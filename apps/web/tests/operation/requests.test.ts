@@ -1,6 +1,6 @@
 import { getMe } from '@rafta/types/endpoints/account';
 import { expect, it } from 'vitest';
-import { newEmail, serverForFile } from '../support/useServer';
+import { newEmail, serverForFile, serverForTest } from '../support/useServer';
 
 const server = await serverForFile({ settings: { RAFTA_OLDEST_APP: '1.9.2' } });
 const { token } = await server.signIn(newEmail());
@@ -17,6 +17,14 @@ it.each([
   const headers = { authorization: `Bearer ${token}`, 'x-rafta-version': version };
   const reply = await fetch(server.url + getMe.path, { headers });
   expect([reply.status, (await reply.json()).error?.code]).toEqual([code ? 426 : 200, code]);
+});
+
+it('asks apps before 0.2.0 to update whatever the setting says, and never a script', async () => {
+  const { url } = await serverForTest({ settings: { RAFTA_OLDEST_APP: '0.1.0' } });
+  const statusFor = async (headers) => (await fetch(`${url}/api/health`, { headers })).status;
+  expect(await statusFor({ 'x-rafta-version': '0.1.1' })).toBe(426);
+  expect(await statusFor({ 'x-rafta-version': '0.2.0' })).toBe(200);
+  expect(await statusFor({})).toBe(200);
 });
 
 it('lets nothing run in an API reply, and in a page only its own scripts', async () => {

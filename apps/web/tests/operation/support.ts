@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
-import { onTestFinished } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import { fromRoot } from '../../../../dev/paths';
 import { tablesOf } from '../../src/server/platform/db/migrate';
 import { runCommand } from '../../src/server/host/commands';
@@ -34,4 +34,13 @@ export async function contentsOf(db) {
     contents[table] = rows.map((row) => JSON.stringify(row)).sort();
   }
   return contents;
+}
+
+/** Takes a backup, and gives the function that restores it. */
+export async function backUp(server) {
+  const file = join(await scratchFolder(), 'backup.jsonl.gz');
+  const run = async (command) =>
+    expect((await rafta(server, command, file)).failure).toBeUndefined();
+  await run('backup');
+  return () => run('restore');
 }

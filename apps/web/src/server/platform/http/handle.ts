@@ -24,13 +24,18 @@ export type Call<E extends Endpoint> = RequestScope &
 
 type Reply<E extends Endpoint> = ReplyOf<E> | Response;
 
+/** Earlier apps drop the records that they don't know, and would show those in the trash. */
+const OLDEST_SUPPORTED_APP = [0, 2, 0];
+
 /** A client that names no version, such as a script, is never too old. */
-function checkAppVersion({ RAFTA_OLDEST_APP: oldest }: Settings, headers: Headers): void {
+function checkAppVersion({ RAFTA_OLDEST_APP = [] }: Settings, headers: Headers): void {
   const named = headers.get(APP_VERSION_HEADER);
   const version = named ? appVersionSchema.safeParse(named).data : undefined;
+  for (const oldest of [RAFTA_OLDEST_APP, OLDEST_SUPPORTED_APP]) {
   const lead = version?.map((part, at) => part - (oldest[at] ?? 0)).find(Boolean) ?? 0;
   if (lead < 0) {
     throw new HttpError('app_too_old', `This server needs version ${oldest.join('.')} or later.`);
+  }
   }
 }
 

@@ -36,8 +36,8 @@ const settingsSchema = z.object({
   RAFTA_LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   /** The proxies whose X-Forwarded-For is believed. */
   RAFTA_TRUSTED_PROXIES: trustedProxies.prefault(''),
-  /** Older apps are asked to update. Raise the default when a release drops what they need. */
-  RAFTA_OLDEST_APP: appVersionSchema.prefault('0.1.0'),
+  /** Older apps are asked to update, even those that this release could serve. */
+  RAFTA_OLDEST_APP: appVersionSchema.optional(),
   /** The file of a module whose default export is a `ServiceFactory`. */
   RAFTA_SERVICES: z.string().optional(),
   /** The folder of the app's browser build. */
