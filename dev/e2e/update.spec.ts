@@ -1,5 +1,7 @@
 import { FIRST_CURSOR, pullRecords } from '@rafta/types/endpoints/sync';
 import { expect, test } from './support/fixtures';
+import { button, seen } from './support/onScreen';
+import { onServer, ownBook, returnToApp } from './support/writings';
 
 test('an app too old for the server says so, keeps working, and syncs once updated', async ({
   newDevice,
@@ -26,4 +28,26 @@ test('an app too old for the server says so, keeps working, and syncs once updat
     .poll(() => reader.call(pullRecords, { query: { cursor: FIRST_CURSOR } }))
     .toMatchObject({ records: [{ fields: { title: 'Huzur' } }] });
   await expect(notice).toBeHidden();
+});
+
+test('what an older server refuses is sent again by itself once the server is updated', async ({
+  newDevice,
+  reader,
+}) => {
+  const { page } = await newDevice({ serviceWorkers: 'block' });
+  // To the server, this app now writes a status from a later version.
+  await page.route('**/api/sync', (route) =>
+    route.continue({ postData: route.request().postData()?.replace('"reading"', '"skimming"') }),
+  );
+  await page.goto(`/books/${await ownBook(reader)}`);
+  await button(page, 'Start reading').tap();
+  await expect(button(page, 'Start reading')).toBeHidden();
+  await page.goto('/sync');
+  await seen(page, 'The server needs an update');
+
+  await page.unrouteAll({ behavior: 'wait' });
+  await expect
+    .poll(() => returnToApp(page).then(() => onServer(reader, 'book')))
+    .toMatchObject([{ status: 'reading' }]);
+  await seen(page, 'Everything on this device is also in your account.');
 });

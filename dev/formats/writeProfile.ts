@@ -66,7 +66,10 @@ try {
 
   const browser = await chromium.launch({ executablePath: findChromium() });
   teardown.add(() => browser.close());
-  const device = await createDevice(browser, server, { reader: { email }, serviceWorkers: 'block' });
+  const device = await createDevice(browser, server, {
+    reader: { email },
+    serviceWorkers: 'block',
+  });
   await leaveWorkUnfinished(device.page);
   await device.page.close();
   const profile = await readProfile(device.context);

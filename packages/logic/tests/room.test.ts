@@ -18,7 +18,7 @@ import {
   placeObjects,
   placeOfBook,
   pointOfSpot,
-  removeObjects,
+  removeObject,
   screenX,
   screenY,
   spotOfPoint,
@@ -155,7 +155,10 @@ describe('objects', () => {
       depth: 1,
     });
     expect(
-      moveObject(libraryOf([...edits, ...removeObjects([{ id }])]), id, { x: 0, depth: 0 }),
+      moveObject(libraryOf([...edits, ...removeObject(libraryOf(edits), id)]), id, {
+        x: 0,
+        depth: 0,
+      }),
     ).toEqual([]);
   });
 });

@@ -9,6 +9,8 @@ import { useSession } from './session';
 
 const POLL_MS = 30_000;
 const TIMEOUT_MS = 120_000;
+/** A few changes are offered again with every sync, and a whole import only now and then. */
+const OLD_SERVER_WAIT_MS_PER_CHANGE = 500;
 
 export interface SyncProgress {
   phase: 'syncing' | 'synced' | 'offline' | 'failed';
@@ -29,6 +31,7 @@ export class SyncRunner {
   private running: Promise<void> = Promise.resolve();
   private timer: ReturnType<typeof setTimeout> | undefined;
   private retriedForPlanEnding: number | undefined;
+  private retriedOldServerAt = -Infinity;
 
   constructor(
     private readonly userId: string,
@@ -83,11 +86,22 @@ export class SyncRunner {
 
   private async pushAndPull(): Promise<void> {
     await this.retryWhatProAllows();
+    await this.retryWhatNeedsNewerServer();
     const options = { signal: this.stopping.signal, timeoutMs: TIMEOUT_MS };
     await synchronize(this.replica, {
       push: (changes, cursor) => call(pushChanges, { body: { changes, cursor } }, options),
       pull: (cursor) => call(pullRecords, { query: { cursor } }, options),
     });
+  }
+
+  private async retryWhatNeedsNewerServer(): Promise<void> {
+    const { length } = this.replica.queue
+      .refused()
+      .filter(({ refused }) => refused === 'server_too_old');
+    const waited = performance.now() - this.retriedOldServerAt;
+    if (length === 0 || waited < length * OLD_SERVER_WAIT_MS_PER_CHANGE) return;
+    await this.replica.updateQueue((queue) => queue.retryRefused(['server_too_old']));
+    this.retriedOldServerAt = performance.now();
   }
 
   private async retryWhatProAllows(): Promise<void> {

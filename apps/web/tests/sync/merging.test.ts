@@ -3,6 +3,7 @@ import { bookFormSchema, bookFormValues, editBook } from '@rafta/logic/books';
 import { fillFromEdition, untitledBook } from '@rafta/logic/catalogue';
 import { newId } from '@rafta/logic/ids';
 import { changeStatus, setDailyGoal } from '@rafta/logic/reading';
+import { addObject, moveObject, placeObjects, removeObject } from '@rafta/logic/room';
 import { moveFurniture, orderedBooks, orderedShelves, placeBooks } from '@rafta/logic/shelving';
 import { pullRecords } from '@rafta/types/endpoints/sync';
 import { beforeEach, describe, expect, test } from 'vitest';
@@ -19,6 +20,10 @@ const on = (date) => ({ date, zone: 'Europe/Istanbul' });
 let a, b, call;
 const act = (device, rule, ...args) => device.save(rule(device.library, ...args));
 const titlesOn = ({ library }, shelfId) => orderedBooks(library, shelfId).map(({ title }) => title);
+
+const catsOn = ({ library }) => placeObjects(library.children('roomObject', roomId), 6);
+const addCat = (device) => act(device, addObject, { roomId, type: 'cat', roomWidth: 6, middle: 3 });
+const removeCat = (device) => act(device, removeObject, catsOn(device)[0].id);
 
 function typeInForm(device, typed) {
   const opened = bookFormValues(device.library.row('book', bookId));
@@ -99,7 +104,11 @@ describe.each(['A', 'B'])('offline on two devices, when %s syncs first', (first)
     b.clockError = 60_000;
     await act(b, moveFurniture, 'shelf', third, 1);
     await meet();
-    expect(orderedShelves(b.library, bookcaseId).map(({ id }) => id)).toEqual([lower, upper, third]);
+    expect(orderedShelves(b.library, bookcaseId).map(({ id }) => id)).toEqual([
+      lower,
+      upper,
+      third,
+    ]);
   });
 
   test('renumbering a book that is gone for good is not a refusal', async () => {
@@ -136,6 +145,44 @@ describe.each(['A', 'B'])('offline on two devices, when %s syncs first', (first)
     await server.clock.advance(180_000);
     await meet();
     await expectEverywhere('wishItem', id, { price: 250, currency: 'TRY', store: 'Sahaf' });
+  });
+
+  test('both add the cat and there is one, however often it was removed', async () => {
+    const counts = () => [a, b].map(({ library }) => library.count('roomObject'));
+    await addCat(a);
+    await removeCat(a);
+    for (const round of [1, 2]) {
+      b.clockError = round * 60_000;
+      await server.clock.advance(b.clockError);
+      if (round === 2) await addCat(a);
+      await addCat(b);
+      await meet();
+      expect(counts()).toEqual([1, 1]);
+      await act(b, moveObject, catsOn(b)[0].id, { x: 0, depth: 0 });
+      await removeCat(a);
+      await meet();
+      expect(counts()).toEqual([0, 0]);
+    }
+  });
+
+  test('two cats that 0.1.1 stored show as one, go together, and come back as one', async () => {
+    await a.save([0.1, 0.9].map((x) => set('roomObject', newId(), { roomId, type: 'cat', x })));
+    await meet();
+    expect(catsOn(a)).toHaveLength(1);
+    expect(catsOn(b)).toEqual(catsOn(a));
+    for (const device of [a, b]) {
+      await removeCat(device);
+      expect(catsOn(device)).toEqual([]);
+      await addCat(device);
+    }
+    await meet();
+    expect(b.library.count('roomObject')).toBe(1);
+
+    await a.save([{ entity: 'roomObject', entityId: catsOn(a)[0].id, delete: true }]);
+    await meet();
+    for (const device of [a, b]) await addCat(device);
+    await meet();
+    expect(b.library.count('roomObject')).toBe(1);
   });
 
   test('a day has one goal, and a book finished twice one read', async () => {

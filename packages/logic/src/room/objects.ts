@@ -1,7 +1,7 @@
 import type { Edit, RoomObjectType, Row } from '@rafta/types';
 import { maxBy } from 'es-toolkit';
-import { newId } from '../ids';
-import type { Library } from '../library';
+import { derivedId } from '../ids';
+import { trash, type Library } from '../library';
 import { BOOKCASE, LAMP, type RoomLayout } from './layout';
 
 interface Dimensions {
@@ -63,11 +63,15 @@ export function spotOfPoint(x: number, z: number, dimensions: Dimensions, roomWi
   };
 }
 
+/** Objects with random ids, as 0.1 made them, can repeat a type. Every device shows the same one. */
+const oneOfEachType = (rows: readonly Row<'roomObject'>[]): Row<'roomObject'>[] =>
+  rows.filter(({ id, type }) => !rows.some((other) => other.type === type && other.id < id));
+
 export const placeObjects = (
   rows: readonly Row<'roomObject'>[],
   roomWidth: number,
 ): PlacedObject[] =>
-  rows.map(({ id, type, x, depth }) => {
+  oneOfEachType(rows).map(({ id, type, x, depth }) => {
     const dimensions = OBJECT_DIMENSIONS[type];
     return {
       id,
@@ -117,9 +121,12 @@ export function addObject(
   const spots = X_OFFSETS.map((step) =>
     spotOfPoint(middle + across - step * Math.sign(across), z, dimensions, roomWidth),
   );
-  return [
-    { entity: 'roomObject', entityId: newId(), set: { roomId, type, ...maxBy(spots, clearance) } },
-  ];
+  let entityId = derivedId('roomObject', roomId, type);
+  // The app only trashes an object, but a script may have deleted this one for good.
+  while (library.record('roomObject', entityId)?.deleted) entityId = derivedId(entityId);
+  // Another device may have added and removed it meanwhile.
+  const set = { roomId, type, ...maxBy(spots, clearance), trashedAt: null };
+  return [{ entity: 'roomObject', entityId, set }];
 }
 
 /** Nothing happens to one that another device has removed meanwhile. */
@@ -138,6 +145,11 @@ export function nudgeObject(library: Library, id: string, way: Nudge, roomWidth:
   return moveObject(library, id, spotOfPoint(x + across, z + out, dimensions, roomWidth));
 }
 
-/** Two devices can each have added one of a kind, so there may be several. */
-export const removeObjects = (objects: readonly { id: string }[]): Edit[] =>
-  objects.map(({ id }) => ({ entity: 'roomObject', entityId: id, delete: true }));
+/** Also removes any other of its type in the room, which would show in its place. */
+export function removeObject(library: Library, id: string): Edit[] {
+  const object = library.row('roomObject', id);
+  if (!object) return [];
+  return library
+    .children('roomObject', object.roomId)
+    .flatMap((other) => (other.type === object.type ? trash(library, 'roomObject', other.id) : []));
+}

@@ -1,4 +1,4 @@
-import { nudgeObject, removeObjects, type PlacedObject } from '@rafta/logic/room';
+import { nudgeObject, removeObject, type PlacedObject } from '@rafta/logic/room';
 import { roomSize } from '@rafta/tokens';
 import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash';
@@ -34,7 +34,7 @@ export function MoveBar({ object, roomWidth, onDone }: Props): ReactElement {
           icon={Trash}
           variant="bare"
           label={t('remove')}
-          onPress={() => save(() => removeObjects([object]))}
+          onPress={() => save((library) => removeObject(library, object.id))}
         />
         {NUDGE_ICONS.map(([way, icon]) => (
           <IconButton

@@ -1,4 +1,4 @@
-import { removeObjects } from '@rafta/logic/room';
+import { removeObject } from '@rafta/logic/room';
 import { roomSize, TIGHT_TEXT_SCALE } from '@rafta/tokens';
 import { ROOM_OBJECT_TYPES, type RoomObjectType } from '@rafta/types';
 import Check from 'lucide-react-native/icons/check';
@@ -29,14 +29,16 @@ export function ObjectTiles({ room, onAdd }: Props): ReactElement {
     <View role="group" aria-label={t('inRoom')} style={styles.row}>
       {ROOM_OBJECT_TYPES.map((type) => {
         const { Picture } = OBJECT_DRAWINGS[type];
-        const standing = room.objects.filter((object) => object.type === type);
-        const present = standing.length > 0;
+        const object = room.objects.find((each) => each.type === type);
+        const present = object !== undefined;
         return (
           <Tappable
             key={type}
             role="checkbox"
             aria-checked={present}
-            onPress={() => (present ? save(() => removeObjects(standing)) : onAdd(type))}
+            onPress={() =>
+              object ? save((library) => removeObject(library, object.id)) : onAdd(type)
+            }
             style={[styles.tile, present && styles.present]}
           >
             <View style={styles.picture}>

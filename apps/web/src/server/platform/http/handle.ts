@@ -32,10 +32,10 @@ function checkAppVersion({ RAFTA_OLDEST_APP = [] }: Settings, headers: Headers):
   const named = headers.get(APP_VERSION_HEADER);
   const version = named ? appVersionSchema.safeParse(named).data : undefined;
   for (const oldest of [RAFTA_OLDEST_APP, OLDEST_SUPPORTED_APP]) {
-  const lead = version?.map((part, at) => part - (oldest[at] ?? 0)).find(Boolean) ?? 0;
-  if (lead < 0) {
-    throw new HttpError('app_too_old', `This server needs version ${oldest.join('.')} or later.`);
-  }
+    const lead = version?.map((part, at) => part - (oldest[at] ?? 0)).find(Boolean) ?? 0;
+    if (lead < 0) {
+      throw new HttpError('app_too_old', `This server needs version ${oldest.join('.')} or later.`);
+    }
   }
 }
 
