@@ -7,6 +7,7 @@ import type { Model } from '../records/model';
 import { Overlay, recordKey, type Write } from '../records/Overlay';
 import { latestTime } from '../records/stamps';
 import type { Edit, SyncedRecord } from '../records/types';
+import { revisionsOf, type Revision } from '../undo/revisions';
 import { RecordPages } from './RecordPages';
 import type { KeyValueStorage, StagedWrite } from './storage';
 import { readHeader, stageHeader, type StoreHeader } from './storeHeader';
@@ -82,15 +83,16 @@ export class Replica<Rows extends RowTypes, Library extends MemoryStore<Rows>> {
     ));
   }
 
-  /** Stores the edits as one atomic write, or throws and changes nothing. */
-  commit(
+  /** Stores the edits as one atomic write, or throws and changes nothing. Gives what undoes them. */
+  async commit(
     plan: (library: Library) => readonly Edit<EntityOf<Rows>>[],
     policiesFor?: (
       library: Library,
       edits: readonly Edit<EntityOf<Rows>>[],
     ) => AdmissionPolicy<EntityOf<Rows>>[],
-  ): Promise<void> {
-    return this.runExclusive(async () => {
+  ): Promise<Revision<EntityOf<Rows>>[]> {
+    let revisions: Revision<EntityOf<Rows>>[] = [];
+    await this.runExclusive(async () => {
       const edits = plan(this.library);
       if (edits.length === 0) return [];
       const firstTime = Math.max(this.options.now(), this.header.latestStampAt + 1);
@@ -107,8 +109,10 @@ export class Replica<Rows extends RowTypes, Library extends MemoryStore<Rows>> {
         stageHeader(this.header, { latestStampAt: firstTime + changes.length - 1 }),
       );
       for (const [key, write] of overlay.writes) this.overlaid.set(key, write);
+      revisions = revisionsOf(this.library, overlay);
       return this.library.merge(overlay.writes.values());
     });
+    return revisions;
   }
 
   /** Stores one page of a pull. The last page holds the effect of all that was acknowledged. */

@@ -1,5 +1,6 @@
-import { chunk, sumBy } from 'es-toolkit';
+import { chunk, omit, sumBy } from 'es-toolkit';
 import type { Change } from '../records/types';
+import { groupRefusals } from '../refusals/groupRefusals';
 import { packChunks, readChunks, type KeyValueStorage, type StagedWrite } from './storage';
 
 const PREFIX = 'queue/';
@@ -121,10 +122,11 @@ export class WriteQueue<E extends string> {
     this.sentBatches = new WeakSet();
   }
 
+  /** Queues again the changes refused for these reasons, with those that depend on them. */
   retryRefused(reasons: readonly string[]): Promise<void> {
-    return this.rewrite((entry) =>
-      entry.refused && reasons.includes(entry.refused) ? { change: entry.change } : entry,
-    );
+    const groups = groupRefusals(this.refused()).filter(({ code }) => reasons.includes(code));
+    const retried = new Set(groups.flatMap(({ changes }) => changes));
+    return this.rewrite((entry) => (retried.has(entry.change) ? omit(entry, ['refused']) : entry));
   }
 
   discardRefused(changeIds: ReadonlySet<string>): Promise<void> {
