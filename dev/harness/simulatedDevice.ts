@@ -100,7 +100,7 @@ export class SimulatedDevice {
     );
   }
 
-  private async surviving(work: () => Promise<void>): Promise<boolean> {
+  private async surviving(work: () => Promise<unknown>): Promise<boolean> {
     try {
       await work();
       return true;

@@ -3,8 +3,11 @@ import { expect, test } from 'vitest';
 import { atOnce } from '../src/files';
 import { derivedId, newId } from '@rafta/logic/ids';
 import { chosenBooks, EVERYTHING_NEW, undoImport } from '../src/importing';
-import { addBooks, createRoom, locate, orderedBooks } from '@rafta/logic/shelving';
+import { addBooks, createRoom, locate, orderedBooks, placeBooks } from '@rafta/logic/shelving';
 import { libraryOf } from '@rafta/logic/sync';
+import { fillFromEdition } from '@rafta/logic/catalogue';
+import { changeStatus } from '@rafta/logic/reading';
+import { undoEdits } from '@rafta/logic/undo';
 import { fixture, importInto, preview } from './support';
 
 const titled = (library, start) =>
@@ -91,12 +94,18 @@ test('a review too long for its field is kept whole in notes', async () => {
   ).toBe(`${review}Rating: 4.5/5`);
 });
 
+function undo(library, run, idsInUse) {
+  const plan = atOnce(undoImport(library, run, idsInUse));
+  library.edit(undoEdits(library, plan.steps));
+  return plan;
+}
+
 test('undoing leaves the library as it was', async () => {
   const library = libraryOf();
   await importInto(library, fixture('my-books.csv'));
   const before = everything(library);
   const run = await importInto(library, fixture('kitaplarim.csv'));
-  library.edit(atOnce(undoImport(library, run)).edits);
+  undo(library, run);
   expect(everything(library)).toEqual(before);
 });
 
@@ -109,9 +118,67 @@ test('undoing keeps the books that have been written in since, and their shelves
     { entity: 'note', entityId: note.id, set: { text: 'Yeniden yazdım' } },
     { entity: 'quote', entityId: newId(), set: { bookId, text: 'Bir cümle' } },
   ]);
-  const undoing = atOnce(undoImport(library, run));
-  library.edit(undoing.edits);
-  expect(undoing).toMatchObject({ books: 2, keptBooks: 2 });
+  expect(undo(library, run)).toMatchObject({ books: 2, keptBooks: 2 });
   expect(placeOf(library, 'Saatleri')).toEqual(['Salon', 'Pencere yanı', 2, 1]);
   expect(library.count('room')).toBe(1);
+});
+
+const ISBN = '9789754180084';
+const SHELVED = `Title,ISBN,Room,Bookcase,Shelf,Status,Rating,Notes
+Huzur,,Salon,Pencere,2,,4,İmzalı
+İnce Memed,${ISBN},Salon,Kapı,1,read,5,
+Yaban,,Hol,Dar,1,,,`;
+
+const editOf = (entity, entityId, set) => [{ entity, entityId, set }];
+const TODAY = { date: '2027-01-08', zone: 'Europe/Istanbul' };
+
+test.each([
+  ['finished', (library, id) => changeStatus(library, id, 'finished', TODAY)],
+  ['retitled', (_, id) => editOf('book', id, { title: 'Huzur (1949)' })],
+  ['given a page count', (_, id) => editOf('book', id, { pageCount: 391 })],
+  ['rated again', (_, id) => editOf('review', derivedId('review', id), { stars: 5 })],
+  ['given its PDF', () => [], true],
+])('a book that was %s outlasts the undo, whole and in its place', async (_, act, hasFile) => {
+  const library = libraryOf();
+  const run = await importInto(library, SHELVED);
+  const { id } = titled(library, 'Huzur');
+  library.edit(act(library, id));
+  const idsInUse = new Set(hasFile === true ? [id] : []);
+  expect(undo(library, run, idsInUse)).toMatchObject({ books: 2, keptBooks: 1 });
+  expect(placeOf(library, 'Huzur')).toEqual(['Salon', 'Pencere', 2, 1]);
+  const counts = ['book', 'room', 'bookcase', 'note', 'review'].map((kind) => library.count(kind));
+  expect(counts).toEqual([1, 1, 1, 1, 1]);
+});
+
+test('a book that was shelved elsewhere keeps that furniture, and not its first', async () => {
+  const library = libraryOf();
+  const run = await importInto(library, SHELVED);
+  const { shelfId } = titled(library, 'Yaban');
+  library.edit(placeBooks(library, [titled(library, 'Huzur').id], shelfId, 0));
+  undo(library, run);
+  expect(placeOf(library, 'Huzur')).toEqual(['Hol', 'Dar', 1, 1]);
+  expect([library.count('book'), library.count('room')]).toEqual([1, 1]);
+});
+
+test('filling in the background keeps no book from the undo', async () => {
+  const library = libraryOf();
+  const run = await importInto(library, SHELVED);
+  const { id } = titled(library, 'İnce Memed');
+  library.edit(fillFromEdition(library, id, { isbn: ISBN, pageCount: 436, publisher: 'YKY' }));
+  expect(library.row('book', id)).toMatchObject({ currentPage: 436, publisher: 'YKY' });
+  undo(library, run);
+  expect(everything(library)).toEqual([]);
+});
+
+test('an import that 0.1.1 stored, and filled in by plain edits, is undone', async () => {
+  const library = libraryOf();
+  const { idPrefix, startedAt } = await importInto(library, SHELVED);
+  const { id } = titled(library, 'İnce Memed');
+  library.edit([
+    ...editOf('book', id, { coverUrl: '/cover', pageCount: 436, currentPage: 436 }),
+    ...editOf('book', id, { coverUrl: '/cover', coverColor: '#804020' }),
+    ...editOf('book', titled(library, 'Huzur').id, { currentPage: 12 }),
+  ]);
+  undo(library, { idPrefix, startedAt, lookedUpTo: id });
+  expect(library.rows('book')).toMatchObject([{ title: 'Huzur' }]);
 });

@@ -17,3 +17,7 @@ export type { RefusedChange, WriteQueue } from './replica/WriteQueue';
 export { isLiveAfter, purgeEdit, PurgeGuard, restoreEdit, trashEdit } from './trash/edits';
 export { contentsOf, isHidden, loadOwners, ownersOf } from './trash/ownership';
 export { listsSeenChanges, seenChanges, unseenWork } from './trash/unseenWork';
+export { asCreated } from './undo/asCreated';
+export { isStepCurrent, planUndo, type UndoPlan } from './undo/planUndo';
+export { revisionsOf, type Revision } from './undo/revisions';
+export { groupRefusals, MISSING_RECORD_CODES, type RefusalGroup } from './refusals/groupRefusals';

@@ -7,7 +7,7 @@ export const motion = {
   springBack: 350,
   pulse: 700,
   toast: 3000,
-  toastWithAction: 6000,
+  toastWithAction: 10_000,
   /** A long message stays for as long as it takes to read. */
   toastPerLetter: 60,
   liftScale: 1.05,

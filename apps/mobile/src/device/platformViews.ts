@@ -15,3 +15,15 @@ export const announceDialog: (content: View, title: string) => void = (_content,
 
 /** Stops a drag from scrolling the page. A phone's gesture system does that by itself. */
 export const lockScrollWhile: (isLocked: () => boolean) => () => void = () => () => undefined;
+
+/** Long enough to hear a message out, and to swipe to its button. */
+const SCREEN_READER_ACTION_MS = 60_000;
+
+/** How long this reader needs to reach a button that others get `usualMs` for. */
+export async function timeToAct(usualMs: number): Promise<number> {
+  const [chosenMs, hasScreenReader] = await Promise.all([
+    AccessibilityInfo.getRecommendedTimeoutMillis(usualMs),
+    AccessibilityInfo.isScreenReaderEnabled(),
+  ]);
+  return Math.max(usualMs, chosenMs, hasScreenReader ? SCREEN_READER_ACTION_MS : 0);
+}

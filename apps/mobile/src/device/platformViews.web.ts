@@ -27,3 +27,6 @@ export function lockScrollWhile(isLocked: () => boolean): () => void {
   document.addEventListener('touchmove', prevent, { passive: false, capture: true });
   return () => document.removeEventListener('touchmove', prevent, { capture: true });
 }
+
+/** A browser does not tell whether a screen reader is on. */
+export const timeToAct = (usualMs: number): Promise<number> => Promise.resolve(usualMs);

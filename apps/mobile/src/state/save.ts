@@ -1,4 +1,5 @@
 import { devicePolicies, type Library } from '@rafta/logic/sync';
+import type { Revision } from '@rafta/logic/undo';
 import { RefusedError } from '@rafta/sync';
 import type { Edit } from '@rafta/types';
 import { activeReplica } from './activeReplica';
@@ -6,17 +7,24 @@ import { currentEntitlement } from './plan';
 import { showError } from './showError';
 import { syncSoon } from './syncStatus';
 
+/** Small enough to be checked within a frame or two, large enough not to wait on the disk. */
+export const EDITS_PER_SAVE = 250;
+
+export type EditPlan = (library: Library) => readonly Edit[];
+
 /**
  * The one way to write. `plan` sees the library as all earlier saves left it, and its edits are
  * stored together or not at all. On failure the reader is told why, and the result is false.
+ * What it takes to undo the save is added to `revisions`.
  */
-export async function save(plan: (library: Library) => readonly Edit[]): Promise<boolean> {
+export async function save(plan: EditPlan, revisions?: Revision[]): Promise<boolean> {
   try {
     const replica = activeReplica();
     if (!replica) throw new Error('No account is open.');
     const entitlement = currentEntitlement();
     const lapsedAt = entitlement.plan === 'free' ? entitlement.endsAt : null;
-    await replica.commit(plan, devicePolicies(lapsedAt));
+    const written = await replica.commit(plan, devicePolicies(lapsedAt));
+    for (const revision of written) revisions?.push(revision);
     syncSoon();
     return true;
   } catch (error) {

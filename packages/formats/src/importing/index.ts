@@ -6,7 +6,7 @@ export * from './preview';
 export type { Entry, ImportedBook, Problem } from './rows/entry';
 export { importEdits } from './saving/importEdits';
 export { newImportRun, type ImportRun } from './saving/importRun';
-export { undoImport } from './saving/undoImport';
+export { undoImport, type ImportUndo } from './saving/undoImport';
 export type { Sheet, Table } from './table/findHeader';
 
 // The operator's catalogue loader reads its cells by the same rules.

@@ -120,18 +120,6 @@ export function changeStatus(
   return [...edits, { entity: 'book', entityId: bookId, set }];
 }
 
-/** The edits that undo a finish. Pass the library as it is before `finishing` is saved. */
-export function undoFinish(library: Library, finishing: readonly Edit[]): Edit[] {
-  return finishing.map(({ entity, entityId }): Edit => {
-    const book = entity === 'book' && library.row('book', entityId);
-    if (book)
-      return { entity, entityId, set: { status: book.status, currentPage: book.currentPage } };
-    return library.row('read', entityId)
-      ? { entity: 'read', entityId, set: { finished: false, finishedOn: null } }
-      : { entity: 'read', entityId, delete: true };
-  });
-}
-
 function lastActivityAt(library: Library, bookId: string): string {
   let at = '';
   for (const { endedAt } of library.children('readingSession', bookId)) {

@@ -42,7 +42,8 @@ function losingText<E extends string>(
   const incoming = { text: change.set?.[field], stamp: stampOf(change) };
   const stored = { text: current.fields[field], stamp: fieldStamp(current, field) };
   if (change.base === undefined || incoming.text === undefined) return null;
-  if (incoming.text === stored.text) return null;
+  // Housekeeping, such as an undo, replaces only the text that it saw.
+  if (incoming.text === stored.text || change.seen) return null;
 
   const wins = incoming.stamp > stored.stamp;
   // Compared by change id, since the server may have replaced the stamp's time.

@@ -1,9 +1,11 @@
-import { useEffect, useId, type ReactElement } from 'react';
+import { useEffect, useId, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { create } from 'zustand';
+import { timeToAct } from '@/device/platformViews';
 import { dismissToast, useToast, type Toast } from '@/state/toasts';
 import { makeStyles, useTheme } from '@/theme';
 import { Tappable } from '../controls/Tappable';
@@ -42,20 +44,32 @@ export function Toasts(): ReactElement | null {
   );
 }
 
-function ToastPill({ toast }: { toast: Toast }): ReactElement {
-  const { id, message, tone = 'neutral', action } = toast;
-  const { motion, size, space, tones } = useTheme();
-  const styles = useStyles();
-  useAnnouncement(message);
-
-  const duration = Math.max(
+/** Dismisses a toast once there has been time to read it and to reach its button. */
+function useAutoDismiss({ id, message, action }: Toast, isHeld: boolean): void {
+  const { motion } = useTheme();
+  const usualMs = Math.max(
     action ? motion.toastWithAction : motion.toast,
     message.length * motion.toastPerLetter,
   );
+  const [duration, setDuration] = useState(usualMs);
   useEffect(() => {
+    if (action) void timeToAct(usualMs).then((ms) => ms > usualMs && setDuration(ms));
+  }, [action, usualMs]);
+  useEffect(() => {
+    if (isHeld) return undefined;
     const timer = setTimeout(() => dismissToast(id), duration);
     return () => clearTimeout(timer);
-  }, [id, duration]);
+  }, [id, duration, isHeld]);
+}
+
+function ToastPill({ toast }: { toast: Toast }): ReactElement {
+  const { id, message, tone = 'neutral', action } = toast;
+  const { t } = useTranslation('common');
+  const { motion, size, space, tones } = useTheme();
+  const styles = useStyles();
+  const [isHeld, setHeld] = useState(false);
+  useAnnouncement(action ? t('toastAction', { message, action: action.label }) : message);
+  useAutoDismiss(toast, isHeld);
 
   const entry = useSharedValue(0);
   const drop = space.md;
@@ -66,24 +80,26 @@ function ToastPill({ toast }: { toast: Toast }): ReactElement {
   }));
 
   return (
-    <View style={action ? styles.withAction : styles.passive}>
-      <Animated.View style={[styles.pill, entryStyle]}>
-        <View>
+    <View style={styles.frame}>
+      <Animated.View pointerEvents="box-none" style={[styles.pill, entryStyle]}>
+        <View style={styles.untouchable}>
           <Icon icon={TONE_ICONS[tone]} size={size.iconMedium} color={tones[tone].text} />
         </View>
-        <Text
-          role={tone === 'danger' ? 'alert' : 'status'}
-          variant="smallStrong"
-          style={styles.message}
-        >
-          {message}
-        </Text>
+        <View style={[styles.untouchable, styles.message]}>
+          <Text role={tone === 'danger' ? 'alert' : 'status'} variant="smallStrong">
+            {message}
+          </Text>
+        </View>
         {action && (
           <Tappable
             onPress={() => {
               dismissToast(id);
               action.onPress();
             }}
+            onFocus={() => setHeld(true)}
+            onBlur={() => setHeld(false)}
+            onHoverIn={() => setHeld(true)}
+            onHoverOut={() => setHeld(false)}
             style={styles.action}
           >
             <Text variant="smallStrong" tone="accent">
@@ -104,9 +120,9 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  withAction: { maxWidth: '100%' },
   // It covers the top bar, whose buttons should go on working.
-  passive: { maxWidth: '100%', pointerEvents: 'none' },
+  frame: { maxWidth: '100%', pointerEvents: 'box-none' },
+  untouchable: { pointerEvents: 'none' },
   pill: {
     maxWidth: size.form,
     minHeight: size.touch,

@@ -1,4 +1,4 @@
-import type { Edit } from '@rafta/types';
+import type { Revision } from '@rafta/logic/undo';
 import { create } from 'zustand';
 import { haptics } from '@/device/haptics';
 import { currentLibrary } from '@/state/records';
@@ -6,11 +6,11 @@ import { currentLibrary } from '@/state/records';
 interface Finishing {
   bookId: string | null;
   stage: 'offered' | 'done' | null;
-  /** Takes the finish back. */
-  undo: readonly Edit[];
+  /** Those of the finish, and of any correction of its date. */
+  revisions: Revision[];
 }
 
-export const useFinishing = create<Finishing>(() => ({ bookId: null, stage: null, undo: [] }));
+export const useFinishing = create<Finishing>(() => ({ bookId: null, stage: null, revisions: [] }));
 
 /** Asks whether a book is finished, if it now stands at its last page. */
 export function offerToFinish(bookId: string): void {
@@ -19,9 +19,9 @@ export function offerToFinish(bookId: string): void {
   useFinishing.setState({ bookId, stage: 'offered' });
 }
 
-export function showFinished(bookId: string, undo: readonly Edit[]): void {
+export function showFinished(bookId: string, revisions: Revision[]): void {
   haptics.success();
-  useFinishing.setState({ bookId, stage: 'done', undo });
+  useFinishing.setState({ bookId, stage: 'done', revisions });
 }
 
 export const endFinishing = (): void => useFinishing.setState({ stage: null });

@@ -1,16 +1,26 @@
-import { changeStatus, undoFinish } from '@rafta/logic/reading';
-import type { BookStatus, Edit } from '@rafta/types';
-import { save } from '@/state/save';
+import { changeStatus } from '@rafta/logic/reading';
+import type { Revision } from '@rafta/logic/undo';
+import type { BookStatus } from '@rafta/types';
+import { i18n } from '@/i18n';
+import { save, type EditPlan } from '@/state/save';
 import { currentToday } from '@/state/today';
+import { offerUndo } from '@/state/undo';
 import { showFinished } from './finishing';
 
+const statusEdits =
+  (bookId: string, status: BookStatus): EditPlan =>
+  (library) =>
+    changeStatus(library, bookId, status, currentToday());
+
+/** A finish has a sheet of its own, which offers the undo. */
 export async function saveStatus(bookId: string, status: BookStatus): Promise<boolean> {
-  let undo: Edit[] = [];
-  const saved = await save((library) => {
-    const edits = changeStatus(library, bookId, status, currentToday());
-    if (status === 'finished') undo = undoFinish(library, edits);
-    return edits;
-  });
-  if (saved && undo.length > 0) showFinished(bookId, undo);
+  const revisions: Revision[] = [];
+  const saved = await save(statusEdits(bookId, status), revisions);
+  if (status !== 'finished') offerUndo(i18n.t('book:statusChanged'), revisions);
+  else if (revisions.length > 0) showFinished(bookId, revisions);
   return saved;
 }
+
+/** As a part of another action, so with no message. */
+export const markAsReading = (bookId: string, revisions?: Revision[]): Promise<boolean> =>
+  save(statusEdits(bookId, 'reading'), revisions);

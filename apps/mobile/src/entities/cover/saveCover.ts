@@ -1,3 +1,4 @@
+import type { Revision } from '@rafta/logic/undo';
 import type { Fields } from '@rafta/types';
 import { save } from '@/state/save';
 import { showError } from '@/state/showError';
@@ -12,7 +13,11 @@ export const NO_COVER: Pick<Fields<'book'>, 'coverUrl' | 'coverColor'> = {
 export type CoverChoice = string | null | undefined;
 
 /** False, after telling the reader, if it could not be saved. */
-export async function saveCover(bookId: string, choice: CoverChoice): Promise<boolean> {
+export async function saveCover(
+  bookId: string,
+  choice: CoverChoice,
+  revisions?: Revision[],
+): Promise<boolean> {
   if (choice === undefined) return true;
   try {
     await (choice === null ? dropWaitingCover(bookId) : queueCover(bookId, choice));
@@ -20,5 +25,7 @@ export async function saveCover(bookId: string, choice: CoverChoice): Promise<bo
     showError({ code: 'save_failed' });
     return false;
   }
-  return choice !== null || save(() => [{ entity: 'book', entityId: bookId, set: NO_COVER }]);
+  return (
+    choice !== null || save(() => [{ entity: 'book', entityId: bookId, set: NO_COVER }], revisions)
+  );
 }

@@ -1,5 +1,6 @@
 export const en = {
   editTitle: 'Edit book',
+  photoStays: 'Undone, except for the new cover photo.',
   field: {
     title: 'Title',
     authors: 'Authors',
@@ -52,6 +53,7 @@ export const en = {
 
 export const tr: typeof en = {
   editTitle: 'Kitabı düzenle',
+  photoStays: 'Yeni kapak fotoğrafı dışındakiler geri alındı.',
   field: {
     title: 'Kitap adı',
     authors: 'Yazarlar',

@@ -15,7 +15,7 @@ import { RowText } from '@/components/text/RowText';
 import { Sheet } from '@/components/sheets/Sheet';
 import { Tappable } from '@/components/controls/Tappable';
 import { useChildren } from '@/state/records';
-import { save } from '@/state/save';
+import { saveEdit } from '@/state/undo';
 import { makeStyles } from '@/theme';
 import type { PdfSheetProps } from './usePdfPosition';
 import { removeBookmark } from './removeBookmark';
@@ -30,7 +30,7 @@ export function BookmarksSheet({ book, position, visible, onClose }: PdfSheetPro
 
   async function rename(entityId: string, name: string): Promise<void> {
     const set = { label: typedLine(name) || null };
-    if (await save(() => [{ entity: 'bookmark', entityId, set }])) setNaming(undefined);
+    if (await saveEdit(() => [{ entity: 'bookmark', entityId, set }])) setNaming(undefined);
   }
 
   function row(bookmark: Bookmark): ReactElement {

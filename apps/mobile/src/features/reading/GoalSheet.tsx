@@ -8,7 +8,7 @@ import { Sheet } from '@/components/sheets/Sheet';
 import { Stepper } from '@/components/controls/Stepper';
 import { useBusy } from '@/components/controls/useBusy';
 import { useFormat } from '@/i18n/useFormat';
-import { save } from '@/state/save';
+import { saveEdit } from '@/state/undo';
 import { currentToday } from '@/state/today';
 import type { EditorProps } from './useEditor';
 import { useGoalProgress } from './useReading';
@@ -23,7 +23,7 @@ export function GoalSheet(sheet: EditorProps): ReactElement {
   const minutes = chosen ?? dailyMinutes;
   const { min, max, step } = GOAL_MINUTES;
   const [busy, submit] = useBusy(async () => {
-    if (await save(() => setDailyGoal(minutes, currentToday()))) sheet.onClose();
+    if (await saveEdit(() => setDailyGoal(minutes, currentToday()))) sheet.onClose();
   });
   return (
     <Sheet

@@ -4,12 +4,13 @@ import {
   type PassageKind,
   type TypedPassage,
 } from '@rafta/logic/writing';
+import type { Revision } from '@rafta/logic/undo';
 import { TEXT_LIMITS, type Book } from '@rafta/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormField } from '@/components/forms/FormField';
 import { save } from '@/state/save';
-import { showToast } from '@/state/toasts';
+import { offerUndo } from '@/state/undo';
 import { EditorFrame } from './EditorFrame';
 import { useDraftForm, useProblemText } from './useDraftForm';
 import type { OpenedDraft } from './useOpenedDraft';
@@ -27,9 +28,11 @@ export function PassageEditor({ draft, restored, fromPhoto }: Props): ReactEleme
   const saveIn = ({ id: bookId }: Book): Promise<void> =>
     form.handleSubmit(async (fields) => {
       const opening = { ...draft, bookId };
-      if (!(await save((library) => writePassage(library, entity, opening, fields)))) return;
+      const revisions: Revision[] = [];
+      if (!(await save((library) => writePassage(library, entity, opening, fields), revisions)))
+        return;
       await finish();
-      showToast(t(`${entity}.saved`), { tone: 'success' });
+      offerUndo(t(`${entity}.saved`), revisions);
     })();
 
   return (

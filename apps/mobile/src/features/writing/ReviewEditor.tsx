@@ -1,4 +1,5 @@
 import { reviewForm, writeReview, type ReviewFields } from '@rafta/logic/writing';
+import type { Revision } from '@rafta/logic/undo';
 import { TEXT_LIMITS, type Book, type Edit } from '@rafta/types';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
@@ -8,7 +9,7 @@ import { FormField } from '@/components/forms/FormField';
 import { Section } from '@/components/layout/Section';
 import { useFeelingName } from '@/entities/review/useFeelingName';
 import { save } from '@/state/save';
-import { showToast } from '@/state/toasts';
+import { offerUndo } from '@/state/undo';
 import { EditorFrame } from './EditorFrame';
 import { FeelingField } from './FeelingField';
 import { useDraftForm, useProblemText } from './useDraftForm';
@@ -33,12 +34,17 @@ export function ReviewEditor({ draft, restored }: OpenedDraft<ReviewFields>): Re
   const saveIn = ({ id, title }: Book): Promise<void> =>
     form.handleSubmit(async (fields) => {
       const moved = id !== draft.bookId;
-      const saved = await save((library) =>
-        moved ? asNote(id, fields) : writeReview(library, draft, fields, new Date().toISOString()),
+      const revisions: Revision[] = [];
+      const saved = await save(
+        (library) =>
+          moved
+            ? asNote(id, fields)
+            : writeReview(library, draft, fields, new Date().toISOString()),
+        revisions,
       );
       if (!saved) return;
       await finish();
-      showToast(moved ? t('orphan.keptAsNote', { title }) : t('review.saved'), { tone: 'success' });
+      offerUndo(moved ? t('orphan.keptAsNote', { title }) : t('review.saved'), revisions);
     })();
 
   return (

@@ -4,6 +4,8 @@ import { newId } from '@rafta/logic/ids';
 export interface ImportRun {
   idPrefix: string;
   startedAt: string;
+  /** Absent from runs that 0.1.1 stored, whose background filling looks like a reader's edit. */
+  fillingIsMarked?: true;
 }
 
 const SERIAL_DIGITS = 8;
@@ -11,6 +13,7 @@ const SERIAL_DIGITS = 8;
 export const newImportRun = (now: Date): ImportRun => ({
   idPrefix: newId().slice(0, -SERIAL_DIGITS),
   startedAt: now.toISOString(),
+  fillingIsMarked: true,
 });
 
 /** Gives out the run's ids, which sort in the order given. */

@@ -1,60 +1,49 @@
-import { ENTITIES, kindOf, type Edit, type Entity } from '@rafta/types';
+import type { MemoryLibrary } from '@rafta/logic/sync';
+import { asCreated, planUndo, type Revision, type UndoPlan } from '@rafta/logic/undo';
+import { ENTITIES, type SyncedRecord } from '@rafta/types';
 import { stepThrough, type Steps } from '../../files';
-import { siblingsOf } from '@rafta/logic/shelving';
-import type { Library } from '@rafta/logic/sync';
 import type { ImportRun } from './importRun';
 
-export interface Undoing {
-  /** Books first, then the furniture that they leave empty. */
-  edits: Edit[];
+export interface ImportUndo extends UndoPlan {
   books: number;
-  /** Books that stay, because the reader has since written in, read or lent them. */
+  /** Books that stay, because the reader has since changed or added to them. */
   keptBooks: number;
 }
 
-const INNERMOST_FIRST = ['book', 'shelf', 'bookcase', 'room'] as const;
+const FILLED_FIELDS = ['coverUrl', 'coverColor', 'pageCount'];
 
-function isAsImported(library: Library, run: ImportRun, entity: Entity, id: string): boolean {
-  if (entity === 'review') return library.row(entity, id)?.updatedAt === run.startedAt;
-  if (!id.startsWith(run.idPrefix)) return false;
-  const createdAt = entity === 'note' ? library.row(entity, id)?.createdAt : undefined;
-  return !createdAt || library.textStamp(entity, id).slice(0, createdAt.length) <= createdAt;
-}
+/** A filled page count also turns a finished book to its last page. */
+const looksLikeFilling = (fields: string[]): boolean =>
+  fields.every(
+    (field) =>
+      FILLED_FIELDS.includes(field) || (field === 'currentPage' && fields.includes('pageCount')),
+  );
 
-/** An empty shelf stays while one below it does, since it gives that one its number. */
-function shelvesBelow(library: Library, shelfId: string): string[] {
-  const ids = siblingsOf(library, 'shelf', shelfId).map(({ id }) => id);
-  return ids.slice(ids.indexOf(shelfId) + 1);
-}
+/** A review's id is derived from its book's, so its time marks it instead. */
+const isFrom = (run: ImportRun, { entity, id, fields }: SyncedRecord): boolean =>
+  entity === 'review' ? fields.updatedAt === run.startedAt : id.startsWith(run.idPrefix);
 
-/** Deletes what an import made, except records that the reader has since added to. */
-export function* undoImport(library: Library, run: ImportRun): Steps<Undoing> {
-  const undoing: Undoing = { edits: [], books: 0, keptBooks: 0 };
-  const going = new Set<string>();
-  for (const entity of INNERMOST_FIRST) {
-    const contents = ENTITIES.filter((inner) =>
-      kindOf(inner).references.some((to) => to.entity === entity),
-    );
-    const goesToo = (inner: Entity, id: string): boolean =>
-      entity === 'book' ? isAsImported(library, run, inner, id) : going.has(id);
-
-    const made = library
-      .rows(entity)
-      .map(({ id }) => id)
-      .filter((id) => id.startsWith(run.idPrefix));
-
-    // Newest first, so that lower shelves are decided before those above them.
-    yield* stepThrough(made.sort().reverse(), (id) => {
-      if (entity === 'shelf' && !shelvesBelow(library, id).every((below) => going.has(below)))
-        return;
-      const goes = contents.every((inner) =>
-        library.children(inner, id).every((row) => goesToo(inner, row.id)),
-      );
-      if (entity === 'book') undoing[goes ? 'books' : 'keptBooks'] += 1;
-      if (!goes) return;
-      going.add(id);
-      undoing.edits.push({ entity, entityId: id, delete: true } as Edit);
+/**
+ * An import only creates, so its revisions are found again from its records, also after a restart.
+ * `idsInUse` are books that have a file on this device.
+ */
+export function* undoImport(
+  library: MemoryLibrary,
+  run: ImportRun,
+  idsInUse?: ReadonlySet<string>,
+): Steps<ImportUndo> {
+  const revisions: Revision[] = [];
+  for (const entity of ENTITIES) {
+    yield* stepThrough(library.rows(entity), ({ id }) => {
+      const record = library.record(entity, id);
+      if (!record || !isFrom(run, record)) return;
+      revisions.push(asCreated(record, run.fillingIsMarked ? undefined : looksLikeFilling));
     });
   }
-  return undoing;
+  const plan = yield* planUndo(library, revisions, idsInUse);
+  return {
+    ...plan,
+    books: plan.steps.filter(({ record }) => record.entity === 'book').length,
+    keptBooks: plan.kept.filter(({ entity }) => entity === 'book').length,
+  };
 }

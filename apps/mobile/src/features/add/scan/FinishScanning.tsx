@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
 import { useAnnouncement } from '@/components/feedback/useAnnouncement';
 import { useLibrary } from '@/state/records';
-import { save } from '@/state/save';
+import { saveMove } from '@/state/undo';
 import type { AddFlow } from '../useAddFlow';
 import { useShowPlacement } from '../useShowPlacement';
 import { ShelfPickerSheet } from '@/entities/shelf/ShelfPickerSheet';
@@ -20,7 +20,7 @@ export function FinishScanning({ flow }: { flow: AddFlow }): ReactElement {
   useAnnouncement(library.row('book', lastId)?.title);
 
   async function place(shelfId: string | null): Promise<void> {
-    if (await save((latest) => placeBooks(latest, ids, shelfId))) showPlacement(lastId);
+    if (await saveMove((latest) => placeBooks(latest, ids, shelfId))) showPlacement(lastId);
   }
   return (
     <>

@@ -11,7 +11,7 @@ import { Segmented } from '@/components/controls/Segmented';
 import { TopBar } from '@/components/layout/TopBar';
 import { useLanguage } from '@/i18n';
 import { useNavigation } from '@/lib/navigation';
-import { save } from '@/state/save';
+import { saveEdit } from '@/state/undo';
 import { useDiscardGuard } from '@/components/sheets/useDiscardGuard';
 import { formatAmount, USUAL_CURRENCIES } from './formatPrice';
 
@@ -33,7 +33,7 @@ export function WishEditor({ wish }: { wish: Wish }): ReactElement {
   });
   const leave = useDiscardGuard(formState.isDirty);
   const submit = handleSubmit(async (details) => {
-    if (await save(() => editWish(opened, details))) leave(navigation.goBack);
+    if (await saveEdit(() => editWish(opened, details))) leave(navigation.goBack);
   });
   const textError = (code: string): string =>
     t(code === 'too_small' ? 'bookForm:error.title' : 'bookForm:error.tooLong');

@@ -10,8 +10,7 @@ import { useBusy } from '@/components/controls/useBusy';
 import { useNavigation } from '@/lib/navigation';
 import { useBookRoom } from '@/state/plan';
 import { currentLibrary } from '@/state/records';
-import { save } from '@/state/save';
-import { showToast } from '@/state/toasts';
+import { saveWithUndo } from '@/state/undo';
 import { DestinationRow } from '@/entities/shelf/DestinationRow';
 import { BooksSkeleton } from '@/entities/book/BooksSkeleton';
 import { useDiscardGuard } from '@/components/sheets/useDiscardGuard';
@@ -43,11 +42,10 @@ export function ShelfChecklist({ librarianCall, seen, shelfId, onShelf }: Props)
   const leave = useDiscardGuard(detected?.some(({ spine }, at) => spine !== seen[at]) ?? false);
 
   const [adding, add] = useBusy(async () => {
-    const saved = await save((library) =>
+    const saved = await saveWithUndo(t('added', { count }), (library) =>
       addBooks(library, books, locateShelf(library, shelfId) && shelfId),
     );
     if (!saved) return;
-    showToast(t('added', { count }), { tone: 'success' });
     const bookcaseId = locateShelf(currentLibrary(), shelfId)?.bookcase.id;
     leave(() =>
       bookcaseId ? navigation.replace('Bookcase', { bookcaseId }) : navigation.replace('Unplaced'),

@@ -1,5 +1,6 @@
 import { bookFormValues, editBook } from '@rafta/logic/books';
 import { isUntitled } from '@rafta/logic/catalogue';
+import type { Revision } from '@rafta/logic/undo';
 import type { Book } from '@rafta/types';
 import { useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
@@ -9,6 +10,7 @@ import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { useNavigation } from '@/lib/navigation';
 import { save } from '@/state/save';
+import { offerUndo } from '@/state/undo';
 import { CoverField } from '@/entities/cover/CoverField';
 import { saveCover, type CoverChoice } from '@/entities/cover/saveCover';
 import { useDiscardGuard } from '@/components/sheets/useDiscardGuard';
@@ -24,8 +26,12 @@ export function BookEditor({ book }: { book: Book }): ReactElement {
   const [cover, setCover] = useState<CoverChoice>();
   const leave = useDiscardGuard(isDirty || cover !== undefined);
   const submit = form.handleSubmit(async (details) => {
-    const saved = await save((library) => editBook(library, book.id, opened, details));
-    if (saved && (await saveCover(book.id, cover))) leave(navigation.goBack);
+    const revisions: Revision[] = [];
+    const saved = await save((library) => editBook(library, book.id, opened, details), revisions);
+    if (!saved || !(await saveCover(book.id, cover, revisions))) return;
+    // A new photo is a file on its way to the server, which no edit can call back.
+    offerUndo(t('common:edited'), revisions, cover ? t('photoStays') : undefined);
+    leave(navigation.goBack);
   });
   return (
     <Screen

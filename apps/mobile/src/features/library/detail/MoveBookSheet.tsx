@@ -1,7 +1,7 @@
 import { placeBooks } from '@rafta/logic/shelving';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { save } from '@/state/save';
+import { saveMove } from '@/state/undo';
 import { ShelfPickerSheet } from '@/entities/shelf/ShelfPickerSheet';
 import type { BookSheetProps } from '@/entities/book/bookPart';
 
@@ -13,7 +13,7 @@ export function MoveBookSheet({ book, ...sheet }: BookSheetProps): ReactElement 
       title={book.shelfId ? undefined : t('place.ask')}
       currentShelfId={book.shelfId}
       onPick={(shelfId) =>
-        shelfId !== book.shelfId && save((library) => placeBooks(library, [book.id], shelfId))
+        shelfId !== book.shelfId && saveMove((library) => placeBooks(library, [book.id], shelfId))
       }
     />
   );

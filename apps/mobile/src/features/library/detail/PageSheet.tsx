@@ -1,15 +1,17 @@
 import { isPastLastPage, turnToPage, typedPage } from '@rafta/logic/books';
+import type { Revision } from '@rafta/logic/undo';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PromptSheet } from '@/components/sheets/PromptSheet';
 import { save } from '@/state/save';
+import { offerUndo } from '@/state/undo';
 import { offerToFinish } from '@/entities/book/finishing';
-import { saveStatus } from '@/entities/book/saveStatus';
+import { markAsReading } from '@/entities/book/saveStatus';
 import type { BookSheetProps } from '@/entities/book/bookPart';
 
 /** Asks for the current page. One past the end leads on to correcting the page count. */
 export function PageSheet({ book, visible, onClose }: BookSheetProps): ReactElement {
-  const { t } = useTranslation('book');
+  const { t } = useTranslation(['book', 'common']);
   const [pastEnd, setPastEnd] = useState({ asking: false, page: 0 });
 
   function close(): void {
@@ -18,8 +20,11 @@ export function PageSheet({ book, visible, onClose }: BookSheetProps): ReactElem
   }
 
   async function turnTo(page: number, pageCount: number | null): Promise<void> {
-    if (!(await save((library) => turnToPage(library, book.id, page, pageCount)))) return;
-    if (book.status === 'want' && page > 0) await saveStatus(book.id, 'reading');
+    const revisions: Revision[] = [];
+    if (!(await save((library) => turnToPage(library, book.id, page, pageCount), revisions)))
+      return;
+    if (book.status === 'want' && page > 0) await markAsReading(book.id, revisions);
+    offerUndo(t('common:edited'), revisions);
     close();
     offerToFinish(book.id);
   }

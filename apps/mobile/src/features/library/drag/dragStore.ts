@@ -4,7 +4,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import { createStore, type StoreApi } from 'zustand';
 import { haptics } from '@/device/haptics';
 import { currentLibrary, holdRedraws } from '@/state/records';
-import { save } from '@/state/save';
+import { saveMove } from '@/state/undo';
 import { FIRST_BOOK_X, type Point } from './boardGeometry';
 
 export interface DropRow {
@@ -104,7 +104,7 @@ export function createDragStore(): DragStore {
       haptics.drop();
       // The gap shows the outcome already, so rows and counts are drawn once, as the book lands.
       showDrop = holdRedraws();
-      saving = save((library) => placeBooks(library, [lift.book.id], end.shelfId, end.index));
+      saving = saveMove((library) => placeBooks(library, [lift.book.id], end.shelfId, end.index));
     },
     land() {
       void saving.then(() => {

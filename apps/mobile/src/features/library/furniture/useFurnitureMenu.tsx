@@ -19,6 +19,7 @@ import { MenuSheet, type MenuItem } from '@/components/sheets/MenuSheet';
 import { PromptSheet } from '@/components/sheets/PromptSheet';
 import { useLibrary } from '@/state/records';
 import { save } from '@/state/save';
+import { saveEdit, saveMove } from '@/state/undo';
 import { nameProblem } from '@/entities/shelf/nameProblem';
 
 export interface Piece {
@@ -59,7 +60,7 @@ function FurnitureSheets({ piece, step, onStep }: Props): ReactElement {
   const close = (): void => onStep(null);
 
   const moveItem = (way: 'earlier' | 'later', to: number, icon: MenuItem['icon']): MenuItem[] => {
-    const onPress = (): unknown => save((current) => moveFurniture(current, entity, id, to));
+    const onPress = (): unknown => saveMove((current) => moveFurniture(current, entity, id, to));
     return siblings[to] ? [{ label: t(`library:${way}.${entity}`), icon, onPress }] : [];
   };
   const items: MenuItem[] = [
@@ -75,7 +76,7 @@ function FurnitureSheets({ piece, step, onStep }: Props): ReactElement {
   ];
 
   async function rename(text: string): Promise<void> {
-    if (await save(() => renameFurniture(entity, id, text))) close();
+    if (await saveEdit(() => renameFurniture(entity, id, text))) close();
   }
   async function remove(): Promise<void> {
     if (!(await save(() => deleteFurniture(entity, id)))) return;

@@ -5,8 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/controls/Button';
 import { PromptSheet } from '@/components/sheets/PromptSheet';
 import { useLibrary } from '@/state/records';
-import { save } from '@/state/save';
-import { showToast } from '@/state/toasts';
+import { saveWithUndo } from '@/state/undo';
 import { makeStyles } from '@/theme';
 import { shelfPath } from '@/entities/shelf/placeNames';
 import { ShelfPickerSheet } from '@/entities/shelf/ShelfPickerSheet';
@@ -30,9 +29,10 @@ export function MoveActions({ selection }: { selection: Selection }): ReactEleme
 
   async function move(shelfId: string | null, index?: number): Promise<void> {
     const ids = books.map(({ id }) => id);
-    if (!(await save((current) => placeBooks(current, ids, shelfId, index)))) return;
     const name = shelfPath(t, locateShelf(library, shelfId));
-    showToast(t('library:move.done', { count: ids.length, name }), { tone: 'success' });
+    const message = t('library:move.done', { count: ids.length, name });
+    if (!(await saveWithUndo(message, (current) => placeBooks(current, ids, shelfId, index))))
+      return;
     selection.setIds(null);
   }
 

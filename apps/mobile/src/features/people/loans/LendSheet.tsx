@@ -18,7 +18,7 @@ import { DateField } from '@/components/forms/DateTimeField';
 import { Sheet } from '@/components/sheets/Sheet';
 import { askToNotify, openNotificationSettings } from '@/device/notifications';
 import type { BookSheetProps } from '@/entities/book/bookPart';
-import { save } from '@/state/save';
+import { saveEdit } from '@/state/undo';
 import { useToday } from '@/state/today';
 import { BorrowerField } from './BorrowerField';
 import { LOAN_CHANNEL } from './LoanReminders';
@@ -64,7 +64,7 @@ export function LendSheet({ book, loan, visible, onClose }: Props): ReactElement
           pickBy(filled, (value, name) => value !== initial[name]),
         )
       : editLoan(newId(), { ...filled, bookId: book.id });
-    if (await save(() => [edit])) onClose();
+    if (await saveEdit(() => [edit])) onClose();
   }
 
   return (

@@ -12,19 +12,18 @@ import type { BookSheetProps } from '@/entities/book/bookPart';
 import { i18n } from '@/i18n';
 import { useNavigation } from '@/lib/navigation';
 import { useIsLocked } from '@/state/plan';
-import { save } from '@/state/save';
+import { save, type EditPlan } from '@/state/save';
 import { showToast } from '@/state/toasts';
 import { currentToday } from '@/state/today';
+import { saveWithUndo } from '@/state/undo';
 import { LendSheet } from './LendSheet';
 
 /** A locked book's loan can be closed but not reopened, so it gets no undo. */
 export async function markReturned(loan: Loan, locked: boolean): Promise<void> {
-  if (!(await save(() => [editLoan(loan.id, returnedOn(loan, currentToday().date))]))) return;
-  const undo = {
-    label: i18n.t('common:undo'),
-    onPress: () => void save(() => [editLoan(loan.id, { state: 'out', returnedAt: null })]),
-  };
-  showToast(i18n.t('loans:returned'), { tone: 'success', action: locked ? undefined : undo });
+  const message = i18n.t('loans:returned');
+  const plan: EditPlan = () => [editLoan(loan.id, returnedOn(loan, currentToday().date))];
+  if (!locked) await saveWithUndo(message, plan);
+  else if (await save(plan)) showToast(message, { tone: 'success' });
 }
 
 interface Props extends BookSheetProps {

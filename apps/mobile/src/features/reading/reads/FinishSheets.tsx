@@ -1,4 +1,5 @@
 import { readsOf } from '@rafta/logic/reading';
+import type { Revision } from '@rafta/logic/undo';
 import type { Book } from '@rafta/types';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Heart from 'lucide-react-native/icons/heart';
@@ -13,7 +14,7 @@ import { SideBySide } from '@/components/layout/SideBySide';
 import { Text } from '@/components/text/Text';
 import { useNavigation } from '@/lib/navigation';
 import { useRow } from '@/state/records';
-import { save } from '@/state/save';
+import { undo } from '@/state/undo';
 import { makeStyles, useTheme } from '@/theme';
 import { BookCover } from '@/entities/book/BookCover';
 import { saveStatus } from '@/entities/book/saveStatus';
@@ -27,7 +28,7 @@ import { endFinishing, useFinishing } from '@/entities/book/finishing';
 export function FinishSheets(): ReactElement | null {
   const { t } = useTranslation(['reading', 'common', 'book']);
   const navigation = useNavigation();
-  const { bookId, stage, undo } = useFinishing();
+  const { bookId, stage, revisions } = useFinishing();
   const book = useRow('book', bookId);
   if (!book) return null;
 
@@ -57,26 +58,27 @@ export function FinishSheets(): ReactElement | null {
               <Button
                 variant="bare"
                 label={t('common:undo')}
-                onPress={() => save(() => undo).then(endFinishing)}
+                onPress={() => undo(revisions).then(endFinishing)}
               />
               <Button variant="bare" label={t('common:done')} onPress={endFinishing} />
             </SideBySide>
           </>
         }
       >
-        <FinishedBook book={book} readId={undo.find(({ entity }) => entity === 'read')?.entityId} />
+        <FinishedBook book={book} revisions={revisions} />
         <BookPace book={book} />
       </Sheet>
     </>
   );
 }
 
-function FinishedBook({ book, readId }: { book: Book; readId?: string }): ReactElement {
+function FinishedBook({ book, revisions }: { book: Book; revisions: Revision[] }): ReactElement {
   const { t } = useTranslation('reading');
   const { size } = useTheme();
   const styles = useStyles();
   const { library, today } = useReading();
   const { subject, opening, sheet, open } = useEditor<ReadSubject>();
+  const readId = revisions.find(({ after }) => after.entity === 'read')?.after.id;
   const read = readsOf(library, book, today.zone).findLast(({ id }) => id === (readId ?? id));
   const title = t('finish.changeDate');
   return (
@@ -93,7 +95,7 @@ function FinishedBook({ book, readId }: { book: Book; readId?: string }): ReactE
             variant="muted"
             icon={Calendar}
             label={title}
-            onPress={() => open({ read, title })}
+            onPress={() => open({ read, title, partOf: revisions })}
           />
         )}
       </View>

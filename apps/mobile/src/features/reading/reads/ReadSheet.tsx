@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { datePartsOf, deleteRead, readFormSchema, saveRead, type Read } from '@rafta/logic/reading';
+import type { Revision } from '@rafta/logic/undo';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -9,7 +10,8 @@ import { useBusy } from '@/components/controls/useBusy';
 import { RemoveButton } from '@/components/sheets/RemoveButton';
 import { Sheet } from '@/components/sheets/Sheet';
 import { formatPartialDate } from '@/i18n/format';
-import { save } from '@/state/save';
+import { save, type EditPlan } from '@/state/save';
+import { saveEdit } from '@/state/undo';
 import { useToday } from '@/state/today';
 import type { EditorProps } from '../useEditor';
 import { PartialDateField } from './PartialDateField';
@@ -30,9 +32,16 @@ export interface ReadSubject {
   read: Read;
   title: string;
   removable?: boolean;
+  /** The revisions of an action that this edit is undone with. */
+  partOf?: Revision[];
 }
 
-export function ReadSheet({ read, removable, ...sheet }: ReadSubject & EditorProps): ReactElement {
+export function ReadSheet({
+  read,
+  removable,
+  partOf,
+  ...sheet
+}: ReadSubject & EditorProps): ReactElement {
   const { t } = useTranslation(['reading', 'common']);
   const { date, zone } = useToday();
   const { control, formState, handleSubmit } = useForm({
@@ -43,9 +52,11 @@ export function ReadSheet({ read, removable, ...sheet }: ReadSubject & EditorPro
     },
   });
   const closeIf = (saved: boolean): void => (saved ? sheet.onClose() : undefined);
+  const store = (plan: EditPlan): Promise<boolean> =>
+    partOf ? save(plan, partOf) : saveEdit(plan);
   const [busy, submit] = useBusy(
     handleSubmit((dates) =>
-      save((library) => saveRead(library, { ...read, ...dates }, zone)).then(closeIf),
+      store((library) => saveRead(library, { ...read, ...dates }, zone)).then(closeIf),
     ),
   );
   return (

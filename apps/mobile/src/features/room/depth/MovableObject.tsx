@@ -19,7 +19,7 @@ import { useFrameCallback, useSharedValue, type SharedValue } from 'react-native
 import { scheduleOnRN } from 'react-native-worklets';
 import { Tappable } from '@/components/controls/Tappable';
 import { haptics } from '@/device/haptics';
-import { save } from '@/state/save';
+import { saveMove } from '@/state/undo';
 import { describeSpot, NUDGE_ICONS } from '../nudges';
 import { FloorObject, type FloorObjectProps } from './FloorObject';
 import type { Camera } from './useCamera';
@@ -65,7 +65,7 @@ function useObjectDrag(
   const setDown = async (to: Spot | null): Promise<void> => {
     edgePan.setActive(false);
     if (to) haptics.drop();
-    if (!to || !(await save((library) => moveObject(library, id, to)))) held.set(spot);
+    if (!to || !(await saveMove((library) => moveObject(library, id, to)))) held.set(spot);
   };
 
   const drag = usePanGesture({
@@ -118,7 +118,7 @@ export function MovableObject({ roomPan, selected, onSelect, ...placed }: Props)
               label: t(`nudge.${name}`),
             }))}
             onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-              save((library) =>
+              saveMove((library) =>
                 nudgeObject(library, object.id, actionName as Nudge, room.layout.width),
               )
             }

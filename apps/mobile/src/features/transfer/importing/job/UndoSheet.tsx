@@ -1,12 +1,10 @@
-import { useCallback } from 'react';
-import { wholeLibrary } from '../../wholeLibrary';
-import { undoImport, type ImportRun } from '@rafta/formats/importing';
-import type { ReactElement } from 'react';
+import type { ImportRun } from '@rafta/formats/importing';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { Notice } from '@/components/feedback/Notice';
 import { useTask } from '@/lib/scheduler';
-import { undoRun } from './importBooks';
+import { planImportUndo, undoRun } from './importBooks';
 
 interface Props {
   run: ImportRun;
@@ -16,12 +14,13 @@ interface Props {
 
 export function UndoSheet({ run, ...sheet }: Props): ReactElement | null {
   const { t } = useTranslation('importing');
-  const { idPrefix, startedAt } = run;
+  const { idPrefix, startedAt, fillingIsMarked } = run;
   const prepare = useCallback(
-    async () => undoImport(await wholeLibrary(), { idPrefix, startedAt }),
-    [idPrefix, startedAt],
+    () => planImportUndo({ idPrefix, startedAt, fillingIsMarked }),
+    [idPrefix, startedAt, fillingIsMarked],
   );
-  const { value: undoing } = useTask(prepare);
+  // Counted at each opening, since the reader may have changed a book in between.
+  const { value: undoing } = useTask(sheet.visible ? prepare : null);
   if (!undoing) return null;
   return (
     <ConfirmSheet

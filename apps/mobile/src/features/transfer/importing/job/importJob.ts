@@ -3,7 +3,7 @@ import type { Edit } from '@rafta/types';
 import { create } from 'zustand';
 import { confirmBeforeUnload } from '@/device/browserTab';
 import { activeReplica } from '@/state/activeReplica';
-import { save } from '@/state/save';
+import { EDITS_PER_SAVE, save } from '@/state/save';
 import { useSession } from '@/state/session';
 import { showError } from '@/state/showError';
 
@@ -23,8 +23,6 @@ interface ImportJob {
 }
 
 const IDLE: ImportJob = { work: null, progress: 0, cancelled: false, outcome: null };
-/** Small enough to be checked within a frame or two, large enough not to wait on the disk. */
-const EDITS_PER_SAVE = 250;
 const PROGRESS_INTERVAL_MS = 150;
 
 /** Lives outside the screen, so that the work goes on while the reader looks elsewhere. */

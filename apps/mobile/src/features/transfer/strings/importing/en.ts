@@ -168,9 +168,8 @@ export const en = {
     title_one: 'Remove {{count, number}} book?',
     title_other: 'Remove {{count, number}} books?',
     message: 'The reads, reviews, notes and empty shelves that came with the import go too.',
-    kept_one: '{{count, number}} book stays, because you have since read, written in or lent it.',
-    kept_other:
-      '{{count, number}} books stay, because you have since read, written in or lent them.',
+    kept_one: '{{count, number}} book stays, because you have since changed or added to it.',
+    kept_other: '{{count, number}} books stay, because you have since changed or added to them.',
     confirm: 'Undo import',
     done: 'The import was taken back',
   },

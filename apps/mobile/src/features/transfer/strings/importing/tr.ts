@@ -170,9 +170,8 @@ export const tr: typeof en = {
     title_one: '{{count, number}} kitap kaldırılsın mı?',
     title_other: '{{count, number}} kitap kaldırılsın mı?',
     message: 'Aktarmayla gelen okumalar, yorumlar, notlar ve boş kalan raflar da kaldırılır.',
-    kept_one: 'Sonradan okuduğun, not aldığın ya da ödünç verdiğin {{count, number}} kitap kalır.',
-    kept_other:
-      'Sonradan okuduğun, not aldığın ya da ödünç verdiğin {{count, number}} kitap kalır.',
+    kept_one: 'Sonradan değiştirdiğin ya da bir şey eklediğin {{count, number}} kitap kalır.',
+    kept_other: 'Sonradan değiştirdiğin ya da bir şey eklediğin {{count, number}} kitap kalır.',
     confirm: 'Aktarmayı geri al',
     done: 'Aktarma geri alındı',
   },

@@ -1,0 +1,33 @@
+import * as engine from '@rafta/sync';
+import type { Edit, Entity, SyncedRecord } from '@rafta/types';
+import type { Library, Rows } from '../library';
+import { siblingsOf } from '../shelving';
+import type { MemoryLibrary } from '../sync';
+
+export { asCreated } from '@rafta/sync';
+export type Revision = engine.Revision<Entity>;
+export type UndoPlan = engine.UndoPlan<Entity>;
+
+/** A book stays whole. A shelf keeps those above it, since they give it its number. */
+function staysWith(library: Library, record: SyncedRecord): { entity: Entity; id: string }[] {
+  if (record.entity === 'book') return engine.contentsOf(library.model, library, record);
+  if (record.entity !== 'shelf') return [];
+  const ids = siblingsOf(library, 'shelf', record.id).map(({ id }) => id);
+  return ids.slice(0, ids.indexOf(record.id)).map((id) => ({ entity: 'shelf', id }));
+}
+
+/** Works out how to take saves back. `idsInUse` are created records that must stay even so. */
+export const planUndo = (
+  library: MemoryLibrary,
+  revisions: readonly Revision[],
+  idsInUse?: ReadonlySet<string>,
+): Generator<void, UndoPlan> =>
+  engine.planUndo(library, revisions, {
+    at: new Date().toISOString(),
+    isInUse: ({ id }) => idsInUse?.has(id) ?? false,
+    staysWith: (record) => staysWith(library, record),
+  });
+
+/** The edits of those steps whose records are still as they were when the plan was made. */
+export const undoEdits = (library: Library, steps: UndoPlan['steps']): Edit[] =>
+  steps.filter((step) => engine.isStepCurrent<Rows>(library, step)).map(({ edit }) => edit as Edit);
