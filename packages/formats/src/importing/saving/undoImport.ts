@@ -19,9 +19,11 @@ const looksLikeFilling = (fields: string[]): boolean =>
       FILLED_FIELDS.includes(field) || (field === 'currentPage' && fields.includes('pageCount')),
   );
 
-/** A review's id is derived from its book's, so its time marks it instead. */
+/** A review's id is derived from its book's, so its book and its time mark it instead. */
 const isFrom = (run: ImportRun, { entity, id, fields }: SyncedRecord): boolean =>
-  entity === 'review' ? fields.updatedAt === run.startedAt : id.startsWith(run.idPrefix);
+  entity === 'review'
+    ? String(fields.bookId).startsWith(run.idPrefix) && fields.updatedAt === run.startedAt
+    : id.startsWith(run.idPrefix);
 
 /**
  * An import only creates, so its revisions are found again from its records, also after a restart.

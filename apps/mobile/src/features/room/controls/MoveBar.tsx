@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/controls/IconButton';
 import { Meta } from '@/components/text/Meta';
 import { useAnnouncement } from '@/components/feedback/useAnnouncement';
-import { save } from '@/state/save';
+import { saveMove, saveWithUndo } from '@/state/undo';
 import { makeStyles } from '@/theme';
 import { describeSpot, NUDGE_ICONS } from '../nudges';
 
@@ -34,14 +34,14 @@ export function MoveBar({ object, roomWidth, onDone }: Props): ReactElement {
           icon={Trash}
           variant="bare"
           label={t('remove')}
-          onPress={() => save((library) => removeObject(library, object.id))}
+          onPress={() => saveWithUndo(t('removed'), (library) => removeObject(library, object.id))}
         />
         {NUDGE_ICONS.map(([way, icon]) => (
           <IconButton
             key={way}
             icon={icon}
             label={t(`nudge.${way}`)}
-            onPress={() => save((library) => nudgeObject(library, object.id, way, roomWidth))}
+            onPress={() => saveMove((library) => nudgeObject(library, object.id, way, roomWidth))}
           />
         ))}
         <IconButton icon={Check} variant="tinted" label={common('done')} onPress={onDone} />

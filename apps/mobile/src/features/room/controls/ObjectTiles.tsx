@@ -10,7 +10,7 @@ import { Deferred } from '@/components/layout/Deferred';
 import { Icon } from '@/components/text/Icon';
 import { Tappable } from '@/components/controls/Tappable';
 import { Text } from '@/components/text/Text';
-import { save } from '@/state/save';
+import { saveWithUndo } from '@/state/undo';
 import { makeStyles, useTheme } from '@/theme';
 import { OBJECT_DRAWINGS } from '../depth/drawings';
 import type { FurnishedRoom } from '../useRoom';
@@ -37,7 +37,9 @@ export function ObjectTiles({ room, onAdd }: Props): ReactElement {
             role="checkbox"
             aria-checked={present}
             onPress={() =>
-              object ? save((library) => removeObject(library, object.id)) : onAdd(type)
+              object
+                ? saveWithUndo(t('removed'), (library) => removeObject(library, object.id))
+                : onAdd(type)
             }
             style={[styles.tile, present && styles.present]}
           >

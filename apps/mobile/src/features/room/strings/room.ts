@@ -17,6 +17,7 @@ export const en = {
   objectHint: 'Shows buttons that move it',
   nudge: { left: 'Move left', back: 'Move back', forward: 'Move forward', right: 'Move right' },
   remove: 'Take out of the room',
+  removed: 'Taken out of the room',
   panLeft: 'Look further left',
   panRight: 'Look further right',
   walk: {
@@ -47,6 +48,7 @@ export const tr: typeof en = {
   objectHint: 'Taşıma düğmelerini gösterir',
   nudge: { left: 'Sola taşı', back: 'Arkaya taşı', forward: 'Öne taşı', right: 'Sağa taşı' },
   remove: 'Odadan çıkar',
+  removed: 'Odadan çıkarıldı',
   panLeft: 'Daha sola bak',
   panRight: 'Daha sağa bak',
   walk: {
