@@ -152,7 +152,7 @@ test('a book read twice is one book in the year’s cards', async ({ newDevice }
   const { page } = await newDevice({ timezoneId: 'America/New_York' });
   await clockAt(page, '11-30T20:00');
   await page.goto(`/books/${HUZUR}`);
-  await button(page, 'Change status').tap();
+  await button(page, /^Change status/).tap();
   await page.getByRole('radio', { name: 'Finished' }).tap();
   for (const date of ['2025-01-01', null, null]) {
     await button(page, 'Change dates').tap();

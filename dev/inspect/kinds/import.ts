@@ -34,6 +34,11 @@ const summaryOf = ({ details, stars, reads }: ImportedBook): object => ({
   status: details.status,
   stars,
   finishedOn: reads.flatMap(({ finishedOn }) => finishedOn ?? []).sort(),
+  year: details.year,
+  pageCount: details.pageCount,
+  tags: details.tags,
+  series: details.series,
+  acquiredOn: details.acquiredOn,
 });
 
 function warningsOf({ grid, headerIndex, columns }: Table, preview: Preview): Warning[] {

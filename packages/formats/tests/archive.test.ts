@@ -4,6 +4,7 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { derivedId, newId } from '@rafta/logic/ids';
 import { libraryOf } from '@rafta/logic/sync';
+import { FORMAT_VERSION } from '../src/archive/format';
 import { anyLibrary, archiveOf, contentsOf, restoringOf } from './archives';
 import { fixture } from './support';
 
@@ -176,7 +177,10 @@ test.each([
   ],
   [
     'from a later version',
-    () => altered('rafta.json', (json) => json.replace(': 1,', ': 99,')),
+    () =>
+      altered('rafta.json', (json) =>
+        json.replace(`: ${FORMAT_VERSION},`, `: ${FORMAT_VERSION + 1},`),
+      ),
     'archive_too_new',
   ],
   ['with one letter changed', () => misspelt('Huzur'), 'file_cut_short'],

@@ -11,7 +11,7 @@ export type Rows = { [E in Entity]: Row<E> };
 
 /**
  * A reader's records as rules and screens read them. `children` gives a shelf's books or a book's
- * notes; the books under `null` are Unplaced. Its rows lack whatever is in the trash.
+ * notes; the books under `null` have no shelf. Its rows lack whatever is in the trash.
  */
 export interface Library extends RowReader<Rows>, RecordSource<Entity> {
   readonly model: Model<Entity>;

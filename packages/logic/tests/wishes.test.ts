@@ -1,15 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { libraryOf } from '../src/sync';
-import {
-  editWish,
-  fillWish,
-  isWebLink,
-  linkIn,
-  pricesIn,
-  wishFormSchema,
-  wishFromShare,
-} from '../src/add';
+import { editWish, fillWish, isWebLink, linkIn, wishFormSchema, wishFromShare } from '../src/add';
+import { pricesIn } from '../src/money';
 
 describe('prices', () => {
   it.each([
@@ -116,4 +109,11 @@ describe('shares', () => {
       { seed: 3 },
     );
   });
+});
+
+it('takes a wish’s currency from its price, where one is typed there', () => {
+  const typed = { title: 'Dune', store: '', currency: 'EUR', url: '' };
+  const parse = (price) => wishFormSchema.parse({ ...typed, price });
+  expect(parse('$12.99')).toMatchObject({ price: 12.99, currency: 'USD' });
+  expect(parse('12,99')).toMatchObject({ price: 12.99, currency: 'EUR' });
 });

@@ -27,6 +27,11 @@ export const partialDate = z.union([z.string().regex(/^\d{4}(-(0[1-9]|1[0-2]))?$
 export const MAX_PAGE = 100_000;
 export const page = z.int().min(0).max(MAX_PAGE);
 
+export const price = z.number().min(0).max(1e9);
+
+/** An ISO 4217 code. */
+export const currency = z.string().regex(/^[A-Z]{3}$/);
+
 export const APP_LANGUAGES = ['tr', 'en'] as const;
 export const appLanguage = z.enum(APP_LANGUAGES);
 export type AppLanguage = z.infer<typeof appLanguage>;

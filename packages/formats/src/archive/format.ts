@@ -6,7 +6,7 @@ const MEGABYTE = 1024 * 1024;
 
 export const MANIFEST = 'rafta.json';
 export const FORMAT_NAME = 'rafta-archive';
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 export const RECORDS_ENTRY = /^records\/([A-Za-z]+)\/\d+\.json$/;
 export const COVER_ENTRY = /^covers\/([0-9a-f-]{36})\.jpg$/;

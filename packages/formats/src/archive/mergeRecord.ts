@@ -1,4 +1,4 @@
-import { type Edit, type Fields, type FieldValues, type SyncedRecord } from '@rafta/types';
+import { kindOf, type Edit, type Fields, type FieldValues, type SyncedRecord } from '@rafta/types';
 import { pick } from 'es-toolkit';
 import { fillGaps, isEmptyValue } from '@rafta/logic/books';
 import { derivedId } from '@rafta/logic/ids';
@@ -8,7 +8,8 @@ const REVIEW_FIELDS = ['feeling', 'text', 'stars'];
 
 /** Only books and reviews have gaps. Elsewhere an empty field has a meaning, as in an open loan. */
 function gapsFilled({ entity, fields }: SyncedRecord, archived: FieldValues): FieldValues {
-  if (entity === 'book') return fillGaps(fields as Fields<'book'>, archived);
+  if (entity === 'book')
+    return fillGaps({ ...kindOf(entity).defaults, ...fields } as Fields<'book'>, archived);
   const fills = (name: string): boolean =>
     isEmptyValue(fields[name]) && !isEmptyValue(archived[name]);
   return entity === 'review' ? pick(archived, REVIEW_FIELDS.filter(fills)) : {};

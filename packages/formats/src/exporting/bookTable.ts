@@ -4,8 +4,11 @@ import Papa from 'papaparse';
 import {
   BOOK_FIELDS,
   bookColumnsWith,
+  CHOICE_NAMES,
   fieldText,
   isBookColumn,
+  listText,
+  typedList,
   type BookColumn,
 } from '@rafta/logic/books';
 import { stepThrough, type Steps } from '../files';
@@ -40,9 +43,14 @@ function asCell(value: Value): string {
 const spanOf = ({ startedOn, finishedOn, finished }: Row<'read'>): string =>
   `${startedOn ?? '?'} → ${finished ? (finishedOn ?? '?') : ''}`.trim();
 
-function detailOf(book: Book, name: BookColumn): Value {
-  const value = book[name];
-  return typeof value === 'number' ? value : fieldText(book, name);
+function detailOf(book: Book, name: BookColumn, language: AppLanguage): Value {
+  const [value, text] = [book[name], fieldText(book, name)];
+  if (!text) return null;
+  if (value === true) return TABLE_WORDS[language].yes;
+  const choices: Partial<Record<BookColumn, Record<string, string>>> = CHOICE_NAMES[language];
+  const names = choices[name];
+  if (names) return listText(typedList(text).map((key) => names[key] ?? key));
+  return typeof value === 'number' && text === String(value) ? value : text;
 }
 
 function otherValuesOf(
@@ -80,7 +88,7 @@ export function* bookTable(library: Library, language: AppLanguage): Steps<strin
     yield* stepThrough(books, (book) => {
       const others = otherValuesOf(library, book, place, language);
       const values = COLUMNS.map((name) =>
-        isBookColumn(name) ? detailOf(book, name) : others[name],
+        isBookColumn(name) ? detailOf(book, name, language) : others[name],
       );
       lines.push(line(values.map(asCell)));
     });

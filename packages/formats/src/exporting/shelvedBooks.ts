@@ -1,5 +1,6 @@
 import type { Book } from '@rafta/types';
 import {
+  isShelvable,
   orderedBookcases,
   orderedBooks,
   orderedRooms,
@@ -12,7 +13,7 @@ export interface ShelvedBooks {
   books: readonly Book[];
 }
 
-/** Every shelf as one would walk the home, and Unplaced last. */
+/** Every shelf as one would walk the home, then Unplaced and the books that need no shelf. */
 export function shelvedBooks(library: Library): ShelvedBooks[] {
   const shelves = orderedRooms(library).flatMap((room) =>
     orderedBookcases(library, room.id).flatMap((bookcase) =>
@@ -23,5 +24,6 @@ export function shelvedBooks(library: Library): ShelvedBooks[] {
     ),
   );
   const nowhere = { room: '', bookcase: '', shelf: '' };
-  return [...shelves, { place: nowhere, books: orderedBooks(library, null) }];
+  const others = library.children('book', null).filter((book) => !isShelvable(book));
+  return [...shelves, { place: nowhere, books: [...orderedBooks(library, null), ...others] }];
 }

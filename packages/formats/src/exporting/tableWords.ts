@@ -3,6 +3,7 @@
 
 const en = {
   separator: ',',
+  yes: 'Yes',
   statuses: { want: 'To read', reading: 'Reading', finished: 'Finished', paused: 'Paused' },
   headers: {
     room: 'Room',
@@ -20,6 +21,7 @@ const en = {
 
 const tr: typeof en = {
   separator: ';',
+  yes: 'Evet',
   statuses: { want: 'Okunacak', reading: 'Okunuyor', finished: 'Okundu', paused: 'Ara verildi' },
   headers: {
     room: 'Oda',

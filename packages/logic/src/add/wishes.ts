@@ -5,7 +5,7 @@ import { typedLine } from '../books';
 import { derivedId } from '../ids';
 import type { Library } from '../library';
 import { linkIn, pageKey, storeOf, withoutLink } from './links';
-import { pricesIn, readAmount } from './prices';
+import { pricesIn, readAmount } from '../money';
 
 export type Wish = Row<'wishItem'>;
 
@@ -78,7 +78,7 @@ function typedPrice(text: string): number | null {
   return text.trim() ? readAmount(text) : null;
 }
 
-export const wishFormSchema = z.object({
+const wishInputs = z.object({
   title: z.string().transform(typedLine).pipe(shape.title.min(1)),
   store: z.string().transform(typedLine).pipe(shape.store),
   price: z.string().transform(typedPrice).pipe(shape.price),
@@ -89,11 +89,20 @@ export const wishFormSchema = z.object({
     .pipe(shape.url),
 });
 
+/** A currency typed with the price outranks the one chosen beside it. */
+export const wishFormSchema = z
+  .custom<z.input<typeof wishInputs>>()
+  .transform((typed) => ({
+    ...typed,
+    currency: pricesIn(typed.price)[0]?.currency ?? typed.currency,
+  }))
+  .pipe(wishInputs);
+
 type WishDetails = z.output<typeof wishFormSchema>;
 
 /** Sets only what changed since the form opened, so that a page read meanwhile fills the rest. */
 export function editWish(opened: Wish, saved: WishDetails): Edit[] {
-  const changed = wishFormSchema.keyof().options.filter((name) => saved[name] !== opened[name]);
+  const changed = wishInputs.keyof().options.filter((name) => saved[name] !== opened[name]);
   if (changed.length === 0) return [];
   const typed = changed.flatMap((name) =>
     name === 'url' ? [] : name === 'currency' ? 'price' : name,

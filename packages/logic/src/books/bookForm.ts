@@ -1,4 +1,4 @@
-import { RECORD_KINDS, type Edit } from '@rafta/types';
+import { RECORD_KINDS, type Edit, type SeriesEntry } from '@rafta/types';
 import { isEqual, mapValues, pick } from 'es-toolkit';
 import { z } from 'zod';
 import { readIsbn } from '../isbn';
@@ -7,12 +7,14 @@ import {
   BOOK_FIELD_NAMES,
   BOOK_FIELDS,
   fieldText,
+  withCompanion,
   type BookDetails,
   type BookFieldName,
   type BookFieldWith,
 } from './fields';
 import { isPickedType, TEXT_CODECS, type PickedType } from './fieldTypes';
 import { withinPageCount } from './progress';
+import { tidySeries } from './series';
 
 export type PickedFieldName = BookFieldWith<{ type: PickedType }>;
 export type TypedFieldName = Exclude<BookFieldName, PickedFieldName>;
@@ -25,24 +27,48 @@ export const isTypedField = (name: BookFieldName): name is TypedFieldName =>
 
 const { schema, defaults } = RECORD_KINDS.book;
 
-/** For each field, turns what its input holds into a valid stored value. */
-const INPUT_SCHEMAS = mapValues(BOOK_FIELDS, ({ type }, name): z.ZodType => {
-  const stored: z.ZodType = schema.shape[name];
-  if (isPickedType(type)) return stored;
-  return z
-    .string()
-    .transform((text): unknown => TEXT_CODECS[type].parse(text))
-    .pipe(stored);
-}) as { [Name in BookFieldName]: z.ZodType<BookDetails[Name], BookFormValues[Name]> };
+/** `error` is the code of the schema's rule that failed. */
+export type ParsedField =
+  { set: Partial<BookDetails>; error?: undefined } | { set?: undefined; error: string };
 
-/** The record's own rules, applied to the form. A malformed ISBN that the book already has may stay. */
+function storedValues(name: BookFieldName, input: unknown): Record<string, unknown> {
+  const { type, companion } = BOOK_FIELDS[name];
+  if (type === 'series') return { [name]: tidySeries(input as SeriesEntry[]) };
+  if (isPickedType(type)) return { [name]: input };
+  const codec = TEXT_CODECS[type];
+  return {
+    [name]: codec.parse(String(input)),
+    ...(companion && { [companion]: codec.parseCompanion?.(String(input)) }),
+  };
+}
+
+/** What one input sets, by the record's own rules. A malformed ISBN that the book already has may stay. */
+export function parseBookField<Name extends BookFieldName>(
+  name: Name,
+  input: BookFormValues[Name],
+  currentIsbn = '',
+): ParsedField {
+  const set: Partial<BookDetails> = {};
+  for (const [field, value] of Object.entries(storedValues(name, input))) {
+    const { data, error } = schema.shape[field as keyof BookDetails].safeParse(value);
+    if (error) return { error: error.issues[0]?.code ?? 'custom' };
+    Object.assign(set, { [field]: data });
+  }
+  const isMalformedIsbn = set.isbn && set.isbn !== currentIsbn && !('isbn' in readIsbn(set.isbn));
+  return isMalformedIsbn ? { error: 'invalid_format' } : { set };
+}
+
+/** Each issue's message is the `error` of its field. */
 export const bookFormSchema = (currentIsbn = ''): z.ZodType<BookDetails, BookFormValues> =>
-  z
-    .object(INPUT_SCHEMAS)
-    .refine(({ isbn }) => !isbn || isbn === currentIsbn || 'isbn' in readIsbn(isbn), {
-      path: ['isbn'],
-      when: () => true,
-    });
+  z.custom<BookFormValues>().transform((values, context) => {
+    const details = {} as BookDetails;
+    for (const name of BOOK_FIELD_NAMES) {
+      const { set, error } = parseBookField(name, values[name], currentIsbn);
+      if (error) context.addIssue({ code: 'custom', path: [name], message: error });
+      Object.assign(details, set);
+    }
+    return details;
+  });
 
 export const bookFormValues = (book: Partial<BookDetails> = {}): BookFormValues =>
   mapValues(BOOK_FIELDS, (_, name) =>
@@ -50,9 +76,11 @@ export const bookFormValues = (book: Partial<BookDetails> = {}): BookFormValues 
   ) as BookFormValues;
 
 function changedDetails(opened: BookFormValues, saved: BookDetails): Partial<BookDetails> {
-  const isChanged = (name: BookFieldName): boolean =>
-    !isEqual(INPUT_SCHEMAS[name].safeParse(opened[name]).data, saved[name]);
-  return pick(saved, BOOK_FIELD_NAMES.filter(isChanged));
+  const changed = BOOK_FIELD_NAMES.flatMap((name) => {
+    const { set: before } = parseBookField(name, opened[name], opened.isbn);
+    return withCompanion(name).filter((field) => !isEqual(before?.[field], saved[field]));
+  });
+  return pick(saved, changed);
 }
 
 /**

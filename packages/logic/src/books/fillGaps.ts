@@ -1,6 +1,6 @@
 import type { Fields } from '@rafta/types';
 import { pick } from 'es-toolkit';
-import { BOOK_FIELD_NAMES } from './fields';
+import { BOOK_FIELD_NAMES, withCompanion } from './fields';
 import { withinPageCount } from './progress';
 
 type StoredBook = Fields<'book'>;
@@ -21,5 +21,5 @@ export function fillGaps(
     isEmptyValue(book[name]) &&
     !isEmptyValue(source[name]) &&
     (name !== 'pageCount' || (source.pageCount ?? 0) >= book.currentPage);
-  return withinPageCount(book, pick(source, names.filter(fills)));
+  return withinPageCount(book, pick(source, names.filter(fills).flatMap(withCompanion)));
 }

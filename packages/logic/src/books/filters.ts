@@ -1,5 +1,5 @@
 import type { Book, BookStatus } from '@rafta/types';
-import { lentBookIds, shelvesInRoom } from '../shelving';
+import { isShelvable, lentBookIds, shelvesInRoom } from '../shelving';
 import type { Library } from '../library';
 
 /** As a filter's `roomId`, selects the books that are on no shelf. */
@@ -21,7 +21,9 @@ export function filterBooks(
 ): readonly Book[] {
   let kept = books;
   if (roomId === NO_ROOM) {
-    kept = kept.filter(({ shelfId }) => shelfId === null || !library.row('shelf', shelfId));
+    kept = kept
+      .filter(isShelvable)
+      .filter(({ shelfId }) => shelfId === null || !library.row('shelf', shelfId));
   } else if (roomId) {
     const shelves = new Set(shelvesInRoom(library, roomId).map(({ id }) => id));
     kept = kept.filter(({ shelfId }) => shelfId !== null && shelves.has(shelfId));

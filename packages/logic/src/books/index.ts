@@ -1,10 +1,16 @@
 export * from './bookForm';
+export * from './choiceNames';
+export * from './doubts';
 export * from './duplicates';
 export * from './fields';
 export type { FieldType, FieldTypeValues, PickedType } from './fieldTypes';
 export * from './fillGaps';
 export * from './filters';
+export * from './imprint';
+export * from './nextVolume';
 export * from './progress';
+export * from './series';
 export * from './sorting';
+export * from './suggestions';
 export * from './topics';
 export * from './typedValues';

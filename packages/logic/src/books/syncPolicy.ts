@@ -1,5 +1,6 @@
 import type { AdmissionPolicy, KindPolicy, RecordSource } from '@rafta/sync';
 import type { Change, Entity } from '@rafta/types';
+import { isShelvable } from '../shelving';
 
 /** `addedAt` decides which five books a free reader keeps, so no edit can change it. */
 export const bookPolicy: KindPolicy<Entity> = {
@@ -9,11 +10,16 @@ export const bookPolicy: KindPolicy<Entity> = {
   fieldGroups: [
     ['shelfId', 'shelfOrder'],
     ['coverUrl', 'coverColor'],
+    ['price', 'currency'],
   ],
-  constrain: ({ currentPage, pageCount }) =>
-    typeof pageCount === 'number' && Number(currentPage) > pageCount
-      ? { currentPage: pageCount }
-      : null,
+  constrain(fields) {
+    const { currentPage, pageCount, shelfId } = fields;
+    const isPastEnd = typeof pageCount === 'number' && Number(currentPage) > pageCount;
+    // Its place is kept as entered, so a book marked as sold by mistake returns to it.
+    const leavesShelf = shelfId !== null && !isShelvable(fields);
+    if (!isPastEnd && !leavesShelf) return null;
+    return { ...(isPastEnd && { currentPage: pageCount }), ...(leavesShelf && { shelfId: null }) };
+  },
 };
 
 const addsBook = (source: RecordSource<Entity>, { entity, entityId, set }: Change): boolean =>

@@ -24,7 +24,7 @@ export function datePartsOf(known: string | null, today: string): DateParts {
   return { precision, year: date.slice(0, 4), month: date.slice(5, 7), date };
 }
 
-function joined({ precision, year, month, date }: DateParts): string | null {
+export function joinDateParts({ precision, year, month, date }: DateParts): string | null {
   return { day: date, month: `${year.trim()}-${month}`, year: year.trim(), unknown: null }[
     precision
   ];
@@ -35,7 +35,7 @@ export function readFormSchema(today: string): z.ZodType<ReadDates, ReadValues> 
     field.partialDate.safeParse(date).success && date >= '1900';
   const known = z
     .custom<DateParts>()
-    .transform(joined)
+    .transform(joinDateParts)
     .refine((date) => date === null || isDate(date), { message: 'year', abort: true })
     .refine((date) => date === null || date <= today, 'future');
   return z

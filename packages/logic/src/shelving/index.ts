@@ -4,5 +4,6 @@ export * from './location';
 export * from './ordered';
 export * from './placement';
 export * from './shelfLayout';
+export * from './shelvable';
 export * from './sparseOrder';
 export * from './spine';

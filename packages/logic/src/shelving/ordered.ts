@@ -2,6 +2,7 @@ import type { Book, Bookcase, Room, Shelf } from '@rafta/types';
 import { resort, sortedIndex, type Sorting } from '../lists';
 import type { Library } from '../library';
 import { compareKeys } from '../text';
+import { isShelvable } from './shelvable';
 
 // Two devices can give out the same order, so ties fall to values that every device shares.
 const byPlace = (a: Book, b: Book): number =>
@@ -19,6 +20,16 @@ export const orderedBookcases = (library: Library, roomId: string): Bookcase[] =
 export const orderedShelves = (library: Library, bookcaseId: string): Shelf[] =>
   inOrder(library.children('shelf', bookcaseId));
 
+const unplacedBySource = new WeakMap<readonly Book[], readonly Book[]>();
+
+/** The books that wait for a shelf, in no order. */
+export function unplacedBooks(library: Library): readonly Book[] {
+  const source = library.children('book', null);
+  const unplaced = unplacedBySource.get(source) ?? source.filter(isShelvable);
+  unplacedBySource.set(source, unplaced);
+  return unplaced;
+}
+
 const MIN_CACHED_LENGTH = 200;
 const MAX_CACHED_SHELVES = 32;
 
@@ -28,7 +39,7 @@ const sortCache = new Map<string | null, Sorting<Book>>();
 
 /** From left to right; `null` is Unplaced. The list keeps its identity until the shelf changes. */
 export function orderedBooks(library: Library, shelfId: string | null): readonly Book[] {
-  const source = library.children('book', shelfId);
+  const source = shelfId === null ? unplacedBooks(library) : library.children('book', shelfId);
   const known = sortedBySource.get(source);
   if (known) return known;
 

@@ -2,6 +2,7 @@ import type { Book, Edit, Fields } from '@rafta/types';
 import { newId } from '../ids';
 import type { Library } from '../library';
 import { orderedBooks } from './ordered';
+import { isShelvable } from './shelvable';
 import { insertionAt } from './sparseOrder';
 
 type BookFields = Partial<Fields<'book'>>;
@@ -45,7 +46,7 @@ export function placeBooks(
   const moving = new Set(
     bookIds.filter((id) => {
       const book = library.row('book', id);
-      return book !== undefined && (shelfId !== null || book.shelfId !== null);
+      return book !== undefined && isShelvable(book) && (shelfId !== null || book.shelfId !== null);
     }),
   );
   if (moving.size === 0) return [];

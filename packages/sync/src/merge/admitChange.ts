@@ -37,7 +37,7 @@ export function checkChange<E extends string>(
   const kind = model.kinds[change.entity];
   const { fields } = mergeFields(model, current, change);
   const missing = Object.keys(kind.schema.shape).find(
-    (field) => !(field in fields) && !TRASH_FIELDS.includes(field),
+    (field) => !(field in fields || field in kind.defaults) && !TRASH_FIELDS.includes(field),
   );
   if (missing) return new Refusal('unknown_record', `A new ${change.entity} needs "${missing}".`);
 

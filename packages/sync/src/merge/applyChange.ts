@@ -74,7 +74,10 @@ export function applyChange<E extends string>(
   let record = mergeFields(model, current, change);
   for (const reference of references) {
     const target = targetId(record.fields, reference.field);
-    if (target === null || !store.record(reference.entity, target)?.deleted) continue;
+    if (target === null) continue;
+    // A reference that a rule had hidden may return after even its target's tombstone has gone.
+    const found = store.record(reference.entity, target);
+    if (found ? !found.deleted : current?.entered?.[reference.field] !== target) continue;
     if (reference.onDelete === 'cascade')
       return deleteRecord(model, store, record, stampOf(change));
     record = detached(record, reference);

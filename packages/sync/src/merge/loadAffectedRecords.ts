@@ -1,6 +1,7 @@
 import { targetId, type Model } from '../records/model';
 import { Overlay } from '../records/Overlay';
 import type { Change, RecordSource, SyncedRecord } from '../records/types';
+import { enteredFields } from './mergeFields';
 
 /** One account's records in the server's storage. A list of ids may be empty, or repeat one. */
 export interface RecordLoader<E extends string> {
@@ -32,9 +33,17 @@ export async function loadAffectedRecords<E extends string>(
 ): Promise<RecordSource<E>> {
   const loaded = new Overlay(model);
   for (const [entity, ids] of idsNamedIn(model, changes)) {
-    for (const record of await loader.byIds(entity, ids)) loaded.put(record);
+    const named = await loader.byIds(entity, ids);
+    for (const record of named) loaded.put(record);
 
-    const { siblingRule } = model.kinds[entity];
+    const { constrain, references, siblingRule } = model.kinds[entity];
+    // A reference that a rule hides, already or after an earlier change, may show again.
+    const mayHide = constrain ? named.filter(({ entered }) => entered || changes.length > 1) : [];
+    for (const { entity: target, field } of references) {
+      const ids = mayHide.flatMap((record) => targetId(enteredFields(record), field) ?? []);
+      if (ids.length > 0) for (const record of await loader.byIds(target, ids)) loaded.put(record);
+    }
+
     if (!siblingRule) continue;
     const sharedTargets = changes
       .filter((change) => change.entity === entity && change.set)

@@ -29,14 +29,14 @@ function valuesOf<E extends string>(
 }
 
 function createRecord<E extends string>(model: Model<E>, change: Change<E>): SyncedRecord<E> {
-  const { defaults, protectedText } = model.kinds[change.entity];
+  const { storedDefaults, protectedText } = model.kinds[change.entity];
   const fields = valuesOf(model, change, true);
   const stamp = stampOf(change);
   const stamps: Record<string, string> = { [OTHER_FIELDS]: stamp };
   if (protectedText && protectedText.field in fields) stamps[protectedText.field] = stamp;
-  for (const field in defaults) {
+  for (const field in storedDefaults) {
     if (field in fields) continue;
-    fields[field] = defaults[field];
+    fields[field] = storedDefaults[field];
     stamps[field] = NEVER_SET;
   }
   return { entity: change.entity, id: change.entityId, fields, stamps };
@@ -49,8 +49,8 @@ export function mergeFields<E extends string>(
   change: Change<E>,
 ): SyncedRecord<E> {
   if (!current) return constrained(model, createRecord(model, change));
-  const { defaults, protectedText } = model.kinds[change.entity];
-  const fields: FieldValues = { ...defaults, ...enteredFields(current) };
+  const { storedDefaults, protectedText } = model.kinds[change.entity];
+  const fields: FieldValues = { ...storedDefaults, ...enteredFields(current) };
   const stamps: Record<string, string> = {};
   for (const field of Object.keys(fields)) stamps[field] = fieldStamp(current, field);
 

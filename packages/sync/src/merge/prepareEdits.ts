@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import type { Model } from '../records/model';
 import { Overlay } from '../records/Overlay';
 import { Refusal, RefusedError } from '../records/Refusal';
@@ -40,6 +41,17 @@ function completeChange<E extends string>(
   }
 }
 
+/** Forms, imports and archives name every field, but a new record need not store the unused ones. */
+function dropSparseDefaults<E extends string>(
+  model: Model<E>,
+  { entity, set = {} }: Change<E>,
+): void {
+  const { sparseFields = [], defaults } = model.kinds[entity];
+  for (const field of sparseFields) {
+    if (field in set && isEqual(set[field], defaults[field])) delete set[field];
+  }
+}
+
 /** Works out what a device's edits would do, leaving `source` as it is. One refusal stops all. */
 export function prepareEdits<E extends string>(
   model: Model<E>,
@@ -53,6 +65,7 @@ export function prepareEdits<E extends string>(
   for (const change of changes) {
     const current = overlay.record(change.entity, change.entityId);
     if (current) completeChange(model, change, current);
+    else dropSparseDefaults(model, change);
     const textField = model.kinds[change.entity].protectedText?.field;
     if (textField && change.set?.[textField] !== undefined) {
       change.base ??= fieldStamp(source.record(change.entity, change.entityId), textField);

@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import type { z } from 'zod';
 import type { Change, FieldValues, SyncedRecord } from './types';
 
@@ -18,6 +19,8 @@ export interface RecordKind<E extends string> {
   readonly schema: { readonly shape: z.ZodRawShape };
   /** What a create may leave out. */
   readonly defaults: FieldValues;
+  /** Fields that a record holds only once they are set. Until then its row shows the default. */
+  readonly sparseFields?: readonly string[];
   readonly references: readonly Reference<E>[];
 }
 
@@ -59,6 +62,8 @@ export interface KindPolicy<E extends string> {
 }
 
 interface ModelKind<E extends string> extends RecordKind<E>, KindPolicy<E> {
+  /** The defaults of all but the sparse fields. */
+  readonly storedDefaults: FieldValues;
   readonly referencedBy: readonly { entity: E; reference: Reference<E> }[];
 }
 
@@ -101,7 +106,8 @@ export function defineModel<E extends string>({
   const modelKinds = {} as Record<E, ModelKind<E>>;
   for (const entity of entities) {
     const referencedBy = links.filter(({ reference }) => reference.entity === entity);
-    modelKinds[entity] = { ...kinds[entity], ...policies[entity], referencedBy };
+    const storedDefaults = omit(kinds[entity].defaults, kinds[entity].sparseFields ?? []);
+    modelKinds[entity] = { ...kinds[entity], ...policies[entity], storedDefaults, referencedBy };
   }
   return { ...base, entities, kinds: modelKinds };
 }

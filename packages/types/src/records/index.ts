@@ -42,6 +42,6 @@ export type Bookcase = Row<'bookcase'>;
 export type Shelf = Row<'shelf'>;
 export type Book = Row<'book'>;
 
-export { BOOK_STATUSES, type BookStatus } from './library';
+export { BOOK_STATUSES, MAX_SERIES_PER_BOOK, type BookStatus, type SeriesEntry } from './library';
 export { ROOM_OBJECT_TYPES, type RoomObjectType } from './roomObject';
 export { TEXT_LIMITS } from './writing';

@@ -24,20 +24,27 @@ export interface RecordKind<Target extends string, Shape extends z.ZodRawShape =
   /** What a create may leave out. */
   readonly defaults: Partial<z.output<z.ZodObject<Shape>>>;
   readonly references: readonly Reference<Target>[];
+  /** Fields that a record holds only once they are set. Until then its row shows the default. */
+  readonly sparseFields: readonly string[];
 }
 
 export function recordKind<Shape extends z.ZodRawShape, const Target extends string = never>(
   shape: Shape,
   {
-    defaults,
+    defaults: storedDefaults,
+    sparseDefaults = {},
     references = [],
   }: {
+    /** For details that most records lack, and which should take no room in those. */
+    sparseDefaults?: NoInfer<RecordKind<Target, Shape>['defaults']>;
     defaults: NoInfer<RecordKind<Target, Shape>['defaults']>;
     references?: readonly Reference<Target>[];
   },
 ): RecordKind<Target, Trashable<Shape>> {
   const schema = z.strictObject({ ...shape, ...TRASH_SHAPE });
-  return { schema, defaults, references } as RecordKind<Target, Trashable<Shape>>;
+  const defaults = { ...storedDefaults, ...sparseDefaults };
+  const sparseFields: readonly string[] = Object.keys(sparseDefaults);
+  return { schema, defaults, sparseFields, references } as RecordKind<Target, Trashable<Shape>>;
 }
 
 export const OF_BOOK: Reference<'book'> = {

@@ -1,9 +1,26 @@
 import { z } from 'zod';
-import { id, instant, label, page, text } from '../fields';
+import { currency, id, instant, label, page, partialDate, price, text } from '../fields';
 import { IN_ROOM, recordKind } from './kind';
 
 export const BOOK_STATUSES = ['want', 'reading', 'finished', 'paused'] as const;
 export type BookStatus = (typeof BOOK_STATUSES)[number];
+
+const BOOK_FORMATS = ['print', 'ebook', 'audiobook'] as const;
+const OWNERSHIPS = ['owned', 'borrowed', 'givenAway', 'sold', 'lost', 'neverOwned'] as const;
+const BINDINGS = ['paperback', 'hardcover', 'leather', 'spiral', 'other'] as const;
+const CONDITIONS = ['new', 'likeNew', 'veryGood', 'good', 'fair', 'poor'] as const;
+
+export const MAX_SERIES_PER_BOOK = 10;
+
+const seriesEntry = z.object({
+  name: label(200),
+  /** "3", "2.5" or "1–3". */
+  number: z
+    .string()
+    .regex(/^\d{1,5}(\.\d{1,2})?([-–]\d{1,5}(\.\d{1,2})?)?$/)
+    .nullable(),
+});
+export type SeriesEntry = z.infer<typeof seriesEntry>;
 
 export const room = recordKind({ name: label(80), order: z.int() }, { defaults: { order: 0 } });
 
@@ -48,6 +65,25 @@ export const book = recordKind(
     addedAt: instant,
     /** Fingerprint of the row that the book was imported from. */
     sourceKey: label(100).nullable(),
+    series: z.array(seriesEntry).max(MAX_SERIES_PER_BOOK),
+    originalTitle: label(500).nullable(),
+    edition: label(100).nullable(),
+    /** `year` as the book prints it, where that is more than a number: "1317 H.". */
+    printedYear: label(40).nullable(),
+    /** Likewise for `pageCount`: "xvi+1574". */
+    pagination: label(40).nullable(),
+    format: z.enum(BOOK_FORMATS),
+    ownership: z.enum(OWNERSHIPS),
+    binding: z.enum(BINDINGS).nullable(),
+    condition: z.enum(CONDITIONS).nullable(),
+    signed: z.boolean(),
+    /** For looking things up in, not for reading through. */
+    reference: z.boolean(),
+    acquiredOn: partialDate.nullable(),
+    acquiredFrom: label(200).nullable(),
+    price: price.nullable(),
+    currency: currency.nullable(),
+    copyNote: label(2000).nullable(),
   },
   {
     defaults: {
@@ -67,6 +103,24 @@ export const book = recordKind(
       status: 'want',
       currentPage: 0,
       sourceKey: null,
+    },
+    sparseDefaults: {
+      series: [],
+      originalTitle: null,
+      edition: null,
+      printedYear: null,
+      pagination: null,
+      format: 'print',
+      ownership: 'owned',
+      binding: null,
+      condition: null,
+      signed: false,
+      reference: false,
+      acquiredOn: null,
+      acquiredFrom: null,
+      price: null,
+      currency: null,
+      copyNote: null,
     },
     references: [{ entity: 'shelf', field: 'shelfId', onDelete: 'detach' }],
   },

@@ -1,13 +1,13 @@
 import { z } from 'zod';
-import { instant, label, text } from '../fields';
+import { currency, instant, label, price, text } from '../fields';
 import { recordKind } from './kind';
 
 export const wishItem = recordKind(
   {
     title: text(500),
     store: text(200),
-    price: z.number().min(0).max(1e9).nullable(),
-    currency: z.string().regex(/^[A-Z]{3}$/),
+    price: price.nullable(),
+    currency,
     url: text(4000),
     isbn: label(32).nullable(),
     /** The shop's page has yet to be read. */

@@ -2,8 +2,10 @@ import type { Book } from '@rafta/types';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Tappable } from '@/components/controls/Tappable';
+import { Meta } from '@/components/text/Meta';
 import { Text } from '@/components/text/Text';
 import { Tick } from '@/components/controls/Tick';
+import { useCopyKind } from '@/entities/shelf/useCopyKind';
 import { useIsLocked } from '@/state/plan';
 import { makeStyles, useTheme } from '@/theme';
 import { BookCover } from './BookCover';
@@ -28,6 +30,7 @@ export function BookRow({ book, selected, trailing, children, ...control }: Prop
   const { size } = useTheme();
   const styles = useStyles();
   const locked = useIsLocked()(book.id);
+  const kind = useCopyKind(book);
   return (
     <View style={styles.row}>
       <Tappable
@@ -48,6 +51,7 @@ export function BookRow({ book, selected, trailing, children, ...control }: Prop
             </Text>
           )}
           {children}
+          {!children && kind !== '' && <Meta parts={kind} numberOfLines={1} />}
         </View>
         {!children && <StatusPill status={book.status} locked={locked} />}
       </Tappable>

@@ -24,7 +24,9 @@ export function ownedCopies(typed: string | null): Book[] {
   if (!isbn) return [];
   const ids = idsByIsbn.get(isbn) ?? new Set(copiesOf(library, isbn).map(({ id }) => id));
   idsByIsbn.set(isbn, ids);
-  return [...ids].flatMap((id) => library.row('book', id) ?? []);
+  return [...ids]
+    .flatMap((id) => library.row('book', id) ?? [])
+    .filter(({ ownership }) => ownership === 'owned');
 }
 
 export const useOwnedCopy = (isbn: string | null, besidesId?: string): Book | undefined =>

@@ -1,8 +1,9 @@
-import { locate } from '@rafta/logic/shelving';
+import { isShelvable, locate } from '@rafta/logic/shelving';
 import { useTranslation } from 'react-i18next';
 import { useOpenLoan } from '@/entities/loan/useOpenLoan';
 import { useLibrary } from '@/state/records';
 import { shelfPath } from './placeNames';
+import { useCopyKind } from './useCopyKind';
 
 /** "Salon › Pencere yanı › Raf 2, 14th from the left", or "Unplaced". A lent book says so first. */
 export function useLocationText(bookId: string): string {
@@ -12,10 +13,14 @@ export function useLocationText(bookId: string): string {
   return loan ? `${t('lentTo', { name: loan.borrowerName })} · ${place}` : place;
 }
 
-/** The place alone, for where the loan has already been shown. */
+/** The place alone, for where the loan has already been shown. A book that can have none says why. */
 export function usePlaceText(bookId: string): string {
   const { t } = useTranslation('shelf');
-  const place = locate(useLibrary(), bookId);
+  const library = useLibrary();
+  const book = library.row('book', bookId);
+  const kind = useCopyKind(book);
+  if (book && !isShelvable(book)) return kind;
+  const place = locate(library, bookId);
   const path = shelfPath(t, place);
   if (!place) return path;
   return `${path}, ${t('fromLeft', { count: place.position, ordinal: true })}`;

@@ -18,6 +18,7 @@ export const en = {
     pastTitle: 'Correct the page count?',
     pastMessage:
       'This book is saved with {{pages, number}} pages, and you entered page {{page, number}}.',
+    pastEnd: 'Is page {{page, number}} right? This book is saved with {{pages, number}} pages.',
     pageCount: 'Pages in the book',
     tooFew: 'Enter {{page, number}} or more.',
     lastPage: 'That was the last page.',
@@ -50,6 +51,7 @@ export const tr: typeof en = {
     pastTitle: 'Sayfa sayısı düzeltilsin mi?',
     pastMessage:
       'Bu kitap {{pages, number}} sayfa olarak kayıtlı, sen ise {{page, number}} yazdın.',
+    pastEnd: '{{page, number}}. sayfa doğru mu? Bu kitap {{pages, number}} sayfa olarak kayıtlı.',
     pageCount: 'Kitabın sayfa sayısı',
     tooFew: 'En az {{page, number}} olmalı.',
     lastPage: 'Son sayfaya geldin',

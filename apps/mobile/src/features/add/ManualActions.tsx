@@ -1,4 +1,4 @@
-import { bookFormValues } from '@rafta/logic/books';
+import { nextVolume, type BookDetails } from '@rafta/logic/books';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,24 +16,21 @@ export function ManualActions({ flow }: { flow: AddFlow }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
 
-  const saveThen = (next: (bookId: string) => void): (() => Promise<unknown>) =>
+  const saveThen = (
+    next: (bookId: string, details: BookDetails) => void,
+  ): (() => Promise<unknown>) =>
     form.handleSubmit(async (details) => {
       if (needsPro) return navigation.navigate('Paywall');
       const bookId = await saveNewBook(details, destination ?? null);
       if (!bookId) return;
       await saveCover(bookId, cover);
-      next(bookId);
+      next(bookId, details);
     });
 
-  function startNext(): void {
-    flow.set({ cover: undefined, unknownIsbn: undefined });
-    form.setFocus('title');
-    // The next book on a shelf is usually in the same language.
-    form.reset(bookFormValues({ language: form.getValues('language') }), { keepFieldsRef: true });
-  }
-
   const [placing, saveAndPlace] = useBusy(saveThen(flow.leaveToPlace));
-  const [continuing, saveAndContinue] = useBusy(saveThen(startNext));
+  const [continuing, saveAndContinue] = useBusy(
+    saveThen((_, details) => flow.startNext(nextVolume(details))),
+  );
   const busy = placing || continuing;
   return (
     <View style={styles.row}>

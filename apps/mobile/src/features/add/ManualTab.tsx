@@ -7,11 +7,17 @@ import { AddTarget } from './AddTarget';
 import type { AddFlow } from './useAddFlow';
 
 export function ManualTab({ flow }: { flow: AddFlow }): ReactElement {
-  const { t } = useTranslation('add');
+  const { t } = useTranslation(['add', 'bookForm']);
   return (
     <>
       <AddTarget flow={flow} />
       {flow.unknownIsbn && <Notice message={t('unknownIsbn')} />}
+      {flow.continuesSet && (
+        <Notice
+          message={t('bookForm:add.nextInSet')}
+          action={{ label: t('bookForm:add.startBlank'), onPress: () => flow.startNext(null) }}
+        />
+      )}
       <BookFields
         form={flow.form}
         cover={<CoverField value={flow.cover} onChange={(cover) => flow.set({ cover })} />}

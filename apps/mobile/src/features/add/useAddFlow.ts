@@ -1,4 +1,4 @@
-import { bookFormValues } from '@rafta/logic/books';
+import { bookFormValues, type BookDetails } from '@rafta/logic/books';
 import type { NewBook } from '@rafta/logic/shelving';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
@@ -30,6 +30,8 @@ interface Choices {
   cover: CoverChoice;
   /** The ISBN that no catalogue knew, which brought the reader to the form. */
   unknownIsbn?: string;
+  /** The form was filled from the volume before. */
+  continuesSet?: boolean;
 }
 
 /** What the three tabs share, and what outlives a change of tab. */
@@ -40,6 +42,8 @@ export interface AddFlow extends Choices {
   /** Adds a found book. With a shelf chosen the reader stays, to add the next. */
   addFound(book: NewBook): Promise<void>;
   enterByHand(known: { title?: string; isbn?: string }): void;
+  /** Empties the form, but for what the next volume of a set starts with. */
+  startNext(volume: Partial<BookDetails> | null): void;
   leaveToPlace(bookId: string): void;
 }
 
@@ -77,7 +81,14 @@ export function useAddFlow(params: AddOptions | undefined): AddFlow {
     enterByHand(known) {
       if (!isDirty) form.reset(bookFormValues(known));
       else if (known.isbn) form.setValue('isbn', known.isbn);
-      set({ tab: 'manual', unknownIsbn: known.isbn });
+      set({ tab: 'manual', unknownIsbn: known.isbn, continuesSet: false });
+    },
+    startNext(volume) {
+      set({ cover: undefined, unknownIsbn: undefined, continuesSet: volume !== null });
+      form.setFocus('title');
+      // The next book on a shelf is usually in the same language.
+      const known = volume ?? { language: form.getValues('language') };
+      form.reset(bookFormValues(known), { keepFieldsRef: true });
     },
     leaveToPlace: (bookId) => leave(() => showPlacement(bookId)),
   };

@@ -1,4 +1,4 @@
-import { locate } from '@rafta/logic/shelving';
+import { isShelvable, locate } from '@rafta/logic/shelving';
 import { useNavigation } from '@/lib/navigation';
 import { currentLibrary } from '@/state/records';
 import type { Destination } from '@/entities/shelf/DestinationRow';
@@ -8,8 +8,10 @@ export function useShowPlacement(destination: Destination): (bookId: string) => 
   const navigation = useNavigation();
   return (bookId) => {
     const place = locate(currentLibrary(), bookId);
+    const book = currentLibrary().row('book', bookId);
     if (place) navigation.popTo('Bookcase', { bookcaseId: place.bookcase.id, bookId });
     else if (destination === null) navigation.goBack();
-    else navigation.replace('Book', { bookId, ask: 'shelf' });
+    else
+      navigation.replace('Book', { bookId, ask: book && isShelvable(book) ? 'shelf' : undefined });
   };
 }

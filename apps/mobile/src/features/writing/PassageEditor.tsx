@@ -1,3 +1,4 @@
+import { isPastLastPage, typedPage } from '@rafta/logic/books';
 import {
   passageForm,
   writePassage,
@@ -7,8 +8,11 @@ import {
 import type { Revision } from '@rafta/logic/undo';
 import { TEXT_LIMITS, type Book } from '@rafta/types';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/feedback/Notice';
 import { FormField } from '@/components/forms/FormField';
+import { useRow } from '@/state/records';
 import { save } from '@/state/save';
 import { offerUndo } from '@/state/undo';
 import { EditorFrame } from './EditorFrame';
@@ -20,10 +24,12 @@ const VISIBLE_LINES = 10;
 type Props = OpenedDraft<TypedPassage> & { fromPhoto: boolean };
 
 export function PassageEditor({ draft, restored, fromPhoto }: Props): ReactElement {
-  const { t } = useTranslation('writing');
+  const { t } = useTranslation(['writing', 'book']);
   const entity = draft.entity as PassageKind;
   const { form, finish } = useDraftForm(draft, passageForm(entity));
   const bound = { control: form.control, describeError: useProblemText() };
+  const book = useRow('book', draft.bookId ?? '');
+  const page = typedPage(useWatch({ control: form.control, name: 'page' })) ?? 0;
 
   const saveIn = ({ id: bookId }: Book): Promise<void> =>
     form.handleSubmit(async (fields) => {
@@ -61,6 +67,12 @@ export function PassageEditor({ draft, restored, fromPhoto }: Props): ReactEleme
         label={t('pageField')}
         placeholder={t('optional')}
       />
+      {book && isPastLastPage(book, page) && (
+        <Notice
+          tone="warning"
+          message={t('book:progress.pastEnd', { page, pages: book.pageCount ?? 0 })}
+        />
+      )}
     </EditorFrame>
   );
 }

@@ -38,6 +38,7 @@ export const en = {
     minutes: '{{value, number}} min',
     hours: '{{value, number}} h',
   },
+  partialDate: { day: 'Day', month: 'Month', year: 'Year', unknown: 'Not sure', date: 'Date' },
   tone: { title: 'Page tone', white: 'White', sepia: 'Sepia', dark: 'Dark' },
 };
 
@@ -81,5 +82,6 @@ export const tr: typeof en = {
     minutes: '{{value, number}} dk',
     hours: '{{value, number}} sa',
   },
+  partialDate: { day: 'Gün', month: 'Ay', year: 'Yıl', unknown: 'Belirsiz', date: 'Tarih' },
   tone: { title: 'Sayfa tonu', white: 'Beyaz', sepia: 'Sepya', dark: 'Koyu' },
 };

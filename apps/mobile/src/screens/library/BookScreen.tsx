@@ -10,7 +10,7 @@ import type { BookPartProps } from '@/entities/book/bookPart';
 import { Column, Columns } from '@/components/layout/Columns';
 import { Deferred } from '@/components/layout/Deferred';
 import { SettingsGroup } from '@/components/lists/SettingsGroup';
-import { AboutBook } from '@/features/library/detail/AboutBook';
+import { AboutBook, AboutCopy } from '@/features/library/detail/AboutBook';
 import { BookFigures } from '@/features/library/detail/BookFigures';
 import { BookFrame } from '@/features/library/detail/BookFrame';
 import { BookHero } from '@/features/library/detail/BookHero';
@@ -53,7 +53,7 @@ export function BookScreen({ navigation, route }: ScreenProps<Params>): ReactEle
         <Columns>
           <Column>
             <BookLoan {...part} />
-            <BookProgress book={book} />
+            <BookProgress {...part} />
             <BookMainAction {...part} timer={timer} />
             <BookFigures book={book} />
             <BookPlace {...part} onMove={askShelf} />
@@ -71,6 +71,7 @@ export function BookScreen({ navigation, route }: ScreenProps<Params>): ReactEle
             <Deferred>
               <BookTabs {...part} />
               <AboutBook {...part} />
+              <AboutCopy {...part} />
             </Deferred>
           </Column>
         </Columns>

@@ -6,7 +6,9 @@ import type { ScreenProps } from '@/lib/navigation';
 import { useIsLocked } from '@/state/plan';
 import { useRow } from '@/state/records';
 
-export function EditBookScreen({ route }: ScreenProps<{ bookId: string }>): ReactElement {
+export function EditBookScreen({
+  route,
+}: ScreenProps<{ bookId: string; only?: 'copy' }>): ReactElement {
   const book = useRow('book', route.params.bookId);
   const locked = useIsLocked()(route.params.bookId);
   // A book deleted or locked in mid-edit must not take the reader's typing away with it.
@@ -14,5 +16,9 @@ export function EditBookScreen({ route }: ScreenProps<{ bookId: string }>): Reac
   if (book && !opened) setOpened({ book, locked });
 
   if (!opened) return <MissingBook />;
-  return opened.locked ? <PaywallRedirect /> : <BookEditor book={opened.book} />;
+  return opened.locked ? (
+    <PaywallRedirect />
+  ) : (
+    <BookEditor book={opened.book} only={route.params.only} />
+  );
 }

@@ -17,6 +17,8 @@ const OTHER_FIELDS = {
     'notes',
   ],
   tags: ['room', 'bookcase', 'shelf', 'place', 'owned', 'copies'],
+  series: ['seriesNumber'],
+  price: ['currency'],
 } as const;
 export type OtherField = (typeof OTHER_FIELDS)[keyof typeof OTHER_FIELDS][number];
 

@@ -26,6 +26,8 @@ const USUAL_HEADERS: Record<OtherField, string> = {
   place: 'Location, Konum, Yer, Yeri, Bulunduğu yer',
   owned: 'Owned, Own, Bende, Bende var, Bende var mı',
   copies: 'Copies, Quantity, Adet, Kopya, Kopya sayısı',
+  seriesNumber: 'Series number, Series no, Number in series, Seri sırası, Dizi no, Dizi sırası',
+  currency: 'Currency, Para birimi, Döviz',
 };
 
 const DETAIL_HEADERS = mapValues(pick(BOOK_FIELDS, BOOK_COLUMNS), ({ column }) =>

@@ -12,10 +12,13 @@ export interface Conventions {
   positions: ReadonlyMap<Field, readonly number[]>;
   dateOrder: DateOrder | undefined;
   ratingScale: number;
+  /** Of a price that names none. */
+  currency: string;
   /** Remembers its answers, since a few shelves' names recur in every row. */
   statusNamed: (word: string) => StatedStatus | undefined;
 }
 
+const NO_CELLS: readonly string[] = [];
 const MAX_QUOTED_LENGTH = 60;
 /** Anything but plain Latin words with single spaces, which need no cleaning. */
 const UNTIDY = /[^ -%'-;=-~À-ž’]|^[ =']| $| {2}/;
@@ -42,7 +45,8 @@ export class RowCells {
 
   /** The text of each filled column that holds this field. */
   all(field: Field): readonly string[] {
-    const positions = this.conventions.positions.get(field) ?? [];
+    const positions = this.conventions.positions.get(field);
+    if (!positions) return NO_CELLS;
     return positions.map((position) => this.textAt(position, field)).filter(Boolean);
   }
 

@@ -1,3 +1,4 @@
+import { currencyOf, DEFAULT_CURRENCY } from '@rafta/logic/money';
 import { memoize } from 'es-toolkit';
 import { stepThrough, type Steps } from '../../files';
 import { ordersProvedBy, type DateOrder } from '../cells/dates';
@@ -7,11 +8,18 @@ import type { Field } from '../formats/format';
 import type { Grid, Table } from '../table/findHeader';
 import type { Conventions } from './RowCells';
 
-const DATED_FIELDS: Field[] = ['startedOn', 'finishedOn', 'reads', 'stoppedOn', 'addedOn'];
+const DATED_FIELDS: Field[] = [
+  'startedOn',
+  'finishedOn',
+  'reads',
+  'stoppedOn',
+  'addedOn',
+  'acquiredOn',
+];
 /** Below this share, ratings above five are slips and not a scale of ten. */
 const SHARE_ABOVE_FIVE = 1 / 3;
 
-/** Settles what no single cell can tell: the order of day and month, and the top of the ratings. */
+/** Settles what no single cell can tell: the order of day and month, the ratings' scale, the currency. */
 export function* conventionsOf(
   { format, columns, grid, headerIndex }: Table,
   rows: Grid,
@@ -39,12 +47,14 @@ export function* conventionsOf(
   });
 
   const ratingHeader = grid[headerIndex]?.[ratingPosition ?? -1] ?? '';
+  const priceHeader = grid[headerIndex]?.[positions.get('price')?.[0] ?? -1] ?? '';
   const looksOutOfTen = aboveFive > 1 && aboveFive > rated * SHARE_ABOVE_FIVE;
   return {
     format,
     positions,
     dateOrder: chosenOrder ?? (proved.size === 1 ? [...proved][0] : undefined),
     ratingScale: scaleIn(ratingHeader.normalize('NFKC')) ?? (looksOutOfTen ? 10 : 5),
+    currency: currencyOf(/\((.*)\)/.exec(priceHeader)?.[1] ?? '') ?? DEFAULT_CURRENCY,
     statusNamed: memoize(statusNamed),
   };
 }

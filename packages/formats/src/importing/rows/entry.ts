@@ -1,4 +1,4 @@
-import type { BookColumn } from '@rafta/logic/books';
+import type { BookDetails } from '@rafta/logic/books';
 import type { Fields } from '@rafta/types';
 
 /** Why a row gives no book. */
@@ -20,6 +20,7 @@ type FlawCause =
   | 'badRating'
   | 'unknownStatus'
   | 'unknownLanguage'
+  | 'unknownChoice'
   | 'shortened';
 
 export interface Problem {
@@ -30,7 +31,7 @@ export interface Problem {
 
 export type ImportedRead = Pick<Fields<'read'>, 'startedOn' | 'finishedOn' | 'finished'>;
 
-export type ImportedDetails = Pick<Fields<'book'>, BookColumn | 'status' | 'currentPage'>;
+export type ImportedDetails = BookDetails & Pick<Fields<'book'>, 'status' | 'currentPage'>;
 
 /** Any part may be empty. */
 export type NamedPlace = Record<'room' | 'bookcase' | 'shelf', string>;

@@ -1,3 +1,4 @@
+import { CHOICE_NAMED } from '../cells/choices';
 import { readAnswer, statusNamed, type StatedStatus } from '../cells/words';
 import { fitList, splitTags } from './details';
 import type { RowCells } from './RowCells';
@@ -16,9 +17,10 @@ function statusIn(cell: string): StatedStatus | undefined {
   return isRead === undefined ? named : isRead ? 'finished' : 'want';
 }
 
-/** A row's status and tags. A status or shelf of the reader's own invention is kept as a tag. */
+/** A row's status and tags. A status, shelf or topic of the reader's own invention is kept as a tag. */
 export function readLabels(row: RowCells): Labels {
-  const tags = splitTags(row.all('tags'));
+  const ownTopics = splitTags(row.all('topics')).filter((word) => !CHOICE_NAMED.topics(word));
+  const tags = [...splitTags(row.all('tags')), ...ownTopics];
   let owned = row.all('owned').some(readAnswer);
   let stated: StatedStatus | undefined;
   for (const cell of row.all('status')) {

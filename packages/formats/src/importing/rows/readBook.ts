@@ -1,7 +1,7 @@
 import { BOOK_COLUMNS, type BookDetails } from '@rafta/logic/books';
 import { MAX_PAGE } from '@rafta/types';
 import { readRating } from '../cells/numbers';
-import { readDetail } from './details';
+import { readCompanions, readDetail } from './details';
 import type { ImportedBook, ImportedDetails, NamedPlace } from './entry';
 import { readHistory } from './history';
 import { readLabels } from './labels';
@@ -45,8 +45,8 @@ export function readBook(row: RowCells): ImportedBook | null {
   const pageCount = readDetail(row, 'pageCount');
   const pageReached = row.count('currentPage', pageCount ?? MAX_PAGE);
 
-  const known: Partial<BookDetails> = { ...credited, title, tags, pageCount };
-  const details: Partial<Record<keyof ImportedDetails, unknown>> = {};
+  const known: Partial<BookDetails> = Object.assign(credited, { title, tags, pageCount });
+  const details: Partial<Record<keyof ImportedDetails, unknown>> = readCompanions(row);
   for (const name of BOOK_COLUMNS)
     details[name] = name in known ? known[name] : readDetail(row, name);
   details.status = status;

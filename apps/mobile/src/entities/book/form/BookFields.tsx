@@ -1,88 +1,118 @@
 import {
   BOOK_FIELDS,
-  COVER_FORM_LINE,
+  FIELD_GROUPS,
   fieldLines,
   isTypedField,
-  type FieldTypeValues,
-  type PickedFieldName,
-  type PickedType,
+  type BookFieldName,
+  type FieldGroup,
+  type FieldLine,
 } from '@rafta/logic/books';
-import { partition } from 'es-toolkit';
-import { Fragment, type ComponentType, type ReactElement, type ReactNode } from 'react';
-import { useController, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { Controller, useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 import { makeStyles } from '@/theme';
-import { BookTextField } from './BookTextField';
+import { BookFieldEditor } from './BookFieldEditor';
+import type { TextInputOptions } from './BookTextField';
+import { DoubtNotice } from './DoubtNotice';
+import { FoldedGroup } from './FoldedGroup';
 import { IsbnNotices } from './IsbnNotices';
-import { LanguageField } from './LanguageField';
-import { TopicsField } from './TopicsField';
-import type { BookForm, PickerProps } from './useBookForm';
+import type { BookForm } from './useBookForm';
 
-const LINES = fieldLines('form');
-const [ABOVE_COVER, BELOW_COVER] = partition(LINES, ({ line }) => line < COVER_FORM_LINE);
-const FOCUS_ORDER = LINES.flatMap(({ names }) => names).filter(isTypedField);
+const linesIn = (group?: FieldGroup): FieldLine[] =>
+  fieldLines('form').filter(({ names }) => names.some((name) => BOOK_FIELDS[name].group === group));
 
-const PICKERS: { [Type in PickedType]: ComponentType<PickerProps<FieldTypeValues[Type]>> } = {
-  language: LanguageField,
-  topics: TopicsField,
-};
+const SHORT_FORM = linesIn();
+const COPY_FORM = [...linesIn('copy'), ...linesIn('acquisition')];
+const GROUPS = FIELD_GROUPS.map((group) => {
+  const lines = linesIn(group);
+  return { group, lines, names: lines.flatMap(({ names }) => names) };
+});
 
-interface Props {
+const mayBeDoubted = (name: BookFieldName): boolean =>
+  ['year', 'pages', 'date'].includes(BOOK_FIELDS[name].type);
+
+interface FormProps {
   form: BookForm;
   /** The book being edited; a new one has none. */
   bookId?: string;
-  cover: ReactNode;
 }
 
-export function BookFields({ form, bookId, cover }: Props): ReactElement {
+export function BookFields({ cover, ...shared }: FormProps & { cover: ReactNode }): ReactElement {
   const styles = useStyles();
-  const { defaultValues } = useFormState(form);
-
-  function renderLine({ line, names }: (typeof LINES)[number]): ReactNode {
-    const isShared = names.length > 1;
-    const inputs = names.map((name) => (
-      <Fragment key={name}>
-        {isTypedField(name) ? (
-          <BookTextField
-            form={form}
-            name={name}
-            next={FOCUS_ORDER[FOCUS_ORDER.indexOf(name) + 1]}
-            autoFocus={name === 'title' && !defaultValues?.title}
-            style={isShared ? styles.share : undefined}
-          />
-        ) : (
-          <PickedField form={form} name={name} />
-        )}
-        {name === 'isbn' && <IsbnNotices form={form} bookId={bookId} />}
-      </Fragment>
-    ));
-    if (!isShared) return inputs;
-    return (
-      <View key={line} style={styles.sharedLine}>
-        {inputs}
-      </View>
-    );
-  }
-
   return (
     <View style={styles.fields}>
-      {ABOVE_COVER.map(renderLine)}
+      <Lines {...shared} lines={SHORT_FORM} />
       {cover}
-      {BELOW_COVER.map(renderLine)}
+      <View>
+        {GROUPS.map(({ group, lines, names }) => (
+          <FoldedGroup key={group} form={shared.form} group={group} names={names}>
+            <Lines {...shared} lines={lines} />
+          </FoldedGroup>
+        ))}
+      </View>
     </View>
   );
 }
 
-function PickedField({ form, name }: { form: BookForm; name: PickedFieldName }): ReactElement {
-  const { t } = useTranslation('bookForm');
-  const { field } = useController({ control: form.control, name });
-  const Picker = PICKERS[BOOK_FIELDS[name].type] as ComponentType<PickerProps<unknown>>;
-  return <Picker label={t(`field.${name}`)} value={field.value} onChange={field.onChange} />;
+/** Only what concerns the copy, with nothing folded. */
+export function CopyFields(props: FormProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.fields}>
+      <Lines {...props} lines={COPY_FORM} />
+    </View>
+  );
+}
+
+function Lines({ form, bookId, lines }: FormProps & { lines: FieldLine[] }): ReactNode {
+  const styles = useStyles();
+  const { defaultValues } = useFormState(form);
+  const focusOrder: BookFieldName[] = lines.flatMap(({ names }) => names).filter(isTypedField);
+
+  function returnKeyOf(name: BookFieldName): TextInputOptions {
+    if (BOOK_FIELDS[name].type === 'paragraph') return {};
+    const next = focusOrder[focusOrder.indexOf(name) + 1];
+    if (!next) return { returnKeyType: 'done' };
+    return {
+      returnKeyType: 'next',
+      submitBehavior: 'submit',
+      onSubmitEditing: () => form.setFocus(next),
+    };
+  }
+
+  const renderInput = (name: BookFieldName): ReactElement => (
+    <View key={name} style={styles.input}>
+      <Controller
+        control={form.control}
+        name={name}
+        render={({ field, fieldState }) => (
+          <BookFieldEditor
+            ref={field.ref}
+            name={name}
+            value={field.value}
+            onChange={field.onChange}
+            errorCode={fieldState.error?.message}
+            autoFocus={name === 'title' && !defaultValues?.title}
+            {...returnKeyOf(name)}
+          />
+        )}
+      />
+    </View>
+  );
+
+  return lines.map(({ line, names }) => (
+    <Fragment key={line}>
+      <View style={styles.line}>{names.map(renderInput)}</View>
+      {names.includes('isbn') && <IsbnNotices form={form} bookId={bookId} />}
+      {names.filter(mayBeDoubted).map((name) => (
+        <DoubtNotice key={name} form={form} name={name} bookId={bookId} />
+      ))}
+    </Fragment>
+  ));
 }
 
 const useStyles = makeStyles(({ space }) => ({
   fields: { gap: space.lg },
-  sharedLine: { flexDirection: 'row', gap: space.md },
-  share: { flex: 1 },
+  line: { flexDirection: 'row', gap: space.md },
+  input: { flex: 1 },
 }));

@@ -1,67 +1,81 @@
 import {
   BOOK_FIELDS,
+  isSuggestingField,
+  listText,
+  parseBookField,
+  typedList,
   type FieldType,
   type PickedType,
   type TypedFieldName,
 } from '@rafta/logic/books';
-import { readIsbn } from '@rafta/logic/isbn';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { FieldProps } from '@/components/forms/Field';
-import { FormField } from '@/components/forms/FormField';
+import { View } from 'react-native';
+import { Field, type FieldProps } from '@/components/forms/Field';
 import { en } from '@/entities/strings/bookForm';
-import type { BookForm } from './useBookForm';
+import { useLanguage } from '@/i18n';
+import { formatAmount } from '@/i18n/formatPrice';
+import { Suggestions } from './Suggestions';
+import type { PickerProps } from './useBookForm';
 
-type Keyboard = Pick<FieldProps, 'autoCapitalize' | 'inputMode' | 'keyboardType'>;
-
-const KEYBOARDS: Record<Exclude<FieldType, PickedType>, Keyboard> = {
+const KEYBOARDS: Record<Exclude<FieldType, PickedType>, Partial<FieldProps>> = {
   text: { autoCapitalize: 'words' },
+  paragraph: { autoCapitalize: 'sentences', autoCorrect: true, multiline: true },
   names: { autoCapitalize: 'words' },
   tags: { autoCapitalize: 'none' },
-  // A number pad has no X, which ends one ISBN-10 in eleven.
+  // A number pad has no X, which ends one ISBN-10 in eleven, and cannot type "1317 H." or "$".
   isbn: { autoCapitalize: 'characters', keyboardType: 'numbers-and-punctuation' },
-  year: { inputMode: 'numeric' },
-  count: { inputMode: 'numeric' },
+  year: { autoCapitalize: 'characters', keyboardType: 'numbers-and-punctuation' },
+  pages: { autoCapitalize: 'none', keyboardType: 'numbers-and-punctuation' },
+  money: { autoCapitalize: 'characters', keyboardType: 'numbers-and-punctuation' },
 };
 
 const hasHint = (name: string): name is keyof typeof en.hint => name in en.hint;
 
-interface Props extends Pick<FieldProps, 'autoFocus' | 'style'> {
-  form: BookForm;
+export type TextInputOptions = Pick<
+  FieldProps,
+  'ref' | 'autoFocus' | 'returnKeyType' | 'submitBehavior' | 'onSubmitEditing'
+>;
+
+interface Props extends PickerProps<string>, TextInputOptions {
   name: TypedFieldName;
-  /** Where the keyboard's return key leads. */
-  next?: TypedFieldName;
 }
 
-export function BookTextField({ form, name, next, ...input }: Props): ReactElement {
+export function BookTextField({ name, value, onChange, ...input }: Props): ReactElement {
   const { t } = useTranslation('bookForm');
+  const language = useLanguage();
+  const [lastTyped, setLastTyped] = useState<string>();
   const { type } = BOOK_FIELDS[name];
+  const isList = type === 'names' || type === 'tags';
+  const items = isList ? typedList(value) : [value];
 
-  function describeError(code: string): string {
-    if (type === 'year' || type === 'count') return t(`error.${type}`);
-    if (type === 'isbn') {
-      const { kind } = readIsbn(form.getValues(name));
-      return t(kind === 'otherBarcode' ? 'error.otherBarcode' : 'error.isbn');
-    }
-    // Empty text parses to null, which only the title refuses.
-    if (code === 'invalid_type') return t('error.title');
-    return t(code === 'too_big' ? 'error.tooLong' : 'error.unsavable');
+  function hint(): string | undefined {
+    const money = type === 'money' ? parseBookField(name, value).set : undefined;
+    if (!money?.currency) return hasHint(name) ? t(`hint.${name}`) : undefined;
+    return t('readAs', { amount: formatAmount(money.price ?? 0, language), code: money.currency });
   }
 
   return (
-    <FormField
-      control={form.control}
-      name={name}
-      label={t(`field.${name}`)}
-      hint={hasHint(name) ? t(`hint.${name}`) : undefined}
-      describeError={describeError}
-      autoCorrect={false}
-      autoComplete="off"
-      returnKeyType={next ? 'next' : 'done'}
-      submitBehavior={next ? 'submit' : 'blurAndSubmit'}
-      onSubmitEditing={next && (() => form.setFocus(next))}
-      {...KEYBOARDS[type]}
-      {...input}
-    />
+    <View>
+      <Field
+        value={value}
+        onChangeText={(text) => {
+          setLastTyped(text);
+          onChange(text);
+        }}
+        hint={hint()}
+        autoCorrect={false}
+        autoComplete="off"
+        {...KEYBOARDS[type]}
+        {...input}
+      />
+      {lastTyped === value && isSuggestingField(name) && (
+        <Suggestions
+          name={name}
+          typed={items.at(-1) ?? ''}
+          onPick={(picked) => onChange(isList ? listText([...items.slice(0, -1), picked]) : picked)}
+        />
+      )}
+    </View>
   );
 }

@@ -9,12 +9,13 @@ export interface PickerProps<Value> {
   label: string;
   value: Value;
   onChange: (value: Value) => void;
+  error?: string;
 }
 
 /** An error's message is the code of the rule that failed; the field puts it into words. */
 export function useBookForm(opened: BookFormValues): BookForm {
   return useForm({
     defaultValues: opened,
-    resolver: zodResolver(bookFormSchema(opened.isbn), { error: (issue) => issue.code }),
+    resolver: zodResolver(bookFormSchema(opened.isbn)),
   });
 }

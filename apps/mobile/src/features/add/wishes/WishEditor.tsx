@@ -13,7 +13,7 @@ import { useLanguage } from '@/i18n';
 import { useNavigation } from '@/lib/navigation';
 import { saveEdit } from '@/state/undo';
 import { useDiscardGuard } from '@/components/sheets/useDiscardGuard';
-import { formatAmount, USUAL_CURRENCIES } from './formatPrice';
+import { formatAmount, USUAL_CURRENCIES } from '@/i18n/formatPrice';
 
 export function WishEditor({ wish }: { wish: Wish }): ReactElement {
   const { t } = useTranslation(['wishes', 'bookForm', 'common']);

@@ -8,7 +8,7 @@ import { useLanguage } from '@/i18n';
 import { useSyncStatus } from '@/state/syncStatus';
 import { ResultRow } from '../ResultRow';
 import { useOwnedCopy } from '@/entities/book/useOwnedCopy';
-import { formatPrice } from './formatPrice';
+import { formatPrice } from '@/i18n/formatPrice';
 import { shopOpener } from './openShop';
 
 export function WishRow({ wish, onMenu }: { wish: Wish; onMenu: () => void }): ReactElement {

@@ -1,4 +1,4 @@
-import { createShelf, orderedShelves, SHELF_COUNT } from '@rafta/logic/shelving';
+import { createShelf, orderedShelves, SHELF_COUNT, unplacedBooks } from '@rafta/logic/shelving';
 import { bookcaseSize } from '@rafta/tokens';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useReducer, type ReactElement } from 'react';
@@ -41,7 +41,7 @@ export function BookcaseBoard(props: Props): ReactElement {
   const shelves = orderedShelves(library, bookcaseId);
   const shelfCount = library.count('shelf', bookcaseId);
   const [folded, toggleTray] = useReducer((was) => !was, height < MIN_HEIGHT_FOR_TRAY);
-  const trayIsOpen = useLibraryValue((current) => current.count('book', null) > 0) && !folded;
+  const trayIsOpen = useLibraryValue((current) => unplacedBooks(current).length > 0) && !folded;
   const scale = bookScaleIn(useLayout());
   const board = useMemo(
     () => measureBoard({ width, height }, scale, shelfCount, trayIsOpen),

@@ -1,4 +1,4 @@
-import { countBooksIn } from '@rafta/logic/shelving';
+import { countBooksIn, unplacedBooks } from '@rafta/logic/shelving';
 import type { Bookcase } from '@rafta/types';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -25,7 +25,7 @@ export function BookcaseTopBar({ bookcase, selection, onMenu }: Props): ReactEle
   const addBook = useAddBook();
   const room = useRow('room', bookcase.roomId);
   const count = useLibraryValue((library) => countBooksIn(library, 'bookcase', bookcaseId));
-  const anyUnplaced = useLibraryValue((library) => library.count('book', null) > 0);
+  const anyUnplaced = useLibraryValue((library) => unplacedBooks(library).length > 0);
   return (
     <SelectingTopBar
       title={name}

@@ -1,3 +1,4 @@
+import { unplacedBooks } from '@rafta/logic/shelving';
 import { bookcaseSize, TIGHT_TEXT_SCALE } from '@rafta/tokens';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
@@ -12,7 +13,7 @@ import { IconButton } from '@/components/controls/IconButton';
 import { Tappable } from '@/components/controls/Tappable';
 import { Text } from '@/components/text/Text';
 import { useNavigation } from '@/lib/navigation';
-import { useCount } from '@/state/records';
+import { useLibraryValue } from '@/state/records';
 import { makeStyles, useTheme } from '@/theme';
 import { BAY_INSET } from '../drag/boardGeometry';
 import { SpineRow } from './SpineRow';
@@ -38,7 +39,7 @@ export function Tray(props: Props): ReactElement {
     ({ lift, target }) => target?.row === 'tray' && lift?.origin.row !== 'tray',
   );
   const name = t('shelf:unplaced');
-  const count = useCount('book', null);
+  const count = useLibraryValue((library) => unplacedBooks(library).length);
   return (
     <View style={[styles.tray, { height }]}>
       <View style={[styles.rim, receiving && styles.receiving]} />

@@ -10,6 +10,7 @@ import { makeStyles } from '@/theme';
 import { BookCover } from '@/entities/book/BookCover';
 import type { BookItemProps } from '@/entities/book/BookRow';
 import { StatusPill } from '@/entities/book/StatusPill';
+import { useCopyKind } from '@/entities/shelf/useCopyKind';
 
 export function BookTile({
   book,
@@ -21,7 +22,8 @@ export function BookTile({
   const styles = useStyles();
   const locked = useIsLocked()(book.id);
   const percent = book.status === 'reading' ? percentRead(book) : null;
-  const byline = [percent && formatPercent(percent / 100), book.authors.join(', ')];
+  const kind = useCopyKind(book);
+  const byline = [percent && formatPercent(percent / 100), kind, book.authors.join(', ')];
   return (
     <Tappable
       role={selected === undefined ? 'button' : 'checkbox'}

@@ -1,50 +1,79 @@
-import { BOOK_FIELDS, fieldLines, type BookFieldName, type FieldType } from '@rafta/logic/books';
-import { formatIsbn } from '@rafta/logic/isbn';
-import type { ReactElement } from 'react';
+import { BOOK_FIELDS, fieldLines, type BookFieldName } from '@rafta/logic/books';
+import type { Book } from '@rafta/types';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Section } from '@/components/layout/Section';
-import { Text } from '@/components/text/Text';
-import { useFormat } from '@/i18n/useFormat';
-import { makeStyles } from '@/theme';
-import { useBookNames } from '@/entities/book/useBookNames';
+import { Text, type TextProps } from '@/components/text/Text';
 import type { BookPartProps } from '@/entities/book/bookPart';
+import { useDetailText } from '@/entities/book/useDetailText';
+import { useFormat } from '@/i18n/useFormat';
+import { useNavigation } from '@/lib/navigation';
+import { makeStyles } from '@/theme';
 
-const LISTED_FIELDS = fieldLines('about').flatMap(({ names }) => names);
+const DETAILS = fieldLines('about').flatMap(({ names }) => names);
+const COPY_DETAILS = fieldLines('aboutCopy').flatMap(({ names }) => names);
 
 export function AboutBook({ book }: BookPartProps): ReactElement {
-  const { t } = useTranslation(['bookForm', 'detail']);
+  const { t } = useTranslation('detail');
   const { formatDate } = useFormat();
-  const styles = useStyles();
-  const { languageName, topicName } = useBookNames();
-  const formats: Partial<Record<FieldType, (value: string) => string>> = {
-    isbn: formatIsbn,
-    language: languageName,
-    topics: topicName,
-  };
-
-  function displayText(name: BookFieldName): string {
-    const format = formats[BOOK_FIELDS[name].type] ?? String;
-    return [book[name] ?? []].flat().map(String).map(format).join(', ');
-  }
-
-  const facts = [
-    ...LISTED_FIELDS.map((name) => [t(`field.${name}`), displayText(name)]),
-    [t('detail:about.added'), formatDate(book.addedAt)],
-  ].filter(([, value]) => value);
   return (
-    <Section title={t('detail:about.title')}>
-      {facts.map(([label, value]) => (
-        <View key={label} style={styles.fact}>
-          <Text tone="muted" style={styles.label}>
-            {label}
-          </Text>
-          <Text selectable style={styles.value}>
-            {value}
-          </Text>
-        </View>
-      ))}
+    <Section title={t('about.title')}>
+      <Facts book={book} names={DETAILS} />
+      <Fact label={t('about.added')} value={formatDate(book.addedAt)} />
     </Section>
+  );
+}
+
+export function AboutCopy({ book, locked }: BookPartProps): ReactElement {
+  const { t } = useTranslation('detail');
+  const navigation = useNavigation();
+  const detailText = useDetailText();
+  const isDescribed = COPY_DETAILS.some((name) => detailText(book, name));
+  const edit = {
+    label: t(isDescribed ? 'copy.change' : 'copy.describe'),
+    onPress: () => navigation.navigate('EditBook', { bookId: book.id, only: 'copy' }),
+  };
+  return (
+    <Section title={t('copy.title')} action={locked ? undefined : edit}>
+      {isDescribed ? (
+        <Facts book={book} names={COPY_DETAILS} />
+      ) : (
+        <Text tone="muted">{t('copy.empty')}</Text>
+      )}
+    </Section>
+  );
+}
+
+function Facts({ book, names }: { book: Book; names: readonly BookFieldName[] }): ReactNode {
+  const { t } = useTranslation('bookForm');
+  const detailText = useDetailText();
+  return names.map((name) => {
+    const value = detailText(book, name);
+    // A plain year or page count already stands among the figures.
+    const isFigure = typeof book[name] === 'number' && value === String(book[name]);
+    if (!value || isFigure) return null;
+    const variant = BOOK_FIELDS[name].type === 'money' ? 'number' : 'body';
+    return <Fact key={name} label={t(`field.${name}`)} value={value} variant={variant} />;
+  });
+}
+
+interface FactProps extends Pick<TextProps, 'variant'> {
+  label: string;
+  value: string;
+}
+
+function Fact({ label, value, variant }: FactProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.fact}>
+      <Text tone="muted" style={styles.label}>
+        {label}
+      </Text>
+      <Text selectable variant={variant} style={styles.value}>
+        {value}
+      </Text>
+    </View>
   );
 }
 

@@ -14,13 +14,15 @@ import { offerUndo } from '@/state/undo';
 import { CoverField } from '@/entities/cover/CoverField';
 import { saveCover, type CoverChoice } from '@/entities/cover/saveCover';
 import { useDiscardGuard } from '@/components/sheets/useDiscardGuard';
-import { BookFields } from '@/entities/book/form/BookFields';
+import { BookFields, CopyFields } from '@/entities/book/form/BookFields';
 import { useBookForm } from '@/entities/book/form/useBookForm';
 
-export function BookEditor({ book }: { book: Book }): ReactElement {
+export function BookEditor({ book, only }: { book: Book; only?: 'copy' }): ReactElement {
   const { t } = useTranslation(['bookForm', 'common']);
   const navigation = useNavigation();
-  const [opened] = useState(() => bookFormValues(isUntitled(book) ? { ...book, title: '' } : book));
+  const [opened] = useState(() =>
+    bookFormValues(isUntitled(book) && !only ? { ...book, title: '' } : book),
+  );
   const form = useBookForm(opened);
   const { isDirty, isSubmitting } = useFormState(form);
   const [cover, setCover] = useState<CoverChoice>();
@@ -35,14 +37,20 @@ export function BookEditor({ book }: { book: Book }): ReactElement {
   });
   return (
     <Screen
-      header={<TopBar title={t('editTitle')} onClose={navigation.goBack} />}
+      header={
+        <TopBar title={t(only ? 'group.copy.title' : 'editTitle')} onClose={navigation.goBack} />
+      }
       footer={<Button label={t('common:save')} loading={isSubmitting} onPress={submit} />}
     >
-      <BookFields
-        form={form}
-        bookId={book.id}
-        cover={<CoverField book={book} value={cover} onChange={setCover} />}
-      />
+      {only ? (
+        <CopyFields form={form} bookId={book.id} />
+      ) : (
+        <BookFields
+          form={form}
+          bookId={book.id}
+          cover={<CoverField book={book} value={cover} onChange={setCover} />}
+        />
+      )}
     </Screen>
   );
 }

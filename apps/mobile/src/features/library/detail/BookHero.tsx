@@ -1,12 +1,15 @@
 import { BAR_TITLE_SCALE, TIGHT_TEXT_SCALE, translucent } from '@rafta/tokens';
+import Layers from 'lucide-react-native/icons/layers';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
+import { Icon } from '@/components/text/Icon';
 import { Text } from '@/components/text/Text';
 import { makeStyles, useLayout, useTheme } from '@/theme';
 import { BookCover } from '@/entities/book/BookCover';
-import { StatusPill } from '@/entities/book/StatusPill';
+import { seriesLabel } from '@/entities/book/useDetailText';
 import type { BookPartProps } from '@/entities/book/bookPart';
+import { StatusButton } from './StatusButton';
 
 /** Too long for the largest type, or with a word that it would break on a small phone. */
 const LONG_TITLE = /.{41}|\S{18}/;
@@ -23,7 +26,7 @@ export function BookHero({ book, locked }: BookPartProps): ReactElement {
   const isLong = LONG_TITLE.test(book.title);
   const words = (
     <View style={styles.words}>
-      <StatusPill status={book.status} locked={locked} />
+      <StatusButton book={book} locked={locked} />
       <Text
         selectable
         role="heading"
@@ -35,10 +38,23 @@ export function BookHero({ book, locked }: BookPartProps): ReactElement {
         {book.title}
       </Text>
       {book.authors.length > 0 && (
-        <Text variant="mono" tone="muted">
-          {book.authors.join(' · ')}
+        <Text selectable variant="heading">
+          {book.authors.join(', ')}
         </Text>
       )}
+      {book.publisher !== null && (
+        <Text selectable tone="muted">
+          {book.publisher}
+        </Text>
+      )}
+      {book.series.map(seriesLabel).map((label) => (
+        <View key={label} style={styles.series}>
+          <Icon icon={Layers} size={size.iconSmall} />
+          <Text tone="muted" style={styles.seriesName}>
+            {label}
+          </Text>
+        </View>
+      ))}
     </View>
   );
 
@@ -71,5 +87,7 @@ const useStyles = makeStyles(({ size, space }) => ({
   // Enlarged, so that the cover's corners and hinge fall outside the screen.
   cover: { transform: [{ scale: 1.12 }] },
   beside: { flexDirection: 'row', alignItems: 'flex-end', gap: space.xxl },
-  words: { flexShrink: 1, gap: space.sm },
+  words: { flexShrink: 1, gap: space.xs },
+  series: { flexDirection: 'row', alignItems: 'center', gap: space.inline },
+  seriesName: { flexShrink: 1 },
 }));

@@ -1,3 +1,4 @@
+import { isShelvable } from '@rafta/logic/shelving';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -28,7 +29,12 @@ export function BookMenu({
       label: t('edit'),
       onPress: () => navigation.navigate('EditBook', { bookId: book.id }),
     },
-    { icon: ArrowRightLeft, label: t('shelf:moveTo'), onPress: onMove },
+    {
+      icon: ArrowRightLeft,
+      label: t('shelf:moveTo'),
+      disabled: !isShelvable(book),
+      onPress: onMove,
+    },
     {
       icon: Bookmark,
       label: t('book:progress.update'),

@@ -1,13 +1,14 @@
+import { isShelvable } from '@rafta/logic/shelving';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
-import Inbox from 'lucide-react-native/icons/inbox';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ContainerRow } from '@/components/lists/ContainerRow';
 import { IconButton } from '@/components/controls/IconButton';
+import { useNavigation } from '@/lib/navigation';
 import { useTheme } from '@/theme';
 import { usePlaceText } from '@/entities/shelf/useLocationText';
+import { placeIcon } from '../placeIcon';
 import { useShowOnShelf } from '../useShowOnShelf';
 import { useOpenLoan } from '@/entities/loan/useOpenLoan';
 import type { BookPartProps } from '@/entities/book/bookPart';
@@ -23,12 +24,14 @@ export function BookPlace({
   const place = usePlaceText(book.id);
   const lent = useOpenLoan(book.id) && t('place.lent');
   const showOnShelf = useShowOnShelf();
+  const navigation = useNavigation();
+  const editCopy = (): void => navigation.navigate('EditBook', { bookId: book.id, only: 'copy' });
   return (
     <View style={{ marginTop: -space.section }}>
       {book.shelfId ? (
         <ContainerRow
           wholeTitle
-          icon={MapPin}
+          icon={placeIcon(book)}
           tone="accent"
           title={place}
           meta={[lent, t('place.show')]}
@@ -41,11 +44,11 @@ export function BookPlace({
         />
       ) : (
         <ContainerRow
-          icon={Inbox}
+          icon={placeIcon(book)}
           title={place}
-          meta={t('place.choose')}
+          meta={t(isShelvable(book) ? 'place.choose' : 'place.none')}
           disabled={locked}
-          onPress={onMove}
+          onPress={isShelvable(book) ? onMove : editCopy}
         />
       )}
     </View>

@@ -1,4 +1,4 @@
-import { orderedRooms } from '@rafta/logic/shelving';
+import { orderedRooms, unplacedBooks } from '@rafta/logic/shelving';
 import BookCopy from 'lucide-react-native/icons/book-copy';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Plus from 'lucide-react-native/icons/plus';
@@ -33,7 +33,7 @@ export function RoomList({ width, selectedId, onOpen, children }: Props): ReactE
   const newRoom = useNewBookcase();
   const rooms = orderedRooms(library);
   const books = library.count('book');
-  const unplaced = library.count('book', null);
+  const unplaced = unplacedBooks(library).length;
 
   const header = (
     <>

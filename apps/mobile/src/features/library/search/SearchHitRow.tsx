@@ -1,8 +1,6 @@
 import type { SearchHit } from '@rafta/logic/search';
 import type { Book } from '@rafta/types';
-import Inbox from 'lucide-react-native/icons/inbox';
 import Info from 'lucide-react-native/icons/info';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,6 +11,7 @@ import { useNavigation } from '@/lib/navigation';
 import { useRow } from '@/state/records';
 import { makeStyles, useTheme } from '@/theme';
 import { useLocationText } from '@/entities/shelf/useLocationText';
+import { placeIcon } from '../placeIcon';
 import { useShowOnShelf } from '../useShowOnShelf';
 import { BookRow } from '@/entities/book/BookRow';
 import { Excerpt } from './Excerpt';
@@ -59,7 +58,7 @@ export function SearchHitRow({ query, ShelvedAction, ...hit }: Props): ReactElem
     >
       {hit.entity !== 'book' && <Excerpt entity={hit.entity} id={hit.id} query={query} />}
       <View style={styles.place}>
-        <Icon icon={book.shelfId ? MapPin : Inbox} size={size.iconSmall} color={accent.text} />
+        <Icon icon={placeIcon(book)} size={size.iconSmall} color={accent.text} />
         <Text variant="small" style={styles.words}>
           {place}
         </Text>

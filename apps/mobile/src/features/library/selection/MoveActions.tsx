@@ -1,4 +1,4 @@
-import { locate, locateShelf, placeBooks } from '@rafta/logic/shelving';
+import { locate, locateShelf, placeBooks, isShelvable } from '@rafta/logic/shelving';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,7 +19,9 @@ export function MoveActions({ selection }: { selection: Selection }): ReactEleme
   const [asking, setAsking] = useState<'shelf' | 'position' | null>(null);
   const close = (): void => setAsking(null);
 
-  const books = [...(selection.ids ?? [])].flatMap((id) => library.row('book', id) ?? []);
+  const books = [...(selection.ids ?? [])]
+    .flatMap((id) => library.row('book', id) ?? [])
+    .filter(isShelvable);
   const place = books[0] ? locate(library, books[0].id) : null;
   const together = place && books.every((book) => book.shelfId === place.shelf.id) ? place : null;
   const lastPosition = together ? library.count('book', together.shelf.id) - books.length + 1 : 1;

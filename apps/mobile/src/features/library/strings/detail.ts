@@ -1,7 +1,6 @@
 export const en = {
   actions: 'Book actions',
   edit: 'Edit details',
-  status: 'Status',
   changeStatus: 'Change status',
   start: { want: 'Start reading', paused: 'Continue reading', finished: 'Read again' },
   figures: { progress: 'Progress', pages: 'Pages', year: 'Year', language: 'Language' },
@@ -9,7 +8,15 @@ export const en = {
     lent: 'Lent out',
     show: 'Show on its shelf',
     choose: 'Choose where it stands',
+    none: 'Takes no place on a shelf',
     ask: 'Where does it stand?',
+  },
+  notStarted: 'No page noted yet',
+  copy: {
+    title: 'This copy',
+    describe: 'Describe',
+    change: 'Change',
+    empty: 'Its binding, condition, price and photos are for you alone.',
   },
   about: { title: 'Details', added: 'Added' },
   locked: {
@@ -42,7 +49,6 @@ export const en = {
 export const tr: typeof en = {
   actions: 'Kitap işlemleri',
   edit: 'Bilgileri düzenle',
-  status: 'Durum',
   changeStatus: 'Durum değiştir',
   start: { want: 'Okumaya başla', paused: 'Okumaya devam et', finished: 'Yeniden oku' },
   figures: { progress: 'İlerleme', pages: 'Sayfa', year: 'Yıl', language: 'Dil' },
@@ -50,7 +56,15 @@ export const tr: typeof en = {
     lent: 'Ödünçte',
     show: 'Rafında göster',
     choose: 'Duracağı yeri seç',
+    none: 'Rafta yer tutmaz',
     ask: 'Hangi rafta duruyor?',
+  },
+  notStarted: 'Henüz sayfa girilmedi',
+  copy: {
+    title: 'Bu nüsha',
+    describe: 'Bilgi ekle',
+    change: 'Değiştir',
+    empty: 'Cildini, kondisyonunu, fiyatını ve fotoğraflarını yalnızca sen görürsün.',
   },
   about: { title: 'Künye', added: 'Eklendi' },
   locked: {

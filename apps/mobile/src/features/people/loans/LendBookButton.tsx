@@ -1,3 +1,4 @@
+import { isShelvable } from '@rafta/logic/shelving';
 import type { Book } from '@rafta/types';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
@@ -21,7 +22,7 @@ export function LendBookButton(): ReactElement {
       <ListAction icon={Plus} label={t('form.lendBook')} onPress={() => setStep('pick')} />
       <BookPickerSheet
         visible={step === 'pick'}
-        offers={({ id }) => !lentIds.has(id) && !isLocked(id)}
+        offers={(each) => isShelvable(each) && !lentIds.has(each.id) && !isLocked(each.id)}
         onClose={close}
         onPick={(picked) => {
           setBook(picked);

@@ -1,3 +1,4 @@
+import { isShelvable } from '@rafta/logic/shelving';
 import HandHelping from 'lucide-react-native/icons/hand-helping';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState, type ReactElement } from 'react';
@@ -22,7 +23,7 @@ export function LendItem({ book, locked }: BookPartProps): ReactElement {
   const [lending, setLending] = useState(false);
   return (
     <>
-      {!isOut && (
+      {!isOut && isShelvable(book) && (
         <>
           <SettingsItem
             icon={HandHelping}
@@ -43,7 +44,7 @@ export function LendItem({ book, locked }: BookPartProps): ReactElement {
           <Divider />
         </>
       )}
-      <ShareBookItem book={book} />
+      {isShelvable(book) && <ShareBookItem book={book} />}
       <LendSheet book={book} visible={lending} onClose={() => setLending(false)} />
     </>
   );

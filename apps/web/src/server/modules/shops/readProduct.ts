@@ -1,14 +1,8 @@
 import { typedLine } from '@rafta/logic/books';
 import { clip } from '@rafta/formats/importing';
 import { readIsbn } from '@rafta/logic/isbn';
-import {
-  currencyOf,
-  DEFAULT_CURRENCY,
-  pricesIn,
-  readAmount,
-  storeOf,
-  type Money,
-} from '@rafta/logic/add';
+import { currencyOf, DEFAULT_CURRENCY, pricesIn, readAmount, type Money } from '@rafta/logic/money';
+import { storeOf } from '@rafta/logic/add';
 import type { Product } from '@rafta/types/endpoints/wishes';
 import { load, type CheerioAPI } from 'cheerio/slim';
 import type { Element } from 'domhandler';

@@ -1,5 +1,5 @@
 import { fold } from '@rafta/logic/text';
-import { pricesIn, type Money } from '@rafta/logic/add';
+import { pricesIn, type Money } from '@rafta/logic/money';
 import { isTag, isText, type AnyNode, type Element } from 'domhandler';
 import { maxBy } from 'es-toolkit';
 

@@ -67,6 +67,8 @@ export const en = {
     place: 'Location',
     owned: 'Owned',
     copies: 'Copies',
+    seriesNumber: 'Number in series',
+    currency: 'Currency',
     contributors: 'Contributors',
     roles: 'Contributors’ roles',
     collections: 'Status and tags',
@@ -114,6 +116,7 @@ export const en = {
     badRating: '“{{value}}” isn’t a rating out of 5. It’s kept in a note.',
     unknownStatus: '“{{value}}” isn’t a status in Rafta. It’s kept as a tag.',
     unknownLanguage: '“{{value}}” isn’t a language that Rafta lists, so it’s left out.',
+    unknownChoice: '“{{value}}” isn’t one of its column’s choices, so it’s left out.',
     shortened: '“{{value}}…” is too long, so it’s shortened.',
   },
   plan: {

@@ -69,6 +69,8 @@ export const tr: typeof en = {
     place: 'Konum',
     owned: 'Bende var',
     copies: 'Adet',
+    seriesNumber: 'Serideki sırası',
+    currency: 'Para birimi',
     contributors: 'Katkıda bulunanlar',
     roles: 'Katkı türleri',
     collections: 'Durum ve etiketler',
@@ -116,6 +118,7 @@ export const tr: typeof en = {
     badRating: '“{{value}}” 5 üzerinden bir puan değil. Not olarak saklanacak.',
     unknownStatus: 'Rafta’da “{{value}}” diye bir durum yok. Etiket olarak saklanacak.',
     unknownLanguage: '“{{value}}” Rafta’nın dil listesinde yok; boş kalacak.',
+    unknownChoice: '“{{value}}” sütununun seçenekleri arasında yok; boş kalacak.',
     shortened: '“{{value}}…” çok uzun olduğu için kısaltılacak.',
   },
   plan: {

@@ -1,3 +1,4 @@
+import { isShelvable } from '@rafta/logic/shelving';
 import { foldedWords, sortKey } from '@rafta/logic/text';
 import type { Fields, SyncedRecord } from '@rafta/types';
 import { and, eq, inArray, sql } from 'drizzle-orm';
@@ -20,6 +21,7 @@ export async function reindexBooks(
 
   function listings({ id, deleted, fields }: SyncedRecord): (typeof sharedBooks.$inferInsert)[] {
     if (deleted) return [];
+    if (!isShelvable(fields)) return [];
     const { title, authors, isbn, shelfId } = fields as Fields<'book'>;
     const covering = [`book/${id}`, `shelf/${shelfId}`].flatMap((key) => sharesOf[key] ?? []);
     return uniq(covering.map(({ circleId }) => circleId)).map((circleId) => ({

@@ -75,3 +75,16 @@ export function pricesIn(text: string): Money[] {
     },
   );
 }
+
+const AMOUNT_WITH_SIGN = /^(\D*)(\d(?:[\d.,' ]*\d)?)(\D*)$/;
+
+/** One price as a reader types it. NaN if it is not one; a bare amount has no currency. */
+export function typedMoney(text: string): { price: number; currency?: string } {
+  const [, before = '', amount = '', after = ''] =
+    AMOUNT_WITH_SIGN.exec(text.replace(/\s+/g, ' ')) ?? [];
+  // In "$12.99 CAD" the code says more than the sign.
+  const sign = after.replace(/\.\s*$/, '').trim() || before.trim();
+  const currency = currencyOf(sign);
+  const isPrice = (currency || !sign) && !/[-−]/.test(before);
+  return { price: isPrice ? readAmount(amount) : NaN, currency };
+}
