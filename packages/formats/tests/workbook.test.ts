@@ -68,10 +68,76 @@ const LIST = [
 
 test('elements may have a prefix', async () => {
   const parts = workbookParts({ A: textRows(LIST) });
-  const prefixed = mapValues(parts, (xml, name) =>
-    /^xl.*xml$/.test(name) ? xml.replace(/<\/?/g, '$&x:').replace('xmlns=', 'xmlns:x=') : xml,
-  );
+  const prefixed = mapValues(parts, (xml) => xml.replace(/<\/?/g, '$&x:'));
   expect(await gridOf(zipped(prefixed))).toEqual(await gridOf(zipped(parts)));
+});
+
+test('cells in their usual spelling read as they do in any other', async () => {
+  const endings = fc.constantFrom(
+    '/>',
+    ' s="1"/>',
+    '><v>-4.5E+2</v></c>',
+    ' s="1" t="n"><v>45356</v></c>',
+    ' t="s"><v>0</v></c>',
+    ' s="0" t="s"><v>1</v></c>',
+    ' t="s" s="0"><v>2</v></c>\n',
+    ' t="b"><f t="shared" si="0"/><v>1</v></c>',
+    ' t="str"><f>A1</f><v>a&amp;b</v></c>',
+    ' t="inlineStr"><is><t>İ&lt;_x000D_\n</t></is></c>',
+  );
+  const rows = fc
+    .sample(fc.array(endings, { maxLength: 6 }), { seed: 4, numRuns: 2000 })
+    .map((cells, row) => cells.map((ending, at) => `<c r="${'ABDEFH'[at]}${row + 1}"${ending}`))
+    .map((cells, row) => `<row r="${2 * row + 1}" ht="9">${cells.join('')}<c><v>7</v></c></row>`);
+  const strings =
+    '<si><t>Ş&amp;</t></si><si><t xml:space="preserve"> a\r\n</t></si><si><r><t>b</t></r></si>';
+  const parts = workbookParts({ A: rows.join('') }, { strings });
+  const spaced = mapValues(parts, (xml) => xml.replace(/<(c|si|row)\b/g, '$& '));
+  expect(await gridOf(zipped(parts))).toEqual(await gridOf(zipped(spaced)));
+});
+
+test.each([
+  ['<!--', '-->'],
+  ['<![CDATA[', ']]>'],
+  ['<?note ', '?>'],
+  ['<extLst>', '</extLst>'],
+])('what looks like a cell within %s is none, wherever two pieces meet', async (start, end) => {
+  for (const padding of range(32_730, 32_745)) {
+    const rows = `${' '.repeat(padding)}<row>${start}${textCell('B1', 'x')}${end}${textCell('A1', 'a')}</row>`;
+    expect(await gridOf(zipped(workbookParts({ A: rows }), { level: 0 }))).toEqual([['a']]);
+  }
+});
+
+test('rows without numbers, and their shared texts, keep their places in a long sheet', async () => {
+  const texts = range(6000).map((row) => (row % 7 ? `Kitap ${row} $&` : ''));
+  const strings = texts
+    .map((text) => (text ? `<si><t>${escape(text)}</t></si>` : '<si/>'))
+    .join('');
+  const shared = (index) => `<c t='s'><v xml:space="preserve">${index}</v></c>`;
+  const rows = texts.map((_, row) => `<row>${shared(5999 - row)}${shared(1)}</row><row/>`).join('');
+  const { sheets } = await openFile(
+    workbook({ A: rows, B: `<row>${shared(2)}</row>` }, { strings }),
+  );
+  expect(Object.fromEntries(sheets.map(({ name, table }) => [name, table.grid]))).toEqual({
+    A: texts
+      .toReversed()
+      .flatMap((text) => [[text, texts[1]], []])
+      .slice(0, -1),
+    B: [[texts[2]]],
+  });
+});
+
+test.each([
+  ['xlsx', 'xl/worksheets/sheet1.xml'],
+  ['xlsx', 'xl/sharedStrings.xml'],
+  ['ods', 'content.xml'],
+])('an .%s whose %s stops anywhere is refused', async (bookType, part) => {
+  const book = utils.book_new(utils.aoa_to_sheet(LIST));
+  const parts = unzipSync(write(book, { type: 'buffer', bookType, bookSST: true }));
+  for (const length of range(0, parts[part].length, 29)) {
+    const cut = zipSync({ ...parts, [part]: parts[part].subarray(0, length) });
+    await expect(gridOf(cut), `at ${length}`).rejects.toMatchObject({ code: 'file_cut_short' });
+  }
 });
 
 test.each(['xlsx', 'xls', 'ods'])(
@@ -131,10 +197,9 @@ test('a stray cell in the sheet’s far corner changes nothing', async () => {
   expect((await preview(workbook({ A: textRows(LIST) + corner }))).rowCount).toBe(3);
 });
 
-test.each([0, 6])('at compression %i, a changed byte is refused or harmless', async (level) => {
+test.each([0, 6])('at compression %i, any changed byte is refused or harmless', async (level) => {
   const sound = zipped(workbookParts({ A: textRows(LIST) }), { level });
-  // zip.test.ts changes every byte of a smaller zip.
-  const attempts = range('PK34'.length, sound.length, 11).map(async (at) => {
+  const attempts = range('PK34'.length, sound.length).map(async (at) => {
     try {
       return JSON.stringify(await gridOf(sound.with(at, sound[at] ^ (1 << (at % 8)))));
     } catch (error) {
@@ -149,7 +214,7 @@ test.each([0, 6])('at compression %i, a changed byte is refused or harmless', as
 
 test.each([
   ['cut short', () => workbook({ A: '' }).subarray(0, 300), 'file_cut_short'],
-  ['with broken XML', () => workbook({ A: '<row><c></row>' }), 'file_empty'],
+  ['with broken XML', () => workbook({ A: '<row><c></row>' }), 'file_cut_short'],
   [
     'that repeats one cell a billion times',
     () =>
@@ -162,7 +227,7 @@ test.each([
   ],
   [
     'that lacks a text',
-    () => workbook({ A: '<row><c t="s"><v>9</v></c></row>' }),
+    () => workbook({ A: '<row><c t="s"><v>0</v></c></row>' }),
     'file_cut_short',
   ],
   [

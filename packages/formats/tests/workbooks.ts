@@ -6,9 +6,6 @@ const RELATION = 'http://schemas.openxmlformats.org/officeDocument/2006/relation
 const relation = (id, kind, target) =>
   `<Relationship Id="${id}" Type="${RELATION}/${kind}" Target="${target}"/>`;
 
-const partType = (part, type) =>
-  `<Override PartName="/xl/${part}.xml" ContentType="application/vnd.openxmlformats-officedocument.spreadsheetml.${type}+xml"/>`;
-
 /** The XML of a workbook whose sheets hold these `<row>` elements. Style 1 is a date, and 2 is `format`. */
 export function workbookParts(
   sheets,
@@ -17,8 +14,7 @@ export function workbookParts(
   const each = (write) => Object.keys(sheets).map(write).join('');
   const merges = merged.map((range) => `<mergeCell ref="${range}"/>`).join('');
   return {
-    '[Content_Types].xml': `<Types xmlns="http://schemas.openxmlformats.org/package/2006/content-types">${partType('workbook', 'sheet.main')}${partType('styles', 'styles')}${partType('strings', 'sharedStrings')}</Types>`,
-    'xl/workbook.xml': `<workbook xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main" xmlns:r="${RELATION}"><workbookPr ${settings}/><sheets>${each((name, n) => `<sheet name="${name}" r:id="s${n}"/>`)}</sheets></workbook>`,
+    'xl/workbook.xml': `<workbook xmlns:r="${RELATION}"><workbookPr ${settings}/><sheets>${each((name, n) => `<sheet name="${name}" r:id="s${n}"/>`)}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships>${relation('a', 'styles', 'styles.xml')}${relation('b', 'sharedStrings', '/xl/strings.xml')}${each((_, n) => relation(`s${n}`, 'worksheet', `${n}.xml`))}</Relationships>`,
     'xl/styles.xml': `<styleSheet><numFmts><numFmt numFmtId="164" formatCode="${format}"/></numFmts><cellStyleXfs><xf numFmtId="14"/></cellStyleXfs><cellXfs><xf/><xf numFmtId="14"/><xf numFmtId="164"/></cellXfs></styleSheet>`,
     'xl/strings.xml': `<sst>${strings}</sst>`,

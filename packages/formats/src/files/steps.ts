@@ -7,6 +7,12 @@ export type Steps<Result> = Generator<void, Result>;
  */
 export type OnStep = (progress?: number) => Promise<void>;
 
+/** For a stage of the work, whose own progress from 0 to 1 is the whole's from `from` to `to`. */
+export const stage =
+  (onStep: OnStep | undefined, from: number, to: number): OnStep =>
+  async (progress) =>
+    onStep?.(progress === undefined ? undefined : Math.min(to, from + progress * (to - from)));
+
 export function atOnce<Result>(steps: Steps<Result>): Result {
   let step = steps.next();
   while (!step.done) step = steps.next();

@@ -44,7 +44,7 @@ export async function openFile(
 
   let sheets: Sheet[];
   if (zip || isXls(bytes)) {
-    const { readWorkbook } = await import('./table/workbook');
+    const { readWorkbook } = await import('./workbook/readWorkbook');
     sheets = await readWorkbook(zip ?? bytes, onStep);
   } else {
     const text = await runSteps(readText(bytes, encoding), onStep);
