@@ -21,6 +21,7 @@ const SCREENS: Record<string, [words: string | RegExp, ...sheets: RegExp[]]> = {
   rules: [/Be kind|Nazik ol/],
   'account/delete': [/Your whole library|Bütün kütüphanen/],
   pro: ['₺'],
+  deleted: [/Nothing deleted|silmedin/],
   sync: [/Up to date|Güncel/],
   import: ['Goodreads'],
   export: ['ZIP'],

@@ -63,6 +63,11 @@ async function dealWith(reader, other) {
       entityId: bookId,
       set: { title: 'Huzur', authors: ['Tanpınar'], isbn: '9789754180084', status: 'finished' },
     },
+    {
+      entity: 'note',
+      entityId: randomUUID(),
+      set: { bookId, text: 'Not', trashedAt: new Date().toISOString() },
+    },
     { entity: 'read', entityId: randomUUID(), set: { bookId, finished: true, finishedOn } },
     { entity: 'loan', entityId: randomUUID(), set: loan },
   ]);

@@ -13,7 +13,7 @@ export async function ownBook(reader: Reader, set: Partial<Fields<'book'>> = {})
 export async function onServer(reader: Reader, kind: Entity) {
   const { records } = await reader.call(pullRecords, { query: { cursor: FIRST_CURSOR } });
   return records
-    .filter(({ entity, deleted }) => entity === kind && !deleted)
+    .filter(({ entity, deleted, fields }) => entity === kind && !deleted && !fields.trashedAt)
     .map(({ fields }) => fields);
 }
 

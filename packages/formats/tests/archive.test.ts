@@ -4,6 +4,7 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { derivedId, newId } from '@rafta/logic/ids';
 import { libraryOf } from '@rafta/logic/sync';
+import { trash, trashItems } from '@rafta/logic/trash';
 import { FORMAT_VERSION } from '../src/archive/format';
 import { anyLibrary, archiveOf, contentsOf, restoringOf } from './archives';
 import { fixture } from './support';
@@ -65,6 +66,26 @@ test('what was deleted comes back, however often, with derived ids still derived
       }
     }),
     { seed: 9, numRuns: 25 },
+  );
+});
+
+test('an archive leaves out the trash, and takes what it holds out of the trash', async () => {
+  await fc.assert(
+    fc.asyncProperty(anyLibrary, fc.infiniteStream(fc.boolean()), async (edits, coin) => {
+      const [library, copy] = [libraryOf(edits), libraryOf()];
+      const [bytes, before] = [await archiveOf(library), contentsOf(library)];
+      const kinds = ['note', 'review', 'book', 'shelf', 'room', 'wishItem'];
+      for (const entity of kinds) {
+        const doomed = library.rows(entity).filter(() => coin.next().value);
+        library.edit(doomed.flatMap(({ id }) => trash(library, entity, id)));
+      }
+      await restore(copy, archiveOf(library));
+      for (const entity of kinds) expect(copy.count(entity)).toBe(library.count(entity));
+
+      await restore(library, bytes);
+      expect([contentsOf(library), trashItems(library)]).toEqual([before, []]);
+    }),
+    { seed: 9, numRuns: 15 },
   );
 });
 

@@ -2,8 +2,8 @@ import { expect, test } from 'vitest';
 import { newId } from '../src/ids';
 import { keepPdfPage, listBookmarks, markPage, savedPdfPage, unmarkPage } from '../src/pdf';
 import { libraryOf } from '../src/sync';
+import { trash } from '../src/trash';
 import {
-  clearReview,
   NO_REVIEW,
   passageForm,
   reviewIdOf,
@@ -71,7 +71,7 @@ test('a review deleted in mid-edit is saved whole', () => {
   const first = { feeling: 'sad', text: 'Words', stars: 3 };
   library.edit(writeReview(library, open(), first, NOW));
   const opening = open(first);
-  library.edit(clearReview(library, bookId));
+  library.edit(trash(library, 'review', reviewIdOf(library, bookId)));
   expect(reviewOf(library, bookId)).toBeUndefined();
   library.edit(writeReview(library, opening, { ...first, stars: 5 }, NOW));
   expect(reviewOf(library, bookId)).toMatchObject({ ...first, stars: 5 });

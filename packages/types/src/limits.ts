@@ -4,6 +4,7 @@ export const LIMITS = {
   booksPerReader: 100_000,
   freeBooks: 5,
   trialHours: 168,
+  trashDays: 30,
   changesPerPush: 1000,
   bytesPerPush: 5 * MEGABYTE,
   imageBytes: 10 * MEGABYTE,

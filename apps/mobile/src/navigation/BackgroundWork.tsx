@@ -9,6 +9,7 @@ import { LoanReminders } from '@/features/people/loans/LoanReminders';
 import { ReadingWork } from '@/features/reading/ReadingWork';
 import { ImportCompletion } from '@/features/transfer/importing/ImportCompletion';
 import { DraftReminder } from '@/features/writing/DraftReminder';
+import { LateWorkWatcher } from '@/state/lateWork';
 import { useOpenedLink } from '@/state/openedLink';
 
 /** What goes on for as long as a reader is signed in, whichever screen is open. */
@@ -20,6 +21,7 @@ export function BackgroundWork(): ReactElement {
       <NotificationLinks />
       <PdfCleanup />
       <DraftReminder />
+      <LateWorkWatcher />
       <PlanWatcher />
       <InboxWatcher />
       <LoanReminders />

@@ -1,5 +1,6 @@
 export * as book from '@/entities/strings/book';
 export * as bookForm from '@/entities/strings/bookForm';
+export * as counts from '@/entities/strings/counts';
 export * as cover from '@/entities/strings/cover';
 export * as feelings from '@/entities/strings/feelings';
 export * as languages from '@/entities/strings/languages';
@@ -32,4 +33,5 @@ export * as room from '@/features/room/strings/room';
 export * as sounds from '@/features/sounds/strings/sounds';
 export * as exporting from '@/features/transfer/strings/exporting';
 export * as importing from '@/features/transfer/strings/importing';
+export * as trash from '@/features/trash/strings/trash';
 export * as writing from '@/features/writing/strings/writing';

@@ -1,6 +1,8 @@
-import { ENTITIES, LIMITS } from '@rafta/types';
+import { ENTITIES, LIMITS, type Entity } from '@rafta/types';
 import { Uint8ArrayReader } from '@zip.js/zip.js';
 import { createZipWriter, encodeText, MAX_ZIP_ENTRIES, type OnStep } from '../files';
+import { uniqBy } from 'es-toolkit';
+import { earnedDaysOf } from '@rafta/logic/reading';
 import type { Library } from '@rafta/logic/sync';
 import { ARCHIVE_LIMITS, FORMAT_NAME, FORMAT_VERSION, MANIFEST, type Manifest } from './format';
 
@@ -8,6 +10,16 @@ import { ARCHIVE_LIMITS, FORMAT_NAME, FORMAT_VERSION, MANIFEST, type Manifest } 
 const CHARACTERS_PER_ENTRY = 150_000;
 /** The two headers that a zip spends on each entry, with room to spare. */
 const ENTRY_OVERHEAD = 256;
+
+/** An archive holds the library as emptying the trash would leave it, with the days earned. */
+function archivedRows(library: Library, entity: Entity): readonly object[] {
+  if (entity !== 'earnedDay') return library.rows(entity);
+  const zone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
+  const ofTrashedBooks = library
+    .hiddenRows('readingSession')
+    .flatMap((session) => (session.trashedAt === null ? earnedDaysOf(session, zone) : []));
+  return uniqBy([...library.rows(entity), ...ofTrashedBooks], ({ id }) => id);
+}
 
 /** Writes a library's archive: records first, then any covers, then `finish`. */
 export class ArchiveWriter {
@@ -17,7 +29,7 @@ export class ArchiveWriter {
 
   async addRecords(library: Library, exportedAt: string, onStep?: OnStep): Promise<void> {
     // Taken in one go, since a sync may change the library between two steps.
-    const tables = ENTITIES.map((entity) => [entity, library.rows(entity)] as const);
+    const tables = ENTITIES.map((entity) => [entity, archivedRows(library, entity)] as const);
     const counts = Object.fromEntries(tables.map(([entity, rows]) => [entity, rows.length]));
     const manifest: Manifest = { format: FORMAT_NAME, version: FORMAT_VERSION, exportedAt, counts };
     await this.addText(MANIFEST, JSON.stringify(manifest, null, 2));

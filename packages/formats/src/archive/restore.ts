@@ -12,6 +12,7 @@ import { derivedId } from '@rafta/logic/ids';
 import { earliestBooks, roomForBooks } from '@rafta/logic/plans';
 import type { Library, RecordSource } from '@rafta/logic/sync';
 import { compareKeys } from '@rafta/logic/text';
+import { restoreEdit } from '@rafta/logic/trash';
 import { mergeRecord } from './mergeRecord';
 import type { Archive } from './readArchive';
 
@@ -82,14 +83,18 @@ class Restorer {
     if (entity === 'book' && !this.admitBook(archivedId, id, fields)) return;
     this.ids.set(`${entity}/${archivedId}`, id);
 
+    // What the archive holds and the trash hides comes out of the trash, as it was when deleted.
+    const hidden = this.target.hiddenRow(entity, id);
+    if (hidden || !held) this.result.added[entity] = (this.result.added[entity] ?? 0) + 1;
+
     if (held) {
       const edits = mergeRecord(this.target, held, fields, (other) => this.created.has(other));
+      if (hidden?.trashedAt) edits.unshift(restoreEdit(held) as Edit);
       if (edits.length === 0) return;
-      this.result.completed += 1;
+      if (!hidden) this.result.completed += 1;
       this.result.groups.push(edits);
     } else {
       this.created.add(id);
-      this.result.added[entity] = (this.result.added[entity] ?? 0) + 1;
       const replaced = entity === 'readingSession' ? this.withoutEarnedDays(line) : [];
       this.result.groups.push([{ entity, entityId: id, set: fields } as Edit, ...replaced]);
     }
@@ -108,7 +113,7 @@ class Restorer {
     const isAllowed = held ? (this.openBooks?.includes(id) ?? true) : this.room-- > 0;
     if (!isAllowed) this.result.booksWithheld += 1;
     const name = this.archive.covers.get(archivedId);
-    if (isAllowed && name && !held?.coverUrl) {
+    if (isAllowed && name && !(held ?? this.target.hiddenRow('book', id))?.coverUrl) {
       // The old address lasts only as long as the account that it belongs to.
       fields.coverUrl = null;
       this.result.covers.push({ bookId: id, name });

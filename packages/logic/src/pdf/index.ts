@@ -1,7 +1,7 @@
 import type { Edit, Row } from '@rafta/types';
 import { uniqBy } from 'es-toolkit';
 import { derivedId, newId } from '../ids';
-import type { Library } from '../library';
+import { trash, type Library } from '../library';
 
 export type Bookmark = Row<'bookmark'>;
 
@@ -31,4 +31,4 @@ export const unmarkPage = (library: Library, bookId: string, page: number): Edit
   library
     .children('bookmark', bookId)
     .filter((bookmark) => bookmark.page === page)
-    .map(({ id }) => ({ entity: 'bookmark', entityId: id, delete: true }));
+    .flatMap(({ id }) => trash(library, 'bookmark', id));

@@ -1,4 +1,3 @@
-export * from './deleteBook';
 export * from './goals';
 export * from './log';
 export * from './pace';

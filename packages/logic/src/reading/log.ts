@@ -1,3 +1,4 @@
+import type { Hidden } from '@rafta/sync';
 import type { Row } from '@rafta/types';
 import { pull } from 'es-toolkit';
 import { diffLists } from '../lists';
@@ -18,12 +19,23 @@ export type ReadingLog = ReadonlyMap<Day, Readonly<LoggedDay>>;
 
 interface LogCache {
   sessions: readonly ReadingSession[];
+  hidden: readonly Hidden<ReadingSession>[];
+  earnedRows: readonly Row<'earnedDay'>[];
+  /** Those of `earnedRows` whose session is gone. */
   earned: readonly Row<'earnedDay'>[];
   zone: string;
   log: ReadingLog;
 }
 
-const EMPTY_CACHE: LogCache = { sessions: [], earned: [], zone: '', log: new Map() };
+const EMPTY_CACHE: LogCache = {
+  sessions: [],
+  hidden: [],
+  earnedRows: [],
+  earned: [],
+  zone: '',
+  log: new Map(),
+};
+const CACHE_KEYS = ['sessions', 'hidden', 'earnedRows', 'zone'] as const;
 let cache = EMPTY_CACHE;
 
 /** A copy-on-write update, since screens still hold the earlier log. */
@@ -58,6 +70,12 @@ class LogUpdate {
     else pull(first.sessions, [session]);
   }
 
+  /** A trashed book keeps the time that it earned. A session that was itself deleted does not. */
+  countHidden(session: Hidden<ReadingSession>, sign: 1 | -1, zone: string): void {
+    if (session.trashedAt !== null) return;
+    for (const { day, seconds } of daySharesOf(session, zone)) this.addSeconds(day, sign * seconds);
+  }
+
   finish(): ReadingLog {
     const days = [...new Map([...this.base, ...this.changed])]
       .filter(([, { seconds, sessions }]) => seconds > 0 || sessions.length > 0)
@@ -67,15 +85,18 @@ class LogUpdate {
 }
 
 /** Counts only what differs from `base`, so that saving a session does not recount the others. */
-function recount(base: LogCache, { sessions, earned, zone }: Omit<LogCache, 'log'>): ReadingLog {
+function recount(base: LogCache, rows: Omit<LogCache, 'log'>): ReadingLog {
+  const { sessions, hidden, earned, zone } = rows;
   const [removed, added] = diffLists(base.sessions, sessions);
-  if (removed.length + added.length > sessions.length)
-    return recount(EMPTY_CACHE, { sessions, earned, zone });
+  if (removed.length + added.length > sessions.length) return recount(EMPTY_CACHE, rows);
 
+  const [removedHidden, addedHidden] = diffLists(base.hidden, hidden);
   const [removedDays, addedDays] = diffLists(base.earned, earned);
   const update = new LogUpdate(base.log);
   removed.forEach((session) => update.count(session, -1, zone));
   added.forEach((session) => update.count(session, 1, zone));
+  removedHidden.forEach((session) => update.countHidden(session, -1, zone));
+  addedHidden.forEach((session) => update.countHidden(session, 1, zone));
   for (const { date, seconds } of removedDays) update.addSeconds(dayOf(date), -seconds);
   for (const { date, seconds } of addedDays) update.addSeconds(dayOf(date), seconds);
   return update.finish();
@@ -85,11 +106,15 @@ function recount(base: LogCache, { sessions, earned, zone }: Omit<LogCache, 'log
 export function readingLog(library: Library, zone: string): ReadingLog {
   const rows = {
     sessions: library.rows('readingSession'),
-    earned: library.rows('earnedDay'),
+    hidden: library.hiddenRows('readingSession'),
+    earnedRows: library.rows('earnedDay'),
     zone,
   };
-  if (rows.sessions !== cache.sessions || rows.earned !== cache.earned || zone !== cache.zone) {
-    cache = { ...rows, log: recount(zone === cache.zone ? cache : EMPTY_CACHE, rows) };
+  if (CACHE_KEYS.some((key) => rows[key] !== cache[key])) {
+    const isGone = (id: string): boolean =>
+      !library.row('readingSession', id) && !library.hiddenRow('readingSession', id);
+    const next = { ...rows, earned: rows.earnedRows.filter((day) => isGone(day.sessionId ?? '')) };
+    cache = { ...next, log: recount(zone === cache.zone ? cache : EMPTY_CACHE, next) };
   }
   return cache.log;
 }

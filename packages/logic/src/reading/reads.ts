@@ -1,9 +1,8 @@
-import { NEVER_SET } from '@rafta/sync';
 import type { Book, BookStatus, Edit, Row } from '@rafta/types';
 import { minBy, sortBy } from 'es-toolkit';
 import { dateOf, type Today } from '../dates';
 import { derivedId } from '../ids';
-import type { Library } from '../library';
+import { trash, type Library } from '../library';
 import { compareKeys } from '../text';
 import { daySharesOf, pagesOf } from './sessionDays';
 
@@ -14,9 +13,7 @@ export type ReadDates = Pick<Read, 'startedOn' | 'finishedOn'>;
 function nextReadId(library: Library, bookId: string, reads: readonly Read[]): string {
   for (let pass = 1; ; pass++) {
     const id = derivedId('read', bookId, 'pass', String(pass));
-    // A deleted record keeps its stamp, and its id cannot be used again.
-    const wasUsed = library.textStamp('read', id) !== NEVER_SET;
-    if (!wasUsed && !reads.some((read) => read.id === id)) return id;
+    if (!library.record('read', id) && !reads.some((read) => read.id === id)) return id;
   }
 }
 
@@ -73,7 +70,7 @@ export function saveRead(library: Library, read: Read, zone: string): Edit[] {
 
 /** Without its only read, a finished book is one to read. */
 export function deleteRead(library: Library, { id, bookId }: Read): Edit[] {
-  const edits: Edit[] = [{ entity: 'read', entityId: id, delete: true }];
+  const edits = trash(library, 'read', id);
   const isOnly = library.children('read', bookId).every((read) => read.id === id);
   if (isOnly && library.row('book', bookId)?.status === 'finished') {
     edits.push({ entity: 'book', entityId: bookId, set: { status: 'want', currentPage: 0 } });

@@ -48,11 +48,17 @@ export function daySharesOf(session: SessionTimes, zone: string): DayShare[] {
   return splitAtMidnight(localStartOf(session, zone), seconds);
 }
 
-/** Keeps a session's time without its book. The ids are derived, so doing it twice adds nothing. */
-export function keepEarnedDays(session: SessionTimes & { id: string }, zone: string): Edit[] {
-  return daySharesOf(session, zone).map(({ day, seconds }, index) => ({
-    entity: 'earnedDay',
-    entityId: derivedId('earnedDay', session.id, String(index)),
-    set: { date: dateOf(day), seconds, sessionId: session.id },
+/** A session's time without its book. The ids are derived, so keeping them twice adds nothing. */
+export const earnedDaysOf = (
+  session: SessionTimes & { id: string },
+  zone: string,
+): Row<'earnedDay'>[] =>
+  daySharesOf(session, zone).map(({ day, seconds }, index) => ({
+    id: derivedId('earnedDay', session.id, String(index)),
+    date: dateOf(day),
+    seconds,
+    sessionId: session.id,
   }));
-}
+
+export const keepEarnedDays = (session: SessionTimes & { id: string }, zone: string): Edit[] =>
+  earnedDaysOf(session, zone).map(({ id, ...set }) => ({ entity: 'earnedDay', entityId: id, set }));

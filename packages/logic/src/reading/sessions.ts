@@ -1,6 +1,6 @@
 import type { Book, Edit } from '@rafta/types';
 import { isPastLastPage, turnToPage } from '../books/progress';
-import type { Library } from '../library';
+import { trash, type Library } from '../library';
 import { compareKeys } from '../text';
 import { changeStatus } from './reads';
 import { dateOf } from '../dates';
@@ -22,7 +22,7 @@ export interface TimerEnd {
 }
 
 export const isTimerSaved = (library: Library, { sessionId }: ReadingTimer): boolean =>
-  library.row('readingSession', sessionId) !== undefined ||
+  library.record('readingSession', sessionId) !== undefined ||
   library.rows('earnedDay').some((earned) => earned.sessionId === sessionId);
 
 /**
@@ -41,7 +41,9 @@ export function endTimer(
     end.minutes === null
       ? timesOf(timer, now)
       : continuousTimes(startedAt, utcOffset, end.minutes * 60);
-  const book = library.row('book', bookId);
+  // A session joins its book in the trash, and returns with it.
+  const trashed = library.hiddenRow('book', bookId);
+  const book = library.row('book', bookId) ?? trashed;
   if (!book || startedAt >= (lockedSince ?? Infinity))
     return keepEarnedDays({ id, ...times }, zone);
 
@@ -49,7 +51,7 @@ export function endTimer(
   const mayTurn =
     lockedSince === null ||
     (Date.parse(times.endedAt) >= lockedSince && !isPastLastPage(book, toPage));
-  const turns = mayTurn && (book.status !== 'finished' || toPage > book.currentPage);
+  const turns = mayTurn && !trashed && (book.status !== 'finished' || toPage > book.currentPage);
   return [
     putSession({ id, bookId, fromPage, toPage, ...times }),
     ...(turns ? turnToPage(library, bookId, toPage, end.pageCount) : []),
@@ -92,9 +94,8 @@ export function saveSession(
   return [...edits, ...turnToPage(library, bookId, toPage, pageCount)];
 }
 
-export const deleteSession = (id: string): Edit[] => [
-  { entity: 'readingSession', entityId: id, delete: true },
-];
+export const deleteSession = (library: Library, id: string): Edit[] =>
+  trash(library, 'readingSession', id);
 
 export const latestFirst = (sessions: readonly ReadingSession[]): ReadingSession[] =>
   [...sessions].sort((a, b) => compareKeys(b.startedAt, a.startedAt));

@@ -84,11 +84,6 @@ export function renameFurniture(entity: Furniture, id: string, name: string): Ed
   return [{ entity, entityId: id, set: entity === 'shelf' ? { label: name } : { name } } as Edit];
 }
 
-/** The furniture inside it goes too, and its books go to Unplaced. */
-export const deleteFurniture = (entity: Furniture, id: string): Edit[] => [
-  { entity, entityId: id, delete: true } as Edit,
-];
-
 /** Every shelf of a room, bookcase by bookcase. */
 export const shelvesInRoom = (library: Library, roomId: string): Shelf[] =>
   orderedBookcases(library, roomId).flatMap((bookcase) => orderedShelves(library, bookcase.id));

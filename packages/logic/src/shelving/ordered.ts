@@ -1,3 +1,4 @@
+import { detachedFrom } from '@rafta/sync';
 import type { Book, Bookcase, Room, Shelf } from '@rafta/types';
 import { resort, sortedIndex, type Sorting } from '../lists';
 import type { Library } from '../library';
@@ -5,8 +6,22 @@ import { compareKeys } from '../text';
 import { isShelvable } from './shelvable';
 
 // Two devices can give out the same order, so ties fall to values that every device shares.
-const byPlace = (a: Book, b: Book): number =>
+export const byPlace = (a: Book, b: Book): number =>
   a.shelfOrder - b.shelfOrder || compareKeys(a.addedAt, b.addedAt) || compareKeys(a.id, b.id);
+
+export const byFormerShelf = (a: Shelf, b: Shelf): number =>
+  compareKeys(a.bookcaseId, b.bookcaseId) || a.order - b.order || compareKeys(a.id, b.id);
+
+/** In Unplaced, the books of trashed shelves follow the others, shelf by shelf. */
+function byPile(a: Book, b: Book): number {
+  const from = detachedFrom(a) as Shelf | undefined;
+  const other = detachedFrom(b) as Shelf | undefined;
+  if (from === other) return byPlace(a, b);
+  if (!from || !other) return from ? 1 : -1;
+  return byFormerShelf(from, other) || byPlace(a, b);
+}
+
+const orderOn = (shelfId: string | null): typeof byPlace => (shelfId === null ? byPile : byPlace);
 
 const inOrder = <T extends { id: string; order: number }>(rows: readonly T[]): T[] =>
   rows.slice().sort((a, b) => a.order - b.order || compareKeys(a.id, b.id));
@@ -43,7 +58,7 @@ export function orderedBooks(library: Library, shelfId: string | null): readonly
   const known = sortedBySource.get(source);
   if (known) return known;
 
-  const sorted = resort(source, byPlace, sortCache.get(shelfId));
+  const sorted = resort(source, orderOn(shelfId), sortCache.get(shelfId));
   sortedBySource.set(source, sorted);
   sortCache.delete(shelfId);
   if (source.length >= MIN_CACHED_LENGTH) {
@@ -55,4 +70,4 @@ export function orderedBooks(library: Library, shelfId: string | null): readonly
 
 /** How many books stand to the left of this one. */
 export const indexOnShelf = (library: Library, book: Book): number =>
-  sortedIndex(orderedBooks(library, book.shelfId), book, byPlace);
+  sortedIndex(orderedBooks(library, book.shelfId), book, orderOn(book.shelfId));

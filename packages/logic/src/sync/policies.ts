@@ -24,7 +24,7 @@ import type { Library } from '../library';
 import { loanPolicy } from '../people/loanPolicy';
 import { BookQuota, type Added, type PlanTerms, type QuotaEdit } from '../plans';
 import { readPolicy, sessionPolicy } from '../reading/syncPolicy';
-import { writingPolicy } from '../writing/syncPolicy';
+import { reviewPolicy, writingPolicy } from '../writing/syncPolicy';
 
 type Policies = AdmissionPolicy<Entity, RefusalCode>[];
 
@@ -36,7 +36,7 @@ const KIND_POLICIES: Partial<Record<Entity, KindPolicy<Entity>>> = {
   readingSession: sessionPolicy,
   quote: writingPolicy,
   note: writingPolicy,
-  review: writingPolicy,
+  review: reviewPolicy,
   wishItem: { fieldGroups: [['price', 'currency']] },
 };
 

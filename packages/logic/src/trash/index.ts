@@ -1,1 +1,6 @@
+export { restoreEdit } from '@rafta/sync';
 export { trash } from '../library';
+export * from './describe';
+export * from './edits';
+export * from './items';
+export * from './lateWork';

@@ -38,8 +38,14 @@ export const reviewForm: z.ZodType<ReviewFields, ReviewFields> = z.object({
   stars: z.number().nullable(),
 });
 
-export const reviewIdOf = (library: Library, bookId: string): string =>
-  library.children('review', bookId)[0]?.id ?? derivedId('review', bookId);
+/** Derived, so that devices write one review. A new one leaves a deleted one in the trash. */
+export function reviewIdOf(library: Library, bookId: string): string {
+  const [review] = library.children('review', bookId);
+  if (review) return review.id;
+  let id = derivedId('review', bookId);
+  while (library.record('review', id)) id = derivedId('review', id);
+  return id;
+}
 
 export function reviewOf(library: Library, bookId: string): Row<'review'> | undefined {
   const [review] = library.children('review', bookId);
@@ -59,9 +65,3 @@ export function writeReview(
   const set = { ...changed, bookId, updatedAt };
   return [{ entity: 'review', entityId: reviewIdOf(library, bookId), set, base }];
 }
-
-/** A deleted id can never return, and a book's review has only one. So deleting empties it. */
-export const clearReview = (library: Library, bookId: string): Edit[] =>
-  library
-    .children('review', bookId)
-    .map(({ id }) => ({ entity: 'review', entityId: id, set: NO_REVIEW }));

@@ -1,13 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import {
-  bestStreak,
-  deleteBook,
-  goalProgress,
-  loggedDays,
-  readingLog,
-  setDailyGoal,
-} from '../../src/reading';
+import { bestStreak, goalProgress, loggedDays, readingLog, setDailyGoal } from '../../src/reading';
+import { purge, restore, trash, trashItems } from '../../src/trash';
 import { dailyInstants, todayAt } from '../../src/dates';
 import { BERLIN, BOOK, ISTANBUL, minutes, NEW_YORK, on, put, sitting, withBook } from './support';
 
@@ -28,13 +22,27 @@ describe('a reading day', () => {
 
   it('outlives its book, once, though two devices delete it', () => {
     const library = withBook([sitting('2027-01-12T23:40+03:00', 45)]);
-    const [phone, tablet] = [
-      deleteBook(library, BOOK, ISTANBUL),
-      deleteBook(library, BOOK, NEW_YORK),
-    ];
-    library.edit([...phone, ...tablet]);
-    expect(library.count('readingSession')).toBe(0);
+    library.edit(trash(library, 'book', BOOK));
     expect(minutes(library, ['2027-01-12', '2027-01-13'])).toEqual([20, 25]);
+    const [phone, tablet] = [ISTANBUL, NEW_YORK].map((zone) =>
+      purge(library.model, library, trashItems(library), { now: 0, zone }),
+    );
+    library.edit([...phone, ...tablet]);
+    expect([library.rows('readingSession'), library.hiddenRows('readingSession')]).toEqual([
+      [],
+      [],
+    ]);
+    expect(minutes(library, ['2027-01-12', '2027-01-13'])).toEqual([20, 25]);
+  });
+
+  it('counts once when its book returns, and never for a session that was itself deleted', () => {
+    const mistake = sitting('2027-01-12T12:00+03:00', 90);
+    const library = withBook([sitting('2027-01-12T20:00+03:00', 45), mistake]);
+    library.edit(trash(library, 'readingSession', mistake.entityId));
+    library.edit(trash(library, 'book', BOOK));
+    expect(minutes(library, ['2027-01-12'])).toEqual([45]);
+    library.edit(restore(library, [{ entity: 'book', id: BOOK }], ISTANBUL));
+    expect(minutes(library, ['2027-01-12'])).toEqual([45]);
   });
 
   it('follows the reader’s zone and first goal for records that name neither offset nor day', () => {

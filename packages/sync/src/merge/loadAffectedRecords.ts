@@ -1,6 +1,7 @@
 import { targetId, type Model } from '../records/model';
 import { Overlay } from '../records/Overlay';
-import type { Change, RecordSource, SyncedRecord } from '../records/types';
+import { ownerIds } from '../records/ownership';
+import type { Edit, RecordSource, SyncedRecord } from '../records/types';
 import { enteredFields } from './mergeFields';
 
 /** One account's records in the server's storage. A list of ids may be empty, or repeat one. */
@@ -12,7 +13,7 @@ export interface RecordLoader<E extends string> {
 
 function idsNamedIn<E extends string>(
   model: Model<E>,
-  changes: readonly Change<E>[],
+  changes: readonly Edit<E>[],
 ): Map<E, string[]> {
   const ids = new Map(model.entities.map((entity): [E, string[]] => [entity, []]));
   for (const { entity, entityId, set } of changes) {
@@ -25,11 +26,29 @@ function idsNamedIn<E extends string>(
   return ids;
 }
 
-/** Loads, in a few queries, every record that applying these changes may read. */
+/** Loads what these records belong to, all the way up, since any of those may be trashed. */
+async function loadOwners<E extends string>(
+  model: Model<E>,
+  loader: RecordLoader<E>,
+  loaded: Overlay<E>,
+  records: readonly Pick<SyncedRecord<E>, 'entity' | 'fields'>[],
+): Promise<void> {
+  const owners = records.flatMap((record) => ownerIds(model, record));
+  if (owners.length === 0) return;
+  const missing = owners.filter(({ entity, id }) => !loaded.record(entity, id));
+  for (const entity of new Set(missing.map((owner) => owner.entity))) {
+    const ids = missing.filter((owner) => owner.entity === entity).map(({ id }) => id);
+    for (const owner of await loader.byIds(entity, ids)) loaded.put(owner);
+  }
+  const found = new Set(owners.flatMap(({ entity, id }) => loaded.record(entity, id) ?? []));
+  await loadOwners(model, loader, loaded, [...found]);
+}
+
+/** Loads, in a few queries, every record that applying these changes may read, and their owners. */
 export async function loadAffectedRecords<E extends string>(
   model: Model<E>,
   loader: RecordLoader<E>,
-  changes: readonly Change<E>[],
+  changes: readonly Edit<E>[],
 ): Promise<RecordSource<E>> {
   const loaded = new Overlay(model);
   for (const [entity, ids] of idsNamedIn(model, changes)) {
@@ -52,13 +71,18 @@ export async function loadAffectedRecords<E extends string>(
     for (const sibling of await loader.referringTo(sharedTargets, entity)) loaded.put(sibling);
   }
 
+  const changed = changes.flatMap(({ entity, entityId, set }) =>
+    [set, loaded.record(entity, entityId)?.fields].map((fields = {}) => ({ entity, fields })),
+  );
+  await loadOwners(model, loader, loaded, changed);
+
   const isTarget = (entity: E): boolean => model.kinds[entity].referencedBy.length > 0;
   const continuesCascade = (entity: E): boolean =>
     isTarget(entity) &&
     model.kinds[entity].references.some(({ onDelete }) => onDelete === 'cascade');
   const deletesATarget = changes.some((change) => change.delete && isTarget(change.entity));
   // An edit can move a record under one that is deleted already, or by a later change.
-  const mayCascade = ({ entity, set }: Change<E>): boolean =>
+  const mayCascade = ({ entity, set }: Edit<E>): boolean =>
     continuesCascade(entity) &&
     (deletesATarget ||
       model.kinds[entity].references.some(

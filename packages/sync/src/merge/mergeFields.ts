@@ -1,6 +1,7 @@
 import { pick } from 'es-toolkit';
 import type { Model } from '../records/model';
 import { fieldStamp, NEVER_SET, OTHER_FIELDS, packStamps, stampOf } from '../records/stamps';
+import { TRASH_FIELDS } from '../records/trashFields';
 import type { Change, FieldValues, SyncedRecord } from '../records/types';
 import { housekeepingStamp } from './housekeeping';
 
@@ -23,7 +24,8 @@ function valuesOf<E extends string>(
   const { createdAtField, updatedAtField, immutableFields } = model.kinds[change.entity];
   const values: FieldValues = Object.assign({}, change.set);
   if (createdAtField && isNew) values[createdAtField] ??= change.at;
-  if (updatedAtField) values[updatedAtField] ??= change.at;
+  const isEdit = isNew || Object.keys(values).some((field) => !TRASH_FIELDS.includes(field));
+  if (updatedAtField && isEdit) values[updatedAtField] ??= change.at;
   if (immutableFields && !isNew) for (const field of immutableFields) delete values[field];
   return values;
 }

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import type { Model } from './model';
 import type { Write } from './Overlay';
 import { RowTable } from './RowTable';
@@ -77,6 +78,11 @@ export class MemoryStore<Rows extends RowTypes>
   /** Rises whenever a row of this kind changes, hidden or not. */
   version(entity: EntityOf<Rows>): number {
     return this.tables[entity].version;
+  }
+
+  /** Rises whenever a record enters or leaves the trash, or changes while it is hidden. */
+  get trashVersion(): number {
+    return sumBy(this.model.entities, (entity) => this.tables[entity].trashVersion);
   }
 
   record(entity: EntityOf<Rows>, id: string): SyncedRecord<EntityOf<Rows>> | undefined {

@@ -46,6 +46,8 @@ export class RowTable<E extends string, Row extends FieldValues> {
   readonly hidden = new RowGroup<Row & { trashedAt: string | null }>();
   /** Rises whenever a row or a hidden record changes. */
   version = 0;
+  /** Rises only for hidden records. */
+  trashVersion = 0;
   private readonly byTarget = new Map<string | null, RowGroup<Row>>();
   /** What `byTarget` lacks: the ids of hidden and detached rows, by their records' targets. */
   private readonly maskedByTarget = new Map<string, Set<string>>();
@@ -128,7 +130,9 @@ export class RowTable<E extends string, Row extends FieldValues> {
 
   private setHidden(id: string, after: Values | undefined): void {
     const before = this.hidden.byId.get(id);
-    if (before || after) this.version += 1;
+    if (!before && !after) return;
+    this.version += 1;
+    this.trashVersion += 1;
     if (!isUnchanged(before, after)) this.hidden.set(id, after as typeof before);
   }
 

@@ -3,7 +3,7 @@ import type { Model } from '../records/model';
 import { fieldStamp, stampOf } from '../records/stamps';
 import { isLive, isTrashed } from '../records/trashFields';
 import type { Change, Edit, RecordSource, SyncedRecord } from '../records/types';
-import { contentsOf } from './ownership';
+import { contentsOf } from '../records/ownership';
 import { markOf, seenChanges } from './unseenWork';
 
 export const trashEdit = <E extends string>(

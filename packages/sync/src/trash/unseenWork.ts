@@ -1,9 +1,9 @@
-import { uniq } from 'es-toolkit';
+import { compact, difference, uniq } from 'es-toolkit';
 import type { Model } from '../records/model';
-import { fieldStamp, NEVER_SET, parseStamp } from '../records/stamps';
+import { fieldStamp, parseStamp } from '../records/stamps';
 import { TRASH_FIELDS } from '../records/trashFields';
 import type { RecordSource, SyncedRecord } from '../records/types';
-import { contentsOf } from './ownership';
+import { contentsOf } from '../records/ownership';
 
 // Clocks cannot tell whether a device had seen a change when it deleted something. So a trashed
 // record lists the changes that it held on that device, each by the end of its id.
@@ -13,12 +13,8 @@ const SEPARATOR = ' ';
 /** Keeps `seenAtTrash` within 50,000 characters. */
 const MAX_MARKS = 7000;
 
+/** Empty for a field that no reader has edited. */
 export const markOf = (stamp: string): string => parseStamp(stamp).id.slice(-MARK_LENGTH);
-
-const editedFields = (record: SyncedRecord<string>): string[] =>
-  Object.keys(record.fields).filter(
-    (field) => !TRASH_FIELDS.includes(field) && fieldStamp(record, field) !== NEVER_SET,
-  );
 
 /** The value of `seenAtTrash` for a record and its contents as they stand. */
 export function seenChanges<E extends string>(
@@ -29,7 +25,7 @@ export function seenChanges<E extends string>(
   const stamps = [record, ...contentsOf(model, source, record)].flatMap((each) =>
     Object.values(each.stamps),
   );
-  const marks = uniq(stamps).flatMap((stamp) => (stamp === NEVER_SET ? [] : markOf(stamp)));
+  const marks = compact(uniq(stamps.map(markOf)));
   return marks.length > MAX_MARKS ? null : marks.join(SEPARATOR);
 }
 
@@ -51,16 +47,17 @@ export function unseenWork<E extends string>(
 ): UnseenWork<E>[] {
   const { seenAtTrash } = trashed.fields;
   if (typeof seenAtTrash !== 'string' || !listsSeenChanges(trashed)) return [];
-  // The trashing change may itself have stamped an `updatedAtField`.
   const ownMarks = TRASH_FIELDS.map((field) => markOf(fieldStamp(trashed, field)));
-  const seen = new Set([...seenAtTrash.split(SEPARATOR), ...ownMarks]);
-  const isUnseen = (stamp: string): boolean => stamp !== NEVER_SET && !seen.has(markOf(stamp));
+  const seen = new Set(['', ...seenAtTrash.split(SEPARATOR), ...ownMarks]);
+  const isUnseen = (stamp: string): boolean => !seen.has(markOf(stamp));
 
   return [trashed, ...contentsOf(model, source, trashed)]
     .filter((record) => Object.values(record.stamps).some(isUnseen))
     .map((record) => ({
       record,
-      fields: editedFields(record).filter((field) => isUnseen(fieldStamp(record, field))),
+      fields: difference(Object.keys(record.fields), TRASH_FIELDS).filter((field) =>
+        isUnseen(fieldStamp(record, field)),
+      ),
     }))
     .filter(({ fields }) => fields.length > 0);
 }

@@ -7,7 +7,7 @@ import { fieldStamp, parseStamp } from '../records/stamps';
 import { isLive, isTrashed } from '../records/trashFields';
 import type { Edit, SyncedRecord } from '../records/types';
 import { trashEdit } from '../trash/edits';
-import { isHidden, ownersOf } from '../trash/ownership';
+import { isHidden, ownersOf } from '../records/ownership';
 import type { Revision } from './revisions';
 import { editIdOf, rewindRecord } from './rewindRecord';
 

@@ -13,6 +13,8 @@ import { Text } from '../text/Text';
 interface Props {
   title: string;
   onPress: () => unknown;
+  /** Lines under the title. Empty ones are left out. */
+  details?: readonly string[];
   meta?: MetaParts;
   icon?: LucideIcon;
   tone?: ToneName;
@@ -24,6 +26,8 @@ interface Props {
   create?: boolean;
   /** For a title whose end matters most, and so is never cut short. */
   wholeTitle?: boolean;
+  /** Grows to its cell's height in a SpreadList. */
+  fill?: boolean;
   disabled?: boolean;
 }
 
@@ -31,6 +35,7 @@ interface Props {
 export function ContainerRow({
   title,
   onPress,
+  details = [],
   meta,
   icon,
   tone,
@@ -38,12 +43,13 @@ export function ContainerRow({
   trailing,
   create,
   wholeTitle,
+  fill,
   ...control
 }: Props): ReactElement {
   const { size } = useTheme();
   const styles = useStyles();
   return (
-    <View style={[styles.row, !create && styles.ruled]}>
+    <View style={[styles.row, !create && styles.ruled, fill && styles.fill]}>
       <Tappable onPress={() => onPress()} style={styles.control} {...control}>
         {leading ?? (icon && <IconTile icon={icon} tone={create ? 'accent' : tone} />)}
         <View style={styles.words}>
@@ -54,6 +60,11 @@ export function ContainerRow({
           >
             {title}
           </Text>
+          {details.filter(Boolean).map((line) => (
+            <Text key={line} variant="small" tone="muted" numberOfLines={2}>
+              {line}
+            </Text>
+          ))}
           {meta ? <Meta parts={meta} numberOfLines={2} /> : null}
         </View>
         {!create && !trailing && <Icon icon={ChevronRight} size={size.iconSmall} />}
@@ -65,6 +76,7 @@ export function ContainerRow({
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  fill: { flexGrow: 1 },
   ruled: { borderBottomWidth: size.border, borderColor: colors.border },
   control: {
     flex: 1,

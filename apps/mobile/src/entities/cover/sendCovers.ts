@@ -1,3 +1,4 @@
+import type { RowUpdate } from '@rafta/logic/sync';
 import type { Book } from '@rafta/types';
 import { coverIdOf, keepCover, uploadCover } from '@rafta/types/endpoints/media';
 import { Image } from 'expo-image';
@@ -7,7 +8,7 @@ import { i18n } from '@/i18n';
 import { errorCode, errorMessage } from '@/i18n/errors';
 import { onAbort } from '@/lib/abort';
 import { queueRows, startRequestQueue } from '@/state/requestQueue';
-import { currentLibrary } from '@/state/records';
+import { currentLibrary, onRowUpdates } from '@/state/records';
 import { save } from '@/state/save';
 import { showToast } from '@/state/toasts';
 import { activeReplica } from '@/state/activeReplica';
@@ -44,6 +45,8 @@ async function upload(signal: AbortSignal, userId: string, bookId: string): Prom
   const body = waiting && (await readAccountFile(userId, waiting.name));
   // While an account is closing its books are absent, but not deleted.
   if (!waiting || signal.aborted || !activeReplica()) return;
+  // A trashed book's picture waits for its return.
+  if (currentLibrary().hiddenRow('book', bookId)) return;
   if (!body || !currentLibrary().row('book', bookId)) return dropWaitingCover(bookId);
 
   const isLatest = (): boolean => useWaitingCovers.getState()[bookId] === waiting;
@@ -63,7 +66,7 @@ async function upload(signal: AbortSignal, userId: string, bookId: string): Prom
       tone: 'danger',
     });
   }
-  if (isLatest()) await dropWaitingCover(bookId);
+  if (isLatest() && !currentLibrary().hiddenRow('book', bookId)) await dropWaitingCover(bookId);
 }
 
 async function keepSourceCover(signal: AbortSignal, { id, coverUrl }: Book): Promise<void> {
@@ -90,7 +93,12 @@ export function sendCovers(
     async (bookId) => isLocked(bookId) || upload(signal, userId, bookId),
   );
   for (const bookId of Object.keys(useWaitingCovers.getState())) add(bookId);
-  onAbort(signal, onWaitingCover(add));
+  const addRestored = (updates: RowUpdate[]): void => {
+    for (const { before, after } of updates) {
+      if (!before && after && useWaitingCovers.getState()[after.id]) add(after.id);
+    }
+  };
+  onAbort(signal, onWaitingCover(add), onRowUpdates(addRestored));
 
   const lacksColor = (book: Book): boolean =>
     !book.coverColor && coverIdOf(book.coverUrl) !== undefined && !isLocked(book.id);

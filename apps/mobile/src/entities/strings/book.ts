@@ -24,6 +24,8 @@ export const en = {
     lastPage: 'That was the last page.',
     finish: 'Mark as finished',
   },
+  deleted: 'Book deleted',
+  backWithoutPdf: 'The book is back. Add its PDF again.',
   missing: {
     title: 'This book is no longer here',
     message: 'It may have been deleted on another device.',
@@ -57,6 +59,8 @@ export const tr: typeof en = {
     lastPage: 'Son sayfaya geldin',
     finish: 'Okundu olarak işaretle',
   },
+  deleted: 'Kitap silindi',
+  backWithoutPdf: 'Kitap geri geldi. PDF’sini yeniden ekle.',
   missing: {
     title: 'Bu kitap artık burada değil',
     message: 'Başka bir cihazda silinmiş olabilir.',

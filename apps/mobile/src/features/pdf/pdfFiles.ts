@@ -1,3 +1,4 @@
+import { isLive } from '@rafta/sync';
 import { useEffect, useState } from 'react';
 import { create } from 'zustand';
 import {
@@ -59,12 +60,13 @@ export async function importPdf(bookId: string): Promise<boolean> {
 export const removePdf = (bookId: string): Promise<void> =>
   deleteAccountFile(readerId(), bookId + EXTENSION).then(bumpRevision);
 
-/** Only a tombstone counts: a book that is merely missing may be refused, or not pulled yet. */
+/** A book that is merely missing keeps its PDF: it may be refused, or not pulled yet. */
 export async function removeDeletedBooksPdfs(): Promise<void> {
   const [userId, library] = [readerId(), activeReplica()?.library];
   for (const name of await listAccountFiles(userId)) {
     const bookId = name.includes(EXTENSION) && name.slice(0, name.indexOf(EXTENSION));
-    if (bookId && library?.record('book', bookId)?.deleted) await deleteAccountFile(userId, name);
+    const book = bookId && library?.record('book', bookId);
+    if (book && !isLive(book)) await deleteAccountFile(userId, name);
   }
 }
 

@@ -1,7 +1,8 @@
-import { clearReview, reviewOf } from '@rafta/logic/writing';
+import { trash } from '@rafta/logic/trash';
+import { reviewOf } from '@rafta/logic/writing';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/controls/Button';
@@ -14,9 +15,9 @@ import { Text } from '@/components/text/Text';
 import { useFormat } from '@/i18n/useFormat';
 import { useNavigation } from '@/lib/navigation';
 import { useLibraryValue, useLoaded } from '@/state/records';
+import { saveWithUndo } from '@/state/undo';
 import { makeStyles, useTheme } from '@/theme';
 import type { BookPartProps } from '@/entities/book/bookPart';
-import { DeleteWritingSheet } from './DeleteWritingSheet';
 import { EmptyTab } from './EmptyTab';
 import { useFeelingName } from '@/entities/review/useFeelingName';
 import { usePaywallGuard } from './usePaywallGuard';
@@ -30,7 +31,6 @@ export function BookReview({ book, locked }: BookPartProps): ReactElement {
   const review = useLibraryValue((library) => reviewOf(library, book.id));
   const feelingName = useFeelingName();
   const guard = usePaywallGuard(locked);
-  const [deleting, setDeleting] = useState(false);
   const write = guard(() => navigation.navigate('Review', { bookId: book.id }));
 
   if (!useLoaded()) return <Skeleton height={size.textArea} />;
@@ -42,6 +42,8 @@ export function BookReview({ book, locked }: BookPartProps): ReactElement {
       </>
     );
   }
+  const remove = (): void =>
+    void saveWithUndo(t('review.removed'), (library) => trash(library, 'review', review.id));
   return (
     <Card>
       {review.feeling !== '' && <Text variant="title">{feelingName(review.feeling)}</Text>}
@@ -49,19 +51,9 @@ export function BookReview({ book, locked }: BookPartProps): ReactElement {
       {review.text !== '' && <Text selectable>{review.text}</Text>}
       <View style={styles.foot}>
         <Meta parts={formatDate(review.updatedAt)} style={styles.date} />
-        <IconButton
-          icon={Trash}
-          label={t('review.remove')}
-          onPress={guard(() => setDeleting(true))}
-        />
+        <IconButton icon={Trash} label={t('review.remove')} onPress={guard(remove)} />
         <IconButton icon={PenLine} label={t('review.edit')} onPress={write} />
       </View>
-      <DeleteWritingSheet
-        entity="review"
-        visible={deleting}
-        plan={(library) => clearReview(library, book.id)}
-        onClose={() => setDeleting(false)}
-      />
     </Card>
   );
 }

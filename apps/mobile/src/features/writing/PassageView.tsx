@@ -1,5 +1,6 @@
+import { trash } from '@rafta/logic/trash';
 import type { Passage, PassageKind } from '@rafta/logic/writing';
-import type { Book, Edit } from '@rafta/types';
+import type { Book } from '@rafta/types';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Quote from 'lucide-react-native/icons/quote';
 import Share from 'lucide-react-native/icons/share';
@@ -16,9 +17,9 @@ import { TopBar } from '@/components/layout/TopBar';
 import { useFormat } from '@/i18n/useFormat';
 import { useNavigation } from '@/lib/navigation';
 import { useIsLocked } from '@/state/plan';
+import { saveWithUndo } from '@/state/undo';
 import { useTheme } from '@/theme';
 import { BookRow } from '@/entities/book/BookRow';
-import { DeleteWritingSheet } from './DeleteWritingSheet';
 import { ShareQuoteSheet } from './ShareQuoteSheet';
 import { usePaywallGuard } from './usePaywallGuard';
 
@@ -37,18 +38,19 @@ export function PassageView({ entity, passage, book }: Props): ReactElement {
   const navigation = useNavigation();
   const { id, bookId, page, text } = passage;
   const guard = usePaywallGuard(useIsLocked()(bookId));
-  const [sheet, setSheet] = useState<'share' | 'delete'>();
-  const close = (): void => setSheet(undefined);
+  const [sharing, setSharing] = useState(false);
   const isQuote = entity === 'quote';
   const large = isQuote && text.length <= MAX_LARGE_QUOTE_LENGTH;
 
+  function remove(): void {
+    // Navigate away first, so that the screen is never drawn without its passage.
+    navigation.goBack();
+    void saveWithUndo(t(`${entity}.removed`), (library) => trash(library, entity, id));
+  }
+
   const actions = (
     <>
-      <IconButton
-        icon={Trash}
-        label={t(`${entity}.remove`)}
-        onPress={guard(() => setSheet('delete'))}
-      />
+      <IconButton icon={Trash} label={t(`${entity}.remove`)} onPress={guard(remove)} />
       <IconButton
         icon={PenLine}
         label={t(`${entity}.editing`)}
@@ -68,7 +70,7 @@ export function PassageView({ entity, passage, book }: Props): ReactElement {
       }
       footer={
         isQuote && (
-          <Button icon={Share} label={t('share.action')} onPress={() => setSheet('share')} />
+          <Button icon={Share} label={t('share.action')} onPress={() => setSharing(true)} />
         )
       }
     >
@@ -86,13 +88,11 @@ export function PassageView({ entity, passage, book }: Props): ReactElement {
           onPress={() => navigation.navigate('Book', { bookId }, { pop: true })}
         />
       </View>
-      <ShareQuoteSheet quote={passage} book={book} visible={sheet === 'share'} onClose={close} />
-      <DeleteWritingSheet
-        entity={entity}
-        visible={sheet === 'delete'}
-        plan={() => [{ entity, entityId: id, delete: true } as Edit]}
-        onClose={close}
-        onConfirmed={navigation.goBack}
+      <ShareQuoteSheet
+        quote={passage}
+        book={book}
+        visible={sharing}
+        onClose={() => setSharing(false)}
       />
     </Screen>
   );

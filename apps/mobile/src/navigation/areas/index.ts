@@ -7,6 +7,7 @@ import { peopleScreens } from './people';
 import { readingScreens } from './reading';
 import { roomScreens } from './room';
 import { transferScreens } from './transfer';
+import { trashScreens } from './trash';
 import { writingScreens } from './writing';
 
 /** The screens that a signed-in reader opens above the tabs. */
@@ -20,5 +21,6 @@ export const readerScreens = {
   ...readingScreens,
   ...roomScreens,
   ...transferScreens,
+  ...trashScreens,
   ...writingScreens,
 };

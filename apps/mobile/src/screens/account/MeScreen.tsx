@@ -16,6 +16,7 @@ import { useNavigation } from '@/lib/navigation';
 import { ReadingGroup } from '@/features/reading/ReadingGroup';
 import { PeopleGroup } from '@/features/people/community/PeopleGroup';
 import { TransferItems } from '@/features/transfer/exporting/TransferItems';
+import { TrashLink } from '@/features/trash/TrashLink';
 import { AccountItems } from '@/features/account/AccountItems';
 import { LegalItems } from '@/features/account/LegalLinks';
 
@@ -37,6 +38,7 @@ export function MeScreen(): ReactElement {
           <SettingsGroup title={t('groups.library')}>
             <SyncRow />
             <TransferItems />
+            <TrashLink />
           </SettingsGroup>
           <SettingsGroup title={t('groups.app')}>
             <SettingsItem

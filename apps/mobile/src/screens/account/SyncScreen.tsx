@@ -4,6 +4,7 @@ import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { RefusedChanges } from '@/features/account/sync/RefusedChanges';
 import { SyncCard } from '@/features/account/sync/SyncCard';
+import { LateWorkList } from '@/features/trash/LateWorkList';
 import type { ScreenProps } from '@/lib/navigation';
 
 export function SyncScreen({ navigation }: ScreenProps): ReactElement {
@@ -11,6 +12,7 @@ export function SyncScreen({ navigation }: ScreenProps): ReactElement {
   return (
     <Screen header={<TopBar title={t('title')} onBack={() => navigation.goBack()} />}>
       <SyncCard />
+      <LateWorkList />
       <RefusedChanges />
     </Screen>
   );

@@ -6,6 +6,7 @@ import { mediaModule } from '../modules/media';
 import { peopleModule } from '../modules/people';
 import { plansModule } from '../modules/plans';
 import { syncModule } from '../modules/sync';
+import { trashModule } from '../modules/trash';
 import type { ServerModule, Job } from '../platform/context';
 import { deleteExpiredRateLimits } from '../platform/http/rateLimit';
 
@@ -14,6 +15,7 @@ export const MODULES: readonly ServerModule[] = [
   accountModule,
   authModule,
   syncModule,
+  trashModule,
   mediaModule,
   catalogueModule,
   librarianModule,

@@ -42,8 +42,8 @@ export interface RecordWrite {
   readerId: string;
   /** Tombstones included. */
   records: readonly SyncedRecord[];
-  /** The same record as it was stored before this write. */
-  previous(record: SyncedRecord): SyncedRecord | undefined;
+  /** One of these records, or one that they belong to, as it was stored before this write. */
+  previous(record: Pick<SyncedRecord, 'entity' | 'id'>): SyncedRecord | undefined;
   /** The server made these changes itself, rather than a device. */
   byServer: boolean;
   now: number;
@@ -65,7 +65,7 @@ export type RowsByTable = Partial<Record<string, Row[]>>;
 export interface ServerModule {
   jobs?: readonly Job[];
 
-  /** Gives corrected versions of any of the records, which are stored in their place. */
+  /** Gives corrected versions of any of the records, or others to store with them. */
   beforeWrite?(tx: Queries, write: RecordWrite): Promise<SyncedRecord[]>;
   afterWrite?(tx: Queries, write: RecordWrite): Promise<void>;
   /** Runs once a device's push is committed. */

@@ -8,6 +8,7 @@ import { Meta } from '@/components/text/Meta';
 import { Text } from '@/components/text/Text';
 import { useFormat } from '@/i18n/useFormat';
 import { useNow } from '@/lib/useNow';
+import { useLateWork } from '@/state/lateWork';
 import { syncNow, useSyncStatus } from '@/state/syncStatus';
 import { makeStyles } from '@/theme';
 import { useSyncSummary } from './SyncSummary';
@@ -18,12 +19,14 @@ export function SyncCard(): ReactElement {
   const styles = useStyles();
   const { icon, tone, label, state } = useSyncSummary();
   const { phase, failure, waiting, refused, syncedAt, hasPulled } = useSyncStatus();
+  const hasLateWork = useLateWork(({ found }) => found.length > 0);
   const now = useNow(10_000);
   const sentences = [
     state === 'synced' && t('allSynced'),
     state === 'syncing' && !hasPulled && t('fetching'),
     phase === 'offline' && hasPulled && t('worksOffline'),
     (phase === 'failed' || (phase === 'offline' && !hasPulled)) && errorMessage(failure),
+    hasLateWork && t('lateWork'),
     waiting > 0 && t('waiting', { count: waiting }),
     refused > 0 && t('refusedCount', { count: refused }),
   ];

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/controls/IconButton';
 import { SettingsItem } from '@/components/lists/SettingsItem';
 import { useNavigation } from '@/lib/navigation';
+import { useLateWork } from '@/state/lateWork';
 import { useSyncStatus, type SyncStatus } from '@/state/syncStatus';
 import { useFocusedStore } from '@/state/useFocusedStore';
 
@@ -37,7 +38,9 @@ function stateOf({ phase, waiting, refused, hasPulled }: SyncStatus): State {
 /** The state of sync in one word and one icon. */
 export function useSyncSummary(): Look & { state: State; label: string } {
   const { t } = useTranslation('sync');
-  const state = useFocusedStore(useSyncStatus.subscribe, () => stateOf(useSyncStatus.getState()));
+  const ofQueue = useFocusedStore(useSyncStatus.subscribe, () => stateOf(useSyncStatus.getState()));
+  const hasLateWork = useLateWork(({ found }) => found.length > 0);
+  const state = hasLateWork && ofQueue !== 'failed' ? 'refused' : ofQueue;
   return { ...LOOKS[state], state, label: t(`state.${state}`) };
 }
 

@@ -1,7 +1,5 @@
-import { newId } from '@rafta/logic/ids';
-import { wishEdit, type Wish } from '@rafta/logic/add';
-import { RECORD_KINDS, type Edit } from '@rafta/types';
-import { pick } from 'es-toolkit';
+import type { Wish } from '@rafta/logic/add';
+import { trash } from '@rafta/logic/trash';
 import BookCheck from 'lucide-react-native/icons/book-check';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -10,16 +8,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuSheet, type MenuItem } from '@/components/sheets/MenuSheet';
 import { useNavigation } from '@/lib/navigation';
-import { save } from '@/state/save';
-import { showToast } from '@/state/toasts';
+import { currentLibrary } from '@/state/records';
+import { saveWithUndo } from '@/state/undo';
 import { saveNewBook } from '../saveNewBook';
 import { useNeedsPro } from '@/entities/plan/useNeedsPro';
 import { useOwnedCopy } from '@/entities/book/useOwnedCopy';
 import { useLocationText } from '@/entities/shelf/useLocationText';
 import { lookUp } from '../scan/lookUpScans';
 import { shopOpener } from './openShop';
-
-const removal = ({ id }: Wish): Edit => ({ entity: 'wishItem', entityId: id, delete: true });
 
 export function WishMenu({
   wish,
@@ -37,20 +33,19 @@ export function WishMenu({
 
   async function own(bought: Wish): Promise<void> {
     if (needsPro) return navigation.navigate('Paywall');
-    const bookId = await saveNewBook({ title, isbn: bought.isbn }, null, [removal(bought)]);
+    const bookId = await saveNewBook(
+      { title, isbn: bought.isbn },
+      null,
+      trash(currentLibrary(), 'wishItem', bought.id),
+    );
     if (!bookId) return;
     navigation.navigate('Book', { bookId, ask: 'shelf' });
     // The book is whole without its details, so a failed lookup is not worth a message.
     if (bought.isbn) await lookUp(bookId, bought.isbn).catch(() => undefined);
   }
 
-  async function remove(gone: Wish): Promise<void> {
-    if (!(await save(() => [removal(gone)]))) return;
-    const restored = wishEdit(newId(), pick(gone, RECORD_KINDS.wishItem.schema.keyof().options));
-    showToast(t('deleted'), {
-      action: { label: t('common:undo'), onPress: () => void save(() => [restored]) },
-    });
-  }
+  const remove = ({ id }: Wish): Promise<boolean> =>
+    saveWithUndo(t('deleted'), (library) => trash(library, 'wishItem', id));
 
   function itemsFor(chosen: Wish): MenuItem[] {
     const open = shopOpener(chosen);

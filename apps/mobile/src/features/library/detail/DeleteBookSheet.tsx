@@ -1,29 +1,26 @@
-import { belongingsOf } from '@rafta/logic/reading';
+import { belongingsOf } from '@rafta/logic/trash';
+import { LIMITS } from '@rafta/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
-import { useFormat } from '@/i18n/useFormat';
+import { useCountsText } from '@/entities/useCountsText';
 import { useNavigation } from '@/lib/navigation';
 import { useLibrary, useLoaded } from '@/state/records';
-import { showToast } from '@/state/toasts';
 import { removeBook } from '@/entities/book/removeBook';
 import type { BookSheetProps } from '@/entities/book/bookPart';
 
 export function DeleteBookSheet({ book, visible, onClose }: BookSheetProps): ReactElement {
   const { t } = useTranslation('detail');
-  const { formatList } = useFormat();
   const navigation = useNavigation();
   const library = useLibrary();
   const counted = useLoaded();
-  const things = formatList(
-    belongingsOf(library, book.id).map(({ entity, count }) => t(`remove.${entity}`, { count })),
-  );
+  const things = useCountsText()(belongingsOf(library, { entity: 'book', id: book.id }));
 
   async function confirm(): Promise<void> {
     // Navigate away first, so that the screen is never drawn without its book.
     onClose();
     navigation.goBack();
-    if (await removeBook(book.id)) showToast(t('remove.done'));
+    await removeBook(book.id);
   }
 
   return (
@@ -32,7 +29,7 @@ export function DeleteBookSheet({ book, visible, onClose }: BookSheetProps): Rea
       visible={visible && counted}
       onClose={onClose}
       title={t('remove.title', { title: book.title })}
-      message={things ? t('remove.together', { things }) : t('remove.alone')}
+      message={t(things ? 'remove.together' : 'remove.alone', { things, days: LIMITS.trashDays })}
       confirmLabel={t('remove.action')}
       onConfirm={confirm}
     />

@@ -1,11 +1,12 @@
 import {
   countBooksIn,
-  deleteFurniture,
   moveFurniture,
   renameFurniture,
   siblingsOf,
   type Furniture,
 } from '@rafta/logic/shelving';
+import { trash } from '@rafta/logic/trash';
+import { LIMITS } from '@rafta/types';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
@@ -18,8 +19,7 @@ import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { MenuSheet, type MenuItem } from '@/components/sheets/MenuSheet';
 import { PromptSheet } from '@/components/sheets/PromptSheet';
 import { useLibrary } from '@/state/records';
-import { save } from '@/state/save';
-import { saveEdit, saveMove } from '@/state/undo';
+import { saveEdit, saveMove, saveWithUndo } from '@/state/undo';
 import { nameProblem } from '@/entities/shelf/nameProblem';
 
 export interface Piece {
@@ -59,6 +59,13 @@ function FurnitureSheets({ piece, step, onStep }: Props): ReactElement {
   const isShelf = entity === 'shelf';
   const close = (): void => onStep(null);
 
+  async function remove(): Promise<void> {
+    const message = t('library:remove.done', { name });
+    if (!(await saveWithUndo(message, (current) => trash(current, entity, id)))) return;
+    close();
+    onDeleted?.();
+  }
+
   const moveItem = (way: 'earlier' | 'later', to: number, icon: MenuItem['icon']): MenuItem[] => {
     const onPress = (): unknown => saveMove((current) => moveFurniture(current, entity, id, to));
     return siblings[to] ? [{ label: t(`library:${way}.${entity}`), icon, onPress }] : [];
@@ -71,17 +78,12 @@ function FurnitureSheets({ piece, step, onStep }: Props): ReactElement {
       label: t(`library:remove.${entity}`),
       icon: Trash,
       destructive: true,
-      onPress: () => onStep('delete'),
+      onPress: count > 0 ? (): void => onStep('delete') : remove,
     },
   ];
 
   async function rename(text: string): Promise<void> {
     if (await saveEdit(() => renameFurniture(entity, id, text))) close();
-  }
-  async function remove(): Promise<void> {
-    if (!(await save(() => deleteFurniture(entity, id)))) return;
-    close();
-    onDeleted?.();
   }
 
   return (
@@ -102,7 +104,10 @@ function FurnitureSheets({ piece, step, onStep }: Props): ReactElement {
         visible={step === 'delete'}
         onClose={close}
         title={t('library:remove.title', { name })}
-        message={count > 0 ? t('library:remove.books', { count }) : t('library:remove.noBooks')}
+        message={[
+          t('library:remove.books', { count }),
+          t('library:remove.comeBack', { days: LIMITS.trashDays }),
+        ].join(' ')}
         confirmLabel={common('delete')}
         onConfirm={remove}
       />

@@ -27,22 +27,10 @@ export const en = {
   remove: {
     action: 'Delete book',
     title: 'Delete “{{title, short}}”?',
-    alone: 'It will be deleted from all your devices. This can’t be undone.',
+    alone:
+      'It will wait in Recently deleted for {{days}} days. If it has a PDF, that file is removed at once.',
     together:
-      'It will be deleted from all your devices, along with {{things}}. This can’t be undone.',
-    done: 'Book deleted',
-    quote_one: '{{count, number}} quote',
-    quote_other: '{{count, number}} quotes',
-    note_one: '{{count, number}} note',
-    note_other: '{{count, number}} notes',
-    review_one: '{{count, number}} review',
-    review_other: '{{count, number}} reviews',
-    readingSession_one: '{{count, number}} reading session',
-    readingSession_other: '{{count, number}} reading sessions',
-    bookmark_one: '{{count, number}} bookmark',
-    bookmark_other: '{{count, number}} bookmarks',
-    loan_one: '{{count, number}} loan record',
-    loan_other: '{{count, number}} loan records',
+      'It will wait in Recently deleted for {{days}} days, along with {{things}}. If it has a PDF, that file is removed at once.',
   },
 };
 
@@ -75,20 +63,8 @@ export const tr: typeof en = {
   remove: {
     action: 'Kitabı sil',
     title: '“{{title, short}}” silinsin mi?',
-    alone: 'Tüm cihazlarından silinecek. Bu işlem geri alınamaz.',
-    together: '{{things}} ile birlikte tüm cihazlarından silinecek. Bu işlem geri alınamaz.',
-    done: 'Kitap silindi',
-    quote_one: '{{count, number}} alıntı',
-    quote_other: '{{count, number}} alıntı',
-    note_one: '{{count, number}} not',
-    note_other: '{{count, number}} not',
-    review_one: '{{count, number}} yorum',
-    review_other: '{{count, number}} yorum',
-    readingSession_one: '{{count, number}} okuma oturumu',
-    readingSession_other: '{{count, number}} okuma oturumu',
-    bookmark_one: '{{count, number}} ayraç',
-    bookmark_other: '{{count, number}} ayraç',
-    loan_one: '{{count, number}} ödünç kaydı',
-    loan_other: '{{count, number}} ödünç kaydı',
+    alone: '{{days}} gün boyunca Son silinenlerde bekleyecek. PDF’si varsa o dosya hemen silinir.',
+    together:
+      '{{things}} ile birlikte {{days}} gün boyunca Son silinenlerde bekleyecek. PDF’si varsa o dosya hemen silinir.',
   },
 };

@@ -1,4 +1,5 @@
 import { editLoan, returnedOn, type Loan } from '@rafta/logic/people';
+import { trash } from '@rafta/logic/trash';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -6,7 +7,6 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { MenuSheet, type MenuItem } from '@/components/sheets/MenuSheet';
 import type { BookSheetProps } from '@/entities/book/bookPart';
 import { i18n } from '@/i18n';
@@ -36,15 +36,14 @@ export function LoanMenu({ loan, book, visible, inList, onClose }: Props): React
   const { t } = useTranslation(['loans', 'common', 'shelf']);
   const { push } = useNavigation();
   const locked = useIsLocked()(book.id);
-  const [sheet, setSheet] = useState<'edit' | 'delete'>();
-  const close = (): void => setSheet(undefined);
+  const [editing, setEditing] = useState(false);
   const readerId = loan.borrowerUserId;
 
   const items: MenuItem[] = [];
   if (loan.state === 'out') {
     items.push(
       { icon: Undo2, label: t('markReturned'), onPress: () => markReturned(loan, locked) },
-      { icon: Pencil, label: t('form.edit'), disabled: locked, onPress: () => setSheet('edit') },
+      { icon: Pencil, label: t('form.edit'), disabled: locked, onPress: () => setEditing(true) },
     );
   }
   if (inList)
@@ -63,7 +62,7 @@ export function LoanMenu({ loan, book, visible, inList, onClose }: Props): React
     icon: Trash2,
     label: t('remove.action'),
     destructive: true,
-    onPress: () => setSheet('delete'),
+    onPress: () => saveWithUndo(t('remove.done'), (library) => trash(library, 'loan', loan.id)),
   });
 
   return (
@@ -75,16 +74,7 @@ export function LoanMenu({ loan, book, visible, inList, onClose }: Props): React
         items={items}
         onClose={onClose}
       />
-      <LendSheet book={book} loan={loan} visible={sheet === 'edit'} onClose={close} />
-      <ConfirmSheet
-        destructive
-        visible={sheet === 'delete'}
-        title={t('remove.title')}
-        message={t('remove.text')}
-        confirmLabel={t('common:delete')}
-        onClose={close}
-        onConfirm={() => save(() => [{ entity: 'loan', entityId: loan.id, delete: true }])}
-      />
+      <LendSheet book={book} loan={loan} visible={editing} onClose={() => setEditing(false)} />
     </>
   );
 }

@@ -31,8 +31,7 @@ export const en = {
   answer: { accept: 'Accept', decline: 'I don’t have it', return: 'I returned it' },
   remove: {
     action: 'Delete loan record',
-    title: 'Delete this loan record?',
-    text: 'It leaves the book’s history. The book itself stays.',
+    done: 'Loan record deleted',
   },
   form: {
     lend: 'Lend',
@@ -93,8 +92,7 @@ export const tr: typeof en = {
   answer: { accept: 'Onayla', decline: 'Bende değil', return: 'Geri verdim' },
   remove: {
     action: 'Ödünç kaydını sil',
-    title: 'Bu ödünç kaydı silinsin mi?',
-    text: 'Kayıt kitabın geçmişinden çıkar. Kitap yerinde kalır.',
+    done: 'Ödünç kaydı silindi',
   },
   form: {
     lend: 'Ödünç ver',

@@ -15,12 +15,12 @@ import type { ReactElement } from 'react';
 import { Controller, FormProvider, useForm, useFormState, type FieldError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BusyButton } from '@/components/controls/BusyButton';
-import { RemoveButton } from '@/components/sheets/RemoveButton';
+import { Button } from '@/components/controls/Button';
 import { DateField, TimeField } from '@/components/forms/DateTimeField';
 import { SideBySide } from '@/components/layout/SideBySide';
 import { Sheet } from '@/components/sheets/Sheet';
-import { useFormat } from '@/i18n/useFormat';
-import { save } from '@/state/save';
+import type { EditPlan } from '@/state/save';
+import { saveWithUndo } from '@/state/undo';
 import { useToday } from '@/state/today';
 import type { EditorProps } from '../useEditor';
 import { NumberField, PageCountField } from './NumberFields';
@@ -40,7 +40,6 @@ export function SessionSheet({
   ...sheet
 }: SessionSubject & EditorProps): ReactElement {
   const { t } = useTranslation(['reading', 'common']);
-  const { formatTimeSpent } = useFormat();
   const { date: today, zone } = useToday();
   const blank = { time: null, minutes: '', toPage: '', pageCount: '' };
   const fromPage = book.status === 'finished' ? '' : String(book.currentPage);
@@ -53,12 +52,14 @@ export function SessionSheet({
   });
   const { isDirty } = useFormState(form);
 
-  async function saveAndClose(plan: Parameters<typeof save>[0]): Promise<void> {
-    if (await save(plan)) sheet.onClose();
+  async function saveAndClose(message: string, plan: EditPlan): Promise<void> {
+    if (await saveWithUndo(message, plan)) sheet.onClose();
   }
   const submit = form.handleSubmit(({ pageCount, ...entry }) => {
     const entered = { ...entry, id: session?.id ?? newId(), bookId: book.id };
-    return saveAndClose((library) => saveSession(library, entered, pageCount, zone));
+    return saveAndClose(t('common:edited'), (library) =>
+      saveSession(library, entered, pageCount, zone),
+    );
   });
   const describe = (error?: FieldError): string | undefined =>
     error && t(`problems.${error.message as SessionProblem}`);
@@ -106,11 +107,12 @@ export function SessionSheet({
         />
       </FormProvider>
       {session && (
-        <RemoveButton
+        <Button
+          variant="bare"
           label={t('session.remove')}
-          title={t('session.removeTitle')}
-          message={t('session.removeMessage', { time: formatTimeSpent(session.seconds) })}
-          onConfirm={() => saveAndClose(() => deleteSession(session.id))}
+          onPress={() =>
+            saveAndClose(t('session.removed'), (library) => deleteSession(library, session.id))
+          }
         />
       )}
     </Sheet>

@@ -7,11 +7,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
 import { useBusy } from '@/components/controls/useBusy';
-import { RemoveButton } from '@/components/sheets/RemoveButton';
 import { Sheet } from '@/components/sheets/Sheet';
 import { formatPartialDate } from '@/i18n/format';
 import { save, type EditPlan } from '@/state/save';
-import { saveEdit } from '@/state/undo';
+import { saveEdit, saveWithUndo } from '@/state/undo';
 import { useToday } from '@/state/today';
 import type { EditorProps } from '../useEditor';
 import { PartialDateField } from './PartialDateField';
@@ -70,11 +69,12 @@ export function ReadSheet({
         <PartialDateField control={control} name="finishedOn" label={t('read.finished')} />
       )}
       {removable && (
-        <RemoveButton
+        <Button
+          variant="bare"
           label={t('read.remove')}
-          title={t('read.removeTitle')}
-          message={t('read.removeMessage')}
-          onConfirm={() => save((library) => deleteRead(library, read)).then(closeIf)}
+          onPress={() =>
+            saveWithUndo(t('read.removed'), (library) => deleteRead(library, read)).then(closeIf)
+          }
         />
       )}
     </Sheet>

@@ -23,8 +23,7 @@ export const en = {
     toPage: 'To page',
     range: 'p. {{from, number}}–{{to, number}}',
     remove: 'Delete session',
-    removeTitle: 'Delete this session?',
-    removeMessage: 'Its {{time}} will no longer count toward your goal or streak.',
+    removed: 'Session deleted',
   },
   read: {
     list: 'Reads',
@@ -41,8 +40,7 @@ export const en = {
     started: 'Started',
     finished: 'Finished',
     remove: 'Delete read',
-    removeTitle: 'Delete this read?',
-    removeMessage: 'It will no longer count as a finished book. Its sessions stay.',
+    removed: 'Read deleted',
   },
   finish: {
     notYet: 'Not yet',
@@ -86,8 +84,7 @@ export const tr: typeof en = {
     toPage: 'Son sayfa',
     range: 's. {{from, number}}–{{to, number}}',
     remove: 'Oturumu sil',
-    removeTitle: 'Bu oturum silinsin mi?',
-    removeMessage: '{{time}} artık hedefine ve serine sayılmayacak.',
+    removed: 'Oturum silindi',
   },
   read: {
     list: 'Okumalar',
@@ -104,8 +101,7 @@ export const tr: typeof en = {
     started: 'Başlangıç',
     finished: 'Bitiş',
     remove: 'Okumayı sil',
-    removeTitle: 'Bu okuma silinsin mi?',
-    removeMessage: 'Artık biten kitaplar arasında sayılmaz. Oturumları silinmez.',
+    removed: 'Okuma silindi',
   },
   finish: {
     notYet: 'Henüz değil',

@@ -8,6 +8,7 @@ import { circleIdsOf, lockCircles } from './circleAccess';
 import { dropMember } from './circles/membership';
 import { updateSharedBooks } from './circles/sharedBookIndex';
 import { countFigures } from './figures/countJob';
+import { readingToRecount } from './figures/recordCounts';
 import { lockFigures, setCounted } from './figures/storedFigures';
 import { updateLoanLinks } from './loans/loanLinks';
 import { sanitizeLoans } from './loans/sanitizeLoans';
@@ -38,9 +39,12 @@ async function releaseReader(
 export const peopleModule: ServerModule = {
   jobs: [pushNotices, deleteOldNotices, mailNewReports, countFigures],
 
-  beforeWrite: sanitizeLoans,
+  beforeWrite: async (tx, write) => [
+    ...(await sanitizeLoans(tx, write)),
+    ...(await readingToRecount(tx, write)),
+  ],
   async afterWrite(tx, write) {
-    await updateSharedBooks(tx, write.readerId, write.records);
+    await updateSharedBooks(tx, write);
     await updateLoanLinks(tx, write);
   },
   afterPush(context, changes) {

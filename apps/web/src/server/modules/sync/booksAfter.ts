@@ -6,7 +6,7 @@ import { yieldToRequests } from '../../platform/jobs/yieldToRequests';
 
 const BOOKS_A_PAGE = 250;
 
-/** A deleted book has no fields. */
+/** A deleted book has no fields. A trashed one keeps them. */
 export interface StoredBook {
   id: string;
   fields: Partial<Fields<'book'>>;

@@ -1,4 +1,5 @@
 import { normalIsbn } from '@rafta/logic/isbn';
+import { isLive } from '@rafta/sync';
 import { and, countDistinct, eq, gte, inArray, isNull, sql } from 'drizzle-orm';
 import { countBy, maxBy } from 'es-toolkit';
 import type { Database } from '../../../platform/db/database';
@@ -45,7 +46,10 @@ async function agreedListing(
   const books = await Promise.all(
     owners.map(({ readerId, bookId }) => findRecords(db, readerId, 'book', [bookId])),
   );
-  const copies = books.flat().map(({ fields }) => fields as Copy);
+  const copies = books
+    .flat()
+    .filter(isLive)
+    .map(({ fields }) => fields as Copy);
   return toListing({
     isbns: [isbn],
     title: mostCommon(copies, 'title', 1),
@@ -61,6 +65,7 @@ async function agreedListing(
 
 async function learnFrom(db: Database, readerId: string, books: StoredBook[]): Promise<void> {
   const copies = books.flatMap(({ id, fields }) => {
+    if (fields.trashedAt) return [];
     const [isbn, titleKey] = [normalIsbn(fields.isbn ?? ''), matchKey(fields.title ?? '')];
     // A scanned book goes by its number until it has a title.
     return isbn && titleKey && normalIsbn(titleKey) !== isbn

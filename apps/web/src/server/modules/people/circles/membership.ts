@@ -11,7 +11,7 @@ import {
 } from '../../../platform/db/tables/circles';
 import { HttpError } from '../../../platform/http/HttpError';
 import { lockCircles } from '../circleAccess';
-import { unlinkLoans } from '../loans/editAsServer';
+import { unlinkLoans } from '../loans/unlinkLoans';
 import { notSuspended, unblockedWith } from '../visibility';
 
 // Without 0, O, 1, I and L, which are taken for one another.

@@ -1,14 +1,18 @@
 import { isShelvable } from '@rafta/logic/shelving';
 import { foldedWords, sortKey } from '@rafta/logic/text';
-import type { Fields, SyncedRecord } from '@rafta/types';
+import { isLive } from '@rafta/sync';
+import type { Entity, Fields, SyncedRecord } from '@rafta/types';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { chunk, groupBy, uniq, uniqBy } from 'es-toolkit';
+import type { RecordWrite } from '../../../platform/context';
 import { MAX_ROWS_PER_STATEMENT, type Queries } from '../../../platform/db/database';
 import { preparedQuery } from '../../../platform/db/prepared';
 import { sharedBooks, shares } from '../../../platform/db/tables/circles';
 import { findChildren, findRecords } from '../../sync/storedRecords';
+import { findHiddenIds, trashedOrRestored } from '../../trash/trashedIn';
 
 const MAX_SORT_KEY_LENGTH = 200;
+const FURNITURE: readonly Entity[] = ['room', 'bookcase', 'shelf'];
 
 /** Updates the index for these books from what their owner now shares. */
 export async function reindexBooks(
@@ -17,10 +21,14 @@ export async function reindexBooks(
   books: readonly SyncedRecord[],
 ): Promise<void> {
   const chosen = await tx.select().from(shares).where(eq(shares.ownerId, ownerId));
-  const sharesOf = groupBy(chosen, ({ kind, itemId }): string => `${kind}/${itemId}`);
+  const shelfIds = new Set(books.map(({ fields }) => fields.shelfId));
+  const sharedShelfIds = chosen.map(({ itemId }) => itemId).filter((id) => shelfIds.has(id));
+  // A share outlasts the trash, so that restoring brings it back.
+  const hidden = await findHiddenIds(tx, ownerId, 'shelf', sharedShelfIds);
+  const inForce = chosen.filter(({ itemId }) => !hidden.has(itemId));
+  const sharesOf = groupBy(inForce, ({ kind, itemId }): string => `${kind}/${itemId}`);
 
-  function listings({ id, deleted, fields }: SyncedRecord): (typeof sharedBooks.$inferInsert)[] {
-    if (deleted) return [];
+  function listings({ id, fields }: SyncedRecord): (typeof sharedBooks.$inferInsert)[] {
     if (!isShelvable(fields)) return [];
     const { title, authors, isbn, shelfId } = fields as Fields<'book'>;
     const covering = [`book/${id}`, `shelf/${shelfId}`].flatMap((key) => sharesOf[key] ?? []);
@@ -41,7 +49,7 @@ export async function reindexBooks(
       .delete(sharedBooks)
       .where(and(eq(sharedBooks.ownerId, ownerId), inArray(sharedBooks.bookId, ids)));
   }
-  for (const rows of chunk(books.flatMap(listings), MAX_ROWS_PER_STATEMENT)) {
+  for (const rows of chunk(books.filter(isLive).flatMap(listings), MAX_ROWS_PER_STATEMENT)) {
     await tx.insert(sharedBooks).values(rows);
   }
 }
@@ -73,13 +81,20 @@ const anyShareOf = preparedQuery((db) =>
     .prepare('any_share_of'),
 );
 
+/** The books in furniture that a write moves into the trash or out of it. */
+async function booksInMovedFurniture(tx: Queries, write: RecordWrite): Promise<SyncedRecord[]> {
+  let inside: SyncedRecord[] = [];
+  for (const entity of FURNITURE) {
+    const ids = [...inside.map(({ id }) => id), ...trashedOrRestored(write, entity)];
+    inside = await findChildren(tx, write.readerId, ids);
+  }
+  return inside;
+}
+
 /** Runs within a push, so a book taken off a shared shelf is private again at once. */
-export async function updateSharedBooks(
-  tx: Queries,
-  ownerId: string,
-  written: readonly SyncedRecord[],
-): Promise<void> {
-  const shareable = written.filter(({ entity }) => entity === 'book' || entity === 'shelf');
+export async function updateSharedBooks(tx: Queries, write: RecordWrite): Promise<void> {
+  const { readerId: ownerId, records } = write;
+  const shareable = records.filter(({ entity }) => entity === 'book' || FURNITURE.includes(entity));
   if (shareable.length === 0) return;
   const [sharesAny] = await anyShareOf(tx).execute({ ownerId });
   if (!sharesAny) return;
@@ -89,9 +104,11 @@ export async function updateSharedBooks(
   for (const ids of chunk(goneIds, MAX_ROWS_PER_STATEMENT)) {
     await tx.delete(shares).where(and(ofOwner, inArray(shares.itemId, ids)));
   }
+  const affected = [...shareable, ...(await booksInMovedFurniture(tx, write))];
+  const books = affected.filter(({ entity }) => entity === 'book');
   await reindexBooks(
     tx,
     ownerId,
-    shareable.filter(({ entity }) => entity === 'book'),
+    uniqBy(books, ({ id }) => id),
   );
 }

@@ -1,4 +1,5 @@
 import { foldedWords } from '@rafta/logic/text';
+import { isLive } from '@rafta/sync';
 import * as endpoints from '@rafta/types/endpoints/circles';
 import { and, eq, inArray, ne } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
@@ -26,7 +27,7 @@ async function markLent(db: Queries, books: Listed[]): Promise<endpoints.SharedB
       theirs.map(({ id }) => id),
       'loan',
     );
-    for (const { fields } of loans) {
+    for (const { fields } of loans.filter(isLive)) {
       if (fields.state === 'out') out.add(`${ownerId}/${String(fields.bookId)}`);
     }
   }

@@ -1,3 +1,4 @@
+import { isLive } from '@rafta/sync';
 import { PEOPLE_LIMITS } from '@rafta/types';
 import * as endpoints from '@rafta/types/endpoints/circles';
 import { and, eq } from 'drizzle-orm';
@@ -18,7 +19,7 @@ const setShared = (call: Call<typeof endpoints.share>, shared: boolean): Promise
     const withCircle = and(eq(shares.ownerId, ownerId), eq(shares.circleId, circleId));
 
     if (shared) {
-      if (item.every(({ deleted }) => deleted)) {
+      if (!item.some(isLive)) {
         throw new HttpError('not_found', `You have no such ${kind}.`);
       }
       await tx.insert(shares).values({ ownerId, circleId, kind, itemId }).onConflictDoNothing();

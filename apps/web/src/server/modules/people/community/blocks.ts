@@ -5,7 +5,7 @@ import { loanLinks } from '../../../platform/db/tables/circles';
 import { blocks, followRequests } from '../../../platform/db/tables/community';
 import { handle } from '../../../platform/http/handle';
 import { HttpError } from '../../../platform/http/HttpError';
-import { unlinkLoans } from '../loans/editAsServer';
+import { unlinkLoans } from '../loans/unlinkLoans';
 import { retractNotices } from '../notices/notify';
 import { requestFrom } from './follows';
 import { findVisible, requireParticipant } from '../visibility';

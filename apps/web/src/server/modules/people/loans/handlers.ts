@@ -11,7 +11,7 @@ import { findCircle } from '../circleAccess';
 import { notify } from '../notices/notify';
 import { pushSoon } from '../notices/pushNotices';
 import { refuseSuspended } from '../visibility';
-import { editAsServer } from './editAsServer';
+import { editAsServer } from '../../sync/editAsServer';
 import { openLoans } from './openLoans';
 import { UNLINKED } from './sanitizeLoans';
 

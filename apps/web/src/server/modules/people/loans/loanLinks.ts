@@ -1,9 +1,10 @@
 import { and, eq, inArray } from 'drizzle-orm';
-import { chunk } from 'es-toolkit';
+import { chunk, uniqBy } from 'es-toolkit';
 import type { RecordWrite } from '../../../platform/context';
 import { MAX_ROWS_PER_STATEMENT, type Queries } from '../../../platform/db/database';
 import { loanLinks } from '../../../platform/db/tables/circles';
-import { findFields } from '../../sync/storedRecords';
+import { findChildren, findFields } from '../../sync/storedRecords';
+import { trashedOrRestored } from '../../trash/trashedIn';
 import { notify, type NewNotice } from '../notices/notify';
 import { loanIn, sameLink, type LoanFields } from './sanitizeLoans';
 
@@ -11,6 +12,8 @@ interface LinkedLoan {
   loanId: string;
   before: LoanFields | undefined;
   after: LoanFields | undefined;
+  /** Missing while the loan or its book is in the trash, which hides the loan from the borrower. */
+  bookTitle: string | undefined;
 }
 
 async function storeLinks(tx: Queries, lenderId: string, loans: LinkedLoan[]): Promise<void> {
@@ -19,10 +22,11 @@ async function storeLinks(tx: Queries, lenderId: string, loans: LinkedLoan[]): P
     await tx
       .delete(loanLinks)
       .where(and(eq(loanLinks.lenderId, lenderId), inArray(loanLinks.loanId, ids)));
-    const links = some.flatMap(({ loanId, after }) => {
+    const links = some.flatMap(({ loanId, after, bookTitle }) => {
       if (!after?.circleId || !after.borrowerUserId) return [];
       const { circleId, borrowerUserId: borrowerId, bookId, state } = after;
-      return { lenderId, loanId, circleId, borrowerId, bookId, isOut: state === 'out' };
+      const isOut = state === 'out' && bookTitle !== undefined;
+      return { lenderId, loanId, circleId, borrowerId, bookId, isOut };
     });
     if (links.length > 0) await tx.insert(loanLinks).values(links);
   }
@@ -34,41 +38,36 @@ function eventIn({ before, after }: LinkedLoan): NewNotice['kind'] | undefined {
   return wasOut ? 'loan_returned' : undefined;
 }
 
-async function notifyBorrowers(
-  tx: Queries,
-  fromId: string,
-  loans: LinkedLoan[],
-  now: number,
-): Promise<void> {
-  const events = loans.flatMap((loan) => {
-    const kind = eventIn(loan);
-    const { borrowerUserId: readerId, bookId = '' } = loan.after ?? {};
-    return kind && readerId ? { kind, readerId, bookId } : [];
-  });
-  const books = await findFields(
-    tx,
-    fromId,
-    'book',
-    events.map(({ bookId }) => bookId),
-  );
-  const news = events.map(({ bookId, ...event }) => ({
-    ...event,
-    fromId,
-    bookTitle: books.get(bookId)?.title,
-  }));
-  await notify(tx, now, ...news);
+function noticesOf(fromId: string, loan: LinkedLoan): NewNotice[] {
+  const { bookTitle, after } = loan;
+  const kind = eventIn(loan);
+  const readerId = after?.borrowerUserId;
+  return kind && readerId && bookTitle ? [{ kind, readerId, fromId, bookTitle }] : [];
 }
 
 /** Keeps the index of loans between members in step with the lender's records. */
-export async function updateLoanLinks(
-  tx: Queries,
-  { readerId, records, previous, byServer, now }: RecordWrite,
-): Promise<void> {
-  const loans = records
+export async function updateLoanLinks(tx: Queries, write: RecordWrite): Promise<void> {
+  const { readerId, records, previous, byServer, now } = write;
+  const written = records
     .filter(({ entity }) => entity === 'loan')
-    .map((loan) => ({ loanId: loan.id, before: loanIn(previous(loan)), after: loanIn(loan) }))
-    .filter(({ before, after }) => before?.borrowerUserId || after?.borrowerUserId);
-  if (loans.length === 0) return;
+    .map((loan) => ({ loanId: loan.id, before: loanIn(previous(loan)), after: loanIn(loan) }));
+  const ofMovedBooks = await findChildren(tx, readerId, trashedOrRestored(write, 'book'), 'loan');
+  const unchanged = ofMovedBooks.map((loan) => ({
+    loanId: loan.id,
+    before: loanIn(loan),
+    after: loanIn(loan),
+  }));
+  const linked = uniqBy([...written, ...unchanged], ({ loanId }) => loanId).filter(
+    ({ before, after }) => before?.borrowerUserId || after?.borrowerUserId,
+  );
+  if (linked.length === 0) return;
+
+  const bookIds = linked.flatMap(({ after }) => after?.bookId ?? []);
+  const books = await findFields(tx, readerId, 'book', bookIds);
+  const loans = linked.map(({ after, ...loan }) => {
+    const bookTitle = after && !after.trashedAt ? books.get(after.bookId)?.title : undefined;
+    return { ...loan, after, bookTitle };
+  });
   await storeLinks(tx, readerId, loans);
-  if (!byServer) await notifyBorrowers(tx, readerId, loans, now);
+  if (!byServer) await notify(tx, now, ...loans.flatMap((loan) => noticesOf(readerId, loan)));
 }

@@ -9,6 +9,7 @@ import { purchasesMigrations } from './purchases';
 import { communityMigrations } from './community';
 import { circlesMigrations } from './circles';
 import { moderationMigrations } from './moderation';
+import { trashMigrations } from './trash';
 
 /** An area stands after those whose tables it refers to. */
 export const MIGRATIONS: readonly Migration[] = [
@@ -22,4 +23,5 @@ export const MIGRATIONS: readonly Migration[] = [
   ...communityMigrations,
   ...circlesMigrations,
   ...moderationMigrations,
+  ...trashMigrations,
 ];

@@ -1,14 +1,13 @@
 import { uniq } from 'es-toolkit';
-import type { RecordLoader } from '../merge/loadAffectedRecords';
-import { targetId, type Model } from '../records/model';
-import { isTrashed } from '../records/trashFields';
-import type { RecordSource, RecordStore, SyncedRecord } from '../records/types';
+import { targetId, type Model } from './model';
+import { isTrashed } from './trashFields';
+import type { RecordSource, SyncedRecord } from './types';
 
 // A record belongs to the targets of its `cascade` references, and so to their owners too.
 
-const ownerIds = <E extends string>(
+export const ownerIds = <E extends string>(
   model: Model<E>,
-  record: SyncedRecord<E>,
+  record: Pick<SyncedRecord<E>, 'entity' | 'fields'>,
 ): { entity: E; id: string }[] =>
   model.kinds[record.entity].references.flatMap(({ entity, field, onDelete }) => {
     const id = targetId(record.fields, field);
@@ -51,21 +50,3 @@ export const isHidden = <E extends string>(
   source: RecordSource<E>,
   record: SyncedRecord<E>,
 ): boolean => isTrashed(record) || ownersOf(model, source, record).some(isTrashed);
-
-/** On a server: adds to `store` the owners of these records that it lacks. */
-export async function loadOwners<E extends string>(
-  model: Model<E>,
-  loader: RecordLoader<E>,
-  store: RecordStore<E>,
-  records: readonly SyncedRecord<E>[],
-): Promise<void> {
-  const owners = records.flatMap((record) => ownerIds(model, record));
-  if (owners.length === 0) return;
-  const missing = owners.filter(({ entity, id }) => !store.record(entity, id));
-  for (const entity of uniq(missing.map((owner) => owner.entity))) {
-    const ids = missing.filter((owner) => owner.entity === entity).map(({ id }) => id);
-    for (const owner of await loader.byIds(entity, ids)) store.put(owner);
-  }
-  const loaded = owners.flatMap(({ entity, id }) => store.record(entity, id) ?? []);
-  await loadOwners(model, loader, store, uniq(loaded));
-}

@@ -1,0 +1,10 @@
+import type { ServerModule } from '../../platform/context';
+import { correctTrash } from './correctTrash';
+import { postponePurges, purgeTrash, schedulePurges } from './purge';
+
+export const trashModule: ServerModule = {
+  jobs: [purgeTrash],
+  beforeWrite: correctTrash,
+  afterWrite: schedulePurges,
+  afterRestore: postponePurges,
+};

@@ -1,0 +1,64 @@
+import { contentsOf, isLive, isTrashed, targetIds } from '@rafta/sync';
+import { kindOf, type Entity, type Shelf, type SyncedRecord } from '@rafta/types';
+import { countBy, difference } from 'es-toolkit';
+import type { Library } from '../library';
+import { byFormerShelf } from '../shelving';
+import { TRASH_ENTITIES, type RecordRef, type RowOfKind, type TrashEntity } from './items';
+
+export interface KindCount {
+  entity: TrashEntity;
+  count: number;
+}
+
+const kindCounts = (countOf: (entity: TrashEntity) => number): KindCount[] =>
+  TRASH_ENTITIES.map((entity) => ({ entity, count: countOf(entity) })).filter(
+    ({ count }) => count > 0,
+  );
+
+export function countKinds(records: readonly { entity: Entity }[]): KindCount[] {
+  const counts = countBy(records, ({ entity }) => entity);
+  return kindCounts((entity) => counts[entity]);
+}
+
+/** All that emptying the trash deletes. */
+export const countHidden = (library: Library): KindCount[] =>
+  kindCounts((entity) => library.hiddenRows(entity).length);
+
+/** A book's reads are no more than its own dates, so they are not counted apart from it. */
+function countedContents(library: Library, { entity, id }: RecordRef): SyncedRecord[] {
+  const record = library.record(entity, id);
+  const contents = record ? contentsOf(library.model, library, record) : [];
+  return contents.filter((each) => each.entity !== 'read');
+}
+
+/** What deleting a record for good deletes with it. */
+export const purgedWith = (library: Library, ref: RecordRef): KindCount[] =>
+  countKinds(countedContents(library, ref));
+
+/** What leaves with a record and returns with it. For furniture, that includes its books. */
+export function belongingsOf(library: Library, ref: RecordRef): KindCount[] {
+  const all = countedContents(library, ref);
+  const apart = all.filter(isTrashed).flatMap((each) => [each, ...countedContents(library, each)]);
+  const contents = difference(all, apart);
+  const books = [ref, ...contents].flatMap(({ entity, id }) =>
+    entity === 'shelf' ? library.referrers('book', id).filter(isLive) : [],
+  );
+  return countKinds([...contents, ...books]);
+}
+
+/** Where a row stood or what it belonged to, outermost first. A book's own place is left out. */
+export function formerPlaceOf(library: Library, { entity, row }: RowOfKind): RowOfKind[] {
+  const kind = kindOf(entity);
+  const [target, id = ''] = [kind.references[0]?.entity, targetIds(kind, row)[0]];
+  const outerRow = target && (library.row(target, id) ?? library.hiddenRow(target, id));
+  if (!outerRow) return [];
+  const outer = { entity: target, row: outerRow } as RowOfKind;
+  return target === 'book' ? [outer] : [...formerPlaceOf(library, outer), outer];
+}
+
+/** A shelf's number from the top, or the one that it gets back when restored. */
+export const formerShelfNumber = (library: Library, shelf: Shelf): number =>
+  library
+    .referrers('shelf', shelf.bookcaseId)
+    .filter(isLive)
+    .filter(({ id, fields }) => byFormerShelf({ ...fields, id } as Shelf, shelf) < 0).length + 1;
