@@ -7,6 +7,7 @@ import {
 import { synchronize } from '@rafta/sync';
 import type { Edit } from '@rafta/types';
 import { pullRecords, pushChanges } from '@rafta/types/endpoints/sync';
+import { sumBy } from 'es-toolkit';
 import type { Caller } from './call';
 
 export class Interruption extends Error {}
@@ -19,6 +20,10 @@ class FragileStorage {
   values = new Map<string, string>();
   stepsUntilCrash = Infinity;
   bytesWritten = 0;
+
+  get characters(): number {
+    return sumBy([...this.values], ([key, value]) => key.length + value.length);
+  }
 
   getAllKeys = (): Promise<string[]> => this.run(() => [...this.values.keys()]);
 
@@ -60,7 +65,7 @@ export class SimulatedDevice {
   /** Requests still on their way, long after the device gave up on them. */
   stragglers: (() => Promise<unknown>)[] = [];
 
-  constructor(private call: Caller) {}
+  constructor(public call: Caller) {}
 
   get library(): MemoryLibrary {
     return this.replica.library;
@@ -93,9 +98,9 @@ export class SimulatedDevice {
     const { replica } = this;
     return this.surviving(() =>
       synchronize(replica, {
-        push: (changes, cursor) =>
-          send(() => this.call(pushChanges, { body: { changes, cursor } })),
-        pull: (cursor) => send(() => this.call(pullRecords, { query: { cursor } })),
+        push: (changes, cursor, deleted) =>
+          send(() => this.call(pushChanges, { body: { changes, cursor, deleted } })),
+        pull: (cursor, page) => send(() => this.call(pullRecords, { query: { cursor, ...page } })),
       }),
     );
   }

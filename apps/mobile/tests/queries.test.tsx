@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { mapValues } from 'es-toolkit';
 import { getMe } from '@rafta/types/endpoints/account';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, render, screen } from '@testing-library/react-native';
@@ -13,7 +14,7 @@ test('a query says why it has no reply, and a retry draws the reply', async () =
     [200, '<html>Sign in to this Wi-Fi network</html>'],
     [502, '<html>Bad gateway</html>'],
     [429, '{"error":{"code":"rate_limited","message":"Slow down."}}'],
-    [200, '{"nickname":"kitapkurdu"}'],
+    [200, JSON.stringify({ ...mapValues(getMe.reply.shape, () => null), nickname: 'kitapkurdu' })],
   ];
   const server = createServer((_, response) => {
     const [status, body] = replies.shift();

@@ -9,7 +9,9 @@ import {
   parseChange,
   PurgeGuard,
   recordKey,
+  replayChanges,
   Replica,
+  restoredRecord,
   synchronize,
   targetIds,
 } from '../src';
@@ -115,6 +117,7 @@ export class ToyServer {
 
   async push(sent, cursor) {
     if (this.isStale(cursor)) return { results: [], reset: true };
+    if (sent.some(restoredRecord)) return this.restore(sent, cursor);
     const changes = sent.map((change) => parseChange(model, change));
     const loader = {
       byIds: async (entity, ids) => this.where((r) => r.entity === entity && ids.includes(r.id)),
@@ -142,8 +145,21 @@ export class ToyServer {
     return { results };
   }
 
-  async pull(cursor) {
-    if (this.isStale(cursor)) return { records: [], cursor, more: true, reset: true };
+  async restore(sent, cursor) {
+    const results = [];
+    for (const change of sent) {
+      const record = restoredRecord(change);
+      const steps = await this.push(record ? replayChanges(model, [record]) : [change], cursor);
+      const refused = steps.results.find(({ outcome }) => outcome === 'refused');
+      results.push({ outcome: 'applied', ...refused, id: change.id });
+    }
+    return { results };
+  }
+
+  async pull(cursor, options) {
+    if (this.isStale(cursor))
+      return { ...(await this.pull('start')), reset: true, rolledBack: true };
+    if (options?.restart) return this.pull('start');
     const from = Number(cursor.split('.')[1] ?? 0);
     const later = [...this.records.values()].filter(({ sequence }) => sequence > from);
     const page = later.sort((a, b) => a.sequence - b.sequence).slice(0, 4);

@@ -20,6 +20,19 @@ export const changeSchema = z
     base: z.string().max(100).optional(),
     /** Marks housekeeping, and gives the stamp that each field had when the change was made. */
     seen: z.record(z.string(), z.string().max(200)).optional(),
+    isNew: z
+      .literal(true)
+      .optional()
+      .describe('Creates the record even if one with this id was deleted earlier.'),
+    madeAt: instant.optional().describe('Stands in for an "at" that lies in the future.'),
+    restores: z
+      .object({
+        stamps: z.record(z.string(), z.string().max(200)),
+        entered: fieldValues.optional(),
+        seal: z.string().max(100).optional(),
+      })
+      .optional()
+      .describe('Sends back a pulled record after "rolledBack". "set" holds all of its fields.'),
   })
   .refine((change) => (change.set === undefined) !== (change.delete === undefined), {
     message: 'A change holds either "set" or "delete".',
@@ -48,6 +61,7 @@ export const syncedRecordSchema = z.object({
   stamps: z
     .record(z.string(), z.string())
     .describe('The stamp of each field. "*" stands for every field that is not named.'),
+  seal: z.string().optional().describe('Proof that the server stored the record like this.'),
 });
 export type SyncedRecord = z.infer<typeof syncedRecordSchema>;
 

@@ -7,7 +7,9 @@ import {
   type ReplyOf,
   type RequestOf,
 } from '@rafta/types';
-import axios, { HttpStatusCode } from 'axios';
+import axios, { HttpStatusCode, type AxiosResponse } from 'axios';
+import { isPlainObject } from 'es-toolkit';
+import { z } from 'zod';
 import { version } from '../../package.json';
 import { serverAddress } from '@/device/serverAddress';
 
@@ -52,6 +54,27 @@ const http = axios.create({
   transitional: { silentJSONParsing: false },
 });
 
+/** Looks no deeper than a reply's own fields, since a newer server may send values unknown here. */
+function hasShapeOf(schema: z.core.$ZodType, data: unknown): boolean {
+  if (schema instanceof z.ZodUnion) return schema.options.some((each) => hasShapeOf(each, data));
+  if (!(schema instanceof z.ZodObject)) return z.safeParse(schema, data).success;
+  return (
+    isPlainObject(data) &&
+    Object.entries<z.ZodType>(schema.shape).every(([name, field]) =>
+      field instanceof z.ZodArray
+        ? Array.isArray(data[name])
+        : name in data || field.safeParse(undefined).success,
+    )
+  );
+}
+
+/** A proxy may answer any request with 200 and something of its own. */
+function isFromOurServer({ reply }: Endpoint, { status, headers, data }: AxiosResponse): boolean {
+  if (!reply) return status === HttpStatusCode.NoContent;
+  if (reply === imageBytes) return String(headers['content-type']).startsWith('image/');
+  return hasShapeOf(reply, data);
+}
+
 function toApiError(error: unknown): ApiError {
   const { data, status = 0 } = (axios.isAxiosError<unknown>(error) && error.response) || {};
   const refusal = errorReplySchema.safeParse(data).data?.error;
@@ -86,6 +109,7 @@ export async function call<E extends Endpoint>(
       signal: options.signal,
       timeout: options.timeoutMs ?? TIMEOUT_MS,
     });
+    if (!isFromOurServer(endpoint, response)) throw new Error('Something else answered.');
     const reply: unknown =
       endpoint.reply === imageBytes ? new Uint8Array(response.data) : response.data;
     return reply as ReplyOf<E>;

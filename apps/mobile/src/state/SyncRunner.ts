@@ -1,6 +1,6 @@
 import { LIFTED_BY_PRO } from '@rafta/logic/plans';
 import type { LibraryReplica } from '@rafta/logic/sync';
-import { synchronize } from '@rafta/sync';
+import { ForeignReplyError, synchronize } from '@rafta/sync';
 import { pullRecords, pushChanges } from '@rafta/types/endpoints/sync';
 import { ApiError, call } from '@/api/client';
 import { createRetryQueue } from '@/lib/retryQueue';
@@ -17,6 +17,11 @@ export interface SyncProgress {
   failure?: { code: string };
   /** When this device last had everything, in epoch milliseconds. */
   syncedAt?: number;
+}
+
+function failureCode(error: unknown): string {
+  if (error instanceof ApiError) return error.code;
+  return error instanceof ForeignReplyError ? 'offline' : 'save_failed';
 }
 
 /** Decides when one account's replica syncs: one run at a time, until stopped. */
@@ -73,7 +78,7 @@ export class SyncRunner {
     const progress = await this.pushAndPull().then(
       (): SyncProgress => ({ phase: 'synced', syncedAt: Date.now() }),
       (error: unknown): SyncProgress => {
-        const code = error instanceof ApiError ? error.code : 'save_failed';
+        const code = failureCode(error);
         return { phase: code === 'offline' ? 'offline' : 'failed', failure: { code } };
       },
     );
@@ -89,8 +94,9 @@ export class SyncRunner {
     await this.retryWhatNeedsNewerServer();
     const options = { signal: this.stopping.signal, timeoutMs: TIMEOUT_MS };
     await synchronize(this.replica, {
-      push: (changes, cursor) => call(pushChanges, { body: { changes, cursor } }, options),
-      pull: (cursor) => call(pullRecords, { query: { cursor } }, options),
+      push: (changes, cursor, deleted) =>
+        call(pushChanges, { body: { changes, cursor, deleted } }, options),
+      pull: (cursor, page) => call(pullRecords, { query: { cursor, ...page } }, options),
     });
   }
 

@@ -1,9 +1,11 @@
 import { openReplica } from '@rafta/logic/sync';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { eraseAccountFiles } from '@/device/accountFiles';
+import { requestPersistentStorage } from '@/device/persistentStorage';
 import { lockStore } from '@/device/storeLock';
 import { activeReplica, notifyListeners, setActiveReplica } from './activeReplica';
 import { watchEntitlement } from './plan';
+import { showError } from './showError';
 import { accountDatabase, accountStorage } from './storage';
 import { startSync } from './syncStatus';
 
@@ -25,6 +27,8 @@ export async function openAccount(userId: string): Promise<void> {
   });
 
   setActiveReplica(replica);
+  requestPersistentStorage();
+  if (replica.queue.hasLostChanges) showError({ code: 'changes_lost' });
   const stopWatching = watchEntitlement();
   const stopSync = startSync(userId, replica);
   close = async () => {

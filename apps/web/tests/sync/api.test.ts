@@ -113,12 +113,14 @@ test('deleting a room unplaces its books, and deleted stays deleted', async () =
   const reader = await signIn();
   const attic = newId();
   await reader.push(...furnished(), change('room', attic, { name: 'Çatı' }));
+  const { cursor } = await reader.call(pullRecords);
   await reader.push(change('bookcase', bookcase, { roomId: attic }), change('room', attic));
   expect(await reader.push(change('shelf', shelf, { bookcaseId: bookcase }))).toEqual([
     'record_deleted',
   ]);
   await reader.push(change('book', book, { shelfId: shelf }));
-  const deleted = (await reader.pull()).filter((record) => record.deleted).map(({ id }) => id);
+  const { records } = await reader.call(pullRecords, { query: { cursor } });
+  const deleted = records.filter((record) => record.deleted).map(({ id }) => id);
   expect(deleted.sort()).toEqual([attic, bookcase, shelf].sort());
   expect(await reader.fields(book)).toMatchObject({ title: 'Huzur', shelfId: null });
 });

@@ -38,6 +38,9 @@ export class AddedAtOrder implements AdmissionPolicy<Entity, never> {
   }
 
   onAdmit(source: RecordSource<Entity>, change: Change): void {
-    if (addsBook(source, change)) this.latestAddedAt = Date.parse(String(change.set?.addedAt));
+    if (!addsBook(source, change)) return;
+    // A book that returns to a restored server keeps its `addedAt`, which may be an early one.
+    const addedAt = Date.parse(String(change.set?.addedAt ?? change.at));
+    this.latestAddedAt = Math.max(this.latestAddedAt, addedAt);
   }
 }

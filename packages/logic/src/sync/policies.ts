@@ -79,6 +79,8 @@ interface LibraryCounters {
   bookCount: number;
   latestStampAt: number;
   latestAddedAt: number;
+  /** The latest stamp that the pushing device's changes have got. */
+  senderStampAt?: number;
 }
 
 /** What the server holds one push to. `counters` gives their values after the changes so far. */
@@ -86,8 +88,12 @@ export function serverPolicies(
   terms: PlanTerms & { now: number },
   stored: LibraryCounters,
   earliestBooks: Added[],
-): { policies: Policies; counters: () => LibraryCounters } {
-  const stamps = new FutureStampLimit<Entity>(terms.now, stored.latestStampAt);
+): { policies: Policies; counters: () => Required<LibraryCounters> } {
+  const stamps = new FutureStampLimit<Entity>(
+    terms.now,
+    stored.latestStampAt,
+    stored.senderStampAt,
+  );
   const order = new AddedAtOrder(stored.latestAddedAt);
   const quota = new BookQuota(terms, stored.bookCount, earliestBooks);
   return {
@@ -97,6 +103,7 @@ export function serverPolicies(
       bookCount: quota.bookCount,
       latestStampAt: stamps.latestStampAt,
       latestAddedAt: order.latestAddedAt,
+      senderStampAt: stamps.senderStampAt,
     }),
   };
 }

@@ -75,18 +75,27 @@ export function admitChange<E extends string, Code extends string>(
 
 /** The server's guard against wrong clocks: replaces a time in the future. Epoch milliseconds. */
 export class FutureStampLimit<E extends string> implements AdmissionPolicy<E, never> {
+  /** `senderStampAt` is no earlier than any stamp that the sending device's changes have got. */
   constructor(
     private readonly now: number,
     public latestStampAt: number,
+    public senderStampAt = latestStampAt,
   ) {}
 
   amend(_source: RecordSource<E>, change: Change<E>): Change<E> {
+    const sent = Date.parse(change.at);
+    const estimate =
+      change.madeAt && sent > this.now
+        ? Math.max(Date.parse(change.madeAt), this.senderStampAt + 1)
+        : sent;
     // Replacements rise, and never exceed the time sent, so a device's changes keep their order.
-    const time = Math.min(Date.parse(change.at), Math.max(this.now, this.latestStampAt + 1));
+    const time = Math.min(sent, estimate, Math.max(this.now, this.latestStampAt + 1));
     return { ...change, at: new Date(time).toISOString() };
   }
 
   onAdmit(_source: RecordSource<E>, change: Change<E>): void {
-    this.latestStampAt = Math.max(this.latestStampAt, Date.parse(change.at));
+    const time = Date.parse(change.at);
+    this.latestStampAt = Math.max(this.latestStampAt, time);
+    this.senderStampAt = Math.max(this.senderStampAt, time);
   }
 }

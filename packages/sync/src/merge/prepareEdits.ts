@@ -66,6 +66,7 @@ export function prepareEdits<E extends string>(
     const current = overlay.record(change.entity, change.entityId);
     if (current) completeChange(model, change, current);
     else dropSparseDefaults(model, change);
+    if (!current && change.set) change.isNew = true;
     const textField = model.kinds[change.entity].protectedText?.field;
     if (textField && change.set?.[textField] !== undefined) {
       change.base ??= fieldStamp(source.record(change.entity, change.entityId), textField);

@@ -14,6 +14,12 @@ export type Change<E extends string> = {
   base?: string;
   /** Marks housekeeping, and gives the stamp that each field had when the change was made. */
   seen?: Record<string, string>;
+  /** The device knew of no record with this id, not even a deleted one. */
+  isNew?: true;
+  /** The device's estimate of when the change was made, where `at` came from a wrong clock. */
+  madeAt?: string;
+  /** Sends back a record that the server lost: all that was pulled of it, besides its fields. */
+  restores?: Pick<SyncedRecord<E>, 'stamps' | 'entered' | 'seal'>;
 };
 
 /** A change before it has an id and a time. */
@@ -30,7 +36,11 @@ export interface SyncedRecord<E extends string> {
   /** The values that were entered, where the kind's `constrain` put others in `fields`. */
   entered?: FieldValues;
   stamps: Record<string, string>;
+  /** The server's proof that it stored the record like this. */
+  seal?: string;
 }
+
+export type RecordRef<E extends string> = Pick<SyncedRecord<E>, 'entity' | 'id'>;
 
 /** The records that a change can see. Deleted ones stay, as tombstones. */
 export interface RecordSource<E extends string> {

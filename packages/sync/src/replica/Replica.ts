@@ -1,17 +1,37 @@
 import { checkChange, type AdmissionPolicy } from '../merge/admitChange';
 import { applyChange } from '../merge/applyChange';
 import { prepareEdits } from '../merge/prepareEdits';
-import { replayChanges } from '../merge/replayChanges';
 import type { EntityOf, MemoryStore, RowTypes, RowUpdate } from '../records/MemoryStore';
-import type { Model } from '../records/model';
+import { targetId, type Model } from '../records/model';
 import { Overlay, recordKey, type Write } from '../records/Overlay';
 import { latestTime } from '../records/stamps';
-import type { Edit, SyncedRecord } from '../records/types';
+import type { Change, Edit, RecordRef, SyncedRecord } from '../records/types';
 import { revisionsOf, type Revision } from '../undo/revisions';
-import { RecordPages } from './RecordPages';
-import type { KeyValueStorage, StagedWrite } from './storage';
-import { readHeader, stageHeader, type StoreHeader } from './storeHeader';
-import { WriteQueue, type PushLimits } from './WriteQueue';
+import { BatchSize } from './BatchSize';
+import { ConfirmedRecords } from './ConfirmedRecords';
+import { DeviceClock } from './DeviceClock';
+import { restoredRecord, restoringChanges } from './restoring';
+import type { KeyValueStorage } from './storage';
+import { WriteQueue, type ChangeResult } from './WriteQueue';
+
+/** A character takes at most three bytes in UTF-8; the fourth is room to spare. */
+const BYTES_PER_CHARACTER = 4;
+/** Under a minute at 20 kbit/s. Pushes are not compressed, as pulls are. */
+const FIRST_PUSH_CHARACTERS = 128_000;
+const MAX_PULL_CHARACTERS = 750_000;
+const DAY_MS = 86_400_000;
+/** For this long, a device can tell a server that went back in time of any number of deletions. */
+const TOMBSTONE_MS = 30 * DAY_MS;
+
+export interface PulledPage<E extends string> {
+  records: SyncedRecord<E>[];
+  cursor: string;
+  more: boolean;
+  /** The cursor no longer holds, so the records start over and replace the device's. */
+  reset?: true;
+  /** With `reset`: the server has lost writes that the device knew of. */
+  rolledBack?: true;
+}
 
 export interface ReplicaOptions<Rows extends RowTypes, Library extends MemoryStore<Rows>> {
   model: Model<EntityOf<Rows>>;
@@ -20,7 +40,7 @@ export interface ReplicaOptions<Rows extends RowTypes, Library extends MemorySto
   /** The kinds that `open` waits for. The others load with `loadRest` or the first operation. */
   loadFirst: readonly EntityOf<Rows>[];
   firstCursor: string;
-  pushLimits: PushLimits;
+  pushLimits: { maxChanges: number; maxBytes: number };
   storage: KeyValueStorage;
   now: () => number;
   /** Called after anything has changed, with the rows that did. */
@@ -35,52 +55,63 @@ export class Replica<Rows extends RowTypes, Library extends MemoryStore<Rows>> {
   readonly library: Library;
   readonly queue: WriteQueue<EntityOf<Rows>>;
   readonly loaded = new Set<EntityOf<Rows>>();
+  readonly pushSize: BatchSize;
+  readonly pullSize: BatchSize;
   private readonly model: Model<EntityOf<Rows>>;
-  private readonly confirmed = {} as Record<EntityOf<Rows>, RecordPages<EntityOf<Rows>>>;
   /** The records that differ from the server's because of queued changes. */
   private overlaid = new Map<string, Write<EntityOf<Rows>>>();
   private restLoaded: Promise<void> | undefined;
   private lastOperation: Promise<unknown> = Promise.resolve();
+  private compactedAt = -Infinity;
 
   private constructor(
     private readonly options: ReplicaOptions<Rows, Library>,
-    private readonly header: StoreHeader,
-    private readonly keysAtOpening: readonly string[],
+    private readonly confirmed: ConfirmedRecords<EntityOf<Rows>>,
   ) {
-    this.model = options.model;
-    this.library = options.library;
-    this.queue = new WriteQueue(options.storage, options.pushLimits);
-    for (const entity of this.model.entities) this.confirmed[entity] = new RecordPages(entity);
+    const { model, library, storage, pushLimits, now } = options;
+    this.model = model;
+    this.library = library;
+    this.queue = new WriteQueue(storage);
+    const maxPushCharacters = pushLimits.maxBytes / BYTES_PER_CHARACTER;
+    this.pushSize = new BatchSize(FIRST_PUSH_CHARACTERS, maxPushCharacters, now);
+    this.pullSize = new BatchSize(MAX_PULL_CHARACTERS, MAX_PULL_CHARACTERS, now);
   }
 
   /** Resolves once the kinds in `loadFirst` can be read. */
   static async open<Rows extends RowTypes, Library extends MemoryStore<Rows>>(
     options: ReplicaOptions<Rows, Library>,
   ): Promise<Replica<Rows, Library>> {
-    const header = await readHeader(options.storage, options.firstCursor);
-    const replica = new Replica(options, header, await options.storage.getAllKeys());
-    await replica.queue.load(replica.keysAtOpening);
-    await replica.load(options.loadFirst);
+    const { storage, firstCursor, loadFirst } = options;
+    const keys = await storage.getAllKeys();
+    const confirmed = await ConfirmedRecords.open<EntityOf<Rows>>(storage, keys, firstCursor);
+    const replica = new Replica(options, confirmed);
+    await replica.queue.load(keys);
+    if (confirmed.isHeaderRecovered) await replica.reconcileQueueWithHeader();
+    await replica.load(loadFirst);
     return replica;
   }
 
   get cursor(): string {
-    return this.header.cursor;
+    return this.confirmed.header.cursor;
   }
 
-  get isAtFirstCursor(): boolean {
-    return this.cursor === this.options.firstCursor;
-  }
-
-  /** Whether its latest pull ran to the end. */
+  /** Whether its latest pull ran to the end, and all that it stored can be read. */
   get hasPulled(): boolean {
-    return !this.isAtFirstCursor && !this.header.midPull;
+    return !this.confirmed.header.midPull;
+  }
+
+  get mustRestartPull(): boolean {
+    return this.confirmed.header.restartPull === true;
+  }
+
+  /** Whether a pull after a `reset` is under way. Nothing is pushed until it ends. */
+  get isReplacing(): boolean {
+    return this.confirmed.header.replacing !== undefined;
   }
 
   loadRest(): Promise<void> {
-    return (this.restLoaded ??= this.load(
-      this.model.entities.filter((entity) => !this.loaded.has(entity)),
-    ));
+    const entities = new Set([...this.model.entities, ...this.confirmed.entities]);
+    return (this.restLoaded ??= this.load([...entities].filter((each) => !this.loaded.has(each))));
   }
 
   /** Stores the edits as one atomic write, or throws and changes nothing. Gives what undoes them. */
@@ -95,7 +126,7 @@ export class Replica<Rows extends RowTypes, Library extends MemoryStore<Rows>> {
     await this.runExclusive(async () => {
       const edits = plan(this.library);
       if (edits.length === 0) return [];
-      const firstTime = Math.max(this.options.now(), this.header.latestStampAt + 1);
+      const { firstTime, madeAt } = this.clock().nextStamp(() => this.queue.pending().length > 0);
       const policies = policiesFor?.(this.library, edits) ?? [];
       const { changes, overlay } = prepareEdits(
         this.model,
@@ -104,9 +135,10 @@ export class Replica<Rows extends RowTypes, Library extends MemoryStore<Rows>> {
         firstTime,
         policies,
       );
-      await this.store(
+      if (madeAt) for (const change of changes) change.madeAt = madeAt;
+      await this.confirmed.updateHeader(
+        { latestStampAt: firstTime + changes.length - 1 },
         this.queue.stage(changes, 'last'),
-        stageHeader(this.header, { latestStampAt: firstTime + changes.length - 1 }),
       );
       for (const [key, write] of overlay.writes) this.overlaid.set(key, write);
       revisions = revisionsOf(this.library, overlay);
@@ -115,54 +147,43 @@ export class Replica<Rows extends RowTypes, Library extends MemoryStore<Rows>> {
     return revisions;
   }
 
-  /** Stores one page of a pull. The last page holds the effect of all that was acknowledged. */
-  receive(
-    records: readonly SyncedRecord<EntityOf<Rows>>[],
-    cursor: string,
-    isLast: boolean,
-  ): Promise<void> {
-    return this.runExclusive(async () => {
-      if (cursor !== this.cursor || this.header.midPull) {
-        const latestStampAt = Math.max(this.header.latestStampAt, latestTime(records));
-        await this.store(
-          stageHeader(this.header, { cursor, latestStampAt, midPull: !isLast }),
-          ...this.model.entities.map((entity) =>
-            this.confirmed[entity].stage(records.filter((record) => record.entity === entity)),
-          ),
-        );
-      }
-      // With nothing left to send, pulled records already include the queue's effect. Dropping
-      // their overlay page by page avoids one long pause at the end of a large import.
-      if (this.overlaid.size > 0 && this.queue.unaccepted === this.queue.refused().length) {
-        for (const { entity, id } of records) this.overlaid.delete(recordKey(entity, id));
-      }
-      this.options.onChange(this.showConfirmed(records));
-      if (!isLast) return [];
-      await this.queue.dropAcknowledged();
-      return this.overlayQueue();
+  nextPush(): {
+    changes: Change<EntityOf<Rows>>[];
+    deleted: RecordRef<EntityOf<Rows>>[];
+    isFull: boolean;
+  } {
+    const { maxChanges } = this.options.pushLimits;
+    const { changes, isFull } = this.queue.nextPush(maxChanges, this.pushSize.characters);
+    const clock = this.clock();
+    return {
+      changes: changes.map((change) => clock.withEstimate(change)),
+      deleted: [...this.tombstonesNamedBy(changes)].map(({ entity, id }) => ({ entity, id })),
+      isFull,
+    };
+  }
+
+  /** Stores a push's outcome. Its cursor will show whether the server loses what it just took. */
+  acknowledge(results: readonly ChangeResult[], cursor: string): Promise<void> {
+    return this.updateQueue(async (queue) => {
+      await this.confirmed.updateHeader({ cursor }, queue.stageAcknowledgements(results));
+      await queue.recordResults(results);
     });
   }
 
-  /** After the server was restored from a backup: queues all that this device holds, to send again. */
-  requeueAll(): Promise<void> {
+  /** Stores one page of a pull. The last page holds the effect of all that was acknowledged. */
+  receive(page: PulledPage<EntityOf<Rows>>): Promise<void> {
+    const { records, cursor, more } = page;
     return this.runExclusive(async () => {
-      const pages = Object.values(this.confirmed);
-      await this.store(
-        this.queue.stage(
-          replayChanges(
-            this.model,
-            pages.flatMap((ofKind) => ofKind.all()),
-          ),
-          'first',
-        ),
-        stageHeader(this.header, { cursor: this.options.firstCursor }),
-        ...pages.map((ofKind) => ofKind.stageClear()),
-      );
-      this.queue.forgetAcknowledgements();
-      for (const { entity, entityId: id } of this.queue.pending()) {
-        this.overlaid.set(recordKey(entity, id), { entity, id, record: undefined });
+      if (page.reset || this.mustRestartPull) await this.startOver(page);
+      if (cursor !== this.cursor || this.mustRestartPull || !this.hasPulled) {
+        await this.confirmed.store(records, { cursor, midPull: more, restartPull: undefined });
       }
-      return [];
+      if (!this.isReplacing) this.showPulled(records);
+      if (more) return [];
+      if (this.isReplacing) await this.finishReplacing();
+      await this.queue.dropAcknowledged();
+      await this.dropOldTombstones();
+      return this.overlayQueue();
     });
   }
 
@@ -185,40 +206,121 @@ export class Replica<Rows extends RowTypes, Library extends MemoryStore<Rows>> {
     return done;
   }
 
-  private async store(...writes: StagedWrite[]): Promise<void> {
-    const entries = writes.flatMap((write) => Object.entries(write.entries));
-    await this.options.storage.setMany(Object.fromEntries(entries));
-    for (const write of writes) write.confirm();
+  private clock(): DeviceClock {
+    return new DeviceClock(this.confirmed.header, this.options.now());
+  }
+
+  /** The header that stands in for a lost one knows nothing of the latest saves and pushes. */
+  private async reconcileQueueWithHeader(): Promise<void> {
+    const { header } = this.confirmed;
+    for (const { at } of this.queue.pending()) {
+      header.latestStampAt = Math.max(header.latestStampAt, Date.parse(at));
+    }
+    await this.queue.forgetAcknowledgements();
   }
 
   private async load(entities: readonly EntityOf<Rows>[]): Promise<void> {
-    const pages = entities.map((entity) => this.confirmed[entity]);
-    await Promise.all(pages.map((ofKind) => ofKind.load(this.options.storage, this.keysAtOpening)));
-    for (const entity of entities) this.loaded.add(entity);
-    const updates = this.showConfirmed(pages.flatMap((ofKind) => ofKind.all()));
-    this.options.onChange(updates.concat(this.overlayQueue()));
+    const records = await this.confirmed.load(entities);
+    for (const entity of entities) if (entity in this.model.kinds) this.loaded.add(entity);
+    this.options.onChange(this.showConfirmed(records).concat(this.overlayQueue()));
   }
 
-  private showConfirmed(records: readonly SyncedRecord<EntityOf<Rows>>[]): RowUpdate<Rows>[] {
-    const { overlaid } = this;
-    return this.library.merge(
-      records
-        .filter(({ entity, id }) => overlaid.size === 0 || !overlaid.has(recordKey(entity, id)))
-        .map((record) => ({ entity: record.entity, id: record.id, record })),
+  private async startOver({ reset, rolledBack }: PulledPage<EntityOf<Rows>>): Promise<void> {
+    if (rolledBack) await this.queue.forgetAcknowledgements();
+    const { replacing = reset && 'outdated' } = this.confirmed.header;
+    await this.confirmed.startOver(rolledBack ? 'rolledBack' : replacing);
+  }
+
+  /**
+   * What the server no longer gives has been deleted, unless the server went back in time. Then it
+   * is queued, to be sent back.
+   */
+  private async finishReplacing(): Promise<void> {
+    const replaced = this.confirmed.replaced();
+    const rolledBack = this.confirmed.header.replacing === 'rolledBack';
+    if (!rolledBack) {
+      const gone = replaced.filter(({ pulled }) => !pulled);
+      await this.confirmed.store(
+        gone.map(({ held: { entity, id, stamps } }) => ({
+          entity,
+          id,
+          deleted: true,
+          fields: {},
+          stamps,
+        })),
+      );
+    }
+    const restoring = rolledBack ? restoringChanges(this.model, replaced) : [];
+    await this.confirmed.dropReplaced(this.queue.stage(restoring, 'first'));
+    for (const { entity, entityId: id } of restoring) {
+      if (this.loaded.has(entity)) {
+        this.overlaid.set(recordKey(entity, id), { entity, id, record: undefined });
+      }
+    }
+    this.options.onChange(this.showConfirmed(this.confirmed.all(this.model.entities)));
+  }
+
+  private tombstonesNamedBy(
+    changes: readonly Change<EntityOf<Rows>>[],
+  ): Set<SyncedRecord<EntityOf<Rows>>> {
+    const named = changes.flatMap(({ entity, entityId, set }) => [
+      { entity, id: entityId },
+      ...(this.loaded.has(entity) ? this.model.kinds[entity].references : []).map((reference) => ({
+        entity: reference.entity,
+        id: targetId(set, reference.field) ?? '',
+      })),
+    ]);
+    const records = named.flatMap((each) => this.confirmed.get(each) ?? []);
+    return new Set(records.filter(({ deleted }) => deleted));
+  }
+
+  private async dropOldTombstones(): Promise<void> {
+    const now = this.options.now();
+    if (Math.abs(now - this.compactedAt) < DAY_MS) return;
+    this.compactedAt = now;
+    const refused = this.queue.refused().map(({ change }) => change);
+    const needed = this.tombstonesNamedBy([...this.queue.pending(), ...refused]);
+    const dropped = await this.confirmed.dropTombstones(
+      (tombstone) => !needed.has(tombstone) && latestTime([tombstone]) < now - TOMBSTONE_MS,
     );
+    this.library.merge(
+      dropped
+        .filter(({ entity }) => this.loaded.has(entity))
+        .map(({ entity, id }) => ({ entity, id, record: undefined })),
+    );
+  }
+
+  /** A newer version's kinds are stored, but never shown. */
+  private showConfirmed(records: readonly SyncedRecord<EntityOf<Rows>>[]): RowUpdate<Rows>[] {
+    const { overlaid, loaded } = this;
+    const isShown = ({ entity, id }: RecordRef<EntityOf<Rows>>): boolean =>
+      loaded.has(entity) && (overlaid.size === 0 || !overlaid.has(recordKey(entity, id)));
+    return this.library.merge(
+      records.filter(isShown).map((record) => ({ entity: record.entity, id: record.id, record })),
+    );
+  }
+
+  private showPulled(records: readonly SyncedRecord<EntityOf<Rows>>[]): void {
+    // With nothing left to send, pulled records already include the queue's effect. Dropping
+    // their overlay page by page avoids one long pause at the end of a large import.
+    if (this.overlaid.size > 0 && !this.queue.hasUnsent) {
+      for (const { entity, id } of records) this.overlaid.delete(recordKey(entity, id));
+    }
+    this.options.onChange(this.showConfirmed(records));
   }
 
   /** Puts the server's records back, then applies what is still queued on top of them. */
   private overlayQueue(): RowUpdate<Rows>[] {
     const restored = new Overlay(this.model, this.library);
     for (const { entity, id } of this.overlaid.values()) {
-      restored.write({ entity, id, record: this.confirmed[entity].get(id) });
+      restored.write({ entity, id, record: this.confirmed.get({ entity, id }) });
     }
     const overlay = new Overlay(this.model, restored);
     for (const change of this.queue.pending()) {
-      if (this.loaded.has(change.entity) && !checkChange(this.model, overlay, change)) {
-        applyChange(this.model, overlay, change);
-      }
+      if (!this.loaded.has(change.entity)) continue;
+      const record = restoredRecord(change);
+      if (record) overlay.put(record);
+      else if (!checkChange(this.model, overlay, change)) applyChange(this.model, overlay, change);
     }
     this.overlaid = overlay.writes;
     return this.library.merge(new Map([...restored.writes, ...overlay.writes]).values());

@@ -1,18 +1,26 @@
-import { chunk, omit, sumBy } from 'es-toolkit';
+import { maxBy, omit, sumBy, union } from 'es-toolkit';
 import type { Change } from '../records/types';
 import { groupRefusals } from '../refusals/groupRefusals';
-import { packChunks, readChunks, type KeyValueStorage, type StagedWrite } from './storage';
+import {
+  numbersAfter,
+  packChunks,
+  parseStored,
+  readChunks,
+  removeKeys,
+  storeWrites,
+  type KeyValueStorage,
+  type StagedWrite,
+} from './storage';
 
 const PREFIX = 'queue/';
-/** A character takes at most three bytes in UTF-8; the fourth is room to spare. */
-const BYTES_PER_CHARACTER = 4;
-/** Older Android versions bind fewer than 1,000 values in one statement. */
-const KEYS_PER_REMOVAL = 500;
+/** Unsent changes exist nowhere else, so each batch is stored twice. */
+const COPY_PREFIX = 'queue-copy/';
+const ACKNOWLEDGED_PREFIX = 'acknowledged/';
 
-export interface PushLimits {
-  maxChanges: number;
-  maxBytes: number;
-}
+const keysOf = (batch: number): string[] => [PREFIX + batch, COPY_PREFIX + batch];
+
+const entriesOf = (batches: [number, string][]): StagedWrite['entries'] =>
+  Object.fromEntries(batches.flatMap(([number, json]) => keysOf(number).map((key) => [key, json])));
 
 export interface ChangeResult {
   id: string;
@@ -33,21 +41,33 @@ export type RefusedChange<E extends string> = Required<Entry<E>>;
  * refused one until it is discarded.
  */
 export class WriteQueue<E extends string> {
+  /** A batch was damaged and had no sound copy, so some unsent changes may be gone. */
+  hasLostChanges = false;
   private batches = new Map<number, Entry<E>[]>();
-  /** Kept only in memory: after a restart these are sent again, which does no harm. */
+  /** The changes that the server has applied. Forgetting one only sends it again. */
   private readonly acknowledged = new Set<string>();
+  private acknowledgedPages: number[] = [];
   /** Batches with nothing left to send, which `nextPush` skips. */
   private sentBatches = new WeakSet<Entry<E>[]>();
   /** A cache for `refused`, which runs after every save. Batches are replaced, never changed. */
   private readonly refusedByBatch = new WeakMap<Entry<E>[], RefusedChange<E>[]>();
 
-  constructor(
-    private readonly storage: KeyValueStorage,
-    private readonly limits: PushLimits,
-  ) {}
+  constructor(private readonly storage: KeyValueStorage) {}
 
   async load(allKeys: readonly string[]): Promise<void> {
-    this.batches = await readChunks(this.storage, allKeys, PREFIX);
+    const numbers = union(numbersAfter(PREFIX, allKeys), numbersAfter(COPY_PREFIX, allKeys));
+    const originals = await readChunks<Entry<E>>(this.storage, PREFIX, numbers);
+    const damaged = numbers.filter((number) => !originals.has(number));
+    const copies = await readChunks<Entry<E>>(this.storage, COPY_PREFIX, damaged);
+    for (const number of numbers.sort((a, b) => a - b)) {
+      const batch = originals.get(number) ?? copies.get(number) ?? (await this.salvage(number));
+      this.batches.set(number, batch);
+    }
+
+    this.acknowledgedPages = numbersAfter(ACKNOWLEDGED_PREFIX, allKeys);
+    const pages = await readChunks(this.storage, ACKNOWLEDGED_PREFIX, this.acknowledgedPages);
+    const ids = new Set([...pages.values()].flat());
+    for (const { id } of this.pending()) if (ids.has(id)) this.acknowledged.add(id);
   }
 
   /** The changes whose effect the server's records may not show yet. */
@@ -72,15 +92,20 @@ export class WriteQueue<E extends string> {
     return sumBy([...this.batches.values()], (batch) => batch.length) - this.acknowledged.size;
   }
 
-  nextPush(): Change<E>[] {
+  get hasUnsent(): boolean {
+    return !this.unsent().next().done;
+  }
+
+  /** The next changes to send: at least one, however long. `isFull` says that more would not fit. */
+  nextPush(maxChanges: number, maxCharacters: number): { changes: Change<E>[]; isFull: boolean } {
     const changes: Change<E>[] = [];
-    let bytes = 0;
+    let characters = 0;
     for (const { change } of this.unsent()) {
-      bytes += JSON.stringify(change).length * BYTES_PER_CHARACTER;
-      if (bytes > this.limits.maxBytes || changes.length === this.limits.maxChanges) break;
-      changes.push(change);
+      characters += JSON.stringify(change).length;
+      if (characters > maxCharacters && changes.length > 0) return { changes, isFull: true };
+      if (changes.push(change) === maxChanges) break;
     }
-    return changes;
+    return { changes, isFull: false };
   }
 
   stage(changes: readonly Change<E>[], where: 'first' | 'last'): StagedWrite {
@@ -89,13 +114,21 @@ export class WriteQueue<E extends string> {
     const start = where === 'last' ? (numbers.at(-1) ?? 0) + 1 : (numbers[0] ?? 0) - chunks.length;
     const added = chunks.map(({ items }, index): [number, Entry<E>[]] => [start + index, items]);
     return {
-      entries: Object.fromEntries(
-        chunks.map(({ json }, index) => [PREFIX + (start + index), json]),
-      ),
+      entries: entriesOf(chunks.map(({ json }, index) => [start + index, json])),
       confirm: () => {
         if (where === 'first') this.batches = new Map([...added, ...this.batches]);
         else for (const [number, batch] of added) this.batches.set(number, batch);
       },
+    };
+  }
+
+  /** Lets a long upload go on after a restart from where it was. */
+  stageAcknowledgements(results: readonly ChangeResult[]): StagedWrite {
+    const page = (this.acknowledgedPages.at(-1) ?? 0) + 1;
+    const ids = results.filter(({ outcome }) => outcome === 'applied').map(({ id }) => id);
+    return {
+      entries: { [ACKNOWLEDGED_PREFIX + page]: JSON.stringify(ids) },
+      confirm: () => this.acknowledgedPages.push(page),
     };
   }
 
@@ -114,12 +147,15 @@ export class WriteQueue<E extends string> {
 
   async dropAcknowledged(): Promise<void> {
     await this.rewrite((entry) => (this.acknowledged.has(entry.change.id) ? null : entry));
-    this.forgetAcknowledgements();
+    await this.forgetAcknowledgements();
   }
 
-  forgetAcknowledgements(): void {
+  async forgetAcknowledgements(): Promise<void> {
     this.acknowledged.clear();
     this.sentBatches = new WeakSet();
+    const keys = this.acknowledgedPages.map((page) => ACKNOWLEDGED_PREFIX + page);
+    await removeKeys(this.storage, keys);
+    this.acknowledgedPages = [];
   }
 
   /** Queues again the changes refused for these reasons, with those that depend on them. */
@@ -146,21 +182,29 @@ export class WriteQueue<E extends string> {
     }
   }
 
-  private async rewrite(replace: (entry: Entry<E>) => Entry<E> | null): Promise<void> {
+  /** The whole entries at the start of a batch that was cut short. */
+  private async salvage(number: number): Promise<Entry<E>[]> {
+    this.hasLostChanges = true;
+    const texts = Object.values(await this.storage.getMany(keysOf(number)));
+    const readable = texts
+      .map((text) => parseStored(`${text?.slice(0, text.lastIndexOf(',{"change":'))}]`))
+      .filter((entries): entries is Entry<E>[] => Array.isArray(entries));
+    return maxBy(readable, (entries) => entries.length) ?? [];
+  }
+
+  private rewrite(replace: (entry: Entry<E>) => Entry<E> | null): Promise<void> {
     const batches = new Map<number, Entry<E>[]>();
-    const changed: StagedWrite['entries'] = {};
-    const emptied: string[] = [];
+    const changed: [number, string][] = [];
+    const obsoleteKeys: string[] = [];
     for (const [number, before] of this.batches) {
       const after = before.flatMap((entry) => replace(entry) ?? []);
       if (after.length > 0) batches.set(number, after);
-      else emptied.push(PREFIX + number);
+      else obsoleteKeys.push(...keysOf(number));
       if (before.some((entry, index) => entry !== after[index])) {
-        changed[PREFIX + number] = JSON.stringify(after);
+        changed.push([number, JSON.stringify(after)]);
       }
     }
-    // No call both sets and removes, so batches are emptied atomically and cleared away after.
-    if (Object.keys(changed).length > 0) await this.storage.setMany(changed);
-    this.batches = batches;
-    for (const keys of chunk(emptied, KEYS_PER_REMOVAL)) await this.storage.removeMany(keys);
+    const confirm = (): void => void (this.batches = batches);
+    return storeWrites(this.storage, [{ entries: entriesOf(changed), obsoleteKeys, confirm }]);
   }
 }

@@ -1,3 +1,5 @@
+import { chunk } from 'es-toolkit';
+
 /** Where a replica is stored, such as AsyncStorage. Each call must be atomic. */
 export interface KeyValueStorage {
   getAllKeys(): Promise<string[]>;
@@ -9,12 +11,31 @@ export interface KeyValueStorage {
 /** Entries to store, and what to remember once they are safely stored. */
 export interface StagedWrite {
   entries: Record<string, string>;
+  /** Keys that nothing reads any more. No call both sets and removes, so they go afterwards. */
+  obsoleteKeys?: string[];
   confirm(): void;
 }
 
 /** Android cannot read back a value above 2 MB, and an edit rewrites one value, so they stay small. */
 const CHARACTERS_PER_VALUE = 48_000;
 const KEYS_PER_READ = 50;
+/** Older Android versions bind fewer than 1,000 values in one statement. */
+const KEYS_PER_REMOVAL = 500;
+
+export async function removeKeys(storage: KeyValueStorage, keys: string[]): Promise<void> {
+  for (const batch of chunk(keys, KEYS_PER_REMOVAL)) await storage.removeMany(batch);
+}
+
+/** Stores the writes together or not at all. */
+export async function storeWrites(storage: KeyValueStorage, writes: StagedWrite[]): Promise<void> {
+  const entries = writes.flatMap((write) => Object.entries(write.entries));
+  if (entries.length > 0) await storage.setMany(Object.fromEntries(entries));
+  for (const write of writes) write.confirm();
+  await removeKeys(
+    storage,
+    writes.flatMap((write) => write.obsoleteKeys ?? []),
+  );
+}
 
 export interface Chunk<Item> {
   items: Item[];
@@ -26,33 +47,45 @@ export function packChunks<Item>(items: Iterable<Item>): Chunk<Item>[] {
   const chunks: { items: Item[]; texts: string[]; size: number }[] = [];
   for (const item of items) {
     const text = JSON.stringify(item);
-    let chunk = chunks.at(-1);
-    if (!chunk || chunk.size > CHARACTERS_PER_VALUE) {
-      chunks.push((chunk = { items: [], texts: [], size: 0 }));
+    let last = chunks.at(-1);
+    if (!last || last.size > CHARACTERS_PER_VALUE) {
+      chunks.push((last = { items: [], texts: [], size: 0 }));
     }
-    chunk.items.push(item);
-    chunk.texts.push(text);
-    chunk.size += text.length;
+    last.items.push(item);
+    last.texts.push(text);
+    last.size += text.length;
   }
-  return chunks.map((chunk) => ({ items: chunk.items, json: `[${chunk.texts.join()}]` }));
+  return chunks.map(({ items, texts }) => ({ items, json: `[${texts.join()}]` }));
 }
 
-/** Reads the chunks stored as `prefix` and a number, in order and a few at a time. */
-export async function readChunks<Item>(
-  storage: KeyValueStorage,
-  allKeys: readonly string[],
-  prefix: string,
-): Promise<Map<number, Item[]>> {
-  const numbers = allKeys
+/** A stored value, or nothing if it is missing or damaged. */
+export function parseStored(text: string | null | undefined): unknown {
+  try {
+    return JSON.parse(text ?? '');
+  } catch {
+    return undefined;
+  }
+}
+
+/** The numbers that follow `prefix` in these keys, in order. */
+export const numbersAfter = (prefix: string, keys: readonly string[]): number[] =>
+  keys
     .filter((key) => key.startsWith(prefix))
     .map((key) => Number(key.slice(prefix.length)))
     .sort((a, b) => a - b);
+
+/** Reads chunks a few at a time. One that is missing or damaged is left out. */
+export async function readChunks<Item>(
+  storage: KeyValueStorage,
+  prefix: string,
+  numbers: readonly number[],
+): Promise<Map<number, Item[]>> {
   const chunks = new Map<number, Item[]>();
-  for (let start = 0; start < numbers.length; start += KEYS_PER_READ) {
-    const batch = numbers.slice(start, start + KEYS_PER_READ);
+  for (const batch of chunk(numbers, KEYS_PER_READ)) {
     const values = await storage.getMany(batch.map((number) => prefix + number));
     for (const number of batch) {
-      chunks.set(number, JSON.parse(values[prefix + number] ?? '[]') as Item[]);
+      const items = parseStored(values[prefix + number]);
+      if (Array.isArray(items)) chunks.set(number, items as Item[]);
     }
   }
   return chunks;

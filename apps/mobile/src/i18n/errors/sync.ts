@@ -9,6 +9,8 @@ export const en = {
   book_locked: `Without Pro, only your first ${LIMITS.freeBooks} books can be changed.`,
   library_full: 'Your library has reached the most books that Rafta can hold.',
   server_too_old: 'The server needs an update to store this. It will be sent again by itself.',
+  changes_lost:
+    'Part of this device’s storage was damaged. Check your latest changes, as some may be missing.',
   store_busy: 'Rafta is already open in another tab. Close that tab, then try again.',
 };
 
@@ -22,5 +24,7 @@ export const tr: typeof en = {
   library_full: 'Kütüphanen, Rafta’nın alabileceği en yüksek kitap sayısına ulaştı.',
   server_too_old:
     'Bunu saklamak için sunucunun güncellenmesi gerekiyor. Kendiliğinden yeniden gönderilecek.',
+  changes_lost:
+    'Bu cihazdaki verilerin bir bölümü bozulmuş. Son değişikliklerini gözden geçir; bazıları eksik olabilir.',
   store_busy: 'Rafta başka bir sekmede açık. O sekmeyi kapatıp yeniden dene.',
 };

@@ -1,13 +1,14 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
+import { chunk } from 'es-toolkit';
 import { preparedListQuery } from '../../platform/db/prepared';
-import type { Queries } from '../../platform/db/database';
+import { MAX_ROWS_PER_STATEMENT, type Queries } from '../../platform/db/database';
 import { appliedChanges } from '../../platform/db/tables/sync';
 
 const reader = sql.placeholder('readerId');
 
 const findApplied = preparedListQuery((db, items) =>
   db
-    .select({ id: appliedChanges.id })
+    .select({ id: appliedChanges.id, version: appliedChanges.version })
     .from(appliedChanges)
     .where(
       and(
@@ -24,27 +25,33 @@ const findApplied = preparedListQuery((db, items) =>
 const addApplied = preparedListQuery((db, items) =>
   db
     .insert(appliedChanges)
-    .values(items.map((item) => ({ readerId: reader, id: item('id') })))
+    .values(items.map((item) => ({ readerId: reader, id: item('id'), version: item('version') })))
+    .onConflictDoNothing()
     .prepare('add_applied'),
 );
 
-export async function alreadyApplied(
+/** The version at which each of these changes was applied, if it was. */
+export async function appliedVersions(
   tx: Queries,
   readerId: string,
   ids: string[],
-): Promise<Set<string>> {
-  const rows = await findApplied(
-    tx,
-    ids.map((id) => ({ id })),
-    { readerId },
-  );
-  return new Set(rows.map(({ id }) => id));
+): Promise<Map<string, number>> {
+  const versions = new Map<string, number>();
+  const wanted = ids.map((id) => ({ id }));
+  for (const batch of chunk(wanted, MAX_ROWS_PER_STATEMENT)) {
+    const rows = await findApplied(tx, batch, { readerId });
+    for (const { id, version } of rows) versions.set(id, version);
+  }
+  return versions;
 }
 
-export async function markApplied(tx: Queries, readerId: string, ids: string[]): Promise<void> {
-  await addApplied(
-    tx,
-    ids.map((id) => ({ id })),
-    { readerId },
-  );
+export async function markApplied(
+  tx: Queries,
+  readerId: string,
+  versions: ReadonlyMap<string, number>,
+): Promise<void> {
+  const rows = [...versions].map(([id, version]) => ({ id, version }));
+  for (const batch of chunk(rows, MAX_ROWS_PER_STATEMENT)) {
+    await addApplied(tx, batch, { readerId });
+  }
 }

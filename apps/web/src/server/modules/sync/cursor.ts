@@ -1,42 +1,95 @@
 import { randomUUID } from 'node:crypto';
 import { FIRST_CURSOR } from '@rafta/types/endpoints/sync';
 import { eq, sql } from 'drizzle-orm';
-import { preparedQuery } from '../../platform/db/prepared';
 import type { Queries } from '../../platform/db/database';
+import { preparedQuery } from '../../platform/db/prepared';
 import { libraries, syncEpoch } from '../../platform/db/tables/sync';
 import { HttpError } from '../../platform/http/HttpError';
+import { versionStatus, type VersionStatus } from './versions';
 
+/** How far a device has got in one library. */
 export interface Position {
   epoch: string;
+  /** It has every record up to here. */
   sequence: number;
-  /** The cursor knew of writes that this database does not hold, so the position is the start. */
-  reset?: true;
+  /** It needs no tombstone up to here, since it began its first pull after those deletions. */
+  floor: number;
+  /** The latest write that it knows of, by pulling or pushing. */
+  version: number;
 }
 
-export const cursorAt = ({ epoch, sequence }: Position): string => `${epoch}.${sequence}`;
+export interface Resumption extends Position {
+  /** The library's own sequence. */
+  head: number;
+  /** The cursor no longer holds, so the position is the start. */
+  reset?: true;
+  /** The cursor knew of writes that this database does not hold. */
+  rolledBack?: true;
+}
 
-const newestPosition = preparedQuery((db) =>
+export const cursorAt = ({ epoch, sequence, floor, version }: Position): string =>
+  [epoch, sequence, floor, version].join('.');
+
+/** Release 0.1's cursors end after the sequence. */
+const CURSOR = /^([\w-]+)\.(\d{1,15})(?:\.(\d{1,15})\.(\d{1,16}))?$/;
+
+function parseCursor(cursor: string): Position & { isUnversioned: boolean } {
+  const [, epoch, sequence, floor, version] = CURSOR.exec(cursor) ?? [];
+  if (!epoch) throw new HttpError('invalid_request', 'cursor: not one that this server gave out');
+  return {
+    epoch,
+    sequence: Number(sequence),
+    floor: Number(floor ?? 0),
+    version: Number(version ?? 0),
+    isUnversioned: version === undefined,
+  };
+}
+
+const EMPTY_LIBRARY = { sequence: 0, version: 0, prunedSequence: 0, unsealedSequence: 0 };
+
+const libraryHead = preparedQuery((db) =>
   db
-    .select({ epoch: syncEpoch.epoch, sequence: libraries.sequence })
+    .select({
+      epoch: syncEpoch.epoch,
+      library: {
+        sequence: libraries.sequence,
+        version: libraries.version,
+        prunedSequence: libraries.prunedSequence,
+        unsealedSequence: libraries.unsealedSequence,
+      },
+    })
     .from(syncEpoch)
     .leftJoin(libraries, eq(libraries.readerId, sql.placeholder('readerId')))
-    .prepare('newest_position'),
+    .prepare('library_head'),
 );
 
-export async function positionOf(db: Queries, readerId: string, cursor: string): Promise<Position> {
-  const [newest] = await newestPosition(db).execute({ readerId });
-  if (!newest) throw new Error('The database has no epoch.');
-  if (cursor === FIRST_CURSOR) return { epoch: newest.epoch, sequence: 0 };
+/** Where a device with this cursor goes on from. */
+export async function resume(db: Queries, readerId: string, cursor: string): Promise<Resumption> {
+  const [found] = await libraryHead(db).execute({ readerId });
+  if (!found) throw new Error('The database has no epoch.');
+  const library = found.library ?? EMPTY_LIBRARY;
+  const now = { epoch: found.epoch, version: library.version, head: library.sequence };
+  if (cursor === FIRST_CURSOR) return { ...now, sequence: 0, floor: library.sequence };
 
-  const [, epoch, digits] = /^([\w-]+)\.(\d{1,15})$/.exec(cursor) ?? [];
-  if (!epoch) throw new HttpError('invalid_request', 'cursor: not one that this server gave out');
-  const sequence = Number(digits);
-  return epoch === newest.epoch && sequence <= (newest.sequence ?? 0)
-    ? { epoch, sequence }
-    : { epoch: newest.epoch, sequence: 0, reset: true };
+  const { epoch, sequence, floor, version, isUnversioned } = parseCursor(cursor);
+  const reached = Math.max(sequence, floor);
+  let status: VersionStatus = 'held';
+  if (version === 0) {
+    if (reached > library.unsealedSequence || (isUnversioned && epoch !== now.epoch))
+      status = 'lost';
+  } else if (version !== library.version) {
+    status = await versionStatus(db, readerId, version);
+  }
+  if (reached > library.sequence) status = 'lost';
+
+  if (status === 'held' && epoch === now.epoch && reached >= library.prunedSequence) {
+    return { ...now, sequence, floor };
+  }
+  const start = { ...now, sequence: 0, floor: library.prunedSequence, reset: true } as const;
+  return status === 'lost' ? { ...start, rolledBack: true } : start;
 }
 
-/** After a restore: makes every device send what it holds again, and pull from the start. */
+/** After a restore: makes every client pull from the start. */
 export async function renewEpoch(db: Queries): Promise<void> {
   await db.update(syncEpoch).set({ epoch: randomUUID() });
 }

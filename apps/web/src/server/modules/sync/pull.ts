@@ -1,14 +1,15 @@
 import { pullRecords } from '@rafta/types/endpoints/sync';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, or, sql } from 'drizzle-orm';
+import type { Queries } from '../../platform/db/database';
 import { preparedQuery } from '../../platform/db/prepared';
 import { records } from '../../platform/db/tables/sync';
 import { handle } from '../../platform/http/handle';
+import { HttpError } from '../../platform/http/HttpError';
 import { jsonReply } from '../../platform/http/replies';
-import { cursorAt, positionOf } from './cursor';
+import { cursorAt, resume, type Position, type Resumption } from './cursor';
 import { endGrace } from './grace';
 
 const ROWS_PER_READ = 250;
-const CHARACTERS_PER_PAGE = 750_000;
 
 const recordsAfter = preparedQuery((db) =>
   db
@@ -18,6 +19,7 @@ const recordsAfter = preparedQuery((db) =>
       and(
         eq(records.readerId, sql.placeholder('readerId')),
         gt(records.sequence, sql.placeholder('sequence')),
+        or(isNull(records.deletedVersion), gt(records.sequence, sql.placeholder('floor'))),
       ),
     )
     .orderBy(records.sequence)
@@ -25,24 +27,47 @@ const recordsAfter = preparedQuery((db) =>
     .prepare('records_after'),
 );
 
-export const pull = handle(pullRecords, async ({ context, reader, session, query, request }) => {
-  const position = await positionOf(context.db, reader.id, query.cursor);
-  // A device pulls only once its queue is empty; a reset fills that queue again.
-  if (!position.reset) await endGrace(context, { reader, session });
+/** One library's records after a position, until they fill `size` characters. */
+async function readPage(
+  db: Queries,
+  readerId: string,
+  from: Resumption,
+  size: number,
+): Promise<{ bodies: string[]; position: Position; more: boolean }> {
+  if (from.sequence === from.head) return { bodies: [], position: from, more: false };
 
   const bodies: string[] = [];
-  let { sequence } = position;
+  let { sequence } = from;
   let more = true;
-  for (let size = 0; more && size < CHARACTERS_PER_PAGE;) {
-    const rows = await recordsAfter(context.db).execute({ readerId: reader.id, sequence });
+  while (more && size > 0) {
+    const rows = await recordsAfter(db).execute({ readerId, sequence, floor: from.floor });
     for (const row of rows) {
+      if (size <= 0) break;
       bodies.push(row.body);
-      size += row.body.length;
+      size -= row.body.length;
       sequence = row.sequence;
     }
-    more = rows.length === ROWS_PER_READ;
+    more = rows.length === ROWS_PER_READ || sequence < (rows.at(-1)?.sequence ?? 0);
   }
 
-  const rest = { cursor: cursorAt({ ...position, sequence }), more, reset: position.reset };
+  // Meanwhile a push may have added to these rows, or a job pruned a tombstone from among them.
+  const { version, reset } = await resume(db, readerId, cursorAt(from));
+  if (reset) throw new HttpError('storage_unavailable', 'The history changed. Try again.');
+  return {
+    bodies,
+    position: { ...from, sequence: more ? sequence : Math.max(sequence, from.head), version },
+    more,
+  };
+}
+
+export const pull = handle(pullRecords, async ({ context, reader, session, query, request }) => {
+  let from = await resume(context.db, reader.id, query.cursor);
+  if (query.restart) from = { ...from, sequence: 0, floor: Math.max(from.sequence, from.floor) };
+  const { reset, rolledBack } = from;
+  // Otherwise a device pulls only once its queue is empty.
+  if (!reset && !query.waiting) await endGrace(context, { reader, session });
+
+  const { bodies, position, more } = await readPage(context.db, reader.id, from, query.size);
+  const rest = { cursor: cursorAt(position), more, reset, rolledBack };
   return jsonReply(request, `{"records":[${bodies.join()}],${JSON.stringify(rest).slice(1)}`);
 });

@@ -1,35 +1,51 @@
 import { SYNC_MODEL } from '@rafta/logic/sync';
-import { parseChange, Refusal } from '@rafta/sync';
-import type { ChangeResult } from '@rafta/types';
+import { latestTime, parseChange, Refusal, restoredRecord } from '@rafta/sync';
+import type { Change, ChangeResult, FieldValues } from '@rafta/types';
 import { pushChanges } from '@rafta/types/endpoints/sync';
 import { handle } from '../../platform/http/handle';
 import { acceptChanges } from './acceptChanges';
-import { positionOf } from './cursor';
+import { cursorAt, resume } from './cursor';
 import { endGrace, termsFor } from './grace';
+
+const RESET = { results: [], reset: true as const };
+const BAD_STAMPS = new Refusal('invalid_change', 'restores.stamps: not those of a pulled record');
+
+function parseSent(input: Record<string, unknown>): Change | Refusal {
+  const change = parseChange(SYNC_MODEL, input);
+  const record = !(change instanceof Refusal) && restoredRecord(change);
+  if (!record) return change;
+  // A seal covers the fields exactly as they were pulled. They are parsed again before they merge.
+  return Number.isNaN(latestTime([record]))
+    ? BAD_STAMPS
+    : { ...change, set: input.set as FieldValues | undefined };
+}
 
 export const push = handle(pushChanges, async ({ context, reader, session, body }) => {
   const { db, clock, modules } = context;
-  if (body.cursor && (await positionOf(db, reader.id, body.cursor)).reset) {
-    return { results: [], reset: true as const };
-  }
+  const { cursor, deleted } = body;
   if (body.changes.length === 0) {
+    if (cursor && (await resume(db, reader.id, cursor)).reset) return RESET;
     await endGrace(context, { reader, session });
-    return { results: [] };
+    return { results: [], cursor };
   }
 
-  const sent = body.changes.map((input) => ({
-    id: input.id,
-    parsed: parseChange(SYNC_MODEL, input),
-  }));
+  const sent = body.changes.map((input) => ({ id: input.id, parsed: parseSent(input) }));
   const changes = sent.flatMap(({ parsed }) => (parsed instanceof Refusal ? [] : parsed));
-  const refusals = await db.transaction((tx) =>
-    acceptChanges(tx, reader.id, changes, termsFor({ reader, session }, clock.now()), modules),
-  );
+  const outcome = await db.transaction(async (tx) => {
+    const position = cursor ? await resume(tx, reader.id, cursor) : undefined;
+    if (position?.reset) return undefined;
+    const terms = { ...termsFor({ reader, session }, clock.now()), sessionId: session.id, deleted };
+    const { refusals, version } = await acceptChanges(tx, reader.id, changes, terms, modules);
+    return { refusals, cursor: position && cursorAt({ ...position, version }) };
+  });
+  if (!outcome) return RESET;
+
   for (const { afterPush } of modules) afterPush?.(context, changes);
   return {
     results: sent.map(({ id, parsed }): ChangeResult => {
-      const refusal = parsed instanceof Refusal ? parsed : refusals.get(parsed);
+      const refusal = parsed instanceof Refusal ? parsed : outcome.refusals.get(parsed);
       return refusal ? { id, outcome: 'refused', ...refusal } : { id, outcome: 'applied' };
     }),
+    cursor: outcome.cursor,
   };
 });

@@ -6,6 +6,7 @@ import { chunk, groupBy } from 'es-toolkit';
 import { MAX_ROWS_PER_STATEMENT, type Queries } from '../../platform/db/database';
 import { preparedListQuery } from '../../platform/db/prepared';
 import { records } from '../../platform/db/tables/sync';
+import { sealsFor } from './seals';
 import { findReferrers } from './storedReferences';
 
 const recordsById = preparedListQuery((db, items) =>
@@ -105,6 +106,7 @@ const upsertRecords = preparedListQuery((db, items) =>
         id: item('id'),
         sequence: item('sequence'),
         addedAt: item('addedAt'),
+        deletedVersion: item('deletedVersion'),
         body: item('body'),
       })),
     )
@@ -113,6 +115,7 @@ const upsertRecords = preparedListQuery((db, items) =>
       set: {
         sequence: sql`excluded.sequence`,
         addedAt: sql`excluded.added_at`,
+        deletedVersion: sql`excluded.deleted_version`,
         body: sql`excluded.body`,
       },
     })
@@ -125,15 +128,18 @@ export async function storeRecords(
   readerId: string,
   written: readonly SyncedRecord[],
   lastSequence: number,
+  version: number,
 ): Promise<void> {
+  const seals = await sealsFor(tx, readerId);
   let sequence = lastSequence;
   for (const batch of chunk(written, MAX_ROWS_PER_STATEMENT)) {
     const rows = batch.map((record) => ({
       entity: record.entity,
       id: record.id,
+      deletedVersion: record.deleted ? version : null,
       sequence: ++sequence,
       addedAt: record.entity === 'book' && isLive(record) ? String(record.fields.addedAt) : null,
-      body: JSON.stringify(record),
+      body: seals.sealedJson(record, version),
     }));
     await upsertRecords(tx, rows, { readerId });
   }

@@ -29,6 +29,8 @@ function faultIn(error: unknown): Fault | undefined {
 
 function connect(file: string): { handle: Sqlite.Database; run: RemoteCallback } {
   const handle = new Sqlite(file);
+  // Lets the file shrink as history is pruned. Only an empty database can be switched to it.
+  if (handle.pragma('page_count', { simple: true }) === 0) handle.pragma('auto_vacuum = FULL');
   handle.pragma('journal_mode = WAL');
   handle.pragma('synchronous = FULL');
   handle.pragma('foreign_keys = ON');

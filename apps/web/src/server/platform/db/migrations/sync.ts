@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Migration } from '../migrate';
 
 export const syncMigrations: Migration[] = [
@@ -51,5 +52,42 @@ export const syncMigrations: Migration[] = [
       `DROP INDEX records_by_parent`,
       `ALTER TABLE records DROP COLUMN parent_id`,
     ],
+  },
+  {
+    name: 'sync-3',
+    statements(engine) {
+      const now = new Date();
+      // History from before versions counts as written now.
+      const version = now.getTime() * 1000;
+      return [
+        `CREATE TABLE seal_keys (secret text PRIMARY KEY NOT NULL, created_at text NOT NULL)`,
+        // An older backup holds no key. It does hold the oldest sessions' ids, which are random and
+        // never leave the server, so migrating it again finds the key that was in use.
+        `INSERT INTO seal_keys (secret, created_at)
+          SELECT id, created_at FROM sessions ORDER BY created_at, id LIMIT 20`,
+        `INSERT INTO seal_keys (secret, created_at)
+          SELECT '${randomUUID()}', '${now.toISOString()}' WHERE NOT EXISTS (SELECT 1 FROM seal_keys)`,
+        `CREATE TABLE library_writes (
+          reader_id text NOT NULL REFERENCES readers (id) ON DELETE CASCADE,
+          version bigint NOT NULL,
+          previous bigint NOT NULL,
+          session_id text,
+          stamp_at bigint NOT NULL,
+          PRIMARY KEY (reader_id, version)
+        )${engine === 'sqlite' ? ' WITHOUT ROWID' : ''}`,
+        `ALTER TABLE libraries ADD COLUMN version bigint NOT NULL DEFAULT 0`,
+        `ALTER TABLE libraries ADD COLUMN unpruned_version bigint`,
+        `ALTER TABLE libraries ADD COLUMN pruned_sequence bigint NOT NULL DEFAULT 0`,
+        `ALTER TABLE libraries ADD COLUMN unsealed_sequence bigint NOT NULL DEFAULT 0`,
+        `ALTER TABLE libraries ADD COLUMN unsealed_lost integer NOT NULL DEFAULT 0`,
+        `UPDATE libraries SET unsealed_sequence = sequence, unpruned_version = ${version}`,
+        `ALTER TABLE applied_changes ADD COLUMN version bigint NOT NULL DEFAULT ${version}`,
+        `ALTER TABLE records ADD COLUMN deleted_version bigint`,
+        `UPDATE records SET deleted_version = ${version}
+          WHERE body LIKE '%"deleted":true,"fields":{}%'`,
+        `CREATE INDEX records_deleted ON records (reader_id, deleted_version)
+          WHERE deleted_version IS NOT NULL`,
+      ];
+    },
   },
 ];

@@ -1,9 +1,16 @@
 import { ENTITIES } from '@rafta/types';
 import { bigint, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { readers } from './account';
+import { ofReader } from './ofReader';
 
 /** One row, which restoring a backup changes. */
 export const syncEpoch = pgTable('sync_epoch', { epoch: text('epoch').primaryKey() });
+
+/** The secrets that records are sealed with. The oldest signs, and any of them verifies. */
+export const sealKeys = pgTable('seal_keys', {
+  secret: text('secret').primaryKey(),
+  createdAt: text('created_at').notNull(),
+});
 
 /** One row a reader. Every write to their records holds its lock. */
 export const libraries = pgTable(
@@ -20,8 +27,42 @@ export const libraries = pgTable(
     counted: bigint('counted', { mode: 'number' })
       .notNull()
       .$defaultFn(() => 0),
+    /** That of the latest row in `library_writes`, or 0 before the first. */
+    version: bigint('version', { mode: 'number' })
+      .notNull()
+      .$defaultFn(() => 0),
+    /** The same, until all history up to it has been pruned. */
+    unprunedVersion: bigint('unpruned_version', { mode: 'number' }),
+    /** The sequence of the latest tombstone that has been pruned. */
+    prunedSequence: bigint('pruned_sequence', { mode: 'number' })
+      .notNull()
+      .$defaultFn(() => 0),
+    /** The sequence reached under release 0.1, which had no versions or seals. */
+    unsealedSequence: bigint('unsealed_sequence', { mode: 'number' })
+      .notNull()
+      .$defaultFn(() => 0),
+    /** How many writes of that time a restore is known to have lost, and have yet to return. */
+    unsealedLost: integer('unsealed_lost')
+      .notNull()
+      .$defaultFn(() => 0),
   },
   (table) => [index('libraries_uncounted').on(table.readerId)],
+);
+export type LibraryRow = typeof libraries.$inferSelect;
+
+/** A library's recent writes. Each says that no version lies between `previous` and its own. */
+export const libraryWrites = pgTable(
+  'library_writes',
+  {
+    readerId: ofReader(),
+    version: bigint('version', { mode: 'number' }).notNull(),
+    previous: bigint('previous', { mode: 'number' }).notNull(),
+    /** The device that pushed, if any. It may have signed out since. */
+    sessionId: text('session_id'),
+    /** The latest stamp that this write gave, in epoch milliseconds. */
+    stampAt: bigint('stamp_at', { mode: 'number' }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.readerId, table.version] })],
 );
 
 /** Every kind of synced record. The columns beside `body` exist only to find rows by. */
@@ -36,6 +77,8 @@ export const records = pgTable(
     sequence: bigint('sequence', { mode: 'number' }).notNull(),
     /** Set for books that are neither deleted nor trashed. */
     addedAt: text('added_at'),
+    /** Set for tombstones. */
+    deletedVersion: bigint('deleted_version', { mode: 'number' }),
     /** The record's JSON exactly as a pull sends it, so that a pull parses nothing. */
     body: text('body').notNull(),
   },
@@ -43,6 +86,7 @@ export const records = pgTable(
     primaryKey({ columns: [table.readerId, table.entity, table.id] }),
     index('records_by_sequence').on(table.readerId, table.sequence),
     index('records_by_added_at').on(table.readerId, table.addedAt),
+    index('records_deleted').on(table.readerId, table.deletedVersion),
   ],
 );
 
@@ -68,6 +112,7 @@ export const appliedChanges = pgTable(
       .notNull()
       .references(() => readers.id, { onDelete: 'cascade' }),
     id: text('id').notNull(),
+    version: bigint('version', { mode: 'number' }).notNull(),
   },
   (table) => [primaryKey({ columns: [table.readerId, table.id] })],
 );

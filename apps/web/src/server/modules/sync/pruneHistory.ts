@@ -1,0 +1,160 @@
+import {
+  and,
+  desc,
+  eq,
+  gt,
+  inArray,
+  isNotNull,
+  lt,
+  lte,
+  max,
+  notInArray,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import type { Job } from '../../platform/context';
+import type { Database } from '../../platform/db/database';
+import { copiesRead } from '../../platform/db/tables/catalogue';
+import { appliedChanges, libraries, libraryWrites, records } from '../../platform/db/tables/sync';
+import { yieldToRequests } from '../../platform/jobs/yieldToRequests';
+import { DAY } from '../../platform/services/clock';
+import { versionAt } from './versions';
+
+const HISTORY_MS = 30 * DAY;
+const MAX_DEVICES = 20;
+const MAX_OLD_PAUSES = 100;
+const ROWS_PER_DELETE = 1000;
+const LIBRARIES_PER_PAGE = 500;
+
+/** Deletes a few rows at a time, so that no push waits long. `key` is unique within `scope`. */
+async function deleteInBatches(
+  db: Database,
+  key: PgColumn,
+  scope: SQL,
+  condition: SQL | undefined,
+): Promise<void> {
+  const batch = db
+    .select({ key })
+    .from(key.table)
+    .where(and(scope, condition))
+    .limit(ROWS_PER_DELETE);
+  for (;;) {
+    await yieldToRequests();
+    const keys = (await batch.execute()).map((row) => row.key);
+    if (keys.length === 0) return;
+    await db.delete(key.table).where(and(scope, inArray(key, keys)));
+  }
+}
+
+/**
+ * Two things stay at any age. Each device's latest push does, since its reply may have been lost.
+ * So do the longest pauses between writes, since a rollback leaves one.
+ */
+async function pruneWrites(db: Database, readerId: string, before: number): Promise<void> {
+  const ofReader = eq(libraryWrites.readerId, readerId);
+  const latest = await db
+    .select({ version: max(libraryWrites.version) })
+    .from(libraryWrites)
+    .where(ofReader)
+    .groupBy(libraryWrites.sessionId)
+    .orderBy(desc(max(libraryWrites.version)))
+    .limit(MAX_DEVICES);
+  const pauses = await db
+    .select({ version: libraryWrites.version })
+    .from(libraryWrites)
+    .where(ofReader)
+    .orderBy(desc(sql`${libraryWrites.version} - ${libraryWrites.previous}`))
+    .limit(MAX_OLD_PAUSES);
+  const isOld = (column: PgColumn, kept: { version: number | null }[]): SQL | undefined =>
+    and(
+      lt(column, before),
+      notInArray(
+        column,
+        kept.map(({ version }) => version),
+      ),
+    );
+
+  const theirChanges = eq(appliedChanges.readerId, readerId);
+  await deleteInBatches(db, appliedChanges.id, theirChanges, isOld(appliedChanges.version, latest));
+  const { version } = libraryWrites;
+  await deleteInBatches(db, version, ofReader, isOld(version, [...latest, ...pauses]));
+}
+
+async function pruneTombstones(
+  db: Database,
+  readerId: string,
+  before: number,
+  maxSequence: number,
+): Promise<void> {
+  const ofReader = eq(records.readerId, readerId);
+  const isOld = and(lt(records.deletedVersion, before), lte(records.sequence, maxSequence));
+  for (;;) {
+    await yieldToRequests();
+    const rows = await db
+      .select({ sequence: records.sequence })
+      .from(records)
+      .where(and(ofReader, isOld))
+      .orderBy(records.deletedVersion)
+      .limit(ROWS_PER_DELETE);
+    if (rows.length === 0) return;
+    const sequences = rows.map(({ sequence }) => sequence);
+    const prunedSequence = Math.max(...sequences);
+    // First, so that no cursor can pass a missing tombstone unnoticed.
+    await db
+      .update(libraries)
+      .set({ prunedSequence })
+      .where(and(eq(libraries.readerId, readerId), lt(libraries.prunedSequence, prunedSequence)));
+    await db.delete(records).where(and(ofReader, inArray(records.sequence, sequences)));
+  }
+}
+
+interface UnprunedLibrary {
+  readerId: string;
+  sequence: number;
+  /** How far the community's figures and the catalogue have followed the sequence. */
+  counted: number;
+  catalogued: number | null;
+}
+
+function unprunedLibraries(db: Database, after: string): Promise<UnprunedLibrary[]> {
+  const { readerId, sequence, counted } = libraries;
+  return db
+    .select({ readerId, sequence, counted, catalogued: copiesRead.sequence })
+    .from(libraries)
+    .leftJoin(copiesRead, eq(copiesRead.readerId, readerId))
+    .where(and(gt(readerId, after), isNotNull(libraries.unprunedVersion)))
+    .orderBy(readerId)
+    .limit(LIBRARIES_PER_PAGE);
+}
+
+async function pruneLibrary(
+  db: Database,
+  { readerId, sequence, counted, catalogued }: UnprunedLibrary,
+  before: number,
+): Promise<void> {
+  await pruneWrites(db, readerId, before);
+  // A job that has begun to follow the sequence must meet every deletion, and needs the last row
+  // to reach the end.
+  const followed = Math.min(counted || sequence, catalogued || sequence);
+  await pruneTombstones(db, readerId, before, Math.min(followed, sequence - 1));
+  if (followed < sequence) return;
+  await db
+    .update(libraries)
+    .set({ unprunedVersion: null })
+    .where(and(eq(libraries.readerId, readerId), lt(libraries.unprunedVersion, before)));
+}
+
+/** Forgets the tombstones and applied changes that are older than any device is likely to need. */
+export const pruneHistory: Job = {
+  name: 'prune-sync-history',
+  everyMs: DAY,
+  async run({ db, clock }) {
+    const before = versionAt(clock.now() - HISTORY_MS);
+    for (let after: string | undefined = ''; after !== undefined;) {
+      const page = await unprunedLibraries(db, after);
+      for (const library of page) await pruneLibrary(db, library, before);
+      after = page.at(-1)?.readerId;
+    }
+  },
+};
