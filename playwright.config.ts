@@ -6,6 +6,7 @@ process.env.RAFTA_RUN ??= String(process.pid);
 
 export default defineConfig({
   testDir: 'dev/e2e',
+  globalSetup: './dev/e2e/support/buildFirst.ts',
   outputDir: `test-results/${process.env.RAFTA_RUN}`,
   forbidOnly: Boolean(process.env.CI),
   workers: process.env.CI ? 2 : 1,
