@@ -26,7 +26,7 @@ const STATUSES: BookStatus[] = [
   'paused',
 ];
 const ISBN_PREFIXES = { tr: ['97897508', '97897507', '97860509'], en: ['9780141', '9780099'] };
-const SHELVES_A_BOOKCASE = 6;
+const SHELVES_PER_BOOKCASE = 6;
 
 const HISTORY = { end: Date.UTC(2027, 0, 1), minutes: 5 * 365 * 24 * 60 };
 
@@ -60,7 +60,7 @@ function* shelfPlaces(
     for (const [order, name] of BOOKCASE_NAMES.entries()) {
       const bookcaseId = random.id();
       furniture.push({ entity: 'bookcase', entityId: bookcaseId, set: { roomId, name, order } });
-      for (let shelf = 0; shelf < SHELVES_A_BOOKCASE; shelf++) {
+      for (let shelf = 0; shelf < SHELVES_PER_BOOKCASE; shelf++) {
         const shelfId = random.id();
         furniture.push({ entity: 'shelf', entityId: shelfId, set: { bookcaseId, order: shelf } });
         const capacity = random.int(26, 34);

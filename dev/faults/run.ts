@@ -5,7 +5,7 @@ import { findModules } from '../paths';
 import { Teardown } from '../teardown';
 import type { Scenario } from './scenario';
 
-const LONGEST_MS = 20 * 60_000;
+const TIMEOUT_MS = 20 * 60_000;
 
 const scenarios = await findModules<{ default: Scenario }>('dev/faults/scenarios');
 const asked = process.argv.slice(2);
@@ -22,7 +22,7 @@ for (const [name, load] of scenarios) {
   const started = performance.now();
   try {
     const { default: scenario } = await load();
-    const seen = await withTimeout(() => scenario(teardown), LONGEST_MS);
+    const seen = await withTimeout(() => scenario(teardown), TIMEOUT_MS);
     console.log(`ok      ${name}: ${seen} (${Math.round((performance.now() - started) / 1000)} s)`);
   } catch (error) {
     console.error(`FAILED  ${name}:`, error);

@@ -13,7 +13,7 @@ import {
 
 const SECONDS = 64;
 const BEAT = 0.98;
-const BEATS_A_BAR = 8;
+const BEATS_PER_BAR = 8;
 
 /** Eight slow bars in F, as MIDI notes: a broken chord, and a tune from the fourth beat on. */
 const BARS = [
@@ -45,7 +45,7 @@ function key(note: number): Signal {
 
 /** A held tone that swells under a bar. */
 function pad(note: number): Signal {
-  const [seconds, hertz] = [BEAT * BEATS_A_BAR + 1, hertzOf(note)];
+  const [seconds, hertz] = [BEAT * BEATS_PER_BAR + 1, hertzOf(note)];
   return render(
     seconds,
     (time) =>
@@ -59,7 +59,7 @@ export function music(): Signal {
   const chance = seededChance(4);
   const piece = silence(SECONDS);
   BARS.forEach(({ chord, tune }, bar) => {
-    const onBeat = (beat: number): number => (bar * BEATS_A_BAR + beat) * BEAT + chance(0.1, 0.14);
+    const onBeat = (beat: number): number => (bar * BEATS_PER_BAR + beat) * BEAT + chance(0.1, 0.14);
     chord.forEach((note, step) => {
       addAt(piece, onBeat(step * 0.75), key(note), chance(0.5, 0.62));
       if (step > 0) addAt(piece, onBeat(0), pad(note), 0.05);

@@ -5,7 +5,7 @@ import { range } from 'es-toolkit';
 import type { Client, SignedInReader } from '../../harness/client';
 import { pushEdits } from '../../harness/pushEdits';
 
-const MOST_WRITES = 5000;
+const MAX_WRITES = 5000;
 
 /** One reader who writes and notes what the server acknowledged. Nothing is ever sent twice. */
 export class Ledger {
@@ -25,7 +25,7 @@ export class Ledger {
 
   /** Fails as the first write that failed did. */
   async writeUntilFailure(): Promise<never> {
-    for (let writes = 0; writes < MOST_WRITES; writes++) await this.write();
+    for (let writes = 0; writes < MAX_WRITES; writes++) await this.write();
     throw new Error('No write failed.');
   }
 

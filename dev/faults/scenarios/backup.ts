@@ -10,7 +10,7 @@ import { Ledger } from '../rig/Ledger';
 import { openSite } from '../rig/site';
 import type { Scenario } from '../scenario';
 
-const MOST_ROUNDS = 1000;
+const MAX_ROUNDS = 1000;
 
 async function backUpAndRestore(teardown: Teardown, databaseUrl?: string): Promise<number> {
   const site = await openSite(teardown, { RAFTA_DATABASE_URL: databaseUrl });
@@ -39,7 +39,7 @@ async function backUpAndRestore(teardown: Teardown, databaseUrl?: string): Promi
   const beforeBackup = [...ledger.acknowledged];
   let backingUp = true;
   async function keepWriting(): Promise<void> {
-    for (let round = 0; backingUp && round < MOST_ROUNDS; round++) await everyoneWrites();
+    for (let round = 0; backingUp && round < MAX_ROUNDS; round++) await everyoneWrites();
   }
   await Promise.all([
     site.command('backup', file).finally(() => (backingUp = false)),

@@ -9,7 +9,7 @@ var ExtensionPreprocessingJS = {
       'meta:is([name^="og:"], [name^="product:"], [name^="twitter:"])',
       'script[type="application/ld+json"]',
     ];
-    const MOST_CHARACTERS = 300000;
+    const MAX_CHARACTERS = 300000;
 
     // Some shops mark the whole page as the product, so only the marked values are copied.
     function microdata(element) {
@@ -34,7 +34,7 @@ var ExtensionPreprocessingJS = {
 
     let html = '';
     for (const part of [...tags, ...products]) {
-      if (html.length + part.length <= MOST_CHARACTERS) html += part;
+      if (html.length + part.length <= MAX_CHARACTERS) html += part;
     }
     extension.completionFunction({ url: location.href, title: document.title, html });
   },
