@@ -28,6 +28,12 @@ test.each([
   ['a failed formula', '<c t="e"><f>1/0</f><v>#DIV/0!</v></c>', {}, ''],
   ['another program’s data', '<c><v>1</v><extLst><v>9</v></extLst></c>', {}, '1'],
   ['its value twice', '<c t="inlineStr"><v>1.0</v><is><t>1.</t></is></c>', {}, '1.'],
+  [
+    'plain text, then styled',
+    '<c t="inlineStr"><is><t>Beş </t><r><t>Şehir</t></r><phoneticPr fontId="1"/></is></c>',
+    {},
+    'Beş Şehir',
+  ],
   ['a ticked box', '<c t="b"><v>1</v></c>', {}, 'true'],
   ['a late evening', '<c s="1"><v>45356.99</v></c>', {}, '2024-03-05'],
   ['an old Mac’s date', '<c s="1"><v>43894</v></c>', { settings: 'date1904="1"' }, '2024-03-05'],
@@ -162,6 +168,22 @@ test('an .ods needs no styles', async () => {
   const book = utils.book_new(utils.aoa_to_sheet([['Huzur']]));
   const parts = unzipSync(write(book, { type: 'buffer', bookType: 'ods' }));
   expect(await gridOf(zipSync(omit(parts, ['styles.xml'])))).toEqual([['Huzur']]);
+});
+
+test('a failed formula in an .ods from Excel is an empty cell', async () => {
+  const book = utils.book_new(utils.aoa_to_sheet([[404, 'Huzur']]));
+  const parts = mapValues(unzipSync(write(book, { type: 'buffer', bookType: 'ods' })), (bytes) =>
+    Buffer.from(bytes).toString().replace('value-type="float"', 'value-type="error"'),
+  );
+  expect(await gridOf(zipped(parts))).toEqual([['', 'Huzur']]);
+});
+
+test.each(['chartsheet', 'macrosheet'])('a %s is left out', async (kind) => {
+  const parts = workbookParts({ B: '', A: textRows(LIST) });
+  const relations = 'xl/_rels/workbook.xml.rels';
+  parts[relations] = parts[relations].replace('/worksheet"', `/${kind}"`);
+  const { sheets } = await openFile(zipped({ ...parts, 'xl/0.xml': `<${kind}/>` }));
+  expect(sheets.map(({ name }) => name)).toEqual(['A']);
 });
 
 test('a link over the whole sheet changes nothing', async () => {

@@ -1,4 +1,5 @@
 import type { WorkBook } from '@e965/xlsx';
+import { pick } from 'es-toolkit';
 import { FileError, stage, type OnStep, type ZipFile } from '../../files';
 import { parseParts } from './sheetJs';
 import { closeTag, openTag, walkParts, type XmlVisitor } from './xml';
@@ -14,6 +15,11 @@ function odsPart(): XmlVisitor & { xml: string } {
     xml: '',
     open(name, attributesOf, selfClosing) {
       const attributes = attributesOf();
+      // Excel writes this for a failed formula, and SheetJS would refuse the file.
+      if (attributes['office:value-type'] === 'error') {
+        this.xml += openTag(name, pick(attributes, ['table:number-columns-repeated']), true);
+        return false;
+      }
       if (name.endsWith('table-row')) rows = count(named(attributes, 'number-rows-repeated'));
       if (name.endsWith('table-cell'))
         columns = count(named(attributes, 'number-columns-repeated'));

@@ -17,15 +17,23 @@ const CHARACTERS_PER_BATCH = 64 * 1024;
 /** A shared string counts once for each batch that uses it. */
 const MAX_PARSED_STRING_LENGTH = 6 * LIMITS.importBytes;
 const NAMESPACES = 'http://schemas.openxmlformats.org';
+const WORKSHEET = `${NAMESPACES}/officeDocument/2006/relationships/worksheet`;
 const NEEDED_PART = /^xl\/(_rels\/workbook\.xml\.rels|(\w*sheets\/)?[^/]+\.xml)$/i;
 /** These hold no values. For a link, SheetJS makes each cell that it spans, which may be all. */
 const UNNEEDED_ELEMENTS = new Set(
   `borders calcChain cellStyles cellStyleXfs conditionalFormatting dataValidations definedNames
-   drawing dxfs extLst f fills fonts hyperlinks rPh rPr`.split(/\s+/),
+   drawing dxfs extLst f fills fonts hyperlinks`.split(/\s+/),
 );
 const CONTENT_TYPES = new Map([
   ['sst', 'sharedStrings'],
   ['styleSheet', 'styles'],
+]);
+/** A text's runs are written as one, since SheetJS drops styled runs that follow a plain one. */
+const TEXT_TAGS = new Map([
+  ['is', ['<is><t>', '</t></is>']],
+  ['si', ['', '']],
+  ['r', ['', '']],
+  ['t', ['', '']],
 ]);
 const SHARED_STRING_INDEX = /( t="s"[^>]*><v>)([^<]+)/g;
 
@@ -38,11 +46,13 @@ class Part implements XmlVisitor {
   readonly items: string[] = [];
   private pending: string[] = [];
   private rowNumber = 0;
+  private inText = false;
   private inValue = false;
 
   open(tag: string, attributesOf: () => Attributes, selfClosing: boolean): boolean {
     const name = withoutPrefix(tag);
-    if (UNNEEDED_ELEMENTS.has(name)) return false;
+    if (this.inText ? !TEXT_TAGS.has(name) : UNNEEDED_ELEMENTS.has(name)) return false;
+    if (name === 'is' || name === 'si') this.inText = true;
     this.root ||= name;
     this.inValue = name === 'v' || name === 't';
     const attributes = this.inValue ? {} : attributesOf();
@@ -52,14 +62,17 @@ class Part implements XmlVisitor {
       attributes.r = String(this.rowNumber);
     }
     if (name === 'workbook') attributes.xmlns = `${NAMESPACES}/spreadsheetml/2006/main`;
-    if (name !== 'si') this.pending.push(openTag(name, attributes, selfClosing));
+    // SheetJS refuses kinds of sheet that it does not know. As worksheets they are just empty.
+    if (name === 'Relationship') attributes.Type = WORKSHEET;
+    this.pending.push(TEXT_TAGS.get(name)?.[0] ?? openTag(name, attributes, selfClosing));
     return true;
   }
 
   close(tag: string, selfClosing: boolean): void {
     const name = withoutPrefix(tag);
     this.inValue = false;
-    if (name !== 'si') this.pending.push(closeTag(name, selfClosing));
+    if (name === 'is' || name === 'si') this.inText = false;
+    this.pending.push(TEXT_TAGS.get(name)?.[1] ?? closeTag(name, selfClosing));
     if (name === 'row' || name === 'si') this.items.push(this.takePending());
     if (name === this.root) this.xml += this.takePending();
   }
@@ -100,7 +113,7 @@ function withOwnStrings(
 ): Record<'rows' | 'strings', string> {
   const used: string[] = [];
   const renumber = memoize(
-    (index: number) => used.push(`<si>${shared[index] ?? refuseDamaged()}</si>`) - 1,
+    (index: number) => used.push(`<si><t>${shared[index] ?? refuseDamaged()}</t></si>`) - 1,
   );
   const rows = batch.replace(
     SHARED_STRING_INDEX,
