@@ -43,8 +43,9 @@ export function readNames(cell: string, style: NameStyle): string[] {
   if (style === 'typed') return typedList(cell);
   const text = style === 'any' ? cell.replace(/^by /i, '') : cell;
   const between = style === 'any' ? BETWEEN_PEOPLE_IN_WORDS : BETWEEN_PEOPLE;
-  return text
-    .split(between)
-    .flatMap((part) => splitAtCommas(typedLine(part), style))
-    .filter(Boolean);
+  const names: string[] = [];
+  for (const part of text.split(between)) {
+    for (const name of splitAtCommas(typedLine(part), style)) if (name) names.push(name);
+  }
+  return names;
 }

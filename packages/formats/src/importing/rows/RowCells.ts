@@ -47,11 +47,20 @@ export class RowCells {
   all(field: Field): readonly string[] {
     const positions = this.conventions.positions.get(field);
     if (!positions) return NO_CELLS;
-    return positions.map((position) => this.textAt(position, field)).filter(Boolean);
+    const texts: string[] = [];
+    for (const position of positions) {
+      const text = this.textAt(position, field);
+      if (text) texts.push(text);
+    }
+    return texts;
   }
 
   first(field: Field): string {
-    return this.all(field)[0] ?? '';
+    let first = '';
+    for (const position of this.conventions.positions.get(field) ?? []) {
+      first ||= this.textAt(position, field);
+    }
+    return first;
   }
 
   /** Text as one line of at most so many characters. */

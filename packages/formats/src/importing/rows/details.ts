@@ -20,7 +20,8 @@ import { readNames } from '../cells/names';
 import { readYear } from '../cells/numbers';
 import { wordKey } from '../cells/text';
 import { readAnswer } from '../cells/words';
-import type { RowCells } from './RowCells';
+import type { Field } from '../formats/format';
+import type { Conventions, RowCells } from './RowCells';
 
 type ColumnType = (typeof BOOK_FIELDS)[BookColumn]['type'];
 type Limits = Record<'maxLength' | 'maxItems' | 'maximum', number>;
@@ -39,9 +40,11 @@ export function fitList(row: RowCells, name: BookColumn, items: readonly string[
 }
 
 export function splitTags(cells: readonly string[]): string[] {
-  return cells.flatMap((cell) =>
-    cell.split(/[;|]/.test(cell) ? /[;|]+/ : /[,\n]/).map((tag) => tag.trim()),
-  );
+  const tags: string[] = [];
+  for (const cell of cells) {
+    for (const tag of cell.split(/[;|]/.test(cell) ? /[;|]+/ : /[,\n]/)) tags.push(tag.trim());
+  }
+  return tags;
 }
 
 /** Apps put "Paperback" under Format and "Kindle edition" under Binding, so each reads both columns. */
@@ -143,6 +146,16 @@ const READERS: {
 /** Reads one field of a book from its own columns, by the field's type. */
 export const readDetail = <Name extends BookColumn>(row: RowCells, name: Name): BookDetails[Name] =>
   READERS[BOOK_FIELDS[name].type](row, name) as BookDetails[Name];
+
+/** Each column that a field's reader looks in besides the field's own. */
+const OTHER_COLUMN: Partial<Record<BookColumn, Field>> = {
+  publisher: 'publication',
+  format: 'binding',
+  binding: 'format',
+};
+
+export const hasColumnFor = ({ positions }: Conventions, name: BookColumn): boolean =>
+  positions.has(name) || positions.has(OTHER_COLUMN[name] ?? name);
 
 /** The fields that have no column, since they come from the cell of another. */
 export const readCompanions = (row: RowCells): Omit<BookDetails, BookColumn> => ({

@@ -1,12 +1,12 @@
-import { BOOK_COLUMNS, type BookDetails } from '@rafta/logic/books';
+import { BOOK_COLUMNS, type BookColumn } from '@rafta/logic/books';
 import { MAX_PAGE } from '@rafta/types';
 import { readRating } from '../cells/numbers';
-import { readCompanions, readDetail } from './details';
+import { hasColumnFor, readCompanions, readDetail } from './details';
 import type { ImportedBook, ImportedDetails, NamedPlace } from './entry';
 import { readHistory } from './history';
 import { readLabels } from './labels';
 import { readPeople } from './people';
-import type { RowCells } from './RowCells';
+import { RowCells, type Conventions } from './RowCells';
 
 const MAX_FURNITURE_NAME = 80;
 
@@ -34,8 +34,23 @@ function placeOf(row: RowCells): NamedPlace | null {
   return { room, bookcase, shelf };
 }
 
+/** Most of a book's fields have no column in a given table, so they are the same in every row. */
+interface DetailsPlan {
+  blank: Partial<Record<keyof ImportedDetails, unknown>>;
+  inTable: BookColumn[];
+}
+
+export function planDetails(conventions: Conventions): DetailsPlan {
+  const row = new RowCells([], conventions);
+  const fields = Object.fromEntries(BOOK_COLUMNS.map((name) => [name, readDetail(row, name)]));
+  return {
+    blank: { status: null, currentPage: 0, ...readCompanions(row), ...fields },
+    inTable: BOOK_COLUMNS.filter((name) => hasColumnFor(conventions, name)),
+  };
+}
+
 /** The book in a row, within every limit of the records that it will become. Null without a title. */
-export function readBook(row: RowCells): ImportedBook | null {
+export function readBook(row: RowCells, { blank, inTable }: DetailsPlan): ImportedBook | null {
   const title = readDetail(row, 'title');
   if (!title) return null;
   const { credited, others } = readPeople(row);
@@ -45,10 +60,10 @@ export function readBook(row: RowCells): ImportedBook | null {
   const pageCount = readDetail(row, 'pageCount');
   const pageReached = row.count('currentPage', pageCount ?? MAX_PAGE);
 
-  const known: Partial<BookDetails> = Object.assign(credited, { title, tags, pageCount });
-  const details: Partial<Record<keyof ImportedDetails, unknown>> = readCompanions(row);
-  for (const name of BOOK_COLUMNS)
-    details[name] = name in known ? known[name] : readDetail(row, name);
+  const known = Object.assign(credited, { title, tags, pageCount });
+  const details = { ...blank };
+  Object.assign(details, known, readCompanions(row));
+  for (const name of inTable) if (!(name in known)) details[name] = readDetail(row, name);
   details.status = status;
   details.currentPage = (status === 'finished' ? pageCount : null) ?? pageReached ?? 0;
   return {

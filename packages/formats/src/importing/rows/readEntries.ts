@@ -6,7 +6,7 @@ import type { Table } from '../table/findHeader';
 import { conventionsOf } from './conventions';
 import type { Entry, ImportedBook, SkipCause } from './entry';
 import { flagHeadings, namesPeriod } from './headings';
-import { readBook } from './readBook';
+import { planDetails, readBook } from './readBook';
 import { RowCells } from './RowCells';
 
 const MAX_COPIES = 50;
@@ -75,12 +75,13 @@ export function* readEntries(table: Table, dateOrder?: DateOrder): Steps<Entry[]
     dateOrder,
   );
 
+  const plan = planDetails(conventions);
   const entries: Entry[] = [];
   const periods: Entry[] = [];
   yield* stepThrough(rows, ({ number, cells }) => {
     const row = new RowCells(cells, conventions);
     const skipped = causeToSkip(row, cells, table);
-    const book = skipped ? null : readBook(row);
+    const book = skipped ? null : readBook(row, plan);
     const entry = { row: number, book, problems: row.problems };
     entries.push(entry);
     if (!book) {
