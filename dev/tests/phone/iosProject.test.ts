@@ -7,7 +7,7 @@ import { APP_LANGUAGES } from '@rafta/types';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { fromApp } from '../../phone/paths';
-import { filesOf, found, read } from './sources';
+import { filesOf, found, read, readInPackage } from './sources';
 
 const { objects, rootObject } = parseProject(read('ios/Rafta.xcodeproj/project.pbxproj'));
 const project = objects[rootObject];
@@ -127,11 +127,32 @@ test('the app declares what the system and the store ask for', async () => {
   expect(app.info.CFBundleURLTypes[0].CFBundleURLSchemes).toEqual(['rafta']);
   expect(app.resources).toContain(`ios/Rafta/${app.info.UILaunchStoryboardName}.storyboard`);
   expect(app.code).toContain(`initWithStoryboard("${app.info.UILaunchStoryboardName}"`);
-  expect(app.code).toContain(`withModuleName: "${JSON.parse(read('app.json')).name}"`);
   const { version } = JSON.parse(read('package.json'));
   expect(read('ios/Settings.xcconfig')).toContain(`MARKETING_VERSION = ${version}\n`);
   expect(plistAt('Rafta/PrivacyInfo.xcprivacy').NSPrivacyTracking).toBe(false);
 
   const [icon] = filesOf('ios/Rafta/Images.xcassets/AppIcon.appiconset/*.png');
   expect(await sharp(fromApp(icon)).metadata()).toMatchObject({ width: 1024, hasAlpha: false });
+});
+
+test('the app starts in one scene, and gives Expo’s delegate all that it asks for', () => {
+  const manifest = app.info.UIApplicationSceneManifest;
+  expect(manifest.UIApplicationSupportsMultipleScenes).toBe(false);
+  const [delegate] = found(app.code, /class (\w+): ExpoAppSceneDelegate/g);
+  expect(manifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+    { UISceneDelegateClassName: `$(PRODUCT_MODULE_NAME).${delegate}` },
+  ]);
+
+  const expo = (name) => readInPackage('expo', `ios/AppDelegates/${name}.swift`);
+  const [base, provider] = found(expo('ExpoAppSceneDelegate'), /[dD]elegate as\? (\w+)/g);
+  expect(app.code).toContain(`class AppDelegate: ${base}, ${provider} {`);
+  const required = found(expo(provider), /var (\w+): \S+ \{ get/g);
+  expect(required).toContain('reactNativeFactoryModuleName');
+  expect(found(read('ios/Rafta/AppDelegate.swift'), /^ {2}(?:var|let) (\w+)/gm)).toEqual(
+    expect.arrayContaining(required),
+  );
+  const { name } = JSON.parse(read('app.json'));
+  expect(app.code).toContain(`reactNativeFactoryModuleName = "${name}"`);
+  // A window without a scene stays black.
+  expect(app.code).not.toMatch(/UIWindow\(frame|startReactNative/);
 });

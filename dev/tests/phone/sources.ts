@@ -3,13 +3,16 @@ import kotlin from '@ast-grep/lang-kotlin';
 import swift from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage } from '@ast-grep/napi';
 import { globSync } from 'tinyglobby';
-import { ANDROID_MAIN, fromApp } from '../../phone/paths';
+import { ANDROID_MAIN, fromApp, inPackage } from '../../phone/paths';
 
 registerDynamicLanguage({ kotlin, swift });
 
 export const KOTLIN = `${ANDROID_MAIN}/java/app/rafta`;
 
 export const read = (path: string) => readFileSync(fromApp(path), 'utf8');
+
+export const readInPackage = (name: string, path: string) =>
+  readFileSync(inPackage(name, path), 'utf8');
 
 export const filesOf = (pattern: string) =>
   globSync(pattern, { cwd: fromApp(), ignore: ['ios/{Pods,build}/**'] }).sort();
