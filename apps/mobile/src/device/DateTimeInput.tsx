@@ -4,6 +4,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Platform, Pressable } from 'react-native';
 import { useLanguage } from '@/i18n';
 import { useTheme } from '@/theme';
+import { BlockSheetSwipe } from './sheetGestures';
 
 export interface DateTimeInputProps {
   /** A date is "2027-01-07", and a time "21:30". */
@@ -85,12 +86,14 @@ export function DateTimeInput({
         {({ pressed }) => children(open || pressed)}
       </Pressable>
       {open && (
-        <DateTimePicker
-          {...pickerFor(shownAt(openedAt))}
-          display="spinner"
-          locale={language}
-          themeVariant={scheme}
-        />
+        <BlockSheetSwipe>
+          <DateTimePicker
+            {...pickerFor(shownAt(openedAt))}
+            display="spinner"
+            locale={language}
+            themeVariant={scheme}
+          />
+        </BlockSheetSwipe>
       )}
     </>
   );

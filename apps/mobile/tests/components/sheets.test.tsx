@@ -1,10 +1,13 @@
 import 'react-native-gesture-handler/jestSetup';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
+import gestureModule from 'react-native-gesture-handler/lib/module/RNGestureHandlerModule';
+import { InputBox } from '@/components/forms/InputBox';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { PromptSheet } from '@/components/sheets/PromptSheet';
 import { Sheet } from '@/components/sheets/Sheet';
 import { Toasts } from '@/components/feedback/Toasts';
+import { DateTimeInput } from '@/device/DateTimeInput';
 import { showToast } from '@/state/toasts';
 import { Phone } from './Phone';
 
@@ -156,4 +159,30 @@ describe('a toast', () => {
     expect(onPress).toHaveBeenCalledTimes(1);
     expect(screen.queryByText('Moved')).toBeNull();
   });
+});
+
+test('the native side is told to let content, a long text and the date wheel scroll', async () => {
+  const created = jest.spyOn(gestureModule, 'createGestureHandler');
+  const related = jest.spyOn(gestureModule, 'configureRelations');
+  render(
+    <Sheet visible onClose={jest.fn()} title="Lend">
+      <InputBox multiline />
+      <DateTimeInput mode="date" label="Due" value="2027-01-07" onChange={jest.fn()}>
+        {() => null}
+      </DateTimeInput>
+    </Sheet>,
+    { wrapper: Phone },
+  );
+  await wait();
+  await press('Due');
+  await wait();
+
+  const [, swipe] = created.mock.calls.findLast(([, , config]) => config.activeOffsetYEnd);
+  const relations = new Map(related.mock.calls);
+  const linkedBy = (relation) =>
+    created.mock.calls
+      .filter(([, tag]) => relations.get(tag)?.[relation].includes(swipe))
+      .map(([kind]) => kind);
+  expect(linkedBy('simultaneousHandlers')).toEqual(['NativeViewGestureHandler']);
+  expect(linkedBy('blocksHandlers')).toEqual(['PanGestureHandler', 'PanGestureHandler']);
 });

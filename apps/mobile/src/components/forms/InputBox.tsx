@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { BlockSheetSwipe } from '@/device/sheetGestures';
 import { makeStyles, useTheme } from '@/theme';
 import { Icon } from '../text/Icon';
 
@@ -24,7 +25,7 @@ export function InputBox({
   const theme = useTheme();
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
-  return (
+  const box = (
     <View style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
       {icon && (
         <View style={styles.icon}>
@@ -50,6 +51,7 @@ export function InputBox({
       {trailing}
     </View>
   );
+  return input.multiline ? <BlockSheetSwipe>{box}</BlockSheetSwipe> : box;
 }
 
 const useStyles = makeStyles(({ accent, colors, radius, size, space, tones, type }) => ({

@@ -3,8 +3,8 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ScrollView } from 'react-native-actions-sheet';
 import { announceDialog } from '@/device/platformViews';
+import { SheetScrollView } from '@/device/sheetGestures';
 import { makeStyles, useLayout } from '@/theme';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../text/Text';
@@ -62,14 +62,14 @@ export function SheetBody({
           <IconButton icon={X} label={t('close')} onPress={onClose} style={styles.close} />
         </View>
       ) : null}
-      <ScrollView
+      <SheetScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, gutters]}
       >
         {message ? <Text tone="muted">{message}</Text> : null}
         {children}
-      </ScrollView>
+      </SheetScrollView>
       {footer ? <View style={[styles.footer, gutters]}>{footer}</View> : null}
     </View>
   );

@@ -1,0 +1,44 @@
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import { useScrollHandlers } from 'react-native-actions-sheet';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+// A sheet's swipe takes every vertical drag from a view that isn't linked to it. The sheet library
+// builds that swipe with `Gesture`, to which gesture-handler's newer hooks cannot be linked.
+
+type GestureRefs = ReturnType<typeof useScrollHandlers>['simultaneousHandlers'];
+
+const SheetSwipe = createContext<GestureRefs>([]);
+
+/** Replaces the library's own, whose link is a prop that gesture-handler 3's ScrollView ignores. */
+export function SheetScrollView(
+  props: Omit<ScrollViewProps, 'onScroll' | 'onLayout'>,
+): ReactElement {
+  const { simultaneousHandlers: swipe, ...tracking } = useScrollHandlers<ScrollView>();
+  const scroll = Gesture.Native()
+    .shouldCancelWhenOutside(false)
+    .simultaneousWithExternalGesture(...swipe);
+  return (
+    <SheetSwipe value={swipe}>
+      <GestureDetector gesture={scroll}>
+        <ScrollView {...props} {...tracking} bounces={false} />
+      </GestureDetector>
+    </SheetSwipe>
+  );
+}
+
+const UNREACHABLE_DISTANCE = 10_000;
+
+/** Leaves drags to a native control: the swipe waits for a pan that never begins. */
+export function BlockSheetSwipe({ children }: { children: ReactNode }): ReactElement {
+  const swipe = useContext(SheetSwipe);
+  if (swipe.length === 0) return <>{children}</>;
+  const blocker = Gesture.Pan()
+    .minDistance(UNREACHABLE_DISTANCE)
+    .blocksExternalGesture(...swipe);
+  return (
+    <GestureDetector gesture={blocker}>
+      <View>{children}</View>
+    </GestureDetector>
+  );
+}
