@@ -1,4 +1,4 @@
-import { json } from 'node:stream/consumers';
+import { json, text } from 'node:stream/consumers';
 import type { LanguageModel, Prompt } from '@rafta/web/server/platform/services/index';
 import { z } from 'zod';
 
@@ -14,6 +14,9 @@ export interface ChatServer {
 
 const MAX_REPLY_BYTES = 2 * 1024 * 1024;
 
+/** Not as a key: an error about another field may quote the whole request. */
+const NAMES_REASONING = /reasoning[_. ]effort(?!\\?['"]\s*:)/i;
+
 const choiceSchema = z.object({
   finish_reason: z.string().nullish(),
   message: z.object({ content: z.string().nullish() }),
@@ -21,8 +24,8 @@ const choiceSchema = z.object({
 const completionSchema = z.object({ choices: z.tuple([choiceSchema], z.unknown()) });
 
 /** The log keeps an error's code and never its message, as a server may quote the prompt. */
-const failure = (code: string): Error =>
-  Object.assign(new Error(`The model failed: ${code}`), { code });
+const failure = (code: string, message = `The model failed: ${code}`): Error =>
+  Object.assign(new Error(message), { code });
 
 function contentOf(material: Prompt['material']): string | object[] {
   if (typeof material === 'string') return material;
@@ -47,6 +50,17 @@ async function* bounded({ body }: Response): AsyncGenerator<Uint8Array> {
     if (size > MAX_REPLY_BYTES) throw failure('reply_too_large');
     yield chunk;
   }
+}
+
+async function refusalOf(response: Response, { reasoningEffort }: ChatServer): Promise<Error> {
+  const reason = await text(bounded(response));
+  if (!reasoningEffort || !NAMES_REASONING.test(reason))
+    return failure(`status_${response.status}`);
+  return failure(
+    'reasoning_refused',
+    `The server refuses reasoning_effort "${reasoningEffort}". ` +
+      'Set RAFTA_MODEL_REASONING to a level that it accepts, such as "low", or to "default" to leave it out.',
+  );
 }
 
 /** A model behind the chat completions protocol, as llama.cpp, Ollama and vLLM speak it. */
@@ -77,10 +91,7 @@ export const chatCompletions = (server: ChatServer): LanguageModel => ({
         reasoning_effort: server.reasoningEffort,
       }),
     });
-    if (!response.ok) {
-      await response.body?.cancel();
-      throw failure(`status_${response.status}`);
-    }
+    if (!response.ok) throw await refusalOf(response, server);
 
     const [{ finish_reason, message }] = completionSchema.parse(
       await json(bounded(response)),

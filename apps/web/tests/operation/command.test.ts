@@ -59,3 +59,20 @@ it('checks all that the settings name, and goes on past what fails', async () =>
     /^FAILED +Database.*\nFAILED +Mail.*\nFAILED +Source "Gone".*\nFAILED +Model.*404/,
   );
 });
+
+it.each([
+  [
+    'names the setting when older vLLM refuses the default reasoning effort',
+    `{'type': 'literal_error', 'loc': ('body', 'reasoning_effort'), 'msg': "Input should be 'low', 'medium' or 'high'", 'input': 'none'}`,
+    /^FAILED +Model: .*reasoning_effort "none".*RAFTA_MODEL_REASONING/,
+  ],
+  [
+    'does not blame that setting for a refusal that only quotes the request',
+    `{'type': 'value_error', 'loc': ('body',), 'input': {'model': 'atlas', 'reasoning_effort': 'none'}}`,
+    /^FAILED +Model: The model failed: status_400$/,
+  ],
+])('%s', async (_name, detail, line) => {
+  const error = { message: `1 validation error:\n  ${detail}`, type: 'Bad Request', code: 400 };
+  await server.control('/model', [{ raw: { status: 400, body: JSON.stringify({ error }) } }]);
+  expect((await rafta(server, 'check')).lines.at(-1)).toMatch(line);
+});
