@@ -76,6 +76,12 @@ export default defineConfig(
       'rafta/no-outside-reads': 'error',
     },
   },
+  {
+    files: ['{apps/mobile,packages/*}/src/**'],
+    rules: {
+      'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it.' }],
+    },
+  },
   { files: ['apps/web/src/**'], rules: { 'rafta/portable-queries': 'error' } },
   { files: ['apps/web/src/server/platform/db/**'], rules: { 'rafta/portable-columns': 'error' } },
   // Metro's configuration is CommonJS, and Metro finds assets by `require`.

@@ -1,8 +1,4 @@
-// What Hermes lacks comes first: a standard URL, random values, plural rules and web streams.
-import 'expo';
-import 'react-native-get-random-values';
-import 'intl-pluralrules';
-import 'web-streams-polyfill/polyfill';
+import '@/device/polyfills';
 import { AppRegistry } from 'react-native';
 import { name } from '../app.json';
 import { createApp } from './App';
