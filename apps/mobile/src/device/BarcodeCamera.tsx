@@ -5,7 +5,7 @@ import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scan
 import { BOOK_FORMATS, digitsOf } from './barcodes';
 import { requestCameraPermission } from './cameraPermission';
 
-export type CameraError = 'denied' | 'noCamera';
+export type CameraError = 'denied' | 'noCamera' | 'noDecoder';
 
 export interface BarcodeCameraProps {
   /** Off while the app is in the background. */

@@ -1,7 +1,7 @@
 import { delay } from 'es-toolkit';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { barcodesIn } from './barcodes.web';
-import type { BarcodeCameraProps } from './BarcodeCamera';
+import type { BarcodeCameraProps, CameraError } from './BarcodeCamera';
 
 const FRAME_INTERVAL_MS = 120;
 const FILL = {
@@ -11,6 +11,13 @@ const FILL = {
   height: '100%',
   objectFit: 'cover',
 } as const;
+
+class DecoderError extends Error {}
+
+function reasonOf(error: Error): CameraError {
+  if (error instanceof DecoderError) return 'noDecoder';
+  return error.name === 'NotAllowedError' ? 'denied' : 'noCamera';
+}
 
 async function scan(
   video: HTMLVideoElement,
@@ -30,7 +37,8 @@ async function scan(
     });
     while (context && stream.active) {
       context.drawImage(video, 0, 0, width, height);
-      const codes = await barcodesIn(context.getImageData(0, 0, width, height));
+      const frame = context.getImageData(0, 0, width, height);
+      const codes = await barcodesIn(frame).catch(() => Promise.reject(new DecoderError()));
       signal.throwIfAborted();
       report(codes);
       await delay(FRAME_INTERVAL_MS, { signal });
@@ -48,8 +56,8 @@ export function BarcodeCamera({ active, onCodes, onError }: BarcodeCameraProps):
   useEffect(() => {
     if (!active || !video.current) return;
     const controller = new AbortController();
-    scan(video.current, controller.signal, (codes) => report(codes)).catch(({ name }: Error) => {
-      if (!controller.signal.aborted) onError(name === 'NotAllowedError' ? 'denied' : 'noCamera');
+    scan(video.current, controller.signal, (codes) => report(codes)).catch((error: Error) => {
+      if (!controller.signal.aborted) onError(reasonOf(error));
     });
     return () => controller.abort();
   }, [active, onError]);

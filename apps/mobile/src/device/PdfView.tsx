@@ -9,7 +9,7 @@ import {
 } from 'react';
 import Pdf, { type PdfRef } from 'react-native-pdf';
 
-export type PdfError = 'locked' | 'damaged';
+export type PdfError = 'locked' | 'damaged' | 'noViewer';
 
 export interface PdfHandle {
   goTo: (page: number) => void;

@@ -3,10 +3,16 @@ import type { PDFDocumentLoadingTask, PDFDocumentProxy } from 'pdfjs-dist';
 import { useEffect, useEffectEvent, useImperativeHandle, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { PageStrip } from './browserPdf/PageStrip';
-import type { PdfViewProps } from './PdfView';
+import type { PdfError, PdfViewProps } from './PdfView';
 
 const load = (uri: string, password?: string): Promise<PDFDocumentLoadingTask> =>
   import('./browserPdf/openPdf').then(({ openPdf }) => openPdf(uri, password));
+
+/** pdf.js calls each fault of a file an exception. Anything else is its own code not loading. */
+function reasonOf({ name }: Error): PdfError {
+  if (name === 'PasswordException') return 'locked';
+  return name.endsWith('Exception') ? 'damaged' : 'noViewer';
+}
 
 export function PdfView(props: PdfViewProps): ReactElement {
   const { uri, password, firstPage, ref, ...callbacks } = props;
@@ -19,9 +25,7 @@ export function PdfView(props: PdfViewProps): ReactElement {
     setPdf(loaded);
     callbacks.onOpen(loaded.numPages);
   });
-  const failed = useEffectEvent(({ name }: Error) =>
-    callbacks.onError(name === 'PasswordException' ? 'locked' : 'damaged'),
-  );
+  const failed = useEffectEvent((error: Error) => callbacks.onError(reasonOf(error)));
   useEffect(() => {
     let wanted = true;
     const loading = load(uri, password);

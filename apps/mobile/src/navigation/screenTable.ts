@@ -1,4 +1,5 @@
 import { lazy, type ComponentType, type FunctionComponent } from 'react';
+import { LoadFailed } from '@/entities/LoadFailed';
 import type { TabName } from './tabs';
 
 export interface ScreenSettings {
@@ -30,5 +31,12 @@ export function lazyScreen<Module, Name extends keyof Module>(
   load: () => Promise<Module>,
   name: Name,
 ): Module[Name] {
-  return lazy(async () => ({ default: (await load())[name] as ComponentType })) as Module[Name];
+  return lazy<ComponentType>(async () => {
+    try {
+      return { default: (await load())[name] as ComponentType };
+    } catch (error) {
+      console.error(error);
+      return { default: LoadFailed };
+    }
+  }) as Module[Name];
 }

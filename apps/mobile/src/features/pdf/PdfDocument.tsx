@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
 import { Field } from '@/components/forms/Field';
 import type { PdfError } from '@/device/PdfView';
+import { LoadFailed } from '@/entities/LoadFailed';
 import { PdfReader, type PdfReaderProps } from './PdfReader';
 import { PdfUnavailable } from './PdfUnavailable';
 
 /** One file: open for reading, or with the reason why it will not open. */
 export function PdfDocument(reader: PdfReaderProps): ReactElement {
   const [{ error, password }, setAttempt] = useState<{ error?: PdfError; password?: string }>({});
+  if (error === 'noViewer') return <LoadFailed />;
   if (error) {
     return (
       <PdfUnavailable book={reader.book} reason={error}>

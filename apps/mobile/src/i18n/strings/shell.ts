@@ -13,6 +13,7 @@ export const en = {
     text: 'This needs a connection. Your library and your reading work without one.',
   },
   loadFailed: 'This didn’t load',
+  reopen: 'Close Rafta and open it again. In a browser, check your connection first.',
   crash: {
     title: 'Rafta ran into a problem',
     text: 'Everything that you saved is safe on this device. Restart to carry on.',
@@ -41,6 +42,7 @@ export const tr: typeof en = {
     text: 'Bunun için bağlantı gerekiyor. Kütüphanen ve okumaların bağlantı olmadan da çalışır.',
   },
   loadFailed: 'Yüklenemedi',
+  reopen: 'Rafta’yı kapatıp yeniden aç. Tarayıcıdaysan önce bağlantını kontrol et.',
   crash: {
     title: 'Rafta bir sorunla karşılaştı',
     text: 'Kaydettiğin her şey bu cihazda güvende. Devam etmek için yeniden başlat.',

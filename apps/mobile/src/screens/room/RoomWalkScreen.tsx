@@ -22,22 +22,28 @@ export function RoomWalkScreen({ navigation, route }: ScreenProps<Params>): Reac
   const { roomId } = route.params;
   const room = useRow('room', roomId);
   const isFree = useEntitlement(({ plan }) => plan === 'free');
-  const [supported, setSupported] = useState<boolean>();
+  const [graphics, setGraphics] = useState<'ready' | 'unsupported' | 'failed'>();
   const toDepthView = useCallback(
     (notice: Routes['RoomView']['notice']) => navigation.popTo('RoomView', { roomId, notice }),
     [navigation, roomId],
   );
 
   useEffect(() => {
-    canDraw3D().then(setSupported, () => setSupported(false));
+    canDraw3D().then(
+      (supported) => setGraphics(supported ? 'ready' : 'unsupported'),
+      (error: unknown) => {
+        console.error(error);
+        setGraphics('failed');
+      },
+    );
   }, []);
   useEffect(() => {
-    if (supported === false && !isFree) toDepthView('unsupported');
-  }, [supported, isFree, toDepthView]);
+    if (graphics && graphics !== 'ready' && !isFree) toDepthView(graphics);
+  }, [graphics, isFree, toDepthView]);
 
   if (isFree) return <PaywallRedirect />;
   if (!room) return <MissingFurniture />;
-  if (!supported) return <LoadingScreen />;
+  if (graphics !== 'ready') return <LoadingScreen />;
   return (
     <ErrorBoundary fallback={<LoadingScreen />} onError={() => toDepthView('failed')}>
       <Walk key={roomId} name={room.name} target={route.params} />

@@ -29,7 +29,8 @@ export function Scanner({ mode, onCodes }: Props): ReactElement {
   const { pick } = usePhotoChooser({
     title: t('photo'),
     async onPhoto({ uri }) {
-      const codes = await barcodesInPhoto(uri).catch(() => []);
+      const codes = await barcodesInPhoto(uri).catch(() => null);
+      if (!codes) return showToast(t('noDecoder'), { tone: 'warning' });
       return codes.length > 0 ? onCodes(codes) : showToast(t('noBarcode'), { tone: 'warning' });
     },
   });

@@ -17,6 +17,7 @@ export const en = {
   tryCamera: 'Try the camera again',
   denied:
     'Rafta isn’t allowed to use the camera. Choose a photo of the barcode, or type its number.',
+  noDecoder: 'The barcode reader didn’t start. Type the number, or close Rafta and open it again.',
   noCamera: 'The camera isn’t available. Choose a photo of the barcode, or type its number.',
   noBarcode: 'No barcode could be read in that photo.',
   notIsbn: {
@@ -61,6 +62,7 @@ export const tr: typeof en = {
   torchOff: 'Işığı kapat',
   tryCamera: 'Kamerayı yeniden dene',
   denied: 'Rafta’nın kamerayı kullanma izni yok. Barkodun fotoğrafını seç ya da numarasını yaz.',
+  noDecoder: 'Barkod okuyucu başlatılamadı. Numarayı yaz ya da Rafta’yı kapatıp yeniden aç.',
   noCamera: 'Kamera kullanılamıyor. Barkodun fotoğrafını seç ya da numarasını yaz.',
   noBarcode: 'Bu fotoğrafta barkod okunamadı.',
   notIsbn: {
