@@ -5,6 +5,11 @@ module.exports = mergeConfig(getDefaultConfig(__dirname), {
   watchFolders: [join(__dirname, '../..')],
   // Babel writes the address into the code, so output cached for another address is stale.
   cacheVersion: process.env.RAFTA_SERVER_URL ?? 'local',
+  server: {
+    // Debug builds ask for lazy bundles, which Metro addresses by their path from this folder.
+    // pnpm keeps packages above it, where no URL can point, so serve one bundle as a release has.
+    rewriteRequestUrl: (url) => url.replace(/\blazy=true\b/, 'lazy=false'),
+  },
   resolver: {
     blockList: [/[/\\](\.next|\.data|\.cache|test-results)[/\\].*/],
     // Code outside this app, such as the shared packages, finds Babel's helpers here.

@@ -1,0 +1,2 @@
+// Served by dev/tests/phone/metro.test.ts.
+globalThis.loadPackage = () => import('dayjs');
