@@ -10,6 +10,7 @@ const UNCOMPILED = [
   'lucide',
   'react-error-boundary',
   'react-freeze',
+  'saxen',
   'standard-navigation',
   'uuid',
 ];
