@@ -47,6 +47,50 @@ const BEGUN: Record<string, Pick<Fields<'book'>, 'status' | 'currentPage'>> = {
   Ulysses: { status: 'paused', currentPage: 64 },
 };
 
+const volume = (name: string, number: number): Partial<Fields<'book'>> => ({
+  series: [{ name, number: String(number) }],
+});
+
+const INCE_MEMED: Partial<Fields<'book'>> = {
+  publisher: 'Yapı Kredi Yayınları',
+  binding: 'paperback',
+  acquiredOn: '2019-11',
+  acquiredFrom: 'Kitap fuarı',
+  price: 38,
+  currency: 'TRY',
+};
+
+/** The Hainish Cycle has gaps. */
+const COLLECTED: Record<string, Partial<Fields<'book'>>> = {
+  'İnce Memed 1': { ...INCE_MEMED, ...volume('İnce Memed', 1) },
+  'İnce Memed 2': { ...INCE_MEMED, ...volume('İnce Memed', 2) },
+  'İnce Memed 3': { ...INCE_MEMED, ...volume('İnce Memed', 3) },
+  'İnce Memed 4': { ...INCE_MEMED, ...volume('İnce Memed', 4) },
+  'The Fellowship of the Ring': volume('The Lord of the Rings', 1),
+  'The Two Towers': volume('The Lord of the Rings', 2),
+  'The Return of the King': volume('The Lord of the Rings', 3),
+  'The Left Hand of Darkness': volume('Hainish Cycle', 4),
+  'The Dispossessed': {
+    ...volume('Hainish Cycle', 6),
+    acquiredOn: '2023',
+    price: 9.99,
+    currency: 'GBP',
+  },
+  'Esir Şehrin İnsanları': volume('Esir Şehir', 1),
+  'Suç ve Ceza': { originalTitle: 'Преступление и наказание', binding: 'hardcover' },
+  Huzur: {
+    publisher: 'Remzi Kitabevi',
+    edition: '1. baskı',
+    binding: 'leather',
+    condition: 'good',
+    acquiredOn: '2016-05-14',
+    acquiredFrom: 'Sahaflar Çarşısı',
+    price: 1250,
+    currency: 'TRY',
+    copyNote: 'Sonradan ciltlenmiş. İlk sayfada eski sahibinin mührü var.',
+  },
+};
+
 const NOTES: Record<string, { text: string; page: number }> = {
   'Saatleri Ayarlama Enstitüsü': {
     text: 'Nuri Efendi saatlerden insanlardan söz eder gibi söz ediyor. Kulüpte bunu konuşalım.',
@@ -94,7 +138,13 @@ export function demoLibrary(): Edit[] {
   REAL_TITLES.forEach((work, index) => {
     const bookId = random.id();
     const tags = random.chance(12) ? [random.pick(['hediye', 'sahaf', 'kitap kulübü'])] : [];
-    const set = { ...work, tags, ...readingState(random, work), ...places[index] };
+    const set = {
+      ...work,
+      ...COLLECTED[work.title],
+      tags,
+      ...readingState(random, work),
+      ...places[index],
+    };
     edits.push({ entity: 'book', entityId: bookId, set });
     const note = NOTES[work.title];
     if (note) edits.push({ entity: 'note', entityId: random.id(), set: { bookId, ...note } });

@@ -30,6 +30,7 @@ const SCREENS: Record<string, [words: string | RegExp, ...sheets: RegExp[]]> = {
   add: [/Find your edition|Elindeki baskıyı bul/],
   'books/:bookId': ['Pencere yanı', /^(Move to|Rafa taşı)/, /^(Lend|Ödünç ver)/],
   'books/:bookId/edit': ['ISBN'],
+  'photos/:photoId': [/no longer here|artık burada değil/],
   'books/:bookId/review': [BOOK],
   'books/:bookId/write/:entity(quote|note)': [BOOK],
   'books/:bookId/capture': [BOOK],

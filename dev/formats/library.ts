@@ -20,6 +20,11 @@ const FIELDS: { [E in Entity]: Partial<Fields<E>> } = {
     tags: ['imzalı'],
     status: 'reading',
     currentPage: 40,
+    series: [{ name: 'Bütün Eserleri', number: '3' }],
+    binding: 'hardcover',
+    acquiredOn: '2019-03',
+    price: 45,
+    currency: 'TRY',
   },
   loan: { bookId, borrowerName: 'Üst komşu', lentAt: day, dueAt: '2026-04-01' },
   roomObject: { roomId, type: 'cat', x: 0.25 },
@@ -40,6 +45,7 @@ const FIELDS: { [E in Entity]: Partial<Fields<E>> } = {
   bookmark: { bookId, page: 33, label: 'Vapur' },
   pdfPosition: { bookId, page: 41 },
   wishItem: { title: 'Beş Şehir', url: 'https://shop.example/bes-sehir', price: 149.9 },
+  bookPhoto: { bookId },
 };
 
 /** A record that exists once takes its id from what it belongs to. */

@@ -34,6 +34,8 @@ export async function demoLinks({ call, user }: SignedInReader): Promise<(path: 
     bookcaseId: idOf('bookcase', 'Pencere yanı'),
     shelfId: idOf('shelf'),
     bookId: idOf('book', 'Saatleri Ayarlama Enstitüsü'),
+    // The demo reader has no photos. collection.spec.ts scans the screen with one.
+    photoId: 'none',
     wishId: idOf('wishItem'),
     entity: 'quote',
     id: idOf('quote'),

@@ -1,5 +1,5 @@
 import { atOnce } from '@rafta/formats/files';
-import { createBookSorter } from '@rafta/logic/books';
+import { createBookSorter, nextVolume, parseBookField } from '@rafta/logic/books';
 import { yearSummary } from '@rafta/logic/reading';
 import { booksBetween, layOutRoom } from '@rafta/logic/room';
 import { LibrarySearch } from '@rafta/logic/search';
@@ -44,6 +44,12 @@ export default async function mainRules({ edits, queries, csv, workbook }) {
     books,
     found: queries.map((query) => search.find(query, { limit: 10 })),
     sorted: ['title', 'author'].map((order) => atOnce(createBookSorter(order)(books))),
+    typed: [
+      ...['1317 H.', 'MÖ 400', 'MCMXXIII'].map((text) => parseBookField('year', text)),
+      parseBookField('pageCount', 'xvi, 1.574 s.'),
+      parseBookField('price', '1.249,90 TL'),
+      nextVolume({ ...books[0], title: 'Tarih-i Cevdet, CİLT 3' }),
+    ],
     csv: await entriesOf(csv),
     workbook: await entriesOf(workbook),
     reading: [tabFigures(library), yearSummary(library, '2026', 'Europe/Istanbul')],

@@ -151,8 +151,36 @@ test('covers travel as pictures, and a loan keeps its borrower’s name but not 
   const bytes = await archiveOf(libraryOf([lent, loan]), { [lent.entityId]: picture });
   const { covers } = await restore(library, bytes);
   expect(unzipSync(bytes)[covers[0].name]).toEqual(picture);
-  expect(library.row('book', covers[0].bookId).coverUrl).toBeNull();
+  expect(library.row('book', covers[0].id).coverUrl).toBeNull();
   expect(library.rows('loan')).toMatchObject([{ borrowerName: 'deniz', borrowerUserId: null }]);
+});
+
+test('a copy’s photo travels as a cover does', async () => {
+  const [signed, id] = [book('Huzur'), newId()];
+  const set = { bookId: signed.entityId, coverUrl: '/api/media/old' };
+  const picture = strToU8('inscription');
+  const source = libraryOf([signed, { entity: 'bookPhoto', entityId: id, set }]);
+  const bytes = await archiveOf(source, { [id]: picture });
+  const library = libraryOf();
+  const { covers } = await restore(library, bytes);
+  expect(covers.map((cover) => [cover.id, unzipSync(bytes)[cover.name]])).toEqual([[id, picture]]);
+  expect(library.children('bookPhoto', signed.entityId)).toMatchObject([{ id, coverUrl: null }]);
+  expect((await restore(source, bytes)).covers).toEqual([]);
+});
+
+test('an archive of version 2 opens with its copy details and photo', async () => {
+  const library = libraryOf();
+  const { covers } = await restore(library, fixture('version-2.zip'));
+  expect(library.rows('book')).toMatchObject([
+    {
+      series: [{ name: 'Sözlükler', number: '1–2' }],
+      printedYear: '1317 H.',
+      ownership: 'sold',
+      price: 12.5,
+      currency: 'EUR',
+    },
+  ]);
+  expect(covers).toMatchObject([{ id: library.rows('bookPhoto')[0].id }]);
 });
 
 test('an archive of version 1 opens with all that it held', async () => {

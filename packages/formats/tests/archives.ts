@@ -50,6 +50,7 @@ const FIELDS = {
   review: { text: words, stars: fc.option(fc.integer({ min: 1, max: 5 })) },
   bookmark: { page, label: fc.option(words) },
   pdfPosition: { page },
+  bookPhoto: { createdAt: instant },
   wishItem: { title: words, url: fc.constant('https://shop.example/1'), price: fc.option(page) },
 };
 

@@ -203,3 +203,11 @@ describe.each([
     expect(titles(orderedBooks(library, id('shelf')))).toEqual(['Huzur', 'Kar']);
   });
 });
+
+it('takes a sold book whose shelf is long forgotten, and returns it to Unplaced', () => {
+  const library = libraryOf([
+    put('book', 'a', { title: 'Huzur', ownership: 'sold', shelfId: id('gone') }),
+  ]);
+  library.edit([put('book', 'a', { ownership: 'owned' })]);
+  expect(titles(orderedBooks(library, null))).toEqual(['Huzur']);
+});

@@ -47,7 +47,7 @@ export class ArchiveWriter {
   }
 
   /** False, and nothing added, if the archive would then be too large to restore. */
-  async addCover(bookId: string, bytes: Uint8Array): Promise<boolean> {
+  async addCover(id: string, bytes: Uint8Array): Promise<boolean> {
     const sizeAfter = this.size + bytes.length + (this.entries + 1) * ENTRY_OVERHEAD;
     const fits =
       bytes.length <= LIMITS.imageBytes &&
@@ -56,7 +56,7 @@ export class ArchiveWriter {
     if (!fits) return false;
     this.entries += 1;
     this.size += bytes.length;
-    await this.zip.add(`covers/${bookId}.jpg`, new Uint8ArrayReader(bytes), { level: 0 });
+    await this.zip.add(`covers/${id}.jpg`, new Uint8ArrayReader(bytes), { level: 0 });
     return true;
   }
 

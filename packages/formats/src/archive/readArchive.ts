@@ -17,7 +17,7 @@ export interface Archive {
   exportedAt: string;
   /** Each record's fields, by its id. */
   records: Record<Entity, Map<string, FieldValues>>;
-  /** The name in `zip` of each book's cover, by the book's id. */
+  /** The name in `zip` of each picture, by the id of its book or photo. */
   covers: Map<string, string>;
   zip: ZipFile;
 }

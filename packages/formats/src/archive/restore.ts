@@ -25,8 +25,8 @@ export interface Restoring {
   completed: number;
   /** Books that the plan has no room for, or has locked. */
   booksWithheld: number;
-  /** The pictures to give to books once they are saved, with their names in the zip. */
-  covers: { bookId: string; name: string }[];
+  /** The pictures to give to books and photos once they are saved, with their names in the zip. */
+  covers: { id: string; name: string }[];
 }
 
 type Target = Library & RecordSource;
@@ -80,7 +80,8 @@ class Restorer {
     const id = line.at(-1) ?? archivedId;
     const held = this.target.record(entity, id);
     if (entity === 'earnedDay' && (line.length > 1 || this.hasSession(fields.sessionId))) return;
-    if (entity === 'book' && !this.admitBook(archivedId, id, fields)) return;
+    if (entity === 'book' && !this.admitBook(id)) return;
+    if ('coverUrl' in fields && !held?.fields.coverUrl) this.takePicture(archivedId, id, fields);
     this.ids.set(`${entity}/${archivedId}`, id);
 
     // What the archive holds and the trash hides comes out of the trash, as it was when deleted.
@@ -108,17 +109,19 @@ class Restorer {
     return heldId ?? (bookId === archived.bookId ? id : derivedId(entity, bookId));
   }
 
-  private admitBook(archivedId: string, id: string, fields: FieldValues): boolean {
+  private admitBook(id: string): boolean {
     const held = this.target.row('book', id);
     const isAllowed = held ? (this.openBooks?.includes(id) ?? true) : this.room-- > 0;
     if (!isAllowed) this.result.booksWithheld += 1;
-    const name = this.archive.covers.get(archivedId);
-    if (isAllowed && name && !(held ?? this.target.hiddenRow('book', id))?.coverUrl) {
-      // The old address lasts only as long as the account that it belongs to.
-      fields.coverUrl = null;
-      this.result.covers.push({ bookId: id, name });
-    }
     return isAllowed;
+  }
+
+  private takePicture(archivedId: string, id: string, fields: FieldValues): void {
+    const name = this.archive.covers.get(archivedId);
+    if (!name) return;
+    // The old address lasts only as long as the account that it belongs to.
+    fields.coverUrl = null;
+    this.result.covers.push({ id, name });
   }
 
   private hasSession(sessionId: unknown): boolean {

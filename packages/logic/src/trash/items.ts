@@ -21,6 +21,7 @@ export const TRASH_ENTITIES = [
   'read',
   'readingSession',
   'bookmark',
+  'bookPhoto',
   'loan',
   'wishItem',
 ] as const satisfies Entity[];

@@ -35,7 +35,7 @@ export function checkChange<E extends string>(
   if (current?.deleted) return DELETED;
 
   const kind = model.kinds[change.entity];
-  const { fields } = mergeFields(model, current, change);
+  const { fields, entered } = mergeFields(model, current, change);
   const missing = Object.keys(kind.schema.shape).find(
     (field) => !(field in fields || field in kind.defaults) && !TRASH_FIELDS.includes(field),
   );
@@ -43,7 +43,8 @@ export function checkChange<E extends string>(
 
   for (const { entity, field, refuseIfDeleted } of kind.references) {
     const id = targetId(change.set, field);
-    if (id === null) continue;
+    // A reference that a rule hides is checked when it shows again.
+    if (id === null || entered?.[field] === id) continue;
     const target = source.record(entity, id);
     if (!target) return UNKNOWN_REFERENCE;
     if (target.deleted && refuseIfDeleted) return DELETED;

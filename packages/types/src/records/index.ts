@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import type { RecordKind } from './kind';
-import { book, bookcase, room, shelf } from './library';
+import { book, bookcase, bookPhoto, room, shelf } from './library';
 import { loan } from './loan';
 import { bookmark, earnedDay, goal, pdfPosition, read, readingSession } from './reading';
 import { roomObject } from './roomObject';
@@ -25,10 +25,14 @@ export const RECORD_KINDS = {
   bookmark,
   pdfPosition,
   wishItem,
+  bookPhoto,
 } as const;
 
 export type Entity = keyof typeof RECORD_KINDS;
 export const ENTITIES = Object.keys(RECORD_KINDS) as [Entity, ...Entity[]];
+
+/** The kinds whose `coverUrl` names a picture on the server. */
+export const PICTURED_ENTITIES = ['book', 'bookPhoto'] as const satisfies Entity[];
 
 export const kindOf = (entity: Entity): RecordKind<Entity> => RECORD_KINDS[entity];
 

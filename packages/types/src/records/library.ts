@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { currency, id, instant, label, page, partialDate, price, text } from '../fields';
-import { IN_ROOM, recordKind } from './kind';
+import { IN_ROOM, OF_BOOK, recordKind } from './kind';
 
 export const BOOK_STATUSES = ['want', 'reading', 'finished', 'paused'] as const;
 export type BookStatus = (typeof BOOK_STATUSES)[number];
@@ -124,4 +124,10 @@ export const book = recordKind(
     },
     references: [{ entity: 'shelf', field: 'shelfId', onDelete: 'detach' }],
   },
+);
+
+/** A further picture of a copy, such as its inscription. It is sent and stored as a cover is. */
+export const bookPhoto = recordKind(
+  { bookId: id, coverUrl: label(2000).nullable(), createdAt: instant },
+  { defaults: { coverUrl: null }, references: [OF_BOOK] },
 );

@@ -1,3 +1,4 @@
+import { newId } from '@rafta/logic/ids';
 import type { Revision } from '@rafta/logic/undo';
 import type { Fields } from '@rafta/types';
 import { save } from '@/state/save';
@@ -28,4 +29,12 @@ export async function saveCover(
   return (
     choice !== null || save(() => [{ entity: 'book', entityId: bookId, set: NO_COVER }], revisions)
   );
+}
+
+/** Adds a further picture of a copy. */
+export async function addBookPhoto(bookId: string, uri: string): Promise<void> {
+  const photo = { entity: 'bookPhoto', entityId: newId() } as const;
+  // The record comes first, since the queue drops a picture that belongs to nothing.
+  if (!(await save(() => [{ ...photo, set: { bookId } }]))) return;
+  if (!(await saveCover(photo.entityId, uri))) await save(() => [{ ...photo, delete: true }]);
 }

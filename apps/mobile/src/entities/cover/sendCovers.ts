@@ -1,5 +1,5 @@
-import type { RowUpdate } from '@rafta/logic/sync';
-import type { Book } from '@rafta/types';
+import type { Library, RowUpdate } from '@rafta/logic/sync';
+import { PICTURED_ENTITIES, type Book, type Edit } from '@rafta/types';
 import { coverIdOf, keepCover, uploadCover } from '@rafta/types/endpoints/media';
 import { Image } from 'expo-image';
 import { call } from '@/api/client';
@@ -29,27 +29,31 @@ const isPermanentFailure = (error: unknown): boolean =>
     'link_refused',
   ].includes(errorCode(error));
 
-const setCoverIf = (
-  isWanted: (book: Book) => boolean,
-  bookId: string,
-  set: typeof NO_COVER,
-  origin?: { housekeeping: true },
-): Promise<boolean> =>
-  save((library) => {
-    const book = library.row('book', bookId);
-    return book && isWanted(book) ? [{ entity: 'book', entityId: bookId, set, ...origin }] : [];
-  });
+/** The book that a picture is the cover or a photo of. */
+function bookOfPicture(id: string): Book | undefined {
+  const library = currentLibrary();
+  return library.row('book', library.row('bookPhoto', id)?.bookId ?? id);
+}
 
-async function upload(signal: AbortSignal, userId: string, bookId: string): Promise<void> {
-  const waiting = useWaitingCovers.getState()[bookId];
+const isInTrash = (id: string): boolean =>
+  PICTURED_ENTITIES.some((entity) => currentLibrary().hiddenRow(entity, id));
+
+function attachPicture(library: Library, entityId: string, cover: typeof NO_COVER): Edit[] {
+  if (library.row('book', entityId)) return [{ entity: 'book', entityId, set: cover }];
+  const set = { coverUrl: cover.coverUrl };
+  return library.row('bookPhoto', entityId) ? [{ entity: 'bookPhoto', entityId, set }] : [];
+}
+
+async function upload(signal: AbortSignal, userId: string, id: string): Promise<void> {
+  const waiting = useWaitingCovers.getState()[id];
   const body = waiting && (await readAccountFile(userId, waiting.name));
   // While an account is closing its books are absent, but not deleted.
   if (!waiting || signal.aborted || !activeReplica()) return;
-  // A trashed book's picture waits for its return.
-  if (currentLibrary().hiddenRow('book', bookId)) return;
-  if (!body || !currentLibrary().row('book', bookId)) return dropWaitingCover(bookId);
+  // A trashed record's picture waits for its return.
+  if (isInTrash(id)) return;
+  if (!body || !bookOfPicture(id)) return dropWaitingCover(id);
 
-  const isLatest = (): boolean => useWaitingCovers.getState()[bookId] === waiting;
+  const isLatest = (): boolean => useWaitingCovers.getState()[id] === waiting;
   try {
     const { coverUrl, coverColor } = await call(
       uploadCover,
@@ -58,20 +62,29 @@ async function upload(signal: AbortSignal, userId: string, bookId: string): Prom
     );
     // The file goes only once the device has the server's copy to show offline.
     await Image.prefetch(onOurServer(coverUrl), 'disk');
-    if (signal.aborted || !(await setCoverIf(isLatest, bookId, { coverUrl, coverColor }))) return;
+    const attach = (library: Library): Edit[] =>
+      isLatest() ? attachPicture(library, id, { coverUrl, coverColor }) : [];
+    if (signal.aborted || !(await save(attach))) return;
   } catch (error) {
     if (!isPermanentFailure(error)) throw error;
-    const title = currentLibrary().row('book', bookId)?.title;
+    const title = bookOfPicture(id)?.title;
     showToast(i18n.t('cover:refused', { title, reason: errorMessage(error) }), {
       tone: 'danger',
     });
+    await save((library) =>
+      library.row('bookPhoto', id) ? [{ entity: 'bookPhoto', entityId: id, delete: true }] : [],
+    );
   }
-  if (isLatest() && !currentLibrary().hiddenRow('book', bookId)) await dropWaitingCover(bookId);
+  if (isLatest() && !isInTrash(id)) await dropWaitingCover(id);
 }
 
 async function keepSourceCover(signal: AbortSignal, { id, coverUrl }: Book): Promise<void> {
   const setIfUnchanged = (cover: typeof NO_COVER): Promise<boolean> =>
-    setCoverIf((book) => book.coverUrl === coverUrl, id, cover, { housekeeping: true });
+    save((library) =>
+      library.row('book', id)?.coverUrl === coverUrl
+        ? [{ entity: 'book', entityId: id, set: cover, housekeeping: true }]
+        : [],
+    );
   try {
     const kept = await call(keepCover, { params: { id: coverIdOf(coverUrl) ?? '' } }, { signal });
     await setIfUnchanged({ coverUrl, coverColor: kept.coverColor });
@@ -90,7 +103,7 @@ export function sendCovers(
 ): void {
   const add = startRequestQueue(
     signal,
-    async (bookId) => isLocked(bookId) || upload(signal, userId, bookId),
+    async (id) => isLocked(bookOfPicture(id)?.id ?? id) || upload(signal, userId, id),
   );
   for (const bookId of Object.keys(useWaitingCovers.getState())) add(bookId);
   const addRestored = (updates: RowUpdate[]): void => {

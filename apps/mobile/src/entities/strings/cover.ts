@@ -3,7 +3,7 @@ export const en = {
   add: 'Add a cover photo',
   change: 'Change the cover',
   remove: 'Remove the cover',
-  refused: 'The cover of “{{title, short}}” wasn’t saved. {{reason}}',
+  refused: 'A picture of “{{title, short}}” wasn’t saved. {{reason}}',
 };
 
 export const tr: typeof en = {
@@ -11,5 +11,5 @@ export const tr: typeof en = {
   add: 'Kapak fotoğrafı ekle',
   change: 'Kapağı değiştir',
   remove: 'Kapağı kaldır',
-  refused: '“{{title, short}}” kitabının kapağı kaydedilemedi. {{reason}}',
+  refused: '“{{title, short}}” kitabının bir fotoğrafı kaydedilemedi. {{reason}}',
 };

@@ -12,7 +12,7 @@ import { receiveWishes } from './wishes/receiveWishes';
 export function CatalogueWork(): null {
   const userId = useMyId();
   const isLocked = useIsLocked();
-  const wishesLoaded = useLoaded();
+  const isLoaded = useLoaded();
 
   useEffect(() => {
     if (userId) void loadWaitingCovers(userId);
@@ -21,15 +21,18 @@ export function CatalogueWork(): null {
 
   useEffect(() => {
     if (!userId) return;
-    return withAbortSignal((signal) => {
-      lookUpScans(signal, isLocked);
-      sendCovers(signal, userId, isLocked);
-    });
+    return withAbortSignal((signal) => lookUpScans(signal, isLocked));
   }, [userId, isLocked]);
 
   useEffect(() => {
-    if (!userId || !wishesLoaded) return;
+    // A photo whose record has yet to load would be taken for deleted.
+    if (!userId || !isLoaded) return;
+    return withAbortSignal((signal) => sendCovers(signal, userId, isLocked));
+  }, [userId, isLoaded, isLocked]);
+
+  useEffect(() => {
+    if (!userId || !isLoaded) return;
     return withAbortSignal((signal) => receiveWishes(signal, userId));
-  }, [userId, wishesLoaded]);
+  }, [userId, isLoaded]);
   return null;
 }

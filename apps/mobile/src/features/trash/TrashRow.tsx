@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Book from 'lucide-react-native/icons/book';
 import BookCheck from 'lucide-react-native/icons/book-check';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import Camera from 'lucide-react-native/icons/camera';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import HandHelping from 'lucide-react-native/icons/hand-helping';
 import Heart from 'lucide-react-native/icons/heart';
@@ -35,6 +36,7 @@ const ICONS: Record<TrashEntity, LucideIcon> = {
   read: BookCheck,
   readingSession: Timer,
   bookmark: Bookmark,
+  bookPhoto: Camera,
   loan: HandHelping,
   wishItem: Heart,
 };

@@ -1,3 +1,4 @@
+import { isShelvable } from '@rafta/logic/shelving';
 import {
   formerPlaceOf,
   formerShelfNumber,
@@ -46,6 +47,8 @@ export function useItemText(): ItemText {
         return `${formatDate(row.startedAt)}, ${formatTimeSpent(row.seconds)}`;
       case 'bookmark':
         return row.label ?? t('page', { page: row.page });
+      case 'bookPhoto':
+        return formatDate(row.createdAt);
       case 'loan':
         return shelf('lentTo', { name: row.borrowerName });
     }
@@ -55,7 +58,7 @@ export function useItemText(): ItemText {
   function placeOf(item: TrashItem): string {
     if (item.entity === 'wishItem') return t('wishList');
     const path = formerPlaceOf(library, item).map(titleOf).join(' › ');
-    return item.entity === 'book' && !path ? shelf('unplaced') : path;
+    return item.entity === 'book' && !path && isShelvable(item.row) ? shelf('unplaced') : path;
   }
   return { titleOf, placeOf };
 }

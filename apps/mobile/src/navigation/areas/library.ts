@@ -1,3 +1,4 @@
+import { BookPhotoScreen } from '@/screens/library/BookPhotoScreen';
 import { BookScreen } from '@/screens/library/BookScreen';
 import { BookcaseScreen } from '@/screens/library/BookcaseScreen';
 import { BooksScreen } from '@/screens/library/BooksScreen';
@@ -16,5 +17,6 @@ export const libraryScreens = {
   Books: { component: BooksScreen, path: 'books' },
   Search: { component: SearchScreen, path: 'search' },
   Book: { component: BookScreen, path: 'books/:bookId' },
+  BookPhoto: { component: BookPhotoScreen, path: 'photos/:photoId' },
   EditBook: { component: EditBookScreen, path: 'books/:bookId/edit', modal: true },
 } satisfies ScreenTable;

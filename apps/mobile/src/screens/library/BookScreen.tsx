@@ -1,3 +1,4 @@
+import { isShelvable } from '@rafta/logic/shelving';
 import { useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -42,6 +43,7 @@ export function BookScreen({ navigation, route }: ScreenProps<Params>): ReactEle
   const book = useRow('book', bookId);
   const locked = useIsLocked()(bookId);
   const timer = useTimerAction(bookId);
+  const hasLoans = useCount('loan', bookId) > 0;
   if (!book) return <MissingBook />;
 
   const part = { book, locked };
@@ -62,8 +64,8 @@ export function BookScreen({ navigation, route }: ScreenProps<Params>): ReactEle
                 <AddQuoteItem {...part} />
                 <PdfItem {...part} />
                 <SummaryItem {...part} />
-                <LendItem {...part} />
-                <ShowInRoomItem {...part} />
+                {(isShelvable(book) || hasLoans) && <LendItem {...part} />}
+                {book.shelfId !== null && <ShowInRoomItem {...part} />}
               </SettingsGroup>
             </Deferred>
           </Column>

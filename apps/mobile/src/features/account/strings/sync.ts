@@ -46,6 +46,7 @@ export const en = {
     review: 'Review',
     bookmark: 'Bookmark',
     pdfPosition: 'PDF page',
+    bookPhoto: 'Photo',
     wishItem: 'Wish',
   },
 };
@@ -97,6 +98,7 @@ export const tr: typeof en = {
     review: 'Yorum',
     bookmark: 'Ayraç',
     pdfPosition: 'PDF sayfası',
+    bookPhoto: 'Fotoğraf',
     wishItem: 'İstek',
   },
 };

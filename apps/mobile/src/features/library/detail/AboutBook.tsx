@@ -10,6 +10,7 @@ import { useDetailText } from '@/entities/book/useDetailText';
 import { useFormat } from '@/i18n/useFormat';
 import { useNavigation } from '@/lib/navigation';
 import { makeStyles } from '@/theme';
+import { BookPhotos } from './BookPhotos';
 
 const DETAILS = fieldLines('about').flatMap(({ names }) => names);
 const COPY_DETAILS = fieldLines('aboutCopy').flatMap(({ names }) => names);
@@ -41,6 +42,7 @@ export function AboutCopy({ book, locked }: BookPartProps): ReactElement {
       ) : (
         <Text tone="muted">{t('copy.empty')}</Text>
       )}
+      <BookPhotos book={book} locked={locked} />
     </Section>
   );
 }

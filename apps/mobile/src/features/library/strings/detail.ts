@@ -18,6 +18,24 @@ export const en = {
     change: 'Change',
     empty: 'Its binding, condition, price and photos are for you alone.',
   },
+  photo: {
+    one: 'Photo',
+    numbered: 'Photo {{number}}',
+    add: 'Add a photo of this copy',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    delete: 'Delete photo',
+    deleted: 'Photo deleted',
+    failed: { title: 'This photo didn’t load', message: 'Check your connection and try again.' },
+    unsent: {
+      title: 'This photo is on its way',
+      message: 'It arrives once the device that took it is online.',
+    },
+    missing: {
+      title: 'This photo is no longer here',
+      message: 'It may have been deleted on another device.',
+    },
+  },
   about: { title: 'Details', added: 'Added' },
   locked: {
     title: 'This book is read-only',
@@ -53,6 +71,24 @@ export const tr: typeof en = {
     describe: 'Bilgi ekle',
     change: 'Değiştir',
     empty: 'Cildini, kondisyonunu, fiyatını ve fotoğraflarını yalnızca sen görürsün.',
+  },
+  photo: {
+    one: 'Fotoğraf',
+    numbered: 'Fotoğraf {{number}}',
+    add: 'Bu nüshanın fotoğrafını ekle',
+    zoomIn: 'Yakınlaştır',
+    zoomOut: 'Uzaklaştır',
+    delete: 'Fotoğrafı sil',
+    deleted: 'Fotoğraf silindi',
+    failed: { title: 'Fotoğraf yüklenemedi', message: 'Bağlantını kontrol edip yeniden dene.' },
+    unsent: {
+      title: 'Bu fotoğraf yolda',
+      message: 'Çekildiği cihaz internete bağlanınca gelecek.',
+    },
+    missing: {
+      title: 'Bu fotoğraf artık burada değil',
+      message: 'Başka bir cihazda silinmiş olabilir.',
+    },
   },
   about: { title: 'Künye', added: 'Eklendi' },
   locked: {

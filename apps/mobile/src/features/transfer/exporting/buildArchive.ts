@@ -1,6 +1,6 @@
 import { ArchiveWriter } from '@rafta/formats/archive';
 import type { Library } from '@rafta/logic/sync';
-import type { Book } from '@rafta/types';
+import { PICTURED_ENTITIES, type Book } from '@rafta/types';
 import { coverIdOf, getCover } from '@rafta/types/endpoints/media';
 import { chunk } from 'es-toolkit';
 import { call } from '@/api/client';
@@ -11,8 +11,10 @@ import { createYielder } from '@/lib/scheduler';
 
 const COVERS_PER_BATCH = 6;
 
+type Pictured = Pick<Book, 'id' | 'coverUrl'>;
+
 /** A cover that is still queued for upload is newer than the server's. */
-function readCover({ id, coverUrl }: Book, signal: AbortSignal): Promise<Uint8Array> {
+function readCover({ id, coverUrl }: Pictured, signal: AbortSignal): Promise<Uint8Array> {
   const waiting = useWaitingCovers.getState()[id];
   if (waiting) return readBytes(waiting.uri);
   return call(getCover, { params: { id: coverIdOf(coverUrl) ?? '' } }, { signal });
@@ -25,9 +27,9 @@ export async function buildArchive(
   onCovers: (done: number, total: number) => void,
 ): Promise<{ bytes: Uint8Array; missingCovers: number }> {
   const waiting = useWaitingCovers.getState();
-  const covered = library
-    .rows('book')
-    .filter(({ id, coverUrl }) => waiting[id] ?? coverIdOf(coverUrl));
+  const covered = PICTURED_ENTITIES.flatMap((entity): readonly Pictured[] =>
+    library.rows(entity),
+  ).filter(({ id, coverUrl }) => waiting[id] ?? coverIdOf(coverUrl));
   const writer = new ArchiveWriter();
   await writer.addRecords(library, new Date().toISOString(), createYielder(signal));
 

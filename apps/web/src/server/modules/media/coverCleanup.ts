@@ -1,9 +1,11 @@
+import type { SyncedRecord } from '@rafta/types';
 import { coverUrlOf } from '@rafta/types/endpoints/media';
-import { inArray, lte } from 'drizzle-orm';
+import { and, eq, inArray, lte } from 'drizzle-orm';
 import { groupBy, partition } from 'es-toolkit';
 import type { Job } from '../../platform/context';
 import type { Queries } from '../../platform/db/database';
 import { covers } from '../../platform/db/tables/media';
+import { records } from '../../platform/db/tables/sync';
 import { HOUR, instantFrom } from '../../platform/services/clock';
 import { booksAfter } from '../sync/booksAfter';
 import { REVIEW_AFTER_MS } from './covers';
@@ -15,6 +17,11 @@ async function coversInUse(db: Queries, readerId: string): Promise<Set<unknown>>
   for await (const books of booksAfter(db, readerId, 0)) {
     for (const { fields } of books) used.add(fields.coverUrl);
   }
+  const photos = await db
+    .select({ body: records.body })
+    .from(records)
+    .where(and(eq(records.readerId, readerId), eq(records.entity, 'bookPhoto')));
+  for (const { body } of photos) used.add((JSON.parse(body) as SyncedRecord).fields.coverUrl);
   return used;
 }
 

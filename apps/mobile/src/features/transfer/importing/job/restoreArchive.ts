@@ -13,12 +13,12 @@ export const restoreArchive = (archive: Archive): Promise<void> =>
     const { groups, covers } = await runTask(planRestore(await wholeLibrary(), archive, plan));
     if (!(await saveAll(groups, groups.length))) return { kind: 'stopped' };
 
-    const incomplete = covers.filter(({ bookId }) => !useWaitingCovers.getState()[bookId]);
+    const incomplete = covers.filter(({ id }) => !useWaitingCovers.getState()[id]);
     if (incomplete.length > 0) beginWork('covers');
-    for (const [index, { bookId, name }] of incomplete.entries()) {
+    for (const [index, { id, name }] of incomplete.entries()) {
       const picture = await archive.zip.read(name);
       if (!shouldContinue()) return { kind: 'stopped' };
-      await queueCover(bookId, picture);
+      await queueCover(id, picture);
       reportProgress((index + 1) / incomplete.length);
     }
     haptics.success();
