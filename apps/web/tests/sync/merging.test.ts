@@ -147,6 +147,19 @@ describe.each(['A', 'B'])('offline on two devices, when %s syncs first', (first)
     await expectEverywhere('wishItem', id, { price: 250, currency: 'TRY', store: 'Sahaf' });
   });
 
+  test('the shop’s page leaves alone what was typed on either device', async () => {
+    const id = newId();
+    await a.save([set('wishItem', id, { url: 'https://shop.example/huzur', unread: true })]);
+    await syncInTurn(a, b);
+    const wish = a.library.row('wishItem', id);
+    await a.save(editWish(wish, { ...wish, title: 'Huzur' }));
+    await b.save(editWish(wish, { ...wish, price: 90 }));
+    await meet();
+    await act(b, fillWish, wish, { title: 'İndirim', store: 'Sahaf', price: 12, currency: 'USD' });
+    await meet();
+    await expectEverywhere('wishItem', id, { title: 'Huzur', price: 90, store: 'Sahaf' });
+  });
+
   test('both add the cat and there is one, however often it was removed', async () => {
     const counts = () => [a, b].map(({ library }) => library.count('roomObject'));
     await addCat(a);

@@ -1,3 +1,4 @@
+import { fieldStamp, parseStamp } from '@rafta/sync';
 import { RECORD_KINDS, type Edit, type Fields, type Row } from '@rafta/types';
 import type { Product } from '@rafta/types/endpoints/wishes';
 import { z } from 'zod';
@@ -59,7 +60,10 @@ export function wishFromShare(library: Library, share: Shared): Edit | null {
 export function fillWish(library: Library, { id, url }: Wish, page: Product | null): Edit[] {
   const wish = library.row('wishItem', id);
   if (wish?.url !== url) return [];
-  const isOpen = (name: Wish['typed'][number]): boolean => !wish.typed.includes(name);
+  const editedAt = (field: string): string => parseStamp(fieldStamp(library.record('wishItem', id), field)).at;
+  // When two devices each type a field, one's `typed` replaces the other's, but the stamps still tell.
+  const isOpen = (name: Wish['typed'][number]): boolean =>
+    !wish.typed.includes(name) && editedAt(name) <= editedAt(name === 'price' ? 'unread' : 'url');
   const filling = wishEdit(id, {
     unread: false,
     ...(page?.title && isOpen('title') && { title: page.title }),
