@@ -51,3 +51,24 @@ test('what an older server refuses is sent again by itself once the server is up
     .toMatchObject([{ status: 'reading' }]);
   await seen(page, 'Everything on this device is also in your account.');
 });
+
+test('a newer server’s unknown kind and status leave the rest on show', async ({
+  newDevice,
+  reader,
+}) => {
+  const { page } = await newDevice({ serviceWorkers: 'block' });
+  await ownBook(reader);
+  await page.route('**/api/sync?*', async (route) => {
+    const json = await (await route.fetch()).json();
+    json.records = json.records.flatMap((record) => [
+      { ...record, entity: 'clipping' },
+      { ...record, fields: { ...record.fields, status: 'skimming' } },
+    ]);
+    await route.fulfill({ json });
+  });
+  await page.goto('/books');
+  await seen(page, 'Huzur');
+  await page.unrouteAll({ behavior: 'wait' });
+  await page.reload();
+  await seen(page, 'Huzur');
+});

@@ -149,7 +149,7 @@ export class ToyServer {
     const results = [];
     for (const change of sent) {
       const record = restoredRecord(change);
-      const steps = await this.push(record ? replayChanges(model, [record]) : [change], cursor);
+      const steps = await this.push(record ? replayChanges(model, record) : [change], cursor);
       const refused = steps.results.find(({ outcome }) => outcome === 'refused');
       results.push({ outcome: 'applied', ...refused, id: change.id });
     }

@@ -60,7 +60,8 @@ export function wishFromShare(library: Library, share: Shared): Edit | null {
 export function fillWish(library: Library, { id, url }: Wish, page: Product | null): Edit[] {
   const wish = library.row('wishItem', id);
   if (wish?.url !== url) return [];
-  const editedAt = (field: string): string => parseStamp(fieldStamp(library.record('wishItem', id), field)).at;
+  const editedAt = (field: string): string =>
+    parseStamp(fieldStamp(library.record('wishItem', id), field)).at;
   // When two devices each type a field, one's `typed` replaces the other's, but the stamps still tell.
   const isOpen = (name: Wish['typed'][number]): boolean =>
     !wish.typed.includes(name) && editedAt(name) <= editedAt(name === 'price' ? 'unread' : 'url');

@@ -66,7 +66,7 @@ async function changesToMerge(
   sent: SyncedRecord,
   stored: SyncedRecord | undefined,
 ): Promise<Change[]> {
-  const changes = replayChanges(SYNC_MODEL, [sent]);
+  const changes = replayChanges(SYNC_MODEL, sent);
   if (!stored) return changes;
   if (sent.deleted) {
     return stored.deleted || (!sent.seal && latestTime([stored]) > latestTime([sent]))
