@@ -70,6 +70,17 @@ describe.each(['A', 'B'])('offline on two devices, when %s syncs first', (first)
     await expectEverywhere('book', bookId, merged);
   });
 
+  test('correcting a finished book’s count keeps the page of a second reading', async () => {
+    await act(a, changeStatus, bookId, 'finished', on('2027-01-05'));
+    await syncInTurn(a, b);
+    await a.save([set('book', bookId, { status: 'reading', currentPage: 20 })]);
+    b.clockError = 60_000;
+    await typeInForm(b, { pageCount: '470' });
+    expect(b.library.row('book', bookId).currentPage).toBe(470);
+    await meet();
+    await expectEverywhere('book', bookId, { currentPage: 20, pageCount: 470 });
+  });
+
   test('a read does not start after it ends, nor a loan fall due before it begins', async () => {
     const loanId = newId();
     await a.save([set('loan', loanId, { bookId, borrowerName: 'Komşu', lentAt: '2027-01-01' })]);

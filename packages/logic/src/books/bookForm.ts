@@ -94,7 +94,10 @@ export function editBook(
   saved: BookDetails,
 ): Edit[] {
   const changed = changedDetails(opened, saved);
+  if (Object.keys(changed).length === 0) return [];
+  const edit = { entity: 'book', entityId: bookId, set: changed } as const;
   const book = library.row('book', bookId);
-  const set = book ? withinPageCount(book, changed) : changed;
-  return Object.keys(set).length > 0 ? [{ entity: 'book', entityId: bookId, set }] : [];
+  const currentPage = book && withinPageCount(book, changed).currentPage;
+  // The reader did not type this page, and may have begun the book again on another device.
+  return currentPage ? [edit, { ...edit, set: { currentPage }, housekeeping: true }] : [edit];
 }
