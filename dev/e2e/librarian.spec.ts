@@ -150,6 +150,41 @@ test('suggestions show what is owned, and an answer cites the notes that were se
   await seen(page, 'The ferry at dusk');
 });
 
+test('an unticked note stays out of a retry, and an added one out of the next question', async ({
+  page,
+  reader,
+  server,
+}) => {
+  const { edits, idOf } = home();
+  const notes = ['Music holds the city', 'A private thought on music', 'The ferry at dusk'].map(
+    (text) => ({ entity: 'note', entityId: randomUUID(), set: { bookId: idOf('Huzur'), text } }),
+  );
+  await reader.seed([...edits, ...notes]);
+  const textsSent = async () => (await materialSent(server)).passages.map(({ text }) => text);
+
+  await page.goto('/librarian');
+  await tap(page, 'Ask my notes');
+  await page.getByLabel('Your question').fill('What did I note about music?');
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(2);
+  await tap(page, 'Add a note or quote');
+  await tap(page, 'The ferry at dusk');
+  await tap(page, 'Review and send');
+  await page.getByRole('dialog').getByRole('checkbox').filter({ hasText: 'private' }).uncheck();
+  await server.control('/model', [{ finishReason: 'length' }]);
+  await agree(page);
+  await expect(page.getByRole('alert')).toContainText('No use was spent');
+  await expect(page.getByRole('checkbox', { name: 'A private thought' })).not.toBeChecked();
+  await tap(page, 'Review and send');
+  await agree(page);
+  await seen(page, '29 uses left today');
+  expect(await textsSent()).toEqual(['Music holds the city', 'The ferry at dusk']);
+
+  await tap(page, 'Ask another question');
+  await page.getByLabel('Your question').fill('And what else on music?');
+  await expect(page.getByRole('checkbox')).toHaveCount(2);
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveText([/Music holds/]);
+});
+
 test('a shelf photo’s ticked books land on the chosen shelf, in order', async ({
   page,
   reader,

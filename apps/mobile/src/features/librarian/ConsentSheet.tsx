@@ -16,18 +16,19 @@ interface Props<Shown extends Payload> {
   payload: Shown | null;
   recipient: string;
   onAgree: (consented: Shown) => void;
-  onClose: () => void;
+  /** Gives the ids of what the reader unticked, whether they agreed or cancelled. */
+  onClose: (unticked: string[]) => void;
 }
 
 export function ConsentSheet<Shown extends Payload>(props: Props<Shown>): ReactElement {
   const { payload, recipient, onAgree, onClose } = props;
   const { t } = useTranslation(['librarian', 'common']);
-  const [unticked, setUnticked] = useState<number[]>([]);
+  const [unticked, setUnticked] = useState<string[]>([]);
   const consented = payload && omitItems(payload, unticked);
 
   function close(): void {
     setUnticked([]);
-    onClose();
+    onClose(unticked);
   }
 
   function agree(): void {
@@ -60,7 +61,7 @@ export function ConsentSheet<Shown extends Payload>(props: Props<Shown>): ReactE
           <PayloadItems
             payload={payload}
             unticked={unticked}
-            onToggle={(at) => setUnticked(xor(unticked, [at]))}
+            onToggle={(id) => setUnticked(xor(unticked, [id]))}
           />
         )}
       </Section>

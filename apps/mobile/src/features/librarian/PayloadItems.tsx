@@ -20,8 +20,8 @@ export const passageSource = (
 
 interface Props {
   payload: Payload;
-  unticked: readonly number[];
-  onToggle: (at: number) => void;
+  unticked: readonly string[];
+  onToggle: (id: string) => void;
 }
 
 const line = (parts: (string | 0 | undefined)[]): string => compact(parts).join(' · ');
@@ -34,20 +34,20 @@ export function PayloadItems({ payload, unticked, onToggle }: Props): ReactNode 
       <SettingsItem icon={KINDS[payload.kind].icon} label={label} description={description} />
     </SettingsGroup>
   );
-  const optional = (at: number, label: string, description: string): ReactElement => (
+  const optional = (id: string, label: string, description: string): ReactElement => (
     <Checkbox
-      key={at}
+      key={id}
       label={label}
       description={description}
-      checked={!unticked.includes(at)}
-      onChange={() => onToggle(at)}
+      checked={!unticked.includes(id)}
+      onChange={() => onToggle(id)}
     />
   );
 
   switch (payload.kind) {
     case 'recommend':
-      return payload.books.map(({ title, authors, stars }, at) =>
-        optional(at, title, line([authors.join(', '), stars && t('stars', { count: stars })])),
+      return payload.books.map(({ id, title, authors, stars }) =>
+        optional(id, title, line([authors.join(', '), stars && t('stars', { count: stars })])),
       );
     case 'summary': {
       const { title, authors, page } = payload.book;
@@ -57,8 +57,8 @@ export function PayloadItems({ payload, unticked, onToggle }: Props): ReactNode 
       return (
         <>
           {needed(payload.question, t('ask.question'))}
-          {payload.passages.map((passage, at) =>
-            optional(at, passageSource(t, passage), passage.text),
+          {payload.passages.map((passage) =>
+            optional(passage.id, passageSource(t, passage), passage.text),
           )}
         </>
       );

@@ -22,6 +22,8 @@ interface Props<Kind extends Payload['kind']> {
   librarianCall: LibrarianCall<Kind>;
   /** Null until the form is complete. */
   payload: PayloadOf<Kind> | null;
+  /** Unticks in the form what was unticked on the consent sheet, so that no retry sends it. */
+  onUntick?: (ids: string[]) => void;
   /** Why it cannot be sent as it is. */
   problem?: string;
   /** Takes the place of the form and its button, where there is nothing to send yet. */
@@ -32,7 +34,7 @@ interface Props<Kind extends Payload['kind']> {
 /** Takes a form through consent and waiting. A failure or a cancel keeps what was entered. */
 export function RequestFrame<Kind extends Payload['kind']>(props: Props<Kind>): ReactElement {
   const { errorMessage } = useFormat();
-  const { librarianCall, payload, problem, instead, children } = props;
+  const { librarianCall, payload, onUntick, problem, instead, children } = props;
   const { kind, waiting, failure } = librarianCall;
   const { t } = useTranslation(['librarian', 'common']);
   const librarian = useLibrarian();
@@ -67,7 +69,10 @@ export function RequestFrame<Kind extends Payload['kind']>(props: Props<Kind>): 
       <ConsentSheet
         payload={reviewed}
         recipient={librarian.data?.recipient ?? ''}
-        onClose={() => setReviewed(null)}
+        onClose={(unticked) => {
+          setReviewed(null);
+          onUntick?.(unticked);
+        }}
         onAgree={(consented) => void librarianCall.send(consented)}
       />
     </Screen>

@@ -15,7 +15,7 @@ type Unconsented<Kind> = Omit<Extract<LibrarianRequest, { kind: Kind }>, 'consen
 
 /** What a request will send once the reader agrees. The consent sheet is drawn from this alone. */
 export type Payload =
-  | Unconsented<'recommend'>
+  | { kind: 'recommend'; books: (Unconsented<'recommend'>['books'][number] & { id: string })[] }
   | Unconsented<'summary'>
   | { kind: 'ask'; question: string; passages: OwnPassage[] }
   | { kind: 'shelf_photo'; photo: Photo };
@@ -27,12 +27,12 @@ export function itemCount(payload: Payload): number {
   return payload.kind === 'ask' ? [payload.question, ...payload.passages].length : 1;
 }
 
-/** The payload without the items at those indexes, or null if none would be left. */
+/** The payload without the items with those ids, or null if none would be left. */
 export function omitItems<Kept extends Payload>(
   payload: Kept,
-  unticked: readonly number[],
+  unticked: readonly string[],
 ): Kept | null {
-  const isKept = (_item: unknown, at: number): boolean => !unticked.includes(at);
+  const isKept = ({ id }: { id: string }): boolean => !unticked.includes(id);
   if (payload.kind === 'recommend') {
     const books = payload.books.filter(isKept);
     return books.length > 0 ? { ...payload, books } : null;
@@ -53,7 +53,7 @@ export async function sendPayload(payload: Payload, signal: AbortSignal): Promis
     payload.kind === 'shelf_photo'
       ? await call(uploadShelfPhoto, { body: await readBytes(payload.photo.uri) }, options)
       : undefined;
-  // Parsing leaves out what only the device needs, such as the notes' ids.
+  // Parsing leaves out what only the device needs, such as the items' ids.
   const body = askLibrarian.body.parse({
     ...payload,
     photoId: photo?.id,

@@ -25,6 +25,7 @@ export function AskNotesScreen(): ReactElement {
   if (librarianCall.exchange) {
     const reset = (): void => {
       setTyped('');
+      choice.reset();
       librarianCall.reset();
     };
     return (
@@ -41,6 +42,7 @@ export function AskNotesScreen(): ReactElement {
     <RequestFrame
       librarianCall={librarianCall}
       payload={complete ? { kind: 'ask', question, passages } : null}
+      onUntick={choice.untick}
       problem={passagesFit(passages) ? undefined : t('tooMuch')}
       instead={written === 0 && <NothingToSend kind="ask" />}
     >

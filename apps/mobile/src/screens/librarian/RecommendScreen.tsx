@@ -1,6 +1,6 @@
 import { booksRead, ratedBook } from '@rafta/logic/librarian';
 import { LIBRARIAN_LIMITS, type Book } from '@rafta/types';
-import { xor } from 'es-toolkit';
+import { difference, xor } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/layout/Section';
@@ -33,7 +33,7 @@ export function RecommendScreen(): ReactElement {
 
   const books = ticked
     .flatMap((id) => library.row('book', id) ?? [])
-    .map((book) => ratedBook(library, book));
+    .map((book) => ({ ...ratedBook(library, book), id: book.id }));
   const shortcut =
     ticked.length > 0
       ? { label: t('common:clear'), onPress: () => setTicked([]) }
@@ -50,6 +50,7 @@ export function RecommendScreen(): ReactElement {
     <RequestFrame
       librarianCall={librarianCall}
       payload={books.length > 0 ? { kind: 'recommend', books } : null}
+      onUntick={(ids) => setTicked((before) => difference(before, ids))}
       problem={books.length > LIBRARIAN_LIMITS.reads ? t('recommend.tooMany') : undefined}
       instead={reads.length === 0 && <NothingToSend kind="recommend" />}
     >

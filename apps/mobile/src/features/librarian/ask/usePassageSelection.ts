@@ -1,5 +1,5 @@
 import { choosePassages, indexPassages, ownPassage, type OwnPassage } from '@rafta/logic/librarian';
-import { uniqBy } from 'es-toolkit';
+import { union, uniqBy, without } from 'es-toolkit';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTask } from '@/lib/scheduler';
 import { useLibrary } from '@/state/records';
@@ -10,25 +10,37 @@ export interface PassageSelection {
   listed: OwnPassage[];
   ticked: OwnPassage[];
   setTicked: (passage: OwnPassage, ticked: boolean) => void;
+  untick: (ids: string[]) => void;
+  /** For a new question. What was unticked stays so, should it be proposed again. */
+  reset: () => void;
 }
-
-type Decisions = ReadonlyMap<string, { kind: OwnPassage['kind']; ticked: boolean }>;
 
 /** What the device proposes for a question. The reader's own ticks outlast any rewording. */
 export function usePassageSelection(question: string): PassageSelection {
   const library = useLibrary();
   const buildIndex = useCallback(() => indexPassages(library), [library]);
   const index = useTask(buildIndex).value;
-  const [decisions, setDecisions] = useState<Decisions>(new Map());
+  const [chosen, setChosen] = useState<OwnPassage[]>([]);
+  const [unticked, setUnticked] = useState<string[]>([]);
 
   const asked = useDeferredValue(question);
   const proposed = useMemo(() => (index ? choosePassages(index, asked) : []), [index, asked]);
-  const decided = [...decisions].flatMap(([id, { kind }]) => ownPassage(library, kind, id) ?? []);
-  const listed = uniqBy([...proposed, ...decided], ({ id }) => id);
+  const current = chosen.flatMap(({ id, kind }) => ownPassage(library, kind, id) ?? []);
+  const listed = uniqBy([...proposed, ...current], ({ id }) => id);
+  const untick = (ids: string[]): void => setUnticked((before) => union(before, ids));
+
+  function setTicked(passage: OwnPassage, ticked: boolean): void {
+    setChosen([...chosen, passage]);
+    if (ticked) setUnticked(without(unticked, passage.id));
+    else untick([passage.id]);
+  }
+
   return {
     ready: index !== undefined,
     listed,
-    ticked: listed.filter(({ id }) => decisions.get(id)?.ticked ?? true),
-    setTicked: ({ id, kind }, ticked) => setDecisions(new Map(decisions).set(id, { kind, ticked })),
+    ticked: listed.filter(({ id }) => !unticked.includes(id)),
+    setTicked,
+    untick,
+    reset: () => setChosen([]),
   };
 }
