@@ -76,6 +76,9 @@ class Restorer {
       fields[field] = this.ids.get(`${target}/${String(archived[field])}`) ?? null;
       if (fields[field] === null && onDelete === 'cascade') return;
     }
+    if (typeof fields.behindId === 'string') {
+      fields.behindId = idChainOf(this.target, entity, fields.behindId).at(-1);
+    }
     const line = idChainOf(this.target, entity, this.firstId(entity, archivedId, archived, fields));
     const id = line.at(-1) ?? archivedId;
     const held = this.target.record(entity, id);

@@ -29,6 +29,8 @@ import { reviewPolicy, writingPolicy } from '../writing/syncPolicy';
 type Policies = AdmissionPolicy<Entity, RefusalCode>[];
 
 const KIND_POLICIES: Partial<Record<Entity, KindPolicy<Entity>>> = {
+  bookcase: { fieldGroups: [['roomId', 'order']] },
+  shelf: { fieldGroups: [['bookcaseId', 'order']] },
   book: bookPolicy,
   loan: loanPolicy,
   roomObject: { fieldGroups: [['x', 'depth']] },

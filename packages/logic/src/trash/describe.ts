@@ -2,7 +2,7 @@ import { contentsOf, isLive, isTrashed, targetIds } from '@rafta/sync';
 import { kindOf, type Entity, type Shelf, type SyncedRecord } from '@rafta/types';
 import { countBy, difference } from 'es-toolkit';
 import type { Library } from '../library';
-import { byFormerShelf } from '../shelving';
+import { byFormerShelf, groupIntoTiers, type ShelfLocation } from '../shelving';
 import { TRASH_ENTITIES, type RecordRef, type RowOfKind, type TrashEntity } from './items';
 
 export interface KindCount {
@@ -53,12 +53,28 @@ export function formerPlaceOf(library: Library, { entity, row }: RowOfKind): Row
   const outerRow = target && (library.row(target, id) ?? library.hiddenRow(target, id));
   if (!outerRow) return [];
   const outer = { entity: target, row: outerRow } as RowOfKind;
-  return target === 'book' ? [outer] : [...formerPlaceOf(library, outer), outer];
+  if (target === 'book') return [outer];
+  const around = formerPlaceOf(library, outer);
+  const holder = around.at(-1);
+  // The one shelf of a pile or a box has no name.
+  return holder?.entity === 'bookcase' && holder.row.kind !== 'shelves'
+    ? around
+    : [...around, outer];
 }
 
-/** A shelf's number from the top, or the one that it gets back when restored. */
-export const formerShelfNumber = (library: Library, shelf: Shelf): number =>
-  library
-    .referrers('shelf', shelf.bookcaseId)
+/** A shelf's place in its bookcase, or the one that it gets back when restored. */
+export function formerTierOf(
+  library: Library,
+  shelf: Shelf,
+): Pick<ShelfLocation, 'kind' | 'front' | 'shelfNumber'> {
+  const { behindId } = shelf;
+  const ahead =
+    behindId && (library.row('shelf', behindId) ?? library.hiddenRow('shelf', behindId));
+  const front = ahead || shelf;
+  const standing = library
+    .referrers('shelf', front.bookcaseId)
     .filter(isLive)
-    .filter(({ id, fields }) => byFormerShelf({ ...fields, id } as Shelf, shelf) < 0).length + 1;
+    .map(({ id, fields }) => ({ ...fields, id }) as Shelf);
+  const above = groupIntoTiers(standing).filter((tier) => byFormerShelf(tier.front, front) < 0);
+  return { kind: ahead ? 'backRow' : 'shelf', front, shelfNumber: above.length + 1 };
+}

@@ -46,6 +46,13 @@ export type Bookcase = Row<'bookcase'>;
 export type Shelf = Row<'shelf'>;
 export type Book = Row<'book'>;
 
-export { BOOK_STATUSES, MAX_SERIES_PER_BOOK, type BookStatus, type SeriesEntry } from './library';
+export {
+  BOOK_STATUSES,
+  BOOKCASE_KINDS,
+  MAX_SERIES_PER_BOOK,
+  type BookcaseKind,
+  type BookStatus,
+  type SeriesEntry,
+} from './library';
 export { ROOM_OBJECT_TYPES, type RoomObjectType } from './roomObject';
 export { TEXT_LIMITS } from './writing';

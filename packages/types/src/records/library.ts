@@ -24,16 +24,27 @@ export type SeriesEntry = z.infer<typeof seriesEntry>;
 
 export const room = recordKind({ name: label(80), order: z.int() }, { defaults: { order: 0 } });
 
+export const BOOKCASE_KINDS = ['shelves', 'pile', 'box'] as const;
+export type BookcaseKind = (typeof BOOKCASE_KINDS)[number];
+
+/** Whatever holds books in a room. A pile or a box has one shelf, which the reader never sees. */
 export const bookcase = recordKind(
-  { roomId: id, name: label(80), order: z.int() },
-  { defaults: { order: 0 }, references: [IN_ROOM] },
+  { roomId: id, name: label(80), order: z.int(), kind: z.enum(BOOKCASE_KINDS) },
+  { defaults: { order: 0 }, sparseDefaults: { kind: 'shelves' }, references: [IN_ROOM] },
 );
 
-/** A shelf with an empty label is called by its position: "Raf 2". */
+/** One row of books. A shelf with an empty label is called by its position: "Raf 2". */
 export const shelf = recordKind(
-  { bookcaseId: id, label: text(80).trim(), order: z.int() },
+  {
+    bookcaseId: id,
+    label: text(80).trim(),
+    order: z.int(),
+    /** Makes it the back row of that shelf, for as long as both are in one bookcase. */
+    behindId: id.nullable(),
+  },
   {
     defaults: { label: '', order: 0 },
+    sparseDefaults: { behindId: null },
     references: [{ entity: 'bookcase', field: 'bookcaseId', onDelete: 'cascade' }],
   },
 );

@@ -1,9 +1,9 @@
 import {
   locateShelf,
+  locateShelves,
   orderedBookcases,
   orderedBooks,
   orderedRooms,
-  orderedShelves,
 } from '@rafta/logic/shelving';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
@@ -58,7 +58,7 @@ function ShelfChoices({
   const room = rooms.find(({ id }) => id === roomId) ?? rooms[0];
   const bookcases = room ? orderedBookcases(library, room.id) : [];
   const bookcase = bookcases.find(({ id }) => id === bookcaseId) ?? bookcases[0];
-  const shelves = bookcase ? orderedShelves(library, bookcase.id) : [];
+  const shelves = bookcase ? locateShelves(library, bookcase.id) : [];
 
   const choice = (shelfId: string | null, name: string): ReactElement => (
     <ShelfChoice
@@ -87,7 +87,7 @@ function ShelfChoices({
           />
         ))}
       </ChipRow>
-      {shelves.map((shelf, index) => choice(shelf.id, shelfName(t, shelf, index + 1)))}
+      {shelves.map((place) => choice(place.shelf.id, shelfName(t, place)))}
       {choice(null, t('unplaced'))}
       <ContainerRow
         create

@@ -2,7 +2,7 @@ import { isShelvable, locate } from '@rafta/logic/shelving';
 import { useTranslation } from 'react-i18next';
 import { useOpenLoan } from '@/entities/loan/useOpenLoan';
 import { useLibrary } from '@/state/records';
-import { shelfPath } from './placeNames';
+import { placeText } from './placeNames';
 import { useCopyKind } from './useCopyKind';
 
 /** "Salon › Pencere yanı › Raf 2, 14th from the left", or "Unplaced". A lent book says so first. */
@@ -20,8 +20,5 @@ export function usePlaceText(bookId: string): string {
   const book = library.row('book', bookId);
   const kind = useCopyKind(book);
   if (book && !isShelvable(book)) return kind;
-  const place = locate(library, bookId);
-  const path = shelfPath(t, place);
-  if (!place) return path;
-  return `${path}, ${t('fromLeft', { count: place.position, ordinal: true })}`;
+  return placeText(t, locate(library, bookId));
 }

@@ -1,16 +1,11 @@
 import { isShelvable } from '@rafta/logic/shelving';
-import {
-  formerPlaceOf,
-  formerShelfNumber,
-  type RowOfKind,
-  type TrashItem,
-} from '@rafta/logic/trash';
+import { formerPlaceOf, formerTierOf, type RowOfKind, type TrashItem } from '@rafta/logic/trash';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useFeelingName } from '@/entities/review/useFeelingName';
 import { useFormat } from '@/i18n/useFormat';
 import { useLibrary } from '@/state/records';
-import { shelfName } from '@/entities/shelf/placeNames';
+import { rowName } from '@/entities/shelf/placeNames';
 
 interface ItemText {
   /** What a reader knows it by: its name, its text or its date. */
@@ -32,7 +27,7 @@ export function useItemText(): ItemText {
       case 'bookcase':
         return row.name;
       case 'shelf':
-        return shelfName(shelf, row, formerShelfNumber(library, row));
+        return rowName(shelf, formerTierOf(library, row));
       case 'book':
       case 'wishItem':
         return row.title;

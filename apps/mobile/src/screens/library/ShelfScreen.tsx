@@ -20,7 +20,7 @@ export function ShelfScreen({ route, navigation }: ScreenProps<Params>): ReactEl
   const menu = useFurnitureMenu();
   if (!place) return <MissingFurniture />;
 
-  const name = shelfName(t, place.shelf, place.shelfNumber);
+  const name = shelfName(t, place);
   const piece: Piece = { entity: 'shelf', id: shelfId, name, onDeleted: navigation.goBack };
   return (
     <>

@@ -1,4 +1,4 @@
-import { createShelf, orderedShelves, SHELF_COUNT, unplacedBooks } from '@rafta/logic/shelving';
+import { createShelf, locateShelves, SHELF_COUNT, unplacedBooks } from '@rafta/logic/shelving';
 import { bookcaseSize } from '@rafta/tokens';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useReducer, type ReactElement } from 'react';
@@ -38,7 +38,7 @@ export function BookcaseBoard(props: Props): ReactElement {
   const { t } = useTranslation('library');
   const styles = useStyles();
   const library = useLibrary();
-  const shelves = orderedShelves(library, bookcaseId);
+  const shelves = locateShelves(library, bookcaseId);
   const shelfCount = library.count('shelf', bookcaseId);
   const [folded, toggleTray] = useReducer((was) => !was, height < MIN_HEIGHT_FOR_TRAY);
   const trayIsOpen = useLibraryValue((current) => unplacedBooks(current).length > 0) && !folded;
@@ -51,7 +51,7 @@ export function BookcaseBoard(props: Props): ReactElement {
 
   const spines = useSpineStates(selection, highlightedId);
   const marked = useRow('book', spines.markedId);
-  const markedRow = shelves.findIndex(({ id }) => id === marked?.shelfId);
+  const markedRow = shelves.findIndex(({ shelf }) => shelf.id === marked?.shelfId);
   const scroller = useScroller(
     'y',
     board.trayTop,
@@ -65,11 +65,11 @@ export function BookcaseBoard(props: Props): ReactElement {
     <>
       <Animated.ScrollView ref={scrollRef} showsVerticalScrollIndicator={false}>
         <BookcaseFrame>
-          {shelves.map((shelf, row) => (
+          {shelves.map((place, row) => (
             <DrawnShelf
-              key={shelf.id}
+              key={place.shelf.id}
               {...shared}
-              shelf={shelf}
+              place={place}
               row={row}
               inView={topOf(row + 1) > from && topOf(row) < to}
               onMenu={onMenu}

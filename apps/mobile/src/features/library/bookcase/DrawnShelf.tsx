@@ -1,5 +1,5 @@
+import type { ShelfLocation } from '@rafta/logic/shelving';
 import { bookcaseSize, woods } from '@rafta/tokens';
-import type { Shelf } from '@rafta/types';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,17 +19,18 @@ import type { RowProps } from './SpinesInView';
 const { addSlotHeight, board, floor, headroom, spineRadius } = bookcaseSize;
 
 interface Props extends RowProps {
-  shelf: Shelf;
+  place: ShelfLocation;
   row: number;
   inView: boolean;
   onMenu: (piece: Piece) => void;
 }
 
 export function DrawnShelf(props: Props): ReactElement {
-  const { shelf, inView, onMenu, ...rowProps } = props;
+  const { place, inView, onMenu, ...rowProps } = props;
+  const { shelf } = place;
   const { t } = useTranslation('shelf');
   const styles = useStyles();
-  const name = shelfName(t, shelf, props.row + 1);
+  const name = shelfName(t, place);
   // A shelf that is scrolled away stays while it holds the touch.
   const drawn = useStore(
     props.drag.store,

@@ -1,4 +1,4 @@
-import { orderedBookcases, orderedRooms, orderedShelves } from '@rafta/logic/shelving';
+import { locateShelves, orderedBookcases, orderedRooms } from '@rafta/logic/shelving';
 import type { Circle } from '@rafta/types/endpoints/circles';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -52,14 +52,14 @@ export function ShelfSharing({ circle }: { circle: Circle }): ReactElement {
             {chips(bookcases, (id) => ({ roomId, bookcaseId: id }))}
           </View>
           <SettingsGroup note={t('sharing.shelvesNote')}>
-            {orderedShelves(library, bookcaseId).map((shelf, index) => (
+            {locateShelves(library, bookcaseId).map((place) => (
               <ShareSwitch
-                key={shelf.id}
+                key={place.shelf.id}
                 circle={circle}
                 kind="shelf"
-                itemId={shelf.id}
-                label={shelfName(tLibrary, shelf, index + 1)}
-                description={tLibrary('books', { count: library.count('book', shelf.id) })}
+                itemId={place.shelf.id}
+                label={shelfName(tLibrary, place)}
+                description={tLibrary('books', { count: library.count('book', place.shelf.id) })}
               />
             ))}
           </SettingsGroup>
