@@ -163,10 +163,15 @@ async function play(steps, fault) {
 test.each(['rollback', 'damage', 'absence'])(
   'three devices converge, and lose nothing that was confirmed, through mishaps and %s',
   (fault) =>
-    fc.assert(fc.asyncProperty(fc.array(step, { minLength: 60, maxLength: 90 }), (steps) => play(steps, fault)), {
-      seed: Number(process.env.RAFTA_SEED ?? 2027) + fault.length,
-      numRuns: Number(process.env.RAFTA_RUNS ?? 10),
-      endOnFailure: true,
-    }),
+    fc.assert(
+      fc.asyncProperty(fc.array(step, { minLength: 60, maxLength: 90 }), (steps) =>
+        play(steps, fault),
+      ),
+      {
+        seed: Number(process.env.RAFTA_SEED ?? 2027) + fault.length,
+        numRuns: Number(process.env.RAFTA_RUNS ?? 10),
+        endOnFailure: true,
+      },
+    ),
   600_000,
 );

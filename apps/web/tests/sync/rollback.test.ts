@@ -5,6 +5,7 @@ import { pullRecords, pushChanges } from '@rafta/types/endpoints/sync';
 import { sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { SimulatedDevice } from '../../../../dev/harness/simulatedDevice';
+import { purgeTrash } from '../../src/server/modules/trash/purge';
 import { libraries } from '../../src/server/platform/db/tables/sync';
 import { rafta, scratchFolder } from '../operation/support';
 import { onPostgres, serverForTest } from '../support/useServer';
@@ -263,6 +264,23 @@ describe('data that goes back in time unannounced', () => {
     await devices.converge([
       { refused: 'record_deleted', change: { set: { text: 'kaybolmasın' } } },
     ]);
+  });
+
+  test('keeps the trash longer, so that a book restored in the lost time still returns', async () => {
+    const { devices, phone, tablet } = await twoDevices();
+    await phone.save([change(book, { trashedAt: new Date().toISOString() })]);
+    await devices.sync();
+    await devices.wait(25);
+    const rollBack = await snapshotOf(devices.server);
+    await tablet.save(books(1));
+    await tablet.sync();
+    await phone.save([change(book, { trashedAt: null })]);
+    await phone.sync();
+    await rollBack();
+    await tablet.sync();
+    await devices.wait(10);
+    await purgeTrash.run(devices.server.context);
+    expect((await devices.converge()).library.children('note', book.entityId)).toHaveLength(2);
   });
 
   test('loses nothing wherever the device crashes while it repairs', async () => {

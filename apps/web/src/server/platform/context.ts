@@ -70,6 +70,8 @@ export interface ServerModule {
   afterWrite?(tx: Queries, write: RecordWrite): Promise<void>;
   /** Runs once a device's push is committed. */
   afterPush?(context: ServerContext, changes: readonly Change[]): void;
+  /** Runs when a device's cursor shows that the reader's records went back in time. */
+  onRollback?(db: Queries, context: TransactionContext, readerId: string): Promise<void>;
 
   /** Throws to refuse the nickname. */
   onNicknameChange?(tx: Queries, readerId: string, nickname: string): Promise<void>;

@@ -64,7 +64,11 @@ export const pull = handle(pullRecords, async ({ context, reader, session, query
   let from = await resume(context.db, reader.id, query.cursor);
   if (query.restart) from = { ...from, sequence: 0, floor: Math.max(from.sequence, from.floor) };
   const { reset, rolledBack } = from;
-  // Otherwise a device pulls only once its queue is empty.
+  if (rolledBack) {
+    for (const { onRollback } of context.modules)
+      await onRollback?.(context.db, context, reader.id);
+  }
+  // Except around a reset, a device pulls only once its queue is empty.
   if (!reset && !query.waiting) await endGrace(context, { reader, session });
 
   const { bodies, position, more } = await readPage(context.db, reader.id, from, query.size);

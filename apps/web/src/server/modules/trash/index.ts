@@ -6,5 +6,6 @@ export const trashModule: ServerModule = {
   jobs: [purgeTrash],
   beforeWrite: correctTrash,
   afterWrite: schedulePurges,
-  afterRestore: postponePurges,
+  onRollback: postponePurges,
+  afterRestore: (tx, context) => postponePurges(tx, context),
 };

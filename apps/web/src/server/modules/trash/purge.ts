@@ -45,9 +45,16 @@ export async function schedulePurges(tx: Queries, write: RecordWrite): Promise<v
   }
 }
 
-/** Readers may have restored things since the backup, and their devices need time to say so. */
-export async function postponePurges(tx: Queries, { clock }: TransactionContext): Promise<void> {
-  await tx.update(trashedRecords).set({ purgeAt: instantFrom(clock, KEPT_MS) });
+/** Readers may have restored things in the time that was lost, and devices need time to say so. */
+export async function postponePurges(
+  tx: Queries,
+  { clock }: TransactionContext,
+  onlyReaderId?: string,
+): Promise<void> {
+  await tx
+    .update(trashedRecords)
+    .set({ purgeAt: instantFrom(clock, KEPT_MS) })
+    .where(onlyReaderId ? eq(trashedRecords.readerId, onlyReaderId) : undefined);
 }
 
 async function purgeSome(
