@@ -22,4 +22,4 @@ export { listsSeenChanges, seenChanges, unseenWork } from './trash/unseenWork';
 export { asCreated } from './undo/asCreated';
 export { isStepCurrent, planUndo, type UndoPlan } from './undo/planUndo';
 export { revisionsOf, type Revision } from './undo/revisions';
-export { groupRefusals, MISSING_RECORD_CODES, type RefusalGroup } from './refusals/groupRefusals';
+export { groupRefusals, MISSING_RECORD_CODES } from './refusals/groupRefusals';

@@ -12,6 +12,7 @@ export * as plan from '@/features/account/strings/plan';
 export * as rules from '@/features/account/strings/rules';
 export * as settings from '@/features/account/strings/settings';
 export * as signIn from '@/features/account/strings/signIn';
+export * as refusals from '@/features/account/strings/refusals';
 export * as sync from '@/features/account/strings/sync';
 export * as add from '@/features/add/strings/add';
 export * as scan from '@/features/add/strings/scan';

@@ -1,6 +1,7 @@
 import type { LibraryReplica, RefusedChange } from '@rafta/logic/sync';
 import type { WriteQueue } from '@rafta/sync';
-import { REFUSAL_CODES, type Entity } from '@rafta/types';
+import type { Entity } from '@rafta/types';
+import { uniq } from 'es-toolkit';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { onForeground } from '@/device/foreground';
@@ -84,7 +85,9 @@ async function updateQueue(update: (queue: WriteQueue<Entity>) => Promise<void>)
 }
 
 export const retryRefused = (): Promise<void> =>
-  updateQueue((queue) => queue.retryRefused(REFUSAL_CODES)).then(syncNow);
+  updateQueue((queue) =>
+    queue.retryRefused(uniq(queue.refused().map(({ refused }) => refused))),
+  ).then(syncNow);
 
 export const discardRefused = (changeIds: readonly string[]): Promise<void> =>
   updateQueue((queue) => queue.discardRefused(new Set(changeIds)));

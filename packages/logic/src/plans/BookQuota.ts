@@ -2,6 +2,7 @@ import {
   isLive,
   isLiveAfter,
   isTrashed,
+  MISSING_RECORD_CODES,
   Refusal,
   TRASH_FIELDS,
   type AdmissionPolicy,
@@ -30,8 +31,13 @@ const BOOK_LIMIT = new Refusal('book_limit', 'The free plan holds no more books.
 const BOOK_LOCKED = new Refusal('book_locked', 'The book is locked on the free plan.');
 const LIBRARY_FULL = new Refusal('library_full', 'The library holds the most books that it can.');
 
-/** Changes refused with these codes are worth sending again once the reader has Pro. */
-export const LIFTED_BY_PRO: readonly RefusalCode[] = [BOOK_LIMIT.code, BOOK_LOCKED.code];
+export const PLAN_REFUSALS: readonly string[] = [BOOK_LIMIT.code, BOOK_LOCKED.code];
+
+/**
+ * Changes refused with these codes are worth sending again once the reader has Pro. 0.1.1 sent only
+ * the book again, so its queues hold notes that were refused for a book which has since arrived.
+ */
+export const LIFTED_BY_PRO: readonly string[] = [...PLAN_REFUSALS, ...MISSING_RECORD_CODES];
 
 const setsOnly = (change: Change, ...fields: string[]): boolean =>
   Object.keys(change.set ?? {}).every((field) => fields.includes(field));

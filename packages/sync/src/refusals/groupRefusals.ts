@@ -6,7 +6,7 @@ interface Refused<E extends string> {
 }
 
 /** A refused change, with the later ones that cannot be accepted until it is. */
-export interface RefusalGroup<E extends string> {
+interface RefusalGroup<E extends string> {
   code: string;
   changes: [cause: Change<E>, ...dependents: Change<E>[]];
 }

@@ -115,7 +115,6 @@ class UndoPlanner<Rows extends RowTypes> {
   trashIfOutermost(record: SyncedRecord<EntityOf<Rows>>): void {
     const { store } = this;
     if (ownersOf(store.model, store, record).some((owner) => this.going.has(keyOf(owner)))) return;
-    if (isHidden(store.model, store, record)) return;
     this.removals.push({ edit: trashEdit(store.model, store, record, this.options.at), record });
   }
 

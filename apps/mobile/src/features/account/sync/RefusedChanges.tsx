@@ -1,32 +1,34 @@
 import { newId } from '@rafta/logic/ids';
-import type { Library, RefusedChange } from '@rafta/logic/sync';
-import type { Change, FieldValues } from '@rafta/types';
-import { useState, type ReactElement } from 'react';
+import { listRefusals, type RefusedAction } from '@rafta/logic/sync';
+import type { Change } from '@rafta/types';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/controls/Button';
 import { Card } from '@/components/layout/Card';
 import { Section } from '@/components/layout/Section';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
-import { Meta } from '@/components/text/Meta';
 import { Text } from '@/components/text/Text';
 import { BookPickerSheet } from '@/entities/book/BookPickerSheet';
-import { useFormat } from '@/i18n/useFormat';
-import { useLibraryValue } from '@/state/records';
+import { useLibrary, useLoaded } from '@/state/records';
 import { save } from '@/state/save';
 import { discardRefused, retryRefused, useSyncStatus } from '@/state/syncStatus';
 import { showToast } from '@/state/toasts';
-import { makeStyles } from '@/theme';
+import { KindCounts, RefusalCard } from './RefusalCard';
+import { useActionTitle } from './useActionText';
 
-const PAGE_SIZE = 25;
+const MAX_NAMED_DISCARDS = 6;
 
-/** The changes that the server refused, each with its reason and a way to keep its text. */
+/** The changes that the server refused, by reason, with a way to keep their text. */
 export function RefusedChanges(): ReactElement {
-  const { t } = useTranslation('sync');
+  const { t } = useTranslation('refusals');
+  const library = useLibrary();
+  const isLoaded = useLoaded();
   const entries = useSyncStatus(({ refusedChanges }) => refusedChanges);
-  const [shown, setShown] = useState(PAGE_SIZE);
+  const causes = useMemo(() => listRefusals(library, entries), [library, entries]);
   const [keeping, setKeeping] = useState<Change>();
-  const [discarding, setDiscarding] = useState<string[]>([]);
+  const [discarding, setDiscarding] = useState({ visible: false, actions: [] as RefusedAction[] });
+  const askToDiscard = (actions: RefusedAction[]): void =>
+    setDiscarding({ visible: true, actions });
 
   async function keepAsNote(bookId: string): Promise<void> {
     if (!keeping) return;
@@ -37,27 +39,21 @@ export function RefusedChanges(): ReactElement {
     showToast(t('kept'), { tone: 'success' });
   }
 
-  const discardAll = (): void => setDiscarding(entries.map(({ change }) => change.id));
+  const discardAll = (): void => askToDiscard(causes.flatMap(({ groups }) => groups.flat()));
   return (
     <>
-      {entries.length > 0 && (
-        <Section title={t('refusedTitle')} action={{ label: t('discardAll'), onPress: discardAll }}>
-          <Button variant="muted" label={t('retryAll')} onPress={retryRefused} />
-          {entries.slice(0, shown).map((entry) => (
-            <RefusedChangeCard
-              key={entry.change.id}
-              {...entry}
-              onKeep={() => setKeeping(entry.change)}
-              onDiscard={() => setDiscarding([entry.change.id])}
+      {isLoaded && causes.length > 0 && (
+        <Section title={t('title')} action={{ label: t('discardAll'), onPress: discardAll }}>
+          {causes.map((cause) => (
+            <RefusalCard
+              key={cause.code}
+              cause={cause}
+              isOnly={causes.length === 1}
+              onKeep={setKeeping}
+              onDiscard={askToDiscard}
             />
           ))}
-          {entries.length > shown && (
-            <Button
-              variant="bare"
-              label={t('showMore')}
-              onPress={() => setShown(shown + PAGE_SIZE)}
-            />
-          )}
+          <Button variant="muted" label={t('retryAll')} onPress={retryRefused} />
         </Section>
       )}
       <BookPickerSheet
@@ -66,52 +62,40 @@ export function RefusedChanges(): ReactElement {
         onClose={() => setKeeping(undefined)}
         onPick={(book) => void keepAsNote(book.id)}
       />
-      <ConfirmSheet
-        destructive
-        visible={discarding.length > 0}
-        title={t('discardTitle', { count: discarding.length || 1 })}
-        message={t('discardMessage')}
-        confirmLabel={t('discard')}
-        onClose={() => setDiscarding([])}
-        onConfirm={() => discardRefused(discarding).then(() => setDiscarding([]))}
+      <DiscardSheet
+        {...discarding}
+        onClose={() => setDiscarding({ ...discarding, visible: false })}
       />
     </>
   );
 }
 
-interface Props extends RefusedChange {
-  onKeep: () => void;
-  onDiscard: () => void;
+interface DiscardProps {
+  actions: RefusedAction[];
+  visible: boolean;
+  onClose: () => void;
 }
 
-function subjectOf(library: Library, { entity, entityId, set }: Change): string {
-  const fields: FieldValues = { ...library.row(entity, entityId), ...set };
-  const book = library.row('book', String(fields.bookId));
-  return String(fields.title ?? fields.name ?? book?.title ?? '');
-}
-
-function RefusedChangeCard({ change, refused, onKeep, onDiscard }: Props): ReactElement {
-  const { t } = useTranslation('sync');
-  const { errorMessage, formatDateTime } = useFormat();
-  const styles = useStyles();
-  const subject = useLibraryValue((library) => subjectOf(library, change));
-  const text = String(change.set?.text ?? '');
+function DiscardSheet({ actions, ...sheet }: DiscardProps): ReactElement {
+  const { t } = useTranslation('refusals');
+  const titleOf = useActionTitle();
+  const count = actions.length;
   return (
-    <Card>
-      <Meta parts={[t(`entity.${change.entity}`), formatDateTime(change.at)]} />
-      {subject !== '' && <Text variant="heading">{subject}</Text>}
-      {text !== '' && <Text selectable>{text}</Text>}
-      <Text variant="small" tone="warning">
-        {errorMessage({ code: refused })}
-      </Text>
-      <View style={styles.actions}>
-        {text !== '' && <Button compact label={t('keepAsNote')} onPress={onKeep} />}
-        <Button compact variant="muted" label={t('discard')} onPress={onDiscard} />
-      </View>
-    </Card>
+    <ConfirmSheet
+      {...sheet}
+      destructive
+      title={t('discardTitle', { count })}
+      message={t('discardMessage', { count })}
+      confirmLabel={t('discard')}
+      onConfirm={() => discardRefused(actions.map(({ change }) => change.id)).then(sheet.onClose)}
+    >
+      <Card>
+        {count > MAX_NAMED_DISCARDS ? (
+          <KindCounts actions={actions} />
+        ) : (
+          actions.map((action) => <Text key={action.change.id}>{titleOf(action)}</Text>)
+        )}
+      </Card>
+    </ConfirmSheet>
   );
 }
-
-const useStyles = makeStyles(({ space }) => ({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-}));

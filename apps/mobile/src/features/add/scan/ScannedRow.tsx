@@ -1,5 +1,6 @@
 import { isUntitled, moveOwnedCopyToScan } from '@rafta/logic/catalogue';
 import { locate } from '@rafta/logic/shelving';
+import { trash } from '@rafta/logic/trash';
 import type { Book } from '@rafta/types';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
@@ -9,7 +10,7 @@ import { Meta } from '@/components/text/Meta';
 import { Text } from '@/components/text/Text';
 import { useNavigation } from '@/lib/navigation';
 import { useLibraryValue } from '@/state/records';
-import { save } from '@/state/save';
+import { saveMove } from '@/state/undo';
 import { OwnedNotice } from '../OwnedNotice';
 import { ResultRow } from '../ResultRow';
 import { useOwnedCopy } from '@/entities/book/useOwnedCopy';
@@ -52,9 +53,11 @@ export function ScannedRow({ book, isNew }: Props): ReactElement {
             copy={other}
             action={{
               label: t('sameCopy'),
-              onPress: async () =>
-                (await save((library) => moveOwnedCopyToScan(library, id, other.id))) &&
-                removeBook(id),
+              onPress: () =>
+                saveMove((library) => [
+                  ...moveOwnedCopyToScan(library, id, other.id),
+                  ...trash(library, 'book', id),
+                ]),
             }}
           />
         )

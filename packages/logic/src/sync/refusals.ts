@@ -1,0 +1,61 @@
+import { groupRefusals, TRASH_FIELDS, type RefusedChange } from '@rafta/sync';
+import type { Change, Entity, FieldValues } from '@rafta/types';
+import { groupBy } from 'es-toolkit';
+import type { Library } from '../library';
+
+export interface RefusedAction {
+  change: Change;
+  verb: 'add' | 'edit' | 'move' | 'delete' | 'restore';
+  /** What is known of the record, from the library or else from its refused creation. */
+  fields: FieldValues;
+  /** The same for the book that it belongs to. */
+  book: FieldValues | undefined;
+}
+
+/** All that was refused for one reason. Each group is an action, then those that wait on it. */
+export interface RefusalCause {
+  code: string;
+  groups: RefusedAction[][];
+}
+
+const PLACE_FIELDS = ['shelfId', 'shelfOrder', 'order', 'roomId', 'bookcaseId', 'x', 'depth'];
+
+function verbOf({ set }: Change, isCreation: boolean): RefusedAction['verb'] {
+  if (!set || set.trashedAt) return 'delete';
+  if (isCreation) return 'add';
+  const names = Object.keys(set);
+  if (names.every((name) => TRASH_FIELDS.includes(name))) return 'restore';
+  if ('trashedAt' in set) return 'add';
+  return names.every((name) => PLACE_FIELDS.includes(name)) ? 'move' : 'edit';
+}
+
+/** The queue's refusals, as the reader's actions. */
+export function listRefusals(
+  library: Library,
+  entries: readonly RefusedChange<Entity>[],
+): RefusalCause[] {
+  const creations = new Map<string, Change>();
+  for (const { change, refused } of entries) {
+    const { entity, entityId } = change;
+    const isKnown = creations.has(entityId) || (!change.isNew && library.record(entity, entityId));
+    if (!isKnown && refused !== 'unknown_record') creations.set(entityId, change);
+  }
+  const fieldsOf = (entity: Entity, id: string): FieldValues | undefined =>
+    library.record(entity, id)?.fields ?? creations.get(id)?.set;
+
+  function actionOf(change: Change): RefusedAction {
+    const fields = fieldsOf(change.entity, change.entityId) ?? {};
+    const bookId = fields.bookId ?? change.set?.bookId;
+    return {
+      change,
+      verb: verbOf(change, creations.get(change.entityId) === change),
+      fields,
+      book: typeof bookId === 'string' ? fieldsOf('book', bookId) : undefined,
+    };
+  }
+  const byCode = groupBy(groupRefusals(entries, library), ({ code }) => code);
+  return Object.entries(byCode).map(([code, groups]) => ({
+    code,
+    groups: groups.map(({ changes }) => changes.map(actionOf)),
+  }));
+}
