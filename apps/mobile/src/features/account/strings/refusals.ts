@@ -1,3 +1,8 @@
+import type { Entity } from '@rafta/types';
+
+/** These go by their own name or title. Every other kind needs a `subject`. */
+type NamedEntity = 'room' | 'bookcase' | 'shelf' | 'book' | 'roomObject' | 'wishItem';
+
 export const en = {
   title: 'Not accepted',
   changes_one: '{{count, number}} change',
@@ -29,6 +34,7 @@ export const en = {
   moveTo: 'Move {{name}} to {{place}}',
   deletedBook: 'a deleted book',
   subject: {
+    bookPhoto: 'a photo of {{title}}',
     loan: 'a loan of {{title}}',
     read: 'reading dates for {{title}}',
     readingSession: 'a reading session of {{title}}',
@@ -39,7 +45,7 @@ export const en = {
     review: 'your review of {{title}}',
     bookmark: 'a bookmark in {{title}}',
     pdfPosition: 'your place in the PDF of {{title}}',
-  },
+  } satisfies Record<Exclude<Entity, NamedEntity>, string>,
   object: {
     armchair: 'the armchair',
     cat: 'the cat',
@@ -111,6 +117,7 @@ export const tr: typeof en = {
   moveTo: 'Taşıma: {{name}}, yeni yeri {{place}}',
   deletedBook: 'silinmiş bir kitap',
   subject: {
+    bookPhoto: '{{title}} için fotoğraf',
     loan: '{{title}} için ödünç kaydı',
     read: '{{title}} için okuma tarihleri',
     readingSession: '{{title}} için okuma oturumu',

@@ -99,7 +99,8 @@ export function useActionValues(): (action: RefusedAction) => string[] {
   return ({ change: { entity, set = {} }, verb, fields }) =>
     Object.keys(set).flatMap((name) => {
       if (!isBookField(name) && !isNamedField(name)) return [];
-      if (verb === 'move' && name === 'shelfId') return [];
+      // The title has said these already.
+      if (verb === 'move' || entity === 'bookPhoto') return [];
       const isDefault = set[name] === '' || isEqual(set[name], kindOf(entity).defaults[name]);
       if (verb === 'add' && (isDefault || name === 'title' || name === 'name')) return [];
       const label = isBookField(name) ? t(`bookForm:field.${name}`) : t(`field.${name}`);
