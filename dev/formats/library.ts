@@ -27,6 +27,7 @@ const FIELDS: { [E in Entity]: Partial<Fields<E>> } = {
     currency: 'TRY',
   },
   loan: { bookId, borrowerName: 'Üst komşu', lentAt: day, dueAt: '2026-04-01' },
+  dismissal: { key: 'publisher/dergah', name: 'Dergâh Yayınları' },
   roomObject: { roomId, type: 'cat', x: 0.25 },
   read: { bookId, startedOn: '2026-02' },
   readingSession: {

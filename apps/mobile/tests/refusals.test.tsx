@@ -55,6 +55,7 @@ const EXAMPLES = [
     { bookId, borrowerName: 'Ece', lentAt: '2027-01-08', dueAt: null },
     'Add a loan of Huzur | Lent to: Ece | Lent on: 8 January 2027',
   ],
+  ['dismissal', { key: 'publisher/can', name: 'Can' }, 'Add your “no” to a suggestion'],
   ['bookPhoto', { bookId, coverUrl: '/photo' }, 'Add a photo of Huzur'],
   ['roomObject', { roomId, type: 'cat', x: 0.2 }, 'Add the cat'],
   ['read', { bookId, finishedOn: '2026' }, 'Add reading dates for Huzur | Finished: 2026'],

@@ -40,6 +40,7 @@ const FIELDS = {
     status: fc.constantFrom(...BOOK_STATUSES),
   },
   loan: { borrowerName: words, lentAt: day, dueAt: fc.option(day) },
+  dismissal: { key: words, name: words },
   roomObject: { type: fc.constantFrom(...ROOM_OBJECT_TYPES), x: page.map((n) => n / 900) },
   read: { finishedOn: fc.option(day.map((date) => date.slice(0, 7))), finished: fc.boolean() },
   readingSession: { startedAt: instant, endedAt: instant, seconds: page, toPage: page },

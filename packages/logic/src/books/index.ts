@@ -12,5 +12,6 @@ export * from './progress';
 export * from './series';
 export * from './sorting';
 export * from './suggestions';
+export * from './titleSeries';
 export * from './topics';
 export * from './typedValues';

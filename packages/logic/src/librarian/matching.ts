@@ -1,22 +1,12 @@
 import type { Book } from '@rafta/types';
 import type { NamedBook, SightedBook } from '@rafta/types/endpoints/librarian';
+import { shareAnAuthor } from '../collection';
 import { foldedWords } from '../text';
 
 const titleKey = (title: string): string =>
   foldedWords(title)
     .join(' ')
     .replace(/^(the|an?) /, '') || title;
-
-/** A spine often shows only a surname, and a catalogue may put it first. */
-function shareAnAuthor(a: NamedBook, b: NamedBook): boolean {
-  const within = (few: string[], many: string[]): boolean =>
-    few.some((word) => word.length > 1) &&
-    few.every((word) => word.length === 1 || many.includes(word));
-  const others = b.authors.map(foldedWords);
-  return a.authors
-    .map(foldedWords)
-    .some((name) => others.some((other) => within(name, other) || within(other, name)));
-}
 
 /**
  * For each named book, a copy that the reader owns. The title decides alone only where one side

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { dismissal } from './dismissal';
 import type { RecordKind } from './kind';
 import { book, bookcase, bookPhoto, room, shelf } from './library';
 import { loan } from './loan';
@@ -14,6 +15,7 @@ export const RECORD_KINDS = {
   shelf,
   book,
   loan,
+  dismissal,
   roomObject,
   read,
   readingSession,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { currency, instant, label, price, text } from '../fields';
 import { recordKind } from './kind';
+import { book } from './library';
 
 export const wishItem = recordKind(
   {
@@ -10,6 +11,9 @@ export const wishItem = recordKind(
     currency,
     url: text(4000),
     isbn: label(32).nullable(),
+    authors: book.schema.shape.authors,
+    /** The gap in a series that it would fill. */
+    series: book.schema.shape.series,
     /** The shop's page has yet to be read. */
     unread: z.boolean(),
     /** What the reader typed, which reading the page leaves alone. */
@@ -26,5 +30,6 @@ export const wishItem = recordKind(
       unread: false,
       typed: [],
     },
+    sparseDefaults: { authors: [], series: [] },
   },
 );

@@ -36,6 +36,7 @@ export const en = {
   subject: {
     bookPhoto: 'a photo of {{title}}',
     loan: 'a loan of {{title}}',
+    dismissal: 'your “no” to a suggestion',
     read: 'reading dates for {{title}}',
     readingSession: 'a reading session of {{title}}',
     goal: 'the daily goal',
@@ -119,6 +120,7 @@ export const tr: typeof en = {
   subject: {
     bookPhoto: '{{title}} için fotoğraf',
     loan: '{{title}} için ödünç kaydı',
+    dismissal: 'bir öneriye verdiğin “hayır” yanıtı',
     read: '{{title}} için okuma tarihleri',
     readingSession: '{{title}} için okuma oturumu',
     goal: 'günlük hedef',

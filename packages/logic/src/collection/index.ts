@@ -1,0 +1,6 @@
+export * from './names';
+export * from './sameWork';
+export * from './seriesVolumes';
+export * from './suggestions';
+export * from './verdict';
+export * from './wishedBooks';
