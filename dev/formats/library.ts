@@ -46,6 +46,7 @@ const FIELDS: { [E in Entity]: Partial<Fields<E>> } = {
   bookmark: { bookId, page: 33, label: 'Vapur' },
   pdfPosition: { bookId, page: 41 },
   wishItem: { title: 'Beş Şehir', url: 'https://shop.example/bes-sehir', price: 149.9 },
+  savedFilter: { name: 'Salonda bekleyenler', roomId, status: 'want' },
   bookPhoto: { bookId },
 };
 

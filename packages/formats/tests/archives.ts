@@ -52,6 +52,7 @@ const FIELDS = {
   bookmark: { page, label: fc.option(words) },
   pdfPosition: { page },
   bookPhoto: { createdAt: instant },
+  savedFilter: { name: words, tag: fc.option(words), lent: fc.boolean() },
   wishItem: { title: words, url: fc.constant('https://shop.example/1'), price: fc.option(page) },
 };
 

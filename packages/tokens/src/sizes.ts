@@ -52,6 +52,7 @@ export const size = {
   coverRowHeight: 60,
   coverResult: 48,
   coverResultHeight: 66,
+  coverDense: 76,
   coverStrip: 144,
   heroOverlap: 96,
   track: 3,

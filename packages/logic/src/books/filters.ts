@@ -1,58 +1,115 @@
 import type { Book, BookStatus } from '@rafta/types';
-import { isShelvable, lentBookIds, shelvesInRoom } from '../shelving';
+import { omit } from 'es-toolkit';
+import { isShelvable, lentBookIds } from '../shelving';
 import type { Library } from '../library';
 
 /** As a filter's `roomId`, selects the books that are on no shelf. */
 export const NO_ROOM = 'unplaced';
 
-export interface BookFilter {
-  roomId?: string;
-  language?: string;
-  topic?: string;
-  tag?: string;
-  lent?: boolean;
+/** In the order in which they are offered. */
+export const FACETS = [
+  'status',
+  'roomId',
+  'author',
+  'series',
+  'publisher',
+  'tag',
+  'topic',
+  'language',
+  'format',
+  'ownership',
+] as const;
+export type Facet = (typeof FACETS)[number];
+
+/** A book must have every value that is set. It is flat, so that it also serves as route parameters. */
+export type BookFilter = Partial<Record<Facet, string>> & { lent?: boolean };
+
+/** The status that a book is listed under. A reference book is not waiting to be read. */
+export const listedStatus = (book: Pick<Book, 'status' | 'reference'>): BookStatus | null =>
+  book.status === 'want' && book.reference ? null : book.status;
+
+function roomIdOf(book: Book, library: Library): string | null {
+  const shelf = book.shelfId ? library.row('shelf', book.shelfId) : undefined;
+  if (!shelf) return isShelvable(book) ? NO_ROOM : null;
+  return library.row('bookcase', shelf.bookcaseId)?.roomId ?? null;
 }
 
-/** The books that pass every part of the filter, in the order given. */
-export function filterBooks(
+const VALUES: Record<Facet, (book: Book, library: Library) => string[] | string | null> = {
+  status: listedStatus,
+  roomId: roomIdOf,
+  author: (book) => book.authors,
+  series: (book) => book.series.map(({ name }) => name),
+  publisher: (book) => book.publisher,
+  tag: (book) => book.tags,
+  topic: (book) => book.topics,
+  language: (book) => book.language,
+  format: (book) => book.format,
+  ownership: (book) => book.ownership,
+};
+
+export const facetsIn = (filter: BookFilter): Facet[] => FACETS.filter((facet) => filter[facet]);
+
+export const countConditions = (filter: BookFilter): number =>
+  facetsIn(filter).length + (filter.lent ? 1 : 0);
+
+/** Make it once for many books. */
+export function bookPredicate(library: Library, filter: BookFilter): (book: Book) => boolean {
+  const tests = facetsIn(filter).map((facet) => {
+    const [valuesOf, wanted = ''] = [VALUES[facet], filter[facet]];
+    return (book: Book): boolean => {
+      const held = valuesOf(book, library);
+      return Array.isArray(held) ? held.includes(wanted) : held === wanted;
+    };
+  });
+  if (filter.lent) {
+    const away = lentBookIds(library);
+    tests.push((book) => away.has(book.id));
+  }
+  return (book) => tests.every((passes) => passes(book));
+}
+
+/** The books that pass the filter, in the order given. */
+export const filterBooks = (
   library: Library,
   books: readonly Book[],
-  { roomId, language, topic, tag, lent }: BookFilter,
-): readonly Book[] {
-  let kept = books;
-  if (roomId === NO_ROOM) {
-    kept = kept
-      .filter(isShelvable)
-      .filter(({ shelfId }) => shelfId === null || !library.row('shelf', shelfId));
-  } else if (roomId) {
-    const shelves = new Set(shelvesInRoom(library, roomId).map(({ id }) => id));
-    kept = kept.filter(({ shelfId }) => shelfId !== null && shelves.has(shelfId));
-  }
-  if (lent) {
-    const away = lentBookIds(library);
-    kept = kept.filter((book) => away.has(book.id));
-  }
-  if (language) kept = kept.filter((book) => book.language === language);
-  if (topic) kept = kept.filter((book) => book.topics.includes(topic));
-  if (tag) kept = kept.filter((book) => book.tags.includes(tag));
-  return kept;
+  filter: BookFilter,
+): readonly Book[] =>
+  countConditions(filter) === 0 ? books : books.filter(bookPredicate(library, filter));
+
+/** These exist only while a book bears them. */
+const NAME_FACETS: readonly Facet[] = ['author', 'series', 'publisher', 'tag', 'topic', 'language'];
+
+/** Drops a room that is gone and a name that no book bears. Gives the same object if all still exist. */
+export function pruneFilter(library: Library, filter: BookFilter): BookFilter {
+  const gone = facetsIn(filter).filter((facet) => {
+    const value = filter[facet] ?? '';
+    if (facet === 'roomId') return value !== NO_ROOM && !library.row('room', value);
+    return (
+      NAME_FACETS.includes(facet) &&
+      !library.rows('book').some(bookPredicate(library, { [facet]: value }))
+    );
+  });
+  return gone.length > 0 ? omit(filter, gone) : filter;
+}
+
+/** How many of the books have each value of a facet. */
+export function countValues(
+  library: Library,
+  books: readonly Book[],
+  facet: Facet,
+): Map<string, number> {
+  const counts = new Map<string, number>();
+  const count = (value: string): unknown => counts.set(value, (counts.get(value) ?? 0) + 1);
+  books.forEach((book) => {
+    const held = VALUES[facet](book, library);
+    if (Array.isArray(held)) held.forEach(count);
+    else if (held) count(held);
+  });
+  return counts;
 }
 
 export function groupByStatus(books: readonly Book[]): Record<BookStatus, Book[]> {
   const groups: Record<BookStatus, Book[]> = { want: [], reading: [], finished: [], paused: [] };
   for (const book of books) groups[book.status].push(book);
   return groups;
-}
-
-/** The values that occur among the books, and so are worth offering as filters. */
-export function filterChoices(
-  books: readonly Book[],
-): Record<'language' | 'topic' | 'tag', string[]> {
-  const [languages, topics, tags] = [new Set<string>(), new Set<string>(), new Set<string>()];
-  for (const book of books) {
-    if (book.language) languages.add(book.language);
-    for (const topic of book.topics) topics.add(topic);
-    for (const tag of book.tags) tags.add(tag);
-  }
-  return { language: [...languages], topic: [...topics], tag: [...tags] };
 }

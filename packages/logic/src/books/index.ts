@@ -9,6 +9,8 @@ export * from './filters';
 export * from './imprint';
 export * from './nextVolume';
 export * from './progress';
+export * from './savedFilters';
+export * from './sections';
 export * from './series';
 export * from './sorting';
 export * from './suggestions';

@@ -1,5 +1,5 @@
 import { MAX_PAGE, type Book } from '@rafta/types';
-import { compareKeys, sortKey } from '../text';
+import { compareKeys, surnameKey, titleKey } from '../text';
 
 export const BOOK_SORTS = ['added', 'title', 'author', 'year', 'pages'] as const;
 export type BookSort = (typeof BOOK_SORTS)[number];
@@ -16,24 +16,21 @@ const COMPARISONS_PER_STEP = 4096;
 const ascending = (value: number): string => String(value).padStart(String(MAX_PAGE).length, '0');
 const descending = (value: number): string => String(2e15 - value);
 
-/** "Ahmet Hamdi Tanpınar" and "Tanpınar, Ahmet Hamdi" are both filed under T. */
-function surnameFirst(name: string): string {
-  const lastSpace = name.lastIndexOf(' ');
-  if (name.includes(',') || lastSpace < 0) return name;
-  return `${name.slice(lastSpace + 1)} ${name.slice(0, lastSpace)}`;
-}
-
-const thenTitle = (first: string, book: Book): string => `${first}\t${sortKey(book.title)}`;
+const byTitle = (book: Book): string => titleKey(book.title, book.language);
+const thenTitle = (first: string, book: Book): string => `${first}\t${byTitle(book)}`;
+const arrivalOf = (book: Book): string => book.acquiredOn ?? book.addedAt.slice(0, 10);
 
 const KEYS: Record<BookSort, (book: Book) => string> = {
-  added: (book) => descending(Date.parse(book.addedAt)),
-  title: (book) => sortKey(book.title),
-  author: (book) =>
-    thenTitle(book.authors[0] ? sortKey(surnameFirst(book.authors[0])) : SORTS_LAST, book),
+  added: (book) => descending(Date.parse(arrivalOf(book))) + descending(Date.parse(book.addedAt)),
+  title: byTitle,
+  author: (book) => thenTitle(book.authors[0] ? surnameKey(book.authors[0]) : SORTS_LAST, book),
   year: (book) => thenTitle(book.year === null ? SORTS_LAST : descending(book.year), book),
   pages: (book) =>
     thenTitle(book.pageCount === null ? SORTS_LAST : ascending(book.pageCount), book),
 };
+
+/** Compares with `compareKeys`. */
+export const bookSortKey = (book: Book, sort: BookSort): string => KEYS[sort](book);
 
 function* merge(left: Keyed[], right: Keyed[]): Generator<void, Keyed[]> {
   const merged: Keyed[] = [];
@@ -55,7 +52,7 @@ function* mergeSort(books: readonly Book[], sort: BookSort): Generator<void, Key
   if (books.length <= BOOKS_PER_STEP) {
     yield;
     return books
-      .map((book) => ({ book, key: `${KEYS[sort](book)}\t${book.id}` }))
+      .map((book) => ({ book, key: `${bookSortKey(book, sort)}\t${book.id}` }))
       .sort((a, b) => compareKeys(a.key, b.key));
   }
   const half = books.length >> 1;

@@ -10,3 +10,21 @@ export function fold(text: string): string {
 
 /** The words of a text as they are matched. */
 export const foldedWords = (text: string): string[] => fold(text).match(WORD) ?? [];
+
+const RESPELLINGS: Record<string, string> = {
+  æ: 'ae',
+  ð: 'd',
+  đ: 'd',
+  ə: 'e',
+  ł: 'l',
+  ø: 'o',
+  œ: 'oe',
+  ß: 'ss',
+  þ: 'th',
+  ς: 'σ',
+};
+const RESPELLED = new RegExp(`[${Object.keys(RESPELLINGS).join('')}]`, 'g');
+
+/** Plain letters for the small ones that have no accent to drop, as in "Nesbø" and "Stanisław". */
+export const respell = (text: string): string =>
+  text.replace(RESPELLED, (letter) => RESPELLINGS[letter] ?? letter);

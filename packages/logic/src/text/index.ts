@@ -1,3 +1,4 @@
+export * from './filing';
 export * from './fold';
 export * from './hashOf';
 export * from './shorten';

@@ -1,4 +1,4 @@
-import { fold } from './fold';
+import { fold, respell } from './fold';
 
 // A Turkish letter is written as the letter before it in the alphabet, then a mark above "z".
 const TURKISH_LETTERS: Record<string, string> = {
@@ -30,10 +30,28 @@ export function sortKey(text: string): string {
   const spelled = text
     .normalize()
     .replace(/[çÇğĞıIİöÖşŞüÜ~]/g, (letter) => TURKISH_LETTERS[letter] ?? ' ');
-  return fold(spelled)
+  return respell(fold(spelled))
     .replace(/[^~\p{L}\p{N}]+/gu, ' ')
     .replace(/0*(\d+)/g, withLengthPrefix)
     .trim();
+}
+
+const INITIALS: Record<string, string> = {
+  'c~': 'Ç',
+  'g~': 'Ğ',
+  'h~': 'I',
+  i: 'İ',
+  'o~': 'Ö',
+  's~': 'Ş',
+  'u~': 'Ü',
+};
+
+/** The letter that a key is filed under: "#" before the alphabet, and "…" for the scripts after it. */
+export function initialOf(key: string): string {
+  const first = key.charAt(0);
+  if (first < 'a') return '#';
+  if (first > 'z') return '…';
+  return INITIALS[key.slice(0, 2)] ?? INITIALS[first] ?? first.toUpperCase();
 }
 
 export const compareKeys = <Key extends string | number>(a: Key, b: Key): number =>

@@ -24,6 +24,7 @@ export const TRASH_ENTITIES = [
   'bookPhoto',
   'loan',
   'wishItem',
+  'savedFilter',
 ] as const satisfies Entity[];
 export type TrashEntity = (typeof TRASH_ENTITIES)[number];
 

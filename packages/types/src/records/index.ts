@@ -5,6 +5,7 @@ import { book, bookcase, bookPhoto, room, shelf } from './library';
 import { loan } from './loan';
 import { bookmark, earnedDay, goal, pdfPosition, read, readingSession } from './reading';
 import { roomObject } from './roomObject';
+import { savedFilter } from './savedFilter';
 import { wishItem } from './wishItem';
 import { note, quote, review } from './writing';
 
@@ -27,6 +28,7 @@ export const RECORD_KINDS = {
   bookmark,
   pdfPosition,
   wishItem,
+  savedFilter,
   bookPhoto,
 } as const;
 

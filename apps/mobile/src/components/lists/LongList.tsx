@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { omit } from 'es-toolkit';
-import { Activity, useEffect, useRef, useState, type ReactElement } from 'react';
+import { Activity, useEffect, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { Keyboard } from 'react-native';
 import { coveredScreensKeepLayout } from '@/device/platformViews';
 import { useLayout, useTheme } from '@/theme';
@@ -9,9 +9,15 @@ import { useLayout, useTheme } from '@/theme';
 /** FlashList's own choice on a phone. In a browser it would draw twice as far. */
 const DRAW_AHEAD = 250;
 
+export interface ListControls {
+  /** Puts that row at the top, at once. */
+  jumpTo(index: number): void;
+}
+
 interface Props<Item> extends FlashListProps<Item> {
   /** What is being listed, such as a query. When it changes the list returns to its top. */
   subject?: string;
+  controls?: Ref<ListControls>;
 }
 
 /** A list that fills a screen, however many rows it holds. */
@@ -32,6 +38,9 @@ export function LongList<Item>(props: Props<Item>): ReactElement {
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [props.subject]);
+  useImperativeHandle(props.controls, () => ({
+    jumpTo: (index) => void list.current?.scrollToIndex({ index, animated: false }),
+  }));
 
   return (
     <Activity mode={measurable ? 'visible' : 'hidden'}>
@@ -43,7 +52,7 @@ export function LongList<Item>(props: Props<Item>): ReactElement {
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: space.xxl }}
-        {...omit(shown, ['subject'])}
+        {...omit(shown, ['subject', 'controls'])}
       />
     </Activity>
   );

@@ -25,6 +25,8 @@ export const en = {
   loan_other: '{{count, number}} loan records',
   wishItem_one: '{{count, number}} wish',
   wishItem_other: '{{count, number}} wishes',
+  savedFilter_one: '{{count, number}} saved filter',
+  savedFilter_other: '{{count, number}} saved filters',
 };
 
 export const tr: typeof en = {
@@ -54,4 +56,6 @@ export const tr: typeof en = {
   loan_other: '{{count, number}} ödünç kaydı',
   wishItem_one: '{{count, number}} istek',
   wishItem_other: '{{count, number}} istek',
+  savedFilter_one: '{{count, number}} kayıtlı filtre',
+  savedFilter_other: '{{count, number}} kayıtlı filtre',
 };

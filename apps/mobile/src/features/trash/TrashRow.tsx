@@ -12,6 +12,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Quote from 'lucide-react-native/icons/quote';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Rows3 from 'lucide-react-native/icons/rows-3';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Star from 'lucide-react-native/icons/star';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
@@ -39,6 +40,7 @@ const ICONS: Record<TrashEntity, LucideIcon> = {
   bookPhoto: Camera,
   loan: HandHelping,
   wishItem: Heart,
+  savedFilter: SlidersHorizontal,
 };
 
 interface Props {

@@ -25,6 +25,7 @@ export function useItemText(): ItemText {
     switch (entity) {
       case 'room':
       case 'bookcase':
+      case 'savedFilter':
         return row.name;
       case 'shelf':
         return rowName(shelf, formerTierOf(library, row));

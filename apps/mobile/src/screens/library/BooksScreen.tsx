@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
-import { ActiveFilters } from '@/features/library/browse/ActiveFilters';
 import { BookCollection } from '@/features/library/browse/BookCollection';
 import { BooksTopBar } from '@/features/library/browse/BooksTopBar';
+import { SavedFilters } from '@/features/library/browse/SavedFilters';
 import { StatusChips } from '@/features/library/browse/StatusChips';
 import { useShownBooks } from '@/features/library/browse/useShownBooks';
 import { ViewControls } from '@/features/library/browse/ViewControls';
@@ -23,11 +23,11 @@ export function BooksScreen(): ReactElement {
       {hasBooks && (
         <>
           <StatusChips shown={shown} />
-          <ActiveFilters />
+          <SavedFilters />
           <ViewControls count={shown?.books.length ?? 0} />
         </>
       )}
-      <BookCollection books={shown?.books} selection={selection} />
+      <BookCollection shown={shown} selection={selection} />
     </Screen>
   );
 }

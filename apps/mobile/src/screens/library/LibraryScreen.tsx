@@ -4,6 +4,7 @@ import { Measured } from '@/components/layout/Measured';
 import { Screen } from '@/components/layout/Screen';
 import { TwoPane } from '@/components/layout/TwoPane';
 import { LibraryHeader } from '@/features/library/rooms/LibraryHeader';
+import { LibraryLinks } from '@/features/library/rooms/LibraryLinks';
 import { RoomList } from '@/features/library/rooms/RoomList';
 import { RoomPane } from '@/features/library/rooms/RoomPane';
 import { UpdateNotice } from '@/features/account/sync/UpdateNotice';
@@ -12,7 +13,6 @@ import { useLibrary } from '@/state/records';
 import { useLayout } from '@/theme';
 import { RoomPreview } from '@/features/room/RoomPreview';
 import { SyncBadge } from '@/features/account/sync/SyncSummary';
-import { WishListRow } from '@/features/add/wishes/WishListRow';
 
 export function LibraryScreen(): ReactElement {
   const navigation = useNavigation();
@@ -28,11 +28,10 @@ export function LibraryScreen(): ReactElement {
       <UpdateNotice />
       <Measured>
         {(width) => (
-          <RoomList width={width} selectedId={shown?.id} onOpen={open}>
-            <WishListRow />
-          </RoomList>
+          <RoomList width={width} selectedId={shown?.id} onOpen={open} />
         )}
       </Measured>
+<LibraryLinks />
     </Screen>
   );
   return shown ? (

@@ -38,6 +38,7 @@ export const en = {
     pdfPosition: 'PDF page',
     bookPhoto: 'Photo',
     wishItem: 'Wish',
+    savedFilter: 'Saved filter',
   },
 };
 
@@ -80,5 +81,6 @@ export const tr: typeof en = {
     pdfPosition: 'PDF sayfası',
     bookPhoto: 'Fotoğraf',
     wishItem: 'İstek',
+    savedFilter: 'Kayıtlı filtre',
   },
 };

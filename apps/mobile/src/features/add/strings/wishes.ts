@@ -1,6 +1,5 @@
 export const en = {
   title: 'Wish list',
-  invitation: 'What to buy next',
   count_one: '{{count, number}} wish',
   count_other: '{{count, number}} wishes',
   empty: {
@@ -39,7 +38,6 @@ export const en = {
 
 export const tr: typeof en = {
   title: 'İstek listesi',
-  invitation: 'Alınacak kitaplar',
   count_one: '{{count, number}} istek',
   count_other: '{{count, number}} istek',
   empty: {

@@ -1,20 +1,30 @@
-import type { BookFilter } from '@rafta/logic/books';
+import { facetsIn, type BookFilter, type Facet } from '@rafta/logic/books';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/controls/Chip';
 import { ChipRow } from '@/components/controls/ChipRow';
-import { useBookView } from './bookView';
-import { FACETS, useFacetNames } from './useFacets';
+import { useFacetNames } from './useFacetNames';
+
+export interface FilterProps {
+  filter: BookFilter;
+  onChange: (filter: BookFilter) => void;
+}
+
+interface Props extends FilterProps {
+  /** A facet that the screen already shows. */
+  except?: Facet;
+  /** Further chips, at the end. */
+  children?: ReactNode;
+}
 
 /** Filters are remembered, so they stay in sight: a book must never just seem to be missing. */
-export function ActiveFilters(): ReactElement | null {
+export function ActiveFilters({ filter, onChange, except, children }: Props): ReactElement | null {
   const { t } = useTranslation('browse');
-  const [{ filter }, change] = useBookView();
   const names = useFacetNames();
-  const active = FACETS.flatMap((facet): [keyof BookFilter, string][] =>
-    filter[facet] ? [[facet, names[facet](filter[facet])]] : [],
-  );
+  const active = facetsIn(filter)
+    .filter((facet) => facet !== except)
+    .map((facet): [keyof BookFilter, string] => [facet, names[facet](filter[facet] ?? '')]);
   if (filter.lent) active.push(['lent', t('filter.lent')]);
   if (active.length === 0) return null;
   return (
@@ -25,9 +35,10 @@ export function ActiveFilters(): ReactElement | null {
           icon={X}
           label={name}
           aria-label={t('filter.remove', { name })}
-          onPress={() => change({ filter: { ...filter, [key]: undefined } })}
+          onPress={() => onChange({ ...filter, [key]: undefined })}
         />
       ))}
+      {children}
     </ChipRow>
   );
 }

@@ -1,12 +1,14 @@
+import type { BookSection } from '@rafta/logic/books';
 import type { Book } from '@rafta/types';
+import { chunk } from 'es-toolkit';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { LongList } from '@/components/lists/LongList';
-import { SpreadList } from '@/components/lists/SpreadList';
+import { LongList, type ListControls } from '@/components/lists/LongList';
 import { BookRow, type BookItemProps } from '@/entities/book/BookRow';
 import { BooksSkeleton } from '@/entities/book/BooksSkeleton';
 import { useAddBook } from '@/entities/book/useAddBook';
@@ -14,50 +16,141 @@ import { useCount } from '@/state/records';
 import { useLayout, useTheme } from '@/theme';
 import type { Selection } from '../selection/useSelection';
 import { BookTile } from './BookTile';
-import { useBookView } from './bookView';
+import { MIN_LONG_LIST, useBookView, type BookLayout } from './bookView';
+import { LetterRail } from './LetterRail';
+import { SectionHeading } from './SectionHeading';
+import { SmallBookTile } from './SmallBookTile';
+import type { ShownBooks } from './useShownBooks';
+
+/** Books side by side or, with none, the section's heading. */
+interface Line {
+  section: BookSection;
+  books: Book[];
+}
+
+const linesOf = (sections: BookSection[], columns: number, headed: boolean): Line[] =>
+  (headed ? sections : [{ heading: null, books: sections.flatMap(({ books }) => books) }]).flatMap(
+    (section) =>
+      [...(headed ? [[]] : []), ...chunk(section.books, columns)].map((books) => ({
+        section,
+        books,
+      })),
+  );
+
+const NO_SECTIONS: BookSection[] = [];
+const VIEWABILITY = { itemVisiblePercentThreshold: 30 };
+const ITEMS = { grid: BookTile, dense: SmallBookTile, list: RowCell };
 
 interface Props {
-  /** Undefined while they are first being sorted. */
-  books: readonly Book[] | undefined;
+  /** Null while the books are first being sorted. */
+  shown: ShownBooks | null;
   selection: Selection;
 }
 
-export function BookCollection({ books, selection }: Props): ReactElement {
-  const { space } = useTheme();
-  const { columns, contentWidth, gutter } = useLayout();
-  const insets = useSafeAreaInsets();
+export function BookCollection({ shown, selection }: Props): ReactElement {
   const [view] = useBookView();
   const layout = useDeferredValue(view.layout);
-  const inGrid = layout === 'grid';
-  // Each tile is centred in its cell, which leaves half of the gap on either side.
-  const margin = inGrid ? gutter - space.sm / 2 : gutter;
-  const tileWidth =
-    Math.floor((contentWidth - insets.left - insets.right - 2 * margin) / columns) - space.sm;
+  const list = useRef<ListControls>(null);
+  const [currentHeading, setCurrentHeading] = useState<string | null>();
+  const jumpedTo = useRef<BookSection>(undefined);
+  const sections = shown?.sections ?? NO_SECTIONS;
+  const sort = shown?.sort ?? view.sort;
+  const headed = sections.length > 1 && (shown?.books.length ?? 0) >= MIN_LONG_LIST;
+  const hasRail = headed && (sort === 'title' || sort === 'author');
+  const { columns, gap, width, padding } = useColumns(layout, hasRail);
+  const lines = useMemo(() => linesOf(sections, columns, headed), [columns, headed, sections]);
+  const Item = ITEMS[layout];
 
-  const itemProps = (book: Book): BookItemProps => ({
-    book,
-    selected: selection.ids?.has(book.id),
-    onPress: () => selection.press(book),
-    onLongPress: () => selection.toggle(book),
-  });
-  const List = inGrid ? LongList : SpreadList;
+  function jumpTo(index: number): void {
+    jumpedTo.current = sections[index];
+    setCurrentHeading(sections[index]?.heading);
+    list.current?.jumpTo(lines.findIndex(({ section }) => section === sections[index]));
+  }
+
+  // The last letters cannot scroll to the top, so one that was jumped to stays current while in view.
+  function follow({ viewableItems }: { viewableItems: { item?: Line }[] }): void {
+    if (viewableItems.some(({ item }) => item?.section === jumpedTo.current)) return;
+    jumpedTo.current = undefined;
+    if (hasRail) setCurrentHeading(viewableItems[0]?.item?.section.heading);
+  }
+
+  const renderLine = ({ item: { section, books } }: { item: Line }): ReactElement =>
+    books.length === 0 ? (
+      <SectionHeading {...section} sort={sort} />
+    ) : (
+      <View style={[styles.line, { gap }]}>
+        {books.map((book, column) => (
+          <Item
+            key={column}
+            book={book}
+            width={width}
+            selected={selection.ids?.has(book.id)}
+            onPress={() => selection.press(book)}
+            onLongPress={() => selection.toggle(book)}
+          />
+        ))}
+      </View>
+    );
+
   return (
-    <List
-      key={layout}
-      data={books}
-      subject={JSON.stringify(view)}
-      numColumns={inGrid ? columns : 1}
-      keyExtractor={({ id }) => id}
-      contentContainerStyle={{ paddingHorizontal: margin, paddingBottom: space.xxl }}
-      renderItem={({ item }) =>
-        inGrid ? (
-          <BookTile width={tileWidth} {...itemProps(item)} />
-        ) : (
-          <BookRow {...itemProps(item)} />
-        )
-      }
-      ListEmptyComponent={books ? NoBooks : BooksSkeleton}
-    />
+    <View style={[styles.line, styles.fill]}>
+      <View style={styles.fill}>
+        <LongList
+          key={layout}
+          controls={list}
+          data={lines}
+          subject={JSON.stringify(view)}
+          keyExtractor={({ section, books }) => books[0]?.id ?? String(section.heading)}
+          getItemType={({ books }) => (books.length === 0 ? 'heading' : 'books')}
+          contentContainerStyle={padding}
+          renderItem={renderLine}
+          viewabilityConfig={VIEWABILITY}
+          onViewableItemsChanged={follow}
+          ListEmptyComponent={shown ? NoBooks : BooksSkeleton}
+        />
+      </View>
+      {hasRail && (
+        <LetterRail
+          letters={sections.map(({ heading }) => heading ?? '?')}
+          current={Math.max(0, sections.findIndex(({ heading }) => heading === currentHeading))}
+          onJump={jumpTo}
+        />
+      )}
+    </View>
+  );
+}
+
+interface Columns {
+  columns: number;
+  gap: number;
+  width: number;
+  padding: Record<'paddingLeft' | 'paddingRight' | 'paddingBottom', number>;
+}
+
+function useColumns(layout: BookLayout, hasRail: boolean): Columns {
+  const { size, space } = useTheme();
+  const { columns: largeCovers, contentWidth, gutter, sizeClass } = useLayout();
+  const insets = useSafeAreaInsets();
+  const room = contentWidth - insets.left - insets.right - gutter - (hasRail ? size.touch : gutter);
+  const gap = layout === 'list' ? gutter : space.sm;
+  const columns = {
+    grid: largeCovers,
+    dense: Math.max(largeCovers, Math.round(room / (size.coverDense + gap))),
+    list: sizeClass === 'wide' ? 2 : 1,
+  }[layout];
+  return {
+    columns,
+    gap,
+    width: Math.floor((room + gap) / columns) - gap,
+    padding: { paddingLeft: gutter, paddingRight: hasRail ? 0 : gutter, paddingBottom: space.xxl },
+  };
+}
+
+function RowCell({ width, ...row }: BookItemProps & { width: number }): ReactElement {
+  return (
+    <View style={{ width }}>
+      <BookRow {...row} />
+    </View>
   );
 }
 
@@ -78,7 +171,9 @@ function NoBooks(): ReactElement {
       tone="neutral"
       title={t('book:noMatch')}
       message={t('noneMessage')}
-      action={{ label: t('showAll'), onPress: () => change({ status: null, filter: {} }) }}
+      action={{ label: t('showAll'), onPress: () => change({ filter: {} }) }}
     />
   );
 }
+
+const styles = StyleSheet.create({ line: { flexDirection: 'row' }, fill: { flex: 1 } });

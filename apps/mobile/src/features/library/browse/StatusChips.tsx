@@ -8,23 +8,23 @@ import type { ShownBooks } from './useShownBooks';
 
 export function StatusChips({ shown }: { shown: ShownBooks | null }): ReactElement {
   const { t } = useTranslation(['browse', 'book']);
-  const [view, change] = useBookView();
+  const [{ filter }, change] = useBookView();
   return (
     <ChipRow label={t('book:statusLabel')}>
       <Chip
         label={t('all')}
-        count={shown?.filtered.length}
-        selected={view.status === null}
-        onPress={() => change({ status: null })}
+        count={shown?.total}
+        selected={!filter.status}
+        onPress={() => change({ filter: { ...filter, status: undefined } })}
       />
       {BOOK_STATUSES.map((status) => (
         <Chip
           key={status}
           label={t(`book:status.${status}`)}
-          count={shown?.byStatus[status].length}
+          count={shown ? (shown.byStatus.get(status) ?? 0) : undefined}
           tone={status}
-          selected={view.status === status}
-          onPress={() => change({ status })}
+          selected={filter.status === status}
+          onPress={() => change({ filter: { ...filter, status } })}
         />
       ))}
     </ChipRow>

@@ -1,23 +1,43 @@
 import type { BookFilter, BookSort } from '@rafta/logic/books';
-import type { BookStatus } from '@rafta/types';
 import { deviceStore } from '@/state/deviceStore';
+import { useLibraryValue } from '@/state/records';
 import { useMyId } from '@/state/session';
+
+export const BOOK_LAYOUTS = ['grid', 'dense', 'list'] as const;
+export type BookLayout = (typeof BOOK_LAYOUTS)[number];
+
+/** From this many books a list has headings, and starts with small covers. */
+export const MIN_LONG_LIST = 60;
 
 /** How the list of all books is shown. */
 export interface BookView {
-  layout: 'grid' | 'list';
+  layout: BookLayout;
   sort: BookSort;
-  status: BookStatus | null;
+  reversed: boolean;
   filter: BookFilter;
 }
 
-const DEFAULT_VIEW: BookView = { layout: 'grid', sort: 'added', status: null, filter: {} };
+/** Only what the reader chose. The status is stored beside the rest of the filter. */
+type StoredView = Partial<BookView> & { status?: string | null };
+
+const NOTHING_CHOSEN: StoredView = {};
 
 // A filter names a reader's own rooms and tags, so the next reader to sign in must not get it.
-const useLastView = deviceStore('bookView', { readerId: '', view: DEFAULT_VIEW });
+const useLastView = deviceStore('bookView', { readerId: '', view: NOTHING_CHOSEN });
 
 export function useBookView(): [view: BookView, change: (changes: Partial<BookView>) => void] {
   const readerId = useMyId();
-  const view = useLastView((last) => (last.readerId === readerId ? last.view : DEFAULT_VIEW));
-  return [view, (changes) => useLastView.setState({ readerId, view: { ...view, ...changes } })];
+  const stored = useLastView((last) => (last.readerId === readerId ? last.view : NOTHING_CHOSEN));
+  const isLong = useLibraryValue((library) => library.count('book') >= MIN_LONG_LIST);
+  const view: BookView = {
+    layout: stored.layout ?? (isLong ? 'dense' : 'grid'),
+    sort: stored.sort ?? 'added',
+    reversed: stored.reversed ?? false,
+    filter: { ...stored.filter, status: stored.status ?? undefined },
+  };
+  function change(changes: Partial<BookView>): void {
+    const { status } = changes.filter ?? stored;
+    useLastView.setState({ readerId, view: { ...stored, ...changes, status } });
+  }
+  return [view, change];
 }

@@ -1,36 +1,68 @@
-import { createBookSorter, filterBooks, groupByStatus, type BookSort } from '@rafta/logic/books';
-import type { Book, BookStatus } from '@rafta/types';
-import { useCallback, useMemo } from 'react';
+import {
+  countValues,
+  createBookSorter,
+  filterBooks,
+  pruneFilter,
+  sectionsOf,
+  type BookSection,
+  type BookSort,
+  type BookSorter,
+} from '@rafta/logic/books';
+import type { Book } from '@rafta/types';
+import { useCallback, useLayoutEffect, useMemo } from 'react';
 import { useAfterFirstFrame } from '@/components/layout/Deferred';
 import { useTask } from '@/lib/scheduler';
 import { useLibrary, useRows } from '@/state/records';
 import { useBookView } from './bookView';
 
-export interface ShownBooks {
-  /** What the list holds. */
+interface SortedBooks {
   books: readonly Book[];
-  /** What passes the filters, whatever its status. */
-  filtered: readonly Book[];
-  byStatus: Record<BookStatus, Book[]>;
+  sort: BookSort;
+}
+
+export interface ShownBooks extends SortedBooks {
+  sections: BookSection[];
+  /** How many pass the filters, whatever their status. */
+  total: number;
+  byStatus: Map<string, number>;
+}
+
+function* sortBooks(
+  sorter: BookSorter,
+  { books, sort }: SortedBooks,
+): Generator<void, SortedBooks> {
+  return { books: yield* sorter(books), sort };
 }
 
 /** While a large library is being sorted, the order before stays on screen. */
-function useSortedBooks(sort: BookSort): readonly Book[] | null {
-  const rows = useRows('book');
-  const sorter = createBookSorter(sort);
+function useSortedBooks(sort: BookSort): SortedBooks | undefined {
+  const books = useRows('book');
+  const sorter = useMemo(() => createBookSorter(sort), [sort]);
   const drawn = useAfterFirstFrame();
-  const sortRows = useCallback(() => sorter(rows), [sorter, rows]);
-  return useTask(drawn ? sortRows : null).value ?? null;
+  const sortRows = useCallback(() => sortBooks(sorter, { books, sort }), [books, sort, sorter]);
+  return useTask(drawn ? sortRows : null).value;
 }
 
 /** Null until the books have been sorted once. */
 export function useShownBooks(): ShownBooks | null {
-  const [{ sort, status, filter }] = useBookView();
+  const [{ sort, reversed, filter: chosen }, change] = useBookView();
   const library = useLibrary();
   const sorted = useSortedBooks(sort);
-  const groups = useMemo(() => {
-    const filtered = sorted && filterBooks(library, sorted, filter);
-    return filtered && { filtered, byStatus: groupByStatus(filtered) };
-  }, [filter, library, sorted]);
-  return groups && { ...groups, books: status ? groups.byStatus[status] : groups.filtered };
+  const filter = useMemo(() => pruneFilter(library, chosen), [chosen, library]);
+  useLayoutEffect(() => {
+    if (filter !== chosen) change({ filter });
+  });
+  return useMemo(() => {
+    if (!sorted) return null;
+    const filtered = filterBooks(library, sorted.books, { ...filter, status: undefined });
+    const listed = filterBooks(library, filtered, { status: filter.status });
+    const sections = sectionsOf(listed, sorted.sort, reversed);
+    return {
+      sort: sorted.sort,
+      books: reversed ? sections.flatMap(({ books }) => books) : listed,
+      sections,
+      total: filtered.length,
+      byStatus: countValues(library, filtered, 'status'),
+    };
+  }, [filter, library, reversed, sorted]);
 }

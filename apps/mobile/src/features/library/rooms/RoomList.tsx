@@ -1,13 +1,9 @@
-import { orderedRooms, unplacedBooks } from '@rafta/logic/shelving';
-import BookCopy from 'lucide-react-native/icons/book-copy';
-import Inbox from 'lucide-react-native/icons/inbox';
+import { orderedRooms } from '@rafta/logic/shelving';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { Caption } from '@/components/text/Meta';
 import { ContainerRow } from '@/components/lists/ContainerRow';
-import { useNavigation } from '@/lib/navigation';
 import { useLibrary } from '@/state/records';
 import { makeStyles, useLayout } from '@/theme';
 import { useFurnitureMenu } from '../furniture/useFurnitureMenu';
@@ -19,49 +15,16 @@ interface Props {
   width: number;
   selectedId: string | undefined;
   onOpen: (roomId: string) => void;
-  /** Further rows, above the rooms. */
-  children: ReactNode;
 }
 
-export function RoomList({ width, selectedId, onOpen, children }: Props): ReactElement {
-  const { t } = useTranslation(['library', 'shelf']);
+export function RoomList({ width, selectedId, onOpen }: Props): ReactElement {
+  const { t } = useTranslation('shelf');
   const styles = useStyles();
   const { gutter } = useLayout();
-  const navigation = useNavigation();
   const library = useLibrary();
   const menu = useFurnitureMenu();
   const newRoom = useNewBookcase();
   const rooms = orderedRooms(library);
-  const books = library.count('book');
-  const unplaced = unplacedBooks(library).length;
-
-  const header = (
-    <>
-      {books > 0 && (
-        <ContainerRow
-          icon={BookCopy}
-          title={t('allBooks')}
-          meta={t('shelf:books', { count: books })}
-          onPress={() => navigation.navigate('Books')}
-        />
-      )}
-      {books > 0 && (
-        <ContainerRow
-          icon={Inbox}
-          tone={unplaced > 0 ? 'accent' : undefined}
-          title={t('shelf:unplaced')}
-          meta={t('shelf:books', { count: unplaced })}
-          onPress={() => navigation.navigate('Unplaced')}
-        />
-      )}
-      {children}
-      {rooms.length > 0 && (
-        <Caption role="heading" aria-level={2} style={styles.caption}>
-          {t('roomsCaption')}
-        </Caption>
-      )}
-    </>
-  );
 
   return (
     <>
@@ -70,7 +33,6 @@ export function RoomList({ width, selectedId, onOpen, children }: Props): ReactE
         initialNumToRender={5}
         windowSize={5}
         contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
-        ListHeaderComponent={header}
         renderItem={({ item: room }) => (
           <RoomCard
             library={library}
@@ -87,7 +49,7 @@ export function RoomList({ width, selectedId, onOpen, children }: Props): ReactE
             <ContainerRow
               create
               icon={Plus}
-              title={t('shelf:create.room')}
+              title={t('create.room')}
               onPress={newRoom.open}
             />
           ) : null
@@ -101,5 +63,4 @@ export function RoomList({ width, selectedId, onOpen, children }: Props): ReactE
 
 const useStyles = makeStyles(({ space }) => ({
   content: { flexGrow: 1, paddingBottom: space.xxl },
-  caption: { marginTop: space.section },
 }));

@@ -1,0 +1,69 @@
+import { unplacedBooks } from '@rafta/logic/shelving';
+import type { LucideIcon } from 'lucide-react-native';
+import BookCopy from 'lucide-react-native/icons/book-copy';
+import Heart from 'lucide-react-native/icons/heart';
+import Inbox from 'lucide-react-native/icons/inbox';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Chip } from '@/components/controls/Chip';
+import { ChipRow } from '@/components/controls/ChipRow';
+import { useNavigation } from '@/lib/navigation';
+import { useLibrary } from '@/state/records';
+import { makeStyles, useLayout } from '@/theme';
+
+interface Link {
+  icon: LucideIcon;
+  label: string;
+  count?: number;
+  hidden?: boolean;
+  onPress: () => void;
+}
+
+/** The ways into the library other than by room. They stay in reach under any number of rooms. */
+export function LibraryLinks(): ReactElement {
+  const { t } = useTranslation(['library', 'shelf']);
+  const styles = useStyles();
+  const { gutter, sizeClass } = useLayout();
+  const navigation = useNavigation();
+  const library = useLibrary();
+  const isEmpty = library.count('book') === 0;
+  const wraps = sizeClass !== 'compact';
+
+  const links: Link[] = [
+    {
+      icon: BookCopy,
+      label: t('allBooks'),
+      hidden: isEmpty,
+      onPress: () => navigation.navigate('Books'),
+    },
+    {
+      icon: Inbox,
+      label: t('shelf:unplaced'),
+      count: unplacedBooks(library).length,
+      hidden: isEmpty,
+      onPress: () => navigation.navigate('Unplaced'),
+    },
+    {
+      icon: Heart,
+      label: t('wishList'),
+      count: library.count('wishItem'),
+      onPress: () => navigation.navigate('Wishes'),
+    },
+  ];
+
+  return (
+    <View style={[styles.bar, wraps && { paddingHorizontal: gutter }]}>
+      <ChipRow label={t('links')} wrap={wraps}>
+        {links.map(
+          ({ hidden, count, ...link }) =>
+            !hidden && <Chip key={link.label} count={count || undefined} {...link} />,
+        )}
+      </ChipRow>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, size, space }) => ({
+  bar: { paddingVertical: space.xxs, borderTopWidth: size.border, borderColor: colors.border },
+}));
