@@ -105,7 +105,8 @@ test('all books are filtered, sorted and moved, and the view is remembered', asy
 }) => {
   await reader.seed(demoLibrary());
   await page.goto('/books');
-  await button(page, 'Show as a list').tap();
+  await button(page, 'Layout').tap();
+  await page.getByRole('radio', { name: 'List' }).tap();
   await button(page, 'Sort by: Recently added').tap();
   await page.getByRole('radio', { name: 'Title' }).tap();
   await button(page, 'Filters').tap();

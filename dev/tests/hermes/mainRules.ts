@@ -2,7 +2,7 @@ import { atOnce } from '@rafta/formats/files';
 import { createBookSorter, nextVolume, parseBookField } from '@rafta/logic/books';
 import { yearSummary } from '@rafta/logic/reading';
 import { booksBetween, layOutRoom } from '@rafta/logic/room';
-import { LibrarySearch } from '@rafta/logic/search';
+import { searchLibrary } from '@rafta/logic/search';
 import { devicePolicies, openReplica } from '@rafta/logic/sync';
 import { OBJECT_MODELS } from '@rafta/mobile/features/room/walk/models/objects';
 import { geometryOf } from '@rafta/mobile/features/room/walk/models/parts';
@@ -37,12 +37,10 @@ function modelSummary(model) {
 export default async function mainRules({ edits, queries, csv, workbook }) {
   const library = await commitAndReopen(edits);
   const books = library.rows('book');
-  const search = new LibrarySearch();
-  atOnce(search.read(library));
   const entriesOf = async (file) => (await previewFile(new Uint8Array(file))).groups.all;
   return {
     books,
-    found: queries.map((query) => search.find(query, { limit: 10 })),
+    found: queries.map((query) => atOnce(searchLibrary(library, query, { limit: 10 }))),
     sorted: ['title', 'author'].map((order) => atOnce(createBookSorter(order)(books))),
     typed: [
       ...['1317 H.', 'MÖ 400', 'MCMXXIII'].map((text) => parseBookField('year', text)),

@@ -9,7 +9,7 @@ import {
   isEmptyValue,
 } from '@rafta/logic/books';
 import { derivedId } from '@rafta/logic/ids';
-import { LibrarySearch } from '@rafta/logic/search';
+import { searchLibrary } from '@rafta/logic/search';
 import { libraryOf } from '@rafta/logic/sync';
 import { RECORD_KINDS } from '@rafta/types';
 import { describe, expect, test } from 'vitest';
@@ -50,11 +50,9 @@ describe.each(FIELD_CASES)('%s holding %j', (name, details) => {
   });
 
   test(`is ${search ? 'found' : 'ignored'} by search, as it is added and removed`, () => {
-    const index = new LibrarySearch();
-    const states = [undefined, bookWith({}), book, bookWith({})];
-    const totals = states.slice(1).map((after, step) => {
-      index.update({ entity: 'book', before: states[step], after });
-      return index.find(fieldText(book, name), { limit: 1 }).total;
+    const totals = [bookWith({}), book, bookWith({})].map((row) => {
+      const options = { limit: 1, entities: ['book'] };
+      return atOnce(searchLibrary({ rows: () => [row] }, fieldText(book, name), options)).total;
     });
     expect(totals).toEqual([0, search ? 1 : 0, 0]);
   });

@@ -1,7 +1,10 @@
 import { PEOPLE_LIMITS } from '@rafta/types';
 import * as circles from '@rafta/types/endpoints/circles';
 import { block } from '@rafta/types/endpoints/community';
+import { eq } from 'drizzle-orm';
 import { expect, it } from 'vitest';
+import { refreshSharedBooks } from '../../src/server/modules/people/circles/sharedBookIndex';
+import { sharedBooks } from '../../src/server/platform/db/tables/circles';
 import { serverForFile, tally } from '../support/useServer';
 import { about, circleOf, codeOf, edit, newReaders, record, removal } from './support';
 
@@ -143,6 +146,41 @@ it('searches and pages friends’ books in Turkish order, once across circles', 
   expect(books[0]).toMatchObject({ owner: owner.person, coverUrl: null, lent: false });
   expect(await titles(friend, { q: 'yasar CALIKUSU' })).toEqual(['Çalıkuşu']);
   expect(await titles(owner)).toEqual([]);
+});
+
+async function friendWith(books) {
+  const [owner, friend] = await newReaders(server, 2);
+  const furniture = shelving();
+  const shelfId = furniture[2].entityId;
+  await owner.push(...furniture, ...books.map((set) => record('book', { ...set, shelfId })));
+  await owner.call(share, item(await circleOf(owner, friend), furniture[2]));
+  return { owner, friend };
+}
+
+it('forgives in friends’ books what the app does, and searches nothing private', async () => {
+  const volumes = Array.from({ length: 230 }, (_, index) => `Günlük ${index + 1}`);
+  const { friend } = await friendWith([
+    { title: 'Aşk-ı Memnu', isbn: '9754180083', tags: ['gizli'] },
+    { title: 'Çalıkuşu', publisher: 'İnkılâp', series: [{ name: 'Saklı', number: null }] },
+    { title: 'The Idiot', authors: ['Fyodor Dostoyevsky'] },
+    ...volumes.map((title) => ({ title, authors: ['Dostoyevski'] })),
+  ]);
+  for (const q of ['aski memnu', 'memnu 9789754180084', '975-418-008-3', 'mennu']) {
+    expect(await titles(friend, { q })).toEqual(['Aşk-ı Memnu']);
+  }
+  for (const q of ['cali kusu', "inkilap'tan"]) expect(await titles(friend, { q })).toEqual(['Çalıkuşu']);
+  for (const q of ['gizli', 'sakli']) expect(await titles(friend, { q })).toEqual([]);
+  expect(await titles(friend, { q: 'dostoyevsky' })).toEqual(['The Idiot', ...volumes.slice(0, 39)]);
+  expect(await titles(friend, { q: 'dostoyevsky', cursor: '200' })).toEqual(volumes.slice(199));
+});
+
+it('rewrites the listings that 0.1.1 stored, and finds their titles meanwhile', async () => {
+  const { db } = server.context;
+  const { owner, friend } = await friendWith([{ title: 'Huzur', publisher: 'Dergâh', isbn: '9754180083' }]);
+  await db.update(sharedBooks).set({ words: 'huzur 9754180083', isbn: null }).where(eq(sharedBooks.ownerId, owner.id));
+  expect(await titles(friend, { q: 'huzur' })).toEqual(['Huzur']);
+  await refreshSharedBooks.run(server.context);
+  expect(await titles(friend, { q: 'dergah 9789754180084' })).toEqual(['Huzur']);
 });
 
 it('hides blocked members from each other, and lets nobody hide from the owner', async () => {

@@ -98,6 +98,7 @@ const ROWS = {
     form: 40,
     suggests: true,
     sameInSet: true,
+    search: { weight: 4 },
     column: { en: 'Publisher', tr: 'Yayınevi', aliases: 'Yayınevi adı, Yayıncı, Yayın, Yayınları' },
   },
   year: {

@@ -1,6 +1,6 @@
 import { passagesFit } from '@rafta/types/endpoints/librarian';
 import { memoize, uniqBy } from 'es-toolkit';
-import { WordIndex } from '../search/wordIndex';
+import { WordIndex } from './wordIndex';
 import type { Library } from '../library';
 import { foldedWords } from '../text';
 import { ownPassage, PASSAGE_KINDS, type OwnPassage } from './passages';

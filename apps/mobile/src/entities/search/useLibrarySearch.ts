@@ -1,92 +1,53 @@
-import { LibrarySearch, type SearchOptions, type SearchResult } from '@rafta/logic/search';
-import type { RowUpdate } from '@rafta/logic/sync';
-import { useIsFocused } from '@react-navigation/native';
-import { noop } from 'es-toolkit';
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
-import { createStore } from 'zustand';
-import { scheduleTask } from '@/lib/scheduler';
-import { onReplicaChange } from '@/state/activeReplica';
-import { currentLibrary, useLoaded } from '@/state/records';
+import {
+  SEARCHED_ENTITIES,
+  searchLibrary,
+  type SearchOptions,
+  type SearchResult,
+} from '@rafta/logic/search';
+import type { Library } from '@rafta/logic/sync';
+import { useCallback } from 'react';
+import { useTask } from '@/lib/scheduler';
+import { useLibrary, useLoaded } from '@/state/records';
 
-interface SearchIndex {
-  search: LibrarySearch | null;
-  /** False while rows are still being read, when a query may miss some. */
+interface Answer extends SearchResult {
+  /** False while some kind of record has yet to be searched. */
   complete: boolean;
 }
 
-/** How often the results on screen refresh while the index is being built. */
-const ROWS_PER_REFRESH = 2500;
+const NO_ANSWER: Answer = { query: '', hits: [], total: 0, complete: false };
 
-const searchIndex = createStore<SearchIndex>(() => ({ search: null, complete: false }));
-
-/** Builds the index when it is first wanted, and keeps it current until the account closes. */
-function openSearchIndex(): void {
-  if (searchIndex.getState().search) return;
-  const library = currentLibrary();
-  const search = new LibrarySearch();
-  const jobs: Iterable<void>[] = [];
-  const closing = new AbortController();
-
-  function* work(): Generator<void, void> {
-    let rows = 0;
-    for (const job of jobs) {
-      for (const step of job) {
-        if (++rows % ROWS_PER_REFRESH === 0) searchIndex.setState({ complete: false });
-        yield step;
-      }
-    }
-    jobs.length = 0;
-  }
-
-  function* applyUpdates(updates: RowUpdate[]): Generator<void, void> {
-    for (const update of updates) yield search.update(update);
-  }
-
-  function queue(job: Iterable<void>): void {
-    if (jobs.push(job) > 1) return;
-    scheduleTask(work(), {
-      signal: closing.signal,
-      onDone: () => searchIndex.setState({ complete: true }),
-    });
-  }
-
-  const unsubscribe = onReplicaChange((updates) => {
-    if (currentLibrary() !== library) {
-      closing.abort();
-      unsubscribe();
-      searchIndex.setState(searchIndex.getInitialState());
-    } else if (updates.length > 0) {
-      queue(applyUpdates(updates));
-    }
-  });
-  searchIndex.setState({ search });
-  queue(search.read(library));
+function* answer(
+  library: Library,
+  query: string,
+  { limit, entities }: Required<SearchOptions>,
+  booksOnly: boolean,
+): Generator<void, Answer> {
+  const searched = entities.filter((entity) => !booksOnly || entity === 'book');
+  const result = yield* searchLibrary(library, query, { limit, entities: searched });
+  return { ...result, complete: searched.length === entities.length };
 }
 
-const skipSubscription = (): (() => void) => noop;
-
-// `search` grows in place, and only the state around it is new each time. Passing that state whole
-// keeps the React Compiler from caching the result by `search` alone.
-const find = (
-  { search }: ReturnType<typeof searchIndex.getState>,
-  query: string,
-  options: SearchOptions,
-): SearchResult => search?.find(query, options) ?? { hits: [], total: 0 };
-
-/** Searches the reader's own records. Until `complete`, more hits may still turn up. */
+/**
+ * Searches the reader's own records. The last answer stays until the next is ready, and until
+ * `complete` more hits may still turn up. `entities` must keep its identity.
+ */
 export function useLibrarySearch(
   query: string,
-  { limit, entities }: SearchOptions,
-): SearchResult & { complete: boolean } {
-  const index = useSyncExternalStore(
-    useIsFocused() ? searchIndex.subscribe : skipSubscription,
-    searchIndex.getState,
-  );
+  { limit, entities = SEARCHED_ENTITIES }: SearchOptions,
+): Answer {
+  const library = useLibrary();
   const loaded = useLoaded();
-  useEffect(() => openSearchIndex(), []);
-  const found = useMemo(
-    () => find(index, query, { limit, entities }),
-    [entities, index, limit, query],
+  // A book need not wait for the quotes and notes to be prepared.
+  const prepare = useCallback(
+    () => searchLibrary(library, '', { limit: 0, entities }),
+    [entities, library],
   );
-  return { ...found, complete: loaded && index.complete };
+  const booksOnly = !useTask(loaded ? prepare : null).value;
+  const search = useCallback(
+    () => answer(library, query, { limit, entities }, booksOnly),
+    [booksOnly, entities, library, limit, query],
+  );
+  const found = useTask(search).value ?? NO_ANSWER;
+  if (query === '') return { ...NO_ANSWER, complete: loaded };
+  return { ...found, complete: found.complete && found.query !== '' };
 }

@@ -1,4 +1,5 @@
 import { inPageOrder, newestFirst, type Passage, type PassageKind } from '@rafta/logic/writing';
+import { partition, uniq } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useLibraryValue, useLoaded } from '@/state/records';
 import { useLibrarySearch } from '@/entities/search/useLibrarySearch';
@@ -25,8 +26,11 @@ export function usePassages(entity: PassageKind, query: string, bookId?: string)
   });
   const shown = useMemo(() => {
     if (query === '') return all;
-    const found = new Set(hits.map(({ id }) => id));
-    return all.filter((passage) => found.has(passage.id) || (!bookId && found.has(passage.bookId)));
+    const exactThenClose = partition(hits, ({ isClose }) => !isClose).flatMap((some) => {
+      const found = new Set(some.map(({ id }) => id));
+      return all.filter((each) => found.has(each.id) || (!bookId && found.has(each.bookId)));
+    });
+    return uniq(exactThenClose);
   }, [all, bookId, hits, query]);
   return { total: rows.length, shown, settled: query === '' ? loaded : complete };
 }

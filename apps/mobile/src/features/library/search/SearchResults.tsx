@@ -3,7 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { Meta } from '@/components/text/Meta';
+import { Caption, Meta } from '@/components/text/Meta';
 import { useNavigation } from '@/lib/navigation';
 import { useTheme } from '@/theme';
 import { LongList } from '@/components/lists/LongList';
@@ -18,15 +18,22 @@ export function SearchResults({ query, ...slots }: HitSlots & { query: string })
   const { space } = useTheme();
   const [reach, setReach] = useState({ query, limit: HITS_PER_PAGE });
   const limit = reach.query === query ? reach.limit : HITS_PER_PAGE;
-  const { hits, total, complete } = useLibrarySearch(query, { limit });
+  const { hits, total, complete, query: answered } = useLibrarySearch(query, { limit });
   return (
     <LongList
       data={hits}
-      subject={query}
+      subject={answered}
       keyExtractor={({ entity, id }) => entity + id}
       getItemType={({ entity }) => entity}
-      renderItem={({ item }) => (
-        <SearchHitRow {...item} {...slots} query={item.entity === 'book' ? '' : query} />
+      renderItem={({ item, index }) => (
+        <>
+          {item.isClose && !hits[index - 1]?.isClose && (
+            <Caption role="heading" aria-level={2} style={{ marginTop: space.lg }}>
+              {t('close')}
+            </Caption>
+          )}
+          <SearchHitRow {...item} {...slots} query={item.entity === 'book' ? '' : answered} />
+        </>
       )}
       onEndReached={() => total > limit && setReach({ query, limit: limit * 2 })}
       ListHeaderComponent={

@@ -6,7 +6,7 @@ import { circles } from '../../platform/db/tables/circles';
 import { auditEntries } from '../../platform/db/tables/moderation';
 import { circleIdsOf, lockCircles } from './circleAccess';
 import { dropMember } from './circles/membership';
-import { updateSharedBooks } from './circles/sharedBookIndex';
+import { refreshSharedBooks, updateSharedBooks } from './circles/sharedBookIndex';
 import { countFigures } from './figures/countJob';
 import { readingToRecount } from './figures/recordCounts';
 import { lockFigures, setCounted } from './figures/storedFigures';
@@ -37,7 +37,7 @@ async function releaseReader(
 }
 
 export const peopleModule: ServerModule = {
-  jobs: [pushNotices, deleteOldNotices, mailNewReports, countFigures],
+  jobs: [pushNotices, deleteOldNotices, mailNewReports, countFigures, refreshSharedBooks],
 
   beforeWrite: async (tx, write) => [
     ...(await sanitizeLoans(tx, write)),

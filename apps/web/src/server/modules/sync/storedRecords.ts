@@ -57,9 +57,9 @@ export async function findFields<E extends Entity>(
 /** The condition that joins one record, from the table or an alias of it. */
 export const isRecord = (
   table: Record<'readerId' | 'entity' | 'id', Column>,
-  readerId: Column,
+  readerId: Column | string,
   entity: Entity,
-  id: Column,
+  id: Column | string,
 ): SQL | undefined => and(eq(table.readerId, readerId), eq(table.entity, entity), eq(table.id, id));
 
 /** A reader's records that refer to any of these ids. */

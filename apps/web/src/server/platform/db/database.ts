@@ -55,8 +55,8 @@ export function createDatabase(engine: Engine): Database {
 }
 
 /** The position of this exact text in a column, from 1, or 0 if it is absent. */
-export const textPosition = ({ engine }: Database, column: Column, text: string): SQL =>
+export const textPosition = ({ engine }: Database, column: Column | SQL, text: string): SQL =>
   sql`${sql.raw(engine === 'sqlite' ? 'instr' : 'strpos')}(${column}, ${text})`;
 
-export const contains = (db: Database, column: Column, text: string): SQL =>
+export const contains = (db: Database, column: Column | SQL, text: string): SQL =>
   sql`${textPosition(db, column, text)} > 0`;

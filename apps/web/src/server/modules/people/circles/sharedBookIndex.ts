@@ -1,18 +1,35 @@
+import { isbnText, searchForm } from '@rafta/logic/search';
 import { isShelvable } from '@rafta/logic/shelving';
-import { foldedWords, sortKey } from '@rafta/logic/text';
+import { titleKey } from '@rafta/logic/text';
 import { isLive } from '@rafta/sync';
 import type { Entity, Fields, SyncedRecord } from '@rafta/types';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import { chunk, groupBy, uniq, uniqBy } from 'es-toolkit';
-import type { RecordWrite } from '../../../platform/context';
+import type { Job, RecordWrite } from '../../../platform/context';
 import { MAX_ROWS_PER_STATEMENT, type Queries } from '../../../platform/db/database';
 import { preparedQuery } from '../../../platform/db/prepared';
 import { sharedBooks, shares } from '../../../platform/db/tables/circles';
+import { yieldToRequests } from '../../../platform/jobs/yieldToRequests';
+import { DAY } from '../../../platform/services/clock';
 import { findChildren, findRecords } from '../../sync/storedRecords';
 import { findHiddenIds, trashedOrRestored } from '../../trash/trashedIn';
 
 const MAX_SORT_KEY_LENGTH = 200;
 const FURNITURE: readonly Entity[] = ['room', 'bookcase', 'shelf'];
+
+const BOOKS_PER_REFRESH = 200;
+
+type Listing = typeof sharedBooks.$inferInsert;
+
+/** Only from what friends may see: a search by series or tag would give those away. */
+function searchColumns(fields: SyncedRecord['fields']): Pick<Listing, 'sortKey' | 'words' | 'isbn'> {
+  const { title = '', authors = [], publisher, language, isbn = null } = fields as Partial<Fields<'book'>>;
+  return {
+    sortKey: titleKey([...title].slice(0, MAX_SORT_KEY_LENGTH).join(''), language),
+    words: searchForm([title, ...authors, publisher].join(' ')),
+    isbn: isbnText(isbn).toLowerCase(),
+  };
+}
 
 /** Updates the index for these books from what their owner now shares. */
 export async function reindexBooks(
@@ -28,16 +45,15 @@ export async function reindexBooks(
   const inForce = chosen.filter(({ itemId }) => !hidden.has(itemId));
   const sharesOf = groupBy(inForce, ({ kind, itemId }): string => `${kind}/${itemId}`);
 
-  function listings({ id, fields }: SyncedRecord): (typeof sharedBooks.$inferInsert)[] {
+  function listings({ id, fields }: SyncedRecord): Listing[] {
     if (!isShelvable(fields)) return [];
-    const { title, authors, isbn, shelfId } = fields as Fields<'book'>;
+    const { shelfId } = fields as Fields<'book'>;
     const covering = [`book/${id}`, `shelf/${shelfId}`].flatMap((key) => sharesOf[key] ?? []);
     return uniq(covering.map(({ circleId }) => circleId)).map((circleId) => ({
       ownerId,
       bookId: id,
       circleId,
-      sortKey: sortKey([...title].slice(0, MAX_SORT_KEY_LENGTH).join('')),
-      words: foldedWords([title, ...authors, isbn].join(' ')).join(' '),
+      ...searchColumns(fields),
     }));
   }
 
@@ -71,6 +87,29 @@ export async function reindexAllShares(tx: Queries): Promise<void> {
     );
   }
 }
+
+/** Rewrites the listings that 0.1.1 made. It adds none, so it cannot undo a withdrawal made meanwhile. */
+export const refreshSharedBooks: Job = {
+  name: 'refresh-shared-books',
+  everyMs: DAY,
+  async run({ db }) {
+    const { ownerId, bookId, isbn } = sharedBooks;
+    const outdated = await db.selectDistinct({ ownerId, bookId }).from(sharedBooks).where(isNull(isbn));
+    for (const [owner, theirs] of Object.entries(groupBy(outdated, (row) => row.ownerId))) {
+      for (const ids of chunk(theirs.map((row) => row.bookId), BOOKS_PER_REFRESH)) {
+        await db.transaction(async (tx) => {
+          for (const { id, fields } of await findRecords(tx, owner, 'book', ids)) {
+            await tx
+              .update(sharedBooks)
+              .set(searchColumns(fields))
+              .where(and(eq(ownerId, owner), eq(bookId, id), isNull(isbn)));
+          }
+        });
+        await yieldToRequests();
+      }
+    }
+  },
+};
 
 const anyShareOf = preparedQuery((db) =>
   db

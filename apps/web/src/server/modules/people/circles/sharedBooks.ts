@@ -1,9 +1,9 @@
-import { foldedWords } from '@rafta/logic/text';
+import { parseQuery } from '@rafta/logic/search';
 import { isLive } from '@rafta/sync';
 import * as endpoints from '@rafta/types/endpoints/circles';
-import { and, eq, inArray, ne } from 'drizzle-orm';
+import { and, eq, inArray, ne, or } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
-import { contains, type Queries } from '../../../platform/db/database';
+import { type Queries } from '../../../platform/db/database';
 import { readers } from '../../../platform/db/tables/account';
 import { circleMembers, sharedBooks } from '../../../platform/db/tables/circles';
 import { records } from '../../../platform/db/tables/sync';
@@ -11,11 +11,25 @@ import { handle } from '../../../platform/http/handle';
 import { findChildren, isRecord } from '../../sync/storedRecords';
 import { circleIdsOf, findCircle } from '../circleAccess';
 import { personOf, refuseSuspended, shownBook, visibleTo } from '../visibility';
+import { searchSharedBooks, type Listing } from './searchSharedBooks';
 
 const BOOKS_PER_PAGE = 40;
-const MAX_SEARCH_WORDS = 8;
 
 type Listed = Omit<endpoints.SharedBook, 'lent'>;
+
+async function describe(db: Queries, listings: Listing[]): Promise<Listed[]> {
+  if (listings.length === 0) return [];
+  const rows = await db
+    .select({ body: records.body, ...personOf(readers) })
+    .from(records)
+    .innerJoin(readers, eq(readers.id, records.readerId))
+    .where(or(...listings.map(({ ownerId, bookId }) => isRecord(records, ownerId, 'book', bookId))));
+  const books = rows.map(({ body, ...owner }) => ({ ...shownBook(body), owner }));
+  return listings.flatMap(
+    ({ ownerId, bookId }) =>
+      books.find(({ id, owner }) => id === bookId && owner.id === ownerId) ?? [],
+  );
+}
 
 /** Says only that a book is out, never to whom. */
 async function markLent(db: Queries, books: Listed[]): Promise<endpoints.SharedBook[]> {
@@ -41,12 +55,10 @@ export const listSharedBooks = handle(endpoints.listSharedBooks, async (call) =>
     query,
   } = call;
   await refuseSuspended(db, reader);
-  const { ownerId, bookId, circleId, sortKey, words } = sharedBooks;
+  const { ownerId, circleId } = sharedBooks;
   const where = query.circleId
     ? eq(circleId, (await findCircle(db, reader.id, query.circleId)).id)
     : and(inArray(circleId, circleIdsOf(reader.id)), ne(ownerId, reader.id));
-  const wanted = foldedWords(query.q ?? '').slice(0, MAX_SEARCH_WORDS);
-  const matches = wanted.map((word) => contains(db, words, word));
   const skipped = Number(query.cursor ?? 0);
 
   // Blocks are looked up once a member rather than once a book.
@@ -59,26 +71,11 @@ export const listSharedBooks = handle(endpoints.listSharedBooks, async (call) =>
         visibleTo(reader.id, circleMembers.readerId),
       ),
     );
-  const page = db
-    .selectDistinct({ sortKey, ownerId, bookId })
-    .from(sharedBooks)
-    .where(and(where, ...matches, inArray(ownerId, visibleMembers)))
-    .orderBy(sortKey, ownerId, bookId)
-    .limit(BOOKS_PER_PAGE + 1)
-    .offset(skipped)
-    .as('page');
-  const rows = await db
-    .select({ body: records.body, ...personOf(readers) })
-    .from(page)
-    .innerJoin(records, isRecord(records, page.ownerId, 'book', page.bookId))
-    .innerJoin(readers, eq(readers.id, page.ownerId))
-    .orderBy(page.sortKey, page.ownerId, page.bookId);
-
-  const books = rows
-    .slice(0, BOOKS_PER_PAGE)
-    .map(({ body, ...owner }) => ({ ...shownBook(body), owner }));
+  const end = skipped + BOOKS_PER_PAGE;
+  const visible = and(where, inArray(ownerId, visibleMembers));
+  const found = await searchSharedBooks(db, visible, parseQuery(query.q ?? ''), end + 1);
   return {
-    books: await markLent(db, books),
-    next: rows.length > books.length ? String(skipped + books.length) : null,
+    books: await markLent(db, await describe(db, found.slice(skipped, end))),
+    next: found.length > end ? String(end) : null,
   };
 });

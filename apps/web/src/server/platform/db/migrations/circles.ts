@@ -54,4 +54,5 @@ export const circlesMigrations: Migration[] = [
       `CREATE INDEX loan_links_by_circle ON loan_links (circle_id)`,
     ],
   },
+  { name: 'circles-2', statements: [`ALTER TABLE shared_books ADD COLUMN isbn text`] },
 ];

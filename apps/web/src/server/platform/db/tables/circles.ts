@@ -69,6 +69,8 @@ export const sharedBooks = pgTable(
     circleId: text('circle_id').notNull(),
     sortKey: text('sort_key').notNull(),
     words: text('words').notNull(),
+    /** Empty for a book without one, and null in a row that awaits `refreshSharedBooks`. */
+    isbn: text('isbn'),
   },
   (table) => [
     primaryKey({ columns: [table.ownerId, table.bookId, table.circleId] }),

@@ -1,0 +1,55 @@
+import { expect, it } from 'vitest';
+import { countValues, createSavedFilter, filterBooks, NO_ROOM, pruneFilter, savedFilters } from '../src/books';
+import { derivedId } from '../src/ids';
+import { libraryOf, trash } from '../src/sync';
+
+const edit = (entity, name, set) => ({ entity, entityId: derivedId(name), set });
+const book = (title, set) => edit('book', title, { title, ...set });
+const roomId = derivedId('Salon');
+
+const home = () =>
+  libraryOf([
+    edit('room', 'Salon', { name: 'Salon' }),
+    book('Dune', { authors: ['Frank Herbert'], series: [{ name: 'Dune', number: '1' }], publisher: 'İthaki' }),
+    book('Solaris', { format: 'ebook', publisher: 'İletişim', status: 'finished' }),
+    book('Vakıf', { ownership: 'sold', publisher: 'İthaki', tags: ['sahaf'] }),
+    book('Sözlük', { reference: true }),
+  ]);
+
+it.each([
+  [{ author: 'Frank Herbert' }, ['Dune']],
+  [{ series: 'Dune' }, ['Dune']],
+  [{ publisher: 'İthaki' }, ['Dune', 'Vakıf']],
+  [{ publisher: 'İthaki', ownership: 'sold' }, ['Vakıf']],
+  [{ format: 'ebook' }, ['Solaris']],
+  [{ status: 'want' }, ['Dune', 'Vakıf']],
+])('%j leaves %j', (filter, titles) => {
+  const library = home();
+  expect(filterBooks(library, library.rows('book'), filter).map(({ title }) => title)).toEqual(titles);
+});
+
+it('counts no reference book as waiting to be read', () => {
+  const library = home();
+  expect(countValues(library, library.rows('book'), 'status').get('want')).toBe(2);
+});
+
+it('drops a room and a tag that are gone, and keeps the rest', () => {
+  const library = home();
+  const filter = { roomId, tag: 'sahaf', publisher: 'İthaki', status: 'paused' };
+  expect(pruneFilter(library, filter)).toBe(filter);
+  library.edit([...trash(library, 'room', roomId), book('Vakıf', { tags: [] })]);
+  expect(pruneFilter(library, filter)).toEqual({ publisher: 'İthaki', status: 'paused' });
+});
+
+it('hides a saved filter while what it names is deleted', () => {
+  const library = home();
+  const saved = [{ roomId, lent: true }, { tag: 'sahaf' }, { roomId: NO_ROOM, status: 'want' }].map(
+    (filter, at) => ({ id: derivedId(`filter ${at}`), name: `${at}`, filter }),
+  );
+  library.edit(saved.flatMap(createSavedFilter));
+  expect(savedFilters(library)).toEqual(saved);
+  library.edit([...trash(library, 'room', roomId), ...trash(library, 'book', derivedId('Vakıf'))]);
+  expect(savedFilters(library)).toEqual([saved[2]]);
+  library.edit([edit('room', 'Salon', { trashedAt: null }), book('Vakıf', { trashedAt: null })]);
+  expect(savedFilters(library)).toEqual(saved);
+});
