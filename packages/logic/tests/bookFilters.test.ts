@@ -1,7 +1,15 @@
 import { expect, it } from 'vitest';
-import { countValues, createSavedFilter, filterBooks, NO_ROOM, pruneFilter, savedFilters } from '../src/books';
+import {
+  countValues,
+  createSavedFilter,
+  filterBooks,
+  NO_ROOM,
+  pruneFilter,
+  savedFilters,
+} from '../src/books';
 import { derivedId } from '../src/ids';
-import { libraryOf, trash } from '../src/sync';
+import { trash } from '../src/library';
+import { libraryOf } from '../src/sync';
 
 const edit = (entity, name, set) => ({ entity, entityId: derivedId(name), set });
 const book = (title, set) => edit('book', title, { title, ...set });
@@ -10,7 +18,11 @@ const roomId = derivedId('Salon');
 const home = () =>
   libraryOf([
     edit('room', 'Salon', { name: 'Salon' }),
-    book('Dune', { authors: ['Frank Herbert'], series: [{ name: 'Dune', number: '1' }], publisher: 'İthaki' }),
+    book('Dune', {
+      authors: ['Frank Herbert'],
+      series: [{ name: 'Dune', number: '1' }],
+      publisher: 'İthaki',
+    }),
     book('Solaris', { format: 'ebook', publisher: 'İletişim', status: 'finished' }),
     book('Vakıf', { ownership: 'sold', publisher: 'İthaki', tags: ['sahaf'] }),
     book('Sözlük', { reference: true }),
@@ -25,7 +37,9 @@ it.each([
   [{ status: 'want' }, ['Dune', 'Vakıf']],
 ])('%j leaves %j', (filter, titles) => {
   const library = home();
-  expect(filterBooks(library, library.rows('book'), filter).map(({ title }) => title)).toEqual(titles);
+  expect(filterBooks(library, library.rows('book'), filter).map(({ title }) => title)).toEqual(
+    titles,
+  );
 });
 
 it('counts no reference book as waiting to be read', () => {

@@ -106,22 +106,34 @@ describe('filing', () => {
   ])('heads the books by %s, reversed: %s', (sort, reversed, expected) => {
     const sections = sectionsOf(finish(createBookSorter(sort)(shelf)), sort, reversed);
     const starts = (books) => books.map(({ title }) => title.slice(0, 4)).join('+');
-    expect(sections.map(({ heading, books }) => `${heading} ${starts(books)}`).join(', ')).toBe(expected);
+    expect(sections.map(({ heading, books }) => `${heading} ${starts(books)}`).join(', ')).toBe(
+      expected,
+    );
   });
 
   it('puts every book under its own heading, and gives no heading twice', () => {
     const text = fc.string({ unit: fc.constantFrom(...'aAcçhıIiİzøЖ9 ,.(~'), maxLength: 4 });
     const anyBook = fc
-      .record({ title: text, authors: fc.array(text, { maxLength: 1 }), year: fc.option(fc.integer({ min: -30, max: 30 })), pageCount: fc.option(fc.nat(400)) })
+      .record({
+        title: text,
+        authors: fc.array(text, { maxLength: 1 }),
+        year: fc.option(fc.integer({ min: -30, max: 30 })),
+        pageCount: fc.option(fc.nat(400)),
+      })
       .map((fields) => book(fields.title, fields));
-    const property = fc.property(fc.array(anyBook, { size: 'medium' }), fc.constantFrom(...BOOK_SORTS), (books, sort) => {
-      const sections = sectionsOf(finish(createBookSorter(sort)(books)), sort, true);
-      expect(new Set(sections.map(({ heading }) => heading)).size).toBe(sections.length);
-      expect(sections.flatMap((section) => section.books)).toHaveLength(books.length);
-      for (const section of sections) {
-        for (const each of section.books) expect(sectionsOf([each], sort, false)[0].heading).toBe(section.heading);
-      }
-    });
+    const property = fc.property(
+      fc.array(anyBook, { size: 'medium' }),
+      fc.constantFrom(...BOOK_SORTS),
+      (books, sort) => {
+        const sections = sectionsOf(finish(createBookSorter(sort)(books)), sort, true);
+        expect(new Set(sections.map(({ heading }) => heading)).size).toBe(sections.length);
+        expect(sections.flatMap((section) => section.books)).toHaveLength(books.length);
+        for (const section of sections) {
+          for (const each of section.books)
+            expect(sectionsOf([each], sort, false)[0].heading).toBe(section.heading);
+        }
+      },
+    );
     fc.assert(property, { seed: 8, numRuns: 100 });
   });
 });

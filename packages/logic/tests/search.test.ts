@@ -73,7 +73,6 @@ describe('searching the library', () => {
     ['pratchett', 'Kıyamet Gösterisi'],
     ['gaiman', 'Kıyamet Gösterisi'],
     ['elci', 'Kıyamet Gösterisi'],
-    ['ferry', 'The Idiot'],
     ['cikti vapur', 'Işık'],
   ])('%s finds %s', (query, title) => {
     expect(titles(query)).toEqual([title]);
@@ -87,6 +86,10 @@ describe('searching the library', () => {
     expect(titles('kemal')).toEqual(['Kemal', 'Kemal ve Arkadaşları', 'İnce Memed', 'The Idiot']);
   });
 
+  it('puts a note that has the word before a book that nearly has it', () => {
+    expect(titles('ferry')).toEqual(['The Idiot', '~Kıyamet Gösterisi']);
+  });
+
   it('counts the hits past its limit, and can keep to one kind', () => {
     expect(find(library, 'kemal', { limit: 1 })).toMatchObject({
       hits: [{ entity: 'book' }],
@@ -96,7 +99,11 @@ describe('searching the library', () => {
   });
 
   it('agrees with a plain scan after any edits, additions and deletions', () => {
-    const step = fc.tuple(fc.oneof(fc.nat(1300), fc.constantFrom(0, 499, 500)), fc.nat(2), fc.nat(2));
+    const step = fc.tuple(
+      fc.oneof(fc.nat(1300), fc.constantFrom(0, 499, 500)),
+      fc.nat(2),
+      fc.nat(2),
+    );
     const property = fc.property(fc.array(step, { maxLength: 8 }), (steps) => {
       let made = 0;
       const newRows = (length) =>
@@ -189,7 +196,10 @@ describe('a forgiving search', () => {
       const near = [query, ...slipsOf(query)];
       const title = fc
         .tuple(fc.constantFrom(...near), fc.option(fc.nat(), { freq: 2 }), word(0, 1))
-        .map(([text, again, end]) => (again === null ? text : slipsOf(text).at(again % (8 * text.length))) + end);
+        .map(
+          ([text, again, end]) =>
+            (again === null ? text : slipsOf(text).at(again % (8 * text.length))) + end,
+        );
       return fc.tuple(fc.constant(query), fc.array(title, { minLength: 10, maxLength: 20 }));
     });
     const property = fc.property(cases, ([query, texts]) => {
@@ -202,7 +212,8 @@ describe('a forgiving search', () => {
       );
       expect(hits).toEqual(hits.toSorted((a, b) => a.isClose - b.isClose));
       const [{ fragments }] = parseQuery(query);
-      for (const { id } of hits) expect(fragments.some((part) => texts[id].includes(part))).toBe(true);
+      for (const { id } of hits)
+        expect(fragments.some((part) => texts[id].includes(part))).toBe(true);
     });
     fc.assert(property, { seed: 6, numRuns: 600 });
   });
@@ -213,11 +224,16 @@ describe('a forgiving search', () => {
     const property = fc.property(fc.array(piece, { minLength: 1, maxLength: 6 }), (pieces) => {
       const apart = pieces.map(([text, mark]) => text + mark).join('');
       const joined = pieces.map(([text, , kept]) => text + (kept ? ' ' : '')).join('');
-      for (const [title, query] of [[apart, joined], [joined, apart]]) {
+      for (const [title, query] of [
+        [apart, joined],
+        [joined, apart],
+      ]) {
         const written = title.replaceAll('c', 'Ç').replaceAll('a', 'â');
         const typed = query.replaceAll('’', ' ');
         expect(hitsAmong([rowOf(written, 0)], typed)).toMatchObject([{ isClose: false }]);
-        expect(excerpt(written, typed).filter((part) => /\p{L}/u.test(part.text) && !part.matched)).toEqual([]);
+        expect(
+          excerpt(written, typed).filter((part) => /\p{L}/u.test(part.text) && !part.matched),
+        ).toEqual([]);
       }
     });
     fc.assert(property, { seed: 7, numRuns: 600 });
@@ -235,9 +251,9 @@ describe('an excerpt', () => {
   });
 
   it('marks what a forgiving search found', () => {
-    expect(shown(excerpt('Bir de İnce Memed’i ve Dostoyevski okudu.', 'incememed dostoyevsky'))).toBe(
-      'Bir de [İnce] [Memed’i] ve [Dostoyevski] okudu.',
-    );
+    expect(
+      shown(excerpt('Bir de İnce Memed’i ve Dostoyevski okudu.', 'incememed dostoyevsky')),
+    ).toBe('Bir de [İnce] [Memed’i] ve [Dostoyevski] okudu.');
   });
 
   it('opens shortly before a match deep in a long text', () => {

@@ -168,16 +168,25 @@ it('forgives in friends’ books what the app does, and searches nothing private
   for (const q of ['aski memnu', 'memnu 9789754180084', '975-418-008-3', 'mennu']) {
     expect(await titles(friend, { q })).toEqual(['Aşk-ı Memnu']);
   }
-  for (const q of ['cali kusu', "inkilap'tan"]) expect(await titles(friend, { q })).toEqual(['Çalıkuşu']);
+  for (const q of ['cali kusu', "inkilap'tan"])
+    expect(await titles(friend, { q })).toEqual(['Çalıkuşu']);
   for (const q of ['gizli', 'sakli']) expect(await titles(friend, { q })).toEqual([]);
-  expect(await titles(friend, { q: 'dostoyevsky' })).toEqual(['The Idiot', ...volumes.slice(0, 39)]);
+  expect(await titles(friend, { q: 'dostoyevsky' })).toEqual([
+    'The Idiot',
+    ...volumes.slice(0, 39),
+  ]);
   expect(await titles(friend, { q: 'dostoyevsky', cursor: '200' })).toEqual(volumes.slice(199));
 });
 
 it('rewrites the listings that 0.1.1 stored, and finds their titles meanwhile', async () => {
   const { db } = server.context;
-  const { owner, friend } = await friendWith([{ title: 'Huzur', publisher: 'Dergâh', isbn: '9754180083' }]);
-  await db.update(sharedBooks).set({ words: 'huzur 9754180083', isbn: null }).where(eq(sharedBooks.ownerId, owner.id));
+  const { owner, friend } = await friendWith([
+    { title: 'Huzur', publisher: 'Dergâh', isbn: '9754180083' },
+  ]);
+  await db
+    .update(sharedBooks)
+    .set({ words: 'huzur 9754180083', isbn: null })
+    .where(eq(sharedBooks.ownerId, owner.id));
   expect(await titles(friend, { q: 'huzur' })).toEqual(['Huzur']);
   await refreshSharedBooks.run(server.context);
   expect(await titles(friend, { q: 'dergah 9789754180084' })).toEqual(['Huzur']);

@@ -30,7 +30,7 @@ export function sectionsOf(
 ): BookSection[] {
   const headingAt = (index: number): string | null => HEADINGS[sort](sorted[index] as Book);
   const sections: BookSection[] = [];
-  for (let start = 0; start < sorted.length; ) {
+  for (let start = 0; start < sorted.length;) {
     const heading = headingAt(start);
     // A binary search for the section's end, since a letter costs as much as a sort key.
     let [last, end] = [start, sorted.length];

@@ -56,7 +56,7 @@ export function* searchLibrary(
 
   for (const entity of entities) {
     const all = library.rows(entity);
-    for (let start = 0; start < all.length; ) {
+    for (let start = 0; start < all.length;) {
       const { rows, columns } = blockAt(all, start);
       const scores = scoreRows(columns, terms);
       scores.forEach((score, at) => rank(entity, rows[at] as SearchedRow, score));

@@ -66,7 +66,8 @@ export function scoreRows(columns: readonly Column[], terms: readonly Term[]): S
   for (const { probes, isbnProbes } of terms) {
     const best: Scores = new Map();
     for (const column of columns) {
-      for (const probe of column.isIsbn ? isbnProbes : probes) runProbe(column, probe, best, totals);
+      for (const probe of column.isIsbn ? isbnProbes : probes)
+        runProbe(column, probe, best, totals);
     }
     const before = totals;
     if (before) best.forEach((score, row) => best.set(row, score + (before.get(row) ?? 0)));

@@ -120,7 +120,11 @@ function termOf(parts: string[], earlier: string[]): Term {
     probes.push({ anchor: ` ${guessedStem} `, fitAt: () => CLOSE, reach: 1 });
     fragments.push(guessedStem);
   }
-  const isbnProbes = isbns.map((isbn) => ({ anchor: ` ${isbn}`, fitAt: () => WHOLE_WORD, reach: 1 }));
+  const isbnProbes = isbns.map((isbn) => ({
+    anchor: ` ${isbn}`,
+    fitAt: () => WHOLE_WORD,
+    reach: 1,
+  }));
   return { probes, isbnProbes, fragments: uniq(fragments) };
 }
 
@@ -139,7 +143,10 @@ export function parseQuery(query: string): Term[] {
     .filter((parts) => parts.length > 0);
   const spelled = words.map((parts) => parts.join(''));
   return words
-    .map((parts, at) => ({ term: termOf(parts, spelled.slice(0, at)), size: parts.join('').length }))
+    .map((parts, at) => ({
+      term: termOf(parts, spelled.slice(0, at)),
+      size: parts.join('').length,
+    }))
     .sort((a, b) => b.size - a.size)
     .map(({ term }) => term);
 }

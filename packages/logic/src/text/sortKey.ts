@@ -16,6 +16,8 @@ const TURKISH_LETTERS: Record<string, string> = {
   ü: 'u~',
   Ü: 'u~',
 };
+/** These get a "{" before them, which lies between "z" and that mark. */
+const OTHER_SCRIPTS = /[^ -~]+/g;
 const MAX_DIGITS = 40;
 
 /** Puts a number's length before it, as one character between the space and the letters. */
@@ -33,6 +35,7 @@ export function sortKey(text: string): string {
   return respell(fold(spelled))
     .replace(/[^~\p{L}\p{N}]+/gu, ' ')
     .replace(/0*(\d+)/g, withLengthPrefix)
+    .replace(OTHER_SCRIPTS, '{$&')
     .trim();
 }
 

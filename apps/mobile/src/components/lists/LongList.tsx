@@ -1,7 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { omit } from 'es-toolkit';
-import { Activity, useEffect, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
+import {
+  Activity,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { Keyboard } from 'react-native';
 import { coveredScreensKeepLayout } from '@/device/platformViews';
 import { useLayout, useTheme } from '@/theme';

@@ -27,11 +27,9 @@ export function LibraryScreen(): ReactElement {
     <Screen header={<LibraryHeader badge={<SyncBadge />} />} scroll={false}>
       <UpdateNotice />
       <Measured>
-        {(width) => (
-          <RoomList width={width} selectedId={shown?.id} onOpen={open} />
-        )}
+        {(width) => <RoomList width={width} selectedId={shown?.id} onOpen={open} />}
       </Measured>
-<LibraryLinks />
+      <LibraryLinks />
     </Screen>
   );
   return shown ? (

@@ -1,7 +1,8 @@
 import type { Entity } from '@rafta/types';
 
 /** These go by their own name or title. Every other kind needs a `subject`. */
-type NamedEntity = 'room' | 'bookcase' | 'shelf' | 'book' | 'roomObject' | 'wishItem';
+type NamedEntity =
+  'room' | 'bookcase' | 'shelf' | 'book' | 'roomObject' | 'wishItem' | 'savedFilter';
 
 export const en = {
   title: 'Not accepted',

@@ -112,7 +112,10 @@ export function BookCollection({ shown, selection }: Props): ReactElement {
       {hasRail && (
         <LetterRail
           letters={sections.map(({ heading }) => heading ?? '?')}
-          current={Math.max(0, sections.findIndex(({ heading }) => heading === currentHeading))}
+          current={Math.max(
+            0,
+            sections.findIndex(({ heading }) => heading === currentHeading),
+          )}
           onJump={jumpTo}
         />
       )}

@@ -1,6 +1,6 @@
 import { createSavedFilter, isSameFilter, savedFilters } from '@rafta/logic/books';
 import { newId } from '@rafta/logic/ids';
-import { trash } from '@rafta/logic/sync';
+import { trash } from '@rafta/logic/trash';
 import { fold } from '@rafta/logic/text';
 import { RECORD_KINDS } from '@rafta/types';
 import Bookmark from 'lucide-react-native/icons/bookmark';
@@ -39,8 +39,8 @@ export function SavedFilters(): ReactElement {
 
   async function saveName(name: string): Promise<void> {
     const saving = current
-      ? saveEdit([{ entity: 'savedFilter', entityId: current.id, set: { name } }])
-      : saveWithUndo(t('saved.done'), createSavedFilter({ id: newId(), name, filter }));
+      ? saveEdit(() => [{ entity: 'savedFilter', entityId: current.id, set: { name } }])
+      : saveWithUndo(t('saved.done'), () => createSavedFilter({ id: newId(), name, filter }));
     if (await saving) close();
   }
 

@@ -82,7 +82,14 @@ export function ViewControls({ count }: { count: number }): ReactElement {
           onPress: () => change({ layout }),
         }))}
       />
-      <BookFiltersSheet visible={sheet === 'filter'} onClose={close} count={count} facets={SHEET_FACETS} filter={view.filter} onChange={(filter) => change({ filter })} />
+      <BookFiltersSheet
+        visible={sheet === 'filter'}
+        onClose={close}
+        count={count}
+        facets={SHEET_FACETS}
+        filter={view.filter}
+        onChange={(filter) => change({ filter })}
+      />
     </View>
   );
 }

@@ -46,12 +46,7 @@ export function RoomList({ width, selectedId, onOpen }: Props): ReactElement {
         ListEmptyComponent={<NoRooms onCreate={newRoom.open} />}
         ListFooterComponent={
           rooms.length > 0 ? (
-            <ContainerRow
-              create
-              icon={Plus}
-              title={t('create.room')}
-              onPress={newRoom.open}
-            />
+            <ContainerRow create icon={Plus} title={t('create.room')} onPress={newRoom.open} />
           ) : null
         }
       />

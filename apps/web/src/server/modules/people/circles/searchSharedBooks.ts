@@ -26,7 +26,10 @@ export async function searchSharedBooks(
   const mayFit = terms.map(({ fragments }) =>
     or(...fragments.map((fragment) => contains(db, LETTERS, fragment))),
   );
-  const read = (limit: number, after?: SQL): Promise<Omit<typeof sharedBooks.$inferSelect, 'circleId'>[]> =>
+  const read = (
+    limit: number,
+    after?: SQL,
+  ): Promise<Omit<typeof sharedBooks.$inferSelect, 'circleId'>[]> =>
     db
       .selectDistinct({ sortKey, ownerId, bookId, words, isbn })
       .from(sharedBooks)
@@ -41,8 +44,14 @@ export async function searchSharedBooks(
   for (let size = FIRST_BATCH; exact.length < count; size = MAX_BATCH) {
     const rows = await read(size, after);
     const columns = [
-      columnOf(rows.map((row) => row.words), { weight: 1 }),
-      columnOf(rows.map((row) => row.isbn), { weight: 1, isIsbn: true }),
+      columnOf(
+        rows.map((row) => row.words),
+        { weight: 1 },
+      ),
+      columnOf(
+        rows.map((row) => row.isbn),
+        { weight: 1, isIsbn: true },
+      ),
     ];
     const scores = scoreRows(columns, terms);
     rows.forEach((row, at) => {

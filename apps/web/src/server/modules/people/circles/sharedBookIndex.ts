@@ -22,8 +22,16 @@ const BOOKS_PER_REFRESH = 200;
 type Listing = typeof sharedBooks.$inferInsert;
 
 /** Only from what friends may see: a search by series or tag would give those away. */
-function searchColumns(fields: SyncedRecord['fields']): Pick<Listing, 'sortKey' | 'words' | 'isbn'> {
-  const { title = '', authors = [], publisher, language, isbn = null } = fields as Partial<Fields<'book'>>;
+function searchColumns(
+  fields: SyncedRecord['fields'],
+): Pick<Listing, 'sortKey' | 'words' | 'isbn'> {
+  const {
+    title = '',
+    authors = [],
+    publisher,
+    language,
+    isbn = null,
+  } = fields as Partial<Fields<'book'>>;
   return {
     sortKey: titleKey([...title].slice(0, MAX_SORT_KEY_LENGTH).join(''), language),
     words: searchForm([title, ...authors, publisher].join(' ')),
@@ -94,9 +102,15 @@ export const refreshSharedBooks: Job = {
   everyMs: DAY,
   async run({ db }) {
     const { ownerId, bookId, isbn } = sharedBooks;
-    const outdated = await db.selectDistinct({ ownerId, bookId }).from(sharedBooks).where(isNull(isbn));
+    const outdated = await db
+      .selectDistinct({ ownerId, bookId })
+      .from(sharedBooks)
+      .where(isNull(isbn));
     for (const [owner, theirs] of Object.entries(groupBy(outdated, (row) => row.ownerId))) {
-      for (const ids of chunk(theirs.map((row) => row.bookId), BOOKS_PER_REFRESH)) {
+      for (const ids of chunk(
+        theirs.map((row) => row.bookId),
+        BOOKS_PER_REFRESH,
+      )) {
         await db.transaction(async (tx) => {
           for (const { id, fields } of await findRecords(tx, owner, 'book', ids)) {
             await tx

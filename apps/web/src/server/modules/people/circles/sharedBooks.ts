@@ -23,7 +23,9 @@ async function describe(db: Queries, listings: Listing[]): Promise<Listed[]> {
     .select({ body: records.body, ...personOf(readers) })
     .from(records)
     .innerJoin(readers, eq(readers.id, records.readerId))
-    .where(or(...listings.map(({ ownerId, bookId }) => isRecord(records, ownerId, 'book', bookId))));
+    .where(
+      or(...listings.map(({ ownerId, bookId }) => isRecord(records, ownerId, 'book', bookId))),
+    );
   const books = rows.map(({ body, ...owner }) => ({ ...shownBook(body), owner }));
   return listings.flatMap(
     ({ ownerId, bookId }) =>
