@@ -38,6 +38,7 @@ test('a sheet from Turkish Excel is asked about, shelved, recognised again and u
   await button(page, 'Continue').tap();
   await expect(button(page, 'Import 3 books')).toBeDisabled();
   await page.getByRole('radio', { name: '3 April 2024' }).tap();
+  await page.getByRole('radio', { name: 'Not on a shelf' }).tap();
   await expect(page.getByText('This row has no title: “Kemal Tahir”.')).toBeVisible();
   await page.getByRole('checkbox', { name: /Yaban/ }).tap();
   expect(await onServer(reader, 'book')).toEqual([]);

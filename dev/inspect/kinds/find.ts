@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { atOnce } from '@rafta/formats/files';
-import { chosenBooks, EVERYTHING_NEW, openFile, previewTable } from '@rafta/formats/importing';
+import { newBooks, openFile, previewTable } from '@rafta/formats/importing';
 import { newId } from '@rafta/logic/ids';
 import { searchLibrary } from '@rafta/logic/search';
 import { libraryOf, type Library } from '@rafta/logic/sync';
@@ -12,7 +12,7 @@ async function importedLibrary(path: string): Promise<Library> {
   if (!('sheets' in opened)) throw new Error('The library must be a list of books.');
   const preview = atOnce(previewTable(libraryOf(), opened.sheets[0].table));
   return libraryOf(
-    chosenBooks(preview, EVERYTHING_NEW).map(({ details }) => ({
+    newBooks(preview).map(({ details }) => ({
       entity: 'book',
       entityId: newId(),
       set: details,

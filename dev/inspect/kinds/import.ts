@@ -1,16 +1,20 @@
 import { atOnce } from '@rafta/formats/files';
 import {
-  chosenBooks,
-  EVERYTHING_NEW,
+  chosenRows,
+  DEFAULT_CHOICE,
+  importEdits,
+  newImportRun,
   openFile,
   previewTable,
-  type ImportedBook,
   type Preview,
   type Problem,
   type Table,
 } from '@rafta/formats/importing';
-import { libraryOf } from '@rafta/logic/sync';
+import { locateShelf } from '@rafta/logic/shelving';
+import { libraryOf, type Library } from '@rafta/logic/sync';
 import { en } from '@rafta/mobile/features/transfer/strings/importing';
+import type { Book } from '@rafta/types';
+import { pick } from 'es-toolkit';
 import { z } from 'zod';
 import type { Inspector } from '../inspector';
 
@@ -22,24 +26,48 @@ interface Warning {
 const HINTS: Partial<Record<Problem['cause'], string>> = {
   garbled: ' Try --encoding windows-1254 or --encoding windows-1252.',
   ambiguousDate: ' Add --dates dayFirst or --dates monthFirst.',
+  ambiguousPlace: ' Add --places asAbove or --places unplaced.',
 };
 
 const messageOf = ({ cause, value }: Problem): string =>
   en.problems[cause].replace('{{value}}', () => value) + (HINTS[cause] ?? '');
 
-const summaryOf = ({ details, stars, reads }: ImportedBook): object => ({
-  title: details.title,
-  authors: details.authors,
-  isbn: details.isbn,
-  status: details.status,
-  stars,
-  finishedOn: reads.flatMap(({ finishedOn }) => finishedOn ?? []).sort(),
-  year: details.year,
-  pageCount: details.pageCount,
-  tags: details.tags,
-  series: details.series,
-  acquiredOn: details.acquiredOn,
-});
+function placeOf(library: Library, { shelfId }: Book): string[] {
+  const location = locateShelf(library, shelfId);
+  if (!location) return [];
+  const { kind, room, bookcase, front, shelfNumber } = location;
+  const shelf = front.label || `Shelf ${shelfNumber}`;
+  const inside = { shelf: [shelf], backRow: [shelf, 'back row'], pile: [], box: [] }[kind];
+  return [room.name, bookcase.name, ...inside];
+}
+
+function summaryOf(library: Library, book: Book): object {
+  const textsOf = (entity: 'quote' | 'note'): string[] =>
+    library.children(entity, book.id).map(({ text }) => text);
+  return {
+    ...pick(book, ['title', 'authors', 'isbn', 'status']),
+    stars: library.children('review', book.id)[0]?.stars ?? null,
+    finishedOn: library
+      .children('read', book.id)
+      .flatMap(({ finished, finishedOn }) => (finished && finishedOn) || [])
+      .sort(),
+    ...pick(book, [
+      'year',
+      'pageCount',
+      'tags',
+      'series',
+      'acquiredOn',
+      'language',
+      'format',
+      'ownership',
+    ]),
+    place: placeOf(library, book),
+    lentTo:
+      library.children('loan', book.id).find(({ state }) => state === 'out')?.borrowerName ?? null,
+    quotes: textsOf('quote'),
+    notes: textsOf('note'),
+  };
+}
 
 function warningsOf({ grid, headerIndex, columns }: Table, preview: Preview): Warning[] {
   const problems = preview.groups.problems.flatMap(({ row, problems }) =>
@@ -56,15 +84,28 @@ function warningsOf({ grid, headerIndex, columns }: Table, preview: Preview): Wa
 }
 
 const inspector: Inspector = {
-  options: ['encoding', 'dates'],
+  options: ['encoding', 'dates', 'places'],
   async read({ bytes, options }) {
     const dateOrder = z.enum(['dayFirst', 'monthFirst']).optional().parse(options.dates);
+    const blankPlaces = z.enum(['asAbove', 'unplaced']).optional().parse(options.places);
     const opened = await openFile(bytes, options.encoding);
-    if ('archive' in opened) throw new Error('This is an archive: restore it in the app.');
+    if (opened.kind === 'archive') throw new Error('This is an archive: restore it in the app.');
     const [{ table }] = opened.sheets;
-    const preview = atOnce(previewTable(libraryOf(), table, dateOrder));
+    const library = libraryOf();
+    const preview = atOnce(previewTable(library, table, { dateOrder, blankPlaces }));
+    const run = newImportRun(new Date());
+    const context = {
+      run,
+      words: en.words,
+      sourceKeyAt: preview.sourceKeyAt,
+      today: run.startedAt.slice(0, 10),
+    };
+    library.edit([...importEdits(library, chosenRows(preview, DEFAULT_CHOICE), context)].flat());
     return {
-      books: chosenBooks(preview, EVERYTHING_NEW).map(summaryOf),
+      books: library.rows('book').map((book) => summaryOf(library, book)),
+      leftOut: preview.spareColumns.map(
+        ({ header, position }) => header || `Column ${position + 1}`,
+      ),
       warnings: warningsOf(table, preview),
     };
   },

@@ -3,11 +3,12 @@ import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { derivedId, newId } from '@rafta/logic/ids';
+import { locate } from '@rafta/logic/shelving';
 import { libraryOf } from '@rafta/logic/sync';
 import { trash, trashItems } from '@rafta/logic/trash';
 import { FORMAT_VERSION } from '../src/archive/format';
 import { anyLibrary, archiveOf, contentsOf, restoringOf } from './archives';
-import { fixture } from './support';
+import { fixture, importInto, titled, undo } from './support';
 
 async function restore(library, bytes, plan) {
   const restoring = await restoringOf(library, bytes, plan);
@@ -239,4 +240,46 @@ test.each([
   ['that understates its size', () => understated(swollen()), 'file_cut_short'],
 ])('an archive %s is refused whole', async (_, bytes, code) => {
   await expect(restoringOf(libraryOf(), bytes())).rejects.toMatchObject({ code });
+});
+
+const HOME = `Title,Author,ISBN,Location,Date read,Rating,Notes,Lent to
+Huzur,Tanpınar,9789754180084,"Salon, Ceviz, 2, back row",2020-03-05,5,Dedemden,Deniz
+Yaban,Yakup Kadri,,"Salon, Ceviz, 3",,,,`;
+
+async function imported(file) {
+  const library = libraryOf();
+  return [library, await importInto(library, file)];
+}
+
+test('a book that was added separately is completed, and its furniture is not doubled', async () => {
+  const [[original], [library]] = [
+    await imported(HOME),
+    await imported(
+      'Title,Author,Status,Notes,Location\nHUZUR,Tanpınar,read,Dedemden,\nKar,Pamuk,,,"salon, ceviz, 2"',
+    ),
+  ];
+  expect(await restore(library, archiveOf(original))).toMatchObject({ booksMatched: 1 });
+  expect(titles(library)).toEqual(['HUZUR', 'Kar', 'Yaban']);
+  const { id, isbn } = titled(library, 'HUZUR');
+  expect([isbn, locate(library, id)]).toMatchObject([
+    '9789754180084',
+    { kind: 'backRow', shelfNumber: 2 },
+  ]);
+  expect(library.rows('read')).toMatchObject([{ bookId: id, finishedOn: '2020-03-05' }]);
+  const counts = ['room', 'bookcase', 'shelf', 'note', 'review', 'loan'].map((kind) =>
+    library.count(kind),
+  );
+  expect(counts).toEqual([1, 1, 4, 1, 1, 1]);
+  expect((await restore(library, archiveOf(original))).groups).toEqual([]);
+});
+
+test('a book that was deleted and added again gets its notes back, and stays one book', async () => {
+  const [library, run] = await imported(HOME);
+  const bytes = await archiveOf(library);
+  undo(library, run);
+  await importInto(library, 'Title,Author\nHuzur,Tanpınar');
+  await restore(library, bytes);
+  expect(titles(library).sort()).toEqual(['Huzur', 'Yaban']);
+  expect(library.rows('note')).toMatchObject([{ text: 'Dedemden' }]);
+  expect((await restore(library, bytes)).groups).toEqual([]);
 });

@@ -13,7 +13,14 @@ const column = (header, ...cells) => sheet(['Title', header], ...cells.map((cell
 const finishes = ({ books }) => books.map(({ reads }) => reads[0]?.finishedOn ?? null);
 
 describe('a table gives the same books however it was saved', () => {
-  test.each(['goodreads.csv', 'kitaplarim.csv', 'openreads.csv'])('%s', async (name) => {
+  test.each([
+    'goodreads.csv',
+    'kitaplarim.csv',
+    'openreads.csv',
+    'bookbuddy.csv',
+    'book-catalogue.csv',
+    'zotero.csv',
+  ])('%s', async (name) => {
     const [header, ...rows] = Papa.parse(fixture(name).toString().trim()).data;
     const { books } = await preview(fixture(name));
     const savings = fc.record({
@@ -168,7 +175,7 @@ test('whatever the cells hold, what the preview accepts can be saved', async () 
     ),
     fc.constantFrom('a😀'.repeat(200), 'x,'.repeat(150)),
   );
-  for (const name of ['goodreads.csv', 'storygraph.csv', 'kitaplarim.csv']) {
+  for (const name of ['goodreads.csv', 'storygraph.csv', 'kitaplarim.csv', 'bookbuddy.csv']) {
     const [header, ...clean] = Papa.parse(fixture(name).toString().trim()).data;
     const row = fc.array(cell, { minLength: header.length, maxLength: header.length });
     await fc.assert(

@@ -15,14 +15,21 @@ async function read(name, app) {
 test('Goodreads', async () => {
   const { lines, books, problems } = await read('goodreads.csv', 'Goodreads');
   expect(lines).toEqual([
-    'İnce Memed (İnce Memed, #1)|Yaşar Kemal|9789754180084|finished|5|>? >2024-03-05',
+    'İnce Memed|Yaşar Kemal|9789754180084|finished|5|>? >2024-03-05',
     '1984|George Orwell|9789750718533|finished|4|>?',
     'Çalıkuşu|Reşat Nuri Güntekin||want||',
     'Huzur|Ahmet Hamdi Tanpınar||reading||>',
     'Tutunamayanlar|Oğuz Atay||want||',
   ]);
   expect(books[0]).toMatchObject({
-    details: { publisher: 'Adam', year: 1995, currentPage: 436, tags: ['köy', 'imzalı'] },
+    details: {
+      series: [{ name: 'İnce Memed', number: '1' }],
+      acquiredOn: '2015-06-02',
+      publisher: 'Adam',
+      year: 1995,
+      currentPage: 436,
+      tags: ['köy', 'imzalı'],
+    },
     review: 'Çukurova gözümün önünde.\n\nYine okurum & öneririm <3',
     notes: ['Dedemden kaldı'],
     owned: true,
@@ -159,4 +166,85 @@ test('a workbook opens at its sheet of books, with numbers and dates as they sho
   );
   expect(books.map(line)).toEqual(['1984||9789750718533|finished||>2024-03-05']);
   expect(groups.all[0].row).toBe(5);
+});
+
+test('BookBuddy', async () => {
+  const { lines, books, problems } = await read('bookbuddy.csv', 'BookBuddy');
+  expect(lines).toEqual([
+    'Yaban|Yakup Kadri||finished||>?',
+    'Sıcak Külleri|Oya Baydar + Melek Ulagay||want||',
+    'İlyada|Homeros + Azra Erhat||want||',
+    'Körlük|José Saramago||want||',
+  ]);
+  expect(books[0].loan).toMatchObject({ borrowerName: 'Komşu Deniz', lentAt: '2024-01-05' });
+  expect([books[3].details.language, problems]).toEqual(['pt', []]);
+});
+
+test('Book Catalogue', async () => {
+  const { lines, books } = await read('book-catalogue.csv', 'Book Catalogue');
+  expect(lines).toEqual([
+    'Kuyucaklı Yusuf|Sabahattin Ali||finished||2020-02-01>2020-02-20',
+    'Bir Dönem İki Kadın|Oya Baydar + Melek Ulagay||want||',
+  ]);
+  expect(books).toMatchObject([
+    { details: { tags: [] }, place: null, loan: { borrowerName: 'Komşu Deniz', state: 'out' } },
+    { details: { tags: ['Anı'] }, place: null, loan: null },
+  ]);
+});
+
+test('Zotero', async () => {
+  const { lines, books, problems, leftOut } = await read('zotero.csv', 'Zotero');
+  expect(lines).toEqual(['Yüzyıllık Yalnızlık|Gabriel José García Márquez|9789754180084|want||']);
+  expect(books[0].details).toMatchObject({ year: 1984, pageCount: 464, tags: ['roman', 'latin'] });
+  expect([problems, leftOut]).toEqual([['3 notABook'], ['Key']]);
+});
+
+test('LibraryThing’s JSON', async () => {
+  const { lines } = await read('librarything.json', 'LibraryThing');
+  expect(lines).toEqual(['Yaban|Yakup Kadri|9789754180084|want||']);
+  const book = {
+    books_id: '7',
+    title: 'K&ouml;rl&uuml;k',
+    authors: [{ lf: 'Saramago, José' }, { lf: 'Ergüden, Işık', role: 'Translator' }],
+    format: [{ code: '1.1.1', text: 'Paperback' }],
+    collections: ['Read but unowned'],
+    pages: '336 ',
+    awards: ['Nobel'],
+  };
+  const json = JSON.stringify({ 7: book, 8: { books_id: '8', title: 'Adsız', authors: [[]] } });
+  expect(await preview(json)).toMatchObject({
+    books: [
+      {
+        details: {
+          title: 'Körlük',
+          authors: ['José Saramago'],
+          translators: ['Işık Ergüden'],
+          binding: 'paperback',
+          ownership: 'neverOwned',
+          currentPage: 336,
+        },
+      },
+      { details: { authors: [] } },
+    ],
+    leftOut: ['books_id', 'awards'],
+  });
+  await expect(preview(json.slice(0, -9))).rejects.toMatchObject({ code: 'file_cut_short' });
+  await expect(preview('{"name":"x"}')).rejects.toMatchObject({ code: 'file_unsupported' });
+});
+
+test('JSON reads the same with other spacing, line ends and letter case', async () => {
+  const text = fixture('librarything.json').toString();
+  const { books } = await preview(text);
+  for (const variant of [
+    JSON.stringify(JSON.parse(text)),
+    JSON.stringify(Object.values(JSON.parse(text))),
+    `\ufeff${text.replaceAll('\n', '\r\n')}`,
+    text.replace(/"\w+":|Your library/g, (word) => word.toUpperCase()),
+  ]) {
+    expect((await preview(variant)).books).toEqual(books);
+  }
+});
+
+test('a list saved as .ods', async () => {
+  expect((await read('list.ods', null)).lines).toEqual(['Yaban|Yakup Kadri||want||']);
 });

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
-import { chosenBooks, EVERYTHING_NEW } from '../src/importing';
 import { libraryOf } from '@rafta/logic/sync';
+import { newBooks } from '../src/importing';
 import { importInto, preview } from './support';
 
 async function bookWith(cells) {
@@ -78,8 +78,8 @@ test('months and years between the books are headings, which can still be ticked
   expect(result.problems).toEqual(['2 heading', '3 heading', '5 heading']);
   expect(result.groups.fresh).toHaveLength(2);
   expect(titlesOf(result.books)).toEqual(['Huzur', 'Eylül']);
-  const ticked = { ...EVERYTHING_NEW, byRow: new Map([[3, true]]) };
-  expect(titlesOf(chosenBooks(result, ticked))).toEqual(['OCAK', 'Huzur', 'Eylül']);
+  const ticked = { byRow: new Map([[3, true]]) };
+  expect(titlesOf(newBooks(result, ticked))).toEqual(['OCAK', 'Huzur', 'Eylül']);
 });
 
 test('a lone title that names a month is a book', async () => {

@@ -1,17 +1,26 @@
 import { readFileSync } from 'node:fs';
 import { atOnce } from '../src/files';
 import {
-  chosenBooks,
-  EVERYTHING_NEW,
+  chosenRows,
+  DEFAULT_CHOICE,
   importEdits,
+  newBooks,
   newImportRun,
   openFile,
   previewTable,
+  revisionsToKeep,
+  undoImport,
+  withColumn,
 } from '../src/importing';
+import { locate } from '@rafta/logic/shelving';
 import { libraryOf } from '@rafta/logic/sync';
+import { undoEdits } from '@rafta/logic/undo';
+import { ENTITIES } from '@rafta/types';
+import { keyBy } from 'es-toolkit';
 
 const WORDS = {
   subtitle: 'Subtitle',
+  volume: 'Volume',
   rating: 'Rating',
   contributors: 'With',
   room: 'Home',
@@ -20,19 +29,61 @@ const WORDS = {
 
 export const fixture = (name) => readFileSync(new URL(`fixtures/${name}`, import.meta.url));
 
-export async function preview(file, { library = libraryOf(), encoding, order } = {}) {
+export async function preview(
+  file,
+  { library = libraryOf(), encoding, order, keep = [], ...options } = {},
+) {
   const { sheets } = await openFile(Buffer.from(file), encoding);
   const { table } = sheets[0];
-  const result = atOnce(previewTable(library, table, order));
+  for (const position of keep) table.columns = withColumn(table.columns, position, 'kept');
+  const result = atOnce(previewTable(library, table, { dateOrder: order, ...options }));
   const problems = result.groups.problems.flatMap(({ row, problems }) =>
     problems.map(({ cause }) => `${row} ${cause}`),
   );
-  return { ...result, table, problems, books: chosenBooks(result, EVERYTHING_NEW) };
+  const leftOut = result.spareColumns.filter(({ field }) => !field).map(({ header }) => header);
+  return { ...result, table, problems, leftOut, books: newBooks(result) };
 }
 
-export async function importInto(library, file) {
-  const { books } = await preview(file, { library });
+/** Gives the run, with the revisions that the app would store for it. */
+export async function importInto(library, file, { choice, ...options } = {}) {
+  const result = await preview(file, { library, ...options });
+  const rows = chosenRows(result, { ...DEFAULT_CHOICE, ...choice });
   const run = newImportRun(new Date(0));
-  library.edit([...importEdits(library, books, run, WORDS)].flat());
-  return run;
+  const edits = [
+    ...importEdits(library, rows, {
+      run,
+      words: WORDS,
+      sourceKeyAt: result.sourceKeyAt,
+      today: '2026-01-08',
+    }),
+  ].flat();
+  const recordsOf = () =>
+    ENTITIES.flatMap((entity) => library.rows(entity).map(({ id }) => library.record(entity, id)));
+  const before = keyBy(recordsOf(), ({ id }) => id);
+  library.edit(edits);
+  const revisions = recordsOf()
+    .filter((after) => after !== before[after.id])
+    .map((after) => ({ before: before[after.id], after }));
+  return { ...run, edits, kept: JSON.parse(JSON.stringify(revisionsToKeep(run, revisions))) };
+}
+
+export function undo(library, run, idsInUse) {
+  const plan = atOnce(undoImport(library, run, run.kept ?? [], idsInUse));
+  library.edit(undoEdits(library, plan.steps));
+  return plan;
+}
+
+export const titled = (library, start) =>
+  library.rows('book').find(({ title }) => title.startsWith(start));
+
+export function placeOf(library, title) {
+  const place = locate(library, titled(library, title).id);
+  return (
+    place && [
+      place.room.name,
+      place.bookcase.name,
+      place.shelf.label || place.shelfNumber,
+      place.position,
+    ]
+  );
 }

@@ -19,7 +19,7 @@ export { ForeignReplyError, synchronize, type SyncTransport } from './replica/sy
 export type { RefusedChange, WriteQueue } from './replica/WriteQueue';
 export { isLiveAfter, purgeEdit, PurgeGuard, restoreEdit, trashEdit } from './trash/edits';
 export { listsSeenChanges, seenChanges, unseenWork } from './trash/unseenWork';
-export { asCreated } from './undo/asCreated';
+export { asCreated, isEditedSinceCreation } from './undo/asCreated';
 export { isStepCurrent, planUndo, type UndoPlan } from './undo/planUndo';
 export { revisionsOf, type Revision } from './undo/revisions';
 export { groupRefusals, MISSING_RECORD_CODES } from './refusals/groupRefusals';

@@ -1,8 +1,17 @@
-import { kindOf, type Edit, type Fields, type FieldValues, type SyncedRecord } from '@rafta/types';
+import {
+  kindOf,
+  type Book,
+  type Edit,
+  type Fields,
+  type FieldValues,
+  type SyncedRecord,
+} from '@rafta/types';
 import { pick } from 'es-toolkit';
-import { fillGaps, isEmptyValue } from '@rafta/logic/books';
+import { fillGaps, isEmptyValue, withinPageCount } from '@rafta/logic/books';
 import { derivedId } from '@rafta/logic/ids';
-import { SYNC_MODEL, type RecordSource } from '@rafta/logic/sync';
+import { isShelvable } from '@rafta/logic/shelving';
+import { SYNC_MODEL, type Library, type RecordSource } from '@rafta/logic/sync';
+import { mergeDetails, missingDates } from '../merging';
 
 const REVIEW_FIELDS = ['feeling', 'text', 'stars'];
 
@@ -26,21 +35,41 @@ function lostTextAsNote(source: RecordSource, held: SyncedRecord, { text }: Fiel
   return source.record('note', entityId) ? [] : [note];
 }
 
+const editOf = ({ entity, id }: SyncedRecord, set: FieldValues): Edit[] =>
+  Object.keys(set).length > 0 ? [{ entity, entityId: id, set } as Edit] : [];
+
 /** For a record that both sides hold: the library's values stand, and the archive only adds. */
 export function mergeRecord(
-  source: RecordSource,
+  library: Library,
   held: SyncedRecord,
   archived: FieldValues,
   isRestored: (id: unknown) => boolean,
 ): Edit[] {
-  const lostItsShelf = held.fields.shelfId === null && isRestored(archived.shelfId);
+  const lostItsShelf =
+    !library.row('shelf', String(held.fields.shelfId)) && isRestored(archived.shelfId);
   const set = {
     ...gapsFilled(held, archived),
     ...(lostItsShelf && pick(archived, ['shelfId', 'shelfOrder'])),
   };
-  const filling = { entity: held.entity, entityId: held.id, set } as Edit;
-  return [
-    ...(Object.keys(set).length > 0 ? [filling] : []),
-    ...lostTextAsNote(source, held, archived),
-  ];
+  return [...editOf(held, set), ...lostTextAsNote(library, held, archived)];
+}
+
+function bookGains(library: Library, book: Book, archived: Fields<'book'>): FieldValues {
+  const { set } = mergeDetails(library, book, archived);
+  const takesPlace = !book.shelfId && archived.shelfId && isShelvable({ ...book, ...set });
+  const takesStatus = book.status === 'want' && archived.status !== 'want';
+  return {
+    ...withinPageCount(book, set),
+    ...(takesPlace && pick(archived, ['shelfId', 'shelfOrder'])),
+    ...(takesStatus && pick(archived, ['status', 'currentPage'])),
+    ...(!book.coverUrl && archived.coverUrl && pick(archived, ['coverUrl', 'coverColor'])),
+  };
+}
+
+/** A twin shares no past with the archived record, so its place and status are gaps too. */
+export function mergeTwin(library: Library, held: SyncedRecord, fields: FieldValues): Edit[] {
+  const archived = { ...kindOf(held.entity).defaults, ...fields };
+  const [book, read] = [library.row('book', held.id), library.row('read', held.id)];
+  if (book) return editOf(held, bookGains(library, book, archived as Fields<'book'>));
+  return read ? editOf(held, missingDates(read, archived as Fields<'read'>)) : [];
 }

@@ -13,7 +13,8 @@ import { earliestBooks, roomForBooks } from '@rafta/logic/plans';
 import type { Library, RecordSource } from '@rafta/logic/sync';
 import { compareKeys } from '@rafta/logic/text';
 import { restoreEdit } from '@rafta/logic/trash';
-import { mergeRecord } from './mergeRecord';
+import { findTwins } from './findTwins';
+import { mergeRecord, mergeTwin } from './mergeRecord';
 import type { Archive } from './readArchive';
 
 export interface Restoring {
@@ -23,6 +24,8 @@ export interface Restoring {
   added: Partial<Record<Entity, number>>;
   /** How many records that are already here gain something. */
   completed: number;
+  /** Books that the library holds under another id, which are completed and not added. */
+  booksMatched: number;
   /** Books that the plan has no room for, or has locked. */
   booksWithheld: number;
   /** The pictures to give to books and photos once they are saved, with their names in the zip. */
@@ -44,17 +47,26 @@ function idChainOf(target: Target, entity: Entity, id: string): string[] {
   return isDeleted ? [id, ...idChainOf(target, entity, derivedId('restored', id))] : [id];
 }
 
+function parentKeyOf(entity: Entity, fields: FieldValues): string {
+  const [parent] = kindOf(entity).references;
+  return parent ? `${parent.entity}/${String(fields[parent.field])}` : '';
+}
+
 class Restorer {
   readonly result: Restoring = {
     groups: [],
     added: {},
     completed: 0,
+    booksMatched: 0,
     booksWithheld: 0,
     covers: [],
   };
   /** The id in the library of each archived record that may be written to. */
   private readonly ids = new Map<string, string>();
-  private readonly created = new Set<unknown>();
+  /** The library's own id for what it holds under another, by the same key. */
+  private readonly twins = new Map<string, string>();
+  /** The records that are made, or found as twins. */
+  private readonly restored = new Set<unknown>();
   private readonly openBooks: string[] | null;
   private readonly earnedBySession: Partial<Record<string, { id: string }[]>>;
   private room: number;
@@ -69,6 +81,22 @@ class Restorer {
     this.earnedBySession = groupBy(target.rows('earnedDay'), (day) => day.sessionId ?? '');
   }
 
+  *matchTwins(entity: Entity, records: readonly [string, FieldValues][]): Steps<void> {
+    if (this.target.count(entity) === 0) return;
+    const takenIds = new Set<string>();
+    const missing: (FieldValues & { id: string })[] = [];
+    yield* stepThrough(records, ([id, fields]) => {
+      const held = this.target.row(entity, idChainOf(this.target, entity, id).at(-1) ?? id);
+      if (held) takenIds.add(held.id);
+      else missing.push({ ...fields, id });
+    });
+    const twins = yield* findTwins(this.target, entity, missing, takenIds, (fields) =>
+      this.ids.get(parentKeyOf(entity, fields)),
+    );
+    for (const [archivedId, id] of twins) this.twins.set(`${entity}/${archivedId}`, id);
+    if (entity === 'book') this.result.booksMatched = twins.size;
+  }
+
   take(entity: Entity, archivedId: string, archived: FieldValues): void {
     const fields = { ...archived, ...UNLINKED[entity] };
     for (const { entity: target, field, onDelete } of kindOf(entity).references) {
@@ -77,9 +105,18 @@ class Restorer {
       if (fields[field] === null && onDelete === 'cascade') return;
     }
     if (typeof fields.behindId === 'string') {
-      fields.behindId = idChainOf(this.target, entity, fields.behindId).at(-1);
+      fields.behindId =
+        this.twins.get(`shelf/${fields.behindId}`) ??
+        idChainOf(this.target, entity, fields.behindId).at(-1);
     }
-    const line = idChainOf(this.target, entity, this.firstId(entity, archivedId, archived, fields));
+    // The reading log already counts the sessions of a trashed book.
+    if (entity === 'readingSession' && this.staysInTrash(entity, archivedId, archived)) return;
+    const twinId = this.twins.get(`${entity}/${archivedId}`);
+    const line = idChainOf(
+      this.target,
+      entity,
+      twinId ?? this.firstId(entity, archivedId, archived, fields),
+    );
     const id = line.at(-1) ?? archivedId;
     const held = this.target.record(entity, id);
     if (entity === 'earnedDay' && (line.length > 1 || this.hasSession(fields.sessionId))) return;
@@ -92,13 +129,16 @@ class Restorer {
     if (hidden || !held) this.result.added[entity] = (this.result.added[entity] ?? 0) + 1;
 
     if (held) {
-      const edits = mergeRecord(this.target, held, fields, (other) => this.created.has(other));
+      if (twinId) this.restored.add(id);
+      const edits = twinId
+        ? mergeTwin(this.target, held, fields)
+        : mergeRecord(this.target, held, fields, (other) => this.restored.has(other));
       if (hidden?.trashedAt) edits.unshift(restoreEdit(held) as Edit);
       if (edits.length === 0) return;
       if (!hidden) this.result.completed += 1;
       this.result.groups.push(edits);
     } else {
-      this.created.add(id);
+      this.restored.add(id);
       const replaced = entity === 'readingSession' ? this.withoutEarnedDays(line) : [];
       this.result.groups.push([{ entity, entityId: id, set: fields } as Edit, ...replaced]);
     }
@@ -106,10 +146,21 @@ class Restorer {
 
   /** A book's one review or PDF position follows the book's id, on every device alike. */
   private firstId(entity: Entity, id: string, archived: FieldValues, fields: FieldValues): string {
-    if (!ONE_PER_BOOK.includes(entity)) return id;
+    if (!ONE_PER_BOOK.includes(entity)) {
+      return this.staysInTrash(entity, id, archived) ? derivedId('restored', id) : id;
+    }
     const bookId = String(fields.bookId);
     const heldId = this.target.children(entity, bookId)[0]?.id;
     return heldId ?? (bookId === archived.bookId ? id : derivedId(entity, bookId));
+  }
+
+  /** It is hidden under a trashed parent, whose twin takes that parent's place. */
+  private staysInTrash(entity: Entity, id: string, archived: FieldValues): boolean {
+    const hidden = this.target.hiddenRow(entity, id);
+    const parentKey = parentKeyOf(entity, archived);
+    return (
+      hidden !== undefined && this.twins.has(parentKey) && parentKeyOf(entity, hidden) === parentKey
+    );
   }
 
   private admitBook(id: string): boolean {
@@ -149,6 +200,7 @@ export function* planRestore(target: Target, archive: Archive, plan: Plan): Step
   for (const entity of ENTITIES) {
     const records = [...archive.records[entity]];
     if (entity === 'book') records.sort(addedFirst);
+    yield* restorer.matchTwins(entity, records);
     yield* stepThrough(records, ([id, fields]) => restorer.take(entity, id, fields));
   }
   return restorer.result;

@@ -84,7 +84,7 @@ export function* bookTable(library: Library, language: AppLanguage): Steps<strin
   const line = (cells: string[]): string =>
     `${Papa.unparse([cells], { delimiter: separator })}\r\n`;
   const lines = [BYTE_ORDER_MARK, line(header)];
-  for (const { place, books } of shelvedBooks(library)) {
+  for (const { place, books } of shelvedBooks(library, language)) {
     yield* stepThrough(books, (book) => {
       const others = otherValuesOf(library, book, place, language);
       const values = COLUMNS.map((name) =>

@@ -1,25 +1,37 @@
-import type { Book } from '@rafta/types';
+import type { AppLanguage, Book } from '@rafta/types';
 import {
   isShelvable,
+  locateShelves,
   orderedBookcases,
   orderedBooks,
   orderedRooms,
-  orderedShelves,
+  type ShelfLocation,
 } from '@rafta/logic/shelving';
 import type { Library } from '@rafta/logic/sync';
+import { TABLE_WORDS } from './tableWords';
 
 export interface ShelvedBooks {
   place: Record<'room' | 'bookcase' | 'shelf', string | number>;
   books: readonly Book[];
 }
 
+function shelfCell(
+  { kind, front, shelfNumber }: ShelfLocation,
+  language: AppLanguage,
+): string | number {
+  const name = front.label || shelfNumber;
+  if (kind === 'shelf') return name;
+  const word = TABLE_WORDS[language].places[kind];
+  return kind === 'backRow' ? `${name}, ${word}` : word;
+}
+
 /** Every shelf as one would walk the home, then Unplaced and the books that need no shelf. */
-export function shelvedBooks(library: Library): ShelvedBooks[] {
+export function shelvedBooks(library: Library, language: AppLanguage): ShelvedBooks[] {
   const shelves = orderedRooms(library).flatMap((room) =>
     orderedBookcases(library, room.id).flatMap((bookcase) =>
-      orderedShelves(library, bookcase.id).map((shelf, index) => ({
-        place: { room: room.name, bookcase: bookcase.name, shelf: shelf.label || index + 1 },
-        books: orderedBooks(library, shelf.id),
+      locateShelves(library, bookcase.id).map((location) => ({
+        place: { room: room.name, bookcase: bookcase.name, shelf: shelfCell(location, language) },
+        books: orderedBooks(library, location.shelf.id),
       })),
     ),
   );

@@ -4,6 +4,7 @@
 const en = {
   separator: ',',
   yes: 'Yes',
+  places: { backRow: 'back row', pile: 'Pile', box: 'Box' },
   statuses: { want: 'To read', reading: 'Reading', finished: 'Finished', paused: 'Paused' },
   headers: {
     room: 'Room',
@@ -22,6 +23,7 @@ const en = {
 const tr: typeof en = {
   separator: ';',
   yes: 'Evet',
+  places: { backRow: 'arka sıra', pile: 'Yığın', box: 'Koli' },
   statuses: { want: 'Okunacak', reading: 'Okunuyor', finished: 'Okundu', paused: 'Ara verildi' },
   headers: {
     room: 'Oda',

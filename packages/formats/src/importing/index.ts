@@ -1,12 +1,16 @@
 export { readDate, type DateOrder } from './cells/dates';
+export type { NamedPlace } from './cells/places';
+export * from './choice';
 export * from './columns';
 export { MATCHABLE_FIELDS, type Field } from './formats/format';
 export * from './openFile';
 export * from './preview';
 export type { Entry, ImportedBook, Problem } from './rows/entry';
-export { importEdits } from './saving/importEdits';
-export { newImportRun, type ImportRun } from './saving/importRun';
-export { undoImport, type ImportUndo } from './saving/undoImport';
+export type { BlankPlaces } from './rows/places';
+export { importEdits, type ChosenRow } from './saving/importEdits';
+export type { Difference, Merge, MergeField } from './saving/planMerge';
+export { idsOf, newImportRun, type ImportRun } from './saving/importRun';
+export { revisionsToKeep, undoImport, type ImportUndo } from './saving/undoImport';
 export type { Sheet, Table } from './table/findHeader';
 
 // The operator's catalogue loader reads its cells by the same rules.

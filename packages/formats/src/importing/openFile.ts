@@ -1,12 +1,24 @@
 import { LIMITS } from '@rafta/types';
 import { ARCHIVE_LIMITS, isArchive, readArchive, type Archive } from '../archive';
-import { decodeText, FileError, isZip, readText, runSteps, ZipFile, type OnStep } from '../files';
+import {
+  decodeText,
+  FileError,
+  isZip,
+  readText,
+  runSteps,
+  ZipFile,
+  type OnStep,
+  type Steps,
+} from '../files';
 import { readDelimited } from './table/delimited';
-import type { Sheet } from './table/findHeader';
+import type { Sheet, Table } from './table/findHeader';
+import { isJson, readJson } from './table/json';
 
 const ODS_TYPE = 'application/vnd.oasis.opendocument.spreadsheet';
 
-export type OpenedFile = { archive: Archive } | { sheets: [Sheet, ...Sheet[]] };
+/** Each kind has a preview of its own. */
+export type OpenedFile =
+  { kind: 'archive'; archive: Archive } | { kind: 'table'; sheets: [Sheet, ...Sheet[]] };
 
 /** Refuses by size alone, before any of the file is read. An archive's covers need more room. */
 export function checkFileSize({ name, size }: { name: string; size: number }): void {
@@ -19,6 +31,26 @@ function hasRows({ table: { grid, headerIndex, columns } }: Sheet): boolean {
   const first = columns.includes('title') ? headerIndex + 1 : 0;
   return grid.some((cells, index) => index >= first && cells.some((cell) => cell.trim()));
 }
+
+function tableFile(sheets: Sheet[]): OpenedFile {
+  const [first, ...others] = sheets.filter(hasRows);
+  if (!first) throw new FileError('file_empty');
+  return { kind: 'table', sheets: [first, ...others] };
+}
+
+function* singleTable(reading: Steps<Table>): Steps<OpenedFile> {
+  return tableFile([{ name: '', table: yield* reading }]);
+}
+
+interface TextReader {
+  recognizes: (text: string) => boolean;
+  read: (text: string) => Steps<OpenedFile>;
+}
+
+/** The first that recognizes a text reads it. Any other text is taken for a delimited table. */
+const TEXT_READERS: TextReader[] = [
+  { recognizes: isJson, read: (text) => singleTable(readJson(text)) },
+];
 
 const isXls = (bytes: Uint8Array): boolean =>
   [0xd0, 0xcf, 0x11, 0xe0].every((byte, index) => bytes[index] === byte);
@@ -38,19 +70,15 @@ export async function openFile(
   onStep?: OnStep,
 ): Promise<OpenedFile> {
   const zip = isZip(bytes) ? await ZipFile.open(bytes, onStep) : null;
-  if (zip && isArchive(zip)) return { archive: await readArchive(zip, onStep) };
+  if (zip && isArchive(zip)) return { kind: 'archive', archive: await readArchive(zip, onStep) };
   if (zip && !(await isWorkbook(zip))) throw new FileError('file_unsupported');
   if (bytes.length > LIMITS.importBytes) throw new FileError('file_too_large');
 
-  let sheets: Sheet[];
   if (zip || isXls(bytes)) {
     const { readWorkbook } = await import('./workbook/readWorkbook');
-    sheets = await readWorkbook(zip ?? bytes, onStep);
-  } else {
-    const text = await runSteps(readText(bytes, encoding), onStep);
-    sheets = [{ name: '', table: await runSteps(readDelimited(text), onStep) }];
+    return tableFile(await readWorkbook(zip ?? bytes, onStep));
   }
-  const [first, ...others] = sheets.filter(hasRows);
-  if (!first) throw new FileError('file_empty');
-  return { sheets: [first, ...others] };
+  const text = await runSteps(readText(bytes, encoding), onStep);
+  const reader = TEXT_READERS.find(({ recognizes }) => recognizes(text));
+  return runSteps(reader?.read(text) ?? singleTable(readDelimited(text)), onStep);
 }

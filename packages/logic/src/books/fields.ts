@@ -110,7 +110,7 @@ const ROWS = {
       en: 'Year',
       tr: 'Basım yılı',
       aliases:
-        'Published, Year published, Publication year, Pub year, Date published, Publication date, Yıl, Yılı, Basım yeri ve yılı, Baskı yılı, Yayın yılı, Yayım yılı, Basım tarihi, Yayın tarihi',
+        'Published, Year published, Publication year, Pub year, Date published, Publication date, Publish date, Published date, Publish year, Published year, Release date, Release year, Yıl, Yılı, Basım yeri ve yılı, Baskı yılı, Yayın yılı, Yayım yılı, Basım tarihi, Yayın tarihi',
     },
   },
   language: {
@@ -130,7 +130,7 @@ const ROWS = {
       en: 'Pages',
       tr: 'Sayfa sayısı',
       aliases:
-        'Page count, Number of pages, No of pages, # of pages, Total pages, Sayfa, Sayfa say, Toplam sayfa, Sayfa adedi',
+        'Page count, Number of pages, Num pages, No of pages, # of pages, Total pages, Sayfa, Sayfa say, Toplam sayfa, Sayfa adedi',
     },
   },
   tags: {

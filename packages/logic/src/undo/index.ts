@@ -4,7 +4,7 @@ import type { Library, Rows } from '../library';
 import { siblingsOf } from '../shelving';
 import type { MemoryLibrary } from '../sync';
 
-export { asCreated } from '@rafta/sync';
+export { asCreated, isEditedSinceCreation } from '@rafta/sync';
 export type Revision = engine.Revision<Entity>;
 export type UndoPlan = engine.UndoPlan<Entity>;
 

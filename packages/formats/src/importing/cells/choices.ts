@@ -6,8 +6,9 @@ type Names = Partial<Record<string, string>>;
 
 const BINDING_WORDS = {
   paperback:
-    'softcover, softback, trade paperback, mass market paperback, pb, karton, ciltsiz, ince kapak',
-  hardcover: 'hardback, hardbound, cloth, library binding, hc, sert kapak, bez cilt',
+    'softcover, softback, trade paperback, mass market paperback, pb, karton, ciltsiz, ince kapak, paper back, Taschenbuch, broché, poche, tapa blanda, capa comum',
+  hardcover:
+    'hardback, hardbound, cloth, library binding, hc, sert kapak, bez cilt, board book, gebundene Ausgabe, relié, tapa dura, capa dura',
   leather: 'leather bound, deri, deri ciltli',
   spiral: 'spiral bound',
 };
@@ -15,14 +16,16 @@ const BINDING_WORDS = {
 /** What other apps and people write, besides our own names. */
 const OTHER_WORDS: Record<keyof typeof CHOICE_NAMES.en, Names> = {
   format: {
-    print: 'printed, physical, paper, book, kitap, basılı kitap, fiziksel',
-    ebook: 'digital, Kindle, Kindle edition, EPUB, PDF, dijital',
-    audiobook: 'audio, Audible, Audible audio, audio CD, sesli',
+    print:
+      'printed, physical, paper, book, paper book, comic book, unknown binding, kitap, basılı kitap, fiziksel',
+    ebook:
+      'digital, Kindle, Kindle edition, Nook, Kobo, EPUB, KEPUB, MOBI, AZW, AZW3, PDF, dijital',
+    audiobook: 'audio, Audible, Audible audio, audio CD, MP3 CD, audio cassette, sesli',
   },
   ownership: {
     owned: 'own, mine, bende',
     borrowed: 'ödünç, emanet',
-    givenAway: 'donated, bağışlandı',
+    givenAway: 'donated, gave away, gifted, bağışlandı',
     sold: 'sattım',
     lost: 'kayboldu',
   },

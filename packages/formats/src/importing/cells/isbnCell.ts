@@ -7,7 +7,7 @@ export type IsbnFinding =
 const ROUNDED = /^\d[.,]\d+E\+?\d+$|^97[89]\d{3}0{7}$/i;
 /** 9.789753638029E+12 still has all thirteen digits. */
 const WHOLE_WITH_EXPONENT = /^(9)[.,](\d{12})E\+?12$/i;
-const BETWEEN_NUMBERS = /[;|/\n]|,(?=\s*[\dX-]{9})/;
+const BETWEEN_NUMBERS = /[;|/\n]|,(?=\s*[\dX-]{9})|(?<=[\dX-]{10})[ :]{1,3}(?=[\dX-]{10})/i;
 const WRAPPING = /[.,]0{1,2}$|[[\]'"=,]/g;
 
 function validIsbn(digits: string): string | undefined {

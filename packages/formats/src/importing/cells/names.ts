@@ -1,14 +1,21 @@
 import { chunk, partition } from 'es-toolkit';
 import { typedLine, typedList } from '@rafta/logic/books';
+import { fold } from '@rafta/logic/text';
 
 /**
- * How a cell names people: `whole` never splits at a comma, `listed` always does, `inverted` is
- * "Surname, Name", `typed` is as in the book form, and `any` judges each cell.
+ * How a cell names people: `single` splits at neither "&" nor a comma, `whole` only at "&", `listed`
+ * at both, `inverted` is "Surname, Name", `typed` is as in the book form, and `any` judges each cell.
  */
-export type NameStyle = 'whole' | 'listed' | 'inverted' | 'typed' | 'any';
+export type NameStyle = 'single' | 'whole' | 'listed' | 'inverted' | 'typed' | 'any';
 
-const BETWEEN_PEOPLE = /[;|\n]| & /;
+const BETWEEN_ENTRIES = /[;|\n]/;
+/** The end of a firm's name, in which "&" and commas part no people. */
+const COMPANY =
+  / (a\.s|ltd|sti|inc|llc|gmbh|co|company|sons|associates|partners|ortaklari|ogullari)\.?$/;
+const BETWEEN_PEOPLE = ' & ';
 const BETWEEN_PEOPLE_IN_WORDS = /[;|\n/]| (?:&|ve|and|-|–) /;
+/** Most cells: capitalised words, with nothing that could part or credit people. */
+const ONE_PLAIN_NAME = /^(?!B[yY] )[A-ZÀ-ž][\w.À-ž]*( [A-ZÀ-ž][\w.À-ž]*){0,5}$/;
 const LIFE_YEARS = /^\d{3,4}\??[-–](\d{3,4}\??)?\.?$/;
 const SUFFIX = /^(jr|sr|ii|iii|iv|ph\.?d|m\.d)\.?$/i;
 
@@ -40,12 +47,30 @@ function splitAtCommas(text: string, style: NameStyle): string[] {
 }
 
 export function readNames(cell: string, style: NameStyle): string[] {
+  if (ONE_PLAIN_NAME.test(cell)) return [cell];
   if (style === 'typed') return typedList(cell);
   const text = style === 'any' ? cell.replace(/^by /i, '') : cell;
   const between = style === 'any' ? BETWEEN_PEOPLE_IN_WORDS : BETWEEN_PEOPLE;
   const names: string[] = [];
-  for (const part of text.split(between)) {
-    for (const name of splitAtCommas(typedLine(part), style)) if (name) names.push(name);
+  for (const written of text.split(BETWEEN_ENTRIES)) {
+    const entry = typedLine(written);
+    const people =
+      style === 'single'
+        ? [entry]
+        : entry.split(between).flatMap((part) => splitAtCommas(part.trim(), style));
+    const isCompany = people[0] !== entry && COMPANY.test(fold(entry));
+    for (const name of isCompany ? withCompanyWhole(entry, style) : people)
+      if (name) names.push(name);
   }
   return names;
+}
+
+/** The firm is what follows the last comma, unless only its legal form does: "Sams, Inc.". */
+function withCompanyWhole(entry: string, style: NameStyle): string[] {
+  const start = entry.lastIndexOf(',', entry.lastIndexOf(' ') - 2) + 1;
+  const people = entry.slice(0, Math.max(0, start - 1));
+  // In "Little, Brown & Co." no person comes before it.
+  return people.includes(' ')
+    ? [...splitAtCommas(people, style), entry.slice(start).trim()]
+    : [entry];
 }

@@ -45,6 +45,7 @@ const SCORE = /^\s*(\d+(?:[.,]\d+)?)\s*(?:stars?|y[ıi]ld[ıi]z|puan|[★⭐*]\u
 
 /** "4,5", "8/10", "4 yıldız" or "★★★½☆". */
 export function readRating(text: string): Rating | null {
+  if (isDigits(text)) return { value: Number(text) };
   const plain = text.replace(/(\d) ?½/, '$1.5').normalize('NFKC');
   const score = SCORE.exec(plain.replace(STATED_SCALE, ''))?.[1];
   if (score) return { value: Number(score.replace(',', '.')), outOf: scaleIn(plain) };

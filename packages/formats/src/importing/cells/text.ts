@@ -2,6 +2,7 @@ import { decode } from 'html-entities';
 import { fold } from '@rafta/logic/text';
 
 const KEPT_AS_TEXT = /^="[^"]*"$/;
+const NUMBER_KEPT_AS_TEXT = /^="\d*"$/;
 const ESCAPED_FORMULA = /^'+\s*[=+\-@]/;
 /** Control characters, soft hyphens, zero-width spaces, direction marks and halves of a character. */
 const INVISIBLE =
@@ -12,6 +13,7 @@ export const withPlainLineEnds = (text: string): string => text.replace(/\r(\r?\
 
 /** A cell without the wrapping that keeps a spreadsheet from calculating with it. */
 export function bareCell(cell: string): string {
+  if (NUMBER_KEPT_AS_TEXT.test(cell)) return cell.slice(2, -1);
   const text = cell.replace(INVISIBLE, '').trim();
   if (KEPT_AS_TEXT.test(text)) return text.slice(2, -1).trim();
   return text[0] === "'" && ESCAPED_FORMULA.test(text) ? text.slice(1) : text;
@@ -19,6 +21,12 @@ export function bareCell(cell: string): string {
 
 /** What people and spreadsheets write where they have nothing to say. */
 export const meansNothing = (text: string): boolean => text.length < 12 && NO_VALUE.test(text);
+
+/** A cell's text, or nothing if it says nothing. */
+export function filledText(cell: string | undefined): string {
+  const text = cell ? bareCell(cell) : '';
+  return text && meansNothing(text) ? '' : text;
+}
 
 /** A header or a known word, whatever its case, accents, spaces and punctuation. */
 export const wordKey = (text: string): string =>
@@ -32,11 +40,11 @@ export function vocabulary<Meaning extends string>(
     Object.entries<string>(words).flatMap(([meaning, list]) =>
       list
         .split(', ')
-        .flatMap((word) => [word, word.replaceAll(' ', '-'), wordKey(word)])
+        .flatMap((word) => [word, word.replaceAll(' ', '-'), wordKey(word) || fold(word)])
         .map((spelling) => [spelling, meaning as Meaning] as const),
     ),
   );
-  return (word) => meanings.get(word) ?? meanings.get(wordKey(word));
+  return (word) => meanings.get(word) ?? meanings.get(wordKey(word) || fold(word));
 }
 
 const LINE_TAG = /<br\s*\/?>|<\/(div|li)>/gi;

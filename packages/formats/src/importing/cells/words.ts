@@ -22,6 +22,7 @@ const answerNamed = vocabulary({
 
 /** A word, a tick or a count as a yes or a no. */
 export function readAnswer(text: string): boolean | undefined {
+  if (!text) return undefined;
   if (/^\d+([.,]0+)?$/.test(text)) return parseInt(text, 10) > 0;
   if (/^[✓✔✅☑+]/.test(text)) return true;
   if (/^[✗✘❌☐]/.test(text)) return false;

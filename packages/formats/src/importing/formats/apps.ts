@@ -3,12 +3,18 @@ import type { Format } from './format';
 export const APP_FORMATS: readonly Format[] = [
   {
     app: 'Goodreads',
-    marks: ['Exclusive Shelf', 'My Rating'],
-    names: 'whole',
+    marks: [
+      'Exclusive Shelf',
+      'Author l-f',
+      'Bookshelves with positions',
+      'My Rating + Bookshelves',
+      'My Rating + Additional Authors',
+    ],
+    names: 'single',
     html: true,
     headers: {
       title: ['Title'],
-      authors: ['Author'],
+      authors: ['Author', 'Author l-f'],
       contributors: ['Additional Authors'],
       isbn: ['ISBN', 'ISBN13'],
       publisher: ['Publisher'],
@@ -23,11 +29,14 @@ export const APP_FORMATS: readonly Format[] = [
       review: ['My Review'],
       notes: ['Private Notes'],
       owned: ['Owned Copies'],
+      acquiredOn: ['Original Purchase Date'],
+      acquiredFrom: ['Original Purchase Location'],
+      copyNote: ['Condition Description'],
     },
   },
   {
     app: 'StoryGraph',
-    marks: ['Read Status', 'Star Rating', 'Last Date Read'],
+    marks: ['ISBN/UID', 'Read Status + Last Date Read', 'Read Status + Dates Read', 'Moods + Pace'],
     names: 'listed',
     html: true,
     headers: {
@@ -48,7 +57,8 @@ export const APP_FORMATS: readonly Format[] = [
   },
   {
     app: 'LibraryThing',
-    marks: ['Primary Author', 'Collections'],
+    marks: ['Primary Author', 'Sort Character', 'books_id'],
+    unused: ['Barcode', 'ean', 'genre'],
     names: 'inverted',
     html: true,
     ratedMeansRead: true,
@@ -57,7 +67,7 @@ export const APP_FORMATS: readonly Format[] = [
       authors: ['Primary Author'],
       contributors: ['Secondary Author'],
       roles: ['Secondary Author Roles', 'Secondary Author Role'],
-      isbn: ['ISBN', 'ISBNs'],
+      isbn: ['ISBN', 'ISBNs', 'originalisbn'],
       publication: ['Publication'],
       year: ['Date'],
       language: ['Languages'],
@@ -71,12 +81,35 @@ export const APP_FORMATS: readonly Format[] = [
       notes: ['Comment', 'Private Comment'],
       tags: ['Tags'],
       copies: ['Copies'],
+      format: ['Media'],
+      acquiredFrom: ['From Where'],
+      lentTo: ['Lending Patron'],
+      lentOn: ['Lending Start'],
+      returned: ['Lending Status'],
     },
   },
-  ...['author_sort', 'title_sort', 'series_index', 'library_name', 'pubdate'].map(calibre),
+  {
+    app: 'Calibre',
+    marks: [
+      'author_sort',
+      'title_sort',
+      'series_index + authors',
+      'library_name + authors',
+      'pubdate + authors',
+    ],
+    // Its comments are the publisher's description.
+    unused: ['comments'],
+    names: 'whole',
+    headers: {
+      authors: ['authors', 'author_sort'],
+      year: ['pubdate'],
+      format: ['formats'],
+      addedOn: ['timestamp'],
+    },
+  },
   {
     app: 'Openreads',
-    marks: ['my_review', 'book_format', 'deleted'],
+    marks: ['book_format + my_review', 'book_format + deleted', 'readings + olid'],
     names: 'any',
     headers: {
       title: ['title'],
@@ -91,12 +124,13 @@ export const APP_FORMATS: readonly Format[] = [
       review: ['my_review'],
       notes: ['notes'],
       tags: ['tags'],
+      format: ['book_format'],
       deleted: ['deleted'],
     },
   },
   {
     app: 'BookWyrm',
-    marks: ['author_text'],
+    marks: ['author_text', 'review_cw', 'inventaire_id'],
     names: 'listed',
     html: true,
     headers: {
@@ -115,7 +149,8 @@ export const APP_FORMATS: readonly Format[] = [
   },
   {
     app: 'Libib',
-    marks: ['item_type', 'creators'],
+    marks: ['creators', 'ean_isbn13', 'upc_isbn10'],
+    unused: ['first_name', 'last_name'],
     names: 'listed',
     headers: {
       medium: ['item_type'],
@@ -138,7 +173,9 @@ export const APP_FORMATS: readonly Format[] = [
   },
   {
     app: 'Jelu',
-    marks: ['read_dates', 'dropped_dates'],
+    marks: ['read_dates + authors', 'dropped_dates'],
+    // Its "Date Read" is filled for a book that is still being read.
+    unused: ['Date Read'],
     names: 'listed',
     headers: {
       title: ['Title'],
@@ -147,32 +184,58 @@ export const APP_FORMATS: readonly Format[] = [
       publisher: ['Publisher'],
       status: ['Shelves'],
       startedOn: ['currently_reading'],
-      // Its "Date Read" is filled for a book that is still being read.
       finishedOn: ['read_dates'],
       stoppedOn: ['dropped_dates'],
       tags: ['tags'],
       owned: ['owned'],
     },
   },
-];
-
-/** Whoever exports from Calibre picks the columns, so any one of its own marks it. */
-function calibre(mark: string): Format {
-  return {
-    app: 'Calibre',
-    marks: [mark, 'title', 'authors'],
-    names: 'whole',
+  {
+    app: 'BookBuddy',
+    marks: [
+      'Google VolumeID',
+      'Uploaded Image URL',
+      'Author + Author (Last, First)',
+      'Loaned To + Date Loaned',
+    ],
+    names: 'listed',
     headers: {
-      title: ['title'],
-      authors: ['authors'],
-      isbn: ['isbn'],
-      publisher: ['publisher'],
-      year: ['pubdate'],
-      language: ['languages'],
-      pageCount: ['#pages'],
-      status: ['#read'],
-      stars: ['rating'],
-      tags: ['tags'],
+      pageCount: ['Number of Pages', 'Length'],
+      ownership: ['Not Owned Reason'],
+      notOwned: ['Wish List', 'Returned from Borrow'],
+      formerlyOwned: ['Previously Owned'],
     },
-  };
-}
+  },
+  {
+    app: 'Book Catalogue',
+    marks: ['author_details', 'series_details', 'book_uuid + bookshelf'],
+    names: 'inverted',
+    articleLast: true,
+    headers: {
+      authors: ['author_details'],
+      series: ['series_details'],
+      collections: ['bookshelf'],
+      startedOn: ['read_start'],
+      finishedOn: ['read_end'],
+    },
+  },
+  {
+    app: 'Zotero',
+    marks: [
+      'Manual Tags',
+      'Abstract Note',
+      'Item Type + Key',
+      'Item Type + Num Pages',
+      'Item Type + Publication Year',
+    ],
+    // These place an article in its journal.
+    unused: ['Pages', 'Series Title', 'Volume'],
+    names: 'inverted',
+    html: true,
+    headers: {
+      medium: ['Item Type'],
+      tags: ['Manual Tags'],
+      contributors: ['Editor', 'Contributor'],
+    },
+  },
+];

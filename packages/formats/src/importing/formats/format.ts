@@ -1,10 +1,16 @@
 import type { NameStyle } from '../cells/names';
-import { bookColumnsWith, type BookColumn } from '@rafta/logic/books';
+import {
+  BOOK_FIELDS,
+  bookColumnsWith,
+  isBookColumn,
+  type BookColumn,
+  type FieldType,
+} from '@rafta/logic/books';
 
 /** What a column can hold besides a book's details, by the detail that it is offered after. */
 const OTHER_FIELDS = {
   title: ['subtitle'],
-  authors: ['surname'],
+  authors: ['surname', 'coauthors'],
   pageCount: [
     'status',
     'currentPage',
@@ -15,8 +21,23 @@ const OTHER_FIELDS = {
     'readCount',
     'review',
     'notes',
+    'kept',
   ],
-  tags: ['room', 'bookcase', 'shelf', 'place', 'owned', 'copies'],
+  tags: [
+    'room',
+    'bookcase',
+    'shelf',
+    'shelfRow',
+    'box',
+    'place',
+    'owned',
+    'copies',
+    'lentTo',
+    'lentOn',
+    'dueOn',
+    'returned',
+    'borrowedFrom',
+  ],
   series: ['seriesNumber'],
   price: ['currency'],
 } as const;
@@ -36,10 +57,31 @@ export type Field =
   /** "Publisher (1999), Edition: 2, 320 pages". */
   | 'publication'
   | 'stoppedOn'
-  /** Only evidence of the order of day and month. */
+  /** When it entered the other app, which stands in for the date acquired. */
   | 'addedOn'
+  | 'notOwned'
+  | 'formerlyOwned'
   | 'medium'
   | 'deleted';
+
+const LIST_TYPES: readonly FieldType[] = ['names', 'tags', 'isbn'];
+const LIST_FIELDS: readonly Field[] = [
+  'coauthors',
+  'contributors',
+  'collections',
+  'review',
+  'notes',
+  'kept',
+  'notOwned',
+  'status',
+  'startedOn',
+  'finishedOn',
+  'topics',
+];
+
+export const takesSeveralColumns = (field: Field): boolean =>
+  LIST_FIELDS.includes(field) ||
+  (field !== 'authors' && isBookColumn(field) && LIST_TYPES.includes(BOOK_FIELDS[field].type));
 
 /** What each column of a table holds, from the left. Null is left out. */
 export type Columns = readonly (Field | null)[];
@@ -47,10 +89,17 @@ export type Columns = readonly (Field | null)[];
 export interface Format {
   /** The app that writes it. A reader's own sheet has none. */
   app: string | null;
-  /** Headers that together only this app writes. */
+  /** Headers that only this app writes, alone or together as "A + B". Any one is enough. */
   marks: readonly string[];
+  /** Those that a reader's own sheet may have need no mention. */
   headers: Partial<Record<Field, readonly string[]>>;
+  /** Its headers that do not mean what they would in a reader's own sheet. */
+  unused?: readonly string[];
   names: NameStyle;
+  /** Where the authors' column is written otherwise than the other names. */
+  authorNames?: NameStyle;
+  /** It writes "Hobbit, The". */
+  articleLast?: true;
   /** Its text may hold HTML tags and entities. */
   html?: true;
   /** It has no status, so a rating is the sign that a book was read. */

@@ -1,5 +1,5 @@
-import { typedLine } from '@rafta/logic/books';
-import { readDate, type DateOrder } from '../cells/dates';
+import { typedLine, type ChoiceField } from '@rafta/logic/books';
+import type { DateOrder, DateReadings } from '../cells/dates';
 import { readCount } from '../cells/numbers';
 import { bareCell, clip, meansNothing, withoutHtml } from '../cells/text';
 import type { StatedStatus } from '../cells/words';
@@ -14,8 +14,13 @@ export interface Conventions {
   ratingScale: number;
   /** Of a price that names none. */
   currency: string;
-  /** Remembers its answers, since a few shelves' names recur in every row. */
+  /** The latest date that has begun anywhere on Earth. */
+  lastDate: string;
+  header: readonly string[];
+  // These three cache their answers, since the same few values recur in every row.
   statusNamed: (word: string) => StatedStatus | undefined;
+  choiceNamed: Record<ChoiceField, (word: string) => string | undefined>;
+  readDate: (cell: string) => DateReadings;
 }
 
 const NO_CELLS: readonly string[] = [];
@@ -56,11 +61,24 @@ export class RowCells {
   }
 
   first(field: Field): string {
+    const positions = this.conventions.positions.get(field);
+    if (!positions) return '';
     let first = '';
-    for (const position of this.conventions.positions.get(field) ?? []) {
-      first ||= this.textAt(position, field);
-    }
+    for (const position of positions) first ||= this.textAt(position, field);
     return first;
+  }
+
+  /** Each filled column that holds this field, as "Header: text". */
+  labelled(field: Field): readonly string[] {
+    const { positions, header } = this.conventions;
+    const lines = positions.get(field)?.flatMap((position) => {
+      const [name, text] = [
+        typedLine(bareCell(header[position] ?? '')),
+        this.textAt(position, field),
+      ];
+      return text ? [name ? `${name}: ${text}` : text] : [];
+    });
+    return lines ?? NO_CELLS;
   }
 
   /** Text as one line of at most so many characters. */
@@ -89,9 +107,15 @@ export class RowCells {
     return value >= 0 && value <= max ? value || null : this.flag('badNumber', text);
   }
 
+  /** The date of something that has happened. */
   date(text: string): string | null {
-    if (/^[-0/.?]*$/.test(text)) return null;
-    const readings = readDate(text);
+    const date = this.anyDate(text);
+    return date && date > this.conventions.lastDate ? this.flag('futureDate', text) : date;
+  }
+
+  anyDate(text: string): string | null {
+    if (!text || /^[-0/.?]*$/.test(text)) return null;
+    const readings = this.conventions.readDate(text);
     const { dayFirst, monthFirst } = readings;
     if (dayFirst === null || monthFirst === null || dayFirst === monthFirst) {
       return dayFirst ?? monthFirst ?? this.flag('badDate', text);

@@ -1,7 +1,9 @@
+import { HOUR_MS } from '@rafta/logic/dates';
 import { currencyOf, DEFAULT_CURRENCY } from '@rafta/logic/money';
-import { memoize } from 'es-toolkit';
+import { mapValues, memoize } from 'es-toolkit';
 import { stepThrough, type Steps } from '../../files';
-import { ordersProvedBy, type DateOrder } from '../cells/dates';
+import { CHOICE_NAMED } from '../cells/choices';
+import { ordersProvedBy, readDate, type DateOrder } from '../cells/dates';
 import { readRating, scaleIn } from '../cells/numbers';
 import { statusNamed } from '../cells/words';
 import type { Field } from '../formats/format';
@@ -15,7 +17,11 @@ const DATED_FIELDS: Field[] = [
   'stoppedOn',
   'addedOn',
   'acquiredOn',
+  'lentOn',
+  'dueOn',
+  'returned',
 ];
+const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
 /** Below this share, ratings above five are slips and not a scale of ten. */
 const SHARE_ABOVE_FIVE = 1 / 3;
 
@@ -55,6 +61,10 @@ export function* conventionsOf(
     dateOrder: chosenOrder ?? (proved.size === 1 ? [...proved][0] : undefined),
     ratingScale: scaleIn(ratingHeader.normalize('NFKC')) ?? (looksOutOfTen ? 10 : 5),
     currency: currencyOf(/\((.*)\)/.exec(priceHeader)?.[1] ?? '') ?? DEFAULT_CURRENCY,
+    lastDate: new Date(Date.now() + MAX_UTC_OFFSET_MS).toISOString().slice(0, 10),
+    header: grid[headerIndex] ?? [],
     statusNamed: memoize(statusNamed),
+    choiceNamed: mapValues(CHOICE_NAMED, (named) => memoize(named)),
+    readDate: memoize(readDate),
   };
 }

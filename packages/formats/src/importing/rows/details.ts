@@ -35,6 +35,7 @@ const limitsOf = memoize((name: BookColumn): Limits => {
 
 /** The distinct items of a list, cut to what the field can store. */
 export function fitList(row: RowCells, name: BookColumn, items: readonly string[]): string[] {
+  if (items.length === 0) return [];
   const { maxLength, maxItems } = limitsOf(name);
   return row.fitAll(items, maxLength, maxItems);
 }
@@ -48,28 +49,42 @@ export function splitTags(cells: readonly string[]): string[] {
 }
 
 /** Apps put "Paperback" under Format and "Kindle edition" under Binding, so each reads both columns. */
-const FORMAT_AND_BINDING = ['format', 'binding'] as const;
+const FORMAT_AND_BINDING: Partial<Record<ChoiceField, ChoiceField>> = {
+  format: 'binding',
+  binding: 'format',
+};
 
 function readChoice(row: RowCells, name: ChoiceField): string | null {
-  const columns = name === 'format' || name === 'binding' ? FORMAT_AND_BINDING : [name];
+  const { choiceNamed } = row.conventions;
+  const other = FORMAT_AND_BINDING[name] ?? name;
   const own = row.first(name);
-  if (own && !columns.some((column) => CHOICE_NAMED[column](own))) row.flag('unknownChoice', own);
-  const cells = [own, ...columns.map((column) => row.first(column))].filter(Boolean);
-  return cells.map(CHOICE_NAMED[name]).find(Boolean) ?? RECORD_KINDS.book.defaults[name] ?? null;
+  // Calibre lists every file that a book has: "epub, mobi".
+  const word = own.includes(',') ? own.slice(0, own.indexOf(',')) : own;
+  const choice = own ? choiceNamed[name](word) : undefined;
+  if (own && !choice && !choiceNamed[other](word)) row.flag('unknownChoice', own);
+  return choice ?? choiceNamed[name](row.first(other)) ?? RECORD_KINDS.book.defaults[name] ?? null;
 }
+
+/** "Dune (2)", "Dune [2]" or "Dune, #2". */
+const NUMBER_AFTER_NAME = / ?(?:[([]#?([\d.,-]+)[)\]]|, ?#([\d.,-]+))(?=;|$)/g;
+
+const SERIES_ENTRY = RECORD_KINDS.book.schema.shape.series.element.shape;
+
+/** From a column of its own. */
+export const readSeriesNumber = (row: RowCells): string | null =>
+  SERIES_ENTRY.number.safeParse(typedSeriesNumber(row.first('seriesNumber'))).data ?? null;
 
 function readSeries(row: RowCells): SeriesEntry[] {
   const text = row.first('series');
   if (!text) return [];
-  const { name, number } = RECORD_KINDS.book.schema.shape.series.element.shape;
-  const numberCell = row.first('seriesNumber');
-  const apart = number.safeParse(typedSeriesNumber(numberCell));
-  if (!apart.success) row.flag('badNumber', numberCell);
-  const series = typedSeries(text);
+  const isOurs = row.conventions.format.app === 'Rafta';
+  const series = typedSeries(
+    isOurs ? text : text.replaceAll('|', ';').replace(NUMBER_AFTER_NAME, ' #$1$2'),
+  );
   if (series.length > MAX_SERIES_PER_BOOK) row.flag('shortened', text);
   return series.slice(0, MAX_SERIES_PER_BOOK).map((entry, index) => ({
-    name: row.fit(entry.name, name.maxLength ?? Infinity),
-    number: entry.number ?? (index === 0 ? (apart.data ?? null) : null),
+    name: row.fit(entry.name, SERIES_ENTRY.name.maxLength ?? Infinity),
+    number: entry.number ?? (index === 0 ? readSeriesNumber(row) : null),
   }));
 }
 
@@ -90,14 +105,18 @@ function readMoney(row: RowCells): Pick<BookDetails, 'price' | 'currency'> {
     : { price: row.flag('badNumber', `${text} ${stated}`.trim()), currency: null };
 }
 
+const TEXT_ELSEWHERE: Partial<Record<BookColumn, (row: RowCells) => string | undefined>> = {
+  publisher: (row) => row.first('publication').replace(/[(,][^]*|^publisher unknown$/i, ''),
+  edition: (row) => /\bEdition: ([^,]{1,100})/i.exec(row.first('publication'))?.[1],
+  acquiredFrom: (row) => row.first('borrowedFrom'),
+};
+
 const READERS: {
   [Type in ColumnType]: (row: RowCells, name: BookColumn) => FieldTypeValues[Type];
 } = {
   text(row, name) {
-    const text =
-      row.first(name) ||
-      (name === 'publisher' ? row.first('publication').replace(/[(,][^]*/, '') : '');
-    return row.fit(text, limitsOf(name).maxLength) || null;
+    const text = row.first(name) || (TEXT_ELSEWHERE[name]?.(row) ?? '');
+    return (text && row.fit(text, limitsOf(name).maxLength)) || null;
   },
   paragraph(row, name) {
     const [text, { maxLength }] = [row.first(name).trim(), limitsOf(name)];
@@ -140,7 +159,7 @@ const READERS: {
     if ([en, tr].map(wordKey).includes(wordKey(text))) return true;
     return readAnswer(text) ?? row.flag('unknownChoice', text) ?? false;
   },
-  date: (row, name) => row.date(row.first(name)),
+  date: (row, name) => row.date(row.first(name) || row.first(OTHER_COLUMN[name] ?? name)),
 };
 
 /** Reads one field of a book from its own columns, by the field's type. */
@@ -150,8 +169,10 @@ export const readDetail = <Name extends BookColumn>(row: RowCells, name: Name): 
 /** Each column that a field's reader looks in besides the field's own. */
 const OTHER_COLUMN: Partial<Record<BookColumn, Field>> = {
   publisher: 'publication',
-  format: 'binding',
-  binding: 'format',
+  edition: 'publication',
+  acquiredOn: 'addedOn',
+  acquiredFrom: 'borrowedFrom',
+  ...FORMAT_AND_BINDING,
 };
 
 export const hasColumnFor = ({ positions }: Conventions, name: BookColumn): boolean =>

@@ -1,5 +1,7 @@
 import type { BookDetails } from '@rafta/logic/books';
 import type { Fields } from '@rafta/types';
+import type { ReadFacts } from '../../merging';
+import type { NamedPlace } from '../cells/places';
 
 /** Why a row gives no book. */
 export type SkipCause =
@@ -15,6 +17,8 @@ type FlawCause =
   | 'notAnIsbn'
   | 'badDate'
   | 'ambiguousDate'
+  | 'futureDate'
+  | 'ambiguousPlace'
   | 'startAfterFinish'
   | 'badNumber'
   | 'badRating'
@@ -29,21 +33,28 @@ export interface Problem {
   value: string;
 }
 
-export type ImportedRead = Pick<Fields<'read'>, 'startedOn' | 'finishedOn' | 'finished'>;
+export type ImportedRead = ReadFacts;
 
 export type ImportedDetails = BookDetails & Pick<Fields<'book'>, 'status' | 'currentPage'>;
 
-/** Any part may be empty. */
-export type NamedPlace = Record<'room' | 'bookcase' | 'shelf', string>;
+export type ImportedLoan = Pick<
+  Fields<'loan'>,
+  'borrowerName' | 'dueAt' | 'returnedAt' | 'state'
+> & { lentAt: string | null };
 
 export interface ImportedBook {
   details: ImportedDetails;
+  /** With any series still in it. */
+  writtenTitle: string;
   reads: ImportedRead[];
   stars: number | null;
   review: string;
   notes: string[];
   /** Facts that a book has no field for, which go into a note. Any may be empty. */
-  asides: Record<'subtitle' | 'rating' | 'contributors', string>;
+  asides: Record<'subtitle' | 'volume' | 'rating' | 'contributors', string>;
+  /** The columns that the reader keeps in that note too, as "Header: text". */
+  kept: readonly string[];
+  loan: ImportedLoan | null;
   place: NamedPlace | null;
   /** Whether the file says that the reader owns it. */
   owned: boolean;

@@ -79,7 +79,10 @@ function statusFromDates(row: RowCells, reads: ImportedRead[], isRated: boolean)
   const stoppedOn = datesIn(row, 'stoppedOn').at(-1);
   if (stoppedOn && reads.every((read) => lastDayOf(read) <= stoppedOn)) return 'paused';
   if (reads.some(({ finished }) => !finished)) return 'reading';
-  const wasRead = reads.length > 0 || (isRated && row.conventions.format.ratedMeansRead);
+  const wasRead =
+    reads.length > 0 ||
+    row.count('readCount', MAX_READS) !== null ||
+    (isRated && row.conventions.format.ratedMeansRead);
   return wasRead ? 'finished' : 'want';
 }
 

@@ -18,14 +18,23 @@ const WITH_ROLE = /^([^(]+)\(([^()]*)\)$/;
 const TRANSLATED_BY =
   /[(,;/] ?(?:(?:çev|trans)[.:]:?|çev[iİ]ren:?|translated by) ?([^()]{3,200})\)?$/i;
 
-const ROLES = BOOK_COLUMNS.filter((name): name is Role => 'roles' in BOOK_FIELDS[name].column);
+export const ROLES = BOOK_COLUMNS.filter(
+  (name): name is Role => 'roles' in BOOK_FIELDS[name].column,
+);
 const ROLE_WORDS = mapValues(pick(BOOK_FIELDS, ROLES), ({ column }) => column.roles);
 const roleNamed = vocabulary(ROLE_WORDS);
 
+/** A surname's column completes a first name, and adds nothing to a whole one. */
+function authorCell(row: RowCells): string {
+  const [name, surname] = [row.first('authors'), row.first('surname')];
+  const isWhole = !surname || name.endsWith(` ${surname}`) || name.includes(`${surname},`);
+  return isWhole ? name : `${name} ${surname}`;
+}
+
 /** A contributor with no stated role is as often a translator as an author, so counts as neither. */
 export function readPeople(row: RowCells): People {
-  const style = row.conventions.format.names;
-  const credited = mapValues(ROLE_WORDS, (): string[] => []);
+  const { names: style, authorNames = style } = row.conventions.format;
+  const credited: People['credited'] = { authors: [], translators: [] };
   const others: string[] = [];
   function add(name: string, usualRole: Role | undefined): void {
     const parts = name.endsWith(')') ? WITH_ROLE.exec(name) : null;
@@ -34,11 +43,10 @@ export function readPeople(row: RowCells): People {
     else (usualRole ? credited[usualRole] : others).push(name);
   }
 
-  const surname = row.first('surname');
-  for (const cell of surname ? [`${row.first('authors')} ${surname}`] : row.all('authors')) {
+  for (const cell of [authorCell(row), ...row.all('coauthors')]) {
     const credit = /[(,;/]/.test(cell) ? TRANSLATED_BY.exec(cell.normalize()) : null;
     const authors = credit ? credit.input.slice(0, credit.index) : cell;
-    const names = readNames(authors, style);
+    const names = readNames(authors, authorNames);
     for (const name of names) add(name, 'authors');
     if (names.length >= 4 && style === 'any' && mayBeInvertedPairs(authors)) {
       row.flag('ambiguousNames', authors);
@@ -51,10 +59,12 @@ export function readPeople(row: RowCells): People {
   }
   for (const cell of row.all('contributors')) {
     const roles = row.first('roles').split('|');
-    readNames(cell, style === 'whole' ? 'listed' : style).forEach((name, index) => {
-      const role = roles[index];
-      add(name, role ? roleNamed(role) : undefined);
-    });
+    readNames(cell, style === 'single' || style === 'whole' ? 'listed' : style).forEach(
+      (name, index) => {
+        const role = roles[index];
+        add(name, role ? roleNamed(role) : undefined);
+      },
+    );
   }
   for (const role of ROLES) credited[role] = fitList(row, role, credited[role]);
   return { credited, others };

@@ -1,14 +1,16 @@
-import { BOOK_COLUMNS, type BookColumn } from '@rafta/logic/books';
+import { BOOK_COLUMNS, splitSeriesSuffix, type BookColumn } from '@rafta/logic/books';
 import { MAX_PAGE } from '@rafta/types';
+import { withSeries } from '../../merging';
 import { readRating } from '../cells/numbers';
-import { hasColumnFor, readCompanions, readDetail } from './details';
-import type { ImportedBook, ImportedDetails, NamedPlace } from './entry';
+import type { Format } from '../formats/format';
+import { hasColumnFor, readCompanions, readDetail, readSeriesNumber } from './details';
+import type { ImportedBook, ImportedDetails } from './entry';
 import { readHistory } from './history';
 import { readLabels } from './labels';
-import { readPeople } from './people';
+import { readPeople, ROLES } from './people';
+import { readPlace } from './places';
+import { impliedOwnership, readLoan } from './possession';
 import { RowCells, type Conventions } from './RowCells';
-
-const MAX_FURNITURE_NAME = 80;
 
 /** Whole stars, rounded half up, and the rating as it was given where they lose something of it. */
 function ratingOf(row: RowCells): { stars: number | null; original: string } {
@@ -22,16 +24,21 @@ function ratingOf(row: RowCells): { stars: number | null; original: string } {
   return { stars, original: stars === rating.value ? '' : `${rating.value}/${outOf}` };
 }
 
-/** From three columns, or from one that reads "Salon › Pencere yanı › Raf 2". */
-function placeOf(row: RowCells): NamedPlace | null {
-  const named = [row.first('room'), row.first('bookcase'), row.first('shelf')];
-  const path = row.first('place');
-  if (!path && !named.some(Boolean)) return null;
-  const steps = path.split(/[›>/,]| [-–] /);
-  const [room = '', bookcase = '', shelf = ''] = named.map((name) =>
-    row.fit(name || (steps.shift() ?? ''), MAX_FURNITURE_NAME),
-  );
-  return { room, bookcase, shelf };
+const ARTICLE_LAST = /^(.+), (the|an?)$/i;
+
+/** Takes out of a title what other apps and people add to it. */
+function tidyTitle(details: ImportedDetails, { app, articleLast }: Format): void {
+  if (app === 'Rafta') return;
+  const { title, series } = splitSeriesSuffix(details.title);
+  details.title = articleLast ? title.replace(ARTICLE_LAST, '$2 $1') : title;
+  if (series.length > 0) details.series = withSeries(details.series, series);
+}
+
+/** A number that has no series, or that none can hold: "7D". Calibre writes 1.0 for no series. */
+function volumeOf(row: RowCells): string {
+  const number = row.first('seriesNumber');
+  const isUsed = !number || number === '1.0' || (row.first('series') && readSeriesNumber(row));
+  return isUsed ? '' : number;
 }
 
 /** Most of a book's fields have no column in a given table, so they are the same in every row. */
@@ -40,12 +47,16 @@ interface DetailsPlan {
   inTable: BookColumn[];
 }
 
+const READ_APART: readonly BookColumn[] = ['title', 'tags', 'pageCount', ...ROLES];
+
 export function planDetails(conventions: Conventions): DetailsPlan {
   const row = new RowCells([], conventions);
   const fields = Object.fromEntries(BOOK_COLUMNS.map((name) => [name, readDetail(row, name)]));
   return {
     blank: { status: null, currentPage: 0, ...readCompanions(row), ...fields },
-    inTable: BOOK_COLUMNS.filter((name) => hasColumnFor(conventions, name)),
+    inTable: BOOK_COLUMNS.filter(
+      (name) => hasColumnFor(conventions, name) && !READ_APART.includes(name),
+    ),
   };
 }
 
@@ -60,20 +71,35 @@ export function readBook(row: RowCells, { blank, inTable }: DetailsPlan): Import
   const pageCount = readDetail(row, 'pageCount');
   const pageReached = row.count('currentPage', pageCount ?? MAX_PAGE);
 
-  const known = Object.assign(credited, { title, tags, pageCount });
-  const details = { ...blank };
-  Object.assign(details, known, readCompanions(row));
-  for (const name of inTable) if (!(name in known)) details[name] = readDetail(row, name);
+  const fields = { ...blank };
+  Object.assign(fields, credited, readCompanions(row));
+  for (const name of inTable) fields[name] = readDetail(row, name);
+  const details = fields as ImportedDetails;
+  details.title = title;
+  details.tags = tags;
+  details.pageCount = pageCount;
+  tidyTitle(details, row.conventions.format);
+  if (details.ownership === 'owned') {
+    details.ownership = impliedOwnership(row) ?? (owned === false ? 'neverOwned' : 'owned');
+  }
   details.status = status;
   details.currentPage = (status === 'finished' ? pageCount : null) ?? pageReached ?? 0;
   return {
-    details: details as ImportedDetails,
+    details,
+    writtenTitle: title,
     reads,
     stars,
     review: row.all('review').join('\n\n'),
     notes: [...row.all('notes')],
-    asides: { subtitle: row.first('subtitle'), rating: original, contributors: others.join(', ') },
-    place: placeOf(row),
-    owned,
+    asides: {
+      subtitle: row.first('subtitle'),
+      volume: volumeOf(row),
+      rating: original,
+      contributors: others.join(', '),
+    },
+    kept: row.labelled('kept'),
+    place: readPlace(row),
+    loan: readLoan(row),
+    owned: owned ?? false,
   };
 }

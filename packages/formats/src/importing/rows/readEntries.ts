@@ -6,10 +6,18 @@ import type { Table } from '../table/findHeader';
 import { conventionsOf } from './conventions';
 import type { Entry, ImportedBook, SkipCause } from './entry';
 import { flagHeadings, namesPeriod } from './headings';
+import { carryPlacesDown, type BlankPlaces } from './places';
 import { planDetails, readBook } from './readBook';
 import { RowCells } from './RowCells';
 
+/** The reader's answers to what a table leaves open. */
+export interface Answers {
+  dateOrder?: DateOrder;
+  blankPlaces?: BlankPlaces;
+}
+
 const MAX_COPIES = 50;
+const BOOK = /^(e-?|audio ?)?books?$/i;
 const TOTAL = /^\s*(grand total|totals?|(genel )?toplam)[\s:\d.,]*(books?|kitap|adet)?\s*$/i;
 
 /** A rule of dashes between two lists is as empty as a blank row. */
@@ -43,7 +51,7 @@ function causeToSkip(
   if (columns.length > 1 && header?.every((name, position) => name === cells[position])) {
     return 'repeatedHeader';
   }
-  if (row.all('medium').some((medium) => !/book/i.test(medium))) return 'notABook';
+  if (row.all('medium').some((medium) => !BOOK.test(medium))) return 'notABook';
   if (row.all('deleted').some(readAnswer)) return 'deletedThere';
   const isTotal =
     TOTAL.test(cells.find(hasWords)?.slice(0, 40) ?? '') &&
@@ -59,10 +67,17 @@ const furtherCopy = (book: ImportedBook): ImportedBook => ({
   review: '',
   notes: [],
   asides: { ...book.asides, rating: '' },
+  loan: null,
 });
 
+/** "Owned" may be answered with a count. */
+const copiesIn = (row: RowCells): number =>
+  row.count('copies', MAX_COPIES) ??
+  (/^\d+$/.test(row.first('owned')) ? row.count('owned', MAX_COPIES) : null) ??
+  1;
+
 /** Accounts for every row under the header that holds anything. */
-export function* readEntries(table: Table, dateOrder?: DateOrder): Steps<Entry[]> {
+export function* readEntries(table: Table, { dateOrder, blankPlaces }: Answers): Steps<Entry[]> {
   const rows: FilledRow[] = [];
   yield* stepThrough(table.grid, (written, index) => {
     if (index <= table.headerIndex) return;
@@ -90,11 +105,12 @@ export function* readEntries(table: Table, dateOrder?: DateOrder): Steps<Entry[]
     }
     const isAlone = book.details.authors.length === 0 && cells.filter(isFilled).length === 1;
     if (isAlone && namesPeriod(book.details.title)) periods.push(entry);
-    for (let copies = row.count('copies', MAX_COPIES) ?? 1; copies > 1; copies--) {
+    for (let copies = copiesIn(row); copies > 1; copies--) {
       entries.push({ row: number, book: furtherCopy(book), problems: [] });
     }
     refuseAboveLimit(entries.length);
   });
   flagHeadings(periods);
+  if (!table.format.app) carryPlacesDown(entries, blankPlaces);
   return entries;
 }

@@ -1,65 +1,91 @@
-import { TEXT_LIMITS, type Edit } from '@rafta/types';
-import { derivedId } from '@rafta/logic/ids';
 import { insertionAt, orderedBooks } from '@rafta/logic/shelving';
 import type { Library } from '@rafta/logic/sync';
-import { clip } from '../cells/text';
+import { reviewIdOf } from '@rafta/logic/writing';
+import type { Edit, Fields } from '@rafta/types';
+import { isEmptyObject } from 'es-toolkit';
 import type { ImportedBook } from '../rows/entry';
-import { fingerprint } from '../rows/fingerprint';
-import { ShelfResolver } from './ShelfResolver';
 import { idsOf, type ImportRun } from './importRun';
+import { planMerge, type Belongings, type MergeField } from './planMerge';
+import { ShelfResolver } from './ShelfResolver';
+import { noteSourcesOf, noteTexts, reviewTextOf, type ImportWords } from './writing';
 
-/** What an import writes of its own, in the reader's language: captions, and names for furniture. */
-export type ImportWords = Record<keyof ImportedBook['asides'] | 'room' | 'bookcase', string>;
-
-const ASIDES = ['subtitle', 'rating', 'contributors'] as const;
-
-function splitIntoNotes(text: string): string[] {
-  const head = clip(text, TEXT_LIMITS.note);
-  return head ? [head, ...splitIntoNotes(text.slice(head.length))] : [];
+export interface ChosenRow {
+  /** Among the preview's entries. */
+  index: number;
+  book: ImportedBook;
+  /** For a row that is already here. `taken` are the differences in which the file's value wins. */
+  completes?: { bookId: string; taken: readonly MergeField[] };
 }
 
-/** A review too long for its field is kept whole, as a note. */
-function writingOf(book: ImportedBook, words: ImportWords): { review: string; notes: string[] } {
-  const fits = book.review.length <= TEXT_LIMITS.review;
-  const asides = ASIDES.filter((name) => book.asides[name])
-    .map((name) => `${words[name]}: ${book.asides[name]}`)
-    .join('\n');
+interface ImportContext {
+  run: ImportRun;
+  words: ImportWords;
+  sourceKeyAt: (index: number) => string;
+  /** The day from which a loan with no date counts. */
+  today: string;
+}
+
+function belongingsOf(book: ImportedBook): Belongings {
+  const [{ place, loan, stars }, text] = [book, reviewTextOf(book)];
   return {
-    review: fits ? book.review : '',
-    notes: [fits ? '' : book.review, ...book.notes, asides].flatMap(splitIntoNotes),
+    place,
+    reads: book.reads.map((set) => ({ set })),
+    review: text || stars ? { text, stars } : {},
+    writing: noteSourcesOf(book),
+    loan,
   };
 }
 
 /** The edits of each book in turn. One book's are saved together, so none is ever half there. */
 export function* importEdits(
   library: Library,
-  books: readonly ImportedBook[],
-  run: ImportRun,
-  words: ImportWords,
+  rows: readonly ChosenRow[],
+  { run, words, sourceKeyAt, today }: ImportContext,
 ): Generator<Edit[], void> {
   const nextId = idsOf(run);
   const shelves = new ShelfResolver(library, nextId, words);
-  const pile = insertionAt(orderedBooks(library, null), (book) => book.shelfOrder, 0, books.length);
 
-  for (const [nth, book] of books.entries()) {
-    const { edits, ...spot } = book.place
-      ? shelves.spotAt(book.place)
-      : { shelfOrder: pile.orderAt(nth), edits: [] as Edit[] };
-    const bookId = nextId();
-    const { details, stars } = book;
-    const sourceKey = fingerprint(details);
-    edits.push({ entity: 'book', entityId: bookId, set: { ...details, ...spot, sourceKey } });
-    for (const read of book.reads) {
-      edits.push({ entity: 'read', entityId: nextId(), set: { bookId, ...read } });
+  function editsOf(
+    bookId: string,
+    fields: Partial<Fields<'book'>>,
+    belongings: Belongings,
+  ): Edit[] {
+    const { place, reads, review, writing, loan } = belongings;
+    const { edits, ...spot } = place ? shelves.spotAt(place) : { edits: [] as Edit[] };
+    const set = Object.assign(fields, spot);
+    if (!isEmptyObject(set)) edits.push({ entity: 'book', entityId: bookId, set });
+    for (const read of reads) {
+      edits.push({ entity: 'read', entityId: read.id ?? nextId(), set: { bookId, ...read.set } });
     }
-    const { review, notes } = writingOf(book, words);
-    if (review || stars) {
-      const set = { bookId, text: review, stars, updatedAt: run.startedAt };
-      edits.push({ entity: 'review', entityId: derivedId('review', bookId), set });
+    if (Object.keys(review).length > 0) {
+      const written = { ...review, bookId, updatedAt: run.startedAt };
+      edits.push({ entity: 'review', entityId: reviewIdOf(library, bookId), set: written });
     }
-    for (const text of notes) {
+    for (const text of noteTexts(writing, words)) {
       edits.push({ entity: 'note', entityId: nextId(), set: { bookId, text } });
     }
-    yield edits;
+    if (loan) {
+      const lentAt =
+        loan.lentAt ?? loan.returnedAt ?? (loan.dueAt && loan.dueAt < today ? loan.dueAt : today);
+      edits.push({ entity: 'loan', entityId: nextId(), set: { ...loan, bookId, lentAt } });
+    }
+    return edits;
+  }
+
+  const pile = insertionAt(orderedBooks(library, null), (book) => book.shelfOrder, 0, rows.length);
+  for (const [nth, { index, book, completes }] of rows.entries()) {
+    const existing = completes && library.row('book', completes.bookId);
+    if (existing) {
+      // Planned afresh, since a sync may have changed the book while the reader looked at the preview.
+      const merge = planMerge(library, existing, book, completes.taken);
+      yield editsOf(existing.id, merge.set, merge);
+    } else if (!completes) {
+      const fields = {
+        ...book.details,
+        sourceKey: sourceKeyAt(index),
+        shelfOrder: pile.orderAt(nth),
+      };
+      yield editsOf(nextId(), fields, belongingsOf(book));
+    }
   }
 }

@@ -1,4 +1,5 @@
 import { maxBy } from 'es-toolkit';
+import { judgeColumns } from '../formats/judgeColumns';
 import { recognize, type Layout } from '../formats/recognize';
 
 export type Grid = readonly (readonly string[])[];
@@ -22,6 +23,11 @@ export const knownColumns = ({ columns }: Layout): number => columns.filter(Bool
 
 const filledCells = (row: readonly string[]): number => row.filter((cell) => cell.trim()).length;
 
+function judged(table: Table): Table {
+  const { grid, headerIndex } = table;
+  return { ...table, ...judgeColumns(table, grid[headerIndex] ?? [], grid.slice(headerIndex + 1)) };
+}
+
 /** The header is the row that names most columns or, failing that, the first one of full width. */
 export function findHeader(grid: Grid): Table {
   const top = grid.slice(0, MAX_HEADER_ROW).map((row) => row.slice(0, MAX_COLUMNS));
@@ -36,8 +42,8 @@ export function findHeader(grid: Grid): Table {
     ...recognize(top[headerIndex] ?? []),
   });
   const likeliest = tableFrom(firstWide);
-  if (likeliest.format.app) return likeliest;
+  if (likeliest.format.app) return judged(likeliest);
   // One familiar word among the books, such as "Okundu", makes no header.
   const named = top.map((_, index) => tableFrom(index)).filter((table) => knownColumns(table) > 1);
-  return maxBy(named, knownColumns) ?? likeliest;
+  return judged(maxBy(named, knownColumns) ?? likeliest);
 }

@@ -92,6 +92,9 @@ export function ArchivePreview({
           ))}
         </SettingsGroup>
       )}
+      {additions.length > 0 && restoring.booksMatched > 0 && (
+        <Notice message={t('archive.matched', { count: restoring.booksMatched })} />
+      )}
       {additions.length + restoring.booksWithheld === 0 && (
         <Notice tone="success" message={t('archive.complete')} />
       )}

@@ -1,4 +1,4 @@
-import { readDate, type DateOrder, type Sheet } from '@rafta/formats/importing';
+import { readDate, type BlankPlaces, type DateOrder, type Sheet } from '@rafta/formats/importing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -62,6 +62,27 @@ export function DateQuestion({ sample, order, onChoose }: DateQuestionProps): Re
       answers={ORDERS.map((value) => ({ value, label: formatDate(readings[value]) }))}
       answer={order}
       onAnswer={onChoose}
+    />
+  );
+}
+
+interface PlaceQuestionProps {
+  /** The first book that has no place of its own. */
+  sample: string;
+  answer: BlankPlaces | undefined;
+  onAnswer: (answer: BlankPlaces) => void;
+}
+
+const BLANK_PLACES: BlankPlaces[] = ['asAbove', 'unplaced'];
+
+export function PlaceQuestion({ sample, ...answering }: PlaceQuestionProps): ReactElement {
+  const { t } = useTranslation('importing');
+  return (
+    <Question
+      title={t('places.title')}
+      message={t('places.message', { title: sample })}
+      answers={BLANK_PLACES.map((value) => ({ value, label: t(`places.${value}`) }))}
+      {...answering}
     />
   );
 }

@@ -27,10 +27,13 @@ export function ImportStage(chosen: ChosenFile): ReactElement {
   if (stage.step === 'reading') return <ReadingFile progress={stage.progress} onCancel={close} />;
   if (stage.step === 'failed') return <FileRefused error={stage.error} chosen={chosen} />;
   const { file } = stage;
-  if ('archive' in file.content) {
-    return <ArchivePreview archive={file.content.archive} onBack={close} />;
+  const { content } = file;
+  switch (content.kind) {
+    case 'archive':
+      return <ArchivePreview archive={content.archive} onBack={close} />;
+    case 'table':
+      return <TableImport file={file} sheets={content.sheets} chosen={chosen} />;
   }
-  return <TableImport file={file} sheets={file.content.sheets} chosen={chosen} />;
 }
 
 function ImportStart({ onChoose }: { onChoose: () => unknown }): ReactElement {

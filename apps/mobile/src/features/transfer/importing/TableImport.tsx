@@ -1,10 +1,17 @@
-import { previewTable, type DateOrder, type Sheet, type Table } from '@rafta/formats/importing';
+import {
+  previewTable,
+  type BlankPlaces,
+  type DateOrder,
+  type Sheet,
+  type Table,
+} from '@rafta/formats/importing';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTask } from '@/lib/scheduler';
+import { currentLocks } from '@/state/plan';
 import { wholeLibrary } from '../wholeLibrary';
 import { ColumnMatcher, type Matching } from './preview/ColumnMatcher';
 import { FileRefused } from './FileRefused';
-import { DateQuestion, EncodingQuestion, SheetChips } from './FileQuestions';
+import { DateQuestion, EncodingQuestion, PlaceQuestion, SheetChips } from './FileQuestions';
 import { TablePreview } from './preview/TablePreview';
 import { ReadingFile } from './ReadingFile';
 import type { ChosenFile, ReadFile } from './useChosenFile';
@@ -21,12 +28,19 @@ export function TableImport({ file, sheets, chosen }: Props): ReactElement {
   const [matching, setMatching] = useState<Matching>();
   const [isMatching, setIsMatching] = useState(false);
   const [dates, setDates] = useState<{ sample: string; order: DateOrder }>();
+  const [places, setPlaces] = useState<{ sample: string; answer: BlankPlaces }>();
   const sheet = sheets.find(({ name }) => name === sheetName) ?? sheets[0];
   const table = useMemo((): Table => ({ ...sheet.table, ...matching }), [sheet, matching]);
   const order = dates?.order;
+  const blankPlaces = places?.answer;
   const buildPreview = useCallback(
-    async () => previewTable(await wholeLibrary(), table, order),
-    [table, order],
+    async () =>
+      previewTable(await wholeLibrary(), table, {
+        dateOrder: order,
+        blankPlaces,
+        isLocked: currentLocks(),
+      }),
+    [table, order, blankPlaces],
   );
   const { value: preview, error, pending } = useTask(buildPreview);
 
@@ -42,6 +56,7 @@ export function TableImport({ file, sheets, chosen }: Props): ReactElement {
           setSheetName(name);
           setMatching(undefined);
           setDates(undefined);
+          setPlaces(undefined);
         }}
       />
       <EncodingQuestion
@@ -69,7 +84,10 @@ export function TableImport({ file, sheets, chosen }: Props): ReactElement {
   }
 
   const sample = dates?.sample ?? preview.ambiguousDate;
-  const hasOpenQuestion = Boolean(preview.ambiguousDate || (preview.garbled && !file.encoding));
+  const unplaced = places?.sample ?? preview.ambiguousPlace;
+  const hasOpenQuestion = Boolean(
+    preview.ambiguousDate || preview.ambiguousPlace || (preview.garbled && !file.encoding),
+  );
   return (
     <TablePreview
       key={sheet.name}
@@ -78,6 +96,7 @@ export function TableImport({ file, sheets, chosen }: Props): ReactElement {
       preview={preview}
       ready={!pending && !hasOpenQuestion}
       onMatchColumns={() => setIsMatching(true)}
+      onChangeColumns={(columns) => setMatching({ columns, headerIndex: table.headerIndex })}
       onBack={chosen.close}
     >
       {fileQuestions}
@@ -86,6 +105,13 @@ export function TableImport({ file, sheets, chosen }: Props): ReactElement {
           sample={sample}
           order={order}
           onChoose={(next) => setDates({ sample, order: next })}
+        />
+      ) : null}
+      {unplaced ? (
+        <PlaceQuestion
+          sample={unplaced}
+          answer={blankPlaces}
+          onAnswer={(answer) => setPlaces({ sample: unplaced, answer })}
         />
       ) : null}
     </TablePreview>

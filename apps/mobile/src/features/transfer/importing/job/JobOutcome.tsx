@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import { useState, type ReactElement } from 'react';
@@ -9,7 +10,23 @@ import { TopBar } from '@/components/layout/TopBar';
 import { useAnnouncement } from '@/components/feedback/useAnnouncement';
 import { useNavigation } from '@/lib/navigation';
 import { dismissOutcome, type Outcome } from './importJob';
+import { undoRestore } from './restoreArchive';
 import { UndoSheet } from './UndoSheet';
+
+function wordsOf(t: TFunction<'importing'>, outcome: Outcome): { title: string; message: string } {
+  if (outcome.kind !== 'imported') {
+    return { title: t(`job.${outcome.kind}`), message: t(`job.${outcome.kind}Message`) };
+  }
+  const { count, completed, hasUnplaced } = outcome;
+  const completion = t('job.completed', { count: completed });
+  if (count === 0) return { title: completion, message: t('job.completedMessage') };
+  const sentences = [
+    completed > 0 && `${completion}.`,
+    hasUnplaced && t('job.unplaced'),
+    t('job.filling'),
+  ];
+  return { title: t('job.imported', { count }), message: sentences.filter(Boolean).join(' ') };
+}
 
 export function JobOutcome({ outcome }: { outcome: Outcome }): ReactElement {
   const { t } = useTranslation('importing');
@@ -17,13 +34,7 @@ export function JobOutcome({ outcome }: { outcome: Outcome }): ReactElement {
   const [asking, setAsking] = useState(false);
   const run = 'run' in outcome ? outcome.run : undefined;
   const stopped = outcome.kind === 'stopped';
-  const words =
-    outcome.kind === 'imported'
-      ? {
-          title: t('job.imported', { count: outcome.count }),
-          message: `${outcome.hasUnplaced ? t('job.unplaced') : ''} ${t('job.filling')}`.trim(),
-        }
-      : { title: t(`job.${outcome.kind}`), message: t(`job.${outcome.kind}Message`) };
+  const words = wordsOf(t, outcome);
   useAnnouncement(words.title);
 
   return (
@@ -35,6 +46,13 @@ export function JobOutcome({ outcome }: { outcome: Outcome }): ReactElement {
       >
         <Button label={t('job.seeBooks')} onPress={() => navigation.replace('Books')} />
         {run && <Button label={t('undo.action')} variant="bare" onPress={() => setAsking(true)} />}
+        {outcome.kind === 'restored' && (
+          <Button
+            label={t('undo.restore')}
+            variant="bare"
+            onPress={() => undoRestore(outcome.revisions)}
+          />
+        )}
       </EmptyState>
       {run && <UndoSheet run={run} visible={asking} onClose={() => setAsking(false)} />}
     </Screen>

@@ -7,6 +7,7 @@ import { SettingsItem } from '@/components/lists/SettingsItem';
 import { useFormat } from '@/i18n/useFormat';
 import { useNow } from '@/lib/useNow';
 import { useRows } from '@/state/records';
+import { useSession } from '@/state/session';
 import { useRecentImports } from './recentImports';
 import { UndoSheet } from './UndoSheet';
 
@@ -17,9 +18,10 @@ export function LastImport(): ReactElement | null {
   const [asking, setAsking] = useState(false);
   const run = useRecentImports(({ runs }) => runs.at(-1));
   const books = useRows('book');
+  const userId = useSession(({ user }) => user?.id);
   const now = useNow(60_000);
   if (!run || run.undone || dayjs(now).diff(run.startedAt, 'day') > 0) return null;
-  if (!books.some(({ id }) => id.startsWith(run.idPrefix))) return null;
+  if (run.userId !== userId && !books.some(({ id }) => id.startsWith(run.idPrefix))) return null;
   return (
     <>
       <SettingsGroup title={t('undo.group')}>

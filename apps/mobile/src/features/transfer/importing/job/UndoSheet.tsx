@@ -26,7 +26,7 @@ export function UndoSheet({ run, ...sheet }: Props): ReactElement | null {
     <ConfirmSheet
       {...sheet}
       destructive
-      title={t('undo.title', { count: undoing.books })}
+      title={undoing.books > 0 ? t('undo.title', { count: undoing.books }) : t('undo.question')}
       message={t('undo.message')}
       confirmLabel={t('undo.confirm')}
       onConfirm={() => {
@@ -34,6 +34,9 @@ export function UndoSheet({ run, ...sheet }: Props): ReactElement | null {
         void undoRun(run);
       }}
     >
+      {undoing.completedBooks > 0 && (
+        <Notice message={t('undo.completed', { count: undoing.completedBooks })} />
+      )}
       {undoing.keptBooks > 0 && <Notice message={t('undo.kept', { count: undoing.keptBooks })} />}
     </ConfirmSheet>
   );

@@ -1,4 +1,5 @@
 import type { ImportRun } from '@rafta/formats/importing';
+import type { Revision } from '@rafta/logic/undo';
 import type { Edit } from '@rafta/types';
 import { create } from 'zustand';
 import { confirmBeforeUnload } from '@/device/browserTab';
@@ -10,8 +11,8 @@ import { showError } from '@/state/showError';
 export type Work = 'importing' | 'restoring' | 'covers' | 'undoing';
 
 export type Outcome =
-  | { kind: 'imported'; run: ImportRun; count: number; hasUnplaced: boolean }
-  | { kind: 'restored' }
+  | { kind: 'imported'; run: ImportRun; count: number; completed: number; hasUnplaced: boolean }
+  | { kind: 'restored'; revisions: readonly Revision[] }
   | { kind: 'stopped'; run?: ImportRun };
 
 interface ImportJob {
@@ -41,17 +42,29 @@ export function reportProgress(progress: number): void {
   useImportJob.setState({ progress });
 }
 
+/** Takes what it needs to undo each batch. */
+type OnSaved = (revisions: Revision[]) => unknown;
+
 export interface JobContext {
   /** False once the reader has cancelled, or the account that the job began in has closed. */
   shouldContinue: () => boolean;
   /** Saves groups of edits, many at a time and never part of one. False if it stopped early. */
-  saveAll: (groups: Iterable<readonly Edit[]>, total: number) => Promise<boolean>;
+  saveAll: (groups: Iterable<readonly Edit[]>, total: number, onSaved: OnSaved) => Promise<boolean>;
 }
 
 function createContext(shouldContinue: () => boolean): JobContext {
-  async function saveAll(groups: Iterable<readonly Edit[]>, total: number): Promise<boolean> {
+  async function saveAll(
+    groups: Iterable<readonly Edit[]>,
+    total: number,
+    onSaved: OnSaved,
+  ): Promise<boolean> {
     const edits: Edit[] = [];
-    const flush = async (): Promise<boolean> => shouldContinue() && save(() => edits.splice(0));
+    async function flush(): Promise<boolean> {
+      const revisions: Revision[] = [];
+      const saved = shouldContinue() && (await save(() => edits.splice(0), revisions));
+      await onSaved(revisions);
+      return saved;
+    }
     let done = 0;
     for (const group of groups) {
       edits.push(...group);

@@ -1,9 +1,12 @@
 import type { ImportRun } from '@rafta/formats/importing';
 import { deviceStore } from '@/state/deviceStore';
+import { useSession } from '@/state/session';
 
 export interface RecentImport extends ImportRun {
   /** The id of the last book that the catalogue has been asked about. */
   lookedUpTo: string;
+  /** Absent from runs that 0.1.1 stored. */
+  userId?: string;
   undone?: true;
 }
 
@@ -15,7 +18,9 @@ export const useRecentImports = deviceStore('imports', { runs: [] as RecentImpor
 export async function rememberImport(run: ImportRun): Promise<void> {
   await useRecentImports.loaded;
   useRecentImports.setState(({ runs }) => ({
-    runs: [...runs, { ...run, lookedUpTo: '' }].slice(-MAX_RECENT_IMPORTS),
+    runs: [...runs, { ...run, lookedUpTo: '', userId: useSession.getState().user?.id }].slice(
+      -MAX_RECENT_IMPORTS,
+    ),
   }));
 }
 

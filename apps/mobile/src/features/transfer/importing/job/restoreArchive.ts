@@ -1,7 +1,9 @@
 import { planRestore, type Archive } from '@rafta/formats/archive';
+import type { Revision } from '@rafta/logic/undo';
 import { haptics } from '@/device/haptics';
 import { runTask } from '@/lib/scheduler';
 import { currentEntitlement } from '@/state/plan';
+import { undo } from '@/state/undo';
 import { queueCover, useWaitingCovers } from '@/entities/cover/waitingCovers';
 import { wholeLibrary } from '../../wholeLibrary';
 import { beginWork, reportProgress, runJob } from './importJob';
@@ -11,7 +13,9 @@ export const restoreArchive = (archive: Archive): Promise<void> =>
   runJob('restoring', async ({ saveAll, shouldContinue }) => {
     const { plan } = currentEntitlement();
     const { groups, covers } = await runTask(planRestore(await wholeLibrary(), archive, plan));
-    if (!(await saveAll(groups, groups.length))) return { kind: 'stopped' };
+    const revisions: Revision[] = [];
+    if (!(await saveAll(groups, groups.length, (saved) => revisions.push(...saved))))
+      return { kind: 'stopped' };
 
     const incomplete = covers.filter(({ id }) => !useWaitingCovers.getState()[id]);
     if (incomplete.length > 0) beginWork('covers');
@@ -22,5 +26,11 @@ export const restoreArchive = (archive: Archive): Promise<void> =>
       reportProgress((index + 1) / incomplete.length);
     }
     haptics.success();
-    return { kind: 'restored' };
+    return { kind: 'restored', revisions };
+  });
+
+export const undoRestore = (revisions: readonly Revision[]): Promise<void> =>
+  runJob('undoing', async () => {
+    await undo(revisions, { onProgress: reportProgress });
+    return null;
   });

@@ -3,10 +3,8 @@ import {
   MATCHABLE_FIELDS,
   withColumn,
   type ColumnDescription,
-  type Field,
   type Table,
 } from '@rafta/formats/importing';
-import { isBookColumn } from '@rafta/logic/books';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
@@ -17,7 +15,7 @@ import { SettingsGroup } from '@/components/lists/SettingsGroup';
 import { SettingsItem } from '@/components/lists/SettingsItem';
 import { Text } from '@/components/text/Text';
 import { TopBar } from '@/components/layout/TopBar';
-import { en } from '@/entities/strings/bookForm';
+import { useFieldName } from './useFieldName';
 
 export type Matching = Pick<Table, 'columns' | 'headerIndex'>;
 
@@ -33,22 +31,15 @@ interface Props {
 
 const NO_HEADER = -1;
 
-const hasColumnName = (name: string): name is keyof typeof en.column => name in en.column;
-
 export function ColumnMatcher(props: Props): ReactElement {
   const { table, foundHeaderIndex, onChange, onDone, onCancel, children } = props;
-  const { t } = useTranslation(['importing', 'bookForm', 'common']);
+  const { t } = useTranslation(['importing', 'common']);
+  const fieldName = useFieldName();
   const [editing, setEditing] = useState<ColumnDescription>();
   const { columns, headerIndex } = table;
   const hasTitle = columns.includes('title');
   const nameOf = ({ header, position }: ColumnDescription): string =>
     header || t('columns.unnamed', { number: position + 1 });
-
-  function fieldName(field: Field | null): string {
-    if (!field) return t('columns.none');
-    if (!isBookColumn(field)) return t(`fields.${field}`);
-    return hasColumnName(field) ? t(`bookForm:column.${field}`) : t(`bookForm:field.${field}`);
-  }
 
   return (
     <Screen

@@ -1,11 +1,12 @@
 import {
-  chosenBooks,
-  EVERYTHING_NEW,
-  isChosen,
-  type ImportedBook,
+  chosenRows,
+  DEFAULT_CHOICE,
+  withinRoom,
+  type ChosenRow,
   type Preview,
   type Table,
 } from '@rafta/formats/importing';
+import { sumBy } from 'es-toolkit';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -24,7 +25,9 @@ import { makeStyles } from '@/theme';
 import { importBooks } from '../job/importBooks';
 import { PlanNotice } from './PlanNotice';
 import { EntryRow } from './EntryRow';
-import { ColumnsItem, ImportOptions } from './ImportOptions';
+import { ColumnItems } from './ColumnItems';
+import { ImportOptions } from './ImportOptions';
+import { MergeOptions } from './MergeOptions';
 
 interface Props {
   fileName: string;
@@ -33,19 +36,23 @@ interface Props {
   /** False while a question about the file is open. */
   ready: boolean;
   onMatchColumns: () => void;
+  onChangeColumns: (columns: Table['columns']) => void;
   onBack: () => void;
   /** The questions about the file. */
   children: ReactNode;
 }
 
 export function TablePreview(props: Props): ReactElement {
-  const { fileName, table, preview, ready, onMatchColumns, onBack, children } = props;
+  const { fileName, table, preview, ready, onMatchColumns, onChangeColumns, onBack, children } =
+    props;
   const { t } = useTranslation('importing');
   const styles = useStyles();
-  const [choice, setChoice] = useState(EVERYTHING_NEW);
+  const [choice, setChoice] = useState(DEFAULT_CHOICE);
   const [group, setGroup] = useState<RowGroup>('all');
-  const wanted = chosenBooks(preview, choice);
-  const fitting = Math.min(wanted.length, useBookRoom());
+  const room = useBookRoom();
+  const wanted = chosenRows(preview, choice);
+  const fitting = withinRoom(wanted, room);
+  const withheld = wanted.length - fitting.length;
   const shownGroup = preview.groups[group].length > 0 ? group : 'all';
   // An app's name keeps its own capitals: Turkish ones would make it "LİBİB".
   const source = table.format.app?.toUpperCase() ?? t('preview.ownSheet');
@@ -56,7 +63,7 @@ export function TablePreview(props: Props): ReactElement {
       scroll={false}
       width="readable"
       header={<TopBar title={fileName} meta={meta} onBack={onBack} />}
-      footer={<ImportButton books={wanted} fitting={fitting} ready={ready} />}
+      footer={<ImportButton preview={preview} rows={fitting} withheld={withheld} ready={ready} />}
     >
       <LongList
         data={preview.groups[shownGroup]}
@@ -65,46 +72,56 @@ export function TablePreview(props: Props): ReactElement {
           <View style={styles.summary}>
             <PreviewFigures preview={preview} />
             {children}
-            <PlanNotice arriving={fitting} withheld={wanted.length - fitting} />
-            <ImportOptions preview={preview} choice={choice} onChange={setChoice}>
-              <ColumnsItem table={table} onPress={onMatchColumns} />
-            </ImportOptions>
+            <PlanNotice arriving={countNew(fitting)} withheld={withheld} />
+            <ImportOptions preview={preview} choice={choice} onChange={setChoice} />
+            <MergeOptions preview={preview} choice={choice} onChange={setChoice} />
+            <ColumnItems
+              columns={table.columns}
+              spare={preview.spareColumns}
+              onChange={onChangeColumns}
+              onMatch={onMatchColumns}
+            />
             <RowGroupChips preview={preview} group={shownGroup} onChange={setGroup} />
           </View>
         }
         renderItem={({ item }) => (
-          <EntryRow
-            entry={item}
-            existingBookId={preview.alreadyHere.get(item)}
-            chosen={isChosen(preview, choice, item)}
-            onChange={(chosen) =>
-              setChoice({ ...choice, byRow: new Map(choice.byRow).set(item.row, chosen) })
-            }
-          />
+          <EntryRow entry={item} preview={preview} choice={choice} onChange={setChoice} />
         )}
       />
     </Screen>
   );
 }
 
+const countNew = (rows: readonly ChosenRow[]): number =>
+  sumBy(rows, ({ completes }) => Number(!completes));
+
 interface ImportButtonProps {
-  books: readonly ImportedBook[];
-  /** How many of them the plan has room for. */
-  fitting: number;
+  preview: Preview;
+  rows: readonly ChosenRow[];
+  /** New books that the plan has no room for. */
+  withheld: number;
   ready: boolean;
 }
 
-function ImportButton({ books, fitting, ready }: ImportButtonProps): ReactElement {
+function ImportButton({ preview, rows, withheld, ready }: ImportButtonProps): ReactElement {
   const { t } = useTranslation('importing');
   const { navigate } = useNavigation();
-  if (useNeedsPro() && books.length > 0) {
+  if (useNeedsPro() && withheld > 0 && rows.length === 0) {
     return <Button label={t('plan.seePro')} onPress={() => navigate('Paywall')} />;
+  }
+  const count = countNew(rows);
+  const completed = rows.length - count;
+  function label(): string {
+    if (completed === 0) return count > 0 ? t('preview.confirm', { count }) : t('preview.nothing');
+    return count > 0
+      ? t('merge.confirmBoth', { count, completed })
+      : t('merge.confirm', { count: completed });
   }
   return (
     <Button
-      label={fitting > 0 ? t('preview.confirm', { count: fitting }) : t('preview.nothing')}
-      disabled={!ready || fitting === 0}
-      onPress={() => importBooks(books.slice(0, fitting))}
+      label={label()}
+      disabled={!ready || rows.length === 0}
+      onPress={() => importBooks(preview, rows)}
     />
   );
 }
@@ -133,7 +150,7 @@ interface RowGroupChipsProps {
   onChange: (group: RowGroup) => void;
 }
 
-const GROUPS: RowGroup[] = ['all', 'problems', 'fresh', 'here'];
+const GROUPS: RowGroup[] = ['all', 'problems', 'differing', 'fresh', 'gaining', 'here'];
 
 function RowGroupChips({ preview: { groups }, group, onChange }: RowGroupChipsProps): ReactElement {
   const { t } = useTranslation('importing');
