@@ -17,6 +17,7 @@ const USUAL_FEELINGS = [
   'delighted',
 ];
 const GOAL = 30;
+const BOOKS_PER_YEAR = 24;
 /** No day is missed in this many before today. */
 const STREAK = 10;
 const MINUTES_TODAY = 18;
@@ -27,6 +28,10 @@ export function readingHistory(books: readonly Book[], now: number, zone: string
   const today = todayAt(now, zone);
   const firstDay = periodAgo('year', 1, today).first;
   const edits = setDailyGoal(GOAL, { date: dateOf(firstDay) });
+  for (const year of [dateOf(firstDay), today.date].map((date) => date.slice(0, 4))) {
+    const set = { year: Number(year), target: BOOKS_PER_YEAR };
+    edits.push({ entity: 'yearGoal', entityId: derivedId('yearGoal', year), set });
+  }
 
   function sit(bookId: string, start: number, minutes: number, toPage: number): number {
     const fromPage = Math.max(0, toPage - Math.round((minutes * random.int(30, 42)) / 60));

@@ -97,6 +97,26 @@ test('a damaged or locked PDF says so and offers a way on', async ({ page, reade
   await expect.poll(() => onServer(reader, 'book')).toMatchObject([{ status: 'finished' }]);
 });
 
+test('a good PDF stays when its replacement will not open', async ({ page, reader }) => {
+  const bookId = await ownBook(reader);
+  await page.goto(`/books/${bookId}/pdf`);
+  await giveFile(button(page, 'Choose a PDF'), 'book.pdf', await samplePdf(3));
+  await showsLeaf(page, 1);
+  await button(page, 'Reading options').click();
+  await giveFile(
+    button(page, 'Choose another file'),
+    'cut.pdf',
+    (await samplePdf(5)).subarray(0, 500),
+  );
+  await expect(page.getByText('your earlier PDF stays').first()).toBeVisible();
+  await expect(button(page, '1 / 3')).toBeVisible();
+
+  await button(page, 'Reading options').click();
+  await giveFile(button(page, 'Choose another file'), 'whole.pdf', await samplePdf(5));
+  await expect(button(page, '1 / 5')).toBeVisible();
+  await expect.poll(() => keptFiles(page, reader.user.id)).toEqual([`${bookId}.pdf`]);
+});
+
 test('no player exists until Settings turns sound on', async ({ page, reader }) => {
   await page.addInitScript(`
     window.players = [];

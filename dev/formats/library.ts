@@ -39,6 +39,8 @@ const FIELDS: { [E in Entity]: Partial<Fields<E>> } = {
     toPage: 40,
   },
   goal: { from: day, dailyMinutes: 20 },
+  yearGoal: { year: 2026, unit: 'pages', target: 9000 },
+  queuedBook: { bookId, order: 1 },
   earnedDay: { date: '2026-02-28', seconds: 1500 },
   quote: { bookId, text: '“Işık” ve ışık,\niki satır 📚', page: 12 },
   note: { bookId, text: 'İkinci bölümü yeniden oku.' },
@@ -54,7 +56,9 @@ const FIELDS: { [E in Entity]: Partial<Fields<E>> } = {
 const ONCE_FOR: Partial<Record<Entity, string>> = {
   review: bookId,
   pdfPosition: bookId,
+  queuedBook: bookId,
   goal: day,
+  yearGoal: '2026',
 };
 
 export const ONE_OF_EACH = ENTITIES.map((entity) => ({

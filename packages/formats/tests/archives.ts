@@ -45,6 +45,8 @@ const FIELDS = {
   read: { finishedOn: fc.option(day.map((date) => date.slice(0, 7))), finished: fc.boolean() },
   readingSession: { startedAt: instant, endedAt: instant, seconds: page, toPage: page },
   goal: { from: day, dailyMinutes: page },
+  yearGoal: { year: fc.integer({ min: 2000, max: 2030 }), target: page },
+  queuedBook: { order: page },
   earnedDay: { date: day, seconds: page },
   quote: { text: words, page: fc.option(page) },
   note: { text: words, createdAt: instant },
@@ -69,7 +71,12 @@ export const anyLibrary = fc.tuple(...ENTITIES.map(someOf)).map((drawn) => {
     if (parent && parents.length === 0) return;
     for (const [fields, pick] of drawn[kind]) {
       const parentId = parents[pick % parents.length]?.entityId;
-      const once = { review: parentId, pdfPosition: parentId, goal: fields.from }[entity];
+      const once = {
+        review: parentId,
+        pdfPosition: parentId,
+        queuedBook: parentId,
+        goal: fields.from,
+      }[entity];
       const entityId = derivedId(entity, once ?? String(edits.size));
       const set = { ...fields, ...(parent && { [parent.field]: parentId }) };
       edits.set(entityId, { entity, entityId, set });

@@ -12,12 +12,12 @@ import {
   seriesText,
   suggestValues,
   tidySeries,
-  turnToPage,
   typedSeries,
   usedValues,
 } from '../src/books';
 import { derivedId as id } from '../src/ids';
 import { countBooksIn, locate, orderedBooks, placeBooks } from '../src/shelving';
+import { updatePage } from '../src/reading';
 import { libraryOf } from '../src/sync';
 
 const put = (entity, name, set) => ({ entity, entityId: id(name), set });
@@ -56,7 +56,9 @@ describe('imprints', () => {
     const library = libraryOf([
       put('book', 'a', { title: 'Kamus', pageCount: 157, pagination: 'xvi+157' }),
     ]);
-    library.edit(turnToPage(library, id('a'), 200, 1574));
+    library.edit(
+      updatePage(library, id('a'), { page: 200, pageCount: 1574 }, { now: 0, zone: 'UTC' }),
+    );
     expect(fieldText(library.row('book', id('a')), 'pageCount')).toBe('1574');
   });
 });

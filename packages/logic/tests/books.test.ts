@@ -9,10 +9,9 @@ import {
   listText,
   NO_ROOM,
   percentRead,
-  turnToPage,
   typedList,
 } from '../src/books';
-import { changeStatus } from '../src/reading';
+import { changeStatus, updatePage } from '../src/reading';
 import { derivedId as id } from '../src/ids';
 import { libraryOf } from '../src/sync';
 
@@ -148,7 +147,9 @@ describe('progress and status', () => {
   });
 
   it('corrects the count for a page past the end', () => {
-    expect(turnToPage(home(), id('first'), 440)[0].set).toEqual({
+    const library = home();
+    library.edit(updatePage(library, id('first'), { page: 440 }, { now: Date.now(), zone: 'UTC' }));
+    expect(library.row('book', id('first'))).toMatchObject({
       currentPage: 440,
       pageCount: 440,
     });

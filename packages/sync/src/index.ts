@@ -1,4 +1,5 @@
 export { admitChange, FutureStampLimit, type AdmissionPolicy } from './merge/admitChange';
+export { housekeepingIn } from './merge/housekeeping';
 export { loadAffectedRecords, type RecordLoader } from './merge/loadAffectedRecords';
 export { enteredFields } from './merge/mergeFields';
 export { parseChange } from './merge/parseChange';

@@ -30,6 +30,8 @@ export * as reading from '@/features/reading/strings/reading';
 export * as timer from '@/features/reading/strings/timer';
 export * as widgets from '@/features/reading/strings/widgets';
 export * as year from '@/features/reading/strings/year';
+export * as yearGoal from '@/features/reading/strings/yearGoal';
+export * as upNext from '@/features/reading/strings/upNext';
 export * as room from '@/features/room/strings/room';
 export * as sounds from '@/features/sounds/strings/sounds';
 export * as exporting from '@/features/transfer/strings/exporting';

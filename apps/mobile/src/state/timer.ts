@@ -52,7 +52,7 @@ function change(next: (timer: ReadingTimer | null) => ReadingTimer | null): Prom
 
 /** Leaves a timer that is already there as it is. */
 export const startTimer = (
-  book: Pick<Book, 'id' | 'title' | 'currentPage'>,
+  book: Pick<Book, 'id' | 'title' | 'currentPage'> & Pick<ReadingTimer, 'reopens'>,
   now = Date.now(),
 ): Promise<void> =>
   change(
@@ -62,6 +62,7 @@ export const startTimer = (
         bookId: book.id,
         title: book.title,
         fromPage: book.currentPage,
+        reopens: book.reopens,
         startedAt: now,
         utcOffset: utcOffsetAt(now, deviceTimeZone()),
         stretches: [],

@@ -34,7 +34,7 @@ export interface Restoring {
 
 type Target = Library & RecordSource;
 
-const ONE_PER_BOOK: readonly Entity[] = ['review', 'pdfPosition'];
+const ONE_PER_BOOK: readonly Entity[] = ['review', 'pdfPosition', 'queuedBook'];
 
 /** Ties to other readers belong to the account that made them. The borrower's name stays. */
 const UNLINKED: Partial<Record<Entity, FieldValues>> = {

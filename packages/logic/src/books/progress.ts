@@ -1,5 +1,4 @@
-import { field, type Book, type Edit, type Fields } from '@rafta/types';
-import type { Library } from '../library';
+import { field, type Book, type Fields } from '@rafta/types';
 import { typedNumber } from './typedValues';
 
 /** Whole percent read, or null without a page count. Only the last page gives 100. */
@@ -27,16 +26,22 @@ export function withinPageCount(
 export const typedPage = (text: string): number | null =>
   field.page.safeParse(typedNumber(text)).data ?? null;
 
-/** A page past the end raises the page count, to `correctedCount` where the reader gave one. */
-export function turnToPage(
-  library: Library,
-  bookId: string,
-  page: number,
-  correctedCount: number | null = null,
-): Edit[] {
-  const book = library.row('book', bookId);
-  if (!book || book.currentPage === page) return [];
-  const set: Partial<Fields<'book'>> = { currentPage: page };
-  if (isPastLastPage(book, page)) set.pageCount = Math.max(page, correctedCount ?? 0);
-  return [{ entity: 'book', entityId: bookId, set }];
+export type PageUnit = 'page' | 'percent';
+
+/**
+ * A page typed as its number or as a percentage, or null for anything else. A percent sign, before
+ * or after, makes it a percentage in either unit.
+ */
+export function typedPosition(
+  text: string,
+  { pageCount }: Pick<Book, 'pageCount'>,
+  unit: PageUnit = 'page',
+): number | null {
+  if (unit === 'page' && !text.includes('%')) return typedPage(text);
+  const digits = text.replace(/^\s*%|%\s*$/, '').trim();
+  const percent = /^\d+([.,]\d+)?$/.test(digits) ? Number(digits.replace(',', '.')) : Infinity;
+  if (pageCount === null || percent > 100) return null;
+  // Rounded up, so that `percentRead` shows what was typed.
+  const page = Math.ceil((percent * pageCount) / 100);
+  return percent < 100 ? Math.min(page, pageCount - 1) : page;
 }

@@ -2,6 +2,7 @@ import type { Book } from '@rafta/types';
 import { sumBy } from 'es-toolkit';
 import type { Library } from '../library';
 import { dayOf, type Day, type Today } from '../dates';
+import { historyOf, sessionsOf } from './history';
 import { pagesOf, startDayOf, type ReadingSession } from './sessionDays';
 
 const RECENT_DAYS = 14;
@@ -21,10 +22,11 @@ export function pagesPerHour(sessions: readonly ReadingSession[]): number | null
 
 /** From the last two weeks' sessions or, for a book read without the timer, from its start. */
 function pagesPerDay(library: Library, book: Book, { day, zone }: Today): number {
-  const startedOn = library.children('read', book.id).find(({ finished }) => !finished)?.startedOn;
-  const start = startedOn ? dayOf(startedOn) : -Infinity;
-  const timed = library
-    .children('readingSession', book.id)
+  const history = historyOf(library, book, zone);
+  const read = history.reads.at(-1);
+  if (!read) return 0;
+  const start = read.startedOn ? dayOf(read.startedOn) : -Infinity;
+  const timed = sessionsOf(history, read)
     .map((session) => ({ on: startDayOf(session, zone), pages: pagesOf(session) }))
     .filter(({ on, pages }) => on >= start && pages > 0);
   if (timed.length === 0) return start < day ? book.currentPage / (day - start + 1) : 0;

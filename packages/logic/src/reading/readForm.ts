@@ -1,7 +1,7 @@
 import { field } from '@rafta/types';
 import { z } from 'zod';
 import { dayOf, periodOf } from '../dates';
-import type { ReadDates } from './reads';
+import type { Read, ReadDates } from './history';
 
 export const DATE_PRECISIONS = ['day', 'month', 'year', 'unknown'] as const;
 
@@ -29,6 +29,12 @@ export function joinDateParts({ precision, year, month, date }: DateParts): stri
     precision
   ];
 }
+
+/** For a read that was given up, the form's second date is when. That one cannot be unknown. */
+export const withDates = (read: Read, { startedOn, finishedOn }: ReadDates): Read =>
+  read.gaveUpOn
+    ? { ...read, startedOn, gaveUpOn: finishedOn ?? read.gaveUpOn }
+    : { ...read, startedOn, finishedOn };
 
 export function readFormSchema(today: string): z.ZodType<ReadDates, ReadValues> {
   const isDate = (date: string): boolean =>

@@ -4,7 +4,10 @@ import { derivedId } from '../ids';
 import { dateOf, DAY_MS, dayOf, MINUTE_MS, utcOffsetAt, type Day } from '../dates';
 
 export type ReadingSession = Row<'readingSession'>;
-export type SessionTimes = Omit<ReadingSession, 'id' | 'bookId' | 'fromPage' | 'toPage'>;
+export type SessionTimes = Pick<
+  ReadingSession,
+  'startedAt' | 'endedAt' | 'utcOffset' | 'seconds' | 'split'
+>;
 
 interface DayShare {
   day: Day;

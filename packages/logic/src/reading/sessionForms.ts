@@ -1,6 +1,6 @@
 import { field, type Book } from '@rafta/types';
 import { z } from 'zod';
-import { isPastLastPage } from '../books/progress';
+import { isPastLastPage, typedPosition, type PageUnit } from '../books/progress';
 import { typedNumber } from '../books/typedValues';
 import {
   dateOf,
@@ -11,8 +11,14 @@ import {
   todayAt,
   utcOffsetAt,
 } from '../dates';
-import { startDayOf, startTimeOf, type ReadingSession, type SessionTimes } from './sessionDays';
-import type { TimerEnd } from './sessions';
+import {
+  daySharesOf,
+  startDayOf,
+  startTimeOf,
+  type ReadingSession,
+  type SessionTimes,
+} from './sessionDays';
+import type { EnteredSession, TimerEnd } from './sessions';
 import { continuousTimes, LONG_SESSION_SECONDS } from './timer';
 
 export const wholeMinutes = (seconds: number): number => Math.max(1, Math.floor(seconds / 60));
@@ -30,6 +36,19 @@ function defaultStart(date: string, seconds: number, { now, zone }: SessionConte
   const end =
     date === todayAt(now, zone).date ? now : instantAt(dayOf(date), '12:00', zone) + seconds * 500;
   return Math.max(midnight, end - seconds * 1000);
+}
+
+/** A session with a pause overnight keeps its earlier days, and gains or loses time at its end. */
+function resizedAtEnd(before: SessionTimes, seconds: number, zone: string): SessionTimes {
+  let left = seconds;
+  const split = daySharesOf(before, zone).flatMap((share, index, { length }) => {
+    const kept = index === length - 1 ? left : Math.min(left, share.seconds);
+    left -= kept;
+    return kept > 0 ? { date: dateOf(share.day), seconds: kept } : [];
+  });
+  const end = Date.parse(before.endedAt) + (seconds - before.seconds) * 1000;
+  const { startedAt, utcOffset } = before;
+  return { startedAt, endedAt: new Date(end).toISOString(), utcOffset, seconds, split };
 }
 
 /** Unedited values keep their seconds, and an edited session keeps its original UTC offset. */
@@ -53,6 +72,7 @@ function typedTimes(
   if (sameStart && seconds === before.seconds) {
     return { startedAt, endedAt, utcOffset, seconds, split };
   }
+  if (sameStart && split) return resizedAtEnd(before, seconds, zone);
   return continuousTimes(
     Date.parse(`${date}T${time}:00Z`) - utcOffset * MINUTE_MS,
     utcOffset,
@@ -61,15 +81,16 @@ function typedTimes(
 }
 
 /** The messages of these forms' issues. */
-export type SessionProblem = 'page' | 'pageCount' | 'minutes' | 'date' | 'future';
+export type SessionProblem =
+  'page' | 'percent' | 'pageCount' | 'minutes' | 'date' | 'future' | 'endsLater';
 
 const EARLIEST_DATE = '1970-01-02';
 
 type Paged = Pick<Book, 'pageCount'>;
 type EndPageValues = Record<'toPage' | 'pageCount', string>;
-type StopValues = EndPageValues & { minutes: string };
+type StopValues = EndPageValues & { minutes: string; unit?: PageUnit };
 export type SessionValues = StopValues & { date: string; time: string | null; fromPage: string };
-export type SessionEntry = Omit<ReadingSession, 'id' | 'bookId'> & Paged;
+export type SessionEntry = Omit<EnteredSession, 'id' | 'bookId'> & Paged;
 
 const page = z
   .string()
@@ -79,6 +100,25 @@ const length = z
   .string()
   .transform((text) => typedNumber(text) ?? 0)
   .refine((minutes) => minutes >= 1 && minutes <= MINUTES_PER_DAY, 'minutes');
+
+/** The page that was typed, as a page or a percentage. Null when empty. */
+function endPage(
+  book: Paged,
+  { toPage, unit = 'page' }: Pick<StopValues, 'toPage' | 'unit'>,
+  context: z.RefinementCtx,
+): number | null {
+  const typed = typedPosition(toPage, book, unit);
+  if (typed === null && toPage.trim() !== '') {
+    context.addIssue({ code: 'custom', path: ['toPage'], message: unit });
+  }
+  return typed;
+}
+
+const END_PAGE = {
+  toPage: z.string(),
+  unit: z.custom<PageUnit>().optional(),
+  pageCount: z.string(),
+};
 
 /** The page count is asked for only when the page is past the book's end. */
 function correctedCount(
@@ -97,12 +137,15 @@ function correctedCount(
 export function stopFormSchema(book: Paged, seconds: number): z.ZodType<TimerEnd, StopValues> {
   const isLong = seconds > LONG_SESSION_SECONDS;
   return z
-    .object({ toPage: page, pageCount: z.string(), minutes: length })
-    .transform(({ toPage, pageCount, minutes }, context) => ({
-      toPage,
-      pageCount: correctedCount(book, toPage, pageCount, context),
-      minutes: isLong && minutes !== wholeMinutes(seconds) ? minutes : null,
-    }));
+    .object({ ...END_PAGE, minutes: length })
+    .transform(({ pageCount, minutes, ...typed }, context) => {
+      const toPage = endPage(book, typed, context);
+      return {
+        toPage,
+        pageCount: correctedCount(book, toPage, pageCount, context),
+        minutes: isLong && minutes !== wholeMinutes(seconds) ? minutes : null,
+      };
+    });
 }
 
 export function sessionFormValues(session: ReadingSession, zone: string): SessionValues {
@@ -130,13 +173,18 @@ export function sessionFormSchema(
       time: z.string().nullable(),
       minutes: length,
       fromPage: page,
-      toPage: page,
-      pageCount: z.string(),
+      ...END_PAGE,
     })
-    .transform(({ date, time, minutes, fromPage, toPage, pageCount }, context) => {
+    .transform(({ date, time, minutes, fromPage, pageCount, ...typed }, context) => {
+      const toPage = endPage(book, typed, context);
       const times = typedTimes(date, time, minutes, setting);
       if (Date.parse(times.startedAt) > setting.now) {
         context.addIssue({ code: 'custom', path: ['time'], message: 'future' });
+      } else if (
+        Date.parse(times.endedAt) > setting.now + MINUTE_MS &&
+        times.endedAt !== setting.before?.endedAt
+      ) {
+        context.addIssue({ code: 'custom', path: ['minutes'], message: 'endsLater' });
       }
       return {
         ...times,

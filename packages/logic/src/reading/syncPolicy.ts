@@ -7,7 +7,10 @@ const isAfter = (date: unknown, other: unknown): boolean =>
 
 /** One device can start a read that another has already finished. Its start is then unknown. */
 export const readPolicy: KindPolicy<Entity> = {
-  fieldGroups: [['finished', 'finishedOn']],
+  fieldGroups: [
+    ['finished', 'finishedOn', 'gaveUpOn'],
+    ['typedPage', 'typedAt'],
+  ],
   constrain: ({ startedOn, finishedOn }) =>
     isAfter(startedOn, finishedOn) ? { startedOn: null } : null,
 };

@@ -1,6 +1,7 @@
-import { groupBy, sumBy } from 'es-toolkit';
+import { groupBy, sortBy, sumBy } from 'es-toolkit';
 import { dateOf, MINUTE_MS } from '../dates';
 import { splitAtMidnight, type SessionTimes } from './sessionDays';
+import type { StatusAnswer } from './status';
 
 /** Past this, the timer was probably forgotten, so stopping asks about the length. */
 export const LONG_SESSION_SECONDS = 4 * 60 * 60;
@@ -13,6 +14,8 @@ export interface ReadingTimer {
   /** For the lock screen before the library is open, and in case the book is deleted meanwhile. */
   title: string;
   fromPage: number;
+  /** How saving takes up a book that was finished or given up. */
+  reopens?: StatusAnswer;
   startedAt: number;
   utcOffset: number;
   /** The intervals timed before each pause. */
@@ -63,4 +66,24 @@ export function timesOf(timer: ReadingTimer, now: number): SessionTimes {
     endedAt: new Date(Math.max(startedAt, stretches.at(-1)?.to ?? 0)).toISOString(),
     split: stretches.length > 1 && split.length > 1 ? split : null,
   };
+}
+
+/**
+ * A timer's times at the length that the reader gave. The excess comes off the end of its longest
+ * stretch, which is the one that was forgotten, so the others stay on their days. Time that the
+ * timer missed goes before its start.
+ */
+export function correctedTimes(timer: ReadingTimer, now: number, seconds: number): SessionTimes {
+  const stretches = paused(timer, now).stretches.map((stretch) => ({ ...stretch }));
+  let excess = timedMs(timer, now) - seconds * 1000;
+  const startedAt = timer.startedAt + Math.min(0, excess);
+  if (excess < 0) stretches.unshift({ from: startedAt, to: timer.startedAt });
+  for (const stretch of sortBy(stretches, [({ from, to }) => from - to])) {
+    const cut = Math.max(0, Math.min(excess, stretch.to - stretch.from));
+    stretch.to -= cut;
+    excess -= cut;
+  }
+  const kept = stretches.filter(({ from, to }) => to > from);
+  const corrected = { startedAt: kept[0]?.from ?? startedAt, stretches: kept, runningSince: null };
+  return timesOf({ ...timer, ...corrected }, now);
 }

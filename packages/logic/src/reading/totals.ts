@@ -3,9 +3,10 @@ import { flatMap, range, sumBy } from 'es-toolkit';
 import { dateOf, monthAfter, periodOf, weekStartOf, type Period, type Today } from '../dates';
 import type { Library } from '../library';
 import { compareKeys } from '../text';
+import { endOf, historyOf, sessionsOf } from './history';
 import { readingLog, type LoggedDay, type ReadingLog } from './log';
 import { pagesPerHour } from './pace';
-import { readsOf } from './reads';
+import { positionOf } from './position';
 import { pagesOf, startDayOf, type ReadingSession } from './sessionDays';
 
 export const SPANS = ['week', 'month', 'year'] as const;
@@ -25,8 +26,10 @@ export const daysOf = ({ first, last }: Period): Period[] =>
 export const monthsOf = (year: string): Period[] =>
   range(12).map((month) => periodOf(monthAfter(year, month)));
 
+/** The end of a read. */
 interface Finish {
   book: Book;
+  gaveUp: boolean;
   finishedOn: string;
   /** The pages of this read that no session accounts for. */
   untimedPages: number;
@@ -37,7 +40,7 @@ export interface Totals {
   pages: number;
   daysRead: number;
   pagesPerHour: number | null;
-  /** One for each read, in order. A read known only to its year is in no month. */
+  /** One for each finished read, in order. A read known only to its year is in no month. */
   finishes: Finish[];
 }
 
@@ -48,18 +51,16 @@ export const secondsIn = (log: ReadingLog, period: Period): number =>
   sumBy(daysIn(log, period), ({ seconds }) => seconds);
 
 function finishesOf(library: Library, book: Book, zone: string): Finish[] {
-  const sessions = library.children('readingSession', book.id);
-  const length = book.pageCount ?? 0;
-  let spent = 0;
-  return readsOf(library, book, zone).flatMap(({ finished, finishedOn }) => {
-    if (!finished || !finishedOn) return [];
+  const history = historyOf(library, book, zone);
+  return history.reads.flatMap((read) => {
+    const finishedOn = endOf(read);
+    if (!finishedOn) return [];
     const { last } = periodOf(finishedOn);
-    const timedSoFar = sumBy(sessions, (session) =>
+    const timed = sumBy(sessionsOf(history, read), (session) =>
       startDayOf(session, zone) <= last ? pagesOf(session) : 0,
     );
-    const timed = Math.max(0, Math.min(length, timedSoFar - spent));
-    spent += timed;
-    return { book, finishedOn, untimedPages: length - timed };
+    const length = read.finished ? (book.pageCount ?? 0) : positionOf(history, read).page;
+    return { book, gaveUp: !read.finished, finishedOn, untimedPages: Math.max(0, length - timed) };
   });
 }
 
@@ -77,8 +78,9 @@ function finishesIn(
   }
 
   const books = new Set<Book | undefined>();
-  library.rows('read').forEach(({ bookId, finishedOn }) => {
-    if (finishedOn && isWithin(finishedOn)) books.add(library.row('book', bookId));
+  library.rows('read').forEach((read) => {
+    const end = endOf(read);
+    if (end && isWithin(end)) books.add(library.row('book', read.bookId));
   });
   sessions.forEach(({ bookId, toPage }) => {
     const book = library.row('book', bookId);
@@ -90,7 +92,7 @@ function finishesIn(
     .sort((a, b) => compareKeys(a.finishedOn, b.finishedOn));
 }
 
-/** Timed pages count on their day, and the rest of a book on the day that it was finished. */
+/** Timed pages count on their day, and the rest of a read on the day that it ended. */
 export function totalsIn(library: Library, period: Period, zone: string): Totals {
   const days = daysIn(readingLog(library, zone), period);
   const sessions = flatMap(days, (day) => day.sessions);
@@ -100,6 +102,6 @@ export function totalsIn(library: Library, period: Period, zone: string): Totals
     pages: sumBy(days, ({ pages }) => pages) + sumBy(finishes, ({ untimedPages }) => untimedPages),
     daysRead: days.length,
     pagesPerHour: pagesPerHour(sessions),
-    finishes,
+    finishes: finishes.filter(({ gaveUp }) => !gaveUp),
   };
 }

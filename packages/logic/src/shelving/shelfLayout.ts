@@ -81,8 +81,11 @@ export function gapNearest(
 }
 
 /** Wraps books, in order, onto as many shelves of this width as they need. */
-export function fillShelves(books: readonly Book[], width: number): Book[][] {
-  const shelves: Book[][] = [];
+export function fillShelves<Item extends Pick<Book, 'pageCount'>>(
+  books: readonly Item[],
+  width: number,
+): Item[][] {
+  const shelves: Item[][] = [];
   let room = 0;
   for (const book of books) {
     if (thicknessOf(book) > room) {

@@ -36,6 +36,7 @@ const KIND_POLICIES: Partial<Record<Entity, KindPolicy<Entity>>> = {
   roomObject: { fieldGroups: [['x', 'depth']] },
   read: readPolicy,
   readingSession: sessionPolicy,
+  yearGoal: { fieldGroups: [['unit', 'target']] },
   quote: writingPolicy,
   note: writingPolicy,
   review: reviewPolicy,

@@ -9,9 +9,9 @@ import {
   type RecordSource,
 } from '@rafta/sync';
 import { kindOf, type Edit, type Entity, type Row, type SyncedRecord } from '@rafta/types';
-import { uniq } from 'es-toolkit';
+import { groupBy, uniq } from 'es-toolkit';
 import type { Library } from '../library';
-import { keepEarnedDays, saveRead } from '../reading';
+import { keepEarnedDays, pageAfterRestoring, saveRead } from '../reading';
 import { byFormerShelf, byPlace, ORDER_STEP } from '../shelving';
 import type { RecordRef } from './items';
 
@@ -36,9 +36,13 @@ function finishAgain(library: Library, { id }: SyncedRecord, zone: string): Edit
 export function restore(library: Library, refs: readonly RecordRef[], zone: string): Edit[] {
   const records = trashedRecords(library, refs);
   const owners = records.flatMap((record) => ownersOf(library.model, library, record));
+  const sessions = groupBy(rowsOf('readingSession', records), ({ bookId }) => bookId);
   return [
     ...uniq([...owners.filter(isTrashed), ...records]).map((record) => restoreEdit(record) as Edit),
     ...records.flatMap((record) => finishAgain(library, record, zone)),
+    ...Object.entries(sessions).flatMap(([bookId, some]) =>
+      pageAfterRestoring(library, bookId, some, zone),
+    ),
   ];
 }
 

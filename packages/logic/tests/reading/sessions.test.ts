@@ -145,8 +145,8 @@ describe('a session entered by hand', () => {
     toPage: '30',
     pageCount: '',
   };
-  const form = (before) =>
-    sessionFormSchema({ pageCount: 200 }, { now: at('00:10'), zone: ISTANBUL, before });
+  const moment = { now: at('01:10'), zone: ISTANBUL };
+  const form = (before) => sessionFormSchema({ pageCount: 200 }, { ...moment, before });
   function enter(library, values, before = undefined) {
     const { pageCount, ...entry } = form(before).parse({ ...typed, ...values });
     library.edit(
@@ -154,7 +154,7 @@ describe('a session entered by hand', () => {
         library,
         { ...entry, id: before?.id ?? newId(), bookId: BOOK },
         pageCount,
-        ISTANBUL,
+        moment,
       ),
     );
   }
@@ -186,6 +186,9 @@ describe('a session entered by hand', () => {
     [{ minutes: '2,5' }, 'minutes: minutes'],
     [{ toPage: '-3' }, 'toPage: page'],
     [{ date: '2027-01-13' }, 'date: future'],
+    [{ date: '2027-01-12', time: '01:00', minutes: '1440' }, 'minutes: endsLater'],
+    [{ date: '2027-01-12', minutes: '90' }, 'minutes: endsLater'],
+    [{ toPage: '101', unit: 'percent' }, 'toPage: percent'],
     [{ date: '0027-01-11' }, 'date: date'],
     [{ date: '2027-01-12', time: '09:00' }, 'time: future'],
   ])('refuses %j', (values, problem) => {

@@ -3,7 +3,16 @@ import { dismissal } from './dismissal';
 import type { RecordKind } from './kind';
 import { book, bookcase, bookPhoto, room, shelf } from './library';
 import { loan } from './loan';
-import { bookmark, earnedDay, goal, pdfPosition, read, readingSession } from './reading';
+import {
+  bookmark,
+  earnedDay,
+  goal,
+  pdfPosition,
+  queuedBook,
+  read,
+  readingSession,
+  yearGoal,
+} from './reading';
 import { roomObject } from './roomObject';
 import { savedFilter } from './savedFilter';
 import { wishItem } from './wishItem';
@@ -21,6 +30,8 @@ export const RECORD_KINDS = {
   read,
   readingSession,
   goal,
+  yearGoal,
+  queuedBook,
   earnedDay,
   quote,
   note,
@@ -58,5 +69,6 @@ export {
   type BookStatus,
   type SeriesEntry,
 } from './library';
+export { YEAR_GOAL_UNITS } from './reading';
 export { ROOM_OBJECT_TYPES, type RoomObjectType } from './roomObject';
 export { TEXT_LIMITS } from './writing';

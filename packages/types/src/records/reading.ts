@@ -15,9 +15,18 @@ export const read = recordKind(
     startedOn: partialDate.nullable(),
     finishedOn: partialDate.nullable(),
     finished: z.boolean(),
+    /** When the reader gave the book up. Such a read is over, and not finished. */
+    gaveUpOn: partialDate.nullable(),
+    /** The last page that the reader gave outside a session, and when. */
+    typedPage: page,
+    typedAt: instant.nullable(),
     createdAt: instant,
   },
-  { defaults: { startedOn: null, finishedOn: null, finished: false }, references: [OF_BOOK] },
+  {
+    defaults: { startedOn: null, finishedOn: null, finished: false },
+    sparseDefaults: { gaveUpOn: null, typedPage: 0, typedAt: null },
+    references: [OF_BOOK],
+  },
 );
 
 export const readingSession = recordKind(
@@ -38,8 +47,16 @@ export const readingSession = recordKind(
       .nullable(),
     fromPage: page,
     toPage: page,
+    /** Decides which read it belongs to, where the reads' dates do not. */
+    readId: id.nullable(),
+    /** When it was entered, which for a past day is long after it ended. */
+    loggedAt: instant.nullable(),
   },
-  { defaults: { utcOffset: null, split: null, fromPage: 0, toPage: 0 }, references: [OF_BOOK] },
+  {
+    defaults: { utcOffset: null, split: null, fromPage: 0, toPage: 0 },
+    sparseDefaults: { readId: null, loggedAt: null },
+    references: [OF_BOOK, { field: 'readId', entity: 'read', onDelete: 'detach' }],
+  },
 );
 
 /**
@@ -53,6 +70,24 @@ export const goal = recordKind(
     updatedAt: instant,
   },
   { defaults: { from: null } },
+);
+
+export const YEAR_GOAL_UNITS = ['books', 'pages'] as const;
+
+/** A calendar year's goal, under an id derived from the year. */
+export const yearGoal = recordKind(
+  {
+    year: z.int().min(1900).max(9999),
+    unit: z.enum(YEAR_GOAL_UNITS),
+    target: z.int().min(1).max(1_000_000),
+  },
+  { defaults: { unit: 'books' } },
+);
+
+/** A book's place in Up next, under an id derived from the book's. */
+export const queuedBook = recordKind(
+  { bookId: id, order: z.number() },
+  { defaults: { order: 0 }, references: [OF_BOOK] },
 );
 
 /** One day's share of a session whose book has since been deleted. */

@@ -53,7 +53,9 @@ export function BookRow({ book, selected, trailing, children, ...control }: Prop
           {children}
           {!children && kind !== '' && <Meta parts={kind} numberOfLines={1} />}
         </View>
-        {!children && <StatusPill status={book.status} locked={locked} />}
+        {!children && (
+          <StatusPill status={book.status} reference={book.reference} locked={locked} />
+        )}
       </Tappable>
       {trailing}
     </View>

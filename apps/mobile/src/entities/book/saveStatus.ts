@@ -1,26 +1,31 @@
-import { changeStatus } from '@rafta/logic/reading';
+import { changeStatus, type StatusAnswer } from '@rafta/logic/reading';
 import type { Revision } from '@rafta/logic/undo';
-import type { BookStatus } from '@rafta/types';
+import type { Book, BookStatus } from '@rafta/types';
 import { i18n } from '@/i18n';
-import { save, type EditPlan } from '@/state/save';
+import { save } from '@/state/save';
 import { currentToday } from '@/state/today';
 import { offerUndo } from '@/state/undo';
 import { showFinished } from './finishing';
-
-const statusEdits =
-  (bookId: string, status: BookStatus): EditPlan =>
-  (library) =>
-    changeStatus(library, bookId, status, currentToday());
+import { askAboutStatus } from './statusQuestion';
 
 /** A finish has a sheet of its own, which offers the undo. */
-export async function saveStatus(bookId: string, status: BookStatus): Promise<boolean> {
+export async function saveStatus(
+  bookId: string,
+  status: BookStatus,
+  answer?: StatusAnswer,
+): Promise<boolean> {
   const revisions: Revision[] = [];
-  const saved = await save(statusEdits(bookId, status), revisions);
+  const saved = await save(
+    (library) => changeStatus(library, bookId, status, currentToday(), answer),
+    revisions,
+  );
   if (status !== 'finished') offerUndo(i18n.t('book:statusChanged'), revisions);
   else if (revisions.length > 0) showFinished(bookId, revisions);
   return saved;
 }
 
-/** As a part of another action, so with no message. */
-export const markAsReading = (bookId: string, revisions?: Revision[]): Promise<boolean> =>
-  save(statusEdits(bookId, 'reading'), revisions);
+/** `saveStatus` for a control that does not itself say whether the change takes back a mistake. */
+export function chooseStatus(book: Book, status: BookStatus): void {
+  const change = (answer: StatusAnswer): void => void saveStatus(book.id, status, answer);
+  if (!askAboutStatus(book, status, change)) change('correction');
+}

@@ -33,7 +33,7 @@ export function OptionsSheet({
   function runNext(): void {
     if (next === 'remove') return;
     setNext(undefined);
-    if (next === 'replace') void importPdf(book.id);
+    if (next === 'replace') void importPdf(book.id, { keepPrevious: true });
     if (next === 'note')
       navigation.navigate('EditPassage', { entity: 'note', bookId: book.id, page });
   }

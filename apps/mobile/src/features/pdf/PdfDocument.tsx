@@ -4,6 +4,8 @@ import { Button } from '@/components/controls/Button';
 import { Field } from '@/components/forms/Field';
 import type { PdfError } from '@/device/PdfView';
 import { LoadFailed } from '@/entities/LoadFailed';
+import { showError } from '@/state/showError';
+import { restorePreviousPdf } from './pdfFiles';
 import { PdfReader, type PdfReaderProps } from './PdfReader';
 import { PdfUnavailable } from './PdfUnavailable';
 
@@ -27,7 +29,10 @@ export function PdfDocument(reader: PdfReaderProps): ReactElement {
     <PdfReader
       {...reader}
       password={password}
-      onError={(reason) => setAttempt({ error: reason, password })}
+      onError={(reason) => {
+        setAttempt({ error: reason, password });
+        if (reason === 'damaged') restorePreviousPdf(reader.book.id).catch(showError);
+      }}
     />
   );
 }

@@ -1,12 +1,14 @@
 import { pageTones } from '@rafta/tokens';
 import type { Book } from '@rafta/types';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { PdfView, type PdfViewProps } from '@/device/PdfView';
+import { showError } from '@/state/showError';
 import { BookmarksSheet } from './BookmarksSheet';
 import { JumpSheet } from './JumpSheet';
 import { OptionsSheet } from './OptionsSheet';
+import { dropPreviousPdf } from './pdfFiles';
 import { PdfFooter } from './PdfFooter';
 import { PdfHeader } from './PdfHeader';
 import { TonedFrame } from './TonedFrame';
@@ -30,6 +32,10 @@ export function PdfReader({ book, renderAction, options, children, ...file }: Pr
   const [position, viewProps] = usePdfPosition(book.id);
   const [barsHidden, setBarsHidden] = useState(false);
   const [sheet, setSheet] = useState<'options' | 'bookmarks' | 'jump'>();
+  const hasOpened = position.pages > 0;
+  useEffect(() => {
+    if (hasOpened) dropPreviousPdf(book.id).catch(showError);
+  }, [hasOpened, book.id]);
 
   const parts = { book, position, onClose: () => setSheet(undefined) };
   return (

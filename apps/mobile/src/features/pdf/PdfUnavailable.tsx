@@ -14,7 +14,7 @@ import { TopBar } from '@/components/layout/TopBar';
 import { useNavigation } from '@/lib/navigation';
 import { showError } from '@/state/showError';
 import { useTheme } from '@/theme';
-import { importPdf, removePdf } from './pdfFiles';
+import { importPdf, rejectPdf } from './pdfFiles';
 
 const ICONS = { none: FileText, missing: FileSearch, damaged: FileX, locked: FileLock };
 
@@ -43,13 +43,13 @@ export function PdfUnavailable({ book, reason, children }: Props): ReactElement 
           <BusyButton
             variant={children ? 'muted' : 'solid'}
             label={t(hasFile ? 'chooseAnother' : 'choose')}
-            onPress={() => importPdf(book.id)}
+            onPress={() => importPdf(book.id, { keepPrevious: reason === 'locked' })}
           />
           {hasFile && (
             <Button
               variant="bare"
               label={t('remove.action')}
-              onPress={() => removePdf(book.id).catch(showError)}
+              onPress={() => rejectPdf(book.id).catch(showError)}
             />
           )}
         </View>

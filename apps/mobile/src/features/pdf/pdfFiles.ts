@@ -42,12 +42,27 @@ export function usePdfFile(bookId: string): PdfFile | undefined {
   return file;
 }
 
-/** Has the reader choose a file, and keeps a copy as the book's PDF. Tells whether it did. */
-export async function importPdf(bookId: string): Promise<boolean> {
+/** The copy that a replacement displaced. It is kept until the replacement has opened once. */
+const previousName = (bookId: string): string => `${bookId}${EXTENSION}.previous`;
+
+async function keepAsPrevious(userId: string, bookId: string): Promise<void> {
+  const current = await accountFileUri(userId, bookId + EXTENSION);
+  // If one is kept already, the current file has never opened.
+  if (current && !(await accountFileUri(userId, previousName(bookId)))) {
+    await saveAccountFile(userId, previousName(bookId), current);
+  }
+}
+
+/**
+ * Has the reader choose a file, and keeps a copy as the book's PDF. Tells whether it did. Only the
+ * viewer can tell whether a file opens, so with `keepPrevious` the one that it replaces can return.
+ */
+export async function importPdf(bookId: string, { keepPrevious = false } = {}): Promise<boolean> {
   const userId = readerId();
   try {
     const picked = await pickFile('pdf');
     if (!picked) return false;
+    if (keepPrevious) await keepAsPrevious(userId, bookId);
     await saveAccountFile(userId, bookId + EXTENSION, picked.uri);
     bumpRevision();
     return true;
@@ -57,8 +72,31 @@ export async function importPdf(bookId: string): Promise<boolean> {
   }
 }
 
-export const removePdf = (bookId: string): Promise<void> =>
-  deleteAccountFile(readerId(), bookId + EXTENSION).then(bumpRevision);
+export const dropPreviousPdf = (bookId: string): Promise<void> =>
+  deleteAccountFile(readerId(), previousName(bookId));
+
+/** Puts back the copy that the book's file replaced, if one is kept. */
+export async function restorePreviousPdf(bookId: string): Promise<void> {
+  const userId = readerId();
+  const previous = await accountFileUri(userId, previousName(bookId));
+  if (!previous) return;
+  await saveAccountFile(userId, bookId + EXTENSION, previous);
+  await deleteAccountFile(userId, previousName(bookId));
+  bumpRevision();
+  showToast(i18n.t('pdf:previousKept'), { tone: 'warning' });
+}
+
+export async function removePdf(bookId: string): Promise<void> {
+  await dropPreviousPdf(bookId);
+  await deleteAccountFile(readerId(), bookId + EXTENSION);
+  bumpRevision();
+}
+
+/** Removes a file that will not open, in favour of the one that it replaced. */
+export async function rejectPdf(bookId: string): Promise<void> {
+  const hasPrevious = await accountFileUri(readerId(), previousName(bookId));
+  await (hasPrevious ? restorePreviousPdf : removePdf)(bookId);
+}
 
 /** A book that is merely missing keeps its PDF: it may be refused, or not pulled yet. */
 export async function removeDeletedBooksPdfs(): Promise<void> {

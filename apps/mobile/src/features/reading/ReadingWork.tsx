@@ -6,7 +6,10 @@ import { watchToday } from '@/state/today';
 import { StopSheet } from './timer/StopSheet';
 import { useStopping } from './timer/timing';
 import { endFinishing } from '@/entities/book/finishing';
+import { useStatusQuestion } from '@/entities/book/statusQuestion';
 import { FinishSheets } from './reads/FinishSheets';
+import { StatusQuestionSheet } from './reads/StatusQuestionSheet';
+import { watchPages } from './reconcilePages';
 import { watchReminder } from './reminder';
 
 /** The app may have died between storing a timer's session and clearing the timer. */
@@ -22,12 +25,14 @@ function useSavedTimerCleanup(): void {
 /** On signing out, so that the next reader does not see them. */
 function closeSheets(): void {
   useStopping.setState({ stopping: undefined, visible: false });
+  useStatusQuestion.setState({ asked: undefined, visible: false });
   endFinishing();
 }
 
 export function ReadingWork(): ReactElement {
   useEffect(() => watchToday(), []);
   useEffect(() => watchReminder(), []);
+  useEffect(() => watchPages(), []);
   useEffect(() => closeSheets, []);
   useSavedTimerCleanup();
 
@@ -35,6 +40,7 @@ export function ReadingWork(): ReactElement {
     <>
       <StopSheet />
       <FinishSheets />
+      <StatusQuestionSheet />
     </>
   );
 }

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { i18n } from '@/i18n';
 import { useNavigation } from '@/lib/navigation';
 import { dismissToast, showToast, useToast } from '@/state/toasts';
-import { anyDraft } from './drafts';
+import { listDrafts, resumeDraft } from './drafts';
 
 let openEditors = 0;
 let reminderId: number | undefined;
@@ -18,13 +18,9 @@ export function suppressDraftReminder(): () => void {
 export function DraftReminder(): null {
   const navigation = useNavigation();
   useEffect(() => {
-    void anyDraft().then((draft) => {
+    void listDrafts().then(([draft]) => {
       if (!draft || openEditors > 0) return;
-      const { entity, bookId, id } = draft;
-      const onPress = (): void =>
-        entity === 'review'
-          ? navigation.navigate('Review', { bookId })
-          : navigation.navigate('EditPassage', { entity, bookId, ...(id && { id }) });
+      const onPress = (): void => resumeDraft(navigation, draft);
       showToast(i18n.t('writing:draft.waiting'), {
         action: { label: i18n.t('writing:draft.resume'), onPress },
       });

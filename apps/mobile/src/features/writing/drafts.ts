@@ -1,4 +1,6 @@
 import type { Opening, PassageKind } from '@rafta/logic/writing';
+import { compact } from 'es-toolkit';
+import type { useNavigation } from '@/lib/navigation';
 import { accountStorage } from '@/state/storage';
 import { useSession } from '@/state/session';
 import { showError } from '@/state/showError';
@@ -13,7 +15,8 @@ export interface Subject {
 export type Draft<Values> = Subject & Opening<Values> & { values: Values };
 
 const PREFIX = 'draft/';
-const draftKey = ({ entity, bookId, id }: Subject): string => `${PREFIX}${entity}/${id ?? bookId}`;
+export const draftKey = ({ entity, bookId, id }: Subject): string =>
+  `${PREFIX}${entity}/${id ?? bookId}`;
 
 async function withStore<Result>(
   work: (store: ReturnType<typeof accountStorage>) => Promise<Result | null>,
@@ -29,12 +32,24 @@ async function withStore<Result>(
 export const readDraft = <Values>(subject: Subject): Promise<Draft<Values> | undefined> =>
   withStore((store) => store.read<Draft<Values>>(draftKey(subject)));
 
-export const anyDraft = (): Promise<Subject | undefined> =>
-  withStore(async (store) => {
+export type AnyDraft = Draft<{ text: string }>;
+
+export const listDrafts = async (): Promise<AnyDraft[]> =>
+  (await withStore(async (store) => {
     const keys = await store.withStorage((disk) => disk.getAllKeys());
-    const key = keys.find((name) => name.startsWith(PREFIX));
-    return key ? store.read<Subject>(key) : null;
-  });
+    const drafts = keys
+      .filter((key) => key.startsWith(PREFIX))
+      .map((key) => store.read<AnyDraft>(key));
+    return compact(await Promise.all(drafts));
+  })) ?? [];
+
+export function resumeDraft(
+  navigation: ReturnType<typeof useNavigation>,
+  { entity, bookId, id }: Subject,
+): void {
+  if (entity === 'review') navigation.navigate('Review', { bookId });
+  else navigation.navigate('EditPassage', { entity, bookId, ...(id && { id }) });
+}
 
 export const keepDraft = <Values>(draft: Draft<Values>): Promise<void> =>
   withStore((store) => store.write(draftKey(draft), draft));

@@ -5,6 +5,8 @@ import { View } from 'react-native';
 import { UnderlineTabs } from '@/components/controls/UnderlineTabs';
 import { useTheme } from '@/theme';
 import { BookHistory } from '@/features/reading/BookHistory';
+import { UpNextItem } from '@/features/reading/upNext/UpNextItem';
+import { BookDrafts } from '@/features/writing/BookDrafts';
 import { BookNotes, BookQuotes } from '@/features/writing/BookPassages';
 import { BookReview } from '@/features/writing/BookReview';
 import type { BookPartProps } from '@/entities/book/bookPart';
@@ -60,8 +62,10 @@ export function BookScreen({ navigation, route }: ScreenProps<Params>): ReactEle
             <BookFigures book={book} />
             <BookPlace {...part} onMove={askShelf} />
             <Deferred>
+              <BookDrafts {...part} />
               <SettingsGroup>
                 <AddQuoteItem {...part} />
+                <UpNextItem {...part} />
                 <PdfItem {...part} />
                 <SummaryItem {...part} />
                 {(isShelvable(book) || hasLoans) && <LendItem {...part} />}

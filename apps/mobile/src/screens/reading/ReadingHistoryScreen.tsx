@@ -6,6 +6,7 @@ import { IconButton } from '@/components/controls/IconButton';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { BookPickerSheet } from '@/entities/book/BookPickerSheet';
+import { QuickLog } from '@/features/reading/history/QuickLog';
 import { SessionList } from '@/features/reading/history/SessionList';
 import { SessionSheet, type SessionSubject } from '@/features/reading/history/SessionSheet';
 import { useEditor } from '@/features/reading/useEditor';
@@ -44,6 +45,7 @@ export function ReadingHistoryScreen({
         />
       }
     >
+      {date && <QuickLog date={date} />}
       <SessionList date={date} add={add} onEdit={open} />
       <BookPickerSheet
         visible={picking}

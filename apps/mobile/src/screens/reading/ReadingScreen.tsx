@@ -44,7 +44,7 @@ export function ReadingScreen(): ReactElement {
         />
       }
     >
-      <ReadingOverview onChooseBook={pick} />
+      <ReadingOverview />
       <TimerBookPicker visible={picking} onClose={() => setPicking(false)} />
     </Screen>
   );

@@ -32,7 +32,7 @@ export function BookTile({
       {...control}
     >
       <BookCover book={book} width={width} dimmed={locked} style={styles.cover}>
-        <StatusPill status={book.status} locked={locked} />
+        <StatusPill status={book.status} reference={book.reference} locked={locked} />
       </BookCover>
       <View style={styles.foot}>
         {selected !== undefined && <Tick round checked={selected} />}

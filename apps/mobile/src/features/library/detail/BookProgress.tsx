@@ -6,7 +6,7 @@ import { ProgressBar } from '@/components/display/Progress';
 import { Meta } from '@/components/text/Meta';
 import { Text } from '@/components/text/Text';
 import type { BookPartProps } from '@/entities/book/bookPart';
-import { saveStatus } from '@/entities/book/saveStatus';
+import { chooseStatus } from '@/entities/book/saveStatus';
 import { makeStyles } from '@/theme';
 import { PageSheet } from './PageSheet';
 
@@ -22,7 +22,7 @@ export function BookProgress({ book, locked }: BookPartProps): ReactElement | nu
   const action =
     status === 'reading'
       ? { label: t('progress.update'), onPress: () => setAsking(true) }
-      : { label: t(`detail:start.${status}`), onPress: () => saveStatus(book.id, 'reading') };
+      : { label: t(`detail:start.${status}`), onPress: () => chooseStatus(book, 'reading') };
   return (
     <View style={styles.progress}>
       <View style={styles.line}>

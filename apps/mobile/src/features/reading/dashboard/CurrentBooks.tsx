@@ -1,17 +1,39 @@
 import { currentBooks } from '@rafta/logic/reading';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { Card } from '@/components/layout/Card';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Section } from '@/components/layout/Section';
+import { BookPickerSheet } from '@/entities/book/BookPickerSheet';
 import { useNavigation } from '@/lib/navigation';
 import { useLayout, useTheme } from '@/theme';
+import { useStartBook } from '../upNext/queue';
 import { useReading } from '../useReading';
 import { CurrentBookTile } from './CurrentBookTile';
 
-export function CurrentBooks({ onChoose }: { onChoose: () => void }): ReactElement {
+/** The books being read, and a way to start another without the timer. */
+export function CurrentBooks(): ReactElement {
+  const [choosing, setChoosing] = useState(false);
+  const start = useStartBook();
+  return (
+    <>
+      <CoverStrip onChoose={() => setChoosing(true)} />
+      <BookPickerSheet
+        visible={choosing}
+        onClose={() => setChoosing(false)}
+        offers={({ status }) => status !== 'reading'}
+        onPick={(book) => {
+          setChoosing(false);
+          start(book);
+        }}
+      />
+    </>
+  );
+}
+
+function CoverStrip({ onChoose }: { onChoose: () => void }): ReactElement {
   const { t } = useTranslation('reading', { keyPrefix: 'current' });
   const { space } = useTheme();
   const { columns, gutter } = useLayout();
@@ -34,7 +56,7 @@ export function CurrentBooks({ onChoose }: { onChoose: () => void }): ReactEleme
     );
   }
   return (
-    <Section title={t('title')}>
+    <Section title={t('title')} action={{ label: t('choose'), onPress: onChoose }}>
       <FlatList
         horizontal
         data={books}

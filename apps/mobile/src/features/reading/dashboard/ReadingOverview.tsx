@@ -3,6 +3,8 @@ import { Column, Columns } from '@/components/layout/Columns';
 import { Deferred } from '@/components/layout/Deferred';
 import { Skeleton } from '@/components/feedback/Skeleton';
 import { useTheme } from '@/theme';
+import { UpNext } from '../upNext/UpNext';
+import { YearGoal } from '../year/YearGoal';
 import { YearInvitation } from '../year/YearInvitation';
 import { useReading } from '../useReading';
 import { CurrentBooks } from './CurrentBooks';
@@ -13,7 +15,7 @@ import { TodayCard } from './TodayCard';
 import { WeeklyTrend } from './WeeklyTrend';
 
 /** The Reading tab's sections: in one column, or in two where there is room. */
-export function ReadingOverview({ onChooseBook }: { onChooseBook: () => void }): ReactElement {
+export function ReadingOverview(): ReactElement {
   const { aspect, radius, size } = useTheme();
   const { library, today, loaded } = useReading();
   // A save shows first in the goal and the sessions. The charts and the calendar follow.
@@ -29,12 +31,14 @@ export function ReadingOverview({ onChooseBook }: { onChooseBook: () => void }):
   }
   return (
     <>
-      <CurrentBooks onChoose={onChooseBook} />
+      <CurrentBooks />
       <Columns>
         <Column>
           <TodayCard />
           <YearInvitation />
           <Deferred>
+            <YearGoal {...figures} />
+            <UpNext />
             <PeriodFigures {...figures} />
           </Deferred>
         </Column>

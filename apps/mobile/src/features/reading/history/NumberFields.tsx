@@ -1,11 +1,12 @@
-import { isPastLastPage, typedPage } from '@rafta/logic/books';
+import { isPastLastPage, typedPosition } from '@rafta/logic/books';
 import type { SessionProblem, SessionValues } from '@rafta/logic/reading';
 import type { Book } from '@rafta/types';
 import type { ReactElement } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { FieldProps } from '@/components/forms/Field';
 import { FormField } from '@/components/forms/FormField';
+import { PageUnitSwitch } from '@/entities/book/PageUnitSwitch';
 
 interface Props extends Pick<FieldProps, 'label' | 'hint' | 'autoFocus' | 'onSubmitEditing'> {
   name: 'minutes' | 'fromPage' | 'toPage' | 'pageCount';
@@ -25,10 +26,39 @@ export function NumberField(field: Props): ReactElement {
   );
 }
 
+/** Where a timed session ended, as a page or a percentage. */
+export function EndPageField({
+  book,
+  ...field
+}: Omit<Props, 'name' | 'label'> & { book: Book }): ReactElement {
+  const { t } = useTranslation('book', { keyPrefix: 'progress' });
+  const { setValue, getFieldState } = useFormContext<SessionValues>();
+  const { field: unit } = useController<SessionValues, 'unit'>({ name: 'unit' });
+  return (
+    <>
+      <NumberField
+        name="toPage"
+        label={t(unit.value === 'percent' ? 'percentField' : 'field')}
+        {...field}
+      />
+      <PageUnitSwitch
+        book={book}
+        value={unit.value ?? 'page'}
+        onChange={(chosen) => {
+          // The suggested page must not be taken for a percentage.
+          if (chosen !== unit.value && !getFieldState('toPage').isDirty) setValue('toPage', '');
+          unit.onChange(chosen);
+        }}
+      />
+    </>
+  );
+}
+
 /** Appears when the page is past the book's end, to correct the count. */
 export function PageCountField({ book }: { book: Book }): ReactElement | null {
   const { t } = useTranslation('book');
-  const page = typedPage(useWatch<SessionValues, 'toPage'>({ name: 'toPage' })) ?? 0;
+  const [typed, unit] = useWatch<SessionValues, ['toPage', 'unit']>({ name: ['toPage', 'unit'] });
+  const page = typedPosition(typed, book, unit) ?? 0;
   if (!isPastLastPage(book, page)) return null;
   return (
     <NumberField

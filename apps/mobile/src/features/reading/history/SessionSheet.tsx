@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { newId } from '@rafta/logic/ids';
 import {
   deleteSession,
-  saveSession,
   sessionFormSchema,
   sessionFormValues,
   type ReadingSession,
@@ -24,6 +23,7 @@ import { saveWithUndo } from '@/state/undo';
 import { useToday } from '@/state/today';
 import type { EditorProps } from '../useEditor';
 import { NumberField, PageCountField } from './NumberFields';
+import { sessionEdits } from './sessionEdits';
 
 export interface SessionSubject {
   book: Book;
@@ -57,9 +57,7 @@ export function SessionSheet({
   }
   const submit = form.handleSubmit(({ pageCount, ...entry }) => {
     const entered = { ...entry, id: session?.id ?? newId(), bookId: book.id };
-    return saveAndClose(t('common:edited'), (library) =>
-      saveSession(library, entered, pageCount, zone),
-    );
+    return saveAndClose(t('common:edited'), sessionEdits(entered, pageCount));
   });
   const describe = (error?: FieldError): string | undefined =>
     error && t(`problems.${error.message as SessionProblem}`);
@@ -111,7 +109,9 @@ export function SessionSheet({
           variant="bare"
           label={t('session.remove')}
           onPress={() =>
-            saveAndClose(t('session.removed'), (library) => deleteSession(library, session.id))
+            saveAndClose(t('session.removed'), (library) =>
+              deleteSession(library, session.id, zone),
+            )
           }
         />
       )}

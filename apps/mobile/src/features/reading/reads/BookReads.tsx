@@ -1,6 +1,7 @@
 import { newId } from '@rafta/logic/ids';
-import { readsOf } from '@rafta/logic/reading';
+import { blankRead, historyOf, pageReached } from '@rafta/logic/reading';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import BookX from 'lucide-react-native/icons/book-x';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,8 @@ export function BookReads({ book, locked }: BookPartProps): ReactElement | null 
   const { t } = useTranslation('reading');
   const { library, today } = useReading();
   const { subject, opening, sheet, open } = useEditor<ReadSubject>();
-  const reads = readsOf(library, book, today.zone).map((read, index) => ({
+  const history = historyOf(library, book, today.zone);
+  const reads = history.reads.map((read, index) => ({
     read,
     title: t('read.name', { count: index + 1, ordinal: true }),
     removable: read.finished,
@@ -25,13 +27,7 @@ export function BookReads({ book, locked }: BookPartProps): ReactElement | null 
   if (locked && reads.length === 0) return null;
 
   function add(): void {
-    const read = {
-      id: newId(),
-      bookId: book.id,
-      startedOn: null,
-      finishedOn: null,
-      finished: true,
-    };
+    const read = { ...blankRead(newId(), book.id), finished: true };
     open({ read, title: t('read.add') });
   }
 
@@ -47,10 +43,15 @@ export function BookReads({ book, locked }: BookPartProps): ReactElement | null 
           {reads.reverse().map((each) => (
             <SettingsItem
               key={each.read.id}
-              icon={each.read.finished ? CircleCheck : BookOpen}
-              tone={each.read.finished ? 'finished' : 'reading'}
+              icon={each.read.finished ? CircleCheck : each.read.gaveUpOn ? BookX : BookOpen}
+              tone={each.read.finished ? 'finished' : each.read.gaveUpOn ? 'paused' : 'reading'}
               label={each.title}
               description={describeRead(each.read, t)}
+              value={
+                each.read.gaveUpOn
+                  ? t('current.page', { page: pageReached(history, each.read) })
+                  : undefined
+              }
               onPress={locked ? undefined : () => open(each)}
             />
           ))}

@@ -19,6 +19,7 @@ import { makeStyles, useTheme } from '@/theme';
 import { BookCover } from '@/entities/book/BookCover';
 import { saveStatus } from '@/entities/book/saveStatus';
 import { BookPace } from '../history/BookPace';
+import { NextOffer } from '../upNext/NextOffer';
 import { useEditor } from '../useEditor';
 import { useReading } from '../useReading';
 import { describeRead, ReadSheet, type ReadSubject } from './ReadSheet';
@@ -67,6 +68,7 @@ export function FinishSheets(): ReactElement | null {
       >
         <FinishedBook book={book} revisions={revisions} />
         <BookPace book={book} />
+        <NextOffer finished={book} onLeave={endFinishing} />
       </Sheet>
     </>
   );

@@ -1,5 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { datePartsOf, deleteRead, readFormSchema, saveRead, type Read } from '@rafta/logic/reading';
+import {
+  datePartsOf,
+  deleteRead,
+  endOf,
+  isOpen,
+  readFormSchema,
+  saveRead,
+  withDates,
+  type Read,
+} from '@rafta/logic/reading';
 import type { Revision } from '@rafta/logic/undo';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
@@ -17,11 +26,12 @@ import { PartialDateField } from './PartialDateField';
 
 /** A read's dates in a line, as far as they are known. */
 export function describeRead(
-  { startedOn, finishedOn, finished }: Read,
+  { startedOn, finishedOn, finished, gaveUpOn }: Read,
   t: TFunction<'reading'>,
 ): string {
   const start = startedOn && formatPartialDate(startedOn);
   const end = finishedOn && formatPartialDate(finishedOn);
+  if (!finished && gaveUpOn) return t('read.gaveUpOn', { date: formatPartialDate(gaveUpOn) });
   if (!finished) return start ? t('read.since', { date: start }) : t('read.underWay');
   if (!end) return t('read.undated');
   return start && start !== end ? `${start} – ${end}` : t('read.finishedOn', { date: end });
@@ -47,7 +57,7 @@ export function ReadSheet({
     resolver: zodResolver(readFormSchema(date)),
     defaultValues: {
       startedOn: datePartsOf(read.startedOn, date),
-      finishedOn: datePartsOf(read.finishedOn, date),
+      finishedOn: datePartsOf(endOf(read), date),
     },
   });
   const closeIf = (saved: boolean): void => (saved ? sheet.onClose() : undefined);
@@ -55,7 +65,7 @@ export function ReadSheet({
     partOf ? save(plan, partOf) : saveEdit(plan);
   const [busy, submit] = useBusy(
     handleSubmit((dates) =>
-      store((library) => saveRead(library, { ...read, ...dates }, zone)).then(closeIf),
+      store((library) => saveRead(library, withDates(read, dates), zone)).then(closeIf),
     ),
   );
   return (
@@ -65,8 +75,12 @@ export function ReadSheet({
       footer={<Button label={t('common:save')} loading={busy} onPress={submit} />}
     >
       <PartialDateField control={control} name="startedOn" label={t('read.started')} />
-      {read.finished && (
-        <PartialDateField control={control} name="finishedOn" label={t('read.finished')} />
+      {!isOpen(read) && (
+        <PartialDateField
+          control={control}
+          name="finishedOn"
+          label={t(read.finished ? 'read.finished' : 'read.gaveUp')}
+        />
       )}
       {removable && (
         <Button

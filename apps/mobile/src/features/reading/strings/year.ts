@@ -13,6 +13,7 @@ export const en = {
   shareFailed: 'The picture couldn’t be made. Try again.',
   cards: {
     books: 'Books',
+    goal: 'My goal',
     time: 'Time',
     shelf: 'The year’s shelf',
     authors: 'Authors I kept close',
@@ -51,6 +52,7 @@ export const tr: typeof en = {
   shareFailed: 'Görsel hazırlanamadı. Yeniden dene.',
   cards: {
     books: 'Kitaplar',
+    goal: 'Hedefim',
     time: 'Süre',
     shelf: 'Yılın rafı',
     authors: 'Elimden düşmeyen yazarlar',

@@ -10,7 +10,7 @@ import { Sheet } from '@/components/sheets/Sheet';
 import { useBusy } from '@/components/controls/useBusy';
 import { useFormat } from '@/i18n/useFormat';
 import { useRow } from '@/state/records';
-import { NumberField, PageCountField } from '../history/NumberFields';
+import { EndPageField, NumberField, PageCountField } from '../history/NumberFields';
 import { keepTiming, leaveTimer, saveTimer, useStopping, type Stopping } from './timing';
 
 /** Asks for the page, over whichever screen the timer was stopped from. */
@@ -20,14 +20,15 @@ export function StopSheet(): ReactElement | null {
 }
 
 function StopForm({ stopping, visible }: { stopping: Stopping; visible: boolean }): ReactElement {
-  const { t } = useTranslation(['timer', 'reading', 'book']);
+  const { t } = useTranslation(['timer', 'reading']);
   const { formatTimeSpent } = useFormat();
   const { timer, seconds, suggestedPage, nextBookId } = stopping;
   const book = useRow('book', timer.bookId);
   const form = useForm({
     resolver: zodResolver(stopFormSchema(book ?? { pageCount: null }, seconds)),
     defaultValues: {
-      toPage: String((suggestedPage ?? book?.currentPage) || ''),
+      toPage: String((suggestedPage ?? (timer.reopens ? timer.fromPage : book?.currentPage)) || ''),
+      unit: 'page' as const,
       pageCount: '',
       minutes: String(wholeMinutes(seconds)),
     },
@@ -61,12 +62,7 @@ function StopForm({ stopping, visible }: { stopping: Stopping; visible: boolean 
         {isLong && <NumberField name="minutes" label={t('reading:session.minutes')} />}
         {book ? (
           <>
-            <NumberField
-              name="toPage"
-              label={t('book:progress.field')}
-              autoFocus={!isLong}
-              onSubmitEditing={() => void submit()}
-            />
+            <EndPageField book={book} autoFocus={!isLong} onSubmitEditing={() => void submit()} />
             <PageCountField book={book} />
           </>
         ) : (

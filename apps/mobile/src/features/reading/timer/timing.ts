@@ -1,6 +1,7 @@
 import {
   endTimer,
   goalProgress,
+  isTimerSaved,
   paused,
   timesOf,
   type ReadingTimer,
@@ -13,7 +14,7 @@ import { create } from 'zustand';
 import type { Action } from '@/components/controls/Button';
 import { haptics } from '@/device/haptics';
 import { offerToFinish } from '@/entities/book/finishing';
-import { saveStatus } from '@/entities/book/saveStatus';
+import { askAboutStatus } from '@/entities/book/statusQuestion';
 import { i18n } from '@/i18n';
 import { formatTimeSpent } from '@/i18n/format';
 import { useNavigation } from '@/lib/navigation';
@@ -31,10 +32,14 @@ import {
 import { showToast } from '@/state/toasts';
 import { currentToday } from '@/state/today';
 
+/** How a book that was finished or given up is taken up again, and from which page. */
+type Reopening = Pick<ReadingTimer, 'reopens'> & { currentPage: number };
+
 interface StopRequest {
   suggestedPage?: number;
   /** The book whose timer starts once this one is out of the way. */
   nextBookId?: string;
+  reopening?: Reopening;
 }
 
 export interface Stopping extends StopRequest {
@@ -60,7 +65,7 @@ export async function askToStop(request: StopRequest = {}): Promise<void> {
   const { timer } = useTimer.getState();
   const { visible, asked } = useStopping.getState();
   if (!timer || visible) return;
-  const { seconds } = timesOf(timer, now);
+  const seconds = Math.max(1, timesOf(timer, now).seconds);
   useStopping.setState({
     stopping: { ...request, timer, seconds, wasRunning },
     visible: true,
@@ -69,17 +74,12 @@ export async function askToStop(request: StopRequest = {}): Promise<void> {
 }
 
 /** Tells whether the timer is now this book's. Another book's has to be stopped first. */
-export async function timeBook(bookId: string): Promise<boolean> {
+export async function timeBook(bookId: string, reopening?: Reopening): Promise<boolean> {
   const isOthers = (): boolean => (useTimer.getState().timer?.bookId ?? bookId) !== bookId;
-  const status = currentLibrary().row('book', bookId)?.status;
-  // Leafing through a finished book is not reading it again.
-  if (!isOthers() && (status === 'want' || status === 'paused')) {
-    if (!(await saveStatus(bookId, 'reading'))) return false;
-  }
   const book = currentLibrary().row('book', bookId);
   if (!book) return false;
-  await startTimer(book);
-  if (isOthers()) await askToStop({ nextBookId: bookId });
+  await startTimer({ ...book, ...reopening });
+  if (isOthers()) await askToStop({ nextBookId: bookId, reopening });
   return useTimer.getState().timer?.bookId === bookId;
 }
 
@@ -88,10 +88,10 @@ export async function keepTiming({ wasRunning }: Stopping): Promise<void> {
   if (wasRunning) await resumeTimer();
 }
 
-export async function leaveTimer({ nextBookId }: Stopping): Promise<void> {
+export async function leaveTimer({ nextBookId, reopening }: Stopping): Promise<void> {
   await dropTimer();
   useStopping.setState({ visible: false });
-  if (nextBookId) await timeBook(nextBookId);
+  if (nextBookId) await timeBook(nextBookId, reopening);
 }
 
 /** The session is stored before the timer goes, under the timer's own id: never lost or doubled. */
@@ -106,6 +106,7 @@ export async function saveTimer(stopping: Stopping, end: TimerEnd): Promise<void
   if (!(await save((library) => endTimer(library, timer, end, moment)))) return;
 
   await leaveTimer(stopping);
+  if (!isTimerSaved(currentLibrary(), timer)) return void showToast(i18n.t('timer:end.tooShort'));
   const time = formatTimeSpent(end.minutes === null ? seconds : end.minutes * 60);
   haptics.success();
   showToast(i18n.t(!wasMet && isMet() ? 'timer:end.savedAndMet' : 'timer:end.saved', { time }), {
@@ -118,10 +119,19 @@ export async function saveTimer(stopping: Stopping, end: TimerEnd): Promise<void
 export function useOpenTimer(): (bookId: string) => Promise<void> {
   const navigation = useNavigation();
   const isLocked = useIsLocked();
+  async function start(bookId: string, reopening?: Reopening): Promise<void> {
+    if (await timeBook(bookId, reopening)) navigation.navigate('Timer');
+  }
   return async (bookId) => {
-    if (useTimer.getState().timer?.bookId === bookId) navigation.navigate('Timer');
-    else if (isLocked(bookId)) navigation.navigate('Paywall');
-    else if (await timeBook(bookId)) navigation.navigate('Timer');
+    if (useTimer.getState().timer?.bookId === bookId) return navigation.navigate('Timer');
+    if (isLocked(bookId)) return navigation.navigate('Paywall');
+    const book = currentLibrary().row('book', bookId);
+    const isAsking =
+      book &&
+      askAboutStatus(book, 'reading', (reopens, page) =>
+        start(bookId, { reopens, currentPage: reopens === 'correction' ? page : 0 }),
+      );
+    if (!isAsking) await start(bookId);
   };
 }
 

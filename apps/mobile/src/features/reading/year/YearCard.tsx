@@ -13,7 +13,15 @@ import { showToast } from '@/state/toasts';
 import { makeStyles, ThemeProvider, useTheme } from '@/theme';
 
 /** Each card is bound in its own cloth, like the drawn covers. */
-const HUES = { books: 352, shelf: 22, time: 218, authors: 168, feelings: 300, quote: 250 };
+const HUES = {
+  books: 352,
+  goal: 140,
+  shelf: 22,
+  time: 218,
+  authors: 168,
+  feelings: 300,
+  quote: 250,
+};
 const PORTRAIT = 5 / 4;
 
 interface Props {

@@ -15,6 +15,7 @@ import { QuoteCard } from './QuoteCard';
 import { RankingCard } from './RankingCard';
 import { ShelfCard } from './ShelfCard';
 import { TimeCard } from './TimeCard';
+import { GoalCard } from './YearGoal';
 
 export function YearCards({ year }: { year: string }): ReactElement {
   const { t } = useTranslation('year');
@@ -45,6 +46,7 @@ export function YearCards({ year }: { year: string }): ReactElement {
   return (
     <View style={styles.cards}>
       <BooksCard {...summary} />
+      <GoalCard year={year} />
       <TimeCard {...summary} />
       <RankingCard kind="authors" year={year} tallies={summary.authors} />
       <RankingCard kind="feelings" year={year} tallies={feelings} />

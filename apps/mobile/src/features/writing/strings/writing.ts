@@ -14,6 +14,10 @@ export const en = {
     restored: 'We kept what you were writing.',
     waiting: 'You left some writing unsaved.',
     resume: 'Continue',
+    note: 'Unsaved note',
+    quote: 'Unsaved quote',
+    review: 'Unsaved review',
+    excerpt: '“{{text, short}}”',
   },
   orphan: {
     message: 'This book is no longer in your library. Choose another to keep what you wrote.',
@@ -123,6 +127,10 @@ export const tr: typeof en = {
     restored: 'Yazdıklarını senin için sakladık.',
     waiting: 'Kaydetmediğin bir yazın var.',
     resume: 'Devam et',
+    note: 'Kaydedilmemiş not',
+    quote: 'Kaydedilmemiş alıntı',
+    review: 'Kaydedilmemiş yorum',
+    excerpt: '“{{text, short}}”',
   },
   orphan: {
     message: 'Bu kitap artık kütüphanende değil. Yazdıklarını saklamak için başka bir kitap seç.',
