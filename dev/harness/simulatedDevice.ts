@@ -1,6 +1,7 @@
 import {
   devicePolicies,
   openReplica,
+  SYNC_MODEL,
   type LibraryReplica,
   type MemoryLibrary,
 } from '@rafta/logic/sync';
@@ -61,6 +62,8 @@ export const MISHAPS = ['none', 'none', 'none', 'lost', 'replyLost', 'repeated',
 export class SimulatedDevice {
   storage = new FragileStorage();
   replica!: LibraryReplica;
+  /** The kinds and fields that its version of the app knows, from the next `start`. */
+  model = SYNC_MODEL;
   clockError = 0;
   /** Requests still on their way, long after the device gave up on them. */
   stragglers: (() => Promise<unknown>)[] = [];
@@ -74,7 +77,10 @@ export class SimulatedDevice {
   async start(): Promise<this> {
     this.storage.stepsUntilCrash = Infinity;
     const now = (): number => Date.now() + this.clockError;
-    this.replica = await openReplica({ storage: this.storage, now, onChange: () => undefined });
+    this.replica = await openReplica(
+      { storage: this.storage, now, onChange: () => undefined },
+      this.model,
+    );
     await this.replica.loadRest();
     return this;
   }
@@ -105,7 +111,8 @@ export class SimulatedDevice {
     );
   }
 
-  private async surviving(work: () => Promise<unknown>): Promise<boolean> {
+  /** False if the work was interrupted. After a crash, the app has started again. */
+  async surviving(work: () => Promise<unknown>): Promise<boolean> {
     try {
       await work();
       return true;

@@ -11,7 +11,14 @@ export { Overlay, recordKey, type Write } from './records/Overlay';
 export { contentsOf, isHidden, ownersOf } from './records/ownership';
 export { Refusal, RefusedError } from './records/Refusal';
 export { detachedFrom } from './records/RowTable';
-export { fieldStamp, latestTime, NEVER_SET, OTHER_FIELDS, parseStamp } from './records/stamps';
+export {
+  fieldStamp,
+  latestTime,
+  markOf,
+  NEVER_SET,
+  OTHER_FIELDS,
+  parseStamp,
+} from './records/stamps';
 export { isLive, isTrashed, TRASH_FIELDS } from './records/trashFields';
 export type { RecordRef, RecordSource, RecordStore } from './records/types';
 export { Replica, type ReplicaOptions } from './replica/Replica';

@@ -5,6 +5,12 @@ import { ENTITIES, type Entity, type Fields } from './records';
 const fieldValues = z.record(z.string(), z.unknown());
 export type FieldValues = z.infer<typeof fieldValues>;
 
+const stamp = z.string().max(200);
+const shortList = z.array(z.string().max(100)).max(20);
+const replaced = shortList
+  .optional()
+  .describe('The ends of the ids of the changes whose text the present one has replaced.');
+
 export const changeSchema = z
   .object({
     id,
@@ -15,11 +21,11 @@ export const changeSchema = z
     delete: z.literal(true).optional(),
     /**
      * The stamp of the text that this edit started from; empty when there was none. With `delete`,
-     * a fingerprint of the texts that would go.
+     * a fingerprint of the edits that would go.
      */
-    base: z.string().max(100).optional(),
+    base: stamp.optional(),
     /** Marks housekeeping, and gives the stamp that each field had when the change was made. */
-    seen: z.record(z.string(), z.string().max(200)).optional(),
+    seen: z.record(z.string(), stamp).optional(),
     isNew: z
       .literal(true)
       .optional()
@@ -27,12 +33,18 @@ export const changeSchema = z
     madeAt: instant.optional().describe('Stands in for an "at" that lies in the future.'),
     restores: z
       .object({
-        stamps: z.record(z.string(), z.string().max(200)),
+        stamps: z.record(z.string(), stamp),
         entered: fieldValues.optional(),
+        replaced,
         seal: z.string().max(100).optional(),
       })
       .optional()
       .describe('Sends back a pulled record after "rolledBack". "set" holds all of its fields.'),
+    revives: z
+      .object({ ifLost: shortList.optional().describe('Only if one of these seals was lost.') })
+      .optional()
+      .describe('With "restores": takes the record back though it was deleted from the trash.'),
+    replaced,
   })
   .refine((change) => (change.set === undefined) !== (change.delete === undefined), {
     message: 'A change holds either "set" or "delete".',
@@ -61,6 +73,7 @@ export const syncedRecordSchema = z.object({
   stamps: z
     .record(z.string(), z.string())
     .describe('The stamp of each field. "*" stands for every field that is not named.'),
+  replaced,
   seal: z.string().optional().describe('Proof that the server stored the record like this.'),
 });
 export type SyncedRecord = z.infer<typeof syncedRecordSchema>;

@@ -6,7 +6,17 @@ import { readers } from '../../src/server/platform/db/tables/account';
 import { countedRecords } from '../../src/server/platform/db/tables/figures';
 import { appliedChanges, libraryWrites, records } from '../../src/server/platform/db/tables/sync';
 import { serverForTest } from '../support/useServer';
-import { books, change, Devices, edit, remove, rowOf, snapshotOf, valuesOf } from './support';
+import {
+  books,
+  change,
+  Devices,
+  edit,
+  forgetPauses,
+  remove,
+  rowOf,
+  snapshotOf,
+  valuesOf,
+} from './support';
 
 async function twoDevices(edits) {
   const devices = new Devices(await serverForTest());
@@ -115,19 +125,37 @@ test('a device that was away for a year revives nothing, and loses none of its w
   expect([rowOf(phone, kept).year, rowOf(phone, shelved).shelfId]).toEqual([1949, null]);
 });
 
-test('a year after a rollback, a device brings back what was lost and not what was deleted', async () => {
+test.each(['remembered', 'forgotten'])(
+  'a year after a %s rollback, a device brings back what was lost and not what was deleted',
+  async (rollback) => {
+    const [kept, gone] = books(2);
+    const { devices, phone, tablet } = await twoDevices([kept, gone]);
+    const rollBack = await snapshotOf(devices.server);
+    await send(tablet, [edit('book', { title: 'Kayıp' })]);
+    await devices.wait(1);
+    await rollBack();
+    await send(phone, [remove(gone)]);
+    for (let year = 1; year <= 110; year++) await send(phone, [change(kept, { year })]);
+    if (rollback === 'forgotten') await forgetPauses(devices.server);
+    await devices.wait(365);
+
+    expect(await nextPull(tablet)).toHaveProperty('rolledBack');
+    expect(valuesOf(await devices.converge(), 'book', 'title')).toEqual(['Cilt 0', 'Kayıp']);
+  },
+);
+
+test('a device that only reads, and missed its last reply, is not taken for a sign of a rollback', async () => {
   const [kept, gone] = books(2);
   const { devices, phone, tablet } = await twoDevices([kept, gone]);
-  const rollBack = await snapshotOf(devices.server);
-  await send(tablet, [edit('book', { title: 'Kayıp' })]);
-  await devices.wait(1);
-  await rollBack();
-  await send(phone, [remove(gone)]);
-  for (let year = 1; year <= 110; year++) await send(phone, [change(kept, { year })]);
+  const edits = (...years) => years.map((year) => [change(kept, { year })]);
+  await send(phone, ...edits(1, 2));
+  await tablet.sync(['replyLost']);
+  await send(phone, [remove(gone)], ...edits(3, 4));
+  await forgetPauses(devices.server);
   await devices.wait(365);
 
-  expect(await nextPull(tablet)).toHaveProperty('rolledBack');
-  expect(valuesOf(await devices.converge(), 'book', 'title')).toEqual(['Cilt 0', 'Kayıp']);
+  expect(await nextPull(tablet)).not.toHaveProperty('rolledBack');
+  expect(valuesOf(await devices.converge(), 'book', 'title')).toEqual(['Cilt 0']);
 });
 
 test('a tombstone stays until the community’s figures have counted it', async () => {

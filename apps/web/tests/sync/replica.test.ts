@@ -41,6 +41,14 @@ test('a text rewritten on two devices keeps both versions; rewriting in turn kee
   expect(all(phone, 'note', 'text')).toEqual(['tabletten', 'telefondan']);
 });
 
+test('a text can be rewritten after an undo, whose stamp is longer', async () => {
+  await phone.save([note('yanlış')]);
+  await phone.save([{ ...note('ilk'), housekeeping: true }]);
+  await phone.save([note('doğru')]);
+  await syncBoth();
+  expect(all(tablet, 'note', 'text')).toEqual(['doğru']);
+});
+
 test('text for a book deleted elsewhere is listed as refused until it is discarded', async () => {
   await phone.save([{ entity: 'book', entityId: bookId, delete: true }]);
   await tablet.save([note('kaybolmasın', newId()), book({ title: 'Sonraki' }, newId())]);

@@ -1,6 +1,7 @@
 import { cpSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { newId } from '@rafta/logic/ids';
+import { recordPurchase } from '@rafta/types/endpoints/purchases';
 import { pullRecords, pushChanges } from '@rafta/types/endpoints/sync';
 import { sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
@@ -103,6 +104,16 @@ describe('after the trial has ended, a restore', () => {
     const held = phone.library.count('book');
     const { library } = await devices.converge([{ refused: 'book_limit' }]);
     expect(library.count('book')).toBe(held - 1);
+  });
+
+  test('leaves a reader the Pro that they bought after the backup', async () => {
+    const { devices, file } = await readerWithTwentyBooks();
+    const [phone] = devices.all;
+    await devices.wait(8);
+    await phone.call(recordPurchase, { body: { receipt: `local:lifetime:paid:${newId()}` } });
+    await restore(devices.server, file);
+    await phone.save(books(1));
+    expect((await devices.converge()).library.count('book')).toBe(21);
   });
 
   test('lets no client past the five books by claiming that it lost some', async () => {
@@ -239,6 +250,17 @@ describe('data that goes back in time unannounced', () => {
         ['üçüncü'],
       ]);
     }
+  });
+
+  test('keeps both texts when the same copy is put back twice', async () => {
+    const { devices, phone, tablet } = await twoDevices();
+    const rollBack = await snapshotOf(devices.server);
+    for (const [text, device] of Object.entries({ ilk: phone, son: tablet })) {
+      await device.save([change(note, { text })]);
+      await device.sync();
+      await rollBack();
+    }
+    expect(valuesOf(await devices.converge(), 'note', 'text')).toEqual(['ilk', 'not', 'son']);
   });
 
   test('gets back a push that it acknowledged, though no pull followed', async () => {

@@ -4,8 +4,10 @@ import { chunk } from 'es-toolkit';
 import { expect } from 'vitest';
 import { SimulatedDevice } from '../../../../dev/harness/simulatedDevice';
 import { pruneHistory } from '../../src/server/modules/sync/pruneHistory';
+import { versionAt } from '../../src/server/modules/sync/versions';
 import { MAX_ROWS_PER_STATEMENT } from '../../src/server/platform/db/database';
 import * as tables from '../../src/server/platform/db/tables/sync';
+import { trashedRecords } from '../../src/server/platform/db/tables/trash';
 import { newEmail } from '../support/useServer';
 
 export const DAY = 86_400_000;
@@ -28,7 +30,15 @@ export const contentOf = ({ library }) =>
 /** Gives a function that puts the records back as they are now, with no restore to tell of it. */
 export async function snapshotOf({ context: { db } }) {
   const { libraries, libraryWrites, records, recordReferences, appliedChanges } = tables;
-  const copied = [libraries, libraryWrites, records, recordReferences, appliedChanges];
+  const copied = [
+    libraries,
+    libraryWrites,
+    records,
+    recordReferences,
+    appliedChanges,
+    tables.deviceVersions,
+    trashedRecords,
+  ];
   const rows = await Promise.all(copied.map((table) => db.select().from(table)));
   return async () => {
     for (const [index, table] of copied.entries()) {
@@ -38,6 +48,20 @@ export async function snapshotOf({ context: { db } }) {
       }
     }
   };
+}
+
+/** Gives every library 100 long pauses in its past, so that pruning keeps none of its own. */
+export async function forgetPauses({ context: { db } }) {
+  const pause = versionAt(100 * DAY);
+  for (const { readerId } of await db.select().from(tables.libraries)) {
+    const writes = Array.from({ length: 100 }, (_, nth) => nth * pause).map((previous) => ({
+      readerId,
+      previous,
+      version: previous + pause,
+      stampAt: 0,
+    }));
+    await db.insert(tables.libraryWrites).values(writes).onConflictDoNothing();
+  }
 }
 
 /** One reader's devices, each with its own sign-in and a clock that follows the server's. */
@@ -73,7 +97,7 @@ export class Devices {
   }
 
   /** Gives a new device, with which all the others agree, also after a restart. */
-  async converge(refusals = []) {
+  async agree() {
     await this.sync();
     const newcomer = await new SimulatedDevice(this.all[0].call).start();
     await newcomer.sync();
@@ -83,6 +107,12 @@ export class Devices {
       expect(contentOf(await device.start())).toEqual(contentOf(newcomer));
       expect(device.replica.hasPulled).toBe(true);
     }
+    return newcomer;
+  }
+
+  /** The same, where only these changes have been refused. */
+  async converge(refusals = []) {
+    const newcomer = await this.agree();
     const refused = this.all.flatMap((device) => device.replica.queue.refused());
     expect(refused).toMatchObject(refusals);
     return newcomer;

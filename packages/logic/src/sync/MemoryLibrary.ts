@@ -10,8 +10,8 @@ const reordersBooks = (update: RowUpdate): boolean =>
 export class MemoryLibrary extends MemoryStore<Rows> implements Library {
   private readonly firstByCount = new Map<number, readonly string[]>();
 
-  constructor() {
-    super(SYNC_MODEL);
+  constructor(model = SYNC_MODEL) {
+    super(model);
   }
 
   firstBooks(count: number): readonly string[] {

@@ -10,11 +10,12 @@ export type LibraryReplica = Replica<Rows, MemoryLibrary>;
 /** Resolves once the first screen's shelves can be drawn; the other kinds load behind it. */
 export const openReplica = (
   device: Pick<ReplicaOptions<Rows, MemoryLibrary>, 'storage' | 'now' | 'onChange'>,
+  model = SYNC_MODEL,
 ): Promise<LibraryReplica> =>
   Replica.open<Rows, MemoryLibrary>({
     ...device,
-    model: SYNC_MODEL,
-    library: new MemoryLibrary(),
+    model,
+    library: new MemoryLibrary(model),
     loadFirst: ['room', 'bookcase', 'shelf', 'book', 'loan'],
     firstCursor: FIRST_CURSOR,
     pushLimits: { maxChanges: LIMITS.changesPerPush, maxBytes: LIMITS.bytesPerPush },

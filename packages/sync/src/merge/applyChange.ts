@@ -1,7 +1,10 @@
+import { uniq, without } from 'es-toolkit';
 import { targetId, type LosingText, type Model, type Reference } from '../records/model';
-import { fieldStamp, OTHER_FIELDS, parseStamp, stampOf } from '../records/stamps';
+import { fieldStamp, markOf, OTHER_FIELDS, parseStamp, stampOf } from '../records/stamps';
 import type { Change, RecordSource, RecordStore, SyncedRecord } from '../records/types';
 import { mergeFields } from './mergeFields';
+
+const MAX_REPLACED_TEXTS = 20;
 
 const referrersBy = <E extends string>(
   source: RecordSource<E>,
@@ -54,6 +57,22 @@ function losingText<E extends string>(
   return { text: loser.text, changeId: id, at };
 }
 
+/** After a rollback, this tells an older version of a text from one that its rewriter never saw. */
+function withReplacedTexts<E extends string>(
+  record: SyncedRecord<E>,
+  before: SyncedRecord<E> | undefined,
+  change: Change<E>,
+  field: string,
+): SyncedRecord<E> {
+  const marks = [...(before?.replaced ?? []), ...(change.replaced ?? [])];
+  marks.push(markOf(fieldStamp(before, field)));
+  if (change.set?.[field] !== undefined && !change.seen) marks.push(markOf(stampOf(change)));
+  const replaced = without(uniq(marks), '', markOf(fieldStamp(record, field)));
+  return replaced.length > 0
+    ? { ...record, replaced: replaced.slice(-MAX_REPLACED_TEXTS) }
+    : record;
+}
+
 /** Applies a checked change and all that follows from it. Devices and the server both run this. */
 export function applyChange<E extends string>(
   model: Model<E>,
@@ -72,6 +91,7 @@ export function applyChange<E extends string>(
   }
 
   let record = mergeFields(model, current, change);
+  if (protectedText) record = withReplacedTexts(record, current, change, protectedText.field);
   for (const reference of references) {
     const target = targetId(record.fields, reference.field);
     if (target === null) continue;

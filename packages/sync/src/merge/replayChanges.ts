@@ -1,4 +1,4 @@
-import { isEqual, pickBy, sortBy } from 'es-toolkit';
+import { isEqual, pick, pickBy, sortBy } from 'es-toolkit';
 import type { Model } from '../records/model';
 import { fieldStamp, latestTime, parseStamp, stampOf } from '../records/stamps';
 import type { Change, FieldValues, SyncedRecord } from '../records/types';
@@ -58,5 +58,6 @@ export function replayChanges<E extends string>(
   const { edits, housekeeping } = changesBehind(record, values);
   // The oldest change carries every field, since it may have to create the record.
   const [oldest = derived('creation'), ...later] = edits;
-  return [{ ...oldest, set: pickBy(values, wasSet) }, ...later, ...housekeeping];
+  const creation = { ...oldest, set: pickBy(values, wasSet), ...pick(record, ['replaced']) };
+  return [creation, ...later, ...housekeeping];
 }

@@ -3,6 +3,7 @@ import type { Change, SyncedRecord } from './types';
 /** The stamp of a field that only holds its default, which any change outranks. */
 export const NEVER_SET = '';
 export const OTHER_FIELDS = '*';
+const MARK_LENGTH = 6;
 
 /** Stamps compare as text: the later instant wins, then the greater change id. */
 export const stampOf = (change: Pick<Change<string>, 'at' | 'id'>): string =>
@@ -12,6 +13,9 @@ export function parseStamp(stamp: string): Pick<Change<string>, 'at' | 'id'> {
   const [at = '', id = ''] = stamp.split('/');
   return { at, id };
 }
+
+/** A short name for the edit behind a stamp. Empty for a field that no reader has edited. */
+export const markOf = (stamp: string): string => parseStamp(stamp).id.slice(-MARK_LENGTH);
 
 export function fieldStamp(record: SyncedRecord<string> | undefined, field: string): string {
   // An older version's record lacks the newer fields, and `*` does not stand for those.

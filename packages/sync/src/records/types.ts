@@ -19,7 +19,14 @@ export type Change<E extends string> = {
   /** The device's estimate of when the change was made, where `at` came from a wrong clock. */
   madeAt?: string;
   /** Sends back a record that the server lost: all that was pulled of it, besides its fields. */
-  restores?: Pick<SyncedRecord<E>, 'stamps' | 'entered' | 'seal'>;
+  restores?: Pick<SyncedRecord<E>, 'stamps' | 'entered' | 'replaced' | 'seal'>;
+  /**
+   * With `restores`: the record returns even if it has been deleted, since a reader took it, or what
+   * it refers to, out of the trash. With `ifLost`, only if the server lost one of those seals.
+   */
+  revives?: { ifLost?: string[] };
+  /** Adds to the record's `replaced`. */
+  replaced?: string[];
 };
 
 /** A change before it has an id and a time. */
@@ -36,6 +43,8 @@ export interface SyncedRecord<E extends string> {
   /** The values that were entered, where the kind's `constrain` put others in `fields`. */
   entered?: FieldValues;
   stamps: Record<string, string>;
+  /** The marks of the latest edits whose protected text has been rewritten, or kept elsewhere. */
+  replaced?: string[];
   /** The server's proof that it stored the record like this. */
   seal?: string;
 }

@@ -9,6 +9,12 @@ import { newHeader, readHeaders, stageHeader, type StoreHeader } from './storeHe
 const MIN_TOMBSTONES_TO_DROP = 500;
 const LIVE_RECORDS_PER_TOMBSTONE = 10;
 
+/** A record as the device held it, with the server's present version if it has one. */
+export interface Replacement<E extends string> {
+  held: SyncedRecord<E>;
+  pulled: SyncedRecord<E> | undefined;
+}
+
 /** The records of every kind as the server last gave them, and the header that says how far. */
 export class ConfirmedRecords<E extends string> {
   /** A newer version's kinds are here too. */
@@ -72,8 +78,7 @@ export class ConfirmedRecords<E extends string> {
     return entities.flatMap((entity) => this.pagesOf(entity).all());
   }
 
-  /** Each record that is being replaced, with the server's present version if it has one. */
-  replaced(): { held: SyncedRecord<E>; pulled: SyncedRecord<E> | undefined }[] {
+  replaced(): Replacement<E>[] {
     return [...this.byKind.values()].flatMap((pages) =>
       pages
         .stale()

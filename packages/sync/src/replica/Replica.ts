@@ -6,11 +6,12 @@ import { targetId, type Model } from '../records/model';
 import { Overlay, recordKey, type Write } from '../records/Overlay';
 import { latestTime } from '../records/stamps';
 import type { Change, Edit, RecordRef, SyncedRecord } from '../records/types';
+import { MISSING_RECORD_CODES } from '../refusals/groupRefusals';
 import { revisionsOf, type Revision } from '../undo/revisions';
 import { BatchSize } from './BatchSize';
 import { ConfirmedRecords } from './ConfirmedRecords';
 import { DeviceClock } from './DeviceClock';
-import { restoredRecord, restoringChanges } from './restoring';
+import { restoredRecord, restoringChanges, untrashedBy } from './restoring';
 import type { KeyValueStorage } from './storage';
 import { WriteQueue, type ChangeResult } from './WriteQueue';
 
@@ -22,6 +23,7 @@ const MAX_PULL_CHARACTERS = 750_000;
 const DAY_MS = 86_400_000;
 /** For this long, a device can tell a server that went back in time of any number of deletions. */
 const TOMBSTONE_MS = 30 * DAY_MS;
+const LIFTED_BY_RESTORING = ['record_deleted', ...MISSING_RECORD_CODES];
 
 export interface PulledPage<E extends string> {
   records: SyncedRecord<E>[];
@@ -175,6 +177,7 @@ export class Replica<Rows extends RowTypes, Library extends MemoryStore<Rows>> {
     const { records, cursor, more } = page;
     return this.runExclusive(async () => {
       if (page.reset || this.mustRestartPull) await this.startOver(page);
+      if (!this.isReplacing) await this.reviveUntrashed(records);
       if (cursor !== this.cursor || this.mustRestartPull || !this.hasPulled) {
         await this.confirmed.store(records, { cursor, midPull: more, restartPull: undefined });
       }
@@ -238,6 +241,8 @@ export class Replica<Rows extends RowTypes, Library extends MemoryStore<Rows>> {
   private async finishReplacing(): Promise<void> {
     const replaced = this.confirmed.replaced();
     const rolledBack = this.confirmed.header.replacing === 'rolledBack';
+    const untrashed = untrashedBy(this.queue.unacceptedChanges());
+    const restoring = restoringChanges(this.model, replaced, { rolledBack, untrashed });
     if (!rolledBack) {
       const gone = replaced.filter(({ pulled }) => !pulled);
       await this.confirmed.store(
@@ -250,7 +255,7 @@ export class Replica<Rows extends RowTypes, Library extends MemoryStore<Rows>> {
         })),
       );
     }
-    const restoring = rolledBack ? restoringChanges(this.model, replaced) : [];
+    if (restoring.length > 0) await this.queue.retryRefused(LIFTED_BY_RESTORING);
     await this.confirmed.dropReplaced(this.queue.stage(restoring, 'first'));
     for (const { entity, entityId: id } of restoring) {
       if (this.loaded.has(entity)) {
@@ -258,6 +263,22 @@ export class Replica<Rows extends RowTypes, Library extends MemoryStore<Rows>> {
       }
     }
     this.options.onChange(this.showConfirmed(this.confirmed.all(this.model.entities)));
+  }
+
+  /** Queues what these records would delete from the trash, though the reader has taken it out. */
+  private async reviveUntrashed(records: readonly SyncedRecord<EntityOf<Rows>>[]): Promise<void> {
+    const keyOf = ({ entity, id }: RecordRef<string>): string => recordKey(entity, id);
+    const deleted = new Set(records.filter((record) => record.deleted).map(keyOf));
+    const untrashed = untrashedBy(deleted.size > 0 ? this.queue.unacceptedChanges() : []);
+    if (![...untrashed].some((key) => deleted.has(key))) return;
+
+    const replaced = this.confirmed
+      .all(this.confirmed.entities)
+      .map((held) => ({ held, pulled: deleted.has(keyOf(held)) ? undefined : held }));
+    const restoring = restoringChanges(this.model, replaced, { rolledBack: false, untrashed });
+    if (restoring.length === 0) return;
+    await this.queue.retryRefused(LIFTED_BY_RESTORING);
+    await this.confirmed.updateHeader({}, this.queue.stage(restoring, 'first'));
   }
 
   private tombstonesNamedBy(

@@ -92,6 +92,10 @@ export class WriteQueue<E extends string> {
     return sumBy([...this.batches.values()], (batch) => batch.length) - this.acknowledged.size;
   }
 
+  unacceptedChanges(): Change<E>[] {
+    return [...this.unsent(), ...this.refused()].map(({ change }) => change);
+  }
+
   get hasUnsent(): boolean {
     return !this.unsent().next().done;
   }

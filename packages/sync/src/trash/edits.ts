@@ -1,10 +1,14 @@
+import { compact, difference, uniq } from 'es-toolkit';
 import type { AdmissionPolicy } from '../merge/admitChange';
 import type { Model } from '../records/model';
-import { fieldStamp, stampOf } from '../records/stamps';
-import { isLive, isTrashed } from '../records/trashFields';
+import { fieldStamp, markOf, stampOf } from '../records/stamps';
+import { isLive, isTrashed, TRASH_FIELDS } from '../records/trashFields';
 import type { Change, Edit, RecordSource, SyncedRecord } from '../records/types';
 import { contentsOf } from '../records/ownership';
-import { markOf, seenChanges } from './unseenWork';
+import { seenChanges } from './unseenWork';
+
+/** As many as fit in `base`. Hashing them would slow the emptying of a large trash. */
+const MAX_UNHASHED_MARKS = 12;
 
 export const trashEdit = <E extends string>(
   model: Model<E>,
@@ -35,17 +39,17 @@ export function isLiveAfter(
   return wins ? trashedAt === null : isLive(current);
 }
 
-/** Differs whenever a protected text in the record or its contents does. */
-function textsFingerprint<E extends string>(
+/** Differs whenever a reader has edited the record or its contents, beyond trashing or restoring. */
+function editsFingerprint<E extends string>(
   model: Model<E>,
   source: RecordSource<E>,
   record: SyncedRecord<E>,
 ): string {
-  const marks = [record, ...contentsOf(model, source, record)].flatMap((each) => {
-    const field = model.kinds[each.entity].protectedText?.field;
-    return field && each.fields[field] ? markOf(fieldStamp(each, field)) : [];
-  });
-  return marks.length > 0 ? model.derivedId(marks.sort().join()) : '';
+  const stamps = [record, ...contentsOf(model, source, record)].flatMap((each) =>
+    difference(Object.keys(each.fields), TRASH_FIELDS).map((field) => fieldStamp(each, field)),
+  );
+  const marks = compact(uniq(uniq(stamps).map(markOf))).sort();
+  return marks.length > MAX_UNHASHED_MARKS ? model.derivedId(marks.join()) : marks.join();
 }
 
 /** Deletes a trashed record for good, unless `PurgeGuard` finds that it has changed meanwhile. */
@@ -57,7 +61,7 @@ export const purgeEdit = <E extends string>(
   entity: record.entity,
   entityId: record.id,
   delete: true,
-  base: textsFingerprint(model, source, record),
+  base: editsFingerprint(model, source, record),
 });
 
 /**
@@ -73,7 +77,7 @@ export class PurgeGuard<E extends string> implements AdmissionPolicy<E, never> {
     const record = source.record(entity, entityId);
     if (!record || record.deleted) return change;
     const isAsSeen =
-      isTrashed(record) && textsFingerprint(this.model, source, record) === change.base;
+      isTrashed(record) && editsFingerprint(this.model, source, record) === change.base;
     return isAsSeen ? change : { id, entity, entityId, at, set: {} };
   }
 }

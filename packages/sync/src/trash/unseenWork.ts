@@ -1,6 +1,6 @@
 import { compact, difference, uniq } from 'es-toolkit';
 import type { Model } from '../records/model';
-import { fieldStamp, parseStamp } from '../records/stamps';
+import { fieldStamp, markOf } from '../records/stamps';
 import { TRASH_FIELDS } from '../records/trashFields';
 import type { RecordSource, SyncedRecord } from '../records/types';
 import { contentsOf } from '../records/ownership';
@@ -8,13 +8,9 @@ import { contentsOf } from '../records/ownership';
 // Clocks cannot tell whether a device had seen a change when it deleted something. So a trashed
 // record lists the changes that it held on that device, each by the end of its id.
 
-const MARK_LENGTH = 6;
 const SEPARATOR = ' ';
 /** Keeps `seenAtTrash` within 50,000 characters. */
 const MAX_MARKS = 7000;
-
-/** Empty for a field that no reader has edited. */
-export const markOf = (stamp: string): string => parseStamp(stamp).id.slice(-MARK_LENGTH);
 
 /** The value of `seenAtTrash` for a record and its contents as they stand. */
 export function seenChanges<E extends string>(

@@ -64,6 +64,8 @@ export type RowsByTable = Partial<Record<string, Row[]>>;
 /** How a module joins in what other modules do. A hook that takes `tx` runs in their transaction. */
 export interface ServerModule {
   jobs?: readonly Job[];
+  /** Runs when the server starts, before any job. */
+  onStart?(context: ServerContext): Promise<void>;
 
   /** Gives corrected versions of any of the records, or others to store with them. */
   beforeWrite?(tx: Queries, write: RecordWrite): Promise<SyncedRecord[]>;

@@ -5,7 +5,16 @@ import { eraseReader } from './readers';
 
 export const accountModule: ServerModule = {
   carriedTables: {
-    readers: { overwrites: ['nickname', 'nickname_key', 'accepts_requests', 'is_staff'] },
+    readers: {
+      overwrites: [
+        'nickname',
+        'nickname_key',
+        'accepts_requests',
+        'is_staff',
+        'plan',
+        'plan_expires_at',
+      ],
+    },
     erased_readers: {},
   },
   /** Accounts that were deleted since the backup stay deleted. */

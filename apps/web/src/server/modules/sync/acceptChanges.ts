@@ -18,7 +18,8 @@ import type { Queries } from '../../platform/db/database';
 import { preparedQuery } from '../../platform/db/prepared';
 import { libraries, type LibraryRow } from '../../platform/db/tables/sync';
 import { appliedVersions, markApplied } from './appliedChanges';
-import { planRestorations, policiesFor, RESTORED } from './restorations';
+import { RESTORED } from './mergeSentRecord';
+import { planRestorations, policiesFor } from './restorations';
 import { findEarliestBooks, recordLoader, storeRecords } from './storedRecords';
 import { storeReferences } from './storedReferences';
 import { latestStampFrom, nextVersion, recordWrite } from './versions';
@@ -30,6 +31,8 @@ export interface Terms extends PlanTerms {
   sessionId?: string;
   /** Records that the device knows to be deleted, whose tombstones may have been pruned. */
   deleted?: readonly RecordRef<string>[];
+  /** From the device's cursor. */
+  lostAfter?: number;
 }
 
 export interface Outcome {
@@ -97,10 +100,13 @@ function admitOverTombstone(
   overlay: Overlay<Entity>,
   change: Change,
   policies: readonly AdmissionPolicy<Entity, RefusalCode>[],
+  revives = false,
 ): Refusal<RefusalCode> | null {
   const { entity, entityId: id } = change;
-  const current = change.isNew && overlay.record(entity, id);
-  const reusesId = current?.deleted && latestTime([current]) < Date.parse(change.at);
+  const current = overlay.record(entity, id);
+  const reusesId =
+    current?.deleted &&
+    (revives || (change.isNew && latestTime([current]) < Date.parse(change.at)));
   if (reusesId) overlay.write({ entity, id, record: undefined });
   const refusal = admitChange(SYNC_MODEL, overlay, change, policies);
   if (reusesId && refusal) overlay.put(current);
@@ -122,7 +128,7 @@ export async function acceptChanges(
     changes.map(({ id }) => id),
   );
   const unapplied = changes.filter(({ id }) => !appliedBefore.has(id));
-  const restorations = await planRestorations(tx, library, unapplied);
+  const restorations = await planRestorations(tx, library, unapplied, terms.lostAfter);
   const stepsOf = (change: Change): (Change | Refusal)[] =>
     restorations.get(change)?.steps ?? [change];
   const fresh = unapplied.flatMap(stepsOf).flatMap((step) => (step instanceof Refusal ? [] : step));
@@ -148,7 +154,9 @@ export async function acceptChanges(
     const applicable = policiesFor(restoration, policies);
     for (const step of stepsOf(change)) {
       const refusal =
-        step instanceof Refusal ? step : admitOverTombstone(overlay, step, applicable);
+        step instanceof Refusal
+          ? step
+          : admitOverTombstone(overlay, step, applicable, restoration?.revives);
       if (refusal && !refusals.has(change)) refusals.set(change, refusal);
       if (!refusal && 'id' in step) applied.set(step.id, restoration ? RESTORED : version);
     }

@@ -5,7 +5,7 @@ import type { Queries } from '../../platform/db/database';
 import { preparedQuery } from '../../platform/db/prepared';
 import { libraries, syncEpoch } from '../../platform/db/tables/sync';
 import { HttpError } from '../../platform/http/HttpError';
-import { versionStatus, type VersionStatus } from './versions';
+import { lastHeldBefore, versionStatus } from './versions';
 
 /** How far a device has got in one library. */
 export interface Position {
@@ -16,31 +16,36 @@ export interface Position {
   floor: number;
   /** The latest write that it knows of, by pulling or pushing. */
   version: number;
+  /** Writes after this version may have been lost. Set until it has sent its records back. */
+  lostAfter?: number;
 }
 
 export interface Resumption extends Position {
   /** The library's own sequence. */
   head: number;
+  /** The latest version that both the device and this database went through. */
+  shared: number;
   /** The cursor no longer holds, so the position is the start. */
   reset?: true;
   /** The cursor knew of writes that this database does not hold. */
   rolledBack?: true;
 }
 
-export const cursorAt = ({ epoch, sequence, floor, version }: Position): string =>
-  [epoch, sequence, floor, version].join('.');
+export const cursorAt = ({ epoch, sequence, floor, version, lostAfter }: Position): string =>
+  [epoch, sequence, floor, version].concat(lostAfter ?? []).join('.');
 
 /** Release 0.1's cursors end after the sequence. */
-const CURSOR = /^([\w-]+)\.(\d{1,15})(?:\.(\d{1,15})\.(\d{1,16}))?$/;
+const CURSOR = /^([\w-]+)\.(\d{1,15})(?:\.(\d{1,15})\.(\d{1,16})(?:\.(\d{1,16}))?)?$/;
 
 function parseCursor(cursor: string): Position & { isUnversioned: boolean } {
-  const [, epoch, sequence, floor, version] = CURSOR.exec(cursor) ?? [];
+  const [, epoch, sequence, floor, version, lostAfter] = CURSOR.exec(cursor) ?? [];
   if (!epoch) throw new HttpError('invalid_request', 'cursor: not one that this server gave out');
   return {
     epoch,
     sequence: Number(sequence),
     floor: Number(floor ?? 0),
     version: Number(version ?? 0),
+    lostAfter: lostAfter === undefined ? undefined : Number(lostAfter),
     isUnversioned: version === undefined,
   };
 }
@@ -69,24 +74,23 @@ export async function resume(db: Queries, readerId: string, cursor: string): Pro
   if (!found) throw new Error('The database has no epoch.');
   const library = found.library ?? EMPTY_LIBRARY;
   const now = { epoch: found.epoch, version: library.version, head: library.sequence };
-  if (cursor === FIRST_CURSOR) return { ...now, sequence: 0, floor: library.sequence };
+  if (cursor === FIRST_CURSOR) return { ...now, sequence: 0, floor: library.sequence, shared: 0 };
 
-  const { epoch, sequence, floor, version, isUnversioned } = parseCursor(cursor);
+  const { epoch, sequence, floor, version, lostAfter, isUnversioned } = parseCursor(cursor);
   const reached = Math.max(sequence, floor);
-  let status: VersionStatus = 'held';
-  if (version === 0) {
-    if (reached > library.unsealedSequence || (isUnversioned && epoch !== now.epoch))
-      status = 'lost';
-  } else if (version !== library.version) {
-    status = await versionStatus(db, readerId, version);
-  }
-  if (reached > library.sequence) status = 'lost';
+  // A version that has been pruned may have been lost, and in doubt the device keeps its records.
+  const isHeld =
+    version === 0
+      ? reached <= library.unsealedSequence && (!isUnversioned || epoch === now.epoch)
+      : version === library.version || (await versionStatus(db, readerId, version)) === 'held';
 
-  if (status === 'held' && epoch === now.epoch && reached >= library.prunedSequence) {
-    return { ...now, sequence, floor };
-  }
   const start = { ...now, sequence: 0, floor: library.prunedSequence, reset: true } as const;
-  return status === 'lost' ? { ...start, rolledBack: true } : start;
+  if (!isHeld || reached > library.sequence) {
+    const shared = await lastHeldBefore(db, readerId, version);
+    return { ...start, rolledBack: true, shared, lostAfter: Math.min(shared, lostAfter ?? shared) };
+  }
+  const holds = epoch === now.epoch && reached >= library.prunedSequence;
+  return { ...(holds ? { ...now, sequence, floor } : start), shared: version, lostAfter };
 }
 
 /** After a restore: makes every client pull from the start. */

@@ -16,7 +16,13 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Job } from '../../platform/context';
 import type { Database } from '../../platform/db/database';
 import { copiesRead } from '../../platform/db/tables/catalogue';
-import { appliedChanges, libraries, libraryWrites, records } from '../../platform/db/tables/sync';
+import {
+  appliedChanges,
+  deviceVersions,
+  libraries,
+  libraryWrites,
+  records,
+} from '../../platform/db/tables/sync';
 import { yieldToRequests } from '../../platform/jobs/yieldToRequests';
 import { DAY } from '../../platform/services/clock';
 import { versionAt } from './versions';
@@ -47,9 +53,27 @@ async function deleteInBatches(
   }
 }
 
+/** Forgets all but the latest devices, and gives the versions that their cursors may hold. */
+async function pruneDevices(db: Database, readerId: string): Promise<{ version: number }[]> {
+  const ofReader = eq(deviceVersions.readerId, readerId);
+  const kept = await db
+    .select()
+    .from(deviceVersions)
+    .where(ofReader)
+    .orderBy(desc(deviceVersions.given))
+    .limit(MAX_DEVICES);
+  await deleteInBatches(
+    db,
+    deviceVersions.sessionId,
+    ofReader,
+    lt(deviceVersions.given, kept.at(-1)?.given ?? 0),
+  );
+  return kept.flatMap(({ sent, given }) => [{ version: sent }, { version: given }]);
+}
+
 /**
- * Two things stay at any age. Each device's latest push does, since its reply may have been lost.
- * So do the longest pauses between writes, since a rollback leaves one.
+ * Three things stay at any age: each device's latest push, since its reply may have been lost; the
+ * version of its cursor; and the longest pauses between writes, since a rollback leaves one.
  */
 async function pruneWrites(db: Database, readerId: string, before: number): Promise<void> {
   const ofReader = eq(libraryWrites.readerId, readerId);
@@ -78,7 +102,8 @@ async function pruneWrites(db: Database, readerId: string, before: number): Prom
   const theirChanges = eq(appliedChanges.readerId, readerId);
   await deleteInBatches(db, appliedChanges.id, theirChanges, isOld(appliedChanges.version, latest));
   const { version } = libraryWrites;
-  await deleteInBatches(db, version, ofReader, isOld(version, [...latest, ...pauses]));
+  const cursors = await pruneDevices(db, readerId);
+  await deleteInBatches(db, version, ofReader, isOld(version, [...latest, ...cursors, ...pauses]));
 }
 
 async function pruneTombstones(

@@ -8,6 +8,7 @@ import { HttpError } from '../../platform/http/HttpError';
 import { jsonReply } from '../../platform/http/replies';
 import { cursorAt, resume, type Position, type Resumption } from './cursor';
 import { endGrace } from './grace';
+import { rememberVersions } from './versions';
 
 const ROWS_PER_READ = 250;
 
@@ -69,9 +70,18 @@ export const pull = handle(pullRecords, async ({ context, reader, session, query
       await onRollback?.(context.db, context, reader.id);
   }
   // Except around a reset, a device pulls only once its queue is empty.
-  if (!reset && !query.waiting) await endGrace(context, { reader, session });
+  if (!reset && !query.waiting) {
+    await endGrace(context, { reader, session });
+    from.lostAfter = undefined;
+  }
 
   const { bodies, position, more } = await readPage(context.db, reader.id, from, query.size);
+  await rememberVersions(context.db, {
+    readerId: reader.id,
+    sessionId: session.id,
+    sent: from.shared,
+    given: position.version,
+  });
   const rest = { cursor: cursorAt(position), more, reset, rolledBack };
   return jsonReply(request, `{"records":[${bodies.join()}],${JSON.stringify(rest).slice(1)}`);
 });

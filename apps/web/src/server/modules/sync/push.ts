@@ -6,6 +6,7 @@ import { handle } from '../../platform/http/handle';
 import { acceptChanges } from './acceptChanges';
 import { cursorAt, resume } from './cursor';
 import { endGrace, termsFor } from './grace';
+import { rememberVersions } from './versions';
 
 const RESET = { results: [], reset: true as const };
 const BAD_STAMPS = new Refusal('invalid_change', 'restores.stamps: not those of a pulled record');
@@ -34,9 +35,21 @@ export const push = handle(pushChanges, async ({ context, reader, session, body 
   const outcome = await db.transaction(async (tx) => {
     const position = cursor ? await resume(tx, reader.id, cursor) : undefined;
     if (position?.reset) return undefined;
-    const terms = { ...termsFor({ reader, session }, clock.now()), sessionId: session.id, deleted };
+    const terms = {
+      ...termsFor({ reader, session }, clock.now()),
+      sessionId: session.id,
+      deleted,
+      lostAfter: position?.lostAfter,
+    };
     const { refusals, version } = await acceptChanges(tx, reader.id, changes, terms, modules);
-    return { refusals, cursor: position && cursorAt({ ...position, version }) };
+    if (!position) return { refusals };
+    await rememberVersions(tx, {
+      readerId: reader.id,
+      sessionId: session.id,
+      sent: position.shared,
+      given: version,
+    });
+    return { refusals, cursor: cursorAt({ ...position, version }) };
   });
   if (!outcome) return RESET;
 

@@ -1,24 +1,21 @@
 import { SYNC_MODEL } from '@rafta/logic/sync';
 import {
-  fieldStamp,
-  latestTime,
-  OTHER_FIELDS,
-  Overlay,
   parseChange,
-  parseStamp,
   replayChanges,
   restoredRecord,
+  loadAffectedRecords,
+  isTrashed,
   type AdmissionPolicy,
   type Refusal,
 } from '@rafta/sync';
 import type { Change, Entity, RefusalCode, SyncedRecord } from '@rafta/types';
 import { eq } from 'drizzle-orm';
-import { memoize, uniq } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 import type { Queries } from '../../platform/db/database';
 import { libraries, type LibraryRow } from '../../platform/db/tables/sync';
-import { appliedVersions } from './appliedChanges';
+import { changesToMerge, changesToReattach } from './mergeSentRecord';
 import { sealedVersion, sealsFor } from './seals';
-import { findRecords } from './storedRecords';
+import { recordLoader } from './storedRecords';
 import { versionStatus } from './versions';
 
 type Policy = AdmissionPolicy<Entity, RefusalCode>;
@@ -28,10 +25,9 @@ export interface Restoration {
   steps: (Change | Refusal)[];
   /** What shows that the server once accepted it: its seal, or the count that a restore left. */
   proof?: 'seal' | 'count';
+  /** The steps take the place of a tombstone. */
+  revives: boolean;
 }
-
-/** Restored changes are marked with this version, which tells them from those made since. */
-export const RESTORED = 0;
 
 /** With proof, no plan refuses a record. A sealed one also keeps its times and its `addedAt`. */
 export function policiesFor(
@@ -45,71 +41,33 @@ export function policiesFor(
   }));
 }
 
-/** Whether the change behind a stored stamp was made after the rollback that lost `sent`. */
-async function isMadeSince(
-  tx: Queries,
-  readerId: string,
-  sent: SyncedRecord,
-  stored: SyncedRecord,
-  field: string,
-): Promise<boolean> {
-  if (!stored.seal) return false;
-  const { id } = parseStamp(fieldStamp(stored, field));
-  const version = (await appliedVersions(tx, readerId, [id])).get(id) ?? RESTORED;
-  return version > sealedVersion(sent);
-}
-
-/** The changes that merge a record into the stored one. None, if it adds nothing. */
-async function changesToMerge(
-  tx: Queries,
-  readerId: string,
-  sent: SyncedRecord,
-  stored: SyncedRecord | undefined,
-): Promise<Change[]> {
-  const changes = replayChanges(SYNC_MODEL, sent);
-  if (!stored) return changes;
-  if (sent.deleted) {
-    return stored.deleted || (!sent.seal && latestTime([stored]) > latestTime([sent]))
-      ? []
-      : changes;
-  }
-  if (stored.deleted) {
-    // Deleted by someone who never saw this work: it is refused, which keeps it on the device.
-    if (await isMadeSince(tx, readerId, sent, stored, OTHER_FIELDS)) return changes;
-    const reusedId = sealedVersion(stored) < sealedVersion(sent);
-    return reusedId ? changes.map((change) => ({ ...change, isNew: true })) : [];
-  }
-
-  const field = SYNC_MODEL.kinds[sent.entity].protectedText?.field;
-  if (field && (await isMadeSince(tx, readerId, sent, stored, field))) {
-    // A text that was rewritten both before and after the rollback keeps both versions.
-    const { id, at } = parseStamp(fieldStamp(sent, field));
-    if (id && (await appliedVersions(tx, readerId, [id])).size === 0) {
-      const set = { [field]: sent.fields[field] };
-      return [{ id, at, entity: sent.entity, entityId: sent.id, set, base: '' }, ...changes];
-    }
-  }
-  const isLater = (name: string): boolean => fieldStamp(sent, name) > fieldStamp(stored, name);
-  return Object.keys(sent.fields).some(isLater) ? changes : [];
-}
+/** Only these can have been deleted from the trash. A book that merely stood on a shelf was not. */
+const mayHaveBeenHidden = (record: SyncedRecord): boolean =>
+  isTrashed(record) ||
+  SYNC_MODEL.kinds[record.entity].references.some(({ onDelete }) => onDelete === 'cascade');
 
 /** Works out a restoration for each of these changes that sends a record back. */
 export async function planRestorations(
   tx: Queries,
   { readerId, unsealedLost }: LibraryRow,
   changes: readonly Change[],
+  lostAfter = Infinity,
 ): Promise<Map<Change, Restoration>> {
   const restorations = new Map<Change, Restoration>();
   const restoring = changes.filter(({ restores }) => restores);
   if (restoring.length === 0) return restorations;
 
   const seals = await sealsFor(tx, readerId);
-  const statusOf = memoize((version: number) => versionStatus(tx, readerId, version));
-  const held = new Overlay(SYNC_MODEL);
-  for (const entity of uniq(restoring.map((change) => change.entity))) {
-    const ids = restoring.filter((each) => each.entity === entity).map((each) => each.entityId);
-    for (const record of await findRecords(tx, readerId, entity, ids)) held.put(record);
+  const wasLost = memoize(async (version: number) => {
+    const status = await versionStatus(tx, readerId, version);
+    return status === 'lost' || (status === 'pruned' && version > lostAfter);
+  });
+  async function isWantedBack({ revives }: Change): Promise<boolean> {
+    for (const seal of revives?.ifLost ?? [])
+      if (await wasLost(sealedVersion({ seal }))) return true;
+    return revives !== undefined && !revives.ifLost;
   }
+  const held = await loadAffectedRecords(SYNC_MODEL, recordLoader(tx, readerId), restoring);
 
   let stillLost = unsealedLost;
   for (const change of restoring) {
@@ -117,13 +75,22 @@ export async function planRestorations(
     const stored = held.record(sent.entity, sent.id);
     const isSealed = seals.isGenuine(sent);
     // A write that the server did not lose has since been replaced or deleted on purpose.
-    const isLost = !isSealed || (await statusOf(sealedVersion(sent))) === 'lost';
-    const merging = isLost ? await changesToMerge(tx, readerId, sent, stored) : [];
+    const isLost = !isSealed || (await wasLost(sealedVersion(sent)));
+    const isWanted = await isWantedBack(change);
+    const revives =
+      isWanted &&
+      (!stored || !!stored.deleted) &&
+      (mayHaveBeenHidden(sent) || (isLost && 'trashedAt' in sent.fields));
+    const merging: Change[] = [];
+    if (revives) merging.push(...replayChanges(SYNC_MODEL, sent));
+    else if (isLost) merging.push(...(await changesToMerge(tx, readerId, sent, held)));
+    if (isWanted && stored) merging.push(...changesToReattach(sent, stored, change.at));
     const steps = merging.map((step) => parseChange(SYNC_MODEL, step));
     const isCounted = !isSealed && steps.length > 0 && stillLost > 0;
     if (isCounted) stillLost -= 1;
     restorations.set(change, {
       steps,
+      revives,
       ...(isSealed && { proof: 'seal' }),
       ...(isCounted && { proof: 'count' }),
     });

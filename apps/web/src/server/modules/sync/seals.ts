@@ -17,11 +17,19 @@ export interface Seals {
 }
 
 /** The version that a record's seal names, genuine or not; 0 where it names none. */
-export const sealedVersion = ({ seal = '' }: SyncedRecord): number =>
+export const sealedVersion = ({ seal = '' }: Pick<SyncedRecord, 'seal'>): number =>
   parseInt(seal, VERSION_RADIX) || 0;
 
-const unsealedJson = ({ entity, id, deleted, fields, entered, stamps }: SyncedRecord): string =>
-  JSON.stringify({ entity, id, deleted, fields, entered, stamps });
+const unsealedJson = ({
+  entity,
+  id,
+  deleted,
+  fields,
+  entered,
+  stamps,
+  replaced,
+}: SyncedRecord): string =>
+  JSON.stringify({ entity, id, deleted, fields, entered, stamps, replaced });
 
 const keysByAge = preparedQuery((db) =>
   db

@@ -1,11 +1,11 @@
 // Each write to a library gets a version: the time, with random low digits. A database that goes
 // back in time repeats its sequence numbers, but never its versions.
 import { randomInt } from 'node:crypto';
-import { and, eq, gte, max, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, lt, max, sql } from 'drizzle-orm';
 import type { Queries } from '../../platform/db/database';
 import { preparedQuery } from '../../platform/db/prepared';
 import { readers } from '../../platform/db/tables/account';
-import { libraryWrites } from '../../platform/db/tables/sync';
+import { deviceVersions, libraryWrites } from '../../platform/db/tables/sync';
 
 const VERSIONS_PER_MS = 1000;
 
@@ -26,6 +26,30 @@ export const recordWrite = preparedQuery((db) =>
     })
     .prepare('record_write'),
 );
+
+const upsertDeviceVersions = preparedQuery((db) =>
+  db
+    .insert(deviceVersions)
+    .values({
+      readerId: sql.placeholder('readerId'),
+      sessionId: sql.placeholder('sessionId'),
+      sent: sql.placeholder('sent'),
+      given: sql.placeholder('given'),
+    })
+    .onConflictDoUpdate({
+      target: [deviceVersions.readerId, deviceVersions.sessionId],
+      set: { sent: sql`excluded.sent`, given: sql`excluded.given` },
+    })
+    .prepare('upsert_device_versions'),
+);
+
+/** Call before giving a device a new cursor. */
+export async function rememberVersions(
+  db: Queries,
+  row: typeof deviceVersions.$inferSelect,
+): Promise<void> {
+  if (row.sent !== row.given) await upsertDeviceVersions(db).execute(row);
+}
 
 const firstWriteFrom = preparedQuery((db) =>
   db
@@ -54,6 +78,22 @@ export async function versionStatus(
   const [next] = await firstWriteFrom(db).execute({ readerId, version });
   if (next?.version === version || next?.previous === version) return 'held';
   return next && version < next.previous ? 'pruned' : 'lost';
+}
+
+/** The latest version before this one that the database knows it went through. */
+export async function lastHeldBefore(
+  db: Queries,
+  readerId: string,
+  version: number,
+): Promise<number> {
+  const [write] = await db
+    .select({ version: libraryWrites.version, previous: libraryWrites.previous })
+    .from(libraryWrites)
+    .where(and(eq(libraryWrites.readerId, readerId), lt(libraryWrites.previous, version)))
+    .orderBy(desc(libraryWrites.version))
+    .limit(1);
+  if (!write) return 0;
+  return write.version < version ? write.version : write.previous;
 }
 
 /** The latest stamp that one device's changes have got, or else when the account was made. */

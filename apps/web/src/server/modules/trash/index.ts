@@ -1,9 +1,10 @@
 import type { ServerModule } from '../../platform/context';
 import { correctTrash } from './correctTrash';
-import { postponePurges, purgeTrash, schedulePurges } from './purge';
+import { postponeOverduePurges, postponePurges, purgeTrash, schedulePurges } from './purge';
 
 export const trashModule: ServerModule = {
   jobs: [purgeTrash],
+  onStart: postponeOverduePurges,
   beforeWrite: correctTrash,
   afterWrite: schedulePurges,
   onRollback: postponePurges,

@@ -4,7 +4,7 @@ import { isTrashed } from '@rafta/sync';
 import { ENTITIES, LIMITS } from '@rafta/types';
 import { and, eq, inArray, lte } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
-import type { Job, RecordWrite, TransactionContext } from '../../platform/context';
+import type { Job, RecordWrite, ServerContext, TransactionContext } from '../../platform/context';
 import { MAX_ROWS_PER_STATEMENT, type Queries } from '../../platform/db/database';
 import { readers, type Reader } from '../../platform/db/tables/account';
 import { trashedRecords } from '../../platform/db/tables/trash';
@@ -55,6 +55,14 @@ export async function postponePurges(
     .update(trashedRecords)
     .set({ purgeAt: instantFrom(clock, KEPT_MS) })
     .where(onlyReaderId ? eq(trashedRecords.readerId, onlyReaderId) : undefined);
+}
+
+/** Over a day's delay suggests an old copy of the data. A server that is off at night has less. */
+export async function postponeOverduePurges({ db, clock }: ServerContext): Promise<void> {
+  await db
+    .update(trashedRecords)
+    .set({ purgeAt: instantFrom(clock, KEPT_MS) })
+    .where(lte(trashedRecords.purgeAt, instantFrom(clock, -DAY)));
 }
 
 async function purgeSome(

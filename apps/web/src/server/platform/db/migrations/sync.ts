@@ -90,4 +90,16 @@ export const syncMigrations: Migration[] = [
       ];
     },
   },
+  {
+    name: 'sync-4',
+    statements: [
+      `CREATE TABLE device_versions (
+        reader_id text NOT NULL REFERENCES readers (id) ON DELETE CASCADE,
+        session_id text NOT NULL,
+        sent bigint NOT NULL,
+        given bigint NOT NULL,
+        PRIMARY KEY (reader_id, session_id)
+      )`,
+    ],
+  },
 ];

@@ -65,6 +65,21 @@ export const libraryWrites = pgTable(
   (table) => [primaryKey({ columns: [table.readerId, table.version] })],
 );
 
+/**
+ * The versions that a device's cursor may hold: the one that it last sent, and the one that it was
+ * given for it. Pruning keeps both, so that a cursor with a forgotten version suggests a rollback.
+ */
+export const deviceVersions = pgTable(
+  'device_versions',
+  {
+    readerId: ofReader(),
+    sessionId: text('session_id').notNull(),
+    sent: bigint('sent', { mode: 'number' }).notNull(),
+    given: bigint('given', { mode: 'number' }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.readerId, table.sessionId] })],
+);
+
 /** Every kind of synced record. The columns beside `body` exist only to find rows by. */
 export const records = pgTable(
   'records',

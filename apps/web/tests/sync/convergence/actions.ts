@@ -1,0 +1,173 @@
+// What a reader does, through the rules that the screens call. Each action is opened on what its
+// device shows, and gives the plan that saving runs. A sync may come between the two.
+import { editWish, wishFromShare } from '@rafta/logic/add';
+import { bookFormSchema, bookFormValues, editBook, turnToPage } from '@rafta/logic/books';
+import { newId } from '@rafta/logic/ids';
+import { editLoan, openLoanOf, returnedOn } from '@rafta/logic/people';
+import { changeStatus, saveSession } from '@rafta/logic/reading';
+import {
+  addBooks,
+  createBookcase,
+  createRoom,
+  placeBooks,
+  renameFurniture,
+} from '@rafta/logic/shelving';
+import { purge, restore, trash, trashItems } from '@rafta/logic/trash';
+import { planUndo, undoEdits } from '@rafta/logic/undo';
+import {
+  NO_REVIEW,
+  reviewIdOf,
+  reviewOf,
+  typedPassage,
+  writePassage,
+  writeReview,
+} from '@rafta/logic/writing';
+
+const TODAY = { date: '2027-01-05', zone: 'UTC' };
+const DELETABLE = 'room bookcase shelf book book book note note quote review loan wishItem'.split(
+  ' ',
+);
+
+/** An older version lists only the kinds that it has. */
+const trashOf = (library) =>
+  trashItems({
+    ...library,
+    hiddenRows: (entity) => (library.model.kinds[entity] ? library.hiddenRows(entity) : []),
+  });
+
+/** An action on a random row of one of these kinds, if the device shows any. */
+const onRow = (entities, open) => (reader) => {
+  const entity = reader.oneOf(entities);
+  const row = reader.anyRow(entity);
+  return row && open({ ...reader, entity }, row);
+};
+
+function openPassage({ library, entity, word }, bookId, passage?) {
+  const opening = {
+    bookId,
+    id: passage?.id,
+    spareId: newId(),
+    base: passage ? library.textStamp(entity, passage.id) : '',
+    original: typedPassage(passage),
+  };
+  const plan = (now) => writePassage(now, entity, opening, { text: word(), page: null });
+  return Object.assign(plan, { rewrites: opening.original.text });
+}
+
+export const ACTIONS = {
+  furnish:
+    ({ word, anyRow, oneOf }) =>
+    (library) => {
+      const room = oneOf([anyRow('room'), undefined]);
+      const roomId = room?.id ?? newId();
+      return [
+        ...(room ? [] : createRoom(library, { id: roomId, name: word() })),
+        ...createBookcase(library, { id: newId(), roomId, name: word(), shelfCount: 2 }),
+      ];
+    },
+
+  rename: onRow(['room', 'bookcase', 'shelf'], ({ entity, word }, { id }) => {
+    return () => renameFurniture(entity, id, word());
+  }),
+
+  add:
+    ({ word, anyRow }) =>
+    (library) =>
+      addBooks(library, [{ title: word(), pageCount: 460 }], anyRow('shelf')?.id ?? null),
+
+  move: onRow(['book'], ({ anyRow, oneOf }, { id }) => {
+    const shelfId = oneOf([anyRow('book').shelfId, anyRow('shelf')?.id ?? null]);
+    return (library) => placeBooks(library, [id], shelfId, oneOf([0, 1, 1, 2]));
+  }),
+
+  describe: onRow(['book'], ({ library, word, oneOf }, book) => {
+    const opened = bookFormValues(book);
+    const typed = oneOf([
+      { title: word() },
+      { pageCount: oneOf(['46', '376', '460']) },
+      'publisher' in library.model.kinds.book.schema.shape && { publisher: word() },
+    ]);
+    return (now) => editBook(now, book.id, opened, bookFormSchema().parse({ ...opened, ...typed }));
+  }),
+
+  setStatus: onRow(['book'], ({ oneOf }, { id }) => {
+    return (library) => changeStatus(library, id, oneOf(['want', 'reading', 'finished']), TODAY);
+  }),
+
+  turnPage: onRow(['book'], ({ oneOf }, { id }) => {
+    return (library) => turnToPage(library, id, oneOf([30, 300, 400]));
+  }),
+
+  logSession: onRow(['book'], ({ oneOf }, { id: bookId, currentPage: fromPage }) => {
+    const session = {
+      id: newId(),
+      bookId,
+      startedAt: '2027-01-05T10:00:00.000Z',
+      endedAt: '2027-01-05T11:00:00.000Z',
+      utcOffset: 0,
+      seconds: 3600,
+      split: null,
+      fromPage,
+      toPage: fromPage + oneOf([5, 20]),
+    };
+    return (library) => saveSession(library, session, null, TODAY.zone);
+  }),
+
+  lendOrReturn: onRow(['book'], ({ word }, { id: bookId }) => (library) => {
+    const loan = openLoanOf(library, bookId);
+    if (loan) return [editLoan(loan.id, returnedOn(loan, TODAY.date))];
+    return [editLoan(newId(), { bookId, borrowerName: word(), lentAt: TODAY.date })];
+  }),
+
+  write: onRow(['book'], (reader, { id }) => {
+    const entity = reader.oneOf(
+      ['note', 'quote'].filter((kind) => reader.library.model.kinds[kind]),
+    );
+    return openPassage({ ...reader, entity }, id);
+  }),
+
+  rewrite: onRow(['note', 'note', 'quote'], (reader, row) => openPassage(reader, row.bookId, row)),
+
+  review: onRow(['book'], ({ library, word }, { id: bookId }) => {
+    const original = reviewOf(library, bookId) ?? NO_REVIEW;
+    const base = library.textStamp('review', reviewIdOf(library, bookId));
+    const fields = { ...NO_REVIEW, text: word() };
+    const plan = (now) =>
+      writeReview(now, { bookId, base, original }, fields, new Date().toISOString());
+    return Object.assign(plan, { rewrites: original.text });
+  }),
+
+  wish:
+    ({ word, anyRow, oneOf }) =>
+    (library) => {
+      if (!library.model.kinds.wishItem) return [];
+      const wish = oneOf([anyRow('wishItem'), undefined]);
+      if (wish) return editWish(wish, { ...wish, title: word() });
+      return [wishFromShare(library, { id: newId(), text: word(), receivedAt: Date.now() })];
+    },
+
+  trash: onRow(DELETABLE, ({ entity }, { id }) => {
+    return (library) => trash(library, entity, id);
+  }),
+
+  restore({ library, anyOf }) {
+    const item = anyOf(trashOf(library));
+    return item && ((now) => restore(now, [item], TODAY.zone));
+  },
+
+  empty:
+    ({ anyOf, oneOf }) =>
+    (library) => {
+      const items = trashOf(library);
+      const chosen = items.length > 0 ? oneOf([items, [anyOf(items)]]) : [];
+      return purge(library.model, library, chosen, { now: Date.now(), zone: TODAY.zone });
+    },
+
+  undo({ library, revisions }) {
+    const planning = planUndo(library, revisions.splice(0));
+    let step = planning.next();
+    while (!step.done) step = planning.next();
+    const { steps } = step.value;
+    return (now) => undoEdits(now, steps);
+  },
+};
