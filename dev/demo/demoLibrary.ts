@@ -1,18 +1,20 @@
+import { derivedId } from '@rafta/logic/ids';
 import type { Edit, Fields, RoomObjectType } from '@rafta/types';
 import { seededRandom, type Random } from './random';
 import { REAL_TITLES, type RealTitle } from './titles';
 
 interface DemoRoom {
   name: string;
-  /** How many books stand on each shelf of each bookcase. */
-  bookcases: Record<string, number[]>;
+  /** How many books stand on each shelf of each bookcase. A pair has a back row. */
+  bookcases: Record<string, (number | [front: number, back: number])[]>;
+  onFloor?: { kind: 'pile' | 'box'; name: string; books: number };
   objects: { type: RoomObjectType; x: number; depth: number }[];
 }
 
 const ROOMS: DemoRoom[] = [
   {
     name: 'Salon',
-    bookcases: { 'Pencere yanı': [13, 14, 13, 16], 'Ceviz kitaplık': [14, 16, 12, 14] },
+    bookcases: { 'Pencere yanı': [13, 14, 13, 16], 'Ceviz kitaplık': [11, [12, 12], 11, 10] },
     objects: [
       { type: 'fireplace', x: 0.82, depth: 0.85 },
       { type: 'armchair', x: 0.3, depth: 0.4 },
@@ -22,16 +24,18 @@ const ROOMS: DemoRoom[] = [
   },
   {
     name: 'Çalışma odası',
-    bookcases: { 'Masa arkası': [13, 13, 14, 13] },
+    bookcases: { 'Masa arkası': [11, 10, 11, 9] },
+    onFloor: { kind: 'box', name: 'Koli 1', books: 12 },
     objects: [
-      { type: 'clock', x: 0.88, depth: 0.8 },
-      { type: 'armchair', x: 0.62, depth: 0.35 },
-      { type: 'plant', x: 0.14, depth: 0.55 },
+      { type: 'clock', x: 0.97, depth: 0.85 },
+      { type: 'armchair', x: 0.7, depth: 0.35 },
+      { type: 'plant', x: 0.06, depth: 0.55 },
     ],
   },
   {
     name: 'Yatak odası',
-    bookcases: { Başucu: [14, 14] },
+    bookcases: { Başucu: [11, 9] },
+    onFloor: { kind: 'pile', name: 'Sıradakiler', books: 8 },
     objects: [
       { type: 'cat', x: 0.35, depth: 0.3 },
       { type: 'plant', x: 0.85, depth: 0.6 },
@@ -115,6 +119,11 @@ export function demoLibrary(): Edit[] {
   const random = seededRandom(1923);
   const edits: Edit[] = [];
   const places: Pick<Fields<'book'>, 'shelfId' | 'shelfOrder'>[] = [];
+  const addShelf = (shelfId: string, set: Partial<Fields<'shelf'>>, books: number): void => {
+    edits.push({ entity: 'shelf', entityId: shelfId, set });
+    for (let place = 1; place <= books; place++)
+      places.push({ shelfId, shelfOrder: place * 65_536 });
+  };
 
   ROOMS.forEach((room, roomOrder) => {
     const roomId = random.id();
@@ -127,12 +136,19 @@ export function demoLibrary(): Edit[] {
       edits.push({ entity: 'bookcase', entityId: bookcaseId, set: { roomId, name, order } });
       shelves.forEach((books, shelf) => {
         const shelfId = random.id();
-        edits.push({ entity: 'shelf', entityId: shelfId, set: { bookcaseId, order: shelf } });
-        for (let place = 1; place <= books; place++) {
-          places.push({ shelfId, shelfOrder: place * 65_536 });
-        }
+        const [front = 0, back] = [books].flat();
+        const set = { bookcaseId, order: shelf };
+        addShelf(shelfId, set, front);
+        if (back) addShelf(derivedId('back row', shelfId), { ...set, behindId: shelfId }, back);
       });
     });
+    if (room.onFloor) {
+      const { kind, name, books } = room.onFloor;
+      const bookcaseId = derivedId(kind, roomId);
+      const order = Object.keys(room.bookcases).length;
+      edits.push({ entity: 'bookcase', entityId: bookcaseId, set: { roomId, name, kind, order } });
+      addShelf(derivedId('shelf', bookcaseId), { bookcaseId }, books);
+    }
   });
 
   REAL_TITLES.forEach((work, index) => {

@@ -46,3 +46,17 @@ export async function putFinger(page: Page, at: Point): Promise<Finger> {
   await touch('touchStart', at);
   return finger;
 }
+
+/** Moves two fingers from one distance apart to another, either side of a point. */
+export async function pinch(page: Page, { x, y }: Point, from: number, to: number): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  for (let step = 0; step <= 2 * STEPS; step += 1) {
+    const reach = (from + ((to - from) * step) / (2 * STEPS)) / 2;
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [-reach, reach].map((offset, id) => ({ id, x: x + offset, y })),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await session.detach();
+}

@@ -5,6 +5,7 @@ import type { Edit } from '@rafta/types';
 
 interface Home {
   edits: Edit[];
+  roomId: string;
   /** The bookcase's link. */
   path: string;
   idOf(title: string): string;
@@ -38,6 +39,7 @@ export function furnish(shelves: string[][], unplaced: string[] = []): Home {
   );
   return {
     edits: [...furniture, ...shelved, ...shelve(null, unplaced)],
+    roomId: bookcase.roomId,
     path: `/bookcases/${bookcase.id}`,
     idOf,
   };

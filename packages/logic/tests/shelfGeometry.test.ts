@@ -61,7 +61,7 @@ test('the gap opens where the book will land, and nothing stands in it', () => {
 
 test('a point is over a shelf, the tray or nothing', () => {
   const size = { width: 390, height: 700, trayTop: 520 };
-  const board = { ...size, firstShelfTop: 20, shelfHeight: 170, shelfCount: 4 };
+  const board = { ...size, rowEdges: [20, 190, 360, 530, 700] };
   expect(rowAt(board, 0, 50, 189)).toBe(0);
   expect(rowAt(board, 0, 50, 190)).toBe(1);
   expect(rowAt(board, 340, 50, 190)).toBe(3);

@@ -14,6 +14,11 @@ import {
   moveFurniture,
   orderedBooks,
   placeBooks,
+  createBackRow,
+  moveBookcase,
+  moveShelf,
+  swapShelves,
+  trashFurniture,
   renameFurniture,
 } from '../src/shelving';
 import { openReplica } from '../src/sync';
@@ -87,6 +92,17 @@ const ACTIONS = {
   reorder: on('book', (library, { id, shelfId }, m) =>
     placeBooks(library, [id], shelfId, m % library.count('book', shelfId)),
   ),
+  backRow: on('shelf', (library, { id }) => createBackRow(library, id)),
+  swapShelves: on('shelf', (library, { id }, m) =>
+    swapShelves(library, id, nth(library.rows('shelf'), m).id),
+  ),
+  moveShelf: on('shelf', (library, { id }, m) =>
+    moveShelf(library, id, nth(library.rows('bookcase'), m).id),
+  ),
+  moveBookcase: on('bookcase', (library, { id }, m) =>
+    moveBookcase(library, id, nth(library.rows('room'), m).id),
+  ),
+  trashShelf: on('shelf', (library, { id }) => trashFurniture(library, 'shelf', id)),
   moveAll: (library, n) =>
     placeBooks(
       library,

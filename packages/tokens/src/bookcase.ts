@@ -69,10 +69,13 @@ interface Wood {
   /** Box shadows: what a board casts below it, and what the two sides cast inwards. */
   boardShadow: string;
   sideShadow: string;
+  /** Darkens a double shelf's board towards the back. */
+  depthShadow: string;
 }
 
-const shadows = (alpha: number): Pick<Wood, 'boardShadow' | 'sideShadow'> => ({
+const shadows = (alpha: number): Pick<Wood, 'boardShadow' | 'sideShadow' | 'depthShadow'> => ({
   boardShadow: `0 10px 16px ${shade(alpha)}`,
+  depthShadow: `inset 0 70px 50px -40px ${shade(alpha * 0.7)}`,
   sideShadow: `inset 14px 0 14px -10px ${shade(alpha)}, inset -14px 0 14px -10px ${shade(alpha)}`,
 });
 
@@ -96,6 +99,22 @@ export const woods: Record<SchemeName, Wood> = {
   },
 };
 
+/** What the front row and the shelf above cast on a back row. */
+export const backRowShade = shade(0.24);
+
+/** A moving box, the same in both schemes and in the room. */
+export const cardboard = {
+  wall: hsl(32, 46, 56),
+  flap: hsl(34, 50, 65),
+  crease: hsl(30, 42, 44),
+  inside: hsl(28, 42, 22),
+  tape: hsl(38, 58, 74),
+  label: hsl(42, 60, 94),
+  /** Readable on `label`. */
+  ink: hsl(26, 46, 15),
+} as const;
+export const boxShadowInside = `inset 0 6px 18px ${shade(0.6)}`;
+
 export const bookcaseSize = {
   /** Between the bookcase and the screen's edge. */
   margin: 10,
@@ -108,6 +127,10 @@ export const bookcaseSize = {
   /** Where the books of one shelf stand. */
   bay: 138,
   floor: 10,
+  /** How much higher than its front row a back row is drawn, so that its titles can be read. */
+  backRow: 100,
+  /** How far an open box's flaps reach above and below it. */
+  flap: 46,
   /** From a board's front edge back to its books. */
   setback: 3,
   /** Before the first book and after the last. */
@@ -131,6 +154,10 @@ export const bookcaseSize = {
   miniScale: 0.32,
   choiceScale: 0.22,
   glimpseScale: 0.42,
+  /** Spines are drawn thicker than life. A whole bookcase may narrow them by this much to fit. */
+  maxSqueeze: 2.6,
+  emptyWidth: 216,
+  emptyHeight: 108,
 } as const;
 
 interface CoverColors {

@@ -5,6 +5,7 @@ export const motion = {
   handover: 50,
   hold: 250,
   springBack: 350,
+  zoom: 260,
   pulse: 700,
   toast: 3000,
   toastWithAction: 10_000,

@@ -20,6 +20,7 @@ export * as wishes from '@/features/add/strings/wishes';
 export * as librarian from '@/features/librarian/strings/librarian';
 export * as browse from '@/features/library/strings/browse';
 export * as detail from '@/features/library/strings/detail';
+export * as furniture from '@/features/library/strings/furniture';
 export * as library from '@/features/library/strings/library';
 export * as search from '@/features/library/strings/search';
 export * as pdf from '@/features/pdf/strings/pdf';

@@ -4,7 +4,15 @@ import { fillFromEdition, untitledBook } from '@rafta/logic/catalogue';
 import { newId } from '@rafta/logic/ids';
 import { changeStatus, setDailyGoal } from '@rafta/logic/reading';
 import { addObject, moveObject, placeObjects, removeObject } from '@rafta/logic/room';
-import { moveFurniture, orderedBooks, orderedShelves, placeBooks } from '@rafta/logic/shelving';
+import {
+  createBackRow,
+  locate,
+  moveFurniture,
+  moveShelf,
+  orderedBooks,
+  orderedShelves,
+  placeBooks,
+} from '@rafta/logic/shelving';
 import { pullRecords } from '@rafta/types/endpoints/sync';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { SimulatedDevice } from '../../../../dev/harness/simulatedDevice';
@@ -107,7 +115,23 @@ describe.each(['A', 'B'])('offline on two devices, when %s syncs first', (first)
     }
   });
 
-  test('so does a move of furniture', async () => {
+  test('books put behind a shelf that has moved away stay in their bookcase', async () => {
+    const [corner, back] = [newId(), newId()];
+    await a.save([set('bookcase', corner, { roomId, name: 'Köşe' })]);
+    await act(a, moveShelf, upper, corner);
+    await act(b, createBackRow, upper, back);
+    await act(b, placeBooks, [otherId], back);
+    await meet();
+    for (const { library } of [a, b]) {
+      expect(locate(library, bookId).bookcase.name).toBe('Köşe');
+      expect(locate(library, otherId)).toMatchObject({
+        kind: 'shelf',
+        bookcase: { id: bookcaseId },
+      });
+    }
+  });
+
+  test('a move of furniture stands against a later renumbering', async () => {
     const third = newId();
     await a.save([set('shelf', third, { bookcaseId, order: 5000 })]);
     await syncInTurn(a, b);

@@ -1,10 +1,14 @@
 import type { Book, Bookcase } from '@rafta/types';
 import {
-  lengthOfFirst,
+  BACK_ROW_STEP,
+  frontExtent,
   lentBookIds,
   orderedBookcases,
   orderedBooks,
-  orderedShelves,
+  locateShelves,
+  settle,
+  tiersOf,
+  type PlaceKind,
 } from '../shelving';
 import type { Library } from '../library';
 
@@ -37,6 +41,7 @@ export const BOOKCASE = {
 const CORNER = 0.22;
 const BETWEEN_CASES = 0.07;
 const END_PADDING = 0.015;
+const BESIDE_PILE = 0.04;
 const MIN_CASE_WIDTH = 0.9;
 const WALL_BETWEEN_WINDOWS = 4.4;
 /** A bookcase of few shelves stands on a cupboard, which lifts them towards the eye. */
@@ -44,9 +49,12 @@ const CUPBOARD = { height: 0.78, low: 0.48, door: 0.55 } as const;
 
 export interface PlacedShelf {
   id: string;
-  /** Where its first book stands. */
+  kind: PlaceKind;
+  /** Where the row starts, on its board or on the floor. */
   x: number;
   y: number;
+  /** Up to the next board, or to the top of a pile or a box. */
+  height: number;
   books: readonly Book[];
 }
 
@@ -79,20 +87,41 @@ function baseUnder(shelfCount: number): number {
 
 /** A bookcase is as wide as its fullest shelf, so that every book stands where it is shelved. */
 function placeBookcase(library: Library, bookcase: Bookcase, x: number): PlacedBookcase {
-  const rows = orderedShelves(library, bookcase.id);
-  const base = baseUnder(rows.length);
+  const tiers = tiersOf(library, bookcase.id);
+  const base = baseUnder(tiers.length);
   const inset = BOOKCASE.side + END_PADDING;
-  const shelves = rows.map(({ id }, row) => ({
-    id,
-    x: x + inset,
-    y: base + (rows.length - 1 - row) * BOOKCASE.pitch,
-    books: orderedBooks(library, id),
-  }));
-  const lengths = shelves.map(({ books }) => lengthOfFirst(books, books.length) * SPINE_SCALE);
+  const shelves: PlacedShelf[] = [];
+  let y = base;
+  for (const { front, back } of tiers.reverse()) {
+    const pitch = BOOKCASE.pitch + (back ? BACK_ROW_STEP * SPINE_SCALE : 0);
+    const bay = { x: x + inset, y, height: pitch - BOOKCASE.board };
+    const row = (id: string, kind: PlaceKind): PlacedShelf => ({
+      ...bay,
+      id,
+      kind,
+      books: orderedBooks(library, id),
+    });
+    shelves.unshift(row(front.id, 'shelf'), ...(back ? [row(back.id, 'backRow')] : []));
+    y += pitch;
+  }
+  const lengths = shelves.map(({ kind, books }) => frontExtent(kind, books).width * SPINE_SCALE);
   const width = Math.max(MIN_CASE_WIDTH, Math.max(...lengths) + 2 * inset);
-  const height = base + rows.length * BOOKCASE.pitch - BOOKCASE.board + BOOKCASE.crown;
+  const height = y - BOOKCASE.board + BOOKCASE.crown;
   const doors = base < CUPBOARD.low ? 0 : Math.round(width / CUPBOARD.door);
   return { bookcase, x, width, height, base, doors, shelves };
+}
+
+function placeOnFloor(library: Library, bookcase: Bookcase, x: number): PlacedBookcase {
+  let width = BESIDE_PILE;
+  const shelves = locateShelves(library, bookcase.id).map(({ kind, shelf: { id } }) => {
+    const books = settle(kind, orderedBooks(library, id), lentBookIds(library));
+    const extent = frontExtent(kind, books);
+    const placed = { id, kind, books, x: x + width, y: 0, height: extent.height * SPINE_SCALE };
+    width += extent.width * SPINE_SCALE + BESIDE_PILE;
+    return placed;
+  });
+  const height = Math.max(0, ...shelves.map((shelf) => shelf.height));
+  return { bookcase, x, width, height, base: 0, doors: 0, shelves };
 }
 
 function layOutWall(
@@ -111,7 +140,7 @@ function layOutWall(
     const sinceWindow = x - (windows.at(-1) ?? -Infinity) - WINDOW.bay / 2;
     if (index > 0 && sinceWindow >= WALL_BETWEEN_WINDOWS) addWindow();
     else if (index > 0) x += BETWEEN_CASES;
-    const placed = placeBookcase(library, row, x);
+    const placed = (row.kind === 'shelves' ? placeBookcase : placeOnFloor)(library, row, x);
     x += placed.width;
     return placed;
   });
@@ -119,7 +148,7 @@ function layOutWall(
   return { bookcases, windows, width: x + corner };
 }
 
-/** Stands a room's bookcases in order along its back wall, which grows to hold them. */
+/** Stands a room's bookcases, piles and boxes in order along its back wall, which grows to hold them. */
 export function layOutRoom(library: Library, roomId: string): RoomLayout {
   const tight = layOutWall(library, roomId, CORNER);
   const spare = ROOM.minWidth - tight.width;
@@ -138,6 +167,10 @@ export function layOutRoom(library: Library, roomId: string): RoomLayout {
 
 export const bookcasesBetween = (layout: RoomLayout, from: number, to: number): PlacedBookcase[] =>
   layout.bookcases.filter(({ x, width }) => x <= to && x + width >= from);
+
+/** Those of wood, without the piles and boxes. */
+export const carcassesBetween = (layout: RoomLayout, from: number, to: number): PlacedBookcase[] =>
+  bookcasesBetween(layout, from, to).filter(({ bookcase }) => bookcase.kind === 'shelves');
 
 /** Splits a length into `count` equal parts, and gives the centres between `from` and `to`. */
 function centresBetween(

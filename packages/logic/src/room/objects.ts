@@ -1,8 +1,9 @@
 import type { Edit, RoomObjectType, Row } from '@rafta/types';
-import { maxBy } from 'es-toolkit';
+import { clamp, minBy, range, sumBy } from 'es-toolkit';
 import { derivedId } from '../ids';
 import { trash, type Library } from '../library';
-import { BOOKCASE, LAMP, type RoomLayout } from './layout';
+import { BOOKCASE, LAMP, ROOM, type RoomLayout } from './layout';
+import { CAMERA_DISTANCE, LOWEST_EYE } from './perspective';
 
 interface Dimensions {
   width: number;
@@ -87,17 +88,43 @@ const LAMP_BULK = { width: LAMP.radius, depth: LAMP.radius, height: LAMP.y };
 export const lampsOf = ({ windows }: RoomLayout): Obstacle[] =>
   windows.map((x) => ({ x: x + LAMP.offset, z: LAMP.z, dimensions: LAMP_BULK }));
 
-/** Each object's offset from the middle of the view, and its distance from the back wall. */
+/**
+ * Each object's offset from the middle of the view, and its distance from the back wall. The five fit
+ * the narrowest room, and from its middle none hides another.
+ */
 const DEFAULT_PLACE: Record<RoomObjectType, [across: number, z: number]> = {
-  armchair: [-0.62, 2.7],
-  cat: [0.45, 3.3],
-  fireplace: [1.15, 1.2],
-  clock: [-1.65, 0.9],
-  plant: [1.15, 2.5],
+  armchair: [-0.58, 2.1],
+  cat: [0.5, 3.4],
+  fireplace: [0.58, 0.75],
+  clock: [-1.64, 0.9],
+  plant: [1.55, 1.6],
 };
-const X_OFFSETS = [0, 0.6, -0.6, 1.2, -1.2];
+/** Tried in order, where the reader has moved something into the way. */
+const X_OFFSETS = [0, ...range(1, 11).flatMap((step) => [0.3 * step, -0.3 * step])];
 
-/** Adds an object to the part of the room around `middle`, clear of the others if it can be. */
+const overlap = (from: number, to: number, otherFrom: number, otherTo: number): number =>
+  Math.max(0, Math.min(to, otherTo) - Math.max(from, otherFrom));
+
+/** How much of the picture two objects share, for a camera at `cameraX`. */
+function sharedArea(one: Obstacle, other: Obstacle, cameraX: number): number {
+  const outline = ({
+    x,
+    z,
+    dimensions,
+  }: Obstacle): Record<'left' | 'right' | 'top' | 'foot', number> => {
+    const scale = CAMERA_DISTANCE / (CAMERA_DISTANCE - z);
+    return {
+      left: (x - dimensions.width / 2 - cameraX) * scale,
+      right: (x + dimensions.width / 2 - cameraX) * scale,
+      top: (LOWEST_EYE - dimensions.height) * scale,
+      foot: LOWEST_EYE * scale,
+    };
+  };
+  const [a, b] = [outline(one), outline(other)];
+  return overlap(a.left, a.right, b.left, b.right) * overlap(a.top, a.foot, b.top, b.foot);
+}
+
+/** Adds an object to the part of the room around `middle`, where it hides no other if it can. */
 export function addObject(
   library: Library,
   {
@@ -111,21 +138,19 @@ export function addObject(
   if (others.some((other) => other.type === type)) return [];
   const dimensions = OBJECT_DIMENSIONS[type];
   const [across, z] = DEFAULT_PLACE[type];
-  const clearance = (spot: Spot): number => {
-    const { x } = pointOfSpot(spot, dimensions, roomWidth);
-    const gaps = others.map(
-      (o) => Math.hypot(o.x - x, o.z - z) - (o.dimensions.width + dimensions.width) / 2,
-    );
-    return Math.min(0, ...gaps);
+  const centre = clamp(middle, ROOM.minWidth / 2, roomWidth - ROOM.minWidth / 2);
+  const hidden = (spot: Spot): number => {
+    const placed = { ...pointOfSpot(spot, dimensions, roomWidth), dimensions };
+    return sumBy(others, (other) => sharedArea(placed, other, centre));
   };
   const spots = X_OFFSETS.map((step) =>
-    spotOfPoint(middle + across - step * Math.sign(across), z, dimensions, roomWidth),
+    spotOfPoint(centre + across - step * Math.sign(across), z, dimensions, roomWidth),
   );
   let entityId = derivedId('roomObject', roomId, type);
   // The app only trashes an object, but a script may have deleted this one for good.
   while (library.record('roomObject', entityId)?.deleted) entityId = derivedId(entityId);
   // Another device may have added and removed it meanwhile.
-  const set = { roomId, type, ...maxBy(spots, clearance), trashedAt: null };
+  const set = { roomId, type, ...minBy(spots, hidden), trashedAt: null };
   return [{ entity: 'roomObject', entityId, set }];
 }
 

@@ -1,5 +1,5 @@
 import { clamp } from 'es-toolkit';
-import type { RoomLayout } from './layout';
+import { ROOM, type RoomLayout } from './layout';
 
 /** One-point perspective for the depth view, whose camera slides along the room. */
 export interface Perspective {
@@ -21,6 +21,13 @@ export interface Perspective {
 export const FLOOR_IN_VIEW = 4.4;
 const FRONT_MAGNIFICATION = 2.1;
 const WALL_FOOT = 0.65;
+/** The part of the picture's height that the back wall takes. */
+const WALL_SHARE = { min: 0.44, max: 0.6 } as const;
+
+export const CAMERA_DISTANCE = (FLOOR_IN_VIEW * FRONT_MAGNIFICATION) / (FRONT_MAGNIFICATION - 1);
+/** The lower the camera, the more a near object hides of a far one. */
+export const LOWEST_EYE =
+  ((1 - WALL_FOOT) * ROOM.minHeight) / (FRONT_MAGNIFICATION - 1) / WALL_SHARE.max;
 
 export function perspectiveOf(
   room: Pick<RoomLayout, 'width' | 'height'>,
@@ -28,7 +35,7 @@ export function perspectiveOf(
   height: number,
 ): Perspective {
   const tall = height / room.height;
-  const scale = clamp((0.92 * width) / room.width, 0.44 * tall, 0.6 * tall);
+  const scale = clamp((0.92 * width) / room.width, WALL_SHARE.min * tall, WALL_SHARE.max * tall);
   const drop = ((1 - WALL_FOOT) * height) / (FRONT_MAGNIFICATION - 1);
   const middle = room.width / 2;
   const leftmost = Math.min(middle, width / (2 * scale * FRONT_MAGNIFICATION));
@@ -38,7 +45,7 @@ export function perspectiveOf(
     scale,
     horizon: WALL_FOOT * height - drop,
     eye: drop / scale,
-    distance: (FLOOR_IN_VIEW * FRONT_MAGNIFICATION) / (FRONT_MAGNIFICATION - 1),
+    distance: CAMERA_DISTANCE,
     leftmost,
     rightmost: room.width - leftmost,
     start: room.width * scale < 1.3 * width ? middle : (0.44 * width) / scale,

@@ -6,12 +6,11 @@ export interface Board {
   height: number;
   /** Where the bookcase's window ends and the tray begins. */
   trayTop: number;
-  firstShelfTop: number;
-  shelfHeight: number;
-  shelfCount: number;
+  /** Where each row starts in the scrolling content, and lastly where the lowest one ends. */
+  rowEdges: readonly number[];
 }
 
-/** A shelf's index from the top, or the tray. */
+/** A row's index from the top, or the tray. */
 export type BoardRow = number | 'tray';
 
 /** The row under a point; `null` is a miss. */
@@ -19,8 +18,8 @@ export function rowAt(board: Board, scrollY: number, x: number, y: number): Boar
   'worklet';
   if (x < 0 || x > board.width || y < 0 || y > board.height) return null;
   if (y >= board.trayTop) return 'tray';
-  const row = Math.floor((y + scrollY - board.firstShelfTop) / board.shelfHeight);
-  return row >= 0 && row < board.shelfCount ? row : null;
+  const row = board.rowEdges.findIndex((edge) => edge > y + scrollY) - 1;
+  return row >= 0 ? row : null;
 }
 
 /** Auto-scroll strength near the ends of a viewport: from -1 at its start to 1 at its end. */

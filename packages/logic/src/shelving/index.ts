@@ -1,3 +1,5 @@
+export * from './arrangement';
+export * from './carton';
 export * from './dropTarget';
 export * from './furniture';
 export * from './location';

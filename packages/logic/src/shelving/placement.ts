@@ -16,7 +16,7 @@ function shelve(
   shelfId: string | null,
   index = standing.length,
 ): Edit[] {
-  // Unplaced is a pile: the latest arrivals lie on top, where the reader will look for them.
+  // In Unplaced the latest arrivals come first, where the reader will look for them.
   const at = shelfId === null ? 0 : index;
   const insertion = insertionAt(standing, (book) => book.shelfOrder, at, arrivals.length);
   return [
@@ -54,6 +54,24 @@ export function placeBooks(
   const standing = shelfId === null ? books : books.filter((book) => !moving.has(book.id));
   const arrivals = Array.from(moving, (id) => ({ id }));
   return shelve(standing, arrivals, shelfId, index);
+}
+
+/**
+ * Drops dragged books into a gap. Only the held one has left its place so far, so `gapIndex` still
+ * counts the others.
+ */
+export function dropBooks(
+  library: Library,
+  { heldId, ids }: { heldId: string; ids: readonly string[] },
+  shelfId: string | null,
+  gapIndex: number,
+): Edit[] {
+  if (shelfId === null || ids.length === 1) return placeBooks(library, ids, shelfId, gapIndex);
+  const moving = new Set(ids);
+  const before = orderedBooks(library, shelfId)
+    .filter(({ id }) => id !== heldId)
+    .slice(0, gapIndex);
+  return placeBooks(library, ids, shelfId, before.filter(({ id }) => !moving.has(id)).length);
 }
 
 /** Creates books in order at a shelf's end, or on top of Unplaced. The nth edit is the nth book's. */

@@ -3,7 +3,8 @@ import { thicknessOf, USUAL_THICKNESS } from './spine';
 
 const SPINE_GAP = 1;
 
-const widthOf = (book: Book): number => thicknessOf(book) + SPINE_GAP;
+/** The length of shelf that a book takes. */
+export const widthOf = (book: Book): number => thicknessOf(book) + SPINE_GAP;
 
 interface Slot {
   book: Book;

@@ -8,6 +8,7 @@ export const SPINE_HEIGHT = { min: 98, max: 126 } as const;
 const THICKNESS = { covers: 20, min: 26, max: 54 } as const;
 const PAGES_PER_POINT = 28;
 export const USUAL_THICKNESS = 29;
+export const MAX_THICKNESS: number = THICKNESS.max;
 
 const TRIMS = ['plain', 'rules', 'bands', 'foot', 'cap'] as const;
 export type SpineTrim = (typeof TRIMS)[number];

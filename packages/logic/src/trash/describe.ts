@@ -31,9 +31,16 @@ function countedContents(library: Library, { entity, id }: RecordRef): SyncedRec
   return contents.filter((each) => each.entity !== 'read');
 }
 
+/** The reader never sees the one shelf of a pile or a box, so it is neither counted nor named. */
+function isPileOrBox(library: Library, { entity, id }: RecordRef): boolean {
+  return (
+    entity === 'bookcase' && (library.record(entity, id)?.fields.kind ?? 'shelves') !== 'shelves'
+  );
+}
+
 /** What deleting a record for good deletes with it. */
 export const purgedWith = (library: Library, ref: RecordRef): KindCount[] =>
-  countKinds(countedContents(library, ref));
+  isPileOrBox(library, ref) ? [] : countKinds(countedContents(library, ref));
 
 /** What leaves with a record and returns with it. For furniture, that includes its books. */
 export function belongingsOf(library: Library, ref: RecordRef): KindCount[] {
@@ -43,7 +50,7 @@ export function belongingsOf(library: Library, ref: RecordRef): KindCount[] {
   const books = [ref, ...contents].flatMap(({ entity, id }) =>
     entity === 'shelf' ? library.referrers('book', id).filter(isLive) : [],
   );
-  return countKinds([...contents, ...books]);
+  return countKinds(isPileOrBox(library, ref) ? books : [...contents, ...books]);
 }
 
 /** Where a row stood or what it belonged to, outermost first. A book's own place is left out. */
@@ -56,10 +63,8 @@ export function formerPlaceOf(library: Library, { entity, row }: RowOfKind): Row
   if (target === 'book') return [outer];
   const around = formerPlaceOf(library, outer);
   const holder = around.at(-1);
-  // The one shelf of a pile or a box has no name.
-  return holder?.entity === 'bookcase' && holder.row.kind !== 'shelves'
-    ? around
-    : [...around, outer];
+  const isUnnamed = holder && isPileOrBox(library, { entity: holder.entity, id: holder.row.id });
+  return isUnnamed ? around : [...around, outer];
 }
 
 /** A shelf's place in its bookcase, or the one that it gets back when restored. */

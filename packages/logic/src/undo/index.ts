@@ -1,19 +1,21 @@
 import * as engine from '@rafta/sync';
 import type { Edit, Entity, SyncedRecord } from '@rafta/types';
 import type { Library, Rows } from '../library';
-import { siblingsOf } from '../shelving';
+import { locateShelf, siblingsOf } from '../shelving';
 import type { MemoryLibrary } from '../sync';
 
 export { asCreated, isEditedSinceCreation } from '@rafta/sync';
 export type Revision = engine.Revision<Entity>;
 export type UndoPlan = engine.UndoPlan<Entity>;
 
-/** A book stays whole. A shelf keeps those above it, since they give it its number. */
+/** A book stays whole. A row keeps the shelves above it and before it, which give it its number. */
 function staysWith(library: Library, record: SyncedRecord): { entity: Entity; id: string }[] {
   if (record.entity === 'book') return engine.contentsOf(library.model, library, record);
-  if (record.entity !== 'shelf') return [];
-  const ids = siblingsOf(library, 'shelf', record.id).map(({ id }) => id);
-  return ids.slice(0, ids.indexOf(record.id)).map((id) => ({ entity: 'shelf', id }));
+  const place = record.entity === 'shelf' && locateShelf(library, record.id);
+  if (!place) return [];
+  return siblingsOf(library, 'shelf', place.front.id)
+    .slice(0, place.kind === 'backRow' ? place.shelfNumber : place.shelfNumber - 1)
+    .map(({ id }) => ({ entity: 'shelf', id }));
 }
 
 /** Works out how to take saves back. `idsInUse` are created records that must stay even so. */

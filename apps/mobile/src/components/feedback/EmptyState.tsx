@@ -6,6 +6,7 @@ import { makeStyles } from '@/theme';
 import { Button, type Action } from '../controls/Button';
 import { IconTile } from '../text/IconTile';
 import { Text } from '../text/Text';
+import { ShelfPicture } from './ShelfPicture';
 
 interface Props {
   icon: LucideIcon;
@@ -30,7 +31,11 @@ export function EmptyState({
   const styles = useStyles();
   return (
     <View style={styles.state}>
-      <IconTile icon={icon} size="large" tone={tone} />
+      {tone === 'accent' || tone === 'neutral' ? (
+        <ShelfPicture icon={icon} tone={tone} />
+      ) : (
+        <IconTile icon={icon} size="large" tone={tone} />
+      )}
       <View style={styles.words}>
         <Text role="heading" aria-level={2} variant="subtitle" align="center">
           {title}

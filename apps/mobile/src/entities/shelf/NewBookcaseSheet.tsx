@@ -1,5 +1,6 @@
 import { newId } from '@rafta/logic/ids';
-import { createBookcase, createRoom, SHELF_COUNT } from '@rafta/logic/shelving';
+import { createBookcase, createPileOrBox, createRoom, SHELF_COUNT } from '@rafta/logic/shelving';
+import { BOOKCASE_KINDS, type BookcaseKind } from '@rafta/types';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,12 +8,14 @@ import { Button } from '@/components/controls/Button';
 import { Chip } from '@/components/controls/Chip';
 import { ChipRow } from '@/components/controls/ChipRow';
 import { Field } from '@/components/forms/Field';
+import { Segmented } from '@/components/controls/Segmented';
 import { Sheet } from '@/components/sheets/Sheet';
 import { Stepper } from '@/components/controls/Stepper';
 import { useBusy } from '@/components/controls/useBusy';
-import { useCount, useRows } from '@/state/records';
+import { useRows } from '@/state/records';
 import { save } from '@/state/save';
 import { nameProblem } from './nameProblem';
+import { NOUNS } from './placeNames';
 
 const SUGGESTED_ROOMS = ['living', 'study', 'bedroom', 'hall'] as const;
 
@@ -25,10 +28,21 @@ interface Props {
 }
 
 interface FormValues {
+  kind?: BookcaseKind;
   roomName?: string;
   name?: string;
   shelfCount?: number;
   submitted?: true;
+}
+
+function firstFreeName(
+  taken: readonly { name: string }[],
+  nameOf: (number: number) => string,
+): string {
+  const names = new Set(taken.map(({ name }) => name));
+  let number = taken.length + 1;
+  while (names.has(nameOf(number))) number += 1;
+  return nameOf(number);
 }
 
 /** Every field comes filled in, so one tap is enough. */
@@ -39,9 +53,13 @@ export function NewBookcaseSheet({ visible, roomId, onClose, onCreated }: Props)
   const suggestions = SUGGESTED_ROOMS.map((key) => t(`create.${key}`)).filter(
     (suggestion) => !rooms.some((room) => room.name === suggestion),
   );
-  const usualName = t('create.bookcaseName', { number: useCount('bookcase', roomId ?? null) + 1 });
-
   const [values, setValues] = useState<FormValues>({});
+  const { kind = 'shelves' } = values;
+  // Boxes travel between rooms, so they are numbered through the whole home.
+  const alike = useRows('bookcase').filter(
+    (other) => other.kind === kind && (kind === 'box' || other.roomId === roomId),
+  );
+  const usualName = firstFreeName(alike, (number) => t(`create.${NOUNS[kind]}Name`, { number }));
   const change = (part: FormValues): void => setValues((current) => ({ ...current, ...part }));
   const roomName = values.roomName ?? suggestions[0] ?? '';
   const { name = usualName, shelfCount = SHELF_COUNT.usual } = values;
@@ -55,7 +73,9 @@ export function NewBookcaseSheet({ visible, roomId, onClose, onCreated }: Props)
     change({ roomName, name });
     const saved = await save((library) => [
       ...(roomId ? [] : createRoom(library, { id: bookcase.roomId, name: roomName })),
-      ...createBookcase(library, bookcase),
+      ...(kind === 'shelves'
+        ? createBookcase(library, bookcase)
+        : createPileOrBox(library, { ...bookcase, kind, shelfId: newId() })),
     ]);
     if (!saved) return;
     onClose();
@@ -67,7 +87,7 @@ export function NewBookcaseSheet({ visible, roomId, onClose, onCreated }: Props)
       visible={visible}
       onClose={onClose}
       onHidden={() => setValues({})}
-      title={t(roomId ? 'create.bookcase' : 'create.room')}
+      title={t(roomId ? `create.${NOUNS[kind]}` : 'create.room')}
       message={roomId ? undefined : t('create.roomMessage')}
       dirty={name !== usualName || ![...suggestions, ''].includes(roomName)}
       footer={<Button label={common('create')} loading={busy} onPress={submit} />}
@@ -93,20 +113,29 @@ export function NewBookcaseSheet({ visible, roomId, onClose, onCreated }: Props)
           </ChipRow>
         </View>
       )}
+      {roomId ? (
+        <Segmented
+          options={BOOKCASE_KINDS.map((value) => ({ value, label: t(`kind.${NOUNS[value]}`) }))}
+          value={kind}
+          onChange={(value) => change({ kind: value })}
+        />
+      ) : null}
       <Field
-        label={t('name.bookcase')}
+        label={t(`name.${NOUNS[kind]}`)}
         value={name}
         error={values.submitted && problem}
         selectTextOnFocus
         onChangeText={(text) => change({ name: text })}
       />
-      <Stepper
-        label={t('create.shelfCount')}
-        value={shelfCount}
-        min={SHELF_COUNT.min}
-        max={SHELF_COUNT.max}
-        onChange={(count) => change({ shelfCount: count })}
-      />
+      {kind === 'shelves' && (
+        <Stepper
+          label={t('create.shelfCount')}
+          value={shelfCount}
+          min={SHELF_COUNT.min}
+          max={SHELF_COUNT.max}
+          onChange={(count) => change({ shelfCount: count })}
+        />
+      )}
     </Sheet>
   );
 }

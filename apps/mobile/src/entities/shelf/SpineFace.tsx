@@ -1,7 +1,7 @@
 import type { SpineLook } from '@rafta/logic/shelving';
 import { bookcaseSize, space, spineShading, typeScale, woods } from '@rafta/tokens';
 import type { ReactElement } from 'react';
-import { Text, View, type TextStyle } from 'react-native';
+import { StyleSheet, Text, View, type TextStyle } from 'react-native';
 import { makeStyles } from '@/theme';
 
 const { spineEnd, spineLine, spineRadius } = bookcaseSize;
@@ -20,9 +20,28 @@ interface Props {
   scale?: number;
   /** Draws only a placeholder where the book stood. */
   outline?: boolean;
+  /** Flat, as in a pile. */
+  lying?: boolean;
 }
 
-export function SpineFace({ title, look, scale = 1, outline }: Props): ReactElement {
+export function SpineFace(props: Props): ReactElement {
+  const { look, scale = 1, lying } = props;
+  if (!lying) return <UprightSpine {...props} />;
+  return (
+    <View style={[flat.box, { width: look.height * scale, height: look.thickness * scale }]}>
+      <View style={flat.turned}>
+        <UprightSpine {...props} />
+      </View>
+    </View>
+  );
+}
+
+const flat = StyleSheet.create({
+  box: { alignItems: 'center', justifyContent: 'center' },
+  turned: { transform: [{ rotate: '-90deg' }] },
+});
+
+function UprightSpine({ title, look, scale = 1, outline }: Props): ReactElement {
   const styles = useStyles();
   const { thickness, height, color, ink, trim } = look;
   return (

@@ -6,6 +6,8 @@ import type { TFunction } from 'i18next';
 
 type Translate = TFunction<'shelf'>;
 
+/** What each kind is called in the keys of strings. */
+export const NOUNS = { shelves: 'bookcase', pile: 'pile', box: 'box' } as const;
 const COUNT_KEYS = { shelves: 'bookcases', pile: 'piles', box: 'boxes' } as const;
 
 /** "Raf 2", or "Raf 2, back row". */

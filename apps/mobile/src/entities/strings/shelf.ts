@@ -23,7 +23,10 @@ export const en = {
   create: {
     room: 'New room',
     roomMessage: 'It comes with its first bookcase. You can add more later.',
+    any: 'New bookcase, pile or box',
     bookcase: 'New bookcase',
+    pile: 'New pile',
+    box: 'New box',
     bookcaseName: 'Bookcase {{number}}',
     pileName: 'Pile {{number}}',
     boxName: 'Box {{number}}',
@@ -33,8 +36,11 @@ export const en = {
     bedroom: 'Bedroom',
     hall: 'Hallway',
   },
+  kind: { bookcase: 'Bookcase', pile: 'Pile', box: 'Box' },
   name: {
     room: 'Room name',
+    pile: 'Pile name',
+    box: 'Box name',
     bookcase: 'Bookcase name',
     shelf: 'Shelf name',
     shelfHint: 'Leave it empty to call the shelf by its number.',
@@ -44,6 +50,7 @@ export const en = {
   },
   moveTo: 'Move to…',
   chosen: 'chosen',
+  lastUsed: 'last used',
   firstRoom: 'Create your first room',
   lentTo: 'Lent to {{name}}',
 };
@@ -73,7 +80,10 @@ export const tr: typeof en = {
   create: {
     room: 'Yeni oda',
     roomMessage: 'İlk kitaplığıyla birlikte oluşur. Sonra yenilerini ekleyebilirsin.',
+    any: 'Yeni kitaplık, yığın ya da koli',
     bookcase: 'Yeni kitaplık',
+    pile: 'Yeni yığın',
+    box: 'Yeni koli',
     bookcaseName: 'Kitaplık {{number}}',
     pileName: 'Yığın {{number}}',
     boxName: 'Koli {{number}}',
@@ -83,8 +93,11 @@ export const tr: typeof en = {
     bedroom: 'Yatak odası',
     hall: 'Koridor',
   },
+  kind: { bookcase: 'Kitaplık', pile: 'Yığın', box: 'Koli' },
   name: {
     room: 'Oda adı',
+    pile: 'Yığın adı',
+    box: 'Koli adı',
     bookcase: 'Kitaplık adı',
     shelf: 'Raf adı',
     shelfHint: 'Boş bırakırsan raf, numarasıyla anılır.',
@@ -94,6 +107,7 @@ export const tr: typeof en = {
   },
   moveTo: 'Rafa taşı…',
   chosen: 'seçili',
+  lastUsed: 'son seçilen',
   firstRoom: 'İlk odanı oluştur',
   lentTo: '{{name}} ödünç aldı',
 };

@@ -1,4 +1,4 @@
-import { orderedBooks } from '@rafta/logic/shelving';
+import { locateShelf, orderedBooks } from '@rafta/logic/shelving';
 import Inbox from 'lucide-react-native/icons/inbox';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import Plus from 'lucide-react-native/icons/plus';
@@ -25,10 +25,11 @@ interface Props {
   options?: ReactNode;
 }
 
-/** A whole screen that lists one shelf from left to right. */
+/** A whole screen that lists one shelf from left to right, or a pile from its top. */
 export function ShelfBookList({ shelfId, title, within, options }: Props): ReactElement {
   const { t } = useTranslation(['library', 'book', 'shelf']);
   const books = useLibraryValue((library) => orderedBooks(library, shelfId));
+  const isPile = useLibraryValue((library) => locateShelf(library, shelfId)?.kind === 'pile');
   const isLocked = useIsLocked();
   const selection = useSelection();
   const addBook = useAddBook();
@@ -56,7 +57,7 @@ export function ShelfBookList({ shelfId, title, within, options }: Props): React
     >
       {books.length > 0 ? (
         <SpreadList
-          data={books}
+          data={isPile ? books.slice().reverse() : books}
           extraData={selection.ids}
           keyExtractor={({ id }) => id}
           renderItem={({ item: book }) => (

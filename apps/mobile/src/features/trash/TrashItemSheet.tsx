@@ -32,13 +32,13 @@ interface Props {
 export function TrashItemSheet({ item, now, visible, onClose }: Props): ReactElement {
   const { t } = useTranslation('trash');
   const library = useLibrary();
-  const { titleOf, placeOf } = useItemText();
+  const { titleOf, placeOf, kindOf } = useItemText();
   const countsText = useCountsText();
   const restore = useRestore();
   const [confirming, setConfirming] = useState(false);
 
   const title = titleOf(item);
-  const kind = t(`kind.${item.entity}`);
+  const kind = kindOf(item);
   const text = 'text' in item.row ? item.row.text : '';
   const held = belongingsOf(library, item);
   const going = countsText(purgedWith(library, item));

@@ -52,7 +52,7 @@ interface Props {
 export function TrashRow({ item, now, onPress }: Props): ReactElement {
   const { t } = useTranslation('trash');
   const { size } = useTheme();
-  const { titleOf, placeOf } = useItemText();
+  const { titleOf, placeOf, kindOf } = useItemText();
   const restore = useRestore();
   const things = useCountsText()(belongingsOf(useLibrary(), item));
   const title = titleOf(item);
@@ -61,7 +61,7 @@ export function TrashRow({ item, now, onPress }: Props): ReactElement {
       fill
       title={title}
       details={[placeOf(item), things && t('holds', { things })]}
-      meta={[t(`kind.${item.entity}`), t('daysLeft', { count: daysLeft(item, now) })]}
+      meta={[kindOf(item), t('daysLeft', { count: daysLeft(item, now) })]}
       icon={ICONS[item.entity]}
       leading={
         item.entity === 'book' ? (

@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { useFeelingName } from '@/entities/review/useFeelingName';
 import { useFormat } from '@/i18n/useFormat';
 import { useLibrary } from '@/state/records';
-import { rowName } from '@/entities/shelf/placeNames';
+import { NOUNS, rowName } from '@/entities/shelf/placeNames';
 
 interface ItemText {
   /** What a reader knows it by: its name, its text or its date. */
   titleOf(item: RowOfKind): string;
   /** "Salon › Pencere yanı › Raf 2", or the book that it belongs to. */
   placeOf(item: TrashItem): string;
+  kindOf(item: RowOfKind): string;
 }
 
 export function useItemText(): ItemText {
@@ -49,12 +50,14 @@ export function useItemText(): ItemText {
         return shelf('lentTo', { name: row.borrowerName });
     }
   }
-  const titleOf = (item: RowOfKind): string => nameOf(item) || t(`kind.${item.entity}`);
+  const kindOf = ({ entity, row }: RowOfKind): string =>
+    entity === 'bookcase' ? shelf(`kind.${NOUNS[row.kind]}`) : t(`kind.${entity}`);
+  const titleOf = (item: RowOfKind): string => nameOf(item) || kindOf(item);
 
   function placeOf(item: TrashItem): string {
     if (item.entity === 'wishItem') return t('wishList');
     const path = formerPlaceOf(library, item).map(titleOf).join(' › ');
     return item.entity === 'book' && !path && isShelvable(item.row) ? shelf('unplaced') : path;
   }
-  return { titleOf, placeOf };
+  return { titleOf, placeOf, kindOf };
 }

@@ -1,8 +1,12 @@
+import { countConditions, type BookFilter } from '@rafta/logic/books';
 import type { ReactElement } from 'react';
 import { Measured } from '@/components/layout/Measured';
 import { Screen } from '@/components/layout/Screen';
-import { BookcaseBoard } from '@/features/library/bookcase/BookcaseBoard';
+import { BookcaseTools } from '@/features/library/bookcase/BookcaseTools';
 import { BookcaseTopBar } from '@/features/library/bookcase/BookcaseTopBar';
+import { useSpotlight } from '@/features/library/bookcase/useSpotlight';
+import { useZoom } from '@/features/library/bookcase/useZoom';
+import { ZoomingBookcase } from '@/features/library/bookcase/ZoomingBookcase';
 import { MissingFurniture } from '@/features/library/furniture/MissingFurniture';
 import { useFurnitureMenu } from '@/features/library/furniture/useFurnitureMenu';
 import { MoveActions } from '@/features/library/selection/MoveActions';
@@ -10,16 +14,20 @@ import { useSelection } from '@/features/library/selection/useSelection';
 import type { ScreenProps } from '@/lib/navigation';
 import { useRow } from '@/state/records';
 
-interface Params {
+/** A filter or a query opens the whole bookcase, with the books that match lit. */
+interface Params extends BookFilter {
   bookcaseId: string;
   bookId?: string;
+  query?: string;
 }
 
 export function BookcaseScreen({ route }: ScreenProps<Params>): ReactElement {
-  const { bookcaseId, bookId } = route.params;
+  const { bookcaseId, bookId, ...asked } = route.params;
   const bookcase = useRow('bookcase', bookcaseId);
   const selection = useSelection();
   const menu = useFurnitureMenu();
+  const spotlight = useSpotlight(asked);
+  const zoom = useZoom(!bookId && (countConditions(asked) > 0 || Boolean(asked.query)));
   if (!bookcase) return <MissingFurniture />;
 
   return (
@@ -28,11 +36,14 @@ export function BookcaseScreen({ route }: ScreenProps<Params>): ReactElement {
       footer={selection.ids && <MoveActions selection={selection} />}
       scroll={false}
     >
+      <BookcaseTools bookcase={bookcase} zoom={zoom} {...spotlight} />
       <Measured>
         {(width, height) => (
-          <BookcaseBoard
+          <ZoomingBookcase
             key={bookcaseId}
-            bookcaseId={bookcaseId}
+            bookcase={bookcase}
+            isLit={spotlight.isLit}
+            zoom={zoom}
             highlightedId={bookId}
             selection={selection}
             width={width}

@@ -21,13 +21,21 @@ export function ShelfScreen({ route, navigation }: ScreenProps<Params>): ReactEl
   if (!place) return <MissingFurniture />;
 
   const name = shelfName(t, place);
-  const piece: Piece = { entity: 'shelf', id: shelfId, name, onDeleted: navigation.goBack };
+  const { room, bookcase } = place;
+  // A pile or a box is its one shelf, and is renamed, moved and deleted as a whole.
+  const isWhole = bookcase.kind !== 'shelves';
+  const piece: Piece = {
+    entity: isWhole ? 'bookcase' : 'shelf',
+    id: isWhole ? bookcase.id : shelfId,
+    name,
+    onDeleted: navigation.goBack,
+  };
   return (
     <>
       <ShelfBookList
         shelfId={shelfId}
         title={name}
-        within={place.bookcase.name}
+        within={isWhole ? room.name : bookcase.name}
         options={<OptionsButton piece={piece} onMenu={menu.open} />}
       />
       {menu.sheets}

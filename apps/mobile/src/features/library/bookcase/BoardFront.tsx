@@ -1,7 +1,7 @@
 import { bookcaseSize, TIGHT_TEXT_SCALE, woods } from '@rafta/tokens';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/text/Icon';
@@ -14,57 +14,57 @@ import type { Piece } from '../furniture/useFurnitureMenu';
 
 const { board, headroom } = bookcaseSize;
 
-interface Props {
+interface Row {
   shelfId: string;
   name: string;
+}
+
+interface Props extends Row {
+  backRow: Row | undefined;
   onMenu: (piece: Piece) => void;
 }
 
 /** The front edge of a shelf, with its name and its options. */
-export function BoardFront({ shelfId, name, onMenu }: Props): ReactElement {
+export function BoardFront({ shelfId, name, backRow, onMenu }: Props): ReactElement {
   const { t } = useTranslation('library');
-  const { scheme, size } = useTheme();
+  const { scheme } = useTheme();
   const styles = useStyles();
-  const { ink } = woods[scheme];
   return (
     <View style={styles.front}>
       <View style={styles.board} />
-      <NamePlate shelfId={shelfId} name={name}>
-        <Icon icon={ChevronRight} size={size.iconTiny} color={ink} />
-      </NamePlate>
+      <NamePlate shelfId={shelfId} name={name} />
+      {backRow && <NamePlate {...backRow} behind />}
       <Tappable
         label={t('options', { name })}
         onPress={() => onMenu({ entity: 'shelf', id: shelfId, name })}
         style={styles.onBoard}
       >
-        <Icon icon={Ellipsis} color={ink} />
+        <Icon icon={Ellipsis} color={woods[scheme].ink} />
       </Tappable>
     </View>
   );
 }
 
-function NamePlate({
-  shelfId,
-  name,
-  children,
-}: PropsWithChildren<Omit<Props, 'onMenu'>>): ReactElement {
-  const { t } = useTranslation('shelf');
+function NamePlate({ shelfId, name, behind }: Row & { behind?: boolean }): ReactElement {
+  const { t } = useTranslation(['shelf', 'furniture']);
+  const { scheme, size } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
-  const books = t('books', { count: useCount('book', shelfId) });
+  const count = useCount('book', shelfId);
+  const books = t('books', { count });
   return (
     <Tappable
       label={t('openList', { name, books })}
       onPress={() => navigation.navigate('Shelf', { shelfId })}
-      style={[styles.onBoard, styles.plate]}
+      style={[styles.onBoard, behind ? styles.backPlate : styles.plate]}
     >
       <Meta
-        parts={[{ name }, books]}
+        parts={behind ? t('furniture:behind', { count }) : [{ name }, books]}
         numberOfLines={1}
         maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
         style={styles.name}
       />
-      {children}
+      <Icon icon={ChevronRight} size={size.iconTiny} color={woods[scheme].ink} />
     </Tappable>
   );
 }
@@ -88,7 +88,8 @@ const useStyles = makeStyles(({ scheme, size, space }) => {
       paddingHorizontal: space.md,
       paddingBottom: headroom,
     },
-    plate: { flex: 1, gap: space.xs },
+    plate: { flex: 1, gap: space.xs, paddingRight: space.xs },
+    backPlate: { gap: space.xs, paddingHorizontal: 0 },
     name: { flexShrink: 1, color: wood.ink },
   };
 });

@@ -26,6 +26,9 @@ export function BookcaseTopBar({ bookcase, selection, onMenu }: Props): ReactEle
   const room = useRow('room', bookcase.roomId);
   const count = useLibraryValue((library) => countBooksIn(library, 'bookcase', bookcaseId));
   const anyUnplaced = useLibraryValue((library) => unplacedBooks(library).length > 0);
+  const onlyShelfId = useLibraryValue((library) =>
+    bookcase.kind === 'shelves' ? undefined : library.children('shelf', bookcaseId)[0]?.id,
+  );
   return (
     <SelectingTopBar
       title={name}
@@ -37,7 +40,12 @@ export function BookcaseTopBar({ bookcase, selection, onMenu }: Props): ReactEle
         piece={{ entity: 'bookcase', id: bookcaseId, name, onDeleted: navigation.goBack }}
         onMenu={onMenu}
       />
-      <IconButton icon={Plus} variant="solid" label={t('book:add')} onPress={() => addBook()} />
+      <IconButton
+        icon={Plus}
+        variant="solid"
+        label={t('book:add')}
+        onPress={() => addBook(onlyShelfId)}
+      />
     </SelectingTopBar>
   );
 }

@@ -1,5 +1,5 @@
-import type { ShelfLocation } from '@rafta/logic/shelving';
 import { bookcaseSize, woods } from '@rafta/tokens';
+import type { Shelf } from '@rafta/types';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,43 +11,56 @@ import { makeStyles, useTheme } from '@/theme';
 import { useAddBook } from '@/entities/book/useAddBook';
 import { shelfHeightAt } from '../drag/boardGeometry';
 import type { Piece } from '../furniture/useFurnitureMenu';
-import { shelfName } from '@/entities/shelf/placeNames';
+import { rowName } from '@/entities/shelf/placeNames';
 import { BoardFront } from './BoardFront';
 import { SpineRow } from './SpineRow';
 import type { RowProps } from './SpinesInView';
 
-const { addSlotHeight, board, floor, headroom, spineRadius } = bookcaseSize;
+const { addSlotHeight, bay, board, floor, headroom, spineRadius } = bookcaseSize;
 
 interface Props extends RowProps {
-  place: ShelfLocation;
+  front: Shelf;
+  back: Shelf | undefined;
+  shelfNumber: number;
+  /** The front row's index on the board. A back row has the one before. */
   row: number;
   inView: boolean;
   onMenu: (piece: Piece) => void;
 }
 
 export function DrawnShelf(props: Props): ReactElement {
-  const { place, inView, onMenu, ...rowProps } = props;
-  const { shelf } = place;
+  const { front, back, shelfNumber, inView, onMenu, ...rowProps } = props;
+  const { drag, row, scale } = rowProps;
   const { t } = useTranslation('shelf');
   const styles = useStyles();
-  const name = shelfName(t, place);
+  const name = rowName(t, { kind: 'shelf', front, shelfNumber });
+  const backRow = back && {
+    shelfId: back.id,
+    name: rowName(t, { kind: 'backRow', front, shelfNumber }),
+  };
   // A shelf that is scrolled away stays while it holds the touch.
-  const drawn = useStore(
-    props.drag.store,
-    ({ lift }) => inView || lift?.origin.shelfId === shelf.id,
-  );
-  const height = shelfHeightAt(props.scale);
+  const drawn = useStore(drag.store, ({ lift }) => {
+    const heldFrom = lift?.origin.shelfId ?? null;
+    return inView || heldFrom === front.id || heldFrom === back?.id;
+  });
+  const depth = back ? bookcaseSize.backRow * scale : 0;
+  const height = shelfHeightAt(scale) + depth;
   if (!drawn) return <View style={{ height }} />;
   return (
     <View style={{ height }}>
-      <View style={styles.floor} />
+      <View style={[styles.floor, back && [styles.deep, { height: floor + depth }]]} />
+      {backRow && (
+        <View style={{ marginBottom: depth - bay * scale }}>
+          <SpineRow {...rowProps} {...backRow} row={row - 1} shaded />
+        </View>
+      )}
       <SpineRow
         {...rowProps}
-        shelfId={shelf.id}
+        shelfId={front.id}
         name={name}
-        bookend={<AddSlot shelfId={shelf.id} name={name} height={addSlotHeight * props.scale} />}
+        bookend={<AddSlot shelfId={front.id} name={name} height={addSlotHeight * scale} />}
       />
-      <BoardFront shelfId={shelf.id} name={name} onMenu={onMenu} />
+      <BoardFront shelfId={front.id} name={name} backRow={backRow} onMenu={onMenu} />
     </View>
   );
 }
@@ -85,6 +98,7 @@ const useStyles = makeStyles(({ opacity, scheme, size }) => {
       height: floor,
       backgroundColor: wood.floor,
     },
+    deep: { boxShadow: wood.depthShadow },
     add: { alignItems: 'center', justifyContent: 'center' },
     addOutline: {
       position: 'absolute',

@@ -4,14 +4,19 @@ import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 
 interface Props {
   left: number;
+  /** Above the board or the floor. */
+  bottom?: number;
   inFront?: boolean;
   children: ReactNode;
 }
 
 /** Positions its child on a shelf, and animates changes of position. */
-export function SlidingSlot({ left, inFront, children }: Props): ReactElement {
+export function SlidingSlot({ left, bottom = 0, inFront, children }: Props): ReactElement {
   const still = useReducedMotion();
-  const place = { zIndex: inFront ? 1 : 0, transform: [{ translateX: left }] };
+  const place = {
+    zIndex: inFront ? 1 : 0,
+    transform: [{ translateX: left }, { translateY: -bottom }],
+  };
   return (
     <Animated.View style={[styles.standing, !still && styles.sliding, place]}>
       {children}

@@ -1,5 +1,5 @@
 import { spineOf } from '@rafta/logic/shelving';
-import { bookcaseSize, lockedBinding } from '@rafta/tokens';
+import { backRowShade, bookcaseSize, lockedBinding } from '@rafta/tokens';
 import type { Book } from '@rafta/types';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
@@ -7,30 +7,29 @@ import { Tick } from '@/components/controls/Tick';
 import { instantPressProps } from '@/device/platformViews';
 import { makeStyles } from '@/theme';
 import { SlidingSlot } from './SlidingSlot';
+import type { SpineState } from './useSpineStates';
 import { SpineFace } from '@/entities/shelf/SpineFace';
 
-interface Props {
+interface Props extends SpineState {
   book: Book;
-  label: string;
   left: number;
+  bottom?: number;
   scale: number;
-  lent: boolean;
-  locked: boolean;
-  marked: boolean;
-  /** Left out unless books are being selected. */
-  selected: boolean | undefined;
+  lying?: boolean;
+  /** In a back row. */
+  shaded?: boolean;
   /** It stays mounted while its copy is dragged, because the touch belongs to it. */
   lifted: boolean;
-  onPress: (book: Book) => void;
 }
 
 export function Spine(props: Props): ReactElement {
-  const { book, label, left, scale, lent, locked, marked, selected, lifted, onPress } = props;
+  const { book, left, bottom, scale, lying, shaded, lifted } = props;
+  const { label, lent, locked, marked, selected, lit, dimmed, onPress } = props;
   const styles = useStyles();
   const look = { ...spineOf(book), ...(locked && lockedBinding) };
   const standsOut = marked || selected === true;
   return (
-    <SlidingSlot left={left} inFront={standsOut}>
+    <SlidingSlot left={left} bottom={bottom} inFront={standsOut || lit}>
       <Pressable
         role={selected === undefined ? 'button' : 'checkbox'}
         aria-label={label}
@@ -39,12 +38,15 @@ export function Spine(props: Props): ReactElement {
         testID={marked ? 'marked-spine' : 'spine'}
         onPress={() => lifted || onPress(book)}
         style={({ pressed }) => [
-          (pressed || standsOut) && styles.raised,
+          (pressed || standsOut) && (lying ? styles.drawnOut : styles.raised),
+          lit && styles.lit,
+          dimmed && styles.dimmed,
           standsOut && styles.ringed,
           lifted && styles.hidden,
         ]}
       >
-        <SpineFace title={book.title} look={look} scale={scale} outline={lent} />
+        <SpineFace title={book.title} look={look} scale={scale} outline={lent} lying={lying} />
+        {shaded && !lent && !lit && !standsOut && <View style={styles.shade} />}
         {selected && (
           <View style={styles.tick}>
             <Tick checked round />
@@ -55,8 +57,20 @@ export function Spine(props: Props): ReactElement {
   );
 }
 
-const useStyles = makeStyles(({ accent, size, space }) => ({
+const useStyles = makeStyles(({ accent, opacity, size, space }) => ({
   raised: { transform: [{ translateY: -bookcaseSize.raise }] },
+  drawnOut: { transform: [{ translateX: 2 * bookcaseSize.raise }] },
+  lit: {
+    borderRadius: bookcaseSize.spineRadius,
+    boxShadow: `0 0 0 ${size.focusRing}px ${accent.text}`,
+  },
+  dimmed: { opacity: opacity.backdrop },
+  shade: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: bookcaseSize.spineRadius,
+    backgroundColor: backRowShade,
+  },
   ringed: {
     borderRadius: bookcaseSize.spineRadius,
     boxShadow: `0 0 0 ${size.focusRing}px ${accent.text}, 0 0 ${space.lg}px ${space.xxs}px ${accent.solid}`,

@@ -22,6 +22,8 @@ interface Props extends RowProps {
   name: string;
   /** Takes drops, but shows nothing. */
   folded?: boolean;
+  /** In a back row. */
+  shaded?: boolean;
   /** Stands after the last book. */
   bookend?: ReactNode;
 }
@@ -30,10 +32,10 @@ interface Props extends RowProps {
 export function SpineRow(props: Props): ReactElement {
   const { row, name, folded, bookend, ...content } = props;
   const { width, scale, drag, spines, shelfId } = content;
-  const { markedId, onHold } = spines;
+  const { focusId, onHold } = spines;
 
   const markLeft = useLibraryValue((library) => {
-    const book = markedId ? library.row('book', markedId) : undefined;
+    const book = focusId ? library.row('book', focusId) : undefined;
     if (book?.shelfId !== shelfId) return undefined;
     const before = lengthOfFirst(orderedBooks(library, shelfId), indexOnShelf(library, book));
     return (before + thicknessOf(book) / 2) * scale;

@@ -1,17 +1,16 @@
-import { spineOf } from '@rafta/logic/shelving';
-import { bookcaseSize, liftShadow, motion } from '@rafta/tokens';
+import { bookcaseSize, motion } from '@rafta/tokens';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useStore } from 'zustand';
-import { SpineFace } from '@/entities/shelf/SpineFace';
-import type { Lift } from './dragStore';
+import { CarriedBooks } from './CarriedBooks';
 import { EdgeScroll } from './EdgeScroll';
 import { DropAnimation } from './DropAnimation';
+import type { Lift } from './gaps';
 import type { BookDrag } from './useBookDrag';
 import type { Scroller } from './useScroller';
 
-const { setback, spineRadius } = bookcaseSize;
+const { setback } = bookcaseSize;
 
 interface Props {
   drag: BookDrag;
@@ -28,9 +27,7 @@ export function DragLayer({ drag, scroller }: Props): ReactElement | null {
     <>
       <DraggedBook drag={drag} lift={lift}>
         <DropAnimation drag={drag} scale={scale}>
-          <View style={styles.shadow}>
-            <SpineFace title={lift.book.title} look={spineOf(lift.book)} scale={scale} />
-          </View>
+          <CarriedBooks lift={lift} />
         </DropAnimation>
       </DraggedBook>
       <EdgeScroll drag={drag} scroller={scroller} />
@@ -63,5 +60,4 @@ function DraggedBook({
 
 const styles = StyleSheet.create({
   slot: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
-  shadow: { borderRadius: spineRadius, boxShadow: liftShadow },
 });

@@ -7,10 +7,10 @@ import {
   type ReactElement,
 } from 'react';
 import Animated, { css, cubicBezier, useReducedMotion } from 'react-native-reanimated';
-import { bayTop, FIRST_BOOK_X, type Point } from './boardGeometry';
+import { bayTop, FIRST_BOOK_X, slotHeightAt, type Point } from './boardGeometry';
 import type { BookDrag } from './useBookDrag';
 
-const { bay, setback } = bookcaseSize;
+const { setback } = bookcaseSize;
 const { liftScale } = motion;
 
 const DROP = { duration: motion.quick, easing: 'ease-out' } as const;
@@ -27,8 +27,11 @@ function useDropOffset({ store, board, finger, scrollY }: BookDrag): DropTransit
       if (!lift || !target || !landing) return;
       const { x, y } = finger.get();
       const way = {
-        x: FIRST_BOOK_X + target.left * target.scale - target.scrollX.get() - (x - lift.grip.x),
-        y: bayTop(board.get(), target.row, scrollY.get()) - (y - lift.grip.y - setback),
+        x: FIRST_BOOK_X + target.corner.x - target.scrollX.get() - (x - lift.grip.x),
+        y:
+          bayTop(board.get(), target.row, scrollY.get()) +
+          target.corner.y -
+          (y - lift.grip.y - setback),
         missed: target === lift.origin,
       };
       // Wait for the touch's remaining events, as each would force another layout.
@@ -69,7 +72,7 @@ export function DropAnimation({ drag, scale, children }: PropsWithChildren<Props
     <Animated.View
       style={[
         styles.slot,
-        { height: bay * scale - setback },
+        { height: slotHeightAt(scale) },
         { transform, transitionDuration, transitionTimingFunction: easing },
       ]}
     >

@@ -38,7 +38,7 @@ export function useBookDrag(measured: Board, scrollY: SharedValue<number>): Book
   useAnimatedReaction(
     () => hoveredRow.get() === null,
     (missed) => {
-      if (missed) scheduleOnRN(aim, null, 0);
+      if (missed) scheduleOnRN(aim, null);
     },
   );
   useEffect(() => lockScrollWhile(() => store.getState().lift !== null), [store]);

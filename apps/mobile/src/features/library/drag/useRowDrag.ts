@@ -1,4 +1,4 @@
-import { orderedBooks, rowAt, slotAt } from '@rafta/logic/shelving';
+import { rowAt } from '@rafta/logic/shelving';
 import { bookcaseSize, motion } from '@rafta/tokens';
 import type { Book } from '@rafta/types';
 import { useEffect, useMemo } from 'react';
@@ -9,43 +9,53 @@ import {
 } from 'react-native-gesture-handler';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { currentLibrary } from '@/state/records';
 import { BAY_INSET, bayTop } from './boardGeometry';
-import type { DropRow } from './dragStore';
+import { bookUnder, type DropRow } from './gaps';
 import type { BookDrag } from './useBookDrag';
 
 const { endPadding } = bookcaseSize;
 const TOUCH_SLOP = 8;
 
 interface Row extends DropRow {
-  /** Called on a long press. Returns whether the book may be lifted. */
-  onHold: (book: Book) => boolean;
+  /** Called on a long press. Returns the ids of the books to lift, if any may be. */
+  onHold: (book: Book) => readonly string[];
 }
 
 /** Makes a row both a drag source and a drop target. */
 export function useRowDrag(drag: BookDrag, dropRow: Row): PanGesture {
-  const { row, shelfId, scrollX, scale, onHold } = dropRow;
+  const { row, shelfId, scrollX, scale, area, onHold } = dropRow;
   const { store, board, scrollY, finger, hoveredRow } = drag;
   const boardCorner = useSharedValue({ x: 0, y: 0 });
 
   const { aim, offer } = store.getState();
 
-  useEffect(() => offer({ row, shelfId, scrollX, scale }), [offer, row, shelfId, scrollX, scale]);
+  useEffect(
+    () => offer({ row, shelfId, scrollX, scale, area }),
+    [offer, row, shelfId, scrollX, scale, area],
+  );
   useAnimatedReaction(
-    () => (hoveredRow.get() === row ? Math.round(finger.get().x + scrollX.get()) : null),
-    (along, before) => {
-      if (along !== null && along !== before) scheduleOnRN(aim, row, finger.get().x, scrollX.get());
+    () => {
+      if (hoveredRow.get() !== row) return null;
+      const { x, y } = finger.get();
+      const down = area ? y - bayTop(board.get(), row, scrollY.get()) : 0;
+      return { x: Math.round(x), y: Math.round(down), scrolled: scrollX.get() };
+    },
+    (now, before) => {
+      if (!now) return;
+      const isSame =
+        before && now.x === before.x && now.y === before.y && now.scrolled === before.scrolled;
+      if (!isSame) scheduleOnRN(aim, row, now, now.scrolled);
     },
   );
 
   const config = useMemo((): PanGestureConfig => {
     const { pickUp, letGo } = store.getState();
     const liftAt = (x: number, y: number): void => {
-      const slot = slotAt(orderedBooks(currentLibrary(), shelfId), x / scale);
-      if (!slot || !onHold(slot.book)) return;
-      const { book, index, left } = slot;
-      const origin = { shelfId, row, scrollX, scale, index, left };
-      pickUp({ book, origin, grip: { x: x - left * scale, y } });
+      const held = bookUnder({ row, shelfId, scrollX, scale, area }, { x, y });
+      const ids = held ? onHold(held.book) : [];
+      if (!held || ids.length === 0) return;
+      const { corner } = held.origin;
+      pickUp({ ...held, ids, grip: { x: x - corner.x, y: y - corner.y } });
     };
     return {
       activateAfterLongPress: motion.hold,
@@ -65,11 +75,13 @@ export function useRowDrag(drag: BookDrag, dropRow: Row): PanGesture {
       },
       onDeactivate: ({ canceled }) => {
         'worklet';
-        const { x, y } = finger.get();
-        scheduleOnRN(letGo, canceled ? null : rowAt(board.get(), scrollY.get(), x, y), x);
+        const { x, y, hasMoved } = finger.get();
+        const under = canceled || !hasMoved ? null : rowAt(board.get(), scrollY.get(), x, y);
+        if (under === null) scheduleOnRN(letGo, null);
+        else scheduleOnRN(letGo, under, { x, y: y - bayTop(board.get(), under, scrollY.get()) });
       },
     };
-  }, [store, board, boardCorner, finger, row, scale, scrollX, scrollY, shelfId, onHold]);
+  }, [store, area, board, boardCorner, finger, row, scale, scrollX, scrollY, shelfId, onHold]);
 
   return usePanGesture(config);
 }

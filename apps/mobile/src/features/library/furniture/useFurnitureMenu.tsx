@@ -1,16 +1,24 @@
 import {
   countBooksIn,
+  createBackRow,
+  locateShelf,
   moveFurniture,
   renameFurniture,
   siblingsOf,
+  tierOf,
+  trashFurniture,
   type Furniture,
 } from '@rafta/logic/shelving';
-import { trash } from '@rafta/logic/trash';
+import type { Library } from '@rafta/logic/sync';
 import { LIMITS } from '@rafta/types';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import Layers2 from 'lucide-react-native/icons/layers-2';
+import LibraryBig from 'lucide-react-native/icons/library-big';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
@@ -21,6 +29,8 @@ import { PromptSheet } from '@/components/sheets/PromptSheet';
 import { useLibrary } from '@/state/records';
 import { saveEdit, saveMove, saveWithUndo } from '@/state/undo';
 import { nameProblem } from '@/entities/shelf/nameProblem';
+import { NOUNS } from '@/entities/shelf/placeNames';
+import { destinationsOf, RelocateSheet, SwapShelfSheet } from './RelocateSheets';
 
 export interface Piece {
   entity: Furniture;
@@ -29,9 +39,14 @@ export interface Piece {
   onDeleted?: () => void;
 }
 
-type Step = 'menu' | 'rename' | 'delete' | null;
+type Step = 'menu' | 'rename' | 'relocate' | 'swap' | 'delete' | null;
 
-/** Rename, reorder and delete for a room, bookcase or shelf. Render `sheets` once in the screen. */
+function nounOf(library: Library, { entity, id }: Piece): Furniture | 'backRow' | 'pile' | 'box' {
+  if (entity === 'bookcase') return NOUNS[library.row(entity, id)?.kind ?? 'shelves'];
+  return locateShelf(library, id)?.kind === 'backRow' ? 'backRow' : entity;
+}
+
+/** Rename, move and delete for a room, bookcase or shelf. Render `sheets` once in the screen. */
 export function useFurnitureMenu(): { open: (piece: Piece) => void; sheets: ReactElement | null } {
   const [piece, setPiece] = useState<Piece | null>(null);
   const [step, setStep] = useState<Step>(null);
@@ -50,18 +65,20 @@ interface Props {
 
 function FurnitureSheets({ piece, step, onStep }: Props): ReactElement {
   const { entity, id, name, onDeleted } = piece;
-  const { t } = useTranslation(['shelf', 'library']);
+  const { t } = useTranslation(['shelf', 'library', 'furniture']);
   const { t: common } = useTranslation('common');
   const library = useLibrary();
   const siblings = siblingsOf(library, entity, id);
   const index = siblings.findIndex((row) => row.id === id);
   const count = countBooksIn(library, entity, id);
   const isShelf = entity === 'shelf';
+  const noun = nounOf(library, piece);
+  const tier = isShelf ? tierOf(library, id) : undefined;
   const close = (): void => onStep(null);
 
   async function remove(): Promise<void> {
     const message = t('library:remove.done', { name });
-    if (!(await saveWithUndo(message, (current) => trash(current, entity, id)))) return;
+    if (!(await saveWithUndo(message, (current) => trashFurniture(current, entity, id)))) return;
     close();
     onDeleted?.();
   }
@@ -70,12 +87,33 @@ function FurnitureSheets({ piece, step, onStep }: Props): ReactElement {
     const onPress = (): unknown => saveMove((current) => moveFurniture(current, entity, id, to));
     return siblings[to] ? [{ label: t(`library:${way}.${entity}`), icon, onPress }] : [];
   };
+  const itemIf = (isOffered: boolean, item: MenuItem): MenuItem[] => (isOffered ? [item] : []);
   const items: MenuItem[] = [
-    { label: common('rename'), icon: Pencil, onPress: () => onStep('rename') },
+    ...itemIf(noun !== 'backRow', {
+      label: common('rename'),
+      icon: Pencil,
+      onPress: () => onStep('rename'),
+    }),
     ...moveItem('earlier', index - 1, entity === 'bookcase' ? ArrowLeft : ArrowUp),
     ...moveItem('later', index + 1, entity === 'bookcase' ? ArrowRight : ArrowDown),
+    ...itemIf(destinationsOf(library, entity, id).length > 0, {
+      label: t(isShelf ? 'furniture:toBookcase' : 'furniture:toRoom'),
+      icon: isShelf ? LibraryBig : DoorOpen,
+      onPress: () => onStep('relocate'),
+    }),
+    ...itemIf(tier !== undefined && library.count('shelf') > 1, {
+      label: t('furniture:swap'),
+      icon: ArrowUpDown,
+      onPress: () => onStep('swap'),
+    }),
+    ...itemIf(tier !== undefined && !tier.back, {
+      label: t('furniture:addBackRow'),
+      icon: Layers2,
+      onPress: () =>
+        saveWithUndo(t('furniture:backRowAdded'), (current) => createBackRow(current, id)),
+    }),
     {
-      label: t(`library:remove.${entity}`),
+      label: t(`library:remove.${noun}`),
       icon: Trash,
       destructive: true,
       onPress: count > 0 ? (): void => onStep('delete') : remove,
@@ -89,11 +127,13 @@ function FurnitureSheets({ piece, step, onStep }: Props): ReactElement {
   return (
     <>
       <MenuSheet visible={step === 'menu'} onClose={close} title={name} items={items} />
+      <RelocateSheet piece={piece} visible={step === 'relocate'} onClose={close} />
+      <SwapShelfSheet piece={piece} visible={step === 'swap'} onClose={close} />
       <PromptSheet
         visible={step === 'rename'}
         onClose={close}
         title={common('rename')}
-        label={t(`name.${entity}`)}
+        label={t(`name.${noun === 'backRow' ? 'shelf' : noun}`)}
         hint={isShelf ? t('name.shelfHint') : undefined}
         initialValue={isShelf ? library.row('shelf', id)?.label : name}
         validate={(text) => (isShelf && !text ? undefined : nameProblem(t, text))}

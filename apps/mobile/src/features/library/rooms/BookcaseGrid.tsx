@@ -34,7 +34,6 @@ export function BookcaseGrid({ roomId, width, Preview, onMenu }: Props): ReactEl
   const bookcases = orderedBookcases(library, roomId);
   const span = width - 2 * gutter + space.xl;
   const columns = Math.max(2, Math.floor(span / (bookcaseSize.miniWidth + space.xl)));
-  const create = t('shelf:create.bookcase');
   return (
     <>
       <FlatList
@@ -59,12 +58,12 @@ export function BookcaseGrid({ roomId, width, Preview, onMenu }: Props): ReactEl
             icon={LibraryBig}
             title={t('empty.roomTitle')}
             message={t('empty.room')}
-            action={{ label: create, onPress: open }}
+            action={{ label: t('shelf:create.bookcase'), onPress: open }}
           />
         }
         ListFooterComponent={
           bookcases.length > 0 ? (
-            <ContainerRow create icon={Plus} title={create} onPress={open} />
+            <ContainerRow create icon={Plus} title={t('shelf:create.any')} onPress={open} />
           ) : null
         }
       />

@@ -1,4 +1,4 @@
-import { countBooksIn, orderedBooks, orderedShelves } from '@rafta/logic/shelving';
+import { countBooksIn, orderedBooks, tiersOf } from '@rafta/logic/shelving';
 import type { Library } from '@rafta/logic/sync';
 import { bookcaseSize, woods } from '@rafta/tokens';
 import type { Bookcase } from '@rafta/types';
@@ -11,9 +11,10 @@ import { Text } from '@/components/text/Text';
 import { makeStyles } from '@/theme';
 import { OptionsButton } from '../furniture/OptionsButton';
 import type { Piece } from '../furniture/useFurnitureMenu';
+import { MiniPileOrBox } from '@/entities/shelf/MiniPileOrBox';
 import { MiniShelves } from '@/entities/shelf/MiniShelves';
 
-const { miniFrame, miniScale } = bookcaseSize;
+const { glimpseScale, miniFrame, miniScale, miniWidth } = bookcaseSize;
 
 /** A taller bookcase is drawn smaller, so that it takes no more height than this many shelves. */
 const MAX_FULL_SIZE_SHELVES = 6;
@@ -30,21 +31,35 @@ export function BookcaseMiniature(props: Props): ReactElement {
   const { library, bookcase, width, onPress, onMenu } = props;
   const { t } = useTranslation('shelf');
   const styles = useStyles();
-  const { id, name } = bookcase;
-  const shelves = orderedShelves(library, id).map((shelf) => orderedBooks(library, shelf.id));
+  const { id, name, kind } = bookcase;
+  const tiers = tiersOf(library, id);
+  const shelves = tiers.map(({ front }) => orderedBooks(library, front.id));
   return (
     <View style={{ width }}>
       <Tappable onPress={onPress}>
-        <View style={styles.frame}>
-          <View style={styles.back}>
-            <MiniShelves
-              shelves={shelves.length > 0 ? shelves : [[]]}
-              width={width - 2 * miniFrame}
-              scale={miniScale * Math.min(1, MAX_FULL_SIZE_SHELVES / shelves.length)}
-            />
-          </View>
-        </View>
-        <View style={styles.feet} />
+        {kind === 'shelves' ? (
+          <>
+            <View style={styles.frame}>
+              <View style={styles.back}>
+                <MiniShelves
+                  shelves={shelves.length > 0 ? shelves : [[]]}
+                  backRows={tiers.map(({ back }) => back && orderedBooks(library, back.id))}
+                  width={width - 2 * miniFrame}
+                  scale={miniScale * Math.min(1, MAX_FULL_SIZE_SHELVES / shelves.length)}
+                />
+              </View>
+            </View>
+            <View style={styles.feet} />
+          </>
+        ) : (
+          <MiniPileOrBox
+            kind={kind}
+            books={shelves.flat()}
+            width={width}
+            maxHeight={miniWidth}
+            scale={glimpseScale}
+          />
+        )}
         <View style={styles.words}>
           <Text variant="bodyStrong" numberOfLines={2}>
             {name}

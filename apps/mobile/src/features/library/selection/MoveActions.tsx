@@ -1,4 +1,10 @@
-import { locate, locateShelf, placeBooks, isShelvable } from '@rafta/logic/shelving';
+import {
+  indexAtPosition,
+  locate,
+  locateShelf,
+  placeBooks,
+  isShelvable,
+} from '@rafta/logic/shelving';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -62,13 +68,17 @@ export function MoveActions({ selection }: { selection: Selection }): ReactEleme
           visible={asking === 'position'}
           onClose={close}
           title={t('library:move.positionTitle')}
-          label={t('library:move.positionLabel')}
+          label={t(
+            together.kind === 'pile' ? 'library:move.positionInPile' : 'library:move.positionLabel',
+          )}
           hint={range}
           inputMode="numeric"
           initialValue={String(Math.min(together.position, lastPosition))}
           submitLabel={t('library:move.submit')}
           validate={(text) => (isPosition(text) ? undefined : range)}
-          onSubmit={(text) => move(together.shelf.id, Number(text) - 1)}
+          onSubmit={(text) =>
+            move(together.shelf.id, indexAtPosition(together.kind, Number(text), lastPosition))
+          }
         />
       )}
     </View>

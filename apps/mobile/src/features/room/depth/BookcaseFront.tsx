@@ -1,6 +1,13 @@
-import { BOOKCASE, booksBetween, type PlacedBookcase, type RoomLayout } from '@rafta/logic/room';
+import {
+  BOOKCASE,
+  booksBetween,
+  type PlacedBook,
+  type PlacedBookcase,
+  type RoomLayout,
+} from '@rafta/logic/room';
+import { CARTON_BEFORE_BOOKS, CARTON_BEHIND_BOOKS } from '@rafta/logic/shelving';
 import { lockedBinding } from '@rafta/tokens';
-import { sumBy } from 'es-toolkit';
+import { partition, sumBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,8 +18,10 @@ import {
   bindingLayers,
   boardShadows,
   carcassLayers,
+  cartonLayers,
   CROWN_OVERHANG,
   inkLayers,
+  shadeOver,
 } from './bookcaseLayers';
 import { Cutout } from './Cutout';
 import { CM_PER_METRE, Drawing, Layers, type Frame } from './paint';
@@ -35,7 +44,8 @@ export function BookcaseFront(props: Props): ReactElement {
   const books = booksBetween(layout, from, to).map((one) =>
     isLocked(one.book.id) ? { ...one, look: { ...one.look, ...lockedBinding } } : one,
   );
-  const { id, name } = placed.bookcase;
+  const [behind, inFront] = partition(books, ({ setback }) => setback > 0);
+  const { id, name, kind } = placed.bookcase;
   const count = sumBy(placed.shelves, (shelf) => shelf.books.length);
   const frame: Frame = [
     (from - placed.x - CROWN_OVERHANG) * CM_PER_METRE,
@@ -46,25 +56,35 @@ export function BookcaseFront(props: Props): ReactElement {
   const drawing = (
     <Drawing frame={frame}>
       <G transform={`translate(${-placed.x * CM_PER_METRE} 0)`}>
-        <Layers layers={[...carcassLayers(placed, from, to), ...bindingLayers(books)]} />
-        <Layers layers={inkLayers(books)} opacity={0.62} />
+        {kind === 'shelves' && <Layers layers={carcassLayers(placed, from, to)} />}
+        {kind === 'box' && <Layers layers={cartonLayers(placed, CARTON_BEHIND_BOOKS)} />}
+        <Spines books={behind} />
+        <Layers layers={shadeOver(behind)} opacity={0.32} />
+        <Spines books={inFront} />
+        {kind === 'box' && <Layers layers={cartonLayers(placed, CARTON_BEFORE_BOOKS)} />}
         <Layers layers={boardShadows(placed)} opacity={0.13} />
       </G>
     </Drawing>
   );
   return (
     <Cutout camera={camera} x={placed.x} z={BOOKCASE.depth} frame={frame} touchable>
-      {onOpen ? (
+      {drawing}
+      {onOpen && (
         <Tappable
           label={t('openList', { name, books: t('books', { count }) })}
           onPress={() => onOpen(id)}
           style={StyleSheet.absoluteFill}
-        >
-          {drawing}
-        </Tappable>
-      ) : (
-        drawing
+        />
       )}
     </Cutout>
+  );
+}
+
+function Spines({ books }: { books: PlacedBook[] }): ReactElement {
+  return (
+    <>
+      <Layers layers={bindingLayers(books)} />
+      <Layers layers={inkLayers(books)} opacity={0.62} />
+    </>
   );
 }

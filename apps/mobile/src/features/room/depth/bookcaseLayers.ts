@@ -5,14 +5,16 @@ import {
   type PlacedBook,
   type PlacedBookcase,
 } from '@rafta/logic/room';
-import { roomColors } from '@rafta/tokens';
+import { turnWithSpine, type CartonPart, type Rectangle } from '@rafta/logic/shelving';
+import { cardboard, roomColors } from '@rafta/tokens';
 import { groupBy } from 'es-toolkit';
 import { layer, oval, rectangle, type Layer, type Outline } from '../art/shapes';
 import { titleStroke, TRIM_LINES } from '../art/spines';
 
 const { brass, shadow, walnut } = roomColors;
-const { board, crown, pitch, plinth, side } = BOOKCASE;
+const { crown, plinth, side } = BOOKCASE;
 export const CROWN_OVERHANG = 0.03;
+const TITLE_WEIGHT = 4.5;
 
 export function carcassLayers(placed: PlacedBookcase, from: number, to: number): Layer[] {
   const { x, width, height, shelves } = placed;
@@ -27,7 +29,7 @@ export function carcassLayers(placed: PlacedBookcase, from: number, to: number):
     layer(walnut.base, across(0, height)),
     layer(
       walnut.dark,
-      ...shelves.map(({ y }) => across(y, pitch - board, -side)),
+      ...shelves.map((shelf) => across(shelf.y, shelf.height, -side)),
       ...inset(0),
       across(plinth - 0.012, 0.012),
       across(height - crown / 2 - 0.008, 0.014),
@@ -51,11 +53,26 @@ export const boardShadows = ({ x, width, shelves }: PlacedBookcase): Layer[] =>
   [0.06, 0.1, 0.15].map((reach) =>
     layer(
       shadow,
-      ...shelves.map(({ y }) =>
-        rectangle(x + side, y + pitch - board - reach, width - 2 * side, reach),
+      ...shelves
+        .filter(({ kind }) => kind === 'shelf')
+        .map(({ y, height }) => rectangle(x + side, y + height - reach, width - 2 * side, reach)),
+    ),
+  );
+
+export const cartonLayers = ({ shelves }: PlacedBookcase, parts: CartonPart[]): Layer[] =>
+  parts.map(({ material, points }) =>
+    layer(
+      cardboard[material],
+      ...shelves.map((shelf): Outline =>
+        points.map(([x, y]) => [shelf.x + x * SPINE_SCALE, y * SPINE_SCALE]),
       ),
     ),
   );
+
+const outlineOf = ({ x, y, width, height }: PlacedBook): Outline =>
+  rectangle(x, y, width - SPINE_SCALE, height);
+
+export const shadeOver = (books: PlacedBook[]): Layer[] => [layer(shadow, ...books.map(outlineOf))];
 
 /** One layer a colour, however many books there are. */
 const byColor = (
@@ -69,22 +86,29 @@ const byColor = (
   }));
 
 export const bindingLayers = (books: PlacedBook[]): Layer[] =>
-  byColor(books, 'color', ({ x, y, width, height }) => [
-    rectangle(x, y, width - SPINE_SCALE, height),
-  ]);
+  byColor(books, 'color', (book) => [outlineOf(book)]);
 
 export const inkLayers = (books: PlacedBook[]): Layer[] =>
   byColor(books, 'ink', (book) => {
-    const { x, y, width, height, look } = book;
-    const [headFrom, headTo, footFrom, footTo] = TRIM_LINES[look.trim];
-    const line = (from: number, to: number): Outline =>
-      rectangle(x, y + from * SPINE_SCALE, width - SPINE_SCALE, (to - from + 1) * SPINE_SCALE);
-    const length = titleStroke(book) * SPINE_SCALE;
-    const title = rectangle(x + width / 2 - 0.006, y + (height - length) / 2, 0.01, length);
-    if (look.trim === 'plain') return [title];
-    return [
-      title,
-      line(footFrom, footTo),
-      line(look.height - headTo - 1, look.height - headFrom - 1),
-    ];
+    const { thickness, height, trim } = book.look;
+    const mark = (...part: Rectangle): Outline => {
+      const [x, y, across, up] = turnWithSpine(book, part);
+      return rectangle(
+        book.x + x * SPINE_SCALE,
+        book.y + y * SPINE_SCALE,
+        across * SPINE_SCALE,
+        up * SPINE_SCALE,
+      );
+    };
+    const [headFrom, headTo, footFrom, footTo] = TRIM_LINES[trim];
+    const line = (from: number, to: number): Outline => mark(0, from, thickness - 1, to - from + 1);
+    const length = titleStroke(book);
+    const title = mark(
+      (thickness - 1 - TITLE_WEIGHT) / 2,
+      (height - length) / 2,
+      TITLE_WEIGHT,
+      length,
+    );
+    if (trim === 'plain') return [title];
+    return [title, line(footFrom, footTo), line(height - headTo - 1, height - headFrom - 1)];
   });

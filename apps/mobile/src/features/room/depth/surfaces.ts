@@ -3,6 +3,7 @@ import {
   beamsBetween,
   BOOKCASE,
   bookcasesBetween,
+  carcassesBetween,
   FLOOR_IN_VIEW,
   ROOM,
   RUG,
@@ -113,10 +114,10 @@ function sideWalls({ width, height }: RoomLayout, visible: VisibleRange): Surfac
 function timbers(layout: RoomLayout, { from, to }: VisibleRange): Surface[] {
   const under = layout.height - BEAM.height;
   const beams = beamsBetween(layout, from, to).map((x) => x - BEAM.width / 2);
-  const cases = bookcasesBetween(layout, from, to);
+  const cases = carcassesBetween(layout, from, to);
   const flank = rectangle(0, under, FRONT, BEAM.height);
   const contact = (reach: number): Face[] =>
-    cases.map(({ x, width }) =>
+    bookcasesBetween(layout, from, to).map(({ x, width }) =>
       level(0, rectangle(x - reach / 3, 0, width + (2 * reach) / 3, BOOKCASE.depth + reach)),
     );
   return [

@@ -6,17 +6,25 @@ import { PROJECT, WASH } from './surfaces';
 /** Within this many metres a title is letters, and beyond it a stroke. */
 export const MAX_LEGIBLE_DISTANCE = 3;
 
-/** Tips and draws out the one book whose lower left corner `pulled` names. */
+/**
+ * Places a book by its `pose`: whether it lies flat, and how far back it stands. Tips and draws out
+ * the one whose lower left corner `pulled` names.
+ */
 const PULL = /* glsl */ `
+attribute vec2 pose;
 uniform vec3 pulled;
 varying vec3 p;
-varying float focus, above;
-void stand(vec2 corner, vec3 local) {
+varying float focus, above, recess;
+void stand(vec4 placed, vec3 upright) {
+  vec2 corner = placed.xy;
+  vec3 local = mix(upright, vec3(placed.w - upright.y, upright.xz), pose.x);
   float chosen = step(distance(corner, pulled.xy), 0.01);
   float pull = chosen * pulled.z;
   float lifted = min(pull, 1.0);
   p = vec3(corner, ${float(BOOKCASE.front)}) + local;
   p.yz += vec2(0.006 - 0.12 * local.z, 0.12 * local.y) * lifted + vec2(0.0, 0.08 * pull);
+  recess = pose.y * (1.0 - lifted);
+  p.z -= recess;
   focus = lifted - 0.6 * (1.0 - chosen) * min(pulled.z, 1.0);
   above = local.y;
   ${PROJECT}
@@ -24,11 +32,11 @@ void stand(vec2 corner, vec3 local) {
 
 const ON_SHELF = /* glsl */ `
 varying vec3 p;
-varying float focus, above;
+varying float focus, above, recess;
 ${LIGHT}
 vec4 shelved(vec3 color, vec3 n) {
   float underBoard = 0.45 * smoothstep(0.15, 0.3, above) * (1.0 - max(focus, 0.0));
-  return seen(lit(color, (lightAt(p, n) + ${WASH} * 1.3) * (1.0 - underBoard) * (1.1 + 0.45 * focus)), p);
+  return seen(lit(color, (lightAt(p, n) + ${WASH} * 1.3) * (1.0 - underBoard) * (1.0 - 1.6 * recess) * (1.1 + 0.45 * focus)), p);
 }
 float legibility() { return 1.0 - smoothstep(${float(MAX_LEGIBLE_DISTANCE - 0.6)}, ${float(MAX_LEGIBLE_DISTANCE)}, distance(p, cameraPosition)); }`;
 
@@ -39,17 +47,19 @@ attribute vec3 binding;
 varying vec3 n, cloth, local;
 varying vec4 lines, stamp;
 varying vec2 size;
+varying float lying;
 ${PULL}
 void main() {
-  n = normal; cloth = binding; lines = trim; stamp = ink;
+  n = normal; cloth = binding; lines = trim; stamp = ink; lying = pose.x;
   size = spine.zw / ${float(SPINE_SCALE)};
   local = vec3(position.xy * size, position.z);
-  stand(spine.xy, vec3(position.xy * spine.zw, (position.z - 1.0) * ${float(BOOKCASE.bookDepth)}));
+  stand(spine, vec3(position.xy * spine.zw, (position.z - 1.0) * ${float(BOOKCASE.bookDepth)}));
 }`,
   fragmentShader: /* glsl */ `
 varying vec3 n, cloth, local;
 varying vec4 lines, stamp;
 varying vec2 size;
+varying float lying;
 ${ON_SHELF}
 float between(float value, vec2 span) {
   float blur = max(fwidth(value), 0.001);
@@ -71,7 +81,7 @@ void main() {
   } else if (n.y > 0.5 && abs(across) < 0.84 && local.z < 0.97) {
     color = ${colorVector(roomColors.linen.base)} * mix(0.08, 0.75, local.z * local.z);
   }
-  gl_FragColor = shelved(color, facing);
+  gl_FragColor = shelved(color, mix(facing, vec3(-facing.y, facing.xz), lying));
 }`,
 };
 
@@ -87,7 +97,7 @@ void main() {
   vec2 part = vec2(1.0 - uv.y, 1.0 - uv.x);
   onSheet = cell.xy + part * cell.zw;
   stamp = ink;
-  stand(spine.xy, vec3(0.5 * spine.zw - (box.xy + part * box.zw).yx * ${float(SPINE_SCALE)}, 0.002));
+  stand(spine, vec3(0.5 * spine.zw - (box.xy + part * box.zw).yx * ${float(SPINE_SCALE)}, 0.002));
 }`,
   fragmentShader: /* glsl */ `
 uniform sampler2D sheet;
