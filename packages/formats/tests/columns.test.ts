@@ -1,6 +1,8 @@
+import { createBookSorter } from '@rafta/logic/books';
 import { libraryOf } from '@rafta/logic/sync';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
+import { atOnce } from '../src/files';
 import { newBooks } from '../src/importing';
 import { fixture, importInto, preview } from './support';
 
@@ -156,4 +158,14 @@ test.each(
     const { format, columns } = (await preview(Papa.unparse(rows))).table;
     expect([format.app, columns[0]]).toEqual([table.format.app, 'room']);
   }
+});
+
+test('“Recently added” follows the file’s date added', async () => {
+  const library = libraryOf();
+  await importInto(
+    library,
+    'Title,Date Added,Exclusive Shelf\nYeni Gelen,2026/12/20,to-read\nOrtanca,2020/06/15,to-read\nEn Eski,2012/03/14,to-read',
+  );
+  const sorted = atOnce(createBookSorter('added')(library.rows('book')));
+  expect(sorted.map(({ title }) => title)).toEqual(['Yeni Gelen', 'Ortanca', 'En Eski']);
 });

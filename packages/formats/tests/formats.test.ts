@@ -2,7 +2,8 @@ import { expect, test } from 'vitest';
 import { fixture, preview } from './support';
 import { textCell, workbook } from './workbooks';
 
-const span = (read) => `${read.startedOn ?? ''}>${read.finished ? (read.finishedOn ?? '?') : ''}`;
+const span = (read) =>
+  `${read.startedOn ?? ''}>${read.finished ? (read.finishedOn ?? '?') : ''}${read.gaveUpOn ? `✗${read.gaveUpOn}` : ''}`;
 const line = ({ details: { title, authors, isbn, status }, stars, reads }) =>
   [title, authors.join(' + '), isbn, status, stars, reads.map(span).join(' ')].join('|');
 
@@ -45,7 +46,7 @@ test('StoryGraph', async () => {
   expect(lines).toEqual([
     'Kıyamet Gösterisi|Terry Pratchett + Neil Gaiman|9786053755111|finished|4|2021-01-02>2021-01-09 2023-06-01>2023-06-20',
     '84, Charing Cross Road|Helene Hanff|9780140143508|finished||>? >2014',
-    'Ulysses|James Joyce||paused||2022-02-10>',
+    'Ulysses|James Joyce||paused||2022-02-10>✗2022-03-04',
     'Middlemarch|George Eliot||reading||2024-05-02>',
   ]);
   expect(books[0]).toMatchObject({
@@ -108,7 +109,7 @@ test('BookWyrm', async () => {
   const { lines, books } = await read('bookwyrm.csv', 'BookWyrm');
   expect(lines).toEqual([
     'The Hobbit|J. R. R. Tolkien|9780007487295|finished|5|2023-01-02>2023-01-20',
-    'Moby-Dick|Herman Melville||paused||2023-03-01>',
+    'Moby-Dick|Herman Melville||paused||2023-03-01>✗2023-04-01',
     'Persuasion|Jane Austen||finished||>?',
   ]);
   expect(books[0].review).toBe('There and back\n\nStill a joy.');
@@ -126,9 +127,9 @@ test('Libib', async () => {
 
 test('Jelu', async () => {
   expect((await read('jelu.csv', 'Jelu')).lines).toEqual([
-    'Garip|Orhan Veli + Oktay Rifat||reading||2024-09-01>',
+    'Garip|Orhan Veli + Oktay Rifat||reading||>✗2020-01-01 2024-09-01>',
     'Semaver|Sait Faik||finished||>2018-02-03 >2023-04-04',
-    'Devlet Ana|Kemal Tahir||paused||',
+    'Devlet Ana|Kemal Tahir||paused||>✗2021-06-06',
   ]);
 });
 

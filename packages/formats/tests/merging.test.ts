@@ -223,3 +223,17 @@ test('every sample, imported over all the others, changes nothing the second tim
   for (const file of files) await importInto(library, file);
   expect(ENTITIES.map((entity) => library.rows(entity))).toEqual(before);
 });
+
+test('a book that a newer file gives up ends its open read, if the reader agrees', async () => {
+  const library = await libraryFrom(row({ Started: '2024-01-02' }));
+  const newer = row({ Status: 'DNF', 'Date read': '2024-02-03' });
+  expect((await importInto(library, newer)).edits).toEqual([]);
+  await importInto(library, newer, { choice: { verdicts: { status: true } } });
+  expect(described(library).books).toMatchObject([
+    {
+      status: 'paused',
+      reads: [{ startedOn: '2024-01-02', gaveUpOn: '2024-02-03', finished: false }],
+    },
+  ]);
+  expect(await mergeOf(library, newer)).toBeUndefined();
+});

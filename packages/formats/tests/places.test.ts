@@ -106,3 +106,15 @@ test.each(['en', 'tr'])(
     expect(await placesFrom(atOnce(bookTable(library, language)))).toEqual(places);
   },
 );
+
+test('a place in a row of its own is that of the books under it', async () => {
+  const places = await placesFrom(
+    'Oda;Kitaplık;Raf;Kitap\nSalon;Ceviz;;\n;;1;A\n;;2;B\nHol;Dar;;\n;;1;C',
+  );
+  expect(places).toEqual(['Salon/Ceviz/1', 'Salon/Ceviz/2', 'Hol/Dar/1']);
+});
+
+test('an e-reader is a format, and no room', async () => {
+  const { books, problems } = await preview('Title,Location\nA,Salon\nB,Kindle');
+  expect([books[1], problems]).toMatchObject([{ details: { format: 'ebook' }, place: null }, []]);
+});

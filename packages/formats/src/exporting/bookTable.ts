@@ -13,6 +13,7 @@ import {
 } from '@rafta/logic/books';
 import { stepThrough, type Steps } from '../files';
 import { monthNamed } from '../importing/cells/dates';
+import { GIVEN_UP_MARK } from '../importing/rows/history';
 import type { Library } from '@rafta/logic/sync';
 import { shelvedBooks, type ShelvedBooks } from './shelvedBooks';
 import { TABLE_WORDS, type OtherColumn } from './tableWords';
@@ -40,8 +41,10 @@ function asCell(value: Value): string {
   return FORMULA.test(value) ? `'${value}` : value;
 }
 
-const spanOf = ({ startedOn, finishedOn, finished }: Row<'read'>): string =>
-  `${startedOn ?? '?'} → ${finished ? (finishedOn ?? '?') : ''}`.trim();
+function spanOf({ startedOn, finishedOn, finished, gaveUpOn }: Row<'read'>): string {
+  const unfinished = gaveUpOn ? GIVEN_UP_MARK + gaveUpOn : '';
+  return `${startedOn ?? '?'} → ${finished ? (finishedOn ?? '?') : unfinished}`.trim();
+}
 
 function detailOf(book: Book, name: BookColumn, language: AppLanguage): Value {
   const [value, text] = [book[name], fieldText(book, name)];

@@ -1,8 +1,11 @@
 import { dayOf } from '@rafta/logic/dates';
+import { endOf, isOpen } from '@rafta/logic/reading';
 import type { Fields } from '@rafta/types';
 import { sortBy } from 'es-toolkit';
 
-export type ReadFacts = Pick<Fields<'read'>, 'startedOn' | 'finishedOn' | 'finished'>;
+export type ReadFacts = Pick<Fields<'read'>, 'startedOn' | 'finishedOn' | 'finished'> & {
+  gaveUpOn?: string | null;
+};
 
 /** Apps are often told of one finish on different days, and few books are read twice in a fortnight. */
 const MAX_DAYS_APART = 14;
@@ -17,10 +20,12 @@ const areSame = (a: string | null, b: string | null): boolean =>
 const areClose = (a: string | null, b: string | null): boolean =>
   a?.length === 10 && b?.length === 10 && Math.abs(dayOf(a) - dayOf(b)) <= MAX_DAYS_APART;
 
-const startsInTime = ({ startedOn }: ReadFacts, { finishedOn }: ReadFacts): boolean =>
-  !startedOn || !finishedOn || startedOn.slice(0, finishedOn.length) <= finishedOn;
+function startsInTime({ startedOn }: ReadFacts, other: ReadFacts): boolean {
+  const end = endOf(other);
+  return !startedOn || !end || startedOn.slice(0, end.length) <= end;
+}
 
-/** Whether nothing in the dates of an open read and a finished one tells them apart. */
+/** Whether nothing in the dates of an open read and an ended one tells them apart. */
 export const mayClose = (open: ReadFacts, finished: ReadFacts): boolean =>
   (datesAgree(open.startedOn, finished.startedOn) ||
     areClose(open.startedOn, finished.startedOn)) &&
@@ -28,10 +33,9 @@ export const mayClose = (open: ReadFacts, finished: ReadFacts): boolean =>
 
 /** From the surest sign that two reads are one to the least sure. */
 const SIGNS: ((a: ReadFacts, b: ReadFacts) => boolean)[] = [
-  (a, b) => areSame(a.finishedOn, b.finishedOn),
-  (a, b) => areClose(a.finishedOn, b.finishedOn) || areClose(a.startedOn, b.startedOn),
-  (a, b) =>
-    !a.finished || (datesAgree(a.finishedOn, b.finishedOn) && mayClose(a, b) && mayClose(b, a)),
+  (a, b) => areSame(endOf(a), endOf(b)) || (isOpen(a) && isOpen(b)),
+  (a, b) => areClose(endOf(a), endOf(b)) || areClose(a.startedOn, b.startedOn),
+  (a, b) => datesAgree(endOf(a), endOf(b)) && mayClose(a, b) && mayClose(b, a),
 ];
 
 const datedFirst = <Read extends ReadFacts>(reads: readonly Read[]): Read[] =>

@@ -16,9 +16,11 @@ export interface History {
   zone: string;
 }
 
-export const isOpen = ({ finished, gaveUpOn }: Read): boolean => !finished && !gaveUpOn;
-export const endOf = (read: Read): string | null =>
-  read.finished ? read.finishedOn : read.gaveUpOn;
+type Ending = Pick<Read, 'finished' | 'finishedOn'> & Partial<Pick<Read, 'gaveUpOn'>>;
+
+export const isOpen = ({ finished, gaveUpOn }: Ending): boolean => !finished && !gaveUpOn;
+export const endOf = (read: Ending): string | null =>
+  read.finished ? read.finishedOn : (read.gaveUpOn ?? null);
 
 export const blankRead = (id: string, bookId: string): Read => ({
   id,

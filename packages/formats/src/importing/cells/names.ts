@@ -14,10 +14,12 @@ const COMPANY =
   / (a\.s|ltd|sti|inc|llc|gmbh|co|company|sons|associates|partners|ortaklari|ogullari)\.?$/;
 const BETWEEN_PEOPLE = ' & ';
 const BETWEEN_PEOPLE_IN_WORDS = /[;|\n/]| (?:&|ve|and|-|–) /;
-/** Most cells: capitalised words, with nothing that could part or credit people. */
-const ONE_PLAIN_NAME = /^(?!B[yY] )[A-ZÀ-ž][\w.À-ž]*( [A-ZÀ-ž][\w.À-ž]*){0,5}$/;
 const LIFE_YEARS = /^\d{3,4}\??[-–](\d{3,4}\??)?\.?$/;
 const SUFFIX = /^(jr|sr|ii|iii|iv|ph\.?d|m\.d)\.?$/i;
+
+/** A few capitalised words, with nothing that could part or credit people. */
+export const isPlainName = (cell: string): boolean =>
+  /^(?!B[yY] )[A-ZÀ-ž][\w.À-ž]{0,30}( [A-ZÀ-ž][\w.À-ž]{0,30}){0,5}$/.test(cell);
 
 /** "Pamuk, Orhan" and "Le Guin, Ursula K." are one person; "Oya Baydar, Melek Ulagay" are two. */
 const looksInverted = (surname: string, name: string): boolean =>
@@ -47,7 +49,7 @@ function splitAtCommas(text: string, style: NameStyle): string[] {
 }
 
 export function readNames(cell: string, style: NameStyle): string[] {
-  if (ONE_PLAIN_NAME.test(cell)) return [cell];
+  if (isPlainName(cell)) return [cell];
   if (style === 'typed') return typedList(cell);
   const text = style === 'any' ? cell.replace(/^by /i, '') : cell;
   const between = style === 'any' ? BETWEEN_PEOPLE_IN_WORDS : BETWEEN_PEOPLE;

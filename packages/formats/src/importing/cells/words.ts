@@ -1,4 +1,5 @@
 import type { BookStatus } from '@rafta/types';
+import { readCount } from './numbers';
 import { vocabulary } from './text';
 
 /** An abandoned book is stored as paused, but its last date is no finish. */
@@ -23,7 +24,8 @@ const answerNamed = vocabulary({
 /** A word, a tick or a count as a yes or a no. */
 export function readAnswer(text: string): boolean | undefined {
   if (!text) return undefined;
-  if (/^\d+([.,]0+)?$/.test(text)) return parseInt(text, 10) > 0;
+  const count = readCount(text);
+  if (count >= 0) return count > 0;
   if (/^[✓✔✅☑+]/.test(text)) return true;
   if (/^[✗✘❌☐]/.test(text)) return false;
   const answer = answerNamed(text);

@@ -49,7 +49,7 @@ const CORRECTIONS: readonly Correction[] = [
   { from: [null], to: 'binding', fits: CHOICE_NAMED.binding },
 ];
 
-const SURNAME_FIRST = /last.*first|l-f|sort|soyad\S*,? ad/i;
+const SURNAME_FIRST = /last.{0,9}first|l-f|sort|soyad.?,? ad/i;
 
 /** Files often name the authors twice: for sorting, or once for short and once in full. */
 function authorColumn(columns: Columns, header: readonly string[], sample: Rows): number {

@@ -17,6 +17,9 @@ export interface Conventions {
   /** The latest date that has begun anywhere on Earth. */
   lastDate: string;
   header: readonly string[];
+  /** For each column, the cell that was read last, and its tidied text. */
+  lastCells: string[];
+  lastTexts: string[];
   // These three cache their answers, since the same few values recur in every row.
   statusNamed: (word: string) => StatedStatus | undefined;
   choiceNamed: Record<ChoiceField, (word: string) => string | undefined>;
@@ -52,10 +55,10 @@ export class RowCells {
   all(field: Field): readonly string[] {
     const positions = this.conventions.positions.get(field);
     if (!positions) return NO_CELLS;
-    const texts: string[] = [];
+    let texts = NO_CELLS;
     for (const position of positions) {
       const text = this.textAt(position, field);
-      if (text) texts.push(text);
+      if (text) texts = texts === NO_CELLS ? [text] : [...texts, text];
     }
     return texts;
   }
@@ -63,6 +66,7 @@ export class RowCells {
   first(field: Field): string {
     const positions = this.conventions.positions.get(field);
     if (!positions) return '';
+    if (positions.length === 1) return this.textAt(positions[0] ?? -1, field);
     let first = '';
     for (const position of positions) first ||= this.textAt(position, field);
     return first;
@@ -128,13 +132,17 @@ export class RowCells {
   private textAt(position: number, field: Field): string {
     const cell = this.cells[position];
     if (!cell) return '';
-    const text = UNTIDY.test(cell) ? this.tidied(cell) : cell;
-    return text && field !== 'title' && meansNothing(text) ? '' : text;
+    // Many cells repeat the one above, and some are read for two fields.
+    const { lastCells, lastTexts } = this.conventions;
+    if (lastCells[position] === cell) return lastTexts[position] ?? '';
+    const isUntidy = UNTIDY.test(cell);
+    const text = isUntidy ? this.tidied(cell) : cell;
+    if (isUntidy && isGarbled(text)) return this.flag('garbled', text) ?? text;
+    lastCells[position] = cell;
+    return (lastTexts[position] = field !== 'title' && meansNothing(text) ? '' : text);
   }
 
   private tidied(cell: string): string {
-    const text = this.conventions.format.html ? withoutHtml(bareCell(cell)) : bareCell(cell);
-    if (isGarbled(text)) this.flag('garbled', text);
-    return text;
+    return this.conventions.format.html ? withoutHtml(bareCell(cell)) : bareCell(cell);
   }
 }

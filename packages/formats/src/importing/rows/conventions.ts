@@ -63,6 +63,8 @@ export function* conventionsOf(
     currency: currencyOf(/\((.*)\)/.exec(priceHeader)?.[1] ?? '') ?? DEFAULT_CURRENCY,
     lastDate: new Date(Date.now() + MAX_UTC_OFFSET_MS).toISOString().slice(0, 10),
     header: grid[headerIndex] ?? [],
+    lastCells: columns.map(() => ''),
+    lastTexts: columns.map(() => ''),
     statusNamed: memoize(statusNamed),
     choiceNamed: mapValues(CHOICE_NAMED, (named) => memoize(named)),
     readDate: memoize(readDate),

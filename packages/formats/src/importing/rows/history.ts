@@ -1,3 +1,4 @@
+import { isOpen } from '@rafta/logic/reading';
 import type { BookStatus } from '@rafta/types';
 import { statusNamed, type StatedStatus } from '../cells/words';
 import type { Field } from '../formats/format';
@@ -15,9 +16,19 @@ const BETWEEN_READS = /[;\n]|,(?= ?\d+[-/.])/;
 const BETWEEN_YEARS = /[;,\n]/;
 const START_TO_FINISH = /[|→–]| - /;
 
+/** In an exported table, it stands before the day on which a read was given up. */
+export const GIVEN_UP_MARK = '✗ ';
+
+const givenUp = (startedOn: string | null, gaveUpOn: string | null): ImportedRead => ({
+  startedOn,
+  finishedOn: null,
+  finished: false,
+  gaveUpOn,
+});
+
 function eachRead(row: RowCells, field: Field): readonly string[] {
   const cells = row.all(field);
-  if (!cells.some((cell) => BETWEEN_YEARS.test(cell))) return cells;
+  if (cells.length === 0 || !cells.some((cell) => BETWEEN_YEARS.test(cell))) return cells;
   return cells
     .flatMap((cell) => cell.split(/^\d{4}[^:]*$/.test(cell) ? BETWEEN_YEARS : BETWEEN_READS))
     .slice(0, MAX_READS)
@@ -34,6 +45,9 @@ function readSpan(row: RowCells, text: string): ImportedRead[] {
   const dashParts = /^(\d{4})?-(\d{4})?$/.test(text) || !/\d-\d\d?(-|$)/.test(text);
   const ends = text.split(START_TO_FINISH.test(text) || !dashParts ? START_TO_FINISH : '-');
   const [start = '', finish = ''] = (ends.length > 1 ? ends : ['', text]).map((end) => end.trim());
+  if (finish.startsWith(GIVEN_UP_MARK)) {
+    return [givenUp(row.date(start), row.date(finish.slice(GIVEN_UP_MARK.length)))];
+  }
   const [startedOn, finishedOn] = [row.date(start), row.date(finish)];
   return startedOn || finish ? [{ startedOn, finishedOn, finished: finish !== '' }] : [];
 }
@@ -43,7 +57,7 @@ const isNoLater = (date: string, other: string): boolean => date.slice(0, other.
 
 /** A column of dates read may hold a start as well. */
 function readFinish(row: RowCells, text: string): ImportedRead {
-  const ends = text.split(START_TO_FINISH);
+  const ends = START_TO_FINISH.test(text) ? text.split(START_TO_FINISH) : [];
   const isSpan = ends.length === 2 && /\d{4}|\d[/.]\d+[/.]\d/.test(ends[0] ?? '');
   const span = isSpan ? readSpan(row, text)[0] : undefined;
   return span ?? { startedOn: null, finishedOn: row.date(text), finished: true };
@@ -78,7 +92,8 @@ const lastDayOf = (read: ImportedRead): string => read.finishedOn ?? read.starte
 function statusFromDates(row: RowCells, reads: ImportedRead[], isRated: boolean): BookStatus {
   const stoppedOn = datesIn(row, 'stoppedOn').at(-1);
   if (stoppedOn && reads.every((read) => lastDayOf(read) <= stoppedOn)) return 'paused';
-  if (reads.some(({ finished }) => !finished)) return 'reading';
+  if (reads.some(isOpen)) return 'reading';
+  if (reads.at(-1)?.gaveUpOn) return 'paused';
   const wasRead =
     reads.length > 0 ||
     row.count('readCount', MAX_READS) !== null ||
@@ -91,8 +106,17 @@ function abandonLatest(row: RowCells, reads: ImportedRead[]): ImportedRead[] {
   if (row.conventions.positions.has('stoppedOn') || reads.some(({ finished }) => !finished))
     return reads;
   const earlier = [...reads].sort((a, b) => (lastDayOf(a) < lastDayOf(b) ? -1 : 1));
-  const startedOn = earlier.pop()?.startedOn;
-  return startedOn ? [...earlier, { startedOn, finishedOn: null, finished: false }] : earlier;
+  const latest = earlier.pop();
+  if (!latest || !lastDayOf(latest)) return earlier;
+  return [...earlier, givenUp(latest.startedOn, latest.finishedOn)];
+}
+
+function addStops(row: RowCells, reads: ImportedRead[]): void {
+  for (const day of datesIn(row, 'stoppedOn')) {
+    const begun = reads.find((read) => isOpen(read) && isNoLater(read.startedOn ?? day, day));
+    if (begun) begun.gaveUpOn = day;
+    else reads.unshift(givenUp(null, day));
+  }
 }
 
 const undated = (finished: boolean): ImportedRead => ({
@@ -115,14 +139,15 @@ export function readHistory(
   const reads = stated === 'abandoned' ? abandonLatest(row, dated) : dated;
   const status =
     stated === 'abandoned' ? 'paused' : (stated ?? statusFromDates(row, reads, isRated));
+  addStops(row, reads);
 
   // Apps count a read from its start, so the count includes one that has not ended.
   const counted = row.count('readCount', MAX_READS) ?? 1;
   const finishes = status === 'finished' ? counted : counted - 1;
-  if (status === 'finished') for (const read of reads) read.finished = true;
+  if (status === 'finished') for (const read of reads) read.finished = !read.gaveUpOn;
   for (let known = reads.filter(({ finished }) => finished).length; known < finishes; known++) {
     reads.unshift(undated(true));
   }
-  if (status === 'reading' && reads.every(({ finished }) => finished)) reads.push(undated(false));
+  if (status === 'reading' && !reads.some(isOpen)) reads.push(undated(false));
   return { status, reads };
 }

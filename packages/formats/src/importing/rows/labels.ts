@@ -27,8 +27,8 @@ function statusIn(row: RowCells, cell: string): StatedStatus | undefined {
 
 /** A row's status and tags. A status, shelf or topic of the reader's own invention is kept as a tag. */
 export function readLabels(row: RowCells): Labels {
-  const ownTopics = splitTags(row.all('topics')).filter((word) => !CHOICE_NAMED.topics(word));
-  const tags = [...splitTags(row.all('tags')), ...ownTopics];
+  const tags = splitTags(row.all('tags'));
+  for (const word of splitTags(row.all('topics'))) if (!CHOICE_NAMED.topics(word)) tags.push(word);
   let owned: Labels['owned'] = row.all('owned').some(readAnswer) || undefined;
   let stated: StatedStatus | undefined;
   for (const cell of row.all('status')) {

@@ -1,6 +1,6 @@
 import { BOOK_COLUMNS, BOOK_FIELDS, type BookFieldWith } from '@rafta/logic/books';
 import { mapValues, pick } from 'es-toolkit';
-import { mayBeInvertedPairs, readNames } from '../cells/names';
+import { isPlainName, mayBeInvertedPairs, readNames } from '../cells/names';
 import { vocabulary } from '../cells/text';
 import { fitList } from './details';
 import type { RowCells } from './RowCells';
@@ -22,6 +22,7 @@ export const ROLES = BOOK_COLUMNS.filter(
   (name): name is Role => 'roles' in BOOK_FIELDS[name].column,
 );
 const ROLE_WORDS = mapValues(pick(BOOK_FIELDS, ROLES), ({ column }) => column.roles);
+const OTHER_PEOPLE = ['contributors', 'translators', 'coauthors'] as const;
 const roleNamed = vocabulary(ROLE_WORDS);
 
 /** A surname's column completes a first name, and adds nothing to a whole one. */
@@ -33,6 +34,11 @@ function authorCell(row: RowCells): string {
 
 /** A contributor with no stated role is as often a translator as an author, so counts as neither. */
 export function readPeople(row: RowCells): People {
+  const author = authorCell(row);
+  // Most rows name one author and nobody else.
+  if (isPlainName(author) && !OTHER_PEOPLE.some((field) => row.first(field))) {
+    return { credited: { authors: [author], translators: [] }, others: [] };
+  }
   const { names: style, authorNames = style } = row.conventions.format;
   const credited: People['credited'] = { authors: [], translators: [] };
   const others: string[] = [];
@@ -43,7 +49,7 @@ export function readPeople(row: RowCells): People {
     else (usualRole ? credited[usualRole] : others).push(name);
   }
 
-  for (const cell of [authorCell(row), ...row.all('coauthors')]) {
+  for (const cell of [author, ...row.all('coauthors')]) {
     const credit = /[(,;/]/.test(cell) ? TRANSLATED_BY.exec(cell.normalize()) : null;
     const authors = credit ? credit.input.slice(0, credit.index) : cell;
     const names = readNames(authors, authorNames);

@@ -8,7 +8,7 @@ import type { ImportedBook, ImportedDetails } from './entry';
 import { readHistory } from './history';
 import { readLabels } from './labels';
 import { readPeople, ROLES } from './people';
-import { readPlace } from './places';
+import { formatInPlace, namesPlaces, readPlace } from './places';
 import { impliedOwnership, readLoan } from './possession';
 import { RowCells, type Conventions } from './RowCells';
 
@@ -28,7 +28,7 @@ const ARTICLE_LAST = /^(.+), (the|an?)$/i;
 
 /** Takes out of a title what other apps and people add to it. */
 function tidyTitle(details: ImportedDetails, { app, articleLast }: Format): void {
-  if (app === 'Rafta') return;
+  if (app === 'Rafta' || !(articleLast ?? details.title.endsWith(')'))) return;
   const { title, series } = splitSeriesSuffix(details.title);
   details.title = articleLast ? title.replace(ARTICLE_LAST, '$2 $1') : title;
   if (series.length > 0) details.series = withSeries(details.series, series);
@@ -45,6 +45,7 @@ function volumeOf(row: RowCells): string {
 interface DetailsPlan {
   blank: Partial<Record<keyof ImportedDetails, unknown>>;
   inTable: BookColumn[];
+  hasPlaces: boolean;
 }
 
 const READ_APART: readonly BookColumn[] = ['title', 'tags', 'pageCount', ...ROLES];
@@ -54,6 +55,7 @@ export function planDetails(conventions: Conventions): DetailsPlan {
   const fields = Object.fromEntries(BOOK_COLUMNS.map((name) => [name, readDetail(row, name)]));
   return {
     blank: { status: null, currentPage: 0, ...readCompanions(row), ...fields },
+    hasPlaces: namesPlaces(conventions),
     inTable: BOOK_COLUMNS.filter(
       (name) => hasColumnFor(conventions, name) && !READ_APART.includes(name),
     ),
@@ -61,7 +63,10 @@ export function planDetails(conventions: Conventions): DetailsPlan {
 }
 
 /** The book in a row, within every limit of the records that it will become. Null without a title. */
-export function readBook(row: RowCells, { blank, inTable }: DetailsPlan): ImportedBook | null {
+export function readBook(
+  row: RowCells,
+  { blank, inTable, hasPlaces }: DetailsPlan,
+): ImportedBook | null {
   const title = readDetail(row, 'title');
   if (!title) return null;
   const { credited, others } = readPeople(row);
@@ -82,6 +87,9 @@ export function readBook(row: RowCells, { blank, inTable }: DetailsPlan): Import
   if (details.ownership === 'owned') {
     details.ownership = impliedOwnership(row) ?? (owned === false ? 'neverOwned' : 'owned');
   }
+  const place = hasPlaces ? readPlace(row) : null;
+  const format = place && formatInPlace(row, place);
+  if (format) details.format = format;
   details.status = status;
   details.currentPage = (status === 'finished' ? pageCount : null) ?? pageReached ?? 0;
   return {
@@ -98,7 +106,7 @@ export function readBook(row: RowCells, { blank, inTable }: DetailsPlan): Import
       contributors: others.join(', '),
     },
     kept: row.labelled('kept'),
-    place: readPlace(row),
+    place: format ? null : place,
     loan: readLoan(row),
     owned: owned ?? false,
   };

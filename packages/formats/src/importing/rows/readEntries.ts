@@ -1,12 +1,13 @@
 import { LIMITS } from '@rafta/types';
 import { FileError, stepThrough, type Steps } from '../../files';
 import type { DateOrder } from '../cells/dates';
+import type { NamedPlace } from '../cells/places';
 import { readAnswer } from '../cells/words';
 import type { Table } from '../table/findHeader';
 import { conventionsOf } from './conventions';
 import type { Entry, ImportedBook, SkipCause } from './entry';
 import { flagHeadings, namesPeriod } from './headings';
-import { carryPlacesDown, type BlankPlaces } from './places';
+import { carryPlacesDown, readPlace, type BlankPlaces } from './places';
 import { planDetails, readBook } from './readBook';
 import { RowCells } from './RowCells';
 
@@ -93,6 +94,7 @@ export function* readEntries(table: Table, { dateOrder, blankPlaces }: Answers):
   const plan = planDetails(conventions);
   const entries: Entry[] = [];
   const periods: Entry[] = [];
+  const placeHeadings = new Map<Entry, NamedPlace>();
   yield* stepThrough(rows, ({ number, cells }) => {
     const row = new RowCells(cells, conventions);
     const skipped = causeToSkip(row, cells, table);
@@ -100,6 +102,8 @@ export function* readEntries(table: Table, { dateOrder, blankPlaces }: Answers):
     const entry = { row: number, book, problems: row.problems };
     entries.push(entry);
     if (!book) {
+      const place = skipped ? null : readPlace(row);
+      if (place) placeHeadings.set(entry, place);
       row.flag(skipped ?? 'noTitle', row.first('title') || cells.filter(isFilled).join(' · '));
       return;
     }
@@ -111,6 +115,6 @@ export function* readEntries(table: Table, { dateOrder, blankPlaces }: Answers):
     refuseAboveLimit(entries.length);
   });
   flagHeadings(periods);
-  if (!table.format.app) carryPlacesDown(entries, blankPlaces);
+  if (plan.hasPlaces && !table.format.app) carryPlacesDown(entries, placeHeadings, blankPlaces);
   return entries;
 }

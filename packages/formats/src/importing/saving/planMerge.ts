@@ -1,4 +1,5 @@
 import { withCompanion, withinPageCount, type BookFieldName } from '@rafta/logic/books';
+import { isOpen } from '@rafta/logic/reading';
 import { isShelvable } from '@rafta/logic/shelving';
 import type { Library } from '@rafta/logic/sync';
 import { isEditedSinceCreation } from '@rafta/logic/undo';
@@ -93,19 +94,32 @@ class MergePlanner {
     const held = this.library.children('read', book.id);
     const pairs = pairReads(held, row.reads);
     for (const [read, own] of pairs) this.completeRead(own, read);
+    this.addReads(
+      held,
+      row.reads.filter((read) => !pairs.has(read) && !this.isImplied(read, held)),
+    );
 
+    if ((merge.set.status ?? book.status) !== 'paused') return;
+    for (const [{ gaveUpOn }, own] of pairs) {
+      if (!gaveUpOn || !isOpen(own)) continue;
+      this.gain('reads');
+      merge.reads.push({ id: own.id, set: { gaveUpOn } });
+    }
+  }
+
+  private addReads(held: readonly Row<'read'>[], unpaired: readonly ImportedRead[]): void {
+    const { book, row, merge } = this;
     const { status } = row.details;
-    const unpaired = row.reads.filter((read) => !pairs.has(read) && !this.isImplied(read, held));
-    const open = held.find(({ finished }) => !finished);
+    const open = held.find(isOpen);
     // The read that gives the row its status comes only with that status.
     const latest =
       status === book.status || status === 'want'
         ? undefined
         : unpaired.findLast((read) =>
-            status === 'finished' ? !open || mayClose(open, read) : !read.finished,
+            status === 'finished' ? read.finished && (!open || mayClose(open, read)) : isOpen(read),
           );
     for (const read of unpaired) {
-      const contradicts = !read.finished && book.status === 'finished';
+      const contradicts = isOpen(read) && book.status === 'finished';
       if (read === latest || contradicts) continue;
       this.gain('reads');
       merge.reads.push({ set: read });
