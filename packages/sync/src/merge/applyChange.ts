@@ -1,6 +1,6 @@
 import { uniq, without } from 'es-toolkit';
 import { targetId, type LosingText, type Model, type Reference } from '../records/model';
-import { fieldStamp, markOf, OTHER_FIELDS, parseStamp, stampOf } from '../records/stamps';
+import { editIdOf, fieldStamp, markOf, OTHER_FIELDS, parseStamp, stampOf } from '../records/stamps';
 import type { Change, RecordSource, RecordStore, SyncedRecord } from '../records/types';
 import { mergeFields } from './mergeFields';
 
@@ -49,8 +49,7 @@ function losingText<E extends string>(
   if (incoming.text === stored.text || change.seen) return null;
 
   const wins = incoming.stamp > stored.stamp;
-  // Compared by change id, since the server may have replaced the stamp's time.
-  const sawStoredText = parseStamp(change.base).id === parseStamp(stored.stamp).id;
+  const sawStoredText = editIdOf(change.base) === editIdOf(stored.stamp);
   const loser = wins ? stored : incoming;
   if ((wins && sawStoredText) || !loser.text) return null;
   const { id, at } = parseStamp(loser.stamp);

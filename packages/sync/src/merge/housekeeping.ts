@@ -1,6 +1,6 @@
 // Housekeeping extends the stamp of the edit that it follows: `at/id/round/ownAt/ownId`. So it
 // sorts after that edit and before every later one, whatever the clocks and the order of arrival.
-import { parseStamp, stampOf } from '../records/stamps';
+import { editIdOf, parseStamp, stampOf } from '../records/stamps';
 import type { Change } from '../records/types';
 
 /** Stands for the edit's time where a field held only its default. */
@@ -21,8 +21,7 @@ export function housekeepingStamp(
   stored: string,
 ): string | null {
   const seen = change.seen?.[field];
-  // Compared by change id, since the server may have replaced the stamp's time.
-  if (seen === undefined || parseStamp(seen).id !== parseStamp(stored).id) return null;
+  if (seen === undefined || editIdOf(seen) !== editIdOf(stored)) return null;
   return `${withRound(stored, roundOf(seen) + 1)}/${stampOf(change)}`;
 }
 

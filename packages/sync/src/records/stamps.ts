@@ -14,8 +14,11 @@ export function parseStamp(stamp: string): Pick<Change<string>, 'at' | 'id'> {
   return { at, id };
 }
 
-/** A short name for the edit behind a stamp. Empty for a field that no reader has edited. */
-export const markOf = (stamp: string): string => parseStamp(stamp).id.slice(-MARK_LENGTH);
+/** The edit behind a stamp. Neither housekeeping nor the server's correction of a time changes it. */
+export const editIdOf = (stamp: string): string => parseStamp(stamp).id;
+
+/** A short name for that edit. Empty for a field that no reader has edited. */
+export const markOf = (stamp: string): string => editIdOf(stamp).slice(-MARK_LENGTH);
 
 export function fieldStamp(record: SyncedRecord<string> | undefined, field: string): string {
   // An older version's record lacks the newer fields, and `*` does not stand for those.

@@ -1,9 +1,8 @@
 import { groupBy, pickBy } from 'es-toolkit';
 import { housekeepingIn } from '../merge/housekeeping';
-import { fieldStamp } from '../records/stamps';
+import { editIdOf, fieldStamp } from '../records/stamps';
 import type { SyncedRecord } from '../records/types';
 import type { Revision } from './revisions';
-import { editIdOf } from './rewindRecord';
 
 const oldestStampOf = ({ stamps }: SyncedRecord<string>): string =>
   Object.values(stamps).filter(editIdOf).sort()[0] ?? '';

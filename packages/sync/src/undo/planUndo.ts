@@ -3,20 +3,15 @@ import { housekeepingIn } from '../merge/housekeeping';
 import type { EntityOf, MemoryStore, RowTypes } from '../records/MemoryStore';
 import { targetId, targetIds } from '../records/model';
 import { recordKey } from '../records/Overlay';
-import { fieldStamp, parseStamp } from '../records/stamps';
+import { editIdOf, fieldStamp, parseStamp } from '../records/stamps';
 import { isLive, isTrashed } from '../records/trashFields';
-import type { Edit, SyncedRecord } from '../records/types';
+import type { Edit, RecordRef, SyncedRecord } from '../records/types';
 import { trashEdit } from '../trash/edits';
 import { isHidden, ownersOf } from '../records/ownership';
 import type { Revision } from './revisions';
-import { editIdOf, rewindRecord } from './rewindRecord';
+import { rewindRecord } from './rewindRecord';
 
 const RECORDS_PER_YIELD = 50;
-
-interface RecordName<E extends string> {
-  entity: E;
-  id: string;
-}
 
 export interface UndoOptions<E extends string> {
   /** When the records that were created go to the trash. */
@@ -24,7 +19,7 @@ export interface UndoOptions<E extends string> {
   /** Whether something outside the records, such as a file, needs this created record. */
   isInUse?: (record: SyncedRecord<E>) => boolean;
   /** What stays with a created record that stays, besides those that it refers to. */
-  staysWith?: (record: SyncedRecord<E>) => RecordName<E>[];
+  staysWith?: (record: SyncedRecord<E>) => RecordRef<E>[];
 }
 
 export interface UndoStep<E extends string> {
@@ -39,7 +34,7 @@ export interface UndoPlan<E extends string> {
   kept: SyncedRecord<E>[];
 }
 
-const keyOf = ({ entity, id }: RecordName<string>): string => recordKey(entity, id);
+const keyOf = ({ entity, id }: RecordRef<string>): string => recordKey(entity, id);
 const timeOf = (stamp: string): string => (housekeepingIn(stamp) ?? parseStamp(stamp)).at;
 
 /** False if the step's record has been edited since the step was planned. */
@@ -118,7 +113,7 @@ class UndoPlanner<Rows extends RowTypes> {
     this.removals.push({ edit: trashEdit(store.model, store, record, this.options.at), record });
   }
 
-  private keep(name: RecordName<EntityOf<Rows>>): void {
+  private keep(name: RecordRef<EntityOf<Rows>>): void {
     const record = this.going.get(keyOf(name));
     if (!record) return;
     this.going.delete(keyOf(name));
@@ -130,7 +125,7 @@ class UndoPlanner<Rows extends RowTypes> {
   }
 
   /** Whether a record that stays will still refer to this one after the undo. */
-  private isReferredTo({ entity, id }: RecordName<EntityOf<Rows>>): boolean {
+  private isReferredTo({ entity, id }: RecordRef<EntityOf<Rows>>): boolean {
     const { store } = this;
     const { kinds } = store.model;
     return kinds[entity].referencedBy.some(({ entity: referring }) =>

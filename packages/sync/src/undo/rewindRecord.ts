@@ -1,15 +1,12 @@
 import { isEqual } from 'es-toolkit';
 import { enteredFields } from '../merge/mergeFields';
 import type { Model } from '../records/model';
-import { fieldStamp, NEVER_SET, parseStamp } from '../records/stamps';
+import { editIdOf, fieldStamp, NEVER_SET } from '../records/stamps';
 import type { FieldValues, SyncedRecord } from '../records/types';
 import type { Revision } from './revisions';
 
 const stampIn = (record: SyncedRecord<string>, field: string): string =>
   field in record.fields ? fieldStamp(record, field) : NEVER_SET;
-
-/** The edit behind a stamp. Neither housekeeping nor the server's correction of a time changes it. */
-export const editIdOf = (stamp: string): string => parseStamp(stamp).id;
 
 interface Rewound {
   /** The earlier values of the fields that nothing else has edited since. */

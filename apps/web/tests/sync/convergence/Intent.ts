@@ -59,7 +59,7 @@ export class Intent {
           covers,
           shelfId: record?.fields.shelfId,
           knew: new Set(known),
-          isRenumbering:
+          isHousekeeping:
             edit.housekeeping &&
             (!isUndo || Object.keys(set).every((name) => /order$/i.test(name))),
         };
@@ -171,10 +171,12 @@ export class Intent {
       if (DERIVED.test(`${record.entity}.${field}`) || (field === 'shelfOrder' && !fields.shelfId))
         return [];
       const writes = edits.filter(({ set }) => field in set);
-      const latest = latestOf(writes.filter(({ isRenumbering }) => !isRenumbering));
+      const latest = latestOf(writes.filter(({ isHousekeeping }) => !isHousekeeping));
       const allowed = latest.map(({ set }) => comparable(field, set[field]));
-      for (const { isRenumbering, set, shelfId } of writes) {
-        if (isRenumbering && shelfId === fields.shelfId) allowed.push(set[field]);
+      for (const { isHousekeeping, set, shelfId } of writes) {
+        // An order means something only on the shelf that it was made for.
+        if (isHousekeeping && (field !== 'shelfOrder' || shelfId === fields.shelfId))
+          allowed.push(set[field]);
       }
       const wasDeleted = (id) =>
         this.ownerKeys(recordKey('shelf', id)).some(

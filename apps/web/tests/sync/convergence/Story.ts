@@ -147,12 +147,11 @@ export class Story {
     const refusals = all.flatMap((device) => device.replica.queue.refused());
     this.log.push(...refusals.map((refusal) => JSON.stringify(refusal)));
 
-    expect(
-      this.intent.violations(
-        library,
-        refusals.map(({ change }) => change),
-      ),
-    ).toEqual([]);
+    const violations = this.intent.violations(
+      library,
+      refusals.map(({ change }) => change),
+    );
+    expect(violations, violations.join('; ')).toEqual([]);
     const allowedCodes = ['record_deleted', 'unknown_record', 'unknown_reference'];
     if (!this.isPro) allowedCodes.push(...LIFTED_BY_PRO);
     expect(refusals.filter(({ refused }) => !allowedCodes.includes(refused))).toEqual([]);

@@ -1,10 +1,10 @@
 // What a reader does, through the rules that the screens call. Each action is opened on what its
 // device shows, and gives the plan that saving runs. A sync may come between the two.
 import { editWish, wishFromShare } from '@rafta/logic/add';
-import { bookFormSchema, bookFormValues, editBook, turnToPage } from '@rafta/logic/books';
+import { bookFormSchema, bookFormValues, editBook } from '@rafta/logic/books';
 import { newId } from '@rafta/logic/ids';
 import { editLoan, openLoanOf, returnedOn } from '@rafta/logic/people';
-import { changeStatus, saveSession } from '@rafta/logic/reading';
+import { changeStatus, saveSession, updatePage } from '@rafta/logic/reading';
 import {
   addBooks,
   createBookcase,
@@ -23,7 +23,7 @@ import {
   writeReview,
 } from '@rafta/logic/writing';
 
-const TODAY = { date: '2027-01-05', zone: 'UTC' };
+const TODAY = { date: '2027-01-05', zone: 'UTC', now: Date.parse('2027-01-05T12:00:00Z') };
 const DELETABLE = 'room bookcase shelf book book book note note quote review loan wishItem'.split(
   ' ',
 );
@@ -95,7 +95,8 @@ export const ACTIONS = {
   }),
 
   turnPage: onRow(['book'], ({ oneOf }, { id }) => {
-    return (library) => turnToPage(library, id, oneOf([30, 300, 400]));
+    return (library) =>
+      updatePage(library, id, { page: oneOf([30, 300, 400]), pageCount: null }, TODAY);
   }),
 
   logSession: onRow(['book'], ({ oneOf }, { id: bookId, currentPage: fromPage }) => {
@@ -110,7 +111,7 @@ export const ACTIONS = {
       fromPage,
       toPage: fromPage + oneOf([5, 20]),
     };
-    return (library) => saveSession(library, session, null, TODAY.zone);
+    return (library) => saveSession(library, session, null, TODAY);
   }),
 
   lendOrReturn: onRow(['book'], ({ word }, { id: bookId }) => (library) => {
