@@ -1,6 +1,6 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { coverPng } from '../catalogue/pictures';
 import { choosePicture } from './support/camera';
+import { expectAccessible } from './support/expectAccessible';
 import { expect, test } from './support/fixtures';
 import { furnish } from './support/furnish';
 import { button, press, seen } from './support/onScreen';
@@ -8,13 +8,6 @@ import { button, press, seen } from './support/onScreen';
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const choose = (page, name) => page.getByRole('radio', { name, exact: true }).tap();
 const picture = (page, source) => page.locator(`img[src*="${source}"]:visible`);
-
-async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  expect
-    .soft(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)))
-    .toEqual([]);
-}
 
 test('a set is described once, and its next volume takes two taps', async ({ page, reader }) => {
   const home = furnish([['Kısas-ı Enbiya']]);

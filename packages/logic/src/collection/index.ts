@@ -1,4 +1,5 @@
 export * from './names';
+export * from './renaming';
 export * from './sameWork';
 export * from './seriesVolumes';
 export * from './suggestions';

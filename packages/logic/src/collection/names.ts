@@ -1,8 +1,7 @@
-import type { Book, Edit, Fields } from '@rafta/types';
+import type { Book } from '@rafta/types';
 import { memoize, uniq } from 'es-toolkit';
-import { tidySeries } from '../books';
 import type { Library } from '../library';
-import { compareKeys, fold, foldedWords, sortByText, sortKey } from '../text';
+import { compareKeys, fold, surnameKey, titleKey } from '../text';
 import { prefilter } from './textKeys';
 
 /** The fields whose values have a page of their own. */
@@ -12,6 +11,9 @@ export type NameField = PageField | 'tags';
 
 export const isPageField = (name: unknown): name is PageField =>
   PAGE_FIELDS.some((field) => field === name);
+
+export const isPersonField = (field: NameField): boolean =>
+  field === 'authors' || field === 'translators';
 
 export const isOwned = ({ ownership = 'owned' }: Partial<Pick<Book, 'ownership'>>): boolean =>
   ownership === 'owned';
@@ -34,6 +36,17 @@ export function booksNaming(books: readonly Book[], field: NameField, name: stri
   return books.filter((book) => namesIn(book, field).some(isName));
 }
 
+/** A name as the books write it, or undefined if none does. */
+export function spellingOf(
+  books: readonly Book[],
+  field: NameField,
+  name: string,
+): string | undefined {
+  if (books.some((book) => namesIn(book, field).includes(name))) return name;
+  const [book] = booksNaming(books, field, name);
+  return book && namesIn(book, field).find(nameMatcher(name));
+}
+
 /** A book that is being read again has been read too. */
 export const hasBeenRead = (library: Library, book: Book): boolean =>
   book.status === 'finished' || library.children('read', book.id).some((read) => read.finished);
@@ -41,6 +54,8 @@ export const hasBeenRead = (library: Library, book: Book): boolean =>
 export interface NamePage {
   /** By title. */
   books: Book[];
+  /** How those books write the name. */
+  spellings: string[];
   owned: number;
   read: number;
 }
@@ -48,7 +63,11 @@ export interface NamePage {
 export function namePage(library: Library, field: PageField, name: string): NamePage {
   const books = booksNaming(library.rows('book'), field, name);
   return {
-    books: sortByText(books, ({ title }) => title),
+    books: books
+      .map((book) => ({ book, key: titleKey(book.title, book.language) }))
+      .sort((a, b) => compareKeys(a.key, b.key))
+      .map(({ book }) => book),
+    spellings: uniq(books.flatMap((book) => namesIn(book, field))).filter(nameMatcher(name)),
     owned: books.filter(isOwned).length,
     read: books.filter((book) => hasBeenRead(library, book)).length,
   };
@@ -76,49 +95,16 @@ export function* spellingsIn(
   return [...byName.values()].sort((a, b) => b.books.length - a.books.length);
 }
 
-export interface IndexEntry extends Spelling {
-  folded: string;
-}
-
 /** One entry for each page of a field, in alphabetical order. Works in short steps. */
-export function* nameIndex(
-  books: readonly Book[],
-  field: PageField,
-): Generator<void, IndexEntry[]> {
-  const entries = new Map<string, IndexEntry & { key: string }>();
+export function* nameIndex(books: readonly Book[], field: PageField): Generator<void, Spelling[]> {
+  const keyOf = isPersonField(field) ? surnameKey : titleKey;
+  const entries = new Map<string, Spelling & { key: string }>();
   for (const spelling of yield* spellingsIn(books, field)) {
     const folded = fold(spelling.name);
     const known = entries.get(folded);
     if (known) known.books = uniq([...known.books, ...spelling.books]);
-    else entries.set(folded, { ...spelling, folded, key: sortKey(spelling.name) });
+    else entries.set(folded, { ...spelling, key: keyOf(spelling.name) });
     yield;
   }
   return [...entries.values()].sort((a, b) => compareKeys(a.key, b.key));
-}
-
-export function filterIndex(entries: readonly IndexEntry[], query: string): IndexEntry[] {
-  const words = foldedWords(query);
-  return entries.filter(({ folded }) => words.every((word) => folded.includes(word)));
-}
-
-export interface Renaming {
-  field: NameField;
-  from: readonly string[];
-  to: string;
-}
-
-function renamedField(book: Book, { field, from, to }: Renaming): Partial<Fields<'book'>> {
-  const rename = (name: string): string => (from.includes(name) ? to : name);
-  if (field === 'publisher') return { publisher: to };
-  if (field !== 'series') return { [field]: uniq(book[field].map(rename)) };
-  const series = tidySeries(book.series.map((entry) => ({ ...entry, name: rename(entry.name) })));
-  const isNumbered = series.some(({ name, number }) => name === to && number);
-  return { series: series.filter(({ name, number }) => name !== to || number || !isNumbered) };
-}
-
-/** Rewrites some spellings as one in a book. Gives nothing if it holds none of them. */
-export function renameIn(book: Book, renaming: Renaming): Edit[] {
-  const { field, from, to } = renaming;
-  if (!namesIn(book, field).some((name) => name !== to && from.includes(name))) return [];
-  return [{ entity: 'book', entityId: book.id, set: renamedField(book, renaming) }];
 }

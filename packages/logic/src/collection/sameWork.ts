@@ -2,6 +2,7 @@ import type { Book, SeriesEntry } from '@rafta/types';
 import { uniq } from 'es-toolkit';
 import { splitSeriesSuffix, titleVolume } from '../books';
 import { fold } from '../text';
+import { byTitleInitial } from './byInitial';
 import { shareAPerson } from './people';
 import { compactKey, prefilter } from './textKeys';
 
@@ -54,19 +55,45 @@ export const shareAnAuthor = (a: Pick<Work, 'authors'>, b: Pick<Work, 'authors'>
 /** Two books are one work when they share an author, and their title or original title. */
 export const isSameWork = (a: Work, b: Work): boolean => shareAnAuthor(a, b) && shareATitle(a, b);
 
+const SUBTITLE = /(?: ?[:(]| [-–—/] ).*/;
+
+const mainTitleKey = (title: string): string => seriesKey(title.replace(SUBTITLE, '') || title);
+
+/** The books with a title or original title that `keyOf` turns into this key. */
+function booksTitled(
+  books: readonly Book[],
+  key: string,
+  keyOf: (title: string) => string,
+): Book[] {
+  const start = prefilter(key);
+  const matches = (title: string | null): boolean =>
+    title !== null && start.test(title) && compactKey(title).includes(key) && keyOf(title) === key;
+  return byTitleInitial(books, key).filter(
+    (book) => matches(book.title) || matches(book.originalTitle),
+  );
+}
+
 /** The books with this work's title or original title, whatever their author or volume. */
-export function booksTitledLike(books: readonly Book[], work: Work): Book[] {
-  const stems = uniq(parseTitles(work).map(({ stem }) => stem));
-  const found = stems.flatMap((stem) => {
-    const start = prefilter(stem);
-    return books.filter(
-      (book) =>
-        (start.test(book.title) || (book.originalTitle && start.test(book.originalTitle))) &&
-        compactKey(`${book.title} ${book.originalTitle ?? ''}`).includes(stem) &&
-        parseTitles(book).some((title) => title.stem === stem),
-    );
-  });
-  return uniq(found);
+export const booksTitledLike = (books: readonly Book[], work: Work): Book[] =>
+  uniq(
+    parseTitles(work).flatMap(({ stem }) =>
+      booksTitled(books, stem, (title) => parseTitle(title).stem),
+    ),
+  );
+
+/** The author's books whose title is this one but for a subtitle or number that one of the two lacks. */
+export function booksTitledNearly(books: readonly Book[], work: Work): Book[] {
+  const isBare = ({ title }: Work): boolean => !SUBTITLE.test(title);
+  const wanted = volumeInTitle(work.title)?.number;
+  // A publisher may print a story's number after its own title: "Sırlar Odası - 2".
+  const mayBeThatVolume = (book: Book): boolean =>
+    !wanted || (volumesOf(book)[0]?.number ?? wanted) === wanted;
+  return uniq([
+    ...booksTitled(books, mainTitleKey(work.title), mainTitleKey),
+    ...booksTitledLike(books, work),
+  ]).filter(
+    (book) => shareAnAuthor(book, work) && [book, work].some(isBare) && mayBeThatVolume(book),
+  );
 }
 
 export type Volume = SeriesEntry & { number: string };

@@ -5,6 +5,7 @@ import { seriesRange } from '../books';
 import type { Library } from '../library';
 import { compareKeys } from '../text';
 import { booksNaming, hasBeenRead, isOwned, nameMatcher, namePage, type NamePage } from './names';
+import { mayShareAPerson } from './people';
 import { seriesKey, type Volume } from './sameWork';
 
 export type VolumeRange = ReturnType<typeof seriesRange>;
@@ -117,6 +118,12 @@ export function seriesPage(
   const rows = groups.flat();
   return { ...page, rows, missing: countMissing(rows) };
 }
+
+/** Those who wrote every one of these books. A publisher's series has none. */
+export const seriesAuthors = (books: readonly Book[]): string[] =>
+  (books.find(({ authors }) => authors.length > 0)?.authors ?? []).filter((author) =>
+    books.every(({ authors }) => mayShareAPerson([author], authors)),
+  );
 
 const isAtHand = (book: Book): boolean => isOwned(book) || book.ownership === 'borrowed';
 

@@ -1,7 +1,7 @@
 import type { Book } from '@rafta/types';
 import { orderBy } from 'es-toolkit';
 import { foldedWords } from '../text';
-import { spellingsIn, type NameField, type Spelling } from './names';
+import { isPersonField, spellingsIn, type NameField, type Spelling } from './names';
 import { nameWords } from './people';
 
 const PUBLISHER_ENDING =
@@ -77,7 +77,7 @@ export function* variantSpellings(
     yield;
   }
   const groups = [...byKey.values()];
-  if (field === 'authors' || field === 'translators') yield* joinInitials(groups);
+  if (isPersonField(field)) yield* joinInitials(groups);
   return groups
     .filter(({ spellings }) => spellings.length > 1)
     .map(({ key, spellings }) => ({ key, spellings: bestFirst(spellings) }));

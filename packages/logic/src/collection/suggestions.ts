@@ -3,7 +3,7 @@ import { sortBy } from 'es-toolkit';
 import { seriesRange, splitSeriesSuffix, type TitleVolume } from '../books';
 import { derivedId } from '../ids';
 import type { Library } from '../library';
-import { PAGE_FIELDS, spellingsIn, type NameField, type Spelling } from './names';
+import { namesIn, PAGE_FIELDS, spellingsIn, type NameField, type Spelling } from './names';
 import { mayShareAPerson } from './people';
 import { seriesKey, shareAnAuthor, volumeInTitle } from './sameWork';
 import { variantSpellings } from './spellings';
@@ -118,6 +118,19 @@ export function withoutDismissed<Suggestion extends { key: string }>(
 ): Suggestion[] {
   const dismissed = new Set(library.rows('dismissal').map(({ key }) => key));
   return suggestions.filter(({ key }) => !dismissed.has(key));
+}
+
+/** False once it has been applied. Far quicker than finding all suggestions again. */
+export function stillApplies(library: Library, suggestion: CollectionSuggestion): boolean {
+  const current = (books: Book[]): Book[] =>
+    books.flatMap(({ id }) => library.row('book', id) ?? []);
+  if (suggestion.kind === 'series') {
+    const books = current(suggestion.volumes.map(({ book }) => book));
+    return books.some((book) => canJoin(book, seriesKey(suggestion.name)));
+  }
+  const isUsed = ({ name, books }: Spelling): boolean =>
+    current(books).some((book) => namesIn(book, suggestion.field).includes(name));
+  return suggestion.spellings.filter(isUsed).length > 1;
 }
 
 export const dismissSuggestion = ({ key, name }: { key: string; name: string }): Edit => ({

@@ -1,12 +1,15 @@
 import type { Book } from '@rafta/types';
-import { memoize, partition, uniq } from 'es-toolkit';
+import { partition, uniq } from 'es-toolkit';
 import type { Wish } from '../add';
 import { copiesOf } from '../books';
 import type { Library } from '../library';
-import { isOwned } from './names';
-import { mayShareAPerson } from './people';
+import { foldedWords } from '../text';
+import { bySeriesInitial } from './byInitial';
+import { isOwned, spellingsIn } from './names';
+import { mayShareAPerson, shareAPerson } from './people';
 import {
   booksTitledLike,
+  booksTitledNearly,
   seriesKey,
   shareAnAuthor,
   shareATitle,
@@ -33,6 +36,8 @@ export type VerdictKind =
   | 'onceOwned'
   /** In the library as borrowed or never owned. */
   | 'notOwned'
+  /** The author's owned book has this title, but for a subtitle or a number. */
+  | 'similarTitle'
   /** Only the ISBN is known, so the reader may well own another edition. */
   | 'unknown'
   | 'new';
@@ -67,15 +72,17 @@ function placeInSeries(
   const byTitle = namesakes.filter(
     (book) => shareAnAuthor(book, work) && volumeInTitle(book.title)?.marker !== 'roman',
   );
-  const inAnySeries = memoize(() => books.filter(({ series }) => series.length > 0));
-  const places = volumesOf(work).map(({ name, number }) => {
+  const stated = volumesOf(work);
+  // A title that is a series' name may be its first volume or all of it. Either fills a gap at 1.
+  const volumes = stated.length > 0 || !work.title ? stated : [{ name: work.title, number: '1' }];
+  const places = volumes.map(({ name, number }) => {
     const key = seriesKey(name);
     const start = prefilter(key);
     const isName = (entry: { name: string }): boolean =>
       start.test(entry.name) && seriesKey(entry.name) === key;
     // A publisher's series has many authors, so only a guess from the title needs the author too.
     const isStated = work.series?.some(isName);
-    const inSeries = inAnySeries().filter(
+    const inSeries = bySeriesInitial(books, key).filter(
       ({ series, authors }) =>
         series.some(isName) && (isStated || mayShareAPerson(authors, work.authors ?? [])),
     );
@@ -95,7 +102,7 @@ function placeInSeries(
     return { holders: holders.map(({ book }) => book), gap };
   });
   return {
-    holders: places.flatMap(({ holders }) => holders),
+    holders: stated.length > 0 ? places.flatMap(({ holders }) => holders) : [],
     gap: places.find(({ gap }) => gap)?.gap,
   };
 }
@@ -117,7 +124,7 @@ export function ownershipVerdict(library: Library, asked: SoughtBook): Verdict {
     namesakes.filter(
       (book) => shareATitle(book, work) && mayShareAPerson(book.authors, work.authors ?? []),
     ),
-    (book) => shareAnAuthor(book, work),
+    (book) => book.id === sought.id || shareAnAuthor(book, work),
   );
   const { holders, gap } = placeInSeries(books, namesakes, work);
   const [owned, former] = partition(uniq([...editions, ...sameWork, ...holders]), isOwned);
@@ -135,7 +142,9 @@ export function ownershipVerdict(library: Library, asked: SoughtBook): Verdict {
   if (gap) return { kind: 'missingVolume', ...facts };
   if (former.length > 0)
     return { kind: former.some(wasOwned) ? 'onceOwned' : 'notOwned', ...facts };
-  return { kind: work.title ? 'new' : 'unknown', ...facts };
+  if (!work.title) return { kind: 'unknown', copies: [] };
+  const similar = booksTitledNearly(books, work).filter(isOwned);
+  return { kind: similar.length > 0 ? 'similarTitle' : 'new', copies: similar };
 }
 
 /** A catalogue rarely says which volume "Dune Mesihi" is. These wishes may be for it. */
@@ -145,3 +154,30 @@ export const possibleWishes = (library: Library, sought: SoughtBook): Wish[] =>
     : library
         .rows('wishItem')
         .filter((wish) => wish.series.length > 0 && !wish.isbn && shareAnAuthor(wish, sought));
+
+/**
+ * The reader's own spelling of one of these authors, and how many of their books are owned. One of
+ * those may be the work under a translated title. Works in short steps.
+ */
+export function* ownedByAuthor(
+  books: readonly Book[],
+  authors: readonly string[],
+): Generator<void, { name: string; count: number } | null> {
+  const found = [];
+  for (const spelling of yield* spellingsIn(books.filter(isOwned), 'authors')) {
+    if (shareAPerson([spelling.name], authors)) found.push(spelling);
+    yield;
+  }
+  const count = uniq(found.flatMap((spelling) => spelling.books)).length;
+  return found[0] ? { name: found[0].name, count } : null;
+}
+
+/** Whether a search spells out this book's whole title, and at most its author besides. */
+export function isNamedBy(query: string, work: Work): boolean {
+  const authorWords = foldedWords((work.authors ?? []).join(' '));
+  const titleWords = foldedWords(work.title);
+  const withoutAuthor = foldedWords(query).filter(
+    (word) => titleWords.includes(word) || !authorWords.some((name) => name.startsWith(word)),
+  );
+  return [query, withoutAuthor.join(' ')].some((title) => shareATitle({ title }, work));
+}

@@ -5,13 +5,13 @@ import { derivedId, newId } from '../ids';
 import { normalIsbn } from '../isbn';
 import { trash, type Library } from '../library';
 import type { NewBook } from '../shelving';
-import { booksNaming, isOwned, type Renaming } from './names';
+import { booksNaming, isOwned } from './names';
 import { mayShareAPerson } from './people';
 import { isSameWork, seriesKey, shareATitle, volumesOf, type Volume, type Work } from './sameWork';
-import { includesVolume } from './seriesVolumes';
+import { includesVolume, seriesAuthors } from './seriesVolumes';
 
 /** What is known of a book in the reader's hand. After a scan offline, only its ISBN. */
-export type SoughtBook = Partial<Work & Pick<Book, 'isbn' | 'language' | 'translators'>>;
+export type SoughtBook = Partial<Work & Pick<Book, 'id' | 'isbn' | 'language' | 'translators'>>;
 
 export const asWork = (sought: SoughtBook): Work => ({ ...sought, title: sought.title ?? '' });
 
@@ -52,11 +52,7 @@ export function wishForBook(library: Library, sought: SoughtBook & Work): Edit {
 
 /** Two devices that wish for one gap make one wish. */
 export function wishForVolume(library: Library, { name, number }: Volume): Edit {
-  const books = booksNaming(library.rows('book'), 'series', name);
-  // A publisher's series has no author of its own.
-  const authors = (books.find((book) => book.authors.length > 0)?.authors ?? []).filter((author) =>
-    books.every((book) => mayShareAPerson([author], book.authors)),
-  );
+  const authors = seriesAuthors(booksNaming(library.rows('book'), 'series', name));
   return wishEdit(derivedId('volume', seriesKey(name), number), {
     title: `${name} ${number}`,
     authors,
@@ -84,17 +80,4 @@ export function fulfilWishes(library: Library, book: NewBook): { book: NewBook; 
     book: wishes.some((wish) => wish.series.length > 0) ? { ...book, series } : book,
     edits: wishes.flatMap(({ id }) => trash(library, 'wishItem', id)),
   };
-}
-
-/** Keeps wishes with their series or author when that is renamed. */
-export function renameInWishes(library: Library, { field, from, to }: Renaming): Edit[] {
-  const rename = (name: string): string => (from.includes(name) ? to : name);
-  const changes = (name: string): boolean => rename(name) !== name;
-  return library.rows('wishItem').flatMap(({ id, authors, series }) => {
-    if (field === 'authors' && authors.some(changes))
-      return wishEdit(id, { authors: authors.map(rename) });
-    if (field === 'series' && series.some(({ name }) => changes(name)))
-      return wishEdit(id, { series: series.map((at) => ({ ...at, name: rename(at.name) })) });
-    return [];
-  });
 }

@@ -8,7 +8,7 @@ import {
   namePage,
   nextInSeries,
   renameIn,
-  renameInWishes,
+  renameElsewhere,
   seriesPage,
   wishForVolume,
 } from '../../src/collection';
@@ -107,9 +107,11 @@ describe('a series', () => {
     library.edit([wish]);
     library.edit(trash(library, 'wishItem', wish.entityId));
     library.edit([wish]);
+    library.edit([create('savedFilter', { name: 'Dörtleme', series: 'Ince Memed' })]);
     const renaming = { field: 'series', from: ['Ince Memed'], to: 'Memed' } as const;
     library.edit(library.rows('book').flatMap((book) => renameIn(book, renaming)));
-    library.edit(renameInWishes(library, renaming));
+    library.edit(renameElsewhere(library, renaming));
+    expect(library.rows('savedFilter')).toMatchObject([{ series: 'Memed' }]);
     expect(outline(library, 'Memed')).toEqual(['book 1', 'gap 2 wished', 'book 3', 'next 4']);
 
     const bought = { title: 'Memed II', authors: ['Kemal, Yaşar'] };

@@ -4,6 +4,7 @@ import {
   dismissSuggestion,
   joinSeries,
   renameIn,
+  stillApplies,
   withoutDismissed,
 } from '../../src/collection';
 import { create, finish, libraryWith, volume } from './support';
@@ -24,8 +25,10 @@ it('suggests series from titles, and no more once they are applied', () => {
     'Discworld 4',
     'Sefiller 2',
   ]);
+  expect(found.every((suggestion) => stillApplies(library, suggestion))).toBe(true);
   for (const { name, volumes } of found)
     library.edit(volumes.flatMap(({ book, number }) => joinSeries(book, { name, number })));
+  expect(found.some((suggestion) => stillApplies(library, suggestion))).toBe(false);
   expect(suggested(library)).toEqual([]);
   expect(
     library

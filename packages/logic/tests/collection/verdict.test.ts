@@ -1,6 +1,13 @@
 import { describe, expect, it } from 'vitest';
-import { isSameWork, ownershipVerdict, possibleWishes, wishForVolume } from '../../src/collection';
-import { create, libraryWith, volume } from './support';
+import {
+  isNamedBy,
+  ownedByAuthor,
+  isSameWork,
+  ownershipVerdict,
+  possibleWishes,
+  wishForVolume,
+} from '../../src/collection';
+import { create, finish, libraryWith, volume } from './support';
 
 const work = (text) => {
   const [title, author, originalTitle] = text.split(' / ');
@@ -56,6 +63,10 @@ describe('the verdict', () => {
     { ...work('Kar / Orhan Pamuk'), ownership: 'borrowed' },
     work('Yaban / Yakup Kadri'),
     work('Huzur'),
+    work('“Sapiens” / Yuval Noah Harari'),
+    volume('Harry Potter', '2', work('Sırlar Odası / J. K. Rowling')),
+    volume('The Witcher', '2', work('Kader Kılıcı / Andrzej Sapkowski')),
+    work('Yüzüklerin Efendisi: İki Kule / Tolkien'),
     volume('İnce Memed', '1–2'),
     volume('İnce Memed', '4', { title: 'İnce Memed' }),
     work('Sefiller 1 / Victor Hugo'),
@@ -87,6 +98,10 @@ describe('the verdict', () => {
     ['missingVolume', work('Sefiller, Cilt II / Victor Hugo')],
     ['onceOwned', work('Jane Eyre / Charlotte Bronte')],
     ['notOwned', work('Kar / Orhan Pamuk')],
+    ['missingVolume', work('Witcher / Andrzej Sapkowski')],
+    ['similarTitle', work('Sapiens: Hayvanlardan Tanrılara / Yuval Harari')],
+    ['similarTitle', work('Sırlar Odası - 2 / J.K. Rowling')],
+    ['new', work('Yüzüklerin Efendisi: Kralın Dönüşü / Tolkien')],
     ['new', work('Henry V / Shakespeare')],
     ['new', work('Yaban / Cheryl Strayed')],
   ])('is %s for %j', (kind, sought) => {
@@ -103,6 +118,19 @@ describe('the verdict', () => {
       kind: 'otherEdition',
       copies: [{ isbn: OTHER }],
     });
+  });
+
+  it('counts the author’s books under the reader’s own spelling', () => {
+    const owned = (author) => finish(ownedByAuthor(library.rows('book'), [author]));
+    expect(owned('Fyodor Dostoevsky')).toEqual({ name: 'Dostoyevski', count: 1 });
+    expect(owned('Charlotte Brontë')).toBeNull();
+  });
+
+  it('takes a search for a book only when it spells out the title', () => {
+    const named = (query) => isNamedBy(query, work('Kara Kitap / Orhan Pamuk'));
+    expect(
+      ['kar', 'pamuk', 'KARA KİTAP', 'pamuk kara kitap', 'kara kitap 2'].filter(named),
+    ).toEqual(['KARA KİTAP', 'pamuk kara kitap']);
   });
 
   it('offers the author’s wished volumes for a title that names none', () => {

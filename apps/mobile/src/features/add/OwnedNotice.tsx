@@ -7,16 +7,15 @@ import { useLocationText } from '@/entities/shelf/useLocationText';
 
 interface Props {
   copy: Book;
-  tone?: 'success' | 'warning';
   action?: Action;
 }
 
 /** Says that the reader has this edition, and where it stands. */
-export function OwnedNotice({ copy, tone = 'success', action }: Props): ReactElement {
+export function OwnedNotice({ copy, action }: Props): ReactElement {
   const { t } = useTranslation('add');
   return (
     <Notice
-      tone={tone}
+      tone="warning"
       title={t('owned.title', { title: copy.title })}
       message={useLocationText(copy.id)}
       action={action}

@@ -1,5 +1,6 @@
 import { accountScreens } from './account';
 import { addScreens } from './add';
+import { collectionScreens } from './collection';
 import { librarianScreens } from './librarian';
 import { libraryScreens } from './library';
 import { pdfScreens } from './pdf';
@@ -14,6 +15,7 @@ import { writingScreens } from './writing';
 export const readerScreens = {
   ...accountScreens,
   ...addScreens,
+  ...collectionScreens,
   ...librarianScreens,
   ...libraryScreens,
   ...pdfScreens,

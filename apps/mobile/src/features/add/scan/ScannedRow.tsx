@@ -16,6 +16,7 @@ import { ResultRow } from '../ResultRow';
 import { useOwnedCopy } from '@/entities/book/useOwnedCopy';
 import { removeBook } from '@/entities/book/removeBook';
 import { useLookups } from './lookUpScans';
+import { WishedNotice } from './WishedNotice';
 
 interface Props {
   book: Book;
@@ -47,9 +48,8 @@ export function ScannedRow({ book, isNew }: Props): ReactElement {
       }
       below={
         isNew &&
-        other && (
+        (other ? (
           <OwnedNotice
-            tone="warning"
             copy={other}
             action={{
               label: t('sameCopy'),
@@ -60,7 +60,9 @@ export function ScannedRow({ book, isNew }: Props): ReactElement {
                 ]),
             }}
           />
-        )
+        ) : (
+          <WishedNotice book={book} />
+        ))
       }
     >
       {isUntitled(book) && (

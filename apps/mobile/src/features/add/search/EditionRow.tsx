@@ -1,15 +1,14 @@
 import type { Edition } from '@rafta/types/endpoints/catalogue';
-import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
-import { Pill } from '@/components/display/Pill';
 import { Text } from '@/components/text/Text';
 import { useBusy } from '@/components/controls/useBusy';
 import { useBookNames } from '@/entities/book/useBookNames';
+import { useVerdict } from '@/entities/book/useVerdict';
 import { ResultRow } from '../ResultRow';
-import { useOwnedCopy } from '@/entities/book/useOwnedCopy';
+import { VerdictPill } from '../verdict/VerdictPill';
 
 interface Props {
   edition: Edition;
@@ -20,10 +19,10 @@ interface Props {
 export function EditionRow({ edition, onOpen, onAdd }: Props): ReactElement {
   const { t } = useTranslation(['add', 'common']);
   const names = useBookNames();
-  const owned = useOwnedCopy(edition.isbn);
+  const verdict = useVerdict(edition);
   const [, add] = useBusy(() => onAdd(edition));
   const { title, language, year, publisher } = edition;
-  const trailing = !owned && (
+  const trailing = verdict?.kind !== 'thisEdition' && (
     <Button
       compact
       variant="tinted"
@@ -38,7 +37,7 @@ export function EditionRow({ edition, onOpen, onAdd }: Props): ReactElement {
       <Text variant="small" tone="muted">
         {[language && names.languageName(language), year, publisher].filter(Boolean).join(' · ')}
       </Text>
-      {owned && <Pill tone="success" icon={Check} label={t('owned.tag')} />}
+      {verdict && <VerdictPill kind={verdict.kind} />}
     </ResultRow>
   );
 }

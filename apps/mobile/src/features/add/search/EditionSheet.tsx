@@ -1,6 +1,4 @@
-import { newId } from '@rafta/logic/ids';
 import { formatIsbn } from '@rafta/logic/isbn';
-import { wishEdit } from '@rafta/logic/add';
 import type { Edition } from '@rafta/types/endpoints/catalogue';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,13 +9,12 @@ import { Sheet } from '@/components/sheets/Sheet';
 import { Text } from '@/components/text/Text';
 import { useBusy } from '@/components/controls/useBusy';
 import { useFormat } from '@/i18n/useFormat';
-import { save } from '@/state/save';
-import { showToast } from '@/state/toasts';
 import { makeStyles } from '@/theme';
 import { BookCover } from '@/entities/book/BookCover';
 import { useBookNames } from '@/entities/book/useBookNames';
-import { OwnedNotice } from '../OwnedNotice';
-import { useOwnedCopy } from '@/entities/book/useOwnedCopy';
+import { useVerdict } from '@/entities/book/useVerdict';
+import { saveWish } from '../saveWish';
+import { VerdictCard } from '../verdict/VerdictCard';
 
 interface Props {
   edition: Edition | undefined;
@@ -27,28 +24,18 @@ interface Props {
 
 /** All that tells one edition from the next. */
 export function EditionSheet({ edition, onClose, onAdd }: Props): ReactElement {
-  const { t } = useTranslation(['add', 'wishes']);
+  const { t } = useTranslation('add');
   const { formatList } = useFormat();
-  const owned = useOwnedCopy(edition?.isbn ?? null);
+  const verdict = useVerdict(edition);
+  const owned = verdict?.kind === 'thisEdition';
   const [, add] = useBusy(() => {
     onClose();
     return edition && onAdd(edition);
   });
 
-  async function wish({ title, isbn }: Edition): Promise<void> {
+  function wish(wanted: Edition): Promise<boolean> {
     onClose();
-    const saved = await save((library) => {
-      const known = library
-        .rows('wishItem')
-        .find((item) => (isbn ? item.isbn === isbn : item.title === title));
-      const createdAt = new Date().toISOString();
-      return [
-        known
-          ? wishEdit(known.id, { createdAt })
-          : wishEdit(newId(), { title, isbn, url: '', createdAt }),
-      ];
-    });
-    if (saved) showToast(t('wishes:saved'), { tone: 'success' });
+    return saveWish(wanted);
   }
 
   const footer = edition && (
@@ -65,8 +52,10 @@ export function EditionSheet({ edition, onClose, onAdd }: Props): ReactElement {
       message={formatList(edition?.authors ?? []) || undefined}
       footer={footer}
     >
+      {edition && verdict && (
+        <VerdictCard compact sought={edition} verdict={verdict} onLeave={onClose} />
+      )}
       {edition && <EditionFacts edition={edition} />}
-      {owned && <OwnedNotice copy={owned} />}
     </Sheet>
   );
 }

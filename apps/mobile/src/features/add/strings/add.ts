@@ -24,7 +24,7 @@ export const en = {
   addToLibrary: 'Add to my library',
   addCopy: 'Add another copy',
   wish: 'Add to wish list',
-  owned: { tag: 'Owned', title: 'You own “{{title}}”' },
+  owned: { title: 'You own “{{title}}”' },
 };
 
 export const tr: typeof en = {
@@ -52,5 +52,5 @@ export const tr: typeof en = {
   addToLibrary: 'Kütüphaneme ekle',
   addCopy: 'Bir nüsha daha ekle',
   wish: 'İstek listesine ekle',
-  owned: { tag: 'Sende var', title: '“{{title}}” sende var' },
+  owned: { title: '“{{title}}” sende var' },
 };

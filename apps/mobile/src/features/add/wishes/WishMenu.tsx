@@ -12,7 +12,7 @@ import { currentLibrary } from '@/state/records';
 import { saveWithUndo } from '@/state/undo';
 import { saveNewBook } from '../saveNewBook';
 import { useNeedsPro } from '@/entities/plan/useNeedsPro';
-import { useOwnedCopy } from '@/entities/book/useOwnedCopy';
+import { useCopyOfWork } from '@/entities/book/useVerdict';
 import { useLocationText } from '@/entities/shelf/useLocationText';
 import { lookUp } from '../scan/lookUpScans';
 import { shopOpener } from './openShop';
@@ -27,14 +27,14 @@ export function WishMenu({
   const { t } = useTranslation(['wishes', 'common']);
   const navigation = useNavigation();
   const needsPro = useNeedsPro();
-  const owned = useOwnedCopy(wish?.isbn ?? null);
+  const owned = useCopyOfWork(wish);
   const place = useLocationText(owned?.id ?? '');
   const title = wish?.title || t('untitled');
 
   async function own(bought: Wish): Promise<void> {
     if (needsPro) return navigation.navigate('Paywall');
     const bookId = await saveNewBook(
-      { title, isbn: bought.isbn },
+      { title, isbn: bought.isbn, authors: bought.authors, series: bought.series },
       null,
       trash(currentLibrary(), 'wishItem', bought.id),
     );

@@ -7,7 +7,7 @@ import { Text } from '@/components/text/Text';
 import { useLanguage } from '@/i18n';
 import { useSyncStatus } from '@/state/syncStatus';
 import { ResultRow } from '../ResultRow';
-import { useOwnedCopy } from '@/entities/book/useOwnedCopy';
+import { useCopyOfWork } from '@/entities/book/useVerdict';
 import { formatPrice } from '@/i18n/formatPrice';
 import { shopOpener } from './openShop';
 
@@ -15,7 +15,7 @@ export function WishRow({ wish, onMenu }: { wish: Wish; onMenu: () => void }): R
   const { t } = useTranslation('wishes');
   const language = useLanguage();
   const isOffline = useSyncStatus(({ phase }) => phase === 'offline');
-  const owned = useOwnedCopy(wish.isbn);
+  const owned = useCopyOfWork(wish);
   const open = shopOpener(wish);
   const title = wish.title || t('untitled');
   const waiting = isOffline ? 'waitingOffline' : 'reading';

@@ -1,4 +1,5 @@
 import { BOOK_FIELDS, fieldLines, type BookFieldName } from '@rafta/logic/books';
+import { isPageField, type PageField } from '@rafta/logic/collection';
 import type { Book } from '@rafta/types';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import { useFormat } from '@/i18n/useFormat';
 import { useNavigation } from '@/lib/navigation';
 import { makeStyles } from '@/theme';
 import { BookPhotos } from './BookPhotos';
+import { NameLinks } from './NameLinks';
 
 const DETAILS = fieldLines('about').flatMap(({ names }) => names);
 const COPY_DETAILS = fieldLines('aboutCopy').flatMap(({ names }) => names);
@@ -55,6 +57,7 @@ function Facts({ book, names }: { book: Book; names: readonly BookFieldName[] })
     // A plain year or page count already stands among the figures.
     const isFigure = typeof book[name] === 'number' && value === String(book[name]);
     if (!value || isFigure) return null;
+    if (isPageField(name)) return <LinkedFact key={name} book={book} field={name} />;
     const variant = BOOK_FIELDS[name].type === 'money' ? 'number' : 'body';
     return <Fact key={name} label={t(`field.${name}`)} value={value} variant={variant} />;
   });
@@ -79,7 +82,21 @@ function Fact({ label, value, variant }: FactProps): ReactElement {
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+function LinkedFact({ book, field }: { book: Book; field: PageField }): ReactElement {
+  const { t } = useTranslation('bookForm');
+  const styles = useStyles();
+  return (
+    <View style={styles.fact}>
+      <Text tone="muted" style={styles.label}>
+        {t(`field.${field}`)}
+      </Text>
+      <NameLinks book={book} fields={[field]} style={[styles.value, styles.links]} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ size, space, type }) => ({
+  links: { marginVertical: (type.body.lineHeight - size.touch) / 2 },
   fact: { flexDirection: 'row', gap: space.md },
   label: { flex: 1 },
   value: { flex: 2 },

@@ -1,13 +1,11 @@
 import { BAR_TITLE_SCALE, TIGHT_TEXT_SCALE, translucent } from '@rafta/tokens';
-import Layers from 'lucide-react-native/icons/layers';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
-import { Icon } from '@/components/text/Icon';
 import { Text } from '@/components/text/Text';
 import { makeStyles, useLayout, useTheme } from '@/theme';
 import { BookCover } from '@/entities/book/BookCover';
-import { seriesLabel } from '@/entities/book/useDetailText';
+import { NameLinks } from './NameLinks';
 import type { BookPartProps } from '@/entities/book/bookPart';
 import { StatusButton } from './StatusButton';
 
@@ -37,24 +35,10 @@ export function BookHero({ book, locked }: BookPartProps): ReactElement {
       >
         {book.title}
       </Text>
-      {book.authors.length > 0 && (
-        <Text selectable variant="heading">
-          {book.authors.join(', ')}
-        </Text>
-      )}
-      {book.publisher !== null && (
-        <Text selectable tone="muted">
-          {book.publisher}
-        </Text>
-      )}
-      {book.series.map(seriesLabel).map((label) => (
-        <View key={label} style={styles.series}>
-          <Icon icon={Layers} size={size.iconSmall} />
-          <Text tone="muted" style={styles.seriesName}>
-            {label}
-          </Text>
-        </View>
-      ))}
+      <View>
+        <NameLinks book={book} fields={['authors']} variant="heading" />
+        <NameLinks book={book} fields={['publisher', 'series']} tone="muted" />
+      </View>
     </View>
   );
 
@@ -88,6 +72,4 @@ const useStyles = makeStyles(({ size, space }) => ({
   cover: { transform: [{ scale: 1.12 }] },
   beside: { flexDirection: 'row', alignItems: 'flex-end', gap: space.xxl },
   words: { flexShrink: 1, gap: space.xs },
-  series: { flexDirection: 'row', alignItems: 'center', gap: space.inline },
-  seriesName: { flexShrink: 1 },
 }));

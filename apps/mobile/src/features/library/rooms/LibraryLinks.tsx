@@ -3,6 +3,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import BookCopy from 'lucide-react-native/icons/book-copy';
 import Heart from 'lucide-react-native/icons/heart';
 import Inbox from 'lucide-react-native/icons/inbox';
+import Layers from 'lucide-react-native/icons/layers';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -22,7 +24,7 @@ interface Link {
 
 /** The ways into the library other than by room. They stay in reach under any number of rooms. */
 export function LibraryLinks(): ReactElement {
-  const { t } = useTranslation(['library', 'shelf']);
+  const { t } = useTranslation(['library', 'browse', 'shelf']);
   const styles = useStyles();
   const { gutter, sizeClass } = useLayout();
   const navigation = useNavigation();
@@ -38,6 +40,12 @@ export function LibraryLinks(): ReactElement {
       onPress: () => navigation.navigate('Books'),
     },
     {
+      icon: ScanBarcode,
+      label: t('browse:ownCheck'),
+      hidden: isEmpty,
+      onPress: () => navigation.navigate('OwnCheck'),
+    },
+    {
       icon: Inbox,
       label: t('shelf:unplaced'),
       count: unplacedBooks(library).length,
@@ -49,6 +57,12 @@ export function LibraryLinks(): ReactElement {
       label: t('wishList'),
       count: library.count('wishItem'),
       onPress: () => navigation.navigate('Wishes'),
+    },
+    {
+      icon: Layers,
+      label: t('browse:names'),
+      hidden: isEmpty,
+      onPress: () => navigation.navigate('CollectionIndex'),
     },
   ];
 

@@ -1,4 +1,6 @@
 export const en = {
+  ownCheck: 'Do I own it?',
+  names: 'Series and authors',
   all: 'All',
   layout: { heading: 'Layout', grid: 'Large covers', dense: 'Small covers', list: 'List' },
   emptyMessage: 'Start with the one nearest to you.',
@@ -61,6 +63,8 @@ export const en = {
 };
 
 export const tr: typeof en = {
+  ownCheck: 'Bende var mı?',
+  names: 'Seriler ve yazarlar',
   all: 'Tümü',
   layout: { heading: 'Görünüm', grid: 'Büyük kapaklar', dense: 'Küçük kapaklar', list: 'Liste' },
   emptyMessage: 'Elinin altındaki ilk kitapla başla.',
