@@ -6,6 +6,8 @@ export const motion = {
   hold: 250,
   springBack: 350,
   zoom: 260,
+  /** The longest gap between the two taps of a double tap. */
+  doubleTap: 500,
   pulse: 700,
   toast: 3000,
   toastWithAction: 10_000,

@@ -6,6 +6,7 @@ import { makeStyles, useTheme } from '@/theme';
 import { controlColors, type ControlVariant } from './controlColors';
 import { Icon } from '../text/Icon';
 import { Tappable } from './Tappable';
+import { shieldLastTap } from './TapShield';
 import { Text } from '../text/Text';
 
 export interface Action {
@@ -45,7 +46,10 @@ export function Button({
   return (
     <Tappable
       aria-busy={loading}
-      onPress={() => loading || onPress()}
+      onPress={() => {
+        shieldLastTap();
+        if (!loading) onPress();
+      }}
       style={[styles.target, style]}
       {...rest}
     >

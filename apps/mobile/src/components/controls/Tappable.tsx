@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { instantPressProps } from '@/device/platformViews';
 import { makeStyles } from '@/theme';
+import { isShieldedTap, recordTap } from './TapShield';
 
 interface Props extends Omit<PressableProps, 'style'> {
   /** What a screen reader says, where the text inside doesn't say enough. */
@@ -25,6 +26,7 @@ export function Tappable({
   role = 'button',
   disabled,
   style,
+  onPress,
   ...rest
 }: Props): ReactElement {
   const styles = useStyles();
@@ -33,14 +35,20 @@ export function Tappable({
     onKeyDown(event: KeyPress): void {
       if (event.key !== ' ' || role === 'button' || disabled) return;
       event.preventDefault();
-      if (!event.repeat) rest.onPress?.(event);
+      if (!event.repeat) onPress?.(event);
     },
   };
+  function press(event: GestureResponderEvent): void {
+    if (isShieldedTap(event)) return;
+    recordTap(event);
+    onPress?.(event);
+  }
   return (
     <Pressable
       role={role}
       aria-label={label}
       disabled={disabled}
+      onPress={onPress && press}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -5,6 +5,7 @@ import { Keyboard, View, type LayoutChangeEvent } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { makeStyles, useTheme } from '@/theme';
 import { Button } from '../controls/Button';
+import { recordTap, shieldLastTap, TapShield } from '../controls/TapShield';
 import { Toasts } from '../feedback/Toasts';
 import { Text } from '../text/Text';
 import { SheetBody, type SheetBodyProps } from './SheetBody';
@@ -60,6 +61,11 @@ export function SheetFrame(props: Props): ReactElement {
     if (isOpen) sheet.current?.show();
     else sheet.current?.hide();
   }, [isOpen]);
+  useEffect(() => {
+    // A double tap must neither answer the sheet that it opens, nor fall through one that it closes.
+    shieldLastTap();
+    return shieldLastTap;
+  }, [isOpen]);
 
   /** Returns false so that the library never closes the sheet: only `visible` does. */
   function requestClose(): boolean {
@@ -91,11 +97,17 @@ export function SheetFrame(props: Props): ReactElement {
       indicatorStyle={styles.handle}
       backdropProps={{
         onLayout: onScrimLayout,
+        onPressIn: recordTap,
         ...(title
           ? { 'aria-hidden': true, tabIndex: -1 }
           : { role: 'button', 'aria-label': t('close') }),
       }}
-      ExtraOverlayComponent={isOpen && <Toasts />}
+      ExtraOverlayComponent={
+        <>
+          {isOpen && <Toasts />}
+          <TapShield />
+        </>
+      }
       onRequestClose={requestClose}
       onClose={() => latest.current.onClosed()}
     >
