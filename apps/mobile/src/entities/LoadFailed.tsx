@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MissingRecord } from './MissingRecord';
+import { MissingRecord } from '@/entities/MissingRecord';
 
 /** Takes the place of a screen whose code did not load. */
 export function LoadFailed(): ReactElement {

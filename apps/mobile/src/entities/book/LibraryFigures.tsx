@@ -13,7 +13,7 @@ export function LibraryFigures(): ReactElement {
   return (
     <Figures
       items={COUNTED.map((entity) => ({
-        label: t(`figures.${entity}`),
+        label: t(`figures.${entity}`, { count: library.count(entity) }),
         value: formatNumber(library.count(entity)),
       }))}
     />

@@ -36,8 +36,9 @@ export const en = {
     invalid: 'Enter a page number, such as 120.',
     pastTitle: 'Correct the page count?',
     pastMessage:
-      'This book is saved with {{pages, number}} pages, and you entered page {{page, number}}.',
-    pastEnd: 'Is page {{page, number}} right? This book is saved with {{pages, number}} pages.',
+      'This book is saved as ending on page {{pages, number}}, and you entered page {{page, number}}.',
+    pastEnd:
+      'Is page {{page, number}} right? This book is saved as ending on page {{pages, number}}.',
     pageCount: 'Pages in the book',
     tooFew: 'Enter {{page, number}} or more.',
     lastPage: 'That was the last page.',
@@ -49,7 +50,14 @@ export const en = {
     title: 'This book is no longer here',
     message: 'It may have been deleted on another device.',
   },
-  figures: { book: 'Books', quote: 'Quotes', note: 'Notes' },
+  figures: {
+    book_one: 'Book',
+    book_other: 'Books',
+    quote_one: 'Quote',
+    quote_other: 'Quotes',
+    note_one: 'Note',
+    note_other: 'Notes',
+  },
 };
 
 export const tr: typeof en = {
@@ -103,5 +111,12 @@ export const tr: typeof en = {
     title: 'Bu kitap artık burada değil',
     message: 'Başka bir cihazda silinmiş olabilir.',
   },
-  figures: { book: 'Kitap', quote: 'Alıntı', note: 'Not' },
+  figures: {
+    book_one: 'Kitap',
+    book_other: 'Kitap',
+    quote_one: 'Alıntı',
+    quote_other: 'Alıntı',
+    note_one: 'Not',
+    note_other: 'Not',
+  },
 };

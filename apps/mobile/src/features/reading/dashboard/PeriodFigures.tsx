@@ -71,7 +71,7 @@ export function PeriodFigures({ library, today }: Reading): ReactElement {
           bare
           items={[
             { label: t('time'), value: formatRoughTime(totals.seconds) },
-            { label: t('pages'), value: formatNumber(totals.pages) },
+            { label: t('pages', { count: totals.pages }), value: formatNumber(totals.pages) },
             { label: t('finished'), value: formatNumber(totals.finishes.length) },
             {
               label: t('pace'),

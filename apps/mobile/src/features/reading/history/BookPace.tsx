@@ -22,7 +22,10 @@ export function BookPace({ book }: { book: Book }): ReactElement | null {
   const { secondsLeft, finishDay } = forecastOf(library, book, today);
   const figures = [
     { label: t('figures.time'), value: formatRoughTime(sumBy(sessions, ({ seconds }) => seconds)) },
-    { label: t('figures.sessions'), value: formatNumber(sessions.length) },
+    {
+      label: t('figures.sessions', { count: sessions.length }),
+      value: formatNumber(sessions.length),
+    },
   ];
   if (pace) figures.push({ label: t('figures.pace'), value: formatNumber(Math.round(pace)) });
   if (secondsLeft) figures.push({ label: t('figures.left'), value: formatRoughTime(secondsLeft) });
