@@ -96,7 +96,15 @@ test.describe('on the web', () => {
 
     await page.getByLabel('Code from').fill(code);
     await tap(page, 'Delete my account');
-    await expect(page.getByRole('status')).toContainText('no account for this address');
+    await expect(page.getByRole('status')).toContainText('Your account has been deleted');
     await expect(reader.call(getMe)).rejects.toThrow('unauthorized');
+
+    await page.reload({ waitUntil: 'networkidle' });
+    await page.getByLabel('E-mail address').fill(reader.email);
+    await tap(page, 'Send code');
+    await page.getByRole('checkbox').check();
+    await page.getByLabel('Code from').fill(await server.mailbox.latestCode(reader.email));
+    await tap(page, 'Delete my account');
+    await expect(page.getByRole('status')).toContainText('had no Rafta account');
   });
 });

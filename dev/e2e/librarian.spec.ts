@@ -6,6 +6,7 @@ import type { Client } from '../harness/client';
 import type { ModelLog } from '../standIns/model';
 import { expect, test } from './support/fixtures';
 import { furnish } from './support/furnish';
+import { loseNextReply } from './support/loseReply';
 import { seen, tap } from './support/onScreen';
 
 // Each test counts and scripts the calls of a model of its own.
@@ -183,6 +184,50 @@ test('an unticked note stays out of a retry, and an added one out of the next qu
   await page.getByLabel('Your question').fill('And what else on music?');
   await expect(page.getByRole('checkbox')).toHaveCount(2);
   await expect(page.getByRole('checkbox', { checked: true })).toHaveText([/Music holds/]);
+});
+
+test('Recommend chooses among unread books, and a lost answer is not paid for twice', async ({
+  page,
+  reader,
+  server,
+}) => {
+  const { edits, idOf } = furnish([['Huzur', 'Beş Şehir', 'Kambur', 'Tutunamayanlar']]);
+  const finished = ['Huzur', 'Beş Şehir'].map((title) => ({
+    entity: 'book',
+    entityId: idOf(title),
+    set: { status: 'finished' },
+  }));
+  await reader.seed([...edits, ...finished]);
+  const sheet = page.getByRole('dialog');
+
+  await page.goto('/librarian');
+  await tap(page, 'Recommend');
+  await page.getByRole('radio', { name: 'Unread at home' }).tap();
+  await tap(page, 'Tick the latest');
+  await tap(page, 'Tick all');
+  await tap(page, 'Review and send');
+  await expect(sheet.getByRole('checkbox')).toHaveCount(4);
+  await sheet.getByRole('checkbox', { name: 'Beş Şehir' }).uncheck();
+  await tap(page, 'Cancel');
+  await expect(sheet).toHaveCount(0);
+  await tap(page, 'Review and send');
+  await sheet.getByRole('checkbox', { name: 'Kambur' }).uncheck();
+  await loseNextReply(page, askLibrarian);
+  await agree(page);
+  await expect(page.getByRole('alert')).toContainText('may not have gone through');
+
+  await tap(page, 'Review and send');
+  await expect(sheet.getByRole('checkbox')).toHaveText([/Huzur/, /Tutunamayanlar.*Unread at home/]);
+  await agree(page);
+  await expect(page.getByRole('button', { name: 'Tutunamayanlar' })).toContainText(
+    '4th from the left',
+  );
+  await seen(page, '29 uses left today');
+  expect((await modelOf(server)).calls).toBe(1);
+  expect(await materialSent(server)).toEqual({
+    books: [{ title: 'Huzur', authors: [] }],
+    unread: [{ title: 'Tutunamayanlar', authors: [] }],
+  });
 });
 
 test('a shelf photo’s ticked books land on the chosen shelf, in order', async ({

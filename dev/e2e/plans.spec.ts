@@ -6,6 +6,7 @@ import type { Client } from '../harness/client';
 import { expect, test } from './support/fixtures';
 import { furnish, numbered } from './support/furnish';
 import { seen, tap } from './support/onScreen';
+import { signInAs } from './support/signInAs';
 
 test.use({ ownServer: true });
 
@@ -110,6 +111,77 @@ test('a purchase can be cancelled, fail, wait, renew, run out and be refunded', 
   await atTheStore('refund');
   await planShows(/^Free/);
 });
+
+test('Pro bought on one device opens another, and is never sold twice', async ({
+  page,
+  reader,
+  server,
+  newDevice,
+}) => {
+  const { edits, idOf } = furnish([numbered('Cilt', 6)]);
+  await reader.seed(edits);
+  await server.clock.advance(8 * DAY);
+  const [{ page: open }, { page: cutOff }] = [await newDevice(), await newDevice()];
+  for (const each of [page, open, cutOff]) await daysPass(each, server, 0);
+  await open.goto(`/books/${idOf('Cilt 6')}`);
+  await seen(open, 'This book is read-only');
+  await cutOff.route('**/api/changes*', (route) => route.abort());
+  await cutOff.goto('/pro');
+  await seen(cutOff, 'Subscribe by the year');
+
+  await page.goto('/pro');
+  await page.getByRole('button', { name: 'Subscribe by the year' }).dblclick({ delay: 60 });
+  await expect(open.getByText('This book is read-only')).toBeHidden();
+  await tap(cutOff, 'Subscribe by the year');
+  await seen(cutOff, 'You already have Pro');
+  expect(await server.control('/store')).toHaveLength(1);
+});
+
+for (const outcome of ['paid', 'pending']) {
+  test(`a ${outcome} purchase that is not recorded waits for the account that paid`, async ({
+    page,
+    reader,
+    server,
+    newReader,
+  }) => {
+    async function signOut() {
+      await page.goto('/me');
+      await tap(page, /^Sign out$/);
+      await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).tap();
+      await seen(page, 'Continue with e-mail');
+      await page.unrouteAll();
+    }
+    const failRecording = (options?) =>
+      page.route(
+        '**/api/purchases',
+        (route) => (route.request().method() === 'POST' ? route.abort() : route.fallback()),
+        options,
+      );
+
+    await failRecording();
+    await page.goto('/pro');
+    if (outcome === 'pending')
+      await page.evaluate(() => void (globalThis.nextPurchase = 'pending'));
+    await tap(page, 'Subscribe by the year');
+    await seen(page, outcome === 'paid' ? 'It is safe with the store' : 'waiting for payment');
+
+    const next = await newReader();
+    await signOut();
+    await signInAs(page, server, next.email);
+    await page.goto('/pro');
+    await tap(page, 'Restore purchases');
+    await seen(page, 'belongs to another Rafta account');
+
+    await signOut();
+    await failRecording({ times: 1 });
+    await signInAs(page, server, reader.email);
+    await expect.poll(() => server.control('/store')).toHaveLength(1);
+    const [{ id }] = await server.control('/store');
+    await server.control('/store', { id, event: 'pay' });
+    await expect.poll(() => reader.call(getMe)).toHaveProperty('plan', 'pro_sub');
+    expect(await next.call(getMe)).toHaveProperty('plan', 'trial');
+  });
+}
 
 test.describe('on a server without services', () => {
   test.use({

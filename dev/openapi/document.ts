@@ -1,4 +1,9 @@
-import { errorReplySchema, imageBytes } from '@rafta/types';
+import {
+  errorReplySchema,
+  IDEMPOTENCY_HEADER,
+  imageBytes,
+  takesIdempotencyKey,
+} from '@rafta/types';
 import { z } from 'zod';
 import { version } from '../../package.json';
 import { fromRoot } from '../paths';
@@ -29,7 +34,12 @@ const contentOf = (schema: z.ZodType, io: Direction): object =>
     ? { 'image/*': {} }
     : { 'application/json': { schema: schemaOf(schema, io) } };
 
-function parametersOf(place: 'path' | 'query', shape: z.ZodObject | undefined): object[] {
+const RETRY_HEADERS = z.object({ [IDEMPOTENCY_HEADER]: z.uuid().optional() });
+
+function parametersOf(
+  place: 'path' | 'query' | 'header',
+  shape: z.ZodObject | undefined,
+): object[] {
   if (!shape) return [];
   const { properties = {}, required = [] } = schemaOf(shape, 'input');
   return Object.entries(properties).map(([name, schema]) => ({
@@ -47,7 +57,11 @@ function operationOf({ area, name, endpoint }: NamedEndpoint): object {
     tags: [area],
     summary,
     security: { public: [], reader: [{ token: [] }], staff: [{ token: ['staff'] }] }[access],
-    parameters: [...parametersOf('path', params), ...parametersOf('query', query)],
+    parameters: [
+      ...parametersOf('path', params),
+      ...parametersOf('query', query),
+      ...(takesIdempotencyKey(endpoint) ? parametersOf('header', RETRY_HEADERS) : []),
+    ],
     requestBody: body && { required: true, content: contentOf(body, 'input') },
     responses: {
       ...(reply

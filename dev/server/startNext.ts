@@ -5,9 +5,9 @@ import { clientFor, type Client } from '../harness/client';
 import { fromRoot, temporaryDir } from '../paths';
 import { closable, type Closable } from '../teardown';
 import { spawnServer, type ServerProcess } from './spawnServer';
-import { startSurroundings, type Placement } from './surroundings';
+import { startSurroundings, type Placement, type Surroundings } from './surroundings';
 
-export type NextServer = Closable<Client & ServerProcess>;
+export type NextServer = Closable<Client & ServerProcess & Surroundings>;
 
 /** The production server, as an operator runs it, with the stand-ins as its services. */
 export const startNext = (placement: Placement = {}): Promise<NextServer> =>
@@ -23,5 +23,5 @@ export const startNext = (placement: Placement = {}): Promise<NextServer> =>
       RAFTA_SERVICES: join(bundled, 'services.js'),
       ...environment,
     });
-    return { ...server, ...clientFor({ url: server.url, mailboxUrl }) };
+    return { ...server, ...clientFor({ url: server.url, mailboxUrl }), environment };
   });

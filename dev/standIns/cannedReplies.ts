@@ -5,7 +5,7 @@ export interface ChatRequest {
 }
 
 type Material =
-  | { books: NamedBook[] }
+  | { books: NamedBook[]; unread?: NamedBook[] }
   | { passages: (Passage & { number: number })[] }
   | (NamedBook & { read: string });
 
@@ -50,6 +50,11 @@ export function cannedReply({ messages: [system, user] }: ChatRequest): object {
   const turkish = String(system?.content).includes('in Turkish');
   const material = JSON.parse(user.content) as Material;
 
+  if ('books' in material && material.unread) {
+    const read = material.books[0]?.title;
+    const reason = turkish ? `${read} üstüne iyi gider.` : `It follows well after ${read}.`;
+    return { suggestions: material.unread.slice(0, 5).map((book) => ({ ...book, reason })) };
+  }
   if ('books' in material) {
     const suggestions = SUGGESTED.map(({ en, tr, ...book }, at) => {
       const read = material.books[at % material.books.length]?.title;

@@ -35,6 +35,7 @@ const FIXED_NUMBERS = [
   'reading.weeks.title',
   'report.tooLong',
   'signIn.code.text',
+  'upNext.full',
 ];
 
 it('gives every counted text both forms', () => {

@@ -1,10 +1,11 @@
 import '@/startup/strings';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { Suspense, useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '@/api/queries';
+import { TapShield } from '@/components/controls/TapShield';
 import { Toasts } from '@/components/feedback/Toasts';
 import { onForeground } from '@/device/foreground';
 import { onReconnect } from '@/device/network';
@@ -13,12 +14,18 @@ import { hideSplash } from '@/device/splash';
 import { DiscardSheet } from '@/components/sheets/DiscardSheet';
 import { AppThemeProvider } from '@/features/account/settings/AppThemeProvider';
 import { AppNavigator } from '@/navigation/AppNavigator';
+import { lazyScreen } from '@/navigation/screenTable';
 import { CrashScreen } from '@/screens/shell/CrashScreen';
 import { OpenFailedScreen } from '@/screens/shell/OpenFailedScreen';
 import { useSession } from '@/state/session';
 import { useSettings } from '@/state/settings';
 import { catchUpSession, resumeSession } from '@/state/signIn';
 import { syncSoon } from '@/state/syncStatus';
+
+const AccountDeletedScreen = lazyScreen(
+  () => import('@/screens/account/AccountDeletedScreen'),
+  'AccountDeletedScreen',
+);
 
 function App(): ReactElement {
   const phase = useSession((session) => session.phase);
@@ -38,9 +45,13 @@ function App(): ReactElement {
           <AppThemeProvider>
             <ErrorBoundary FallbackComponent={CrashScreen} onReset={() => setCrashed(true)}>
               {phase === 'failed' && <OpenFailedScreen />}
-              {started && phase !== 'failed' && <AppNavigator ignoreLaunchLink={crashed} />}
+              <Suspense>{phase === 'deleted' && <AccountDeletedScreen />}</Suspense>
+              {(phase === 'ready' || phase === 'signedOut') && (
+                <AppNavigator ignoreLaunchLink={crashed} />
+              )}
               <DiscardSheet />
               <Toasts />
+              <TapShield />
             </ErrorBoundary>
           </AppThemeProvider>
         </QueryClientProvider>

@@ -1,7 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { deleteMe, getMe, requestCode, updateMe } from '@rafta/types/endpoints/account';
+import {
+  deleteByCode,
+  deleteMe,
+  getMe,
+  requestCode,
+  updateMe,
+  verifyCode,
+} from '@rafta/types/endpoints/account';
 import { createCircle, joinCircle, listCircles, share } from '@rafta/types/endpoints/circles';
 import { block, follow } from '@rafta/types/endpoints/community';
+import { askLibrarian } from '@rafta/types/endpoints/librarian';
 import { uploadCover, uploadShelfPhoto } from '@rafta/types/endpoints/media';
 import { decide, fileReport } from '@rafta/types/endpoints/moderation';
 import { registerPush } from '@rafta/types/endpoints/notices';
@@ -16,7 +24,7 @@ import { readers } from '../src/server/platform/db/tables/account';
 import { digest } from '../src/server/platform/digest';
 import { JOBS } from '../src/server/host/modules';
 import { runDueJobs } from '../src/server/platform/jobs/scheduler';
-import { summarize } from './librarian/support';
+import { SUMMARY } from './librarian/support';
 import { platformProof } from './support/platformProof';
 import { factsInDatabase } from './support/schemaFacts';
 import { shelfPicture } from './support/shelfPicture';
@@ -85,7 +93,7 @@ it('leaves a deleted reader’s id and address in no table', async () => {
   await dealWith(friend, leaver);
   await leaver.call(block, { params: { readerId: (await neighbour('geveze')).user.id } });
   await foe.call(block, { params: { readerId: id } });
-  await summarize(leaver);
+  await leaver.call(askLibrarian, { body: { ...SUMMARY, requestId: randomUUID() } });
   await leaver.call(recordPurchase, { body: { receipt: 'local:yearly:paid:leaver' } });
   await leaver.call(uploadCover, { body: await shelfPicture() });
   await leaver.call(uploadShelfPhoto, { body: await shelfPicture() });
@@ -128,4 +136,25 @@ it('deletes all the same where Apple’s sign-in cannot be revoked, and says so'
   const deleted = await callerFor(server.url, token)(deleteMe);
   expect(deleted.stillListedAtApple).toBe(true);
   expect(await tablesHolding([deleted.id])).toEqual([]);
+});
+
+it('mails a code that says that it deletes, does nothing else, and tells of no account', async () => {
+  const email = newEmail();
+  const reader = await server.signIn(email);
+  async function codeFor(purpose, language = 'en') {
+    await server.call(requestCode, { body: { email, purpose, language } });
+    return { body: { email, code: await server.mailbox.latestCode(email) } };
+  }
+  const latestMail = async () => (await server.mailbox.messages(email))[0].text;
+
+  await expect(server.call(deleteByCode, await codeFor('sign_in'))).rejects.toThrow('code_wrong');
+  const proof = await codeFor('deletion');
+  expect(await latestMail()).toContain('deletes your Rafta account');
+  await expect(server.call(verifyCode, proof)).rejects.toThrow('code_wrong');
+  expect(await server.call(deleteByCode, proof)).toHaveProperty('hadAccount', true);
+  await expect(reader.call(getMe)).rejects.toThrow('unauthorized');
+
+  const again = await codeFor('deletion', 'tr');
+  expect(await latestMail()).toContain('kalıcı olarak silinir');
+  expect(await server.call(deleteByCode, again)).toHaveProperty('hadAccount', false);
 });

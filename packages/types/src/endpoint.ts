@@ -17,6 +17,8 @@ export interface Endpoint {
   readonly maxBytes?: number;
   /** Without one, success is 204. */
   readonly reply?: z.ZodType;
+  /** Repeating this write is harmless, so its reply is not held for a retry. */
+  readonly repeatable?: true;
 }
 
 type RequestPart = 'params' | 'query' | 'body';
@@ -32,6 +34,14 @@ export type ReplyOf<E extends Endpoint> = E extends { reply: z.ZodType }
   : void;
 
 export const endpoint = <const E extends Endpoint>(definition: E): E => definition;
+
+export const takesIdempotencyKey = ({ method, repeatable }: Endpoint): boolean =>
+  method !== 'GET' && !repeatable;
+
+export const IDEMPOTENCY_HEADER = 'idempotency-key';
+
+/** The id of the token's account, so that a refusal can say that the account was deleted. */
+export const ACCOUNT_HEADER = 'x-rafta-account';
 
 export const APP_VERSION_HEADER = 'x-rafta-version';
 

@@ -32,6 +32,7 @@ export const ERROR_STATUS = {
 
   // Account
   identity_refused: 400,
+  account_deleted: 401,
   receipt_invalid: 400,
   receipt_taken: 409,
   purchase_pending: 409,

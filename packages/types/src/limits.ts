@@ -14,12 +14,15 @@ export const LIMITS = {
   fetchSeconds: 8,
   codeTries: 5,
   codeMinutes: 10,
+  /** For how long a retry gets the first try's reply. */
+  heldReplyMinutes: 10,
 } as const;
 
 export const LIBRARIAN_LIMITS = {
   /** Per day with Pro or the trial, and per month otherwise. */
   uses: { day: 30, month: 10 },
   reads: 40,
+  unread: 60,
   passages: 20,
   passageCharacters: 24_000,
   questionCharacters: 500,

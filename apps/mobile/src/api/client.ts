@@ -1,4 +1,6 @@
+import { withIdempotencyKey } from '@rafta/logic/requests';
 import {
+  ACCOUNT_HEADER,
   APP_VERSION_HEADER,
   errorReplySchema,
   imageBytes,
@@ -17,6 +19,8 @@ const TIMEOUT_MS = 20_000;
 
 export class ApiError extends Error {
   override readonly name = 'ApiError';
+  /** It was a write, and the server may have carried it out. */
+  isUnconfirmed = false;
 
   constructor(
     /** `offline` where no reply came from our server. */
@@ -38,7 +42,9 @@ export interface CallOptions {
 
 interface Credentials {
   token: string;
+  userId: string;
   onRejected: () => void;
+  onDeleted: () => void;
 }
 
 let credentials: Credentials | null = null;
@@ -75,48 +81,73 @@ function isFromOurServer({ reply }: Endpoint, { status, headers, data }: AxiosRe
   return hasShapeOf(reply, data);
 }
 
-function toApiError(error: unknown): ApiError {
+function toApiError({ method }: Endpoint, error: unknown): ApiError {
   const { data, status = 0 } = (axios.isAxiosError<unknown>(error) && error.response) || {};
   const refusal = errorReplySchema.safeParse(data).data?.error;
   if (refusal) return new ApiError(refusal.code as ErrorCode, refusal.message, refusal.resetsAt);
-  if (status < HttpStatusCode.BadRequest) return new ApiError('offline', 'No reply came.');
-  const code = status === HttpStatusCode.PayloadTooLarge ? 'too_large' : 'internal';
-  return new ApiError(code, `A proxy answered ${status}.`);
+  const fromProxy = `A proxy answered ${status}.`;
+  if (status === HttpStatusCode.PayloadTooLarge) return new ApiError('too_large', fromProxy);
+  const unanswered =
+    status < HttpStatusCode.BadRequest
+      ? new ApiError('offline', 'No reply came.')
+      : new ApiError('internal', fromProxy);
+  unanswered.isUnconfirmed = method !== 'GET';
+  return unanswered;
 }
 
-/** Calls one endpoint of the contract. Whatever goes wrong, it throws an `ApiError`. */
+async function send(
+  endpoint: Endpoint,
+  request: object,
+  headers: Record<string, string | undefined>,
+  { signal, timeoutMs = TIMEOUT_MS }: CallOptions,
+): Promise<unknown> {
+  const { params, query, body } = request as Partial<Record<string, Record<string, unknown>>>;
+  const response = await http.request({
+    method: endpoint.method,
+    url: endpoint.path.replace(/\{(\w+)\}/g, (_, name: string) =>
+      encodeURIComponent(String(params?.[name])),
+    ),
+    params: query,
+    // Axios sends the whole buffer behind a view, so the bytes get one of their own.
+    data: body instanceof Uint8Array ? new Uint8Array(body).buffer : body,
+    headers: {
+      ...headers,
+      ...(endpoint.body === imageBytes && { 'Content-Type': 'application/octet-stream' }),
+    },
+    responseType: endpoint.reply === imageBytes ? 'arraybuffer' : 'json',
+    signal,
+    timeout: timeoutMs,
+  });
+  if (!isFromOurServer(endpoint, response)) throw new Error('Something else answered.');
+  return endpoint.reply === imageBytes ? new Uint8Array(response.data) : response.data;
+}
+
+/**
+ * Calls one endpoint of the contract. Whatever goes wrong, it throws an `ApiError`. Repeating a
+ * write that failed has one effect, even if the first try reached the server.
+ */
 export async function call<E extends Endpoint>(
   endpoint: E,
   request: RequestOf<E>,
   options: CallOptions = {},
 ): Promise<ReplyOf<E>> {
-  const { params, query, body } = request as Partial<Record<string, Record<string, unknown>>>;
   const token = endpoint.access === 'public' ? undefined : (options.token ?? credentials?.token);
+  const identity = {
+    Authorization: token && `Bearer ${token}`,
+    [ACCOUNT_HEADER]: token === credentials?.token ? credentials?.userId : undefined,
+  };
   try {
-    const response = await http.request({
-      method: endpoint.method,
-      url: endpoint.path.replace(/\{(\w+)\}/g, (_, name: string) =>
-        encodeURIComponent(String(params?.[name])),
-      ),
-      params: query,
-      // Axios sends the whole buffer behind a view, so the bytes get one of their own.
-      data: body instanceof Uint8Array ? new Uint8Array(body).buffer : body,
-      headers: {
-        ...(token && { Authorization: `Bearer ${token}` }),
-        ...(endpoint.body === imageBytes && { 'Content-Type': 'application/octet-stream' }),
-      },
-      responseType: endpoint.reply === imageBytes ? 'arraybuffer' : 'json',
-      signal: options.signal,
-      timeout: options.timeoutMs ?? TIMEOUT_MS,
-    });
-    if (!isFromOurServer(endpoint, response)) throw new Error('Something else answered.');
-    const reply: unknown =
-      endpoint.reply === imageBytes ? new Uint8Array(response.data) : response.data;
+    const reply = await withIdempotencyKey(endpoint, request, (key) =>
+      send(endpoint, request, { ...identity, ...key }, options),
+    );
     return reply as ReplyOf<E>;
   } catch (thrown) {
-    const error = toApiError(thrown);
+    const error = toApiError(endpoint, thrown);
     // A late refusal of an earlier token says nothing about the present one.
-    if (error.code === 'unauthorized' && token === credentials?.token) credentials?.onRejected();
+    if (token === credentials?.token) {
+      if (error.code === 'unauthorized') credentials?.onRejected();
+      if (error.code === 'account_deleted') credentials?.onDeleted();
+    }
     throw error;
   }
 }

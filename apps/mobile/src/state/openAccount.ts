@@ -5,6 +5,8 @@ import { requestPersistentStorage } from '@/device/persistentStorage';
 import { lockStore } from '@/device/storeLock';
 import { activeReplica, notifyListeners, setActiveReplica } from './activeReplica';
 import { watchEntitlement } from './plan';
+import { followServerChanges, onServerChange } from './serverChanges';
+import { refreshUser } from './session';
 import { showError } from './showError';
 import { accountDatabase, accountStorage } from './storage';
 import { startSync } from './syncStatus';
@@ -29,10 +31,10 @@ export async function openAccount(userId: string): Promise<void> {
   setActiveReplica(replica);
   requestPersistentStorage();
   if (replica.queue.hasLostChanges) showError({ code: 'changes_lost' });
-  const stopWatching = watchEntitlement();
+  const stops = [watchEntitlement(), followServerChanges(), onServerChange('account', refreshUser)];
   const stopSync = startSync(userId, replica);
   close = async () => {
-    stopWatching();
+    for (const stop of stops) stop();
     await stopSync();
     setActiveReplica(null);
     await replica.idle();

@@ -5,6 +5,8 @@ import { createPersistedStore } from '@/lib/persistedStore';
 export interface SignedIn {
   token: string;
   user: User;
+  /** The server has said that this account was deleted. */
+  isDeleted?: boolean;
 }
 
 /** One keychain item, so that a token is never found beside another reader's details. */

@@ -6,8 +6,11 @@ import { call } from '@/api/client';
 import { updateSavedUser } from './savedSession';
 
 export interface Session {
-  /** `failed`: the keychain or the reader's store would not open. */
-  phase: 'starting' | 'signedOut' | 'ready' | 'failed';
+  /**
+   * `failed`: the keychain or the reader's store would not open.
+   * `deleted`: the account is gone, and its store is open only to be exported.
+   */
+  phase: 'starting' | 'signedOut' | 'ready' | 'failed' | 'deleted';
   user: User | null;
   failure?: unknown;
   /** The reader whose token the server stopped accepting. */

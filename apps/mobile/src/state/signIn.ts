@@ -1,8 +1,8 @@
-import type { ReplyOf } from '@rafta/types';
+import { MINUTE_MS } from '@rafta/logic/dates';
 import { deleteMe, signOut as revokeToken } from '@rafta/types/endpoints/account';
 import { call, setCredentials } from '@/api/client';
 import { queryClient } from '@/api/queries';
-import { errorCode } from '@/i18n/errors';
+import { errorCode, errorMessage } from '@/i18n/errors';
 import { closeAccount, eraseAccount, openAccount } from './openAccount';
 import {
   readSavedSession,
@@ -12,21 +12,38 @@ import {
 } from './savedSession';
 import { refreshUser, useSession, type Session } from './session';
 import { showError } from './showError';
+import { closeOrders } from './storeOrders';
+import { showToast } from './toasts';
 
 const DELETION_TIMEOUT_MS = 120_000;
+/** A deletion that is heard of later than this after the reader asked may be another one. */
+const DELETION_CONSENT_MS = 10 * MINUTE_MS;
 
 /** During a deletion, a refused token means only that the deletion succeeded. */
 let isDeleting = false;
+let deletionAskedAt = -Infinity;
+let opening: Promise<void> | undefined;
 
-async function openSession({ token, user }: SignedIn): Promise<void> {
-  setCredentials({ token, onRejected: () => void expireSession().catch(showError) });
-  useSession.setState({ user });
+async function openStore({ user, isDeleted }: SignedIn): Promise<void> {
   const outcome = await openAccount(user.id).then(
-    (): Partial<Session> => ({ phase: 'ready', expired: undefined }),
+    (): Partial<Session> => ({ phase: isDeleted ? 'deleted' : 'ready', expired: undefined }),
     (failure: unknown): Partial<Session> => ({ phase: 'failed', failure }),
   );
   // The server may have refused the token while the store was opening.
   if (useSession.getState().user) useSession.setState(outcome);
+}
+
+function openSession(signedIn: SignedIn): Promise<void> {
+  const { token, user } = signedIn;
+  deletionAskedAt = -Infinity;
+  setCredentials({
+    token,
+    userId: user.id,
+    onRejected: () => void expireSession().catch(showError),
+    onDeleted: () => void handleDeletion().catch(showError),
+  });
+  useSession.setState({ user });
+  return (opening = openStore(signedIn));
 }
 
 async function closeSession(expired?: Session['expired']): Promise<void> {
@@ -97,20 +114,50 @@ export async function abandonSession(): Promise<void> {
   await closeSession();
 }
 
-/** Deletes the account on the server, and then all that this device holds of it. */
-export async function deleteAccount(): Promise<ReplyOf<typeof deleteMe>> {
-  isDeleting = true;
-  try {
-    const deleted = await call(deleteMe, {}, { timeoutMs: DELETION_TIMEOUT_MS });
-    await removeFromDevice();
-    return deleted;
-  } finally {
-    isDeleting = false;
-  }
-}
-
 export async function removeFromDevice(): Promise<void> {
   const { user } = useSession.getState();
   await signOut();
   if (user) await eraseAccount(user.id);
+}
+
+/** What the account paid for on this device can then be restored to another. */
+export async function eraseDeletedAccount(): Promise<void> {
+  const { user } = useSession.getState();
+  await removeFromDevice();
+  if (user) await closeOrders(user.id);
+}
+
+/** Deletes the account on the server, and then all that this device holds of it. */
+export async function deleteAccount(): Promise<{ stillListedAtApple?: boolean }> {
+  isDeleting = true;
+  deletionAskedAt = Date.now();
+  try {
+    const deleted = await call(deleteMe, {}, { timeoutMs: DELETION_TIMEOUT_MS }).catch(
+      (error: unknown) => {
+        if (errorCode(error) !== 'account_deleted') throw error;
+        return {};
+      },
+    );
+    await eraseDeletedAccount();
+    return deleted;
+  } finally {
+    isDeleting = false;
+    // If only the reply was lost, the refusal of this request confirms the deletion.
+    void refreshUser();
+  }
+}
+
+/** Unless the reader has just asked for it here, nothing is erased before they could export it. */
+async function handleDeletion(): Promise<void> {
+  if (isDeleting) return;
+  setCredentials(null);
+  if (Date.now() - deletionAskedAt < DELETION_CONSENT_MS) {
+    await eraseDeletedAccount();
+    return showToast(errorMessage({ code: 'account_deleted' }));
+  }
+  await updateSavedSession(({ current }) => ({
+    current: current && { ...current, isDeleted: true },
+  }));
+  await opening;
+  if (useSession.getState().phase === 'ready') useSession.setState({ phase: 'deleted' });
 }

@@ -11,3 +11,10 @@ export const deviceStorage = createPersistedStore(createAsyncStorage('device'));
 export const accountStorage = memoize((userId: string) =>
   createPersistedStore(createAsyncStorage(accountDatabase(userId))),
 );
+
+export const DRAFT_KEY_PREFIX = 'draft/';
+
+export async function draftKeys(store: ReturnType<typeof accountStorage>): Promise<string[]> {
+  const keys = await store.withStorage((disk) => disk.getAllKeys());
+  return keys.filter((key) => key.startsWith(DRAFT_KEY_PREFIX));
+}

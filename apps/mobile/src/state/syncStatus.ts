@@ -7,6 +7,7 @@ import { shallow } from 'zustand/shallow';
 import { onForeground } from '@/device/foreground';
 import { onReconnect } from '@/device/network';
 import { activeReplica, onReplicaChange } from './activeReplica';
+import { onServerChange } from './serverChanges';
 import { useSession } from './session';
 import { showError } from './showError';
 import { SyncRunner, type SyncProgress } from './SyncRunner';
@@ -65,6 +66,7 @@ export function startSync(userId: string, replica: LibraryReplica): () => Promis
     onReplicaChange(() => reportQueue(replica)),
     onReconnect(run),
     onForeground(run),
+    onServerChange('records', run),
     useSession.subscribe(syncSoon),
   ];
   reportQueue(replica);

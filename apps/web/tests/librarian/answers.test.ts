@@ -114,3 +114,25 @@ describe('a shelf photo', () => {
     expect(await remainingFor(owner)).toBe(30);
   });
 });
+
+it('suggests only the unread books that were offered, and charges nothing for others', async () => {
+  const { call } = await server.signIn(newEmail());
+  const unread = [
+    { title: 'Şiirler', authors: ['Orhan Veli Kanık'] },
+    { title: 'Şiirler', authors: ['Ahmet Hamdi Tanpınar'] },
+  ];
+  const body = { kind: 'recommend', consent: true, books: [{ title: 'Huzur' }], unread };
+  const invented = { title: 'Stoner', authors: ['John Williams'], reason: 'Quiet.' };
+  const misspelled = { title: 'SIIRLER', authors: ['Tanpınar'], reason: 'The same voice.' };
+  const replies = [[invented], [invented, misspelled, misspelled]];
+  await server.control(
+    '/model',
+    replies.map((suggestions) => ({ content: JSON.stringify({ suggestions }) })),
+  );
+
+  await expect(call(askLibrarian, { body })).rejects.toThrow('librarian_failed');
+  expect(await call(askLibrarian, { body })).toMatchObject({
+    suggestions: [{ ...unread[1], reason: 'The same voice.' }],
+    remaining: 29,
+  });
+});

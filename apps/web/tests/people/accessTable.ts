@@ -40,6 +40,7 @@ export const ACCESS = {
   'GET /api/health': [everyone(ok)],
   'POST /api/auth/code': [everyone(ok), ({ subject: { email } }) => ({ body: { email } })],
   'POST /api/auth/verify': [everyone('code_expired'), theirCode],
+  'POST /api/auth/delete': [everyone('code_expired'), theirCode],
   'POST /api/auth/nonce': [everyone(ok)],
   'GET /api/auth/platform': [everyone(ok)],
   'POST /api/auth/platform': [
@@ -54,6 +55,7 @@ export const ACCESS = {
   'GET /api/purchases': [signedIn(ok)],
   'POST /api/purchases': [signedIn('receipt_invalid'), body({ receipt: 'x' })],
 
+  'GET /api/changes': [signedIn(ok)],
   'GET /api/sync': [signedIn(ok)],
   'POST /api/sync': [
     signedIn(ok),

@@ -1,6 +1,7 @@
 import type { Book } from '@rafta/types';
 import type { NamedBook } from '@rafta/types/endpoints/librarian';
 import type { Library } from '../library';
+import { booksToPickFrom } from '../reading';
 import { compareKeys } from '../text';
 
 export const canSummarize = (book: Book): boolean => book.currentPage > 0;
@@ -19,6 +20,16 @@ export function booksRead(library: Library): Book[] {
     .filter(({ id, status }) => status === 'finished' || status === 'reading' || finishedOn.has(id))
     .map((book) => ({ book, date: finishedOn.get(book.id) ?? '' }))
     .sort((a, b) => compareKeys(b.date, a.date))
+    .map(({ book }) => book);
+}
+
+/** The books that Recommend may choose among: those closest to the reads first, then the newest. */
+export function unreadAtHome(library: Library, reads: readonly Book[]): Book[] {
+  const traitsOf = ({ authors, topics }: Book): string[] => [...authors, ...topics];
+  const familiar = new Set(reads.flatMap(traitsOf));
+  return booksToPickFrom(library)
+    .map((book) => ({ book, shared: traitsOf(book).filter((trait) => familiar.has(trait)).length }))
+    .sort((a, b) => b.shared - a.shared || compareKeys(b.book.addedAt, a.book.addedAt))
     .map(({ book }) => book);
 }
 

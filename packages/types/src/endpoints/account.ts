@@ -3,12 +3,19 @@ import { CODE_LENGTH, emailSchema, nicknameSchema, signedInSchema, userSchema } 
 import { endpoint } from '../endpoint';
 import { appLanguage, id, label } from '../fields';
 
+const codePurpose = z.enum(['sign_in', 'deletion']);
+export type CodePurpose = z.output<typeof codePurpose>;
+
 export const requestCode = endpoint({
   method: 'POST',
   path: '/api/auth/code',
-  summary: 'Mail a one-time sign-in code',
+  summary: 'Mail a one-time code that signs in, or one that deletes the account',
   access: 'public',
-  body: z.object({ email: emailSchema, language: appLanguage.optional() }),
+  body: z.object({
+    email: emailSchema,
+    language: appLanguage.optional(),
+    purpose: codePurpose.default('sign_in'),
+  }),
 });
 
 export const verifyCode = endpoint({
@@ -36,6 +43,7 @@ export const signOut = endpoint({
   path: '/api/auth/sign-out',
   summary: 'Revoke the token of this request',
   access: 'reader',
+  repeatable: true,
 });
 
 export const signOutOthers = endpoint({
@@ -59,10 +67,20 @@ export const deleteMe = endpoint({
   path: '/api/me',
   summary: 'Delete the account and all that it holds; the reply is the reader as they were',
   access: 'reader',
+  repeatable: true,
   reply: userSchema.extend({
     /** Their sign-in with Apple could not be revoked, so they have to remove it there. */
     stillListedAtApple: z.boolean(),
   }),
+});
+
+export const deleteByCode = endpoint({
+  method: 'POST',
+  path: '/api/auth/delete',
+  summary: 'Delete the account of an address, if it has one, with a code mailed for that purpose',
+  access: 'public',
+  body: verifyCode.body.pick({ email: true, code: true }),
+  reply: deleteMe.reply.pick({ stillListedAtApple: true }).extend({ hadAccount: z.boolean() }),
 });
 
 export const updateMe = endpoint({
@@ -70,6 +88,7 @@ export const updateMe = endpoint({
   path: '/api/me',
   summary: 'Change the nickname, the time zone or whether follow requests are accepted',
   access: 'reader',
+  repeatable: true,
   body: z
     .strictObject({ nickname: nicknameSchema, acceptsRequests: z.boolean(), timeZone: label(64) })
     .partial(),

@@ -32,6 +32,7 @@ const consented = z.object({
   consent: z.literal(true),
   /** The answer's language. Without it, Accept-Language decides. */
   language: appLanguage.optional(),
+  requestId: label(100).optional().describe('Serves as the Idempotency-Key: a retry costs no use.'),
 });
 
 const librarianRequest = z.discriminatedUnion('kind', [
@@ -41,6 +42,12 @@ const librarianRequest = z.discriminatedUnion('kind', [
       .array(namedBook.extend({ stars: z.int().min(1).max(5).optional() }))
       .min(1)
       .max(LIBRARIAN_LIMITS.reads),
+    unread: z
+      .array(namedBook)
+      .min(1)
+      .max(LIBRARIAN_LIMITS.unread)
+      .optional()
+      .describe('The only books that may be suggested.'),
   }),
   consented.extend({ kind: z.literal('summary'), book: namedBook.extend({ page: page.min(1) }) }),
   consented.extend({

@@ -43,6 +43,7 @@ export const keepCover = endpoint({
   path: `${COVERS}/{id}`,
   summary: 'Keep a search result’s cover for good, and learn its colour',
   access: 'reader',
+  repeatable: true,
   params,
   reply: cover,
 });

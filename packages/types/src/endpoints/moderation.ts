@@ -52,6 +52,7 @@ export const staffSignOut = endpoint({
   path: '/api/staff/session',
   summary: 'End a moderator’s sign-in',
   access: 'staff',
+  repeatable: true,
 });
 
 /** A name as it was seen; `id` is the reader or circle that bore it. */

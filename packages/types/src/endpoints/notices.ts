@@ -39,6 +39,7 @@ export const markNoticesSeen = endpoint({
   path: '/api/notices/seen',
   summary: 'Mark the notices up to an instant as seen',
   access: 'reader',
+  repeatable: true,
   body: z.object({ upTo: instant }),
 });
 
@@ -47,5 +48,6 @@ export const registerPush = endpoint({
   path: '/api/push',
   summary: 'Push notices to this device until it signs out',
   access: 'reader',
+  repeatable: true,
   body: z.object({ token: label(512), language: appLanguage }),
 });

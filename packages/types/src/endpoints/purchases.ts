@@ -19,6 +19,7 @@ export const recordPurchase = endpoint({
   path: '/api/purchases',
   summary: 'Have a store’s receipt verified, and get the plan that follows from it',
   access: 'reader',
+  repeatable: true,
   body: z.strictObject({ receipt: label(60_000) }),
   reply: userSchema,
 });

@@ -18,6 +18,7 @@ export const pushChanges = endpoint({
   path: '/api/sync',
   summary: 'Apply changes in order; a refused one blocks no other',
   access: 'reader',
+  repeatable: true,
   maxBytes: LIMITS.bytesPerPush,
   body: z.object({
     // Only the id is checked here, so that one malformed change is refused alone.

@@ -17,6 +17,7 @@ export const readShopPage = endpoint({
   path: '/api/shop-pages',
   summary: 'Read the title, store and price on a shop’s page, from its `html` if that has a price',
   access: 'reader',
+  repeatable: true,
   body: z.object({ url: wishItem.schema.shape.url, html: z.string().optional() }),
   maxBytes: LIMITS.fetchedBytes,
   reply: productSchema,

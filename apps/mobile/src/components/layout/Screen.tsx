@@ -28,6 +28,7 @@ interface Props {
   bleedTop?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
   onScroll?: ScrollViewProps['onScroll'];
+  refreshControl?: ScrollViewProps['refreshControl'];
   testID?: string;
   children?: ReactNode;
 }
@@ -40,6 +41,7 @@ export function Screen({
   bleedTop,
   contentStyle,
   onScroll,
+  refreshControl,
   testID,
   children,
 }: Props): ReactElement {
@@ -81,6 +83,7 @@ export function Screen({
             {scroll ? (
               <ScrollView
                 onScroll={onScroll}
+                refreshControl={refreshControl}
                 scrollEventThrottle={onScroll && FRAME_MS}
                 tabIndex={0}
                 keyboardShouldPersistTaps="handled"

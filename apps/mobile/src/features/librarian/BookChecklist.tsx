@@ -13,7 +13,7 @@ interface Props {
   books: readonly Book[];
   ticked: readonly string[];
   onToggle: (bookId: string) => void;
-  detailOf: (book: Book) => string;
+  detailOf?: (book: Book) => string;
 }
 
 const PAGE_SIZE = 15;
@@ -45,7 +45,7 @@ export function BookChecklist({ books, ticked, onToggle, detailOf }: Props): Rea
             selected={ticked.includes(book.id)}
             onPress={() => onToggle(book.id)}
           >
-            <Meta parts={detailOf(book)} />
+            {detailOf && <Meta parts={detailOf(book)} />}
           </BookRow>
         ))}
         {listed.length === 0 && <Text tone="muted">{t('noMatch')}</Text>}

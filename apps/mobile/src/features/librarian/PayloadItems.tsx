@@ -46,8 +46,15 @@ export function PayloadItems({ payload, unticked, onToggle }: Props): ReactNode 
 
   switch (payload.kind) {
     case 'recommend':
-      return payload.books.map(({ id, title, authors, stars }) =>
-        optional(id, title, line([authors.join(', '), stars && t('stars', { count: stars })])),
+      return (
+        <>
+          {payload.books.map(({ id, title, authors, stars }) =>
+            optional(id, title, line([authors.join(', '), stars && t('stars', { count: stars })])),
+          )}
+          {payload.unread?.map(({ id, title, authors }) =>
+            optional(id, title, line([authors.join(', '), t('recommend.sources.home')])),
+          )}
+        </>
       );
     case 'summary': {
       const { title, authors, page } = payload.book;

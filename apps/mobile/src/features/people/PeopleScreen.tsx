@@ -5,6 +5,7 @@ import { IconButton } from '@/components/controls/IconButton';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { useNavigation } from '@/lib/navigation';
+import { PullToRefresh } from './PullToRefresh';
 
 type Props = Pick<ComponentProps<typeof TopBar>, 'title' | 'meta' | 'actions'> &
   Pick<ComponentProps<typeof Screen>, 'scroll' | 'width' | 'footer' | 'children'>;
@@ -21,6 +22,7 @@ export function PeopleScreen({ title, meta, actions, ...screen }: Props): ReactE
   return (
     <Screen
       width="readable"
+      refreshControl={<PullToRefresh />}
       header={<TopBar title={title} meta={meta} actions={buttons} onBack={goBack} />}
       {...screen}
     />

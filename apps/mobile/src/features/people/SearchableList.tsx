@@ -2,12 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Pages } from '@/api/pagedQueries';
 import { SearchField } from '@/components/forms/SearchField';
-import { TabPage } from '@/components/layout/TabPage';
+import { TabPage } from './TabPage';
 import { useDebouncedText } from '@/components/forms/useDebouncedText';
 import { useLayout, useTheme } from '@/theme';
 import { BooksSkeleton } from '@/entities/book/BooksSkeleton';
 import { SpreadList } from '@/components/lists/SpreadList';
 import { RequestFailed } from '@/components/feedback/RequestFailed';
+import { PullToRefresh } from './PullToRefresh';
 
 interface Props<Page, Item> {
   label: string;
@@ -53,6 +54,7 @@ export function SearchableList<Page, Item>(props: Props<Page, Item>): ReactEleme
         <TabPage>{failure || (isLoading ? <BooksSkeleton /> : empty)}</TabPage>
       ) : (
         <SpreadList
+          refreshControl={<PullToRefresh />}
           data={items}
           subject={query}
           keyExtractor={keyOf}

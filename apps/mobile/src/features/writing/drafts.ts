@@ -1,7 +1,7 @@
 import type { Opening, PassageKind } from '@rafta/logic/writing';
 import { compact } from 'es-toolkit';
 import type { useNavigation } from '@/lib/navigation';
-import { accountStorage } from '@/state/storage';
+import { accountStorage, DRAFT_KEY_PREFIX, draftKeys } from '@/state/storage';
 import { useSession } from '@/state/session';
 import { showError } from '@/state/showError';
 
@@ -14,9 +14,8 @@ export interface Subject {
 
 export type Draft<Values> = Subject & Opening<Values> & { values: Values };
 
-const PREFIX = 'draft/';
 export const draftKey = ({ entity, bookId, id }: Subject): string =>
-  `${PREFIX}${entity}/${id ?? bookId}`;
+  `${DRAFT_KEY_PREFIX}${entity}/${id ?? bookId}`;
 
 async function withStore<Result>(
   work: (store: ReturnType<typeof accountStorage>) => Promise<Result | null>,
@@ -36,10 +35,7 @@ export type AnyDraft = Draft<{ text: string }>;
 
 export const listDrafts = async (): Promise<AnyDraft[]> =>
   (await withStore(async (store) => {
-    const keys = await store.withStorage((disk) => disk.getAllKeys());
-    const drafts = keys
-      .filter((key) => key.startsWith(PREFIX))
-      .map((key) => store.read<AnyDraft>(key));
+    const drafts = (await draftKeys(store)).map((key) => store.read<AnyDraft>(key));
     return compact(await Promise.all(drafts));
   })) ?? [];
 

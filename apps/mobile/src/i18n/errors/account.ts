@@ -1,4 +1,5 @@
 export const en = {
+  account_deleted: 'Your account has been deleted.',
   identity_refused: 'That sign-in couldn’t be confirmed. Try again, or continue with e-mail.',
   identity_unavailable: 'That way of signing in isn’t working right now. Continue with e-mail.',
   popup_blocked: 'Your browser blocked the sign-in window. Allow pop-ups here and try again.',
@@ -11,6 +12,7 @@ export const en = {
 };
 
 export const tr: typeof en = {
+  account_deleted: 'Hesabın silindi.',
   identity_refused: 'Bu giriş doğrulanamadı. Yeniden dene ya da e-postayla devam et.',
   identity_unavailable: 'Bu giriş yolu şu anda çalışmıyor. E-postayla devam et.',
   popup_blocked:

@@ -22,4 +22,7 @@ export function errorCode(error: unknown): KnownCode {
 }
 
 /** What to tell the reader about anything thrown or refused, in the app's language. */
-export const errorMessage = (error: unknown): string => textOf(errorCode(error)) ?? '';
+export function errorMessage(error: unknown): string {
+  const isUnconfirmed = error instanceof Error && 'isUnconfirmed' in error && error.isUnconfirmed;
+  return textOf(isUnconfirmed ? 'no_reply' : errorCode(error)) ?? '';
+}

@@ -10,6 +10,7 @@ import { errorReply } from '../platform/http/replies';
 import { requestScope } from '../platform/http/scope';
 import { markRequest } from '../platform/jobs/yieldToRequests';
 import { compress } from './compress';
+import { LongPolls } from './longPolls';
 import { setSecurityHeaders } from './securityHeaders';
 
 // Longer than the usual proxy's, so that none sends a request down a closing connection.
@@ -18,6 +19,9 @@ const CLOSING_GRACE_MS = 10_000;
 const IDLE_SWEEP_MS = 50;
 
 export type Responder = (request: IncomingMessage, response: ServerResponse) => Promise<unknown>;
+
+/** `closing` aborts when the server begins to shut down. */
+type Listener = (...call: [...Parameters<Responder>, closing: AbortSignal]) => Promise<unknown>;
 
 export interface Listening {
   url: string;
@@ -60,9 +64,11 @@ function refuseMalformed({ code }: NodeJS.ErrnoException, socket: Duplex): void 
 }
 
 /** Runs `respond` in a request scope, which holds the context and the client's address. */
-export const withContext =
-  (context: ServerContext, respond: Responder): Responder =>
-  async (request, response) => {
+export function withContext(context: ServerContext, respond: Responder): Listener {
+  const longPolls = new LongPolls(context);
+  return async (request, response, closing) => {
+    await longPolls.hold(request, response, closing);
+    if (response.destroyed) return;
     markRequest();
     const nonce = setSecurityHeaders(request, response);
     if (!hasReadablePath(request)) return refusePath(context, response);
@@ -75,17 +81,20 @@ export const withContext =
       throw err;
     }
   };
+}
 
-export async function listen(host: string, port: number, respond: Responder): Promise<Listening> {
+export async function listen(host: string, port: number, respond: Listener): Promise<Listening> {
+  const closing = new AbortController();
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, (request, response) => {
     compress(request, response, () => {
-      respond(request, response).catch(() => response.destroy());
+      respond(request, response, closing.signal).catch(() => response.destroy());
     });
   });
   server.on('clientError', refuseMalformed);
   await once(server.listen(port, host), 'listening');
 
   async function close(graceMs = CLOSING_GRACE_MS): Promise<void> {
+    closing.abort();
     const sweep = setInterval(() => server.closeIdleConnections(), IDLE_SWEEP_MS);
     const deadline = setTimeout(() => server.closeAllConnections(), graceMs);
     await once(server.close(), 'close');

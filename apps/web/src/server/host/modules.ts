@@ -1,6 +1,7 @@
 import { accountModule } from '../modules/account';
 import { authModule } from '../modules/auth';
 import { catalogueModule } from '../modules/catalogue';
+import { changesModule } from '../modules/changes';
 import { librarianModule } from '../modules/librarian';
 import { mediaModule } from '../modules/media';
 import { peopleModule } from '../modules/people';
@@ -8,12 +9,14 @@ import { plansModule } from '../modules/plans';
 import { syncModule } from '../modules/sync';
 import { trashModule } from '../modules/trash';
 import type { ServerModule, Job } from '../platform/context';
+import { deleteExpiredReplies } from '../platform/http/heldReplies';
 import { deleteExpiredRateLimits } from '../platform/http/rateLimit';
 
 /** Hooks run in this order, so a module stands after those that it uses. */
 export const MODULES: readonly ServerModule[] = [
   accountModule,
   authModule,
+  changesModule,
   syncModule,
   trashModule,
   mediaModule,
@@ -25,5 +28,6 @@ export const MODULES: readonly ServerModule[] = [
 
 export const JOBS: readonly Job[] = [
   deleteExpiredRateLimits,
+  deleteExpiredReplies,
   ...MODULES.flatMap(({ jobs = [] }) => jobs),
 ];

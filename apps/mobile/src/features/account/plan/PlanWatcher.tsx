@@ -12,9 +12,10 @@ import {
   scheduleNotification,
 } from '@/device/notifications';
 import { services } from '@/device/services';
+import { withAbortSignal } from '@/lib/abort';
 import { useEntitlement } from '@/state/plan';
 import { setUser, useSession } from '@/state/session';
-import { hasPaid, sendReceipt } from './purchases';
+import { watchReceipts } from './receipts';
 import { TrialEnding } from './TrialEnding';
 
 const REMINDER_ID = 'trial-ending';
@@ -53,30 +54,19 @@ async function reportTimeZone(): Promise<void> {
     await setUser(await call(updateMe, { body: { timeZone } }));
 }
 
-let lastReceipt: string | undefined;
-
-/** Picks up renewals, payments that were pending, and purchases that never reached the server. */
-async function reportPurchase(): Promise<void> {
-  const purchase = await services.billing?.currentEntitlement();
-  if (!purchase || (purchase.receipt === lastReceipt && hasPaid())) return;
-  await sendReceipt(purchase);
-  lastReceipt = purchase.receipt;
-}
-
-/** Sequential, since each reply replaces the whole user. A failure is retried on the next call. */
-async function reportToServer(): Promise<void> {
-  await reportPurchase().catch(() => undefined);
-  await reportTimeZone().catch(() => undefined);
-}
-
 export function PlanWatcher(): ReactElement {
   const isFree = useEntitlement(({ plan }) => plan === 'free');
   useEffect(() => {
-    void reportToServer();
-    const stops = [onForeground(reportToServer), onReconnect(reportToServer)];
-    return () => stops.forEach((stop) => stop());
+    const { billing } = services;
+    return billing && withAbortSignal((signal) => watchReceipts(signal, billing));
     // When a period runs out, the store may already hold its renewal.
   }, [isFree]);
+  useEffect(() => {
+    const report = (): void => void reportTimeZone().catch(() => undefined);
+    report();
+    const stops = [onForeground(report), onReconnect(report)];
+    return () => stops.forEach((stop) => stop());
+  }, []);
   useTrialReminder();
   return <TrialEnding />;
 }

@@ -1,33 +1,58 @@
-import { recordPurchase, type ProductId } from '@rafta/types/endpoints/purchases';
+import type { Plan } from '@rafta/types';
+import { getMe } from '@rafta/types/endpoints/account';
+import { PRODUCT_IDS, type ProductId } from '@rafta/types/endpoints/purchases';
+import { limitAsync } from 'es-toolkit';
 import { call } from '@/api/client';
-import type { BillingService, Purchase } from '@/device/billing';
-import { errorCode } from '@/i18n/errors';
+import type { BillingService } from '@/device/billing';
 import { currentEntitlement } from '@/state/plan';
 import { setUser } from '@/state/session';
+import { closeOrders, saveOrder } from '@/state/storeOrders';
+import { hasPaid, recordOrders, retryReceiptsSoon, sendReceipt } from './receipts';
 
-export type Outcome = 'purchased' | 'cancelled' | 'pending' | 'restored' | 'nothingToRestore';
+export type Outcome =
+  'purchased' | 'alreadyPro' | 'cancelled' | 'pending' | 'restored' | 'nothingToRestore';
+
+/** The products that would give a reader on each plan more than they have. */
+export const OFFERED: Record<Plan, readonly ProductId[]> = {
+  free: PRODUCT_IDS,
+  trial: PRODUCT_IDS,
+  pro_sub: ['lifetime'],
+  pro_life: [],
+};
 
 export function storeFailed(cause: unknown): never {
   throw Object.assign(new Error('The store failed.', { cause }), { code: 'store_failed' });
 }
 
-export const hasPaid = (): boolean => currentEntitlement().plan.startsWith('pro_');
+async function placeOrder(billing: BillingService, productId: ProductId): Promise<Outcome> {
+  // The reader may have paid already, here or on another device, without this screen knowing.
+  const knewOfPro = hasPaid();
+  await recordOrders(billing);
+  const user = await call(getMe, {});
+  await setUser(user);
+  const isOffered = OFFERED[currentEntitlement().plan].includes(productId);
+  if (!isOffered || (hasPaid() && !knewOfPro)) return 'alreadyPro';
 
-/** The plan comes from the server's reply, never from what the store told this device. */
-export async function sendReceipt({ receipt }: Purchase): Promise<void> {
-  await setUser(await call(recordPurchase, { body: { receipt } }));
-}
-
-export async function buy(billing: BillingService, productId: ProductId): Promise<Outcome> {
-  const result = await billing.purchase(productId).catch(storeFailed);
-  if (result.outcome !== 'purchased') return result.outcome;
-  await sendReceipt(result.purchase).catch((cause: unknown) => {
-    if (/^(receipt|purchase)_/.test(errorCode(cause))) throw cause;
-    // The reader has paid, so they must hear that it is safe, and not be told to try again.
-    throw Object.assign(new Error('Not recorded.', { cause }), { code: 'purchases_unavailable' });
+  // Saved first, since the app may be closed while the store takes the payment.
+  const order = { userId: user.id, productId, placedAt: Date.now() };
+  await saveOrder(order);
+  const result = await billing.purchase(productId).catch(async (cause: unknown) => {
+    await closeOrders(user.id, productId);
+    return storeFailed(cause);
   });
-  return 'purchased';
+  if (result.outcome === 'cancelled') await closeOrders(user.id, productId);
+  if (result.outcome === 'purchased') {
+    await saveOrder({ ...order, receipt: result.purchase.receipt });
+    await sendReceipt(result.purchase);
+  }
+  return result.outcome;
 }
+
+export const buy = limitAsync(
+  (billing: BillingService, productId: ProductId): Promise<Outcome> =>
+    placeOrder(billing, productId).finally(retryReceiptsSoon),
+  1,
+);
 
 /** An empty restore never removes Pro, which follows the account and not the device's store. */
 export async function restore(billing: BillingService): Promise<Outcome> {

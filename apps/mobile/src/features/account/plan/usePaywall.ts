@@ -1,4 +1,4 @@
-import { getPurchasing, PRODUCT_IDS, type ProductId } from '@rafta/types/endpoints/purchases';
+import { getPurchasing, type ProductId } from '@rafta/types/endpoints/purchases';
 import {
   useMutation,
   useQuery,
@@ -14,7 +14,7 @@ import { services } from '@/device/services';
 import { useNavigation } from '@/lib/navigation';
 import { useEntitlement } from '@/state/plan';
 import { showToast } from '@/state/toasts';
-import { buy, restore, storeFailed, type Outcome } from './purchases';
+import { buy, OFFERED, restore, storeFailed, type Outcome } from './purchases';
 
 export interface PaywallState {
   /** Empty where nothing can be bought. */
@@ -26,13 +26,6 @@ export interface PaywallState {
   order: UseMutationResult<Outcome, unknown, ProductId | 'restore'>;
 }
 
-const OFFERED = {
-  free: PRODUCT_IDS,
-  trial: PRODUCT_IDS,
-  pro_sub: ['lifetime'],
-  pro_life: [],
-} as const;
-
 /** Nobody is asked to pay while the server could not record it. */
 async function loadProducts(): Promise<Product[]> {
   const { billing } = services;
@@ -43,7 +36,7 @@ async function loadProducts(): Promise<Product[]> {
 export function usePaywall(): PaywallState {
   const { t } = useTranslation('plan');
   const navigation = useNavigation();
-  const offered: readonly ProductId[] = OFFERED[useEntitlement().plan];
+  const offered = OFFERED[useEntitlement().plan];
   const [preferred, choose] = useState<ProductId>('yearly');
   const products = useQuery({ queryKey: ['products'], queryFn: loadProducts });
   const order = useMutation({

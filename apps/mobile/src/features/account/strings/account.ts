@@ -14,6 +14,11 @@ export const en = {
     text: 'You will be signed out, and the PDFs imported on this device will be deleted. Everything that has synced stays in your account.',
     lost_one: '{{count, number}} change hasn’t reached your account and will be lost.',
     lost_other: '{{count, number}} changes haven’t reached your account and will be lost.',
+    timer: 'The time on the timer for “{{title, short}}” hasn’t been saved and will be lost.',
+    drafts_one: '{{count, number}} draft hasn’t been saved and will be lost.',
+    drafts_other: '{{count, number}} drafts haven’t been saved and will be lost.',
+    pictures_one: '{{count, number}} picture hasn’t reached your account and will be lost.',
+    pictures_other: '{{count, number}} pictures haven’t reached your account and will be lost.',
     nothingLost: 'All your changes have synced.',
     confirm: 'Remove and sign out',
   },
@@ -27,6 +32,15 @@ export const en = {
     done_one: '{{count}} other device signed out',
     done_other: '{{count}} other devices signed out',
     none: 'No other device was signed in',
+  },
+  deleted: {
+    title: 'Account deleted',
+    text: 'Your account has been deleted, with its covers and photos. This device still has a copy of your library. Export what you want to keep, then erase it.',
+    erase: 'Erase from this device',
+    sure: 'Erase this copy for good?',
+    final:
+      'What you haven’t exported can’t be brought back. Imported PDFs and unsaved drafts go too.',
+    confirm: 'Erase everything',
   },
   deletion: {
     action: 'Delete account',
@@ -43,7 +57,7 @@ export const en = {
     },
     device: {
       title: 'This device’s copy',
-      text: 'Imported PDFs and widgets too. Other devices are signed out; remove the library from them first if you want their copies gone.',
+      text: 'Imported PDFs and widgets too. Other devices offer an export of their copy, and then erase it.',
     },
     subscription:
       'Deleting your account doesn’t cancel your subscription. Cancel it in the store, or it will go on renewing.',
@@ -75,6 +89,11 @@ export const tr: typeof en = {
     text: 'Oturumun kapanır ve bu cihaza aktardığın PDF’ler silinir. Eşitlenmiş her şey hesabında kalır.',
     lost_one: 'Hesabına ulaşmamış {{count, number}} değişiklik kaybolacak.',
     lost_other: 'Hesabına ulaşmamış {{count, number}} değişiklik kaybolacak.',
+    timer: '“{{title, short}}” için sayaçta biriken süre kaydedilmedi ve kaybolacak.',
+    drafts_one: 'Kaydedilmemiş {{count, number}} taslak kaybolacak.',
+    drafts_other: 'Kaydedilmemiş {{count, number}} taslak kaybolacak.',
+    pictures_one: 'Hesabına ulaşmamış {{count, number}} görsel kaybolacak.',
+    pictures_other: 'Hesabına ulaşmamış {{count, number}} görsel kaybolacak.',
     nothingLost: 'Tüm değişikliklerin eşitlendi.',
     confirm: 'Kaldır ve çıkış yap',
   },
@@ -88,6 +107,15 @@ export const tr: typeof en = {
     done_one: '{{count}} cihazın oturumu kapatıldı',
     done_other: '{{count}} cihazın oturumu kapatıldı',
     none: 'Açık başka oturum yoktu',
+  },
+  deleted: {
+    title: 'Hesap silindi',
+    text: 'Hesabın, kapakları ve fotoğraflarıyla birlikte silindi. Kütüphanenin bir kopyası hâlâ bu cihazda. Saklamak istediklerini dışa aktar, sonra kopyayı sil.',
+    erase: 'Bu cihazdan sil',
+    sure: 'Bu kopya kalıcı olarak silinsin mi?',
+    final:
+      'Dışa aktarmadıkların geri getirilemez. Aktardığın PDF’ler ve kaydedilmemiş taslaklar da silinir.',
+    confirm: 'Her şeyi sil',
   },
   deletion: {
     action: 'Hesabı sil',
@@ -107,7 +135,7 @@ export const tr: typeof en = {
     },
     device: {
       title: 'Bu cihazdaki kopya',
-      text: 'Aktardığın PDF’ler ve widget’lar dahil. Diğer cihazlarda oturum kapanır; oradaki kopyalar da gitsin istiyorsan önce kütüphaneni o cihazlardan kaldır.',
+      text: 'Aktardığın PDF’ler ve widget’lar dahil. Diğer cihazlar kendi kopyalarını dışa aktarmayı önerir, sonra da siler.',
     },
     subscription:
       'Hesabını silmek aboneliğini iptal etmez. Mağazadan iptal etmezsen yenilenmeye devam eder.',

@@ -60,6 +60,7 @@ export const en = {
   },
   outcomes: {
     purchased: 'Welcome to Pro',
+    alreadyPro: 'You already have Pro, so nothing more was charged.',
     restored: 'Your purchase is restored',
     cancelled: 'Purchase cancelled. Nothing was charged.',
     pending: 'The store is waiting for payment or approval. Pro opens by itself once it’s through.',
@@ -136,6 +137,7 @@ export const tr: typeof en = {
   },
   outcomes: {
     purchased: 'Pro’ya hoş geldin',
+    alreadyPro: 'Zaten Pro üyesisin; yeniden ücret alınmadı.',
     restored: 'Satın alman geri yüklendi',
     cancelled: 'Satın almadan vazgeçtin. Ücret alınmadı.',
     pending: 'Mağaza ödeme ya da onay bekliyor. Tamamlanınca Pro kendiliğinden açılır.',

@@ -1,6 +1,6 @@
 import { LIBRARIAN_LIMITS, LIMITS } from '@rafta/types';
 
-const { passages: PASSAGES, reads: READS, uses: USES } = LIBRARIAN_LIMITS;
+const { passages: PASSAGES, reads: READS, unread: UNREAD, uses: USES } = LIBRARIAN_LIMITS;
 
 export const en = {
   quota: {
@@ -42,7 +42,15 @@ export const en = {
     title: 'Recommend',
     text: 'Your next book, from those you have read',
     lead: 'Tick the books to base the suggestions on.',
+    source: 'Suggest from',
+    sources: { anywhere: 'Any book', home: 'Unread at home' },
+    leadAtHome: 'Tick the reads to start from, and below them the books to choose among.',
     list: 'Your reads',
+    candidates: 'To choose among',
+    tickAll: 'Tick all',
+    tickClosest: `Tick the closest ${UNREAD}`,
+    tooManyUnread: `Choose up to ${UNREAD} unread books.`,
+    noUnread: 'No unread book is waiting at home. Choose “Any book” to find a new one.',
     tickLatest: 'Tick the latest',
     tooMany: `Choose up to ${READS} books.`,
     emptyTitle: 'No reads yet',
@@ -160,7 +168,15 @@ export const tr: typeof en = {
     title: 'Kitap öner',
     text: 'Zevkine göre sıradaki kitabını bul',
     lead: 'Önerilerin hangi kitaplardan yola çıkacağını işaretle.',
+    source: 'Önerilerin kaynağı',
+    sources: { anywhere: 'Tüm kitaplar', home: 'Evde okunmamış' },
+    leadAtHome: 'Yola çıkılacak kitapları, altında da aralarından seçilecek olanları işaretle.',
     list: 'Okudukların',
+    candidates: 'Adaylar',
+    tickAll: 'Tümünü seç',
+    tickClosest: `En yakın ${UNREAD} kitabı seç`,
+    tooManyUnread: `En çok ${UNREAD} okunmamış kitap seçebilirsin.`,
+    noUnread: 'Evde okunmayı bekleyen kitap yok. Yeni bir kitap bulmak için “Tüm kitaplar”ı seç.',
     tickLatest: 'Son okunanları seç',
     tooMany: `En çok ${READS} kitap seçebilirsin.`,
     emptyTitle: 'Henüz okunmuş kitap yok',

@@ -3,7 +3,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { TabPage } from '@/components/layout/TabPage';
+import { TabPage } from '../TabPage';
 import { SuspensionGate } from '../SuspensionGate';
 import { QueryView } from '@/components/feedback/QueryView';
 import { useCircles } from './useCircles';

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/controls/IconButton';
 import { Notice } from '@/components/feedback/Notice';
-import { TabPage } from '@/components/layout/TabPage';
+import { TabPage } from '../TabPage';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { MenuSheet } from '@/components/sheets/MenuSheet';
 import { useMyId } from '@/state/session';

@@ -10,7 +10,7 @@ import { UnderlineTabs } from '@/components/controls/UnderlineTabs';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryView } from '@/components/feedback/QueryView';
 import { Gutters } from '@/components/layout/Gutters';
-import { TabPage } from '@/components/layout/TabPage';
+import { TabPage } from '../TabPage';
 import { ListAction } from '@/components/lists/ListAction';
 import { useNavigation } from '@/lib/navigation';
 import { useTheme } from '@/theme';

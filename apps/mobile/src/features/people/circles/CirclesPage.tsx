@@ -17,7 +17,7 @@ import { queryClient } from '@/api/queries';
 import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryView } from '@/components/feedback/QueryView';
-import { TabPage } from '@/components/layout/TabPage';
+import { TabPage } from '../TabPage';
 import { ContainerRow } from '@/components/lists/ContainerRow';
 import { ServerPrompt } from '@/components/sheets/ServerPrompt';
 import { useNavigation } from '@/lib/navigation';

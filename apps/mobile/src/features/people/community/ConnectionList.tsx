@@ -15,7 +15,7 @@ import { BusyButton } from '@/components/controls/BusyButton';
 import { IconButton } from '@/components/controls/IconButton';
 import { Avatar } from '@/components/display/Avatar';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { TabPage } from '@/components/layout/TabPage';
+import { TabPage } from '../TabPage';
 import { LongList } from '@/components/lists/LongList';
 import { RowText } from '@/components/text/RowText';
 import { ReportSheet } from '@/entities/report/ReportSheet';
@@ -23,6 +23,7 @@ import { useNavigation } from '@/lib/navigation';
 import { makeStyles } from '@/theme';
 import { mutatePeople } from '../peopleQueries';
 import { PersonRow } from '../PersonRow';
+import { PullToRefresh } from '../PullToRefresh';
 
 export const CONNECTION_KINDS = ['followers', 'following', 'blocked'] as const;
 export type ConnectionKind = (typeof CONNECTION_KINDS)[number];
@@ -60,6 +61,7 @@ export function ConnectionList({ kind, connections }: Props): ReactElement {
   }
   return (
     <LongList
+      refreshControl={<PullToRefresh />}
       data={rows}
       subject={kind}
       keyExtractor={({ person }) => person.id}

@@ -10,20 +10,17 @@ import { onForeground } from '@/device/foreground';
 import { pathOfLink } from '@/device/localNotification';
 import { services } from '@/device/services';
 import { useLanguage } from '@/i18n';
-import { refreshUser } from '@/state/session';
-import { syncNow } from '@/state/syncStatus';
+import { onServerChange } from '@/state/serverChanges';
 import { showToast } from '@/state/toasts';
 import { useOpenNotice } from './useOpenNotice';
 import { refreshPeople } from '../peopleQueries';
 
-const POLL_MS = 30_000;
-
 /** Announces news that arrives while the app is open, with or without a push service. */
-function useNoticePolling(): void {
+function useNoticeToasts(): void {
   const { t } = useTranslation('community');
   const language = useLanguage();
   const open = useOpenNotice();
-  const notices = useEndpoint(listNotices, {}, { refetchInterval: POLL_MS }).data?.notices;
+  const notices = useEndpoint(listNotices, {}).data?.notices;
   const latestKnownAt = useRef<string>(undefined);
 
   useEffect(() => {
@@ -32,7 +29,6 @@ function useNoticePolling(): void {
     latestKnownAt.current = latestKnownAt.current ?? newest?.at ?? '';
     if (!newest || newest.at <= latestKnownAt.current) return;
     latestKnownAt.current = newest.at;
-    void Promise.all([refreshPeople(), syncNow(), refreshUser()]);
     const action = { label: t('inbox.view'), onPress: () => open(newest) };
     if (!newest.seen) showToast(noticeText(newest, language), { action });
   }, [notices, language, open, t]);
@@ -65,7 +61,8 @@ function usePushMessages(): void {
 }
 
 export function InboxWatcher(): null {
-  useNoticePolling();
+  useEffect(() => onServerChange('people', refreshPeople), []);
+  useNoticeToasts();
   usePushMessages();
 
   return null;

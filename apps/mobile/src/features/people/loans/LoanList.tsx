@@ -10,7 +10,7 @@ import { ApiError } from '@/api/client';
 import { useEndpoint } from '@/api/queries';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Notice } from '@/components/feedback/Notice';
-import { TabPage } from '@/components/layout/TabPage';
+import { TabPage } from '../TabPage';
 import { LongList } from '@/components/lists/LongList';
 import { Caption } from '@/components/text/Meta';
 import { BooksSkeleton } from '@/entities/book/BooksSkeleton';
@@ -21,6 +21,7 @@ import { LendBookButton } from './LendBookButton';
 import { LoanMenu } from './LoanMenu';
 import { MemberLoanRow } from '../MemberLoanRow';
 import { OwnLoanRow } from './OwnLoanRow';
+import { PullToRefresh } from '../PullToRefresh';
 
 const OWN_GROUPS = ['overdue', 'out', 'returned'] as const;
 
@@ -48,6 +49,7 @@ export function LoanList({ bookId }: { bookId?: string }): ReactElement {
     <>
       {items.length > 0 || showsBorrowed ? (
         <LongList
+          refreshControl={<PullToRefresh />}
           data={items}
           keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
           getItemType={(item) => typeof item}

@@ -11,7 +11,7 @@ import { QueryView } from '@/components/feedback/QueryView';
 import { Card } from '@/components/layout/Card';
 import { Column, Columns } from '@/components/layout/Columns';
 import { Section } from '@/components/layout/Section';
-import { TabPage } from '@/components/layout/TabPage';
+import { TabPage } from '../TabPage';
 import { Text } from '@/components/text/Text';
 import { useFormat } from '@/i18n/useFormat';
 import { useNavigation } from '@/lib/navigation';

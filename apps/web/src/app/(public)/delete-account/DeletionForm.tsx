@@ -34,7 +34,7 @@ function Entry({ label, hint, name, ...input }: EntryProps): ReactElement {
 
 export function DeletionForm({ language }: { language: AppLanguage }): ReactElement {
   const words = DELETION[language];
-  const { step, busy, failure, advance, restart } = useDeletion(language);
+  const { step, busy, failure, result, advance, restart } = useDeletion(language);
   const [email, setEmail] = useState('');
 
   function submit(event: FormEvent<HTMLFormElement>): void {
@@ -44,10 +44,11 @@ export function DeletionForm({ language }: { language: AppLanguage }): ReactElem
     void advance(typed);
   }
 
-  if (step === 'done') {
+  if (result) {
     return (
       <p role="status" className={`${CARD} border-success-line bg-success-tint`}>
-        {words.done}
+        {result.hadAccount ? words.done : words.noAccount}{' '}
+        {result.stillListedAtApple && words.stillAtApple}
       </p>
     );
   }

@@ -3,7 +3,7 @@ const en = {
     'Your account and your whole library are deleted from the server at once. This can’t be undone.',
     'To keep a copy, first export your library under Me in Rafta.',
     'A subscription goes on renewing until you cancel it in your app store.',
-    'Your devices are signed out. Remove the app to delete their own copies.',
+    'Each of your devices will offer an export of its own copy, and then erase it.',
   ],
   email: 'E-mail address',
   emailHint: 'If you hid your address from us with Apple, enter the one that Apple made for you.',
@@ -13,8 +13,13 @@ const en = {
   understood: 'I understand that everything will be deleted for good.',
   confirm: 'Delete my account',
   back: 'Start again',
-  done: 'Done. Rafta now holds no account for this address.',
+  done: 'Your account has been deleted. Rafta now holds no account for this address.',
+  noAccount:
+    'This address had no Rafta account, so nothing was deleted. If you signed in with another address, or with the one that Apple made for you, try that one.',
+  stillAtApple: 'To finish, remove Rafta under Sign in with Apple in your Apple account.',
   failures: {
+    no_reply:
+      'You’re offline or the reply was lost, so this may not have gone through. It’s safe to try again.',
     invalid_request: 'Check what you typed, and try again.',
     code_wrong: 'That code isn’t right. Use the one in the latest e-mail.',
     code_expired: 'That code no longer works. Start again for a new one.',
@@ -28,7 +33,7 @@ const tr: typeof en = {
     'Hesabın ve bütün kütüphanen sunucudan hemen silinir. Bu işlem geri alınamaz.',
     'Bir kopyası sende kalsın istiyorsan önce Rafta’daki Ben sekmesinden kütüphaneni dışa aktar.',
     'Aboneliğin, sen uygulama mağazandan iptal edene kadar yenilenmeye devam eder.',
-    'Cihazlarındaki oturumlar kapanır. Oradaki kopyaları silmek için uygulamayı kaldır.',
+    'Cihazlarının her biri kendi kopyasını dışa aktarmayı önerir, sonra da siler.',
   ],
   email: 'E-posta adresi',
   emailHint: 'Apple ile adresini gizlediysen Apple’ın senin için oluşturduğu adresi yaz.',
@@ -38,8 +43,14 @@ const tr: typeof en = {
   understood: 'Her şeyin kalıcı olarak silineceğini anlıyorum.',
   confirm: 'Hesabımı sil',
   back: 'Baştan başla',
-  done: 'Tamamlandı. Rafta’da artık bu adrese ait bir hesap yok.',
+  done: 'Hesabın silindi. Rafta’da artık bu adrese ait bir hesap yok.',
+  noAccount:
+    'Bu adrese ait bir Rafta hesabı yoktu; hiçbir şey silinmedi. Başka bir adresle ya da Apple’ın senin için oluşturduğu adresle giriş yaptıysan onu dene.',
+  stillAtApple:
+    'Son adım olarak Apple hesabındaki Apple ile Giriş Yap listesinden Rafta’yı kaldır.',
   failures: {
+    no_reply:
+      'Çevrimdışısın ya da yanıt yolda kayboldu; işlem tamamlanmamış olabilir. Güvenle yeniden deneyebilirsin.',
     invalid_request: 'Yazdığını kontrol edip yeniden dene.',
     code_wrong: 'Bu kod doğru değil. En son e-postadaki kodu kullan.',
     code_expired: 'Bu kod artık geçerli değil. Yeni kod için baştan başla.',

@@ -18,7 +18,7 @@ export const PRIVACY: Record<AppLanguage, (recipient?: string) => ClauseTexts> =
     'The librarian': recipient
       ? [
           `The librarian is an AI model: ${recipient}. Before each call you see exactly what will be sent, and nothing is sent unless you agree. It is never told who you are.`,
-          'Rafta keeps the time and kind of each use for 60 days, but not the question or the answer, unless you report that answer. A shelf photo loses its location and camera details, and is deleted after the call. What the model’s provider keeps is governed by its own terms.',
+          'Rafta keeps the time and kind of each use for 60 days, but not the question or the answer, unless you report that answer. So that an answer lost on its way costs you nothing, it is held encrypted for ten minutes, outside backups. A shelf photo loses its location and camera details, and is deleted after the call. What the model’s provider keeps is governed by its own terms.',
         ]
       : ['This server runs without the librarian, so nothing is sent to an AI model.'],
     'What other readers see': [
@@ -48,7 +48,7 @@ export const PRIVACY: Record<AppLanguage, (recipient?: string) => ClauseTexts> =
     Kütüphaneci: recipient
       ? [
           `Kütüphaneci bir yapay zekâ modelidir: ${recipient}. Her istekten önce neyin gönderileceğini aynen görürsün; onaylamazsan hiçbir şey gönderilmez. Kim olduğun modele söylenmez.`,
-          'Rafta her kullanımın zamanını ve türünü 60 gün saklar; soruyu saklamaz, yanıtı da ancak sen bildirirsen saklar. Raf fotoğrafı konum ve kamera bilgilerinden arındırılır, işlem bitince silinir. Model sağlayıcısının neyi sakladığı kendi koşullarına bağlıdır.',
+          'Rafta her kullanımın zamanını ve türünü 60 gün saklar; soruyu saklamaz, yanıtı da ancak sen bildirirsen saklar. Yolda kaybolan bir yanıt hakkını harcamasın diye yanıt on dakika boyunca, şifreli olarak ve yedeklerin dışında tutulur. Raf fotoğrafı konum ve kamera bilgilerinden arındırılır, işlem bitince silinir. Model sağlayıcısının neyi sakladığı kendi koşullarına bağlıdır.',
         ]
       : ['Bu sunucu kütüphanecisiz çalışır; hiçbir şey bir yapay zekâ modeline gönderilmez.'],
     'Diğer okurların gördükleri': [

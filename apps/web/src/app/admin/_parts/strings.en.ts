@@ -92,6 +92,8 @@ export const en = {
     not_found: 'This is gone, or another moderator has settled it. Reload the page.',
     rate_limited: 'Too many tries. Wait a little.',
     mail_unavailable: 'The mail couldn’t be sent. Try again in a moment.',
+    no_reply:
+      'You’re offline or the reply was lost, so this may not have gone through. It’s safe to try again.',
     failed: 'That didn’t work. Check your connection and try again.',
   },
 };

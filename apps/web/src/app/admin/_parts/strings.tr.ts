@@ -93,6 +93,8 @@ export const tr: Strings = {
     not_found: 'Bu kayıt silinmiş ya da başka bir moderatör karar vermiş. Sayfayı yenile.',
     rate_limited: 'Çok fazla deneme yapıldı. Biraz bekle.',
     mail_unavailable: 'E-posta gönderilemedi. Birazdan yeniden dene.',
+    no_reply:
+      'Çevrimdışısın ya da yanıt yolda kayboldu; işlem tamamlanmamış olabilir. Güvenle yeniden deneyebilirsin.',
     failed: 'İşlem yapılamadı. Bağlantını kontrol edip yeniden dene.',
   },
 };

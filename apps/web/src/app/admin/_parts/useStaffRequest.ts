@@ -1,6 +1,7 @@
-import type { Endpoint, ErrorReply, RequestOf } from '@rafta/types';
-import { STAFF_HEADER } from '@rafta/types/endpoints/moderation';
+import type { Endpoint, RequestOf } from '@rafta/types';
+import { STAFF_HEADER, staffSignOut } from '@rafta/types/endpoints/moderation';
 import { useState } from 'react';
+import { sendFromPage } from '../../sendFromPage';
 import type { Strings } from './strings.en';
 
 interface StaffRequest {
@@ -10,10 +11,14 @@ interface StaffRequest {
   send: <E extends Endpoint>(endpoint: E, request: RequestOf<E>) => Promise<boolean>;
 }
 
-async function refusalOf({ path, method }: Endpoint, body: unknown): Promise<string | undefined> {
-  const headers = { [STAFF_HEADER]: '1', 'content-type': 'application/json' };
-  const response = await fetch(path, { method, headers, body: JSON.stringify(body) });
-  return response.ok ? undefined : ((await response.json()) as ErrorReply).error.code;
+/** The code of the failure, if there was one. */
+export async function sendAsStaff<E extends Endpoint>(
+  endpoint: E,
+  request: RequestOf<E>,
+): Promise<string | undefined> {
+  const { failure } = await sendFromPage(endpoint, request, { [STAFF_HEADER]: '1' });
+  const isSignedOutAlready = Object.is(endpoint, staffSignOut) && failure === 'unauthorized';
+  return isSignedOutAlready ? undefined : failure;
 }
 
 export function useStaffRequest({ errors }: Strings): StaffRequest {
@@ -23,8 +28,7 @@ export function useStaffRequest({ errors }: Strings): StaffRequest {
     ...state,
     async send(endpoint, request) {
       setState({ busy: true });
-      const { body } = request as { body?: unknown };
-      const code = await refusalOf(endpoint, body).catch(() => 'failed');
+      const code = await sendAsStaff(endpoint, request);
       setState({ busy: false, failure: code && (texts[code] ?? errors.failed) });
       return !code;
     },

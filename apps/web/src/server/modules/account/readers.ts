@@ -6,6 +6,7 @@ import type { TransactionContext } from '../../platform/context';
 import type { Queries } from '../../platform/db/database';
 import { erasedReaders, readers, signInCodes, type Reader } from '../../platform/db/tables/account';
 import { digest } from '../../platform/digest';
+import { wasDeleted } from '../../platform/http/access';
 import { HttpError } from '../../platform/http/HttpError';
 import { instantFrom, type Clock } from '../../platform/services/clock';
 
@@ -21,8 +22,7 @@ export function knownTimeZone(timeZone: string | undefined): string | undefined 
 
 /** True of an account that a restore lost: it is not here, and nobody deleted it. */
 const isIdFree = async (tx: Queries, id: string): Promise<boolean> =>
-  (await tx.$count(readers, eq(readers.id, id))) === 0 &&
-  (await tx.$count(erasedReaders, eq(erasedReaders.idHash, digest(id)))) === 0;
+  (await tx.$count(readers, eq(readers.id, id))) === 0 && !(await wasDeleted(tx, id));
 
 /** A new reader's trial starts now. One who exists is left as they are. */
 export async function findOrCreateReader(

@@ -1,33 +1,25 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { CODE_LENGTH, LIMITS, type AppLanguage } from '@rafta/types';
+import type { CodePurpose } from '@rafta/types/endpoints/account';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
-import type { Mail, ServerContext } from '../../platform/context';
+import type { ServerContext } from '../../platform/context';
 import type { Queries } from '../../platform/db/database';
 import { signInCodes } from '../../platform/db/tables/account';
 import { digest } from '../../platform/digest';
 import { HttpError } from '../../platform/http/HttpError';
 import { expiryJob } from '../../platform/jobs/scheduler';
 import { HOUR, instantFrom, MINUTE } from '../../platform/services/clock';
+import { codeMail } from './codeMail';
 
-const WORDING: Record<AppLanguage, Record<'subject' | 'lead' | 'use' | 'unasked', string>> = {
-  en: {
-    subject: 'Your Rafta sign-in code',
-    lead: 'Enter this code in Rafta to open your library:',
-    use: `It works once, for the next ${LIMITS.codeMinutes} minutes. Don’t share it with anyone.`,
-    unasked: 'If you didn’t ask for it, you can ignore this e-mail.',
-  },
-  tr: {
-    subject: 'Rafta giriş kodun',
-    lead: 'Kütüphaneni açmak için bu kodu Rafta’ya gir:',
-    use: `Bu kod ${LIMITS.codeMinutes} dakika geçerli ve tek kullanımlık. Kimseyle paylaşma.`,
-    unasked: 'Kodu sen istemediysen bu e-postayı yok sayabilirsin.',
-  },
-};
-
-function codeMail(to: string, code: string, language: AppLanguage): Mail {
-  const { subject, lead, use, unasked } = WORDING[language];
-  return { to, subject, text: [lead, code, use, unasked].join('\n\n') };
+interface Proof {
+  email: string;
+  code: string;
+  purpose?: CodePurpose;
 }
+
+/** A code works only for what its mail said that it does. */
+const hashOf = (salt: string, { email, code, purpose = 'sign_in' }: Proof): string =>
+  digest(salt, email, code, purpose);
 
 const expired = (): HttpError =>
   new HttpError('code_expired', 'This code can no longer be used. Ask for a new one.');
@@ -37,15 +29,16 @@ export async function mailCode(
   { db, clock, mailer }: ServerContext,
   email: string,
   language: AppLanguage,
+  purpose: CodePurpose,
 ): Promise<void> {
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   // Sent first, so that a mail that fails leaves the previous code working.
-  await mailer.send(codeMail(email, code, language));
+  await mailer.send(codeMail(email, code, language, purpose));
 
   const salt = randomUUID();
   const fresh = {
     salt,
-    codeHash: digest(salt, email, code),
+    codeHash: hashOf(salt, { email, code, purpose }),
     tries: 0,
     expiresAt: instantFrom(clock, LIMITS.codeMinutes * MINUTE),
   };
@@ -58,10 +51,10 @@ export async function mailCode(
 /** Spends a right code on `work`, in one transaction, so that a failure leaves the code usable. */
 export async function redeemCode<T>(
   { db, clock }: ServerContext,
-  { email, code }: { email: string; code: string },
+  proof: Proof,
   work: (tx: Queries) => Promise<T>,
 ): Promise<T> {
-  const ofEmail = eq(signInCodes.emailHash, digest(email));
+  const ofEmail = eq(signInCodes.emailHash, digest(proof.email));
   const isLive = and(
     lt(signInCodes.tries, LIMITS.codeTries),
     gt(signInCodes.expiresAt, instantFrom(clock)),
@@ -73,7 +66,7 @@ export async function redeemCode<T>(
     .where(and(ofEmail, isLive))
     .returning();
   if (!live) throw expired();
-  if (live.codeHash !== digest(live.salt, email, code)) {
+  if (live.codeHash !== hashOf(live.salt, proof)) {
     throw new HttpError('code_wrong', 'This is not the code that was mailed last.');
   }
 

@@ -10,9 +10,9 @@ import { closeOtherSessions, closeSession, signInAs } from './sessions';
 import { consumeTicket } from './tickets';
 
 export const requestCode = handle(endpoints.requestCode, async (call) => {
-  const { email, language = preferredLanguage(call.request.headers) } = call.body;
+  const { email, purpose, language = preferredLanguage(call.request.headers) } = call.body;
   await limitCodes(call, email);
-  await mailCode(call.context, email, language).catch(async (error: unknown) => {
+  await mailCode(call.context, email, language, purpose).catch(async (error: unknown) => {
     if (error instanceof HttpError && error.code === 'mail_unavailable')
       await refundCode(call, email);
     throw error;

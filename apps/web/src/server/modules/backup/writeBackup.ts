@@ -14,8 +14,8 @@ import { openSnapshot, type Snapshot } from './snapshot';
 const MAX_BATCH_ROWS = 500;
 const MAX_BATCH_BYTES = 256 * 1024;
 
-/** Readers are told that these are deleted after the librarian has seen them. */
-const EXCLUDED_TABLE = 'shelf_photos';
+/** These last only minutes, which readers are promised of their photos and the librarian's answers. */
+const EXCLUDED_TABLES = ['shelf_photos', 'held_replies', 'change_signals'];
 /** PostgreSQL computes it. */
 const GENERATED_COLUMN = 'lexemes';
 
@@ -50,7 +50,7 @@ async function* dump(snapshot: Snapshot, takenAt: string): AsyncGenerator<string
 
   let rows = 0;
   for (const table of tablesOf(knownMigrations(migrations, MIGRATIONS))) {
-    if (table === EXCLUDED_TABLE) continue;
+    if (EXCLUDED_TABLES.includes(table)) continue;
     for await (const batch of batchesOf(snapshot, table)) {
       rows += batch.rows.length;
       yield serialize(batch);

@@ -1,4 +1,4 @@
-import { checkCitations, withoutRepeats } from '@rafta/logic/librarian';
+import { checkCitations, chosenAmong, withoutRepeats } from '@rafta/logic/librarian';
 import { field } from '@rafta/types';
 import {
   sightedBookSchema,
@@ -27,14 +27,20 @@ const nameOf = ({ title, authors }: NamedBook): string =>
 
 const SUGGESTIONS = z.object({ suggestions: z.array(suggestionSchema).max(20) });
 
-const recommendTask = ({ books }: RequestFor<'recommend'>): Task => ({
+const FROM_ANYWHERE = `Suggest five other books for them. Name only published books that you are sure exist, under their
+published titles, and none from the list.`;
+const FROM_UNREAD = `Under "unread" it also lists books that they own and have not read. Suggest up to five of those,
+the best first, and no other book. Copy each title and its authors exactly.`;
+
+const recommendTask = ({ books, unread }: RequestFor<'recommend'>): Task => ({
   instruction: `The material lists books that the reader has read, some rated from 1 to 5 stars.
-Suggest five other books for them. Name only published books that you are sure exist, under their
-published titles, and none from the list. Give each a reason of one or two sentences that ties it
-to books in the list and gives away no plot.`,
-  material: JSON.stringify({ books }),
+${unread ? FROM_UNREAD : FROM_ANYWHERE} Give each a reason of one or two sentences that ties it
+to books that they have read and gives away no plot.`,
+  material: JSON.stringify({ books, unread }),
   reply: SUGGESTIONS.transform((reply) => {
-    const suggestions = withoutRepeats(reply.suggestions, books);
+    const suggestions = unread
+      ? chosenAmong(reply.suggestions, unread)
+      : withoutRepeats(reply.suggestions, books);
     const answer = suggestions.map((book) => `${nameOf(book)}: ${book.reason}`).join('\n');
     return { suggestions, answer };
   }),

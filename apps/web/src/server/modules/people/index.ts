@@ -17,6 +17,7 @@ import { checkNickname, indexNickname } from './names';
 import { deleteOldNotices } from './notices/notify';
 import { pushNotices, pushSoon } from './notices/pushNotices';
 import { restorePeople } from './restore';
+import { signalAcquaintances, signalWrite } from './signals';
 import { isSuspended } from './visibility';
 
 /** Takes a reader out of what others keep: figures, circles, loans and the audit trail. */
@@ -26,6 +27,7 @@ async function releaseReader(
   context: TransactionContext,
 ): Promise<void> {
   await lockFigures(tx);
+  await signalAcquaintances(tx, readerId);
   if (!(await isSuspended(tx, readerId))) await setCounted(tx, readerId, false);
   for (const circle of await lockCircles(tx, inArray(circles.id, circleIdsOf(readerId)))) {
     await dropMember(tx, circle, readerId, context);
@@ -44,6 +46,7 @@ export const peopleModule: ServerModule = {
     ...(await readingToRecount(tx, write)),
   ],
   async afterWrite(tx, write) {
+    await signalWrite(tx, write);
     await updateSharedBooks(tx, write);
     await updateLoanLinks(tx, write);
   },
@@ -54,6 +57,7 @@ export const peopleModule: ServerModule = {
   async onNicknameChange(tx, readerId, nickname) {
     await checkNickname(tx, nickname);
     await indexNickname(tx, readerId, fold(nickname));
+    await signalAcquaintances(tx, readerId);
   },
   beforeAccountDelete: releaseReader,
 

@@ -1,9 +1,10 @@
-import type { Endpoint } from '@rafta/types';
+import { ACCOUNT_HEADER, type Endpoint } from '@rafta/types';
 import { STAFF_HEADER } from '@rafta/types/endpoints/moderation';
 import { eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../context';
+import type { Queries } from '../db/database';
 import { preparedQuery } from '../db/prepared';
-import { readers, sessions, type Reader, type Session } from '../db/tables/account';
+import { erasedReaders, readers, sessions, type Reader, type Session } from '../db/tables/account';
 import { digest } from '../digest';
 import { DAY, HOUR, instantFrom } from '../services/clock';
 import { HttpError } from './HttpError';
@@ -61,6 +62,9 @@ export function staffCookie({ headers }: Request, token = ''): Response {
   return new Response(null, { status: 204, headers: { 'set-cookie': cookie } });
 }
 
+export const bearerToken = (authorization?: string | null): string | undefined =>
+  /^Bearer +(\S+)$/i.exec(authorization ?? '')?.[1];
+
 const tokenInCookie = (headers: Headers): string | undefined =>
   parseCookie(headers.get('cookie') ?? '')[COOKIE];
 
@@ -93,7 +97,7 @@ export async function authorize(
   request: Request,
 ): Promise<SignedIn | undefined> {
   if (access === 'public') return undefined;
-  const bearer = /^Bearer +(\S+)$/i.exec(request.headers.get('authorization') ?? '')?.[1];
+  const bearer = bearerToken(request.headers.get('authorization'));
   const cookie = !bearer && access === 'staff' && tokenInCookie(request.headers);
   if (cookie) requireSameOrigin(request.headers);
   const token = bearer ?? cookie;
@@ -103,4 +107,20 @@ export async function authorize(
     throw new HttpError('forbidden', 'Only staff who signed in lately may do this.');
   }
   return signedIn;
+}
+
+export const wasDeleted = async (db: Queries, readerId: string): Promise<boolean> =>
+  (await db.$count(erasedReaders, eq(erasedReaders.idHash, digest(readerId)))) > 0;
+
+/** Nothing is kept of a deleted account's tokens, so only a client that names the account is told. */
+export async function explainRefusal(
+  { db }: ServerContext,
+  { headers }: Request,
+  error: unknown,
+): Promise<unknown> {
+  const readerId = headers.get(ACCOUNT_HEADER);
+  const isTokenRefused = error instanceof HttpError && error.code === 'unauthorized';
+  return isTokenRefused && readerId && (await wasDeleted(db, readerId))
+    ? new HttpError('account_deleted', 'This account has been deleted.')
+    : error;
 }

@@ -2,13 +2,15 @@ import { randomUUID } from 'node:crypto';
 import {
   APP_VERSION_HEADER,
   appVersionSchema,
+  takesIdempotencyKey,
   type Endpoint,
   type ParsedRequest,
   type ReplyOf,
 } from '@rafta/types';
 import type { Settings } from '../settings';
-import { authorize, type SignedIn } from './access';
+import { authorize, explainRefusal, type SignedIn } from './access';
 import { discardBody } from './body';
+import { respondOnce } from './heldReplies';
 import { HttpError } from './HttpError';
 import { parseRequest } from './parseRequest';
 import { errorReply, jsonReply } from './replies';
@@ -70,16 +72,26 @@ export function handle<E extends Endpoint>(
   endpoint: E,
   work: (call: Call<E>) => Reply<E> | Promise<Reply<E>>,
 ): RouteHandler & { endpoint: E } {
-  const handler = route(endpoint.path, async (request, { params }) => {
+  async function respond(call: Call<E>): Promise<Response> {
+    const reply = await work(call);
+    if (reply instanceof Response) return reply;
+    if (!endpoint.reply) return new Response(null, { status: 204 });
+    return jsonReply(call.request, JSON.stringify(reply));
+  }
+
+  const serve: RouteHandler = async (request, { params }) => {
     const scope = currentScope();
     checkAppVersion(scope.context.settings, request.headers);
     const signedIn = await authorize(endpoint.access, scope.context, request);
     const parsed = await parseRequest(endpoint, request, params);
-    const reply = await work({ ...scope, ...signedIn, ...parsed, request } as Call<E>);
-    if (reply instanceof Response) return reply;
-    if (!endpoint.reply) return new Response(null, { status: 204 });
-    return jsonReply(request, JSON.stringify(reply));
-  });
+    const call = { ...scope, ...signedIn, ...parsed, request } as Call<E>;
+    return takesIdempotencyKey(endpoint) ? respondOnce(call, () => respond(call)) : respond(call);
+  };
+  const handler = route(endpoint.path, (request, params) =>
+    serve(request, params).catch(async (error: unknown) => {
+      throw await explainRefusal(currentScope().context, request, error);
+    }),
+  );
   return Object.assign(handler, { endpoint });
 }
 

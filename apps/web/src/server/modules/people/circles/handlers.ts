@@ -28,6 +28,7 @@ import {
 } from '../visibility';
 import { newInviteCode } from './membership';
 import * as membership from './membership';
+import { signalCircles } from '../signals';
 
 /** A circle as one of its members sees it. */
 async function showCircle(db: Queries, viewerId: string, row: CircleRow): Promise<Circle> {
@@ -76,6 +77,7 @@ export const withinCircle = (
   context.db.transaction(async (tx) => {
     await requireParticipant(tx, reader);
     await work(tx, await lockCircle(tx, reader.id, params.circleId));
+    await signalCircles(tx, [params.circleId]);
   });
 
 async function addCaller(

@@ -13,6 +13,7 @@ import { HttpError } from '../../../platform/http/HttpError';
 import { lockCircles } from '../circleAccess';
 import { unlinkLoans } from '../loans/unlinkLoans';
 import { notSuspended, unblockedWith } from '../visibility';
+import { signalCircles } from '../signals';
 
 // Without 0, O, 1, I and L, which are taken for one another.
 const SYMBOLS = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
@@ -46,6 +47,7 @@ export async function addMember(
   ) {
     throw new HttpError('circle_full', `A circle holds ${membersPerCircle} readers.`);
   }
+  await signalCircles(tx, [member.circleId]);
 }
 
 /** An owner who leaves is followed by the longest-standing member; the last one closes the circle. */
@@ -57,6 +59,7 @@ export async function dropMember(
 ): Promise<void> {
   const theirs = or(eq(loanLinks.lenderId, readerId), eq(loanLinks.borrowerId, readerId));
   const inCircle = eq(circleMembers.circleId, circle.id);
+  await signalCircles(tx, [circle.id]);
   await unlinkLoans(tx, and(eq(loanLinks.circleId, circle.id), theirs), context);
   await tx.delete(circleMembers).where(and(inCircle, eq(circleMembers.readerId, readerId)));
   if (circle.ownerId !== readerId) return;

@@ -9,6 +9,7 @@ import { unlinkLoans } from '../loans/unlinkLoans';
 import { retractNotices } from '../notices/notify';
 import { requestFrom } from './follows';
 import { findVisible, requireParticipant } from '../visibility';
+import { signalReaders } from '../signals';
 
 const blockBy = (blockerId: string, blockedId: string): SQL | undefined =>
   and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId));
@@ -41,5 +42,7 @@ export const block = handle(endpoints.block, ({ context, reader, params: { reade
 );
 
 export const unblock = handle(endpoints.unblock, async ({ context, reader, params }) => {
-  await context.db.delete(blocks).where(blockBy(reader.id, params.readerId));
+  const { db } = context;
+  const lifted = await db.delete(blocks).where(blockBy(reader.id, params.readerId)).returning();
+  if (lifted.length > 0) await signalReaders(db, reader.id, params.readerId);
 });

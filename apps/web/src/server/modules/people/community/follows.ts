@@ -63,7 +63,11 @@ export const follow = handle(endpoints.follow, async ({ context, reader, params 
 
 export const unfollow = handle(endpoints.unfollow, ({ context, reader, params: { readerId } }) =>
   context.db.transaction(async (tx) => {
-    await tx.delete(followRequests).where(requestFrom(reader.id, readerId));
+    const ended = await tx
+      .delete(followRequests)
+      .where(requestFrom(reader.id, readerId))
+      .returning();
+    if (ended.length === 0) return;
     await retractNotices(tx, { readerId, fromId: reader.id, kind: 'follow_requested' });
   }),
 );

@@ -9,6 +9,7 @@ import { circles } from '../../../platform/db/tables/circles';
 import { hiddenNames } from '../../../platform/db/tables/moderation';
 import { indexNickname } from '../names';
 import { notify } from '../notices/notify';
+import { signalAcquaintances, signalCircles } from '../signals';
 
 /** Removes a reader's or circle's name, unless it has changed since. Returns its author's id. */
 async function removeName(
@@ -30,6 +31,7 @@ async function removeName(
         .where(byId);
       await indexNickname(tx, reader.id, fold(nickname));
       await notify(tx, now, { readerId: reader.id, kind: 'nickname_hidden' });
+      await signalAcquaintances(tx, reader.id);
     }
     return reader?.id;
   }
@@ -40,6 +42,7 @@ async function removeName(
   if (circle && isHidden(circle.name)) {
     await tx.update(circles).set({ name: null }).where(byId);
     await notify(tx, now, { readerId: circle.ownerId, kind: 'circle_hidden' });
+    await signalCircles(tx, [circle.id]);
   }
   return circle?.ownerId;
 }

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { Queries } from '../../../platform/db/database';
 import { suspensions } from '../../../platform/db/tables/moderation';
 import { setCounted } from '../figures/storedFigures';
+import { signalAcquaintances } from '../signals';
 
 /** Tells whether that changed anything. Hold the figures' lock. */
 export async function setSuspended(
@@ -12,6 +13,8 @@ export async function setSuspended(
   const [changed] = suspended
     ? await tx.insert(suspensions).values({ readerId }).onConflictDoNothing().returning()
     : await tx.delete(suspensions).where(eq(suspensions.readerId, readerId)).returning();
-  if (changed) await setCounted(tx, readerId, !suspended);
-  return Boolean(changed);
+  if (!changed) return false;
+  await setCounted(tx, readerId, !suspended);
+  await signalAcquaintances(tx, readerId);
+  return true;
 }

@@ -5,6 +5,7 @@ import type { Queries } from '../../../platform/db/database';
 import { readers } from '../../../platform/db/tables/account';
 import { notices } from '../../../platform/db/tables/community';
 import { handle } from '../../../platform/http/handle';
+import { signalReaders } from '../signals';
 
 const MAX_NOTICES = 50;
 
@@ -36,9 +37,11 @@ export const markNoticesSeen = handle(
   endpoints.markNoticesSeen,
   async ({ context, reader, body }) => {
     const unseen = and(eq(notices.readerId, reader.id), eq(notices.seen, false));
-    await context.db
+    const marked = await context.db
       .update(notices)
       .set({ seen: true })
-      .where(and(unseen, lte(notices.at, body.upTo)));
+      .where(and(unseen, lte(notices.at, body.upTo)))
+      .returning({ id: notices.id });
+    if (marked.length > 0) await signalReaders(context.db, reader.id);
   },
 );

@@ -4,6 +4,7 @@ import type { Job } from '../../../platform/context';
 import type { Queries } from '../../../platform/db/database';
 import { notices } from '../../../platform/db/tables/community';
 import { DAY, HOUR, instantFrom } from '../../../platform/services/clock';
+import { signalReaders } from '../signals';
 
 export type NewNotice = Pick<
   typeof notices.$inferInsert,
@@ -17,6 +18,10 @@ export async function notify(tx: Queries, now: number, ...news: NewNotice[]): Pr
   if (news.length === 0) return;
   const unsent = { at: new Date(now).toISOString(), seen: false, pushed: false };
   await tx.insert(notices).values(news.map((each) => ({ ...each, ...unsent, id: randomUUID() })));
+  await signalReaders(
+    tx,
+    ...news.flatMap(({ readerId, fromId }) => [readerId, fromId ?? readerId]),
+  );
 }
 
 export async function retractNotices(
@@ -32,6 +37,7 @@ export async function retractNotices(
         kind && eq(notices.kind, kind),
       ),
     );
+  await signalReaders(tx, readerId, fromId);
 }
 
 export const deleteOldNotices: Job = {

@@ -10,6 +10,7 @@ import { communityMigrations } from './community';
 import { circlesMigrations } from './circles';
 import { moderationMigrations } from './moderation';
 import { trashMigrations } from './trash';
+import { requestsMigrations } from './requests';
 
 /** An area stands after those whose tables it refers to. */
 export const MIGRATIONS: readonly Migration[] = [
@@ -24,4 +25,5 @@ export const MIGRATIONS: readonly Migration[] = [
   ...circlesMigrations,
   ...moderationMigrations,
   ...trashMigrations,
+  ...requestsMigrations,
 ];

@@ -1,0 +1,2 @@
+export { deleteByCode as POST } from '../../../../server/modules/auth/deleteAccount';
+export * from '../../../../server/platform/http/otherMethods';

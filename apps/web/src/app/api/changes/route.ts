@@ -1,0 +1,2 @@
+export { watchChanges as GET } from '../../../server/modules/changes/handlers';
+export * from '../../../server/platform/http/otherMethods';
