@@ -110,3 +110,16 @@ test('an emptying that a rollback lost does not take a note written since', asyn
   await restoreAll(phone);
   expect(valuesOf(await devices.converge(), 'note', 'text')).toEqual(['Kaybolmasın']);
 });
+
+test('an undone move keeps its place, though the other shelf is emptied from the trash', async () => {
+  const { devices, phone, tablet, whole } = await twoDevices();
+  const other = edit('shelf', { bookcaseId: bookcase.entityId });
+  await phone.save([other, change(book, { shelfId: other.entityId, shelfOrder: 7 })]);
+  await devices.sync();
+  await phone.save([
+    { ...change(book, { shelfId: shelf.entityId, shelfOrder: 0 }), housekeeping: true },
+  ]);
+  await trashOn(tablet, other);
+  await emptyTrash(tablet);
+  expect(contentOf(await devices.converge())).toEqual(whole);
+});

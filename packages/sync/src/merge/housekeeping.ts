@@ -6,6 +6,7 @@ import type { Change } from '../records/types';
 /** Stands for the edit's time where a field held only its default. */
 const START_OF_TIME = new Date(0).toISOString();
 const ROUND_DIGITS = 6;
+const PRIORITY_ROUNDS = 100;
 
 const roundOf = (stamp: string): number => Number(stamp.split('/')[2] ?? 0);
 
@@ -13,6 +14,10 @@ function withRound(stamp: string, round: number): string {
   const { at, id } = parseStamp(stamp);
   return `${at || START_OF_TIME}/${id}/${String(round).padStart(ROUND_DIGITS, '0')}`;
 }
+
+/** As a change's `seen`, this puts it after other housekeeping that started from the same stamp. */
+export const withPriority = (stamp: string): string =>
+  withRound(stamp, roundOf(stamp) + PRIORITY_ROUNDS);
 
 /** The stamp that housekeeping gives a field, or null if it has not seen the field's last edit. */
 export function housekeepingStamp(

@@ -6,6 +6,7 @@ import { fieldStamp } from '../records/stamps';
 import { isTrashed, TRASH_FIELDS } from '../records/trashFields';
 import type { Change, Edit, RecordSource, SyncedRecord } from '../records/types';
 import { admitChange, type AdmissionPolicy } from './admitChange';
+import { withPriority } from './housekeeping';
 import { enteredFields } from './mergeFields';
 import { parseEdit } from './parseChange';
 
@@ -28,13 +29,18 @@ function completeChange<E extends string>(
   { set = {}, seen }: Change<E>,
   current: SyncedRecord<E>,
 ): void {
+  const { fieldGroups = [], defaults } = model.kinds[current.entity];
   if (seen) {
-    for (const field of Object.keys(set)) seen[field] = fieldStamp(current, field);
+    // So an undone move keeps its order, though another device renumbers the shelf that it left.
+    const setTogether = fieldGroups.filter((group) => group.every((name) => name in set)).flat();
+    for (const field of Object.keys(set)) {
+      const stamp = fieldStamp(current, field);
+      seen[field] = setTogether.includes(field) ? withPriority(stamp) : stamp;
+    }
     return;
   }
   // Rules cannot see the trash, so such an edit makes the record again, as under a derived id.
   if (isTrashed(current) && !TRASH_FIELDS.some((field) => field in set)) set.trashedAt = null;
-  const { fieldGroups = [], defaults } = model.kinds[current.entity];
   const entered = enteredFields(current);
   for (const field of fieldGroups.filter((group) => group.some((name) => name in set)).flat()) {
     if (!(field in set)) set[field] = field in entered ? entered[field] : defaults[field];
