@@ -1,6 +1,6 @@
 import type { Book, Row } from '@rafta/types';
 import { BOOK_FIELD_NAMES, BOOK_FIELDS, fieldText, type BookFieldName } from '../books';
-import { columnOf, isbnText, type Column } from './matching';
+import { Column, isbnText } from './matching';
 
 export type SearchedRow = Book | Row<'quote'> | Row<'note'>;
 
@@ -36,13 +36,13 @@ function fieldTexts(books: readonly Book[], name: BookFieldName): (string | null
 
 function columnsOf(rows: readonly SearchedRow[]): Column[] {
   if (rows[0] && 'text' in rows[0]) {
-    const texts = (rows as Row<'note'>[]).map(({ text }) => text);
-    return [columnOf(texts, { weight: PROSE_WEIGHT })];
+    const texts = (): string[] => (rows as Row<'note'>[]).map(({ text }) => text);
+    return [new Column(texts, { weight: PROSE_WEIGHT })];
   }
   return BOOK_FIELD_NAMES.flatMap((name) => {
     const { type, search } = BOOK_FIELDS[name];
     if (!search) return [];
-    return columnOf(fieldTexts(rows as Book[], name), { ...search, isIsbn: type === 'isbn' });
+    return new Column(() => fieldTexts(rows as Book[], name), { ...search, isIsbn: type === 'isbn' });
   });
 }
 
@@ -62,6 +62,8 @@ export function blockAt(all: readonly SearchedRow[], start: number): Block {
   const end = most.findIndex((row, at) => at > 0 && cache.has(row));
   const rows = end < 0 ? most : most.slice(0, end);
   const block = { rows, columns: columnsOf(rows) };
+  // Few queries hold a number, so the ISBNs wait for one.
+  for (const column of block.columns) if (!column.kind.isIsbn) column.prepare();
   cache.set(first, block);
   return block;
 }

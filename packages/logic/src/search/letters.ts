@@ -10,6 +10,11 @@ export function endOfLetters(text: string, at: number, letters: string, from: nu
   return end;
 }
 
+function restStands(text: string, at: number, letters: string, from: number, wholeWord: boolean): boolean {
+  const end = endOfLetters(text, at, letters, from);
+  return end >= 0 && (!wholeWord || text[end] === ' ');
+}
+
 /** Whether `letters` stand at `at` but for one wrong, extra or missing letter, or one swapped pair. */
 export function standsWithSlip(
   text: string,
@@ -19,20 +24,19 @@ export function standsWithSlip(
 ): boolean {
   let index = 0;
   let place = at;
-  while (index < letters.length) {
-    const next = endOfLetters(text, place, letters[index] ?? '', 0);
-    if (next < 0) break;
-    place = next;
+  for (let next = at; index < letters.length; next++) {
+    if (text[next] === ' ') continue;
+    if (text[next] !== letters[index]) break;
+    place = next + 1;
     index++;
   }
-  const isEnd = (end: number): boolean => end >= 0 && (!wholeWord || text[end] === ' ');
-  if (isEnd(endOfLetters(text, place, letters, index + 1))) return true;
+  if (restStands(text, place, letters, index + 1, wholeWord)) return true;
   while (text[place] === ' ') place++;
   if (text[place] === SEPARATOR) return false;
   const isSwapped = text[place] === letters[index + 1] && text[place + 1] === letters[index];
   return (
-    isEnd(endOfLetters(text, place + 1, letters, index + 1)) ||
-    isEnd(endOfLetters(text, place + 1, letters, index)) ||
-    (isSwapped && isEnd(endOfLetters(text, place + 2, letters, index + 2)))
+    restStands(text, place + 1, letters, index + 1, wholeWord) ||
+    restStands(text, place + 1, letters, index, wholeWord) ||
+    (isSwapped && restStands(text, place + 2, letters, index + 2, wholeWord))
   );
 }

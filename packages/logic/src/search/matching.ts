@@ -10,65 +10,99 @@ interface ColumnKind {
   isIsbn?: boolean;
 }
 
-/** One field of many rows as a single string, which is prepared and searched at native speed. */
-export interface Column extends ColumnKind {
-  text: string;
-  /** Where each row's text ends. Found at the first hit. */
-  ends?: number[];
-}
-
-export const columnOf = (texts: readonly (string | null)[], kind: ColumnKind): Column => ({
-  ...kind,
-  text: texts.some(Boolean) ? ` ${searchForm(texts.join(` ${SEPARATOR} `))} ${SEPARATOR}` : '',
-});
-
-/** Nearly every stored number has 13 digits already, and needs no pattern run on it. */
-export const isbnText = (isbn: string | null): string =>
-  !isbn || (isbn.length === 13 && +isbn > 0) ? (isbn ?? '') : (normalIsbn(isbn) ?? bareIsbn(isbn));
+/** By the row's index in its columns. */
+type Scores = Map<number, number>;
 
 /** More than the weights of all terms together, so that each exact term outranks any close one. */
 const EXACT_TERM = 2048;
+/** Below one row in so many, cutting out the rows that are left is quicker than scanning all. */
+const SPARSE_ROWS = 8;
+
+/** Where a text holds a part. */
+export function placesOf(text: string, part: string): number[] {
+  const places: number[] = [];
+  for (let at = text.indexOf(part); at >= 0; at = text.indexOf(part, at + 1)) places.push(at);
+  return places;
+}
+
+/** One field of many rows as a single string, which is prepared and searched at native speed. */
+export class Column {
+  private joined?: string;
+  /** The places of separators and of words' first letters: an index that grows as it is asked for. */
+  private readonly places = new Map<string, number[]>();
+
+  constructor(
+    private readonly readTexts: () => readonly (string | null)[],
+    readonly kind: ColumnKind,
+  ) {}
+
+  /** Gives the text, which is made at the first call. */
+  prepare(): string {
+    if (this.joined !== undefined) return this.joined;
+    const texts = this.readTexts();
+    const written = texts.some(Boolean) ? ` ${texts.join(` ${SEPARATOR} `)} ${SEPARATOR}` : '';
+    return (this.joined = searchForm(written));
+  }
+
+  /** Raises `best` for the rows that the term fits. With `among`, only those rows are tried. */
+  score(term: Term, best: Scores, among?: Scores): void {
+    const probes = this.kind.isIsbn ? term.isbnProbes : term.probes;
+    const text = probes.length > 0 && this.prepare();
+    if (!text) return;
+    const ends = among && this.find(SEPARATOR);
+    if (!among || !ends || among.size * SPARSE_ROWS > ends.length) {
+      return probes.forEach((probe) => this.scan(probe, best, among));
+    }
+    among.forEach((_, row) => {
+      const own = text.slice((ends[row - 1] ?? -1) + 1, (ends[row] as number) + 1);
+      probes.forEach(({ anchor, fitAt }) => {
+        for (let at = own.indexOf(anchor); at >= 0; at = own.indexOf(anchor, at + 1)) {
+          this.credit(best, row, fitAt(own, at), at === 0);
+        }
+      });
+    });
+  }
+
+  private scan({ anchor, fitAt }: Probe, best: Scores, among?: Scores): void {
+    const text = this.prepare();
+    let ends: number[] | undefined;
+    let row = 0;
+    this.find(anchor).forEach((at) => {
+      const fit = fitAt(text, at);
+      if (fit === NO_FIT) return;
+      ends ??= this.find(SEPARATOR);
+      while ((ends[row] as number) < at) row++;
+      if (!among || among.has(row)) this.credit(best, row, fit, at === 0 || text[at - 1] === SEPARATOR);
+    });
+  }
+
+  private credit(best: Scores, row: number, fit: number, isFirstWord: boolean): void {
+    if (fit === NO_FIT) return;
+    const weight = (isFirstWord && this.kind.firstWordWeight) || this.kind.weight;
+    const score = weight * fit + (fit === CLOSE ? 0 : EXACT_TERM);
+    if (score > (best.get(row) ?? 0)) best.set(row, score);
+  }
+
+  private find(anchor: string): number[] {
+    const places = this.places.get(anchor) ?? placesOf(this.prepare(), anchor);
+    if (anchor === SEPARATOR || anchor[0] === ' ') this.places.set(anchor, places);
+    return places;
+  }
+}
+
+export const isbnText = (isbn: string | null): string =>
+  isbn ? (normalIsbn(isbn) ?? bareIsbn(isbn)) : '';
 
 /** Whether a row with this score needed a slip or a guess to fit. */
 export const isCloseMatch = (score: number, terms: readonly Term[]): boolean =>
   score < terms.length * EXACT_TERM;
 
-function rowEnds(text: string): number[] {
-  const ends: number[] = [];
-  for (let at = text.indexOf(SEPARATOR); at >= 0; at = text.indexOf(SEPARATOR, at + 1)) {
-    ends.push(at);
-  }
-  return ends;
-}
-
-/** Raises `best` for the rows where the probe hits. With `among`, only those rows are tried. */
-function runProbe(column: Column, probe: Probe, best: Scores, among?: Scores): void {
-  const { text, weight, firstWordWeight = weight } = column;
-  const { anchor, fitAt } = probe;
-  let row = 0;
-  for (let at = text.indexOf(anchor); at >= 0; at = text.indexOf(anchor, at + 1)) {
-    const ends = (column.ends ??= rowEnds(text));
-    while ((ends[row] as number) < at) row++;
-    const fit = !among || among.has(row) ? fitAt(text, at) : NO_FIT;
-    if (fit === NO_FIT) continue;
-    const counted = at === 0 || text[at - 1] === SEPARATOR ? firstWordWeight : weight;
-    const score = counted * fit + (fit === CLOSE ? 0 : EXACT_TERM);
-    if (score > (best.get(row) ?? 0)) best.set(row, score);
-  }
-}
-
-/** By the row's index in its columns. */
-type Scores = Map<number, number>;
-
 /** The rows that every term fits, in any of the columns. Each term scores by its best hit. */
 export function scoreRows(columns: readonly Column[], terms: readonly Term[]): Scores {
   let totals: Scores | undefined;
-  for (const { probes, isbnProbes } of terms) {
+  for (const term of terms) {
     const best: Scores = new Map();
-    for (const column of columns) {
-      for (const probe of column.isIsbn ? isbnProbes : probes)
-        runProbe(column, probe, best, totals);
-    }
+    for (const column of columns) column.score(term, best, totals);
     const before = totals;
     if (before) best.forEach((score, row) => best.set(row, score + (before.get(row) ?? 0)));
     totals = best;
@@ -83,7 +117,7 @@ export function matchTexts<Item>(
   textOf: (item: Item) => string,
   query: string,
 ): Item[] {
-  const column = columnOf(items.map(textOf), { weight: 1 });
+  const column = new Column(() => items.map(textOf), { weight: 1 });
   return [...scoreRows([column], parseQuery(query))]
     .sort((a, b) => b[1] - a[1] || a[0] - b[0])
     .map(([index]) => items[index] as Item);

@@ -64,13 +64,18 @@ function wordProbes(letters: string, isStem: boolean): Probe[] {
     }
     return forgiving ? slipFit(text, space + 1) : NO_FIT;
   }
-  const probes = [{ anchor: ` ${letters.slice(0, 2)}`, fitAt, reach }];
+  const firstTwo = letters.slice(0, 2);
+  const probes = [{ anchor: ` ${firstTwo}`, fitAt, reach }];
   if (reach > 1) probes.push({ anchor: ` ${letters[0]} `, fitAt, reach });
   if (forgiving) {
     // A slip in the first two letters leaves all from the fourth as they are.
     probes.push({
       anchor: letters.slice(3) + (slipsInWholeWord ? ' ' : ''),
-      fitAt: (text, at) => slipFit(text, wordStartAt(text, at)),
+      fitAt: (text, at) => {
+        const start = wordStartAt(text, at);
+        const isEarly = at - start <= 4 && !text.startsWith(firstTwo, start);
+        return isEarly ? slipFit(text, start) : NO_FIT;
+      },
       reach: 1,
     });
   }
@@ -117,7 +122,8 @@ function termOf(parts: string[], earlier: string[]): Term {
     probes.push(...wordProbes(stem, true));
     fragments.push(...fragmentsOf(stem));
   } else if (guessedStem) {
-    probes.push({ anchor: ` ${guessedStem} `, fitAt: () => CLOSE, reach: 1 });
+    const word = ` ${guessedStem} `;
+    probes.push({ anchor: word.slice(0, 3), fitAt: (text, at) => (text.startsWith(word, at) ? CLOSE : NO_FIT), reach: 1 });
     fragments.push(guessedStem);
   }
   const isbnProbes = isbns.map((isbn) => ({

@@ -1,4 +1,4 @@
-import { columnOf, isCloseMatch, scoreRows, type Term } from '@rafta/logic/search';
+import { Column, isCloseMatch, scoreRows, type Term } from '@rafta/logic/search';
 import { and, or, sql, type SQL } from 'drizzle-orm';
 import { contains, type Database } from '../../../platform/db/database';
 import { sharedBooks } from '../../../platform/db/tables/circles';
@@ -44,12 +44,10 @@ export async function searchSharedBooks(
   for (let size = FIRST_BATCH; exact.length < count; size = MAX_BATCH) {
     const rows = await read(size, after);
     const columns = [
-      columnOf(
-        rows.map((row) => row.words),
+      new Column(() => rows.map((row) => row.words),
         { weight: 1 },
       ),
-      columnOf(
-        rows.map((row) => row.isbn),
+      new Column(() => rows.map((row) => row.isbn),
         { weight: 1, isIsbn: true },
       ),
     ];
