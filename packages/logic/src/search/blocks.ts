@@ -42,7 +42,10 @@ function columnsOf(rows: readonly SearchedRow[]): Column[] {
   return BOOK_FIELD_NAMES.flatMap((name) => {
     const { type, search } = BOOK_FIELDS[name];
     if (!search) return [];
-    return new Column(() => fieldTexts(rows as Book[], name), { ...search, isIsbn: type === 'isbn' });
+    return new Column(() => fieldTexts(rows as Book[], name), {
+      ...search,
+      isIsbn: type === 'isbn',
+    });
   });
 }
 

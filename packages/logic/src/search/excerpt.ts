@@ -19,7 +19,9 @@ function matchedWords(words: string[], query: string): Set<number> {
   const wordAt = forms.flatMap((form, word) => Array<number>(form.length + 1).fill(word));
   const matched = new Set<number>();
   for (const { probes } of parseQuery(query)) {
-    const hits = probes.flatMap(({ anchor, fitAt, reach }) => placesOf(text, anchor).map((at) => ({ at, reach, fit: fitAt(text, at) })));
+    const hits = probes.flatMap(({ anchor, fitAt, reach }) =>
+      placesOf(text, anchor).map((at) => ({ at, reach, fit: fitAt(text, at) })),
+    );
     const tooWeak = hits.some(({ fit }) => fit > CLOSE) ? CLOSE : NO_FIT;
     for (const { at, reach, fit } of hits.filter((hit) => hit.fit > tooWeak)) {
       // A close hit may be a letter shorter than what was typed.

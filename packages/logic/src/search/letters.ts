@@ -10,7 +10,13 @@ export function endOfLetters(text: string, at: number, letters: string, from: nu
   return end;
 }
 
-function restStands(text: string, at: number, letters: string, from: number, wholeWord: boolean): boolean {
+function restStands(
+  text: string,
+  at: number,
+  letters: string,
+  from: number,
+  wholeWord: boolean,
+): boolean {
   const end = endOfLetters(text, at, letters, from);
   return end >= 0 && (!wholeWord || text[end] === ' ');
 }

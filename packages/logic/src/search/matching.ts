@@ -72,7 +72,8 @@ export class Column {
       if (fit === NO_FIT) return;
       ends ??= this.find(SEPARATOR);
       while ((ends[row] as number) < at) row++;
-      if (!among || among.has(row)) this.credit(best, row, fit, at === 0 || text[at - 1] === SEPARATOR);
+      if (!among || among.has(row))
+        this.credit(best, row, fit, at === 0 || text[at - 1] === SEPARATOR);
     });
   }
 

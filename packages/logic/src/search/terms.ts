@@ -123,7 +123,11 @@ function termOf(parts: string[], earlier: string[]): Term {
     fragments.push(...fragmentsOf(stem));
   } else if (guessedStem) {
     const word = ` ${guessedStem} `;
-    probes.push({ anchor: word.slice(0, 3), fitAt: (text, at) => (text.startsWith(word, at) ? CLOSE : NO_FIT), reach: 1 });
+    probes.push({
+      anchor: word.slice(0, 3),
+      fitAt: (text, at) => (text.startsWith(word, at) ? CLOSE : NO_FIT),
+      reach: 1,
+    });
     fragments.push(guessedStem);
   }
   const isbnProbes = isbns.map((isbn) => ({

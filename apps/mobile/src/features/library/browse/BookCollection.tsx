@@ -51,7 +51,7 @@ export function BookCollection({ shown, selection }: Props): ReactElement {
   const [view] = useBookView();
   const layout = useDeferredValue(view.layout);
   const list = useRef<ListControls>(null);
-  const [currentHeading, setCurrentHeading] = useState<string | null>();
+  const [current, setCurrent] = useState(0);
   const jumpedTo = useRef<BookSection>(undefined);
   const sections = shown?.sections ?? NO_SECTIONS;
   const sort = shown?.sort ?? view.sort;
@@ -63,15 +63,15 @@ export function BookCollection({ shown, selection }: Props): ReactElement {
 
   function jumpTo(index: number): void {
     jumpedTo.current = sections[index];
-    setCurrentHeading(sections[index]?.heading);
+    setCurrent(index);
     list.current?.jumpTo(lines.findIndex(({ section }) => section === sections[index]));
   }
 
   // The last letters cannot scroll to the top, so one that was jumped to stays current while in view.
   function follow({ viewableItems }: { viewableItems: { item?: Line }[] }): void {
-    if (viewableItems.some(({ item }) => item?.section === jumpedTo.current)) return;
-    jumpedTo.current = undefined;
-    if (hasRail) setCurrentHeading(viewableItems[0]?.item?.section.heading);
+    const inView = viewableItems.map(({ item }) => item?.section);
+    const leading = inView.includes(jumpedTo.current) ? jumpedTo.current : inView[0];
+    setCurrent(hasRail && leading ? Math.max(0, sections.indexOf(leading)) : 0);
   }
 
   const renderLine = ({ item: { section, books } }: { item: Line }): ReactElement =>
@@ -112,10 +112,7 @@ export function BookCollection({ shown, selection }: Props): ReactElement {
       {hasRail && (
         <LetterRail
           letters={sections.map(({ heading }) => heading ?? '?')}
-          current={Math.max(
-            0,
-            sections.findIndex(({ heading }) => heading === currentHeading),
-          )}
+          current={current}
           onJump={jumpTo}
         />
       )}

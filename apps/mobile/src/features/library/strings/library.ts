@@ -78,7 +78,7 @@ export const tr: typeof en = {
   addBookTo: 'Kitap ekle: {{name}}',
   allBooks: 'Tüm kitaplar',
   wishList: 'İstek listesi',
-  links: 'Kitaplığının diğer bölümleri',
+  links: 'Kütüphanenin diğer bölümleri',
   lent: 'ödünçte',
   locked: 'kilitli',
   options: 'Seçenekler: {{name}}',

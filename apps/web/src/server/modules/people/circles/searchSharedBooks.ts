@@ -44,12 +44,8 @@ export async function searchSharedBooks(
   for (let size = FIRST_BATCH; exact.length < count; size = MAX_BATCH) {
     const rows = await read(size, after);
     const columns = [
-      new Column(() => rows.map((row) => row.words),
-        { weight: 1 },
-      ),
-      new Column(() => rows.map((row) => row.isbn),
-        { weight: 1, isIsbn: true },
-      ),
+      new Column(() => rows.map((row) => row.words), { weight: 1 }),
+      new Column(() => rows.map((row) => row.isbn), { weight: 1, isIsbn: true }),
     ];
     const scores = scoreRows(columns, terms);
     rows.forEach((row, at) => {
