@@ -123,6 +123,8 @@ test('a name on a book leads to its page, where spellings are merged and unmerge
   await press(page, /^Hobbit/);
   await page.getByRole('link', { name: 'Gamze Sarı' }).tap();
   await expect(heading(page, 'Gamze Sarı')).toBeVisible();
+  await press(page, /^Pencere yanı/);
+  await expect(page).toHaveURL(/bookcases.*query=Gamze/);
 });
 
 test.describe('on the free plan', () => {

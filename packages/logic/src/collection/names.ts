@@ -28,7 +28,13 @@ export function namesIn(book: Book, field: NameField): readonly string[] {
 export function nameMatcher(name: string): (text: string) => boolean {
   const [start, folded] = [prefilter(name), fold(name)];
   const foldsAlike = memoize((text: string) => fold(text) === folded);
-  return (text) => start.test(text) && foldsAlike(text);
+  // Most texts are ruled out by their first letter, which is quicker still.
+  const mayStartWith: Record<string, boolean> = {};
+  return (text) => {
+    const initial = text[0] ?? '';
+    mayStartWith[initial] ??= folded.startsWith(fold(initial));
+    return mayStartWith[initial] && start.test(text) && foldsAlike(text);
+  };
 }
 
 export function booksNaming(books: readonly Book[], field: NameField, name: string): Book[] {
@@ -48,7 +54,7 @@ export function spellingOf(
 }
 
 /** A book that is being read again has been read too. */
-export const hasBeenRead = (library: Library, book: Book): boolean =>
+const hasBeenRead = (library: Library, book: Book): boolean =>
   book.status === 'finished' || library.children('read', book.id).some((read) => read.finished);
 
 export interface NamePage {

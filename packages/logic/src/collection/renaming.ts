@@ -39,7 +39,8 @@ function renameInWishes(library: Library, { field, from, to }: Renaming): Edit[]
   });
 }
 
-const FILTER_FIELDS = {
+/** What a book filter calls each field. */
+export const FILTER_FIELDS = {
   authors: 'author',
   series: 'series',
   publisher: 'publisher',

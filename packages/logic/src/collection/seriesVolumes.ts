@@ -4,7 +4,7 @@ import type { Wish } from '../add';
 import { seriesRange } from '../books';
 import type { Library } from '../library';
 import { compareKeys } from '../text';
-import { booksNaming, hasBeenRead, isOwned, nameMatcher, namePage, type NamePage } from './names';
+import { isOwned, nameMatcher, namePage, type NamePage } from './names';
 import { mayShareAPerson } from './people';
 import { seriesKey, type Volume } from './sameWork';
 
@@ -124,28 +124,3 @@ export const seriesAuthors = (books: readonly Book[]): string[] =>
   (books.find(({ authors }) => authors.length > 0)?.authors ?? []).filter((author) =>
     books.every(({ authors }) => mayShareAPerson([author], authors)),
   );
-
-const isAtHand = (book: Book): boolean => isOwned(book) || book.ownership === 'borrowed';
-
-/**
- * The first unread volume after this book in its first numbered series, with the reader's copy if
- * they have one. Null where the library knows of no later volume.
- */
-export function nextInSeries(library: Library, book: Book): (Volume & { book?: Book }) | null {
-  const { name, number } = book.series.find((entry) => entry.number) ?? {};
-  if (!name || !number) return null;
-  const volumes = numberedIn(booksNaming(library.rows('book'), 'series', name), name);
-  const read = volumes.filter(({ item }) => hasBeenRead(library, item)).map((at) => at.number);
-  let reached = seriesRange(number).last;
-  for (const volume of volumes.sort(inReadingOrder)) {
-    if (volume.last <= reached) continue;
-    const following = Math.floor(reached) + 1;
-    if (volume.first > following) return { name, number: String(following) };
-    if (!coverVolume(read, volume.number)) {
-      const copy = volumes.find((at) => isAtHand(at.item) && holdsVolume(at.number, volume.number));
-      return { name, number: volume.number, book: copy?.item };
-    }
-    reached = volume.last;
-  }
-  return null;
-}

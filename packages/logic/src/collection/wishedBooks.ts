@@ -38,7 +38,7 @@ export const findWish = (library: Library, sought: SoughtBook): Wish | undefined
   wishesFor(library, sought)[0] ??
   library
     .rows('wishItem')
-    .find((wish) => wish.authors.length === 0 && shareATitle(wish, asWork(sought)));
+    .find((wish) => wish.title && wish.authors.length === 0 && shareATitle(wish, asWork(sought)));
 
 /** Puts an edition on the wish list, or back on top of it. */
 export function wishForBook(library: Library, sought: SoughtBook & Work): Edit {

@@ -76,6 +76,7 @@ describe('the verdict', () => {
   );
   library.edit([
     create('wishItem', { title: 'Frankenstein', isbn: WISHED, url: '' }),
+    create('wishItem', { url: 'https://shop.example/unread' }),
     wishForVolume(library, { name: 'Dune', number: '2' }),
   ]);
 

@@ -15,7 +15,7 @@ import { BooksSkeleton } from '@/entities/book/BooksSkeleton';
 import { useNavigation } from '@/lib/navigation';
 import { useTask } from '@/lib/scheduler';
 import { useRows } from '@/state/records';
-import { useTheme } from '@/theme';
+import { useLayout, useTheme } from '@/theme';
 import { CoverStack } from './CoverStack';
 import { FIELD_ICONS } from './fieldIcons';
 import { useSuggestions } from './suggestions/useSuggestions';
@@ -30,6 +30,7 @@ function* indexOf(
 export function NameIndex(): ReactElement {
   const { t } = useTranslation(['names', 'shelf']);
   const { size, space } = useTheme();
+  const { gutter, sizeClass } = useLayout();
   const navigation = useNavigation();
   const books = useRows('book');
   const [chosen, setChosen] = useState<PageField>();
@@ -44,7 +45,13 @@ export function NameIndex(): ReactElement {
   );
 
   const head = (
-    <View style={{ gap: space.md, paddingBottom: space.xs }}>
+    <View
+      style={{
+        gap: space.md,
+        paddingBottom: space.xs,
+        paddingHorizontal: sizeClass === 'wide' ? gutter / 2 : 0,
+      }}
+    >
       <SuggestionsRow />
       <UnderlineTabs
         label={t('title')}

@@ -7,6 +7,7 @@ import { Text } from '@/components/text/Text';
 import { useFormat } from '@/i18n/useFormat';
 import { makeStyles, useTheme } from '@/theme';
 import { CoverStack } from '../CoverStack';
+import { BookcaseChips } from './BookcaseChips';
 
 export interface PageProps {
   field: PageField;
@@ -20,7 +21,7 @@ interface Props extends Omit<PageProps, 'footer'> {
   children?: ReactNode;
 }
 
-export function PageHeader({ name, page, children }: Props): ReactElement {
+export function PageHeader({ field, name, page, children }: Props): ReactElement {
   const { t } = useTranslation('names');
   const { formatNumber } = useFormat();
   const { size } = useTheme();
@@ -48,12 +49,13 @@ export function PageHeader({ name, page, children }: Props): ReactElement {
           value: formatNumber(counts[key]),
         }))}
       />
+      <BookcaseChips field={field} name={name} books={books} />
     </View>
   );
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  header: { gap: space.lg, paddingTop: space.sm },
-  identity: { flexDirection: 'row', alignItems: 'flex-end', gap: space.lg },
+  header: { gap: space.sm, paddingTop: space.sm },
+  identity: { flexDirection: 'row', alignItems: 'flex-end', gap: space.lg, marginBottom: space.sm },
   words: { flex: 1, gap: space.xs, paddingBottom: space.xs },
 }));
