@@ -29,12 +29,13 @@ export function useScroller(axis: 'x' | 'y', length: number, focus?: number): Sc
   const offset = useScrollOffset(scrollRef);
   // The first render covers only the viewport. The reaction below adds the overscan.
   const [step, setStep] = useState(-2);
-  const fillAhead = useCallback((first: number) => startTransition(() => setStep(first)), []);
+  const setStepLater = useCallback((next: number) => startTransition(() => setStep(next)), []);
 
   useAnimatedReaction(
     () => Math.floor(offset.get() / STEP),
     (now, before) => {
-      if (before === null) scheduleOnRN(fillAhead, now);
+      // A jump replaces all that is drawn, which is too much for one task.
+      if (before === null || Math.abs(now - before) > 1) scheduleOnRN(setStepLater, now);
       else if (now !== before) scheduleOnRN(setStep, now);
     },
   );
