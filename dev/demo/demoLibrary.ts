@@ -27,9 +27,9 @@ const ROOMS: DemoRoom[] = [
     bookcases: { 'Masa arkası': [11, 10, 11, 9] },
     onFloor: { kind: 'box', name: 'Koli 1', books: 12 },
     objects: [
-      { type: 'clock', x: 0.97, depth: 0.85 },
-      { type: 'armchair', x: 0.7, depth: 0.35 },
-      { type: 'plant', x: 0.06, depth: 0.55 },
+      { type: 'clock', x: 0, depth: 0.7 },
+      { type: 'armchair', x: 0.57, depth: 0.45 },
+      { type: 'plant', x: 0.27, depth: 0.7 },
     ],
   },
   {
@@ -38,7 +38,7 @@ const ROOMS: DemoRoom[] = [
     onFloor: { kind: 'pile', name: 'Sıradakiler', books: 8 },
     objects: [
       { type: 'cat', x: 0.35, depth: 0.3 },
-      { type: 'plant', x: 0.85, depth: 0.6 },
+      { type: 'plant', x: 0.6, depth: 0.75 },
     ],
   },
 ];

@@ -196,7 +196,8 @@ export function sketchInsideBox(
   return {
     width: length + 2 * endPadding,
     height: height + 2 * endPadding,
-    fills: spineFills(spines, style),
+    // A box is dark inside in both schemes.
+    fills: spineFills(spines, { ...style, scheme: 'dark' }),
     spines,
   };
 }

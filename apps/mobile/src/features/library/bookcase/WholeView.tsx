@@ -29,7 +29,8 @@ interface Props {
 /** Every book of a bookcase, pile or box at once. A screen reader gets each row's counts. */
 export function WholeView({ bookcase, isLit, width, height, onTap }: Props): ReactElement {
   const { t } = useTranslation(['shelf', 'furniture']);
-  const color = useTheme().accent.text;
+  const { accent } = useTheme();
+  const color = bookcase.kind === 'box' ? accent.solid : accent.text;
   const library = useLibrary();
   const style = useSketchStyle();
   const fit = useMemo(() => {

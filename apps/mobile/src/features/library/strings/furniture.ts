@@ -46,7 +46,7 @@ export const tr: typeof en = {
   zoom: { out: 'Tümünü gör', in: 'Yakından bak' },
   spotlight: {
     find: 'Bul',
-    field: 'Kitap, yazar ya da dizi',
+    field: 'Kitap, yazar ya da seri',
     match: 'eşleşiyor',
     matches_one: '{{count, number}} eşleşme',
     matches_other: '{{count, number}} eşleşme',
