@@ -18,7 +18,7 @@ const COUNTS_A_PLURAL = new RegExp(
   'i',
 );
 
-/** Their number is a constant above one. */
+/** Their number is always above one. */
 const FIXED_NUMBERS = [
   'bookForm.add.full',
   'browse.section.pages',
@@ -32,6 +32,7 @@ const FIXED_NUMBERS = [
   'importing.plan.fullTitle',
   'library.remove.comeBack',
   'loans.form.needsName',
+  'names.suggestions.spellings',
   'reading.weeks.title',
   'report.tooLong',
   'signIn.code.text',
