@@ -9,6 +9,7 @@ try {
     // This file is bundled into dist/, beside .next/.
     packageDir: fileURLToPath(new URL('..', import.meta.url)),
     print: (line) => process.stdout.write(`${line}\n`),
+    printProgress: (line) => process.stderr.write(`${line}\n`),
   });
   process.exit(0);
 } catch (error) {

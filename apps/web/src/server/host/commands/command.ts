@@ -8,6 +8,8 @@ export interface Invocation {
   /** The folder that holds .next/ and dist/. */
   packageDir: string;
   print(line: string): void;
+  /** Goes to standard error, so that scripts can read a result from standard output. */
+  printProgress?(line: string): void;
 }
 
 /** The innermost cause, on one line. */
