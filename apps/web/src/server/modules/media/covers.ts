@@ -2,14 +2,15 @@ import { coverUrlOf } from '@rafta/types/endpoints/media';
 import { and, eq, inArray, isNull } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import type { ServerContext } from '../../platform/context';
-import { covers } from '../../platform/db/tables/media';
+import { covers, pictures } from '../../platform/db/tables/media';
 import { digest } from '../../platform/digest';
 import { HttpError } from '../../platform/http/HttpError';
 import { download } from '../../platform/outbound/download';
-import { DAY, instantFrom } from '../../platform/services/clock';
+import { instantFrom } from '../../platform/services/clock';
+import { lockReader } from '../account/readers';
+import { REVIEW_AFTER_MS } from './coverCleanup';
 import { normalizePicture, measurePicture, newPictureId, PICTURE_ID_LENGTH } from './pictures';
-
-export const REVIEW_AFTER_MS = 30 * DAY;
+import { storePicture } from './storedPictures';
 
 const MAX_SIZE = { width: 800, height: 1200 };
 /** Catalogues answer with a single pixel where they have no cover. */
@@ -28,16 +29,27 @@ async function coverFrom(bytes: Uint8Array, minSide = 1): Promise<Cover> {
   return { jpeg, color };
 }
 
+/** A reader gets one address for one picture. Another reader gets another, whatever is stored. */
 export async function storeOwnCover(
   { db, clock }: ServerContext,
   readerId: string,
   bytes: Uint8Array,
 ): Promise<{ id: string; color: string }> {
-  const cover = { id: newPictureId(), ...(await coverFrom(bytes)) };
-  await db
-    .insert(covers)
-    .values({ ...cover, readerId, reviewAt: instantFrom(clock, REVIEW_AFTER_MS) });
-  return cover;
+  const { jpeg, color } = await coverFrom(bytes);
+  const fresh = { reviewAt: instantFrom(clock, REVIEW_AFTER_MS), released: false };
+  return db.transaction(async (tx) => {
+    await lockReader(tx, readerId);
+    const picture = await storePicture(tx, jpeg);
+    const [known] = await tx
+      .update(covers)
+      .set(fresh)
+      .where(and(eq(covers.readerId, readerId), eq(covers.pictureId, picture.pictureId)))
+      .returning({ id: covers.id });
+    if (known) return { id: known.id, color };
+    const id = newPictureId();
+    await tx.insert(covers).values({ id, readerId, color, ...picture, ...fresh });
+    return { id, color };
+  });
 }
 
 /** Gives each source's picture an address on this server, so that phones never visit the source. */
@@ -78,16 +90,26 @@ async function fetchFromSource(context: ServerContext, url: string): Promise<Buf
 
 export async function readCover(context: ServerContext, id: string): Promise<Cover> {
   const { db, clock } = context;
-  const [row] = await db.select().from(covers).where(eq(covers.id, id));
+  const [row] = await db
+    .select({ jpeg: pictures.jpeg, color: covers.color, sourceUrl: covers.sourceUrl })
+    .from(covers)
+    .leftJoin(pictures, eq(pictures.id, covers.pictureId))
+    .where(eq(covers.id, id));
   if (row?.jpeg && row.color) return { jpeg: row.jpeg, color: row.color };
   if (!row?.sourceUrl) throw new HttpError('not_found', 'There is no such cover.');
 
   const cover = await coverFrom(await fetchFromSource(context, row.sourceUrl), MIN_SIDE);
-  await db
-    .update(covers)
-    .set({ ...cover, reviewAt: instantFrom(clock, REVIEW_AFTER_MS) })
-    // Another request may have fetched and kept it meanwhile.
-    .where(and(eq(covers.id, id), isNull(covers.color)));
+  await db.transaction(async (tx) => {
+    const claimed = await tx
+      .update(covers)
+      .set({ color: cover.color, reviewAt: instantFrom(clock, REVIEW_AFTER_MS) })
+      // Another request may have fetched and kept it meanwhile.
+      .where(and(eq(covers.id, id), isNull(covers.color)))
+      .returning({ id: covers.id });
+    if (claimed.length === 0) return;
+    const picture = await storePicture(tx, cover.jpeg);
+    await tx.update(covers).set(picture).where(eq(covers.id, id));
+  });
   return cover;
 }
 

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { accessSync, appendFileSync, constants, existsSync, mkdirSync } from 'node:fs';
 import { dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
@@ -34,6 +35,8 @@ function connect(file: string): { handle: Sqlite.Database; run: RemoteCallback }
   handle.pragma('journal_mode = WAL');
   handle.pragma('synchronous = FULL');
   handle.pragma('foreign_keys = ON');
+  // As PostgreSQL has it.
+  handle.function('sha256', (bytes: Buffer) => hash('sha256', bytes, 'buffer'));
   const statements = new LRUCache<string, Sqlite.Statement>({
     maxSize: MAX_CACHED_SQL_LENGTH,
     sizeCalculation: (_statement, sql) => sql.length,

@@ -1,5 +1,7 @@
 import type { Migration } from '../migrate';
 
+const JPEG_HASH = { sqlite: 'lower(hex(sha256(jpeg)))', postgres: `encode(sha256(jpeg), 'hex')` };
+
 export const mediaMigrations: Migration[] = [
   {
     name: 'media-1',
@@ -20,6 +22,24 @@ export const mediaMigrations: Migration[] = [
         expires_at text NOT NULL,
         jpeg bytea NOT NULL
       )`,
+    ],
+  },
+  {
+    name: 'media-2',
+    statements: (engine) => [
+      `CREATE TABLE pictures (id text PRIMARY KEY NOT NULL, jpeg bytea NOT NULL)`,
+      `INSERT INTO pictures (id, jpeg) SELECT ${JPEG_HASH[engine]}, jpeg FROM covers
+        WHERE jpeg IS NOT NULL ON CONFLICT DO NOTHING`,
+      `ALTER TABLE covers ADD COLUMN picture_id text`,
+      `ALTER TABLE covers ADD COLUMN size integer`,
+      `ALTER TABLE covers ADD COLUMN released integer NOT NULL DEFAULT 0`,
+      `UPDATE covers SET picture_id = ${JPEG_HASH[engine]}, size = length(jpeg), jpeg = NULL
+        WHERE jpeg IS NOT NULL`,
+      `ALTER TABLE covers DROP COLUMN jpeg`,
+      `DROP INDEX covers_by_reader`,
+      `CREATE INDEX covers_by_reader ON covers (reader_id, picture_id, size, released)
+        WHERE reader_id IS NOT NULL`,
+      `CREATE INDEX covers_by_picture ON covers (picture_id) WHERE picture_id IS NOT NULL`,
     ],
   },
 ];

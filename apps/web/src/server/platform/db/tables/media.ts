@@ -1,10 +1,17 @@
-import { customType, index, pgTable, text } from 'drizzle-orm/pg-core';
+import { customType, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { flag } from '../columns';
 import { readers } from './account';
 import { ofReader } from './ofReader';
 
 const bytes = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
-/** A reader's own picture, or one that a catalogue names, which is fetched when first asked for. */
+/** Each picture once, under its SHA-256 in hex, which no reader is ever given. A row never changes. */
+export const pictures = pgTable('pictures', {
+  id: text('id').primaryKey(),
+  jpeg: bytes('jpeg').notNull(),
+});
+
+/** The address of a reader's own picture, or of a catalogue's, which is fetched when first asked for. */
 export const covers = pgTable(
   'covers',
   {
@@ -14,10 +21,18 @@ export const covers = pgTable(
     color: text('color'),
     /** When to ask whether the picture is still needed. Never, for a source's cover on a book. */
     reviewAt: text('review_at'),
-    jpeg: bytes('jpeg'),
+    /** Not a foreign key, since a backup holds this older table before `pictures`. */
+    pictureId: text('picture_id'),
+    /** The picture's bytes. */
+    size: integer('size'),
+    /** A record has stopped showing it since its last review. */
+    released: flag('released')
+      .notNull()
+      .$defaultFn(() => false),
   },
   (table) => [
-    index('covers_by_reader').on(table.readerId),
+    index('covers_by_reader').on(table.readerId, table.pictureId, table.size, table.released),
+    index('covers_by_picture').on(table.pictureId),
     index('covers_by_review').on(table.reviewAt),
   ],
 );
