@@ -1,23 +1,15 @@
 import { readFile } from 'node:fs/promises';
 import { atOnce } from '@rafta/formats/files';
-import { newBooks, openFile, previewTable } from '@rafta/formats/importing';
 import { newId } from '@rafta/logic/ids';
 import { searchLibrary } from '@rafta/logic/search';
 import { libraryOf, type Library } from '@rafta/logic/sync';
 import { fromCaller } from '../../paths';
 import type { Inspector } from '../inspector';
+import { readBookList } from '../readBookList';
 
 async function importedLibrary(path: string): Promise<Library> {
-  const opened = await openFile(await readFile(fromCaller(path)));
-  if (!('sheets' in opened)) throw new Error('The library must be a list of books.');
-  const preview = atOnce(previewTable(libraryOf(), opened.sheets[0].table));
-  return libraryOf(
-    newBooks(preview).map(({ details }) => ({
-      entity: 'book',
-      entityId: newId(),
-      set: details,
-    })),
-  );
+  const books = await readBookList(await readFile(fromCaller(path)));
+  return libraryOf(books.map((set) => ({ entity: 'book', entityId: newId(), set })));
 }
 
 const inspector: Inspector = {

@@ -26,10 +26,11 @@ const words = fc
 const instant = fc.integer({ min: 1e12, max: 1.6e12 }).map((time) => new Date(time).toISOString());
 const day = instant.map((text) => text.slice(0, 10));
 const page = fc.integer({ min: 1, max: 900 });
+const packedFrom = fc.tuple(fc.uuid({ version: 4 }), words, page).map(([id, bookcaseName, position]) => ({ packingId: id, position, bookcaseId: id, bookcaseName, shelfId: id, shelfNumber: 2, isBackRow: false }));
 
 const FIELDS = {
   room: { name: words, order: page },
-  bookcase: { name: words, order: page },
+  bookcase: { name: words, order: page, sortedBy: fc.constantFrom(null, 'author') },
   shelf: { label: words, order: page },
   book: {
     title: words,
@@ -37,6 +38,7 @@ const FIELDS = {
     tags: fc.array(words),
     pageCount: fc.option(page),
     shelfOrder: page,
+    packedFrom: fc.option(packedFrom),
     status: fc.constantFrom(...BOOK_STATUSES),
   },
   loan: { borrowerName: words, lentAt: day, dueAt: fc.option(day) },

@@ -1,16 +1,18 @@
 import { ENTITIES, BOOK_STATUSES, ROOM_OBJECT_TYPES } from '@rafta/types';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { turnToPage, withinPageCount } from '../src/books';
+import { withinPageCount } from '../src/books';
 import { newId } from '../src/ids';
+import { packedRows, packIntoNewBoxes, trashEmptiedBoxes, unpack } from '../src/moving';
 import { markPage, unmarkPage } from '../src/pdf';
 import { editLoan, returnedOn } from '../src/people';
-import { changeStatus, readsOf, saveSession, setDailyGoal } from '../src/reading';
+import { changeStatus, readsOf, saveSession, setDailyGoal, updatePage } from '../src/reading';
 import { addObject, nudgeObject } from '../src/room';
 import {
   addBooks,
   createBookcase,
   createRoom,
+  locateRowsIn,
   moveFurniture,
   orderedBooks,
   placeBooks,
@@ -21,10 +23,12 @@ import {
   trashFurniture,
   renameFurniture,
 } from '../src/shelving';
+import { acceptPlan, planSort } from '../src/sorting';
 import { openReplica } from '../src/sync';
 import { trash } from '../src/trash';
 import { planUndo, undoEdits } from '../src/undo';
 import { NO_REVIEW, writeReview } from '../src/writing';
+import { finish } from './support/shelved';
 
 const TODAY = { date: '2027-03-02', zone: 'Europe/Istanbul' };
 const [NOON, ONE] = ['2027-03-02T09:00:00.000Z', '2027-03-02T10:00:00.000Z'];
@@ -109,10 +113,21 @@ const ACTIONS = {
       library.rows('book').map(({ id }) => id),
       anyShelf(library, n),
     ),
+  sort: on('room', (library, { id }) =>
+    acceptPlan(finish(planSort(library, { piece: { entity: 'room', id }, by: 'color' }))),
+  ),
+  pack: on('shelf', (library, { id }) =>
+    packIntoNewBoxes(library, locateRowsIn(library, { entity: 'shelf', id }), { booksPerBox: 3, nameOf: String }),
+  ),
+  unpack: on('room', (library, { id }) => {
+    const boxes = locateRowsIn(library, { entity: 'room', id }).filter(({ kind }) => kind === 'box');
+    const rows = packedRows(library, boxes).filter(({ shelfId }) => shelfId);
+    return [...unpack(library, rows), ...trashEmptiedBoxes(library, rows.flatMap(({ books }) => books))];
+  }),
   status: on('book', (library, { id }, m) =>
     changeStatus(library, id, nth(BOOK_STATUSES, m), TODAY),
   ),
-  turn: on('book', (library, { id }, m) => turnToPage(library, id, m)),
+  turn: on('book', (library, { id }, m) => updatePage(library, id, { page: m, pageCount: null }, { now: Date.parse(NOON), zone: TODAY.zone })),
   edit: on('book', (_, book, m) =>
     write('book', book.id, withinPageCount(book, { pageCount: m + 1, tags: [`${m}`] })),
   ),

@@ -8,3 +8,6 @@ export function hsl(hue: number, saturation: number, lightness: number): string 
 export function translucent(color: string, alpha: number): string {
   return colord(color).alpha(alpha).toRgbString();
 }
+
+/** Hue in degrees; saturation and lightness from 0 to 100. */
+export const toHsl = (color: string): { h: number; s: number; l: number } => colord(color).toHsl();

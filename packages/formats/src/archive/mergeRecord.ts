@@ -49,7 +49,7 @@ export function mergeRecord(
     !library.row('shelf', String(held.fields.shelfId)) && isRestored(archived.shelfId);
   const set = {
     ...gapsFilled(held, archived),
-    ...(lostItsShelf && pick(archived, ['shelfId', 'shelfOrder'])),
+    ...(lostItsShelf && pick(archived, ['shelfId', 'shelfOrder', 'packedFrom'])),
   };
   return [...editOf(held, set), ...lostTextAsNote(library, held, archived)];
 }

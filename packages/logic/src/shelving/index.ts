@@ -4,6 +4,7 @@ export * from './dropTarget';
 export * from './furniture';
 export * from './location';
 export * from './ordered';
+export * from './pieces';
 export * from './placement';
 export * from './shelfLayout';
 export * from './shelvable';

@@ -3,7 +3,7 @@ import { newId } from '../ids';
 import type { Library } from '../library';
 import { orderedBooks } from './ordered';
 import { isShelvable } from './shelvable';
-import { insertionAt } from './sparseOrder';
+import { insertionAt, ORDER_STEP } from './sparseOrder';
 
 type BookFields = Partial<Fields<'book'>>;
 
@@ -33,6 +33,19 @@ function shelve(
   ];
 }
 
+export const isBox = (library: Library, shelfId: string | null): boolean =>
+  library.row('bookcase', library.row('shelf', shelfId ?? '')?.bookcaseId ?? '')?.kind === 'box';
+
+/** For numbering a whole shelf afresh. Unless the book has moved, that is housekeeping. */
+export function placeAt(book: Book, shelfId: string, index: number, isMoved = false): Edit[] {
+  const shelfOrder = (index + 1) * ORDER_STEP;
+  const isOnShelf = book.shelfId === shelfId;
+  if (isOnShelf && book.shelfOrder === shelfOrder) return [];
+  return isOnShelf && !isMoved
+    ? [{ entity: 'book', entityId: book.id, set: { shelfOrder }, housekeeping: true }]
+    : [{ entity: 'book', entityId: book.id, set: { shelfId, shelfOrder } }];
+}
+
 /**
  * Stands books side by side on a shelf, or on top of Unplaced. `index` counts the other books to
  * their left; without it they go to the end.
@@ -52,7 +65,12 @@ export function placeBooks(
   if (moving.size === 0) return [];
   const books = orderedBooks(library, shelfId);
   const standing = shelfId === null ? books : books.filter((book) => !moving.has(book.id));
-  const arrivals = Array.from(moving, (id) => ({ id }));
+  const arrivals = Array.from(moving, (id) => {
+    const book = library.row('book', id);
+    // Only a move from box to box leaves true where the book was packed from.
+    const forgets = book?.packedFrom && !(isBox(library, book.shelfId) && isBox(library, shelfId));
+    return forgets ? { id, packedFrom: null } : { id };
+  });
   return shelve(standing, arrivals, shelfId, index);
 }
 

@@ -65,9 +65,12 @@ export {
   BOOK_STATUSES,
   BOOKCASE_KINDS,
   MAX_SERIES_PER_BOOK,
+  SHELF_SORTS,
   type BookcaseKind,
   type BookStatus,
+  type PackedFrom,
   type SeriesEntry,
+  type ShelfSort,
 } from './library';
 export { YEAR_GOAL_UNITS } from './reading';
 export { ROOM_OBJECT_TYPES, type RoomObjectType } from './roomObject';

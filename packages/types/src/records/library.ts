@@ -27,10 +27,24 @@ export const room = recordKind({ name: label(80), order: z.int() }, { defaults: 
 export const BOOKCASE_KINDS = ['shelves', 'pile', 'box'] as const;
 export type BookcaseKind = (typeof BOOKCASE_KINDS)[number];
 
+export const SHELF_SORTS = ['author', 'title', 'series', 'publisher', 'topic', 'color'] as const;
+export type ShelfSort = (typeof SHELF_SORTS)[number];
+
 /** Whatever holds books in a room. A pile or a box has one shelf, which the reader never sees. */
 export const bookcase = recordKind(
-  { roomId: id, name: label(80), order: z.int(), kind: z.enum(BOOKCASE_KINDS) },
-  { defaults: { order: 0 }, sparseDefaults: { kind: 'shelves' }, references: [IN_ROOM] },
+  {
+    roomId: id,
+    name: label(80),
+    order: z.int(),
+    kind: z.enum(BOOKCASE_KINDS),
+    /** The order that its reader keeps it in. */
+    sortedBy: z.enum(SHELF_SORTS).nullable(),
+  },
+  {
+    defaults: { order: 0 },
+    sparseDefaults: { kind: 'shelves', sortedBy: null },
+    references: [IN_ROOM],
+  },
 );
 
 /** One row of books. A shelf with an empty label is called by its position: "Raf 2". */
@@ -48,6 +62,19 @@ export const shelf = recordKind(
     references: [{ entity: 'bookcase', field: 'bookcaseId', onDelete: 'cascade' }],
   },
 );
+
+/** Where a book stood before it was packed. It holds no reference, so it outlives that furniture. */
+const packedFrom = z.object({
+  /** Shared by the books that were packed in one go, which `position` puts in order. */
+  packingId: id,
+  position: z.int(),
+  bookcaseId: id,
+  bookcaseName: label(80),
+  shelfId: id,
+  shelfNumber: z.int().min(1),
+  isBackRow: z.boolean(),
+});
+export type PackedFrom = z.infer<typeof packedFrom>;
 
 export const book = recordKind(
   {
@@ -71,6 +98,7 @@ export const book = recordKind(
     tags: z.array(label(100)).max(100),
     shelfId: id.nullable(),
     shelfOrder: z.int(),
+    packedFrom: packedFrom.nullable(),
     status: z.enum(BOOK_STATUSES),
     currentPage: page,
     addedAt: instant,
@@ -116,6 +144,7 @@ export const book = recordKind(
       sourceKey: null,
     },
     sparseDefaults: {
+      packedFrom: null,
       series: [],
       originalTitle: null,
       edition: null,

@@ -1,0 +1,3 @@
+export * from './keptOrder';
+export * from './planSort';
+export * from './shelfKeys';
