@@ -4,6 +4,7 @@ import 'core-js/modules/es.promise.all-settled';
 import 'core-js/modules/es.string.at-alternative';
 import 'core-js/modules/es.symbol.async-iterator';
 import 'core-js/stable/atob';
+import 'core-js/stable/structured-clone';
 import 'web-streams-polyfill/polyfill';
 import { TextEncoder } from '@exodus/bytes/encoding-lite.js';
 import { AbortController, AbortSignal } from 'abort-controller/dist/abort-controller';

@@ -1,0 +1,2 @@
+export * from './labelSheet';
+export * from './printout';

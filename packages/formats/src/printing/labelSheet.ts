@@ -1,0 +1,90 @@
+import { fill, grayscale, rectangle, type PDFPage } from '@cantoo/pdf-lib';
+import { chunk } from 'es-toolkit';
+import { encode } from 'uqr';
+import type { OnStep } from '../files';
+import {
+  createPrintout,
+  POINTS_PER_MM,
+  wrapText,
+  type PrintOptions,
+  type Printout,
+} from './printout';
+
+export interface Label {
+  /** What its QR code holds. */
+  link: string;
+  name: string;
+  /** Smaller, under the name. */
+  detail: string;
+}
+
+/** The common A4 sheet of 14 sticky labels, each 99.1 × 38.1 mm. */
+const COLUMNS = 2;
+const ROWS = 7;
+const LABELS_PER_PAGE = COLUMNS * ROWS;
+const WIDTH = 99.1 * POINTS_PER_MM;
+const HEIGHT = 38.1 * POINTS_PER_MM;
+const COLUMN_GAP = 2.5 * POINTS_PER_MM;
+const RIGHT_PADDING = 4 * POINTS_PER_MM;
+/** The blank border that the QR standard asks for. */
+const QUIET_MODULES = 4;
+const LINE_HEIGHT = 1.25;
+const NAME = { size: 20, maxLines: 2 };
+const DETAIL = { size: 11, maxLines: 2 };
+
+function drawCode(page: PDFPage, link: string, left: number, top: number): void {
+  // Level Q still reads with a quarter of it scuffed or under tape.
+  const { data, size } = encode(link, { ecc: 'Q', border: QUIET_MODULES });
+  const side = HEIGHT / size;
+  const modules = data.flatMap((row, y) =>
+    row.flatMap((isDark, x) =>
+      isDark ? [rectangle(left + x * side, top - (y + 1) * side, side, side)] : [],
+    ),
+  );
+  // Filled as one path, so that no hairlines show between the modules.
+  page.pushOperators(...modules, fill());
+}
+
+function drawLabel(page: PDFPage, fonts: Printout['fonts'], label: Label, index: number): void {
+  const sheetWidth = COLUMNS * (WIDTH + COLUMN_GAP) - COLUMN_GAP;
+  const left = (page.getWidth() - sheetWidth) / 2 + (index % COLUMNS) * (WIDTH + COLUMN_GAP);
+  const top = (page.getHeight() + ROWS * HEIGHT) / 2 - Math.floor(index / COLUMNS) * HEIGHT;
+  // A line to cut along, for plain paper.
+  page.drawRectangle({
+    x: left,
+    y: top - HEIGHT,
+    width: WIDTH,
+    height: HEIGHT,
+    borderColor: grayscale(0.8),
+    borderWidth: 0.3,
+  });
+  drawCode(page, label.link, left, top);
+
+  const width = WIDTH - HEIGHT - RIGHT_PADDING;
+  const lines = [
+    { text: label.name, font: fonts.strong, width, ...NAME },
+    { text: label.detail, font: fonts.regular, width, ...DETAIL },
+  ].flatMap((box) => wrapText(box.text, box).map((text) => ({ ...box, text })));
+  let y = top - (HEIGHT - lines.reduce((sum, { size }) => sum + size * LINE_HEIGHT, 0)) / 2;
+  for (const { text, font, size } of lines) {
+    page.drawText(text, { x: left + HEIGHT, y: y - size, font, size });
+    y -= size * LINE_HEIGHT;
+  }
+}
+
+/** A PDF of QR labels, across and then down each page. */
+export async function labelSheet(
+  labels: readonly Label[],
+  options: PrintOptions,
+  onStep?: OnStep,
+): Promise<Uint8Array> {
+  const { document, fonts, addPage } = await createPrintout(options);
+  for (const onPage of chunk(labels, LABELS_PER_PAGE)) {
+    const page = addPage();
+    for (const [index, label] of onPage.entries()) {
+      drawLabel(page, fonts, label, index);
+      await onStep?.();
+    }
+  }
+  return document.save();
+}
