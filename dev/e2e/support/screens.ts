@@ -33,6 +33,9 @@ export async function demoLinks({ call, user }: SignedInReader): Promise<(path: 
     roomId: idOf('room', 'Salon'),
     bookcaseId: idOf('bookcase', 'Pencere yanı'),
     shelfId: idOf('shelf'),
+    furniture: 'bookcase',
+    furnitureId: idOf('bookcase', 'Pencere yanı'),
+    labelId: 'none',
     bookId: idOf('book', 'Saatleri Ayarlama Enstitüsü'),
     // The demo reader has no photos. collection.spec.ts scans the screen with one.
     photoId: 'none',

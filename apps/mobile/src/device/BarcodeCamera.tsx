@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Camera, useCameraDevice } from 'react-native-vision-camera';
 import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
-import { BOOK_FORMATS, digitsOf } from './barcodes';
+import { SCANNED_FORMATS, textsOf } from './barcodes';
 import { requestCameraPermission } from './cameraPermission';
 
 export type CameraError = 'denied' | 'noCamera' | 'noDecoder';
@@ -35,8 +35,8 @@ export function BarcodeCamera({
   const [started, setStarted] = useState(false);
   const device = useCameraDevice('back', MAIN_LENS);
   const scanner = useBarcodeScannerOutput({
-    barcodeFormats: BOOK_FORMATS,
-    onBarcodeScanned: (barcodes) => onCodes(digitsOf(barcodes)),
+    barcodeFormats: SCANNED_FORMATS,
+    onBarcodeScanned: (barcodes) => onCodes(textsOf(barcodes)),
     // A frame that fails to scan needs no report: the next one is tried.
     onError: () => undefined,
   });

@@ -1,3 +1,4 @@
+import { labelledShelfId } from '@rafta/logic/moving';
 import { Images } from 'react-native-nitro-image';
 import {
   createBarcodeScanner,
@@ -6,14 +7,17 @@ import {
 } from 'react-native-vision-camera-barcode-scanner';
 
 /** A constant, because a new array makes the camera reconfigure itself. */
-export const BOOK_FORMATS: TargetBarcodeFormat[] = ['ean-13', 'upc-a'];
+export const SCANNED_FORMATS: TargetBarcodeFormat[] = ['ean-13', 'upc-a', 'qr-code'];
 
-export const digitsOf = (barcodes: Barcode[]): string[] =>
-  barcodes.flatMap(({ rawValue }) => rawValue ?? []);
+/** A cover may carry its publisher's QR code, so only labels count. */
+export const textsOf = (barcodes: Barcode[]): string[] =>
+  barcodes.flatMap(({ format, rawValue }) =>
+    rawValue && (format !== 'qr-code' || labelledShelfId(rawValue)) ? rawValue : [],
+  );
 
 export async function barcodesInPhoto(uri: string): Promise<string[]> {
   const photo = await Images.loadFromFileAsync(decodeURIComponent(uri.replace('file://', '')));
-  return digitsOf(
-    await createBarcodeScanner({ barcodeFormats: BOOK_FORMATS }).scanCodesInImageAsync(photo),
+  return textsOf(
+    await createBarcodeScanner({ barcodeFormats: SCANNED_FORMATS }).scanCodesInImageAsync(photo),
   );
 }

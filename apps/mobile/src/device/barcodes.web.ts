@@ -1,3 +1,4 @@
+import { labelledShelfId } from '@rafta/logic/moving';
 import { once } from 'es-toolkit';
 import decoderUrl from 'zxing-wasm/reader/zxing_reader.wasm?url';
 
@@ -9,8 +10,12 @@ const loadDecoder = once(async () => {
 });
 
 export async function barcodesIn(picture: Blob | ImageData): Promise<string[]> {
-  const found = await (await loadDecoder()).readBarcodes(picture, { formats: ['EAN13', 'UPCA'] });
-  return found.map(({ text }) => text);
+  const found = await (
+    await loadDecoder()
+  ).readBarcodes(picture, { formats: ['EAN13', 'UPCA', 'QRCode'] });
+  return found
+    .filter(({ format, text }) => format !== 'QRCode' || labelledShelfId(text))
+    .map(({ text }) => text);
 }
 
 export const barcodesInPhoto = async (uri: string): Promise<string[]> =>

@@ -3,6 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 import { pathOfLink } from '@/device/localNotification';
 import { PlanWatcher } from '@/features/account/plan/PlanWatcher';
 import { CatalogueWork } from '@/features/add/CatalogueWork';
+import { SortingWork } from '@/features/library/sorting/SortingWork';
 import { PdfCleanup } from '@/features/pdf/pdfFiles';
 import { InboxWatcher } from '@/features/people/inbox/InboxWatcher';
 import { LoanReminders } from '@/features/people/loans/LoanReminders';
@@ -20,6 +21,7 @@ export function BackgroundWork(): ReactElement {
       <ReadingWork />
       <NotificationLinks />
       <PdfCleanup />
+      <SortingWork />
       <DraftReminder />
       <LateWorkWatcher />
       <PlanWatcher />

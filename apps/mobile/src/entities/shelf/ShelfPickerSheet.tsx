@@ -8,6 +8,7 @@ import {
 } from '@rafta/logic/shelving';
 import { partition } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
+import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,7 +17,8 @@ import { ChipRow } from '@/components/controls/ChipRow';
 import { ContainerRow } from '@/components/lists/ContainerRow';
 import { Sheet } from '@/components/sheets/Sheet';
 import { deviceStore } from '@/state/deviceStore';
-import { useLibrary } from '@/state/records';
+import { useCount, useLibrary } from '@/state/records';
+import { usePickByLabel } from './labelScan';
 import { NewBookcaseSheet } from './NewBookcaseSheet';
 import { shelfName, shelfPath } from './placeNames';
 import { ShelfChoice } from './ShelfChoice';
@@ -38,16 +40,25 @@ interface Props {
 
 export function ShelfPickerSheet(props: Props): ReactElement {
   const { visible, onClose, onPick, currentShelfId, title, only } = props;
-  const { t } = useTranslation('shelf');
+  const { t } = useTranslation(['shelf', 'labels']);
+  const pickByLabel = usePickByLabel();
+  const hasShelves = useCount('shelf') > 0;
   const lastId = useLastMove(({ shelfId }) => (title ? null : shelfId));
   const pick = (shelfId: string | null): void => {
     onClose();
     if (!title && shelfId) useLastMove.setState({ shelfId });
     onPick(shelfId);
   };
+  const scan = (): void => {
+    onClose();
+    pickByLabel(pick);
+  };
   return (
     <Sheet visible={visible} onClose={onClose} title={title ?? t('moveTo')}>
       <ShelfChoices currentShelfId={currentShelfId} lastId={lastId} only={only} onPick={pick} />
+      {!only && hasShelves && (
+        <ContainerRow icon={ScanQrCode} title={t('labels:scan')} onPress={scan} />
+      )}
     </Sheet>
   );
 }

@@ -3,6 +3,7 @@ import { addScreens } from './add';
 import { collectionScreens } from './collection';
 import { librarianScreens } from './librarian';
 import { libraryScreens } from './library';
+import { arrangingScreens } from './arranging';
 import { pdfScreens } from './pdf';
 import { peopleScreens } from './people';
 import { readingScreens } from './reading';
@@ -18,6 +19,7 @@ export const readerScreens = {
   ...collectionScreens,
   ...librarianScreens,
   ...libraryScreens,
+  ...arrangingScreens,
   ...pdfScreens,
   ...peopleScreens,
   ...readingScreens,

@@ -7,17 +7,20 @@ import { LibraryHeader } from '@/features/library/rooms/LibraryHeader';
 import { LibraryLinks } from '@/features/library/rooms/LibraryLinks';
 import { RoomList } from '@/features/library/rooms/RoomList';
 import { RoomPane } from '@/features/library/rooms/RoomPane';
+import { UnfinishedSort } from '@/features/library/sorting/UnfinishedSort';
 import { UpdateNotice } from '@/features/account/sync/UpdateNotice';
 import { useNavigation } from '@/lib/navigation';
 import { useLibrary } from '@/state/records';
-import { useLayout } from '@/theme';
+import { useLayout, useTheme } from '@/theme';
 import { RoomPreview } from '@/features/room/RoomPreview';
 import { SyncBadge } from '@/features/account/sync/SyncSummary';
 
 export function LibraryScreen(): ReactElement {
   const navigation = useNavigation();
   const rooms = orderedRooms(useLibrary());
-  const isWide = useLayout().sizeClass === 'wide';
+  const { space } = useTheme();
+  const { gutter, sizeClass } = useLayout();
+  const isWide = sizeClass === 'wide';
   const [chosenId, setChosenId] = useState<string>();
   const shown = isWide ? (rooms.find(({ id }) => id === chosenId) ?? rooms[0]) : undefined;
   const open = (roomId: string): void =>
@@ -26,6 +29,10 @@ export function LibraryScreen(): ReactElement {
   const list = (
     <Screen header={<LibraryHeader badge={<SyncBadge />} />} scroll={false}>
       <UpdateNotice />
+      <UnfinishedSort
+        onResume={() => navigation.navigate('Reshelve')}
+        style={{ marginHorizontal: gutter, marginBottom: space.md }}
+      />
       <Measured>
         {(width) => <RoomList width={width} selectedId={shown?.id} onOpen={open} />}
       </Measured>

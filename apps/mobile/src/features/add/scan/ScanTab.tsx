@@ -70,7 +70,11 @@ export function ScanTab({ flow }: { flow: AddFlow }): ReactElement {
 
   const head = (
     <ListHeader>
-      <Scanner mode={keepScanning ? 'shelf' : 'single'} onCodes={receive} />
+      <Scanner
+        mode={keepScanning ? 'shelf' : 'single'}
+        onCodes={receive}
+        onDestination={(destination) => flow.set({ destination })}
+      />
       {last === null && <NotAnIsbn flow={flow} />}
       {last && <SingleScan key={last} isbn={last} flow={flow} />}
       <AddTarget flow={flow}>

@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PromptSheet } from '@/components/sheets/PromptSheet';
 import { barcodesInPhoto } from '@/device/barcodes';
+import { useLabelReader } from '@/entities/shelf/labelScan';
 import { showToast } from '@/state/toasts';
 import { usePhotoChooser } from '@/components/sheets/usePhotoChooser';
 import { Viewfinder } from './Viewfinder';
@@ -14,10 +15,12 @@ interface Props {
   /** A barcode that stays in view counts once in each mode. */
   mode: 'single' | 'shelf';
   onCodes: (codes: string[]) => unknown;
+  /** Takes the shelf or box of a scanned label. Without it, the label is opened. */
+  onDestination?: (shelfId: string) => void;
 }
 
 /** Gives barcodes from the camera, from a photo or from the keyboard. */
-export function Scanner({ mode, onCodes }: Props): ReactElement {
+export function Scanner({ mode, onCodes, onDestination }: Props): ReactElement {
   const { t } = useTranslation(['scan', 'bookForm', 'common']);
   const [sightings] = useState(() => ({
     single: createBarcodeDebouncer(),
@@ -25,13 +28,18 @@ export function Scanner({ mode, onCodes }: Props): ReactElement {
   }));
   const [typing, setTyping] = useState(false);
   const [doubted, setDoubted] = useState<string>();
+  const readLabel = useLabelReader(onDestination);
+
+  /** A label behind the book in hand is not what the reader is scanning. */
+  const receive = (codes: string[]): unknown =>
+    (!codes.some(normalIsbn) && readLabel(codes)) || onCodes(codes);
 
   const { pick } = usePhotoChooser({
     title: t('photo'),
     async onPhoto({ uri }) {
       const codes = await barcodesInPhoto(uri).catch(() => null);
       if (!codes) return showToast(t('noDecoder'), { tone: 'warning' });
-      return codes.length > 0 ? onCodes(codes) : showToast(t('noBarcode'), { tone: 'warning' });
+      return codes.length > 0 ? receive(codes) : showToast(t('noBarcode'), { tone: 'warning' });
     },
   });
 
@@ -40,7 +48,7 @@ export function Scanner({ mode, onCodes }: Props): ReactElement {
     const codes = sightings[mode](inView, Date.now()).filter(
       (code) => books.length === 0 || books.includes(code),
     );
-    if (codes.length > 0 && !typing) onCodes(codes);
+    if (codes.length > 0 && !typing) receive(codes);
   }
 
   /** Some books are printed with a wrong check digit, so the same number passes the second time. */

@@ -18,9 +18,11 @@ interface Props {
   onFrame: (codes: string[]) => void;
   /** Small buttons over the picture, and the main ones where there is no picture. */
   otherWays: Required<Action>[];
+  /** What to say when there is no picture, if not how else to give an ISBN. */
+  troubleText?: string;
 }
 
-export function Viewfinder({ onFrame, otherWays }: Props): ReactElement {
+export function Viewfinder({ onFrame, otherWays, troubleText }: Props): ReactElement {
   const { t } = useTranslation(['scan', 'photos', 'common']);
   const styles = useStyles();
   const isTablet = useLayout().sizeClass !== 'compact';
@@ -45,7 +47,7 @@ export function Viewfinder({ onFrame, otherWays }: Props): ReactElement {
       <Card style={styles.trouble}>
         <IconTile icon={CameraOff} />
         <Text variant="small" tone="muted" align="center">
-          {t(trouble)}
+          {troubleText ?? t(trouble)}
         </Text>
         <ButtonRow>
           {otherWays.map((way) => (

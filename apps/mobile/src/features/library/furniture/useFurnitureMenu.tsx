@@ -31,6 +31,7 @@ import { saveEdit, saveMove, saveWithUndo } from '@/state/undo';
 import { nameProblem } from '@/entities/shelf/nameProblem';
 import { NOUNS } from '@/entities/shelf/placeNames';
 import { destinationsOf, RelocateSheet, SwapShelfSheet } from './RelocateSheets';
+import { useArrangingItems } from './useArrangingItems';
 
 export interface Piece {
   entity: Furniture;
@@ -68,6 +69,7 @@ function FurnitureSheets({ piece, step, onStep }: Props): ReactElement {
   const { t } = useTranslation(['shelf', 'library', 'furniture']);
   const { t: common } = useTranslation('common');
   const library = useLibrary();
+  const arrangingItems = useArrangingItems(piece);
   const siblings = siblingsOf(library, entity, id);
   const index = siblings.findIndex((row) => row.id === id);
   const count = countBooksIn(library, entity, id);
@@ -112,6 +114,7 @@ function FurnitureSheets({ piece, step, onStep }: Props): ReactElement {
       onPress: () =>
         saveWithUndo(t('furniture:backRowAdded'), (current) => createBackRow(current, id)),
     }),
+    ...arrangingItems,
     {
       label: t(`library:remove.${noun}`),
       icon: Trash,
