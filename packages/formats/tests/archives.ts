@@ -26,7 +26,17 @@ const words = fc
 const instant = fc.integer({ min: 1e12, max: 1.6e12 }).map((time) => new Date(time).toISOString());
 const day = instant.map((text) => text.slice(0, 10));
 const page = fc.integer({ min: 1, max: 900 });
-const packedFrom = fc.tuple(fc.uuid({ version: 4 }), words, page).map(([id, bookcaseName, position]) => ({ packingId: id, position, bookcaseId: id, bookcaseName, shelfId: id, shelfNumber: 2, isBackRow: false }));
+const packedFrom = fc
+  .tuple(fc.uuid({ version: 4 }), words, page)
+  .map(([id, bookcaseName, position]) => ({
+    packingId: id,
+    position,
+    bookcaseId: id,
+    bookcaseName,
+    shelfId: id,
+    shelfNumber: 2,
+    isBackRow: false,
+  }));
 
 const FIELDS = {
   room: { name: words, order: page },

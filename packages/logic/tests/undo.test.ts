@@ -32,6 +32,7 @@ import { finish } from './support/shelved';
 
 const TODAY = { date: '2027-03-02', zone: 'Europe/Istanbul' };
 const [NOON, ONE] = ['2027-03-02T09:00:00.000Z', '2027-03-02T10:00:00.000Z'];
+const MOMENT = { now: Date.parse(ONE), zone: TODAY.zone };
 
 /** Four books with no gap between their numbers, so that a move among them renumbers. */
 async function openLibrary() {
@@ -117,17 +118,28 @@ const ACTIONS = {
     acceptPlan(finish(planSort(library, { piece: { entity: 'room', id }, by: 'color' }))),
   ),
   pack: on('shelf', (library, { id }) =>
-    packIntoNewBoxes(library, locateRowsIn(library, { entity: 'shelf', id }), { booksPerBox: 3, nameOf: String }),
+    packIntoNewBoxes(library, locateRowsIn(library, { entity: 'shelf', id }), {
+      booksPerBox: 3,
+      nameOf: String,
+    }),
   ),
   unpack: on('room', (library, { id }) => {
-    const boxes = locateRowsIn(library, { entity: 'room', id }).filter(({ kind }) => kind === 'box');
+    const boxes = locateRowsIn(library, { entity: 'room', id }).filter(
+      ({ kind }) => kind === 'box',
+    );
     const rows = packedRows(library, boxes).filter(({ shelfId }) => shelfId);
-    return [...unpack(library, rows), ...trashEmptiedBoxes(library, rows.flatMap(({ books }) => books))];
+    return [
+      ...unpack(library, rows),
+      ...trashEmptiedBoxes(
+        library,
+        rows.flatMap(({ books }) => books),
+      ),
+    ];
   }),
   status: on('book', (library, { id }, m) =>
     changeStatus(library, id, nth(BOOK_STATUSES, m), TODAY),
   ),
-  turn: on('book', (library, { id }, m) => updatePage(library, id, { page: m, pageCount: null }, { now: Date.parse(NOON), zone: TODAY.zone })),
+  turn: on('book', (library, { id }, m) => updatePage(library, id, { page: m }, MOMENT)),
   edit: on('book', (_, book, m) =>
     write('book', book.id, withinPageCount(book, { pageCount: m + 1, tags: [`${m}`] })),
   ),
@@ -144,7 +156,7 @@ const ACTIONS = {
       library,
       { id: newId(), bookId, ...times, fromPage: 0, toPage: m },
       pageCount,
-      TODAY.zone,
+      MOMENT,
     );
   }),
   note: on('book', (_, { id }, m) => write('note', newId(), { bookId: id, text: `Not ${m}` })),

@@ -18,7 +18,16 @@ export interface RefusalCause {
   groups: RefusedAction[][];
 }
 
-const PLACE_FIELDS = ['shelfId', 'shelfOrder', 'packedFrom', 'order', 'roomId', 'bookcaseId', 'x', 'depth'];
+const PLACE_FIELDS = [
+  'shelfId',
+  'shelfOrder',
+  'packedFrom',
+  'order',
+  'roomId',
+  'bookcaseId',
+  'x',
+  'depth',
+];
 
 function verbOf({ set }: Change, isCreation: boolean): RefusedAction['verb'] {
   if (!set || set.trashedAt) return 'delete';
