@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { barcodePng } from '../catalogue/pictures';
 import { pdfText, renderPdfPage } from '../formats/renderPdf';
 import { expectAccessible } from './support/expectAccessible';
 import { spinesOn } from './support/bookcase';
@@ -7,6 +8,8 @@ import { expect, test } from './support/fixtures';
 import { furnish, numbered } from './support/furnish';
 import { button, press, seen, tap } from './support/onScreen';
 import { onServer, returnToApp } from './support/writings';
+
+const JANE_EYRE = '9780141441146';
 
 const choose = (page, text) => page.getByRole('dialog').getByText(text, { exact: true }).tap();
 
@@ -98,6 +101,19 @@ test('the guide sorts a bookcase offline, resumes, replans, and the order is kep
     await press(other, 'Put it there');
     await seen(other, 'Shelf 2, 2nd from the left');
   });
+
+  await test.step('so does adding by hand, and scanning once the title is known', async () => {
+    const shelfId = edits.findLast(({ entity }) => entity === 'shelf').entityId;
+    await page.goto(`/add?tab=manual&shelfId=${shelfId}`);
+    await page.getByRole('textbox', { name: 'Title', exact: true }).fill('Zeytindağı');
+    await press(page, 'Save and add another');
+    await seen(page, '“Zeytindağı” belongs on Shelf 2, after “Yaban”.');
+
+    await page.goto(`/add?tab=scan&shelfId=${shelfId}`);
+    await page.getByRole('switch', { name: 'Keep scanning onto this shelf' }).tap();
+    await choosePicture(page, 'Choose a photo', await barcodePng(JANE_EYRE));
+    await seen(page, '“Jane Eyre” belongs on Shelf 2, before “Kar”.');
+  });
 });
 
 test('a bookcase is packed and labelled, and unpacked elsewhere onto a new one', async ({
@@ -127,6 +143,9 @@ test('a bookcase is packed and labelled, and unpacked elsewhere onto a new one',
     await choose(page, 'Scan a label');
     await choosePicture(page, 'Scan from a photo', firstLabel);
     await seen(page, 'Salon, in Box 1');
+    await page.goto('/add?tab=scan');
+    await choosePicture(page, 'Choose a photo', firstLabel);
+    await expect(page.getByRole('button', { name: 'Add to' })).toContainText('Salon › Box 1');
   });
 
   await test.step('and tells a stranger nothing', async () => {
