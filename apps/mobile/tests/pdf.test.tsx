@@ -8,7 +8,7 @@ import {
   readAccountFile,
 } from '@/device/accountFiles';
 import { PdfView } from '@/device/PdfView';
-import { importPdf, removeDeletedBooksPdfs } from '@/features/pdf/pdfFiles';
+import { importPdf, reconcilePdfs } from '@/features/pdf/pdfFiles';
 import { setActiveReplica } from '@/state/activeReplica';
 import { useSession } from '@/state/session';
 import { disk } from './doubles/disk';
@@ -74,7 +74,7 @@ describe('a book’s file', () => {
     ]);
     setActiveReplica({ library });
     for (const bookId of [kept, deleted, unknown]) await choose(bookId);
-    await removeDeletedBooksPdfs();
+    await reconcilePdfs();
     expect(await listAccountFiles('reader')).toEqual([`${kept}.pdf`, `${unknown}.pdf`]);
   });
 });

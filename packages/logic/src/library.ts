@@ -5,7 +5,7 @@ import {
   type RowReader,
   type RowUpdate as RowUpdateOf,
 } from '@rafta/sync';
-import type { Edit, Entity, Row } from '@rafta/types';
+import type { Edit, Entity, FieldValues, Row } from '@rafta/types';
 
 export type Rows = { [E in Entity]: Row<E> };
 
@@ -23,9 +23,13 @@ export interface Library extends RowReader<Rows>, RecordSource<Entity> {
 
 export type RowUpdate = RowUpdateOf<Rows>;
 
-/** How the app deletes: the record waits in Recently deleted, with all that belongs to it. */
-export function trash(library: Library, entity: Entity, id: string): Edit[] {
+/**
+ * How the app deletes: the record waits in Recently deleted, with all that belongs to it. `alsoSet`
+ * goes in the same change, where it is not taken for work that the deleting device had not seen.
+ */
+export function trash(library: Library, entity: Entity, id: string, alsoSet?: FieldValues): Edit[] {
   const record = library.row(entity, id) && library.record(entity, id);
   if (!record) return [];
-  return [trashEdit(library.model, library, record, new Date().toISOString()) as Edit];
+  const edit = trashEdit(library.model, library, record, new Date().toISOString());
+  return [{ ...edit, set: { ...edit.set, ...alsoSet } } as Edit];
 }

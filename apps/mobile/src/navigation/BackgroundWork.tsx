@@ -4,6 +4,7 @@ import { pathOfLink } from '@/device/localNotification';
 import { PlanWatcher } from '@/features/account/plan/PlanWatcher';
 import { CatalogueWork } from '@/features/add/CatalogueWork';
 import { SortingWork } from '@/features/library/sorting/SortingWork';
+import { MergeFollower } from '@/features/library/copies/MergeFollower';
 import { PdfCleanup } from '@/features/pdf/pdfFiles';
 import { InboxWatcher } from '@/features/people/inbox/InboxWatcher';
 import { LoanReminders } from '@/features/people/loans/LoanReminders';
@@ -22,6 +23,7 @@ export function BackgroundWork(): ReactElement {
       <NotificationLinks />
       <PdfCleanup />
       <SortingWork />
+      <MergeFollower />
       <DraftReminder />
       <LateWorkWatcher />
       <PlanWatcher />

@@ -13,6 +13,7 @@ import {
   type BookFieldWith,
 } from './fields';
 import { isPickedType, TEXT_CODECS, type PickedType } from './fieldTypes';
+import { isAtHand, isGone, NOT_PARTED } from './ownership';
 import { withinPageCount } from './progress';
 import { tidySeries } from './series';
 
@@ -95,8 +96,10 @@ export function editBook(
 ): Edit[] {
   const changed = changedDetails(opened, saved);
   if (Object.keys(changed).length === 0) return [];
-  const edit = { entity: 'book', entityId: bookId, set: changed } as const;
   const book = library.row('book', bookId);
+  const isBack = book && isGone(book) && isAtHand({ ...book, ...changed });
+  const set = { ...(isBack && NOT_PARTED), ...changed };
+  const edit = { entity: 'book', entityId: bookId, set } as const;
   const currentPage = book && withinPageCount(book, changed).currentPage;
   // The reader did not type this page, and may have begun the book again on another device.
   return currentPage ? [edit, { ...edit, set: { currentPage }, housekeeping: true }] : [edit];

@@ -15,6 +15,8 @@ export interface BookField<Type extends FieldType = FieldType> {
   group?: FieldGroup;
   /** Its line in the form, lowest first. Fields with the same number stand side by side. */
   form: number;
+  /** The form offers it only for a book that the reader does not have. */
+  onceGone?: true;
   /** Its line under "Details" on the book's page, lowest first. */
   about?: number;
   /** Its line under "This copy" on the book's page. */
@@ -283,6 +285,21 @@ const ROWS = {
     about: 70,
     sameInSet: true,
     column: { en: 'Reference book', tr: 'Başvuru kitabı' },
+  },
+  partedOn: {
+    type: 'date',
+    group: 'copy',
+    form: 212,
+    onceGone: true,
+    column: { en: 'Date parted with', tr: 'Elden çıkış tarihi' },
+  },
+  partedTo: {
+    type: 'text',
+    group: 'copy',
+    form: 214,
+    onceGone: true,
+    suggests: true,
+    column: { en: 'Went to', tr: 'Kime gitti' },
   },
 } satisfies { [Name in keyof StoredBook]?: BookField<TypeHolding<StoredBook[Name]>> };
 

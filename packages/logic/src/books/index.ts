@@ -8,6 +8,7 @@ export * from './fillGaps';
 export * from './filters';
 export * from './imprint';
 export * from './nextVolume';
+export * from './ownership';
 export * from './progress';
 export * from './savedFilters';
 export * from './sections';

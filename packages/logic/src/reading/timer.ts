@@ -11,6 +11,8 @@ export interface ReadingTimer {
   /** The id that its session will have, so that saving twice makes one session. */
   sessionId: string;
   bookId: string;
+  /** The book that it was started on, if that has since been merged into `bookId`. */
+  firstBookId?: string;
   /** For the lock screen before the library is open, and in case the book is deleted meanwhile. */
   title: string;
   fromPage: number;

@@ -1,6 +1,7 @@
 import type { Book, Edit, Row } from '@rafta/types';
 import { sortBy } from 'es-toolkit';
 import { nextVolume } from '../books/nextVolume';
+import { isAtHand } from '../books/ownership';
 import { seriesRange } from '../books/series';
 import { derivedId } from '../ids';
 import { trash, type Library } from '../library';
@@ -96,8 +97,7 @@ export function followingVolume(library: Library, book: Book): Book | undefined 
   const nextTitle = book.series.length === 0 && fold(next.title ?? '');
   const authors = new Set(book.authors.map(fold));
   const candidates = library.rows('book').filter((other) => {
-    const isAtHand = other.ownership === 'owned' || other.ownership === 'borrowed';
-    if (!isAtHand || !canQueue(other) || other.reference) return false;
+    if (!isAtHand(other) || !canQueue(other) || other.reference) return false;
     return nextTitle ? fold(other.title) === nextTitle : stepInSeries(book, other) < Infinity;
   });
   return sortBy(candidates, [

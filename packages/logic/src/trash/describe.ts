@@ -10,7 +10,7 @@ export interface KindCount {
   count: number;
 }
 
-const kindCounts = (countOf: (entity: TrashEntity) => number): KindCount[] =>
+export const kindCounts = (countOf: (entity: TrashEntity) => number): KindCount[] =>
   TRASH_ENTITIES.map((entity) => ({ entity, count: countOf(entity) })).filter(
     ({ count }) => count > 0,
   );

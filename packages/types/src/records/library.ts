@@ -120,6 +120,11 @@ export const book = recordKind(
     reference: z.boolean(),
     acquiredOn: partialDate.nullable(),
     acquiredFrom: label(200).nullable(),
+    /** When the reader parted with it or gave it back, and to whom. */
+    partedOn: partialDate.nullable(),
+    partedTo: label(200).nullable(),
+    /** The book that took this one's place. It counts only if set by the change that trashed it. */
+    mergedInto: id.nullable(),
     price: price.nullable(),
     currency: currency.nullable(),
     copyNote: label(2000).nullable(),
@@ -158,6 +163,9 @@ export const book = recordKind(
       reference: false,
       acquiredOn: null,
       acquiredFrom: null,
+      partedOn: null,
+      partedTo: null,
+      mergedInto: null,
       price: null,
       currency: null,
       copyNote: null,

@@ -52,3 +52,11 @@ export function useDetailText(): (book: Partial<BookDetails>, name: BookFieldNam
     }
   };
 }
+
+/** `useDetailText`, but it also names a choice that is the default, such as "Print". */
+export function useFieldValueText(): ReturnType<typeof useDetailText> {
+  const detailText = useDetailText();
+  const choiceNames: Partial<Record<string, Record<string, string>>> = useBookNames().choiceNames;
+  return (book, name) =>
+    detailText(book, name) || (choiceNames[name]?.[fieldText(book, name)] ?? '');
+}

@@ -32,9 +32,11 @@ export async function saveCover(
 }
 
 /** Adds a further picture of a copy. */
-export async function addBookPhoto(bookId: string, uri: string): Promise<void> {
+export async function addBookPhoto(bookId: string, uri: string): Promise<boolean> {
   const photo = { entity: 'bookPhoto', entityId: newId() } as const;
   // The record comes first, since the queue drops a picture that belongs to nothing.
-  if (!(await save(() => [{ ...photo, set: { bookId } }]))) return;
-  if (!(await saveCover(photo.entityId, uri))) await save(() => [{ ...photo, delete: true }]);
+  if (!(await save(() => [{ ...photo, set: { bookId } }]))) return false;
+  const saved = await saveCover(photo.entityId, uri);
+  if (!saved) await save(() => [{ ...photo, delete: true }]);
+  return saved;
 }

@@ -10,6 +10,7 @@ export const en = {
     title: 'Where did you give up?',
     message: 'The pages you read still count. The book won’t count as finished.',
   },
+  givenBack: 'Given back',
   reference: 'Reference',
   referenceHint: 'For looking things up in',
   overshoot: {
@@ -72,6 +73,7 @@ export const tr: typeof en = {
     title: 'Nerede bıraktın?',
     message: 'Okuduğun sayfalar yine sayılır. Kitap bitmiş sayılmaz.',
   },
+  givenBack: 'Geri verildi',
   reference: 'Başvuru',
   referenceHint: 'Gerektikçe açıp bakmak için',
   overshoot: {

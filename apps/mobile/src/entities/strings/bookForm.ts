@@ -25,6 +25,8 @@ export const en = {
     price: 'Price',
     copyNote: 'Copy note',
     reference: 'Reference book',
+    partedOn: 'Parted with',
+    partedTo: 'Went to',
   },
   group: {
     edition: {
@@ -120,6 +122,8 @@ export const tr: typeof en = {
     price: 'Fiyat',
     copyNote: 'Nüsha notu',
     reference: 'Başvuru kitabı',
+    partedOn: 'Elden çıkış',
+    partedTo: 'Kime gitti',
   },
   group: {
     edition: { title: 'Seri ve baskı', holds: 'Seri, çevirmenler, özgün adı, dil' },

@@ -1,13 +1,11 @@
 import { booksNaming, renameIn, renameElsewhere, type Renaming } from '@rafta/logic/collection';
-import type { Revision } from '@rafta/logic/undo';
 import type { Book, Edit } from '@rafta/types';
-import { chunk, uniq } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
+import { uniq } from 'es-toolkit';
+import { saveBulkEdit } from '@/entities/selection/saveBulkEdit';
 import { useNavigation } from '@/lib/navigation';
 import { currentLocks } from '@/state/plan';
 import { currentLibrary } from '@/state/records';
-import { EDITS_PER_SAVE, save, type EditPlan } from '@/state/save';
-import { offerUndo } from '@/state/undo';
+import type { EditPlan } from '@/state/save';
 
 type EditBooks = (
   books: readonly Book[],
@@ -17,7 +15,6 @@ type EditBooks = (
 
 /** Edits any number of books with one undo. If one of them is locked, it shows the plans instead. */
 export function useEditBooks(): EditBooks {
-  const { t } = useTranslation('names');
   const navigation = useNavigation();
   return async (books, edit, last) => {
     const ids = books.filter((book) => edit(book).length > 0).map(({ id }) => id);
@@ -25,17 +22,7 @@ export function useEditBooks(): EditBooks {
       navigation.navigate('Paywall');
       return false;
     }
-    const revisions: Revision[] = [];
-    let count = 0;
-    for (const batch of chunk(ids, EDITS_PER_SAVE)) {
-      const plan: EditPlan = (library) =>
-        batch.flatMap((id) => library.row('book', id) ?? []).flatMap(edit);
-      if (!(await save(plan, revisions))) break;
-      count += batch.length;
-    }
-    const isWhole = count === ids.length && (!last || (await save(last, revisions)));
-    offerUndo(t(isWhole ? 'changed' : 'partlyChanged', { count }), revisions);
-    return isWhole;
+    return saveBulkEdit(books, (_, book) => edit(book), { last });
   };
 }
 

@@ -1,4 +1,6 @@
+import { isMergedAway, survivorOf } from '@rafta/logic/copies';
 import { isLive } from '@rafta/sync';
+import { limitAsync } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { create } from 'zustand';
 import {
@@ -98,24 +100,54 @@ export async function rejectPdf(bookId: string): Promise<void> {
   await (hasPrevious ? restorePreviousPdf : removePdf)(bookId);
 }
 
-/** A book that is merely missing keeps its PDF: it may be refused, or not pulled yet. */
-export async function removeDeletedBooksPdfs(): Promise<void> {
+/** An empty file by this name says where a merged copy's PDF went. */
+const MOVED_TO = `${EXTENSION}.movedTo.`;
+
+/** Does nothing if the other book has a PDF of its own. Tells whether it moved the file. */
+async function movePdf(userId: string, fromId: string, toId: string): Promise<boolean> {
+  const uri = await accountFileUri(userId, fromId + EXTENSION);
+  if (!uri || (await accountFileUri(userId, toId + EXTENSION))) return false;
+  await saveAccountFile(userId, toId + EXTENSION, uri);
+  await deleteAccountFile(userId, fromId + EXTENSION);
+  bumpRevision();
+  return true;
+}
+
+/**
+ * Removes a deleted book's PDF, and gives a merged copy's to the book that stayed, until that is
+ * undone. A book that is merely missing keeps its PDF: it may be refused, or not pulled yet.
+ */
+export const reconcilePdfs = limitAsync(async (): Promise<void> => {
   const [userId, library] = [readerId(), activeReplica()?.library];
   for (const name of await listAccountFiles(userId)) {
     const bookId = name.includes(EXTENSION) && name.slice(0, name.indexOf(EXTENSION));
     const book = bookId && library?.record('book', bookId);
-    if (book && !isLive(book)) await deleteAccountFile(userId, name);
+    if (!library || !book) continue;
+    const [, movedTo] = name.split(MOVED_TO);
+    if (isMergedAway(library, book.id)) {
+      const kept = survivorOf(library, book.id);
+      if (kept && (await movePdf(userId, book.id, kept.id))) {
+        await saveAccountFile(userId, book.id + MOVED_TO + kept.id, new Uint8Array());
+      }
+    } else if (!isLive(book)) {
+      await deleteAccountFile(userId, name);
+    } else if (movedTo) {
+      const isUndone = !book.fields.mergedInto;
+      if (isUndone) await movePdf(userId, movedTo, book.id);
+      await deleteAccountFile(userId, name);
+    }
   }
-}
+}, 1);
 
-/** Removes a book's PDF when the book is deleted, here or on another device. */
+/** Follows deletions and merges, made here or on another device. */
 export function PdfCleanup(): null {
   useEffect(() => {
-    // What cannot be removed now is tried again at the next start.
-    const sweep = (): void => void removeDeletedBooksPdfs().catch(() => undefined);
+    // What cannot be done now is tried again at the next start.
+    const sweep = (): void => void reconcilePdfs().catch(() => undefined);
     sweep();
     return onRowUpdates((updates) => {
-      if (updates.some(({ entity, after }) => entity === 'book' && !after)) sweep();
+      if (updates.some(({ entity, before, after }) => entity === 'book' && !(before && after)))
+        sweep();
     });
   }, []);
   return null;

@@ -7,7 +7,7 @@ import { RoomScreen } from '@/screens/library/RoomScreen';
 import { SearchScreen } from '@/screens/library/SearchScreen';
 import { ShelfScreen } from '@/screens/library/ShelfScreen';
 import { UnplacedScreen } from '@/screens/library/UnplacedScreen';
-import type { ScreenTable } from '../screenTable';
+import { lazyScreen, type ScreenTable } from '../screenTable';
 
 export const libraryScreens = {
   Room: { component: RoomScreen, path: 'rooms/:roomId' },
@@ -19,4 +19,12 @@ export const libraryScreens = {
   Book: { component: BookScreen, path: 'books/:bookId' },
   BookPhoto: { component: BookPhotoScreen, path: 'photos/:photoId' },
   EditBook: { component: EditBookScreen, path: 'books/:bookId/edit', modal: true },
+  GoneBooks: {
+    component: lazyScreen(() => import('@/screens/library/GoneBooksScreen'), 'GoneBooksScreen'),
+    path: 'gone',
+  },
+  Duplicates: {
+    component: lazyScreen(() => import('@/screens/library/DuplicatesScreen'), 'DuplicatesScreen'),
+    path: 'duplicates',
+  },
 } satisfies ScreenTable;

@@ -5,12 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/controls/IconButton';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Screen } from '@/components/layout/Screen';
-import { TopBar } from '@/components/layout/TopBar';
+import { SelectingTopBar } from '@/entities/selection/SelectingTopBar';
+import { SelectionActions } from '@/entities/selection/SelectionActions';
+import { useSelection } from '@/entities/selection/useSelection';
 import { FIELD_ICONS } from '@/features/collection/fieldIcons';
 import { NamedBooks } from '@/features/collection/page/NamedBooks';
 import { RenameSheet } from '@/features/collection/page/RenameSheet';
 import { SeriesBooks } from '@/features/collection/page/SeriesBooks';
 import { RelatedSuggestions } from '@/features/collection/suggestions/SuggestionList';
+import { LendBooksSheet } from '@/features/people/loans/LendSheet';
 import type { ScreenProps } from '@/lib/navigation';
 import { useRows } from '@/state/records';
 
@@ -30,21 +33,26 @@ export function NamePageScreen({ route: { params }, navigation }: Props): ReactE
     () => [firstName, ...laterNames].map((held) => spellingOf(books, field, held)).find(Boolean),
     [books, field, firstName, laterNames],
   );
+  const selection = useSelection();
+  if (name === undefined && selection.ids) selection.setIds(null);
 
   const Books = field === 'series' ? SeriesBooks : NamedBooks;
   const header = (
-    <TopBar
-      title={t(`one.${field}`)}
-      onBack={navigation.goBack}
-      actions={
-        name !== undefined && (
-          <IconButton icon={Pencil} label={t('common:rename')} onPress={() => setRenaming(true)} />
-        )
-      }
-    />
+    <SelectingTopBar title={t(`one.${field}`)} selection={selection} hasBooks={name !== undefined}>
+      {name !== undefined && (
+        <IconButton icon={Pencil} label={t('common:rename')} onPress={() => setRenaming(true)} />
+      )}
+    </SelectingTopBar>
   );
   return (
-    <Screen header={header} scroll={false} width="readable">
+    <Screen
+      header={header}
+      footer={
+        selection.ids && <SelectionActions selection={selection} LendSheet={LendBooksSheet} />
+      }
+      scroll={false}
+      width="readable"
+    >
       {name === undefined ? (
         <EmptyState
           icon={FIELD_ICONS[field]}
@@ -58,6 +66,7 @@ export function NamePageScreen({ route: { params }, navigation }: Props): ReactE
           <Books
             field={field}
             name={name}
+            selection={selection}
             footer={<RelatedSuggestions field={field} name={name} onMerge={follow} />}
           />
           <RenameSheet

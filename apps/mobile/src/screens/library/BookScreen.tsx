@@ -1,3 +1,4 @@
+import { survivorOf } from '@rafta/logic/copies';
 import { isShelvable } from '@rafta/logic/shelving';
 import { useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +14,7 @@ import type { BookPartProps } from '@/entities/book/bookPart';
 import { Column, Columns } from '@/components/layout/Columns';
 import { Deferred } from '@/components/layout/Deferred';
 import { SettingsGroup } from '@/components/lists/SettingsGroup';
+import { BookOwnership } from '@/features/library/copies/BookOwnership';
 import { AboutBook, AboutCopy } from '@/features/library/detail/AboutBook';
 import { BookFigures } from '@/features/library/detail/BookFigures';
 import { BookFrame } from '@/features/library/detail/BookFrame';
@@ -25,7 +27,7 @@ import { MoveBookSheet } from '@/features/library/detail/MoveBookSheet';
 import { MissingBook } from '@/entities/book/MissingBook';
 import type { ScreenProps } from '@/lib/navigation';
 import { useIsLocked } from '@/state/plan';
-import { useCount, useRow } from '@/state/records';
+import { useCount, useLibraryValue } from '@/state/records';
 import { BookLoan } from '@/features/people/loans/BookLoan';
 import { LendItem } from '@/features/people/loans/LendItem';
 import { AddQuoteItem } from '@/features/writing/AddQuoteItem';
@@ -41,8 +43,9 @@ interface Params {
 }
 
 export function BookScreen({ navigation, route }: ScreenProps<Params>): ReactElement {
-  const { bookId, ask } = route.params;
-  const book = useRow('book', bookId);
+  const { bookId: linkedId, ask } = route.params;
+  const book = useLibraryValue((library) => survivorOf(library, linkedId));
+  const bookId = book?.id ?? linkedId;
   const locked = useIsLocked()(bookId);
   const timer = useTimerAction(bookId);
   const hasLoans = useCount('loan', bookId) > 0;
@@ -56,6 +59,7 @@ export function BookScreen({ navigation, route }: ScreenProps<Params>): ReactEle
       <Deferred>
         <Columns>
           <Column>
+            <BookOwnership {...part} />
             <BookLoan {...part} />
             <BookProgress {...part} />
             <BookMainAction {...part} timer={timer} />

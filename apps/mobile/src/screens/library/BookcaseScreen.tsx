@@ -4,13 +4,14 @@ import { Measured } from '@/components/layout/Measured';
 import { Screen } from '@/components/layout/Screen';
 import { BookcaseTools } from '@/features/library/bookcase/BookcaseTools';
 import { BookcaseTopBar } from '@/features/library/bookcase/BookcaseTopBar';
+import { useBookcaseSelection } from '@/features/library/bookcase/useBookcaseSelection';
 import { useSpotlight } from '@/features/library/bookcase/useSpotlight';
 import { useZoom } from '@/features/library/bookcase/useZoom';
 import { ZoomingBookcase } from '@/features/library/bookcase/ZoomingBookcase';
 import { MissingFurniture } from '@/features/library/furniture/MissingFurniture';
 import { useFurnitureMenu } from '@/features/library/furniture/useFurnitureMenu';
-import { MoveActions } from '@/features/library/selection/MoveActions';
-import { useSelection } from '@/features/library/selection/useSelection';
+import { LendBooksSheet } from '@/features/people/loans/LendSheet';
+import { SelectionActions } from '@/entities/selection/SelectionActions';
 import type { ScreenProps } from '@/lib/navigation';
 import { useRow } from '@/state/records';
 
@@ -24,16 +25,18 @@ interface Params extends BookFilter {
 export function BookcaseScreen({ route }: ScreenProps<Params>): ReactElement {
   const { bookcaseId, bookId, ...asked } = route.params;
   const bookcase = useRow('bookcase', bookcaseId);
-  const selection = useSelection();
   const menu = useFurnitureMenu();
   const spotlight = useSpotlight(asked);
+  const selection = useBookcaseSelection(bookcaseId, spotlight.isLit);
   const zoom = useZoom(!bookId && (countConditions(asked) > 0 || Boolean(asked.query)));
   if (!bookcase) return <MissingFurniture />;
 
   return (
     <Screen
       header={<BookcaseTopBar bookcase={bookcase} selection={selection} onMenu={menu.open} />}
-      footer={selection.ids && <MoveActions selection={selection} />}
+      footer={
+        selection.ids && <SelectionActions selection={selection} LendSheet={LendBooksSheet} />
+      }
       scroll={false}
     >
       <BookcaseTools bookcase={bookcase} zoom={zoom} {...spotlight} />

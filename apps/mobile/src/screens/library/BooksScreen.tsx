@@ -6,8 +6,9 @@ import { SavedFilters } from '@/features/library/browse/SavedFilters';
 import { StatusChips } from '@/features/library/browse/StatusChips';
 import { useShownBooks } from '@/features/library/browse/useShownBooks';
 import { ViewControls } from '@/features/library/browse/ViewControls';
-import { MoveActions } from '@/features/library/selection/MoveActions';
-import { useSelection } from '@/features/library/selection/useSelection';
+import { LendBooksSheet } from '@/features/people/loans/LendSheet';
+import { SelectionActions } from '@/entities/selection/SelectionActions';
+import { useSelection } from '@/entities/selection/useSelection';
 import { useCount } from '@/state/records';
 
 export function BooksScreen(): ReactElement {
@@ -18,7 +19,9 @@ export function BooksScreen(): ReactElement {
     <Screen
       scroll={false}
       header={<BooksTopBar books={shown?.books} selection={selection} />}
-      footer={selection.ids && <MoveActions selection={selection} />}
+      footer={
+        selection.ids && <SelectionActions selection={selection} LendSheet={LendBooksSheet} />
+      }
     >
       {hasBooks && (
         <>

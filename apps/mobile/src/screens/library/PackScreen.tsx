@@ -23,7 +23,7 @@ import { SettingsItem } from '@/components/lists/SettingsItem';
 import { MissingFurniture } from '@/features/library/furniture/MissingFurniture';
 import { usePiece, type PieceParams } from '@/features/library/furniture/usePiece';
 import { RowChecklist } from '@/features/library/moving/RowChecklist';
-import { useMayMove } from '@/features/library/useMayMove';
+import { useMayChange } from '@/entities/selection/useMayChange';
 import type { ScreenProps } from '@/lib/navigation';
 import { useLibrary } from '@/state/records';
 import { saveWithUndo } from '@/state/undo';
@@ -33,7 +33,7 @@ const { usual, ...BOX_RANGE } = BOOKS_PER_BOX;
 export function PackScreen({ route, navigation }: ScreenProps<PieceParams>): ReactElement {
   const { t } = useTranslation(['moving', 'shelf']);
   const library = useLibrary();
-  const mayMove = useMayMove();
+  const mayChange = useMayChange();
   const { name, rows, nameRow } = usePiece({
     entity: route.params.furniture,
     id: route.params.furnitureId,
@@ -67,7 +67,7 @@ export function PackScreen({ route, navigation }: ScreenProps<PieceParams>): Rea
   const nameOf = (number: number): string => t('shelf:create.boxName', { number });
 
   const pack = async (): Promise<void> => {
-    if (!books.every(({ book }) => mayMove(book.id))) return;
+    if (!books.every(({ book }) => mayChange([book.id]))) return;
     const saved = await saveWithUndo(t('pack.done'), (latest) =>
       box
         ? packIntoBox(latest, chosen, box.shelf.id)

@@ -4,28 +4,40 @@ import { StyleSheet } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
 import { SearchField } from '@/components/forms/SearchField';
 import { Text } from '@/components/text/Text';
-import { TopBar } from '@/components/layout/TopBar';
+import { SelectingTopBar } from '@/entities/selection/SelectingTopBar';
+import { SelectionActions } from '@/entities/selection/SelectionActions';
+import { useSelection } from '@/entities/selection/useSelection';
 import { SearchResults } from '@/features/library/search/SearchResults';
-import type { ScreenProps } from '@/lib/navigation';
+import { LendBooksSheet } from '@/features/people/loans/LendSheet';
 import { ShowInRoomButton } from '@/features/room/ShowInRoom';
 
-export function SearchScreen({ navigation }: ScreenProps): ReactElement {
+export function SearchScreen(): ReactElement {
   const { t } = useTranslation('book');
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
+  const selection = useSelection();
+  const field = (
+    <>
+      <Text role="heading" aria-level={1} style={styles.spokenOnly}>
+        {t('search')}
+      </Text>
+      <SearchField
+        autoFocus={typed === ''}
+        label={t('search')}
+        value={typed}
+        onChangeText={setTyped}
+      />
+    </>
+  );
   return (
     <Screen
       scroll={false}
-      header={
-        <TopBar onBack={navigation.goBack}>
-          <Text role="heading" aria-level={1} style={styles.spokenOnly}>
-            {t('search')}
-          </Text>
-          <SearchField autoFocus label={t('search')} value={typed} onChangeText={setTyped} />
-        </TopBar>
+      header={<SelectingTopBar field={field} selection={selection} hasBooks={query !== ''} />}
+      footer={
+        selection.ids && <SelectionActions selection={selection} LendSheet={LendBooksSheet} />
       }
     >
-      <SearchResults query={query} ShelvedAction={ShowInRoomButton} />
+      <SearchResults query={query} selection={selection} ShelvedAction={ShowInRoomButton} />
     </Screen>
   );
 }

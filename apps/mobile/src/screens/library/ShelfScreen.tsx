@@ -6,6 +6,7 @@ import { OptionsButton } from '@/features/library/furniture/OptionsButton';
 import { useFurnitureMenu, type Piece } from '@/features/library/furniture/useFurnitureMenu';
 import { shelfName } from '@/entities/shelf/placeNames';
 import { ShelfBookList } from '@/features/library/ShelfBookList';
+import { LendBooksSheet } from '@/features/people/loans/LendSheet';
 import type { ScreenProps } from '@/lib/navigation';
 import { useLibrary } from '@/state/records';
 
@@ -35,6 +36,7 @@ export function ShelfScreen({ route, navigation }: ScreenProps<Params>): ReactEl
       <ShelfBookList
         shelfId={shelfId}
         title={name}
+        LendSheet={LendBooksSheet}
         within={isWhole ? room.name : bookcase.name}
         options={<OptionsButton piece={piece} onMenu={menu.open} />}
       />

@@ -23,7 +23,7 @@ import { setGuide, useGuide } from '@/features/library/sorting/guide';
 import { SortPreview } from '@/features/library/sorting/SortPreview';
 import { UnfinishedSort } from '@/features/library/sorting/UnfinishedSort';
 import { useSortPlan } from '@/features/library/sorting/useSortPlan';
-import { useMayMove } from '@/features/library/useMayMove';
+import { useMayChange } from '@/entities/selection/useMayChange';
 import type { ScreenProps } from '@/lib/navigation';
 import { saveEdit } from '@/state/undo';
 import { useTheme } from '@/theme';
@@ -31,7 +31,7 @@ import { useTheme } from '@/theme';
 export function SortScreen({ route, navigation }: ScreenProps<PieceParams>): ReactElement {
   const { t } = useTranslation('sorting');
   const { size, space } = useTheme();
-  const mayMove = useMayMove();
+  const mayChange = useMayChange();
   const piece = { entity: route.params.furniture, id: route.params.furnitureId };
   const { name, rows } = usePiece(piece);
   const sortedBy = rows[0]?.bookcase.sortedBy;
@@ -57,7 +57,7 @@ export function SortScreen({ route, navigation }: ScreenProps<PieceParams>): Rea
     );
   }
 
-  const isReady = (): boolean => !pending && plan.moves.every(({ book }) => mayMove(book.id));
+  const isReady = (): boolean => !pending && plan.moves.every(({ book }) => mayChange([book.id]));
   const startGuide = (): void => {
     if (!isReady()) return;
     const request = { piece, by, allotment: allotmentOf(plan), missingIds: [] };

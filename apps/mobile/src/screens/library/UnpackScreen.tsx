@@ -12,7 +12,7 @@ import { TopBar } from '@/components/layout/TopBar';
 import { MissingFurniture } from '@/features/library/furniture/MissingFurniture';
 import { usePiece, type PieceParams } from '@/features/library/furniture/usePiece';
 import { PackedRows, type Destinations } from '@/features/library/moving/PackedRows';
-import { useMayMove } from '@/features/library/useMayMove';
+import { useMayChange } from '@/entities/selection/useMayChange';
 import type { ScreenProps } from '@/lib/navigation';
 import { useLibrary } from '@/state/records';
 import { saveWithUndo } from '@/state/undo';
@@ -21,7 +21,7 @@ export function UnpackScreen({ route, navigation }: ScreenProps<PieceParams>): R
   const { furniture, furnitureId } = route.params;
   const { t } = useTranslation('moving');
   const library = useLibrary();
-  const mayMove = useMayMove();
+  const mayChange = useMayChange();
   const { name, rows: places } = usePiece({ entity: furniture, id: furnitureId });
   const [destinations, setDestinations] = useState<Destinations>({});
   const [removesBoxes, setRemovesBoxes] = useState(true);
@@ -44,7 +44,7 @@ export function UnpackScreen({ route, navigation }: ScreenProps<PieceParams>): R
   const [going, staying] = partition(rows, ({ shelfId }) => shelfId !== null);
   const books = going.flatMap((row) => row.books);
   const submit = async (): Promise<void> => {
-    if (!books.every(({ id }) => mayMove(id))) return;
+    if (!books.every(({ id }) => mayChange([id]))) return;
     const saved = await saveWithUndo(t('unpack.done'), (latest) => [
       ...unpack(latest, going),
       ...(removesBoxes ? trashEmptiedBoxes(latest, books) : []),

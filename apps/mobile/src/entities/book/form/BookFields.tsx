@@ -2,13 +2,14 @@ import {
   BOOK_FIELDS,
   FIELD_GROUPS,
   fieldLines,
+  isAtHand,
   isTypedField,
   type BookFieldName,
   type FieldGroup,
   type FieldLine,
 } from '@rafta/logic/books';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
-import { Controller, useFormState } from 'react-hook-form';
+import { Controller, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { makeStyles } from '@/theme';
 import { BookFieldEditor } from './BookFieldEditor';
@@ -64,9 +65,13 @@ export function CopyFields(props: FormProps): ReactElement {
   );
 }
 
-function Lines({ form, bookId, lines }: FormProps & { lines: FieldLine[] }): ReactNode {
+function Lines({ form, bookId, lines: all }: FormProps & { lines: FieldLine[] }): ReactNode {
   const styles = useStyles();
   const { defaultValues } = useFormState(form);
+  const ownership = useWatch({ control: form.control, name: 'ownership' });
+  const lines = all.filter(
+    ({ names }) => !(isAtHand({ ownership }) && names.every((name) => BOOK_FIELDS[name].onceGone)),
+  );
   const focusOrder: BookFieldName[] = lines.flatMap(({ names }) => names).filter(isTypedField);
 
   function returnKeyOf(name: BookFieldName): TextInputOptions {

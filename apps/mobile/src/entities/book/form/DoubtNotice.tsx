@@ -10,6 +10,16 @@ import type { BookForm } from './useBookForm';
 /** Longer than a pause between two keys, so that "19" is not questioned on the way to "1998". */
 const ASK_AFTER_MS = 900;
 
+/** Whether the reader has stopped typing this. */
+export function useIsSettled(input: unknown): boolean {
+  const [settled, setSettled] = useState(input);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(input), ASK_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [input]);
+  return settled === input;
+}
+
 interface Props {
   form: BookForm;
   name: BookFieldName;
@@ -23,13 +33,9 @@ export function DoubtNotice({ form, name, bookId = '' }: Props): ReactElement | 
   const book = useRow('book', bookId);
   const { defaultValues } = useFormState(form);
   const input = useWatch({ control: form.control, name });
-  const [settled, setSettled] = useState(input);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(input), ASK_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [input]);
+  const isSettled = useIsSettled(input);
 
-  if (settled !== input || input === defaultValues?.[name]) return null;
+  if (!isSettled || input === defaultValues?.[name]) return null;
   const doubt = doubtAbout(parseBookField(name, input).set ?? {}, today, book);
   const values = { year: String(input), page: book?.currentPage ?? 0 };
   return doubt && <Notice tone="warning" message={t(`doubt.${doubt}`, values)} />;

@@ -4,8 +4,7 @@ import type { RefusedAction } from '@rafta/logic/sync';
 import { kindOf, type BookStatus, type FieldValues, type RoomObjectType } from '@rafta/types';
 import { isEqual } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { useBookNames } from '@/entities/book/useBookNames';
-import { useDetailText } from '@/entities/book/useDetailText';
+import { useFieldValueText } from '@/entities/book/useDetailText';
 import { useFeelingName } from '@/entities/review/useFeelingName';
 import { shelfPath } from '@/entities/shelf/placeNames';
 import { useFormat } from '@/i18n/useFormat';
@@ -50,17 +49,15 @@ function useValueText(): (values: FieldValues, name: NamedField | BookFieldName)
   const { t: shelf } = useTranslation('shelf');
   const { formatDateTime, formatNumber, formatPartialDate, formatTimeSpent } = useFormat();
   const library = useLibrary();
-  const detailText = useDetailText();
+  const detailText = useFieldValueText();
   const feelingName = useFeelingName();
-  const choiceNames: Partial<Record<string, Record<string, string>>> = useBookNames().choiceNames;
 
   return (values, name) => {
     const value = values[name];
     const text = String(value ?? '');
     if (text === '') return t('none');
     if (typeof value === 'boolean') return t(value ? 'yes' : 'no');
-    // A book's page leaves out a choice that is the default. Here the reader chose it.
-    if (isBookField(name)) return detailText(values, name) || (choiceNames[name]?.[text] ?? text);
+    if (isBookField(name)) return detailText(values, name) || text;
     switch (name) {
       case 'shelfId':
         return shelfPath(shelf, locateShelf(library, text));

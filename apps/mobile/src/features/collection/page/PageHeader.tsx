@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Figures } from '@/components/display/Figures';
 import { Text } from '@/components/text/Text';
+import type { Selection } from '@/entities/selection/useSelection';
 import { useFormat } from '@/i18n/useFormat';
 import { makeStyles, useTheme } from '@/theme';
 import { CoverStack } from '../CoverStack';
@@ -13,9 +14,10 @@ export interface PageProps {
   field: PageField;
   name: string;
   footer: ReactElement;
+  selection: Selection;
 }
 
-interface Props extends Omit<PageProps, 'footer'> {
+interface Props extends Omit<PageProps, 'footer' | 'selection'> {
   page: NamePage & { missing?: number };
   /** Goes under the name. */
   children?: ReactNode;

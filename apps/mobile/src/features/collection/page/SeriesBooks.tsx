@@ -8,6 +8,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { LongList } from '@/components/lists/LongList';
 import { Text } from '@/components/text/Text';
+import { useSelectable } from '@/entities/selection/useSelection';
 import { useLibrary } from '@/state/records';
 import { makeStyles } from '@/theme';
 import { PageHeader, type PageProps } from './PageHeader';
@@ -16,17 +17,27 @@ import { SeriesLine } from './SeriesLine';
 /** More would be too thin to tell apart. */
 const MAX_SPINES = 30;
 
-export function SeriesBooks({ field, name, footer }: PageProps): ReactElement {
+export function SeriesBooks({ field, name, footer, selection }: PageProps): ReactElement {
   const library = useLibrary();
   const [opened, setOpened] = useState<VolumeRange[]>([]);
   const page = useMemo(() => seriesPage(library, name, opened), [library, name, opened]);
+  const books = useMemo(
+    () => page.rows.flatMap((row) => (row.kind === 'book' ? row.book : [])),
+    [page],
+  );
+  useSelectable(selection, books);
   const byline = seriesAuthors(page.books).join(', ');
   return (
     <LongList
       data={page.rows}
       getItemType={({ kind }) => kind}
       renderItem={({ item }) => (
-        <SeriesLine name={name} row={item} onOpenRun={(run) => setOpened([...opened, run])} />
+        <SeriesLine
+          name={name}
+          row={item}
+          selection={selection}
+          onOpenRun={(run) => setOpened([...opened, run])}
+        />
       )}
       ListHeaderComponent={
         <PageHeader field={field} name={name} page={page}>

@@ -11,6 +11,7 @@ import { Icon } from '@/components/text/Icon';
 import { RowText } from '@/components/text/RowText';
 import { Text } from '@/components/text/Text';
 import { haptics } from '@/device/haptics';
+import type { Selection } from '@/entities/selection/useSelection';
 import { saveWithUndo } from '@/state/undo';
 import { makeStyles, useTheme } from '@/theme';
 import { PlacedBookRow } from './PlacedBookRow';
@@ -18,11 +19,12 @@ import { PlacedBookRow } from './PlacedBookRow';
 interface Props {
   name: string;
   row: SeriesRow;
+  selection: Selection;
   onOpenRun: (run: VolumeRange) => void;
 }
 
 /** A book of a series, or the outline of a missing one, which a tap wishes for. */
-export function SeriesLine({ name, row, onOpenRun }: Props): ReactElement {
+export function SeriesLine({ name, row, selection, onOpenRun }: Props): ReactElement {
   const { t } = useTranslation('names');
   const { accent } = useTheme();
   const styles = useStyles();
@@ -67,7 +69,9 @@ export function SeriesLine({ name, row, onOpenRun }: Props): ReactElement {
         {heart}
       </Tappable>
     );
-    return <PlacedBookRow book={row.book} meta={volume} trailing={trailing} />;
+    return (
+      <PlacedBookRow book={row.book} selection={selection} meta={volume} trailing={trailing} />
+    );
   }
   const absence = row.kind === 'next' ? 'next' : 'missing';
   return (

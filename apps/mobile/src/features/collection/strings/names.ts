@@ -39,9 +39,6 @@ export const en = {
     hint: 'It changes in all of these books. Give it another page’s name to merge the two.',
     invalid: 'Enter a name of up to 200 characters.',
   },
-  changed_one: '{{count, number}} book changed',
-  changed_other: '{{count, number}} books changed',
-  partlyChanged: 'Saving stopped after {{count, number}} of the books',
   suggestions: {
     title: 'Suggestions',
     looking: 'Looking through your books…',
@@ -108,9 +105,6 @@ export const tr: typeof en = {
     hint: 'Bu kitapların hepsinde değişir. Başka bir sayfanın adını yazarsan ikisi birleşir.',
     invalid: 'En çok 200 karakterlik bir ad yaz.',
   },
-  changed_one: '{{count, number}} kitap değişti',
-  changed_other: '{{count, number}} kitap değişti',
-  partlyChanged: 'Kayıt {{count, number}} kitaptan sonra durdu',
   suggestions: {
     title: 'Öneriler',
     looking: 'Kitaplarına bakılıyor…',

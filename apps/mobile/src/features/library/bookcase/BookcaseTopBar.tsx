@@ -9,8 +9,8 @@ import { useLibraryValue, useRow } from '@/state/records';
 import { useAddBook } from '@/entities/book/useAddBook';
 import { OptionsButton } from '../furniture/OptionsButton';
 import type { Piece } from '../furniture/useFurnitureMenu';
-import { SelectingTopBar } from '../selection/SelectingTopBar';
-import type { Selection } from '../selection/useSelection';
+import { SelectingTopBar } from '@/entities/selection/SelectingTopBar';
+import type { Selection } from '@/entities/selection/useSelection';
 
 interface Props {
   bookcase: Bookcase;

@@ -10,7 +10,7 @@ import { currentLibrary } from '@/state/records';
 import { makeStyles } from '@/theme';
 import type { Point } from '../drag/boardGeometry';
 import type { Piece } from '../furniture/useFurnitureMenu';
-import type { Selection } from '../selection/useSelection';
+import type { Selection } from '@/entities/selection/useSelection';
 import { BookcaseBoard } from './BookcaseBoard';
 import { useSpineStates } from './useSpineStates';
 import type { IsLit } from './useSpotlight';

@@ -4,8 +4,8 @@ import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLentIds } from '@/entities/loan/useLentIds';
 import { useIsLocked } from '@/state/plan';
-import type { Selection } from '../selection/useSelection';
-import { useMayMove } from '../useMayMove';
+import type { Selection } from '@/entities/selection/useSelection';
+import { useMayChange } from '@/entities/selection/useMayChange';
 import type { IsLit } from './useSpotlight';
 
 const NONE: ReadonlySet<string> = new Set();
@@ -42,7 +42,7 @@ export function useSpineStates(
   const selectedIds = useDeferredValue(ids !== null) ? (ids ?? NONE) : null;
   const lentIds = useLentIds();
   const isLocked = useIsLocked();
-  const mayMove = useMayMove();
+  const mayChange = useMayChange();
   // Clear the highlight once the reader starts to arrange books.
   const [foundId, setFoundId] = useState<string>();
   const [zoomedId, focusOn] = useState<string>();
@@ -62,7 +62,7 @@ export function useSpineStates(
   const onHold = (book: Book): readonly string[] => {
     setFoundId(highlightedId);
     focusOn(undefined);
-    if (!mayMove(book.id)) return [];
+    if (!mayChange([book.id])) return [];
     return selectedIds?.has(book.id) ? [...selectedIds].filter((id) => !isLocked(id)) : [book.id];
   };
   return { focusId: zoomedId ?? markedId, focusOn, stateOf, onHold };

@@ -14,7 +14,7 @@ import { BooksSkeleton } from '@/entities/book/BooksSkeleton';
 import { useAddBook } from '@/entities/book/useAddBook';
 import { useCount } from '@/state/records';
 import { useLayout, useTheme } from '@/theme';
-import type { Selection } from '../selection/useSelection';
+import type { Selection } from '@/entities/selection/useSelection';
 import { BookTile } from './BookTile';
 import { MIN_LONG_LIST, useBookView, type BookLayout } from './bookView';
 import { LetterRail } from './LetterRail';

@@ -1,3 +1,4 @@
+import { countListedBooks } from '@rafta/logic/books';
 import type { Book } from '@rafta/types';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
@@ -5,10 +6,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/controls/IconButton';
 import { useNavigation } from '@/lib/navigation';
-import { useIsLocked } from '@/state/plan';
-import { useCount } from '@/state/records';
-import { SelectingTopBar } from '../selection/SelectingTopBar';
-import type { Selection } from '../selection/useSelection';
+import { useLibraryValue } from '@/state/records';
+import { SelectingTopBar } from '@/entities/selection/SelectingTopBar';
+import { useSelectable, type Selection } from '@/entities/selection/useSelection';
 import { useAddBook } from '@/entities/book/useAddBook';
 
 export function BooksTopBar({
@@ -22,17 +22,14 @@ export function BooksTopBar({
   const { t } = useTranslation(['library', 'shelf', 'book']);
   const navigation = useNavigation();
   const addBook = useAddBook();
-  const isLocked = useIsLocked();
-  const count = useCount('book');
+  const count = useLibraryValue(countListedBooks);
+  useSelectable(selection, books);
   return (
     <SelectingTopBar
       title={t('allBooks')}
       meta={t('shelf:books', { count })}
       selection={selection}
       hasBooks={(books?.length ?? count) > 0}
-      onSelectAll={() =>
-        selection.setIds(new Set(books?.flatMap(({ id }) => (isLocked(id) ? [] : id))))
-      }
     >
       <IconButton icon={Search} label={t('search')} onPress={() => navigation.navigate('Search')} />
       <IconButton icon={Plus} variant="solid" label={t('book:add')} onPress={() => addBook()} />

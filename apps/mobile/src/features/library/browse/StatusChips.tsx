@@ -1,14 +1,19 @@
+import { goneBooks } from '@rafta/logic/books';
 import { BOOK_STATUSES } from '@rafta/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/controls/Chip';
 import { ChipRow } from '@/components/controls/ChipRow';
+import { useNavigation } from '@/lib/navigation';
+import { useLibraryValue } from '@/state/records';
 import { useBookView } from './bookView';
 import type { ShownBooks } from './useShownBooks';
 
 export function StatusChips({ shown }: { shown: ShownBooks | null }): ReactElement {
-  const { t } = useTranslation(['browse', 'book']);
+  const { t } = useTranslation(['browse', 'book', 'copies']);
   const [{ filter }, change] = useBookView();
+  const navigation = useNavigation();
+  const gone = useLibraryValue((library) => goneBooks(library).length);
   return (
     <ChipRow label={t('book:statusLabel')}>
       <Chip
@@ -27,6 +32,13 @@ export function StatusChips({ shown }: { shown: ShownBooks | null }): ReactEleme
           onPress={() => change({ filter: { ...filter, status } })}
         />
       ))}
+      {gone > 0 && (
+        <Chip
+          label={t('copies:gone.title')}
+          count={gone}
+          onPress={() => navigation.navigate('GoneBooks')}
+        />
+      )}
     </ChipRow>
   );
 }

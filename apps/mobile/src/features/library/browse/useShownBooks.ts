@@ -2,6 +2,8 @@ import {
   countValues,
   createBookSorter,
   filterBooks,
+  goneBooks,
+  isGone,
   pruneFilter,
   sectionsOf,
   type BookSection,
@@ -54,7 +56,9 @@ export function useShownBooks(): ShownBooks | null {
   });
   return useMemo(() => {
     if (!sorted) return null;
-    const filtered = filterBooks(library, sorted.books, { ...filter, status: undefined });
+    const hidesGone = !filter.ownership && goneBooks(library).length > 0;
+    const present = hidesGone ? sorted.books.filter((book) => !isGone(book)) : sorted.books;
+    const filtered = filterBooks(library, present, { ...filter, status: undefined });
     const listed = filterBooks(library, filtered, { status: filter.status });
     const sections = sectionsOf(listed, sorted.sort, reversed);
     return {

@@ -2,6 +2,8 @@ import { isShelvable } from '@rafta/logic/shelving';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import HandHeart from 'lucide-react-native/icons/hand-heart';
+import Handshake from 'lucide-react-native/icons/handshake';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
@@ -10,6 +12,8 @@ import { IconButton } from '@/components/controls/IconButton';
 import { MenuSheet, type MenuItem } from '@/components/sheets/MenuSheet';
 import { useNavigation } from '@/lib/navigation';
 import type { BookPartProps } from '@/entities/book/bookPart';
+import { BorrowedSheet } from '../copies/BorrowedSheet';
+import { PartingSheet } from '../copies/PartingSheet';
 import { DeleteBookSheet } from './DeleteBookSheet';
 import { PageSheet } from './PageSheet';
 
@@ -18,9 +22,11 @@ export function BookMenu({
   locked,
   onMove,
 }: BookPartProps & { onMove: () => void }): ReactElement {
-  const { t } = useTranslation(['detail', 'shelf', 'book']);
+  const { t } = useTranslation(['detail', 'shelf', 'book', 'copies']);
   const navigation = useNavigation();
-  const [sheet, setSheet] = useState<'menu' | 'page' | 'delete' | null>(null);
+  const [sheet, setSheet] = useState<'menu' | 'page' | 'parting' | 'borrowed' | 'delete' | null>(
+    null,
+  );
   const close = (): void => setSheet(null);
 
   const changes: MenuItem[] = [
@@ -42,6 +48,15 @@ export function BookMenu({
       onPress: () => setSheet('page'),
     },
   ];
+  const ofOwnCopy: MenuItem[] = [
+    {
+      icon: HandHeart,
+      label: t('copies:parting.title'),
+      description: t('copies:parting.hint'),
+      onPress: () => setSheet('parting'),
+    },
+    { icon: Handshake, label: t('copies:borrowed.mark'), onPress: () => setSheet('borrowed') },
+  ];
   const remove: MenuItem = {
     icon: Trash,
     label: t('remove.action'),
@@ -55,9 +70,13 @@ export function BookMenu({
         visible={sheet === 'menu'}
         onClose={close}
         title={book.title}
-        items={locked ? [remove] : [...changes, remove]}
+        items={
+          locked ? [remove] : [...changes, ...(book.ownership === 'owned' ? ofOwnCopy : []), remove]
+        }
       />
       <PageSheet book={book} visible={sheet === 'page'} onClose={close} />
+      <PartingSheet book={book} visible={sheet === 'parting'} onClose={close} />
+      <BorrowedSheet book={book} visible={sheet === 'borrowed'} onClose={close} />
       <DeleteBookSheet book={book} visible={sheet === 'delete'} onClose={close} />
     </>
   );

@@ -1,3 +1,4 @@
+import { countListedBooks } from '@rafta/logic/books';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement, ReactNode } from 'react';
@@ -5,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Header } from '@/components/layout/Header';
 import { IconButton } from '@/components/controls/IconButton';
 import { useNavigation } from '@/lib/navigation';
-import { useCount } from '@/state/records';
+import { useCount, useLibraryValue } from '@/state/records';
 import { useSyncStatus } from '@/state/syncStatus';
 import { useAddBook } from '@/entities/book/useAddBook';
 
@@ -13,7 +14,7 @@ export function LibraryHeader({ badge }: { badge: ReactNode }): ReactElement {
   const { t } = useTranslation(['library', 'shelf', 'book']);
   const navigation = useNavigation();
   const addBook = useAddBook();
-  const books = useCount('book');
+  const books = useLibraryValue(countListedBooks);
   const rooms = useCount('room');
   // On a new device, "0 books" would read as a lost library.
   const isKnown = useSyncStatus(({ hasPulled }) => hasPulled) || books + rooms > 0;

@@ -1,9 +1,12 @@
+import { goneBooks } from '@rafta/logic/books';
 import { unplacedBooks } from '@rafta/logic/shelving';
 import type { LucideIcon } from 'lucide-react-native';
 import BookCopy from 'lucide-react-native/icons/book-copy';
+import HandHeart from 'lucide-react-native/icons/hand-heart';
 import Heart from 'lucide-react-native/icons/heart';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Layers from 'lucide-react-native/icons/layers';
+import Merge from 'lucide-react-native/icons/merge';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,12 +27,13 @@ interface Link {
 
 /** The ways into the library other than by room. They stay in reach under any number of rooms. */
 export function LibraryLinks(): ReactElement {
-  const { t } = useTranslation(['library', 'browse', 'shelf']);
+  const { t } = useTranslation(['library', 'browse', 'copies', 'shelf']);
   const styles = useStyles();
   const { gutter, sizeClass } = useLayout();
   const navigation = useNavigation();
   const library = useLibrary();
   const isEmpty = library.count('book') === 0;
+  const gone = goneBooks(library).length;
   const wraps = sizeClass !== 'compact';
 
   const links: Link[] = [
@@ -63,6 +67,19 @@ export function LibraryLinks(): ReactElement {
       label: t('browse:names'),
       hidden: isEmpty,
       onPress: () => navigation.navigate('CollectionIndex'),
+    },
+    {
+      icon: HandHeart,
+      label: t('copies:gone.title'),
+      count: gone,
+      hidden: gone === 0,
+      onPress: () => navigation.navigate('GoneBooks'),
+    },
+    {
+      icon: Merge,
+      label: t('copies:duplicates.title'),
+      hidden: library.count('book') < 2,
+      onPress: () => navigation.navigate('Duplicates'),
     },
   ];
 

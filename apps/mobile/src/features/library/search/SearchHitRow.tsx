@@ -14,6 +14,7 @@ import { useLocationText } from '@/entities/shelf/useLocationText';
 import { placeIcon } from '../placeIcon';
 import { useShowOnShelf } from '../useShowOnShelf';
 import { BookRow } from '@/entities/book/BookRow';
+import { selectableItem, type Selection } from '@/entities/selection/useSelection';
 import { Excerpt } from './Excerpt';
 
 export interface HitSlots {
@@ -24,10 +25,16 @@ export interface HitSlots {
 interface Props extends SearchHit, HitSlots {
   /** What to mark in a note or a quote. */
   query: string;
+  selection: Selection;
 }
 
 /** A shelved book leads to its spine; a note, a quote or an unplaced book to the book's screen. */
-export function SearchHitRow({ query, ShelvedAction, ...hit }: Props): ReactElement | null {
+export function SearchHitRow({
+  query,
+  selection,
+  ShelvedAction,
+  ...hit
+}: Props): ReactElement | null {
   const { t } = useTranslation('search');
   const { accent, size } = useTheme();
   const styles = useStyles();
@@ -37,11 +44,11 @@ export function SearchHitRow({ query, ShelvedAction, ...hit }: Props): ReactElem
   const place = useLocationText(hit.bookId);
   if (!book) return null;
   const open = (): void => navigation.navigate('Book', { bookId: book.id });
-  const toSpine = hit.entity === 'book' && book.shelfId !== null;
+  const toSpine = hit.entity === 'book' && book.shelfId !== null && !selection.ids;
   return (
     <BookRow
-      book={book}
-      onPress={toSpine ? (): void => showOnShelf(book.id) : open}
+      {...selectableItem(selection, book)}
+      onPress={() => (toSpine ? showOnShelf(book.id) : selection.press(book))}
       trailing={
         toSpine && (
           <View style={styles.actions}>

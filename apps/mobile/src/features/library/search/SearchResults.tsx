@@ -1,6 +1,7 @@
+import type { SearchHit } from '@rafta/logic/search';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Caption, Meta } from '@/components/text/Meta';
@@ -10,15 +11,39 @@ import { LongList } from '@/components/lists/LongList';
 import { BooksSkeleton } from '@/entities/book/BooksSkeleton';
 import { SearchHitRow, type HitSlots } from './SearchHitRow';
 import { useLibrarySearch } from '@/entities/search/useLibrarySearch';
+import { useSelectable, type Selection } from '@/entities/selection/useSelection';
+import { useLibrary } from '@/state/records';
 
 const HITS_PER_PAGE = 50;
 
-export function SearchResults({ query, ...slots }: HitSlots & { query: string }): ReactElement {
+interface Props extends HitSlots {
+  query: string;
+  selection: Selection;
+}
+
+/** "Select all" takes the surest kind of hit that there is: a book, then a passage, then a close match. */
+function useSelectableHits(selection: Selection, hits: readonly SearchHit[]): void {
+  const library = useLibrary();
+  const [shown, all] = useMemo(() => {
+    const exact = hits.filter(({ isClose }) => !isClose);
+    const surest = [exact.filter(({ entity }) => entity === 'book'), exact].find(
+      (some) => some.length > 0,
+    );
+    return [hits, surest ?? hits].map((some) =>
+      some.flatMap(({ bookId }) => library.row('book', bookId) ?? []),
+    );
+  }, [hits, library]);
+  useSelectable(selection, shown, all);
+}
+
+export function SearchResults({ query, selection, ...slots }: Props): ReactElement {
   const { t } = useTranslation('search');
   const { space } = useTheme();
   const [reach, setReach] = useState({ query, limit: HITS_PER_PAGE });
-  const limit = reach.query === query ? reach.limit : HITS_PER_PAGE;
+  const paged = reach.query === query ? reach.limit : HITS_PER_PAGE;
+  const limit = selection.ids ? Infinity : paged;
   const { hits, total, complete, query: answered } = useLibrarySearch(query, { limit });
+  useSelectableHits(selection, hits);
   return (
     <LongList
       data={hits}
@@ -32,7 +57,12 @@ export function SearchResults({ query, ...slots }: HitSlots & { query: string })
               {t('close')}
             </Caption>
           )}
-          <SearchHitRow {...item} {...slots} query={item.entity === 'book' ? '' : answered} />
+          <SearchHitRow
+            {...item}
+            {...slots}
+            selection={selection}
+            query={item.entity === 'book' ? '' : answered}
+          />
         </>
       )}
       onEndReached={() => total > limit && setReach({ query, limit: limit * 2 })}

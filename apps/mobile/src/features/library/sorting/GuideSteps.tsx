@@ -21,7 +21,7 @@ import { useNavigation } from '@/lib/navigation';
 import { useTheme } from '@/theme';
 import { MissingFurniture } from '../furniture/MissingFurniture';
 import { usePiece } from '../furniture/usePiece';
-import { useMayMove } from '../useMayMove';
+import { useMayChange } from '@/entities/selection/useMayChange';
 import { AcceptSheet, acceptSort } from './AcceptSheet';
 import { confirmMove, setGuide, skipMissing, stepBack, type Guide } from './guide';
 import { MoveCard } from './MoveCard';
@@ -33,7 +33,7 @@ export function GuideSteps({ guide }: { guide: Guide }): ReactElement {
   const { t } = useTranslation(['sorting', 'common']);
   const { size, space } = useTheme();
   const navigation = useNavigation();
-  const mayMove = useMayMove();
+  const mayChange = useMayChange();
   const { name, nameRow } = usePiece(request.piece);
   const { plan, pending } = useSortPlan(request);
   const [asking, setAsking] = useState<'menu' | 'accept' | null>(null);
@@ -84,7 +84,7 @@ export function GuideSteps({ guide }: { guide: Guide }): ReactElement {
         <Button
           icon={Check}
           label={t('common:done')}
-          onPress={() => mayMove(move.book.id) && answer(() => confirmMove(guide, move))}
+          onPress={() => mayChange([move.book.id]) && answer(() => confirmMove(guide, move))}
         />
       ) : (
         <BusyButton label={t('guide.finish')} onPress={finish} />

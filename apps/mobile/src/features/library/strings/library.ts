@@ -18,8 +18,6 @@ export const en = {
     fold: 'Hide unplaced books',
     unfold: 'Show unplaced books',
   },
-  lockedHint: 'This book is locked. With Pro you can move it.',
-  seePlans: 'See the plans',
   empty: {
     libraryTitle: 'Every book, on its real shelf',
     library: 'Start with a room at home and a bookcase in it. Then fill its shelves.',
@@ -50,23 +48,6 @@ export const en = {
     books_one: '{{count, number}} book will go to Unplaced. No book is deleted.',
     books_other: '{{count, number}} books will go to Unplaced. No book is deleted.',
   },
-  select: {
-    start: 'Select books',
-    all: 'Select all',
-    none: 'Tap books',
-    count_one: '{{count, number}} selected',
-    count_other: '{{count, number}} selected',
-  },
-  move: {
-    done_one: '{{count, number}} book moved to {{name}}',
-    done_other: '{{count, number}} books moved to {{name}}',
-    position: 'Position…',
-    positionTitle: 'Position on the shelf',
-    positionLabel: 'Counting from the left',
-    positionInPile: 'Counting from the top',
-    positionRange: 'Enter a number from 1 to {{max}}.',
-    submit: 'Move',
-  },
 };
 
 export const tr: typeof en = {
@@ -89,8 +70,6 @@ export const tr: typeof en = {
     fold: 'Yerleştirilmemiş kitapları gizle',
     unfold: 'Yerleştirilmemiş kitapları göster',
   },
-  lockedHint: 'Bu kitap kilitli. Pro ile taşıyabilirsin.',
-  seePlans: 'Planları gör',
   empty: {
     libraryTitle: 'Her kitap kendi rafında',
     library: 'Evindeki bir oda ve içindeki bir kitaplıkla başla. Sonra raflarını doldur.',
@@ -121,22 +100,5 @@ export const tr: typeof en = {
     books_one: '{{count, number}} kitap Yerleştirilmemiş bölümüne geçecek. Hiçbir kitap silinmez.',
     books_other:
       '{{count, number}} kitap Yerleştirilmemiş bölümüne geçecek. Hiçbir kitap silinmez.',
-  },
-  select: {
-    start: 'Kitap seç',
-    all: 'Tümünü seç',
-    none: 'Kitaplara dokun',
-    count_one: '{{count, number}} kitap seçildi',
-    count_other: '{{count, number}} kitap seçildi',
-  },
-  move: {
-    done_one: '{{count, number}} kitap taşındı: {{name}}',
-    done_other: '{{count, number}} kitap taşındı: {{name}}',
-    position: 'Sırası…',
-    positionTitle: 'Raftaki sırası',
-    positionLabel: 'Soldan kaçıncı',
-    positionInPile: 'Üstten kaçıncı',
-    positionRange: '1 ile {{max}} arasında bir sayı yaz.',
-    submit: 'Taşı',
   },
 };

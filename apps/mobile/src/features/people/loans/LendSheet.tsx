@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { canLend, lendTo } from '@rafta/logic/bulk';
 import { newId } from '@rafta/logic/ids';
 import {
   editLoan,
@@ -18,6 +19,8 @@ import { DateField } from '@/components/forms/DateTimeField';
 import { Sheet } from '@/components/sheets/Sheet';
 import { askToNotify, openNotificationSettings } from '@/device/notifications';
 import type { BookSheetProps } from '@/entities/book/bookPart';
+import { saveBulkEdit, type BulkSheetProps } from '@/entities/selection/saveBulkEdit';
+import { useLibrary } from '@/state/records';
 import { saveEdit } from '@/state/undo';
 import { useToday } from '@/state/today';
 import { BorrowerField } from './BorrowerField';
@@ -28,7 +31,42 @@ interface Props extends BookSheetProps {
   loan?: Loan;
 }
 
-export function LendSheet({ book, loan, visible, onClose }: Props): ReactElement {
+export function LendSheet({ book, ...sheet }: Props): ReactElement {
+  const { loan } = sheet;
+  // Only what was changed, so that another device's edit of the rest survives.
+  const save = (filled: LoanForm): Promise<boolean> =>
+    saveEdit(() => [
+      loan
+        ? editLoan(
+            loan.id,
+            pickBy(filled, (value, name) => value !== loan[name]),
+          )
+        : editLoan(newId(), { ...filled, bookId: book.id }),
+    ]);
+  return <LoanFormSheet {...sheet} subject={book.title} onSave={save} />;
+}
+
+export function LendBooksSheet({ books, ...sheet }: BulkSheetProps): ReactElement {
+  const { t } = useTranslation(['selection', 'shelf']);
+  const library = useLibrary();
+  const count = sheet.visible ? books.filter((book) => canLend(library, book)).length : 0;
+  const lent = t('shelf:books', { count });
+  const leftOut = books.length - count;
+  return (
+    <LoanFormSheet
+      {...sheet}
+      subject={leftOut > 0 ? `${lent}. ${t('notLendable', { count: leftOut })}` : lent}
+      onSave={(filled) => saveBulkEdit(books, lendTo(filled), { outcome: 'lent' })}
+    />
+  );
+}
+
+interface FormProps extends Omit<Props, 'book'> {
+  subject: string;
+  onSave: (filled: LoanForm) => Promise<boolean>;
+}
+
+function LoanFormSheet({ subject, loan, visible, onClose, onSave }: FormProps): ReactElement {
   const { t } = useTranslation(['loans', 'common']);
   const today = useToday().date;
   const initial: LoanForm = {
@@ -57,21 +95,14 @@ export function LendSheet({ book, loan, visible, onClose }: Props): ReactElement
   }
 
   async function store(filled: LoanForm): Promise<void> {
-    // Only what was changed, so that another device's edit of the rest survives.
-    const edit = loan
-      ? editLoan(
-          loan.id,
-          pickBy(filled, (value, name) => value !== initial[name]),
-        )
-      : editLoan(newId(), { ...filled, bookId: book.id });
-    if (await saveEdit(() => [edit])) onClose();
+    if (await onSave(filled)) onClose();
   }
 
   return (
     <Sheet
       visible={visible}
       title={t(loan ? 'form.edit' : 'form.lend')}
-      message={book.title}
+      message={subject}
       dirty={isDirty}
       onClose={onClose}
       onHidden={() => form.reset(initial, { keepDirtyValues: false })}

@@ -9,41 +9,48 @@ import { useNavigation } from '@/lib/navigation';
 import type { Selection } from './useSelection';
 
 interface Props {
-  title: string;
-  meta: MetaParts;
+  title?: string;
+  meta?: MetaParts;
+  /** Stands in the place of a title. */
+  field?: ReactNode;
   selection: Selection;
   hasBooks: boolean;
-  onSelectAll?: () => void;
   /** More actions, shown while books are not being selected. */
   children?: ReactNode;
 }
 
 /** The bar of a screen whose books can be selected. */
 export function SelectingTopBar(props: Props): ReactElement {
-  const { selection, hasBooks, onSelectAll, children, ...words } = props;
-  const { ids, setIds } = selection;
-  const { t } = useTranslation('library');
+  const { selection, hasBooks, field, children, ...words } = props;
+  const { ids, books, setIds, hasAll, selectAll } = selection;
+  const { t } = useTranslation('selection');
   const navigation = useNavigation();
+  const selectNone = (): void => setIds(new Set());
   if (ids) {
     return (
       <TopBar
-        title={ids.size > 0 ? t('select.count', { count: ids.size }) : t('select.none')}
+        title={books.length > 0 ? t('count', { count: books.length }) : t('prompt')}
         onClose={() => setIds(null)}
         actions={
-          onSelectAll && (
-            <Button compact variant="muted" label={t('select.all')} onPress={onSelectAll} />
-          )
+          <Button
+            compact
+            variant="muted"
+            label={t(hasAll ? 'none' : 'all')}
+            onPress={hasAll ? selectNone : selectAll}
+          />
         }
       />
     );
   }
-  const actions = (
+  const actions = (hasBooks || children) && (
     <>
-      {hasBooks && (
-        <IconButton icon={ListChecks} label={t('select.start')} onPress={() => setIds(new Set())} />
-      )}
+      {hasBooks && <IconButton icon={ListChecks} label={t('start')} onPress={selectNone} />}
       {children}
     </>
   );
-  return <TopBar {...words} onBack={navigation.goBack} actions={actions} />;
+  return (
+    <TopBar {...words} onBack={navigation.goBack} actions={actions}>
+      {field}
+    </TopBar>
+  );
 }

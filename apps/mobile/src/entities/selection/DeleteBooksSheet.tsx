@@ -1,0 +1,46 @@
+import { contentsOfBooks } from '@rafta/logic/bulk';
+import { trash } from '@rafta/logic/trash';
+import { LIMITS } from '@rafta/types';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/feedback/Notice';
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
+import { useCountsText } from '@/entities/useCountsText';
+import { useLibrary } from '@/state/records';
+import { saveBulkEdit, type BulkSheetProps } from './saveBulkEdit';
+
+export function DeleteBooksSheet({
+  books,
+  onDeleted,
+  ...sheet
+}: BulkSheetProps & { onDeleted: () => void }): ReactElement {
+  const { t } = useTranslation('selection');
+  const library = useLibrary();
+  const counted = sheet.visible ? books : [];
+  const things = useCountsText()(contentsOfBooks(library, counted));
+  const hasPdf = counted.some(({ id }) => library.count('pdfPosition', id) > 0);
+  const count = books.length;
+
+  async function confirm(): Promise<void> {
+    const undoneMessage = hasPdf ? t('remove.backWithoutPdfs') : undefined;
+    const saved = await saveBulkEdit(books, (now, { id }) => trash(now, 'book', id), {
+      outcome: 'deleted',
+      undoneMessage,
+    });
+    sheet.onClose();
+    if (saved) onDeleted();
+  }
+
+  return (
+    <ConfirmSheet
+      destructive
+      {...sheet}
+      title={t('remove.title', { count })}
+      message={t(things ? 'remove.together' : 'remove.alone', { things, days: LIMITS.trashDays })}
+      confirmLabel={t('remove.confirm', { count })}
+      onConfirm={confirm}
+    >
+      {hasPdf && <Notice tone="warning" message={t('remove.pdfs')} />}
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,35 @@
+export const en = {
+  title: 'Which one stays?',
+  message:
+    'It gains the reading, writing, loans and photos of the rest, and any details that it lacks.',
+  confirm: 'Merge',
+  done_one: '{{count, number}} entry merged',
+  done_other: '{{count, number}} entries merged',
+  keptAsNotes_one: 'Kept as a note',
+  keptAsNotes_other: 'Kept as notes',
+  copyNote: 'From a merged copy:',
+  reviewNote: 'Review of a merged copy:',
+  place: 'Place',
+  lentApart:
+    'More than one of these is lent out, so they look like separate copies. To merge them, first mark a loan as returned.',
+  twoPdfs:
+    'A book holds one PDF. If a device has two, the other waits {{days}} days with its copy in Recently deleted.',
+};
+
+export const tr: typeof en = {
+  title: 'Hangisi kalsın?',
+  message:
+    'Ötekilerin okumaları, yazıları, ödünç kayıtları ve fotoğrafları ona geçer; eksik bilgileri tamamlanır.',
+  confirm: 'Birleştir',
+  done_one: '{{count, number}} kayıt birleştirildi',
+  done_other: '{{count, number}} kayıt birleştirildi',
+  keptAsNotes_one: 'Not olarak saklanır',
+  keptAsNotes_other: 'Not olarak saklanır',
+  copyNote: 'Birleştirilen nüshadan:',
+  reviewNote: 'Birleştirilen nüshanın yorumu:',
+  place: 'Yeri',
+  lentApart:
+    'Bunlardan birden fazlası ödünçte; ayrı nüshalar gibi görünüyor. Birleştirmek için önce birini geri alındı olarak işaretle.',
+  twoPdfs:
+    'Bir kitabın tek PDF’si olur. Bir cihazda iki tane varsa öteki, nüshasıyla birlikte {{days}} gün Son silinenlerde bekler.',
+};

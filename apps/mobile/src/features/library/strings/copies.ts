@@ -1,0 +1,116 @@
+export const en = {
+  parting: {
+    title: 'Part with this book',
+    hint: 'Given away, sold or lost',
+    message: 'It leaves your shelves. Its reading history, quotes, notes and review stay with you.',
+    how: 'What happened to it',
+    way: {
+      givenAway: 'Given away',
+      sold: 'Sold',
+      lost: 'Lost',
+    },
+    when: 'When',
+    badDate: 'Choose today or an earlier day.',
+    finished: 'I finished it',
+    finishedHint: 'Otherwise it is paused at your page.',
+    loanEnds: 'This also ends the loan to {{name}}.',
+    confirm: {
+      givenAway: 'Mark as given away',
+      sold: 'Mark as sold',
+      lost: 'Mark as lost',
+      neverOwned: 'Mark as given back',
+    },
+    done: {
+      givenAway: 'Marked as given away',
+      sold: 'Marked as sold',
+      lost: 'Marked as lost',
+      neverOwned: 'Marked as given back',
+    },
+  },
+  borrowed: {
+    mark: 'I borrowed this book',
+    message: 'Read it like any other. When you give it back, your reading and writing stay.',
+    lender: 'From whom, or which library',
+    done: 'Marked as borrowed',
+    giveBack: 'Give it back',
+  },
+  gone: {
+    title: 'No longer here',
+    takeBack: 'I have it again',
+    isBack: 'Back in your library',
+    emptyTitle: 'All your books are still here',
+    empty:
+      'Books that you give away, sell, lose or give back are listed here, with all that you wrote in them.',
+  },
+  duplicates: {
+    title: 'Duplicates',
+    intro_one: '{{count, number}} book may have been entered more than once.',
+    intro_other: '{{count, number}} books may have been entered more than once.',
+    entries_one: '{{count, number}} entry',
+    entries_other: '{{count, number}} entries',
+    merge: 'Merge…',
+    separate: 'These are separate copies',
+    keptApart: 'Kept as separate copies',
+    noneTitle: 'No duplicates found',
+    none: 'Rafta looks for the same ISBN, or the same title and author. To merge other books, select them in any list and tap More.',
+  },
+};
+
+export const tr: typeof en = {
+  parting: {
+    title: 'Kitabı elden çıkar',
+    hint: 'Hediye edildi, satıldı ya da kayboldu',
+    message:
+      'Raflarından kalkar. Okuma geçmişi, alıntıların, notların ve değerlendirmen sende kalır.',
+    how: 'Kitaba ne oldu',
+    way: {
+      givenAway: 'Verdim',
+      sold: 'Sattım',
+      lost: 'Kayboldu',
+    },
+    when: 'Ne zaman',
+    badDate: 'Bugünü ya da daha önceki bir günü seç.',
+    finished: 'Bitirdim',
+    finishedHint: 'İşaretlemezsen kaldığın sayfada ara verilir.',
+    loanEnds: 'Ödünç kaydı da kapanır: {{name}}.',
+    confirm: {
+      givenAway: 'Hediye edildi olarak işaretle',
+      sold: 'Satıldı olarak işaretle',
+      lost: 'Kayıp olarak işaretle',
+      neverOwned: 'Geri verildi olarak işaretle',
+    },
+    done: {
+      givenAway: 'Hediye edildi',
+      sold: 'Satıldı',
+      lost: 'Kayıp olarak işaretlendi',
+      neverOwned: 'Geri verildi',
+    },
+  },
+  borrowed: {
+    mark: 'Bu kitabı ödünç aldım',
+    message: 'Öteki kitapların gibi oku. Geri verdiğinde okuman ve yazdıkların sende kalır.',
+    lender: 'Kimden ya da hangi kütüphaneden',
+    done: 'Ödünç alındı',
+    giveBack: 'Geri ver',
+  },
+  gone: {
+    title: 'Elden çıkanlar',
+    takeBack: 'Yeniden bende',
+    isBack: 'Kütüphanene döndü',
+    emptyTitle: 'Tüm kitapların hâlâ sende',
+    empty:
+      'Hediye ettiğin, sattığın, kaybettiğin ya da geri verdiğin kitaplar, yazdıklarınla birlikte burada listelenir.',
+  },
+  duplicates: {
+    title: 'Çift kayıtlar',
+    intro_one: '{{count, number}} kitap birden fazla kez girilmiş olabilir.',
+    intro_other: '{{count, number}} kitap birden fazla kez girilmiş olabilir.',
+    entries_one: '{{count, number}} kayıt',
+    entries_other: '{{count, number}} kayıt',
+    merge: 'Birleştir…',
+    separate: 'Bunlar ayrı nüshalar',
+    keptApart: 'Ayrı nüshalar olarak kaldı',
+    noneTitle: 'Çift kayıt bulunmadı',
+    none: 'Rafta aynı ISBN’yi ya da aynı ad ve yazarı arar. Başka kitapları birleştirmek için onları herhangi bir listede seç.',
+  },
+};

@@ -1,0 +1,4 @@
+export * from './findDuplicates';
+export * from './mergeBooks';
+export type { Differences } from './mergeDetails';
+export * from './parting';
