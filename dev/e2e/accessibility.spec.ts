@@ -66,7 +66,7 @@ const SCREENS: Record<string, [words: string | RegExp, ...sheets: RegExp[]]> = {
 const CHARTED = ['reading', 'community'];
 const WAY_IN = ['welcome', 'sign-in', 'sign-in/code', 'sign-in/nickname'];
 const OPEN_PAGES = ['privacy', 'terms', 'delete-account', 'admin/sign-in'];
-const STAFF_PAGES = ['admin', 'admin/readers', 'admin/content', 'admin/audit'];
+const STAFF_PAGES = ['admin', 'admin/readers', 'admin/content', 'admin/audit', 'admin/status'];
 
 /** A finding fails the test at its end, so that one run lists them all. */
 async function scan(page: Page, name: string) {

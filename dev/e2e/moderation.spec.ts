@@ -27,7 +27,7 @@ test('a report goes from a profile to a suspension and into the audit trail', as
   });
 
   const { page: staff } = await newDevice({ reader: null, size: 'wide', isMobile: false });
-  for (const path of ['', '/readers?q=ucuz', '/content', '/audit']) {
+  for (const path of ['', '/readers?q=ucuz', '/content', '/audit', '/status']) {
     const turnedAway = await staff.request.get(`/admin${path}`, { maxRedirects: 0 });
     expect(turnedAway.headers().location).toBe('/admin/sign-in');
     expect(await turnedAway.text()).not.toContain(target.nickname);
@@ -56,6 +56,14 @@ test('a report goes from a profile to a suspension and into the audit trail', as
   await expect(staff.getByRole('row', { name: 'Suspend ucuz kitap' })).toContainText(MODERATOR);
   await staff.getByRole('link', { name: 'Readers' }).click();
   await expect(staff.getByRole('row', { name: 'ucuz kitap' })).toContainText('Suspended');
+
+  await staff.getByRole('link', { name: 'Status' }).click();
+  const checks = staff.getByRole('listitem');
+  await expect(checks.filter({ hasText: 'Last good backup' })).toContainText('UTC');
+  await expect(checks.filter({ hasText: 'Librarian’s model' })).toContainText('OK');
+  await expect(staff.getByRole('main')).not.toContainText(target.nickname);
+  await staff.setViewportSize({ width: 360, height: 740 });
+  expect(await staff.evaluate(() => document.documentElement.scrollWidth)).toBeLessThanOrEqual(360);
 
   await page.reload();
   await expect(page.getByText('This reader isn’t here')).toBeVisible();

@@ -55,11 +55,16 @@ export async function operate(teardown: Teardown, bin: string, dataDir: string):
   const rafta = async (...args: string[]): Promise<string> =>
     (await promisify(execFile)(bin, args, { env, cwd: dataDir })).stdout.trim();
 
-  expect(await rafta('check')).toMatch(/^ok +Model: (?!none)/m);
-  const { url } = await spawnServer(teardown, bin, environment, dataDir);
+  expect(await rafta('check')).toMatch(/^ok +Model: provider/m);
+  const { url, pid, ended } = await spawnServer(teardown, bin, environment, dataDir);
   const server = clientFor({ url, mailboxUrl });
   const bookId = await shelveBook(server);
   await rafta('moderator', 'add', EMAIL);
-  expect(await rafta('restore', await rafta('backup'))).toContain('Restored');
-  await visit(teardown, server, bookId);
+  const backup = await rafta('backup');
+  await expect(rafta('restore', backup)).rejects.toThrow('is using this database');
+  process.kill(Number(pid));
+  await ended;
+  expect(await rafta('restore', backup)).toContain('Restored');
+  const restarted = await spawnServer(teardown, bin, environment, dataDir);
+  await visit(teardown, clientFor({ url: restarted.url, mailboxUrl }), bookId);
 }

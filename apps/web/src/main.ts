@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { fileURLToPath } from 'node:url';
 import { runCommand } from './server/host/commands';
-import { reasonFor } from './server/host/commands/command';
+import { reasonFor } from './server/platform/reasonFor';
 
 try {
   await runCommand(process.argv.slice(2), {

@@ -7,7 +7,7 @@ import { FIRST_CURSOR, pullRecords } from '@rafta/types/endpoints/sync';
 import { expect, it } from 'vitest';
 import { demoLibrary } from '../../../../dev/demo/demoLibrary';
 import { pushEdits } from '../../../../dev/harness/pushEdits';
-import { dailyBackup } from '../../src/server/modules/backup/folder';
+import { dailyBackup } from '../../src/server/modules/backup/dailyBackup';
 import { openSnapshot } from '../../src/server/modules/backup/snapshot';
 import { tablesOf } from '../../src/server/platform/db/migrate';
 import { findEditions } from '../../src/server/modules/catalogue/own/findEditions';
@@ -68,7 +68,7 @@ it('sees one instant, while writes go on', async () => {
   const snapshot = await openSnapshot(settings);
   async function count(table) {
     const rows = [];
-    for await (const row of snapshot.rowsOf(table)) rows.push(row);
+    for await (const row of snapshot.stream(`select * from ${table}`)) rows.push(row);
     return rows.length;
   }
   const { readers } = await contentsOf(db);
@@ -111,13 +111,14 @@ it('backs up once a day, and removes only its own old files', async () => {
   await writeFile(join(folder, 'rafta-2001-01-01.txt'), '');
   const context = { ...server.context, settings: { ...settings, RAFTA_BACKUP_DIR: folder } };
   await dailyBackup(AbortSignal.abort()).run(context);
-  expect(await readdir(folder)).toHaveLength(1);
+  const names = async () => (await readdir(folder)).filter((name) => !/^(parts|withdrawals-)/.test(name));
+  expect(await names()).toHaveLength(1);
 
   for (const time of ['01T10', '02T10', '03T10', '03T12']) {
     const clock = { now: () => Date.parse(`2090-05-${time}:00:00Z`) };
     await runDueJobs({ ...context, clock }, [dailyBackup()]);
   }
-  expect((await readdir(folder)).sort()).toEqual([
+  expect((await names()).sort()).toEqual([
     'rafta-2001-01-01.txt',
     'rafta-2090-05-02T100000.000Z.jsonl.gz',
     'rafta-2090-05-03T100000.000Z.jsonl.gz',

@@ -6,18 +6,20 @@ import { expect, onTestFinished } from 'vitest';
 import { fromRoot } from '../../../../dev/paths';
 import { tablesOf } from '../../src/server/platform/db/migrate';
 import { runCommand } from '../../src/server/host/commands';
-import { reasonFor } from '../../src/server/host/commands/command';
+import { reasonFor } from '../../src/server/platform/reasonFor';
 import { MIGRATIONS } from '../../src/server/platform/db/migrations';
 
 /** Runs `rafta ARGS` with a server's settings. */
 export async function rafta({ environment }, ...args: string[]) {
   const lines: string[] = [];
+  const progress: string[] = [];
   const failure = await runCommand(args, {
     environment: { ...environment, RAFTA_SERVICES: fromRoot('adapters/src/services.ts') },
     packageDir: fromRoot('apps/web'),
     print: (line) => lines.push(line),
+    printProgress: (line) => progress.push(line),
   }).catch(reasonFor);
-  return { lines, failure };
+  return { lines, progress, failure };
 }
 
 export async function scratchFolder() {

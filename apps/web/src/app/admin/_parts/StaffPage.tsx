@@ -1,4 +1,4 @@
-import { ChevronRight, EyeOff, Flag, ScrollText, Users } from 'lucide-react';
+import { Activity, ChevronRight, EyeOff, Flag, ScrollText, Users } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { SignOutButton } from './SignOutButton';
 import type { StaffContext } from './staffContext';
@@ -9,6 +9,7 @@ const PAGES = [
   { name: 'readers', href: '/admin/readers', Icon: Users },
   { name: 'content', href: '/admin/content', Icon: EyeOff },
   { name: 'audit', href: '/admin/audit', Icon: ScrollText },
+  { name: 'status', href: '/admin/status', Icon: Activity },
 ] as const;
 
 interface Props {
@@ -26,7 +27,7 @@ export function StaffPage({ staff: { strings, moderator }, page, children }: Pro
         </div>
         <nav
           aria-label={strings.moderation}
-          className="flex gap-0.5 overflow-x-auto md:mt-2 md:flex-col"
+          className="flex flex-wrap gap-0.5 md:mt-2 md:flex-col"
         >
           {PAGES.map(({ name, href, Icon }) => (
             <a
@@ -42,7 +43,7 @@ export function StaffPage({ staff: { strings, moderator }, page, children }: Pro
         </nav>
       </aside>
       <div className="min-w-0 flex-1">
-        <header className="type-small flex h-14 items-center gap-5 border-b border-border px-6">
+        <header className="type-small flex h-14 items-center gap-5 border-b border-border px-4 sm:px-6">
           <p className="mr-auto flex items-center gap-2 text-text-muted">
             {strings.moderation}
             <ChevronRight aria-hidden className="size-3" />
@@ -51,7 +52,7 @@ export function StaffPage({ staff: { strings, moderator }, page, children }: Pro
           <span className="truncate text-text-muted max-sm:hidden">{moderator}</span>
           <SignOutButton strings={strings} />
         </header>
-        <main className="flex flex-col gap-5 p-6">
+        <main className="flex flex-col gap-5 p-4 sm:p-6">
           <div>
             <h1 className="type-display">{strings.pages[page]}</h1>
             <p className="mt-1 text-text-muted">{strings.leads[page]}</p>

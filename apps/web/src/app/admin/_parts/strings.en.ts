@@ -8,12 +8,13 @@ export const en = {
   next: 'Next',
   deleted: 'Deleted account',
   operator: 'Operator',
-  pages: { reports: 'Reports', readers: 'Readers', content: 'Content', audit: 'Audit trail' },
+  pages: { reports: 'Reports', readers: 'Readers', content: 'Content', audit: 'Audit trail', status: 'Status' },
   leads: {
     reports: 'Open reports are listed oldest first.',
     readers: 'Suspended readers are listed here. Search to find any other nickname.',
     content: 'What the community’s charts show, and the names that have been hidden.',
     audit: 'Every decision, newest first. Times are in UTC.',
+    status: 'How the server, its backups and the services that it uses are doing.',
   },
   empty: {
     reports: 'There are no reports here.',

@@ -9,12 +9,13 @@ export const tr: Strings = {
   next: 'Sonraki',
   deleted: 'Silinmiş hesap',
   operator: 'İşletmeci',
-  pages: { reports: 'Bildirimler', readers: 'Okurlar', content: 'İçerik', audit: 'İşlem kaydı' },
+  pages: { reports: 'Bildirimler', readers: 'Okurlar', content: 'İçerik', audit: 'İşlem kaydı', status: 'Durum' },
   leads: {
     reports: 'Açık bildirimler eskiden yeniye sıralanır.',
     readers: 'Askıdaki okurlar burada listelenir. Diğer takma adları arayarak bulabilirsin.',
     content: 'Topluluk grafiklerinde görünenler ve gizlenmiş adlar.',
     audit: 'Tüm kararlar, yeniden eskiye. Saatler UTC’dir.',
+    status: 'Sunucunun, yedeklerinin ve kullandığı hizmetlerin durumu.',
   },
   empty: {
     reports: 'Burada bildirim yok.',

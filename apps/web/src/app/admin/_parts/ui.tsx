@@ -20,6 +20,7 @@ export const TINTS = {
   neutral: 'border-border bg-muted text-text-muted',
   accent: 'border-accent-line bg-accent-tint text-accent-text',
   danger: 'border-danger-line bg-danger-tint text-danger-text',
+  warning: 'border-warning-line bg-warning-tint text-warning-text',
   success: 'border-success-line bg-success-tint text-success-text',
 };
 

@@ -1,75 +1,35 @@
-import { searchSource } from '../../modules/catalogue/sources/askSource';
-import { askModel } from '../../modules/librarian/askModel';
-import { textTask } from '../../modules/librarian/tasks';
-import type { Setup } from '../../platform/context';
+import { capitalize, compact, lowerCase, noop, once } from 'es-toolkit';
+import { formatFacts, NOTES, runCheck, type Check, type Finding } from '../../modules/status/check';
+import { serverChecks } from '../../modules/status/serverChecks';
+import { serviceChecks } from '../../modules/status/serviceChecks';
 import { openDatabase } from '../../platform/db/open';
-import { readers } from '../../platform/db/tables/account';
-import { openTransport } from '../../platform/mail/mailer';
-import { requireSmtpUrl, type Settings } from '../../platform/settings';
-import type { Source } from '../../platform/settings/catalogue';
+import type { Settings } from '../../platform/settings';
 import { loadSetup } from '../openContext';
-import { databaseName, reasonFor, type Invocation } from './command';
+import { databaseName, type Invocation } from './command';
 
-type Check = [name: string, run: () => Promise<string>];
+const LABELS = { ok: 'ok', warning: 'warning', failed: 'FAILED' };
 
-async function checkDatabase(settings: Settings): Promise<string> {
-  const db = await openDatabase(settings);
-  try {
-    return `${databaseName(settings)}, readers: ${await db.$count(readers)}`;
-  } finally {
-    await db.close();
-  }
+function lineFor({ kind, name }: Check, finding: Finding, settings: Settings): string {
+  const title = capitalize(kind) + (name ? ` "${name}"` : '');
+  const details = compact([
+    kind === 'database' && databaseName(settings),
+    ...formatFacts(finding, 'en').map(([fact, value]) => `${lowerCase(fact)}: ${value}`),
+  ]);
+  const text = compact([details.join(', '), finding.note && NOTES[finding.note], finding.error]);
+  return `${LABELS[finding.state].padEnd(8)}${title}: ${text.join('. ')}`;
 }
 
-async function checkSource(context: Setup, source: Source): Promise<string> {
-  const listings = await searchSource(context, source, { words: 'roman' });
-  return `results: ${listings.length}`;
-}
-
-async function checkMail(settings: Settings): Promise<string> {
-  const url = requireSmtpUrl(settings);
-  await (await openTransport(url)).verify();
-  return `${new URL(url).host}, as ${settings.RAFTA_MAIL_FROM}`;
-}
-
-async function checkModel(context: Setup): Promise<string> {
-  if (!context.model) return 'none is set, so the librarian is off';
-  const task = textTask({
-    kind: 'ask',
-    consent: true,
-    question: 'Where is the atlas?',
-    passages: [
-      { kind: 'note', bookTitle: 'Atlas', page: null, text: 'The atlas is on the top shelf.' },
-    ],
-  });
-  await askModel(context, task, { language: 'en', signal: new AbortController().signal });
-  return context.model.recipient;
-}
-
-function checksFor(context: Setup): Check[] {
-  const { settings } = context;
-  return [
-    ['Database', () => checkDatabase(settings)],
-    ['Mail', () => checkMail(settings)],
-    ...settings.RAFTA_CATALOGUE_SOURCES.map((source): Check => [
-      `Source "${source.name}"`,
-      () => checkSource(context, source),
-    ]),
-    ['Model', () => checkModel(context)],
-  ];
-}
-
-/** Tries everything that the settings name. It mails nobody. */
+/** Prints what the staff's status page shows. A warning does not fail the command. */
 export async function check({ environment, print }: Invocation): Promise<void> {
-  const checks = checksFor(await loadSetup(environment));
+  const setup = await loadSetup(environment);
+  const open = once(async () => ({ ...setup, db: await openDatabase(setup.settings) }));
+  const checks = [...serverChecks(open), ...serviceChecks(setup)];
   let failed = 0;
-  for (const [name, run] of checks) {
-    try {
-      print(`ok      ${name}: ${await run()}`);
-    } catch (error) {
-      failed += 1;
-      print(`FAILED  ${name}: ${reasonFor(error)}`);
-    }
+  for (const each of checks) {
+    const finding = await runCheck(each);
+    if (finding.state === 'failed') failed += 1;
+    print(lineFor(each, finding, setup.settings));
   }
+  await open().then(({ db }) => db.close(), noop);
   if (failed > 0) throw new Error(`${failed} of ${checks.length} checks failed.`);
 }

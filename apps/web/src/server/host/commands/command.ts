@@ -1,7 +1,8 @@
 import type { ServerContext } from '../../platform/context';
 import { sqliteFile } from '../../platform/db/open';
+import { withDatabaseLock } from '../../platform/db/locks';
 import { openContext } from '../openContext';
-import type { Environment, Settings } from '../../platform/settings';
+import { readSettings, type Environment, type Settings } from '../../platform/settings';
 
 export interface Invocation {
   environment: Environment;
@@ -12,13 +13,6 @@ export interface Invocation {
   printProgress?(line: string): void;
 }
 
-/** The innermost cause, on one line. */
-export function reasonFor(error: unknown): string {
-  if (error instanceof AggregateError) return reasonFor(error.errors[0]);
-  if (!(error instanceof Error)) return String(error);
-  return error.cause ? reasonFor(error.cause) : error.message.replace(/\s*\n\s*/g, ' ');
-}
-
 /** Without its password. Commands say it, as a forgotten setting would lead to another database. */
 export function databaseName(settings: Settings): string {
   if (!settings.RAFTA_DATABASE_URL) return sqliteFile(settings);
@@ -26,7 +20,7 @@ export function databaseName(settings: Settings): string {
   return url ? `PostgreSQL at ${url.host}${url.pathname}` : 'PostgreSQL';
 }
 
-export async function inContext<T>(
+export async function withOpenContext<T>(
   environment: Environment,
   work: (context: ServerContext) => Promise<T>,
 ): Promise<T> {
@@ -37,3 +31,10 @@ export async function inContext<T>(
     await context.db.close();
   }
 }
+
+/** The same, for a command that must not meet a restore. */
+export const inContext = <T>(
+  environment: Environment,
+  work: (context: ServerContext) => Promise<T>,
+): Promise<T> =>
+  withDatabaseLock(readSettings(environment), 'shared', () => withOpenContext(environment, work));

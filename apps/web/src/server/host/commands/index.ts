@@ -5,11 +5,17 @@ import manifest from '../../../../package.json';
 import { serve } from '../serve';
 import type { Invocation } from './command';
 
+interface Options {
+  encoding?: string;
+  incremental?: boolean;
+  'keep-access'?: boolean;
+}
+
 interface Command {
   /** Its words, then its argument in capitals, in brackets if it may be left out. */
   usage: string;
   summary: string;
-  run(invocation: Invocation, argument: string, encoding?: string): Promise<void>;
+  run(invocation: Invocation, argument: string, options: Options): Promise<void>;
 }
 
 // Each is loaded when it runs, which keeps the others' libraries out of the server's memory.
@@ -21,18 +27,18 @@ const COMMANDS: Command[] = [
   },
   {
     usage: 'check',
-    summary: 'Try the database, mail, catalogue sources and model',
+    summary: 'Check the database, disk, backups, jobs, mail, sources and model',
     run: async (call) => (await import('./check')).check(call),
   },
   {
     usage: 'backup [FILE]',
     summary: 'Back up the database, even while it is in use',
-    run: async (call, file) => (await import('./backups')).backUp(call, file || undefined),
+    run: async (call, file, { incremental }) => (await import('./backups')).backUp(call, file, incremental),
   },
   {
     usage: 'restore FILE',
     summary: 'Replace all data with a backup',
-    run: async (call, file) => (await import('./backups')).restore(call, file),
+    run: async (call, file, options) => (await import('./backups')).restore(call, file, options['keep-access']),
   },
   {
     usage: 'moderator add EMAIL',
@@ -52,7 +58,7 @@ const COMMANDS: Command[] = [
   {
     usage: 'catalogue load FILE',
     summary: 'Add the editions in a CSV or MARCXML file',
-    run: async (...call) => (await import('./catalogue')).loadEditions(...call),
+    run: async (call, file, { encoding }) => (await import('./catalogue')).loadEditions(call, file, encoding),
   },
 ];
 
@@ -61,6 +67,8 @@ const HELP = `Usage: rafta COMMAND
 ${COMMANDS.map(({ usage, summary }) => `  ${usage.padEnd(24)}${summary}`).join('\n')}
 
   --encoding LABEL        The encoding of a catalogue file, if it is not UTF-8
+  --incremental           Back up only what changed, as the daily backup does
+  --keep-access           Restore sign-ins, circles and roles even with no withdrawal log
   -h, --help              Show this text
   -v, --version           Show the version
 
@@ -68,6 +76,8 @@ Settings are RAFTA_* environment variables: see docs/deploy.md.`;
 
 const OPTIONS = {
   encoding: { type: 'string' },
+  incremental: { type: 'boolean' },
+  'keep-access': { type: 'boolean' },
   help: { type: 'boolean', short: 'h' },
   version: { type: 'boolean', short: 'v' },
 } as const;
@@ -101,5 +111,5 @@ export async function runCommand(args: string[], invocation: Invocation): Promis
     ...pickBy(invocation.environment, Boolean),
   };
   const argument = positionals[wordsOf(command).length] ?? '';
-  await command.run({ ...invocation, environment }, argument, values.encoding);
+  await command.run({ ...invocation, environment }, argument, values);
 }

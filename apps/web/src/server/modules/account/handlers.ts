@@ -4,6 +4,7 @@ import * as endpoints from '@rafta/types/endpoints/account';
 import { eq } from 'drizzle-orm';
 import { faultOf } from '../../platform/db/faults';
 import { readers } from '../../platform/db/tables/account';
+import { recordWithdrawal } from '../../platform/db/withdrawals';
 import { handle } from '../../platform/http/handle';
 import { HttpError } from '../../platform/http/HttpError';
 import { knownTimeZone, lockReader, userOf } from './readers';
@@ -35,6 +36,7 @@ export const updateMe = handle(endpoints.updateMe, async ({ context, reader, bod
         })
         .where(eq(readers.id, reader.id))
         .returning();
+      if (reader.acceptsRequests && body.acceptsRequests === false) recordWithdrawal(tx, 'followRequests', reader.id);
       return row;
     })
     .catch((error: unknown) => {

@@ -5,6 +5,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { TransactionContext } from '../../platform/context';
 import type { Queries } from '../../platform/db/database';
 import { erasedReaders, readers, signInCodes, type Reader } from '../../platform/db/tables/account';
+import { recordWithdrawal } from '../../platform/db/withdrawals';
 import { digest } from '../../platform/digest';
 import { wasDeleted } from '../../platform/http/access';
 import { HttpError } from '../../platform/http/HttpError';
@@ -81,6 +82,7 @@ export async function eraseReader(
   if (email) await tx.delete(signInCodes).where(eq(signInCodes.emailHash, digest(email)));
   // Every other row of theirs goes by cascade.
   await tx.delete(readers).where(eq(readers.id, id));
+  recordWithdrawal(tx, 'account', id);
   await tx
     .insert(erasedReaders)
     .values({ idHash: digest(id) })

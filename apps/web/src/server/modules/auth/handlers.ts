@@ -33,9 +33,9 @@ export const verifyCode = handle(endpoints.verifyCode, async (call) => {
 });
 
 export const signOutOthers = handle(endpoints.signOutOthers, async ({ context, session }) => ({
-  signedOut: await closeOtherSessions(context.db, session),
+  signedOut: await context.db.transaction((tx) => closeOtherSessions(tx, session)),
 }));
 
 export const signOut = handle(endpoints.signOut, ({ context, session }) =>
-  closeSession(context.db, session.id),
+  context.db.transaction((tx) => closeSession(tx, session.id)),
 );

@@ -3,6 +3,7 @@ import type { User } from '@rafta/types';
 import { and, eq, ne } from 'drizzle-orm';
 import type { Queries } from '../../platform/db/database';
 import { sessions, type Reader, type Session } from '../../platform/db/tables/account';
+import { recordWithdrawal } from '../../platform/db/withdrawals';
 import { digest } from '../../platform/digest';
 import { SESSION_IDLE_MS } from '../../platform/http/access';
 import { expiryJob } from '../../platform/jobs/scheduler';
@@ -32,16 +33,18 @@ export async function signInAs(
   return { token: await openSession(tx, clock, reader.id), user: userOf(reader, clock) };
 }
 
-export async function closeSession(db: Queries, sessionId: string): Promise<void> {
-  await db.delete(sessions).where(eq(sessions.id, sessionId));
+export async function closeSession(tx: Queries, sessionId: string): Promise<void> {
+  await tx.delete(sessions).where(eq(sessions.id, sessionId));
+  recordWithdrawal(tx, 'session', sessionId);
 }
 
 /** Returns how many were closed. */
-export async function closeOtherSessions(db: Queries, kept: Session): Promise<number> {
-  const closed = await db
+export async function closeOtherSessions(tx: Queries, kept: Session): Promise<number> {
+  const closed = await tx
     .delete(sessions)
     .where(and(eq(sessions.readerId, kept.readerId), ne(sessions.id, kept.id)))
     .returning({ id: sessions.id });
+  for (const { id } of closed) recordWithdrawal(tx, 'session', id);
   return closed.length;
 }
 

@@ -24,7 +24,7 @@ export const staffSignIn = handle(endpoints.staffSignIn, async (call) => {
 export const staffSignOut = handle(
   endpoints.staffSignOut,
   async ({ context, session, request }) => {
-    await closeSession(context.db, session.id);
+    await context.db.transaction((tx) => closeSession(tx, session.id));
     return staffCookie(request);
   },
 );

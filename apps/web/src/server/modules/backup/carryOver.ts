@@ -1,8 +1,8 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { pick, zipObject } from 'es-toolkit';
+import { omit, pick, zipObject } from 'es-toolkit';
 import type { ServerModule, RowsByTable, CarriedTable } from '../../platform/context';
 import type { Queries, Row } from '../../platform/db/database';
-import { fromCell, linesOf } from './format';
+import { readBackup } from './format';
 
 const equal = (column: string, value: unknown): SQL => sql`${sql.identifier(column)} = ${value}`;
 
@@ -24,15 +24,17 @@ async function carry(tx: Queries, table: string, row: Row, rule: CarriedTable): 
 
 /**
  * Copies the modules' carried tables from a backup of the replaced database, so that nobody loses
- * what they gained since the restored backup, or regains what was taken from them.
+ * what they gained since the restored backup, or regains what was taken from them. A database
+ * that started afresh knows nothing of the backup's rows, so it only adds to them.
  */
 export async function carryOver(
   tx: Queries,
   replacedFile: string,
   modules: readonly ServerModule[],
+  startedAfresh: boolean,
 ): Promise<RowsByTable> {
   const carried = new Map(
-    modules.flatMap(({ carriedTables = {} }) => Object.entries(carriedTables)),
+    modules.flatMap(({ carriedTables = {} }) => Object.entries(carriedTables)).map(([table, rule]): [string, CarriedTable] => [table, startedAfresh ? omit(rule, ['ownerColumn', 'overwrites']) : rule]),
   );
   const replaced: RowsByTable = {};
   for (const table of modules.flatMap(({ restoreReads = [] }) => restoreReads))
@@ -50,13 +52,13 @@ export async function carryOver(
     }
   }
 
-  for await (const line of linesOf(replacedFile)) {
+  for await (const line of readBackup(replacedFile)) {
     if (line.kind !== 'rows') continue;
     const { table, columns, rows } = line;
     const rule = carried.get(table);
     if (!rule && !replaced[table]) continue;
     for (const cells of rows) {
-      const row = zipObject(columns, cells.map(fromCell));
+      const row = zipObject(columns, cells);
       replaced[table]?.push(row);
       if (rule) await (table === 'readers' ? carryReader(row, rule) : carry(tx, table, row, rule));
     }

@@ -1,12 +1,18 @@
 import { existsSync } from 'node:fs';
-import { noop } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 import type { Row } from '../../platform/db/database';
+import { connectToPostgres } from '../../platform/db/locks';
 import { sqliteFile } from '../../platform/db/open';
 import type { Settings } from '../../platform/settings';
 
-/** The database as it was at one instant, on a connection of its own that blocks no writer. */
+/**
+ * The database as it was at one instant, on a connection of its own that blocks no writer. A query
+ * names each of its values once and in order, as `$1`, `$2`.
+ */
 export interface Snapshot {
-  rowsOf(table: string): Iterable<Row> | AsyncIterable<Row>;
+  all(query: string, ...values: unknown[]): Promise<Row[]>;
+  /** For more rows than memory should hold. */
+  stream(query: string, ...values: unknown[]): Iterable<Row> | AsyncIterable<Row>;
   close(): unknown;
 }
 
@@ -14,35 +20,42 @@ async function sqliteSnapshot(file: string): Promise<Snapshot> {
   if (!existsSync(file)) throw new Error(`There is no database at ${file}. Set RAFTA_DATA_DIR.`);
   const { default: Sqlite } = await import('better-sqlite3');
   const handle = new Sqlite(file, { readonly: true }).exec('begin');
+  const prepare = memoize((query: string) =>
+    handle.prepare<unknown[], Row>(query.replace(/\$\d+/g, '?')),
+  );
   return {
-    rowsOf: (table) => handle.prepare<[], Row>(`select * from ${table}`).iterate(),
+    all: async (query, ...values) => prepare(query).all(values),
+    stream: (query, ...values) => ({ [Symbol.iterator]: () => prepare(query).iterate(values) }),
     close: () => handle.close(),
   };
 }
 
-const CONNECT_TIMEOUT_MS = 10_000;
 const ROWS_PER_FETCH = 500;
 const PICTURES_PER_FETCH = 16;
 
-async function postgresSnapshot(connectionString: string): Promise<Snapshot> {
+async function postgresSnapshot(url: string): Promise<Snapshot> {
   const { default: pg } = await import('pg');
-  const client = new pg.Client({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
-  // A lost connection also fails the next fetch, which is where it is reported.
-  client.on('error', noop);
-  await client.connect();
+  const client = await connectToPostgres(url);
   await client.query('begin isolation level repeatable read, read only');
+  let cursors = 0;
 
-  async function* rowsOf(table: string): AsyncGenerator<Row> {
-    await client.query(`declare all_${table} no scroll cursor for select * from ${table}`);
+  async function* stream(query: string, ...values: unknown[]): AsyncGenerator<Row> {
+    const cursor = `rows_${cursors++}`;
+    await client.query(`declare ${cursor} no scroll cursor for ${query}`, values);
     for (let count = PICTURES_PER_FETCH; ;) {
-      const { rows, fields } = await client.query<Row>(`fetch ${count} from all_${table}`);
+      const { rows, fields } = await client.query<Row>(`fetch ${count} from ${cursor}`);
       yield* rows;
-      if (rows.length < count) return;
+      if (rows.length < count) break;
       const hasPictures = fields.some(({ dataTypeID }) => dataTypeID === pg.types.builtins.BYTEA);
       if (!hasPictures) count = ROWS_PER_FETCH;
     }
+    await client.query(`close ${cursor}`);
   }
-  return { rowsOf, close: () => client.end() };
+  return {
+    all: async (query, ...values) => (await client.query<Row>(query, values)).rows,
+    stream,
+    close: () => client.end(),
+  };
 }
 
 /** Loads only the driver that is in use. */

@@ -1,80 +1,98 @@
-import { randomUUID } from 'node:crypto';
-import { open, rename, rm } from 'node:fs/promises';
-import { pipeline } from 'node:stream/promises';
-import { createGzip } from 'node:zlib';
+import { rm, symlink } from 'node:fs/promises';
+import { dirname, join, resolve } from 'node:path';
+import { difference, intersection, noop } from 'es-toolkit';
 import type { ServerContext } from '../../platform/context';
 import { knownMigrations, tablesOf } from '../../platform/db/migrate';
 import { MIGRATIONS } from '../../platform/db/migrations';
-import { yieldToRequests } from '../../platform/jobs/yieldToRequests';
+import { backupFolder } from '../../platform/db/open';
+import { startLog } from '../../platform/db/withdrawalLog';
 import { instantFrom } from '../../platform/services/clock';
-import { toCell, type Batch, type Line } from './format';
+import { batchesOf, serialize } from './batches';
+import type { Line } from './format';
+import {
+  LIBRARY_TABLES,
+  PICTURE_KEYS,
+  storeLibraries,
+  storePictures,
+  TEXT_COMPRESSION,
+  type Increment,
+} from './incremental';
+import { partialOf, writeGzipped } from './parts';
 import { openSnapshot, type Snapshot } from './snapshot';
-
-// Small, so that requests are answered between batches and each is restored by one statement.
-const MAX_BATCH_ROWS = 500;
-const MAX_BATCH_BYTES = 256 * 1024;
 
 /** These last only minutes, which readers are promised of their photos and the librarian's answers. */
 const EXCLUDED_TABLES = ['shelf_photos', 'held_replies', 'change_signals'];
-/** PostgreSQL computes it. */
-const GENERATED_COLUMN = 'lexemes';
 
-const sizeOf = (value: unknown): number =>
-  typeof value === 'string' || Buffer.isBuffer(value) ? value.length : 0;
+export type BackupContext = Pick<ServerContext, 'settings' | 'clock'>;
 
-async function* batchesOf(snapshot: Snapshot, table: string): AsyncGenerator<Batch> {
-  let batch: Batch | undefined;
-  let bytes = 0;
-  for await (const row of snapshot.rowsOf(table)) {
-    batch ??= {
-      kind: 'rows',
-      table,
-      columns: Object.keys(row).filter((name) => name !== GENERATED_COLUMN),
-      rows: [],
-    };
-    for (const name of batch.columns) bytes += sizeOf(row[name]);
-    batch.rows.push(batch.columns.map((name) => toCell(row[name])));
-    if (batch.rows.length < MAX_BATCH_ROWS && bytes < MAX_BATCH_BYTES) continue;
-    yield batch;
-    batch = undefined;
-    bytes = 0;
-  }
-  if (batch) yield batch;
+export interface BackupOptions {
+  /** Makes the backup incremental, with its parts beside it. */
+  serial?: number;
+  signal?: AbortSignal;
+  onProgress?(rows: number): void;
 }
 
-async function* dump(snapshot: Snapshot, takenAt: string): AsyncGenerator<string> {
-  const serialize = (line: Line): string => `${JSON.stringify(line)}\n`;
-  const migrations: string[] = [];
-  for await (const { name } of snapshot.rowsOf('migrations')) migrations.push(String(name));
-  yield serialize({ kind: 'rafta-backup', takenAt, migrations });
+async function* dump(
+  snapshot: Snapshot,
+  takenAt: string,
+  increment: Increment | undefined,
+  onProgress: BackupOptions['onProgress'],
+): AsyncGenerator<Line> {
+  const applied = await snapshot.all('select name from migrations order by name');
+  const migrations = applied.map(({ name }) => String(name));
+  yield { kind: 'rafta-backup', takenAt, migrations, serial: increment?.serial };
 
+  const tables = difference(tablesOf(knownMigrations(migrations, MIGRATIONS)), EXCLUDED_TABLES);
+  const inLibraries = increment ? intersection(tables, LIBRARY_TABLES) : [];
   let rows = 0;
-  for (const table of tablesOf(knownMigrations(migrations, MIGRATIONS))) {
-    if (EXCLUDED_TABLES.includes(table)) continue;
-    for await (const batch of batchesOf(snapshot, table)) {
+  for (const table of difference(tables, inLibraries)) {
+    const key = PICTURE_KEYS[table];
+    const batches =
+      increment && key
+        ? storePictures(increment, table, key)
+        : batchesOf(table, snapshot.stream(`select * from ${table}`));
+    for await (const batch of batches) {
       rows += batch.rows.length;
-      yield serialize(batch);
-      await yieldToRequests();
+      onProgress?.(rows);
+      yield batch;
     }
   }
-  yield serialize({ kind: 'end', rows });
+  for await (const library of increment ? storeLibraries(increment, inLibraries, migrations) : []) {
+    rows += library.rows;
+    onProgress?.(rows);
+    yield { kind: 'library', part: library.part };
+  }
+  yield { kind: 'end', rows };
 }
 
-/** Copies a database that is in use. The file has its name only once all of it is on disk. */
+/** Without a log, a restore could not tell that nothing has been withdrawn since. */
+async function ensureLog(snapshot: Snapshot, folder: string): Promise<void> {
+  const [hasLog] = await snapshot.all('select name from migrations where name = $1', 'core-2');
+  const [log] = hasLog ? await snapshot.all('select * from withdrawal_log') : [];
+  // It usually exists. If the folder is broken, a backup to somewhere else is all the more needed.
+  if (log) await startLog(folder, { id: String(log.id), position: Number(log.position) }).catch(noop);
+}
+
+/** Copies a database that is in use. Hold the backups' lock. */
 export async function writeBackup(
-  { settings, clock }: Pick<ServerContext, 'settings' | 'clock'>,
+  { settings, clock }: BackupContext,
   file: string,
-  signal?: AbortSignal,
+  { serial, signal, onProgress }: BackupOptions = {},
 ): Promise<void> {
-  const partial = `${file}.${randomUUID()}.partial`;
+  const folder = backupFolder(settings);
   const snapshot = await openSnapshot(settings);
-  const lines = dump(snapshot, instantFrom(clock));
+  const increment =
+    serial === undefined ? undefined : { snapshot, folder: dirname(file), serial, signal };
+  const lines = serialize(dump(snapshot, instantFrom(clock), increment, onProgress));
+  const partial = partialOf(resolve(file));
+  // Leads the next clean-up to a partial file outside the folder, should this process be killed.
+  const pointer = partialOf(join(folder, 'elsewhere'));
   try {
-    const output = (await open(partial, 'wx', 0o600)).createWriteStream({ flush: true });
-    await pipeline(lines, createGzip({ level: 3 }), output, { signal });
-    await rename(partial, file);
+    await ensureLog(snapshot, folder);
+    if (dirname(partial) !== folder) await symlink(partial, pointer).catch(noop);
+    await writeGzipped(file, lines, { partial, level: TEXT_COMPRESSION, signal });
   } finally {
-    await rm(partial, { force: true });
+    await rm(pointer).catch(noop);
     await lines.return(undefined);
     await snapshot.close();
   }

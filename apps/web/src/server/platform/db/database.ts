@@ -1,5 +1,6 @@
 import { sql, type Column, type SQL } from 'drizzle-orm';
 import { drizzle, type PgRemoteDatabase, type RemoteCallback } from 'drizzle-orm/pg-proxy';
+import type { Withdrawal } from './withdrawalLog';
 
 export type EngineName = 'sqlite' | 'postgres';
 
@@ -22,6 +23,8 @@ export type Builders = Omit<PgRemoteDatabase, 'transaction'>;
 export interface Queries extends Builders {
   /** Where the builders send their statements. */
   readonly run: RemoteCallback;
+  /** In a transaction, what `recordWithdrawal` has been told so far. */
+  readonly withdrawals?: Withdrawal[];
 }
 
 export interface Database extends Queries {
@@ -36,7 +39,7 @@ export interface Database extends Queries {
 
 const queriesOn = (run: RemoteCallback): Queries => Object.assign(drizzle(run), { run });
 
-export function createDatabase(engine: Engine): Database {
+export function createDatabase(engine: Engine, logWithdrawals: (tx: Queries, withdrawals: Withdrawal[]) => Promise<void>): Database {
   const transaction: Database['transaction'] = (work) =>
     engine.transaction(async (run) => {
       let open = true;
@@ -45,7 +48,10 @@ export function createDatabase(engine: Engine): Database {
         open ? run(...query) : Promise.reject(new Error('The transaction has ended.')),
       );
       try {
-        return await work(tx);
+        const withdrawals: Withdrawal[] = [];
+        const result = await work(Object.assign(tx, { withdrawals }));
+        if (withdrawals.length > 0) await logWithdrawals(tx, withdrawals);
+        return result;
       } finally {
         open = false;
       }

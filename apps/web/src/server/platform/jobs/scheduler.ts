@@ -1,31 +1,54 @@
-import { lte } from 'drizzle-orm';
+import { eq, gt, lte, or } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { ServerContext, Job } from '../context';
 import { jobs } from '../db/tables/core';
-import { instantFrom } from '../services/clock';
+import { HOUR, instantFrom } from '../services/clock';
 
 const TICK_MS = 15_000;
+const MAX_CLOCK_SKEW_MS = HOUR;
 
 /** Moving the due time is one statement, so of several servers exactly one gets each turn. */
 async function claim({ db, clock }: ServerContext, job: Job): Promise<boolean> {
   const dueAt = instantFrom(clock, job.everyMs);
+  // Only a clock that was ahead can have put a turn further off than that.
+  const isMisdated = gt(jobs.dueAt, instantFrom(clock, job.everyMs + MAX_CLOCK_SKEW_MS));
   const claimed = await db
     .insert(jobs)
     .values({ name: job.name, dueAt })
     .onConflictDoUpdate({
       target: jobs.name,
       set: { dueAt },
-      setWhere: lte(jobs.dueAt, instantFrom(clock)),
+      setWhere: or(lte(jobs.dueAt, instantFrom(clock)), isMisdated),
     })
     .returning();
   return claimed.length > 0;
+}
+
+export async function makeDue({ db, clock }: ServerContext, name: string): Promise<void> {
+  await db.update(jobs).set({ dueAt: instantFrom(clock) }).where(eq(jobs.name, name));
+}
+
+async function runAndRecord(context: ServerContext, job: Job): Promise<void> {
+  const record = (failed: boolean): Promise<unknown> =>
+    context.db
+      .update(jobs)
+      .set({ finishedAt: instantFrom(context.clock), failed })
+      .where(eq(jobs.name, job.name));
+  try {
+    await job.run(context);
+  } catch (error) {
+    // The job's own error is the one to log.
+    await Promise.allSettled([record(true)]);
+    throw error;
+  }
+  await record(false);
 }
 
 /** A job that fails is logged, stops no other, and runs again at its next turn. */
 export async function runDueJobs(context: ServerContext, all: readonly Job[]): Promise<void> {
   for (const job of all) {
     try {
-      if (await claim(context, job)) await job.run(context);
+      if (await claim(context, job)) await runAndRecord(context, job);
     } catch (err) {
       context.log.error({ err, job: job.name }, 'job failed');
     }

@@ -9,6 +9,7 @@ import {
   loanLinks,
   type CircleRow,
 } from '../../../platform/db/tables/circles';
+import { recordWithdrawal } from '../../../platform/db/withdrawals';
 import { HttpError } from '../../../platform/http/HttpError';
 import { lockCircles } from '../circleAccess';
 import { unlinkLoans } from '../loans/unlinkLoans';
@@ -29,6 +30,7 @@ export function requireOwner(circle: CircleRow, readerId: string): void {
 
 export async function renewCode(tx: Queries, circleId: string): Promise<void> {
   await tx.update(circles).set({ inviteCode: newInviteCode() }).where(eq(circles.id, circleId));
+  recordWithdrawal(tx, 'inviteCode', circleId);
 }
 
 export async function addMember(
@@ -62,6 +64,7 @@ export async function dropMember(
   await signalCircles(tx, [circle.id]);
   await unlinkLoans(tx, and(eq(loanLinks.circleId, circle.id), theirs), context);
   await tx.delete(circleMembers).where(and(inCircle, eq(circleMembers.readerId, readerId)));
+  recordWithdrawal(tx, 'circleMember', circle.id, readerId);
   if (circle.ownerId !== readerId) return;
 
   const [successor] = await tx
@@ -82,6 +85,7 @@ export async function transferOwnership(
   context: TransactionContext,
 ): Promise<void> {
   await tx.update(circles).set({ ownerId }).where(eq(circles.id, circleId));
+  recordWithdrawal(tx, 'circleOwner', circleId, ownerId);
   await dropBlockedMembers(tx, ownerId, context);
 }
 

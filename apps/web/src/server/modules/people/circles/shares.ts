@@ -3,6 +3,7 @@ import { PEOPLE_LIMITS } from '@rafta/types';
 import * as endpoints from '@rafta/types/endpoints/circles';
 import { and, eq } from 'drizzle-orm';
 import { shares } from '../../../platform/db/tables/circles';
+import { recordWithdrawal } from '../../../platform/db/withdrawals';
 import { handle, type Call } from '../../../platform/http/handle';
 import { HttpError } from '../../../platform/http/HttpError';
 import { lockLibrary } from '../../sync/acceptChanges';
@@ -26,9 +27,10 @@ const setShared = (call: Call<typeof endpoints.share>, shared: boolean): Promise
       if ((await tx.$count(shares, withCircle)) > PEOPLE_LIMITS.sharesPerCircle)
         throw new HttpError('too_many_shares');
     } else {
-      await tx
+      const ended = await tx
         .delete(shares)
-        .where(and(withCircle, eq(shares.kind, kind), eq(shares.itemId, itemId)));
+        .where(and(withCircle, eq(shares.kind, kind), eq(shares.itemId, itemId))).returning();
+      if (ended.length > 0) recordWithdrawal(tx, 'share', ownerId, circleId, itemId);
     }
     const books = kind === 'book' ? item : await findChildren(tx, ownerId, [itemId], 'book');
     await reindexBooks(tx, ownerId, books);

@@ -3,6 +3,9 @@ import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import { dropBlockedMembers } from '../circles/membership';
 import { loanLinks } from '../../../platform/db/tables/circles';
 import { blocks, followRequests } from '../../../platform/db/tables/community';
+import { recordWithdrawal } from '../../../platform/db/withdrawals';
+import type { TransactionContext } from '../../../platform/context';
+import type { Queries } from '../../../platform/db/database';
 import { handle } from '../../../platform/http/handle';
 import { HttpError } from '../../../platform/http/HttpError';
 import { unlinkLoans } from '../loans/unlinkLoans';
@@ -14,6 +17,26 @@ import { signalReaders } from '../signals';
 const blockBy = (blockerId: string, blockedId: string): SQL | undefined =>
   and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId));
 
+export async function addBlock(tx: Queries, blockerId: string, blockedId: string, context: TransactionContext): Promise<void> {
+  recordWithdrawal(tx, 'block', blockerId, blockedId);
+    await tx
+      .insert(blocks)
+      .values({ blockerId, blockedId })
+      .onConflictDoNothing();
+
+    for (const [one, other] of [
+      [blockerId, blockedId],
+      [blockedId, blockerId],
+    ] as const) {
+      await tx.delete(followRequests).where(requestFrom(one, other));
+      await retractNotices(tx, { readerId: one, fromId: other });
+      await dropBlockedMembers(tx, one, context);
+    }
+    const pair = [blockerId, blockedId];
+    const between = and(inArray(loanLinks.lenderId, pair), inArray(loanLinks.borrowerId, pair));
+    await unlinkLoans(tx, between, context);
+}
+
 export const block = handle(endpoints.block, ({ context, reader, params: { readerId } }) =>
   context.db.transaction(async (tx) => {
     await requireParticipant(tx, reader);
@@ -22,22 +45,7 @@ export const block = handle(endpoints.block, ({ context, reader, params: { reade
     const [existing] = await tx.select().from(blocks).where(blockBy(reader.id, readerId));
     if (existing) return;
     await findVisible(tx, reader.id, readerId);
-    await tx
-      .insert(blocks)
-      .values({ blockerId: reader.id, blockedId: readerId })
-      .onConflictDoNothing();
-
-    for (const [one, other] of [
-      [reader.id, readerId],
-      [readerId, reader.id],
-    ] as const) {
-      await tx.delete(followRequests).where(requestFrom(one, other));
-      await retractNotices(tx, { readerId: one, fromId: other });
-      await dropBlockedMembers(tx, one, context);
-    }
-    const pair = [reader.id, readerId];
-    const between = and(inArray(loanLinks.lenderId, pair), inArray(loanLinks.borrowerId, pair));
-    await unlinkLoans(tx, between, context);
+    await addBlock(tx, reader.id, readerId, context);
   }),
 );
 

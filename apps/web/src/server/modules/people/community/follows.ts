@@ -4,6 +4,7 @@ import { and, eq, type Column, type SQL } from 'drizzle-orm';
 import type { Queries } from '../../../platform/db/database';
 import { readers } from '../../../platform/db/tables/account';
 import { blocks, followRequests } from '../../../platform/db/tables/community';
+import { recordWithdrawal } from '../../../platform/db/withdrawals';
 import { handle } from '../../../platform/http/handle';
 import { HttpError } from '../../../platform/http/HttpError';
 import { limitRate, type RateLimit } from '../../../platform/http/rateLimit';
@@ -68,6 +69,7 @@ export const unfollow = handle(endpoints.unfollow, ({ context, reader, params: {
       .where(requestFrom(reader.id, readerId))
       .returning();
     if (ended.length === 0) return;
+    recordWithdrawal(tx, 'follow', reader.id, readerId);
     await retractNotices(tx, { readerId, fromId: reader.id, kind: 'follow_requested' });
   }),
 );
@@ -96,7 +98,8 @@ async function answerRequest(
   toId: string,
   state: 'accepted' | 'declined',
 ): Promise<void> {
-  await tx.update(followRequests).set({ state }).where(requestFrom(fromId, toId));
+  const [answered] = await tx.update(followRequests).set({ state }).where(requestFrom(fromId, toId)).returning();
+  if (answered && state === 'declined') recordWithdrawal(tx, 'follow', fromId, toId);
   await retractNotices(tx, { readerId: toId, fromId, kind: 'follow_requested' });
 }
 

@@ -3,6 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import { findOrCreateReader } from '../../account/readers';
 import type { ServerContext } from '../../../platform/context';
 import { readers } from '../../../platform/db/tables/account';
+import { recordWithdrawal } from '../../../platform/db/withdrawals';
 import { addAuditEntry } from './audit';
 
 /**
@@ -25,6 +26,7 @@ export async function setStaffRole(
       .where(and(eq(readers.email, email), eq(readers.isStaff, !isStaff)))
       .returning();
     if (!changed) return false;
+    if (!isStaff) recordWithdrawal(tx, 'moderator', changed.id);
     const action = isStaff ? 'grant' : 'revoke';
     await addAuditEntry(tx, clock, { action, kind: 'reader', targetId: changed.id, name: email });
     return true;

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Queries } from '../../../platform/db/database';
 import { suspensions } from '../../../platform/db/tables/moderation';
+import { recordWithdrawal } from '../../../platform/db/withdrawals';
 import { setCounted } from '../figures/storedFigures';
 import { signalAcquaintances } from '../signals';
 
@@ -14,6 +15,7 @@ export async function setSuspended(
     ? await tx.insert(suspensions).values({ readerId }).onConflictDoNothing().returning()
     : await tx.delete(suspensions).where(eq(suspensions.readerId, readerId)).returning();
   if (!changed) return false;
+  if (suspended) recordWithdrawal(tx, 'suspension', readerId);
   await setCounted(tx, readerId, !suspended);
   await signalAcquaintances(tx, readerId);
   return true;

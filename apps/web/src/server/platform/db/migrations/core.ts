@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Migration } from '../migrate';
 
 export const coreMigrations: Migration[] = [
@@ -13,6 +14,18 @@ export const coreMigrations: Migration[] = [
         name text PRIMARY KEY NOT NULL,
         due_at text NOT NULL
       )`,
+    ],
+  },
+  {
+    name: 'core-2',
+    statements: () => [
+      `ALTER TABLE jobs ADD COLUMN finished_at text`,
+      `ALTER TABLE jobs ADD COLUMN failed integer`,
+      `CREATE TABLE withdrawal_log (
+        id text PRIMARY KEY NOT NULL,
+        position bigint NOT NULL
+      )`,
+      `INSERT INTO withdrawal_log (id, position) VALUES ('${randomUUID()}', 0)`,
     ],
   },
 ];
