@@ -31,7 +31,7 @@ interface Cluster {
 }
 
 /** A throwaway cluster on a free port. */
-export const startCluster = (): Promise<Closable<Cluster>> =>
+export const startCluster = ({ fsync = false } = {}): Promise<Closable<Cluster>> =>
   closable(async (teardown) => {
     const programs = findPostgres();
     if (!programs) throw new Error('PostgreSQL is not installed. `npm test` installs it.');
@@ -52,7 +52,8 @@ export const startCluster = (): Promise<Closable<Cluster>> =>
     const port = await getPort({ host: LOOPBACK });
     let running = false;
     async function start(): Promise<void> {
-      await run('pg_ctl', 'start', '--log=log', `--options=-h ${LOOPBACK} -p ${port} -k '' -F`);
+      const options = `-h ${LOOPBACK} -p ${port} -k '' -c fsync=${fsync}`;
+      await run('pg_ctl', 'start', '--log=log', `--options=${options}`);
       running = true;
     }
     async function stop(mode: string): Promise<void> {

@@ -1,4 +1,4 @@
-import { execFile } from 'node:child_process';
+import { execFile, type PromiseWithChild } from 'node:child_process';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import type { Environment } from '@rafta/web/server/platform/settings/index';
@@ -25,7 +25,7 @@ export interface Site {
   environment: Environment;
   serve(settings?: Environment): Promise<Server>;
   /** Runs the `rafta` command. */
-  command(...words: string[]): Promise<unknown>;
+  command(...words: string[]): PromiseWithChild<unknown>;
 }
 
 /** It is killed at the end, since a server that failed its scenario may be too stuck to stop. */

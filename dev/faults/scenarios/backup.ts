@@ -3,17 +3,13 @@ import { join } from 'node:path';
 import { range, sum } from 'es-toolkit';
 import { seededRandom } from '../../demo/random';
 import { temporaryDir } from '../../paths';
-import { startCluster } from '../../postgres/cluster';
-import type { Teardown } from '../../teardown';
 import { Household } from '../rig/Household';
 import { Ledger } from '../rig/Ledger';
-import { openSite } from '../rig/site';
-import type { Scenario } from '../scenario';
+import { onBothEngines } from '../rig/onBothEngines';
 
 const MAX_ROUNDS = 1000;
 
-async function backUpAndRestore(teardown: Teardown, databaseUrl?: string): Promise<number> {
-  const site = await openSite(teardown, { RAFTA_DATABASE_URL: databaseUrl });
+export default onBothEngines(async (site, teardown) => {
   const server = await site.serve();
   const file = join(await temporaryDir(teardown), 'backup');
   const ledger = new Ledger(await server.signIn('defter@example.org'));
@@ -55,15 +51,6 @@ async function backUpAndRestore(teardown: Teardown, databaseUrl?: string): Promi
   // The ledger has no replica, so it shows what the backup alone held.
   await ledger.verify(beforeBackup);
   await assert.rejects(ledger.verify(), /were lost/);
-  return sum(await Promise.all(households.map((household) => household.verify())));
-}
-
-const backup: Scenario = async (teardown) => {
-  const cluster = await startCluster();
-  teardown.add(cluster.close);
-  const onSqlite = await backUpAndRestore(teardown);
-  const onPostgres = await backUpAndRestore(teardown, cluster.url);
-  return `all ${onSqlite} books came back on SQLite, and all ${onPostgres} on PostgreSQL`;
-};
-
-export default backup;
+  const books = sum(await Promise.all(households.map((household) => household.verify())));
+  return `all ${books} books came back`;
+});

@@ -9,7 +9,15 @@ import { SimulatedDevice } from '../../../../dev/harness/simulatedDevice';
 import { WITHDRAWAL_RULES } from '../../src/server/modules/backup/withdrawalRules';
 import { backupFolder } from '../../src/server/platform/db/open';
 import { wasDeleted } from '../../src/server/platform/http/access';
-import { about, circleOf, codeOf, newModerator, newReader, newReaders, record } from '../people/support';
+import {
+  about,
+  circleOf,
+  codeOf,
+  newModerator,
+  newReader,
+  newReaders,
+  record,
+} from '../people/support';
 import { serverForTest } from '../support/useServer';
 import { contentsOf, rafta, scratchFolder } from './support';
 
@@ -19,7 +27,10 @@ const backUp = async (server) => (await rafta(server, 'backup', '--incremental')
 
 async function logOf(server) {
   const names = await readdir(folderOf(server));
-  return join(folderOf(server), names.find((name) => name.endsWith('.log')));
+  return join(
+    folderOf(server),
+    names.find((name) => name.endsWith('.log')),
+  );
 }
 
 /** Restores into an empty database, as after the loss of the old one. */
@@ -36,7 +47,9 @@ async function sharedCircle(owner, ...members) {
   const books = ['Günlük', 'Huzur'].map((title) => record('book', { title }));
   await owner.push(...books);
   const params = { circleId: circle.id };
-  const items = books.map(({ entityId }) => ({ params: { ...params, kind: 'book', itemId: entityId } }));
+  const items = books.map(({ entityId }) => ({
+    params: { ...params, kind: 'book', itemId: entityId },
+  }));
   for (const item of items) await owner.call(circles.share, item);
   return { params, diary: items[0], invitation: { body: { code: circle.inviteCode } } };
 }
@@ -68,7 +81,10 @@ it('repeats every kind of withdrawal, made on either of two servers, and nothing
   await owner.call(circles.unshare, diary);
   await on(second, owner)(circles.removeMember, { params: { ...params, readerId: removed.id } });
   await host.call(circles.replaceInviteCode, { params: handedOver.params });
-  await host.call(circles.updateCircle, { params: handedOver.params, body: { ownerId: follower.id } });
+  await host.call(circles.updateCircle, {
+    params: handedOver.params,
+    body: { ownerId: follower.id },
+  });
   await friend.call(community.declineFollower, about(follower));
   await friend.call(updateMe, { body: { acceptsRequests: false } });
   await moderator.decide({ action: 'suspend', readerId: rude.id });
@@ -77,12 +93,14 @@ it('repeats every kind of withdrawal, made on either of two servers, and nothing
   const log = await readFile(await logOf(first), 'utf8');
   for (const kind in WITHDRAWAL_RULES) expect(log).toContain(`"${kind}"`);
   for (const { id, email, nickname, token } of everyone)
-    for (const secret of [id, email, nickname, token, params.circleId]) expect(log).not.toContain(secret);
+    for (const secret of [id, email, nickname, token, params.circleId])
+      expect(log).not.toContain(secret);
 
   const restored = await restoreAfterLoss(file);
   const as = (reader) => on(restored, reader);
   const everything = JSON.stringify(await contentsOf(restored.context.db));
-  for (const trace of [leaver.id, leaver.email, 'Unutulacak']) expect(everything).not.toContain(trace);
+  for (const trace of [leaver.id, leaver.email, 'Unutulacak'])
+    expect(everything).not.toContain(trace);
   expect(await wasDeleted(restored.context.db, passerby.id)).toBe(true);
   expect(await codeOf(as(robbed)(getMe))).toBe('unauthorized');
   expect((await as(friend)(circles.listSharedBooks)).books).toMatchObject([{ title: 'Huzur' }]);

@@ -111,7 +111,8 @@ it('backs up once a day, and removes only its own old files', async () => {
   await writeFile(join(folder, 'rafta-2001-01-01.txt'), '');
   const context = { ...server.context, settings: { ...settings, RAFTA_BACKUP_DIR: folder } };
   await dailyBackup(AbortSignal.abort()).run(context);
-  const names = async () => (await readdir(folder)).filter((name) => !/^(parts|withdrawals-)/.test(name));
+  const names = async () =>
+    (await readdir(folder)).filter((name) => !/^(parts|withdrawals-)/.test(name));
   expect(await names()).toHaveLength(1);
 
   for (const time of ['01T10', '02T10', '03T10', '03T12']) {

@@ -66,19 +66,26 @@ it('checks all that the settings name, and goes on past what fails', async () =>
 it('tells of old backups, and of jobs that are late or fail', async () => {
   const own = await serverForTest({ settings: { RAFTA_LOG_LEVEL: 'silent' } });
   const report = async () => (await rafta(own, 'check')).lines.slice(0, 4).join('\n');
-  const run = (job, daysAgo) => runDueJobs({ ...own.context, clock: { now: () => Date.now() - daysAgo * DAY } }, [job]);
-  expect(await report()).toMatch(/size: [\d.]+ MB, readers: 0\n.*\nwarning Backups: .*no backup yet/);
+  const run = (job, daysAgo) =>
+    runDueJobs({ ...own.context, clock: { now: () => Date.now() - daysAgo * DAY } }, [job]);
+  expect(await report()).toMatch(
+    /size: [\d.]+ MB, readers: 0\n.*\nwarning Backups: .*no backup yet/,
+  );
 
   await run(dailyBackup(), -730);
   await run(dailyBackup(), 3);
-  expect(await report()).toMatch(/free for backups: .*\nwarning Backups: .*two days old.\nwarning Jobs: .*overdue: daily-backup/);
+  expect(await report()).toMatch(
+    /free for backups: .*\nwarning Backups: .*two days old.\nwarning Jobs: .*overdue: daily-backup/,
+  );
 
   await run({ ...dailyBackup(), run: () => Promise.reject(new Error('A reader’s note')) }, 1);
   expect(await report()).toMatch(/FAILED +Backups.*\nFAILED +Jobs: .*failing: daily-backup/);
   expect(await report()).not.toContain('note');
 
   await run(dailyBackup(), 0);
-  expect(await report()).toMatch(/ok +Backups: last good backup: .* UTC, backups kept: 3\nok +Jobs/);
+  expect(await report()).toMatch(
+    /ok +Backups: last good backup: .* UTC, backups kept: 3\nok +Jobs/,
+  );
 });
 
 it('shows progress apart from its result', async () => {

@@ -19,7 +19,9 @@ import { contentsOf, rafta, scratchFolder } from './support';
 
 async function installation() {
   const folder = await scratchFolder();
-  const server = await serverForTest({ settings: { RAFTA_BACKUP_DAYS: '2', RAFTA_BACKUP_DIR: folder } });
+  const server = await serverForTest({
+    settings: { RAFTA_BACKUP_DAYS: '2', RAFTA_BACKUP_DIR: folder },
+  });
   const list = async (pattern) =>
     (await readdir(folder, { recursive: true })).filter((name) => pattern.test(name)).sort();
   const backups = () => list(/^rafta-.*gz$/);
@@ -71,7 +73,9 @@ it('stores only what changed, and keeps a part as long as a backup needs it', as
   expect([first.length, difference(await parts(), first).length]).toEqual([3, 2]);
 
   const stored = async () =>
-    (await Promise.all((await parts()).map((part) => readFile(join(folder, part))))).map((bytes) => gunzipSync(bytes)).join();
+    (await Promise.all((await parts()).map((part) => readFile(join(folder, part)))))
+      .map((bytes) => gunzipSync(bytes))
+      .join();
   await leaver.push(record('book', { title: 'Unutulacak' }));
   await runOn('2090-05-03');
   await leaver.call(deleteMe);
@@ -83,7 +87,10 @@ it('stores only what changed, and keeps a part as long as a backup needs it', as
 
   const elsewhere = await serverForTest();
   expect((await rafta(elsewhere, 'restore', kept)).failure).toBeUndefined();
-  expect(await contentsOf(elsewhere.context.db)).toMatchObject({ pictures, records: { length: 2 } });
+  expect(await contentsOf(elsewhere.context.db)).toMatchObject({
+    pictures,
+    records: { length: 2 },
+  });
 });
 
 it('restores exactly what the database held, whatever changed it between backups', async () => {
@@ -91,10 +98,12 @@ it('restores exactly what the database held, whatever changed it between backups
   const [reader] = await newReaders(server, 1);
   const book = record('book', { title: 'Huzur', isbn: '9789759955762' });
   const runJobs = () => runDueJobs(server.context, JOBS);
-  const comparable = async ({ context }) => omit(await contentsOf(context.db), ['sync_epoch', 'change_signals', 'held_replies']);
+  const comparable = async ({ context }) =>
+    omit(await contentsOf(context.db), ['sync_epoch', 'change_signals', 'held_replies']);
 
   for (const change of [
-    async () => reader.push(...demoLibrary(), book, edit(book, { coverUrl: await addCover(reader, 'red') })),
+    async () =>
+      reader.push(...demoLibrary(), book, edit(book, { coverUrl: await addCover(reader, 'red') })),
     runJobs,
     () => reader.push(edit(book, { title: 'Hazır' })),
     () => reader.push(removal(book), record('room', { name: 'Salon' })),
@@ -160,7 +169,8 @@ it('keeps a restore apart from servers and other commands', async () => {
   const { server } = await installation();
   const [file] = (await rafta(server, 'backup')).lines;
   const during = async (mode, ...command) =>
-    (await withDatabaseLock(server.context.settings, mode, () => rafta(server, ...command))).failure;
+    (await withDatabaseLock(server.context.settings, mode, () => rafta(server, ...command)))
+      .failure;
 
   expect(await during('shared', 'restore', file)).toMatch(/server .* is using this database/);
   expect(await during('shared', 'backup')).toBeUndefined();

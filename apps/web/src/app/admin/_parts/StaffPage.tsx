@@ -25,10 +25,7 @@ export function StaffPage({ staff: { strings, moderator }, page, children }: Pro
         <div className="p-3">
           <Wordmark />
         </div>
-        <nav
-          aria-label={strings.moderation}
-          className="flex flex-wrap gap-0.5 md:mt-2 md:flex-col"
-        >
+        <nav aria-label={strings.moderation} className="flex flex-wrap gap-0.5 md:mt-2 md:flex-col">
           {PAGES.map(({ name, href, Icon }) => (
             <a
               key={name}

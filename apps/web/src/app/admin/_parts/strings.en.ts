@@ -8,7 +8,13 @@ export const en = {
   next: 'Next',
   deleted: 'Deleted account',
   operator: 'Operator',
-  pages: { reports: 'Reports', readers: 'Readers', content: 'Content', audit: 'Audit trail', status: 'Status' },
+  pages: {
+    reports: 'Reports',
+    readers: 'Readers',
+    content: 'Content',
+    audit: 'Audit trail',
+    status: 'Status',
+  },
   leads: {
     reports: 'Open reports are listed oldest first.',
     readers: 'Suspended readers are listed here. Search to find any other nickname.',

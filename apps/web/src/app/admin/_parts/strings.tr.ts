@@ -9,7 +9,13 @@ export const tr: Strings = {
   next: 'Sonraki',
   deleted: 'Silinmiş hesap',
   operator: 'İşletmeci',
-  pages: { reports: 'Bildirimler', readers: 'Okurlar', content: 'İçerik', audit: 'İşlem kaydı', status: 'Durum' },
+  pages: {
+    reports: 'Bildirimler',
+    readers: 'Okurlar',
+    content: 'İçerik',
+    audit: 'İşlem kaydı',
+    status: 'Durum',
+  },
   leads: {
     reports: 'Açık bildirimler eskiden yeniye sıralanır.',
     readers: 'Askıdaki okurlar burada listelenir. Diğer takma adları arayarak bulabilirsin.',

@@ -16,7 +16,12 @@ const ICONS = {
   model: Sparkles,
 };
 
-const TINT_OF = { checking: 'neutral', ok: 'success', warning: 'warning', failed: 'danger' } as const;
+const TINT_OF = {
+  checking: 'neutral',
+  ok: 'success',
+  warning: 'warning',
+  failed: 'danger',
+} as const;
 
 interface Props {
   language: AppLanguage;
@@ -53,7 +58,9 @@ export function CheckRow({ language, check: { kind, name }, finding }: Props): R
         </dl>
       )}
       {note && (
-        <p className={`type-small ml-7 rounded-sm border px-3 py-2 ${TINTS[state === 'ok' ? 'neutral' : TINT_OF[state]]}`}>
+        <p
+          className={`type-small ml-7 rounded-sm border px-3 py-2 ${TINTS[state === 'ok' ? 'neutral' : TINT_OF[state]]}`}
+        >
           {note}
           {finding?.error && (
             <samp lang="en" className="mt-1 block font-mono wrap-anywhere">

@@ -5,7 +5,15 @@ const en = {
     server: { title: 'This server', lead: 'Measured each time this page opens.' },
     services: { title: 'Services', lead: 'Each gets a test request, at most every five minutes.' },
   },
-  checks: { database: 'Database', disk: 'Disk', backups: 'Backups', jobs: 'Recurring jobs', mail: 'Mail', source: 'Catalogue', model: 'Librarian’s model' },
+  checks: {
+    database: 'Database',
+    disk: 'Disk',
+    backups: 'Backups',
+    jobs: 'Recurring jobs',
+    mail: 'Mail',
+    source: 'Catalogue',
+    model: 'Librarian’s model',
+  },
   states: { checking: 'Checking', ok: 'OK', warning: 'Warning', failed: 'Failed' },
   facts: {
     engine: 'Engine',
@@ -31,9 +39,20 @@ const en = {
 const tr: typeof en = {
   sections: {
     server: { title: 'Bu sunucu', lead: 'Sayfa her açıldığında ölçülür.' },
-    services: { title: 'Hizmetler', lead: 'Her birine en çok beş dakikada bir deneme isteği gider.' },
+    services: {
+      title: 'Hizmetler',
+      lead: 'Her birine en çok beş dakikada bir deneme isteği gider.',
+    },
   },
-  checks: { database: 'Veritabanı', disk: 'Disk', backups: 'Yedekler', jobs: 'Düzenli işler', mail: 'E-posta', source: 'Katalog', model: 'Kütüphanecinin modeli' },
+  checks: {
+    database: 'Veritabanı',
+    disk: 'Disk',
+    backups: 'Yedekler',
+    jobs: 'Düzenli işler',
+    mail: 'E-posta',
+    source: 'Katalog',
+    model: 'Kütüphanecinin modeli',
+  },
   states: { checking: 'Deneniyor', ok: 'Sorunsuz', warning: 'Uyarı', failed: 'Arıza' },
   facts: {
     engine: 'Tür',
@@ -60,7 +79,8 @@ const tr: typeof en = {
     noBackup: 'Henüz yedek yok. Sunucu çalıştığı her gün bir yedek alır.',
     backupOld: 'Son sağlam yedek iki günden eski.',
     backupFailed: 'Son günlük yedek alınamadı. Nedeni sunucu günlüğünde yazıyor.',
-    logBehind: 'Kaldırılan erişimlerin kaydı yok ya da eksik. Tüm sunucular aynı yedek klasörüne yazmalı.',
+    logBehind:
+      'Kaldırılan erişimlerin kaydı yok ya da eksik. Tüm sunucular aynı yedek klasörüne yazmalı.',
     jobsFailed: 'Bir iş son çalışmasında başarısız oldu. Nedeni sunucu günlüğünde yazıyor.',
     jobsOverdue: 'Bir iş bir saatten fazla gecikti. Ya takıldı ya da çalışan sunucu yok.',
     modelOff: 'Model ayarlanmadığı için kütüphaneci kapalı.',

@@ -65,7 +65,9 @@ async function savePresentData(
   const [onceUsed] = await context.db.select().from(erasedReaders).limit(1);
   if (!inUse && !onceUsed) return undefined;
   const file = await newBackupFile(context, '-before-restore');
-  await withProgress(invocation, context.settings, (options) => writeBackup(context, file, options));
+  await withProgress(invocation, context.settings, (options) =>
+    writeBackup(context, file, options),
+  );
   invocation.print(`Saved the present data as ${file}`);
   return file;
 }

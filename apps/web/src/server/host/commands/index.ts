@@ -33,12 +33,14 @@ const COMMANDS: Command[] = [
   {
     usage: 'backup [FILE]',
     summary: 'Back up the database, even while it is in use',
-    run: async (call, file, { incremental }) => (await import('./backups')).backUp(call, file, incremental),
+    run: async (call, file, { incremental }) =>
+      (await import('./backups')).backUp(call, file, incremental),
   },
   {
     usage: 'restore FILE',
     summary: 'Replace all data with a backup',
-    run: async (call, file, options) => (await import('./backups')).restore(call, file, options['keep-access']),
+    run: async (call, file, options) =>
+      (await import('./backups')).restore(call, file, options['keep-access']),
   },
   {
     usage: 'moderator add EMAIL',
@@ -58,7 +60,8 @@ const COMMANDS: Command[] = [
   {
     usage: 'catalogue load FILE',
     summary: 'Add the editions in a CSV or MARCXML file',
-    run: async (call, file, { encoding }) => (await import('./catalogue')).loadEditions(call, file, encoding),
+    run: async (call, file, { encoding }) =>
+      (await import('./catalogue')).loadEditions(call, file, encoding),
   },
 ];
 

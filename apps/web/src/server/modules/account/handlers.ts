@@ -36,7 +36,8 @@ export const updateMe = handle(endpoints.updateMe, async ({ context, reader, bod
         })
         .where(eq(readers.id, reader.id))
         .returning();
-      if (reader.acceptsRequests && body.acceptsRequests === false) recordWithdrawal(tx, 'followRequests', reader.id);
+      if (reader.acceptsRequests && body.acceptsRequests === false)
+        recordWithdrawal(tx, 'followRequests', reader.id);
       return row;
     })
     .catch((error: unknown) => {

@@ -34,7 +34,12 @@ export async function carryOver(
   startedAfresh: boolean,
 ): Promise<RowsByTable> {
   const carried = new Map(
-    modules.flatMap(({ carriedTables = {} }) => Object.entries(carriedTables)).map(([table, rule]): [string, CarriedTable] => [table, startedAfresh ? omit(rule, ['ownerColumn', 'overwrites']) : rule]),
+    modules
+      .flatMap(({ carriedTables = {} }) => Object.entries(carriedTables))
+      .map(([table, rule]): [string, CarriedTable] => [
+        table,
+        startedAfresh ? omit(rule, ['ownerColumn', 'overwrites']) : rule,
+      ]),
   );
   const replaced: RowsByTable = {};
   for (const table of modules.flatMap(({ restoreReads = [] }) => restoreReads))

@@ -15,7 +15,9 @@ const dayFrom = (clock: Clock, laterBy = 0): string => instantFrom(clock, laterB
 /** Age is counted in days that have a backup, so neither a wrong clock nor a long stop ages one. */
 function expiredBackups(backups: BackupFile[], clock: Clock, keptDays: number): BackupFile[] {
   const today = dayFrom(clock);
-  const days = uniq(backups.flatMap(({ day, isRegular }) => (isRegular && day && day < today ? day : [])));
+  const days = uniq(
+    backups.flatMap(({ day, isRegular }) => (isRegular && day && day < today ? day : [])),
+  );
   // A date that does not follow the last backup's may be wrong, and counts only from tomorrow.
   if (days.at(-1) === dayFrom(clock, -DAY)) days.push(today);
   const oldestKept = days.at(-keptDays) ?? '';

@@ -53,7 +53,9 @@ async function removePartials(folder: string): Promise<void> {
     const file = join(folder, entry.name);
     const target = entry.isSymbolicLink() ? await readlink(file) : '';
     // One that cannot be removed, such as another user's, must stop no backup.
-    await Promise.allSettled([file, target].filter((path) => PARTIAL_FILE.test(path)).map((path) => rm(path)));
+    await Promise.allSettled(
+      [file, target].filter((path) => PARTIAL_FILE.test(path)).map((path) => rm(path)),
+    );
   }
 }
 

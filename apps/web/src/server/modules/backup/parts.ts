@@ -70,7 +70,8 @@ export async function removeOtherParts(
   for (const shard of await readdir(join(folder, 'parts')).catch(ifMissing([]))) {
     unused.set(shard, new Set(await readdir(join(folder, 'parts', shard)).catch(ifMissing([]))));
   }
-  for await (const names of needed) for (const name of names) unused.get(shardOf(name))?.delete(name);
+  for await (const names of needed)
+    for (const name of names) unused.get(shardOf(name))?.delete(name);
   for (const names of unused.values()) {
     for (const name of names) await rm(partFile(folder, name), { force: true });
   }

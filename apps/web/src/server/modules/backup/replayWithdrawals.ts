@@ -37,7 +37,9 @@ async function replay(restoring: Restoring, withdrawals: readonly Withdrawal[]):
   });
   for (const [kind, ...idHashes] of withdrawals) {
     if (!(kind in WITHDRAWAL_RULES)) {
-      throw new Error(`The withdrawal log is from a newer Rafta (it has "${kind}"). Upgrade first.`);
+      throw new Error(
+        `The withdrawal log is from a newer Rafta (it has "${kind}"). Upgrade first.`,
+      );
     }
     const rule = WITHDRAWAL_RULES[kind as WithdrawalKind];
     const ids = [];

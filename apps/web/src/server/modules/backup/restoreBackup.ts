@@ -30,9 +30,7 @@ const commaList = (items: SQLChunk[]): SQL => sql.join(items, sql`, `);
 
 async function insert(tx: Queries, { table, columns, rows }: Rows): Promise<void> {
   const names = commaList(columns.map((name) => sql.identifier(name)));
-  const values = rows.map(
-    (row) => sql`(${commaList(row.map((cell) => sql.param(cell)))})`,
-  );
+  const values = rows.map((row) => sql`(${commaList(row.map((cell) => sql.param(cell)))})`);
   await tx.execute(
     sql`insert into ${sql.identifier(table)} (${names}) values ${commaList(values)}`,
   );
@@ -81,12 +79,18 @@ export async function restoreBackup(
     const [inBackup] = hasLog ? await tx.select().from(withdrawalLog) : [];
     // A server that finds its database gone starts a new one, with a log of its own.
     const startedAfresh = inBackup !== undefined && inBackup.id !== present?.id;
-    const carried = replacedFile ? await carryOver(tx, replacedFile, modules, startedAfresh) : undefined;
-    for (const { afterRestore } of modules) await afterRestore?.(tx, context, startedAfresh ? undefined : carried);
+    const carried = replacedFile
+      ? await carryOver(tx, replacedFile, modules, startedAfresh)
+      : undefined;
+    for (const { afterRestore } of modules)
+      await afterRestore?.(tx, context, startedAfresh ? undefined : carried);
 
     const folders = uniq([folder, dirname(resolve(file))]);
     const inReplaced = startedAfresh ? undefined : present;
-    const access = await replayWithdrawals({ tx, context }, { folders, inBackup, inReplaced, keepAccess });
+    const access = await replayWithdrawals(
+      { tx, context },
+      { folders, inBackup, inReplaced, keepAccess },
+    );
     // What a restore takes away was not withdrawn now, and stays out of the log.
     tx.withdrawals?.splice(0);
     return access;

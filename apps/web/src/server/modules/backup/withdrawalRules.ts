@@ -53,7 +53,11 @@ async function renewAllCodes({ tx }: Restoring): Promise<void> {
 
 const readerFlag = (flag: 'isStaff' | 'acceptsRequests'): WithdrawalRule => ({
   ids: [readers.id],
-  replay: ({ tx }, id) => tx.update(readers).set({ [flag]: false }).where(eq(readers.id, id)),
+  replay: ({ tx }, id) =>
+    tx
+      .update(readers)
+      .set({ [flag]: false })
+      .where(eq(readers.id, id)),
   failClosed: ({ tx }) => tx.update(readers).set({ [flag]: false }),
 });
 
@@ -62,7 +66,10 @@ export const WITHDRAWAL_RULES: Record<WithdrawalKind, WithdrawalRule> = {
   account: {
     ids: [],
     replay: ({ tx, idHashes }) =>
-      tx.insert(erasedReaders).values(idHashes.map((idHash) => ({ idHash }))).onConflictDoNothing(),
+      tx
+        .insert(erasedReaders)
+        .values(idHashes.map((idHash) => ({ idHash })))
+        .onConflictDoNothing(),
     failClosed: null,
   },
   session: {
@@ -101,9 +108,15 @@ export const WITHDRAWAL_RULES: Record<WithdrawalKind, WithdrawalRule> = {
   share: {
     ids: [readers.id, circles.id, shares.itemId],
     replay: ({ tx }, ownerId, circleId, itemId) =>
-      tx.delete(shares).where(
-        and(eq(shares.ownerId, ownerId), eq(shares.circleId, circleId), eq(shares.itemId, itemId)),
-      ),
+      tx
+        .delete(shares)
+        .where(
+          and(
+            eq(shares.ownerId, ownerId),
+            eq(shares.circleId, circleId),
+            eq(shares.itemId, itemId),
+          ),
+        ),
     failClosed: ({ tx }) => tx.delete(shares),
   },
 };

@@ -70,7 +70,8 @@ async function ensureLog(snapshot: Snapshot, folder: string): Promise<void> {
   const [hasLog] = await snapshot.all('select name from migrations where name = $1', 'core-2');
   const [log] = hasLog ? await snapshot.all('select * from withdrawal_log') : [];
   // It usually exists. If the folder is broken, a backup to somewhere else is all the more needed.
-  if (log) await startLog(folder, { id: String(log.id), position: Number(log.position) }).catch(noop);
+  if (log)
+    await startLog(folder, { id: String(log.id), position: Number(log.position) }).catch(noop);
 }
 
 /** Copies a database that is in use. Hold the backups' lock. */

@@ -29,7 +29,8 @@ export const NOTES = {
   noBackup: 'There is no backup yet. A running server takes one each day.',
   backupOld: 'The last good backup is over two days old.',
   backupFailed: 'The last daily backup failed. The server’s log says why.',
-  logBehind: 'The withdrawal log is missing or behind. Every server must write to one backup folder.',
+  logBehind:
+    'The withdrawal log is missing or behind. Every server must write to one backup folder.',
   jobsFailed: 'A job failed on its last run. The server’s log says why.',
   jobsOverdue: 'A job is over an hour late. It is stuck, or no server is running.',
   modelOff: 'None is set, so the librarian is off.',

@@ -71,7 +71,10 @@ async function checkJobs({ db, clock }: ServerContext): Promise<Finding> {
   const namesOf = (some: typeof all): string => some.map(({ name }) => name).join(', ');
   const failing = namesOf(all.filter(({ failed }) => failed));
   const overdue = namesOf(all.filter(({ dueAt }) => dueAt < instantFrom(clock, -MAX_JOB_DELAY_MS)));
-  const lastRun = maxBy(all.flatMap(({ finishedAt }) => finishedAt ?? []), Date.parse);
+  const lastRun = maxBy(
+    all.flatMap(({ finishedAt }) => finishedAt ?? []),
+    Date.parse,
+  );
   const facts = { jobs: all.length, lastRun, failing, overdue };
   if (failing) return { state: 'failed', facts, note: 'jobsFailed' };
   return overdue ? { state: 'warning', facts, note: 'jobsOverdue' } : { state: 'ok', facts };

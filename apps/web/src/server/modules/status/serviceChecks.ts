@@ -35,8 +35,10 @@ async function checkModel(setup: Setup): Promise<Finding> {
 /** Each calls a service that the settings name. They mail nobody. */
 export const serviceChecks = (setup: Setup): Check[] => [
   { kind: 'mail', run: () => checkMail(setup) },
-  ...setup.settings.RAFTA_CATALOGUE_SOURCES.map(
-    (source): Check => ({ kind: 'source', name: source.name, run: () => checkSource(setup, source) }),
-  ),
+  ...setup.settings.RAFTA_CATALOGUE_SOURCES.map((source): Check => ({
+    kind: 'source',
+    name: source.name,
+    run: () => checkSource(setup, source),
+  })),
   { kind: 'model', run: () => checkModel(setup) },
 ];

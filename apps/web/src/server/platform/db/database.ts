@@ -39,7 +39,10 @@ export interface Database extends Queries {
 
 const queriesOn = (run: RemoteCallback): Queries => Object.assign(drizzle(run), { run });
 
-export function createDatabase(engine: Engine, logWithdrawals: (tx: Queries, withdrawals: Withdrawal[]) => Promise<void>): Database {
+export function createDatabase(
+  engine: Engine,
+  logWithdrawals: (tx: Queries, withdrawals: Withdrawal[]) => Promise<void>,
+): Database {
   const transaction: Database['transaction'] = (work) =>
     engine.transaction(async (run) => {
       let open = true;

@@ -25,7 +25,10 @@ async function claim({ db, clock }: ServerContext, job: Job): Promise<boolean> {
 }
 
 export async function makeDue({ db, clock }: ServerContext, name: string): Promise<void> {
-  await db.update(jobs).set({ dueAt: instantFrom(clock) }).where(eq(jobs.name, name));
+  await db
+    .update(jobs)
+    .set({ dueAt: instantFrom(clock) })
+    .where(eq(jobs.name, name));
 }
 
 async function runAndRecord(context: ServerContext, job: Job): Promise<void> {

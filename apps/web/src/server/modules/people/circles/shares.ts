@@ -29,7 +29,8 @@ const setShared = (call: Call<typeof endpoints.share>, shared: boolean): Promise
     } else {
       const ended = await tx
         .delete(shares)
-        .where(and(withCircle, eq(shares.kind, kind), eq(shares.itemId, itemId))).returning();
+        .where(and(withCircle, eq(shares.kind, kind), eq(shares.itemId, itemId)))
+        .returning();
       if (ended.length > 0) recordWithdrawal(tx, 'share', ownerId, circleId, itemId);
     }
     const books = kind === 'book' ? item : await findChildren(tx, ownerId, [itemId], 'book');

@@ -17,24 +17,26 @@ import { signalReaders } from '../signals';
 const blockBy = (blockerId: string, blockedId: string): SQL | undefined =>
   and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId));
 
-export async function addBlock(tx: Queries, blockerId: string, blockedId: string, context: TransactionContext): Promise<void> {
+export async function addBlock(
+  tx: Queries,
+  blockerId: string,
+  blockedId: string,
+  context: TransactionContext,
+): Promise<void> {
   recordWithdrawal(tx, 'block', blockerId, blockedId);
-    await tx
-      .insert(blocks)
-      .values({ blockerId, blockedId })
-      .onConflictDoNothing();
+  await tx.insert(blocks).values({ blockerId, blockedId }).onConflictDoNothing();
 
-    for (const [one, other] of [
-      [blockerId, blockedId],
-      [blockedId, blockerId],
-    ] as const) {
-      await tx.delete(followRequests).where(requestFrom(one, other));
-      await retractNotices(tx, { readerId: one, fromId: other });
-      await dropBlockedMembers(tx, one, context);
-    }
-    const pair = [blockerId, blockedId];
-    const between = and(inArray(loanLinks.lenderId, pair), inArray(loanLinks.borrowerId, pair));
-    await unlinkLoans(tx, between, context);
+  for (const [one, other] of [
+    [blockerId, blockedId],
+    [blockedId, blockerId],
+  ] as const) {
+    await tx.delete(followRequests).where(requestFrom(one, other));
+    await retractNotices(tx, { readerId: one, fromId: other });
+    await dropBlockedMembers(tx, one, context);
+  }
+  const pair = [blockerId, blockedId];
+  const between = and(inArray(loanLinks.lenderId, pair), inArray(loanLinks.borrowerId, pair));
+  await unlinkLoans(tx, between, context);
 }
 
 export const block = handle(endpoints.block, ({ context, reader, params: { readerId } }) =>

@@ -98,7 +98,11 @@ async function answerRequest(
   toId: string,
   state: 'accepted' | 'declined',
 ): Promise<void> {
-  const [answered] = await tx.update(followRequests).set({ state }).where(requestFrom(fromId, toId)).returning();
+  const [answered] = await tx
+    .update(followRequests)
+    .set({ state })
+    .where(requestFrom(fromId, toId))
+    .returning();
   if (answered && state === 'declined') recordWithdrawal(tx, 'follow', fromId, toId);
   await retractNotices(tx, { readerId: toId, fromId, kind: 'follow_requested' });
 }
