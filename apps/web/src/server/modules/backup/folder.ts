@@ -47,12 +47,12 @@ export async function newBackupFile(
   return join(folder, `rafta-${instantFrom(clock).replaceAll(':', '')}${suffix}.jsonl.gz`);
 }
 
+/** It never fails: neither a broken folder nor another user's file may stop a named backup. */
 async function removePartials(folder: string): Promise<void> {
-  for (const entry of await readdir(folder, { withFileTypes: true }).catch(ifMissing([]))) {
+  for (const entry of await readdir(folder, { withFileTypes: true }).catch(() => [])) {
     if (!PARTIAL_FILE.test(entry.name)) continue;
     const file = join(folder, entry.name);
     const target = entry.isSymbolicLink() ? await readlink(file) : '';
-    // One that cannot be removed, such as another user's, must stop no backup.
     await Promise.allSettled(
       [file, target].filter((path) => PARTIAL_FILE.test(path)).map((path) => rm(path)),
     );
