@@ -240,6 +240,34 @@ describe('a forgiving search', () => {
   });
 });
 
+describe('a query that is being typed', () => {
+  const text = (maxLength) => fc.string({ unit: fc.constantFrom(...`aakkun  '`), maxLength });
+
+  it('gives what a first search would, whatever was typed before and whatever the limit', () => {
+    const agrees = fc.property(
+      fc.array(text(12), { minLength: 1, maxLength: 40 }),
+      fc.array(fc.record({ erased: fc.nat(1), typed: text(3) }), { minLength: 8 }),
+      fc.nat(40),
+      (titles, keystrokes, limit) => {
+        // More rows than one block holds.
+        const shelve = () =>
+          Array.from({ length: 600 }, (_, id) =>
+            rowOf(titles[Math.floor((id * titles.length) / 600)], id),
+          );
+        const rows = shelve();
+        let query = '';
+        for (const { erased, typed } of keystrokes) {
+          query = query.slice(0, query.length - erased) + typed;
+          const all = hitsAmong(shelve(), query);
+          const { hits, total } = find({ rows: () => rows }, query, { entities: ['book'], limit });
+          expect({ hits, total }).toEqual({ hits: all.slice(0, limit), total: all.length });
+        }
+      },
+    );
+    fc.assert(agrees, { seed: 1, numRuns: 15 });
+  });
+});
+
 describe('an excerpt', () => {
   const shown = (parts) =>
     parts.map(({ text, matched }) => (matched ? `[${text}]` : text)).join('');

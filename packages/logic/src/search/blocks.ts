@@ -1,13 +1,15 @@
 import type { Book, Row } from '@rafta/types';
 import { BOOK_FIELD_NAMES, BOOK_FIELDS, fieldText, type BookFieldName } from '../books';
-import { Column, isbnText } from './matching';
+import { Column, isbnText, RowMatcher } from './matching';
 
 export type SearchedRow = Book | Row<'quote'> | Row<'note'>;
 
 /** Neighbouring rows, ready to be searched. */
 export interface Block {
   rows: readonly SearchedRow[];
-  columns: Column[];
+  matcher: RowMatcher;
+  /** The list in which these rows were last seen, so that they are compared only once with each. */
+  source: readonly SearchedRow[];
 }
 
 const ROWS_PER_BLOCK = 500;
@@ -56,17 +58,22 @@ const cache = new WeakMap<SearchedRow, Block>();
 export function blockAt(all: readonly SearchedRow[], start: number): Block {
   const first = all[start] as SearchedRow;
   const cached = cache.get(first);
+  if (cached?.source === all) return cached;
   if (cached?.rows.every((row, at) => row === all[start + at])) {
     const next = all[start + cached.rows.length];
-    if (!next || cached.rows.length === ROWS_PER_BLOCK || cache.has(next)) return cached;
+    if (!next || cached.rows.length === ROWS_PER_BLOCK || cache.has(next)) {
+      cached.source = all;
+      return cached;
+    }
   }
   // Ending before the next cached block keeps a deletion from shifting all that follow.
   const most = all.slice(start, start + ROWS_PER_BLOCK);
   const end = most.findIndex((row, at) => at > 0 && cache.has(row));
   const rows = end < 0 ? most : most.slice(0, end);
-  const block = { rows, columns: columnsOf(rows) };
+  const columns = columnsOf(rows);
   // Few queries hold a number, so the ISBNs wait for one.
-  for (const column of block.columns) if (!column.kind.isIsbn) column.prepare();
+  for (const column of columns) if (!column.kind.isIsbn) column.prepare();
+  const block = { rows, matcher: new RowMatcher(rows.length, columns), source: all };
   cache.set(first, block);
   return block;
 }

@@ -1,4 +1,4 @@
-import { placesOf } from './matching';
+import { placesOf } from './places';
 import { searchForm, SEPARATOR } from './searchForm';
 import { CLOSE, NO_FIT, parseQuery } from './terms';
 

@@ -1,45 +1,47 @@
 import { SEPARATOR } from './searchForm';
 
-/** Where `letters` from index `from` end if they stand at `at`, across any word breaks; else -1. */
-export function endOfLetters(text: string, at: number, letters: string, from: number): number {
-  let end = at;
-  for (let index = from; index < letters.length; index++, end++) {
-    while (text[end] === ' ') end++;
-    if (text[end] !== letters[index]) return -1;
-  }
-  return end;
-}
+/** A word as an array, which Hermes reads several times quicker than a string. */
+export type Letters = readonly string[];
 
+/** Whether `letters` from index `from` stand at `at`, across any word breaks. */
 function restStands(
   text: string,
   at: number,
-  letters: string,
+  letters: Letters,
   from: number,
   wholeWord: boolean,
 ): boolean {
-  const end = endOfLetters(text, at, letters, from);
-  return end >= 0 && (!wholeWord || text[end] === ' ');
+  let end = at;
+  for (let index = from; index < letters.length; end++) {
+    const found = text[end];
+    if (found === letters[index]) index++;
+    else if (found !== ' ') return false;
+  }
+  return !wholeWord || text[end] === ' ';
 }
 
-/** Whether `letters` stand at `at` but for one wrong, extra or missing letter, or one swapped pair. */
-export function standsWithSlip(
+/**
+ * The letters before `index` end at `at`, and the one at `index` does not follow. Tells whether one
+ * wrong, extra or missing letter, or one swapped pair, explains that.
+ */
+export function restStandsAfterSlip(
   text: string,
   at: number,
-  letters: string,
+  letters: Letters,
+  index: number,
   wholeWord: boolean,
 ): boolean {
-  let index = 0;
   let place = at;
-  for (let next = at; index < letters.length; next++) {
-    if (text[next] === ' ') continue;
-    if (text[next] !== letters[index]) break;
-    place = next + 1;
-    index++;
-  }
-  if (restStands(text, place, letters, index + 1, wholeWord)) return true;
-  while (text[place] === ' ') place++;
-  if (text[place] === SEPARATOR) return false;
-  const isSwapped = text[place] === letters[index + 1] && text[place + 1] === letters[index];
+  let found = text[place];
+  while (found === ' ') found = text[++place];
+  const following = text[place + 1];
+  const typed = letters[index];
+  const next = letters[index + 1];
+  if ((!next || found === next) && restStands(text, at, letters, index + 1, wholeWord)) return true;
+  if (found === SEPARATOR) return false;
+  // Nearly every word is ruled out here, without a further call.
+  if (next && following !== next && following !== typed && following !== ' ') return false;
+  const isSwapped = found === next && following === typed;
   return (
     restStands(text, place + 1, letters, index + 1, wholeWord) ||
     restStands(text, place + 1, letters, index, wholeWord) ||

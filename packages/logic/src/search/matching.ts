@@ -1,35 +1,35 @@
 import { bareIsbn, normalIsbn } from '../isbn';
+import { PlaceCache, placesOf } from './places';
 import { searchForm, SEPARATOR } from './searchForm';
 import { CLOSE, NO_FIT, parseQuery, type Probe, type Term } from './terms';
 
 interface ColumnKind {
   /** How much a hit counts, from 1 to 31. */
   weight: number;
+  /** No less than `weight`. */
   firstWordWeight?: number;
   /** Its texts come from `isbnText`, and only a number of five digits or more is looked for in them. */
   isIsbn?: boolean;
 }
 
-/** By the row's index in its columns. */
-type Scores = Map<number, number>;
+export interface Scores {
+  /** The indexes of the rows that fit, in no order. */
+  found: number[];
+  /** By a row's index; 0 for one that does not fit. On Hermes a Map is seven times slower. */
+  byRow: Uint16Array;
+}
 
 /** More than the weights of all terms together, so that each exact term outranks any close one. */
 const EXACT_TERM = 2048;
 /** Below one row in so many, cutting out the rows that are left is quicker than scanning all. */
-const SPARSE_ROWS = 8;
-
-/** Where a text holds a part. */
-export function placesOf(text: string, part: string): number[] {
-  const places: number[] = [];
-  for (let at = text.indexOf(part); at >= 0; at = text.indexOf(part, at + 1)) places.push(at);
-  return places;
-}
+const SPARSE_ROWS = 12;
+const EMPTY_ROW = `  ${SEPARATOR}`;
 
 /** One field of many rows as a single string, which is prepared and searched at native speed. */
 export class Column {
   private joined?: string;
-  /** The places of separators and of words' first letters: an index that grows as it is asked for. */
-  private readonly places = new Map<string, number[]>();
+  private places?: PlaceCache;
+  private separators?: number[];
 
   constructor(
     private readonly readTexts: () => readonly (string | null)[],
@@ -47,47 +47,61 @@ export class Column {
   /** Raises `best` for the rows that the term fits. With `among`, only those rows are tried. */
   score(term: Term, best: Scores, among?: Scores): void {
     const probes = this.kind.isIsbn ? term.isbnProbes : term.probes;
-    const text = probes.length > 0 && this.prepare();
-    if (!text) return;
-    const ends = among && this.find(SEPARATOR);
-    if (!among || !ends || among.size * SPARSE_ROWS > ends.length) {
-      return probes.forEach((probe) => this.scan(probe, best, among));
+    if (probes.length === 0 || !this.prepare()) return;
+    if (among && among.found.length * SPARSE_ROWS <= among.byRow.length) {
+      among.found.forEach((row) => this.scanRow(probes, best, row));
+    } else {
+      probes.forEach((probe) => this.scanAll(probe, best, among?.byRow));
     }
-    among.forEach((_, row) => {
-      const own = text.slice((ends[row - 1] ?? -1) + 1, (ends[row] as number) + 1);
-      probes.forEach(({ anchor, fitAt }) => {
-        for (let at = own.indexOf(anchor); at >= 0; at = own.indexOf(anchor, at + 1)) {
-          this.credit(best, row, fitAt(own, at), at === 0);
-        }
-      });
+  }
+
+  private scanRow(probes: Probe[], best: Scores, row: number): void {
+    const ends = this.rowEnds();
+    const start = row > 0 ? (ends[row - 1] as number) + 1 : 0;
+    const text = this.prepare().slice(start, (ends[row] as number) + 1);
+    if (text === EMPTY_ROW) return;
+    probes.forEach(({ anchor, fitAt }) => {
+      for (let at = text.indexOf(anchor); at >= 0; at = text.indexOf(anchor, at + 1)) {
+        const fit = fitAt(text, at);
+        if (fit !== NO_FIT) this.credit(best, row, fit, at === 0);
+      }
     });
   }
 
-  private scan({ anchor, fitAt }: Probe, best: Scores, among?: Scores): void {
+  private scanAll({ anchor, fitAt }: Probe, best: Scores, among?: Uint16Array): void {
     const text = this.prepare();
-    let ends: number[] | undefined;
+    const places = (this.places ??= new PlaceCache(text)).find(anchor);
+    if (places.length === 0) return;
+    const ends = this.rowEnds();
     let row = 0;
-    this.find(anchor).forEach((at) => {
+    let start = 0;
+    let end = ends[0] as number;
+    let credited = NO_FIT;
+    for (let index = 0; index < places.length; index++) {
+      const at = places[index] as number;
+      while (end < at) {
+        start = end + 1;
+        end = ends[++row] as number;
+        credited = NO_FIT;
+      }
+      if (among && among[row] === 0) continue;
       const fit = fitAt(text, at);
-      if (fit === NO_FIT) return;
-      ends ??= this.find(SEPARATOR);
-      while ((ends[row] as number) < at) row++;
-      if (!among || among.has(row))
-        this.credit(best, row, fit, at === 0 || text[at - 1] === SEPARATOR);
-    });
+      if (fit <= credited) continue;
+      this.credit(best, row, fit, at === start);
+      credited = fit;
+    }
   }
 
-  private credit(best: Scores, row: number, fit: number, isFirstWord: boolean): void {
-    if (fit === NO_FIT) return;
+  private credit({ found, byRow }: Scores, row: number, fit: number, isFirstWord: boolean): void {
     const weight = (isFirstWord && this.kind.firstWordWeight) || this.kind.weight;
     const score = weight * fit + (fit === CLOSE ? 0 : EXACT_TERM);
-    if (score > (best.get(row) ?? 0)) best.set(row, score);
+    const before = byRow[row] as number;
+    if (before === 0) found.push(row);
+    if (score > before) byRow[row] = score;
   }
 
-  private find(anchor: string): number[] {
-    const places = this.places.get(anchor) ?? placesOf(this.prepare(), anchor);
-    if (anchor === SEPARATOR || anchor[0] === ' ') this.places.set(anchor, places);
-    return places;
+  private rowEnds(): number[] {
+    return (this.separators ??= placesOf(this.prepare(), SEPARATOR));
   }
 }
 
@@ -98,18 +112,49 @@ export const isbnText = (isbn: string | null): string =>
 export const isCloseMatch = (score: number, terms: readonly Term[]): boolean =>
   score < terms.length * EXACT_TERM;
 
-/** The rows that every term fits, in any of the columns. Each term scores by its best hit. */
-export function scoreRows(columns: readonly Column[], terms: readonly Term[]): Scores {
-  let totals: Scores | undefined;
-  for (const term of terms) {
-    const best: Scores = new Map();
-    for (const column of columns) column.score(term, best, totals);
-    const before = totals;
-    if (before) best.forEach((score, row) => best.set(row, score + (before.get(row) ?? 0)));
-    totals = best;
-    if (best.size === 0) break;
+/** What some terms score together. */
+interface Answer {
+  keys: string[];
+  scores: Scores;
+}
+
+/** Scores rows by their columns. As a query is typed, its finished words are not matched again. */
+export class RowMatcher {
+  /** The last answer, and then the one that it was narrowed from. */
+  private answers: Answer[] = [];
+
+  constructor(
+    private readonly rowCount: number,
+    private readonly columns: readonly Column[],
+  ) {}
+
+  /** The rows that every term fits, in any of the columns. Each term scores by its best hit. */
+  score(terms: readonly Term[]): Scores {
+    const keys = terms.map(({ key }) => key);
+    const known = this.answers.find((answer) => answer.keys.every((key) => keys.includes(key)));
+    let scores = known?.scores;
+    for (const term of terms) {
+      if (scores?.found.length === 0) break;
+      if (!known?.keys.includes(term.key)) scores = this.addTerm(term, scores);
+    }
+    if (scores && known?.keys.length !== keys.length) {
+      this.answers = known ? [{ keys, scores }, known] : [{ keys, scores }];
+    }
+    return scores ?? this.noScores();
   }
-  return totals ?? new Map<number, number>();
+
+  private addTerm(term: Term, before?: Scores): Scores {
+    const best = this.noScores();
+    for (const column of this.columns) column.score(term, best, before);
+    if (before) {
+      for (const row of best.found) (best.byRow[row] as number) += before.byRow[row] as number;
+    }
+    return best;
+  }
+
+  private noScores(): Scores {
+    return { found: [], byRow: new Uint16Array(this.rowCount) };
+  }
 }
 
 /** The items that a query finds by one text each, best first. */
@@ -119,7 +164,8 @@ export function matchTexts<Item>(
   query: string,
 ): Item[] {
   const column = new Column(() => items.map(textOf), { weight: 1 });
-  return [...scoreRows([column], parseQuery(query))]
-    .sort((a, b) => b[1] - a[1] || a[0] - b[0])
-    .map(([index]) => items[index] as Item);
+  const { found, byRow } = new RowMatcher(items.length, [column]).score(parseQuery(query));
+  return found
+    .sort((a, b) => (byRow[b] as number) - (byRow[a] as number) || a - b)
+    .map((index) => items[index] as Item);
 }

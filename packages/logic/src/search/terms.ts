@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit';
 import { bareIsbn, normalIsbn } from '../isbn';
-import { endOfLetters, standsWithSlip } from './letters';
+import { restStandsAfterSlip } from './letters';
 import { searchForm } from './searchForm';
 
 // How well a term fits a text. All above CLOSE are exact hits.
@@ -20,6 +20,8 @@ export interface Probe {
 
 /** A word of a query. */
 export interface Term {
+  /** Equal for two terms only if they fit the same texts equally well. */
+  key: string;
   probes: Probe[];
   isbnProbes: Probe[];
   /** A text that fits holds one of these once its spaces are removed. */
@@ -52,29 +54,46 @@ function wordProbes(letters: string, isStem: boolean): Probe[] {
   const reach = letters.length;
   const forgiving = maySlip(letters);
   const slipsInWholeWord = isStem || reach < MIN_LETTERS_FOR_SLIP_IN_START;
-  const slipFit = (text: string, start: number): number =>
-    standsWithSlip(text, start, letters, slipsInWholeWord) ? CLOSE : NO_FIT;
+  const wanted = letters.split('');
 
-  function fitAt(text: string, space: number): number {
-    const end = endOfLetters(text, space + 2, letters, 1);
-    if (end >= 0) {
+  /** For a word whose first `from` letters are known to end `offset` after the anchor's start. */
+  const fitAfter =
+    (offset: number, from: number): Probe['fitAt'] =>
+    (text, anchorAt) => {
+      const at = anchorAt + offset;
+      let end = at;
+      for (let place = at, index = from; index < reach; place++) {
+        const found = text[place];
+        if (found === wanted[index]) {
+          end = place + 1;
+          index++;
+        } else if (found !== ' ') {
+          const isClose =
+            forgiving && restStandsAfterSlip(text, end, wanted, index, slipsInWholeWord);
+          return isClose ? CLOSE : NO_FIT;
+        }
+      }
       if (text[end] === ' ') return isStem ? WORD_START : WHOLE_WORD;
-      const isInOneWord = end === space + 1 + reach;
-      if (!isStem && (isInOneWord || reach >= MIN_LETTERS_ACROSS_BREAK)) return WORD_START;
-    }
-    return forgiving ? slipFit(text, space + 1) : NO_FIT;
-  }
+      const isInOneWord = end - at === reach - from;
+      if (!isStem) return isInOneWord || reach >= MIN_LETTERS_ACROSS_BREAK ? WORD_START : NO_FIT;
+      // The stem may lack the word's last letter.
+      return forgiving && text[end + 1] === ' ' ? CLOSE : NO_FIT;
+    };
   const firstTwo = letters.slice(0, 2);
-  const probes = [{ anchor: ` ${firstTwo}`, fitAt, reach }];
-  if (reach > 1) probes.push({ anchor: ` ${letters[0]} `, fitAt, reach });
+  const known = firstTwo.length;
+  const probes = [{ anchor: ` ${firstTwo}`, fitAt: fitAfter(1 + known, known), reach }];
+  if (reach > 1) probes.push({ anchor: ` ${letters[0]} `, fitAt: fitAfter(2, 1), reach });
   if (forgiving) {
-    // A slip in the first two letters leaves all from the fourth as they are.
+    const fitAtStart = fitAfter(0, 0);
+    // A slip in the first two letters leaves all from the fourth as they are, after the third or second.
     probes.push({
       anchor: letters.slice(3) + (slipsInWholeWord ? ' ' : ''),
       fitAt: (text, at) => {
+        const before = text[at - 1];
+        if (before !== wanted[2] && before !== wanted[1]) return NO_FIT;
         const start = wordStartAt(text, at);
         const isEarly = at - start <= 4 && !text.startsWith(firstTwo, start);
-        return isEarly ? slipFit(text, start) : NO_FIT;
+        return isEarly && fitAtStart(text, start) !== NO_FIT ? CLOSE : NO_FIT;
       },
       reach: 1,
     });
@@ -135,7 +154,8 @@ function termOf(parts: string[], earlier: string[]): Term {
     fitAt: () => WHOLE_WORD,
     reach: 1,
   }));
-  return { probes, isbnProbes, fragments: uniq(fragments) };
+  const key = [...earlier, parts.join("'")].join(' ');
+  return { key, probes, isbnProbes, fragments: uniq(fragments) };
 }
 
 function typedWords(query: string): string[] {

@@ -1,4 +1,4 @@
-import { Column, isCloseMatch, scoreRows, type Term } from '@rafta/logic/search';
+import { Column, isCloseMatch, RowMatcher, type Term } from '@rafta/logic/search';
 import { and, or, sql, type SQL } from 'drizzle-orm';
 import { contains, type Database } from '../../../platform/db/database';
 import { sharedBooks } from '../../../platform/db/tables/circles';
@@ -47,9 +47,9 @@ export async function searchSharedBooks(
       new Column(() => rows.map((row) => row.words), { weight: 1 }),
       new Column(() => rows.map((row) => row.isbn), { weight: 1, isIsbn: true }),
     ];
-    const scores = scoreRows(columns, terms);
+    const { byRow } = new RowMatcher(rows.length, columns).score(terms);
     rows.forEach((row, at) => {
-      const score = scores.get(at);
+      const score = byRow[at];
       if (score) (isCloseMatch(score, terms) ? close : exact).push(row);
     });
     const last = rows[size - 1];
