@@ -1,5 +1,14 @@
 import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import { fonts } from '@rafta/tokens';
+import { fromRoot } from '../paths';
 import { findProgram, installPackage } from '../systemPackages';
+
+/** The regular and the strong font, as plain arrays that can travel to Hermes. */
+export const printFontFiles = (): number[][] =>
+  [fonts.text, fonts.display].map((name) => [
+    ...readFileSync(fromRoot(`apps/mobile/assets/fonts/${name}.ttf`)),
+  ]);
 
 function runPoppler(program: string, args: string[], pdf: Uint8Array): Buffer {
   if (!findProgram([program])) installPackage('poppler-utils');

@@ -1,7 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { Suspense } from 'react';
-import { BarChart } from '@/components/display/BarChart';
+import { BarChart } from '@/components/display/Charts';
 import { canDraw3D } from '@/device/graphics';
 import { lazyScreen } from '@/navigation/screenTable';
 import { RoomWalkScreen } from '@/screens/room/RoomWalkScreen';

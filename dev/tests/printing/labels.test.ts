@@ -1,10 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { derivedId } from '@rafta/logic/ids';
 import { labelledShelfId, labelLink } from '@rafta/logic/moving';
-import { fonts } from '@rafta/tokens';
 import { expect, test } from 'vitest';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
-import { pdfText, renderPdfPage } from '../../formats/renderPdf';
+import { pdfText, printFontFiles, renderPdfPage } from '../../formats/renderPdf';
 import { HERMES_MISSING, runOnHermes } from '../../hermes/runOnHermes';
 import { fromRoot } from '../../paths';
 import labelWork from './labelWork';
@@ -28,9 +27,7 @@ const labels = ids.map((id, nth) => {
   const [name, detail] = WORDS[nth] ?? [`Koli ${nth}`, ''];
   return { link: labelLink(id), name, detail };
 });
-const fontFiles = [fonts.text, fonts.display].map((name) => [
-  ...readFileSync(fromRoot(`apps/mobile/assets/fonts/${name}.ttf`)),
-]);
+const fontFiles = printFontFiles();
 
 test.for(['Node', 'Hermes'])(
   'a sheet made on %s keeps Turkish letters, and a picture of it gives every label back',

@@ -59,6 +59,8 @@ export const size = {
   thumb: 13,
   ring: 72,
   ringStroke: 8,
+  donut: 124,
+  chart: 144,
   swatch: 48,
   switchWidth: 46,
   switchHeight: 28,

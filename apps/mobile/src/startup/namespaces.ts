@@ -22,6 +22,7 @@ export * as scan from '@/features/add/strings/scan';
 export * as verdict from '@/features/add/strings/verdict';
 export * as wishes from '@/features/add/strings/wishes';
 export * as names from '@/features/collection/strings/names';
+export * as overview from '@/features/collection/strings/overview';
 export * as librarian from '@/features/librarian/strings/librarian';
 export * as browse from '@/features/library/strings/browse';
 export * as copies from '@/features/library/strings/copies';

@@ -1,2 +1,3 @@
+export * from './inventoryPdf';
 export * from './labelSheet';
 export * from './printout';

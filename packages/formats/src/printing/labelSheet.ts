@@ -2,13 +2,8 @@ import { fill, grayscale, rectangle, type PDFPage } from '@cantoo/pdf-lib';
 import { chunk } from 'es-toolkit';
 import { encode } from 'uqr';
 import type { OnStep } from '../files';
-import {
-  createPrintout,
-  POINTS_PER_MM,
-  wrapText,
-  type PrintOptions,
-  type Printout,
-} from './printout';
+import { createPrintout, POINTS_PER_MM, type PrintOptions, type Printout } from './printout';
+import { placeLine } from './Typesetter';
 
 export interface Label {
   /** What its QR code holds. */
@@ -29,8 +24,9 @@ const RIGHT_PADDING = 4 * POINTS_PER_MM;
 /** The blank border that the QR standard asks for. */
 const QUIET_MODULES = 4;
 const LINE_HEIGHT = 1.25;
-const NAME = { size: 20, maxLines: 2 };
-const DETAIL = { size: 11, maxLines: 2 };
+const TEXT_WIDTH = WIDTH - HEIGHT - RIGHT_PADDING;
+const NAME = { weight: 'strong', size: 20, width: TEXT_WIDTH, maxLines: 2 } as const;
+const DETAIL = { weight: 'regular', size: 11, width: TEXT_WIDTH, maxLines: 2 } as const;
 
 function drawCode(page: PDFPage, link: string, left: number, top: number): void {
   // Level Q still reads with a quarter of it scuffed or under tape.
@@ -45,7 +41,12 @@ function drawCode(page: PDFPage, link: string, left: number, top: number): void 
   page.pushOperators(...modules, fill());
 }
 
-function drawLabel(page: PDFPage, fonts: Printout['fonts'], label: Label, index: number): void {
+function drawLabel(
+  page: PDFPage,
+  { typesetter, write }: Printout,
+  label: Label,
+  index: number,
+): void {
   const sheetWidth = COLUMNS * (WIDTH + COLUMN_GAP) - COLUMN_GAP;
   const left = (page.getWidth() - sheetWidth) / 2 + (index % COLUMNS) * (WIDTH + COLUMN_GAP);
   const top = (page.getHeight() + ROWS * HEIGHT) / 2 - Math.floor(index / COLUMNS) * HEIGHT;
@@ -60,15 +61,11 @@ function drawLabel(page: PDFPage, fonts: Printout['fonts'], label: Label, index:
   });
   drawCode(page, label.link, left, top);
 
-  const width = WIDTH - HEIGHT - RIGHT_PADDING;
-  const lines = [
-    { text: label.name, font: fonts.strong, width, ...NAME },
-    { text: label.detail, font: fonts.regular, width, ...DETAIL },
-  ].flatMap((box) => wrapText(box.text, box).map((text) => ({ ...box, text })));
+  const lines = [...typesetter.wrap(label.name, NAME), ...typesetter.wrap(label.detail, DETAIL)];
   let y = top - (HEIGHT - lines.reduce((sum, { size }) => sum + size * LINE_HEIGHT, 0)) / 2;
-  for (const { text, font, size } of lines) {
-    page.drawText(text, { x: left + HEIGHT, y: y - size, font, size });
-    y -= size * LINE_HEIGHT;
+  for (const line of lines) {
+    write(page, [placeLine(line, left + HEIGHT, y - line.size)]);
+    y -= line.size * LINE_HEIGHT;
   }
 }
 
@@ -78,13 +75,13 @@ export async function labelSheet(
   options: PrintOptions,
   onStep?: OnStep,
 ): Promise<Uint8Array> {
-  const { document, fonts, addPage } = await createPrintout(options);
+  const printout = await createPrintout(options);
   for (const onPage of chunk(labels, LABELS_PER_PAGE)) {
-    const page = addPage();
+    const page = printout.addPage();
     for (const [index, label] of onPage.entries()) {
-      drawLabel(page, fonts, label, index);
+      drawLabel(page, printout, label, index);
       await onStep?.();
     }
   }
-  return document.save();
+  return printout.document.save();
 }

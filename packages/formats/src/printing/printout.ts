@@ -1,9 +1,10 @@
-import { PageSizes, PDFDocument, type PDFFont, type PDFPage } from '@cantoo/pdf-lib';
+import { PageSizes, PDFDocument, PDFName, type PDFFont, type PDFPage } from '@cantoo/pdf-lib';
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { Typesetter, WEIGHTS, type Weight } from './Typesetter';
 
 export const POINTS_PER_MM = 72 / 25.4;
 
-type Weight = 'regular' | 'strong';
+const MIN_LENGTH_TO_COMPRESS = 2000;
 
 /** TrueType files. PDF's built-in fonts lack ğ, ı, İ and ş. */
 export type FontFiles = Record<Weight, Uint8Array>;
@@ -16,9 +17,11 @@ export interface PrintOptions {
 
 export interface Printout {
   document: PDFDocument;
-  fonts: Record<Weight, PDFFont>;
+  typesetter: Typesetter;
   /** An upright A4 page. Its origin is at the bottom left. */
   addPage: () => PDFPage;
+  /** Adds drawing operators, such as those of `placeLine`, to a page. */
+  write: (page: PDFPage, operators: string[]) => void;
 }
 
 /** An empty PDF. Only the letters that it comes to use are embedded. */
@@ -35,37 +38,18 @@ export async function createPrintout({
   if ('HermesInternal' in globalThis) Object.assign(globalThis, { TextDecoder });
   document.registerFontkit(await import('@cantoo/fontkit'));
   const embed = (file: Uint8Array): Promise<PDFFont> => document.embedFont(file, { subset: true });
+  const fonts = { regular: await embed(fontFiles.regular), strong: await embed(fontFiles.strong) };
+  const { context } = document;
   return {
     document,
-    fonts: { regular: await embed(fontFiles.regular), strong: await embed(fontFiles.strong) },
+    typesetter: new Typesetter(fonts),
     addPage: () => document.addPage(PageSizes.A4),
+    write({ node }, operators) {
+      for (const weight of WEIGHTS) node.setFontDictionary(PDFName.of(weight), fonts[weight].ref);
+      const content = `${operators.join('\n')}\n`;
+      const isShort = content.length < MIN_LENGTH_TO_COMPRESS;
+      const stream = isShort ? context.stream(content) : context.flateStream(content);
+      node.addContentStream(context.register(stream));
+    },
   };
-}
-
-export interface TextBox {
-  font: PDFFont;
-  size: number;
-  width: number;
-  maxLines: number;
-}
-
-/** Breaks text into lines, ending in "…" if it is cut. A letter that the font lacks becomes "?". */
-export function wrapText(text: string, { font, size, width, maxLines }: TextBox): string[] {
-  const known = font.getCharacterSet();
-  const fits = (line: string): boolean => font.widthOfTextAtSize(line, size) <= width;
-  let rest = Array.from(text.normalize().replace(/\s+/g, ' ').trim(), (letter) =>
-    known.includes(letter.codePointAt(0) ?? 0) ? letter : '?',
-  ).join('');
-  const lines: string[] = [];
-  while (!fits(rest)) {
-    const ending = lines.length + 1 === maxLines ? '…' : '';
-    let length = 1;
-    while (fits(rest.slice(0, length + 1) + ending)) length++;
-    if (ending) return [...lines, rest.slice(0, length).trimEnd() + ending];
-    const space = rest.lastIndexOf(' ', length);
-    const end = space > 0 ? space : length;
-    lines.push(rest.slice(0, end));
-    rest = rest.slice(end).trimStart();
-  }
-  return rest ? [...lines, rest] : lines;
 }

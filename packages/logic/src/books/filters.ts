@@ -16,6 +16,7 @@ export const FACETS = [
   'tag',
   'topic',
   'language',
+  'decade',
   'format',
   'ownership',
 ] as const;
@@ -43,9 +44,13 @@ const VALUES: Record<Facet, (book: Book, library: Library) => string[] | string 
   tag: (book) => book.tags,
   topic: (book) => book.topics,
   language: (book) => book.language,
+  decade: ({ year }) => (year === null ? null : String(Math.floor(year / 10) * 10)),
   format: (book) => book.format,
   ownership: (book) => book.ownership,
 };
+
+/** A filter names a decade by its first year. */
+export const decadeName = (decade: string): string => `${decade}–${Number(decade) + 9}`;
 
 export const facetsIn = (filter: BookFilter): Facet[] => FACETS.filter((facet) => filter[facet]);
 

@@ -18,7 +18,7 @@ const descending = (value: number): string => String(2e15 - value);
 
 const byTitle = (book: Book): string => titleKey(book.title, book.language);
 const thenTitle = (first: string, book: Book): string => `${first}\t${byTitle(book)}`;
-const arrivalOf = (book: Book): string => book.acquiredOn ?? book.addedAt.slice(0, 10);
+export const arrivalOf = (book: Book): string => book.acquiredOn ?? book.addedAt.slice(0, 10);
 
 const KEYS: Record<BookSort, (book: Book) => string> = {
   added: (book) => descending(Date.parse(arrivalOf(book))) + descending(Date.parse(book.addedAt)),

@@ -1,7 +1,10 @@
+export * from './inventory';
 export * from './names';
+export * from './overview';
 export * from './renaming';
 export * from './sameWork';
 export * from './seriesVolumes';
+export type { Spending } from './spending';
 export * from './suggestions';
 export * from './verdict';
 export * from './wishedBooks';

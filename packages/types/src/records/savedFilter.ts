@@ -20,6 +20,11 @@ export const savedFilter = recordKind(
     tag: tags.element.nullable(),
     topic: topics.element.nullable(),
     language,
+    /** Its first year. */
+    decade: z
+      .string()
+      .regex(/^-?\d{0,3}0$/)
+      .nullable(),
     format: format.nullable(),
     ownership: ownership.nullable(),
   },
@@ -35,6 +40,7 @@ export const savedFilter = recordKind(
       tag: null,
       topic: null,
       language: null,
+      decade: null,
       format: null,
       ownership: null,
     },

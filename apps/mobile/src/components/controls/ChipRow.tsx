@@ -1,9 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { makeStyles, useLayout } from '@/theme';
 import { Text } from '../text/Text';
 
-interface Props {
+type ScrollProps = Pick<
+  ScrollViewProps,
+  'onContentSizeChange' | 'onScroll' | 'scrollEventThrottle'
+>;
+
+interface Props extends ScrollProps {
+  ref?: Ref<ScrollView>;
   label?: string;
   /** Breaks into lines instead of scrolling, as in a sheet or form. */
   wrap?: boolean;
@@ -12,7 +18,7 @@ interface Props {
   children: ReactNode;
 }
 
-export function ChipRow({ label, wrap, bleed, children }: Props): ReactElement {
+export function ChipRow({ label, wrap, bleed, children, ...scroll }: Props): ReactElement {
   const styles = useStyles();
   const { gutter } = useLayout();
   if (wrap)
@@ -30,6 +36,7 @@ export function ChipRow({ label, wrap, bleed, children }: Props): ReactElement {
       keyboardShouldPersistTaps="handled"
       style={[styles.strip, bleed && { marginHorizontal: -gutter }]}
       contentContainerStyle={[styles.chips, { paddingHorizontal: gutter }]}
+      {...scroll}
     >
       {children}
     </ScrollView>

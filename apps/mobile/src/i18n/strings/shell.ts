@@ -1,5 +1,7 @@
 export const en = {
   percent: '{{value}}%',
+  scrollOn: 'Scroll right',
+  scrollToStart: 'Scroll to the first',
   list: '{{first}} and {{last}}',
   tabs: {
     Library: 'Library',
@@ -29,6 +31,8 @@ export const en = {
 
 export const tr: typeof en = {
   percent: '%{{value}}',
+  scrollOn: 'Sağa kaydır',
+  scrollToStart: 'Başa kaydır',
   list: '{{first}} ve {{last}}',
   tabs: {
     Library: 'Kütüphane',

@@ -16,4 +16,8 @@ export const collectionScreens = {
     ),
     path: 'names/suggestions',
   },
+  CollectionOverview: {
+    component: lazyScreen(() => import('@/screens/collection/OverviewScreen'), 'OverviewScreen'),
+    path: 'overview',
+  },
 } satisfies ScreenTable;

@@ -1,7 +1,9 @@
+import type { BookFilter } from '@rafta/logic/books';
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
 import { BookCollection } from '@/features/library/browse/BookCollection';
 import { BooksTopBar } from '@/features/library/browse/BooksTopBar';
+import { useLinkedFilter } from '@/features/library/browse/bookView';
 import { SavedFilters } from '@/features/library/browse/SavedFilters';
 import { StatusChips } from '@/features/library/browse/StatusChips';
 import { useShownBooks } from '@/features/library/browse/useShownBooks';
@@ -9,9 +11,11 @@ import { ViewControls } from '@/features/library/browse/ViewControls';
 import { LendBooksSheet } from '@/features/people/loans/LendSheet';
 import { SelectionActions } from '@/entities/selection/SelectionActions';
 import { useSelection } from '@/entities/selection/useSelection';
+import type { ScreenProps } from '@/lib/navigation';
 import { useCount } from '@/state/records';
 
-export function BooksScreen(): ReactElement {
+export function BooksScreen({ route }: ScreenProps<BookFilter | undefined>): ReactElement {
+  useLinkedFilter(route.params);
   const shown = useShownBooks();
   const selection = useSelection();
   const hasBooks = useCount('book') > 0;

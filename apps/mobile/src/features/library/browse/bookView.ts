@@ -1,4 +1,6 @@
-import type { BookFilter, BookSort } from '@rafta/logic/books';
+import { countConditions, type BookFilter, type BookSort } from '@rafta/logic/books';
+import { useLayoutEffect } from 'react';
+import { create } from 'zustand';
 import { deviceStore } from '@/state/deviceStore';
 import { useLibraryValue } from '@/state/records';
 import { useMyId } from '@/state/session';
@@ -25,17 +27,32 @@ const NOTHING_CHOSEN: StoredView = {};
 // A filter names a reader's own rooms and tags, so the next reader to sign in must not get it.
 const useLastView = deviceStore('bookView', { readerId: '', view: NOTHING_CHOSEN });
 
+const useLinked = create<{ filter?: BookFilter }>(() => ({}));
+
+/** While the caller is open, a link's filter stands in for the one that the reader left. */
+export function useLinkedFilter(filter: BookFilter | undefined): void {
+  useLayoutEffect(() => {
+    if (!filter || countConditions(filter) === 0) return undefined;
+    useLinked.setState({ filter });
+    return () => useLinked.setState({ filter: undefined });
+  }, [filter]);
+}
+
 export function useBookView(): [view: BookView, change: (changes: Partial<BookView>) => void] {
   const readerId = useMyId();
   const stored = useLastView((last) => (last.readerId === readerId ? last.view : NOTHING_CHOSEN));
+  const linked = useLinked(({ filter }) => filter);
   const isLong = useLibraryValue((library) => library.count('book') >= MIN_LONG_LIST);
   const view: BookView = {
     layout: stored.layout ?? (isLong ? 'dense' : 'grid'),
     sort: stored.sort ?? 'added',
     reversed: stored.reversed ?? false,
-    filter: { ...stored.filter, status: stored.status ?? undefined },
+    filter: linked ?? { ...stored.filter, status: stored.status ?? undefined },
   };
-  function change(changes: Partial<BookView>): void {
+  function change(chosen: Partial<BookView>): void {
+    const { filter = linked, ...rest } = chosen;
+    if (linked) useLinked.setState({ filter });
+    const changes: Partial<BookView> = linked ? rest : chosen;
     const { status } = changes.filter ?? stored;
     useLastView.setState({ readerId, view: { ...stored, ...changes, status } });
   }

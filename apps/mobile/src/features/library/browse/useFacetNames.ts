@@ -1,4 +1,4 @@
-import { NO_ROOM, type Facet } from '@rafta/logic/books';
+import { decadeName, NO_ROOM, type Facet } from '@rafta/logic/books';
 import type { BookStatus } from '@rafta/types';
 import { useTranslation } from 'react-i18next';
 import { useLibrary } from '@/state/records';
@@ -19,6 +19,7 @@ export function useFacetNames(): Record<Facet, (value: string) => string> {
     tag: String,
     topic: topicName,
     language: languageName,
+    decade: decadeName,
     format: (format) => choiceNames.format[format] ?? format,
     ownership: (ownership) => choiceNames.ownership[ownership] ?? ownership,
   };

@@ -2,6 +2,7 @@ import { goneBooks } from '@rafta/logic/books';
 import { unplacedBooks } from '@rafta/logic/shelving';
 import type { LucideIcon } from 'lucide-react-native';
 import BookCopy from 'lucide-react-native/icons/book-copy';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
 import HandHeart from 'lucide-react-native/icons/hand-heart';
 import Heart from 'lucide-react-native/icons/heart';
 import Inbox from 'lucide-react-native/icons/inbox';
@@ -13,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '@/components/controls/Chip';
 import { ChipRow } from '@/components/controls/ChipRow';
+import { PagedChipRow } from '@/components/controls/PagedChipRow';
 import { useNavigation } from '@/lib/navigation';
 import { useLibrary } from '@/state/records';
 import { makeStyles, useLayout } from '@/theme';
@@ -69,6 +71,12 @@ export function LibraryLinks(): ReactElement {
       onPress: () => navigation.navigate('CollectionIndex'),
     },
     {
+      icon: ChartPie,
+      label: t('browse:overview'),
+      hidden: isEmpty,
+      onPress: () => navigation.navigate('CollectionOverview'),
+    },
+    {
       icon: HandHeart,
       label: t('copies:gone.title'),
       count: gone,
@@ -82,15 +90,20 @@ export function LibraryLinks(): ReactElement {
       onPress: () => navigation.navigate('Duplicates'),
     },
   ];
+  const chips = links.map(
+    ({ hidden, count, ...link }) =>
+      !hidden && <Chip key={link.label} count={count || undefined} {...link} />,
+  );
 
   return (
     <View style={[styles.bar, wraps && { paddingHorizontal: gutter }]}>
-      <ChipRow label={t('links')} wrap={wraps}>
-        {links.map(
-          ({ hidden, count, ...link }) =>
-            !hidden && <Chip key={link.label} count={count || undefined} {...link} />,
-        )}
-      </ChipRow>
+      {wraps ? (
+        <ChipRow wrap label={t('links')}>
+          {chips}
+        </ChipRow>
+      ) : (
+        <PagedChipRow label={t('links')}>{chips}</PagedChipRow>
+      )}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 export const en = {
   ownCheck: 'Do I own it?',
   names: 'Series and authors',
+  overview: 'At a glance',
   all: 'All',
   layout: { heading: 'Layout', grid: 'Large covers', dense: 'Small covers', list: 'List' },
   emptyMessage: 'Start with the one nearest to you.',
@@ -53,6 +54,7 @@ export const en = {
     format: 'Format',
     ownership: 'Ownership',
     language: 'Language',
+    decade: 'Published',
     topic: 'Topic',
     tag: 'Tag',
     lent: 'Lent out',
@@ -65,6 +67,7 @@ export const en = {
 export const tr: typeof en = {
   ownCheck: 'Bende var mı?',
   names: 'Seriler ve yazarlar',
+  overview: 'Bir bakışta',
   all: 'Tümü',
   layout: { heading: 'Görünüm', grid: 'Büyük kapaklar', dense: 'Küçük kapaklar', list: 'Liste' },
   emptyMessage: 'Elinin altındaki ilk kitapla başla.',
@@ -117,6 +120,7 @@ export const tr: typeof en = {
     format: 'Biçim',
     ownership: 'Sahiplik',
     language: 'Dil',
+    decade: 'Basım yılı',
     topic: 'Konu',
     tag: 'Etiket',
     lent: 'Ödünç verilenler',

@@ -3,7 +3,7 @@ import type { Ranked } from '@rafta/types/endpoints/community';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BarChart } from '@/components/display/BarChart';
+import { BarChart } from '@/components/display/Charts';
 import { Card } from '@/components/layout/Card';
 import { Meta } from '@/components/text/Meta';
 import { Text } from '@/components/text/Text';

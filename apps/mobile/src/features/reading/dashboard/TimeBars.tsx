@@ -1,8 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { BarChart } from '@/components/display/BarChart';
-import { Measured } from '@/components/layout/Measured';
+import { BarChart, Plot } from '@/components/display/Charts';
 import { Meta } from '@/components/text/Meta';
 import { useLanguage } from '@/i18n';
 import { useFormat } from '@/i18n/useFormat';
@@ -93,19 +92,11 @@ export const TimeBars = memo(function TimeBars({
   bars: readonly TimeBar[];
 }): ReactElement {
   const { formatTimeSpent } = useFormat();
-  const { size } = useTheme();
   useLanguage();
   const spoken = bars.map(({ name, seconds }) => `${name}: ${formatTimeSpent(seconds)}`).join(', ');
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={spoken}
-      style={{ height: size.coverStrip, pointerEvents: 'none' }}
-    >
-      <Measured>
-        {(width, height) => <BarPlot bars={bars} width={width} height={height} />}
-      </Measured>
-    </View>
+    <Plot label={spoken}>
+      {(width, height) => <BarPlot bars={bars} width={width} height={height} />}
+    </Plot>
   );
 }, isEqual);

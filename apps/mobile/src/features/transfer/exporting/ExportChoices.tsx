@@ -1,4 +1,6 @@
+import { isOwned } from '@rafta/logic/collection';
 import Archive from 'lucide-react-native/icons/archive';
+import Printer from 'lucide-react-native/icons/printer';
 import Quote from 'lucide-react-native/icons/quote';
 import Table from 'lucide-react-native/icons/table';
 import type { ReactElement } from 'react';
@@ -10,13 +12,14 @@ import { Notice } from '@/components/feedback/Notice';
 import { ProgressBar } from '@/components/display/Progress';
 import { SettingsGroup } from '@/components/lists/SettingsGroup';
 import { SettingsItem } from '@/components/lists/SettingsItem';
-import { useCount } from '@/state/records';
+import { useCount, useRows } from '@/state/records';
 import { useTheme } from '@/theme';
 import { EXPORT_FILES, useExport } from './useExport';
 
 const CHOICES = [
   { kind: 'archive', icon: Archive },
   { kind: 'table', icon: Table },
+  { kind: 'inventory', icon: Printer },
   { kind: 'writings', icon: Quote },
 ] as const;
 
@@ -27,6 +30,7 @@ export function ExportChoices(): ReactElement {
   const hasContent = {
     archive: true,
     table: useCount('book') > 0,
+    inventory: useRows('book').some(isOwned),
     writings: useCount('quote') + useCount('note') + useCount('review') > 0,
   };
   const covers = running?.covers;
@@ -52,9 +56,9 @@ export function ExportChoices(): ReactElement {
             disabled={running !== null || !hasContent[kind]}
             onPress={running?.kind === kind ? undefined : () => start(kind)}
           >
-            {running?.kind === kind && covers && (
+            {running?.kind === kind && running.progress !== undefined && (
               <>
-                <ProgressBar value={covers.done / covers.total} label={status} />
+                <ProgressBar value={running.progress} label={status} />
                 <Button compact variant="muted" label={t('common:cancel')} onPress={cancel} />
               </>
             )}

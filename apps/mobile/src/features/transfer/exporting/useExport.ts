@@ -13,16 +13,18 @@ import { currentToday } from '@/state/today';
 import { wholeLibrary } from '../wholeLibrary';
 import { useFeelingName } from '@/entities/review/useFeelingName';
 import { buildArchive } from './buildArchive';
+import { useInventoryPdf } from './useInventoryPdf';
 
 export const EXPORT_FILES = {
   table: { extension: 'csv', type: 'text/csv' },
   writings: { extension: 'md', type: 'text/markdown' },
+  inventory: { extension: 'pdf', type: 'application/pdf' },
   archive: { extension: 'zip', type: 'application/zip' },
 };
 type ExportKind = keyof typeof EXPORT_FILES;
 
 interface Exporter {
-  running: { kind: ExportKind; covers?: { done: number; total: number } } | null;
+  running: { kind: ExportKind; progress?: number; covers?: { done: number; total: number } } | null;
   /** Of the latest archive. */
   missingCovers: number;
   start: (kind: ExportKind) => Promise<void>;
@@ -33,6 +35,7 @@ export function useExport(): Exporter {
   const { t } = useTranslation('exporting');
   const language = useLanguage();
   const feeling = useFeelingName();
+  const writeInventory = useInventoryPdf();
   const task = useAbortable();
   const [running, setRunning] = useState<Exporter['running']>(null);
   const [missingCovers, setMissingCovers] = useState(0);
@@ -49,12 +52,15 @@ export function useExport(): Exporter {
 
   async function bytesOf(kind: ExportKind, signal: AbortSignal): Promise<Uint8Array> {
     const library = await wholeLibrary();
+    if (kind === 'inventory') {
+      return writeInventory(library, signal, (progress) => setRunning({ kind, progress }));
+    }
     if (kind !== 'archive') {
       const text = kind === 'table' ? bookTable(library, language) : markdownOf(library);
       return encodeText(await runTask(text, signal));
     }
     const archive = await buildArchive(library, signal, (done, total) =>
-      setRunning({ kind, covers: { done, total } }),
+      setRunning({ kind, progress: done / total, covers: { done, total } }),
     );
     if (!signal.aborted) setMissingCovers(archive.missingCovers);
     return archive.bytes;
