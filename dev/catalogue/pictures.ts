@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { spineOf } from '@rafta/logic/shelving';
@@ -36,4 +37,13 @@ export async function coverPng({
     <text x="32" y="56" font-size="22">${escape(authors[0] ?? '')}</text>
     <text y="80" font-size="42" font-weight="bold">${lines.join('')}</text></svg>`;
   return sharp(Buffer.from(svg)).png().toBuffer();
+}
+
+/** Unlike any other, and about 0.4 MB once stored. */
+export async function noisyPicture(): Promise<Buffer> {
+  const { default: sharp } = await import('sharp');
+  const raw = { width: 800, height: 800, channels: 3 } as const;
+  return sharp(randomBytes(raw.width * raw.height * raw.channels), { raw })
+    .jpeg({ quality: 82 })
+    .toBuffer();
 }

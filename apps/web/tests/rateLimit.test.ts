@@ -1,5 +1,5 @@
 import { requestCode, verifyCode } from '@rafta/types/endpoints/account';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { batchedRateLimit } from '../src/server/platform/http/batchedRateLimit';
 import { limitRate, networkOf } from '../src/server/platform/http/rateLimit';
 import { HOUR, MINUTE } from '../src/server/platform/services/clock';
@@ -55,6 +55,19 @@ it('ignores X-Forwarded-For by default', async () => {
   const server = await serverForTest({ settings: { RAFTA_CODES_PER_HOUR: '1' } });
   expect(await askVia(server, '192.0.2.1')).toBe(204);
   expect(await askVia(server, '192.0.2.2')).toBe(429);
+});
+
+it.each([
+  ['', 1],
+  ['loopback', 0],
+])('with trusted proxies "%s", warns of forwarded requests %i times', async (proxies, times) => {
+  const server = await serverForTest({ settings: { RAFTA_TRUSTED_PROXIES: proxies } });
+  const warn = vi.spyOn(server.context.log, 'warn').mockReturnValue();
+  await server.signIn(newEmail());
+  expect(warn).not.toHaveBeenCalled();
+  for (const address of ['192.0.2.1', '192.0.2.2']) await askVia(server, address);
+  const line = [expect.stringContaining('RAFTA_TRUSTED_PROXIES is not set')];
+  expect(warn.mock.calls).toEqual(Array(times).fill(line));
 });
 
 it('believes only the hop that a trusted proxy added', async () => {

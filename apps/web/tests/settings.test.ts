@@ -5,7 +5,8 @@ it('listens on loopback and trusts no proxy unless told otherwise', () => {
   const settings = readSettings({ RAFTA_PORT: '', RAFTA_DATABASE_URL: '' });
   expect(settings).toMatchObject({ RAFTA_HOST: '127.0.0.1', RAFTA_PORT: 3000 });
   expect(settings.RAFTA_DATABASE_URL).toBeUndefined();
-  expect(settings.RAFTA_TRUSTED_PROXIES('127.0.0.1', 0)).toBe(false);
+  expect(settings.RAFTA_TRUSTED_PROXIES).toBeUndefined();
+  expect(settings).toMatchObject({ RAFTA_READER_RECORDS_MB: 250, RAFTA_READER_PICTURES_MB: 2048 });
 });
 
 it.each([

@@ -87,6 +87,8 @@ export const REFUSAL_CODES = [
   'book_limit',
   'book_locked',
   'library_full',
+  'storage_full',
+  'book_full',
 ] as const;
 export type RefusalCode = (typeof REFUSAL_CODES)[number];
 

@@ -50,6 +50,7 @@ export const ERROR_STATUS = {
   // Catalogue
   invalid_image: 400,
   link_refused: 400,
+  pictures_full: 409,
   image_too_large: 413,
   page_unreadable: 422,
   catalogue_unavailable: 503,

@@ -1,7 +1,10 @@
-const MEGABYTE = 1024 * 1024;
+export const MEGABYTE = 1024 * 1024;
 
 export const LIMITS = {
   booksPerReader: 100_000,
+  /** Of quotes and notes. The operator sets the limits of a whole library. */
+  writingBytesPerBook: 5 * MEGABYTE,
+  changesPerMonth: 2_000_000,
   freeBooks: 5,
   trialHours: 168,
   trashDays: 30,

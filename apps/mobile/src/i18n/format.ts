@@ -14,6 +14,12 @@ const localized = (moment: ConfigType): dayjs.Dayjs => dayjs(moment).locale(curr
 export const formatNumber = (value: number): string =>
   NUMBER_FORMATS[currentLanguage()].format(value);
 
+/** "0.4 MB" or "2 GB". It rounds up, so that a little never reads as nothing. */
+export function formatBytes(bytes: number): string {
+  const [unit, size] = bytes >= 2 ** 30 ? ['GB', 2 ** 30] : ['MB', 2 ** 20];
+  return `${formatNumber(Math.ceil((bytes * 10) / size) / 10)}\u00a0${unit}`;
+}
+
 /** 0.42 as "42%" or "%42". */
 export const formatPercent = (fraction: number): string =>
   i18n.t('shell:percent', { value: Math.round(fraction * 100) });

@@ -16,6 +16,7 @@ export * as rules from '@/features/account/strings/rules';
 export * as settings from '@/features/account/strings/settings';
 export * as signIn from '@/features/account/strings/signIn';
 export * as refusals from '@/features/account/strings/refusals';
+export * as storage from '@/features/account/strings/storage';
 export * as sync from '@/features/account/strings/sync';
 export * as add from '@/features/add/strings/add';
 export * as scan from '@/features/add/strings/scan';

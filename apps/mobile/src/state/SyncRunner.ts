@@ -9,8 +9,10 @@ import { useSession } from './session';
 
 const POLL_MS = 30_000;
 const TIMEOUT_MS = 120_000;
+/** These lift unannounced, when the server is updated or the reader has room again. */
+const PASSING_REFUSALS = ['server_too_old', 'storage_full', 'book_full', 'library_full'];
 /** A few changes are offered again with every sync, and a whole import only now and then. */
-const OLD_SERVER_WAIT_MS_PER_CHANGE = 500;
+const RETRY_WAIT_MS_PER_CHANGE = 500;
 
 export interface SyncProgress {
   phase: 'syncing' | 'synced' | 'offline' | 'failed';
@@ -36,7 +38,8 @@ export class SyncRunner {
   private running: Promise<void> = Promise.resolve();
   private timer: ReturnType<typeof setTimeout> | undefined;
   private retriedForPlanEnding: number | undefined;
-  private retriedOldServerAt = -Infinity;
+  private retriedPassingAt = -Infinity;
+  private hasMadeRoom = false;
 
   constructor(
     private readonly userId: string,
@@ -91,23 +94,35 @@ export class SyncRunner {
 
   private async pushAndPull(): Promise<void> {
     await this.retryWhatProAllows();
-    await this.retryWhatNeedsNewerServer();
+    await this.retryPassingRefusals();
+    await this.exchange();
+    if (this.hasMadeRoom && (await this.retryPassingRefusals())) await this.exchange();
+  }
+
+  private async exchange(): Promise<void> {
     const options = { signal: this.stopping.signal, timeoutMs: TIMEOUT_MS };
     await synchronize(this.replica, {
-      push: (changes, cursor, deleted) =>
-        call(pushChanges, { body: { changes, cursor, deleted } }, options),
+      push: async (changes, cursor, deleted) => {
+        const reply = await call(pushChanges, { body: { changes, cursor, deleted } }, options);
+        const applied = changes.filter((_, index) => reply.results[index]?.outcome === 'applied');
+        this.hasMadeRoom ||= applied.some((change) => change.delete || change.set?.trashedAt);
+        return reply;
+      },
       pull: (cursor, page) => call(pullRecords, { query: { cursor, ...page } }, options),
     });
   }
 
-  private async retryWhatNeedsNewerServer(): Promise<void> {
+  /** Says whether it queued any. */
+  private async retryPassingRefusals(): Promise<boolean> {
     const { length } = this.replica.queue
       .refused()
-      .filter(({ refused }) => refused === 'server_too_old');
-    const waited = performance.now() - this.retriedOldServerAt;
-    if (length === 0 || waited < length * OLD_SERVER_WAIT_MS_PER_CHANGE) return;
-    await this.replica.updateQueue((queue) => queue.retryRefused(['server_too_old']));
-    this.retriedOldServerAt = performance.now();
+      .filter(({ refused }) => PASSING_REFUSALS.includes(refused));
+    const waited = this.hasMadeRoom ? Infinity : performance.now() - this.retriedPassingAt;
+    this.hasMadeRoom = false;
+    if (length === 0 || waited < length * RETRY_WAIT_MS_PER_CHANGE) return false;
+    await this.replica.updateQueue((queue) => queue.retryRefused(PASSING_REFUSALS));
+    this.retriedPassingAt = performance.now();
+    return true;
   }
 
   private async retryWhatProAllows(): Promise<void> {

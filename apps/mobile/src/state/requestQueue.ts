@@ -8,11 +8,11 @@ import { currentLibrary, onRowUpdates } from './records';
 
 const MAX_DELAY_MS = 60_000;
 
-/** Offline or past a rate limit, the other requests would fail too. */
+/** Offline or past a limit, the other requests would fail too. */
 function pauseMs(error: unknown): number | undefined {
   if (!(error instanceof ApiError)) return undefined;
   if (error.resetsAt) return Date.parse(error.resetsAt) - Date.now();
-  return error.code === 'offline' ? 0 : undefined;
+  return ['offline', 'pictures_full'].includes(error.code) ? 0 : undefined;
 }
 
 /** A retry queue for jobs that need the server. Returns the function that adds one. */

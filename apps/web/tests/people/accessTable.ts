@@ -50,6 +50,7 @@ export const ACCESS = {
   'POST /api/auth/sign-out': [signedIn(ok)],
   'POST /api/auth/sign-out-others': [signedIn(ok)],
   'GET /api/me': [signedIn(ok)],
+  'GET /api/me/storage': [signedIn(ok)],
   'PATCH /api/me': [signedIn(ok), body({ acceptsRequests: false })],
   'DELETE /api/me': [signedIn(ok)],
   'GET /api/purchases': [signedIn(ok)],

@@ -3,13 +3,13 @@ import { uploadCover } from '@rafta/types/endpoints/media';
 import { sql } from 'drizzle-orm';
 import { range, uniq } from 'es-toolkit';
 import { expect, it } from 'vitest';
+import { noisyPicture } from '../../../../dev/catalogue/pictures';
 import { deleteUnusedCovers } from '../../src/server/modules/media/coverCleanup';
 import { migrate } from '../../src/server/platform/db/migrate';
 import { MIGRATIONS } from '../../src/server/platform/db/migrations';
 import { pictures } from '../../src/server/platform/db/tables/media';
 import { DAY } from '../../src/server/platform/services/clock';
 import { newEmail, serverForTest } from '../support/useServer';
-import { noisyPicture } from './support';
 
 const bytesAt = async (server, coverUrl) =>
   Buffer.from(await (await fetch(server.url + coverUrl)).arrayBuffer());

@@ -1,8 +1,22 @@
-import { randomBytes } from 'node:crypto';
-import sharp from 'sharp';
+import { vi } from 'vitest';
+import { markFault } from '../../src/server/platform/db/faults';
+import { edit } from '../sync/support';
 
-/** Unlike any other, and about 0.4 MB once stored. */
-export const noisyPicture = () =>
-  sharp(randomBytes(800 * 800 * 3), { raw: { width: 800, height: 800, channels: 3 } })
-    .jpeg({ quality: 82 })
-    .toBuffer();
+/** About 20 KB each. */
+export const longNotes = (book, count, word = 'a') =>
+  Array.from({ length: count }, () =>
+    edit('note', { bookId: book.entityId, text: word.padEnd(20_000, 'a') }),
+  );
+
+/** Makes the database fail from its nth transaction on, as if the server had died there. */
+export function failFromTransaction({ context: { db } }, nth) {
+  const { transaction } = db;
+  const spy = vi
+    .spyOn(db, 'transaction')
+    .mockImplementation((work) =>
+      spy.mock.calls.length < nth
+        ? transaction(work)
+        : Promise.reject(markFault(undefined, 'unavailable')),
+    );
+  return () => spy.mockRestore();
+}

@@ -52,6 +52,7 @@ export async function loadAffectedRecords<E extends string>(
 ): Promise<RecordSource<E>> {
   const loaded = new Overlay(model);
   for (const [entity, ids] of idsNamedIn(model, changes)) {
+    if (ids.length === 0) continue;
     const named = await loader.byIds(entity, ids);
     for (const record of named) loaded.put(record);
 

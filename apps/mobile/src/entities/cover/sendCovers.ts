@@ -1,6 +1,6 @@
 import type { Library, RowUpdate } from '@rafta/logic/sync';
 import { PICTURED_ENTITIES, type Book, type Edit } from '@rafta/types';
-import { coverIdOf, keepCover, uploadCover } from '@rafta/types/endpoints/media';
+import { coverIdOf, keepCover } from '@rafta/types/endpoints/media';
 import { Image } from 'expo-image';
 import { call } from '@/api/client';
 import { readAccountFile } from '@/device/accountFiles';
@@ -12,11 +12,10 @@ import { currentLibrary, onRowUpdates } from '@/state/records';
 import { save } from '@/state/save';
 import { showToast } from '@/state/toasts';
 import { activeReplica } from '@/state/activeReplica';
+import { pictureSender, type PictureSender } from './pictureSender';
 import { NO_COVER } from './saveCover';
 import { onOurServer } from './useCoverUri';
 import { dropWaitingCover, onWaitingCover, useWaitingCovers } from './waitingCovers';
-
-const UPLOAD_TIMEOUT_MS = 120_000;
 
 /** Whether a retry would fail in the same way. */
 const isPermanentFailure = (error: unknown): boolean =>
@@ -44,7 +43,12 @@ function attachPicture(library: Library, entityId: string, cover: typeof NO_COVE
   return library.row('bookPhoto', entityId) ? [{ entity: 'bookPhoto', entityId, set }] : [];
 }
 
-async function upload(signal: AbortSignal, userId: string, id: string): Promise<void> {
+async function upload(
+  signal: AbortSignal,
+  send: PictureSender,
+  userId: string,
+  id: string,
+): Promise<void> {
   const waiting = useWaitingCovers.getState()[id];
   const body = waiting && (await readAccountFile(userId, waiting.name));
   // While an account is closing its books are absent, but not deleted.
@@ -55,11 +59,7 @@ async function upload(signal: AbortSignal, userId: string, id: string): Promise<
 
   const isLatest = (): boolean => useWaitingCovers.getState()[id] === waiting;
   try {
-    const { coverUrl, coverColor } = await call(
-      uploadCover,
-      { body },
-      { signal, timeoutMs: UPLOAD_TIMEOUT_MS },
-    );
+    const { coverUrl, coverColor } = await send(body);
     // The file goes only once the device has the server's copy to show offline.
     await Image.prefetch(onOurServer(coverUrl), 'disk');
     const attach = (library: Library): Edit[] =>
@@ -101,9 +101,10 @@ export function sendCovers(
   userId: string,
   isLocked: (bookId: string) => boolean,
 ): void {
+  const send = pictureSender(signal);
   const add = startRequestQueue(
     signal,
-    async (id) => isLocked(bookOfPicture(id)?.id ?? id) || upload(signal, userId, id),
+    async (id) => isLocked(bookOfPicture(id)?.id ?? id) || upload(signal, send, userId, id),
   );
   for (const bookId of Object.keys(useWaitingCovers.getState())) add(bookId);
   const addRestored = (updates: RowUpdate[]): void => {

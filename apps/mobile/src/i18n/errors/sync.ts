@@ -1,4 +1,6 @@
-import { LIMITS } from '@rafta/types';
+import { LIMITS, MEGABYTE } from '@rafta/types';
+
+const BOOK_MB = LIMITS.writingBytesPerBook / MEGABYTE;
 
 export const en = {
   invalid_change: 'This change holds a value that can’t be saved.',
@@ -8,6 +10,9 @@ export const en = {
   book_limit: `The free plan holds ${LIMITS.freeBooks} books. Go Pro to add more.`,
   book_locked: `Without Pro, only your first ${LIMITS.freeBooks} books can be changed.`,
   library_full: 'Your library has reached the most books that Rafta can hold.',
+  storage_full:
+    'Your storage is full. Delete what you no longer need, and this will be sent by itself.',
+  book_full: `A book holds ${BOOK_MB} MB of quotes and notes. Delete or shorten some, and this will be sent by itself.`,
   server_too_old: 'The server needs an update to store this. It will be sent again by itself.',
   changes_lost:
     'Part of this device’s storage was damaged. Check your latest changes, as some may be missing.',
@@ -22,6 +27,8 @@ export const tr: typeof en = {
   book_limit: `Ücretsiz planda ${LIMITS.freeBooks} kitaba yer var. Daha fazlası için Pro’ya geç.`,
   book_locked: `Pro olmadan yalnızca ilk ${LIMITS.freeBooks} kitabını değiştirebilirsin.`,
   library_full: 'Kütüphanen, Rafta’nın alabileceği en yüksek kitap sayısına ulaştı.',
+  storage_full: 'Depolama alanın doldu. Artık gerekmeyenleri silersen bu kendiliğinden gönderilir.',
+  book_full: `Bir kitaba ${BOOK_MB} MB alıntı ve not sığar. Bazılarını siler ya da kısaltırsan bu kendiliğinden gönderilir.`,
   server_too_old:
     'Bunu saklamak için sunucunun güncellenmesi gerekiyor. Kendiliğinden yeniden gönderilecek.',
   changes_lost:

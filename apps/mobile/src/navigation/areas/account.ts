@@ -5,6 +5,7 @@ import { EmailScreen } from '@/screens/account/EmailScreen';
 import { NicknameScreen } from '@/screens/account/NicknameScreen';
 import { PaywallScreen } from '@/screens/account/PaywallScreen';
 import { SettingsScreen } from '@/screens/account/SettingsScreen';
+import { StorageScreen } from '@/screens/account/StorageScreen';
 import { SyncScreen } from '@/screens/account/SyncScreen';
 import { WelcomeScreen } from '@/screens/account/WelcomeScreen';
 import type { ScreenTable } from '../screenTable';
@@ -25,5 +26,6 @@ export const accountScreens = {
   CommunityRules: { component: CommunityRulesScreen, path: 'rules', tab: 'Me' },
   DeleteAccount: { component: DeleteAccountScreen, path: 'account/delete', tab: 'Me' },
   Paywall: { component: PaywallScreen, path: 'pro', tab: 'Me', modal: true },
+  Storage: { component: StorageScreen, path: 'storage', tab: 'Me' },
   Sync: { component: SyncScreen, path: 'sync', tab: 'Me' },
 } satisfies ScreenTable;

@@ -1,3 +1,4 @@
+import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Scale from 'lucide-react-native/icons/scale';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
@@ -21,7 +22,7 @@ import { AccountItems } from '@/features/account/AccountItems';
 import { LegalItems } from '@/features/account/LegalLinks';
 
 export function MeScreen(): ReactElement {
-  const { t } = useTranslation(['account', 'shell', 'settings', 'rules']);
+  const { t } = useTranslation(['account', 'shell', 'settings', 'rules', 'storage']);
   const { navigate } = useNavigation();
   return (
     <Screen width="full" header={<Header title={t('shell:tabs.Me')} />}>
@@ -39,6 +40,11 @@ export function MeScreen(): ReactElement {
             <SyncRow />
             <TransferItems />
             <TrashLink />
+            <SettingsItem
+              icon={HardDrive}
+              label={t('storage:title')}
+              onPress={() => navigate('Storage')}
+            />
           </SettingsGroup>
           <SettingsGroup title={t('groups.app')}>
             <SettingsItem

@@ -11,6 +11,7 @@ import { requestScope } from '../platform/http/scope';
 import { markRequest } from '../platform/jobs/yieldToRequests';
 import { compress } from './compress';
 import { LongPolls } from './longPolls';
+import { proxyWarning } from './proxyWarning';
 import { setSecurityHeaders } from './securityHeaders';
 
 // Longer than the usual proxy's, so that none sends a request down a closing connection.
@@ -66,13 +67,15 @@ function refuseMalformed({ code }: NodeJS.ErrnoException, socket: Duplex): void 
 /** Runs `respond` in a request scope, which holds the context and the client's address. */
 export function withContext(context: ServerContext, respond: Responder): Listener {
   const longPolls = new LongPolls(context);
+  const warnIfForwarded = proxyWarning(context);
   return async (request, response, closing) => {
     await longPolls.hold(request, response, closing);
     if (response.destroyed) return;
     markRequest();
     const nonce = setSecurityHeaders(request, response);
     if (!hasReadablePath(request)) return refusePath(context, response);
-    const address = proxyAddr(request, context.settings.RAFTA_TRUSTED_PROXIES);
+    warnIfForwarded(request);
+    const address = proxyAddr(request, context.settings.RAFTA_TRUSTED_PROXIES ?? []);
     const afterReply = (work: () => void): void => void finished(response, work);
     try {
       await requestScope.run({ context, address, nonce, afterReply }, respond, request, response);

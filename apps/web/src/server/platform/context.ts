@@ -1,6 +1,7 @@
 import type { Change, SyncedRecord } from '@rafta/types';
 import type { Logger } from 'pino';
 import type { Database, Queries, Row } from './db/database';
+import type { DeleteBatch } from './db/deleteBatch';
 import type { Services } from './services';
 import type { Settings } from './settings';
 
@@ -77,6 +78,8 @@ export interface ServerModule {
 
   /** Throws to refuse the nickname. */
   onNicknameChange?(tx: Queries, readerId: string, nickname: string): Promise<void>;
+  /** One for each table in which a deleted account may have too many rows for one transaction. */
+  bulkRows?: readonly DeleteBatch[];
   /** For what the cascade from `readers` does not cover. */
   beforeAccountDelete?(tx: Queries, readerId: string, context: TransactionContext): Promise<void>;
 

@@ -32,7 +32,7 @@ interface Props extends Handlers {
 
 /** Everything that was refused for one reason, however much that is. */
 export function RefusalCard({ cause: { code, groups }, isOnly, ...handlers }: Props): ReactElement {
-  const { t } = useTranslation('refusals');
+  const { t } = useTranslation(['refusals', 'storage']);
   const { errorMessage } = useFormat();
   const navigation = useNavigation();
   const styles = useStyles();
@@ -48,6 +48,9 @@ export function RefusalCard({ cause: { code, groups }, isOnly, ...handlers }: Pr
       </View>
       {PLAN_REFUSALS.includes(code) && (
         <Button label={t('seePlans')} onPress={() => navigation.navigate('Paywall')} />
+      )}
+      {code === 'storage_full' && (
+        <Button label={t('storage:open')} onPress={() => navigation.navigate('Storage')} />
       )}
       <Paged items={groups}>
         {(group) => <ActionGroup key={group[0]?.change.id} group={group} {...handlers} />}

@@ -1,9 +1,12 @@
 import type { ServerModule } from '../../platform/context';
 import { erasedReaders, readers } from '../../platform/db/tables/account';
 import { digest } from '../../platform/digest';
+import { eraseClosedAccounts, removeTracesAtStart, removeTracesWhenIdle } from './closing';
 import { eraseReader } from './readers';
 
 export const accountModule: ServerModule = {
+  jobs: [eraseClosedAccounts, removeTracesWhenIdle],
+  onStart: removeTracesAtStart,
   carriedTables: {
     readers: {
       overwrites: [

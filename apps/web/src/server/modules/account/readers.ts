@@ -72,19 +72,27 @@ export const userOf = (reader: Reader, clock: Clock): User => ({
   createdAt: reader.createdAt,
 });
 
-export async function eraseReader(
+/** Makes sure that neither a mailed code nor a restore brings the account back. */
+export async function rememberErasure(
   tx: Queries,
   { id, email }: Pick<Reader, 'id' | 'email'>,
-  context: TransactionContext,
 ): Promise<void> {
-  for (const { beforeAccountDelete } of context.modules)
-    await beforeAccountDelete?.(tx, id, context);
   if (email) await tx.delete(signInCodes).where(eq(signInCodes.emailHash, digest(email)));
-  // Every other row of theirs goes by cascade.
-  await tx.delete(readers).where(eq(readers.id, id));
   recordWithdrawal(tx, 'account', id);
   await tx
     .insert(erasedReaders)
     .values({ idHash: digest(id) })
     .onConflictDoNothing();
+}
+
+export async function eraseReader(
+  tx: Queries,
+  reader: Pick<Reader, 'id' | 'email'>,
+  context: TransactionContext,
+): Promise<void> {
+  for (const { beforeAccountDelete } of context.modules)
+    await beforeAccountDelete?.(tx, reader.id, context);
+  // Every other row of theirs goes by cascade.
+  await tx.delete(readers).where(eq(readers.id, reader.id));
+  await rememberErasure(tx, reader);
 }

@@ -9,46 +9,56 @@ import {
   type Reader,
 } from '../../platform/db/tables/account';
 import { handle } from '../../platform/http/handle';
-import { eraseReader, userOf } from '../account/readers';
+import { closeAccount, eraseClosedAccount } from '../account/closing';
+import { userOf } from '../account/readers';
 import { revokeAppleGrant } from './appleGrants';
 import { redeemCode } from './codes';
 import { limitGuesses } from './limits';
 
-type AppleGrants = (AppleGrant | null)[];
+interface ClosedAccount {
+  readerId: string;
+  /** To revoke once the transaction is over. */
+  appleGrants: (AppleGrant | null)[];
+}
 
-/** Gives the reader's sign-ins with Apple, to revoke once the transaction is over. */
-async function erase(
+async function close(
   tx: Queries,
   reader: Reader,
   context: TransactionContext,
-): Promise<AppleGrants> {
+): Promise<ClosedAccount> {
   const signIns = await tx
     .select()
     .from(identities)
     .where(and(eq(identities.readerId, reader.id), eq(identities.provider, 'apple')));
-  await eraseReader(tx, reader, context);
-  return signIns.map(({ appleGrant }) => appleGrant);
+  await closeAccount(tx, reader, context);
+  return { readerId: reader.id, appleGrants: signIns.map(({ appleGrant }) => appleGrant) };
 }
 
-async function revokeAtApple(
+async function finishDeletion(
   context: ServerContext,
-  grants: AppleGrants,
+  { readerId, appleGrants }: ClosedAccount,
 ): Promise<{ stillListedAtApple: boolean }> {
-  const revoked = await Promise.all(grants.map((grant) => revokeAppleGrant(context, grant)));
+  // The account is closed whatever happens here, and a job erases what is left.
+  const erasing = eraseClosedAccount(context, readerId).catch((err: unknown) =>
+    context.log.warn({ err }, 'erasing postponed'),
+  );
+  const revoked = await Promise.all(appleGrants.map((grant) => revokeAppleGrant(context, grant)));
+  await erasing;
   return { stillListedAtApple: revoked.includes(false) };
 }
 
 export const deleteMe = handle(endpoints.deleteMe, async ({ context, reader }) => {
-  const grants = await context.db.transaction((tx) => erase(tx, reader, context));
-  return { ...userOf(reader, context.clock), ...(await revokeAtApple(context, grants)) };
+  const closed = await context.db.transaction((tx) => close(tx, reader, context));
+  return { ...userOf(reader, context.clock), ...(await finishDeletion(context, closed)) };
 });
 
 export const deleteByCode = handle(endpoints.deleteByCode, async (call) => {
   const { context, body } = call;
   await limitGuesses(call);
-  const grants = await redeemCode(context, { ...body, purpose: 'deletion' }, async (tx) => {
+  const closed = await redeemCode(context, { ...body, purpose: 'deletion' }, async (tx) => {
     const [reader] = await tx.select().from(readers).where(eq(readers.email, body.email));
-    return reader && erase(tx, reader, context);
+    return reader && close(tx, reader, context);
   });
-  return { hadAccount: grants !== undefined, ...(await revokeAtApple(context, grants ?? [])) };
+  if (!closed) return { hadAccount: false, stillListedAtApple: false };
+  return { hadAccount: true, ...(await finishDeletion(context, closed)) };
 });

@@ -1,3 +1,4 @@
+import { MEGABYTE } from '@rafta/types';
 import { coverUrlOf } from '@rafta/types/endpoints/media';
 import { and, eq, inArray, isNull } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
@@ -8,9 +9,10 @@ import { HttpError } from '../../platform/http/HttpError';
 import { download } from '../../platform/outbound/download';
 import { instantFrom } from '../../platform/services/clock';
 import { lockReader } from '../account/readers';
-import { REVIEW_AFTER_MS } from './coverCleanup';
+import { REVIEW_AFTER_MS, reviewOwnCovers } from './coverCleanup';
 import { normalizePicture, measurePicture, newPictureId, PICTURE_ID_LENGTH } from './pictures';
-import { storePicture } from './storedPictures';
+import { pictureUsage } from './pictureUsage';
+import { pictureIdOf, storePicture } from './storedPictures';
 
 const MAX_SIZE = { width: 800, height: 1200 };
 /** Catalogues answer with a single pixel where they have no cover. */
@@ -29,27 +31,43 @@ async function coverFrom(bytes: Uint8Array, minSide = 1): Promise<Cover> {
   return { jpeg, color };
 }
 
-/** A reader gets one address for one picture. Another reader gets another, whatever is stored. */
-export async function storeOwnCover(
-  { db, clock }: ServerContext,
+/** Gives the cover's id, or nothing if the reader has no room for it. */
+function addOwnCover(
+  { db, clock, settings }: ServerContext,
   readerId: string,
-  bytes: Uint8Array,
-): Promise<{ id: string; color: string }> {
-  const { jpeg, color } = await coverFrom(bytes);
+  { jpeg, color }: Cover,
+): Promise<string | undefined> {
   const fresh = { reviewAt: instantFrom(clock, REVIEW_AFTER_MS), released: false };
   return db.transaction(async (tx) => {
     await lockReader(tx, readerId);
-    const picture = await storePicture(tx, jpeg);
     const [known] = await tx
       .update(covers)
       .set(fresh)
-      .where(and(eq(covers.readerId, readerId), eq(covers.pictureId, picture.pictureId)))
+      .where(and(eq(covers.readerId, readerId), eq(covers.pictureId, pictureIdOf(jpeg))))
       .returning({ id: covers.id });
-    if (known) return { id: known.id, color };
-    const id = newPictureId();
-    await tx.insert(covers).values({ id, readerId, color, ...picture, ...fresh });
-    return { id, color };
+    if (known) return known.id;
+    const { storedBytes } = await pictureUsage(tx, readerId);
+    if (storedBytes + jpeg.length > settings.RAFTA_READER_PICTURES_MB * MEGABYTE) return undefined;
+    const cover = { id: newPictureId(), readerId, color, ...(await storePicture(tx, jpeg)) };
+    await tx.insert(covers).values({ ...cover, ...fresh });
+    return cover.id;
   });
+}
+
+/** A reader gets one address for one picture. Another reader gets another, whatever is stored. */
+export async function storeOwnCover(
+  context: ServerContext,
+  readerId: string,
+  bytes: Uint8Array,
+): Promise<{ id: string; color: string }> {
+  const cover = await coverFrom(bytes);
+  let id = await addOwnCover(context, readerId, cover);
+  if (!id) {
+    await reviewOwnCovers(context, readerId, eq(covers.released, true));
+    id = await addOwnCover(context, readerId, cover);
+  }
+  if (!id) throw new HttpError('pictures_full', 'This account has no room for more pictures.');
+  return { id, color: cover.color };
 }
 
 /** Gives each source's picture an address on this server, so that phones never visit the source. */

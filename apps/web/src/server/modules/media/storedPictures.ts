@@ -4,12 +4,14 @@ import { chunk } from 'es-toolkit';
 import { MAX_ROWS_PER_STATEMENT, type Queries } from '../../platform/db/database';
 import { covers, pictures } from '../../platform/db/tables/media';
 
+export const pictureIdOf = (jpeg: Buffer): string => hash('sha256', jpeg);
+
 /** Stores a picture once, and gives the columns by which a cover refers to it. */
 export async function storePicture(
   tx: Queries,
   jpeg: Buffer,
 ): Promise<{ pictureId: string; size: number }> {
-  const id = hash('sha256', jpeg);
+  const id = pictureIdOf(jpeg);
   // Written again if it is there. That locks it against deletion, and a reader who times the
   // upload sees much the same work whether or not another has this picture.
   await tx

@@ -2,14 +2,16 @@ import { fold } from '@rafta/logic/text';
 import { eq, inArray } from 'drizzle-orm';
 import type { ServerModule, TransactionContext } from '../../platform/context';
 import type { Queries } from '../../platform/db/database';
-import { circles } from '../../platform/db/tables/circles';
+import { deleteBatchBy } from '../../platform/db/deleteBatch';
+import { circles, sharedBooks } from '../../platform/db/tables/circles';
+import { countedRecords } from '../../platform/db/tables/figures';
 import { auditEntries } from '../../platform/db/tables/moderation';
 import { circleIdsOf, lockCircles } from './circleAccess';
 import { dropMember } from './circles/membership';
 import { refreshSharedBooks, updateSharedBooks } from './circles/sharedBookIndex';
 import { countFigures } from './figures/countJob';
 import { readingToRecount } from './figures/recordCounts';
-import { lockFigures, setCounted } from './figures/storedFigures';
+import { lockFigures, setCounted, uncountBatch } from './figures/storedFigures';
 import { updateLoanLinks } from './loans/loanLinks';
 import { sanitizeLoans } from './loans/sanitizeLoans';
 import { mailNewReports } from './moderation/mails';
@@ -59,6 +61,11 @@ export const peopleModule: ServerModule = {
     await indexNickname(tx, readerId, fold(nickname));
     await signalAcquaintances(tx, readerId);
   },
+  bulkRows: [
+    deleteBatchBy(countedRecords.readerId),
+    uncountBatch,
+    deleteBatchBy(sharedBooks.ownerId),
+  ],
   beforeAccountDelete: releaseReader,
 
   carriedTables: {

@@ -11,24 +11,23 @@ import {
   type RecordRef,
 } from '@rafta/sync';
 import type { Change, Entity, RefusalCode } from '@rafta/types';
-import { eq, sql } from 'drizzle-orm';
 import { differenceBy } from 'es-toolkit';
-import type { ServerModule, RecordWrite } from '../../platform/context';
+import type { ServerModule } from '../../platform/context';
 import type { Queries } from '../../platform/db/database';
-import { preparedQuery } from '../../platform/db/prepared';
-import { libraries, type LibraryRow } from '../../platform/db/tables/sync';
 import { appliedVersions, markApplied } from './appliedChanges';
+import { spendChanges } from './changeAllowance';
+import { deferringLoader } from './detaching';
 import { RESTORED } from './mergeSentRecord';
 import { planRestorations, policiesFor } from './restorations';
-import { findEarliestBooks, recordLoader, storeRecords } from './storedRecords';
-import { storeReferences } from './storedReferences';
-import { latestStampFrom, nextVersion, recordWrite } from './versions';
+import { StorageQuota } from './StorageQuota';
+import { loadWritingBytes } from './storageUsage';
+import { findEarliestBooks } from './storedRecords';
+import { lockLibrary, storeWrite, type WriteOrigin } from './storeWrite';
+import { latestStampFrom, nextVersion } from './versions';
 
-export interface Terms extends PlanTerms {
-  now: number;
-  /** The server made these changes itself, rather than a device. */
-  byServer?: boolean;
-  sessionId?: string;
+export interface Terms extends PlanTerms, WriteOrigin {
+  /** The server's own changes have no limit. */
+  maxRecordBytes?: number;
   /** Records that the device knows to be deleted, whose tombstones may have been pruned. */
   deleted?: readonly RecordRef<string>[];
   /** From the device's cursor. */
@@ -39,42 +38,8 @@ export interface Outcome {
   refusals: Map<Change, Refusal<RefusalCode>>;
   /** The library's version afterwards. */
   version: number;
-}
-
-const lockedLibrary = preparedQuery((db) =>
-  db
-    .insert(libraries)
-    .values({
-      readerId: sql.placeholder('readerId'),
-      sequence: 0,
-      latestStampAt: 0,
-      latestAddedAt: 0,
-      bookCount: 0,
-    })
-    .onConflictDoUpdate({ target: libraries.readerId, set: { sequence: sql`libraries.sequence` } })
-    .returning()
-    .prepare('locked_library'),
-);
-
-const advanceLibrary = preparedQuery((db) =>
-  db
-    .update(libraries)
-    .set({
-      sequence: sql`${sql.placeholder('sequence')}`,
-      bookCount: sql`${sql.placeholder('bookCount')}`,
-      latestStampAt: sql`${sql.placeholder('latestStampAt')}`,
-      latestAddedAt: sql`${sql.placeholder('latestAddedAt')}`,
-      version: sql`${sql.placeholder('version')}`,
-      unprunedVersion: sql`${sql.placeholder('version')}`,
-    })
-    .where(eq(libraries.readerId, sql.placeholder('readerId')))
-    .prepare('advance_library'),
-);
-
-export async function lockLibrary(tx: Queries, readerId: string): Promise<LibraryRow> {
-  const [library] = await lockedLibrary(tx).execute({ readerId });
-  if (!library) throw new Error('An upsert returned no row.');
-  return library;
+  /** A deletion has left work for `finishDetaching`. */
+  isDetaching: boolean;
 }
 
 /** Fills in the tombstones that only the device still has. */
@@ -132,7 +97,11 @@ export async function acceptChanges(
   const stepsOf = (change: Change): (Change | Refusal)[] =>
     restorations.get(change)?.steps ?? [change];
   const fresh = unapplied.flatMap(stepsOf).flatMap((step) => (step instanceof Refusal ? [] : step));
-  const loader = withTombstones(recordLoader(tx, readerId), terms.deleted);
+  let hasDeferred = false;
+  const loader = withTombstones(
+    deferringLoader(tx, readerId, () => (hasDeferred = true)),
+    terms.deleted,
+  );
   const stored = await loadAffectedRecords(SYNC_MODEL, loader, fresh);
   const overlay = new Overlay(SYNC_MODEL, stored);
   const earliest =
@@ -144,6 +113,11 @@ export async function acceptChanges(
       ? await latestStampFrom(tx, readerId, terms.sessionId)
       : 0;
   const { policies, counters } = serverPolicies(terms, { ...library, senderStampAt }, earliest);
+  const writingBytes = await loadWritingBytes(tx, readerId, stored, fresh);
+  const usage = { ...library, writingBytes };
+  if (terms.maxRecordBytes && StorageQuota.isNeeded(usage, terms.maxRecordBytes, fresh)) {
+    policies.push(new StorageQuota(usage, terms.maxRecordBytes));
+  }
 
   const version = nextVersion(library.version, terms.now);
   const applied = new Map<string, number>();
@@ -161,36 +135,25 @@ export async function acceptChanges(
       if (!refusal && 'id' in step) applied.set(step.id, restoration ? RESTORED : version);
     }
   }
-  if (applied.size === 0) return { refusals, version: library.version };
-
-  const write = (): RecordWrite => ({
-    readerId,
-    records: overlay.written(),
-    previous: ({ entity, id }) => stored.record(entity, id),
-    byServer: terms.byServer ?? false,
-    now: terms.now,
-  });
-  for (const { beforeWrite } of modules) {
-    if (beforeWrite) for (const corrected of await beforeWrite(tx, write())) overlay.put(corrected);
+  if (applied.size === 0) {
+    return { refusals, version: library.version, isDetaching: library.detachFrom !== null };
   }
-  const written = overlay.written();
-  await storeRecords(tx, readerId, written, library.sequence, version);
-  await storeReferences(tx, readerId, written, stored);
-  await markApplied(tx, readerId, applied);
-  await recordWrite(tx).execute({
-    readerId,
-    version,
-    previous: library.version,
-    sessionId: terms.sessionId ?? null,
-    stampAt: counters().senderStampAt,
-  });
-  await advanceLibrary(tx).execute({
-    readerId,
-    sequence: library.sequence + written.length,
-    version,
-    ...counters(),
-  });
 
-  for (const { afterWrite } of modules) if (afterWrite) await afterWrite(tx, write());
-  return { refusals, version };
+  const isNew = (change: Change): boolean =>
+    !terms.byServer && !refusals.has(change) && !restorations.get(change)?.proof;
+  const allowance = spendChanges(library, unapplied.filter(isNew).length, terms.now);
+  await markApplied(tx, readerId, applied);
+  const detachFrom = library.detachFrom ?? (hasDeferred ? version : null);
+  const moved = counters();
+  const write = {
+    ...terms,
+    library: { ...library, ...moved, ...allowance, detachFrom },
+    senderStampAt: moved.senderStampAt,
+    stored,
+    overlay,
+    version,
+    writingBytes,
+  };
+  await storeWrite(tx, write, modules);
+  return { refusals, version, isDetaching: detachFrom !== null };
 }

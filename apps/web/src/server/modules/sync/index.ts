@@ -1,10 +1,18 @@
 import { eq } from 'drizzle-orm';
 import type { ServerModule } from '../../platform/context';
 import type { Queries, Row } from '../../platform/db/database';
+import { deleteBatchBy } from '../../platform/db/deleteBatch';
 import { readers } from '../../platform/db/tables/account';
-import { libraries } from '../../platform/db/tables/sync';
-import { lockLibrary } from './acceptChanges';
+import {
+  appliedChanges,
+  libraries,
+  libraryWrites,
+  recordReferences,
+  records,
+} from '../../platform/db/tables/sync';
+import { lockLibrary } from './storeWrite';
 import { renewEpoch } from './cursor';
+import { resumeDetaching } from './detaching';
 import { pruneHistory } from './pruneHistory';
 
 /** Release 0.1's records have no seals, but the replaced database shows how many were lost. */
@@ -18,7 +26,13 @@ async function countUnsealedLoss(tx: Queries, replaced: Row): Promise<void> {
 }
 
 export const syncModule: ServerModule = {
-  jobs: [pruneHistory],
+  jobs: [resumeDetaching, pruneHistory],
+  bulkRows: [
+    deleteBatchBy(libraryWrites.readerId),
+    deleteBatchBy(appliedChanges.readerId),
+    deleteBatchBy(recordReferences.readerId),
+    deleteBatchBy(records.readerId, records.sequence),
+  ],
   carriedTables: { seal_keys: {} },
   restoreReads: ['libraries'],
   async afterRestore(tx, _context, replaced) {

@@ -8,6 +8,7 @@ import {
   lt,
   lte,
   max,
+  notBetween,
   notInArray,
   sql,
   type SQL,
@@ -78,7 +79,10 @@ async function pruneDevices(db: Database, readerId: string): Promise<{ version: 
 async function pruneWrites(db: Database, readerId: string, before: number): Promise<void> {
   const ofReader = eq(libraryWrites.readerId, readerId);
   const latest = await db
-    .select({ version: max(libraryWrites.version) })
+    .select({
+      version: max(libraryWrites.version),
+      start: sql<number>`max(coalesce(${libraryWrites.pushStart}, ${libraryWrites.version}))`,
+    })
     .from(libraryWrites)
     .where(ofReader)
     .groupBy(libraryWrites.sessionId)
@@ -100,7 +104,11 @@ async function pruneWrites(db: Database, readerId: string, before: number): Prom
     );
 
   const theirChanges = eq(appliedChanges.readerId, readerId);
-  await deleteInBatches(db, appliedChanges.id, theirChanges, isOld(appliedChanges.version, latest));
+  const isForgettable = and(
+    lt(appliedChanges.version, before),
+    ...latest.map((push) => notBetween(appliedChanges.version, push.start, push.version ?? 0)),
+  );
+  await deleteInBatches(db, appliedChanges.id, theirChanges, isForgettable);
   const { version } = libraryWrites;
   const cursors = await pruneDevices(db, readerId);
   await deleteInBatches(db, version, ofReader, isOld(version, [...latest, ...cursors, ...pauses]));

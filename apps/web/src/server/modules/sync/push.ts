@@ -1,11 +1,15 @@
 import { SYNC_MODEL } from '@rafta/logic/sync';
 import { latestTime, parseChange, Refusal, restoredRecord } from '@rafta/sync';
-import type { Change, ChangeResult, FieldValues } from '@rafta/types';
+import { MEGABYTE, type Change, type ChangeResult, type FieldValues } from '@rafta/types';
 import { pushChanges } from '@rafta/types/endpoints/sync';
-import { handle } from '../../platform/http/handle';
-import { acceptChanges } from './acceptChanges';
+import type { Queries } from '../../platform/db/database';
+import { handle, type Call } from '../../platform/http/handle';
+import { bulkTransaction } from '../../platform/jobs/bulkTransaction';
+import { acceptChanges, type Outcome } from './acceptChanges';
 import { cursorAt, resume } from './cursor';
+import { finishDetaching } from './detaching';
 import { endGrace, termsFor } from './grace';
+import { CHANGES_PER_SLICE, sliceLength } from './slices';
 import { rememberVersions } from './versions';
 
 const RESET = { results: [], reset: true as const };
@@ -21,44 +25,86 @@ function parseSent(input: Record<string, unknown>): Change | Refusal {
     : { ...change, set: input.set as FieldValues | undefined };
 }
 
-export const push = handle(pushChanges, async ({ context, reader, session, body }) => {
-  const { db, clock, modules } = context;
-  const { cursor, deleted } = body;
+type Push = Call<typeof pushChanges>;
+
+interface Sent {
+  id: string;
+  parsed: Change | Refusal;
+}
+
+/** What one slice of a push hands to the next. */
+interface Progress {
+  cursor?: string;
+  pushStart?: number;
+}
+
+const changesIn = (sent: readonly Sent[]): Change[] =>
+  sent.flatMap(({ parsed }) => (parsed instanceof Refusal ? [] : parsed));
+
+function removedId({ parsed }: Sent): string | undefined {
+  if (parsed instanceof Refusal) return undefined;
+  return parsed.delete || parsed.set?.trashedAt !== undefined ? parsed.entityId : undefined;
+}
+
+/** Gives nothing if the cursor no longer holds. */
+async function acceptSlice(
+  tx: Queries,
+  { context, reader, session, body }: Push,
+  changes: readonly Change[],
+  { pushStart }: Progress,
+): Promise<(Outcome & Progress) | undefined> {
+  const position = body.cursor ? await resume(tx, reader.id, body.cursor) : undefined;
+  if (position?.reset) return undefined;
+  const terms = {
+    ...termsFor({ reader, session }, context.clock.now()),
+    maxRecordBytes: context.settings.RAFTA_READER_RECORDS_MB * MEGABYTE,
+    sessionId: session.id,
+    deleted: body.deleted,
+    lostAfter: position?.lostAfter,
+    pushStart,
+  };
+  const outcome = await acceptChanges(tx, reader.id, changes, terms, context.modules);
+  const { version } = outcome;
+  if (position) {
+    const device = { readerId: reader.id, sessionId: session.id };
+    await rememberVersions(tx, { ...device, sent: position.shared, given: version });
+  }
+  const cursor = position && cursorAt({ ...position, version });
+  return { ...outcome, cursor, pushStart: pushStart ?? version };
+}
+
+/** A long push is stored a slice at a time. If it stops halfway, a retry applies the rest. */
+export const push = handle(pushChanges, async (call) => {
+  const { context, reader, session, body } = call;
+  const { db, modules } = context;
   if (body.changes.length === 0) {
-    if (cursor && (await resume(db, reader.id, cursor)).reset) return RESET;
+    if (body.cursor && (await resume(db, reader.id, body.cursor)).reset) return RESET;
     await endGrace(context, { reader, session });
-    return { results: [], cursor };
+    return { results: [], cursor: body.cursor };
   }
 
-  const sent = body.changes.map((input) => ({ id: input.id, parsed: parseSent(input) }));
-  const changes = sent.flatMap(({ parsed }) => (parsed instanceof Refusal ? [] : parsed));
-  const outcome = await db.transaction(async (tx) => {
-    const position = cursor ? await resume(tx, reader.id, cursor) : undefined;
-    if (position?.reset) return undefined;
-    const terms = {
-      ...termsFor({ reader, session }, clock.now()),
-      sessionId: session.id,
-      deleted,
-      lostAfter: position?.lostAfter,
-    };
-    const { refusals, version } = await acceptChanges(tx, reader.id, changes, terms, modules);
-    if (!position) return { refusals };
-    await rememberVersions(tx, {
-      readerId: reader.id,
-      sessionId: session.id,
-      sent: position.shared,
-      given: version,
-    });
-    return { refusals, cursor: cursorAt({ ...position, version }) };
-  });
-  if (!outcome) return RESET;
+  const sent: Sent[] = [];
+  const results: ChangeResult[] = [];
+  let progress: Progress = {};
+  while (results.length < body.changes.length) {
+    for (const input of body.changes.slice(sent.length, results.length + CHANGES_PER_SLICE)) {
+      sent.push({ id: input.id, parsed: parseSent(input) });
+    }
+    const waiting = sent.slice(results.length);
+    const slice = waiting.slice(0, await sliceLength(db, reader.id, waiting, removedId));
+    const accept = (tx: Queries): ReturnType<typeof acceptSlice> =>
+      acceptSlice(tx, call, changesIn(slice), progress);
+    const isWhole = slice.length === body.changes.length;
+    const outcome = await (isWhole ? db.transaction(accept) : bulkTransaction(db, accept));
+    if (!outcome) return RESET;
+    if (outcome.isDetaching) await finishDetaching(context, reader.id);
 
-  for (const { afterPush } of modules) afterPush?.(context, changes);
-  return {
-    results: sent.map(({ id, parsed }): ChangeResult => {
+    progress = outcome;
+    for (const { id, parsed } of slice) {
       const refusal = parsed instanceof Refusal ? parsed : outcome.refusals.get(parsed);
-      return refusal ? { id, outcome: 'refused', ...refusal } : { id, outcome: 'applied' };
-    }),
-    cursor: outcome.cursor,
-  };
+      results.push(refusal ? { id, outcome: 'refused', ...refusal } : { id, outcome: 'applied' });
+    }
+  }
+  for (const { afterPush } of modules) afterPush?.(context, changesIn(sent));
+  return { results, cursor: progress.cursor };
 });

@@ -9,6 +9,17 @@ import { records } from '../../platform/db/tables/sync';
 import { sealsFor } from './seals';
 import { findReferrers } from './storedReferences';
 
+const storedSizes = new WeakMap<SyncedRecord, number>();
+
+function rememberSize(record: SyncedRecord, body: string): SyncedRecord {
+  storedSizes.set(record, Buffer.byteLength(body));
+  return record;
+}
+
+/** The bytes of a record's body: exact for one that was read or stored, and close for any other. */
+export const storedSize = (record: SyncedRecord): number =>
+  storedSizes.get(record) ?? Buffer.byteLength(JSON.stringify(record));
+
 const recordsById = preparedListQuery((db, items) =>
   db
     .select({ body: records.body })
@@ -37,7 +48,7 @@ export async function findRecords(
   const found: SyncedRecord[] = [];
   for (const batch of chunk(wanted, MAX_ROWS_PER_STATEMENT)) {
     const rows = await recordsById(db, batch, { readerId, entity });
-    for (const { body } of rows) found.push(JSON.parse(body) as SyncedRecord);
+    for (const { body } of rows) found.push(rememberSize(JSON.parse(body) as SyncedRecord, body));
   }
   return found;
 }
@@ -58,9 +69,23 @@ export async function findFields<E extends Entity>(
 export const isRecord = (
   table: Record<'readerId' | 'entity' | 'id', Column>,
   readerId: Column | string,
-  entity: Entity,
+  entity: Column | Entity,
   id: Column | string,
 ): SQL | undefined => and(eq(table.readerId, readerId), eq(table.entity, entity), eq(table.id, id));
+
+/** The same as `findRecords`, for records of several kinds. */
+export async function findEach(
+  db: Queries,
+  readerId: string,
+  refs: readonly Pick<SyncedRecord, 'entity' | 'id'>[],
+): Promise<SyncedRecord[]> {
+  const found: SyncedRecord[][] = [];
+  for (const [entity, ofKind] of Object.entries(groupBy(refs, (each) => each.entity))) {
+    const ids = ofKind.map(({ id }) => id);
+    found.push(await findRecords(db, readerId, entity as Entity, ids));
+  }
+  return found.flat();
+}
 
 /** A reader's records that refer to any of these ids. */
 export async function findChildren(
@@ -69,13 +94,7 @@ export async function findChildren(
   targetIds: Iterable<string>,
   only?: Entity,
 ): Promise<SyncedRecord[]> {
-  const referrers = await findReferrers(db, readerId, targetIds, only);
-  const found: SyncedRecord[][] = [];
-  for (const [entity, ofKind] of Object.entries(groupBy(referrers, (each) => each.entity))) {
-    const ids = ofKind.map(({ id }) => id);
-    found.push(await findRecords(db, readerId, entity as Entity, ids));
-  }
-  return found.flat();
+  return findEach(db, readerId, await findReferrers(db, readerId, targetIds, only));
 }
 
 export const recordLoader = (db: Queries, readerId: string): RecordLoader<Entity> => ({
@@ -133,14 +152,18 @@ export async function storeRecords(
   const seals = await sealsFor(tx, readerId);
   let sequence = lastSequence;
   for (const batch of chunk(written, MAX_ROWS_PER_STATEMENT)) {
-    const rows = batch.map((record) => ({
-      entity: record.entity,
-      id: record.id,
-      deletedVersion: record.deleted ? version : null,
-      sequence: ++sequence,
-      addedAt: record.entity === 'book' && isLive(record) ? String(record.fields.addedAt) : null,
-      body: seals.sealedJson(record, version),
-    }));
+    const rows = batch.map((record) => {
+      const body = seals.sealedJson(record, version);
+      rememberSize(record, body);
+      return {
+        entity: record.entity,
+        id: record.id,
+        deletedVersion: record.deleted ? version : null,
+        sequence: ++sequence,
+        addedAt: record.entity === 'book' && isLive(record) ? String(record.fields.addedAt) : null,
+        body,
+      };
+    });
     await upsertRecords(tx, rows, { readerId });
   }
 }

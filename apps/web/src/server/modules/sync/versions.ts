@@ -23,6 +23,7 @@ export const recordWrite = preparedQuery((db) =>
       previous: sql.placeholder('previous'),
       sessionId: sql.placeholder('sessionId'),
       stampAt: sql.placeholder('stampAt'),
+      pushStart: sql.placeholder('pushStart'),
     })
     .prepare('record_write'),
 );

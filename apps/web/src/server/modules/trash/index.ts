@@ -1,4 +1,6 @@
 import type { ServerModule } from '../../platform/context';
+import { deleteBatchBy } from '../../platform/db/deleteBatch';
+import { trashedRecords } from '../../platform/db/tables/trash';
 import { correctTrash } from './correctTrash';
 import { postponeOverduePurges, postponePurges, purgeTrash, schedulePurges } from './purge';
 
@@ -8,5 +10,6 @@ export const trashModule: ServerModule = {
   beforeWrite: correctTrash,
   afterWrite: schedulePurges,
   onRollback: postponePurges,
+  bulkRows: [deleteBatchBy(trashedRecords.readerId)],
   afterRestore: (tx, context) => postponePurges(tx, context),
 };

@@ -8,15 +8,15 @@ import type { Job, RecordWrite, ServerContext, TransactionContext } from '../../
 import { MAX_ROWS_PER_STATEMENT, type Queries } from '../../platform/db/database';
 import { readers, type Reader } from '../../platform/db/tables/account';
 import { trashedRecords } from '../../platform/db/tables/trash';
-import { yieldToRequests } from '../../platform/jobs/yieldToRequests';
+import { bulkTransaction } from '../../platform/jobs/bulkTransaction';
 import { DAY, HOUR, instantFrom } from '../../platform/services/clock';
-import { lockLibrary } from '../sync/acceptChanges';
+import { lockLibrary } from '../sync/storeWrite';
+import { resumeDetaching } from '../sync/detaching';
 import { editAsServer } from '../sync/editAsServer';
+import { CHANGES_PER_SLICE, sliceLength } from '../sync/slices';
 import { loadWithContents, trashedIn } from './trashedIn';
 
 const KEPT_MS = LIMITS.trashDays * DAY;
-/** Other writes wait for a transaction, so each is kept to a few milliseconds. */
-const PURGES_PER_TRANSACTION = 50;
 
 async function unschedule(tx: Queries, readerId: string, refs: RecordRef[]): Promise<void> {
   for (const entity of ENTITIES) {
@@ -72,13 +72,14 @@ async function purgeSome(
 ): Promise<void> {
   const { clock } = context;
   await lockLibrary(tx, reader.id);
-  const due = await tx
+  const next = await tx
     .select({ entity: trashedRecords.entity, id: trashedRecords.id })
     .from(trashedRecords)
     .where(
       and(eq(trashedRecords.readerId, reader.id), lte(trashedRecords.purgeAt, instantFrom(clock))),
     )
-    .limit(PURGES_PER_TRANSACTION);
+    .limit(CHANGES_PER_SLICE);
+  const due = next.slice(0, await sliceLength(tx, reader.id, next, ({ id }) => id));
   const source = await loadWithContents(tx, reader.id, due);
   const edits = purge(SYNC_MODEL, source, due, { now: clock.now(), zone: reader.timeZone });
   await editAsServer(tx, reader.id, edits, context);
@@ -98,9 +99,8 @@ export const purgeTrash: Job = {
         .innerJoin(readers, eq(readers.id, trashedRecords.readerId))
         .where(lte(trashedRecords.purgeAt, instantFrom(clock)))
         .limit(1);
-      if (!reader) return;
-      await db.transaction((tx) => purgeSome(tx, reader, context));
-      await yieldToRequests();
+      if (!reader) return resumeDetaching.run(context);
+      await bulkTransaction(db, (tx) => purgeSome(tx, reader, context));
     }
   },
 };

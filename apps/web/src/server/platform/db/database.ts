@@ -9,6 +9,11 @@ export interface Engine {
   name: EngineName;
   run: RemoteCallback;
   transaction<T>(work: (run: RemoteCallback) => Promise<T>): Promise<T>;
+  /**
+   * Clears deleted rows out of the engine's files, where it can. A file of up to `maxRewriteBytes`
+   * is rewritten, once for each value of `erasures`.
+   */
+  scrub?: (erasures: number, maxRewriteBytes: number) => Promise<void>;
   close(): Promise<void>;
 }
 
@@ -27,7 +32,7 @@ export interface Queries extends Builders {
   readonly withdrawals?: Withdrawal[];
 }
 
-export interface Database extends Queries {
+export interface Database extends Queries, Pick<Engine, 'scrub'> {
   readonly engine: EngineName;
   /**
    * All or nothing, and on disk when it resolves. Inside, query only through `tx` and wait for
@@ -60,7 +65,12 @@ export function createDatabase(
       }
     });
   const queries = queriesOn(engine.run);
-  return Object.assign(queries, { engine: engine.name, transaction, close: () => engine.close() });
+  return Object.assign(queries, {
+    engine: engine.name,
+    scrub: engine.scrub,
+    transaction,
+    close: () => engine.close(),
+  });
 }
 
 /** The position of this exact text in a column, from 1, or 0 if it is absent. */

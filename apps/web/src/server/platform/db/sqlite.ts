@@ -30,11 +30,12 @@ function faultIn(error: unknown): Fault | undefined {
 
 function connect(file: string): { handle: Sqlite.Database; run: RemoteCallback } {
   const handle = new Sqlite(file);
-  // Lets the file shrink as history is pruned. Only an empty database can be switched to it.
+  // Lets the file shrink as rows are deleted. An older database switches when it is rewritten.
   if (handle.pragma('page_count', { simple: true }) === 0) handle.pragma('auto_vacuum = FULL');
   handle.pragma('journal_mode = WAL');
   handle.pragma('synchronous = FULL');
   handle.pragma('foreign_keys = ON');
+  handle.pragma('secure_delete = ON');
   // As PostgreSQL has it.
   handle.function('sha256', (bytes: Buffer) => hash('sha256', bytes, 'buffer'));
   const statements = new LRUCache<string, Sqlite.Statement>({
@@ -64,6 +65,26 @@ function prepareFile(file: string): void {
   accessSync(file, constants.R_OK | constants.W_OK);
 }
 
+/**
+ * `secure_delete` zeroes a row where it lies, but not the copies that are in the log, or that were
+ * left in a page's unused space when rows moved. Only a rewrite clears the latter.
+ */
+function scrub(handle: Sqlite.Database, erasures: number, maxRewriteBytes: number): void {
+  const read = (pragma: string): number => Number(handle.pragma(pragma, { simple: true }));
+  const bytes = (read('page_count') - read('freelist_count')) * read('page_size');
+  // A file that was never rewritten has 0 here.
+  if (read('user_version') !== erasures + 1 && bytes <= maxRewriteBytes) {
+    handle.exec(`PRAGMA auto_vacuum = FULL; VACUUM; PRAGMA user_version = ${erasures + 1}`);
+  }
+  // A backup may be reading the log. It is then left for the next call, rather than waited for.
+  const patience = read('busy_timeout');
+  try {
+    handle.exec('PRAGMA busy_timeout = 0; PRAGMA wal_checkpoint(TRUNCATE)');
+  } finally {
+    handle.pragma(`busy_timeout = ${patience}`);
+  }
+}
+
 // One queue for the process: waiting on SQLite's own lock would block the thread that holds it.
 const writeLock = pLimit(1);
 
@@ -80,6 +101,7 @@ export function openSqlite(file: string): Engine {
         ? reader.run(sql, params, method)
         : writeLock(writer.run, sql, params, method),
     transaction: groupCommit(writer, writeLock),
+    scrub: (...limits) => writeLock(scrub, writer.handle, ...limits),
     close: () =>
       writeLock(() => {
         reader.handle.close();

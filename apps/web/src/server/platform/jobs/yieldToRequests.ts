@@ -3,14 +3,16 @@ import { setImmediate as afterPendingInput, setTimeout as sleep } from 'node:tim
 /** A request takes several turns of the event loop, and should not wait for a job in each. */
 const REQUEST_MS = 10;
 
-let lastRequestAt = -Infinity;
+// Kept on the global object, because the host and the routes are bundled apart.
+const shared = globalThis as { raftaLastRequestAt?: number };
 
 export function markRequest(): void {
-  lastRequestAt = performance.now();
+  shared.raftaLastRequestAt = performance.now();
 }
 
 /** Long jobs call this between steps. They run at full speed only while no request is under way. */
 export async function yieldToRequests(): Promise<void> {
   await afterPendingInput();
-  if (performance.now() - lastRequestAt < 2 * REQUEST_MS) await sleep(REQUEST_MS);
+  const sinceLastRequest = performance.now() - (shared.raftaLastRequestAt ?? -Infinity);
+  if (sinceLastRequest < 2 * REQUEST_MS) await sleep(REQUEST_MS);
 }

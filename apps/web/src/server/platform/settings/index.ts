@@ -14,6 +14,7 @@ const trustedProxies = z.string().transform((list, check) => {
 });
 
 const address = z.url({ protocol: /^https?$/, error: 'expected an http:// or https:// address' });
+const megabytes = z.coerce.number('expected a number of megabytes above 0').int().min(1);
 const optional = z.string().optional();
 
 const settingsSchema = z.object({
@@ -35,7 +36,7 @@ const settingsSchema = z.object({
     .default(14),
   RAFTA_LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   /** The proxies whose X-Forwarded-For is believed. */
-  RAFTA_TRUSTED_PROXIES: trustedProxies.prefault(''),
+  RAFTA_TRUSTED_PROXIES: trustedProxies.optional(),
   /** Older apps are asked to update, even those that this release could serve. */
   RAFTA_OLDEST_APP: appVersionSchema.optional(),
   /** The file of a module whose default export is a `ServiceFactory`. */
@@ -57,6 +58,10 @@ const settingsSchema = z.object({
     .int()
     .min(1)
     .default(200),
+
+  /** What one reader may store. */
+  RAFTA_READER_RECORDS_MB: megabytes.default(250),
+  RAFTA_READER_PICTURES_MB: megabytes.default(2048),
 
   /** Who runs this server and where to write to them, for the privacy and terms pages. */
   RAFTA_OPERATOR: optional,

@@ -134,14 +134,20 @@ const anyShareOf = preparedQuery((db) =>
     .prepare('any_share_of'),
 );
 
-/** The books in furniture that a write moves into the trash or out of it. */
+/** The books on the shared shelves that a write moves into the trash or out of it. */
 async function booksInMovedFurniture(tx: Queries, write: RecordWrite): Promise<SyncedRecord[]> {
   let inside: SyncedRecord[] = [];
-  for (const entity of FURNITURE) {
-    const ids = [...inside.map(({ id }) => id), ...trashedOrRestored(write, entity)];
-    inside = await findChildren(tx, write.readerId, ids);
-  }
-  return inside;
+  const movedIds = (entity: Entity): string[] => [
+    ...inside.map(({ id }) => id),
+    ...trashedOrRestored(write, entity),
+  ];
+  inside = await findChildren(tx, write.readerId, movedIds('room'));
+  inside = await findChildren(tx, write.readerId, movedIds('bookcase'));
+  const shelfIds = new Set(movedIds('shelf'));
+  if (shelfIds.size === 0) return [];
+  const chosen = await tx.select().from(shares).where(eq(shares.ownerId, write.readerId));
+  const sharedIds = chosen.map(({ itemId }) => itemId).filter((id) => shelfIds.has(id));
+  return findChildren(tx, write.readerId, sharedIds);
 }
 
 /** Runs within a push, so a book taken off a shared shelf is private again at once. */

@@ -6,7 +6,7 @@ import { shares } from '../../../platform/db/tables/circles';
 import { recordWithdrawal } from '../../../platform/db/withdrawals';
 import { handle, type Call } from '../../../platform/http/handle';
 import { HttpError } from '../../../platform/http/HttpError';
-import { lockLibrary } from '../../sync/acceptChanges';
+import { lockLibrary } from '../../sync/storeWrite';
 import { findChildren, findRecords } from '../../sync/storedRecords';
 import { withinCircle } from './handlers';
 import { reindexBooks } from './sharedBookIndex';

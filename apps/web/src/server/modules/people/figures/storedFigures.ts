@@ -3,6 +3,9 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 import { MAX_ROWS_PER_STATEMENT, type Queries } from '../../../platform/db/database';
 import { figureLock, figures, readerCounts } from '../../../platform/db/tables/figures';
+import { isSuspended } from '../visibility';
+
+const KEYS_PER_BATCH = 100;
 
 export async function lockFigures(tx: Queries): Promise<void> {
   await tx.update(figureLock).set({ name: sql`name` });
@@ -34,4 +37,17 @@ export async function addToFigures(tx: Queries, changes: readonly Figure[]): Pro
 export async function setCounted(tx: Queries, readerId: string, counted: boolean): Promise<void> {
   const counts = await tx.select().from(readerCounts).where(eq(readerCounts.readerId, readerId));
   await addToFigures(tx, counted ? figureChanges([], counts) : figureChanges(counts, []));
+}
+
+/** Takes a few of a deleted account's counts out of the figures for good, and says how many. */
+export async function uncountBatch(tx: Queries, readerId: string): Promise<number> {
+  await lockFigures(tx);
+  const theirs = eq(readerCounts.readerId, readerId);
+  const keys = tx.select({ key: readerCounts.key }).from(readerCounts).where(theirs);
+  const counts = await tx
+    .delete(readerCounts)
+    .where(and(theirs, inArray(readerCounts.key, keys.limit(KEYS_PER_BATCH))))
+    .returning();
+  if (!(await isSuspended(tx, readerId))) await addToFigures(tx, figureChanges(counts, []));
+  return counts.length;
 }

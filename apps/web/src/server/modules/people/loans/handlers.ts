@@ -6,7 +6,7 @@ import { loanLinks, sharedBooks } from '../../../platform/db/tables/circles';
 import { handle } from '../../../platform/http/handle';
 import { HttpError } from '../../../platform/http/HttpError';
 import { instantFrom } from '../../../platform/services/clock';
-import { lockLibrary } from '../../sync/acceptChanges';
+import { lockLibrary } from '../../sync/storeWrite';
 import { findCircle } from '../circleAccess';
 import { notify } from '../notices/notify';
 import { pushSoon } from '../notices/pushNotices';

@@ -6,8 +6,7 @@ import { readers } from '../../../platform/db/tables/account';
 import { notices } from '../../../platform/db/tables/community';
 import { handle } from '../../../platform/http/handle';
 import { signalReaders } from '../signals';
-
-const MAX_NOTICES = 50;
+import { MAX_NOTICES } from './notify';
 
 export async function noticesFor(
   db: Queries,

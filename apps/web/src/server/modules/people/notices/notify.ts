@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, lt } from 'drizzle-orm';
+import { and, eq, gt, inArray, lt, sql } from 'drizzle-orm';
+import { chunk } from 'es-toolkit';
 import type { Job } from '../../../platform/context';
-import type { Queries } from '../../../platform/db/database';
+import { MAX_ROWS_PER_STATEMENT, type Queries } from '../../../platform/db/database';
 import { notices } from '../../../platform/db/tables/community';
+import { bulkTransaction } from '../../../platform/jobs/bulkTransaction';
 import { DAY, HOUR, instantFrom } from '../../../platform/services/clock';
 import { signalReaders } from '../signals';
 
@@ -12,6 +14,8 @@ export type NewNotice = Pick<
 >;
 
 const NOTICE_RETENTION_MS = 90 * DAY;
+/** An inbox shows no more than this, so lending one book over and over stores no more either. */
+export const MAX_NOTICES = 50;
 
 /** Puts news in readers' inboxes. Once the transaction is over, `pushSoon` sends it on. */
 export async function notify(tx: Queries, now: number, ...news: NewNotice[]): Promise<void> {
@@ -46,5 +50,22 @@ export const deleteOldNotices: Job = {
   async run({ db, clock }) {
     const isOld = lt(notices.at, instantFrom(clock, -NOTICE_RETENTION_MS));
     await db.delete(notices).where(and(eq(notices.pushed, true), isOld));
+
+    const { id, readerId, fromId, at } = notices;
+    const place = sql`row_number() over (partition by ${readerId}, ${fromId} order by ${at} desc)`;
+    const ranked = db
+      .select({ id, place: place.as('place') })
+      .from(notices)
+      .as('ranked');
+    const surplus = await db
+      .select({ id: ranked.id })
+      .from(ranked)
+      .where(gt(ranked.place, MAX_NOTICES));
+    for (const some of chunk(
+      surplus.map((notice) => notice.id),
+      MAX_ROWS_PER_STATEMENT,
+    )) {
+      await bulkTransaction(db, (tx) => tx.delete(notices).where(inArray(id, some)));
+    }
   },
 };

@@ -53,4 +53,11 @@ export const accountMigrations: Migration[] = [
     name: 'account-2',
     statements: [`CREATE TABLE erased_readers (id_hash text PRIMARY KEY NOT NULL)`],
   },
+  {
+    name: 'account-closing-1',
+    statements: [
+      `ALTER TABLE readers ADD COLUMN closed_at text`,
+      `CREATE INDEX readers_closed ON readers (closed_at) WHERE closed_at IS NOT NULL`,
+    ],
+  },
 ];

@@ -102,4 +102,18 @@ export const syncMigrations: Migration[] = [
       )`,
     ],
   },
+  {
+    name: 'sync-5',
+    statements: [
+      `ALTER TABLE libraries ADD COLUMN record_bytes bigint NOT NULL DEFAULT 0`,
+      `UPDATE libraries SET record_bytes = (SELECT coalesce(sum(octet_length(body)), 0) FROM records
+        WHERE records.reader_id = libraries.reader_id AND deleted_version IS NULL)`,
+      `ALTER TABLE libraries ADD COLUMN trash_bytes bigint NOT NULL DEFAULT 0`,
+      `ALTER TABLE libraries ADD COLUMN period integer NOT NULL DEFAULT 0`,
+      `ALTER TABLE libraries ADD COLUMN period_changes integer NOT NULL DEFAULT 0`,
+      `ALTER TABLE libraries ADD COLUMN detach_from bigint`,
+      `CREATE INDEX libraries_detaching ON libraries (detach_from) WHERE detach_from IS NOT NULL`,
+      `ALTER TABLE library_writes ADD COLUMN push_start bigint`,
+    ],
+  },
 ];

@@ -4,26 +4,32 @@ import { PROVIDERS } from '@rafta/types/endpoints/platformSignIn';
 import { index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { flag, jsonText } from '../columns';
 
-export const readers = pgTable('readers', {
-  id: text('id').primaryKey(),
-  email: text('email').unique(),
-  nickname: text('nickname'),
-  /** The folded nickname, so that "Işık" and "ışık" are one. */
-  nicknameKey: text('nickname_key').unique(),
-  acceptsRequests: flag('accepts_requests')
-    .notNull()
-    .$defaultFn(() => false),
-  isStaff: flag('is_staff')
-    .notNull()
-    .$defaultFn(() => false),
-  timeZone: text('time_zone').notNull(),
-  quotaWindows: jsonText('quota_windows').$type<QuotaWindows>(),
-  /** What was last granted. The plan in force comes from `entitlementAt`. */
-  plan: text('plan', { enum: PLANS }).notNull(),
-  trialStartedAt: text('trial_started_at').notNull(),
-  planExpiresAt: text('plan_expires_at'),
-  createdAt: text('created_at').notNull(),
-});
+export const readers = pgTable(
+  'readers',
+  {
+    id: text('id').primaryKey(),
+    email: text('email').unique(),
+    nickname: text('nickname'),
+    /** The folded nickname, so that "Işık" and "ışık" are one. */
+    nicknameKey: text('nickname_key').unique(),
+    acceptsRequests: flag('accepts_requests')
+      .notNull()
+      .$defaultFn(() => false),
+    isStaff: flag('is_staff')
+      .notNull()
+      .$defaultFn(() => false),
+    timeZone: text('time_zone').notNull(),
+    quotaWindows: jsonText('quota_windows').$type<QuotaWindows>(),
+    /** What was last granted. The plan in force comes from `entitlementAt`. */
+    plan: text('plan', { enum: PLANS }).notNull(),
+    trialStartedAt: text('trial_started_at').notNull(),
+    planExpiresAt: text('plan_expires_at'),
+    createdAt: text('created_at').notNull(),
+    /** Set while a deleted account's rows are being erased. */
+    closedAt: text('closed_at'),
+  },
+  (table) => [index('readers_closed').on(table.closedAt)],
+);
 export type Reader = typeof readers.$inferSelect;
 
 /** The hash of a deleted account's random id, so that no restore brings the account back. */

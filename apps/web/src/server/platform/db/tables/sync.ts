@@ -45,8 +45,28 @@ export const libraries = pgTable(
     unsealedLost: integer('unsealed_lost')
       .notNull()
       .$defaultFn(() => 0),
+    /** The bytes of all bodies but tombstones. */
+    recordBytes: bigint('record_bytes', { mode: 'number' })
+      .notNull()
+      .$defaultFn(() => 0),
+    /** The part of them that is in the trash. */
+    trashBytes: bigint('trash_bytes', { mode: 'number' })
+      .notNull()
+      .$defaultFn(() => 0),
+    /** The 30 days of the latest write, counted from 1970, and how many changes they have seen. */
+    period: integer('period')
+      .notNull()
+      .$defaultFn(() => 0),
+    periodChanges: integer('period_changes')
+      .notNull()
+      .$defaultFn(() => 0),
+    /** Set while records still refer to tombstones of this version or later. */
+    detachFrom: bigint('detach_from', { mode: 'number' }),
   },
-  (table) => [index('libraries_uncounted').on(table.readerId)],
+  (table) => [
+    index('libraries_uncounted').on(table.readerId),
+    index('libraries_detaching').on(table.detachFrom),
+  ],
 );
 export type LibraryRow = typeof libraries.$inferSelect;
 
@@ -61,6 +81,8 @@ export const libraryWrites = pgTable(
     sessionId: text('session_id'),
     /** The latest stamp that this write gave, in epoch milliseconds. */
     stampAt: bigint('stamp_at', { mode: 'number' }).notNull(),
+    /** For a later slice of a long push: the library's version after the first. */
+    pushStart: bigint('push_start', { mode: 'number' }),
   },
   (table) => [primaryKey({ columns: [table.readerId, table.version] })],
 );

@@ -1,0 +1,2 @@
+export { getStorage as GET } from '../../../../server/modules/storage/handlers';
+export * from '../../../../server/platform/http/otherMethods';

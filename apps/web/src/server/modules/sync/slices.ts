@@ -1,0 +1,33 @@
+import { and, count, eq, inArray } from 'drizzle-orm';
+import { takeWhile } from 'es-toolkit';
+import type { Queries } from '../../platform/db/database';
+import { recordReferences } from '../../platform/db/tables/sync';
+
+// Other writes wait for a transaction, so each is kept to about ten milliseconds.
+export const CHANGES_PER_SLICE = 50;
+const RECORDS_PER_SLICE = 150;
+
+/**
+ * How many of these items one transaction should take: always the first. `removedId` names the
+ * record that an item deletes or trashes, which brings along those that refer to it.
+ */
+export async function sliceLength<Item>(
+  db: Queries,
+  readerId: string,
+  items: readonly Item[],
+  removedId: (item: Item) => string | undefined,
+): Promise<number> {
+  const ids = items.flatMap((item) => removedId(item) ?? []);
+  if (ids.length < 2) return items.length;
+  const { targetId } = recordReferences;
+  const rows = await db
+    .select({ targetId, referrers: count() })
+    .from(recordReferences)
+    .where(and(eq(recordReferences.readerId, readerId), inArray(targetId, ids)))
+    .groupBy(targetId);
+  const referrers = new Map(rows.map((row) => [row.targetId, row.referrers]));
+  let room = RECORDS_PER_SLICE;
+  const fits = (item: Item): boolean =>
+    (room -= 1 + (referrers.get(removedId(item) ?? '') ?? 0)) >= 0;
+  return Math.max(1, takeWhile(items, fits).length);
+}
