@@ -150,5 +150,9 @@ test.describe('after the trial', () => {
     await expect.poll(covered).toMatchObject([{ title: 'Çalıkuşu' }]);
     expect(await onServer(heir, 'book')).toHaveLength(6);
     expect(await onServer(heir, 'quote')).toMatchObject([set]);
+
+    await button(other, 'Yüklemeyi geri al').tap();
+    await expect(button(other, 'Dosya seç')).toBeVisible();
+    await expect.poll(() => onServer(heir, 'book')).toEqual([]);
   });
 });

@@ -70,6 +70,7 @@ const EXAMPLES = [
   ['note', { bookId: newId(), text: 'Not' }, 'Add a note on a deleted book'],
   ['review', { bookId, stars: 4 }, 'Add your review of Huzur | Rating: 4 of 5 stars'],
   ['bookmark', { bookId, page: 3 }, 'Add a bookmark in Huzur | Page: 3'],
+  ['highlightLog', { bookId }, 'Add the list of highlights imported into Huzur'],
   ['pdfPosition', { bookId, page: 9 }, 'Add your place in the PDF of Huzur | Page: 9'],
   ['savedFilter', { name: 'Sahaftan', publisher: 'Varlık' }, 'Add Sahaftan | Publisher: Varlık'],
   ['wishItem', { title: 'Kar', url: '', store: 'Sahaf' }, 'Add Kar | Shop: Sahaf'],

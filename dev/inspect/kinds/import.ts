@@ -1,11 +1,16 @@
 import { atOnce } from '@rafta/formats/files';
 import {
+  booksToSave,
   chosenRows,
+  countHighlights,
   DEFAULT_CHOICE,
+  highlightEdits,
   importEdits,
   newImportRun,
   openFile,
+  previewHighlights,
   previewTable,
+  type HighlightFile,
   type Preview,
   type Problem,
   type Table,
@@ -14,7 +19,7 @@ import { locateShelf } from '@rafta/logic/shelving';
 import { libraryOf, type Library } from '@rafta/logic/sync';
 import { en } from '@rafta/mobile/features/transfer/strings/importing';
 import type { Book } from '@rafta/types';
-import { pick } from 'es-toolkit';
+import { pick, sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Inspector } from '../inspector';
 
@@ -83,6 +88,33 @@ function warningsOf({ grid, headerIndex, columns }: Table, preview: Preview): Wa
   return [...warnings, { row, message }];
 }
 
+function inspectHighlights(file: HighlightFile): object {
+  const library = libraryOf();
+  const books = atOnce(previewHighlights(library, file));
+  library.edit([...highlightEdits(library, booksToSave(books), newImportRun(new Date()))].flat());
+  const once = (text: string): string => text.replace('{{count, number}}', '1');
+  const warnings: Warning[] = [...file.skipped].flatMap(([cause, rows]) =>
+    // A bookmark holds no words, so nothing is lost with it.
+    cause === 'bookmark' ? [] : rows.map((row) => ({ row, message: once(en.highlights.skipped[`${cause}_one`]) })),
+  );
+  if (file.garbled) {
+    warnings.push({ row: file.garbled.row, message: messageOf({ ...file.garbled, cause: 'garbled' }) });
+  }
+  for (const { source, changes, isChosen } of books) {
+    for (const change of changes) {
+      const { row } = change.passage.highlight;
+      if (!isChosen) warnings.push({ row, message: messageOf({ cause: 'notABook', value: source.title }) });
+      else if (countHighlights([{ changes: [change], known: 0 }]).long > 0)
+        warnings.push({ row, message: once(en.highlights.long_one) });
+    }
+  }
+  return {
+    books: library.rows('book').map((book) => summaryOf(library, book)),
+    leftOut: file.leftOut,
+    warnings: sortBy(warnings, ['row']),
+  };
+}
+
 const inspector: Inspector = {
   options: ['encoding', 'dates', 'places'],
   async read({ bytes, options }) {
@@ -90,6 +122,7 @@ const inspector: Inspector = {
     const blankPlaces = z.enum(['asAbove', 'unplaced']).optional().parse(options.places);
     const opened = await openFile(bytes, options.encoding);
     if (opened.kind === 'archive') throw new Error('This is an archive: restore it in the app.');
+    if (opened.kind === 'highlights') return inspectHighlights(opened.highlights);
     const [{ table }] = opened.sheets;
     const library = libraryOf();
     const preview = atOnce(previewTable(library, table, { dateOrder, blankPlaces }));

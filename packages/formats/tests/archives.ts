@@ -65,6 +65,7 @@ const FIELDS = {
   review: { text: words, stars: fc.option(fc.integer({ min: 1, max: 5 })) },
   bookmark: { page, label: fc.option(words) },
   pdfPosition: { page },
+  highlightLog: { sources: fc.array(words, { maxLength: 3 }) },
   bookPhoto: { createdAt: instant },
   savedFilter: { name: words, tag: fc.option(words), lent: fc.boolean() },
   wishItem: { title: words, url: fc.constant('https://shop.example/1'), price: fc.option(page) },

@@ -57,6 +57,10 @@ export async function importInto(library, file, { choice, ...options } = {}) {
       today: '2026-01-08',
     }),
   ].flat();
+  return saveRun(library, run, edits);
+}
+
+export function saveRun(library, run, edits) {
   const recordsOf = () =>
     ENTITIES.flatMap((entity) => library.rows(entity).map(({ id }) => library.record(entity, id)));
   const before = keyBy(recordsOf(), ({ id }) => id);

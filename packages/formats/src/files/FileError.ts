@@ -3,7 +3,7 @@ const REASONS = {
   file_too_long: 'The file holds more than 100,000 books.',
   file_empty: 'The file holds no books.',
   file_unsupported:
-    'The file is not a CSV, TSV, xlsx, xls or ods table, or an archive of this app.',
+    'The file is not a CSV, TSV, xlsx, xls or ods table, a file of highlights, or an archive of this app.',
   file_cut_short: 'The file is cut short or damaged.',
   file_stray_quote: 'A quotation mark in this row is never closed, so the file may be cut short.',
   archive_too_large: 'The archive is above 300 MB, or unpacks to more than can be read.',

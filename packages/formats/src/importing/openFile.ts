@@ -10,6 +10,10 @@ import {
   type OnStep,
   type Steps,
 } from '../files';
+import type { HighlightFile } from './highlights/readers/HighlightFile';
+import { isClippings, readClippings } from './highlights/readers/kindle';
+import { isKoreaderHtml, isKoreaderJson, isKoreaderMarkdown, isKoreaderText, readKoreaderHtml, readKoreaderJson, readKoreaderMarkdown, readKoreaderText } from './highlights/readers/koreader';
+import { isReadwise, readReadwise } from './highlights/readers/readwise';
 import { readDelimited } from './table/delimited';
 import type { Sheet, Table } from './table/findHeader';
 import { isJson, readJson } from './table/json';
@@ -18,7 +22,7 @@ const ODS_TYPE = 'application/vnd.oasis.opendocument.spreadsheet';
 
 /** Each kind has a preview of its own. */
 export type OpenedFile =
-  { kind: 'archive'; archive: Archive } | { kind: 'table'; sheets: [Sheet, ...Sheet[]] };
+  { kind: 'archive'; archive: Archive } | { kind: 'highlights'; highlights: HighlightFile } | { kind: 'table'; sheets: [Sheet, ...Sheet[]] };
 
 /** Refuses by size alone, before any of the file is read. An archive's covers need more room. */
 export function checkFileSize({ name, size }: { name: string; size: number }): void {
@@ -32,14 +36,21 @@ function hasRows({ table: { grid, headerIndex, columns } }: Sheet): boolean {
   return grid.some((cells, index) => index >= first && cells.some((cell) => cell.trim()));
 }
 
-function tableFile(sheets: Sheet[]): OpenedFile {
+function* highlightFile(reading: Steps<HighlightFile>): Steps<OpenedFile> {
+  const highlights = yield* reading;
+  if (highlights.books.size + highlights.skipped.size === 0) throw new FileError('file_empty');
+  return { kind: 'highlights', highlights };
+}
+
+function* tableFile(sheets: Sheet[]): Steps<OpenedFile> {
   const [first, ...others] = sheets.filter(hasRows);
   if (!first) throw new FileError('file_empty');
+  if (isReadwise(first.table)) return yield* highlightFile(readReadwise(first.table));
   return { kind: 'table', sheets: [first, ...others] };
 }
 
 function* singleTable(reading: Steps<Table>): Steps<OpenedFile> {
-  return tableFile([{ name: '', table: yield* reading }]);
+  return yield* tableFile([{ name: '', table: yield* reading }]);
 }
 
 interface TextReader {
@@ -49,6 +60,11 @@ interface TextReader {
 
 /** The first that recognizes a text reads it. Any other text is taken for a delimited table. */
 const TEXT_READERS: TextReader[] = [
+  { recognizes: isKoreaderJson, read: (text) => highlightFile(readKoreaderJson(text)) },
+  { recognizes: isKoreaderHtml, read: (text) => highlightFile(readKoreaderHtml(text)) },
+  { recognizes: isKoreaderMarkdown, read: (text) => highlightFile(readKoreaderMarkdown(text)) },
+  { recognizes: isKoreaderText, read: (text) => highlightFile(readKoreaderText(text)) },
+  { recognizes: isClippings, read: (text) => highlightFile(readClippings(text)) },
   { recognizes: isJson, read: (text) => singleTable(readJson(text)) },
 ];
 
@@ -76,7 +92,7 @@ export async function openFile(
 
   if (zip || isXls(bytes)) {
     const { readWorkbook } = await import('./workbook/readWorkbook');
-    return tableFile(await readWorkbook(zip ?? bytes, onStep));
+    return runSteps(tableFile(await readWorkbook(zip ?? bytes, onStep)), onStep);
   }
   const text = await runSteps(readText(bytes, encoding), onStep);
   const reader = TEXT_READERS.find(({ recognizes }) => recognizes(text));

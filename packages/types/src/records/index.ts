@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { dismissal } from './dismissal';
+import { highlightLog } from './highlightLog';
 import type { RecordKind } from './kind';
 import { book, bookcase, bookPhoto, room, shelf } from './library';
 import { loan } from './loan';
@@ -36,6 +37,7 @@ export const RECORD_KINDS = {
   quote,
   note,
   review,
+  highlightLog,
   bookmark,
   pdfPosition,
   wishItem,
@@ -73,5 +75,6 @@ export {
   type ShelfSort,
 } from './library';
 export { YEAR_GOAL_UNITS } from './reading';
+export { HIGHLIGHT_LOG_LIMITS, type LoggedHighlight } from './highlightLog';
 export { ROOM_OBJECT_TYPES, type RoomObjectType } from './roomObject';
 export { TEXT_LIMITS } from './writing';

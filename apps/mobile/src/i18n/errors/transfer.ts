@@ -3,7 +3,7 @@ export const en = {
   file_too_long: 'This file lists more than 100,000 books, which is more than a library holds.',
   file_empty: 'There are no books in this file.',
   file_unsupported:
-    'This isn’t a table of books or a Rafta archive. Save your list as CSV or as an Excel workbook (xlsx), and choose that.',
+    'This isn’t a table of books, a file of highlights or a Rafta archive. Save your list as CSV or as an Excel workbook (xlsx), and choose that.',
   file_cut_short: 'This file is cut short or damaged. Export or download it again.',
   file_stray_quote:
     'A quotation mark opens and never closes, so the file may be cut short. Export it again, or mend that row.',
@@ -19,7 +19,7 @@ export const tr: typeof en = {
   file_too_long: 'Bu dosyada 100.000’den fazla kitap var; bir kütüphaneye bu kadarı sığmaz.',
   file_empty: 'Bu dosyada hiç kitap yok.',
   file_unsupported:
-    'Bu bir kitap tablosu ya da Rafta arşivi değil. Listeni CSV veya Excel çalışma kitabı (xlsx) olarak kaydedip onu seç.',
+    'Bu bir kitap tablosu, vurgu dosyası ya da Rafta arşivi değil. Listeni CSV veya Excel çalışma kitabı (xlsx) olarak kaydedip onu seç.',
   file_cut_short: 'Bu dosya yarım kalmış ya da bozulmuş. Yeniden dışa aktar veya indir.',
   file_stray_quote:
     'Açılan bir tırnak işareti kapanmıyor; dosya yarım kalmış olabilir. Yeniden dışa aktar ya da o satırı düzelt.',

@@ -11,10 +11,12 @@ const NO_VALUE = /^([-–—?]+|#?n\/a|na|nan|null|none|unknown|yok|bilinmiyor|\
 
 export const withPlainLineEnds = (text: string): string => text.replace(/\r(\r?\n)?/g, '\n');
 
+export const visibleText = (text: string): string => text.replace(INVISIBLE, '').trim();
+
 /** A cell without the wrapping that keeps a spreadsheet from calculating with it. */
 export function bareCell(cell: string): string {
   if (NUMBER_KEPT_AS_TEXT.test(cell)) return cell.slice(2, -1);
-  const text = cell.replace(INVISIBLE, '').trim();
+  const text = visibleText(cell);
   if (KEPT_AS_TEXT.test(text)) return text.slice(2, -1).trim();
   return text[0] === "'" && ESCAPED_FORMULA.test(text) ? text.slice(1) : text;
 }

@@ -1,5 +1,13 @@
 import type { Format } from './format';
 
+const ESCAPES: Record<string, string> = { n: '\n', r: '', t: '\t' };
+
+/** It writes a line break as `\n`, a comma inside a list's item as `\\,`, and no author as one. */
+const bookCatalogueCell = (cell: string): string =>
+  cell === 'Author, Unknown'
+    ? ''
+    : cell.replace(/\\\\[,|]|\\[nrt\\]/g, (escape) => ESCAPES[escape.slice(-1)] ?? escape.slice(-1));
+
 export const APP_FORMATS: readonly Format[] = [
   {
     app: 'Goodreads',
@@ -209,6 +217,8 @@ export const APP_FORMATS: readonly Format[] = [
   {
     app: 'Book Catalogue',
     marks: ['author_details', 'series_details', 'book_uuid + bookshelf'],
+    cleanCell: bookCatalogueCell,
+    html: true,
     names: 'inverted',
     articleLast: true,
     headers: {

@@ -102,6 +102,8 @@ export interface Format {
   articleLast?: true;
   /** Its text may hold HTML tags and entities. */
   html?: true;
+  /** Takes the app's own escapes and placeholders out of a cell. */
+  cleanCell?: (cell: string) => string;
   /** It has no status, so a rating is the sign that a book was read. */
   ratedMeansRead?: true;
 }

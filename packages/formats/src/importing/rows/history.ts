@@ -8,6 +8,8 @@ import type { RowCells } from './RowCells';
 interface History {
   status: BookStatus;
   reads: ImportedRead[];
+  /** The book was given up on an unknown day, which a read cannot say. */
+  isStopUndated: boolean;
 }
 
 const MAX_READS = 100;
@@ -149,5 +151,6 @@ export function readHistory(
     reads.unshift(undated(true));
   }
   if (status === 'reading' && !reads.some(isOpen)) reads.push(undated(false));
-  return { status, reads };
+  const isStopUndated = stated === 'abandoned' && !reads.some(({ gaveUpOn }) => gaveUpOn);
+  return { status, reads, isStopUndated };
 }

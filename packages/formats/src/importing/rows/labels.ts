@@ -25,6 +25,13 @@ function statusIn(row: RowCells, cell: string): StatedStatus | undefined {
   return isDated('startedOn') && !isDated('finishedOn') ? 'reading' : 'want';
 }
 
+/** Adds the row's own word for giving a book up, such as "did-not-finish". */
+export function withAbandonedTag(row: RowCells, tags: readonly string[]): string[] {
+  const words = [...row.all('status'), ...splitTags([...row.all('collections'), ...row.all('finishedOn')])];
+  const word = words.find((text) => row.conventions.statusNamed(text) === 'abandoned');
+  return fitList(row, 'tags', word ? [...tags, word] : [...tags]);
+}
+
 /** A row's status and tags. A status, shelf or topic of the reader's own invention is kept as a tag. */
 export function readLabels(row: RowCells): Labels {
   const tags = splitTags(row.all('tags'));

@@ -6,7 +6,7 @@ import type { Format } from '../formats/format';
 import { hasColumnFor, readCompanions, readDetail, readSeriesNumber } from './details';
 import type { ImportedBook, ImportedDetails } from './entry';
 import { readHistory } from './history';
-import { readLabels } from './labels';
+import { readLabels, withAbandonedTag } from './labels';
 import { readPeople, ROLES } from './people';
 import { formatInPlace, namesPlaces, readPlace } from './places';
 import { impliedOwnership, readLoan } from './possession';
@@ -72,7 +72,7 @@ export function readBook(
   const { credited, others } = readPeople(row);
   const { stated, tags, owned } = readLabels(row);
   const { stars, original } = ratingOf(row);
-  const { status, reads } = readHistory(row, stated, stars !== null);
+  const { status, reads, isStopUndated } = readHistory(row, stated, stars !== null);
   const pageCount = readDetail(row, 'pageCount');
   const pageReached = row.count('currentPage', pageCount ?? MAX_PAGE);
 
@@ -81,7 +81,7 @@ export function readBook(
   for (const name of inTable) fields[name] = readDetail(row, name);
   const details = fields as ImportedDetails;
   details.title = title;
-  details.tags = tags;
+  details.tags = isStopUndated ? withAbandonedTag(row, tags) : tags;
   details.pageCount = pageCount;
   tidyTitle(details, row.conventions.format);
   if (details.ownership === 'owned') {

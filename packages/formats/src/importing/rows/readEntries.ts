@@ -82,7 +82,9 @@ export function* readEntries(table: Table, { dateOrder, blankPlaces }: Answers):
   const rows: FilledRow[] = [];
   yield* stepThrough(table.grid, (written, index) => {
     if (index <= table.headerIndex) return;
-    const cells = table.format.app ? written : withoutDittos(written, rows.at(-1)?.cells);
+    const { app, cleanCell } = table.format;
+    const cleaned = cleanCell ? written.map(cleanCell) : written;
+    const cells = app ? cleaned : withoutDittos(cleaned, rows.at(-1)?.cells);
     if (cells.some(isFilled)) refuseAboveLimit(rows.push({ number: index + 1, cells }));
   });
   const conventions = yield* conventionsOf(

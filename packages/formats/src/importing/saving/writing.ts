@@ -21,7 +21,7 @@ export function noteSourcesOf(book: ImportedBook): NoteSources {
     : { ...book, notes: [book.review, ...book.notes] };
 }
 
-function splitIntoNotes(text: string): string[] {
+export function splitIntoNotes(text: string): string[] {
   const head = clip(text, TEXT_LIMITS.note);
   return head ? [head, ...splitIntoNotes(text.slice(head.length))] : [];
 }

@@ -10,7 +10,7 @@ const MAX_DEPTH = 4;
 
 export const isJson = (text: string): boolean => /^\s*(\{\s*["}]|\[\s*\{)/.test(text);
 
-const inLowerCase = (item: Item): Item => mapKeys(item, (_, key) => key.toLowerCase());
+export const inLowerCase = (item: Item): Item => mapKeys(item, (_, key) => key.toLowerCase());
 
 /** A list becomes its items between semicolons, and a labelled value its label. */
 function cellOf(value: unknown, depth = 0): string {

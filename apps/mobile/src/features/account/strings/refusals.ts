@@ -48,6 +48,7 @@ export const en = {
     note: 'a note on {{title}}',
     review: 'your review of {{title}}',
     bookmark: 'a bookmark in {{title}}',
+    highlightLog: 'the list of highlights imported into {{title}}',
     pdfPosition: 'your place in the PDF of {{title}}',
   } satisfies Record<Exclude<Entity, NamedEntity>, string>,
   object: {
@@ -134,6 +135,7 @@ export const tr: typeof en = {
     note: '{{title}} için not',
     review: '{{title}} için yorum',
     bookmark: '{{title}} için ayraç',
+    highlightLog: '{{title}} için aktarılan vurguların listesi',
     pdfPosition: '{{title}} için PDF’te kaldığın yer',
   },
   object: { armchair: 'koltuk', cat: 'kedi', fireplace: 'şömine', clock: 'saat', plant: 'bitki' },

@@ -1,5 +1,6 @@
 import Archive from 'lucide-react-native/icons/archive';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Highlighter from 'lucide-react-native/icons/highlighter';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import Table from 'lucide-react-native/icons/table';
 import type { ReactElement } from 'react';
@@ -15,6 +16,7 @@ import { useSyncStatus } from '@/state/syncStatus';
 import { Introduction } from '@/components/text/Introduction';
 import { ArchivePreview } from './ArchivePreview';
 import { FileRefused } from './FileRefused';
+import { HighlightImport } from './HighlightImport';
 import { LastImport } from './job/LastImport';
 import { ReadingFile } from './ReadingFile';
 import { TableImport } from './TableImport';
@@ -31,6 +33,8 @@ export function ImportStage(chosen: ChosenFile): ReactElement {
   switch (content.kind) {
     case 'archive':
       return <ArchivePreview archive={content.archive} onBack={close} />;
+    case 'highlights':
+      return <HighlightImport file={file} highlights={content.highlights} chosen={chosen} />;
     case 'table':
       return <TableImport file={file} sheets={content.sheets} chosen={chosen} />;
   }
@@ -57,6 +61,7 @@ function ImportStart({ onChoose }: { onChoose: () => unknown }): ReactElement {
       <SettingsGroup title={t('start.sources')} note={t('start.privacy')}>
         <SettingsItem icon={LibraryBig} label={t('start.apps')} description={t('start.appNames')} />
         <SettingsItem icon={Table} label={t('start.sheet')} description={t('start.sheetHint')} />
+<SettingsItem icon={Highlighter} label={t('highlights.source')} description={t('highlights.sourceHint')} />
         <SettingsItem
           icon={Archive}
           label={t('start.archive')}

@@ -9,11 +9,22 @@ import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { useAnnouncement } from '@/components/feedback/useAnnouncement';
 import { useNavigation } from '@/lib/navigation';
+import { countsText } from './countsText';
 import { dismissOutcome, type Outcome } from './importJob';
 import { undoRestore } from './restoreArchive';
 import { UndoSheet } from './UndoSheet';
 
 function wordsOf(t: TFunction<'importing'>, outcome: Outcome): { title: string; message: string } {
+  if (outcome.kind === 'highlights') {
+    const { counts, newBooks } = outcome;
+    const added = countsText(t, { ...counts, known: 0 });
+    const sentences = [
+      added && `${added}.`,
+      newBooks > 0 && t('highlights.ebooksAdded', { count: newBooks }),
+      t('highlights.again'),
+    ];
+    return { title: t('highlights.done'), message: sentences.filter(Boolean).join(' ') };
+  }
   if (outcome.kind !== 'imported') {
     return { title: t(`job.${outcome.kind}`), message: t(`job.${outcome.kind}Message`) };
   }
@@ -44,7 +55,7 @@ export function JobOutcome({ outcome }: { outcome: Outcome }): ReactElement {
         tone={stopped ? 'warning' : 'success'}
         {...words}
       >
-        <Button label={t('job.seeBooks')} onPress={() => navigation.replace('Books')} />
+        {outcome.kind === 'highlights' ? <Button label={t('highlights.seeQuotes')} onPress={() => navigation.replace('Quotes')} /> : <Button label={t('job.seeBooks')} onPress={() => navigation.replace('Books')} />}
         {run && <Button label={t('undo.action')} variant="bare" onPress={() => setAsking(true)} />}
         {outcome.kind === 'restored' && (
           <Button

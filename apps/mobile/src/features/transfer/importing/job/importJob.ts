@@ -1,4 +1,4 @@
-import type { ImportRun } from '@rafta/formats/importing';
+import type { HighlightCounts, ImportRun } from '@rafta/formats/importing';
 import type { Revision } from '@rafta/logic/undo';
 import type { Edit } from '@rafta/types';
 import { create } from 'zustand';
@@ -8,10 +8,11 @@ import { EDITS_PER_SAVE, save } from '@/state/save';
 import { useSession } from '@/state/session';
 import { showError } from '@/state/showError';
 
-export type Work = 'importing' | 'restoring' | 'covers' | 'undoing';
+export type Work = 'importing' | 'highlights' | 'restoring' | 'covers' | 'undoing';
 
 export type Outcome =
   | { kind: 'imported'; run: ImportRun; count: number; completed: number; hasUnplaced: boolean }
+  | { kind: 'highlights'; run: ImportRun; counts: HighlightCounts; newBooks: number }
   | { kind: 'restored'; revisions: readonly Revision[] }
   | { kind: 'stopped'; run?: ImportRun };
 

@@ -1,4 +1,7 @@
+import { en as highlights } from './highlights';
+
 export const en = {
+  highlights,
   title: 'Import',
   item: 'Import books',
   row: 'Row {{row, number}}',
@@ -210,6 +213,7 @@ export const en = {
   },
   job: {
     importing: 'Adding your books',
+    highlights: 'Adding your highlights',
     restoring: 'Restoring your library',
     covers: 'Putting the covers back',
     undoing: 'Taking the import back',
@@ -231,7 +235,7 @@ export const en = {
     action: 'Undo this import',
     title_one: 'Remove {{count, number}} book?',
     title_other: 'Remove {{count, number}} books?',
-    message: 'The reads, reviews, notes and empty shelves that came with the import go too.',
+    message: 'The reads, reviews, quotes, notes and empty shelves that came with the import go too.',
     kept_one: '{{count, number}} book stays, because you have since changed or added to it.',
     kept_other: '{{count, number}} books stay, because you have since changed or added to them.',
     question: 'Undo this import?',

@@ -1,6 +1,8 @@
 import type { en } from './en';
+import { tr as highlights } from './highlights';
 
 export const tr: typeof en = {
+  highlights,
   title: 'İçe aktar',
   item: 'Kitapları içe aktar',
   row: '{{row, number}}. satır',
@@ -211,6 +213,7 @@ export const tr: typeof en = {
   },
   job: {
     importing: 'Kitapların ekleniyor',
+    highlights: 'Vurguların ekleniyor',
     restoring: 'Kütüphanen geri yükleniyor',
     covers: 'Kapaklar yerine konuyor',
     undoing: 'Aktarma geri alınıyor',
@@ -232,7 +235,7 @@ export const tr: typeof en = {
     action: 'Bu aktarmayı geri al',
     title_one: '{{count, number}} kitap kaldırılsın mı?',
     title_other: '{{count, number}} kitap kaldırılsın mı?',
-    message: 'Aktarmayla gelen okumalar, yorumlar, notlar ve boş kalan raflar da kaldırılır.',
+    message: 'Aktarmayla gelen okumalar, yorumlar, alıntılar, notlar ve boş kalan raflar da kaldırılır.',
     kept_one: 'Sonradan değiştirdiğin ya da bir şey eklediğin {{count, number}} kitap kalır.',
     kept_other: 'Sonradan değiştirdiğin ya da bir şey eklediğin {{count, number}} kitap kalır.',
     question: 'Bu aktarma geri alınsın mı?',
