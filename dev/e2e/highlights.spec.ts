@@ -11,7 +11,11 @@ const CLIPPINGS = [
   clipping(MADONNA, 'Highlight on page 12 | location 180-181', 'Vapur iskeleden ayrıldı'),
   clipping(MADONNA, 'Note on page 12 | location 181', 'Yeniden oku'),
   clipping(MADONNA, 'Bookmark at location 300'),
-  clipping('A Mind at Peace (Tanpinar, Ahmet Hamdi)', 'Highlight at location 90-91', 'The ferry left.'),
+  clipping(
+    'A Mind at Peace (Tanpinar, Ahmet Hamdi)',
+    'Highlight at location 90-91',
+    'The ferry left.',
+  ),
   clipping('Walden (Thoreau, Henry David)', 'Highlight at location 40-41', 'The pond froze.'),
   clipping('User’s Guide', 'Highlight at location 1-1', 'Welcome'),
 ].join('');
@@ -22,22 +26,36 @@ async function give(page, content) {
   await (await chooseFile(page)).setFiles(file);
 }
 
-test('highlights go where the reader says, and the grown file adds only what is new', async ({ page, reader, newDevice }) => {
+test('highlights go where the reader says, and the grown file adds only what is new', async ({
+  page,
+  reader,
+  newDevice,
+}) => {
   await ownBook(reader, { title: 'Kürk Mantolu Madonna', authors: ['Sabahattin Ali'] });
   await ownBook(reader, { title: 'Huzur', authors: ['Ahmet Hamdi Tanpınar'] });
-  const quotes = async () => (await onServer(reader, 'quote')).map(({ text, page }) => [text, page]).sort();
+  const quotes = async () =>
+    (await onServer(reader, 'quote')).map(({ text, page }) => [text, page]).sort();
 
   await give(page, CLIPPINGS);
   await expect(page.getByText('1 bookmark is skipped.')).toBeVisible();
-  await expect(page.getByRole('button', { name: /: Kürk Mantolu Madonna, Sabahattin Ali/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /: Kürk Mantolu Madonna, Sabahattin Ali/ }),
+  ).toBeVisible();
   await button(page, 'A Mind at Peace: New e-book. Change').tap();
   await button(page, 'Choose one of my books').tap();
-  await page.getByRole('dialog').getByRole('button', { name: /^Huzur/ }).tap();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Huzur/ })
+    .tap();
   await expect(page.getByRole('button', { name: /^A Mind at Peace: Huzur/ })).toBeVisible();
   await page.getByRole('checkbox', { name: /^User’s Guide/ }).tap();
   await button(page, 'Import 4 highlights').tap();
   await expect(page.getByText('3 quotes, 1 note. 1 e-book was added.')).toBeVisible();
-  const first = [['The ferry left.', null], ['The pond froze.', null], ['Vapur iskeleden ayrıldı', 12]];
+  const first = [
+    ['The ferry left.', null],
+    ['The pond froze.', null],
+    ['Vapur iskeleden ayrıldı', 12],
+  ];
   await expect.poll(quotes).toEqual(first);
 
   const extended = 'Vapur iskeleden ayrıldı, deniz durgundu.';
@@ -48,7 +66,9 @@ test('highlights go where the reader says, and the grown file adds only what is 
       clipping(MADONNA, 'Highlight on page 12 | location 180-182', extended) +
       clipping(MADONNA, 'Highlight on page 30 | location 450-451', 'Yağmur dindi.'),
   );
-  await expect(other.getByText('1 alıntı, 1 güncelleme, 1 tanesi önceden aktarılmış')).toBeVisible();
+  await expect(
+    other.getByText('1 alıntı, 1 güncelleme, 1 tanesi önceden aktarılmış'),
+  ).toBeVisible();
   await button(other, '2 vurguyu aktar').tap();
   await expect.poll(quotes).toEqual([...first.slice(0, 2), [extended, 12], ['Yağmur dindi.', 30]]);
   expect(await onServer(reader, 'book')).toHaveLength(3);

@@ -45,7 +45,22 @@ const FIELDS: { [E in Entity]: Partial<Fields<E>> } = {
   quote: { bookId, text: '“Işık” ve ışık,\niki satır 📚', page: 12 },
   note: { bookId, text: 'İkinci bölümü yeniden oku.' },
   review: { bookId, stars: 5, text: 'Ağır ağır okunmalı.' },
-  highlightLog: { bookId, sources: ['1k2j3h-9x8c7v'], entries: [{ isNote: false, hash: 2166136261, length: 27, opening: 'Işık', page: 12, from: 180, to: 182, time: null }] },
+  highlightLog: {
+    bookId,
+    sources: ['1k2j3h-9x8c7v'],
+    entries: [
+      {
+        isNote: false,
+        hash: 2166136261,
+        length: 27,
+        opening: 'Işık',
+        page: 12,
+        from: 180,
+        to: 182,
+        time: null,
+      },
+    ],
+  },
   bookmark: { bookId, page: 33, label: 'Vapur' },
   pdfPosition: { bookId, page: 41 },
   wishItem: { title: 'Beş Şehir', url: 'https://shop.example/bes-sehir', price: 149.9 },

@@ -95,15 +95,21 @@ function inspectHighlights(file: HighlightFile): object {
   const once = (text: string): string => text.replace('{{count, number}}', '1');
   const warnings: Warning[] = [...file.skipped].flatMap(([cause, rows]) =>
     // A bookmark holds no words, so nothing is lost with it.
-    cause === 'bookmark' ? [] : rows.map((row) => ({ row, message: once(en.highlights.skipped[`${cause}_one`]) })),
+    cause === 'bookmark'
+      ? []
+      : rows.map((row) => ({ row, message: once(en.highlights.skipped[`${cause}_one`]) })),
   );
   if (file.garbled) {
-    warnings.push({ row: file.garbled.row, message: messageOf({ ...file.garbled, cause: 'garbled' }) });
+    warnings.push({
+      row: file.garbled.row,
+      message: messageOf({ ...file.garbled, cause: 'garbled' }),
+    });
   }
   for (const { source, changes, isChosen } of books) {
     for (const change of changes) {
       const { row } = change.passage.highlight;
-      if (!isChosen) warnings.push({ row, message: messageOf({ cause: 'notABook', value: source.title }) });
+      if (!isChosen)
+        warnings.push({ row, message: messageOf({ cause: 'notABook', value: source.title }) });
       else if (countHighlights([{ changes: [change], known: 0 }]).long > 0)
         warnings.push({ row, message: once(en.highlights.long_one) });
     }

@@ -195,17 +195,47 @@ test('Book Catalogue', async () => {
 
 test('Book Catalogue, with every column as its exporter writes it', async () => {
   const line = (cells) => `${cells.map((cell) => `"${cell}",`).join('')}\n`;
-  const header = '_id author_details title isbn publisher date_published rating bookshelf_id bookshelf read series_details pages notes list_price anthology location read_start read_end format signed loaned_to anthology_titles description genre language date_added goodreads_book_id last_goodreads_sync_date last_update_date book_uuid'.split(' ');
-  const usual = { rating: 0, read: 0, signed: 0, anthology: 0, bookshelf: 'Default,', date_added: '2019-04-02 18:20:11', last_goodreads_sync_date: '0000-00-00' };
+  const header =
+    '_id author_details title isbn publisher date_published rating bookshelf_id bookshelf read series_details pages notes list_price anthology location read_start read_end format signed loaned_to anthology_titles description genre language date_added goodreads_book_id last_goodreads_sync_date last_update_date book_uuid'.split(
+      ' ',
+    );
+  const usual = {
+    rating: 0,
+    read: 0,
+    signed: 0,
+    anthology: 0,
+    bookshelf: 'Default,',
+    date_added: '2019-04-02 18:20:11',
+    last_goodreads_sync_date: '0000-00-00',
+  };
   const rows = [
-    { author_details: 'Le Guin, Ursula K.', title: 'Farthest Shore, The', date_published: '1972-09-01', rating: 4, read: 1, series_details: String.raw`Earthsea (3)|Sea\\, Sky`, notes: String.raw`First line\r\nSecond, in C:\\notes`, format: 'Paperback', signed: 1 },
+    {
+      author_details: 'Le Guin, Ursula K.',
+      title: 'Farthest Shore, The',
+      date_published: '1972-09-01',
+      rating: 4,
+      read: 1,
+      series_details: String.raw`Earthsea (3)|Sea\\, Sky`,
+      notes: String.raw`First line\r\nSecond, in C:\\notes`,
+      format: 'Paperback',
+      signed: 1,
+    },
     { author_details: 'Author, Unknown', title: 'Dede Korkut' },
   ].map((row) => header.map((name) => row[name] ?? usual[name] ?? ''));
   const { books, problems } = await preview([header, ...rows].map(line).join(''));
   expect(problems).toEqual([]);
   expect(books).toMatchObject([
     {
-      details: { title: 'The Farthest Shore', authors: ['Ursula K. Le Guin'], year: 1972, status: 'finished', binding: 'paperback', signed: true, acquiredOn: '2019-04-02', series: [{ name: 'Earthsea', number: '3' }, { name: 'Sea, Sky' }] },
+      details: {
+        title: 'The Farthest Shore',
+        authors: ['Ursula K. Le Guin'],
+        year: 1972,
+        status: 'finished',
+        binding: 'paperback',
+        signed: true,
+        acquiredOn: '2019-04-02',
+        series: [{ name: 'Earthsea', number: '3' }, { name: 'Sea, Sky' }],
+      },
       stars: 4,
       notes: ['First line\nSecond, in C:\\notes'],
     },
@@ -214,8 +244,15 @@ test('Book Catalogue, with every column as its exporter writes it', async () => 
 });
 
 test('a book given up on no known day keeps the file’s word for it as a tag', async () => {
-  const { books } = await preview('Title,Status,Date finished\nUlysses,did-not-finish,\nKar,,Yarım kaldı\nAmat,DNF,2024-02-03\nYaban,paused,');
-  expect(books.map(({ details }) => [details.status, ...details.tags])).toEqual([['paused', 'did-not-finish'], ['paused', 'Yarım kaldı'], ['paused'], ['paused']]);
+  const { books } = await preview(
+    'Title,Status,Date finished\nUlysses,did-not-finish,\nKar,,Yarım kaldı\nAmat,DNF,2024-02-03\nYaban,paused,',
+  );
+  expect(books.map(({ details }) => [details.status, ...details.tags])).toEqual([
+    ['paused', 'did-not-finish'],
+    ['paused', 'Yarım kaldı'],
+    ['paused'],
+    ['paused'],
+  ]);
 });
 
 test('Zotero', async () => {

@@ -12,7 +12,16 @@ import {
 } from '../files';
 import type { HighlightFile } from './highlights/readers/HighlightFile';
 import { isClippings, readClippings } from './highlights/readers/kindle';
-import { isKoreaderHtml, isKoreaderJson, isKoreaderMarkdown, isKoreaderText, readKoreaderHtml, readKoreaderJson, readKoreaderMarkdown, readKoreaderText } from './highlights/readers/koreader';
+import {
+  isKoreaderHtml,
+  isKoreaderJson,
+  isKoreaderMarkdown,
+  isKoreaderText,
+  readKoreaderHtml,
+  readKoreaderJson,
+  readKoreaderMarkdown,
+  readKoreaderText,
+} from './highlights/readers/koreader';
 import { isReadwise, readReadwise } from './highlights/readers/readwise';
 import { readDelimited } from './table/delimited';
 import type { Sheet, Table } from './table/findHeader';
@@ -22,7 +31,9 @@ const ODS_TYPE = 'application/vnd.oasis.opendocument.spreadsheet';
 
 /** Each kind has a preview of its own. */
 export type OpenedFile =
-  { kind: 'archive'; archive: Archive } | { kind: 'highlights'; highlights: HighlightFile } | { kind: 'table'; sheets: [Sheet, ...Sheet[]] };
+  | { kind: 'archive'; archive: Archive }
+  | { kind: 'highlights'; highlights: HighlightFile }
+  | { kind: 'table'; sheets: [Sheet, ...Sheet[]] };
 
 /** Refuses by size alone, before any of the file is read. An archive's covers need more room. */
 export function checkFileSize({ name, size }: { name: string; size: number }): void {

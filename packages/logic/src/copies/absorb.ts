@@ -27,6 +27,7 @@ interface Absorbed {
 export const MOVED_ENTITIES = [
   'quote',
   'note',
+  'highlightLog',
   'readingSession',
   'bookmark',
   'loan',

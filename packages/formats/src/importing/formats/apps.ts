@@ -6,7 +6,10 @@ const ESCAPES: Record<string, string> = { n: '\n', r: '', t: '\t' };
 const bookCatalogueCell = (cell: string): string =>
   cell === 'Author, Unknown'
     ? ''
-    : cell.replace(/\\\\[,|]|\\[nrt\\]/g, (escape) => ESCAPES[escape.slice(-1)] ?? escape.slice(-1));
+    : cell.replace(
+        /\\\\[,|]|\\[nrt\\]/g,
+        (escape) => ESCAPES[escape.slice(-1)] ?? escape.slice(-1),
+      );
 
 export const APP_FORMATS: readonly Format[] = [
   {

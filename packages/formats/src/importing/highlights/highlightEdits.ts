@@ -17,12 +17,24 @@ export const countHighlightGroups = (books: readonly HighlightedBook[]): number 
   books.reduce((sum, { changes }) => sum + 1 + Math.ceil(changes.length / HIGHLIGHTS_PER_GROUP), 1);
 
 /** Makes the e-book, or names the authors of a book that has none. */
-function bookEdits(entityId: string, { source, gainsAuthors }: HighlightedBook, existing: Book | undefined): Edit[] {
+function bookEdits(
+  entityId: string,
+  { source, gainsAuthors }: HighlightedBook,
+  existing: Book | undefined,
+): Edit[] {
   const { title, authors, series, keys } = source;
   if (!existing) {
-    return [{ entity: 'book', entityId, set: { title, authors, series, format: 'ebook', sourceKey: keys[0] } }];
+    return [
+      {
+        entity: 'book',
+        entityId,
+        set: { title, authors, series, format: 'ebook', sourceKey: keys[0] },
+      },
+    ];
   }
-  return gainsAuthors && existing.authors.length === 0 ? [{ entity: 'book', entityId, set: { authors } }] : [];
+  return gainsAuthors && existing.authors.length === 0
+    ? [{ entity: 'book', entityId, set: { authors } }]
+    : [];
 }
 
 /**
@@ -45,9 +57,10 @@ export function* highlightEdits(
     const rewritten = outdated.find((held) => held.entity === entity);
     const written = splitIntoNotes(highlight.text).map((text, part): Edit => {
       const set = { bookId, text, page: highlight.page, ...made };
-      const record = rewritten && part === 0
-        ? { entityId: rewritten.id, base: library.textStamp(entity, rewritten.id) }
-        : { entityId: nextId() };
+      const record =
+        rewritten && part === 0
+          ? { entityId: rewritten.id, base: library.textStamp(entity, rewritten.id) }
+          : { entityId: nextId() };
       return { entity, set, ...record } as Edit;
     });
     const absorbed = outdated.filter((held) => held !== rewritten);
@@ -61,16 +74,20 @@ export function* highlightEdits(
     const existing = first.target && library.row('book', first.target.id);
     const highlights = sharing.flatMap((book) => book.source.highlights);
     const { changes } = atOnce(planHighlights(library, highlights, existing?.id));
-    const sources = sharing.flatMap((book) => book.source.keys).slice(0, HIGHLIGHT_LOG_LIMITS.sources);
+    const sources = sharing
+      .flatMap((book) => book.source.keys)
+      .slice(0, HIGHLIGHT_LOG_LIMITS.sources);
     const bookId = existing?.id ?? nextId();
     yield bookEdits(bookId, first, existing);
     for (const group of chunk(changes, HIGHLIGHTS_PER_GROUP)) {
       const logged = group.flatMap(({ passage }) => [passage, ...passage.replaced].map(logEntryOf));
       yield [
         ...group.flatMap((change) => editsOf(bookId, change)),
-        ...chunk(logged, HIGHLIGHT_LOG_LIMITS.entries).map(
-          (entries): Edit => ({ entity: 'highlightLog', entityId: nextId(), set: { bookId, sources, entries } }),
-        ),
+        ...chunk(logged, HIGHLIGHT_LOG_LIMITS.entries).map((entries): Edit => ({
+          entity: 'highlightLog',
+          entityId: nextId(),
+          set: { bookId, sources, entries },
+        })),
       ];
     }
   }

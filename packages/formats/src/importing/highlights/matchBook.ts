@@ -60,7 +60,9 @@ export function matchBook(books: readonly Book[], source: SourceBook): BookMatch
   const volume = volumeInTitle(source.title)?.number;
   const possible = [
     ...namesakes.filter(({ authors }) => authors.length === 0 || source.authors.length === 0),
-    ...booksTitledNearly(books, source).filter(({ title }) => volumeInTitle(title)?.number === volume),
+    ...booksTitledNearly(books, source).filter(
+      ({ title }) => volumeInTitle(title)?.number === volume,
+    ),
   ];
   const guess = likeliestCopy(possible);
   const isOneWork = guess && possible.every((other) => other === guess || isSameWork(other, guess));

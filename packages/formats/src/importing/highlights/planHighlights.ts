@@ -40,14 +40,19 @@ export interface HighlightPlan {
 export const entityFor = ({ isNote, text }: Highlight): WritingEntity =>
   isNote || text.length > TEXT_LIMITS.quote ? 'note' : 'quote';
 
-const signatureOf = ({ hash, length }: Pick<LoggedHighlight, 'hash' | 'length'>): string => `${hash}/${length}`;
+const signatureOf = ({ hash, length }: Pick<LoggedHighlight, 'hash' | 'length'>): string =>
+  `${hash}/${length}`;
 
 const MAX_OFFSETS_TRIED = 50;
 
 /** Where a logged text stands in a longer one, or -1. */
 function offsetIn(key: string, { opening, length, hash }: LoggedHighlight): number {
   let offset = key.indexOf(opening);
-  for (let tried = 0; tried < MAX_OFFSETS_TRIED && offset >= 0 && offset + length <= key.length; tried++) {
+  for (
+    let tried = 0;
+    tried < MAX_OFFSETS_TRIED && offset >= 0 && offset + length <= key.length;
+    tried++
+  ) {
     if (hashOf(key.slice(offset, offset + length)) === hash) return offset;
     offset = key.indexOf(opening, offset + 1);
   }
@@ -92,7 +97,8 @@ class HeldHighlights {
     if (versions.length === 0) return { passage, outdated: [] };
     const untouched = versions.filter((other) => this.texts.has(signatureOf(other)));
     // The reader's own edit or deletion stands, however the highlight has changed on the device.
-    if (untouched.length === 0 || !untouched.every((other) => replaces(entry, other))) return undefined;
+    if (untouched.length === 0 || !untouched.every((other) => replaces(entry, other)))
+      return undefined;
     const outdated = untouched.flatMap((other) => this.texts.get(signatureOf(other)) ?? []);
     // Two passages may have grown from one, and only the first can take its place.
     const free = [...new Set(outdated)].filter((held) => !this.taken.has(held));

@@ -22,7 +22,8 @@ export interface HighlightedBook extends HighlightPlan {
 export const leftOutKey = ({ keys }: SourceBook): string => `highlights/${keys[0]}`;
 
 /** Readwise lists saved posts among its books. */
-export const isPost = ({ authors }: SourceBook): boolean => /^@\w+ on (tw[iİ]tter|x)$/i.test(authors[0] ?? '');
+export const isPost = ({ authors }: SourceBook): boolean =>
+  /^@\w+ on (tw[iİ]tter|x)$/i.test(authors[0] ?? '');
 
 /** The reader's own choice of where a book's highlights go. */
 export function* withTarget(
@@ -31,13 +32,20 @@ export function* withTarget(
   target: Book | undefined,
 ): Steps<HighlightedBook> {
   const plan = yield* planHighlights(library, source.highlights, target?.id);
-  const gainsAuthors = target?.authors.length === 0 && source.authors.length > 0 &&
-    !library.children('highlightLog', target.id).some(({ sources }) => sources.some((key) => source.keys.includes(key)));
+  const gainsAuthors =
+    target?.authors.length === 0 &&
+    source.authors.length > 0 &&
+    !library
+      .children('highlightLog', target.id)
+      .some(({ sources }) => sources.some((key) => source.keys.includes(key)));
   return { ...plan, source, target, gainsAuthors, isSure: true, isChosen: true };
 }
 
 /** A book goes where it went last time, whatever that one is called now. */
-export function* previewHighlights(library: Library, file: HighlightFile): Steps<HighlightedBook[]> {
+export function* previewHighlights(
+  library: Library,
+  file: HighlightFile,
+): Steps<HighlightedBook[]> {
   const bookIds = new Map<string, string>();
   for (const { sources, bookId } of sortBy(library.rows('highlightLog'), ['createdAt'])) {
     for (const key of sources) bookIds.set(key, bookId);
@@ -45,7 +53,9 @@ export function* previewHighlights(library: Library, file: HighlightFile): Steps
   const dismissed = new Set(library.rows('dismissal').map(({ key }) => key));
   const books: HighlightedBook[] = [];
   for (const source of yield* sourceBooksOf(file)) {
-    const [former] = source.keys.flatMap((key) => library.row('book', bookIds.get(key) ?? '') ?? []);
+    const [former] = source.keys.flatMap(
+      (key) => library.row('book', bookIds.get(key) ?? '') ?? [],
+    );
     const match = former ? { book: former, isSure: true } : matchBook(library.rows('book'), source);
     books.push({
       ...(yield* withTarget(library, source, match?.book)),
@@ -90,6 +100,8 @@ export function booksToSave(
   let added = 0;
   return books.filter(
     ({ isChosen, changes, target, gainsAuthors }) =>
-      isChosen && (changes.length > 0 || gainsAuthors) && (target ? !isLocked(target.id) : ++added <= room),
+      isChosen &&
+      (changes.length > 0 || gainsAuthors) &&
+      (target ? !isLocked(target.id) : ++added <= room),
   );
 }

@@ -25,7 +25,8 @@ const MAX_NAMESAKES_COMPARED = 20;
 
 const EXTENSION = /(\.(k?epub|mobi|azw3?|kfx|pdf|fb2|djvu|docx?|txt|zip))+$/i;
 /** A site's name that a download carries, and what follows the title in "Title -- Author -- Year". */
-const DOWNLOAD_MARK = /[([] ?(z-lib[\w.]*|pdfdrive[\w.]*|[\w-]+\.(com|org|net)) ?[)\]]|^_[\w-]+\.com_| -- .* -- .*/gi;
+const DOWNLOAD_MARK =
+  /[([] ?(z-lib[\w.]*|pdfdrive[\w.]*|[\w-]+\.(com|org|net)) ?[)\]]|^_[\w-]+\.com_| -- .* -- .*/gi;
 const NO_AUTHOR =
   /^(unknown author|b[iİ]l[iİ]nmeyen( yazar)?|unbekannt|desconocido|inconnu|z-lib.*|[\w-]+\.(com|org|net))$/i;
 /** Words joined by underscores, or by more hyphens or dots than a title such as "Catch-22" has. */
@@ -49,7 +50,8 @@ function withoutAuthor(text: string, authors: readonly string[]): string {
     const parts = pattern.exec(text);
     if (!parts) continue;
     const [words, known] = [foldedWords(parts[author] ?? ''), foldedWords(authors.join(' '))];
-    if (words.length > 0 && words.every((word) => known.includes(word))) return parts[title] ?? text;
+    if (words.length > 0 && words.every((word) => known.includes(word)))
+      return parts[title] ?? text;
   }
   return text;
 }
@@ -67,7 +69,8 @@ function withoutRunInAuthor(text: string, [author = '']: readonly string[]): str
 
 function titleOf(written: string, authors: readonly string[]): string {
   const bare = written.replace(EXTENSION, '').replace(DOWNLOAD_MARK, '').trim();
-  if (RUN_TOGETHER.test(bare)) return withoutRunInAuthor(typedLine(bare.replace(/[-_.]/g, ' ')), authors);
+  if (RUN_TOGETHER.test(bare))
+    return withoutRunInAuthor(typedLine(bare.replace(/[-_.]/g, ' ')), authors);
   // A file's name cannot hold a colon, so "_ " stands for one.
   return withoutAuthor(typedLine(bare.replaceAll('_ ', ': ').replaceAll('_', ' ')), authors);
 }

@@ -26,7 +26,8 @@ const MONTH_FIRST = /([^\s\d]{3,}) +(\d\d?),? +(\d{4})/;
 const SLASHED = /^(\d\d)\/(\d\d)\/(\d\d)$/;
 const MAX_DATE_LENGTH = 120;
 
-const monthOf = (word = ''): number => Number(word) || MONTHS.findIndex((name) => name.test(word)) + 1;
+const monthOf = (word = ''): number =>
+  Number(word) || MONTHS.findIndex((name) => name.test(word)) + 1;
 
 function dayIn(text: string): [year?: string, month?: string, day?: string] {
   const yearFirst = YEAR_FIRST.exec(text);
@@ -57,5 +58,12 @@ function localTime(text: string): number {
   const isAfternoon = half?.[1] === 'p' || half?.[2] === '下';
   const hours = half ? (Number(hour) % 12) + (isAfternoon ? 12 : 0) : Number(hour);
   const fullYear = Number(year.padStart(4, '20'));
-  return new Date(fullYear, month - 1, Number(day), hours, Number(minute), Number(second)).getTime();
+  return new Date(
+    fullYear,
+    month - 1,
+    Number(day),
+    hours,
+    Number(minute),
+    Number(second),
+  ).getTime();
 }

@@ -57,7 +57,13 @@ export const isRepeat = (a: LoggedHighlight, b: LoggedHighlight): boolean =>
     (a.from === null && a.time !== null && a.time === b.time));
 
 /** Whether a text that stands at `offset` in a longer one is a version of it, and no chance match. */
-export function isVersionAt(short: Place, long: Place, longKey: string, offset: number, length: number): boolean {
+export function isVersionAt(
+  short: Place,
+  long: Place,
+  longKey: string,
+  offset: number,
+  length: number,
+): boolean {
   if (offset < 0 || short.isNote !== long.isNote) return false;
   const isNear = areNear(short, long);
   if (length >= MIN_DISTINCTIVE_LENGTH) return isNear !== false;
@@ -79,7 +85,16 @@ export function replaces(a: Dated, b: Dated): boolean {
 export function logEntryOf({ highlight, key }: Version): LoggedHighlight {
   const { isNote, page, from, to, date } = highlight;
   const opening = clip(key, HIGHLIGHT_LOG_LIMITS.opening);
-  return { isNote, hash: hashOf(key), length: key.length, opening, page, from, to, time: timeOf(date) };
+  return {
+    isNote,
+    hash: hashOf(key),
+    length: key.length,
+    opening,
+    page,
+    from,
+    to,
+    time: timeOf(date),
+  };
 }
 
 /** Finds what lies near a place without going through the whole book. */
@@ -95,7 +110,10 @@ export class PlaceIndex<Item> {
   near(place: Place): Set<Item> {
     const found = new Set<Item>();
     for (const bucket of bucketsOf(place, 1)) {
-      this.buckets.get(bucket)?.slice(-MAX_NEIGHBOURS_PER_BUCKET).forEach((item) => found.add(item));
+      this.buckets
+        .get(bucket)
+        ?.slice(-MAX_NEIGHBOURS_PER_BUCKET)
+        .forEach((item) => found.add(item));
     }
     return found;
   }
@@ -104,11 +122,16 @@ export class PlaceIndex<Item> {
 /** Locations count upward from 1, and pages downward from -1. What has neither is in bucket 0. */
 function bucketsOf({ page, from, to }: Place, reach: 0 | 1): number[] {
   const buckets = page === null && from === null ? [0] : [];
-  if (page !== null) for (let near = page - reach; near <= page + reach; near++) buckets.push(-near);
+  if (page !== null)
+    for (let near = page - reach; near <= page + reach; near++) buckets.push(-near);
   if (from === null) return buckets;
-  const bucketOf = (location: number): number => 1 + Math.floor(Math.max(0, location) / LOCATIONS_PER_BUCKET);
+  const bucketOf = (location: number): number =>
+    1 + Math.floor(Math.max(0, location) / LOCATIONS_PER_BUCKET);
   const first = bucketOf(from - reach * LOCATION_SLACK);
-  const last = Math.min(bucketOf((to ?? from) + reach * LOCATION_SLACK), first + MAX_BUCKETS_PER_PLACE);
+  const last = Math.min(
+    bucketOf((to ?? from) + reach * LOCATION_SLACK),
+    first + MAX_BUCKETS_PER_PLACE,
+  );
   for (let bucket = first; bucket <= last; bucket++) buckets.push(bucket);
   return buckets;
 }
@@ -122,7 +145,10 @@ function areVersions(a: Version, b: Version): boolean {
   );
 }
 
-const datedOf = ({ highlight: { text, date } }: Version): Dated => ({ length: text.length, time: timeOf(date) });
+const datedOf = ({ highlight: { text, date } }: Version): Dated => ({
+  length: text.length,
+  time: timeOf(date),
+});
 
 /** One book's highlights and notes, each once, in the file's order. */
 export function* lastVersions(highlights: readonly Highlight[]): Steps<Passage[]> {
@@ -138,7 +164,9 @@ export function* lastVersions(highlights: readonly Highlight[]): Steps<Passage[]
     const alike = byKey.get(passage.key) ?? byOpening.get(opening);
     if (alike) candidates.add(alike);
     const others: Passage[] = [];
-    candidates.forEach((other) => standing.has(other) && areVersions(passage, other) && others.push(other));
+    candidates.forEach(
+      (other) => standing.has(other) && areVersions(passage, other) && others.push(other),
+    );
 
     const winner = others.find((other) => !replaces(datedOf(passage), datedOf(other)));
     if (winner) {
@@ -147,7 +175,9 @@ export function* lastVersions(highlights: readonly Highlight[]): Steps<Passage[]
     }
     for (const other of others) {
       standing.delete(other);
-      passage.replaced = passage.replaced.concat(other, other.replaced.splice(0)).slice(0, MAX_VERSIONS_KEPT);
+      passage.replaced = passage.replaced
+        .concat(other, other.replaced.splice(0))
+        .slice(0, MAX_VERSIONS_KEPT);
     }
     standing.add(passage);
     byKey.set(passage.key, passage);

@@ -27,7 +27,10 @@ function statusIn(row: RowCells, cell: string): StatedStatus | undefined {
 
 /** Adds the row's own word for giving a book up, such as "did-not-finish". */
 export function withAbandonedTag(row: RowCells, tags: readonly string[]): string[] {
-  const words = [...row.all('status'), ...splitTags([...row.all('collections'), ...row.all('finishedOn')])];
+  const words = [
+    ...row.all('status'),
+    ...splitTags([...row.all('collections'), ...row.all('finishedOn')]),
+  ];
   const word = words.find((text) => row.conventions.statusNamed(text) === 'abandoned');
   return fitList(row, 'tags', word ? [...tags, word] : [...tags]);
 }

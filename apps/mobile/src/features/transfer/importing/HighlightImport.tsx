@@ -15,7 +15,10 @@ interface Props {
 }
 
 export function HighlightImport({ file, highlights, chosen }: Props): ReactElement {
-  const buildPreview = useCallback(async () => previewHighlights(await wholeLibrary(), highlights), [highlights]);
+  const buildPreview = useCallback(
+    async () => previewHighlights(await wholeLibrary(), highlights),
+    [highlights],
+  );
   const { value: books, error, pending } = useTask(buildPreview);
   if (error) return <FileRefused error={error} chosen={chosen} />;
   if (!books) return <ReadingFile onCancel={chosen.close} />;
@@ -27,7 +30,11 @@ export function HighlightImport({ file, highlights, chosen }: Props): ReactEleme
       ready={!pending && !(highlights.garbled && !file.encoding)}
       onBack={chosen.close}
     >
-      <EncodingQuestion file={file} sample={highlights.garbled?.value} onAnswer={(encoding) => chosen.readAs(file, encoding)} />
+      <EncodingQuestion
+        file={file}
+        sample={highlights.garbled?.value}
+        onAnswer={(encoding) => chosen.readAs(file, encoding)}
+      />
     </HighlightPreview>
   );
 }

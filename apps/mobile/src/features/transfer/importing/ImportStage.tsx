@@ -61,7 +61,11 @@ function ImportStart({ onChoose }: { onChoose: () => unknown }): ReactElement {
       <SettingsGroup title={t('start.sources')} note={t('start.privacy')}>
         <SettingsItem icon={LibraryBig} label={t('start.apps')} description={t('start.appNames')} />
         <SettingsItem icon={Table} label={t('start.sheet')} description={t('start.sheetHint')} />
-<SettingsItem icon={Highlighter} label={t('highlights.source')} description={t('highlights.sourceHint')} />
+        <SettingsItem
+          icon={Highlighter}
+          label={t('highlights.source')}
+          description={t('highlights.sourceHint')}
+        />
         <SettingsItem
           icon={Archive}
           label={t('start.archive')}

@@ -13,7 +13,8 @@ const FIRST_ENTRY = /[\r\n]- [^\r\n]{0,120}\|[^\r\n]{0,120}\d\d[^\r\n]{0,60}[\r\
 
 // These match lower case, and spell out no "i", which Turkish capitals would change.
 const NOTE = /\bnot|заметка|メモ|笔记|筆記/;
-const BOOKMARK = /bookmark|leseze|gnet\b|marcador|segnal|bladw|yer |закладка|ブックマーク|书签|書籤/;
+const BOOKMARK =
+  /bookmark|leseze|gnet\b|marcador|segnal|bladw|yer |закладка|ブックマーク|书签|書籤/;
 const LOCATION =
   /(?:(?:loc|pos|empl|konum|мест|позиц)\S*\s+|位置\D{0,6})(\d{1,9})(?:(?:[-–]| t\/m )(\d{1,9}))?/;
 const PAGE = /(?:p[aá]g\S*|se\S{1,2}te|страниц\S*|sayfa)\s(\d+)/;

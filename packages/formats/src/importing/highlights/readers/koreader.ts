@@ -31,16 +31,19 @@ export function* readKoreaderJson(text: string): Steps<HighlightFile> {
   for (const book of objectsIn(parsed).flatMap((top) => objectsIn(top.documents ?? top))) {
     const title = textOf(book.title) || (textOf(book.file).split('/').at(-1) ?? '');
     const name = { title, author: textOf(book.author) };
-    yield* stepThrough(objectsIn(book.entries ?? Object.values(book).filter(Array.isArray)), (entry) => {
-      row += 1;
-      if (/^bookmark$/i.test(textOf(entry.sort))) return file.skip(row, 'bookmark');
-      file.add(row, name, {
-        passage: withPlainLineEnds(textOf(entry.text)),
-        note: withPlainLineEnds(textOf(entry.note)),
-        page: textOf(entry.page),
-        date: textOf(entry.time),
-      });
-    });
+    yield* stepThrough(
+      objectsIn(book.entries ?? Object.values(book).filter(Array.isArray)),
+      (entry) => {
+        row += 1;
+        if (/^bookmark$/i.test(textOf(entry.sort))) return file.skip(row, 'bookmark');
+        file.add(row, name, {
+          passage: withPlainLineEnds(textOf(entry.text)),
+          note: withPlainLineEnds(textOf(entry.note)),
+          page: textOf(entry.page),
+          date: textOf(entry.time),
+        });
+      },
+    );
   }
   return file;
 }
@@ -109,7 +112,8 @@ export function* readKoreaderMarkdown(text: string): Steps<HighlightFile> {
 
 // The page has no classes, so its parts are known by their order and styles.
 const HTML_BOOK = /<h2[^<>]*>([^<]*)<\/h2>\s*<h5[^<>]*>([^<]*)<\/h5>/i;
-const HTML_ENTRY = /<span>([^<]*)<\/span>\s*<span style="float:right">(?:<b>.{0,500}?<\/b>:)?([^<]*)<\/span>/i;
+const HTML_ENTRY =
+  /<span>([^<]*)<\/span>\s*<span style="float:right">(?:<b>.{0,500}?<\/b>:)?([^<]*)<\/span>/i;
 const HTML_PASSAGE = /font-size:12pt">\s*<span>([^<]*)/i;
 const HTML_NOTE = /<span style="color:#888888">([^<]*)/i;
 

@@ -21,7 +21,8 @@ const HEADING_COMMAND = /^\.+h\d\s*$/i;
 const JOIN_COMMAND = /^\.c\d+\s*$/i;
 const DISCARDED = /(^|,) ?d[iİ]scard(,|$)/i;
 
-const headerOf = ({ grid, headerIndex }: Table): string[] => grid[headerIndex]?.slice(0, MAX_COLUMNS) ?? [];
+const headerOf = ({ grid, headerIndex }: Table): string[] =>
+  grid[headerIndex]?.slice(0, MAX_COLUMNS) ?? [];
 
 export function isReadwise(table: Table): boolean {
   const columns = headerOf(table).map(columnNamed);

@@ -1,4 +1,10 @@
-import { booksToSave, countHighlights, withTarget, type HighlightedBook, type HighlightFile } from '@rafta/formats/importing';
+import {
+  booksToSave,
+  countHighlights,
+  withTarget,
+  type HighlightedBook,
+  type HighlightFile,
+} from '@rafta/formats/importing';
 import type { Book } from '@rafta/types';
 import { sumBy } from 'es-toolkit';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -37,7 +43,14 @@ interface Props {
 /** With fewer, ticking them one by one is no trouble. */
 const MIN_BOOKS_TO_CHOOSE_ALL = 6;
 
-export function HighlightPreview({ fileName, file, proposed, ready, onBack, children }: Props): ReactElement {
+export function HighlightPreview({
+  fileName,
+  file,
+  proposed,
+  ready,
+  onBack,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation('importing');
   const styles = useStyles();
   const [corrected, setCorrected] = useState(new Map<HighlightedBook['source'], HighlightedBook>());
@@ -50,7 +63,9 @@ export function HighlightPreview({ fileName, file, proposed, ready, onBack, chil
   const anyChosen = books.some(({ isChosen }) => isChosen);
 
   const correct = (changed: readonly HighlightedBook[]): void =>
-    setCorrected((earlier) => new Map([...earlier, ...changed.map((book) => [book.source, book] as const)]));
+    setCorrected(
+      (earlier) => new Map([...earlier, ...changed.map((book) => [book.source, book] as const)]),
+    );
   async function retarget({ source }: HighlightedBook, target: Book | undefined): Promise<void> {
     correct([await runTask(withTarget(await wholeLibrary(), source, target))]);
   }
@@ -70,7 +85,10 @@ export function HighlightPreview({ fileName, file, proposed, ready, onBack, chil
           <View style={styles.summary}>
             <Summary file={file} books={books.filter(({ isChosen }) => isChosen)} />
             {children}
-            <PlanNotice arriving={sumBy([...saved], ({ target }) => Number(!target))} withheld={withheld} />
+            <PlanNotice
+              arriving={sumBy([...saved], ({ target }) => Number(!target))}
+              withheld={withheld}
+            />
             {books.length >= MIN_BOOKS_TO_CHOOSE_ALL && (
               <View style={styles.chooseAll}>
                 <Chip
@@ -103,13 +121,21 @@ export function HighlightPreview({ fileName, file, proposed, ready, onBack, chil
   );
 }
 
-function Summary({ file, books }: { file: HighlightFile; books: readonly HighlightedBook[] }): ReactElement {
+function Summary({
+  file,
+  books,
+}: {
+  file: HighlightFile;
+  books: readonly HighlightedBook[];
+}): ReactElement {
   const { t } = useTranslation('importing');
   const { formatNumber } = useFormat();
   const { quotes, notes, known, updated, long } = countHighlights(books);
   const remarks = [
     long > 0 && t('highlights.long', { count: long }),
-    ...[...file.skipped].map(([cause, rows]) => t(`highlights.skipped.${cause}`, { count: rows.length })),
+    ...[...file.skipped].map(([cause, rows]) =>
+      t(`highlights.skipped.${cause}`, { count: rows.length }),
+    ),
     file.leftOut.length > 0 && t('columns.unused', { names: file.leftOut.join(', ') }),
   ].filter(Boolean);
   return (
@@ -140,7 +166,8 @@ function ConfirmButton({ books, saved, withheld, ready }: ConfirmProps): ReactEl
   if (useNeedsPro() && withheld > 0 && saved.length === 0) {
     return <Button label={t('plan.seePro')} onPress={() => navigate('Paywall')} />;
   }
-  const withoutHighlights = saved.length > 0 ? t('merge.confirm', { count: saved.length }) : t('preview.nothing');
+  const withoutHighlights =
+    saved.length > 0 ? t('merge.confirm', { count: saved.length }) : t('preview.nothing');
   const leftOut = books.filter(({ isChosen }) => !isChosen);
   return (
     <Button

@@ -20,7 +20,12 @@ interface Props {
   onChangeTarget: () => void;
 }
 
-export function HighlightedBookRow({ book, isSaved, onToggle, onChangeTarget }: Props): ReactElement {
+export function HighlightedBookRow({
+  book,
+  isSaved,
+  onToggle,
+  onChangeTarget,
+}: Props): ReactElement {
   const { t } = useTranslation('importing');
   const { size } = useTheme();
   const styles = useStyles();
@@ -64,7 +69,9 @@ function Target({ book, isSaved, onChangeTarget }: Omit<Props, 'onToggle'>): Rea
   const { source, target, changes, isSure } = book;
   const name = target?.title ?? t('highlights.newEbook');
   const isWithheld = !isSaved && changes.length > 0;
-  const warning = isWithheld ? t(target ? 'highlights.locked' : 'highlights.noRoom') : !isSure && t('highlights.unsure');
+  const warning = isWithheld
+    ? t(target ? 'highlights.locked' : 'highlights.noRoom')
+    : !isSure && t('highlights.unsure');
   const byline = target && (target.authors.join(', ') || t('highlights.inLibrary'));
   const spoken = [name, byline, warning].filter(Boolean).join(', ');
   return (
@@ -76,11 +83,23 @@ function Target({ book, isSaved, onChangeTarget }: Omit<Props, 'onToggle'>): Rea
     >
       <Icon icon={target ? LibraryBig : Tablet} />
       <View style={styles.words}>
-        <Text variant="small" numberOfLines={2}>{name}</Text>
-        {byline ? <Text variant="small" tone="muted" numberOfLines={1}>{byline}</Text> : null}
-        {warning ? <Text variant="small" tone="warning">{warning}</Text> : null}
+        <Text variant="small" numberOfLines={2}>
+          {name}
+        </Text>
+        {byline ? (
+          <Text variant="small" tone="muted" numberOfLines={1}>
+            {byline}
+          </Text>
+        ) : null}
+        {warning ? (
+          <Text variant="small" tone="warning">
+            {warning}
+          </Text>
+        ) : null}
       </View>
-      <Text variant="small" tone="accent">{t('highlights.change')}</Text>
+      <Text variant="small" tone="accent">
+        {t('highlights.change')}
+      </Text>
     </Tappable>
   );
 }

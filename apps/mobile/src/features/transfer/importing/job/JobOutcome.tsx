@@ -55,13 +55,17 @@ export function JobOutcome({ outcome }: { outcome: Outcome }): ReactElement {
         tone={stopped ? 'warning' : 'success'}
         {...words}
       >
-        {outcome.kind === 'highlights' ? <Button label={t('highlights.seeQuotes')} onPress={() => navigation.replace('Quotes')} /> : <Button label={t('job.seeBooks')} onPress={() => navigation.replace('Books')} />}
+        {outcome.kind === 'highlights' ? (
+          <Button label={t('highlights.seeQuotes')} onPress={() => navigation.replace('Quotes')} />
+        ) : (
+          <Button label={t('job.seeBooks')} onPress={() => navigation.replace('Books')} />
+        )}
         {run && <Button label={t('undo.action')} variant="bare" onPress={() => setAsking(true)} />}
         {outcome.kind === 'restored' && (
           <Button
             label={t('undo.restore')}
             variant="bare"
-            onPress={() => undoRestore(outcome.revisions)}
+            onPress={() => undoRestore(outcome.revisions, outcome.coveredIds)}
           />
         )}
       </EmptyState>

@@ -20,7 +20,14 @@ import { currentToday } from '@/state/today';
 import { applyUndo } from '@/state/undo';
 import { wholeLibrary } from '../../wholeLibrary';
 import { rememberImport, updateImport } from './recentImports';
-import { beginWork, reportProgress, runJob, useImportJob, type Outcome, type Work } from './importJob';
+import {
+  beginWork,
+  reportProgress,
+  runJob,
+  useImportJob,
+  type Outcome,
+  type Work,
+} from './importJob';
 import { readKeptRevisions, startKeepingRevisions } from './keptRevisions';
 
 /** A book's PDF and its unsent cover are files whose names begin with its id. Such a book stays. */
@@ -48,7 +55,10 @@ interface ImportPlan {
 }
 
 /** Saves any kind of import, so that it can be undone for a day. Cancelling rolls it back. */
-export const runImport = (plan: (library: Library, run: ImportRun) => ImportPlan, work: Work = 'importing'): Promise<void> =>
+export const runImport = (
+  plan: (library: Library, run: ImportRun) => ImportPlan,
+  work: Work = 'importing',
+): Promise<void> =>
   runJob(work, async ({ saveAll }) => {
     const run = newImportRun(new Date());
     // Remembered first, so that an import cut off by the app closing can still be undone.

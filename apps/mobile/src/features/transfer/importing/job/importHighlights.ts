@@ -1,7 +1,15 @@
-import { countHighlightGroups, countHighlights, highlightEdits, type HighlightedBook } from '@rafta/formats/importing';
+import {
+  countHighlightGroups,
+  countHighlights,
+  highlightEdits,
+  type HighlightedBook,
+} from '@rafta/formats/importing';
 import { runImport } from './importBooks';
 
-export const importHighlights = (books: readonly HighlightedBook[], leftOut: readonly HighlightedBook[]): Promise<void> =>
+export const importHighlights = (
+  books: readonly HighlightedBook[],
+  leftOut: readonly HighlightedBook[],
+): Promise<void> =>
   runImport(
     (library, run) => ({
       groups: highlightEdits(library, books, run, leftOut),

@@ -13,7 +13,7 @@ export type Work = 'importing' | 'highlights' | 'restoring' | 'covers' | 'undoin
 export type Outcome =
   | { kind: 'imported'; run: ImportRun; count: number; completed: number; hasUnplaced: boolean }
   | { kind: 'highlights'; run: ImportRun; counts: HighlightCounts; newBooks: number }
-  | { kind: 'restored'; revisions: readonly Revision[] }
+  | { kind: 'restored'; revisions: readonly Revision[]; coveredIds: ReadonlySet<string> }
   | { kind: 'stopped'; run?: ImportRun };
 
 interface ImportJob {

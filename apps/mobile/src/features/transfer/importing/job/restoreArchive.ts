@@ -1,4 +1,4 @@
-import { planRestore, type Archive } from '@rafta/formats/archive';
+import { planRestore, withRestoredCovers, type Archive } from '@rafta/formats/archive';
 import type { Revision } from '@rafta/logic/undo';
 import { haptics } from '@/device/haptics';
 import { runTask } from '@/lib/scheduler';
@@ -26,11 +26,16 @@ export const restoreArchive = (archive: Archive): Promise<void> =>
       reportProgress((index + 1) / incomplete.length);
     }
     haptics.success();
-    return { kind: 'restored', revisions };
+    return { kind: 'restored', revisions, coveredIds: new Set(incomplete.map(({ id }) => id)) };
   });
 
-export const undoRestore = (revisions: readonly Revision[]): Promise<void> =>
+export const undoRestore = (
+  revisions: readonly Revision[],
+  coveredIds: ReadonlySet<string>,
+): Promise<void> =>
   runJob('undoing', async () => {
-    await undo(revisions, { onProgress: reportProgress });
+    await undo(withRestoredCovers(await wholeLibrary(), revisions, coveredIds), {
+      onProgress: reportProgress,
+    });
     return null;
   });

@@ -235,7 +235,8 @@ export const en = {
     action: 'Undo this import',
     title_one: 'Remove {{count, number}} book?',
     title_other: 'Remove {{count, number}} books?',
-    message: 'The reads, reviews, quotes, notes and empty shelves that came with the import go too.',
+    message:
+      'The reads, reviews, quotes, notes and empty shelves that came with the import go too.',
     kept_one: '{{count, number}} book stays, because you have since changed or added to it.',
     kept_other: '{{count, number}} books stay, because you have since changed or added to them.',
     question: 'Undo this import?',

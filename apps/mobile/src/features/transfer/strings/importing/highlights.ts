@@ -1,6 +1,7 @@
 export const en = {
   source: 'E-reader highlights',
-  sourceHint: 'Kindle’s My Clippings.txt, a KOReader export or Readwise’s CSV, as quotes and notes.',
+  sourceHint:
+    'Kindle’s My Clippings.txt, a KOReader export or Readwise’s CSV, as quotes and notes.',
   books_one: '{{count, number}} book',
   books_other: '{{count, number}} books',
   figures: { quotes: 'Quotes', notes: 'Notes' },
@@ -15,12 +16,15 @@ export const en = {
     known_other: '{{count, number}} imported before',
   },
   long_one: '{{count, number}} highlight is too long for a quote, so it’s kept whole as a note.',
-  long_other: '{{count, number}} highlights are too long for a quote, so they’re kept whole as notes.',
+  long_other:
+    '{{count, number}} highlights are too long for a quote, so they’re kept whole as notes.',
   skipped: {
     bookmark_one: '{{count, number}} bookmark is skipped.',
     bookmark_other: '{{count, number}} bookmarks are skipped.',
-    clippingLimit_one: 'Kindle withheld the text of {{count, number}} highlight, at the publisher’s clipping limit.',
-    clippingLimit_other: 'Kindle withheld the text of {{count, number}} highlights, at the publisher’s clipping limit.',
+    clippingLimit_one:
+      'Kindle withheld the text of {{count, number}} highlight, at the publisher’s clipping limit.',
+    clippingLimit_other:
+      'Kindle withheld the text of {{count, number}} highlights, at the publisher’s clipping limit.',
     noText_one: '{{count, number}} highlight has no text, so it’s skipped.',
     noText_other: '{{count, number}} highlights have no text, so they’re skipped.',
     heading_one: '{{count, number}} chapter heading is skipped.',
@@ -54,7 +58,8 @@ export const en = {
 
 export const tr: typeof en = {
   source: 'E-okuyucu vurguları',
-  sourceHint: 'Kindle’ın My Clippings.txt dosyası, KOReader dosyası veya Readwise CSV’si alıntı ve not olur.',
+  sourceHint:
+    'Kindle’ın My Clippings.txt dosyası, KOReader dosyası veya Readwise CSV’si alıntı ve not olur.',
   books_one: '{{count, number}} kitap',
   books_other: '{{count, number}} kitap',
   figures: { quotes: 'Alıntı', notes: 'Not' },
@@ -73,8 +78,10 @@ export const tr: typeof en = {
   skipped: {
     bookmark_one: '{{count, number}} yer imi atlanır.',
     bookmark_other: '{{count, number}} yer imi atlanır.',
-    clippingLimit_one: 'Kindle, yayıncının sınırı dolduğu için {{count, number}} vurgunun metnini vermemiş.',
-    clippingLimit_other: 'Kindle, yayıncının sınırı dolduğu için {{count, number}} vurgunun metnini vermemiş.',
+    clippingLimit_one:
+      'Kindle, yayıncının sınırı dolduğu için {{count, number}} vurgunun metnini vermemiş.',
+    clippingLimit_other:
+      'Kindle, yayıncının sınırı dolduğu için {{count, number}} vurgunun metnini vermemiş.',
     noText_one: 'Metni olmayan {{count, number}} vurgu atlanır.',
     noText_other: 'Metni olmayan {{count, number}} vurgu atlanır.',
     heading_one: '{{count, number}} bölüm başlığı atlanır.',

@@ -235,7 +235,8 @@ export const tr: typeof en = {
     action: 'Bu aktarmayı geri al',
     title_one: '{{count, number}} kitap kaldırılsın mı?',
     title_other: '{{count, number}} kitap kaldırılsın mı?',
-    message: 'Aktarmayla gelen okumalar, yorumlar, alıntılar, notlar ve boş kalan raflar da kaldırılır.',
+    message:
+      'Aktarmayla gelen okumalar, yorumlar, alıntılar, notlar ve boş kalan raflar da kaldırılır.',
     kept_one: 'Sonradan değiştirdiğin ya da bir şey eklediğin {{count, number}} kitap kalır.',
     kept_other: 'Sonradan değiştirdiğin ya da bir şey eklediğin {{count, number}} kitap kalır.',
     question: 'Bu aktarma geri alınsın mı?',
