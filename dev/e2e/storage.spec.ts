@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { uploadCover } from '@rafta/types/endpoints/media';
+import { getStorage } from '@rafta/types/endpoints/storage';
 import { noisyPicture } from '../catalogue/pictures';
 import { choosePicture } from './support/camera';
 import { expectAccessible } from './support/expectAccessible';
@@ -41,8 +42,12 @@ test('a note and a photo that do not fit wait on the device until there is room'
 
   await page.goto(`/books/${bulkyId}`);
   await press(page, 'Book actions', 'Delete book', 'Delete book');
-  await expect.poll(async () => (await onServer(reader, 'note')).length).toBe(52);
+  // All that counts now is one book and its note of about 20 KB.
+  await expect
+    .poll(async () => (await reader.call(getStorage)).records.bytes)
+    .toBeCloseTo(20_000, -4);
   await reader.seed([{ entity: 'book', entityId: bulkyId, delete: true }]);
+  expect(await onServer(reader, 'note')).toMatchObject([{ bookId }]);
   await returnToApp(page);
   await expect
     .poll(async () => JSON.stringify(await onServer(reader, 'bookPhoto')))
