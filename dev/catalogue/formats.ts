@@ -17,6 +17,28 @@ export function marcFromLines(lines: string[], leader = '00000nam a2200000 i 450
   return `<record xmlns="http://www.loc.gov/MARC21/slim"><leader>${leader}</leader>${fields.join('')}</record>`;
 }
 
+/** The same lines as one binary MARC record. A blank `encodingMark` claims MARC-8. */
+export function binaryMarcFromLines(lines: string[], encodingMark = 'a'): string {
+  const digits = (number: number, width: number): string => String(number).padStart(width, '0');
+  let [directory, data] = ['', ''];
+  for (const line of lines) {
+    const tag = line.slice(0, 3);
+    const field = `${tag < '010' ? line.slice(4) : line.slice(4, 6) + line.slice(7).replaceAll('$', '\x1f')}\x1e`;
+    directory += tag + digits(Buffer.byteLength(field), 4) + digits(Buffer.byteLength(data), 5);
+    data += field;
+  }
+  const base = 25 + directory.length;
+  const length = base + Buffer.byteLength(data) + 1;
+  return `${digits(length, 5)}nam ${encodingMark}22${digits(base, 5)} i 4500${directory}\x1e${data}\x1d`;
+}
+
+/** One line of an Open Library dump. */
+export function dumpLine(type: string, key: string, fields: object): string {
+  const time = { type: '/type/datetime', value: '2021-03-04T05:06:07.123456' };
+  const record = { ...fields, key, type: { key: `/type/${type}` }, revision: 3, latest_revision: 3, created: time, last_modified: time };
+  return `/type/${type}\t${key}\t3\t${time.value}\t${JSON.stringify(record)}\n`;
+}
+
 const inverted = (name: string): string => name.replace(/^(.+) (\S+)$/, '$2, $1');
 
 export function marcOf({ title, authors = [], language, year, ...edition }: Described): string {

@@ -56,6 +56,6 @@ export async function fillServer(server: TestServer, reader: SignedInReader): Pr
 
   const editions = join(context.settings.RAFTA_DATA_DIR, 'editions.csv');
   await writeFile(editions, 'Title,Authors\nBeş Şehir,Ahmet Hamdi Tanpınar\n');
-  await loadCatalogue(context.db, editions, noop);
+  await loadCatalogue(context.db, [editions], noop);
   await runDueJobs(context, JOBS);
 }

@@ -4,20 +4,28 @@ import { marcOf, opdsFeed, sruReply } from '../catalogue/formats';
 import { coverPng } from '../catalogue/pictures';
 import type { StandIn } from './standIn';
 
-function matching(terms = ''): SampleEdition[] {
-  const asked = foldedWords(terms);
+/** Each clause is a text, or a list of texts of which one must match. */
+function matching(...clauses: (string | string[] | undefined)[]): SampleEdition[] {
+  const asked = clauses.map((clause = '') => [clause].flat().map((text) => foldedWords(text)));
   return SAMPLE_EDITIONS.filter(({ title, originalTitle, authors, isbn }) => {
     const words = foldedWords([title, originalTitle, ...authors, isbn].join(' '));
-    return asked.every((start) => words.some((word) => word.startsWith(start)));
+    const isFound = (start: string): boolean => words.some((word) => word.startsWith(start));
+    return asked.every((choices) => choices.some((starts) => starts.every(isFound)));
   }).slice(0, 20);
 }
+
+const clausesOf = (cql = ''): (string | string[] | undefined)[] =>
+  cql.split(/(?<=[")]) and /).map((clause) => {
+    const [relation, term] = clause.split('"');
+    return relation?.endsWith(' any ') ? term?.split(' ') : term;
+  });
 
 /** Two sources of the same editions: one knows their imprints, the other their covers and topics. */
 export const catalogue: StandIn = {
   start({ controls, controlsUrl }) {
     controls.get('/sru', (c) => {
-      const terms = c.req.query('query')?.split('"')[1];
-      return c.body(sruReply(matching(terms).map(marcOf)), 200, { 'content-type': 'text/xml' });
+      const found = matching(...clausesOf(c.req.query('query')));
+      return c.body(sruReply(found.map(marcOf)), 200, { 'content-type': 'text/xml' });
     });
     controls.get('/opds', (c) => c.json(opdsFeed(matching(c.req.query('query')))));
     controls.get('/covers/:isbn', async (c) => {

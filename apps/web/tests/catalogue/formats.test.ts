@@ -8,7 +8,7 @@ import { mergeListings } from '../../src/server/modules/catalogue/merge';
 import { readFeed } from '../../src/server/modules/catalogue/sources/opds';
 import { readSruReply } from '../../src/server/modules/catalogue/sources/sru';
 
-const read = (...records) => readSruReply({ bytes: Buffer.from(sruReply(records)) });
+const read = (...records) => readSruReply({ bytes: Buffer.from(sruReply(records)) }).listings;
 const book = (...lines) => read(marcFromLines([...lines, '245 10 $aHuzur']))[0];
 const listed = (feed) =>
   readFeed({ bytes: Buffer.from(feed), url: 'https://raf.test/opds/' }).listings;
@@ -56,7 +56,30 @@ describe('MARC', () => {
     ],
     [['300    $aXXXIII, 512, [21] s. ;'], { pageCount: 512 }],
     [['300    $a2 c. ;$c24 sm.'], { pageCount: null }],
+    [
+      ['490 1  $aCan Yayınları ;$v1250.$aDünya klasikleri ;$vsayı: 12', '830  0 $aCan ;$v1250'],
+      { series: [{ name: 'Can Yayınları', number: '1250' }, { name: 'Dünya klasikleri', number: '12' }] },
+    ],
+    [['800 1  $aHerbert, Frank.$tDune ;$vbk. II.'], { series: [{ name: 'Dune', number: '2' }] }],
+    [['440  0 $aRapor ;$v2003/4-B'], { series: [{ name: 'Rapor', number: null }] }],
+    [['240 10 $aAnimal farm.$lTürkçe'], { originalTitle: 'Animal farm' }],
+    [['246 1  $iÖzgün adı:$aDer Prozess'], { originalTitle: 'Der Prozess' }],
+    [['500    $aTranslation of: Kar.', '240 10 $aNovels.$lEnglish'], { originalTitle: 'Kar' }],
   ])('reads %j', (lines, expected) => expect(book(...lines)).toMatchObject(expected));
+
+  it('takes no original title from a book that is not translated, or from collected works', () => {
+    for (const line of ['240 10 $aHuzur', '240 10 $aPoems.$lTurkish'])
+      expect(book(line)).not.toHaveProperty('originalTitle');
+  });
+
+  it.each([
+    ['&#152;The&#156; Time Machine', 'The Time Machine'],
+    ['&#x98;Das&#x9C; Schlo&#223; &amp;lt; 2', 'Das Schloß &lt; 2'],
+    ['<![CDATA[A &amp; B]]> &amp; C & D', 'A &amp; B & C & D'],
+  ])('reads %s by XML’s rules', (written, title) => {
+    const record = marcFromLines(['245 10 $aTITLE']).replace('TITLE', written);
+    expect(read(record)).toMatchObject([{ title }]);
+  });
 
   it('keeps the books among discs, serials, holdings and a diagnostic, also when packed as text', () => {
     const of = (kind) => marcFromLines([`245 10 $a${kind}`], `00000n${kind} a2200000 i 4500`);

@@ -1,26 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { writeFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { expect, it } from 'vitest';
 import { marcOf } from '../../../../dev/catalogue/formats';
 import { pushEdits } from '../../../../dev/harness/pushEdits';
 import { csvRecords } from '../../src/server/modules/catalogue/load/csvRecords';
-import { loadCatalogue } from '../../src/server/modules/catalogue/load/loadCatalogue';
 import { learnEditions } from '../../src/server/modules/catalogue/own/learnEditions';
 import { newEmail } from '../support/useServer';
-import { findReaderByIdentity } from './support';
-
-async function operator() {
-  const rafta = await findReaderByIdentity();
-  const { db, settings } = rafta.server.context;
-  const reports = [];
-  function load(name, content, options?) {
-    const file = join(settings.RAFTA_DATA_DIR, name);
-    writeFileSync(file, content);
-    return loadCatalogue(db, file, ({ loaded }) => reports.push(loaded), options);
-  }
-  return { ...rafta, load, reports };
-}
+import { findReaderByIdentity, operator } from './support';
 
 it('loads a spreadsheet’s CSV, and searches it as Turkish is typed', async () => {
   const { load, search, titles } = await operator();
@@ -77,8 +62,10 @@ it('streams MARCXML with progress, and finds the exact and the Turkish among man
     marcOf({ title: 'Emma', language: 'en' }),
     marcOf({ title: 'Emma ve Kedisi', language: 'tr' }),
   ];
-  await load('a.xml', `<collection>${records.join('\n')}</collection>`);
-  expect(reports).toEqual([1000, 1102]);
+  const { loaded } = await load('a.xml', `<collection>${records.join('\n')}</collection>`);
+  const percents = reports.map(({ percent }) => percent);
+  expect([loaded, percents.length > 2, percents.at(-1)]).toEqual([1102, true, 100]);
+  expect(percents).toEqual([...percents].sort((a, b) => a - b));
   expect((await titles('emma')).slice(0, 2)).toEqual(['Emma ve Kedisi', 'Emma']);
 });
 

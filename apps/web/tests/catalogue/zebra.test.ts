@@ -1,7 +1,8 @@
 import { expect, it, onTestFinished } from 'vitest';
 import { SAMPLE_EDITIONS } from '../../../../dev/catalogue/editions';
-import { marcOf } from '../../../../dev/catalogue/formats';
+import { marcFromLines, marcOf } from '../../../../dev/catalogue/formats';
 import { hasZebra, startZebra } from '../../../../dev/catalogue/zebra';
+import { searchSource } from '../../src/server/modules/catalogue/sources/askSource';
 import { findReaderByIdentity, sru } from './support';
 
 const installed = hasZebra();
@@ -11,9 +12,9 @@ const OLDER = [
   { title: 'Eski Barkod', isbn: '9799758364038' },
 ];
 
-it('searches a real SRU server', async ({ skip }) => {
+it.for(['stock', 'icu'] as const)('searches a real SRU server with %s indexing', async (indexing, { skip }) => {
   skip(!installed && !process.env.CI, 'Install idzebra-2.0 to run this test.');
-  const zebra = await startZebra([...SAMPLE_EDITIONS, ...OLDER].map(marcOf));
+  const zebra = await startZebra([...SAMPLE_EDITIONS, ...OLDER].map(marcOf), indexing);
   onTestFinished(zebra.close);
 
   for (const settings of [
@@ -55,4 +56,47 @@ it('searches a real SRU server', async ({ skip }) => {
     results: [{ title: 'Nasıl Yapmalı?', isbn: '9789754180084' }],
     failedSources: ['Wrong index', 'Wrong schema', 'Wrong path'],
   });
+});
+
+it('finds Turkish books in a catalogue that is indexed as Koha’s is when installed', async ({ skip }) => {
+  skip(!installed && !process.env.CI, 'Install idzebra-2.0 to run this test.');
+  const thirty = (lines) => Array.from({ length: 30 }, (_, nth) => marcFromLines(lines(nth)));
+  const books = [
+    { title: 'İnce Memed', authors: ['Yaşar Kemal'], isbn: '978-975-418-008-4' },
+    { title: 'Huzur', authors: ['Ahmet Hamdi Tanpınar'], isbn: '975-8364-03-0 (karton)' },
+    { title: 'Kürk Mantolu Madonna', authors: ['Sabahattin Ali'], isbn: '978-975-36-3802-9' },
+    { title: 'Kırmızı Saçlı Kadın', authors: ['Orhan Pamuk'] },
+    { title: 'Kar', authors: ['Orhan Pamuk'] },
+    { title: 'IŞIK BAHÇELERİ' },
+  ];
+  const zebra = await startZebra(
+    [
+      ...thirty((nth) => [`245 10 $aDeneme ${nth}`, '650  4 $aHuzur', '650  4 $aPamuk']),
+      ...thirty((nth) => [`245 10 $aKar altında ${nth}`]),
+      ...books.map(marcOf),
+    ],
+    'stock',
+  );
+  onTestFinished(zebra.close);
+  const { server, titles } = await findReaderByIdentity([sru('Koha', zebra)]);
+  expect((await titles('huzur'))[0]).toBe('Huzur');
+  expect((await titles('kar'))[0]).toBe('Kar');
+
+  // The source is asked directly, since a search would also find what an earlier one has stored.
+  const [source] = server.context.settings.RAFTA_CATALOGUE_SOURCES;
+  const found = async (query) => (await searchSource(server.context, source, query)).map(({ title }) => title);
+  for (const [words, title] of [
+    ['ince memed', 'İnce Memed'],
+    ['INCE MEMED', 'İnce Memed'],
+    ['tanpinar', 'Huzur'],
+    ['TANPINAR', 'Huzur'],
+    ['kürk mant', 'Kürk Mantolu Madonna'],
+    ['kirmizi sacli kad', 'Kırmızı Saçlı Kadın'],
+    ['ışık bahçeleri', 'IŞIK BAHÇELERİ'],
+  ])
+    expect(await found({ words }), words).toEqual([title]);
+  expect(await found({ words: 'pamuk' })).toContain('Kırmızı Saçlı Kadın');
+  expect(await found({ isbn: '9789754180084' })).toEqual(['İnce Memed']);
+  expect(await found({ isbn: '9789758364039' })).toEqual(['Huzur']);
+  expect(await found({ isbn: '9789753638029' })).toEqual(['Kürk Mantolu Madonna']);
 });

@@ -17,7 +17,9 @@ export const editionSchema = book.schema.pick({
   pageCount: true,
   topics: true,
   coverUrl: true,
-});
+  series: true,
+  originalTitle: true,
+}).partial({ series: true, originalTitle: true });
 export type Edition = z.infer<typeof editionSchema>;
 
 export const searchCatalogue = endpoint({

@@ -5,6 +5,11 @@ import manifest from '../../../../package.json';
 import { serve } from '../serve';
 import type { Invocation } from './command';
 
+interface Given {
+  /** Every argument, for a command that takes several. */
+  operands: string[];
+  language?: string[];
+  'isbn-prefix'?: string[];
 interface Options {
   encoding?: string;
   incremental?: boolean;
@@ -12,7 +17,7 @@ interface Options {
 }
 
 interface Command {
-  /** Its words, then its argument in capitals, in brackets if it may be left out. */
+  /** Its words, then its argument in capitals, in brackets if it may be left out, with dots if it repeats. */
   usage: string;
   summary: string;
   run(invocation: Invocation, argument: string, options: Options): Promise<void>;
@@ -58,10 +63,9 @@ const COMMANDS: Command[] = [
     run: async (call) => (await import('./moderators')).listModerators(call),
   },
   {
-    usage: 'catalogue load FILE',
-    summary: 'Add the editions in a CSV or MARCXML file',
-    run: async (call, file, { encoding }) =>
-      (await import('./catalogue')).loadEditions(call, file, encoding),
+    usage: 'catalogue load FILE...',
+    summary: 'Add the editions in CSV, MARC or Open Library dump files',
+    run: async (call, _, { operands, ...flags }) => (await import('./catalogue')).loadEditions(call, operands, flags),
   },
 ];
 
@@ -70,6 +74,8 @@ const HELP = `Usage: rafta COMMAND
 ${COMMANDS.map(({ usage, summary }) => `  ${usage.padEnd(24)}${summary}`).join('\n')}
 
   --encoding LABEL        The encoding of a catalogue file, if it is not UTF-8
+  --language CODES        Load only editions in these languages, such as tr,ku
+  --isbn-prefix DIGITS    Load only editions with these ISBNs; with --language, either will do
   --incremental           Back up only what changed, as the daily backup does
   --keep-access           Restore sign-ins, circles and roles even with no withdrawal log
   -h, --help              Show this text
@@ -79,6 +85,8 @@ Settings are RAFTA_* environment variables: see docs/deploy.md.`;
 
 const OPTIONS = {
   encoding: { type: 'string' },
+  language: { type: 'string', multiple: true },
+  'isbn-prefix': { type: 'string', multiple: true },
   incremental: { type: 'boolean' },
   'keep-access': { type: 'boolean' },
   help: { type: 'boolean', short: 'h' },
@@ -91,7 +99,7 @@ function matches(command: Command, given: string[]): boolean {
   const parts = command.usage.split(' ');
   return (
     wordsOf(command).every((word, at) => given[at] === word) &&
-    given.length <= parts.length &&
+    (given.length <= parts.length || command.usage.endsWith('...')) &&
     given.length >= parts.filter((part) => !part.startsWith('[')).length
   );
 }
@@ -113,6 +121,6 @@ export async function runCommand(args: string[], invocation: Invocation): Promis
     RAFTA_SERVICES: join(invocation.packageDir, 'dist/services.js'),
     ...pickBy(invocation.environment, Boolean),
   };
-  const argument = positionals[wordsOf(command).length] ?? '';
-  await command.run({ ...invocation, environment }, argument, values);
+  const operands = positionals.slice(wordsOf(command).length);
+  await command.run({ ...invocation, environment }, operands[0] ?? '', { ...values, operands });
 }

@@ -1,8 +1,8 @@
 import { topicsOf } from '@rafta/logic/catalogue';
 import { clip, readLanguage } from '@rafta/formats/importing';
 import { fold, foldedWords } from '@rafta/logic/text';
-import { typedLine } from '@rafta/logic/books';
-import { MAX_PAGE } from '@rafta/types';
+import { typedLine, typedSeriesNumber } from '@rafta/logic/books';
+import { MAX_PAGE, MAX_SERIES_PER_BOOK, RECORD_KINDS, type SeriesEntry } from '@rafta/types';
 import type { Edition } from '@rafta/types/endpoints/catalogue';
 import { compact, uniq, uniqBy } from 'es-toolkit';
 import type { Listing } from '../../platform/db/tables/catalogue';
@@ -26,6 +26,8 @@ interface Description {
   language?: Maybe<string>;
   pageCount?: Maybe<number>;
   subjects?: string[];
+  series?: { name: string; number?: Maybe<string> }[];
+  originalTitle?: Maybe<string>;
   aliases?: string[];
   coverUrl?: Maybe<string>;
 }
@@ -47,7 +49,7 @@ const lines = (texts: string[] = []): string[] =>
 const within = (value: Maybe<number>, max: number): number | null =>
   value && Number.isInteger(value) && value > 0 && value <= max ? value : null;
 
-function languageCode(text: string): string | null {
+export function languageCode(text: string): string | null {
   // Intl knows the three-letter codes of the languages that the app has no name for.
   const code =
     readLanguage(text) ?? (/^[a-z]{3}$/i.test(text) ? Intl.getCanonicalLocales(text)[0] : '');
@@ -60,6 +62,29 @@ const isCoverUrl = (url: Maybe<string>): url is string =>
   /^(https?:|data:image\/)/.test(url) &&
   URL.canParse(url);
 
+const { number: seriesNumber } = RECORD_KINDS.book.schema.shape.series.element.shape;
+
+/** Cataloguers label a number in their own language: "v. 3", "Bd. 12", "sayı: 4". */
+function numberInSeries(text: string): string | null {
+  const readings = [text, text.replace(/^\p{L}+[.: ]+/u, '')].map(typedSeriesNumber);
+  return readings.find((number) => seriesNumber.safeParse(number).success) ?? null;
+}
+
+function seriesOf({ series = [] }: Description): SeriesEntry[] {
+  const entries = series
+    .map(({ name, number }) => ({ name: line(name, 200), number: numberInSeries(line(number, 40)) }))
+    .filter(({ name }) => name);
+  return uniqBy(entries, ({ name }) => matchKey(name)).slice(0, MAX_SERIES_PER_BOOK);
+}
+
+type OptionalFields = Pick<Listing, 'series' | 'originalTitle'>;
+
+/** Most editions have neither, so they are stored and sent only when filled. */
+export const optionalFields = ({ series, originalTitle }: OptionalFields): OptionalFields => ({
+  ...(series?.[0] && { series }),
+  ...(originalTitle && { originalTitle }),
+});
+
 /** Brings whatever a source said within a book's limits. Null without a title. */
 export function toListing(said: Description): Listing | null {
   const [title = '', subtitle = '', part] = [said.title, said.subtitle, said.part].map((text) =>
@@ -68,6 +93,7 @@ export function toListing(said: Description): Listing | null {
   if (!title) return null;
   const isGenre = NAMES_ONLY_A_GENRE.test(fold(subtitle));
   const named = subtitle && !isGenre ? `${title}: ${subtitle}` : title;
+  const originalTitle = line(said.originalTitle, 500);
   return {
     title: clip(part ? `${named}. ${part}` : named, 500).trim(),
     authors: lines(said.authors),
@@ -78,8 +104,9 @@ export function toListing(said: Description): Listing | null {
     language: languageCode(line(said.language, 40).normalize('NFKC').replace(/\.$/, '')),
     pageCount: within(said.pageCount, MAX_PAGE),
     topics: topicsOf([...(isGenre ? [subtitle] : []), ...(said.subjects ?? [])]),
-    aliases: lines(said.aliases),
+    aliases: lines([originalTitle, ...(said.aliases ?? [])]),
     coverUrl: isCoverUrl(said.coverUrl) ? said.coverUrl : null,
+    ...optionalFields({ series: seriesOf(said), originalTitle }),
   };
 }
 
@@ -95,6 +122,7 @@ export const editionOf = (listing: Listing): Edition => ({
   pageCount: listing.pageCount,
   topics: listing.topics,
   coverUrl: listing.coverUrl,
+  ...optionalFields(listing),
 });
 
 /** A name or title, whatever its case, accents, spaces and punctuation. */

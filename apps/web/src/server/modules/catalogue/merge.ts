@@ -1,5 +1,5 @@
 import { memoize, union } from 'es-toolkit';
-import { matchKey, type Listing } from './listing';
+import { matchKey, optionalFields, type Listing } from './listing';
 
 /** What tells editions apart where they have no number. */
 export const imprintKey = ({ title, authors, publisher, year, language }: Listing): string =>
@@ -27,6 +27,8 @@ export function filledFrom(first: Listing, second: Listing): Listing {
       .filter((alias) => alias !== first.title)
       .slice(0, 20),
     coverUrl: first.coverUrl ?? second.coverUrl,
+    ...optionalFields(second),
+    ...optionalFields(first),
   };
 }
 

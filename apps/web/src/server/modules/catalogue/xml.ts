@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import { Parser } from 'htmlparser2';
 
 /** Names have no prefix: servers put the same elements in different namespaces, or in none. */
@@ -11,6 +12,13 @@ export interface XmlNode {
 const MAX_DEPTH = 64;
 const MAX_ELEMENTS = 150_000;
 
+const ENTITIES: Record<string, string> = { amp: '&', lt: '<', gt: '>', quot: '"', apos: "'" };
+const REFERENCE = /&(?:(amp|lt|gt|quot|apos)|#(\d{1,6}|[xX][\da-fA-F]{1,5}));/g;
+
+/** The parser's own decoding follows HTML, which turns MARC's non-sorting marks into ˜ and œ. */
+const unescaped = (text = ''): string =>
+  text.replace(REFERENCE, (_, name: string, code: string) => ENTITIES[name] ?? String.fromCodePoint(Number(`0${code}`)));
+
 /**
  * Reads XML piece by piece. An element that `take` accepts is left out of the tree, so a file of
  * any length needs little memory. Declared entities are never expanded.
@@ -22,22 +30,27 @@ export function xmlReader(take?: (node: XmlNode) => boolean): {
   const document: XmlNode = { name: '', attributes: {}, children: [], text: '' };
   const ancestors: XmlNode[] = [];
   let open = document;
+  let isCdata = false;
   const parser = new Parser(
     {
-      onopentag(name, attributes) {
+      onopentag(name, written) {
+        const attributes = mapValues(written, (value) => unescaped(value));
         if (ancestors.push(open) > MAX_DEPTH) throw new Error('The XML is nested too deeply.');
         open = { name: name.slice(name.indexOf(':') + 1), attributes, children: [], text: '' };
       },
       ontext(text) {
-        if (open.text || text.trim()) open.text += text;
+        if (open.text || text.trim()) open.text += isCdata ? text.replaceAll('&', '&amp;') : text;
       },
+      oncdatastart: () => (isCdata = true),
+      oncdataend: () => (isCdata = false),
       onclosetag() {
         const closed = open;
+        closed.text = unescaped(closed.text);
         open = ancestors.pop() ?? document;
         if (!take?.(closed)) open.children.push(closed);
       },
     },
-    { xmlMode: true },
+    { xmlMode: true, decodeEntities: false },
   );
   return {
     write: (text) => parser.write(text),

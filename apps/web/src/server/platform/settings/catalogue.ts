@@ -21,6 +21,8 @@ const sruSource = z.strictObject({
   version: z.enum(['1.1', '1.2', '2.0']).default('1.1'),
   recordSchema: z.string().default('marcxml'),
   wordIndexes: z.array(indexName).min(1).default(['cql.serverChoice']),
+  titleIndex: indexName.default('dc.title'),
+  authorIndex: indexName.default('dc.creator'),
   isbnIndex: indexName.default('bath.isbn'),
 });
 

@@ -59,7 +59,7 @@ export async function* csvRecords(text: AsyncGenerator<string>): AsyncGenerator<
   const table = findHeader(top);
   if (!table.columns.includes('title')) {
     throw new Error(
-      'No header row names a "Title" or "Kitap adı" column. A MARCXML file’s name must end in .xml.',
+      'No header row names a "Title" or "Kitap adı" column. Nor is the file MARC 21 or an Open Library dump. A gzipped file’s name must end in .gz.',
     );
   }
 

@@ -9,6 +9,7 @@ import {
   type Field,
   type Table,
 } from '@rafta/formats/importing';
+import { typedSeries } from '@rafta/logic/books';
 import { toListing } from '../listing';
 import type { FileRecord } from './fileRecord';
 
@@ -16,12 +17,12 @@ import type { FileRecord } from './fileRecord';
 const catalogueColumn = vocabulary({
   cover: 'Cover, Cover URL, Image, Image URL, Kapak, Kapak resmi',
   tags: 'Subject, Subjects, Topic, Topics, Konular',
-  alias: 'Original title, Özgün adı, Orijinal adı',
+  originalTitle: 'Original title, Özgün adı, Orijinal adı',
 });
 
 const SUM_ROW = /^(grand |genel )?(total|toplam):?$/i;
 
-type Column = Field | 'cover' | 'alias';
+type Column = Field | 'cover';
 
 /** Reads the rows under one header. An empty row, or the header again, is null. */
 export function rowReader({
@@ -70,7 +71,11 @@ export function rowReader({
       language: first('language'),
       pageCount: readCount(first('pageCount')),
       subjects: all('tags').flatMap((cell) => cell.split(/[,;|/]/)),
-      aliases: all('alias'),
+      series: typedSeries(first('series')).map(({ name, number }, place) => ({
+        name,
+        number: number ?? (place === 0 ? first('seriesNumber') : null),
+      })),
+      originalTitle: first('originalTitle'),
       coverUrl: first('cover'),
     });
     if (!listing) return { listing, problems: ['It has no title.'] };

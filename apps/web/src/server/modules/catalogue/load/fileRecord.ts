@@ -5,4 +5,6 @@ export interface FileRecord {
   record: number;
   listing: Listing | null;
   problems: string[];
+  /** Its reader applied the filter itself, and made no listing. */
+  isFilteredOut?: true;
 }

@@ -17,7 +17,7 @@ const ROLE_WORDS: [Role, RegExp][] = [
   ],
 ];
 
-function roleIn(text: string): Role | undefined {
+export function roleIn(text: string): Role | undefined {
   const words = foldedWords(text).join(' ');
   return ROLE_WORDS.find(([, pattern]) => pattern.test(words))?.[0];
 }
