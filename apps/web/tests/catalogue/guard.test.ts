@@ -59,6 +59,7 @@ it('follows a short link, asks for each name once, and takes the store from the 
     price: 1249.9,
     currency: 'TRY',
     isbn: null,
+    authors: [],
   });
   expect(resolved).toEqual(['kisa.test', 'www.kitapci.test']);
 });
@@ -114,6 +115,16 @@ it('trusts a named source, but not the addresses that it names', async () => {
     reader.call(keepCover, { params: { id: coverIdOf(results[0].coverUrl) } }),
   ).rejects.toMatchObject(REFUSED);
   expect(inner.requests).toEqual([]);
+});
+
+it('serves a shop’s cover from this server, and never from a private address or a named source', async () => {
+  const source = await site(() => PAGE);
+  const { read, reader, inner, shopUrl } = await neighbourhood(() => [opds('Covers', source)]);
+  const coverAt = async ({ url }) => (await read(shopUrl, `<meta property="og:image" content="${url}/1.jpg">${PAGE}`)).coverUrl;
+  const id = coverIdOf(await coverAt(inner));
+  await expect(reader.call(keepCover, { params: { id } })).rejects.toMatchObject(REFUSED);
+  expect(await coverAt(source)).toBeUndefined();
+  expect([...inner.requests, ...source.requests]).toEqual([]);
 });
 
 it('takes nothing from an error page, and reads the shared markup in its place', async () => {

@@ -10,8 +10,80 @@ const product = (name, price) => ({
   offers: { price, priceCurrency: 'TRY' },
 });
 const meta = (property, content) => `<meta property="${property}" content="${content}">`;
+const TERMS = '<p>Teslimat ve iade koşulları burada uzun uzun anlatılır, satıcı bilgisi verilir.</p>'.repeat(15);
+const marketplacePage = (title, price = '<span class="a-offscreen">184,50 TL</span>') =>
+  `<title>${title} : Tanpınar, Ahmet Hamdi: Raf.test: Kitap</title>
+  <div id="buybox"><div id="corePrice"><span class="a-price priceToPay">${price}</span></div>${TERMS}
+    <a href="/offers">İkinci el: <span class="a-price">90 TL</span></a></div>
+  <div><img alt="${title}" src="/kapak.jpg"><h1>Yazarı takip edin</h1></div>
+  <div><h1><span>${title} </span> <span>Ciltsiz – 3 Mart 2021</span></h1>
+    <span class="author"><a href="/e/1">Ahmet Hamdi Tanpınar</a> (Yazar),</span>
+    <span class="author"><a href="/e/2">Nur Ak</a> (Çevirmen)</span></div>`;
+const NOTHING = { title: '', price: null };
+const SOLD_OUT = { title: 'Huzur', price: null, isbn: null };
 
 const PAGES = {
+  'the price long before the heading': [
+    marketplacePage('Huzur'),
+    { title: 'Huzur', price: 184.5, currency: 'TRY', authors: ['Ahmet Hamdi Tanpınar'], coverUrl: 'https://www.raf.test/kapak.jpg' },
+  ],
+  'a binding and date in the heading': [
+    marketplacePage('Saatleri Ayarlama Enstitüsü'),
+    { title: 'Saatleri Ayarlama Enstitüsü', price: 184.5, currency: 'TRY' },
+  ],
+  'a price in pieces': [
+    marketplacePage('Huzur', '<b> 184 <b> , </b> </b> <b> 50 </b> <b> TL </b>'),
+    { price: 184.5 },
+  ],
+  'its title as the site’s name': [
+    meta('og:site_name', 'Huzur, Ahmet Hamdi Tanpınar | Kitap | raf') + ld(product('Huzur', 5)) + '<h1>Huzur</h1>',
+    { title: 'Huzur', store: 'raf' },
+  ],
+  'a withdrawn book and a hidden slogan': [
+    `<title> -  |  - raf.test</title>${meta('og:site_name', 'raf.test')}
+      <div class="logo"><h1><span style="display:none">Okurun dostu</span><a href="/"><img src="l.png"></a></h1></div>`,
+    NOTHING,
+  ],
+  'a sign-in form': ['<title>Giriş Yap | Raf</title><h1>Giriş Yap</h1>', NOTHING],
+  'a sign-in form under a greeting': ['<title>Raf Sign-In</title><h1>Welcome back</h1>', NOTHING],
+  'an introduction for a title': ['<h1>Felsefeye Giriş</h1>', { title: 'Felsefeye Giriş' }],
+  'a sold-out book above one similar item': [
+    '<h1>Huzur</h1><p>Stokta yok</p><div><a href="/kar">Kar</a> <b class="price">90 TL</b></div>',
+    SOLD_OUT,
+  ],
+  'no price above similar items': [
+    '<h1>Huzur</h1><h2>Benzer Ürünler</h2><p>Kar</p><p class="price">90 TL</p>',
+    SOLD_OUT,
+  ],
+  'JSON only for a similar item': [
+    `<h1>Huzur</h1>${ld({ ...product('Huzur Sokağı', 90), isbn: '9789754180084' })}`,
+    SOLD_OUT,
+  ],
+  'an offer only in a similar item’s microdata': [
+    `<div itemscope itemtype="http://schema.org/Product"><h1 itemprop="name">Huzur</h1>Tükendi</div>
+      <div itemscope itemtype="http://schema.org/Product"><a href="/kar" itemprop="name">Kar</a>
+      <p itemprop="offers" itemscope itemtype="http://schema.org/Offer"><b itemprop="price">90 TL</b></p></div>`,
+    SOLD_OUT,
+  ],
+  'two prices in one property': [
+    '<div itemscope itemtype="http://schema.org/Book"><h2 itemprop="name">Huzur</h2><p itemprop="price">71,91 € 79,90 €</p></div>',
+    { price: 71.91 },
+  ],
+  'every binding in its markup': [
+    ld({
+      '@type': 'Book',
+      name: 'Huzur',
+      author: [{ name: 'Tanpınar, Ahmet Hamdi' }],
+      image: { url: '//resim.test/1.jpg' },
+      workExample: [
+        { url: 'https://raf.test/huzur-ciltli', isbn: '9789750718533', offers: { price: 300 } },
+        { url: 'https://raf.test/huzur', isbn: '9789754180084', offers: { price: 200 } },
+      ],
+    }),
+    { price: 200, isbn: '9789754180084', authors: ['Ahmet Hamdi Tanpınar'], coverUrl: 'https://resim.test/1.jpg' },
+  ],
+  'Canadian dollars': ['<html lang="en-CA"><h1>Dune</h1><p class="price">$12.99</p>', { price: 12.99, currency: 'CAD' }],
+  'pesos of some country': ['<html lang="es"><h1>Dune</h1><p class="precio">$5.000</p>', { price: null }],
   'a graph behind the company': [
     ld({ '@type': ['Organization'], name: 'Şirket' }) +
       ld({
@@ -40,7 +112,7 @@ const PAGES = {
   'microdata with an author and a list price': [
     `<div itemscope itemtype="http://schema.org/Book"><p itemprop="author" itemscope><b itemprop="name">Tanpınar</b></p><h2 itemprop="name">Huzur</h2>
       <div itemprop="offers" itemscope><del itemprop="price">25,00 TL</del><b itemprop="price">17,50 TL</b><meta itemprop="priceCurrency" content="TRL"></div></div>`,
-    { title: 'Huzur', price: 17.5, currency: 'TRY' },
+    { title: 'Huzur', price: 17.5, currency: 'TRY', authors: ['Tanpınar'] },
   ],
   'an Open Graph sale': [
     meta('og:title', 'Huzur - Raf Kitap') +
@@ -84,4 +156,14 @@ it.each(Object.entries(PAGES))('reads a page with %s', async (_, [html, expected
 it('reads a page in the Turkish Windows encoding', async () => {
   const bytes = Buffer.from('<meta charset="windows-1254"><h1>I\xfe\xfdk</h1>', 'latin1');
   expect((await readProduct(replyText({ bytes }))).title).toBe('Işık');
+});
+
+it.each([
+  ['https://raf.test/huzur-p-12?seller=3', '/huzur-p-12', 'https://raf.test/huzur-p-12'],
+  ['https://raf.test/urun.php?id=12', '/urun.php', 'https://raf.test/urun.php?id=12'],
+  ['https://raf.test/huzur-p-12', '/', 'https://raf.test/huzur-p-12'],
+  ['https://raf.test/tr/', '/tr/', undefined],
+])('identifies the page at %s, whose canonical address is %s', async (link, canonical, pageUrl) => {
+  const html = `<link rel="canonical" href="${canonical}">${ld(product('Huzur', 5))}`;
+  expect((await readProduct(html, link)).pageUrl).toBe(pageUrl);
 });

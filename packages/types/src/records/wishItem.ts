@@ -10,6 +10,9 @@ export const wishItem = recordKind(
     price: price.nullable(),
     currency,
     url: text(4000),
+    /** Where `url` led, once its page has been read. */
+    pageUrl: text(4000),
+    coverUrl: book.schema.shape.coverUrl,
     isbn: label(32).nullable(),
     authors: book.schema.shape.authors,
     /** The gap in a series that it would fill. */
@@ -30,6 +33,6 @@ export const wishItem = recordKind(
       unread: false,
       typed: [],
     },
-    sparseDefaults: { authors: [], series: [] },
+    sparseDefaults: { authors: [], series: [], pageUrl: '', coverUrl: null },
   },
 );

@@ -7,6 +7,7 @@ import { covers, pictures } from '../../platform/db/tables/media';
 import { digest } from '../../platform/digest';
 import { HttpError } from '../../platform/http/HttpError';
 import { download } from '../../platform/outbound/download';
+import type { Source } from '../../platform/settings/catalogue';
 import { instantFrom } from '../../platform/services/clock';
 import { lockReader } from '../account/readers';
 import { REVIEW_AFTER_MS, reviewOwnCovers } from './coverCleanup';
@@ -87,6 +88,10 @@ export async function adoptCovers(
   return new Map(rows.map(({ id, sourceUrl }) => [sourceUrl, coverUrlOf(id)]));
 }
 
+/** The operator's catalogue source that this address belongs to. */
+export const sourceAt = ({ settings }: ServerContext, url: string): Source | undefined =>
+  settings.RAFTA_CATALOGUE_SOURCES.find((source) => new URL(source.url).origin === new URL(url).origin);
+
 /** Each origin's latest 429, which is repeated until its Retry-After has passed. */
 const backoffs = new LRUCache<string, HttpError>({ max: 1000 });
 
@@ -95,9 +100,7 @@ async function fetchFromSource(context: ServerContext, url: string): Promise<Buf
   const { origin } = new URL(url);
   const backoff = backoffs.get(origin);
   if (backoff?.resetsAt && backoff.resetsAt > instantFrom(context.clock)) throw backoff;
-  const trusted = context.settings.RAFTA_CATALOGUE_SOURCES.find(
-    (source) => new URL(source.url).origin === origin,
-  );
+  const trusted = sourceAt(context, url);
   try {
     return (await download(context, url, { accept: 'image/jpeg, image/*', trusted })).bytes;
   } catch (error) {

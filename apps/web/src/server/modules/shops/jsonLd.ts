@@ -1,3 +1,4 @@
+import { pageKey } from '@rafta/logic/add';
 import type { CheerioAPI } from 'cheerio/slim';
 import { attempt } from 'es-toolkit';
 import { textsIn, valuesAt } from '../catalogue/looseJson';
@@ -15,12 +16,20 @@ function parseLoosely(script: string): unknown {
 const isOfType = (thing: unknown, type: RegExp): boolean =>
   textsIn(thing, '@type').some((name) => type.test(name));
 
-function offerOf(product: unknown): Pick<Claim, 'price' | 'currency'> | undefined {
-  const editions = [
-    product,
-    ...valuesAt(product, 'workExample'),
-    ...valuesAt(product, 'hasVariant'),
-  ];
+/** A book may list all its bindings. The one at the page's own address stands for it. */
+function editionsOf(product: unknown, pages: string[]): unknown[] {
+  const variants = [...valuesAt(product, 'workExample'), ...valuesAt(product, 'hasVariant')].slice(0, 100);
+  const shown = variants.find((variant) => textsIn(variant, 'url').some((url) => pages.includes(pageKey(url))));
+  return shown ? [shown, product] : [product, ...variants];
+}
+
+/** A property that is a text, or a thing that holds the text under `key`. */
+const textsOrThings = (things: unknown[], property: string, key: string): string[] => [
+  ...textsIn(things, property),
+  ...textsIn(things, property, key),
+];
+
+function offerOf(editions: unknown[]): Pick<Claim, 'price' | 'currency'> | undefined {
   const offers = [
     ...valuesAt(editions, 'offers'),
     ...valuesAt(editions, 'offers', 'offers'),
@@ -38,19 +47,24 @@ function offerOf(product: unknown): Pick<Claim, 'price' | 'currency'> | undefine
 }
 
 /** Products in lists, such as "others also bought", are left out. */
-export function jsonLdClaims($: CheerioAPI): Claim[] {
+export function jsonLdClaims($: CheerioAPI, address = ''): Claim[] {
   const roots = $('script[type*="ld+json"]')
     .toArray()
     .flatMap((script) => parseLoosely($(script).text()));
   const things = [...roots, ...valuesAt(roots, '@graph')];
+  const lastCrumb = valuesAt(things.filter((thing) => isOfType(thing, /BreadcrumbList/)), 'itemListElement').slice(-1);
+  const pages = [address, ...textsOrThings(lastCrumb, 'item', '@id')].map(pageKey);
   return [...things, ...valuesAt(things, 'mainEntity'), ...valuesAt(things, 'dataFeedElement')]
     .filter((thing) => isOfType(thing, PRODUCT_TYPE))
     .slice(0, 50)
-    .map((product) => ({
-      title: textsIn(product, 'name')[0],
-      numbers: NUMBER_PROPERTIES.flatMap((name) =>
-        textsIn([product, ...valuesAt(product, 'workExample')], name),
-      ),
-      ...offerOf(product),
-    }));
+    .map((product) => {
+      const editions = editionsOf(product, pages);
+      return {
+        title: textsIn(product, 'name')[0],
+        numbers: NUMBER_PROPERTIES.flatMap((name) => textsIn(editions, name)),
+        authors: textsOrThings(editions, 'author', 'name'),
+        image: textsOrThings(editions, 'image', 'url')[0],
+        ...offerOf(editions),
+      };
+    });
 }

@@ -16,6 +16,7 @@ export function microdataClaims($: CheerioAPI): Claim[] {
       .toArray()
       .flatMap((child) => {
         const { itemprop, itemscope, itemtype = '' } = child.attribs;
+        if (itemprop === 'author') return [child];
         if (
           isFormerPrice(child) ||
           (itemscope !== undefined && !OFFER_TYPE.test(itemtype + itemprop))
@@ -30,19 +31,22 @@ export function microdataClaims($: CheerioAPI): Claim[] {
   );
   const offers = scopes.filter(({ attribs }) => OFFER_TYPE.test(attribs.itemtype ?? ''));
   // A tag closed too early can leave the page's one offer outside its product.
-  return [...products.slice(0, 10), ...(offers.length === 1 ? offers : [])].map((scope) => {
+  const strays = offers.length === 1 && !$(offers).parents().is($(products)) ? offers : [];
+  return [...products.slice(0, 10), ...strays].map((scope) => {
     const properties = propertiesIn(scope);
-    const property = (name: string): string | undefined =>
-      properties
-        .filter(({ attribs }) => attribs.itemprop?.split(' ').includes(name))
-        .slice(0, 3)
-        .map(valueOf)
-        .find(Boolean);
+    const named = (name: string, among = properties): Element[] =>
+      among.filter(({ attribs }) => attribs.itemprop?.toLowerCase().split(' ').includes(name.toLowerCase())).slice(0, 10);
+    const property = (name: string, among?: Element[]): string | undefined =>
+      named(name, among).slice(0, 3).map(valueOf).find(Boolean);
+    const [image] = named('image');
     return {
       title: property('name'),
-      price: property('price') ?? property('lowPrice'),
+      // A price outside the offer is often the list price.
+      price: property('price', named('offers').flatMap(propertiesIn)) ?? property('price') ?? property('lowPrice'),
       currency: property('priceCurrency'),
-      numbers: NUMBER_PROPERTIES.map(property),
+      numbers: NUMBER_PROPERTIES.map((name) => property(name)),
+      authors: named('author').map((author) => valueOf($(author).find('[itemprop=name]')[0] ?? author)),
+      image: image?.attribs.content ?? image?.attribs.src ?? image?.attribs.href,
     };
   });
 }

@@ -1,77 +1,32 @@
-import { typedLine } from '@rafta/logic/books';
-import { clip } from '@rafta/formats/importing';
-import { readIsbn } from '@rafta/logic/isbn';
-import { currencyOf, DEFAULT_CURRENCY, pricesIn, readAmount, type Money } from '@rafta/logic/money';
 import { storeOf } from '@rafta/logic/add';
+import { currencyOf, DEFAULT_CURRENCY, pricesIn, readAmount, type Money } from '@rafta/logic/money';
+import { foldedWords } from '@rafta/logic/text';
 import type { Product } from '@rafta/types/endpoints/wishes';
-import { load, type CheerioAPI } from 'cheerio/slim';
-import type { Element } from 'domhandler';
-import { maxBy, round, sortBy } from 'es-toolkit';
+import { minBy, round } from 'es-toolkit';
 import { matchKey } from '../catalogue/listing';
+import { authorsOf, imageOf, isbnOf } from './bookDetails';
 import type { Claim } from './claim';
 import { jsonLdClaims } from './jsonLd';
 import { microdataClaims } from './microdata';
+import { openGraphClaim } from './openGraph';
+import { headingOf, namesNoProduct, plain, storeName, withoutStore } from './pageNames';
 import { parsePage } from './parsePage';
 import { likeliestPrice, shownPrices, type ShownPrice } from './shownPrices';
 
-const ERROR_PAGE =
-  /^(40[34]|error|hata|forbidden|access denied|robot check|captcha|just a moment|attention required|erişim engellendi|güvenlik (kontrolü|doğrulaması))\W*$|(page|404) not found|(sayfa|ürün) bulunamadı/i;
-const PRINTED_ISBN = /(?:ISBN(?:-13)?|Barkod)\D{0,20}(97[89](?:-?\d){10})/i;
+const MIN_SHARED_WORDS = 0.7;
+const MAX_URL_LENGTH = 4000;
 
-/** Shops escape entities in JSON too, and twice in attributes. */
-const plain = (text = '', max = 500): string =>
-  clip(
-    typedLine(load(text.slice(0, 2000).replaceAll('<', '&lt;')).text()).replace(
-      /[\p{Cc}\p{Cs}]/gu,
-      '',
-    ),
-    max,
-  );
-
-function openGraphClaim($: CheerioAPI): Claim & { site?: string; url?: string } {
-  const tags = $('meta[content]')
-    .toArray()
-    .map(({ attribs }) => attribs);
-  const meta = (...names: string[]): string | undefined =>
-    names
-      .map((name) => tags.find((tag) => (tag.property ?? tag.name) === name)?.content?.trim())
-      .find(Boolean);
-  return {
-    title: meta('og:title', 'twitter:title'),
-    price: meta('product:sale_price:amount', 'product:price:amount', 'og:price:amount'),
-    currency: meta('product:sale_price:currency', 'product:price:currency', 'og:price:currency'),
-    numbers: [meta('book:isbn', 'books:isbn', 'og:isbn', 'product:isbn', 'product:ean')],
-    site: meta('og:site_name', 'application-name'),
-    url: meta('og:url'),
-  };
-}
-
-/** The heading that the page's own title repeats, since a logo may be an h1 too. */
-function headingOf($: CheerioAPI, pageTitle: string): Element | undefined {
-  const headings = $('h1')
-    .toArray()
-    .slice(0, 10)
-    .map((element) => ({ element, key: matchKey($(element).text().trim().slice(0, 300)) }))
-    .filter(({ key }) => key);
-  const repeated = headings.filter(({ key }) => matchKey(pageTitle).includes(key.slice(0, 12)));
-  return (maxBy(repeated, ({ key }) => key.length) ?? headings[0])?.element;
-}
-
-function withoutStore(title: string, store: string): string {
-  const storeKey = matchKey(store.split('.', 1).join());
-  const isStore = (part: string): boolean =>
-    storeKey !== '' && matchKey(part).replace(/^www|(com|net)(tr)?$/g, '') === storeKey;
-  const [, first = '', rest = ''] = /^(.*?)(?: [|–—-]|:) (.*)$/.exec(title) ?? [];
-  const [, start = '', last = ''] = /^(.*)(?: [|–—-]|:) (.*)$/.exec(title) ?? [];
-  const own = isStore(first) ? rest : isStore(last) ? start : title;
-  return isStore(own) ? '' : own.split(' | ', 1).join().trim();
-}
+/** What a bare "$" means, by the country of a shop's domain or language. */
+const LOCAL_DOLLARS = new Map(
+  'ARS AUD CAD CLP HKD MXN NZD SGD TWD UYU'.split(' ').map((code) => [code.slice(0, 2), code]),
+);
 
 function declaredPrice(
   { price = '', currency = '' }: Claim,
   shown: ShownPrice[],
 ): Money | undefined {
-  const written = pricesIn(price.slice(0, 100)).at(-1);
+  // One property may hold the list price beside the reduced one.
+  const written = minBy(pricesIn(plain(price, 100)), (money) => money.price);
   const readings = new Set(
     (written ? [written.price] : [round(Number(price), 2), readAmount(price)]).filter(
       (amount) => amount > 0 && amount < 1e9,
@@ -94,49 +49,84 @@ function chosenPrice(declared: Money | undefined, shown: ShownPrice[]): Money | 
   return visible && visible.price < declared.price ? visible : undefined;
 }
 
-function isbnAmong(numbers: Claim['numbers']): string | undefined {
-  // One in eleven ten-digit stock numbers would pass for an ISBN.
-  const readings = numbers.flatMap((text) => (text?.startsWith('97') ? readIsbn(text) : []));
-  return readings.find((reading) => reading.kind === 'valid')?.isbn;
+function inLocalDollars(shown: ShownPrice[], host: string, language = ''): ShownPrice[] {
+  const currency = [host.split('.').at(-1), language.split('-')[1]]
+    .map((country = '') => LOCAL_DOLLARS.get(country.toUpperCase()))
+    .find(Boolean);
+  // In Spanish or Chinese, it could be any of a dozen currencies.
+  const isUnknown = !currency && /^(es|zh)\b(?!-us)/i.test(language);
+  return shown.map((money) =>
+    money.hasBareDollar ? { ...money, currency: currency ?? money.currency, score: isUnknown ? 0 : money.score } : money,
+  );
 }
 
-/** What a shop's page sells. Markup meant for machines comes first, and a doubtful price is none. */
+/** Other products are marked up too, so only those count that the page is most nearly named after. */
+function ownClaims(claims: Claim[], headline: string, pageTitles: string): Claim[] {
+  const pageWords = new Set(foldedWords(`${headline} ${pageTitles}`));
+  const scores = claims.map(({ title }) => {
+    const words = foldedWords(plain(title));
+    if (words.length === 0 || (!headline && claims.length === 1)) return MIN_SHARED_WORDS;
+    const shared = words.filter((word) => pageWords.has(word)).length / words.length;
+    return shared + Number(words.join('') === matchKey(headline));
+  });
+  const best = Math.max(MIN_SHARED_WORDS, ...scores);
+  return claims.filter(({ title }, place) => scores[place] === best || !title);
+}
+
+/** Such as "/" or "/tr/". */
+const isFrontPage = (link = ''): boolean => /^\/([a-z]{2}([-_][a-z]{2})?\/?)?$/i.test(URL.parse(link)?.pathname ?? '');
+
+/** The canonical address says which parameters matter. Careless shops give all their pages the same one. */
+function ownAddress(link: string | undefined, canonical: string | undefined): string | undefined {
+  const visited = URL.parse(link ?? '');
+  const named = visited && canonical ? URL.parse(canonical, visited.href) : null;
+  const isThisPage = named && named.origin === visited?.origin && named.pathname === visited.pathname && /\d/.test(named.pathname);
+  const address = (isThisPage ? named : visited)?.href;
+  return address && address.length <= MAX_URL_LENGTH ? address : undefined;
+}
+
+/**
+ * What a shop's page sells. Markup meant for machines comes first, and a doubtful price is none.
+ * `coverUrl` is still the shop's.
+ */
 export async function readProduct(html: string, link?: string): Promise<Product> {
   const $ = await parsePage(html);
   const graph = openGraphClaim($);
-  const site = plain(graph.site?.split(/ [|–-] /, 1).join(), 200);
-  const hosts = [link, $('link[rel=canonical]').attr('href'), graph.url, site].map((url) =>
-    storeOf(url ?? ''),
-  );
-  const store = (/^(http|www\.)|.{41}/.test(site) ? '' : site) || (hosts.find(Boolean) ?? '');
-
   const pageTitle = plain($('title').first().text());
-  const heading = headingOf($, `${pageTitle} ${plain(graph.title)}`);
-  const headline = plain(heading && $(heading).text().trim());
-  const matchesPageTitle = ({ title }: Claim): boolean =>
-    matchKey(`${pageTitle} ${headline}`).includes(matchKey(plain(title)).slice(0, 12));
-  // Of several products, only one that the page is named after can be trusted.
-  const claims = [jsonLdClaims($), microdataClaims($)].flatMap((some) =>
-    some.length > 2 ? some.filter(matchesPageTitle) : some,
-  );
-  const ordered = [...sortBy(claims, [(claim) => Number(!matchesPageTitle(claim))]), graph];
+  const pageTitles = `${pageTitle} ${plain(graph.title)}`;
+  const { element: heading, text: headline = '' } = headingOf($, pageTitles) ?? {};
+  const store = storeName(graph, headline, link);
+  const address = link ?? graph.url;
 
-  const titles = [...ordered.map(({ title }) => plain(title)), headline, pageTitle];
-  const title = titles.map((text) => withoutStore(text, store)).find(Boolean) ?? '';
-  if (claims.length === 0 && ERROR_PAGE.test(title))
+  const marked = [jsonLdClaims($, address), microdataClaims($)].flatMap((some) =>
+    ownClaims(some, withoutStore(headline, store), pageTitles),
+  );
+  const claims = [...marked, graph];
+  const titles = [...claims.map(({ title }) => plain(title)), headline, pageTitle]
+    .map((text) => withoutStore(text, store))
+    .filter(Boolean);
+  const [title = ''] = titles;
+  const isUnmarked = marked.length === 0 && !graph.price;
+  if (isUnmarked && (!title || [title, titles.at(-1) ?? ''].some((text) => namesNoProduct(text, store))))
     return { title: '', store, price: null, currency: DEFAULT_CURRENCY, isbn: null };
 
-  const shown = shownPrices($.root().contents().toArray(), heading);
-  const [declared] = ordered.flatMap((claim) => declaredPrice(claim, shown) ?? []);
+  const shown = inLocalDollars(
+    shownPrices($.root().contents().toArray(), heading),
+    storeOf(address ?? ''),
+    $('html[lang]').attr('lang'),
+  );
+  const [declared] = claims.flatMap((claim) => declaredPrice(claim, shown) ?? []);
   const money = chosenPrice(declared, shown);
-  $('script, style').empty();
-  const printed = PRINTED_ISBN.exec($.text().replace(/\s+/g, ' '))?.[1];
-  const isbn = isbnAmong([...ordered.flatMap(({ numbers }) => numbers), printed]) ?? null;
+  const isbn = isbnOf($, claims);
   return {
     title,
     store,
     price: money?.price ?? null,
     currency: money?.currency ?? DEFAULT_CURRENCY,
     isbn,
+    authors: authorsOf($, claims, heading),
+    coverUrl: imageOf($, claims, title, address),
+    // Many expired links may lead to one front page, which must not make them one wish.
+    pageUrl: (money || isbn || !isUnmarked) && !isFrontPage(link) ? ownAddress(link, graph.url) : undefined,
   };
 }

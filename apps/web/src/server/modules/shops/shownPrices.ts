@@ -1,12 +1,14 @@
 import { fold } from '@rafta/logic/text';
 import { pricesIn, type Money } from '@rafta/logic/money';
 import { isTag, isText, type AnyNode, type Element } from 'domhandler';
-import { maxBy } from 'es-toolkit';
+import { maxBy, uniq } from 'es-toolkit';
 
 export interface ShownPrice extends Money {
   /** Above zero, it is more likely the product's price than not. */
   score: number;
   isFormer: boolean;
+  /** Its currency is only a "$", which many countries use. */
+  hasBareDollar: boolean;
 }
 
 const words = (list: string): RegExp => new RegExp(`\\b(${list.replaceAll(' ', '|')})\\b`);
@@ -16,15 +18,20 @@ const PRICE = /price|fiyat|prc|preis|prix|precio|prezzo/;
 const FORMER = words(
   'old oldprice was strike\\w* through crossed barred list listprice rrp msrp compare original previous eski piyasa',
 );
+const STRUCK = /\b(strike(through|d)?|barred|line through)\b/;
 const CURRENT = words(
   'our ourprice sale saleprice sales special current final now new deal dealprice discounted buying buybox pay main selected satis indirimli',
 );
 const ELSEWHERE = words(
-  'nav footer aside related similar sims recommend\\w* carousel upsell crosssell sponsored recently minicart comparison benzer',
+  'nav footer aside related similar sims recommend\\w* carousel slider upsell crosssell sponsored recently minicart comparison benzer',
 );
 const OTHER_SUM = words(
   'shipping delivery kargo\\w* taksit\\w* installments? month per unit save savings? kazanc\\w* coupon kupon\\w* over uzeri was rrp msrp list liste piyasa',
 );
+const BUY_BOX = /buy ?box|core price/;
+const PRICE_TO_PAY = /price to pay/;
+const SOLD_OUT = /^\W*((urun |stok\w* )?tukendi|stok\w* yok|temin edilem\w+|satis\w* (yok|degil|disi)|baskisi yok|sold out|out of (stock|print)|currently unavailable)\W*$/;
+const OTHER_PRODUCTS = /^\W*((benzer|ilgili|onerilen|yazarin diger) (urun|kitap|eser)|(bunlar da )?ilgini|cok satan|(similar|related|recommended) (item|product|book|title)|you (may|might) also|customers (who|also))/;
 
 const MAX_PRICE_LENGTH = 32;
 const MAX_LINE_LENGTH = 80;
@@ -45,16 +52,17 @@ export function isFormerPrice(element: Element): boolean {
   const names = `${namesOf(element)} ${Object.keys(attribs)
     .filter((key) => key.includes('strike'))
     .join(' ')}`;
-  return PRICE.test(names) && FORMER.test(names);
+  return STRUCK.test(namesOf(element)) || (PRICE.test(names) && FORMER.test(names));
 }
 
-const isHidden = ({ name, attribs }: Element): boolean =>
+export const isHidden = ({ name, attribs }: Element): boolean =>
   HIDDEN_TAG.test(name) || 'hidden' in attribs || /display: ?none/.test(attribs.style ?? '');
 
 interface Surroundings {
   /** The names of the nearest elements around. */
   names: string[];
   isElsewhere: boolean;
+  isInBuyBox: boolean;
   isFormer: boolean;
 }
 
@@ -74,13 +82,19 @@ const hasSimilarSibling = ({ name, attribs, prev, next }: Element): boolean =>
 
 /** Every sum of money that a visitor sees, scored by its names, its label and its place. */
 export function shownPrices(nodes: AnyNode[], heading: Element | undefined): ShownPrice[] {
-  const found: (ShownPrice & { at: number; line: string })[] = [];
+  const found: (ShownPrice & { at: number; line: string; minPlace: number })[] = [];
+  // Where the product is said to be sold out, and where other products begin.
+  let [soldOutAt, othersAt] = [Infinity, Infinity];
+  let isPastHeading = false;
   let [position, headingAt, links, pictures] = [0, 0, 0, 0];
 
   /** Gives the node's text, cut off once it is too long to be one line. */
   function visit(node: AnyNode, around: Surroundings): string {
     if (isText(node)) {
-      position += node.data.trim().length;
+      const { length } = node.data.trim();
+      position += length;
+      const isLabel = isPastHeading && length > 0 && length <= MAX_PRICE_LENGTH;
+      if (isLabel && SOLD_OUT.test(fold(node.data.trim()))) soldOutAt = Math.min(soldOutAt, position);
       return node.data;
     }
     if (!isTag(node) || isHidden(node)) return ' ';
@@ -89,6 +103,7 @@ export function shownPrices(nodes: AnyNode[], heading: Element | undefined): Sho
     const here = {
       isFormer: around.isFormer || isFormerPrice(node),
       names: [own, ...around.names.slice(0, 2)],
+      isInBuyBox: around.isInBuyBox || BUY_BOX.test(own),
       isElsewhere: around.isElsewhere || (ELSEWHERE.test(own) && !holdsHeading.has(node)),
     };
     const before = found.length;
@@ -103,6 +118,14 @@ export function shownPrices(nodes: AnyNode[], heading: Element | undefined): Sho
       if (text.length <= MAX_LINE_LENGTH)
         text = `${text}${isCents ? ',' : ''}${piece}`.replace('  ', ' ');
     }
+    // So may the mark stand in an element of its own.
+    text = text.replace(/(\d) ?([.,]) {1,2}(\d\d)(?!\d)/, '$1$2$3');
+
+    const isTitle = /^h[1-6]$/.test(node.name) || /title|heading|baslik/.test(own);
+    const beginsOthers =
+      (isTitle && OTHER_PRODUCTS.test(fold(text))) || (start.position >= soldOutAt && (isTitle || isOutgoingLink(node)));
+    if (isPastHeading && beginsOthers && !holdsHeading.has(node)) othersAt = Math.min(othersAt, start.position);
+    isPastHeading ||= node === heading;
 
     const isInnermost =
       text.length <= MAX_PRICE_LENGTH &&
@@ -112,7 +135,10 @@ export function shownPrices(nodes: AnyNode[], heading: Element | undefined): Sho
       const names = here.names.join(' ');
       const score =
         (PRICE.test(names) ? 3 : 0) + (CURRENT.test(names) ? 1 : 0) - (OTHER_SUM.test(own) ? 4 : 0);
-      found.push({ ...money, score, isFormer: here.isFormer, at: position, line: text });
+      // A buy box in a column of its own may be any way off from the heading.
+      const minPlace = PRICE_TO_PAY.test(names) ? 2 : here.isInBuyBox && PRICE.test(names) ? -1.5 : -Infinity;
+      const hasBareDollar = /(?<![A-Z])\$/.test(text) && !text.includes('US');
+      found.push({ ...money, score, hasBareDollar, minPlace, isFormer: here.isFormer, at: position, line: text });
     }
     const isSmallAndLinked =
       links > start.links &&
@@ -133,13 +159,15 @@ export function shownPrices(nodes: AnyNode[], heading: Element | undefined): Sho
   const holdsHeading = new Set<AnyNode>();
   for (let node: AnyNode | null | undefined = heading; node; node = node.parent)
     holdsHeading.add(node);
-  for (const node of nodes) visit(node, { names: [], isElsewhere: false, isFormer: false });
+  for (const node of nodes) visit(node, { names: [], isElsewhere: false, isInBuyBox: false, isFormer: false });
 
-  return found.map(({ score, at, line, ...shown }) => {
+  return found.filter(({ at }) => at <= othersAt).map(({ score, at, line, minPlace, ...shown }) => {
     const distance = at - headingAt;
-    const place = distance < 0 ? -2.5 + distance / 400 : 1 - distance / 600;
+    const place = Math.max(minPlace, distance < 0 ? -2.5 + distance / 400 : 1 - distance / 600);
     const label = fold(line).replace(/(free|ucretsiz) \w+|kargo bedava/g, '');
-    const wording = (PRICE.test(label) ? 1 : 0) - (OTHER_SUM.test(label) ? 5 : 0);
+    // Among many numbers, a sum is part of an offer's terms.
+    const isSentence = uniq(line.match(/\d[\d.,]*(?= ?\p{L})/gu) ?? []).length > 2;
+    const wording = (PRICE.test(label) ? 1 : 0) - (OTHER_SUM.test(label) || isSentence ? 5 : 0);
     return { ...shown, score: score + place + wording - (heading ? 0 : 1) };
   });
 }

@@ -6,7 +6,7 @@ type Role = 'authors' | 'translators' | 'others';
 
 /** Relator codes, and the words that cataloguers use in their own languages. */
 const ROLE_WORDS: [Role, RegExp][] = [
-  ['authors', /\b(aut|cre|authors?|yaz|yazar\w*|yazan\w*|verfasser\w*|auteur|forf\w*)\b/],
+  ['authors', /\b(aut|cre|authors?|yaz|yazar\w*|yazan\w*|verfasser\w*|auteur|autor\w*|forf\w*)\b/],
   [
     'translators',
     /\b(trl|tr|trans|transl\w*|cev|cevir\w*|turkcesi|turkcelestiren|tercume|mutercim|ubers\w*|overs|overs[ae]t\w*|trad|tradu\w*)\b/,
