@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { libraryOf } from '../src/sync';
-import { editWish, fillWish, isWebLink, linkIn, wishFormSchema, wishFromShare } from '../src/add';
+import { bookFromWish, editWish, fillBoughtBook, fillWish, mergeTwinWishes, isWebLink, linkIn, wishFormSchema, wishFromShare } from '../src/add';
 import { pricesIn } from '../src/money';
 
 describe('prices', () => {
@@ -90,6 +90,65 @@ describe('shares', () => {
     library.edit([wishFromShare(library, share('2', 'https://raf.test/huzur/?gclid=b#yorum'))]);
     library.edit(fillWish(library, wish(), page));
     expect(library.rows('wishItem')).toMatchObject([{ title: 'Hediye', price: 250 }]);
+  });
+
+  const FULL = 'https://www.raf.test/Huzur-Tanpinar/dp/9754180083/ref=sr_1?keywords=huzur';
+  const details = { authors: ['Tanpınar'], coverUrl: '/api/media/covers/1', isbn: '9789754180084' };
+  const bookPage = { ...page, ...details, pageUrl: 'https://raf.test/dp/9754180083?psc=1' };
+  function shareAndRead(library, id, text, read = bookPage) {
+    const edit = wishFromShare(library, share(id, text));
+    library.edit([edit]);
+    library.edit(fillWish(library, library.row('wishItem', edit.entityId), read));
+    library.edit(mergeTwinWishes(library));
+  }
+
+  it.each([
+    ['https://kisa.test/x', FULL],
+    [FULL, 'https://kisa.test/x'],
+    ['https://kisa.test/x', 'https://kisa.test/y'],
+  ])('makes one wish of %s and %s, and keeps what was typed', (first, second) => {
+    for (const ids of ['12', '21']) {
+      const library = libraryOf([]);
+      shareAndRead(library, ids[0], first);
+      const [wish] = library.rows('wishItem');
+      library.edit(editWish(wish, { ...wish, title: 'Hediye' }));
+      shareAndRead(library, ids[1], second);
+      expect(library.rows('wishItem')).toMatchObject([{ title: 'Hediye', price: 250, ...details }]);
+      expect(mergeTwinWishes(library)).toEqual([]);
+    }
+  });
+
+  it('keeps the same wish on two devices that shared one link before they synced', () => {
+    const shares = ['phone', 'tablet'].map((id) => wishFromShare(libraryOf([]), share(id, FULL)));
+    const [onPhone, onTablet] = [shares, [...shares].reverse()].map((edits) => {
+      const library = libraryOf([]);
+      library.edit(edits);
+      library.edit(library.rows('wishItem').flatMap((wish) => fillWish(library, wish, null)));
+      library.edit(mergeTwinWishes(library));
+      return library.rows('wishItem').map(({ id }) => id);
+    });
+    expect(onPhone).toHaveLength(1);
+    expect(onTablet).toEqual(onPhone);
+  });
+
+  it('keeps the shared titles of links that all lead to a sign-in page', () => {
+    const library = libraryOf([]);
+    const signIn = { ...page, title: '', price: null };
+    shareAndRead(library, '1', 'Huzur https://kisa.test/x', signIn);
+    shareAndRead(library, '2', 'Kar https://kisa.test/y', signIn);
+    expect(library.rows('wishItem').map(({ title }) => title).sort()).toEqual(['Huzur', 'Kar']);
+  });
+
+  it.each([
+    ['Şuna bak', 'Huzur'],
+    ['Annemin kitabı', 'Annemin kitabı'],
+  ])('fills a book bought before its page was read, now called %s', (present, title) => {
+    const library = libraryOf([]);
+    library.edit([wishFromShare(library, share('1', `Şuna bak ${FULL}`))]);
+    const [wish] = library.rows('wishItem');
+    library.edit([{ entity: 'book', entityId: wish.id, set: { ...bookFromWish(wish, 'Adsız'), title: present } }]);
+    library.edit(fillBoughtBook(library, wish.id, bookPage, wish.title));
+    expect(library.rows('book')).toMatchObject([{ title, copyNote: FULL, price: null, ...details }]);
   });
 
   it('makes one valid item of any text, however often the inbox gives it', () => {

@@ -1,2 +1,4 @@
+export * from './boughtWishes';
 export * from './links';
+export * from './twinWishes';
 export * from './wishes';

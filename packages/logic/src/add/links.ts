@@ -5,6 +5,8 @@ const WITH_SCHEME = /https?:\/\/[^\s<>"“”«»\0]+/i;
 const WITHOUT_SCHEME =
   /(?<![^\s(])(?:www\.[a-z\d-]+\.[a-z]{2,}|(?:[a-z\d-]+\.)+[a-z]{2,}\/)[^\s<>"“”«»\0]*/i;
 const TRACKING = /^(utm_\w+|adj(ust)?_\w+|[gf]b?clid|srsltid|igshid|ref_?|social_share)=/i;
+/** A marketplace's article number, which it surrounds with a changing title and the search that led there. */
+const ARTICLE_PATH = /\/(?:dp|gp\/product|gp\/aw\/d)\/([A-Z\d]{10})(?:\/|$)/;
 
 function hostOf(link: string): string | undefined {
   const { scheme, host, error } = URI.parse(link);
@@ -37,6 +39,8 @@ export const withoutLink = (text: string): string =>
 /** Identifies a page regardless of tracking parameters. */
 export function pageKey(link: string): string {
   const { port, path = '', query = '', fragment = '' } = URI.parse(link);
+  const article = ARTICLE_PATH.exec(path)?.[1];
+  if (article) return `${storeOf(link)} ${article}`;
   const parameters = query
     .split('&')
     .filter((pair) => pair && !TRACKING.test(pair))

@@ -1,5 +1,6 @@
 import { fieldStamp, parseStamp } from '@rafta/sync';
 import { RECORD_KINDS, type Edit, type Fields, type Row } from '@rafta/types';
+import type { Edition } from '@rafta/types/endpoints/catalogue';
 import type { Product } from '@rafta/types/endpoints/wishes';
 import { z } from 'zod';
 import { typedLine } from '../books';
@@ -40,7 +41,7 @@ export function wishFromShare(library: Library, share: Shared): Edit | null {
 
   const createdAt = new Date(share.receivedAt).toISOString();
   const key = pageKey(url);
-  const known = url && library.rows('wishItem').find((wish) => pageKey(wish.url) === key);
+  const known = url && library.rows('wishItem').find((wish) => [wish.url, wish.pageUrl].map(pageKey).includes(key));
   if (known)
     return wishEdit(known.id, {
       createdAt,
@@ -55,6 +56,13 @@ export function wishFromShare(library: Library, share: Shared): Edit | null {
     createdAt,
   });
 }
+
+type BookDetails = Pick<Product, 'authors' | 'coverUrl'>;
+
+const missingDetails = (wish: Wish, { authors, coverUrl }: BookDetails): BookDetails => ({
+  ...(wish.authors.length === 0 && authors?.[0] && { authors }),
+  ...(!wish.coverUrl && coverUrl && { coverUrl }),
+});
 
 /** Fills a wish from its shop page (null if unreadable), keeping the fields that the reader typed. */
 export function fillWish(library: Library, { id, url }: Wish, page: Product | null): Edit[] {
@@ -71,8 +79,16 @@ export function fillWish(library: Library, { id, url }: Wish, page: Product | nu
     ...(page?.store && isOpen('store') && { store: page.store }),
     ...(page?.price && isOpen('price') && { price: page.price, currency: page.currency }),
     ...(page?.isbn && { isbn: page.isbn }),
+    ...(page?.pageUrl && { pageUrl: page.pageUrl }),
+    ...(page && missingDetails(wish, page)),
   });
   return [{ ...filling, housekeeping: true }];
+}
+
+export function fillWishFromEdition(library: Library, wishId: string, edition: Edition): Edit[] {
+  const wish = library.row('wishItem', wishId);
+  const set = wish?.isbn === edition.isbn ? missingDetails(wish, edition) : {};
+  return Object.keys(set).length > 0 ? [{ ...wishEdit(wishId, set), housekeeping: true }] : [];
 }
 
 const { shape } = RECORD_KINDS.wishItem.schema;
@@ -118,6 +134,8 @@ export function editWish(opened: Wish, saved: WishDetails): Edit[] {
       // The price was typed beside the currency that the form showed.
       ...(typed.includes('price') && { price: saved.price, currency: saved.currency }),
       ...(changed.includes('url') && { unread: saved.url !== '', isbn: null }),
+      // What the old link's page said may be of another book.
+      ...(changed.includes('url') && opened.url && { pageUrl: '', coverUrl: null, authors: [] }),
       typed: [...new Set([...opened.typed, ...typed])],
     }),
   ];

@@ -20,6 +20,15 @@ export const untitledBook = (isbn: string): NewBook => ({
 export const isUntitled = (book: Book): book is Book & { isbn: string } =>
   book.isbn !== null && /^ISBN [\dX-]{10,17}$/.test(book.title);
 
+type Details = Pick<Edition, 'authors' | 'publisher' | 'pageCount' | 'coverUrl'>;
+
+export const lacksDetails = ({ authors, publisher, pageCount, coverUrl }: Details): boolean =>
+  !(authors[0] && publisher && pageCount && coverUrl);
+
+/** Whether a source that failed in this lookup could have added to it. */
+export const isPartialAnswer = ({ results: [edition], failedSources }: { results: Edition[]; failedSources: string[] }): boolean =>
+  failedSources.length > 0 && (!edition || lacksDetails(edition));
+
 /** Fills what is still empty, so that a late answer never overwrites the reader. */
 export function fillFromEdition(
   library: Library,

@@ -5,10 +5,11 @@ import { useLoaded } from '@/state/records';
 import { useMyId } from '@/state/session';
 import { sendCovers } from '@/entities/cover/sendCovers';
 import { forgetWaitingCovers, loadWaitingCovers } from '@/entities/cover/waitingCovers';
+import { fillLaterDetails } from './laterDetails';
 import { lookUpScans } from './scan/lookUpScans';
 import { receiveWishes } from './wishes/receiveWishes';
 
-/** Finishes the scans, covers and shares that wait for the server. */
+/** Finishes the scans, details, covers and shares that wait for the server. */
 export function CatalogueWork(): null {
   const userId = useMyId();
   const isLocked = useIsLocked();
@@ -25,9 +26,12 @@ export function CatalogueWork(): null {
   }, [userId, isLocked]);
 
   useEffect(() => {
-    // A photo whose record has yet to load would be taken for deleted.
+    // A record that has yet to load would be taken for deleted.
     if (!userId || !isLoaded) return;
-    return withAbortSignal((signal) => sendCovers(signal, userId, isLocked));
+    return withAbortSignal((signal) => {
+ sendCovers(signal, userId, isLocked);
+ fillLaterDetails(signal, userId, isLocked);
+});
   }, [userId, isLoaded, isLocked]);
 
   useEffect(() => {

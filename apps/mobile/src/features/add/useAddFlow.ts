@@ -7,6 +7,7 @@ import { useBookForm, type BookForm } from '@/entities/book/form/useBookForm';
 import type { CoverChoice } from '@/entities/cover/saveCover';
 import { useDiscardGuard } from '@/components/sheets/useDiscardGuard';
 import type { Destination } from '@/entities/shelf/DestinationRow';
+import { completeLater } from './laterDetails';
 import { saveNewBook } from './saveNewBook';
 import { useNeedsPro } from '@/entities/plan/useNeedsPro';
 import { useShowPlacement } from './useShowPlacement';
@@ -76,7 +77,9 @@ export function useAddFlow(params: AddOptions | undefined): AddFlow {
     async addFound(book) {
       if (needsPro) return navigation.navigate('Paywall');
       const bookId = await saveNewBook(book, choices.destination ?? null);
-      if (bookId && choices.destination === undefined) showPlacement(bookId);
+      if (!bookId) return;
+      if (choices.destination === undefined) showPlacement(bookId);
+      await completeLater(bookId);
     },
     enterByHand(known) {
       if (!isDirty) form.reset(bookFormValues(known));

@@ -1,12 +1,10 @@
-import { fillFromEdition, isUntitled } from '@rafta/logic/catalogue';
+import { isPartialAnswer, isUntitled } from '@rafta/logic/catalogue';
 import { normalIsbn } from '@rafta/logic/isbn';
 import type { Book } from '@rafta/types';
-import { searchCatalogue } from '@rafta/types/endpoints/catalogue';
 import { create } from 'zustand';
-import { ApiError, call } from '@/api/client';
 import { errorCode } from '@/i18n/errors';
 import { queueRows } from '@/state/requestQueue';
-import { save } from '@/state/save';
+import { completeLater, lookUp, sourceIsDown } from '../laterDetails';
 
 /** A library's server takes a second or two, and a reader scans faster than that. */
 const MAX_CONCURRENT_LOOKUPS = 3;
@@ -16,18 +14,6 @@ export const useLookups = create<Record<string, 'unknown' | 'offline' | 'delayed
   () => ({}),
 );
 
-/** Fills a book's empty fields from the catalogues. False if all of them answered and none knew it. */
-export async function lookUp(bookId: string, isbn: string, signal?: AbortSignal): Promise<boolean> {
-  const {
-    results: [edition],
-    failedSources,
-  } = await call(searchCatalogue, { query: { isbn } }, { signal });
-  if (edition) await save((library) => fillFromEdition(library, bookId, edition));
-  else if (failedSources.length > 0)
-    throw new ApiError('catalogue_unavailable', 'A source did not answer.');
-  return edition !== undefined;
-}
-
 export function lookUpScans(signal: AbortSignal, isLocked: (bookId: string) => boolean): void {
   const waits = (book: Book): boolean =>
     isUntitled(book) && useLookups.getState()[book.isbn] !== 'unknown' && !isLocked(book.id);
@@ -35,7 +21,12 @@ export function lookUpScans(signal: AbortSignal, isLocked: (bookId: string) => b
   async function findTitle(book: Book): Promise<void> {
     const isbn = book.isbn ?? '';
     try {
-      const isKnown = normalIsbn(isbn) && (await lookUp(book.id, isbn, signal));
+      const answer = normalIsbn(isbn) ? await lookUp(book.id, isbn, signal) : undefined;
+      const isKnown = answer?.results[0] !== undefined;
+      if (answer && isPartialAnswer(answer)) {
+        if (!isKnown) throw sourceIsDown();
+        await completeLater(book.id);
+      }
       useLookups.setState({ [isbn]: isKnown ? undefined : 'unknown' });
     } catch (error) {
       useLookups.setState({ [isbn]: errorCode(error) === 'offline' ? 'offline' : 'delayed' });

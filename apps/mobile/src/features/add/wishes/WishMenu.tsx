@@ -1,4 +1,4 @@
-import type { Wish } from '@rafta/logic/add';
+import { bookFromWish, type Wish } from '@rafta/logic/add';
 import { trash } from '@rafta/logic/trash';
 import BookCheck from 'lucide-react-native/icons/book-check';
 import ExternalLink from 'lucide-react-native/icons/external-link';
@@ -14,7 +14,7 @@ import { saveNewBook } from '../saveNewBook';
 import { useNeedsPro } from '@/entities/plan/useNeedsPro';
 import { useCopyOfWork } from '@/entities/book/useVerdict';
 import { useLocationText } from '@/entities/shelf/useLocationText';
-import { lookUp } from '../scan/lookUpScans';
+import { completeLater } from '../laterDetails';
 import { shopOpener } from './openShop';
 
 export function WishMenu({
@@ -34,14 +34,15 @@ export function WishMenu({
   async function own(bought: Wish): Promise<void> {
     if (needsPro) return navigation.navigate('Paywall');
     const bookId = await saveNewBook(
-      { title, isbn: bought.isbn, authors: bought.authors, series: bought.series },
+      bookFromWish(bought, title),
       null,
       trash(currentLibrary(), 'wishItem', bought.id),
     );
     if (!bookId) return;
     navigation.navigate('Book', { bookId, ask: 'shelf' });
-    // The book is whole without its details, so a failed lookup is not worth a message.
-    if (bought.isbn) await lookUp(bookId, bought.isbn).catch(() => undefined);
+    const { id, url, unread, typed } = bought;
+    const provisionalTitle = typed.includes('title') ? undefined : title;
+    await completeLater(bookId, unread ? { id, url, provisionalTitle } : null);
   }
 
   const remove = ({ id }: Wish): Promise<boolean> =>

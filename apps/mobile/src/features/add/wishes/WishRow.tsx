@@ -23,7 +23,7 @@ export function WishRow({ wish, onMenu }: { wish: Wish; onMenu: () => void }): R
     <ResultRow
       testID="wish"
       role={open ? 'link' : 'button'}
-      book={{ title, authors: wish.store ? [wish.store] : [], coverUrl: null }}
+      book={{ title, authors: wish.authors, coverUrl: wish.coverUrl }}
       onPress={open ?? onMenu}
       trailing={
         <IconButton
@@ -34,6 +34,11 @@ export function WishRow({ wish, onMenu }: { wish: Wish; onMenu: () => void }): R
         />
       }
     >
+      {wish.store ? (
+        <Text variant="small" tone="muted" numberOfLines={1}>
+          {wish.store}
+        </Text>
+      ) : null}
       {wish.price === null ? (
         <Text variant="small" tone="muted">
           {t(wish.unread ? waiting : 'noPrice')}

@@ -1,21 +1,19 @@
-import { fillWish, wishFromShare, type Shared, type Wish } from '@rafta/logic/add';
+import { fillWish, fillWishFromEdition, mergeTwinWishes, wishFromShare, type Shared, type Wish } from '@rafta/logic/add';
+import { isPartialAnswer } from '@rafta/logic/catalogue';
+import { normalIsbn } from '@rafta/logic/isbn';
 import type { Edit } from '@rafta/types';
-import { readShopPage } from '@rafta/types/endpoints/wishes';
+import { searchCatalogue } from '@rafta/types/endpoints/catalogue';
 import { call } from '@/api/client';
 import { onForeground } from '@/device/foreground';
 import { readShares, removeShare } from '@/device/shareInbox';
 import { i18n } from '@/i18n';
-import { errorCode } from '@/i18n/errors';
 import { onAbort } from '@/lib/abort';
 import { queueRows, startRequestQueue } from '@/state/requestQueue';
-import { accountStorage } from '@/state/storage';
-import { currentLibrary } from '@/state/records';
+import { currentLibrary, onRowUpdates } from '@/state/records';
 import { save } from '@/state/save';
 import { showToast } from '@/state/toasts';
-
-const MAX_TRIES_PER_SHOP = 3;
-
-const markupKey = (wishId: string): string => `shared-page/${wishId}`;
+import { sourceIsDown } from '../laterDetails';
+import { keepSharedMarkup, shopPageReader } from './shopPage';
 
 /** False, after telling the reader, if the share could not be saved. */
 export async function saveShare(share: Shared, first?: (edit: Edit) => unknown): Promise<boolean> {
@@ -27,16 +25,41 @@ export async function saveShare(share: Shared, first?: (edit: Edit) => unknown):
   return saved;
 }
 
+/** Asks the catalogues, once after each start, for the covers and authors that wishes lack. */
+function lookUpWishes(signal: AbortSignal): void {
+  const answered = new Set<string>();
+  const waits = ({ id, isbn, coverUrl, authors }: Wish): boolean =>
+    !(coverUrl && authors[0]) && normalIsbn(isbn ?? '') !== null && !answered.has(id + isbn);
+  queueRows(signal, 'wishItem', waits, async ({ id, isbn }) => {
+    const answer = await call(searchCatalogue, { query: { isbn: isbn ?? '' } }, { signal });
+    const [edition] = answer.results;
+    if (edition) await save((library) => fillWishFromEdition(library, id, edition));
+    if (isPartialAnswer(answer)) throw sourceIsDown();
+    answered.add(id + isbn);
+  });
+}
+
+function keepOneWishPerPage(signal: AbortSignal): void {
+  const merge = startRequestQueue(signal, async () => {
+    if (mergeTwinWishes(currentLibrary()).length > 0) await save(mergeTwinWishes);
+  });
+  merge('wishes');
+  onAbort(
+    signal,
+    onRowUpdates((updates) => {
+      if (updates.some(({ entity }) => entity === 'wishItem')) merge('wishes');
+    }),
+  );
+}
+
 /** Moves shares from the device's inbox to this account's list, and has their pages read. */
 export function receiveWishes(signal: AbortSignal, userId: string): void {
-  const { withStorage } = accountStorage(userId);
-
   const drain = startRequestQueue(signal, async () => {
     for (const { html, ...share } of await readShares()) {
       if (signal.aborted) return;
       const saved = await saveShare(
         share,
-        ({ entityId }) => html && withStorage((disk) => disk.setItem(markupKey(entityId), html)),
+        ({ entityId }) => html && keepSharedMarkup(userId, entityId, html),
       );
       if (saved) await removeShare(share.id);
     }
@@ -47,18 +70,13 @@ export function receiveWishes(signal: AbortSignal, userId: string): void {
     onForeground(() => drain('inbox')),
   );
 
-  async function readPage(wish: Wish, failures: number): Promise<void> {
-    const html = (await withStorage((disk) => disk.getItem(markupKey(wish.id)))) ?? undefined;
-    const page = await call(readShopPage, { body: { url: wish.url, html } }, { signal }).catch(
-      (error: unknown) => {
-        const code = errorCode(error);
-        const isDown = code === 'site_unavailable' && failures + 1 >= MAX_TRIES_PER_SHOP;
-        if (isDown || code === 'link_refused' || code === 'page_unreadable') return null;
-        throw error;
-      },
-    );
-    if (await save((library) => fillWish(library, wish, page)))
-      await withStorage((disk) => disk.removeItem(markupKey(wish.id)));
-  }
-  queueRows(signal, 'wishItem', ({ unread }) => unread, readPage);
+  const readPage = shopPageReader(signal, userId);
+  queueRows(
+    signal,
+    'wishItem',
+    ({ unread }) => unread,
+    (wish) => readPage(wish, (page) => save((library) => fillWish(library, wish, page))),
+  );
+  lookUpWishes(signal);
+  keepOneWishPerPage(signal);
 }

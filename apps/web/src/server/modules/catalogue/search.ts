@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { lacksDetails } from '@rafta/logic/catalogue';
 import type { Edition } from '@rafta/types/endpoints/catalogue';
 import { memoize, partition } from 'es-toolkit';
 import type { ServerContext } from '../../platform/context';
@@ -41,10 +42,6 @@ function mostTrustedFirst(held: StoredEdition[], { listings }: Answers): Listing
   ];
 }
 
-/** Complete enough to answer a scan without waiting for the sources. */
-const isComplete = ({ authors, publisher, pageCount, coverUrl }: Listing): boolean =>
-  Boolean(authors[0] && publisher && pageCount && coverUrl);
-
 /** The one edition with this number, under this number. A record of its own outranks its set's. */
 function onlyEdition(listings: Listing[], isbn: string): Listing[] {
   const [own, shared] = partition(listings, ({ isbns }) => isbns[0] === isbn);
@@ -53,7 +50,7 @@ function onlyEdition(listings: Listing[], isbn: string): Listing[] {
 
 async function findByIsbn(context: ServerContext, isbn: string): Promise<Outcome> {
   const held = await findEditions(context.db, { isbn });
-  const answers = held.some(({ listing }) => isComplete(listing))
+  const answers = held.some(({ listing }) => !lacksDetails(listing))
     ? { listings: [], failedSources: [] }
     : await askSources(context, { isbn });
   return { found: onlyEdition(mostTrustedFirst(held, answers), isbn), answers };

@@ -5,6 +5,8 @@ import { useSession } from '@/state/session';
 export interface RecentImport extends ImportRun {
   /** The id of the last book that the catalogue has been asked about. */
   lookedUpTo: string;
+  /** While a source is down: the books after this id are to be asked about again. */
+  askAgainAfter?: string;
   /** Absent from runs that 0.1.1 stored. */
   userId?: string;
   undone?: true;
