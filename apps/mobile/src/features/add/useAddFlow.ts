@@ -78,8 +78,8 @@ export function useAddFlow(params: AddOptions | undefined): AddFlow {
       if (needsPro) return navigation.navigate('Paywall');
       const bookId = await saveNewBook(book, choices.destination ?? null);
       if (!bookId) return;
-      if (choices.destination === undefined) showPlacement(bookId);
       await completeLater(bookId);
+      if (choices.destination === undefined) showPlacement(bookId);
     },
     enterByHand(known) {
       if (!isDirty) form.reset(bookFormValues(known));

@@ -39,10 +39,10 @@ export function WishMenu({
       trash(currentLibrary(), 'wishItem', bought.id),
     );
     if (!bookId) return;
-    navigation.navigate('Book', { bookId, ask: 'shelf' });
     const { id, url, unread, typed } = bought;
     const provisionalTitle = typed.includes('title') ? undefined : title;
     await completeLater(bookId, unread ? { id, url, provisionalTitle } : null);
+    navigation.navigate('Book', { bookId, ask: 'shelf' });
   }
 
   const remove = ({ id }: Wish): Promise<boolean> =>

@@ -1,7 +1,6 @@
 import { loadCatalogue, type LoadProgress } from '../../modules/catalogue/load/loadCatalogue';
 import { databaseName, inContext, type Invocation } from './command';
-
-const PERCENT_PER_LINE = 5;
+import { progressReporter } from './progress';
 
 const STAGE_NAMES: Record<LoadProgress['stage'], string> = {
   editions: 'Reading editions',
@@ -11,18 +10,14 @@ const STAGE_NAMES: Record<LoadProgress['stage'], string> = {
 };
 
 export const loadEditions = (
-  { environment, print }: Invocation,
+  invocation: Invocation,
   files: string[],
   flags: { encoding?: string; language?: string[]; 'isbn-prefix'?: string[] },
 ): Promise<void> =>
-  inContext(environment, async ({ db, settings }) => {
-    let shown = '';
-    function showProgress({ stage, percent }: LoadProgress): void {
-      const rounded = percent - (percent % PERCENT_PER_LINE);
-      const line = `${STAGE_NAMES[stage]}: ${rounded}%`;
-      if (line !== shown && rounded < 100) print(line);
-      shown = line;
-    }
+  inContext(invocation.environment, async ({ db, settings }) => {
+    const { print } = invocation;
+    const report = progressReporter(invocation);
+    const showProgress = ({ stage, percent }: LoadProgress): void => report(`${STAGE_NAMES[stage]}: ${percent}%`);
 
     const { loaded, skipped, filteredOut, warnings } = await loadCatalogue(db, files, showProgress, {
       encoding: flags.encoding,

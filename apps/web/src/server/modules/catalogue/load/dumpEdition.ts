@@ -78,7 +78,7 @@ export function readDumpEdition(
     language: statedLanguage(edition),
     pageCount: Number(first('number_of_pages')) || pagesIn(first('pagination')),
     subjects: textsIn([edition, work], 'subjects').slice(0, 50),
-    series: textsIn(edition, 'series').map((statement) => {
+    series: textsIn(edition, 'series').filter((statement) => /\p{L}/u.test(statement)).map((statement) => {
       const [, name = statement, number] = NUMBERED_SERIES.exec(statement.slice(0, 300)) ?? [];
       return { name: unpunctuated(name), number };
     }),
