@@ -82,6 +82,11 @@ const PAGES = {
     }),
     { price: 200, isbn: '9789754180084', authors: ['Ahmet Hamdi Tanpınar'], coverUrl: 'https://resim.test/1.jpg' },
   ],
+  'markup that disagrees with itself': [
+    `${ld(product('Huzur', 150))}${meta('og:price:amount', '200')}<h1>Huzur</h1><b class="price">200 TL</b>`,
+    { price: 200 },
+  ],
+  'only an option’s surcharge': ['<h1>Huzur</h1><p>Hediye paketi (+40 TL)</p>', { price: null }],
   'Canadian dollars': ['<html lang="en-CA"><h1>Dune</h1><p class="price">$12.99</p>', { price: 12.99, currency: 'CAD' }],
   'pesos of some country': ['<html lang="es"><h1>Dune</h1><p class="precio">$5.000</p>', { price: null }],
   'a graph behind the company': [

@@ -39,9 +39,10 @@ function declaredPrice(
   return amount ? { price: amount, currency: sign } : undefined;
 }
 
-/** The declared price wins, unless the page itself strikes that price out. */
-function chosenPrice(declared: Money | undefined, shown: ShownPrice[]): Money | undefined {
+/** A declared price wins, unless the page strikes it out. Of several, the one that the page shows does. */
+function chosenPrice(claimed: Money[], shown: ShownPrice[]): Money | undefined {
   const visible = likeliestPrice(shown);
+  const declared = claimed.find(({ price }) => price === visible?.price) ?? claimed[0];
   if (!declared) return visible;
   const same = shown.filter(({ price, score }) => price === declared.price && score > 0);
   const isStruckOut = same.length > 0 && same.every(({ isFormer }) => isFormer);
@@ -50,7 +51,7 @@ function chosenPrice(declared: Money | undefined, shown: ShownPrice[]): Money | 
 }
 
 function inLocalDollars(shown: ShownPrice[], host: string, language = ''): ShownPrice[] {
-  const currency = [host.split('.').at(-1), language.split('-')[1]]
+  const currency = [host.split('.').at(-1), language.split(/[-_]/).slice(1).at(-1)]
     .map((country = '') => LOCAL_DOLLARS.get(country.toUpperCase()))
     .find(Boolean);
   // In Spanish or Chinese, it could be any of a dozen currencies.
@@ -115,7 +116,7 @@ export async function readProduct(html: string, link?: string): Promise<Product>
     storeOf(address ?? ''),
     $('html[lang]').attr('lang'),
   );
-  const [declared] = claims.flatMap((claim) => declaredPrice(claim, shown) ?? []);
+  const declared = claims.flatMap((claim) => declaredPrice(claim, shown) ?? []);
   const money = chosenPrice(declared, shown);
   const isbn = isbnOf($, claims);
   return {

@@ -28,6 +28,7 @@ const ELSEWHERE = words(
 const OTHER_SUM = words(
   'shipping delivery kargo\\w* taksit\\w* installments? month per unit save savings? kazanc\\w* coupon kupon\\w* over uzeri was rrp msrp list liste piyasa',
 );
+const SURCHARGE = /(^ ?\+|\([+−-]) ?\D?\d/;
 const BUY_BOX = /buy ?box|core price/;
 const PRICE_TO_PAY = /price to pay/;
 const SOLD_OUT = /^\W*((urun |stok\w* )?tukendi|stok\w* yok|temin edilem\w+|satis\w* (yok|degil|disi)|baskisi yok|sold out|out of (stock|print)|currently unavailable)\W*$/;
@@ -130,7 +131,7 @@ export function shownPrices(nodes: AnyNode[], heading: Element | undefined): Sho
     const isInnermost =
       text.length <= MAX_PRICE_LENGTH &&
       found.slice(before).every(({ isFormer }) => isFormer && !here.isFormer);
-    const money = isInnermost ? pricesIn(text).at(-1) : undefined;
+    const money = isInnermost && !SURCHARGE.test(text) ? pricesIn(text).at(-1) : undefined;
     if (money && !here.isElsewhere) {
       const names = here.names.join(' ');
       const score =
