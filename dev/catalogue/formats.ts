@@ -35,7 +35,15 @@ export function binaryMarcFromLines(lines: string[], encodingMark = 'a'): string
 /** One line of an Open Library dump. */
 export function dumpLine(type: string, key: string, fields: object): string {
   const time = { type: '/type/datetime', value: '2021-03-04T05:06:07.123456' };
-  const record = { ...fields, key, type: { key: `/type/${type}` }, revision: 3, latest_revision: 3, created: time, last_modified: time };
+  const record = {
+    ...fields,
+    key,
+    type: { key: `/type/${type}` },
+    revision: 3,
+    latest_revision: 3,
+    created: time,
+    last_modified: time,
+  };
   return `/type/${type}\t${key}\t3\t${time.value}\t${JSON.stringify(record)}\n`;
 }
 

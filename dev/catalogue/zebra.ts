@@ -52,7 +52,8 @@ const filesFor = (port: number, records: string[], indexing: Indexing): Record<s
     <extract><xslt stylesheet="index.xsl"/></extract>
     <retrieve name="marcxml"><xslt stylesheet="copy.xsl"/></retrieve></dom>`,
   'copy.xsl': stylesheet('<xsl:copy-of select="."/>'),
-  'index.xsl': stylesheet(`<z:record>${indexed('245 246', 'title:w title:p any:w')}${indexed('650', 'any:w')}
+  'index.xsl':
+    stylesheet(`<z:record>${indexed('245 246', 'title:w title:p any:w')}${indexed('650', 'any:w')}
     ${indexed('100 700', 'author:w any:w')}${indexed('020', 'isbn:w')}</z:record>`),
   'cql.properties': [
     'set.cql = info:srw/cql-context-set/1/cql-v1.2',
@@ -80,7 +81,10 @@ const filesFor = (port: number, records: string[], indexing: Indexing): Record<s
 });
 
 /** Zebra, the SRU server inside Koha, holding these MARCXML records. */
-export const startZebra = (records: string[], indexing: Indexing): Promise<Closable<{ url: string }>> =>
+export const startZebra = (
+  records: string[],
+  indexing: Indexing,
+): Promise<Closable<{ url: string }>> =>
   closable(async (teardown) => {
     const cwd = await temporaryDir(teardown);
     const port = await getPort({ host: LOOPBACK });

@@ -197,12 +197,20 @@ test('a shared page becomes a wish, which opens, is edited and is bought', async
   await expect(words(page, 'Nothing wished for yet')).toBeVisible();
 });
 
-test('details come later: after a source was down, and for a wish bought offline', async ({ page, device, reader, server }) => {
+test('details come later: after a source was down, and for a wish bought offline', async ({
+  page,
+  device,
+  reader,
+  server,
+}) => {
   async function stored(isbn) {
     const { records } = await reader.call(pullRecords, { query: { cursor: '0' } });
-    return records.find(({ entity, fields }) => entity === 'book' && fields.isbn === isbn)?.fields ?? {};
+    return (
+      records.find(({ entity, fields }) => entity === 'book' && fields.isbn === isbn)?.fields ?? {}
+    );
   }
-  const isEventually = (isbn, fields) => expect.poll(() => stored(isbn), { timeout: 30_000 }).toMatchObject(fields);
+  const isEventually = (isbn, fields) =>
+    expect.poll(() => stored(isbn), { timeout: 30_000 }).toMatchObject(fields);
   const withCover = { coverUrl: expect.stringContaining('/api/media/covers/') };
   let isCoverSourceDown = true;
   await device.context.route('**/api/catalogue/search*', async (route) => {
@@ -238,6 +246,8 @@ test('details come later: after a source was down, and for a wish bought offline
   await isEventually(JANE_EYRE, withCover);
 
   // As two other devices would leave them.
-  await reader.seed([link, link.replace('/s/', '/shop/')].map((url) => create('wishItem', { url, unread: true })));
+  await reader.seed(
+    [link, link.replace('/s/', '/shop/')].map((url) => create('wishItem', { url, unread: true })),
+  );
   await expect(page.getByTestId('wish')).toHaveText([/Kürk Mantolu Madonna/]);
 });

@@ -15,7 +15,10 @@ const catalogue: Inspector = {
     try {
       const db = await openDatabase(readSettings({ RAFTA_DATA_DIR: await temporaryDir(teardown) }));
       teardown.add(db.close);
-      const { warnings } = await loadCatalogue(db, [path], () => undefined, { ...options, isbnPrefix: options['isbn-prefix'] });
+      const { warnings } = await loadCatalogue(db, [path], () => undefined, {
+        ...options,
+        isbnPrefix: options['isbn-prefix'],
+      });
       const rows = await db.select().from(editions).orderBy(editions.key);
       return { results: rows.map(({ listing }) => editionOf(listing)), warnings };
     } finally {

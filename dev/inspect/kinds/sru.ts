@@ -4,7 +4,9 @@ import { readSruReply } from '@rafta/web/server/modules/catalogue/sources/sru';
 import type { Inspector } from '../inspector';
 
 const sru: Inspector = {
-  read: ({ bytes }) => ({ results: mergeListings(readSruReply({ bytes }).listings).map(editionOf) }),
+  read: ({ bytes }) => ({
+    results: mergeListings(readSruReply({ bytes }).listings).map(editionOf),
+  }),
 };
 
 export default sru;

@@ -1,7 +1,17 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { libraryOf } from '../src/sync';
-import { bookFromWish, editWish, fillBoughtBook, fillWish, mergeTwinWishes, isWebLink, linkIn, wishFormSchema, wishFromShare } from '../src/add';
+import {
+  bookFromWish,
+  editWish,
+  fillBoughtBook,
+  fillWish,
+  mergeTwinWishes,
+  isWebLink,
+  linkIn,
+  wishFormSchema,
+  wishFromShare,
+} from '../src/add';
 import { pricesIn } from '../src/money';
 
 describe('prices', () => {
@@ -136,7 +146,12 @@ describe('shares', () => {
     const signIn = { ...page, title: '', price: null };
     shareAndRead(library, '1', 'Huzur https://kisa.test/x', signIn);
     shareAndRead(library, '2', 'Kar https://kisa.test/y', signIn);
-    expect(library.rows('wishItem').map(({ title }) => title).sort()).toEqual(['Huzur', 'Kar']);
+    expect(
+      library
+        .rows('wishItem')
+        .map(({ title }) => title)
+        .sort(),
+    ).toEqual(['Huzur', 'Kar']);
   });
 
   it.each([
@@ -146,9 +161,17 @@ describe('shares', () => {
     const library = libraryOf([]);
     library.edit([wishFromShare(library, share('1', `Şuna bak ${FULL}`))]);
     const [wish] = library.rows('wishItem');
-    library.edit([{ entity: 'book', entityId: wish.id, set: { ...bookFromWish(wish, 'Adsız'), title: present } }]);
+    library.edit([
+      {
+        entity: 'book',
+        entityId: wish.id,
+        set: { ...bookFromWish(wish, 'Adsız'), title: present },
+      },
+    ]);
     library.edit(fillBoughtBook(library, wish.id, bookPage, wish.title));
-    expect(library.rows('book')).toMatchObject([{ title, copyNote: FULL, price: null, ...details }]);
+    expect(library.rows('book')).toMatchObject([
+      { title, copyNote: FULL, price: null, ...details },
+    ]);
   });
 
   it('makes one valid item of any text, however often the inbox gives it', () => {

@@ -58,7 +58,12 @@ describe('MARC', () => {
     [['300    $a2 c. ;$c24 sm.'], { pageCount: null }],
     [
       ['490 1  $aCan Yayınları ;$v1250.$aDünya klasikleri ;$vsayı: 12', '830  0 $aCan ;$v1250'],
-      { series: [{ name: 'Can Yayınları', number: '1250' }, { name: 'Dünya klasikleri', number: '12' }] },
+      {
+        series: [
+          { name: 'Can Yayınları', number: '1250' },
+          { name: 'Dünya klasikleri', number: '12' },
+        ],
+      },
     ],
     [['800 1  $aHerbert, Frank.$tDune ;$vbk. II.'], { series: [{ name: 'Dune', number: '2' }] }],
     [['440  0 $aRapor ;$v2003/4-B'], { series: [{ name: 'Rapor', number: null }] }],

@@ -120,7 +120,8 @@ it('trusts a named source, but not the addresses that it names', async () => {
 it('serves a shop’s cover from this server, and never from a private address or a named source', async () => {
   const source = await site(() => PAGE);
   const { read, reader, inner, shopUrl } = await neighbourhood(() => [opds('Covers', source)]);
-  const coverAt = async ({ url }) => (await read(shopUrl, `<meta property="og:image" content="${url}/1.jpg">${PAGE}`)).coverUrl;
+  const coverAt = async ({ url }) =>
+    (await read(shopUrl, `<meta property="og:image" content="${url}/1.jpg">${PAGE}`)).coverUrl;
   const id = coverIdOf(await coverAt(inner));
   await expect(reader.call(keepCover, { params: { id } })).rejects.toMatchObject(REFUSED);
   expect(await coverAt(source)).toBeUndefined();

@@ -10,7 +10,10 @@ const product = (name, price) => ({
   offers: { price, priceCurrency: 'TRY' },
 });
 const meta = (property, content) => `<meta property="${property}" content="${content}">`;
-const TERMS = '<p>Teslimat ve iade koşulları burada uzun uzun anlatılır, satıcı bilgisi verilir.</p>'.repeat(15);
+const TERMS =
+  '<p>Teslimat ve iade koşulları burada uzun uzun anlatılır, satıcı bilgisi verilir.</p>'.repeat(
+    15,
+  );
 const marketplacePage = (title, price = '<span class="a-offscreen">184,50 TL</span>') =>
   `<title>${title} : Tanpınar, Ahmet Hamdi: Raf.test: Kitap</title>
   <div id="buybox"><div id="corePrice"><span class="a-price priceToPay">${price}</span></div>${TERMS}
@@ -25,7 +28,13 @@ const SOLD_OUT = { title: 'Huzur', price: null, isbn: null };
 const PAGES = {
   'the price long before the heading': [
     marketplacePage('Huzur'),
-    { title: 'Huzur', price: 184.5, currency: 'TRY', authors: ['Ahmet Hamdi Tanpınar'], coverUrl: 'https://www.raf.test/kapak.jpg' },
+    {
+      title: 'Huzur',
+      price: 184.5,
+      currency: 'TRY',
+      authors: ['Ahmet Hamdi Tanpınar'],
+      coverUrl: 'https://www.raf.test/kapak.jpg',
+    },
   ],
   'a binding and date in the heading': [
     marketplacePage('Saatleri Ayarlama Enstitüsü'),
@@ -36,7 +45,9 @@ const PAGES = {
     { price: 184.5 },
   ],
   'its title as the site’s name': [
-    meta('og:site_name', 'Huzur, Ahmet Hamdi Tanpınar | Kitap | raf') + ld(product('Huzur', 5)) + '<h1>Huzur</h1>',
+    meta('og:site_name', 'Huzur, Ahmet Hamdi Tanpınar | Kitap | raf') +
+      ld(product('Huzur', 5)) +
+      '<h1>Huzur</h1>',
     { title: 'Huzur', store: 'raf' },
   ],
   'a withdrawn book and a hidden slogan': [
@@ -80,15 +91,26 @@ const PAGES = {
         { url: 'https://raf.test/huzur', isbn: '9789754180084', offers: { price: 200 } },
       ],
     }),
-    { price: 200, isbn: '9789754180084', authors: ['Ahmet Hamdi Tanpınar'], coverUrl: 'https://resim.test/1.jpg' },
+    {
+      price: 200,
+      isbn: '9789754180084',
+      authors: ['Ahmet Hamdi Tanpınar'],
+      coverUrl: 'https://resim.test/1.jpg',
+    },
   ],
   'markup that disagrees with itself': [
     `${ld(product('Huzur', 150))}${meta('og:price:amount', '200')}<h1>Huzur</h1><b class="price">200 TL</b>`,
     { price: 200 },
   ],
   'only an option’s surcharge': ['<h1>Huzur</h1><p>Hediye paketi (+40 TL)</p>', { price: null }],
-  'Canadian dollars': ['<html lang="en-CA"><h1>Dune</h1><p class="price">$12.99</p>', { price: 12.99, currency: 'CAD' }],
-  'pesos of some country': ['<html lang="es"><h1>Dune</h1><p class="precio">$5.000</p>', { price: null }],
+  'Canadian dollars': [
+    '<html lang="en-CA"><h1>Dune</h1><p class="price">$12.99</p>',
+    { price: 12.99, currency: 'CAD' },
+  ],
+  'pesos of some country': [
+    '<html lang="es"><h1>Dune</h1><p class="precio">$5.000</p>',
+    { price: null },
+  ],
   'a graph behind the company': [
     ld({ '@type': ['Organization'], name: 'Şirket' }) +
       ld({

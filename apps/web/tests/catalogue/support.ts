@@ -41,7 +41,8 @@ export async function operator() {
     writeFileSync(file, content);
     return file;
   }
-  const loadFiles = (files, options?) => loadCatalogue(db, files, (progress) => reports.push(progress), options);
+  const loadFiles = (files, options?) =>
+    loadCatalogue(db, files, (progress) => reports.push(progress), options);
   const load = (name, content, options?) => loadFiles([write(name, content)], options);
   return { ...rafta, write, load, loadFiles, reports };
 }

@@ -12,53 +12,58 @@ const OLDER = [
   { title: 'Eski Barkod', isbn: '9799758364038' },
 ];
 
-it.for(['stock', 'icu'] as const)('searches a real SRU server with %s indexing', async (indexing, { skip }) => {
-  skip(!installed && !process.env.CI, 'Install idzebra-2.0 to run this test.');
-  const zebra = await startZebra([...SAMPLE_EDITIONS, ...OLDER].map(marcOf), indexing);
-  onTestFinished(zebra.close);
+it.for(['stock', 'icu'] as const)(
+  'searches a real SRU server with %s indexing',
+  async (indexing, { skip }) => {
+    skip(!installed && !process.env.CI, 'Install idzebra-2.0 to run this test.');
+    const zebra = await startZebra([...SAMPLE_EDITIONS, ...OLDER].map(marcOf), indexing);
+    onTestFinished(zebra.close);
 
-  for (const settings of [
-    {},
-    { version: '1.2', wordIndexes: ['dc.title', 'dc.creator'] },
-    { version: '2.0' },
-  ]) {
-    const { search, titles } = await findReaderByIdentity([sru('Zebra', zebra, settings)]);
-    expect(await titles('crime and punishment')).toEqual(['Suç ve Ceza', 'Crime and Punishment']);
-    expect(await titles('madonna - "sabahattin"')).toEqual(['Kürk Mantolu Madonna']);
-    expect(await titles('nasıl yapmalı?')).toEqual(['Nasıl Yapmalı?']);
-    expect(await search({ q: 'zzz\\ or ^qqq*' })).toEqual({ results: [], failedSources: [] });
-    expect((await search({ isbn: '9758364030' })).results).toMatchObject([
-      { title: 'Eski Barkod' },
+    for (const settings of [
+      {},
+      { version: '1.2', wordIndexes: ['dc.title', 'dc.creator'] },
+      { version: '2.0' },
+    ]) {
+      const { search, titles } = await findReaderByIdentity([sru('Zebra', zebra, settings)]);
+      expect(await titles('crime and punishment')).toEqual(['Suç ve Ceza', 'Crime and Punishment']);
+      expect(await titles('madonna - "sabahattin"')).toEqual(['Kürk Mantolu Madonna']);
+      expect(await titles('nasıl yapmalı?')).toEqual(['Nasıl Yapmalı?']);
+      expect(await search({ q: 'zzz\\ or ^qqq*' })).toEqual({ results: [], failedSources: [] });
+      expect((await search({ isbn: '9758364030' })).results).toMatchObject([
+        { title: 'Eski Barkod' },
+      ]);
+      expect((await search({ isbn: '9789750718533' })).results).toEqual([
+        {
+          title: '1984',
+          authors: ['George Orwell'],
+          translators: ['Celâl Üster'],
+          isbn: '9789750718533',
+          publisher: 'Can Yayınları',
+          year: 2000,
+          language: 'tr',
+          pageCount: 352,
+          topics: [],
+          coverUrl: null,
+        },
+      ]);
+    }
+
+    const { search } = await findReaderByIdentity([
+      sru('Right', zebra),
+      sru('Wrong index', zebra, { isbnIndex: 'dc.nothing' }),
+      sru('Wrong schema', zebra, { recordSchema: 'nothing' }),
+      sru('Wrong path', { url: `${zebra.url}x` }),
     ]);
-    expect((await search({ isbn: '9789750718533' })).results).toEqual([
-      {
-        title: '1984',
-        authors: ['George Orwell'],
-        translators: ['Celâl Üster'],
-        isbn: '9789750718533',
-        publisher: 'Can Yayınları',
-        year: 2000,
-        language: 'tr',
-        pageCount: 352,
-        topics: [],
-        coverUrl: null,
-      },
-    ]);
-  }
+    expect(await search({ isbn: '9789754180084' })).toMatchObject({
+      results: [{ title: 'Nasıl Yapmalı?', isbn: '9789754180084' }],
+      failedSources: ['Wrong index', 'Wrong schema', 'Wrong path'],
+    });
+  },
+);
 
-  const { search } = await findReaderByIdentity([
-    sru('Right', zebra),
-    sru('Wrong index', zebra, { isbnIndex: 'dc.nothing' }),
-    sru('Wrong schema', zebra, { recordSchema: 'nothing' }),
-    sru('Wrong path', { url: `${zebra.url}x` }),
-  ]);
-  expect(await search({ isbn: '9789754180084' })).toMatchObject({
-    results: [{ title: 'Nasıl Yapmalı?', isbn: '9789754180084' }],
-    failedSources: ['Wrong index', 'Wrong schema', 'Wrong path'],
-  });
-});
-
-it('finds Turkish books in a catalogue that is indexed as Koha’s is when installed', async ({ skip }) => {
+it('finds Turkish books in a catalogue that is indexed as Koha’s is when installed', async ({
+  skip,
+}) => {
   skip(!installed && !process.env.CI, 'Install idzebra-2.0 to run this test.');
   const thirty = (lines) => Array.from({ length: 30 }, (_, nth) => marcFromLines(lines(nth)));
   const books = [
@@ -84,7 +89,8 @@ it('finds Turkish books in a catalogue that is indexed as Koha’s is when insta
 
   // The source is asked directly, since a search would also find what an earlier one has stored.
   const [source] = server.context.settings.RAFTA_CATALOGUE_SOURCES;
-  const found = async (query) => (await searchSource(server.context, source, query)).map(({ title }) => title);
+  const found = async (query) =>
+    (await searchSource(server.context, source, query)).map(({ title }) => title);
   for (const [words, title] of [
     ['ince memed', 'İnce Memed'],
     ['INCE MEMED', 'İnce Memed'],

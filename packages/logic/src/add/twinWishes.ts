@@ -24,7 +24,10 @@ function merged(library: Library, twins: Wish[]): Edit[] {
     series: newestWith(({ series }) => series[0]).series,
     createdAt: newestWith(Boolean).createdAt,
   });
-  return [{ ...filling, housekeeping: true }, ...others.flatMap(({ id }) => trash(library, 'wishItem', id))];
+  return [
+    { ...filling, housekeeping: true },
+    ...others.flatMap(({ id }) => trash(library, 'wishItem', id)),
+  ];
 }
 
 /** Makes one wish of those for one page: from a short link and its full one, or from two devices. */

@@ -41,7 +41,9 @@ export function wishFromShare(library: Library, share: Shared): Edit | null {
 
   const createdAt = new Date(share.receivedAt).toISOString();
   const key = pageKey(url);
-  const known = url && library.rows('wishItem').find((wish) => [wish.url, wish.pageUrl].map(pageKey).includes(key));
+  const known =
+    url &&
+    library.rows('wishItem').find((wish) => [wish.url, wish.pageUrl].map(pageKey).includes(key));
   if (known)
     return wishEdit(known.id, {
       createdAt,

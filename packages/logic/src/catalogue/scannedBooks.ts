@@ -26,8 +26,13 @@ export const lacksDetails = ({ authors, publisher, pageCount, coverUrl }: Detail
   !(authors[0] && publisher && pageCount && coverUrl);
 
 /** Whether a source that failed in this lookup could have added to it. */
-export const isPartialAnswer = ({ results: [edition], failedSources }: { results: Edition[]; failedSources: string[] }): boolean =>
-  failedSources.length > 0 && (!edition || lacksDetails(edition));
+export const isPartialAnswer = ({
+  results: [edition],
+  failedSources,
+}: {
+  results: Edition[];
+  failedSources: string[];
+}): boolean => failedSources.length > 0 && (!edition || lacksDetails(edition));
 
 /** Fills what is still empty, so that a late answer never overwrites the reader. */
 export function fillFromEdition(

@@ -6,20 +6,22 @@ import { book } from '../records/library';
 export const MAX_QUERY_LENGTH = 200;
 
 /** One edition, in fields that a book accepts as they are. */
-export const editionSchema = book.schema.pick({
-  title: true,
-  authors: true,
-  translators: true,
-  isbn: true,
-  publisher: true,
-  year: true,
-  language: true,
-  pageCount: true,
-  topics: true,
-  coverUrl: true,
-  series: true,
-  originalTitle: true,
-}).partial({ series: true, originalTitle: true });
+export const editionSchema = book.schema
+  .pick({
+    title: true,
+    authors: true,
+    translators: true,
+    isbn: true,
+    publisher: true,
+    year: true,
+    language: true,
+    pageCount: true,
+    topics: true,
+    coverUrl: true,
+    series: true,
+    originalTitle: true,
+  })
+  .partial({ series: true, originalTitle: true });
 export type Edition = z.infer<typeof editionSchema>;
 
 export const searchCatalogue = endpoint({

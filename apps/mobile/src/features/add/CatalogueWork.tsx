@@ -29,9 +29,9 @@ export function CatalogueWork(): null {
     // A record that has yet to load would be taken for deleted.
     if (!userId || !isLoaded) return;
     return withAbortSignal((signal) => {
- sendCovers(signal, userId, isLocked);
- fillLaterDetails(signal, userId, isLocked);
-});
+      sendCovers(signal, userId, isLocked);
+      fillLaterDetails(signal, userId, isLocked);
+    });
   }, [userId, isLoaded, isLocked]);
 
   useEffect(() => {

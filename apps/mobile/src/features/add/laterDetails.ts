@@ -26,10 +26,15 @@ type Waiting = Record<string, UnreadWish | null>;
 
 const listeners = new Set<(bookId: string) => void>();
 
-export const sourceIsDown = (): ApiError => new ApiError('catalogue_unavailable', 'A source did not answer.');
+export const sourceIsDown = (): ApiError =>
+  new ApiError('catalogue_unavailable', 'A source did not answer.');
 
 /** Fills a book's empty fields from the catalogues. */
-export async function lookUp(bookId: string, isbn: string, signal: AbortSignal): Promise<ReplyOf<typeof searchCatalogue>> {
+export async function lookUp(
+  bookId: string,
+  isbn: string,
+  signal: AbortSignal,
+): Promise<ReplyOf<typeof searchCatalogue>> {
   const answer = await call(searchCatalogue, { query: { isbn } }, { signal });
   const [edition] = answer.results;
   if (edition) await save((library) => fillFromEdition(library, bookId, edition));
@@ -48,7 +53,11 @@ export async function completeLater(bookId: string, wish: UnreadWish | null = nu
   for (const listener of listeners) listener(bookId);
 }
 
-export function fillLaterDetails(signal: AbortSignal, userId: string, isLocked: (bookId: string) => boolean): void {
+export function fillLaterDetails(
+  signal: AbortSignal,
+  userId: string,
+  isLocked: (bookId: string) => boolean,
+): void {
   const storage = accountStorage(userId);
   const readPage = shopPageReader(signal, userId);
 
@@ -56,16 +65,23 @@ export function fillLaterDetails(signal: AbortSignal, userId: string, isLocked: 
     if (currentLibrary().row('book', bookId) && isLocked(bookId)) return;
     const wish = (await storage.read<Waiting>(WAITING_KEY))?.[bookId];
     if (wish) {
-      await readPage(wish, (page) => save((library) => (page ? fillBoughtBook(library, bookId, page, wish.provisionalTitle) : [])));
+      await readPage(wish, (page) =>
+        save((library) =>
+          page ? fillBoughtBook(library, bookId, page, wish.provisionalTitle) : [],
+        ),
+      );
       await storage.update<Waiting>(WAITING_KEY, (waiting) => ({ ...waiting, [bookId]: null }));
     }
     const isbn = normalIsbn(currentLibrary().row('book', bookId)?.isbn ?? '');
     if (isbn && isPartialAnswer(await lookUp(bookId, isbn, signal))) throw sourceIsDown();
     // While an account is closing its books are absent, but not deleted.
-    if (!signal.aborted) await storage.update<Waiting>(WAITING_KEY, (waiting) => omit(waiting ?? {}, [bookId]));
+    if (!signal.aborted)
+      await storage.update<Waiting>(WAITING_KEY, (waiting) => omit(waiting ?? {}, [bookId]));
   });
 
   listeners.add(add);
   onAbort(signal, () => listeners.delete(add));
-  storage.read<Waiting>(WAITING_KEY).then((waiting) => Object.keys(waiting ?? {}).forEach((id) => add(id)), noop);
+  storage
+    .read<Waiting>(WAITING_KEY)
+    .then((waiting) => Object.keys(waiting ?? {}).forEach((id) => add(id)), noop);
 }

@@ -1,4 +1,11 @@
-import { fillWish, fillWishFromEdition, mergeTwinWishes, wishFromShare, type Shared, type Wish } from '@rafta/logic/add';
+import {
+  fillWish,
+  fillWishFromEdition,
+  mergeTwinWishes,
+  wishFromShare,
+  type Shared,
+  type Wish,
+} from '@rafta/logic/add';
 import { isPartialAnswer } from '@rafta/logic/catalogue';
 import { normalIsbn } from '@rafta/logic/isbn';
 import type { Edit } from '@rafta/types';

@@ -16,20 +16,26 @@ export const keepSharedMarkup = (userId: string, wishId: string, html: string): 
 export function shopPageReader(
   signal: AbortSignal,
   userId: string,
-): (wish: Pick<Wish, 'id' | 'url'>, store: (page: Product | null) => Promise<boolean>) => Promise<void> {
+): (
+  wish: Pick<Wish, 'id' | 'url'>,
+  store: (page: Product | null) => Promise<boolean>,
+) => Promise<void> {
   const { withStorage } = accountStorage(userId);
   // The queue's own count includes the tries made offline.
   const shopFailures = new Map<string, number>();
 
   return async ({ id, url }, store) => {
     const html = (await withStorage((disk) => disk.getItem(markupKey(id)))) ?? undefined;
-    const page = await call(readShopPage, { body: { url, html } }, { signal }).catch((error: unknown) => {
-      const code = errorCode(error);
-      const failures = (shopFailures.get(id) ?? 0) + Number(code === 'site_unavailable');
-      shopFailures.set(id, failures);
-      if (failures >= MAX_TRIES_PER_SHOP || code === 'link_refused' || code === 'page_unreadable') return null;
-      throw error;
-    });
+    const page = await call(readShopPage, { body: { url, html } }, { signal }).catch(
+      (error: unknown) => {
+        const code = errorCode(error);
+        const failures = (shopFailures.get(id) ?? 0) + Number(code === 'site_unavailable');
+        shopFailures.set(id, failures);
+        if (failures >= MAX_TRIES_PER_SHOP || code === 'link_refused' || code === 'page_unreadable')
+          return null;
+        throw error;
+      },
+    );
     shopFailures.delete(id);
     if (await store(page)) await withStorage((disk) => disk.removeItem(markupKey(id)));
   };

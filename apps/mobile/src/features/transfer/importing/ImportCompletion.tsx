@@ -22,7 +22,8 @@ async function lookUp(isbn: string, signal: AbortSignal): Promise<ReplyOf<typeof
     return await call(searchCatalogue, { query: { isbn } }, { signal });
   } catch (error) {
     // A number that the catalogue will never accept must not hold up the books after it.
-    if (error instanceof ApiError && error.code === 'invalid_request') return { results: [], failedSources: [] };
+    if (error instanceof ApiError && error.code === 'invalid_request')
+      return { results: [], failedSources: [] };
     throw error;
   }
 }
@@ -32,7 +33,11 @@ async function lookUp(isbn: string, signal: AbortSignal): Promise<ReplyOf<typeof
  * It throws when the catalogue cannot answer, and the next call goes on from the same book.
  * The first pass takes what the working sources know. The second waits for those that were down.
  */
-async function completeBooks(run: RecentImport, cursor: 'lookedUpTo' | 'askAgainAfter', signal: AbortSignal): Promise<void> {
+async function completeBooks(
+  run: RecentImport,
+  cursor: 'lookedUpTo' | 'askAgainAfter',
+  signal: AbortSignal,
+): Promise<void> {
   const start = run[cursor];
   if (start === undefined) return;
   let { askAgainAfter } = run;
@@ -67,15 +72,16 @@ async function completeBooks(run: RecentImport, cursor: 'lookedUpTo' | 'askAgain
       }
     }
   }
-  if (cursor === 'askAgainAfter' && incomplete.length > 0 && !signal.aborted) updateImport(run, { askAgainAfter: undefined });
+  if (cursor === 'askAgainAfter' && incomplete.length > 0 && !signal.aborted)
+    updateImport(run, { askAgainAfter: undefined });
 }
 
 function completeImports(signal: AbortSignal): void {
   const complete = startRequestQueue(signal, async () => {
     await useRecentImports.loaded;
     for (const cursor of ['lookedUpTo', 'askAgainAfter'] as const) {
- for (const run of useRecentImports.getState().runs) await completeBooks(run, cursor, signal);
-}
+      for (const run of useRecentImports.getState().runs) await completeBooks(run, cursor, signal);
+    }
   });
   complete('imports');
 }

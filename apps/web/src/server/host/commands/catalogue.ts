@@ -17,13 +17,19 @@ export const loadEditions = (
   inContext(invocation.environment, async ({ db, settings }) => {
     const { print } = invocation;
     const report = progressReporter(invocation);
-    const showProgress = ({ stage, percent }: LoadProgress): void => report(`${STAGE_NAMES[stage]}: ${percent}%`);
+    const showProgress = ({ stage, percent }: LoadProgress): void =>
+      report(`${STAGE_NAMES[stage]}: ${percent}%`);
 
-    const { loaded, skipped, filteredOut, warnings } = await loadCatalogue(db, files, showProgress, {
-      encoding: flags.encoding,
-      language: flags.language?.join(),
-      isbnPrefix: flags['isbn-prefix']?.join(),
-    });
+    const { loaded, skipped, filteredOut, warnings } = await loadCatalogue(
+      db,
+      files,
+      showProgress,
+      {
+        encoding: flags.encoding,
+        language: flags.language?.join(),
+        isbnPrefix: flags['isbn-prefix']?.join(),
+      },
+    );
     for (const { record, message } of warnings) print(`Record ${record}: ${message}`);
     if (filteredOut > 0) print(`The filter left out ${filteredOut}`);
     print(`Loaded ${loaded} and skipped ${skipped}, into ${databaseName(settings)}`);

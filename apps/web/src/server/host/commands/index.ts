@@ -5,12 +5,11 @@ import manifest from '../../../../package.json';
 import { serve } from '../serve';
 import type { Invocation } from './command';
 
-interface Given {
+interface Options {
   /** Every argument, for a command that takes several. */
   operands: string[];
   language?: string[];
   'isbn-prefix'?: string[];
-interface Options {
   encoding?: string;
   incremental?: boolean;
   'keep-access'?: boolean;

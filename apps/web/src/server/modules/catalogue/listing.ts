@@ -72,7 +72,10 @@ function numberInSeries(text: string): string | null {
 
 function seriesOf({ series = [] }: Description): SeriesEntry[] {
   const entries = series
-    .map(({ name, number }) => ({ name: line(name, 200), number: numberInSeries(line(number, 40)) }))
+    .map(({ name, number }) => ({
+      name: line(name, 200),
+      number: numberInSeries(line(number, 40)),
+    }))
     .filter(({ name }) => name);
   return uniqBy(entries, ({ name }) => matchKey(name)).slice(0, MAX_SERIES_PER_BOOK);
 }

@@ -17,7 +17,10 @@ const REFERENCE = /&(?:(amp|lt|gt|quot|apos)|#(\d{1,6}|[xX][\da-fA-F]{1,5}));/g;
 
 /** The parser's own decoding follows HTML, which turns MARC's non-sorting marks into ˜ and œ. */
 const unescaped = (text = ''): string =>
-  text.replace(REFERENCE, (_, name: string, code: string) => ENTITIES[name] ?? String.fromCodePoint(Number(`0${code}`)));
+  text.replace(
+    REFERENCE,
+    (_, name: string, code: string) => ENTITIES[name] ?? String.fromCodePoint(Number(`0${code}`)),
+  );
 
 /**
  * Reads XML piece by piece. An element that `take` accepts is left out of the tree, so a file of

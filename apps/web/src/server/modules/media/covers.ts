@@ -90,7 +90,9 @@ export async function adoptCovers(
 
 /** The operator's catalogue source that this address belongs to. */
 export const sourceAt = ({ settings }: ServerContext, url: string): Source | undefined =>
-  settings.RAFTA_CATALOGUE_SOURCES.find((source) => new URL(source.url).origin === new URL(url).origin);
+  settings.RAFTA_CATALOGUE_SOURCES.find(
+    (source) => new URL(source.url).origin === new URL(url).origin,
+  );
 
 /** Each origin's latest 429, which is repeated until its Retry-After has passed. */
 const backoffs = new LRUCache<string, HttpError>({ max: 1000 });

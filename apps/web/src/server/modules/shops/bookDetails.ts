@@ -46,19 +46,42 @@ function byline($: CheerioAPI, heading: Element | undefined): string[] {
 export function authorsOf($: CheerioAPI, claims: Claim[], heading: Element | undefined): string[] {
   const written = [...claims.map(({ authors }) => authors), byline($, heading)]
     // Open Graph gives the address of an author's page.
-    .map((texts) => texts.slice(0, MAX_AUTHORS).map((text) => plain(text, 200)).filter((text) => text && !text.includes('://')))
+    .map((texts) =>
+      texts
+        .slice(0, MAX_AUTHORS)
+        .map((text) => plain(text, 200))
+        .filter((text) => text && !text.includes('://')),
+    )
     .find((texts) => texts.length > 0);
-  return uniqBy(written?.flatMap((text) => readNames(text, 'any')) ?? [], matchKey).slice(0, MAX_AUTHORS);
+  return uniqBy(written?.flatMap((text) => readNames(text, 'any')) ?? [], matchKey).slice(
+    0,
+    MAX_AUTHORS,
+  );
 }
 
 /** The declared picture, or else the one whose description is the title. */
-export function imageOf($: CheerioAPI, claims: Claim[], title: string, pageUrl?: string): string | undefined {
+export function imageOf(
+  $: CheerioAPI,
+  claims: Claim[],
+  title: string,
+  pageUrl?: string,
+): string | undefined {
   const described = $('img[alt]')
     .toArray()
     .slice(0, MAX_IMAGES)
-    .filter(({ attribs }) => attribs.alt?.includes(title.slice(0, 3)) && plain(attribs.alt) === title)
+    .filter(
+      ({ attribs }) => attribs.alt?.includes(title.slice(0, 3)) && plain(attribs.alt) === title,
+    )
     .flatMap(({ attribs }) => [attribs['data-src'], attribs.src]);
   return [...claims.map(({ image }) => image), ...described]
-    .map((address) => (address ? URL.parse(address.trim(), URL.parse(pageUrl ?? '')?.href)?.href : ''))
-    .find((url) => url && /^https?:/.test(url) && url.length <= MAX_IMAGE_URL_LENGTH && !/\blogo\b[^/]*$/i.test(url));
+    .map((address) =>
+      address ? URL.parse(address.trim(), URL.parse(pageUrl ?? '')?.href)?.href : '',
+    )
+    .find(
+      (url) =>
+        url &&
+        /^https?:/.test(url) &&
+        url.length <= MAX_IMAGE_URL_LENGTH &&
+        !/\blogo\b[^/]*$/i.test(url),
+    );
 }

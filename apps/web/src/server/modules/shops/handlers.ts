@@ -10,7 +10,10 @@ import { readProduct } from './readProduct';
 
 const PAGES: RateLimit = { name: 'shop-pages', max: 200, windowMs: HOUR };
 
-async function productAt(context: ServerContext, body: { url: string; html?: string }): Promise<api.Product> {
+async function productAt(
+  context: ServerContext,
+  body: { url: string; html?: string },
+): Promise<api.Product> {
   // Shops that turn servers away still show the page to the reader's own browser.
   const seen = body.html ? await readProduct(body.html, body.url) : undefined;
   if (seen?.price) return seen;

@@ -18,8 +18,13 @@ const isOfType = (thing: unknown, type: RegExp): boolean =>
 
 /** A book may list all its bindings. The one at the page's own address stands for it. */
 function editionsOf(product: unknown, pages: string[]): unknown[] {
-  const variants = [...valuesAt(product, 'workExample'), ...valuesAt(product, 'hasVariant')].slice(0, 100);
-  const shown = variants.find((variant) => textsIn(variant, 'url').some((url) => pages.includes(pageKey(url))));
+  const variants = [...valuesAt(product, 'workExample'), ...valuesAt(product, 'hasVariant')].slice(
+    0,
+    100,
+  );
+  const shown = variants.find((variant) =>
+    textsIn(variant, 'url').some((url) => pages.includes(pageKey(url))),
+  );
   return shown ? [shown, product] : [product, ...variants];
 }
 
@@ -52,7 +57,10 @@ export function jsonLdClaims($: CheerioAPI, address = ''): Claim[] {
     .toArray()
     .flatMap((script) => parseLoosely($(script).text()));
   const things = [...roots, ...valuesAt(roots, '@graph')];
-  const lastCrumb = valuesAt(things.filter((thing) => isOfType(thing, /BreadcrumbList/)), 'itemListElement').slice(-1);
+  const lastCrumb = valuesAt(
+    things.filter((thing) => isOfType(thing, /BreadcrumbList/)),
+    'itemListElement',
+  ).slice(-1);
   const pages = [address, ...textsOrThings(lastCrumb, 'item', '@id')].map(pageKey);
   return [...things, ...valuesAt(things, 'mainEntity'), ...valuesAt(things, 'dataFeedElement')]
     .filter((thing) => isOfType(thing, PRODUCT_TYPE))

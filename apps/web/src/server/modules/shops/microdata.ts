@@ -35,17 +35,26 @@ export function microdataClaims($: CheerioAPI): Claim[] {
   return [...products.slice(0, 10), ...strays].map((scope) => {
     const properties = propertiesIn(scope);
     const named = (name: string, among = properties): Element[] =>
-      among.filter(({ attribs }) => attribs.itemprop?.toLowerCase().split(' ').includes(name.toLowerCase())).slice(0, 10);
+      among
+        .filter(({ attribs }) =>
+          attribs.itemprop?.toLowerCase().split(' ').includes(name.toLowerCase()),
+        )
+        .slice(0, 10);
     const property = (name: string, among?: Element[]): string | undefined =>
       named(name, among).slice(0, 3).map(valueOf).find(Boolean);
     const [image] = named('image');
     return {
       title: property('name'),
       // A price outside the offer is often the list price.
-      price: property('price', named('offers').flatMap(propertiesIn)) ?? property('price') ?? property('lowPrice'),
+      price:
+        property('price', named('offers').flatMap(propertiesIn)) ??
+        property('price') ??
+        property('lowPrice'),
       currency: property('priceCurrency'),
       numbers: NUMBER_PROPERTIES.map((name) => property(name)),
-      authors: named('author').map((author) => valueOf($(author).find('[itemprop=name]')[0] ?? author)),
+      authors: named('author').map((author) =>
+        valueOf($(author).find('[itemprop=name]')[0] ?? author),
+      ),
       image: image?.attribs.content ?? image?.attribs.src ?? image?.attribs.href,
     };
   });

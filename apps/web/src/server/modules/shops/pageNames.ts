@@ -22,7 +22,13 @@ const NOT_A_PRODUCT = new RegExp(
 
 /** Shops escape entities in JSON too, and twice in attributes. */
 export const plain = (text = '', max = 500): string =>
-  clip(typedLine(load(text.slice(0, 2000).replaceAll('<', '&lt;')).text()).replace(/[\p{Cc}\p{Cs}]/gu, ''), max);
+  clip(
+    typedLine(load(text.slice(0, 2000).replaceAll('<', '&lt;')).text()).replace(
+      /[\p{Cc}\p{Cs}]/gu,
+      '',
+    ),
+    max,
+  );
 
 function visibleText(node: AnyNode): string {
   if (isText(node)) return node.data.replace(/\s+/g, ' ');
@@ -33,9 +39,13 @@ function visibleText(node: AnyNode): string {
  * The heading that the page's own title repeats, since a logo may be an h1 too. Its last parts go if
  * the title lacks them, as it does a binding and a date.
  */
-export function headingOf($: CheerioAPI, pageTitle: string): { element: Element; text: string } | undefined {
+export function headingOf(
+  $: CheerioAPI,
+  pageTitle: string,
+): { element: Element; text: string } | undefined {
   const titleKey = matchKey(pageTitle);
-  const isRepeated = (text: string): boolean => titleKey.includes(matchKey(text.slice(0, 100)).slice(0, 12));
+  const isRepeated = (text: string): boolean =>
+    titleKey.includes(matchKey(text.slice(0, 100)).slice(0, 12));
   const headings = $('h1')
     .toArray()
     .slice(0, 10)
@@ -58,7 +68,8 @@ export function storeName(graph: OpenGraphClaim, headline: string, link?: string
   const host = [link, graph.url, graph.site].map((url) => storeOf(url ?? '')).find(Boolean) ?? '';
   const parts = plain(graph.site).split(/ [|–-] /);
   const [first = ''] = parts;
-  const isLikeHost = (part: string): boolean => brandOf(part) !== '' && host.split('.').map(matchKey).includes(brandOf(part));
+  const isLikeHost = (part: string): boolean =>
+    brandOf(part) !== '' && host.split('.').map(matchKey).includes(brandOf(part));
   const isProduct = headline !== '' && matchKey(first).startsWith(matchKey(headline).slice(0, 8));
   const name = parts.find(isLikeHost) ?? (isProduct ? '' : first);
   return (/^(http|www\.)|.{41}/.test(name) ? '' : name) || host;
@@ -66,7 +77,8 @@ export function storeName(graph: OpenGraphClaim, headline: string, link?: string
 
 export function withoutStore(title: string, store: string): string {
   const isStore = (part: string): boolean =>
-    store !== '' && [matchKey(store), brandOf(store)].includes(matchKey(part).replace(/^www|(com|net)(tr)?$/g, ''));
+    store !== '' &&
+    [matchKey(store), brandOf(store)].includes(matchKey(part).replace(/^www|(com|net)(tr)?$/g, ''));
   const [, first = '', rest = ''] = /^(.*?)(?: [|–—-]|:) (.*)$/.exec(title) ?? [];
   const [, start = '', last = ''] = /^(.*)(?: [|–—-]|:) (.*)$/.exec(title) ?? [];
   const own = (isStore(first) ? rest : isStore(last) ? start : title).split(' | ', 1).join().trim();

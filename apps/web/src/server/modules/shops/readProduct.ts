@@ -57,7 +57,9 @@ function inLocalDollars(shown: ShownPrice[], host: string, language = ''): Shown
   // In Spanish or Chinese, it could be any of a dozen currencies.
   const isUnknown = !currency && /^(es|zh)\b(?!-us)/i.test(language);
   return shown.map((money) =>
-    money.hasBareDollar ? { ...money, currency: currency ?? money.currency, score: isUnknown ? 0 : money.score } : money,
+    money.hasBareDollar
+      ? { ...money, currency: currency ?? money.currency, score: isUnknown ? 0 : money.score }
+      : money,
   );
 }
 
@@ -75,13 +77,18 @@ function ownClaims(claims: Claim[], headline: string, pageTitles: string): Claim
 }
 
 /** Such as "/" or "/tr/". */
-const isFrontPage = (link = ''): boolean => /^\/([a-z]{2}([-_][a-z]{2})?\/?)?$/i.test(URL.parse(link)?.pathname ?? '');
+const isFrontPage = (link = ''): boolean =>
+  /^\/([a-z]{2}([-_][a-z]{2})?\/?)?$/i.test(URL.parse(link)?.pathname ?? '');
 
 /** The canonical address says which parameters matter. Careless shops give all their pages the same one. */
 function ownAddress(link: string | undefined, canonical: string | undefined): string | undefined {
   const visited = URL.parse(link ?? '');
   const named = visited && canonical ? URL.parse(canonical, visited.href) : null;
-  const isThisPage = named && named.origin === visited?.origin && named.pathname === visited.pathname && /\d/.test(named.pathname);
+  const isThisPage =
+    named &&
+    named.origin === visited?.origin &&
+    named.pathname === visited.pathname &&
+    /\d/.test(named.pathname);
   const address = (isThisPage ? named : visited)?.href;
   return address && address.length <= MAX_URL_LENGTH ? address : undefined;
 }
@@ -108,7 +115,10 @@ export async function readProduct(html: string, link?: string): Promise<Product>
     .filter(Boolean);
   const [title = ''] = titles;
   const isUnmarked = marked.length === 0 && !graph.price;
-  if (isUnmarked && (!title || [title, titles.at(-1) ?? ''].some((text) => namesNoProduct(text, store))))
+  if (
+    isUnmarked &&
+    (!title || [title, titles.at(-1) ?? ''].some((text) => namesNoProduct(text, store)))
+  )
     return { title: '', store, price: null, currency: DEFAULT_CURRENCY, isbn: null };
 
   const shown = inLocalDollars(
@@ -128,6 +138,9 @@ export async function readProduct(html: string, link?: string): Promise<Product>
     authors: authorsOf($, claims, heading),
     coverUrl: imageOf($, claims, title, address),
     // Many expired links may lead to one front page, which must not make them one wish.
-    pageUrl: (money || isbn || !isUnmarked) && !isFrontPage(link) ? ownAddress(link, graph.url) : undefined,
+    pageUrl:
+      (money || isbn || !isUnmarked) && !isFrontPage(link)
+        ? ownAddress(link, graph.url)
+        : undefined,
   };
 }

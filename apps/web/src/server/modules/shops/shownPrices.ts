@@ -31,8 +31,10 @@ const OTHER_SUM = words(
 const SURCHARGE = /(^ ?\+|\([+−-]) ?\D?\d/;
 const BUY_BOX = /buy ?box|core price/;
 const PRICE_TO_PAY = /price to pay/;
-const SOLD_OUT = /^\W*((urun |stok\w* )?tukendi|stok\w* yok|temin edilem\w+|satis\w* (yok|degil|disi)|baskisi yok|sold out|out of (stock|print)|currently unavailable)\W*$/;
-const OTHER_PRODUCTS = /^\W*((benzer|ilgili|onerilen|yazarin diger) (urun|kitap|eser)|(bunlar da )?ilgini|cok satan|(similar|related|recommended) (item|product|book|title)|you (may|might) also|customers (who|also))/;
+const SOLD_OUT =
+  /^\W*((urun |stok\w* )?tukendi|stok\w* yok|temin edilem\w+|satis\w* (yok|degil|disi)|baskisi yok|sold out|out of (stock|print)|currently unavailable)\W*$/;
+const OTHER_PRODUCTS =
+  /^\W*((benzer|ilgili|onerilen|yazarin diger) (urun|kitap|eser)|(bunlar da )?ilgini|cok satan|(similar|related|recommended) (item|product|book|title)|you (may|might) also|customers (who|also))/;
 
 const MAX_PRICE_LENGTH = 32;
 const MAX_LINE_LENGTH = 80;
@@ -95,7 +97,8 @@ export function shownPrices(nodes: AnyNode[], heading: Element | undefined): Sho
       const { length } = node.data.trim();
       position += length;
       const isLabel = isPastHeading && length > 0 && length <= MAX_PRICE_LENGTH;
-      if (isLabel && SOLD_OUT.test(fold(node.data.trim()))) soldOutAt = Math.min(soldOutAt, position);
+      if (isLabel && SOLD_OUT.test(fold(node.data.trim())))
+        soldOutAt = Math.min(soldOutAt, position);
       return node.data;
     }
     if (!isTag(node) || isHidden(node)) return ' ';
@@ -124,8 +127,10 @@ export function shownPrices(nodes: AnyNode[], heading: Element | undefined): Sho
 
     const isTitle = /^h[1-6]$/.test(node.name) || /title|heading|baslik/.test(own);
     const beginsOthers =
-      (isTitle && OTHER_PRODUCTS.test(fold(text))) || (start.position >= soldOutAt && (isTitle || isOutgoingLink(node)));
-    if (isPastHeading && beginsOthers && !holdsHeading.has(node)) othersAt = Math.min(othersAt, start.position);
+      (isTitle && OTHER_PRODUCTS.test(fold(text))) ||
+      (start.position >= soldOutAt && (isTitle || isOutgoingLink(node)));
+    if (isPastHeading && beginsOthers && !holdsHeading.has(node))
+      othersAt = Math.min(othersAt, start.position);
     isPastHeading ||= node === heading;
 
     const isInnermost =
@@ -137,9 +142,21 @@ export function shownPrices(nodes: AnyNode[], heading: Element | undefined): Sho
       const score =
         (PRICE.test(names) ? 3 : 0) + (CURRENT.test(names) ? 1 : 0) - (OTHER_SUM.test(own) ? 4 : 0);
       // A buy box in a column of its own may be any way off from the heading.
-      const minPlace = PRICE_TO_PAY.test(names) ? 2 : here.isInBuyBox && PRICE.test(names) ? -1.5 : -Infinity;
+      const minPlace = PRICE_TO_PAY.test(names)
+        ? 2
+        : here.isInBuyBox && PRICE.test(names)
+          ? -1.5
+          : -Infinity;
       const hasBareDollar = /(?<![A-Z])\$/.test(text) && !text.includes('US');
-      found.push({ ...money, score, hasBareDollar, minPlace, isFormer: here.isFormer, at: position, line: text });
+      found.push({
+        ...money,
+        score,
+        hasBareDollar,
+        minPlace,
+        isFormer: here.isFormer,
+        at: position,
+        line: text,
+      });
     }
     const isSmallAndLinked =
       links > start.links &&
@@ -160,17 +177,20 @@ export function shownPrices(nodes: AnyNode[], heading: Element | undefined): Sho
   const holdsHeading = new Set<AnyNode>();
   for (let node: AnyNode | null | undefined = heading; node; node = node.parent)
     holdsHeading.add(node);
-  for (const node of nodes) visit(node, { names: [], isElsewhere: false, isInBuyBox: false, isFormer: false });
+  for (const node of nodes)
+    visit(node, { names: [], isElsewhere: false, isInBuyBox: false, isFormer: false });
 
-  return found.filter(({ at }) => at <= othersAt).map(({ score, at, line, minPlace, ...shown }) => {
-    const distance = at - headingAt;
-    const place = Math.max(minPlace, distance < 0 ? -2.5 + distance / 400 : 1 - distance / 600);
-    const label = fold(line).replace(/(free|ucretsiz) \w+|kargo bedava/g, '');
-    // Among many numbers, a sum is part of an offer's terms.
-    const isSentence = uniq(line.match(/\d[\d.,]*(?= ?\p{L})/gu) ?? []).length > 2;
-    const wording = (PRICE.test(label) ? 1 : 0) - (OTHER_SUM.test(label) || isSentence ? 5 : 0);
-    return { ...shown, score: score + place + wording - (heading ? 0 : 1) };
-  });
+  return found
+    .filter(({ at }) => at <= othersAt)
+    .map(({ score, at, line, minPlace, ...shown }) => {
+      const distance = at - headingAt;
+      const place = Math.max(minPlace, distance < 0 ? -2.5 + distance / 400 : 1 - distance / 600);
+      const label = fold(line).replace(/(free|ucretsiz) \w+|kargo bedava/g, '');
+      // Among many numbers, a sum is part of an offer's terms.
+      const isSentence = uniq(line.match(/\d[\d.,]*(?= ?\p{L})/gu) ?? []).length > 2;
+      const wording = (PRICE.test(label) ? 1 : 0) - (OTHER_SUM.test(label) || isSentence ? 5 : 0);
+      return { ...shown, score: score + place + wording - (heading ? 0 : 1) };
+    });
 }
 
 /** A sum that nothing calls a price counts only where it has no rival. */

@@ -52,7 +52,9 @@ export async function* binaryMarcRecords(file: AsyncIterable<string>): AsyncGene
       );
     }
     const marc = isUndecodable ? null : asMarcXml(text);
-    const problem = isUndecodable ? 'It has bytes that are not UTF-8.' : 'It is damaged or cut short.';
+    const problem = isUndecodable
+      ? 'It has bytes that are not UTF-8.'
+      : 'It is damaged or cut short.';
     yield { record, listing: marc && readMarc(marc), problems: marc ? [] : [problem] };
   }
 }

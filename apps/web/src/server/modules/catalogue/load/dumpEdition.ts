@@ -78,10 +78,12 @@ export function readDumpEdition(
     language: statedLanguage(edition),
     pageCount: Number(first('number_of_pages')) || pagesIn(first('pagination')),
     subjects: textsIn([edition, work], 'subjects').slice(0, 50),
-    series: textsIn(edition, 'series').filter((statement) => /\p{L}/u.test(statement)).map((statement) => {
-      const [, name = statement, number] = NUMBERED_SERIES.exec(statement.slice(0, 300)) ?? [];
-      return { name: unpunctuated(name), number };
-    }),
+    series: textsIn(edition, 'series')
+      .filter((statement) => /\p{L}/u.test(statement))
+      .map((statement) => {
+        const [, name = statement, number] = NUMBERED_SERIES.exec(statement.slice(0, 300)) ?? [];
+        return { name: unpunctuated(name), number };
+      }),
     originalTitle: unpunctuated(first('translation_of')),
     aliases: [...textsIn(edition, 'other_titles'), ...textsIn(work, 'title')].map((title) =>
       unpunctuated(title),

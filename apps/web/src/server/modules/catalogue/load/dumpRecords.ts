@@ -56,7 +56,8 @@ export async function* dumpRecords(files: string[], load: DumpLoad): AsyncGenera
           yield { record, listing: null, problems: ['It is damaged or cut short.'] };
         } else if (load.accepts(filteredFields(edition))) {
           chosen += addEdition.run(record, jsonOf(line)).changes;
-          for (const key of [workKeyOf(edition), ...authorKeysOf(edition)]) if (key) addKey.run(key);
+          for (const key of [workKeyOf(edition), ...authorKeysOf(edition)])
+            if (key) addKey.run(key);
         } else {
           yield { record, listing: null, problems: [], isFilteredOut: true };
         }

@@ -35,7 +35,8 @@ export interface LoadProgress {
 }
 
 function whyEmpty({ filteredOut, warnings: [first] }: LoadProgress): string {
-  if (filteredOut > 0) return `No edition has that language or ISBN prefix, of ${filteredOut} read.`;
+  if (filteredOut > 0)
+    return `No edition has that language or ISBN prefix, of ${filteredOut} read.`;
   return `The file holds no books.${first ? ` Record ${first.record}: ${first.message}` : ''}`;
 }
 
@@ -70,11 +71,21 @@ export async function loadCatalogue(
     };
   }
 
-  function beginReading(stage: LoadStage, some: string[]): (file: string) => AsyncGenerator<string> {
-    const advance = begin(stage, sumBy(some, (file) => statSync(file).size));
+  function beginReading(
+    stage: LoadStage,
+    some: string[],
+  ): (file: string) => AsyncGenerator<string> {
+    const advance = begin(
+      stage,
+      sumBy(some, (file) => statSync(file).size),
+    );
     // Each binary MARC record names its own encoding, so its reader judges bad bytes.
     return (file) =>
-      decoded(bytesOf(file, advance), options.encoding, formats[files.indexOf(file)] !== 'binaryMarc');
+      decoded(
+        bytesOf(file, advance),
+        options.encoding,
+        formats[files.indexOf(file)] !== 'binaryMarc',
+      );
   }
 
   async function store(records: AsyncIterable<FileRecord>): Promise<void> {

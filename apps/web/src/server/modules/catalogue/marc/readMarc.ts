@@ -12,7 +12,8 @@ const PAGES =
   /((?:\[?\d{1,5}\]?[\s,+-]{0,3}){1,6})(?:p|pp|pages?|s|sf|syf|sayfa|seiten|sider|sidor|leaves|yaprak)(?!\p{L})/iu;
 const ORIGINAL_TITLE_NOTE =
   /^(?:translation of ?:|original ?tit\w+|(?:(?:eserin|kitabın) )?(?:özgün|ori?jinal) (?:eser )?adı)[ :]+(.+)/i;
-const COLLECTIVE_TITLE = /^(works|selections|poems|plays|novels|essays|short stories|correspondence)\W*$/i;
+const COLLECTIVE_TITLE =
+  /^(works|selections|poems|plays|novels|essays|short stories|correspondence)\W*$/i;
 
 /** Holdings, discs and serials come back from the same searches as books. */
 function isBook(record: XmlNode): boolean {
@@ -34,7 +35,8 @@ export function pagesIn(extent: string): number {
 }
 
 /** A Hijri year may stand before the Gregorian one. */
-export const yearIn = (text: string): number => Number(/(?<!\d)(1[5-9]|20)\d\d(?!\d)/.exec(text)?.[0]);
+export const yearIn = (text: string): number =>
+  Number(/(?<!\d)(1[5-9]|20)\d\d(?!\d)/.exec(text)?.[0]);
 
 export const publisherAmong = (names: string[]): string | undefined =>
   names.map((name) => unpunctuated(name)).find((name) => !NO_PUBLISHER.test(name));
@@ -58,12 +60,15 @@ function seriesIn(record: XmlNode): { name: string; number?: string }[] {
 function originalTitleIn(record: XmlNode, hasTranslator: boolean): string | undefined {
   const uniform = fieldsOf(record, '130', '240');
   const isTranslation =
-    hasTranslator || [...subfields(uniform, 'l'), ...subfields(fieldsOf(record, '041'), 'h')].length > 0;
+    hasTranslator ||
+    [...subfields(uniform, 'l'), ...subfields(fieldsOf(record, '041'), 'h')].length > 0;
   const remarks = fieldsOf(record, '246', '500').map((field) => subfields([field], 'ia').join(' '));
   return [
     ...subfields(fieldsOf(record, '765'), 't'),
     ...remarks.map((remark) => ORIGINAL_TITLE_NOTE.exec(remark.normalize())?.[1]),
-    ...subfields(isTranslation ? uniform : [], 'a').filter((title) => !COLLECTIVE_TITLE.test(title)),
+    ...subfields(isTranslation ? uniform : [], 'a').filter(
+      (title) => !COLLECTIVE_TITLE.test(title),
+    ),
   ].find(Boolean);
 }
 

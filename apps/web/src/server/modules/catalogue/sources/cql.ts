@@ -69,7 +69,10 @@ function hyphenatedForms(isbn: string): string[] {
   const digits = isbn.slice(3 + group.length, -1);
   const forms = range(1, digits.length).flatMap((cut) => {
     const middle = `${group}-${digits.slice(0, cut)}-${digits.slice(cut)}`;
-    return [`${prefix}-${middle}-${isbn.at(-1)}`, ...(isbn10 ? [`${middle}-${isbn10.at(-1)}`] : [])];
+    return [
+      `${prefix}-${middle}-${isbn.at(-1)}`,
+      ...(isbn10 ? [`${middle}-${isbn10.at(-1)}`] : []),
+    ];
   });
   return [`${prefix}-${isbn.slice(3)}`, ...forms];
 }

@@ -30,7 +30,8 @@ const booksAmong = (records: XmlNode[]): Listing[] =>
 /** The books in a reply. Throws for an error, which SRU servers send with HTTP 200. */
 export function readSruReply(reply: Omit<Download, 'url'>): SruPage {
   const root = parseXml(replyText(reply));
-  if (['record', 'collection'].includes(root.name)) return { listings: booksAmong(marcRecordsIn(root)), hasMore: false };
+  if (['record', 'collection'].includes(root.name))
+    return { listings: booksAmong(marcRecordsIn(root)), hasMore: false };
   if (root.name !== 'searchRetrieveResponse') throw new Error('The reply is not SRU.');
 
   const contents = nodesAt(root, 'records', 'record', 'recordData').flatMap(unpacked);
@@ -43,8 +44,7 @@ export function readSruReply(reply: Omit<Download, 'url'>): SruPage {
     );
     if (uri)
       throw new Error(`The server answered with SRU diagnostic ${/\d{1,4}$/.exec(uri)?.[0]}.`);
-    if (total !== 0)
-      throw new Error('The reply holds no MARC records.');
+    if (total !== 0) throw new Error('The reply holds no MARC records.');
   }
   return { listings: booksAmong(records), hasMore: total > contents.length };
 }
@@ -64,10 +64,12 @@ async function retrieve(source: SruSource, cql: string, get: Get): Promise<SruPa
 }
 
 export async function searchSru(source: SruSource, query: Query, get: Get): Promise<Listing[]> {
-  const tolerant = await retrieve(source, tolerantCql(source, query), get).catch((error: unknown) => {
-    if (error instanceof HttpError && error.code === 'site_unavailable') throw error;
-    return null;
-  });
+  const tolerant = await retrieve(source, tolerantCql(source, query), get).catch(
+    (error: unknown) => {
+      if (error instanceof HttpError && error.code === 'site_unavailable') throw error;
+      return null;
+    },
+  );
   // A server that lacks `any` or truncation refuses them, or silently finds nothing.
   const isAnswered = tolerant && ('isbn' in query || tolerant.listings.length > 0);
   const page = isAnswered ? tolerant : await retrieve(source, plainCql(source, query), get);
