@@ -150,7 +150,9 @@ describe('Open Library’s dumps', () => {
 
   it('is loaded by the command, with several files and filters', async () => {
     const { server, write } = await operator();
-    const files = Object.entries({ editions, works, authors }).map(([name, text]) => write(name, text));
+    const files = Object.entries({ editions, works, authors }).map(([name, text]) =>
+      write(name, text),
+    );
     const filters = ['--language', 'en', '--isbn-prefix', '975', '--isbn-prefix', '605'];
     expect((await rafta(server, 'catalogue', 'load', ...files, ...filters)).lines).toEqual([
       'The filter left out 2',

@@ -11,7 +11,7 @@ import { startRequestQueue } from '@/state/requestQueue';
 import { save } from '@/state/save';
 import { useSession } from '@/state/session';
 import { accountStorage } from '@/state/storage';
-import { shopPageReader } from './wishes/shopPage';
+import { shopPageReader } from './shopPage';
 
 const WAITING_KEY = 'awaited-details';
 

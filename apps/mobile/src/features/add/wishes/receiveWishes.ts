@@ -20,7 +20,7 @@ import { currentLibrary, onRowUpdates } from '@/state/records';
 import { save } from '@/state/save';
 import { showToast } from '@/state/toasts';
 import { sourceIsDown } from '../laterDetails';
-import { keepSharedMarkup, shopPageReader } from './shopPage';
+import { keepSharedMarkup, shopPageReader } from '../shopPage';
 
 /** False, after telling the reader, if the share could not be saved. */
 export async function saveShare(share: Shared, first?: (edit: Edit) => unknown): Promise<boolean> {

@@ -64,7 +64,8 @@ const COMMANDS: Command[] = [
   {
     usage: 'catalogue load FILE...',
     summary: 'Add the editions in CSV, MARC or Open Library dump files',
-    run: async (call, _, { operands, ...flags }) => (await import('./catalogue')).loadEditions(call, operands, flags),
+    run: async (call, _, { operands, ...flags }) =>
+      (await import('./catalogue')).loadEditions(call, operands, flags),
   },
 ];
 
