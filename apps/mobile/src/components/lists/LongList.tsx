@@ -18,8 +18,8 @@ import { useLayout, useTheme } from '@/theme';
 const DRAW_AHEAD = 250;
 
 export interface ListControls {
-  /** Puts that row at the top, at once. */
-  jumpTo(index: number): void;
+  /** Puts that row at the top, with no animation. Resolves once the list has settled. */
+  jumpTo(index: number): Promise<void>;
 }
 
 interface Props<Item> extends FlashListProps<Item> {
@@ -47,7 +47,7 @@ export function LongList<Item>(props: Props<Item>): ReactElement {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [props.subject]);
   useImperativeHandle(props.controls, () => ({
-    jumpTo: (index) => void list.current?.scrollToIndex({ index, animated: false }),
+    jumpTo: async (index) => list.current?.scrollToIndex({ index, animated: false }),
   }));
 
   return (

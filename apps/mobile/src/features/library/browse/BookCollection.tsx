@@ -38,7 +38,8 @@ const linesOf = (sections: BookSection[], columns: number, headed: boolean): Lin
   );
 
 const NO_SECTIONS: BookSection[] = [];
-const VIEWABILITY = { itemVisiblePercentThreshold: 30 };
+// With FlashList's default delay, a report from before a jump would arrive after it.
+const VIEWABILITY = { itemVisiblePercentThreshold: 30, minimumViewTime: 0 };
 const ITEMS = { grid: BookTile, dense: SmallBookTile, list: RowCell };
 
 interface Props {
@@ -53,6 +54,7 @@ export function BookCollection({ shown, selection }: Props): ReactElement {
   const list = useRef<ListControls>(null);
   const [current, setCurrent] = useState(0);
   const jumpedTo = useRef<BookSection>(undefined);
+  const jumpsUnderWay = useRef(0);
   const sections = shown?.sections ?? NO_SECTIONS;
   const sort = shown?.sort ?? view.sort;
   const headed = sections.length > 1 && (shown?.books.length ?? 0) >= MIN_LONG_LIST;
@@ -61,14 +63,17 @@ export function BookCollection({ shown, selection }: Props): ReactElement {
   const lines = useMemo(() => linesOf(sections, columns, headed), [columns, headed, sections]);
   const Item = ITEMS[layout];
 
-  function jumpTo(index: number): void {
+  async function jumpTo(index: number): Promise<void> {
     jumpedTo.current = sections[index];
     setCurrent(index);
-    list.current?.jumpTo(lines.findIndex(({ section }) => section === sections[index]));
+    jumpsUnderWay.current += 1;
+    await list.current?.jumpTo(lines.findIndex(({ section }) => section === sections[index]));
+    jumpsUnderWay.current -= 1;
   }
 
   // The last letters cannot scroll to the top, so one that was jumped to stays current while in view.
   function follow({ viewableItems }: { viewableItems: { item?: Line }[] }): void {
+    if (jumpsUnderWay.current > 0) return;
     const inView = viewableItems.map(({ item }) => item?.section);
     const leading = inView.includes(jumpedTo.current) ? jumpedTo.current : inView[0];
     setCurrent(hasRail && leading ? Math.max(0, sections.indexOf(leading)) : 0);
