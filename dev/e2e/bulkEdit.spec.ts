@@ -181,6 +181,21 @@ test('duplicates merge with their PDF, their timer and a note from an offline de
   await expect(firstLeaf).toBeVisible();
 });
 
+test('two copies that each have a PDF are not merged', async ({ page, reader }) => {
+  const ids = [newId(), newId()];
+  await reader.seed(ids.map((id) => make('book', { title: 'Nutuk', isbn: '9789754180084' }, id)));
+  for (const id of ids) {
+    await page.goto(`/books/${id}`);
+    await giveFile(button(page, 'Add a PDF'), 'Nutuk.pdf', await samplePdf(1));
+    await expect(page.locator('canvas', { hasText: 'Leaf 1.' })).toBeVisible();
+  }
+
+  await page.goto('/duplicates');
+  await press(page, 'Merge…');
+  await seen(page, /a book holds only one/);
+  await expect(button(page.getByRole('dialog'), 'Merge')).toBeDisabled();
+});
+
 test.describe('after the trial', () => {
   test.use({ ownServer: true, language: 'tr', scheme: 'light' });
 

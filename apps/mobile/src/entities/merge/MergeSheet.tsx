@@ -1,6 +1,6 @@
 import { areLentApart, bestToKeep, mergeBooks, notesOfMerge } from '@rafta/logic/copies';
 import type { Revision } from '@rafta/logic/undo';
-import { LIMITS, type Book } from '@rafta/types';
+import type { Book } from '@rafta/types';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,6 +10,7 @@ import { Card } from '@/components/layout/Card';
 import { Sheet } from '@/components/sheets/Sheet';
 import { Caption } from '@/components/text/Meta';
 import { Text } from '@/components/text/Text';
+import { usePdfCount } from '@/entities/book/bookPdf';
 import { holdRedraws, useLibrary } from '@/state/records';
 import { save } from '@/state/save';
 import { offerUndo } from '@/state/undo';
@@ -32,9 +33,10 @@ export function MergeSheet({ books, onMerged, ...sheet }: Props): ReactElement {
   const keptId =
     (copies.find(({ id }) => id === chosenId) ?? bestToKeep(library, copies))?.id ?? '';
   const otherIds = copies.map(({ id }) => id).filter((id) => id !== keptId);
-  const isBlocked = areLentApart(library, copies);
-  const notes = isBlocked ? [] : notesOfMerge(library, keptId, otherIds, options);
-  const pdfs = copies.filter(({ id }) => library.count('pdfPosition', id) > 0).length;
+  const isLentApart = areLentApart(library, copies);
+  const notes = isLentApart ? [] : notesOfMerge(library, keptId, otherIds, options);
+  const pdfs = usePdfCount(copies.map(({ id }) => id));
+  const hasSeveralPdfs = pdfs !== undefined && pdfs > 1;
 
   async function merge(): Promise<void> {
     const revisions: Revision[] = [];
@@ -61,12 +63,13 @@ export function MergeSheet({ books, onMerged, ...sheet }: Props): ReactElement {
       footer={
         <BusyButton
           label={t('confirm')}
-          disabled={isBlocked || otherIds.length === 0}
+          disabled={isLentApart || pdfs === undefined || hasSeveralPdfs || otherIds.length === 0}
           onPress={merge}
         />
       }
     >
-      {isBlocked && <Notice tone="warning" message={t('lentApart')} />}
+      {isLentApart && <Notice tone="warning" message={t('lentApart')} />}
+      {hasSeveralPdfs && <Notice tone="warning" message={t('twoPdfs')} />}
       <View>
         {copies.map((book) => (
           <CopyRow
@@ -87,7 +90,6 @@ export function MergeSheet({ books, onMerged, ...sheet }: Props): ReactElement {
           ))}
         </Card>
       )}
-      {pdfs > 1 && <Notice tone="warning" message={t('twoPdfs', { days: LIMITS.trashDays })} />}
     </Sheet>
   );
 }

@@ -13,7 +13,7 @@ export const en = {
   lentApart:
     'More than one of these is lent out, so they look like separate copies. To merge them, first mark a loan as returned.',
   twoPdfs:
-    'A book holds one PDF. If a device has two, the other waits {{days}} days with its copy in Recently deleted.',
+    'More than one of these has a PDF, and a book holds only one. To merge them, first remove the PDF that you don’t need.',
 };
 
 export const tr: typeof en = {
@@ -31,5 +31,5 @@ export const tr: typeof en = {
   lentApart:
     'Bunlardan birden fazlası ödünçte; ayrı nüshalar gibi görünüyor. Birleştirmek için önce birini geri alındı olarak işaretle.',
   twoPdfs:
-    'Bir kitabın tek PDF’si olur. Bir cihazda iki tane varsa öteki, nüshasıyla birlikte {{days}} gün Son silinenlerde bekler.',
+    'Bunlardan birkaçının PDF’si var, oysa bir kitabın tek PDF’si olur. Birleştirmek için önce gerekmeyen PDF’yi kaldır.',
 };

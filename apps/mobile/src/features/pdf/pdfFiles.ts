@@ -10,13 +10,13 @@ import {
   saveAccountFile,
 } from '@/device/accountFiles';
 import { pickFile } from '@/device/files';
+import { PDF_EXTENSION } from '@/entities/book/bookPdf';
 import { i18n } from '@/i18n';
 import { activeReplica } from '@/state/activeReplica';
 import { onRowUpdates } from '@/state/records';
 import { useSession } from '@/state/session';
 import { showToast } from '@/state/toasts';
 
-const EXTENSION = '.pdf';
 const readerId = (): string => useSession.getState().user?.id ?? '';
 
 const useRevision = create(() => ({ revision: 0 }));
@@ -36,7 +36,7 @@ export function usePdfFile(bookId: string): PdfFile | undefined {
   const [file, setFile] = useState<PdfFile>();
   useEffect(() => {
     let wanted = true;
-    void accountFileUri(readerId(), bookId + EXTENSION)
+    void accountFileUri(readerId(), bookId + PDF_EXTENSION)
       .catch(() => null)
       .then((uri) => wanted && setFile({ uri, revision }));
     return () => void (wanted = false);
@@ -45,10 +45,10 @@ export function usePdfFile(bookId: string): PdfFile | undefined {
 }
 
 /** The copy that a replacement displaced. It is kept until the replacement has opened once. */
-const previousName = (bookId: string): string => `${bookId}${EXTENSION}.previous`;
+const previousName = (bookId: string): string => `${bookId}${PDF_EXTENSION}.previous`;
 
 async function keepAsPrevious(userId: string, bookId: string): Promise<void> {
-  const current = await accountFileUri(userId, bookId + EXTENSION);
+  const current = await accountFileUri(userId, bookId + PDF_EXTENSION);
   // If one is kept already, the current file has never opened.
   if (current && !(await accountFileUri(userId, previousName(bookId)))) {
     await saveAccountFile(userId, previousName(bookId), current);
@@ -65,7 +65,7 @@ export async function importPdf(bookId: string, { keepPrevious = false } = {}): 
     const picked = await pickFile('pdf');
     if (!picked) return false;
     if (keepPrevious) await keepAsPrevious(userId, bookId);
-    await saveAccountFile(userId, bookId + EXTENSION, picked.uri);
+    await saveAccountFile(userId, bookId + PDF_EXTENSION, picked.uri);
     bumpRevision();
     return true;
   } catch {
@@ -82,7 +82,7 @@ export async function restorePreviousPdf(bookId: string): Promise<void> {
   const userId = readerId();
   const previous = await accountFileUri(userId, previousName(bookId));
   if (!previous) return;
-  await saveAccountFile(userId, bookId + EXTENSION, previous);
+  await saveAccountFile(userId, bookId + PDF_EXTENSION, previous);
   await deleteAccountFile(userId, previousName(bookId));
   bumpRevision();
   showToast(i18n.t('pdf:previousKept'), { tone: 'warning' });
@@ -90,7 +90,7 @@ export async function restorePreviousPdf(bookId: string): Promise<void> {
 
 export async function removePdf(bookId: string): Promise<void> {
   await dropPreviousPdf(bookId);
-  await deleteAccountFile(readerId(), bookId + EXTENSION);
+  await deleteAccountFile(readerId(), bookId + PDF_EXTENSION);
   bumpRevision();
 }
 
@@ -101,14 +101,14 @@ export async function rejectPdf(bookId: string): Promise<void> {
 }
 
 /** An empty file by this name says where a merged copy's PDF went. */
-const MOVED_TO = `${EXTENSION}.movedTo.`;
+const MOVED_TO = `${PDF_EXTENSION}.movedTo.`;
 
 /** Does nothing if the other book has a PDF of its own. Tells whether it moved the file. */
 async function movePdf(userId: string, fromId: string, toId: string): Promise<boolean> {
-  const uri = await accountFileUri(userId, fromId + EXTENSION);
-  if (!uri || (await accountFileUri(userId, toId + EXTENSION))) return false;
-  await saveAccountFile(userId, toId + EXTENSION, uri);
-  await deleteAccountFile(userId, fromId + EXTENSION);
+  const uri = await accountFileUri(userId, fromId + PDF_EXTENSION);
+  if (!uri || (await accountFileUri(userId, toId + PDF_EXTENSION))) return false;
+  await saveAccountFile(userId, toId + PDF_EXTENSION, uri);
+  await deleteAccountFile(userId, fromId + PDF_EXTENSION);
   bumpRevision();
   return true;
 }
@@ -120,7 +120,7 @@ async function movePdf(userId: string, fromId: string, toId: string): Promise<bo
 export const reconcilePdfs = limitAsync(async (): Promise<void> => {
   const [userId, library] = [readerId(), activeReplica()?.library];
   for (const name of await listAccountFiles(userId)) {
-    const bookId = name.includes(EXTENSION) && name.slice(0, name.indexOf(EXTENSION));
+    const bookId = name.includes(PDF_EXTENSION) && name.slice(0, name.indexOf(PDF_EXTENSION));
     const book = bookId && library?.record('book', bookId);
     if (!library || !book) continue;
     const [, movedTo] = name.split(MOVED_TO);
