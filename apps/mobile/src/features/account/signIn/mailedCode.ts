@@ -22,6 +22,8 @@ export async function mailCode(email: string, ticket?: string): Promise<void> {
 }
 
 export async function signInWithCode(code: string): Promise<void> {
+  // After a restart, the system can fill in the code before the address has been read back.
+  await useMailedCode.loaded;
   const { email, ticket } = useMailedCode.getState();
   const { former } = await readSavedSession();
   const formerId = former?.email === email ? former.id : undefined;
