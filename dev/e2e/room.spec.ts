@@ -34,9 +34,14 @@ test('an armchair dragged back is there after a restart, and on a second device'
   const armchair = button(page, /^Armchair:/);
   const bookcase = button(page, 'Open Pencere yanı, 4 books');
 
+  const forward = await press(armchair);
+  await forward.moveTo({ x: forward.at.x, y: forward.at.y + 120 });
+  await forward.letGo();
+  await expect(armchair).toHaveAccessibleName(/ 0% of the way back/);
+
   const hand = await press(armchair);
   const [near, wall] = [await widthOf(armchair), await bookcase.boundingBox()];
-  await hand.moveTo({ x: hand.at.x + 150, y: hand.at.y - 120 });
+  await hand.moveTo({ x: hand.at.x + 150, y: hand.at.y - 180 });
   await expect.poll(() => widthOf(armchair)).toBeLessThan(0.8 * near);
   await hand.letGo();
   await expect(armchair).toHaveAccessibleName(/100% of the way back/);
