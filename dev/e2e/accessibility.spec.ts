@@ -23,6 +23,7 @@ const SCREENS: Record<string, [words: string | RegExp, ...sheets: RegExp[]]> = {
   pro: ['₺'],
   deleted: [/Nothing deleted|silmedin/],
   sync: [/Up to date|Güncel/],
+  storage: [/of 250 MB|\/ 250 MB/],
   import: ['Goodreads'],
   export: ['ZIP'],
   books: ['Küçük Kara Balık'],
@@ -43,6 +44,20 @@ const SCREENS: Record<string, [words: string | RegExp, ...sheets: RegExp[]]> = {
   'bookcases/:bookcaseId': ['Huzur'],
   'shelves/:shelfId': ['Huzur'],
   unplaced: ['Momo'],
+  gone: [/No longer here|Elden çıkanlar/],
+  duplicates: [/Duplicates|Çift kayıtlar/],
+  overview: [/^(PUBLISHERS|YAYINEVLERİ)$/],
+  names: ['Hainish Cycle'],
+  'names/page': ['The Dispossessed'],
+  'names/suggestions': [/Suggestions|Öneriler/],
+  'do-i-own-it': [/Do I own it|Bende var mı/],
+  'sort/:furniture/:furnitureId': [/have to move|yer değiştirecek/],
+  reshelve: [/No sorting under way|Süren bir sıralama yok/],
+  'pack/:furniture/:furnitureId': [/remembers where|nerede durduğunu/],
+  'unpack/:furniture/:furnitureId': [/Nothing to unpack|Çıkarılacak kitap yok/],
+  'print-labels/:furniture/:furnitureId': [/14 labels a sheet|14 etiket/],
+  'labels/:labelId': [/isn’t from your library|senin kütüphanenden değil/],
+  'scan-label': [/Scan from a photo|Fotoğraftan tara/],
   wishes: ['Frankenstein'],
   'wishes/:wishId': ['TRY'],
   timer: [/No timer is running|Çalışan sayaç yok/, /^(Choose a book|Kitap seç)/],
@@ -63,7 +78,7 @@ const SCREENS: Record<string, [words: string | RegExp, ...sheets: RegExp[]]> = {
   loans: ['sahafkedisi'],
 };
 /** These fetch their charts' code after their words have appeared. */
-const CHARTED = ['reading', 'community'];
+const CHARTED = ['reading', 'community', 'overview'];
 const WAY_IN = ['welcome', 'sign-in', 'sign-in/code', 'sign-in/nickname'];
 const OPEN_PAGES = ['privacy', 'terms', 'delete-account', 'admin/sign-in'];
 const STAFF_PAGES = ['admin', 'admin/readers', 'admin/content', 'admin/audit', 'admin/status'];

@@ -21,6 +21,8 @@ export function pagePaths(): string[] {
   );
 }
 
+const QUERIES: Record<string, string> = { 'names/page': '?field=series&name=Hainish%20Cycle' };
+
 /** Turns a screen's path into a link to something of the demo reader's. */
 export async function demoLinks({ call, user }: SignedInReader): Promise<(path: string) => string> {
   const { records } = await call(pullRecords, { query: { cursor: FIRST_CURSOR } });
@@ -46,7 +48,7 @@ export async function demoLinks({ call, user }: SignedInReader): Promise<(path: 
     readerId: circle?.members.find(({ id }) => id !== user.id)?.id,
   };
   return (path) =>
-    `/${path}`.replace(/:(\w+)(\(.*?\))?/g, (_, name: string) => {
+    `/${path}${QUERIES[path] ?? ''}`.replace(/:(\w+)(\(.*?\))?/g, (_, name: string) => {
       const value = values[name];
       if (!value) throw new Error(`The demo reader has nothing for :${name} in ${path}.`);
       return value;
