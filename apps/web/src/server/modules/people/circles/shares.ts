@@ -1,5 +1,4 @@
 import { isLive } from '@rafta/sync';
-import { PEOPLE_LIMITS } from '@rafta/types';
 import * as endpoints from '@rafta/types/endpoints/circles';
 import { and, eq } from 'drizzle-orm';
 import { shares } from '../../../platform/db/tables/circles';
@@ -10,6 +9,7 @@ import { lockLibrary } from '../../sync/storeWrite';
 import { findChildren, findRecords } from '../../sync/storedRecords';
 import { withinCircle } from './handlers';
 import { reindexBooks } from './sharedBookIndex';
+import { hasTooManyShares } from './shareLimit';
 
 const setShared = (call: Call<typeof endpoints.share>, shared: boolean): Promise<void> =>
   withinCircle(call, async (tx) => {
@@ -24,7 +24,7 @@ const setShared = (call: Call<typeof endpoints.share>, shared: boolean): Promise
         throw new HttpError('not_found', `You have no such ${kind}.`);
       }
       await tx.insert(shares).values({ ownerId, circleId, kind, itemId }).onConflictDoNothing();
-      if ((await tx.$count(shares, withCircle)) > PEOPLE_LIMITS.sharesPerCircle)
+      if (await hasTooManyShares(tx, ownerId, circleId))
         throw new HttpError('too_many_shares');
     } else {
       const ended = await tx
