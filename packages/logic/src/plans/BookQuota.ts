@@ -96,10 +96,20 @@ export class BookQuota implements AdmissionPolicy<Entity, RefusalCode> {
     private earliest: Added[],
   ) {}
 
+  /** A book added without Pro must not pass for one added with it, which can always be restored. */
+  amend(source: Source, change: Change): Change {
+    const { lapsedAt } = this.terms;
+    const { entity, entityId, set, at } = change;
+    const addsBook = entity === 'book' && set && !source.record(entity, entityId);
+    if (!addsBook || lapsedAt === null || this.isFromBeforeLapse(change, lapsedAt)) return change;
+    if (Date.parse(String(set.addedAt ?? at)) >= lapsedAt) return change;
+    return { ...change, set: { ...set, addedAt: new Date(lapsedAt).toISOString() } };
+  }
+
   check(source: Source, change: Change): Refusal<RefusalCode> | null {
     if (change.delete) return null;
-    const { lapsedAt, inGrace } = this.terms;
-    const madeWithPro = lapsedAt === null || (inGrace && Date.parse(change.at) < lapsedAt);
+    const { lapsedAt } = this.terms;
+    const madeWithPro = lapsedAt === null || this.isFromBeforeLapse(change, lapsedAt);
 
     if (change.entity === 'book') {
       const book = source.record('book', change.entityId);
@@ -132,6 +142,10 @@ export class BookQuota implements AdmissionPolicy<Entity, RefusalCode> {
     if (place >= 0) this.earliest.splice(place, 0, book);
     else if (this.earliest.length === this.bookCount) this.earliest.push(book);
     this.bookCount += 1;
+  }
+
+  private isFromBeforeLapse(change: Change, lapsedAt: number): boolean {
+    return this.terms.inGrace && Date.parse(change.at) < lapsedAt;
   }
 
   private hasRoomFor(trashed: SyncedRecord | undefined, lapsedAt: number): boolean {
