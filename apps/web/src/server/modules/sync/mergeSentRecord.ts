@@ -49,7 +49,7 @@ async function mergeIntoDeleted(
   if (!tombstone.seal) return [];
   if (SYNC_MODEL.kinds[sent.entity].protectedText) return changes;
   const { id } = parseStamp(fieldStamp(tombstone, OTHER_FIELDS));
-  const deletedAt = (await appliedVersions(tx, readerId, [id])).get(id) ?? RESTORED;
+  const deletedAt = (await appliedVersions(tx, readerId, [id])).get(id) ?? Infinity;
   return deletedAt > sealedVersion(sent) ? changes : [];
 }
 

@@ -26,6 +26,7 @@ import {
 } from '../../platform/db/tables/sync';
 import { yieldToRequests } from '../../platform/jobs/yieldToRequests';
 import { DAY } from '../../platform/services/clock';
+import { wasNeverSentBack } from './sentBackRecords';
 import { versionAt } from './versions';
 
 const HISTORY_MS = 30 * DAY;
@@ -127,7 +128,7 @@ async function pruneTombstones(
     const rows = await db
       .select({ sequence: records.sequence })
       .from(records)
-      .where(and(ofReader, isOld))
+      .where(and(ofReader, isOld, wasNeverSentBack(db)))
       .orderBy(records.deletedVersion)
       .limit(ROWS_PER_DELETE);
     if (rows.length === 0) return;

@@ -1,3 +1,4 @@
+import { BookQuota } from '@rafta/logic/plans';
 import { SYNC_MODEL } from '@rafta/logic/sync';
 import {
   parseChange,
@@ -15,6 +16,7 @@ import type { Queries } from '../../platform/db/database';
 import { libraries, type LibraryRow } from '../../platform/db/tables/sync';
 import { changesToMerge, changesToReattach } from './mergeSentRecord';
 import { sealedVersion, sealsFor } from './seals';
+import { markSentBack } from './sentBackRecords';
 import { recordLoader } from './storedRecords';
 import { versionStatus } from './versions';
 
@@ -29,14 +31,14 @@ export interface Restoration {
   revives: boolean;
 }
 
-/** With proof, no plan refuses a record. A sealed one also keeps its times and its `addedAt`. */
+/** With proof, no plan applies to a record. A sealed one also keeps its times and its `addedAt`. */
 export function policiesFor(
   restoration: Restoration | undefined,
   policies: readonly Policy[],
 ): readonly Policy[] {
   if (!restoration?.proof) return policies;
   return policies.map((policy) => ({
-    amend: restoration.proof === 'count' ? policy.amend?.bind(policy) : undefined,
+    amend: restoration.proof === 'count' && !(policy instanceof BookQuota) ? policy.amend?.bind(policy) : undefined,
     onAdmit: policy.onAdmit?.bind(policy),
   }));
 }
@@ -58,22 +60,27 @@ export async function planRestorations(
   if (restoring.length === 0) return restorations;
 
   const seals = await sealsFor(tx, readerId);
+  const copies = new Map(restoring.map((change) => [change, restoredRecord(change) as SyncedRecord]));
+  const sealed = new Set([...copies.values()].filter((sent) => seals.isGenuine(sent)));
+  const repeatedSeals = await markSentBack(tx, readerId, [...sealed]);
   const wasLost = memoize(async (version: number) => {
     const status = await versionStatus(tx, readerId, version);
     return status === 'lost' || (status === 'pruned' && version > lostAfter);
   });
-  async function isWantedBack({ revives }: Change): Promise<boolean> {
-    for (const seal of revives?.ifLost ?? [])
+  async function isWantedBack({ revives, restores }: Change): Promise<boolean> {
+    for (const seal of revives?.ifLost ?? []) {
+      // The server had this restore back before, so a deletion since was made in knowledge of it.
+      if (seal === restores?.seal && repeatedSeals.has(seal)) continue;
       if (await wasLost(sealedVersion({ seal }))) return true;
+    }
     return revives !== undefined && !revives.ifLost;
   }
   const held = await loadAffectedRecords(SYNC_MODEL, recordLoader(tx, readerId), restoring);
 
   let stillLost = unsealedLost;
-  for (const change of restoring) {
-    const sent = restoredRecord(change) as SyncedRecord;
+  for (const [change, sent] of copies) {
     const stored = held.record(sent.entity, sent.id);
-    const isSealed = seals.isGenuine(sent);
+    const isSealed = sealed.has(sent);
     // A write that the server did not lose has since been replaced or deleted on purpose.
     const isLost = !isSealed || (await wasLost(sealedVersion(sent)));
     const isWanted = await isWantedBack(change);

@@ -10,6 +10,7 @@ import { communityMigrations } from './community';
 import { circlesMigrations } from './circles';
 import { moderationMigrations } from './moderation';
 import { trashMigrations } from './trash';
+import { rollbacksMigrations } from './rollbacks';
 import { requestsMigrations } from './requests';
 
 /** An area stands after those whose tables it refers to. */
@@ -25,5 +26,6 @@ export const MIGRATIONS: readonly Migration[] = [
   ...circlesMigrations,
   ...moderationMigrations,
   ...trashMigrations,
+  ...rollbacksMigrations,
   ...requestsMigrations,
 ];
