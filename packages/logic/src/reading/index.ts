@@ -3,6 +3,7 @@ export * from './goalShelf';
 export * from './history';
 export * from './log';
 export * from './pace';
+export * from './PageChecker';
 export * from './pages';
 export * from './readForm';
 export * from './reads';

@@ -106,17 +106,20 @@ export function giveUp(
   });
 }
 
-/**
- * Brings books' pages into line with their reads and sessions, after a sync or an undo has changed
- * those. A book that no rule here has touched keeps the page that it has.
- */
+/** Any other book is finished or untouched by the rules here, and keeps the page that it has. */
+export function trackedBookIds(library: Library): string[] {
+  const tracked = library.rows('read').filter(({ typedAt, finished }) => typedAt && !finished);
+  return uniq(tracked.map(({ bookId }) => bookId));
+}
+
+export const reconcilePage = (library: Library, bookId: string, zone: string): Edit[] =>
+  editHistory(library, bookId, zone, noop);
+
+/** Brings books' pages into line with their reads and sessions, after a sync or an undo has changed those. */
 export function reconcilePages(
   library: Library,
   zone: string,
   mayEdit: (bookId: string) => boolean = () => true,
 ): Edit[] {
-  const tracked = library.rows('read').filter(({ typedAt, finished }) => typedAt && !finished);
-  return uniq(tracked.map(({ bookId }) => bookId))
-    .filter(mayEdit)
-    .flatMap((bookId) => editHistory(library, bookId, zone, noop));
+  return trackedBookIds(library).filter(mayEdit).flatMap((bookId) => reconcilePage(library, bookId, zone));
 }
