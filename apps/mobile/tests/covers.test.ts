@@ -1,10 +1,12 @@
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { ApiError } from '@/api/client';
 import { pickPhoto } from '@/device/photos';
+import { prepareCoverUndo } from '@/entities/cover/saveCover';
 import {
   forgetWaitingCovers,
   loadWaitingCovers,
   queueCover,
+  readWaitingCover,
   useWaitingCovers,
 } from '@/entities/cover/waitingCovers';
 import { readBytes } from '@/device/files';
@@ -51,6 +53,18 @@ it('keeps the latest waiting cover for its own account alone', async () => {
   await signIn('ada');
   expect([...(await readBytes(useWaitingCovers.getState().book.uri))]).toEqual([2]);
   expect(await listAccountFiles('ada')).toHaveLength(1);
+});
+
+it('takes back a cover that has not been sent, down to the one that waited before it', async () => {
+  useSession.setState({ user: { id: 'ece' } as never });
+  const undoFirst = await prepareCoverUndo('huzur');
+  await queueCover('huzur', Uint8Array.of(1));
+  const undoSecond = await prepareCoverUndo('huzur');
+  await queueCover('huzur', Uint8Array.of(2));
+  await undoSecond();
+  expect([...(await readWaitingCover('huzur'))]).toEqual([1]);
+  await undoFirst();
+  expect(await listAccountFiles('ece')).toEqual([]);
 });
 
 it('rests at a rate limit after 100 of 1,500 covers, and resumes by itself', async () => {

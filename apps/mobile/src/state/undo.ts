@@ -10,6 +10,8 @@ interface UndoOptions {
   /** What to say in place of "Undone". */
   undoneMessage?: string;
   onProgress?: (fraction: number) => void;
+  /** Takes back what the action did outside the records. False, after telling the reader, if it failed. */
+  undoSideEffect?: () => Promise<boolean>;
 }
 
 /** Saves a planned undo, and tells the reader how it went. False if it stopped early. */
@@ -42,24 +44,24 @@ export async function undo(
   options?: UndoOptions,
 ): Promise<boolean> {
   const replica = activeReplica();
-  if (!replica) return false;
+  if (!replica || (await options?.undoSideEffect?.()) === false) return false;
   await replica.idle();
   return applyUndo(await runTask(planUndo(replica.library, revisions)), options);
 }
 
 /**
  * Says what was done, with a button that undoes it. Says nothing if nothing changed. An action with
- * an effect outside the records gives an `undoneMessage` that names it.
+ * an effect outside the records gives `undoSideEffect`, or else an `undoneMessage` that names it.
  */
 export function offerUndo(
   message: string,
   revisions: readonly Revision[],
-  undoneMessage?: string,
+  options: UndoOptions = {},
 ): void {
-  if (revisions.length === 0) return;
+  if (revisions.length === 0 && !options.undoSideEffect) return;
   const action = {
     label: i18n.t('common:undo'),
-    onPress: () => void undo(revisions, { undoneMessage }),
+    onPress: () => void undo(revisions, options),
   };
   showToast(message, { tone: 'success', action });
 }

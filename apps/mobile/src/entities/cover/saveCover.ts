@@ -3,7 +3,7 @@ import type { Revision } from '@rafta/logic/undo';
 import type { Fields } from '@rafta/types';
 import { save } from '@/state/save';
 import { showError } from '@/state/showError';
-import { dropWaitingCover, queueCover } from './waitingCovers';
+import { dropWaitingCover, queueCover, readWaitingCover } from './waitingCovers';
 
 export const NO_COVER: Pick<Fields<'book'>, 'coverUrl' | 'coverColor'> = {
   coverUrl: null,
@@ -13,6 +13,22 @@ export const NO_COVER: Pick<Fields<'book'>, 'coverUrl' | 'coverColor'> = {
 /** What a form holds: a new photo's file, null for no cover, or undefined for no change. */
 export type CoverChoice = string | null | undefined;
 
+async function setWaitingCover(id: string, picture: Uint8Array | string | null, revisions?: Revision[]): Promise<boolean> {
+  try {
+    await (picture === null ? dropWaitingCover(id) : queueCover(id, picture, revisions));
+    return true;
+  } catch {
+    showError({ code: 'save_failed' });
+    return false;
+  }
+}
+
+/** Call before `saveCover`. Gives what puts the book's unsent picture, or its lack of one, back. */
+export async function prepareCoverUndo(bookId: string): Promise<() => Promise<boolean>> {
+  const earlier = await readWaitingCover(bookId);
+  return () => setWaitingCover(bookId, earlier);
+}
+
 /** False, after telling the reader, if it could not be saved. */
 export async function saveCover(
   bookId: string,
@@ -20,12 +36,7 @@ export async function saveCover(
   revisions?: Revision[],
 ): Promise<boolean> {
   if (choice === undefined) return true;
-  try {
-    await (choice === null ? dropWaitingCover(bookId) : queueCover(bookId, choice));
-  } catch {
-    showError({ code: 'save_failed' });
-    return false;
-  }
+  if (!(await setWaitingCover(bookId, choice, revisions))) return false;
   return (
     choice !== null || save(() => [{ entity: 'book', entityId: bookId, set: NO_COVER }], revisions)
   );

@@ -64,7 +64,7 @@ async function upload(
     await Image.prefetch(onOurServer(coverUrl), 'disk');
     const attach = (library: Library): Edit[] =>
       isLatest() ? attachPicture(library, id, { coverUrl, coverColor }) : [];
-    if (signal.aborted || !(await save(attach))) return;
+    if (signal.aborted || !(await save(attach, waiting.revisions))) return;
   } catch (error) {
     if (!isPermanentFailure(error)) throw error;
     const title = bookOfPicture(id)?.title;

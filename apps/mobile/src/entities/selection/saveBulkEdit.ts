@@ -52,7 +52,7 @@ export async function saveBulkEdit(
     count > 0 && i18n.t(`selection:done.${outcome}`, { count }),
     skipped > 0 && i18n.t('selection:done.leftOut', { count: skipped }),
   ]);
-  if (count > 0) offerUndo(parts.join(', '), revisions, undoneMessage);
+  if (count > 0) offerUndo(parts.join(', '), revisions, { undoneMessage });
   else if (isWhole) showToast(parts[0] ?? i18n.t('selection:done.nothing'));
   return isWhole;
 }

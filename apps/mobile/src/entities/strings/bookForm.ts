@@ -1,6 +1,5 @@
 export const en = {
   editTitle: 'Edit book',
-  photoStays: 'Undone, except for the new cover photo.',
   field: {
     title: 'Title',
     authors: 'Authors',
@@ -97,7 +96,6 @@ export const en = {
 
 export const tr: typeof en = {
   editTitle: 'Kitabı düzenle',
-  photoStays: 'Yeni kapak fotoğrafı dışındakiler geri alındı.',
   field: {
     title: 'Kitap adı',
     authors: 'Yazarlar',

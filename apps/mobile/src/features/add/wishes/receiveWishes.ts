@@ -18,7 +18,7 @@ import { onAbort } from '@/lib/abort';
 import { queueRows, startRequestQueue } from '@/state/requestQueue';
 import { currentLibrary, onRowUpdates } from '@/state/records';
 import { save } from '@/state/save';
-import { showToast } from '@/state/toasts';
+import { saveWithUndo } from '@/state/undo';
 import { sourceIsDown } from '../laterDetails';
 import { keepSharedMarkup, shopPageReader } from '../shopPage';
 
@@ -27,9 +27,7 @@ export async function saveShare(share: Shared, first?: (edit: Edit) => unknown):
   const edit = wishFromShare(currentLibrary(), share);
   if (!edit) return true;
   await first?.(edit);
-  const saved = await save(() => [edit]);
-  if (saved) showToast(i18n.t('wishes:saved'), { tone: 'success' });
-  return saved;
+  return saveWithUndo(i18n.t('wishes:saved'), () => [edit]);
 }
 
 /** Asks the catalogues, once after each start, for the covers and authors that wishes lack. */

@@ -12,7 +12,7 @@ import { useNavigation } from '@/lib/navigation';
 import { save } from '@/state/save';
 import { offerUndo } from '@/state/undo';
 import { CoverField } from '@/entities/cover/CoverField';
-import { saveCover, type CoverChoice } from '@/entities/cover/saveCover';
+import { prepareCoverUndo, saveCover, type CoverChoice } from '@/entities/cover/saveCover';
 import { useDiscardGuard } from '@/components/sheets/useDiscardGuard';
 import { BookFields, CopyFields } from '@/entities/book/form/BookFields';
 import { useBookForm } from '@/entities/book/form/useBookForm';
@@ -29,10 +29,10 @@ export function BookEditor({ book, only }: { book: Book; only?: 'copy' }): React
   const leave = useDiscardGuard(isDirty || cover !== undefined);
   const submit = form.handleSubmit(async (details) => {
     const revisions: Revision[] = [];
+    const undoSideEffect = cover === undefined ? undefined : await prepareCoverUndo(book.id);
     const saved = await save((library) => editBook(library, book.id, opened, details), revisions);
     if (!saved || !(await saveCover(book.id, cover, revisions))) return;
-    // A new photo is a file on its way to the server, which no edit can call back.
-    offerUndo(t('common:edited'), revisions, cover ? t('photoStays') : undefined);
+    offerUndo(t('common:edited'), revisions, { undoSideEffect });
     leave(navigation.goBack);
   });
   return (

@@ -7,6 +7,7 @@ import {
   type ReadingTimer,
   type TimerEnd,
 } from '@rafta/logic/reading';
+import type { Revision } from '@rafta/logic/undo';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
@@ -31,6 +32,7 @@ import {
 } from '@/state/timer';
 import { showToast } from '@/state/toasts';
 import { currentToday } from '@/state/today';
+import { offerUndo } from '@/state/undo';
 
 /** How a book that was finished or given up is taken up again, and from which page. */
 type Reopening = Pick<ReadingTimer, 'reopens'> & { currentPage: number };
@@ -103,16 +105,18 @@ export async function saveTimer(stopping: Stopping, end: TimerEnd): Promise<void
   const { endsAt } = currentEntitlement();
   const isLocked = currentLocks()(timer.bookId);
   const moment = { now: Date.now(), zone: today.zone, lockedSince: isLocked ? endsAt : null };
-  if (!(await save((library) => endTimer(library, timer, end, moment)))) return;
+  const revisions: Revision[] = [];
+  if (!(await save((library) => endTimer(library, timer, end, moment), revisions))) return;
 
   await leaveTimer(stopping);
   if (!isTimerSaved(currentLibrary(), timer)) return void showToast(i18n.t('timer:end.tooShort'));
   const time = formatTimeSpent(end.minutes === null ? seconds : end.minutes * 60);
   haptics.success();
-  showToast(i18n.t(!wasMet && isMet() ? 'timer:end.savedAndMet' : 'timer:end.saved', { time }), {
-    tone: 'success',
-  });
-  if (!isLocked) offerToFinish(timer.bookId);
+  const message = i18n.t(!wasMet && isMet() ? 'timer:end.savedAndMet' : 'timer:end.saved', { time });
+  // A locked book takes the timer that was running, but no edit that would undo it.
+  if (isLocked) return showToast(message, { tone: 'success' });
+  offerUndo(message, revisions);
+  offerToFinish(timer.bookId);
 }
 
 /** Starts a book's timer, unless it is running already, and shows it. */
