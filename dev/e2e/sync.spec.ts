@@ -22,7 +22,7 @@ test('a change that the server refuses is listed until it is discarded', async (
 
   await reader.seed([{ entity: 'book', entityId: bookId, delete: true }]);
   await device.goOnline();
-  await expect(page.getByText('This has already been deleted.').first()).toBeVisible();
+  await expect(page.getByText('has already been deleted.').first()).toBeVisible();
   await page.reload();
   await button(page, 'Discard all').tap();
   await button(page.getByRole('dialog'), 'Discard').tap();

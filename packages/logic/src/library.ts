@@ -33,3 +33,7 @@ export function trash(library: Library, entity: Entity, id: string, alsoSet?: Fi
   const edit = trashEdit(library.model, library, record, new Date().toISOString());
   return [{ ...edit, set: { ...edit.set, ...alsoSet } } as Edit];
 }
+
+/** For what goes as part of another action, and so is not listed in Recently deleted. */
+export const autoTrash = (library: Library, entity: Entity, id: string): Edit[] =>
+  trash(library, entity, id, { autoTrashed: true });

@@ -1,10 +1,11 @@
 import { ENTITIES } from '@rafta/types';
 import { expect, test } from 'vitest';
+import { fulfilWishes } from '../src/collection';
 import { derivedId as id } from '../src/ids';
 import { changeStatus, deleteRead } from '../src/reading';
-import { addBooks, orderedBooks, placeBooks } from '../src/shelving';
+import { addBooks, createBackRow, orderedBooks, placeBooks, trashFurniture } from '../src/shelving';
 import { libraryOf } from '../src/sync';
-import { belongingsOf, daysLeft, purge, restore, trash, trashItems } from '../src/trash';
+import { belongingsOf, countHidden, daysLeft, purge, restore, trash, trashItems } from '../src/trash';
 import { NO_REVIEW, reviewOf, writeReview } from '../src/writing';
 
 const put = (entity, name, set = {}) => ({ entity, entityId: id(name), set });
@@ -69,6 +70,36 @@ test('a restored shelf gets back the books not shelved since, in order', () => {
     'DEB',
     'xy',
   ]);
+});
+
+test('a shelf and its back row are one entry, and return or go together', () => {
+  const library = home();
+  library.edit([...createBackRow(library, id('top'), id('back')), book('F', 'back')]);
+  const before = contentOf(library);
+  library.edit(trashFurniture(library, 'shelf', id('top')));
+  expect(trashItems(library)).toMatchObject([ref('shelf', 'top')]);
+  expect(belongingsOf(library, ref('shelf', 'top'))).toEqual([{ entity: 'book', count: 4 }]);
+  library.edit(restore(library, trashItems(library), 'UTC'));
+  expect(contentOf(library)).toEqual(before);
+
+  // A back row that the reader deleted first is an entry of its own.
+  for (const name of ['back', 'top']) library.edit(trashFurniture(library, 'shelf', id(name)));
+  library.edit(restore(library, [ref('shelf', 'top')], 'UTC'));
+  expect(trashItems(library)).toMatchObject([ref('shelf', 'back')]);
+
+  library.edit(restore(library, trashItems(library), 'UTC'));
+  library.edit(trashFurniture(library, 'shelf', id('top')));
+  emptyTrash(library);
+  expect([library.hiddenRows('shelf'), titlesOn(library, null)]).toEqual([[], 'xyABCF']);
+});
+
+test('a bought wish and a start that was taken back are not listed as deleted', () => {
+  const library = libraryOf([book('A'), put('wishItem', 'wish', { isbn: '9789750802942', url: '' })]);
+  library.edit(fulfilWishes(library, { title: 'Huzur', isbn: '9789750802942' }).edits);
+  for (const status of ['reading', 'want'])
+    library.edit(changeStatus(library, id('A'), status, { date: '2027-01-05', zone: 'UTC' }));
+  expect([...library.hiddenRows('wishItem'), ...library.hiddenRows('read')]).toHaveLength(2);
+  expect([trashItems(library), countHidden(library)]).toEqual([[], []]);
 });
 
 test('a note brings back its book; a book brings back neither its shelf nor a deleted note', () => {
@@ -146,14 +177,14 @@ test('trashing one of the five opens the next, and restoring it locks that one a
   expect(library.count('book')).toBe(12);
 });
 
-test('deleting, adding and restoring builds no large library on the free plan', () => {
-  const library = libraryOf();
+test.each([{}, { addedAt: '1999-01-01T00:00:00.000Z' }])('deleting, adding %j and restoring builds no large library on the free plan', (fields) => {
+  const [library, lapsedAt] = [libraryOf(), Date.parse('2020-01-01')];
   for (const title of 'ABCDEFGHIJKL') {
-    library.edit([book(title)], 0);
-    library.edit(trash(library, 'book', id(title)), 0);
+    library.edit([put('book', title, { title, ...fields })], lapsedAt);
+    library.edit(trash(library, 'book', id(title)), lapsedAt);
   }
-  library.edit(restore(library, trashItems(library).slice(0, 10), 'UTC'), 0);
-  expect(() => library.edit(restore(library, trashItems(library), 'UTC'), 0)).toThrow('free plan');
+  library.edit(restore(library, trashItems(library).slice(0, 10), 'UTC'), lapsedAt);
+  expect(() => library.edit(restore(library, trashItems(library), 'UTC'), lapsedAt)).toThrow('free plan');
   library.edit(restore(library, trashItems(library), 'UTC'));
   expect(library.count('book')).toBe(12);
 });

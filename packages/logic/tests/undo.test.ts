@@ -25,7 +25,7 @@ import {
 } from '../src/shelving';
 import { acceptPlan, planSort } from '../src/sorting';
 import { openReplica } from '../src/sync';
-import { trash } from '../src/trash';
+import { trash, trashItems } from '../src/trash';
 import { planUndo, undoEdits } from '../src/undo';
 import { NO_REVIEW, writeReview } from '../src/writing';
 import { finish } from './support/shelved';
@@ -249,4 +249,12 @@ test('undoing a move does not displace a book that was put among its renumbered 
   expect(shelf()).toBe('ABXCYD');
   await undo(move);
   expect(shelf()).toBe('ABCYD');
+});
+
+test('an undone finish is not listed as deleted, but an undone note is', async () => {
+  const { library, save, undo, ids } = await openLibrary();
+  await undo(await save(() => changeStatus(library, ids.A, 'finished', TODAY)));
+  await undo(await save(() => write('note', newId(), { bookId: ids.A, text: 'Not' })));
+  expect(library.hiddenRows('read')).toHaveLength(1);
+  expect(trashItems(library)).toMatchObject([{ entity: 'note' }]);
 });

@@ -19,7 +19,7 @@ export {
   OTHER_FIELDS,
   parseStamp,
 } from './records/stamps';
-export { isLive, isTrashed, TRASH_FIELDS } from './records/trashFields';
+export { isAutoTrashed, isLive, isTrashed, TRASH_FIELDS } from './records/trashFields';
 export type { RecordRef, RecordSource, RecordStore } from './records/types';
 export { Replica, type ReplicaOptions } from './replica/Replica';
 export { restoredRecord } from './replica/restoring';

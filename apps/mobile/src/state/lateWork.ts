@@ -1,4 +1,4 @@
-import { findLateWork, trashItems, type LateWork } from '@rafta/logic/trash';
+import { findLateWork, type LateWork } from '@rafta/logic/trash';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { withAbortSignal } from '@/lib/abort';
@@ -17,7 +17,7 @@ export function LateWorkWatcher(): null {
   const trashVersion = useLibraryValue(() => activeReplica()?.library.trashVersion);
   useEffect(() => {
     if (!loaded || !trashVersion) return undefined;
-    const search = findLateWork(currentLibrary(), trashItems(currentLibrary()));
+    const search = findLateWork(currentLibrary());
     return withAbortSignal((signal) => scheduleTask(search, { signal, onDone: report }));
   }, [loaded, trashVersion]);
   useEffect(() => () => report([]), []);

@@ -85,7 +85,7 @@ test('a deletion with more referrers than one statement holds leaves no referenc
   expect(await storedReferences()).toEqual([]);
 });
 
-test('a bookcase moved into a room that was deleted elsewhere leaves its books Unplaced', async () => {
+test('a bookcase moved into a room that was deleted elsewhere stays, and the move is refused', async () => {
   const [roomId, deletedRoomId, bookcaseId, shelfId] = [newId(), newId(), newId(), newId()];
   await saveAndSync(
     set('room', roomId, { name: 'Salon' }),
@@ -96,6 +96,9 @@ test('a bookcase moved into a room that was deleted elsewhere leaves its books U
   );
   await tablet.save([set('bookcase', bookcaseId, { roomId: deletedRoomId })]);
   await saveAndSync(remove('room', deletedRoomId));
-  expect(phone.library.count('shelf')).toBe(0);
-  expect(phone.library.children('book', null)).toMatchObject([{ id: bookId }]);
+  expect(tablet.replica.queue.refused()).toMatchObject([{ refused: 'record_deleted' }]);
+  for (const { library } of [phone, tablet]) {
+    expect(library.children('bookcase', roomId)).toMatchObject([{ name: 'Ceviz' }]);
+    expect(library.children('book', shelfId)).toMatchObject([{ id: bookId }]);
+  }
 });

@@ -1,5 +1,6 @@
 import { readingLog } from '@rafta/logic/reading';
 import { orderedBooks } from '@rafta/logic/shelving';
+import { listRefusals } from '@rafta/logic/sync';
 import {
   daysLeft,
   dismissLateWork,
@@ -9,6 +10,7 @@ import {
   trash,
   trashItems,
 } from '@rafta/logic/trash';
+import { PEOPLE_LIMITS } from '@rafta/types';
 import { listSharedBooks, share } from '@rafta/types/endpoints/circles';
 import { getStats } from '@rafta/types/endpoints/community';
 import { listBorrowed } from '@rafta/types/endpoints/loans';
@@ -18,6 +20,7 @@ import { SimulatedDevice } from '../../../../dev/harness/simulatedDevice';
 import { learnEditions } from '../../src/server/modules/catalogue/own/learnEditions';
 import { purgeTrash } from '../../src/server/modules/trash/purge';
 import { ownedCopies } from '../../src/server/platform/db/tables/catalogue';
+import { shares } from '../../src/server/platform/db/tables/circles';
 import { trashedRecords } from '../../src/server/platform/db/tables/trash';
 import { DAY } from '../../src/server/platform/services/clock';
 import { circleOf, edit, loanTo, newReader, newReaders, record } from '../people/support';
@@ -32,10 +35,10 @@ const secondsRead = ({ library }) =>
   [...readingLog(library, 'UTC').values()].map((day) => day.seconds);
 
 function lateTexts({ library }) {
-  const search = findLateWork(library, trashItems(library));
+  const search = findLateWork(library);
   let step = search.next();
   while (!step.done) step = search.next();
-  return step.value.flatMap(({ work }) => work.map(({ row }) => row.text));
+  return step.value.flatMap(({ work }) => work.map(({ row }) => row.text ?? row.title));
 }
 
 async function syncInTurn(...devices) {
@@ -212,4 +215,67 @@ test('a trashed book makes room for another, and takes its place back when resto
   await reader.push(restoring(book), edit(book, { year: 1949 }));
   await expect(reader.push(edit(sixth, { year: 2002 }))).rejects.toThrow('book_locked');
   expect(await reader.fieldsOf(book)).toMatchObject({ addedAt, trashedAt: null, year: 1949 });
+});
+
+function furniture() {
+  const room = record('room', { name: 'Salon' });
+  const bookcase = record('bookcase', { roomId: room.entityId, name: 'Köşe' });
+  const shelf = record('shelf', { bookcaseId: bookcase.entityId, label: 'Şiir' });
+  const bookOn = (title) => record('book', { title, shelfId: shelf.entityId });
+  return { room, bookcase, shelf, bookOn };
+}
+const deleting = ({ entity, entityId }) => ({ entity, entityId, delete: true });
+
+test('furniture added to a room that is gone is listed as refused, and its books are kept', async () => {
+  const { a, b } = await twoDevices();
+  const { room, bookcase, shelf, bookOn } = furniture();
+  await a.save([room]);
+  await syncInTurn(a, b);
+  await b.save([deleting(room)]);
+  await b.sync();
+  await a.save([bookcase, shelf]);
+  // The book goes in a later push than its shelf.
+  const unsaved = [bookOn('Emma')];
+  await a.sync([], () => a.save(unsaved.splice(0)));
+  await syncInTurn(a, b);
+
+  const [{ code, groups }] = listRefusals(a.library, a.replica.queue.refused());
+  expect(code).toBe('record_deleted');
+  expect(groups).toMatchObject([[{ verb: 'add', fields: { name: 'Köşe' } }, { verb: 'add', fields: { label: 'Şiir' } }]]);
+  expect(orderedBooks(b.library, null).map(({ title }) => title)).toContain('Emma');
+});
+
+test.each(['room', 'shelf'])('a book shelved in a %s that was deleted elsewhere is pointed out', async (entity) => {
+  const { a, b } = await twoDevices();
+  const { bookOn, ...pieces } = furniture();
+  const earlier = bookOn('Amat');
+  await a.save([...Object.values(pieces), earlier]);
+  await syncInTurn(a, b);
+  await a.save([bookOn('Emma'), edit(earlier, { year: 2005 })]);
+  await b.save(trash(b.library, entity, pieces[entity].entityId));
+  await b.sync();
+  const { trashVersion } = b.library;
+  await syncInTurn(a, b);
+  expect([lateTexts(a), lateTexts(b)]).toEqual([['Emma'], ['Emma']]);
+  expect(b.library.trashVersion).toBeGreaterThan(trashVersion);
+
+  await a.save(dismissLateWork(a.library, trashItems(a.library)[0]));
+  await syncInTurn(a, b);
+  expect(lateTexts(b)).toEqual([]);
+});
+
+test('what is in the trash leaves room among a circle’s shares', async () => {
+  const { server, reader, a, book } = await twoDevices();
+  const { id: circleId } = await circleOf(reader);
+  const { room, bookcase, shelf } = furniture();
+  const many = Array.from({ length: PEOPLE_LIMITS.sharesPerCircle - 1 }, () => record('book', { title: 'Cilt' }));
+  await a.save([room, bookcase, shelf, ...many]);
+  await a.sync();
+  const sharing = ({ entity: kind, entityId: itemId }) => ({ circleId, kind, itemId });
+  const shareOne = (item) => reader.call(share, { params: sharing(item) });
+  await server.context.db.insert(shares).values(many.map((each) => ({ ownerId: reader.id, ...sharing(each) })));
+  await shareOne(shelf);
+  await expect(shareOne(book)).rejects.toMatchObject({ code: 'too_many_shares' });
+  await reader.push(trashing(room));
+  await shareOne(book);
 });

@@ -3,7 +3,7 @@ import { uniqBy } from 'es-toolkit';
 import { wishEdit, type Wish } from '../add';
 import { derivedId, newId } from '../ids';
 import { normalIsbn } from '../isbn';
-import { trash, type Library } from '../library';
+import { autoTrash, type Library } from '../library';
 import type { NewBook } from '../shelving';
 import { booksNaming, isOwned } from './names';
 import { mayShareAPerson } from './people';
@@ -78,6 +78,6 @@ export function fulfilWishes(library: Library, book: NewBook): { book: NewBook; 
     }));
   return {
     book: wishes.some((wish) => wish.series.length > 0) ? { ...book, series } : book,
-    edits: wishes.flatMap(({ id }) => trash(library, 'wishItem', id)),
+    edits: wishes.flatMap(({ id }) => autoTrash(library, 'wishItem', id)),
   };
 }

@@ -1,7 +1,7 @@
 import { enteredFields, fieldStamp, housekeepingIn, parseStamp } from '@rafta/sync';
 import type { Book, Edit, Fields } from '@rafta/types';
 import { pick } from 'es-toolkit';
-import { trash, type Library } from '../library';
+import { autoTrash, trash, type Library } from '../library';
 import { isOpen, nextRead, readsOf, type History, type Read } from './history';
 import { enteredAt, positionOf } from './position';
 import type { ReadingSession } from './sessionDays';
@@ -79,7 +79,7 @@ export class HistoryEditor implements History {
   removeRead({ id }: Read): void {
     this.reads = this.reads.filter((read) => read.id !== id);
     this.edits = this.edits.filter(({ entityId }) => entityId !== id);
-    this.add(trash(this.library, 'read', id));
+    this.add(autoTrash(this.library, 'read', id));
   }
 
   /** Keeps a page as if it had been typed. One that the reader did type elsewhere wins over it. */

@@ -1,7 +1,7 @@
 import type { Book, BookcaseKind, Edit, Shelf } from '@rafta/types';
 import { sumBy, uniq, uniqBy } from 'es-toolkit';
 import { newId } from '../ids';
-import { trash, type Library } from '../library';
+import { autoTrash, trash, type Library } from '../library';
 import {
   orderedBookcases,
   orderedBooks,
@@ -193,7 +193,7 @@ function withBackRow(library: Library, shelfId: string): string[] {
 /** A shelf takes its back row along. */
 export function trashFurniture(library: Library, entity: Furniture, id: string): Edit[] {
   const ids = entity === 'shelf' ? withBackRow(library, id) : [id];
-  return ids.flatMap((each) => trash(library, entity, each));
+  return ids.flatMap((each) => (each === id ? trash : autoTrash)(library, entity, each));
 }
 
 export function renameFurniture(entity: Furniture, id: string, name: string): Edit[] {

@@ -49,8 +49,11 @@ export function listRefusals(
     const isKnown = creations.has(entityId) || (!change.isNew && library.record(entity, entityId));
     if (!isKnown && refused !== 'unknown_record') creations.set(entityId, change);
   }
-  const fieldsOf = (entity: Entity, id: string): FieldValues | undefined =>
-    library.record(entity, id)?.fields ?? creations.get(id)?.set;
+
+  function fieldsOf(entity: Entity, id: string): FieldValues | undefined {
+    const record = library.record(entity, id);
+    return record && !record.deleted ? record.fields : (creations.get(id)?.set ?? record?.fields);
+  }
 
   function actionOf(change: Change): RefusedAction {
     const fields = fieldsOf(change.entity, change.entityId) ?? {};

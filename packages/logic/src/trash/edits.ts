@@ -13,12 +13,13 @@ import { groupBy, uniq } from 'es-toolkit';
 import type { Library } from '../library';
 import { keepEarnedDays, pageAfterRestoring, saveRead } from '../reading';
 import { byFormerShelf, byPlace, ORDER_STEP } from '../shelving';
+import { withOtherRow } from './backRows';
 import type { RecordRef } from './items';
 
 type Source = RecordSource<Entity>;
 
 const trashedRecords = (source: Source, refs: readonly RecordRef[]): SyncedRecord[] =>
-  refs.flatMap(({ entity, id }) => source.record(entity, id) ?? []).filter(isTrashed);
+  uniq(refs.flatMap(({ entity, id }) => source.record(entity, id) ?? []).filter(isTrashed).flatMap((record) => withOtherRow(source, record)));
 
 const rowsOf = <E extends Entity>(entity: E, records: readonly SyncedRecord[]): Row<E>[] =>
   records

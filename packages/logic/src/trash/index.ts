@@ -1,5 +1,5 @@
 export { restoreEdit } from '@rafta/sync';
-export { trash } from '../library';
+export { autoTrash, trash } from '../library';
 export * from './describe';
 export * from './edits';
 export * from './items';

@@ -1,10 +1,11 @@
-import { isTrashed, ownersOf, type Hidden } from '@rafta/sync';
+import { isAutoTrashed, isTrashed, ownersOf, type Hidden } from '@rafta/sync';
 import { LIMITS, type Entity, type FieldValues, type Row } from '@rafta/types';
 import { clamp } from 'es-toolkit';
 import { DAY_MS } from '../dates';
 import type { Library } from '../library';
 import { compareKeys, fold, foldedWords } from '../text';
 import { reviewOf } from '../writing';
+import { trashedFrontOf } from './backRows';
 
 /**
  * The kinds that Recently deleted lists and that expire. The others hold nothing to recover: once
@@ -48,14 +49,25 @@ export function trashItemOf(library: Library, { entity, id }: RecordRef): TrashI
   return row && ({ entity, id, row } as TrashItem);
 }
 
-/** What readers deleted, owners before what belongs to them. It leaves out what only went along. */
-export const trashItems = (library: Library): TrashItem[] =>
+/** Every record that is itself in the trash, owners before what belongs to them. */
+export const allTrashed = (library: Library): TrashItem[] =>
   TRASH_ENTITIES.flatMap((entity) =>
     library
       .hiddenRows(entity)
       .filter((row) => row.trashedAt !== null)
       .map((row) => ({ entity, id: row.id, row }) as TrashItem),
   );
+
+/** A back row whose shelf has left the trash without it is listed by itself. */
+export function isUnlisted(library: Library, { entity, id }: RecordRef): boolean {
+  const record = library.record(entity, id);
+  if (!record || !isAutoTrashed(record)) return false;
+  return entity !== 'shelf' || trashedFrontOf(library, record) !== undefined;
+}
+
+/** What readers deleted, in the same order. It leaves out what only went along. */
+export const trashItems = (library: Library): TrashItem[] =>
+  allTrashed(library).filter((item) => !isUnlisted(library, item));
 
 export const latestDeletedFirst = (items: readonly TrashItem[]): TrashItem[] =>
   items.slice().sort((a, b) => compareKeys(b.row.trashedAt ?? '', a.row.trashedAt ?? ''));

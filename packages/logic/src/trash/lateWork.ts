@@ -1,25 +1,29 @@
 import { seenChanges, unseenWork } from '@rafta/sync';
-import type { Edit } from '@rafta/types';
+import type { Edit, SyncedRecord } from '@rafta/types';
 import type { Library } from '../library';
-import { trashItemOf, type RecordRef, type TrashItem } from './items';
+import { allTrashed, isTrashEntity, type RecordRef, type RowOfKind, type TrashItem } from './items';
 
 /** A deleted item that holds work which the deleting device had not seen. */
 export interface LateWork {
   item: TrashItem;
-  /** What was written or edited, which may be the item itself. */
-  work: TrashItem[];
+  /** What was written, edited or shelved, which may be the item itself. */
+  work: RowOfKind[];
+}
+
+function rowsOf(library: Library, { entity, id }: SyncedRecord): RowOfKind[] {
+  const row = library.hiddenRow(entity, id) ?? library.row(entity, id);
+  return row && isTrashEntity(entity) ? [{ entity, row } as RowOfKind] : [];
 }
 
 /** Yields after each item, since a trash may hold a whole import. */
 export function* findLateWork(
   library: Library,
-  items: readonly TrashItem[],
 ): Generator<void, LateWork[]> {
   const found: LateWork[] = [];
-  for (const item of items) {
+  for (const item of allTrashed(library)) {
     const trashed = library.record(item.entity, item.id);
     const unseen = trashed ? unseenWork(library.model, library, trashed) : [];
-    const work = unseen.flatMap(({ record }) => trashItemOf(library, record) ?? []);
+    const work = unseen.flatMap(({ record }) => rowsOf(library, record));
     if (work.length > 0) found.push({ item, work });
     yield;
   }

@@ -27,6 +27,7 @@ export const planUndo = (
   engine.planUndo(library, revisions, {
     at: new Date().toISOString(),
     isInUse: ({ id }) => idsInUse?.has(id) ?? false,
+    isIncidental: ({ entity }) => entity === 'read',
     staysWith: (record) => staysWith(library, record),
   });
 

@@ -1,5 +1,6 @@
 import { targetId, type Model } from '../records/model';
 import { Refusal, type RefusalCode } from '../records/Refusal';
+import { OTHER_FIELDS, stampOf, START_OF_TIME } from '../records/stamps';
 import { TRASH_FIELDS } from '../records/trashFields';
 import type { Change, RecordSource, RecordStore } from '../records/types';
 import { applyChange } from './applyChange';
@@ -25,7 +26,7 @@ const UNKNOWN_REFERENCE = new Refusal(
 );
 
 /** Why a well-formed change does not fit the records as they stand, if it doesn't. */
-export function checkChange<E extends string>(
+function checkChange<E extends string>(
   model: Model<E>,
   source: RecordSource<E>,
   change: Change<E>,
@@ -47,9 +48,20 @@ export function checkChange<E extends string>(
     if (id === null || entered?.[field] === id) continue;
     const target = source.record(entity, id);
     if (!target) return UNKNOWN_REFERENCE;
-    if (target.deleted && refuseIfDeleted) return DELETED;
+    if (target.deleted && refuseIfDeleted && fields[field] === id) return DELETED;
   }
   return null;
+}
+
+/**
+ * A record that is refused for its deleted owner counts as deleted too, so that what only refers to it
+ * is detached and not refused. The tombstone predates the change, which may still be retried.
+ */
+function markNeverCreated<E extends string>(model: Model<E>, store: RecordStore<E>, change: Change<E>): void {
+  const { entity, entityId: id } = change;
+  if (store.record(entity, id) || model.kinds[entity].referencedBy.length === 0) return;
+  const stamp = stampOf({ id: change.id, at: START_OF_TIME });
+  store.put({ entity, id, deleted: true, fields: {}, stamps: { [OTHER_FIELDS]: stamp } });
 }
 
 /** Applies a change if the records and every policy allow it; otherwise says why not. */
@@ -67,6 +79,7 @@ export function admitChange<E extends string, Code extends string>(
 
   let refusal: Refusal<Code | RefusalCode> | null = checkChange(model, store, change);
   for (const policy of policies) refusal ??= policy.check?.(store, change) ?? null;
+  if (refusal === DELETED) markNeverCreated(model, store, change);
   if (refusal) return refusal;
 
   for (const policy of policies) policy.onAdmit?.(store, change);

@@ -1,10 +1,8 @@
 // Housekeeping extends the stamp of the edit that it follows: `at/id/round/ownAt/ownId`. So it
 // sorts after that edit and before every later one, whatever the clocks and the order of arrival.
-import { editIdOf, parseStamp, stampOf } from '../records/stamps';
+import { editIdOf, parseStamp, stampOf, START_OF_TIME } from '../records/stamps';
 import type { Change } from '../records/types';
 
-/** Stands for the edit's time where a field held only its default. */
-const START_OF_TIME = new Date(0).toISOString();
 const ROUND_DIGITS = 6;
 const PRIORITY_ROUNDS = 100;
 

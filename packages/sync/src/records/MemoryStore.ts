@@ -80,7 +80,7 @@ export class MemoryStore<Rows extends RowTypes>
     return this.tables[entity].version;
   }
 
-  /** Rises whenever a record enters or leaves the trash, or changes while it is hidden. */
+  /** Rises whenever a record enters or leaves the trash, or changes while it is hidden or detached. */
   get trashVersion(): number {
     return sumBy(this.model.entities, (entity) => this.tables[entity].trashVersion);
   }

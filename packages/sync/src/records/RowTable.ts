@@ -46,7 +46,7 @@ export class RowTable<E extends string, Row extends FieldValues> {
   readonly hidden = new RowGroup<Row & { trashedAt: string | null }>();
   /** Rises whenever a row or a hidden record changes. */
   version = 0;
-  /** Rises only for hidden records. */
+  /** Rises only for hidden records, and those that refer to one. */
   trashVersion = 0;
   private readonly byTarget = new Map<string | null, RowGroup<Row>>();
   /** What `byTarget` lacks: the ids of hidden and detached rows, by their records' targets. */
@@ -138,6 +138,7 @@ export class RowTable<E extends string, Row extends FieldValues> {
 
   private mask({ id, fields }: SyncedRecord<E>): void {
     for (const target of targetIds(this.kind, fields)) {
+      this.trashVersion += 1;
       this.maskedByTarget.set(
         target,
         (this.maskedByTarget.get(target) ?? new Set<string>()).add(id),
@@ -148,7 +149,9 @@ export class RowTable<E extends string, Row extends FieldValues> {
   private unmask({ id, fields }: SyncedRecord<E>): void {
     for (const target of targetIds(this.kind, fields)) {
       const ids = this.maskedByTarget.get(target);
-      if (ids?.delete(id) && ids.size === 0) this.maskedByTarget.delete(target);
+      if (!ids?.delete(id)) continue;
+      this.trashVersion += 1;
+      if (ids.size === 0) this.maskedByTarget.delete(target);
     }
   }
 

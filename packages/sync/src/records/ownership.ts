@@ -44,6 +44,23 @@ export function contentsOf<E extends string>(
   return [...found].slice(1);
 }
 
+/** What only refers to these records, and so shows an empty `field` while they are hidden. */
+export const detachedBy = <E extends string>(
+  model: Model<E>,
+  source: RecordSource<E>,
+  targets: readonly SyncedRecord<E>[],
+): { record: SyncedRecord<E>; field: string }[] =>
+  targets.flatMap(({ entity: target, id }) =>
+    model.kinds[target].referencedBy
+      .filter(({ reference }) => reference.onDelete === 'detach')
+      .flatMap(({ entity, reference: { field } }) =>
+        source
+          .referrers(entity, id)
+          .filter(({ fields }) => fields[field] === id)
+          .map((record) => ({ record, field })),
+      ),
+  );
+
 /** Whether the record, or one that it belongs to, is in the trash. */
 export const isHidden = <E extends string>(
   model: Model<E>,

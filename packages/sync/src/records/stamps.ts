@@ -3,6 +3,8 @@ import type { Change, SyncedRecord } from './types';
 /** The stamp of a field that only holds its default, which any change outranks. */
 export const NEVER_SET = '';
 export const OTHER_FIELDS = '*';
+/** Stands for an edit's time where there was no edit. */
+export const START_OF_TIME = new Date(0).toISOString();
 const MARK_LENGTH = 6;
 
 /** Stamps compare as text: the later instant wins, then the greater change id. */

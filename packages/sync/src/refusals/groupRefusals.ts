@@ -17,11 +17,15 @@ export const MISSING_RECORD_CODES: readonly string[] = ['unknown_record', 'unkno
 function missingIds<E extends string>(
   { change, refused }: Refused<E>,
   source: RecordSource<E> | undefined,
+  neverCreated: ReadonlySet<unknown>,
 ): unknown[] {
   // Any value may be the reference, so this also serves kinds that only a newer version knows.
-  if (refused === 'unknown_reference') return Object.values(change.set ?? {});
+  const values = Object.values(change.set ?? {});
+  if (refused === 'unknown_reference') return values;
+  const deleted = refused === 'record_deleted' ? [change.entityId, ...values] : [];
   const isMissing = source && !source.record(change.entity, change.entityId);
-  return refused === 'unknown_record' || isMissing ? [change.entityId] : [];
+  const own = refused === 'unknown_record' || isMissing ? [change.entityId] : [];
+  return [...own, ...deleted.filter((id) => neverCreated.has(id))];
 }
 
 /**
@@ -34,12 +38,14 @@ export function groupRefusals<E extends string>(
 ): RefusalGroup<E>[] {
   const groups: RefusalGroup<E>[] = [];
   const byRecordId = new Map<unknown, RefusalGroup<E>>();
+  const neverCreated = new Set<unknown>();
   for (const entry of entries) {
     const { change, refused: code } = entry;
-    let group = byRecordId.get(missingIds(entry, source).find((id) => byRecordId.has(id)));
+    let group = byRecordId.get(missingIds(entry, source, neverCreated).find((id) => byRecordId.has(id)));
     if (group) group.changes.push(change);
     else groups.push((group = { code, changes: [change] }));
     if (!byRecordId.has(change.entityId)) byRecordId.set(change.entityId, group);
+    if (change.isNew) neverCreated.add(change.entityId);
   }
   return groups;
 }

@@ -1,5 +1,4 @@
-import { checkChange, type AdmissionPolicy } from '../merge/admitChange';
-import { applyChange } from '../merge/applyChange';
+import { admitChange, type AdmissionPolicy } from '../merge/admitChange';
 import { prepareEdits } from '../merge/prepareEdits';
 import type { EntityOf, MemoryStore, RowTypes, RowUpdate } from '../records/MemoryStore';
 import { targetId, type Model } from '../records/model';
@@ -341,7 +340,7 @@ export class Replica<Rows extends RowTypes, Library extends MemoryStore<Rows>> {
       if (!this.loaded.has(change.entity)) continue;
       const record = restoredRecord(change);
       if (record) overlay.put(record);
-      else if (!checkChange(this.model, overlay, change)) applyChange(this.model, overlay, change);
+      else admitChange(this.model, overlay, change, []);
     }
     this.overlaid = overlay.writes;
     return this.library.merge(new Map([...restored.writes, ...overlay.writes]).values());

@@ -3,28 +3,33 @@ import type { AdmissionPolicy } from '../merge/admitChange';
 import type { Model } from '../records/model';
 import { fieldStamp, markOf, stampOf } from '../records/stamps';
 import { isLive, isTrashed, TRASH_FIELDS } from '../records/trashFields';
-import type { Change, Edit, RecordSource, SyncedRecord } from '../records/types';
+import type { Change, Edit, FieldValues, RecordSource, SyncedRecord } from '../records/types';
 import { contentsOf } from '../records/ownership';
 import { seenChanges } from './unseenWork';
 
 /** As many as fit in `base`. Hashing them would slow the emptying of a large trash. */
 const MAX_UNHASHED_MARKS = 12;
 
+/** Few records ever need the field, so it is written only where it changes. */
+const autoTrashedField = ({ fields }: SyncedRecord<string>, autoTrashed: boolean): FieldValues =>
+  autoTrashed === Boolean(fields.autoTrashed) ? {} : { autoTrashed };
+
 export const trashEdit = <E extends string>(
   model: Model<E>,
   source: RecordSource<E>,
   record: SyncedRecord<E>,
   at: string,
+  { auto = false } = {},
 ): Edit<E> => ({
   entity: record.entity,
   entityId: record.id,
-  set: { trashedAt: at, seenAtTrash: seenChanges(model, source, record) },
+  set: { trashedAt: at, seenAtTrash: seenChanges(model, source, record), ...autoTrashedField(record, auto) },
 });
 
-export const restoreEdit = <E extends string>({ entity, id }: SyncedRecord<E>): Edit<E> => ({
-  entity,
-  entityId: id,
-  set: { trashedAt: null, seenAtTrash: null },
+export const restoreEdit = <E extends string>(record: SyncedRecord<E>): Edit<E> => ({
+  entity: record.entity,
+  entityId: record.id,
+  set: { trashedAt: null, seenAtTrash: null, ...autoTrashedField(record, false) },
 });
 
 /** What `isLive` will say of the record once the change has merged. */

@@ -1,9 +1,9 @@
 import { compact, difference, uniq } from 'es-toolkit';
 import type { Model } from '../records/model';
 import { fieldStamp, markOf } from '../records/stamps';
-import { TRASH_FIELDS } from '../records/trashFields';
+import { isLive, TRASH_FIELDS } from '../records/trashFields';
 import type { RecordSource, SyncedRecord } from '../records/types';
-import { contentsOf } from '../records/ownership';
+import { contentsOf, detachedBy } from '../records/ownership';
 
 // Clocks cannot tell whether a device had seen a change when it deleted something. So a trashed
 // record lists the changes that it held on that device, each by the end of its id.
@@ -12,15 +12,17 @@ const SEPARATOR = ' ';
 /** Keeps `seenAtTrash` within 50,000 characters. */
 const MAX_MARKS = 7000;
 
-/** The value of `seenAtTrash` for a record and its contents as they stand. */
+/** The value of `seenAtTrash` for a record, its contents and the references to them. */
 export function seenChanges<E extends string>(
   model: Model<E>,
   source: RecordSource<E>,
   record: SyncedRecord<E>,
 ): string | null {
-  const stamps = [record, ...contentsOf(model, source, record)].flatMap((each) =>
-    Object.values(each.stamps),
-  );
+  const hidden = [record, ...contentsOf(model, source, record)];
+  const stamps = [
+    ...hidden.flatMap((each) => Object.values(each.stamps)),
+    ...detachedBy(model, source, hidden).map((each) => fieldStamp(each.record, each.field)),
+  ];
   const marks = compact(uniq(stamps.map(markOf)));
   return marks.length > MAX_MARKS ? null : marks.join(SEPARATOR);
 }
@@ -35,7 +37,7 @@ export interface UnseenWork<E extends string> {
   fields: string[];
 }
 
-/** What a trashed record holds that the device which trashed it had not seen. */
+/** What has been written in a trashed record, or put on it, unseen by the device that trashed it. */
 export function unseenWork<E extends string>(
   model: Model<E>,
   source: RecordSource<E>,
@@ -47,7 +49,11 @@ export function unseenWork<E extends string>(
   const seen = new Set(['', ...seenAtTrash.split(SEPARATOR), ...ownMarks]);
   const isUnseen = (stamp: string): boolean => !seen.has(markOf(stamp));
 
-  return [trashed, ...contentsOf(model, source, trashed)]
+  const hidden = [trashed, ...contentsOf(model, source, trashed)];
+  const attached = detachedBy(model, source, hidden)
+    .filter(({ record, field }) => isLive(record) && isUnseen(fieldStamp(record, field)))
+    .map(({ record, field }) => ({ record, fields: [field] }));
+  return hidden
     .filter((record) => Object.values(record.stamps).some(isUnseen))
     .map((record) => ({
       record,
@@ -55,5 +61,6 @@ export function unseenWork<E extends string>(
         isUnseen(fieldStamp(record, field)),
       ),
     }))
-    .filter(({ fields }) => fields.length > 0);
+    .filter(({ fields }) => fields.length > 0)
+    .concat(attached);
 }

@@ -18,6 +18,8 @@ export interface UndoOptions<E extends string> {
   at: string;
   /** Whether something outside the records, such as a file, needs this created record. */
   isInUse?: (record: SyncedRecord<E>) => boolean;
+  /** Whether a created record only came with the action, and holds nothing to recover. */
+  isIncidental?: (record: SyncedRecord<E>) => boolean;
   /** What stays with a created record that stays, besides those that it refers to. */
   staysWith?: (record: SyncedRecord<E>) => RecordRef<E>[];
 }
@@ -110,7 +112,9 @@ class UndoPlanner<Rows extends RowTypes> {
   trashIfOutermost(record: SyncedRecord<EntityOf<Rows>>): void {
     const { store } = this;
     if (ownersOf(store.model, store, record).some((owner) => this.going.has(keyOf(owner)))) return;
-    this.removals.push({ edit: trashEdit(store.model, store, record, this.options.at), record });
+    const { at, isIncidental } = this.options;
+    const edit = trashEdit(store.model, store, record, at, { auto: isIncidental?.(record) });
+    this.removals.push({ edit, record });
   }
 
   private keep(name: RecordRef<EntityOf<Rows>>): void {

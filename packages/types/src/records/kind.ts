@@ -6,6 +6,8 @@ const TRASH_SHAPE = {
   trashedAt: instant.nullable().optional(),
   /** The changes in the record and its contents that the deleting device had seen. */
   seenAtTrash: text(50_000).nullable().optional(),
+  /** The reader did not delete it: it went as part of another action. */
+  autoTrashed: z.boolean().nullable().optional(),
 };
 type Trashable<Shape extends z.ZodRawShape> = Shape & typeof TRASH_SHAPE;
 
@@ -53,4 +55,4 @@ export const OF_BOOK: Reference<'book'> = {
   onDelete: 'cascade',
   refuseIfDeleted: true,
 };
-export const IN_ROOM: Reference<'room'> = { field: 'roomId', entity: 'room', onDelete: 'cascade' };
+export const IN_ROOM: Reference<'room'> = { field: 'roomId', entity: 'room', onDelete: 'cascade', refuseIfDeleted: true };

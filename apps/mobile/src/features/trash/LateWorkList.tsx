@@ -41,20 +41,21 @@ function LateWorkCard({ item, work }: LateWork): ReactElement {
   const { titleOf, placeOf } = useItemText();
   const restore = useRestore();
   const more = work.length - MAX_LINES_PER_CARD;
+  const hasShelvedBooks = item.entity !== 'book' && work.some(({ entity }) => entity === 'book');
   return (
     <Card>
       <Text variant="heading">{'text' in item.row ? placeOf(item) : titleOf(item)}</Text>
       {work.slice(0, MAX_LINES_PER_CARD).map((each) => (
-        <View key={each.id}>
-          <Meta parts={[t(`kind.${each.entity}`), each.id === item.id && t('lateWork.edited')]} />
-          {(each.id !== item.id || 'text' in each.row) && (
+        <View key={each.row.id}>
+          <Meta parts={[t(`kind.${each.entity}`), each.row.id === item.id && t('lateWork.edited')]} />
+          {(each.row.id !== item.id || 'text' in each.row) && (
             <Text numberOfLines={4}>{titleOf(each)}</Text>
           )}
         </View>
       ))}
       {more > 0 && <Meta parts={t('lateWork.more', { count: more })} />}
       <Text variant="small" tone="warning">
-        {t('lateWork.message')}
+        {t(hasShelvedBooks ? 'lateWork.shelved' : 'lateWork.message')}
       </Text>
       <Cluster>
         <Button compact label={t('restore.action')} onPress={() => restore(item)} />

@@ -1,5 +1,5 @@
 import { bookFromWish, type Wish } from '@rafta/logic/add';
-import { trash } from '@rafta/logic/trash';
+import { autoTrash, trash } from '@rafta/logic/trash';
 import BookCheck from 'lucide-react-native/icons/book-check';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -36,7 +36,7 @@ export function WishMenu({
     const bookId = await saveNewBook(
       bookFromWish(bought, title),
       null,
-      trash(currentLibrary(), 'wishItem', bought.id),
+      autoTrash(currentLibrary(), 'wishItem', bought.id),
     );
     if (!bookId) return;
     const { id, url, unread, typed } = bought;

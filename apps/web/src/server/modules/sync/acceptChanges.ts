@@ -135,7 +135,7 @@ export async function acceptChanges(
       if (!refusal && 'id' in step) applied.set(step.id, restoration ? RESTORED : version);
     }
   }
-  if (applied.size === 0) {
+  if (applied.size === 0 && overlay.writes.size === 0) {
     return { refusals, version: library.version, isDetaching: library.detachFrom !== null };
   }
 
