@@ -1,15 +1,18 @@
 import { SYNC_MODEL } from '@rafta/logic/sync';
 import { contentsOf, enteredFields, ownersOf, recordKey } from '@rafta/sync';
-import { groupBy, isEqual } from 'es-toolkit';
+import { groupBy, isEqual, minBy } from 'es-toolkit';
 
 /** Fields that fill themselves, or that a rule among siblings corrects. */
-const DERIVED = /\.(seenAtTrash|updatedAt)$|^loan\.(state|returnedAt)$|^review\.trashedAt$/;
+const DERIVED = /\.(seenAtTrash|autoTrashed|updatedAt)$|^loan\.(state|returnedAt)$|^review\.trashedAt$/;
+
+/** Short texts, of which the later of two simply wins. */
+const NAME_FIELDS = ['name', 'label', 'title', 'borrowerName'];
 
 const keyOf = ({ entity, id, entityId = id }) => recordKey(entity, entityId);
 const withContents = (library, record) => [record, ...contentsOf(library.model, library, record)];
 /** The keys of these records, and the texts in them. */
 const namesIn = (records) =>
-  records.flatMap((record) => [keyOf(record), record.fields.text ?? []].flat());
+  records.flatMap((record) => [keyOf(record), ...['text', ...NAME_FIELDS].flatMap((field) => record.fields[field] || [])]);
 /** The server corrects the time of a deletion, so only the fact is compared. */
 const comparable = (field, value) => (field === 'trashedAt' ? Boolean(value) : value);
 
@@ -54,6 +57,8 @@ export class Intent {
         const saved = {
           ...edit,
           id: change?.id,
+          isNew: change?.isNew,
+          isUndo,
           key: keyOf(edit),
           set,
           covers,
@@ -107,9 +112,13 @@ export class Intent {
       ...Object.values(groupBy(accepted, ({ key }) => key)).flatMap((edits) => {
         const [{ entity, entityId, key }] = edits;
         const record = library.record(entity, entityId);
-        if (record) return [...this.wrongFields(record, edits), ...this.undeleted(library, record)];
+        if (record) {
+          const wrong = this.historiesOf(edits).map((history) => this.wrongFields(record, history));
+          return [...minBy(wrong, ({ length }) => length), ...this.undeleted(library, record)];
+        }
         const isListed = refused.some((change) => keyOf(change) === key);
-        return isListed || this.mayBeGone(key) ? [] : `${key} is gone`;
+        if (isListed) return [];
+        return this.mayBeGone(key) ? this.lostNames(edits) : `${key} is gone`;
       }),
     ];
   }
@@ -162,6 +171,29 @@ export class Intent {
       .map((text) => `"${text}" is lost`);
   }
 
+  /** A name goes with its record only if the reader who emptied that saw it, or it lay 30 days. */
+  private lostNames(edits) {
+    return NAME_FIELDS.flatMap((field) => {
+      const latest = latestOf(edits.filter(({ set }) => field in set));
+      const isExcused = ({ set, isUndo }) =>
+        isUndo || this.givenUp.has(set[field]) || this.expired.has(set[field]);
+      return latest.some(isExcused) ? [] : latest.map(({ set }) => `"${set[field]}" is lost`);
+    });
+  }
+
+  /**
+   * The edits that may have made a record. Where two devices created one under a derived id and one
+   * of those was deleted for good, the other starts afresh.
+   */
+  private historiesOf(edits) {
+    const creations = edits.filter(({ isNew }) => isNew);
+    const [{ key }] = edits;
+    if (creations.length < 2 || !(this.givenUp.has(key) || this.expired.has(key))) return [edits];
+    const builtOn = (edit) => creations.filter((each) => edit === each || edit.knew.has(each)).map(({ id }) => id);
+    const without = (gone) => edits.filter((edit) => !isEqual(builtOn(edit), [gone.id]));
+    return [edits, ...creations.map(without)];
+  }
+
   /** A field holds its uncontested edit, or else one of those that contest it. */
   private wrongFields(record, edits) {
     const names = new Set(edits.flatMap(({ set }) => Object.keys(set)));
@@ -178,11 +210,12 @@ export class Intent {
         if (isHousekeeping && (field !== 'shelfOrder' || shelfId === fields.shelfId))
           allowed.push(set[field]);
       }
+      const target = SYNC_MODEL.kinds[record.entity].references.find((each) => each.field === field && each.onDelete === 'detach');
       const wasDeleted = (id) =>
-        this.ownerKeys(recordKey('shelf', id)).some(
+        this.ownerKeys(recordKey(target.entity, id)).some(
           (key) => this.givenUp.has(key) || this.expired.has(key),
         );
-      if (field === 'shelfId' && allowed.some(wasDeleted)) allowed.push(null);
+      if (target && allowed.some(wasDeleted)) allowed.push(null);
 
       const value = comparable(
         field,

@@ -1,7 +1,9 @@
 import { newId } from '@rafta/logic/ids';
 import { LIFTED_BY_PRO } from '@rafta/logic/plans';
+import { PageChecker } from '@rafta/logic/reading';
 import { devicePolicies, SYNC_MODEL } from '@rafta/logic/sync';
 import { defineModel, RefusedError } from '@rafta/sync';
+import { LIMITS } from '@rafta/types';
 import { recordPurchase } from '@rafta/types/endpoints/purchases';
 import { omit, sortBy } from 'es-toolkit';
 import fc from 'fast-check';
@@ -10,7 +12,7 @@ import { MISHAPS, SimulatedDevice } from '../../../../../dev/harness/simulatedDe
 import { purgeTrash } from '../../../src/server/modules/trash/purge';
 import { backUp } from '../../operation/support';
 import { DAY, Devices, forgetPauses, snapshotOf } from '../support';
-import { ACTIONS } from './actions';
+import { ACTIONS, TODAY } from './actions';
 import { Intent } from './Intent';
 
 const TRIAL_MS = 7 * DAY;
@@ -23,11 +25,12 @@ const weighted = (weights) =>
 const ACTION_NAMES = [
   ...Object.keys(ACTIONS),
   ...weighted({
-    rewrite: 4,
-    trash: 3,
-    restore: 2,
-    empty: 1,
-    undo: 2,
+    rewrite: 5,
+    trash: 5,
+    restore: 3,
+    empty: 2,
+    undo: 3,
+    logSession: 1,
     move: 2,
     describe: 1,
     write: 1,
@@ -74,8 +77,6 @@ export class Story {
   private devices;
   private randomNumbers;
   private words = 0;
-  /** Ids are random, so rows are chosen by when they first appeared. */
-  private ranks = new Map();
   private trialEndsAt;
   private isPro = false;
   private goBack;
@@ -94,7 +95,7 @@ export class Story {
 
   private oneOf = (items) => items[this.randomNumbers.pop() % items.length];
 
-  private anyOf = (rows) => this.oneOf(sortBy(rows, [({ id }) => this.ranks.get(id) ?? Infinity]));
+  private anyOf = (rows) => this.oneOf(sortBy(rows, ['id']));
 
   private get now() {
     return this.server.context.clock.now();
@@ -143,7 +144,11 @@ export class Story {
     for (const device of all) await this.sync(Object.assign(device, { isOffline: false }));
     for (const device of all) while (device.stragglers.length > 0) await this.deliver(device);
     for (const device of all) await this.sync(await this.update(device));
+    await this.devices.sync();
+    for (const device of all) if (await this.checkPages(device)) await this.devices.sync();
     const { library } = await this.devices.agree();
+    // Otherwise the devices would take turns at rewriting a page.
+    for (const device of all) expect(await this.checkPages(device)).toBe(false);
     const refusals = all.flatMap((device) => device.replica.queue.refused());
     this.log.push(...refusals.map((refusal) => JSON.stringify(refusal)));
 
@@ -194,12 +199,11 @@ export class Story {
       rewrites: plan.rewrites,
     });
     const queued = new Set(device.replica.queue.pending().map(({ id }) => id));
-    const hasLapsed = !this.isPro && Date.now() + device.clockError > this.trialEndsAt;
-    const policies = devicePolicies(hasLapsed ? this.trialEndsAt : null);
+    const policies = devicePolicies(this.hasLapsed(device) ? this.trialEndsAt : null);
     const isConfirmed = await device
       .surviving(async () => {
         const revisions = await device.replica.commit(() => edits, policies);
-        if (name !== 'undo' && name !== 'empty') device.revisions = revisions;
+        if (!['undo', 'empty', 'checkPages'].includes(name)) device.revisions = revisions;
       })
       .catch((error) => {
         if (!(error instanceof RefusedError)) throw error;
@@ -208,6 +212,22 @@ export class Story {
     const changes = device.replica.queue.pending().filter(({ id }) => !queued.has(id));
     if (isConfirmed || changes.length > 0) onStored(changes);
     this.log.push(...changes.map((change) => `  ${name} ${JSON.stringify(change)}`));
+  }
+
+  private hasLapsed(device) {
+    return !this.isPro && Date.now() + device.clockError > this.trialEndsAt;
+  }
+
+  /** As the app does after a sync, but with no memory of earlier corrections. True if it wrote any. */
+  private async checkPages(device) {
+    const open = device.library.firstBooks(LIMITS.freeBooks);
+    const plan = new PageChecker().check(device.library, {
+      zone: TODAY.zone,
+      refused: device.replica.queue.refused().map(({ change }) => change),
+      isLocked: (id) => this.hasLapsed(device) && !open.includes(id),
+    });
+    if (plan) await this.save(device, 'checkPages', plan);
+    return plan !== undefined;
   }
 
   act(device, name?) {
@@ -225,6 +245,7 @@ export class Story {
     if (!(await device.sync(mishaps, whileWaiting))) return void this.log.push('  interrupted');
     this.intent.synced(device);
     for (const devices of Object.values(this.unrepaired)) devices.delete(device);
+    await this.checkPages(device);
   }
 
   syncBadly(device) {

@@ -1,17 +1,24 @@
 // What a reader does, through the rules that the screens call. Each action is opened on what its
 // device shows, and gives the plan that saving runs. A sync may come between the two.
+import { chosenRows, DEFAULT_CHOICE, findHeader, importEdits, newImportRun, previewTable } from '@rafta/formats/importing';
+import { atOnce } from '@rafta/formats/files';
 import { editWish, wishFromShare } from '@rafta/logic/add';
 import { bookFormSchema, bookFormValues, editBook } from '@rafta/logic/books';
 import { newId } from '@rafta/logic/ids';
+import { packedRows, packIntoNewBoxes, trashEmptiedBoxes, unpack } from '@rafta/logic/moving';
 import { editLoan, openLoanOf, returnedOn } from '@rafta/logic/people';
-import { changeStatus, saveSession, updatePage } from '@rafta/logic/reading';
+import { changeStatus, deleteRead, deleteSession, dequeue, enqueue, giveUp, moveInQueue, saveSession, updatePage } from '@rafta/logic/reading';
 import {
   addBooks,
+  createBackRow,
   createBookcase,
+  createPileOrBox,
   createRoom,
-  placeBooks,
+ locateRowsIn, moveBookcase, moveFurniture, moveShelf,  placeBooks,
   renameFurniture,
+ swapShelves, trashFurniture,
 } from '@rafta/logic/shelving';
+import { acceptPlan, planSort } from '@rafta/logic/sorting';
 import { purge, restore, trash, trashItems } from '@rafta/logic/trash';
 import { planUndo, undoEdits } from '@rafta/logic/undo';
 import {
@@ -23,7 +30,8 @@ import {
   writeReview,
 } from '@rafta/logic/writing';
 
-const TODAY = { date: '2027-01-05', zone: 'UTC', now: Date.parse('2027-01-05T12:00:00Z') };
+export const TODAY = { date: '2027-01-05', zone: 'UTC', now: Date.parse('2027-01-05T12:00:00Z') };
+const FURNITURE = ['room', 'bookcase', 'shelf'];
 const DELETABLE = 'room bookcase shelf book book book note note quote review loan wishItem'.split(
   ' ',
 );
@@ -31,7 +39,7 @@ const DELETABLE = 'room bookcase shelf book book book note note quote review loa
 /** An older version lists only the kinds that it has. */
 const trashOf = (library) =>
   trashItems({
-    ...library,
+    record: (entity, id) => library.record(entity, id),
     hiddenRows: (entity) => (library.model.kinds[entity] ? library.hiddenRows(entity) : []),
   });
 
@@ -66,8 +74,56 @@ export const ACTIONS = {
       ];
     },
 
-  rename: onRow(['room', 'bookcase', 'shelf'], ({ entity, word }, { id }) => {
+  rename: onRow(FURNITURE, ({ entity, word }, { id }) => {
     return () => renameFurniture(entity, id, word());
+  }),
+
+  addBackRow: onRow(['shelf'], (_, { id }) => (library) => createBackRow(library, id)),
+
+  addPileOrBox: onRow(['room'], ({ word, oneOf }, { id: roomId }) => {
+    const piece = { id: newId(), shelfId: newId(), roomId, kind: oneOf(['pile', 'box']) };
+    return (library) => createPileOrBox(library, { ...piece, name: word() });
+  }),
+
+  moveFurniture: onRow(['shelf'], ({ anyRow, oneOf }, { id, bookcaseId }) => {
+    const [other, room] = [anyRow('shelf'), anyRow('room')];
+    return oneOf([
+      (library) => moveFurniture(library, 'shelf', id, 0),
+      (library) => moveFurniture(library, 'bookcase', bookcaseId, 0),
+      (library) => moveBookcase(library, bookcaseId, room.id),
+      (library) => moveShelf(library, id, other.bookcaseId),
+      (library) => swapShelves(library, id, other.id),
+    ]);
+  }),
+
+  sort: onRow(FURNITURE, ({ library, entity, oneOf }, { id }) => {
+    const by = oneOf(['title', 'color']);
+    const plan = atOnce(planSort(library, { piece: { entity, id }, by }));
+    return () => acceptPlan(plan);
+  }),
+
+  pack: onRow(FURNITURE, ({ entity, word }, { id }) => (library) => {
+    const rows = locateRowsIn(library, { entity, id });
+    return packIntoNewBoxes(library, rows, { booksPerBox: 3, nameOf: word });
+  }),
+
+  unpack: onRow(['room'], (_, { id }) => (library) => {
+    const boxes = locateRowsIn(library, { entity: 'room', id }).filter(({ kind }) => kind === 'box');
+    const rows = packedRows(library, boxes).filter(({ shelfId }) => shelfId);
+    const leaving = rows.flatMap(({ books }) => books);
+    return [...unpack(library, rows), ...trashEmptiedBoxes(library, leaving)];
+  }),
+
+  /** A sheet that completes one of the reader's books, and adds another. */
+  importSheet: onRow(['book'], ({ word, oneOf }, { title }) => (library) => {
+    const table = findHeader([
+      ['Title', 'Year', 'Status', 'Notes'],
+      [title, '1949', oneOf(['', 'reading', 'read']), word()],
+      [word(), '', '', ''],
+    ]);
+    const preview = atOnce(previewTable(library, table, {}));
+    const context = { run: newImportRun(new Date()), sourceKeyAt: preview.sourceKeyAt, today: TODAY.date, words: {} };
+    return [...importEdits(library, chosenRows(preview, DEFAULT_CHOICE), context)].flat();
   }),
 
   add:
@@ -114,6 +170,25 @@ export const ACTIONS = {
     return (library) => saveSession(library, session, null, TODAY);
   }),
 
+  correctSession: onRow(['readingSession'], ({ oneOf }, session) =>
+    oneOf([
+      (library) => saveSession(library, { ...session, toPage: session.toPage + 3 }, null, TODAY),
+      (library) => deleteSession(library, session.id, TODAY.zone),
+    ]),
+  ),
+
+  endRead: onRow(['read'], ({ oneOf }, read) =>
+    oneOf([
+      (library) => giveUp(library, read.bookId, { page: 25 }, TODAY),
+      (library) => deleteRead(library, read),
+    ]),
+  ),
+
+  queue: onRow(['book', 'queuedBook'], ({ entity, oneOf }, { id, bookId }) => (library) => {
+    if (entity === 'book') return enqueue(library, id, TODAY.now);
+    return oneOf([moveInQueue(library, bookId, 0), dequeue(library, bookId)]);
+  }),
+
   lendOrReturn: onRow(['book'], ({ word }, { id: bookId }) => (library) => {
     const loan = openLoanOf(library, bookId);
     if (loan) return [editLoan(loan.id, returnedOn(loan, TODAY.date))];
@@ -148,7 +223,7 @@ export const ACTIONS = {
     },
 
   trash: onRow(DELETABLE, ({ entity }, { id }) => {
-    return (library) => trash(library, entity, id);
+    return (library) => (FURNITURE.includes(entity) ? trashFurniture : trash)(library, entity, id);
   }),
 
   restore({ library, anyOf }) {
@@ -165,10 +240,7 @@ export const ACTIONS = {
     },
 
   undo({ library, revisions }) {
-    const planning = planUndo(library, revisions.splice(0));
-    let step = planning.next();
-    while (!step.done) step = planning.next();
-    const { steps } = step.value;
+    const { steps } = atOnce(planUndo(library, revisions.splice(0)));
     return (now) => undoEdits(now, steps);
   },
 };
