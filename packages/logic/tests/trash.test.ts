@@ -5,7 +5,15 @@ import { derivedId as id } from '../src/ids';
 import { changeStatus, deleteRead } from '../src/reading';
 import { addBooks, createBackRow, orderedBooks, placeBooks, trashFurniture } from '../src/shelving';
 import { libraryOf } from '../src/sync';
-import { belongingsOf, countHidden, daysLeft, purge, restore, trash, trashItems } from '../src/trash';
+import {
+  belongingsOf,
+  countHidden,
+  daysLeft,
+  purge,
+  restore,
+  trash,
+  trashItems,
+} from '../src/trash';
 import { NO_REVIEW, reviewOf, writeReview } from '../src/writing';
 
 const put = (entity, name, set = {}) => ({ entity, entityId: id(name), set });
@@ -94,7 +102,10 @@ test('a shelf and its back row are one entry, and return or go together', () => 
 });
 
 test('a bought wish and a start that was taken back are not listed as deleted', () => {
-  const library = libraryOf([book('A'), put('wishItem', 'wish', { isbn: '9789750802942', url: '' })]);
+  const library = libraryOf([
+    book('A'),
+    put('wishItem', 'wish', { isbn: '9789750802942', url: '' }),
+  ]);
   library.edit(fulfilWishes(library, { title: 'Huzur', isbn: '9789750802942' }).edits);
   for (const status of ['reading', 'want'])
     library.edit(changeStatus(library, id('A'), status, { date: '2027-01-05', zone: 'UTC' }));
@@ -177,14 +188,19 @@ test('trashing one of the five opens the next, and restoring it locks that one a
   expect(library.count('book')).toBe(12);
 });
 
-test.each([{}, { addedAt: '1999-01-01T00:00:00.000Z' }])('deleting, adding %j and restoring builds no large library on the free plan', (fields) => {
-  const [library, lapsedAt] = [libraryOf(), Date.parse('2020-01-01')];
-  for (const title of 'ABCDEFGHIJKL') {
-    library.edit([put('book', title, { title, ...fields })], lapsedAt);
-    library.edit(trash(library, 'book', id(title)), lapsedAt);
-  }
-  library.edit(restore(library, trashItems(library).slice(0, 10), 'UTC'), lapsedAt);
-  expect(() => library.edit(restore(library, trashItems(library), 'UTC'), lapsedAt)).toThrow('free plan');
-  library.edit(restore(library, trashItems(library), 'UTC'));
-  expect(library.count('book')).toBe(12);
-});
+test.each([{}, { addedAt: '1999-01-01T00:00:00.000Z' }])(
+  'deleting, adding %j and restoring builds no large library on the free plan',
+  (fields) => {
+    const [library, lapsedAt] = [libraryOf(), Date.parse('2020-01-01')];
+    for (const title of 'ABCDEFGHIJKL') {
+      library.edit([put('book', title, { title, ...fields })], lapsedAt);
+      library.edit(trash(library, 'book', id(title)), lapsedAt);
+    }
+    library.edit(restore(library, trashItems(library).slice(0, 10), 'UTC'), lapsedAt);
+    expect(() => library.edit(restore(library, trashItems(library), 'UTC'), lapsedAt)).toThrow(
+      'free plan',
+    );
+    library.edit(restore(library, trashItems(library), 'UTC'));
+    expect(library.count('book')).toBe(12);
+  },
+);

@@ -15,15 +15,28 @@ test('two devices that disagree on a page correct it once each', async () => {
   await devices.all[0].save([
     book,
     edit('read', { bookId, finished: true, finishedOn: '2026-05-01' }),
-    edit('read', { bookId, startedOn: '2026-05-02', typedPage: 0, typedAt: '2026-05-01T22:00:00.000Z' }),
-    edit('readingSession', { bookId, startedAt, endedAt: startedAt, seconds: 60, fromPage: 0, toPage: 40 }),
+    edit('read', {
+      bookId,
+      startedOn: '2026-05-02',
+      typedPage: 0,
+      typedAt: '2026-05-01T22:00:00.000Z',
+    }),
+    edit('readingSession', {
+      bookId,
+      startedAt,
+      endedAt: startedAt,
+      seconds: 60,
+      fromPage: 0,
+      toPage: 40,
+    }),
   ]);
 
   const written = [];
   for (const device of Array(4).fill(devices.all).flat()) {
     await device.sync();
     const { library, checker, zone } = device;
-    const edits = checker.check(library, { zone, refused: [], isLocked: () => false })?.(library) ?? [];
+    const edits =
+      checker.check(library, { zone, refused: [], isLocked: () => false })?.(library) ?? [];
     written.push(...edits.map(({ set }) => set));
     await device.save(edits);
     await device.sync();

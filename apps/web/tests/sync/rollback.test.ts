@@ -305,23 +305,29 @@ describe('data that goes back in time unannounced', () => {
     expect((await devices.converge()).library.children('note', book.entityId)).toHaveLength(2);
   });
 
-  test.each([{}, { trashedAt: null }])('keeps deleted a book with %j that was sent back, when another copy comes late', async (set) => {
-    const { devices, phone, tablet } = await twoDevices();
-    const rollBack = await snapshotOf(devices.server);
-    const [lost, stillLost] = books(2, 'Kayıp');
-    await phone.save([change(lost, { ...lost.set, ...set })]);
-    await devices.sync();
-    await tablet.save([stillLost]);
-    await tablet.sync();
-    await rollBack();
-    for (const edits of [[], [remove(lost)], books(1)]) {
-      await phone.save(edits);
-      await phone.sync();
-    }
-    await devices.wait(40);
-    const newcomer = await devices.converge([{ refused: 'record_deleted' }]);
-    expect([lost, stillLost].map((each) => rowOf(newcomer, each)?.title)).toEqual([undefined, 'Kayıp 1']);
-  });
+  test.each([{}, { trashedAt: null }])(
+    'keeps deleted a book with %j that was sent back, when another copy comes late',
+    async (set) => {
+      const { devices, phone, tablet } = await twoDevices();
+      const rollBack = await snapshotOf(devices.server);
+      const [lost, stillLost] = books(2, 'Kayıp');
+      await phone.save([change(lost, { ...lost.set, ...set })]);
+      await devices.sync();
+      await tablet.save([stillLost]);
+      await tablet.sync();
+      await rollBack();
+      for (const edits of [[], [remove(lost)], books(1)]) {
+        await phone.save(edits);
+        await phone.sync();
+      }
+      await devices.wait(40);
+      const newcomer = await devices.converge([{ refused: 'record_deleted' }]);
+      expect([lost, stillLost].map((each) => rowOf(newcomer, each)?.title)).toEqual([
+        undefined,
+        'Kayıp 1',
+      ]);
+    },
+  );
 
   test('loses nothing wherever the device crashes while it repairs', async () => {
     const { devices, phone } = await twoDevices();

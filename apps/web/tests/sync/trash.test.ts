@@ -241,39 +241,51 @@ test('furniture added to a room that is gone is listed as refused, and its books
 
   const [{ code, groups }] = listRefusals(a.library, a.replica.queue.refused());
   expect(code).toBe('record_deleted');
-  expect(groups).toMatchObject([[{ verb: 'add', fields: { name: 'Köşe' } }, { verb: 'add', fields: { label: 'Şiir' } }]]);
+  expect(groups).toMatchObject([
+    [
+      { verb: 'add', fields: { name: 'Köşe' } },
+      { verb: 'add', fields: { label: 'Şiir' } },
+    ],
+  ]);
   expect(orderedBooks(b.library, null).map(({ title }) => title)).toContain('Emma');
 });
 
-test.each(['room', 'shelf'])('a book shelved in a %s that was deleted elsewhere is pointed out', async (entity) => {
-  const { a, b } = await twoDevices();
-  const { bookOn, ...pieces } = furniture();
-  const earlier = bookOn('Amat');
-  await a.save([...Object.values(pieces), earlier]);
-  await syncInTurn(a, b);
-  await a.save([bookOn('Emma'), edit(earlier, { year: 2005 })]);
-  await b.save(trash(b.library, entity, pieces[entity].entityId));
-  await b.sync();
-  const { trashVersion } = b.library;
-  await syncInTurn(a, b);
-  expect([lateTexts(a), lateTexts(b)]).toEqual([['Emma'], ['Emma']]);
-  expect(b.library.trashVersion).toBeGreaterThan(trashVersion);
+test.each(['room', 'shelf'])(
+  'a book shelved in a %s that was deleted elsewhere is pointed out',
+  async (entity) => {
+    const { a, b } = await twoDevices();
+    const { bookOn, ...pieces } = furniture();
+    const earlier = bookOn('Amat');
+    await a.save([...Object.values(pieces), earlier]);
+    await syncInTurn(a, b);
+    await a.save([bookOn('Emma'), edit(earlier, { year: 2005 })]);
+    await b.save(trash(b.library, entity, pieces[entity].entityId));
+    await b.sync();
+    const { trashVersion } = b.library;
+    await syncInTurn(a, b);
+    expect([lateTexts(a), lateTexts(b)]).toEqual([['Emma'], ['Emma']]);
+    expect(b.library.trashVersion).toBeGreaterThan(trashVersion);
 
-  await a.save(dismissLateWork(a.library, trashItems(a.library)[0]));
-  await syncInTurn(a, b);
-  expect(lateTexts(b)).toEqual([]);
-});
+    await a.save(dismissLateWork(a.library, trashItems(a.library)[0]));
+    await syncInTurn(a, b);
+    expect(lateTexts(b)).toEqual([]);
+  },
+);
 
 test('what is in the trash leaves room among a circle’s shares', async () => {
   const { server, reader, a, book } = await twoDevices();
   const { id: circleId } = await circleOf(reader);
   const { room, bookcase, shelf } = furniture();
-  const many = Array.from({ length: PEOPLE_LIMITS.sharesPerCircle - 1 }, () => record('book', { title: 'Cilt' }));
+  const many = Array.from({ length: PEOPLE_LIMITS.sharesPerCircle - 1 }, () =>
+    record('book', { title: 'Cilt' }),
+  );
   await a.save([room, bookcase, shelf, ...many]);
   await a.sync();
   const sharing = ({ entity: kind, entityId: itemId }) => ({ circleId, kind, itemId });
   const shareOne = (item) => reader.call(share, { params: sharing(item) });
-  await server.context.db.insert(shares).values(many.map((each) => ({ ownerId: reader.id, ...sharing(each) })));
+  await server.context.db
+    .insert(shares)
+    .values(many.map((each) => ({ ownerId: reader.id, ...sharing(each) })));
   await shareOne(shelf);
   await expect(shareOne(book)).rejects.toMatchObject({ code: 'too_many_shares' });
   await reader.push(trashing(room));

@@ -17,7 +17,10 @@ export class PageChecker {
   private readonly lastCorrections = new Map<string, unknown>();
 
   /** Gives the plan to save, if any page is off. */
-  check(library: Library, { zone, refused, isLocked }: Conditions): ((library: Library) => Edit[]) | undefined {
+  check(
+    library: Library,
+    { zone, refused, isLocked }: Conditions,
+  ): ((library: Library) => Edit[]) | undefined {
     // Writing again what the server has refused would only be refused again.
     const refusedIds = new Set(refused.map(({ set, entityId }) => set?.bookId ?? entityId));
     const isAllowed = ({ entityId }: Edit): boolean => !refusedIds.has(entityId);
@@ -25,7 +28,11 @@ export class PageChecker {
     for (const id of trackedBookIds(library)) {
       if (refusedIds.has(id) || isLocked(id)) continue;
       const edits = reconcilePage(library, id, zone).filter(isAllowed);
-      const correction = [edits, library.referrers('read', id), library.referrers('readingSession', id)];
+      const correction = [
+        edits,
+        library.referrers('read', id),
+        library.referrers('readingSession', id),
+      ];
       if (edits.length === 0 || isEqual(correction, this.lastCorrections.get(id))) continue;
       this.lastCorrections.set(id, correction);
       bookIds.add(id);

@@ -121,5 +121,7 @@ export function reconcilePages(
   zone: string,
   mayEdit: (bookId: string) => boolean = () => true,
 ): Edit[] {
-  return trackedBookIds(library).filter(mayEdit).flatMap((bookId) => reconcilePage(library, bookId, zone));
+  return trackedBookIds(library)
+    .filter(mayEdit)
+    .flatMap((bookId) => reconcilePage(library, bookId, zone));
 }

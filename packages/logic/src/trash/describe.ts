@@ -4,7 +4,13 @@ import { countBy, difference } from 'es-toolkit';
 import type { Library } from '../library';
 import { byFormerShelf, groupIntoTiers, type ShelfLocation } from '../shelving';
 import { withOtherRow } from './backRows';
-import { isUnlisted, TRASH_ENTITIES, type RecordRef, type RowOfKind, type TrashEntity } from './items';
+import {
+  isUnlisted,
+  TRASH_ENTITIES,
+  type RecordRef,
+  type RowOfKind,
+  type TrashEntity,
+} from './items';
 
 export interface KindCount {
   entity: TrashEntity;
@@ -23,7 +29,10 @@ export function countKinds(records: readonly { entity: Entity }[]): KindCount[] 
 
 /** All that emptying the trash deletes. */
 export const countHidden = (library: Library): KindCount[] =>
-  kindCounts((entity) => library.hiddenRows(entity).filter(({ id }) => !isUnlisted(library, { entity, id })).length);
+  kindCounts(
+    (entity) =>
+      library.hiddenRows(entity).filter(({ id }) => !isUnlisted(library, { entity, id })).length,
+  );
 
 /** A book's reads are no more than its own dates, so they are not counted apart from it. */
 function countedContents(library: Library, { entity, id }: RecordRef): SyncedRecord[] {
@@ -49,8 +58,8 @@ export function belongingsOf(library: Library, ref: RecordRef): KindCount[] {
   const apart = all.filter(isTrashed).flatMap((each) => [each, ...countedContents(library, each)]);
   const contents = difference(all, apart);
   const record = library.record(ref.entity, ref.id);
-  const books = [...(record ? withOtherRow(library, record) : []), ...contents].flatMap(({ entity, id }) =>
-    entity === 'shelf' ? library.referrers('book', id).filter(isLive) : [],
+  const books = [...(record ? withOtherRow(library, record) : []), ...contents].flatMap(
+    ({ entity, id }) => (entity === 'shelf' ? library.referrers('book', id).filter(isLive) : []),
   );
   return countKinds(isPileOrBox(library, ref) ? books : [...contents, ...books]);
 }

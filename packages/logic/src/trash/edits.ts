@@ -19,7 +19,12 @@ import type { RecordRef } from './items';
 type Source = RecordSource<Entity>;
 
 const trashedRecords = (source: Source, refs: readonly RecordRef[]): SyncedRecord[] =>
-  uniq(refs.flatMap(({ entity, id }) => source.record(entity, id) ?? []).filter(isTrashed).flatMap((record) => withOtherRow(source, record)));
+  uniq(
+    refs
+      .flatMap(({ entity, id }) => source.record(entity, id) ?? [])
+      .filter(isTrashed)
+      .flatMap((record) => withOtherRow(source, record)),
+  );
 
 const rowsOf = <E extends Entity>(entity: E, records: readonly SyncedRecord[]): Row<E>[] =>
   records

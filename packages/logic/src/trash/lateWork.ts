@@ -16,9 +16,7 @@ function rowsOf(library: Library, { entity, id }: SyncedRecord): RowOfKind[] {
 }
 
 /** Yields after each item, since a trash may hold a whole import. */
-export function* findLateWork(
-  library: Library,
-): Generator<void, LateWork[]> {
+export function* findLateWork(library: Library): Generator<void, LateWork[]> {
   const found: LateWork[] = [];
   for (const item of allTrashed(library)) {
     const trashed = library.record(item.entity, item.id);

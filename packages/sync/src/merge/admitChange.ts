@@ -57,7 +57,11 @@ function checkChange<E extends string>(
  * A record that is refused for its deleted owner counts as deleted too, so that what only refers to it
  * is detached and not refused. The tombstone predates the change, which may still be retried.
  */
-function markNeverCreated<E extends string>(model: Model<E>, store: RecordStore<E>, change: Change<E>): void {
+function markNeverCreated<E extends string>(
+  model: Model<E>,
+  store: RecordStore<E>,
+  change: Change<E>,
+): void {
   const { entity, entityId: id } = change;
   if (store.record(entity, id) || model.kinds[entity].referencedBy.length === 0) return;
   const stamp = stampOf({ id: change.id, at: START_OF_TIME });

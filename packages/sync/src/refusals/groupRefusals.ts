@@ -41,7 +41,9 @@ export function groupRefusals<E extends string>(
   const neverCreated = new Set<unknown>();
   for (const entry of entries) {
     const { change, refused: code } = entry;
-    let group = byRecordId.get(missingIds(entry, source, neverCreated).find((id) => byRecordId.has(id)));
+    let group = byRecordId.get(
+      missingIds(entry, source, neverCreated).find((id) => byRecordId.has(id)),
+    );
     if (group) group.changes.push(change);
     else groups.push((group = { code, changes: [change] }));
     if (!byRecordId.has(change.entityId)) byRecordId.set(change.entityId, group);

@@ -23,7 +23,11 @@ export const trashEdit = <E extends string>(
 ): Edit<E> => ({
   entity: record.entity,
   entityId: record.id,
-  set: { trashedAt: at, seenAtTrash: seenChanges(model, source, record), ...autoTrashedField(record, auto) },
+  set: {
+    trashedAt: at,
+    seenAtTrash: seenChanges(model, source, record),
+    ...autoTrashedField(record, auto),
+  },
 });
 
 export const restoreEdit = <E extends string>(record: SyncedRecord<E>): Edit<E> => ({

@@ -55,4 +55,9 @@ export const OF_BOOK: Reference<'book'> = {
   onDelete: 'cascade',
   refuseIfDeleted: true,
 };
-export const IN_ROOM: Reference<'room'> = { field: 'roomId', entity: 'room', onDelete: 'cascade', refuseIfDeleted: true };
+export const IN_ROOM: Reference<'room'> = {
+  field: 'roomId',
+  entity: 'room',
+  onDelete: 'cascade',
+  refuseIfDeleted: true,
+};

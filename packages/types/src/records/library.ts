@@ -59,7 +59,9 @@ export const shelf = recordKind(
   {
     defaults: { label: '', order: 0 },
     sparseDefaults: { behindId: null },
-    references: [{ entity: 'bookcase', field: 'bookcaseId', onDelete: 'cascade', refuseIfDeleted: true }],
+    references: [
+      { entity: 'bookcase', field: 'bookcaseId', onDelete: 'cascade', refuseIfDeleted: true },
+    ],
   },
 );
 

@@ -10,6 +10,8 @@ export async function removeBook(bookId: string): Promise<boolean> {
   const hadPdf = currentLibrary().count('pdfPosition', bookId) > 0;
   const revisions: Revision[] = [];
   const saved = await save((library) => trash(library, 'book', bookId), revisions);
-  offerUndo(i18n.t('book:deleted'), revisions, { undoneMessage: hadPdf ? i18n.t('book:backWithoutPdf') : undefined });
+  offerUndo(i18n.t('book:deleted'), revisions, {
+    undoneMessage: hadPdf ? i18n.t('book:backWithoutPdf') : undefined,
+  });
   return saved;
 }

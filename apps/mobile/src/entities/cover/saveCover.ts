@@ -13,7 +13,11 @@ export const NO_COVER: Pick<Fields<'book'>, 'coverUrl' | 'coverColor'> = {
 /** What a form holds: a new photo's file, null for no cover, or undefined for no change. */
 export type CoverChoice = string | null | undefined;
 
-async function setWaitingCover(id: string, picture: Uint8Array | string | null, revisions?: Revision[]): Promise<boolean> {
+async function setWaitingCover(
+  id: string,
+  picture: Uint8Array | string | null,
+  revisions?: Revision[],
+): Promise<boolean> {
   try {
     await (picture === null ? dropWaitingCover(id) : queueCover(id, picture, revisions));
     return true;

@@ -50,7 +50,11 @@ export async function loadWaitingCovers(userId: string): Promise<void> {
 export const forgetWaitingCovers = (): void => useWaitingCovers.setState({}, true);
 
 /** Gives a saved book or photo its picture, from bytes or a file. It shows at once, and is sent when it can be. */
-export async function queueCover(id: string, picture: Uint8Array | string, revisions?: Revision[]): Promise<void> {
+export async function queueCover(
+  id: string,
+  picture: Uint8Array | string,
+  revisions?: Revision[],
+): Promise<void> {
   const userId = useSession.getState().user?.id;
   if (!userId) throw new Error('No account is open.');
   const takenAt = Math.max(Date.now(), (useWaitingCovers.getState()[id]?.takenAt ?? 0) + 1);

@@ -47,7 +47,9 @@ function LateWorkCard({ item, work }: LateWork): ReactElement {
       <Text variant="heading">{'text' in item.row ? placeOf(item) : titleOf(item)}</Text>
       {work.slice(0, MAX_LINES_PER_CARD).map((each) => (
         <View key={each.row.id}>
-          <Meta parts={[t(`kind.${each.entity}`), each.row.id === item.id && t('lateWork.edited')]} />
+          <Meta
+            parts={[t(`kind.${each.entity}`), each.row.id === item.id && t('lateWork.edited')]}
+          />
           {(each.row.id !== item.id || 'text' in each.row) && (
             <Text numberOfLines={4}>{titleOf(each)}</Text>
           )}

@@ -3,7 +3,8 @@ import { contentsOf, enteredFields, ownersOf, recordKey } from '@rafta/sync';
 import { groupBy, isEqual, minBy } from 'es-toolkit';
 
 /** Fields that fill themselves, or that a rule among siblings corrects. */
-const DERIVED = /\.(seenAtTrash|autoTrashed|updatedAt)$|^loan\.(state|returnedAt)$|^review\.trashedAt$/;
+const DERIVED =
+  /\.(seenAtTrash|autoTrashed|updatedAt)$|^loan\.(state|returnedAt)$|^review\.trashedAt$/;
 
 /** Short texts, of which the later of two simply wins. */
 const NAME_FIELDS = ['name', 'label', 'title', 'borrowerName'];
@@ -12,7 +13,10 @@ const keyOf = ({ entity, id, entityId = id }) => recordKey(entity, entityId);
 const withContents = (library, record) => [record, ...contentsOf(library.model, library, record)];
 /** The keys of these records, and the texts in them. */
 const namesIn = (records) =>
-  records.flatMap((record) => [keyOf(record), ...['text', ...NAME_FIELDS].flatMap((field) => record.fields[field] || [])]);
+  records.flatMap((record) => [
+    keyOf(record),
+    ...['text', ...NAME_FIELDS].flatMap((field) => record.fields[field] || []),
+  ]);
 /** The server corrects the time of a deletion, so only the fact is compared. */
 const comparable = (field, value) => (field === 'trashedAt' ? Boolean(value) : value);
 
@@ -189,7 +193,8 @@ export class Intent {
     const creations = edits.filter(({ isNew }) => isNew);
     const [{ key }] = edits;
     if (creations.length < 2 || !(this.givenUp.has(key) || this.expired.has(key))) return [edits];
-    const builtOn = (edit) => creations.filter((each) => edit === each || edit.knew.has(each)).map(({ id }) => id);
+    const builtOn = (edit) =>
+      creations.filter((each) => edit === each || edit.knew.has(each)).map(({ id }) => id);
     const without = (gone) => edits.filter((edit) => !isEqual(builtOn(edit), [gone.id]));
     return [edits, ...creations.map(without)];
   }
@@ -210,7 +215,9 @@ export class Intent {
         if (isHousekeeping && (field !== 'shelfOrder' || shelfId === fields.shelfId))
           allowed.push(set[field]);
       }
-      const target = SYNC_MODEL.kinds[record.entity].references.find((each) => each.field === field && each.onDelete === 'detach');
+      const target = SYNC_MODEL.kinds[record.entity].references.find(
+        (each) => each.field === field && each.onDelete === 'detach',
+      );
       const wasDeleted = (id) =>
         this.ownerKeys(recordKey(target.entity, id)).some(
           (key) => this.givenUp.has(key) || this.expired.has(key),

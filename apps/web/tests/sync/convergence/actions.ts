@@ -1,22 +1,44 @@
 // What a reader does, through the rules that the screens call. Each action is opened on what its
 // device shows, and gives the plan that saving runs. A sync may come between the two.
-import { chosenRows, DEFAULT_CHOICE, findHeader, importEdits, newImportRun, previewTable } from '@rafta/formats/importing';
+import {
+  chosenRows,
+  DEFAULT_CHOICE,
+  findHeader,
+  importEdits,
+  newImportRun,
+  previewTable,
+} from '@rafta/formats/importing';
 import { atOnce } from '@rafta/formats/files';
 import { editWish, wishFromShare } from '@rafta/logic/add';
 import { bookFormSchema, bookFormValues, editBook } from '@rafta/logic/books';
 import { newId } from '@rafta/logic/ids';
 import { packedRows, packIntoNewBoxes, trashEmptiedBoxes, unpack } from '@rafta/logic/moving';
 import { editLoan, openLoanOf, returnedOn } from '@rafta/logic/people';
-import { changeStatus, deleteRead, deleteSession, dequeue, enqueue, giveUp, moveInQueue, saveSession, updatePage } from '@rafta/logic/reading';
+import {
+  changeStatus,
+  deleteRead,
+  deleteSession,
+  dequeue,
+  enqueue,
+  giveUp,
+  moveInQueue,
+  saveSession,
+  updatePage,
+} from '@rafta/logic/reading';
 import {
   addBooks,
   createBackRow,
   createBookcase,
   createPileOrBox,
   createRoom,
- locateRowsIn, moveBookcase, moveFurniture, moveShelf,  placeBooks,
+  locateRowsIn,
+  moveBookcase,
+  moveFurniture,
+  moveShelf,
+  placeBooks,
   renameFurniture,
- swapShelves, trashFurniture,
+  swapShelves,
+  trashFurniture,
 } from '@rafta/logic/shelving';
 import { acceptPlan, planSort } from '@rafta/logic/sorting';
 import { purge, restore, trash, trashItems } from '@rafta/logic/trash';
@@ -78,7 +100,12 @@ export const ACTIONS = {
     return () => renameFurniture(entity, id, word());
   }),
 
-  addBackRow: onRow(['shelf'], (_, { id }) => (library) => createBackRow(library, id)),
+  addBackRow: onRow(
+    ['shelf'],
+    (_, { id }) =>
+      (library) =>
+        createBackRow(library, id),
+  ),
 
   addPileOrBox: onRow(['room'], ({ word, oneOf }, { id: roomId }) => {
     const piece = { id: newId(), shelfId: newId(), roomId, kind: oneOf(['pile', 'box']) };
@@ -108,7 +135,9 @@ export const ACTIONS = {
   }),
 
   unpack: onRow(['room'], (_, { id }) => (library) => {
-    const boxes = locateRowsIn(library, { entity: 'room', id }).filter(({ kind }) => kind === 'box');
+    const boxes = locateRowsIn(library, { entity: 'room', id }).filter(
+      ({ kind }) => kind === 'box',
+    );
     const rows = packedRows(library, boxes).filter(({ shelfId }) => shelfId);
     const leaving = rows.flatMap(({ books }) => books);
     return [...unpack(library, rows), ...trashEmptiedBoxes(library, leaving)];
@@ -122,7 +151,12 @@ export const ACTIONS = {
       [word(), '', '', ''],
     ]);
     const preview = atOnce(previewTable(library, table, {}));
-    const context = { run: newImportRun(new Date()), sourceKeyAt: preview.sourceKeyAt, today: TODAY.date, words: {} };
+    const context = {
+      run: newImportRun(new Date()),
+      sourceKeyAt: preview.sourceKeyAt,
+      today: TODAY.date,
+      words: {},
+    };
     return [...importEdits(library, chosenRows(preview, DEFAULT_CHOICE), context)].flat();
   }),
 

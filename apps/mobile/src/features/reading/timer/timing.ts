@@ -112,7 +112,9 @@ export async function saveTimer(stopping: Stopping, end: TimerEnd): Promise<void
   if (!isTimerSaved(currentLibrary(), timer)) return void showToast(i18n.t('timer:end.tooShort'));
   const time = formatTimeSpent(end.minutes === null ? seconds : end.minutes * 60);
   haptics.success();
-  const message = i18n.t(!wasMet && isMet() ? 'timer:end.savedAndMet' : 'timer:end.saved', { time });
+  const message = i18n.t(!wasMet && isMet() ? 'timer:end.savedAndMet' : 'timer:end.saved', {
+    time,
+  });
   // A locked book takes the timer that was running, but no edit that would undo it.
   if (isLocked) return showToast(message, { tone: 'success' });
   offerUndo(message, revisions);

@@ -58,7 +58,8 @@ export const en = {
   lateWork: {
     title: 'In Recently deleted',
     message: 'This was deleted before your latest work reached it. That work is safe inside it.',
-    shelved: 'This was deleted before these books reached it. They wait in Unplaced, and return if you restore it.',
+    shelved:
+      'This was deleted before these books reached it. They wait in Unplaced, and return if you restore it.',
     edited: 'Edited',
     more_one: 'and {{count, number}} more',
     more_other: 'and {{count, number}} more',
@@ -123,7 +124,8 @@ export const tr: typeof en = {
   lateWork: {
     title: 'Son silinenlerde',
     message: 'Bu, son değişikliklerin ulaşmadan önce silindi. Değişikliklerin içinde duruyor.',
-    shelved: 'Burası, bu kitaplar ulaşmadan önce silindi. Kitaplar Yerleştirilmemiş bölümünde bekliyor; burayı geri getirirsen yerlerine döner.',
+    shelved:
+      'Burası, bu kitaplar ulaşmadan önce silindi. Kitaplar Yerleştirilmemiş bölümünde bekliyor; burayı geri getirirsen yerlerine döner.',
     edited: 'Düzenlendi',
     more_one: 've {{count, number}} tane daha',
     more_other: 've {{count, number}} tane daha',

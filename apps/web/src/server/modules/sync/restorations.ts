@@ -38,7 +38,10 @@ export function policiesFor(
 ): readonly Policy[] {
   if (!restoration?.proof) return policies;
   return policies.map((policy) => ({
-    amend: restoration.proof === 'count' && !(policy instanceof BookQuota) ? policy.amend?.bind(policy) : undefined,
+    amend:
+      restoration.proof === 'count' && !(policy instanceof BookQuota)
+        ? policy.amend?.bind(policy)
+        : undefined,
     onAdmit: policy.onAdmit?.bind(policy),
   }));
 }
@@ -60,7 +63,9 @@ export async function planRestorations(
   if (restoring.length === 0) return restorations;
 
   const seals = await sealsFor(tx, readerId);
-  const copies = new Map(restoring.map((change) => [change, restoredRecord(change) as SyncedRecord]));
+  const copies = new Map(
+    restoring.map((change) => [change, restoredRecord(change) as SyncedRecord]),
+  );
   const sealed = new Set([...copies.values()].filter((sent) => seals.isGenuine(sent)));
   const repeatedSeals = await markSentBack(tx, readerId, [...sealed]);
   const wasLost = memoize(async (version: number) => {

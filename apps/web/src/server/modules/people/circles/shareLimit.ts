@@ -5,7 +5,11 @@ import { shares } from '../../../platform/db/tables/circles';
 import { findHiddenIds } from '../../trash/trashedIn';
 
 /** What is in the trash keeps its share for its return, and is not counted meanwhile. */
-export async function hasTooManyShares(tx: Queries, ownerId: string, circleId: string): Promise<boolean> {
+export async function hasTooManyShares(
+  tx: Queries,
+  ownerId: string,
+  circleId: string,
+): Promise<boolean> {
   const withCircle = and(eq(shares.ownerId, ownerId), eq(shares.circleId, circleId));
   let excess = (await tx.$count(shares, withCircle)) - PEOPLE_LIMITS.sharesPerCircle;
   if (excess <= 0) return false;

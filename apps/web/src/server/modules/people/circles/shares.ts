@@ -24,8 +24,7 @@ const setShared = (call: Call<typeof endpoints.share>, shared: boolean): Promise
         throw new HttpError('not_found', `You have no such ${kind}.`);
       }
       await tx.insert(shares).values({ ownerId, circleId, kind, itemId }).onConflictDoNothing();
-      if (await hasTooManyShares(tx, ownerId, circleId))
-        throw new HttpError('too_many_shares');
+      if (await hasTooManyShares(tx, ownerId, circleId)) throw new HttpError('too_many_shares');
     } else {
       const ended = await tx
         .delete(shares)
