@@ -117,7 +117,9 @@ export class Intent {
         const [{ entity, entityId, key }] = edits;
         const record = library.record(entity, entityId);
         if (record) {
-          const wrong = this.historiesOf(edits).map((history) => this.wrongFields(record, history));
+          const wrong = [...this.historiesOf(edits), ...this.revivedHistoriesOf(edits)].map(
+            (history) => this.wrongFields(record, history),
+          );
           return [...minBy(wrong, ({ length }) => length), ...this.undeleted(library, record)];
         }
         const isListed = refused.some((change) => keyOf(change) === key);
@@ -197,6 +199,18 @@ export class Intent {
       creations.filter((each) => edit === each || edit.knew.has(each)).map(({ id }) => id);
     const without = (gone) => edits.filter((edit) => !isEqual(builtOn(edit), [gone.id]));
     return [edits, ...creations.map(without)];
+  }
+
+  /** A restore that meets an emptying brings back its own copy, without what only the emptier had. */
+  private revivedHistoriesOf(edits) {
+    const covering = this.edits.filter(({ covers }) => covers.includes(edits[0].key));
+    return covering
+      .filter((edit) => edit.delete)
+      .flatMap((emptying) =>
+        covering
+          .filter((edit) => edit.set.trashedAt === null && !emptying.knew.has(edit))
+          .map(({ knew }) => edits.filter((edit) => knew.has(edit) || !emptying.knew.has(edit))),
+      );
   }
 
   /** A field holds its uncontested edit, or else one of those that contest it. */
