@@ -3,6 +3,7 @@ import type { ServerModule } from '../../platform/context';
 import type { Queries, Row } from '../../platform/db/database';
 import { deleteBatchBy } from '../../platform/db/deleteBatch';
 import { readers } from '../../platform/db/tables/account';
+import { sentBackRecords } from '../../platform/db/tables/rollbacks';
 import {
   appliedChanges,
   libraries,
@@ -30,6 +31,7 @@ export const syncModule: ServerModule = {
   bulkRows: [
     deleteBatchBy(libraryWrites.readerId),
     deleteBatchBy(appliedChanges.readerId),
+    deleteBatchBy(sentBackRecords.readerId),
     deleteBatchBy(recordReferences.readerId),
     deleteBatchBy(records.readerId, records.sequence),
   ],
