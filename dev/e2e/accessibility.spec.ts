@@ -23,7 +23,7 @@ const SCREENS: Record<string, [words: string | RegExp, ...sheets: RegExp[]]> = {
   pro: ['₺'],
   deleted: [/Nothing deleted|silmedin/],
   sync: [/Up to date|Güncel/],
-  storage: [/of 250 MB|\/ 250 MB/],
+  storage: [/250\sMB/],
   import: ['Goodreads'],
   export: ['ZIP'],
   books: ['Küçük Kara Balık'],
