@@ -1,4 +1,4 @@
-import type { LibraryReplica, RefusedChange } from '@rafta/logic/sync';
+import { changeIdsByAction, type LibraryReplica, type RefusedChange } from '@rafta/logic/sync';
 import type { WriteQueue } from '@rafta/sync';
 import type { Entity } from '@rafta/types';
 import { uniq } from 'es-toolkit';
@@ -18,7 +18,7 @@ const DEBOUNCE_MS = 300;
 export interface SyncStatus extends SyncProgress {
   /** How many changes have yet to reach the server. */
   waiting: number;
-  /** How many the server refused. */
+  /** How many of the reader's actions the server refused. */
   refused: number;
   refusedChanges: readonly RefusedChange[];
   /** False on a new device, and between the pages of a pull, when books may be missing. */
@@ -52,7 +52,7 @@ function reportQueue({ queue, hasPulled }: LibraryReplica): void {
   const refused = queue.refused();
   report({
     waiting: queue.unaccepted - refused.length,
-    refused: refused.length,
+    refused: changeIdsByAction(refused).size,
     refusedChanges: shallow(shown, refused) ? shown : refused,
     hasPulled,
   });

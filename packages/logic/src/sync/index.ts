@@ -5,7 +5,7 @@ export type { Library, RowUpdate } from '../library';
 export { libraryOf, MemoryLibrary } from './MemoryLibrary';
 export { openReplica, type LibraryReplica } from './openReplica';
 export { devicePolicies, serverPolicies, stampEdits, SYNC_MODEL } from './policies';
-export { listRefusals, type RefusalCause, type RefusedAction } from './refusals';
+export { changeIdsByAction, listRefusals, type RefusalCause, type RefusedAction } from './refusals';
 
 export type RecordSource = engine.RecordSource<Entity>;
 export type RefusedChange = engine.RefusedChange<Entity>;

@@ -5,6 +5,8 @@ import type { Library } from '../library';
 
 export interface RefusedAction {
   change: Change;
+  /** Its own id, and those of the housekeeping that followed it. They are discarded together. */
+  changeIds: string[];
   verb: 'add' | 'edit' | 'move' | 'delete' | 'restore';
   /** What is known of the record, from the library or else from its refused creation. */
   fields: FieldValues;
@@ -38,6 +40,22 @@ function verbOf({ set }: Change, isCreation: boolean): RefusedAction['verb'] {
   return names.every((name) => PLACE_FIELDS.includes(name)) ? 'move' : 'edit';
 }
 
+/**
+ * The ids of each action's changes, by the first. Housekeeping belongs to the refused change of
+ * the same record before it, since the reader never asked for it.
+ */
+export function changeIdsByAction(entries: readonly RefusedChange<Entity>[]): Map<string, string[]> {
+  const actions = new Map<string, string[]>();
+  const latestByRecord = new Map<string, string[]>();
+  for (const { change } of entries) {
+    const ids = (change.seen && latestByRecord.get(change.entityId)) ?? [];
+    if (ids.length === 0) actions.set(change.id, ids);
+    ids.push(change.id);
+    latestByRecord.set(change.entityId, ids);
+  }
+  return actions;
+}
+
 /** The queue's refusals, as the reader's actions. */
 export function listRefusals(
   library: Library,
@@ -55,11 +73,15 @@ export function listRefusals(
     return record && !record.deleted ? record.fields : (creations.get(id)?.set ?? record?.fields);
   }
 
-  function actionOf(change: Change): RefusedAction {
+  const idsByAction = changeIdsByAction(entries);
+  function actionOf(change: Change): RefusedAction | [] {
+    const changeIds = idsByAction.get(change.id);
+    if (!changeIds) return [];
     const fields = fieldsOf(change.entity, change.entityId) ?? {};
     const bookId = fields.bookId ?? change.set?.bookId;
     return {
       change,
+      changeIds,
       verb: verbOf(change, creations.get(change.entityId) === change),
       fields,
       book: typeof bookId === 'string' ? fieldsOf('book', bookId) : undefined,
@@ -68,6 +90,6 @@ export function listRefusals(
   const byCode = groupBy(groupRefusals(entries, library), ({ code }) => code);
   return Object.entries(byCode).map(([code, groups]) => ({
     code,
-    groups: groups.map(({ changes }) => changes.map(actionOf)),
+    groups: groups.map(({ changes }) => changes.flatMap(actionOf)),
   }));
 }
