@@ -35,6 +35,8 @@ const FIXED_NUMBERS = [
   'names.suggestions.spellings',
   'reading.weeks.title',
   'report.tooLong',
+  'selection.remove.alone',
+  'selection.remove.together',
   'signIn.code.text',
   'upNext.full',
 ];

@@ -1,11 +1,10 @@
-import { geometryOf } from '@rafta/mobile/features/room/walk/models/geometryOf';
-import { joined, placed } from '@rafta/mobile/features/room/walk/models/parts';
-import { ball } from '@rafta/mobile/features/room/walk/models/solids';
+import { geometryOf, group, transformed } from '@rafta/mobile/features/room/walk/models/parts';
+import { ellipsoid } from '@rafta/mobile/features/room/walk/models/solids';
 import { expect, test } from 'vitest';
 
-const flame = ball('red', [1, 1, 1], [0, 0, 0], { glow: 2 });
-const egg = ball(['black', 'blue'], [1, 2, 0.5], [1, 2, 3], { turn: [0.3, 1, -2] });
-const geometry = geometryOf(placed(joined(flame, egg), { at: [0, 0, -4], turn: [0, 0.7, 0] }));
+const flame = ellipsoid('red', [1, 1, 1], [0, 0, 0], { glow: 2 });
+const egg = ellipsoid(['black', 'blue'], [1, 2, 0.5], [1, 2, 3], { turn: [0.3, 1, -2] });
+const geometry = geometryOf(transformed(group(flame, egg), { at: [0, 0, -4], turn: [0, 0.7, 0] }));
 
 const [{ shape: globe }] = flame;
 const points = globe.getAttribute('position');

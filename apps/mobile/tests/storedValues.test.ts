@@ -14,14 +14,14 @@ test('settings, the session, the timer and drafts open as 0.1.1 stored them, and
 
   const { useSettings } = require('@/state/settings');
   const { amendTimer, timerLoaded, useTimer } = require('@/state/timer');
-  const { anyDraft, readDraft } = require('@/features/writing/drafts');
+  const { listDrafts, readDraft } = require('@/features/writing/drafts');
   require('@/state/session').useSession.setState({ phase: 'ready', user: session.current.user });
   await Promise.all([useSettings.loaded, timerLoaded()]);
 
   expect(await require('@/state/savedSession').readSavedSession()).toEqual(session);
   expect(useSettings.getState()).toEqual(JSON.parse(settings).state);
   expect(useTimer.getState().timer).toEqual(timer);
-  expect([await readDraft(draft), await anyDraft()]).toEqual([draft, draft]);
+  expect([await readDraft(draft), ...(await listDrafts())]).toEqual([draft, draft]);
 
   await useSettings.setState({ scheme: 'dark' });
   await amendTimer((running) => ({ ...running, title: 'Kara Kitap' }));

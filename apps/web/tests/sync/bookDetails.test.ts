@@ -145,12 +145,10 @@ it('tells nobody else of a copy, even where five readers describe it alike', asy
 
 it('keeps a copy’s photo on the server until it is deleted for good', async () => {
   const reader = await newReader(server);
-  const body = await sharp({ create: { width: 20, height: 20, channels: 3, background: 'white' } })
-    .png()
-    .toBuffer();
   const book = record('book', { title: 'Huzur' });
   const photos = [];
-  while (photos.length < 2) {
+  for (const background of ['white', 'black']) {
+    const body = await sharp({ create: { width: 20, height: 20, channels: 3, background } }).png().toBuffer();
     const { coverUrl } = await reader.call(uploadCover, { body });
     photos.push(record('bookPhoto', { bookId: book.entityId, coverUrl }));
   }

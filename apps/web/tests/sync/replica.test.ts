@@ -83,8 +83,15 @@ test('edits that cannot all be stored change nothing', async () => {
 });
 
 test('a large library of long notes fits the storage, and an edit writes little of it', async () => {
-  const longNotes = Array.from({ length: 150 }, () => note('ğ'.repeat(20_000), newId()));
-  await phone.save([...generateLibrary({ books: 2500, seed: 7 }), ...longNotes]);
+  const library = [...generateLibrary({ books: 2500, seed: 7 })];
+  // Together they are more than one book may hold.
+  const bookIds = [bookId, library.find(({ entity }) => entity === 'book').entityId];
+  const longNotes = Array.from({ length: 150 }, (_, nth) => ({
+    entity: 'note',
+    entityId: newId(),
+    set: { bookId: bookIds[nth % 2], text: 'ğ'.repeat(20_000) },
+  }));
+  await phone.save([...library, ...longNotes]);
   await syncBoth();
   await tablet.start();
   expect([tablet.library.count('book'), tablet.library.count('note')]).toEqual([2501, 151]);
