@@ -65,6 +65,13 @@ const EXAMPLES = [
     'Add a reading session of Huzur | Time read: 20 min | To page: 40',
   ],
   ['goal', { dailyMinutes: 30 }, 'Add the daily goal | Each day: 30 min'],
+  [
+    'read',
+    { bookId, gaveUpOn: '2026', typedPage: 80 },
+    'Add reading dates for Huzur | Given up: 2026 | Page you’re on: 80',
+  ],
+  ['yearGoal', { year: 2027, target: 40 }, 'Add the yearly goal | Year: 2027 | Goal: 40'],
+  ['queuedBook', { bookId, order: 1 }, 'Add Huzur in Up next'],
   ['earnedDay', { seconds: 600 }, 'Add a day’s reading time | Time read: 10 min'],
   ['quote', { bookId, text: 'Söz', page: 12 }, 'Add a quote from Huzur | Page: 12'],
   ['note', { bookId: newId(), text: 'Not' }, 'Add a note on a deleted book'],

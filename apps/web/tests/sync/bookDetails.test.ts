@@ -148,7 +148,9 @@ it('keeps a copy’s photo on the server until it is deleted for good', async ()
   const book = record('book', { title: 'Huzur' });
   const photos = [];
   for (const background of ['white', 'black']) {
-    const body = await sharp({ create: { width: 20, height: 20, channels: 3, background } }).png().toBuffer();
+    const body = await sharp({ create: { width: 20, height: 20, channels: 3, background } })
+      .png()
+      .toBuffer();
     const { coverUrl } = await reader.call(uploadCover, { body });
     photos.push(record('bookPhoto', { bookId: book.entityId, coverUrl }));
   }

@@ -44,7 +44,9 @@ function verbOf({ set }: Change, isCreation: boolean): RefusedAction['verb'] {
  * The ids of each action's changes, by the first. Housekeeping belongs to the refused change of
  * the same record before it, since the reader never asked for it.
  */
-export function changeIdsByAction(entries: readonly RefusedChange<Entity>[]): Map<string, string[]> {
+export function changeIdsByAction(
+  entries: readonly RefusedChange<Entity>[],
+): Map<string, string[]> {
   const actions = new Map<string, string[]>();
   const latestByRecord = new Map<string, string[]>();
   for (const { change } of entries) {

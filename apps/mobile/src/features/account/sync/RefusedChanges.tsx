@@ -87,7 +87,9 @@ function DiscardSheet({ actions, ...sheet }: DiscardProps): ReactElement {
       title={t('discardTitle', { count })}
       message={t('discardMessage', { count })}
       confirmLabel={t('discard')}
-      onConfirm={() => discardRefused(actions.flatMap(({ changeIds }) => changeIds)).then(sheet.onClose)}
+      onConfirm={() =>
+        discardRefused(actions.flatMap(({ changeIds }) => changeIds)).then(sheet.onClose)
+      }
     >
       <Card>
         {count > MAX_NAMED_DISCARDS ? (

@@ -80,6 +80,7 @@ function useValueText(): (values: FieldValues, name: NamedField | BookFieldName)
       case 'returnedAt':
       case 'startedOn':
       case 'finishedOn':
+      case 'gaveUpOn':
       case 'from':
       case 'date':
         return formatPartialDate(text);
