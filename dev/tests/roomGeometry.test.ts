@@ -3,8 +3,10 @@ import { ellipsoid } from '@rafta/mobile/features/room/walk/models/solids';
 import { expect, test } from 'vitest';
 
 const flame = ellipsoid('red', [1, 1, 1], [0, 0, 0], { glow: 2 });
-const egg = ellipsoid(['black', 'blue'], [1, 2, 0.5], [1, 2, 3], { turn: [0.3, 1, -2] });
-const geometry = geometryOf(transformed(group(flame, egg), { at: [0, 0, -4], turn: [0, 0.7, 0] }));
+const egg = ellipsoid(['black', 'blue'], [1, 2, 0.5], [1, 2, 3], { rotation: [0.3, 1, -2] });
+const geometry = geometryOf(
+  transformed(group(flame, egg), { position: [0, 0, -4], rotation: [0, 0.7, 0] }),
+);
 
 const [{ shape: globe }] = flame;
 const points = globe.getAttribute('position');
