@@ -226,6 +226,16 @@ describe('orders', () => {
     expect(sortedTitles(BOOKS, by).join(', ')).toBe(titles);
   });
 
+  test.each(['title', 'series'])('by %s, so does one that is typed without accents', (by) => {
+    const books = [
+      book('Zor', 'Yasar Kemal', 'Ince Memed', '2'),
+      book('Kar', 'Orhan Pamuk', 'Işık'),
+      book('Dağ', 'Yaşar Kemal', 'İnce Memed', '1'),
+    ];
+    expect(sortedTitles(books, by).join(', ')).toBe('Dağ, Zor, Kar');
+    expect(sortedTitles(books.reverse(), by).join(', ')).toBe('Dağ, Zor, Kar');
+  });
+
   test('colours run through the rainbow, then from white to black', () => {
     const colors = {
       black: '#111111',

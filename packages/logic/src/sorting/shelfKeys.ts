@@ -3,7 +3,7 @@ import type { Book, SeriesEntry, ShelfSort } from '@rafta/types';
 import { countBy } from 'es-toolkit';
 import { bookSortKey, seriesRange, TOPICS } from '../books';
 import { spineOf } from '../shelving';
-import { compareKeys, sortKey, surnameKey, titleKey } from '../text';
+import { compareKeys, foldSortKey, sortKey, surnameKey, titleKey } from '../text';
 
 export interface KeyedBook {
   book: Book;
@@ -72,7 +72,10 @@ const volumeKey = (book: Book, { number }: SeriesEntry): string =>
 
 /** One author wrote most of a story. A publisher's series, such as "Modern Classics", has many. */
 function isStory(volumes: readonly Volume[]): boolean {
-  const counts = countBy(volumes, ({ keyed }) => `by ${surnameKey(keyed.book.authors[0] ?? '')}`);
+  const counts = countBy(
+    volumes,
+    ({ keyed }) => `by ${foldSortKey(surnameKey(keyed.book.authors[0] ?? ''))}`,
+  );
   return Math.max(...Object.values(counts)) > volumes.length / 2;
 }
 
@@ -82,20 +85,23 @@ function isStory(volumes: readonly Volume[]): boolean {
  */
 export function* keyBooks(books: readonly Book[], by: ShelfSort): Generator<void, KeyedBook[]> {
   const all: KeyedBook[] = [];
-  const bySeries = new Map<string, Volume[]>();
+  const bySeries = new Map<string, { name: string; volumes: Volume[] }>();
   for (const book of books) {
     const keyed = { book, key: ownKey(book, by), series: undefined };
     for (const entry of book.series) {
       const name = titleKey(entry.name);
-      const volumes = bySeries.get(name) ?? [];
-      volumes.push({ keyed, key: volumeKey(book, entry) });
-      bySeries.set(name, volumes);
+      const folded = foldSortKey(name);
+      const series = bySeries.get(folded) ?? { name, volumes: [] };
+      // The spelling that it is filed under must not depend on where its books stand.
+      if (name < series.name) series.name = name;
+      series.volumes.push({ keyed, key: volumeKey(book, entry) });
+      bySeries.set(folded, series);
     }
     if (all.push(keyed) % BOOKS_PER_STEP === 0) yield;
   }
 
   // A book in several series goes with its story, and with the longest of those.
-  const claims = Array.from(bySeries, ([name, volumes]) => ({
+  const claims = Array.from(bySeries.values(), ({ name, volumes }) => ({
     name,
     volumes,
     story: volumes.length > 1 && isStory(volumes),

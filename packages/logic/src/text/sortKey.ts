@@ -39,6 +39,9 @@ export function sortKey(text: string): string {
     .trim();
 }
 
+/** One key for the sort keys of "İnce" and "Ince", or "Yaşar" and "Yasar". */
+export const foldSortKey = (key: string): string => key.replaceAll('h~', 'i').replaceAll('~', '');
+
 const INITIALS: Record<string, string> = {
   'c~': 'Ç',
   'g~': 'Ğ',
