@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import {
+  bookPredicate,
   countValues,
   createSavedFilter,
   filterBooks,
@@ -7,6 +8,7 @@ import {
   pruneFilter,
   savedFilters,
 } from '../src/books';
+import { namePage } from '../src/collection';
 import { derivedId } from '../src/ids';
 import { trash } from '../src/library';
 import { libraryOf } from '../src/sync';
@@ -40,6 +42,20 @@ it.each([
   expect(filterBooks(library, library.rows('book'), filter).map(({ title }) => title)).toEqual(
     titles,
   );
+});
+
+it.each([
+  ['author', 'authors', 'Frank Herbert'],
+  ['series', 'series', 'Dune'],
+  ['publisher', 'publisher', 'İthaki'],
+])('in any spelling, a filter by %s passes the books of that page', (facet, field, name) => {
+  const library = home();
+  const series = [{ name: 'DUNE', number: '2' }];
+  library.edit([book('Mesih', { authors: ['FRANK HERBERT'], series, publisher: 'Ithaki' })]);
+  const passes = bookPredicate(library, { [facet]: name }, { anySpelling: true });
+  const { books } = namePage(library, field, name);
+  expect(books.map(({ title }) => title)).toContain('Mesih');
+  expect(new Set(library.rows('book').filter(passes))).toEqual(new Set(books));
 });
 
 it('counts no reference book as waiting to be read', () => {

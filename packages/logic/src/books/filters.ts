@@ -1,7 +1,8 @@
 import type { Book, BookStatus } from '@rafta/types';
-import { omit } from 'es-toolkit';
+import { memoize, omit } from 'es-toolkit';
 import { isShelvable, lentBookIds } from '../shelving';
 import type { Library } from '../library';
+import { fold } from '../text';
 
 /** As a filter's `roomId`, selects the books that are on no shelf. */
 export const NO_ROOM = 'unplaced';
@@ -57,10 +58,25 @@ export const facetsIn = (filter: BookFilter): Facet[] => FACETS.filter((facet) =
 export const countConditions = (filter: BookFilter): number =>
   facetsIn(filter).length + (filter.lent ? 1 : 0);
 
-/** Make it once for many books. */
-export function bookPredicate(library: Library, filter: BookFilter): (book: Book) => boolean {
+/** These have a page, which lists a name's books whatever its case and accents. */
+const PAGE_FACETS: readonly Facet[] = ['author', 'series', 'publisher'];
+
+/** Make it once for many books. `anySpelling` matches a name as its page does. */
+export function bookPredicate(
+  library: Library,
+  filter: BookFilter,
+  { anySpelling = false } = {},
+): (book: Book) => boolean {
   const tests = facetsIn(filter).map((facet) => {
     const [valuesOf, wanted = ''] = [VALUES[facet], filter[facet]];
+    if (anySpelling && PAGE_FACETS.includes(facet)) {
+      const folded = fold(wanted);
+      const isName = memoize((name: string | null) => name !== null && fold(name) === folded);
+      return (book: Book): boolean => {
+        const held = valuesOf(book, library);
+        return Array.isArray(held) ? held.some(isName) : isName(held);
+      };
+    }
     return (book: Book): boolean => {
       const held = valuesOf(book, library);
       return Array.isArray(held) ? held.includes(wanted) : held === wanted;

@@ -1,4 +1,4 @@
-import { bookPredicate, countConditions, type BookFilter } from '@rafta/logic/books';
+import { bookPredicate, countConditions, pruneFilter, type BookFilter } from '@rafta/logic/books';
 import { searchLibrary } from '@rafta/logic/search';
 import type { Book } from '@rafta/types';
 import { isEqual } from 'es-toolkit';
@@ -21,7 +21,7 @@ export interface Spotlight {
 /** Starts from what the screen was asked to show, and follows the reader from there. */
 export function useSpotlight(asked: BookFilter & { query?: string }): Spotlight {
   const { query: askedQuery, ...askedFilter } = asked;
-  const [filter, onFilter] = useState<BookFilter>(askedFilter);
+  const [chosen, onFilter] = useState<BookFilter>(askedFilter);
   const [query, onQuery] = useState(askedQuery);
   const [lastAsked, setLastAsked] = useState(asked);
   if (!isEqual(asked, lastAsked)) {
@@ -31,6 +31,7 @@ export function useSpotlight(asked: BookFilter & { query?: string }): Spotlight 
   }
 
   const library = useLibrary();
+  const filter = useMemo(() => pruneFilter(library, chosen), [chosen, library]);
   const words = query?.trim() ?? '';
   const search = useCallback(
     () => searchLibrary(library, words, { limit: Infinity, entities: ['book'] }),
@@ -40,7 +41,7 @@ export function useSpotlight(asked: BookFilter & { query?: string }): Spotlight 
   const hits = words ? answer?.hits : undefined;
   const isLit = useMemo(() => {
     if (!hits && countConditions(filter) === 0) return null;
-    const passes = bookPredicate(library, filter);
+    const passes = bookPredicate(library, filter, { anySpelling: true });
     const found = hits && new Set(hits.map(({ bookId }) => bookId));
     return (book: Book): boolean => (!found || found.has(book.id)) && passes(book);
   }, [library, filter, hits]);
