@@ -2,7 +2,7 @@ import type { Book } from '@rafta/types';
 import { countBy, groupBy, mapValues, range, round, sumBy } from 'es-toolkit';
 import { arrivalOf, countValues, type Facet } from '../books';
 import type { Library } from '../library';
-import { compareKeys } from '../text';
+import { compareKeys, fold } from '../text';
 import { isOwned } from './names';
 import { spendingOn, sumPrices, type CurrencyTotal } from './spending';
 
@@ -151,7 +151,7 @@ export function* overviewOf(
   const books = all.filter(isOwned);
   const pages = sumBy(books, ({ pageCount }) => pageCount ?? 0);
   yield;
-  const authors = countValues(library, books, 'author').size;
+  const authors = new Set(Array.from(countValues(library, books, 'author').keys(), fold)).size;
   yield;
   const status = breakdownOf(library, books, 'status');
   yield;

@@ -105,6 +105,11 @@ it('accounts for every book in each chart, and each share’s filter finds as ma
   fc.assert(addsUp, { seed: 1 });
 });
 
+it('counts an author once, whatever the case and accents', () => {
+  const books = ['Oğuz Atay', 'OGUZ ATAY', 'Orhan Pamuk'].map((name) => ({ authors: [name] }));
+  expect(overview(...books).authors).toBe(2);
+});
+
 it('can save a decade as a filter', () => {
   const library = libraryHolding([{ year: 1975 }]);
   const saved = { id: newId(), name: 'Yetmişler', filter: { decade: '1970' } };
