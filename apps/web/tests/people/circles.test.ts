@@ -121,6 +121,37 @@ it('shares what stands on a shared shelf now, and single books wherever they sta
   expect(await titles(friend)).toEqual([]);
 });
 
+it('shares a back row, a pile and a box each by itself, and no book that has left', async () => {
+  const [owner, friend] = await newReaders(server, 2);
+  const circle = await circleOf(owner, friend);
+  const [room, bookcase, front] = shelving();
+  const back = record('shelf', { bookcaseId: bookcase.entityId, behindId: front.entityId });
+  const pieces = ['pile', 'box'].map((kind) =>
+    record('bookcase', { roomId: room.entityId, name: kind, kind }),
+  );
+  const [pile, box] = pieces.map(({ entityId }) => record('shelf', { bookcaseId: entityId }));
+  const books = Object.entries({ front, back, pile, box }).map(([title, { entityId }]) =>
+    record('book', { title, shelfId: entityId }),
+  );
+  const [inFront, behind] = books;
+  await owner.push(room, bookcase, front, back, ...pieces, pile, box, ...books);
+
+  await owner.call(share, item(circle, front));
+  expect(await titles(friend)).toEqual(['front']);
+  await owner.push(edit(inFront, { shelfId: box.entityId }));
+  expect(await titles(friend)).toEqual([]);
+
+  await owner.push(edit(behind, { ownership: 'sold' }));
+  for (const row of [back, pile, box]) await owner.call(share, item(circle, row));
+  expect(await titles(friend)).toEqual(['box', 'front', 'pile']);
+  await owner.push(edit(behind, { ownership: 'owned' }), edit(inFront, { ownership: 'lost' }));
+  expect(await titles(friend)).toEqual(['back', 'box', 'pile']);
+  await owner.push(
+    edit(pieces[1], { trashedAt: new Date(server.context.clock.now()).toISOString() }),
+  );
+  expect(await titles(friend)).toEqual(['back', 'pile']);
+});
+
 it('searches and pages friends’ books in Turkish order, once across circles', async () => {
   const [owner, friend] = await newReaders(server, 2);
   const furniture = shelving();
