@@ -36,7 +36,8 @@ export function SelectingTopBar(props: Props): ReactElement {
             compact
             variant="muted"
             label={t(hasAll ? 'none' : 'all')}
-            onPress={hasAll ? selectNone : selectAll}
+            disabled={!selectAll}
+            onPress={hasAll || !selectAll ? selectNone : selectAll}
           />
         }
       />

@@ -21,7 +21,8 @@ export interface Selection {
   press: (book: Book) => void;
   toggle: (book: Book) => void;
   hasAll: boolean;
-  selectAll: () => void;
+  /** Undefined until the list has its books. */
+  selectAll: (() => void) | undefined;
   setScope: (scope: Scope | undefined) => void;
 }
 
@@ -61,7 +62,7 @@ export function useSelection(): Selection {
   };
   const hasAll =
     books.length > 0 && Boolean(scope?.all.every(({ id }) => ids?.has(id) || isLocked(id)));
-  return { ids, books, setIds, press, toggle, hasAll, selectAll, setScope };
+  return { ids, books, setIds, press, toggle, hasAll, selectAll: scope && selectAll, setScope };
 }
 
 /**
