@@ -1,6 +1,6 @@
 import { contentsOf, fieldStamp, isLive, isTrashed, parseStamp, unseenWork } from '@rafta/sync';
 import type { Book, Edit, Entity, SyncedRecord } from '@rafta/types';
-import { compact, maxBy } from 'es-toolkit';
+import { compact, sortBy } from 'es-toolkit';
 import { trash, type Library } from '../library';
 import { openLoanOf } from '../people';
 import { libraryOf } from '../sync';
@@ -14,9 +14,9 @@ export type { MergeOptions };
 export const areLentApart = (library: Library, books: readonly Book[]): boolean =>
   books.filter(({ id }) => openLoanOf(library, id)).length > 1;
 
-/** The copy to keep unless the reader picks another: the lent one, a shelved one, or the first. */
+/** The copy to keep unless the reader picks another: the lent one, an owned one, then a shelved one. */
 export const bestToKeep = (library: Library, books: readonly Book[]): Book | undefined =>
-  maxBy(books, ({ id, shelfId }) => (openLoanOf(library, id) ? 2 : Number(shelfId !== null)));
+  sortBy(books, [({ id }) => Number(!openLoanOf(library, id)), ({ ownership }) => Number(ownership !== 'owned'), ({ shelfId }) => Number(shelfId === null)])[0];
 
 /** Gives one book all that another holds, and trashes that one with a pointer to it. */
 export function mergeBooks(

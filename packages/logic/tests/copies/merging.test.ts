@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { fieldText } from '../../src/books';
 import {
+  bestToKeep,
   findDuplicates,
   followMerges,
   markAsSeparate,
@@ -240,4 +241,9 @@ test('a merge loses nothing, leaves nothing to do, and can be undone', async () 
     seed: 16,
     numRuns: 400,
   });
+});
+
+test('the owned copy stays by default, not a borrowed one entered earlier', () => {
+  const library = libraryOf(['borrowed', 'owned'].map((ownership) => make('book', { ...HUZUR, ownership })));
+  expect(bestToKeep(library, library.rows('book')).ownership).toBe('owned');
 });
