@@ -70,7 +70,7 @@ test('the charts read aloud, and lead to the books that they count', async ({ pa
   await expect(tile(page, 'Emma')).toBeVisible();
 
   await test.step('a chart’s filter does not stay on All books', async () => {
-    await press(page, 'Back', 'English: 1 book, 20%');
+    await press(page, 'Back', 'English: 1, 20%');
     await expect(tile(page, '(Emma|Huzur)')).toHaveCount(1);
     await press(page, 'Back', 'Back', 'All books');
     await expect(tile(page, '(Emanet|Emma|Huzur)')).toHaveCount(3);

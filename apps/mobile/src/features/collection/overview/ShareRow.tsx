@@ -35,7 +35,8 @@ export function ShareRow({ name, count, total, length, color, onPress }: Props):
   const { colors, opacity } = useTheme();
   const styles = useStyles();
   const share = useShareText()(count, total);
-  const label = `${name}: ${t('books', { count })}, ${share}`;
+  // Voice control needs a button's visible words, unbroken, in its name.
+  const label = `${name}: ${onPress ? formatNumber(count) : t('books', { count })}, ${share}`;
   const fill = color
     ? { backgroundColor: color }
     : { backgroundColor: colors.textMuted, opacity: opacity.disabled };
