@@ -1,4 +1,4 @@
-import { countValues, FACETS, filterBooks, type Facet } from '@rafta/logic/books';
+import { countValues, FACETS, filterBooks, isGone, type Facet } from '@rafta/logic/books';
 import { matchTexts } from '@rafta/logic/search';
 import { sortByText } from '@rafta/logic/text';
 import { compact, mapValues, uniq } from 'es-toolkit';
@@ -58,7 +58,9 @@ function Filters({ filter, onChange, facets = FACETS }: FiltersProps): ReactElem
     return facets.map((facet) => {
       const others = { ...counted, [facet]: undefined };
       const among = counted[facet] ? filterBooks(library, books, others) : passing;
-      const counts = countValues(library, among, facet);
+      // Books that are gone are listed only by their ownership.
+      const showsGone = facet === 'ownership' || counted.ownership;
+      const counts = countValues(library, showsGone ? among : among.filter((book) => !isGone(book)), facet);
       const values = [...counts]
         .filter(([, count]) => count < books.length)
         .sort((a, b) => b[1] - a[1])
