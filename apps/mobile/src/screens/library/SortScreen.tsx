@@ -1,6 +1,6 @@
 import { allotmentOf, rememberOrder } from '@rafta/logic/sorting';
 import { SHELF_SORTS } from '@rafta/types';
-import { sumBy } from 'es-toolkit';
+import { sumBy, union } from 'es-toolkit';
 import ArrowDownAZ from 'lucide-react-native/icons/arrow-down-a-z';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -57,7 +57,12 @@ export function SortScreen({ route, navigation }: ScreenProps<PieceParams>): Rea
     );
   }
 
-  const isReady = (): boolean => !pending && plan.moves.every(({ book }) => mayChange([book.id]));
+  const isReady = (): boolean => {
+    // A lent book has no move, but its place can still go to another shelf.
+    const reshelved = plan.rows.flatMap(({ place, sorted }) => sorted.filter(({ shelfId }) => shelfId !== place.shelf.id));
+    const changed = union(plan.moves.map(({ book }) => book.id), reshelved.map(({ id }) => id));
+    return !pending && changed.every((id) => mayChange([id]));
+  };
   const startGuide = (): void => {
     if (!isReady()) return;
     const request = { piece, by, allotment: allotmentOf(plan), missingIds: [] };
