@@ -4,12 +4,14 @@ import { sql } from 'drizzle-orm';
 import { range, uniq } from 'es-toolkit';
 import { expect, it } from 'vitest';
 import { noisyPicture } from '../../../../dev/catalogue/pictures';
+import { pushEdits } from '../../../../dev/harness/pushEdits';
 import { deleteUnusedCovers } from '../../src/server/modules/media/coverCleanup';
 import { migrate } from '../../src/server/platform/db/migrate';
 import { MIGRATIONS } from '../../src/server/platform/db/migrations';
 import { pictures } from '../../src/server/platform/db/tables/media';
 import { DAY } from '../../src/server/platform/services/clock';
 import { newEmail, serverForTest } from '../support/useServer';
+import { edit } from '../sync/support';
 
 const bytesAt = async (server, coverUrl) =>
   Buffer.from(await (await fetch(server.url + coverUrl)).arrayBuffer());
@@ -37,6 +39,17 @@ it('stores a picture once, under an address for each reader, until the last lets
     await deleteUnusedCovers.run(server.context);
     expect(await db.$count(pictures)).toBe(left);
   }
+});
+
+it('keeps an uploaded picture that only a wish shows', async () => {
+  const server = await serverForTest();
+  const reader = await server.signIn(newEmail());
+  const { coverUrl } = await reader.call(uploadCover, { body: await noisyPicture() });
+  await pushEdits(reader, [edit('wishItem', { title: 'Huzur', url: '', coverUrl })]);
+
+  await server.clock.advance(31 * DAY);
+  await deleteUnusedCovers.run(server.context);
+  expect(await statusAt(server, { coverUrl })).toBe(200);
 });
 
 it('merges the copies that release 0.1 stored, and keeps every address', async () => {

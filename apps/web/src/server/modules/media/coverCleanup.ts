@@ -21,11 +21,11 @@ async function coversInUse(db: Queries, readerId: string): Promise<Set<unknown>>
   for await (const books of booksAfter(db, readerId, 0)) {
     for (const { fields } of books) used.add(fields.coverUrl);
   }
-  const photos = await db
+  const others = await db
     .select({ body: records.body })
     .from(records)
-    .where(and(eq(records.readerId, readerId), eq(records.entity, 'bookPhoto')));
-  for (const { body } of photos) used.add((JSON.parse(body) as SyncedRecord).fields.coverUrl);
+    .where(and(eq(records.readerId, readerId), inArray(records.entity, ['bookPhoto', 'wishItem'])));
+  for (const { body } of others) used.add((JSON.parse(body) as SyncedRecord).fields.coverUrl);
   return used;
 }
 
