@@ -3,6 +3,8 @@ import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { deleteMe, getMe } from '@rafta/types/endpoints/account';
+import { listCircles } from '@rafta/types/endpoints/circles';
+import { block, listConnections } from '@rafta/types/endpoints/community';
 import { uploadCover } from '@rafta/types/endpoints/media';
 import Sqlite from 'better-sqlite3';
 import { describe, expect, it } from 'vitest';
@@ -13,7 +15,8 @@ import { figures } from '../../src/server/platform/db/tables/figures';
 import { records } from '../../src/server/platform/db/tables/sync';
 import { runDueJobs } from '../../src/server/platform/jobs/scheduler';
 import { MINUTE } from '../../src/server/platform/services/clock';
-import { contentsOf, scratchFolder } from '../operation/support';
+import { backUp, contentsOf, scratchFolder } from '../operation/support';
+import { about, circleOf, loanTo, newReaders } from '../people/support';
 import { newEmail, onPostgres, serverForTest } from '../support/useServer';
 import { books, change, edit } from '../sync/support';
 import { failFromTransaction, longNotes } from './support';
@@ -43,6 +46,40 @@ it('closes an account at once, and erases the rest after a restart', async () =>
   await runDueJobs((await serverForTest({ beside: server })).context, JOBS);
   expect(JSON.stringify(await contentsOf(db))).not.toContain(id);
   expect(await db.$count(figures)).toBe(0);
+});
+
+it('hides a closed account from other readers while its rows wait to be erased', async () => {
+  const server = await serverForTest({ settings: { RAFTA_LOG_LEVEL: 'silent' } });
+  const [leaver, friend, blocker] = await newReaders(server, 3);
+  await blocker.call(block, about(leaver));
+  const circle = await circleOf(leaver, friend);
+  const [book] = books(1);
+  await leaver.push(book, loanTo(friend, circle, book));
+  const members = async () => (await friend.call(listCircles)).circles[0].members;
+
+  const recover = failFromTransaction(server, 2);
+  await leaver.call(deleteMe);
+  recover();
+  expect(await members()).toMatchObject([friend.person]);
+  expect((await blocker.call(listConnections)).blocked).toEqual([]);
+
+  await runDueJobs(server.context, JOBS);
+  expect(await members()).toEqual([{ ...friend.person, role: 'owner' }]);
+  expect(JSON.stringify(await contentsOf(server.context.db))).not.toContain(leaver.id);
+});
+
+it('keeps a new account when a restored backup has a deleted one at its address', async () => {
+  const server = await serverForTest();
+  const first = await server.signIn(newEmail());
+  const restore = await backUp(server);
+  await first.call(deleteMe);
+  const second = await server.signIn(first.user.email);
+  const { coverUrl } = await second.call(uploadCover, { body: await noisyPicture() });
+
+  await restore();
+  expect((await fetch(server.url + coverUrl)).status).toBe(200);
+  expect(await second.call(getMe)).toEqual(second.user);
+  expect(JSON.stringify(await contentsOf(server.context.db))).not.toContain(first.user.id);
 });
 
 describe.skipIf(onPostgres).each(['this release', '0.1.1'])('a file that %s made', (release) => {

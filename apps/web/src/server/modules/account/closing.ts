@@ -26,7 +26,7 @@ const IDLE_AFTER_MS = 5 * MINUTE;
 /** From here on nobody can use, find or restore the account, and its address and nickname are free. */
 export async function closeAccount(
   tx: Queries,
-  reader: Reader,
+  reader: Pick<Reader, 'id' | 'email'>,
   context: TransactionContext,
 ): Promise<void> {
   await tx

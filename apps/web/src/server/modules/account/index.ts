@@ -1,8 +1,7 @@
 import type { ServerModule } from '../../platform/context';
-import { erasedReaders, readers } from '../../platform/db/tables/account';
-import { digest } from '../../platform/digest';
+import { erasedReaders } from '../../platform/db/tables/account';
 import { eraseClosedAccounts, removeTracesAtStart, removeTracesWhenIdle } from './closing';
-import { eraseReader } from './readers';
+import { eraseReader, findErased } from './readers';
 
 export const accountModule: ServerModule = {
   jobs: [eraseClosedAccounts, removeTracesWhenIdle],
@@ -22,9 +21,7 @@ export const accountModule: ServerModule = {
   },
   /** Accounts that were deleted since the backup stay deleted. */
   async afterRestore(tx, context) {
-    const erased = new Set((await tx.select().from(erasedReaders)).map(({ idHash }) => idHash));
-    for (const reader of await tx.select({ id: readers.id, email: readers.email }).from(readers)) {
-      if (erased.has(digest(reader.id))) await eraseReader(tx, reader, context);
-    }
+    const erasures = await tx.select().from(erasedReaders);
+    for (const reader of await findErased(tx, erasures)) await eraseReader(tx, reader, context);
   },
 };

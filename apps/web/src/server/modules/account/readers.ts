@@ -85,6 +85,16 @@ export async function rememberErasure(
     .onConflictDoNothing();
 }
 
+/** The deleted accounts that a restored backup has brought back. */
+export async function findErased(
+  tx: Queries,
+  erasures: readonly { idHash: string }[],
+): Promise<Pick<Reader, 'id' | 'email'>[]> {
+  const hashes = new Set(erasures.map(({ idHash }) => idHash));
+  const all = await tx.select({ id: readers.id, email: readers.email }).from(readers);
+  return all.filter(({ id }) => hashes.has(digest(id)));
+}
+
 export async function eraseReader(
   tx: Queries,
   reader: Pick<Reader, 'id' | 'email'>,

@@ -11,9 +11,11 @@ import {
 } from '../../platform/db/migrate';
 import { MIGRATIONS } from '../../platform/db/migrations';
 import { backupFolder } from '../../platform/db/open';
-import { signInCodes } from '../../platform/db/tables/account';
+import { erasedReaders, signInCodes } from '../../platform/db/tables/account';
 import { withdrawalLog } from '../../platform/db/tables/core';
 import { logWithdrawals } from '../../platform/db/withdrawals';
+import { closeAccount } from '../account/closing';
+import { findErased } from '../account/readers';
 import { carryOver } from './carryOver';
 import { readBackup, type Rows, type VerifiedBackup } from './format';
 import { replayWithdrawals, type AccessOutcome } from './replayWithdrawals';
@@ -53,6 +55,7 @@ export async function restoreBackup(
 
   const outcome = await db.transaction(async (tx) => {
     const [present] = replacedFile ? await tx.select().from(withdrawalLog) : [];
+    const erasures = await tx.select().from(erasedReaders);
     for (const table of tables) await tx.execute(sql`drop table ${sql.identifier(table)}`);
     await tx.execute(sql`delete from migrations`);
     await applyMigrations(tx, db.engine, taken);
@@ -74,6 +77,8 @@ export async function restoreBackup(
     await applyMigrations(tx, db.engine, MIGRATIONS);
     // A code in the backup may have been used since.
     await tx.delete(signInCodes);
+    // Frees their addresses and identities for the newer accounts that are carried over.
+    for (const reader of await findErased(tx, erasures)) await closeAccount(tx, reader, context);
 
     const hasLog = tablesOf(taken).includes('withdrawal_log');
     const [inBackup] = hasLog ? await tx.select().from(withdrawalLog) : [];

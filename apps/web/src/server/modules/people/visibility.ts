@@ -21,9 +21,12 @@ export const unblockedWith = (viewerId: string, readerId: Column): SQL =>
   sql`(not exists (select 1 from blocks b where b.blocker_id = ${viewerId} and b.blocked_id = ${readerId})
     and not exists (select 1 from blocks b where b.blocker_id = ${readerId} and b.blocked_id = ${viewerId}))`;
 
+export const notClosed = (readerId: Column): SQL =>
+  sql`not exists (select 1 from readers closed where closed.id = ${readerId} and closed.closed_at is not null)`;
+
 /** Every query that shows other readers filters by this. */
 export const visibleTo = (viewerId: string, readerId: Column): SQL =>
-  sql`(${notSuspended(readerId)} and ${unblockedWith(viewerId, readerId)})`;
+  sql`(${notClosed(readerId)} and ${notSuspended(readerId)} and ${unblockedWith(viewerId, readerId)})`;
 
 /** A hidden reader is refused exactly as one who does not exist. */
 export async function findVisible(

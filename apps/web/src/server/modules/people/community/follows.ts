@@ -14,6 +14,7 @@ import { pushSoon } from '../notices/pushNotices';
 import {
   findVisible,
   isSuspended,
+  notClosed,
   notSuspended,
   personOf,
   requireParticipant,
@@ -130,7 +131,7 @@ export const listConnections = handle(endpoints.listConnections, async ({ contex
       .select(personOf(readers))
       .from(blocks)
       .innerJoin(readers, eq(readers.id, blocks.blockedId))
-      .where(and(eq(blocks.blockerId, reader.id), notSuspended(readers.id)))
+      .where(and(eq(blocks.blockerId, reader.id), notClosed(readers.id), notSuspended(readers.id)))
       .orderBy(readers.nicknameKey),
   };
 });
