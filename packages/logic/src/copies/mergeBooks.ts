@@ -16,7 +16,11 @@ export const areLentApart = (library: Library, books: readonly Book[]): boolean 
 
 /** The copy to keep unless the reader picks another: the lent one, an owned one, then a shelved one. */
 export const bestToKeep = (library: Library, books: readonly Book[]): Book | undefined =>
-  sortBy(books, [({ id }) => Number(!openLoanOf(library, id)), ({ ownership }) => Number(ownership !== 'owned'), ({ shelfId }) => Number(shelfId === null)])[0];
+  sortBy(books, [
+    ({ id }) => Number(!openLoanOf(library, id)),
+    ({ ownership }) => Number(ownership !== 'owned'),
+    ({ shelfId }) => Number(shelfId === null),
+  ])[0];
 
 /** Gives one book all that another holds, and trashes that one with a pointer to it. */
 export function mergeBooks(

@@ -244,6 +244,8 @@ test('a merge loses nothing, leaves nothing to do, and can be undone', async () 
 });
 
 test('the owned copy stays by default, not a borrowed one entered earlier', () => {
-  const library = libraryOf(['borrowed', 'owned'].map((ownership) => make('book', { ...HUZUR, ownership })));
+  const library = libraryOf(
+    ['borrowed', 'owned'].map((ownership) => make('book', { ...HUZUR, ownership })),
+  );
   expect(bestToKeep(library, library.rows('book')).ownership).toBe('owned');
 });

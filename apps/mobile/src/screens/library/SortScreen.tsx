@@ -59,8 +59,13 @@ export function SortScreen({ route, navigation }: ScreenProps<PieceParams>): Rea
 
   const isReady = (): boolean => {
     // A lent book has no move, but its place can still go to another shelf.
-    const reshelved = plan.rows.flatMap(({ place, sorted }) => sorted.filter(({ shelfId }) => shelfId !== place.shelf.id));
-    const changed = union(plan.moves.map(({ book }) => book.id), reshelved.map(({ id }) => id));
+    const reshelved = plan.rows.flatMap(({ place, sorted }) =>
+      sorted.filter(({ shelfId }) => shelfId !== place.shelf.id),
+    );
+    const changed = union(
+      plan.moves.map(({ book }) => book.id),
+      reshelved.map(({ id }) => id),
+    );
     return !pending && changed.every((id) => mayChange([id]));
   };
   const startGuide = (): void => {

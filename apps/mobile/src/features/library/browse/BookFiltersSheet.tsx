@@ -60,7 +60,11 @@ function Filters({ filter, onChange, facets = FACETS }: FiltersProps): ReactElem
       const among = counted[facet] ? filterBooks(library, books, others) : passing;
       // Books that are gone are listed only by their ownership.
       const showsGone = facet === 'ownership' || counted.ownership;
-      const counts = countValues(library, showsGone ? among : among.filter((book) => !isGone(book)), facet);
+      const counts = countValues(
+        library,
+        showsGone ? among : among.filter((book) => !isGone(book)),
+        facet,
+      );
       const values = [...counts]
         .filter(([, count]) => count < books.length)
         .sort((a, b) => b[1] - a[1])
