@@ -30,4 +30,5 @@ export { listsSeenChanges, seenChanges, unseenWork } from './trash/unseenWork';
 export { asCreated, isEditedSinceCreation } from './undo/asCreated';
 export { isStepCurrent, planUndo, type UndoPlan } from './undo/planUndo';
 export { revisionsOf, type Revision } from './undo/revisions';
+export { DETACHED } from './refusals/detachedPart';
 export { groupRefusals, MISSING_RECORD_CODES } from './refusals/groupRefusals';

@@ -1,6 +1,6 @@
 import { changeIdsByAction, type LibraryReplica, type RefusedChange } from '@rafta/logic/sync';
-import type { WriteQueue } from '@rafta/sync';
-import type { Entity } from '@rafta/types';
+import { DETACHED, type WriteQueue } from '@rafta/sync';
+import type { Change, Entity } from '@rafta/types';
 import { uniq } from 'es-toolkit';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
@@ -34,6 +34,12 @@ const INITIAL_STATUS: SyncStatus = {
 };
 
 export const useSyncStatus = create<SyncStatus>(() => INITIAL_STATUS);
+
+/** The changes that the server refused whole. One that lost only its shelf was accepted. */
+export const rejectedChanges = (): Change[] =>
+  useSyncStatus
+    .getState()
+    .refusedChanges.flatMap(({ change, refused }) => (refused === DETACHED ? [] : change));
 
 let runner: SyncRunner | undefined;
 

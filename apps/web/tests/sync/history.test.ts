@@ -118,6 +118,7 @@ test('a device that was away for a year revives nothing, and loses none of its w
   expect(await nextPull(tablet)).toHaveProperty('reset');
   expect(await nextPull(tablet)).not.toHaveProperty('rolledBack');
   await devices.converge([
+    { refused: 'reference_detached', change: { set: { shelfId: shelf.entityId } } },
     { refused: 'record_deleted', change: { set: { title: 'Dirilmesin' } } },
     { refused: 'record_deleted', change: { set: { text: 'kaybolmasın' } } },
   ]);

@@ -251,6 +251,43 @@ test('furniture added to a room that is gone is listed as refused, and its books
 });
 
 test.each(['room', 'shelf'])(
+  'books shelved in a %s that is gone for good are kept whole, and listed until they are shelved',
+  async (entity) => {
+    const { a, b, book } = await twoDevices();
+    const { bookOn, ...pieces } = furniture();
+    const other = furniture();
+    await a.save([...Object.values(pieces), other.room, other.bookcase, other.shelf]);
+    await syncInTurn(a, b);
+    await b.save([bookOn('Amat')]);
+    await b.save([deleting(pieces[entity])]);
+    await b.sync();
+    const [emma, movedOn] = [bookOn('Emma'), bookOn('Kar')];
+    const shelveElsewhere = (each) => edit(each, { shelfId: other.shelf.entityId });
+    await a.save([emma, movedOn, edit(book, { shelfId: pieces.shelf.entityId, year: 1949 })]);
+    await a.save([shelveElsewhere(movedOn)]);
+    await syncInTurn(a, b);
+
+    const listed = ({ library, replica }) =>
+      listRefusals(library, replica.queue.refused()).flatMap(({ code, groups }) =>
+        groups.flat().map(({ verb, fields }) => `${code}: ${verb} ${fields.title}`),
+      );
+    const both = ['reference_detached: move Emma', 'reference_detached: move Huzur'];
+    expect([listed(await a.start()), listed(b)]).toEqual([both, []]);
+    const unplaced = orderedBooks(b.library, null).map(({ title }) => title);
+    expect(unplaced.sort()).toEqual(['Amat', 'Emma', 'Huzur']);
+    expect(b.library.row('book', book.entityId).year).toBe(1949);
+
+    await a.replica.updateQueue((queue) => queue.retryRefused(['reference_detached']));
+    await a.sync();
+    expect(listed(a)).toEqual(both);
+
+    await b.save([shelveElsewhere(emma)]);
+    await syncInTurn(b, a);
+    expect(listed(a)).toEqual(both.slice(1));
+  },
+);
+
+test.each(['room', 'shelf'])(
   'a book shelved in a %s that was deleted elsewhere is pointed out',
   async (entity) => {
     const { a, b } = await twoDevices();

@@ -13,6 +13,8 @@ export interface Reference<E extends string> {
   readonly onDelete: 'cascade' | 'detach';
   /** Refuses a change that names a deleted target. By default, `onDelete` is applied to it. */
   readonly refuseIfDeleted?: true;
+  /** With `detach`: such a change is accepted, and its device lists this field alone as refused. */
+  readonly reportIfDetached?: true;
 }
 
 export interface RecordKind<E extends string> {

@@ -5,6 +5,7 @@ import { targetId, type Model } from '../records/model';
 import { Overlay, recordKey, type Write } from '../records/Overlay';
 import { latestTime } from '../records/stamps';
 import type { Change, Edit, RecordRef, SyncedRecord } from '../records/types';
+import { detachedPart } from '../refusals/detachedPart';
 import { MISSING_RECORD_CODES } from '../refusals/groupRefusals';
 import { revisionsOf, type Revision } from '../undo/revisions';
 import { BatchSize } from './BatchSize';
@@ -183,7 +184,7 @@ export class Replica<Rows extends RowTypes, Library extends MemoryStore<Rows>> {
       if (!this.isReplacing) this.showPulled(records);
       if (more) return [];
       if (this.isReplacing) await this.finishReplacing();
-      await this.queue.dropAcknowledged();
+      await this.dropAcknowledged();
       await this.dropOldTombstones();
       return this.overlayQueue();
     });
@@ -292,6 +293,15 @@ export class Replica<Rows extends RowTypes, Library extends MemoryStore<Rows>> {
     ]);
     const records = named.flatMap((each) => this.confirmed.get(each) ?? []);
     return new Set(records.filter(({ deleted }) => deleted));
+  }
+
+  private dropAcknowledged(): Promise<void> {
+    const { queue, loaded, model, confirmed } = this;
+    const ownDeletions = new Set(queue.pending().flatMap((each) => (each.delete ? each.id : [])));
+    return queue.dropAcknowledged((change) => {
+      const references = loaded.has(change.entity) ? model.kinds[change.entity].references : [];
+      return detachedPart(change, references, confirmed, ownDeletions);
+    });
   }
 
   private async dropOldTombstones(): Promise<void> {

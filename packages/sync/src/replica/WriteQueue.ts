@@ -1,5 +1,6 @@
 import { maxBy, omit, sumBy, union } from 'es-toolkit';
 import type { Change } from '../records/types';
+import { DETACHED } from '../refusals/detachedPart';
 import { groupRefusals } from '../refusals/groupRefusals';
 import {
   numbersAfter,
@@ -149,8 +150,16 @@ export class WriteQueue<E extends string> {
     });
   }
 
-  async dropAcknowledged(): Promise<void> {
-    await this.rewrite((entry) => (this.acknowledged.has(entry.change.id) ? null : entry));
+  /** A change's detached part stays as a refusal, for as long as it has one. */
+  async dropAcknowledged(
+    detachedPartOf: (change: Change<E>) => Change<E> | undefined,
+  ): Promise<void> {
+    await this.rewrite((entry) => {
+      if (entry.refused === DETACHED) return detachedPartOf(entry.change) ? entry : null;
+      if (!this.acknowledged.has(entry.change.id)) return entry;
+      const change = detachedPartOf(entry.change);
+      return change ? { change, refused: DETACHED } : null;
+    });
     await this.forgetAcknowledgements();
   }
 

@@ -19,6 +19,8 @@ export interface Reference<Target extends string> {
   readonly onDelete: 'cascade' | 'detach';
   /** Refuses a change that names a deleted target, so the reader can still recover what it holds. */
   readonly refuseIfDeleted?: true;
+  /** With `detach`: such a change is accepted, and its device lists this field alone as refused. */
+  readonly reportIfDetached?: true;
 }
 
 export interface RecordKind<Target extends string, Shape extends z.ZodRawShape = z.ZodRawShape> {

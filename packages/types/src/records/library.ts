@@ -172,7 +172,7 @@ export const book = recordKind(
       currency: null,
       copyNote: null,
     },
-    references: [{ entity: 'shelf', field: 'shelfId', onDelete: 'detach' }],
+    references: [{ entity: 'shelf', field: 'shelfId', onDelete: 'detach', reportIfDetached: true }],
   },
 );
 

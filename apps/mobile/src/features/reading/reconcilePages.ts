@@ -3,7 +3,7 @@ import { debounce } from 'es-toolkit';
 import { activeReplica } from '@/state/activeReplica';
 import { currentLocks } from '@/state/plan';
 import { save } from '@/state/save';
-import { useSyncStatus } from '@/state/syncStatus';
+import { rejectedChanges, useSyncStatus } from '@/state/syncStatus';
 import { currentToday } from '@/state/today';
 
 /** Outlasts the gaps between the saves of an import or an undo. */
@@ -11,13 +11,13 @@ const DEBOUNCE_MS = 500;
 
 function reconcile(checker: PageChecker): void {
   const replica = activeReplica();
-  const { phase, hasPulled, refusedChanges } = useSyncStatus.getState();
+  const { phase, hasPulled } = useSyncStatus.getState();
   const isLoaded = replica?.loaded.has('read') && replica.loaded.has('readingSession');
   if (!replica || !isLoaded || !hasPulled || phase === 'syncing') return;
 
   const plan = checker.check(replica.library, {
     zone: currentToday().zone,
-    refused: refusedChanges.map(({ change }) => change),
+    refused: rejectedChanges(),
     isLocked: currentLocks(),
   });
   // Every save starts a sync, which leads back here.

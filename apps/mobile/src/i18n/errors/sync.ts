@@ -7,6 +7,8 @@ export const en = {
   unknown_record: 'What this change belongs to is not in your library.',
   unknown_reference: 'The book or place that this belongs to is no longer in your library.',
   record_deleted: 'This, or what it belongs to, has already been deleted.',
+  reference_detached:
+    'The shelf that you chose has been deleted for good. What you put on it is in Unplaced.',
   book_limit: `The free plan holds ${LIMITS.freeBooks} books. Go Pro to add more.`,
   book_locked: `Without Pro, only your first ${LIMITS.freeBooks} books can be changed.`,
   library_full: 'Your library has reached the most books that Rafta can hold.',
@@ -24,6 +26,8 @@ export const tr: typeof en = {
   unknown_record: 'Bu değişikliğin ait olduğu kayıt kütüphanende yok.',
   unknown_reference: 'Bunun ait olduğu kitap ya da yer artık kütüphanende değil.',
   record_deleted: 'Bu kayıt ya da bağlı olduğu öğe daha önce silinmiş.',
+  reference_detached:
+    'Seçtiğin raf kalıcı olarak silinmiş. Oraya koydukların Yerleştirilmemiş bölümünde.',
   book_limit: `Ücretsiz planda ${LIMITS.freeBooks} kitaba yer var. Daha fazlası için Pro’ya geç.`,
   book_locked: `Pro olmadan yalnızca ilk ${LIMITS.freeBooks} kitabını değiştirebilirsin.`,
   library_full: 'Kütüphanen, Rafta’nın alabileceği en yüksek kitap sayısına ulaştı.',

@@ -1,5 +1,5 @@
 import { SYNC_MODEL } from '@rafta/logic/sync';
-import { contentsOf, enteredFields, ownersOf, recordKey } from '@rafta/sync';
+import { contentsOf, DETACHED, enteredFields, ownersOf, recordKey } from '@rafta/sync';
 import { groupBy, isEqual, minBy } from 'es-toolkit';
 
 /** Fields that fill themselves, or that a rule among siblings corrects. */
@@ -19,6 +19,10 @@ const namesIn = (records) =>
   ]);
 /** The server corrects the time of a deletion, so only the fact is compared. */
 const comparable = (field, value) => (field === 'trashedAt' ? Boolean(value) : value);
+
+/** A change that lost only its shelf was accepted, so the rest of it must stand. */
+export const wholeRefusals = ({ replica }) =>
+  replica.queue.refused().filter(({ refused }) => refused !== DETACHED);
 
 /** The edits that none of the others was made in knowledge of. One alone is uncontested. */
 const latestOf = (edits) => edits.filter((edit) => !edits.some(({ knew }) => knew.has(edit)));
@@ -81,7 +85,7 @@ export class Intent {
   /** Call after a sync that ran to its end. */
   synced(device) {
     const known = this.knowledgeOf(device);
-    const refused = device.replica.queue.refused().map(({ change }) => change);
+    const refused = wholeRefusals(device).map(({ change }) => change);
     for (const edit of known) {
       const isRefused = refused.some((change) => this.standsFor(change, edit));
       edit.wasRefused ||= isRefused;

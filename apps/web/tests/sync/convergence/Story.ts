@@ -13,7 +13,7 @@ import { purgeTrash } from '../../../src/server/modules/trash/purge';
 import { backUp } from '../../operation/support';
 import { DAY, Devices, forgetPauses, snapshotOf } from '../support';
 import { ACTIONS, TODAY } from './actions';
-import { Intent } from './Intent';
+import { Intent, wholeRefusals } from './Intent';
 
 const TRIAL_MS = 7 * DAY;
 const STEP_MS = 10_000;
@@ -149,7 +149,7 @@ export class Story {
     const { library } = await this.devices.agree();
     // Otherwise the devices would take turns at rewriting a page.
     for (const device of all) expect(await this.checkPages(device)).toBe(false);
-    const refusals = all.flatMap((device) => device.replica.queue.refused());
+    const refusals = all.flatMap(wholeRefusals);
     this.log.push(...refusals.map((refusal) => JSON.stringify(refusal)));
 
     const violations = this.intent.violations(
@@ -223,7 +223,7 @@ export class Story {
     const open = device.library.firstBooks(LIMITS.freeBooks);
     const plan = new PageChecker().check(device.library, {
       zone: TODAY.zone,
-      refused: device.replica.queue.refused().map(({ change }) => change),
+      refused: wholeRefusals(device).map(({ change }) => change),
       isLocked: (id) => this.hasLapsed(device) && !open.includes(id),
     });
     if (plan) await this.save(device, 'checkPages', plan);

@@ -40,7 +40,9 @@ export function useActionTitle(): (action: RefusedAction) => string {
     const name = nameOf(action);
     const shelfId = action.change.set?.shelfId as string | null | undefined;
     if (action.verb !== 'move' || shelfId === undefined) return t(`verb.${action.verb}`, { name });
-    return t('moveTo', { name, place: shelfPath(shelf, locateShelf(library, shelfId)) });
+    const place = locateShelf(library, shelfId);
+    if (shelfId !== null && !place) return t('verb.move', { name });
+    return t('moveTo', { name, place: shelfPath(shelf, place) });
   };
 }
 

@@ -8,17 +8,16 @@ import { activeReplica } from '@/state/activeReplica';
 import { currentLocks } from '@/state/plan';
 import { currentLibrary, useLibraryValue, useLoaded } from '@/state/records';
 import { save, type EditPlan } from '@/state/save';
-import { useSyncStatus } from '@/state/syncStatus';
+import { rejectedChanges, useSyncStatus } from '@/state/syncStatus';
 import { amendTimer, useTimer } from '@/state/timer';
 
 /** Outlasts the gaps between the saves of an undo. */
 const DEBOUNCE_MS = 300;
 
 async function passOnRecords(options: MergeOptions): Promise<void> {
-  const { refusedChanges } = useSyncStatus.getState();
   // Writing again what the server has refused would only be refused again.
   const refused = new Set(
-    refusedChanges.flatMap(({ change }) => [change.entityId, change.set?.bookId]),
+    rejectedChanges().flatMap((change) => [change.entityId, change.set?.bookId]),
   );
   const isLocked = currentLocks();
   const plan: EditPlan = (library) =>
