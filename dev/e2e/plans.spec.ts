@@ -168,9 +168,11 @@ for (const outcome of ['paid', 'pending']) {
     const next = await newReader();
     await signOut();
     await signInAs(page, server, next.email);
-    await page.goto('/pro');
-    await tap(page, 'Restore purchases');
-    await seen(page, 'belongs to another Rafta account');
+    for (const action of ['Restore purchases', 'Subscribe by the year']) {
+      await page.goto('/pro');
+      await tap(page, action);
+      await seen(page, 'belongs to another Rafta account');
+    }
 
     await signOut();
     await failRecording({ times: 1 });

@@ -7,7 +7,7 @@ import type { BillingService } from '@/device/billing';
 import { currentEntitlement } from '@/state/plan';
 import { setUser } from '@/state/session';
 import { closeOrders, saveOrder } from '@/state/storeOrders';
-import { hasPaid, recordOrders, retryReceiptsSoon, sendReceipt } from './receipts';
+import { hasPaid, ownOrderOf, recordOrders, retryReceiptsSoon, sendReceipt } from './receipts';
 
 export type Outcome =
   'purchased' | 'alreadyPro' | 'cancelled' | 'pending' | 'restored' | 'nothingToRestore';
@@ -32,6 +32,10 @@ async function placeOrder(billing: BillingService, productId: ProductId): Promis
   await setUser(user);
   const isOffered = OFFERED[currentEntitlement().plan].includes(productId);
   if (!isOffered || (hasPaid() && !knewOfPro)) return 'alreadyPro';
+
+  // A store may answer with the purchase that it already holds, which another account paid for.
+  const held = await billing.currentEntitlement().catch(storeFailed);
+  if (held?.productId === productId) await ownOrderOf(held);
 
   // Saved first, since the app may be closed while the store takes the payment.
   const order = { userId: user.id, productId, placedAt: Date.now() };

@@ -19,19 +19,25 @@ const isFinal = (error: unknown): boolean => errorCode(error).startsWith('receip
 
 const isMine = ({ userId }: StoreOrder): boolean => userId === useSession.getState().user?.id;
 
-/** A pending order has no receipt yet, so the latest one for that product stands for it. */
-async function orderOf({ productId, receipt }: Purchase): Promise<StoreOrder | undefined> {
+/**
+ * Throws if another account placed the order. A pending order has no receipt yet, so the latest one
+ * for that product stands for it.
+ */
+export async function ownOrderOf({
+  productId,
+  receipt,
+}: Purchase): Promise<StoreOrder | undefined> {
   const orders = await openOrders();
-  return (
-    orders.find((order) => order.receipt === receipt) ??
-    orders.find((order) => order.productId === productId)
-  );
+  const order =
+    orders.find((each) => each.receipt === receipt) ??
+    orders.find((each) => each.productId === productId);
+  if (order && !isMine(order)) throw failure('receipt_taken');
+  return order;
 }
 
 /** The plan comes from the server's reply, never from what the store told this device. */
 export async function sendReceipt(purchase: Purchase): Promise<void> {
-  const order = await orderOf(purchase);
-  if (order && !isMine(order)) throw failure('receipt_taken');
+  const order = await ownOrderOf(purchase);
   const close = async (): Promise<void> => order && closeOrders(order.userId, order.productId);
   try {
     await setUser(await call(recordPurchase, { body: { receipt: purchase.receipt } }));
