@@ -16,6 +16,7 @@ export function MissingRecord(words: Props): ReactElement {
     <Screen header={<TopBar onBack={navigation.goBack} />}>
       <EmptyState
         {...words}
+        headingLevel={1}
         tone="neutral"
         action={{ label: t('toLibrary'), onPress: toLibrary }}
       />

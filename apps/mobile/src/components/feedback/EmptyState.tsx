@@ -11,6 +11,8 @@ import { ShelfPicture } from './ShelfPicture';
 interface Props {
   icon: LucideIcon;
   title: string;
+  /** 1 where the screen has no other title. */
+  headingLevel?: 1 | 2;
   message?: string;
   /** `danger` for an error, `neutral` for offline or no results. */
   tone?: ToneName;
@@ -23,6 +25,7 @@ interface Props {
 export function EmptyState({
   icon,
   title,
+  headingLevel = 2,
   message,
   tone = 'accent',
   action,
@@ -37,7 +40,7 @@ export function EmptyState({
         <IconTile icon={icon} size="large" tone={tone} />
       )}
       <View style={styles.words}>
-        <Text role="heading" aria-level={2} variant="subtitle" align="center">
+        <Text role="heading" aria-level={headingLevel} variant="subtitle" align="center">
           {title}
         </Text>
         {message ? (

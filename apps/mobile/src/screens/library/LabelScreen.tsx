@@ -30,6 +30,7 @@ export function LabelScreen({ route, navigation }: ScreenProps<{ labelId: string
     <Screen header={<TopBar onBack={navigation.goBack} />}>
       <EmptyState
         icon={QrCode}
+        headingLevel={1}
         tone="neutral"
         title={t(`${found}.title`)}
         message={t(`${found}.message`)}
