@@ -15,6 +15,14 @@ export const PEOPLE_LIMITS = {
   reportedAnswer: 50_000,
 } as const;
 
+/** An invitation's code as people type it: in any case, with spaces or dashes. */
+export const typedCode = (length: number): z.ZodString =>
+  z
+    .string()
+    .overwrite((typed) => typed.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase())
+    .length(length)
+    .regex(/^[A-Z\d]+$/);
+
 /** All that one reader learns of who another is. */
 export const personSchema = z.object({ id, nickname: z.string() });
 export type Person = z.infer<typeof personSchema>;

@@ -1,16 +1,11 @@
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
 import { id, label } from '../fields';
-import { nextPage, PEOPLE_LIMITS, personSchema, searchedPage } from '../people';
+import { nextPage, PEOPLE_LIMITS, personSchema, searchedPage, typedCode } from '../people';
 
 export const circleNameSchema = label(PEOPLE_LIMITS.circleName);
 
-/** As people type it: in any case, with spaces or a dash. */
-export const inviteCodeSchema = z
-  .string()
-  .overwrite((typed) => typed.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase())
-  .length(PEOPLE_LIMITS.inviteCode)
-  .regex(/^[A-Z\d]+$/);
+export const inviteCodeSchema = typedCode(PEOPLE_LIMITS.inviteCode);
 
 const circleSchema = z.object({
   id,

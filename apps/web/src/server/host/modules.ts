@@ -2,6 +2,7 @@ import { accountModule } from '../modules/account';
 import { authModule } from '../modules/auth';
 import { catalogueModule } from '../modules/catalogue';
 import { changesModule } from '../modules/changes';
+import { householdModule } from '../modules/household';
 import { librarianModule } from '../modules/librarian';
 import { mediaModule } from '../modules/media';
 import { peopleModule } from '../modules/people';
@@ -24,6 +25,7 @@ export const MODULES: readonly ServerModule[] = [
   librarianModule,
   plansModule,
   peopleModule,
+  householdModule,
 ];
 
 export const JOBS: readonly Job[] = [

@@ -12,6 +12,7 @@ import { moderationMigrations } from './moderation';
 import { trashMigrations } from './trash';
 import { rollbacksMigrations } from './rollbacks';
 import { requestsMigrations } from './requests';
+import { householdMigrations } from './household';
 
 /** An area stands after those whose tables it refers to. */
 export const MIGRATIONS: readonly Migration[] = [
@@ -28,4 +29,5 @@ export const MIGRATIONS: readonly Migration[] = [
   ...trashMigrations,
   ...rollbacksMigrations,
   ...requestsMigrations,
+  ...householdMigrations,
 ];

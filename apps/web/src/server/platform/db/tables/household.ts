@@ -1,0 +1,31 @@
+import { index, pgTable, text } from 'drizzle-orm/pg-core';
+import { ofReader } from './ofReader';
+
+/** It begins when an invitation is accepted, and ends when only one member is left. */
+export const households = pgTable('households', { id: text('id').primaryKey() });
+
+export const householdMembers = pgTable(
+  'household_members',
+  {
+    readerId: ofReader().primaryKey(),
+    householdId: text('household_id')
+      .notNull()
+      .references(() => households.id, { onDelete: 'cascade' }),
+    joinedAt: text('joined_at').notNull(),
+  },
+  (table) => [index('household_members_by_household').on(table.householdId)],
+);
+export type HouseholdMember = typeof householdMembers.$inferSelect;
+
+/** An open invitation to its sender's household. Using or withdrawing it deletes the row. */
+export const householdInvitations = pgTable(
+  'household_invitations',
+  {
+    id: text('id').primaryKey(),
+    senderId: ofReader('sender_id'),
+    codeHash: text('code_hash').notNull().unique(),
+    expiresAt: text('expires_at').notNull(),
+  },
+  (table) => [index('household_invitations_by_sender').on(table.senderId)],
+);
+export type HouseholdInvitation = typeof householdInvitations.$inferSelect;
