@@ -10,6 +10,7 @@ export const bookPolicy: KindPolicy<Entity> = {
   fieldGroups: [
     ['shelfId', 'shelfOrder'],
     ['coverUrl', 'coverColor'],
+    ['spineUrl', 'spineColor'],
     ['price', 'currency'],
   ],
   constrain(fields) {

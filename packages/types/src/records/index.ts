@@ -73,6 +73,7 @@ export {
   type PackedFrom,
   type SeriesEntry,
   type ShelfSort,
+  type SpineShape,
 } from './library';
 export { YEAR_GOAL_UNITS } from './reading';
 export { HIGHLIGHT_LOG_LIMITS, type LoggedHighlight } from './highlightLog';

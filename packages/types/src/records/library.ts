@@ -55,10 +55,12 @@ export const shelf = recordKind(
     order: z.int(),
     /** Makes it the back row of that shelf, for as long as both are in one bookcase. */
     behindId: id.nullable(),
+    /** When its record was last compared with the books that stand on it. */
+    checkedAt: instant.nullable(),
   },
   {
     defaults: { label: '', order: 0 },
-    sparseDefaults: { behindId: null },
+    sparseDefaults: { behindId: null, checkedAt: null },
     references: [
       { entity: 'bookcase', field: 'bookcaseId', onDelete: 'cascade', refuseIfDeleted: true },
     ],
@@ -78,6 +80,17 @@ const packedFrom = z.object({
 });
 export type PackedFrom = z.infer<typeof packedFrom>;
 
+const color = z.string().regex(/^#[0-9a-f]{6}$/);
+
+/** The proportions of a spine that was cut from a photo. */
+const spineShape = z.object({
+  /** Its thickness over its height. */
+  aspect: z.number().min(0).max(1),
+  /** Its height over that of the tallest book in the photo. */
+  height: z.number().min(0).max(1),
+});
+export type SpineShape = z.infer<typeof spineShape>;
+
 export const book = recordKind(
   {
     title: label(500),
@@ -92,10 +105,7 @@ export const book = recordKind(
       .nullable(),
     pageCount: page.min(1).nullable(),
     coverUrl: label(2000).nullable(),
-    coverColor: z
-      .string()
-      .regex(/^#[0-9a-f]{6}$/)
-      .nullable(),
+    coverColor: color.nullable(),
     topics: z.array(label(60)).max(30),
     tags: z.array(label(100)).max(100),
     shelfId: id.nullable(),
@@ -130,6 +140,12 @@ export const book = recordKind(
     price: price.nullable(),
     currency: currency.nullable(),
     copyNote: label(2000).nullable(),
+    /** Set as soon as a spine is kept. Its picture and colour follow the upload, as a cover's do. */
+    spineShape: spineShape.nullable(),
+    spineUrl: label(2000).nullable(),
+    spineColor: color.nullable(),
+    /** The reader prefers the drawn spine to the photographed one. */
+    spineDrawn: z.boolean(),
   },
   {
     defaults: {
@@ -171,6 +187,10 @@ export const book = recordKind(
       price: null,
       currency: null,
       copyNote: null,
+      spineShape: null,
+      spineUrl: null,
+      spineColor: null,
+      spineDrawn: false,
     },
     references: [{ entity: 'shelf', field: 'shelfId', onDelete: 'detach', reportIfDetached: true }],
   },
