@@ -14,6 +14,7 @@ import { hideSplash } from '@/device/splash';
 import { DiscardSheet } from '@/components/sheets/DiscardSheet';
 import { AppThemeProvider } from '@/features/account/settings/AppThemeProvider';
 import { AppNavigator } from '@/navigation/AppNavigator';
+import { holdLinksUntilSignIn } from '@/navigation/PendingLink';
 import { lazyScreen } from '@/navigation/screenTable';
 import { CrashScreen } from '@/screens/shell/CrashScreen';
 import { OpenFailedScreen } from '@/screens/shell/OpenFailedScreen';
@@ -68,7 +69,7 @@ function catchUp(): void {
 /** Starts reading the device's storage at once, and gives the root component. */
 export function createApp(given: Services): ComponentType {
   Object.assign(services, given);
-  void useSettings.loaded.then(resumeSession);
+  void useSettings.loaded.then(resumeSession).then(holdLinksUntilSignIn);
   onForeground(catchUp);
   onReconnect(catchUp);
   return App;

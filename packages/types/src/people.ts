@@ -15,11 +15,26 @@ export const PEOPLE_LIMITS = {
   reportedAnswer: 50_000,
 } as const;
 
-/** An invitation's code as people type it: in any case, with spaces or dashes. */
+const CODE_IN_LINK = /[?&]code=([A-Za-z\d-]+)/g;
+const CAPITALS = /\b([A-Z\d]+(?:-[A-Z\d]+)*)\b/g;
+// An invitation names its circle or sender in quotes, and that name may look like a code.
+const QUOTED = /“[^“”]*”/g;
+
+const bare = (code: string): string => code.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase();
+
+function findCode(text: string, length: number): string {
+  const unquoted = text.replace(QUOTED, ' ');
+  const found = (pattern: RegExp): string[] =>
+    [...unquoted.matchAll(pattern)].map(([, code = '']) => bare(code));
+  const fitting = found(CAPITALS).filter((code) => code.length === length);
+  return found(CODE_IN_LINK).pop() ?? fitting.pop() ?? bare(text);
+}
+
+/** A code typed in any case, with spaces or dashes, or pasted with its link or whole invitation. */
 export const typedCode = (length: number): z.ZodString =>
   z
     .string()
-    .overwrite((typed) => typed.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase())
+    .overwrite((text) => findCode(text, length))
     .length(length)
     .regex(/^[A-Z\d]+$/);
 

@@ -18,4 +18,6 @@ export interface TimerNotification extends Omit<LocalNotification, 'id'> {
   buttons: { id: string; title: string; link?: string }[];
 }
 
-export const pathOfLink = (link: string): string => link.replace('rafta://', '/');
+/** What follows `rafta:/` or the site's address. */
+export const pathOfLink = (link: string): string =>
+  link.replace(/^(rafta:\/|https?:\/\/[^/]+)/, '');

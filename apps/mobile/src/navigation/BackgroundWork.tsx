@@ -13,6 +13,7 @@ import { ImportCompletion } from '@/features/transfer/importing/ImportCompletion
 import { DraftReminder } from '@/features/writing/DraftReminder';
 import { LateWorkWatcher } from '@/state/lateWork';
 import { useOpenedLink } from '@/state/openedLink';
+import { PendingLink } from './PendingLink';
 
 /** What goes on for as long as a reader is signed in, whichever screen is open. */
 export function BackgroundWork(): ReactElement {
@@ -21,6 +22,7 @@ export function BackgroundWork(): ReactElement {
       <CatalogueWork />
       <ReadingWork />
       <NotificationLinks />
+      <PendingLink />
       <PdfCleanup />
       <SortingWork />
       <MergeFollower />

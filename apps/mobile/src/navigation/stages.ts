@@ -61,6 +61,10 @@ const READER = stage('Tabs', { Tabs: { component: TabNavigator, path: '' }, ...r
 const isLinkOfAnyStage = (path: string): boolean =>
   [SIGN_IN, SIGN_UP, READER].some(({ linking }) => getStateFromPath(path, linking.config));
 
+/** Whether a path leads to a screen that this session must sign in or sign up to see. */
+export const needsSignIn = (session: Session, path: string): boolean =>
+  stageOf(session) !== READER && getStateFromPath(path, READER.linking.config) !== undefined;
+
 export function stageOf({ phase, user }: Session): Stage {
   if (phase !== 'ready') return SIGN_IN;
   return user?.nickname ? READER : SIGN_UP;
