@@ -1,6 +1,13 @@
+import { File } from 'expo-file-system';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { requestCameraPermission } from './cameraPermission';
-import { PHOTO_QUALITY, MAX_PHOTO_SIDE, type PhotoOutcome, type PhotoSource } from './photoTypes';
+import {
+  PHOTO_QUALITY,
+  MAX_PHOTO_SIDE,
+  type Photo,
+  type PhotoOutcome,
+  type PhotoSource,
+} from './photoTypes';
 
 const OPTIONS = {
   mediaType: 'photo',
@@ -19,4 +26,10 @@ export async function pickPhoto(source: PhotoSource): Promise<PhotoOutcome> {
   if (errorCode === 'camera_unavailable') return 'noCamera';
   const { uri, width, height } = assets?.[0] ?? {};
   return uri && width && height ? { uri, width, height } : 'unreadable';
+}
+
+/** Deletes a photo's temporary file. A photo from the gallery is a copy, so the original stays. */
+export function discardPhoto({ uri }: Photo): void {
+  const file = new File(uri);
+  if (file.exists) file.delete();
 }

@@ -31,3 +31,5 @@ export async function pickPhoto(source: PhotoSource): Promise<PhotoOutcome> {
   });
   return file ? shrink(file).catch(() => 'unreadable' as const) : 'cancelled';
 }
+
+export const discardPhoto = ({ uri }: Photo): void => URL.revokeObjectURL(uri);

@@ -9,7 +9,7 @@ export const FORMAT_NAME = 'rafta-archive';
 export const FORMAT_VERSION = 2;
 
 export const RECORDS_ENTRY = /^records\/([A-Za-z]+)\/\d+\.json$/;
-export const COVER_ENTRY = /^covers\/([0-9a-f-]{36})\.jpg$/;
+export const COVER_ENTRY = /^covers\/([0-9a-f-]{36}(?:-spine)?)\.jpg$/;
 
 export const ARCHIVE_LIMITS = {
   fileBytes: 300 * MEGABYTE,

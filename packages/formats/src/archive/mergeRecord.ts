@@ -1,5 +1,6 @@
 import {
   kindOf,
+  SPINE_FIELDS,
   type Book,
   type Edit,
   type Fields,
@@ -63,6 +64,7 @@ function bookGains(library: Library, book: Book, archived: Fields<'book'>): Fiel
     ...(takesPlace && pick(archived, ['shelfId', 'shelfOrder'])),
     ...(takesStatus && pick(archived, ['status', 'currentPage'])),
     ...(!book.coverUrl && archived.coverUrl && pick(archived, ['coverUrl', 'coverColor'])),
+    ...(!book.spineShape && archived.spineShape && pick(archived, SPINE_FIELDS)),
   };
 }
 

@@ -17,7 +17,7 @@ export interface Archive {
   exportedAt: string;
   /** Each record's fields, by its id. */
   records: Record<Entity, Map<string, FieldValues>>;
-  /** The name in `zip` of each picture, by the id of its book or photo. */
+  /** The name in `zip` of each picture, by its key: see `spineKeyOf`. */
   covers: Map<string, string>;
   zip: ZipFile;
 }

@@ -1,6 +1,7 @@
 import {
   ENTITIES,
   kindOf,
+  spineKeyOf,
   type Edit,
   type Entity,
   type FieldValues,
@@ -121,7 +122,10 @@ class Restorer {
     const held = this.target.record(entity, id);
     if (entity === 'earnedDay' && (line.length > 1 || this.hasSession(fields.sessionId))) return;
     if (entity === 'book' && !this.admitBook(id)) return;
-    if ('coverUrl' in fields && !held?.fields.coverUrl) this.takePicture(archivedId, id, fields);
+    if ('coverUrl' in fields && !held?.fields.coverUrl)
+      this.takePicture(archivedId, id, fields, 'coverUrl');
+    if (fields.spineShape && !held?.fields.spineUrl)
+      this.takePicture(spineKeyOf(archivedId), spineKeyOf(id), fields, 'spineUrl');
     this.ids.set(`${entity}/${archivedId}`, id);
 
     // What the archive holds and the trash hides comes out of the trash, as it was when deleted.
@@ -170,11 +174,11 @@ class Restorer {
     return isAllowed;
   }
 
-  private takePicture(archivedId: string, id: string, fields: FieldValues): void {
+  private takePicture(archivedId: string, id: string, fields: FieldValues, field: string): void {
     const name = this.archive.covers.get(archivedId);
     if (!name) return;
     // The old address lasts only as long as the account that it belongs to.
-    fields.coverUrl = null;
+    fields[field] = null;
     this.result.covers.push({ id, name });
   }
 

@@ -1,5 +1,6 @@
 import type { RecordSource } from '@rafta/logic/sync';
 import type { Revision } from '@rafta/logic/undo';
+import { spineKeyOf } from '@rafta/types';
 import { pick } from 'es-toolkit';
 
 /**
@@ -13,9 +14,13 @@ export function withRestoredCovers(
 ): Revision[] {
   return revisions.map((revision) => {
     const { before, after } = revision;
-    const current = !before && coveredIds.has(after.id) && source.record(after.entity, after.id);
+    const uploaded = [
+      ...(coveredIds.has(after.id) ? ['coverUrl', 'coverColor'] : []),
+      ...(coveredIds.has(spineKeyOf(after.id)) ? ['spineUrl', 'spineColor'] : []),
+    ];
+    const current = !before && uploaded.length > 0 && source.record(after.entity, after.id);
     if (!current) return revision;
-    const stamps = { ...after.stamps, ...pick(current.stamps, ['coverUrl', 'coverColor']) };
+    const stamps = { ...after.stamps, ...pick(current.stamps, uploaded) };
     return { after: { ...after, stamps } };
   });
 }

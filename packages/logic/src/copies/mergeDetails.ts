@@ -1,4 +1,4 @@
-import { RECORD_KINDS, type Book, type Fields, type SeriesEntry } from '@rafta/types';
+import { RECORD_KINDS, SPINE_FIELDS, type Book, type Fields, type SeriesEntry } from '@rafta/types';
 import { pick, unionBy } from 'es-toolkit';
 import {
   BOOK_FIELD_NAMES,
@@ -59,6 +59,9 @@ export function mergeDetails(
   }
   if (isNews('coverUrl') && other.coverUrl && !kept.coverUrl) {
     Object.assign(set, pick(other, ['coverUrl', 'coverColor']));
+  }
+  if (SPINE_FIELDS.some(isNews) && other.spineUrl && !kept.spineShape) {
+    Object.assign(set, pick(other, SPINE_FIELDS));
   }
   // So that importing the same file again finds the book.
   if (other.sourceKey && !kept.sourceKey) set.sourceKey = other.sourceKey;

@@ -75,6 +75,7 @@ export {
   type ShelfSort,
   type SpineShape,
 } from './library';
+export * from './pictures';
 export { YEAR_GOAL_UNITS } from './reading';
 export { HIGHLIGHT_LOG_LIMITS, type LoggedHighlight } from './highlightLog';
 export { ROOM_OBJECT_TYPES, type RoomObjectType } from './roomObject';

@@ -1,5 +1,12 @@
 import type { Library, RowUpdate } from '@rafta/logic/sync';
-import { PICTURED_ENTITIES, type Book, type Edit } from '@rafta/types';
+import {
+  isSpineKey,
+  PICTURED_ENTITIES,
+  recordIdOfPicture,
+  spineKeyOf,
+  type Book,
+  type Edit,
+} from '@rafta/types';
 import { coverIdOf, keepCover } from '@rafta/types/endpoints/media';
 import { Image } from 'expo-image';
 import { call } from '@/api/client';
@@ -28,17 +35,21 @@ const isPermanentFailure = (error: unknown): boolean =>
     'link_refused',
   ].includes(errorCode(error));
 
-/** The book that a picture is the cover or a photo of. */
-function bookOfPicture(id: string): Book | undefined {
-  const library = currentLibrary();
+/** The book that a picture is the cover, the spine or a photo of. */
+function bookOfPicture(key: string): Book | undefined {
+  const [library, id] = [currentLibrary(), recordIdOfPicture(key)];
   return library.row('book', library.row('bookPhoto', id)?.bookId ?? id);
 }
 
-const isInTrash = (id: string): boolean =>
-  PICTURED_ENTITIES.some((entity) => currentLibrary().hiddenRow(entity, id));
+const isInTrash = (key: string): boolean =>
+  PICTURED_ENTITIES.some((entity) => currentLibrary().hiddenRow(entity, recordIdOfPicture(key)));
 
-function attachPicture(library: Library, entityId: string, cover: typeof NO_COVER): Edit[] {
-  if (library.row('book', entityId)) return [{ entity: 'book', entityId, set: cover }];
+function attachPicture(library: Library, key: string, cover: typeof NO_COVER): Edit[] {
+  const entityId = recordIdOfPicture(key);
+  if (library.row('book', entityId)) {
+    const spine = { spineUrl: cover.coverUrl, spineColor: cover.coverColor };
+    return [{ entity: 'book', entityId, set: isSpineKey(key) ? spine : cover }];
+  }
   const set = { coverUrl: cover.coverUrl };
   return library.row('bookPhoto', entityId) ? [{ entity: 'bookPhoto', entityId, set }] : [];
 }
@@ -109,7 +120,10 @@ export function sendCovers(
   for (const bookId of Object.keys(useWaitingCovers.getState())) add(bookId);
   const addRestored = (updates: RowUpdate[]): void => {
     for (const { before, after } of updates) {
-      if (!before && after && useWaitingCovers.getState()[after.id]) add(after.id);
+      if (before || !after) continue;
+      for (const key of [after.id, spineKeyOf(after.id)]) {
+        if (useWaitingCovers.getState()[key]) add(key);
+      }
     }
   };
   onAbort(signal, onWaitingCover(add), onRowUpdates(addRestored));

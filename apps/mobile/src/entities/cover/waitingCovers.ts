@@ -9,7 +9,7 @@ import {
 } from '@/device/accountFiles';
 import { useSession } from '@/state/session';
 
-// The files are the queue: `<record id>.<when it was taken>.cover`, in the account's own folder.
+// The files are the queue: `<picture's key>.<when it was taken>.cover`, in the account's own folder.
 const FILE_NAME = /^([^.]+)\.(\d+)\.cover$/;
 
 interface WaitingCover {
@@ -22,7 +22,7 @@ interface WaitingCover {
 
 const listeners = new Set<(id: string) => void>();
 
-/** The open account's pictures that have yet to reach the server, by the id of a book or photo. */
+/** The open account's pictures that have yet to reach the server, by key: see `spineKeyOf`. */
 export const useWaitingCovers = create<Record<string, WaitingCover | undefined>>(() => ({}));
 
 /** Reports each newly queued id, so that listeners need not compare the whole queue. */

@@ -1,7 +1,9 @@
-import type { SpineLook } from '@rafta/logic/shelving';
+import { LETTERED_THICKNESS, type SpineLook } from '@rafta/logic/shelving';
 import { bookcaseSize, space, spineShading, typeScale, woods } from '@rafta/tokens';
+import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View, type TextStyle } from 'react-native';
+import { useCoverUri } from '@/entities/cover/useCoverUri';
 import { makeStyles } from '@/theme';
 
 const { spineEnd, spineLine, spineRadius } = bookcaseSize;
@@ -43,7 +45,7 @@ const flat = StyleSheet.create({
 
 function UprightSpine({ title, look, scale = 1, outline }: Props): ReactElement {
   const styles = useStyles();
-  const { thickness, height, color, ink, trim } = look;
+  const { thickness, height, color, ink, trim, photo } = look;
   return (
     <View
       style={[
@@ -58,13 +60,30 @@ function UprightSpine({ title, look, scale = 1, outline }: Props): ReactElement 
       <View style={[styles.label, { width: (height - 2 * spineEnd) * scale }]}>
         <Text
           allowFontScaling={false}
-          numberOfLines={title.includes(' ') ? 2 : 1}
+          numberOfLines={title.includes(' ') && thickness >= LETTERED_THICKNESS ? 2 : 1}
           style={[styles.title, !outline && { color: ink }, scale !== 1 && letteringAt(scale)]}
         >
           {title}
         </Text>
       </View>
+      {photo && !outline && <SpinePhoto photo={photo} />}
     </View>
+  );
+}
+
+/** Lies over the drawn spine, which shows until the picture has loaded. */
+function SpinePhoto({ photo }: Required<Pick<SpineLook, 'photo'>>): ReactElement | null {
+  const styles = useStyles();
+  const uri = useCoverUri(photo);
+  if (!uri) return null;
+  return (
+    <Image
+      source={{ uri }}
+      recyclingKey={photo.id}
+      accessibilityLabel=""
+      contentFit="fill"
+      style={styles.photo}
+    />
   );
 }
 
@@ -77,6 +96,7 @@ const useStyles = makeStyles(({ fonts, opacity, scheme, size }) => ({
     borderTopLeftRadius: spineRadius,
     borderTopRightRadius: spineRadius,
   },
+  photo: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   bound: { boxShadow: spineShading },
   outline: { borderWidth: size.border, borderColor: woods[scheme].ink },
   trim: { position: 'absolute', left: 0, right: 0, opacity: opacity.disabled },

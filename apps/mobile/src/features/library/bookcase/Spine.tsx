@@ -1,5 +1,5 @@
-import { spineOf } from '@rafta/logic/shelving';
-import { backRowShade, bookcaseSize, lockedBinding } from '@rafta/tokens';
+import { asLocked, spineOf } from '@rafta/logic/shelving';
+import { backRowShade, bookcaseSize } from '@rafta/tokens';
 import type { Book } from '@rafta/types';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
@@ -26,7 +26,7 @@ export function Spine(props: Props): ReactElement {
   const { book, left, bottom, scale, lying, shaded, lifted } = props;
   const { label, lent, locked, marked, selected, lit, dimmed, onPress } = props;
   const styles = useStyles();
-  const look = { ...spineOf(book), ...(locked && lockedBinding) };
+  const look = locked ? asLocked(spineOf(book)) : spineOf(book);
   const standsOut = marked || selected === true;
   return (
     <SlidingSlot left={left} bottom={bottom} inFront={standsOut || lit}>

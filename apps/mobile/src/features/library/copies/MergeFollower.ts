@@ -1,4 +1,5 @@
 import { followMerges, isMergedAway, survivorOf, type MergeOptions } from '@rafta/logic/copies';
+import { isSpineKey, recordIdOfPicture, spineKeyOf, type Book } from '@rafta/types';
 import { limitAsync } from 'es-toolkit';
 import { useEffect } from 'react';
 import { addBookPhoto, saveCover } from '@/entities/cover/saveCover';
@@ -26,13 +27,27 @@ async function passOnRecords(options: MergeOptions): Promise<void> {
   if (plan(currentLibrary()).length > 0) await save(plan);
 }
 
+/** A book has one spine, so its own stands. */
+async function passOnSpine(mergedId: string, book: Book, uri: string): Promise<boolean> {
+  const spineShape = currentLibrary().hiddenRow('book', mergedId)?.spineShape;
+  if (book.spineShape || !spineShape) return true;
+  return (
+    (await saveCover(spineKeyOf(book.id), uri)) &&
+    save(() => [{ entity: 'book', entityId: book.id, set: { spineShape } }])
+  );
+}
+
 /** A cover that has yet to be sent is a file under the merged copy's id. */
 async function passOnCovers(): Promise<void> {
-  for (const [id, cover] of Object.entries(useWaitingCovers.getState())) {
+  for (const [key, cover] of Object.entries(useWaitingCovers.getState())) {
+    const id = recordIdOfPicture(key);
     const book = isMergedAway(currentLibrary(), id) && survivorOf(currentLibrary(), id);
     if (!book || !cover) continue;
     const hasCover = book.coverUrl ?? useWaitingCovers.getState()[book.id];
-    if (await (hasCover ? addBookPhoto : saveCover)(book.id, cover.uri)) await dropWaitingCover(id);
+    const passing = isSpineKey(key)
+      ? passOnSpine(id, book, cover.uri)
+      : (hasCover ? addBookPhoto : saveCover)(book.id, cover.uri);
+    if (await passing) await dropWaitingCover(key);
   }
 }
 

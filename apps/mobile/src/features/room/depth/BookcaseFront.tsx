@@ -5,14 +5,14 @@ import {
   type PlacedBookcase,
   type RoomLayout,
 } from '@rafta/logic/room';
-import { CARTON_BEFORE_BOOKS, CARTON_BEHIND_BOOKS } from '@rafta/logic/shelving';
-import { lockedBinding } from '@rafta/tokens';
+import { asLocked, CARTON_BEFORE_BOOKS, CARTON_BEHIND_BOOKS } from '@rafta/logic/shelving';
 import { partition, sumBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { G } from 'react-native-svg';
+import { G, Image } from 'react-native-svg';
 import { Tappable } from '@/components/controls/Tappable';
+import { useCoverUri } from '@/entities/cover/useCoverUri';
 import { useIsLocked } from '@/state/plan';
 import {
   bindingLayers,
@@ -42,7 +42,7 @@ export function BookcaseFront(props: Props): ReactElement {
   const { t } = useTranslation('shelf');
   const isLocked = useIsLocked();
   const books = booksBetween(layout, from, to).map((one) =>
-    isLocked(one.book.id) ? { ...one, look: { ...one.look, ...lockedBinding } } : one,
+    isLocked(one.book.id) ? { ...one, look: asLocked(one.look) } : one,
   );
   const [behind, inFront] = partition(books, ({ setback }) => setback > 0);
   const { id, name, kind } = placed.bookcase;
@@ -85,6 +85,24 @@ function Spines({ books }: { books: PlacedBook[] }): ReactElement {
     <>
       <Layers layers={bindingLayers(books)} />
       <Layers layers={inkLayers(books)} opacity={0.62} />
+      {books.map((one) => one.look.photo && <SpinePhoto key={one.book.id} placed={one} />)}
     </>
+  );
+}
+
+function SpinePhoto({ placed }: { placed: PlacedBook }): ReactElement | null {
+  const { x, y, width, height, lying, look } = placed;
+  const uri = useCoverUri(look.photo ?? { coverUrl: null });
+  if (!uri) return null;
+  // The head's left corner, which in a lying book is the lower left one.
+  const corner = `${x * CM_PER_METRE} ${-(lying ? y : y + height) * CM_PER_METRE}`;
+  return (
+    <Image
+      href={{ uri }}
+      width={(lying ? height : width) * CM_PER_METRE}
+      height={(lying ? width : height) * CM_PER_METRE}
+      preserveAspectRatio="none"
+      transform={`translate(${corner}) rotate(${lying ? -90 : 0})`}
+    />
   );
 }

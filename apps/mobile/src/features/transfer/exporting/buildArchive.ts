@@ -1,6 +1,6 @@
 import { ArchiveWriter } from '@rafta/formats/archive';
 import type { Library } from '@rafta/logic/sync';
-import { PICTURED_ENTITIES, type Book } from '@rafta/types';
+import { PICTURED_ENTITIES, spineKeyOf, type Book } from '@rafta/types';
 import { coverIdOf, getCover } from '@rafta/types/endpoints/media';
 import { chunk } from 'es-toolkit';
 import { call } from '@/api/client';
@@ -27,9 +27,13 @@ export async function buildArchive(
   onCovers: (done: number, total: number) => void,
 ): Promise<{ bytes: Uint8Array; missingCovers: number }> {
   const waiting = useWaitingCovers.getState();
-  const covered = PICTURED_ENTITIES.flatMap((entity): readonly Pictured[] =>
-    library.rows(entity),
-  ).filter(({ id, coverUrl }) => waiting[id] ?? coverIdOf(coverUrl));
+  const spines = library
+    .rows('book')
+    .filter(({ spineShape }) => spineShape)
+    .map(({ id, spineUrl }) => ({ id: spineKeyOf(id), coverUrl: spineUrl }));
+  const covered = PICTURED_ENTITIES.flatMap((entity): readonly Pictured[] => library.rows(entity))
+    .concat(spines)
+    .filter(({ id, coverUrl }) => waiting[id] ?? coverIdOf(coverUrl));
   const writer = new ArchiveWriter();
   await writer.addRecords(library, new Date().toISOString(), createYielder(signal));
 

@@ -1,4 +1,4 @@
-import type { SyncedRecord } from '@rafta/types';
+import { PICTURE_FIELDS, type SyncedRecord } from '@rafta/types';
 import { coverUrlOf } from '@rafta/types/endpoints/media';
 import { and, eq, inArray, lte, type SQL } from 'drizzle-orm';
 import { chunk, partition, uniq } from 'es-toolkit';
@@ -19,7 +19,7 @@ const COVERS_PER_RUN = 2000;
 async function coversInUse(db: Queries, readerId: string): Promise<Set<unknown>> {
   const used = new Set<unknown>();
   for await (const books of booksAfter(db, readerId, 0)) {
-    for (const { fields } of books) used.add(fields.coverUrl);
+    for (const { fields } of books) for (const name of PICTURE_FIELDS) used.add(fields[name]);
   }
   const others = await db
     .select({ body: records.body })

@@ -1,3 +1,4 @@
+import { PICTURE_FIELDS } from '@rafta/types';
 import { coverIdOf } from '@rafta/types/endpoints/media';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { chunk, isString } from 'es-toolkit';
@@ -33,10 +34,12 @@ export async function pictureUsage(db: Queries, readerId: string): Promise<Pictu
 
 /** Marks the reader's covers that a write replaces, or deletes with their record. */
 export async function markReleasedCovers(tx: Queries, write: RecordWrite): Promise<void> {
-  const ids = write.records.flatMap((record) => {
-    const before = write.previous(record)?.fields.coverUrl;
-    return (isString(before) && before !== record.fields.coverUrl && coverIdOf(before)) || [];
-  });
+  const ids = write.records.flatMap((record) =>
+    PICTURE_FIELDS.flatMap((name) => {
+      const before = write.previous(record)?.fields[name];
+      return (isString(before) && before !== record.fields[name] && coverIdOf(before)) || [];
+    }),
+  );
   for (const some of chunk(ids, MAX_ROWS_PER_STATEMENT)) {
     await tx
       .update(covers)
