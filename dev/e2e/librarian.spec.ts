@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { askLibrarian, getLibrarian } from '@rafta/types/endpoints/librarian';
+import { pullRecords } from '@rafta/types/endpoints/sync';
 import { shelfPicture } from '../../apps/web/tests/support/shelfPicture';
 import type { Client } from '../harness/client';
 import type { ModelLog } from '../standIns/model';
+import { choosePicture } from './support/camera';
 import { expect, test } from './support/fixtures';
 import { furnish } from './support/furnish';
 import { loseNextReply } from './support/loseReply';
@@ -267,6 +269,42 @@ test('a shelf photo’s ticked books land on the chosen shelf, in order', async 
   expect(await leftEdgeOf('Kürk Mantolu')).toBeLessThan(await leftEdgeOf('Gece Dersleri'));
   await tap(page, 'Şafak');
   await seen(page, 'Shelf 2, 3rd from the left');
+});
+
+async function reviewShelfPhoto(page: Page) {
+  await page.goto('/librarian');
+  await tap(page, /^Shelf photo/);
+  await choosePicture(page, 'Choose from photos', await shelfPicture());
+  await tap(page, 'Review and send');
+  await agree(page);
+}
+
+test('the work on a shelf photo is kept after going back', async ({ page, reader }) => {
+  await reader.seed(home().edits);
+  await reviewShelfPhoto(page);
+  await page.getByRole('checkbox', { name: 'Kambur' }).uncheck();
+  await tap(page, 'Unplaced');
+  await tap(page, /^Shelf 2/);
+  await tap(page, 'Back');
+  await tap(page, /^Shelf photo/);
+  await expect(page.getByRole('checkbox', { name: 'Kambur' })).not.toBeChecked();
+  await expect(page.getByRole('button', { name: /^Add to.*Shelf 2/ })).toBeVisible();
+});
+
+test('a spine’s catalogue edition can be declined, and its ISBN is not saved', async ({
+  page,
+  reader,
+}) => {
+  await reviewShelfPhoto(page);
+  await tap(page, 'Not my edition: Kürk Mantolu Madonna');
+  await tap(page, 'Add 5 books');
+  await expect
+    .poll(async () => {
+      const { records } = await reader.call(pullRecords, { query: { cursor: '0' } });
+      const saved = records.find(({ fields }) => fields.title === 'Kürk Mantolu Madonna');
+      return saved && [saved.fields.authors, saved.fields.isbn ?? null];
+    })
+    .toEqual([['Sabahattin Ali'], null]);
 });
 
 test('a free reader’s eleventh call is refused with the reset date', async ({

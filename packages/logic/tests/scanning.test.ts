@@ -1,14 +1,18 @@
+import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import {
   fillFromEdition,
   createBarcodeDebouncer,
   moveOwnedCopyToScan,
+  placeAfterScans,
+  placeScansBefore,
   topicsOf,
   untitledBook,
 } from '../src/catalogue';
 import { derivedId as id } from '../src/ids';
 import { addBooks, createBookcase, createRoom, orderedBooks } from '../src/shelving';
 import { libraryOf } from '../src/sync';
+import { shelved, titlesOn } from './support/shelved';
 
 const isbn = '9789754180084';
 
@@ -77,3 +81,39 @@ it.each([
   ['Roman law', []],
   ['Non-fiction', []],
 ])('finds the topics of %s', (subject, topics) => expect(topicsOf([subject])).toEqual(topics));
+
+function afterScanning(held, scanned) {
+  const library = shelved(held);
+  const shelfId = id('oak0');
+  const ids = [];
+  for (const title of scanned) {
+    const standing = library.rows('book').find((book) => book.title === title);
+    const bookId = standing?.id ?? id(title);
+    if (!standing) library.edit(addBooks(library, [{ title, id: bookId }], shelfId));
+    library.edit((standing ? placeScansBefore : placeAfterScans)(library, ids, bookId, shelfId));
+    ids.push(bookId);
+  }
+  return titlesOn(library, 'oak0')[0];
+}
+
+it.each([
+  ['B', 'ABC', 'ABC'],
+  ['XY', 'AB', 'XYAB'],
+  ['XBY', 'ABC', 'XABCY'],
+  ['DB', 'ABCDE', 'ABCDE'],
+])('a shelf that holds %s, scanned as %s, holds %s', (held, scanned, expected) => {
+  expect(afterScanning(held, scanned)).toBe(expected);
+});
+
+it('keeps scanned books in the order of their scans, and the others in theirs', () => {
+  const titles = fc.shuffledSubarray([...'ABCDEFGH']);
+  fc.assert(
+    fc.property(titles, titles, (held, scanned) => {
+      const after = [...afterScanning(held, scanned)];
+      const unscanned = (row) => row.filter((title) => !scanned.includes(title));
+      expect(after.filter((title) => scanned.includes(title))).toEqual(scanned);
+      expect(unscanned(after)).toEqual(unscanned(held));
+    }),
+    { seed: 1 },
+  );
+});

@@ -105,6 +105,22 @@ describe('a shelf photo', () => {
     await expect(ask(request)).rejects.toHaveProperty('status', 404);
   });
 
+  it('gives the good titles when the model leaves some blank', async () => {
+    const owner = await server.signIn(newEmail());
+    await answerWith({
+      books: [
+        { title: 'Huzur', authors: [''] },
+        { title: ' ', authors: ['Oğuz Atay'] },
+        { title: null },
+        { title: 'Kar', authors: ['Orhan Pamuk'] },
+      ],
+    });
+    expect((await ask(await uploadedBy(owner), owner)).reply.books).toEqual([
+      { title: 'Huzur', authors: [], publisher: '' },
+      { title: 'Kar', authors: ['Orhan Pamuk'], publisher: '' },
+    ]);
+  });
+
   it('costs nothing when it shows no books, and is deleted all the same', async () => {
     const owner = await server.signIn(newEmail());
     const request = await uploadedBy(owner);

@@ -1,6 +1,6 @@
 import type { Book, Edit } from '@rafta/types';
 import { editionSchema, type Edition } from '@rafta/types/endpoints/catalogue';
-import { pick } from 'es-toolkit';
+import { intersection, pick, without } from 'es-toolkit';
 import { fillGaps } from '../books';
 import { formatIsbn } from '../isbn';
 import { orderedBooks, placeBooks, type NewBook } from '../shelving';
@@ -56,6 +56,33 @@ export function moveOwnedCopyToScan(library: Library, scannedId: string, ownedId
     .filter(({ id }) => id !== ownedId)
     .findIndex(({ id }) => id === scannedId);
   return placeBooks(library, [ownedId], scanned.shelfId, index);
+}
+
+/** Stands a book that is new to a shelf straight after the last one scanned there, or at the end. */
+export function placeAfterScans(
+  library: Library,
+  scannedIds: readonly string[],
+  bookId: string,
+  shelfId: string,
+): Edit[] {
+  const ids = orderedBooks(library, shelfId).map(({ id }) => id);
+  const others = without(ids, bookId);
+  const previous = intersection(scannedIds, others).at(-1);
+  const index = previous ? others.indexOf(previous) + 1 : others.length;
+  return ids[index] === bookId ? [] : placeBooks(library, [bookId], shelfId, index);
+}
+
+/** A scanned book that stood on the shelf already stays. Those scanned before it go to its left. */
+export function placeScansBefore(
+  library: Library,
+  scannedIds: readonly string[],
+  bookId: string,
+  shelfId: string,
+): Edit[] {
+  const ids = orderedBooks(library, shelfId).map(({ id }) => id);
+  const index = ids.indexOf(bookId);
+  if (index < 0) return [];
+  return placeBooks(library, intersection(scannedIds, ids.slice(index + 1)), shelfId, index);
 }
 
 /** Long enough that a moment out of focus does not count as a new scan. */

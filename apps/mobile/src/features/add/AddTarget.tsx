@@ -17,10 +17,7 @@ export function AddTarget({
   return (
     <>
       {flow.needsPro && <BookLimitNotice />}
-      <DestinationRow
-        value={flow.destination}
-        onChange={(destination) => flow.set({ destination })}
-      >
+      <DestinationRow value={flow.destination} onChange={flow.chooseDestination}>
         {children}
       </DestinationRow>
     </>

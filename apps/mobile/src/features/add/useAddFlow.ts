@@ -2,13 +2,16 @@ import { bookFormValues, type BookDetails } from '@rafta/logic/books';
 import type { NewBook } from '@rafta/logic/shelving';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
+import { useStore } from 'zustand';
 import { useNavigation } from '@/lib/navigation';
 import { useBookForm, type BookForm } from '@/entities/book/form/useBookForm';
 import type { CoverChoice } from '@/entities/cover/saveCover';
 import { useDiscardGuard } from '@/components/sheets/useDiscardGuard';
 import type { Destination } from '@/entities/shelf/DestinationRow';
+import { saveMove } from '@/state/undo';
 import { completeLater } from './laterDetails';
 import { saveNewBook } from './saveNewBook';
+import { createScanRun, placeWaitingScans, type Scan, type ScanRun } from './scanRun';
 import { useNeedsPro } from '@/entities/plan/useNeedsPro';
 import { useShowPlacement } from './useShowPlacement';
 
@@ -26,8 +29,6 @@ interface Choices {
   destination: Destination;
   query: string;
   keepScanning: boolean;
-  /** The books scanned onto shelves since the screen opened, in order. */
-  scannedIds: string[];
   cover: CoverChoice;
   /** The ISBN that no catalogue knew, which brought the reader to the form. */
   unknownIsbn?: string;
@@ -39,7 +40,11 @@ interface Choices {
 export interface AddFlow extends Choices {
   form: BookForm;
   needsPro: boolean;
+  run: ScanRun;
+  scans: Scan[];
   set(change: Partial<Choices> | ((choices: Choices) => Partial<Choices>)): void;
+  /** Books scanned while no shelf was chosen go there too. */
+  chooseDestination(shelfId: string | null): Promise<void>;
   /** Adds a found book. With a shelf chosen the reader stays, to add the next. */
   addFound(book: NewBook): Promise<void>;
   enterByHand(known: { title?: string; isbn?: string }): void;
@@ -57,9 +62,10 @@ export function useAddFlow(params: AddOptions | undefined): AddFlow {
     destination: params?.shelfId,
     query: params?.query ?? '',
     keepScanning: false,
-    scannedIds: [],
     cover: undefined,
   });
+  const [run] = useState(createScanRun);
+  const { scans } = useStore(run);
   const isDirty = useFormState(form).isDirty || choices.cover !== undefined;
   const leave = useDiscardGuard(isDirty);
   const showPlacement = useShowPlacement(choices.destination);
@@ -73,7 +79,14 @@ export function useAddFlow(params: AddOptions | undefined): AddFlow {
     ...choices,
     form,
     needsPro,
+    run,
+    scans,
     set,
+    async chooseDestination(destination) {
+      set({ destination });
+      if (choices.destination === undefined && scans.length > 0)
+        await saveMove((library) => placeWaitingScans(library, run, destination));
+    },
     async addFound(book) {
       if (needsPro) return navigation.navigate('Paywall');
       const bookId = await saveNewBook(book, choices.destination ?? null);

@@ -20,7 +20,7 @@ export function AddBookScreen({ route }: ScreenProps<AddOptions | undefined>): R
   const Tab = TABS[flow.tab];
   const footers = {
     search: null,
-    scan: flow.scannedIds.length > 0 && <FinishScanning flow={flow} />,
+    scan: flow.scans.length > 0 && <FinishScanning flow={flow} />,
     manual: <ManualActions flow={flow} />,
   };
   return (

@@ -43,14 +43,7 @@ export function ShelfPhotoScreen({
 
   const seen = librarianCall.exchange?.reply.books;
   if (seen) {
-    return (
-      <ShelfChecklist
-        librarianCall={librarianCall}
-        seen={seen}
-        shelfId={shelfId}
-        onShelf={setShelfId}
-      />
-    );
+    return <ShelfChecklist librarianCall={librarianCall} seen={seen} initialShelfId={shelfId} />;
   }
 
   const invitation = (

@@ -1,10 +1,10 @@
-import { placeBooks } from '@rafta/logic/shelving';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/controls/Button';
 import { useAnnouncement } from '@/components/feedback/useAnnouncement';
 import { useLibrary } from '@/state/records';
 import { saveMove } from '@/state/undo';
+import { placeWaitingScans } from '../scanRun';
 import type { AddFlow } from '../useAddFlow';
 import { useShowPlacement } from '../useShowPlacement';
 import { ShelfPickerSheet } from '@/entities/shelf/ShelfPickerSheet';
@@ -15,12 +15,13 @@ export function FinishScanning({ flow }: { flow: AddFlow }): ReactElement {
   const library = useLibrary();
   const showPlacement = useShowPlacement(null);
   const [asking, setAsking] = useState(false);
-  const ids = flow.scannedIds.filter((id) => library.row('book', id));
+  const ids = flow.scans.map(({ bookId }) => bookId).filter((id) => library.row('book', id));
   const lastId = ids.at(-1) ?? '';
   useAnnouncement(library.row('book', lastId)?.title);
 
   async function place(shelfId: string | null): Promise<void> {
-    if (await saveMove((latest) => placeBooks(latest, ids, shelfId))) showPlacement(lastId);
+    if (await saveMove((latest) => placeWaitingScans(latest, flow.run, shelfId)))
+      showPlacement(lastId);
   }
   return (
     <>

@@ -35,7 +35,8 @@ const untitledIds = (): string[] =>
 export function ScanTab({ flow }: { flow: AddFlow }): ReactElement {
   const { t } = useTranslation('scan');
   const { space } = useTheme();
-  const { keepScanning, scannedIds } = flow;
+  const { keepScanning, run, scans } = flow;
+  const scannedIds = scans.map(({ bookId }) => bookId);
   const library = useLibrary();
   const shelve = useShelfScan(flow);
   /** The last barcode: its ISBN, or null where it is none. */
@@ -73,7 +74,7 @@ export function ScanTab({ flow }: { flow: AddFlow }): ReactElement {
       <Scanner
         mode={keepScanning ? 'shelf' : 'single'}
         onCodes={receive}
-        onDestination={(destination) => flow.set({ destination })}
+        onDestination={flow.chooseDestination}
       />
       {last === null && <NotAnIsbn flow={flow} />}
       {last && <SingleScan key={last} isbn={last} flow={flow} />}
@@ -102,7 +103,7 @@ export function ScanTab({ flow }: { flow: AddFlow }): ReactElement {
             {t(item, { count: groups[item].length })}
           </Caption>
         ) : (
-          <ScannedRow book={item} isNew={scannedIds.includes(item.id)} />
+          <ScannedRow book={item} run={run} scan={scans.find(({ bookId }) => bookId === item.id)} />
         )
       }
       ListHeaderComponent={head}

@@ -13,6 +13,7 @@ import { useLibraryValue } from '@/state/records';
 import { saveMove } from '@/state/undo';
 import { OwnedNotice } from '../OwnedNotice';
 import { ResultRow } from '../ResultRow';
+import { putBack, recordScan, type Scan, type ScanRun } from '../scanRun';
 import { useOwnedCopy } from '@/entities/book/useOwnedCopy';
 import { removeBook } from '@/entities/book/removeBook';
 import { useLookups } from './lookUpScans';
@@ -20,45 +21,50 @@ import { WishedNotice } from './WishedNotice';
 
 interface Props {
   book: Book;
-  /** Scanned just now. An earlier scan may have gained notes, so it can't be undone with one tap. */
-  isNew: boolean;
+  run: ScanRun;
+  /** None for a book from an earlier visit. It may have gained notes, so one tap can't undo it. */
+  scan: Scan | undefined;
 }
 
-export function ScannedRow({ book, isNew }: Props): ReactElement {
+export function ScannedRow({ book, run, scan }: Props): ReactElement {
   const { t } = useTranslation(['scan', 'shelf']);
   const navigation = useNavigation();
   const { id, title } = book;
   const lookup = useLookups((all) => all[book.isbn ?? '']) ?? 'looking';
   const position = useLibraryValue((library) => locate(library, id)?.position);
   const other = useOwnedCopy(book.isbn, id);
+  const wasOwned = scan?.formerShelfId !== undefined;
+
+  async function takeOwnedCopy(copy: Book): Promise<void> {
+    const saved = await saveMove((library) => [
+      ...moveOwnedCopyToScan(library, id, copy.id),
+      ...trash(library, 'book', id),
+    ]);
+    if (saved) recordScan(run, { bookId: copy.id, formerShelfId: copy.shelfId }, id);
+  }
+
   return (
     <ResultRow
       testID="scanned"
       book={book}
       onPress={() => navigation.navigate('EditBook', { bookId: id })}
       trailing={
-        isNew && (
+        scan && (
           <IconButton
             icon={Undo2}
             variant="bare"
             label={t('undo', { title })}
-            onPress={() => removeBook(id)}
+            onPress={() => (wasOwned ? putBack(run, scan) : removeBook(id))}
           />
         )
       }
       below={
-        isNew &&
+        scan &&
+        !wasOwned &&
         (other ? (
           <OwnedNotice
             copy={other}
-            action={{
-              label: t('sameCopy'),
-              onPress: () =>
-                saveMove((library) => [
-                  ...moveOwnedCopyToScan(library, id, other.id),
-                  ...trash(library, 'book', id),
-                ]),
-            }}
+            action={{ label: t('sameCopy'), onPress: () => takeOwnedCopy(other) }}
           />
         ) : (
           <WishedNotice book={book} />
@@ -70,6 +76,7 @@ export function ScannedRow({ book, isNew }: Props): ReactElement {
           {t(`lookup.${lookup}`)}
         </Text>
       )}
+      {wasOwned && <Meta tone="accent" parts={t('ownedAlready')} />}
       {position !== undefined && (
         <Meta parts={t('shelf:fromLeft', { count: position, ordinal: true })} />
       )}

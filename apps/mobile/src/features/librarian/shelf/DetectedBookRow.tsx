@@ -2,6 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
 import { Tappable } from '@/components/controls/Tappable';
 import { Tick } from '@/components/controls/Tick';
@@ -13,8 +14,10 @@ import type { DetectedBook } from './useDetectedBooks';
 
 export function DetectedBookRow(props: DetectedBook & { onEdit: () => void }): ReactElement {
   const { spine, ticked, owned, edition, matching, toggle, onEdit } = props;
+  const { isEditionDeclined, toggleEdition } = props;
   const { t } = useTranslation('librarian', { keyPrefix: 'shelf_photo' });
   const styles = useStyles();
+  const editionChoice = t(isEditionDeclined ? 'myEdition' : 'notMyEdition');
   return (
     <>
       <View style={styles.line}>
@@ -27,7 +30,9 @@ export function DetectedBookRow(props: DetectedBook & { onEdit: () => void }): R
           <Tick round checked={ticked} />
           <BookHeading book={edition ?? spine}>
             {owned && <OwnedLocation bookId={owned.id} />}
-            {edition && <Meta tone="accent" parts={[t('matched'), edition.year]} />}
+            {edition && (
+              <Meta tone="accent" parts={[t('matched'), edition.year, edition.publisher]} />
+            )}
             {matching && <Meta parts={t('matching')} />}
           </BookHeading>
         </Tappable>
@@ -38,6 +43,16 @@ export function DetectedBookRow(props: DetectedBook & { onEdit: () => void }): R
           onPress={onEdit}
         />
       </View>
+      {ticked && (edition || isEditionDeclined) && (
+        <Button
+          compact
+          variant="link"
+          label={editionChoice}
+          aria-label={`${editionChoice}: ${spine.title}`}
+          onPress={toggleEdition}
+          style={styles.editionChoice}
+        />
+      )}
       <Divider />
     </>
   );
@@ -46,4 +61,5 @@ export function DetectedBookRow(props: DetectedBook & { onEdit: () => void }): R
 const useStyles = makeStyles(({ space }) => ({
   line: { flexDirection: 'row', alignItems: 'center' },
   choice: { flex: 1, gap: space.md, paddingVertical: space.md },
+  editionChoice: { alignSelf: 'flex-end' },
 }));

@@ -13,33 +13,33 @@ import { currentLibrary } from '@/state/records';
 import { saveWithUndo } from '@/state/undo';
 import { DestinationRow } from '@/entities/shelf/DestinationRow';
 import { BooksSkeleton } from '@/entities/book/BooksSkeleton';
-import { useDiscardGuard } from '@/components/sheets/useDiscardGuard';
 import { AnswerFrame } from '../AnswerFrame';
 import type { LibrarianCall } from '../useLibrarianCall';
 import { CorrectionSheet } from './CorrectionSheet';
 import { BookLimitNotice } from './BookLimit';
 import { DetectedBookRow } from './DetectedBookRow';
 import { useDetectedBooks, type DetectedBook } from './useDetectedBooks';
+import { useReview } from './useReview';
 
 interface Props {
   librarianCall: LibrarianCall<'shelf_photo'>;
   seen: SightedBook[];
-  shelfId: string | null;
-  onShelf: (shelfId: string | null) => void;
+  initialShelfId: string | null;
 }
 
 const asNewBook = ({ edition, spine }: DetectedBook): NewBook =>
   edition ? bookFrom(edition) : { ...spine, publisher: spine.publisher || null };
 
-export function ShelfChecklist({ librarianCall, seen, shelfId, onShelf }: Props): ReactElement {
+export function ShelfChecklist({ librarianCall, seen, initialShelfId }: Props): ReactElement {
   const { t } = useTranslation('librarian', { keyPrefix: 'shelf_photo' });
   const navigation = useNavigation();
-  const detected = useDetectedBooks(seen);
+  const [review, update] = useReview(seen, initialShelfId);
+  const { shelfId } = review;
+  const detected = useDetectedBooks(review, update);
   const [editing, setEditing] = useState<DetectedBook>();
   const books = detected?.filter(({ ticked }) => ticked).map(asNewBook) ?? [];
   const count = books.length;
   const tooMany = count > useBookRoom();
-  const leave = useDiscardGuard(detected?.some(({ spine }, at) => spine !== seen[at]) ?? false);
 
   const [adding, add] = useBusy(async () => {
     const saved = await saveWithUndo(t('added', { count }), (library) =>
@@ -47,9 +47,8 @@ export function ShelfChecklist({ librarianCall, seen, shelfId, onShelf }: Props)
     );
     if (!saved) return;
     const bookcaseId = locateShelf(currentLibrary(), shelfId)?.bookcase.id;
-    leave(() =>
-      bookcaseId ? navigation.replace('Bookcase', { bookcaseId }) : navigation.replace('Unplaced'),
-    );
+    if (bookcaseId) navigation.replace('Bookcase', { bookcaseId });
+    else navigation.replace('Unplaced');
     librarianCall.reset();
   });
 
@@ -66,7 +65,7 @@ export function ShelfChecklist({ librarianCall, seen, shelfId, onShelf }: Props)
   );
   return (
     <AnswerFrame librarianCall={librarianCall} action={action}>
-      <DestinationRow value={shelfId} onChange={onShelf} />
+      <DestinationRow value={shelfId} onChange={(chosen) => update({ shelfId: chosen })} />
       <Section title={t('found', { count: seen.length })}>
         <View>
           {detected?.map((book, at) => (

@@ -4,9 +4,9 @@ import { MAX_QUERY_LENGTH, searchCatalogue, type Edition } from '@rafta/types/en
 import type { SightedBook } from '@rafta/types/endpoints/librarian';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { limitAsync } from 'es-toolkit';
-import { useState } from 'react';
 import { call } from '@/api/client';
 import { useOwnedCopies } from '../useOwnedCopies';
+import type { Review } from './useReview';
 
 const MAX_CONCURRENT_SEARCHES = 3;
 
@@ -37,27 +37,39 @@ export interface DetectedBook {
   spine: SightedBook;
   ticked: boolean;
   owned: Book | undefined;
+  /** The catalogue's match, unless the reader said that theirs is another. */
   edition: Edition | undefined;
+  isEditionDeclined: boolean;
   matching: boolean;
   toggle: () => void;
+  toggleEdition: () => void;
   correct: (spine: SightedBook) => void;
 }
 
 /** The checklist of a photo's books. A book that the reader owns starts without its tick. */
-export function useDetectedBooks(seen: SightedBook[]): DetectedBook[] | null {
-  const [spines, setSpines] = useState(seen);
-  const [ticks, setTicks] = useState<Record<number, boolean>>({});
+export function useDetectedBooks(
+  { spines, ticks, declinedEditions }: Review,
+  update: (change: Partial<Review>) => void,
+): DetectedBook[] | null {
   const owned = useOwnedCopies(spines);
   const isTicked = (at: number): boolean => ticks[at] ?? (owned !== null && !owned[at]);
   const editions = useMatchedEditions(spines, isTicked);
   if (!owned) return null;
-  return spines.map((spine, at) => ({
-    spine,
-    ticked: isTicked(at),
-    owned: owned[at],
-    edition: editions[at]?.data ?? undefined,
-    matching: editions[at]?.isLoading ?? false,
-    toggle: () => setTicks({ ...ticks, [at]: !isTicked(at) }),
-    correct: (corrected) => setSpines(spines.map((other, nth) => (nth === at ? corrected : other))),
-  }));
+  return spines.map((spine, at) => {
+    const match = editions[at]?.data ?? undefined;
+    const isEditionDeclined = Boolean(match && declinedEditions[at]);
+    return {
+      spine,
+      ticked: isTicked(at),
+      owned: owned[at],
+      edition: isEditionDeclined ? undefined : match,
+      isEditionDeclined,
+      matching: editions[at]?.isLoading ?? false,
+      toggle: () => update({ ticks: { ...ticks, [at]: !isTicked(at) } }),
+      toggleEdition: () =>
+        update({ declinedEditions: { ...declinedEditions, [at]: !isEditionDeclined } }),
+      correct: (corrected) =>
+        update({ spines: spines.map((other, nth) => (nth === at ? corrected : other)) }),
+    };
+  });
 }

@@ -74,7 +74,18 @@ not answer the question, say so.`,
   reply: CITING_ANSWER.transform(({ answer }) => checkCitations(answer, passages.length)),
 });
 
-const SPINES = z.object({ books: z.array(sightedBookSchema).max(150) }).transform(({ books }) => {
+/** Lenient, since a model leaves blank what it cannot read, and one such spine must not fail the rest. */
+const SPINE = z.object({
+  title: z.string().default(''),
+  authors: z.array(z.string()).default([]),
+  publisher: z.string().default(''),
+});
+
+const SPINES = z.object({ books: z.array(SPINE).max(150) }).transform((reply) => {
+  const books = reply.books.flatMap((spine) => {
+    const authors = spine.authors.filter((name) => name.trim());
+    return sightedBookSchema.safeParse({ ...spine, authors }).data ?? [];
+  });
   if (books.length === 0) throw new HttpError('no_books_found', 'The photo shows no titles.');
   return { books, answer: books.map(nameOf).join('\n') };
 });
