@@ -30,6 +30,13 @@ export const ERROR_STATUS = {
   too_many_shares: 409,
   loan_closed: 409,
 
+  // Households
+  household_code_unknown: 404,
+  household_full: 409,
+  already_in_household: 409,
+  own_invitation: 409,
+  too_many_invitations: 409,
+
   // Account
   identity_refused: 400,
   account_deleted: 401,

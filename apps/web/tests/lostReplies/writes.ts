@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { requestCode } from '@rafta/types/endpoints/account';
 import { coverIdOf, uploadCover } from '@rafta/types/endpoints/media';
 import { SUMMARY } from '../librarian/support';
+import { withHousehold } from '../people/accessWorld';
 import { about, record } from '../people/support';
 import { platformProof } from '../support/platformProof';
 import { shelfPicture } from '../support/shelfPicture';
@@ -12,6 +13,9 @@ async function mailedCode({ server, subject }, { email } = subject, purpose?) {
   await server.call(requestCode, { body: { email, purpose } });
   return { email, code: await server.mailbox.latestCode(email) };
 }
+
+const atHome = (requestIn) => async (world) => requestIn(await withHousehold(world.server, world));
+const invited = ({ callers, invitation: { code } }) => ({ by: callers.stranger, body: { code } });
 
 /**
  * A request that succeeds in `accessWorld`, for each writing endpoint. The subject sends it from the
@@ -81,6 +85,13 @@ export const WRITES = {
   share: ({ params, lent }) => ({ params: { ...params, kind: 'book', itemId: lent.entityId } }),
   unshare: ({ params }) => ({ params }),
   answerLoan: ({ params, callers }) => ({ by: callers.member, params, body: { answer: 'return' } }),
+
+  createInvitation: () => ({}),
+  withdrawInvitation: atHome(({ params }) => ({ params })),
+  previewInvitation: atHome((world) => ({ ...invited(world), storesNothing: true })),
+  joinHousehold: atHome(invited),
+  leaveHousehold: atHome(() => ({})),
+  removeHousemate: atHome(({ callers }) => about(callers.housemate)),
 
   fileReport: ({ host: { id } }) => ({ body: { subject: { kind: 'reader', id }, reason: 'spam' } }),
   staffSignIn: async (world) => ({

@@ -1,13 +1,13 @@
-import { cp, readdir, readFile, rm, symlink, writeFile } from 'node:fs/promises';
+import { cp, readFile, rm, symlink, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { deleteMe, getMe, signOut, signOutOthers, updateMe } from '@rafta/types/endpoints/account';
 import * as circles from '@rafta/types/endpoints/circles';
 import * as community from '@rafta/types/endpoints/community';
+import { getHousehold, leaveHousehold } from '@rafta/types/endpoints/household';
 import { expect, it } from 'vitest';
-import { callerFor } from '../../../../dev/harness/call';
+import { moveIn } from '../../../../dev/harness/household';
 import { SimulatedDevice } from '../../../../dev/harness/simulatedDevice';
 import { WITHDRAWAL_RULES } from '../../src/server/modules/backup/withdrawalRules';
-import { backupFolder } from '../../src/server/platform/db/open';
 import { wasDeleted } from '../../src/server/platform/http/access';
 import {
   about,
@@ -19,27 +19,16 @@ import {
   record,
 } from '../people/support';
 import { serverForTest } from '../support/useServer';
-import { contentsOf, rafta, scratchFolder } from './support';
-
-const folderOf = (server) => backupFolder(server.context.settings);
-const on = (server, { token }) => callerFor(server.url, token);
-const backUp = async (server) => (await rafta(server, 'backup', '--incremental')).lines[0];
-
-async function logOf(server) {
-  const names = await readdir(folderOf(server));
-  return join(
-    folderOf(server),
-    names.find((name) => name.endsWith('.log')),
-  );
-}
-
-/** Restores into an empty database, as after the loss of the old one. */
-async function restoreAfterLoss(file, ...options) {
-  const server = await serverForTest({ settings: { RAFTA_BACKUP_DIR: join(file, '..') } });
-  const { lines, failure } = await rafta(server, 'restore', file, ...options);
-  expect(failure).toBeUndefined();
-  return { ...server, output: lines.join('\n') };
-}
+import {
+  backUpToFolder,
+  contentsOf,
+  folderOf,
+  logOf,
+  on,
+  rafta,
+  restoreAfterLoss,
+  scratchFolder,
+} from './support';
 
 /** A circle whose owner shares two books. */
 async function sharedCircle(owner, ...members) {
@@ -66,10 +55,11 @@ it('repeats every kind of withdrawal, made on either of two servers, and nothing
   await friend.call(updateMe, { body: { acceptsRequests: true } });
   await follower.call(community.follow, about(friend));
   await friend.call(community.acceptFollower, about(follower));
+  await moveIn(host, removed);
   // Undone before the backup, so it must not be repeated.
   await host.call(community.block, about(friend));
   await host.call(community.unblock, about(friend));
-  const file = await backUp(first);
+  const file = await backUpToFolder(first);
 
   const passerby = await newReader(first);
   await Promise.all([
@@ -85,6 +75,7 @@ it('repeats every kind of withdrawal, made on either of two servers, and nothing
     params: handedOver.params,
     body: { ownerId: follower.id },
   });
+  await removed.call(leaveHousehold);
   await friend.call(community.declineFollower, about(follower));
   await friend.call(updateMe, { body: { acceptsRequests: false } });
   await moderator.decide({ action: 'suspend', readerId: rude.id });
@@ -105,6 +96,7 @@ it('repeats every kind of withdrawal, made on either of two servers, and nothing
   expect(await codeOf(as(robbed)(getMe))).toBe('unauthorized');
   expect((await as(friend)(circles.listSharedBooks)).books).toMatchObject([{ title: 'Huzur' }]);
   expect((await as(removed)(circles.listCircles)).circles).toEqual([]);
+  expect((await as(removed)(getHousehold)).members).toEqual([]);
   for (const old of [invitation, handedOver.invitation])
     expect(await codeOf(as(removed)(circles.joinCircle, old))).toBe('invite_unknown');
   expect((await as(host)(circles.listCircles)).circles).toMatchObject([{ role: 'member' }]);
@@ -129,7 +121,7 @@ it.each([
   const { params, diary, invitation } = await sharedCircle(owner, removed);
   let call = owner.call;
   const device = await new SimulatedDevice((...request) => call(...request)).start();
-  const file = await backUp(server);
+  const file = await backUpToFolder(server);
 
   await device.save([record('book', { title: 'Sent' })]);
   await device.sync();
@@ -162,7 +154,7 @@ it.each([
 it('trusts a copy of the folder only on the operator’s word', async () => {
   const server = await serverForTest();
   const [early, late] = await newReaders(server, 2);
-  const file = await backUp(server);
+  const file = await backUpToFolder(server);
   await early.call(signOut);
   const copy = await scratchFolder();
   await cp(folderOf(server), copy, { recursive: true });
@@ -180,7 +172,7 @@ it('trusts a copy of the folder only on the operator’s word', async () => {
 it('is not misled by a database that a server began after the loss', async () => {
   const server = await serverForTest();
   const [stayer, robbed] = await newReaders(server, 2);
-  const file = await backUp(server);
+  const file = await backUpToFolder(server);
   await robbed.call(signOut);
 
   const afresh = await serverForTest({ settings: { RAFTA_BACKUP_DIR: folderOf(server) } });
@@ -194,7 +186,7 @@ it('is not misled by a database that a server began after the loss', async () =>
 it('signs a reader out when the log cannot be written, and no longer trusts it', async () => {
   const server = await serverForTest();
   const [robbed, later] = await newReaders(server, 2);
-  const file = await backUp(server);
+  const file = await backUpToFolder(server);
   const log = await logOf(server);
   await rm(log);
   await symlink(join(await scratchFolder(), 'unmounted/log'), log);

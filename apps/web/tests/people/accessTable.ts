@@ -8,16 +8,20 @@ const ok = 'ok';
 const gone = 'not_found';
 const barred = 'forbidden';
 const benched = 'suspended';
+const noCode = 'household_code_unknown';
 const noToken = 'unauthorized';
 
-// The columns: stranger, circle member, blocked reader, suspended reader, moderator, no token.
-const everyone = (outcome) => Array(6).fill(outcome);
-const signedIn = (outcome) => [...Array(5).fill(outcome), noToken];
-const UNLESS_SUSPENDED = [ok, ok, ok, benched, ok, noToken];
-const UNLESS_HIDDEN = [ok, ok, gone, benched, ok, noToken];
-const MEMBERS = [gone, ok, ok, benched, gone, noToken];
-const OWNER = [gone, barred, barred, benched, gone, noToken];
-const STAFF = [barred, barred, barred, barred, ok, noToken];
+// The columns: stranger, circle member, blocked reader, suspended reader, moderator, no token,
+// former housemate, housemate, and the subject, who owns whatever a request names.
+const everyone = (outcome) => Array(9).fill(outcome);
+const signedIn = (outcome, forSubject = outcome) =>
+  everyone(outcome).with(5, noToken).with(-1, forSubject);
+const UNLESS_SUSPENDED = [ok, ok, ok, benched, ok, noToken, ok, ok, ok];
+const unlessHidden = (forSubject) => [ok, ok, gone, benched, ok, noToken, ok, ok, forSubject];
+const MEMBERS = [gone, ok, ok, benched, gone, noToken, gone, gone, ok];
+const THAT_MEMBER = [gone, ok, gone, benched, gone, noToken, gone, gone, gone];
+const CIRCLE_OWNER = [gone, barred, barred, benched, gone, noToken, gone, gone, barred];
+const STAFF = [barred, barred, barred, barred, ok, noToken, barred, barred, barred];
 
 const picture = await sharp({ create: { width: 60, height: 90, channels: 3, background: 'teal' } })
   .jpeg()
@@ -30,15 +34,20 @@ const theirCover = async ({ subject }) => ({
 });
 const theirPhoto = async ({ subject }) =>
   (await subject.call(uploadShelfPhoto, { body: picture })).id;
+const theirInvitation = ({ invitation: { code } }) => ({ body: { code } });
 const nickname = ({ subject }) => subject.nickname;
 
 /**
  * For each route: what each caller gets, the request where the path does not say it all, and
- * something that the circle member must be shown. Whatever a request can name is the subject's.
+ * something that the circle member must be shown.
  */
 export const ACCESS = {
   'GET /api/health': [everyone(ok)],
-  'POST /api/auth/code': [everyone(ok), ({ subject: { email } }) => ({ body: { email } })],
+  // One network gets eight codes to an inbox at a time.
+  'POST /api/auth/code': [
+    everyone(ok).with(-1, 'rate_limited'),
+    ({ subject: { email } }) => ({ body: { email } }),
+  ],
   'POST /api/auth/verify': [everyone('code_expired'), theirCode],
   'POST /api/auth/delete': [everyone('code_expired'), theirCode],
   'POST /api/auth/nonce': [everyone(ok)],
@@ -77,12 +86,12 @@ export const ACCESS = {
   'PUT /api/media/covers/{id}': [signedIn(ok), theirCover],
   'POST /api/media/shelf-photos': [signedIn(ok), body(picture)],
   'GET /api/media/shelf-photos/{id}': [
-    signedIn(gone),
+    signedIn(gone, ok),
     async (world) => ({ params: { id: await theirPhoto(world) } }),
   ],
   'GET /api/librarian': [signedIn(ok)],
   'POST /api/librarian': [
-    signedIn(gone),
+    signedIn(gone, ok),
     async (world) => ({
       body: { kind: 'shelf_photo', consent: true, photoId: await theirPhoto(world) },
     }),
@@ -94,13 +103,13 @@ export const ACCESS = {
     (world) => ({ query: { q: world.family } }),
     nickname,
   ],
-  'GET /api/community/readers/{readerId}': [UNLESS_HIDDEN, undefined, nickname],
+  'GET /api/community/readers/{readerId}': [unlessHidden(ok), undefined, nickname],
   'GET /api/community/connections': [signedIn(ok), undefined, nickname],
-  'PUT /api/community/following/{readerId}': [UNLESS_HIDDEN],
+  'PUT /api/community/following/{readerId}': [unlessHidden('invalid_request')],
   'DELETE /api/community/following/{readerId}': [signedIn(ok)],
-  'PUT /api/community/followers/{readerId}': [[gone, ok, gone, benched, gone, noToken]],
+  'PUT /api/community/followers/{readerId}': [THAT_MEMBER],
   'DELETE /api/community/followers/{readerId}': [signedIn(ok)],
-  'PUT /api/community/blocks/{readerId}': [UNLESS_HIDDEN],
+  'PUT /api/community/blocks/{readerId}': [unlessHidden('invalid_request')],
   'DELETE /api/community/blocks/{readerId}': [signedIn(ok)],
   'GET /api/notices': [signedIn(ok), undefined, () => LENT_TITLE],
   'POST /api/notices/seen': [signedIn(ok), body({ upTo: new Date() })],
@@ -117,22 +126,35 @@ export const ACCESS = {
     ({ circle }) => ({ query: { circleId: circle.id } }),
     () => SHARED_TITLE,
   ],
-  'PATCH /api/circles/{circleId}': [OWNER, body({ name: 'Benim' })],
-  'POST /api/circles/{circleId}/code': [OWNER],
-  'DELETE /api/circles/{circleId}/members/{readerId}': [OWNER],
+  'PATCH /api/circles/{circleId}': [CIRCLE_OWNER, body({ name: 'Benim' })],
+  'POST /api/circles/{circleId}/code': [CIRCLE_OWNER],
+  'DELETE /api/circles/{circleId}/members/{readerId}': [CIRCLE_OWNER.with(-1, ok)],
   'PUT /api/circles/{circleId}/shares/{kind}/{itemId}': [
-    [gone, gone, gone, benched, gone, noToken],
+    [gone, gone, gone, benched, gone, noToken, gone, gone, ok],
   ],
   'DELETE /api/circles/{circleId}/shares/{kind}/{itemId}': [MEMBERS],
   'GET /api/circles/{circleId}/loans': [MEMBERS, undefined, () => LENT_TITLE],
   'GET /api/borrowed': [UNLESS_SUSPENDED, undefined, () => LENT_TITLE],
-  'POST /api/borrowed/{lenderId}/{loanId}': [
-    [gone, ok, gone, benched, gone, noToken],
-    body({ answer: 'accept' }),
+  'POST /api/borrowed/{lenderId}/{loanId}': [THAT_MEMBER, body({ answer: 'accept' })],
+
+  'GET /api/household': [signedIn(ok)],
+  'POST /api/household/invitations': [signedIn(ok)],
+  // The housemate has withdrawn it before the subject's turn.
+  'DELETE /api/household/invitations/{invitationId}': [
+    [gone, gone, gone, gone, gone, noToken, gone, ok, gone],
+  ],
+  'POST /api/household/preview': [
+    [ok, ok, noCode, ok, ok, noToken, ok, 'already_in_household', 'own_invitation'],
+    theirInvitation,
+  ],
+  'POST /api/household/join': [signedIn(noCode).with(0, ok), theirInvitation],
+  'POST /api/household/leave': [signedIn(ok)],
+  'DELETE /api/household/members/{readerId}': [
+    [gone, gone, gone, gone, gone, noToken, gone, barred, ok],
   ],
 
   'POST /api/reports': [
-    signedIn(ok),
+    signedIn(ok, gone),
     ({ subject: { id } }) => ({ body: { subject: { kind: 'reader', id }, reason: 'spam' } }),
   ],
   'POST /api/staff/session': [everyone(barred), theirCode],

@@ -14,6 +14,9 @@ const WORDING: Record<AppLanguage, Wording> = {
     loan_accepted: (who, book) => `${who} confirmed borrowing “${book}”.`,
     loan_declined: (who, book) => `${who} says they don’t have “${book}”.`,
     loan_returned: (who, book) => `${who} marked “${book}” as returned.`,
+    household_joined: (who) => `${who || 'A reader'} joined your household.`,
+    household_left: (who) => `${who || 'A reader'} is no longer in your household.`,
+    household_removed: () => 'You are no longer in the household. Your books kept their places.',
     nickname_hidden: () => 'A moderator removed your nickname. You can choose a new one.',
     circle_hidden: () => 'A moderator removed your circle’s name. You can choose a new one.',
     suspended: () => 'A moderator suspended your nickname. Your library is untouched.',
@@ -26,6 +29,9 @@ const WORDING: Record<AppLanguage, Wording> = {
     loan_accepted: (who, book) => `${who}, “${book}” kitabını aldığını onayladı.`,
     loan_declined: (who, book) => `${who}, “${book}” kitabının kendisinde olmadığını söylüyor.`,
     loan_returned: (who, book) => `${who}, “${book}” kitabını iade edildi olarak işaretledi.`,
+    household_joined: (who) => `${who || 'Bir okur'} hanene katıldı.`,
+    household_left: (who) => `${who || 'Bir okur'} artık hanende değil.`,
+    household_removed: () => 'Artık hanede değilsin. Kitapların yerli yerinde duruyor.',
     nickname_hidden: () => 'Bir moderatör takma adını kaldırdı. Yeni bir ad seçebilirsin.',
     circle_hidden: () => 'Bir moderatör çevrenin adını kaldırdı. Yeni bir ad seçebilirsin.',
     suspended: () => 'Bir moderatör takma adını askıya aldı. Kütüphanen olduğu gibi duruyor.',
@@ -39,6 +45,7 @@ export const noticeText = ({ kind, from, bookTitle }: Event, language: AppLangua
 /** The path of the screen where a notice is acted on. */
 export function noticePath({ kind, from }: Event): string {
   if (kind.startsWith('loan')) return 'loans';
+  if (kind.startsWith('household')) return 'household';
   if (kind === 'circle_hidden') return 'circles';
   return from ? `readers/${from.id}` : 'rules';
 }

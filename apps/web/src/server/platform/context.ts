@@ -78,6 +78,15 @@ export interface ServerModule {
 
   /** Throws to refuse the nickname. */
   onNicknameChange?(tx: Queries, readerId: string, nickname: string): Promise<void>;
+  /** Runs before the block takes any other lock. */
+  onBlock?(
+    tx: Queries,
+    blockerId: string,
+    blockedId: string,
+    context: TransactionContext,
+  ): Promise<void>;
+  /** The first step of deleting an account, while all of its rows are still there. */
+  beforeAccountClose?(tx: Queries, readerId: string, context: TransactionContext): Promise<void>;
   /** One for each table in which a deleted account may have too many rows for one transaction. */
   bulkRows?: readonly DeleteBatch[];
   /** For what the cascade from `readers` does not cover. */

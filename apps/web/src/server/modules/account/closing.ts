@@ -29,6 +29,8 @@ export async function closeAccount(
   reader: Pick<Reader, 'id' | 'email'>,
   context: TransactionContext,
 ): Promise<void> {
+  for (const { beforeAccountClose } of context.modules)
+    await beforeAccountClose?.(tx, reader.id, context);
   await tx
     .update(readers)
     .set({ email: null, nickname: null, nicknameKey: null, closedAt: instantFrom(context.clock) })

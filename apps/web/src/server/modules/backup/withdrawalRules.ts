@@ -5,8 +5,10 @@ import type { Queries } from '../../platform/db/database';
 import { erasedReaders, readers, sessions } from '../../platform/db/tables/account';
 import { circleMembers, circles, shares } from '../../platform/db/tables/circles';
 import { followRequests } from '../../platform/db/tables/community';
+import { households } from '../../platform/db/tables/household';
 import type { WithdrawalKind } from '../../platform/db/withdrawals';
 import { closeSession } from '../auth/sessions';
+import { partAllHouseholds, repeatParting } from '../household/restore';
 import { lockCircles } from '../people/circleAccess';
 import { dropMember, renewCode, transferOwnership } from '../people/circles/membership';
 import { addBlock } from '../people/community/blocks';
@@ -118,5 +120,11 @@ export const WITHDRAWAL_RULES: Record<WithdrawalKind, WithdrawalRule> = {
           ),
         ),
     failClosed: ({ tx }) => tx.delete(shares),
+  },
+  householdMember: {
+    ids: [households.id, readers.id],
+    replay: ({ tx, context }, householdId, readerId) =>
+      repeatParting(tx, householdId, readerId, context),
+    failClosed: ({ tx, context }) => partAllHouseholds(tx, context),
   },
 };

@@ -17,7 +17,8 @@ export type WithdrawalKind =
   | 'circleMember'
   | 'circleOwner'
   | 'inviteCode'
-  | 'share';
+  | 'share'
+  | 'householdMember';
 
 /** Call it in any transaction that takes access away, so that no restore gives it back. */
 export function recordWithdrawal(tx: Queries, kind: WithdrawalKind, ...ids: string[]): void {

@@ -14,9 +14,9 @@ import {
 import type { SignedIn } from '../../../platform/http/access';
 import { handle } from '../../../platform/http/handle';
 import { HttpError } from '../../../platform/http/HttpError';
-import { limitRate, networkOf, type RateLimit } from '../../../platform/http/rateLimit';
+import { withGuessLimit } from '../../../platform/http/inviteCodes';
 import type { RequestScope } from '../../../platform/http/scope';
-import { HOUR, instantFrom } from '../../../platform/services/clock';
+import { instantFrom } from '../../../platform/services/clock';
 import { circleIdsOf, findCircle, lockCircle, lockCircles } from '../circleAccess';
 import { checkCircleName } from '../names';
 import {
@@ -65,8 +65,6 @@ async function circlesOf(db: Queries, readerId: string): Promise<Circle[]> {
   return Promise.all(sorted.map((row) => showCircle(db, readerId, row)));
 }
 
-const JOIN_TRIES_PER_READER: RateLimit = { name: 'invite', max: 10, windowMs: HOUR };
-
 type Caller = RequestScope & SignedIn;
 
 /** Runs `work` for a member who is not suspended, with the circle locked. */
@@ -108,18 +106,16 @@ export const createCircle = handle(endpoints.createCircle, (call) =>
 );
 
 export const joinCircle = handle(endpoints.joinCircle, async (call) => {
-  const { context, reader, body, address } = call;
+  const { context, reader, body } = call;
   await requireParticipant(context.db, reader);
-  await limitRate(context, JOIN_TRIES_PER_READER, reader.id);
-  const max = context.settings.RAFTA_CODES_PER_HOUR;
-  await limitRate(context, { name: 'invite-network', max, windowMs: HOUR }, networkOf(address));
-
-  return context.db.transaction(async (tx) => {
-    const invited = and(eq(circles.inviteCode, body.code), visibleTo(reader.id, circles.ownerId));
-    const [circle] = await lockCircles(tx, invited);
-    if (!circle) throw new HttpError('invite_unknown', 'No circle has this code.');
-    return addCaller(tx, call, circle);
-  });
+  return withGuessLimit(call, () =>
+    context.db.transaction(async (tx) => {
+      const invited = and(eq(circles.inviteCode, body.code), visibleTo(reader.id, circles.ownerId));
+      const [circle] = await lockCircles(tx, invited);
+      if (!circle) throw new HttpError('invite_unknown', 'No circle has this code.');
+      return addCaller(tx, call, circle);
+    }),
+  );
 });
 
 export const updateCircle = handle(endpoints.updateCircle, (call) =>

@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto';
 import { PEOPLE_LIMITS } from '@rafta/types';
 import { and, desc, eq, not, or, sql } from 'drizzle-orm';
 import type { TransactionContext } from '../../../platform/context';
@@ -11,18 +10,13 @@ import {
 } from '../../../platform/db/tables/circles';
 import { recordWithdrawal } from '../../../platform/db/withdrawals';
 import { HttpError } from '../../../platform/http/HttpError';
+import { randomCode } from '../../../platform/http/inviteCodes';
 import { lockCircles } from '../circleAccess';
 import { unlinkLoans } from '../loans/unlinkLoans';
 import { notSuspended, unblockedWith } from '../visibility';
 import { signalCircles } from '../signals';
 
-// Without 0, O, 1, I and L, which are taken for one another.
-const SYMBOLS = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
-
-export const newInviteCode = (): string =>
-  Array.from({ length: PEOPLE_LIMITS.inviteCode }, () => SYMBOLS[randomInt(SYMBOLS.length)]).join(
-    '',
-  );
+export const newInviteCode = (): string => randomCode(PEOPLE_LIMITS.inviteCode);
 
 export function requireOwner(circle: CircleRow, readerId: string): void {
   if (circle.ownerId !== readerId) throw new HttpError('forbidden', 'Only its owner may do this.');

@@ -25,6 +25,7 @@ export async function addBlock(
 ): Promise<void> {
   recordWithdrawal(tx, 'block', blockerId, blockedId);
   await tx.insert(blocks).values({ blockerId, blockedId }).onConflictDoNothing();
+  for (const { onBlock } of context.modules) await onBlock?.(tx, blockerId, blockedId, context);
 
   for (const [one, other] of [
     [blockerId, blockedId],

@@ -1,0 +1,2 @@
+export { createInvitation as POST } from '../../../../server/modules/household/handlers';
+export * from '../../../../server/platform/http/otherMethods';
