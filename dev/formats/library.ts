@@ -1,12 +1,12 @@
 import { derivedId } from '@rafta/logic/ids';
-import { ENTITIES, type Edit, type Entity, type Fields } from '@rafta/types';
+import { WRITABLE_ENTITIES, type Edit, type WritableEntity, type Fields } from '@rafta/types';
 
-export const idOf = (entity: Entity): string => derivedId(entity, 'kept');
+export const idOf = (entity: WritableEntity): string => derivedId(entity, 'kept');
 
 const [roomId, bookId] = [idOf('room'), idOf('book')];
 const day = '2026-03-01';
 
-const FIELDS: { [E in Entity]: Partial<Fields<E>> } = {
+const FIELDS: { [E in WritableEntity]: Partial<Fields<E>> } = {
   room: { name: 'Çalışma odası' },
   bookcase: { roomId, name: 'Pencere yanı' },
   shelf: { bookcaseId: idOf('bookcase'), label: 'Romanlar' },
@@ -69,7 +69,7 @@ const FIELDS: { [E in Entity]: Partial<Fields<E>> } = {
 };
 
 /** A record that exists once takes its id from what it belongs to. */
-const ONCE_FOR: Partial<Record<Entity, string>> = {
+const ONCE_FOR: Partial<Record<WritableEntity, string>> = {
   review: bookId,
   pdfPosition: bookId,
   queuedBook: bookId,
@@ -77,7 +77,7 @@ const ONCE_FOR: Partial<Record<Entity, string>> = {
   yearGoal: '2026',
 };
 
-export const ONE_OF_EACH = ENTITIES.map((entity) => ({
+export const ONE_OF_EACH = WRITABLE_ENTITIES.map((entity) => ({
   entity,
   entityId: ONCE_FOR[entity] ? derivedId(entity, ONCE_FOR[entity]) : idOf(entity),
   set: FIELDS[entity],

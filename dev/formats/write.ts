@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { ArchiveWriter } from '@rafta/formats/archive';
 import { newId } from '@rafta/logic/ids';
-import { ENTITIES, type Edit } from '@rafta/types';
+import { WRITABLE_ENTITIES, type Edit } from '@rafta/types';
 import { uploadCover } from '@rafta/types/endpoints/media';
 import { tablesOf } from '@rafta/web/server/platform/db/migrate';
 import { writeBackup } from '@rafta/web/server/modules/backup/writeBackup';
@@ -28,7 +28,7 @@ const keep = (name: string, content: Uint8Array | object): Promise<void> =>
   );
 
 const rowsOn = ({ library }: SimulatedDevice): object =>
-  Object.fromEntries(ENTITIES.map((entity) => [entity, library.rows(entity)]));
+  Object.fromEntries(WRITABLE_ENTITIES.map((entity) => [entity, library.rows(entity)]));
 const noteOn = (bookId: string, text: string): Edit[] => [
   { entity: 'note', entityId: newId(), set: { bookId, text } },
 ];

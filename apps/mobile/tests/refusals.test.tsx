@@ -1,7 +1,7 @@
 import { BOOK_FIELD_NAMES } from '@rafta/logic/books';
 import { newId } from '@rafta/logic/ids';
 import { listRefusals } from '@rafta/logic/sync';
-import { ENTITIES } from '@rafta/types';
+import { WRITABLE_ENTITIES } from '@rafta/types';
 import { act, renderHook } from '@testing-library/react-native';
 import { sessionOf } from './phone/device';
 import { useActionTitle, useActionValues } from '@/features/account/sync/useActionText';
@@ -88,7 +88,7 @@ test.each(EXAMPLES)('a refused change of a %s, %j, is put in words', (entity, se
 });
 
 test('every kind of record has an example', () => {
-  expect(new Set(EXAMPLES.map(([entity]) => entity))).toEqual(new Set(ENTITIES));
+  expect(new Set(EXAMPLES.map(([entity]) => entity))).toEqual(new Set(WRITABLE_ENTITIES));
 });
 
 test.each(BOOK_FIELD_NAMES)('a book’s %s goes by its name in the form', (name) => {

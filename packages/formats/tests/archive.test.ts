@@ -1,4 +1,4 @@
-import { ENTITIES, kindOf } from '@rafta/types';
+import { WRITABLE_ENTITIES, kindOf } from '@rafta/types';
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
@@ -27,7 +27,7 @@ const titles = (library) => library.rows('book').map(({ title }) => title);
 
 test('the made-up libraries hold every kind of record', () => {
   const made = fc.sample(anyLibrary, { seed: 9, numRuns: 20 }).flat();
-  expect(new Set(made.map(({ entity }) => entity))).toEqual(new Set(ENTITIES));
+  expect(new Set(made.map(({ entity }) => entity))).toEqual(new Set(WRITABLE_ENTITIES));
 });
 
 test('an archive restores to the same library, and a second time adds nothing', async () => {
@@ -47,7 +47,10 @@ test('what was deleted comes back, however often, with derived ids still derived
     fc.asyncProperty(anyLibrary, fc.infiniteStream(fc.boolean()), async (edits, coin) => {
       const library = libraryOf(edits);
       const bytes = await archiveOf(library);
-      const census = () => [library.count('book', null), ...ENTITIES.map((e) => library.count(e))];
+      const census = () => [
+        library.count('book', null),
+        ...WRITABLE_ENTITIES.map((e) => library.count(e)),
+      ];
       const before = census();
       for (let round = 0; round < 3; round++) {
         for (const entity of ['note', 'book', 'shelf', 'room', 'wishItem']) {

@@ -1,4 +1,4 @@
-import { BOOK_STATUSES, ENTITIES, kindOf, ROOM_OBJECT_TYPES } from '@rafta/types';
+import { BOOK_STATUSES, WRITABLE_ENTITIES, kindOf, ROOM_OBJECT_TYPES } from '@rafta/types';
 import fc from 'fast-check';
 import { ArchiveWriter, planRestore } from '../src/archive';
 import { atOnce } from '../src/files';
@@ -18,7 +18,7 @@ export async function restoringOf(library, bytes, plan = 'trial') {
 }
 
 export const contentsOf = (library) =>
-  new Map(ENTITIES.flatMap((entity) => library.rows(entity).map((row) => [row.id, row])));
+  new Map(WRITABLE_ENTITIES.flatMap((entity) => library.rows(entity).map((row) => [row.id, row])));
 
 const words = fc
   .string({ unit: fc.constantFrom(...'aİş"\\,=😀', '\nx', ' y') })
@@ -75,9 +75,9 @@ const someOf = (entity) =>
   fc.array(fc.tuple(fc.record(FIELDS[entity]), fc.nat()), { maxLength: 4 });
 
 /** The edits of a small library that may hold any kind of record. */
-export const anyLibrary = fc.tuple(...ENTITIES.map(someOf)).map((drawn) => {
+export const anyLibrary = fc.tuple(...WRITABLE_ENTITIES.map(someOf)).map((drawn) => {
   const edits = new Map();
-  ENTITIES.forEach((entity, kind) => {
+  WRITABLE_ENTITIES.forEach((entity, kind) => {
     const [parent] = kindOf(entity).references;
     const parents = [...edits.values()].filter((edit) => edit.entity === parent?.entity);
     if (parent?.onDelete === 'detach') parents.push({ entityId: null });

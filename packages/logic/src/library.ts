@@ -15,8 +15,10 @@ export type Rows = { [E in Entity]: Row<E> };
  */
 export interface Library extends RowReader<Rows>, RecordSource<Entity> {
   readonly model: Model<Entity>;
-  /** The ids of the books that were added first. Cached until a book is added or deleted. */
+  /** The ids of the reader's own books that were added first. Cached until one comes or goes. */
   firstBooks(count: number): readonly string[];
+  /** Leaves out housemates' books, as the plan's limits do. */
+  ownBookCount(): number;
   /** The stamp of a note's, quote's or review's text: the `base` of an edit that starts now. */
   textStamp(entity: Entity, id: string): string;
 }

@@ -89,6 +89,7 @@ export const REFUSAL_CODES = [
   'library_full',
   'storage_full',
   'book_full',
+  'owner_only',
 ] as const;
 export type RefusalCode = (typeof REFUSAL_CODES)[number];
 

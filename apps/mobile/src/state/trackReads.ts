@@ -17,6 +17,7 @@ function recordingView(source: MemoryLibrary, versions: Map<Entity, number>): Li
     record: (entity, id) => read(entity).record(entity, id),
     referrers: (entity, id) => read(entity).referrers(entity, id),
     model: source.model,
+    ownBookCount: () => read('book').ownBookCount(),
     firstBooks: (count) => read('book').firstBooks(count),
     textStamp: (entity, id) => read(entity).textStamp(entity, id),
   };

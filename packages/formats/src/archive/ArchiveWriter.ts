@@ -1,4 +1,4 @@
-import { ENTITIES, LIMITS, type Entity } from '@rafta/types';
+import { WRITABLE_ENTITIES, LIMITS, type WritableEntity } from '@rafta/types';
 import { Uint8ArrayReader } from '@zip.js/zip.js';
 import { createZipWriter, encodeText, MAX_ZIP_ENTRIES, type OnStep } from '../files';
 import { uniqBy } from 'es-toolkit';
@@ -12,7 +12,7 @@ const CHARACTERS_PER_ENTRY = 150_000;
 const ENTRY_OVERHEAD = 256;
 
 /** An archive holds the library as emptying the trash would leave it, with the days earned. */
-function archivedRows(library: Library, entity: Entity): readonly object[] {
+function archivedRows(library: Library, entity: WritableEntity): readonly object[] {
   if (entity !== 'earnedDay') return library.rows(entity);
   const zone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
   const ofTrashedBooks = library
@@ -29,7 +29,9 @@ export class ArchiveWriter {
 
   async addRecords(library: Library, exportedAt: string, onStep?: OnStep): Promise<void> {
     // Taken in one go, since a sync may change the library between two steps.
-    const tables = ENTITIES.map((entity) => [entity, archivedRows(library, entity)] as const);
+    const tables = WRITABLE_ENTITIES.map(
+      (entity) => [entity, archivedRows(library, entity)] as const,
+    );
     const counts = Object.fromEntries(tables.map(([entity, rows]) => [entity, rows.length]));
     const manifest: Manifest = { format: FORMAT_NAME, version: FORMAT_VERSION, exportedAt, counts };
     await this.addText(MANIFEST, JSON.stringify(manifest, null, 2));

@@ -1,4 +1,11 @@
-import { ENTITIES, field, kindOf, LIMITS, type Entity, type FieldValues } from '@rafta/types';
+import {
+  WRITABLE_ENTITIES,
+  field,
+  kindOf,
+  LIMITS,
+  type WritableEntity,
+  type FieldValues,
+} from '@rafta/types';
 import { z } from 'zod';
 import { decodeText, FileError, runSteps, stepThrough, type OnStep, type ZipFile } from '../files';
 import {
@@ -16,7 +23,7 @@ import {
 export interface Archive {
   exportedAt: string;
   /** Each record's fields, by its id. */
-  records: Record<Entity, Map<string, FieldValues>>;
+  records: Record<WritableEntity, Map<string, FieldValues>>;
   /** The name in `zip` of each picture, by its key: see `spineKeyOf`. */
   covers: Map<string, string>;
   zip: ZipFile;
@@ -75,7 +82,7 @@ export async function readArchive(zip: ZipFile, onStep?: OnStep): Promise<Archiv
   checkSizes(zip, partNames, [...covers.values()]);
 
   const records = {} as Archive['records'];
-  for (const entity of ENTITIES) {
+  for (const entity of WRITABLE_ENTITIES) {
     const { schema, defaults, references } = kindOf(entity);
     const byId = (records[entity] = new Map<string, FieldValues>());
     for (const [, name] of parts.filter(([key]) => key === entity)) {

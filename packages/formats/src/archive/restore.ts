@@ -1,9 +1,9 @@
 import {
-  ENTITIES,
+  WRITABLE_ENTITIES,
   kindOf,
   spineKeyOf,
   type Edit,
-  type Entity,
+  type WritableEntity,
   type FieldValues,
   type Plan,
 } from '@rafta/types';
@@ -22,7 +22,7 @@ export interface Restoring {
   /** In order. The edits of one group are saved together. */
   groups: Edit[][];
   /** How many records of each kind the library gains. */
-  added: Partial<Record<Entity, number>>;
+  added: Partial<Record<WritableEntity, number>>;
   /** How many records that are already here gain something. */
   completed: number;
   /** Books that the library holds under another id, which are completed and not added. */
@@ -35,20 +35,20 @@ export interface Restoring {
 
 type Target = Library & RecordSource;
 
-const ONE_PER_BOOK: readonly Entity[] = ['review', 'pdfPosition', 'queuedBook'];
+const ONE_PER_BOOK: readonly WritableEntity[] = ['review', 'pdfPosition', 'queuedBook'];
 
 /** Ties to other readers belong to the account that made them. The borrower's name stays. */
-const UNLINKED: Partial<Record<Entity, FieldValues>> = {
+const UNLINKED: Partial<Record<WritableEntity, FieldValues>> = {
   loan: { circleId: null, borrowerUserId: null, acceptedAt: null },
 };
 
 /** A deleted id cannot be reused, so another is derived from it. The last in the chain is usable. */
-function idChainOf(target: Target, entity: Entity, id: string): string[] {
+function idChainOf(target: Target, entity: WritableEntity, id: string): string[] {
   const isDeleted = target.record(entity, id)?.deleted;
   return isDeleted ? [id, ...idChainOf(target, entity, derivedId('restored', id))] : [id];
 }
 
-function parentKeyOf(entity: Entity, fields: FieldValues): string {
+function parentKeyOf(entity: WritableEntity, fields: FieldValues): string {
   const [parent] = kindOf(entity).references;
   return parent ? `${parent.entity}/${String(fields[parent.field])}` : '';
 }
@@ -82,7 +82,7 @@ class Restorer {
     this.earnedBySession = groupBy(target.rows('earnedDay'), (day) => day.sessionId ?? '');
   }
 
-  *matchTwins(entity: Entity, records: readonly [string, FieldValues][]): Steps<void> {
+  *matchTwins(entity: WritableEntity, records: readonly [string, FieldValues][]): Steps<void> {
     if (this.target.count(entity) === 0) return;
     const takenIds = new Set<string>();
     const missing: (FieldValues & { id: string })[] = [];
@@ -98,7 +98,7 @@ class Restorer {
     if (entity === 'book') this.result.booksMatched = twins.size;
   }
 
-  take(entity: Entity, archivedId: string, archived: FieldValues): void {
+  take(entity: WritableEntity, archivedId: string, archived: FieldValues): void {
     const fields = { ...archived, ...UNLINKED[entity] };
     for (const { entity: target, field, onDelete } of kindOf(entity).references) {
       if (archived[field] === null) continue;
@@ -149,7 +149,12 @@ class Restorer {
   }
 
   /** A book's one review or PDF position follows the book's id, on every device alike. */
-  private firstId(entity: Entity, id: string, archived: FieldValues, fields: FieldValues): string {
+  private firstId(
+    entity: WritableEntity,
+    id: string,
+    archived: FieldValues,
+    fields: FieldValues,
+  ): string {
     if (!ONE_PER_BOOK.includes(entity)) {
       return this.staysInTrash(entity, id, archived) ? derivedId('restored', id) : id;
     }
@@ -159,7 +164,7 @@ class Restorer {
   }
 
   /** It is hidden under a trashed parent, whose twin takes that parent's place. */
-  private staysInTrash(entity: Entity, id: string, archived: FieldValues): boolean {
+  private staysInTrash(entity: WritableEntity, id: string, archived: FieldValues): boolean {
     const hidden = this.target.hiddenRow(entity, id);
     const parentKey = parentKeyOf(entity, archived);
     return (
@@ -201,7 +206,7 @@ const addedFirst = ([, a]: [string, FieldValues], [, b]: [string, FieldValues]):
 /** What merging an archive into a library would add. Doing it a second time adds nothing. */
 export function* planRestore(target: Target, archive: Archive, plan: Plan): Steps<Restoring> {
   const restorer = new Restorer(target, archive, plan);
-  for (const entity of ENTITIES) {
+  for (const entity of WRITABLE_ENTITIES) {
     const records = [...archive.records[entity]];
     if (entity === 'book') records.sort(addedFirst);
     yield* restorer.matchTwins(entity, records);

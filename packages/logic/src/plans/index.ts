@@ -1,3 +1,4 @@
 export * from './BookQuota';
 export * from './entitlement';
 export * from './openBooks';
+export * from './owners';

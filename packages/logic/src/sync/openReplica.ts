@@ -16,7 +16,7 @@ export const openReplica = (
     ...device,
     model,
     library: new MemoryLibrary(model),
-    loadFirst: ['room', 'bookcase', 'shelf', 'book', 'loan'],
+    loadFirst: ['room', 'bookcase', 'shelf', 'book', 'loan', 'housemate'],
     firstCursor: FIRST_CURSOR,
     pushLimits: { maxChanges: LIMITS.changesPerPush, maxBytes: LIMITS.bytesPerPush },
   });

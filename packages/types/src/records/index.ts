@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { dismissal } from './dismissal';
 import { highlightLog } from './highlightLog';
+import { housemate, housemateWish } from './household';
 import type { RecordKind } from './kind';
 import { book, bookcase, bookPhoto, room, shelf } from './library';
 import { loan } from './loan';
@@ -43,15 +44,32 @@ export const RECORD_KINDS = {
   wishItem,
   savedFilter,
   bookPhoto,
+  housemate,
+  housemateWish,
 } as const;
 
 export type Entity = keyof typeof RECORD_KINDS;
 export const ENTITIES = Object.keys(RECORD_KINDS) as [Entity, ...Entity[]];
 
+/** The kinds that only the server writes. */
+export const SERVER_ENTITIES = ['housemate', 'housemateWish'] as const satisfies Entity[];
+export type WritableEntity = Exclude<Entity, (typeof SERVER_ENTITIES)[number]>;
+
+export const isWritable = (entity: Entity): entity is WritableEntity =>
+  !SERVER_ENTITIES.some((each) => each === entity);
+export const WRITABLE_ENTITIES = ENTITIES.filter(isWritable);
+
+/** The fields of other kinds that only the server writes. A change's values for them are ignored. */
+export const SERVER_FIELDS: readonly string[] = ['fromHousemate', 'readBy', 'keptAt', 'ownDetails'];
+
 /** The kinds whose `coverUrl` names a picture on the server. */
 export const PICTURED_ENTITIES = ['book', 'bookPhoto'] as const satisfies Entity[];
 
-export const kindOf = (entity: Entity): RecordKind<Entity> => RECORD_KINDS[entity];
+export function kindOf(entity: WritableEntity): RecordKind<WritableEntity>;
+export function kindOf(entity: Entity): RecordKind<Entity>;
+export function kindOf(entity: Entity): RecordKind<Entity> {
+  return RECORD_KINDS[entity];
+}
 
 export type Fields<E extends Entity> = z.output<(typeof RECORD_KINDS)[E]['schema']>;
 

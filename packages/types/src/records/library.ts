@@ -22,7 +22,13 @@ const seriesEntry = z.object({
 });
 export type SeriesEntry = z.infer<typeof seriesEntry>;
 
-export const room = recordKind({ name: label(80), order: z.int() }, { defaults: { order: 0 } });
+/** It leaves with the household, unless the reader's books stand in it. */
+const fromHousemate = z.boolean();
+
+export const room = recordKind(
+  { name: label(80), order: z.int(), fromHousemate },
+  { defaults: { order: 0 }, sparseDefaults: { fromHousemate: false } },
+);
 
 export const BOOKCASE_KINDS = ['shelves', 'pile', 'box'] as const;
 export type BookcaseKind = (typeof BOOKCASE_KINDS)[number];
@@ -39,10 +45,11 @@ export const bookcase = recordKind(
     kind: z.enum(BOOKCASE_KINDS),
     /** The order that its reader keeps it in. */
     sortedBy: z.enum(SHELF_SORTS).nullable(),
+    fromHousemate,
   },
   {
     defaults: { order: 0 },
-    sparseDefaults: { kind: 'shelves', sortedBy: null },
+    sparseDefaults: { kind: 'shelves', sortedBy: null, fromHousemate: false },
     references: [IN_ROOM],
   },
 );
@@ -140,6 +147,18 @@ export const book = recordKind(
     price: price.nullable(),
     currency: currency.nullable(),
     copyNote: label(2000).nullable(),
+    /** The housemate who owns it. Null for the reader's own. */
+    ownerId: id.nullable(),
+    /** Hides it from housemates. */
+    onlyMe: z.boolean(),
+    /** Lets housemates see when this reader is reading it. */
+    showsReading: z.boolean(),
+    /** The housemates who show that they are reading it. */
+    readBy: z.array(id).max(10),
+    /** When a housemate's book went out of sight and left this one, to hold the reader's work. */
+    keptAt: instant.nullable(),
+    /** The reader had this book too before joining. JSON of their values where those differed. */
+    ownDetails: text(100_000).nullable(),
     /** Set as soon as a spine is kept. Its picture and colour follow the upload, as a cover's do. */
     spineShape: spineShape.nullable(),
     spineUrl: label(2000).nullable(),
@@ -187,6 +206,12 @@ export const book = recordKind(
       price: null,
       currency: null,
       copyNote: null,
+      ownerId: null,
+      onlyMe: false,
+      showsReading: false,
+      readBy: [],
+      keptAt: null,
+      ownDetails: null,
       spineShape: null,
       spineUrl: null,
       spineColor: null,

@@ -21,6 +21,8 @@ export const wishItem = recordKind(
     unread: z.boolean(),
     /** What the reader typed, which reading the page leaves alone. */
     typed: z.array(z.enum(['title', 'store', 'price'])).max(3),
+    /** Housemates see it. */
+    shown: z.boolean(),
     createdAt: instant,
   },
   {
@@ -33,6 +35,6 @@ export const wishItem = recordKind(
       unread: false,
       typed: [],
     },
-    sparseDefaults: { authors: [], series: [], pageUrl: '', coverUrl: null },
+    sparseDefaults: { authors: [], series: [], pageUrl: '', coverUrl: null, shown: false },
   },
 );

@@ -1,4 +1,4 @@
-import type { Entity } from '@rafta/types';
+import type { WritableEntity } from '@rafta/types';
 
 /** These go by their own name or title. Every other kind needs a `subject`. */
 type NamedEntity =
@@ -50,7 +50,7 @@ export const en = {
     bookmark: 'a bookmark in {{title}}',
     highlightLog: 'the list of highlights imported into {{title}}',
     pdfPosition: 'your place in the PDF of {{title}}',
-  } satisfies Record<Exclude<Entity, NamedEntity>, string>,
+  } satisfies Record<Exclude<WritableEntity, NamedEntity>, string>,
   object: {
     armchair: 'the armchair',
     cat: 'the cat',

@@ -1,6 +1,6 @@
 import { PLAN_REFUSALS } from '@rafta/logic/plans';
 import type { RefusalCause, RefusedAction } from '@rafta/logic/sync';
-import { ENTITIES, type Change } from '@rafta/types';
+import { WRITABLE_ENTITIES, type Change } from '@rafta/types';
 import { countBy, uniqBy } from 'es-toolkit';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -70,7 +70,7 @@ export function KindCounts({ actions }: { actions: readonly RefusedAction[] }): 
   const { t } = useTranslation(['refusals', 'sync']);
   const records = uniqBy(actions, ({ change }) => change.entityId);
   const counts = countBy(records, ({ change }) => change.entity);
-  const parts = ENTITIES.filter((entity) => counts[entity]).map((entity) =>
+  const parts = WRITABLE_ENTITIES.filter((entity) => counts[entity]).map((entity) =>
     t('kindCount', { kind: t(`sync:entity.${entity}`), count: counts[entity] }),
   );
   return <Meta parts={parts} />;

@@ -1,7 +1,13 @@
 import { BOOK_FIELDS, type BookFieldName } from '@rafta/logic/books';
 import { locateShelf } from '@rafta/logic/shelving';
 import type { RefusedAction } from '@rafta/logic/sync';
-import { kindOf, type BookStatus, type FieldValues, type RoomObjectType } from '@rafta/types';
+import {
+  kindOf,
+  type BookStatus,
+  type FieldValues,
+  type RoomObjectType,
+  WritableEntity,
+} from '@rafta/types';
 import { isEqual } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useFieldValueText } from '@/entities/book/useDetailText';
@@ -32,7 +38,8 @@ export function useActionTitle(): (action: RefusedAction) => string {
     if (place) return shelfPath(shelf, place);
     const { title, name, label, url, type } = { ...set, ...fields };
     if (type) return t(`object.${type as RoomObjectType}`);
-    const unnamed = entity === 'book' ? t('deletedBook') : t(`sync:entity.${entity}`);
+    const unnamed =
+      entity === 'book' ? t('deletedBook') : t(`sync:entity.${entity as WritableEntity}`);
     return String(title || name || label || url || unnamed);
   }
 

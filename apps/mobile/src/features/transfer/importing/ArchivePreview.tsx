@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { useFormat } from '@/i18n/useFormat';
 import { wholeLibrary } from '../wholeLibrary';
 import { planRestore, type Archive, type Restoring } from '@rafta/formats/archive';
-import type { Entity } from '@rafta/types';
+import type { WritableEntity } from '@rafta/types';
 import { sum, sumBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,7 +36,7 @@ interface Addition {
 function additionsOf({ added, completed, covers }: Restoring): Addition[] {
   const named = KINDS.map(([kind, entities]) => ({
     kind,
-    count: sumBy<Entity>(entities, (entity) => added[entity] ?? 0),
+    count: sumBy<WritableEntity>(entities, (entity) => added[entity] ?? 0),
   }));
   const other = completed + sum(Object.values(added)) - sumBy(named, ({ count }) => count);
   const additions: Addition[] = [
