@@ -8,21 +8,22 @@ import {
 import { DecisionButton } from './_parts/DecisionButton';
 import { ExpandingRow } from './_parts/ExpandingRow';
 import { Facts, Table, Tag } from './_parts/Table';
-import type { Strings } from './_parts/strings.en';
+import { nameInWords } from './_parts/nameInWords';
 import { REPORT_STATES } from '../../server/platform/db/tables/moderation';
 import { TINTS } from './_parts/ui';
 import { Pager } from './_parts/Pager';
 import { StaffPage } from './_parts/StaffPage';
-import { requireModerator, type StaffPageProps } from './_parts/staffContext';
+import { requireModerator, type StaffContext, type StaffPageProps } from './_parts/staffContext';
 
 function ReportRow({
   report,
   reporter,
   target,
   suspendedId,
-  strings,
-}: QueuedReport & { strings: Strings }): ReactNode {
-  const { id: reportId, kind, subject: id, content: name, targetId } = report;
+  staff: { strings, language },
+}: QueuedReport & { staff: StaffContext }): ReactNode {
+  const { id: reportId, kind, subject: id, content, targetId } = report;
+  const name = nameInWords(kind, content, language);
   const { columns } = strings;
   const offer = (
     decision: Decision,
@@ -41,12 +42,12 @@ function ReportRow({
         ]}
       />
       {report.state === 'open' && (
-        <div className="mt-5 flex gap-2">
+        <div className="mt-5 flex flex-wrap gap-2">
           {offer({ action: 'dismiss', reportId })}
           {offer(
             kind === 'answer'
               ? { action: 'resolve', reportId }
-              : { action: 'hide', content: { kind, id, name } },
+              : { action: 'hide', content: { kind, id, name: content } },
           )}
           {targetId &&
             !suspendedId &&
@@ -84,7 +85,7 @@ export default async function ReportsPage(props: StaffPageProps): Promise<ReactN
         empty={strings.empty.reports}
       >
         {page.rows.map((row) => (
-          <ReportRow key={row.report.id} {...row} strings={strings} />
+          <ReportRow key={row.report.id} {...row} staff={staff} />
         ))}
       </Table>
       <Pager staff={staff} page={page} />

@@ -15,7 +15,7 @@ export function ExpandingRow({ at, cells, children }: Props): ReactNode {
   return (
     <>
       <tr onClick={() => setOpen(!open)} className="cursor-pointer hover:bg-muted">
-        <td>
+        <td className="max-lg:-my-2 max-lg:w-full">
           <button
             aria-expanded={open}
             className="type-mono flex min-h-11 cursor-pointer items-center gap-2 text-text-muted"
@@ -31,8 +31,8 @@ export function ExpandingRow({ at, cells, children }: Props): ReactNode {
         ))}
       </tr>
       {open && (
-        <tr>
-          <td colSpan={cells.length + 1} className="bg-background py-5">
+        <tr className="bg-background">
+          <td colSpan={cells.length + 1} className="w-full py-1 lg:py-5">
             {children}
           </td>
         </tr>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { listAudit } from '../../../server/modules/people/moderation/lists';
 import { ExpandingRow } from '../_parts/ExpandingRow';
+import { nameInWords } from '../_parts/nameInWords';
 import { Pager } from '../_parts/Pager';
 import { StaffPage } from '../_parts/StaffPage';
 import { Facts, Table, Tag } from '../_parts/Table';
@@ -35,7 +36,8 @@ export default async function AuditPage(props: StaffPageProps): Promise<ReactNod
       >
         {trail.rows.map(({ entry: { id, at, action, kind, name, note }, moderator }) => {
           const who = action === 'grant' || action === 'revoke' ? operator : (moderator ?? deleted);
-          const what = name ?? (kind === 'answer' ? kinds.answer : deleted);
+          const unnamed = kind === 'answer' ? kinds.answer : deleted;
+          const what = name === null ? unnamed : nameInWords(kind, name, staff.language);
           const tag = <Tag tint={TINT_OF[action]}>{actions[action]}</Tag>;
           return (
             <ExpandingRow key={id} at={at} cells={[tag, what, who]}>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { topNames } from '../../../server/modules/people/community/stats';
 import { listHiddenNames } from '../../../server/modules/people/moderation/lists';
 import { DecisionButton } from '../_parts/DecisionButton';
+import { nameInWords } from '../_parts/nameInWords';
 import { Pager } from '../_parts/Pager';
 import { StaffPage } from '../_parts/StaffPage';
 import { Table, Tag } from '../_parts/Table';
@@ -32,10 +33,10 @@ function NameTable({
       <Table columns={[[kind, 'w-36'], [content], [actions, 'w-48']]} empty={strings.empty[list]}>
         {names.map((row) => (
           <tr key={row.kind + row.name}>
-            <td>
+            <td className="max-lg:w-full">
               <Tag>{strings.kinds[row.kind]}</Tag>
             </td>
-            <td className="wrap-anywhere">{row.name}</td>
+            <td className="wrap-anywhere max-lg:flex-1">{row.name}</td>
             <td className="py-1.5">
               <DecisionButton decision={row.decision} subject={row.name} strings={strings} />
             </td>
@@ -59,7 +60,7 @@ export default async function ContentPage(props: StaffPageProps): Promise<ReactN
   const page = await listHiddenNames(staff.db, staff.query.page);
   const hidden = page.rows.map(({ id, kind, name }): Name => ({
     kind,
-    name,
+    name: nameInWords(kind, name, staff.language),
     decision: { action: 'unhide', hiddenId: id },
   }));
 

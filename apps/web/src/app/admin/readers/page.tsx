@@ -35,7 +35,7 @@ export default async function ReadersPage(props: StaffPageProps): Promise<ReactN
       >
         {found.rows.map(({ id, nickname: name, suspendedId }) => (
           <tr key={id}>
-            <td>{name}</td>
+            <td className="wrap-anywhere max-lg:grow">{name}</td>
             <td>
               {suspendedId ? (
                 <Tag tint="danger">{strings.suspended}</Tag>
@@ -43,17 +43,19 @@ export default async function ReadersPage(props: StaffPageProps): Promise<ReactN
                 <Tag tint="success">{strings.active}</Tag>
               )}
             </td>
-            <td className="space-x-2 py-1.5">
-              <DecisionButton
-                decision={{ action: 'hide', content: { kind: 'reader', id, name } }}
-                subject={name}
-                strings={strings}
-              />
-              <DecisionButton
-                decision={{ action: suspendedId ? 'restore' : 'suspend', readerId: id }}
-                subject={name}
-                strings={strings}
-              />
+            <td className="py-1.5 max-lg:w-full">
+              <div className="flex flex-wrap gap-2">
+                <DecisionButton
+                  decision={{ action: 'hide', content: { kind: 'reader', id, name } }}
+                  subject={name}
+                  strings={strings}
+                />
+                <DecisionButton
+                  decision={{ action: suspendedId ? 'restore' : 'suspend', readerId: id }}
+                  subject={name}
+                  strings={strings}
+                />
+              </div>
             </td>
           </tr>
         ))}
