@@ -1,3 +1,4 @@
+import { getStats } from '@rafta/types/endpoints/community';
 import { fileReport } from '@rafta/types/endpoints/moderation';
 import { expect, test } from './support/fixtures';
 import { button } from './support/onScreen';
@@ -5,6 +6,7 @@ import { button } from './support/onScreen';
 test.use({ ownServer: { next: true } });
 
 const MARKUP = '<img src=x onerror="console.error(1)"></script><b>kaba</b>';
+const TOPIC = 'scienceFiction';
 const MODERATOR = 'moderator@example.com';
 const click = (within, name) => button(within, name).click();
 
@@ -24,6 +26,14 @@ test('a report goes from a profile to a suspension and into the audit trail', as
   await expect(page.getByRole('dialog')).toBeHidden();
   await reader.call(fileReport, {
     body: { subject: { kind: 'answer', answer: 'Katil uşak.' }, reason: 'spoiler' },
+  });
+  const set = { title: 'Vakıf', topics: [TOPIC] };
+  for (const each of [reader, ...(await Promise.all([1, 2, 3, 4].map(() => newReader())))]) {
+    await each.seed([{ entity: 'book', entityId: crypto.randomUUID(), set }]);
+  }
+  await reader.call(getStats);
+  await reader.call(fileReport, {
+    body: { subject: { kind: 'topic', name: TOPIC }, reason: 'other' },
   });
 
   const { page: staff } = await newDevice({ reader: null, size: 'wide', isMobile: false });
@@ -63,10 +73,31 @@ test('a report goes from a profile to a suspension and into the audit trail', as
   await expect(checks.filter({ hasText: 'Librarian’s model' })).toContainText('OK');
   await expect(staff.getByRole('main')).not.toContainText(target.nickname);
   await staff.setViewportSize({ width: 360, height: 740 });
-  expect(await staff.evaluate(() => document.documentElement.scrollWidth)).toBeLessThanOrEqual(360);
+  for (const path of ['/status', '', '/audit', '/content', `/readers?q=${reader.user.nickname}`]) {
+    await staff.goto(`/admin${path}`);
+    const rightEdges = await staff
+      .locator('body *:not(thead *)')
+      .evaluateAll((all) => all.map((each) => each.getBoundingClientRect().right));
+    expect(Math.max(...rightEdges), path).toBeLessThanOrEqual(360);
+    if (path === '')
+      await expect(staff.getByRole('cell', { name: 'Science fiction' })).toBeVisible();
+  }
+  await expect(async () => {
+    await click(staff, 'Hide name');
+    await expect(staff.getByRole('dialog')).toBeVisible({ timeout: 5000 });
+  }).toPass();
+  await click(staff.getByRole('dialog'), 'Hide name');
+  await expect(staff.getByRole('dialog')).toBeHidden();
 
   await page.reload();
   await expect(page.getByText('This reader isn’t here')).toBeVisible();
+  await page.goto('/inbox');
+  await page.getByRole('button', { name: 'A moderator removed your nickname' }).tap();
+  await page.getByRole('textbox', { name: 'Nickname' }).fill('yeni okur');
+  await click(page, 'Save');
+  await expect(page.getByText('yeni okur')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
   const { page: theirs } = await newDevice({ reader: target });
   await theirs.goto('/circles');
   await expect(theirs.getByRole('heading', { name: 'Your nickname is suspended' })).toBeVisible();

@@ -1,3 +1,4 @@
+import { typedCode } from '@rafta/types';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import {
@@ -43,7 +44,13 @@ it('allows every nickname that takes a hidden one’s place', () => {
 });
 
 it('gives one key to the ways of writing a name', () => {
-  const spellings = ['J.R.R. Tolkien', 'Tolkien, J. R. R.', 'j r r TOLKİEN'];
+  const spellings = [
+    'J.R.R. Tolkien',
+    'Tolkien, J. R. R.',
+    'j r r TOLKİEN',
+    'JRR Tolkien',
+    'Tolkien, JRR',
+  ];
   expect(new Set(spellings.map(nameKey)).size).toBe(1);
   expect(nameKey('Orhan Kemal')).not.toBe(nameKey('Yaşar Kemal'));
 });
@@ -72,4 +79,30 @@ it('keeps one reader’s share within its cap, and takes it all back when they g
 
 it('rounds totals down', () => {
   expect([4, 5, 49, 57, 999, 1234].map(roundTotal)).toEqual([0, 5, 45, 50, 990, 1200]);
+});
+
+it.each([
+  [' abcd-2345 ', 'ABCD2345'],
+  ['rafta://circles?code=abcd2345', 'ABCD2345'],
+  ['Join “BESTREAD” on Rafta with the code ABCD2345.\nrafta://circles?code=ABCD2345', 'ABCD2345'],
+  ['Rafta’da “KITAPLAR” çevresine ABCD2345 koduyla katıl.', 'ABCD2345'],
+  ['Use ABCD-2345-WXYZ.rafta://household/join/ABCD2345WXYZ', 'ABCD2345WXYZ'],
+  ['Join “BESTREAD” on Rafta', undefined],
+  ['rafta://household/join/ABCD2345WXYZ', undefined],
+])('finds the invitation’s code in %j', (text, code) => {
+  expect(typedCode(code?.length ?? 8).safeParse(text).data).toBe(code);
+});
+
+it('finds the code whatever the circle is called', () => {
+  fc.assert(
+    fc.property(
+      fc.string({ unit: 'grapheme' }),
+      fc.stringMatching(/^[A-Z2-9]{8}$/),
+      (name, code) => {
+        const invitation = `Join “${name}” on Rafta with the code ${code}. rafta://circles?code=${code}`;
+        return typedCode(8).parse(invitation) === code;
+      },
+    ),
+    SEEDED,
+  );
 });

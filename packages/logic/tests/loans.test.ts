@@ -1,7 +1,12 @@
 import { expect, it } from 'vitest';
 import {
+  amendLoan,
+  borrowerNamed,
+  daysOut,
   daysUntilDue,
+  dueAfter,
   groupLoans,
+  LOAN_PERIODS,
   loanFormSchema,
   reminderTime,
   returnedOn,
@@ -61,5 +66,33 @@ it('suggests members before earlier borrowers, each once', () => {
   expect(suggestBorrowers([member, member], past, ' isi')).toMatchObject([
     member,
     { borrowerName: 'Işıl' },
+  ]);
+});
+
+it('suggests neither a former member nor a blocked reader', () => {
+  const past = [
+    loan('a', { borrowerName: 'Eski', linkEnded: 'parted' }),
+    loan('b', { borrowerName: 'kaba' }),
+    loan('c'),
+  ];
+  expect(suggestBorrowers([], past, '', ['Kaba'])).toMatchObject([{ borrowerName: 'Komşu' }]);
+});
+
+it('changes nothing when a letter is typed into the name and deleted', () => {
+  const link = { borrowerName: 'Işık', borrowerUserId: 'reader', circleId: 'second' };
+  const accepted = loan('a', { ...link, acceptedAt: '2027-01-06T10:00:00Z' });
+  const known = [accepted, { ...link, circleId: 'first' }];
+  expect(borrowerNamed('Işıkx', known)).toMatchObject({ borrowerUserId: null, circleId: null });
+  expect(amendLoan(accepted, { ...form, ...borrowerNamed('Işık', known) })).toEqual([]);
+  expect(borrowerNamed('isik ', known).borrowerUserId).toBe('reader');
+});
+
+it('counts days out, and ends a preset period within its month', () => {
+  expect(['2027-01-04', '2027-01-20'].map((today) => daysOut(form, today))).toEqual([0, 15]);
+  expect(LOAN_PERIODS.map((period) => dueAfter('2027-01-31', period))).toEqual([
+    '2027-02-07',
+    '2027-02-14',
+    '2027-02-28',
+    '2027-04-30',
   ]);
 });

@@ -7,6 +7,7 @@ import { SortingWork } from '@/features/library/sorting/SortingWork';
 import { MergeFollower } from '@/features/library/copies/MergeFollower';
 import { PdfCleanup } from '@/features/pdf/pdfFiles';
 import { InboxWatcher } from '@/features/people/inbox/InboxWatcher';
+import { CircleFellowsKeeper } from '@/features/people/loans/circleFellows';
 import { LoanReminders } from '@/features/people/loans/LoanReminders';
 import { ReadingWork } from '@/features/reading/ReadingWork';
 import { ImportCompletion } from '@/features/transfer/importing/ImportCompletion';
@@ -31,6 +32,7 @@ export function BackgroundWork(): ReactElement {
       <PlanWatcher />
       <InboxWatcher />
       <LoanReminders />
+      <CircleFellowsKeeper />
       <ImportCompletion />
     </>
   );

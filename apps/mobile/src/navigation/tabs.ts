@@ -6,7 +6,7 @@ import Users from 'lucide-react-native/icons/users';
 import { CommunityScreen } from '@/screens/people/CommunityScreen';
 import { LibrarianScreen } from '@/screens/librarian/LibrarianScreen';
 import { LibraryScreen } from '@/screens/library/LibraryScreen';
-import { MeScreen } from '@/screens/account/MeScreen';
+import { MeScreen, type MeParams } from '@/screens/account/MeScreen';
 import { ReadingScreen } from '@/screens/reading/ReadingScreen';
 
 export const TABS = [
@@ -19,4 +19,4 @@ export const TABS = [
 
 export type Tab = (typeof TABS)[number];
 export type TabName = Tab['name'];
-export type TabRoutes = Record<TabName, undefined>;
+export type TabRoutes = Record<Exclude<TabName, 'Me'>, undefined> & { Me: MeParams | undefined };

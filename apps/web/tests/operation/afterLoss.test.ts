@@ -17,6 +17,7 @@ import {
   newReader,
   newReaders,
   record,
+  removal,
 } from '../people/support';
 import { serverForTest } from '../support/useServer';
 import {
@@ -195,4 +196,25 @@ it('signs a reader out when the log cannot be written, and no longer trusts it',
   expect((await rafta(server, 'check')).lines[2]).toMatch(/^warning Backups: .*withdrawal log/);
   await later.call(signOut);
   expect(await codeOf(on(await restoreAfterLoss(file), robbed)(getMe))).toBe('unauthorized');
+});
+
+it('revives no share that ended with its book or shelf', async () => {
+  const server = await serverForTest();
+  const [owner, friend] = await newReaders(server, 2);
+  const { params, diary } = await sharedCircle(owner, friend);
+  const room = record('room', { name: 'Salon' });
+  const bookcase = record('bookcase', { roomId: room.entityId, name: 'Pencere yanı' });
+  const shelf = record('shelf', { bookcaseId: bookcase.entityId });
+  await owner.push(
+    room,
+    bookcase,
+    shelf,
+    record('book', { title: 'Yaban', shelfId: shelf.entityId }),
+  );
+  await owner.call(circles.share, { params: { ...params, kind: 'shelf', itemId: shelf.entityId } });
+  const file = await backUp(server);
+  await owner.push(removal(shelf), removal({ entity: 'book', entityId: diary.params.itemId }));
+
+  const { books } = await on(await restoreAfterLoss(file), friend)(circles.listSharedBooks);
+  expect(books.map(({ title }) => title)).toEqual(['Huzur']);
 });

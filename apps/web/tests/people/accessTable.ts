@@ -134,8 +134,11 @@ export const ACCESS = {
   ],
   'DELETE /api/circles/{circleId}/shares/{kind}/{itemId}': [MEMBERS],
   'GET /api/circles/{circleId}/loans': [MEMBERS, undefined, () => LENT_TITLE],
-  'GET /api/borrowed': [UNLESS_SUSPENDED, undefined, () => LENT_TITLE],
-  'POST /api/borrowed/{lenderId}/{loanId}': [THAT_MEMBER, body({ answer: 'accept' })],
+  'GET /api/borrowed': [signedIn(ok), undefined, () => LENT_TITLE],
+  'POST /api/borrowed/{lenderId}/{loanId}': [
+    signedIn(gone).with(1, ok),
+    body({ answer: 'accept' }),
+  ],
 
   'GET /api/household': [signedIn(ok)],
   'POST /api/household/invitations': [signedIn(ok)],

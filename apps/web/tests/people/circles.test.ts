@@ -233,3 +233,21 @@ it('hides blocked members from each other, and lets nobody hide from the owner',
   expect(await seenBy(b)).toEqual([]);
   expect(await join(b, circle.inviteCode)).toBe('invite_unknown');
 });
+
+it.each(['taken over', 'inherited'])(
+  'removes nobody when %s by a member who has blocked another',
+  async (how) => {
+    const [owner, heir, blocked, witness, outsider] = await newReaders(server, 5);
+    const circle = await circleOf(owner, heir, blocked, witness);
+    await heir.call(block, about(blocked));
+    if (how === 'inherited') await owner.call(removeMember, member(circle, owner));
+    else await owner.call(updateCircle, { ...member(circle, owner), body: { ownerId: heir.id } });
+    await heir.call(block, about(outsider));
+
+    const idsSeenBy = async (reader) => (await seenBy(reader))[0].members.map(({ id }) => id);
+    expect(await seenBy(heir)).toMatchObject([{ role: 'owner' }]);
+    expect(await idsSeenBy(witness)).toContain(blocked.id);
+    expect(await idsSeenBy(heir)).not.toContain(blocked.id);
+    expect(await idsSeenBy(blocked)).not.toContain(heir.id);
+  },
+);

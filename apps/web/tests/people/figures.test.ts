@@ -2,10 +2,13 @@ import { MAX_PER_READER } from '@rafta/logic/people';
 import { updateMe } from '@rafta/types/endpoints/account';
 import { getProfile, getStats } from '@rafta/types/endpoints/community';
 import { pushChanges } from '@rafta/types/endpoints/sync';
-import { gt } from 'drizzle-orm';
+import { eq, gt, sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { countFigures } from '../../src/server/modules/people/figures/countJob';
+import { rekeyNames } from '../../src/server/modules/people/moderation/rekeyNames';
+import { MIGRATIONS } from '../../src/server/platform/db/migrations';
+import { hiddenNames } from '../../src/server/platform/db/tables/moderation';
 import { countedRecords, figures, readerCounts } from '../../src/server/platform/db/tables/figures';
 import { libraries } from '../../src/server/platform/db/tables/sync';
 import { serverForTest } from '../support/useServer';
@@ -177,3 +180,34 @@ async function settle({ context }) {
     context.db.select().from(libraries).where(gt(libraries.sequence, libraries.counted));
   while ((await behind()).length > 0) await countFigures.run(context);
 }
+
+async function tolkienOnFiveShelves() {
+  const server = await serverForTest();
+  const readers = await newReaders(server, 5);
+  const names = ['J.R.R. Tolkien', 'JRR Tolkien'];
+  for (const [index, { push }] of readers.entries()) {
+    await push(record('book', { title: 'Hobbit', authors: [names[index % 2]] }));
+  }
+  return { ...server, topAuthors: async () => (await readers[0].call(getStats)).topAuthors };
+}
+
+it('counts an author once however the initials are written, also in what 0.1.1 counted and hid', async () => {
+  const { context, topAuthors } = await tolkienOnFiveShelves();
+  const { db } = context;
+  const tolkien = [{ name: 'J.R.R. Tolkien', readers: 5 }];
+  expect(await topAuthors()).toEqual(tolkien);
+
+  const old = { kind: 'author', key: 'j r r tolkien' };
+  await db.execute(
+    sql`update counted_records set counts = replace(counts, 'jrr tolkien', ${old.key})`,
+  );
+  for (const table of [readerCounts, figures])
+    await db.update(table).set(old).where(eq(table.kind, 'author'));
+  const { statements } = MIGRATIONS.find(({ name }) => name === 'figures-2');
+  await db.execute(sql.raw(statements[0]));
+  expect(await topAuthors()).toEqual(tolkien);
+
+  await db.insert(hiddenNames).values({ ...old, id: 'hidden', name: 'J.R.R. Tolkien' });
+  await rekeyNames(context);
+  expect(await topAuthors()).toEqual([]);
+});

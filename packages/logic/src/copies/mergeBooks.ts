@@ -55,7 +55,7 @@ export function notesOfMerge(
 }
 
 /** A merged copy that was restored and then deleted is an ordinary deleted book. */
-function mergeTarget(record: SyncedRecord | undefined): string | undefined {
+export function mergeTarget(record: SyncedRecord | undefined): string | undefined {
   const target = record?.fields.mergedInto;
   if (!record || typeof target !== 'string' || !isTrashed(record)) return undefined;
   const changeOf = (field: string): string => parseStamp(fieldStamp(record, field)).id;

@@ -1,7 +1,7 @@
 import { RECORD_KINDS, type Edit, type Fields, type Row } from '@rafta/types';
-import { uniqBy } from 'es-toolkit';
+import { pickBy, uniqBy } from 'es-toolkit';
 import type { z } from 'zod';
-import { dayOf, instantAt } from '../dates';
+import { dateOf, dayOf, instantAt } from '../dates';
 import type { Library } from '../library';
 import { compareKeys, fold } from '../text';
 
@@ -16,7 +16,10 @@ export const openLoanOf = (library: Library, bookId: string): Loan | undefined =
 export const daysUntilDue = ({ dueAt }: Pick<Loan, 'dueAt'>, today: string): number | null =>
   dueAt === null ? null : dayOf(dueAt) - dayOf(today);
 
-const isOverdue = (loan: Pick<Loan, 'dueAt'>, today: string): boolean =>
+export const daysOut = ({ lentAt }: Pick<Loan, 'lentAt'>, today: string): number =>
+  Math.max(0, dayOf(today) - dayOf(lentAt));
+
+export const isOverdue = (loan: Pick<Loan, 'dueAt'>, today: string): boolean =>
   (daysUntilDue(loan, today) ?? 0) < 0;
 
 /** Across time zones "today" can precede the day of lending, and a return must not. */
@@ -55,26 +58,72 @@ export const reminderTime = ({ state, remind, dueAt }: Loan, zone: string): numb
 
 /** What the lender fills in. */
 export const loanFormSchema = RECORD_KINDS.loan.schema
-  .omit({ bookId: true, acceptedAt: true, returnedAt: true, state: true })
+  .omit({ bookId: true, acceptedAt: true, linkEnded: true, returnedAt: true, state: true })
   .refine(({ lentAt, dueAt }) => dueAt === null || dueAt >= lentAt, { path: ['dueAt'] });
 export type LoanForm = z.infer<typeof loanFormSchema>;
 
+/** Only what was changed, so that another device's edit of the rest survives. */
+export function amendLoan(loan: Loan, filled: LoanForm): Edit[] {
+  const changed = pickBy(filled, (value, name) => value !== loan[name]);
+  if (Object.keys(changed).length === 0) return [];
+  const isToAnother = 'borrowerName' in changed || 'borrowerUserId' in changed;
+  return [
+    editLoan(loan.id, loan.linkEnded && isToAnother ? { ...changed, linkEnded: null } : changed),
+  ];
+}
+
+export const LOAN_PERIODS = [
+  { unit: 'weeks', count: 1 },
+  { unit: 'weeks', count: 2 },
+  { unit: 'months', count: 1 },
+  { unit: 'months', count: 3 },
+] as const;
+
+/** A month from 31 January ends on the last day of February. */
+export function dueAfter(lentAt: string, { unit, count }: (typeof LOAN_PERIODS)[number]): string {
+  if (unit === 'weeks') return dateOf(dayOf(lentAt) + 7 * count);
+  const due = new Date(lentAt);
+  const dayOfMonth = due.getUTCDate();
+  due.setUTCMonth(due.getUTCMonth() + count);
+  if (due.getUTCDate() !== dayOfMonth) due.setUTCDate(0);
+  return due.toISOString().slice(0, lentAt.length);
+}
+
 export type Borrower = Pick<Loan, 'borrowerName' | 'circleId' | 'borrowerUserId'>;
+
+const borrowerOf = ({ borrowerName, circleId, borrowerUserId }: Borrower): Borrower => ({
+  borrowerName,
+  circleId,
+  borrowerUserId,
+});
+
+/** A typed name means the first of `known` who bears it, and otherwise someone outside. */
+export function borrowerNamed(typed: string, known: readonly Borrower[]): Borrower {
+  const { circleId = null, borrowerUserId = null } =
+    known.find(({ borrowerName }) => fold(borrowerName) === fold(typed.trim())) ?? {};
+  return { borrowerName: typed, circleId, borrowerUserId };
+}
 
 const MAX_SUGGESTIONS = 8;
 
-/** Circle members, then whoever borrowed lately, as far as they match what has been typed. */
+/**
+ * Circle members, then outsiders who borrowed lately, as far as they match what has been typed. A
+ * former member is left out, since a block may be what ended the link.
+ */
 export function suggestBorrowers(
   members: readonly Borrower[],
   loans: readonly Loan[],
   typed: string,
+  blockedNames: readonly string[] = [],
 ): Borrower[] {
   const recent = loans
-    .filter(({ borrowerUserId }) => borrowerUserId === null)
+    .filter(({ borrowerUserId, linkEnded }) => borrowerUserId === null && !linkEnded)
     .sort((a, b) => compareKeys(b.lentAt, a.lentAt))
-    .map(({ borrowerName }) => ({ borrowerName, circleId: null, borrowerUserId: null }));
+    .map(borrowerOf);
   const wanted = fold(typed.trim());
-  return uniqBy([...members, ...recent], ({ borrowerName }) => fold(borrowerName))
-    .filter(({ borrowerName }) => fold(borrowerName).includes(wanted))
+  const blocked = new Set(blockedNames.map(fold));
+  const keyOf = ({ borrowerName }: Borrower): string => fold(borrowerName);
+  return uniqBy([...members, ...recent], keyOf)
+    .filter((borrower) => keyOf(borrower).includes(wanted) && !blocked.has(keyOf(borrower)))
     .slice(0, MAX_SUGGESTIONS);
 }

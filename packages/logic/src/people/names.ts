@@ -1,7 +1,15 @@
 import { fold, foldedWords } from '../text';
 
-/** One key for every way of writing a name: "Atay, Oğuz", "OGUZ ATAY". */
-export const nameKey = (name: string): string => foldedWords(name).sort().join(' ') || name;
+const INITIALS = /(^| )(\p{L}(?: \p{L})+)(?= |$)/gu;
+
+/** One key for every way of writing a name: "Tolkien, J. R. R.", "JRR TOLKİEN". */
+export const nameKey = (name: string): string =>
+  foldedWords(name)
+    .join(' ')
+    .replace(INITIALS, (_, space: string, letters: string) => space + letters.replaceAll(' ', ''))
+    .split(' ')
+    .sort()
+    .join(' ') || name;
 
 // These are part of no harmless word, so they count wherever they stand.
 const OFFENSIVE_ANYWHERE =

@@ -14,6 +14,8 @@ const WORDING: Record<AppLanguage, Wording> = {
     loan_accepted: (who, book) => `${who} confirmed borrowing “${book}”.`,
     loan_declined: (who, book) => `${who} says they don’t have “${book}”.`,
     loan_returned: (who, book) => `${who} marked “${book}” as returned.`,
+    loan_changed: (who, book) => `${who} changed the dates of your loan of “${book}”.`,
+    loan_removed: (who, book) => `${who} no longer lists “${book}” as lent to you.`,
     household_joined: (who) => `${who || 'A reader'} joined your household.`,
     household_left: (who) => `${who || 'A reader'} is no longer in your household.`,
     household_removed: () => 'You are no longer in the household. Your books kept their places.',
@@ -29,6 +31,8 @@ const WORDING: Record<AppLanguage, Wording> = {
     loan_accepted: (who, book) => `${who}, “${book}” kitabını aldığını onayladı.`,
     loan_declined: (who, book) => `${who}, “${book}” kitabının kendisinde olmadığını söylüyor.`,
     loan_returned: (who, book) => `${who}, “${book}” kitabını iade edildi olarak işaretledi.`,
+    loan_changed: (who, book) => `${who}, “${book}” kitabının ödünç tarihlerini değiştirdi.`,
+    loan_removed: (who, book) => `${who}, sana verdiği “${book}” kitabının ödünç kaydını kaldırdı.`,
     household_joined: (who) => `${who || 'Bir okur'} hanene katıldı.`,
     household_left: (who) => `${who || 'Bir okur'} artık hanende değil.`,
     household_removed: () => 'Artık hanede değilsin. Kitapların yerli yerinde duruyor.',
@@ -45,6 +49,7 @@ export const noticeText = ({ kind, from, bookTitle }: Event, language: AppLangua
 /** The path of the screen where a notice is acted on. */
 export function noticePath({ kind, from }: Event): string {
   if (kind.startsWith('loan')) return 'loans';
+  if (kind === 'nickname_hidden') return 'me?edit=nickname';
   if (kind.startsWith('household')) return 'household';
   if (kind === 'circle_hidden') return 'circles';
   return from ? `readers/${from.id}` : 'rules';

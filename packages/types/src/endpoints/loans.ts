@@ -14,6 +14,9 @@ const memberLoanSchema = z.object({
 });
 export type MemberLoan = z.infer<typeof memberLoanSchema>;
 
+const outsideLoanSchema = memberLoanSchema.pick({ book: true, lender: true });
+export type OutsideLoan = z.infer<typeof outsideLoanSchema>;
+
 const openLoans = z.object({ loans: z.array(memberLoanSchema) });
 
 export const listBorrowed = endpoint({
@@ -42,5 +45,9 @@ export const listCircleLoans = endpoint({
   summary: 'Which member has which of a circle’s books, and since when',
   access: 'reader',
   params: z.object({ circleId: id }),
-  reply: openLoans,
+  reply: openLoans.extend({
+    elsewhere: z
+      .array(outsideLoanSchema)
+      .describe('The other shared books that are out, with no word of who has them.'),
+  }),
 });

@@ -10,6 +10,8 @@ export const NOTICE_KINDS = [
   'loan_accepted',
   'loan_declined',
   'loan_returned',
+  'loan_changed',
+  'loan_removed',
   'household_joined',
   'household_left',
   'household_removed',

@@ -15,6 +15,8 @@ export const loan = recordKind(
     remind: z.boolean(),
     /** Only the borrower sets this, through the server. */
     acceptedAt: instant.nullable(),
+    /** Why a loan to a member is now kept by name alone. The server sets this. */
+    linkEnded: z.enum(['declined', 'parted']).nullable(),
     returnedAt: calendarDate.nullable(),
     state: z.enum(['out', 'returned']),
   },
@@ -28,6 +30,7 @@ export const loan = recordKind(
       returnedAt: null,
       state: 'out',
     },
+    sparseDefaults: { linkEnded: null },
     references: [OF_BOOK],
   },
 );

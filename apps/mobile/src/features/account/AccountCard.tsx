@@ -1,6 +1,6 @@
 import { size, space, TIGHT_TEXT_SCALE } from '@rafta/tokens';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/controls/IconButton';
@@ -11,10 +11,14 @@ import { Text } from '@/components/text/Text';
 import { useSession } from '@/state/session';
 import { nicknameProblem, saveNickname } from './nickname';
 
-export function AccountCard(): ReactElement | null {
+interface CardProps {
+  renaming: boolean;
+  onRenamingChange: (renaming: boolean) => void;
+}
+
+export function AccountCard({ renaming, onRenamingChange }: CardProps): ReactElement | null {
   const { t } = useTranslation('account');
   const user = useSession((session) => session.user);
-  const [renaming, setRenaming] = useState(false);
   if (!user?.nickname) return null;
   return (
     <Card style={styles.card}>
@@ -31,10 +35,14 @@ export function AccountCard(): ReactElement | null {
         <NicknameSheet
           visible={renaming}
           nickname={user.nickname}
-          onClose={() => setRenaming(false)}
+          onClose={() => onRenamingChange(false)}
         />
       </View>
-      <IconButton icon={Pencil} label={t('changeNickname')} onPress={() => setRenaming(true)} />
+      <IconButton
+        icon={Pencil}
+        label={t('changeNickname')}
+        onPress={() => onRenamingChange(true)}
+      />
     </Card>
   );
 }

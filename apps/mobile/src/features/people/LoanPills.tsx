@@ -6,7 +6,7 @@ import { Pill } from '@/components/display/Pill';
 import { useToday } from '@/state/today';
 
 interface Props {
-  loan: Pick<Loan, 'dueAt' | 'acceptedAt'>;
+  loan: Pick<Loan, 'dueAt' | 'acceptedAt'> & Partial<Pick<Loan, 'linkEnded'>>;
   /** Only a circle's member can accept. */
   toMember: boolean;
 }
@@ -14,12 +14,14 @@ interface Props {
 export function LoanPills({ loan, toMember }: Props): ReactElement | null {
   const { t } = useTranslation('loans');
   const days = daysUntilDue(loan, useToday().date);
-  if (days === null && !toMember) return null;
+  const isDisputed = loan.linkEnded === 'declined';
+  if (days === null && !toMember && !isDisputed) return null;
   return (
     <Cluster>
       {days !== null && days < 0 && <Pill tone="danger" label={t('late', { count: -days })} />}
       {days === 0 && <Pill tone="warning" label={t('dueToday')} />}
       {days !== null && days > 0 && <Pill label={t('dueIn', { count: days })} />}
+      {isDisputed && <Pill tone="danger" label={t('disputed')} />}
       {toMember && (
         <Pill
           tone={loan.acceptedAt ? 'success' : 'warning'}

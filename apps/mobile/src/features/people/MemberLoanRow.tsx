@@ -1,29 +1,31 @@
 import { answerLoan, type LoanAnswer, type MemberLoan } from '@rafta/types/endpoints/loans';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BusyButton } from '@/components/controls/BusyButton';
 import { Button, type Action } from '@/components/controls/Button';
-import { Cluster } from '@/components/layout/Cluster';
 import { Divider } from '@/components/layout/Divider';
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { Sheet } from '@/components/sheets/Sheet';
 import { useFormat } from '@/i18n/useFormat';
 import { useMyId } from '@/state/session';
-import { useTheme } from '@/theme';
 import { PlainBookRow } from './PlainBookRow';
 import { mutatePeople } from './peopleQueries';
 import { PersonRow } from './PersonRow';
 import { LoanPills } from './LoanPills';
+import { RowButtons } from './RowButtons';
+import { useLoanAge } from './useLoanAge';
 
 /** A loan as the server shows it to the borrower or to the circle. */
 export function MemberLoanRow({ loan }: { loan: MemberLoan }): ReactElement {
   const { t } = useTranslation('loans');
   const { formatDate } = useFormat();
-  const [open, setOpen] = useState(false);
-  const close = (): void => setOpen(false);
-  const { book, lender, borrower, lentAt, dueAt, acceptedAt } = loan;
+  const [sheet, setSheet] = useState<'details' | 'decline'>();
+  const open = (): void => setSheet('details');
+  const close = (): void => setSheet(undefined);
+  const { book, lender, borrower, dueAt, acceptedAt } = loan;
   const toMe = borrower.id === useMyId();
-  const since = t('since', { date: formatDate(lentAt) });
+  const since = useLoanAge()(loan);
   const who = toMe
     ? t('borrowedFrom', { name: lender.nickname })
     : t('between', { lender: lender.nickname, borrower: borrower.nickname });
@@ -36,24 +38,29 @@ export function MemberLoanRow({ loan }: { loan: MemberLoan }): ReactElement {
 
   return (
     <View>
-      <PlainBookRow book={book} lines={[who, since]} onPress={() => setOpen(true)}>
+      <PlainBookRow book={book} lines={[who, since]} onPress={open}>
         <LoanPills toMember loan={loan} />
       </PlainBookRow>
       {toMe && (
         <RowButtons>
           {acceptedAt ? (
-            <Button compact variant="muted" label={t('giveBack')} onPress={() => setOpen(true)} />
+            <Button compact variant="muted" label={t('giveBack')} onPress={open} />
           ) : (
             <>
               <BusyButton compact {...answering('accept')} />
-              <BusyButton compact variant="muted" {...answering('decline')} />
+              <Button
+                compact
+                variant="muted"
+                label={t('answer.decline')}
+                onPress={() => setSheet('decline')}
+              />
             </>
           )}
         </RowButtons>
       )}
       <Divider />
       <Sheet
-        visible={open}
+        visible={sheet === 'details'}
         title={book.title}
         message={dueAt ? `${since} · ${t('dueOn', { date: formatDate(dueAt) })}` : since}
         footer={toMe && <BusyButton {...answering('return')} />}
@@ -64,18 +71,14 @@ export function MemberLoanRow({ loan }: { loan: MemberLoan }): ReactElement {
           {!toMe && <PersonRow person={borrower} meta={t('borrower')} />}
         </View>
       </Sheet>
-    </View>
-  );
-}
-
-/** Lines up under the row's words, past its cover. */
-function RowButtons({ children }: { children: ReactNode }): ReactElement {
-  const { size, space } = useTheme();
-  return (
-    <View
-      style={{ marginLeft: size.coverRow + space.md, marginTop: -space.xs, marginBottom: space.sm }}
-    >
-      <Cluster>{children}</Cluster>
+      <ConfirmSheet
+        visible={sheet === 'decline'}
+        title={t('decline.title', { title: book.title })}
+        message={t('decline.text', { name: lender.nickname })}
+        confirmLabel={t('answer.decline')}
+        onClose={close}
+        onConfirm={answering('decline').onPress}
+      />
     </View>
   );
 }

@@ -13,7 +13,7 @@ import { RemoveFromDeviceItem } from '@/features/account/RemoveFromDeviceItem';
 import { SignOutItem } from '@/features/account/SignOutItem';
 import { PlanItem } from '@/features/account/plan/PlanItem';
 import { SyncRow } from '@/features/account/sync/SyncSummary';
-import { useNavigation } from '@/lib/navigation';
+import type { ScreenProps } from '@/lib/navigation';
 import { ReadingGroup } from '@/features/reading/ReadingGroup';
 import { PeopleGroup } from '@/features/people/community/PeopleGroup';
 import { TransferItems } from '@/features/transfer/exporting/TransferItems';
@@ -21,12 +21,26 @@ import { TrashLink } from '@/features/trash/TrashLink';
 import { AccountItems } from '@/features/account/AccountItems';
 import { LegalItems } from '@/features/account/LegalLinks';
 
-export function MeScreen(): ReactElement {
+export interface MeParams {
+  /** Opens the sheet that changes it. */
+  edit?: 'nickname';
+}
+
+interface Props extends Pick<ScreenProps<MeParams>, 'navigation'> {
+  route: { params?: MeParams };
+}
+
+export function MeScreen({ route, navigation }: Props): ReactElement {
   const { t } = useTranslation(['account', 'shell', 'settings', 'rules', 'storage']);
-  const { navigate } = useNavigation();
+  const { navigate } = navigation;
   return (
     <Screen width="full" header={<Header title={t('shell:tabs.Me')} />}>
-      <AccountCard />
+      <AccountCard
+        renaming={route.params?.edit === 'nickname'}
+        onRenamingChange={(renaming) =>
+          navigation.setParams({ edit: renaming ? 'nickname' : undefined })
+        }
+      />
       <Columns>
         <Column>
           <SettingsGroup title={t('groups.plan')}>

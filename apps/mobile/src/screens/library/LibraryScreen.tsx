@@ -8,6 +8,7 @@ import { LibraryLinks } from '@/features/library/rooms/LibraryLinks';
 import { RoomList } from '@/features/library/rooms/RoomList';
 import { RoomPane } from '@/features/library/rooms/RoomPane';
 import { UnfinishedSort } from '@/features/library/sorting/UnfinishedSort';
+import { LoanSummary } from '@/features/people/loans/LoanSummary';
 import { UpdateNotice } from '@/features/account/sync/UpdateNotice';
 import { useNavigation } from '@/lib/navigation';
 import { useLibrary } from '@/state/records';
@@ -33,6 +34,7 @@ export function LibraryScreen(): ReactElement {
         onResume={() => navigation.navigate('Reshelve')}
         style={{ marginHorizontal: gutter, marginBottom: space.md }}
       />
+      <LoanSummary />
       <Measured>
         {(width) => <RoomList width={width} selectedId={shown?.id} onOpen={open} />}
       </Measured>

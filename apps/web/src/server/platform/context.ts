@@ -77,7 +77,12 @@ export interface ServerModule {
   onRollback?(db: Queries, context: TransactionContext, readerId: string): Promise<void>;
 
   /** Throws to refuse the nickname. */
-  onNicknameChange?(tx: Queries, readerId: string, nickname: string): Promise<void>;
+  onNicknameChange?(
+    tx: Queries,
+    readerId: string,
+    nickname: string,
+    context: TransactionContext,
+  ): Promise<void>;
   /** Runs before the block takes any other lock. */
   onBlock?(
     tx: Queries,

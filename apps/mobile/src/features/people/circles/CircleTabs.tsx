@@ -1,5 +1,5 @@
 import type { Circle } from '@rafta/types/endpoints/circles';
-import { listCircleLoans } from '@rafta/types/endpoints/loans';
+import { listCircleLoans, type OutsideLoan } from '@rafta/types/endpoints/loans';
 import HandHelping from 'lucide-react-native/icons/hand-helping';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import { useState, type ReactElement } from 'react';
@@ -7,14 +7,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useEndpoint } from '@/api/queries';
 import { UnderlineTabs } from '@/components/controls/UnderlineTabs';
+import { Pill } from '@/components/display/Pill';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryView } from '@/components/feedback/QueryView';
+import { Divider } from '@/components/layout/Divider';
 import { Gutters } from '@/components/layout/Gutters';
 import { TabPage } from '../TabPage';
 import { ListAction } from '@/components/lists/ListAction';
 import { useNavigation } from '@/lib/navigation';
+import { useMyId } from '@/state/session';
 import { useTheme } from '@/theme';
 import { MemberLoanRow } from '../MemberLoanRow';
+import { PlainBookRow } from '../PlainBookRow';
 import { CircleMembers } from './CircleMembers';
 import { SharedBookList } from './SharedBookList';
 
@@ -57,8 +61,8 @@ function CircleLoans({ circleId }: { circleId: string }): ReactElement {
   return (
     <TabPage>
       <QueryView query={query}>
-        {({ loans }) =>
-          loans.length === 0 ? (
+        {({ loans, elsewhere }) =>
+          loans.length + elsewhere.length === 0 ? (
             <EmptyState
               icon={HandHelping}
               tone="neutral"
@@ -70,10 +74,33 @@ function CircleLoans({ circleId }: { circleId: string }): ReactElement {
               {loans.map((loan) => (
                 <MemberLoanRow key={loan.lender.id + loan.id} loan={loan} />
               ))}
+              {elsewhere.map((loan) => (
+                <OutsideLoanRow key={loan.lender.id + loan.book.id} {...loan} />
+              ))}
             </View>
           )
         }
       </QueryView>
     </TabPage>
+  );
+}
+
+function OutsideLoanRow({ book, lender }: OutsideLoan): ReactElement {
+  const { t } = useTranslation('circles');
+  const { push } = useNavigation();
+  const isMine = lender.id === useMyId();
+  return (
+    <>
+      <PlainBookRow
+        book={book}
+        lines={[isMine ? t('books.mine') : t('books.from', { name: lender.nickname })]}
+        onPress={() =>
+          isMine ? push('Book', { bookId: book.id }) : push('Reader', { readerId: lender.id })
+        }
+      >
+        <Pill tone="warning" label={t('books.lent')} />
+      </PlainBookRow>
+      <Divider />
+    </>
   );
 }

@@ -9,8 +9,7 @@ import { Card } from '@/components/layout/Card';
 import { Cluster } from '@/components/layout/Cluster';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { Text } from '@/components/text/Text';
-import { shareText } from '@/device/shareSheet';
-import { showToast } from '@/state/toasts';
+import { shareMessage } from '@/state/shareMessage';
 import { useTheme } from '@/theme';
 import { mutatePeople } from '../peopleQueries';
 import { useCircleName } from './useCircles';
@@ -22,11 +21,11 @@ export function InviteCard({ circle, code }: { circle: Circle; code: string }): 
   const [replacing, setReplacing] = useState(false);
   const close = (): void => setReplacing(false);
 
-  const invite = (): Promise<unknown> =>
-    shareText(t('invite.message', { name, code, link: `rafta://circles?code=${code}` })).then(
-      (outcome) => outcome === 'copied' && showToast(t('invite.copied')),
-      () => showToast(t('invite.failed'), { tone: 'warning' }),
-    );
+  const invite = (): Promise<void> =>
+    shareMessage(t('invite.message', { name, code, link: `rafta://circles?code=${code}` }), {
+      copied: t('invite.copied'),
+      failed: t('invite.failed'),
+    });
 
   return (
     <Card style={{ gap: space.sm }}>

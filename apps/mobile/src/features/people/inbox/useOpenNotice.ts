@@ -1,18 +1,9 @@
 import { noticePath } from '@rafta/logic/people';
 import type { InboxNotice } from '@rafta/types/endpoints/notices';
-import { useNavigation } from '@/lib/navigation';
+import { useLinkTo } from '@react-navigation/native';
 
-const SCREEN_BY_PATH: Partial<Record<string, 'Loans' | 'Circles' | 'CommunityRules'>> = {
-  loans: 'Loans',
-  circles: 'Circles',
-  rules: 'CommunityRules',
-};
-
+/** A notice leads where its push does. */
 export function useOpenNotice(): (notice: InboxNotice) => void {
-  const navigation = useNavigation();
-  return (notice) => {
-    const screen = SCREEN_BY_PATH[noticePath(notice)];
-    if (screen) navigation.navigate(screen);
-    else if (notice.from) navigation.navigate('Reader', { readerId: notice.from.id });
-  };
+  const linkTo = useLinkTo();
+  return (notice) => linkTo(`/${noticePath(notice)}`);
 }

@@ -9,17 +9,18 @@ import { IconButton } from '@/components/controls/IconButton';
 import { Card } from '@/components/layout/Card';
 import { IconTile } from '@/components/text/IconTile';
 import { RowText } from '@/components/text/RowText';
+import { Text } from '@/components/text/Text';
 import type { BookPartProps } from '@/entities/book/bookPart';
 import { useOpenLoan } from '@/entities/loan/useOpenLoan';
-import { useFormat } from '@/i18n/useFormat';
 import { useTheme } from '@/theme';
 import { LoanMenu, markReturned } from './LoanMenu';
 import { LoanPills } from '../LoanPills';
+import { useLoanAge } from '../useLoanAge';
 
 /** Says who has the book, above all else on its screen. */
 export function BookLoan({ book, locked }: BookPartProps): ReactElement | null {
   const { t } = useTranslation(['loans', 'shelf']);
-  const { formatDate } = useFormat();
+  const ageOf = useLoanAge();
   const { space } = useTheme();
   const loan = useOpenLoan(book.id);
   const [menuOpen, setMenuOpen] = useState(false);
@@ -28,10 +29,7 @@ export function BookLoan({ book, locked }: BookPartProps): ReactElement | null {
     <Card style={{ gap: space.md }}>
       <View style={{ flexDirection: 'row', alignItems: 'center', gap: space.md }}>
         <IconTile icon={HandHelping} tone="warning" />
-        <RowText
-          label={t('shelf:lentTo', { name: loan.borrowerName })}
-          description={t('since', { date: formatDate(loan.lentAt) })}
-        />
+        <RowText label={t('shelf:lentTo', { name: loan.borrowerName })} description={ageOf(loan)} />
         <IconButton
           icon={Ellipsis}
           variant="bare"
@@ -40,6 +38,11 @@ export function BookLoan({ book, locked }: BookPartProps): ReactElement | null {
         />
       </View>
       <LoanPills loan={loan} toMember={loan.borrowerUserId !== null} />
+      {loan.linkEnded === 'declined' && (
+        <Text variant="small" tone="muted">
+          {t('disputedText', { name: loan.borrowerName })}
+        </Text>
+      )}
       <BusyButton
         variant="muted"
         icon={Undo2}

@@ -1,35 +1,32 @@
-import { suggestBorrowers, type Borrower } from '@rafta/logic/people';
+import { borrowerNamed, suggestBorrowers, type Borrower } from '@rafta/logic/people';
+import { fold } from '@rafta/logic/text';
 import { PEOPLE_LIMITS } from '@rafta/types';
+import { listConnections } from '@rafta/types/endpoints/community';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useEndpoint } from '@/api/queries';
 import { Chip } from '@/components/controls/Chip';
 import { ChipRow } from '@/components/controls/ChipRow';
 import { Field } from '@/components/forms/Field';
 import { useRows } from '@/state/records';
-import { useMyId } from '@/state/session';
-import { useCircles } from '../circles/useCircles';
+import { useCircleFellows } from './circleFellows';
 
 interface Props {
   value: Borrower;
+  /** Who has the book now, whose name still means them when it is typed again. */
+  saved?: Borrower;
   invalid: boolean;
   onChange: (borrower: Borrower) => void;
 }
 
-export function BorrowerField({ value, invalid, onChange }: Props): ReactElement {
+export function BorrowerField({ value, saved, invalid, onChange }: Props): ReactElement {
   const { t } = useTranslation('loans');
-  const myId = useMyId();
-  const members = (useCircles().data?.circles ?? []).flatMap((circle) =>
-    circle.members
-      .filter(({ id }) => id !== myId)
-      .map(({ id, nickname }) => ({
-        borrowerName: nickname,
-        borrowerUserId: id,
-        circleId: circle.id,
-      })),
-  );
-  const suggested = suggestBorrowers(members, useRows('loan'), value.borrowerName);
+  const members = useCircleFellows();
+  const blocked = useEndpoint(listConnections, {}).data?.blocked.map(({ nickname }) => nickname);
+  const suggested = suggestBorrowers(members, useRows('loan'), value.borrowerName, blocked);
+  const known = saved ? [saved, ...members] : members;
 
   return (
     <View>
@@ -40,9 +37,7 @@ export function BorrowerField({ value, invalid, onChange }: Props): ReactElement
         value={value.borrowerName}
         hint={t(value.borrowerUserId ? 'form.member' : 'form.anyone')}
         error={invalid ? t('form.needsName', { count: PEOPLE_LIMITS.borrowerName }) : undefined}
-        onChangeText={(borrowerName) =>
-          onChange({ borrowerName, borrowerUserId: null, circleId: null })
-        }
+        onChangeText={(typed) => onChange(borrowerNamed(typed, known))}
       />
       <ChipRow bleed>
         {suggested.map((borrower) => (
@@ -51,7 +46,7 @@ export function BorrowerField({ value, invalid, onChange }: Props): ReactElement
             label={borrower.borrowerName}
             icon={borrower.borrowerUserId ? UsersRound : undefined}
             selected={
-              borrower.borrowerName === value.borrowerName &&
+              fold(borrower.borrowerName) === fold(value.borrowerName.trim()) &&
               borrower.borrowerUserId === value.borrowerUserId
             }
             onPress={() => onChange(borrower)}

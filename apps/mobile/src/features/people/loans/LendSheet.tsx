@@ -2,17 +2,23 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { canLend, lendTo } from '@rafta/logic/bulk';
 import { newId } from '@rafta/logic/ids';
 import {
+  amendLoan,
+  dueAfter,
   editLoan,
+  LOAN_PERIODS,
   loanFormSchema,
   REMINDER_TIME,
   type Loan,
   type LoanForm,
 } from '@rafta/logic/people';
-import { pickBy } from 'es-toolkit';
+import { field } from '@rafta/types';
 import { useState, type ReactElement } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { BusyButton } from '@/components/controls/BusyButton';
+import { Chip } from '@/components/controls/Chip';
+import { ChipRow } from '@/components/controls/ChipRow';
 import { Switch } from '@/components/controls/Switch';
 import { Notice } from '@/components/feedback/Notice';
 import { DateField } from '@/components/forms/DateTimeField';
@@ -33,16 +39,10 @@ interface Props extends BookSheetProps {
 
 export function LendSheet({ book, ...sheet }: Props): ReactElement {
   const { loan } = sheet;
-  // Only what was changed, so that another device's edit of the rest survives.
   const save = (filled: LoanForm): Promise<boolean> =>
-    saveEdit(() => [
-      loan
-        ? editLoan(
-            loan.id,
-            pickBy(filled, (value, name) => value !== loan[name]),
-          )
-        : editLoan(newId(), { ...filled, bookId: book.id }),
-    ]);
+    saveEdit(() =>
+      loan ? amendLoan(loan, filled) : [editLoan(newId(), { ...filled, bookId: book.id })],
+    );
   return <LoanFormSheet {...sheet} subject={book.title} onSave={save} />;
 }
 
@@ -113,7 +113,12 @@ function LoanFormSheet({ subject, loan, visible, onClose, onSave }: FormProps): 
         />
       }
     >
-      <BorrowerField value={values} invalid={Boolean(errors.borrowerName)} onChange={change} />
+      <BorrowerField
+        value={values}
+        saved={loan}
+        invalid={Boolean(errors.borrowerName)}
+        onChange={change}
+      />
       <DateField
         label={t('form.lentAt')}
         value={values.lentAt}
@@ -121,19 +126,46 @@ function LoanFormSheet({ subject, loan, visible, onClose, onSave }: FormProps): 
         error={errors.lentAt && t('form.badDate')}
         onChange={(lentAt) => change({ lentAt })}
       />
-      <DateField
-        label={t('form.dueAt')}
-        placeholder={t('form.noDueDate')}
-        value={values.dueAt}
-        min={values.lentAt}
-        error={errors.dueAt && t('form.dueTooEarly')}
-        onChange={(dueAt) => change({ dueAt })}
-        onClear={() => change({ dueAt: null, remind: false })}
-      />
+      <View>
+        <DateField
+          label={t('form.dueAt')}
+          placeholder={t('form.noDueDate')}
+          value={values.dueAt}
+          min={values.lentAt}
+          error={errors.dueAt && t('form.dueTooEarly')}
+          onChange={(dueAt) => change({ dueAt })}
+          onClear={() => change({ dueAt: null, remind: false })}
+        />
+        <DuePresets {...values} onPick={(dueAt) => change({ dueAt })} />
+      </View>
       {values.dueAt && (
         <RemindSwitch checked={values.remind} onChange={(remind) => change({ remind })} />
       )}
     </Sheet>
+  );
+}
+
+interface DuePresetsProps extends Pick<LoanForm, 'lentAt' | 'dueAt'> {
+  onPick: (dueAt: string) => void;
+}
+
+function DuePresets({ lentAt, dueAt, onPick }: DuePresetsProps): ReactElement | null {
+  const { t } = useTranslation('loans');
+  if (!field.calendarDate.safeParse(lentAt).success) return null;
+  return (
+    <ChipRow bleed label={t('form.period')}>
+      {LOAN_PERIODS.map((period) => {
+        const date = dueAfter(lentAt, period);
+        return (
+          <Chip
+            key={date}
+            label={t(`form.${period.unit}`, { count: period.count })}
+            selected={date === dueAt}
+            onPress={() => onPick(date)}
+          />
+        );
+      })}
+    </ChipRow>
   );
 }
 

@@ -95,7 +95,7 @@ function Borrowed({
   const { t } = useTranslation(['loans', 'common']);
   const { space } = useTheme();
   const { data, error, refetch } = query;
-  if (error?.code === 'suspended' || !(error || data?.loans.length)) return null;
+  if (!error && !data?.loans.length) return null;
   return (
     <View>
       <GroupCaption group="borrowed" />

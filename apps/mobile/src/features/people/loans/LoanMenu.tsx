@@ -3,6 +3,7 @@ import { trash } from '@rafta/logic/trash';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Send from 'lucide-react-native/icons/send';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
@@ -17,6 +18,7 @@ import { showToast } from '@/state/toasts';
 import { currentToday } from '@/state/today';
 import { saveWithUndo } from '@/state/undo';
 import { LendSheet } from './LendSheet';
+import { useSendReminder } from './useSendReminder';
 
 /** A locked book's loan can be closed but not reopened, so it gets no undo. */
 export async function markReturned(loan: Loan, locked: boolean): Promise<void> {
@@ -36,6 +38,7 @@ export function LoanMenu({ loan, book, visible, inList, onClose }: Props): React
   const { t } = useTranslation(['loans', 'common', 'shelf']);
   const { push } = useNavigation();
   const locked = useIsLocked()(book.id);
+  const sendReminder = useSendReminder();
   const [editing, setEditing] = useState(false);
   const readerId = loan.borrowerUserId;
 
@@ -43,6 +46,7 @@ export function LoanMenu({ loan, book, visible, inList, onClose }: Props): React
   if (loan.state === 'out') {
     items.push(
       { icon: Undo2, label: t('markReturned'), onPress: () => markReturned(loan, locked) },
+      { icon: Send, label: t('nudge.action'), onPress: () => sendReminder(loan, book.title) },
       { icon: Pencil, label: t('form.edit'), disabled: locked, onPress: () => setEditing(true) },
     );
   }

@@ -24,7 +24,7 @@ export const updateMe = handle(endpoints.updateMe, async ({ context, reader, bod
       if (body.nickname) {
         await lockReader(tx, reader.id);
         for (const { onNicknameChange } of context.modules) {
-          await onNicknameChange?.(tx, reader.id, body.nickname);
+          await onNicknameChange?.(tx, reader.id, body.nickname, context);
         }
       }
       const [row] = await tx

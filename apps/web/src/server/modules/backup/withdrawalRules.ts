@@ -43,10 +43,9 @@ async function removeAllButOwners(restoring: Restoring): Promise<void> {
   for (const member of members) await removeMember(restoring, member.circleId, member.readerId);
 }
 
-async function handOver({ tx, context }: Restoring, id: string, ownerId: string): Promise<void> {
+async function handOver({ tx }: Restoring, id: string, ownerId: string): Promise<void> {
   const isMember = and(eq(circleMembers.circleId, id), eq(circleMembers.readerId, ownerId));
-  if ((await tx.$count(circleMembers, isMember)) > 0)
-    await transferOwnership(tx, id, ownerId, context);
+  if ((await tx.$count(circleMembers, isMember)) > 0) await transferOwnership(tx, id, ownerId);
 }
 
 async function renewAllCodes({ tx }: Restoring): Promise<void> {

@@ -12,9 +12,11 @@ import { refreshSharedBooks, updateSharedBooks } from './circles/sharedBookIndex
 import { countFigures } from './figures/countJob';
 import { readingToRecount } from './figures/recordCounts';
 import { lockFigures, setCounted, uncountBatch } from './figures/storedFigures';
+import { renameBorrower } from './loans/amendLoans';
 import { updateLoanLinks } from './loans/loanLinks';
 import { sanitizeLoans } from './loans/sanitizeLoans';
 import { mailNewReports } from './moderation/mails';
+import { rekeyNames } from './moderation/rekeyNames';
 import { checkNickname, indexNickname } from './names';
 import { deleteOldNotices } from './notices/notify';
 import { pushNotices, pushSoon } from './notices/pushNotices';
@@ -41,6 +43,7 @@ async function releaseReader(
 }
 
 export const peopleModule: ServerModule = {
+  onStart: rekeyNames,
   jobs: [pushNotices, deleteOldNotices, mailNewReports, countFigures, refreshSharedBooks],
 
   beforeWrite: async (tx, write) => [
@@ -56,9 +59,10 @@ export const peopleModule: ServerModule = {
     if (changes.some(({ entity }) => entity === 'loan')) pushSoon(context);
   },
 
-  async onNicknameChange(tx, readerId, nickname) {
+  async onNicknameChange(tx, readerId, nickname, context) {
     await checkNickname(tx, nickname);
     await indexNickname(tx, readerId, fold(nickname));
+    await renameBorrower(tx, { id: readerId, nickname }, context);
     await signalAcquaintances(tx, readerId);
   },
   bulkRows: [

@@ -6,10 +6,15 @@ import { circleMembers, circles } from '../../platform/db/tables/circles';
 import { lockCircles } from './circleAccess';
 import { dropMember } from './circles/membership';
 import { reindexAllShares } from './circles/sharedBookIndex';
+import { renameBorrower } from './loans/amendLoans';
 import { setSuspended } from './moderation/suspension';
 import { indexNickname } from './names';
 
-async function restoreReaders(tx: Queries, replaced: RowsByTable): Promise<void> {
+async function restoreReaders(
+  tx: Queries,
+  replaced: RowsByTable,
+  context: TransactionContext,
+): Promise<void> {
   const held = new Set((await tx.select({ id: readers.id }).from(readers)).map(({ id }) => id));
   const suspended = new Set(replaced.suspensions?.map((row) => row.reader_id));
   for (const { id, nickname, nickname_key: key } of replaced.readers ?? []) {
@@ -19,6 +24,8 @@ async function restoreReaders(tx: Queries, replaced: RowsByTable): Promise<void>
       where id = ${id} and not exists (select 1 from readers where nickname_key = ${key})
       returning nickname_key`);
     await indexNickname(tx, String(id), named?.nickname_key ?? null);
+    if (named?.nickname_key)
+      await renameBorrower(tx, { id: String(id), nickname: String(nickname) }, context);
     await setSuspended(tx, String(id), suspended.has(id));
   }
 }
@@ -46,7 +53,7 @@ export async function restorePeople(
   replaced?: RowsByTable,
 ): Promise<void> {
   if (!replaced) return;
-  await restoreReaders(tx, replaced);
+  await restoreReaders(tx, replaced, context);
   await dropFormerMembers(tx, replaced, context);
   await reindexAllShares(tx);
 }

@@ -129,7 +129,7 @@ export const updateCircle = handle(endpoints.updateCircle, (call) =>
     if (ownerId) {
       await findVisible(tx, call.reader.id, ownerId);
       await findCircle(tx, ownerId, circle.id);
-      await membership.transferOwnership(tx, circle.id, ownerId, call.context);
+      await membership.transferOwnership(tx, circle.id, ownerId);
     }
   }),
 );

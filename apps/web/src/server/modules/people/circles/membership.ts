@@ -1,19 +1,14 @@
 import { PEOPLE_LIMITS } from '@rafta/types';
-import { and, desc, eq, not, or, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import type { TransactionContext } from '../../../platform/context';
 import type { Queries } from '../../../platform/db/database';
-import {
-  circleMembers,
-  circles,
-  loanLinks,
-  type CircleRow,
-} from '../../../platform/db/tables/circles';
+import { circleMembers, circles, type CircleRow } from '../../../platform/db/tables/circles';
 import { recordWithdrawal } from '../../../platform/db/withdrawals';
 import { HttpError } from '../../../platform/http/HttpError';
 import { randomCode } from '../../../platform/http/inviteCodes';
-import { lockCircles } from '../circleAccess';
-import { unlinkLoans } from '../loans/unlinkLoans';
-import { notSuspended, unblockedWith } from '../visibility';
+import { circleIdsOf, lockCircles } from '../circleAccess';
+import { refileLoans } from '../loans/amendLoans';
+import { notSuspended } from '../visibility';
 import { signalCircles } from '../signals';
 
 export const newInviteCode = (): string => randomCode(PEOPLE_LIMITS.inviteCode);
@@ -53,10 +48,9 @@ export async function dropMember(
   readerId: string,
   context: TransactionContext,
 ): Promise<void> {
-  const theirs = or(eq(loanLinks.lenderId, readerId), eq(loanLinks.borrowerId, readerId));
   const inCircle = eq(circleMembers.circleId, circle.id);
   await signalCircles(tx, [circle.id]);
-  await unlinkLoans(tx, and(eq(loanLinks.circleId, circle.id), theirs), context);
+  await refileLoans(tx, { circleId: circle.id, readerId }, context);
   await tx.delete(circleMembers).where(and(inCircle, eq(circleMembers.readerId, readerId)));
   recordWithdrawal(tx, 'circleMember', circle.id, readerId);
   if (circle.ownerId !== readerId) return;
@@ -69,36 +63,27 @@ export async function dropMember(
     .limit(1);
   if (!successor) return void (await tx.delete(circles).where(eq(circles.id, circle.id)));
   await renewCode(tx, circle.id);
-  await transferOwnership(tx, circle.id, successor.readerId, context);
+  await transferOwnership(tx, circle.id, successor.readerId);
 }
 
+/** It removes nobody: a member with an earlier block stays, hidden from the new owner alone. */
 export async function transferOwnership(
   tx: Queries,
   circleId: string,
   ownerId: string,
-  context: TransactionContext,
 ): Promise<void> {
   await tx.update(circles).set({ ownerId }).where(eq(circles.id, circleId));
   recordWithdrawal(tx, 'circleOwner', circleId, ownerId);
-  await dropBlockedMembers(tx, ownerId, context);
 }
 
-/** A member hidden from the owner by a block could never be removed, so the block removes them. */
-export async function dropBlockedMembers(
+/** Nobody may block an owner so as not to be removed, so a new block removes the member. */
+export async function dropBlockedMember(
   tx: Queries,
   ownerId: string,
+  memberId: string,
   context: TransactionContext,
 ): Promise<void> {
-  for (const circle of await lockCircles(tx, eq(circles.ownerId, ownerId))) {
-    const blocked = await tx
-      .select()
-      .from(circleMembers)
-      .where(
-        and(
-          eq(circleMembers.circleId, circle.id),
-          not(unblockedWith(ownerId, circleMembers.readerId)),
-        ),
-      );
-    for (const { readerId } of blocked) await dropMember(tx, circle, readerId, context);
-  }
+  const common = and(eq(circles.ownerId, ownerId), inArray(circles.id, circleIdsOf(memberId)));
+  for (const circle of await lockCircles(tx, common))
+    await dropMember(tx, circle, memberId, context);
 }

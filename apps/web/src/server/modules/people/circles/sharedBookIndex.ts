@@ -1,3 +1,4 @@
+import { mergeTarget } from '@rafta/logic/copies';
 import { isbnText, searchForm } from '@rafta/logic/search';
 import { isShelvable } from '@rafta/logic/shelving';
 import { titleKey } from '@rafta/logic/text';
@@ -9,6 +10,7 @@ import type { Job, RecordWrite } from '../../../platform/context';
 import { MAX_ROWS_PER_STATEMENT, type Queries } from '../../../platform/db/database';
 import { preparedQuery } from '../../../platform/db/prepared';
 import { sharedBooks, shares } from '../../../platform/db/tables/circles';
+import { recordWithdrawal } from '../../../platform/db/withdrawals';
 import { yieldToRequests } from '../../../platform/jobs/yieldToRequests';
 import { DAY } from '../../../platform/services/clock';
 import { findChildren, findRecords } from '../../sync/storedRecords';
@@ -150,6 +152,40 @@ async function booksInMovedFurniture(tx: Queries, write: RecordWrite): Promise<S
   return findChildren(tx, write.readerId, sharedIds);
 }
 
+/** Follows one merge after another. Copies that were merged in a circle lead to none. */
+async function survivorOf(
+  tx: Queries,
+  ownerId: string,
+  merged: SyncedRecord,
+): Promise<SyncedRecord | undefined> {
+  const passed = new Set<string>();
+  let book: SyncedRecord | undefined = merged;
+  for (let id = mergeTarget(book); id && !passed.has(id); id = mergeTarget(book)) {
+    passed.add(id);
+    [book] = await findRecords(tx, ownerId, 'book', [id]);
+  }
+  return book && isLive(book) ? book : undefined;
+}
+
+/** Shares the copy that stays wherever a merged one was shared, and gives those that stay. */
+async function carryShares(tx: Queries, write: RecordWrite): Promise<SyncedRecord[]> {
+  const { readerId: ownerId, records, previous } = write;
+  const survivors: SyncedRecord[] = [];
+  for (const book of records) {
+    if (!mergeTarget(book) || mergeTarget(previous(book))) continue;
+    const carried = await tx
+      .select()
+      .from(shares)
+      .where(and(eq(shares.ownerId, ownerId), eq(shares.itemId, book.id)));
+    const kept = carried.length > 0 && (await survivorOf(tx, ownerId, book));
+    if (!kept) continue;
+    const copies = carried.map((share) => ({ ...share, itemId: kept.id }));
+    await tx.insert(shares).values(copies).onConflictDoNothing();
+    survivors.push(kept);
+  }
+  return survivors;
+}
+
 /** Runs within a push, so a book taken off a shared shelf is private again at once. */
 export async function updateSharedBooks(tx: Queries, write: RecordWrite): Promise<void> {
   const { readerId: ownerId, records } = write;
@@ -161,9 +197,18 @@ export async function updateSharedBooks(tx: Queries, write: RecordWrite): Promis
   const ofOwner = eq(shares.ownerId, ownerId);
   const goneIds = shareable.filter(({ deleted }) => deleted).map(({ id }) => id);
   for (const ids of chunk(goneIds, MAX_ROWS_PER_STATEMENT)) {
-    await tx.delete(shares).where(and(ofOwner, inArray(shares.itemId, ids)));
+    const ended = await tx
+      .delete(shares)
+      .where(and(ofOwner, inArray(shares.itemId, ids)))
+      .returning();
+    for (const { circleId, itemId } of ended)
+      recordWithdrawal(tx, 'share', ownerId, circleId, itemId);
   }
-  const affected = [...shareable, ...(await booksInMovedFurniture(tx, write))];
+  const affected = [
+    ...shareable,
+    ...(await carryShares(tx, write)),
+    ...(await booksInMovedFurniture(tx, write)),
+  ];
   const books = affected.filter(({ entity }) => entity === 'book');
   await reindexBooks(
     tx,

@@ -1,6 +1,6 @@
 import * as endpoints from '@rafta/types/endpoints/community';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
-import { dropBlockedMembers } from '../circles/membership';
+import { dropBlockedMember } from '../circles/membership';
 import { loanLinks } from '../../../platform/db/tables/circles';
 import { blocks, followRequests } from '../../../platform/db/tables/community';
 import { recordWithdrawal } from '../../../platform/db/withdrawals';
@@ -8,7 +8,7 @@ import type { TransactionContext } from '../../../platform/context';
 import type { Queries } from '../../../platform/db/database';
 import { handle } from '../../../platform/http/handle';
 import { HttpError } from '../../../platform/http/HttpError';
-import { unlinkLoans } from '../loans/unlinkLoans';
+import { unlinkLoans } from '../loans/amendLoans';
 import { retractNotices } from '../notices/notify';
 import { requestFrom } from './follows';
 import { findVisible, requireParticipant } from '../visibility';
@@ -33,7 +33,7 @@ export async function addBlock(
   ] as const) {
     await tx.delete(followRequests).where(requestFrom(one, other));
     await retractNotices(tx, { readerId: one, fromId: other });
-    await dropBlockedMembers(tx, one, context);
+    await dropBlockedMember(tx, one, other, context);
   }
   const pair = [blockerId, blockedId];
   const between = and(inArray(loanLinks.lenderId, pair), inArray(loanLinks.borrowerId, pair));

@@ -1,11 +1,14 @@
+import { fold } from '@rafta/logic/text';
 import type { Fields, SyncedRecord } from '@rafta/types';
-import { and, eq } from 'drizzle-orm';
-import { memoize } from 'es-toolkit';
+import { eq } from 'drizzle-orm';
+import { memoize, once } from 'es-toolkit';
 import type { RecordWrite } from '../../../platform/context';
 import type { Queries } from '../../../platform/db/database';
 import { circleMembers, circles } from '../../../platform/db/tables/circles';
+import { findRecords } from '../../sync/storedRecords';
 import { lockCircles } from '../circleAccess';
-import { visibleTo } from '../visibility';
+import { isSuspended } from '../visibility';
+import { circleForLoan, fellowsOf, type Fellow } from './fellows';
 
 export type LoanFields = Fields<'loan'>;
 
@@ -14,46 +17,99 @@ export const UNLINKED = { circleId: null, borrowerUserId: null, acceptedAt: null
 export const loanIn = (record: SyncedRecord | undefined): LoanFields | undefined =>
   record?.entity === 'loan' && !record.deleted ? (record.fields as LoanFields) : undefined;
 
-/** Whether it is still the same book with the same member. */
-export const sameLink = (a: LoanFields | undefined, b: LoanFields | undefined): boolean =>
-  (['circleId', 'borrowerUserId', 'bookId'] as const).every((field) => a?.[field] === b?.[field]);
+interface LoanWrite {
+  tx: Queries;
+  write: RecordWrite;
+  sent: LoanFields;
+  before: LoanFields | undefined;
+  fellows: () => Promise<Fellow[]>;
+  /** Those who are in a circle, none of whom can leave until the write is over. */
+  lockMembers: (circleId: string) => Promise<string[]>;
+}
+
+const isRenamed = ({ sent, before }: LoanWrite): boolean =>
+  before !== undefined && fold(before.borrowerName) !== fold(sent.borrowerName);
+
+/** A new name means a new borrower, also where the former one's id was left beside it. */
+const sentId = (loan: LoanWrite): string | null =>
+  isRenamed(loan) && loan.sent.borrowerUserId === loan.before?.borrowerUserId
+    ? null
+    : loan.sent.borrowerUserId;
+
+/** A name counts only as it is typed, or whoever later took that nickname would get the loan. */
+async function namedFellow(loan: LoanWrite): Promise<Fellow | undefined> {
+  const { sent, before, fellows } = loan;
+  if (sentId(loan)) return (await fellows()).find(({ id }) => id === sent.borrowerUserId);
+  const isTyped = before ? isRenamed(loan) || before.borrowerUserId : !sent.linkEnded;
+  if (!isTyped || sent.state !== 'out') return undefined;
+  return (await fellows()).find(({ nickname }) => fold(nickname) === fold(sent.borrowerName));
+}
+
+/** Two copies that were merged, or whose merge is being undone, count as one book. */
+async function isSameBook({ tx, write, sent, before }: LoanWrite): Promise<boolean> {
+  if (!before || before.bookId === sent.bookId) return before !== undefined;
+  const pair = [before.bookId, sent.bookId];
+  return [...write.records, ...(await findRecords(tx, write.readerId, 'book', pair))].some(
+    ({ id, fields }) => pair.includes(id) && pair.includes(String(fields.mergedInto)),
+  );
+}
+
+async function linkOf(loan: LoanWrite): Promise<Partial<LoanFields> | undefined> {
+  const { tx, write, sent, before } = loan;
+  const fellow = await namedFellow(loan);
+  if (!fellow) return undefined;
+
+  const continues = before?.borrowerUserId === fellow.id && (await isSameBook(loan));
+  // A suspension ends no loan, but none begins during one, and a suspended lender reopens none.
+  const reopens = before?.state === 'returned' && sent.state === 'out';
+  if ((!continues || reopens) && (await isSuspended(tx, write.readerId))) return undefined;
+  if (!continues && (await isSuspended(tx, fellow.id))) return undefined;
+
+  const circleId = await circleForLoan(tx, write.readerId, sent, fellow.circleIds);
+  const members = circleId ? await loan.lockMembers(circleId) : [];
+  if (!members.includes(write.readerId) || !members.includes(fellow.id)) return undefined;
+  return {
+    borrowerUserId: fellow.id,
+    borrowerName: fellow.nickname,
+    circleId,
+    acceptedAt: continues ? before.acceptedAt : null,
+  };
+}
+
+async function corrected(loan: LoanWrite): Promise<LoanFields> {
+  const { sent } = loan;
+  const link = await linkOf(loan);
+  if (!link && sentId(loan)) return { ...sent, ...UNLINKED, linkEnded: 'parted' };
+  const fields = { ...sent, ...(link ?? UNLINKED) };
+  return sent.linkEnded && (link || isRenamed(loan)) ? { ...fields, linkEnded: null } : fields;
+}
 
 /**
  * A lender's loans as they may be stored. Only the borrower accepts, and only a fellow member can
- * be named. A link that no longer holds is dropped rather than refused, so that a loan made offline
- * to someone who has since left stays on record under their name.
+ * be named, by id or by nickname. A link that no longer holds is dropped rather than refused, so
+ * that a loan made offline to someone who has since left stays on record under their name.
  */
-export async function sanitizeLoans(
-  tx: Queries,
-  { readerId: lenderId, records, previous, byServer }: RecordWrite,
-): Promise<SyncedRecord[]> {
-  if (byServer) return [];
-  const membersOf = memoize(async (circleId: string) => {
+export async function sanitizeLoans(tx: Queries, write: RecordWrite): Promise<SyncedRecord[]> {
+  if (write.byServer) return [];
+  const fellows = once(() => fellowsOf(tx, write.readerId));
+  const lockMembers = memoize(async (circleId: string) => {
     await lockCircles(tx, eq(circles.id, circleId));
     const members = await tx
       .select()
       .from(circleMembers)
-      .where(
-        and(eq(circleMembers.circleId, circleId), visibleTo(lenderId, circleMembers.readerId)),
-      );
+      .where(eq(circleMembers.circleId, circleId));
     return members.map(({ readerId }) => readerId);
   });
 
-  async function mayLink({ circleId, borrowerUserId }: LoanFields): Promise<boolean> {
-    if (!circleId || !borrowerUserId || borrowerUserId === lenderId) return false;
-    const members = await membersOf(circleId);
-    return members.includes(lenderId) && members.includes(borrowerUserId);
-  }
-
   const vetted: SyncedRecord[] = [];
-  for (const record of records) {
+  for (const record of write.records) {
     const sent = loanIn(record);
     if (!sent) continue;
-    const before = loanIn(previous(record));
-    let correction: Partial<LoanFields> = UNLINKED;
-    if (before && sameLink(before, sent)) correction = { acceptedAt: before.acceptedAt };
-    else if (await mayLink(sent)) correction = { acceptedAt: null };
-    vetted.push({ ...record, fields: { ...sent, ...correction } });
+    const before = loanIn(write.previous(record));
+    vetted.push({
+      ...record,
+      fields: await corrected({ tx, write, sent, before, fellows, lockMembers }),
+    });
   }
   return vetted;
 }

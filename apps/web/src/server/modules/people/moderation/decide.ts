@@ -1,6 +1,6 @@
 import * as endpoints from '@rafta/types/endpoints/moderation';
 import { and, eq, type SQL } from 'drizzle-orm';
-import type { Mail } from '../../../platform/context';
+import type { Mail, TransactionContext } from '../../../platform/context';
 import type { Queries } from '../../../platform/db/database';
 import { readers } from '../../../platform/db/tables/account';
 import { hiddenNames, reports, type ReportState } from '../../../platform/db/tables/moderation';
@@ -59,15 +59,16 @@ async function changeSuspension(
 async function applyDecision(
   tx: Queries,
   decision: endpoints.Decision,
-  now: number,
+  context: TransactionContext,
 ): Promise<Outcome> {
+  const now = context.clock.now();
   switch (decision.action) {
     case 'suspend':
       return changeSuspension(tx, decision.readerId, 'suspended', now);
     case 'restore':
       return changeSuspension(tx, decision.readerId, 'restored', now);
     case 'hide': {
-      const { kind, key, name, targetId } = await hideName(tx, decision.content, now);
+      const { kind, key, name, targetId } = await hideName(tx, decision.content, context);
       await resolveReports(tx, kind, 'id' in decision.content ? decision.content.id : key);
       return { kind, name, targetId };
     }
@@ -91,7 +92,7 @@ export const decide = handle(endpoints.decide, async ({ context, reader, body })
   const { db, clock, mailer, log } = context;
   const signed = { action: body.decision.action, moderatorId: reader.id, note: body.note || null };
   const mail = await db.transaction(async (tx) => {
-    const { mail, ...outcome } = await applyDecision(tx, body.decision, clock.now());
+    const { mail, ...outcome } = await applyDecision(tx, body.decision, context);
     await addAuditEntry(tx, clock, { ...outcome, ...signed });
     return mail;
   });

@@ -3,10 +3,12 @@ import { nameKey } from '@rafta/logic/people';
 import { fold } from '@rafta/logic/text';
 import type { NamedContent } from '@rafta/types/endpoints/moderation';
 import { eq } from 'drizzle-orm';
+import type { TransactionContext } from '../../../platform/context';
 import type { Queries } from '../../../platform/db/database';
 import { readers } from '../../../platform/db/tables/account';
 import { circles } from '../../../platform/db/tables/circles';
 import { hiddenNames } from '../../../platform/db/tables/moderation';
+import { renameBorrower } from '../loans/amendLoans';
 import { indexNickname } from '../names';
 import { notify } from '../notices/notify';
 import { signalAcquaintances, signalCircles } from '../signals';
@@ -15,8 +17,9 @@ import { signalAcquaintances, signalCircles } from '../signals';
 async function removeName(
   tx: Queries,
   content: NamedContent,
-  now: number,
+  context: TransactionContext,
 ): Promise<string | undefined> {
+  const now = context.clock.now();
   const isHidden = (name: string | null): boolean => nameKey(name ?? '') === nameKey(content.name);
 
   if (content.kind === 'reader') {
@@ -30,6 +33,7 @@ async function removeName(
         .set({ nickname, nicknameKey: fold(nickname) })
         .where(byId);
       await indexNickname(tx, reader.id, fold(nickname));
+      await renameBorrower(tx, { id: reader.id, nickname }, context);
       await notify(tx, now, { readerId: reader.id, kind: 'nickname_hidden' });
       await signalAcquaintances(tx, reader.id);
     }
@@ -50,10 +54,10 @@ async function removeName(
 export async function hideName(
   tx: Queries,
   content: NamedContent,
-  now: number,
+  context: TransactionContext,
 ): Promise<typeof hiddenNames.$inferInsert> {
   const { kind, name } = content;
-  const targetId = await removeName(tx, content, now);
+  const targetId = await removeName(tx, content, context);
   const hidden = { id: randomUUID(), kind, key: nameKey(name), name, targetId };
   await tx.insert(hiddenNames).values(hidden).onConflictDoNothing();
   return hidden;

@@ -1,6 +1,6 @@
 import * as endpoints from '@rafta/types/endpoints/notices';
-import { and, desc, eq, lte, type SQL } from 'drizzle-orm';
-import { isSuspended, visibleTo } from '../visibility';
+import { and, desc, eq, inArray, lte, or, type SQL } from 'drizzle-orm';
+import { isSuspended, notClosed, unblockedWith, visibleTo } from '../visibility';
 import type { Queries } from '../../../platform/db/database';
 import { readers } from '../../../platform/db/tables/account';
 import { notices } from '../../../platform/db/tables/community';
@@ -8,17 +8,25 @@ import { handle } from '../../../platform/http/handle';
 import { signalReaders } from '../signals';
 import { MAX_NOTICES } from './notify';
 
+const LOAN_KINDS = endpoints.NOTICE_KINDS.filter((kind) => kind.startsWith('loan'));
+
 export async function noticesFor(
   db: Queries,
   readerId: string,
   only?: SQL,
 ): Promise<endpoints.InboxNotice[]> {
   const { id, kind, bookTitle, at, seen, fromId } = notices;
+  // A loan outlasts a suspension, and so does its news.
+  const isOfLoan = and(
+    inArray(kind, LOAN_KINDS),
+    notClosed(fromId),
+    unblockedWith(readerId, fromId),
+  );
   const rows = await db
     .select({ notice: { id, kind, bookTitle, at, seen }, fromId, nickname: readers.nickname })
     .from(notices)
     .leftJoin(readers, eq(readers.id, fromId))
-    .where(and(eq(notices.readerId, readerId), visibleTo(readerId, fromId), only))
+    .where(and(eq(notices.readerId, readerId), or(visibleTo(readerId, fromId), isOfLoan), only))
     .orderBy(desc(at))
     .limit(MAX_NOTICES);
   return rows.map(({ notice, fromId, nickname }) => ({

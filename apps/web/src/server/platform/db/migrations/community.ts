@@ -92,4 +92,12 @@ export const communityMigrations: Migration[] = [
       `CREATE INDEX nickname_endings_by_reader ON nickname_endings (reader_id)`,
     ],
   },
+  {
+    // Initials now make one word of a name's key, so libraries that have any are counted again.
+    name: 'figures-2',
+    statements: [
+      `UPDATE libraries SET counted = 0 WHERE reader_id IN
+        (SELECT reader_id FROM reader_counts WHERE (' ' || key || ' ') LIKE '% _ %')`,
+    ],
+  },
 ];

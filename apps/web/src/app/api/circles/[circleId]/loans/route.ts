@@ -1,2 +1,2 @@
-export { listCircleLoans as GET } from '../../../../../server/modules/people/loans/handlers';
+export { listCircleLoans as GET } from '../../../../../server/modules/people/loans/circleLoans';
 export * from '../../../../../server/platform/http/otherMethods';
