@@ -9,7 +9,7 @@ const DEVICE_LIBRARIES = [
   /^react-native-(share|track-player|view-shot|vision-camera)/,
   /^@(invertase|notifee|react-native-(community|documents|google-signin|ml-kit))\//,
   /^expo-(asset|file-system|gl)/,
-  /^(html2canvas-pro|idb-keyval|pdfjs-dist|@?tesseract\.js|zxing-wasm)/,
+  /^(html2canvas-pro|idb-keyval|onnxruntime-web|pdfjs-dist|@?tesseract\.js|zxing-wasm)/,
 ];
 
 /** Each i18next namespace is the file of that name in a `strings` folder. */

@@ -7,8 +7,9 @@ declare const self: ServiceWorkerGlobalScope;
 
 const NEEDED_TO_START = /^index\.html$|^assets\/(?!.*\.wasm).*\.(js|css|ttf|svg)$/;
 const SERVER_PAGES = /^\/(api|admin|privacy|terms|delete-account|_next)([/?]|$)/;
-// A PDF's East Asian character maps: a great many files, which few readers need.
-const KEPT_ONCE_USED = /\/cmaps\//;
+// Too much to give every reader: a PDF's many East Asian character maps, and the 30 MB engine that
+// reads shelves.
+const KEPT_ONCE_USED = /\/(cmaps\/|ppocr\/|ort-wasm)/;
 const LARGE_ASSETS = 'rafta-large-assets';
 
 const files = self.__WB_MANIFEST as PrecacheEntry[];

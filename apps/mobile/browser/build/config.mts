@@ -19,6 +19,7 @@ export const browserBuild = ({ entry, outDir }: BrowserBuild): UserConfig => ({
   cacheDir: join(cacheDir, 'vite'),
   resolve: { alias: { '/entry': entry, '@': join(root, '../src') } },
   plugins: [reactNativeWeb(join(cacheDir, 'babel')), react(), engines(), serviceWorker()],
+  worker: { format: 'es' },
   build: {
     outDir,
     emptyOutDir: true,

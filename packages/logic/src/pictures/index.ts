@@ -1,0 +1,3 @@
+export * from './geometry';
+export * from './judgePhoto';
+export * from './pixels';

@@ -1,0 +1,60 @@
+import { memoize, range, uniq } from 'es-toolkit';
+import type { Lettering } from './lettering';
+import { accountFor, likeness, type Likeness } from './likeness';
+import type { Strip } from './shelfReading';
+import type { Work } from './works';
+
+/** Strips side by side that may be one spine, and the works that they then look like. */
+export interface Proposal {
+  first: number;
+  last: number;
+  /** How much the edges inside it speak against that. */
+  cost: number;
+  fits: (Likeness & { work: Work })[];
+}
+
+const MAX_STRIPS = 5;
+/** The cost of taking a clear edge for part of a spine's design. */
+const EDGE_COST = 5;
+const STRIP_COST = 0.2;
+const MAX_COST = 8;
+
+/** Every way to take neighbouring strips for one of the works shortlisted for them. */
+export function* propose(
+  strips: readonly Strip[],
+  lettering: readonly Lettering[][],
+  shortlisted: readonly Work[][],
+): Generator<void, Proposal[]> {
+  const accountsOf = lettering.map((lines) =>
+    memoize((work: Work) => lines.map((line) => accountFor(line, work))),
+  );
+  const likely: Work[][] = [];
+  for (const [strip, works] of shortlisted.entries()) {
+    likely.push([]);
+    for (const work of works) {
+      if (accountsOf[strip]!(work).some(({ found }) => found.length > 0)) likely[strip]!.push(work);
+      yield;
+    }
+  }
+
+  const proposals: Proposal[] = [];
+  for (const [first, { row }] of strips.entries()) {
+    let cost = 0;
+    for (let last = first; last < first + MAX_STRIPS && strips[last]?.row === row; last++) {
+      if (last > first) cost += STRIP_COST + EDGE_COST * strips[last]!.parting;
+      if (cost > MAX_COST) break;
+      const span = range(first, last + 1);
+      const fits: Proposal['fits'] = [];
+      for (const work of uniq(span.flatMap((strip) => likely[strip]!))) {
+        const fit = likeness(
+          span.flatMap((strip) => accountsOf[strip]!(work)),
+          work,
+        );
+        if (fit.score > 0) fits.push({ ...fit, work });
+        yield;
+      }
+      if (fits.length > 0) proposals.push({ first, last, cost, fits });
+    }
+  }
+  return proposals;
+}
