@@ -4,6 +4,7 @@ export * from './overview';
 export * from './renaming';
 export * from './sameWork';
 export * from './seriesVolumes';
+export { ESSENTIAL_WORDS } from './spellings';
 export type { Spending } from './spending';
 export * from './suggestions';
 export * from './verdict';

@@ -14,7 +14,7 @@ const wordsWithout =
     foldedWords(name).join(' ').replace(extras, '').split(' ');
 
 /** The words that two spellings of one name have in common. */
-const ESSENTIAL_WORDS: Record<NameField, (name: string) => string[]> = {
+export const ESSENTIAL_WORDS: Record<NameField, (name: string) => string[]> = {
   authors: nameWords,
   translators: nameWords,
   publisher: wordsWithout(PUBLISHER_ENDING),

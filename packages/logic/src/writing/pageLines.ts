@@ -11,6 +11,8 @@ export interface FoundLine {
   start: Point;
   end: Point;
   height: number;
+  /** From 0 to 1, where the engine tells it. */
+  confidence?: number;
 }
 
 export interface PageLine {
@@ -18,8 +20,7 @@ export interface PageLine {
   opensParagraph: boolean;
 }
 
-interface DeskewedLine {
-  text: string;
+export interface DeskewedLine extends Omit<FoundLine, 'start' | 'end'> {
   left: number;
   right: number;
   y: number;
@@ -33,7 +34,8 @@ function deskew(lines: readonly FoundLine[]): DeskewedLine[] {
   const along = ({ x, y }: Point): number => x * Math.cos(angle) + y * Math.sin(angle);
   const down = ({ x, y }: Point): number => y * Math.cos(angle) - x * Math.sin(angle);
   return lines
-    .map(({ text, start, end }) => ({
+    .map(({ text, start, end, ...rest }) => ({
+      ...rest,
       text: text.normalize().replace(/\s+/g, ' ').trim(),
       left: along(start),
       right: along(end),
@@ -95,11 +97,24 @@ function withParagraphs(rows: DeskewedLine[], height: number): PageLine[] {
   });
 }
 
+function levelPage(found: readonly FoundLine[]): { lines: DeskewedLine[]; height: number } {
+  const lines = deskew(found.filter(({ text }) => /[\p{L}\p{N}]/u.test(text)));
+  return { lines, height: median(lines.map((line) => line.height)) };
+}
+
+/** A page's lines read column by column, and read straight across as a table's are. */
+export function pageRows(found: readonly FoundLine[]): Record<'byColumn' | 'across', DeskewedLine[]> {
+  const { lines, height } = levelPage(found);
+  return {
+    byColumn: columnsOf(lines, height).flatMap((column) => rowsOf(column, height)),
+    across: rowsOf(lines, height),
+  };
+}
+
 /** A page's lines as a person would read them, in whatever order they were found. */
 export function readingOrder(found: readonly FoundLine[]): PageLine[] {
-  const lines = found.filter(({ text }) => /[\p{L}\p{N}]/u.test(text));
-  const height = median(lines.map((line) => line.height));
-  return columnsOf(deskew(lines), height).flatMap((column) =>
+  const { lines, height } = levelPage(found);
+  return columnsOf(lines, height).flatMap((column) =>
     withParagraphs(rowsOf(column, height), height),
   );
 }
