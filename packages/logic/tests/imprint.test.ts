@@ -197,11 +197,21 @@ describe('an English copyright page', () => {
 it.each([
   [
     '#SABAHATTİN ALİ\n##KÜRK MANTOLU\n##MADONNA\nRoman\nKUMRU KİTABEVİ\nİstanbul, 1943',
-    { title: 'Kürk Mantolu Madonna', authors: ['Sabahattin Ali'], publisher: 'Kumru Kitabevi', year: 1943 },
+    {
+      title: 'Kürk Mantolu Madonna',
+      authors: ['Sabahattin Ali'],
+      publisher: 'Kumru Kitabevi',
+      year: 1943,
+    },
   ],
   [
     '##DAVID COPPERFIELD\n#Charles Dickens\nLONDON\nLINNET PRESS\nMCMXXIII',
-    { title: 'David Copperfield', authors: ['Charles Dickens'], publisher: 'Linnet Press', year: 1923 },
+    {
+      title: 'David Copperfield',
+      authors: ['Charles Dickens'],
+      publisher: 'Linnet Press',
+      year: 1923,
+    },
   ],
   [
     '##Snow\nby\n#Orhan Pamuk\nTranslated from the Turkish\nby Maureen Freely',
@@ -246,7 +256,7 @@ it.each([
 });
 
 it('lets a second page improve on the first, and never on the reader', () => {
-  const opened = bookFormValues({ title: 'ISBN 978-975-363-802-9', publisher: 'Mine' });
+  const opened = bookFormValues({ publisher: 'Mine' });
   const first = inputsToFill(opened, {}, read('Huzur\n© 1949\nKumru Yayınları'));
   expect(valuesOf(first)).toEqual({ title: 'Huzur', year: '1949' });
 
@@ -258,7 +268,9 @@ it('lets a second page improve on the first, and never on the reader', () => {
 it('fills a form that can be saved, whatever the page holds', () => {
   const word = fc.oneof(
     fc.constantFrom(
-      ...'Çeviren: Yazar by ISBN © / , - 3. Baskı 1998 Yayınları Dizisi Ali KEMAL published as İ'.split(' '),
+      ...'Çeviren: Yazar by ISBN © / , - 3. Baskı 1998 Yayınları Dizisi Ali KEMAL published as İ'.split(
+        ' ',
+      ),
     ),
     fc.string({ unit: 'grapheme', maxLength: 6 }),
   );

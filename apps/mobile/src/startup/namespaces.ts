@@ -3,6 +3,7 @@ export * as bookForm from '@/entities/strings/bookForm';
 export * as counts from '@/entities/strings/counts';
 export * as cover from '@/entities/strings/cover';
 export * as feelings from '@/entities/strings/feelings';
+export * as imprint from '@/entities/strings/imprint';
 export * as labels from '@/entities/strings/labels';
 export * as languages from '@/entities/strings/languages';
 export * as merge from '@/entities/strings/merge';

@@ -17,10 +17,8 @@ export const untitledBook = (isbn: string): NewBook => ({
   isbn,
 });
 
-export const isPlaceholderTitle = (title: string): boolean => /^ISBN [\dX-]{10,17}$/.test(title);
-
 export const isUntitled = (book: Book): book is Book & { isbn: string } =>
-  book.isbn !== null && isPlaceholderTitle(book.title);
+  book.isbn !== null && /^ISBN [\dX-]{10,17}$/.test(book.title);
 
 type Details = Pick<Edition, 'authors' | 'publisher' | 'pageCount' | 'coverUrl'>;
 

@@ -1,6 +1,5 @@
 import { isEqual } from 'es-toolkit';
 import { bookFormValues, isEmptyValue, type BookFormValues } from '../books';
-import { isPlaceholderTitle } from '../catalogue';
 import { IMPRINT_FIELDS, SURE, type Finding, type Imprint, type ImprintField } from './findings';
 
 /** What pages have put into a form's inputs. */
@@ -10,24 +9,27 @@ export function asInputs(imprint: Imprint): Filled {
   return Object.fromEntries(
     IMPRINT_FIELDS.flatMap((field) => {
       const read = imprint[field];
-      return read ? [[field, { ...read, value: bookFormValues({ [field]: read.value })[field] }]] : [];
+      return read
+        ? [[field, { ...read, value: bookFormValues({ [field]: read.value })[field] }]]
+        : [];
     }),
   );
 }
 
 /** The fields that still hold what a page put there. */
-export const untouchedFields = (inputs: BookFormValues, filled: Filled): ImprintField[] =>
-  IMPRINT_FIELDS.filter((field) => isEqual(inputs[field], filled[field]?.value));
+export const untouchedFields = (
+  inputs: Partial<Record<ImprintField, unknown>>,
+  filled: Filled,
+): ImprintField[] => IMPRINT_FIELDS.filter((field) => isEqual(inputs[field], filled[field]?.value));
 
 /** What a page adds to a form. It may improve on an earlier page, but never replaces the reader's own. */
 export function inputsToFill(inputs: BookFormValues, earlier: Filled, imprint: Imprint): Filled {
   const offered = asInputs(imprint);
   const untouched = untouchedFields(inputs, earlier);
   for (const field of IMPRINT_FIELDS) {
-    const isFree = isEmptyValue(inputs[field]) || (field === 'title' && isPlaceholderTitle(inputs.title));
     const [before = SURE, now = 0] = [earlier[field]?.certainty, offered[field]?.certainty];
     const improves = untouched.includes(field) && (now > before || now === SURE);
-    if (!isFree && !improves) delete offered[field];
+    if (!isEmptyValue(inputs[field]) && !improves) delete offered[field];
   }
   return offered;
 }

@@ -38,7 +38,7 @@ export interface Finding<Value> {
 /** What one page says of its book. */
 export type Imprint = { [Field in ImprintField]?: Finding<ImprintValues[Field]> };
 
-const CLEARLY_READ = 0.8;
+export const CLEARLY_READ = 0.8;
 
 /** Nothing is sure that comes from a line which the engine itself doubted. */
 export function finding<Value>(

@@ -4,3 +4,4 @@ export * from './knownNames';
 export { imprintLines, type ImprintLine } from './lines';
 export * from './printedIsbn';
 export * from './readImprint';
+export * from './recognisePage';

@@ -48,7 +48,9 @@ function emptyLabels(lines: ImprintLine[]): number {
 
 /** A page's lines in order. Labels that stand in a column of their own are joined to their values. */
 export function imprintLines(found: readonly FoundLine[]): ImprintLine[] {
-  const { byColumn, across } = pageRows(found.filter(({ confidence = 1 }) => confidence >= LEGIBLE));
+  const { byColumn, across } = pageRows(
+    found.filter(({ confidence = 1 }) => confidence >= LEGIBLE),
+  );
   return (emptyLabels(byColumn) > emptyLabels(across) + 1 ? across : byColumn)
     .slice(0, MAX_LINES)
     .map((line) => ({ ...line, text: line.text.slice(0, MAX_LINE_LENGTH) }));
@@ -62,7 +64,9 @@ export function statementsOf(lines: readonly ImprintLine[]): Statement[] {
   const statements: Statement[] = [];
   for (const line of lines) {
     for (const part of line.text.split(BULLET)) {
-      const text = part.replace(/^[|:•·*_ ]+|[| ]+$/g, '').replace(/^(?:\(?[O@®€]\)?|\(\)) (?=.*\d{4})/, '© ');
+      const text = part
+        .replace(/^[|:•·*_ ]+|[| ]+$/g, '')
+        .replace(/^(?:\(?[O@®€]\)?|\(\)) (?=.*\d{4})/, '© ');
       const next = statementOf({ ...line, text });
       const last = statements.at(-1);
       const awaitsValue = last?.label && (!last.text || OPEN_LIST.test(last.folded));
@@ -80,6 +84,9 @@ export function withNext(statements: readonly Statement[], statement: Statement)
   const next = statements[statements.indexOf(statement) + 1];
   if (!next || next.label) return statement;
   const joint = /\b(?:by|as|title|in|of|the|and)[: ]*$/.test(statement.folded) ? ' ' : ', ';
-  const [text, folded] = [statement.text + joint + next.text, statement.folded + joint + next.folded];
+  const [text, folded] = [
+    statement.text + joint + next.text,
+    statement.folded + joint + next.folded,
+  ];
   return { ...statement, text, folded };
 }

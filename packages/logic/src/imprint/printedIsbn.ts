@@ -1,12 +1,22 @@
 import { partition, uniq } from 'es-toolkit';
 import { formatIsbn, readIsbn } from '../isbn';
 
-const LABEL = /(?:[Iİıil1|][. ]{0,2}[S5Ş][. ]{0,2}[B8]|S[. ]?B)[. ]{0,2}[NM](?:[ -]?1[03](?=[ :]))?|isbn/gi;
-const LOOKALIKES: Record<string, string> = { O: '0', o: '0', I: '1', l: '1', S: '5', B: '8', x: 'X' };
+const LABEL =
+  /(?:[Iİıil1|][. ]{0,2}[S5Ş][. ]{0,2}[B8]|S[. ]?B)[. ]{0,2}[NM](?:[ -]?1[03](?=[ :]))?|isbn/gi;
+const LOOKALIKES: Record<string, string> = {
+  O: '0',
+  o: '0',
+  I: '1',
+  l: '1',
+  S: '5',
+  B: '8',
+  x: 'X',
+};
 const LOOKALIKE_IN_NUMBER = /[\d-][OoIlSBx]+(?!\p{L})/gu;
 /** The guard bars among a barcode's digits are read as quotation marks and strokes. */
 const NUMBER = /\d(?:[\s.\-‐-―−~=_'"’”|]{0,3}[\dX]){9,}/g;
-const OTHER_FORM = /e-? ?(book|kitap)|\be-?$|ebk|epub|pdf|ele[ck]troni[ck]|online|di[gj]ital|\b(set|tk|tak[ıi]m)\b/i;
+const OTHER_FORM =
+  /e-? ?(book|kitap)|\be-?$|ebk|epub|pdf|ele[ck]troni[ck]|online|di[gj]ital|\b(set|tk|tak[ıi]m)\b/i;
 
 function withDigitsRestored(text: string): string {
   const restored = text.replace(LOOKALIKE_IN_NUMBER, (run) =>

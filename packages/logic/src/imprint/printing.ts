@@ -29,14 +29,20 @@ export function yearsIn(text: string): number[] {
 /** "4. Baskı" in a line that names it. Of several, the last. */
 export function printingIn({ text, folded }: Statement): string | undefined {
   const match = [...folded.matchAll(NUMBERED_PRINTING)].at(-1);
-  return match && text.slice(match.index, match.index + match[0].length).replace(/^(\d+) ?[.,] ?/, '$1. ');
+  return (
+    match &&
+    text.slice(match.index, match.index + match[0].length).replace(/^(\d+) ?[.,] ?/, '$1. ')
+  );
 }
 
 const isOnlyDate = ({ folded }: Statement): boolean =>
   !/[a-z]{2}/.test(folded.replace(DATE_WORDS, '').replace(/\bm[mdclxvi]+\b/, ''));
 
 /** The year and edition of the copy in hand: the latest of the printings that the page lists. */
-export function readPrinting(page: Statement[], thisYear: number): Pick<Imprint, 'year' | 'edition'> {
+export function readPrinting(
+  page: Statement[],
+  thisYear: number,
+): Pick<Imprint, 'year' | 'edition'> {
   const statements = page.filter(
     ({ text, folded, label }) =>
       (!label || label === 'printer' || label === 'publisher') &&
@@ -46,7 +52,10 @@ export function readPrinting(page: Statement[], thisYear: number): Pick<Imprint,
   const yearOf = (statement: Statement | undefined): number =>
     Math.max(0, ...yearsIn(statement?.text ?? '').filter((year) => year <= thisYear + 1));
   const latest = (fits: (statement: Statement) => boolean): Statement | undefined =>
-    maxBy(statements.filter((statement) => yearOf(statement) && fits(statement)), yearOf);
+    maxBy(
+      statements.filter((statement) => yearOf(statement) && fits(statement)),
+      yearOf,
+    );
 
   const printed = latest(
     (statement) =>

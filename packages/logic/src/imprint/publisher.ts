@@ -19,10 +19,13 @@ import {
 import { trimmed } from './wording';
 
 const UP_TO_HOUSE = new RegExp(`^(.*?[ -](?:${TURKISH_HOUSE}|${ENGLISH_HOUSE}))(?![a-z])`);
-const SHORT_HOUSE = new RegExp(`^(?:© ?)?((?:\\S+ ){1,3}(?:${HOUSE_ENDING}))(?:[^a-z]*|,? inc\\.?)$`);
+const SHORT_HOUSE = new RegExp(
+  `^(?:© ?)?((?:\\S+ ){1,3}(?:${HOUSE_ENDING}))(?:[^a-z]*|,? inc\\.?)$`,
+);
 const PUBLISHED_BY = /published\b.{0,60}?\bby:? (?:the )?([^,;(]+)/;
 const PUBLISHED_IN = /published in ([a-z ]+ (?:books|classics))/;
-const CAPITALISED_END = /(?:^| )((?:\p{Lu}[\p{L}'’.-]*(?: (?:&|ve|and|of))? )*\p{Lu}[\p{L}'’.-]*)$/u;
+const CAPITALISED_END =
+  /(?:^| )((?:\p{Lu}[\p{L}'’.-]*(?: (?:&|ve|and|of))? )*\p{Lu}[\p{L}'’.-]*)$/u;
 const CAPITALISED_START = /^\p{Lu}[\p{L}'’.-]*(?:(?: (?:&|and|of))? \p{Lu}[\p{L}'’.-]*)*/u;
 const LEGAL_FORM = / (?:Inc|Ltd|Limited|LLC|plc)\b.*/i;
 const NUMBER = String.raw`[ :/|–—#,-]*(?:no[.: ]*)?(\d{1,4})`;
@@ -31,12 +34,17 @@ const NUMBER = String.raw`[ :/|–—#,-]*(?:no[.: ]*)?(\d{1,4})`;
 export function houseIn(statement: Statement): string | undefined {
   const words = capture(statement, UP_TO_HOUSE) ?? capture(statement, SHORT_HOUSE);
   const name = words?.replace(/.*(?:©|copyright|hakları)/i, '').match(CAPITALISED_END)?.[1];
-  return name && /[ -]/.test(name) && !/bakanligi yayincilik/.test(foldInPlace(name)) ? name : undefined;
+  return name && /[ -]/.test(name) && !/bakanligi yayincilik/.test(foldInPlace(name))
+    ? name
+    : undefined;
 }
 
 function namedAsPublisher(sentence: Statement): string | undefined {
   const words = capture(sentence, PUBLISHED_IN) ?? capture(sentence, PUBLISHED_BY);
-  return words?.match(CAPITALISED_START)?.[0].replace(LEGAL_FORM, '').replace(/(\p{L}{3})\. .*/u, '$1');
+  return words
+    ?.match(CAPITALISED_START)?.[0]
+    .replace(LEGAL_FORM, '')
+    .replace(/(\p{L}{3})\. .*/u, '$1');
 }
 
 /** How strongly a line's wording says "publisher". From `ownLine` on, the name is not doubted. */
@@ -48,15 +56,20 @@ function candidateIn(
   known: KnownNames,
 ): [name: string, rank: number] | undefined {
   const { text, folded, label } = statement;
-  if (label === 'publisher') return [houseIn(statement) ?? text, houseIn(statement) ? RANK.labelled : RANK.inPassing];
+  if (label === 'publisher')
+    return [houseIn(statement) ?? text, houseIn(statement) ? RANK.labelled : RANK.inPassing];
   if (label || ORIGINAL_EDITION.test(folded)) return undefined;
-  const stated = /published/.test(folded) && namedAsPublisher(/\bby\b/.test(folded) ? withNext(page, statement) : statement);
+  const stated =
+    /published/.test(folded) &&
+    namedAsPublisher(/\bby\b/.test(folded) ? withNext(page, statement) : statement);
   if (stated) return [stated, /\bthis\b/.test(folded) ? RANK.thisEdition : RANK.stated];
   if (PRINTER.test(folded)) return undefined;
   const house = houseIn(statement) ?? (knownSpelling(known, 'publisher', text) && text);
   // "X Yayıncılık A.Ş." is the company, whose imprint often has another name.
-  if (house) return [house, text.startsWith(house) && !COMPANY.test(folded) ? RANK.ownLine : RANK.inPassing];
-  const company = LEGAL_FORM.test(text) && trimmed(text.replace(LEGAL_FORM, '')).match(CAPITALISED_END)?.[1];
+  if (house)
+    return [house, text.startsWith(house) && !COMPANY.test(folded) ? RANK.ownLine : RANK.inPassing];
+  const company =
+    LEGAL_FORM.test(text) && trimmed(text.replace(LEGAL_FORM, '')).match(CAPITALISED_END)?.[1];
   return company ? [company, RANK.company] : undefined;
 }
 
@@ -83,13 +96,17 @@ export function seriesIn(text: string): SeriesEntry[] {
 /** The line that names the series. Turkish houses put it after their own running number. */
 export function seriesStatement(page: Statement[]): Statement | undefined {
   const mayBeSeries = ({ label, text, folded }: Statement): boolean =>
-    !label && /^\p{Lu}/u.test(text) && ![ADDRESS, LEGAL, PRINTING, /isbn/].some((words) => words.test(folded));
+    !label &&
+    /^\p{Lu}/u.test(text) &&
+    ![ADDRESS, LEGAL, PRINTING, /isbn/].some((words) => words.test(folded));
   return (
     page.find(({ label }) => label === 'series') ??
     page.find((each) => mayBeSeries(each) && NAMED_SERIES.test(each.folded)) ??
     page.find(
       (each, at) =>
-        mayBeSeries(each) && NUMBER_AT_END.test(each.text) && AFTER_HOUSE.test(page[at - 1]?.folded ?? ''),
+        mayBeSeries(each) &&
+        NUMBER_AT_END.test(each.text) &&
+        AFTER_HOUSE.test(page[at - 1]?.folded ?? ''),
     )
   );
 }

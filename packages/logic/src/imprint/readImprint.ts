@@ -11,7 +11,14 @@ import {
   type ImprintValues,
 } from './findings';
 import { knownSpelling, type KnownNames } from './knownNames';
-import { capture, statementOf, statementsOf, withNext, type ImprintLine, type Statement } from './lines';
+import {
+  capture,
+  statementOf,
+  statementsOf,
+  withNext,
+  type ImprintLine,
+  type Statement,
+} from './lines';
 import { printedIsbns } from './printedIsbn';
 import { printingIn, readPrinting, yearsIn } from './printing';
 import { houseIn, readPublisher, readSeries, seriesIn } from './publisher';
@@ -28,7 +35,8 @@ function readTranslators(page: Statement[]): Imprint['translators'] {
   if (labelled) return finding(peopleIn(labelled.text), SURE, labelled);
   for (const statement of page) {
     const names = capture(statement, TRANSLATED_BY) ?? capture(statement, TRANSLATION_RIGHTS);
-    if (names && nameLikeness(names) && !houseIn(statement)) return finding(peopleIn(names), LIKELY, statement);
+    if (names && nameLikeness(names) && !houseIn(statement))
+      return finding(peopleIn(names), LIKELY, statement);
   }
   return undefined;
 }
@@ -52,18 +60,25 @@ function isTurkish(lines: readonly ImprintLine[]): boolean {
 function respelled(found: Imprint, lines: readonly ImprintLine[], known: KnownNames): Imprint {
   const onTurkishPage = isTurkish(lines);
 
-  function respell(field: ImprintField, read: Finding<ImprintValues[ImprintField]>): Finding<unknown> {
+  function respell(
+    field: ImprintField,
+    read: Finding<ImprintValues[ImprintField]>,
+  ): Finding<unknown> {
     let { certainty } = read;
     const mayBeTurkish = onTurkishPage && field !== 'originalTitle';
     function spell(text: string): string {
       const own = isPageField(field) ? knownSpelling(known, field, text) : undefined;
-      const isUnsure = own ? !own.isExact : mayBeTurkish && field !== 'edition' && hasAmbiguousI(text);
+      const isUnsure = own
+        ? !own.isExact
+        : mayBeTurkish && field !== 'edition' && hasAmbiguousI(text);
       if (isUnsure) certainty = Math.min(certainty, LIKELY);
       return own?.name ?? inTitleCase(text, mayBeTurkish);
     }
     if (typeof read.value === 'number') return read;
     const value = Array.isArray(read.value)
-      ? read.value.map((item) => (typeof item === 'string' ? spell(item) : { ...item, name: spell(item.name) }))
+      ? read.value.map((item) =>
+          typeof item === 'string' ? spell(item) : { ...item, name: spell(item.name) },
+        )
       : spell(read.value);
     return { value, certainty };
   }
@@ -77,7 +92,11 @@ function respelled(found: Imprint, lines: readonly ImprintLine[], known: KnownNa
 }
 
 /** What a title page or an imprint page, in Turkish or English, says of its book. */
-export function readImprint(lines: readonly ImprintLine[], thisYear: number, known: KnownNames = {}): Imprint {
+export function readImprint(
+  lines: readonly ImprintLine[],
+  thisYear: number,
+  known: KnownNames = {},
+): Imprint {
   const page = statementsOf(lines);
   const [isbn, another] = printedIsbns(lines.map(({ text }) => text));
   const found: Imprint = {
@@ -92,7 +111,9 @@ export function readImprint(lines: readonly ImprintLine[], thisYear: number, kno
   return respelled(found, lines, known);
 }
 
-const LINE_READERS: { [Field in ImprintField]: (line: Statement) => ImprintValues[Field] | undefined } = {
+const LINE_READERS: {
+  [Field in ImprintField]: (line: Statement) => ImprintValues[Field] | undefined;
+} = {
   title: ({ text }) => trimmed(text.replace(/ \/ .*/, '')),
   originalTitle: ({ text }) => trimmed(text),
   authors: ({ text }) => peopleIn(text.replace(/.* \/ |copyright|.*\bby /gi, '')),

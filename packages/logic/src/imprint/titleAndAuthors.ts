@@ -9,7 +9,8 @@ import { nameLikeness, peopleIn, trimmed } from './wording';
 
 type Heading = Pick<Imprint, 'title' | 'authors'>;
 
-const GENRE = /^(?:a novel|a memoir|stories|poems|roman|oyku(?:ler)?|hikaye(?:ler)?|siir|deneme|ani|oyun|inceleme)$/;
+const GENRE =
+  /^(?:a novel|a memoir|stories|poems|roman|oyku(?:ler)?|hikaye(?:ler)?|siir|deneme|ani|oyun|inceleme)$/;
 const PLACE_OR_DATE = new RegExp(`^(?:${CITY}|${MONTH}|and|m[mdclxvi]{3,}|[^a-z])+$`);
 const NO_HEADING = [ADDRESS, LEGAL, COPYRIGHT, COMPANY, PRINTER, PRINTING, GENRE, PLACE_OR_DATE];
 const MAX_HEADING_WORDS = 12;
@@ -23,7 +24,8 @@ const KNOWN = 3;
 
 const MORAL_RIGHT = /(?:rights? of (.+?),? to be\b)/;
 const ASSERTION = /^(.+?) (?:has asserted|asserts) /;
-const RIGHTS_HOLDER = /^(?:text |[a-z]+ edition )?(?:©|\(c\)|copyright)(?:copyright|\(c\)|by |[^a-z])*([^\d]+?)(?:[ ,.]*(?:\d|all rights|tum haklari).*)?$/;
+const RIGHTS_HOLDER =
+  /^(?:text |[a-z]+ edition )?(?:©|\(c\)|copyright)(?:copyright|\(c\)|by |[^a-z])*([^\d]+?)(?:[ ,.]*(?:\d|all rights|tum haklari).*)?$/;
 
 const isCompany = (statement: Statement): boolean =>
   COMPANY.test(statement.folded) || houseIn(statement) !== undefined;
@@ -32,7 +34,10 @@ const isCompany = (statement: Statement): boolean =>
 function creditedAuthors(page: Statement[]): Imprint['authors'] {
   for (const pattern of [MORAL_RIGHT, ASSERTION, RIGHTS_HOLDER]) {
     for (const statement of page) {
-      const names = capture(pattern === MORAL_RIGHT ? withNext(page, statement) : statement, pattern);
+      const names = capture(
+        pattern === MORAL_RIGHT ? withNext(page, statement) : statement,
+        pattern,
+      );
       if (!names || isCompany(statement) || nameLikeness(names) === 0) continue;
       return finding(peopleIn(names), pattern === RIGHTS_HOLDER ? LIKELY : SURE, statement);
     }
@@ -62,13 +67,25 @@ function largestBlock(lines: Statement[]): Statement[] {
   const adjoining = (side: Statement[]): Statement[] =>
     takeWhile(side, (line) => {
       const nearer = side[side.indexOf(line) - 1] ?? largest;
-      return line.height >= SAME_SIZE * largest.height && Math.abs(line.y - nearer.y) < 2.2 * largest.height;
+      return (
+        line.height >= SAME_SIZE * largest.height &&
+        Math.abs(line.y - nearer.y) < 2.2 * largest.height
+      );
     });
-  return [...adjoining(lines.slice(0, at).reverse()).reverse(), largest, ...adjoining(lines.slice(at + 1))];
+  return [
+    ...adjoining(lines.slice(0, at).reverse()).reverse(),
+    largest,
+    ...adjoining(lines.slice(at + 1)),
+  ];
 }
 
 /** Tells the title from the author among lines that have no label, by wording, size and place. */
-function unlabelled(page: Statement[], known: KnownNames, credited: string[], hasByline: boolean): Heading {
+function unlabelled(
+  page: Statement[],
+  known: KnownNames,
+  credited: string[],
+  hasByline: boolean,
+): Heading {
   const series = seriesStatement(page);
   const isTitlePage =
     page.length <= MAX_TITLE_PAGE_LINES &&
@@ -87,8 +104,10 @@ function unlabelled(page: Statement[], known: KnownNames, credited: string[], ha
 
   const creditedNames = credited.map(foldInPlace);
   const isKnown = (name: string): boolean =>
-    creditedNames.includes(foldInPlace(name)) || knownSpelling(known, 'authors', name) !== undefined;
-  const likeness = (text: string): number => (peopleIn(text).every(isKnown) && nameLikeness(text) ? KNOWN : nameLikeness(text));
+    creditedNames.includes(foldInPlace(name)) ||
+    knownSpelling(known, 'authors', name) !== undefined;
+  const likeness = (text: string): number =>
+    peopleIn(text).every(isKnown) && nameLikeness(text) ? KNOWN : nameLikeness(text);
 
   for (const line of isTitlePage ? [] : lines) {
     const [, title, name = ''] = /^(.+), ([^,]+)$/.exec(line.text) ?? [];
@@ -111,12 +130,16 @@ function unlabelled(page: Statement[], known: KnownNames, credited: string[], ha
   const block = isTitlePage ? largestBlock(others) : others.slice(0, 1);
   const [first] = block;
   if (!first) return { authors };
-  const isDisplayed = first.height >= DISPLAY_SIZE * (isTitlePage ? Math.min(...sizes) : median(sizes));
+  const isDisplayed =
+    first.height >= DISPLAY_SIZE * (isTitlePage ? Math.min(...sizes) : median(sizes));
   const isBesideAuthor = byline && Math.abs(page.indexOf(byline) - page.indexOf(first)) === 1;
   if (!isTitlePage && !isDisplayed && !isBesideAuthor && first !== page[0]) return { authors };
   const hasAuthor = hasByline || (byline && score(byline) > 1);
   const certainty = isDisplayed && hasAuthor ? SURE : isDisplayed || hasAuthor ? LIKELY : GUESS;
-  return { authors, title: finding(trimmed(block.map(({ text }) => text).join(' ')), certainty, first) };
+  return {
+    authors,
+    title: finding(trimmed(block.map(({ text }) => text).join(' ')), certainty, first),
+  };
 }
 
 export function readTitleAndAuthors(page: Statement[], known: KnownNames): Heading {

@@ -42,21 +42,26 @@ export const LABELS = {
 };
 export type Label = keyof typeof LABELS;
 
-export const PRINTER = /matbaa|basimevi|\bofset|mucellit|ciltevi|\b(printed|typeset|printers?)\b|^set in/;
+export const PRINTER =
+  /matbaa|basimevi|\bofset|mucellit|ciltevi|\b(printed|typeset|printers?)\b|^set in/;
 export const ADDRESS =
   /\b(cad|sok|mah|sk|cd|apt)\b\.?|caddesi|mahallesi|\bno ?[:.] ?\d|\b(tel|telefon|faks|fax)\b|www\.|https?:|\w@\w|\.com\b|sertifika|\d.* (street|road|avenue|lane|square|strand|broadway)\b/;
 export const LEGAL =
   /haklari|hakki sakli|izni|izin|cogalt|alinti|\brights?\b|permission|reproduc|transmit|catalog|library of congress|british library|trademark|\bact,? \d{4}/;
 export const COPYRIGHT = /©|\(c\)|copyright/;
-export const ORIGINAL_EDITION = /originally|original(?: [a-z-]+){0,2} edition|ozgun|ori?jinal|published (?:in [a-z0-9 ]+ )?(?:as|under the title)\b/;
+export const ORIGINAL_EDITION =
+  /originally|original(?: [a-z-]+){0,2} edition|ozgun|ori?jinal|published (?:in [a-z0-9 ]+ )?(?:as|under the title)\b/;
 
-export const TURKISH_HOUSE = 'yayinlari|yayinevi|yayincilik|yayin grubu|yayini|kitabevi|nesriyat|kitapcilik';
+export const TURKISH_HOUSE =
+  'yayinlari|yayinevi|yayincilik|yayin grubu|yayini|kitabevi|nesriyat|kitapcilik';
 export const ENGLISH_HOUSE =
   'press|books|publishing(?: group| company| house)?|publishers|publications|verlag|(?:&|and) (?:sons|company|co\\b)';
 /** These name a publisher only at the end of a short line. */
 export const HOUSE_ENDING = 'kitap|kitaplari|yayin|classics|media|editions';
-export const COMPANY = /\b(inc|ltd|limited|llc|gmbh|sti|corporation|ajans|agency|estate|trust|vakfi|university|universitesi)\b|\ba\. ?s\b/;
-export const SERIES_WORD = 'dizisi|serisi|kitapligi|klasikleri?|butun (?:eserleri|yapitlari)|series';
+export const COMPANY =
+  /\b(inc|ltd|limited|llc|gmbh|sti|corporation|ajans|agency|estate|trust|vakfi|university|universitesi)\b|\ba\. ?s\b/;
+export const SERIES_WORD =
+  'dizisi|serisi|kitapligi|klasikleri?|butun (?:eserleri|yapitlari)|series';
 
 export const MONTH =
   'ocak|subat|mart|nisan|mayis|haziran|temmuz|agustos|eylul|ekim|kasim|aralik|january|february|march|april|may|june|july|august|september|october|november|december';
@@ -75,7 +80,8 @@ export const NUMBERED_PRINTING = new RegExp(
   )}\\b`,
   'g',
 );
-export const PRINTING = /\b(baski|basim)\b|yayi[mn] (tarihi|yili)|published|reprint|reissue|edition|printing|impression/;
+export const PRINTING =
+  /\b(baski|basim)\b|yayi[mn] (tarihi|yili)|published|reprint|reissue|edition|printing|impression/;
 
 /** Words that a title may hold, and a person's name does not. */
 export const TITLE_WORD =

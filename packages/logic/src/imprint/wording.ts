@@ -2,7 +2,8 @@ import { foldInPlace } from './lines';
 import { GIVEN_NAMES, TITLE_WORD } from './vocabulary';
 
 const TURKISH_LETTER = /[çğıİöşüÇĞÖŞÜ]/;
-const SMALL_WORD = /^(ve|ile|veya|ya|da|de|a|an|and|the|of|in|on|to|for|at|or|von|van|la|le|du|et)$/;
+const SMALL_WORD =
+  /^(ve|ile|veya|ya|da|de|a|an|and|the|of|in|on|to|for|at|or|von|van|la|le|du|et)$/;
 const KEEPS_CAPITALS = /^(?:[IVX]+|[^AEIİOÖUÜYÂÎÛÉ]+|YKY)$/;
 /** Without its own letters, a Turkish word has ı only beside a and other ı, and no two vowels meet. */
 const FITS_DOTLESS_I = /^(?:[^AEIOUQWX]?[AI](?![AI])[^AEIOUQWX]{0,2})+$/;
@@ -12,13 +13,16 @@ export const trimmed = (text: string): string =>
 
 /** Engines read small capitals as a mixture, so a few small letters do not count. */
 export function isInCapitals(text: string): boolean {
-  const count = (letters: RegExp): number => text.replace(/\p{L}\./gu, '').match(letters)?.length ?? 0;
+  const count = (letters: RegExp): number =>
+    text.replace(/\p{L}\./gu, '').match(letters)?.length ?? 0;
   return count(/\p{Lu}/gu) > 2 * count(/\p{Ll}/gu);
 }
 
 /** Whether the text itself fails to tell if its capital I is a Turkish ı. */
 export const hasAmbiguousI = (text: string): boolean =>
-  isInCapitals(text) && text.replace(/YAYIN\p{L}*/u, '').includes('I') && !TURKISH_LETTER.test(text);
+  isInCapitals(text) &&
+  text.replace(/YAYIN\p{L}*/u, '').includes('I') &&
+  !TURKISH_LETTER.test(text);
 
 /** Text printed in capitals, as a title or name is written. Other text stays as it is. */
 export function inTitleCase(text: string, onTurkishPage: boolean): string {

@@ -103,7 +103,9 @@ function levelPage(found: readonly FoundLine[]): { lines: DeskewedLine[]; height
 }
 
 /** A page's lines read column by column, and read straight across as a table's are. */
-export function pageRows(found: readonly FoundLine[]): Record<'byColumn' | 'across', DeskewedLine[]> {
+export function pageRows(
+  found: readonly FoundLine[],
+): Record<'byColumn' | 'across', DeskewedLine[]> {
   const { lines, height } = levelPage(found);
   return {
     byColumn: columnsOf(lines, height).flatMap((column) => rowsOf(column, height)),

@@ -1,10 +1,12 @@
 import { bookFormValues, type BookDetails } from '@rafta/logic/books';
+import { isbnsOn, type ImprintLine } from '@rafta/logic/imprint';
 import type { NewBook } from '@rafta/logic/shelving';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useStore } from 'zustand';
 import { useNavigation } from '@/lib/navigation';
 import { useBookForm, type BookForm } from '@/entities/book/form/useBookForm';
+import { useFormFiller, type FormFiller } from '@/entities/book/imprint/useFormFiller';
 import type { CoverChoice } from '@/entities/cover/saveCover';
 import { useDiscardGuard } from '@/components/sheets/useDiscardGuard';
 import type { Destination } from '@/entities/shelf/DestinationRow';
@@ -34,11 +36,16 @@ interface Choices {
   unknownIsbn?: string;
   /** The form was filled from the volume before. */
   continuesSet?: boolean;
+  /** Counts up, so that a photo still being read for one book never fills the next. */
+  booksEntered: number;
+  /** The page that the scanner last read. It fills the form if no catalogue knows its ISBN. */
+  scannedPage?: ImprintLine[];
 }
 
 /** What the three tabs share, and what outlives a change of tab. */
 export interface AddFlow extends Choices {
   form: BookForm;
+  filler: FormFiller;
   needsPro: boolean;
   run: ScanRun;
   scans: Scan[];
@@ -57,12 +64,14 @@ export function useAddFlow(params: AddOptions | undefined): AddFlow {
   const navigation = useNavigation();
   const needsPro = useNeedsPro();
   const form = useBookForm(bookFormValues());
+  const filler = useFormFiller(form);
   const [choices, setChoices] = useState<Choices>({
     tab: ADD_TABS.find((tab) => tab === params?.tab) ?? 'search',
     destination: params?.shelfId,
     query: params?.query ?? '',
     keepScanning: false,
     cover: undefined,
+    booksEntered: 0,
   });
   const [run] = useState(createScanRun);
   const { scans } = useStore(run);
@@ -78,6 +87,7 @@ export function useAddFlow(params: AddOptions | undefined): AddFlow {
   return {
     ...choices,
     form,
+    filler,
     needsPro,
     run,
     scans,
@@ -95,11 +105,17 @@ export function useAddFlow(params: AddOptions | undefined): AddFlow {
       if (choices.destination === undefined) showPlacement(bookId);
     },
     enterByHand(known) {
+      const isAnotherBook = known.isbn && ![known.isbn, ''].includes(form.getValues('isbn'));
+      if (isAnotherBook) filler.clear();
       if (!isDirty) form.reset(bookFormValues(known));
       else if (known.isbn) form.setValue('isbn', known.isbn);
       set({ tab: 'manual', unknownIsbn: known.isbn, continuesSet: false });
+      const page = choices.scannedPage ?? [];
+      if (isbnsOn(page).includes(known.isbn ?? '')) void filler.fillFrom(page);
     },
     startNext(volume) {
+      filler.clear();
+      set({ booksEntered: choices.booksEntered + 1 });
       set({ cover: undefined, unknownIsbn: undefined, continuesSet: volume !== null });
       form.setFocus('title');
       // The next book on a shelf is usually in the same language.

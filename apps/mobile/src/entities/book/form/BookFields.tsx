@@ -5,15 +5,18 @@ import {
   isAtHand,
   isTypedField,
   type BookFieldName,
+  type BookFormValues,
   type FieldGroup,
   type FieldLine,
 } from '@rafta/logic/books';
+import { isEqual } from 'es-toolkit';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { Controller, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { makeStyles } from '@/theme';
 import { BookFieldEditor } from './BookFieldEditor';
 import type { TextInputOptions } from './BookTextField';
+import { DoubtMark } from './DoubtMark';
 import { DoubtNotice } from './DoubtNotice';
 import { FoldedGroup } from './FoldedGroup';
 import { IsbnNotices } from './IsbnNotices';
@@ -36,6 +39,8 @@ interface FormProps {
   form: BookForm;
   /** The book being edited; a new one has none. */
   bookId?: string;
+  /** Values that were read from a photo with doubt. A field is marked while it holds one. */
+  doubtful?: Partial<BookFormValues>;
 }
 
 export function BookFields({ cover, ...shared }: FormProps & { cover: ReactNode }): ReactElement {
@@ -46,7 +51,13 @@ export function BookFields({ cover, ...shared }: FormProps & { cover: ReactNode 
       {cover}
       <View>
         {GROUPS.map(({ group, lines, names }) => (
-          <FoldedGroup key={group} form={shared.form} group={group} names={names}>
+          <FoldedGroup
+            key={group}
+            form={shared.form}
+            group={group}
+            names={names}
+            hasDoubt={names.some((name) => shared.doubtful?.[name])}
+          >
             <Lines {...shared} lines={lines} />
           </FoldedGroup>
         ))}
@@ -65,7 +76,12 @@ export function CopyFields(props: FormProps): ReactElement {
   );
 }
 
-function Lines({ form, bookId, lines: all }: FormProps & { lines: FieldLine[] }): ReactNode {
+function Lines({
+  form,
+  bookId,
+  doubtful,
+  lines: all,
+}: FormProps & { lines: FieldLine[] }): ReactNode {
   const styles = useStyles();
   const { defaultValues } = useFormState(form);
   const ownership = useWatch({ control: form.control, name: 'ownership' });
@@ -91,15 +107,18 @@ function Lines({ form, bookId, lines: all }: FormProps & { lines: FieldLine[] })
         control={form.control}
         name={name}
         render={({ field, fieldState }) => (
-          <BookFieldEditor
-            ref={field.ref}
-            name={name}
-            value={field.value}
-            onChange={field.onChange}
-            errorCode={fieldState.error?.message}
-            autoFocus={name === 'title' && !defaultValues?.title}
-            {...returnKeyOf(name)}
-          />
+          <>
+            <BookFieldEditor
+              ref={field.ref}
+              name={name}
+              value={field.value}
+              onChange={field.onChange}
+              errorCode={fieldState.error?.message}
+              autoFocus={name === 'title' && !defaultValues?.title}
+              {...returnKeyOf(name)}
+            />
+            {doubtful && name in doubtful && isEqual(field.value, doubtful[name]) && <DoubtMark />}
+          </>
         )}
       />
     </View>

@@ -21,11 +21,13 @@ interface Props {
   form: BookForm;
   group: FieldGroup;
   names: readonly BookFieldName[];
+  /** It opens when this becomes true, and can be closed again. */
+  hasDoubt: boolean;
   children: ReactNode;
 }
 
 /** A part of the form that shows only a summary until it is opened, or holds an error. */
-export function FoldedGroup({ form, group, names, children }: Props): ReactElement {
+export function FoldedGroup({ form, group, names, hasDoubt, children }: Props): ReactElement {
   const { t } = useTranslation('bookForm');
   const { size } = useTheme();
   const styles = useStyles();
@@ -33,6 +35,11 @@ export function FoldedGroup({ form, group, names, children }: Props): ReactEleme
   const { errors } = useFormState(form);
   const inputs = useWatch({ control: form.control, name: names });
   const [isOpen, setIsOpen] = useState(false);
+  const [hadDoubt, setHadDoubt] = useState(false);
+  if (hasDoubt !== hadDoubt) {
+    setHadDoubt(hasDoubt);
+    if (hasDoubt) setIsOpen(true);
+  }
   if (!isOpen && names.some((name) => errors[name])) setIsOpen(true);
 
   const summary = names

@@ -1,4 +1,5 @@
 import { isUntitled } from '@rafta/logic/catalogue';
+import type { ImprintLine } from '@rafta/logic/imprint';
 import { normalIsbn } from '@rafta/logic/isbn';
 import type { Book } from '@rafta/types';
 import { difference } from 'es-toolkit';
@@ -35,7 +36,7 @@ const untitledIds = (): string[] =>
 export function ScanTab({ flow }: { flow: AddFlow }): ReactElement {
   const { t } = useTranslation('scan');
   const { space } = useTheme();
-  const { keepScanning, run, scans } = flow;
+  const { keepScanning, run, scans, scannedPage = [] } = flow;
   const scannedIds = scans.map(({ bookId }) => bookId);
   const library = useLibrary();
   const shelve = useShelfScan(flow);
@@ -64,6 +65,17 @@ export function ScanTab({ flow }: { flow: AddFlow }): ReactElement {
     for (const isbn of isbns) await shelve(isbn);
   }
 
+  function keepPage(lines: ImprintLine[]): void {
+    // The last book's result would pass for this one's.
+    setLast((code) => (code ? undefined : code));
+    flow.set({ scannedPage: lines });
+  }
+
+  function fillForm(): Promise<number> {
+    flow.enterByHand({});
+    return flow.filler.fillFrom(scannedPage);
+  }
+
   function switchMode(on: boolean): void {
     setLast(undefined);
     flow.set({ keepScanning: on });
@@ -74,6 +86,10 @@ export function ScanTab({ flow }: { flow: AddFlow }): ReactElement {
       <Scanner
         mode={keepScanning ? 'shelf' : 'single'}
         onCodes={receive}
+        onPage={keepPage}
+        withoutIsbn={
+          scannedPage.length > 1 ? { label: t('fillForm'), onPress: fillForm } : undefined
+        }
         onDestination={flow.chooseDestination}
       />
       {last === null && <NotAnIsbn flow={flow} />}

@@ -1,13 +1,17 @@
 import { createBarcodeDebouncer } from '@rafta/logic/catalogue';
+import { isbnsOn, type ImprintLine } from '@rafta/logic/imprint';
 import { normalIsbn, readIsbn } from '@rafta/logic/isbn';
 import Images from 'lucide-react-native/icons/images';
 import Keyboard from 'lucide-react-native/icons/keyboard';
+import ScanText from 'lucide-react-native/icons/scan-text';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Action } from '@/components/controls/Button';
+import { Notice } from '@/components/feedback/Notice';
 import { PromptSheet } from '@/components/sheets/PromptSheet';
 import { barcodesInPhoto } from '@/device/barcodes';
+import { usePageReader } from '@/entities/book/imprint/usePageReader';
 import { useLabelReader } from '@/entities/shelf/labelScan';
-import { showToast } from '@/state/toasts';
 import { usePhotoChooser } from '@/components/sheets/usePhotoChooser';
 import { Viewfinder } from './Viewfinder';
 
@@ -17,10 +21,20 @@ interface Props {
   onCodes: (codes: string[]) => unknown;
   /** Takes the shelf or box of a scanned label. Without it, the label is opened. */
   onDestination?: (shelfId: string) => void;
+  /** Hears of the text of each photo that had no book's barcode. */
+  onPage?: (lines: ImprintLine[]) => void;
+  /** Offered when that text holds no ISBN either. */
+  withoutIsbn?: Action;
 }
 
-/** Gives barcodes from the camera, from a photo or from the keyboard. */
-export function Scanner({ mode, onCodes, onDestination }: Props): ReactElement {
+/** Gives barcodes from the camera or a photo, and ISBNs that are printed or typed. */
+export function Scanner({
+  mode,
+  onCodes,
+  onDestination,
+  onPage,
+  withoutIsbn,
+}: Props): ReactElement {
   const { t } = useTranslation(['scan', 'bookForm', 'common']);
   const [sightings] = useState(() => ({
     single: createBarcodeDebouncer(),
@@ -34,12 +48,25 @@ export function Scanner({ mode, onCodes, onDestination }: Props): ReactElement {
   const receive = (codes: string[]): unknown =>
     (!codes.some(normalIsbn) && readLabel(codes)) || onCodes(codes);
 
-  const { pick } = usePhotoChooser({
-    title: t('photo'),
-    async onPhoto({ uri }) {
-      const codes = await barcodesInPhoto(uri).catch(() => null);
-      if (!codes) return showToast(t('noDecoder'), { tone: 'warning' });
-      return codes.length > 0 ? receive(codes) : showToast(t('noBarcode'), { tone: 'warning' });
+  const pageReader = usePageReader({
+    sought: 'isbn',
+    onLines(lines) {
+      const [isbn] = isbnsOn(lines);
+      onPage?.(lines);
+      if (isbn) onCodes([isbn]);
+      return isbn !== undefined;
+    },
+  });
+
+  const chooser = usePhotoChooser({
+    title: t('printed'),
+    async onPhoto(photo) {
+      pageReader.cancel();
+      const codes = await barcodesInPhoto(photo.uri).catch(() => []);
+      if (codes.length > 0) await receive(codes);
+      // A shop's sticker may hide the book's barcode, and leave its printed number in view.
+      if (codes.every((code) => /^\d+$/.test(code) && !normalIsbn(code)))
+        await pageReader.read(photo);
     },
   });
 
@@ -48,7 +75,9 @@ export function Scanner({ mode, onCodes, onDestination }: Props): ReactElement {
     const codes = sightings[mode](inView, Date.now()).filter(
       (code) => books.length === 0 || books.includes(code),
     );
-    if (codes.length > 0 && !typing) receive(codes);
+    if (codes.length === 0 || typing) return;
+    if (pageReader.advice) pageReader.cancel();
+    receive(codes);
   }
 
   /** Some books are printed with a wrong check digit, so the same number passes the second time. */
@@ -64,10 +93,16 @@ export function Scanner({ mode, onCodes, onDestination }: Props): ReactElement {
       <Viewfinder
         onFrame={onFrame}
         otherWays={[
-          { label: t('photo'), icon: Images, onPress: () => pick('gallery') },
+          { label: t('photo'), icon: Images, onPress: () => chooser.pick('gallery') },
+          { label: t('printed'), icon: ScanText, onPress: () => chooser.pick('camera') },
           { label: t('type'), icon: Keyboard, onPress: () => setTyping(true) },
         ]}
       />
+      {pageReader.progress}
+      {pageReader.advice ? (
+        <Notice tone="warning" message={pageReader.advice} action={withoutIsbn} />
+      ) : null}
+      {chooser.sheet}
       <PromptSheet
         visible={typing}
         onClose={() => setTyping(false)}
@@ -79,6 +114,7 @@ export function Scanner({ mode, onCodes, onDestination }: Props): ReactElement {
         validate={problemWith}
         onSubmit={(text) => {
           setTyping(false);
+          pageReader.cancel();
           return onCodes([text]);
         }}
       />

@@ -19,7 +19,7 @@ export const en = {
   partial: '{{names}} didn’t answer, so some editions may be missing.',
   byHand: 'Enter it by hand',
   unknownIsbn:
-    'This ISBN isn’t in your library, and no details came for it. A title is all it needs.',
+    'This ISBN isn’t in your library, and no details came for it. Photograph its copyright page, or just type a title.',
   add: 'Add {{title}}',
   addToLibrary: 'Add to my library',
   addCopy: 'Add another copy',
@@ -47,7 +47,8 @@ export const tr: typeof en = {
   unfinished: 'Arama tamamlanamadı',
   partial: '{{names}} yanıt vermedi; bazı baskılar eksik olabilir.',
   byHand: 'Kitabı elle gir',
-  unknownIsbn: 'Bu ISBN kütüphanende yok, bilgileri de bulunamadı. Kitabın adını yazman yeterli.',
+  unknownIsbn:
+    'Bu ISBN kütüphanende yok, bilgileri de bulunamadı. Künye sayfasını çek ya da yalnızca adını yaz.',
   add: 'Ekle: {{title}}',
   addToLibrary: 'Kütüphaneme ekle',
   addCopy: 'Bir nüsha daha ekle',

@@ -19,7 +19,8 @@ export const en = {
     'Rafta isn’t allowed to use the camera. Choose a photo of the barcode, or type its number.',
   noDecoder: 'The barcode reader didn’t start. Type the number, or close Rafta and open it again.',
   noCamera: 'The camera isn’t available. Choose a photo of the barcode, or type its number.',
-  noBarcode: 'No barcode could be read in that photo.',
+  printed: 'Photograph a printed ISBN',
+  fillForm: 'Fill in the form from this page',
   notIsbn: {
     title: 'That barcode is not an ISBN',
     message:
@@ -42,7 +43,7 @@ export const en = {
     looking: 'Looking it up…',
     offline: 'Its title will come when you’re online',
     delayed: 'Waiting for the catalogues to answer',
-    unknown: 'Not found. Tap to give it a title',
+    unknown: 'Not found. Tap to give it a title, or to photograph its title page',
   },
 };
 
@@ -64,7 +65,8 @@ export const tr: typeof en = {
   denied: 'Rafta’nın kamerayı kullanma izni yok. Barkodun fotoğrafını seç ya da numarasını yaz.',
   noDecoder: 'Barkod okuyucu başlatılamadı. Numarayı yaz ya da Rafta’yı kapatıp yeniden aç.',
   noCamera: 'Kamera kullanılamıyor. Barkodun fotoğrafını seç ya da numarasını yaz.',
-  noBarcode: 'Bu fotoğrafta barkod okunamadı.',
+  printed: 'Basılı ISBN’nin fotoğrafını çek',
+  fillForm: 'Formu bu sayfadan doldur',
   notIsbn: {
     title: 'Bu barkod bir ISBN değil',
     message:
@@ -87,6 +89,6 @@ export const tr: typeof en = {
     looking: 'Aranıyor…',
     offline: 'Adı, bağlantı gelince eklenecek',
     delayed: 'Katalogların yanıtı bekleniyor',
-    unknown: 'Bulunamadı. Adını yazmak için dokun',
+    unknown: 'Bulunamadı. Adını yazmak ya da künyesini çekmek için dokun',
   },
 };

@@ -16,6 +16,8 @@ import { prepareCoverUndo, saveCover, type CoverChoice } from '@/entities/cover/
 import { useDiscardGuard } from '@/components/sheets/useDiscardGuard';
 import { BookFields, CopyFields } from '@/entities/book/form/BookFields';
 import { useBookForm } from '@/entities/book/form/useBookForm';
+import { FillFromPage } from '@/entities/book/imprint/FillFromPage';
+import { useFormFiller } from '@/entities/book/imprint/useFormFiller';
 
 export function BookEditor({ book, only }: { book: Book; only?: 'copy' }): ReactElement {
   const { t } = useTranslation(['bookForm', 'common']);
@@ -24,6 +26,7 @@ export function BookEditor({ book, only }: { book: Book; only?: 'copy' }): React
     bookFormValues(isUntitled(book) && !only ? { ...book, title: '' } : book),
   );
   const form = useBookForm(opened);
+  const filler = useFormFiller(form);
   const { isDirty, isSubmitting } = useFormState(form);
   const [cover, setCover] = useState<CoverChoice>();
   const leave = useDiscardGuard(isDirty || cover !== undefined);
@@ -42,12 +45,14 @@ export function BookEditor({ book, only }: { book: Book; only?: 'copy' }): React
       }
       footer={<Button label={t('common:save')} loading={isSubmitting} onPress={submit} />}
     >
+      {!only && <FillFromPage filler={filler} />}
       {only ? (
         <CopyFields form={form} bookId={book.id} />
       ) : (
         <BookFields
           form={form}
           bookId={book.id}
+          doubtful={filler.doubtful}
           cover={<CoverField book={book} value={cover} onChange={setCover} />}
         />
       )}
