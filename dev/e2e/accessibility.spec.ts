@@ -46,6 +46,7 @@ const SCREENS: Record<string, [words: string | RegExp, ...sheets: RegExp[]]> = {
   unplaced: ['Momo'],
   gone: [/No longer here|Elden çıkanlar/],
   duplicates: [/Duplicates|Çift kayıtlar/],
+  'household/combine': [/Nothing to combine|Birleştirilecek bir şey yok/],
   overview: [/^(PUBLISHERS|YAYINEVLERİ)$/],
   names: ['Hainish Cycle'],
   'names/page': ['The Dispossessed'],

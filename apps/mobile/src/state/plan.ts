@@ -1,10 +1,17 @@
-import { entitlementAt, roomForBooks, trialDaysLeft, type Entitlement } from '@rafta/logic/plans';
+import {
+  entitlementAt,
+  isLockedBook,
+  lapseOf,
+  roomForBooks,
+  trialDaysLeft,
+  type Entitlement,
+} from '@rafta/logic/plans';
 import type { Library } from '@rafta/logic/sync';
 import { LIMITS } from '@rafta/types';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { onForeground } from '@/device/foreground';
-import { currentLibrary, useCount, useLibraryValue } from './records';
+import { currentLibrary, onRowUpdates, useLibraryValue } from './records';
 import { useSession } from './session';
 
 const RECHECK_MS = 30_000;
@@ -42,23 +49,42 @@ export function watchEntitlement(): () => void {
 }
 
 const NOTHING_LOCKED: IsLocked = () => false;
-let lastLocks = { open: [] as readonly string[], isLocked: NOTHING_LOCKED };
+let lastLocks = { facts: [] as readonly unknown[], isLocked: NOTHING_LOCKED };
 
-function locksIn(library: Library): IsLocked {
-  const open = library.firstBooks(LIMITS.freeBooks);
-  if (!shallow(open, lastLocks.open)) {
-    lastLocks = { open, isLocked: (bookId) => !open.includes(bookId) };
+let handovers = 0;
+// Subscribed first, so the count has risen before any screen reads it.
+onRowUpdates((updates) => {
+  for (const { entity, before, after } of updates) {
+    if (entity === 'book' && before && after && before.ownerId !== after.ownerId) handovers += 1;
+  }
+});
+
+/** Gives the same function for as long as its answers stay the same. */
+function locksIn(library: Library, isFree: boolean): IsLocked {
+  const now = Date.now();
+  const lapsed = library.rows('housemate').filter((housemate) => lapseOf(housemate, now) !== null);
+  if (!isFree && lapsed.length === 0) return NOTHING_LOCKED;
+  const open = isFree ? library.firstBooks(LIMITS.freeBooks) : [];
+  const facts = [library, isFree, handovers, ...lapsed, ...open];
+  if (!shallow(facts, lastLocks.facts)) {
+    const isLocked: IsLocked = (id) =>
+      isLockedBook(library, library.row('book', id) ?? { id, ownerId: null }, { isFree, now });
+    lastLocks = { facts, isLocked };
   }
   return lastLocks.isLocked;
 }
 
 export const currentLocks = (): IsLocked =>
-  currentEntitlement().plan === 'free' ? locksIn(currentLibrary()) : NOTHING_LOCKED;
+  locksIn(currentLibrary(), currentEntitlement().plan === 'free');
 
+/** A book is open or locked by its owner's plan. */
 export function useIsLocked(): IsLocked {
   const isFree = useEntitlement(({ plan }) => plan === 'free');
-  return useLibraryValue((library) => (isFree ? locksIn(library) : NOTHING_LOCKED));
+  return useLibraryValue((library) => locksIn(library, isFree));
 }
 
+/** Housemates' books count toward their own plans. */
+export const useOwnBookCount = (): number => useLibraryValue((library) => library.ownBookCount());
+
 /** How many more books may be added. */
-export const useBookRoom = (): number => roomForBooks(useEntitlement().plan, useCount('book'));
+export const useBookRoom = (): number => roomForBooks(useEntitlement().plan, useOwnBookCount());

@@ -1,25 +1,18 @@
-import { WRITABLE_ENTITIES, LIMITS, type WritableEntity } from '@rafta/types';
+import { LIMITS, SERVER_FIELDS, type FieldValues } from '@rafta/types';
 import { Uint8ArrayReader } from '@zip.js/zip.js';
+import { omit } from 'es-toolkit';
 import { createZipWriter, encodeText, MAX_ZIP_ENTRIES, type OnStep } from '../files';
-import { uniqBy } from 'es-toolkit';
-import { earnedDaysOf } from '@rafta/logic/reading';
 import type { Library } from '@rafta/logic/sync';
 import { ARCHIVE_LIMITS, FORMAT_NAME, FORMAT_VERSION, MANIFEST, type Manifest } from './format';
+import { ownRecords, type OwnRecords } from './ownRecords';
 
 /** Keeps an entry within its size limit, even at three bytes a character plus the largest record. */
 const CHARACTERS_PER_ENTRY = 150_000;
 /** The two headers that a zip spends on each entry, with room to spare. */
 const ENTRY_OVERHEAD = 256;
 
-/** An archive holds the library as emptying the trash would leave it, with the days earned. */
-function archivedRows(library: Library, entity: WritableEntity): readonly object[] {
-  if (entity !== 'earnedDay') return library.rows(entity);
-  const zone = new Intl.DateTimeFormat().resolvedOptions().timeZone;
-  const ofTrashedBooks = library
-    .hiddenRows('readingSession')
-    .flatMap((session) => (session.trashedAt === null ? earnedDaysOf(session, zone) : []));
-  return uniqBy([...library.rows(entity), ...ofTrashedBooks], ({ id }) => id);
-}
+/** These mean nothing in another account. */
+const HOUSEHOLD_FIELDS = [...SERVER_FIELDS, 'ownerId', 'twinClaim'];
 
 /** Writes a library's archive: records first, then any covers, then `finish`. */
 export class ArchiveWriter {
@@ -27,11 +20,11 @@ export class ArchiveWriter {
   private size = 0;
   private entries = 0;
 
-  async addRecords(library: Library, exportedAt: string, onStep?: OnStep): Promise<void> {
+  /** Gives the rows that it wrote. */
+  async addRecords(library: Library, exportedAt: string, onStep?: OnStep): Promise<OwnRecords> {
     // Taken in one go, since a sync may change the library between two steps.
-    const tables = WRITABLE_ENTITIES.map(
-      (entity) => [entity, archivedRows(library, entity)] as const,
-    );
+    const records = ownRecords(library);
+    const tables = [...records];
     const counts = Object.fromEntries(tables.map(([entity, rows]) => [entity, rows.length]));
     const manifest: Manifest = { format: FORMAT_NAME, version: FORMAT_VERSION, exportedAt, counts };
     await this.addText(MANIFEST, JSON.stringify(manifest, null, 2));
@@ -40,12 +33,13 @@ export class ArchiveWriter {
       for (let next = 0, part = 1; next < rows.length; part++) {
         let json = '';
         while (next < rows.length && json.length < CHARACTERS_PER_ENTRY) {
-          json += `${json ? ',' : '['}\n${JSON.stringify(rows[next++])}`;
+          json += `${json ? ',' : '['}\n${JSON.stringify(omit<FieldValues, string>(rows[next++] ?? {}, HOUSEHOLD_FIELDS))}`;
         }
         await this.addText(`records/${entity}/${part}.json`, `${json}\n]\n`);
         await onStep?.();
       }
     }
+    return records;
   }
 
   /** False, and nothing added, if the archive would then be too large to restore. */

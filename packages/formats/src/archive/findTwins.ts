@@ -1,3 +1,4 @@
+import { isMine } from '@rafta/logic/plans';
 import type { Library } from '@rafta/logic/sync';
 import { kindOf, type Entity, type Fields, type FieldValues } from '@rafta/types';
 import { groupBy, negate, sortBy } from 'es-toolkit';
@@ -66,7 +67,9 @@ export function* findTwins(
   const archived = missing.map((record): Identified => ({ ...kindOf(entity).defaults, ...record }));
   const twins = new Map<string, string>();
   if (entity === 'book') {
-    const copies = yield* findCopies(library.rows('book').filter(isFree), archived, (record) => {
+    // Taking a housemate's book for the twin would cost the reader their own copy.
+    const own = library.rows('book').filter((book) => isMine(book) && isFree(book));
+    const copies = yield* findCopies(own, archived, (record) => {
       const details = record as Identified & Fields<'book'>;
       // A title alone makes no twin.
       const isKnowable =

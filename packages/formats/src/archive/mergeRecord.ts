@@ -1,3 +1,4 @@
+import { maySetField } from '@rafta/logic/household';
 import {
   kindOf,
   SPINE_FIELDS,
@@ -8,7 +9,7 @@ import {
   type SyncedRecord,
 } from '@rafta/types';
 import { pick } from 'es-toolkit';
-import { fillGaps, isEmptyValue, withinPageCount } from '@rafta/logic/books';
+import { BOOK_FIELD_NAMES, fillGaps, isEmptyValue, withinPageCount } from '@rafta/logic/books';
 import { derivedId } from '@rafta/logic/ids';
 import { isShelvable } from '@rafta/logic/shelving';
 import { SYNC_MODEL, type Library, type RecordSource } from '@rafta/logic/sync';
@@ -18,8 +19,14 @@ const REVIEW_FIELDS = ['feeling', 'text', 'stars'];
 
 /** Only books and reviews have gaps. Elsewhere an empty field has a meaning, as in an open loan. */
 function gapsFilled({ entity, fields }: SyncedRecord, archived: FieldValues): FieldValues {
-  if (entity === 'book')
-    return fillGaps({ ...kindOf(entity).defaults, ...fields } as Fields<'book'>, archived);
+  if (entity === 'book') {
+    const book = { ...kindOf(entity).defaults, ...fields } as Fields<'book'>;
+    return fillGaps(
+      book,
+      archived,
+      BOOK_FIELD_NAMES.filter((name) => maySetField(book, name)),
+    );
+  }
   const fills = (name: string): boolean =>
     isEmptyValue(fields[name]) && !isEmptyValue(archived[name]);
   return entity === 'review' ? pick(archived, REVIEW_FIELDS.filter(fills)) : {};

@@ -10,7 +10,7 @@ import {
 import { groupBy } from 'es-toolkit';
 import { stepThrough, type Steps } from '../files';
 import { derivedId } from '@rafta/logic/ids';
-import { earliestBooks, roomForBooks } from '@rafta/logic/plans';
+import { isLockedBook, roomForBooks } from '@rafta/logic/plans';
 import type { Library, RecordSource } from '@rafta/logic/sync';
 import { compareKeys } from '@rafta/logic/text';
 import { restoreEdit } from '@rafta/logic/trash';
@@ -68,7 +68,7 @@ class Restorer {
   private readonly twins = new Map<string, string>();
   /** The records that are made, or found as twins. */
   private readonly restored = new Set<unknown>();
-  private readonly openBooks: string[] | null;
+  private readonly terms: { isFree: boolean; now: number };
   private readonly earnedBySession: Partial<Record<string, { id: string }[]>>;
   private room: number;
 
@@ -77,8 +77,8 @@ class Restorer {
     private readonly archive: Archive,
     plan: Plan,
   ) {
-    this.room = roomForBooks(plan, target.count('book'));
-    this.openBooks = plan === 'free' ? earliestBooks(target.rows('book')) : null;
+    this.room = roomForBooks(plan, target.ownBookCount());
+    this.terms = { isFree: plan === 'free', now: Date.now() };
     this.earnedBySession = groupBy(target.rows('earnedDay'), (day) => day.sessionId ?? '');
   }
 
@@ -174,7 +174,7 @@ class Restorer {
 
   private admitBook(id: string): boolean {
     const held = this.target.row('book', id);
-    const isAllowed = held ? (this.openBooks?.includes(id) ?? true) : this.room-- > 0;
+    const isAllowed = held ? !isLockedBook(this.target, held, this.terms) : this.room-- > 0;
     if (!isAllowed) this.result.booksWithheld += 1;
     return isAllowed;
   }

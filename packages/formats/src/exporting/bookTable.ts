@@ -79,11 +79,17 @@ function otherValuesOf(
 }
 
 /** One row a book, as CSV that Excel in that language opens with a double click. */
-export function* bookTable(library: Library, language: AppLanguage): Steps<string> {
-  const { headers, separator } = TABLE_WORDS[language];
-  const header = COLUMNS.map((name) =>
+export function* bookTable(
+  library: Library,
+  language: AppLanguage,
+  /** In a household: names a book's owner, for a last column. */
+  ownerName?: (ownerId: string | null) => string,
+): Steps<string> {
+  const { headers, owner, separator } = TABLE_WORDS[language];
+  const header: string[] = COLUMNS.map((name) =>
     isBookColumn(name) ? BOOK_FIELDS[name].column[language] : headers[name],
   );
+  if (ownerName) header.push(owner);
   const line = (cells: string[]): string =>
     `${Papa.unparse([cells], { delimiter: separator })}\r\n`;
   const lines = [BYTE_ORDER_MARK, line(header)];
@@ -93,6 +99,7 @@ export function* bookTable(library: Library, language: AppLanguage): Steps<strin
       const values = COLUMNS.map((name) =>
         isBookColumn(name) ? detailOf(book, name, language) : others[name],
       );
+      if (ownerName) values.push(ownerName(book.ownerId));
       lines.push(line(values.map(asCell)));
     });
     yield;

@@ -4,6 +4,7 @@
 const en = {
   separator: ',',
   yes: 'Yes',
+  owner: 'Belongs to',
   places: { backRow: 'back row', pile: 'Pile', box: 'Box' },
   statuses: { want: 'To read', reading: 'Reading', finished: 'Finished', paused: 'Paused' },
   headers: {
@@ -23,6 +24,7 @@ const en = {
 const tr: typeof en = {
   separator: ';',
   yes: 'Evet',
+  owner: 'Kime ait',
   places: { backRow: 'arka sıra', pile: 'Yığın', box: 'Koli' },
   statuses: { want: 'Okunacak', reading: 'Okunuyor', finished: 'Okundu', paused: 'Ara verildi' },
   headers: {

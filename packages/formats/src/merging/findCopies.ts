@@ -1,4 +1,5 @@
 import { splitSeriesSuffix } from '@rafta/logic/books';
+import { isMine } from '@rafta/logic/plans';
 import { compareKeys } from '@rafta/logic/text';
 import type { Book } from '@rafta/types';
 import { stepThrough, type Steps } from '../files';
@@ -45,6 +46,10 @@ const MATCHES: { keyOf: (arrival: Arrival) => string | null; isCertain?: true }[
   },
 ];
 
+/** The reader's own before a housemate's, and then the oldest, whatever order they were loaded in. */
+const likeliestLast = (a: Book, b: Book): number =>
+  Number(isMine(a)) - Number(isMine(b)) || compareKeys(b.addedAt, a.addedAt);
+
 /**
  * The book that each item already is. A book matches one item only, so a file that lists two copies
  * still adds the second.
@@ -66,8 +71,7 @@ export function* findCopies<Item>(
       if (alike) alike.push(book);
       else byKey.set(key, [book]);
     });
-    // Newest first, so that the oldest is taken from the end, whatever order they were loaded in.
-    for (const alike of byKey.values()) alike.sort((a, b) => compareKeys(b.addedAt, a.addedAt));
+    for (const alike of byKey.values()) alike.sort(likeliestLast);
     yield* stepThrough(items, (item, index) => {
       const arrival = found.has(item) ? null : arrivalOf(item, index);
       if (!arrival) return;

@@ -7,6 +7,7 @@ import {
   type BookDetails,
   type BookFieldName,
 } from '@rafta/logic/books';
+import { maySetField } from '@rafta/logic/household';
 import type { Library } from '@rafta/logic/sync';
 import { isEditedSinceCreation } from '@rafta/logic/undo';
 import { RECORD_KINDS, type Book } from '@rafta/types';
@@ -76,7 +77,7 @@ export function mergeDetails(library: Library, book: Book, other: BookDetails): 
   const merged: MergedDetails = { set: {}, gained: [], differing: [] };
   for (const name of BOOK_FIELD_NAMES) {
     const outcome = compare(book, name, other);
-    if (!outcome) continue;
+    if (!outcome || !maySetField(book, name)) continue;
     const wasEmptied =
       isUnstated(book, name) && isEditedSinceCreation(library.record('book', book.id), name);
     if (outcome === 'differs' || wasEmptied) merged.differing.push(name);

@@ -29,6 +29,8 @@ export interface InventoryWords extends FooterWords {
   detail: (book: Book, name: BookFieldName) => string;
   translatedBy: (names: string) => string;
   lentTo: (name: string) => string;
+  /** Says whose a housemate's book is. */
+  ownedBy?: (ownerId: string) => string;
   /** Such as "Salon: 40 books, 3 without a price". */
   sectionTotal: (name: string, spending: Spending) => string;
 }
@@ -120,6 +122,7 @@ function entryRow(pages: TablePages, entry: InventoryEntry, words: InventoryWord
     book.signed && words.labels.signed,
     detail('acquiredOn'),
     detail('acquiredFrom'),
+    book.ownerId !== null && words.ownedBy?.(book.ownerId),
     lentTo && words.lentTo(lentTo),
   ]);
   return pages.row(

@@ -7,9 +7,13 @@ import { fold } from '../text';
 /** As a filter's `roomId`, selects the books that are on no shelf. */
 export const NO_ROOM = 'unplaced';
 
+/** As a filter's `owner`, selects the reader's own books. */
+export const MYSELF = 'me';
+
 /** In the order in which they are offered. */
 export const FACETS = [
   'status',
+  'owner',
   'roomId',
   'author',
   'series',
@@ -38,6 +42,7 @@ function roomIdOf(book: Book, library: Library): string | null {
 
 const VALUES: Record<Facet, (book: Book, library: Library) => string[] | string | null> = {
   status: listedStatus,
+  owner: ({ ownerId }, library) => ownerId ?? (library.count('housemate') > 0 ? MYSELF : null),
   roomId: roomIdOf,
   author: (book) => book.authors,
   series: (book) => book.series.map(({ name }) => name),
@@ -100,10 +105,12 @@ export const filterBooks = (
 /** These exist only while a book bears them. */
 const NAME_FACETS: readonly Facet[] = ['author', 'series', 'publisher', 'tag', 'topic', 'language'];
 
-/** Drops a room that is gone and a name that no book bears. Gives the same object if all still exist. */
+/** Drops a room or housemate that is gone, and a name that no book bears. Else gives the same object. */
 export function pruneFilter(library: Library, filter: BookFilter): BookFilter {
   const gone = facetsIn(filter).filter((facet) => {
     const value = filter[facet] ?? '';
+    if (facet === 'owner')
+      return value === MYSELF ? library.count('housemate') === 0 : !library.row('housemate', value);
     if (facet === 'roomId') return value !== NO_ROOM && !library.row('room', value);
     return (
       NAME_FACETS.includes(facet) &&

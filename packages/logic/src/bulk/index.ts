@@ -7,10 +7,17 @@ import {
   type Fields,
 } from '@rafta/types';
 import { differenceBy, isEqual, sumBy, uniqBy } from 'es-toolkit';
-import { withCompanion, withinPageCount, type BookDetails, type BookFieldName } from '../books';
+import {
+  isAtHand,
+  withCompanion,
+  withinPageCount,
+  type BookDetails,
+  type BookFieldName,
+} from '../books';
 import { seriesKey } from '../collection';
 import { changeOwnership } from '../copies';
 import type { Today } from '../dates';
+import { needsOwner } from '../household';
 import { newId } from '../ids';
 import type { Library } from '../library';
 import { editLoan, openLoanOf, type LoanForm } from '../people';
@@ -28,15 +35,19 @@ export interface BulkPlan {
   edits: Edit[];
   changed: number;
   leftOut: number;
+  /** Housemates' books, left out of what only an owner may do. */
+  notOwn: number;
 }
 
 /** Books that have been deleted meanwhile are passed over. */
 export function planBulkEdit(library: Library, ids: readonly string[], edit: BulkEdit): BulkPlan {
-  const plan: BulkPlan = { edits: [], changed: 0, leftOut: 0 };
+  const plan: BulkPlan = { edits: [], changed: 0, leftOut: 0, notOwn: 0 };
   for (const id of ids) {
     const book = library.row('book', id);
-    const edits = book ? edit(library, book) : [];
+    if (!book) continue;
+    const edits = edit(library, book);
     if (!edits) plan.leftOut += 1;
+    else if (needsOwner(book, edits)) plan.notOwn += 1;
     else if (edits.length > 0) {
       plan.changed += 1;
       plan.edits.push(...edits);
@@ -101,6 +112,12 @@ export const finishUndated =
         ? { ...edit, set: { ...edit.set, finishedOn: null } }
         : edit,
     );
+
+/** The book keeps its place, and each reader their own reading and writing. */
+export const handTo =
+  (ownerId: string): BulkEdit =>
+  (_, book) =>
+    isAtHand(book) ? setIfChanged(book, { ownerId, onlyMe: false }) : null;
 
 export const canLend = (library: Library, book: Book): boolean =>
   isShelvable(book) && !openLoanOf(library, book.id);

@@ -3,6 +3,7 @@ import { partition, uniq } from 'es-toolkit';
 import type { Wish } from '../add';
 import { copiesOf } from '../books';
 import type { Library } from '../library';
+import { isMine } from '../plans';
 import { foldedWords } from '../text';
 import { bySeriesInitial } from './byInitial';
 import { isOwned, spellingsIn } from './names';
@@ -44,7 +45,7 @@ export type VerdictKind =
 
 export interface Verdict {
   kind: VerdictKind;
-  /** The reader's books that bear on it, the closest first. */
+  /** The books that bear on it: the closest first, and among equals the reader's own. */
   copies: Book[];
   wish?: Wish;
   /** The gap that it would fill. */
@@ -110,6 +111,8 @@ function placeInSeries(
 const wasOwned = ({ ownership }: Book): boolean =>
   ownership === 'sold' || ownership === 'givenAway' || ownership === 'lost';
 
+const ownFirst = (books: Book[]): Book[] => partition(books, isMine).flat();
+
 /** Answers "Do I own it?" from the device's records alone. */
 export function ownershipVerdict(library: Library, asked: SoughtBook): Verdict {
   const books = library.rows('book');
@@ -127,7 +130,10 @@ export function ownershipVerdict(library: Library, asked: SoughtBook): Verdict {
     (book) => book.id === sought.id || shareAnAuthor(book, work),
   );
   const { holders, gap } = placeInSeries(books, namesakes, work);
-  const [owned, former] = partition(uniq([...editions, ...sameWork, ...holders]), isOwned);
+  const [owned, former] = partition(
+    ownFirst(uniq([...editions, ...sameWork, ...holders])),
+    isOwned,
+  );
   const wish = findWish(library, sought);
 
   const kindOf = (copy: Book): VerdictKind =>
@@ -135,7 +141,7 @@ export function ownershipVerdict(library: Library, asked: SoughtBook): Verdict {
   const copies = OWNED_KINDS.flatMap((kind) => owned.filter((copy) => kindOf(copy) === kind));
   if (copies[0]) return { kind: kindOf(copies[0]), copies, wish };
   if (sameTitle.some(isOwned))
-    return { kind: 'sameTitle', copies: sameTitle.filter(isOwned), wish };
+    return { kind: 'sameTitle', copies: ownFirst(sameTitle.filter(isOwned)), wish };
 
   const facts = { copies: former, wish, volume: gap };
   if (wish) return { kind: 'wished', ...facts };
@@ -143,7 +149,7 @@ export function ownershipVerdict(library: Library, asked: SoughtBook): Verdict {
   if (former.length > 0)
     return { kind: former.some(wasOwned) ? 'onceOwned' : 'notOwned', ...facts };
   if (!work.title) return { kind: 'unknown', copies: [] };
-  const similar = booksTitledNearly(books, work).filter(isOwned);
+  const similar = ownFirst(booksTitledNearly(books, work).filter(isOwned));
   return { kind: similar.length > 0 ? 'similarTitle' : 'new', copies: similar };
 }
 

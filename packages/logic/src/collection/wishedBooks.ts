@@ -1,9 +1,10 @@
-import { MAX_SERIES_PER_BOOK, type Book, type Edit } from '@rafta/types';
+import { MAX_SERIES_PER_BOOK, type Book, type Edit, type Row } from '@rafta/types';
 import { uniqBy } from 'es-toolkit';
 import { wishEdit, type Wish } from '../add';
 import { derivedId, newId } from '../ids';
 import { normalIsbn } from '../isbn';
 import { autoTrash, type Library } from '../library';
+import { isMine } from '../plans';
 import type { NewBook } from '../shelving';
 import { booksNaming, isOwned } from './names';
 import { mayShareAPerson } from './people';
@@ -40,6 +41,15 @@ export const findWish = (library: Library, sought: SoughtBook): Wish | undefined
     .rows('wishItem')
     .find((wish) => wish.title && wish.authors.length === 0 && shareATitle(wish, asWork(sought)));
 
+/** The wishes that housemates show for this book. */
+export function housemateWishesFor(library: Library, sought: SoughtBook): Row<'housemateWish'>[] {
+  const [isbn, work] = [normalIsbn(sought.isbn ?? ''), asWork(sought)];
+  return library.rows('housemateWish').filter((wish) => {
+    if (isbn && normalIsbn(wish.isbn ?? '') === isbn) return true;
+    return wish.title !== '' && (wish.authors.length > 0 ? isSameWork : shareATitle)(wish, work);
+  });
+}
+
 /** Puts an edition on the wish list, or back on top of it. */
 export function wishForBook(library: Library, sought: SoughtBook & Work): Edit {
   const { title, authors = [], isbn = null } = sought;
@@ -65,7 +75,7 @@ export function wishForVolume(library: Library, { name, number }: Volume): Edit 
 
 /** A wished book that is bought takes the wish's place in its series, and leaves the wish list. */
 export function fulfilWishes(library: Library, book: NewBook): { book: NewBook; edits: Edit[] } {
-  const wishes = isOwned(book) ? wishesFor(library, book) : [];
+  const wishes = isOwned(book) && isMine(book) ? wishesFor(library, book) : [];
   const entries = [...(book.series ?? []), ...wishes.flatMap((wish) => wish.series)];
   const printed = volumesOf(book);
   const series = uniqBy(entries, ({ name }) => seriesKey(name))

@@ -1,8 +1,9 @@
 import { contentsOf, fieldStamp, isLive, isTrashed, parseStamp, unseenWork } from '@rafta/sync';
 import type { Book, Edit, Entity, SyncedRecord } from '@rafta/types';
-import { compact, sortBy } from 'es-toolkit';
+import { compact, pick, sortBy } from 'es-toolkit';
 import { trash, type Library } from '../library';
 import { openLoanOf } from '../people';
+import { isMine } from '../plans';
 import { libraryOf } from '../sync';
 import { dismissLateWork } from '../trash';
 import { absorb, MOVED_ENTITIES, type MergeOptions } from './absorb';
@@ -14,9 +15,10 @@ export type { MergeOptions };
 export const areLentApart = (library: Library, books: readonly Book[]): boolean =>
   books.filter(({ id }) => openLoanOf(library, id)).length > 1;
 
-/** The copy to keep unless the reader picks another: the lent one, an owned one, then a shelved one. */
+/** The copy to keep: a housemate's, which cannot go, then the lent one, an owned or a shelved one. */
 export const bestToKeep = (library: Library, books: readonly Book[]): Book | undefined =>
   sortBy(books, [
+    (book) => Number(isMine(book)),
     ({ id }) => Number(!openLoanOf(library, id)),
     ({ ownership }) => Number(ownership !== 'owned'),
     ({ shelfId }) => Number(shelfId === null),
@@ -30,7 +32,8 @@ export function mergeBooks(
   options: MergeOptions,
 ): Edit[] {
   const [kept, other] = [library.row('book', keptId), library.row('book', otherId)];
-  if (!kept || !other || kept === other || areLentApart(library, [kept, other])) return [];
+  if (!kept || !other || kept === other || !isMine(other)) return [];
+  if (areLentApart(library, [kept, other])) return [];
   const { book, contents } = absorb(library, kept, { source: library, book: other }, options);
   const isSeparate = separateCopyPredicate(library);
   return [
@@ -126,6 +129,34 @@ function absorbLateWork(
   return [...absorbed.book, ...absorbed.contents, ...dismissLateWork(library, merged)];
 }
 
+/** A housemate merged away a book that the reader has work in. That work follows it. */
+function followHousemateMerge(
+  library: Library,
+  left: Book,
+  options: MergeOptions,
+  mayEdit: (bookId: string) => boolean,
+): Edit[] {
+  const targetId = left.mergedInto ?? '';
+  const kept = survivorOf(library, targetId);
+  if (!kept) return [];
+  // Each of the two merged their own entry into the other's, which trashed both.
+  if (kept === left) return targetId < left.id ? [unmerge(targetId)] : [];
+  if (!mayEdit(kept.id) || !mayEdit(left.id)) return [];
+  const book = { ...kept, ...pick(left, ['id', 'status', 'currentPage', 'tags']) };
+  const absorbed = absorb(library, kept, { source: library, book }, options);
+  return [
+    ...absorbed.book,
+    ...trash(library, 'book', left.id, { mergedInto: kept.id, autoTrashed: true }),
+    ...absorbed.contents,
+  ];
+}
+
+const unmerge = (entityId: string): Edit => ({
+  entity: 'book',
+  entityId,
+  set: { trashedAt: null, seenAtTrash: null },
+});
+
 /**
  * Passes on what devices that had not heard of a merge wrote on the merged-away copy. It gives one
  * copy's edits at a time, and none once all is passed on. Any device may do so, or several at once.
@@ -140,11 +171,16 @@ export function followMerges(
     if (chain.length === 0) continue;
     // Two devices merged the same copies in opposite directions, which trashed both.
     if (chain.at(-1) === id && chain.every((other) => id <= other)) {
-      return [{ entity: 'book', entityId: id, set: { trashedAt: null, seenAtTrash: null } }];
+      return [unmerge(id)];
     }
     const [kept, merged] = [survivorOf(library, id), library.record('book', id)];
     const edits =
       kept && merged && mayEdit(kept.id) ? absorbLateWork(library, kept, merged, options) : [];
+    if (edits.length > 0) return edits;
+  }
+  for (const book of library.children('book', null)) {
+    const isLeftByMerge = book.keptAt && book.mergedInto && book.ownership === 'neverOwned';
+    const edits = isLeftByMerge ? followHousemateMerge(library, book, options, mayEdit) : [];
     if (edits.length > 0) return edits;
   }
   return [];

@@ -9,6 +9,7 @@ import {
   type BookFieldName,
 } from '../books';
 import { seriesKey } from '../collection';
+import { maySetField } from '../household';
 import { isShelvable } from '../shelving';
 import { fold } from '../text';
 
@@ -49,7 +50,7 @@ export function mergeDetails(
   const differences: Differences = [];
   for (const name of BOOK_FIELD_NAMES.filter(isNews)) {
     if (['', fieldText(kept, name)].includes(fieldText(other, name))) continue;
-    const combined = combine(kept, other, name);
+    const combined = maySetField(kept, name) ? combine(kept, other, name) : null;
     if (!combined) differences.push(name);
     else if (fieldText(combined, name) !== fieldText(kept, name)) Object.assign(set, combined);
   }

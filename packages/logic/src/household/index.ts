@@ -1,1 +1,2 @@
+export * from './owners';
 export * from './sharing';

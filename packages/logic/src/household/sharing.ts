@@ -42,6 +42,7 @@ const COPY_FIELDS = [
   'price',
   'currency',
   'copyNote',
+  'twinClaim',
   'spineShape',
   'spineUrl',
   'spineColor',

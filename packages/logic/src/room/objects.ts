@@ -125,6 +125,13 @@ function sharedArea(one: Obstacle, other: Obstacle, cameraX: number): number {
 }
 
 /** Adds an object to the part of the room around `middle`, where it hides no other if it can. */
+/** The app only trashes an object, but a script may have deleted one for good. */
+export function newObjectId(library: Library, roomId: string, type: RoomObjectType): string {
+  let id = derivedId('roomObject', roomId, type);
+  while (library.record('roomObject', id)?.deleted) id = derivedId(id);
+  return id;
+}
+
 export function addObject(
   library: Library,
   {
@@ -146,9 +153,7 @@ export function addObject(
   const spots = X_OFFSETS.map((step) =>
     spotOfPoint(centre + across - step * Math.sign(across), z, dimensions, roomWidth),
   );
-  let entityId = derivedId('roomObject', roomId, type);
-  // The app only trashes an object, but a script may have deleted this one for good.
-  while (library.record('roomObject', entityId)?.deleted) entityId = derivedId(entityId);
+  const entityId = newObjectId(library, roomId, type);
   // Another device may have added and removed it meanwhile.
   const set = { roomId, type, ...minBy(spots, hidden), trashedAt: null };
   return [{ entity: 'roomObject', entityId, set }];

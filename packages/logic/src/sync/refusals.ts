@@ -2,6 +2,7 @@ import { groupRefusals, TRASH_FIELDS, type RefusedChange } from '@rafta/sync';
 import type { Change, Entity, FieldValues } from '@rafta/types';
 import { groupBy } from 'es-toolkit';
 import type { Library } from '../library';
+import { isMine, PLAN_REFUSALS } from '../plans';
 
 export interface RefusedAction {
   change: Change;
@@ -89,7 +90,19 @@ export function listRefusals(
       book: typeof bookId === 'string' ? fieldsOf('book', bookId) : undefined,
     };
   }
-  const byCode = groupBy(groupRefusals(entries, library), ({ code }) => code);
+  /** The reader's own Pro would not lift what a housemate's plan refused. */
+  function causeOf({
+    code,
+    changes: [first],
+  }: {
+    code: string;
+    changes: readonly Change[];
+  }): string {
+    const [action] = first && PLAN_REFUSALS.includes(code) ? [actionOf(first)].flat() : [];
+    const book = action?.book ?? { ...action?.fields, ...(code === 'book_limit' && first?.set) };
+    return isMine(book) ? code : 'housemate_plan';
+  }
+  const byCode = groupBy(groupRefusals(entries, library), causeOf);
   return Object.entries(byCode).map(([code, groups]) => ({
     code,
     groups: groups.map(({ changes }) => changes.flatMap(actionOf)),

@@ -1,6 +1,8 @@
 import * as engine from '@rafta/sync';
 import type { Edit, Entity, SyncedRecord } from '@rafta/types';
+import { needsOwner } from '../household';
 import type { Library, Rows } from '../library';
+import { isMine } from '../plans';
 import { locateShelf, siblingsOf } from '../shelving';
 import type { MemoryLibrary } from '../sync';
 
@@ -26,11 +28,18 @@ export const planUndo = (
 ): Generator<void, UndoPlan> =>
   engine.planUndo(library, revisions, {
     at: new Date().toISOString(),
-    isInUse: ({ id }) => idsInUse?.has(id) ?? false,
+    // A book that has been handed over is no longer the reader's to delete.
+    isInUse: ({ id, fields }) => !isMine(fields) || (idsInUse?.has(id) ?? false),
     isIncidental: ({ entity }) => entity === 'read',
     staysWith: (record) => staysWith(library, record),
   });
 
 /** The edits of those steps whose records are still as they were when the plan was made. */
 export const undoEdits = (library: Library, steps: UndoPlan['steps']): Edit[] =>
-  steps.filter((step) => engine.isStepCurrent<Rows>(library, step)).map(({ edit }) => edit as Edit);
+  steps
+    .filter((step) => engine.isStepCurrent<Rows>(library, step))
+    .map(({ edit }) => edit as Edit)
+    .filter((edit) => {
+      const book = library.row('book', edit.entityId);
+      return !book || !needsOwner(book, [edit]);
+    });

@@ -149,6 +149,8 @@ export const book = recordKind(
     copyNote: label(2000).nullable(),
     /** The housemate who owns it. Null for the reader's own. */
     ownerId: id.nullable(),
+    /** Its owner's word on a housemate's like entry: that is this very copy, or another. */
+    twinClaim: z.object({ bookId: id, isSameCopy: z.boolean() }).nullable(),
     /** Hides it from housemates. */
     onlyMe: z.boolean(),
     /** Lets housemates see when this reader is reading it. */
@@ -207,6 +209,7 @@ export const book = recordKind(
       currency: null,
       copyNote: null,
       ownerId: null,
+      twinClaim: null,
       onlyMe: false,
       showsReading: false,
       readBy: [],

@@ -27,6 +27,8 @@ export const savedFilter = recordKind(
       .nullable(),
     format: format.nullable(),
     ownership: ownership.nullable(),
+    /** A housemate's id, or the reader. */
+    owner: z.union([id, z.literal('me')]).nullable(),
   },
   {
     defaults: {
@@ -44,6 +46,7 @@ export const savedFilter = recordKind(
       format: null,
       ownership: null,
     },
+    sparseDefaults: { owner: null },
     references: [IN_ROOM],
   },
 );

@@ -5,6 +5,7 @@ import { Tappable } from '@/components/controls/Tappable';
 import { Meta } from '@/components/text/Meta';
 import { Text } from '@/components/text/Text';
 import { Tick } from '@/components/controls/Tick';
+import { OwnerLine } from '@/entities/owner/OwnerLine';
 import { useCopyKind } from '@/entities/shelf/useCopyKind';
 import { useIsLocked } from '@/state/plan';
 import { makeStyles, useTheme } from '@/theme';
@@ -50,6 +51,7 @@ export function BookRow({ book, selected, trailing, children, ...control }: Prop
               {book.authors.join(', ')}
             </Text>
           )}
+          {(book.ownerId !== null || book.onlyMe) && <OwnerLine book={book} />}
           {children}
           {!children && kind !== '' && <Meta parts={kind} numberOfLines={1} />}
         </View>

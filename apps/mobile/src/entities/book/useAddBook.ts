@@ -1,10 +1,10 @@
 import { useNavigation } from '@/lib/navigation';
-import { useNeedsPro } from '@/entities/plan/useNeedsPro';
+import { useCanAddBook } from '@/entities/plan/useNeedsPro';
 
 /** Opens Add book, or the paywall where the plan has no room for another. */
 export function useAddBook(): (shelfId?: string) => void {
   const navigation = useNavigation();
-  const needsPro = useNeedsPro();
+  const canAdd = useCanAddBook();
   return (shelfId) =>
-    needsPro ? navigation.navigate('Paywall') : navigation.navigate('AddBook', { shelfId });
+    canAdd ? navigation.navigate('AddBook', { shelfId }) : navigation.navigate('Paywall');
 }

@@ -1,4 +1,5 @@
 import { areLentApart, bestToKeep, mergeBooks, notesOfMerge } from '@rafta/logic/copies';
+import { isMine } from '@rafta/logic/plans';
 import type { Revision } from '@rafta/logic/undo';
 import type { Book } from '@rafta/types';
 import { useState, type ReactElement } from 'react';
@@ -30,8 +31,9 @@ export function MergeSheet({ books, onMerged, ...sheet }: Props): ReactElement {
   const options = useMergeOptions();
   const [chosenId, setChosenId] = useState<string>();
   const copies = sheet.visible ? books : [];
-  const keptId =
-    (copies.find(({ id }) => id === chosenId) ?? bestToKeep(library, copies))?.id ?? '';
+  const housemates = copies.length - copies.filter(isMine).length;
+  const chosen = copies.find(({ id }) => id === chosenId && housemates === 0);
+  const keptId = (chosen ?? bestToKeep(library, copies))?.id ?? '';
   const otherIds = copies.map(({ id }) => id).filter((id) => id !== keptId);
   const isLentApart = areLentApart(library, copies);
   const notes = isLentApart ? [] : notesOfMerge(library, keptId, otherIds, options);
@@ -63,11 +65,19 @@ export function MergeSheet({ books, onMerged, ...sheet }: Props): ReactElement {
       footer={
         <BusyButton
           label={t('confirm')}
-          disabled={isLentApart || pdfs === undefined || hasSeveralPdfs || otherIds.length === 0}
+          disabled={
+            isLentApart ||
+            housemates > 1 ||
+            pdfs === undefined ||
+            hasSeveralPdfs ||
+            otherIds.length === 0
+          }
           onPress={merge}
         />
       }
     >
+      {housemates === 1 && <Notice message={t('housemateStays')} />}
+      {housemates > 1 && <Notice tone="warning" message={t('notOwn')} />}
       {isLentApart && <Notice tone="warning" message={t('lentApart')} />}
       {hasSeveralPdfs && <Notice tone="warning" message={t('twoPdfs')} />}
       <View>

@@ -1,4 +1,5 @@
 import { contentsOfBooks } from '@rafta/logic/bulk';
+import { isMine } from '@rafta/logic/plans';
 import { trash } from '@rafta/logic/trash';
 import { LIMITS } from '@rafta/types';
 import type { ReactElement } from 'react';
@@ -7,6 +8,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { useCountsText } from '@/entities/useCountsText';
 import { useLibrary } from '@/state/records';
+import { NotOwnNotice } from './NotOwnNotice';
 import { saveBulkEdit, type BulkSheetProps } from './saveBulkEdit';
 
 export function DeleteBooksSheet({
@@ -16,10 +18,10 @@ export function DeleteBooksSheet({
 }: BulkSheetProps & { onDeleted: () => void }): ReactElement {
   const { t } = useTranslation('selection');
   const library = useLibrary();
-  const counted = sheet.visible ? books : [];
+  const counted = sheet.visible ? books.filter(isMine) : [];
   const things = useCountsText()(contentsOfBooks(library, counted));
   const hasPdf = counted.some(({ id }) => library.count('pdfPosition', id) > 0);
-  const count = books.length;
+  const count = counted.length;
 
   async function confirm(): Promise<void> {
     const undoneMessage = hasPdf ? t('remove.backWithoutPdfs') : undefined;
@@ -40,6 +42,7 @@ export function DeleteBooksSheet({
       confirmLabel={t('remove.confirm', { count })}
       onConfirm={confirm}
     >
+      <NotOwnNotice books={books} />
       {hasPdf && <Notice tone="warning" message={t('remove.pdfs')} />}
     </ConfirmSheet>
   );

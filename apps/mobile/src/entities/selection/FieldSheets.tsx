@@ -11,6 +11,8 @@ import {
   type BookFormValues,
 } from '@rafta/logic/books';
 import { isMixed, setField } from '@rafta/logic/bulk';
+import { maySetField } from '@rafta/logic/household';
+import { isMine } from '@rafta/logic/plans';
 import type { Book } from '@rafta/types';
 import { groupBy, isEqual, sortBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
@@ -27,6 +29,7 @@ import { useIsSettled } from '@/entities/book/form/DoubtNotice';
 import { useFieldValueText } from '@/entities/book/useDetailText';
 import { useLentIds } from '@/entities/loan/useLentIds';
 import { useToday } from '@/state/today';
+import { NotOwnNotice } from './NotOwnNotice';
 import { saveBulkEdit, type BulkSheetProps } from './saveBulkEdit';
 
 type Input = BookFormValues[BookFieldName];
@@ -91,7 +94,7 @@ export function FieldSheet({
     books.some((book) => hasDetail(book, name));
   const doubt = draft && isSettled && set && doubtAbout(set, today.date);
   const isParting = set?.ownership && !isAtHand({ ownership: set.ownership });
-  const loans = isParting ? books.filter(({ id }) => lentIds.has(id)).length : 0;
+  const loans = isParting ? books.filter((book) => isMine(book) && lentIds.has(book.id)).length : 0;
 
   async function apply(input: Input): Promise<void> {
     const parsed = parseBookField(name, input).set;
@@ -143,6 +146,7 @@ export function FieldSheet({
           message={t(`bookForm:doubt.${doubt}`, { year: String(value), page: 0 })}
         />
       )}
+      {books.some((book) => !maySetField(book, name)) && <NotOwnNotice books={books} />}
       {loans > 0 && <Notice tone="warning" message={t('loansEnd', { count: loans })} />}
     </Sheet>
   );

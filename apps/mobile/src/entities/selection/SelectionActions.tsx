@@ -1,5 +1,6 @@
-import type { BookFieldName } from '@rafta/logic/books';
+import { isAtHand, type BookFieldName } from '@rafta/logic/books';
 import { canLend } from '@rafta/logic/bulk';
+import { isMine } from '@rafta/logic/plans';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import HandHeart from 'lucide-react-native/icons/hand-heart';
@@ -9,6 +10,7 @@ import Merge from 'lucide-react-native/icons/merge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Tags from 'lucide-react-native/icons/tags';
 import Trash from 'lucide-react-native/icons/trash';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/layout/Card';
@@ -19,6 +21,7 @@ import { makeStyles } from '@/theme';
 import { ActionTile } from './ActionTile';
 import { DeleteBooksSheet } from './DeleteBooksSheet';
 import { FieldListSheet, FieldSheet } from './FieldSheets';
+import { HandOverSheet } from './HandOverSheet';
 import { MoveActions } from './MoveActions';
 import { NumberingSheet } from './NumberingSheet';
 import type { BulkSheetProps } from './saveBulkEdit';
@@ -30,7 +33,16 @@ import type { Selection } from './useSelection';
 const MAX_MERGED = 5;
 
 type SheetName =
-  'fields' | 'field' | 'tags' | 'more' | 'status' | 'numbering' | 'lend' | 'merge' | 'delete';
+  | 'fields'
+  | 'field'
+  | 'tags'
+  | 'more'
+  | 'status'
+  | 'numbering'
+  | 'lend'
+  | 'hand'
+  | 'merge'
+  | 'delete';
 
 export interface SelectionSlots {
   LendSheet: ComponentType<BulkSheetProps>;
@@ -42,7 +54,7 @@ export function SelectionActions({
   LendSheet,
 }: SelectionSlots & { selection: Selection }): ReactElement {
   const { books } = selection;
-  const { t } = useTranslation(['selection', 'common', 'bookForm', 'book']);
+  const { t } = useTranslation(['selection', 'common', 'bookForm', 'book', 'owners']);
   const styles = useStyles();
   const library = useLibrary();
   const disabled = !useLoaded() || books.length === 0;
@@ -61,12 +73,21 @@ export function SelectionActions({
     setOpen(name === 'tags' ? 'tags' : 'field');
   }
 
+  const ownersOnly = !books.some(isMine) && { disabled: true, description: t('ownersOnly') };
+  const handOver: MenuItem = {
+    icon: UserRound,
+    label: t('owners:handOver.action'),
+    disabled: !books.some((book) => isMine(book) && isAtHand(book)),
+    onPress: () => setOpen('hand'),
+    ...ownersOnly,
+  };
   const more: MenuItem[] = [
     { icon: BookOpen, label: t('book:statusLabel'), onPress: () => setOpen('status') },
     {
       icon: HandHeart,
       label: t('bookForm:field.ownership'),
       onPress: () => editField('ownership'),
+      ...ownersOnly,
     },
     { icon: ListOrdered, label: t('numbering.title'), onPress: () => setOpen('numbering') },
     {
@@ -75,10 +96,17 @@ export function SelectionActions({
       disabled: !books.some((book) => canLend(library, book)),
       onPress: () => setOpen('lend'),
     },
+    ...(library.count('housemate') > 0 ? [handOver] : []),
     ...(books.length > 1 && books.length <= MAX_MERGED
-      ? [{ icon: Merge, label: t('merge'), onPress: (): void => setOpen('merge') }]
+      ? [{ icon: Merge, label: t('merge'), onPress: (): void => setOpen('merge'), ...ownersOnly }]
       : []),
-    { icon: Trash, label: t('common:delete'), destructive: true, onPress: () => setOpen('delete') },
+    {
+      icon: Trash,
+      label: t('common:delete'),
+      destructive: true,
+      onPress: () => setOpen('delete'),
+      ...ownersOnly,
+    },
   ];
   return (
     <Card style={styles.bar}>
@@ -113,6 +141,7 @@ export function SelectionActions({
       <StatusSheet {...sheet('status')} />
       <NumberingSheet {...sheet('numbering')} />
       <LendSheet {...sheet('lend')} />
+      <HandOverSheet {...sheet('hand')} />
       <MergeSheet {...sheet('merge')} onMerged={endSelection} />
       <DeleteBooksSheet {...sheet('delete')} onDeleted={endSelection} />
     </Card>

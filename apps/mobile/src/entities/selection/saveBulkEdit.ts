@@ -16,7 +16,7 @@ export interface BulkSheetProps {
 }
 
 interface Options {
-  outcome?: 'changed' | 'lent' | 'deleted';
+  outcome?: 'changed' | 'lent' | 'deleted' | 'handed';
   undoneMessage?: string;
   /** Saved after the books, and undone with them. */
   last?: EditPlan;
@@ -29,10 +29,10 @@ export async function saveBulkEdit(
   { outcome = 'changed', undoneMessage, last }: Options = {},
 ): Promise<boolean> {
   const revisions: Revision[] = [];
-  let [count, leftOut, unsaved] = [0, 0, books.length];
+  let [count, leftOut, notOwn, unsaved] = [0, 0, 0, books.length];
   const redraw = holdRedraws();
   for (const batch of chunk(books, EDITS_PER_SAVE)) {
-    let counts = { changed: 0, leftOut: 0 };
+    let counts = { changed: 0, leftOut: 0, notOwn: 0 };
     const ids = batch.map(({ id }) => id);
     const saved = await save((library) => {
       const plan = planBulkEdit(library, ids, edit);
@@ -42,6 +42,7 @@ export async function saveBulkEdit(
     if (!saved) break;
     count += counts.changed;
     leftOut += counts.leftOut;
+    notOwn += counts.notOwn;
     unsaved -= batch.length;
   }
   const isWhole = unsaved === 0 && (!last || (await save(last, revisions)));
@@ -51,8 +52,12 @@ export async function saveBulkEdit(
   const parts = compact([
     count > 0 && i18n.t(`selection:done.${outcome}`, { count }),
     skipped > 0 && i18n.t('selection:done.leftOut', { count: skipped }),
+    notOwn > 0 && i18n.t('selection:done.notOwn', { count: notOwn }),
   ]);
-  if (count > 0) offerUndo(parts.join(', '), revisions, { undoneMessage });
-  else if (isWhole) showToast(parts[0] ?? i18n.t('selection:done.nothing'));
+  const message = parts.join(', ');
+  // Only its new owner can give a book back.
+  if (count > 0 && outcome === 'handed') showToast(message, { tone: 'success' });
+  else if (count > 0) offerUndo(message, revisions, { undoneMessage });
+  else if (isWhole) showToast(message || i18n.t('selection:done.nothing'));
   return isWhole;
 }

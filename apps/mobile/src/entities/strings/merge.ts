@@ -10,6 +10,9 @@ export const en = {
   copyNote: 'From a merged copy:',
   reviewNote: 'Review of a merged copy:',
   place: 'Place',
+  housemateStays:
+    'Your housemate’s entry stays, since only they can merge it away. Your reading and writing remain private.',
+  notOwn: 'More than one of these is a housemate’s, and only its owner can merge an entry away.',
   lentApart:
     'More than one of these is lent out, so they look like separate copies. To merge them, first mark a loan as returned.',
   twoPdfs:
@@ -28,6 +31,9 @@ export const tr: typeof en = {
   copyNote: 'Birleştirilen nüshadan:',
   reviewNote: 'Birleştirilen nüshanın yorumu:',
   place: 'Yeri',
+  housemateStays:
+    'Senin olmayan kayıt kalır; onu yalnızca sahibi kaldırabilir. Okuman ve yazdıkların yine gizli kalır.',
+  notOwn: 'Bunlardan birkaçı senin değil. Bir kaydı yalnızca sahibi başka bir kayda katabilir.',
   lentApart:
     'Bunlardan birden fazlası ödünçte; ayrı nüshalar gibi görünüyor. Birleştirmek için önce birini geri alındı olarak işaretle.',
   twoPdfs:

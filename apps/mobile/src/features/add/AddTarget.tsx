@@ -2,8 +2,10 @@ import { LIMITS } from '@rafta/types';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/feedback/Notice';
+import { useHasHousemates } from '@/entities/owner/useOwnerName';
 import { DestinationRow } from '@/entities/shelf/DestinationRow';
 import { useNavigation } from '@/lib/navigation';
+import { OwnerItem } from './OwnerItem';
 import type { AddFlow } from './useAddFlow';
 
 /** Where the next book will go, and whether the plan has room for it. */
@@ -14,10 +16,12 @@ export function AddTarget({
   flow: AddFlow;
   children?: ReactNode;
 }): ReactElement {
+  const isShared = useHasHousemates();
   return (
     <>
       {flow.needsPro && <BookLimitNotice />}
       <DestinationRow value={flow.destination} onChange={flow.chooseDestination}>
+        {isShared && <OwnerItem flow={flow} />}
         {children}
       </DestinationRow>
     </>

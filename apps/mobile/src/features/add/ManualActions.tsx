@@ -7,7 +7,7 @@ import { useBusy } from '@/components/controls/useBusy';
 import { useNavigation } from '@/lib/navigation';
 import { makeStyles } from '@/theme';
 import { saveCover } from '@/entities/cover/saveCover';
-import { saveNewBook } from './saveNewBook';
+import { ownedBy, saveNewBook } from './saveNewBook';
 import type { AddFlow } from './useAddFlow';
 
 export function ManualActions({ flow }: { flow: AddFlow }): ReactElement {
@@ -21,7 +21,7 @@ export function ManualActions({ flow }: { flow: AddFlow }): ReactElement {
   ): (() => Promise<unknown>) =>
     form.handleSubmit(async (details) => {
       if (needsPro) return navigation.navigate('Paywall');
-      const bookId = await saveNewBook(details, destination ?? null);
+      const bookId = await saveNewBook(ownedBy(flow.ownerId, details), destination ?? null);
       if (!bookId) return;
       await saveCover(bookId, cover);
       next(bookId, details);

@@ -11,6 +11,10 @@ import { save } from '@/state/save';
 import { showToast } from '@/state/toasts';
 import { offerUndo } from '@/state/undo';
 
+/** The reader's own books store no owner. */
+export const ownedBy = (ownerId: string | null, book: NewBook): NewBook =>
+  ownerId ? { ...book, ownerId } : book;
+
 /** Gives the new book's id, or null if it was not saved. A shelf deleted meanwhile is Unplaced. */
 export async function shelveNewBook(
   newBook: NewBook,

@@ -10,9 +10,10 @@ import { useFormFiller, type FormFiller } from '@/entities/book/imprint/useFormF
 import type { CoverChoice } from '@/entities/cover/saveCover';
 import { useDiscardGuard } from '@/components/sheets/useDiscardGuard';
 import type { Destination } from '@/entities/shelf/DestinationRow';
+import { useRow } from '@/state/records';
 import { saveMove } from '@/state/undo';
 import { completeLater } from './laterDetails';
-import { saveNewBook } from './saveNewBook';
+import { ownedBy, saveNewBook } from './saveNewBook';
 import { createScanRun, placeWaitingScans, type Scan, type ScanRun } from './scanRun';
 import { useNeedsPro } from '@/entities/plan/useNeedsPro';
 import { useShowPlacement } from './useShowPlacement';
@@ -29,6 +30,8 @@ export interface AddOptions {
 interface Choices {
   tab: AddTab;
   destination: Destination;
+  /** The housemate in whose name books are added. */
+  ownerId: string | null;
   query: string;
   keepScanning: boolean;
   cover: CoverChoice;
@@ -62,12 +65,12 @@ export interface AddFlow extends Choices {
 
 export function useAddFlow(params: AddOptions | undefined): AddFlow {
   const navigation = useNavigation();
-  const needsPro = useNeedsPro();
   const form = useBookForm(bookFormValues());
   const filler = useFormFiller(form);
   const [choices, setChoices] = useState<Choices>({
     tab: ADD_TABS.find((tab) => tab === params?.tab) ?? 'search',
     destination: params?.shelfId,
+    ownerId: null,
     query: params?.query ?? '',
     keepScanning: false,
     cover: undefined,
@@ -75,6 +78,8 @@ export function useAddFlow(params: AddOptions | undefined): AddFlow {
   });
   const [run] = useState(createScanRun);
   const { scans } = useStore(run);
+  const ownerId = useRow('housemate', choices.ownerId)?.id ?? null;
+  const needsPro = useNeedsPro() && ownerId === null;
   const isDirty = useFormState(form).isDirty || choices.cover !== undefined;
   const leave = useDiscardGuard(isDirty);
   const showPlacement = useShowPlacement(choices.destination);
@@ -86,6 +91,7 @@ export function useAddFlow(params: AddOptions | undefined): AddFlow {
 
   return {
     ...choices,
+    ownerId,
     form,
     filler,
     needsPro,
@@ -99,7 +105,7 @@ export function useAddFlow(params: AddOptions | undefined): AddFlow {
     },
     async addFound(book) {
       if (needsPro) return navigation.navigate('Paywall');
-      const bookId = await saveNewBook(book, choices.destination ?? null);
+      const bookId = await saveNewBook(ownedBy(ownerId, book), choices.destination ?? null);
       if (!bookId) return;
       await completeLater(bookId);
       if (choices.destination === undefined) showPlacement(bookId);

@@ -1,8 +1,8 @@
 import { booksNaming, renameIn, renameElsewhere, type Renaming } from '@rafta/logic/collection';
 import type { Book, Edit } from '@rafta/types';
 import { uniq } from 'es-toolkit';
+import { useExplainLock } from '@/entities/plan/useExplainLock';
 import { saveBulkEdit } from '@/entities/selection/saveBulkEdit';
-import { useNavigation } from '@/lib/navigation';
 import { currentLocks } from '@/state/plan';
 import { currentLibrary } from '@/state/records';
 import type { EditPlan } from '@/state/save';
@@ -13,13 +13,14 @@ type EditBooks = (
   last?: EditPlan,
 ) => Promise<boolean>;
 
-/** Edits any number of books with one undo. If one of them is locked, it shows the plans instead. */
+/** Edits any number of books with one undo. If one of them is locked, it says so instead. */
 export function useEditBooks(): EditBooks {
-  const navigation = useNavigation();
+  const explainLock = useExplainLock();
   return async (books, edit, last) => {
     const ids = books.filter((book) => edit(book).length > 0).map(({ id }) => id);
-    if (ids.some(currentLocks())) {
-      navigation.navigate('Paywall');
+    const lockedId = ids.find(currentLocks());
+    if (lockedId) {
+      explainLock(lockedId);
       return false;
     }
     return saveBulkEdit(books, (_, book) => edit(book), { last });

@@ -1,4 +1,5 @@
 import { isMergedAway, survivorOf } from '@rafta/logic/copies';
+import { keepPdfPage, savedPdfPage } from '@rafta/logic/pdf';
 import { isLive } from '@rafta/sync';
 import { limitAsync } from 'es-toolkit';
 import { useEffect, useState } from 'react';
@@ -13,7 +14,9 @@ import { pickFile } from '@/device/files';
 import { PDF_EXTENSION } from '@/entities/book/bookPdf';
 import { i18n } from '@/i18n';
 import { activeReplica } from '@/state/activeReplica';
-import { onRowUpdates } from '@/state/records';
+import { currentLocks } from '@/state/plan';
+import { currentLibrary, onRowUpdates } from '@/state/records';
+import { save } from '@/state/save';
 import { useSession } from '@/state/session';
 import { showToast } from '@/state/toasts';
 
@@ -56,6 +59,18 @@ async function keepAsPrevious(userId: string, bookId: string): Promise<void> {
 }
 
 /**
+ * The server knows of no file, so a housemate's book that leaves would take its PDF along. With a
+ * saved position the reader keeps the book, and so the file.
+ */
+async function anchorPdf(bookId: string): Promise<void> {
+  const library = currentLibrary();
+  const isLoose =
+    library.row('book', bookId)?.ownerId && savedPdfPage(library, bookId) === undefined;
+  if (isLoose && activeReplica()?.loaded.has('pdfPosition') && !currentLocks()(bookId))
+    await save((now) => keepPdfPage(now, bookId, 1));
+}
+
+/**
  * Has the reader choose a file, and keeps a copy as the book's PDF. Tells whether it did. Only the
  * viewer can tell whether a file opens, so with `keepPrevious` the one that it replaces can return.
  */
@@ -67,6 +82,7 @@ export async function importPdf(bookId: string, { keepPrevious = false } = {}): 
     if (keepPrevious) await keepAsPrevious(userId, bookId);
     await saveAccountFile(userId, bookId + PDF_EXTENSION, picked.uri);
     bumpRevision();
+    await anchorPdf(bookId);
     return true;
   } catch {
     showToast(i18n.t('pdf:importFailed'), { tone: 'danger' });
@@ -135,18 +151,24 @@ export const reconcilePdfs = limitAsync(async (): Promise<void> => {
       const isUndone = !book.fields.mergedInto;
       if (isUndone) await movePdf(userId, movedTo, book.id);
       await deleteAccountFile(userId, name);
+    } else {
+      await anchorPdf(book.id);
     }
   }
 }, 1);
 
-/** Follows deletions and merges, made here or on another device. */
+/** Follows deletions, merges and handovers, made here or on another device. */
 export function PdfCleanup(): null {
   useEffect(() => {
     // What cannot be done now is tried again at the next start.
     const sweep = (): void => void reconcilePdfs().catch(() => undefined);
     sweep();
     return onRowUpdates((updates) => {
-      if (updates.some(({ entity, before, after }) => entity === 'book' && !(before && after)))
+      if (
+        updates.some(
+          ({ entity, before, after }) => entity === 'book' && before?.ownerId !== after?.ownerId,
+        )
+      )
         sweep();
     });
   }, []);

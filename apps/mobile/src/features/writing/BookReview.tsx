@@ -22,7 +22,7 @@ import { EmptyTab } from './EmptyTab';
 import { useFeelingName } from '@/entities/review/useFeelingName';
 import { usePaywallGuard } from './usePaywallGuard';
 
-export function BookReview({ book, locked }: BookPartProps): ReactElement {
+export function BookReview({ book }: BookPartProps): ReactElement {
   const { t } = useTranslation('writing');
   const { formatDate } = useFormat();
   const { size } = useTheme();
@@ -30,7 +30,7 @@ export function BookReview({ book, locked }: BookPartProps): ReactElement {
   const navigation = useNavigation();
   const review = useLibraryValue((library) => reviewOf(library, book.id));
   const feelingName = useFeelingName();
-  const guard = usePaywallGuard(locked);
+  const guard = usePaywallGuard(book.id);
   const write = guard(() => navigation.navigate('Review', { bookId: book.id }));
 
   if (!useLoaded()) return <Skeleton height={size.textArea} />;

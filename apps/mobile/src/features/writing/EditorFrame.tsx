@@ -46,7 +46,7 @@ export function EditorFrame({
   const [busy, submit] = useBusy(() => (book ? onSave(book) : setChoosing(true)));
   useEffect(() => suppressDraftReminder(), []);
 
-  if (!shown) return book ? <PaywallRedirect /> : <MissingBook />;
+  if (!shown) return book ? <PaywallRedirect bookId={bookId} /> : <MissingBook />;
   return (
     <Screen
       header={

@@ -16,7 +16,6 @@ import { Text } from '@/components/text/Text';
 import { TopBar } from '@/components/layout/TopBar';
 import { useFormat } from '@/i18n/useFormat';
 import { useNavigation } from '@/lib/navigation';
-import { useIsLocked } from '@/state/plan';
 import { saveWithUndo } from '@/state/undo';
 import { useTheme } from '@/theme';
 import { BookRow } from '@/entities/book/BookRow';
@@ -37,7 +36,7 @@ export function PassageView({ entity, passage, book }: Props): ReactElement {
   const { fonts } = useTheme();
   const navigation = useNavigation();
   const { id, bookId, page, text } = passage;
-  const guard = usePaywallGuard(useIsLocked()(bookId));
+  const guard = usePaywallGuard(bookId);
   const [sharing, setSharing] = useState(false);
   const isQuote = entity === 'quote';
   const large = isQuote && text.length <= MAX_LARGE_QUOTE_LENGTH;

@@ -1,7 +1,9 @@
-import { useNavigation } from '@/lib/navigation';
+import { useExplainLock } from '@/entities/plan/useExplainLock';
+import { useIsLocked } from '@/state/plan';
 
-/** Wraps an action on a book, so that a locked one leads to the paywall instead. */
-export function usePaywallGuard(locked: boolean): (action: () => unknown) => () => unknown {
-  const navigation = useNavigation();
-  return (action) => (locked ? () => navigation.navigate('Paywall') : action);
+/** Wraps an action on a book, so that a locked one explains itself instead. */
+export function usePaywallGuard(bookId: string): (action: () => unknown) => () => unknown {
+  const locked = useIsLocked()(bookId);
+  const explainLock = useExplainLock();
+  return (action) => (locked ? () => explainLock(bookId) : action);
 }

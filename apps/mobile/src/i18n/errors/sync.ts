@@ -15,6 +15,7 @@ export const en = {
   storage_full:
     'Your storage is full. Delete what you no longer need, and this will be sent by itself.',
   book_full: `A book holds ${BOOK_MB} MB of quotes and notes. Delete or shorten some, and this will be sent by itself.`,
+  housemate_plan: `A housemate’s books follow their own plan, and without Pro that holds ${LIMITS.freeBooks}.`,
   owner_only: 'Only the book’s owner can do this.',
   server_too_old: 'The server needs an update to store this. It will be sent again by itself.',
   changes_lost:
@@ -34,6 +35,7 @@ export const tr: typeof en = {
   library_full: 'Kütüphanen, Rafta’nın alabileceği en yüksek kitap sayısına ulaştı.',
   storage_full: 'Depolama alanın doldu. Artık gerekmeyenleri silersen bu kendiliğinden gönderilir.',
   book_full: `Bir kitaba ${BOOK_MB} MB alıntı ve not sığar. Bazılarını siler ya da kısaltırsan bu kendiliğinden gönderilir.`,
+  housemate_plan: `Başkasının kitapları onun planına bağlı; Pro olmadan yalnızca ${LIMITS.freeBooks} kitabı açık kalır.`,
   owner_only: 'Bunu yalnızca kitabın sahibi yapabilir.',
   server_too_old:
     'Bunu saklamak için sunucunun güncellenmesi gerekiyor. Kendiliğinden yeniden gönderilecek.',

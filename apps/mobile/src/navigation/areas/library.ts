@@ -27,4 +27,8 @@ export const libraryScreens = {
     component: lazyScreen(() => import('@/screens/library/DuplicatesScreen'), 'DuplicatesScreen'),
     path: 'duplicates',
   },
+  Combine: {
+    component: lazyScreen(() => import('@/screens/library/CombineScreen'), 'CombineScreen'),
+    path: 'household/combine',
+  },
 } satisfies ScreenTable;

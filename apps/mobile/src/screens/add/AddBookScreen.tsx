@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/layout/Screen';
+import { useCanAddBook } from '@/entities/plan/useNeedsPro';
 import { AddHeader } from '@/features/add/AddHeader';
 import { ManualActions } from '@/features/add/ManualActions';
 import { ManualTab } from '@/features/add/ManualTab';
@@ -14,7 +15,7 @@ const TABS = { search: SearchTab, scan: ScanTab, manual: ManualTab };
 
 export function AddBookScreen({ route }: ScreenProps<AddOptions | undefined>): ReactElement {
   const flow = useAddFlow(route.params);
-  const [openedWithoutRoom] = useState(flow.needsPro);
+  const [openedWithoutRoom] = useState(!useCanAddBook());
   if (openedWithoutRoom) return <PaywallRedirect />;
 
   const Tab = TABS[flow.tab];

@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit';
+import { orderBy, sortBy } from 'es-toolkit';
 import Heart from 'lucide-react-native/icons/heart';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -9,6 +9,7 @@ import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
 import { BooksSkeleton } from '@/entities/book/BooksSkeleton';
 import { SpreadList } from '@/components/lists/SpreadList';
+import { HousemateWishRow } from '@/features/add/wishes/HousemateWishRow';
 import { NewWishSheet } from '@/features/add/wishes/NewWishSheet';
 import { WishMenu } from '@/features/add/wishes/WishMenu';
 import { WishRow } from '@/features/add/wishes/WishRow';
@@ -19,7 +20,11 @@ export function WishesScreen({ navigation }: ScreenProps): ReactElement {
   const { t } = useTranslation('wishes');
   const loaded = useLoaded();
   const rows = useRows('wishItem');
-  const wishes = useMemo(() => orderBy(rows, ['createdAt'], ['desc']), [rows]);
+  const shown = useRows('housemateWish');
+  const wishes = useMemo(
+    () => [...orderBy(rows, ['createdAt'], ['desc']), ...sortBy(shown, ['housemateId', 'title'])],
+    [rows, shown],
+  );
   const [flow, setAdding] = useState(false);
   const [chosenId, setChosenId] = useState<string>();
   const chosen = useRow('wishItem', chosenId);
@@ -51,7 +56,13 @@ export function WishesScreen({ navigation }: ScreenProps): ReactElement {
             subject={wishes[0]?.id}
             data={wishes}
             keyExtractor={({ id }) => id}
-            renderItem={({ item }) => <WishRow wish={item} onMenu={() => setChosenId(item.id)} />}
+            renderItem={({ item }) =>
+              'housemateId' in item ? (
+                <HousemateWishRow wish={item} />
+              ) : (
+                <WishRow wish={item} onMenu={() => setChosenId(item.id)} />
+              )
+            }
             ListEmptyComponent={BooksSkeleton}
           />
         )}

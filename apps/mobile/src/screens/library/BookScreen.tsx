@@ -24,6 +24,7 @@ import { BookMenu } from '@/features/library/detail/BookMenu';
 import { BookPlace } from '@/features/library/detail/BookPlace';
 import { BookProgress } from '@/features/library/detail/BookProgress';
 import { MoveBookSheet } from '@/features/library/detail/MoveBookSheet';
+import { BookHousehold } from '@/features/library/household/BookHousehold';
 import { MissingBook } from '@/entities/book/MissingBook';
 import type { ScreenProps } from '@/lib/navigation';
 import { useIsLocked } from '@/state/plan';
@@ -75,6 +76,7 @@ export function BookScreen({ navigation, route }: ScreenProps<Params>): ReactEle
                 {(isShelvable(book) || hasLoans) && <LendItem {...part} />}
                 {book.shelfId !== null && <ShowInRoomItem {...part} />}
               </SettingsGroup>
+              <BookHousehold {...part} />
             </Deferred>
           </Column>
           <Column>

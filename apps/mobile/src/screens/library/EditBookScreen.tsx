@@ -17,7 +17,7 @@ export function EditBookScreen({
 
   if (!opened) return <MissingBook />;
   return opened.locked ? (
-    <PaywallRedirect />
+    <PaywallRedirect bookId={opened.book.id} />
   ) : (
     <BookEditor book={opened.book} only={route.params.only} />
   );

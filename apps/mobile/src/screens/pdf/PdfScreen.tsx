@@ -21,7 +21,7 @@ export function PdfScreen({ route }: ScreenProps<{ bookId: string }>): ReactElem
   const loaded = useLoaded();
 
   if (!book) return <MissingBook />;
-  if (locked) return <PaywallRedirect />;
+  if (locked) return <PaywallRedirect bookId={bookId} />;
   if (!file || !loaded) return <Screen />;
   if (!file.uri) return <PdfUnavailable book={book} reason={traces > 0 ? 'missing' : 'none'} />;
   return (

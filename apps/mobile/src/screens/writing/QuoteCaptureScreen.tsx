@@ -29,7 +29,7 @@ export function QuoteCaptureScreen({ navigation, route }: ScreenProps<Params>): 
   const locked = useIsLocked()(bookId);
   const book = useRow('book', bookId);
   if (!book) return <MissingBook />;
-  if (locked) return <PaywallRedirect />;
+  if (locked) return <PaywallRedirect bookId={bookId} />;
 
   const newQuote = { entity: 'quote', bookId } as const;
   const type = (): void => navigation.replace('EditPassage', newQuote);

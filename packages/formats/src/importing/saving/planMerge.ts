@@ -1,4 +1,5 @@
 import { withCompanion, withinPageCount, type BookFieldName } from '@rafta/logic/books';
+import { isMine } from '@rafta/logic/plans';
 import { isOpen } from '@rafta/logic/reading';
 import { isShelvable } from '@rafta/logic/shelving';
 import type { Library } from '@rafta/logic/sync';
@@ -83,6 +84,7 @@ class MergePlanner {
     const { book, merge } = this;
     const { place, details } = this.row;
     if (!place || !isShelvable(details) || standsAt(this.library, book, place)) return;
+    if (!isShelvable(book) && !isMine(book)) return;
     const isGap = !book.shelfId && isShelvable(book) && !this.wasEdited('shelfId');
     if (!this.settle('place', isGap)) return;
     merge.place = place;

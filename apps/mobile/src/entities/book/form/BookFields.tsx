@@ -10,9 +10,11 @@ import {
   type FieldLine,
 } from '@rafta/logic/books';
 import { isEqual } from 'es-toolkit';
+import { maySetField } from '@rafta/logic/household';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { Controller, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { useRow } from '@/state/records';
 import { makeStyles } from '@/theme';
 import { BookFieldEditor } from './BookFieldEditor';
 import type { TextInputOptions } from './BookTextField';
@@ -85,9 +87,14 @@ function Lines({
   const styles = useStyles();
   const { defaultValues } = useFormState(form);
   const ownership = useWatch({ control: form.control, name: 'ownership' });
-  const lines = all.filter(
-    ({ names }) => !(isAtHand({ ownership }) && names.every((name) => BOOK_FIELDS[name].onceGone)),
-  );
+  const book = useRow('book', bookId);
+  const lines = all
+    .map(({ line, names }) => ({ line, names: names.filter((name) => maySetField(book, name)) }))
+    .filter(
+      ({ names }) =>
+        names.length > 0 &&
+        !(isAtHand({ ownership }) && names.every((name) => BOOK_FIELDS[name].onceGone)),
+    );
   const focusOrder: BookFieldName[] = lines.flatMap(({ names }) => names).filter(isTypedField);
 
   function returnKeyOf(name: BookFieldName): TextInputOptions {

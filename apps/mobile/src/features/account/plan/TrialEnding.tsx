@@ -5,8 +5,7 @@ import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { Notice } from '@/components/feedback/Notice';
 import { useNavigation } from '@/lib/navigation';
 import { deviceStore } from '@/state/deviceStore';
-import { useEntitlement } from '@/state/plan';
-import { useCount } from '@/state/records';
+import { useEntitlement, useOwnBookCount } from '@/state/plan';
 
 const WARNING_DAYS = 2;
 
@@ -45,6 +44,6 @@ export function TrialEnding(): ReactElement {
 
 function BooksToLock(): ReactElement | null {
   const { t } = useTranslation('plan');
-  const count = useCount('book') - LIMITS.freeBooks;
+  const count = useOwnBookCount() - LIMITS.freeBooks;
   return count > 0 ? <Notice tone="warning" message={t('ending.locking', { count })} /> : null;
 }

@@ -11,6 +11,7 @@ import {
 import { isEqual } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useFieldValueText } from '@/entities/book/useDetailText';
+import { useOwnerName } from '@/entities/owner/useOwnerName';
 import { useFeelingName } from '@/entities/review/useFeelingName';
 import { shelfPath } from '@/entities/shelf/placeNames';
 import { useFormat } from '@/i18n/useFormat';
@@ -59,6 +60,7 @@ function useValueText(): (values: FieldValues, name: NamedField | BookFieldName)
   const { formatDateTime, formatNumber, formatPartialDate, formatTimeSpent } = useFormat();
   const library = useLibrary();
   const detailText = useFieldValueText();
+  const ownerName = useOwnerName();
   const feelingName = useFeelingName();
 
   return (values, name) => {
@@ -70,6 +72,8 @@ function useValueText(): (values: FieldValues, name: NamedField | BookFieldName)
     switch (name) {
       case 'shelfId':
         return shelfPath(shelf, locateShelf(library, text));
+      case 'ownerId':
+        return ownerName(text);
       case 'status':
         return t(`book:status.${text as BookStatus}`);
       case 'coverUrl':

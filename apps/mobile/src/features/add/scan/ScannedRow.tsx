@@ -1,4 +1,5 @@
 import { isUntitled, moveOwnedCopyToScan } from '@rafta/logic/catalogue';
+import { isMine } from '@rafta/logic/plans';
 import { locate } from '@rafta/logic/shelving';
 import { trash } from '@rafta/logic/trash';
 import type { Book } from '@rafta/types';
@@ -49,7 +50,8 @@ export function ScannedRow({ book, run, scan }: Props): ReactElement {
       book={book}
       onPress={() => navigation.navigate('EditBook', { bookId: id })}
       trailing={
-        scan && (
+        scan &&
+        (wasOwned || isMine(book)) && (
           <IconButton
             icon={Undo2}
             variant="bare"
@@ -64,7 +66,11 @@ export function ScannedRow({ book, run, scan }: Props): ReactElement {
         (other ? (
           <OwnedNotice
             copy={other}
-            action={{ label: t('sameCopy'), onPress: () => takeOwnedCopy(other) }}
+            action={
+              isMine(book)
+                ? { label: t('sameCopy'), onPress: () => takeOwnedCopy(other) }
+                : undefined
+            }
           />
         ) : (
           <WishedNotice book={book} />

@@ -9,7 +9,7 @@ import { currentEntitlement } from '@/state/plan';
 import { currentLibrary } from '@/state/records';
 import { save } from '@/state/save';
 import { showToast } from '@/state/toasts';
-import { shelveNewBook } from '../saveNewBook';
+import { ownedBy, shelveNewBook } from '../saveNewBook';
 import { forgetScan, putBack, recordScan, scannedIds, type Scan } from '../scanRun';
 import type { AddFlow } from '../useAddFlow';
 import { ownedCopies } from '@/entities/book/useOwnedCopy';
@@ -20,6 +20,7 @@ import { ownedCopies } from '@/entities/book/useOwnedCopy';
  */
 export function useShelfScan({
   destination = null,
+  ownerId,
   run,
 }: AddFlow): (isbn: string) => Promise<void> {
   const { t } = useTranslation('scan');
@@ -38,9 +39,9 @@ export function useShelfScan({
   async function shelve(isbn: string): Promise<void> {
     // One photo may hold several barcodes, so the plan's limit is checked for each.
     const { plan } = currentEntitlement();
-    if (plan === 'free' && roomForBooks(plan, currentLibrary().count('book')) === 0)
+    if (!ownerId && plan === 'free' && roomForBooks(plan, currentLibrary().ownBookCount()) === 0)
       return navigation.navigate('Paywall');
-    const bookId = await shelveNewBook(untitledBook(isbn), destination);
+    const bookId = await shelveNewBook(ownedBy(ownerId, untitledBook(isbn)), destination);
     if (bookId) await putInOrder({ bookId }, placeAfterScans);
   }
 

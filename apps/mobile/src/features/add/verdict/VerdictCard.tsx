@@ -9,12 +9,16 @@ import { useAnnouncement } from '@/components/feedback/useAnnouncement';
 import { Card } from '@/components/layout/Card';
 import { Icon } from '@/components/text/Icon';
 import { Text } from '@/components/text/Text';
+import { useOwnerName } from '@/entities/owner/useOwnerName';
 import { useFormat } from '@/i18n/useFormat';
 import { useLoaded } from '@/state/records';
 import { useSyncStatus } from '@/state/syncStatus';
 import { makeStyles, useTheme } from '@/theme';
+import { en } from '../strings/verdict';
 import { VerdictDetails } from './VerdictDetails';
 import { VERDICT_LOOKS } from './verdictLooks';
+
+type HousemateVerdict = keyof typeof en.housemate.headline;
 
 interface Props {
   sought: SoughtBook;
@@ -38,7 +42,13 @@ export function VerdictCard({ isLookingUp, compact, ...details }: Props): ReactE
   const { sought, verdict } = details;
   const { kind, wish } = verdict;
   const { tone, icon } = VERDICT_LOOKS[kind];
-  const headline = t(`headline.${kind}`);
+  const ownerId = verdict.copies[0]?.ownerId ?? null;
+  const name = useOwnerName()(ownerId);
+  const theirs = ownerId && kind in en.housemate.headline && (kind as HousemateVerdict);
+  const headline = theirs ? t(`housemate.headline.${theirs}`, { name }) : t(`headline.${kind}`);
+  const reason = theirs
+    ? t(`housemate.reason.${theirs}`)
+    : t(`reason.${kind}`, { date: wish ? formatDate(wish.createdAt) : '' });
   useAnnouncement(loaded ? headline : undefined);
   if (!loaded) return <Skeleton height={size.textArea} />;
 
@@ -62,11 +72,7 @@ export function VerdictCard({ isLookingUp, compact, ...details }: Props): ReactE
       </View>
       <View>
         {!compact && <Text variant="bodyStrong">{subject}</Text>}
-        <Text tone="muted">
-          {isLookingUp && kind === 'unknown'
-            ? t('looking')
-            : t(`reason.${kind}`, { date: wish ? formatDate(wish.createdAt) : '' })}
-        </Text>
+        <Text tone="muted">{isLookingUp && kind === 'unknown' ? t('looking') : reason}</Text>
         {!hasPulled && !ownsTheWork(verdict) && <Text>{t('incomplete')}</Text>}
       </View>
       <VerdictDetails {...details} />

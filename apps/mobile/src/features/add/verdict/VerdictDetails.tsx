@@ -1,6 +1,7 @@
 import { wishEdit, type Wish } from '@rafta/logic/add';
 import {
   booksNaming,
+  housemateWishesFor,
   ownedByAuthor,
   possibleWishes,
   type SoughtBook,
@@ -17,6 +18,7 @@ import { Cluster } from '@/components/layout/Cluster';
 import { Icon } from '@/components/text/Icon';
 import { Text } from '@/components/text/Text';
 import { BookCover } from '@/entities/book/BookCover';
+import { useOwnerName } from '@/entities/owner/useOwnerName';
 import { useLocationText } from '@/entities/shelf/useLocationText';
 import { useLanguage } from '@/i18n';
 import { formatPrice } from '@/i18n/formatPrice';
@@ -39,6 +41,8 @@ export function VerdictDetails({ sought, verdict, onLeave }: Props): ReactElemen
   const { t } = useTranslation('verdict');
   const navigation = useNavigation();
   const books = useRows('book');
+  const nameOf = useOwnerName();
+  const housemateWishes = housemateWishesFor(useLibrary(), sought);
   const { kind, copies, wish, volume } = verdict;
   const authors = kind === 'new' ? sought.authors : undefined;
   const findAuthor = useCallback(() => ownedByAuthor(books, authors ?? []), [authors, books]);
@@ -69,6 +73,14 @@ export function VerdictDetails({ sought, verdict, onLeave }: Props): ReactElemen
       {wish && !(kind === 'wished' && volume && wish.price === null) && (
         <WishDetail wish={wish} onPress={openWishes} />
       )}
+      {housemateWishes.map(({ id, housemateId, title, store }) => (
+        <Detail
+          key={id}
+          title={t('housemate.wishes', { name: nameOf(housemateId) })}
+          lines={[joinFacts([title, store])]}
+          onPress={openWishes}
+        />
+      ))}
       {volume && booksNaming(books, 'series', volume.name).length > 0 && (
         <Detail
           title={t('volume', { ...volume })}
@@ -91,12 +103,18 @@ const joinFacts = (facts: readonly (string | number | false | null)[]): string =
   facts.filter(Boolean).join(' · ');
 
 function CopyDetail({ copy, onPress }: { copy: Book; onPress: () => void }): ReactElement {
+  const { t } = useTranslation('owners');
   const { size } = useTheme();
+  const name = useOwnerName()(copy.ownerId);
   return (
     <Detail
       leading={<BookCover book={copy} width={size.coverRow} height={size.coverRowHeight} />}
       title={useLocationText(copy.id)}
-      lines={[copy.title, joinFacts([copy.publisher, copy.year, ...copy.translators])]}
+      lines={[
+        copy.title,
+        joinFacts([copy.publisher, copy.year, ...copy.translators]),
+        copy.ownerId ? t('ownedBy', { name }) : '',
+      ]}
       onPress={onPress}
     />
   );

@@ -1,12 +1,15 @@
-import { bookFromWish, type Wish } from '@rafta/logic/add';
+import { bookFromWish, wishEdit, type Wish } from '@rafta/logic/add';
 import { autoTrash, trash } from '@rafta/logic/trash';
 import BookCheck from 'lucide-react-native/icons/book-check';
 import ExternalLink from 'lucide-react-native/icons/external-link';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuSheet, type MenuItem } from '@/components/sheets/MenuSheet';
+import { useHasHousemates } from '@/entities/owner/useOwnerName';
 import { useNavigation } from '@/lib/navigation';
 import { currentLibrary } from '@/state/records';
 import { saveWithUndo } from '@/state/undo';
@@ -27,6 +30,7 @@ export function WishMenu({
   const { t } = useTranslation(['wishes', 'common']);
   const navigation = useNavigation();
   const needsPro = useNeedsPro();
+  const isShared = useHasHousemates();
   const owned = useCopyOfWork(wish);
   const place = useLocationText(owned?.id ?? '');
   const title = wish?.title || t('untitled');
@@ -48,6 +52,14 @@ export function WishMenu({
   const remove = ({ id }: Wish): Promise<boolean> =>
     saveWithUndo(t('deleted'), (library) => trash(library, 'wishItem', id));
 
+  const showItem = ({ id, shown }: Wish): MenuItem => ({
+    label: t(shown ? 'hide' : 'show'),
+    description: shown ? undefined : t('showHint'),
+    icon: shown ? EyeOff : Eye,
+    onPress: () =>
+      saveWithUndo(t(shown ? 'hidden' : 'shown'), () => [wishEdit(id, { shown: !shown })]),
+  });
+
   function itemsFor(chosen: Wish): MenuItem[] {
     const open = shopOpener(chosen);
     return [
@@ -58,6 +70,7 @@ export function WishMenu({
         icon: BookCheck,
         onPress: () => own(chosen),
       },
+      ...(isShared ? [showItem(chosen)] : []),
       {
         label: t('common:edit'),
         icon: Pencil,

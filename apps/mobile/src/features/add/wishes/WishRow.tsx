@@ -3,7 +3,9 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/controls/IconButton';
+import { Meta } from '@/components/text/Meta';
 import { Text } from '@/components/text/Text';
+import { useHasHousemates } from '@/entities/owner/useOwnerName';
 import { useLanguage } from '@/i18n';
 import { useSyncStatus } from '@/state/syncStatus';
 import { ResultRow } from '../ResultRow';
@@ -16,6 +18,7 @@ export function WishRow({ wish, onMenu }: { wish: Wish; onMenu: () => void }): R
   const language = useLanguage();
   const isOffline = useSyncStatus(({ phase }) => phase === 'offline');
   const owned = useCopyOfWork(wish);
+  const isShared = useHasHousemates();
   const open = shopOpener(wish);
   const title = wish.title || t('untitled');
   const waiting = isOffline ? 'waitingOffline' : 'reading';
@@ -48,6 +51,7 @@ export function WishRow({ wish, onMenu }: { wish: Wish; onMenu: () => void }): R
           {formatPrice(wish.price, wish.currency, language)}
         </Text>
       )}
+      {isShared && wish.shown && <Meta parts={t('shown')} />}
       {owned && (
         <Text variant="small" tone="warning">
           {t('owned')}

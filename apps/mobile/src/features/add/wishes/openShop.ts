@@ -4,7 +4,7 @@ import { i18n } from '@/i18n';
 import { showToast } from '@/state/toasts';
 
 /** The way to open a wish's page. There is none for any link but http and https. */
-export function shopOpener({ url }: Wish): (() => void) | undefined {
+export function shopOpener({ url }: Pick<Wish, 'url'>): (() => void) | undefined {
   if (!isWebLink(url)) return undefined;
   return () =>
     void Linking.openURL(url).catch(() =>

@@ -1,5 +1,6 @@
 import { isGone } from '@rafta/logic/books';
 import { takeBack } from '@rafta/logic/copies';
+import { isMine } from '@rafta/logic/plans';
 import { compact } from 'es-toolkit';
 import Handshake from 'lucide-react-native/icons/handshake';
 import HandHeart from 'lucide-react-native/icons/hand-heart';
@@ -8,6 +9,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BusyButton } from '@/components/controls/BusyButton';
+import { Notice } from '@/components/feedback/Notice';
 import { Card } from '@/components/layout/Card';
 import { IconTile } from '@/components/text/IconTile';
 import { RowText } from '@/components/text/RowText';
@@ -24,13 +26,15 @@ const BORROWING = ['acquiredFrom', 'acquiredOn'] as const;
 
 /** Says that a book is borrowed or gone, and offers what comes next. */
 export function BookOwnership({ book, locked }: BookPartProps): ReactElement | null {
-  const { t } = useTranslation('copies');
+  const { t } = useTranslation(['copies', 'owners']);
   const styles = useStyles();
   const navigation = useNavigation();
   const detailText = useDetailText();
   const kind = useCopyKind(book);
   const [givingBack, setGivingBack] = useState(false);
   const gone = isGone(book);
+  if (!gone && book.keptAt && book.ownership === 'neverOwned')
+    return <Notice message={t('owners:kept')} />;
   if (!gone && book.ownership !== 'borrowed') return null;
 
   async function act(): Promise<void> {
@@ -46,12 +50,14 @@ export function BookOwnership({ book, locked }: BookPartProps): ReactElement | n
         <IconTile icon={gone ? HandHeart : Handshake} tone={gone ? undefined : 'accent'} />
         <RowText label={kind} description={details.join(' · ') || undefined} />
       </View>
-      <BusyButton
-        variant="muted"
-        icon={Undo2}
-        label={t(gone ? 'gone.takeBack' : 'borrowed.giveBack')}
-        onPress={act}
-      />
+      {isMine(book) && (
+        <BusyButton
+          variant="muted"
+          icon={Undo2}
+          label={t(gone ? 'gone.takeBack' : 'borrowed.giveBack')}
+          onPress={act}
+        />
+      )}
       <PartingSheet
         book={book}
         visible={givingBack && !gone}

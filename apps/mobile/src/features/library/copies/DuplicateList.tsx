@@ -1,4 +1,5 @@
 import { findDuplicates, markAsSeparate, unsettledDuplicates } from '@rafta/logic/copies';
+import { isMine } from '@rafta/logic/plans';
 import type { Book } from '@rafta/types';
 import { xor } from 'es-toolkit';
 import CopyCheck from 'lucide-react-native/icons/copy-check';
@@ -26,11 +27,11 @@ import { useTheme } from '@/theme';
 /** The rest of a larger group appear as these are merged. */
 const MAX_COPIES_SHOWN = 10;
 
-/** Undefined until the books have been compared once. */
+/** Undefined until the reader's own books have been compared once. */
 function useDuplicates(): Book[][] | undefined {
   const library = useLibrary();
   const books = useRows('book');
-  const compare = useCallback(() => findDuplicates(books), [books]);
+  const compare = useCallback(() => findDuplicates(books.filter(isMine)), [books]);
   const { value } = useTask(useLoaded() ? compare : null);
   return useMemo(() => value && unsettledDuplicates(library, value), [library, value]);
 }

@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { addBookPhoto, saveCover } from '@/entities/cover/saveCover';
 import { dropWaitingCover, useWaitingCovers } from '@/entities/cover/waitingCovers';
 import { useMergeOptions } from '@/entities/merge/useMergeOptions';
+import { useHasHousemates } from '@/entities/owner/useOwnerName';
 import { activeReplica } from '@/state/activeReplica';
 import { currentLocks } from '@/state/plan';
 import { currentLibrary, useLibraryValue, useLoaded } from '@/state/records';
@@ -77,11 +78,12 @@ export function MergeFollower(): null {
   const loaded = useLoaded();
   const isSyncing = useSyncStatus(({ phase }) => phase === 'syncing');
   const trashVersion = useLibraryValue(() => activeReplica()?.library.trashVersion);
+  const isShared = useHasHousemates();
   useTimerFollowsMerges();
   useEffect(() => {
-    if (!loaded || isSyncing || !trashVersion) return undefined;
+    if (!loaded || isSyncing || !(trashVersion || isShared)) return undefined;
     const timer = setTimeout(() => void passOn(options), DEBOUNCE_MS);
     return () => clearTimeout(timer);
-  }, [isSyncing, loaded, options, trashVersion]);
+  }, [isShared, isSyncing, loaded, options, trashVersion]);
   return null;
 }

@@ -1,3 +1,4 @@
+import { isMine } from '@rafta/logic/plans';
 import { LIMITS } from '@rafta/types';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -9,6 +10,7 @@ import { Button, type Action } from '@/components/controls/Button';
 import { Notice } from '@/components/feedback/Notice';
 import type { BookPartProps } from '@/entities/book/bookPart';
 import { saveStatus } from '@/entities/book/saveStatus';
+import { useOwnerName } from '@/entities/owner/useOwnerName';
 import { useNavigation } from '@/lib/navigation';
 
 interface Props extends BookPartProps {
@@ -16,8 +18,9 @@ interface Props extends BookPartProps {
 }
 
 export function BookMainAction({ book, locked, timer }: Props): ReactElement {
-  const { t } = useTranslation(['detail', 'book']);
+  const { t } = useTranslation(['detail', 'book', 'owners']);
   const navigation = useNavigation();
+  const name = useOwnerName()(book.ownerId);
 
   function mainAction(): Action {
     if (!timer.active && book.status === 'finished') {
@@ -38,6 +41,10 @@ export function BookMainAction({ book, locked, timer }: Props): ReactElement {
   }
 
   if (!locked) return <Button {...mainAction()} />;
+  if (!isMine(book))
+    return (
+      <Notice icon={Lock} title={t('locked.title')} message={t('owners:lockedMessage', { name })} />
+    );
   return (
     <Notice
       icon={Lock}

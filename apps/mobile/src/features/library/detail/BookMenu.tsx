@@ -1,3 +1,4 @@
+import { isMine } from '@rafta/logic/plans';
 import { isShelvable } from '@rafta/logic/shelving';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Bookmark from 'lucide-react-native/icons/bookmark';
@@ -63,17 +64,14 @@ export function BookMenu({
     destructive: true,
     onPress: () => setSheet('delete'),
   };
+  const ofOwner = [...(!locked && book.ownership === 'owned' ? ofOwnCopy : []), remove];
+  const items = [...(locked ? [] : changes), ...(isMine(book) ? ofOwner : [])];
   return (
     <>
-      <IconButton icon={Ellipsis} label={t('actions')} onPress={() => setSheet('menu')} />
-      <MenuSheet
-        visible={sheet === 'menu'}
-        onClose={close}
-        title={book.title}
-        items={
-          locked ? [remove] : [...changes, ...(book.ownership === 'owned' ? ofOwnCopy : []), remove]
-        }
-      />
+      {items.length > 0 && (
+        <IconButton icon={Ellipsis} label={t('actions')} onPress={() => setSheet('menu')} />
+      )}
+      <MenuSheet visible={sheet === 'menu'} onClose={close} title={book.title} items={items} />
       <PageSheet book={book} visible={sheet === 'page'} onClose={close} />
       <PartingSheet book={book} visible={sheet === 'parting'} onClose={close} />
       <BorrowedSheet book={book} visible={sheet === 'borrowed'} onClose={close} />

@@ -1,6 +1,8 @@
+import { isMine } from '@rafta/logic/plans';
 import {
   countBooksIn,
   createBackRow,
+  locateRowsIn,
   locateShelf,
   moveFurniture,
   renameFurniture,
@@ -11,6 +13,7 @@ import {
 } from '@rafta/logic/shelving';
 import type { Library } from '@rafta/logic/sync';
 import { LIMITS } from '@rafta/types';
+import { compact } from 'es-toolkit';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
@@ -23,6 +26,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/feedback/Notice';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { MenuSheet, type MenuItem } from '@/components/sheets/MenuSheet';
 import { PromptSheet } from '@/components/sheets/PromptSheet';
@@ -73,6 +77,7 @@ function FurnitureSheets({ piece, step, onStep }: Props): ReactElement {
   const siblings = siblingsOf(library, entity, id);
   const index = siblings.findIndex((row) => row.id === id);
   const count = countBooksIn(library, entity, id);
+  const isShared = library.count('housemate') > 0;
   const isShelf = entity === 'shelf';
   const noun = nounOf(library, piece);
   const tier = isShelf ? tierOf(library, id) : undefined;
@@ -119,7 +124,8 @@ function FurnitureSheets({ piece, step, onStep }: Props): ReactElement {
       label: t(`library:remove.${noun}`),
       icon: Trash,
       destructive: true,
-      onPress: count > 0 ? (): void => onStep('delete') : remove,
+      // What looks empty may hold books that a housemate has hidden.
+      onPress: count > 0 || isShared ? (): void => onStep('delete') : remove,
     },
   ];
 
@@ -147,13 +153,29 @@ function FurnitureSheets({ piece, step, onStep }: Props): ReactElement {
         visible={step === 'delete'}
         onClose={close}
         title={t('library:remove.title', { name })}
-        message={[
-          t('library:remove.books', { count }),
-          t('library:remove.comeBack', { days: LIMITS.trashDays }),
-        ].join(' ')}
+        message={
+          count > 0
+            ? [
+                t('library:remove.books', { count }),
+                t('library:remove.comeBack', { days: LIMITS.trashDays }),
+              ].join(' ')
+            : undefined
+        }
         confirmLabel={common('delete')}
         onConfirm={remove}
-      />
+      >
+        {isShared && <HouseholdWarning piece={piece} />}
+      </ConfirmSheet>
     </>
   );
+}
+
+function HouseholdWarning({ piece }: { piece: Piece }): ReactElement {
+  const { t } = useTranslation('owners');
+  const library = useLibrary();
+  const count = locateRowsIn(library, piece)
+    .flatMap(({ shelf }) => library.children('book', shelf.id))
+    .filter((book) => !isMine(book)).length;
+  const lines = compact([t('goesForAll'), count > 0 && t('standingHere', { count })]);
+  return <Notice tone="warning" message={lines.join(' ')} />;
 }

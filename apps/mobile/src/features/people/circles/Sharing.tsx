@@ -1,3 +1,4 @@
+import { isMine } from '@rafta/logic/plans';
 import { sortByText } from '@rafta/logic/text';
 import type { Book } from '@rafta/types';
 import type { Circle } from '@rafta/types/endpoints/circles';
@@ -71,7 +72,7 @@ export function Sharing({ circle }: { circle: Circle }): ReactElement {
       <BookPickerSheet
         visible={picking}
         title={t('sharing.add')}
-        offers={({ id }) => !sharedIds.has(id)}
+        offers={(book) => isMine(book) && !sharedIds.has(book.id)}
         onClose={() => setPicking(false)}
         onPick={(book) => {
           setPicking(false);

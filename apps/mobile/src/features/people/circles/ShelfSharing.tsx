@@ -1,3 +1,4 @@
+import { isMine } from '@rafta/logic/plans';
 import { locateShelves, orderedBookcases, orderedRooms } from '@rafta/logic/shelving';
 import type { Circle } from '@rafta/types/endpoints/circles';
 import { useState, type ReactElement } from 'react';
@@ -59,7 +60,9 @@ export function ShelfSharing({ circle }: { circle: Circle }): ReactElement {
                 kind="shelf"
                 itemId={place.shelf.id}
                 label={shelfName(tLibrary, place)}
-                description={tLibrary('books', { count: library.count('book', place.shelf.id) })}
+                description={tLibrary('books', {
+                  count: library.children('book', place.shelf.id).filter(isMine).length,
+                })}
               />
             ))}
           </SettingsGroup>

@@ -1,3 +1,4 @@
+import { isMine } from '@rafta/logic/plans';
 import { isShelvable } from '@rafta/logic/shelving';
 import HandHelping from 'lucide-react-native/icons/hand-helping';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
@@ -5,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from '@/components/layout/Divider';
 import { SettingsItem } from '@/components/lists/SettingsItem';
+import { useExplainLock } from '@/entities/plan/useExplainLock';
 import { useFormat } from '@/i18n/useFormat';
 import { useNavigation } from '@/lib/navigation';
 import { useCount } from '@/state/records';
@@ -17,7 +19,8 @@ import { useOpenLoan } from '@/entities/loan/useOpenLoan';
 export function LendItem({ book, locked }: BookPartProps): ReactElement {
   const { t } = useTranslation('loans');
   const { formatNumber } = useFormat();
-  const { navigate, push } = useNavigation();
+  const { push } = useNavigation();
+  const explainLock = useExplainLock();
   const isOut = useOpenLoan(book.id) !== undefined;
   const pastLoans = useCount('loan', book.id) - Number(isOut);
   const [lending, setLending] = useState(false);
@@ -28,7 +31,7 @@ export function LendItem({ book, locked }: BookPartProps): ReactElement {
           <SettingsItem
             icon={HandHelping}
             label={t('form.lend')}
-            onPress={() => (locked ? navigate('Paywall') : setLending(true))}
+            onPress={() => (locked ? explainLock(book.id) : setLending(true))}
           />
           <Divider />
         </>
@@ -44,7 +47,7 @@ export function LendItem({ book, locked }: BookPartProps): ReactElement {
           <Divider />
         </>
       )}
-      {isShelvable(book) && <ShareBookItem book={book} />}
+      {isShelvable(book) && isMine(book) && <ShareBookItem book={book} />}
       <LendSheet book={book} visible={lending} onClose={() => setLending(false)} />
     </>
   );

@@ -7,8 +7,8 @@ import { View } from 'react-native';
 import { Meta } from '@/components/text/Meta';
 import { Tappable } from '@/components/controls/Tappable';
 import { Text } from '@/components/text/Text';
+import { useExplainLock } from '@/entities/plan/useExplainLock';
 import { useFormat } from '@/i18n/useFormat';
-import { useNavigation } from '@/lib/navigation';
 import { useIsLocked } from '@/state/plan';
 import { useRow } from '@/state/records';
 import { useToday } from '@/state/today';
@@ -28,7 +28,7 @@ export function SessionRow({ session, under, onEdit }: Props): ReactElement | nu
   const { formatCalendar, formatDate, formatTimeSpent } = useFormat();
   const { size } = useTheme();
   const styles = useStyles();
-  const navigation = useNavigation();
+  const explainLock = useExplainLock();
   const { zone } = useToday();
   const book = useRow('book', session.bookId);
   const locked = useIsLocked()(session.bookId);
@@ -39,7 +39,7 @@ export function SessionRow({ session, under, onEdit }: Props): ReactElement | nu
   const pages = pagesOf(session);
   return (
     <Tappable
-      onPress={() => (locked ? navigation.navigate('Paywall') : onEdit({ book, session }))}
+      onPress={() => (locked ? explainLock(session.bookId) : onEdit({ book, session }))}
       style={styles.row}
     >
       {under !== 'book' && <BookCover plain book={book} width={size.tileSmall} dimmed={locked} />}

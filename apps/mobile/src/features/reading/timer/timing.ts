@@ -16,6 +16,7 @@ import type { Action } from '@/components/controls/Button';
 import { haptics } from '@/device/haptics';
 import { offerToFinish } from '@/entities/book/finishing';
 import { askAboutStatus } from '@/entities/book/statusQuestion';
+import { useExplainLock } from '@/entities/plan/useExplainLock';
 import { i18n } from '@/i18n';
 import { formatTimeSpent } from '@/i18n/format';
 import { useNavigation } from '@/lib/navigation';
@@ -125,12 +126,13 @@ export async function saveTimer(stopping: Stopping, end: TimerEnd): Promise<void
 export function useOpenTimer(): (bookId: string) => Promise<void> {
   const navigation = useNavigation();
   const isLocked = useIsLocked();
+  const explainLock = useExplainLock();
   async function start(bookId: string, reopening?: Reopening): Promise<void> {
     if (await timeBook(bookId, reopening)) navigation.navigate('Timer');
   }
   return async (bookId) => {
     if (useTimer.getState().timer?.bookId === bookId) return navigation.navigate('Timer');
-    if (isLocked(bookId)) return navigation.navigate('Paywall');
+    if (isLocked(bookId)) return explainLock(bookId);
     const book = currentLibrary().row('book', bookId);
     const isAsking =
       book &&

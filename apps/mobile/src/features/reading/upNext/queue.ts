@@ -1,8 +1,8 @@
 import { dequeue, enqueue, MAX_UP_NEXT, upNext } from '@rafta/logic/reading';
 import type { Book } from '@rafta/types';
 import { chooseStatus } from '@/entities/book/saveStatus';
+import { useExplainLock } from '@/entities/plan/useExplainLock';
 import { i18n } from '@/i18n';
-import { useNavigation } from '@/lib/navigation';
 import { useIsLocked } from '@/state/plan';
 import { currentLibrary } from '@/state/records';
 import { showToast } from '@/state/toasts';
@@ -21,8 +21,7 @@ export const removeFromUpNext = (bookId: string): Promise<boolean> =>
 
 /** Starts a book, and no timer. */
 export function useStartBook(): (book: Book) => void {
-  const navigation = useNavigation();
+  const explainLock = useExplainLock();
   const isLocked = useIsLocked();
-  return (book) =>
-    isLocked(book.id) ? navigation.navigate('Paywall') : chooseStatus(book, 'reading');
+  return (book) => (isLocked(book.id) ? explainLock(book.id) : chooseStatus(book, 'reading'));
 }

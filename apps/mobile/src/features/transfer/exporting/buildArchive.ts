@@ -1,6 +1,12 @@
 import { ArchiveWriter } from '@rafta/formats/archive';
 import type { Library } from '@rafta/logic/sync';
-import { PICTURED_ENTITIES, spineKeyOf, type Book } from '@rafta/types';
+import {
+  PICTURED_ENTITIES,
+  spineKeyOf,
+  type Book,
+  type Row,
+  type WritableEntity,
+} from '@rafta/types';
 import { coverIdOf, getCover } from '@rafta/types/endpoints/media';
 import { chunk } from 'es-toolkit';
 import { call } from '@/api/client';
@@ -26,16 +32,17 @@ export async function buildArchive(
   signal: AbortSignal,
   onCovers: (done: number, total: number) => void,
 ): Promise<{ bytes: Uint8Array; missingCovers: number }> {
+  const writer = new ArchiveWriter();
+  const records = await writer.addRecords(library, new Date().toISOString(), createYielder(signal));
+  const rowsOf = <E extends WritableEntity>(entity: E): Row<E>[] =>
+    (records.get(entity) ?? []) as Row<E>[];
   const waiting = useWaitingCovers.getState();
-  const spines = library
-    .rows('book')
+  const spines = rowsOf('book')
     .filter(({ spineShape }) => spineShape)
     .map(({ id, spineUrl }) => ({ id: spineKeyOf(id), coverUrl: spineUrl }));
-  const covered = PICTURED_ENTITIES.flatMap((entity): readonly Pictured[] => library.rows(entity))
+  const covered = PICTURED_ENTITIES.flatMap((entity): readonly Pictured[] => rowsOf(entity))
     .concat(spines)
     .filter(({ id, coverUrl }) => waiting[id] ?? coverIdOf(coverUrl));
-  const writer = new ArchiveWriter();
-  await writer.addRecords(library, new Date().toISOString(), createYielder(signal));
 
   let added = 0;
   for (const books of chunk(covered, COVERS_PER_BATCH)) {

@@ -4,6 +4,7 @@ import type { Library } from '@rafta/logic/sync';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shareFile } from '@/device/files';
+import { useHasHousemates, useOwnerName } from '@/entities/owner/useOwnerName';
 import { useLanguage } from '@/i18n';
 import { useAbortable } from '@/lib/abort';
 import { runTask } from '@/lib/scheduler';
@@ -36,6 +37,8 @@ export function useExport(): Exporter {
   const language = useLanguage();
   const feeling = useFeelingName();
   const writeInventory = useInventoryPdf();
+  const isShared = useHasHousemates();
+  const ownerName = useOwnerName();
   const task = useAbortable();
   const [running, setRunning] = useState<Exporter['running']>(null);
   const [missingCovers, setMissingCovers] = useState(0);
@@ -56,7 +59,10 @@ export function useExport(): Exporter {
       return writeInventory(library, signal, (progress) => setRunning({ kind, progress }));
     }
     if (kind !== 'archive') {
-      const text = kind === 'table' ? bookTable(library, language) : markdownOf(library);
+      const text =
+        kind === 'table'
+          ? bookTable(library, language, isShared ? ownerName : undefined)
+          : markdownOf(library);
       return encodeText(await runTask(text, signal));
     }
     const archive = await buildArchive(library, signal, (done, total) =>

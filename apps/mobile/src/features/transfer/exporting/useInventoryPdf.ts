@@ -6,6 +6,7 @@ import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { makePdf } from '@/device/sharePdf';
 import { useDetailText } from '@/entities/book/useDetailText';
+import { useOwnerName } from '@/entities/owner/useOwnerName';
 import { shelfPath } from '@/entities/shelf/placeNames';
 import { useLanguage } from '@/i18n';
 import { formatPrice } from '@/i18n/formatPrice';
@@ -34,6 +35,8 @@ function pacedBy(signal: AbortSignal, onProgress: (share: number) => void): OnSt
 export function useInventoryPdf(): WriteInventory {
   const { t } = useTranslation('exporting', { keyPrefix: 'pdf' });
   const { t: shelfWords } = useTranslation('shelf');
+  const { t: ownerWords } = useTranslation('owners');
+  const ownerName = useOwnerName();
   const language = useLanguage();
   const { formatDate, formatNumber } = useFormat();
   const detail = useDetailText();
@@ -53,6 +56,7 @@ export function useInventoryPdf(): WriteInventory {
       detail,
       translatedBy: (names) => t('translatedBy', { names }),
       lentTo: (name) => t('lentTo', { name }),
+      ownedBy: (ownerId) => ownerWords('ownedBy', { name: ownerName(ownerId) }),
       sectionTotal: (name, { books, unpriced }) =>
         compact([
           t('sectionTotal', { name, count: books }),

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/feedback/Notice';
 import { useNavigation } from '@/lib/navigation';
-import { useEntitlement } from '@/state/plan';
-import { useCount } from '@/state/records';
+import { useEntitlement, useOwnBookCount } from '@/state/plan';
 
 interface Props {
   arriving: number;
@@ -17,7 +16,7 @@ export function PlanNotice({ arriving, withheld }: Props): ReactElement | null {
   const { t } = useTranslation('importing');
   const { navigate } = useNavigation();
   const { plan } = useEntitlement();
-  const owned = useCount('book');
+  const owned = useOwnBookCount();
   const limit = LIMITS.freeBooks;
   const leftOver = t('plan.withheld', { count: withheld });
 

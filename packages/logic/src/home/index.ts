@@ -1,0 +1,2 @@
+export * from './joinRooms';
+export * from './twinCopies';
