@@ -17,7 +17,7 @@ const ANDROID_MAX_VALUE_BYTES = 2_000_000;
 const ANDROID_MAX_KEYS_PER_CALL = 999;
 
 /** A phone's storage, with Android's limits, that can die before or after any call. */
-class FragileStorage {
+export class FragileStorage {
   values = new Map<string, string>();
   stepsUntilCrash = Infinity;
   bytesWritten = 0;

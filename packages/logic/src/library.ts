@@ -9,12 +9,24 @@ import type { Edit, Entity, FieldValues, Row } from '@rafta/types';
 
 export type Rows = { [E in Entity]: Row<E> };
 
+/** A block of rows as the search prepared it, in parts. */
+export type SearchText = readonly string[];
+
+/** What takes every row to work out, as it was worked out before this start. */
+export interface Kept {
+  unplacedBooks: number;
+  goneBooks: number;
+  searchTexts(entity: 'book' | 'quote' | 'note'): readonly SearchText[];
+}
+
 /**
  * A reader's records as rules and screens read them. `children` gives a shelf's books or a book's
  * notes; the books under `null` have no shelf. Its rows lack whatever is in the trash.
  */
 export interface Library extends RowReader<Rows>, RecordSource<Entity> {
   readonly model: Model<Entity>;
+  /** Only while a snapshot stands in for records that are still loading. */
+  readonly kept?: Kept;
   /** The ids of the reader's own books that were added first. Cached until one comes or goes. */
   firstBooks(count: number): readonly string[];
   /** Leaves out housemates' books, as the plan's limits do. */

@@ -32,3 +32,8 @@ export { isStepCurrent, planUndo, type UndoPlan } from './undo/planUndo';
 export { revisionsOf, type Revision } from './undo/revisions';
 export { DETACHED } from './refusals/detachedPart';
 export { groupRefusals, MISSING_RECORD_CODES } from './refusals/groupRefusals';
+export type { KeyValueStorage, Pause } from './replica/storage';
+export { NotLoadedError, whenReadable } from './snapshot/NotLoadedError';
+export { Snapshot } from './snapshot/Snapshot';
+export { rowChanges, SnapshotRows } from './snapshot/SnapshotRows';
+export type { SortedTables, TableChanges } from './snapshot/SortedTables';

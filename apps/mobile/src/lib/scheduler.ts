@@ -4,8 +4,8 @@ import { withAbortSignal } from './abort';
 
 const SLICE_MS = 8;
 
-/** Long work, as a generator that yields wherever it may be interrupted. */
-type Task<Result> = Iterator<void, Result>;
+/** Long work, as a generator that yields wherever it may be interrupted, or a promise to wait for. */
+type Task<Result> = Iterator<void | Promise<unknown>, Result>;
 
 /** A browser delays chained timers by 4 ms each, and by a second in a hidden tab; messages it does not. */
 function deferByMessage(): (work: () => void) => void {
@@ -38,8 +38,11 @@ export function scheduleTask<Result>(task: Task<Result>, options: TaskOptions<Re
   const end = performance.now() + SLICE_MS;
   try {
     let step = task.next();
-    while (!step.done && performance.now() < end) step = task.next();
+    while (!step.done && !(step.value instanceof Promise) && performance.now() < end)
+      step = task.next();
     if (step.done) onDone(step.value);
+    else if (step.value instanceof Promise)
+      step.value.then(() => scheduleTask(task, options), onError);
     else defer(() => scheduleTask(task, options));
   } catch (error) {
     if (!onError) throw error;
@@ -58,14 +61,14 @@ export function runTask<Result>(task: Task<Result>, signal?: AbortSignal): Promi
 }
 
 /** For an async task: awaiting the result gives up the thread once per slice, and rejects after an abort. */
-export function createYielder(signal: AbortSignal): () => Promise<void> {
+export function createYielder(signal?: AbortSignal): () => Promise<void> {
   let end = performance.now() + SLICE_MS;
   return async () => {
     if (performance.now() >= end) {
       await new Promise<void>(defer);
       end = performance.now() + SLICE_MS;
     }
-    if (signal.aborted) throw new Error('The task was cancelled.');
+    if (signal?.aborted) throw new Error('The task was cancelled.');
   };
 }
 

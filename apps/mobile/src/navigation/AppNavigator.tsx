@@ -6,13 +6,12 @@ import {
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { enableScreens } from 'react-native-screens';
-import { FirstFrameProvider } from '@/components/layout/Deferred';
 import { useHistoryReset } from '@/device/browserTab';
-import { LoadingScreen } from '@/screens/shell/LoadingScreen';
 import { useSession } from '@/state/session';
 import { useTheme } from '@/theme';
+import { ScreenLoader } from './ScreenLoader';
 import { SideTabs } from './SideTabs';
 import { stageOf } from './stages';
 import { BackgroundWork } from './BackgroundWork';
@@ -55,14 +54,7 @@ export function AppNavigator({ ignoreLaunchLink }: Props): ReactElement | null {
         initialRouteName={first}
         screenOptions={{ headerShown: false }}
         screenLayout={({ route, children }) => (
-          <Suspense fallback={<LoadingScreen />}>
-            {/* Forms are not deferred, as a browser opens its keyboard only during the tap. */}
-            {first !== 'Tabs' || screens[route.name]?.modal ? (
-              children
-            ) : (
-              <FirstFrameProvider>{children}</FirstFrameProvider>
-            )}
-          </Suspense>
+          <ScreenLoader early={screens[route.name]?.early}>{children}</ScreenLoader>
         )}
         layout={({ state: { routes }, navigation, children }) => (
           <SideTabs

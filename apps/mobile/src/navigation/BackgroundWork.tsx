@@ -1,8 +1,10 @@
 import { useLinkTo } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { pathOfLink } from '@/device/localNotification';
+import { WhenLoaded } from '@/entities/WhenLoaded';
 import { PlanWatcher } from '@/features/account/plan/PlanWatcher';
 import { CatalogueWork } from '@/features/add/CatalogueWork';
+import { BookPresorter } from '@/features/library/browse/useShownBooks';
 import { SortingWork } from '@/features/library/sorting/SortingWork';
 import { MergeFollower } from '@/features/library/copies/MergeFollower';
 import { PdfCleanup } from '@/features/pdf/pdfFiles';
@@ -20,20 +22,23 @@ import { PendingLink } from './PendingLink';
 export function BackgroundWork(): ReactElement {
   return (
     <>
-      <CatalogueWork />
-      <ReadingWork />
       <NotificationLinks />
       <PendingLink />
-      <PdfCleanup />
       <SortingWork />
-      <MergeFollower />
-      <DraftReminder />
-      <LateWorkWatcher />
-      <PlanWatcher />
-      <InboxWatcher />
-      <LoanReminders />
-      <CircleFellowsKeeper />
-      <ImportCompletion />
+      <WhenLoaded>
+        <CatalogueWork />
+        <ReadingWork />
+        <BookPresorter />
+        <PdfCleanup />
+        <MergeFollower />
+        <DraftReminder />
+        <LateWorkWatcher />
+        <PlanWatcher />
+        <InboxWatcher />
+        <LoanReminders />
+        <CircleFellowsKeeper />
+        <ImportCompletion />
+      </WhenLoaded>
     </>
   );
 }

@@ -1,9 +1,9 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { FirstFrameProvider } from '@/components/layout/Deferred';
 import { TimerBar } from '@/features/reading/timer/TimerBar';
 import { makeStyles, useLayout } from '@/theme';
+import { ScreenLoader } from './ScreenLoader';
 import { TabButton } from './TabButton';
 import { TABS, type TabRoutes } from './tabs';
 
@@ -13,7 +13,9 @@ export function TabNavigator(): ReactElement {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <FirstFrameProvider>{children}</FirstFrameProvider>}
+      screenLayout={({ route, children }) => (
+        <ScreenLoader early={route.name === 'Library'}>{children}</ScreenLoader>
+      )}
       tabBar={(props) => <TabBar {...props} />}
     >
       {TABS.map(({ name, component }) => (

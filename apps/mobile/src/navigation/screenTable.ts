@@ -13,6 +13,8 @@ export interface ScreenSettings {
   modal?: boolean;
   /** Takes a tablet's whole width, without the rail or sidebar. */
   immersive?: boolean;
+  /** Opens before the library has loaded, so it reads records only in a render or a save. */
+  early?: boolean;
 }
 
 export type ScreenTable = Record<string, ScreenSettings & { component: FunctionComponent<never> }>;

@@ -56,7 +56,10 @@ function stage(first: keyof Routes, table: ScreenTable): Stage {
 
 const SIGN_IN = stage('Welcome', signInScreens);
 const SIGN_UP = stage('Nickname', signUpScreens);
-const READER = stage('Tabs', { Tabs: { component: TabNavigator, path: '' }, ...readerScreens });
+const READER = stage('Tabs', {
+  Tabs: { component: TabNavigator, path: '', early: true },
+  ...readerScreens,
+});
 
 const isLinkOfAnyStage = (path: string): boolean =>
   [SIGN_IN, SIGN_UP, READER].some(({ linking }) => getStateFromPath(path, linking.config));

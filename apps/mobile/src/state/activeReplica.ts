@@ -1,13 +1,16 @@
+import type { DeviceLibrary } from '@rafta/logic/start';
 import type { LibraryReplica, RowUpdate } from '@rafta/logic/sync';
 import { ENTITIES } from '@rafta/types';
 
 type Listener = (updates: RowUpdate[]) => void;
 
-let active: LibraryReplica | null = null;
+let active: DeviceLibrary | null = null;
 const listeners = new Set<Listener>();
 
 /** The signed-in account's replica. */
-export const activeReplica = (): LibraryReplica | null => active;
+export const activeReplica = (): LibraryReplica | null => active?.replica ?? null;
+
+export const activeLibrary = (): DeviceLibrary['library'] | undefined => active?.library;
 
 /** Calls back when anything in the replica changes, even just its queue. Returns an unsubscribe. */
 export function onReplicaChange(listener: Listener): () => void {
@@ -25,8 +28,8 @@ const everyRow = (replica: LibraryReplica | null, side: 'before' | 'after'): Row
   ) as RowUpdate[];
 
 /** Reports every row as gone or new, so that no index keeps the previous account's rows. */
-export function setActiveReplica(replica: LibraryReplica | null): void {
-  const gone = everyRow(active, 'before');
-  active = replica;
-  notifyListeners(gone.concat(everyRow(replica, 'after')));
+export function setActiveLibrary(opened: DeviceLibrary | null): void {
+  const gone = everyRow(activeReplica(), 'before');
+  active = opened;
+  notifyListeners(gone.concat(everyRow(activeReplica(), 'after')));
 }

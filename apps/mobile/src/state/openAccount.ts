@@ -1,9 +1,8 @@
-import { openReplica } from '@rafta/logic/sync';
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { eraseAccountFiles } from '@/device/accountFiles';
 import { requestPersistentStorage } from '@/device/persistentStorage';
 import { lockStore } from '@/device/storeLock';
-import { activeReplica, notifyListeners, setActiveReplica } from './activeReplica';
+import { setActiveLibrary } from './activeReplica';
+import { eraseSnapshot, keepSnapshot, openLibrary } from './deviceLibrary';
 import { watchEntitlement } from './plan';
 import { followServerChanges, onServerChange } from './serverChanges';
 import { refreshUser } from './session';
@@ -17,26 +16,22 @@ let close: (() => Promise<void>) | undefined;
 export async function openAccount(userId: string): Promise<void> {
   await closeAccount();
   const unlock = await lockStore(accountDatabase(userId));
-  const replica = await openReplica({
-    storage: createAsyncStorage(accountDatabase(userId)),
-    now: () => Date.now(),
-    onChange: (updates) => {
-      if (activeReplica()) notifyListeners(updates);
-    },
-  }).catch((error: unknown) => {
+  const opened = await openLibrary(userId).catch((error: unknown) => {
     unlock();
     throw error;
   });
 
-  setActiveReplica(replica);
+  const { replica } = opened;
+  const stopKeeping = keepSnapshot(opened);
+  setActiveLibrary(opened);
   requestPersistentStorage();
   if (replica.queue.hasLostChanges) showError({ code: 'changes_lost' });
   const stops = [watchEntitlement(), followServerChanges(), onServerChange('account', refreshUser)];
   const stopSync = startSync(userId, replica);
   close = async () => {
     for (const stop of stops) stop();
-    await stopSync();
-    setActiveReplica(null);
+    await Promise.all([stopSync(), stopKeeping()]);
+    setActiveLibrary(null);
     await replica.idle();
     unlock();
   };
@@ -52,5 +47,6 @@ export async function closeAccount(): Promise<void> {
 export async function eraseAccount(userId: string): Promise<void> {
   await closeAccount();
   await eraseAccountFiles(userId);
+  await eraseSnapshot(userId);
   await accountStorage(userId).withStorage((disk) => disk.clear());
 }

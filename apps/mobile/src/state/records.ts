@@ -1,13 +1,15 @@
+import type { VersionedLibrary } from '@rafta/logic/start';
 import { MemoryLibrary, type Library, type RowUpdate } from '@rafta/logic/sync';
-import { ENTITIES, type Entity, type Row } from '@rafta/types';
+import type { Entity, Row } from '@rafta/types';
 import { useState } from 'react';
-import { activeReplica, onReplicaChange } from './activeReplica';
+import { activeLibrary, activeReplica, onReplicaChange } from './activeReplica';
 import { trackReads } from './trackReads';
 import { useFocusedStore } from './useFocusedStore';
 
 const SIGNED_OUT = new MemoryLibrary();
-const memory = (): MemoryLibrary => activeReplica()?.library ?? SIGNED_OUT;
+const memory = (): VersionedLibrary => activeLibrary() ?? SIGNED_OUT;
 
+/** Before `useLoaded`, it throws for what no screen has read yet. */
 export const currentLibrary: () => Library = memory;
 
 export const onRowUpdates = (listener: (updates: RowUpdate[]) => void): (() => void) =>
@@ -47,9 +49,9 @@ export const useChildren = <E extends Entity>(
 export const useCount = (entity: Entity, parentId?: string | null): number =>
   useLibraryValue((library) => library.count(entity, parentId));
 
-/** Shelves, books and loans are there from the first screen. The other records follow together. */
+/** False while a snapshot stands in for the records. Until then, a hook that reads them may suspend. */
 export function useLoaded(): boolean {
-  return useLibraryValue(() => ENTITIES.every((entity) => activeReplica()?.loaded.has(entity)));
+  return useLibraryValue(() => activeReplica()?.isLoaded ?? false);
 }
 
 /** The library, as a new object whenever a kind of record that was read through it changes. */

@@ -76,7 +76,7 @@ export function startSync(userId: string, replica: LibraryReplica): () => Promis
     useSession.subscribe(syncSoon),
   ];
   reportQueue(replica);
-  // A sync first loads the rest of the store, which must not hold up the first screen.
+  // A sync must not hold up the first screen.
   started.runIn(replica.hasPulled ? DEBOUNCE_MS : 0);
   return () => {
     runner = undefined;

@@ -23,5 +23,8 @@ export function goneBooks(library: Library): readonly Book[] {
   return goneBySource.get(shelfless) ?? [];
 }
 
+export const countGoneBooks = (library: Library): number =>
+  library.kept?.goneBooks ?? goneBooks(library).length;
+
 export const countListedBooks = (library: Library): number =>
-  library.count('book') - goneBooks(library).length;
+  library.count('book') - countGoneBooks(library);

@@ -81,7 +81,7 @@ export const isMergedAway = (library: Library, bookId: string): boolean =>
 
 /** The book with this id or, if it has been merged away, the one that took its place. */
 export const survivorOf = (library: Library, bookId: string): Book | undefined =>
-  library.row('book', mergeChain(library, bookId).at(-1) ?? bookId);
+  library.row('book', bookId) ?? library.row('book', mergeChain(library, bookId).at(-1) ?? bookId);
 
 /** A scratch library of these books and their contents, with none of the books in the trash. */
 function copyOf(library: Library, bookIds: readonly string[]): ReturnType<typeof libraryOf> {

@@ -1,5 +1,7 @@
+export { adoptBlock, blocksOf, SEARCHED_ENTITIES, type Block, type SearchedEntity } from './blocks';
 export * from './excerpt';
 export * from './librarySearch';
 export * from './matching';
 export { searchForm } from './searchForm';
+export { blockOfText, textOfBlock } from './storedBlocks';
 export { parseQuery, type Term } from './terms';

@@ -1,10 +1,15 @@
 import type { Library } from '../library';
-import { blockAt, type SearchedRow } from './blocks';
+import {
+  blocksOf,
+  BREVITY_STEPS,
+  SEARCHED_ENTITIES,
+  type Block,
+  type Labels,
+  type SearchedEntity,
+} from './blocks';
 import { isCloseMatch } from './matching';
+import { blockOfText } from './storedBlocks';
 import { parseQuery } from './terms';
-
-export const SEARCHED_ENTITIES = ['book', 'quote', 'note'] as const;
-export type SearchedEntity = (typeof SEARCHED_ENTITIES)[number];
 
 export interface SearchHit {
   entity: SearchedEntity;
@@ -26,8 +31,13 @@ export interface SearchResult {
   total: number;
 }
 
-/** Between equal scores, the shorter title comes first. */
-const BREVITY_STEPS = 64;
+type Searched = Pick<Library, 'rows' | 'kept'>;
+
+function* blocksIn(library: Searched, entity: SearchedEntity): Generator<Block> {
+  const texts = library.kept?.searchTexts(entity);
+  if (!texts) return yield* blocksOf(entity, library.rows(entity));
+  for (const text of texts) yield blockOfText(entity, text);
+}
 
 /** Drops the ranks that hold none of the best `limit` hits, and gives the others, best first. */
 function pruneRanks(ranks: Map<number, SearchHit[]>, limit: number): number[] {
@@ -45,7 +55,7 @@ function pruneRanks(ranks: Map<number, SearchHit[]>, limit: number): number[] {
  * to build first. An empty query finds nothing, but leaves the blocks ready for the next.
  */
 export function* searchLibrary(
-  library: Pick<Library, 'rows'>,
+  library: Searched,
   query: string,
   { limit, entities = SEARCHED_ENTITIES }: SearchOptions,
 ): Generator<void, SearchResult> {
@@ -56,34 +66,30 @@ export function* searchLibrary(
   /** A hit of this rank or lower has `limit` others before it, and is only counted. */
   let cutoff = 0;
 
-  function rank(entity: SearchedEntity, row: SearchedRow, score: number): void {
-    const isBook = 'title' in row;
-    const brevity = isBook ? Math.max(0, BREVITY_STEPS - 1 - row.title.length) : 0;
-    const place = score * BREVITY_STEPS + brevity;
+  function rank(entity: SearchedEntity, labels: Labels, at: number, score: number): void {
+    const place = score * BREVITY_STEPS + (labels.brevity[at] as number);
     if (place <= cutoff) return;
     let peers = ranks.get(place);
     if (!peers) ranks.set(place, (peers = []));
     if (peers.length >= limit) return;
-    const bookId = isBook ? row.id : row.bookId;
-    peers.push({ entity, id: row.id, bookId, isClose: isCloseMatch(score, terms) });
+    const [id, bookId] = [labels.ids[at] as string, labels.bookIds[at] as string];
+    peers.push({ entity, id, bookId, isClose: isCloseMatch(score, terms) });
   }
 
   for (const entity of entities) {
-    const all = library.rows(entity);
     const maxBrevity = entity === 'book' ? BREVITY_STEPS - 1 : 0;
-    for (let start = 0; start < all.length;) {
-      const { rows, matcher } = blockAt(all, start);
-      const { found, byRow } = matcher.score(terms);
+    for (const block of blocksIn(library, entity)) {
+      const { found, byRow } = block.matcher.score(terms);
       const tooLow = Math.max(0, (cutoff - maxBrevity) / BREVITY_STEPS);
       if (found.length > 0) {
-        for (let at = 0; at < rows.length; at++) {
+        const labels = block.labels();
+        for (let at = 0; at < byRow.length; at++) {
           const score = byRow[at] as number;
-          if (score > tooLow) rank(entity, rows[at] as SearchedRow, score);
+          if (score > tooLow) rank(entity, labels, at, score);
         }
         total += found.length;
         if (total >= limit) cutoff = pruneRanks(ranks, limit).pop() ?? 0;
       }
-      start += rows.length;
       yield;
     }
   }

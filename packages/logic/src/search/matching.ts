@@ -3,7 +3,7 @@ import { PlaceCache, placesOf } from './places';
 import { searchForm, SEPARATOR } from './searchForm';
 import { CLOSE, NO_FIT, parseQuery, type Probe, type Term } from './terms';
 
-interface ColumnKind {
+export interface ColumnKind {
   /** How much a hit counts, from 1 to 31. */
   weight: number;
   /** No less than `weight`. */
@@ -32,14 +32,16 @@ export class Column {
   private separators?: number[];
 
   constructor(
-    private readonly readTexts: () => readonly (string | null)[],
+    /** The rows' texts, or what `prepare` once gave for them. */
+    private readonly source: (() => readonly (string | null)[]) | string,
     readonly kind: ColumnKind,
   ) {}
 
   /** Gives the text, which is made at the first call. */
   prepare(): string {
     if (this.joined !== undefined) return this.joined;
-    const texts = this.readTexts();
+    if (typeof this.source === 'string') return (this.joined = this.source);
+    const texts = this.source();
     const written = texts.some(Boolean) ? ` ${texts.join(` ${SEPARATOR} `)} ${SEPARATOR}` : '';
     return (this.joined = searchForm(written));
   }

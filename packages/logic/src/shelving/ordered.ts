@@ -77,6 +77,9 @@ export function unplacedBooks(library: Library): readonly Book[] {
   return unplaced;
 }
 
+export const countUnplacedBooks = (library: Library): number =>
+  library.kept?.unplacedBooks ?? unplacedBooks(library).length;
+
 const MIN_CACHED_LENGTH = 200;
 const MAX_CACHED_SHELVES = 32;
 

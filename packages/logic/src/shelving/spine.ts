@@ -9,6 +9,7 @@ export const SPINE_HEIGHT = { min: 98, max: 126 } as const;
 const THICKNESS = { covers: 20, min: 26, max: 54 } as const;
 const PAGES_PER_POINT = 28;
 export const USUAL_THICKNESS = 29;
+export const MIN_THICKNESS: number = THICKNESS.min;
 export const MAX_THICKNESS: number = THICKNESS.max;
 export const LETTERED_THICKNESS: number = THICKNESS.min;
 

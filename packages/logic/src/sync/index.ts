@@ -3,7 +3,12 @@ import type { Entity } from '@rafta/types';
 
 export type { Library, RowUpdate } from '../library';
 export { libraryOf, MemoryLibrary } from './MemoryLibrary';
-export { openReplica, type LibraryReplica } from './openReplica';
+export {
+  openReplica,
+  SHELF_ENTITIES,
+  type LibraryReplica,
+  type ReplicaDevice,
+} from './openReplica';
 export { devicePolicies, serverPolicies, stampEdits, SYNC_MODEL } from './policies';
 export { changeIdsByAction, listRefusals, type RefusalCause, type RefusedAction } from './refusals';
 

@@ -1,4 +1,4 @@
-import { targetId, targetIds, type RecordKind } from './model';
+import { groupsOf, targetId, targetIds, type RecordKind } from './model';
 import { rowReaderFor } from './readRow';
 import { isTrashed } from './trashFields';
 import type { FieldValues, SyncedRecord } from './types';
@@ -11,6 +11,9 @@ type Values = FieldValues & { [DETACHED_FROM]?: FieldValues };
 
 /** The hidden row that this row refers to, where it shows an empty reference instead. */
 export const detachedFrom = (row: Values): FieldValues | undefined => row[DETACHED_FROM];
+
+export const asDetachedFrom = (row: Values, hidden: FieldValues): Values =>
+  Object.assign(row, { [DETACHED_FROM]: hidden });
 
 const sameValues = (a: Values, b: Values): boolean =>
   detachedFrom(a) === detachedFrom(b) &&
@@ -119,8 +122,8 @@ export class RowTable<E extends string, Row extends FieldValues> {
     const before = this.all.byId.get(id);
     if (isUnchanged(before, after)) return;
 
-    const targets = this.targetsOf(after);
-    for (const target of this.targetsOf(before)) {
+    const targets = groupsOf(this.kind, after);
+    for (const target of groupsOf(this.kind, before)) {
       if (!targets.includes(target)) this.group(target).set(id, undefined);
     }
     for (const target of targets) this.group(target).set(id, after);
@@ -153,16 +156,6 @@ export class RowTable<E extends string, Row extends FieldValues> {
       this.trashVersion += 1;
       if (ids.size === 0) this.maskedByTarget.delete(target);
     }
-  }
-
-  /** `null` stands for the lack of a first reference. */
-  private targetsOf(row: Row | undefined): readonly (string | null)[] {
-    if (!row) return [];
-    const { references } = this.kind;
-    if (references.length === 0) return [null];
-    return references
-      .map(({ field }) => targetId(row, field))
-      .filter((target, index) => target !== null || index === 0);
   }
 
   private group(target: string | null): RowGroup<Row> {

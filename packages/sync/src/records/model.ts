@@ -123,3 +123,15 @@ export function targetId(fields: FieldValues | undefined, field: string): string
 /** The ids of all the records that these fields refer to. */
 export const targetIds = (kind: RecordKind<string>, fields: FieldValues | undefined): string[] =>
   kind.references.flatMap(({ field }) => targetId(fields, field) ?? []);
+
+/** The targets among whose children a row is listed. `null` stands for the lack of a first reference. */
+export function groupsOf(
+  { references }: RecordKind<string>,
+  row: FieldValues | undefined,
+): (string | null)[] {
+  if (!row) return [];
+  if (references.length === 0) return [null];
+  return references
+    .map(({ field }) => targetId(row, field))
+    .filter((target, index) => target !== null || index === 0);
+}

@@ -23,7 +23,9 @@ function knownPartOf(value: unknown, choices: ReadonlySet<unknown>): unknown {
 export function rowReaderFor({
   schema,
   defaults,
-}: RecordKind<string>): (record: SyncedRecord<string>) => FieldValues | undefined {
+}: RecordKind<string>): (
+  record: Pick<SyncedRecord<string>, 'id' | 'deleted' | 'fields'>,
+) => FieldValues | undefined {
   const columns = Object.entries(omit(schema.shape, TRASH_FIELDS)).map(([name, field]) => ({
     name,
     choices: choicesOf(field),

@@ -2,7 +2,7 @@ import { groupBy, partition } from 'es-toolkit';
 import { latestTime } from '../records/stamps';
 import type { RecordRef, SyncedRecord } from '../records/types';
 import { RecordPages, RECORDS_PREFIX, type StagedPages } from './RecordPages';
-import { storeWrites, type KeyValueStorage, type StagedWrite } from './storage';
+import { storeWrites, type KeyValueStorage, type Pause, type StagedWrite } from './storage';
 import { newHeader, readHeaders, stageHeader, type StoreHeader } from './storeHeader';
 
 /** Dropping tombstones rewrites a whole kind, so it waits until there are enough of them. */
@@ -59,15 +59,16 @@ export class ConfirmedRecords<E extends string> {
     return [...this.byKind.keys()];
   }
 
-  /** Gives the records of these kinds. If a page is unreadable, the next pull starts over. */
-  async load(entities: readonly E[]): Promise<SyncedRecord<E>[]> {
+  /** Gives the pages of these kinds. If one is unreadable, the next pull starts over. */
+  async load(entities: readonly E[], pause?: Pause): Promise<SyncedRecord<E>[][]> {
     const { header, storage } = this;
-    const whole = await Promise.all(entities.map((entity) => this.pagesOf(entity).load(storage)));
+    const kinds = entities.map((entity) => this.pagesOf(entity));
+    const whole = await Promise.all(kinds.map((pages) => pages.load(storage, pause)));
     if (whole.includes(false)) Object.assign(header, { restartPull: true, midPull: true });
-    const records = this.all(entities);
+    const pages = kinds.flatMap((kind) => kind.byPage());
     // The header may be from format 1, or a new one.
-    if (header.restartPull) Object.assign(header, this.stampsAfter(records));
-    return records;
+    if (header.restartPull) Object.assign(header, this.stampsAfter(pages.flat()));
+    return pages;
   }
 
   get({ entity, id }: RecordRef<E>): SyncedRecord<E> | undefined {

@@ -5,6 +5,7 @@ import {
   packChunks,
   readChunks,
   type KeyValueStorage,
+  type Pause,
   type StagedWrite,
 } from './storage';
 import type { PageRange } from './storeHeader';
@@ -43,9 +44,12 @@ export class RecordPages<E extends string> {
   }
 
   /** Resolves to false if a page is missing or damaged. */
-  async load(storage: KeyValueStorage): Promise<boolean> {
+  async load(storage: KeyValueStorage, pause?: Pause): Promise<boolean> {
     const numbers = range(this.range.first, this.range.end);
-    this.remember(await readChunks(storage, this.prefix, numbers));
+    for (const page of await readChunks<SyncedRecord<E>>(storage, this.prefix, numbers, pause)) {
+      this.remember([page]);
+      await pause?.();
+    }
     return this.pages.size === numbers.length;
   }
 
@@ -60,8 +64,12 @@ export class RecordPages<E extends string> {
   }
 
   all(): SyncedRecord<E>[] {
-    if (this.range.first === this.range.fresh) return [...this.pages.values()].flat();
-    return [...this.pages].flatMap(([page, records]) =>
+    return this.byPage().flat();
+  }
+
+  byPage(): SyncedRecord<E>[][] {
+    if (this.range.first === this.range.fresh) return [...this.pages.values()];
+    return [...this.pages].map(([page, records]) =>
       records.filter(({ id }) => this.pageOf.get(id) === page),
     );
   }
@@ -140,7 +148,7 @@ export class RecordPages<E extends string> {
     };
   }
 
-  private remember(pages: Map<number, SyncedRecord<E>[]>): void {
+  private remember(pages: Iterable<[number, SyncedRecord<E>[]]>): void {
     for (const [page, records] of pages) {
       this.pages.set(page, records);
       for (const { id } of records) this.pageOf.set(id, page);

@@ -12,7 +12,7 @@ import { BatchSize } from './BatchSize';
 import { ConfirmedRecords } from './ConfirmedRecords';
 import { DeviceClock } from './DeviceClock';
 import { restoredRecord, restoringChanges, untrashedBy } from './restoring';
-import type { KeyValueStorage } from './storage';
+import type { KeyValueStorage, Pause } from './storage';
 import { WriteQueue, type ChangeResult } from './WriteQueue';
 
 /** A character takes at most three bytes in UTF-8; the fourth is room to spare. */
@@ -39,12 +39,16 @@ export interface ReplicaOptions<Rows extends RowTypes, Library extends MemorySto
   model: Model<EntityOf<Rows>>;
   /** An empty store, which the replica fills and keeps current. */
   library: Library;
-  /** The kinds that `open` waits for. The others load with `loadRest` or the first operation. */
+  /** The kinds that can be read before the others have loaded. They refer only to each other. */
   loadFirst: readonly EntityOf<Rows>[];
   firstCursor: string;
   pushLimits: { maxChanges: number; maxBytes: number };
   storage: KeyValueStorage;
   now: () => number;
+  /** Paces the loading. */
+  pause?: Pause;
+  /** Runs once all is in `library`, before that is announced and before any operation. */
+  beforeReady?: () => Promise<void>;
   /** Called after anything has changed, with the rows that did. */
   onChange: (updates: RowUpdate<Rows>[]) => void;
 }
@@ -56,12 +60,17 @@ export interface ReplicaOptions<Rows extends RowTypes, Library extends MemorySto
 export class Replica<Rows extends RowTypes, Library extends MemoryStore<Rows>> {
   readonly library: Library;
   readonly queue: WriteQueue<EntityOf<Rows>>;
+  /** The kinds that `library` holds whole. */
   readonly loaded = new Set<EntityOf<Rows>>();
+  isLoaded = false;
   readonly pushSize: BatchSize;
   readonly pullSize: BatchSize;
   private readonly model: Model<EntityOf<Rows>>;
   /** The records that differ from the server's because of queued changes. */
   private overlaid = new Map<string, Write<EntityOf<Rows>>>();
+  /** `library` differs from what a restart would show, until a pull has run to its end. */
+  private isBehindStore = false;
+  private firstLoaded: Promise<void> | undefined;
   private restLoaded: Promise<void> | undefined;
   private lastOperation: Promise<unknown> = Promise.resolve();
   private compactedAt = -Infinity;
@@ -79,17 +88,16 @@ export class Replica<Rows extends RowTypes, Library extends MemoryStore<Rows>> {
     this.pullSize = new BatchSize(MAX_PULL_CHARACTERS, MAX_PULL_CHARACTERS, now);
   }
 
-  /** Resolves once the kinds in `loadFirst` can be read. */
+  /** Reads the header and the queue. The records wait for `loadRest` or the first operation. */
   static async open<Rows extends RowTypes, Library extends MemoryStore<Rows>>(
     options: ReplicaOptions<Rows, Library>,
   ): Promise<Replica<Rows, Library>> {
-    const { storage, firstCursor, loadFirst } = options;
+    const { storage, firstCursor } = options;
     const keys = await storage.getAllKeys();
     const confirmed = await ConfirmedRecords.open<EntityOf<Rows>>(storage, keys, firstCursor);
     const replica = new Replica(options, confirmed);
     await replica.queue.load(keys);
     if (confirmed.isHeaderRecovered) await replica.reconcileQueueWithHeader();
-    await replica.load(loadFirst);
     return replica;
   }
 
@@ -111,9 +119,30 @@ export class Replica<Rows extends RowTypes, Library extends MemoryStore<Rows>> {
     return this.confirmed.header.replacing !== undefined;
   }
 
+  /**
+   * Names the stored records and queue: where two states are equal, so are the rows. It is known
+   * before any record has loaded, and undefined while it would not vouch for `library`.
+   */
+  get state(): string | undefined {
+    const isUnsettled = !this.hasPulled || this.mustRestartPull || this.isReplacing;
+    return isUnsettled || this.isBehindStore ? undefined : `${this.cursor}/${this.queue.state}`;
+  }
+
+  loadFirst(): Promise<void> {
+    const { loadFirst } = this.options;
+    return (this.firstLoaded ??= this.read(loadFirst).then((updates) =>
+      this.announce(loadFirst, updates),
+    ));
+  }
+
   loadRest(): Promise<void> {
-    const entities = new Set([...this.model.entities, ...this.confirmed.entities]);
-    return (this.restLoaded ??= this.load([...entities].filter((each) => !this.loaded.has(each))));
+    return (this.restLoaded ??= this.loadFirst().then(async () => {
+      const stored = new Set([...this.model.entities, ...this.confirmed.entities]);
+      const updates = await this.read([...stored].filter((entity) => !this.loaded.has(entity)));
+      await this.options.beforeReady?.();
+      this.isLoaded = true;
+      this.announce(this.model.entities, updates);
+    }));
   }
 
   /** Stores the edits as one atomic write, or throws and changes nothing. Gives what undoes them. */
@@ -176,6 +205,7 @@ export class Replica<Rows extends RowTypes, Library extends MemoryStore<Rows>> {
   receive(page: PulledPage<EntityOf<Rows>>): Promise<void> {
     const { records, cursor, more } = page;
     return this.runExclusive(async () => {
+      this.isBehindStore = true;
       if (page.reset || this.mustRestartPull) await this.startOver(page);
       if (!this.isReplacing) await this.reviveUntrashed(records);
       if (cursor !== this.cursor || this.mustRestartPull || !this.hasPulled) {
@@ -186,13 +216,20 @@ export class Replica<Rows extends RowTypes, Library extends MemoryStore<Rows>> {
       if (this.isReplacing) await this.finishReplacing();
       await this.dropAcknowledged();
       await this.dropOldTombstones();
+      this.isBehindStore = false;
       return this.overlayQueue();
     });
   }
 
   /** Changes the queue's bookkeeping. The library shows the effect after the next pull. */
   updateQueue(update: (queue: WriteQueue<EntityOf<Rows>>) => Promise<void>): Promise<void> {
-    return this.runExclusive(() => update(this.queue).then(() => []));
+    return this.runExclusive(async () => {
+      const [wasBehind, refusals] = [this.isBehindStore, this.queue.refused().length];
+      this.isBehindStore = true;
+      await update(this.queue);
+      this.isBehindStore = wasBehind || this.queue.refused().length !== refusals;
+      return [];
+    });
   }
 
   /** Resolves when every operation begun so far has ended. */
@@ -222,10 +259,20 @@ export class Replica<Rows extends RowTypes, Library extends MemoryStore<Rows>> {
     await this.queue.forgetAcknowledgements();
   }
 
-  private async load(entities: readonly EntityOf<Rows>[]): Promise<void> {
-    const records = await this.confirmed.load(entities);
+  private async read(entities: readonly EntityOf<Rows>[]): Promise<RowUpdate<Rows>[]> {
+    const { pause } = this.options;
+    const shown = new Set([...this.loaded, ...entities].filter((each) => each in this.model.kinds));
+    const updates: RowUpdate<Rows>[] = [];
+    for (const page of await this.confirmed.load(entities, pause)) {
+      updates.push(...this.showConfirmed(page, shown));
+      await pause?.();
+    }
+    return updates.concat(this.overlayQueue(shown));
+  }
+
+  private announce(entities: readonly EntityOf<Rows>[], updates: RowUpdate<Rows>[]): void {
     for (const entity of entities) if (entity in this.model.kinds) this.loaded.add(entity);
-    this.options.onChange(this.showConfirmed(records).concat(this.overlayQueue()));
+    this.options.onChange(updates);
   }
 
   private async startOver({ reset, rolledBack }: PulledPage<EntityOf<Rows>>): Promise<void> {
@@ -321,10 +368,13 @@ export class Replica<Rows extends RowTypes, Library extends MemoryStore<Rows>> {
   }
 
   /** A newer version's kinds are stored, but never shown. */
-  private showConfirmed(records: readonly SyncedRecord<EntityOf<Rows>>[]): RowUpdate<Rows>[] {
-    const { overlaid, loaded } = this;
+  private showConfirmed(
+    records: readonly SyncedRecord<EntityOf<Rows>>[],
+    kinds = this.loaded,
+  ): RowUpdate<Rows>[] {
+    const { overlaid } = this;
     const isShown = ({ entity, id }: RecordRef<EntityOf<Rows>>): boolean =>
-      loaded.has(entity) && (overlaid.size === 0 || !overlaid.has(recordKey(entity, id)));
+      kinds.has(entity) && (overlaid.size === 0 || !overlaid.has(recordKey(entity, id)));
     return this.library.merge(
       records.filter(isShown).map((record) => ({ entity: record.entity, id: record.id, record })),
     );
@@ -340,14 +390,14 @@ export class Replica<Rows extends RowTypes, Library extends MemoryStore<Rows>> {
   }
 
   /** Puts the server's records back, then applies what is still queued on top of them. */
-  private overlayQueue(): RowUpdate<Rows>[] {
+  private overlayQueue(kinds = this.loaded): RowUpdate<Rows>[] {
     const restored = new Overlay(this.model, this.library);
     for (const { entity, id } of this.overlaid.values()) {
       restored.write({ entity, id, record: this.confirmed.get({ entity, id }) });
     }
     const overlay = new Overlay(this.model, restored);
     for (const change of this.queue.pending()) {
-      if (!this.loaded.has(change.entity)) continue;
+      if (!kinds.has(change.entity)) continue;
       const record = restoredRecord(change);
       if (record) overlay.put(record);
       else admitChange(this.model, overlay, change, []);

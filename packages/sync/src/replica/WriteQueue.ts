@@ -17,6 +17,7 @@ const PREFIX = 'queue/';
 /** Unsent changes exist nowhere else, so each batch is stored twice. */
 const COPY_PREFIX = 'queue-copy/';
 const ACKNOWLEDGED_PREFIX = 'acknowledged/';
+const MARK_LENGTH = 8;
 
 const keysOf = (batch: number): string[] => [PREFIX + batch, COPY_PREFIX + batch];
 
@@ -86,6 +87,14 @@ export class WriteQueue<E extends string> {
       this.refusedByBatch.set(batch, refused);
       return refused;
     });
+  }
+
+  /** Differs whenever other changes are pending: they join at an end, and leave from the start or refused. */
+  get state(): string {
+    const batches = [...this.batches.values()].filter((batch) => batch.length > 0);
+    const named = [batches[0]?.[0], batches.at(-1)?.at(-1), ...this.refused()];
+    const marks = named.map((entry) => entry?.change.id.slice(-MARK_LENGTH));
+    return `${sumBy(batches, (batch) => batch.length)}/${marks.join('')}`;
   }
 
   /** How many changes the server has not accepted, refused ones included. */

@@ -8,6 +8,9 @@ export interface KeyValueStorage {
   removeMany(keys: string[]): Promise<void>;
 }
 
+/** Long work awaits this between its steps, so that it holds up no frame. */
+export type Pause = () => Promise<void> | void;
+
 /** Entries to store, and what to remember once they are safely stored. */
 export interface StagedWrite {
   entries: Record<string, string>;
@@ -18,7 +21,7 @@ export interface StagedWrite {
 
 /** Android cannot read back a value above 2 MB, and an edit rewrites one value, so they stay small. */
 const CHARACTERS_PER_VALUE = 48_000;
-const KEYS_PER_READ = 50;
+const KEYS_PER_READ = 16;
 /** Older Android versions bind fewer than 1,000 values in one statement. */
 const KEYS_PER_REMOVAL = 500;
 
@@ -43,12 +46,15 @@ export interface Chunk<Item> {
 }
 
 /** Splits items into JSON arrays that each fit one stored value. */
-export function packChunks<Item>(items: Iterable<Item>): Chunk<Item>[] {
+export function packChunks<Item>(
+  items: Iterable<Item>,
+  characters = CHARACTERS_PER_VALUE,
+): Chunk<Item>[] {
   const chunks: { items: Item[]; texts: string[]; size: number }[] = [];
   for (const item of items) {
     const text = JSON.stringify(item);
     let last = chunks.at(-1);
-    if (!last || last.size > CHARACTERS_PER_VALUE) {
+    if (!last || last.size > characters) {
       chunks.push((last = { items: [], texts: [], size: 0 }));
     }
     last.items.push(item);
@@ -79,6 +85,7 @@ export async function readChunks<Item>(
   storage: KeyValueStorage,
   prefix: string,
   numbers: readonly number[],
+  pause?: Pause,
 ): Promise<Map<number, Item[]>> {
   const chunks = new Map<number, Item[]>();
   for (const batch of chunk(numbers, KEYS_PER_READ)) {
@@ -86,6 +93,7 @@ export async function readChunks<Item>(
     for (const number of batch) {
       const items = parseStored(values[prefix + number]);
       if (Array.isArray(items)) chunks.set(number, items as Item[]);
+      await pause?.();
     }
   }
   return chunks;

@@ -1,11 +1,7 @@
-import { useEffect, type ReactElement } from 'react';
+import { motion, opacity } from '@rafta/tokens';
+import type { ReactElement } from 'react';
 import type { DimensionValue, StyleProp, ViewStyle } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from '@/theme';
 
 interface Props {
@@ -15,20 +11,25 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Holds the place of what is loading. Reanimated stills it where the system reduces motion. */
+/** Holds the place of what is loading. */
 export function Skeleton({ width = '100%', height, radius, style }: Props): ReactElement {
   const theme = useTheme();
-  const { motion, opacity } = theme;
-  const strength = useSharedValue(1);
-  useEffect(() => {
-    strength.set(withRepeat(withTiming(opacity.disabled, { duration: motion.pulse }), -1, true));
-  }, [strength, motion, opacity]);
-  const pulse = useAnimatedStyle(() => ({ opacity: strength.get() }));
+  const still = useReducedMotion();
   const block = {
     width,
     height: height ?? theme.space.lg,
     borderRadius: radius ?? theme.radius.sm,
     backgroundColor: theme.colors.border,
   };
-  return <Animated.View aria-hidden style={[block, style, pulse]} />;
+  return <Animated.View aria-hidden style={[block, style, !still && styles.pulsing]} />;
 }
+
+const styles = css.create({
+  pulsing: {
+    animationName: { from: { opacity: 1 }, to: { opacity: opacity.disabled } },
+    animationDuration: motion.pulse,
+    animationDirection: 'alternate',
+    animationIterationCount: 'infinite',
+    animationTimingFunction: 'ease-in-out',
+  },
+});

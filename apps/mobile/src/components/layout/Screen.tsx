@@ -10,7 +10,6 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useLayout } from '@/theme';
-import { AfterFirstFrameContext } from './Deferred';
 import { useColumn, type ColumnWidth } from './useColumn';
 
 const FRAME_MS = 16;
@@ -58,7 +57,6 @@ export function Screen({
     paddingLeft: inTabs && sizeClass !== 'compact' ? 0 : insets.left,
     paddingRight: insets.right,
   };
-  const showsContent = useContext(AfterFirstFrameContext) || !header;
   const column = useColumn(width);
   const fitsContent = sizeClass !== 'compact' && scroll && Boolean(footer);
   const gutters = { paddingHorizontal: gutter };
@@ -78,26 +76,24 @@ export function Screen({
         style={styles.fill}
       >
         {header}
-        {showsContent && (
-          <View style={[styles.fill, fitsContent && width === 'form' && styles.centred]}>
-            {scroll ? (
-              <ScrollView
-                onScroll={onScroll}
-                refreshControl={refreshControl}
-                scrollEventThrottle={onScroll && FRAME_MS}
-                tabIndex={0}
-                keyboardShouldPersistTaps="handled"
-                style={fitsContent && styles.fitContent}
-                contentContainerStyle={[styles.grow, content]}
-              >
-                {children}
-              </ScrollView>
-            ) : (
-              <View style={[styles.fill, content]}>{children}</View>
-            )}
-            {footer ? <View style={[column, styles.footer, gutters]}>{footer}</View> : null}
-          </View>
-        )}
+        <View style={[styles.fill, fitsContent && width === 'form' && styles.centred]}>
+          {scroll ? (
+            <ScrollView
+              onScroll={onScroll}
+              refreshControl={refreshControl}
+              scrollEventThrottle={onScroll && FRAME_MS}
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              style={fitsContent && styles.fitContent}
+              contentContainerStyle={[styles.grow, content]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.fill, content]}>{children}</View>
+          )}
+          {footer ? <View style={[column, styles.footer, gutters]}>{footer}</View> : null}
+        </View>
       </KeyboardAvoidingView>
     </View>
   );

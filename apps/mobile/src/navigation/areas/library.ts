@@ -10,13 +10,13 @@ import { UnplacedScreen } from '@/screens/library/UnplacedScreen';
 import { lazyScreen, type ScreenTable } from '../screenTable';
 
 export const libraryScreens = {
-  Room: { component: RoomScreen, path: 'rooms/:roomId' },
-  Bookcase: { component: BookcaseScreen, path: 'bookcases/:bookcaseId' },
+  Room: { component: RoomScreen, path: 'rooms/:roomId', early: true },
+  Bookcase: { component: BookcaseScreen, path: 'bookcases/:bookcaseId', early: true },
   Shelf: { component: ShelfScreen, path: 'shelves/:shelfId' },
   Unplaced: { component: UnplacedScreen, path: 'unplaced' },
-  Books: { component: BooksScreen, path: 'books' },
-  Search: { component: SearchScreen, path: 'search' },
-  Book: { component: BookScreen, path: 'books/:bookId' },
+  Books: { component: BooksScreen, path: 'books', early: true },
+  Search: { component: SearchScreen, path: 'search', early: true },
+  Book: { component: BookScreen, path: 'books/:bookId', early: true },
   BookPhoto: { component: BookPhotoScreen, path: 'photos/:photoId' },
   EditBook: { component: EditBookScreen, path: 'books/:bookId/edit', modal: true },
   GoneBooks: {

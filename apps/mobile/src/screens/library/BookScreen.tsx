@@ -25,6 +25,8 @@ import { BookPlace } from '@/features/library/detail/BookPlace';
 import { BookProgress } from '@/features/library/detail/BookProgress';
 import { MoveBookSheet } from '@/features/library/detail/MoveBookSheet';
 import { BookHousehold } from '@/features/library/household/BookHousehold';
+import { WhenLoaded } from '@/entities/WhenLoaded';
+import { BooksSkeleton } from '@/entities/book/BooksSkeleton';
 import { MissingBook } from '@/entities/book/MissingBook';
 import type { ScreenProps } from '@/lib/navigation';
 import { useIsLocked } from '@/state/plan';
@@ -54,18 +56,40 @@ export function BookScreen({ navigation, route }: ScreenProps<Params>): ReactEle
 
   const part = { book, locked };
   const askShelf = (): void => navigation.setParams({ ask: 'shelf' });
+  const place = (
+    <>
+      <BookFigures book={book} />
+      <BookPlace {...part} onMove={askShelf} />
+    </>
+  );
   return (
-    <BookFrame key={bookId} title={book.title} actions={<BookMenu {...part} onMove={askShelf} />}>
+    <BookFrame
+      key={bookId}
+      title={book.title}
+      actions={
+        <WhenLoaded>
+          <BookMenu {...part} onMove={askShelf} />
+        </WhenLoaded>
+      }
+    >
       <BookHero {...part} />
-      <Deferred>
+      <WhenLoaded
+        fallback={
+          <Columns>
+            <Column>{place}</Column>
+            <Column>
+              <BooksSkeleton />
+            </Column>
+          </Columns>
+        }
+      >
         <Columns>
           <Column>
             <BookOwnership {...part} />
             <BookLoan {...part} />
             <BookProgress {...part} />
             <BookMainAction {...part} timer={timer} />
-            <BookFigures book={book} />
-            <BookPlace {...part} onMove={askShelf} />
+            {place}
             <Deferred>
               <BookDrafts {...part} />
               <SettingsGroup>
@@ -87,12 +111,12 @@ export function BookScreen({ navigation, route }: ScreenProps<Params>): ReactEle
             </Deferred>
           </Column>
         </Columns>
-      </Deferred>
-      <MoveBookSheet
-        book={book}
-        visible={ask === 'shelf'}
-        onClose={() => navigation.setParams({ ask: undefined })}
-      />
+        <MoveBookSheet
+          book={book}
+          visible={ask === 'shelf'}
+          onClose={() => navigation.setParams({ ask: undefined })}
+        />
+      </WhenLoaded>
     </BookFrame>
   );
 }

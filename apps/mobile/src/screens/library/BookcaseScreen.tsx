@@ -1,4 +1,7 @@
 import { countConditions, type BookFilter } from '@rafta/logic/books';
+import { orderedBooks, orderedShelves } from '@rafta/logic/shelving';
+import type { Library } from '@rafta/logic/sync';
+import type { Bookcase } from '@rafta/types';
 import type { ReactElement } from 'react';
 import { Measured } from '@/components/layout/Measured';
 import { Screen } from '@/components/layout/Screen';
@@ -13,7 +16,7 @@ import { useFurnitureMenu } from '@/features/library/furniture/useFurnitureMenu'
 import { LendBooksSheet } from '@/features/people/loans/LendSheet';
 import { SelectionActions } from '@/entities/selection/SelectionActions';
 import type { ScreenProps } from '@/lib/navigation';
-import { useRow } from '@/state/records';
+import { useLibraryValue } from '@/state/records';
 
 /** A filter or a query opens the whole bookcase, with the books that match lit. */
 interface Params extends BookFilter {
@@ -22,9 +25,18 @@ interface Params extends BookFilter {
   query?: string;
 }
 
+/** During a start, this fetches every row that a drag or a zoom can reach. */
+function readBookcase(library: Library, bookcaseId: string): Bookcase | undefined {
+  if (library.kept) {
+    for (const { id } of orderedShelves(library, bookcaseId)) orderedBooks(library, id);
+    orderedBooks(library, null);
+  }
+  return library.row('bookcase', bookcaseId);
+}
+
 export function BookcaseScreen({ route }: ScreenProps<Params>): ReactElement {
   const { bookcaseId, bookId, ...asked } = route.params;
-  const bookcase = useRow('bookcase', bookcaseId);
+  const bookcase = useLibraryValue((library) => readBookcase(library, bookcaseId));
   const menu = useFurnitureMenu();
   const spotlight = useSpotlight(asked);
   const selection = useBookcaseSelection(bookcaseId, spotlight.isLit);

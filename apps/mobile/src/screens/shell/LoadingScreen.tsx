@@ -6,13 +6,13 @@ import { TopBar } from '@/components/layout/TopBar';
 import { useNavigation } from '@/lib/navigation';
 import { useTheme } from '@/theme';
 
-/** Stands in while a lazy screen's code loads. */
 export function LoadingScreen(): ReactElement {
   const { t } = useTranslation('common');
-  const { goBack } = useNavigation();
+  const navigation = useNavigation();
+  const isTab = navigation.getState()?.type !== 'stack' || !navigation.canGoBack();
   const { accent } = useTheme();
   return (
-    <Screen scroll={false} header={<TopBar onBack={goBack} />}>
+    <Screen scroll={false} header={!isTab && <TopBar onBack={navigation.goBack} />}>
       <ActivityIndicator
         aria-label={t('loading')}
         color={accent.text}

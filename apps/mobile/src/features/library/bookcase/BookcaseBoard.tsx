@@ -1,4 +1,4 @@
-import { unplacedBooks } from '@rafta/logic/shelving';
+import { countUnplacedBooks } from '@rafta/logic/shelving';
 import { bookcaseSize } from '@rafta/tokens';
 import type { Bookcase } from '@rafta/types';
 import { useMemo, useReducer, type ReactElement } from 'react';
@@ -30,7 +30,7 @@ interface Props {
 /** A bookcase, pile or box above the Unplaced tray, with books that can be dragged between them. */
 export function BookcaseBoard({ bookcase, spines, width, height, onMenu }: Props): ReactElement {
   const [folded, toggleTray] = useReducer((was) => !was, height < MIN_HEIGHT_FOR_TRAY);
-  const trayIsOpen = useLibraryValue((current) => unplacedBooks(current).length > 0) && !folded;
+  const trayIsOpen = useLibraryValue((current) => countUnplacedBooks(current) > 0) && !folded;
   const scale = bookScaleIn(useLayout());
   const trayTop = height - trayHeightAt(scale, trayIsOpen);
   const view = { width, height: trayTop, scale };

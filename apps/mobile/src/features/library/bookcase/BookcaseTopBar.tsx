@@ -1,4 +1,4 @@
-import { countBooksIn, unplacedBooks } from '@rafta/logic/shelving';
+import { countBooksIn, countUnplacedBooks } from '@rafta/logic/shelving';
 import type { Bookcase } from '@rafta/types';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -25,7 +25,7 @@ export function BookcaseTopBar({ bookcase, selection, onMenu }: Props): ReactEle
   const addBook = useAddBook();
   const room = useRow('room', bookcase.roomId);
   const count = useLibraryValue((library) => countBooksIn(library, 'bookcase', bookcaseId));
-  const anyUnplaced = useLibraryValue((library) => unplacedBooks(library).length > 0);
+  const anyUnplaced = useLibraryValue((library) => countUnplacedBooks(library) > 0);
   const onlyShelfId = useLibraryValue((library) =>
     bookcase.kind === 'shelves' ? undefined : library.children('shelf', bookcaseId)[0]?.id,
   );

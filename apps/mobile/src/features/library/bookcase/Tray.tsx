@@ -1,4 +1,4 @@
-import { unplacedBooks } from '@rafta/logic/shelving';
+import { countUnplacedBooks } from '@rafta/logic/shelving';
 import { bookcaseSize, TIGHT_TEXT_SCALE } from '@rafta/tokens';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
@@ -39,7 +39,7 @@ export function Tray(props: Props): ReactElement {
     ({ lift, target }) => target?.row === 'tray' && lift?.origin.row !== 'tray',
   );
   const name = t('shelf:unplaced');
-  const count = useLibraryValue((library) => unplacedBooks(library).length);
+  const count = useLibraryValue((library) => countUnplacedBooks(library));
   return (
     <View style={[styles.tray, { height }]}>
       <View style={[styles.rim, receiving && styles.receiving]} />

@@ -1,4 +1,4 @@
-import { goneBooks } from '@rafta/logic/books';
+import { countGoneBooks } from '@rafta/logic/books';
 import { BOOK_STATUSES } from '@rafta/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +13,7 @@ export function StatusChips({ shown }: { shown: ShownBooks | null }): ReactEleme
   const { t } = useTranslation(['browse', 'book', 'copies']);
   const [{ filter }, change] = useBookView();
   const navigation = useNavigation();
-  const gone = useLibraryValue((library) => goneBooks(library).length);
+  const gone = useLibraryValue((library) => countGoneBooks(library));
   return (
     <ChipRow label={t('book:statusLabel')}>
       <Chip

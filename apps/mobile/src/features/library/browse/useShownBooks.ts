@@ -8,13 +8,13 @@ import {
   sectionsOf,
   type BookSection,
   type BookSort,
-  type BookSorter,
 } from '@rafta/logic/books';
 import type { Book } from '@rafta/types';
-import { useCallback, useLayoutEffect, useMemo } from 'react';
-import { useAfterFirstFrame } from '@/components/layout/Deferred';
-import { useTask } from '@/lib/scheduler';
-import { useLibrary, useRows } from '@/state/records';
+import { memoize, noop } from 'es-toolkit';
+import { useCallback, useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import { onAbort, withAbortSignal } from '@/lib/abort';
+import { scheduleTask, useTask } from '@/lib/scheduler';
+import { currentLibrary, useLibrary, useRows } from '@/state/records';
 import { useBookView } from './bookView';
 
 interface SortedBooks {
@@ -29,20 +29,32 @@ export interface ShownBooks extends SortedBooks {
   byStatus: Map<string, number>;
 }
 
-function* sortBooks(
-  sorter: BookSorter,
-  { books, sort }: SortedBooks,
-): Generator<void, SortedBooks> {
-  return { books: yield* sorter(books), sort };
+/** They outlive the screen, so a second visit sorts only what has changed. */
+const sorterFor = memoize(createBookSorter);
+
+function* sortBooks({ books, sort }: SortedBooks): Generator<void, SortedBooks> {
+  return { books: yield* sorterFor(sort)(books), sort };
+}
+
+/** Sorts the books once after a start, so that their list opens in order. */
+export function BookPresorter(): null {
+  const [{ sort }] = useBookView();
+  const [firstSort] = useState(sort);
+  useEffect(() => {
+    const sorting = sortBooks({ books: currentLibrary().rows('book'), sort: firstSort });
+    return withAbortSignal((signal) => {
+      onAbort(signal, () => sorterFor.cache.clear());
+      scheduleTask(sorting, { signal, onDone: noop });
+    });
+  }, [firstSort]);
+  return null;
 }
 
 /** While a large library is being sorted, the order before stays on screen. */
 function useSortedBooks(sort: BookSort): SortedBooks | undefined {
   const books = useRows('book');
-  const sorter = useMemo(() => createBookSorter(sort), [sort]);
-  const drawn = useAfterFirstFrame();
-  const sortRows = useCallback(() => sortBooks(sorter, { books, sort }), [books, sort, sorter]);
-  return useTask(drawn ? sortRows : null).value;
+  const sortRows = useCallback(() => sortBooks({ books, sort }), [books, sort]);
+  return useTask(sortRows).value;
 }
 
 /** Null until the books have been sorted once. */

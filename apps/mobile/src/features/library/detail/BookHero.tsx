@@ -5,6 +5,7 @@ import LinearGradient from 'react-native-linear-gradient';
 import { Text } from '@/components/text/Text';
 import { makeStyles, useLayout, useTheme } from '@/theme';
 import { BookCover } from '@/entities/book/BookCover';
+import { WhenLoaded } from '@/entities/WhenLoaded';
 import { NameLinks } from './NameLinks';
 import type { BookPartProps } from '@/entities/book/bookPart';
 import { StatusButton } from './StatusButton';
@@ -24,7 +25,9 @@ export function BookHero({ book, locked }: BookPartProps): ReactElement {
   const isLong = LONG_TITLE.test(book.title);
   const words = (
     <View style={styles.words}>
-      <StatusButton book={book} locked={locked} />
+      <WhenLoaded fallback={<View style={{ height: size.touch }} />}>
+        <StatusButton book={book} locked={locked} />
+      </WhenLoaded>
       <Text
         selectable
         role="heading"

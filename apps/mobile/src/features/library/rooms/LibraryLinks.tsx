@@ -1,5 +1,5 @@
-import { goneBooks } from '@rafta/logic/books';
-import { unplacedBooks } from '@rafta/logic/shelving';
+import { countGoneBooks } from '@rafta/logic/books';
+import { countUnplacedBooks } from '@rafta/logic/shelving';
 import type { LucideIcon } from 'lucide-react-native';
 import BookCopy from 'lucide-react-native/icons/book-copy';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
@@ -35,7 +35,7 @@ export function LibraryLinks(): ReactElement {
   const navigation = useNavigation();
   const library = useLibrary();
   const isEmpty = library.count('book') === 0;
-  const gone = goneBooks(library).length;
+  const gone = countGoneBooks(library);
   const wraps = sizeClass !== 'compact';
 
   const links: Link[] = [
@@ -54,7 +54,7 @@ export function LibraryLinks(): ReactElement {
     {
       icon: Inbox,
       label: t('shelf:unplaced'),
-      count: unplacedBooks(library).length,
+      count: countUnplacedBooks(library),
       hidden: isEmpty,
       onPress: () => navigation.navigate('Unplaced'),
     },

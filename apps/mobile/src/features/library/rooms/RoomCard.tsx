@@ -1,4 +1,4 @@
-import { firstBooksIn } from '@rafta/logic/shelving';
+import { firstBooksIn, MIN_THICKNESS } from '@rafta/logic/shelving';
 import type { Library } from '@rafta/logic/sync';
 import { bookcaseSize } from '@rafta/tokens';
 import type { Room } from '@rafta/types';
@@ -14,9 +14,6 @@ import type { Piece } from '../furniture/useFurnitureMenu';
 import { roomCounts } from '@/entities/shelf/placeNames';
 import { MiniShelves } from '@/entities/shelf/MiniShelves';
 
-/** Enough of the thinnest books to fill the widest card. */
-const MAX_PREVIEW_BOOKS = 90;
-
 interface Props {
   library: Library;
   room: Room;
@@ -31,6 +28,8 @@ export function RoomCard({ library, room, width, selected, onPress, onMenu }: Pr
   const { size, space } = useTheme();
   const styles = useStyles();
   const { id, name } = room;
+  const shelfWidth = width - 2 * (space.lg + size.border);
+  const mostBooks = Math.ceil(shelfWidth / bookcaseSize.glimpseScale / MIN_THICKNESS);
   return (
     <View>
       <Card onPress={onPress} tone={selected ? 'accent' : undefined} style={styles.card}>
@@ -41,8 +40,8 @@ export function RoomCard({ library, room, width, selected, onPress, onMenu }: Pr
           <Meta parts={roomCounts(t, library, id)} />
         </View>
         <MiniShelves
-          shelves={[firstBooksIn(library, id, MAX_PREVIEW_BOOKS)]}
-          width={width - 2 * (space.lg + size.border)}
+          shelves={[firstBooksIn(library, id, mostBooks)]}
+          width={shelfWidth}
           scale={bookcaseSize.glimpseScale}
         />
       </Card>

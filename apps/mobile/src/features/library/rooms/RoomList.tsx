@@ -1,11 +1,13 @@
 import { orderedRooms } from '@rafta/logic/shelving';
+import { bookcaseSize } from '@rafta/tokens';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { Suspense, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
+import { Skeleton } from '@/components/feedback/Skeleton';
 import { ContainerRow } from '@/components/lists/ContainerRow';
 import { useLibrary } from '@/state/records';
-import { makeStyles, useLayout } from '@/theme';
+import { makeStyles, useLayout, useTheme } from '@/theme';
 import { useFurnitureMenu } from '../furniture/useFurnitureMenu';
 import { useNewBookcase } from '../furniture/useNewBookcase';
 import { NoRooms } from './NoRooms';
@@ -25,6 +27,12 @@ export function RoomList({ width, selectedId, onOpen }: Props): ReactElement {
   const menu = useFurnitureMenu();
   const newRoom = useNewBookcase();
   const rooms = orderedRooms(library);
+  const { radius, space } = useTheme();
+  const loadingCard = (
+    <View style={{ marginTop: space.md }}>
+      <Skeleton height={bookcaseSize.bay} radius={radius.lg} />
+    </View>
+  );
 
   return (
     <>
@@ -34,14 +42,16 @@ export function RoomList({ width, selectedId, onOpen }: Props): ReactElement {
         windowSize={5}
         contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
         renderItem={({ item: room }) => (
-          <RoomCard
-            library={library}
-            room={room}
-            width={width - 2 * gutter}
-            selected={room.id === selectedId}
-            onPress={() => onOpen(room.id)}
-            onMenu={menu.open}
-          />
+          <Suspense fallback={loadingCard}>
+            <RoomCard
+              library={library}
+              room={room}
+              width={width - 2 * gutter}
+              selected={room.id === selectedId}
+              onPress={() => onOpen(room.id)}
+              onMenu={menu.open}
+            />
+          </Suspense>
         )}
         ListEmptyComponent={<NoRooms onCreate={newRoom.open} />}
         ListFooterComponent={

@@ -1,9 +1,11 @@
 import type { SearchHit } from '@rafta/logic/search';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState, type ReactElement } from 'react';
+import { Suspense, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { Skeleton } from '@/components/feedback/Skeleton';
 import { Caption, Meta } from '@/components/text/Meta';
 import { useNavigation } from '@/lib/navigation';
 import { useTheme } from '@/theme';
@@ -24,7 +26,9 @@ interface Props extends HitSlots {
 /** "Select all" takes the surest kind of hit that there is: a book, then a passage, then a close match. */
 function useSelectableHits(selection: Selection, hits: readonly SearchHit[]): void {
   const library = useLibrary();
+  const isSelecting = selection.ids !== null;
   const [shown, all] = useMemo(() => {
+    if (!isSelecting || library.kept) return [];
     const exact = hits.filter(({ isClose }) => !isClose);
     const surest = [exact.filter(({ entity }) => entity === 'book'), exact].find(
       (some) => some.length > 0,
@@ -32,7 +36,7 @@ function useSelectableHits(selection: Selection, hits: readonly SearchHit[]): vo
     return [hits, surest ?? hits].map((some) =>
       some.flatMap(({ bookId }) => library.row('book', bookId) ?? []),
     );
-  }, [hits, library]);
+  }, [hits, isSelecting, library]);
   useSelectable(selection, shown, all);
 }
 
@@ -57,12 +61,14 @@ export function SearchResults({ query, selection, ...slots }: Props): ReactEleme
               {t('close')}
             </Caption>
           )}
-          <SearchHitRow
-            {...item}
-            {...slots}
-            selection={selection}
-            query={item.entity === 'book' ? '' : answered}
-          />
+          <Suspense fallback={<LoadingHit />}>
+            <SearchHitRow
+              {...item}
+              {...slots}
+              selection={selection}
+              query={item.entity === 'book' ? '' : answered}
+            />
+          </Suspense>
         </>
       )}
       onEndReached={() => total > limit && setReach({ query, limit: limit * 2 })}
@@ -75,6 +81,15 @@ export function SearchResults({ query, selection, ...slots }: Props): ReactEleme
       }
       ListEmptyComponent={query && !complete ? <BooksSkeleton /> : <NoHits query={query} />}
     />
+  );
+}
+
+function LoadingHit(): ReactElement {
+  const { size, space } = useTheme();
+  return (
+    <View style={{ paddingVertical: space.md }}>
+      <Skeleton height={size.coverRowHeight} />
+    </View>
   );
 }
 

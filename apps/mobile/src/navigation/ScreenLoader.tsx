@@ -1,0 +1,18 @@
+import { Suspense, type ReactElement, type ReactNode } from 'react';
+import { WhenLoaded } from '@/entities/WhenLoaded';
+import { LoadingScreen } from '@/screens/shell/LoadingScreen';
+import type { ScreenSettings } from './screenTable';
+
+interface Props extends Pick<ScreenSettings, 'early'> {
+  children: ReactNode;
+}
+
+/** Stands in for a screen until its code and the records that it needs have loaded. */
+export function ScreenLoader({ early, children }: Props): ReactElement {
+  const loading = <LoadingScreen />;
+  return (
+    <Suspense fallback={loading}>
+      {early ? children : <WhenLoaded fallback={loading}>{children}</WhenLoaded>}
+    </Suspense>
+  );
+}

@@ -1,0 +1,79 @@
+import { DeviceLibrary } from '@rafta/logic/start';
+import { createAsyncStorage, type AsyncStorage } from '@react-native-async-storage/async-storage';
+import { debounce, delay, noop } from 'es-toolkit';
+import { onBackground } from '@/device/foreground';
+import { createYielder } from '@/lib/scheduler';
+import { version } from '../../package.json';
+import { activeReplica, notifyListeners, onReplicaChange } from './activeReplica';
+import { useSession } from './session';
+import { accountDatabase } from './storage';
+
+/** Loading stands back while screens are reading the library, and for this long afterwards. */
+const STAND_BACK_MS = 150;
+/** Lets a burst of changes, and the sync that follows it, go into the snapshot together. */
+const SETTLE_MS = 500;
+
+const snapshotStorage = (userId: string): AsyncStorage => createAsyncStorage(`snapshot-${userId}`);
+
+export const eraseSnapshot = (userId: string): Promise<void> => snapshotStorage(userId).clear();
+
+/** Resolves once screens can read the library. Its records may go on loading behind them. */
+export async function openLibrary(userId: string): Promise<DeviceLibrary> {
+  const yieldToFrames = createYielder();
+  let reading: Promise<void> | undefined;
+  let isRead = false;
+  let opened: DeviceLibrary | undefined = undefined;
+  const isActive = (): boolean => activeReplica() === opened?.replica;
+
+  async function untilUnread(): Promise<void> {
+    while (isRead) {
+      isRead = false;
+      await delay(STAND_BACK_MS);
+    }
+    reading = undefined;
+  }
+
+  function onEarlyRead(): void {
+    isRead = true;
+    reading ??= untilUnread();
+  }
+
+  async function loadBehindScreens(starting: DeviceLibrary): Promise<void> {
+    onEarlyRead();
+    await reading;
+    starting.rememberFirstReads().catch(noop);
+    await starting.replica.loadRest().catch((failure: unknown) => {
+      if (isActive()) useSession.setState({ phase: 'failed', failure });
+    });
+  }
+
+  opened = await DeviceLibrary.open({
+    storage: createAsyncStorage(accountDatabase(userId)),
+    snapshotStorage: snapshotStorage(userId),
+    release: version,
+    now: () => Date.now(),
+    pause: () => reading ?? yieldToFrames(),
+    onEarlyRead,
+    onChange: (updates) => {
+      if (isActive()) notifyListeners(updates);
+    },
+  });
+  if (!opened.replica.isLoaded) void loadBehindScreens(opened);
+  return opened;
+}
+
+/** Keeps the snapshot in step with the replica. Returns a function that stops it. */
+export function keepSnapshot(opened: DeviceLibrary): () => Promise<void> {
+  const stopping = new AbortController();
+  const { signal } = stopping;
+  let writing = Promise.resolve();
+  // Without a snapshot the next start is only slower, so the reader is not told of a failure.
+  const write = (): void => void (writing = opened.keepSnapshot(createYielder(signal)).catch(noop));
+  const writeSoon = debounce(write, SETTLE_MS, { signal });
+  const stops = [onReplicaChange(writeSoon), onBackground(writeSoon.flush)];
+  return () => {
+    for (const stop of stops) stop();
+    stopping.abort();
+    return writing;
+  };
+}

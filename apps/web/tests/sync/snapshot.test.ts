@@ -1,0 +1,170 @@
+import { countGoneBooks } from '@rafta/logic/books';
+import { searchLibrary } from '@rafta/logic/search';
+import { countUnplacedBooks, locate, orderedBooks } from '@rafta/logic/shelving';
+import { DeviceLibrary } from '@rafta/logic/start';
+import { NotLoadedError, whenReadable } from '@rafta/sync';
+import { LIMITS } from '@rafta/types';
+import { noop, range, sortBy } from 'es-toolkit';
+import { expect, test } from 'vitest';
+import { generateLibrary } from '../../../../dev/demo/generateLibrary';
+import { seededRandom } from '../../../../dev/demo/random';
+import { pushEdits } from '../../../../dev/harness/pushEdits';
+import { FragileStorage, SimulatedDevice } from '../../../../dev/harness/simulatedDevice';
+import { newEmail, serverForFile } from '../support/useServer';
+
+const server = await serverForFile();
+
+class Phone extends SimulatedDevice {
+  snapshotStorage = new FragileStorage();
+  release = '1.0.0';
+
+  async start() {
+    this.storage.stepsUntilCrash = this.snapshotStorage.stepsUntilCrash = Infinity;
+    const quiet = { pause: noop, onChange: noop, onEarlyRead: noop };
+    this.opened = await DeviceLibrary.open({ ...this, ...quiet, now: Date.now });
+    this.replica = this.opened.replica;
+    return this;
+  }
+
+  keep = (pause = noop) => this.opened.keepSnapshot(pause);
+}
+
+async function phoneWith(books, seed = 1) {
+  const reader = await server.signIn(newEmail());
+  await pushEdits(reader, generateLibrary({ books, otherRecords: 150, seed }));
+  const phone = await new Phone(reader.call).start();
+  await phone.sync();
+  await phone.keep();
+  return phone.start();
+}
+
+function find(library, query) {
+  const steps = searchLibrary(library, query, { limit: Infinity });
+  for (let step = steps.next(); ; step = steps.next()) if (step.done) return step.value.hits;
+}
+
+async function allThatShows(library) {
+  const each = (items, read) => Promise.all(items.map((item) => whenReadable(() => read(item))));
+  const byId = (rows) => sortBy(rows, ['id']);
+  const [shelves] = await each(['shelf'], (entity) => byId(library.rows(entity)));
+  const hits = await each(['ve', 'the', 'değişti'], (query) => byId(find(library, query)));
+  return JSON.stringify({
+    hits: await each(hits.flat(), ({ entity, id, bookId }) => [
+      library.row(entity, id),
+      locate(library, bookId),
+      byId(library.children('note', bookId)),
+    ]),
+    shelves: await each([null, ...shelves.map(({ id }) => id)], (id) => [
+      library.count('book', id),
+      orderedBooks(library, id),
+    ]),
+    counts: [library.count('book'), countUnplacedBooks(library), countGoneBooks(library)],
+    open: library.firstBooks(LIMITS.freeBooks),
+  });
+}
+
+/** Restarts, and tells whether the snapshot alone answered. */
+async function expectSameBeforeLoading(phone) {
+  await phone.start();
+  const early = await allThatShows(phone.opened.library);
+  const stoodIn = phone.replica.loaded.size === 0;
+  await phone.replica.loadRest();
+  const plain = Object.assign(new SimulatedDevice(phone.call), { storage: phone.storage });
+  const expected = await allThatShows((await plain.start()).library);
+  expect(early === expected, 'while loading').toBe(true);
+  expect((await allThatShows(phone.opened.library)) === expected, 'once loaded').toBe(true);
+  return stoodIn;
+}
+
+function randomEdits(random, library) {
+  const any = (entity) => random.pick(library.rows(entity)).id;
+  const edit = (entity, set, entityId = any(entity)) => ({ entity, entityId, set });
+  const trashedAt = new Date().toISOString();
+  const restore = (entity) =>
+    library.hiddenRows(entity).map(({ id }) => edit(entity, { trashedAt: null }, id));
+  return random.pick([
+    () => [edit('book', { title: `Değişti ${random.int(1, 99)}` })],
+    () => [edit('book', { shelfId: random.chance(30) ? null : any('shelf'), shelfOrder: 7 })],
+    () => [edit('book', { ownership: 'sold' })],
+    () => [edit(random.pick(['book', 'shelf', 'note']), { trashedAt })],
+    () => library.children('book', any('shelf')).map(({ id }) => edit('book', { trashedAt }, id)),
+    () => [{ entity: 'book', entityId: any('book'), delete: true }],
+    () => restore(random.pick(['book', 'shelf'])),
+    () => range(120).map((n) => edit('book', { title: `Deniz ve ${n}` }, random.id())),
+    () => [edit('note', { bookId: any('book'), text: 'Değişti 📚 '.repeat(700) }, random.id())],
+  ])();
+}
+
+test.each([1, 2])(
+  'a start shows what the records will, whatever came before (seed %i)',
+  async (seed) => {
+    const random = seededRandom(seed + 100);
+    const phone = await phoneWith(520, seed);
+    const edit = () => phone.save(randomEdits(random, phone.library));
+    expect(await expectSameBeforeLoading(phone)).toBe(true);
+
+    for (const ending of range(12).map(
+      (round) => ['kept', 'overtaken', 'kept', 'crash'][round % 4],
+    )) {
+      for (let step = 0; step < 4; step++) {
+        await edit();
+        if (random.chance(30)) await phone.keep();
+        if (random.chance(60)) continue;
+        await phone.sync();
+        await pushEdits(phone, randomEdits(random, phone.library));
+        await phone.sync();
+      }
+      await edit();
+      if (ending === 'crash') phone.snapshotStorage.stepsUntilCrash = random.int(0, 24);
+      let editsLeft = ending === 'overtaken' ? 3 : 0;
+      await phone.surviving(() => phone.keep(() => (editsLeft-- > 0 ? edit() : undefined)));
+      if (ending === 'overtaken') await phone.keep();
+      const stoodIn = await expectSameBeforeLoading(phone);
+      if (ending !== 'crash') expect(stoodIn).toBe(true);
+    }
+  },
+);
+
+test('an edit that it missed, another release and any damage put the snapshot aside', async () => {
+  const phone = await phoneWith(400);
+  const { values } = phone.snapshotStorage;
+  const cut = (key) => values.set(key, values.get(key).slice(0, -9));
+  const pageWith = (text) => [...values].find(([, value]) => value.includes(text))[0];
+  for (const mishap of [
+    () => phone.save([{ entity: 'book', entityId: crypto.randomUUID(), set: { title: 'Ve' } }]),
+    () => ['queue/1', 'queue-copy/1'].forEach((key) => phone.storage.values.delete(key)),
+    () => (phone.release = '1.0.1'),
+    () => cut('head'),
+    () => cut('directory'),
+    () => cut(pageWith('"title"')),
+    () => values.delete(pageWith('["order"')),
+  ]) {
+    await mishap();
+    expect(await expectSameBeforeLoading(phone), String(mishap)).toBe(false);
+    await phone.keep();
+    expect(await expectSameBeforeLoading(phone), String(mishap)).toBe(true);
+  }
+});
+
+test('what the snapshot lacks is waited for, and never read as empty', async () => {
+  const { library } = (await phoneWith(400)).opened;
+  const sessions = () => library.rows('readingSession');
+  expect(sessions).toThrow(NotLoadedError);
+  expect((await whenReadable(sessions)).length).toBeGreaterThan(50);
+});
+
+test('an edit after a start rewrites a few pages of the snapshot, and an empty pull none', async () => {
+  const phone = await phoneWith(3000);
+  const { snapshotStorage } = phone;
+  snapshotStorage.bytesWritten = 0;
+  await phone.sync();
+  await phone.keep();
+  expect(snapshotStorage.bytesWritten).toBe(0);
+
+  const [{ id }] = phone.library.rows('book');
+  await phone.save([{ entity: 'book', entityId: id, set: { title: 'Huzur' } }]);
+  await phone.keep();
+  expect(snapshotStorage.characters).toBeGreaterThan(1_500_000);
+  expect(snapshotStorage.bytesWritten).toBeLessThan(200_000);
+  for (const value of snapshotStorage.values.values()) expect(value.length).toBeLessThan(100_000);
+});

@@ -1,0 +1,2 @@
+export { DeviceLibrary } from './DeviceLibrary';
+export { routeReads, type VersionedLibrary } from './routeReads';
