@@ -212,7 +212,7 @@ it('revives no share that ended with its book or shelf', async () => {
     record('book', { title: 'Yaban', shelfId: shelf.entityId }),
   );
   await owner.call(circles.share, { params: { ...params, kind: 'shelf', itemId: shelf.entityId } });
-  const file = await backUp(server);
+  const file = await backUpToFolder(server);
   await owner.push(removal(shelf), removal({ entity: 'book', entityId: diary.params.itemId }));
 
   const { books } = await on(await restoreAfterLoss(file), friend)(circles.listSharedBooks);

@@ -25,7 +25,7 @@ export function ExpandingRow({ at, cells, children }: Props): ReactNode {
           </button>
         </td>
         {cells.map((cell, column) => (
-          <td key={column} className="truncate">
+          <td key={column} className="truncate max-lg:last:w-full max-lg:last:text-text-muted">
             {cell}
           </td>
         ))}
