@@ -76,6 +76,8 @@ const SCREENS: Record<string, [words: string | RegExp, ...sheets: RegExp[]]> = {
   'circles/:circleId': ['Acımak'],
   'circles/:circleId/sharing': ['Pencere yanı'],
   'friends-books': ['sahafkedisi'],
+  household: [/One home, one library|Bir ev, bir kütüphane/, /^(Join with a code|Kodla katıl)/],
+  'household/scan': [/Scan from a photo|Fotoğraftan tara/],
   loans: ['sahafkedisi'],
 };
 /** These fetch their charts' code after their words have appeared. */

@@ -61,6 +61,7 @@ export const size = {
   ringStroke: 8,
   donut: 124,
   chart: 144,
+  qrCode: 222,
   swatch: 48,
   switchWidth: 46,
   switchHeight: 28,

@@ -39,6 +39,7 @@ export * as sorting from '@/features/library/strings/sorting';
 export * as pdf from '@/features/pdf/strings/pdf';
 export * as circles from '@/features/people/strings/circles';
 export * as community from '@/features/people/strings/community';
+export * as household from '@/features/people/strings/household';
 export * as loans from '@/features/people/strings/loans';
 export * as reading from '@/features/reading/strings/reading';
 export * as timer from '@/features/reading/strings/timer';

@@ -17,7 +17,9 @@ interface Props {
 
 export function QrCode({ value, label, size }: Props): ReactElement {
   const { data, size: modules } = encode(value, { ecc: 'M', border: QUIET_MODULES });
-  const squares = data.flatMap((row, y) => row.map((dark, x) => (dark ? `M${x} ${y}h1v1h-1z` : '')));
+  const squares = data.flatMap((row, y) =>
+    row.map((dark, x) => (dark ? `M${x} ${y}h1v1h-1z` : '')),
+  );
   return (
     <View accessible role="img" aria-label={label} style={styles.paper}>
       <Svg width={size} height={size} viewBox={`0 0 ${modules} ${modules}`}>

@@ -8,13 +8,14 @@ export interface ServerPromptProps extends Omit<ComponentProps<typeof PromptShee
 }
 
 /** A prompt whose text the server may refuse, which it then says under the field. */
-export function ServerPrompt({ onSubmit, ...prompt }: ServerPromptProps): ReactElement {
+export function ServerPrompt({ onSubmit, children, ...prompt }: ServerPromptProps): ReactElement {
   const { errorMessage } = useFormat();
   const [refusal, setRefusal] = useState<unknown>();
   if (refusal && !prompt.visible) setRefusal(undefined);
   return (
     <PromptSheet {...prompt} onSubmit={(text) => onSubmit(text, setRefusal)}>
       {refusal ? <Notice tone="danger" message={errorMessage(refusal)} /> : null}
+      {children}
     </PromptSheet>
   );
 }

@@ -6,7 +6,7 @@ import { errorCode } from '@/i18n/errors';
 import { showError } from '@/state/showError';
 import { syncSoon } from '@/state/syncStatus';
 
-const PEOPLE_PATHS = /^\/api\/(community|circles|borrowed|notices)/;
+const PEOPLE_PATHS = /^\/api\/(community|circles|borrowed|notices|household$)/;
 
 const isPeopleQuery = ({ queryKey }: { queryKey: readonly unknown[] }): boolean =>
   PEOPLE_PATHS.test(String(queryKey[0]));

@@ -7,7 +7,7 @@ import { InboxScreen } from '@/screens/people/InboxScreen';
 import { LoansScreen } from '@/screens/people/LoansScreen';
 import { ReaderScreen } from '@/screens/people/ReaderScreen';
 import { ReadersScreen } from '@/screens/people/ReadersScreen';
-import type { ScreenTable } from '../screenTable';
+import { lazyScreen, type ScreenTable } from '../screenTable';
 
 const tab = 'Community';
 
@@ -21,4 +21,17 @@ export const peopleScreens = {
   CircleSharing: { component: CircleSharingScreen, path: 'circles/:circleId/sharing', tab },
   FriendsBooks: { component: FriendsBooksScreen, path: 'friends-books', tab },
   Loans: { component: LoansScreen, path: 'loans', tab },
+  Household: {
+    component: lazyScreen(() => import('@/screens/people/HouseholdScreen'), 'HouseholdScreen'),
+    path: 'household',
+    tab: 'Me',
+  },
+  ScanInvitation: {
+    component: lazyScreen(
+      () => import('@/screens/people/ScanInvitationScreen'),
+      'ScanInvitationScreen',
+    ),
+    path: 'household/scan',
+    tab: 'Me',
+  },
 } satisfies ScreenTable;

@@ -13,6 +13,7 @@ import { TopBar } from '@/components/layout/TopBar';
 import { DeleteAccountSheet } from '@/features/account/DeleteAccountSheet';
 import type { ScreenProps } from '@/lib/navigation';
 import { useEntitlement } from '@/state/plan';
+import { useCount } from '@/state/records';
 
 const LOSSES = [
   ['library', LibraryBig],
@@ -23,6 +24,7 @@ const LOSSES = [
 export function DeleteAccountScreen({ navigation }: ScreenProps): ReactElement {
   const { t } = useTranslation('account', { keyPrefix: 'deletion' });
   const { plan } = useEntitlement();
+  const housemates = useCount('housemate');
   const [confirming, setConfirming] = useState(false);
   return (
     <Screen
@@ -39,6 +41,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps): ReactElement {
         />
       </SettingsGroup>
       {plan === 'pro_sub' && <Notice tone="warning" message={t('subscription')} />}
+      {housemates > 0 && <Notice tone="warning" message={t('household')} />}
       <SettingsGroup title={t('goes')} note={plan.startsWith('pro_') ? t('receipts') : undefined}>
         {LOSSES.map(([loss, icon]) => (
           <SettingsItem

@@ -16,6 +16,7 @@ import { SyncRow } from '@/features/account/sync/SyncSummary';
 import type { ScreenProps } from '@/lib/navigation';
 import { ReadingGroup } from '@/features/reading/ReadingGroup';
 import { PeopleGroup } from '@/features/people/community/PeopleGroup';
+import { HouseholdItem } from '@/features/people/household/HouseholdItem';
 import { TransferItems } from '@/features/transfer/exporting/TransferItems';
 import { TrashLink } from '@/features/trash/TrashLink';
 import { AccountItems } from '@/features/account/AccountItems';
@@ -51,6 +52,7 @@ export function MeScreen({ route, navigation }: Props): ReactElement {
         </Column>
         <Column>
           <SettingsGroup title={t('groups.library')}>
+            <HouseholdItem />
             <SyncRow />
             <TransferItems />
             <TrashLink />

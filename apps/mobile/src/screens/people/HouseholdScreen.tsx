@@ -21,7 +21,10 @@ interface Params {
   code?: string;
 }
 
-export function HouseholdScreen({ route, navigation }: ScreenProps<Params | undefined>): ReactElement {
+export function HouseholdScreen({
+  route,
+  navigation,
+}: ScreenProps<Params | undefined>): ReactElement {
   const { t } = useTranslation(['household', 'common']);
   const { errorMessage } = useFormat();
   const { members, invitations, error, retry } = useHousehold();
@@ -49,7 +52,7 @@ export function HouseholdScreen({ route, navigation }: ScreenProps<Params | unde
             <InviteButton memberCount={members.length} invitations={invitations} />
             {livesAlone && <JoinButton onCode={setCode} />}
           </HouseholdCard>
-          {!livesAlone && <MemberGroup members={members} />}
+          {!livesAlone && <MemberGroup />}
           <InvitationGroup members={members} invitations={invitations} />
         </Column>
         <Column>

@@ -59,6 +59,8 @@ export const en = {
       title: 'This device’s copy',
       text: 'Imported PDFs and widgets too. Other devices offer an export of their copy, and then erase it.',
     },
+    household:
+      'Your books leave the household’s shelves. The others keep their own books in their places.',
     subscription:
       'Deleting your account doesn’t cancel your subscription. Cancel it in the store, or it will go on renewing.',
     receipts:
@@ -137,6 +139,7 @@ export const tr: typeof en = {
       title: 'Bu cihazdaki kopya',
       text: 'Aktardığın PDF’ler ve widget’lar dahil. Diğer cihazlar kendi kopyalarını dışa aktarmayı önerir, sonra da siler.',
     },
+    household: 'Kitapların hanenin raflarından kalkar. Diğerlerinin kitapları yerli yerinde kalır.',
     subscription:
       'Hesabını silmek aboneliğini iptal etmez. Mağazadan iptal etmezsen yenilenmeye devam eder.',
     receipts:

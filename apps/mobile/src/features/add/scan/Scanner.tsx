@@ -11,6 +11,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { PromptSheet } from '@/components/sheets/PromptSheet';
 import { barcodesInPhoto } from '@/device/barcodes';
 import { usePageReader } from '@/entities/book/imprint/usePageReader';
+import { useInvitationReader } from '@/entities/housemate/invitationLink';
 import { useLabelReader } from '@/entities/shelf/labelScan';
 import { usePhotoChooser } from '@/components/sheets/usePhotoChooser';
 import { Viewfinder } from './Viewfinder';
@@ -43,10 +44,11 @@ export function Scanner({
   const [typing, setTyping] = useState(false);
   const [doubted, setDoubted] = useState<string>();
   const readLabel = useLabelReader(onDestination);
+  const readInvitation = useInvitationReader();
 
   /** A label behind the book in hand is not what the reader is scanning. */
   const receive = (codes: string[]): unknown =>
-    (!codes.some(normalIsbn) && readLabel(codes)) || onCodes(codes);
+    (!codes.some(normalIsbn) && (readLabel(codes) || readInvitation(codes))) || onCodes(codes);
 
   const pageReader = usePageReader({
     sought: 'isbn',

@@ -24,7 +24,6 @@ import { Text } from '@/components/text/Text';
 import { errorCode } from '@/i18n/errors';
 import { useFormat } from '@/i18n/useFormat';
 import { useNavigation } from '@/lib/navigation';
-import { currentLibrary } from '@/state/records';
 import { showToast } from '@/state/toasts';
 import { changeMembership } from './changeMembership';
 import { SharingTerms } from './SharingTerms';
@@ -84,7 +83,6 @@ interface Props {
 export function JoinSheet({ code: given, onClose }: Props): ReactElement {
   const { t } = useTranslation(['household', 'common']);
   const { errorMessage } = useFormat();
-  const { navigate } = useNavigation();
   const [failure, setFailure] = useState<unknown>();
   const code = householdCodeSchema.safeParse(given).data;
   const request = { body: { code: code ?? '' } };
@@ -96,12 +94,9 @@ export function JoinSheet({ code: given, onClose }: Props): ReactElement {
   });
 
   async function join(): Promise<void> {
-    const library = currentLibrary();
-    const bringsLibrary = library.count('book') + library.count('room') > 0;
     await changeMembership(joinHousehold, request);
     onClose();
     showToast(t('join.done'), { tone: 'success' });
-    if (bringsLibrary) navigate('Combine');
   }
 
   return (
@@ -124,7 +119,10 @@ export function JoinSheet({ code: given, onClose }: Props): ReactElement {
       }
     >
       {!code || preview.isError ? (
-        <Notice tone="danger" message={code ? errorMessage({ code: preview.error?.code }) : t('code.invalid')} />
+        <Notice
+          tone="danger"
+          message={code ? errorMessage({ code: preview.error?.code }) : t('code.invalid')}
+        />
       ) : (
         <QueryView query={preview}>{(invitation) => <Offer {...invitation} />}</QueryView>
       )}

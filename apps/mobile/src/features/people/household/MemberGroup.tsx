@@ -9,14 +9,14 @@ import { Meta } from '@/components/text/Meta';
 import { Text } from '@/components/text/Text';
 import { useMyId } from '@/state/session';
 import { RemoveMemberButton } from './Parting';
-import { useBookCounts, useMemberName, type KnownMember } from './useHousehold';
+import { useBookCounts, useHousehold, useMemberName } from './useHousehold';
 
-export function MemberGroup({ members }: { members: readonly KnownMember[] }): ReactElement {
+export function MemberGroup(): ReactElement {
   const { t } = useTranslation(['household', 'community', 'counts']);
   const myId = useMyId();
   const nameOf = useMemberName();
   const { byOwner } = useBookCounts();
-  const amHost = members.some(({ id, isHost }) => isHost && id === myId);
+  const { members, amHost } = useHousehold();
   return (
     <SettingsGroup title={t('members')}>
       {members.map((member) => (
@@ -27,7 +27,7 @@ export function MemberGroup({ members }: { members: readonly KnownMember[] }): R
             <Meta
               parts={[
                 member.isHost && t('host'),
-                t('counts:books', { count: byOwner[member.id] ?? 0 }),
+                t('counts:book', { count: byOwner[member.id] ?? 0 }),
               ]}
             />
           </View>

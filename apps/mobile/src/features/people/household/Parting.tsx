@@ -15,7 +15,7 @@ import { useMyId } from '@/state/session';
 import { useSyncStatus } from '@/state/syncStatus';
 import { showToast } from '@/state/toasts';
 import { changeMembership } from './changeMembership';
-import { useBookCounts } from './useHousehold';
+import { useBookCounts, useHousehold } from './useHousehold';
 
 export function LeaveGroup(): ReactElement {
   const { t } = useTranslation('household');
@@ -53,6 +53,14 @@ export function RemoveMemberButton(member: Required<Leaver>): ReactElement {
       <PartingSheet {...member} visible={asking} onClose={() => setAsking(false)} />
     </View>
   );
+}
+
+/** Warns that blocking this reader parts a household, if it does. */
+export function PartingByBlock({ readerId }: Leaver): ReactElement | null {
+  const { t } = useTranslation('household');
+  const { members, amHost } = useHousehold();
+  if (!members.some(({ id }) => id === readerId)) return null;
+  return <Notice tone="warning" message={t(amHost ? 'remove.byBlock' : 'leave.byBlock')} />;
 }
 
 interface Props extends Leaver {

@@ -14,6 +14,7 @@ interface Household {
   /** Empty for a reader who lives alone. */
   members: readonly KnownMember[];
   invitations: readonly Invitation[];
+  amHost: boolean;
   error: ApiError | null;
   retry: () => unknown;
 }
@@ -27,6 +28,7 @@ export function useHousehold(): Household {
   return {
     members: data?.members ?? synced,
     invitations: data?.invitations ?? [],
+    amHost: data?.members.some(({ id, isHost }) => isHost && id === user?.id) ?? false,
     error,
     retry: refetch,
   };

@@ -9,6 +9,7 @@ import { SettingsGroup } from '@/components/lists/SettingsGroup';
 import { SettingsItem } from '@/components/lists/SettingsItem';
 import { useNavigation } from '@/lib/navigation';
 import { showToast } from '@/state/toasts';
+import { PartingByBlock } from '../household/Parting';
 import { mutatePeople } from '../peopleQueries';
 import { ReportSheet } from '@/entities/report/ReportSheet';
 
@@ -49,7 +50,9 @@ export function SafetyGroup({ person: { id, nickname: name } }: { person: Person
         confirmLabel={t('block.action')}
         onClose={close}
         onConfirm={() => mutatePeople(block, { params: { readerId: id } }, { onDone })}
-      />
+      >
+        <PartingByBlock readerId={id} />
+      </ConfirmSheet>
     </>
   );
 }

@@ -4,13 +4,13 @@ import type { ClauseTexts } from '../PublicPage';
 export const PRIVACY: Record<AppLanguage, (recipient?: string) => ClauseTexts> = {
   en: (recipient) => ({
     'In short': [
-      'Your library is private. Rafta has no advertising, analytics or tracking, and you can export or delete everything at any time.',
+      'Your library is private, unless you share it with a household or a circle. Rafta has no advertising, analytics or tracking, and you can export or delete everything at any time.',
     ],
     'What the server keeps': [
       'Your account: e-mail address, nickname, time zone, plan, when each device signed in, and store receipts. If you sign in with Apple or Google, also the identifier that they give you, but never your name or photo.',
       'Your library, so that it reaches your other devices: rooms, shelves, books, covers, reading history, goals, notes, quotes, reviews, bookmarks, loans and wishes. It is not end-to-end encrypted, so whoever runs the server is able to read it.',
       'What you delete stays in Recently deleted for 30 days, where no other reader sees it and no figure counts it. It is then erased, or sooner if you delete it there. Only the time that you spent reading a deleted book is kept, by day and without its title, for your streak.',
-      'Your circles, follows, blocks and reports, and a notification address for each device that accepts them. Your network address is used only to limit abuse, and is stored only as a short-lived hash. Logs hold nothing that you wrote.',
+      'Your household, circles, follows, blocks and reports, and a notification address for each device that accepts them. Your network address is used only to limit abuse, and is stored only as a short-lived hash. Logs hold nothing that you wrote.',
     ],
     'What stays on your device': [
       'PDFs, your settings, and the photos that you take quotes from. Their text is recognised on the device.',
@@ -21,6 +21,10 @@ export const PRIVACY: Record<AppLanguage, (recipient?: string) => ClauseTexts> =
           'Rafta keeps the time and kind of each use for 60 days, but not the question or the answer, unless you report that answer. So that an answer lost on its way costs you nothing, it is held encrypted for ten minutes, outside backups. A shelf photo loses its location and camera details, and is deleted after the call. What the model’s provider keeps is governed by its own terms.',
         ]
       : ['This server runs without the librarian, so nothing is sent to an AI model.'],
+    'What your household sees': [
+      'Only if you join a household, or someone accepts your invitation: its members see your nickname, and see and can edit your rooms, books and loans, with each copy’s price, note and photos. Their devices learn how long your plan runs, to tell which of your books are locked.',
+      'Your reading status, page, history, goals, tags, quotes, notes, reviews, bookmarks and wishes, and the books that you mark “Only me”, are never sent to them, unless you show a wish or that you are reading a book. After you part, your books leave their devices at the next sync. Someone who read or wrote in one of them keeps its printed details and cover.',
+    ],
     'What other readers see': [
       'Your nickname and rounded totals. Community figures are shown only for groups of at least five readers. A circle sees the books that you share with it and its own loans, and never your notes, quotes or rooms. Moderators see what is reported to them.',
       'When at least five readers own the same ISBN, the printed details that they agree on may join this server’s catalogue, with nothing about who owns it.',
@@ -34,13 +38,13 @@ export const PRIVACY: Record<AppLanguage, (recipient?: string) => ClauseTexts> =
   }),
   tr: (recipient) => ({
     Kısaca: [
-      'Kütüphanen sana özeldir. Rafta’da reklam, analiz ya da takip yoktur; her şeyi istediğin zaman dışa aktarabilir ya da silebilirsin.',
+      'Bir haneyle ya da çevreyle paylaşmadıkça kütüphanen sana özeldir. Rafta’da reklam, analiz ya da takip yoktur; her şeyi istediğin zaman dışa aktarabilir ya da silebilirsin.',
     ],
     'Sunucuda saklananlar': [
       'Hesabın: e-posta adresin, takma adın, saat dilimin, planın, cihazlarının giriş zamanları ve mağaza makbuzların. Apple ya da Google ile giriş yaparsan sana verdikleri kimlik numarası da saklanır; adın ve fotoğrafın saklanmaz.',
       'Diğer cihazlarına ulaşabilmesi için kütüphanen: odalar, raflar, kitaplar, kapaklar, okuma geçmişi, hedefler, notlar, alıntılar, yorumlar, yer imleri, ödünçler ve istekler. Bunlar uçtan uca şifreli değildir; sunucuyu işleten okuyabilir.',
       'Sildiklerin 30 gün Son silinenlerde kalır; orada başka okurlar göremez, hiçbir sayıma da katılmaz. Süre dolunca ya da sen oradan silince kalıcı olarak silinir. Silinen bir kitaptan geriye, serin için yalnızca gün gün okuma süren kalır; kitabın adı kalmaz.',
-      'Çevrelerin, takiplerin, engellemelerin, şikâyetlerin ve bildirim kabul eden her cihazın bildirim adresi. Ağ adresin yalnızca kötüye kullanımı sınırlamak için, kısa ömürlü bir özet (hash) olarak tutulur. Günlük kayıtlarında yazdığın hiçbir şey yer almaz.',
+      'Hanen, çevrelerin, takiplerin, engellemelerin, şikâyetlerin ve bildirim kabul eden her cihazın bildirim adresi. Ağ adresin yalnızca kötüye kullanımı sınırlamak için, kısa ömürlü bir özet (hash) olarak tutulur. Günlük kayıtlarında yazdığın hiçbir şey yer almaz.',
     ],
     'Cihazında kalanlar': [
       'PDF’ler, ayarların ve alıntı için çektiğin fotoğraflar. Fotoğraftaki metin cihazında tanınır.',
@@ -51,6 +55,10 @@ export const PRIVACY: Record<AppLanguage, (recipient?: string) => ClauseTexts> =
           'Rafta her kullanımın zamanını ve türünü 60 gün saklar; soruyu saklamaz, yanıtı da ancak sen bildirirsen saklar. Yolda kaybolan bir yanıt hakkını harcamasın diye yanıt on dakika boyunca, şifreli olarak ve yedeklerin dışında tutulur. Raf fotoğrafı konum ve kamera bilgilerinden arındırılır, işlem bitince silinir. Model sağlayıcısının neyi sakladığı kendi koşullarına bağlıdır.',
         ]
       : ['Bu sunucu kütüphanecisiz çalışır; hiçbir şey bir yapay zekâ modeline gönderilmez.'],
+    'Hanenin gördükleri': [
+      'Yalnızca bir haneye katılırsan ya da biri davetini kabul ederse: hanenin üyeleri takma adını görür; odalarını, kitaplarını ve ödünçlerini, nüshaların fiyatı, notu ve fotoğraflarıyla birlikte görür ve düzenleyebilir. Hangi kitaplarının kilitli olduğunu bilebilmek için cihazları planının ne zamana kadar sürdüğünü öğrenir.',
+      'Okuma durumun, sayfan, geçmişin, hedeflerin, etiketlerin, alıntıların, notların, yorumların, yer imlerin, isteklerin ve “Yalnızca ben” dediğin kitaplar onlara gönderilmez; bir isteğini ya da bir kitabı okuduğunu ancak sen gösterirsen görürler. Ayrıldığınızda kitapların ilk eşitlemede onların cihazlarından kalkar. Bunlardan birini okumuş ya da üzerine yazmış olanda kitabın künyesi ve kapağı kalır.',
+    ],
     'Diğer okurların gördükleri': [
       'Takma adın ve yuvarlanmış toplamların. Topluluk sayıları yalnızca en az beş okurluk gruplar için gösterilir. Bir çevre, onunla paylaştığın kitapları ve kendi ödünçlerini görür; notlarını, alıntılarını ve odalarını görmez. Moderatörler kendilerine bildirilenleri görür.',
       'Aynı ISBN en az beş okurda varsa, üzerinde uzlaştıkları künye bilgileri bu sunucunun kataloğuna eklenebilir; kitabın kimde olduğu gösterilmez.',

@@ -79,7 +79,7 @@ function describeAccess({ replayed, log, failedClosed }: AccessOutcome): string[
   } else if (failedClosed && log !== 'complete') {
     lines.push(
       `The withdrawal log ${LOG_FAULTS[log]}, so the access in this backup was not restored.`,
-      'Everyone is signed out. Circles keep only their owners, and have new codes. Shares, follows and moderators are removed.',
+      'Everyone is signed out. Households are parted. Circles keep only their owners, and have new codes. Shares, follows and moderators are removed.',
       'Later account deletions, blocks and suspensions that the log lacks must be made again.',
       'If nothing was withdrawn since, restore into an empty database with --keep-access.',
     );
