@@ -5,6 +5,8 @@ import { Notice } from '@/components/feedback/Notice';
 import { Column, Columns } from '@/components/layout/Columns';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
+import { LibraryItems } from '@/features/library/household/LibraryItems';
+import { ReadingAtHome } from '@/features/library/household/ReadingAtHome';
 import { HouseholdCard } from '@/features/people/household/HouseholdCard';
 import { InvitationGroup, InviteButton } from '@/features/people/household/Invitations';
 import { JoinButton, JoinSheet } from '@/features/people/household/Joining';
@@ -56,11 +58,15 @@ export function HouseholdScreen({
           <InvitationGroup members={members} invitations={invitations} />
         </Column>
         <Column>
+          <ReadingAtHome />
+          <LibraryItems />
           <SharingTerms />
           {!livesAlone && <LeaveGroup />}
         </Column>
       </Columns>
-      <JoinSheet code={route.params?.code} onClose={() => setCode(undefined)} />
+      <JoinSheet code={route.params?.code} onClose={() => setCode(undefined)}>
+        <LibraryItems />
+      </JoinSheet>
     </Screen>
   );
 }

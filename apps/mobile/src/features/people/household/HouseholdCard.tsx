@@ -21,7 +21,8 @@ export function HouseholdCard({ members, children }: Props): ReactElement {
   const { t } = useTranslation('household');
   const { formatList, formatNumber } = useFormat();
   const myId = useMyId();
-  const nameOf = useMemberName();
+  const nameOf = useMemberName(members);
+  const ids = members.map(({ id }) => id);
   const livesAlone = members.length === 0;
   const figures = [
     ['readers', members.length],
@@ -31,10 +32,10 @@ export function HouseholdCard({ members, children }: Props): ReactElement {
 
   return (
     <Card style={styles.card}>
-      <HousePicture readerIds={livesAlone ? [myId] : members.map(({ id }) => id)} />
+      <HousePicture readerIds={livesAlone ? [myId] : ids} />
       <View style={styles.stack}>
         <Text role="heading" aria-level={2} variant="title" align="center">
-          {livesAlone ? t('alone.title') : formatList(members.map(nameOf))}
+          {livesAlone ? t('alone.title') : formatList(ids.map(nameOf))}
         </Text>
         {livesAlone && (
           <Text tone="muted" align="center">

@@ -20,7 +20,7 @@ import { SettingsItem } from '@/components/lists/SettingsItem';
 import { Sheet } from '@/components/sheets/Sheet';
 import { Meta } from '@/components/text/Meta';
 import { Text } from '@/components/text/Text';
-import { invitationLink } from '@/entities/housemate/invitationLink';
+import { invitationLink } from '@/entities/invitationLink';
 import { useFormat } from '@/i18n/useFormat';
 import { useMyId } from '@/state/session';
 import { shareMessage } from '@/state/shareMessage';
@@ -77,7 +77,7 @@ export function InvitationGroup({
   const { t } = useTranslation('household', { keyPrefix: 'invite' });
   const { formatDate } = useFormat();
   const myId = useMyId();
-  const nameOf = useMemberName();
+  const nameOf = useMemberName(members);
   const [shownId, setShownId] = useState<string>();
   return (
     <>
@@ -87,11 +87,7 @@ export function InvitationGroup({
             <SettingsItem
               key={id}
               icon={MailOpen}
-              label={
-                senderId === myId
-                  ? t('yours')
-                  : t('theirs', { name: nameOf(members.find((each) => each.id === senderId)) })
-              }
+              label={senderId === myId ? t('yours') : t('theirs', { name: nameOf(senderId) })}
               description={t('until', { date: formatDate(expiresAt) })}
               onPress={() => setShownId(id)}
             />

@@ -1,3 +1,4 @@
+import { findTwinCopies, twinRooms } from '@rafta/logic/home';
 import { space } from '@rafta/tokens';
 import type { ReplyOf } from '@rafta/types';
 import {
@@ -7,7 +8,7 @@ import {
 } from '@rafta/types/endpoints/household';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { call } from '@/api/client';
@@ -24,6 +25,8 @@ import { Text } from '@/components/text/Text';
 import { errorCode } from '@/i18n/errors';
 import { useFormat } from '@/i18n/useFormat';
 import { useNavigation } from '@/lib/navigation';
+import { runTask } from '@/lib/scheduler';
+import { currentLibrary } from '@/state/records';
 import { showToast } from '@/state/toasts';
 import { changeMembership } from './changeMembership';
 import { SharingTerms } from './SharingTerms';
@@ -75,14 +78,23 @@ export function JoinButton({ onCode }: { onCode: (code: string) => void }): Reac
   );
 }
 
+async function hasAnythingTwice(): Promise<boolean> {
+  const library = currentLibrary();
+  if (twinRooms(library).length > 0) return true;
+  return (await runTask(findTwinCopies(library.rows('book')))).length > 0;
+}
+
 interface Props {
   code: string | undefined;
   onClose: () => void;
+  /** Goes under what is shared. */
+  children: ReactNode;
 }
 
-export function JoinSheet({ code: given, onClose }: Props): ReactElement {
+export function JoinSheet({ code: given, onClose, children }: Props): ReactElement {
   const { t } = useTranslation(['household', 'common']);
   const { errorMessage } = useFormat();
+  const { navigate } = useNavigation();
   const [failure, setFailure] = useState<unknown>();
   const code = householdCodeSchema.safeParse(given).data;
   const request = { body: { code: code ?? '' } };
@@ -95,8 +107,10 @@ export function JoinSheet({ code: given, onClose }: Props): ReactElement {
 
   async function join(): Promise<void> {
     await changeMembership(joinHousehold, request);
+    const needsCombining = await hasAnythingTwice();
     onClose();
     showToast(t('join.done'), { tone: 'success' });
+    if (needsCombining) navigate('Combine');
   }
 
   return (
@@ -124,23 +138,29 @@ export function JoinSheet({ code: given, onClose }: Props): ReactElement {
           message={code ? errorMessage({ code: preview.error?.code }) : t('code.invalid')}
         />
       ) : (
-        <QueryView query={preview}>{(invitation) => <Offer {...invitation} />}</QueryView>
+        <QueryView query={preview}>
+          {(invitation) => <Offer {...invitation}>{children}</Offer>}
+        </QueryView>
       )}
     </Sheet>
   );
 }
 
-function Offer({ senderId, members }: ReplyOf<typeof previewInvitation>): ReactElement {
+function Offer({
+  senderId,
+  members,
+  children,
+}: ReplyOf<typeof previewInvitation> & Pick<Props, 'children'>): ReactElement {
   const { t } = useTranslation('household', { keyPrefix: 'join' });
   const { formatList } = useFormat();
-  const nameOf = useMemberName();
+  const nameOf = useMemberName(members);
   return (
     <>
       <View style={styles.sender}>
         <Avatar seed={senderId} />
         <RowText
-          label={t('from', { name: nameOf(members.find(({ id }) => id === senderId)) })}
-          description={t('with', { names: formatList(members.map(nameOf)) })}
+          label={t('from', { name: nameOf(senderId) })}
+          description={t('with', { names: formatList(members.map(({ id }) => nameOf(id))) })}
         />
       </View>
       <SharingTerms />

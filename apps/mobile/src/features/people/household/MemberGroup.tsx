@@ -14,16 +14,16 @@ import { useBookCounts, useHousehold, useMemberName } from './useHousehold';
 export function MemberGroup(): ReactElement {
   const { t } = useTranslation(['household', 'community', 'counts']);
   const myId = useMyId();
-  const nameOf = useMemberName();
-  const { byOwner } = useBookCounts();
   const { members, amHost } = useHousehold();
+  const nameOf = useMemberName(members);
+  const { byOwner } = useBookCounts();
   return (
     <SettingsGroup title={t('members')}>
       {members.map((member) => (
         <View key={member.id} style={styles.row}>
           <Avatar seed={member.id} />
           <View style={styles.words}>
-            <Text variant="bodyStrong">{nameOf(member)}</Text>
+            <Text variant="bodyStrong">{nameOf(member.id)}</Text>
             <Meta
               parts={[
                 member.isHost && t('host'),
@@ -34,7 +34,7 @@ export function MemberGroup(): ReactElement {
           {member.id === myId ? (
             <Pill tone="accent" label={t('community:you')} />
           ) : (
-            amHost && <RemoveMemberButton readerId={member.id} name={nameOf(member)} />
+            amHost && <RemoveMemberButton readerId={member.id} name={nameOf(member.id)} />
           )}
         </View>
       ))}

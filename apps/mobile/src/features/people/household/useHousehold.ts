@@ -1,9 +1,9 @@
 import { getHousehold, type Invitation, type Member } from '@rafta/types/endpoints/household';
 import { countBy } from 'es-toolkit';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ApiError } from '@/api/client';
 import { useEndpoint } from '@/api/queries';
+import { useOwnerName } from '@/entities/owner/useOwnerName';
 import { useRows } from '@/state/records';
 import { useMyId, useSession } from '@/state/session';
 
@@ -34,9 +34,9 @@ export function useHousehold(): Household {
   };
 }
 
-export function useMemberName(): (member?: Pick<Member, 'nickname'>) => string {
-  const { t } = useTranslation('household');
-  return (member) => member?.nickname ?? t('unnamed');
+export function useMemberName(members: readonly KnownMember[]): (readerId: string) => string {
+  const ownerName = useOwnerName();
+  return (readerId) => members.find(({ id }) => id === readerId)?.nickname ?? ownerName(readerId);
 }
 
 /** How many of the books in sight each member owns. */

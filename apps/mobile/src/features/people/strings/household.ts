@@ -2,7 +2,6 @@ export const en = {
   title: 'Household',
   readers_one: '{{count, number}} reader',
   readers_other: '{{count, number}} readers',
-  unnamed: 'A reader',
   members: 'Who lives here',
   host: 'Host',
   offline:
@@ -100,7 +99,6 @@ export const tr: typeof en = {
   title: 'Hane',
   readers_one: '{{count, number}} okur',
   readers_other: '{{count, number}} okur',
-  unnamed: 'Bir okur',
   members: 'Bu evde yaşayanlar',
   host: 'Ev sahibi',
   offline:
