@@ -164,6 +164,7 @@ function Offer({
         />
       </View>
       <SharingTerms />
+      {children}
       <Text variant="small" tone="muted">
         {t('note')}
       </Text>
