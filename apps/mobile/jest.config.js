@@ -25,7 +25,13 @@ module.exports = {
     '^@/(.*)$': '<rootDir>/src/$1',
   },
   transform: {
-    '\\.(m?js|tsx?)$': ['babel-jest', { configFile: `${__dirname}/babel.config.js` }],
+    '\\.(m?js|tsx?)$': [
+      'babel-jest',
+      {
+        configFile: `${__dirname}/babel.config.js`,
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+      },
+    ],
     '\\.mp3$': '@react-native/jest-preset/jest/assetFileTransformer',
   },
   transformIgnorePatterns: [`node_modules/(?!\\.pnpm|${UNCOMPILED.join('|')})`],

@@ -1,6 +1,6 @@
 import '@/startup/strings';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { Suspense, useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { lazy, Suspense, useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -15,7 +15,6 @@ import { DiscardSheet } from '@/components/sheets/DiscardSheet';
 import { AppThemeProvider } from '@/features/account/settings/AppThemeProvider';
 import { AppNavigator } from '@/navigation/AppNavigator';
 import { holdLinksUntilSignIn } from '@/navigation/PendingLink';
-import { lazyScreen } from '@/navigation/screenTable';
 import { CrashScreen } from '@/screens/shell/CrashScreen';
 import { OpenFailedScreen } from '@/screens/shell/OpenFailedScreen';
 import { useSession } from '@/state/session';
@@ -23,10 +22,9 @@ import { useSettings } from '@/state/settings';
 import { catchUpSession, resumeSession } from '@/state/signIn';
 import { syncSoon } from '@/state/syncStatus';
 
-const AccountDeletedScreen = lazyScreen(
-  () => import('@/screens/account/AccountDeletedScreen'),
-  'AccountDeletedScreen',
-);
+const AccountDeletedScreen = lazy(async () => ({
+  default: (await import('@/screens/account/AccountDeletedScreen')).AccountDeletedScreen,
+}));
 
 function App(): ReactElement {
   const phase = useSession((session) => session.phase);

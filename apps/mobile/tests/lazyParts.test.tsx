@@ -1,12 +1,14 @@
 import 'react-native-gesture-handler/jestSetup';
 import { render, screen, waitFor } from '@testing-library/react-native';
-import { Suspense } from 'react';
 import { BarChart } from '@/components/display/Charts';
 import { canDraw3D } from '@/device/graphics';
 import { lazyScreen } from '@/navigation/screenTable';
 import { RoomWalkScreen } from '@/screens/room/RoomWalkScreen';
 import { Phone } from './components/Phone';
 
+jest.mock('react-native-gifted-charts', () => {
+  throw new Error('404');
+});
 jest.mock('@/device/graphics', () => ({ canDraw3D: jest.fn() }));
 jest.mock('@/features/sounds/players', () => ({}));
 jest.mock('@/lib/navigation', () => ({ useNavigation: () => ({ goBack() {} }) }));
@@ -14,23 +16,18 @@ jest.mock('@/state/plan', () => ({ useEntitlement: (select) => select({ plan: 'p
 jest.mock('@/state/records', () => ({ useRow: () => ({ name: 'Salon' }) }));
 
 jest.useFakeTimers();
-const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+jest.spyOn(console, 'error').mockImplementation(() => {});
+const logged = jest.spyOn(console, 'warn').mockImplementation(() => {});
 const failure = new Error('404');
 
 test('a chart whose code does not load says so', async () => {
-  // Under Jest every `import()` rejects.
   render(<BarChart data={[]} />, { wrapper: Phone });
   expect(await screen.findByText('This didn’t load')).toBeOnTheScreen();
 });
 
 test('so does a screen, which logs the cause and offers a way out', async () => {
   const Lazy = lazyScreen(() => Promise.reject(failure), 'ImportScreen');
-  render(
-    <Suspense>
-      <Lazy />
-    </Suspense>,
-    { wrapper: Phone },
-  );
+  render(<Lazy />, { wrapper: Phone });
   expect(await screen.findByText('This didn’t load')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();
   expect(logged).toHaveBeenCalledWith(failure);

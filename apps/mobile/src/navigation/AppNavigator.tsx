@@ -6,14 +6,16 @@ import {
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { enableScreens } from 'react-native-screens';
 import { useHistoryReset } from '@/device/browserTab';
 import { useSession } from '@/state/session';
 import { useTheme } from '@/theme';
 import { ScreenLoader } from './ScreenLoader';
+import { preloadScreens } from './screenTable';
 import { SideTabs } from './SideTabs';
-import { stageOf } from './stages';
+import { stageOf, type Stage } from './stages';
+import { TABS } from './tabs';
 import { BackgroundWork } from './BackgroundWork';
 
 // Phones have it on already. In a browser it takes hidden tabs out of layout and of the tab order.
@@ -33,13 +35,29 @@ function useNavigationTheme(): NavigationTheme {
   };
 }
 
+/** Long enough for a reader to find a book first. */
+const PRELOAD_DELAY_MS = 3000;
+
+/** Tabs should switch at once, and a browser opens its keyboard only for a form drawn during the tap. */
+function usePreloading({ first, screens }: Stage): void {
+  useEffect(() => {
+    const all = Object.values(screens);
+    if (first !== 'Tabs') return void preloadScreens(all);
+    const likely = [...TABS, ...all.filter(({ modal }) => modal)];
+    const timer = setTimeout(() => void preloadScreens(likely), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [first, screens]);
+}
+
 interface Props {
   /** After a crash: the link may lead straight back to the screen that crashed. */
   ignoreLaunchLink: boolean;
 }
 
 export function AppNavigator({ ignoreLaunchLink }: Props): ReactElement | null {
-  const { first, screens, linking } = useSession(stageOf);
+  const stage = useSession(stageOf);
+  const { first, screens, linking } = stage;
+  usePreloading(stage);
   const theme = useNavigationTheme();
   if (!useHistoryReset(first)) return null;
   return (

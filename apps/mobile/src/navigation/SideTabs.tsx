@@ -4,7 +4,8 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { Mark, Wordmark } from '@/components/text/Logo';
 import { makeStyles, useLayout } from '@/theme';
 import { TabButton } from './TabButton';
-import { TABS, type TabName } from './tabs';
+import type { TabName } from './screenTable';
+import { TABS } from './tabs';
 
 interface Props {
   hidden: boolean;

@@ -1,31 +1,62 @@
-import { CodeScreen } from '@/screens/account/CodeScreen';
-import { CommunityRulesScreen } from '@/screens/account/CommunityRulesScreen';
-import { DeleteAccountScreen } from '@/screens/account/DeleteAccountScreen';
-import { EmailScreen } from '@/screens/account/EmailScreen';
-import { NicknameScreen } from '@/screens/account/NicknameScreen';
-import { PaywallScreen } from '@/screens/account/PaywallScreen';
-import { SettingsScreen } from '@/screens/account/SettingsScreen';
-import { StorageScreen } from '@/screens/account/StorageScreen';
-import { SyncScreen } from '@/screens/account/SyncScreen';
 import { WelcomeScreen } from '@/screens/account/WelcomeScreen';
-import type { ScreenTable } from '../screenTable';
+import { lazyScreen, type ScreenTable } from '../screenTable';
 
 export const signInScreens = {
   Welcome: { component: WelcomeScreen, path: 'welcome' },
-  Email: { component: EmailScreen, path: 'sign-in' },
-  Code: { component: CodeScreen, path: 'sign-in/code' },
+  Email: {
+    component: lazyScreen(() => import('@/screens/account/EmailScreen'), 'EmailScreen'),
+    path: 'sign-in',
+  },
+  Code: {
+    component: lazyScreen(() => import('@/screens/account/CodeScreen'), 'CodeScreen'),
+    path: 'sign-in/code',
+  },
 } satisfies ScreenTable;
 
 /** Between the first sign-in and the library. */
 export const signUpScreens = {
-  Nickname: { component: NicknameScreen, path: 'sign-in/nickname' },
+  Nickname: {
+    component: lazyScreen(() => import('@/screens/account/NicknameScreen'), 'NicknameScreen'),
+    path: 'sign-in/nickname',
+  },
 } satisfies ScreenTable;
 
 export const accountScreens = {
-  Settings: { component: SettingsScreen, path: 'settings', tab: 'Me' },
-  CommunityRules: { component: CommunityRulesScreen, path: 'rules', tab: 'Me' },
-  DeleteAccount: { component: DeleteAccountScreen, path: 'account/delete', tab: 'Me' },
-  Paywall: { component: PaywallScreen, path: 'pro', tab: 'Me', modal: true },
-  Storage: { component: StorageScreen, path: 'storage', tab: 'Me' },
-  Sync: { component: SyncScreen, path: 'sync', tab: 'Me' },
+  Settings: {
+    component: lazyScreen(() => import('@/screens/account/SettingsScreen'), 'SettingsScreen'),
+    path: 'settings',
+    tab: 'Me',
+  },
+  CommunityRules: {
+    component: lazyScreen(
+      () => import('@/screens/account/CommunityRulesScreen'),
+      'CommunityRulesScreen',
+    ),
+    path: 'rules',
+    tab: 'Me',
+  },
+  DeleteAccount: {
+    component: lazyScreen(
+      () => import('@/screens/account/DeleteAccountScreen'),
+      'DeleteAccountScreen',
+    ),
+    path: 'account/delete',
+    tab: 'Me',
+  },
+  Paywall: {
+    component: lazyScreen(() => import('@/screens/account/PaywallScreen'), 'PaywallScreen'),
+    path: 'pro',
+    tab: 'Me',
+    modal: true,
+  },
+  Storage: {
+    component: lazyScreen(() => import('@/screens/account/StorageScreen'), 'StorageScreen'),
+    path: 'storage',
+    tab: 'Me',
+  },
+  Sync: {
+    component: lazyScreen(() => import('@/screens/account/SyncScreen'), 'SyncScreen'),
+    path: 'sync',
+    tab: 'Me',
+  },
 } satisfies ScreenTable;

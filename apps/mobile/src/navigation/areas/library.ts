@@ -1,24 +1,20 @@
-import { BookPhotoScreen } from '@/screens/library/BookPhotoScreen';
 import { BookScreen } from '@/screens/library/BookScreen';
 import { BookcaseScreen } from '@/screens/library/BookcaseScreen';
 import { BooksScreen } from '@/screens/library/BooksScreen';
-import { EditBookScreen } from '@/screens/library/EditBookScreen';
 import { RoomScreen } from '@/screens/library/RoomScreen';
 import { SearchScreen } from '@/screens/library/SearchScreen';
-import { ShelfScreen } from '@/screens/library/ShelfScreen';
-import { UnplacedScreen } from '@/screens/library/UnplacedScreen';
 import { lazyScreen, type ScreenTable } from '../screenTable';
 
 export const libraryScreens = {
   Room: { component: RoomScreen, path: 'rooms/:roomId', early: true },
   Bookcase: { component: BookcaseScreen, path: 'bookcases/:bookcaseId', early: true },
-  Shelf: { component: ShelfScreen, path: 'shelves/:shelfId' },
-  Unplaced: { component: UnplacedScreen, path: 'unplaced' },
+  Shelf: { component: lazyScreen(() => import('@/screens/library/ShelfScreen'), 'ShelfScreen'), path: 'shelves/:shelfId' },
+  Unplaced: { component: lazyScreen(() => import('@/screens/library/UnplacedScreen'), 'UnplacedScreen'), path: 'unplaced' },
   Books: { component: BooksScreen, path: 'books', early: true },
   Search: { component: SearchScreen, path: 'search', early: true },
   Book: { component: BookScreen, path: 'books/:bookId', early: true },
-  BookPhoto: { component: BookPhotoScreen, path: 'photos/:photoId' },
-  EditBook: { component: EditBookScreen, path: 'books/:bookId/edit', modal: true },
+  BookPhoto: { component: lazyScreen(() => import('@/screens/library/BookPhotoScreen'), 'BookPhotoScreen'), path: 'photos/:photoId' },
+  EditBook: { component: lazyScreen(() => import('@/screens/library/EditBookScreen'), 'EditBookScreen'), path: 'books/:bookId/edit', modal: true },
   GoneBooks: {
     component: lazyScreen(() => import('@/screens/library/GoneBooksScreen'), 'GoneBooksScreen'),
     path: 'gone',

@@ -1,6 +1,10 @@
-import { PdfScreen } from '@/screens/pdf/PdfScreen';
-import type { ScreenTable } from '../screenTable';
+import { lazyScreen, type ScreenTable } from '../screenTable';
 
 export const pdfScreens = {
-  Pdf: { component: PdfScreen, path: 'books/:bookId/pdf', tab: 'Reading', immersive: true },
+  Pdf: {
+    component: lazyScreen(() => import('@/screens/pdf/PdfScreen'), 'PdfScreen'),
+    path: 'books/:bookId/pdf',
+    tab: 'Reading',
+    immersive: true,
+  },
 } satisfies ScreenTable;

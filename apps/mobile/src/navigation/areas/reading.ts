@@ -1,10 +1,26 @@
-import { ReadingHistoryScreen } from '@/screens/reading/ReadingHistoryScreen';
-import { TimerScreen } from '@/screens/reading/TimerScreen';
-import { YearInReadingScreen } from '@/screens/reading/YearInReadingScreen';
-import type { ScreenTable } from '../screenTable';
+import { lazyScreen, type ScreenTable } from '../screenTable';
 
 export const readingScreens = {
-  Timer: { component: TimerScreen, path: 'timer', tab: 'Reading', modal: true },
-  ReadingHistory: { component: ReadingHistoryScreen, path: 'history', tab: 'Reading' },
-  YearInReading: { component: YearInReadingScreen, path: 'year', tab: 'Me' },
+  Timer: {
+    component: lazyScreen(() => import('@/screens/reading/TimerScreen'), 'TimerScreen'),
+    path: 'timer',
+    tab: 'Reading',
+    modal: true,
+  },
+  ReadingHistory: {
+    component: lazyScreen(
+      () => import('@/screens/reading/ReadingHistoryScreen'),
+      'ReadingHistoryScreen',
+    ),
+    path: 'history',
+    tab: 'Reading',
+  },
+  YearInReading: {
+    component: lazyScreen(
+      () => import('@/screens/reading/YearInReadingScreen'),
+      'YearInReadingScreen',
+    ),
+    path: 'year',
+    tab: 'Me',
+  },
 } satisfies ScreenTable;
