@@ -19,6 +19,7 @@ const SCREENS: Record<string, [words: string | RegExp, ...sheets: RegExp[]]> = {
   me: ['kitapkurdu'],
   settings: ['Türkçe'],
   rules: [/Be kind|Nazik ol/],
+  licenses: ['@babel/runtime', /^@babel\/runtime/],
   'account/delete': [/Your whole library|Bütün kütüphanen/],
   pro: ['₺'],
   deleted: [/Nothing deleted|silmedin/],
@@ -83,7 +84,7 @@ const SCREENS: Record<string, [words: string | RegExp, ...sheets: RegExp[]]> = {
 /** These fetch their charts' code after their words have appeared. */
 const CHARTED = ['reading', 'community', 'overview'];
 const WAY_IN = ['welcome', 'sign-in', 'sign-in/code', 'sign-in/nickname'];
-const OPEN_PAGES = ['privacy', 'terms', 'delete-account', 'admin/sign-in'];
+const OPEN_PAGES = ['privacy', 'terms', 'child-safety', 'delete-account', 'admin/sign-in'];
 const STAFF_PAGES = ['admin', 'admin/readers', 'admin/content', 'admin/audit', 'admin/status'];
 
 /** A finding fails the test at its end, so that one run lists them all. */

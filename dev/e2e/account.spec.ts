@@ -83,6 +83,8 @@ test.describe('on the web', () => {
     await page.getByRole('link', { name: 'English' }).click();
     await page.getByRole('link', { name: 'Privacy policy' }).click();
     await seen(page, 'canned-replies');
+    await page.getByRole('link', { name: 'Child safety standards' }).click();
+    await seen(page, 'How to report');
 
     await page.goto('/delete-account', { waitUntil: 'networkidle' });
     await page.getByLabel('E-mail address').fill(reader.email);

@@ -6,7 +6,7 @@ import { NavigationRoute, registerRoute } from 'workbox-routing';
 declare const self: ServiceWorkerGlobalScope;
 
 const NEEDED_TO_START = /^index\.html$|^assets\/(?!.*\.wasm).*\.(js|css|ttf|svg)$/;
-const SERVER_PAGES = /^\/(api|admin|privacy|terms|delete-account|_next)([/?]|$)/;
+const SERVER_PAGES = /^\/(api|admin|privacy|terms|child-safety|delete-account|_next)([/?]|$)/;
 // Too much to give every reader: a PDF's many East Asian character maps, and the 30 MB engine that
 // reads shelves.
 const KEPT_ONCE_USED = /\/(cmaps\/|ppocr\/|ort-wasm)/;

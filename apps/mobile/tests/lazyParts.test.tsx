@@ -11,7 +11,7 @@ jest.mock('react-native-gifted-charts', () => {
 });
 jest.mock('@/device/graphics', () => ({ canDraw3D: jest.fn() }));
 jest.mock('@/features/sounds/players', () => ({}));
-jest.mock('@/lib/navigation', () => ({ useNavigation: () => ({ goBack() {} }) }));
+jest.mock('@/lib/navigation', () => ({ useNavigation: () => ({ goBack() {}, getState() {} }) }));
 jest.mock('@/state/plan', () => ({ useEntitlement: (select) => select({ plan: 'pro' }) }));
 jest.mock('@/state/records', () => ({ useRow: () => ({ name: 'Salon' }) }));
 

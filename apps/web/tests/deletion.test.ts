@@ -95,7 +95,9 @@ it('leaves a deleted reader’s id and address in no table', async () => {
   await foe.call(block, { params: { readerId: id } });
   await leaver.call(askLibrarian, { body: { ...SUMMARY, requestId: randomUUID() } });
   await leaver.call(recordPurchase, { body: { receipt: 'local:yearly:paid:leaver' } });
-  await leaver.call(pullRecords, { query: { cursor: FIRST_CURSOR } });
+  const pulled = await leaver.call(pullRecords, { query: { cursor: FIRST_CURSOR } });
+  const [{ entity, id: entityId, fields: set, stamps, seal }] = pulled.records;
+  await pushEdits(leaver, [{ entity, entityId, set, restores: { stamps, seal } }]);
   await leaver.call(uploadCover, { body: await shelfPicture() });
   await leaver.call(uploadShelfPhoto, { body: await shelfPicture() });
   const proof = await platformProof(server, 'apple', { email, email_verified: true });

@@ -11,6 +11,7 @@ export const REPORT_REASONS = [
   'offensive',
   'harassment',
   'impersonation',
+  'childSafety',
   'spam',
   'spoiler',
   'wrong',

@@ -22,13 +22,13 @@ interface Props extends Pick<SheetProps, 'visible' | 'onClose' | 'title' | 'mess
   subject: ReportSubject;
 }
 
-const NAME_REASONS = ['offensive', 'spam', 'other'] as const;
+const NAME_REASONS = ['offensive', 'childSafety', 'spam', 'other'] as const;
 const REASONS: Record<ReportKind, readonly ReportReason[]> = {
-  reader: ['offensive', 'harassment', 'impersonation', 'spam', 'other'],
+  reader: ['offensive', 'harassment', 'impersonation', 'childSafety', 'spam', 'other'],
   circle: NAME_REASONS,
   author: NAME_REASONS,
   topic: NAME_REASONS,
-  answer: ['offensive', 'spoiler', 'wrong', 'other'],
+  answer: ['offensive', 'childSafety', 'spoiler', 'wrong', 'other'],
 };
 
 interface ReportForm {

@@ -1,3 +1,4 @@
+import Package from 'lucide-react-native/icons/package';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
@@ -8,11 +9,12 @@ import { Divider } from '@/components/layout/Divider';
 import { SettingsItem } from '@/components/lists/SettingsItem';
 import { serverAddress } from '@/device/serverAddress';
 import { currentLanguage } from '@/i18n';
+import { useNavigation } from '@/lib/navigation';
 import { showError } from '@/state/showError';
 
 const LEGAL_PAGES = ['privacy', 'terms'] as const;
 
-const openLegalPage = (page: (typeof LEGAL_PAGES)[number]): Promise<void> =>
+export const openLegalPage = (page: 'privacy' | 'terms' | 'child-safety'): Promise<void> =>
   Linking.openURL(`${serverAddress}/${page}?lang=${currentLanguage()}`).catch(showError);
 
 export function LegalLinks(): ReactElement {
@@ -37,6 +39,7 @@ const styles = StyleSheet.create({
 });
 
 export function LegalItems(): ReactElement {
+  const { navigate } = useNavigation();
   const { t } = useTranslation('account');
   return (
     <>
@@ -47,6 +50,12 @@ export function LegalItems(): ReactElement {
       />
       <Divider />
       <SettingsItem icon={ScrollText} label={t('terms')} onPress={() => openLegalPage('terms')} />
+      <Divider />
+      <SettingsItem
+        icon={Package}
+        label={t('licenses.title')}
+        onPress={() => navigate('Licenses')}
+      />
     </>
   );
 }

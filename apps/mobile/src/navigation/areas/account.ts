@@ -35,6 +35,11 @@ export const accountScreens = {
     path: 'rules',
     tab: 'Me',
   },
+  Licenses: {
+    component: lazyScreen(() => import('@/screens/account/LicensesScreen'), 'LicensesScreen'),
+    path: 'licenses',
+    tab: 'Me',
+  },
   DeleteAccount: {
     component: lazyScreen(
       () => import('@/screens/account/DeleteAccountScreen'),

@@ -8,13 +8,26 @@ import { lazyScreen, type ScreenTable } from '../screenTable';
 export const libraryScreens = {
   Room: { component: RoomScreen, path: 'rooms/:roomId', early: true },
   Bookcase: { component: BookcaseScreen, path: 'bookcases/:bookcaseId', early: true },
-  Shelf: { component: lazyScreen(() => import('@/screens/library/ShelfScreen'), 'ShelfScreen'), path: 'shelves/:shelfId' },
-  Unplaced: { component: lazyScreen(() => import('@/screens/library/UnplacedScreen'), 'UnplacedScreen'), path: 'unplaced' },
+  Shelf: {
+    component: lazyScreen(() => import('@/screens/library/ShelfScreen'), 'ShelfScreen'),
+    path: 'shelves/:shelfId',
+  },
+  Unplaced: {
+    component: lazyScreen(() => import('@/screens/library/UnplacedScreen'), 'UnplacedScreen'),
+    path: 'unplaced',
+  },
   Books: { component: BooksScreen, path: 'books', early: true },
   Search: { component: SearchScreen, path: 'search', early: true },
   Book: { component: BookScreen, path: 'books/:bookId', early: true },
-  BookPhoto: { component: lazyScreen(() => import('@/screens/library/BookPhotoScreen'), 'BookPhotoScreen'), path: 'photos/:photoId' },
-  EditBook: { component: lazyScreen(() => import('@/screens/library/EditBookScreen'), 'EditBookScreen'), path: 'books/:bookId/edit', modal: true },
+  BookPhoto: {
+    component: lazyScreen(() => import('@/screens/library/BookPhotoScreen'), 'BookPhotoScreen'),
+    path: 'photos/:photoId',
+  },
+  EditBook: {
+    component: lazyScreen(() => import('@/screens/library/EditBookScreen'), 'EditBookScreen'),
+    path: 'books/:bookId/edit',
+    modal: true,
+  },
   GoneBooks: {
     component: lazyScreen(() => import('@/screens/library/GoneBooksScreen'), 'GoneBooksScreen'),
     path: 'gone',

@@ -18,6 +18,7 @@ export async function pageLanguage({ searchParams }: PublicPageProps): Promise<A
 const TITLES = {
   privacy: { en: 'Privacy policy', tr: 'Gizlilik politikası' },
   terms: { en: 'Terms of use', tr: 'Kullanım koşulları' },
+  'child-safety': { en: 'Child safety standards', tr: 'Çocuk güvenliği standartları' },
   'delete-account': { en: 'Delete your account', tr: 'Hesabını sil' },
 };
 type PageName = keyof typeof TITLES;

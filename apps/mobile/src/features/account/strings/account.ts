@@ -24,6 +24,13 @@ export const en = {
   },
   privacy: 'Privacy policy',
   terms: 'Terms of use',
+  childSafety: 'Child safety standards',
+  licenses: {
+    title: 'Third-party licences',
+    count_one: '{{count, number}} component',
+    count_other: '{{count, number}} components',
+    usedUnder: 'Used under the {{license}} licence.',
+  },
   others: {
     action: 'Sign out other devices',
     title: 'Sign out everywhere else?',
@@ -101,6 +108,13 @@ export const tr: typeof en = {
   },
   privacy: 'Gizlilik politikası',
   terms: 'Kullanım koşulları',
+  childSafety: 'Çocuk güvenliği standartları',
+  licenses: {
+    title: 'Üçüncü taraf lisansları',
+    count_one: '{{count, number}} bileşen',
+    count_other: '{{count, number}} bileşen',
+    usedUnder: '{{license}} lisansıyla kullanılır.',
+  },
   others: {
     action: 'Diğer oturumları kapat',
     title: 'Diğer tüm oturumlar kapatılsın mı?',
