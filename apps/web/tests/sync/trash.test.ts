@@ -161,7 +161,12 @@ test('shares and loans leave circles with the trash and return; books outlast th
   expect(await seenAfter(restoring(room), restoring(book))).toEqual(['Amat,Emma,Huzur*,Zorba', 1]);
   expect(await seenAfter(trashing(loan), trashing(bookcase))).toEqual(['Huzur', 0]);
   const { notices } = await friend.call(listNotices);
-  expect(notices.map(({ kind }) => kind)).toEqual(['loan_offered']);
+  expect(notices.map(({ kind }) => kind)).toEqual([
+    'loan_removed',
+    'loan_offered',
+    'loan_removed',
+    'loan_offered',
+  ]);
 
   await wait(31);
   await a.sync();
