@@ -2,6 +2,7 @@ import { atOnce } from '@rafta/formats/files';
 import { createBookSorter, nextVolume, parseBookField } from '@rafta/logic/books';
 import { yearSummary } from '@rafta/logic/reading';
 import { booksBetween, layOutRoom } from '@rafta/logic/room';
+import { knownNames, readImprint } from '@rafta/logic/imprint';
 import { searchLibrary } from '@rafta/logic/search';
 import { devicePolicies, openReplica } from '@rafta/logic/sync';
 import { OBJECT_MODELS } from '@rafta/mobile/features/room/walk/models/objects';
@@ -28,6 +29,14 @@ async function commitAndReopen(edits) {
   return (await open()).library;
 }
 
+const IMPRINT = [
+  'SİNEKLERİN TANRISI / WILLIAM GOLDING',
+  'Çeviren: Mîna Urgan',
+  '© Kumru Yayınları, 2001',
+  'Üçüncü basım: Ekim 2011',
+  'ISBN 975-363-8O2-7',
+].map((text, row) => ({ text, y: 30 * row, height: 20 }));
+
 function modelSummary(model) {
   const { array } = geometryOf(model(0)).getAttribute('position');
   // The engines' sines differ in the last digits.
@@ -48,6 +57,7 @@ export default async function mainRules({ edits, queries, csv, workbook }) {
       parseBookField('price', '1.249,90 TL'),
       nextVolume({ ...books[0], title: 'Tarih-i Cevdet, CİLT 3' }),
     ],
+    imprint: readImprint(IMPRINT, 2027, atOnce(knownNames(books))),
     csv: await entriesOf(csv),
     workbook: await entriesOf(workbook),
     reading: [tabFigures(library), yearSummary(library, '2026', 'Europe/Istanbul')],

@@ -11,8 +11,10 @@ import {
   printedIsbns,
   readImprint,
   readLineAs,
+  recognisePage,
 } from '../src/imprint';
 import { formatIsbn, withCheckDigit } from '../src/isbn';
+import { Frame } from '../src/pictures';
 import { finish, shelved } from './support/shelved';
 
 const found = (text, x, y, height = 20) => ({
@@ -46,6 +48,7 @@ describe('a printed ISBN', () => {
     ['İSBN: 978 - 975 - 363 - 8O2 - 9', '9789753638029'],
     ['9 "789753"638029 >', '9789753638029'],
     ['ISBN\n975 363 802 7', '9789753638029'],
+    ['17897531163802911', '9789753638029'],
     ['975-363-802-7', '9789753638029'],
     ['ISBN-10: O-8044-2957-x (pbk.)', '9780804429573'],
     ['ISBN 978-0-14-143947-1 (Tk.)\nISBN 978-0-14-144114-6 (2. c)', '9780141441146'],
@@ -170,6 +173,7 @@ describe('an English copyright page', () => {
       1994 (twice)
       Copyright © Albert Camus, 1947
       Translation copyright © 1948 by Stuart Gilbert
+      Stuart Gilbert has asserted his right to be named as the translator
       Printed in Great Britain by Riverside Press
       Copyright, Designs and Patents Act 1998
       ISBN 0 14 144114 3`);
@@ -182,6 +186,24 @@ describe('an English copyright page', () => {
       isbn: '9780141441146',
     });
     expect(doubted(imprint)).toEqual(['authors', 'translators', 'originalTitle']);
+  });
+
+  it('reads a cataloguing record that wraps, and takes no person for the publisher', () => {
+    const imprint = read(`
+      Publisher: Allen Lane
+      Library of Congress Cataloging-in-Publication Data
+      Title: The dispossessed : an ambiguous
+      utopia / Ursula K.
+      Le Guin.
+      Description: New York : Linnet Press, Inc., 2020. | Includes index.
+      ISBN 9780141441146`);
+    expect(valuesOf(imprint)).toEqual({
+      title: 'The dispossessed: an ambiguous utopia',
+      authors: ['Ursula K. Le Guin'],
+      publisher: 'Linnet Press',
+      year: 2020,
+      isbn: '9780141441146',
+    });
   });
 
   it.each([
@@ -216,6 +238,11 @@ it.each([
   [
     '##Snow\nby\n#Orhan Pamuk\nTranslated from the Turkish\nby Maureen Freely',
     { title: 'Snow', authors: ['Orhan Pamuk'], translators: ['Maureen Freely'] },
+  ],
+  ['George Orwell\n##1984', { title: '1984', authors: ['George Orwell'] }],
+  [
+    '##Good Omens\nTerry Pratchett\nNeil Gaiman',
+    { title: 'Good Omens', authors: ['Terry Pratchett', 'Neil Gaiman'] },
   ],
 ])('reads the title page %j', (text, expected) => {
   expect(valuesOf(read(text))).toEqual(expected);
@@ -263,6 +290,47 @@ it('lets a second page improve on the first, and never on the reader', () => {
   const typed = { ...opened, ...valuesOf(first), title: 'Huzur (ciltli)' };
   const second = inputsToFill(typed, first, read('Kitabın adı: Beş Şehir\n5. Baskı 1992'));
   expect(valuesOf(second)).toEqual({ year: '1992', edition: '5. Baskı' });
+});
+
+describe('a second look at a photo', () => {
+  const broken = () => Promise.reject(new Error('The engine did not start.'));
+  const lying = (text, angle) => ({
+    text,
+    corners: new Frame({ x: 500, y: 500 }, angle).quad({ left: 0, top: 0, right: 200, bottom: 20 }),
+  });
+  const textsFrom = async (engines, options = {}) =>
+    (await recognisePage(engines, options)).map(({ text }) => text);
+
+  it.each([
+    [Math.PI / 2, 3],
+    [Math.PI, 2],
+    [-Math.PI / 2, 1],
+  ])('turns a page that lies at %f radians upright', async (angle, upright) => {
+    const engines = {
+      readPrint: async (turns) => [
+        turns === upright
+          ? found('Kuyucaklı Yusuf', 0, 0)
+          : { ...found('jnsnA ıpjeonAny', 0, 0), confidence: 0.5 },
+      ],
+      readScattered: async () => [lying('Kuyucakli Yusuf', angle)],
+    };
+    expect(await textsFrom(engines)).toEqual(['Kuyucaklı Yusuf']);
+  });
+
+  it('is taken at a legible page only for an ISBN', async () => {
+    const engines = {
+      readPrint: async () => [found('Kuyucaklı Yusuf', 0, 0)],
+      readScattered: async () => [lying('ISBN978-975-363-802-9', 0)],
+    };
+    expect(await textsFrom(engines)).toEqual(['Kuyucaklı Yusuf']);
+    expect(await textsFrom(engines, { seeksIsbn: true })).toContain('ISBN 978-975-363-802-9');
+  });
+
+  it('may fail, as long as the first did not', async () => {
+    const readPrint = async () => [found('Kar', 0, 0)];
+    expect(await textsFrom({ readPrint, readScattered: broken })).toEqual(['Kar']);
+    await expect(textsFrom({ readPrint: broken, readScattered: broken })).rejects.toThrow();
+  });
 });
 
 it('fills a form that can be saved, whatever the page holds', () => {

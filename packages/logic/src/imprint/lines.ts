@@ -35,6 +35,11 @@ export function capture({ text, folded }: Statement, pattern: RegExp): string | 
   return text.slice(start, start + match[1].length);
 }
 
+export const DISPLAY_SIZE = 1.4;
+
+export const standsOut = (line: ImprintLine, among: readonly ImprintLine[]): boolean =>
+  among.every((other) => other === line || line.height >= DISPLAY_SIZE * other.height);
+
 /** Below this, a line is the grain of a table or the edge of a page. */
 const LEGIBLE = 0.35;
 const MAX_LINES = 150;

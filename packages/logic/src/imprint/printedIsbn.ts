@@ -40,6 +40,17 @@ function isbnIn(number: string, isLabelled: boolean): string | undefined {
   return hasOwnHyphens || (isLabelled && digits.length === 10) ? isbn : undefined;
 }
 
+/** The digits under a barcode. Its guard bars are read as ones, and its 9 stands apart and is often missed. */
+function isbnUnderBars(line: string): string[] {
+  const [, left, rest = ''] =
+    /^9?1{0,2}(7[89]\d{4})(\d{6,10})$/.exec(line.replace(/[^\p{L}\d]/gu, '')) ?? [];
+  const readings = [0, 1, 2].flatMap((bars) => {
+    const isBetweenBars = left && /^1*$/.test(rest.slice(0, bars) + rest.slice(bars + 6));
+    return (isBetweenBars && checked(`9${left}${rest.slice(bars, bars + 6)}`)) || [];
+  });
+  return uniq(readings).length === 1 ? readings : [];
+}
+
 export const mentionsIsbn = (text: string): boolean =>
   text.search(LABEL) >= 0 || /97[589]-\d/.test(text);
 
@@ -60,6 +71,7 @@ export function printedIsbns(lines: readonly string[]): string[] {
       return isbn ? { isbn, isOtherForm: remarks.some((each) => OTHER_FORM.test(each ?? '')) } : [];
     });
   });
+  if (found.length === 0) return uniq(lines.flatMap(isbnUnderBars));
   const [others, own] = partition(found, ({ isOtherForm }) => isOtherForm);
   return uniq((own.length > 0 ? own : others).map(({ isbn }) => isbn));
 }

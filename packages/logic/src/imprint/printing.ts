@@ -1,21 +1,24 @@
 import { maxBy } from 'es-toolkit';
 import { romanNumber } from '../books';
 import { finding, LIKELY, SURE, type Imprint } from './findings';
-import type { Statement } from './lines';
+import { standsOut, type Statement } from './lines';
 import { mentionsIsbn } from './printedIsbn';
 import {
   ADDRESS,
   CITY,
   COPYRIGHT,
+  ENGLISH_HOUSE,
   MONTH,
   NUMBERED_PRINTING,
   ORIGINAL_EDITION,
   PRINTER,
   PRINTING,
+  TURKISH_HOUSE,
 } from './vocabulary';
 
 const DATE_WORDS = new RegExp(`\\b(?:${MONTH}|${CITY}|twice|and)\\b`, 'g');
 const PLACE_AND_YEAR = new RegExp(`(?:${CITY}|${MONTH})[ ,/–—-]+\\d{4}\\.?$`);
+const BESIDE_PLACE = new RegExp(`^\\d{4} [a-z]|${CITY}|${TURKISH_HOUSE}|${ENGLISH_HOUSE}`);
 /** The printer removes a number for each printing: "5 7 9 10 8 6" is the fifth. */
 const NUMBER_LINE = /^(?:\d{1,2} ){3,}\d{1,2}$/;
 
@@ -60,10 +63,11 @@ export function readPrinting(
   const printed = latest(
     (statement) =>
       [PRINTING, PRINTER, PLACE_AND_YEAR].some((words) => words.test(statement.folded)) ||
-      (isOnlyDate(statement) && !COPYRIGHT.test(statement.folded)),
+      (isOnlyDate(statement) && !COPYRIGHT.test(statement.folded) && !standsOut(statement, page)),
   );
   const copyright = latest(({ folded }) => COPYRIGHT.test(folded));
-  const dated = yearOf(copyright) > yearOf(printed) ? copyright : printed;
+  const stated = yearOf(copyright) > yearOf(printed) ? copyright : printed;
+  const dated = stated ?? latest(({ folded }) => BESIDE_PLACE.test(folded));
   const isUndatedReprint = page.some(
     ({ text }) => NUMBER_LINE.test(text) && !text.split(' ').includes('1'),
   );

@@ -16,16 +16,17 @@ import {
   SERIES_WORD,
   TURKISH_HOUSE,
 } from './vocabulary';
-import { trimmed } from './wording';
+import { nameLikeness, SENTENCE_END, trimmed } from './wording';
 
 const UP_TO_HOUSE = new RegExp(`^(.*?[ -](?:${TURKISH_HOUSE}|${ENGLISH_HOUSE}))(?![a-z])`);
 const SHORT_HOUSE = new RegExp(
   `^(?:© ?)?((?:\\S+ ){1,3}(?:${HOUSE_ENDING}))(?:[^a-z]*|,? inc\\.?)$`,
 );
 const PUBLISHED_BY = /published\b.{0,60}?\bby:? (?:the )?([^,;(]+)/;
+const NOT_THE_IMPRINT = /information published|press syndicate|by arrangement/;
 const PUBLISHED_IN = /published in ([a-z ]+ (?:books|classics))/;
 const CAPITALISED_END =
-  /(?:^| )((?:\p{Lu}[\p{L}'’.-]*(?: (?:&|ve|and|of))? )*\p{Lu}[\p{L}'’.-]*)$/u;
+  /(?:^| )((?:\p{Lu}[\p{L}'’.-]*(?: (?:&|ve|and|of|de))? )*\p{Lu}[\p{L}'’.-]*)$/u;
 const CAPITALISED_START = /^\p{Lu}[\p{L}'’.-]*(?:(?: (?:&|and|of))? \p{Lu}[\p{L}'’.-]*)*/u;
 const LEGAL_FORM = / (?:Inc|Ltd|Limited|LLC|plc)\b.*/i;
 const NUMBER = String.raw`[ :/|–—#,-]*(?:no[.: ]*)?(\d{1,4})`;
@@ -41,10 +42,7 @@ export function houseIn(statement: Statement): string | undefined {
 
 function namedAsPublisher(sentence: Statement): string | undefined {
   const words = capture(sentence, PUBLISHED_IN) ?? capture(sentence, PUBLISHED_BY);
-  return words
-    ?.match(CAPITALISED_START)?.[0]
-    .replace(LEGAL_FORM, '')
-    .replace(/(\p{L}{3})\. .*/u, '$1');
+  return words?.match(CAPITALISED_START)?.[0].replace(LEGAL_FORM, '').replace(SENTENCE_END, '$1');
 }
 
 /** How strongly a line's wording says "publisher". From `ownLine` on, the name is not doubted. */
@@ -56,11 +54,15 @@ function candidateIn(
   known: KnownNames,
 ): [name: string, rank: number] | undefined {
   const { text, folded, label } = statement;
-  if (label === 'publisher')
-    return [houseIn(statement) ?? text, houseIn(statement) ? RANK.labelled : RANK.inPassing];
+  if (label === 'publisher') {
+    const house = houseIn(statement);
+    // In a list of staff, the publisher is a person.
+    return [house ?? text, house || nameLikeness(text) === 0 ? RANK.labelled : RANK.company];
+  }
   if (label || ORIGINAL_EDITION.test(folded)) return undefined;
   const stated =
     /published/.test(folded) &&
+    !NOT_THE_IMPRINT.test(folded) &&
     namedAsPublisher(/\bby\b/.test(folded) ? withNext(page, statement) : statement);
   if (stated) return [stated, /\bthis\b/.test(folded) ? RANK.thisEdition : RANK.stated];
   if (PRINTER.test(folded)) return undefined;

@@ -1,4 +1,4 @@
-import { maxBy, sumBy } from 'es-toolkit';
+import { maxBy, sumBy, uniqBy } from 'es-toolkit';
 import { formatIsbn } from '../isbn';
 import { angleOf, sizeOf, type Turns } from '../pictures';
 import type { TextLine } from '../spines';
@@ -34,9 +34,12 @@ function isLegible(lines: readonly ImprintLine[]): boolean {
 const turnsToLevel = ({ corners }: TextLine): number =>
   (4 - Math.round(angleOf(corners) / (Math.PI / 2))) % 4;
 
-const asFoundLine = ({ text, corners, confidence }: TextLine): FoundLine => ({
+/** The browser's second engine has no Turkish letters, so the reader should check all that it gives. */
+const DOUBTED = CLEARLY_READ - 0.1;
+
+const asFoundLine = ({ text, corners }: TextLine): FoundLine => ({
   text,
-  confidence,
+  confidence: DOUBTED,
   start: corners[3],
   end: corners[2],
   height: sizeOf(corners).height,
@@ -70,10 +73,10 @@ export async function recognisePage(
     scattered.filter((line) => turnsToLevel(line) === turns);
   const turns = maxBy([0, 1, 2, 3] as const, (each) => lettersIn(levelAfter(each)));
   if (turns) lines = imprintLines(await engines.readPrint(turns, stage(0.9, 1)).catch(noteFailure));
-  if (!isLegible(lines) && scattered.length > 0)
-    lines = imprintLines(levelAfter(turns).map(asFoundLine));
+  const levelled = imprintLines(uniqBy(levelAfter(turns), ({ text }) => text).map(asFoundLine));
+  if (!isLegible(lines) && levelled.length > 0) lines = levelled;
 
   const last = lines.at(-1) ?? { y: 0, height: 0 };
-  const missed = isbnsOn(lines).length > 0 ? [] : isbnsOn(scattered);
+  const missed = isbnsOn(lines).length > 0 ? [] : isbnsOn([...scattered, ...levelled]);
   return [...lines, ...missed.map((isbn) => ({ ...last, text: `ISBN ${formatIsbn(isbn)}` }))];
 }

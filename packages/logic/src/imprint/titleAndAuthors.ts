@@ -1,11 +1,21 @@
-import { maxBy, median, takeWhile } from 'es-toolkit';
+import { maxBy, median, partition, takeWhile } from 'es-toolkit';
 import { finding, GUESS, LIKELY, SURE, type Imprint } from './findings';
 import { knownSpelling, type KnownNames } from './knownNames';
-import { capture, foldInPlace, withNext, type Statement } from './lines';
+import { capture, DISPLAY_SIZE, foldInPlace, standsOut, withNext, type Statement } from './lines';
 import { mentionsIsbn } from './printedIsbn';
 import { houseIn, seriesStatement } from './publisher';
-import { ADDRESS, CITY, COMPANY, COPYRIGHT, LEGAL, MONTH, PRINTER, PRINTING } from './vocabulary';
-import { nameLikeness, peopleIn, trimmed } from './wording';
+import {
+  ADDRESS,
+  CATALOGUING,
+  CITY,
+  COMPANY,
+  COPYRIGHT,
+  LEGAL,
+  MONTH,
+  PRINTER,
+  PRINTING,
+} from './vocabulary';
+import { nameLikeness, peopleIn, SENTENCE_END, trimmed } from './wording';
 
 type Heading = Pick<Imprint, 'title' | 'authors'>;
 
@@ -18,14 +28,14 @@ const MAX_HEADING_WORDS = 12;
 const MAX_TITLE_PAGE_LINES = 14;
 /** An imprint page names its book near the top, if at all. */
 const OPENING_LINES = 6;
-const DISPLAY_SIZE = 1.4;
 const SAME_SIZE = 0.78;
 const KNOWN = 3;
 
 const MORAL_RIGHT = /(?:rights? of (.+?),? to be\b)/;
 const ASSERTION = /^(.+?) (?:has asserted|asserts) /;
+const OTHER_ROLE = /translator|illustrator/;
 const RIGHTS_HOLDER =
-  /^(?:text |[a-z]+ edition )?(?:©|\(c\)|copyright)(?:copyright|\(c\)|by |[^a-z])*([^\d]+?)(?:[ ,.]*(?:\d|all rights|tum haklari).*)?$/;
+  /^(?:text |[a-z]+ edition |(?:yayin|telif) hak[a-z]+ )?(?:©|\(c\)|copyright)(?:copyright|\(c\)|by |[^a-z])*([^\d]+?)(?:[ ,.]*(?:\d|all rights|tum haklari).*)?$/;
 
 const isCompany = (statement: Statement): boolean =>
   COMPANY.test(statement.folded) || houseIn(statement) !== undefined;
@@ -34,11 +44,10 @@ const isCompany = (statement: Statement): boolean =>
 function creditedAuthors(page: Statement[]): Imprint['authors'] {
   for (const pattern of [MORAL_RIGHT, ASSERTION, RIGHTS_HOLDER]) {
     for (const statement of page) {
-      const names = capture(
-        pattern === MORAL_RIGHT ? withNext(page, statement) : statement,
-        pattern,
-      );
-      if (!names || isCompany(statement) || nameLikeness(names) === 0) continue;
+      const sentence = pattern === RIGHTS_HOLDER ? statement : withNext(page, statement);
+      const names = capture(pattern === ASSERTION ? statement : sentence, pattern);
+      if (!names || nameLikeness(names) === 0 || OTHER_ROLE.test(sentence.folded)) continue;
+      if (isCompany({ ...statement, text: names, folded: foldInPlace(names) })) continue;
       return finding(peopleIn(names), pattern === RIGHTS_HOLDER ? LIKELY : SURE, statement);
     }
   }
@@ -47,10 +56,19 @@ function creditedAuthors(page: Statement[]): Imprint['authors'] {
 
 /** "Title / Author", as in a cataloguing record and in many Turkish imprints. */
 function catalogueEntry(page: Statement[]): Heading {
-  for (const statement of page) {
-    const [, title, names = ''] = /^(.{2,}?) \/ (?:by )?([^;—]+)/.exec(statement.text) ?? [];
+  const hasRecord = page.some(({ folded }) => CATALOGUING.test(folded));
+  for (const [at, statement] of page.entries()) {
     const isOther = statement.label ? statement.label !== 'title' : ADDRESS.test(statement.folded);
-    if (!title || isOther || isCompany(statement) || nameLikeness(names) === 0) continue;
+    if (isOther || isCompany(statement) || !statement.text.includes(hasRecord ? '/' : ' / '))
+      continue;
+    // A record wraps anywhere, and ends with a full stop.
+    const start =
+      hasRecord && !statement.label && /^[\p{Ll}/]/u.test(statement.text) ? page[at - 1]?.text : '';
+    const end = hasRecord && !SENTENCE_END.test(statement.text) ? page[at + 1]?.text : '';
+    const entry = [start, statement.text, end].join(' ').trim();
+    const [, title, credit = ''] = /^(\p{Lu}.+?) ?\/ ?(?:by )?([^;—]+)/u.exec(entry) ?? [];
+    const names = credit.replace(SENTENCE_END, '$1');
+    if (!title || nameLikeness(names) === 0) continue;
     return {
       title: finding(title.replace(' : ', ': '), SURE, statement),
       authors: finding(peopleIn(names), SURE, statement),
@@ -79,6 +97,25 @@ function largestBlock(lines: Statement[]): Statement[] {
   ];
 }
 
+/** The lines that say nothing else, and so may be the title or the author. */
+function headingLines(page: Statement[], known: KnownNames, isTitlePage: boolean): Statement[] {
+  const series = seriesStatement(page);
+  const isFree = (line: Statement): boolean =>
+    line !== series &&
+    (isTitlePage ? /\p{L}{2}/u : /^[\p{Lu}\d].*\p{L}{2}.*[^,.]$/u).test(line.text) &&
+    line.text.split(' ').length <= MAX_HEADING_WORDS &&
+    !NO_HEADING.some((words) => words.test(line.folded)) &&
+    !mentionsIsbn(line.text);
+  return (isTitlePage ? page : page.slice(0, OPENING_LINES)).filter(
+    (line) =>
+      !line.label &&
+      !houseIn(line) &&
+      !knownSpelling(known, 'publisher', line.text) &&
+      // In the largest type, "1984" and "Rights of Man" are titles.
+      (isFree(line) || (isTitlePage && page.length > 1 && standsOut(line, page))),
+  );
+}
+
 /** Tells the title from the author among lines that have no label, by wording, size and place. */
 function unlabelled(
   page: Statement[],
@@ -86,21 +123,10 @@ function unlabelled(
   credited: string[],
   hasByline: boolean,
 ): Heading {
-  const series = seriesStatement(page);
   const isTitlePage =
     page.length <= MAX_TITLE_PAGE_LINES &&
     !page.some(({ text, folded }) => mentionsIsbn(text) || COPYRIGHT.test(folded));
-  const lines = (isTitlePage ? page : page.slice(0, OPENING_LINES)).filter(
-    (line) =>
-      !line.label &&
-      line !== series &&
-      (isTitlePage ? /\p{L}{2}/u : /^[\p{Lu}\d].*\p{L}{2}.*[^,.]$/u).test(line.text) &&
-      line.text.split(' ').length <= MAX_HEADING_WORDS &&
-      !NO_HEADING.some((words) => words.test(line.folded)) &&
-      !mentionsIsbn(line.text) &&
-      !isCompany(line) &&
-      !knownSpelling(known, 'publisher', line.text),
-  );
+  const lines = headingLines(page, known, isTitlePage);
 
   const creditedNames = credited.map(foldInPlace);
   const isKnown = (name: string): boolean =>
@@ -116,17 +142,24 @@ function unlabelled(
   }
 
   const sizes = page.map(({ height }) => height);
-  const standsOut = (line: Statement): boolean =>
-    lines.every((other) => other === line || line.height >= DISPLAY_SIZE * other.height);
   // A book may be named after a person, so size counts against a name. So does being the only line.
   const score = (line: Statement): number =>
-    likeness(line.text) === KNOWN ? KNOWN : likeness(line.text) - (standsOut(line) ? 2 : 0);
+    likeness(line.text) === KNOWN ? KNOWN : likeness(line.text) - (standsOut(line, lines) ? 2 : 0);
   const likeliest = maxBy(lines, score);
   const needed = hasByline ? KNOWN : isTitlePage || credited.length === 0 ? 1 : 2;
   const byline = likeliest && score(likeliest) >= needed ? likeliest : undefined;
-  const authors = byline && finding(peopleIn(byline.text), score(byline) - 1, byline);
+  // Several authors stand one under another, in one size that is smaller than the title's.
+  const isCoauthor = (line: Statement): boolean =>
+    isTitlePage &&
+    byline !== undefined &&
+    score(line) > 0 &&
+    Math.abs(line.height / byline.height - 1) < 0.1 &&
+    Math.abs(line.y - byline.y) < 5 * byline.height &&
+    DISPLAY_SIZE * line.height <= Math.max(...sizes);
+  const [bylines, others] = partition(lines, (line) => line === byline || isCoauthor(line));
+  const names = bylines.flatMap(({ text }) => peopleIn(text));
+  const authors = byline && finding(names, Math.min(...bylines.map(score)) - 1, byline);
 
-  const others = lines.filter((line) => line !== byline);
   const block = isTitlePage ? largestBlock(others) : others.slice(0, 1);
   const [first] = block;
   if (!first) return { authors };

@@ -28,7 +28,7 @@ export const LABELS = {
   series: '(?:dizi(?:nin)?|seri|series)(?: adi)?(?= ?:|$)',
   printer: anyOf(
     '(?:ic |kapak )?(?:baski|basim)(?: ?(?:ve|-|/|&|,) ?cilt| yeri|(?= ?:? ?$)|(?= ?:(?!.*(?:baski|basim|(?:19|20)[0-9]{2}))))',
-    'basildigi yer|matbaa(?= ?:|$)|cilt(?= ?:? ?$)',
+    'printing and binding|basildigi yer|matbaa(?= ?:|$)|cilt(?= ?:? ?$)',
     String.raw`(?:printed|bound|typeset|manufactured)\b.*?\b(?:by|at)`,
   ),
   otherCredit: anyOf(
@@ -48,6 +48,7 @@ export const ADDRESS =
   /\b(cad|sok|mah|sk|cd|apt)\b\.?|caddesi|mahallesi|\bno ?[:.] ?\d|\b(tel|telefon|faks|fax)\b|www\.|https?:|\w@\w|\.com\b|sertifika|\d.* (street|road|avenue|lane|square|strand|broadway)\b/;
 export const LEGAL =
   /haklari|hakki sakli|izni|izin|cogalt|alinti|\brights?\b|permission|reproduc|transmit|catalog|library of congress|british library|trademark|\bact,? \d{4}/;
+export const CATALOGUING = /catalogu?ing[- ]in[- ]publication/;
 export const COPYRIGHT = /©|\(c\)|copyright/;
 export const ORIGINAL_EDITION =
   /originally|original(?: [a-z-]+){0,2} edition|ozgun|ori?jinal|published (?:in [a-z0-9 ]+ )?(?:as|under the title)\b/;
@@ -55,7 +56,7 @@ export const ORIGINAL_EDITION =
 export const TURKISH_HOUSE =
   'yayinlari|yayinevi|yayincilik|yayin grubu|yayini|kitabevi|nesriyat|kitapcilik';
 export const ENGLISH_HOUSE =
-  'press|books|publishing(?: group| company| house)?|publishers|publications|verlag|(?:&|and) (?:sons|company|co\\b)';
+  'press|books|publishing(?: group| company| house)?|publishers|publications|associates|verlag|(?:&|and) (?:sons|company|co\\b)';
 /** These name a publisher only at the end of a short line. */
 export const HOUSE_ENDING = 'kitap|kitaplari|yayin|classics|media|editions';
 export const COMPANY =

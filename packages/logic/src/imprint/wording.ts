@@ -8,6 +8,9 @@ const KEEPS_CAPITALS = /^(?:[IVX]+|[^AEIİOÖUÜYÂÎÛÉ]+|YKY)$/;
 /** Without its own letters, a Turkish word has ı only beside a and other ı, and no two vowels meet. */
 const FITS_DOTLESS_I = /^(?:[^AEIOUQWX]?[AI](?![AI])[^AEIOUQWX]{0,2})+$/;
 
+/** A full stop that follows no initial, and all after it. Its group is the word's last letters. */
+export const SENTENCE_END = /(\p{L}{3})\.(?: .*|$)/u;
+
 export const trimmed = (text: string): string =>
   text.replace(/^[\s,.:;/|"“”'‘*_–—-]+|[\s,.:;/|"“”*_–—-]+$/g, '');
 

@@ -13,7 +13,7 @@ export const PRIVACY: Record<AppLanguage, (recipient?: string) => ClauseTexts> =
       'Your household, circles, follows, blocks and reports, and a notification address for each device that accepts them. Your network address is used only to limit abuse, and is stored only as a short-lived hash. Logs hold nothing that you wrote.',
     ],
     'What stays on your device': [
-      'PDFs, your settings, and the photos that you take quotes from. Their text is recognised on the device.',
+      'PDFs, your settings, and the photos that you take quotes or a book’s details from. Their text is recognised on the device.',
     ],
     'The librarian': recipient
       ? [
@@ -47,7 +47,7 @@ export const PRIVACY: Record<AppLanguage, (recipient?: string) => ClauseTexts> =
       'Hanen, çevrelerin, takiplerin, engellemelerin, şikâyetlerin ve bildirim kabul eden her cihazın bildirim adresi. Ağ adresin yalnızca kötüye kullanımı sınırlamak için, kısa ömürlü bir özet (hash) olarak tutulur. Günlük kayıtlarında yazdığın hiçbir şey yer almaz.',
     ],
     'Cihazında kalanlar': [
-      'PDF’ler, ayarların ve alıntı için çektiğin fotoğraflar. Fotoğraftaki metin cihazında tanınır.',
+      'PDF’ler, ayarların ve alıntı ya da kitap bilgisi için çektiğin fotoğraflar. Fotoğraftaki metin cihazında tanınır.',
     ],
     Kütüphaneci: recipient
       ? [
