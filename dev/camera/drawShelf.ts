@@ -1,4 +1,4 @@
-import { Frame, UPRIGHT, type Quad } from '@rafta/logic/pictures';
+import { Frame, UPRIGHT, type Quad, type Size } from '@rafta/logic/pictures';
 import type { TextLine } from '@rafta/logic/spines';
 import { once } from 'es-toolkit';
 import opentype from 'opentype.js';
@@ -20,7 +20,7 @@ interface Conditions {
 }
 
 /** A shelf as a drawing, with what a perfect reading of it would give. */
-export interface ShelfDrawing {
+export interface ShelfDrawing extends Size {
   svg: string;
   outlines: Quad[];
   lines: TextLine[];
@@ -91,7 +91,7 @@ export function shelfDrawing(books: readonly DrawnBook[], seed = 1): ShelfDrawin
     <rect y="${BOARD}" width="${width}" height="${HEIGHT - BOARD}" fill="#b58a58"/>
     ${shapes.join('')}
   </svg>`;
-  return { svg, outlines, lines };
+  return { svg, width, height: HEIGHT, outlines, lines };
 }
 
 /** A JPEG of books standing on a shelf, as a stand-in for a photo. */

@@ -16,6 +16,10 @@ export class File {
     return disk.files.has(this.path);
   }
 
+  delete() {
+    if (!disk.files.delete(this.path)) throw new Error('The file does not exist');
+  }
+
   write(bytes) {
     disk.files.set(this.path, bytes);
   }

@@ -126,3 +126,7 @@ export function shareCovered(rectangle: Quad, cover: Quad): number {
   const down = Math.min(bottom, height) - Math.max(top, 0);
   return across > 0 && down > 0 ? (across * down) / (width * height) : 0;
 }
+
+/** Whether two rectangles are nearly the same. */
+export const coincide = (a: Quad, b: Quad): boolean =>
+  shareCovered(a, b) > 0.75 && shareCovered(b, a) > 0.75;

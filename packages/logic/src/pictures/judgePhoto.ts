@@ -13,7 +13,7 @@ const EDGE = 24;
 /** An edge is measured over this many pixels each way. */
 const REACH = 4;
 /** In focus, the crispest edges make at least this share of their change in one pixel. */
-const CRISP = 0.36;
+const CRISP = 0.44;
 
 /** The value that `share` of those counted in a histogram do not pass. */
 function percentile(histogram: Uint32Array, share: number): number {

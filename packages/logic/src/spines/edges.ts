@@ -1,7 +1,10 @@
 import { clamp, maxBy } from 'es-toolkit';
 import {
+  angleOf,
+  centreOf,
   colourGap,
   scaleQuad,
+  sizeOf,
   straighten,
   type Frame,
   type Pixels,
@@ -9,6 +12,7 @@ import {
   type Size,
 } from '../pictures';
 import type { Preview } from './rows';
+import type { TextLine } from './shelfReading';
 
 /** A line down a lane's frame, and how much it looks like a spine's side, from 0 to 1. */
 export interface Edge {
@@ -29,9 +33,14 @@ const MAX_COLUMNS = 200;
 const MAX_SLOPE = 0.05;
 /** The gap in colour that counts as half an edge. */
 const HALF_EDGE = 20;
+/** A line read with less confidence may have a box that takes in two spines. */
+const WELL_BOXED = 0.85;
+/** The tallest letters reach this share of their line's height from its middle. */
+const LETTER_REACH = 0.42;
+const CROSSING_COST = 0.2;
 
 const edgeness = (gap: number): number => gap / (gap + HALF_EDGE);
-const xAt = ({ x, slope }: Edge, y: number): number => x + slope * y;
+export const xAt = ({ x, slope }: Edge, y: number): number => x + slope * y;
 
 const sample = ({ pixels, scale }: Preview, quad: Quad, size: Size): Generator<void, Pixels> =>
   straighten(pixels, scaleQuad(quad, scale), size, 1);
@@ -96,17 +105,39 @@ function evenStrength(changes: Float32Array, path: Int32Array, column: number): 
   return mean - 0.7 * Math.sqrt(Math.max(0, squares / ROWS - mean * mean));
 }
 
+/** Weakens the edges that run through lettering, as creases and the feet of capitals do. */
+export function clearOfLettering(
+  edges: readonly Edge[],
+  frame: Frame,
+  lines: readonly TextLine[],
+): Edge[] {
+  const crossed = new Float32Array(edges.length);
+  for (const { corners, confidence = 1 } of lines) {
+    if (confidence < WELL_BOXED) continue;
+    const centre = frame.local(centreOf(corners));
+    const { width, height } = sizeOf(corners);
+    const runsAcross = Math.abs(Math.cos(angleOf(corners) - frame.angle)) > Math.SQRT1_2;
+    const reach = runsAcross ? (width - height) / 2 : LETTER_REACH * height;
+    edges.forEach((edge, at) => {
+      if (Math.abs(xAt(edge, centre.y) - centre.x) < reach) crossed[at] = CROSSING_COST;
+    });
+  }
+  return edges.map((edge, at) => ({ ...edge, strength: edge.strength - crossed[at]! }));
+}
+
 /** The spine's side beyond `from`, which is negative for the left one. The nearer of two alike wins. */
 export function sideBeyond(edges: readonly Edge[], from: number, reach: number): Edge {
   const beyond = edges.filter(({ x }) => x / from >= 1);
   const side = maxBy(
     beyond,
-    ({ x, strength }) => Math.min(strength, 0.55 + strength / 5) - (0.4 * Math.abs(x)) / reach,
+    ({ x, strength }) => Math.min(strength, 0.4 + 0.4 * strength) - (0.4 * Math.abs(x)) / reach,
   );
   return side && side.strength > 0.2 ? side : { x: 2 * from, slope: 0, strength: 0 };
 }
 
 const END_STEPS = 120;
+/** A side goes on for as long as it is this much of an edge. */
+const LASTING = 0.58;
 /** Of the patch in which a spine's end is sought: the spine's width, and the margin at each side. */
 const INSIDE = 16;
 const MARGIN = 4;
@@ -142,7 +173,7 @@ export function* endOfSpine(
   for (let step = 1; step < END_STEPS - 1; step++) {
     const start = step * width + MARGIN;
     const sides = edgeness(Math.min(sideAt(start), sideAt(start + INSIDE)));
-    support += sides > 0.5 ? 0.002 : -0.1 * (0.5 - sides) - 0.005;
+    support += sides > LASTING ? 0.002 : -0.1 * (LASTING - sides) - 0.01;
     let across = 0;
     for (let at = start + 1; at < start + INSIDE - 1; at++) {
       across += edgeness(colourGap(patch, at - width, at + width)) / (INSIDE - 2);

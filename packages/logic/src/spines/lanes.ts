@@ -27,6 +27,7 @@ interface Placed {
   height: number;
   lean: number;
   isLevel: boolean;
+  isUpsideDown: boolean;
 }
 
 function placed(line: TextLine): Placed {
@@ -38,6 +39,7 @@ function placed(line: TextLine): Placed {
     ...sizeOf(line.corners),
     lean: angle - quarters * QUARTER,
     isLevel: quarters % 2 === 0,
+    isUpsideDown: Math.abs(quarters) === 2,
   };
 }
 
@@ -70,7 +72,7 @@ export function* findLanes(row: readonly TextLine[], photoHeight: number): Gener
   const standing = boundsOf(guides.map(({ line }) => line));
   const bookHeight = guides.length < 3 ? 0.8 * photoHeight : standing.bottom - standing.top;
   const lies = (line: Placed): boolean =>
-    line.isLevel && isLong(line) && line.width > WIDEST_SPINE * bookHeight;
+    line.isLevel && isLong(line) && (line.isUpsideDown || line.width > WIDEST_SPINE * bookHeight);
   const runsAcross = (line: Placed): boolean => line.isLevel && !lies(line);
 
   function laneFrom(first: Placed): Lane {

@@ -1,6 +1,14 @@
 import { clamp, median, sumBy } from 'es-toolkit';
-import { judgePhoto, mapQuad, type Pixels, type Quad, type Size } from '../pictures';
-import { between, edgesAround, endOfSpine, sideBeyond, type Edge, type Stretch } from './edges';
+import { judgePhoto, type Pixels, type Size } from '../pictures';
+import {
+  between,
+  clearOfLettering,
+  edgesAround,
+  endOfSpine,
+  sideBeyond,
+  type Edge,
+  type Stretch,
+} from './edges';
 import { extentOf, findLanes, type Lane } from './lanes';
 import { boundsOf, shelfRows, type Preview } from './rows';
 import type { ShelfReading, Strip, TextLine } from './shelfReading';
@@ -10,13 +18,25 @@ const INK = 0.32;
 /** The strengths of an edge that is surely none, and surely one. */
 const NO_EDGE = 0.35;
 const CLEAR_EDGE = 0.65;
+/** A foot that is this share of a book's height away from its neighbours' was found wrongly. */
+const OFF_BOARD = 0.1;
+const NEIGHBOURS = 4;
+
+const near = <Item>(items: readonly Item[], index: number): Item[] =>
+  items.slice(Math.max(0, index - NEIGHBOURS), index + NEIGHBOURS + 1);
+
+/** How far down a standing lane a height in the photo is. */
+const alongLane = ({ frame }: Lane, y: number): number =>
+  (y - frame.origin.y) / Math.cos(frame.angle);
 
 /** The part of a lane that is surely spine: its own lettering, and where the shelf's usually is. */
 function sureStretch(lane: Lane, usual: Stretch): Stretch {
   const { top, bottom } = extentOf(lane);
   if (lane.isLying) return { top, bottom };
-  const along = (y: number): number => (y - lane.frame.origin.y) / Math.cos(lane.frame.angle);
-  return { top: Math.min(top, along(usual.top)), bottom: Math.max(bottom, along(usual.bottom)) };
+  return {
+    top: Math.min(top, alongLane(lane, usual.top)),
+    bottom: Math.max(bottom, alongLane(lane, usual.bottom)),
+  };
 }
 
 function partingFrom(before: Lane | undefined, lane: Lane, edges: Edge[], reach: number): number {
@@ -39,12 +59,16 @@ function* stripsOf(lanes: Lane[], preview: Preview): Generator<void, Omit<Strip,
     (0.3 * preview.pixels.height) / preview.scale,
     ...lanes.map(extentOf).map(({ top, bottom }) => bottom - top),
   );
-  const strips: Omit<Strip, 'row'>[] = [];
+  const found = [];
   for (const [index, lane] of lanes.entries()) {
-    const { frame, breadth, lines } = lane;
+    const { frame, breadth } = lane;
     const reach = Math.max(1.2 * breadth, 0.17 * bookHeight);
     const sure = sureStretch(lane, usual);
-    const edges = yield* edgesAround(preview, frame, sure, reach);
+    const edges = clearOfLettering(
+      yield* edgesAround(preview, frame, sure, reach),
+      frame,
+      near(lanes, index).flatMap(({ lines }) => lines),
+    );
     const sides = [
       sideBeyond(edges, -INK * breadth, reach),
       sideBeyond(edges, INK * breadth, reach),
@@ -53,18 +77,19 @@ function* stripsOf(lanes: Lane[], preview: Preview): Generator<void, Omit<Strip,
     const head = extentOf(lane).top;
     const top = yield* endOfSpine(preview, frame, sides, head, sure.top - bookHeight / 2);
     const foot = sure.bottom;
-    const bottom = yield* endOfSpine(preview, frame, sides, foot, foot + bookHeight / 2);
-    strips.push({
-      lines,
-      outline: between(frame, ...sides, { top, bottom }),
-      parting: partingFrom(lanes[index - 1], lane, edges, reach),
-    });
+    const bottom = yield* endOfSpine(preview, frame, sides, foot, foot + 0.4 * bookHeight);
+    const parting = partingFrom(lanes[index - 1], lane, edges, reach);
+    found.push({ lane, sides, top, bottom, parting });
   }
-  return strips;
-}
 
-const keptInside = (quad: Quad, { width, height }: Size): Quad =>
-  mapQuad(quad, ({ x, y }) => ({ x: clamp(x, 0, width), y: clamp(y, 0, height) }));
+  const feet = found.map(({ lane, bottom }) => lane.frame.point(0, bottom).y);
+  return found.map(({ lane, sides, top, bottom, parting }, index) => {
+    const board = Math.max(alongLane(lane, median(near(feet, index))), extentOf(lane).bottom);
+    const isAstray = !lane.isLying && Math.abs(bottom - board) > OFF_BOARD * bookHeight;
+    const outline = between(lane.frame, ...sides, { top, bottom: isAstray ? board : bottom });
+    return { lines: lane.lines, outline, parting };
+  });
+}
 
 /** Finds the spines around a photo's text. `pixels` is a copy of it that fits `JUDGED_SIDE`. */
 export function* layOutShelf(
@@ -82,7 +107,7 @@ export function* layOutShelf(
       (lane) => sumBy(lane.lines, ({ text }) => text.length) > 2,
     );
     for (const strip of yield* stripsOf(lanes, preview)) {
-      strips.push({ ...strip, row, outline: keptInside(strip.outline, photo) });
+      strips.push({ ...strip, row });
     }
   }
   yield;

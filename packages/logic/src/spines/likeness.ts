@@ -1,13 +1,14 @@
 import { clamp, sum, sumBy } from 'es-toolkit';
-import type { Lettering } from './lettering';
+import type { Lettering, PrintedNumber } from './lettering';
 import type { Alignment } from './phrases';
 import type { Part, Work } from './works';
 
 const PARTS: readonly Part[] = ['title', 'authors', 'subtitle', 'imprint'];
 /** Larger numbers on a spine are the publisher's. */
 const LAST_VOLUME = 30;
-/** The most that another volume of the same title can score. */
-const OTHER_VOLUME = 0.5;
+/** How many letters next to an alignment may be misread ones, if it scores more than chance would. */
+const MISREAD = 2;
+const BEYOND_CHANCE = 4;
 
 /** What one line has to do with one work. */
 export interface Account {
@@ -16,8 +17,8 @@ export interface Account {
   /** Letters that are no part of the work. */
   strayLetters: number;
   hasTitle: boolean;
-  /** Numbers that are in none of its parts, and whether each follows the title or stands alone. */
-  numbers: { value: string; followsTitle: boolean; isAlone: boolean }[];
+  /** Numbers that are in none of its parts. */
+  numbers: (PrintedNumber & { followsTitle: boolean })[];
 }
 
 /** Gives each letter of a line to at most one part of a work, the best alignments first. */
@@ -37,8 +38,22 @@ export function accountFor(line: Lettering, work: Work): Account {
       if (isFree) isTaken.fill(1, start, end);
       return isFree;
     });
+  // Where an alignment stops inside a word, the line's next letters are the rest of it, misread.
+  for (const { part, start, end, knownStart, knownEnd, score } of found) {
+    if (score < BEYOND_CHANCE) continue;
+    const { breaks } = work.parts[part];
+    const before = Math.min(MISREAD, knownStart - breaks.lastIndexOf(true, knownStart), start);
+    const after = Math.min(MISREAD, breaks.indexOf(true, knownEnd) - knownEnd);
+    isTaken.fill(1, start - before, end + after);
+  }
   const ofTitle = found.filter(({ part }) => part === 'title');
-  const numbers = line.numbers.filter(({ start, end }) => takenIn(start, end) === 0);
+  const titleEnds = ofTitle
+    .filter(({ knownEnd }) => knownEnd === work.parts.title.letters.length)
+    .map(({ end }) => end);
+  const numbers = line.numbers
+    .filter(({ start, end }) => takenIn(start, end) === 0)
+    .map((number) => ({ ...number, followsTitle: titleEnds.includes(number.start) }))
+    .filter(({ endsWord, followsTitle }) => followsTitle || !endsWord);
   const strayLetters =
     isTaken.length - takenIn(0, isTaken.length) - sumBy(numbers, ({ start, end }) => end - start);
   return {
@@ -46,13 +61,7 @@ export function accountFor(line: Lettering, work: Work): Account {
     found,
     strayLetters,
     hasTitle: ofTitle.length > 0,
-    numbers: numbers.map(({ value, start }) => ({
-      value,
-      followsTitle: ofTitle.some(
-        ({ end, knownEnd }) => end === start && knownEnd === work.parts.title.letters.length,
-      ),
-      isAlone: strayLetters <= 'volume'.length,
-    })),
+    numbers,
   };
 }
 
@@ -78,10 +87,11 @@ function volumeShown(accounts: readonly Account[], work: Work): 'same' | 'other'
   const isOther = accounts.some(
     (account) =>
       account.line.trust > 0.5 &&
-      account.numbers.some(({ value, followsTitle, isAlone }) => {
+      account.numbers.some(({ value, followsTitle, isAlone, isLabelled }) => {
         if (!(Number(value) >= 1 && Number(value) <= LAST_VOLUME)) return false;
         // A first volume is often catalogued without its number.
-        return work.volume ? followsTitle || isAlone : followsTitle && value !== '1';
+        if (!work.volume && value === '1') return false;
+        return followsTitle || (work.volume && (isLabelled || isAlone));
       }),
   );
   return isOther ? 'other' : 'none';
@@ -94,39 +104,61 @@ export interface Likeness {
   namesTitle: boolean;
 }
 
-/** How well a spine's lines fit a work: what they share, less what they say that it does not. */
+/** A spine's letters that are no part of a work, weighed by how likely they are a title or a name. */
+function strayLettering(accounts: readonly Account[]): { stray: number; besideTitle: number } {
+  const worded = accounts.filter(({ line }) => line.trust > 0 && line.phrase.letters.length > 2);
+  const largest = Math.max(...worded.map(({ line }) => line.size));
+  let stray = 0;
+  let besideTitle = 0;
+  for (const { line, strayLetters, hasTitle } of worded) {
+    // A run may also have been read the wrong way up. The reading that fits is the one that counts.
+    const fitting = accounts.filter(
+      (other) => other.line.run === line.run && other.found.length > 0,
+    );
+    const letters = Math.min(strayLetters, ...fitting.map((other) => other.strayLetters));
+    const size = line.size / largest;
+    const prominence = clamp(line.isAtEnd ? size - 0.4 : 2.2 * size, 0.3, 1);
+    stray += letters * line.trust * prominence;
+    if (hasTitle) besideTitle += letters * line.trust * prominence;
+  }
+  return { stray, besideTitle };
+}
+
+/**
+ * How well a spine's lines fit a work: what they share, less what they say that it does not.
+ * The weights were tuned on photos, as docs/camera.md describes.
+ */
 export function likeness(accounts: readonly Account[], work: Work): Likeness {
   const [title = 0, authors = 0, subtitle = 0, imprint = 0] = PARTS.map((part) =>
     lettersRead(accounts, work, part),
   );
   const lengthOf = (part: Part): number => work.parts[part].letters.length;
   const titleShare = title / Math.max(1, lengthOf('title'));
-
-  const worded = accounts.filter(({ line }) => line.trust > 0 && line.phrase.letters.length > 2);
-  const largest = Math.max(...worded.map(({ line }) => line.size));
-  // Small print is a publisher or a blurb as often as not.
-  const weightOf = ({ line, strayLetters }: Account): number =>
-    strayLetters * line.trust * clamp((1.6 * line.size) / largest, 0.3, 1);
-  const stray = sumBy(worded, weightOf);
-  const besideTitle = sumBy(worded, (account) => (account.hasTitle ? weightOf(account) : 0));
-
   const agreement =
     (Math.min(title, 14) + 3 * titleShare) * (0.4 + 0.6 * titleShare) +
     0.2 * title +
     0.6 * Math.min(authors, 12) +
     0.35 * Math.min(subtitle, 24) +
     0.2 * Math.min(imprint, 10);
+
   // What went unread counts against a work only as far as something else was read in its place.
+  const { stray, besideTitle } = strayLettering(accounts);
+  const replaced = Math.min(lengthOf('title') - title, stray);
+  const otherTitle = title === 0 ? stray / 8 : replaced / Math.max(6, 0.4 * lengthOf('title'));
+  const otherAuthor = authors < Math.min(3, lengthOf('authors')) ? Math.min(stray, 12) : 0;
   const contradiction =
-    0.7 * Math.min(lengthOf('title') - title, stray) +
+    0.3 * replaced +
+    0.3 * otherAuthor +
     0.3 * Math.min(lengthOf('subtitle') - subtitle, stray, 12) +
-    (authors < 3 ? 0.3 * Math.min(lengthOf('authors'), stray, 12) : 0) +
-    0.3 * Math.min(besideTitle, 12) +
+    (authors < 3 ? 0.6 : 0.3) * Math.min(besideTitle, 12) +
     0.05 * Math.min(stray, 20);
-  const score = agreement - contradiction;
+  const score = agreement * (1 - Math.min(1, otherTitle) ** 2) - contradiction;
 
   const volume = volumeShown(accounts, work);
-  if (volume === 'other') return { score: Math.min(score, OTHER_VOLUME), namesTitle: false };
-  const volumeScore = volume === 'same' ? 3 * titleShare : work.volume ? -1 : 0;
-  return { score: score + volumeScore, namesTitle: titleShare >= 0.65 };
+  if (volume === 'other') return { score: 0, namesTitle: false };
+  return {
+    score: score + (volume === 'same' ? 3 * titleShare : work.volume ? -1 : 0),
+    // Many authors have written a "Selected Poems".
+    namesTitle: titleShare >= 0.6 && (otherAuthor < 9 || title >= 16),
+  };
 }

@@ -14,9 +14,15 @@ const PROBES = 12;
 const BOARD_EDGES = 0.1;
 /** A row at the photo's border that is this short beside the tallest is a glimpse of another shelf. */
 const GLIMPSE = 0.4;
+const BORDER = 0.15;
 
 export const boundsOf = (lines: readonly TextLine[]): Bounds =>
   UPRIGHT.bounds(lines.flatMap(({ corners }) => corners));
+
+function stands(line: TextLine): boolean {
+  const { left, top, right, bottom } = boundsOf([line]);
+  return bottom - top > right - left;
+}
 
 function uprightEdgesAt(y: number, { left, right }: Bounds, { pixels, scale }: Preview): number {
   const row = clamp(Math.round(y * scale), 0, pixels.height - 1) * pixels.width;
@@ -34,6 +40,7 @@ export function* shelfRows(
   preview: Preview,
 ): Generator<void, TextLine[][]> {
   const all = boundsOf(lines);
+  const height = preview.pixels.height / preview.scale;
   const amongBooks = median(
     sortBy(lines, [({ text }) => -text.length])
       .slice(0, PROBES)
@@ -49,7 +56,9 @@ export function* shelfRows(
   const placed = lines.map((line) => ({ line, ...boundsOf([line]) }));
   for (const { line, top, bottom } of sortBy(placed, ['top'])) {
     const row = rows.at(-1);
-    if (!row || (top > reached && hasBoard(reached, top))) rows.push([line]);
+    // No upright edges lie between the books of a pile either.
+    const isParted = top > reached && (reached < BORDER * height || row?.some(stands));
+    if (!row || (isParted && hasBoard(reached, top))) rows.push([line]);
     else row.push(line);
     reached = Math.max(reached, bottom);
     yield;
@@ -58,6 +67,6 @@ export function* shelfRows(
   const margin = GLIMPSE * Math.max(...rows.map(boundsOf).map(({ top, bottom }) => bottom - top));
   return rows.filter((row) => {
     const { top, bottom } = boundsOf(row);
-    return bottom > margin && top < preview.pixels.height / preview.scale - margin;
+    return bottom > margin && top < height - margin;
   });
 }

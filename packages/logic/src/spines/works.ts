@@ -17,7 +17,7 @@ export interface Work {
   /** The same for copies, which no spine tells apart. */
   key: string;
   parts: Record<Part, Phrase>;
-  /** The number in its title, which its spine will show. */
+  /** Its number in its title or in a series of that name, which its spine will show. */
   volume: string | undefined;
   /** Its numbers in series, which its spine may show. */
   seriesNumbers: string[];
@@ -36,17 +36,28 @@ export function workOf(candidate: SpineCandidate, phraseOf: (text: string) => Ph
     authors: phraseOf(candidate.authors.slice(0, 3).join(' ')),
     imprint: phraseOf([candidate.publisher, ...series.map(({ name }) => name)].join(' ')),
   };
-  // Only in a series of its own name is a number all that tells one book from the next.
-  const ownNumber = series.find(({ name }) => isSame(phraseOf(name), parts.title))?.number;
-  const number = volume?.number ?? ownNumber ?? undefined;
-  return {
-    key: [parts.title.words, parts.subtitle.words, [...parts.authors.words].sort(), number].join(
-      '|',
-    ),
-    parts,
-    volume: volume?.number,
+  const ownSeries = series.find(({ name }) => isSame(phraseOf(name), parts.title));
+  const numbers = {
+    volume: volume?.number ?? ownSeries?.number ?? undefined,
     seriesNumbers: series.flatMap((entry) => entry.number ?? []),
   };
+  const key = JSON.stringify([Object.values(parts).map(({ words }) => words), numbers]);
+  return { key, parts, ...numbers };
 }
 
 const isSame = (a: Phrase, b: Phrase): boolean => a.words.join('') === b.words.join('');
+const lacksOne = (...phrases: Phrase[]): boolean => phrases.some(({ words }) => words.length === 0);
+
+/** Whether two entries are one book, so that a spine that fits both is not in doubt. */
+export function areEditions(
+  { parts: a, volume }: Work,
+  { parts: b, volume: other }: Work,
+): boolean {
+  return (
+    (volume ?? '1') === (other ?? '1') &&
+    isSame(a.title, b.title) &&
+    (lacksOne(a.subtitle, b.subtitle) || isSame(a.subtitle, b.subtitle)) &&
+    (lacksOne(a.authors, b.authors) ||
+      a.authors.words.some((word) => word.length > 2 && b.authors.words.includes(word)))
+  );
+}

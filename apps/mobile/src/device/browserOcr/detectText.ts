@@ -1,15 +1,15 @@
 import {
   cornersOf,
-  fitWithin,
+  distance,
   Frame,
   mapQuad,
   pointIn,
   sizeOf,
   turnQuad,
+  UPRIGHT,
   type Pixels,
   type Point,
   type Quad,
-  type Turns,
 } from '@rafta/logic/pictures';
 import { meanBy, sumBy } from 'es-toolkit';
 import type { Network } from './network';
@@ -20,7 +20,17 @@ const LIKELY_PIXEL = 0.3;
 const LIKELY_LINE = 0.5;
 const MIN_AREA = 24;
 /** The detector marks only a line's core. This is PP-OCR's ratio for growing it back. */
-const UNCLIP = 1.7;
+const UNCLIP = 1.6;
+/** It often stops short of the first and last letter, so a line's ends grow this much more. */
+const END_MARGIN = 1.7;
+
+const GLANCE_PIXELS = 700_000;
+/** The detector's memory grows with this: it takes about 600 MB. */
+const CLOSE_PIXELS = 1_900_000;
+const MAX_ZOOM = 1.4;
+const ENOUGH_TO_AIM = 12;
+
+const areaOf = (box: Quad): number => sizeOf(box).width * sizeOf(box).height;
 
 /** The connected areas of a probability map that are likely text. It clears the map as it goes. */
 function likelyAreas(map: Float32Array, width: number): Point[][] {
@@ -57,26 +67,56 @@ function boxAround(area: Point[]): Quad {
   const { left, top, right, bottom } = frame.bounds(area);
   const [width, height] = [right - left + 1, bottom - top + 1];
   const margin = (UNCLIP * width * height) / (2 * (width + height));
+  const endMargin = isLong ? END_MARGIN * margin : margin;
   return frame.quad({
-    left: left - margin,
+    left: left - endMargin,
     top: top - margin,
-    right: right + margin,
+    right: right + endMargin,
     bottom: bottom + margin,
   });
 }
 
-/** Where a photo has lines of text, when it is looked at turned and at a size. */
+/** The lines in one part of a photo, which the detector sees with about so many pixels. */
+async function detectIn(
+  detector: Network,
+  photo: Pixels,
+  view: Quad,
+  pixelCount: number,
+): Promise<Quad[]> {
+  const size = sizeOf(view);
+  const scale = Math.min(MAX_ZOOM, Math.sqrt(pixelCount / areaOf(view)));
+  const width = TILE * Math.ceil((size.width * scale) / TILE);
+  const height = TILE * Math.ceil((size.height * scale) / TILE);
+  const map = await detector(photo, view, { width, height });
+  return likelyAreas(map, width)
+    .map((area) => mapQuad(boxAround(area), ({ x, y }) => pointIn(view, x / width, y / height)))
+    .sort((a, b) => areaOf(b) - areaOf(a));
+}
+
+function partAround(boxes: readonly Quad[], photo: Pixels): Quad {
+  if (boxes.length < ENOUGH_TO_AIM) return cornersOf(photo);
+  const { top, bottom } = UPRIGHT.bounds(boxes.flat());
+  const margin = photo.height / 12;
+  return UPRIGHT.quad({
+    left: 0,
+    top: Math.max(0, top - margin),
+    right: photo.width,
+    bottom: Math.min(photo.height, bottom + margin),
+  });
+}
+
+/**
+ * Where a photo has lines of text, the most promising first. An upright glance finds level and very
+ * large letters, and where the books are. A closer look is turned, so that their spines lie level.
+ */
 export async function detectText(
   detector: Network,
   photo: Pixels,
-  { turns, side }: { turns: Turns; side: number },
+  onProgress: (done: number) => void,
 ): Promise<Quad[]> {
-  const view = turnQuad(cornersOf(photo), turns);
-  const fitted = fitWithin(sizeOf(view), side);
-  const width = TILE * Math.ceil(fitted.width / TILE);
-  const height = TILE * Math.ceil(fitted.height / TILE);
-  const map = await detector(photo, view, { width, height });
-  return likelyAreas(map, width).map((area) =>
-    mapQuad(boxAround(area), ({ x, y }) => pointIn(view, x / width, y / height)),
-  );
+  const glanced = await detectIn(detector, photo, cornersOf(photo), GLANCE_PIXELS);
+  onProgress(GLANCE_PIXELS / (GLANCE_PIXELS + CLOSE_PIXELS));
+  const long = glanced.filter((box) => distance(box[0], box[2]) > photo.height / 12);
+  const view = turnQuad(partAround(long, photo), 1);
+  return [...(await detectIn(detector, photo, view, CLOSE_PIXELS)), ...glanced];
 }

@@ -1,6 +1,7 @@
 import {
   angleOf,
   centreOf,
+  coincide,
   distance,
   shareCovered,
   sizeOf,
@@ -8,24 +9,28 @@ import {
   type Pixels,
   type Quad,
 } from '@rafta/logic/pictures';
-import type { TextLine } from '@rafta/logic/spines';
-import { maxBy, minBy, sortBy, sumBy } from 'es-toolkit';
+import { worthOf, type TextLine } from '@rafta/logic/spines';
+import { maxBy, minBy, sortBy, sumBy, uniqWith } from 'es-toolkit';
 import { detectText } from './detectText';
 import { openNetwork } from './network';
 import { textRecogniser, type ReadLine } from './recogniseText';
 
 export type Engine = (photo: Pixels, onProgress: (done: number) => void) => Promise<TextLine[]>;
 
-/** Turned, so that spines lie level; then upright and smaller, for level and very large letters. */
-const VIEWS = [
-  { turns: 1, side: 1600, progress: { detected: 0.2, read: 0.75 } },
-  { turns: 0, side: 960, progress: { detected: 0.82, read: 1 } },
-] as const;
+/** The share of the work that is done once the models are loaded, and once the lines are found. */
+const LOADED = 0.05;
+const DETECTED = 0.3;
 
 const SURE = 0.88;
 const LEGIBLE = 0.5;
-/** Bounds the time spent on a whole bookcase or a printed page. The largest lines go first. */
-const MAX_LINES = 250;
+/** A box is skipped when sure lines cover this share of it. */
+const COVERED = 0.7;
+
+/** The recogniser drops narrow letters, so a doubtful line is read again, this much wider. */
+const STRETCH = 1.7;
+
+/** Bounds the time spent on a whole bookcase or a printed page. */
+const MAX_LINES = 300;
 
 /** The ways that a box's text may run, starting with the one nearest to `likelyAngle`. */
 function waysToRead(box: Quad, likelyAngle: number): Quad[] {
@@ -41,15 +46,11 @@ function waysToRead(box: Quad, likelyAngle: number): Quad[] {
   return sortBy(ways, [(way) => -Math.cos(angleOf(way) - likelyAngle)]);
 }
 
-const areaOf = (box: Quad): number => sizeOf(box).width * sizeOf(box).height;
-
 /** Text read the wrong way up gives a few letters, some of them with confidence. */
 function isSure({ text, confidence, corners }: ReadLine): boolean {
   const { width, height } = sizeOf(corners);
   return confidence >= SURE && text.length >= Math.max(3, (0.8 * width) / height);
 }
-
-const worthOf = ({ text, confidence }: ReadLine): number => confidence ** 3 * text.length ** 0.5;
 
 /** Starts PP-OCR. `load` gives the bytes of a file of its models. */
 export async function openEngine(load: (file: string) => Promise<Uint8Array>): Promise<Engine> {
@@ -65,30 +66,32 @@ export async function openEngine(load: (file: string) => Promise<Uint8Array>): P
   );
 
   async function readBox(photo: Pixels, box: Quad, sure: Quad[]): Promise<ReadLine | undefined> {
-    if (sumBy(sure, (known) => shareCovered(box, known)) > 0.65) return undefined;
     const neighbour = minBy(sure, (known) => distance(centreOf(known), centreOf(box)));
-    const readings: ReadLine[] = [];
+    let best: ReadLine | undefined;
     for (const way of waysToRead(box, neighbour ? angleOf(neighbour) : Math.PI / 2)) {
       const reading = await recognise(photo, way);
       if (isSure(reading)) return reading;
-      readings.push(reading);
+      if (!best || worthOf(reading) > worthOf(best)) best = reading;
     }
-    return maxBy(readings, worthOf);
+    if (!best || best.confidence < LEGIBLE || best.text.length < 5) return best;
+    return maxBy([best, await recognise(photo, best.corners, STRETCH)], worthOf);
   }
 
   return async (photo, onProgress) => {
+    onProgress(LOADED);
+    const found = await detectText(detector, photo, (done) =>
+      onProgress(LOADED + (DETECTED - LOADED) * done),
+    );
+    const boxes = uniqWith(found, coincide).slice(0, MAX_LINES);
     const lines: ReadLine[] = [];
     const sure: Quad[] = [];
-    for (const { progress, ...view } of VIEWS) {
-      const found = await detectText(detector, photo, view);
-      const boxes = sortBy(found, [(box) => -areaOf(box)]).slice(0, MAX_LINES);
-      for (const [index, box] of boxes.entries()) {
-        const line = await readBox(photo, box, sure);
-        if (line && line.confidence >= LEGIBLE) lines.push(line);
-        if (line && isSure(line)) sure.push(line.corners);
-        const done = (index + 1) / boxes.length;
-        onProgress(progress.detected + (progress.read - progress.detected) * done);
-      }
+    for (const [index, box] of boxes.entries()) {
+      // The first boxes are the longest, and many of the last need no reading.
+      onProgress(DETECTED + (1 - DETECTED) * Math.sqrt(index / boxes.length));
+      if (sumBy(sure, (known) => shareCovered(box, known)) > COVERED) continue;
+      const line = await readBox(photo, box, sure);
+      if (line && line.confidence >= LEGIBLE) lines.push(line);
+      if (line && isSure(line)) sure.push(line.corners);
     }
     return lines;
   };

@@ -13,14 +13,18 @@ export type ReadLine = Required<TextLine>;
 export function textRecogniser(
   network: Network,
   alphabet: string,
-): (photo: Pixels, corners: Quad) => Promise<ReadLine> {
+): (photo: Pixels, corners: Quad, stretch?: number) => Promise<ReadLine> {
   const classes = ['', ...alphabet.trimEnd().split(/\r?\n/), ' '];
   // Most classes are Chinese. Without them, an odd letter is read as the nearest Latin one.
   const allowed = [...classes.keys()].filter((index) => LATIN.test(classes[index]!));
 
-  return async (photo, corners) => {
+  return async (photo, corners, stretch = 1) => {
     const size = sizeOf(corners);
-    const width = clamp(Math.round((LINE_HEIGHT * size.width) / size.height), 32, MAX_LINE_WIDTH);
+    const width = clamp(
+      Math.round((stretch * LINE_HEIGHT * size.width) / size.height),
+      32,
+      MAX_LINE_WIDTH,
+    );
     const steps = await network(photo, corners, { width, height: LINE_HEIGHT });
     const certainties: number[] = [];
     let text = '';
