@@ -5,6 +5,7 @@ export { enteredFields } from './merge/mergeFields';
 export { parseChange } from './merge/parseChange';
 export { prepareEdits, stampEdits } from './merge/prepareEdits';
 export { replayChanges } from './merge/replayChanges';
+export { recordFrom, stampedValues, type StampedValues } from './merge/stampedValues';
 export { MemoryStore, type Hidden, type RowReader, type RowUpdate } from './records/MemoryStore';
 export { defineModel, targetIds, type KindPolicy, type Model } from './records/model';
 export { Overlay, recordKey, type Write } from './records/Overlay';

@@ -6,6 +6,7 @@ import { SimulatedDevice } from '../../../../dev/harness/simulatedDevice';
 import { pruneHistory } from '../../src/server/modules/sync/pruneHistory';
 import { versionAt } from '../../src/server/modules/sync/versions';
 import { MAX_ROWS_PER_STATEMENT } from '../../src/server/platform/db/database';
+import { withdrawnBooks } from '../../src/server/platform/db/tables/household';
 import { sentBackRecords } from '../../src/server/platform/db/tables/rollbacks';
 import * as tables from '../../src/server/platform/db/tables/sync';
 import { trashedRecords } from '../../src/server/platform/db/tables/trash';
@@ -40,6 +41,7 @@ export async function snapshotOf({ context: { db } }) {
     tables.deviceVersions,
     trashedRecords,
     sentBackRecords,
+    withdrawnBooks,
   ];
   const rows = await Promise.all(copied.map((table) => db.select().from(table)));
   return async () => {

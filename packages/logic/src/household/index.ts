@@ -1,2 +1,4 @@
 export * from './owners';
 export * from './sharing';
+export * from './OwnerRule';
+export * from './keptBooks';

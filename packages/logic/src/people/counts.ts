@@ -1,6 +1,7 @@
 import type { Fields } from '@rafta/types';
 import { uniqBy } from 'es-toolkit';
 import { dateOf, todayAt } from '../dates';
+import { isOwnersCopy } from '../plans';
 import { startDayOf } from '../reading';
 import { nameKey } from './names';
 
@@ -36,13 +37,14 @@ const named = (kind: NameKind, names: readonly string[]): Count[] =>
 
 const positive = (counts: Count[]): Count[] => counts.filter(({ amount }) => amount > 0);
 
-export const countBook = (book: Fields<'book'>): Count[] =>
-  positive([
-    { kind: 'books', key: LIFETIME, amount: 1 },
+export function countBook(book: Fields<'book'>): Count[] {
+  const isCounted = isOwnersCopy(book);
+  return positive([
+    { kind: 'books', key: LIFETIME, amount: Number(isCounted) },
     { kind: 'finished', key: LIFETIME, amount: Number(book.status === 'finished') },
-    ...named('author', book.authors),
-    ...named('topic', book.topics),
+    ...(isCounted ? [...named('author', book.authors), ...named('topic', book.topics)] : []),
   ]);
+}
 
 /** A read counts in the month that it ended, unless it came in with an import. */
 export function countRead(

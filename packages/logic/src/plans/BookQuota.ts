@@ -1,4 +1,5 @@
 import {
+  fieldStamp,
   isLive,
   isLiveAfter,
   isTrashed,
@@ -25,6 +26,8 @@ export interface PlanTerms {
   lapsedAt: number | null;
   /** Whether the device may still be delivering work from before the lapse. */
   inGrace: boolean;
+  /** On the server: when the device's queue was last known to be empty. */
+  drainedAt?: number;
 }
 
 const BOOK_LIMIT = new Refusal('book_limit', 'The free plan holds no more books.');
@@ -42,7 +45,10 @@ export const LIFTED_BY_PRO: readonly string[] = [...PLAN_REFUSALS, ...MISSING_RE
 const setsOnly = (change: Change, ...fields: string[]): boolean =>
   Object.keys(change.set ?? {}).every((field) => fields.includes(field));
 
-/** A locked book's shelf can be renumbered, its loan closed, and a timer that was running saved. */
+/**
+ * A locked book can be hidden or handed over, its shelf renumbered, its loan closed, and a timer that
+ * was running saved.
+ */
 function isAllowedWhenLocked(source: Source, change: Change, lapsedAt: number): boolean {
   const isBeforeLapse = (instant: unknown): boolean => Date.parse(String(instant)) < lapsedAt;
   switch (change.entity) {
@@ -51,6 +57,7 @@ function isAllowedWhenLocked(source: Source, change: Change, lapsedAt: number): 
     case 'readingSession':
       return !source.record(change.entity, change.entityId) && isBeforeLapse(change.set?.startedAt);
     case 'book':
+      if (setsOnly(change, 'onlyMe', 'showsReading', 'ownerId')) return true;
       if (!setsOnly(change, 'currentPage')) return setsOnly(change, 'shelfOrder');
       return source
         .referrers('readingSession', change.entityId)
@@ -74,11 +81,18 @@ function affectedBookIds(source: Source, { entity, entityId, set }: Change): str
 
 const addedOf = ({ id, fields }: SyncedRecord): Added => ({ id, addedAt: String(fields.addedAt) });
 
+const ownerOf = (book: SyncedRecord | undefined): unknown => book?.fields.ownerId ?? null;
+
+function ownerAfter(book: SyncedRecord | undefined, { set, at, id }: Change): unknown {
+  const wins = set?.ownerId !== undefined && `${at}/${id}` > fieldStamp(book, 'ownerId');
+  return wins ? set.ownerId : ownerOf(book);
+}
+
 export type QuotaEdit = Pick<Change, 'entity' | 'delete' | 'set'>;
 
 /**
- * The five-book rule, and the most books of any plan, across one batch of changes. Books in the
- * trash count toward neither.
+ * The five-book rule, and the most books of any plan, for one owner across one batch of changes.
+ * Books in the trash count toward neither.
  */
 export class BookQuota implements AdmissionPolicy<Entity, RefusalCode> {
   /** How many of the earliest books a batch needs to know: each deletion may open the next. */
@@ -89,11 +103,12 @@ export class BookQuota implements AdmissionPolicy<Entity, RefusalCode> {
     return LIMITS.freeBooks + Math.min(deletions.length, LIMITS.changesPerPush);
   }
 
-  /** `earliest` may be empty while Pro is in force. */
+  /** `earliest` may be empty while Pro is in force. `ownerId` is null for the reader's own books. */
   constructor(
     private readonly terms: PlanTerms,
     public bookCount: number,
     private earliest: Added[],
+    readonly ownerId: string | null = null,
   ) {}
 
   /** A book added without Pro must not pass for one added with it, which can always be restored. */
@@ -113,7 +128,8 @@ export class BookQuota implements AdmissionPolicy<Entity, RefusalCode> {
 
     if (change.entity === 'book') {
       const book = source.record('book', change.entityId);
-      if (!book || (!isLive(book) && isLiveAfter(book, change))) {
+      const arrives = !book || (!this.counts(book) && isLiveAfter(book, change));
+      if (arrives && ownerAfter(book, change) === this.ownerId) {
         if (this.bookCount >= LIMITS.booksPerReader) return LIBRARY_FULL;
         if (!madeWithPro && !this.hasRoomFor(book, lapsedAt)) return BOOK_LIMIT;
       }
@@ -129,8 +145,9 @@ export class BookQuota implements AdmissionPolicy<Entity, RefusalCode> {
     if (change.entity !== 'book') return;
     const id = change.entityId;
     const current = source.record('book', id);
-    if (isLive(current) === isLiveAfter(current, change)) return;
-    if (isLive(current)) {
+    const willCount = isLiveAfter(current, change) && ownerAfter(current, change) === this.ownerId;
+    if (this.counts(current) === willCount) return;
+    if (!willCount) {
       this.bookCount -= 1;
       this.earliest = this.earliest.filter((book) => book.id !== id);
       return;
@@ -138,19 +155,25 @@ export class BookQuota implements AdmissionPolicy<Entity, RefusalCode> {
     const book = current
       ? addedOf(current)
       : { id, addedAt: String(change.set?.addedAt ?? change.at) };
-    const place = current ? this.earliest.findIndex((other) => cameFirst(book, other)) : -1;
+    const place = isTrashed(current)
+      ? this.earliest.findIndex((other) => cameFirst(book, other))
+      : -1;
     if (place >= 0) this.earliest.splice(place, 0, book);
     else if (this.earliest.length === this.bookCount) this.earliest.push(book);
     this.bookCount += 1;
+  }
+
+  private counts(book: SyncedRecord | undefined): boolean {
+    return isLive(book) && ownerOf(book) === this.ownerId;
   }
 
   private isFromBeforeLapse(change: Change, lapsedAt: number): boolean {
     return this.terms.inGrace && Date.parse(change.at) < lapsedAt;
   }
 
-  private hasRoomFor(trashed: SyncedRecord | undefined, lapsedAt: number): boolean {
-    return trashed
-      ? mayRestoreBook(addedOf(trashed), this.bookCount, lapsedAt)
+  private hasRoomFor(book: SyncedRecord | undefined, lapsedAt: number): boolean {
+    return book && isTrashed(book)
+      ? mayRestoreBook(addedOf(book), this.bookCount, lapsedAt)
       : this.bookCount < LIMITS.freeBooks;
   }
 
@@ -158,6 +181,9 @@ export class BookQuota implements AdmissionPolicy<Entity, RefusalCode> {
   private isOpen(source: Source, id: string): boolean {
     const open = this.earliest.slice(0, LIMITS.freeBooks);
     const book = source.record('book', id);
+    if (ownerOf(book) !== this.ownerId) return true;
+    // The device took it for a housemate's book.
+    if (Date.parse(String(book?.fields.keptAt)) >= (this.terms.drainedAt ?? Infinity)) return true;
     if (!book || !isTrashed(book)) return open.some((other) => other.id === id);
     return open.filter((other) => cameFirst(other, addedOf(book))).length < LIMITS.freeBooks;
   }

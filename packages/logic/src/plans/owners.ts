@@ -4,6 +4,11 @@ import type { Library } from '../library';
 /** Takes a book's row or its stored fields. */
 export const isMine = (book: { readonly ownerId?: unknown }): boolean => !book.ownerId;
 
+/** A book counts once in figures: neither a housemate's copy does, nor what they kept of it. */
+export const isOwnersCopy = (
+  book: Partial<Pick<Book, 'ownerId' | 'keptAt' | 'ownership'>>,
+): boolean => isMine(book) && !(book.keptAt && book.ownership === 'neverOwned');
+
 /** When a housemate's Pro ended, in epoch milliseconds, or null while it is in force. */
 export function lapseOf({ proUntil }: Row<'housemate'>, now: number): number | null {
   const endsAt = proUntil === null ? Infinity : Date.parse(proUntil);

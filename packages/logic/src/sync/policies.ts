@@ -16,13 +16,15 @@ import {
   type Edit,
   type Entity,
   type RefusalCode,
+  type Row,
 } from '@rafta/types';
 import { mapValues } from 'es-toolkit';
 import { AddedAtOrder, bookPolicy } from '../books/syncPolicy';
+import { OwnerRule } from '../household';
 import { derivedId, newId } from '../ids';
 import type { Library } from '../library';
 import { loanPolicy } from '../people/loanPolicy';
-import { BookQuota, type Added, type PlanTerms, type QuotaEdit } from '../plans';
+import { BookQuota, lapseOf, type Added, type PlanTerms, type QuotaEdit } from '../plans';
 import { readPolicy, sessionPolicy } from '../reading/syncPolicy';
 import { reviewPolicy, writingPolicy } from '../writing/syncPolicy';
 
@@ -68,13 +70,37 @@ export const SYNC_MODEL: Model<Entity> = defineModel<Entity>({
 export const stampEdits = (edits: readonly Edit[], firstTime: number): Change[] =>
   stampEditsOf(SYNC_MODEL, edits, firstTime);
 
+/** The server also counts the books that this housemate hides. */
+function housemateQuota(
+  library: Library,
+  housemate: Row<'housemate'>,
+  edits: readonly QuotaEdit[],
+  now: number,
+): BookQuota {
+  const { id, openBookIds } = housemate;
+  const open = openBookIds.flatMap((bookId) => library.row('book', bookId) ?? []);
+  const getsBooks = edits.some(({ set }) => set?.ownerId === id);
+  const books = getsBooks ? library.rows('book').filter(({ ownerId }) => ownerId === id) : open;
+  return new BookQuota(
+    { lapsedAt: lapseOf(housemate, now), inGrace: false },
+    books.length,
+    open,
+    id,
+  );
+}
+
 /** What a device holds its own edits to. `lapsedAt` is when Pro ended, or null while in force. */
 export const devicePolicies =
-  (lapsedAt: number | null) =>
+  (lapsedAt: number | null, now = Date.now()) =>
   (library: Library, edits: readonly QuotaEdit[]): Policies => {
     const ids = lapsedAt === null ? [] : library.firstBooks(BookQuota.earliestNeeded(edits));
     const earliest = ids.flatMap((id) => library.row('book', id) ?? []);
-    return [new BookQuota({ lapsedAt, inGrace: false }, library.count('book'), earliest)];
+    const housemates = library.rows('housemate');
+    return [
+      new OwnerRule(housemates.map(({ id }) => id)),
+      new BookQuota({ lapsedAt, inGrace: false }, library.ownBookCount(), earliest),
+      ...housemates.map((housemate) => housemateQuota(library, housemate, edits, now)),
+    ];
   };
 
 /** What the server stores for a reader between pushes. Times are epoch milliseconds. */
@@ -91,6 +117,7 @@ export function serverPolicies(
   terms: PlanTerms & { now: number },
   stored: LibraryCounters,
   earliestBooks: Added[],
+  housemateQuotas: readonly BookQuota[] = [],
 ): { policies: Policies; counters: () => Required<LibraryCounters> } {
   const stamps = new FutureStampLimit<Entity>(
     terms.now,
@@ -99,9 +126,10 @@ export function serverPolicies(
   );
   const order = new AddedAtOrder(stored.latestAddedAt);
   const quota = new BookQuota(terms, stored.bookCount, earliestBooks);
+  const owners = new OwnerRule(housemateQuotas.map(({ ownerId }) => ownerId));
   return {
     // The stamp is corrected first, since the others read it.
-    policies: [stamps, order, new PurgeGuard(SYNC_MODEL), quota],
+    policies: [stamps, owners, order, new PurgeGuard(SYNC_MODEL), quota, ...housemateQuotas],
     counters: () => ({
       bookCount: quota.bookCount,
       latestStampAt: stamps.latestStampAt,

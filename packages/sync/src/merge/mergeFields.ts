@@ -9,7 +9,10 @@ import { housekeepingStamp } from './housekeeping';
 export const enteredFields = ({ fields, entered }: SyncedRecord<string>): FieldValues =>
   entered ? { ...fields, ...entered } : fields;
 
-function constrained<E extends string>(model: Model<E>, record: SyncedRecord<E>): SyncedRecord<E> {
+export function constrained<E extends string>(
+  model: Model<E>,
+  record: SyncedRecord<E>,
+): SyncedRecord<E> {
   const { fields } = record;
   const shown = model.kinds[record.entity].constrain?.(fields);
   if (!shown) return record;

@@ -3,6 +3,7 @@ import { authModule } from '../modules/auth';
 import { catalogueModule } from '../modules/catalogue';
 import { changesModule } from '../modules/changes';
 import { householdModule } from '../modules/household';
+import { mirroringModule } from '../modules/household/mirroring';
 import { librarianModule } from '../modules/librarian';
 import { mediaModule } from '../modules/media';
 import { peopleModule } from '../modules/people';
@@ -26,6 +27,7 @@ export const MODULES: readonly ServerModule[] = [
   plansModule,
   peopleModule,
   householdModule,
+  mirroringModule,
 ];
 
 export const JOBS: readonly Job[] = [

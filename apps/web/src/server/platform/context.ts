@@ -2,6 +2,7 @@ import type { Change, SyncedRecord } from '@rafta/types';
 import type { Logger } from 'pino';
 import type { Database, Queries, Row } from './db/database';
 import type { DeleteBatch } from './db/deleteBatch';
+import type { HouseholdState } from './db/tables/sync';
 import type { Services } from './services';
 import type { Settings } from './settings';
 
@@ -47,6 +48,9 @@ export interface RecordWrite {
   previous(record: Pick<SyncedRecord, 'entity' | 'id'>): SyncedRecord | undefined;
   /** The server made these changes itself, rather than a device. */
   byServer: boolean;
+  /** They follow from a write in a housemate's library, or from a joining or parting. */
+  mirrored: boolean;
+  householdId: string | null;
   now: number;
 }
 
@@ -70,7 +74,15 @@ export interface ServerModule {
 
   /** Gives corrected versions of any of the records, or others to store with them. */
   beforeWrite?(tx: Queries, write: RecordWrite): Promise<SyncedRecord[]>;
-  afterWrite?(tx: Queries, write: RecordWrite): Promise<void>;
+  afterWrite?(tx: Queries, write: RecordWrite, modules: readonly ServerModule[]): Promise<void>;
+  /** Runs before a device's changes are looked at, if its reader has ever lost sight of a book. */
+  beforeLateChanges?(
+    tx: Queries,
+    push: { readerId: string; changes: readonly Change[]; now: number },
+    modules: readonly ServerModule[],
+  ): Promise<void>;
+  /** Runs if the reader is in a household, or has just left one. */
+  beforePull?(context: ServerContext, library: HouseholdState): Promise<void>;
   /** Runs once a device's push is committed. */
   afterPush?(context: ServerContext, changes: readonly Change[]): void;
   /** Runs when a device's cursor shows that the reader's records went back in time. */

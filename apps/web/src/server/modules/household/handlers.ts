@@ -20,6 +20,7 @@ import {
   withHousemates,
 } from './invitations';
 import { addMember, idsOf, lockHousehold, moveOut } from './membership';
+import { settleLibraries } from './mirroring';
 
 const housemate = { id: readers.id, nickname: readers.nickname };
 
@@ -79,6 +80,8 @@ export const previewInvitation = handle(endpoints.previewInvitation, (call) =>
 export const joinHousehold = handle(endpoints.joinHousehold, async (call) => {
   const { context, reader, body } = call;
   const { db, clock } = context;
+  // Nothing of a former household may come along.
+  await settleLibraries(context, reader.id);
   const household = await withGuessLimit(call, () =>
     db.transaction(async (tx) => {
       const invitation = await findInvitation(tx, clock, body.code);
@@ -94,6 +97,7 @@ export const joinHousehold = handle(endpoints.joinHousehold, async (call) => {
     }),
   );
   pushSoon(context);
+  await settleLibraries(context, reader.id);
   return household;
 });
 

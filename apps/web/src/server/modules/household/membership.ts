@@ -15,6 +15,7 @@ import { notify } from '../people/notices/notify';
 import { signalReaders } from '../people/signals';
 import { membersOf } from './housemates';
 import { endInvitations } from './invitations';
+import { joinLibraries, partLibraries } from './mirroring';
 
 export const idsOf = (members: readonly HouseholdMember[]): string[] =>
   members.map(({ readerId }) => readerId);
@@ -51,7 +52,7 @@ export async function seatMember(
 ): Promise<void> {
   await tx.insert(households).values({ id: member.householdId }).onConflictDoNothing();
   await tx.insert(householdMembers).values(member);
-  void context;
+  await joinLibraries(tx, member.householdId, member.readerId, context);
   await signalReaders(tx, ...idsOf(await membersOf(tx, member.readerId)));
 }
 
@@ -86,7 +87,7 @@ export async function dropMember(
   if (!householdId) return [];
   const staying = idsOf(members).filter((id) => id !== readerId);
 
-  void context;
+  await partLibraries(tx, readerId, context);
   await tx.delete(householdMembers).where(eq(householdMembers.readerId, readerId));
   if (staying.length < 2) await tx.delete(households).where(eq(households.id, householdId));
   await endInvitations(tx, [readerId]);

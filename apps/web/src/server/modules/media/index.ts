@@ -1,8 +1,9 @@
 import { eq, inArray } from 'drizzle-orm';
 import type { ServerModule } from '../../platform/context';
-import type { DeleteBatch } from '../../platform/db/deleteBatch';
-import { covers } from '../../platform/db/tables/media';
+import { deleteBatchBy, type DeleteBatch } from '../../platform/db/deleteBatch';
+import { coverHeirs, covers } from '../../platform/db/tables/media';
 import { COVERS_PER_TRANSACTION, deleteUnusedCovers } from './coverCleanup';
+import { addCoverHeirs } from './coverHeirs';
 import { markReleasedCovers } from './pictureUsage';
 import { deleteExpiredShelfPhotos } from './shelfPhotos';
 import { deleteCovers, deleteUnusedPictures } from './storedPictures';
@@ -14,11 +15,18 @@ const deleteCoverBatch: DeleteBatch = (tx, readerId) => {
 
 export const mediaModule: ServerModule = {
   jobs: [deleteExpiredShelfPhotos, deleteUnusedCovers],
-  afterWrite: markReleasedCovers,
-  bulkRows: [deleteCoverBatch],
+  async afterWrite(tx, write) {
+    await markReleasedCovers(tx, write);
+    if (write.householdId !== null) await addCoverHeirs(tx, write);
+  },
+  bulkRows: [deleteCoverBatch, deleteBatchBy(coverHeirs.readerId)],
   async beforeAccountDelete(tx, readerId) {
     await deleteCovers(tx, eq(covers.readerId, readerId));
   },
-  carriedTables: { covers: { references: { reader_id: 'readers' } }, pictures: {} },
+  carriedTables: {
+    covers: { references: { reader_id: 'readers' } },
+    pictures: {},
+    cover_heirs: { references: { cover_id: 'covers', reader_id: 'readers' } },
+  },
   afterRestore: (tx) => deleteUnusedPictures(tx),
 };

@@ -1,8 +1,9 @@
 import { hash } from 'node:crypto';
 import { and, eq, inArray, notExists, sql, type SQL } from 'drizzle-orm';
-import { chunk } from 'es-toolkit';
+import { chunk, difference } from 'es-toolkit';
 import { MAX_ROWS_PER_STATEMENT, type Queries } from '../../platform/db/database';
 import { covers, pictures } from '../../platform/db/tables/media';
+import { passCoversOn } from './coverHeirs';
 
 export const pictureIdOf = (jpeg: Buffer): string => hash('sha256', jpeg);
 
@@ -43,9 +44,15 @@ export async function releasePictures(
   await deleteUnusedPictures(tx, theirs);
 }
 
-/** Deletes these covers and the pictures that only they had, and gives the number of covers. */
+/** Gives the number of these covers. Each goes to an heir, or is deleted with a picture that only it had. */
 export async function deleteCovers(tx: Queries, which: SQL | undefined): Promise<number> {
-  const deleted = await tx.delete(covers).where(which).returning({ pictureId: covers.pictureId });
-  for (const some of chunk(deleted, MAX_ROWS_PER_STATEMENT)) await releasePictures(tx, some);
-  return deleted.length;
+  const chosen = (await tx.select({ id: covers.id }).from(covers).where(which)).map(({ id }) => id);
+  for (const ids of chunk(chosen, MAX_ROWS_PER_STATEMENT)) {
+    const unwanted = inArray(covers.id, difference(ids, await passCoversOn(tx, ids)));
+    await releasePictures(
+      tx,
+      await tx.delete(covers).where(unwanted).returning({ pictureId: covers.pictureId }),
+    );
+  }
+  return chosen.length;
 }

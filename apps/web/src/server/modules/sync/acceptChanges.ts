@@ -1,4 +1,4 @@
-import { BookQuota, type PlanTerms } from '@rafta/logic/plans';
+import { BookQuota, type Added, type PlanTerms } from '@rafta/logic/plans';
 import { serverPolicies, SYNC_MODEL } from '@rafta/logic/sync';
 import {
   admitChange,
@@ -14,9 +14,12 @@ import type { Change, Entity, RefusalCode } from '@rafta/types';
 import { differenceBy } from 'es-toolkit';
 import type { ServerModule } from '../../platform/context';
 import type { Queries } from '../../platform/db/database';
+import type { LibraryRow } from '../../platform/db/tables/sync';
 import { appliedVersions, markApplied } from './appliedChanges';
 import { spendChanges } from './changeAllowance';
 import { deferringLoader } from './detaching';
+import { termsFor } from './grace';
+import { findJoinedLibraries } from './joinedLibraries';
 import { RESTORED } from './mergeSentRecord';
 import { planRestorations, policiesFor } from './restorations';
 import { StorageQuota } from './StorageQuota';
@@ -78,6 +81,33 @@ function admitOverTombstone(
   return refusal;
 }
 
+const earliestFor = async (
+  tx: Queries,
+  readerId: string,
+  { lapsedAt }: PlanTerms,
+  changes: readonly Change[],
+): Promise<Added[]> =>
+  lapsedAt === null ? [] : findEarliestBooks(tx, readerId, BookQuota.earliestNeeded(changes));
+
+/** Each housemate's books go by that housemate's plan. */
+async function housemateQuotas(
+  tx: Queries,
+  { readerId, householdId }: LibraryRow,
+  changes: readonly Change[],
+  terms: Terms,
+): Promise<BookQuota[]> {
+  const quotas: BookQuota[] = [];
+  for (const { reader, library } of await findJoinedLibraries(tx, householdId)) {
+    if (reader.id === readerId) continue;
+    const theirs = terms.byServer
+      ? terms
+      : termsFor(reader, terms.drainedAt ?? terms.now, terms.now);
+    const earliest = await earliestFor(tx, reader.id, theirs, changes);
+    quotas.push(new BookQuota(theirs, library.bookCount, earliest, reader.id));
+  }
+  return quotas;
+}
+
 /** Applies one reader's changes in order, each of them once. */
 export async function acceptChanges(
   tx: Queries,
@@ -86,13 +116,18 @@ export async function acceptChanges(
   terms: Terms,
   modules: readonly ServerModule[],
 ): Promise<Outcome> {
-  const library = await lockLibrary(tx, readerId);
+  let library = await lockLibrary(tx, readerId);
   const appliedBefore = await appliedVersions(
     tx,
     readerId,
     changes.map(({ id }) => id),
   );
   const unapplied = changes.filter(({ id }) => !appliedBefore.has(id));
+  if (library.withdrawnAt !== null && !terms.byServer) {
+    const push = { readerId, changes: unapplied, now: terms.now };
+    for (const { beforeLateChanges } of modules) await beforeLateChanges?.(tx, push, modules);
+    library = await lockLibrary(tx, readerId);
+  }
   const restorations = await planRestorations(tx, library, unapplied, terms.lostAfter);
   const stepsOf = (change: Change): (Change | Refusal)[] =>
     restorations.get(change)?.steps ?? [change];
@@ -104,15 +139,18 @@ export async function acceptChanges(
   );
   const stored = await loadAffectedRecords(SYNC_MODEL, loader, fresh);
   const overlay = new Overlay(SYNC_MODEL, stored);
-  const earliest =
-    terms.lapsedAt === null
-      ? []
-      : await findEarliestBooks(tx, readerId, BookQuota.earliestNeeded(fresh));
+  const earliest = await earliestFor(tx, readerId, terms, fresh);
+  const housemates = await housemateQuotas(tx, library, fresh, terms);
   const senderStampAt =
     terms.sessionId && fresh.some(({ madeAt }) => madeAt)
       ? await latestStampFrom(tx, readerId, terms.sessionId)
       : 0;
-  const { policies, counters } = serverPolicies(terms, { ...library, senderStampAt }, earliest);
+  const { policies, counters } = serverPolicies(
+    terms,
+    { ...library, senderStampAt },
+    earliest,
+    housemates,
+  );
   const writingBytes = await loadWritingBytes(tx, readerId, stored, fresh);
   const usage = { ...library, writingBytes };
   if (terms.maxRecordBytes && StorageQuota.isNeeded(usage, terms.maxRecordBytes, fresh)) {

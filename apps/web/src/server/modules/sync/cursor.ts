@@ -3,7 +3,7 @@ import { FIRST_CURSOR } from '@rafta/types/endpoints/sync';
 import { eq, sql } from 'drizzle-orm';
 import type { Queries } from '../../platform/db/database';
 import { preparedQuery } from '../../platform/db/prepared';
-import { libraries, syncEpoch } from '../../platform/db/tables/sync';
+import { libraries, syncEpoch, type HouseholdState } from '../../platform/db/tables/sync';
 import { HttpError } from '../../platform/http/HttpError';
 import { lastHeldBefore, versionStatus } from './versions';
 
@@ -23,6 +23,7 @@ export interface Position {
 export interface Resumption extends Position {
   /** The library's own sequence. */
   head: number;
+  library: HouseholdState;
   /** The latest version that both the device and this database went through. */
   shared: number;
   /** The cursor no longer holds, so the position is the start. */
@@ -50,7 +51,15 @@ function parseCursor(cursor: string): Position & { isUnversioned: boolean } {
   };
 }
 
-const EMPTY_LIBRARY = { sequence: 0, version: 0, prunedSequence: 0, unsealedSequence: 0 };
+const EMPTY_LIBRARY = {
+  sequence: 0,
+  version: 0,
+  prunedSequence: 0,
+  unsealedSequence: 0,
+  householdId: null,
+  settling: null,
+  withdrawnAt: null,
+};
 
 const libraryHead = preparedQuery((db) =>
   db
@@ -61,6 +70,9 @@ const libraryHead = preparedQuery((db) =>
         version: libraries.version,
         prunedSequence: libraries.prunedSequence,
         unsealedSequence: libraries.unsealedSequence,
+        householdId: libraries.householdId,
+        settling: libraries.settling,
+        withdrawnAt: libraries.withdrawnAt,
       },
     })
     .from(syncEpoch)
@@ -73,7 +85,12 @@ export async function resume(db: Queries, readerId: string, cursor: string): Pro
   const [found] = await libraryHead(db).execute({ readerId });
   if (!found) throw new Error('The database has no epoch.');
   const library = found.library ?? EMPTY_LIBRARY;
-  const now = { epoch: found.epoch, version: library.version, head: library.sequence };
+  const now = {
+    epoch: found.epoch,
+    version: library.version,
+    head: library.sequence,
+    library: { ...library, readerId },
+  };
   if (cursor === FIRST_CURSOR) return { ...now, sequence: 0, floor: library.sequence, shared: 0 };
 
   const { epoch, sequence, floor, version, lostAfter, isUnversioned } = parseCursor(cursor);

@@ -17,6 +17,7 @@ import { mapValues, omit, pick } from 'es-toolkit';
 import type { Queries } from '../../platform/db/database';
 import { appliedVersions } from './appliedChanges';
 import { sealedVersion } from './seals';
+import { isWithdrawn } from './withdrawal';
 
 /** Restored changes are marked with this version, which tells them from those made since. */
 export const RESTORED = 0;
@@ -46,7 +47,7 @@ async function mergeIntoDeleted(
   const changes = replayChanges(SYNC_MODEL, sent);
   const reusesId = isWrittenSince(tombstone, sent);
   if (reusesId) return changes.map((change) => ({ ...change, isNew: true }));
-  if (!tombstone.seal) return [];
+  if (!tombstone.seal || isWithdrawn(tombstone)) return [];
   if (SYNC_MODEL.kinds[sent.entity].protectedText) return changes;
   const { id } = parseStamp(fieldStamp(tombstone, OTHER_FIELDS));
   const deletedAt = (await appliedVersions(tx, readerId, [id])).get(id) ?? Infinity;

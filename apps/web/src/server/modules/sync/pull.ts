@@ -8,6 +8,7 @@ import { HttpError } from '../../platform/http/HttpError';
 import { jsonReply } from '../../platform/http/replies';
 import { cursorAt, resume, type Position, type Resumption } from './cursor';
 import { endGrace } from './grace';
+import { findJoinedLibraries } from './joinedLibraries';
 import { rememberVersions } from './versions';
 
 const ROWS_PER_READ = 250;
@@ -63,15 +64,21 @@ async function readPage(
 
 export const pull = handle(pullRecords, async ({ context, reader, session, query, request }) => {
   let from = await resume(context.db, reader.id, query.cursor);
+  if (from.library.householdId !== null || from.library.settling !== null) {
+    for (const { beforePull } of context.modules) await beforePull?.(context, from.library);
+    from = await resume(context.db, reader.id, query.cursor);
+  }
   if (query.restart) from = { ...from, sequence: 0, floor: Math.max(from.sequence, from.floor) };
   const { reset, rolledBack } = from;
   if (rolledBack) {
-    for (const { onRollback } of context.modules)
-      await onRollback?.(context.db, context, reader.id);
+    const joined = await findJoinedLibraries(context.db, from.library.householdId);
+    for (const id of new Set([reader.id, ...joined.map((each) => each.reader.id)])) {
+      for (const { onRollback } of context.modules) await onRollback?.(context.db, context, id);
+    }
   }
   // Except around a reset, a device pulls only once its queue is empty.
   if (!reset && !query.waiting) {
-    await endGrace(context, { reader, session });
+    await endGrace(context, { reader, session }, from.library);
     from.lostAfter = undefined;
   }
 

@@ -1,15 +1,15 @@
 import { SYNC_MODEL } from '@rafta/logic/sync';
 import { latestTime, parseChange, Refusal, restoredRecord } from '@rafta/sync';
 import { MEGABYTE, type Change, type ChangeResult, type FieldValues } from '@rafta/types';
-import { pushChanges } from '@rafta/types/endpoints/sync';
+import { FIRST_CURSOR, pushChanges } from '@rafta/types/endpoints/sync';
 import type { Queries } from '../../platform/db/database';
 import { handle, type Call } from '../../platform/http/handle';
 import { bulkTransaction } from '../../platform/jobs/bulkTransaction';
 import { acceptChanges, type Outcome } from './acceptChanges';
 import { cursorAt, resume } from './cursor';
 import { finishDetaching } from './detaching';
-import { endGrace, termsFor } from './grace';
-import { CHANGES_PER_SLICE, sliceLength } from './slices';
+import { drainedAtOf, endGrace, termsFor } from './grace';
+import { changesPerSlice, sliceLength } from './slices';
 import { rememberVersions } from './versions';
 
 const RESET = { results: [], reset: true as const };
@@ -55,8 +55,10 @@ async function acceptSlice(
 ): Promise<(Outcome & Progress) | undefined> {
   const position = body.cursor ? await resume(tx, reader.id, body.cursor) : undefined;
   if (position?.reset) return undefined;
+  const now = context.clock.now();
   const terms = {
-    ...termsFor({ reader, session }, context.clock.now()),
+    ...termsFor(reader, drainedAtOf({ reader, session }), now),
+    now,
     maxRecordBytes: context.settings.RAFTA_READER_RECORDS_MB * MEGABYTE,
     sessionId: session.id,
     deleted: body.deleted,
@@ -78,16 +80,18 @@ export const push = handle(pushChanges, async (call) => {
   const { context, reader, session, body } = call;
   const { db, modules } = context;
   if (body.changes.length === 0) {
-    if (body.cursor && (await resume(db, reader.id, body.cursor)).reset) return RESET;
-    await endGrace(context, { reader, session });
+    const { reset, library } = await resume(db, reader.id, body.cursor || FIRST_CURSOR);
+    if (reset) return RESET;
+    await endGrace(context, { reader, session }, library);
     return { results: [], cursor: body.cursor };
   }
 
+  const perSlice = await changesPerSlice(db, reader.id, body.changes.length);
   const sent: Sent[] = [];
   const results: ChangeResult[] = [];
   let progress: Progress = {};
   while (results.length < body.changes.length) {
-    for (const input of body.changes.slice(sent.length, results.length + CHANGES_PER_SLICE)) {
+    for (const input of body.changes.slice(sent.length, results.length + perSlice)) {
       sent.push({ id: input.id, parsed: parseSent(input) });
     }
     const waiting = sent.slice(results.length);

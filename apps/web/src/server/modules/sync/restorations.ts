@@ -1,4 +1,5 @@
-import { BookQuota } from '@rafta/logic/plans';
+import { OWNER_ONLY_FIELDS } from '@rafta/logic/household';
+import { BookQuota, isMine } from '@rafta/logic/plans';
 import { SYNC_MODEL } from '@rafta/logic/sync';
 import {
   parseChange,
@@ -9,9 +10,16 @@ import {
   type AdmissionPolicy,
   type Refusal,
 } from '@rafta/sync';
-import type { Change, Entity, RefusalCode, SyncedRecord } from '@rafta/types';
+import {
+  isWritable,
+  SERVER_FIELDS,
+  type Change,
+  type Entity,
+  type RefusalCode,
+  type SyncedRecord,
+} from '@rafta/types';
 import { eq } from 'drizzle-orm';
-import { memoize } from 'es-toolkit';
+import { memoize, omit } from 'es-toolkit';
 import type { Queries } from '../../platform/db/database';
 import { libraries, type LibraryRow } from '../../platform/db/tables/sync';
 import { changesToMerge, changesToReattach } from './mergeSentRecord';
@@ -19,6 +27,7 @@ import { sealedVersion, sealsFor } from './seals';
 import { markSentBack } from './sentBackRecords';
 import { recordLoader } from './storedRecords';
 import { versionStatus } from './versions';
+import { isWithdrawn } from './withdrawal';
 
 type Policy = AdmissionPolicy<Entity, RefusalCode>;
 
@@ -50,6 +59,18 @@ export function policiesFor(
 const mayHaveBeenHidden = (record: SyncedRecord): boolean =>
   isTrashed(record) ||
   SYNC_MODEL.kinds[record.entity].references.some(({ onDelete }) => onDelete === 'cascade');
+
+/** A seal lifts every policy, but gives no say over what only a housemate or the server decides. */
+function withinRights(steps: Change[], stored: SyncedRecord | undefined): Change[] {
+  const isHousemates = !!stored && !isMine(stored.fields);
+  const barred = [
+    ...(stored && !stored.deleted ? SERVER_FIELDS : ['readBy']),
+    ...(isHousemates ? OWNER_ONLY_FIELDS : []),
+  ];
+  return steps
+    .filter(({ set }) => set || !isHousemates)
+    .map((step) => (step.set ? { ...step, set: omit(step.set, barred) } : step));
+}
 
 /** Works out a restoration for each of these changes that sends a record back. */
 export async function planRestorations(
@@ -84,6 +105,10 @@ export async function planRestorations(
 
   let stillLost = unsealedLost;
   for (const [change, sent] of copies) {
+    if (isWithdrawn(sent) || !isWritable(sent.entity)) {
+      restorations.set(change, { steps: [], revives: false });
+      continue;
+    }
     const stored = held.record(sent.entity, sent.id);
     const isSealed = sealed.has(sent);
     // A write that the server did not lose has since been replaced or deleted on purpose.
@@ -97,7 +122,7 @@ export async function planRestorations(
     if (revives) merging.push(...replayChanges(SYNC_MODEL, sent));
     else if (isLost) merging.push(...(await changesToMerge(tx, readerId, sent, held)));
     if (isWanted && stored) merging.push(...changesToReattach(sent, stored, change.at));
-    const steps = merging.map((step) => parseChange(SYNC_MODEL, step));
+    const steps = withinRights(merging, stored).map((step) => parseChange(SYNC_MODEL, step));
     const isCounted = !isSealed && steps.length > 0 && stillLost > 0;
     if (isCounted) stillLost -= 1;
     restorations.set(change, {

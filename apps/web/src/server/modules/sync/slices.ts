@@ -1,11 +1,25 @@
 import { and, count, eq, inArray } from 'drizzle-orm';
 import { takeWhile } from 'es-toolkit';
 import type { Queries } from '../../platform/db/database';
-import { recordReferences } from '../../platform/db/tables/sync';
+import { libraries, recordReferences } from '../../platform/db/tables/sync';
 
 // Other writes wait for a transaction, so each is kept to about ten milliseconds.
 export const CHANGES_PER_SLICE = 50;
 const RECORDS_PER_SLICE = 150;
+const MIN_CHANGES_PER_SLICE = 10;
+
+/** For a push of this many. In a household each change is stored once for every member. */
+export async function changesPerSlice(
+  db: Queries,
+  readerId: string,
+  changes: number,
+): Promise<number> {
+  if (changes <= MIN_CHANGES_PER_SLICE) return changes;
+  const { householdId } = libraries;
+  const own = db.select({ householdId }).from(libraries).where(eq(libraries.readerId, readerId));
+  const members = await db.$count(libraries, inArray(householdId, own));
+  return Math.max(MIN_CHANGES_PER_SLICE, Math.floor(CHANGES_PER_SLICE / Math.max(1, members)));
+}
 
 /**
  * How many of these items one transaction should take: always the first. `removedId` names the

@@ -1,4 +1,5 @@
 // What a library stores is counted as it is written, so that no edit has to add it up.
+import { isMine } from '@rafta/logic/plans';
 import type { RecordSource } from '@rafta/logic/sync';
 import { isLive, isTrashed } from '@rafta/sync';
 import type { Change, Entity, SyncedRecord } from '@rafta/types';
@@ -13,7 +14,7 @@ import { isRecord, storedSize } from './storedRecords';
 const WRITING: readonly Entity[] = ['quote', 'note'];
 
 export interface Usage {
-  /** Every record that has not been deleted for good. */
+  /** Every record that has not been deleted for good, but for housemates' books. */
   recordBytes: number;
   /** The part of that in the trash: trashed records, and the quotes and notes of trashed books. */
   trashBytes: number;
@@ -51,7 +52,7 @@ export async function loadWritingBytes(
   tx: Queries,
   readerId: string,
   stored: RecordSource,
-  changes: readonly Change[],
+  changes: readonly Pick<Change, 'entity' | 'entityId' | 'set'>[],
 ): Promise<Usage['writingBytes']> {
   const bookIds = changes.flatMap(({ entity, entityId, set }) => {
     if (entity === 'book') return !set || 'trashedAt' in set ? [entityId] : [];
@@ -76,7 +77,7 @@ export function usageAfter(
   let { recordBytes, trashBytes } = usage;
   const writingBytes = new Map(usage.writingBytes);
   function count(record: SyncedRecord | undefined, sign: 1 | -1): void {
-    if (!record || record.deleted) return;
+    if (!record || record.deleted || !isMine(record.fields)) return;
     const bytes = sign * storedSize(record);
     recordBytes += bytes;
     if (isTrashed(record)) trashBytes += bytes;

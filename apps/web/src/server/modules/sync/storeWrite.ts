@@ -1,7 +1,8 @@
 import type { RecordSource } from '@rafta/logic/sync';
 import type { Overlay } from '@rafta/sync';
 import type { Entity } from '@rafta/types';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import type { RecordWrite, ServerModule } from '../../platform/context';
 import type { Queries } from '../../platform/db/database';
 import { preparedQuery } from '../../platform/db/prepared';
@@ -10,6 +11,27 @@ import { usageAfter, type Usage } from './storageUsage';
 import { storeRecords } from './storedRecords';
 import { storeReferences } from './storedReferences';
 import { recordWrite } from './versions';
+
+const lockedLoneLibrary = preparedQuery((db) =>
+  db
+    .update(libraries)
+    .set({ sequence: sql`sequence` })
+    .where(and(eq(libraries.readerId, sql.placeholder('readerId')), isNull(libraries.householdId)))
+    .returning()
+    .prepare('locked_lone_library'),
+);
+
+const firstOfHousehold = preparedQuery((db) => {
+  const own = alias(libraries, 'own');
+  return db
+    .select({ readerId: libraries.readerId })
+    .from(own)
+    .innerJoin(libraries, eq(libraries.householdId, own.householdId))
+    .where(eq(own.readerId, sql.placeholder('readerId')))
+    .orderBy(libraries.householdRank)
+    .limit(1)
+    .prepare('first_of_household');
+});
 
 const lockedLibrary = preparedQuery((db) =>
   db
@@ -37,6 +59,7 @@ const ADVANCED: (keyof LibraryRow)[] = [
   'period',
   'periodChanges',
   'detachFrom',
+  'withdrawnAt',
 ];
 
 const advanceLibrary = preparedQuery((db) =>
@@ -50,7 +73,20 @@ const advanceLibrary = preparedQuery((db) =>
     .prepare('advance_library'),
 );
 
+/**
+ * In a household it first locks the earliest member's library, which gives the right to write in
+ * all of them. So two housemates never each hold a lock that the other needs.
+ */
 export async function lockLibrary(tx: Queries, readerId: string): Promise<LibraryRow> {
+  const [lone] = await lockedLoneLibrary(tx).execute({ readerId });
+  if (lone) return lone;
+  // That member may have left while the lock was awaited.
+  for (let lockedId: string | undefined; ;) {
+    const [first] = await firstOfHousehold(tx).execute({ readerId });
+    if (!first || first.readerId === lockedId) break;
+    lockedId = first.readerId;
+    await lockedLibrary(tx).execute(first);
+  }
   const [library] = await lockedLibrary(tx).execute({ readerId });
   if (!library) throw new Error('An upsert returned no row.');
   return library;
@@ -74,6 +110,7 @@ interface LibraryWrite extends WriteOrigin {
   version: number;
   writingBytes?: Usage['writingBytes'];
   senderStampAt?: number;
+  mirrored?: boolean;
 }
 
 /** Stores what the overlay holds as the library's next version, and runs the modules' hooks. */
@@ -88,6 +125,8 @@ export async function storeWrite(
     records: overlay.written(),
     previous: ({ entity, id }) => stored.record(entity, id),
     byServer: origin.byServer ?? false,
+    mirrored: origin.mirrored ?? false,
+    householdId: library.householdId,
     now: origin.now,
   });
   for (const { beforeWrite } of modules) {
@@ -111,5 +150,5 @@ export async function storeWrite(
     version,
   });
 
-  for (const { afterWrite } of modules) if (afterWrite) await afterWrite(tx, write());
+  for (const { afterWrite } of modules) if (afterWrite) await afterWrite(tx, write(), modules);
 }

@@ -1,10 +1,10 @@
-import type { Added } from '@rafta/logic/plans';
+import { isMine, type Added } from '@rafta/logic/plans';
 import { isLive, type RecordLoader } from '@rafta/sync';
 import { kindOf, type Entity, type Fields, type SyncedRecord } from '@rafta/types';
 import { and, eq, inArray, isNotNull, sql, type Column, type SQL } from 'drizzle-orm';
 import { chunk, groupBy } from 'es-toolkit';
 import { MAX_ROWS_PER_STATEMENT, type Queries } from '../../platform/db/database';
-import { preparedListQuery } from '../../platform/db/prepared';
+import { preparedListQuery, preparedQuery } from '../../platform/db/prepared';
 import { records } from '../../platform/db/tables/sync';
 import { sealsFor } from './seals';
 import { findReferrers } from './storedReferences';
@@ -102,18 +102,22 @@ export const recordLoader = (db: Queries, readerId: string): RecordLoader<Entity
   referringTo: (targetIds, only) => findChildren(db, readerId, targetIds, only),
 });
 
-export async function findEarliestBooks(
-  db: Queries,
-  readerId: string,
-  count: number,
-): Promise<Added[]> {
-  return db
+/** Whether it counts toward the reader's limits. */
+export const isOwnBook = (record: SyncedRecord | undefined): boolean =>
+  record?.entity === 'book' && isLive(record) && isMine(record.fields);
+
+const earliestBooks = preparedQuery((db) =>
+  db
     .select({ id: records.id, addedAt: sql<string>`${records.addedAt}` })
     .from(records)
-    .where(and(eq(records.readerId, readerId), isNotNull(records.addedAt)))
+    .where(and(eq(records.readerId, sql.placeholder('readerId')), isNotNull(records.addedAt)))
     .orderBy(records.addedAt)
-    .limit(count);
-}
+    .limit(sql.placeholder('count'))
+    .prepare('earliest_books'),
+);
+
+export const findEarliestBooks = (db: Queries, readerId: string, count: number): Promise<Added[]> =>
+  earliestBooks(db).execute({ readerId, count });
 
 const upsertRecords = preparedListQuery((db, items) =>
   db
@@ -160,7 +164,7 @@ export async function storeRecords(
         id: record.id,
         deletedVersion: record.deleted ? version : null,
         sequence: ++sequence,
-        addedAt: record.entity === 'book' && isLive(record) ? String(record.fields.addedAt) : null,
+        addedAt: isOwnBook(record) ? String(record.fields.addedAt) : null,
         body,
       };
     });

@@ -31,7 +31,7 @@ export async function correctTrash(tx: Queries, write: RecordWrite): Promise<Syn
   if (write.byServer) return [];
   const [complete, bare] = partition(trashedIn(write), listsSeenChanges);
   const isOff = ({ fields }: SyncedRecord): boolean =>
-    Math.abs(Date.parse(String(fields.trashedAt)) - write.now) > HOUR;
+    !write.mirrored && Math.abs(Date.parse(String(fields.trashedAt)) - write.now) > HOUR;
   const trashedAt = new Date(write.now).toISOString();
   return [...complete.filter(isOff), ...(await withSeenChanges(tx, write, bare))].map((record) =>
     isOff(record) ? { ...record, fields: { ...record.fields, trashedAt } } : record,

@@ -1,4 +1,5 @@
 import { normalIsbn } from '@rafta/logic/isbn';
+import { isOwnersCopy } from '@rafta/logic/plans';
 import { isLive } from '@rafta/sync';
 import { and, countDistinct, eq, gte, inArray, isNull, sql } from 'drizzle-orm';
 import { countBy, maxBy } from 'es-toolkit';
@@ -65,7 +66,7 @@ async function agreedListing(
 
 async function learnFrom(db: Database, readerId: string, books: StoredBook[]): Promise<void> {
   const copies = books.flatMap(({ id, fields }) => {
-    if (fields.trashedAt) return [];
+    if (fields.trashedAt || !isOwnersCopy(fields)) return [];
     const [isbn, titleKey] = [normalIsbn(fields.isbn ?? ''), matchKey(fields.title ?? '')];
     // A scanned book goes by its number until it has a title.
     return isbn && titleKey && normalIsbn(titleKey) !== isbn

@@ -1,4 +1,5 @@
 import { mergeTarget } from '@rafta/logic/copies';
+import { isMine } from '@rafta/logic/plans';
 import { isbnText, searchForm } from '@rafta/logic/search';
 import { isShelvable } from '@rafta/logic/shelving';
 import { titleKey } from '@rafta/logic/text';
@@ -56,7 +57,7 @@ export async function reindexBooks(
   const sharesOf = groupBy(inForce, ({ kind, itemId }): string => `${kind}/${itemId}`);
 
   function listings({ id, fields }: SyncedRecord): Listing[] {
-    if (!isShelvable(fields)) return [];
+    if (!isShelvable(fields) || !isMine(fields)) return [];
     const { shelfId } = fields as Fields<'book'>;
     const covering = [`book/${id}`, `shelf/${shelfId}`].flatMap((key) => sharesOf[key] ?? []);
     return uniq(covering.map(({ circleId }) => circleId)).map((circleId) => ({

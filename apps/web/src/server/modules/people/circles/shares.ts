@@ -1,3 +1,4 @@
+import { isMine } from '@rafta/logic/plans';
 import { isLive } from '@rafta/sync';
 import * as endpoints from '@rafta/types/endpoints/circles';
 import { and, eq } from 'drizzle-orm';
@@ -20,7 +21,7 @@ const setShared = (call: Call<typeof endpoints.share>, shared: boolean): Promise
     const withCircle = and(eq(shares.ownerId, ownerId), eq(shares.circleId, circleId));
 
     if (shared) {
-      if (!item.some(isLive)) {
+      if (!item.some((record) => isLive(record) && isMine(record.fields))) {
         throw new HttpError('not_found', `You have no such ${kind}.`);
       }
       await tx.insert(shares).values({ ownerId, circleId, kind, itemId }).onConflictDoNothing();

@@ -1,3 +1,4 @@
+import { isMine } from '@rafta/logic/plans';
 import { fold } from '@rafta/logic/text';
 import type { Fields, SyncedRecord } from '@rafta/types';
 import { eq } from 'drizzle-orm';
@@ -70,14 +71,27 @@ async function linkOf(loan: LoanWrite): Promise<Partial<LoanFields> | undefined>
   if (!members.includes(write.readerId) || !members.includes(fellow.id)) return undefined;
   return {
     borrowerUserId: fellow.id,
-    borrowerName: fellow.nickname,
+    // Housemates have the name as one of them typed it.
+    borrowerName: write.mirrored ? sent.borrowerName : fellow.nickname,
     circleId,
     acceptedAt: continues ? before.acceptedAt : null,
   };
 }
 
+/** The book's owner is the lender. One who hands over a lent book stays so until it is back. */
+async function isLender(loan: LoanWrite): Promise<boolean> {
+  const { tx, write, sent, before } = loan;
+  if (write.householdId === null || (before?.borrowerUserId && !isRenamed(loan))) return true;
+  const stored = await findRecords(tx, write.readerId, 'book', [sent.bookId]);
+  const book = [...write.records, ...stored].find(
+    ({ entity, id }) => entity === 'book' && id === sent.bookId,
+  );
+  return isMine(book?.fields ?? {});
+}
+
 async function corrected(loan: LoanWrite): Promise<LoanFields> {
   const { sent } = loan;
+  if (!(await isLender(loan))) return { ...sent, ...UNLINKED };
   const link = await linkOf(loan);
   if (!link && sentId(loan)) return { ...sent, ...UNLINKED, linkEnded: 'parted' };
   const fields = { ...sent, ...(link ?? UNLINKED) };

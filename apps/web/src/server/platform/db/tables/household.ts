@@ -1,4 +1,4 @@
-import { index, pgTable, text } from 'drizzle-orm/pg-core';
+import { index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { ofReader } from './ofReader';
 
 /** It begins when an invitation is accepted, and ends when only one member is left. */
@@ -29,3 +29,18 @@ export const householdInvitations = pgTable(
   (table) => [index('household_invitations_by_sender').on(table.senderId)],
 );
 export type HouseholdInvitation = typeof householdInvitations.$inferSelect;
+
+/** The edition of each book that a reader has lost sight of, in case their work on it arrives late. */
+export const withdrawnBooks = pgTable(
+  'withdrawn_books',
+  {
+    readerId: ofReader(),
+    id: text('id').notNull(),
+    withdrawnAt: text('withdrawn_at').notNull(),
+    body: text('body').notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.readerId, table.id] }),
+    index('withdrawn_books_by_time').on(table.withdrawnAt),
+  ],
+);

@@ -1,4 +1,4 @@
-import { customType, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { customType, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { flag } from '../columns';
 import { readers } from './account';
 import { ofReader } from './ofReader';
@@ -44,3 +44,18 @@ export const shelfPhotos = pgTable('shelf_photos', {
   expiresAt: text('expires_at').notNull(),
   jpeg: bytes('jpeg').notNull(),
 });
+
+/** The housemates whose records have shown a reader's cover. One takes it over if that reader lets go. */
+export const coverHeirs = pgTable(
+  'cover_heirs',
+  {
+    coverId: text('cover_id')
+      .notNull()
+      .references(() => covers.id, { onDelete: 'cascade' }),
+    readerId: ofReader(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.coverId, table.readerId] }),
+    index('cover_heirs_by_reader').on(table.readerId),
+  ],
+);

@@ -62,13 +62,29 @@ export const libraries = pgTable(
       .$defaultFn(() => 0),
     /** Set while records still refer to tombstones of this version or later. */
     detachFrom: bigint('detach_from', { mode: 'number' }),
+    /** Libraries with one value mirror each other's shared records. */
+    householdId: text('household_id'),
+    /** Rises in the order of joining. The lock of the first library stands for them all. */
+    householdRank: integer('household_rank'),
+    /** Set while a joining or parting is under way, to how far it has got. */
+    settling: text('settling'),
+    /** The reader's nickname and plan, as their housemates were last told them. */
+    shownAccount: text('shown_account'),
+    /** When the reader last lost sight of a housemate's book, in epoch milliseconds. */
+    withdrawnAt: bigint('withdrawn_at', { mode: 'number' }),
   },
   (table) => [
     index('libraries_uncounted').on(table.readerId),
     index('libraries_detaching').on(table.detachFrom),
+    index('libraries_by_household').on(table.householdId),
+    index('libraries_settling').on(table.settling),
   ],
 );
 export type LibraryRow = typeof libraries.$inferSelect;
+export type HouseholdState = Pick<
+  LibraryRow,
+  'readerId' | 'householdId' | 'settling' | 'withdrawnAt'
+>;
 
 /** A library's recent writes. Each says that no version lies between `previous` and its own. */
 export const libraryWrites = pgTable(
@@ -112,7 +128,7 @@ export const records = pgTable(
     entity: text('entity', { enum: ENTITIES }).notNull(),
     id: text('id').notNull(),
     sequence: bigint('sequence', { mode: 'number' }).notNull(),
-    /** Set for books that are neither deleted nor trashed. */
+    /** Set for the reader's own books that are neither deleted nor trashed. */
     addedAt: text('added_at'),
     /** Set for tombstones. */
     deletedVersion: bigint('deleted_version', { mode: 'number' }),
