@@ -44,6 +44,8 @@ const SCREENS: Record<string, [words: string | RegExp, ...sheets: RegExp[]]> = {
   'rooms/:roomId/walk': [/Walk with the stick|Yön koluyla/],
   'bookcases/:bookcaseId': ['Huzur'],
   'shelves/:shelfId': ['Huzur'],
+  'shelves/:shelfId/check': [/What stands here now|Şu an burada ne var/],
+  'shelves/:shelfId/check/:spineKey': [/That photo is gone|Bu fotoğraf artık yok/],
   unplaced: ['Momo'],
   gone: [/No longer here|Elden çıkanlar/],
   duplicates: [/Duplicates|Çift kayıtlar/],

@@ -38,6 +38,7 @@ export async function demoLinks({ call, user }: SignedInReader): Promise<(path: 
     furniture: 'bookcase',
     furnitureId: idOf('bookcase', 'Pencere yanı'),
     labelId: 'none',
+    spineKey: 'none',
     bookId: idOf('book', 'Saatleri Ayarlama Enstitüsü'),
     // The demo reader has no photos. collection.spec.ts scans the screen with one.
     photoId: 'none',

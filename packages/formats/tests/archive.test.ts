@@ -1,4 +1,4 @@
-import { WRITABLE_ENTITIES, kindOf } from '@rafta/types';
+import { WRITABLE_ENTITIES, kindOf, spineKeyOf } from '@rafta/types';
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
@@ -170,6 +170,24 @@ test('a copy’s photo travels as a cover does', async () => {
   expect(covers.map((cover) => [cover.id, unzipSync(bytes)[cover.name]])).toEqual([[id, picture]]);
   expect(library.children('bookPhoto', signed.entityId)).toMatchObject([{ id, coverUrl: null }]);
   expect((await restore(source, bytes)).covers).toEqual([]);
+});
+
+test('a photographed spine travels beside its book’s cover', async () => {
+  const spineShape = { aspect: 0.12, height: 1 };
+  const huzur = book('Huzur');
+  const set = { ...huzur.set, spineShape, spineUrl: '/api/media/old' };
+  const source = libraryOf([{ ...huzur, set }]);
+  const pictures = {
+    [huzur.entityId]: strToU8('cover'),
+    [spineKeyOf(huzur.entityId)]: strToU8('spine'),
+  };
+  const bytes = await archiveOf(source, pictures);
+  const library = libraryOf();
+  const { covers } = await restore(library, bytes);
+  expect(covers.map(({ id, name }) => [id, unzipSync(bytes)[name]])).toEqual(
+    Object.entries(pictures),
+  );
+  expect(library.rows('book')).toMatchObject([{ spineShape, spineUrl: null }]);
 });
 
 test('an archive of version 2 opens with its copy details and photo', async () => {

@@ -22,6 +22,7 @@ export * as storage from '@/features/account/strings/storage';
 export * as sync from '@/features/account/strings/sync';
 export * as add from '@/features/add/strings/add';
 export * as scan from '@/features/add/strings/scan';
+export * as shelfCheck from '@/features/add/strings/shelfCheck';
 export * as verdict from '@/features/add/strings/verdict';
 export * as wishes from '@/features/add/strings/wishes';
 export * as names from '@/features/collection/strings/names';

@@ -143,15 +143,29 @@ it('tells nobody else of a copy, even where five readers describe it alike', asy
   );
 });
 
+async function uploadPlain(reader, background) {
+  const picture = sharp({ create: { width: 20, height: 20, channels: 3, background } });
+  return (await reader.call(uploadCover, { body: await picture.png().toBuffer() })).coverUrl;
+}
+
+it('keeps a spine’s picture until another replaces it', async () => {
+  const reader = await newReader(server);
+  const urls = [await uploadPlain(reader, 'red'), await uploadPlain(reader, 'blue')];
+  const book = record('book', { title: 'Huzur', spineUrl: urls[0] });
+  await reader.push(book);
+  await reader.push(edit(book, { spineUrl: urls[1] }));
+  await server.clock.advance(31 * DAY);
+  await deleteUnusedCovers.run(server.context);
+  const replies = await Promise.all(urls.map((url) => fetch(server.url + url)));
+  expect(replies.map(({ status }) => status)).toEqual([404, 200]);
+});
+
 it('keeps a copy’s photo on the server until it is deleted for good', async () => {
   const reader = await newReader(server);
   const book = record('book', { title: 'Huzur' });
   const photos = [];
   for (const background of ['white', 'black']) {
-    const body = await sharp({ create: { width: 20, height: 20, channels: 3, background } })
-      .png()
-      .toBuffer();
-    const { coverUrl } = await reader.call(uploadCover, { body });
+    const coverUrl = await uploadPlain(reader, background);
     photos.push(record('bookPhoto', { bookId: book.entityId, coverUrl }));
   }
   await reader.push(book, ...photos, removal(photos[1]));

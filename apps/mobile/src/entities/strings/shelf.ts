@@ -53,6 +53,25 @@ export const en = {
   lastUsed: 'last used',
   firstRoom: 'Create your first room',
   lentTo: 'Lent to {{name}}',
+  check: {
+    shelf: 'Check the shelf',
+    backRow: 'Check the back row',
+    pile: 'Check the pile',
+    box: 'Check the box',
+    last: 'Last checked on {{date}}',
+    never: 'Not checked yet',
+    unplaced: 'Place them from a photo',
+    unplacedHint: 'Photograph a shelf, or scan along it.',
+    which: 'Which shelf are you at?',
+  },
+  spines: {
+    drawn_one: 'Show the drawn spine',
+    drawn_other: 'Show drawn spines',
+    real_one: 'Show the real spine',
+    real_other: 'Show real spines',
+    remove: 'Remove the spine’s picture',
+    removed: 'Picture removed',
+  },
 };
 
 export const tr: typeof en = {
@@ -110,4 +129,23 @@ export const tr: typeof en = {
   lastUsed: 'son seçilen',
   firstRoom: 'İlk odanı oluştur',
   lentTo: '{{name}} ödünç aldı',
+  check: {
+    shelf: 'Rafı kontrol et',
+    backRow: 'Arka sırayı kontrol et',
+    pile: 'Yığını kontrol et',
+    box: 'Koliyi kontrol et',
+    last: 'Son kontrol: {{date}}',
+    never: 'Henüz kontrol edilmedi',
+    unplaced: 'Fotoğrafla yerleştir',
+    unplacedHint: 'Rafın fotoğrafını çek ya da barkodları okut.',
+    which: 'Hangi rafın önündesin?',
+  },
+  spines: {
+    drawn_one: 'Çizilmiş sırtı göster',
+    drawn_other: 'Çizilmiş sırtları göster',
+    real_one: 'Gerçek sırtı göster',
+    real_other: 'Gerçek sırtları göster',
+    remove: 'Sırt fotoğrafını kaldır',
+    removed: 'Fotoğraf kaldırıldı',
+  },
 };

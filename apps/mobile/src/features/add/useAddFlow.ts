@@ -25,6 +25,8 @@ export interface AddOptions {
   shelfId?: string;
   tab?: AddTab;
   query?: string;
+  /** Returns to the screen that asked for a book, once it is added. */
+  after?: 'back';
 }
 
 interface Choices {
@@ -82,7 +84,9 @@ export function useAddFlow(params: AddOptions | undefined): AddFlow {
   const needsPro = useNeedsPro() && ownerId === null;
   const isDirty = useFormState(form).isDirty || choices.cover !== undefined;
   const leave = useDiscardGuard(isDirty);
-  const showPlacement = useShowPlacement(choices.destination);
+  const goesBack = params?.after === 'back';
+  const showOnShelf = useShowPlacement(choices.destination);
+  const showPlacement = goesBack ? navigation.goBack : showOnShelf;
   const set: AddFlow['set'] = (change) =>
     setChoices((before) => ({
       ...before,
@@ -108,7 +112,7 @@ export function useAddFlow(params: AddOptions | undefined): AddFlow {
       const bookId = await saveNewBook(ownedBy(ownerId, book), choices.destination ?? null);
       if (!bookId) return;
       await completeLater(bookId);
-      if (choices.destination === undefined) showPlacement(bookId);
+      if (goesBack || choices.destination === undefined) showPlacement(bookId);
     },
     enterByHand(known) {
       const isAnotherBook = known.isbn && ![known.isbn, ''].includes(form.getValues('isbn'));

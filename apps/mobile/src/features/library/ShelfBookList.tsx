@@ -6,6 +6,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { IconButton } from '@/components/controls/IconButton';
+import { Gutters } from '@/components/layout/Gutters';
 import { Screen } from '@/components/layout/Screen';
 import { useLibraryValue } from '@/state/records';
 import { useAddBook } from '@/entities/book/useAddBook';
@@ -14,6 +15,7 @@ import { SpreadList } from '@/components/lists/SpreadList';
 import { SelectionActions, type SelectionSlots } from '@/entities/selection/SelectionActions';
 import { SelectingTopBar } from '@/entities/selection/SelectingTopBar';
 import { selectableItem, useSelectable, useSelection } from '@/entities/selection/useSelection';
+import { CheckRow } from './CheckRow';
 
 interface Props extends SelectionSlots {
   /** `null` is Unplaced. */
@@ -52,6 +54,11 @@ export function ShelfBookList({ shelfId, title, within, options, ...slots }: Pro
       footer={selection.ids && <SelectionActions selection={selection} {...slots} />}
       scroll={false}
     >
+      {(shelfId !== null || books.length > 0) && (
+        <Gutters>
+          <CheckRow shelfId={shelfId} />
+        </Gutters>
+      )}
       {books.length > 0 ? (
         <SpreadList
           data={books}

@@ -10,6 +10,14 @@ export const addScreens = {
     component: lazyScreen(() => import('@/screens/add/OwnCheckScreen'), 'OwnCheckScreen'),
     path: 'do-i-own-it',
   },
+  CheckShelf: {
+    component: lazyScreen(() => import('@/screens/add/CheckShelfScreen'), 'CheckShelfScreen'),
+    path: 'shelves/:shelfId/check',
+  },
+  SpineEdges: {
+    component: lazyScreen(() => import('@/screens/add/SpineEdgesScreen'), 'SpineEdgesScreen'),
+    path: 'shelves/:shelfId/check/:spineKey',
+  },
   Wishes: {
     component: lazyScreen(() => import('@/screens/add/WishesScreen'), 'WishesScreen'),
     path: 'wishes',

@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
+import { CheckByPhoto } from '@/features/add/check/CheckByPhoto';
 import { CheckByScan } from '@/features/add/check/CheckByScan';
 import { CheckBySearch } from '@/features/add/check/CheckBySearch';
 import { TabbedTopBar } from '@/features/add/TabbedTopBar';
 
-const TABS = ['scan', 'search'] as const;
+const TABS = ['scan', 'search', 'shelf'] as const;
 
 export function OwnCheckScreen(): ReactElement {
   const { t } = useTranslation(['verdict', 'add']);
@@ -14,18 +15,19 @@ export function OwnCheckScreen(): ReactElement {
     <TabbedTopBar
       title={t('title')}
       label={t('ways')}
-      options={TABS.map((value) => ({ value, label: t(`add:tab.${value}`) }))}
+      options={TABS.map((value) => ({
+        value,
+        label: t(value === 'shelf' ? 'wholeShelf' : `add:tab.${value}`),
+      }))}
       value={tab}
       onChange={setTab}
     />
   );
   return (
-    <Screen header={header} scroll={tab === 'scan'} width="readable">
-      {tab === 'scan' ? (
-        <CheckByScan onSearchByTitle={() => setTab('search')} />
-      ) : (
-        <CheckBySearch />
-      )}
+    <Screen header={header} scroll={tab !== 'search'} width="readable">
+      {tab === 'scan' && <CheckByScan onSearchByTitle={() => setTab('search')} />}
+      {tab === 'search' && <CheckBySearch />}
+      {tab === 'shelf' && <CheckByPhoto />}
     </Screen>
   );
 }

@@ -9,7 +9,7 @@ export const en = {
   },
   pictures: {
     title: 'Pictures',
-    holds: 'Your own covers and photos. Covers from catalogues don’t count.',
+    holds: 'Your own covers, spines and photos. Covers from catalogues don’t count.',
     full: 'Almost no room is left. Delete photos, then empty Recently deleted. New pictures stay on this device, and are sent when they fit.',
   },
   waiting_one: '{{count, number}} picture is waiting on this device',
@@ -29,7 +29,8 @@ export const tr: typeof en = {
   },
   pictures: {
     title: 'Resimler',
-    holds: 'Kendi kapakların ve fotoğrafların. Kataloglardan gelen kapaklar sayılmaz.',
+    holds:
+      'Kendi kapakların, kitap sırtların ve fotoğrafların. Kataloglardan gelen kapaklar sayılmaz.',
     full: 'Neredeyse hiç yer kalmadı. Fotoğraf sil, ardından Son silinenler’i boşalt. Yeni resimler bu cihazda bekler, yer açılınca gönderilir.',
   },
   waiting_one: '{{count, number}} resim bu cihazda bekliyor',

@@ -1,6 +1,7 @@
 export const en = {
   title: 'Do I own it?',
   ways: 'How to check',
+  wholeShelf: 'Shelf',
   scanHint: 'Show the barcode on the back cover. Nothing is added to your library.',
   start: {
     title: 'Which book is it?',
@@ -92,6 +93,7 @@ export const en = {
 export const tr: typeof en = {
   title: 'Bende var mı?',
   ways: 'Bakma yolu',
+  wholeShelf: 'Raf',
   scanHint: 'Arka kapaktaki barkodu göster. Kütüphanene hiçbir şey eklenmez.',
   start: {
     title: 'Hangi kitap?',

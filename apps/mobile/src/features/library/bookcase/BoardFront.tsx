@@ -1,14 +1,17 @@
 import { bookcaseSize, TIGHT_TEXT_SCALE, woods } from '@rafta/tokens';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ScanSearch from 'lucide-react-native/icons/scan-search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/text/Icon';
 import { Meta } from '@/components/text/Meta';
 import { Tappable } from '@/components/controls/Tappable';
+import { useFormat } from '@/i18n/useFormat';
 import { useNavigation } from '@/lib/navigation';
-import { useCount } from '@/state/records';
+import { useCount, useRow } from '@/state/records';
+import { useToday } from '@/state/today';
 import { makeStyles, useTheme } from '@/theme';
 import type { Piece } from '../furniture/useFurnitureMenu';
 
@@ -33,7 +36,7 @@ export function BoardFront({ shelfId, name, backRow, onMenu }: Props): ReactElem
     <View style={styles.front}>
       <View style={styles.board} />
       <NamePlate shelfId={shelfId} name={name} />
-      {backRow && <NamePlate {...backRow} behind />}
+      {backRow ? <NamePlate {...backRow} behind /> : <LastCheck shelfId={shelfId} />}
       <Tappable
         label={t('options', { name })}
         onPress={() => onMenu({ entity: 'shelf', id: shelfId, name })}
@@ -65,6 +68,33 @@ function NamePlate({ shelfId, name, behind }: Row & { behind?: boolean }): React
         style={styles.name}
       />
       <Icon icon={ChevronRight} size={size.iconTiny} color={woods[scheme].ink} />
+    </Tappable>
+  );
+}
+
+/** A double shelf's board has no room for it, and leaves it to the menu. */
+function LastCheck({ shelfId }: { shelfId: string }): ReactElement | null {
+  const { t } = useTranslation('shelf');
+  const { formatCalendar, formatDate } = useFormat();
+  const { scheme, size } = useTheme();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const today = useToday();
+  const checkedAt = useRow('shelf', shelfId)?.checkedAt;
+  if (!checkedAt) return null;
+  const year = formatCalendar(checkedAt, 'year');
+  return (
+    <Tappable
+      label={t('check.last', { date: formatDate(checkedAt) })}
+      onPress={() => navigation.navigate('CheckShelf', { shelfId })}
+      style={[styles.onBoard, styles.backPlate]}
+    >
+      <Icon icon={ScanSearch} size={size.iconTiny} color={woods[scheme].ink} />
+      <Meta
+        parts={today.date.startsWith(year) ? formatCalendar(checkedAt, 'dayOfMonth') : year}
+        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+        style={styles.name}
+      />
     </Tappable>
   );
 }

@@ -13,6 +13,7 @@ import { IconButton } from '@/components/controls/IconButton';
 import { MenuSheet, type MenuItem } from '@/components/sheets/MenuSheet';
 import { useNavigation } from '@/lib/navigation';
 import type { BookPartProps } from '@/entities/book/bookPart';
+import { useSpineItems } from '@/entities/shelf/useSpineItems';
 import { BorrowedSheet } from '../copies/BorrowedSheet';
 import { PartingSheet } from '../copies/PartingSheet';
 import { DeleteBookSheet } from './DeleteBookSheet';
@@ -28,6 +29,7 @@ export function BookMenu({
   const [sheet, setSheet] = useState<'menu' | 'page' | 'parting' | 'borrowed' | 'delete' | null>(
     null,
   );
+  const spineItems = useSpineItems([book]);
   const close = (): void => setSheet(null);
 
   const changes: MenuItem[] = [
@@ -48,6 +50,7 @@ export function BookMenu({
       disabled: book.status === 'finished',
       onPress: () => setSheet('page'),
     },
+    ...spineItems,
   ];
   const ofOwnCopy: MenuItem[] = [
     {

@@ -7,15 +7,20 @@ import PackageOpen from 'lucide-react-native/icons/package-open';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { useTranslation } from 'react-i18next';
 import type { MenuItem } from '@/components/sheets/MenuSheet';
+import { useSpineItems } from '@/entities/shelf/useSpineItems';
 import { useNavigation } from '@/lib/navigation';
 import { useLibrary } from '@/state/records';
+import { useCheckItem } from './useCheckItem';
 
-/** Sorting, packing, unpacking and labels, for the menu of a piece that has a use for them. */
+/** Checking, sorting, packing, labels and spines, for the menu of a piece that has a use for them. */
 export function useArrangingItems(piece: FurniturePiece): MenuItem[] {
   const { t } = useTranslation(['sorting', 'moving', 'labels']);
   const navigation = useNavigation();
   const library = useLibrary();
   const rows = locateRowsIn(library, piece);
+  const checkItem = useCheckItem();
+  const spineItems = useSpineItems(rows.flatMap(({ shelf }) => library.children('book', shelf.id)));
+  const isOnePlace = piece.entity === 'shelf' || (piece.entity === 'bookcase' && rows.length === 1);
   const countIn = (places: typeof rows): number =>
     sumBy(places, ({ shelf }) => library.count('book', shelf.id));
   const inBoxes = countIn(rows.filter(({ kind }) => kind === 'box'));
@@ -26,7 +31,8 @@ export function useArrangingItems(piece: FurniturePiece): MenuItem[] {
     ['Labels', t('labels:menu'), QrCode, rows.length > 0 && piece.entity !== 'shelf'],
   ] as const;
   const params = { furniture: piece.entity, furnitureId: piece.id };
-  return items.flatMap(([screen, label, icon, isOffered]) =>
+  const arranging = items.flatMap(([screen, label, icon, isOffered]) =>
     isOffered ? [{ label, icon, onPress: () => navigation.navigate(screen, params) }] : [],
   );
+  return [...(isOnePlace ? rows.map(checkItem) : []), ...arranging, ...spineItems];
 }

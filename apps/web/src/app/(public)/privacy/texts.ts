@@ -8,12 +8,12 @@ export const PRIVACY: Record<AppLanguage, (recipient?: string) => ClauseTexts> =
     ],
     'What the server keeps': [
       'Your account: e-mail address, nickname, time zone, plan, when each device signed in, and store receipts. If you sign in with Apple or Google, also the identifier that they give you, but never your name or photo.',
-      'Your library, so that it reaches your other devices: rooms, shelves, books, covers, reading history, goals, notes, quotes, reviews, bookmarks, loans and wishes. It is not end-to-end encrypted, so whoever runs the server is able to read it.',
+      'Your library, so that it reaches your other devices: rooms, shelves, books, covers, the spines that you keep from a shelf’s photo, reading history, goals, notes, quotes, reviews, bookmarks, loans and wishes. It is not end-to-end encrypted, so whoever runs the server is able to read it.',
       'What you delete stays in Recently deleted for 30 days, where no other reader sees it and no figure counts it. It is then erased, or sooner if you delete it there. Only the time that you spent reading a deleted book is kept, by day and without its title, for your streak.',
       'Your household, circles, follows, blocks and reports, and a notification address for each device that accepts them. Your network address is used only to limit abuse, and is stored only as a short-lived hash. Logs hold nothing that you wrote.',
     ],
     'What stays on your device': [
-      'PDFs, your settings, and the photos that you take quotes or a book’s details from. Their text is recognised on the device.',
+      'PDFs, your settings, and the photos that you take to quote a page, read an imprint page or check a shelf, at home or in a shop. Their text is recognised on the device. A checked shelf’s photo is not kept; only the spines that you keep from it are sent to the server, as covers are.',
     ],
     'The librarian': recipient
       ? [
@@ -42,12 +42,12 @@ export const PRIVACY: Record<AppLanguage, (recipient?: string) => ClauseTexts> =
     ],
     'Sunucuda saklananlar': [
       'Hesabın: e-posta adresin, takma adın, saat dilimin, planın, cihazlarının giriş zamanları ve mağaza makbuzların. Apple ya da Google ile giriş yaparsan sana verdikleri kimlik numarası da saklanır; adın ve fotoğrafın saklanmaz.',
-      'Diğer cihazlarına ulaşabilmesi için kütüphanen: odalar, raflar, kitaplar, kapaklar, okuma geçmişi, hedefler, notlar, alıntılar, yorumlar, yer imleri, ödünçler ve istekler. Bunlar uçtan uca şifreli değildir; sunucuyu işleten okuyabilir.',
+      'Diğer cihazlarına ulaşabilmesi için kütüphanen: odalar, raflar, kitaplar, kapaklar, raf fotoğrafından sakladığın kitap sırtları, okuma geçmişi, hedefler, notlar, alıntılar, yorumlar, yer imleri, ödünçler ve istekler. Bunlar uçtan uca şifreli değildir; sunucuyu işleten okuyabilir.',
       'Sildiklerin 30 gün Son silinenlerde kalır; orada başka okurlar göremez, hiçbir sayıma da katılmaz. Süre dolunca ya da sen oradan silince kalıcı olarak silinir. Silinen bir kitaptan geriye, serin için yalnızca gün gün okuma süren kalır; kitabın adı kalmaz.',
       'Hanen, çevrelerin, takiplerin, engellemelerin, şikâyetlerin ve bildirim kabul eden her cihazın bildirim adresi. Ağ adresin yalnızca kötüye kullanımı sınırlamak için, kısa ömürlü bir özet (hash) olarak tutulur. Günlük kayıtlarında yazdığın hiçbir şey yer almaz.',
     ],
     'Cihazında kalanlar': [
-      'PDF’ler, ayarların ve alıntı ya da kitap bilgisi için çektiğin fotoğraflar. Fotoğraftaki metin cihazında tanınır.',
+      'PDF’ler, ayarların ve alıntı, künye ya da raf kontrolü için evde veya kitapçıda çektiğin fotoğraflar. Fotoğraftaki metin cihazında tanınır. Kontrol edilen rafın fotoğrafı saklanmaz; yalnızca ondan sakladığın kitap sırtları, kapaklar gibi sunucuya gönderilir.',
     ],
     Kütüphaneci: recipient
       ? [

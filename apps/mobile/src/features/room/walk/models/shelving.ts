@@ -11,7 +11,7 @@ import {
   type RoomLayout,
 } from '@rafta/logic/room';
 import { GLYPH_ATLAS, layOutTitle } from '@rafta/logic/room/lettering';
-import { BACK_ROW_STEP, CARTON, CARTON_MARKS } from '@rafta/logic/shelving';
+import { BACK_ROW_STEP, CARTON, CARTON_MARKS, LETTERED_THICKNESS } from '@rafta/logic/shelving';
 import { bookcaseSize, cardboard, roomColors } from '@rafta/tokens';
 import { sum } from 'es-toolkit';
 import {
@@ -170,12 +170,24 @@ export function titlesOf(books: readonly PlacedBook[]): BufferGeometry {
   for (const placed of books) {
     const { book, look } = placed;
     const { scale, glyphs } = layOutTitle(book.title, look.height - 2 * bookcaseSize.spineEnd);
+    const fit = Math.min(1, look.thickness / LETTERED_THICKNESS);
     const shared = [...placementOf(placed), ...new Color(look.ink).toArray()];
     for (const { glyph, x: left, y: top } of glyphs) {
       values.push(...shared);
-      values.push(left, top, glyph.width * scale, glyph.height * scale);
+      values.push(left * fit, top * fit, glyph.width * scale * fit, glyph.height * scale * fit);
       values.push(glyph.x / across, glyph.y / down, glyph.width / across, glyph.height / down);
     }
   }
   return instances(new PlaneGeometry(), { ...PLACEMENT, ink: 3, box: 4, cell: 4 }, values);
 }
+
+/** `cellOf` gives the nth book's part of a texture. */
+export const photosOf = (
+  books: readonly PlacedBook[],
+  cellOf: (index: number) => number[],
+): BufferGeometry =>
+  instances(
+    new PlaneGeometry(),
+    { ...PLACEMENT, cell: 4 },
+    books.flatMap((book, index) => [...placementOf(book), ...cellOf(index)]),
+  );

@@ -16,7 +16,7 @@ import {
   Vector4,
 } from 'three';
 import type { FurnishedRoom } from '../../useRoom';
-import { BOOKS, LETTERS } from '../shaders/books';
+import { BOOKS, LETTERS, PHOTOS } from '../shaders/books';
 import { MAX_SHADOWS } from '../shaders/light';
 import { HALO, MODEL, SHELL, TIMBER } from '../shaders/surfaces';
 
@@ -59,6 +59,14 @@ export class Materials {
   readonly timber = new ShaderMaterial({ ...TIMBER, uniforms: this.uniforms });
   readonly books = new ShaderMaterial({ ...BOOKS, uniforms: this.uniforms });
   readonly letters = new ShaderMaterial({ ...LETTERS, uniforms: this.uniforms, ...TRANSLUCENT });
+
+  /** Each stretch of the room has a texture of its own. The caller disposes of both. */
+  photos(sheet: DataTexture): ShaderMaterial {
+    return new ShaderMaterial({
+      ...PHOTOS,
+      uniforms: { ...this.uniforms, sheet: new Uniform(sheet) },
+    });
+  }
 
   light({ layout, objects, light }: FurnishedRoom): void {
     const { ambient, beam, brightness, room, rugSpacing, fire, footprints } = this.uniforms;

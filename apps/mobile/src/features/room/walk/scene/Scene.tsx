@@ -61,6 +61,7 @@ export function Scene({ room, walker, onStep }: Props): ReactElement {
       <Shelving kind="timber" layout={room.layout} materials={materials} />
       <Shelving kind="books" layout={room.layout} materials={materials} />
       <Shelving kind="letters" layout={room.layout} materials={materials} />
+      <Shelving kind="photos" layout={room.layout} materials={materials} />
       {room.objects.map((object) => (
         <Furniture
           key={object.id}

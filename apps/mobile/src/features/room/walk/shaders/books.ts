@@ -38,6 +38,7 @@ vec4 shelved(vec3 color, vec3 n) {
   float underBoard = 0.45 * smoothstep(0.15, 0.3, above) * (1.0 - max(focus, 0.0));
   return seen(lit(color, (lightAt(p, n) + ${WASH} * 1.3) * (1.0 - underBoard) * (1.0 - 1.6 * recess) * (1.1 + 0.45 * focus)), p);
 }
+vec3 rim(vec2 inset) { return ${colorVector(roomColors.lamp.base)} * 1.6 * max(focus, 0.0) * (1.0 - smoothstep(0.4, 1.8, min(inset.x, inset.y))); }
 float legibility() { return 1.0 - smoothstep(${float(MAX_LEGIBLE_DISTANCE - 0.6)}, ${float(MAX_LEGIBLE_DISTANCE)}, distance(p, cameraPosition)); }`;
 
 export const BOOKS = {
@@ -75,8 +76,7 @@ void main() {
   if (n.z > 0.5) {
     color = mix(cloth, stamp.rgb, 0.42 * rules + 0.5 * stroke * (1.0 - legibility()));
     color *= 1.0 - 0.62 * pow(abs(across) + 0.001, 5.0) + 0.25 * (1.0 - smoothstep(0.0, 0.4, abs(across + 0.55)));
-    vec2 inset = 0.5 * size - abs(middle);
-    color += ${colorVector(roomColors.lamp.base)} * 1.6 * max(focus, 0.0) * (1.0 - smoothstep(0.4, 1.8, min(inset.x, inset.y)));
+    color += rim(0.5 * size - abs(middle));
     facing = normalize(vec3(0.5 * across, 0.0, 1.0));
   } else if (n.y > 0.5 && abs(across) < 0.84 && local.z < 0.97) {
     color = ${colorVector(roomColors.linen.base)} * mix(0.08, 0.75, local.z * local.z);
@@ -107,5 +107,30 @@ ${ON_SHELF}
 void main() {
   float ink = texture2D(sheet, onSheet, -0.5).r;
   gl_FragColor = vec4(shelved(stamp, vec3(0.0, 0.0, 1.0)).rgb, ink * legibility());
+}`,
+};
+
+/** One quad a photographed spine, before its drawn one, which shows until the picture has loaded. */
+export const PHOTOS = {
+  vertexShader: /* glsl */ `
+attribute vec4 spine, cell;
+varying vec2 onSheet, local, size;
+${PULL}
+void main() {
+  onSheet = cell.xy + vec2(uv.x, 1.0 - uv.y) * cell.zw;
+  size = spine.zw / ${float(SPINE_SCALE)};
+  local = uv * size;
+  stand(spine, vec3(uv * spine.zw, 0.004));
+}`,
+  fragmentShader: /* glsl */ `
+uniform sampler2D sheet;
+varying vec2 onSheet, local, size;
+${ON_SHELF}
+void main() {
+  vec4 picture = texture2D(sheet, onSheet, -0.5);
+  if (picture.a < 0.5) discard;
+  vec2 middle = local - 0.5 * size;
+  vec3 color = picture.rgb / picture.a + rim(0.5 * size - abs(middle));
+  gl_FragColor = shelved(color, normalize(vec3(middle.x / size.x, 0.0, 1.0)));
 }`,
 };

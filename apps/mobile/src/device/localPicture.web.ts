@@ -1,0 +1,1 @@
+export const localPicture = async (uri: string): Promise<string> => uri;
