@@ -1,5 +1,6 @@
 import { findsInShop, shopCandidates, type ShopFind } from '@rafta/logic/checking';
 import { ownsTheWork } from '@rafta/logic/collection';
+import type { Quad } from '@rafta/logic/pictures';
 import { partition } from 'es-toolkit';
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactElement } from 'react';
@@ -29,7 +30,7 @@ const READING_KEY = 'shop';
 interface ShopShelf {
   photo: Photo;
   finds: ShopFind[];
-  spineCount: number;
+  spines: Quad[];
 }
 
 const useShopShelf = create<{ shelf?: ShopShelf }>(() => ({}));
@@ -48,7 +49,7 @@ function readShopShelf(photo: Photo): Promise<void> {
     books: () => ({ candidates: shopCandidates(currentLibrary()) }),
     async onRead(spines, _, signal) {
       const finds = await runTask(findsInShop(currentLibrary(), spines), signal);
-      showShelf({ photo, finds, spineCount: spines.length });
+      showShelf({ photo, finds, spines: spines.map(({ outline }) => outline) });
     },
   });
 }
@@ -79,7 +80,7 @@ export function CheckByPhoto(): ReactElement {
 function Finds({
   photo,
   finds,
-  spineCount,
+  spines,
   onNext,
 }: ShopShelf & { onNext: () => void }): ReactElement {
   const { t } = useTranslation(['shelfCheck', 'verdict']);
@@ -95,16 +96,17 @@ function Finds({
   const marks = finds.map((find) => ({
     ...VERDICT_LOOKS[find.verdict.kind],
     outline: find.outline,
+    isQuiet: ownsTheWork(find.verdict),
     label: `${find.work.title}: ${t(`verdict:headline.${find.verdict.kind}`)}`,
     onPress: () => open(find),
   }));
   return (
     <>
       <Section
-        title={t('shop.marked', { count: spineCount, marked: finds.length })}
+        title={t('shop.marked', { count: spines.length, marked: finds.length })}
         action={{ label: t('removePart'), onPress: () => showShelf() }}
       >
-        <MarkedPhoto photo={photo} marks={marks} />
+        <MarkedPhoto photo={photo} spines={spines} marks={marks} />
         <Text variant="small" tone="muted">
           {t(finds[0] ? 'shop.caveat' : 'shop.none')}
         </Text>

@@ -1,5 +1,6 @@
 import {
   needsMove,
+  unseenAt,
   type Finding,
   type FindingKind,
   type ShelfComparison,
@@ -37,7 +38,8 @@ interface Props extends ShelfComparison {
   onPhoto: () => void;
 }
 
-export function CheckResults({ shelfId, findings, notSeen, lent, onPhoto }: Props): ReactElement {
+export function CheckResults({ shelfId, onPhoto, ...comparison }: Props): ReactElement {
+  const { findings, notSeen, lent } = comparison;
   const { t } = useTranslation(['shelfCheck', 'verdict']);
   const hasPulled = useSyncStatus((status) => status.hasPulled);
   const { parts, isScanning } = useCheck(shelfId);
@@ -140,7 +142,7 @@ export function CheckResults({ shelfId, findings, notSeen, lent, onPhoto }: Prop
       {menu && (
         <FindingMenu
           shelfId={shelfId}
-          {...menu}
+          {...menu} likely={unseenAt(comparison, menu.finding.key)}
           onClose={() => setMenu({ ...menu, visible: false })}
         />
       )}

@@ -27,6 +27,10 @@ interface Props {
 export function CheckedPart({ shelfId, part, number, findings, onOpen }: Props): ReactElement {
   const { t } = useTranslation('shelfCheck');
   const rows = uniq(part.spines.map(({ row }) => row)).sort((a, b) => a - b);
+  const spines = part.spines
+    .filter(({ row }) => row === part.row)
+    .flatMap(({ appearances }) => appearances)
+    .map(({ outline }) => inOriginal(part, outline));
   const marks = findings.flatMap((finding) =>
     finding.appearances
       .filter(({ partId }) => partId === part.id)
@@ -47,7 +51,7 @@ export function CheckedPart({ shelfId, part, number, findings, onOpen }: Props):
       title={t('part', { number })}
       action={{ label: t('removePart'), onPress: () => removePart(shelfId, part) }}
     >
-      <MarkedPhoto photo={part.original} marks={marks} />
+      <MarkedPhoto photo={part.original} spines={spines} marks={marks} />
       {rows.length > 1 && (
         <View>
           <Text variant="small" tone="muted">

@@ -1,8 +1,10 @@
 import type { Finding } from '@rafta/logic/checking';
 import { isShelvable } from '@rafta/logic/shelving';
+import type { Book } from '@rafta/types';
 import { compact } from 'es-toolkit';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import Check from 'lucide-react-native/icons/check';
 import Crop from 'lucide-react-native/icons/crop';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Plus from 'lucide-react-native/icons/plus';
@@ -16,15 +18,19 @@ import { showToast } from '@/state/toasts';
 import { correctSighting } from './checks';
 import { useAddUnknown } from './useAddUnknown';
 
+const MAX_SUGGESTIONS = 2;
+
 interface Props {
   shelfId: string;
   finding: Finding;
+  /** The books that it may well be instead. */
+  likely: readonly Book[];
   visible: boolean;
   onClose: () => void;
 }
 
 /** Corrects what one spine or barcode was taken for. */
-export function FindingMenu({ shelfId, finding, ...sheet }: Props): ReactElement {
+export function FindingMenu({ shelfId, finding, likely, ...sheet }: Props): ReactElement {
   const { t } = useTranslation(['shelfCheck', 'common']);
   const navigation = useNavigation();
   const addUnknown = useAddUnknown(shelfId);
@@ -41,6 +47,7 @@ export function FindingMenu({ shelfId, finding, ...sheet }: Props): ReactElement
   }
 
   const items: (MenuItem | false | undefined)[] = [
+    ...likely.slice(0, MAX_SUGGESTIONS).map(({ id, title }): MenuItem => ({ icon: Check, label: t('menu.itIs', { title }), onPress: () => takeFor(id) })),
     kind === 'otherRow' && {
       icon: ArrowDownToLine,
       label: t('menu.inThisRow'),

@@ -22,49 +22,42 @@ export interface SpineMark {
 
 const midway = (a: Point, b: Point): Point => ({ x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 });
 
-/** The photo's whole width, and as much of its height as holds the marks. */
-function markedBand({ width, height }: Photo, marks: readonly SpineMark[]): Area {
-  if (marks.length === 0) return { x: 0, y: 0, width, height };
-  const band = areaAround(
-    marks.flatMap(({ outline }) => outline),
-    height / 24,
-  );
-  const y = Math.max(0, band.y);
-  return { x: 0, y, width, height: Math.min(height, band.y + band.height) - y };
+function areaHolding(photo: Photo, spines: readonly Quad[]): Area {
+  const around = areaAround(spines.flat(), photo.height / 24);
+  const [x, y] = [Math.max(0, around.x), Math.max(0, around.y)];
+  const width = Math.min(photo.width, around.x + around.width) - x;
+  return { x, y, width, height: Math.min(photo.height, around.y + around.height) - y };
+}
+
+interface Props {
+  photo: Photo;
+  /** The photo is cropped to these, marked or not. There is at least one. */
+  spines: readonly Quad[];
+  marks: readonly SpineMark[];
 }
 
 /** It scrolls sideways where its spines would be too thin to tap. */
-export function MarkedPhoto({
-  photo,
-  marks,
-}: {
-  photo: Photo;
-  marks: readonly SpineMark[];
-}): ReactElement {
+export function MarkedPhoto({ photo, spines, marks }: Props): ReactElement {
   const { size } = useTheme();
   const styles = useStyles();
   const [width, setWidth] = useState<number>(size.message);
-  const area = markedBand(photo, marks);
-  const tappable =
-    marks.length > 0 ? size.iconLarge / meanBy(marks, ({ outline }) => sizeOf(outline).width) : 0;
-  const scale = Math.max(width / area.width, Math.min(tappable, size.form / area.height));
+  const area = areaHolding(photo, spines);
+  const tappable = size.iconLarge / meanBy(spines, (outline) => sizeOf(outline).width);
+  const scale = Math.min(Math.max(width / area.width, tappable), size.form / area.height);
   return (
     <ScrollView
       horizontal
+      tabIndex={0}
       style={styles.photo}
+      contentContainerStyle={styles.centred}
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
     >
-      <PhotoCrop
-        photo={photo}
-        area={area}
-        scale={scale}
-        outlines={marks
-          .filter(({ isQuiet }) => !isQuiet)
-          .map((mark) => ({ ...mark, isTinted: mark.tone !== 'neutral' }))}
-      />
+      <View>
+      <PhotoCrop photo={photo} area={area} scale={scale} outlines={marks.filter(({ isQuiet }) => !isQuiet)} />
       {marks.map((mark, index) => (
         <MarkButton key={index} mark={mark} area={area} scale={scale} />
       ))}
+      </View>
     </ScrollView>
   );
 }
@@ -115,6 +108,7 @@ function MarkButton({
 
 const useStyles = makeStyles(({ colors, radius, size }) => ({
   photo: { flexGrow: 0, borderRadius: radius.lg, backgroundColor: colors.muted },
+  centred: { flexGrow: 1, justifyContent: 'center' },
   mark: {
     position: 'absolute',
     minWidth: 0,

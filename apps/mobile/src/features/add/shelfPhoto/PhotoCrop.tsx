@@ -32,7 +32,7 @@ interface Props {
   area: Area;
   /** Points for each pixel. */
   scale: number;
-  outlines: readonly { outline: Quad; tone: ToneName; isTinted?: boolean }[];
+  outlines: readonly { outline: Quad; tone: ToneName }[];
 }
 
 /** A part of a photo, with spines outlined. */
@@ -58,11 +58,11 @@ export function PhotoCrop({ photo, area, scale, outlines }: Props): ReactElement
         viewBox={`${area.x} ${area.y} ${area.width} ${area.height}`}
         style={styles.layer}
       >
-        {outlines.map(({ outline, tone, isTinted }, index) => (
+        {outlines.map(({ outline, tone }, index) => (
           <Polygon
             key={index}
             points={outline.map(({ x, y }) => `${x},${y}`).join(' ')}
-            fill={isTinted ? tones[tone].line : 'none'}
+            fill={tone === 'neutral' ? 'none' : tones[tone].tint}
             stroke={tones[tone].solid}
             strokeWidth={size.focusRing / scale}
             strokeLinejoin="round"

@@ -76,6 +76,7 @@ export const en = {
     '{{count, number}} of these books are locked on the free plan, and keep their old places.',
   menu: {
     read: 'Read on the spine: {{text}}',
+    itIs: 'It’s “{{title, short}}”',
     another: 'It’s another of my books',
     choose: 'It’s one of my books',
     which: 'Which book is it?',
@@ -202,6 +203,7 @@ export const tr: typeof en = {
     'Bu kitaplardan {{count, number}} tanesi ücretsiz planda kilitli; eski yerlerinde kalırlar.',
   menu: {
     read: 'Sırtta okunan: {{text}}',
+    itIs: 'Bu kitap “{{title, short}}”',
     another: 'Bu, başka bir kitabım',
     choose: 'Bu, kitaplarımdan biri',
     which: 'Hangi kitap?',
