@@ -73,7 +73,9 @@ export function compareShelf(
 
 /** The unseen books that the record has where this spine stands. One of them is likely it. */
 export function unseenAt({ findings, notSeen }: ShelfComparison, key: string): Book[] {
-  const line = findings.filter((one) => !one.isUnordered && (one.key === key || one.kind === 'inPlace'));
+  const line = findings.filter(
+    (one) => !one.isUnordered && (one.key === key || one.kind === 'inPlace'),
+  );
   const index = line.findIndex((one) => one.key === key);
   if (index < 0) return [];
   const from = line[index - 1]?.book?.shelfOrder ?? -Infinity;

@@ -2,7 +2,7 @@ import type { ImprintLine } from '@rafta/logic/imprint';
 import type { PhotoFault } from '@rafta/logic/pictures';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PhotoProgress } from '@/components/feedback/PhotoProgress';
+import { PhotoProgress } from '@/components/display/PhotoProgress';
 import { useAnnouncement } from '@/components/feedback/useAnnouncement';
 import { readPage } from '@/device/pageReading';
 import { photoFault } from '@/device/photoFault';

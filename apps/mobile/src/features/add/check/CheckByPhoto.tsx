@@ -77,12 +77,7 @@ export function CheckByPhoto(): ReactElement {
   );
 }
 
-function Finds({
-  photo,
-  finds,
-  spines,
-  onNext,
-}: ShopShelf & { onNext: () => void }): ReactElement {
+function Finds({ photo, finds, spines, onNext }: ShopShelf & { onNext: () => void }): ReactElement {
   const { t } = useTranslation(['shelfCheck', 'verdict']);
   const navigation = useNavigation();
   const wantedFirst = partition(finds, ({ verdict }) => !ownsTheWork(verdict)).flat();

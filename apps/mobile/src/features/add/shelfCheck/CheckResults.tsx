@@ -142,7 +142,8 @@ export function CheckResults({ shelfId, onPhoto, ...comparison }: Props): ReactE
       {menu && (
         <FindingMenu
           shelfId={shelfId}
-          {...menu} likely={unseenAt(comparison, menu.finding.key)}
+          {...menu}
+          likely={unseenAt(comparison, menu.finding.key)}
           onClose={() => setMenu({ ...menu, visible: false })}
         />
       )}

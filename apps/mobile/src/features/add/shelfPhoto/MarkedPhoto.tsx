@@ -53,10 +53,15 @@ export function MarkedPhoto({ photo, spines, marks }: Props): ReactElement {
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
     >
       <View>
-      <PhotoCrop photo={photo} area={area} scale={scale} outlines={marks.filter(({ isQuiet }) => !isQuiet)} />
-      {marks.map((mark, index) => (
-        <MarkButton key={index} mark={mark} area={area} scale={scale} />
-      ))}
+        <PhotoCrop
+          photo={photo}
+          area={area}
+          scale={scale}
+          outlines={marks.filter(({ isQuiet }) => !isQuiet)}
+        />
+        {marks.map((mark, index) => (
+          <MarkButton key={index} mark={mark} area={area} scale={scale} />
+        ))}
       </View>
     </ScrollView>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/feedback/Notice';
-import { PhotoProgress } from '@/components/feedback/PhotoProgress';
+import { PhotoProgress } from '@/components/display/PhotoProgress';
 import { cancelReading, useReadings } from './readings';
 
 export const useIsReading = (key: string): boolean =>

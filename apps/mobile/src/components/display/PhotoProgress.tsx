@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/controls/Button';
-import { ProgressBar } from '@/components/display/Progress';
+import { ProgressBar } from './Progress';
 import { Text } from '@/components/text/Text';
 import type { Photo } from '@/device/photoTypes';
 import { makeStyles } from '@/theme';
