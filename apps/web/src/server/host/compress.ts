@@ -6,11 +6,11 @@ import compression from 'compression';
 const chunkSize = 64 * 1024;
 
 /**
- * Compression sits in front of Next, which drops a handler's own Content-Encoding. The levels are
- * light: past them, compressing takes longer than sending what it saves.
+ * Compression sits in front of Next, which drops a handler's own Content-Encoding. Past these
+ * levels, compressing takes longer than a phone's link needs for what it saves.
  */
 const middleware = compression({
-  level: 3,
+  level: 6,
   chunkSize,
   brotli: { chunkSize, params: { [constants.BROTLI_PARAM_QUALITY]: 3 } },
 }) as typeof compress;

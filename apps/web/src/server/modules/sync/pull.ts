@@ -1,5 +1,7 @@
 import { pullRecords } from '@rafta/types/endpoints/sync';
 import { and, eq, gt, isNull, or, sql } from 'drizzle-orm';
+import { delay } from 'es-toolkit';
+import { LRUCache } from 'lru-cache';
 import type { Queries } from '../../platform/db/database';
 import { preparedQuery } from '../../platform/db/prepared';
 import { records } from '../../platform/db/tables/sync';
@@ -12,6 +14,8 @@ import { findJoinedLibraries } from './joinedLibraries';
 import { rememberVersions } from './versions';
 
 const ROWS_PER_READ = 250;
+const MAX_PAGES_AHEAD = 8;
+const PAGE_AHEAD_MS = 10_000;
 
 const recordsAfter = preparedQuery((db) =>
   db
@@ -29,15 +33,20 @@ const recordsAfter = preparedQuery((db) =>
     .prepare('records_after'),
 );
 
+interface Page {
+  /** The records' JSON, joined by commas. */
+  json: Buffer;
+  sequence: number;
+  more: boolean;
+}
+
 /** One library's records after a position, until they fill `size` characters. */
-async function readPage(
+async function readRecords(
   db: Queries,
   readerId: string,
-  from: Resumption,
+  from: Position,
   size: number,
-): Promise<{ bodies: string[]; position: Position; more: boolean }> {
-  if (from.sequence === from.head) return { bodies: [], position: from, more: false };
-
+): Promise<Page> {
   const bodies: string[] = [];
   let { sequence } = from;
   let more = true;
@@ -51,15 +60,42 @@ async function readPage(
     }
     more = rows.length === ROWS_PER_READ || sequence < (rows.at(-1)?.sequence ?? 0);
   }
+  return { json: Buffer.from(bodies.join()), sequence, more };
+}
+
+/** Read while a device takes in the page before. A cursor holds the version, so any write outdates one. */
+const pagesAhead = new LRUCache<string, Promise<Page | undefined>>({
+  max: MAX_PAGES_AHEAD,
+  ttl: PAGE_AHEAD_MS,
+  ttlAutopurge: true,
+});
+
+async function readPage(
+  db: Queries,
+  readerId: string,
+  from: Resumption,
+  size: number,
+): Promise<{ json: Buffer | ''; position: Position; more: boolean }> {
+  if (from.sequence === from.head) return { json: '', position: from, more: false };
+
+  const keyAt = (position: Position): string => `${readerId} ${cursorAt(position)} ${size}`;
+  const ahead = pagesAhead.get(keyAt(from));
+  pagesAhead.delete(keyAt(from));
+  const { json, sequence, more } = (await ahead) ?? (await readRecords(db, readerId, from, size));
 
   // Meanwhile a push may have added to these rows, or a job pruned a tombstone from among them.
   const { version, reset } = await resume(db, readerId, cursorAt(from));
   if (reset) throw new HttpError('storage_unavailable', 'The history changed. Try again.');
-  return {
-    bodies,
-    position: { ...from, sequence: more ? sequence : Math.max(sequence, from.head), version },
-    more,
-  };
+  const position = { ...from, sequence: more ? sequence : Math.max(sequence, from.head), version };
+  if (more) {
+    // The timer lets this reply reach the compressor's thread first.
+    const next = delay(1).then(() => readRecords(db, readerId, position, size));
+    pagesAhead.set(
+      keyAt(position),
+      next.catch(() => undefined),
+    );
+  }
+  return { json, position, more };
 }
 
 export const pull = handle(pullRecords, async ({ context, reader, session, query, request }) => {
@@ -82,7 +118,7 @@ export const pull = handle(pullRecords, async ({ context, reader, session, query
     from.lostAfter = undefined;
   }
 
-  const { bodies, position, more } = await readPage(context.db, reader.id, from, query.size);
+  const { json, position, more } = await readPage(context.db, reader.id, from, query.size);
   await rememberVersions(context.db, {
     readerId: reader.id,
     sessionId: session.id,
@@ -90,5 +126,5 @@ export const pull = handle(pullRecords, async ({ context, reader, session, query
     given: position.version,
   });
   const rest = { cursor: cursorAt(position), more, reset, rolledBack };
-  return jsonReply(request, `{"records":[${bodies.join()}],${JSON.stringify(rest).slice(1)}`);
+  return jsonReply(request, '{"records":[', json, `],${JSON.stringify(rest).slice(1)}`);
 });

@@ -6,15 +6,19 @@ import { HttpError } from './HttpError';
 const MIN_COMPRESSED_LENGTH = 1400;
 
 // Next streams a reply without its length, so a short one has to say "don't compress" itself.
-const headersFor = (json: string): Headers =>
+const headersFor = (json: string | Buffer): Headers =>
   new Headers({
     'content-type': 'application/json',
     'cache-control': json.length < MIN_COMPRESSED_LENGTH ? 'no-store, no-transform' : 'no-store',
   });
 
-/** A reply of JSON that is already text. */
-export const jsonReply = (request: Request, json: string): Response =>
-  new Response(request.method === 'HEAD' ? null : json, { headers: headersFor(json) });
+/** A reply of JSON that is already text. A `Response` takes bytes much quicker than a long string. */
+export function jsonReply(request: Request, ...parts: (string | Buffer)[]): Response {
+  const json = Buffer.concat(
+    parts.map((part) => (typeof part === 'string' ? Buffer.from(part) : part)),
+  );
+  return new Response(request.method === 'HEAD' ? null : json, { headers: headersFor(json) });
+}
 
 function asHttpError(error: unknown): HttpError {
   if (error instanceof HttpError) return error;
