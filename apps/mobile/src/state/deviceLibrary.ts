@@ -52,7 +52,7 @@ export async function openLibrary(userId: string): Promise<DeviceLibrary> {
     snapshotStorage: snapshotStorage(userId),
     release: version,
     now: () => Date.now(),
-    pause: () => reading ?? yieldToFrames(),
+    pause: () => (reading && !opened?.replica.isLoadUrgent ? reading : yieldToFrames()),
     onEarlyRead,
     onChange: (updates) => {
       if (isActive()) notifyListeners(updates);

@@ -63,6 +63,8 @@ export class Replica<Rows extends RowTypes, Library extends MemoryStore<Rows>> {
   /** The kinds that `library` holds whole. */
   readonly loaded = new Set<EntityOf<Rows>>();
   isLoaded = false;
+  /** A save has been asked for, and it cannot be stored until all has loaded. */
+  isLoadUrgent = false;
   readonly pushSize: BatchSize;
   readonly pullSize: BatchSize;
   private readonly model: Model<EntityOf<Rows>>;
@@ -154,6 +156,7 @@ export class Replica<Rows extends RowTypes, Library extends MemoryStore<Rows>> {
     ) => AdmissionPolicy<EntityOf<Rows>>[],
   ): Promise<Revision<EntityOf<Rows>>[]> {
     let revisions: Revision<EntityOf<Rows>>[] = [];
+    this.isLoadUrgent = !this.isLoaded;
     await this.runExclusive(async () => {
       const edits = plan(this.library);
       if (edits.length === 0) return [];
