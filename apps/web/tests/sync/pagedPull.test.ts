@@ -1,4 +1,5 @@
 import { newId } from '@rafta/logic/ids';
+import { pullRecords } from '@rafta/types/endpoints/sync';
 import { expect, onTestFinished, test } from 'vitest';
 import { pushEdits } from '../../../../dev/harness/pushEdits';
 import { SimulatedDevice } from '../../../../dev/harness/simulatedDevice';
@@ -23,4 +24,24 @@ test('a device knows that records are missing until the last page, across a rest
   await device.sync();
   expect(device.library.count('note')).toBe(260);
   expect(device.replica.hasPulled).toBe(true);
+});
+
+test('a page shows an edit that was made after the page before', async () => {
+  const server = await startServer();
+  onTestFinished(server.close);
+  const reader = await server.signIn('okur@example.com');
+  const titled = (title, entityId = newId()) => ({ entity: 'book', entityId, set: { title } });
+  const books = ['Huzur', 'Mahur Beste', 'Beş Şehir'].map((title) => titled(title));
+  await pushEdits(reader, books);
+  const pullOne = (cursor) => reader.call(pullRecords, { query: { cursor, size: 1 } });
+
+  const first = await pullOne('0');
+  await pushEdits(reader, [titled('Sahnenin Dışındakiler', books[1].entityId)]);
+  const second = await pullOne(first.cursor);
+  const third = await pullOne(second.cursor);
+  expect([first, second, third].map(({ records }) => records[0].fields.title)).toEqual([
+    'Huzur',
+    'Beş Şehir',
+    'Sahnenin Dışındakiler',
+  ]);
 });
