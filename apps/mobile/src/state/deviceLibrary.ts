@@ -71,6 +71,7 @@ export function keepSnapshot(opened: DeviceLibrary): () => Promise<void> {
   const write = (): void => void (writing = opened.keepSnapshot(createYielder(signal)).catch(noop));
   const writeSoon = debounce(write, SETTLE_MS, { signal });
   const stops = [onReplicaChange(writeSoon), onBackground(writeSoon.flush)];
+  writeSoon();
   return () => {
     for (const stop of stops) stop();
     stopping.abort();

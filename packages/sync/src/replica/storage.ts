@@ -21,7 +21,7 @@ export interface StagedWrite {
 
 /** Android cannot read back a value above 2 MB, and an edit rewrites one value, so they stay small. */
 const CHARACTERS_PER_VALUE = 48_000;
-const KEYS_PER_READ = 16;
+export const KEYS_PER_READ = 16;
 /** Older Android versions bind fewer than 1,000 values in one statement. */
 const KEYS_PER_REMOVAL = 500;
 

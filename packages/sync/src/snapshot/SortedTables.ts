@@ -1,5 +1,11 @@
 import { chunk, union } from 'es-toolkit';
-import { packChunks, parseStored, type KeyValueStorage, type Pause } from '../replica/storage';
+import {
+  KEYS_PER_READ,
+  packChunks,
+  parseStored,
+  type KeyValueStorage,
+  type Pause,
+} from '../replica/storage';
 import { NotLoadedError } from './NotLoadedError';
 
 /** A page is made with room to grow, so that an added entry seldom splits it. */
@@ -77,8 +83,8 @@ export class SortedTables {
   }
 
   async fetch(pages: readonly number[]): Promise<void> {
-    const wanted = pages.filter((page) => !this.fetching.has(page));
-    if (wanted.length > 0) {
+    const unasked = pages.filter((page) => !this.fetching.has(page));
+    for (const wanted of chunk(unasked, KEYS_PER_READ)) {
       const fetched = this.storage.getMany(wanted.map(pageKey)).then(
         (texts) => wanted.forEach((page) => this.texts.set(page, texts[pageKey(page)] ?? null)),
         () => void (this.isDamaged = true),
