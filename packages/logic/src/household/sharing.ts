@@ -75,6 +75,7 @@ export const OWNER_ONLY_FIELDS: readonly (keyof Fields<'book'>)[] = [
   'partedOn',
   'partedTo',
   'mergedInto',
+  'twinClaim',
   'seenAtTrash',
   ...TRASH,
 ];
