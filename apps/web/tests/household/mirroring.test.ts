@@ -2,6 +2,7 @@ import { isLockedBook } from '@rafta/logic/plans';
 import { stampEdits } from '@rafta/logic/sync';
 import { trash } from '@rafta/logic/trash';
 import { deleteMe, updateMe } from '@rafta/types/endpoints/account';
+import { listSharedBooks, share } from '@rafta/types/endpoints/circles';
 import { leaveHousehold } from '@rafta/types/endpoints/household';
 import { uploadCover } from '@rafta/types/endpoints/media';
 import { pushChanges } from '@rafta/types/endpoints/sync';
@@ -16,9 +17,12 @@ import { deleteUnusedCovers } from '../../src/server/modules/media/coverCleanup'
 import { countFigures } from '../../src/server/modules/people/figures/countJob';
 import { pruneHistory } from '../../src/server/modules/sync/pruneHistory';
 import { purgeTrash } from '../../src/server/modules/trash/purge';
+import { loanLinks } from '../../src/server/platform/db/tables/circles';
 import { readerCounts } from '../../src/server/platform/db/tables/figures';
 import { withdrawnBooks } from '../../src/server/platform/db/tables/household';
-import { serverForFile } from '../support/useServer';
+import { backUp } from '../operation/support';
+import { circleOf } from '../people/support';
+import { serverForFile, serverForTest } from '../support/useServer';
 import { books, change, DAY, edit, remove, rowOf, snapshotOf, valuesOf } from '../sync/support';
 import { corner, newMember, refusedCodes, setPlan, sync } from './support';
 
@@ -329,6 +333,38 @@ test('after a rollback, a housemate’s device neither deletes a hidden book nor
   expect([titles(host), host.library.count('loan')]).toEqual([['Huzur', 'Kar', 'Yeni'], 1]);
   expect([titles(guest), guest.library.count('note')]).toEqual([['Kar', 'Yeni'], 1]);
   expect([...refusedCodes(host), ...refusedCodes(guest)]).toEqual([]);
+});
+
+test('a restore shows no book that was hidden before its owner joined', async () => {
+  const own = await serverForTest();
+  const [host, guest] = [await newMember(own), await newMember(own)];
+  const [diary, novel] = books(2);
+  await host.save([diary, novel]);
+  await host.sync();
+  const restore = await backUp(own);
+  await host.save([change(diary, { onlyMe: true })]);
+  await host.sync();
+  await moveIn(host, guest);
+  await guest.sync();
+  await guest.save([noteIn(novel)]);
+  await guest.sync();
+  await restore();
+  await guest.sync();
+  expect([titles(guest), guest.library.count('note')]).toEqual([['Cilt 1'], 1]);
+});
+
+test('a loan that a housemate makes is offered once, from the owner', async () => {
+  const { host, guest, book, salon } = await couple();
+  const friend = await newMember(server);
+  const circle = await circleOf(host, guest, friend);
+  await guest.call(share, {
+    params: { circleId: circle.id, kind: 'shelf', itemId: salon.shelf.entityId },
+  });
+  const loan = loanOf(book);
+  await send(guest, change(loan, { ...loan.set, borrowerName: friend.nickname }));
+  const links = await db.select().from(loanLinks).where(eq(loanLinks.borrowerId, friend.id));
+  expect(links).toMatchObject([{ lenderId: host.id }]);
+  expect((await friend.call(listSharedBooks)).books).toEqual([]);
 });
 
 test('a parting that stops halfway is finished by a job', async () => {

@@ -21,8 +21,10 @@ const { owner, housemate, former } = people;
 const ROLES = Object.keys(people);
 
 const fieldsOf = (entity) => Object.keys(kindOf(entity).schema.shape);
-const pull = async ({ call }) => (await call(pullRecords, { query: { cursor: FIRST_CURSOR } })).records;
-const recordIn = (records, { entity, entityId }) => records.find((each) => each.entity === entity && each.id === entityId);
+const pull = async ({ call }) =>
+  (await call(pullRecords, { query: { cursor: FIRST_CURSOR } })).records;
+const recordIn = (records, { entity, entityId }) =>
+  records.find((each) => each.entity === entity && each.id === entityId);
 
 async function push({ call }, edits) {
   await server.clock.advance(10_000);
@@ -35,12 +37,17 @@ const CELLS = ONE_OF_EACH.flatMap(({ entity, entityId, set }) =>
   fieldsOf(entity).map((field) => {
     const time = /^(added|created|updated)At$/.test(field) ? '2026-03-01T00:00:00.000Z' : null;
     const value = set[field] ?? kindOf(entity).defaults[field] ?? time;
-    return { name: `${entity}.${field}`, field, edit: { entity, entityId, set: { [field]: value } } };
+    return {
+      name: `${entity}.${field}`,
+      field,
+      edit: { entity, entityId, set: { [field]: value } },
+    };
   }),
 );
 const EDITS = CELLS.map(({ edit }) => edit);
 const namesWhere = (holds) => CELLS.filter(holds).map(({ name }) => name);
-const allowed = (verb, role) => namesWhere(({ edit, field }) => accessTo(edit.entity, field)?.[verb].includes(role));
+const allowed = (verb, role) =>
+  namesWhere(({ edit, field }) => accessTo(edit.entity, field)?.[verb].includes(role));
 
 await push(owner, ONE_OF_EACH);
 await moveIn(owner, housemate, former);
@@ -80,7 +87,9 @@ test('a housemate has the owner’s value of what they see, and the default of t
 test.each(ROLES)('the %s changes the fields that the table says', async (role) => {
   const { changes } = await push(people[role], EDITS);
   const text = JSON.stringify(await pull(owner));
-  expect(namesWhere((_, index) => text.includes(changes[index].id))).toEqual(allowed('changes', role));
+  expect(namesWhere((_, index) => text.includes(changes[index].id))).toEqual(
+    allowed('changes', role),
+  );
 });
 
 test.each(SERVER_ENTITIES)('no reader writes a %s', async (entity) => {

@@ -15,7 +15,11 @@ const TRASH = 'trashedAt autoTrashed';
 /** One word stands for all the fields of a kind. */
 export const RECORD_ACCESS = {
   room: { shared: `name order ${TRASH}`, own: 'seenAtTrash', derived: 'fromHousemate' },
-  bookcase: { shared: `roomId name order kind sortedBy ${TRASH}`, own: 'seenAtTrash', derived: 'fromHousemate' },
+  bookcase: {
+    shared: `roomId name order kind sortedBy ${TRASH}`,
+    own: 'seenAtTrash',
+    derived: 'fromHousemate',
+  },
   shelf: { shared: `bookcaseId label order behindId checkedAt ${TRASH}`, own: 'seenAtTrash' },
   roomObject: { shared: `roomId type x depth ${TRASH}`, own: 'seenAtTrash' },
   book: {

@@ -57,6 +57,7 @@ it('repeats every kind of withdrawal, made on either of two servers, and nothing
   await follower.call(community.follow, about(friend));
   await friend.call(community.acceptFollower, about(follower));
   await moveIn(host, removed);
+  await moveIn(owner, follower);
   // Undone before the backup, so it must not be repeated.
   await host.call(community.block, about(friend));
   await host.call(community.unblock, about(friend));
@@ -77,6 +78,7 @@ it('repeats every kind of withdrawal, made on either of two servers, and nothing
     body: { ownerId: follower.id },
   });
   await removed.call(leaveHousehold);
+  await owner.push({ entity: 'book', entityId: diary.params.itemId, set: { onlyMe: true } });
   await friend.call(community.declineFollower, about(follower));
   await friend.call(updateMe, { body: { acceptsRequests: false } });
   await moderator.decide({ action: 'suspend', readerId: rude.id });
@@ -98,6 +100,11 @@ it('repeats every kind of withdrawal, made on either of two servers, and nothing
   expect((await as(friend)(circles.listSharedBooks)).books).toMatchObject([{ title: 'Huzur' }]);
   expect((await as(removed)(circles.listCircles)).circles).toEqual([]);
   expect((await as(removed)(getHousehold)).members).toEqual([]);
+  const housemate = await new SimulatedDevice(as(follower)).start();
+  await housemate.sync();
+  expect(housemate.library.rows('book').filter(({ ownerId }) => ownerId)).toMatchObject([
+    { title: 'Huzur' },
+  ]);
   for (const old of [invitation, handedOver.invitation])
     expect(await codeOf(as(removed)(circles.joinCircle, old))).toBe('invite_unknown');
   expect((await as(host)(circles.listCircles)).circles).toMatchObject([{ role: 'member' }]);

@@ -8,6 +8,7 @@ import { followRequests } from '../../platform/db/tables/community';
 import { households } from '../../platform/db/tables/household';
 import type { WithdrawalKind } from '../../platform/db/withdrawals';
 import { closeSession } from '../auth/sessions';
+import { repeatHiding } from '../household/mirroring/hiddenBooks';
 import { partAllHouseholds, repeatParting } from '../household/restore';
 import { lockCircles } from '../people/circleAccess';
 import { dropMember, renewCode, transferOwnership } from '../people/circles/membership';
@@ -119,6 +120,12 @@ export const WITHDRAWAL_RULES: Record<WithdrawalKind, WithdrawalRule> = {
           ),
         ),
     failClosed: ({ tx }) => tx.delete(shares),
+  },
+  // The books' ids follow their owner's. Parting every household hides them too.
+  hiddenBooks: {
+    ids: [readers.id],
+    replay: ({ tx, context, idHashes }, ownerId) => repeatHiding(tx, ownerId, idHashes, context),
+    failClosed: null,
   },
   householdMember: {
     ids: [households.id, readers.id],

@@ -17,6 +17,7 @@ export type WithdrawalKind =
   | 'circleMember'
   | 'circleOwner'
   | 'inviteCode'
+  | 'hiddenBooks'
   | 'share'
   | 'householdMember';
 

@@ -205,6 +205,11 @@ export function settleBook(
       if (book.fields.ownDetails) giveBack(member, book);
     original = ownersVersion(members, ref);
   }
+  for (const member of members) {
+    const book = copyOf(member, ref);
+    if (book?.fields.readBy && !isSharedBook(book))
+      putValues(member, ref, omit(stampedValues(book), ['readBy']));
+  }
   if (original) return share(members, original);
 
   for (const [member, book] of housematesCopies()) {

@@ -3,10 +3,11 @@ import { eq, inArray } from 'drizzle-orm';
 import type { ServerContext, ServerModule, TransactionContext } from '../../../platform/context';
 import type { Queries } from '../../../platform/db/database';
 import { deleteBatchBy } from '../../../platform/db/deleteBatch';
-import { withdrawnBooks } from '../../../platform/db/tables/household';
+import { hiddenBooks, withdrawnBooks } from '../../../platform/db/tables/household';
 import { libraries } from '../../../platform/db/tables/sync';
 import { findJoinedLibraries } from '../../sync/joinedLibraries';
 import { lockLibrary } from '../../sync/storeWrite';
+import { hideCarriedBooks, indexHiddenBooks } from './hiddenBooks';
 import { forgetWithdrawnBooks, keepBooksWorkedIn } from './lateWork';
 import { mirrorWrite } from './mirrorWrite';
 import { finishSettling, resumeSettling, UNSETTLED } from './settling';
@@ -72,11 +73,18 @@ export const mirroringModule: ServerModule = {
     forgetWithdrawnBooks,
   ],
   beforeLateChanges: keepBooksWorkedIn,
-  afterWrite: mirrorWrite,
+  async afterWrite(tx, write, modules) {
+    await indexHiddenBooks(tx, write);
+    await mirrorWrite(tx, write, modules);
+  },
   async beforePull(context, { readerId, householdId, settling }) {
     // However the libraries were parted, what may no longer be seen leaves with this pull.
     if (settling !== null) await settleLibraries(context, readerId);
     if (householdId !== null) await refreshRosters(context, eq(libraries.householdId, householdId));
   },
-  bulkRows: [deleteBatchBy(withdrawnBooks.readerId)],
+  bulkRows: [deleteBatchBy(withdrawnBooks.readerId), deleteBatchBy(hiddenBooks.readerId)],
+  carriedTables: {
+    hidden_books: { references: { reader_id: 'readers' }, ownerColumn: 'reader_id' },
+  },
+  afterRestore: hideCarriedBooks,
 };

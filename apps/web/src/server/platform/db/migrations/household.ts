@@ -38,6 +38,11 @@ export const householdMigrations: Migration[] = [
         PRIMARY KEY (reader_id, id)
       )`,
       `CREATE INDEX withdrawn_books_by_time ON withdrawn_books (withdrawn_at)`,
+      `CREATE TABLE hidden_books (
+        reader_id text NOT NULL REFERENCES readers (id) ON DELETE CASCADE,
+        id text NOT NULL,
+        PRIMARY KEY (reader_id, id)
+      )`,
       `CREATE TABLE cover_heirs (
         cover_id text NOT NULL REFERENCES covers (id) ON DELETE CASCADE,
         reader_id text NOT NULL REFERENCES readers (id) ON DELETE CASCADE,

@@ -44,3 +44,10 @@ export const withdrawnBooks = pgTable(
     index('withdrawn_books_by_time').on(table.withdrawnAt),
   ],
 );
+
+/** An index of the books that are marked `onlyMe`, which a restore carries over. */
+export const hiddenBooks = pgTable(
+  'hidden_books',
+  { readerId: ofReader(), id: text('id').notNull() },
+  (table) => [primaryKey({ columns: [table.readerId, table.id] })],
+);
