@@ -80,6 +80,7 @@ export const en = {
     'This ISBN doesn’t check out. Look for a typo; if it is printed that way, you can still save it.',
   duplicate: {
     title: 'You already own this edition',
+    byHousemate: '{{name}} already owns this edition',
     message: '{{title}}: {{place}}. You can still save this one as another copy.',
   },
   add: {
@@ -172,6 +173,7 @@ export const tr: typeof en = {
     'Bu ISBN doğrulanamadı. Rakamları kontrol et; kitapta böyle basılmışsa yine de kaydedebilirsin.',
   duplicate: {
     title: 'Bu baskı sende zaten var',
+    byHousemate: 'Bu baskı evde zaten var, sahibi {{name}}',
     message: '{{title}}: {{place}}. Bunu yine de ayrı bir nüsha olarak kaydedebilirsin.',
   },
   add: {

@@ -9,8 +9,8 @@ import {
   type FieldGroup,
   type FieldLine,
 } from '@rafta/logic/books';
-import { isEqual } from 'es-toolkit';
 import { maySetField } from '@rafta/logic/household';
+import { isEqual } from 'es-toolkit';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { Controller, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';

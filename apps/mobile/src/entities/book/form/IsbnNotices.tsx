@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/feedback/Notice';
+import { useOwnerName } from '@/entities/owner/useOwnerName';
 import { useOwnedCopy } from '../useOwnedCopy';
 import { useLocationText } from '@/entities/shelf/useLocationText';
 import type { BookForm } from './useBookForm';
@@ -29,11 +30,12 @@ export function IsbnNotices({ form, bookId }: { form: BookForm; bookId?: string 
 
 function OwnedCopy({ book }: { book: Book }): ReactElement {
   const { t } = useTranslation('bookForm');
+  const name = useOwnerName()(book.ownerId);
   const place = useLocationText(book.id);
   return (
     <Notice
       tone="warning"
-      title={t('duplicate.title')}
+      title={t(book.ownerId ? 'duplicate.byHousemate' : 'duplicate.title', { name })}
       message={t('duplicate.message', { title: book.title, place })}
     />
   );

@@ -24,7 +24,7 @@ export const en = {
   addToLibrary: 'Add to my library',
   addCopy: 'Add another copy',
   wish: 'Add to wish list',
-  owned: { title: 'You own “{{title}}”' },
+  owned: { title: 'You own “{{title}}”', byHousemate: '{{name}} owns “{{title}}”' },
 };
 
 export const tr: typeof en = {
@@ -53,5 +53,5 @@ export const tr: typeof en = {
   addToLibrary: 'Kütüphaneme ekle',
   addCopy: 'Bir nüsha daha ekle',
   wish: 'İstek listesine ekle',
-  owned: { title: '“{{title}}” sende var' },
+  owned: { title: '“{{title}}” sende var', byHousemate: '“{{title}}” evde var, sahibi {{name}}' },
 };

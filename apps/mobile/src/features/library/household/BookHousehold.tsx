@@ -15,7 +15,7 @@ import { save } from '@/state/save';
 import { saveWithUndo } from '@/state/undo';
 
 /** Whose a book is, and what the household sees of it. One that was never owned is always private. */
-export function BookHousehold({ book, locked }: BookPartProps): ReactElement | null {
+export function BookHousehold({ book }: BookPartProps): ReactElement | null {
   const { t } = useTranslation('owners');
   const nameOf = useOwnerName();
   const [handing, setHanding] = useState(false);
@@ -26,7 +26,7 @@ export function BookHousehold({ book, locked }: BookPartProps): ReactElement | n
     saveWithUndo(t(onlyMe ? 'hidden' : 'unhidden'), () => [{ ...target, set: { onlyMe } }]);
   const showReading = (showsReading: boolean): Promise<boolean> =>
     save(() => [{ ...target, set: { showsReading } }]);
-  const canHand = isMine(book) && isAtHand(book) && !locked;
+  const canHand = isMine(book) && isAtHand(book);
   return (
     <>
       <SettingsGroup title={t('household')}>
