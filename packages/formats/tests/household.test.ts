@@ -1,3 +1,4 @@
+import { detailsToSetAside } from '@rafta/logic/household';
 import { newId } from '@rafta/logic/ids';
 import { locate } from '@rafta/logic/shelving';
 import { libraryOf } from '@rafta/logic/sync';
@@ -70,11 +71,10 @@ it('changes nothing when that archive is restored in the household', async () =>
 
 it('archives a book that both members brought from one archive as the reader’s own', async () => {
   const { library, add } = household();
-  const id = add('book', {
-    title: 'Sodom',
-    ownerId: AYSE,
-    ownDetails: JSON.stringify({ year: 1928 }),
-  });
+  const id = add('book', { title: 'Sodom', ownerId: AYSE, year: 1966 });
+  const hers = library.record('book', id);
+  const mine = { ...hers, fields: { ...hers.fields, year: 1928 } };
+  add('book', { ownDetails: detailsToSetAside(mine, hers) }, id);
   const alone = libraryOf((await restoringOf(libraryOf(), archiveOf(library))).groups.flat());
   expect(alone.row('book', id)).toMatchObject({ ownership: 'owned', ownerId: null, year: 1928 });
 });

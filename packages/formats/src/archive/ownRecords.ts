@@ -1,4 +1,4 @@
-import { EDITION_FIELDS, isSharedKind } from '@rafta/logic/household';
+import { detailsSetAside, EDITION_FIELDS, hasOwnWork, PRIVATE_BOOK_PARTS } from '@rafta/logic/household';
 import { isMine } from '@rafta/logic/plans';
 import { earnedDaysOf } from '@rafta/logic/reading';
 import { locateShelf } from '@rafta/logic/shelving';
@@ -15,20 +15,14 @@ import { pick, uniq, uniqBy } from 'es-toolkit';
 type ArchivedRow = FieldValues & { id: string };
 export type OwnRecords = Map<WritableEntity, readonly ArchivedRow[]>;
 
-const WORK_ENTITIES = WRITABLE_ENTITIES.filter(
-  (entity) => !isSharedKind(entity) && kindOf(entity).references[0]?.entity === 'book',
-);
-
 const isOwn = (book: Book): boolean => isMine(book) || book.ownDetails !== null;
-
-const holdsWork = (library: Library, { id, status, tags }: Book): boolean =>
-  status !== 'want' || tags.length > 0 || WORK_ENTITIES.some((kind) => library.count(kind, id) > 0);
 
 /** A housemate's book is there only to hold the reader's work, and says nothing of the copy. */
 function archivedBook(library: Library, book: Book): ArchivedRow | [] {
   if (isMine(book)) return book;
-  if (book.ownDetails) return { ...book, ...(JSON.parse(book.ownDetails) as FieldValues) };
-  if (!holdsWork(library, book)) return [];
+  const record = library.record('book', book.id);
+  if (record && isOwn(book)) return { ...book, ...detailsSetAside(record) };
+  if (!record || !hasOwnWork(library, record)) return [];
   const kept = pick(book, ['id', 'status', 'currentPage', 'tags', ...EDITION_FIELDS]);
   // Added last, so that it takes none of a free plan's places from the reader's own.
   return { ...kept, ownership: 'neverOwned', addedAt: new Date().toISOString() };
@@ -43,9 +37,9 @@ function earnedDays(library: Library): ArchivedRow[] {
 }
 
 /** Housemates' books, and the furniture of theirs that holds none of the reader's. */
-function idsOfOthers(library: Library): Set<string> {
+function idsOfOthers(library: Library, archived: readonly ArchivedRow[]): Set<string> {
   const books = library.rows('book');
-  const places = uniq(books.filter(isOwn).map(({ shelfId }) => shelfId)).flatMap(
+  const places = uniq(archived.map(({ shelfId }) => String(shelfId))).flatMap(
     (id) => locateShelf(library, id) ?? [],
   );
   const inUse = new Set(places.flatMap(({ room, bookcase }) => [room.id, bookcase.id]));
@@ -57,12 +51,13 @@ function idsOfOthers(library: Library): Set<string> {
 
 /** The library as leaving the household and emptying the trash would leave it, with the days earned. */
 export function ownRecords(library: Library): OwnRecords {
-  const leftOut = idsOfOthers(library);
+  const books = library.rows('book').flatMap((row) => archivedBook(library, row));
+  const leftOut = idsOfOthers(library, books);
   function rowsOf(entity: WritableEntity): readonly ArchivedRow[] {
     if (entity === 'earnedDay') return earnedDays(library);
-    if (entity === 'book') return library.rows(entity).flatMap((row) => archivedBook(library, row));
+    if (entity === 'book') return books;
     const rows: readonly ArchivedRow[] = library.rows(entity);
-    if (WORK_ENTITIES.includes(entity)) return rows;
+    if (PRIVATE_BOOK_PARTS.includes(entity)) return rows;
     const parentField = kindOf(entity).references[0]?.field ?? '';
     for (const row of rows) if (leftOut.has(String(row[parentField]))) leftOut.add(row.id);
     return rows.filter(({ id }) => !leftOut.has(id));
