@@ -42,7 +42,9 @@ test('two members combine their libraries, read one copy apart and hand books ov
   const [myName, herName] = [reader, partner].map(({ email }) => email.split('@')[0]);
   const mine = await settle(reader, 'Mümtaz', ['Momo', 'Günlük']);
   await settle(partner, 'Nuran', ['Dune']);
-  await partner.seed([{ entity: 'wishItem', entityId: newId(), set: { title: 'Solaris', url: '' } }]);
+  await partner.seed([
+    { entity: 'wishItem', entityId: newId(), set: { title: 'Solaris', url: '' } },
+  ]);
   await moveIn(reader, partner);
   const herPhone = await newDevice({ reader: partner });
   const her = herPhone.page;
@@ -57,9 +59,13 @@ test('two members combine their libraries, read one copy apart and hand books ov
     await seen(her, `${myName} says this is one copy`);
     await press(her, `It’s ${myName}’s`);
     await seen(her, 'Nothing to combine');
-    await expect.poll(() => stored(reader, 'book', 'title')).toEqual(['Dune', 'Günlük', 'Huzur', 'Momo']);
+    await expect
+      .poll(() => stored(reader, 'book', 'title'))
+      .toEqual(['Dune', 'Günlük', 'Huzur', 'Momo']);
     expect(await stored(partner, 'room', 'name')).toEqual(['Salon']);
-    expect(await onServer(partner, 'note')).toMatchObject([{ text: 'Nuran', bookId: mine.idOf('Huzur') }]);
+    expect(await onServer(partner, 'note')).toMatchObject([
+      { text: 'Nuran', bookId: mine.idOf('Huzur') },
+    ]);
     expect(await stored(reader, 'note', 'text')).toEqual(['Mümtaz']);
   });
 

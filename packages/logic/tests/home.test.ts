@@ -211,6 +211,18 @@ describe('a book that two members entered', () => {
     expect([library.count('quote', mine), library.count('note')]).toEqual([1, 0]);
     expect(followMerges(library, WORDS)).toEqual([]);
   });
+
+  it('comes back on one side only, when each merged their entry into the other’s', () => {
+    for (let round = 0; round < 10; round++) {
+      const { library, mine, theirs } = household({ status: 'finished' });
+      library.edit(mergeBooks(library, theirs, mine, WORDS));
+      pull(library, setOn(theirs, leftByMerge(mine)));
+      library.edit(followMerges(library, WORDS));
+      library.edit(followMerges(library, WORDS));
+      const id = mine < theirs ? mine : theirs;
+      expect(library.rows('book')).toMatchObject([{ id, status: 'finished' }]);
+    }
+  });
 });
 
 describe('a housemate’s book', () => {

@@ -1,4 +1,9 @@
-import { detailsSetAside, EDITION_FIELDS, hasOwnWork, PRIVATE_BOOK_PARTS } from '@rafta/logic/household';
+import {
+  detailsSetAside,
+  EDITION_FIELDS,
+  hasOwnWork,
+  PRIVATE_BOOK_PARTS,
+} from '@rafta/logic/household';
 import { isMine } from '@rafta/logic/plans';
 import { earnedDaysOf } from '@rafta/logic/reading';
 import { locateShelf } from '@rafta/logic/shelving';

@@ -43,13 +43,21 @@ test('a field is set with its companion, only where it differs', async () => {
   await apply(setField(parseBookField('pageCount', 'xvi+320').set, TODAY));
   expect(books()[0]).toMatchObject({ pagination: 'xvi+320', currentPage: books()[0].pageCount });
   expect(isMixed(books(), 'pageCount')).toBe(false);
-  expect(await apply(setField({ publisher: null }, TODAY))).toEqual({ changed: 0, leftOut: 0, notOwn: 0 });
+  expect(await apply(setField({ publisher: null }, TODAY))).toEqual({
+    changed: 0,
+    leftOut: 0,
+    notOwn: 0,
+  });
 });
 
 test('tags are added and removed, and a book with no room is left out', async () => {
   const full = Array.from({ length: 100 }, (_, nth) => `etiket ${nth}`);
   const { books, apply } = await withBooks({ tags: ['Şiir', 'eski'] }, {}, { tags: full });
-  expect(await apply(changeTags(['şiir'], ['eski']))).toEqual({ changed: 2, leftOut: 1, notOwn: 0 });
+  expect(await apply(changeTags(['şiir'], ['eski']))).toEqual({
+    changed: 2,
+    leftOut: 1,
+    notOwn: 0,
+  });
   expect(books().map(({ tags }) => tags)).toEqual([['Şiir'], ['şiir'], full]);
 });
 

@@ -51,7 +51,7 @@ export function BookRow({ book, selected, trailing, children, ...control }: Prop
               {book.authors.join(', ')}
             </Text>
           )}
-          {(book.ownerId !== null || book.onlyMe) && <OwnerLine book={book} />}
+          <OwnerLine book={book} />
           {children}
           {!children && kind !== '' && <Meta parts={kind} numberOfLines={1} />}
         </View>

@@ -8,6 +8,7 @@ import { Section } from '@/components/layout/Section';
 import { Text, type TextProps } from '@/components/text/Text';
 import type { BookPartProps } from '@/entities/book/bookPart';
 import { useDetailText } from '@/entities/book/useDetailText';
+import { useHasHousemates } from '@/entities/owner/useOwnerName';
 import { useFormat } from '@/i18n/useFormat';
 import { useNavigation } from '@/lib/navigation';
 import { makeStyles } from '@/theme';
@@ -33,6 +34,7 @@ export function AboutCopy({ book, locked }: BookPartProps): ReactElement {
   const navigation = useNavigation();
   const detailText = useDetailText();
   const isDescribed = COPY_DETAILS.some((name) => detailText(book, name));
+  const isShared = useHasHousemates() && !book.onlyMe && book.ownership !== 'neverOwned';
   const edit = {
     label: t(isDescribed ? 'copy.change' : 'copy.describe'),
     onPress: () => navigation.navigate('EditBook', { bookId: book.id, only: 'copy' }),
@@ -42,7 +44,7 @@ export function AboutCopy({ book, locked }: BookPartProps): ReactElement {
       {isDescribed ? (
         <Facts book={book} names={COPY_DETAILS} />
       ) : (
-        <Text tone="muted">{t('copy.empty')}</Text>
+        <Text tone="muted">{t(isShared ? 'copy.emptyShared' : 'copy.empty')}</Text>
       )}
       <BookPhotos book={book} locked={locked} />
     </Section>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
 import { Text } from '@/components/text/Text';
+import { OwnerLine } from '@/entities/owner/OwnerLine';
 import { makeStyles, useLayout, useTheme } from '@/theme';
 import { BookCover } from '@/entities/book/BookCover';
 import { WhenLoaded } from '@/entities/WhenLoaded';
@@ -41,6 +42,7 @@ export function BookHero({ book, locked }: BookPartProps): ReactElement {
       <View>
         <NameLinks book={book} fields={['authors']} variant="heading" />
         <NameLinks book={book} fields={['publisher', 'series']} tone="muted" />
+        <OwnerLine book={book} />
       </View>
     </View>
   );

@@ -17,6 +17,7 @@ export const en = {
     describe: 'Describe',
     change: 'Change',
     empty: 'Its binding, condition, price and photos are for you alone.',
+    emptyShared: 'Its binding, condition, price and photos stay within your household.',
   },
   photo: {
     one: 'Photo',
@@ -71,6 +72,7 @@ export const tr: typeof en = {
     describe: 'Bilgi ekle',
     change: 'Değiştir',
     empty: 'Cildini, kondisyonunu, fiyatını ve fotoğraflarını yalnızca sen görürsün.',
+    emptyShared: 'Cildini, kondisyonunu, fiyatını ve fotoğraflarını yalnızca hanen görür.',
   },
   photo: {
     one: 'Fotoğraf',
