@@ -26,17 +26,19 @@ async function readPrint(picture: Buffer): Promise<FoundLine[]> {
 
 /** Reads a page as the scanner does in the browser: the same code, models and WebAssembly, run by Node. */
 export async function readPagePhoto(bytes: Uint8Array): Promise<ImprintLine[]> {
-  const photo = await decodePhoto(bytes);
-  const { data, width, height } = photo;
+  const { data, width, height } = await decodePhoto(bytes);
   const turned = (turns: number): Promise<Buffer> =>
     sharp(data, { raw: { width, height, channels: 4 } })
       .rotate(90 * turns)
       .jpeg({ quality: 100 * PHOTO_QUALITY })
       .toBuffer();
+  const resized = (side: number): Promise<Buffer> =>
+    sharp(bytes).autoOrient().resize(side, side, { fit: 'inside' }).jpeg().toBuffer();
   return recognisePage(
     {
       readPrint: async (turns) => readPrint(await turned(turns)),
-      readScattered: async (onProgress) => (await engine())(photo, onProgress),
+      readScattered: async (onProgress, side) =>
+        (await engine())(await decodePhoto(side ? await resized(side) : bytes), onProgress),
     },
     { seeksIsbn: true },
   );

@@ -1,7 +1,7 @@
 import { recognisePage, type ImprintLine } from '@rafta/logic/imprint';
-import { turnPhoto } from './photoPixels';
+import { readPixels, savePixels, turnPhoto } from './photoPixels';
 import { discardPhoto } from './photos';
-import type { Photo, ReadingOptions } from './photoTypes';
+import { PHOTO_QUALITY, type Photo, type ReadingOptions } from './photoTypes';
 import { readSpineText } from './spineText';
 import { recogniseLines } from './textRecognition';
 
@@ -17,8 +17,15 @@ export function readPage(
         const copy = await turnPhoto(photo, turns);
         return recogniseLines(copy.uri, { signal, onProgress }).finally(() => discardPhoto(copy));
       },
-      readScattered: async (onProgress) =>
-        signal?.aborted ? [] : readSpineText(photo, { signal, onProgress }),
+      async readScattered(onProgress, side) {
+        if (signal?.aborted) return [];
+        if (!side) return readSpineText(photo, { signal, onProgress });
+        const scale = side / Math.max(photo.width, photo.height);
+        const [width, height] = [Math.round(photo.width * scale), Math.round(photo.height * scale)];
+        const pixels = await readPixels({ ...photo, width, height }, side);
+        const copy = await savePixels(pixels, PHOTO_QUALITY);
+        return readSpineText(copy, { signal, onProgress }).finally(() => discardPhoto(copy));
+      },
     },
     options,
   );

@@ -13,11 +13,13 @@ type OnProgress = (done: number) => void;
 export interface PageEngines {
   /** Level print, after the photo is turned clockwise. It knows Turkish letters. */
   readPrint(turns: Turns, onProgress: OnProgress): Promise<FoundLine[]>;
-  /** Text anywhere and in any direction, as on a cover. It is the slower. */
-  readScattered(onProgress: OnProgress): Promise<TextLine[]>;
+  /** Text anywhere and in any direction, as on a cover. With `side`, from a copy of that longer side. */
+  readScattered(onProgress: OnProgress, side?: number): Promise<TextLine[]>;
 }
 
 const MIN_LEGIBLE_LETTERS = 12;
+/** In a very large or very small close-up, a number is found in pieces. At this size it holds together. */
+const CLOSE_UP_SIDE = 640;
 
 export const isbnsOn = (lines: readonly { text: string }[]): string[] =>
   printedIsbns(lines.map(({ text }) => text));
@@ -67,16 +69,21 @@ export async function recognisePage(
   const lacksIsbn = seeksIsbn || lines.some(({ text }) => mentionsIsbn(text));
   if (isbnsOn(lines).length > 0 || (isLegible(lines) && !lacksIsbn)) return lines;
 
-  const scattered = await engines.readScattered(stage(0.6, 0.9)).catch(noteFailure);
+  const scattered = await engines.readScattered(stage(0.6, 0.85)).catch(noteFailure);
   if (errors.length === 2) throw errors[0];
   const levelAfter = (turns: Turns): TextLine[] =>
     scattered.filter((line) => turnsToLevel(line) === turns);
   const turns = maxBy([0, 1, 2, 3] as const, (each) => lettersIn(levelAfter(each)));
-  if (turns) lines = imprintLines(await engines.readPrint(turns, stage(0.9, 1)).catch(noteFailure));
+  if (turns)
+    lines = imprintLines(await engines.readPrint(turns, stage(0.85, 0.95)).catch(noteFailure));
   const levelled = imprintLines(uniqBy(levelAfter(turns), ({ text }) => text).map(asFoundLine));
   if (!isLegible(lines) && levelled.length > 0) lines = levelled;
 
+  if (isbnsOn(lines).length > 0) return lines;
+
+  let isbns = isbnsOn([...scattered, ...levelled]);
+  if (isbns.length === 0 && scattered.some(({ text }) => mentionsIsbn(text)))
+    isbns = isbnsOn(await engines.readScattered(stage(0.95, 1), CLOSE_UP_SIDE).catch(noteFailure));
   const last = lines.at(-1) ?? { y: 0, height: 0 };
-  const missed = isbnsOn(lines).length > 0 ? [] : isbnsOn([...scattered, ...levelled]);
-  return [...lines, ...missed.map((isbn) => ({ ...last, text: `ISBN ${formatIsbn(isbn)}` }))];
+  return [...lines, ...isbns.map((isbn) => ({ ...last, text: `ISBN ${formatIsbn(isbn)}` }))];
 }

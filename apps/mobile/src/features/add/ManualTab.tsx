@@ -12,7 +12,7 @@ export function ManualTab({ flow }: { flow: AddFlow }): ReactElement {
   return (
     <>
       <AddTarget flow={flow} />
-      {flow.unknownIsbn && <Notice message={t('unknownIsbn')} />}
+      {flow.unknownIsbn && flow.filler.lines.length === 0 && <Notice message={t('unknownIsbn')} />}
       {flow.continuesSet && (
         <Notice
           message={t('bookForm:add.nextInSet')}
