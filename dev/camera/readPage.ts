@@ -26,6 +26,8 @@ async function readPrint(picture: Buffer): Promise<FoundLine[]> {
 
 /** Reads a page as the scanner does in the browser: the same code, models and WebAssembly, run by Node. */
 export async function readPagePhoto(bytes: Uint8Array): Promise<ImprintLine[]> {
+  // Started here, so that its failure is an error and not a poorer reading.
+  const readText = await engine();
   const { data, width, height } = await decodePhoto(bytes);
   const turned = (turns: number): Promise<Buffer> =>
     sharp(data, { raw: { width, height, channels: 4 } })
@@ -38,7 +40,7 @@ export async function readPagePhoto(bytes: Uint8Array): Promise<ImprintLine[]> {
     {
       readPrint: async (turns) => readPrint(await turned(turns)),
       readScattered: async (onProgress, side) =>
-        (await engine())(await decodePhoto(side ? await resized(side) : bytes), onProgress),
+        readText(await decodePhoto(side ? await resized(side) : bytes), onProgress),
     },
     { seeksIsbn: true },
   );
