@@ -3,7 +3,7 @@ import { fold } from '@rafta/logic/text';
 import { PEOPLE_LIMITS } from '@rafta/types';
 import { listConnections } from '@rafta/types/endpoints/community';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useEndpoint } from '@/api/queries';
@@ -27,6 +27,11 @@ export function BorrowerField({ value, saved, invalid, onChange }: Props): React
   const blocked = useEndpoint(listConnections, {}).data?.blocked.map(({ nickname }) => nickname);
   const suggested = suggestBorrowers(members, useRows('loan'), value.borrowerName, blocked);
   const known = saved ? [saved, ...members] : members;
+  // The members may arrive after the name was typed.
+  useEffect(() => {
+    const named = borrowerNamed(value.borrowerName, known);
+    if (named.borrowerUserId && !value.borrowerUserId) onChange(named);
+  });
 
   return (
     <View>
