@@ -25,7 +25,16 @@ export function writeLicenses() {
     .map((name) => findPackage(name, APP));
   const folders = new Set([APP, ...serviceWorker]);
   const fonts = { license: 'OFL-1.1', notice: read(APP, 'assets/fonts/OFL.txt'), homepage: '' };
-  const libraries = new Map([['Geist, Geist Mono, Space Grotesk', fonts]]);
+  // The package that carries these models names only its own licence.
+  const models = {
+    license: 'Apache-2.0',
+    notice: '',
+    homepage: 'https://github.com/PaddlePaddle/PaddleOCR',
+  };
+  const libraries = new Map([
+    ['Geist, Geist Mono, Space Grotesk', fonts],
+    ['PaddleOCR', models],
+  ]);
 
   for (const folder of folders) {
     const { name, license, licenses, homepage = '', dependencies = {} } = manifestIn(folder);

@@ -11,6 +11,7 @@ import {
   turnQuad,
 } from '@rafta/logic/pictures';
 import { cutSpine, layOutShelf, matchSpines } from '@rafta/logic/spines';
+import fc from 'fast-check';
 import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
 import { drawShelf, shelfDrawing } from '../camera/drawShelf';
@@ -92,6 +93,32 @@ test('two shelves in one photo are kept apart, and a glimpse of a third is left 
   ]);
   expect(spines.map(({ match, row }) => [match, row])).toEqual(
     BOOKS.map((book) => [book, upper.includes(book) ? 0 : 1]),
+  );
+});
+
+test('wherever lines are found, outlines stay inside the photo and can be cut', async () => {
+  const photo = await decodePhoto(await drawShelf(BOOKS), 200);
+  const within = (max) => fc.integer({ min: 0, max });
+  const line = fc
+    .tuple(within(140), within(220), within(359), within(200), within(40))
+    .map(([x, y, degrees, right, bottom]) => ({
+      text: 'Orhan Pamuk Kar',
+      corners: new Frame({ x, y }, (degrees * Math.PI) / 180).quad({
+        left: 0,
+        top: 0,
+        right,
+        bottom,
+      }),
+    }));
+  const isInside = ({ x, y }) => x >= 0 && x <= photo.width && y >= 0 && y <= photo.height;
+  fc.assert(
+    fc.property(fc.array(line), (lines) =>
+      spinesIn(photo, lines).every(
+        ({ outline }) =>
+          outline.every(isInside) && atOnce(cutSpine(photo, outline)).data.length > 0,
+      ),
+    ),
+    { seed: 3, numRuns: 60 },
   );
 });
 

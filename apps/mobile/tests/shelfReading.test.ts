@@ -11,6 +11,8 @@ import { readJpeg, turned, writeJpeg } from './doubles/nitroImage';
 
 jest.mock('react-native-nitro-image', () => require('./doubles/nitroImage'));
 jest.mock('@react-native-ml-kit/text-recognition', () => ({ recognize: jest.fn() }));
+jest.mock('@react-native-documents/picker', () => ({}));
+jest.mock('react-native-share', () => ({}));
 jest.mock('react-native-image-picker', () => ({}));
 jest.mock('react-native-vision-camera', () => ({}));
 const recognize = jest.mocked(TextRecognition.recognize);

@@ -9,12 +9,12 @@ import { PHOTO_QUALITY, type Photo } from './photoTypes';
 /** By EXIF orientation. The mirrored ones are left out, as no back camera writes them. */
 const STORED_TURNS: Record<number, Turns> = { 3: 2, 6: 1, 8: 3 };
 
-/** iOS heeds a file's orientation once it draws the picture. Android never does. */
+/** iOS heeds a file's orientation when it redraws the picture, even unturned. Android never does. */
 async function openTurned({ uri }: Photo, turns: Turns): Promise<Image> {
   const image = await Images.loadFromFileAsync(decodeURIComponent(uri.replace('file://', '')));
   const orientation = Platform.OS === 'android' ? imageSize(await readBytes(uri)).orientation : 1;
   const degrees = 90 * ((turns + (STORED_TURNS[orientation ?? 1] ?? 0)) % 4);
-  return degrees === 0 ? image : image.rotateAsync(degrees, false);
+  return image.rotateAsync(degrees, false);
 }
 
 /** A format's name gives the order of its bytes. */

@@ -46,8 +46,8 @@ export async function readSpineText(
       (found) => lines.push(...found),
       (error: unknown) => errors.push(error),
     );
-    if (signal?.aborted) throw new Error('The reading was cancelled.');
     onProgress?.((index + 1) / VIEWS.length);
+    if (signal?.aborted) throw new Error('The reading was cancelled.');
   }
   if (errors.length === VIEWS.length) throw errors[0];
   return lines;

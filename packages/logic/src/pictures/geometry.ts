@@ -14,8 +14,8 @@ export type Quad = readonly [Point, Point, Point, Point];
 /** Quarter turns clockwise. */
 export type Turns = 0 | 1 | 2 | 3;
 
-export const minus = (a: Point, b: Point): Point => ({ x: a.x - b.x, y: a.y - b.y });
-export const dot = (a: Point, b: Point): number => a.x * b.x + a.y * b.y;
+const minus = (a: Point, b: Point): Point => ({ x: a.x - b.x, y: a.y - b.y });
+const dot = (a: Point, b: Point): number => a.x * b.x + a.y * b.y;
 export const distance = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
 
 export const centreOf = ([a, b, c, d]: Quad): Point => ({
@@ -27,6 +27,8 @@ export const sizeOf = ([a, b, c, d]: Quad): Size => ({
   width: (distance(a, b) + distance(d, c)) / 2,
   height: (distance(a, d) + distance(b, c)) / 2,
 });
+
+export const areaOf = (quad: Quad): number => sizeOf(quad).width * sizeOf(quad).height;
 
 export function mapQuad([a, b, c, d]: Quad, move: (corner: Point) => Point): Quad {
   return [move(a), move(b), move(c), move(d)];

@@ -1,5 +1,5 @@
 import { clamp, median, sumBy } from 'es-toolkit';
-import { judgePhoto, type Pixels, type Size } from '../pictures';
+import { areaOf, judgePhoto, type Pixels, type Size } from '../pictures';
 import {
   between,
   clearOfLettering,
@@ -83,8 +83,12 @@ function* stripsOf(lanes: Lane[], preview: Preview): Generator<void, Omit<Strip,
   }
 
   const feet = found.map(({ lane, bottom }) => lane.frame.point(0, bottom).y);
-  return found.map(({ lane, sides, top, bottom, parting }, index) => {
-    const board = Math.max(alongLane(lane, median(near(feet, index))), extentOf(lane).bottom);
+  return found.flatMap(({ lane, sides, top, bottom, parting }, index) => {
+    const boardY = median(near(feet, index));
+    // Such as a label on the board.
+    const standing = near(lanes, index).filter(({ isLying }) => !isLying);
+    if (standing.length > NEIGHBOURS && spans[index]!.top > boardY) return [];
+    const board = Math.max(alongLane(lane, boardY), extentOf(lane).bottom);
     const isAstray = !lane.isLying && Math.abs(bottom - board) > OFF_BOARD * bookHeight;
     const outline = between(lane.frame, ...sides, { top, bottom: isAstray ? board : bottom });
     return { lines: lane.lines, outline, parting };
@@ -98,7 +102,9 @@ export function* layOutShelf(
   pixels: Pixels,
 ): Generator<void, ShelfReading> {
   const preview = { pixels, scale: pixels.width / photo.width };
-  const lettered = lines.filter(({ text }) => /[\p{L}\p{N}]/u.test(text));
+  const lettered = lines.filter(
+    ({ text, corners }) => /[\p{L}\p{N}]/u.test(text) && areaOf(corners) > 1,
+  );
   const strips: Strip[] = [];
   for (const rowLines of yield* shelfRows(lettered, preview)) {
     const row = (strips.at(-1)?.row ?? -1) + 1;

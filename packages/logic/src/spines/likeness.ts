@@ -1,11 +1,12 @@
 import { clamp, sum, sumBy } from 'es-toolkit';
 import type { Lettering, PrintedNumber } from './lettering';
-import type { Alignment } from './phrases';
+import type { Alignment, Phrase } from './phrases';
 import type { Part, Work } from './works';
 
 const PARTS: readonly Part[] = ['title', 'authors', 'subtitle', 'imprint'];
 /** Larger numbers on a spine are the publisher's. */
 const LAST_VOLUME = 30;
+const SHORT_WORD = 3;
 /** How many letters next to an alignment may be misread ones, if it scores more than chance would. */
 const MISREAD = 2;
 const BEYOND_CHANCE = 4;
@@ -65,19 +66,33 @@ export function accountFor(line: Lettering, work: Work): Account {
   };
 }
 
-/** How many letters of a part were read, each counted once however many lines repeat it. */
-function lettersRead(accounts: readonly Account[], work: Work, wanted: Part): number {
+/** How surely each letter of a part was read, however many lines repeat it. Empty if none was. */
+function certainties(accounts: readonly Account[], work: Work, wanted: Part): number[] {
   let certainty: number[] | undefined;
   for (const { found } of accounts) {
     for (const { part, knownStart, knownEnd, score } of found) {
       if (part !== wanted) continue;
       certainty ??= work.parts[part].letters.map(() => 0);
       const each = score / (knownEnd - knownStart);
-      for (let at = knownStart; at < knownEnd; at++)
+      for (let at = knownStart; at < knownEnd; at++) {
         if (each > certainty[at]!) certainty[at] = each;
+      }
     }
   }
-  return certainty ? sum(certainty) : 0;
+  return certainty ?? [];
+}
+
+/** The share read of a title's longer words. Spines set "the" and "of" small, or leave them out. */
+function shareOfLongWords({ words }: Phrase, certainty: readonly number[]): number {
+  let [start, read, length] = [0, 0, 0];
+  for (const word of certainty.length > 0 ? words : []) {
+    if (word.length > SHORT_WORD) {
+      read += sum(certainty.slice(start, start + word.length));
+      length += word.length;
+    }
+    start += word.length;
+  }
+  return read / Math.max(1, length);
 }
 
 function volumeShown(accounts: readonly Account[], work: Work): 'same' | 'other' | 'none' {
@@ -129,11 +144,13 @@ function strayLettering(accounts: readonly Account[]): { stray: number; besideTi
  * The weights were tuned on photos, as docs/camera.md describes.
  */
 export function likeness(accounts: readonly Account[], work: Work): Likeness {
-  const [title = 0, authors = 0, subtitle = 0, imprint = 0] = PARTS.map((part) =>
-    lettersRead(accounts, work, part),
-  );
+  const read = PARTS.map((part) => certainties(accounts, work, part));
+  const [title = 0, authors = 0, subtitle = 0, imprint = 0] = read.map(sum);
   const lengthOf = (part: Part): number => work.parts[part].letters.length;
-  const titleShare = title / Math.max(1, lengthOf('title'));
+  const titleShare = Math.max(
+    title / Math.max(1, lengthOf('title')),
+    authors < 5 ? 0 : 0.85 * shareOfLongWords(work.parts.title, read[0]!),
+  );
   const agreement =
     (Math.min(title, 14) + 3 * titleShare) * (0.4 + 0.6 * titleShare) +
     0.2 * title +
@@ -143,8 +160,9 @@ export function likeness(accounts: readonly Account[], work: Work): Likeness {
 
   // What went unread counts against a work only as far as something else was read in its place.
   const { stray, besideTitle } = strayLettering(accounts);
-  const replaced = Math.min(lengthOf('title') - title, stray);
-  const otherTitle = title === 0 ? stray / 8 : replaced / Math.max(6, 0.4 * lengthOf('title'));
+  const replaced = Math.min(lengthOf('title') * (1 - titleShare), stray);
+  const tolerated = Math.max(6, title === 0 ? 0 : 0.4 * lengthOf('title')) + subtitle / 3;
+  const otherTitle = (title === 0 ? stray : replaced) / tolerated;
   const otherAuthor = authors < Math.min(3, lengthOf('authors')) ? Math.min(stray, 12) : 0;
   const contradiction =
     0.3 * replaced +
@@ -156,9 +174,10 @@ export function likeness(accounts: readonly Account[], work: Work): Likeness {
 
   const volume = volumeShown(accounts, work);
   if (volume === 'other') return { score: 0, namesTitle: false };
+  const isRead = titleShare >= 0.6 || subtitle >= 30;
   return {
     score: score + (volume === 'same' ? 3 * titleShare : work.volume ? -1 : 0),
     // Many authors have written a "Selected Poems".
-    namesTitle: titleShare >= 0.6 && (otherAuthor < 9 || title >= 16),
+    namesTitle: isRead && (otherAuthor < 9 || title + subtitle >= 16),
   };
 }

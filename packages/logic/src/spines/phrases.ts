@@ -64,7 +64,7 @@ function bestAlignment(line: number[], from: number, to: number, known: number[]
       if (letter === known[column - 1]) {
         cell = diagonal + 1;
         cellOrigin = diagonal > 0 ? diagonalOrigin : at * width + column - 1;
-        if (cell >= score) {
+        if (cell > score) {
           score = cell;
           origin = cellOrigin;
           end = at + 1;

@@ -71,6 +71,22 @@ function outlineOf(strips: readonly Strip[], { width, height }: Size): Quad {
   }));
 }
 
+/** The legible lines, without those that only repeat a longer one. */
+function textOf(lines: readonly Lettering[]): string {
+  const legible = lines.filter(({ trust, text }) => trust > LEGIBLE && /\p{L}{2}/u.test(text));
+  const kept: Lettering[] = [];
+  for (const line of sortBy(legible, [({ text }) => -text.length])) {
+    const trigrams = [...line.phrase.trigrams];
+    const repeated = trigrams.filter((each) =>
+      kept.some(({ phrase }) => phrase.trigrams.has(each)),
+    );
+    if (repeated.length <= trigrams.length / 2) kept.push(line);
+  }
+  return sortBy(kept, [({ size }) => -size])
+    .map(({ text }) => text)
+    .join(' ');
+}
+
 /** The named spines, each with the strips that no edge parts from it, and the unnamed ones between. */
 export function* seenSpines<Candidate>(
   reading: ShelfReading,
@@ -96,11 +112,9 @@ export function* seenSpines<Candidate>(
     const strips = reading.strips.slice(first, last + 1);
     const lines = lettering.slice(first, last + 1).flat();
     if (!match && trustedLetters(lines) < MIN_LETTERS) continue;
-    const legible = lines.filter(({ trust, text }) => trust > LEGIBLE && /\p{L}{2}/u.test(text));
-    const texts = sortBy(legible, [({ size }) => -size]).map(({ text }) => text);
     spines.push({
       outline: outlineOf(strips, reading),
-      text: texts.join(' '),
+      text: textOf(lines),
       match,
       row: strips[0]!.row,
     });

@@ -1,4 +1,5 @@
 import {
+  areaOf,
   cornersOf,
   distance,
   Frame,
@@ -29,8 +30,6 @@ const GLANCE_PIXELS = 700_000;
 const CLOSE_PIXELS = 1_900_000;
 const MAX_ZOOM = 1.4;
 const ENOUGH_TO_AIM = 12;
-
-const areaOf = (box: Quad): number => sizeOf(box).width * sizeOf(box).height;
 
 /** The connected areas of a probability map that are likely text. It clears the map as it goes. */
 function likelyAreas(map: Float32Array, width: number): Point[][] {
