@@ -6,6 +6,7 @@ import { householdInvitations, householdMembers } from '../../platform/db/tables
 import { notify } from '../people/notices/notify';
 import { membersOf } from './housemates';
 import { dropMember, seatMember } from './membership';
+import { settleSlice } from './mirroring/settling';
 
 /** Gives readers the households that they had before the restore, where that is known. */
 export async function restoreHouseholds(
@@ -35,8 +36,10 @@ export async function restoreHouseholds(
   for (const members of Object.values(groupBy(present, ({ householdId }) => householdId))) {
     if (members.length < 2) continue;
     for (const member of sortBy(members, ['joinedAt'])) {
-      if ((await membersOf(tx, member.readerId)).length === 0)
-        await seatMember(tx, member, context);
+      if ((await membersOf(tx, member.readerId)).length > 0) continue;
+      // Nothing of a former household may come along.
+      while (await settleSlice(tx, member.readerId, context));
+      await seatMember(tx, member, context);
     }
   }
 }
