@@ -1,10 +1,10 @@
-import { labelledShelfId } from '@rafta/logic/moving';
 import { Images } from 'react-native-nitro-image';
 import {
   createBarcodeScanner,
   type Barcode,
   type TargetBarcodeFormat,
 } from 'react-native-vision-camera-barcode-scanner';
+import { isOwnQrCode } from './ownQrCodes';
 
 /** A constant, because a new array makes the camera reconfigure itself. */
 export const SCANNED_FORMATS: TargetBarcodeFormat[] = ['ean-13', 'upc-a', 'qr-code'];
@@ -12,7 +12,7 @@ export const SCANNED_FORMATS: TargetBarcodeFormat[] = ['ean-13', 'upc-a', 'qr-co
 /** A cover may carry its publisher's QR code, so only labels count. */
 export const textsOf = (barcodes: Barcode[]): string[] =>
   barcodes.flatMap(({ format, rawValue }) =>
-    rawValue && (format !== 'qr-code' || labelledShelfId(rawValue)) ? rawValue : [],
+    rawValue && (format !== 'qr-code' || isOwnQrCode(rawValue)) ? rawValue : [],
   );
 
 export async function barcodesInPhoto(uri: string): Promise<string[]> {

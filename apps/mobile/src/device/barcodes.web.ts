@@ -1,6 +1,6 @@
-import { labelledShelfId } from '@rafta/logic/moving';
 import { once } from 'es-toolkit';
 import decoderUrl from 'zxing-wasm/reader/zxing_reader.wasm?url';
+import { isOwnQrCode } from './ownQrCodes';
 
 const loadDecoder = once(async () => {
   const zxing = await import('zxing-wasm/reader');
@@ -14,7 +14,7 @@ export async function barcodesIn(picture: Blob | ImageData): Promise<string[]> {
     await loadDecoder()
   ).readBarcodes(picture, { formats: ['EAN13', 'UPCA', 'QRCode'] });
   return found
-    .filter(({ format, text }) => format !== 'QRCode' || labelledShelfId(text))
+    .filter(({ format, text }) => format !== 'QRCode' || isOwnQrCode(text))
     .map(({ text }) => text);
 }
 

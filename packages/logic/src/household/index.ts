@@ -1,3 +1,4 @@
+export * from './invitationLinks';
 export * from './owners';
 export * from './sharing';
 export * from './OwnerRule';

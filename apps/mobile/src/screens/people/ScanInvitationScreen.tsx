@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { TopBar } from '@/components/layout/TopBar';
-import { useInvitationReader } from '@/entities/invitationLink';
+import { useInvitationReader } from '@/entities/useInvitationReader';
 import { QrScanner } from '@/features/add/scan/QrScanner';
 import type { ScreenProps } from '@/lib/navigation';
 

@@ -11,7 +11,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { PromptSheet } from '@/components/sheets/PromptSheet';
 import { barcodesInPhoto } from '@/device/barcodes';
 import { usePageReader } from '@/entities/book/imprint/usePageReader';
-import { useInvitationReader } from '@/entities/invitationLink';
+import { useInvitationReader } from '@/entities/useInvitationReader';
 import { useLabelReader } from '@/entities/shelf/labelScan';
 import { usePhotoChooser } from '@/components/sheets/usePhotoChooser';
 import { Viewfinder } from './Viewfinder';

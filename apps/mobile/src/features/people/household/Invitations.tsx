@@ -1,3 +1,4 @@
+import { invitationLink } from '@rafta/logic/household';
 import { size, space } from '@rafta/tokens';
 import {
   createInvitation,
@@ -20,7 +21,6 @@ import { SettingsItem } from '@/components/lists/SettingsItem';
 import { Sheet } from '@/components/sheets/Sheet';
 import { Meta } from '@/components/text/Meta';
 import { Text } from '@/components/text/Text';
-import { invitationLink } from '@/entities/invitationLink';
 import { useFormat } from '@/i18n/useFormat';
 import { useMyId } from '@/state/session';
 import { shareMessage } from '@/state/shareMessage';

@@ -64,7 +64,8 @@ export const en = {
   join: {
     title: 'Join this household?',
     from: '{{name}} invited you',
-    with: 'You’ll share one library with {{names}}.',
+    with_one: 'The two of you will share one library.',
+    with_other: 'You’ll share one library with {{names}}.',
     note: 'Your books stay yours: only you can delete them, and they go with you if you leave.',
     confirm: 'Join the household',
     done: 'You joined the household',
@@ -164,7 +165,8 @@ export const tr: typeof en = {
   join: {
     title: 'Bu haneye katılır mısın?',
     from: '{{name}} seni davet etti',
-    with: '{{names}} ile aynı kütüphaneyi paylaşacaksın.',
+    with_one: 'İkiniz aynı kütüphaneyi paylaşacaksınız.',
+    with_other: '{{names}} ile aynı kütüphaneyi paylaşacaksın.',
     note: 'Kitapların senin kalır: onları yalnızca sen silebilirsin, ayrılırsan da seninle gelirler.',
     confirm: 'Haneye katıl',
     done: 'Haneye katıldın',
