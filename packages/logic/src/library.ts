@@ -16,7 +16,7 @@ export type SearchText = readonly string[];
 export interface Kept {
   unplacedBooks: number;
   goneBooks: number;
-  searchTexts(entity: 'book' | 'quote' | 'note'): readonly SearchText[];
+  searchTexts(entity: 'book' | 'quote' | 'note'): Iterable<SearchText>;
 }
 
 /**

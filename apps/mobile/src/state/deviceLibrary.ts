@@ -26,7 +26,7 @@ export async function openLibrary(userId: string): Promise<DeviceLibrary> {
   const isActive = (): boolean => activeReplica() === opened?.replica;
 
   async function untilUnread(): Promise<void> {
-    while (isRead) {
+    while (isRead || opened?.isFetching) {
       isRead = false;
       await delay(STAND_BACK_MS);
     }

@@ -70,6 +70,11 @@ export class DeviceLibrary {
     return this.starting ?? this.replica.library;
   }
 
+  /** Whether a read is waiting for the snapshot's pages. */
+  get isFetching(): boolean {
+    return this.snapshot.tables.isFetching;
+  }
+
   /** Brings the snapshot up to date. If that fails, the next call makes it anew. */
   readonly keepSnapshot = limitAsync(async (pause: Pause): Promise<void> => {
     await this.replica.idle();

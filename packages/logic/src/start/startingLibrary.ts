@@ -48,12 +48,19 @@ export function startingLibrary(sources: Sources): VersionedLibrary {
     return isLong ? waitFor(entity) : stored(entity).list(entity, targetId);
   }
 
+  function* readOneByOne<Item>(items: Iterable<Item>): Generator<Item> {
+    for (const item of items) {
+      onRead();
+      yield item;
+    }
+  }
+
   const kept: Kept = {
     ...summary,
     searchTexts(entity) {
       onRead();
       stored();
-      return searchTexts(entity);
+      return readOneByOne(searchTexts(entity));
     },
   };
   const snapshot: Library = {

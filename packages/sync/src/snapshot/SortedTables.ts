@@ -65,6 +65,10 @@ export class SortedTables {
     public nextPage = 0,
   ) {}
 
+  get isFetching(): boolean {
+    return !this.isDamaged && this.texts.size < this.fetching.size;
+  }
+
   /** In the order that they were first needed. */
   get pagesRead(): number[] {
     return [...this.parsed.keys()];
