@@ -59,7 +59,8 @@ export function music(): Signal {
   const chance = seededChance(4);
   const piece = silence(SECONDS);
   BARS.forEach(({ chord, tune }, bar) => {
-    const onBeat = (beat: number): number => (bar * BEATS_PER_BAR + beat) * BEAT + chance(0.1, 0.14);
+    const onBeat = (beat: number): number =>
+      (bar * BEATS_PER_BAR + beat) * BEAT + chance(0.1, 0.14);
     chord.forEach((note, step) => {
       addAt(piece, onBeat(step * 0.75), key(note), chance(0.5, 0.62));
       if (step > 0) addAt(piece, onBeat(0), pad(note), 0.05);

@@ -47,13 +47,11 @@ export function FindingMenu({ shelfId, finding, likely, ...sheet }: Props): Reac
   }
 
   const items: (MenuItem | false | undefined)[] = [
-    ...likely
-      .slice(0, MAX_SUGGESTIONS)
-      .map(({ id, title }): MenuItem => ({
-        icon: Check,
-        label: t('menu.itIs', { title }),
-        onPress: () => takeFor(id),
-      })),
+    ...likely.slice(0, MAX_SUGGESTIONS).map(({ id, title }): MenuItem => ({
+      icon: Check,
+      label: t('menu.itIs', { title }),
+      onPress: () => takeFor(id),
+    })),
     kind === 'otherRow' && {
       icon: ArrowDownToLine,
       label: t('menu.inThisRow'),

@@ -160,7 +160,10 @@ function Offer({
         <Avatar seed={senderId} />
         <RowText
           label={t('from', { name: nameOf(senderId) })}
-          description={t('with', { count: members.length, names: formatList(members.map(({ id }) => nameOf(id))) })}
+          description={t('with', {
+            count: members.length,
+            names: formatList(members.map(({ id }) => nameOf(id))),
+          })}
         />
       </View>
       <SharingTerms />
