@@ -14,7 +14,7 @@ async function testRulesAndServer(): Promise<void> {
   if (findPostgres()) return runTool('vitest run');
   if (process.env.CI) throw new Error(`${NO_POSTGRES}.`);
   notes.push(`${NO_POSTGRES}, so the server was tested on SQLite alone.`);
-  return runTool('vitest run --project rules --project sqlite');
+  return runTool('vitest run --project "!postgres*"');
 }
 
 const testApp = (platform: string, only = ''): Promise<void> =>

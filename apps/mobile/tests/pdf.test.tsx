@@ -15,6 +15,9 @@ import { disk } from './doubles/disk';
 
 const mockNative = { loads: 0, props: undefined, setPage: jest.fn() };
 
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
 jest.mock('@/device/files', () => ({ pickFile: jest.fn() }));
 jest.mock('@/state/session', () => ({ useSession: require('zustand').create(() => ({})) }));
 // Like Android, it loads the document again whenever it is given props.

@@ -19,6 +19,7 @@ import { FIRST_CURSOR, pullRecords } from '@rafta/types/endpoints/sync';
 import { sql } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { callerFor } from '../../../dev/harness/call';
+import { moveIn } from '../../../dev/harness/household';
 import { pushEdits } from '../../../dev/harness/pushEdits';
 import { readers } from '../src/server/platform/db/tables/account';
 import { digest } from '../src/server/platform/digest';
@@ -86,11 +87,23 @@ async function dealWith(reader, other) {
   });
 }
 
+/** Each shows the other a cover of their own, and then hides a book. */
+async function liveTogether(...pair) {
+  await moveIn(...pair);
+  for (const reader of pair) {
+    const { coverUrl } = await reader.call(uploadCover, { body: await shelfPicture() });
+    const book = { entity: 'book', entityId: randomUUID() };
+    await pushEdits(reader, [{ ...book, set: { title: 'Günlük', coverUrl } }]);
+    await pushEdits(reader, [{ ...book, set: { onlyMe: true } }]);
+  }
+}
+
 it('leaves a deleted reader’s id and address in no table', async () => {
   const [leaver, friend, foe] = await Promise.all(['yolcu', 'komşu', 'huysuz'].map(neighbour));
   const { id, email } = leaver.user;
   await dealWith(leaver, friend);
   await dealWith(friend, leaver);
+  await liveTogether(leaver, await neighbour('ev_arkadaşı'));
   await leaver.call(block, { params: { readerId: (await neighbour('geveze')).user.id } });
   await foe.call(block, { params: { readerId: id } });
   await leaver.call(askLibrarian, { body: { ...SUMMARY, requestId: randomUUID() } });

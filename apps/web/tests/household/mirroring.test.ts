@@ -198,7 +198,7 @@ test('a device that stays offline for months after parting loses nothing, even w
   expect(await send(guest, noteIn(book))).toEqual(['book_locked']);
 
   const remembered = () => db.$count(withdrawnBooks, eq(withdrawnBooks.readerId, host.id));
-  expect(await remembered()).toBe(1);
+  expect(await remembered()).toBe(1 + 5);
   await wait(300);
   expect(await remembered()).toBe(0);
 });

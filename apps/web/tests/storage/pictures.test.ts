@@ -59,7 +59,7 @@ it('merges the copies that release 0.1 stored, and keeps every address', async (
   const body = await noisyPicture();
   const jpeg = await bytesAt(server, (await reader.call(uploadCover, { body })).coverUrl);
 
-  for (const table of ['covers', 'pictures', 'shelf_photos']) {
+  for (const table of ['cover_heirs', 'covers', 'pictures', 'shelf_photos']) {
     await db.execute(sql`drop table ${sql.identifier(table)}`);
   }
   await db.execute(sql`delete from migrations where name like 'media-%'`);
