@@ -1,5 +1,5 @@
 import { defineConfig } from 'vitest/config';
-import { testProjects } from './dev/testProjects';
+import { testProjects } from './dev/testProjects.ts';
 
 const SERVER_TESTS = 'apps/web/tests/**/*.test.ts';
 

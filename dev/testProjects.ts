@@ -1,8 +1,10 @@
 import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { partition } from 'es-toolkit';
 import { globSync } from 'tinyglobby';
 import type { TestProjectInlineConfiguration } from 'vitest/config';
-import { fromRoot, ROOT } from './paths';
+
+const ROOT = join(import.meta.dirname, '..');
 
 /** Mocks outlive their file, and so does the state of the app's modules. */
 const NEEDS_ISOLATION = /\bvi\b|appProxy|from '@\//;
@@ -14,12 +16,12 @@ export function testProjects(
   options: TestProjectInlineConfiguration['test'] = {},
 ): TestProjectInlineConfiguration[] {
   const [isolated, shared] = partition(globSync(pattern, { cwd: ROOT }), (file) =>
-    NEEDS_ISOLATION.test(readFileSync(fromRoot(file), 'utf8')),
+    NEEDS_ISOLATION.test(readFileSync(join(ROOT, file), 'utf8')),
   );
   const common = {
     testTimeout: 60_000,
     hookTimeout: 60_000,
-    alias: { '@': fromRoot('apps/mobile/src') },
+    alias: { '@': join(ROOT, 'apps/mobile/src') },
     ...options,
   };
   return [

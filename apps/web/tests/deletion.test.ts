@@ -22,9 +22,13 @@ import { callerFor } from '../../../dev/harness/call';
 import { moveIn } from '../../../dev/harness/household';
 import { pushEdits } from '../../../dev/harness/pushEdits';
 import { readers } from '../src/server/platform/db/tables/account';
+import { records as storedRecords } from '../src/server/platform/db/tables/sync';
 import { digest } from '../src/server/platform/digest';
 import { JOBS } from '../src/server/host/modules';
 import { runDueJobs } from '../src/server/platform/jobs/scheduler';
+import { DAY } from '../src/server/platform/services/clock';
+import { resumeSettling } from '../src/server/modules/household/mirroring/settling';
+import { pruneHistory } from '../src/server/modules/sync/pruneHistory';
 import { SUMMARY } from './librarian/support';
 import { platformProof } from './support/platformProof';
 import { factsInDatabase } from './support/schemaFacts';
@@ -103,7 +107,8 @@ it('leaves a deleted reader’s id and address in no table', async () => {
   const { id, email } = leaver.user;
   await dealWith(leaver, friend);
   await dealWith(friend, leaver);
-  await liveTogether(leaver, await neighbour('ev_arkadaşı'));
+  const housemate = await neighbour('ev_arkadaşı');
+  await liveTogether(leaver, housemate);
   await leaver.call(block, { params: { readerId: (await neighbour('geveze')).user.id } });
   await foe.call(block, { params: { readerId: id } });
   await leaver.call(askLibrarian, { body: { ...SUMMARY, requestId: randomUUID() } });
@@ -131,6 +136,17 @@ it('leaves a deleted reader’s id and address in no table', async () => {
   );
 
   expect(await leaver.call(deleteMe)).toMatchObject({ id, stillListedAtApple: false });
+  await resumeSettling(server.context);
+  // A housemate's devices must hear whom to forget, so a bare tombstone stays as long as any other.
+  expect(await tablesHolding(traces)).toEqual(['records']);
+  const left = (await db.select().from(storedRecords)).filter((row) =>
+    traces.some((trace) => JSON.stringify(row).includes(trace)),
+  );
+  expect(left).toMatchObject([{ readerId: housemate.user.id, entity: 'housemate', id }]);
+  expect(JSON.stringify(left)).not.toContain('yolcu');
+  await server.clock.advance(31 * DAY);
+  await runDueJobs(server.context, JOBS);
+  await pruneHistory.run(server.context);
   expect(await tablesHolding(traces)).toEqual([]);
   expect(await server.control('/identity/revoked')).toEqual(['refresh-granted']);
   await expect(leaver.call(getMe)).rejects.toHaveProperty('status', 401);

@@ -33,7 +33,7 @@ export const PRIVACY: Record<AppLanguage, (recipient?: string) => ClauseTexts> =
       'A mail server delivers your sign-in codes. Book searches, including those for titles read from a shelf photo, go from this server to library catalogues without your identity. When you save a wish, this server opens the shop’s page to read its title and price. Payments are handled by your app store; Rafta never sees your card.',
     ],
     'Deleting your account': [
-      'Delete it under Me in the app, or on the page linked below. The account closes at once. Your data leaves the live database within minutes, any fragments in its files when they are next rewritten, and backups as they are replaced. Only a hash of the account’s random number stays, so that restoring a backup does not undo the deletion. Someone who lent you a book keeps their own record of the loan, without a link to you.',
+      'Delete it under Me in the app, or on the page linked below. The account closes at once. Your data leaves the live database within minutes, any fragments in its files when they are next rewritten, and backups as they are replaced. Only a hash of the account’s random number stays, so that restoring a backup does not undo the deletion. If you had housemates, the number itself stays in their libraries for a while, to tell their devices to forget you. Someone who lent you a book keeps their own record of the loan, without a link to you.',
     ],
   }),
   tr: (recipient) => ({
@@ -67,7 +67,7 @@ export const PRIVACY: Record<AppLanguage, (recipient?: string) => ClauseTexts> =
       'Giriş kodlarını bir posta sunucusu iletir. Raf fotoğrafından okunan adlar dahil kitap aramaları, kimliğin olmadan bu sunucudan kütüphane kataloglarına gider. Bir istek kaydettiğinde bu sunucu, adı ve fiyatı okumak için mağazanın sayfasını açar. Ödemeleri uygulama mağazan alır; Rafta kartını görmez.',
     ],
     'Hesabını silmek': [
-      'Hesabını uygulamadaki Ben sekmesinden ya da aşağıda bağlantısı olan sayfadan silebilirsin. Hesap hemen kapanır. Verilerin canlı veritabanından birkaç dakika içinde, dosyalarında kalabilecek parçalar dosyalar yeniden yazıldığında, yedeklerdeki kopyalar ise yedekler yenilendikçe silinir. Bir yedeğe dönülmesi silme işlemini geri almasın diye yalnızca hesabın rastgele numarasının özeti (hash) saklanır. Sana kitap ödünç vermiş olan kişide, seninle bağlantısı kaldırılmış kendi ödünç kaydı kalır.',
+      'Hesabını uygulamadaki Ben sekmesinden ya da aşağıda bağlantısı olan sayfadan silebilirsin. Hesap hemen kapanır. Verilerin canlı veritabanından birkaç dakika içinde, dosyalarında kalabilecek parçalar dosyalar yeniden yazıldığında, yedeklerdeki kopyalar ise yedekler yenilendikçe silinir. Bir yedeğe dönülmesi silme işlemini geri almasın diye yalnızca hesabın rastgele numarasının özeti (hash) saklanır. Hane arkadaşların olduysa, cihazlarına seni unutmalarını bildirmek için numaranın kendisi bir süre onların kütüphanesinde kalır. Sana kitap ödünç vermiş olan kişide, seninle bağlantısı kaldırılmış kendi ödünç kaydı kalır.',
     ],
   }),
 };
