@@ -17,7 +17,7 @@ import { deleteUnusedCovers } from '../../src/server/modules/media/coverCleanup'
 import { deleteExpiredShelfPhotos } from '../../src/server/modules/media/shelfPhotos';
 import { DAY, MINUTE } from '../../src/server/platform/services/clock';
 import { newEmail } from '../support/useServer';
-import { opds, findReaderByIdentity, site } from './support';
+import { opds, readerWithSources, site } from './support';
 
 const red = (width, height) =>
   sharp({ create: { width, height, channels: 3, background: { r: 200, g: 40, b: 40 } } });
@@ -25,7 +25,7 @@ const small = await red(40, 60).png().toBuffer();
 const at = ({ coverUrl }) => ({ params: { id: coverIdOf(coverUrl) } });
 
 it('turns a cover upright, shrinks it, strips its metadata and finds its colour', async () => {
-  const { server, reader } = await findReaderByIdentity();
+  const { server, reader } = await readerWithSources();
   const body = await red(3000, 2000)
     .withMetadata({ orientation: 6 })
     .withExifMerge({ IFD0: { Artist: 'Okurun adı' } })
@@ -43,7 +43,7 @@ it('turns a cover upright, shrinks it, strips its metadata and finds its colour'
 });
 
 it('refuses what is no picture, or too large a one', async () => {
-  const { reader } = await findReaderByIdentity();
+  const { reader } = await readerWithSources();
   const jpeg = await red(600, 600).jpeg().toBuffer();
   const vast = Buffer.from(jpeg);
   vast.writeUInt32BE(0x20002000, vast.indexOf(Buffer.from([0xff, 0xc0])) + 5);
@@ -62,7 +62,7 @@ it('refuses what is no picture, or too large a one', async () => {
 });
 
 it('shows a shelf photo to its owner alone, for minutes', async () => {
-  const { server, reader } = await findReaderByIdentity();
+  const { server, reader } = await readerWithSources();
   const params = await reader.call(uploadShelfPhoto, { body: small });
   expect((await sharp(await reader.call(getShelfPhoto, { params })).metadata()).width).toBe(40);
   await expect(server.call(getShelfPhoto, { params })).rejects.toMatchObject({ status: 401 });
@@ -86,7 +86,7 @@ it('fetches a source’s cover once, waits when told to, and keeps only what boo
     if (!pathname.includes('covers')) return JSON.stringify(opdsFeed(editions));
     return isLimited ? response.writeHead(429, { 'retry-after': '600' }).end() : small;
   });
-  const { server, reader, search } = await findReaderByIdentity([opds('A', source)]);
+  const { server, reader, search } = await readerWithSources([opds('A', source)]);
   const [first, second, third] = (await search({ q: 'hobbit' })).results;
   await reader.call(keepCover, at(first));
 

@@ -5,7 +5,7 @@ import { pushEdits } from '../../../../dev/harness/pushEdits';
 import { csvRecords } from '../../src/server/modules/catalogue/load/csvRecords';
 import { learnEditions } from '../../src/server/modules/catalogue/own/learnEditions';
 import { newEmail } from '../support/useServer';
-import { findReaderByIdentity, operator } from './support';
+import { readerWithSources, operator } from './support';
 
 it('loads a spreadsheet’s CSV, and searches it as Turkish is typed', async () => {
   const { load, search, titles } = await operator();
@@ -82,7 +82,7 @@ it('names the cause when a file cannot be read', async () => {
 });
 
 it('learns an edition from five readers who agree, with nothing that only one wrote', async () => {
-  const { server, search } = await findReaderByIdentity();
+  const { server, search } = await readerWithSources();
   const isbn = '9786053755111';
   async function own(...copies) {
     const reader = await server.signIn(newEmail());

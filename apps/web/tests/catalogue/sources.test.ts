@@ -3,7 +3,7 @@ import { LIMITS } from '@rafta/types';
 import { describe, expect, it } from 'vitest';
 import { marcOf, opdsFeed, sruReply } from '../../../../dev/catalogue/formats';
 import { readSettings } from '../../src/server/platform/settings';
-import { opds, findReaderByIdentity, site, sru } from './support';
+import { opds, readerWithSources, site, sru } from './support';
 
 const ENGLISH = {
   title: 'The Hobbit',
@@ -26,7 +26,7 @@ const EVENTUALLY = { timeout: 20_000 };
 describe('merging', () => {
   it('gives one result an edition, filled from every source, the relevant Turkish one first', async () => {
     const unrelated = { title: 'Yemek Kitabı', language: 'tr' };
-    const { search } = await findReaderByIdentity([
+    const { search } = await readerWithSources([
       sru(
         'A',
         await library(
@@ -54,7 +54,7 @@ describe('merging', () => {
   });
 
   it('answers an ISBN with that edition only, and with nothing rather than another book', async () => {
-    const { search } = await findReaderByIdentity([
+    const { search } = await readerWithSources([
       sru('A', await library(TURKISH, ENGLISH, { title: 'Other', isbn: '9780765319197' })),
     ]);
     for (const query of [
@@ -81,7 +81,7 @@ describe('merging', () => {
       await bothAsked;
       return sruReply([]);
     });
-    const { search } = await findReaderByIdentity([sru('A', waits), sru('B', waits)]);
+    const { search } = await readerWithSources([sru('A', waits), sru('B', waits)]);
     expect((await search({ q: 'hobbit' })).failedSources).toEqual([]);
   });
 });
@@ -118,10 +118,7 @@ describe('failing sources', () => {
           }),
         ),
       );
-      const { search } = await findReaderByIdentity([
-        sru('Good', await library(ENGLISH)),
-        ...broken,
-      ]);
+      const { search } = await readerWithSources([sru('Good', await library(ENGLISH)), ...broken]);
       expect(await search({ q: 'hobbit' })).toMatchObject({
         results: [{ title: 'The Hobbit' }],
         failedSources: Object.keys(FAULTS),
@@ -132,7 +129,7 @@ describe('failing sources', () => {
   it('says retry when all fail, rests one that keeps failing, and serves what it once returned', async () => {
     let isUp = true;
     const source = await site((_, response) => (isUp ? whole : response.writeHead(500).end()));
-    const { server, search, titles } = await findReaderByIdentity([sru('A', source)]);
+    const { server, search, titles } = await readerWithSources([sru('A', source)]);
     await search({ q: 'hobbit' });
 
     isUp = false;
@@ -162,7 +159,7 @@ it('finds an OPDS 1 search through its description, once, with the login', async
       ? pages[pathname]
       : response.writeHead(401).end(),
   );
-  const { titles } = await findReaderByIdentity([
+  const { titles } = await readerWithSources([
     opds('Ev', { url: `${calibre.url}/opds` }, { username: 'okur', password: 'gizli' }),
   ]);
   expect(await titles('aşk & gurur')).toEqual(['Aşk & Gurur']);

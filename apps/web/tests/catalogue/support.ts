@@ -20,7 +20,7 @@ export async function site(respond) {
 }
 
 /** A signed-in reader on a server with just these sources. */
-export async function findReaderByIdentity(sources = [], options = {}) {
+export async function readerWithSources(sources = [], options = {}) {
   const server = await serverForTest({
     settings: { RAFTA_CATALOGUE_SOURCES: JSON.stringify(sources), RAFTA_LOG_LEVEL: 'silent' },
     ...options,
@@ -33,7 +33,7 @@ export async function findReaderByIdentity(sources = [], options = {}) {
 
 /** A server whose operator loads files into its catalogue. */
 export async function operator() {
-  const rafta = await findReaderByIdentity();
+  const rafta = await readerWithSources();
   const { db, settings } = rafta.server.context;
   const reports = [];
   function write(name, content) {

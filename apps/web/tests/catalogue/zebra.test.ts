@@ -3,7 +3,7 @@ import { SAMPLE_EDITIONS } from '../../../../dev/catalogue/editions';
 import { marcFromLines, marcOf } from '../../../../dev/catalogue/formats';
 import { hasZebra, startZebra } from '../../../../dev/catalogue/zebra';
 import { searchSource } from '../../src/server/modules/catalogue/sources/askSource';
-import { findReaderByIdentity, sru } from './support';
+import { readerWithSources, sru } from './support';
 
 const installed = hasZebra();
 
@@ -24,7 +24,7 @@ it.for(['stock', 'icu'] as const)(
       { version: '1.2', wordIndexes: ['dc.title', 'dc.creator'] },
       { version: '2.0' },
     ]) {
-      const { search, titles } = await findReaderByIdentity([sru('Zebra', zebra, settings)]);
+      const { search, titles } = await readerWithSources([sru('Zebra', zebra, settings)]);
       expect(await titles('crime and punishment')).toEqual(['Suç ve Ceza', 'Crime and Punishment']);
       expect(await titles('madonna - "sabahattin"')).toEqual(['Kürk Mantolu Madonna']);
       expect(await titles('nasıl yapmalı?')).toEqual(['Nasıl Yapmalı?']);
@@ -48,7 +48,7 @@ it.for(['stock', 'icu'] as const)(
       ]);
     }
 
-    const { search } = await findReaderByIdentity([
+    const { search } = await readerWithSources([
       sru('Right', zebra),
       sru('Wrong index', zebra, { isbnIndex: 'dc.nothing' }),
       sru('Wrong schema', zebra, { recordSchema: 'nothing' }),
@@ -83,7 +83,7 @@ it('finds Turkish books in a catalogue that is indexed as Koha’s is when insta
     'stock',
   );
   onTestFinished(zebra.close);
-  const { server, titles } = await findReaderByIdentity([sru('Koha', zebra)]);
+  const { server, titles } = await readerWithSources([sru('Koha', zebra)]);
   expect((await titles('huzur'))[0]).toBe('Huzur');
   expect((await titles('kar'))[0]).toBe('Kar');
 

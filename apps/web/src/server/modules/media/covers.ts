@@ -60,8 +60,9 @@ export async function storeOwnCover(
   context: ServerContext,
   readerId: string,
   bytes: Uint8Array,
+  minSide?: number,
 ): Promise<{ id: string; color: string }> {
-  const cover = await coverFrom(bytes);
+  const cover = await coverFrom(bytes, minSide);
   let id = await addOwnCover(context, readerId, cover);
   if (!id) {
     await reviewOwnCovers(context, readerId, eq(covers.released, true));
@@ -109,6 +110,15 @@ async function fetchFromSource(context: ServerContext, url: string): Promise<Buf
     if (error instanceof HttpError && error.resetsAt) backoffs.set(origin, error);
     throw error;
   }
+}
+
+/** A picture from an address that the reader chose is their own, so it counts toward their limit. */
+export async function fetchOwnCover(
+  context: ServerContext,
+  readerId: string,
+  url: string,
+): Promise<string> {
+  return (await storeOwnCover(context, readerId, await fetchFromSource(context, url), MIN_SIDE)).id;
 }
 
 export async function readCover(context: ServerContext, id: string): Promise<Cover> {

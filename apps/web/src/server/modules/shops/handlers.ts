@@ -1,11 +1,13 @@
+import { coverUrlOf } from '@rafta/types/endpoints/media';
 import * as api from '@rafta/types/endpoints/wishes';
 import type { ServerContext } from '../../platform/context';
 import { handle } from '../../platform/http/handle';
+import { HttpError } from '../../platform/http/HttpError';
 import { limitRate, type RateLimit } from '../../platform/http/rateLimit';
 import { download } from '../../platform/outbound/download';
 import { replyText } from '../../platform/outbound/replyText';
 import { HOUR } from '../../platform/services/clock';
-import { adoptCovers, sourceAt } from '../media/covers';
+import { fetchOwnCover, sourceAt } from '../media/covers';
 import { readProduct } from './readProduct';
 
 const PAGES: RateLimit = { name: 'shop-pages', max: 200, windowMs: HOUR };
@@ -32,5 +34,11 @@ export const readShopPage = handle(api.readShopPage, async ({ context, reader, b
   const { coverUrl, ...product } = await productAt(context, body);
   // Covers at a named source are fetched unguarded and with its login, which a page must not borrow.
   if (!coverUrl || sourceAt(context, coverUrl)) return product;
-  return { ...product, coverUrl: (await adoptCovers(context, [coverUrl])).get(coverUrl) };
+  try {
+    return { ...product, coverUrl: coverUrlOf(await fetchOwnCover(context, reader.id, coverUrl)) };
+  } catch (error) {
+    // A wish is worth having without its picture.
+    if (error instanceof HttpError) return product;
+    throw error;
+  }
 });
