@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './dev/chromium';
 
@@ -9,7 +10,7 @@ export default defineConfig({
   globalSetup: './dev/e2e/support/buildFirst.ts',
   outputDir: `test-results/${process.env.RAFTA_RUN}`,
   forbidOnly: Boolean(process.env.CI),
-  workers: process.env.CI ? 2 : 1,
+  workers: process.env.CI ? Math.max(2, availableParallelism() - 1) : 1,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

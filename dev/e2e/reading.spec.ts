@@ -184,10 +184,12 @@ test('a book read twice is one book in the year’s cards', async ({ newDevice }
 test('the reminder explains a refusal, and comes at its local time once allowed', async ({
   page,
   context,
+  device,
 }) => {
   await page.clock.install({ time: '2025-03-04T12:00+03:00' });
   await context.grantPermissions([]);
   await page.goto('/settings');
+  await device.install();
   const reminder = page.getByRole('switch', { name: 'Daily reminder' });
   await reminder.tap();
   await expect(text(page, 'allow notifications for this site')).toBeVisible();

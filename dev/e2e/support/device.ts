@@ -23,6 +23,8 @@ export interface DeviceOptions extends BrowserContextOptions {
   /** Chosen in Settings, so it needs a reader. */
   scheme?: SchemeName;
   size?: keyof typeof SIZES;
+  /** The service worker waits for `install` or `goOffline`. Storing every file is a quarter of a test's work. */
+  installsOnDemand?: boolean;
 }
 
 export interface Device {
@@ -30,7 +32,9 @@ export interface Device {
   context: BrowserContext;
   /** Page errors, and requests to other servers. A test that expects one takes it out. */
   faults: string[];
-  /** Waits until the app has stored its own files, then cuts the network. */
+  /** Waits until the service worker has stored the app's files. */
+  install(): Promise<void>;
+  /** Installs, then cuts the network. */
   goOffline(): Promise<void>;
   goOnline(): Promise<void>;
 }
@@ -70,7 +74,19 @@ async function chooseLightScheme(page: Page): Promise<void> {
   }).toPass({ timeout: 60_000 });
 }
 
+declare global {
+  var allowInstall: (() => void) | undefined;
+}
+
+function holdInstall(): void {
+  if (!('serviceWorker' in navigator)) return;
+  const register = navigator.serviceWorker.register.bind(navigator.serviceWorker);
+  const allowed = new Promise<void>((resolve) => (globalThis.allowInstall = resolve));
+  navigator.serviceWorker.register = (...request) => allowed.then(() => register(...request));
+}
+
 async function storeAppFiles(): Promise<void> {
+  globalThis.allowInstall?.();
   const { active } = await navigator.serviceWorker.ready;
   const { port1, port2 } = new MessageChannel();
   active?.postMessage({ type: 'KEEP_LARGE_ASSETS' }, [port2]);
@@ -81,7 +97,14 @@ async function storeAppFiles(): Promise<void> {
 export async function createDevice(
   browser: Browser,
   server: Client,
-  { reader, language = 'en', scheme = 'dark', size = 'phone', ...options }: DeviceOptions,
+  {
+    reader,
+    language = 'en',
+    scheme = 'dark',
+    size = 'phone',
+    installsOnDemand,
+    ...options
+  }: DeviceOptions,
 ): Promise<Device> {
   const context = await browser.newContext({
     baseURL: server.url,
@@ -93,6 +116,7 @@ export async function createDevice(
     storageState: reader ? await signedInStorage(server, reader.email) : undefined,
     ...options,
   });
+  if (installsOnDemand) await context.addInitScript(holdInstall);
   const faults = watchForFaults(context, server.url);
   const page = await context.newPage();
   if (reader && scheme === 'light') await chooseLightScheme(page);
@@ -100,6 +124,7 @@ export async function createDevice(
     page,
     context,
     faults,
+    install: () => page.evaluate(storeAppFiles),
     goOffline: () => page.evaluate(storeAppFiles).then(() => context.setOffline(true)),
     goOnline: () => context.setOffline(false),
   };

@@ -71,6 +71,7 @@ export const test = base.extend<Options & Fixtures, { sharedStack: () => Promise
         language,
         scheme,
         size,
+        installsOnDemand: true,
         ...options,
       });
       devices.push(device);
