@@ -2,12 +2,12 @@ import '@/startup/strings';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { lazy, Suspense, useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '@/api/queries';
 import { TapShield } from '@/components/controls/TapShield';
 import { Toasts } from '@/components/feedback/Toasts';
 import { onForeground } from '@/device/foreground';
+import { GestureRoot } from '@/device/GestureRoot';
 import { onReconnect } from '@/device/network';
 import { services, type Services } from '@/device/services';
 import { hideSplash } from '@/device/splash';
@@ -38,7 +38,7 @@ function App(): ReactElement {
   }, [started]);
 
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <QueryClientProvider client={queryClient}>
           <AppThemeProvider>
@@ -55,7 +55,7 @@ function App(): ReactElement {
           </AppThemeProvider>
         </QueryClientProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

@@ -9,7 +9,7 @@ import {
 } from '@/device/accountFiles';
 import { PdfView } from '@/device/PdfView';
 import { importPdf, reconcilePdfs } from '@/features/pdf/pdfFiles';
-import { setActiveReplica } from '@/state/activeReplica';
+import { setActiveLibrary } from '@/state/activeReplica';
 import { useSession } from '@/state/session';
 import { disk } from './doubles/disk';
 
@@ -75,7 +75,7 @@ describe('a book’s file', () => {
       ...[kept, deleted].map((entityId) => ({ entity: 'book', entityId, set: { title: 'Huzur' } })),
       { entity: 'book', entityId: deleted, delete: true },
     ]);
-    setActiveReplica({ library });
+    setActiveLibrary({ library, replica: { library } });
     for (const bookId of [kept, deleted, unknown]) await choose(bookId);
     await reconcilePdfs();
     expect(await listAccountFiles('reader')).toEqual([`${kept}.pdf`, `${unknown}.pdf`]);

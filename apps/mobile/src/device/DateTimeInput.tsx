@@ -4,7 +4,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Platform, Pressable } from 'react-native';
 import { useLanguage } from '@/i18n';
 import { useTheme } from '@/theme';
-import { BlockSheetSwipe } from './sheetGestures';
+import { BlockSheetSwipe } from './sheetSwipe';
 
 export interface DateTimeInputProps {
   /** A date is "2027-01-07", and a time "21:30". */

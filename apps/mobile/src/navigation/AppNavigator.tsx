@@ -8,11 +8,12 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ReactElement } from 'react';
 import { enableScreens } from 'react-native-screens';
+import { SheetFrame } from '@/components/sheets/Sheet';
 import { useHistoryReset } from '@/device/browserTab';
+import { preloadComponents } from '@/lib/lazyComponent';
 import { useSession } from '@/state/session';
 import { useTheme } from '@/theme';
 import { ScreenLoader } from './ScreenLoader';
-import { preloadScreens } from './screenTable';
 import { SideTabs } from './SideTabs';
 import { stageOf, type Stage } from './stages';
 import { TABS } from './tabs';
@@ -38,13 +39,21 @@ function useNavigationTheme(): NavigationTheme {
 /** Long enough for a reader to find a book first. */
 const PRELOAD_DELAY_MS = 3000;
 
-/** Tabs should switch at once, and a browser opens its keyboard only for a form drawn during the tap. */
+const preload = (screens: { component: unknown }[]): void =>
+  void preloadComponents(screens.map(({ component }) => component));
+
+/** Shelves and tabs should open at once, and a browser opens its keyboard only for a form drawn during the tap. */
 function usePreloading({ first, screens }: Stage): void {
   useEffect(() => {
     const all = Object.values(screens);
-    if (first !== 'Tabs') return void preloadScreens(all);
-    const likely = [...TABS, ...all.filter(({ modal }) => modal)];
-    const timer = setTimeout(() => void preloadScreens(likely), PRELOAD_DELAY_MS);
+    if (first !== 'Tabs') return preload(all);
+    const likely = [
+      { component: SheetFrame },
+      ...all.filter(({ early }) => early),
+      ...TABS,
+      ...all.filter(({ modal }) => modal),
+    ];
+    const timer = setTimeout(() => preload(likely), PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
   }, [first, screens]);
 }

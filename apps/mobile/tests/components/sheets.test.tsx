@@ -29,6 +29,15 @@ function Pair({ first = false, second = false }) {
   );
 }
 
+test('a sheet that is closed before its code has loaded leaves no frame behind', async () => {
+  render(<Pair first />, { wrapper: Phone });
+  expect(modals()).toBe(0);
+  screen.rerender(<Pair second />);
+  await wait();
+  expect(screen.getByText('Second')).toBeTruthy();
+  expect(modals()).toBe(1);
+});
+
 test('a sheet opens only once the closing one has left', async () => {
   render(<Pair />, { wrapper: Phone });
   expect(modals()).toBe(0);

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { Animated, View, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles, useTheme } from '@/theme';
+import { useEasedValue } from '@/theme/useEasedValue';
 import { RowText } from '../text/RowText';
 import { Tappable } from './Tappable';
 
@@ -44,16 +44,14 @@ export function Switch({
 
 /** Only the drawing: the row around it is the control. */
 function SwitchTrack({ checked }: { checked: boolean }): ReactElement {
-  const { motion, size } = useTheme();
+  const { size } = useTheme();
   const styles = useSwitchTrackStyles();
-  const offset = checked ? size.switchWidth - size.switchHeight : 0;
-  const duration = motion.quick;
-  const slide = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(offset, { duration }) }],
-  }));
+  const translateX = useEasedValue(checked ? size.switchWidth - size.switchHeight : 0);
   return (
     <View style={[styles.track, checked && styles.trackOn]}>
-      <Animated.View style={[styles.knob, checked && styles.knobOn, slide]} />
+      <Animated.View
+        style={[styles.knob, checked && styles.knobOn, { transform: [{ translateX }] }]}
+      />
     </View>
   );
 }

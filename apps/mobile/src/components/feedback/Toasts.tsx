@@ -1,12 +1,12 @@
 import { useEffect, useId, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Animated, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { create } from 'zustand';
 import { timeToAct } from '@/device/platformViews';
 import { dismissToast, useToast, type Toast } from '@/state/toasts';
+import { useEasedValue } from '@/theme/useEasedValue';
 import { makeStyles, useTheme } from '@/theme';
 import { Tappable } from '../controls/Tappable';
 import { Icon } from '../text/Icon';
@@ -65,23 +65,17 @@ function useAutoDismiss({ id, message, action }: Toast, isHeld: boolean): void {
 function ToastPill({ toast }: { toast: Toast }): ReactElement {
   const { id, message, tone = 'neutral', action } = toast;
   const { t } = useTranslation('common');
-  const { motion, size, space, tones } = useTheme();
+  const { size, tones } = useTheme();
   const styles = useStyles();
   const [isHeld, setHeld] = useState(false);
   useAnnouncement(action ? t('toastAction', { message, action: action.label }) : message);
   useAutoDismiss(toast, isHeld);
 
-  const entry = useSharedValue(0);
-  const drop = space.md;
-  useEffect(() => entry.set(withTiming(1, { duration: motion.quick })), [entry, motion]);
-  const entryStyle = useAnimatedStyle(() => ({
-    opacity: entry.get(),
-    transform: [{ translateY: (entry.get() - 1) * drop }],
-  }));
+  const opacity = useEasedValue(1, 0);
 
   return (
     <View style={styles.frame}>
-      <Animated.View pointerEvents="box-none" style={[styles.pill, entryStyle]}>
+      <Animated.View pointerEvents="box-none" style={[styles.pill, { opacity }]}>
         <View style={styles.untouchable}>
           <Icon icon={TONE_ICONS[tone]} size={size.iconMedium} color={tones[tone].text} />
         </View>

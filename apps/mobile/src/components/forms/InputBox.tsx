@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { BlockSheetSwipe } from '@/device/sheetGestures';
+import { BlockSheetSwipe } from '@/device/sheetSwipe';
 import { makeStyles, useTheme } from '@/theme';
 import { Icon } from '../text/Icon';
 

@@ -1,7 +1,34 @@
-import { useId, useState, type ReactElement } from 'react';
-import { SheetFrame, type SheetFrameProps } from './SheetFrame';
+import { useEffect, useEffectEvent, useId, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { lazyComponent } from '@/lib/lazyComponent';
+import { showToast } from '@/state/toasts';
+import type { SheetFrameProps, SheetPresentation } from './SheetFrame';
 import { releaseSlot, ParentSheetContext, useSheetSlot } from './sheetQueue';
 import { useScreenFocused } from '../layout/useScreenFocused';
+
+/** A sheet that is closed before its frame has loaded has nothing to slide away. */
+function AwaitedFrame({ isOpen, onClosed }: SheetPresentation): null {
+  useEffect(() => {
+    if (!isOpen) onClosed();
+  }, [isOpen, onClosed]);
+  return null;
+}
+
+function MissingFrame(props: SheetPresentation): ReactElement {
+  const { t } = useTranslation('shell');
+  const giveUp = useEffectEvent(() => {
+    showToast(t('loadFailed'), { tone: 'danger' });
+    props.onClose();
+  });
+  useEffect(() => giveUp(), []);
+  return <AwaitedFrame {...props} />;
+}
+
+/** Its gesture and animation libraries are a fifth of what a start would otherwise load. */
+export const SheetFrame = lazyComponent(() => import('./SheetFrame'), 'SheetFrame', {
+  Loading: AwaitedFrame,
+  Failed: MissingFrame,
+});
 
 export interface SheetProps extends SheetFrameProps {
   visible: boolean;

@@ -4,7 +4,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { announceDialog } from '@/device/platformViews';
-import { SheetScrollView } from '@/device/sheetGestures';
+import { SheetScrollView } from '@/device/SheetScrollView';
 import { makeStyles, useLayout } from '@/theme';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../text/Text';

@@ -36,13 +36,13 @@ export interface SheetFrameProps extends SheetBodyProps {
   dirty?: boolean;
 }
 
-interface Props extends SheetFrameProps {
+export interface SheetPresentation extends SheetFrameProps {
   isOpen: boolean;
   onClosed: () => void;
 }
 
 /** One presentation of a Sheet, from sliding in to sliding out. */
-export function SheetFrame(props: Props): ReactElement {
+export function SheetFrame(props: SheetPresentation): ReactElement {
   const { isOpen, dirty, onClose, title, footer } = props;
   const { t } = useTranslation('common');
   const { colors } = useTheme();

@@ -1,8 +1,10 @@
-import { WelcomeScreen } from '@/screens/account/WelcomeScreen';
 import { lazyScreen, type ScreenTable } from '../screenTable';
 
 export const signInScreens = {
-  Welcome: { component: WelcomeScreen, path: 'welcome' },
+  Welcome: {
+    component: lazyScreen(() => import('@/screens/account/WelcomeScreen'), 'WelcomeScreen'),
+    path: 'welcome',
+  },
   Email: {
     component: lazyScreen(() => import('@/screens/account/EmailScreen'), 'EmailScreen'),
     path: 'sign-in',

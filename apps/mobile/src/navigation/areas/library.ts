@@ -1,13 +1,17 @@
-import { BookScreen } from '@/screens/library/BookScreen';
-import { BookcaseScreen } from '@/screens/library/BookcaseScreen';
-import { BooksScreen } from '@/screens/library/BooksScreen';
-import { RoomScreen } from '@/screens/library/RoomScreen';
 import { SearchScreen } from '@/screens/library/SearchScreen';
 import { lazyScreen, type ScreenTable } from '../screenTable';
 
 export const libraryScreens = {
-  Room: { component: RoomScreen, path: 'rooms/:roomId', early: true },
-  Bookcase: { component: BookcaseScreen, path: 'bookcases/:bookcaseId', early: true },
+  Room: {
+    component: lazyScreen(() => import('@/screens/library/RoomScreen'), 'RoomScreen'),
+    path: 'rooms/:roomId',
+    early: true,
+  },
+  Bookcase: {
+    component: lazyScreen(() => import('@/screens/library/BookcaseScreen'), 'BookcaseScreen'),
+    path: 'bookcases/:bookcaseId',
+    early: true,
+  },
   Shelf: {
     component: lazyScreen(() => import('@/screens/library/ShelfScreen'), 'ShelfScreen'),
     path: 'shelves/:shelfId',
@@ -16,9 +20,17 @@ export const libraryScreens = {
     component: lazyScreen(() => import('@/screens/library/UnplacedScreen'), 'UnplacedScreen'),
     path: 'unplaced',
   },
-  Books: { component: BooksScreen, path: 'books', early: true },
+  Books: {
+    component: lazyScreen(() => import('@/screens/library/BooksScreen'), 'BooksScreen'),
+    path: 'books',
+    early: true,
+  },
   Search: { component: SearchScreen, path: 'search', early: true },
-  Book: { component: BookScreen, path: 'books/:bookId', early: true },
+  Book: {
+    component: lazyScreen(() => import('@/screens/library/BookScreen'), 'BookScreen'),
+    path: 'books/:bookId',
+    early: true,
+  },
   BookPhoto: {
     component: lazyScreen(() => import('@/screens/library/BookPhotoScreen'), 'BookPhotoScreen'),
     path: 'photos/:photoId',

@@ -10,11 +10,13 @@ import { RoomPane } from '@/features/library/rooms/RoomPane';
 import { UnfinishedSort } from '@/features/library/sorting/UnfinishedSort';
 import { LoanSummary } from '@/features/people/loans/LoanSummary';
 import { UpdateNotice } from '@/features/account/sync/UpdateNotice';
+import { lazyComponent } from '@/lib/lazyComponent';
 import { useNavigation } from '@/lib/navigation';
 import { useLibrary } from '@/state/records';
 import { useLayout, useTheme } from '@/theme';
-import { RoomPreview } from '@/features/room/RoomPreview';
 import { SyncBadge } from '@/features/account/sync/SyncSummary';
+
+const RoomPreview = lazyComponent(() => import('@/features/room/RoomPreview'), 'RoomPreview');
 
 export function LibraryScreen(): ReactElement {
   const navigation = useNavigation();

@@ -1,6 +1,6 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View, type ScrollViewProps } from 'react-native';
-import { useScrollHandlers } from 'react-native-actions-sheet';
+import { View } from 'react-native';
+import type { useScrollHandlers } from 'react-native-actions-sheet';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 // A sheet's swipe takes every vertical drag from a view that isn't linked to it. The sheet library
@@ -8,24 +8,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 type GestureRefs = ReturnType<typeof useScrollHandlers>['simultaneousHandlers'];
 
-const SheetSwipe = createContext<GestureRefs>([]);
-
-/** Replaces the library's own, whose link is a prop that gesture-handler 3's ScrollView ignores. */
-export function SheetScrollView(
-  props: Omit<ScrollViewProps, 'onScroll' | 'onLayout'>,
-): ReactElement {
-  const { simultaneousHandlers: swipe, ...tracking } = useScrollHandlers<ScrollView>();
-  const scroll = Gesture.Native()
-    .shouldCancelWhenOutside(false)
-    .simultaneousWithExternalGesture(...swipe);
-  return (
-    <SheetSwipe value={swipe}>
-      <GestureDetector gesture={scroll}>
-        <ScrollView {...props} {...tracking} bounces={false} />
-      </GestureDetector>
-    </SheetSwipe>
-  );
-}
+export const SheetSwipe = createContext<GestureRefs>([]);
 
 const UNREACHABLE_DISTANCE = 10_000;
 

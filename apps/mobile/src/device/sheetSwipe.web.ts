@@ -1,3 +1,2 @@
 // In a browser the sheet library follows drags itself, without gesture-handler.
 export { Fragment as BlockSheetSwipe } from 'react';
-export { ScrollView as SheetScrollView } from 'react-native-actions-sheet';

@@ -1,0 +1,1 @@
+export { ScrollView as SheetScrollView } from 'react-native-actions-sheet';
