@@ -5,9 +5,10 @@ import gestureModule from 'react-native-gesture-handler/lib/module/RNGestureHand
 import { InputBox } from '@/components/forms/InputBox';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { PromptSheet } from '@/components/sheets/PromptSheet';
-import { Sheet } from '@/components/sheets/Sheet';
+import { Sheet, SheetFrame } from '@/components/sheets/Sheet';
 import { Toasts } from '@/components/feedback/Toasts';
 import { DateTimeInput } from '@/device/DateTimeInput';
+import { preloadComponents } from '@/lib/lazyComponent';
 import { showToast } from '@/state/toasts';
 import { Phone } from './Phone';
 
@@ -40,6 +41,8 @@ test('a sheet that is closed before its code has loaded leaves no frame behind',
 
 test('a sheet opens only once the closing one has left', async () => {
   render(<Pair />, { wrapper: Phone });
+  await act(() => preloadComponents([SheetFrame]));
+  await wait();
   expect(modals()).toBe(0);
 
   screen.rerender(<Pair first />);
