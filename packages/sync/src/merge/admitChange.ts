@@ -36,6 +36,9 @@ function checkChange<E extends string>(
   if (current?.deleted) return DELETED;
 
   const kind = model.kinds[change.entity];
+  // Most edits need no trial merge: their record is whole, and they refer to nothing.
+  if (current && kind.references.every(({ field }) => targetId(change.set, field) === null))
+    return null;
   const { fields, entered } = mergeFields(model, current, change);
   const missing = Object.keys(kind.schema.shape).find(
     (field) => !(field in fields || field in kind.defaults) && !TRASH_FIELDS.includes(field),
