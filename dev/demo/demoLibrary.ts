@@ -1,5 +1,6 @@
 import { derivedId } from '@rafta/logic/ids';
 import type { Edit, Fields, RoomObjectType } from '@rafta/types';
+import { findKey } from 'es-toolkit';
 import { seededRandom, type Random } from './random';
 import { REAL_TITLES, type RealTitle } from './titles';
 
@@ -95,6 +96,29 @@ const COLLECTED: Record<string, Partial<Fields<'book'>>> = {
   },
 };
 
+const AUTHORS_BY_PUBLISHER: Record<string, string[]> = {
+  'Yapı Kredi Yayınları': ['Sabahattin Ali', 'Orhan Pamuk', 'Yaşar Kemal', 'Nâzım Hikmet'],
+  'İletişim Yayınları': ['Oğuz Atay', 'İhsan Oktay Anar', 'Yakup Kadri Karaosmanoğlu'],
+  'Dergâh Yayınları': ['Ahmet Hamdi Tanpınar'],
+  'İnkılâp Kitabevi': ['Reşat Nuri Güntekin'],
+  'Can Yayınları': ['Halide Edib Adıvar', 'Yusuf Atılgan'],
+  'Ötüken Neşriyat': ['Peyami Safa'],
+  Gollancz: ['Ursula K. Le Guin'],
+};
+
+const FIRST_YEAR = 2012;
+const BOOKS_PER_YEAR = 13;
+
+/** The library grew in the order of its titles, and the latest books have no date. */
+function provenance({ authors }: RealTitle, index: number): Partial<Fields<'book'>> {
+  const year = FIRST_YEAR + Math.floor(index / BOOKS_PER_YEAR);
+  const publishes = (theirs: string[]): boolean => theirs.includes(authors[0] ?? '');
+  return {
+    publisher: findKey(AUTHORS_BY_PUBLISHER, publishes) ?? null,
+    acquiredOn: year <= 2025 ? String(year) : null,
+  };
+}
+
 const NOTES: Record<string, { text: string; page: number }> = {
   'Saatleri Ayarlama Enstitüsü': {
     text: 'Nuri Efendi saatlerden insanlardan söz eder gibi söz ediyor. Kulüpte bunu konuşalım.',
@@ -156,6 +180,7 @@ export function demoLibrary(): Edit[] {
     const tags = random.chance(12) ? [random.pick(['hediye', 'sahaf', 'kitap kulübü'])] : [];
     const set = {
       ...work,
+      ...provenance(work, index),
       ...COLLECTED[work.title],
       tags,
       ...readingState(random, work),
