@@ -119,12 +119,13 @@ export const pull = handle(pullRecords, async ({ context, reader, session, query
   }
 
   const { json, position, more } = await readPage(context.db, reader.id, from, query.size);
+  // Reading goes on with a full disk. At worst, this cursor is reset after a month unused.
   await rememberVersions(context.db, {
     readerId: reader.id,
     sessionId: session.id,
     sent: from.shared,
     given: position.version,
-  });
+  }).catch((err: unknown) => context.log.warn({ err }, 'cursor not remembered'));
   const rest = { cursor: cursorAt(position), more, reset, rolledBack };
   return jsonReply(request, '{"records":[', json, `],${JSON.stringify(rest).slice(1)}`);
 });
