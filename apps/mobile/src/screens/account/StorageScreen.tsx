@@ -13,7 +13,7 @@ import { SettingsGroup } from '@/components/lists/SettingsGroup';
 import { Meta } from '@/components/text/Meta';
 import { Text } from '@/components/text/Text';
 import { useWaitingCovers } from '@/entities/cover/waitingCovers';
-import { StorageMeter } from '@/features/account/StorageMeter';
+import { AllowanceCard } from '@/features/account/AllowanceCard';
 import { SyncRow } from '@/features/account/sync/SyncSummary';
 import { TrashLink } from '@/features/trash/TrashLink';
 import { useFormat } from '@/i18n/useFormat';
@@ -37,10 +37,10 @@ export function StorageScreen({ navigation }: ScreenProps): ReactElement {
       <QueryView query={query}>
         {({ records, pictures }) => (
           <>
-            <StorageMeter kind="records" icon={LibraryBig} {...records} />
-            <StorageMeter kind="pictures" icon={Images} {...pictures}>
+            <AllowanceCard kind="records" icon={LibraryBig} {...records} />
+            <AllowanceCard kind="pictures" icon={Images} {...pictures}>
               {count > 0 && <Meta parts={t('waiting', { count })} />}
-            </StorageMeter>
+            </AllowanceCard>
           </>
         )}
       </QueryView>

@@ -19,7 +19,7 @@ interface Props extends StorageAllowance {
   children?: ReactNode;
 }
 
-export function StorageMeter({ kind, icon, bytes, maxBytes, children }: Props): ReactElement {
+export function AllowanceCard({ kind, icon, bytes, maxBytes, children }: Props): ReactElement {
   const { t } = useTranslation('storage');
   const { formatBytes } = useFormat();
   const styles = useStyles();
