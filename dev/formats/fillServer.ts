@@ -1,8 +1,10 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { newId } from '@rafta/logic/ids';
 import { updateMe } from '@rafta/types/endpoints/account';
 import { createCircle, joinCircle, share } from '@rafta/types/endpoints/circles';
 import { block, follow } from '@rafta/types/endpoints/community';
+import { createInvitation } from '@rafta/types/endpoints/household';
 import { askLibrarian } from '@rafta/types/endpoints/librarian';
 import { decide, fileReport } from '@rafta/types/endpoints/moderation';
 import { registerPush } from '@rafta/types/endpoints/notices';
@@ -14,6 +16,7 @@ import { runDueJobs } from '@rafta/web/server/platform/jobs/scheduler';
 import { setStaffRole } from '@rafta/web/server/modules/people/moderation/staffRole';
 import { noop } from 'es-toolkit';
 import type { SignedInReader } from '../harness/client';
+import { moveIn } from '../harness/household';
 import { pushEdits } from '../harness/pushEdits';
 import type { TestServer } from '../harness/startServer';
 import { idOf } from './library';
@@ -30,12 +33,26 @@ async function lendInCircle(lender: SignedInReader, borrower: SignedInReader): P
   await lender.call(share, { params: { circleId, kind: 'book', itemId: bookId } });
 }
 
+/** One book is shared, and one was until its owner hid it. */
+async function fillHousehold(server: TestServer): Promise<void> {
+  const host = await server.signIn('ev@example.org', 'ev sahibi');
+  await moveIn(host, await server.signIn('es@example.org', 'ev arkadaşı'));
+  const diary = { entity: 'book', entityId: newId() } as const;
+  await pushEdits(host, [
+    { entity: 'book', entityId: newId(), set: { title: 'Yaban' } },
+    { ...diary, set: { title: 'Günlük' } },
+  ]);
+  await pushEdits(host, [{ ...diary, set: { onlyMe: true } }]);
+  await host.call(createInvitation);
+}
+
 /** Gives the server all that it keeps beside a reader's library, and leaves that library alone. */
 export async function fillServer(server: TestServer, reader: SignedInReader): Promise<void> {
   const { context } = server;
   const friend = await server.signIn('komsu@example.org', 'komşu');
   const readerId = (await server.signIn('reklam@example.org', 'ucuz kitap')).user.id;
   await lendInCircle(friend, reader);
+  await fillHousehold(server);
   await friend.call(updateMe, { body: { acceptsRequests: true } });
   await reader.call(follow, { params: { readerId: friend.user.id } });
   const subject = { kind: 'reader', id: readerId } as const;
