@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { openFile } from '@rafta/formats/importing';
 import { listCircles } from '@rafta/types/endpoints/circles';
-import { mapValues, sortBy } from 'es-toolkit';
+import { mapValues, omit, sortBy } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 import { SimulatedDevice } from '../../../../dev/harness/simulatedDevice';
 import { restoringOf } from '../../../../packages/formats/tests/archives';
@@ -25,9 +25,9 @@ describe.each(readdirSync(FIXTURES))('what release %s stored', (release) => {
   const read = (name) => readFileSync(join(FIXTURES, release, name));
   const expected = JSON.parse(read('expected.json').toString());
 
-  async function expectWholeServer(server) {
+  async function expectWholeServer(server, tables = expected.tables) {
     const { db } = server.context;
-    expect(mapValues(await contentsOf(db), (rows) => rows.length)).toMatchObject(expected.tables);
+    expect(mapValues(await contentsOf(db), (rows) => rows.length)).toMatchObject(tables);
     await server.clock.set(expected.writtenAt);
     const { call } = await server.signIn(expected.email);
     const device = await new SimulatedDevice(call).start();
@@ -51,8 +51,12 @@ describe.each(readdirSync(FIXTURES))('what release %s stored', (release) => {
 
   it('restores as a backup, and opens as a device’s store that still sends its queue', async () => {
     const server = await serverForTest();
-    await rafta(server, 'restore', join(FIXTURES, release, 'backup.jsonl.gz'));
-    const { call, device } = await expectWholeServer(server);
+    // As in a move to another machine. Release 0.1 kept no log of withdrawals, so it needs no flag.
+    const flags = release.startsWith('0.1.') ? [] : ['--keep-access'];
+    await rafta(server, 'restore', join(FIXTURES, release, 'backup.jsonl.gz'), ...flags);
+    // A backup leaves out wake-up signals, and a restore ends open invitations.
+    const lasting = omit(expected.tables, ['change_signals', 'household_invitations']);
+    const { call, device } = await expectWholeServer(server, lasting);
 
     const old = new SimulatedDevice(call);
     old.storage.values = new Map(Object.entries(JSON.parse(read('device.json').toString())));
