@@ -40,6 +40,23 @@ const PAGES = {
     marketplacePage('Saatleri Ayarlama Enstitüsü'),
     { title: 'Saatleri Ayarlama Enstitüsü', price: 184.5, currency: 'TRY' },
   ],
+  'an h2 for its name, and h1s for other products': [
+    `<title>Huzur - Raf</title><h2>Huzur</h2><p class="price">184,50 TL</p>${TERMS}
+      <h1>Beş Şehir</h1><p class="price">90 TL</p>`,
+    { title: 'Huzur', price: 184.5 },
+  ],
+  ...Object.fromEntries(
+    [
+      ['4 890 тг.', 4890, 'KZT'],
+      ['30,000원', 30000, 'KRW'],
+      ['24,90 лв.', 24.9, 'BGN'],
+      ['NZ$35.00', 35, 'NZD'],
+      ['HK$128', 128, 'HKD'],
+    ].map(([shown, price, currency]) => [
+      `the price ${shown}`,
+      [`<h1>Huzur</h1><p class="price">${shown}</p>`, { price, currency }],
+    ]),
+  ),
   'a price in pieces': [
     marketplacePage('Huzur', '<b> 184 <b> , </b> </b> <b> 50 </b> <b> TL </b>'),
     { price: 184.5 },

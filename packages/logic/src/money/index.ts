@@ -6,7 +6,7 @@ export interface Money {
 export const DEFAULT_CURRENCY = 'TRY';
 
 const CODES =
-  'TRY USD EUR GBP CAD AUD NZD CHF SEK NOK DKK PLN CZK HUF RON BGN RUB UAH AZN INR JPY CNY KRW BRL MXN AED SAR';
+  'TRY USD EUR GBP CAD AUD NZD CHF SEK NOK DKK PLN CZK HUF RON BGN RUB UAH AZN INR JPY CNY KRW BRL MXN AED SAR KZT GEL ILS TWD HKD SGD ZAR';
 
 const CURRENCY_OF = new Map([
   ...CODES.split(' ').map((code) => [code, code] as const),
@@ -22,6 +22,9 @@ const CURRENCY_OF = new Map([
     C$: 'CAD',
     AU$: 'AUD',
     A$: 'AUD',
+    NZ$: 'NZD',
+    HK$: 'HKD',
+    NT$: 'TWD',
     R$: 'BRL',
     '€': 'EUR',
     '£': 'GBP',
@@ -34,6 +37,14 @@ const CURRENCY_OF = new Map([
     '₼': 'AZN',
     '₴': 'UAH',
     ГРН: 'UAH',
+    '₸': 'KZT',
+    ТГ: 'KZT',
+    '₾': 'GEL',
+    '₪': 'ILS',
+    '₩': 'KRW',
+    원: 'KRW',
+    円: 'JPY',
+    ЛВ: 'BGN',
     ZŁ: 'PLN',
     KČ: 'CZK',
     LEI: 'RON',

@@ -30,34 +30,44 @@ export const plain = (text = '', max = 500): string =>
     max,
   );
 
+interface Heading {
+  element: Element;
+  text: string;
+}
+
 function visibleText(node: AnyNode): string {
   if (isText(node)) return node.data.replace(/\s+/g, ' ');
   return isTag(node) && !isHidden(node) ? node.children.map(visibleText).join('') : '';
 }
 
 /**
- * The heading that the page's own title repeats, since a logo may be an h1 too. Its last parts go if
- * the title lacks them, as it does a binding and a date.
+ * The heading that the page's own title repeats, since a logo or another product may be an h1 too. Its
+ * last parts go if the title lacks them, as it does a binding and a date.
  */
-export function headingOf(
-  $: CheerioAPI,
-  pageTitle: string,
-): { element: Element; text: string } | undefined {
+export function headingOf($: CheerioAPI, pageTitle: string): Heading | undefined {
   const titleKey = matchKey(pageTitle);
   const isRepeated = (text: string): boolean =>
     titleKey.includes(matchKey(text.slice(0, 100)).slice(0, 12));
-  const headings = $('h1')
-    .toArray()
-    .slice(0, 10)
-    .map((element) => {
-      const parts = element.children.slice(0, 50).map(visibleText);
-      const repeated = dropRightWhile(parts, (part) => !part.trim() || !isRepeated(part)).join('');
-      const isTitle = matchKey(repeated) !== '' && titleKey.includes(matchKey(repeated));
-      return { element, text: plain(isTitle ? repeated : parts.join('')) };
-    })
-    .filter(({ text }) => matchKey(text));
+  const headingsBy = (tag: 'h1' | 'h2'): Heading[] =>
+    $(tag)
+      .toArray()
+      .slice(0, 10)
+      .map((element) => {
+        const parts = element.children.slice(0, 50).map(visibleText);
+        const repeated = dropRightWhile(parts, (part) => !part.trim() || !isRepeated(part)).join(
+          '',
+        );
+        const isTitle = matchKey(repeated) !== '' && titleKey.includes(matchKey(repeated));
+        return { element, text: plain(isTitle ? repeated : parts.join('')) };
+      })
+      .filter(({ text }) => matchKey(text));
+  const headings = headingsBy('h1');
   const repeated = headings.filter(({ text }) => isRepeated(text));
-  return maxBy(repeated, ({ text }) => text.length) ?? headings[0];
+  return (
+    maxBy(repeated, ({ text }) => text.length) ??
+    headingsBy('h2').find(({ text }) => titleKey.startsWith(matchKey(text))) ??
+    headings[0]
+  );
 }
 
 /** "dukkan" for "dukkan.example". */
