@@ -9,6 +9,7 @@ import {
   mapQuad,
   straighten,
   turnQuad,
+  UPRIGHT,
 } from '@rafta/logic/pictures';
 import { cutSpine, layOutShelf, matchSpines } from '@rafta/logic/spines';
 import fc from 'fast-check';
@@ -80,6 +81,30 @@ test.each([
     outline.map((corner, which) => distance(corner, outlines[at][which])),
   );
   expect(Math.max(...misses)).toBeLessThan(8);
+});
+
+test('a ragged pile is listed from the bottom, with its short titles', async () => {
+  const pile = [
+    [300, 'Saatleri Ayarlama Enstitüsü', 'Ahmet Hamdi Tanpınar'],
+    [20, 'Kürk Mantolu Madonna', 'Sabahattin Ali'],
+    [200, 'Yaban', 'Yakup Kadri'],
+    [210, 'Murtaza', 'Orhan Kemal'],
+  ];
+  const lineAt = (text, left, top) => ({
+    text,
+    corners: UPRIGHT.quad({ left, top, right: left + 16 * text.length, bottom: top + 30 }),
+  });
+  const lines = pile.flatMap(([left, title, author], at) => [
+    lineAt(title, left, 700 - 80 * at),
+    lineAt(author, left + 16 * title.length + 40, 700 - 80 * at),
+  ]);
+  const spine = ([left], at) =>
+    `<rect x="${left - 15}" y="${675 - 80 * at}" width="820" height="80" fill="${at % 2 ? 'navy' : 'gold'}"/>`;
+  const svg = `<svg width="1150" height="900">${pile.map(spine).join('')}</svg>`;
+  const photo = await decodePhoto(Buffer.from(svg));
+  const books = pile.map(([, title, author]) => ({ title, authors: [author] }));
+  const spines = atOnce(matchSpines(atOnce(layOutShelf(photo, lines, photo)), books));
+  expect(spines.map(({ match }) => match)).toEqual(books);
 });
 
 test('two shelves in one photo are kept apart, and a glimpse of a third is left out', async () => {

@@ -135,9 +135,10 @@ describe('copies', () => {
   });
 });
 
-test('an author alone names a book only on its own shelf, and not under another title', () => {
+test('an author alone names no book, not even in its own place', () => {
   const shelf = [book('Aylak Adam', 'Yusuf Atılgan'), book('Tutunamayanlar', 'Oğuz Atay')];
-  expect(matches(['YUSUF ATILGAN', 'TUTUNAMAYANLAR'], shelf, shelf)).toEqual([0, 1]);
+  expect(matches(['YUSUF ATILGAN', 'TUTUNAMAYANLAR'], shelf, shelf)).toEqual([null, 1]);
+  expect(matches(['YUSUF ATILGAN / ADAM', 'TUTUNAMAYANLAR'], shelf, shelf)).toEqual([0, 1]);
   expect(matches(['YUSUF ATILGAN', 'TUTUNAMAYANLAR'], shelf)).toEqual([null, 1]);
   const replaced = ['YUSUF ATILGAN / ANAYURT OTELI', 'TUTUNAMAYANLAR'];
   expect(matches(replaced, shelf, shelf)).toEqual([null, 1]);

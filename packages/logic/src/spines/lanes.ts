@@ -1,6 +1,6 @@
 import { minBy, sortBy } from 'es-toolkit';
 import { angleOf, centreOf, Frame, sizeOf, type Bounds, type Point } from '../pictures';
-import { boundsOf } from './rows';
+import { boundsOf, stands } from './rows';
 import type { TextLine } from './shelfReading';
 
 /** Lines along one axis. The frame's y runs down the spine, through the middle of the lettering. */
@@ -50,16 +50,17 @@ export const extentOf = ({ frame, lines }: Lane): Bounds =>
 
 /** From the left. A pile takes its place among the standing books, and is listed from the bottom. */
 function inShelfOrder(lanes: Lane[], middle: number): Lane[] {
-  const pileOf = (lane: Lane): Lane =>
-    lanes.find((other) => {
-      const { left, right } = boundsOf(other.lines);
-      return other.isLying && left < lane.frame.origin.x && lane.frame.origin.x < right;
-    }) ?? lane;
+  // Books in a pile are seldom flush, so any that overlap are in the same one.
+  const pileLefts = new Map<Lane, number>();
+  let pile = { left: 0, right: -Infinity };
+  const lying = lanes.flatMap((lane) => (lane.isLying ? { lane, ...boundsOf(lane.lines) } : []));
+  for (const { lane, left, right } of sortBy(lying, ['left'])) {
+    pile = left > pile.right ? { left, right } : { ...pile, right: Math.max(pile.right, right) };
+    pileLefts.set(lane, pile.left);
+  }
   const keyed = lanes.map((lane) => {
     const { origin, angle } = lane.frame;
-    const x = lane.isLying
-      ? pileOf(lane).frame.origin.x
-      : origin.x - (middle - origin.y) * Math.tan(angle);
+    const x = pileLefts.get(lane) ?? origin.x - (middle - origin.y) * Math.tan(angle);
     return { lane, x, height: -origin.y };
   });
   return sortBy(keyed, ['x', 'height']).map(({ lane }) => lane);
@@ -70,9 +71,13 @@ export function* findLanes(row: readonly TextLine[], photoHeight: number): Gener
   const lines = row.map(placed);
   const guides = lines.filter((line) => !line.isLevel && isLong(line));
   const standing = boundsOf(guides.map(({ line }) => line));
+  const isFewStanding = guides.filter(({ line }) => stands(line)).length < 3;
   const bookHeight = guides.length < 3 ? 0.8 * photoHeight : standing.bottom - standing.top;
-  const lies = (line: Placed): boolean =>
+  const surelyLies = (line: Placed): boolean =>
     line.isLevel && isLong(line) && (line.isUpsideDown || line.width > WIDEST_SPINE * bookHeight);
+  // In a pile, short titles are level too.
+  const isPile = isFewStanding && lines.filter(surelyLies).length > 1;
+  const lies = (line: Placed): boolean => (isPile ? line.isLevel : surelyLies(line));
   const runsAcross = (line: Placed): boolean => line.isLevel && !lies(line);
 
   function laneFrom(first: Placed): Lane {
@@ -87,14 +92,17 @@ export function* findLanes(row: readonly TextLine[], photoHeight: number): Gener
 
   function offAxis(line: Placed, lane: Lane): number {
     const { x, y } = lane.frame.local(line.centre);
-    if (lane.isLying ? !line.isLevel || Math.abs(y) > 0.7 * bookHeight : lies(line))
+    if (lane.isLying ? !(line.isLevel || isPile) || Math.abs(y) > 0.7 * bookHeight : lies(line))
       return Infinity;
     const breadth = line.isLevel === lane.isLying ? line.height : line.width;
     return Math.abs(x) / Math.max(breadth, lane.breadth);
   }
 
   const lanes: Lane[] = [];
-  for (const line of sortBy(lines, [runsAcross, ({ width }) => -width])) {
+  for (const line of sortBy(lines, [
+    (line) => (isPile ? !line.isLevel : runsAcross(line)),
+    ({ width }) => -width,
+  ])) {
     const nearest = minBy(lanes, (lane) => offAxis(line, lane));
     if (nearest && offAxis(line, nearest) < OFF_AXIS) nearest.lines.push(line.line);
     else lanes.push(laneFrom(line));

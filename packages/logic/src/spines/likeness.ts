@@ -119,6 +119,8 @@ export interface Likeness {
   namesTitle: boolean;
 }
 
+const UNLIKE: Likeness = { score: 0, namesTitle: false };
+
 /** A spine's letters that are no part of a work, weighed by how likely they are a title or a name. */
 function strayLettering(accounts: readonly Account[]): { stray: number; besideTitle: number } {
   const worded = accounts.filter(({ line }) => line.trust > 0 && line.phrase.letters.length > 2);
@@ -146,6 +148,8 @@ function strayLettering(accounts: readonly Account[]): { stray: number; besideTi
 export function likeness(accounts: readonly Account[], work: Work): Likeness {
   const read = PARTS.map((part) => certainties(accounts, work, part));
   const [title = 0, authors = 0, subtitle = 0, imprint = 0] = read.map(sum);
+  // An author's name fits their other books too, and one of those may stand in this one's place.
+  if (title + subtitle === 0) return UNLIKE;
   const lengthOf = (part: Part): number => work.parts[part].letters.length;
   const titleShare = Math.max(
     title / Math.max(1, lengthOf('title')),
@@ -173,7 +177,7 @@ export function likeness(accounts: readonly Account[], work: Work): Likeness {
   const score = agreement * (1 - Math.min(1, otherTitle) ** 2) - contradiction;
 
   const volume = volumeShown(accounts, work);
-  if (volume === 'other') return { score: 0, namesTitle: false };
+  if (volume === 'other') return UNLIKE;
   const isRead = titleShare >= 0.6 || subtitle >= 30;
   return {
     score: score + (volume === 'same' ? 3 * titleShare : work.volume ? -1 : 0),

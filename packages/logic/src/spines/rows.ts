@@ -15,13 +15,15 @@ const BOARD_EDGES = 0.1;
 /** A row at the photo's border that is this short beside the tallest is a glimpse of another shelf. */
 const GLIMPSE = 0.4;
 const BORDER = 0.15;
+/** So many letters fit across a spine, as a publisher's name does, and run upright when the book lies. */
+const LONGEST_ACROSS = 10;
 
 export const boundsOf = (lines: readonly TextLine[]): Bounds =>
   UPRIGHT.bounds(lines.flatMap(({ corners }) => corners));
 
-function stands(line: TextLine): boolean {
+export function stands(line: TextLine): boolean {
   const { left, top, right, bottom } = boundsOf([line]);
-  return bottom - top > right - left;
+  return bottom - top > right - left && line.text.length > LONGEST_ACROSS;
 }
 
 function uprightEdgesAt(y: number, { left, right }: Bounds, { pixels, scale }: Preview): number {
