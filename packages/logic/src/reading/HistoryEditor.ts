@@ -68,12 +68,12 @@ export class HistoryEditor implements History {
     return this.remember(read, set);
   }
 
-  /** Opens a read at page 0. */
-  addRead(startedOn: string | null): Read {
+  /** Opens a read at page 0, unless it is already over. */
+  addRead(set: Partial<Fields<'read'>> = {}): Read {
     const blank = nextRead(this.library, this.book.id, this.reads);
     this.reads = [...this.reads, blank];
-    const read = this.setRead(blank, startedOn ? { startedOn } : {});
-    return this.assumePage(read, 0, instantAfter(this.sessions));
+    const read = this.setRead(blank, set);
+    return read.finished ? read : this.assumePage(read, 0, instantAfter(this.sessions));
   }
 
   removeRead({ id }: Read): void {
@@ -142,6 +142,7 @@ export class HistoryEditor implements History {
 
   /** A finish that only the status implies would go with that status. */
   private keepImpliedFinish(): void {
+    if (this.book.status !== 'finished') return;
     const last = readsOf(this.library, this.book, this.zone).at(-1);
     const read = this.reads.find(({ id }) => id === last?.id);
     if (last?.finished && read?.finished && !this.library.row('read', read.id)?.finished) {

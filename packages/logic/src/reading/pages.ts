@@ -66,7 +66,7 @@ function enterPage(history: HistoryEditor, entry: PageEntry, now: number): Read 
   const mistyped = entry.correctsSession && overshootingSession(library, book, page, zone);
   if (mistyped) history.setLastPage(mistyped, page);
   makeRoomFor(history, entry);
-  const read = history.current ?? history.addRead(null);
+  const read = history.current ?? history.addRead();
   if (positionOf(history, read).page === page) return read;
   history.setBook({ currentPage: page });
   return history.setRead(read, { typedPage: page, typedAt: history.nextInstant(now) });

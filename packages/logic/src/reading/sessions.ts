@@ -108,7 +108,7 @@ export function saveSession(
     }
     const isOfPastRead = history.reads.some((read) => (endOf(read) ?? '') > date);
     if (history.book.status === 'want' && !isOfPastRead) applyStatus(history, 'reading', date);
-    if (history.reads.length === 0) history.addRead(null);
+    if (history.reads.length === 0) history.addRead();
     fileSession(history, session, before ? before.loggedAt : history.nextInstant(now));
   });
 }

@@ -52,8 +52,9 @@ function finish(history: HistoryEditor, date: string, takesBackReread: boolean):
   const { book, current } = history;
   if (current && takesBackReread) history.removeRead(current);
   else if (!isReadToEnd(history, book)) {
-    const read = current ?? history.addRead(null);
-    history.setRead(read, { finished: true, finishedOn: date, gaveUpOn: null });
+    const end = { finished: true, finishedOn: date, gaveUpOn: null };
+    if (current) history.setRead(current, end);
+    else history.addRead(end);
   }
   history.setBook({ status: 'finished', currentPage: book.pageCount ?? book.currentPage });
 }
@@ -80,7 +81,7 @@ export function applyStatus(
   history.setBook({ status, ...(startsOver && { currentPage: 0 }) });
   const { current } = history;
   if (status === 'reading') {
-    if (!current) history.addRead(book.status === 'paused' && !question ? null : date);
+    if (!current) history.addRead(book.status === 'paused' && !question ? {} : { startedOn: date });
     else if (book.status === 'want' && (!current.startedOn || isEmpty(history, current, book))) {
       history.setRead(current, { startedOn: date });
     }

@@ -1,7 +1,6 @@
 import { targetId, type Model } from '../records/model';
 import { Refusal, type RefusalCode } from '../records/Refusal';
 import { OTHER_FIELDS, stampOf, START_OF_TIME } from '../records/stamps';
-import { TRASH_FIELDS } from '../records/trashFields';
 import type { Change, RecordSource, RecordStore } from '../records/types';
 import { applyChange } from './applyChange';
 import { mergeFields } from './mergeFields';
@@ -40,9 +39,7 @@ function checkChange<E extends string>(
   if (current && kind.references.every(({ field }) => targetId(change.set, field) === null))
     return null;
   const { fields, entered } = mergeFields(model, current, change);
-  const missing = Object.keys(kind.schema.shape).find(
-    (field) => !(field in fields || field in kind.defaults) && !TRASH_FIELDS.includes(field),
-  );
+  const missing = kind.requiredFields.find((field) => !(field in fields));
   if (missing) return new Refusal('unknown_record', `A new ${change.entity} needs "${missing}".`);
 
   for (const { entity, field, refuseIfDeleted } of kind.references) {

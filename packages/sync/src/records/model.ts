@@ -1,5 +1,6 @@
 import { omit } from 'es-toolkit';
 import type { z } from 'zod';
+import { TRASH_FIELDS } from './trashFields';
 import type { Change, FieldValues, SyncedRecord } from './types';
 
 /** A field that holds the id of a record of the kind `entity`, or null. */
@@ -66,6 +67,8 @@ export interface KindPolicy<E extends string> {
 interface ModelKind<E extends string> extends RecordKind<E>, KindPolicy<E> {
   /** The defaults of all but the sparse fields. */
   readonly storedDefaults: FieldValues;
+  /** Those that a new record must name. */
+  readonly requiredFields: readonly string[];
   readonly referencedBy: readonly { entity: E; reference: Reference<E> }[];
 }
 
@@ -108,8 +111,14 @@ export function defineModel<E extends string>({
   const modelKinds = {} as Record<E, ModelKind<E>>;
   for (const entity of entities) {
     const referencedBy = links.filter(({ reference }) => reference.entity === entity);
-    const storedDefaults = omit(kinds[entity].defaults, kinds[entity].sparseFields ?? []);
-    modelKinds[entity] = { ...kinds[entity], ...policies[entity], storedDefaults, referencedBy };
+    const { schema, defaults, sparseFields = [] } = kinds[entity];
+    modelKinds[entity] = {
+      ...kinds[entity],
+      ...policies[entity],
+      storedDefaults: omit(defaults, sparseFields),
+      requiredFields: Object.keys(omit(schema.shape, [...Object.keys(defaults), ...TRASH_FIELDS])),
+      referencedBy,
+    };
   }
   return { ...base, entities, kinds: modelKinds };
 }

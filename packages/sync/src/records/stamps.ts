@@ -35,13 +35,18 @@ export function packStamps(
 ): Record<string, string> {
   const uses = new Map<string, number>();
   let commonest = NEVER_SET;
+  let mostUses = 0;
   for (const stamp of Object.values(byField)) {
     const count = (uses.get(stamp) ?? 0) + 1;
-    if (count > (uses.get(commonest) ?? 0)) commonest = stamp;
+    if (count > mostUses) {
+      commonest = stamp;
+      mostUses = count;
+    }
     uses.set(stamp, count);
   }
   const packed: Record<string, string> = { [OTHER_FIELDS]: commonest };
-  for (const [field, stamp] of Object.entries(byField)) {
+  for (const field in byField) {
+    const stamp = byField[field]!;
     if (stamp !== commonest || field === alwaysNamed) packed[field] = stamp;
   }
   return packed;
