@@ -87,6 +87,17 @@ it('holds each book to 5 MB of quotes and notes', async () => {
   await pushEdits(reader, quotes);
 });
 
+it('lets notes move into a full book only out of a trashed one', async () => {
+  const reader = await (await serverForTest()).signIn(newEmail());
+  const [full, other] = books(2);
+  const notes = longNotes(other, 20);
+  await pushEdits(reader, [full, other, ...notes]);
+  await pushEdits(reader, longNotes(full, 250));
+  const moves = () => notes.map((note) => change(note, { bookId: full.entityId }));
+  await expect(pushEdits(reader, moves())).rejects.toThrow('book_full');
+  await pushEdits(reader, [trash(other), ...moves()]);
+});
+
 it('keeps its counts equal to what is stored, through any order of edits', async () => {
   const server = await serverForTest();
   const reader = await server.signIn(newEmail());

@@ -2,6 +2,7 @@ import { SYNC_MODEL, type RecordSource } from '@rafta/logic/sync';
 import {
   admitChange,
   enteredFields,
+  isLive,
   Overlay,
   Refusal,
   TRASH_FIELDS,
@@ -34,6 +35,13 @@ const jsonBytes = (value: unknown): number => Buffer.byteLength(JSON.stringify(v
 function contentBytes(record: SyncedRecord | undefined): number {
   if (!record || record.deleted) return 0;
   return jsonBytes(omit(enteredFields(record), TRASH_FIELDS));
+}
+
+/** Moving writing out of a trashed book, as a merge does, saves it from being erased with that book. */
+function movesFromLiveBook(source: RecordSource, { entity, entityId, set }: Change): boolean {
+  const from = source.record(entity, entityId)?.fields.bookId;
+  const isMoved = typeof from === 'string' && set?.bookId !== undefined && set.bookId !== from;
+  return isMoved && isLive(source.record('book', from));
 }
 
 /** Refuses what would add to a full library or book. Deleting, shortening and restoring always work. */
@@ -75,12 +83,13 @@ export class StorageQuota implements AdmissionPolicy<Entity, RefusalCode> {
     const previous = ({ entity, id }: SyncedRecord): SyncedRecord | undefined =>
       source.record(entity, id);
     const added = sumBy(written, (record) => contentBytes(record) - contentBytes(previous(record)));
-    if (added <= 0) return null;
+    if (added <= 0 && !movesFromLiveBook(source, change)) return null;
 
     for (const [bookId, bytes] of usage.writingBytes) {
       const grows = bytes > (this.usage.writingBytes.get(bookId) ?? 0);
       if (grows && bytes > LIMITS.writingBytesPerBook) return BOOK_FULL;
     }
+    if (added <= 0) return null;
     if (usage.recordBytes > CEILING_FACTOR * this.maxBytes) return STORAGE_FULL;
     if (added <= SMALL_EDIT_BYTES && written.every(previous)) return null;
     return usage.recordBytes - usage.trashBytes > this.maxBytes ? STORAGE_FULL : null;

@@ -9,6 +9,7 @@ import type { Job, ServerContext, TransactionContext } from '../../platform/cont
 import type { Queries } from '../../platform/db/database';
 import { libraries, recordReferences, records } from '../../platform/db/tables/sync';
 import { bulkTransaction } from '../../platform/jobs/bulkTransaction';
+import { Pace } from '../../platform/jobs/Pace';
 import { CHANGES_PER_SLICE } from './slices';
 import { findEach, recordLoader } from './storedRecords';
 import { findReferrers } from './storedReferences';
@@ -16,6 +17,8 @@ import { lockLibrary, storeWrite } from './storeWrite';
 import { nextVersion } from './versions';
 
 const JOB_INTERVAL_MS = 5000;
+
+const pace = new Pace();
 
 const outlivesItsTargets = ({ entity }: { entity: Entity }): boolean =>
   kindOf(entity).references.every(({ onDelete }) => onDelete === 'detach');
@@ -55,7 +58,7 @@ async function detachSlice(
     .where(
       and(eq(recordReferences.readerId, readerId), inArray(recordReferences.targetId, deleted)),
     )
-    .limit(CHANGES_PER_SLICE);
+    .limit(pace.size(CHANGES_PER_SLICE));
 
   const stored = new Overlay(SYNC_MODEL);
   const targets = referrers.flatMap(({ entity, targetId }) =>
@@ -85,7 +88,7 @@ async function detachSlice(
 }
 
 export async function finishDetaching(context: ServerContext, readerId: string): Promise<void> {
-  while (await bulkTransaction(context.db, (tx) => detachSlice(tx, readerId, context)));
+  while (await bulkTransaction(context.db, (tx) => detachSlice(tx, readerId, context), pace));
 }
 
 export const resumeDetaching: Job = {

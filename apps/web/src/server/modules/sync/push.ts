@@ -5,6 +5,7 @@ import { FIRST_CURSOR, pushChanges } from '@rafta/types/endpoints/sync';
 import type { Queries } from '../../platform/db/database';
 import { handle, type Call } from '../../platform/http/handle';
 import { bulkTransaction } from '../../platform/jobs/bulkTransaction';
+import { Pace } from '../../platform/jobs/Pace';
 import { acceptChanges, type Outcome } from './acceptChanges';
 import { cursorAt, resume } from './cursor';
 import { finishDetaching } from './detaching';
@@ -14,6 +15,8 @@ import { rememberVersions } from './versions';
 
 const RESET = { results: [], reset: true as const };
 const BAD_STAMPS = new Refusal('invalid_change', 'restores.stamps: not those of a pulled record');
+
+const pace = new Pace();
 
 function parseSent(input: Record<string, unknown>): Change | Refusal {
   const change = parseChange(SYNC_MODEL, input);
@@ -91,15 +94,16 @@ export const push = handle(pushChanges, async (call) => {
   const results: ChangeResult[] = [];
   let progress: Progress = {};
   while (results.length < body.changes.length) {
-    for (const input of body.changes.slice(sent.length, results.length + perSlice)) {
+    const end = results.length + (perSlice < body.changes.length ? pace.size(perSlice) : perSlice);
+    for (const input of body.changes.slice(sent.length, end)) {
       sent.push({ id: input.id, parsed: parseSent(input) });
     }
-    const waiting = sent.slice(results.length);
-    const slice = waiting.slice(0, await sliceLength(db, reader.id, waiting, removedId));
+    const waiting = sent.slice(results.length, end);
+    const slice = waiting.slice(0, await sliceLength(db, reader.id, waiting, removedId, pace));
     const accept = (tx: Queries): ReturnType<typeof acceptSlice> =>
       acceptSlice(tx, call, changesIn(slice), progress);
     const isWhole = slice.length === body.changes.length;
-    const outcome = await (isWhole ? db.transaction(accept) : bulkTransaction(db, accept));
+    const outcome = await (isWhole ? db.transaction(accept) : bulkTransaction(db, accept, pace));
     if (!outcome) return RESET;
     if (outcome.isDetaching) await finishDetaching(context, reader.id);
 

@@ -2,8 +2,9 @@ import { and, count, eq, inArray } from 'drizzle-orm';
 import { takeWhile } from 'es-toolkit';
 import type { Queries } from '../../platform/db/database';
 import { libraries, recordReferences } from '../../platform/db/tables/sync';
+import type { Pace } from '../../platform/jobs/Pace';
 
-// Other writes wait for a transaction, so each is kept to about ten milliseconds.
+// Other writes wait for a transaction. These are the most that one takes, and a `Pace` takes fewer.
 export const CHANGES_PER_SLICE = 50;
 const RECORDS_PER_SLICE = 150;
 const MIN_CHANGES_PER_SLICE = 10;
@@ -30,6 +31,7 @@ export async function sliceLength<Item>(
   readerId: string,
   items: readonly Item[],
   removedId: (item: Item) => string | undefined,
+  pace: Pace,
 ): Promise<number> {
   const ids = items.flatMap((item) => removedId(item) ?? []);
   if (ids.length < 2) return items.length;
@@ -40,7 +42,7 @@ export async function sliceLength<Item>(
     .where(and(eq(recordReferences.readerId, readerId), inArray(targetId, ids)))
     .groupBy(targetId);
   const referrers = new Map(rows.map((row) => [row.targetId, row.referrers]));
-  let room = RECORDS_PER_SLICE;
+  let room = pace.size(RECORDS_PER_SLICE);
   const fits = (item: Item): boolean =>
     (room -= 1 + (referrers.get(removedId(item) ?? '') ?? 0)) >= 0;
   return Math.max(1, takeWhile(items, fits).length);

@@ -9,6 +9,7 @@ import { MAX_ROWS_PER_STATEMENT, type Queries } from '../../platform/db/database
 import { readers, type Reader } from '../../platform/db/tables/account';
 import { trashedRecords } from '../../platform/db/tables/trash';
 import { bulkTransaction } from '../../platform/jobs/bulkTransaction';
+import { Pace } from '../../platform/jobs/Pace';
 import { DAY, HOUR, instantFrom } from '../../platform/services/clock';
 import { lockLibrary } from '../sync/storeWrite';
 import { resumeDetaching } from '../sync/detaching';
@@ -65,6 +66,8 @@ export async function postponeOverduePurges({ db, clock }: ServerContext): Promi
     .where(lte(trashedRecords.purgeAt, instantFrom(clock, -DAY)));
 }
 
+const pace = new Pace();
+
 async function purgeSome(
   tx: Queries,
   reader: Pick<Reader, 'id' | 'timeZone'>,
@@ -78,8 +81,8 @@ async function purgeSome(
     .where(
       and(eq(trashedRecords.readerId, reader.id), lte(trashedRecords.purgeAt, instantFrom(clock))),
     )
-    .limit(CHANGES_PER_SLICE);
-  const due = next.slice(0, await sliceLength(tx, reader.id, next, ({ id }) => id));
+    .limit(pace.size(CHANGES_PER_SLICE));
+  const due = next.slice(0, await sliceLength(tx, reader.id, next, ({ id }) => id, pace));
   const source = await loadWithContents(tx, reader.id, due);
   const edits = purge(SYNC_MODEL, source, due, { now: clock.now(), zone: reader.timeZone });
   await editAsServer(tx, reader.id, edits, context);
@@ -100,7 +103,7 @@ export const purgeTrash: Job = {
         .where(lte(trashedRecords.purgeAt, instantFrom(clock)))
         .limit(1);
       if (!reader) return resumeDetaching.run(context);
-      await bulkTransaction(db, (tx) => purgeSome(tx, reader, context));
+      await bulkTransaction(db, (tx) => purgeSome(tx, reader, context), pace);
     }
   },
 };

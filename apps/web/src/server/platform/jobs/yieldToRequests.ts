@@ -10,9 +10,11 @@ export function markRequest(): void {
   shared.raftaLastRequestAt = performance.now();
 }
 
+export const lastRequestAt = (): number => shared.raftaLastRequestAt ?? -Infinity;
+
 /** Long jobs call this between steps. They run at full speed only while no request is under way. */
 export async function yieldToRequests(): Promise<void> {
   await afterPendingInput();
-  const sinceLastRequest = performance.now() - (shared.raftaLastRequestAt ?? -Infinity);
+  const sinceLastRequest = performance.now() - lastRequestAt();
   if (sinceLastRequest < 2 * REQUEST_MS) await sleep(REQUEST_MS);
 }

@@ -9,6 +9,7 @@ import type { Queries } from '../../../platform/db/database';
 import { preparedQuery } from '../../../platform/db/prepared';
 import { libraries, records } from '../../../platform/db/tables/sync';
 import { bulkTransaction } from '../../../platform/jobs/bulkTransaction';
+import { Pace } from '../../../platform/jobs/Pace';
 import { findReferrers } from '../../sync/storedReferences';
 import { withdraw } from '../../sync/withdrawal';
 import { poolParts } from './books';
@@ -19,6 +20,7 @@ import { settleRoster, settleWishes } from './shownRecords';
 
 /** Over all the libraries of a household. */
 const COPIES_PER_SLICE = 90;
+const pace = new Pace();
 
 interface Stage {
   entity: Entity;
@@ -103,7 +105,7 @@ export async function settleSlice(
   if (!stage) return false;
 
   const { entity } = stage;
-  const count = Math.ceil(COPIES_PER_SLICE / memberIds.length);
+  const count = Math.ceil(pace.size(COPIES_PER_SLICE) / memberIds.length);
   const found: { id: string }[] = [];
   for (const id of memberIds)
     found.push(...(await idsAfter(tx).execute({ readerId: id, entity, after, count })));
@@ -127,7 +129,7 @@ export async function finishSettling(
   deadline = Infinity,
 ): Promise<void> {
   const step = (tx: Queries): Promise<boolean> => settleSlice(tx, readerId, context);
-  while (performance.now() < deadline && (await bulkTransaction(context.db, step)));
+  while (performance.now() < deadline && (await bulkTransaction(context.db, step, pace)));
 }
 
 export async function resumeSettling(context: ServerContext): Promise<void> {
