@@ -1,11 +1,8 @@
-import { createElement } from 'react';
-import { createRoot } from 'react-dom/client';
-import { createApp } from '../src/App';
 import type { Services } from '../src/device/services';
-import { workOffline } from './workOffline';
+import { start } from '../src/startup/start';
 
+/** The screens' code runs in a task of its own, and loads while storage is being read. */
 export function runInBrowser(services: Services): void {
-  const container = document.getElementById('root');
-  if (container) createRoot(container).render(createElement(createApp(services)));
-  workOffline().catch((error) => console.warn('Rafta will need a connection to start.', error));
+  const started = start(services);
+  void import('./drawApp').then(({ drawApp }) => drawApp(started));
 }

@@ -1,15 +1,19 @@
-import '@/startup/strings';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { lazy, Suspense, useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import {
+  lazy,
+  Suspense,
+  useDeferredValue,
+  useEffect,
+  useState,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '@/api/queries';
 import { TapShield } from '@/components/controls/TapShield';
 import { Toasts } from '@/components/feedback/Toasts';
-import { onForeground } from '@/device/foreground';
 import { GestureRoot } from '@/device/GestureRoot';
-import { onReconnect } from '@/device/network';
-import { services, type Services } from '@/device/services';
 import { hideSplash } from '@/device/splash';
 import { DiscardSheet } from '@/components/sheets/DiscardSheet';
 import { AppThemeProvider } from '@/features/account/settings/AppThemeProvider';
@@ -18,8 +22,6 @@ import { holdLinksUntilSignIn } from '@/navigation/PendingLink';
 import { CrashScreen } from '@/screens/shell/CrashScreen';
 import { OpenFailedScreen } from '@/screens/shell/OpenFailedScreen';
 import { useSession } from '@/state/session';
-import { useSettings } from '@/state/settings';
-import { catchUpSession, resumeSession } from '@/state/signIn';
 import { syncSoon } from '@/state/syncStatus';
 
 const AccountDeletedScreen = lazy(async () => ({
@@ -27,7 +29,9 @@ const AccountDeletedScreen = lazy(async () => ({
 }));
 
 function App(): ReactElement {
-  const phase = useSession((session) => session.phase);
+  const current = useSession((session) => session.phase);
+  // Deferred, the first screen is drawn in slices. Any later change, such as signing out, shows at once.
+  const phase = useDeferredValue(current !== 'starting') ? current : 'starting';
   const [crashed, setCrashed] = useState(false);
   const started = phase !== 'starting';
   useEffect(() => {
@@ -59,16 +63,8 @@ function App(): ReactElement {
   );
 }
 
-function catchUp(): void {
-  void catchUpSession();
-  void queryClient.refetchQueries({ type: 'active', stale: true });
-}
-
-/** Starts reading the device's storage at once, and gives the root component. */
-export function createApp(given: Services): ComponentType {
-  Object.assign(services, given);
-  void useSettings.loaded.then(resumeSession).then(holdLinksUntilSignIn);
-  onForeground(catchUp);
-  onReconnect(catchUp);
+/** Gives the root component. `started` is what `start` gave. */
+export function createApp(started: Promise<void>): ComponentType {
+  void started.then(holdLinksUntilSignIn);
   return App;
 }

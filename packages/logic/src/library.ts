@@ -16,6 +16,8 @@ export type SearchText = readonly string[];
 export interface Kept {
   unplacedBooks: number;
   goneBooks: number;
+  /** Read it with `keptOpening`. */
+  opening(): unknown;
   searchTexts(entity: 'book' | 'quote' | 'note'): Iterable<SearchText>;
 }
 

@@ -3,7 +3,7 @@ import dayjs, { type ConfigType } from 'dayjs';
 import 'dayjs/locale/tr';
 import relativeTime from 'dayjs/plugin/relativeTime';
 import { round } from 'es-toolkit';
-import { currentLanguage, i18n, NUMBER_FORMATS } from '.';
+import { currentLanguage, i18n, numberFormatOf } from '.';
 
 // Hermes has no Intl.RelativeTimeFormat or Intl.ListFormat.
 dayjs.extend(relativeTime);
@@ -12,7 +12,7 @@ const localized = (moment: ConfigType): dayjs.Dayjs => dayjs(moment).locale(curr
 
 /** "10,000" or "10.000". Inside a string, write `{{count, number}}`. */
 export const formatNumber = (value: number): string =>
-  NUMBER_FORMATS[currentLanguage()].format(value);
+  numberFormatOf(currentLanguage()).format(value);
 
 /** "0.4 MB" or "2 GB". It rounds up, so that a little never reads as nothing. */
 export function formatBytes(bytes: number): string {

@@ -1,5 +1,6 @@
 import { shorten } from '@rafta/logic/text';
 import { APP_LANGUAGES, type AppLanguage } from '@rafta/types';
+import { memoize } from 'es-toolkit';
 import i18next from 'i18next';
 import { useSyncExternalStore } from 'react';
 import { initReactI18next } from 'react-i18next';
@@ -36,14 +37,11 @@ const asAppLanguage = (language: string): AppLanguage => (language === 'tr' ? 't
 
 export const currentLanguage = (): AppLanguage => asAppLanguage(i18next.language);
 
-export const NUMBER_FORMATS: Record<AppLanguage, Intl.NumberFormat> = {
-  en: new Intl.NumberFormat('en'),
-  tr: new Intl.NumberFormat('tr'),
-};
+export const numberFormatOf = memoize((language: AppLanguage) => new Intl.NumberFormat(language));
 
 // The built-in format makes, and keeps, another Intl.NumberFormat for each different number.
 i18next.services.formatter?.add('number', (value: number, language = 'en') =>
-  NUMBER_FORMATS[asAppLanguage(language)].format(value),
+  numberFormatOf(asAppLanguage(language)).format(value),
 );
 
 const MAX_QUOTED_LENGTH = 32;

@@ -11,6 +11,7 @@ import { enableScreens } from 'react-native-screens';
 import { SheetFrame } from '@/components/sheets/Sheet';
 import { useHistoryReset } from '@/device/browserTab';
 import { preloadComponents } from '@/lib/lazyComponent';
+import { SelectionBar } from '@/screens/library/SelectionBar';
 import { useSession } from '@/state/session';
 import { useTheme } from '@/theme';
 import { ScreenLoader } from './ScreenLoader';
@@ -50,6 +51,7 @@ function usePreloading({ first, screens }: Stage): void {
     const likely = [
       { component: SheetFrame },
       ...all.filter(({ early }) => early),
+      { component: SelectionBar },
       ...TABS,
       ...all.filter(({ modal }) => modal),
     ];

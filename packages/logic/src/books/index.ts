@@ -7,6 +7,7 @@ export type { FieldType, FieldTypeValues, PickedType } from './fieldTypes';
 export * from './fillGaps';
 export * from './filters';
 export * from './imprint';
+export * from './listing';
 export * from './nextVolume';
 export * from './ownership';
 export * from './progress';

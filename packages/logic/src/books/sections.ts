@@ -9,6 +9,8 @@ export interface BookSection {
   /** A letter, a year, or the start of a range of years or pages. Null where the books lack the value. */
   heading: string | null;
   books: Book[];
+  /** More than it holds, in a list's opening. */
+  count: number;
 }
 
 const rangeStart = (value: number | null, step: number): string | null =>
@@ -39,7 +41,7 @@ export function sectionsOf(
       if (headingAt(middle) === heading) last = middle;
       else end = middle;
     }
-    sections.push({ heading, books: sorted.slice(start, end) });
+    sections.push({ heading, books: sorted.slice(start, end), count: end - start });
     start = end;
   }
   if (!reversed) return sections;

@@ -5,6 +5,7 @@ import { SEARCHED_ENTITIES, type SearchedEntity } from '../search';
 import { openReplica, SYNC_MODEL, type LibraryReplica, type ReplicaDevice } from '../sync';
 import { hashOf } from '../text';
 import { KEPT_ENTITIES, summaryOf, type Summary } from './contents';
+import { KeptOpening } from './KeptOpening';
 import { KeptSearch } from './KeptSearch';
 import type { VersionedLibrary } from './routeReads';
 import { startingLibrary } from './startingLibrary';
@@ -28,6 +29,7 @@ export class DeviceLibrary {
   /** What has changed since the snapshot was written. Undefined while it has to be made anew. */
   private outdated: RowUpdate[][] | undefined;
   private readonly searchOf = memoize((entity: SearchedEntity) => new KeptSearch(entity));
+  private readonly opening = new KeptOpening();
   private readonly rules: string;
 
   private constructor(
@@ -43,6 +45,7 @@ export class DeviceLibrary {
       replica,
       tables,
       summary: head.summary,
+      opening: () => this.opening.read(tables),
       searchTexts: (entity) => this.searchOf(entity).read(tables),
       onRead: onEarlyRead,
     });
@@ -137,6 +140,8 @@ export class DeviceLibrary {
     for (const search of SEARCHED_ENTITIES.map((entity) => this.searchOf(entity))) {
       tables.push([search.table, await search.changes(library, pause)] as const);
     }
+    if (!byKind || byKind.book)
+      tables.push([this.opening.table, await this.opening.changes(library, pause)] as const);
     await snapshot.write(
       { tables: new Map(tables), summary: summaryOf(library) },
       () => (meanwhile.length === 0 && this.state() === state ? state : undefined),

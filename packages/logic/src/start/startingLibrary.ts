@@ -13,6 +13,7 @@ interface Sources {
   replica: LibraryReplica;
   tables: SortedTables;
   summary: Summary;
+  opening: Kept['opening'];
   searchTexts: Kept['searchTexts'];
   onRead: () => void;
 }
@@ -22,7 +23,7 @@ interface Sources {
  * `NotLoadedError`.
  */
 export function startingLibrary(sources: Sources): VersionedLibrary {
-  const { replica, tables, summary, searchTexts, onRead } = sources;
+  const { replica, tables, summary, opening, searchTexts, onRead } = sources;
   const { library } = replica;
   const rows = new SnapshotRows<Rows>(library.model, tables);
 
@@ -57,6 +58,10 @@ export function startingLibrary(sources: Sources): VersionedLibrary {
 
   const kept: Kept = {
     ...summary,
+    opening() {
+      onRead();
+      return tables.isDamaged ? undefined : opening();
+    },
     searchTexts(entity) {
       onRead();
       stored();

@@ -13,10 +13,9 @@ import { useZoom } from '@/features/library/bookcase/useZoom';
 import { ZoomingBookcase } from '@/features/library/bookcase/ZoomingBookcase';
 import { MissingFurniture } from '@/features/library/furniture/MissingFurniture';
 import { useFurnitureMenu } from '@/features/library/furniture/useFurnitureMenu';
-import { LendBooksSheet } from '@/features/people/loans/LendSheet';
-import { SelectionActions } from '@/entities/selection/SelectionActions';
 import type { ScreenProps } from '@/lib/navigation';
 import { useLibraryValue } from '@/state/records';
+import { SelectionBar } from './SelectionBar';
 
 /** A filter or a query opens the whole bookcase, with the books that match lit. */
 interface Params extends BookFilter {
@@ -46,9 +45,7 @@ export function BookcaseScreen({ route }: ScreenProps<Params>): ReactElement {
   return (
     <Screen
       header={<BookcaseTopBar bookcase={bookcase} selection={selection} onMenu={menu.open} />}
-      footer={
-        selection.ids && <SelectionActions selection={selection} LendSheet={LendBooksSheet} />
-      }
+      footer={selection.ids && <SelectionBar selection={selection} />}
       scroll={false}
     >
       <BookcaseTools bookcase={bookcase} zoom={zoom} {...spotlight} />

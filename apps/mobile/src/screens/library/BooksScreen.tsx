@@ -8,11 +8,10 @@ import { SavedFilters } from '@/features/library/browse/SavedFilters';
 import { StatusChips } from '@/features/library/browse/StatusChips';
 import { useShownBooks } from '@/features/library/browse/useShownBooks';
 import { ViewControls } from '@/features/library/browse/ViewControls';
-import { LendBooksSheet } from '@/features/people/loans/LendSheet';
-import { SelectionActions } from '@/entities/selection/SelectionActions';
 import { useSelection } from '@/entities/selection/useSelection';
 import type { ScreenProps } from '@/lib/navigation';
 import { useCount } from '@/state/records';
+import { SelectionBar } from './SelectionBar';
 
 export function BooksScreen({ route }: ScreenProps<BookFilter | undefined>): ReactElement {
   useLinkedFilter(route.params);
@@ -23,15 +22,13 @@ export function BooksScreen({ route }: ScreenProps<BookFilter | undefined>): Rea
     <Screen
       scroll={false}
       header={<BooksTopBar books={shown?.books} selection={selection} />}
-      footer={
-        selection.ids && <SelectionActions selection={selection} LendSheet={LendBooksSheet} />
-      }
+      footer={selection.ids && <SelectionBar selection={selection} />}
     >
       {hasBooks && (
         <>
           <StatusChips shown={shown} />
           <SavedFilters />
-          <ViewControls count={shown?.books.length ?? 0} />
+          <ViewControls count={shown?.count ?? 0} />
         </>
       )}
       <BookCollection shown={shown} selection={selection} />

@@ -7,11 +7,10 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { SpreadList } from '@/components/lists/SpreadList';
 import { SelectingTopBar } from '@/entities/selection/SelectingTopBar';
-import { SelectionActions } from '@/entities/selection/SelectionActions';
 import { selectableItem, useSelectable, useSelection } from '@/entities/selection/useSelection';
 import { GoneBookRow } from '@/features/library/copies/GoneBookRow';
-import { LendBooksSheet } from '@/features/people/loans/LendSheet';
 import { useLibraryValue } from '@/state/records';
+import { SelectionBar } from './SelectionBar';
 
 export function GoneBooksScreen(): ReactElement {
   const { t } = useTranslation(['copies', 'shelf']);
@@ -33,9 +32,7 @@ export function GoneBooksScreen(): ReactElement {
           hasBooks={books.length > 0}
         />
       }
-      footer={
-        selection.ids && <SelectionActions selection={selection} LendSheet={LendBooksSheet} />
-      }
+      footer={selection.ids && <SelectionBar selection={selection} />}
     >
       {books.length > 0 ? (
         <SpreadList

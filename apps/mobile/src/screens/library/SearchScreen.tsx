@@ -5,11 +5,10 @@ import { Screen } from '@/components/layout/Screen';
 import { SearchField } from '@/components/forms/SearchField';
 import { Text } from '@/components/text/Text';
 import { SelectingTopBar } from '@/entities/selection/SelectingTopBar';
-import { SelectionActions } from '@/entities/selection/SelectionActions';
 import { useSelection } from '@/entities/selection/useSelection';
 import { SearchResults } from '@/features/library/search/SearchResults';
-import { LendBooksSheet } from '@/features/people/loans/LendSheet';
 import { ShowInRoomButton } from '@/features/room/ShowInRoom';
+import { SelectionBar } from './SelectionBar';
 
 export function SearchScreen(): ReactElement {
   const { t } = useTranslation('book');
@@ -33,9 +32,7 @@ export function SearchScreen(): ReactElement {
     <Screen
       scroll={false}
       header={<SelectingTopBar field={field} selection={selection} hasBooks={query !== ''} />}
-      footer={
-        selection.ids && <SelectionActions selection={selection} LendSheet={LendBooksSheet} />
-      }
+      footer={selection.ids && <SelectionBar selection={selection} />}
     >
       <SearchResults query={query} selection={selection} ShelvedAction={ShowInRoomButton} />
     </Screen>

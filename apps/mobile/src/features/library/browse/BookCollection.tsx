@@ -1,4 +1,4 @@
-import type { BookSection } from '@rafta/logic/books';
+import type { BookListing, BookSection } from '@rafta/logic/books';
 import type { Book } from '@rafta/types';
 import { chunk } from 'es-toolkit';
 import LibraryBig from 'lucide-react-native/icons/library-big';
@@ -20,7 +20,6 @@ import { MIN_LONG_LIST, useBookView, type BookLayout } from './bookView';
 import { LetterRail } from './LetterRail';
 import { SectionHeading } from './SectionHeading';
 import { SmallBookTile } from './SmallBookTile';
-import type { ShownBooks } from './useShownBooks';
 
 /** Books side by side or, with none, the section's heading. */
 interface Line {
@@ -28,8 +27,13 @@ interface Line {
   books: Book[];
 }
 
+function asOne(sections: BookSection[]): BookSection {
+  const books = sections.flatMap((section) => section.books);
+  return { heading: null, books, count: books.length };
+}
+
 const linesOf = (sections: BookSection[], columns: number, headed: boolean): Line[] =>
-  (headed ? sections : [{ heading: null, books: sections.flatMap(({ books }) => books) }]).flatMap(
+  (headed ? sections.filter(({ books }) => books.length > 0) : [asOne(sections)]).flatMap(
     (section) =>
       [...(headed ? [[]] : []), ...chunk(section.books, columns)].map((books) => ({
         section,
@@ -44,7 +48,7 @@ const ITEMS = { grid: BookTile, dense: SmallBookTile, list: RowCell };
 
 interface Props {
   /** Null while the books are first being sorted. */
-  shown: ShownBooks | null;
+  shown: BookListing | null;
   selection: Selection;
 }
 
@@ -57,7 +61,7 @@ export function BookCollection({ shown, selection }: Props): ReactElement {
   const jumpsUnderWay = useRef(0);
   const sections = shown?.sections ?? NO_SECTIONS;
   const sort = shown?.sort ?? view.sort;
-  const headed = sections.length > 1 && (shown?.books.length ?? 0) >= MIN_LONG_LIST;
+  const headed = sections.length > 1 && (shown?.count ?? 0) >= MIN_LONG_LIST;
   const hasRail = headed && (sort === 'title' || sort === 'author');
   const { columns, gap, width, padding } = useColumns(layout, hasRail);
   const lines = useMemo(() => linesOf(sections, columns, headed), [columns, headed, sections]);
@@ -111,6 +115,7 @@ export function BookCollection({ shown, selection }: Props): ReactElement {
           renderItem={renderLine}
           viewabilityConfig={VIEWABILITY}
           onViewableItemsChanged={follow}
+          ListFooterComponent={shown && !shown.books && shown.count > 0 ? BooksSkeleton : null}
           ListEmptyComponent={shown ? NoBooks : BooksSkeleton}
         />
       </View>

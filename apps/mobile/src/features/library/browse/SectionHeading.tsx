@@ -13,7 +13,7 @@ import { makeStyles } from '@/theme';
 
 export function SectionHeading({
   heading,
-  books,
+  count,
   sort,
 }: BookSection & { sort: BookSort }): ReactElement {
   const { t } = useTranslation(['browse', 'shelf']);
@@ -31,7 +31,7 @@ export function SectionHeading({
         {title()}
       </Text>
       <View style={styles.rule} />
-      <Meta parts={t('shelf:books', { count: books.length })} />
+      <Meta parts={t('shelf:books', { count })} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { countGoneBooks } from '@rafta/logic/books';
+import { countGoneBooks, type BookListing } from '@rafta/logic/books';
 import { BOOK_STATUSES } from '@rafta/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,9 +7,8 @@ import { ChipRow } from '@/components/controls/ChipRow';
 import { useNavigation } from '@/lib/navigation';
 import { useLibraryValue } from '@/state/records';
 import { useBookView } from './bookView';
-import type { ShownBooks } from './useShownBooks';
 
-export function StatusChips({ shown }: { shown: ShownBooks | null }): ReactElement {
+export function StatusChips({ shown }: { shown: BookListing | null }): ReactElement {
   const { t } = useTranslation(['browse', 'book', 'copies']);
   const [{ filter }, change] = useBookView();
   const navigation = useNavigation();
@@ -26,7 +25,7 @@ export function StatusChips({ shown }: { shown: ShownBooks | null }): ReactEleme
         <Chip
           key={status}
           label={t(`book:status.${status}`)}
-          count={shown ? (shown.byStatus.get(status) ?? 0) : undefined}
+          count={shown ? (shown.byStatus[status] ?? 0) : undefined}
           tone={status}
           selected={filter.status === status}
           onPress={() => change({ filter: { ...filter, status } })}

@@ -1,4 +1,9 @@
-import { countConditions, type BookFilter, type BookSort } from '@rafta/logic/books';
+import {
+  countConditions,
+  FIRST_LIST_VIEW,
+  type BookFilter,
+  type ListView,
+} from '@rafta/logic/books';
 import { useLayoutEffect } from 'react';
 import { create } from 'zustand';
 import { deviceStore } from '@/state/deviceStore';
@@ -12,11 +17,8 @@ export type BookLayout = (typeof BOOK_LAYOUTS)[number];
 export const MIN_LONG_LIST = 60;
 
 /** How the list of all books is shown. */
-export interface BookView {
+export interface BookView extends ListView {
   layout: BookLayout;
-  sort: BookSort;
-  reversed: boolean;
-  filter: BookFilter;
 }
 
 /** Only what the reader chose. The status is stored beside the rest of the filter. */
@@ -45,8 +47,8 @@ export function useBookView(): [view: BookView, change: (changes: Partial<BookVi
   const isLong = useLibraryValue((library) => library.count('book') >= MIN_LONG_LIST);
   const view: BookView = {
     layout: stored.layout ?? (isLong ? 'dense' : 'grid'),
-    sort: stored.sort ?? 'added',
-    reversed: stored.reversed ?? false,
+    sort: stored.sort ?? FIRST_LIST_VIEW.sort,
+    reversed: stored.reversed ?? FIRST_LIST_VIEW.reversed,
     filter: linked ?? { ...stored.filter, status: stored.status ?? undefined },
   };
   function change(chosen: Partial<BookView>): void {

@@ -1,32 +1,23 @@
 import {
-  countValues,
   createBookSorter,
-  filterBooks,
-  goneBooks,
-  isGone,
+  isFirstListView,
+  keptOpening,
+  listBooks,
   pruneFilter,
-  sectionsOf,
-  type BookSection,
+  type BookListing,
   type BookSort,
 } from '@rafta/logic/books';
 import type { Book } from '@rafta/types';
 import { memoize, noop } from 'es-toolkit';
-import { useCallback, useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { onAbort, withAbortSignal } from '@/lib/abort';
 import { scheduleTask, useTask } from '@/lib/scheduler';
-import { currentLibrary, useLibrary, useRows } from '@/state/records';
+import { currentLibrary, useLibrary, useLibraryValue } from '@/state/records';
 import { useBookView } from './bookView';
 
 interface SortedBooks {
   books: readonly Book[];
   sort: BookSort;
-}
-
-export interface ShownBooks extends SortedBooks {
-  sections: BookSection[];
-  /** How many pass the filters, whatever their status. */
-  total: number;
-  byStatus: Map<string, number>;
 }
 
 /** They outlive the screen, so a second visit sorts only what has changed. */
@@ -51,34 +42,28 @@ export function BookPresorter(): null {
 }
 
 /** While a large library is being sorted, the order before stays on screen. */
-function useSortedBooks(sort: BookSort): SortedBooks | undefined {
-  const books = useRows('book');
-  const sortRows = useCallback(() => sortBooks({ books, sort }), [books, sort]);
-  return useTask(sortRows).value;
+function useSortedBooks(sort: BookSort, isWanted: boolean): SortedBooks | undefined {
+  const books = useLibraryValue((library) => (isWanted ? library.rows('book') : undefined));
+  const sortRows = useMemo(() => books && (() => sortBooks({ books, sort })), [books, sort]);
+  return useTask(sortRows ?? null).value;
 }
 
-/** Null until the books have been sorted once. */
-export function useShownBooks(): ShownBooks | null {
-  const [{ sort, reversed, filter: chosen }, change] = useBookView();
+/** During a start, the list's first screen stands in for it. Otherwise null until the books are sorted. */
+export function useShownBooks(): BookListing | null {
+  const [view, change] = useBookView();
+  const { sort, reversed, filter: chosen } = view;
   const library = useLibrary();
-  const sorted = useSortedBooks(sort);
+  const isFirstView = isFirstListView(view);
+  const kept = useLibraryValue((current) => (isFirstView ? keptOpening(current) : undefined));
+  const [opening] = useState(kept);
+  const sorted = useSortedBooks(sort, !kept);
   const filter = useMemo(() => pruneFilter(library, chosen), [chosen, library]);
   useLayoutEffect(() => {
     if (filter !== chosen) change({ filter });
   });
-  return useMemo(() => {
-    if (!sorted) return null;
-    const hidesGone = !filter.ownership && goneBooks(library).length > 0;
-    const present = hidesGone ? sorted.books.filter((book) => !isGone(book)) : sorted.books;
-    const filtered = filterBooks(library, present, { ...filter, status: undefined });
-    const listed = filterBooks(library, filtered, { status: filter.status });
-    const sections = sectionsOf(listed, sorted.sort, reversed);
-    return {
-      sort: sorted.sort,
-      books: reversed ? sections.flatMap(({ books }) => books) : listed,
-      sections,
-      total: filtered.length,
-      byStatus: countValues(library, filtered, 'status'),
-    };
-  }, [filter, library, reversed, sorted]);
+  const listing = useMemo(
+    () => sorted && listBooks(library, sorted.books, { sort: sorted.sort, reversed, filter }),
+    [filter, library, reversed, sorted],
+  );
+  return listing ?? (isFirstView ? (kept ?? opening) : undefined) ?? null;
 }
