@@ -45,6 +45,9 @@ test('a large library finds a book and its shelf before its records have loaded'
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await page.getByRole('tab', { name: 'Library', exact: true }).tap();
 
+  await button('All books').tap();
+  await expect(page.getByTestId('long-list').getByRole('button').first()).toBeVisible();
+  await expect(page.getByRole('radio', { name: /^All/ })).toContainText('600');
   await button('Search your library').tap();
   await page.getByRole('searchbox').or(page.getByRole('textbox')).fill('enstitu');
   await expect(button(/^Saatleri/)).toContainText(

@@ -21,6 +21,7 @@ import { AppNavigator } from '@/navigation/AppNavigator';
 import { holdLinksUntilSignIn } from '@/navigation/PendingLink';
 import { CrashScreen } from '@/screens/shell/CrashScreen';
 import { OpenFailedScreen } from '@/screens/shell/OpenFailedScreen';
+import { markDrawn } from '@/state/deviceLibrary';
 import { useSession } from '@/state/session';
 import { syncSoon } from '@/state/syncStatus';
 
@@ -37,6 +38,7 @@ function App(): ReactElement {
   useEffect(() => {
     if (!started) return;
     void hideSplash();
+    markDrawn();
     // Counted from now, the wait before the first sync leaves the first screen time to fill.
     syncSoon();
   }, [started]);

@@ -11,7 +11,7 @@ it('shortens steps only while others wait for them, and only as far as the machi
   const pace = new Pace();
   expect(settledSize(pace, 0.5, false)).toBe(50);
   expect(settledSize(pace, 0.1, true)).toBe(50);
-  expect(settledSize(pace, 0.5, true)).toBe(16);
-  expect(settledSize(pace, 100, true)).toBe(10);
+  expect(settledSize(pace, 0.5, true)).toBe(24);
+  expect(settledSize(pace, 100, true)).toBe(15);
   expect(settledSize(pace, 100, false)).toBe(50);
 });

@@ -42,6 +42,12 @@ export function lazyComponent<Module, Name extends keyof Module>(
 }
 
 /** Loads these components' code ahead of the tap, one at a time. */
-export async function preloadComponents(components: readonly unknown[]): Promise<void> {
-  for (const component of components) await (component as Preloadable).preload?.();
+export async function preloadComponents(
+  components: readonly unknown[],
+  pause?: () => Promise<void>,
+): Promise<void> {
+  for (const component of components) {
+    await pause?.();
+    await (component as Preloadable).preload?.();
+  }
 }

@@ -12,6 +12,7 @@ import { SheetFrame } from '@/components/sheets/Sheet';
 import { useHistoryReset } from '@/device/browserTab';
 import { preloadComponents } from '@/lib/lazyComponent';
 import { SelectionBar } from '@/screens/library/SelectionBar';
+import { untilScreensRest } from '@/state/deviceLibrary';
 import { useSession } from '@/state/session';
 import { useTheme } from '@/theme';
 import { ScreenLoader } from './ScreenLoader';
@@ -41,7 +42,10 @@ function useNavigationTheme(): NavigationTheme {
 const PRELOAD_DELAY_MS = 3000;
 
 const preload = (screens: { component: unknown }[]): void =>
-  void preloadComponents(screens.map(({ component }) => component));
+  void preloadComponents(
+    screens.map(({ component }) => component),
+    untilScreensRest,
+  );
 
 /** Shelves and tabs should open at once, and a browser opens its keyboard only for a form drawn during the tap. */
 function usePreloading({ first, screens }: Stage): void {

@@ -1,7 +1,7 @@
 import { DeviceLibrary } from '@rafta/logic/start';
 import { createAsyncStorage, type AsyncStorage } from '@react-native-async-storage/async-storage';
 import { debounce, delay, noop } from 'es-toolkit';
-import { onBackground } from '@/device/foreground';
+import { isInBackground, onBackground } from '@/device/foreground';
 import { createYielder } from '@/lib/scheduler';
 import { version } from '../../package.json';
 import { activeReplica, notifyListeners, onReplicaChange } from './activeReplica';
@@ -13,6 +13,16 @@ const STAND_BACK_MS = 150;
 /** Lets a burst of changes, and the sync that follows it, go into the snapshot together. */
 const SETTLE_MS = 500;
 
+/** The first screen measures itself, and only then reads most of what it shows. */
+const FIRST_SCREEN_MS = 300;
+
+/** Pending while screens are reading from a snapshot. Other work stands back until then. */
+let reading: Promise<void> | undefined;
+export const untilScreensRest = async (): Promise<void> => reading;
+
+export let markDrawn: () => void;
+const drawn = new Promise<void>((resolve) => (markDrawn = resolve));
+
 const snapshotStorage = (userId: string): AsyncStorage => createAsyncStorage(`snapshot-${userId}`);
 
 export const eraseSnapshot = (userId: string): Promise<void> => snapshotStorage(userId).clear();
@@ -20,7 +30,6 @@ export const eraseSnapshot = (userId: string): Promise<void> => snapshotStorage(
 /** Resolves once screens can read the library. Its records may go on loading behind them. */
 export async function openLibrary(userId: string): Promise<DeviceLibrary> {
   const yieldToFrames = createYielder();
-  let reading: Promise<void> | undefined;
   let isRead = false;
   let opened: DeviceLibrary | undefined = undefined;
   const isActive = (): boolean => activeReplica() === opened?.replica;
@@ -39,7 +48,8 @@ export async function openLibrary(userId: string): Promise<DeviceLibrary> {
   }
 
   async function loadBehindScreens(starting: DeviceLibrary): Promise<void> {
-    onEarlyRead();
+    // A start in the background draws nothing.
+    if (!isInBackground()) reading = drawn.then(() => delay(FIRST_SCREEN_MS)).then(untilUnread);
     await reading;
     starting.rememberFirstReads().catch(noop);
     await starting.replica.loadRest().catch((failure: unknown) => {

@@ -1,4 +1,12 @@
-import { countGoneBooks } from '@rafta/logic/books';
+import {
+  countGoneBooks,
+  createBookSorter,
+  FIRST_LIST_VIEW,
+  keptOpening,
+  listBooks,
+  openingOf,
+} from '@rafta/logic/books';
+import { atOnce } from '@rafta/formats/files';
 import { searchLibrary } from '@rafta/logic/search';
 import { countUnplacedBooks, locate, orderedBooks } from '@rafta/logic/shelving';
 import { DeviceLibrary } from '@rafta/logic/start';
@@ -38,9 +46,11 @@ async function phoneWith(books, seed = 1) {
   return phone.start();
 }
 
-function find(library, query) {
-  const steps = searchLibrary(library, query, { limit: Infinity });
-  for (let step = steps.next(); ; step = steps.next()) if (step.done) return step.value.hits;
+const find = (library, query) => atOnce(searchLibrary(library, query, { limit: Infinity })).hits;
+
+function firstOfAllBooks(library) {
+  const sorted = () => atOnce(createBookSorter('added')(library.rows('book')));
+  return keptOpening(library) ?? openingOf(listBooks(library, sorted(), FIRST_LIST_VIEW));
 }
 
 async function allThatShows(library) {
@@ -58,6 +68,7 @@ async function allThatShows(library) {
       library.count('book', id),
       orderedBooks(library, id),
     ]),
+    opening: await whenReadable(() => firstOfAllBooks(library)),
     counts: [library.count('book'), countUnplacedBooks(library), countGoneBooks(library)],
     open: library.firstBooks(LIMITS.freeBooks),
   });
@@ -137,6 +148,7 @@ test('an edit that it missed, another release and any damage put the snapshot as
     () => cut('head'),
     () => cut('directory'),
     () => cut(pageWith('"title"')),
+    () => cut(pageWith('"byStatus"')),
     () => values.delete(pageWith('["order"')),
   ]) {
     await mishap();

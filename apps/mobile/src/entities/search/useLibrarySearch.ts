@@ -18,8 +18,8 @@ interface Answer extends SearchResult {
 
 const NO_ANSWER: Answer = { query: '', hits: [], total: 0, complete: false };
 
-/** About as many as a screen shows. */
-const HITS_READ_AHEAD = 12;
+/** As many as show above the keyboard. The rest fill in. */
+const HITS_READ_AHEAD = 4;
 
 /** During a start, this first fetches the prepared texts, and afterwards what the best hits show. */
 function* search(

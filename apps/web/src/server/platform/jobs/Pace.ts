@@ -1,8 +1,8 @@
 import { clamp } from 'es-toolkit';
 
-const STEP_MS = 8;
+const STEP_MS = 12;
 /** A step has a fixed cost too, which a smaller one would mostly consist of. */
-const LEAST_SHARE = 0.2;
+const LEAST_SHARE = 0.3;
 const FASTEST_GROWTH = 1.25;
 
 /**
