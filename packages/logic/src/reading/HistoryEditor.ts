@@ -64,7 +64,12 @@ export class HistoryEditor implements History {
   }
 
   setRead(read: Read, set: Partial<Fields<'read'>>): Read {
-    this.edits.push({ entity: 'read', entityId: read.id, set: { bookId: read.bookId, ...set } });
+    const earlier = this.edits.find(({ entityId }) => entityId === read.id);
+    // One change in place of two, unless it has to follow a page that was assumed since.
+    if (earlier && 'set' in earlier && 'bookId' in earlier.set && !('typedAt' in set))
+      Object.assign(earlier.set, set);
+    else
+      this.edits.push({ entity: 'read', entityId: read.id, set: { bookId: read.bookId, ...set } });
     return this.remember(read, set);
   }
 
