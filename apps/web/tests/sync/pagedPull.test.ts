@@ -1,6 +1,7 @@
 import { newId } from '@rafta/logic/ids';
 import { pullRecords } from '@rafta/types/endpoints/sync';
 import { expect, onTestFinished, test } from 'vitest';
+import { generateLibrary } from '../../../../dev/demo/generateLibrary';
 import { pushEdits } from '../../../../dev/harness/pushEdits';
 import { SimulatedDevice } from '../../../../dev/harness/simulatedDevice';
 import { startServer } from '../../../../dev/harness/startServer';
@@ -44,4 +45,28 @@ test('a page shows an edit that was made after the page before', async () => {
     'Beş Şehir',
     'Sahnenin Dışındakiler',
   ]);
+});
+
+test('pages that were compressed beforehand read the same in every encoding', async () => {
+  const server = await startServer();
+  onTestFinished(server.close);
+  const reader = await server.signIn('okur@example.com');
+  await pushEdits(reader, generateLibrary({ books: 60, seed: 1 }));
+
+  async function pullAll(accepted, expected) {
+    const headers = { authorization: `Bearer ${reader.token}`, 'accept-encoding': accepted };
+    const pages = [];
+    for (let page = { cursor: '0', more: true }; page.more; pages.push(page)) {
+      const response = await fetch(`${server.url}/api/sync?size=9000&cursor=${page.cursor}`, {
+        headers,
+      });
+      page = await response.json();
+      if (page.more) expect(response.headers.get('content-encoding')).toBe(expected);
+    }
+    return pages;
+  }
+  const plain = await pullAll('identity', null);
+  expect(plain.length).toBeGreaterThan(3);
+  expect(await pullAll('gzip, br', 'br')).toEqual(plain);
+  expect(await pullAll('br;q=0, gzip', 'gzip')).toEqual(plain);
 });

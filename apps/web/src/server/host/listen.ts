@@ -9,7 +9,7 @@ import { HttpError } from '../platform/http/HttpError';
 import { errorReply } from '../platform/http/replies';
 import { requestScope } from '../platform/http/scope';
 import { markRequest } from '../platform/jobs/yieldToRequests';
-import { compress } from './compress';
+import { compress, encodingFor } from './compress';
 import { LongPolls } from './longPolls';
 import { proxyWarning } from './proxyWarning';
 import { setSecurityHeaders } from './securityHeaders';
@@ -78,7 +78,13 @@ export function withContext(context: ServerContext, respond: Responder): Listene
     const address = proxyAddr(request, context.settings.RAFTA_TRUSTED_PROXIES ?? []);
     const afterReply = (work: () => void): void => void finished(response, work);
     try {
-      await requestScope.run({ context, address, nonce, afterReply }, respond, request, response);
+      const encoding = encodingFor(request, response);
+      await requestScope.run(
+        { context, address, nonce, encoding, afterReply },
+        respond,
+        request,
+        response,
+      );
     } catch (err) {
       context.log.error({ err }, 'request dropped');
       throw err;

@@ -1,104 +1,39 @@
 import { pullRecords } from '@rafta/types/endpoints/sync';
-import { and, eq, gt, isNull, or, sql } from 'drizzle-orm';
-import { delay } from 'es-toolkit';
-import { LRUCache } from 'lru-cache';
-import type { Queries } from '../../platform/db/database';
-import { preparedQuery } from '../../platform/db/prepared';
-import { records } from '../../platform/db/tables/sync';
 import { handle } from '../../platform/http/handle';
 import { HttpError } from '../../platform/http/HttpError';
-import { jsonReply } from '../../platform/http/replies';
-import { cursorAt, resume, type Position, type Resumption } from './cursor';
+import { encodedJsonReply, jsonReply } from '../../platform/http/replies';
+import { cursorAt, resume, type Resumption } from './cursor';
 import { endGrace } from './grace';
 import { findJoinedLibraries } from './joinedLibraries';
+import {
+  endingOf,
+  positionAfter,
+  prepareNextPages,
+  readPage,
+  replyOf,
+  type Page,
+  type Pull,
+} from './pages';
 import { rememberVersions } from './versions';
 
-const ROWS_PER_READ = 250;
-const MAX_PAGES_AHEAD = 8;
-const PAGE_AHEAD_MS = 10_000;
-
-const recordsAfter = preparedQuery((db) =>
-  db
-    .select({ sequence: records.sequence, body: records.body })
-    .from(records)
-    .where(
-      and(
-        eq(records.readerId, sql.placeholder('readerId')),
-        gt(records.sequence, sql.placeholder('sequence')),
-        or(isNull(records.deletedVersion), gt(records.sequence, sql.placeholder('floor'))),
-      ),
-    )
-    .orderBy(records.sequence)
-    .limit(ROWS_PER_READ)
-    .prepare('records_after'),
-);
-
-interface Page {
-  /** The records' JSON, joined by commas. */
-  json: Buffer;
-  sequence: number;
-  more: boolean;
-}
-
-/** One library's records after a position, until they fill `size` characters. */
-async function readRecords(
-  db: Queries,
-  readerId: string,
-  from: Position,
-  size: number,
-): Promise<Page> {
-  const bodies: string[] = [];
-  let { sequence } = from;
-  let more = true;
-  while (more && size > 0) {
-    const rows = await recordsAfter(db).execute({ readerId, sequence, floor: from.floor });
-    for (const row of rows) {
-      if (size <= 0) break;
-      bodies.push(row.body);
-      size -= row.body.length;
-      sequence = row.sequence;
-    }
-    more = rows.length === ROWS_PER_READ || sequence < (rows.at(-1)?.sequence ?? 0);
-  }
-  return { json: Buffer.from(bodies.join()), sequence, more };
-}
-
-/** Read while a device takes in the page before. A cursor holds the version, so any write outdates one. */
-const pagesAhead = new LRUCache<string, Promise<Page | undefined>>({
-  max: MAX_PAGES_AHEAD,
-  ttl: PAGE_AHEAD_MS,
-  ttlAutopurge: true,
-});
-
-async function readPage(
-  db: Queries,
-  readerId: string,
+async function nextPage(
+  pull: Pull,
   from: Resumption,
-  size: number,
-): Promise<{ json: Buffer | ''; position: Position; more: boolean }> {
-  if (from.sequence === from.head) return { json: '', position: from, more: false };
+): Promise<{ page: Page; position: Resumption }> {
+  if (from.sequence === from.head)
+    return { page: { json: Buffer.alloc(0), sequence: from.head, more: false }, position: from };
 
-  const keyAt = (position: Position): string => `${readerId} ${cursorAt(position)} ${size}`;
-  const ahead = pagesAhead.get(keyAt(from));
-  pagesAhead.delete(keyAt(from));
-  const { json, sequence, more } = (await ahead) ?? (await readRecords(db, readerId, from, size));
-
+  const page = await readPage(pull, from);
   // Meanwhile a push may have added to these rows, or a job pruned a tombstone from among them.
-  const { version, reset } = await resume(db, readerId, cursorAt(from));
+  const { version, reset } = await resume(pull.db, pull.readerId, cursorAt(from));
   if (reset) throw new HttpError('storage_unavailable', 'The history changed. Try again.');
-  const position = { ...from, sequence: more ? sequence : Math.max(sequence, from.head), version };
-  if (more) {
-    // The timer lets this reply reach the compressor's thread first.
-    const next = delay(1).then(() => readRecords(db, readerId, position, size));
-    pagesAhead.set(
-      keyAt(position),
-      next.catch(() => undefined),
-    );
-  }
-  return { json, position, more };
+  const position = { ...positionAfter(from, page), version };
+  if (page.more) void prepareNextPages(pull, position);
+  return { page, position };
 }
 
-export const pull = handle(pullRecords, async ({ context, reader, session, query, request }) => {
+export const pull = handle(pullRecords, async (call) => {
+  const { context, reader, session, query, request, encoding } = call;
   let from = await resume(context.db, reader.id, query.cursor);
   if (from.library.householdId !== null || from.library.settling !== null) {
     for (const { beforePull } of context.modules) await beforePull?.(context, from.library);
@@ -118,7 +53,10 @@ export const pull = handle(pullRecords, async ({ context, reader, session, query
     from.lostAfter = undefined;
   }
 
-  const { json, position, more } = await readPage(context.db, reader.id, from, query.size);
+  const { page, position } = await nextPage(
+    { db: context.db, readerId: reader.id, size: query.size, encoding },
+    from,
+  );
   // Reading goes on with a full disk. At worst, this cursor is reset after a month unused.
   await rememberVersions(context.db, {
     readerId: reader.id,
@@ -126,6 +64,9 @@ export const pull = handle(pullRecords, async ({ context, reader, session, query
     sent: from.shared,
     given: position.version,
   }).catch((err: unknown) => context.log.warn({ err }, 'cursor not remembered'));
-  const rest = { cursor: cursorAt(position), more, reset, rolledBack };
-  return jsonReply(request, '{"records":[', json, `],${JSON.stringify(rest).slice(1)}`);
+  const ending = endingOf(position, { more: page.more, reset, rolledBack });
+  const encoded = page.prepared?.ending === ending && (await page.prepared.bytes);
+  return encoded && encoding
+    ? encodedJsonReply(request, encoded, encoding)
+    : jsonReply(request, replyOf(page, ending));
 });

@@ -76,7 +76,7 @@ export function handle<E extends Endpoint>(
     const reply = await work(call);
     if (reply instanceof Response) return reply;
     if (!endpoint.reply) return new Response(null, { status: 204 });
-    return jsonReply(call.request, JSON.stringify(reply));
+    return jsonReply(call.request, Buffer.from(JSON.stringify(reply)));
   }
 
   const serve: RouteHandler = async (request, { params }) => {

@@ -2,6 +2,7 @@ import { ERROR_STATUS, type ErrorReply } from '@rafta/types';
 import { faultOf } from '../db/faults';
 import type { Clock } from '../services/clock';
 import { HttpError } from './HttpError';
+import type { ContentEncoding } from './scope';
 
 const MIN_COMPRESSED_LENGTH = 1400;
 
@@ -13,11 +14,20 @@ const headersFor = (json: string | Buffer): Headers =>
   });
 
 /** A reply of JSON that is already text. A `Response` takes bytes much quicker than a long string. */
-export function jsonReply(request: Request, ...parts: (string | Buffer)[]): Response {
-  const json = Buffer.concat(
-    parts.map((part) => (typeof part === 'string' ? Buffer.from(part) : part)),
-  );
-  return new Response(request.method === 'HEAD' ? null : json, { headers: headersFor(json) });
+export function jsonReply(request: Request, json: Buffer): Response {
+  return new Response(request.method === 'HEAD' ? null : (json as Buffer<ArrayBuffer>), {
+    headers: headersFor(json),
+  });
+}
+
+/** For JSON that `encoding` has already compressed. */
+export function encodedJsonReply(
+  request: Request,
+  bytes: Buffer,
+  encoding: ContentEncoding,
+): Response {
+  encoding.declare();
+  return jsonReply(request, bytes);
 }
 
 function asHttpError(error: unknown): HttpError {

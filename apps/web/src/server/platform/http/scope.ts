@@ -1,12 +1,22 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import type { ServerContext } from '../context';
 
+/** Replies are compressed as they leave. This is for one that is worth compressing beforehand. */
+export interface ContentEncoding {
+  name: string;
+  encode(bytes: Buffer): Promise<Buffer>;
+  /** Says that this request's reply comes from `encode`. */
+  declare(): void;
+}
+
 export interface RequestScope {
   context: ServerContext;
   /** The client's network address. Only a trusted proxy can speak for it. */
   address: string;
   /** What lets a page's inline script run. */
   nonce?: string;
+  /** The best that the client accepts. */
+  encoding?: ContentEncoding;
   /** Runs work once the reply has left, or the client has. */
   afterReply(work: () => void): void;
 }
