@@ -23,8 +23,14 @@ interface SortedBooks {
 /** They outlive the screen, so a second visit sorts only what has changed. */
 const sorterFor = memoize(createBookSorter);
 
+/** By the rows that were sorted, so that a visit with nothing changed is drawn in one pass. */
+const lastSorted = new WeakMap<readonly Book[], SortedBooks>();
+
 function* sortBooks({ books, sort }: SortedBooks): Generator<void, SortedBooks> {
-  return { books: yield* sorterFor(sort)(books), sort };
+  const known = lastSorted.get(books);
+  const sorted = known?.sort === sort ? known : { books: yield* sorterFor(sort)(books), sort };
+  lastSorted.set(books, sorted);
+  return sorted;
 }
 
 /** Sorts the books once after a start, so that their list opens in order. */
@@ -45,7 +51,8 @@ export function BookPresorter(): null {
 function useSortedBooks(sort: BookSort, isWanted: boolean): SortedBooks | undefined {
   const books = useLibraryValue((library) => (isWanted ? library.rows('book') : undefined));
   const sortRows = useMemo(() => books && (() => sortBooks({ books, sort })), [books, sort]);
-  return useTask(sortRows ?? null).value;
+  const [known] = useState(() => books && lastSorted.get(books));
+  return useTask(sortRows ?? null).value ?? (known?.sort === sort ? known : undefined);
 }
 
 /** During a start, the list's first screen stands in for it. Otherwise null until the books are sorted. */
