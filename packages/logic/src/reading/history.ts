@@ -62,7 +62,8 @@ export function readsOf(library: Library, book: Book, zone: string): Read[] {
     'createdAt',
   ]);
   const last = reads.at(-1);
-  const [open, closed] = last && isOpen(last) ? [last, reads.slice(0, -1)] : [undefined, reads];
+  const open = last && isOpen(last) ? last : undefined;
+  const closed = open ? reads.slice(0, -1) : reads;
   const implied = (): Read => open ?? nextRead(library, book.id, []);
 
   if (book.status === 'finished') {

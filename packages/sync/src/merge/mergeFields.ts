@@ -27,8 +27,9 @@ function valuesOf<E extends string>(
   const { createdAtField, updatedAtField, immutableFields } = model.kinds[change.entity];
   const values: FieldValues = Object.assign({}, change.set);
   if (createdAtField && isNew) values[createdAtField] ??= change.at;
-  const isEdit = isNew || Object.keys(values).some((field) => !TRASH_FIELDS.includes(field));
-  if (updatedAtField && isEdit) values[updatedAtField] ??= change.at;
+  const isEdit = (): boolean =>
+    isNew || Object.keys(values).some((field) => !TRASH_FIELDS.includes(field));
+  if (updatedAtField && isEdit()) values[updatedAtField] ??= change.at;
   if (immutableFields && !isNew) for (const field of immutableFields) delete values[field];
   return values;
 }
@@ -57,14 +58,15 @@ export function mergeFields<E extends string>(
   const { storedDefaults, protectedText } = model.kinds[change.entity];
   const fields: FieldValues = { ...storedDefaults, ...enteredFields(current) };
   const stamps: Record<string, string> = {};
-  for (const field of Object.keys(fields)) stamps[field] = fieldStamp(current, field);
+  for (const field in fields) stamps[field] = fieldStamp(current, field);
 
   const ownStamp = stampOf(change);
-  for (const [field, value] of Object.entries(valuesOf(model, change, false))) {
+  const values = valuesOf(model, change, false);
+  for (const field in values) {
     const stored = stamps[field] ?? NEVER_SET;
     const stamp = change.seen ? housekeepingStamp(change, field, stored) : ownStamp;
     if (stamp === null || stamp <= stored) continue;
-    fields[field] = value;
+    fields[field] = values[field];
     stamps[field] = stamp;
   }
   // Clients read the protected text's stamp by name, to send it as `base`.

@@ -12,8 +12,8 @@ export const stampOf = (change: Pick<Change<string>, 'at' | 'id'>): string =>
   `${change.at}/${change.id}`;
 
 export function parseStamp(stamp: string): Pick<Change<string>, 'at' | 'id'> {
-  const [at = '', id = ''] = stamp.split('/');
-  return { at, id };
+  const parts = stamp.split('/', 2);
+  return { at: parts[0] ?? '', id: parts[1] ?? '' };
 }
 
 /** The edit behind a stamp. Neither housekeeping nor the server's correction of a time changes it. */
