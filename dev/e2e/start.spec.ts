@@ -48,6 +48,10 @@ test('a large library finds a book and its shelf before its records have loaded'
   await button('All books').tap();
   await expect(page.getByTestId('long-list').getByRole('button').first()).toBeVisible();
   await expect(page.getByRole('radio', { name: /^All/ })).toContainText('600');
+  await button('Select books').tap();
+  await page.getByTestId('long-list').getByRole('checkbox').first().tap();
+  await expect(page.getByText('1 selected')).toBeVisible();
+  await button('Close').tap();
   await button('Search your library').tap();
   await page.getByRole('searchbox').or(page.getByRole('textbox')).fill('enstitu');
   await expect(button(/^Saatleri/)).toContainText(

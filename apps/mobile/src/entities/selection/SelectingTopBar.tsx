@@ -22,14 +22,14 @@ interface Props {
 /** The bar of a screen whose books can be selected. */
 export function SelectingTopBar(props: Props): ReactElement {
   const { selection, hasBooks, field, children, ...words } = props;
-  const { ids, books, setIds, hasAll, selectAll } = selection;
+  const { ids, setIds, hasAll, selectAll } = selection;
   const { t } = useTranslation('selection');
   const navigation = useNavigation();
   const selectNone = (): void => setIds(new Set());
   if (ids) {
     return (
       <TopBar
-        title={books.length > 0 ? t('count', { count: books.length }) : t('prompt')}
+        title={ids.size > 0 ? t('count', { count: ids.size }) : t('prompt')}
         onClose={() => setIds(null)}
         actions={
           <Button
