@@ -16,6 +16,13 @@ export const SIZES = {
   wide: { width: 1180, height: 820 },
 };
 
+export const PHONE = {
+  viewport: SIZES.phone,
+  hasTouch: true,
+  isMobile: true,
+  timezoneId: 'Europe/Istanbul',
+};
+
 export interface DeviceOptions extends BrowserContextOptions {
   /** Who is signed in. Without one, the app is as just installed. */
   reader?: { email: string } | null;
@@ -56,7 +63,7 @@ function watchForFaults(context: BrowserContext, serverUrl: string): string[] {
 }
 
 /** Signs in with a mailed code, and puts the token where the app itself would keep it. */
-async function signedInStorage(server: Client, email: string) {
+export async function signedInStorage(server: Client, email: string) {
   const { token, user } = await server.signIn(email);
   const value = JSON.stringify({ current: { token, user }, retired: [] });
   const localStorage = [{ name: 'rafta.session', value }];
@@ -107,12 +114,10 @@ export async function createDevice(
   }: DeviceOptions,
 ): Promise<Device> {
   const context = await browser.newContext({
+    ...PHONE,
     baseURL: server.url,
     locale: language,
     viewport: SIZES[size],
-    hasTouch: true,
-    isMobile: true,
-    timezoneId: 'Europe/Istanbul',
     storageState: reader ? await signedInStorage(server, reader.email) : undefined,
     ...options,
   });
