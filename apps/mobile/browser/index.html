@@ -14,6 +14,6 @@
   </head>
   <body>
     <div id="root"></div>
-    <script type="module" src="/entry"></script>
+    <script type="module" src="./boot.ts"></script>
   </body>
 </html>

@@ -23,6 +23,7 @@ import { CrashScreen } from '@/screens/shell/CrashScreen';
 import { OpenFailedScreen } from '@/screens/shell/OpenFailedScreen';
 import { markDrawn } from '@/state/deviceLibrary';
 import { useSession } from '@/state/session';
+import { catchUpSession } from '@/state/signIn';
 import { syncSoon } from '@/state/syncStatus';
 
 const AccountDeletedScreen = lazy(async () => ({
@@ -41,6 +42,7 @@ function App(): ReactElement {
     markDrawn();
     // Counted from now, the wait before the first sync leaves the first screen time to fill.
     syncSoon();
+    void catchUpSession();
   }, [started]);
 
   return (

@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import react from '@vitejs/plugin-react';
 import type { UserConfig } from 'vite';
 import { engines } from './engines.mjs';
+import { quickStart } from './quickStart.mjs';
 import { reactNativeWeb } from './reactNativeWeb.mjs';
 import { serviceWorker } from './serviceWorker.mjs';
 
@@ -17,8 +18,8 @@ interface BrowserBuild {
 export const browserBuild = ({ entry, outDir }: BrowserBuild): UserConfig => ({
   root,
   cacheDir: join(cacheDir, 'vite'),
-  resolve: { alias: { '/entry': entry, '@': join(root, '../src') } },
-  plugins: [reactNativeWeb(join(cacheDir, 'babel')), react(), engines(), serviceWorker()],
+  resolve: { alias: { 'app:entry': entry, '@': join(root, '../src') } },
+  plugins: [reactNativeWeb(join(cacheDir, 'babel')), react(), engines(), quickStart([entry, join(root, 'drawApp.ts')]), serviceWorker()],
   worker: { format: 'es' },
   build: {
     outDir,

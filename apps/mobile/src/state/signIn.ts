@@ -87,7 +87,6 @@ export async function resumeSession(): Promise<void> {
   } catch (failure) {
     useSession.setState({ phase: 'failed', failure });
   }
-  void catchUpSession();
 }
 
 export async function beginSession(signedIn: SignedIn): Promise<void> {

@@ -1,0 +1,2 @@
+/** The build's `entry`. */
+declare module 'app:entry';
