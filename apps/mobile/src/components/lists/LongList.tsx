@@ -17,6 +17,9 @@ import { useLayout, useTheme } from '@/theme';
 /** FlashList's own choice on a phone. In a browser it would draw twice as far. */
 const DRAW_AHEAD = 250;
 
+/** FlashList lays the whole screen out again for each batch of its first rows, which it draws in twos. */
+const FIRST_ROWS = { initialDrawBatchSize: 8 };
+
 export interface ListControls {
   /** Puts that row at the top, with no animation. Resolves once the list has settled. */
   jumpTo(index: number): Promise<void>;
@@ -56,6 +59,7 @@ export function LongList<Item>(props: Props<Item>): ReactElement {
         ref={list}
         testID="long-list"
         drawDistance={DRAW_AHEAD}
+        overrideProps={FIRST_ROWS}
         onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}

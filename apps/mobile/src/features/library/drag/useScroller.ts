@@ -27,13 +27,16 @@ export interface Scroller {
 export function useScroller(axis: 'x' | 'y', length: number, focus?: number): Scroller {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const offset = useScrollOffset(scrollRef);
-  // The first render covers only the viewport. The reaction below adds the overscan.
-  const [step, setStep] = useState(-2);
+  // The first render covers only what can come into view. The reaction below adds the overscan.
+  const [opening] = useState(focus ?? 0);
+  const opensScrolled = opening - length / 2 >= STEP;
+  const [step, setStep] = useState<number>();
   const setStepLater = useCallback((next: number) => startTransition(() => setStep(next)), []);
 
   useAnimatedReaction(
     () => Math.floor(offset.get() / STEP),
     (now, before) => {
+      if (before === null && now === 0 && opensScrolled) return;
       // A jump replaces all that is drawn, which is too much for one task.
       if (before === null || Math.abs(now - before) > 1) scheduleOnRN(setStepLater, now);
       else if (now !== before) scheduleOnRN(setStep, now);
@@ -49,7 +52,7 @@ export function useScroller(axis: 'x' | 'y', length: number, focus?: number): Sc
     length,
     scrollRef,
     offset,
-    from: (step - 1) * STEP,
-    to: (step + 2) * STEP + length,
+    from: step === undefined ? opening - length - STEP : (step - 1) * STEP,
+    to: step === undefined ? Math.max(opening + length / 2, length) : (step + 2) * STEP + length,
   };
 }
