@@ -1,5 +1,6 @@
-import { Suspense, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { WhenLoaded } from '@/entities/WhenLoaded';
+import { WhenRead } from '@/entities/WhenRead';
 import { LoadingScreen } from '@/screens/shell/LoadingScreen';
 import type { ScreenSettings } from './screenTable';
 
@@ -11,8 +12,8 @@ interface Props extends Pick<ScreenSettings, 'early'> {
 export function ScreenLoader({ early, children }: Props): ReactElement {
   const loading = <LoadingScreen />;
   return (
-    <Suspense fallback={loading}>
+    <WhenRead fallback={loading}>
       {early ? children : <WhenLoaded fallback={loading}>{children}</WhenLoaded>}
-    </Suspense>
+    </WhenRead>
   );
 }

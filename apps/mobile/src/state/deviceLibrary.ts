@@ -1,6 +1,7 @@
 import { DeviceLibrary } from '@rafta/logic/start';
 import { createAsyncStorage, type AsyncStorage } from '@react-native-async-storage/async-storage';
 import { debounce, delay, noop } from 'es-toolkit';
+import { create } from 'zustand';
 import { isInBackground, onBackground } from '@/device/foreground';
 import { createYielder } from '@/lib/scheduler';
 import { version } from '../../package.json';
@@ -20,6 +21,10 @@ const FIRST_SCREEN_MS = 300;
 let reading: Promise<void> | undefined;
 export const untilScreensRest = async (): Promise<void> => reading;
 
+/** Rises whenever more of a starting library can be read. */
+export const useArrivals = create(() => 0);
+const countArrival = (): void => useArrivals.setState((count) => count + 1);
+
 export let markDrawn: () => void;
 const drawn = new Promise<void>((resolve) => (markDrawn = resolve));
 
@@ -31,6 +36,7 @@ export const eraseSnapshot = (userId: string): Promise<void> => snapshotStorage(
 export async function openLibrary(userId: string): Promise<DeviceLibrary> {
   const yieldToFrames = createYielder();
   let isRead = false;
+  let isStarting = true;
   let opened: DeviceLibrary | undefined = undefined;
   const isActive = (): boolean => activeReplica() === opened?.replica;
 
@@ -48,10 +54,16 @@ export async function openLibrary(userId: string): Promise<DeviceLibrary> {
   }
 
   async function loadBehindScreens(starting: DeviceLibrary): Promise<void> {
+    const remember = (): void => void starting.rememberFirstReads().catch(noop);
     // A start in the background draws nothing.
-    if (!isInBackground()) reading = drawn.then(() => delay(FIRST_SCREEN_MS)).then(untilUnread);
-    await reading;
-    starting.rememberFirstReads().catch(noop);
+    if (!isInBackground()) {
+      reading = drawn
+        .then(() => delay(FIRST_SCREEN_MS))
+        .then(remember)
+        .then(untilUnread);
+      await reading;
+      remember();
+    }
     await starting.replica.loadRest().catch((failure: unknown) => {
       if (isActive()) useSession.setState({ phase: 'failed', failure });
     });
@@ -64,8 +76,11 @@ export async function openLibrary(userId: string): Promise<DeviceLibrary> {
     now: () => Date.now(),
     pause: () => (reading && !opened?.replica.isLoadUrgent ? reading : yieldToFrames()),
     onEarlyRead,
+    onFetched: countArrival,
     onChange: (updates) => {
       if (isActive()) notifyListeners(updates);
+      if (isStarting) countArrival();
+      isStarting = !opened?.replica.isLoaded;
     },
   });
   if (!opened.replica.isLoaded) void loadBehindScreens(opened);

@@ -21,6 +21,8 @@ interface Device extends Omit<ReplicaDevice, 'beforeReady'> {
   release: string;
   /** Called for each read of `library` before all has loaded. */
   onEarlyRead: () => void;
+  /** Called when more of the snapshot can be read. */
+  onFetched?: () => void;
 }
 
 /** One account's replica, with the snapshot that stands in for it while it loads. */
@@ -62,7 +64,7 @@ export class DeviceLibrary {
           device.onChange(updates);
         },
       }),
-      Snapshot.open<Summary>(device.snapshotStorage),
+      Snapshot.open<Summary>(device.snapshotStorage, device.onFetched),
     ]);
     const opened = new DeviceLibrary(replica, snapshot, device);
     if (!opened.starting) await replica.loadRest();

@@ -6,9 +6,17 @@ const HEAD_KEY = 'head';
 const DIRECTORY_KEY = 'directory';
 const FIRST_PAGES_KEY = 'first-pages';
 const MAX_FIRST_PAGES = 48;
+const SMALL_TABLE_PAGES = 4;
 const PAGES_PER_WRITE = 16;
 
 const headSchema = z.object({ state: z.string(), nextPage: z.int(), summary: z.unknown() });
+
+/** With no earlier start to go by, the smallest tables: the others are reached through them. */
+const likelyPages = (directory: Directory): number[] =>
+  Object.values(directory)
+    .filter((refs) => refs.length <= SMALL_TABLE_PAGES)
+    .flatMap((refs) => refs.map(([, page]) => page))
+    .slice(0, MAX_FIRST_PAGES);
 
 /** What one write changes: entries by table, and a few values that are read with the head. */
 export interface SnapshotChanges<Summary> {
@@ -30,7 +38,10 @@ export class Snapshot<Summary> {
   }
 
   /** Never fails: a snapshot that cannot be read has no head. */
-  static async open<Summary>(storage: KeyValueStorage): Promise<Snapshot<Summary>> {
+  static async open<Summary>(
+    storage: KeyValueStorage,
+    onFetched?: () => void,
+  ): Promise<Snapshot<Summary>> {
     const snapshot = new Snapshot<Summary>(storage);
     const keys = [HEAD_KEY, DIRECTORY_KEY, FIRST_PAGES_KEY];
     const [stored, directory, firstPages] = await storage.getMany(keys).then(
@@ -41,8 +52,10 @@ export class Snapshot<Summary> {
     if (!head || !directory) return snapshot;
     snapshot.head = { state: head.state, summary: head.summary as Summary };
     snapshot.storedDirectory = directory as Directory;
-    snapshot.tables = new SortedTables(storage, snapshot.storedDirectory, head.nextPage);
-    if (Array.isArray(firstPages)) await snapshot.tables.fetch(firstPages);
+    snapshot.tables = new SortedTables(storage, onFetched, snapshot.storedDirectory, head.nextPage);
+    await snapshot.tables.fetch(
+      Array.isArray(firstPages) ? firstPages : likelyPages(snapshot.storedDirectory),
+    );
     return snapshot;
   }
 

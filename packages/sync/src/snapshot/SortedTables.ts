@@ -60,6 +60,7 @@ export class SortedTables {
 
   constructor(
     private readonly storage: KeyValueStorage,
+    private readonly onFetched?: () => void,
     /** Replaced whenever a page is added or removed. */
     public directory: Directory = {},
     public nextPage = 0,
@@ -94,6 +95,7 @@ export class SortedTables {
         () => void (this.isDamaged = true),
       );
       for (const page of wanted) this.fetching.set(page, fetched);
+      void fetched.then(this.onFetched);
     }
     await Promise.all(pages.flatMap((page) => this.fetching.get(page) ?? []));
   }

@@ -1,11 +1,12 @@
 import { orderedRooms } from '@rafta/logic/shelving';
 import { bookcaseSize } from '@rafta/tokens';
 import Plus from 'lucide-react-native/icons/plus';
-import { Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { Skeleton } from '@/components/feedback/Skeleton';
 import { ContainerRow } from '@/components/lists/ContainerRow';
+import { WhenRead } from '@/entities/WhenRead';
 import { useLibrary } from '@/state/records';
 import { makeStyles, useLayout, useTheme } from '@/theme';
 import { useFurnitureMenu } from '../furniture/useFurnitureMenu';
@@ -42,7 +43,7 @@ export function RoomList({ width, selectedId, onOpen }: Props): ReactElement {
         windowSize={5}
         contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
         renderItem={({ item: room }) => (
-          <Suspense fallback={loadingCard}>
+          <WhenRead fallback={loadingCard}>
             <RoomCard
               library={library}
               room={room}
@@ -51,7 +52,7 @@ export function RoomList({ width, selectedId, onOpen }: Props): ReactElement {
               onPress={() => onOpen(room.id)}
               onMenu={menu.open}
             />
-          </Suspense>
+          </WhenRead>
         )}
         ListEmptyComponent={<NoRooms onCreate={newRoom.open} />}
         ListFooterComponent={

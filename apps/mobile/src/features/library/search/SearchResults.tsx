@@ -1,7 +1,7 @@
 import type { SearchHit } from '@rafta/logic/search';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { Suspense, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/feedback/EmptyState';
@@ -14,6 +14,7 @@ import { BooksSkeleton } from '@/entities/book/BooksSkeleton';
 import { SearchHitRow, type HitSlots } from './SearchHitRow';
 import { useLibrarySearch } from '@/entities/search/useLibrarySearch';
 import { useSelectable, type Selection } from '@/entities/selection/useSelection';
+import { WhenRead } from '@/entities/WhenRead';
 import { useLibrary } from '@/state/records';
 
 const HITS_PER_PAGE = 50;
@@ -61,14 +62,14 @@ export function SearchResults({ query, selection, ...slots }: Props): ReactEleme
               {t('close')}
             </Caption>
           )}
-          <Suspense fallback={<LoadingHit />}>
+          <WhenRead fallback={<LoadingHit />}>
             <SearchHitRow
               {...item}
               {...slots}
               selection={selection}
               query={item.entity === 'book' ? '' : answered}
             />
-          </Suspense>
+          </WhenRead>
         </>
       )}
       onEndReached={() => total > limit && setReach({ query, limit: limit * 2 })}
