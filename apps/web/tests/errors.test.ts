@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { getMe, updateMe } from '@rafta/types/endpoints/account';
 import { getHealth } from '@rafta/types/endpoints/health';
 import { sql } from 'drizzle-orm';
@@ -64,7 +65,8 @@ it('admits only staff to a staff endpoint', async () => {
   const { token } = await signIn(newEmail());
   const handler = handle({ method: 'GET', path: '/api/x', summary: '', access: 'staff' }, () => {});
   const request = new Request(server.url, { headers: { authorization: `Bearer ${token}` } });
-  const ask = () => requestScope.run({ context, address: '' }, handler, request, {});
+  const ask = () =>
+    requestScope.run({ context, address: '', incoming: Readable.from([]) }, handler, request, {});
 
   expect((await ask()).status).toBe(403);
   await context.db.update(readers).set({ isStaff: true });

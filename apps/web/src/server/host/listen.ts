@@ -80,7 +80,7 @@ export function withContext(context: ServerContext, respond: Responder): Listene
     try {
       const encoding = encodingFor(request, response);
       await requestScope.run(
-        { context, address, nonce, encoding, afterReply },
+        { context, address, incoming: request, nonce, encoding, afterReply },
         respond,
         request,
         response,

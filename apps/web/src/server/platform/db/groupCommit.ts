@@ -67,10 +67,9 @@ export function groupCommit(writer: Writer, writeLock: LimitFunction): Engine['t
 
   return (work) =>
     new Promise((resolve, reject) => {
-      const perform = AsyncResource.bind(async () => {
-        const result = await work(run);
-        return () => resolve(result);
-      });
+      const caller = new AsyncResource('transaction');
+      const perform = (): Promise<() => void> =>
+        caller.runInAsyncScope(work, null, run).then((result) => () => resolve(result));
       queue.push({ perform, reject });
       void writeLock(commitGroup);
     });

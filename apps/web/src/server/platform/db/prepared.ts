@@ -1,4 +1,3 @@
-import { AsyncLocalStorage } from 'node:async_hooks';
 import { sql, type Placeholder } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/pg-proxy';
 import { once, range } from 'es-toolkit';
@@ -14,9 +13,19 @@ interface Prepared<Result> {
 /** Nearly every list is one item long, a few, or a full chunk. */
 const MAX_CACHED_LENGTHS = 8;
 
-// Drizzle ties a prepared query to whatever built it, and each transaction is a new builder.
-const currentDb = new AsyncLocalStorage<Queries>();
-const builders = drizzle((...query) => (currentDb.getStore() as Queries).run(...query));
+// Drizzle ties a prepared query to whatever built it, and each transaction is a new builder. It sends
+// the statement before `execute` returns, so no other query can come between.
+let currentDb: Queries | undefined;
+const builders = drizzle((...query) => (currentDb as Queries).run(...query));
+
+function executeOn<Result>(db: Queries, query: Prepared<Result>, values?: Values): Promise<Result> {
+  currentDb = db;
+  try {
+    return query.execute(values);
+  } finally {
+    currentDb = undefined;
+  }
+}
 
 /**
  * A query that is built once, for any database or transaction: building costs more than running.
@@ -26,7 +35,7 @@ export function preparedQuery<Result>(
   build: (db: Builders) => Prepared<Result>,
 ): (db: Queries) => Prepared<Result> {
   const query = once(() => build(builders));
-  return (db) => ({ execute: (values) => currentDb.run(db, () => query().execute(values)) });
+  return (db) => ({ execute: (values) => executeOn(db, query(), values) });
 }
 
 /** The same for a query on a list, built once for each length. An item names its placeholders. */

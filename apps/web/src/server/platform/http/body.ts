@@ -1,4 +1,5 @@
 import { HttpError } from './HttpError';
+import { currentScope } from './scope';
 
 // More than any valid request can hold.
 const MAX_JSON_VALUES = 500_000;
@@ -42,8 +43,9 @@ export async function readBytes(request: Request, maxBytes: number): Promise<Buf
     new HttpError('too_large', `The body may hold at most ${maxBytes} bytes.`);
   if (Number(request.headers.get('content-length')) > maxBytes) throw tooLarge();
 
-  // Cancelling would close the connection before the refusal is sent.
-  return readLimited(request.body?.values({ preventCancel: true }), maxBytes, tooLarge);
+  // Destroying it would close the connection before the refusal is sent.
+  const chunks = currentScope().incoming.iterator({ destroyOnReturn: false });
+  return readLimited(chunks, maxBytes, tooLarge);
 }
 
 export async function readJson(request: Request, maxBytes: number): Promise<unknown> {
@@ -58,6 +60,6 @@ export async function readJson(request: Request, maxBytes: number): Promise<unkn
 }
 
 /** Lets the rest of a refused body arrive, as many clients read no reply until they have sent it. */
-export function discardBody(request: Request): void {
-  request.body?.pipeTo(new WritableStream()).catch(() => undefined);
+export function discardBody(): void {
+  currentScope().incoming.resume();
 }

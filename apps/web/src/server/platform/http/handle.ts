@@ -52,7 +52,7 @@ export function route(
     let failure: unknown;
     const response = await respond(request, params).catch((error: unknown) => {
       failure = error;
-      discardBody(request);
+      discardBody();
       return errorReply(error, clock);
     });
 

@@ -1,4 +1,5 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
+import type { Readable } from 'node:stream';
 import type { ServerContext } from '../context';
 
 /** Replies are compressed as they leave. This is for one that is worth compressing beforehand. */
@@ -13,6 +14,8 @@ export interface RequestScope {
   context: ServerContext;
   /** The client's network address. Only a trusted proxy can speak for it. */
   address: string;
+  /** The request's body, as Node reads it. A `Request` would pass it through a slower web stream. */
+  incoming: Readable;
   /** What lets a page's inline script run. */
   nonce?: string;
   /** The best that the client accepts. */
