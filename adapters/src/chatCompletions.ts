@@ -1,6 +1,6 @@
 import { json, text } from 'node:stream/consumers';
 import type { LanguageModel, Prompt } from '@rafta/web/server/platform/services/index';
-import { z } from 'zod';
+import * as z from 'zod';
 
 export interface ChatServer {
   /** The address that `/chat/completions` follows. */

@@ -1,5 +1,5 @@
 import type { ServiceFactory } from '@rafta/web/server/platform/services/index';
-import { z } from 'zod';
+import * as z from 'zod';
 import { chatCompletions } from './chatCompletions';
 
 const orUnset = <Schema extends z.ZodType>(schema: Schema): z.ZodType<z.output<Schema>> =>

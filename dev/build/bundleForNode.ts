@@ -15,6 +15,7 @@ export async function bundleForNode(
     bundle: true,
     splitting: true,
     minifyWhitespace: true,
+    minifySyntax: true,
     platform: 'node',
     target: 'node20',
     format: 'esm',

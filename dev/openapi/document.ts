@@ -4,7 +4,7 @@ import {
   imageBytes,
   takesIdempotencyKey,
 } from '@rafta/types';
-import { z } from 'zod';
+import * as z from 'zod';
 import { version } from '../../package.json';
 import { fromRoot } from '../paths';
 import { findEndpoints, type NamedEndpoint } from './endpoints';

@@ -2,7 +2,7 @@ import { existsSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { field } from '@rafta/types';
 import { instantFrom } from '@rafta/web/server/platform/services/clock';
-import { z } from 'zod';
+import * as z from 'zod';
 import { movedClock } from './services/clock';
 import type { StandIn } from './standIn';
 

@@ -20,7 +20,7 @@ import { libraryOf, type Library } from '@rafta/logic/sync';
 import { en } from '@rafta/mobile/features/transfer/strings/importing';
 import type { Book } from '@rafta/types';
 import { pick, sortBy } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Inspector } from '../inspector';
 
 interface Warning {

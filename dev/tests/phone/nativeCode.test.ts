@@ -1,7 +1,7 @@
 import { activityState, SNAPSHOT_VERSION, timerPress, widgetSnapshot } from '@rafta/logic/reading';
 import { mapValues, omit } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
-import { z } from 'zod';
+import * as z from 'zod';
 import { filesOf, found, KOTLIN, leadsToScreen, read, syntaxOf } from './sources';
 
 const SOURCES = [...filesOf('ios/**/*.swift'), ...filesOf(`${KOTLIN}/**/*.kt`)];

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { id, instant } from './fields';
 
 export const PLANS = ['free', 'trial', 'pro_sub', 'pro_life'] as const;

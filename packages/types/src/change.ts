@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { id, instant } from './fields';
 import { ENTITIES, type Entity, type Fields } from './records';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** A body or reply that travels as a picture's own bytes, not as JSON. */
 export const imageBytes = z.custom<Uint8Array>((value) => value instanceof Uint8Array);

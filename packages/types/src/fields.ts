@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 // PostgreSQL cannot store NUL or half of a surrogate pair.
 const STORABLE = /^[^\0\ud800-\udfff]*$/u;

@@ -11,7 +11,7 @@ import {
 } from '@rafta/types';
 import axios, { HttpStatusCode, type AxiosResponse } from 'axios';
 import { isPlainObject } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import { version } from '../../package.json';
 import { serverAddress } from '@/device/serverAddress';
 

@@ -5,7 +5,7 @@ import {
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { call } from './client';
 
 type PagedEndpoint = Endpoint & { query: z.ZodObject; reply: z.ZodType<{ next: string | null }> };

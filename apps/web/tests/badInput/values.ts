@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const oneOf = (values) => fc.constantFrom(...values);
 export const mostly = (usual, rare, weight = 5) =>

@@ -3,7 +3,7 @@ import { SYNC_MODEL } from '@rafta/logic/sync';
 import { defineModel, MemoryStore, Replica } from '@rafta/sync';
 import { omit } from 'es-toolkit';
 import { beforeEach, expect, test } from 'vitest';
-import { z } from 'zod';
+import * as z from 'zod';
 import { SimulatedDevice } from '../../../../dev/harness/simulatedDevice';
 import { backUp } from '../operation/support';
 import { newEmail, serverForFile } from '../support/useServer';

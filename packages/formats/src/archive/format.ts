@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 // A stored format, described in docs/archive.md. Every later release must open what this one wrote.
 

@@ -6,7 +6,7 @@ import {
   type WritableEntity,
   type FieldValues,
 } from '@rafta/types';
-import { z } from 'zod';
+import * as z from 'zod';
 import { decodeText, FileError, runSteps, stepThrough, type OnStep, type ZipFile } from '../files';
 import {
   ARCHIVE_LIMITS,

@@ -2,7 +2,7 @@ import { fieldStamp, parseStamp } from '@rafta/sync';
 import { RECORD_KINDS, type Edit, type Fields, type Row } from '@rafta/types';
 import type { Edition } from '@rafta/types/endpoints/catalogue';
 import type { Product } from '@rafta/types/endpoints/wishes';
-import { z } from 'zod';
+import * as z from 'zod';
 import { typedLine } from '../books';
 import { derivedId } from '../ids';
 import type { Library } from '../library';

@@ -1,6 +1,6 @@
 import { RECORD_KINDS, type Edit, type SeriesEntry } from '@rafta/types';
 import { isEqual, mapValues, pick } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import { readIsbn } from '../isbn';
 import type { Library } from '../library';
 import {

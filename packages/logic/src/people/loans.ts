@@ -1,6 +1,6 @@
 import { RECORD_KINDS, type Edit, type Fields, type Row } from '@rafta/types';
 import { pickBy, uniqBy } from 'es-toolkit';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { dateOf, dayOf, instantAt } from '../dates';
 import type { Library } from '../library';
 import { compareKeys, fold } from '../text';

@@ -1,5 +1,5 @@
 import { field } from '@rafta/types';
-import { z } from 'zod';
+import * as z from 'zod';
 import { dayOf, periodOf } from '../dates';
 import type { Read, ReadDates } from './history';
 

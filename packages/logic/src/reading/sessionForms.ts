@@ -1,5 +1,5 @@
 import { field, type Book } from '@rafta/types';
-import { z } from 'zod';
+import * as z from 'zod';
 import { isPastLastPage, typedPosition, type PageUnit } from '../books/progress';
 import { typedNumber } from '../books/typedValues';
 import {

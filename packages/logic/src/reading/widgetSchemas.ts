@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 // The data exchanged with Swift and Kotlin. A test checks that their keys match these.
 

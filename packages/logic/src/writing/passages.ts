@@ -1,5 +1,5 @@
 import { MAX_PAGE, TEXT_LIMITS, type Edit, type Row } from '@rafta/types';
-import { z } from 'zod';
+import * as z from 'zod';
 import { typedNumber } from '../books';
 import type { Library } from '../library';
 import { compareKeys } from '../text';

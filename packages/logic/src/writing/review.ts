@@ -1,6 +1,6 @@
 import { TEXT_LIMITS, type Edit, type Row } from '@rafta/types';
 import { pickBy } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import { derivedId } from '../ids';
 import type { Library } from '../library';
 import { typedProse, type Opening } from './passages';

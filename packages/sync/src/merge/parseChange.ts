@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Model } from '../records/model';
 import { Refusal } from '../records/Refusal';
 import type { Change, Edit, FieldValues } from '../records/types';

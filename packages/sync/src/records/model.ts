@@ -1,5 +1,5 @@
 import { omit } from 'es-toolkit';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { TRASH_FIELDS } from './trashFields';
 import type { Change, FieldValues, SyncedRecord } from './types';
 

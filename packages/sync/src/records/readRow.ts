@@ -1,5 +1,5 @@
 import { omit } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { RecordKind } from './model';
 import { TRASH_FIELDS } from './trashFields';
 import type { FieldValues, SyncedRecord } from './types';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { parseStored, type KeyValueStorage, type StagedWrite } from './storage';
 
 const HEADER_KEY = 'header';

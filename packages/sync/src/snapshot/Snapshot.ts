@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { parseStored, removeKeys, type KeyValueStorage, type Pause } from '../replica/storage';
 import { pageKey, SortedTables, type Directory, type TableChanges } from './SortedTables';
 

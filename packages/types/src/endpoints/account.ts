@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { CODE_LENGTH, emailSchema, nicknameSchema, signedInSchema, userSchema } from '../account';
 import { endpoint } from '../endpoint';
 import { appLanguage, id, label } from '../fields';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { endpoint } from '../endpoint';
 
 /** What to fetch again: a pull, `/api/me`, or circles, loans, follows and notices. */

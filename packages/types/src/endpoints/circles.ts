@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { endpoint } from '../endpoint';
 import { id, label } from '../fields';
 import { nextPage, PEOPLE_LIMITS, personSchema, searchedPage, typedCode } from '../people';

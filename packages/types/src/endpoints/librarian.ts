@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { endpoint } from '../endpoint';
 import { appLanguage, instant, label, page, text } from '../fields';
 import { LIBRARIAN_LIMITS } from '../limits';

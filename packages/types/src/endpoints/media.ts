@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { endpoint, imageBytes } from '../endpoint';
 import { instant } from '../fields';
 import { LIMITS } from '../limits';

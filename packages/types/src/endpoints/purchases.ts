@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { userSchema } from '../account';
 import { endpoint } from '../endpoint';
 import { label } from '../fields';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { endpoint } from '../endpoint';
 
 const allowance = z.object({ bytes: z.number(), maxBytes: z.number() });

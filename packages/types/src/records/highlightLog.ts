@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { id, instant, label, page, text } from '../fields';
 import { recordKind } from './kind';
 

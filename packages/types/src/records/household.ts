@@ -1,5 +1,5 @@
 // Only the server writes these kinds.
-import { z } from 'zod';
+import * as z from 'zod';
 import { id, instant, label } from '../fields';
 import { recordKind } from './kind';
 import { wishItem } from './wishItem';

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { dismissal } from './dismissal';
 import { highlightLog } from './highlightLog';
 import { housemate, housemateWish } from './household';

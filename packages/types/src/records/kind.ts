@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { instant, text } from '../fields';
 
 /** Every kind has these. They have no default, so they take no room until a record is trashed. */

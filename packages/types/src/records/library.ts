@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { currency, id, instant, label, page, partialDate, price, text } from '../fields';
 import { IN_ROOM, OF_BOOK, recordKind } from './kind';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { calendarDate, id, instant, label } from '../fields';
 import { PEOPLE_LIMITS } from '../people';
 import { OF_BOOK, recordKind } from './kind';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { calendarDate, id, instant, label, page, partialDate } from '../fields';
 import { OF_BOOK, recordKind } from './kind';
 

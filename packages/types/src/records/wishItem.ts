@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { currency, instant, label, price, text } from '../fields';
 import { recordKind } from './kind';
 import { book } from './library';

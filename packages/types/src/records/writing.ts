@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { id, instant, page, text } from '../fields';
 import { OF_BOOK, recordKind } from './kind';
 

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { NICKNAME_LENGTH, nicknameSchema } from '@rafta/types';
 import { updateMe } from '@rafta/types/endpoints/account';
-import { z } from 'zod';
+import * as z from 'zod';
 import { call } from '@/api/client';
 import { i18n } from '@/i18n';
 import { setUser } from '@/state/session';

@@ -10,7 +10,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { useDiscardGuard } from '@/components/sheets/useDiscardGuard';
 import { useNavigation } from '@/lib/navigation';
 import { dropDraft, keepDraft, type Draft } from './drafts';

@@ -12,7 +12,7 @@ import {
 import { currencyOf, typedMoney } from '@rafta/logic/money';
 import { MAX_SERIES_PER_BOOK, RECORD_KINDS, type SeriesEntry } from '@rafta/types';
 import { memoize, uniq } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import { CHOICE_NAMED } from '../cells/choices';
 import { readIsbnCells } from '../cells/isbnCell';
 import { readLanguage } from '../cells/languages';

@@ -1,7 +1,7 @@
 import { field, type AppLanguage } from '@rafta/types';
 import { headers } from 'next/headers';
 import { redirect } from 'next/navigation';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Database } from '../../../server/platform/db/database';
 import { REPORT_STATES } from '../../../server/platform/db/tables/moderation';
 import { preferredLanguage } from '../../../server/platform/http/language';

@@ -1,6 +1,6 @@
 import type { PlatformProof } from '@rafta/types/endpoints/platformSignIn';
 import { importPKCS8, SignJWT } from 'jose';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { ServerContext } from '../../platform/context';
 import type { AppleGrant } from '../../platform/db/tables/account';
 import { MINUTE } from '../../platform/services/clock';

@@ -3,7 +3,7 @@ import { emailSchema, field } from '@rafta/types';
 import type { PlatformProof, Provider } from '@rafta/types/endpoints/platformSignIn';
 import { compact, memoize } from 'es-toolkit';
 import { createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey } from 'jose';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { ServerContext } from '../../platform/context';
 import { HttpError } from '../../platform/http/HttpError';
 import { configuredProviders } from './providers';

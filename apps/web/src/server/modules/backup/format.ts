@@ -6,7 +6,7 @@ import { pipeline } from 'node:stream';
 import { createGunzip, gunzipSync } from 'node:zlib';
 import { chunk, noop } from 'es-toolkit';
 import split from 'split2';
-import { z } from 'zod';
+import * as z from 'zod';
 import { partFile } from './parts';
 
 const PICTURES_PER_BATCH = 16;

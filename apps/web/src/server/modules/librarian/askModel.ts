@@ -1,7 +1,7 @@
 import type { AppLanguage } from '@rafta/types';
 import type { LibrarianAnswer } from '@rafta/types/endpoints/librarian';
 import { memoize } from 'es-toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { ServerContext } from '../../platform/context';
 import { HttpError } from '../../platform/http/HttpError';
 import type { Prompt } from '../../platform/services';

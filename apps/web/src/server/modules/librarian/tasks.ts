@@ -7,7 +7,7 @@ import {
   type LibrarianRequest,
   type NamedBook,
 } from '@rafta/types/endpoints/librarian';
-import { z } from 'zod';
+import * as z from 'zod';
 import { HttpError } from '../../platform/http/HttpError';
 import type { Prompt } from '../../platform/services';
 

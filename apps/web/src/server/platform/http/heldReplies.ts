@@ -4,7 +4,7 @@ import { IDEMPOTENCY_HEADER, LIMITS } from '@rafta/types';
 import { and, eq, isNull, lte } from 'drizzle-orm';
 import { isPlainObject } from 'es-toolkit';
 import { EncryptJWT, jwtDecrypt } from 'jose';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { ServerContext } from '../context';
 import { heldReplies } from '../db/tables/requests';
 import { digest } from '../digest';

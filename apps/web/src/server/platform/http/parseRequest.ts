@@ -1,5 +1,5 @@
 import { imageBytes, type Endpoint, type ParsedRequest } from '@rafta/types';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { readBytes, readJson } from './body';
 import { HttpError } from './HttpError';
 

@@ -1,5 +1,5 @@
 import { LIMITS } from '@rafta/types';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const anySource = {
   /** Readers see it when the source does not answer. */

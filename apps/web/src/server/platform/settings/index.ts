@@ -1,7 +1,7 @@
 import { appVersionSchema, LIBRARIAN_LIMITS } from '@rafta/types';
 import { pickBy } from 'es-toolkit';
 import proxyAddr from 'proxy-addr';
-import { z } from 'zod';
+import * as z from 'zod';
 import { catalogueSettings } from './catalogue';
 
 const trustedProxies = z.string().transform((list, check) => {
