@@ -21,12 +21,28 @@ it('gives each turn of a job to one of two servers', async () => {
   expect(job.run).toHaveBeenCalledTimes(2);
 });
 
-it('goes on past a job that fails, and finishes its round before stopping', async () => {
+it('goes on past a job that fails', async () => {
   const { context } = await serverForTest({ settings: { RAFTA_LOG_LEVEL: 'silent' } });
   const failing = { name: 'failing', everyMs: HOUR, run: () => Promise.reject(new Error()) };
   const next = { name: 'next', everyMs: HOUR, run: vi.fn() };
-  await startScheduler(context, [failing, next]).stop();
-  expect(next.run).toHaveBeenCalledOnce();
+  const scheduler = startScheduler(context, [failing, next]);
+  await expect.poll(() => next.run, { timeout: 20_000 }).toHaveBeenCalledOnce();
+  await scheduler.stop();
+});
+
+it('lets no long job hold up the others, and waits for it before stopping', async () => {
+  const { context } = await serverForTest();
+  const ended = [];
+  let finish;
+  const work = new Promise((resolve) => (finish = resolve));
+  const long = { name: 'long', everyMs: HOUR, run: () => work.then(() => ended.push('long')) };
+  const next = { name: 'next', everyMs: HOUR, run: async () => ended.push('next') };
+  const scheduler = startScheduler(context, [long, next]);
+  await expect.poll(() => ended, { timeout: 20_000 }).toEqual(['next']);
+
+  setTimeout(finish, 50);
+  await scheduler.stop();
+  expect(ended).toEqual(['next', 'long']);
 });
 
 it('forgets codes, limits and sessions once they have run out', async () => {

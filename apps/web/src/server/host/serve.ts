@@ -26,16 +26,14 @@ async function runServer(packageDir: string, environment: Environment): Promise<
   await makeDue(context, DAILY_BACKUP);
   const respond = withContext(context, await prepareNext(packageDir));
   const server = await listen(settings.RAFTA_HOST, settings.RAFTA_PORT, respond);
-  const scheduler = startScheduler(context, JOBS);
-  // On a schedule of its own, so that no other job waits for a long backup.
   const stopping = new AbortController();
-  const backups = startScheduler(context, [dailyBackup(stopping.signal)]);
+  const scheduler = startScheduler(context, [...JOBS, dailyBackup(stopping.signal)]);
 
   log.info({ url: server.url, engine: context.db.engine }, 'listening');
 
   await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   stopping.abort();
-  await Promise.all([server.close(), scheduler.stop(), backups.stop()]);
+  await Promise.all([server.close(), scheduler.stop()]);
   await context.db.close();
   log.info('stopped');
 }

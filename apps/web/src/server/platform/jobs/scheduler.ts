@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { eq, gt, lte, or } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { ServerContext, Job } from '../context';
@@ -5,6 +6,7 @@ import { jobs } from '../db/tables/core';
 import { HOUR, instantFrom } from '../services/clock';
 
 const TICK_MS = 15_000;
+const PATIENCE_MS = 1000;
 const MAX_CLOCK_SKEW_MS = HOUR;
 
 /** Moving the due time is one statement, so of several servers exactly one gets each turn. */
@@ -48,30 +50,43 @@ async function runAndRecord(context: ServerContext, job: Job): Promise<void> {
 }
 
 /** A job that fails is logged, stops no other, and runs again at its next turn. */
-export async function runDueJobs(context: ServerContext, all: readonly Job[]): Promise<void> {
-  for (const job of all) {
-    try {
-      if (await claim(context, job)) await runAndRecord(context, job);
-    } catch (err) {
-      context.log.error({ err, job: job.name }, 'job failed');
-    }
+async function runIfDue(context: ServerContext, job: Job): Promise<void> {
+  try {
+    if (await claim(context, job)) await runAndRecord(context, job);
+  } catch (err) {
+    context.log.error({ err, job: job.name }, 'job failed');
   }
 }
 
+export async function runDueJobs(context: ServerContext, all: readonly Job[]): Promise<void> {
+  for (const job of all) await runIfDue(context, job);
+}
+
+/** Jobs take turns, but one that runs long goes on beside the others and holds none of them up. */
 export function startScheduler(
   context: ServerContext,
   all: readonly Job[],
 ): { stop(): Promise<void> } {
-  let running: Promise<void> | undefined;
-  const tick = (): void => {
-    running ??= runDueJobs(context, all).finally(() => (running = undefined));
-  };
+  const running = new Map<Job, Promise<void>>();
+  let round: Promise<void> | undefined;
+  let isStopped = false;
+
+  async function runRound(): Promise<void> {
+    for (const job of all) {
+      if (isStopped || running.has(job)) continue;
+      const turn = runIfDue(context, job).finally(() => void running.delete(job));
+      running.set(job, turn);
+      await Promise.race([turn, sleep(PATIENCE_MS, undefined, { ref: false })]);
+    }
+  }
+  const tick = (): void => void (round ??= runRound().finally(() => (round = undefined)));
   const timer = setInterval(tick, TICK_MS);
   tick();
 
   async function stop(): Promise<void> {
+    isStopped = true;
     clearInterval(timer);
-    await running;
+    await Promise.all(running.values());
   }
   return { stop };
 }
