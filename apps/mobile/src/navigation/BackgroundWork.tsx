@@ -14,12 +14,15 @@ import { LoanReminders } from '@/features/people/loans/LoanReminders';
 import { ReadingWork } from '@/features/reading/ReadingWork';
 import { ImportCompletion } from '@/features/transfer/importing/ImportCompletion';
 import { DraftReminder } from '@/features/writing/DraftReminder';
+import { useHasLasted } from '@/lib/useHasLasted';
+import { FIRST_SCREEN_MS } from '@/state/deviceLibrary';
 import { LateWorkWatcher } from '@/state/lateWork';
 import { useOpenedLink } from '@/state/openedLink';
 import { PendingLink } from './PendingLink';
 
 /** What goes on for as long as a reader is signed in, whichever screen is open. */
 export function BackgroundWork(): ReactElement {
+  const isDrawn = useHasLasted(true, FIRST_SCREEN_MS);
   return (
     <>
       <NotificationLinks />
@@ -29,19 +32,26 @@ export function BackgroundWork(): ReactElement {
         <CatalogueWork />
         <ReadingWork />
         <BookPresorter />
-        <PdfCleanup />
         <MergeFollower />
-        <DraftReminder />
         <LateWorkWatcher />
-        <PlanWatcher />
-        <InboxWatcher />
-        <LoanReminders />
-        <CircleFellowsKeeper />
         <ImportCompletion />
+        {isDrawn && <Errands />}
       </WhenLoaded>
     </>
   );
 }
+
+/** These go by how things stand, so they lose nothing by starting after the first screen. */
+const Errands = (): ReactElement => (
+  <>
+    <PdfCleanup />
+    <DraftReminder />
+    <PlanWatcher />
+    <InboxWatcher />
+    <LoanReminders />
+    <CircleFellowsKeeper />
+  </>
+);
 
 /** Opens the screen that a tapped notification leads to. */
 function NotificationLinks(): null {

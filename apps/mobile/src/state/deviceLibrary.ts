@@ -15,7 +15,7 @@ const STAND_BACK_MS = 150;
 const SETTLE_MS = 500;
 
 /** The first screen measures itself, and only then reads most of what it shows. */
-const FIRST_SCREEN_MS = 300;
+export const FIRST_SCREEN_MS = 300;
 
 /** Pending while screens are reading from a snapshot. Other work stands back until then. */
 let reading: Promise<void> | undefined;

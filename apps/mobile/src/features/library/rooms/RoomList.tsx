@@ -40,7 +40,8 @@ export function RoomList({ width, selectedId, onOpen }: Props): ReactElement {
       <FlatList
         data={rooms}
         initialNumToRender={5}
-        windowSize={5}
+        maxToRenderPerBatch={1}
+        windowSize={3}
         contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
         renderItem={({ item: room }) => (
           <WhenRead fallback={loadingCard}>

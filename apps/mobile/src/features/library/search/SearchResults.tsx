@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { Skeleton } from '@/components/feedback/Skeleton';
 import { Caption, Meta } from '@/components/text/Meta';
 import { useNavigation } from '@/lib/navigation';
+import { useHasLasted } from '@/lib/useHasLasted';
 import { useTheme } from '@/theme';
 import { LongList } from '@/components/lists/LongList';
 import { BooksSkeleton } from '@/entities/book/BooksSkeleton';
@@ -18,6 +19,8 @@ import { WhenRead } from '@/entities/WhenRead';
 import { useLibrary } from '@/state/records';
 
 const HITS_PER_PAGE = 50;
+/** For an answer that comes sooner, a skeleton would only flash. */
+const SLOW_MS = 400;
 
 interface Props extends HitSlots {
   query: string;
@@ -49,6 +52,7 @@ export function SearchResults({ query, selection, ...slots }: Props): ReactEleme
   const limit = selection.ids ? Infinity : paged;
   const { hits, total, complete, query: answered } = useLibrarySearch(query, { limit });
   useSelectableHits(selection, hits);
+  const isSlow = useHasLasted(!complete && hits.length === 0, SLOW_MS);
   return (
     <LongList
       data={hits}
@@ -80,7 +84,7 @@ export function SearchResults({ query, selection, ...slots }: Props): ReactEleme
           parts={[total > 0 && t('results', { count: total })]}
         />
       }
-      ListEmptyComponent={query && !complete ? <BooksSkeleton /> : <NoHits query={query} />}
+      ListEmptyComponent={isSlow ? <BooksSkeleton /> : <NoHits query={complete ? query : ''} />}
     />
   );
 }
