@@ -34,7 +34,7 @@ export { revisionsOf, type Revision } from './undo/revisions';
 export { DETACHED } from './refusals/detachedPart';
 export { groupRefusals, MISSING_RECORD_CODES } from './refusals/groupRefusals';
 export type { KeyValueStorage, Pause } from './replica/storage';
-export { NotLoadedError, whenReadable } from './snapshot/NotLoadedError';
+export { NotLoadedError, readTogether, whenReadable } from './snapshot/NotLoadedError';
 export { Snapshot } from './snapshot/Snapshot';
 export { rowChanges, SnapshotRows } from './snapshot/SnapshotRows';
 export type { SortedTables, TableChanges } from './snapshot/SortedTables';

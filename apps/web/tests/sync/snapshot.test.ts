@@ -10,7 +10,7 @@ import { atOnce } from '@rafta/formats/files';
 import { searchLibrary } from '@rafta/logic/search';
 import { countUnplacedBooks, locate, orderedBooks } from '@rafta/logic/shelving';
 import { DeviceLibrary } from '@rafta/logic/start';
-import { NotLoadedError, whenReadable } from '@rafta/sync';
+import { NotLoadedError, readTogether, whenReadable } from '@rafta/sync';
 import { LIMITS } from '@rafta/types';
 import { noop, range, sortBy } from 'es-toolkit';
 import { expect, test } from 'vitest';
@@ -179,4 +179,20 @@ test('an edit after a start rewrites a few pages of the snapshot, and an empty p
   expect(snapshotStorage.characters).toBeGreaterThan(1_500_000);
   expect(snapshotStorage.bytesWritten).toBeLessThan(200_000);
   for (const value of snapshotStorage.values.values()) expect(value.length).toBeLessThan(100_000);
+});
+
+test('a first start has the furniture at hand, and fetches many shelves in one wait', async () => {
+  const { opened, replica } = await phoneWith(3000);
+  const { library } = opened;
+  const shelfIds = library.rows('shelf').map(({ id }) => id);
+  let attempts = 0;
+  await whenReadable(() => {
+    attempts += 1;
+    readTogether(shelfIds, (id) => orderedBooks(library, id));
+  });
+
+  expect(attempts).toBe(2);
+  expect(replica.isLoaded).toBe(false);
+  const onShelves = shelfIds.flatMap((id) => orderedBooks(library, id));
+  expect(onShelves).toHaveLength(3000 - countUnplacedBooks(library));
 });

@@ -20,3 +20,17 @@ export async function whenReadable<Value>(read: () => Value): Promise<Value> {
     }
   }
 }
+
+/** Reads each item. Where several are not loaded, they load side by side and not one after another. */
+export function readTogether<Item>(items: readonly Item[], read: (item: Item) => unknown): void {
+  const loading: Promise<unknown>[] = [];
+  for (const item of items) {
+    try {
+      read(item);
+    } catch (error) {
+      if (!(error instanceof NotLoadedError)) throw error;
+      loading.push(error.loading);
+    }
+  }
+  if (loading.length > 0) throw new NotLoadedError(Promise.all(loading));
+}

@@ -6,7 +6,7 @@ import {
 } from '@rafta/logic/search';
 import { locate } from '@rafta/logic/shelving';
 import type { Library } from '@rafta/logic/sync';
-import { whenReadable } from '@rafta/sync';
+import { readTogether, whenReadable } from '@rafta/sync';
 import { startTransition, useCallback, useEffect, useState } from 'react';
 import { useTask } from '@/lib/scheduler';
 import { useLibrary } from '@/state/records';
@@ -28,7 +28,7 @@ function* search(
   options: Required<SearchOptions>,
 ): Generator<void | Promise<unknown>, SearchResult> {
   const readAll = <Item>(items: readonly Item[], read: (item: Item) => unknown): Promise<unknown> =>
-    Promise.all(items.map((item) => whenReadable(() => read(item))));
+    whenReadable(() => readTogether(items, read));
   if (library.kept) yield readAll(options.entities, (entity) => library.kept?.searchTexts(entity));
   const result = yield* searchLibrary(library, query, options);
   if (library.kept) {

@@ -1,6 +1,7 @@
 import { countConditions, type BookFilter } from '@rafta/logic/books';
 import { orderedBooks, orderedShelves } from '@rafta/logic/shelving';
 import type { Library } from '@rafta/logic/sync';
+import { readTogether } from '@rafta/sync';
 import type { Bookcase } from '@rafta/types';
 import type { ReactElement } from 'react';
 import { Measured } from '@/components/layout/Measured';
@@ -27,8 +28,8 @@ interface Params extends BookFilter {
 /** During a start, this fetches every row that a drag or a zoom can reach. */
 function readBookcase(library: Library, bookcaseId: string): Bookcase | undefined {
   if (library.kept) {
-    for (const { id } of orderedShelves(library, bookcaseId)) orderedBooks(library, id);
-    orderedBooks(library, null);
+    const shelfIds = [null, ...orderedShelves(library, bookcaseId).map(({ id }) => id)];
+    readTogether(shelfIds, (id) => orderedBooks(library, id));
   }
   return library.row('bookcase', bookcaseId);
 }

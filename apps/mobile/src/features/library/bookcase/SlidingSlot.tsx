@@ -1,6 +1,7 @@
-import { bookcaseSize, motion } from '@rafta/tokens';
+import { bookcaseSize } from '@rafta/tokens';
 import type { ReactElement, ReactNode } from 'react';
-import Animated, { css, useReducedMotion } from 'react-native-reanimated';
+import { StyleSheet } from 'react-native';
+import { SlidingView } from '@/device/SlidingView';
 
 interface Props {
   left: number;
@@ -12,23 +13,13 @@ interface Props {
 
 /** Positions its child on a shelf, and animates changes of position. */
 export function SlidingSlot({ left, bottom = 0, inFront, children }: Props): ReactElement {
-  const still = useReducedMotion();
   const place = {
     zIndex: inFront ? 1 : 0,
     transform: [{ translateX: left }, { translateY: -bottom }],
   };
-  return (
-    <Animated.View style={[styles.standing, !still && styles.sliding, place]}>
-      {children}
-    </Animated.View>
-  );
+  return <SlidingView style={[styles.standing, place]}>{children}</SlidingView>;
 }
 
-const styles = css.create({
+const styles = StyleSheet.create({
   standing: { position: 'absolute', left: bookcaseSize.endPadding, bottom: bookcaseSize.setback },
-  sliding: {
-    transitionProperty: 'transform',
-    transitionDuration: motion.quick,
-    transitionTimingFunction: 'ease-out',
-  },
 });
