@@ -36,7 +36,7 @@ export const eraseSnapshot = (userId: string): Promise<void> => snapshotStorage(
 export async function openLibrary(userId: string): Promise<DeviceLibrary> {
   const yieldToFrames = createYielder();
   let isRead = false;
-  let isStarting = true;
+  let isStarting = false;
   let opened: DeviceLibrary | undefined = undefined;
   const isActive = (): boolean => activeReplica() === opened?.replica;
 
@@ -80,10 +80,11 @@ export async function openLibrary(userId: string): Promise<DeviceLibrary> {
     onChange: (updates) => {
       if (isActive()) notifyListeners(updates);
       if (isStarting) countArrival();
-      isStarting = !opened?.replica.isLoaded;
+      if (opened?.replica.isLoaded) isStarting = false;
     },
   });
-  if (!opened.replica.isLoaded) void loadBehindScreens(opened);
+  isStarting = !opened.replica.isLoaded;
+  if (isStarting) void loadBehindScreens(opened);
   return opened;
 }
 

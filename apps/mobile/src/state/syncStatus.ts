@@ -14,6 +14,8 @@ import { SyncRunner, type SyncProgress } from './SyncRunner';
 
 /** Lets a burst of edits travel together, and a drop's animation finish first. */
 const DEBOUNCE_MS = 300;
+/** A change of status would make React start the first screen again. Once drawn, that asks sooner. */
+const FIRST_SYNC_MS = 1500;
 
 export interface SyncStatus extends SyncProgress {
   /** How many changes have yet to reach the server. */
@@ -73,11 +75,12 @@ export function startSync(userId: string, replica: LibraryReplica): () => Promis
     onReconnect(run),
     onForeground(run),
     onServerChange('records', run),
-    useSession.subscribe(syncSoon),
+    useSession.subscribe(({ user }, before) => {
+      if (user !== before.user) syncSoon();
+    }),
   ];
   reportQueue(replica);
-  // A sync must not hold up the first screen.
-  started.runIn(replica.hasPulled ? DEBOUNCE_MS : 0);
+  started.runIn(replica.hasPulled ? FIRST_SYNC_MS : 0);
   return () => {
     runner = undefined;
     for (const stop of stops) stop();
