@@ -19,7 +19,13 @@ export const browserBuild = ({ entry, outDir }: BrowserBuild): UserConfig => ({
   root,
   cacheDir: join(cacheDir, 'vite'),
   resolve: { alias: { 'app:entry': entry, '@': join(root, '../src') } },
-  plugins: [reactNativeWeb(join(cacheDir, 'babel')), react(), engines(), quickStart([entry, join(root, 'drawApp.ts')]), serviceWorker()],
+  plugins: [
+    reactNativeWeb(join(cacheDir, 'babel')),
+    react(),
+    engines(),
+    quickStart([entry, join(root, 'drawApp.ts')]),
+    serviceWorker(),
+  ],
   worker: { format: 'es' },
   build: {
     outDir,

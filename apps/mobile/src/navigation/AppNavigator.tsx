@@ -6,19 +6,15 @@ import {
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { enableScreens } from 'react-native-screens';
-import { SheetFrame } from '@/components/sheets/Sheet';
 import { useHistoryReset } from '@/device/browserTab';
-import { preloadComponents } from '@/lib/lazyComponent';
-import { SelectionBar } from '@/screens/library/SelectionBar';
-import { untilScreensRest } from '@/state/deviceLibrary';
 import { useSession } from '@/state/session';
 import { useTheme } from '@/theme';
 import { ScreenLoader } from './ScreenLoader';
 import { SideTabs } from './SideTabs';
-import { stageOf, type Stage } from './stages';
-import { TABS } from './tabs';
+import { stageOf } from './stages';
+import { markNavigation, Preloader } from './Preloader';
 import { BackgroundWork } from './BackgroundWork';
 
 // Phones have it on already. In a browser it takes hidden tabs out of layout and of the tab order.
@@ -38,32 +34,6 @@ function useNavigationTheme(): NavigationTheme {
   };
 }
 
-/** Long enough for a reader to find a book first. */
-const PRELOAD_DELAY_MS = 3000;
-
-const preload = (screens: { component: unknown }[]): void =>
-  void preloadComponents(
-    screens.map(({ component }) => component),
-    untilScreensRest,
-  );
-
-/** Shelves and tabs should open at once, and a browser opens its keyboard only for a form drawn during the tap. */
-function usePreloading({ first, screens }: Stage): void {
-  useEffect(() => {
-    const all = Object.values(screens);
-    if (first !== 'Tabs') return preload(all);
-    const likely = [
-      { component: SheetFrame },
-      ...all.filter(({ early }) => early),
-      { component: SelectionBar },
-      ...TABS,
-      ...all.filter(({ modal }) => modal),
-    ];
-    const timer = setTimeout(() => preload(likely), PRELOAD_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [first, screens]);
-}
-
 interface Props {
   /** After a crash: the link may lead straight back to the screen that crashed. */
   ignoreLaunchLink: boolean;
@@ -72,7 +42,6 @@ interface Props {
 export function AppNavigator({ ignoreLaunchLink }: Props): ReactElement | null {
   const stage = useSession(stageOf);
   const { first, screens, linking } = stage;
-  usePreloading(stage);
   const theme = useNavigationTheme();
   if (!useHistoryReset(first)) return null;
   return (
@@ -81,6 +50,7 @@ export function AppNavigator({ ignoreLaunchLink }: Props): ReactElement | null {
       theme={theme}
       linking={linking}
       initialState={ignoreLaunchLink ? { routes: [{ name: first }] } : undefined}
+      onStateChange={markNavigation}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
@@ -108,6 +78,7 @@ export function AppNavigator({ ignoreLaunchLink }: Props): ReactElement | null {
           />
         ))}
       </Stack.Navigator>
+      <Preloader {...stage} />
       {first === 'Tabs' && <BackgroundWork />}
     </NavigationContainer>
   );
