@@ -67,6 +67,27 @@ test('a long bookcase draws what is in view, and scrolls under a held book', asy
   await expect(spinesOn(page, 'Shelf 1')).toHaveText(['Huzur', 'Cilt 300']);
 });
 
+test('wherever a found book stands, all that is in view around it is drawn', async ({
+  page,
+  reader,
+}) => {
+  const rows = ['A', 'B', 'C', 'D'];
+  const home = furnish(rows.map((row) => numbered(row, 40)));
+  await reader.seed(home.edits);
+
+  for (const [title, inView] of [
+    ['A 2', ['A 1', 'A 8', 'B 1', 'C 8']],
+    ['B 12', ['A 1', 'B 9', 'B 15', 'C 1']],
+    ['D 25', ['B 1', 'C 8', 'D 22', 'D 28']],
+    ['D 40', ['B 1', 'D 34']],
+  ]) {
+    await page.goto(`${home.path}?bookId=${home.idOf(title)}`);
+    await expect(page.getByTestId('marked-spine')).toBeInViewport({ ratio: 0.9 });
+    for (const name of inView)
+      await expect(page.getByRole('button', { name, exact: true })).toBeInViewport();
+  }
+});
+
 test.describe('on a tablet', () => {
   test.use({ size: 'tablet' });
 
