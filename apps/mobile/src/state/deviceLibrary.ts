@@ -14,7 +14,7 @@ const STAND_BACK_MS = 150;
 /** Lets a burst of changes, and the sync that follows it, go into the snapshot together. */
 const SETTLE_MS = 500;
 
-/** The first screen measures itself, and only then reads most of what it shows. */
+/** For this long after it is drawn, the first screen is still filling in. */
 export const FIRST_SCREEN_MS = 300;
 
 /** Pending while screens are reading from a snapshot. Other work stands back until then. */

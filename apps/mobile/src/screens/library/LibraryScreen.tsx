@@ -1,6 +1,6 @@
 import { orderedRooms } from '@rafta/logic/shelving';
 import { useState, type ReactElement } from 'react';
-import { Measured } from '@/components/layout/Measured';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '@/components/layout/Screen';
 import { TwoPane } from '@/components/layout/TwoPane';
 import { LibraryHeader } from '@/features/library/rooms/LibraryHeader';
@@ -21,11 +21,14 @@ const RoomPreview = lazyComponent(() => import('@/features/room/RoomPreview'), '
 export function LibraryScreen(): ReactElement {
   const navigation = useNavigation();
   const rooms = orderedRooms(useLibrary());
-  const { space } = useTheme();
-  const { gutter, sizeClass } = useLayout();
+  const { size, space } = useTheme();
+  const { contentWidth, gutter, sizeClass } = useLayout();
+  const insets = useSafeAreaInsets();
   const isWide = sizeClass === 'wide';
   const [chosenId, setChosenId] = useState<string>();
   const shown = isWide ? (rooms.find(({ id }) => id === chosenId) ?? rooms[0]) : undefined;
+  // Worked out, since measuring would leave the first frame without its rooms.
+  const width = shown ? size.pane - size.border : contentWidth - insets.left - insets.right;
   const open = (roomId: string): void =>
     isWide ? setChosenId(roomId) : navigation.navigate('Room', { roomId });
 
@@ -37,9 +40,7 @@ export function LibraryScreen(): ReactElement {
         style={{ marginHorizontal: gutter, marginBottom: space.md }}
       />
       <LoanSummary />
-      <Measured>
-        {(width) => <RoomList width={width} selectedId={shown?.id} onOpen={open} />}
-      </Measured>
+      <RoomList width={width} selectedId={shown?.id} onOpen={open} />
       <LibraryLinks />
     </Screen>
   );
