@@ -12,6 +12,13 @@ export type Rows = { [E in Entity]: Row<E> };
 /** A block of rows as the search prepared it, in parts. */
 export type SearchText = readonly string[];
 
+/** A book as the index of words holds it, with its indexed fields in search form. */
+export interface IndexedBook {
+  id: string;
+  brevity: number;
+  texts: string[];
+}
+
 /** What takes every row to work out, as it was worked out before this start. */
 export interface Kept {
   unplacedBooks: number;
@@ -19,6 +26,8 @@ export interface Kept {
   /** Read it with `keptOpening`. */
   opening(): unknown;
   searchTexts(entity: 'book' | 'quote' | 'note'): Iterable<SearchText>;
+  /** The books whose title and authors may fit the query. None where it has no word to go by. */
+  indexedBooks(query: string): IndexedBook[];
 }
 
 /**

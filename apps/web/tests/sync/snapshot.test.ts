@@ -7,13 +7,13 @@ import {
   openingOf,
 } from '@rafta/logic/books';
 import { atOnce } from '@rafta/formats/files';
-import { searchLibrary } from '@rafta/logic/search';
+import { searchIndexed, searchLibrary } from '@rafta/logic/search';
 import { countUnplacedBooks, locate, orderedBooks } from '@rafta/logic/shelving';
 import { DeviceLibrary } from '@rafta/logic/start';
 import { NotLoadedError, readTogether, whenReadable } from '@rafta/sync';
-import { LIMITS } from '@rafta/types';
-import { noop, range, sortBy } from 'es-toolkit';
-import { expect, test } from 'vitest';
+import { LIMITS, RECORD_KINDS } from '@rafta/types';
+import { noop, pick, range, sortBy } from 'es-toolkit';
+import { expect, test, vi } from 'vitest';
 import { generateLibrary } from '../../../../dev/demo/generateLibrary';
 import { seededRandom } from '../../../../dev/demo/random';
 import { pushEdits } from '../../../../dev/harness/pushEdits';
@@ -48,6 +48,17 @@ async function phoneWith(books, seed = 1) {
 
 const find = (library, query) => atOnce(searchLibrary(library, query, { limit: Infinity })).hits;
 
+/** What the index finds or, with none, what a scan of the titles and authors does. */
+function lookUp(library, query) {
+  const { kept } = library;
+  if (kept) return atOnce(searchIndexed(kept.indexedBooks(query), query, Infinity)).hits;
+  const books = library
+    .rows('book')
+    .map((book) => ({ ...RECORD_KINDS.book.defaults, ...pick(book, ['id', 'title', 'authors']) }));
+  return find({ rows: (entity) => (entity === 'book' ? books : []) }, query);
+}
+const exact = (hits) => hits.filter(({ isClose }) => !isClose);
+
 function firstOfAllBooks(library) {
   const sorted = () => atOnce(createBookSorter('added')(library.rows('book')));
   return keptOpening(library) ?? openingOf(listBooks(library, sorted(), FIRST_LIST_VIEW));
@@ -59,6 +70,9 @@ async function allThatShows(library) {
   const [shelves] = await each(['shelf'], (entity) => byId(library.rows(entity)));
   const hits = await each(['ve', 'the', 'değişti'], (query) => byId(find(library, query)));
   return JSON.stringify({
+    indexed: await each(['deniz ve', 'Değişti', 'ay'], (query) =>
+      byId(exact(lookUp(library, query))),
+    ),
     hits: await each(hits.flat(), ({ entity, id, bookId }) => [
       library.row(entity, id),
       locate(library, bookId),
@@ -96,12 +110,16 @@ function randomEdits(random, library) {
   return random.pick([
     () => [edit('book', { title: `Değişti ${random.int(1, 99)}` })],
     () => [edit('book', { shelfId: random.chance(30) ? null : any('shelf'), shelfOrder: 7 })],
+    () => [edit('book', { authors: random.pick([[], ['Ayşe Değişti']]) })],
     () => [edit('book', { ownership: 'sold' })],
     () => [edit(random.pick(['book', 'shelf', 'note']), { trashedAt })],
     () => library.children('book', any('shelf')).map(({ id }) => edit('book', { trashedAt }, id)),
     () => [{ entity: 'book', entityId: any('book'), delete: true }],
     () => restore(random.pick(['book', 'shelf'])),
-    () => range(120).map((n) => edit('book', { title: `Deniz ve ${n}` }, random.id())),
+    () =>
+      range(120).map((n) =>
+        edit('book', { title: `Deniz ve ${n}`, shelfId: n % 2 ? any('shelf') : null }, random.id()),
+      ),
     () => [edit('note', { bookId: any('book'), text: 'Değişti 📚 '.repeat(700) }, random.id())],
   ])();
 }
@@ -149,6 +167,7 @@ test('an edit that it missed, another release and any damage put the snapshot as
     () => cut('directory'),
     () => cut(pageWith('"title"')),
     () => cut(pageWith('"byStatus"')),
+    () => cut(pageWith('["deniz ')),
     () => values.delete(pageWith('["order"')),
   ]) {
     await mishap();
@@ -174,11 +193,66 @@ test('an edit after a start rewrites a few pages of the snapshot, and an empty p
   expect(snapshotStorage.bytesWritten).toBe(0);
 
   const [{ id }] = phone.library.rows('book');
-  await phone.save([{ entity: 'book', entityId: id, set: { title: 'Huzur' } }]);
-  await phone.keep();
-  expect(snapshotStorage.characters).toBeGreaterThan(1_500_000);
-  expect(snapshotStorage.bytesWritten).toBeLessThan(200_000);
+  async function bytesFor(set) {
+    snapshotStorage.bytesWritten = 0;
+    await phone.save([{ entity: 'book', entityId: id, set }]);
+    await phone.keep();
+    return snapshotStorage.bytesWritten;
+  }
+  expect(await bytesFor({ publisher: 'Dergâh' })).toBeLessThan(200_000);
+  // A title is also stored under each of the book's words.
+  expect(await bytesFor({ title: 'Huzur' })).toBeLessThan(350_000);
+  expect(snapshotStorage.characters).toBeGreaterThan(3_000_000);
   for (const value of snapshotStorage.values.values()) expect(value.length).toBeLessThan(100_000);
+});
+
+test('the index ranks titles and authors as a scan does, from a few pages', async () => {
+  const phone = await phoneWith(3000);
+  const { library } = phone.opened;
+  const plain = Object.assign(new SimulatedDevice(phone.call), { storage: phone.storage });
+  const loaded = (await plain.start()).library;
+  const fetched = vi.spyOn(phone.snapshotStorage, 'getMany');
+  const random = seededRandom(5);
+  for (let round = 0; round < 40; round++) {
+    const { title, authors } = random.pick(loaded.rows('book'));
+    const phrase = random.pick([title, authors[0], `${authors[0]} ${title}`]);
+    const query = phrase.slice(0, random.int(4, 30));
+    fetched.mockClear();
+    const hits = exact(await whenReadable(() => lookUp(library, query)));
+
+    expect(hits, query).toEqual(exact(lookUp(loaded, query)));
+    expect(hits.length, query).toBeGreaterThan(0);
+    expect(fetched.mock.calls.flat(2).length, query).toBeLessThanOrEqual(4);
+  }
+  expect(phone.replica.loaded.size).toBe(0);
+});
+
+test('the index forgives a slip beside a whole word, and leaves other queries to the scan', async () => {
+  const phone = await phoneWith(520);
+  const entityId = crypto.randomUUID();
+  const set = {
+    title: "Efrâsiyâb'ın Hikâyeleri",
+    authors: ['İhsan Oktay Anar'],
+    publisher: 'İletişim',
+  };
+  await phone.replica.loadRest();
+  await phone.save([{ entity: 'book', entityId, set }]);
+  await phone.keep();
+  const { library } = (await phone.start()).opened;
+  const indexed = (query) => whenReadable(() => lookUp(library, query));
+
+  for (const query of ['EFRASİYAB’IN', 'anar efra', "Anar'ın"]) {
+    expect(await indexed(query), query).toMatchObject([{ id: entityId, isClose: false }]);
+  }
+  expect(await indexed('efrasiyap oktay')).toMatchObject([{ id: entityId, isClose: true }]);
+  for (const query of ['efrasiyap', 'iletişim', 'e']) {
+    expect(await indexed(query), query).toEqual([]);
+    const scanned = await whenReadable(() => find(library, query));
+    expect(
+      scanned.map(({ id }) => id),
+      query,
+    ).toContain(entityId);
+  }
 });
 
 test('a first start has the furniture at hand, and fetches many shelves in one wait', async () => {

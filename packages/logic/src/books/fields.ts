@@ -25,8 +25,11 @@ export interface BookField<Type extends FieldType = FieldType> {
   suggests?: true;
   /** The next volume of a set starts with the same value. */
   sameInSet?: true;
-  /** How much a match counts, from 1 to 31. Without this it is not searched. */
-  search?: { weight: number; firstWordWeight?: number };
+  /**
+   * How much a match counts, from 1 to 31. Without this it is not searched. The words of an `indexed`
+   * field are found first during a start.
+   */
+  search?: { weight: number; firstWordWeight?: number; indexed?: true };
   /** Its header in an exported table, by language. Without this it has no column. */
   column?: Record<AppLanguage, string> & {
     /** Other headers that an import knows it by, with commas between them. */
@@ -47,7 +50,7 @@ const ROWS = {
   title: {
     type: 'text',
     form: 10,
-    search: { weight: 12, firstWordWeight: 14 },
+    search: { weight: 12, firstWordWeight: 14, indexed: true },
     column: {
       en: 'Title',
       tr: 'Kitap adı',
@@ -60,7 +63,7 @@ const ROWS = {
     form: 20,
     suggests: true,
     sameInSet: true,
-    search: { weight: 10 },
+    search: { weight: 10, indexed: true },
     column: {
       en: 'Authors',
       tr: 'Yazar',

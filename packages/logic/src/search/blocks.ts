@@ -55,7 +55,7 @@ function fieldTexts(books: readonly Book[], name: BookFieldName): (string | null
   }
 }
 
-const SEARCHED_FIELDS = BOOK_FIELD_NAMES.flatMap((name) => {
+export const SEARCHED_FIELDS = BOOK_FIELD_NAMES.flatMap((name) => {
   const { type, search } = BOOK_FIELDS[name];
   return search ? { name, ...search, isIsbn: type === 'isbn' } : [];
 });
@@ -74,10 +74,14 @@ function labelsOf(rows: readonly SearchedRow[]): Labels {
   };
 }
 
-function makeBlock(entity: SearchedEntity, rows: readonly SearchedRow[]): Block {
+export function makeBlock(
+  entity: SearchedEntity,
+  rows: readonly SearchedRow[],
+  fields = SEARCHED_FIELDS,
+): Block {
   const columns =
     entity === 'book'
-      ? SEARCHED_FIELDS.map((kind) => new Column(() => fieldTexts(rows as Book[], kind.name), kind))
+      ? fields.map((kind) => new Column(() => fieldTexts(rows as Book[], kind.name), kind))
       : [new Column(() => (rows as Row<'note'>[]).map(({ text }) => text), PROSE)];
   // Few queries hold a number, so the ISBNs wait for one.
   for (const column of columns) if (!column.kind.isIsbn) column.prepare();

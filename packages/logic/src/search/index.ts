@@ -5,3 +5,4 @@ export * from './matching';
 export { searchForm } from './searchForm';
 export { blockOfText, textOfBlock } from './storedBlocks';
 export { parseQuery, type Term } from './terms';
+export { indexBooks, isIndexedAlike, wordStartsOf } from './wordIndex';

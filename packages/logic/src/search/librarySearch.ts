@@ -1,4 +1,4 @@
-import type { Library } from '../library';
+import type { IndexedBook, Library } from '../library';
 import {
   blocksOf,
   BREVITY_STEPS,
@@ -10,6 +10,7 @@ import {
 import { isCloseMatch } from './matching';
 import { blockOfText } from './storedBlocks';
 import { parseQuery } from './terms';
+import { blockOfIndexed } from './wordIndex';
 
 export interface SearchHit {
   entity: SearchedEntity;
@@ -50,14 +51,10 @@ function pruneRanks(ranks: Map<number, SearchHit[]>, limit: number): number[] {
   return places.slice(0, ranks.size);
 }
 
-/**
- * Ranked search over one reader's books, quotes and notes, a block of rows a step. There is no index
- * to build first. An empty query finds nothing, but leaves the blocks ready for the next.
- */
-export function* searchLibrary(
-  library: Searched,
+function* searchBlocks(
   query: string,
   { limit, entities = SEARCHED_ENTITIES }: SearchOptions,
+  blocksOfKind: (entity: SearchedEntity) => Iterable<Block>,
 ): Generator<void, SearchResult> {
   const terms = parseQuery(query);
   // A bucket sort, since there are many hits and few different ranks.
@@ -78,7 +75,7 @@ export function* searchLibrary(
 
   for (const entity of entities) {
     const maxBrevity = entity === 'book' ? BREVITY_STEPS - 1 : 0;
-    for (const block of blocksIn(library, entity)) {
+    for (const block of blocksOfKind(entity)) {
       const { found, byRow } = block.matcher.score(terms);
       const tooLow = Math.max(0, (cutoff - maxBrevity) / BREVITY_STEPS);
       if (found.length > 0) {
@@ -97,3 +94,22 @@ export function* searchLibrary(
   const hits = pruneRanks(ranks, limit).flatMap((place) => ranks.get(place) ?? []);
   return { query, hits: hits.slice(0, limit), total };
 }
+
+/**
+ * Ranked search over one reader's books, quotes and notes, a block of rows a step. An empty query
+ * finds nothing, but leaves the blocks ready for the next.
+ */
+export const searchLibrary = (
+  library: Searched,
+  query: string,
+  options: SearchOptions,
+): Generator<void, SearchResult> =>
+  searchBlocks(query, options, (entity) => blocksIn(library, entity));
+
+/** The same among the books that the index of words leads to, by their indexed fields alone. */
+export const searchIndexed = (
+  books: readonly IndexedBook[],
+  query: string,
+  limit: number,
+): Generator<void, SearchResult> =>
+  searchBlocks(query, { limit, entities: ['book'] }, () => [blockOfIndexed(books)]);

@@ -1,4 +1,4 @@
-import { rowChanges, Snapshot, whenReadable, type KeyValueStorage, type Pause } from '@rafta/sync';
+import { rowChanges, Snapshot, type KeyValueStorage, type Pause } from '@rafta/sync';
 import { groupBy, limitAsync, memoize, sumBy } from 'es-toolkit';
 import type { RowUpdate } from '../library';
 import { SEARCHED_ENTITIES, type SearchedEntity } from '../search';
@@ -7,6 +7,7 @@ import { hashOf } from '../text';
 import { KEPT_ENTITIES, summaryOf, type Summary } from './contents';
 import { KeptOpening } from './KeptOpening';
 import { KeptSearch } from './KeptSearch';
+import { KeptWords, type BookUpdate } from './KeptWords';
 import type { VersionedLibrary } from './routeReads';
 import { startingLibrary } from './startingLibrary';
 
@@ -32,6 +33,7 @@ export class DeviceLibrary {
   private outdated: RowUpdate[][] | undefined;
   private readonly searchOf = memoize((entity: SearchedEntity) => new KeptSearch(entity));
   private readonly opening = new KeptOpening();
+  private readonly words = new KeptWords();
   private readonly rules: string;
 
   private constructor(
@@ -49,6 +51,7 @@ export class DeviceLibrary {
       summary: head.summary,
       opening: () => this.opening.read(tables),
       searchTexts: (entity) => this.searchOf(entity).read(tables),
+      indexedBooks: (query) => this.words.read(tables, query),
       onRead: onEarlyRead,
     });
   }
@@ -109,8 +112,7 @@ export class DeviceLibrary {
     const { tables } = snapshot;
     if (!this.starting || snapshot.head?.state !== this.state()) return;
     for (const search of SEARCHED_ENTITIES.map((entity) => this.searchOf(entity))) {
-      await whenReadable(() => tables.isDamaged || search.read(tables));
-      await search.adopt(replica.library, pause);
+      await search.adopt(tables, replica.library, pause);
     }
     if (!tables.isDamaged) this.outdated = [];
     tables.forgetPages();
@@ -137,13 +139,20 @@ export class DeviceLibrary {
     const tables = [];
     for (const entity of KEPT_ENTITIES) {
       const updates = byKind ? byKind[entity] : library.rows(entity).map((after) => ({ after }));
-      if (updates) tables.push(...(await rowChanges(library, entity, updates, pause)));
+      if (!updates) continue;
+      tables.push(...(await rowChanges(library, entity, updates, pause)));
+      if (entity !== 'book') continue;
+      tables.push(
+        [
+          this.words.table,
+          await this.words.changes(library, updates as BookUpdate[], pause),
+        ] as const,
+        [this.opening.table, await this.opening.changes(library, pause)] as const,
+      );
     }
     for (const search of SEARCHED_ENTITIES.map((entity) => this.searchOf(entity))) {
       tables.push([search.table, await search.changes(library, pause)] as const);
     }
-    if (!byKind || byKind.book)
-      tables.push([this.opening.table, await this.opening.changes(library, pause)] as const);
     await snapshot.write(
       { tables: new Map(tables), summary: summaryOf(library) },
       () => (meanwhile.length === 0 && this.state() === state ? state : undefined),

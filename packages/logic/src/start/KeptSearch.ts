@@ -1,5 +1,5 @@
-import type { Pause, SortedTables, TableChanges } from '@rafta/sync';
-import { compact, groupBy, isEqual, range } from 'es-toolkit';
+import { whenReadable, type Pause, type SortedTables, type TableChanges } from '@rafta/sync';
+import { compact, isEqual, range } from 'es-toolkit';
 import type { Library, SearchText } from '../library';
 import {
   adoptBlock,
@@ -19,29 +19,32 @@ const partKey = (name: string, part: number): string => `${name}/${String(part).
 /** One kind's search blocks in a snapshot. Each is named by its first row, and cut into parts. */
 export class KeptSearch {
   readonly table: string;
-  private texts: SearchText[] | undefined;
+  private readonly texts = new Map<string, SearchText>();
   private stored = new Map<string, { block: Block; parts: number }>();
 
   constructor(private readonly entity: SearchedEntity) {
     this.table = `search/${entity}`;
   }
 
-  /** May throw a `NotLoadedError`. */
-  read(tables: SortedTables): SearchText[] {
-    if (this.texts) return this.texts;
-    const byName = groupBy(tables.range(this.table, ''), ([key]) => key.split('/')[0] ?? '');
-    const order = (byName[ORDER_KEY]?.[0]?.[1] ?? []) as string[];
-    return (this.texts = order.map((name) => byName[name]?.map(([, part]) => String(part)) ?? []));
+  /** May throw a `NotLoadedError`. Each block is parsed only when it is reached. */
+  read(tables: SortedTables): Iterable<SearchText> {
+    tables.require(tables.pagesOf(this.table, ''));
+    return this.textsOf(tables, this.names(tables));
   }
 
   /** Hands the stored blocks to the loaded rows that they were made from, so that none is folded again. */
-  async adopt(library: Library, pause: Pause): Promise<void> {
-    for (const text of this.texts ?? []) {
+  async adopt(tables: SortedTables, library: Library, pause: Pause): Promise<void> {
+    await tables.fetch(tables.pagesOf(this.table, ''));
+    const unlessDamaged = <Value>(read: () => Value): Promise<Value | undefined> =>
+      whenReadable(() => (tables.isDamaged ? undefined : read()));
+    for (const name of (await unlessDamaged(() => this.names(tables))) ?? []) {
+      const text = await unlessDamaged(() => this.textOf(tables, name));
+      if (!text) return;
       const block = blockOfText(this.entity, text);
       const { ids } = block.labels();
       const rows = compact(ids.map((id) => library.row(this.entity, id)));
       if (rows.length === ids.length) adoptBlock(rows, block);
-      this.stored.set(ids[0] ?? '', { block, parts: text.length });
+      this.stored.set(name, { block, parts: text.length });
       await pause();
     }
   }
@@ -72,7 +75,23 @@ export class KeptSearch {
     }
     const order = [...after.keys()];
     if (!isEqual(order, [...before.keys()])) changes.set(ORDER_KEY, order);
-    [this.stored, this.texts] = [after, undefined];
+    this.stored = after;
+    this.texts.clear();
     return changes;
+  }
+
+  private names(tables: SortedTables): string[] {
+    return (tables.range(this.table, ORDER_KEY)[0]?.[1] ?? []) as string[];
+  }
+
+  private *textsOf(tables: SortedTables, names: string[]): Generator<SearchText> {
+    for (const name of names) yield this.textOf(tables, name);
+  }
+
+  private textOf(tables: SortedTables, name: string): SearchText {
+    const text =
+      this.texts.get(name) ?? tables.range(this.table, `${name}/`).map(([, part]) => String(part));
+    this.texts.set(name, text);
+    return text;
   }
 }

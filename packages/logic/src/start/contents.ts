@@ -10,7 +10,7 @@ import { SHELF_ENTITIES } from '../sync';
 export const KEPT_ENTITIES: readonly Entity[] = uniq([...SHELF_ENTITIES, ...SEARCHED_ENTITIES]);
 
 /** What the first screens show of the library as a whole. */
-export interface Summary extends Omit<Kept, 'opening' | 'searchTexts'> {
+export interface Summary extends Omit<Kept, 'opening' | 'searchTexts' | 'indexedBooks'> {
   counts: Partial<Record<Entity, number>>;
   firstBooks: readonly string[];
   ownBooks: number;

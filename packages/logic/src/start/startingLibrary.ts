@@ -15,6 +15,7 @@ interface Sources {
   summary: Summary;
   opening: Kept['opening'];
   searchTexts: Kept['searchTexts'];
+  indexedBooks: Kept['indexedBooks'];
   onRead: () => void;
 }
 
@@ -23,7 +24,7 @@ interface Sources {
  * `NotLoadedError`.
  */
 export function startingLibrary(sources: Sources): VersionedLibrary {
-  const { replica, tables, summary, opening, searchTexts, onRead } = sources;
+  const { replica, tables, summary, opening, searchTexts, indexedBooks, onRead } = sources;
   const { library } = replica;
   const rows = new SnapshotRows<Rows>(library.model, tables);
 
@@ -66,6 +67,11 @@ export function startingLibrary(sources: Sources): VersionedLibrary {
       onRead();
       stored();
       return readOneByOne(searchTexts(entity));
+    },
+    indexedBooks(query) {
+      onRead();
+      stored();
+      return indexedBooks(query);
     },
   };
   const snapshot: Library = {

@@ -1,7 +1,7 @@
 import type * as engine from '@rafta/sync';
 import type { Entity } from '@rafta/types';
 
-export type { Library, RowUpdate } from '../library';
+export type { IndexedBook, Library, RowUpdate } from '../library';
 export { libraryOf, MemoryLibrary } from './MemoryLibrary';
 export {
   openReplica,

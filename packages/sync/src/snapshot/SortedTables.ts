@@ -1,4 +1,4 @@
-import { chunk, union } from 'es-toolkit';
+import { chunk, limitAsync, union } from 'es-toolkit';
 import {
   KEYS_PER_READ,
   packChunks,
@@ -12,6 +12,7 @@ import { NotLoadedError } from './NotLoadedError';
 const NEW_PAGE_CHARACTERS = 20_000;
 const MAX_PAGE_CHARACTERS = 30_000;
 const ENTRIES_PER_STEP = 500;
+const READS_AT_ONCE = 3;
 
 export type Entry = [key: string, value: unknown];
 /** A page holds the keys from its `start` up to that of the next. The first also holds any before. */
@@ -33,6 +34,10 @@ function indexAt(sorted: readonly (Entry | PageRef)[], key: string): number {
   }
   return low;
 }
+
+/** The items whose keys begin with `prefix`, and the one before them. */
+const around = <Item extends Entry | PageRef>(sorted: readonly Item[], prefix: string): Item[] =>
+  sorted.slice(indexAt(sorted, prefix), indexAt(sorted, `${prefix}\uffff`) + 1);
 
 async function sortKeys(keys: string[], pause: Pause): Promise<string[]> {
   await pause();
@@ -77,20 +82,29 @@ export class SortedTables {
 
   /** The entries whose keys begin with `prefix`, in order. May throw a `NotLoadedError`. */
   range(table: string, prefix: string): Entry[] {
-    const refs = this.directory[table] ?? [];
-    const within = <Item extends Entry | PageRef>(sorted: Item[]): Item[] =>
-      sorted.slice(indexAt(sorted, prefix), indexAt(sorted, `${prefix}\uffff`) + 1);
-    const pages = within(refs).map(([, page]) => page);
-    if (!pages.every((page) => this.texts.has(page))) throw new NotLoadedError(this.fetch(pages));
-    const entries = pages.flatMap((page) => within(this.entriesOf(page)));
+    const pages = this.pagesOf(table, prefix);
+    this.require(pages);
+    const entries = pages.flatMap((page) => around(this.entriesOf(page), prefix));
     if (this.isDamaged) throw new NotLoadedError(Promise.resolve());
     return entries.filter(([key]) => key.startsWith(prefix));
   }
 
+  /** The pages that may hold keys that begin with `prefix`. */
+  pagesOf(table: string, prefix: string): number[] {
+    return around(this.directory[table] ?? [], prefix).map(([, page]) => page);
+  }
+
+  /** Throws a `NotLoadedError` until these pages have been fetched. */
+  require(pages: readonly number[]): void {
+    if (!pages.every((page) => this.texts.has(page))) throw new NotLoadedError(this.fetch(pages));
+  }
+
+  /** Only a few reads run at a time, so that another caller's need not wait behind them all. */
   async fetch(pages: readonly number[]): Promise<void> {
     const unasked = pages.filter((page) => !this.fetching.has(page));
+    const read = limitAsync((keys: string[]) => this.storage.getMany(keys), READS_AT_ONCE);
     for (const wanted of chunk(unasked, KEYS_PER_READ)) {
-      const fetched = this.storage.getMany(wanted.map(pageKey)).then(
+      const fetched = read(wanted.map(pageKey)).then(
         (texts) => wanted.forEach((page) => this.texts.set(page, texts[pageKey(page)] ?? null)),
         () => void (this.isDamaged = true),
       );

@@ -1,55 +1,77 @@
 import {
   SEARCHED_ENTITIES,
+  searchIndexed,
   searchLibrary,
   type SearchOptions,
   type SearchResult,
 } from '@rafta/logic/search';
 import { locate } from '@rafta/logic/shelving';
-import type { Library } from '@rafta/logic/sync';
+import type { IndexedBook, Library } from '@rafta/logic/sync';
 import { readTogether, whenReadable } from '@rafta/sync';
 import { startTransition, useCallback, useEffect, useState } from 'react';
 import { useTask } from '@/lib/scheduler';
 import { useLibrary } from '@/state/records';
 
 interface Answer extends SearchResult {
-  /** False while some kind of record has yet to be searched. */
+  /** False while some field or kind of record has yet to be searched. */
   complete: boolean;
 }
+
+type Steps<Result> = Generator<void | Promise<unknown>, Result>;
 
 const NO_ANSWER: Answer = { query: '', hits: [], total: 0, complete: false };
 
 /** As many as show above the keyboard. The rest fill in. */
 const HITS_READ_AHEAD = 4;
+/** During a start, reading every prepared text waits for such a pause in typing. */
+const PAUSE_MS = 400;
 
-/** During a start, this first fetches the prepared texts, and afterwards what the best hits show. */
-function* search(
+const readAll = <Item>(items: readonly Item[], read: (item: Item) => unknown): Promise<unknown> =>
+  whenReadable(() => readTogether(items, read));
+
+function* scan(
   library: Library,
   query: string,
   options: Required<SearchOptions>,
-): Generator<void | Promise<unknown>, SearchResult> {
-  const readAll = <Item>(items: readonly Item[], read: (item: Item) => unknown): Promise<unknown> =>
-    whenReadable(() => readTogether(items, read));
+): Steps<SearchResult> {
   if (library.kept) yield readAll(options.entities, (entity) => library.kept?.searchTexts(entity));
-  const result = yield* searchLibrary(library, query, options);
+  return yield* searchLibrary(library, query, options);
+}
+
+function* lookUp(library: Library, query: string, limit: number): Steps<SearchResult> {
+  let books: IndexedBook[] | undefined;
+  yield whenReadable(() => (books = library.kept?.indexedBooks(query)));
+  return yield* searchIndexed(books ?? [], query, limit);
+}
+
+/** Until all is prepared, the first of these that finds anything: the index, the books, everything. */
+function* bestAtHand(
+  library: Library,
+  query: string,
+  { limit, entities }: Required<SearchOptions>,
+  isPrepared: boolean,
+): Steps<Answer> {
+  if (query === '') return NO_ANSWER;
+  if (!isPrepared && entities.includes('book')) {
+    const indexed = library.kept && (yield* lookUp(library, query, limit));
+    if (indexed?.total) return { ...indexed, complete: false };
+    const books = yield* scan(library, query, { limit, entities: ['book'] });
+    if (books.total > 0) return { ...books, complete: entities.length === 1 };
+  }
+  return { ...(yield* scan(library, query, { limit, entities })), complete: true };
+}
+
+/** During a start, this also fetches what the best hits show. */
+function* answer(...[library, ...asked]: Parameters<typeof bestAtHand>): Steps<Answer> {
+  const found = yield* bestAtHand(library, ...asked);
   if (library.kept) {
-    yield readAll(result.hits.slice(0, HITS_READ_AHEAD), ({ entity, id, bookId }) => [
+    yield readAll(found.hits.slice(0, HITS_READ_AHEAD), ({ entity, id, bookId }) => [
       library.row(entity, id),
       library.children('loan', bookId),
       locate(library, bookId),
     ]);
   }
-  return result;
-}
-
-function* answer(
-  library: Library,
-  query: string,
-  { limit, entities }: Required<SearchOptions>,
-  booksOnly: boolean,
-): Generator<void | Promise<unknown>, Answer> {
-  const searched = entities.filter((entity) => !booksOnly || entity === 'book');
-  const result = yield* search(library, query, { limit, entities: searched });
-  return { ...result, complete: searched.length === entities.length };
+  return found;
 }
 
 /**
@@ -61,21 +83,18 @@ export function useLibrarySearch(
   { limit, entities = SEARCHED_ENTITIES }: SearchOptions,
 ): Answer {
   const library = useLibrary();
-  // A book need not wait for the quotes and notes to be prepared.
-  const prepare = useCallback(
-    () => search(library, '', { limit: 0, entities }),
-    [entities, library],
-  );
-  const [hasAnswered, setHasAnswered] = useState(false);
-  const booksOnly = !useTask(hasAnswered || !library.kept ? prepare : null).value;
+  const [hasPaused, setHasPaused] = useState(!library.kept);
+  useEffect(() => {
+    if (hasPaused) return undefined;
+    const timer = setTimeout(() => startTransition(() => setHasPaused(true)), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [hasPaused, query]);
+  const prepare = useCallback(() => scan(library, '', { limit: 0, entities }), [entities, library]);
+  const isPrepared = !!useTask(hasPaused ? prepare : null).value;
   const find = useCallback(
-    () => answer(library, query, { limit, entities }, booksOnly),
-    [booksOnly, entities, library, limit, query],
+    () => answer(library, query, { limit, entities }, isPrepared),
+    [entities, isPrepared, library, limit, query],
   );
   const found = useTask(find).value ?? NO_ANSWER;
-  useEffect(() => {
-    if (found.query !== '') startTransition(() => setHasAnswered(true));
-  }, [found.query]);
-  if (query === '') return { ...NO_ANSWER, complete: true };
-  return { ...found, complete: found.complete && found.query !== '' };
+  return query === '' ? { ...NO_ANSWER, complete: true } : found;
 }
