@@ -30,6 +30,7 @@ export const browserBuild = ({ entry, outDir }: BrowserBuild): UserConfig => ({
   build: {
     outDir,
     emptyOutDir: true,
+    modulePreload: { polyfill: false },
     reportCompressedSize: false,
     chunkSizeWarningLimit: 4000,
   },

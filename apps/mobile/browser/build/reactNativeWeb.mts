@@ -7,6 +7,23 @@ const extensions = ['.web', ''].flatMap((twin) =>
 );
 
 /**
+ * A `require` of React Native takes all of it. Given an index of its own, it leaves the components
+ * that nothing else uses out of the start's scripts.
+ */
+const wholeLibraryApart: Plugin = {
+  name: 'rafta:whole-library-apart',
+  apply: 'build',
+  enforce: 'pre',
+  resolveId: {
+    filter: { id: /^react-native-web$/ },
+    async handler(source, importer, { kind }): Promise<string | null> {
+      const found = kind === 'require-call' ? await this.resolve(source, importer) : null;
+      return found && `${found.id}?whole`;
+    },
+  },
+};
+
+/**
  * What Metro would provide. It is all options to the bundler itself: a plugin that reads every
  * module doubles the time of a build.
  */
@@ -42,5 +59,5 @@ export function reactNativeWeb(cacheDir: string): Plugin[] {
       },
     };
   };
-  return [{ name: 'rafta:react-native-web', config }, babel(cacheDir)];
+  return [{ name: 'rafta:react-native-web', config }, wholeLibraryApart, babel(cacheDir)];
 }
