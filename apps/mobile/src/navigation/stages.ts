@@ -31,6 +31,11 @@ export interface Stage {
 
 const TAB_LINKS = { screens: Object.fromEntries(TABS.map(({ name, path }) => [name, path])) };
 
+const tabsAt = (name: string): { name: string; state: { routes: { name: string }[] } } => ({
+  name: 'Tabs',
+  state: { routes: [{ name }] },
+});
+
 function stage(first: keyof Routes, table: ScreenTable): Stage {
   const screens = table as Stage['screens'];
   const links = Object.entries(screens).map(
@@ -42,13 +47,15 @@ function stage(first: keyof Routes, table: ScreenTable): Stage {
     prefixes: ['rafta://'],
     config,
     getStateFromPath(path, options) {
+      // Most starts come by this address, and need not wait for every screen's path to be compiled.
+      if (path === '/' && first === 'Tabs') return { routes: [tabsAt('Library')] };
       const state = getStateFromPath(path, options);
       // A browser's history still holds the addresses from before a sign-in or a sign-out.
       if (!state) return isLinkOfAnyStage(path) ? { routes: [{ name: first }] } : undefined;
       const opened = state.routes[1];
       const tab = opened && screens[opened.name]?.tab;
       if (!tab) return state;
-      return { index: 1, routes: [{ name: first, state: { routes: [{ name: tab }] } }, opened] };
+      return { index: 1, routes: [tabsAt(tab), opened] };
     },
   };
   return { first, screens, linking };

@@ -3,7 +3,6 @@ import { queryClient } from '@/api/queries';
 import { onForeground } from '@/device/foreground';
 import { onReconnect } from '@/device/network';
 import { services, type Services } from '@/device/services';
-import { useSettings } from '@/state/settings';
 import { catchUpSession, resumeSession } from '@/state/signIn';
 
 function catchUp(): void {
@@ -16,5 +15,5 @@ export function start(given: Services): Promise<void> {
   Object.assign(services, given);
   onForeground(catchUp);
   onReconnect(catchUp);
-  return useSettings.loaded.then(resumeSession);
+  return resumeSession();
 }

@@ -11,6 +11,7 @@ import {
   type SignedIn,
 } from './savedSession';
 import { refreshUser, useSession, type Session } from './session';
+import { useSettings } from './settings';
 import { showError } from './showError';
 import { closeOrders } from './storeOrders';
 import { showToast } from './toasts';
@@ -81,7 +82,8 @@ export async function catchUpSession(): Promise<void> {
 /** Opens the library of whoever was signed in. It waits for no network. */
 export async function resumeSession(): Promise<void> {
   try {
-    const { current } = await readSavedSession();
+    // The first screen is drawn in the stored language and theme.
+    const [{ current }] = await Promise.all([readSavedSession(), useSettings.loaded]);
     if (current) await openSession(current);
     else useSession.setState({ phase: 'signedOut' });
   } catch (failure) {
