@@ -61,12 +61,12 @@ export function runTask<Result>(task: Task<Result>, signal?: AbortSignal): Promi
 }
 
 /** For an async task: awaiting the result gives up the thread once per slice, and rejects after an abort. */
-export function createYielder(signal?: AbortSignal): () => Promise<void> {
-  let end = performance.now() + SLICE_MS;
+export function createYielder(signal?: AbortSignal, sliceMs = SLICE_MS): () => Promise<void> {
+  let end = performance.now() + sliceMs;
   return async () => {
     if (performance.now() >= end) {
       await new Promise<void>(defer);
-      end = performance.now() + SLICE_MS;
+      end = performance.now() + sliceMs;
     }
     if (signal?.aborted) throw new Error('The task was cancelled.');
   };

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { SheetFrame } from '@/components/sheets/Sheet';
 import { preloadComponents } from '@/lib/lazyComponent';
 import { SelectionBar } from '@/screens/library/SelectionBar';
-import { untilScreensRest } from '@/state/deviceLibrary';
+import { isLoadingHurried, untilScreensRest } from '@/state/deviceLibrary';
 import { useLoaded } from '@/state/records';
 import type { Stage } from './stages';
 import { TABS } from './tabs';
@@ -16,7 +16,11 @@ export const markNavigation = (): void => void (navigatedAt = performance.now())
 
 async function untilQuiet(): Promise<void> {
   await untilScreensRest();
-  while (performance.now() - navigatedAt < OPENING_MS) await delay(OPENING_MS / 4);
+  while (isLoadingHurried() || performance.now() - navigatedAt < OPENING_MS) {
+    // The screen that waits opens only once the records are there.
+    if (isLoadingHurried()) markNavigation();
+    await delay(OPENING_MS / 4);
+  }
 }
 
 const preload = (screens: { component: unknown }[], pause?: () => Promise<void>): void =>

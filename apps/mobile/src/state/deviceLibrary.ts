@@ -11,6 +11,8 @@ import { accountDatabase } from './storage';
 
 /** Loading stands back while screens are reading the library, and for this long afterwards. */
 const STAND_BACK_MS = 150;
+/** While a screen waits for the records, only a spinner needs frames. */
+const HURRIED_SLICE_MS = 50;
 /** Lets a burst of changes, and the sync that follows it, go into the snapshot together. */
 const SETTLE_MS = 500;
 
@@ -20,6 +22,25 @@ export const FIRST_SCREEN_MS = 300;
 /** Pending while screens are reading from a snapshot. Other work stands back until then. */
 let reading: Promise<void> | undefined;
 export const untilScreensRest = async (): Promise<void> => reading;
+
+let waitingScreens = 0;
+let wakeLoading = noop;
+const untilHurried = (): Promise<void> => new Promise((resolve) => (wakeLoading = resolve));
+let hurried = untilHurried();
+
+/** Loading stands back for nothing until the returned function is called. */
+export function hurryLoading(): () => void {
+  waitingScreens += 1;
+  wakeLoading();
+  hurried = untilHurried();
+  return () => void (waitingScreens -= 1);
+}
+
+/** Whether a screen or a save is waiting for the records. */
+export function isLoadingHurried(): boolean {
+  const replica = activeReplica();
+  return replica?.isLoaded === false && (waitingScreens > 0 || replica.isLoadUrgent);
+}
 
 /** Rises whenever more of a starting library can be read. */
 export const useArrivals = create(() => 0);
@@ -35,6 +56,7 @@ export const eraseSnapshot = (userId: string): Promise<void> => snapshotStorage(
 /** Resolves once screens can read the library. Its records may go on loading behind them. */
 export async function openLibrary(userId: string): Promise<DeviceLibrary> {
   const yieldToFrames = createYielder();
+  const yieldSeldom = createYielder(undefined, HURRIED_SLICE_MS);
   let isRead = false;
   let isStarting = false;
   let opened: DeviceLibrary | undefined = undefined;
@@ -53,6 +75,11 @@ export async function openLibrary(userId: string): Promise<DeviceLibrary> {
     reading ??= untilUnread();
   }
 
+  function pause(): Promise<void> {
+    if (waitingScreens > 0) return yieldSeldom();
+    return reading && !isLoadingHurried() ? Promise.race([reading, hurried]) : yieldToFrames();
+  }
+
   async function loadBehindScreens(starting: DeviceLibrary): Promise<void> {
     const remember = (): void => void starting.rememberFirstReads().catch(noop);
     // A start in the background draws nothing.
@@ -61,8 +88,7 @@ export async function openLibrary(userId: string): Promise<DeviceLibrary> {
         .then(() => delay(FIRST_SCREEN_MS))
         .then(remember)
         .then(untilUnread);
-      await reading;
-      remember();
+      await Promise.race([reading.then(remember), hurried]);
     }
     await starting.replica.loadRest().catch((failure: unknown) => {
       if (isActive()) useSession.setState({ phase: 'failed', failure });
@@ -74,7 +100,7 @@ export async function openLibrary(userId: string): Promise<DeviceLibrary> {
     snapshotStorage: snapshotStorage(userId),
     release: version,
     now: () => Date.now(),
-    pause: () => (reading && !opened?.replica.isLoadUrgent ? reading : yieldToFrames()),
+    pause,
     onEarlyRead,
     onFetched: countArrival,
     onChange: (updates) => {
