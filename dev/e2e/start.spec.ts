@@ -53,7 +53,12 @@ test('a large library finds a book and its shelf before its records have loaded'
   await expect(page.getByText('1 selected')).toBeVisible();
   await button('Close').tap();
   await button('Search your library').tap();
-  await page.getByRole('searchbox').or(page.getByRole('textbox')).fill('enstitu');
+  const field = page.getByRole('searchbox').or(page.getByRole('textbox'));
+  await field.fill('ayarlma');
+  await expect(page.getByRole('heading', { name: 'Close matches' })).toBeVisible();
+  await expect(button(/^Saatleri/)).toBeVisible();
+  await field.fill('enstitu');
+  await expect(page.getByRole('heading', { name: 'Close matches' })).toBeHidden();
   await expect(button(/^Saatleri/)).toContainText(
     'Salon › Pencere yanı › Shelf 1, 3rd from the left',
   );
