@@ -8,6 +8,7 @@ import {
 import { locate } from '@rafta/logic/shelving';
 import type { IndexedBook, Library } from '@rafta/logic/sync';
 import { readTogether, whenReadable } from '@rafta/sync';
+import { useIsFocused } from '@react-navigation/native';
 import { startTransition, useCallback, useEffect, useState } from 'react';
 import { useTask } from '@/lib/scheduler';
 import { useLibrary } from '@/state/records';
@@ -90,7 +91,9 @@ export function useLibrarySearch(
     return () => clearTimeout(timer);
   }, [hasPaused, query]);
   const prepare = useCallback(() => scan(library, '', { limit: 0, entities }), [entities, library]);
-  const isPrepared = !!useTask(hasPaused ? prepare : null).value;
+  // A hit that is being opened should not have to share the processor.
+  const isFocused = useIsFocused();
+  const isPrepared = !!useTask(hasPaused && isFocused ? prepare : null).value;
   const find = useCallback(
     () => answer(library, query, { limit, entities }, isPrepared),
     [entities, isPrepared, library, limit, query],
