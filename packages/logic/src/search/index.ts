@@ -1,4 +1,11 @@
-export { adoptBlock, blocksOf, SEARCHED_ENTITIES, type Block, type SearchedEntity } from './blocks';
+export {
+  adoptBlock,
+  blocksOf,
+  SEARCHED_ENTITIES,
+  SEARCHED_FIELDS,
+  type Block,
+  type SearchedEntity,
+} from './blocks';
 export * from './excerpt';
 export * from './librarySearch';
 export * from './matching';

@@ -1,7 +1,7 @@
 import { rowChanges, Snapshot, type KeyValueStorage, type Pause } from '@rafta/sync';
 import { groupBy, limitAsync, memoize, sumBy } from 'es-toolkit';
 import type { RowUpdate } from '../library';
-import { SEARCHED_ENTITIES, type SearchedEntity } from '../search';
+import { SEARCHED_ENTITIES, SEARCHED_FIELDS, type SearchedEntity } from '../search';
 import { openReplica, SYNC_MODEL, type LibraryReplica, type ReplicaDevice } from '../sync';
 import { hashOf } from '../text';
 import { KEPT_ENTITIES, summaryOf, type Summary } from './contents';
@@ -42,7 +42,7 @@ export class DeviceLibrary {
     { release, onEarlyRead }: Device,
   ) {
     const fields = KEPT_ENTITIES.map((entity) => [entity, SYNC_MODEL.kinds[entity].defaults]);
-    this.rules = `${release}/${hashOf(JSON.stringify(fields))}`;
+    this.rules = `${release}/${hashOf(JSON.stringify([fields, SEARCHED_FIELDS]))}`;
     const { head, tables } = snapshot;
     if (!head || head.state !== this.state()) return;
     this.starting = startingLibrary({
