@@ -24,7 +24,7 @@ const NO_ANSWER: Answer = { query: '', hits: [], total: 0, complete: false };
 
 /** As many as show above the keyboard. The rest fill in. */
 const HITS_READ_AHEAD = 4;
-/** During a start, reading every prepared text waits for such a pause in typing. */
+/** During a start, reading every prepared text waits until an answer has stood for this long. */
 const PAUSE_MS = 400;
 
 const readAll = <Item>(items: readonly Item[], read: (item: Item) => unknown): Promise<unknown> =>
@@ -85,11 +85,6 @@ export function useLibrarySearch(
 ): Answer {
   const library = useLibrary();
   const [hasPaused, setHasPaused] = useState(!library.kept);
-  useEffect(() => {
-    if (hasPaused) return undefined;
-    const timer = setTimeout(() => startTransition(() => setHasPaused(true)), PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [hasPaused, query]);
   const prepare = useCallback(() => scan(library, '', { limit: 0, entities }), [entities, library]);
   // A hit that is being opened should not have to share the processor.
   const isFocused = useIsFocused();
@@ -98,6 +93,11 @@ export function useLibrarySearch(
     () => answer(library, query, { limit, entities }, isPrepared),
     [entities, isPrepared, library, limit, query],
   );
-  const found = useTask(find).value ?? NO_ANSWER;
+  const { value: found = NO_ANSWER, pending } = useTask(find);
+  useEffect(() => {
+    if (hasPaused || pending) return undefined;
+    const timer = setTimeout(() => startTransition(() => setHasPaused(true)), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [hasPaused, pending, query]);
   return query === '' ? { ...NO_ANSWER, complete: true } : found;
 }
