@@ -86,6 +86,12 @@ describe('searching the library', () => {
     expect(titles('kemal')).toEqual(['Kemal', 'Kemal ve Arkadaşları', 'İnce Memed', 'The Idiot']);
   });
 
+  it('puts the title whose words were typed in order before its mirror', () => {
+    const mirrored = searchOver([book('Ateş ve Fener'), book('Fener ve Ateş')]);
+    expect(mirrored.titles('fener ve ates')).toEqual(['Fener ve Ateş', 'Ateş ve Fener']);
+    expect(mirrored.titles('ates fen')).toEqual(['Ateş ve Fener', 'Fener ve Ateş']);
+  });
+
   it('puts a note that has the word before a book that nearly has it', () => {
     expect(titles('ferry')).toEqual(['The Idiot', '~Kıyamet Gösterisi']);
   });

@@ -6,7 +6,7 @@ import { CLOSE, NO_FIT, parseQuery, type Probe, type Term } from './terms';
 export interface ColumnKind {
   /** How much a hit counts, from 1 to 31. */
   weight: number;
-  /** No less than `weight`. */
+  /** More than `weight`. A query's later words get one less, so the order that was typed wins. */
   firstWordWeight?: number;
   /** Its texts come from `isbnText`, and only a number of five digits or more is looked for in them. */
   isIsbn?: boolean;
@@ -50,14 +50,16 @@ export class Column {
   score(term: Term, best: Scores, among?: Scores): void {
     const probes = this.kind.isIsbn ? term.isbnProbes : term.probes;
     if (probes.length === 0 || !this.prepare()) return;
+    const { weight, firstWordWeight } = this.kind;
+    const leadWeight = firstWordWeight ? firstWordWeight - (term.isFirst ? 0 : 1) : weight;
     if (among && among.found.length * SPARSE_ROWS <= among.byRow.length) {
-      among.found.forEach((row) => this.scanRow(probes, best, row));
+      among.found.forEach((row) => this.scanRow(probes, leadWeight, best, row));
     } else {
-      probes.forEach((probe) => this.scanAll(probe, best, among?.byRow));
+      probes.forEach((probe) => this.scanAll(probe, leadWeight, best, among?.byRow));
     }
   }
 
-  private scanRow(probes: Probe[], best: Scores, row: number): void {
+  private scanRow(probes: Probe[], leadWeight: number, best: Scores, row: number): void {
     const ends = this.rowEnds();
     const start = row > 0 ? (ends[row - 1] as number) + 1 : 0;
     const text = this.prepare().slice(start, (ends[row] as number) + 1);
@@ -65,12 +67,17 @@ export class Column {
     probes.forEach(({ anchor, fitAt }) => {
       for (let at = text.indexOf(anchor); at >= 0; at = text.indexOf(anchor, at + 1)) {
         const fit = fitAt(text, at);
-        if (fit !== NO_FIT) this.credit(best, row, fit, at === 0);
+        if (fit !== NO_FIT) this.credit(best, row, fit, at === 0 ? leadWeight : this.kind.weight);
       }
     });
   }
 
-  private scanAll({ anchor, fitAt }: Probe, best: Scores, among?: Uint16Array): void {
+  private scanAll(
+    { anchor, fitAt }: Probe,
+    leadWeight: number,
+    best: Scores,
+    among?: Uint16Array,
+  ): void {
     const text = this.prepare();
     const places = (this.places ??= new PlaceCache(text)).find(anchor);
     if (places.length === 0) return;
@@ -89,13 +96,12 @@ export class Column {
       if (among && among[row] === 0) continue;
       const fit = fitAt(text, at);
       if (fit <= credited) continue;
-      this.credit(best, row, fit, at === start);
+      this.credit(best, row, fit, at === start ? leadWeight : this.kind.weight);
       credited = fit;
     }
   }
 
-  private credit({ found, byRow }: Scores, row: number, fit: number, isFirstWord: boolean): void {
-    const weight = (isFirstWord && this.kind.firstWordWeight) || this.kind.weight;
+  private credit({ found, byRow }: Scores, row: number, fit: number, weight: number): void {
     const score = weight * fit + (fit === CLOSE ? 0 : EXACT_TERM);
     const before = byRow[row] as number;
     if (before === 0) found.push(row);

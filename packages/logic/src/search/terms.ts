@@ -22,6 +22,8 @@ export interface Probe {
 export interface Term {
   /** Equal for two terms only if they fit the same texts equally well. */
   key: string;
+  /** Typed before the others. */
+  isFirst: boolean;
   probes: Probe[];
   isbnProbes: Probe[];
   /** A text that fits holds one of these once its spaces are removed. */
@@ -155,7 +157,7 @@ function termOf(parts: string[], earlier: string[]): Term {
     reach: 1,
   }));
   const key = [...earlier, parts.join("'")].join(' ');
-  return { key, probes, isbnProbes, fragments: uniq(fragments) };
+  return { key, isFirst: earlier.length === 0, probes, isbnProbes, fragments: uniq(fragments) };
 }
 
 function typedWords(query: string): string[] {
